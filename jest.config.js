@@ -1,0 +1,24 @@
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['<rootDir>/tests/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/tests/integration/'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      displayName: 'integration',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/tests'],
+      testMatch: ['<rootDir>/tests/integration/**/*.test.js'],
+    },
+  ],
+};
