@@ -1,0 +1,10 @@
+export const sizes = {
+  touchTarget: 44,
+  control: 50,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 24,
+  formMaxWidth: 640,
+  contentMaxWidth: 1080,
+  wideBreakpoint: 768,
+};
