@@ -1,0 +1,119 @@
+// The names are constants because Luxon's month and weekday names are null on iOS Hermes.
+import {
+  getDayOfMonth,
+  getMinuteOfDay,
+  getMonthIndex,
+  getWeekdayIndex,
+  getYear,
+  MINUTES_PER_HOUR,
+} from './dates';
+
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+const ABBREVIATION_LENGTH = 3;
+const HOURS_PER_MERIDIEM = 12;
+
+function isOtherYear(dateOrMonth, today) {
+  return today !== undefined && getYear(dateOrMonth) !== getYear(today);
+}
+
+/** "Jan" */
+export function formatShortMonth(dateOrMonth) {
+  return MONTH_NAMES[getMonthIndex(dateOrMonth)].slice(0, ABBREVIATION_LENGTH);
+}
+
+/** "January 2027" */
+export function formatMonthAndYear(dateOrMonth) {
+  return `${MONTH_NAMES[getMonthIndex(dateOrMonth)]} ${getYear(dateOrMonth)}`;
+}
+
+/** "January"; "January 2026" when the optional `today` is in another year. */
+export function formatMonth(dateOrMonth, today) {
+  if (isOtherYear(dateOrMonth, today)) return formatMonthAndYear(dateOrMonth);
+  return MONTH_NAMES[getMonthIndex(dateOrMonth)];
+}
+
+/** "Jan 19, 2027" */
+export function formatMediumDate(date) {
+  return `${formatShortDate(date)}, ${getYear(date)}`;
+}
+
+/** "Jan 19"; "Jan 19, 2026" when the optional `today` is in another year. */
+export function formatShortDate(date, today) {
+  if (isOtherYear(date, today)) return formatMediumDate(date);
+  return `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
+}
+
+function formatShortWeekday(date) {
+  return WEEKDAY_NAMES[getWeekdayIndex(date)].slice(0, ABBREVIATION_LENGTH);
+}
+
+/** "Tue, Jan 19"; with the year when the optional `today` is in another year. */
+export function formatWeekdayDate(date, today) {
+  return `${formatShortWeekday(date)}, ${formatShortDate(date, today)}`;
+}
+
+/** "Tue, Jan 19, 2027" */
+export function formatLongDate(date) {
+  return `${formatShortWeekday(date)}, ${formatMediumDate(date)}`;
+}
+
+/** "Tuesday, January 19" */
+export function formatFullDate(date) {
+  return `${WEEKDAY_NAMES[getWeekdayIndex(date)]}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
+}
+
+function splitClockTime(clockTime) {
+  const hour = Math.floor(getMinuteOfDay(clockTime) / MINUTES_PER_HOUR);
+  return {
+    digits: `${hour % HOURS_PER_MERIDIEM || HOURS_PER_MERIDIEM}:${clockTime.slice(3)}`,
+    meridiem: hour < HOURS_PER_MERIDIEM ? 'AM' : 'PM',
+  };
+}
+
+/** "7:00 AM" */
+export function formatClockTime(clockTime) {
+  const { digits, meridiem } = splitClockTime(clockTime);
+  return `${digits} ${meridiem}`;
+}
+
+/** "1:00 – 1:30 PM", "11:45 PM – 12:15 AM" */
+export function formatClockRange(startTime, endTime) {
+  const start = splitClockTime(startTime);
+  const isOneMeridiem = startTime < endTime && start.meridiem === splitClockTime(endTime).meridiem;
+  return `${isOneMeridiem ? start.digits : formatClockTime(startTime)} – ${formatClockTime(endTime)}`;
+}
+
+/** Decimal hours with one or two fraction digits: "12.0", "8.5", "8.17". */
+export function formatHours(minutes) {
+  return (minutes / MINUTES_PER_HOUR).toFixed(2).replace(/0$/, '');
+}
+
+/** Returns the quantities of "10 h 12 min". */
+export function splitDuration(totalMinutes) {
+  return {
+    hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
+    minutes: totalMinutes % MINUTES_PER_HOUR,
+  };
+}

@@ -1,0 +1,107 @@
+// A date is 'YYYY-MM-DD', a month 'YYYY-MM', a clock time 'HH:mm' and a timestamp epoch
+// milliseconds. Dates and months compare as strings. Only the functions that take `timeZone` do a
+// zone lookup, which is slow without a JIT: do not call them for each row of a list.
+import { DateTime } from 'luxon';
+
+export const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+
+function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+export function getYear(dateOrMonth) {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
+/** 0 for January to 11 for December. */
+export function getMonthIndex(dateOrMonth) {
+  return Number(dateOrMonth.slice(5, 7)) - 1;
+}
+
+/** Returns the 'YYYY-MM' that contains `date`. */
+export function getMonth(date) {
+  return date.slice(0, 7);
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.slice(8, 10));
+}
+
+function getUtcMidnight(date) {
+  return Date.UTC(getYear(date), getMonthIndex(date), getDayOfMonth(date));
+}
+
+export function getUtcDate(timestamp) {
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+export function addDays(date, dayCount) {
+  return getUtcDate(getUtcMidnight(date) + dayCount * MS_PER_DAY);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return (getUtcMidnight(endDate) - getUtcMidnight(startDate)) / MS_PER_DAY;
+}
+
+export function addMonths(month, monthCount) {
+  return getMonth(getUtcDate(Date.UTC(getYear(month), getMonthIndex(month) + monthCount)));
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date) {
+  return (new Date(getUtcMidnight(date)).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date) {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+/** Returns the minutes from midnight to `clockTime`. */
+export function getMinuteOfDay(clockTime) {
+  return Number(clockTime.slice(0, 2)) * MINUTES_PER_HOUR + Number(clockTime.slice(3, 5));
+}
+
+function normalizeMinuteOfDay(minutes) {
+  return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Adds modulo 24 hours: '23:45' plus 30 is '00:15'. */
+export function addClockMinutes(clockTime, minutes) {
+  const minuteOfDay = normalizeMinuteOfDay(getMinuteOfDay(clockTime) + minutes);
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  return `${padTwoDigits(hour)}:${padTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}`;
+}
+
+/** Counts clock minutes from `startTime` to the next occurrence of `endTime`: 0 to 1439. */
+export function countClockMinutes(startTime, endTime) {
+  return normalizeMinuteOfDay(getMinuteOfDay(endTime) - getMinuteOfDay(startTime));
+}
+
+/** Returns the calendar date in `timeZone`; with the current timestamp, today. */
+export function getDateInZone(timestamp, timeZone) {
+  return DateTime.fromMillis(timestamp, { zone: timeZone }).toISODate();
+}
+
+export function getClockTimeInZone(timestamp, timeZone) {
+  const { hour, minute } = DateTime.fromMillis(timestamp, { zone: timeZone });
+  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
+}
+
+/**
+ * Resolves a local date and clock time. At a daylight-saving transition a repeated clock time is
+ * its first occurrence and a skipped one moves forward.
+ */
+export function getTimestamp(date, clockTime, timeZone) {
+  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone });
+  if (!dateTime.isValid) {
+    throw new RangeError(`Invalid date ${date}, clockTime ${clockTime} or timeZone ${timeZone}`);
+  }
+  // Luxon resolves a repeated time by the current offset, which changes with the season.
+  return Math.min(...dateTime.getPossibleOffsets().map((candidate) => candidate.toMillis()));
+}
