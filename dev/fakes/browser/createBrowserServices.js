@@ -1,0 +1,16 @@
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileHost } from './fileHost';
+import { browserNetwork } from './network';
+import { runtimeServices } from '../../../src/services/runtimeServices';
+import { createFakeCapabilities } from '../createFakeCapabilities';
+
+export function createBrowserServices({ apiUrl, deviceStore }) {
+  const { createId } = runtimeServices;
+  return {
+    apiUrl,
+    ...runtimeServices,
+    ...createFakeCapabilities({ deviceStore, createId, fileHost: browserFileHost }),
+    network: browserNetwork,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

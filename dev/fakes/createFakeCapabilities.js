@@ -1,0 +1,31 @@
+import { createFakeCalendar } from './calendar';
+import { appendItem } from './deviceStore';
+import { createFakeFilePicker } from './filePicker';
+import { createFakeFileSystem } from './fileSystem';
+import { createFakeLinks } from './links';
+import { createFakeLocation } from './location';
+import { createFakeNotifier } from './notifier';
+import { createFakeSecureStorage } from './secureStorage';
+
+/**
+ * Creates the fakes of a phone's capabilities, for the browser and for Node.
+ * @param {object} dependencies
+ * @param {object} dependencies.fileHost The file operations that differ between the two:
+ *   `blobStore`, `blobUris`, `chooseFiles`, `postFile` and `saveFile`.
+ */
+export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
+  return {
+    secureStorage: createFakeSecureStorage(deviceStore),
+    haptics: { signalSuccess() {}, signalSelection() {} },
+    links: createFakeLinks(deviceStore),
+    sharing: {
+      shareFile: async (file) => fileHost.saveFile(file),
+      shareText: async (message) => appendItem(deviceStore, 'sharedTexts', message),
+    },
+    notifier: createFakeNotifier(deviceStore),
+    calendar: createFakeCalendar({ deviceStore, createId }),
+    location: createFakeLocation(deviceStore),
+    filePicker: createFakeFilePicker({ deviceStore, ...fileHost }),
+    fileSystem: createFakeFileSystem({ deviceStore, ...fileHost }),
+  };
+}

@@ -1,0 +1,52 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+/** The localStorage key under which the browser keeps `{ state }`, for end-to-end tests to read. */
+export const DEVICE_STORAGE_KEY = 'fakeDevice';
+
+function createInitialState() {
+  return {
+    // Inputs, set by the developer panel or a test.
+    permissions: {
+      notifications: 'undetermined',
+      calendar: 'undetermined',
+      location: 'undetermined',
+      camera: 'undetermined',
+    },
+    permissionPromptResult: 'granted',
+    coordinates: { lat: 34.17, lng: -119.11 },
+    hasDialer: true,
+    hasMailApp: true,
+    billingOutcome: 'success',
+    isWeatherFailing: false,
+    isCreditsFailing: false,
+    identityEmail: 'jordan.vale@example.com',
+
+    // Outputs, recorded by the fakes.
+    secureItems: {},
+    notifications: [],
+    calendarEvents: [],
+    openedLinks: [],
+    openedFiles: [],
+    sharedTexts: [],
+  };
+}
+
+/** Creates the in-memory state that one fake device's services share. */
+export function createDeviceStore() {
+  return createStore(createInitialState);
+}
+
+/** Creates the same state backed by localStorage, so that it survives a page reload. */
+export function createPersistedDeviceStore() {
+  return createStore(
+    persist(createInitialState, {
+      name: DEVICE_STORAGE_KEY,
+      storage: createJSONStorage(() => localStorage),
+    }),
+  );
+}
+
+export function appendItem(deviceStore, listName, item) {
+  deviceStore.setState((state) => ({ [listName]: [...state[listName], item] }));
+}

@@ -1,0 +1,44 @@
+import { appendItem } from './deviceStore';
+import { createFakePermission } from './permissions';
+import { createBufferedEmitter } from '../../src/services/createBufferedEmitter';
+
+export function isDelivered(notification) {
+  return notification.deliveryTimestamp <= Date.now();
+}
+
+/**
+ * Records notifications. A delivered one stays in the list after `cancel`, with `isCanceled`
+ * set, so that the list counts every time the user was alerted.
+ */
+export function createFakeNotifier(deviceStore) {
+  const openEmitter = createBufferedEmitter();
+
+  function cancelMatching(isMatch) {
+    deviceStore.setState(({ notifications }) => ({
+      notifications: notifications
+        .filter((notification) => !isMatch(notification) || isDelivered(notification))
+        .map((notification) =>
+          isMatch(notification) ? { ...notification, isCanceled: true } : notification,
+        ),
+    }));
+  }
+
+  return {
+    ...createFakePermission(deviceStore, 'notifications'),
+    async schedule(id, date, { title, body }) {
+      cancelMatching((notification) => notification.id === id);
+      const deliveryTimestamp = Math.max(date.getTime(), Date.now());
+      appendItem(deviceStore, 'notifications', {
+        id,
+        title,
+        body,
+        deliveryTimestamp,
+        isCanceled: false,
+      });
+    },
+    cancel: async (id) => cancelMatching((notification) => notification.id === id),
+    cancelAll: async () => cancelMatching(() => true),
+    onOpen: openEmitter.subscribe,
+    simulateOpen: openEmitter.emit,
+  };
+}

@@ -1,0 +1,4 @@
+import { createDevServices } from './createDevServices';
+import { registerApp } from '../src/registerApp';
+
+registerApp(createDevServices());
