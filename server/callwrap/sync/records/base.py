@@ -1,0 +1,52 @@
+"""The fields that every synced record has, on the wire and in its table."""
+
+from datetime import date, datetime
+from typing import Annotated, Any
+from uuid import UUID
+
+import pydantic
+from sqlalchemy import BigInteger, Index, PrimaryKeyConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import declared_attr
+from sqlmodel import Field, SQLModel
+
+from callwrap.schemas import ApiModel, Instant, Text
+
+MAX_NOTE_LENGTH = 2000
+MIN_DATE = date(2000, 1, 1)
+MAX_DATE = date(2100, 12, 31)
+FILE_URL_PREFIX = "/files/"
+UUID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
+
+CalendarDate = Annotated[date, pydantic.Field(ge=MIN_DATE, le=MAX_DATE)]
+Note = Annotated[Text, pydantic.Field(max_length=MAX_NOTE_LENGTH)]
+FileUrl = Annotated[str, pydantic.Field(pattern=f"^{FILE_URL_PREFIX}{UUID_PATTERN}$")]
+TaxRatePct = Annotated[float, pydantic.Field(ge=0, le=100)]
+
+JsonObject = dict[str, Any]
+
+
+def create_json_field() -> Any:
+    return Field(sa_type=JSONB)
+
+
+class Record(ApiModel):
+    id: UUID | str
+    updated_at: Instant
+    deleted_at: Instant | None
+
+
+class RecordRow(SQLModel):
+    # The only foreign key: a child may be pushed before its parent.
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
+    revision: int = Field(sa_type=BigInteger)
+    updated_at: datetime
+    deleted_at: datetime | None
+
+    @declared_attr.directive
+    @classmethod
+    def __table_args__(cls) -> tuple[PrimaryKeyConstraint, Index]:
+        return (
+            PrimaryKeyConstraint("user_id", "id"),
+            Index(f"ix_{cls.__tablename__}_user_id_revision", "user_id", "revision"),
+        )
