@@ -1,12 +1,118 @@
-import { version } from './package.json';
+const { version } = require('./package.json');
 
-export default {
+const APP_ID = process.env.APP_ID || 'app.callwrap';
+const GOOGLE_IOS_CLIENT_ID = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+const AMBER = '#F59E0B';
+const DARK_BACKGROUND = '#07111F';
+
+// Expo's template and the libraries' manifests declare these, and the app uses none of them.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_DATA_SYNC',
+  'READ_EXTERNAL_STORAGE',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'USE_FULL_SCREEN_INTENT',
+].map((name) => `android.permission.${name}`);
+
+// `false` removes a permission that the plugin adds by default.
+const PERMISSION_PLUGINS = [
+  [
+    'expo-calendar',
+    {
+      calendarPermission:
+        'Callwrap adds your shoots to your calendar and updates them when a call time changes.',
+      remindersPermission: false,
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      cameraPermission: 'Take photos of vouchers, call sheets and receipts, or a profile photo.',
+      photosPermission: 'Choose photos of vouchers, call sheets and receipts, or your headshot.',
+      microphonePermission: false,
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission:
+        'Callwrap pins the set where you are to check the studio zone and work out your mileage pay.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+];
+
+// Without `iosUrlScheme`, the reversed client id, the plugin expects a Firebase project.
+function getGoogleSignInPlugins() {
+  if (!GOOGLE_IOS_CLIENT_ID) {
+    return [];
+  }
+  const iosUrlScheme = GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+module.exports = {
   name: 'Callwrap',
   slug: 'callwrap',
   scheme: 'callwrap',
   version,
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
+  primaryColor: AMBER,
   icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    icon: {
+      light: './assets/icon.png',
+      dark: './assets/icon-dark.png',
+      tinted: './assets/icon-tinted.png',
+    },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { LSApplicationQueriesSchemes: ['mailto', 'sms', 'tel'] },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: AMBER,
+    },
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+  },
   web: { output: 'single' },
   experiments: { reactCompiler: true },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 140,
+        backgroundColor: AMBER,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-build-properties',
+      // Notifee ships its core library as a local Maven repository. The path starts at android/app.
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    ['./plugins/withNotificationIcon', { icon: './assets/notification-icon.png' }],
+    ...PERMISSION_PLUGINS,
+    ...getGoogleSignInPlugins(),
+  ],
 };

@@ -1,0 +1,3 @@
+export const services = {
+  notificationChannel: 'Overdue checks',
+};
