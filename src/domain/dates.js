@@ -1,7 +1,7 @@
 // A date is 'YYYY-MM-DD', a month 'YYYY-MM', a clock time 'HH:mm' and a timestamp epoch
 // milliseconds. Dates and months compare as strings. Only the functions that take `timeZone` do a
 // zone lookup, which is slow without a JIT: do not call them for each row of a list.
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
@@ -104,4 +104,12 @@ export function getTimestamp(date, clockTime, timeZone) {
   }
   // Luxon resolves a repeated time by the current offset, which changes with the season.
   return Math.min(...dateTime.getPossibleOffsets().map((candidate) => candidate.toMillis()));
+}
+
+/** False when `timeZone` has one UTC offset throughout `date` and the following day. */
+export function isNearOffsetChange(date, timeZone) {
+  const zone = IANAZone.create(timeZone);
+  // One day of margin on each side covers every UTC offset.
+  const startOffset = zone.offset(getUtcMidnight(date) - MS_PER_DAY);
+  return startOffset !== zone.offset(getUtcMidnight(date) + 3 * MS_PER_DAY);
 }

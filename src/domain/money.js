@@ -92,6 +92,11 @@ export function formatShortMoney(cents) {
   return cents % CENTS_PER_DOLLAR === 0 ? formatWholeDollars(cents) : formatMoney(cents);
 }
 
+/** "$125.00", "$27.125": a day rate ÷ 8 is not rounded, so `cents` may have a fraction. */
+export function formatHourlyRate(cents) {
+  return formatMoney(Math.floor(cents)) + String(cents % 1).slice('0.'.length);
+}
+
 function roundCompactValue(value) {
   return value < COMPACT_DECIMAL_LIMIT ? Math.round(value * 10) / 10 : Math.round(value);
 }

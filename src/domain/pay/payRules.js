@@ -1,8 +1,10 @@
+import { compareStrings } from '../collections';
+
 /** Returns the scale day rate in effect on `date`; the earliest rate also covers earlier dates. */
 export function getScaleRateCents(rates, roleType, date) {
   const newestFirst = rates.scaleRates
     .filter((scaleRate) => scaleRate.roleType === roleType)
-    .sort((first, second) => (first.effectiveDate < second.effectiveDate ? 1 : -1));
+    .sort((first, second) => compareStrings(second.effectiveDate, first.effectiveDate));
   const effectiveRate = newestFirst.find((scaleRate) => scaleRate.effectiveDate <= date);
   return (effectiveRate ?? newestFirst.at(-1)).dayRateCents;
 }

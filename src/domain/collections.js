@@ -1,0 +1,20 @@
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Returns a Map from each key to its items, in input order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+/** Ascending comparator for dates, months and clock times; `localeCompare` is slow on Hermes. */
+export function compareStrings(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

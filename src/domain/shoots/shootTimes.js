@@ -1,0 +1,54 @@
+// A time within a shoot has two measures, both counted from call. A clock minute is what the wall
+// clock shows. An elapsed minute is real time. They differ after a daylight-saving transition.
+import {
+  addClockMinutes,
+  addDays,
+  countClockMinutes,
+  getMinuteOfDay,
+  getTimestamp,
+  isNearOffsetChange,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+} from '../dates';
+
+export function getCallTimestamp({ date, callTime, timeZone }) {
+  return getTimestamp(date, callTime, timeZone);
+}
+
+/** Returns the timestamp at which the wall clock is `clockMinute` minutes past call. */
+export function getShootTimestamp({ date, callTime, timeZone }, clockMinute) {
+  const dayCount = Math.floor((getMinuteOfDay(callTime) + clockMinute) / MINUTES_PER_DAY);
+  return getTimestamp(addDays(date, dayCount), addClockMinutes(callTime, clockMinute), timeZone);
+}
+
+/** Returns the clock minute of `clockTime` on the day `dayCount` days after the shoot's date. */
+export function getClockMinute({ callTime }, clockTime, dayCount) {
+  return dayCount * MINUTES_PER_DAY + getMinuteOfDay(clockTime) - getMinuteOfDay(callTime);
+}
+
+export function getWrapClockMinute(shoot) {
+  return getClockMinute(shoot, shoot.wrapTime, shoot.wrapsNextDay ? 1 : 0);
+}
+
+/**
+ * Returns the meals in chronological order as `{ mealBreak, index, startMinute, endMinute }`, in
+ * clock minutes. A time earlier than call is on the next day; an open meal's `endMinute` is null.
+ */
+export function listMealIntervals({ callTime, mealBreaks }) {
+  return mealBreaks
+    .map((mealBreak, index) => ({
+      mealBreak,
+      index,
+      startMinute: countClockMinutes(callTime, mealBreak.start),
+      endMinute: mealBreak.end === null ? null : countClockMinutes(callTime, mealBreak.end),
+    }))
+    .sort((first, second) => first.startMinute - second.startMinute);
+}
+
+/** Returns a function that converts a clock minute of `shoot` to an elapsed minute. */
+export function createElapsedMinuteConverter(shoot) {
+  // Zone lookups dominate a pay calculation, and all but a few days a year need no more of them.
+  if (!isNearOffsetChange(shoot.date, shoot.timeZone)) return (clockMinute) => clockMinute;
+  const callTimestamp = getCallTimestamp(shoot);
+  return (clockMinute) => (getShootTimestamp(shoot, clockMinute) - callTimestamp) / MS_PER_MINUTE;
+}

@@ -1,0 +1,48 @@
+export const EARTH_RADIUS_MILES = 3958.8;
+/** Beyond this distance from every center, no studio zone applies. */
+export const MAX_CENTER_DISTANCE_MILES = 200;
+
+const TENTHS_PER_MILE = 10;
+
+function toRadians(degrees) {
+  return (degrees * Math.PI) / 180;
+}
+
+function calculateHaversine(degrees) {
+  return Math.sin(toRadians(degrees) / 2) ** 2;
+}
+
+/** Returns the great-circle distance between two `{ lat, lng }` points. */
+export function calculateDistanceMiles(start, end) {
+  const latitudeWeight = Math.cos(toRadians(start.lat)) * Math.cos(toRadians(end.lat));
+  const haversine =
+    calculateHaversine(end.lat - start.lat) +
+    latitudeWeight * calculateHaversine(end.lng - start.lng);
+  return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Returns the contract's zones, preceded by the profile's zone (id 'custom') if it has one. */
+export function listStudioZones(rates, contractType, customStudioZone) {
+  const contractZones = rates.studioZones.filter((zone) => zone.contractType === contractType);
+  return customStudioZone
+    ? [{ id: 'custom', ...customStudioZone }, ...contractZones]
+    : contractZones;
+}
+
+/** Returns the zone with the nearest center (the first on a tie), or null when none is in range. */
+export function findNearestZone(coordinates, zones) {
+  const distances = zones.map((zone) => calculateDistanceMiles(zone, coordinates));
+  const nearestDistance = Math.min(...distances);
+  return nearestDistance > MAX_CENTER_DISTANCE_MILES
+    ? null
+    : zones[distances.indexOf(nearestDistance)];
+}
+
+/** Returns a shoot's `{ inZone, milesOutside }`: both null without coordinates or a zone in range. */
+export function calculateZoneFields({ lat, lng }, zones) {
+  const zone = lat === null || lng === null ? null : findNearestZone({ lat, lng }, zones);
+  if (!zone) return { inZone: null, milesOutside: null };
+  const excessMiles = Math.max(0, calculateDistanceMiles(zone, { lat, lng }) - zone.radiusMiles);
+  const milesOutside = Math.round(excessMiles * TENTHS_PER_MILE) / TENTHS_PER_MILE;
+  return { inZone: milesOutside === 0, milesOutside };
+}
