@@ -1,0 +1,61 @@
+import { HttpStatusCode } from 'axios';
+
+import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
+import { buildAuthHeaders } from './createSessionApi';
+import { parseJson } from './parseJson';
+
+const FILES_PATH = '/files';
+
+export function buildRemoteUrl(fileId) {
+  return `${FILES_PATH}/${fileId}`;
+}
+
+export function parseFileId(remoteUrl) {
+  return remoteUrl.split('/').pop();
+}
+
+/**
+ * Creates the calls under /files. The file system streams the transfers, so no file is held in
+ * memory. URLs are built from ids and never read from records: the token goes to `apiUrl` only.
+ */
+export function createFileApi({ api, apiUrl, fileSystem }) {
+  function sendTransfer(startTransfer) {
+    return api.callWithAccessToken(async (accessToken) => {
+      const { status, body } = await startTransfer(buildAuthHeaders(accessToken)).catch((cause) => {
+        throw new ApiError({ code: NETWORK_ERROR_CODE, cause });
+      });
+      if (status >= HttpStatusCode.MultipleChoices) {
+        throw new ApiError({ code: parseJson(body)?.code, status });
+      }
+    });
+  }
+
+  /** Resolves with false for a 404 and true for a success. */
+  async function checkFound(request) {
+    try {
+      await request;
+      return true;
+    } catch (error) {
+      if (error.status === HttpStatusCode.NotFound) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  return {
+    uploadFile(fileId, options) {
+      const url = `${apiUrl}${FILES_PATH}`;
+      return sendTransfer((headers) =>
+        fileSystem.uploadFile({ ...options, url, headers, fields: { id: fileId } }),
+      );
+    },
+    downloadFile(fileId, path) {
+      const url = `${apiUrl}${buildRemoteUrl(fileId)}`;
+      return checkFound(sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path })));
+    },
+    deleteFile(fileId) {
+      return checkFound(api.sendRequest({ method: 'delete', url: buildRemoteUrl(fileId) }));
+    },
+  };
+}

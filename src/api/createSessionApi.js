@@ -1,0 +1,80 @@
+import { HttpStatusCode } from 'axios';
+
+import { ApiError } from './ApiError';
+
+/**
+ * Creates the authenticated API of one session. After `close` it sends no further request.
+ * @param {object} options
+ * @param {() => { accessToken: string, refreshToken: string }} options.getTokens
+ * @param {(tokens: object) => Promise<void>} options.saveTokens
+ * @param {() => Promise<void>} options.onExpired Called when the server refuses the refresh token.
+ */
+export function createSessionApi({ http, getTokens, saveTokens, onExpired }) {
+  let refreshPromise = null;
+  let isClosed = false;
+
+  function assertOpen() {
+    if (isClosed) {
+      throw new ApiError({ code: 'session_closed' });
+    }
+  }
+
+  async function rotateTokens() {
+    const { refreshToken } = getTokens();
+    try {
+      await saveTokens(await http.post('/auth/refresh', { refreshToken }));
+    } catch (error) {
+      if (error.status === HttpStatusCode.Unauthorized) {
+        await onExpired();
+      }
+      throw error;
+    } finally {
+      refreshPromise = null;
+    }
+  }
+
+  /** Replaces `refusedToken`. All callers that were refused the same token share one request. */
+  async function refreshAccessToken(refusedToken) {
+    assertOpen();
+    if (getTokens().accessToken === refusedToken) {
+      refreshPromise ??= rotateTokens();
+      await refreshPromise;
+    }
+  }
+
+  function callWhileOpen(operation) {
+    assertOpen();
+    return operation(getTokens().accessToken);
+  }
+
+  /** Calls `operation(accessToken)`, and once more with a new token if it rejects with a 401. */
+  async function callWithAccessToken(operation) {
+    const { accessToken } = getTokens();
+    try {
+      return await callWhileOpen(operation);
+    } catch (error) {
+      if (error.status !== HttpStatusCode.Unauthorized) {
+        throw error;
+      }
+      await refreshAccessToken(accessToken);
+      return callWhileOpen(operation);
+    }
+  }
+
+  return {
+    callWithAccessToken,
+    refreshAccessToken,
+    getAccessToken: () => getTokens().accessToken,
+    sendRequest: (config) =>
+      callWithAccessToken((accessToken) =>
+        http.request({ ...config, headers: buildAuthHeaders(accessToken) }),
+      ),
+    close() {
+      isClosed = true;
+    },
+  };
+}
+
+export function buildAuthHeaders(accessToken) {
+  return { Authorization: `Bearer ${accessToken}` };
+}

@@ -1,0 +1,35 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { MS_PER_MINUTE } from '../domain/dates';
+
+function subscribeToMinutes(appState, listener) {
+  let timer;
+  function scheduleTick() {
+    clearTimeout(timer);
+    timer = setTimeout(handleTick, MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
+  }
+  function handleTick() {
+    scheduleTick();
+    listener();
+  }
+
+  scheduleTick();
+  // Timers do not run in the background.
+  const unsubscribeFromForeground = appState.onForeground(handleTick);
+  return () => {
+    clearTimeout(timer);
+    unsubscribeFromForeground();
+  };
+}
+
+export function getCurrentMinute() {
+  return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+/** Reads `getValue()` each minute and on foreground, and renders its caller when it changes. */
+export function useClockValue(getValue) {
+  const { appState } = useServices();
+  const subscribe = useCallback((listener) => subscribeToMinutes(appState, listener), [appState]);
+  return useSyncExternalStore(subscribe, getValue);
+}

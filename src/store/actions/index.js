@@ -1,0 +1,3 @@
+// Every function exported here becomes a method of `useActions()`: see createActions.
+export * from './fileActions';
+export * from './recordActions';

@@ -1,0 +1,95 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createSerialQueue } from './createSerialQueue';
+import { groupBy } from './groupBy';
+import { loadUserData } from './persistence';
+import { patchTable } from './state';
+import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
+
+/**
+ * @typedef {object} Changes
+ * @property {import('./state').Entry[]} [entries]
+ * @property {{ name: string, id: string, value: any }[]} [deviceValues] A null value deletes.
+ * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
+ */
+
+function patchCollections(state, entries) {
+  const collections = {};
+  for (const [collection, group] of groupBy(entries, (entry) => entry.collection)) {
+    const pairs = group.map(({ record }) => [record.id, record.deletedAt ? null : record]);
+    // A change of syncStatus alone keeps the collection's identity, so no screen renders.
+    if (pairs.some(([id, record]) => (state[collection][id] ?? null) !== record)) {
+      collections[collection] = patchTable(state[collection], pairs);
+    }
+  }
+  return collections;
+}
+
+function patchDeviceValues(state, deviceValues) {
+  const tables = [...groupBy(deviceValues, ({ name }) => name)].map(([name, group]) => {
+    const pairs = group.map(({ id, value }) => [id, value]);
+    return [name, patchTable(state.deviceValues[name], pairs)];
+  });
+  return patchTable(state.deviceValues, tables);
+}
+
+/** Loads one user's data into a zustand store that persists every commit before it shows it. */
+export async function openStore(storage, userId) {
+  const { state: loadedState, entries: entriesByKey } = await loadUserData(storage, userId);
+  const store = createStore(() => loadedState);
+  const enqueue = createSerialQueue();
+  let isClosed = false;
+
+  async function applyChanges({ entries = [], deviceValues = [], metadata = {} }) {
+    const entryPairs = entries.map((entry) => [
+      buildRecordKey(userId, entry.collection, entry.record.id),
+      entry,
+    ]);
+    // multiSet is not atomic on iOS. Device values go first, so no attachment lacks its upload.
+    const pairs = [
+      ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
+      ...entryPairs,
+      ...Object.entries(metadata).map(([name, value]) => [buildMetadataKey(userId, name), value]),
+    ];
+    if (pairs.length === 0) {
+      return;
+    }
+    await storage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+
+    entryPairs.forEach(([key, entry]) => entriesByKey.set(key, entry));
+    store.setState((state) => ({
+      ...patchCollections(state, entries),
+      ...metadata,
+      deviceValues: patchDeviceValues(state, deviceValues),
+      unsyncedEntries: patchTable(
+        state.unsyncedEntries,
+        entryPairs.map(([key, entry]) => [key, entry.syncStatus === 'synced' ? null : entry]),
+      ),
+    }));
+  }
+
+  return {
+    ...store,
+    getEntry: (collection, id) => entriesByKey.get(buildRecordKey(userId, collection, id)),
+    listEntries: () => [...entriesByKey.values()],
+
+    /**
+     * Writes changes with one multiSet. Commits run one at a time, so `buildChanges` always reads
+     * the result of the previous one. A failed write rejects and leaves the state as it was.
+     * @param {(state: object) => Changes} buildChanges
+     */
+    commit: (buildChanges) =>
+      enqueue(() => {
+        if (isClosed) {
+          throw new Error(`Cannot commit to the closed store of userId=${userId}`);
+        }
+        return applyChanges(buildChanges(store.getState()));
+      }),
+
+    /** Finishes the queued commits and rejects later ones. The state stays readable. */
+    close: () =>
+      enqueue(() => {
+        isClosed = true;
+      }),
+  };
+}

@@ -1,0 +1,8 @@
+import { createSelectorCreator, lruMemoize } from 'reselect';
+
+/**
+ * reselect's createSelector, keeping only the latest result. The default cache keeps one result per
+ * primitive argument (each search text, each minute) for as long as the other inputs live. Results
+ * per argument list are still cached for the current state object, and are released with it.
+ */
+export const createSelector = createSelectorCreator({ memoize: lruMemoize });

@@ -1,0 +1,29 @@
+const SEPARATOR = '/';
+
+export function buildRecordKey(userId, collection, id) {
+  return [userId, 'record', collection, id].join(SEPARATOR);
+}
+
+export function buildDeviceValueKey(userId, name, id) {
+  return [userId, 'device', name, id].join(SEPARATOR);
+}
+
+export function buildMetadataKey(userId, name) {
+  return [userId, 'metadata', name].join(SEPARATOR);
+}
+
+export function parseKey(key) {
+  const [, kind, name, ...idParts] = key.split(SEPARATOR);
+  return { kind, name, id: idParts.join(SEPARATOR) };
+}
+
+export async function listUserKeys(storage, userId) {
+  const prefix = `${userId}${SEPARATOR}`;
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+export async function hasOtherUserKeys(storage, userId) {
+  const keys = await storage.getAllKeys();
+  return keys.some((key) => !key.startsWith(userId) && parseKey(key).kind === 'record');
+}

@@ -1,0 +1,8 @@
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 60_000;
+
+/** Returns an exponential delay. Its random half keeps devices from retrying in step. */
+export function getBackoffDelayMs(failureCount) {
+  const delayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount);
+  return (delayMs * (1 + Math.random())) / 2;
+}

@@ -1,0 +1,74 @@
+/** Creates the account operations. Each rejects with an ApiError whose `code` names the cause. */
+export function createAuth({ http, sessionManager }) {
+  const { beginSession, eraseSession, refreshAccount, requestAccount, requireSession } =
+    sessionManager;
+
+  async function sendRequest(config) {
+    return requireSession().api.sendRequest(config);
+  }
+
+  async function requestSession(url, body) {
+    await beginSession(await http.post(url, body));
+  }
+
+  return {
+    signUp: ({ email, password, referralCode }) =>
+      requestSession('/auth/email', {
+        mode: 'sign_up',
+        email,
+        password,
+        referralCode: omitIfBlank(referralCode),
+      }),
+
+    signIn: ({ email, password }) =>
+      requestSession('/auth/email', { mode: 'sign_in', email, password }),
+
+    /**
+     * @param {'apple' | 'google'} provider
+     * @param {object} fields The result of `identity[provider].signIn()`, and any `referralCode`.
+     */
+    signInWithProvider: (provider, fields) =>
+      requestSession(`/auth/${provider}`, {
+        ...fields,
+        referralCode: omitIfBlank(fields.referralCode),
+      }),
+
+    verifyEmail: ({ email, code }) =>
+      requestAccount({ method: 'post', url: '/auth/verify', data: { email, code } }),
+
+    resendCode: () => sendRequest({ method: 'post', url: '/auth/verify/resend' }),
+
+    async changeEmail({ email }) {
+      await beginSession(
+        await sendRequest({ method: 'post', url: '/auth/change-email', data: { email } }),
+      );
+    },
+
+    /** Resolves with `{ resetToken }`, which `confirmPasswordReset` takes. */
+    requestPasswordReset: ({ email }) => http.post('/auth/password-reset', { email }),
+
+    confirmPasswordReset: ({ resetToken, email, code, password }) =>
+      requestSession('/auth/password-reset/confirm', { resetToken, email, code, password }),
+
+    refreshAccount,
+
+    /** Removes the account's records, files and alerts from the device, also while offline. */
+    async signOut() {
+      const session = requireSession();
+      await eraseSession(session);
+      const { refreshToken } = session.authSession;
+      // No copy of the token remains, so a session that cannot be revoked now only expires later.
+      await http.post('/auth/sign-out', { refreshToken }).catch(() => {});
+    },
+
+    async deleteAccount() {
+      const session = requireSession();
+      await session.api.sendRequest({ method: 'delete', url: '/account' });
+      await eraseSession(session);
+    },
+  };
+}
+
+function omitIfBlank(text) {
+  return text?.trim() || undefined;
+}

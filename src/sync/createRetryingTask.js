@@ -1,0 +1,60 @@
+import { getBackoffDelayMs } from './backoff';
+import { createSerialQueue } from '../store/createSerialQueue';
+
+const MS_PER_SECOND = 1000;
+
+/**
+ * Wraps a background operation. Runs never overlap, requests made during a run share one further
+ * run, and a failed run is repeated with backoff for as long as the device is online.
+ */
+export function createRetryingTask(operation, getIsOnline) {
+  const enqueue = createSerialQueue();
+  let queuedRun = null;
+  let retryTimer = null;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function scheduleRetry(error) {
+    if (isStopped || !getIsOnline()) {
+      return;
+    }
+    const retryAfterMs = (error.retryAfterSeconds ?? 0) * MS_PER_SECOND;
+    retryTimer = setTimeout(requestRun, Math.max(retryAfterMs, getBackoffDelayMs(failureCount)));
+    failureCount += 1;
+  }
+
+  async function runOperation() {
+    queuedRun = null;
+    clearTimeout(retryTimer);
+    if (isStopped) {
+      return false;
+    }
+    try {
+      await operation();
+      failureCount = 0;
+      return true;
+    } catch (error) {
+      scheduleRetry(error);
+      return false;
+    }
+  }
+
+  /** Resolves with whether a run that started after this call succeeded. Never rejects. */
+  function runNow() {
+    queuedRun ??= enqueue(runOperation);
+    return queuedRun;
+  }
+
+  function requestRun() {
+    if (getIsOnline()) {
+      runNow();
+    }
+  }
+
+  function stop() {
+    isStopped = true;
+    clearTimeout(retryTimer);
+  }
+
+  return { runNow, requestRun, stop };
+}

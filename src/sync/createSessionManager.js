@@ -1,0 +1,148 @@
+import isEqual from 'lodash.isequal';
+
+import { createSyncEngine } from './createSyncEngine';
+import { getUserDirectory } from './filePaths';
+import { ApiError } from '../api/ApiError';
+import { createSessionApi } from '../api/createSessionApi';
+import { parseJson } from '../api/parseJson';
+import { createActions } from '../store/createActions';
+import { createSerialQueue } from '../store/createSerialQueue';
+import { openStore } from '../store/openStore';
+import { deleteUserData } from '../store/persistence';
+import { hasOtherUserKeys } from '../store/storageKeys';
+
+/** The secure storage key of the AuthSession: both tokens and the last known account. */
+export const SESSION_KEY = 'session';
+
+/** Opens and closes sessions. Each has its own API, store and sync engine. */
+export function createSessionManager({ services, http, sessionStore, getNow }) {
+  const { storage, secureStorage, fileSystem, notifier, createId } = services;
+  // Transitions never overlap, so a token refresh cannot store a session that was just closed.
+  const enqueue = createSerialQueue();
+  let current = null;
+
+  function enqueueIfCurrent(session, transition) {
+    return enqueue(() => (session === current ? transition() : undefined));
+  }
+
+  function requireSession() {
+    if (!current) {
+      throw new ApiError({ code: 'session_closed' });
+    }
+    return current;
+  }
+
+  async function saveAuthSession(session, changes) {
+    const authSession = { ...session.authSession, ...changes };
+    if (!isEqual(authSession, session.authSession)) {
+      await secureStorage.setItem(SESSION_KEY, JSON.stringify(authSession));
+      session.authSession = authSession;
+    }
+  }
+
+  /** Shows the session's account. The store and the engine start once it is verified. */
+  async function publishSession(session) {
+    const {
+      api,
+      authSession: { account },
+    } = session;
+    const status = account.emailVerified ? 'signed_in' : 'unverified';
+    const sessionState = { status, account, hasSessionExpired: false };
+    if (account.emailVerified && !session.store) {
+      const store = await openStore(storage, account.id);
+      const actions = createActions({ store, createId, getNow });
+      const engine = createSyncEngine({ store, actions, api, services, refreshAccount, getNow });
+      Object.assign(session, { store, engine });
+      sessionState.userScope = { store, actions, sync: engine.operations };
+      engine.setOnline(sessionStore.getState().isOnline);
+    }
+    sessionStore.setState(sessionState);
+  }
+
+  function openSession(authSession) {
+    const session = { authSession, enqueueAccountRequest: createSerialQueue() };
+    session.api = createSessionApi({
+      http,
+      getTokens: () => session.authSession,
+      saveTokens: (tokens) => enqueueIfCurrent(session, () => saveAuthSession(session, tokens)),
+      // The records and files stay, so pending ones are sent when the same account signs in again.
+      onExpired: () => enqueueIfCurrent(session, () => endSession({ hasSessionExpired: true })),
+    });
+    current = session;
+    return publishSession(session);
+  }
+
+  async function closeSession() {
+    const session = current;
+    current = null;
+    session?.api.close();
+    session?.engine?.stop();
+    await session?.store?.close();
+  }
+
+  async function endSession({ hasSessionExpired }) {
+    await secureStorage.deleteItem(SESSION_KEY);
+    await closeSession();
+    sessionStore.setState({ status: 'signed_out', hasSessionExpired });
+  }
+
+  /** Sends a request that returns the Account, then stores and returns it. */
+  async function requestAccount(config) {
+    const session = requireSession();
+    // One at a time, so that an older response cannot replace a newer one.
+    return session.enqueueAccountRequest(async () => {
+      const account = await session.api.sendRequest(config);
+      await enqueueIfCurrent(session, async () => {
+        await saveAuthSession(session, { account });
+        await publishSession(session);
+      });
+      return account;
+    });
+  }
+
+  function refreshAccount() {
+    return requestAccount({ url: '/account' });
+  }
+
+  async function restoreSession() {
+    await closeSession();
+    const authSession = parseJson(await secureStorage.getItem(SESSION_KEY));
+    if (authSession?.account) {
+      await openSession(authSession);
+    } else {
+      sessionStore.setState({ status: 'signed_out' });
+    }
+  }
+
+  async function beginSession(authSession) {
+    await secureStorage.setItem(SESSION_KEY, JSON.stringify(authSession));
+    await closeSession();
+    // Alerts outlive an expired session, and must not show its paychecks to another user.
+    if (await hasOtherUserKeys(storage, authSession.account.id)) {
+      await notifier.cancelAll();
+    }
+    await openSession(authSession);
+  }
+
+  /** Signs out and removes the account's data from the device, even if `session` just expired. */
+  async function eraseSession(session) {
+    const { account } = session.authSession;
+    await endSession({ hasSessionExpired: false });
+    await Promise.all([
+      deleteUserData(storage, account.id),
+      fileSystem.deleteDirectory(getUserDirectory(account.id)),
+      notifier.cancelAll(),
+    ]);
+  }
+
+  return {
+    requestAccount,
+    refreshAccount,
+    requireSession,
+    getEngine: () => current?.engine,
+    restoreSession: () => enqueue(restoreSession),
+    beginSession: (authSession) => enqueue(() => beginSession(authSession)),
+    eraseSession: (session) => enqueue(() => eraseSession(session)),
+    closeSession: () => enqueue(closeSession),
+  };
+}

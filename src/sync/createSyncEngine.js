@@ -1,0 +1,125 @@
+import isEqual from 'lodash.isequal';
+
+import { createFileOperations } from './createFileOperations';
+import { createLiveConnection } from './createLiveConnection';
+import { createRetryingTask } from './createRetryingTask';
+import { createUploadQueue } from './createUploadQueue';
+import { removeObsoleteFiles } from './removeObsoleteFiles';
+import { requeueEntries, syncRecords } from './syncRecords';
+import { createFileApi } from '../api/createFileApi';
+import { zRates } from '../api/schemas';
+import { selectPendingEntries } from '../store/selectors';
+
+/** Decides when one user's records, files, rates and account are exchanged with the server. */
+export function createSyncEngine({ store, actions, api, services, refreshAccount, getNow }) {
+  const { apiUrl, createId, createWebSocket, fileSystem } = services;
+  const fileApi = createFileApi({ api, apiUrl, fileSystem });
+  const fileContext = { store, actions, fileApi, fileSystem };
+  let isOnline = false;
+  let areRatesStale = true;
+  let shouldResendRejected = false;
+
+  const getIsOnline = () => isOnline;
+  const syncTask = createRetryingTask(runSync, getIsOnline);
+  const accountTask = createRetryingTask(refreshAccount, getIsOnline);
+  const uploadQueue = createUploadQueue({ ...fileContext, getIsOnline });
+  const cleanupTask = createRetryingTask(() => removeObsoleteFiles(fileContext), getIsOnline);
+  const tasks = [syncTask, accountTask, uploadQueue, cleanupTask];
+  const liveConnection = createLiveConnection({
+    api,
+    apiUrl,
+    createWebSocket,
+    onMessage: handleLiveMessage,
+  });
+  const unsubscribeFromStore = store.subscribe(handleStoreChange);
+
+  async function refreshRates() {
+    const rates = zRates.parse(await api.sendRequest({ url: '/rates' }));
+    await store.commit((state) => (isEqual(rates, state.rates) ? {} : { metadata: { rates } }));
+    areRatesStale = false;
+  }
+
+  async function runSync() {
+    store.setState({ isSyncing: true });
+    try {
+      if (shouldResendRejected) {
+        shouldResendRejected = false;
+        await requeueEntries(store, 'rejected');
+      }
+      await syncRecords({ store, api });
+      await store.commit(() => ({ metadata: { lastSyncedAt: new Date(getNow()).toISOString() } }));
+      if (areRatesStale) {
+        await refreshRates();
+      }
+      store.setState({ isSyncing: false, syncError: null });
+      cleanupTask.requestRun();
+    } catch (error) {
+      store.setState({ isSyncing: false, syncError: error });
+      throw error;
+    }
+  }
+
+  function handleLiveMessage({ type, revision }) {
+    if (type === 'ready' || type === 'account_changed') {
+      accountTask.requestRun();
+    }
+    const isBehind = type === 'revision_changed' && revision !== store.getState().cursor.revision;
+    if (type === 'ready' || isBehind) {
+      syncTask.requestRun();
+    }
+  }
+
+  function handleStoreChange(state, previousState) {
+    const hasQueueChanged = state.unsyncedEntries !== previousState.unsyncedEntries;
+    if (hasQueueChanged && selectPendingEntries(state).length > 0) {
+      syncTask.requestRun();
+    }
+  }
+
+  /** Refreshes everything. The socket is reopened, because a suspended one can be dead silently. */
+  function resume() {
+    areRatesStale = true;
+    if (isOnline) {
+      liveConnection.connect();
+      tasks.forEach((task) => task.requestRun());
+    }
+  }
+
+  function setOnline(nextIsOnline) {
+    isOnline = nextIsOnline;
+    if (isOnline) {
+      resume();
+    } else {
+      liveConnection.disconnect();
+    }
+  }
+
+  function stop() {
+    setOnline(false);
+    unsubscribeFromStore();
+    tasks.forEach((task) => task.stop());
+  }
+
+  /**
+   * Syncs at once, rejected records included, even when the device reports no connection. Resolves
+   * with whether the records synced; `useSyncStatus().error` holds the cause of a failure.
+   */
+  function syncNow() {
+    shouldResendRejected = true;
+    uploadQueue.requestRun();
+    return syncTask.runNow();
+  }
+
+  const fileOperations = createFileOperations({
+    ...fileContext,
+    createId,
+    onQueued: uploadQueue.requestRun,
+  });
+  return {
+    setOnline,
+    resume,
+    stop,
+    requestAccountRefresh: accountTask.requestRun,
+    operations: { syncNow, ...fileOperations },
+  };
+}

@@ -1,0 +1,22 @@
+import { AxiosError } from 'axios';
+
+/** Returns what a route of `createFakeApi` throws to answer with an error status. */
+export function buildHttpError(status, data = {}, headers = {}) {
+  const response = { status, data, headers };
+  return new AxiosError(`Request failed with status=${status}`, null, null, null, response);
+}
+
+/**
+ * Creates an axios adapter that answers from `routes`, such as `{ 'GET /account': () => account }`.
+ * A route receives `{ body, params, headers }`. A request without a route is a network failure.
+ */
+export function createFakeApi(routes) {
+  return async function handleRequest({ method, url, data, params, headers }) {
+    const route = routes[`${method.toUpperCase()} ${url}`];
+    if (!route) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    }
+    const body = data ? JSON.parse(data) : null;
+    return { status: 200, headers: {}, data: await route({ body, params, headers }) };
+  };
+}
