@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/findChromium';
 import { darkColors, lightColors } from '../src/theme/colors';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
@@ -41,7 +42,7 @@ function buildHtml(logoSvg, { logoPct, color, background = 'transparent', radius
 async function generateIcons() {
   const logoSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'logo.svg'), 'utf8');
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
+    executablePath: findChromium(),
     args: ['--disable-background-networking'],
   });
   try {

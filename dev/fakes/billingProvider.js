@@ -39,6 +39,7 @@ export function createFakeBillingProvider({ apiUrl, createId }) {
         plan: plan.id,
         periodEnd: calculatePeriodEnd(plan, account.subscription),
       }),
-    expireSubscription: (account) => postEvent(account, { type: 'subscription_expired' }),
+    expireSubscription: (account) =>
+      postEvent(account, { type: 'subscription_expired', plan: account.subscription.plan }),
   };
 }

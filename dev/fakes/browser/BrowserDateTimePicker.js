@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Modal } from 'react-native';
 
 import { useTheme } from '../../../src/context/ThemeContext';
 import { PickerDialog } from '../../../src/services/dateTimePicker/PickerDialog';
@@ -12,21 +13,23 @@ export function BrowserDateTimePicker({ mode, label, value, onConfirm, onDismiss
   const confirmDraft = () => (draftValue ? onConfirm(draftValue) : onDismiss());
 
   return (
-    <PickerDialog title={label} onConfirm={confirmDraft} onDismiss={onDismiss}>
-      <input
-        type={mode}
-        aria-label={label}
-        value={draftValue}
-        onChange={(event) => setDraftValue(event.target.value)}
-        style={{
-          ...inputStyle,
-          color: colors.onSurface,
-          backgroundColor: colors.surface,
-          borderColor: colors.outlineStrong,
-          colorScheme: isDark ? 'dark' : 'light',
-        }}
-      />
-    </PickerDialog>
+    <Modal transparent aria-label="Picker" onRequestClose={onDismiss}>
+      <PickerDialog title={label} onConfirm={confirmDraft} onDismiss={onDismiss}>
+        <input
+          type={mode}
+          aria-label={label}
+          value={draftValue}
+          onChange={(event) => setDraftValue(event.target.value)}
+          style={{
+            ...inputStyle,
+            color: colors.onSurface,
+            backgroundColor: colors.surface,
+            borderColor: colors.outlineStrong,
+            colorScheme: isDark ? 'dark' : 'light',
+          }}
+        />
+      </PickerDialog>
+    </Modal>
   );
 }
 

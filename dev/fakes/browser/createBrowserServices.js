@@ -1,3 +1,5 @@
+import { TextInput } from 'react-native';
+
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileHost } from './fileHost';
 import { browserNetwork } from './network';
@@ -12,5 +14,7 @@ export function createBrowserServices({ apiUrl, deviceStore }) {
     ...createFakeCapabilities({ deviceStore, createId, fileHost: browserFileHost }),
     network: browserNetwork,
     DateTimePicker: BrowserDateTimePicker,
+    // BottomSheetTextInput calls a TextInput API that react-native-web lacks.
+    SheetTextInput: TextInput,
   };
 }

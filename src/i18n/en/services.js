@@ -1,3 +1,4 @@
 export const services = {
+  done: 'Done',
   notificationChannel: 'Overdue checks',
 };

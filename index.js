@@ -1,0 +1,4 @@
+import { registerApp } from './src/registerApp';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+registerApp(createDeviceServices());

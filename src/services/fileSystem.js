@@ -1,0 +1,89 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const HTTP_OK = 200;
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+// `File.downloadFileAsync` reports an HTTP error status only in its error message.
+const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
+
+const getFile = (path) => new File(Paths.document, path);
+
+function prepareDestination(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfExists(fileOrDirectory) {
+  if (fileOrDirectory.exists) {
+    fileOrDirectory.delete();
+  }
+}
+
+async function openFile(path, mimeType) {
+  const file = getFile(path);
+  if (Platform.OS === 'android') {
+    // Another app can read a private file only through a content URI with a read grant.
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: file.contentUri,
+      type: mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } else {
+    await shareAsync(file.uri, { mimeType });
+  }
+}
+
+async function uploadFile({ path, url, headers, fields, mimeType, onProgress, signal }) {
+  const { status, body } = await getFile(path).upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    parameters: fields,
+    mimeType,
+    headers,
+    signal,
+    // A background session on iOS waits for an unreachable server instead of failing.
+    sessionType: 'foreground',
+    onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+  });
+  return { status, body };
+}
+
+async function downloadFile({ url, headers, path }) {
+  // Android streams into the target, so an interrupted download would leave a partial file there.
+  const temporaryName = randomUUID();
+  try {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, temporaryName), {
+      headers,
+    });
+    await file.move(prepareDestination(path), { overwrite: true });
+    return { status: HTTP_OK };
+  } catch (error) {
+    deleteIfExists(new File(Paths.cache, temporaryName));
+    const statusMatch = DOWNLOAD_STATUS_PATTERN.exec(error.message);
+    if (!statusMatch) {
+      throw error;
+    }
+    return { status: Number(statusMatch[1]) };
+  }
+}
+
+/** Every `path` is relative to the document directory, which iOS moves between app updates. */
+export const fileSystem = {
+  async importFile(sourceUri, path) {
+    await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+  },
+  async getUri(path) {
+    const file = getFile(path);
+    return file.exists ? file.uri : null;
+  },
+  deleteFile: async (path) => deleteIfExists(getFile(path)),
+  deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
+  openFile,
+  uploadFile,
+  downloadFile,
+};

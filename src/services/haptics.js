@@ -1,0 +1,6 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+
+export const haptics = {
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalSelection: () => selectionAsync(),
+};

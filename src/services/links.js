@@ -1,0 +1,42 @@
+import { canOpenURL, openSettings, openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import { parseIncompletePhoneNumber } from 'libphonenumber-js';
+
+const EXTENSION_PATTERN = /(?:ext[a-z]*|x|[#,;])\W*(\d+)\W*$/i;
+
+// The number keeps the form it was typed in: the dialer knows the country better than the app.
+function splitPhone(phone) {
+  const [number, extension] = phone.split(EXTENSION_PATTERN);
+  return { number: parseIncompletePhoneNumber(number), extension };
+}
+
+function buildDialerUrl(phone) {
+  const { number, extension } = splitPhone(phone);
+  // Both platforms' dialers read a comma as a pause.
+  return extension ? `tel:${number},${extension}` : `tel:${number}`;
+}
+
+// RFC 6068: a line break is CRLF, and a space is %20, which rules out URLSearchParams.
+function buildMailUrl({ to, subject = '', body = '' }) {
+  const recipient = encodeURIComponent(to ?? '').replace('%40', '@');
+  const encodedBody = encodeURIComponent(body.replace(/\r?\n/g, '\r\n'));
+  return `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
+}
+
+/** Resolves false when no installed app handles `url`. */
+async function openInApp(url) {
+  try {
+    return await openURL(url);
+  } catch {
+    // iOS also rejects when the user cancels its confirmation of a call.
+    return canOpenURL(url);
+  }
+}
+
+export const links = {
+  openDialer: (phone) => openInApp(buildDialerUrl(phone)),
+  openMessage: (phone) => openInApp(`sms:${splitPhone(phone).number}`),
+  openMail: (draft) => openInApp(buildMailUrl(draft)),
+  openBrowser: (url) => openBrowserAsync(url),
+  openSettings: () => openSettings(),
+};

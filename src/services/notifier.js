@@ -1,0 +1,95 @@
+import notifee, { AndroidImportance, EventType, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import { createBufferedEmitter } from './createBufferedEmitter';
+import { notificationPermission } from './notificationPermission';
+import { i18n } from '../i18n';
+import { lightColors } from '../theme';
+
+const CHANNEL_ID = 'overdue-checks';
+
+// The drawable that plugins/withNotificationIcon.js adds.
+const SMALL_ICON_NAME = 'notification_icon';
+
+// Notifee rejects a trigger in the past, and iOS truncates a trigger to whole seconds.
+const MIN_TRIGGER_DELAY_MS = 2000;
+
+// On Android, Notifee parses the title and body as HTML.
+function escapeText(text) {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+async function schedule(id, date, { title, body }) {
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: i18n.t('services.notificationChannel'),
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  });
+  const notification = {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    ios: { sound: 'default' },
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: SMALL_ICON_NAME,
+      color: lightColors.primary,
+      pressAction: { id: 'default' },
+    },
+  };
+
+  if (date.getTime() - Date.now() < MIN_TRIGGER_DELAY_MS) {
+    // Displaying does not replace a pending trigger with the same id.
+    await notifee.cancelTriggerNotification(id);
+    await notifee.displayNotification(notification);
+  } else {
+    // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
+    await notifee.createTriggerNotification(notification, {
+      type: TriggerType.TIMESTAMP,
+      timestamp: date.getTime(),
+    });
+  }
+}
+
+/** Call this at start-up, outside React: Notifee needs its background handler before any event. */
+export function createNotifier() {
+  const openEmitter = createBufferedEmitter();
+  const openedIds = new Set();
+
+  function emitOpen(id) {
+    openedIds.add(id);
+    openEmitter.emit(id);
+  }
+
+  async function handleEvent({ type, detail }) {
+    if (type === EventType.PRESS) {
+      emitOpen(detail.notification.id);
+    }
+  }
+
+  // iOS reports the press that launched the app as an event. Android may report it both ways.
+  async function emitInitialNotification() {
+    const initialNotification = await notifee.getInitialNotification();
+    const id = initialNotification?.notification.id;
+    if (id && !openedIds.has(id)) {
+      emitOpen(id);
+    }
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+
+  return {
+    ...notificationPermission,
+    schedule,
+    cancel: (id) => notifee.cancelNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+    onOpen(listener) {
+      if (Platform.OS === 'android') {
+        emitInitialNotification();
+      }
+      return openEmitter.subscribe(listener);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+export const sharing = {
+  async shareFile({ name, mimeType, content }) {
+    // The receiving app may read the file after `shareAsync` resolves, so the next export deletes it.
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
+    }
+    directory.create();
+
+    const file = new File(directory, name);
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};
