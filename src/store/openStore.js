@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from './createSerialQueue';
-import { groupBy } from './groupBy';
 import { loadUserData } from './persistence';
 import { patchTable } from './state';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
+import { groupBy } from '../domain/collections';
 
 /**
  * @typedef {object} Changes

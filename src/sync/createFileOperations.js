@@ -1,5 +1,6 @@
 import { buildFilePath, FILE_EXTENSIONS, locateFile } from './filePaths';
 import { ApiError } from '../api/ApiError';
+import { sumBy } from '../domain/collections';
 import { selectProfilePhotoId } from '../store/selectors';
 import { PENDING_FILE } from '../store/state';
 
@@ -15,10 +16,7 @@ function assertUploadable(state, { mimeType, sizeBytes }) {
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new ApiError({ code: 'file_too_large' });
   }
-  const usedBytes = Object.values(state.attachments).reduce(
-    (total, attachment) => total + attachment.sizeBytes,
-    0,
-  );
+  const usedBytes = sumBy(Object.values(state.attachments), (attachment) => attachment.sizeBytes);
   if (usedBytes + sizeBytes > MAX_ACCOUNT_BYTES) {
     throw new ApiError({ code: 'storage_quota_exceeded' });
   }

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import { mergeServerRecords } from './mergeServerRecords';
-import { groupBy } from '../store/groupBy';
+import { groupBy } from '../domain/collections';
 import { selectPendingEntries } from '../store/selectors';
 
 const MAX_BATCH_SIZE = 500;

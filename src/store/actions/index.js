@@ -1,3 +1,6 @@
 // Every function exported here becomes a method of `useActions()`: see createActions.
 export * from './fileActions';
+export * from './paycheckActions';
+export * from './profileActions';
 export * from './recordActions';
+export * from './shootActions';

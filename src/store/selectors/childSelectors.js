@@ -1,5 +1,5 @@
-import { groupBy } from '../groupBy';
 import { createSelector } from './createSelector';
+import { groupBy } from '../../domain/collections';
 
 const NO_CHILDREN = [];
 

@@ -1,4 +1,6 @@
 import { createSelector } from './createSelector';
+import { compareStrings } from '../../domain/collections';
+import { compareShoots } from '../../domain/shoots/shootStatus';
 
 /** @typedef {{ shoot: object, production: object, paycheck: ?object, payment: ?object }} ShootRow */
 
@@ -20,15 +22,10 @@ function joinShoot(shoot, { productions, paychecks, paycheckPayments }) {
   return row;
 }
 
-function compareShoots(first, second) {
-  if (first.date !== second.date) {
-    return first.date < second.date ? -1 : 1;
-  }
-  return first.callTime + first.id < second.callTime + second.id ? -1 : 1;
-}
-
 const selectSortedShoots = createSelector([(state) => state.shoots], (shoots) =>
-  Object.values(shoots).sort(compareShoots),
+  Object.values(shoots).sort(
+    (first, second) => compareShoots(first, second) || compareStrings(first.id, second.id),
+  ),
 );
 
 /** Returns every ShootRow, canceled ones included, by ascending date and call time. */

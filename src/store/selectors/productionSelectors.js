@@ -1,0 +1,34 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { createSelector } from './createSelector';
+import { selectShootRows } from './shootSelectors';
+import { isPaid } from '../../domain/payments/paycheckStatus';
+import { calculatePayrollDelays, getPayrollDelay } from '../../domain/payments/payrollDelay';
+import { normalizeText } from '../../domain/text';
+
+const selectProductionsByTitle = createSelector(
+  [(state) => state.productions],
+  (productions) =>
+    new Map(
+      Object.values(productions).map((production) => [normalizeText(production.title), production]),
+    ),
+);
+
+/** Returns the production with `title`, ignoring case, accents and spacing, or null. */
+export function selectProductionByTitle(state, title) {
+  return selectProductionsByTitle(state).get(normalizeText(title)) ?? null;
+}
+
+// An edit of unpaid work keeps this list's identity, so the medians are not calculated again.
+const selectPaidRows = createSelector(
+  [selectShootRows],
+  (rows) => rows.filter((row) => isPaid(row.payment)),
+  { memoizeOptions: { resultEqualityCheck: shallow } },
+);
+
+export const selectPayrollDelays = createSelector([selectPaidRows], calculatePayrollDelays);
+
+/** Returns the days from a shoot of this production to its default expected date. */
+export function selectDelayDays(state, production) {
+  return getPayrollDelay(selectPayrollDelays(state), production.payrollCompany).delayDays;
+}
