@@ -1,0 +1,74 @@
+const MAX_BATCH_RECORD_COUNT = 500;
+
+async function sendRequest(url, { method, accessToken, body }) {
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      ...(isJson && { 'Content-Type': 'application/json' }),
+    },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  if (!response.ok) {
+    throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
+  }
+  return response;
+}
+
+/**
+ * Creates a verified user through the dev API, unless it exists, and returns its session with API
+ * calls made as that user. Each call throws on a status other than 2xx.
+ * @param {{ email: string, password: string, displayName?: string, id?: string }} user
+ */
+export async function createDevUser(apiUrl, user) {
+  const sessionResponse = await sendRequest(`${apiUrl}/dev/users`, { method: 'POST', body: user });
+  const session = await sessionResponse.json();
+
+  function callApi(method, path, body) {
+    return sendRequest(`${apiUrl}${path}`, { method, body, accessToken: session.accessToken });
+  }
+
+  async function fetchJson(path) {
+    const response = await callApi('GET', path);
+    return response.json();
+  }
+
+  /** @param {Record<string, object[]>} recordsByCollection */
+  async function pushRecords(recordsByCollection) {
+    for (const [collection, records] of Object.entries(recordsByCollection)) {
+      for (let offset = 0; offset < records.length; offset += MAX_BATCH_RECORD_COUNT) {
+        const batch = records.slice(offset, offset + MAX_BATCH_RECORD_COUNT);
+        await callApi('POST', '/sync', { records: { [collection]: batch } });
+      }
+    }
+  }
+
+  /** Returns the server's records in `collection`, without tombstones. */
+  async function fetchRecords(collection) {
+    let page = await fetchJson('/sync?since=0');
+    const pages = [page];
+    while (page.hasMore) {
+      page = await fetchJson(`/sync?since=${page.cursor}&syncEpoch=${page.syncEpoch}`);
+      pages.push(page);
+    }
+    return pages
+      .flatMap(({ records }) => records[collection] ?? [])
+      .filter((record) => record.deletedAt === null);
+  }
+
+  async function uploadFile(id, bytes) {
+    const form = new FormData();
+    form.append('id', id);
+    form.append('file', new Blob([bytes]));
+    const response = await callApi('POST', '/files', form);
+    return response.json();
+  }
+
+  /** @param {Date} endsAt */
+  function setTrialEnd(endsAt) {
+    return callApi('POST', '/dev/trial', { endsAt });
+  }
+
+  return { session, callApi, fetchJson, pushRecords, fetchRecords, uploadFile, setTrialEnd };
+}

@@ -1,0 +1,60 @@
+import { encodePdf } from './encodePdf';
+import { encodePng } from './encodePng';
+import { PEACOAT_PICTURE, RECEIPT_PICTURE } from './pictures';
+import { MS_PER_DAY } from '../../../src/domain/dates';
+import { createDemoId } from '../createDemoId';
+import { SHOOT_IDS } from '../schedule';
+
+// The server keeps the first upload of an id, so the content must not depend on today's date.
+const FILES = [
+  {
+    name: 'Call sheet, day 12.pdf',
+    kind: 'call_sheet',
+    shootId: SHOOT_IDS.today,
+    daysAgo: 0,
+    bytes: encodePdf('Harbor Lights: call sheet, day 12', [
+      'Location: Dock C, Oxnard. Park in the north lot.',
+      'Scene 31  EXT. MARINA - DAY  Nora finds the boat.',
+      'Scene 32  INT. WHEELHOUSE - DAY  The logbook is missing.',
+      'Scene 40  EXT. BREAKWATER - DUSK  The lights come on.',
+      '2nd AD: Priya Raman, (323) 555-0164',
+    ]),
+  },
+  {
+    name: 'Peacoat fitting.png',
+    kind: 'photo',
+    shootId: SHOOT_IDS.today,
+    daysAgo: 1,
+    bytes: encodePng(PEACOAT_PICTURE),
+  },
+  {
+    name: 'Parking receipt.png',
+    kind: 'receipt',
+    shootId: SHOOT_IDS.expectedStunt,
+    daysAgo: 4,
+    bytes: encodePng(RECEIPT_PICTURE),
+  },
+  {
+    name: 'Signed voucher.pdf',
+    kind: 'pdf',
+    shootId: SHOOT_IDS.underpaid,
+    daysAgo: 14,
+    bytes: encodePdf('Night Desk: stand-in voucher', [
+      'Call: 6:00 AM',
+      'Meal: 1:45 PM to 2:15 PM',
+      'Wrap: 5:00 PM',
+      'Meal penalties: 4',
+    ]),
+  },
+];
+
+/** Uploads the demo files and returns their attachment records. */
+export function uploadAttachments(user, now) {
+  return Promise.all(
+    FILES.map(async ({ bytes, daysAgo, ...fields }) => {
+      const id = createDemoId('attachment', fields.name);
+      const createdAt = new Date(now - daysAgo * MS_PER_DAY).toISOString();
+      return { id, createdAt, ...fields, ...(await user.uploadFile(id, bytes)) };
+    }),
+  );
+}

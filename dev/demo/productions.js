@@ -1,0 +1,59 @@
+import { createDemoId } from './createDemoId';
+
+export const MARQUEE_PAYROLL = { name: 'Marquee Payroll', delayDays: 7 };
+export const BACKLOT_PAY = { name: 'Backlot Pay Services', delayDays: 9 };
+export const SLATE_LEDGER = { name: 'Slate & Ledger', delayDays: 16 };
+
+function defineProduction(title, studio, payroll, [locationLabel, lat, lng]) {
+  const id = createDemoId('production', title);
+  return { id, title, studio, payroll, location: { locationLabel, lat, lng } };
+}
+
+// Every title and company is fictional.
+export const PRODUCTIONS = {
+  harborLights: defineProduction('Harbor Lights', 'Tidewater Pictures', MARQUEE_PAYROLL, [
+    'Oxnard',
+    34.17,
+    -119.1018,
+  ]),
+  nightDesk: defineProduction('Night Desk', 'Copperline Television', MARQUEE_PAYROLL, [
+    'Stage 14, Burbank',
+    34.1536,
+    -118.3371,
+  ]),
+  paperMoons: defineProduction('Paper Moons', 'Foxglove Films', BACKLOT_PAY, [
+    'Old Pasadena',
+    34.1458,
+    -118.1505,
+  ]),
+  theLongTake: defineProduction('The Long Take', 'Ironwood Studios', MARQUEE_PAYROLL, [
+    'Palmdale',
+    34.5794,
+    -118.1165,
+  ]),
+  glassHarbor: defineProduction('Glass Harbor', 'Northlight Features', SLATE_LEDGER, [
+    'San Pedro',
+    33.7361,
+    -118.2922,
+  ]),
+  secondShift: defineProduction('Second Shift', 'Copperline Television', SLATE_LEDGER, [
+    'Culver City',
+    34.0211,
+    -118.3965,
+  ]),
+  canyonCounty: defineProduction('Canyon County', 'Ironwood Studios', BACKLOT_PAY, [
+    'Santa Clarita',
+    34.3917,
+    -118.5426,
+  ]),
+  cafeNino: defineProduction('Café Niño', 'Foxglove Films', BACKLOT_PAY, [
+    'Boyle Heights',
+    34.0339,
+    -118.2044,
+  ]),
+  crosstownLocal: defineProduction('Crosstown Local', 'Brownstone Media', SLATE_LEDGER, [
+    'Astoria, Queens',
+    40.7644,
+    -73.9235,
+  ]),
+};
