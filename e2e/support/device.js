@@ -1,0 +1,61 @@
+import { DEVICE_STORAGE_KEY } from '../../dev/fakes/deviceStore';
+import { SESSION_KEY } from '../../src/sync/createSessionManager';
+
+const DEVELOPER_PANEL_SHORTCUT = 'Control+Shift+Period';
+
+/**
+ * Sets the API's URL and the initial state of the fake device. Call it before the first navigation.
+ * @param {object} [options.account] Signs this account in.
+ * @param {object} [options.deviceState] Fields of dev/fakes/deviceStore.js.
+ */
+export async function initializeDevice(context, { account, deviceState }) {
+  const secureItems = account
+    ? { [SESSION_KEY]: JSON.stringify(await account.createSession()) }
+    : {};
+  const value = JSON.stringify({ state: { ...deviceState, secureItems }, version: 0 });
+  await context.addInitScript((apiUrl) => {
+    globalThis.CALLWRAP_API_URL = apiUrl;
+  }, process.env.E2E_API_URL);
+  await context.setStorageState({
+    cookies: [],
+    origins: [
+      { origin: process.env.E2E_APP_URL, localStorage: [{ name: DEVICE_STORAGE_KEY, value }] },
+    ],
+  });
+}
+
+/** Returns what the fakes recorded: `notifications`, `calendarEvents`, `openedLinks` and so on. */
+export function readDeviceState(page) {
+  return page.evaluate((key) => JSON.parse(localStorage.getItem(key)).state, DEVICE_STORAGE_KEY);
+}
+
+/** Cuts the device's network. As on a phone, the app itself still loads, so a reload works. */
+export async function goOffline(page) {
+  // `route.fetch` runs in Node, outside the browser's network emulation.
+  await page
+    .context()
+    .route(`${process.env.E2E_APP_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+  await page.context().setOffline(true);
+}
+
+export function goOnline(page) {
+  return page.context().setOffline(false);
+}
+
+/**
+ * Opens the date or time field named `label` and confirms `value`.
+ * @param {string} value `YYYY-MM-DD` or `HH:mm`.
+ */
+export async function pickDateTime(page, label, value) {
+  await page.getByRole('button', { name: new RegExp(`^${label}, `) }).click();
+  const input = page.getByLabel(label, { exact: true });
+  const dialog = page.getByRole('dialog').filter({ has: input });
+  await dialog.locator(input).fill(value);
+  await dialog.getByRole('button', { name: 'Done' }).click();
+}
+
+export function openDeveloperPanel(page) {
+  return page.keyboard.press(DEVELOPER_PANEL_SHORTCUT);
+}
