@@ -36,12 +36,12 @@ export function getWrapClockMinute(shoot) {
  */
 export function listMealIntervals({ callTime, mealBreaks }) {
   return mealBreaks
-    .map((mealBreak, index) => ({
-      mealBreak,
-      index,
-      startMinute: countClockMinutes(callTime, mealBreak.start),
-      endMinute: mealBreak.end === null ? null : countClockMinutes(callTime, mealBreak.end),
-    }))
+    .map((mealBreak, index) => {
+      const { start, end } = mealBreak;
+      const startMinute = countClockMinutes(callTime, start);
+      const endMinute = end === null ? null : startMinute + countClockMinutes(start, end);
+      return { mealBreak, index, startMinute, endMinute };
+    })
     .sort((first, second) => first.startMinute - second.startMinute);
 }
 
@@ -51,4 +51,12 @@ export function createElapsedMinuteConverter(shoot) {
   if (!isNearOffsetChange(shoot.date, shoot.timeZone)) return (clockMinute) => clockMinute;
   const callTimestamp = getCallTimestamp(shoot);
   return (clockMinute) => (getShootTimestamp(shoot, clockMinute) - callTimestamp) / MS_PER_MINUTE;
+}
+
+/** Returns the `checkInAt` for an edited check-in time: its occurrence nearest to call. */
+export function getCheckInInstant(shoot, clockTime) {
+  const minutesAfterCall = countClockMinutes(shoot.callTime, clockTime);
+  const minutesBeforeCall = countClockMinutes(clockTime, shoot.callTime);
+  const clockMinute = minutesBeforeCall < minutesAfterCall ? -minutesBeforeCall : minutesAfterCall;
+  return new Date(getShootTimestamp(shoot, clockMinute)).toISOString();
 }

@@ -9,25 +9,34 @@ const MIN_SHOOT_DATE = '2000-01-01';
 const MAX_SHOOT_DATE = '2099-12-31';
 
 function findWrapErrors(wrapMinute) {
-  if (wrapMinute === null || wrapMinute > 0) return [];
-  return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
+  if (wrapMinute === null) return [];
+  if (wrapMinute <= 0) return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
+  if (wrapMinute > MINUTES_PER_DAY) return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
+  return [];
 }
 
-function findMealErrors({ index, startMinute, endMinute }, earlierMeals, wrapMinute) {
-  const buildErrors = (field, code) => [{ path: ['mealBreaks', index, field], code }];
-  const isOpen = endMinute === null;
-  if (wrapMinute !== null) {
-    if (startMinute >= wrapMinute) return buildErrors('start', 'meal_outside_shoot');
-    if (isOpen) return buildErrors('end', 'meal_end_required');
-  }
-  if (!isOpen && endMinute <= startMinute) return buildErrors('end', 'meal_end_not_after_start');
-  if (wrapMinute !== null && endMinute > wrapMinute)
-    return buildErrors('end', 'meal_outside_shoot');
-  const hasOverlap = earlierMeals.some((earlierMeal) =>
-    earlierMeal.endMinute === null
-      ? isOpen || earlierMeal.startMinute === startMinute
-      : earlierMeal.endMinute > startMinute,
+/** An open meal may precede planned meals, but not another open one. */
+function isOverlapping(earlierMeal, meal) {
+  if (earlierMeal.endMinute !== null) return earlierMeal.endMinute > meal.startMinute;
+  return meal.endMinute === null || meal.startMinute === earlierMeal.startMinute;
+}
+
+function isReversed({ mealBreak, startMinute, endMinute }) {
+  if (endMinute === null) return false;
+  return (
+    endMinute === startMinute || (endMinute > MINUTES_PER_DAY && mealBreak.end < mealBreak.start)
   );
+}
+
+function findMealErrors(meal, earlierMeals, wrapMinute) {
+  const buildErrors = (field, code) => [{ path: ['mealBreaks', meal.index, field], code }];
+  const lastMinute = wrapMinute ?? MINUTES_PER_DAY;
+  const isOpen = meal.endMinute === null;
+  if (meal.startMinute >= lastMinute) return buildErrors('start', 'meal_outside_shoot');
+  if (isOpen && wrapMinute !== null) return buildErrors('end', 'meal_end_required');
+  if (isReversed(meal)) return buildErrors('end', 'meal_end_not_after_start');
+  if (!isOpen && meal.endMinute > lastMinute) return buildErrors('end', 'meal_outside_shoot');
+  const hasOverlap = earlierMeals.some((earlierMeal) => isOverlapping(earlierMeal, meal));
   return hasOverlap ? buildErrors('start', 'meals_overlap') : [];
 }
 
@@ -74,9 +83,6 @@ export function validateShootTimes(shoot) {
     return [{ path: ['mealBreaks'], code: 'too_many_meals' }];
   }
   const wrapMinute = shoot.wrapTime === null ? null : getWrapClockMinute(shoot);
-  if (wrapMinute !== null && wrapMinute > MINUTES_PER_DAY) {
-    return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
-  }
   const meals = listMealIntervals(shoot);
   const orderErrors = findOrderErrors(wrapMinute, meals);
   return orderErrors.length > 0 ? orderErrors : findSkippedTimeErrors(shoot, wrapMinute, meals);
