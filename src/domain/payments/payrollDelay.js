@@ -12,10 +12,10 @@ const MAX_DELAY_DAYS = 365;
 /**
  * Returns a Map, for `getPayrollDelay`, of the median days from shoot to payment of each payroll
  * company with at least three paid checks.
- * @param {{ shoot, production, payment }[]} entries
+ * @param {{ shoot, production, payment }[]} rows
  */
-export function calculatePayrollDelays(entries) {
-  const samples = entries.filter(
+export function calculatePayrollDelays(rows) {
+  const samples = rows.filter(
     ({ production, payment }) => isPaid(payment) && production.payrollCompany,
   );
   const samplesByCompany = groupBy(samples, ({ production }) =>

@@ -1,0 +1,27 @@
+// Each function returns a comparison key, which is '' for a blank or null value.
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { normalizeText, removeInvisibleCharacters } from '../text';
+
+const DEFAULT_REGION_CODE = 'US';
+
+/** `regionCode` is the country of a number with no calling code. The extension is in the key. */
+export function getPhoneKey(phone, regionCode) {
+  const text = normalizeText(phone);
+  const phoneNumber = parsePhoneNumberFromString(text, regionCode ?? DEFAULT_REGION_CODE);
+  if (!phoneNumber) return text.replace(/\D/g, '');
+  return `${phoneNumber.number};${phoneNumber.ext ?? ''}`;
+}
+
+/** Ignores case and spacing but not accents, which distinguish email addresses. */
+export function getCaselessKey(text) {
+  return removeInvisibleCharacters(text ?? '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\s/g, '');
+}
+
+/** Ignores case, spacing and accents. */
+export function getNameKey(name) {
+  return normalizeText(name).replace(/ /g, '');
+}

@@ -1,0 +1,68 @@
+import { getCaselessKey, getPhoneKey } from './contactKeys';
+
+const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];
+const MAX_NOTES_LENGTH = 2000;
+const PHONE_FORMATTING_PATTERN = /[\d\s()+.,-]|ext|x/gi;
+
+function isBlank(value) {
+  return getCaselessKey(value) === '';
+}
+
+function getComparisonKey(field, value, regionCode) {
+  if (field !== 'phone') return getCaselessKey(value);
+  // Words beside a number ("after 6") are a value too.
+  return (
+    getPhoneKey(value, regionCode) + getCaselessKey(value.replace(PHONE_FORMATTING_PATTERN, ''))
+  );
+}
+
+function mergeUnique(firstValues, secondValues) {
+  return [...new Set([...firstValues, ...secondValues])];
+}
+
+/** Returns `{ field, targetValue, sourceValue }` where both contacts have different values. */
+export function listMergeConflicts(target, source, regionCode) {
+  return SINGLE_VALUE_FIELDS.map((field) => ({
+    field,
+    targetValue: target[field],
+    sourceValue: source[field],
+  }))
+    .filter(({ targetValue, sourceValue }) => !isBlank(targetValue) && !isBlank(sourceValue))
+    .filter(
+      ({ field, targetValue, sourceValue }) =>
+        getComparisonKey(field, targetValue, regionCode) !==
+        getComparisonKey(field, sourceValue, regionCode),
+    );
+}
+
+/**
+ * Merges `source` into `target`, which keeps its id. Each value that loses a conflict is appended
+ * to the notes; the merge is refused, never truncated, when they would not fit.
+ * @param {Object<string, 'target' | 'source'>} options.choices By field; 'target' by default.
+ * @param {(field: string, value: string) => string} options.formatNote Words an unchosen value.
+ * @returns {{ contact: object } | { error: 'notes_too_long' }}
+ */
+export function mergeContacts(target, source, { choices = {}, formatNote, regionCode }) {
+  const contact = {
+    ...target,
+    productionIds: mergeUnique(target.productionIds, source.productionIds),
+    distinctContactIds: mergeUnique(target.distinctContactIds, source.distinctContactIds).filter(
+      (id) => id !== target.id && id !== source.id,
+    ),
+  };
+  for (const field of SINGLE_VALUE_FIELDS) {
+    if (isBlank(target[field])) contact[field] = source[field];
+  }
+  const noteLines = mergeUnique([target.notes.trim()], [source.notes.trim()]).filter(Boolean);
+  for (const { field, targetValue, sourceValue } of listMergeConflicts(
+    target,
+    source,
+    regionCode,
+  )) {
+    const isSourceChosen = choices[field] === 'source';
+    contact[field] = isSourceChosen ? sourceValue : targetValue;
+    noteLines.push(formatNote(field, isSourceChosen ? targetValue : sourceValue));
+  }
+  contact.notes = noteLines.join('\n');
+  return contact.notes.length > MAX_NOTES_LENGTH ? { error: 'notes_too_long' } : { contact };
+}
