@@ -8,6 +8,7 @@ export const fontFamilies = {
 export const typography = {
   keyAmount: { fontFamily: fontFamilies.display, fontSize: 36, lineHeight: 42, letterSpacing: -1 },
   screenTitle: { fontFamily: fontFamilies.display, fontSize: 24, lineHeight: 30 },
+  sheetTitle: { fontFamily: fontFamilies.display, fontSize: 20, lineHeight: 26 },
   sectionTitle: { fontFamily: fontFamilies.display, fontSize: 17, lineHeight: 22 },
   amount: {
     fontFamily: fontFamilies.displaySemiBold,

@@ -1,0 +1,66 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useTheme } from '../context/ThemeContext';
+import { radius, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { background: 'primary', border: 'transparent', foreground: 'onPrimary' },
+  secondary: { background: 'surface', border: 'outline', foreground: 'onSurface' },
+  danger: { background: 'errorContainer', border: 'transparent', foreground: 'onErrorContainer' },
+  inverse: {
+    background: 'inverseContainer',
+    border: 'transparent',
+    foreground: 'onSurfaceInverse',
+  },
+};
+
+/** @param {{ variant?: keyof typeof VARIANT_COLORS }} props `inverse` is for the navy card. */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLoading = false,
+  isDisabled = false,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useTheme();
+  const { background, border, foreground } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isLoading ? <Icon name={icon} color={foreground} /> : null}
+      <AppText variant="bodyStrong" color={foreground} align="center" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

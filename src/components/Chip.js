@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../context/ThemeContext';
+import { radius, sizes, spacing, tones } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** A compact button. The touch target is taller than the visible shape. */
+export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
+  const { colors } = useTheme();
+  const { background, foreground } = tones[tone];
+  return (
+    <Touchable aria-label={label} style={styles.target} {...touchableProps}>
+      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+        {icon ? <Icon name={icon} size={sizes.iconSmall} color={foreground} /> : null}
+        <AppText variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  chip: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1 },
+});

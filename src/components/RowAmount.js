@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatMoney } from '../domain/money';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+
+/** The trailing amount of a `ListRow`, with an optional badge as its child. */
+export function RowAmount({ amountCents, color, children }) {
+  return (
+    <View style={styles.column}>
+      <AppText variant="amount" color={color}>
+        {formatMoney(amountCents)}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'flex-end', gap: spacing.xxs },
+});

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { formatClockTime, formatLongDate } from '../../domain/dateFormat';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { Field } from './Field';
+import { InputButton } from './InputButton';
+import { InputFrame } from './InputFrame';
+
+const MODES = {
+  date: { icon: 'calendar-outline', formatValue: formatLongDate },
+  time: { icon: 'time-outline', formatValue: formatClockTime },
+};
+
+/**
+ * Opens the platform's picker for the `YYYY-MM-DD` or `HH:mm` value at `name`, which may be null.
+ * @param {object} props
+ * @param {'date' | 'time'} props.mode
+ * @param {string} [props.initialPickerValue] Where the picker starts while the value is null.
+ */
+export function DateTimeField({
+  control,
+  name,
+  mode,
+  label,
+  hint,
+  initialPickerValue,
+  isClearable = false,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const { field, fieldState } = useController({ control, name });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { icon, formatValue } = MODES[mode];
+  const hasValue = field.value !== null;
+  const valueText = hasValue ? formatValue(field.value) : t('common.notSet');
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function changeValue(value) {
+    setIsPickerOpen(false);
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <InputFrame isFocused={isPickerOpen} hasError={fieldState.invalid}>
+        <Touchable
+          aria-label={t('common.labeledValue', { label, value: valueText })}
+          onPress={openPicker}
+          style={styles.button}
+        >
+          <Icon name={icon} color="onSurfaceVariant" />
+          <AppText color={hasValue ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
+            {valueText}
+          </AppText>
+        </Touchable>
+        {isClearable && hasValue && (
+          <InputButton
+            icon="close-circle"
+            label={t('common.clearField', { label })}
+            onPress={() => changeValue(null)}
+          />
+        )}
+      </InputFrame>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode={mode}
+          label={label}
+          value={field.value ?? initialPickerValue}
+          onConfirm={changeValue}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  value: { flexShrink: 1 },
+});

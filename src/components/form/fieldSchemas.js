@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { formatWholeDollars, MAX_AMOUNT_CENTS, parseMoney } from '../../domain/money';
+import { i18n } from '../../i18n';
+
+const MAX_TEXT_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+
+/**
+ * Creates the schema of a `TextField`. Its output is trimmed.
+ * @param {{ requiredMessage?: string, maxLength?: number }} [options] Without `requiredMessage`
+ *   the text may be empty.
+ */
+export function createTextSchema({ requiredMessage, maxLength = MAX_TEXT_LENGTH } = {}) {
+  const schema = z
+    .string()
+    .trim()
+    .max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));
+  return requiredMessage ? schema.min(1, requiredMessage) : schema;
+}
+
+/** Creates the schema of a `TextField` whose output is null when it is empty. */
+export function createNullableTextSchema(options) {
+  return createTextSchema(options).transform((text) => text || null);
+}
+
+/**
+ * Creates the schema of a `MoneyField`. Its output is cents.
+ * @param {{ requiredMessage?: string, allowsNegative?: boolean }} [options] Without
+ *   `requiredMessage` an empty field gives null.
+ */
+export function createMoneySchema({ requiredMessage, allowsNegative = false } = {}) {
+  return z
+    .string()
+    .trim()
+    .transform((text, context) => {
+      const cents = parseMoney(text);
+      const message = text === '' ? requiredMessage : findAmountError(cents, allowsNegative);
+      if (message) {
+        context.addIssue({ code: 'custom', message });
+        return z.NEVER;
+      }
+      return cents;
+    });
+}
+
+function findAmountError(cents, allowsNegative) {
+  if (cents === null) {
+    return i18n.t('common.validation.invalidAmount');
+  }
+  if (cents < 0 && !allowsNegative) {
+    return i18n.t('common.validation.negativeAmount');
+  }
+  if (Math.abs(cents) > MAX_AMOUNT_CENTS) {
+    return i18n.t('common.validation.amountTooLarge', {
+      maxAmount: formatWholeDollars(MAX_AMOUNT_CENTS),
+    });
+  }
+  return null;
+}

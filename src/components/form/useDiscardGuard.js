@@ -1,0 +1,28 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { useConfirmDiscard } from './useConfirmDiscard';
+
+/**
+ * Asks before any navigation removes a screen whose form has changes.
+ * @returns {(navigate: () => void) => void} Runs a navigation without asking, for use after a save.
+ */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const [exit, setExit] = useState(null);
+
+  usePreventRemove(hasChanges && exit === null, async ({ data }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // The navigation waits for the render that turns the guard off.
+  useEffect(() => {
+    exit?.navigate();
+  }, [exit]);
+
+  return (navigate) => setExit({ navigate });
+}

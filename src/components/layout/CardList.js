@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../context/ThemeContext';
+import { radius, spacing } from '../../theme';
+import { Divider } from '../Divider';
+import { SectionHeader } from '../SectionHeader';
+import { useContentPadding } from './useContentPadding';
+import { useRefreshControl } from './useRefreshControl';
+
+// By default FlashList holds the visible row in position, which hides rows added above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+/**
+ * A virtualized list in which each section looks like a `RowGroup`.
+ * @param {object} props
+ * @param {{ key: string, title?: string, caption?: string, items: object[] }[]} props.sections
+ *   A section without items is omitted.
+ * @param {React.ReactNode} [props.header] Scrolls with the rows.
+ * @param {React.ReactElement} [props.emptyState] Shown when no section has items.
+ */
+export function CardList({ sections, getItemKey, renderItem, header, emptyState, onRefresh }) {
+  const contentPadding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function renderCell({ item: { type, section, index } }) {
+    if (type === 'header') {
+      return <SectionHeader title={section.title} caption={section.caption} />;
+    }
+    return (
+      <CardCell isFirst={index === 0} isLast={index === section.items.length - 1}>
+        {renderItem(section.items[index])}
+      </CardCell>
+    );
+  }
+
+  function getCellKey({ type, section, index }) {
+    return type === 'header' ? section.key : getItemKey(section.items[index]);
+  }
+
+  return (
+    <FlashList
+      data={sections.flatMap(listSectionCells)}
+      renderItem={renderCell}
+      keyExtractor={getCellKey}
+      getItemType={(cell) => cell.type}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+function listSectionCells(section) {
+  const rowCells = section.items.map((item, index) => ({ type: 'row', section, index }));
+  return section.title && rowCells.length > 0
+    ? [{ type: 'header', section }, ...rowCells]
+    : rowCells;
+}
+
+function CardCell({ isFirst, isLast, children }) {
+  const { colors } = useTheme();
+  const themeStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <View style={[styles.cell, themeStyle, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  cell: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastCell: {
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useIsWide } from './useIsWide';
+import { spacing } from '../../theme';
+
+/** Stacks `first` above `second` on a phone, and puts them side by side on a wide window. */
+export function Columns({ first, second }) {
+  const isWide = useIsWide();
+  const columnStyle = [styles.stack, isWide && styles.wideColumn];
+  return (
+    <View style={isWide ? styles.wideRow : styles.stack}>
+      <View style={columnStyle}>{first}</View>
+      <View style={columnStyle}>{second}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  wideRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
+  wideColumn: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+import { ScreenHeader } from './ScreenHeader';
+import { TabHeader } from './TabHeader';
+import { useIsWide } from './useIsWide';
+
+/** The header of a screen that is pushed from Home on a phone and is top-level in the sidebar. */
+export function DestinationHeader({ title, action }) {
+  const Header = useIsWide() ? TabHeader : ScreenHeader;
+  return <Header title={title} action={action} />;
+}

@@ -1,0 +1,53 @@
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { goBack } from './goBack';
+import { DetailPaneContext } from './SplitView';
+
+/**
+ * A centered title between a round back button and an optional `action`. A modal screen gets a
+ * close button instead, and the detail pane of a `SplitView` gets neither.
+ */
+export function ScreenHeader({ title, subtitle, action, isModal = false, onBack = goBack }) {
+  const { t } = useTranslation();
+  const isDetailPane = use(DetailPaneContext);
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {!isDetailPane && (
+          <IconButton
+            icon={isModal ? 'close' : 'arrow-back'}
+            label={isModal ? t('common.close') : t('common.back')}
+            onPress={() => onBack()}
+          />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  side: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

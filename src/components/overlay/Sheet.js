@@ -1,0 +1,114 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../context/ThemeContext';
+import { radius, sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { InsideSheetContext } from './SheetContext';
+import { useSheetLifecycle } from './useSheetLifecycle';
+
+const FADE_DURATION_MS = 150;
+
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
+ * Its children render in the screen's `OverlayHost` one commit later, so a text input's state
+ * must live inside the sheet, as it does in the form fields.
+ * @param {{ isDraggable?: boolean }} props Pass false when `onClose` may leave the sheet open.
+ */
+export function Sheet({ title, subtitle, isDraggable = true, onClose, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isCovered } = useSheetLifecycle(onClose);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal={!isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <View style={styles.frame}>
+          <BottomSheet
+            // An accessible container would hide the sheet's content from screen readers.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            topInset={insets.top + spacing.lg}
+            enablePanDownToClose={isDraggable}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                <View style={styles.header}>
+                  <View style={styles.titles}>
+                    <AppText role="heading" variant="sheetTitle">
+                      {title}
+                    </AppText>
+                    {subtitle ? (
+                      <AppText variant="caption" color="onSurfaceVariant">
+                        {subtitle}
+                      </AppText>
+                    ) : null}
+                  </View>
+                  <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+                </View>
+                <InsideSheetContext value>{children}</InsideSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+function SheetBackground({ style }) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: {
+    width: 40,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radius.full,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  header: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+});

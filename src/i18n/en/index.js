@@ -1,0 +1,17 @@
+export { auth } from './auth';
+export { budget } from './budget';
+export { common } from './common';
+export { contacts } from './contacts';
+export { files } from './files';
+export { forecast } from './forecast';
+export { home } from './home';
+export { navigation } from './navigation';
+export { pay } from './pay';
+export { payClock } from './payClock';
+export { payments } from './payments';
+export { profile } from './profile';
+export { services } from './services';
+export { shoots } from './shoots';
+export { subscription } from './subscription';
+export { toolkit } from './toolkit';
+export { zone } from './zone';

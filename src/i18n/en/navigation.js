@@ -1,0 +1,31 @@
+export const navigation = {
+  label: 'Main',
+  addShoot: 'Add shoot',
+  destinations: {
+    home: 'Home',
+    shoots: 'Shoots',
+    payments: 'Payments',
+    forecast: 'Forecast',
+    budget: 'Budget',
+    contacts: 'Contacts',
+    files: 'Files',
+    profile: 'Profile',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this device.',
+    action: 'Try again',
+  },
+  notFound: {
+    title: 'Nothing here',
+    message: 'It may have been deleted, here or on another device.',
+    action: 'Go to Home',
+  },
+  firstSync: {
+    title: 'Getting your account ready',
+    message: 'After this, Callwrap works without signal.',
+    progressLabel: 'Download progress',
+    errorTitle: 'Can’t reach Callwrap',
+    errorMessage: 'This device needs a connection once to load your shoots and pay rules.',
+  },
+};
