@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppStack } from './AppStack';
+import { FirstSyncScreen } from './FirstSyncScreen';
+import { Sidebar } from './Sidebar';
+import { useIsWide } from '../../components/layout/useIsWide';
+import { useStore } from '../../hooks/useStore';
+import { selectIsReady } from '../../store/selectors';
+
+/** Frames every signed-in screen. They render only once the profile and the rates are stored. */
+export function AccountLayout() {
+  const isReady = useStore(selectIsReady);
+  const isWide = useIsWide();
+  if (!isReady) {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <View style={styles.row}>
+      {isWide && <Sidebar />}
+      <View style={styles.stack}>
+        <AppStack />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  stack: { flex: 1 },
+});

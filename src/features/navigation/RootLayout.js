@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { useAppFonts } from './useAppFonts';
+import { useSession } from '../../hooks/useSession';
+
+export function RootLayout() {
+  const status = useSession((session) => session.status);
+  const areFontsSettled = useAppFonts();
+  const isReady = areFontsSettled && status !== 'loading';
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={status === 'signed_in'}>
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'signed_in'}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+import { router, usePathname } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AddShootButton } from './AddShootButton';
+import { ADD_SHOOT_HREF, DESTINATIONS } from './destinations';
+import { NavigationItem } from './NavigationItem';
+import { AppLogo } from '../../components/AppLogo';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { useTheme } from '../../context/ThemeContext';
+import { radius, sizes, spacing } from '../../theme';
+
+// Below this window width the sidebar is a narrow rail, which leaves room for list and detail.
+const EXPANDED_BREAKPOINT = 1000;
+
+export function Sidebar() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const isExpanded = useWindowDimensions().width >= EXPANDED_BREAKPOINT;
+  const frameStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+  };
+
+  return (
+    <View role="navigation" style={[styles.frame, frameStyle]}>
+      <ScrollView contentContainerStyle={[styles.content, isExpanded && styles.expandedContent]}>
+        <View style={styles.brand}>
+          <AppLogo size={sizes.touchTarget} />
+          {isExpanded && (
+            <AppText variant="sheetTitle" maxFontSizeMultiplier={1} style={styles.name}>
+              {t('common.appName')}
+            </AppText>
+          )}
+        </View>
+        {isExpanded ? (
+          <Button
+            icon="add"
+            label={t('navigation.addShoot')}
+            onPress={() => router.navigate(ADD_SHOOT_HREF)}
+          />
+        ) : (
+          <AddShootButton />
+        )}
+        <View role="tablist" aria-label={t('navigation.label')} style={styles.items}>
+          {Object.values(DESTINATIONS).map((destination) => {
+            const isSelected = destination.href === pathname;
+            return (
+              <NavigationItem
+                key={destination.id}
+                destination={destination}
+                isSelected={isSelected}
+                isHorizontal={isExpanded}
+                onPress={() => openDestination(destination)}
+                style={[styles.item, isSelected && { backgroundColor: colors.primaryContainer }]}
+              />
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+function openDestination({ href, isTab }) {
+  if (isTab && router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href, { dangerouslySingular: !isTab });
+  }
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRightWidth: 1 },
+  content: {
+    width: 88,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  expandedContent: { width: 208, paddingHorizontal: spacing.lg },
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  name: { flex: 1 },
+  items: { gap: spacing.xs },
+  item: { borderRadius: radius.control },
+});

@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from './TabBar';
+import { useIsWide } from '../../components/layout/useIsWide';
+
+export function TabsLayout() {
+  const isWide = useIsWide();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => (isWide ? null : <TabBar {...tabBarProps} />)}
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="shoots" />
+      <Tabs.Screen name="payments" />
+      <Tabs.Screen name="profile" />
+    </Tabs>
+  );
+}

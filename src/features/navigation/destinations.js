@@ -1,0 +1,13 @@
+/** The top-level screens. `icon` names the filled glyph, which also has an `-outline` form. */
+export const DESTINATIONS = {
+  home: { id: 'home', href: '/', icon: 'home', isTab: true },
+  shoots: { id: 'shoots', href: '/shoots', icon: 'film', isTab: true },
+  payments: { id: 'payments', href: '/payments', icon: 'wallet', isTab: true },
+  forecast: { id: 'forecast', href: '/forecast', icon: 'bar-chart', isTab: false },
+  budget: { id: 'budget', href: '/budget', icon: 'pie-chart', isTab: false },
+  contacts: { id: 'contacts', href: '/contacts', icon: 'people', isTab: false },
+  files: { id: 'files', href: '/files', icon: 'folder', isTab: false },
+  profile: { id: 'profile', href: '/profile', icon: 'person', isTab: true },
+};
+
+export const ADD_SHOOT_HREF = '/shoot/new';
