@@ -5,7 +5,10 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/**/*.test.js'],
     testPathIgnorePatterns: ['<rootDir>/tests/integration/'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup.js',
+      '<rootDir>/tests/support/failOnConsole.js',
+    ],
   };
 }
 
