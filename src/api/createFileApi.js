@@ -27,6 +27,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
       if (status >= HttpStatusCode.MultipleChoices) {
         throw new ApiError({ code: parseJson(body)?.code, status });
       }
+      return parseJson(body);
     });
   }
 
@@ -44,16 +45,24 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
   }
 
   return {
-    uploadFile(fileId, options) {
+    async uploadFile(fileId, options) {
       const url = `${apiUrl}${FILES_PATH}`;
-      return sendTransfer((headers) =>
+      const result = await sendTransfer((headers) =>
         fileSystem.uploadFile({ ...options, url, headers, fields: { id: fileId } }),
       );
+      if (!result?.remoteUrl) {
+        throw new ApiError({ code: NETWORK_ERROR_CODE });
+      }
     },
     downloadFile(fileId, path) {
       const url = `${apiUrl}${buildRemoteUrl(fileId)}`;
       return checkFound(sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path })));
     },
+    isServerReachable: () =>
+      api.sendRequest({ url: '/health' }).then(
+        () => true,
+        (error) => error.status !== null,
+      ),
     deleteFile(fileId) {
       return checkFound(api.sendRequest({ method: 'delete', url: buildRemoteUrl(fileId) }));
     },

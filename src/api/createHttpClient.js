@@ -4,6 +4,14 @@ import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+function getResponseBody({ data }) {
+  // The API answers with JSON or nothing. A Wi-Fi login page must not pass for a confirmed backup.
+  if (typeof data === 'string' && data !== '') {
+    throw new ApiError({ code: NETWORK_ERROR_CODE });
+  }
+  return data;
+}
+
 function throwApiError(error) {
   const { response } = error;
   if (!response) {
@@ -20,6 +28,6 @@ function throwApiError(error) {
 /** Creates the axios instance. Requests resolve with the response body or reject with ApiError. */
 export function createHttpClient({ apiUrl, adapter }) {
   const http = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
-  http.interceptors.response.use((response) => response.data, throwApiError);
+  http.interceptors.response.use(getResponseBody, throwApiError);
   return http;
 }

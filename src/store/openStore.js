@@ -4,6 +4,7 @@ import { createSerialQueue } from './createSerialQueue';
 import { loadUserData } from './persistence';
 import { patchTable } from './state';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
+import { StorageWriteError } from './StorageWriteError';
 import { groupBy } from '../domain/collections';
 
 /**
@@ -54,7 +55,11 @@ export async function openStore(storage, userId) {
     if (pairs.length === 0) {
       return;
     }
-    await storage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+    try {
+      await storage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
 
     entryPairs.forEach(([key, entry]) => entriesByKey.set(key, entry));
     store.setState((state) => ({

@@ -106,7 +106,8 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
 
   async function restoreSession() {
     await closeSession();
-    const authSession = parseJson(await secureStorage.getItem(SESSION_KEY));
+    // A value that the keystore can no longer decrypt leads to sign-in, and the records stay.
+    const authSession = parseJson(await secureStorage.getItem(SESSION_KEY).catch(() => null));
     if (authSession?.account) {
       await openSession(authSession);
     } else {

@@ -39,6 +39,11 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
     areRatesStale = false;
   }
 
+  async function reuploadFiles() {
+    await actions.requeueLocalFiles();
+    uploadQueue.requestRun();
+  }
+
   async function runSync() {
     store.setState({ isSyncing: true });
     try {
@@ -46,7 +51,7 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
         shouldResendRejected = false;
         await requeueEntries(store, 'rejected');
       }
-      await syncRecords({ store, api });
+      await syncRecords({ store, api, onServerRestored: reuploadFiles });
       await store.commit(() => ({ metadata: { lastSyncedAt: new Date(getNow()).toISOString() } }));
       if (areRatesStale) {
         await refreshRates();

@@ -2,6 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import { createRetryingTask } from './createRetryingTask';
 import { locateFile } from './filePaths';
+import { NETWORK_ERROR_CODE } from '../api/ApiError';
 import { selectLocalFiles, selectWaitingFileIds } from '../store/selectors';
 import { patchTable } from '../store/state';
 
@@ -18,6 +19,13 @@ export function createUploadQueue({ store, actions, fileApi, fileSystem, getIsOn
     store.setState((state) => ({
       uploadProgress: patchTable(state.uploadProgress, [[fileId, progress]]),
     }));
+  }
+
+  // A phone reports a connection even when no data gets through. That is time offline too.
+  async function shouldCountAttempt(fileId, error) {
+    const isReachable =
+      error.code !== NETWORK_ERROR_CODE || (getIsOnline() && (await fileApi.isServerReachable()));
+    return isReachable && selectWaitingFileIds(store.getState()).includes(fileId);
   }
 
   function recordFailedAttempt(fileId, error) {
@@ -46,7 +54,7 @@ export function createUploadQueue({ store, actions, fileApi, fileSystem, getIsOn
       });
       await actions.updateLocalFile(fileId, { uploadState: 'done', errorCode: null });
     } catch (error) {
-      if (getIsOnline() && !abortController.signal.aborted) {
+      if (!abortController.signal.aborted && (await shouldCountAttempt(fileId, error))) {
         await recordFailedAttempt(fileId, error);
       }
       throw error;

@@ -34,7 +34,7 @@ export function requeueEntries(store, syncStatus) {
 }
 
 /** Pushes the pending records, then pulls the server's changes. */
-export async function syncRecords({ store, api }) {
+export async function syncRecords({ store, api, onServerRestored }) {
   await pushRecords({ store, api });
   try {
     await pullRecords({ store, api });
@@ -44,6 +44,7 @@ export async function syncRecords({ store, api }) {
     }
     // The database was restored from a backup and may lack records that it once confirmed.
     await requeueEntries(store, 'synced');
+    await onServerRestored();
     await updateCursor(store, { revision: 0, syncEpoch: null });
     await pushRecords({ store, api });
     await pullRecords({ store, api });

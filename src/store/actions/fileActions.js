@@ -1,4 +1,5 @@
 import { buildRemoteUrl } from '../../api/createFileApi';
+import { selectLocalFiles } from '../selectors';
 import { PENDING_FILE } from '../state';
 
 // Screens use the file operations of `useSync()`, which also copy and transfer the file itself.
@@ -20,6 +21,12 @@ export function queueProfilePhoto(transaction, fileId) {
 }
 
 export function updateLocalFile(transaction, fileId, changes) {
-  const localFile = transaction.state.deviceValues.files?.[fileId];
+  const localFile = selectLocalFiles(transaction.state)[fileId];
   transaction.setDeviceValue('files', fileId, { ...PENDING_FILE, ...localFile, ...changes });
+}
+
+export function requeueLocalFiles(transaction) {
+  for (const fileId of Object.keys(selectLocalFiles(transaction.state))) {
+    updateLocalFile(transaction, fileId, PENDING_FILE);
+  }
 }

@@ -1,0 +1,82 @@
+import { createClientWithShoot, PAYCHECK, SHOOT } from './createClientWithShoot';
+import { migrateStorage } from '../../src/store/migrations';
+import { selectIsReady, selectPendingEntries, selectUploadState } from '../../src/store/selectors';
+import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
+import { startTestClient, TEST_USER_ID } from '../support/createTestClient';
+import { createTestServices } from '../support/createTestServices';
+
+const SHOOT_KEY = buildRecordKey(TEST_USER_ID, 'shoots', SHOOT.id);
+
+async function loadState(services) {
+  return (await startTestClient(services)).store.getState();
+}
+
+async function createCorruptServices(key, text = '{"trunc') {
+  const { services } = await createClientWithShoot();
+  await services.storage.multiSet([[key, text]]);
+  return services;
+}
+
+describe('start-up', () => {
+  test('restores a pending edit', async () => {
+    const { actions, services } = await createClientWithShoot();
+    const record = await actions.updateShoot(SHOOT.id, { locationLabel: 'Stage 4' });
+
+    expect(selectPendingEntries(await loadState(services))).toMatchObject([{ record }]);
+  });
+
+  test.each(['{"trunc', 'null', '[]', '{"record":7}'])(
+    'skips a record stored as %s',
+    async (text) => {
+      const state = await loadState(await createCorruptServices(SHOOT_KEY, text));
+
+      expect(state.shoots).toEqual({});
+      expect(state.paychecks).toEqual({ [SHOOT.id]: PAYCHECK });
+    },
+  );
+
+  test('keeps the cursor rewound across launches after a corrupt record', async () => {
+    const services = await createCorruptServices(SHOOT_KEY);
+    await loadState(services);
+
+    expect((await loadState(services)).cursor.revision).toBe(0);
+  });
+
+  test('succeeds with a corrupt record on a full device', async () => {
+    const services = await createCorruptServices(SHOOT_KEY);
+    jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('disk is full'));
+
+    expect(selectIsReady(await loadState(services))).toBe(true);
+  });
+
+  test.each([
+    { name: 'rates', key: buildMetadataKey(TEST_USER_ID, 'rates'), isReady: false },
+    {
+      name: 'profile',
+      key: buildRecordKey(TEST_USER_ID, 'profiles', TEST_USER_ID),
+      isReady: false,
+    },
+    { name: 'cursor', key: buildMetadataKey(TEST_USER_ID, 'cursor'), isReady: true },
+  ])('reports isReady $isReady for corrupt $name', async ({ key, isReady }) => {
+    expect(selectIsReady(await loadState(await createCorruptServices(key)))).toBe(isReady);
+  });
+
+  test('queues a file again whose upload state is corrupt', async () => {
+    const key = buildDeviceValueKey(TEST_USER_ID, 'files', 'file-1');
+
+    const state = await loadState(await createCorruptServices(key));
+
+    expect(selectUploadState(state, 'file-1')).toBe('pending');
+  });
+});
+
+test('migrateStorage runs each migration once', async () => {
+  const { storage } = createTestServices();
+  const [firstMigration, secondMigration] = [jest.fn(), jest.fn()];
+  await migrateStorage(storage, TEST_USER_ID, [firstMigration]);
+
+  await migrateStorage(storage, TEST_USER_ID, [firstMigration, secondMigration]);
+
+  expect(firstMigration).toHaveBeenCalledTimes(1);
+  expect(secondMigration).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,47 @@
+import { buildAccount, createTestClient } from '../support/createTestClient';
+import { createTestServices } from '../support/createTestServices';
+import { RATES } from '../support/rates';
+
+export function buildPullPage(overrides) {
+  return {
+    records: {},
+    cursor: 1,
+    hasMore: false,
+    revision: 1,
+    syncEpoch: 'epoch-1',
+    ...overrides,
+  };
+}
+
+/** Runs the promises that are ready. Requires fake timers. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Resolves with an idle client whose `routes`, `sockets` and `uploadFile` are Jest mocks. */
+export async function createOnlineClient(records) {
+  const routes = {
+    'GET /account': jest.fn(() => buildAccount()),
+    'GET /health': jest.fn(() => ({})),
+    'GET /rates': jest.fn(() => RATES),
+    'GET /sync': jest.fn(() => buildPullPage()),
+    'POST /sync': jest.fn(() => ({ revision: 1 })),
+  };
+  const sockets = [];
+  const services = createTestServices({
+    createWebSocket(url) {
+      sockets.push({ url, send: jest.fn(), close: jest.fn() });
+      return sockets.at(-1);
+    },
+  });
+  const uploadFile = jest
+    .spyOn(services.fileSystem, 'uploadFile')
+    .mockImplementation(async ({ fields }) => ({
+      status: 200,
+      body: JSON.stringify({ remoteUrl: `/files/${fields.id}` }),
+    }));
+  const client = await createTestClient({ records, routes, services, isOnline: true });
+  await flushPromises();
+  Object.values(routes).forEach((route) => route.mockClear());
+  return { ...client, routes, sockets, uploadFile };
+}
