@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from callwrap.files.schemas import MAX_FILE_BYTES
+from callwrap.files.schemas import MAX_FILE_BYTES, FileUrl
 from callwrap.schemas import Instant, RequiredText
-from callwrap.sync.records.base import FileUrl, Record, RecordRow
+from callwrap.sync.records.base import Record, RecordRow
 
 
 class AttachmentKind(StrEnum):

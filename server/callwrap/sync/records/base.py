@@ -15,12 +15,9 @@ from callwrap.schemas import ApiModel, Instant, Text
 MAX_NOTE_LENGTH = 2000
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
-FILE_URL_PREFIX = "/files/"
-UUID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 
 CalendarDate = Annotated[date, pydantic.Field(ge=MIN_DATE, le=MAX_DATE)]
 Note = Annotated[Text, pydantic.Field(max_length=MAX_NOTE_LENGTH)]
-FileUrl = Annotated[str, pydantic.Field(pattern=f"^{FILE_URL_PREFIX}{UUID_PATTERN}$")]
 TaxRatePct = Annotated[float, pydantic.Field(ge=0, le=100)]
 
 JsonObject = dict[str, Any]

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from callwrap.files.schemas import FileUrl
 from callwrap.rates.schemas import RoleType
 from callwrap.schemas import ApiModel, Latitude, Longitude, RateCents, ShortText
 from callwrap.sync.records.base import (
-    FileUrl,
     JsonObject,
     Record,
     RecordRow,

@@ -1,0 +1,44 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, SQLModel
+
+
+class UserSession(SQLModel, table=True):
+    __tablename__ = "sessions"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    refresh_token_hash: str = Field(unique=True)
+    previous_refresh_token_hash: str | None = Field(default=None, unique=True)
+    expires_at: datetime
+
+
+class ProviderIdentity(SQLModel, table=True):
+    __tablename__ = "provider_identities"
+
+    provider: str = Field(primary_key=True)
+    subject: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+
+
+class EmailCode(SQLModel, table=True):
+    __tablename__ = "email_codes"
+
+    purpose: str = Field(primary_key=True)
+    # The hash of the session id or reset token that requested the code.
+    requester_hash: str = Field(primary_key=True)
+    email: str
+    # Null for a password reset of an address without an account.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    code_hash: str
+    attempt_count: int
+    expires_at: datetime
+
+
+class RateLimitCounter(SQLModel, table=True):
+    __tablename__ = "rate_limit_counters"
+
+    key_hash: str = Field(primary_key=True)
+    request_count: int
+    expires_at: datetime

@@ -1,0 +1,169 @@
+import secrets
+
+from fastapi import APIRouter
+
+from callwrap.account.schemas import Account, AuthProvider
+from callwrap.account.service import build_account, lock_emails
+from callwrap.auth import email_accounts
+from callwrap.auth.codes import (
+    CodeBinding,
+    CodePurpose,
+    CodeSender,
+    bind_verification_code,
+    count_code_attempt,
+    send_verification_code,
+)
+from callwrap.auth.dependencies import AnyPrincipal, ClientCodeSender, ClientRateLimiter
+from callwrap.auth.provider_accounts import resolve_identity
+from callwrap.auth.rate_limits import SIGN_IN_LIMIT
+from callwrap.auth.schemas import (
+    AppleAuthRequest,
+    AuthSession,
+    ChangeEmailRequest,
+    EmailAuthMode,
+    EmailAuthRequest,
+    PasswordResetConfirmation,
+    PasswordResetRequest,
+    PasswordResetTicket,
+    ProviderAuthRequest,
+    RefreshTokenRequest,
+    TokenPair,
+    VerifyRequest,
+)
+from callwrap.auth.sessions import (
+    get_session_user,
+    revoke_session,
+    rotate_refresh_token,
+    start_session,
+)
+from callwrap.context import AppContext, Context
+from callwrap.errors import ApiError
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/email")
+def authenticate_with_email(
+    body: EmailAuthRequest,
+    rate_limiter: ClientRateLimiter,
+    code_sender: ClientCodeSender,
+    context: Context,
+) -> AuthSession:
+    with context.database.begin() as db:
+        rate_limiter.count_request(db, SIGN_IN_LIMIT, body.email)
+    with context.database.begin() as db:
+        if body.mode == EmailAuthMode.SIGN_UP:
+            user = email_accounts.register_user(db, body.email, body.password, body.referral_code)
+        else:
+            user = email_accounts.authenticate_password(db, body.email, body.password)
+        return start_session(db, user, context.settings.token_secret, code_sender)
+
+
+@router.post("/verify")
+def verify_email(
+    body: VerifyRequest, principal: AnyPrincipal, rate_limiter: ClientRateLimiter, context: Context
+) -> Account:
+    """The account's id changes if a provider identity joins an existing verified account."""
+    binding = bind_verification_code(body.email, principal.session_id)
+    with context.database.begin() as db:
+        count_code_attempt(db, binding, rate_limiter)
+    with context.database.begin() as db:
+        return build_account(db, email_accounts.confirm_email(db, principal, binding, body.code))
+
+
+@router.post("/verify/resend", status_code=204)
+def resend_code(principal: AnyPrincipal, code_sender: ClientCodeSender, context: Context) -> None:
+    with context.database.begin() as db:
+        lock_emails(db, principal.email)
+        user = get_session_user(db, principal.session_id)
+        if not user.email_verified:
+            send_verification_code(db, user, principal.session_id, code_sender)
+
+
+@router.post("/change-email")
+def change_email(
+    body: ChangeEmailRequest,
+    principal: AnyPrincipal,
+    rate_limiter: ClientRateLimiter,
+    code_sender: ClientCodeSender,
+    context: Context,
+) -> AuthSession:
+    with context.database.begin() as db:
+        rate_limiter.count_request(db, SIGN_IN_LIMIT)
+    with context.database.begin() as db:
+        user = email_accounts.replace_unverified_email(db, principal, body.email)
+        return start_session(db, user, context.settings.token_secret, code_sender)
+
+
+def authenticate_with_provider(
+    provider: AuthProvider,
+    body: ProviderAuthRequest,
+    code_sender: CodeSender,
+    context: AppContext,
+    nonce: str | None = None,
+    display_name: str | None = None,
+) -> AuthSession:
+    verify_token = context.identity_verifiers.get(provider)
+    if verify_token is None:
+        raise ApiError(400, "provider_not_configured", f"{provider} has no configured audience")
+    with context.database.begin() as db:
+        code_sender.rate_limiter.count_request(db, SIGN_IN_LIMIT)
+    identity = verify_token(body.identity_token, nonce)
+    identity.display_name = display_name or identity.display_name
+    with context.database.begin() as db:
+        user = resolve_identity(db, provider, identity, body.referral_code)
+        return start_session(db, user, context.settings.token_secret, code_sender)
+
+
+@router.post("/apple")
+def authenticate_with_apple(
+    body: AppleAuthRequest, code_sender: ClientCodeSender, context: Context
+) -> AuthSession:
+    return authenticate_with_provider(
+        AuthProvider.APPLE, body, code_sender, context, body.nonce, body.display_name
+    )
+
+
+@router.post("/google")
+def authenticate_with_google(
+    body: ProviderAuthRequest, code_sender: ClientCodeSender, context: Context
+) -> AuthSession:
+    return authenticate_with_provider(AuthProvider.GOOGLE, body, code_sender, context)
+
+
+@router.post("/password-reset")
+def request_password_reset(
+    body: PasswordResetRequest, code_sender: ClientCodeSender, context: Context
+) -> PasswordResetTicket:
+    reset_token = secrets.token_urlsafe()
+    binding = CodeBinding(CodePurpose.RESET_PASSWORD, body.email, reset_token)
+    with context.database.begin() as db:
+        email_accounts.send_reset_code(db, binding, code_sender)
+    return PasswordResetTicket(reset_token=reset_token)
+
+
+@router.post("/password-reset/confirm")
+def confirm_password_reset(
+    body: PasswordResetConfirmation,
+    rate_limiter: ClientRateLimiter,
+    code_sender: ClientCodeSender,
+    context: Context,
+) -> AuthSession:
+    binding = CodeBinding(CodePurpose.RESET_PASSWORD, body.email, body.reset_token)
+    with context.database.begin() as db:
+        count_code_attempt(db, binding, rate_limiter)
+    with context.database.begin() as db:
+        user = email_accounts.reset_password(db, binding, body.code, body.password)
+        return start_session(db, user, context.settings.token_secret, code_sender)
+
+
+@router.post("/refresh")
+def refresh_session(body: RefreshTokenRequest, context: Context) -> TokenPair:
+    with context.database.begin() as db:
+        return rotate_refresh_token(db, body.refresh_token, context.settings.token_secret)
+
+
+@router.post("/sign-out", status_code=204)
+def sign_out(body: RefreshTokenRequest, context: Context) -> None:
+    with context.database.begin() as db:
+        revoke_session(db, body.refresh_token)

@@ -1,0 +1,76 @@
+import logging
+import smtplib
+import ssl
+from collections import deque
+from collections.abc import Callable
+from dataclasses import dataclass, field
+from datetime import datetime
+from email.message import EmailMessage
+from email.utils import make_msgid
+
+from callwrap.clock import get_now
+from callwrap.config import Settings
+
+SMTP_TIMEOUT_SECONDS = 10
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class Mail:
+    recipient: str
+    subject: str
+    body: str = field(repr=False)
+    expires_at: datetime
+
+
+MailTransport = Callable[[Mail], None]
+
+
+def build_message(mail: Mail, sender: str) -> EmailMessage:
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = mail.recipient
+    message["Subject"] = mail.subject
+    message["Date"] = get_now()
+    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+    message.set_content(mail.body)
+    return message
+
+
+def connect_smtp(settings: Settings) -> smtplib.SMTP:
+    host, port = settings.smtp_host, settings.smtp_port
+    if settings.smtp_security == "tls":
+        tls_context = ssl.create_default_context()
+        return smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
+    return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+
+
+def send_smtp_mail(settings: Settings, mail: Mail) -> None:
+    with connect_smtp(settings) as connection:
+        if settings.smtp_security == "starttls":
+            connection.starttls(context=ssl.create_default_context())
+        if settings.smtp_username:
+            connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+        connection.send_message(build_message(mail, settings.mail_from), to_addrs=[mail.recipient])
+
+
+class Mailer:
+    """Sends mail and keeps failures for retry in memory only, since a body holds a plain code."""
+
+    def __init__(self, transport: MailTransport) -> None:
+        self._transport = transport
+        self._failed_mails: deque[Mail] = deque()
+
+    def send_mail(self, mail: Mail) -> None:
+        try:
+            self._transport(mail)
+        except OSError as error:
+            logger.warning("Mail delivery failed, retrying until %s: %r", mail.expires_at, error)
+            self._failed_mails.append(mail)
+
+    def retry_failed_mails(self) -> None:
+        for _ in range(len(self._failed_mails)):
+            mail = self._failed_mails.popleft()
+            if mail.expires_at > get_now():
+                self.send_mail(mail)

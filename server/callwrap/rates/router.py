@@ -1,0 +1,20 @@
+from fastapi import APIRouter, Depends
+from sqlmodel import select
+
+from callwrap.auth.dependencies import get_verified_principal
+from callwrap.context import Context
+from callwrap.rates.models import AdjustmentPresetRow, RateTableRow, ScaleRateRow, StudioZoneRow
+from callwrap.rates.schemas import Rates
+
+router = APIRouter(tags=["rates"])
+
+
+@router.get("/rates", dependencies=[Depends(get_verified_principal)])
+def get_rates(context: Context) -> Rates:
+    with context.database.begin() as db:
+        return Rates(
+            rate_table=db.exec(select(RateTableRow).order_by("contract_type", "role_type")).all(),
+            scale_rates=db.exec(select(ScaleRateRow).order_by("effective_date", "role_type")).all(),
+            adjustment_presets=db.exec(select(AdjustmentPresetRow).order_by("sort_index")).all(),
+            studio_zones=db.exec(select(StudioZoneRow).order_by("id", "contract_type")).all(),
+        )

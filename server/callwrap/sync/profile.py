@@ -1,0 +1,39 @@
+"""The server's own writes to a profile."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import Session
+
+from callwrap.clock import get_now
+from callwrap.schemas import MAX_SHORT_TEXT_LENGTH
+from callwrap.sync.push import apply_batch
+from callwrap.sync.records.profiles import DEFAULT_TAX_RATE_PCT, Profile, ProfileRow, Theme
+from callwrap.sync.schemas import RecordBatch
+
+
+def create_profile(db: Session, user_id: UUID) -> None:
+    profile = Profile(
+        id=user_id,
+        updated_at=get_now(),
+        deleted_at=None,
+        display_name="",
+        photo_url=None,
+        reel_url=None,
+        tax_rate_pct=DEFAULT_TAX_RATE_PCT,
+        theme=Theme.SYSTEM,
+        default_rates=[],
+        custom_studio_zone=None,
+    )
+    apply_batch(db, user_id, RecordBatch(profiles=[profile]))
+
+
+def fill_display_name(db: Session, user_id: UUID, display_name: str) -> None:
+    """Set `display_name`, unless it is blank or the profile already has a name."""
+    profile = Profile.model_validate(db.get_one(ProfileRow, (user_id, user_id)))
+    if profile.display_name or not display_name.strip():
+        return
+    profile.display_name = display_name.strip()[:MAX_SHORT_TEXT_LENGTH]
+    # The smallest increment, so that an edit that is pending on a device still wins.
+    profile.updated_at += timedelta(milliseconds=1)
+    apply_batch(db, user_id, RecordBatch(profiles=[profile]))

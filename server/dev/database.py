@@ -1,0 +1,66 @@
+"""Creates and migrates, or drops, the database in DATABASE_URL."""
+
+import argparse
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import sqlalchemy as sa
+from alembic import command
+from alembic.config import Config
+
+from callwrap.database import parse_database_url
+from dev.settings import SERVER_DIRECTORY, DevDatabaseSettings
+
+MAINTENANCE_DATABASE = "postgres"
+
+
+@contextmanager
+def connect_to_server(url: sa.URL) -> Iterator[sa.Connection]:
+    engine = sa.create_engine(
+        url.set(database=MAINTENANCE_DATABASE), isolation_level="AUTOCOMMIT", poolclass=sa.NullPool
+    )
+    with engine.connect() as connection:
+        yield connection
+
+
+def quote_database_name(connection: sa.Connection, url: sa.URL) -> str:
+    return connection.dialect.identifier_preparer.quote_identifier(url.database or "")
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def create_database(database_url: str) -> None:
+    """Create the database if it is missing, and apply every migration."""
+    url = parse_database_url(database_url)
+    with connect_to_server(url) as connection:
+        query = sa.text("SELECT true FROM pg_database WHERE datname = :name")
+        if not connection.scalar(query, {"name": url.database}):
+            name = quote_database_name(connection, url)
+            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+def drop_database(database_url: str) -> None:
+    url = parse_database_url(database_url)
+    with connect_to_server(url) as connection:
+        name = quote_database_name(connection, url)
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("action", choices=["create", "drop"])
+    action = parser.parse_args().action
+    run_action = create_database if action == "create" else drop_database
+    try:
+        run_action(DevDatabaseSettings().database_url)
+    except (sa.exc.DBAPIError, sa.exc.ArgumentError, ValueError) as error:
+        reason = str(error).splitlines()[0]
+        sys.exit(f"Cannot {action} the PostgreSQL database in DATABASE_URL: {reason}")
+
+
+if __name__ == "__main__":
+    main()
