@@ -1,4 +1,4 @@
-import { GoogleSignin, isSuccessResponse } from '@react-native-google-signin/google-signin';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
 
 /** Both platforms need `webClientId` to receive an identity token; iOS also needs `iosClientId`. */
@@ -22,7 +22,7 @@ export function createGoogleIdentity({ webClientId, iosClientId }) {
       // Otherwise Android reuses the previous account without showing the account chooser.
       await GoogleSignin.signOut();
       const response = await GoogleSignin.signIn();
-      return isSuccessResponse(response) ? { identityToken: response.data.idToken } : null;
+      return response.type === 'success' ? { identityToken: response.data.idToken } : null;
     },
   };
 }

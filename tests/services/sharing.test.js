@@ -1,0 +1,38 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { sharing } from '../../src/services/sharing';
+
+jest.mock('expo-sharing');
+
+async function shareCsv(name) {
+  await sharing.shareFile({ name, mimeType: 'text/csv', content: 'Café Niño,1750.00' });
+  const [uri] = shareAsync.mock.lastCall;
+  return new File(uri);
+}
+
+describe('sharing', () => {
+  test('shareFile shares a file with the given name and content', async () => {
+    const file = await shareCsv('pay-2027.csv');
+
+    expect(file.name).toBe('pay-2027.csv');
+    expect(await file.text()).toBe('Café Niño,1750.00');
+  });
+
+  test('shareFile deletes the previous export', async () => {
+    const previousFile = await shareCsv('pay-2026.csv');
+
+    await shareCsv('pay-2027.csv');
+
+    expect(previousFile.exists).toBe(false);
+  });
+
+  test('shareText opens the share sheet with the message', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+
+    await sharing.shareText('Use my code');
+
+    expect(Share.share).toHaveBeenCalledWith({ message: 'Use my code' });
+  });
+});
