@@ -1,4 +1,5 @@
 import { createDevServices } from './createDevServices';
+import { DeveloperPanel } from './panel/DeveloperPanel';
 import { registerApp } from '../src/registerApp';
 
-registerApp(createDevServices());
+registerApp(createDevServices(), { Overlay: DeveloperPanel });

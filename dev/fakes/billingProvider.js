@@ -39,6 +39,8 @@ export function createFakeBillingProvider({ apiUrl, createId }) {
         plan: plan.id,
         periodEnd: calculatePeriodEnd(plan, account.subscription),
       }),
+    failPayment: (account) => postEvent(account, { type: 'payment_failed' }),
+    cancelSubscription: (account) => postEvent(account, { type: 'subscription_canceled' }),
     expireSubscription: (account) =>
       postEvent(account, { type: 'subscription_expired', plan: account.subscription.plan }),
   };

@@ -43,6 +43,12 @@ export function createPersistedDeviceStore() {
     persist(createInitialState, {
       name: DEVICE_STORAGE_KEY,
       storage: createJSONStorage(() => localStorage),
+      // A test may store only some of the fields and permissions.
+      merge: (storedState, initialState) => ({
+        ...initialState,
+        ...storedState,
+        permissions: { ...initialState.permissions, ...storedState?.permissions },
+      }),
     }),
   );
 }
