@@ -3,8 +3,10 @@ const { version } = require('./package.json');
 const APP_ID = process.env.APP_ID || 'app.callwrap';
 const GOOGLE_IOS_CLIENT_ID = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
+// Expo cannot load ES modules from this file, so these repeat values of src/theme/colors.js.
 const AMBER = '#F59E0B';
 const DARK_BACKGROUND = '#07111F';
+const ACCENT_COLORS = { light: '#A8480A', dark: '#FBBF24' };
 
 // Expo's template and the libraries' manifests declare these, and the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -110,6 +112,7 @@ module.exports = {
       // Notifee ships its core library as a local Maven repository. The path starts at android/app.
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    ['./plugins/withAccentColor', ACCENT_COLORS],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     ['./plugins/withNotificationIcon', { icon: './assets/notification-icon.png' }],
     ...PERMISSION_PLUGINS,
