@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from './createSerialQueue';
 import { loadUserData } from './persistence';
+import { updateShootRows } from './shootRows';
 import { patchTable } from './state';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
 import { StorageWriteError } from './StorageWriteError';
@@ -14,16 +15,22 @@ import { groupBy } from '../domain/collections';
  * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
  */
 
-function patchCollections(state, entries) {
+function getLiveRecord({ record }) {
+  return record.deletedAt ? null : record;
+}
+
+function patchRecords(state, entries) {
+  // A change of syncStatus alone keeps the collection's identity, so no screen renders.
+  const changedEntries = entries.filter(
+    (entry) => getLiveRecord(entry) !== (state[entry.collection][entry.record.id] ?? null),
+  );
   const collections = {};
-  for (const [collection, group] of groupBy(entries, (entry) => entry.collection)) {
-    const pairs = group.map(({ record }) => [record.id, record.deletedAt ? null : record]);
-    // A change of syncStatus alone keeps the collection's identity, so no screen renders.
-    if (pairs.some(([id, record]) => (state[collection][id] ?? null) !== record)) {
-      collections[collection] = patchTable(state[collection], pairs);
-    }
+  for (const [collection, group] of groupBy(changedEntries, (entry) => entry.collection)) {
+    const pairs = group.map((entry) => [entry.record.id, getLiveRecord(entry)]);
+    collections[collection] = patchTable(state[collection], pairs);
   }
-  return collections;
+  const shootRows = updateShootRows(state, { ...state, ...collections }, changedEntries);
+  return { ...collections, shootRows };
 }
 
 function patchDeviceValues(state, deviceValues) {
@@ -63,7 +70,7 @@ export async function openStore(storage, userId) {
 
     entryPairs.forEach(([key, entry]) => entriesByKey.set(key, entry));
     store.setState((state) => ({
-      ...patchCollections(state, entries),
+      ...patchRecords(state, entries),
       ...metadata,
       deviceValues: patchDeviceValues(state, deviceValues),
       unsyncedEntries: patchTable(

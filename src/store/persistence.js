@@ -1,4 +1,5 @@
 import { migrateStorage } from './migrations';
+import { buildShootRows } from './shootRows';
 import { createEmptyState, PENDING_FILE } from './state';
 import { buildMetadataKey, listUserKeys, parseKey } from './storageKeys';
 import { parseJson } from '../api/parseJson';
@@ -81,6 +82,7 @@ export async function loadUserData(storage, userId) {
   if (corruptKeys.length > 0) {
     await discardCorruptValues(storage, userData.state, corruptKeys);
   }
+  userData.state.shootRows = buildShootRows(userData.state);
   return userData;
 }
 

@@ -15,10 +15,8 @@ export function savePaycheck(transaction, shootId, { shootChanges, payLines, exp
   const savedPaycheck = transaction.getRecord('paychecks', shootId);
   const keepsTaxRate = savedPaycheck && isPaid(state.paycheckPayments[shootId]);
   const { taxRatePct } = keepsTaxRate ? savedPaycheck : selectProfile(state);
-  const delayDays = selectDelayDays(
-    state,
-    transaction.getRecord('productions', shoot.productionId),
-  );
+  const production = transaction.getRecord('productions', shoot.productionId);
+  const delayDays = savedPaycheck ? undefined : selectDelayDays(state, production);
 
   const paycheck = calculatePaycheck(shoot, { taxRatePct, savedPaycheck, payLines, delayDays });
   const isDateEdited = expectedDate && expectedDate !== paycheck.expectedDate;

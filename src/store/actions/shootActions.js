@@ -66,8 +66,10 @@ export function saveShoot(transaction, { production: productionFields, ...fields
     productionId: production.id,
     payRules: resolvePayRules(transaction.state.rates, draft, savedShoot),
   });
-  if (paycheck && !isPaid(payment)) {
-    const delayDays = selectDelayDays(transaction.state, production);
+  if (paycheck) {
+    // The delay reads every paid check, and only a new date or production needs it.
+    const needsDelay = shoot.date !== savedShoot.date || production.id !== savedShoot.productionId;
+    const delayDays = needsDelay ? selectDelayDays(transaction.state, production) : undefined;
     transaction.saveRecord(
       'paychecks',
       recalculatePaycheck(paycheck, { shoot, savedShoot, payment, delayDays }),

@@ -6,3 +6,8 @@ import { createSelectorCreator, lruMemoize } from 'reselect';
  * per argument list are still cached for the current state object, and are released with it.
  */
 export const createSelector = createSelectorCreator({ memoize: lruMemoize });
+
+/** A `resultEqualityCheck` that keeps a list's identity while its items keep theirs. */
+export function hasSameItems(first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}

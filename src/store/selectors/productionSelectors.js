@@ -1,6 +1,4 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
-import { createSelector } from './createSelector';
+import { createSelector, hasSameItems } from './createSelector';
 import { selectShootRows } from './shootSelectors';
 import { isPaid } from '../../domain/payments/paycheckStatus';
 import { calculatePayrollDelays, getPayrollDelay } from '../../domain/payments/payrollDelay';
@@ -23,7 +21,7 @@ export function selectProductionByTitle(state, title) {
 const selectPaidRows = createSelector(
   [selectShootRows],
   (rows) => rows.filter((row) => isPaid(row.payment)),
-  { memoizeOptions: { resultEqualityCheck: shallow } },
+  { memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
 export const selectPayrollDelays = createSelector([selectPaidRows], calculatePayrollDelays);

@@ -1,0 +1,46 @@
+import { act } from '@testing-library/react-native';
+
+import { renderClientHook } from './renderClientHook';
+import { useStore } from '../../src/hooks/useStore';
+import { useSyncStatus } from '../../src/hooks/useSyncStatus';
+import { selectProfile, selectTheme } from '../../src/store/selectors';
+import { createTestClient } from '../support/createTestClient';
+
+describe('useStore', () => {
+  test('shows a saved change', async () => {
+    const client = await createTestClient();
+    const { result } = renderClientHook(() => useStore(selectTheme), client);
+
+    await act(() => client.actions.updateProfile({ theme: 'dark' }));
+
+    expect(result.current).toBe('dark');
+  });
+
+  test('selects the system theme while signed out', async () => {
+    const client = await createTestClient({ account: null });
+
+    const { result } = renderClientHook(() => useStore(selectTheme), client);
+
+    expect(result.current).toBe('system');
+  });
+
+  test('keeps the profile readable for a screen that is mounted during sign-out', async () => {
+    const client = await createTestClient();
+    const { result } = renderClientHook(() => useStore(selectProfile), client);
+
+    await act(() => client.auth.signOut());
+
+    expect(result.current.taxRatePct).toBe(25);
+  });
+});
+
+test('useSyncStatus counts the record and the file of an offline attachment', async () => {
+  const client = await createTestClient();
+  const { result } = renderClientHook(useSyncStatus, client);
+
+  await act(() =>
+    client.sync.attachFile(client.services.device.createPickedFile(), { kind: 'photo' }),
+  );
+
+  expect(result.current).toMatchObject({ pendingCount: 1, waitingFileIds: [expect.any(String)] });
+});
