@@ -1,1 +1,1 @@
-export const subscription = {};
+export const subscription = { seePlans: 'See Pro plans' };
