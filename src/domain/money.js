@@ -43,7 +43,8 @@ export function parseMoney(text) {
 
 /** Returns the signed number in a typed percentage or distance ("22,5 %"), or null. */
 export function parseDecimal(text) {
-  const parts = splitNumber(text);
+  // These values are below 1,000, so a comma is always the decimal separator.
+  const parts = splitNumber(text.replace(',', '.'));
   if (!parts || text.includes('$')) return null;
   const magnitude = Number(`${parts.integerDigits}.${parts.fractionDigits}`);
   return Number.isFinite(magnitude) ? applySign(magnitude, parts.isNegative) : null;

@@ -1,7 +1,9 @@
 import { removeInvisibleCharacters } from './text';
 
 const MAX_URL_LENGTH = 500;
-const WEB_SCHEME_PATTERN = /^https?:\/\//i;
+const WEB_PROTOCOLS = ['http:', 'https:'];
+// A colon before a digit starts a port.
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
 const DOMAIN_NAME_PATTERN = /^([^.,]+\.)+[^.,\d][^.,]+$/;
 
 function parseUrl(text) {
@@ -12,6 +14,11 @@ function parseUrl(text) {
   }
 }
 
+function isWebUrl({ protocol, hostname, username, password }) {
+  const hasCredentials = username !== '' || password !== '';
+  return WEB_PROTOCOLS.includes(protocol) && DOMAIN_NAME_PATTERN.test(hostname) && !hasCredentials;
+}
+
 /**
  * Returns an http or https URL for a typed link, with https as the default scheme. Blank text gives
  * a null `url`.
@@ -20,16 +27,7 @@ function parseUrl(text) {
 export function normalizeReelUrl(text) {
   const link = removeInvisibleCharacters(text).trim();
   if (link === '') return { url: null };
-  // Any other scheme then reads as a host without a dot, a bad port or credentials, and is refused.
-  const url = parseUrl(WEB_SCHEME_PATTERN.test(link) ? link : `https://${link}`);
-  if (
-    !url ||
-    /\s/.test(link) ||
-    url.username ||
-    url.password ||
-    !DOMAIN_NAME_PATTERN.test(url.hostname)
-  ) {
-    return { error: 'invalid_url' };
-  }
+  const url = parseUrl(SCHEME_PATTERN.test(link) ? link : `https://${link}`);
+  if (url === null || /\s/.test(link) || !isWebUrl(url)) return { error: 'invalid_url' };
   return url.href.length > MAX_URL_LENGTH ? { error: 'url_too_long' } : { url: url.href };
 }

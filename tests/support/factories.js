@@ -188,3 +188,15 @@ export function buildGoal(overrides) {
 export function buildBudgetCategory(overrides) {
   return buildRecord({ month: '2027-01', name: 'Rent', plannedCents: 180000 }, overrides);
 }
+
+/** Joins a shoot with its records. `paycheck` and `payment` are overrides, and null when omitted. */
+export function buildShootRow({ shoot, production, paycheck, payment } = {}) {
+  const productionRecord = buildProduction(production);
+  const shootRecord = buildShoot({ productionId: productionRecord.id, ...shoot });
+  return {
+    shoot: shootRecord,
+    production: productionRecord,
+    paycheck: paycheck ? buildPaycheck({ id: shootRecord.id, ...paycheck }) : null,
+    payment: payment ? buildPaycheckPayment({ id: shootRecord.id, ...payment }) : null,
+  };
+}

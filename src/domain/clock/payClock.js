@@ -68,7 +68,9 @@ export function getPayClock(shoot, now) {
     pay: calculatePay(wrappedShoot),
     tier,
     factor,
-    mealMinutes: currentMeal ? elapsedMinutes - toElapsedMinute(currentMeal.startMinute) : null,
+    mealMinutes: currentMeal
+      ? Math.max(0, elapsedMinutes - toElapsedMinute(currentMeal.startMinute))
+      : null,
     nextEvent: currentMeal ? null : findNextEvent(elapsedMinutes, projectedDay, nextSegment),
     timeline: {
       totalMinutes: Math.max(MIN_TIMELINE_MINUTES, elapsedMinutes + TIMELINE_MARGIN_MINUTES),

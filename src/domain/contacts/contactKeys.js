@@ -1,5 +1,5 @@
 // Each function returns a comparison key, which is '' for a blank or null value.
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { normalizeText, removeInvisibleCharacters } from '../text';
 
@@ -8,7 +8,8 @@ const DEFAULT_REGION_CODE = 'US';
 /** `regionCode` is the country of a number with no calling code. The extension is in the key. */
 export function getPhoneKey(phone, regionCode) {
   const text = normalizeText(phone);
-  const phoneNumber = parsePhoneNumberFromString(text, regionCode ?? DEFAULT_REGION_CODE);
+  const country = isSupportedCountry(regionCode) ? regionCode : DEFAULT_REGION_CODE;
+  const phoneNumber = parsePhoneNumberFromString(text, country);
   if (!phoneNumber) return text.replace(/\D/g, '');
   return `${phoneNumber.number};${phoneNumber.ext ?? ''}`;
 }

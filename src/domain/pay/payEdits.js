@@ -2,7 +2,8 @@ import { calculateGrossCents, getPayLineType } from './payLines';
 
 // With the 47 lines that the engine can produce, this stays within a paycheck's limit of 80.
 export const MAX_CUSTOM_LINE_COUNT = 30;
-export const MAX_TOTAL_CENTS = 2_000_000_000;
+
+const MAX_TOTAL_CENTS = 2_000_000_000;
 
 /** True for a line that the actor added. */
 export function isCustomPayLine(line) {

@@ -30,6 +30,11 @@ export function getWrapClockMinute(shoot) {
   return getClockMinute(shoot, shoot.wrapTime, shoot.wrapsNextDay ? 1 : 0);
 }
 
+/** The end is the next occurrence after the start, so equal times are 24 hours apart. */
+function countMealMinutes(start, end) {
+  return countClockMinutes(start, end) || MINUTES_PER_DAY;
+}
+
 /**
  * Returns the meals in chronological order as `{ mealBreak, index, startMinute, endMinute }`, in
  * clock minutes. A time earlier than call is on the next day; an open meal's `endMinute` is null.
@@ -39,7 +44,7 @@ export function listMealIntervals({ callTime, mealBreaks }) {
     .map((mealBreak, index) => {
       const { start, end } = mealBreak;
       const startMinute = countClockMinutes(callTime, start);
-      const endMinute = end === null ? null : startMinute + countClockMinutes(start, end);
+      const endMinute = end === null ? null : startMinute + countMealMinutes(start, end);
       return { mealBreak, index, startMinute, endMinute };
     })
     .sort((first, second) => first.startMinute - second.startMinute);

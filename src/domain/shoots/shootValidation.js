@@ -21,11 +21,11 @@ function isOverlapping(earlierMeal, meal) {
   return meal.endMinute === null || meal.startMinute === earlierMeal.startMinute;
 }
 
+/** An end before the start resolves to the next day, more than 24 hours after call. */
 function isReversed({ mealBreak, startMinute, endMinute }) {
   if (endMinute === null) return false;
-  return (
-    endMinute === startMinute || (endMinute > MINUTES_PER_DAY && mealBreak.end < mealBreak.start)
-  );
+  if (mealBreak.end === mealBreak.start) return true;
+  return endMinute > MINUTES_PER_DAY && endMinute - startMinute > MINUTES_PER_DAY / 2;
 }
 
 function findMealErrors(meal, earlierMeals, wrapMinute) {

@@ -1,0 +1,60 @@
+import * as fc from 'fast-check';
+
+import {
+  endMeal,
+  recordCheckIn,
+  startMeal,
+  wrapShoot,
+} from '../../../src/domain/clock/clockTransitions';
+import { getPayClock } from '../../../src/domain/clock/payClock';
+import { MS_PER_MINUTE } from '../../../src/domain/dates';
+import { calculatePay } from '../../../src/domain/pay/calculatePay';
+import { getCallTimestamp } from '../../../src/domain/shoots/shootTimes';
+import { bookingArbitrary, PROPERTY_OPTIONS } from '../shootArbitraries';
+
+const tapArbitrary = fc.record({
+  transition: fc.constantFrom(recordCheckIn, startMeal, endMeal),
+  delayMinutes: fc.nat(200),
+});
+
+/** A shoot after up to six taps, and a later timestamp. No booked time is in the skipped hour. */
+const stateArbitrary = fc
+  .tuple(
+    bookingArbitrary.filter(({ callTime, mealBreaks }) => {
+      const clockTimes = [callTime, ...mealBreaks.flatMap(({ start, end }) => [start, end])];
+      return !clockTimes.some((clockTime) => clockTime.startsWith('02:'));
+    }),
+    fc.array(tapArbitrary, { maxLength: 6 }),
+  )
+  .map(([booking, taps]) => {
+    let shoot = booking;
+    let now = getCallTimestamp(booking);
+    for (const { transition, delayMinutes } of taps) {
+      shoot = transition(shoot, { now, timeZone: shoot.timeZone }).shoot ?? shoot;
+      now += delayMinutes * MS_PER_MINUTE;
+    }
+    return { shoot, now: now + MS_PER_MINUTE };
+  });
+
+describe('the pay clock after any sequence of taps', () => {
+  test('can wrap, for the pay that it shows', () => {
+    const property = fc.property(stateArbitrary, ({ shoot, now }) => {
+      const result = wrapShoot(shoot, { now, timeZone: shoot.timeZone });
+
+      expect(result.refusal).toBeUndefined();
+      expect(calculatePay(result.shoot)).toEqual(getPayClock(shoot, now).pay);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('never shows less pay later', () => {
+    const property = fc.property(stateArbitrary, fc.nat(120), ({ shoot, now }, delayMinutes) => {
+      const laterPay = getPayClock(shoot, now + delayMinutes * MS_PER_MINUTE).pay;
+
+      expect(laterPay.grossCents).toBeGreaterThanOrEqual(getPayClock(shoot, now).pay.grossCents);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+});

@@ -1,0 +1,111 @@
+import { getPayClock } from '../../../src/domain/clock/payClock';
+import { buildMealBreak, buildShoot } from '../../support/factories';
+
+const LUNCH = { mealBreaks: [buildMealBreak('13:30', '14:00')] };
+const UNION_BACKGROUND = {
+  contractType: 'sag_aftra',
+  roleType: 'background',
+  mealBreaks: [buildMealBreak('19:00', '19:30')],
+};
+
+function getClockAt(clockTime, overrides) {
+  return getPayClock(buildShoot(overrides), Date.parse(`2027-01-12T${clockTime}-08:00`));
+}
+
+describe('getPayClock for a 07:00 call', () => {
+  test('counts down in started minutes before call', () => {
+    expect(getClockAt('06:15:30')).toEqual({ phase: 'before_call', minutesUntilCall: 45 });
+  });
+
+  test('has earned the day rate at call', () => {
+    expect(getClockAt('07:00').pay).toMatchObject({ workedMinutes: 0, grossCents: 100000 });
+  });
+
+  test('includes overtime, the fitting and mileage so far', () => {
+    const { pay } = getClockAt('17:42:59', {
+      ...LUNCH,
+      fittingMinutes: 60,
+      inZone: false,
+      milesOutside: 12,
+    });
+
+    expect(pay).toMatchObject({ workedMinutes: 612, grossCents: 156970 });
+  });
+
+  test('omits a future meal', () => {
+    expect(getClockAt('13:15', LUNCH).pay).toMatchObject({
+      workedMinutes: 375,
+      grossCents: 102500,
+    });
+  });
+
+  test.each([null, '13:30'])('pauses during a meal whose end is %s', (end) => {
+    const clock = getClockAt('13:20', { mealBreaks: [buildMealBreak('13:00', end)] });
+
+    expect(clock).toMatchObject({
+      phase: 'meal',
+      mealMinutes: 20,
+      nextEvent: null,
+      pay: { workedMinutes: 360 },
+    });
+  });
+
+  test.each([
+    { time: '15:29', shoot: LUNCH, tier: 'straight_time', factor: 1 },
+    { time: '15:30', shoot: LUNCH, tier: 'overtime', factor: 1.5 },
+    { time: '19:30', shoot: LUNCH, tier: 'double_time', factor: 2 },
+    { time: '23:00', shoot: UNION_BACKGROUND, tier: 'golden_time', factor: null },
+  ])('is in $tier at $time', ({ time, shoot, tier, factor }) => {
+    expect(getClockAt(time, shoot)).toMatchObject({ phase: 'working', tier, factor });
+  });
+
+  test.each([
+    { time: '12:15', shoot: LUNCH, type: 'meal_penalty', minutes: 45 },
+    { time: '13:00', shoot: LUNCH, type: 'meal_penalty', minutes: 1 },
+    { time: '13:10', shoot: LUNCH, type: 'meal_penalty', minutes: 20 },
+    { time: '14:30', shoot: LUNCH, type: 'overtime', minutes: 60 },
+    { time: '17:42', shoot: LUNCH, type: 'double_time', minutes: 108 },
+    { time: '22:30', shoot: UNION_BACKGROUND, type: 'golden_time', minutes: 30 },
+  ])('expects $type in $minutes minutes at $time', ({ time, shoot, type, minutes }) => {
+    expect(getClockAt(time, shoot).nextEvent).toEqual({ type, minutes });
+  });
+
+  test('expects no double time above the overtime cap', () => {
+    const shoot = { ...LUNCH, contractType: 'sag_aftra', rateCents: 300000 };
+
+    expect(getClockAt('17:00', shoot).nextEvent.type).toBe('meal_penalty');
+  });
+
+  test('divides the elapsed time into timeline segments', () => {
+    expect(getClockAt('17:42', LUNCH).timeline.segments).toMatchObject([
+      { tier: 'straight_time', startMinute: 0, endMinute: 390 },
+      { tier: 'meal', startMinute: 390, endMinute: 420 },
+      { tier: 'straight_time', startMinute: 420, endMinute: 510 },
+      { tier: 'overtime', startMinute: 510, endMinute: 642 },
+    ]);
+  });
+
+  test('stops 24 hours after call', () => {
+    const { pay } = getPayClock(buildShoot(), Date.parse('2027-01-15T12:00Z'));
+
+    expect(pay.workedMinutes).toBe(1440);
+  });
+
+  test('stays in straight time when a meal is left open from call', () => {
+    const shoot = buildShoot({ mealBreaks: [buildMealBreak('07:00', null)] });
+
+    expect(getPayClock(shoot, Date.parse('2027-01-15T12:00Z')).tier).toBe('straight_time');
+  });
+});
+
+describe('getPayClock on the night the clocks go back', () => {
+  test.each([
+    { time: '01:59-07:00', expected: 239 },
+    { time: '01:10-08:00', expected: 239 },
+    { time: '02:00-08:00', expected: 300 },
+  ])('counts $expected minutes from 22:00 at $time', ({ time, expected }) => {
+    const shoot = buildShoot({ date: '2027-11-06', callTime: '22:00' });
+
+    expect(getPayClock(shoot, Date.parse(`2027-11-07T${time}`)).pay.workedMinutes).toBe(expected);
+  });
+});

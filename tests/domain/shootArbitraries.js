@@ -1,0 +1,52 @@
+import * as fc from 'fast-check';
+
+import { addClockMinutes } from '../../src/domain/dates';
+import { validateShootTimes } from '../../src/domain/shoots/shootValidation';
+import { buildAdjustment, buildMealBreak, buildShoot } from '../support/factories';
+
+export const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
+
+export const clockMinuteArbitrary = fc.noBias(fc.integer({ min: 1, max: 1440 }));
+
+export function hasValidTimes(shoot) {
+  return validateShootTimes(shoot).length === 0;
+}
+
+function buildMealBreaks(callTime, meals) {
+  let previousEnd = callTime;
+  return meals.map(({ gapMinutes, minutes, isPaid }) => {
+    const start = addClockMinutes(previousEnd, gapMinutes);
+    previousEnd = addClockMinutes(start, minutes);
+    return buildMealBreak(start, previousEnd, { isPaid });
+  });
+}
+
+const mealArbitrary = fc.record({
+  gapMinutes: fc.nat(450),
+  minutes: fc.integer({ min: 1, max: 100 }),
+  isPaid: fc.boolean(),
+});
+
+const adjustmentArbitrary = fc
+  .record({ amountCents: fc.nat(50000), isBaseRateAdjustment: fc.boolean() })
+  .map(buildAdjustment);
+
+/** Valid shoots with no wrap time. Four of the five dates touch a daylight-saving transition. */
+export const bookingArbitrary = fc
+  .record({
+    contractType: fc.constantFrom('standard', 'sag_aftra', 'sag_aftra_new_york'),
+    roleType: fc.constantFrom('principal', 'background', 'stand_in', 'stunt'),
+    date: fc.constantFrom('2027-01-12', '2027-03-13', '2027-03-14', '2027-11-06', '2027-11-07'),
+    callTime: clockMinuteArbitrary.map((minutes) => addClockMinutes('00:00', minutes)),
+    meals: fc.array(mealArbitrary, { maxLength: 3 }),
+    rateCents: fc.integer({ min: 1, max: 500000 }),
+    rateUnit: fc.constantFrom('daily', 'hourly'),
+    dayType: fc.constantFrom('regular', 'sixth_day', 'seventh_day', 'holiday'),
+    isForcedCall: fc.boolean(),
+    fittingMinutes: fc.nat(240),
+    adjustments: fc.array(adjustmentArbitrary, { maxLength: 1 }),
+  })
+  .map(({ meals, ...fields }) =>
+    buildShoot({ ...fields, mealBreaks: buildMealBreaks(fields.callTime, meals) }),
+  )
+  .filter(hasValidTimes);
