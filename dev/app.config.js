@@ -8,4 +8,12 @@ const {
   experiments,
 } = require('../app.config');
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle, web, experiments };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  experiments,
+  web: { ...web, favicon: require.resolve('../assets/favicon.png') },
+};

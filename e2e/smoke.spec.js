@@ -1,0 +1,30 @@
+import { expect, goOffline, openDeveloperPanel, test } from './support';
+
+test('a stored session opens the tabs', async ({ page, account }) => {
+  await account.seedDemoRecords();
+
+  await page.goto('/');
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('a stored session opens the tabs after an offline restart', async ({ page, account }) => {
+  await account.seedShoot();
+  await page.goto('/shoots');
+  const shootsTab = page.getByRole('tab', { name: 'Shoots', selected: true });
+  await expect(shootsTab).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+
+  await expect(shootsTab).toBeVisible();
+});
+
+test('the keyboard shortcut opens the developer panel', async ({ page }) => {
+  await page.goto('/');
+  await expect(page).toHaveURL('/sign-in');
+
+  await openDeveloperPanel(page);
+
+  await expect(page.getByRole('dialog', { name: 'Developer panel' })).toBeVisible();
+});
