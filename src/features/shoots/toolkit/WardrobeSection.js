@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WardrobeItemSheet } from './WardrobeItemSheet';
+import { Badge } from '../../../components/Badge';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { TextButton } from '../../../components/TextButton';
+import { useStore } from '../../../hooks/useStore';
+import { selectShootWardrobeItems } from '../../../store/selectors';
+import { createSelector } from '../../../store/selectors/createSelector';
+
+const selectSortedItems = createSelector([selectShootWardrobeItems], (items) =>
+  [...items].sort((first, second) => first.name.localeCompare(second.name)),
+);
+
+export function WardrobeSection({ shootId }) {
+  const { t } = useTranslation();
+  const items = useStore((state) => selectSortedItems(state, shootId));
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedItemId, setEditedItemId] = useState(null);
+  const editedItem = items.find((item) => item.id === editedItemId);
+  const fittingCount = items.filter((item) => item.fitting).length;
+
+  return (
+    <Section
+      title={t('toolkit.wardrobe.title')}
+      action={
+        <TextButton
+          icon="add"
+          label={t('common.add')}
+          aria-label={t('toolkit.wardrobe.add')}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <RowGroup>
+        {items.length === 0 && (
+          <ListRow
+            leading={<IconCircle icon="shirt-outline" />}
+            title={t('toolkit.wardrobe.emptyTitle')}
+            subtitle={t('toolkit.wardrobe.emptyMessage')}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            leading={
+              <IconCircle icon="shirt-outline" tone={item.fitting ? 'primary' : 'neutral'} />
+            }
+            title={item.name}
+            subtitle={t(`toolkit.wardrobe.sources.${item.source}`)}
+            trailing={
+              item.fitting && <Badge tone="primary" label={t('toolkit.wardrobe.fitting')} />
+            }
+            onPress={() => setEditedItemId(item.id)}
+          />
+        ))}
+      </RowGroup>
+      {isAdding && <WardrobeItemSheet shootId={shootId} onClose={() => setIsAdding(false)} />}
+      {editedItem && (
+        <WardrobeItemSheet
+          item={editedItem}
+          isOnlyFitting={editedItem.fitting && fittingCount === 1}
+          onClose={() => setEditedItemId(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useWeatherForecast } from './useWeatherForecast';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Skeleton } from '../../../components/Skeleton';
+import { TextButton } from '../../../components/TextButton';
+import { useServices } from '../../../context/ServicesContext';
+import { useSession } from '../../../hooks/useSession';
+import { useStore } from '../../../hooks/useStore';
+import { spacing, typography } from '../../../theme';
+
+const ICON_SIZE = 32;
+const CONDITION_ICONS = {
+  clear: { name: 'sunny-outline', color: 'onPrimaryContainer' },
+  partly_cloudy: { name: 'partly-sunny-outline', color: 'onPrimaryContainer' },
+  cloudy: { name: 'cloudy-outline', color: 'onSurfaceVariant' },
+  rain: { name: 'rainy-outline', color: 'onInfoContainer' },
+  storm: { name: 'thunderstorm-outline', color: 'onInfoContainer' },
+  snow: { name: 'snow-outline', color: 'onInfoContainer' },
+};
+
+/** The forecast for a shoot. It renders nothing when the app has no weather service. */
+export function WeatherCard({ shootId }) {
+  const { weather } = useServices();
+  const shoot = useStore((state) => state.shoots[shootId]);
+  if (!weather || !shoot) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <WeatherContent shoot={shoot} />
+    </Card>
+  );
+}
+
+function WeatherContent({ shoot }) {
+  const { t } = useTranslation();
+  const isOnline = useSession((session) => session.isOnline);
+  if (shoot.lat === null) {
+    return <WeatherNotice message={t('toolkit.weather.noCoordinates')} />;
+  }
+  if (!isOnline) {
+    return <WeatherNotice icon="cloud-offline-outline" message={t('common.unavailableOffline')} />;
+  }
+  return <WeatherForecast shoot={shoot} />;
+}
+
+function WeatherForecast({ shoot }) {
+  const { t } = useTranslation();
+  const { status, forecast, retryRequest } = useWeatherForecast(shoot);
+  if (status === 'loading') {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('toolkit.weather.loading')}
+        style={styles.skeletons}
+      >
+        <Skeleton width={ICON_SIZE} height={ICON_SIZE} />
+        <Skeleton width="50%" height={typography.screenTitle.fontSize} />
+        <Skeleton height={typography.screenTitle.fontSize} />
+      </View>
+    );
+  }
+  if (status === 'error') {
+    return (
+      <WeatherNotice icon="alert-circle-outline" message={t('toolkit.weather.error')}>
+        <TextButton label={t('common.retry')} onPress={retryRequest} style={styles.retryButton} />
+      </WeatherNotice>
+    );
+  }
+  if (!forecast) {
+    return <WeatherNotice message={t('toolkit.weather.noResult')} />;
+  }
+  return (
+    <View accessible>
+      <Icon size={ICON_SIZE} {...CONDITION_ICONS[forecast.condition]} />
+      <AppText variant="screenTitle" style={styles.heading}>
+        {t('toolkit.weather.temperature', { degrees: forecast.highFahrenheit })}
+      </AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t(`toolkit.weather.conditions.${forecast.condition}`)}
+      </AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('toolkit.weather.details', { ...forecast, context: forecast.condition })}
+      </AppText>
+    </View>
+  );
+}
+
+function WeatherNotice({ icon = 'partly-sunny-outline', message, children }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Icon name={icon} size={ICON_SIZE} color="onSurfaceVariant" />
+      <AppText variant="bodyStrong" style={styles.heading}>
+        {t('toolkit.weather.title')}
+      </AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+  heading: { marginTop: spacing.xxs },
+  skeletons: { gap: spacing.sm },
+  retryButton: { justifyContent: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
+});

@@ -1,0 +1,69 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationDeniedBanner } from './LocationDeniedBanner';
+import { useCurrentLocation } from './useCurrentLocation';
+import { InputButton } from '../../components/form/InputButton';
+import { TextField } from '../../components/form/TextField';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { TextButton } from '../../components/TextButton';
+import { useServices } from '../../context/ServicesContext';
+import { formatCoordinates } from '../../domain/zone/coordinates';
+
+/** A text field for typed, pasted or current coordinates: see `createCoordinatesSchema`. */
+export function CoordinatesField({ control, name, label, hint }) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const { field } = useController({ control, name });
+  const { locateDevice, isLocating, isDenied } = useCurrentLocation((coordinates) =>
+    field.onChange(formatCoordinates(coordinates)),
+  );
+
+  async function pasteCoordinates() {
+    const text = await clipboard.readText().catch(() => '');
+    if (text) {
+      field.onChange(text.trim());
+    } else {
+      showToast(t('zone.coordinates.nothingToPaste'), 'error');
+    }
+  }
+
+  return (
+    <View>
+      <TextField
+        control={control}
+        name={name}
+        label={label ?? t('zone.coordinates.label')}
+        hint={hint ?? t('zone.coordinates.hint')}
+        placeholder={t('zone.coordinates.placeholder')}
+        icon="navigate-outline"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        trailing={
+          <InputButton
+            icon="clipboard-outline"
+            label={t('zone.coordinates.paste')}
+            onPress={pasteCoordinates}
+          />
+        }
+      />
+      <TextButton
+        icon="locate-outline"
+        label={t('zone.location.action')}
+        aria-busy={isLocating}
+        isDisabled={isLocating}
+        onPress={locateDevice}
+        style={styles.locateButton}
+      />
+      {isDenied && <LocationDeniedBanner />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  locateButton: { alignSelf: 'flex-start' },
+});
