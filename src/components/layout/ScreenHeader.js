@@ -50,4 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   side: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  titles: { flex: 1 },
 });
