@@ -27,6 +27,15 @@ function listDaySegments(shoot, workday) {
   ].sort((first, second) => first.startMinute - second.startMinute);
 }
 
+/** During a meal, the current tier is the one in which work resumes. */
+function findCurrentTier(shoot, segments, elapsedMinutes) {
+  const paidSegments = segments.filter(({ tier }) => tier !== 'meal');
+  const remainingSegments = paidSegments.filter(({ endMinute }) => endMinute > elapsedMinutes);
+  // After 24 hours no segment remains, and a meal left open from call leaves no paid one.
+  const { tier, factor } = remainingSegments[0] ?? paidSegments.at(-1) ?? listTiers(shoot)[0];
+  return { tier, factor, nextSegment: remainingSegments.find((segment) => segment.tier !== tier) };
+}
+
 function findNextEvent(elapsedMinutes, { meals }, nextSegment) {
   const intervalMinutes = elapsedMinutes - (meals.at(-1)?.endMinute ?? 0);
   // At the threshold itself the penalty starts with the following minute.
@@ -58,10 +67,7 @@ export function getPayClock(shoot, now) {
   const { toElapsedMinute } = projectedDay;
   const elapsedMinutes = toElapsedMinute(clockMinute);
   const segments = listDaySegments(shoot, projectedDay);
-  const paidSegments = segments.filter(({ tier }) => tier !== 'meal');
-  const remainingSegments = paidSegments.filter(({ endMinute }) => endMinute > elapsedMinutes);
-  const { tier, factor } = remainingSegments[0] ?? paidSegments.at(-1) ?? listTiers(shoot)[0];
-  const nextSegment = remainingSegments.find((segment) => segment.tier !== tier);
+  const { tier, factor, nextSegment } = findCurrentTier(shoot, segments, elapsedMinutes);
 
   return {
     phase: currentMeal ? 'meal' : 'working',

@@ -20,11 +20,11 @@ function updatePayLine(payLines, lineId, updateLine) {
     .filter((line) => line.isEdited || line.amountCents !== 0);
 }
 
-/** Sets a line's amount, and its label if given. The calculated amount counts as no edit. */
+/** Sets a line's amount, and an added line's label. The calculated amount counts as no edit. */
 export function editPayLine(payLines, lineId, { amountCents, label }) {
   return updatePayLine(payLines, lineId, (line) => ({
     ...setLineAmount(line, amountCents),
-    label: label ?? line.label,
+    label: isCustomPayLine(line) && label !== undefined ? label : line.label,
   }));
 }
 
