@@ -3,13 +3,21 @@ import { Stack } from 'expo-router';
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 
 const EDITOR_ROUTE_PATTERN = /\/(new|edit)$/;
+const PLAN_SHEET_ROUTE_NAME = 'plans';
 
 /** A stack whose screens can show sheets. Routes named `new` or `edit` are presented as modals. */
-export function AppStack() {
-  return <Stack screenOptions={getScreenOptions} screenLayout={renderScreenLayout} />;
+export function AppStack({ children }) {
+  return (
+    <Stack screenOptions={getScreenOptions} screenLayout={renderScreenLayout}>
+      {children}
+    </Stack>
+  );
 }
 
 function getScreenOptions({ route }) {
+  if (route.name === PLAN_SHEET_ROUTE_NAME) {
+    return { headerShown: false, presentation: 'transparentModal', animation: 'fade' };
+  }
   return {
     headerShown: false,
     presentation: EDITOR_ROUTE_PATTERN.test(route.name) ? 'fullScreenModal' : 'card',
