@@ -1,4 +1,4 @@
-import { DEVICE_STORAGE_KEY } from '../../dev/fakes/deviceStore';
+import { createDeviceStore, DEVICE_STORAGE_KEY } from '../../dev/fakes/deviceStore';
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
 
 const DEVELOPER_PANEL_SHORTCUT = 'Control+Shift+Period';
@@ -12,7 +12,9 @@ export async function initializeDevice(context, { account, deviceState }) {
   const secureItems = account
     ? { [SESSION_KEY]: JSON.stringify(await account.createSession()) }
     : {};
-  const value = JSON.stringify({ state: { ...deviceState, secureItems }, version: 0 });
+  // With the defaults stored too, `readDeviceState` has every list before the app first writes.
+  const state = { ...createDeviceStore().getState(), ...deviceState, secureItems };
+  const value = JSON.stringify({ state, version: 0 });
   await context.addInitScript((apiUrl) => {
     globalThis.CALLWRAP_API_URL = apiUrl;
   }, process.env.E2E_API_URL);
