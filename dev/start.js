@@ -68,7 +68,8 @@ async function runProcesses(defer, signal) {
   signal.throwIfAborted();
 
   printSummary({ apiPort, expoPort });
-  const expoProcess = spawnExpo(['start', 'dev', '--dev-client', '--port', String(expoPort)], {
+  const expoFlags = ['--dev-client', '--port', String(expoPort), ...process.argv.slice(2)];
+  const expoProcess = spawnExpo(['start', 'dev', ...expoFlags], {
     env: { EXPO_PUBLIC_API_PORT: String(apiPort) },
     stdio: 'inherit',
   });
