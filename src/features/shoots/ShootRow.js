@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShootStatus } from './useShootStatus';
+import { Badge } from '../../components/Badge';
+import { DateTile } from '../../components/DateTile';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { formatClockTime, formatHours } from '../../domain/dateFormat';
+import { hasEarnings } from '../../domain/payments/owedPay';
+
+const STATUS_TONES = {
+  shooting_today: { tile: 'solid', badge: 'primary' },
+  scheduled: { tile: 'primary', badge: 'info' },
+  wrapped: { tile: 'neutral', badge: 'neutral' },
+  canceled: { tile: 'neutral', badge: 'neutral' },
+};
+
+/** A `ListRow` for a row of `selectShootRows`, with its paycheck if it has one, else its status. */
+export function ShootRow({ row, ...listRowProps }) {
+  const { t } = useTranslation();
+  const { shoot, production, paycheck } = row;
+  const status = useShootStatus(shoot);
+  const role = t(`common.roles.${shoot.roleType}`);
+
+  const summaryProps = hasEarnings(row)
+    ? {
+        subtitle: t('shoots.row.worked', { role, hours: formatHours(paycheck.workedMinutes) }),
+        trailing: <RowAmount amountCents={paycheck.grossCents} />,
+      }
+    : {
+        subtitle: t('shoots.row.booked', { role, callTime: formatClockTime(shoot.callTime) }),
+        trailing: <Badge tone={STATUS_TONES[status].badge} label={t(`shoots.status.${status}`)} />,
+      };
+
+  return (
+    <ListRow
+      title={production.title}
+      titleColor={shoot.isCanceled ? 'onSurfaceVariant' : 'onSurface'}
+      leading={<DateTile date={shoot.date} tone={STATUS_TONES[status].tile} />}
+      {...summaryProps}
+      {...listRowProps}
+    />
+  );
+}

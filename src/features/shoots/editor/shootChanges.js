@@ -1,0 +1,20 @@
+import isEqual from 'lodash.isequal';
+
+import { pickShootTimes } from './shootTimesSchema';
+import { validateShootTimes } from '../../../domain/shoots/shootValidation';
+
+export function pickChangedFields(fields, initialFields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => !isEqual(value, initialFields[name])),
+  );
+}
+
+/**
+ * Returns the `fields` that differ from `initialShoot`, the version that the form opened with. If
+ * they contradict times that have since arrived in `latestShoot`, all the form's times are included.
+ */
+export function getShootChanges(fields, initialShoot, latestShoot) {
+  const changes = pickChangedFields(fields, initialShoot);
+  const hasConflict = validateShootTimes({ ...latestShoot, ...changes }).length > 0;
+  return hasConflict ? { ...changes, ...pickShootTimes(fields) } : changes;
+}
