@@ -41,7 +41,12 @@ export function createFakeBillingProvider({ apiUrl, createId }) {
       }),
     failPayment: (account) => postEvent(account, { type: 'payment_failed' }),
     cancelSubscription: (account) => postEvent(account, { type: 'subscription_canceled' }),
-    expireSubscription: (account) =>
-      postEvent(account, { type: 'subscription_expired', plan: account.subscription.plan }),
+    async expireSubscription(account) {
+      // The server ends a lifetime purchase and a paid period separately.
+      if (account.subscription.plan === 'lifetime') {
+        await postEvent(account, { type: 'subscription_expired', plan: 'lifetime' });
+      }
+      await postEvent(account, { type: 'subscription_expired' });
+    },
   };
 }

@@ -14,7 +14,8 @@ export const sharing = {
     directory.create();
 
     const file = new File(directory, name);
-    file.write(content);
+    // Bytes, because the conversion to a native string can drop a byte-order mark.
+    file.write(new TextEncoder().encode(content));
     await shareAsync(file.uri, { mimeType });
   },
   async shareText(message) {

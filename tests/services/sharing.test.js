@@ -6,8 +6,8 @@ import { sharing } from '../../src/services/sharing';
 
 jest.mock('expo-sharing');
 
-async function shareCsv(name) {
-  await sharing.shareFile({ name, mimeType: 'text/csv', content: 'Café Niño,1750.00' });
+async function shareCsv(name, content = 'Café Niño,1750.00') {
+  await sharing.shareFile({ name, mimeType: 'text/csv', content });
   const [uri] = shareAsync.mock.lastCall;
   return new File(uri);
 }
@@ -18,6 +18,12 @@ describe('sharing', () => {
 
     expect(file.name).toBe('pay-2027.csv');
     expect(await file.text()).toBe('Café Niño,1750.00');
+  });
+
+  test('shareFile keeps a byte-order mark', async () => {
+    const file = await shareCsv('pay-2027.csv', '\uFEFF');
+
+    expect([...(await file.bytes())]).toEqual([0xef, 0xbb, 0xbf]);
   });
 
   test('shareFile deletes the previous export', async () => {
