@@ -15,21 +15,37 @@ const SCROLL_ANCHORING = { disabled: true };
  * A virtualized list in which each section looks like a `RowGroup`.
  * @param {object} props
  * @param {{ key: string, title?: string, caption?: string, items: object[] }[]} props.sections
- *   A section without items is omitted.
+ *   A section without items is omitted. One may also have the `action` of a `SectionHeader`.
+ * @param {string} [props.selectedKey] Highlights the item that a `SplitView` shows beside the list.
  * @param {React.ReactNode} [props.header] Scrolls with the rows.
  * @param {React.ReactElement} [props.emptyState] Shown when no section has items.
  */
-export function CardList({ sections, getItemKey, renderItem, header, emptyState, onRefresh }) {
+export function CardList({
+  sections,
+  getItemKey,
+  renderItem,
+  selectedKey,
+  header,
+  emptyState,
+  onRefresh,
+}) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
   function renderCell({ item: { type, section, index } }) {
     if (type === 'header') {
-      return <SectionHeader title={section.title} caption={section.caption} />;
+      return (
+        <SectionHeader title={section.title} caption={section.caption} action={section.action} />
+      );
     }
+    const item = section.items[index];
     return (
-      <CardCell isFirst={index === 0} isLast={index === section.items.length - 1}>
-        {renderItem(section.items[index])}
+      <CardCell
+        isFirst={index === 0}
+        isLast={index === section.items.length - 1}
+        isSelected={getItemKey(item) === selectedKey}
+      >
+        {renderItem(item)}
       </CardCell>
     );
   }
@@ -62,13 +78,14 @@ function listSectionCells(section) {
     : rowCells;
 }
 
-function CardCell({ isFirst, isLast, children }) {
+function CardCell({ isFirst, isLast, isSelected, children }) {
   const { colors } = useTheme();
   const themeStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
     <View style={[styles.cell, themeStyle, isFirst && styles.firstCell, isLast && styles.lastCell]}>
       {!isFirst && <Divider />}
       {children}
+      {isSelected && <View style={[styles.selectionBar, { backgroundColor: colors.primary }]} />}
     </View>
   );
 }
@@ -76,6 +93,15 @@ function CardCell({ isFirst, isLast, children }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   cell: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
+  selectionBar: {
+    position: 'absolute',
+    top: spacing.md,
+    bottom: spacing.md,
+    left: 0,
+    width: spacing.xs,
+    borderTopRightRadius: radius.full,
+    borderBottomRightRadius: radius.full,
+  },
   firstCell: {
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,

@@ -3,17 +3,16 @@ import { createPayLine } from './payLines';
 import { sumBy } from '../collections';
 
 export const MEAL_DEADLINE_MINUTES = 360;
-
-const PENALTY_STEP_MINUTES = 30;
+export const MEAL_PENALTY_STEP_MINUTES = 30;
 
 function countPenaltySteps(intervalMinutes) {
   if (intervalMinutes <= MEAL_DEADLINE_MINUTES) return 0;
-  return Math.ceil((intervalMinutes - MEAL_DEADLINE_MINUTES) / PENALTY_STEP_MINUTES);
+  return Math.ceil((intervalMinutes - MEAL_DEADLINE_MINUTES) / MEAL_PENALTY_STEP_MINUTES);
 }
 
 /** Returns the longest that an interval of `intervalMinutes` can run without a further penalty. */
 export function getNextPenaltyThreshold(intervalMinutes) {
-  return MEAL_DEADLINE_MINUTES + countPenaltySteps(intervalMinutes) * PENALTY_STEP_MINUTES;
+  return MEAL_DEADLINE_MINUTES + countPenaltySteps(intervalMinutes) * MEAL_PENALTY_STEP_MINUTES;
 }
 
 /** One line for each interval without a meal; `intervalIndex` 0 is the interval from call. */

@@ -4,6 +4,21 @@ import { addClockMinutes } from '../dates';
 import { MEAL_DEADLINE_MINUTES } from '../pay/mealPenalties';
 import { getScaleRateCents } from '../pay/payRules';
 
+export const OPTIONAL_SHOOT_FIELDS = {
+  wrapTime: null,
+  wrapsNextDay: false,
+  checkInAt: null,
+  mealBreaks: [],
+  locationLabel: '',
+  lat: null,
+  lng: null,
+  isCanceled: false,
+  dayType: 'regular',
+  isForcedCall: false,
+  fittingMinutes: 0,
+  adjustments: [],
+};
+
 const DEFAULT_CONTRACT_TYPE = 'standard';
 const DEFAULT_MEAL_MINUTES = 30;
 
