@@ -1,1 +1,1 @@
-export { AppStack as default } from '../../features/navigation/AppStack';
+export { AuthLayout as default } from '../../features/auth/AuthLayout';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/navigation/NotFoundScreen';
+export { SignInScreen as default } from '../../features/auth/SignInScreen';

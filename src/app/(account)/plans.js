@@ -1,0 +1,1 @@
+export { PlanSheet as default } from '../../features/subscription/PlanSheet';

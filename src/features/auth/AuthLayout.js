@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { useSession } from '../../hooks/useSession';
+import { AppStack } from '../navigation/AppStack';
+
+/** Holds an unverified account on the code screen, and everybody else off it. */
+export function AuthLayout() {
+  const isUnverified = useSession((session) => session.status === 'unverified');
+  return (
+    <>
+      <StatusBar style="light" />
+      <AppStack>
+        <Stack.Protected guard={!isUnverified}>
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="sign-up" />
+          <Stack.Screen name="forgot-password" />
+        </Stack.Protected>
+        <Stack.Protected guard={isUnverified}>
+          <Stack.Screen name="verify" />
+        </Stack.Protected>
+      </AppStack>
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+export const CODE_LENGTH = 6;
+
+const CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
+
+function removeNonDigits(text) {
+  return text.replace(/\D/g, '');
+}
+
+/** Returns the code in pasted text, such as "123 456" or the whole email, or null. */
+export function findCode(text) {
+  const match = text.match(CODE_PATTERN);
+  return match && removeNonDigits(match[0]);
+}
+
+/** Returns the code field's next value. A pasted code replaces the digits typed before it. */
+export function parseCodeInput(text, previousValue) {
+  const appendedText = text.slice(previousValue.length);
+  return findCode(appendedText) ?? findCode(text) ?? removeNonDigits(text).slice(0, CODE_LENGTH);
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InputButton } from '../../../components/form/InputButton';
+import { TextField } from '../../../components/form/TextField';
+import { MIN_PASSWORD_LENGTH } from '../authSchemas';
+
+/** @param {{ isNew?: boolean }} props `isNew` states the rule and lets the phone suggest a password. */
+export function PasswordField({ isNew = false, ...fieldProps }) {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <TextField
+      name="password"
+      label={t('auth.fields.password')}
+      hint={isNew ? t('auth.fields.passwordHint', { minLength: MIN_PASSWORD_LENGTH }) : null}
+      icon="lock-closed-outline"
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      enterKeyHint="go"
+      trailing={
+        <InputButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={isVisible ? t('auth.fields.hidePassword') : t('auth.fields.showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { openPlanSheet } from './openPlanSheet';
+import { useMembership } from './useMembership';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useSession } from '../../hooks/useSession';
+import { useAccountRefresh } from '../auth/useAccountRefresh';
+
+const PRO_ICON = { icon: 'star', tone: 'primary' };
+const FREE_ICON = { icon: 'star-outline', tone: 'neutral' };
+const STATE_ICONS = {
+  past_due: { icon: 'alert', tone: 'error' },
+  trial_ended: FREE_ICON,
+  plan_ended: FREE_ICON,
+};
+
+export function MembershipSection() {
+  const { t } = useTranslation();
+  const { state, textValues } = useMembership();
+  const monthsEarned = useSession((session) => session.account.referral.monthsEarned);
+  const canChangePlan = state !== 'lifetime';
+  useAccountRefresh();
+
+  return (
+    <Section title={t('subscription.membership')}>
+      <RowGroup>
+        <ListRow
+          leading={<IconCircle {...(STATE_ICONS[state] ?? PRO_ICON)} />}
+          title={t(`subscription.states.${state}.title`, textValues)}
+          subtitle={t(`subscription.states.${state}.caption`, textValues)}
+          hasChevron={canChangePlan}
+          onPress={canChangePlan ? openPlanSheet : undefined}
+        />
+        <ListRow
+          leading={<IconCircle icon="gift-outline" tone="success" />}
+          title={t('subscription.referrals.title')}
+          subtitle={t('subscription.referrals.caption', { count: monthsEarned })}
+          hasChevron
+          onPress={() => router.navigate('/referrals')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlanOption } from './PlanOption';
+import { PlansPlaceholder } from './PlansPlaceholder';
+import { usePlanCatalog } from './usePlanCatalog';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { TextButton } from '../../components/TextButton';
+import { useServices } from '../../context/ServicesContext';
+import { multiplyCents } from '../../domain/arithmetic';
+import { spacing } from '../../theme';
+
+const NOTICE_STYLES = {
+  failed: { tone: 'error', icon: 'alert-circle' },
+  unreachable: { tone: 'error', icon: 'cloud-offline-outline' },
+  unavailable: { tone: 'info' },
+  not_found: { tone: 'info' },
+};
+
+/** Adds `monthlyCents` to the recurring plans, and lists them cheapest first before the others. */
+function rankPlans(plans) {
+  const recurringPlans = plans
+    .filter((plan) => plan.months)
+    .map((plan) => ({ ...plan, monthlyCents: multiplyCents(plan.priceCents, [], plan.months) }))
+    .sort((first, second) => first.monthlyCents - second.monthlyCents);
+  return [...recurringPlans, ...plans.filter((plan) => !plan.months)];
+}
+
+/** @param {{ checkout: object, renewingPlanId: ?string }} props `checkout` is from `useCheckout`. */
+export function PlanCheckout({ checkout, renewingPlanId }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { status, catalog, reloadCatalog } = usePlanCatalog();
+  const [selectedPlanId, setSelectedPlanId] = useState(null);
+
+  if (status !== 'ready') {
+    return <PlansPlaceholder status={status} onRetry={reloadCatalog} />;
+  }
+
+  const plans = rankPlans(catalog.plans);
+  const offeredPlans = plans.filter((plan) => plan.id !== renewingPlanId);
+  const selectedPlan = offeredPlans.find((plan) => plan.id === selectedPlanId) ?? offeredPlans[0];
+  const planName = t(`subscription.planNames.${selectedPlan.id}`);
+  const notice =
+    checkout.status === 'idle' && !catalog.canPurchase ? 'unavailable' : checkout.status;
+  const isPurchasing = checkout.status === 'purchasing';
+
+  function selectPlan(planId) {
+    haptics.signalSelection();
+    setSelectedPlanId(planId);
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('subscription.plansLabel')} style={styles.options}>
+        {plans.map((plan, index) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            isBestValue={index === 0}
+            isCurrent={plan.id === renewingPlanId}
+            isSelected={plan.id === selectedPlan.id}
+            isDisabled={checkout.isPending}
+            onPress={() => selectPlan(plan.id)}
+          />
+        ))}
+      </View>
+      {notice in NOTICE_STYLES && (
+        <Banner {...NOTICE_STYLES[notice]} message={t(`subscription.notices.${notice}`)} />
+      )}
+      <Button
+        label={
+          isPurchasing ? t('subscription.purchasing') : t('subscription.purchase', { planName })
+        }
+        isLoading={isPurchasing}
+        isDisabled={checkout.isPending || !catalog.canPurchase}
+        onPress={() => checkout.purchasePlan(selectedPlan.id)}
+      />
+      <View>
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('subscription.renewal', { count: selectedPlan.months ?? 0 })}
+        </AppText>
+        <TextButton
+          label={
+            checkout.status === 'restoring'
+              ? t('subscription.restoring')
+              : t('subscription.restore')
+          }
+          isDisabled={checkout.isPending}
+          onPress={checkout.restorePurchases}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});
