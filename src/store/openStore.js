@@ -43,7 +43,7 @@ function patchDeviceValues(state, deviceValues) {
 
 /** Loads one user's data into a zustand store that persists every commit before it shows it. */
 export async function openStore(storage, userId) {
-  const { state: loadedState, entries: entriesByKey } = await loadUserData(storage, userId);
+  const { state: loadedState, entries: storedEntries } = await loadUserData(storage, userId);
   const store = createStore(() => loadedState);
   const enqueue = createSerialQueue();
   let isClosed = false;
@@ -68,7 +68,7 @@ export async function openStore(storage, userId) {
       throw new StorageWriteError(error);
     }
 
-    entryPairs.forEach(([key, entry]) => entriesByKey.set(key, entry));
+    entries.forEach((entry) => storedEntries[entry.collection].set(entry.record.id, entry));
     store.setState((state) => ({
       ...patchRecords(state, entries),
       ...metadata,
@@ -82,8 +82,8 @@ export async function openStore(storage, userId) {
 
   return {
     ...store,
-    getEntry: (collection, id) => entriesByKey.get(buildRecordKey(userId, collection, id)),
-    listEntries: () => [...entriesByKey.values()],
+    getEntry: (collection, id) => storedEntries[collection].get(id),
+    listEntries: () => Object.values(storedEntries).flatMap((entries) => [...entries.values()]),
 
     /**
      * Writes changes with one multiSet. Commits run one at a time, so `buildChanges` always reads

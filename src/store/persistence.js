@@ -1,3 +1,4 @@
+import { COLLECTIONS } from './collections';
 import { migrateStorage } from './migrations';
 import { buildShootRows } from './shootRows';
 import { createEmptyState, PENDING_FILE } from './state';
@@ -15,7 +16,7 @@ const METADATA_CHECKS = {
 };
 
 function loadEntry({ state, entries }, key, entry) {
-  entries.set(key, entry);
+  entries[entry.collection].set(entry.record.id, entry);
   if (entry.record.deletedAt === null) {
     state[entry.collection][entry.record.id] = entry.record;
   }
@@ -36,9 +37,9 @@ function loadDeviceValue(state, { name, id }, text) {
 
 /** Loads one stored value into `userData`. Returns false if it must be fetched again. */
 function loadValue(userData, key, text) {
-  const { state } = userData;
+  const { state, entries } = userData;
   const value = parseJson(text);
-  if (value?.record?.id && value.collection in state) {
+  if (value?.record?.id && value.collection in entries) {
     loadEntry(userData, key, value);
     return true;
   }
@@ -68,10 +69,11 @@ async function discardCorruptValues(storage, state, corruptKeys) {
   }
 }
 
-/** Reads one user's keys. Returns the store's state and every Entry by storage key. */
+/** Reads one user's keys. Returns the store's state and a Map of entries by id per collection. */
 export async function loadUserData(storage, userId) {
   await migrateStorage(storage, userId);
-  const userData = { state: createEmptyState(userId), entries: new Map() };
+  const entries = Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()]));
+  const userData = { state: createEmptyState(userId), entries };
   const corruptKeys = [];
   const pairs = await storage.multiGet(await listUserKeys(storage, userId));
   for (const [key, text] of pairs) {

@@ -1,0 +1,100 @@
+import { buildCredentials, setUpBackend } from './support/setUpBackend';
+import { waitUntil } from '../../dev/backend/waitUntil';
+import { selectIsReady } from '../../src/store/selectors';
+import { SESSION_KEY } from '../../src/sync/createSessionManager';
+
+const { createUser, createDevice, createSignedInDevice, createDevicePair, readCode } =
+  setUpBackend();
+
+async function createUnverifiedDevice() {
+  const phone = await createDevice();
+  const credentials = buildCredentials();
+  await phone.auth.signUp({ ...credentials, referralCode: ' ' });
+  return { phone, email: credentials.email, code: await readCode(credentials.email) };
+}
+
+test('signUp leaves the session unverified', async () => {
+  const { phone } = await createUnverifiedDevice();
+
+  expect(phone.getSession().status).toBe('unverified');
+});
+
+test('verifyEmail signs in and starts the first sync', async () => {
+  const { phone, email, code } = await createUnverifiedDevice();
+
+  await phone.auth.verifyEmail({ email, code });
+
+  await waitUntil(() => selectIsReady(phone.getState()), 'the first sync');
+  expect(phone.getSession().status).toBe('signed_in');
+});
+
+test('resendCode mails a code that verifies', async () => {
+  const { phone, email } = await createUnverifiedDevice();
+
+  await phone.auth.resendCode();
+  await phone.auth.verifyEmail({ email, code: await readCode(email) });
+
+  expect(phone.getSession().status).toBe('signed_in');
+});
+
+test('changeEmail mails a code to the new address', async () => {
+  const { phone } = await createUnverifiedDevice();
+  const { email } = buildCredentials();
+
+  await phone.auth.changeEmail({ email });
+  await phone.auth.verifyEmail({ email, code: await readCode(email) });
+
+  expect(phone.getSession()).toMatchObject({ status: 'signed_in', account: { email } });
+});
+
+test.each(['apple', 'google'])('signInWithProvider signs in with %s', async (provider) => {
+  const phone = await createDevice();
+
+  await phone.auth.signInWithProvider(provider, await phone.services.identity[provider].signIn());
+
+  expect(phone.getSession().status).toBe('signed_in');
+});
+
+test('confirmPasswordReset signs in', async () => {
+  const [{ email }, phone] = await Promise.all([createUser(), createDevice()]);
+  const { resetToken } = await phone.auth.requestPasswordReset({ email });
+  const code = await readCode(email);
+
+  await phone.auth.confirmPasswordReset({ resetToken, email, code, password: 'new password' });
+
+  expect(phone.getSession().status).toBe('signed_in');
+});
+
+test('signOut revokes the session on the server', async () => {
+  const phone = await createSignedInDevice();
+  const storedSession = await phone.services.secureStorage.getItem(SESSION_KEY);
+
+  await phone.auth.signOut();
+
+  await phone.services.secureStorage.setItem(SESSION_KEY, storedSession);
+  await phone.restart();
+  await phone.sync.syncNow();
+  expect(phone.getSession().hasSessionExpired).toBe(true);
+});
+
+test("deleteAccount ends the session of the user's other device", async () => {
+  const [phone, tablet] = await createDevicePair();
+
+  await phone.auth.deleteAccount();
+  await tablet.sync.syncNow();
+
+  expect([phone, tablet].map((device) => device.getSession().status)).toEqual([
+    'signed_out',
+    'signed_out',
+  ]);
+});
+
+test('a purchase updates the account on both devices', async () => {
+  const [phone, tablet] = await createDevicePair();
+  const getPlan = (device) => device.getSession().account.subscription.plan;
+
+  await phone.billing.purchase('annual');
+
+  await waitUntil(() => getPlan(tablet), 'the live update');
+  expect([phone, tablet].map(getPlan)).toEqual(['annual', 'annual']);
+});

@@ -1,0 +1,68 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+
+import { startDevice } from './startDevice';
+import { startBackend } from '../../../dev/backend/startBackend';
+
+export function buildCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: 'correct horse battery' };
+}
+
+/** Runs a backend for the calling test file, and stops each test's devices after the test. */
+export function setUpBackend() {
+  const devices = [];
+  let backend;
+
+  const stopDevices = () => Promise.all(devices.splice(0).map((device) => device.stop()));
+
+  beforeAll(async () => {
+    backend = await startBackend();
+  });
+  afterEach(stopDevices);
+  afterAll(() => backend?.stop());
+
+  async function createUser() {
+    const credentials = buildCredentials();
+    await fetch(`${backend.apiUrl}/dev/users`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(credentials),
+    });
+    return credentials;
+  }
+
+  async function createDevice(options) {
+    const device = await startDevice({ apiUrl: backend.apiUrl, ...options });
+    devices.push(device);
+    return device;
+  }
+
+  /** Resolves with a device that has finished its first sync as `user`, by default a new one. */
+  async function createSignedInDevice(user) {
+    const device = await createDevice();
+    await device.auth.signIn(user ?? (await createUser()));
+    await device.syncRecords();
+    return device;
+  }
+
+  function runPostgresTool(tool, options, input) {
+    return execFileSync(tool, [...options, '--dbname', backend.databaseUrl], {
+      input,
+      stdio: 'pipe',
+    });
+  }
+
+  return {
+    createUser,
+    createDevice,
+    createSignedInDevice,
+    stopDevices,
+    async createDevicePair() {
+      const user = await createUser();
+      return Promise.all([createSignedInDevice(user), createSignedInDevice(user)]);
+    },
+    readCode: (email) => backend.readCode(email),
+    runSql: (sql) => runPostgresTool('psql', ['--no-psqlrc', '--set', 'ON_ERROR_STOP=1'], sql),
+    dumpDatabase: () => runPostgresTool('pg_dump', ['--data-only']),
+  };
+}
