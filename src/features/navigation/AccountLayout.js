@@ -6,11 +6,13 @@ import { Sidebar } from './Sidebar';
 import { useIsWide } from '../../components/layout/useIsWide';
 import { useStore } from '../../hooks/useStore';
 import { selectIsReady } from '../../store/selectors';
+import { useCalendarReconciliation } from '../shoots/calendar/useCalendarReconciliation';
 
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
 export function AccountLayout() {
   const isReady = useStore(selectIsReady);
   const isWide = useIsWide();
+  useCalendarReconciliation();
   if (!isReady) {
     return <FirstSyncScreen />;
   }
