@@ -11,6 +11,7 @@ const fixedColors = {
   chartError: '#F87171',
   chartSuccess: '#34D399',
   chartInfo: '#60A5FA',
+  mapCenter: '#D97706',
   switchThumb: '#FFFFFF',
   transparent: 'transparent',
 };
@@ -41,6 +42,7 @@ export const lightColors = {
   mapWater: '#CFE2F3',
   mapLand: '#F5F2E8',
   mapBoundary: '#DDD6C3',
+  mapLabel: '#475569',
 };
 
 export const darkColors = {
@@ -69,4 +71,5 @@ export const darkColors = {
   mapWater: '#081527',
   mapLand: '#1B2C47',
   mapBoundary: '#31466A',
+  mapLabel: '#B8C5D8',
 };

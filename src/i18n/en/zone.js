@@ -26,6 +26,7 @@ export const zone = {
     no_coordinates: {
       title: 'Where’s the set?',
       caption: 'Tap the map to place the pin and see if you’re owed mileage.',
+      caption_locked: 'Add its coordinates to see if you’re owed mileage.',
     },
   },
   mileageAdded: 'Mileage added to your pay',

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { fitCamera } from './mapView/camera';
+import { COMPACT_MARKER_SIZE } from './mapView/PinMarker';
+import { useLayoutSize } from './mapView/useLayoutSize';
+import { ZoneMap } from './mapView/ZoneMap';
+import { useZoneScene } from './useZoneScene';
+import { formatMilesOutside, getZoneStatus } from './zoneStatus';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { useTheme } from '../../context/ThemeContext';
+import { useStore } from '../../hooks/useStore';
+import { spacing } from '../../theme';
+import { useProAccess } from '../subscription/useProAccess';
+
+const FIT_OPTIONS = { padding: spacing.sm, markerSize: COMPACT_MARKER_SIZE };
+
+/** A shoot's zone status under a small map. Without Pro the status stays and the map is locked. */
+export function ZoneCard({ shootId }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { hasPro } = useProAccess();
+  const { size, handleLayout } = useLayoutSize();
+  const shoot = useStore((state) => state.shoots[shootId]);
+  if (!shoot) {
+    return null;
+  }
+
+  const status = getZoneStatus(shoot);
+  const statusText = t(`zone.status.${status}`);
+  const distanceText =
+    status === 'outside' ? t('zone.miles', { miles: formatMilesOutside(shoot) }) : '';
+  const value = `${statusText} ${distanceText}`.trim();
+  return (
+    <Card
+      aria-label={t('common.labeledValue', { label: t('zone.title'), value })}
+      onPress={() => router.navigate(`/shoot/${shootId}/zone`)}
+      style={styles.card}
+    >
+      <View onLayout={handleLayout} style={[styles.map, { backgroundColor: colors.mapLand }]}>
+        {hasPro && size && <MapThumbnail shoot={shoot} size={size} />}
+        {!hasPro && <Badge tone="solid" icon="lock-closed" label={t('zone.locked.badge')} />}
+      </View>
+      <View style={styles.caption}>
+        <AppText variant="bodyStrong">{statusText}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {distanceText}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+function MapThumbnail({ shoot, size }) {
+  const { scene } = useZoneScene(shoot);
+  return (
+    <ZoneMap isCompact scene={scene} camera={fitCamera(scene, size, FIT_OPTIONS)} size={size} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  map: { flexGrow: 1, minHeight: 100, alignItems: 'center', justifyContent: 'center' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

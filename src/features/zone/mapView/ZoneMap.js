@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
+
+import { convertToScreen } from './camera';
+import { listRingRadii } from './distanceRings';
+import { layOutLabels } from './labelLayout';
+import { MapLabel } from './MapLabel';
+import { CENTER_DOT_RADIUS, layOutOverlay } from './overlayLayout';
+import { COMPACT_MARKER_SIZE, MARKER_SIZE, PinMarker } from './PinMarker';
+import { RegionLayer } from './RegionLayer';
+import { useTheme } from '../../../context/ThemeContext';
+
+const ZONE_STYLE = { fillOpacity: 0.13, strokeWidth: 2 };
+const DISTANCE_LINE_STYLE = { strokeWidth: 2, strokeDasharray: [2, 5], strokeLinecap: 'round' };
+
+/**
+ * Draws a scene: the bundled map or distance rings, the zone, and the pin with its distance line.
+ * @param {object} props
+ * @param {boolean} [props.isCompact] A smaller marker and no labels, for a card.
+ * @param {object[]} [props.coveredBoxes] The areas under controls, which labels avoid.
+ */
+export function ZoneMap({ scene, camera, size, isCompact = false, coveredBoxes = [] }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { region } = scene;
+  const markerSize = isCompact ? COMPACT_MARKER_SIZE : MARKER_SIZE;
+  const { circle, pin, distanceLine, boxes } = layOutOverlay(scene, camera, markerSize);
+  const ringRadii = region ? [] : listRingRadii(camera, size);
+
+  function listLabels() {
+    const points =
+      region?.cities ??
+      ringRadii.map((miles) => ({ name: t('zone.miles', { miles }), x: 0, y: -miles }));
+    const candidates = points.map((point) => ({
+      name: point.name,
+      ...convertToScreen(point, camera),
+    }));
+    return layOutLabels(candidates, { size, circle, obstacles: [...boxes, ...coveredBoxes] });
+  }
+
+  return (
+    <Svg aria-hidden width={size.width} height={size.height} style={styles.map}>
+      {region ? (
+        <RegionLayer region={region} camera={camera} />
+      ) : (
+        <Rect width={size.width} height={size.height} fill={colors.mapLand} />
+      )}
+      {ringRadii.map((miles) => (
+        <Circle
+          key={miles}
+          cx={camera.x}
+          cy={camera.y}
+          r={miles * camera.scale}
+          fill="none"
+          stroke={colors.mapBoundary}
+        />
+      ))}
+      {circle && (
+        <>
+          <Circle
+            cx={circle.x}
+            cy={circle.y}
+            r={circle.radius}
+            fill={colors.primary}
+            stroke={colors.primary}
+            {...ZONE_STYLE}
+          />
+          <Circle cx={circle.x} cy={circle.y} r={CENTER_DOT_RADIUS} fill={colors.mapCenter} />
+        </>
+      )}
+      {!isCompact &&
+        listLabels().map((label, index) => (
+          <MapLabel key={index} label={label} hasDot={Boolean(region)} />
+        ))}
+      {distanceLine && (
+        <Line {...distanceLine} stroke={colors.onSurface} {...DISTANCE_LINE_STYLE} />
+      )}
+      {pin && <PinMarker tip={pin} size={markerSize} />}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The map takes its size from its parent, and must not keep that parent from shrinking.
+  map: { position: 'absolute', pointerEvents: 'none' },
+});

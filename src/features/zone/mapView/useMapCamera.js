@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+import { convertToMiles, fitCamera, getScreenCenter, panCamera, zoomCamera } from './camera';
+import { MARKER_SIZE } from './PinMarker';
+import { unprojectPoint } from './projection';
+import { spacing } from '../../../theme';
+
+const FIT_OPTIONS = { padding: spacing.xxl, markerSize: MARKER_SIZE };
+// Leaves the screen's left edge to the iOS back gesture.
+const PAN_HIT_SLOP = { left: -spacing.xl };
+
+/** Holds a map's camera, which fits the scene until the actor moves or taps the map. */
+export function useMapCamera({ scene, size, onTap }) {
+  const [movedCamera, setMovedCamera] = useState(null);
+  const fittedCamera = fitCamera(scene, size, FIT_OPTIONS);
+  const camera = movedCamera ?? fittedCamera;
+
+  function zoomMap(factor, focus = getScreenCenter(size)) {
+    setMovedCamera((previous) => zoomCamera(previous ?? fittedCamera, { factor, focus }, size));
+  }
+
+  function handlePan({ changeX, changeY }) {
+    setMovedCamera((previous) =>
+      panCamera(previous ?? fittedCamera, { x: changeX, y: changeY }, size),
+    );
+  }
+
+  function handlePinch({ scaleChange, focalX, focalY }) {
+    zoomMap(scaleChange, { x: focalX, y: focalY });
+  }
+
+  function handleTap(screenPoint) {
+    // Fitting the new pin would move the map under the actor's finger.
+    setMovedCamera(camera);
+    onTap(unprojectPoint(convertToMiles(screenPoint, camera), scene.origin));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Simultaneous(
+      Gesture.Pan().runOnJS(true).averageTouches(true).hitSlop(PAN_HIT_SLOP).onChange(handlePan),
+      Gesture.Pinch().runOnJS(true).onChange(handlePinch),
+    ),
+    Gesture.Tap().runOnJS(true).withTestId('map-tap').onStart(handleTap),
+  );
+
+  return { camera, gesture, isFitted: !movedCamera, zoomMap, fitMap: () => setMovedCamera(null) };
+}

@@ -1,0 +1,24 @@
+import { findNearestZone, listStudioZones } from '../../domain/zone/studioZone';
+import { selectProfile, selectRates, selectShootRows } from '../../store/selectors';
+import { createSelector } from '../../store/selectors/createSelector';
+
+/** `(state, contractType)`: the contract's zones and the actor's custom one. */
+export const selectStudioZones = createSelector(
+  [
+    selectRates,
+    (state, contractType) => contractType,
+    (state) => selectProfile(state).customStudioZone,
+  ],
+  listStudioZones,
+);
+
+/** `(state, contractType)`: the zone to show for a shoot that has no coordinates yet. */
+export const selectDefaultZone = createSelector(
+  [selectStudioZones, (state, contractType) => contractType, selectShootRows],
+  (zones, contractType, rows) => {
+    const contractZone =
+      contractType === 'sag_aftra_new_york' && zones.find((zone) => zone.id === 'new_york');
+    const latestShoot = rows.findLast(({ shoot }) => shoot.inZone !== null)?.shoot;
+    return contractZone || (latestShoot && findNearestZone(latestShoot, zones)) || zones[0];
+  },
+);
