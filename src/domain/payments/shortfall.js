@@ -29,3 +29,9 @@ export function findShortfall(paycheck, payment) {
     isDismissed: payment.isShortfallDismissed,
   };
 }
+
+/** Returns the shortfall of a shoot row, or null when it has none or the actor dismissed it. */
+export function findOpenShortfall({ paycheck, payment }) {
+  const shortfall = findShortfall(paycheck, payment);
+  return shortfall?.isDismissed ? null : shortfall;
+}

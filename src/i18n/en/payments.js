@@ -1,1 +1,9 @@
-export const payments = {};
+export const payments = {
+  status: {
+    expected: 'Expected',
+    overdue: 'Overdue',
+    paid: 'Paid',
+    short: 'Short {{amount}}',
+    canceled: 'Canceled',
+  },
+};
