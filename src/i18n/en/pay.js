@@ -1,1 +1,33 @@
-export const pay = {};
+export const pay = {
+  duration: {
+    hours: '{{hours}}\u00a0h',
+    minutes: '{{minutes}}\u00a0min',
+    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+  },
+  lines: {
+    dayRate: 'Day rate',
+    hourlyPay: 'Hourly pay',
+    overtime: 'Overtime',
+    double_time: 'Double time',
+    golden_time: 'Golden time',
+    mealPenalty_one: '{{count}} meal penalty',
+    mealPenalty_other: '{{count}} meal penalties',
+    night_premium: 'Night premium',
+    fitting: 'Fitting',
+    mileage: 'Mileage',
+    forced_call: 'Forced call',
+    edited: 'Edited',
+  },
+  captions: {
+    baseDay: '{{hours}} hours',
+    penaltyAfterCall: '{{duration}} after call without a meal · {{steps}}',
+    penaltyAfterMeal: '{{duration}} after your meal without a break · {{steps}}',
+    miles: '{{miles}}\u00a0mi',
+    percent: '{{percent}}%',
+    adjustment: 'Bump',
+    forcedCall: 'A day’s pay, up to {{amount}}',
+    extraPay: 'Extra pay',
+    deduction: 'Taken off gross',
+    noLongerCalculated: 'No longer due under the pay rules',
+  },
+};

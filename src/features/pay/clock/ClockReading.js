@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { KeyAmount } from '../../../components/KeyAmount';
+import { spacing } from '../../../theme';
+
+/** The clock's key figure above its caption, with an optional badge as its child. */
+export function ClockReading({ value, caption, children }) {
+  return (
+    <View>
+      <KeyAmount>{value}</KeyAmount>
+      <View style={styles.captionRow}>
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {caption}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

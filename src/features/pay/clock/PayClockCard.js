@@ -1,0 +1,29 @@
+import { ClockHeader } from './ClockHeader';
+import { RunningClock } from './RunningClock';
+import { WrappedClock } from './WrappedClock';
+import { KeyCard } from '../../../components/KeyCard';
+import { useStore } from '../../../hooks/useStore';
+import { selectShootRow } from '../../../store/selectors';
+
+/**
+ * The live pay of one of today's shoots.
+ * @param {{ hasTitle?: boolean }} props For use outside the shoot's own screen: the card then names
+ *   the production and links to the shoot, its times and its pay.
+ */
+export function PayClockCard({ shootId, hasTitle = false }) {
+  const row = useStore((state) => selectShootRow(state, shootId));
+  if (!row) {
+    return null;
+  }
+  const { shoot, production, paycheck } = row;
+  return (
+    <KeyCard>
+      <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
+      {shoot.wrapTime === null ? (
+        <RunningClock shoot={shoot} />
+      ) : (
+        <WrappedClock shoot={shoot} paycheck={paycheck} hasActions={hasTitle} />
+      )}
+    </KeyCard>
+  );
+}
