@@ -1,3 +1,6 @@
+from dataclasses import dataclass
+
+from fastapi.responses import JSONResponse
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
@@ -5,10 +8,29 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 from callwrap.errors import ApiError
 from callwrap.files.schemas import MAX_FILE_BYTES
 
-MAX_BODY_BYTES = 64_000
-MAX_SYNC_BODY_BYTES = 5_000_000
-MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + MAX_BODY_BYTES
-MAX_BODY_BYTES_BY_PATH = {"/sync": MAX_SYNC_BODY_BYTES, "/files": MAX_UPLOAD_BODY_BYTES}
+MULTIPART_OVERHEAD_BYTES = 64_000
+
+
+@dataclass(frozen=True)
+class BodyLimit:
+    max_bytes: int
+    error_code: str = "body_too_large"
+
+    def build_error_response(self) -> JSONResponse:
+        detail = f"The request body must be at most {self.max_bytes} bytes"
+        return ApiError(413, self.error_code, detail).build_response()
+
+
+DEFAULT_LIMIT = BodyLimit(max_bytes=64_000)
+LIMITS_BY_PATH = {
+    "/sync": BodyLimit(max_bytes=5_000_000),
+    "/files": BodyLimit(MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES, "file_too_large"),
+}
+
+
+def get_body_limit(scope: Scope) -> BodyLimit:
+    path = scope["path"].removeprefix(scope.get("root_path", ""))
+    return LIMITS_BY_PATH.get(path, DEFAULT_LIMIT)
 
 
 class BodyLimitMiddleware:
@@ -22,11 +44,7 @@ class BodyLimitMiddleware:
         await handler(scope, receive, send)
 
     def select_handler(self, scope: Scope) -> ASGIApp:
-        path = scope["path"].removeprefix(scope.get("root_path", ""))
-        max_bytes = MAX_BODY_BYTES_BY_PATH.get(path, MAX_BODY_BYTES)
-        content_length = int(Headers(scope=scope).get("content-length", 0))
-        if content_length <= max_bytes:
-            return RequestBodyLimitMiddleware(self.app, max_bytes)
-        code = "file_too_large" if path == "/files" else "body_too_large"
-        detail = f"Content-Length must be at most {max_bytes}, received {content_length}"
-        return ApiError(413, code, detail).build_response()
+        limit = get_body_limit(scope)
+        if int(Headers(scope=scope).get("content-length", 0)) > limit.max_bytes:
+            return limit.build_error_response()
+        return RequestBodyLimitMiddleware(self.app, limit.max_bytes)

@@ -1,7 +1,6 @@
 import logging
 import smtplib
 import ssl
-from collections import deque
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -60,17 +59,24 @@ class Mailer:
 
     def __init__(self, transport: MailTransport) -> None:
         self._transport = transport
-        self._failed_mails: deque[Mail] = deque()
+        self._failed_mails_by_recipient: dict[str, Mail] = {}
 
     def send_mail(self, mail: Mail) -> None:
+        # An earlier code must not arrive after the one that replaces it.
+        self._failed_mails_by_recipient.pop(mail.recipient, None)
+        if not self._try_delivery(mail):
+            self._failed_mails_by_recipient[mail.recipient] = mail
+
+    def retry_failed_mails(self) -> None:
+        for recipient in list(self._failed_mails_by_recipient):
+            mail = self._failed_mails_by_recipient.pop(recipient, None)
+            if mail and mail.expires_at > get_now() and not self._try_delivery(mail):
+                self._failed_mails_by_recipient.setdefault(recipient, mail)
+
+    def _try_delivery(self, mail: Mail) -> bool:
         try:
             self._transport(mail)
         except OSError as error:
             logger.warning("Mail delivery failed, retrying until %s: %r", mail.expires_at, error)
-            self._failed_mails.append(mail)
-
-    def retry_failed_mails(self) -> None:
-        for _ in range(len(self._failed_mails)):
-            mail = self._failed_mails.popleft()
-            if mail.expires_at > get_now():
-                self.send_mail(mail)
+            return False
+        return True

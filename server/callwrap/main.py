@@ -18,7 +18,8 @@ from callwrap.body_limits import BodyLimitMiddleware
 from callwrap.config import Settings
 from callwrap.context import AppContext
 from callwrap.database import create_engine
-from callwrap.errors import ErrorBody, ValidationErrorBody, add_error_handlers
+from callwrap.error_handlers import add_error_handlers
+from callwrap.errors import ErrorBody, ValidationErrorBody
 from callwrap.files import router as files
 from callwrap.files.storage import FileStorage
 from callwrap.jobs import create_scheduler

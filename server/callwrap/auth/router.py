@@ -49,10 +49,12 @@ def authenticate_with_email(
     code_sender: ClientCodeSender,
     context: Context,
 ) -> AuthSession:
+    is_sign_up = body.mode == EmailAuthMode.SIGN_UP
     with context.database.begin() as db:
-        rate_limiter.count_request(db, SIGN_IN_LIMIT, body.email)
+        # A sign-up guesses no password, and the mail limit covers its address.
+        rate_limiter.count_request(db, SIGN_IN_LIMIT, None if is_sign_up else body.email)
     with context.database.begin() as db:
-        if body.mode == EmailAuthMode.SIGN_UP:
+        if is_sign_up:
             user = email_accounts.register_user(db, body.email, body.password, body.referral_code)
         else:
             user = email_accounts.authenticate_password(db, body.email, body.password)

@@ -1,0 +1,149 @@
+from uuid import uuid4
+
+import pytest
+from pydantic.alias_generators import to_camel
+
+from callwrap.sync.tables import RECORD_TABLES
+from tests.support.records import (
+    FUTURE_INSTANT,
+    INSTANT,
+    NEWER_INSTANT,
+    OLDER_INSTANT,
+    build_full_batch,
+    build_record,
+    build_records,
+)
+from tests.support.requests import get_error
+from tests.support.sync import pull_page, pull_records, push_records
+
+
+@pytest.fixture
+def shoot(client, user):
+    """A shoot that the server already stores."""
+    record = build_record("shoots")
+    push_records(client, user, shoots=[record]).raise_for_status()
+    return record
+
+
+def test_pulled_records_equal_pushed_records(client, user):
+    batch = build_full_batch(user)
+
+    push_records(client, user, **batch).raise_for_status()
+
+    assert pull_page(client, user)["records"] == batch
+
+
+@pytest.mark.parametrize("table", RECORD_TABLES, ids=lambda table: table.name)
+def test_each_column_is_a_record_field(table):
+    column_names = {to_camel(column.name) for column in table.c} - {"userId", "revision"}
+
+    assert column_names == set(build_record(to_camel(table.name)))
+
+
+def test_push_assigns_one_revision_per_applied_record(client, user):
+    revision = pull_page(client, user)["revision"]
+
+    response = push_records(client, user, shoots=build_records("shoots", 3))
+
+    assert response.json() == {"revision": revision + 3}
+
+
+def test_identical_resend_succeeds_without_new_revision(client, user):
+    batch = build_full_batch(user)
+    first_response = push_records(client, user, **batch)
+
+    second_response = push_records(client, user, **batch)
+
+    assert (second_response.status_code, second_response.json()) == (200, first_response.json())
+
+
+def test_resend_with_other_utc_offset_is_identical(client, user, shoot):
+    resent_shoot = shoot | {"updatedAt": "2027-01-12T00:00:00.123456-08:00"}
+
+    assert push_records(client, user, shoots=[resent_shoot]).status_code == 200
+    assert pull_records(client, user, "shoots") == [shoot]
+
+
+@pytest.mark.parametrize(
+    "changes", [{"rateCents": 5}, {"wrapTime": None}, {"deletedAt": NEWER_INSTANT}]
+)
+def test_newer_record_replaces_stored_record(client, user, shoot, changes):
+    edited_shoot = shoot | changes | {"updatedAt": NEWER_INSTANT}
+
+    push_records(client, user, shoots=[edited_shoot])
+
+    assert pull_records(client, user, "shoots") == [edited_shoot]
+
+
+@pytest.mark.parametrize("updated_at", [OLDER_INSTANT, INSTANT], ids=["older", "equal"])
+def test_different_record_that_is_not_newer_returns_409(client, user, shoot, updated_at):
+    response = push_records(
+        client, user, shoots=[shoot | {"updatedAt": updated_at, "rateCents": 5}]
+    )
+
+    assert response.status_code == 409
+    assert response.json()["serverRecords"]["shoots"] == [shoot]
+
+
+def test_conflict_does_not_block_other_records(client, user, shoot):
+    new_shoot = build_record("shoots")
+
+    push_records(client, user, shoots=[shoot | {"updatedAt": OLDER_INSTANT}, new_shoot])
+
+    assert pull_records(client, user, "shoots") == [shoot, new_shoot]
+
+
+def test_older_edit_does_not_restore_deleted_record(client, user, shoot):
+    tombstone = shoot | {"updatedAt": FUTURE_INSTANT, "deletedAt": FUTURE_INSTANT}
+    push_records(client, user, shoots=[tombstone])
+
+    push_records(client, user, shoots=[shoot | {"updatedAt": NEWER_INSTANT}])
+
+    assert pull_records(client, user, "shoots") == [tombstone]
+
+
+def test_batch_with_duplicate_id_stores_newest_version(client, user):
+    newest_goal = build_record("goals", updatedAt=NEWER_INSTANT, targetCents=2)
+
+    push_records(client, user, goals=[newest_goal, build_record("goals", targetCents=1)])
+
+    assert pull_records(client, user, "goals") == [newest_goal]
+
+
+def test_other_user_cannot_overwrite_record_with_same_id(client, user, shoot, create_user):
+    push_records(client, create_user(), shoots=[shoot | {"updatedAt": NEWER_INSTANT}])
+
+    assert pull_records(client, user, "shoots") == [shoot]
+
+
+def test_other_user_cannot_read_record_through_conflict(client, shoot, create_user):
+    response = push_records(client, create_user(), shoots=[shoot | {"updatedAt": OLDER_INSTANT}])
+
+    assert list(response.json()) == ["revision"]
+
+
+@pytest.mark.parametrize("changes", [{"id": str(uuid4())}, {"deletedAt": INSTANT}])
+def test_creating_or_deleting_profile_returns_422(client, user, changes):
+    response = push_records(client, user, profiles=[build_record("profiles", id=user.id) | changes])
+
+    assert response.status_code == 422
+    assert response.json()["detail"][0]["loc"] == ["body", "records", "profiles", 0]
+
+
+def test_invalid_record_returns_422_with_its_index(client, user):
+    shoots = [build_record("shoots"), build_record("shoots", rateCents=0)]
+
+    response = push_records(client, user, shoots=shoots)
+
+    [violation] = response.json()["detail"]
+    assert get_error(response) == (422, "validation_failed")
+    assert violation["loc"] == ["body", "records", "shoots", 1, "rateCents"]
+
+
+def test_statement_count_does_not_depend_on_batch_size(client, user, sql_statements):
+    def count_statements(record_count):
+        sql_statements.clear()
+        push_records(client, user, shoots=build_records("shoots", record_count)).raise_for_status()
+        return len(sql_statements)
+
+    assert count_statements(500) == count_statements(1)

@@ -1,0 +1,65 @@
+from sqlmodel import SQLModel
+
+from tests.support.accounts import (
+    SignedInUser,
+    get_account,
+    post_password_reset,
+    post_refresh,
+    post_sign_in,
+)
+from tests.support.billing import build_invoice, post_billing_event
+from tests.support.files import list_file_names, upload_file
+from tests.support.identity import post_identity
+from tests.support.records import INSTANT, build_full_batch, build_record
+from tests.support.sync import get_sync, push_records
+
+
+def delete_account(client, user):
+    client.delete("/account", headers=user.auth_headers).raise_for_status()
+
+
+def find_tables_with_user(execute_sql, user):
+    return {
+        name
+        for name in SQLModel.metadata.tables
+        if execute_sql(f"SELECT 1 FROM {name} WHERE {name}::text ~ '{user.id}|{user.email}'")
+    }
+
+
+def test_deletion_removes_every_row(client, user, create_user, execute_sql):
+    push_records(client, user, **build_full_batch(user))
+    push_records(client, user, attachments=[build_record("attachments", deletedAt=INSTANT)])
+    post_identity(client, "apple", email=user.email)
+    post_password_reset(client, user.email)
+    post_billing_event(client, build_invoice(user))
+    create_user(referralCode=get_account(client, user).json()["referral"]["code"])
+    child_tables = {name for name, table in SQLModel.metadata.tables.items() if table.foreign_keys}
+    assert find_tables_with_user(execute_sql, user) == {"users", *child_tables}
+
+    delete_account(client, user)
+
+    assert find_tables_with_user(execute_sql, user) == set()
+
+
+def test_deletion_removes_only_own_files(client, user, create_user, settings):
+    upload_file(client, user)
+    other_file_id = upload_file(client, create_user())
+
+    delete_account(client, user)
+
+    assert list_file_names(settings) == [other_file_id]
+
+
+def test_deletion_revokes_tokens_of_every_device(client, user):
+    other_device = SignedInUser(post_sign_in(client, user.email))
+
+    delete_account(client, user)
+
+    assert get_sync(client, other_device).status_code == 401
+    assert post_refresh(client, other_device.refresh_token).status_code == 401
+
+
+def test_address_can_sign_up_again_after_deletion(client, user, create_user):
+    delete_account(client, user)
+
+    assert create_user(user.email).id != user.id
