@@ -3,10 +3,6 @@ export function createAuth({ http, sessionManager }) {
   const { beginSession, eraseSession, refreshAccount, requestAccount, requireSession } =
     sessionManager;
 
-  async function sendRequest(config) {
-    return requireSession().api.sendRequest(config);
-  }
-
   async function requestSession(url, body) {
     await beginSession(await http.post(url, body));
   }
@@ -36,12 +32,17 @@ export function createAuth({ http, sessionManager }) {
     verifyEmail: ({ email, code }) =>
       requestAccount({ method: 'post', url: '/auth/verify', data: { email, code } }),
 
-    resendCode: () => sendRequest({ method: 'post', url: '/auth/verify/resend' }),
+    resendCode: async () =>
+      requireSession().api.sendRequest({ method: 'post', url: '/auth/verify/resend' }),
 
     async changeEmail({ email }) {
-      await beginSession(
-        await sendRequest({ method: 'post', url: '/auth/change-email', data: { email } }),
-      );
+      const session = requireSession();
+      const authSession = await session.api.sendRequest({
+        method: 'post',
+        url: '/auth/change-email',
+        data: { email },
+      });
+      await sessionManager.replaceSession(session, authSession);
     },
 
     /** Resolves with `{ resetToken }`, which `confirmPasswordReset` takes. */

@@ -128,7 +128,9 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   /** Signs out and removes the account's data from the device, even if `session` just expired. */
   async function eraseSession(session) {
     const { account } = session.authSession;
-    await endSession({ hasSessionExpired: false });
+    if (!current || current === session) {
+      await endSession({ hasSessionExpired: false });
+    }
     await Promise.all([
       deleteUserData(storage, account.id),
       fileSystem.deleteDirectory(getUserDirectory(account.id)),
@@ -143,6 +145,8 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     getEngine: () => current?.engine,
     restoreSession: () => enqueue(restoreSession),
     beginSession: (authSession) => enqueue(() => beginSession(authSession)),
+    replaceSession: (session, authSession) =>
+      enqueueIfCurrent(session, () => beginSession(authSession)),
     eraseSession: (session) => enqueue(() => eraseSession(session)),
     closeSession: () => enqueue(closeSession),
   };

@@ -67,6 +67,20 @@ describe('signOut while offline', () => {
   });
 });
 
+test('a changeEmail response that arrives after sign-out opens no session', async () => {
+  const account = buildAccount({ emailVerified: false });
+  const client = await createTestClient({
+    account,
+    routes: {
+      'POST /auth/change-email': () => client.auth.signOut().then(() => buildAuthSession(account)),
+    },
+  });
+
+  await client.auth.changeEmail({ email: 'new@example.com' });
+
+  expect(getStatus(client)).toBe('signed_out');
+});
+
 test('deleteAccount keeps the session when the server is unreachable', async () => {
   const client = await createTestClient();
 

@@ -2,6 +2,7 @@ import { saveProduction } from './saveProduction';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { recalculatePaycheck } from '../../domain/payments/paycheck';
 import { isPaid } from '../../domain/payments/paycheckStatus';
+import { OPTIONAL_SHOOT_FIELDS } from '../../domain/shoots/shootDefaults';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
 import {
@@ -11,20 +12,6 @@ import {
   selectShootWardrobeItems,
 } from '../selectors';
 
-const OPTIONAL_SHOOT_FIELDS = {
-  wrapTime: null,
-  wrapsNextDay: false,
-  checkInAt: null,
-  mealBreaks: [],
-  locationLabel: '',
-  lat: null,
-  lng: null,
-  isCanceled: false,
-  dayType: 'regular',
-  isForcedCall: false,
-  fittingMinutes: 0,
-  adjustments: [],
-};
 const ZONE_INPUT_FIELDS = ['lat', 'lng', 'contractType'];
 
 function assertValidTimes(shoot) {
