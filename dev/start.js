@@ -35,7 +35,7 @@ function printMail({ recipient, code }) {
 function printSummary({ apiPort, expoPort }) {
   console.log(`
   Browser          http://localhost:${expoPort}
-  Phone            scan the QR code below with a development build installed
+  Phone            scan Expo's QR code, or enter this machine's address and port ${expoPort}
   API              http://localhost:${apiPort}
   Demo login       ${DEMO_USER.email} / ${DEMO_USER.password}
   Emailed codes    printed here
