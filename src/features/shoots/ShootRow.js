@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours } from '../../domain/dateFormat';
 import { hasEarnings } from '../../domain/payments/owedPay';
+import { PaycheckBadge } from '../payments/PaycheckBadge';
 
 const STATUS_TONES = {
   shooting_today: { tile: 'solid', badge: 'primary' },
@@ -25,7 +26,11 @@ export function ShootRow({ row, ...listRowProps }) {
   const summaryProps = hasEarnings(row)
     ? {
         subtitle: t('shoots.row.worked', { role, hours: formatHours(paycheck.workedMinutes) }),
-        trailing: <RowAmount amountCents={paycheck.grossCents} />,
+        trailing: (
+          <RowAmount amountCents={paycheck.grossCents}>
+            <PaycheckBadge row={row} />
+          </RowAmount>
+        ),
       }
     : {
         subtitle: t('shoots.row.booked', { role, callTime: formatClockTime(shoot.callTime) }),

@@ -28,6 +28,7 @@ export const shoots = {
     editTitle: 'Edit shoot',
     role: 'Role',
     date: 'Date',
+    location: 'Location',
     address: 'Address',
     addressPlaceholder: 'Stage, lot or street',
     save: 'Save shoot',
@@ -48,7 +49,6 @@ export const shoots = {
     suggestions: 'Your productions',
     lastShoot: '{{role}} · {{date}}',
     details: 'Production details',
-    detailsPlaceholder: 'Year, studio and payroll company',
     year: 'Year',
     studio: 'Studio',
     payrollCompany: 'Payroll company',
@@ -97,7 +97,6 @@ export const shoots = {
       'These are estimates, and Callwrap isn’t affiliated with any union. If your contract differs, you can edit any line in the calculator.',
     summary: {
       overtime: '{{factor}}× after {{overtimeHours}} h, 2× after {{doubleHours}} h',
-      goldenTime: 'golden time',
       nightPremium: 'night pay',
     },
     dayRate: {

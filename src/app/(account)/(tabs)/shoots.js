@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/navigation/NotFoundScreen';
+export { ShootsScreen as default } from '../../../features/shoots/list/ShootsScreen';

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EditShootScreen } from '../../../../features/shoots/editor/EditShootScreen';
+
+export default function EditShootRoute() {
+  const { id } = useLocalSearchParams();
+  return <EditShootScreen shootId={id} />;
+}

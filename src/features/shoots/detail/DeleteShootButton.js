@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/overlay/ConfirmProvider';
+import { formatMediumDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { useStore } from '../../../hooks/useStore';
+import { i18n } from '../../../i18n';
+import {
+  selectPaycheckFollowUps,
+  selectShootAttachments,
+  selectShootWardrobeItems,
+} from '../../../store/selectors';
+
+function describeCount(key, records) {
+  return records.length > 0 && i18n.t(`shoots.deletion.${key}`, { count: records.length });
+}
+
+function describeDeletion(
+  { shoot, production, paycheck },
+  { followUps, wardrobeItems, attachments },
+) {
+  const children = [
+    paycheck && i18n.t('shoots.deletion.paycheck', { amount: formatMoney(paycheck.grossCents) }),
+    describeCount('followUps', followUps),
+    describeCount('wardrobeItems', wardrobeItems),
+  ].filter(Boolean);
+  return [
+    i18n.t('shoots.deletion.message', {
+      title: production.title,
+      date: formatMediumDate(shoot.date),
+    }),
+    children.length > 0 && i18n.t('shoots.deletion.children', { children: children.join(', ') }),
+    describeCount('attachments', attachments),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Asks first, naming what is deleted with the shoot. */
+export function DeleteShootButton({ row, onDelete }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  const shootId = row.shoot.id;
+  const followUps = useStore((state) => selectPaycheckFollowUps(state, shootId));
+  const wardrobeItems = useStore((state) => selectShootWardrobeItems(state, shootId));
+  const attachments = useStore((state) => selectShootAttachments(state, shootId));
+
+  async function requestDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('shoots.deletion.title'),
+      message: describeDeletion(row, { followUps, wardrobeItems, attachments }),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('shoots.cancellation.keep'),
+    });
+    if (isConfirmed) {
+      onDelete();
+    }
+  }
+
+  return <Button variant="danger" label={t('shoots.detail.delete')} onPress={requestDeletion} />;
+}

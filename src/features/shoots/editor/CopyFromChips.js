@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { selectPastProductions } from './editorSelectors';
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { useStore } from '../../../hooks/useStore';
+import { spacing } from '../../../theme';
+
+const MAX_CHIP_COUNT = 8;
+
+export function CopyFromChips({ selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const pastProductions = useStore(selectPastProductions);
+
+  function renderChip(pastProduction) {
+    const { id, title } = pastProduction.production;
+    return (
+      <View key={id} style={styles.chip}>
+        <Chip
+          label={title}
+          aria-label={t('shoots.production.copyFromLabel', { title })}
+          icon={id === selectedId ? 'checkmark' : 'copy-outline'}
+          tone="primary"
+          onPress={() => onSelect(pastProduction)}
+        />
+      </View>
+    );
+  }
+
+  if (pastProductions.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      <AppText aria-hidden variant="caption" color="onSurfaceVariant">
+        {t('shoots.production.copyFrom')}
+      </AppText>
+      {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -spacing.lg },
+  row: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chip: { maxWidth: 220 },
+});

@@ -1,0 +1,51 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { zRateUnit } from '../../../api/schemas';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { MoneyField } from '../../../components/form/MoneyField';
+import { spacing } from '../../../theme';
+
+/** @param {{ rateSource: ?string }} props Where an auto-loaded rate came from; null when typed. */
+export function RateFields({ control, rateSource, onChange }) {
+  const { t } = useTranslation();
+  const roleType = useWatch({ control, name: 'roleType' });
+  const { field: unitField } = useController({ control, name: 'rateUnit' });
+  const role = t(`common.roles.${roleType}`).toLowerCase();
+
+  function changeUnit(rateUnit) {
+    if (rateUnit === unitField.value) return;
+    unitField.onChange(rateUnit);
+    onChange();
+  }
+
+  const unitChoice = (
+    <View style={styles.units}>
+      <ChipGroup
+        label={t('shoots.rate.unitLabel')}
+        options={zRateUnit.options.map((value) => ({
+          value,
+          label: t(`shoots.rate.units.${value}`),
+        }))}
+        value={unitField.value}
+        onChange={changeUnit}
+      />
+    </View>
+  );
+
+  return (
+    <MoneyField
+      control={control}
+      name="rate"
+      label={t('shoots.rate.label')}
+      hint={rateSource && t(`shoots.rate.sources.${rateSource}`, { role })}
+      trailing={unitChoice}
+      onChangeText={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { paddingRight: spacing.xs + spacing.xxs },
+});

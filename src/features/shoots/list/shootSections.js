@@ -1,0 +1,45 @@
+import { groupBy } from '../../../domain/collections';
+import { formatMonth } from '../../../domain/dateFormat';
+import { getMonth } from '../../../domain/dates';
+import { formatMoney } from '../../../domain/money';
+import { hasEarnings, sumGrossCents } from '../../../domain/payments/owedPay';
+import { i18n } from '../../../i18n';
+import { createShootRowMatcher } from '../shootSearch';
+
+export const SHOOT_FILTERS = ['all', 'upcoming', 'wrapped', 'canceled'];
+
+function getRowFilter({ shoot }, upcomingIds) {
+  if (shoot.isCanceled) return 'canceled';
+  return upcomingIds.has(shoot.id) ? 'upcoming' : 'wrapped';
+}
+
+export function filterShootRows(rows, { filter, query, upcomingIds }) {
+  const matchesQuery = createShootRowMatcher(query);
+  return rows.filter(
+    (row) => (filter === 'all' || getRowFilter(row, upcomingIds) === filter) && matchesQuery(row),
+  );
+}
+
+function describeMonthTotal(rows) {
+  const workedRows = rows.filter((row) => !row.shoot.isCanceled || hasEarnings(row));
+  if (workedRows.length === 0) return undefined;
+  return i18n.t('shoots.list.monthTotal', {
+    count: new Set(workedRows.map((row) => row.shoot.date)).size,
+    amount: formatMoney(sumGrossCents(workedRows.filter(hasEarnings))),
+  });
+}
+
+/** Groups ascending `rows` into the upcoming rows, soonest first, and month sections, latest first. */
+export function groupShootRows(rows, { upcomingIds, today }) {
+  const isUpcoming = ({ shoot }) => upcomingIds.has(shoot.id) || shoot.date > today;
+  const pastRows = rows.filter((row) => !isUpcoming(row)).reverse();
+  const monthSections = [...groupBy(pastRows, (row) => getMonth(row.shoot.date))].map(
+    ([month, items]) => ({
+      key: month,
+      title: formatMonth(month, today),
+      caption: describeMonthTotal(items),
+      items,
+    }),
+  );
+  return { upcomingRows: rows.filter(isUpcoming), monthSections };
+}
