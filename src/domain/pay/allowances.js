@@ -43,11 +43,15 @@ export function calculateMileageLine({ inZone, milesOutside, payRules }) {
   });
 }
 
+export function getAdjustmentLineId(adjustmentId) {
+  return `adjustment_${adjustmentId}`;
+}
+
 export function calculateAdjustmentLines(shoot) {
   return shoot.adjustments.map(({ id, label, amountCents, isBaseRateAdjustment }) => {
     const factor = isBaseRateAdjustment ? getDayFactor(shoot) : 1;
     return createPayLine({
-      id: `adjustment_${id}`,
+      id: getAdjustmentLineId(id),
       kind: 'adjustment',
       label,
       amountCents: multiplyCents(amountCents, [factor]),

@@ -13,6 +13,11 @@ export function applyTaxRate(paycheck, taxRatePct) {
   return { ...paycheck, taxRatePct, takeHomeCents };
 }
 
+/** A paid paycheck keeps its own tax rate; any other follows the profile's. */
+export function resolveTaxRatePct({ paycheck, payment }, profile) {
+  return paycheck && isPaid(payment) ? paycheck.taxRatePct : profile.taxRatePct;
+}
+
 /**
  * Returns the Paycheck of a wrapped shoot; the store sets `updatedAt`.
  * @param {object} [options.savedPaycheck] The shoot's existing paycheck, whose dates are kept.

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { useToday } from '../../../hooks/useToday';
+
+export function PaidBanner({ payment, message }) {
+  const { t } = useTranslation();
+  const date = formatShortDate(payment.receivedDate, useToday());
+  return (
+    <Banner
+      tone="success"
+      icon="checkmark-circle"
+      title={t('pay.paid.title', { date })}
+      message={message}
+    />
+  );
+}

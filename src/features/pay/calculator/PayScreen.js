@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaidPayView } from './PaidPayView';
+import { PayEditor } from './PayEditor';
+import { usePaycheckForm } from './usePaycheckForm';
+import { usePayDraft } from './usePayDraft';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { selectShootRow } from '../../../store/selectors';
+import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { DayTimesSheet } from '../clock/DayTimesSheet';
+
+export function PayScreen({ shootId }) {
+  const row = useStore((state) => selectShootRow(state, shootId));
+  return row ? <PayCalculator key={shootId} row={row} /> : <NotFoundScreen />;
+}
+
+// The draft lives here, so that it survives a wrap time that is cleared and entered again.
+function PayCalculator({ row }) {
+  const { shoot, production, payment } = row;
+  const { t } = useTranslation();
+  const today = useToday();
+  const draft = usePayDraft(row);
+  const paycheckForm = usePaycheckForm(row, draft);
+  const hasWrapTime = shoot.wrapTime !== null;
+  const [isEditing, setIsEditing] = useState(!isPaid(payment));
+  const [isTimesSheetOpen, setIsTimesSheetOpen] = useState(isEditing && !hasWrapTime);
+  const isReadOnly = isPaid(payment) && !isEditing;
+  const date = formatShortDate(shoot.date, today);
+  const header = (
+    <ScreenHeader
+      title={t('pay.title')}
+      subtitle={t('pay.subtitle', { title: production.title, date })}
+    />
+  );
+
+  function openTimesSheet() {
+    setIsTimesSheetOpen(true);
+  }
+
+  if (isReadOnly) {
+    return (
+      <PaidPayView
+        header={header}
+        row={row}
+        recalculatedPaycheck={draft.paycheck}
+        onEdit={() => setIsEditing(true)}
+      />
+    );
+  }
+  return (
+    <>
+      {hasWrapTime ? (
+        <PayEditor
+          header={header}
+          row={row}
+          draft={draft}
+          paycheckForm={paycheckForm}
+          onEditTimes={openTimesSheet}
+        />
+      ) : (
+        <ScrollScreen header={header}>
+          <EmptyState
+            icon="flag-outline"
+            title={t('pay.missingWrap.title')}
+            message={t('pay.missingWrap.message')}
+            actionLabel={t('pay.missingWrap.action')}
+            onAction={openTimesSheet}
+          />
+        </ScrollScreen>
+      )}
+      {isTimesSheetOpen && (
+        <DayTimesSheet
+          shoot={shoot}
+          title={hasWrapTime ? undefined : t('pay.missingWrap.title')}
+          onClose={() => setIsTimesSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

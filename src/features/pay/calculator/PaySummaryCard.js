@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { KeyAmount } from '../../../components/KeyAmount';
+import { KeyCard } from '../../../components/KeyCard';
+import { KeyFigure } from '../../../components/KeyFigure';
+import { SegmentBar } from '../../../components/SegmentBar';
+import { groupBy } from '../../../domain/collections';
+import { formatHours } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { sumPayLines } from '../../../domain/pay/payLines';
+import { calculateTakeHome } from '../../../domain/pay/takeHome';
+import { spacing } from '../../../theme';
+import { describePayLine } from '../describePayLine';
+import { getPayLineColor } from '../getPayLineColor';
+
+export function PaySummaryCard({ paycheck }) {
+  const { t } = useTranslation();
+  const { workedMinutes, payLines, grossCents, taxRatePct } = paycheck;
+  const { takeHomeCents, deductionsCents } = calculateTakeHome(grossCents, taxRatePct);
+  const segments = [...groupBy(payLines, getPayLineColor)].map(([color, lines]) => ({
+    color,
+    value: sumPayLines(lines),
+  }));
+  const lineAmounts = payLines.map((line) =>
+    t('pay.summary.lineAmount', {
+      title: describePayLine(line).title,
+      amount: formatMoney(line.amountCents),
+    }),
+  );
+  return (
+    <KeyCard>
+      <View accessible>
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {t('pay.summary.gross', { hours: formatHours(workedMinutes) })}
+        </AppText>
+        <KeyAmount>{formatMoney(grossCents)}</KeyAmount>
+      </View>
+      <SegmentBar label={lineAmounts.join(', ')} segments={segments} />
+      <View style={styles.figures}>
+        <KeyFigure
+          label={t('pay.summary.deductions', { taxRatePct })}
+          value={formatMoney(-deductionsCents)}
+        />
+        <KeyFigure
+          label={t('pay.summary.takeHome')}
+          value={formatMoney(takeHomeCents)}
+          color="inverseAccent"
+          align="right"
+        />
+      </View>
+    </KeyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import isEqual from 'lodash.isequal';
+import { useState } from 'react';
+
+import { addPayLine, editPayLine, resetPayLine } from '../../../domain/pay/payEdits';
+import { calculatePaycheck, resolveTaxRatePct } from '../../../domain/payments/paycheck';
+import { useStore } from '../../../hooks/useStore';
+import { selectProfile } from '../../../store/selectors';
+import { pickChangedFields } from '../../shoots/editor/shootChanges';
+
+/**
+ * Holds the calculator's unsaved `edits`. `shoot` and `paycheck` are the latest records with those
+ * edits applied; `paycheck` is null while the shoot has no wrap time.
+ */
+export function usePayDraft(row) {
+  const profile = useStore(selectProfile);
+  const [shootChanges, setShootChanges] = useState({});
+  const [payLines, setPayLines] = useState(undefined);
+  const shoot = { ...row.shoot, ...shootChanges };
+  const options = { taxRatePct: resolveTaxRatePct(row, profile), savedPaycheck: row.paycheck };
+  const paycheck = shoot.wrapTime && calculatePaycheck(shoot, { ...options, payLines });
+  const hasLineChanges =
+    payLines !== undefined &&
+    (paycheck === null || !isEqual(paycheck, calculatePaycheck(shoot, options)));
+
+  function changeShoot(fields) {
+    setShootChanges(pickChangedFields({ ...shootChanges, ...fields }, row.shoot));
+  }
+
+  function resetLine(lineId) {
+    setPayLines(resetPayLine(paycheck.payLines, lineId));
+  }
+
+  // An edited amount would hide the effect of `fields` on the line, so it is reset.
+  function recalculateLine(lineId, fields) {
+    resetLine(lineId);
+    changeShoot(fields);
+  }
+
+  function setAdjustment(adjustment) {
+    const adjustmentsById = new Map(shoot.adjustments.map((item) => [item.id, item]));
+    changeShoot({ adjustments: [...adjustmentsById.set(adjustment.id, adjustment).values()] });
+  }
+
+  function removeAdjustment(adjustmentId) {
+    changeShoot({ adjustments: shoot.adjustments.filter(({ id }) => id !== adjustmentId) });
+  }
+
+  return {
+    shoot,
+    paycheck,
+    edits: { shootChanges, payLines },
+    hasChanges: Object.keys(shootChanges).length > 0 || hasLineChanges,
+    changeShoot,
+    setAdjustment,
+    removeAdjustment,
+    addLine: (fields) => setPayLines(addPayLine(paycheck.payLines, fields)),
+    editLine: (lineId, fields) => setPayLines(editPayLine(paycheck.payLines, lineId, fields)),
+    resetLine,
+    recalculateLine,
+  };
+}
