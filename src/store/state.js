@@ -23,7 +23,7 @@ export function createEmptyState(userId) {
     deviceValues: {},
     // Metadata, stored under one key each.
     rates: null,
-    cursor: { revision: 0, syncEpoch: null, hasCompletedPull: false },
+    cursor: { revision: 0, syncEpoch: null, hasCompletedPull: false, isPullIncomplete: false },
     lastSyncedAt: null,
     // Held in memory only.
     isSyncing: false,

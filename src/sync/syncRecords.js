@@ -12,12 +12,16 @@ async function pullRecords({ store, api }) {
   do {
     const { revision, syncEpoch, hasCompletedPull } = store.getState().cursor;
     page = await api.sendRequest({ url: '/sync', params: { since: revision, syncEpoch } });
+    if (page.hasMore) {
+      await updateCursor(store, { isPullIncomplete: true });
+    }
     await mergeServerRecords(store, page.records);
     // A separate write: the stored cursor must never be ahead of the stored records.
     await updateCursor(store, {
       revision: page.cursor,
       syncEpoch: page.syncEpoch,
       hasCompletedPull: hasCompletedPull || !page.hasMore,
+      isPullIncomplete: page.hasMore,
     });
     store.setState({ pullProgress: page.hasMore ? page.cursor / page.revision : 1 });
   } while (page.hasMore);

@@ -53,7 +53,12 @@ async function storeSession(services, { account, records, profile, rates }) {
     ...records,
     profiles: [buildProfile({ ...profile, id: account.id })],
   });
-  const cursor = { revision: 1, syncEpoch: 'epoch-1', hasCompletedPull: true };
+  const cursor = {
+    revision: 1,
+    syncEpoch: 'epoch-1',
+    hasCompletedPull: true,
+    isPullIncomplete: false,
+  };
   await store.commit(() => ({ metadata: rates ? { cursor, rates } : { cursor } }));
 }
 

@@ -1,5 +1,9 @@
 import { buildPullPage, createOnlineClient, flushPromises } from './createOnlineClient';
-import { selectPendingEntries, selectRejectedEntries } from '../../src/store/selectors';
+import {
+  selectIsPullIncomplete,
+  selectPendingEntries,
+  selectRejectedEntries,
+} from '../../src/store/selectors';
 import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
 import { buildHttpError } from '../support/createFakeApi';
 import { createTestClient } from '../support/createTestClient';
@@ -104,6 +108,19 @@ describe('pull', () => {
     await sync.syncNow();
 
     expect(routes['GET /sync'].mock.calls.map(([{ params }]) => params.since)).toEqual([1, 7]);
+  });
+
+  test('is incomplete until its last page is stored', async () => {
+    const { store, sync, routes } = await createOnlineClient();
+    routes['GET /sync']
+      .mockReturnValueOnce(buildPullPage({ cursor: 7, revision: 9, hasMore: true }))
+      .mockRejectedValueOnce(buildHttpError(503));
+
+    await sync.syncNow();
+    expect(selectIsPullIncomplete(store.getState())).toBe(true);
+
+    await sync.syncNow();
+    expect(selectIsPullIncomplete(store.getState())).toBe(false);
   });
 
   test("keeps the cursor when a page's records cannot be stored", async () => {

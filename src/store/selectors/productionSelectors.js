@@ -18,7 +18,7 @@ export function selectProductionByTitle(state, title) {
 }
 
 // An edit of unpaid work keeps this list's identity, so the medians are not calculated again.
-const selectPaidRows = createSelector(
+export const selectPaidRows = createSelector(
   [selectShootRows],
   (rows) => rows.filter((row) => isPaid(row.payment)),
   { memoizeOptions: { resultEqualityCheck: hasSameItems } },

@@ -7,6 +7,11 @@ export function selectIsReady(state) {
   return state.cursor.hasCompletedPull && Boolean(selectProfile(state) && state.rates);
 }
 
+/** Whether pages of a pull are outstanding, so that a paycheck may still lack its payment. */
+export function selectIsPullIncomplete(state) {
+  return state.cursor.isPullIncomplete;
+}
+
 function createEntrySelector(syncStatus) {
   return createSelector([(state) => state.unsyncedEntries], (entries) =>
     Object.values(entries).filter((entry) => entry.syncStatus === syncStatus),
