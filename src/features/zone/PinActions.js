@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationDeniedBanner } from './LocationDeniedBanner';
+import { PinSheet } from './PinSheet';
+import { useCurrentLocation } from './useCurrentLocation';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EqualRow } from '../../components/layout/EqualRow';
+import { useSave } from '../../components/overlay/useSave';
+import { TextButton } from '../../components/TextButton';
+import { spacing } from '../../theme';
+
+/** The ways to set a shoot's coordinates. `editor` is the result of `usePinEditor`. */
+export function PinActions({ editor, hasMap }) {
+  const { t } = useTranslation();
+  const saveChange = useSave();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { shoot, draft, isEditing, startEditing, stopEditing, saveCoordinates } = editor;
+  const savePin = (coordinates) =>
+    saveChange(() => saveCoordinates(coordinates), t('zone.pin.saved'));
+  const { locateDevice, isLocating, isDenied } = useCurrentLocation(savePin);
+  const openSheet = () => setIsSheetOpen(true);
+
+  return (
+    <>
+      {isDenied && !isEditing && <LocationDeniedBanner />}
+      {isEditing ? (
+        <View>
+          <View style={styles.hintRow}>
+            <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
+              {t('zone.pin.moveHint')}
+            </AppText>
+            <TextButton label={t('zone.pin.type')} onPress={openSheet} />
+          </View>
+          <EqualRow>
+            <Button variant="secondary" label={t('common.cancel')} onPress={stopEditing} />
+            <Button label={t('zone.pin.save')} isDisabled={!draft} onPress={() => savePin(draft)} />
+          </EqualRow>
+        </View>
+      ) : (
+        <EqualRow>
+          <Button
+            variant="secondary"
+            icon="locate-outline"
+            label={t('zone.location.action')}
+            isLoading={isLocating}
+            onPress={locateDevice}
+          />
+          {hasMap && shoot.inZone !== null ? (
+            <Button
+              variant="secondary"
+              icon="location-outline"
+              label={t('zone.pin.move')}
+              onPress={startEditing}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t('zone.pin.type')}
+              onPress={openSheet}
+            />
+          )}
+        </EqualRow>
+      )}
+      {isSheetOpen && (
+        <PinSheet shoot={shoot} onSave={saveCoordinates} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hintRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CustomZoneSheet } from './CustomZoneSheet';
+import { InteractiveZoneMap } from './mapView/InteractiveZoneMap';
+import { useLayoutSize } from './mapView/useLayoutSize';
+import { PinActions } from './PinActions';
+import { usePinEditor } from './usePinEditor';
+import { useZoneScene } from './useZoneScene';
+import { ZonePanel } from './ZonePanel';
+import { getZoneStatus } from './zoneStatus';
+import { ZoneSummary } from './ZoneSummary';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useStore } from '../../hooks/useStore';
+import { selectShootRow } from '../../store/selectors';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ProLockedState } from '../subscription/ProLockedState';
+import { useProAccess } from '../subscription/useProAccess';
+
+export function ZoneScreen({ shootId }) {
+  const row = useStore((state) => selectShootRow(state, shootId));
+  return row ? <ShootZone savedShoot={row.shoot} paycheck={row.paycheck} /> : <NotFoundScreen />;
+}
+
+function ShootZone({ savedShoot, paycheck }) {
+  const { t } = useTranslation();
+  const { hasPro } = useProAccess({ promptsOnOpen: true });
+  const { size, handleLayout } = useLayoutSize();
+  const [chosenZoneId, setChosenZoneId] = useState(null);
+  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
+  const editor = usePinEditor(savedShoot);
+  const { zones, zone, scene } = useZoneScene(editor.shoot, chosenZoneId);
+  const status = getZoneStatus(editor.shoot);
+  const getZoneName = ({ id }) => t([`zone.names.${id}`, 'zone.title']);
+  const openZoneSheet = () => setIsZoneSheetOpen(true);
+  // A new key resets the camera, so a saved pin or another zone is fitted again.
+  const cameraKey = JSON.stringify([savedShoot.lat, savedShoot.lng, scene.origin, zone]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('zone.title')}
+        subtitle={zone && t('zone.subtitle', { name: getZoneName(zone), count: zone.radiusMiles })}
+        action={
+          zone?.id === 'custom' && (
+            <IconButton
+              icon="options-outline"
+              label={t('zone.custom.edit')}
+              onPress={openZoneSheet}
+            />
+          )
+        }
+      />
+      <View testID="map-area" onLayout={handleLayout} style={styles.mapArea}>
+        {hasPro && size && (
+          <InteractiveZoneMap key={cameraKey} scene={scene} size={size} onTap={editor.moveDraft} />
+        )}
+        {!hasPro && (
+          <ScrollView contentContainerStyle={styles.locked}>
+            <ProLockedState title={t('zone.locked.title')} message={t('zone.locked.message')} />
+          </ScrollView>
+        )}
+      </View>
+      <ZonePanel>
+        <ZoneSummary
+          shoot={editor.shoot}
+          paycheck={paycheck}
+          isDraft={Boolean(editor.draft)}
+          hasMap={hasPro}
+        />
+        {status === 'no_coordinates' && hasPro && (
+          <ChipGroup
+            label={t('zone.title')}
+            options={zones.map((option) => ({ value: option.id, label: getZoneName(option) }))}
+            value={zone.id}
+            onChange={setChosenZoneId}
+          />
+        )}
+        {status === 'no_zone' && !editor.isEditing && (
+          <Button label={t('zone.custom.action')} onPress={openZoneSheet} />
+        )}
+        <PinActions editor={editor} hasMap={hasPro} />
+      </ZonePanel>
+      {isZoneSheetOpen && <CustomZoneSheet onClose={() => setIsZoneSheetOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapArea: { flex: 1, minHeight: 120 },
+  locked: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { selectStudioZones } from './zoneSelectors';
+import { useServices } from '../../context/ServicesContext';
+import { calculateZoneFields } from '../../domain/zone/studioZone';
+import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
+
+/**
+ * Holds a moved pin as a draft until it is saved, so a stray tap never changes the pay.
+ * `shoot` in the result is the saved shoot with the draft's coordinates and distance.
+ */
+export function usePinEditor(savedShoot) {
+  const { haptics } = useServices();
+  const { updateShoot } = useActions();
+  const zones = useStore((state) => selectStudioZones(state, savedShoot.contractType));
+  const [isEditing, setIsEditing] = useState(false);
+  const [draft, setDraft] = useState(null);
+
+  function moveDraft(coordinates) {
+    haptics.signalSelection();
+    setDraft(coordinates);
+    setIsEditing(true);
+  }
+
+  function stopEditing() {
+    setDraft(null);
+    setIsEditing(false);
+  }
+
+  async function saveCoordinates(coordinates) {
+    await updateShoot(savedShoot.id, coordinates);
+    stopEditing();
+  }
+
+  return {
+    shoot: draft ? { ...savedShoot, ...draft, ...calculateZoneFields(draft, zones) } : savedShoot,
+    draft,
+    isEditing,
+    startEditing: () => setIsEditing(true),
+    stopEditing,
+    moveDraft,
+    saveCoordinates,
+  };
+}
