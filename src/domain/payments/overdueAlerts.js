@@ -90,15 +90,15 @@ function collectNotificationIds(alerts) {
  * applying the result yields no change.
  * @param {{ shoot, paycheck, payment }[]} rows Every shoot of the account.
  * @param {Object<string, Alert>} storedAlerts By paycheck id.
- * @param {{ now: number, timeZone: string, isLaunch?: boolean }} options `isLaunch` schedules the
- *   unchanged pending notifications again.
+ * @param {{ now: number, timeZone: string, reschedulesAll?: boolean }} options
+ *   `reschedulesAll` schedules the unchanged pending notifications again.
  * @returns {{
  *   notifications: { id: string, timestamp: number, paycheckIds: string[] }[],
  *   canceledIds: string[],
  *   alertChanges: Object<string, ?Alert>,
  * }} What to schedule, what to cancel, and what to store (null deletes).
  */
-export function planOverdueAlerts(rows, storedAlerts, { now, timeZone, isLaunch = false }) {
+export function planOverdueAlerts(rows, storedAlerts, { now, timeZone, reschedulesAll = false }) {
   const lastAlertDate = getLastAlertDate(now, timeZone);
   const { keptAlerts, pendingPaychecks } = partitionAlerts(rows, storedAlerts, {
     now,
@@ -115,7 +115,7 @@ export function planOverdueAlerts(rows, storedAlerts, { now, timeZone, isLaunch 
   );
   const activeIds = collectNotificationIds(Object.values(alerts));
   return {
-    notifications: notifications.filter(({ id }) => isLaunch || affectedIds.has(id)),
+    notifications: notifications.filter(({ id }) => reschedulesAll || affectedIds.has(id)),
     canceledIds: [...affectedIds].filter((id) => !activeIds.has(id)),
     alertChanges: Object.fromEntries(changedIds.map((id) => [id, alerts[id] ?? null])),
   };

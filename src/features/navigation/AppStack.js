@@ -20,7 +20,8 @@ function getScreenOptions({ route }) {
   }
   return {
     headerShown: false,
-    presentation: EDITOR_ROUTE_PATTERN.test(route.name) ? 'fullScreenModal' : 'card',
+    // On iOS an explicit 'card' that an alert opens above a modal is pushed behind that modal.
+    presentation: EDITOR_ROUTE_PATTERN.test(route.name) ? 'fullScreenModal' : undefined,
   };
 }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AddShootButton } from './AddShootButton';
 import { ADD_SHOOT_HREF, DESTINATIONS } from './destinations';
 import { NavigationItem } from './NavigationItem';
+import { openDestination } from './openDestination';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -66,14 +67,6 @@ export function Sidebar() {
       </ScrollView>
     </View>
   );
-}
-
-function openDestination({ href, isTab }) {
-  if (isTab && router.canDismiss()) {
-    router.dismissTo(href);
-  } else {
-    router.navigate(href, { dangerouslySingular: !isTab });
-  }
 }
 
 const styles = StyleSheet.create({

@@ -60,7 +60,7 @@ describe('planOverdueAlerts', () => {
   test('schedules a pending alert again on launch', () => {
     const { notifications } = planAlerts([ROW], BEFORE_ALERT);
 
-    expect(planAlerts([ROW], BEFORE_ALERT, { isLaunch: true })).toEqual({
+    expect(planAlerts([ROW], BEFORE_ALERT, { reschedulesAll: true })).toEqual({
       ...NO_CHANGE,
       notifications,
     });
@@ -73,7 +73,7 @@ describe('planOverdueAlerts', () => {
   ])('does not alert again on a launch after $name', ({ firstTime, launchTime }) => {
     planAlerts([ROW], firstTime);
 
-    expect(planAlerts([ROW], launchTime, { isLaunch: true })).toEqual(NO_CHANGE);
+    expect(planAlerts([ROW], launchTime, { reschedulesAll: true })).toEqual(NO_CHANGE);
   });
 
   test('does not alert again in a zone where it is not yet 09:00', () => {
