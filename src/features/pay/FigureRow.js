@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../theme';
 
-const MIN_FIGURE_WIDTH = 60;
+// The rest of the row's width goes to the figures whose text needs it.
+const EQUALLY_SHARED_PERCENT = 88;
 
 /**
  * Centered figures in a row that wraps, each an optional icon above a value and its label.
  * @param {{ figures: { label: string, value: string, icon?: React.ReactNode }[] }} props
+ * @param {boolean} [props.isAccessible] False inside a button, which has its own label.
  */
-export function FigureRow({ figures }) {
+export function FigureRow({ figures, isAccessible = true }) {
+  const minWidth = `${EQUALLY_SHARED_PERCENT / figures.length}%`;
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, icon }, index) => (
-        <View key={index} style={styles.figure}>
+        <View key={index} accessible={isAccessible} style={[styles.figure, { minWidth }]}>
           {icon && <View style={styles.icon}>{icon}</View>}
           <AppText variant="amount">{value}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
@@ -33,6 +36,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.md,
   },
-  figure: { flexGrow: 1, minWidth: MIN_FIGURE_WIDTH, alignItems: 'center' },
+  figure: { flexGrow: 1, alignItems: 'center' },
   icon: { marginBottom: spacing.xs },
 });

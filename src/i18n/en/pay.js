@@ -20,8 +20,8 @@ export const pay = {
   },
   captions: {
     baseDay: '{{hours}} hours',
-    penaltyAfterCall: '{{duration}} after call without a meal · {{steps}}',
-    penaltyAfterMeal: '{{duration}} after your meal without a break · {{steps}}',
+    penaltyAfterCall: '{{duration}} after call without a meal: {{steps}}',
+    penaltyAfterMeal: '{{duration}} after your meal without a break: {{steps}}',
     miles: '{{miles}}\u00a0mi',
     percent: '{{percent}}%',
     adjustment: 'Bump',
@@ -128,6 +128,7 @@ export const pay = {
     minutes: 'Minutes',
   },
   errors: {
+    wrapRequired: 'Enter your wrap time.',
     nameRequired: 'Enter a name.',
     amountRequired: 'Enter an amount.',
     amountNotPositive: 'Enter an amount above $0.',

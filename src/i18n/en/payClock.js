@@ -1,11 +1,12 @@
 export const payClock = {
+  label: 'Pay clock',
   callTime: 'Call {{time}}',
   roleAndLocation: '{{role}} · {{location}}',
   untilCall: 'until call',
   checkedIn: 'Checked in {{time}}',
   earned: 'earned so far · {{duration}}',
   wrappedTotal: 'for the day · {{duration}}',
-  wrapped: 'Wrapped {{time}}',
+  wrapTime: 'Wrap {{time}}',
   tiers: {
     straight_time: 'Straight time',
     overtime: 'Overtime',
@@ -27,6 +28,7 @@ export const payClock = {
     startMeal: 'Start meal',
     endMeal: 'End meal',
     wrap: 'Wrap',
+    clearWrap: 'Not wrapped yet? Run the clock',
   },
   refusals: {
     shoot_canceled: 'This shoot is canceled. Restore it to use the clock.',

@@ -78,7 +78,7 @@ function PayCalculator({ row }) {
       {isTimesSheetOpen && (
         <DayTimesSheet
           shoot={shoot}
-          title={hasWrapTime ? undefined : t('pay.missingWrap.title')}
+          asksForWrap={!hasWrapTime}
           onClose={() => setIsTimesSheetOpen(false)}
         />
       )}

@@ -5,69 +5,79 @@ import { DayTimesSheet } from './DayTimesSheet';
 import { getCheckInTime } from './getCheckInTime';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { getCurrentClockMinute } from '../../../domain/clock/currentMinute';
 import { formatClockTime } from '../../../domain/dateFormat';
-import { getWrapClockMinute, listMealIntervals } from '../../../domain/shoots/shootTimes';
-import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import {
+  getCallTimestamp,
+  getShootTimestamp,
+  getWrapClockMinute,
+  listMealIntervals,
+} from '../../../domain/shoots/shootTimes';
+import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootRow } from '../../../store/selectors';
 import { FigureRow } from '../FigureRow';
 
-const NO_MEAL = { name: 'meal', time: null, isPast: false };
+const NO_MEAL = { name: 'meal', time: null };
 
-function listDayTimes(shoot, now) {
+/** A time is reached at its `timestamp`. A check-in has none: it is reached once it is set. */
+function listDayTimes(shoot) {
   const { callTime, wrapTime } = shoot;
-  const clockMinute = getCurrentClockMinute(shoot, now);
   const meals = listMealIntervals(shoot).map(({ mealBreak, startMinute }) => ({
     name: mealBreak.isPaid ? 'breakfast' : 'meal',
     time: mealBreak.start,
-    isPast: startMinute <= clockMinute,
+    timestamp: getShootTimestamp(shoot, startMinute),
   }));
   return [
-    { name: 'checkIn', time: getCheckInTime(shoot), isPast: shoot.checkInAt !== null },
-    { name: 'call', time: callTime, isPast: clockMinute >= 0 },
+    { name: 'checkIn', time: getCheckInTime(shoot) },
+    { name: 'call', time: callTime, timestamp: getCallTimestamp(shoot) },
     ...(meals.length > 0 ? meals : [NO_MEAL]),
     {
       name: shoot.wrapsNextDay ? 'wrapNextDay' : 'wrap',
       time: wrapTime,
-      isPast: wrapTime !== null && getWrapClockMinute(shoot) <= clockMinute,
+      timestamp: wrapTime && getShootTimestamp(shoot, getWrapClockMinute(shoot)),
     },
   ];
 }
 
 /** A shoot's check-in, call, meals and wrap. Pressing the card edits them. */
 export function DayTimesCard({ shootId }) {
+  const { t } = useTranslation();
   const shoot = useStore((state) => selectShootRow(state, shootId)?.shoot);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!shoot) {
     return null;
   }
+
+  const dayTimes = listDayTimes(shoot);
+  const figures = dayTimes.map(({ name, time, timestamp }) => ({
+    label: t(`payClock.times.${name}`),
+    value: time ? formatClockTime(time) : t('payClock.times.noTime'),
+    icon: <ProgressIcon isSet={time !== null} timestamp={timestamp} />,
+  }));
+  const spokenTimes = dayTimes.map(({ name, time }) =>
+    t('payClock.times.labeledTime', {
+      label: t(`payClock.times.${name}`),
+      time: time ? formatClockTime(time) : t('common.notSet'),
+    }),
+  );
   return (
     <>
-      <DayTimesButton shoot={shoot} onPress={() => setIsSheetOpen(true)} />
+      <Card
+        aria-label={t('payClock.times.editLabel', { times: spokenTimes.join(', ') })}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        <FigureRow figures={figures} isAccessible={false} />
+      </Card>
       {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-function DayTimesButton({ shoot, onPress }) {
-  const { t } = useTranslation();
-  const figures = listDayTimes(shoot, useCurrentMinute()).map(({ name, time, isPast }) => ({
-    label: t(`payClock.times.${name}`),
-    value: time ? formatClockTime(time) : t('payClock.times.noTime'),
-    spokenValue: time ? formatClockTime(time) : t('common.notSet'),
-    icon: isPast ? (
-      <Icon name="checkmark-circle" color="primary" />
-    ) : (
-      <Icon name="ellipse-outline" color="onSurfaceVariant" />
-    ),
-  }));
-  const times = figures
-    .map(({ label, spokenValue }) => t('payClock.times.labeledTime', { label, time: spokenValue }))
-    .join(', ');
-  return (
-    <Card aria-label={t('payClock.times.editLabel', { times })} onPress={onPress}>
-      <FigureRow figures={figures} />
-    </Card>
+function ProgressIcon({ isSet, timestamp = 0 }) {
+  const isReached = useClockValue(() => isSet && timestamp <= getCurrentMinute());
+  return isReached ? (
+    <Icon name="checkmark-circle" color="primary" />
+  ) : (
+    <Icon name="ellipse-outline" color="onSurfaceVariant" />
   );
 }

@@ -10,20 +10,28 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { formatLongDate } from '../../../domain/dateFormat';
 import { getCheckInInstant } from '../../../domain/shoots/shootTimes';
 import { useActions } from '../../../hooks/useActions';
+import { i18n } from '../../../i18n';
 import { getShootChanges } from '../../shoots/editor/shootChanges';
 import { ShootTimeFields } from '../../shoots/editor/ShootTimeFields';
 import { pickShootTimes, shootTimesSchema } from '../../shoots/editor/shootTimesSchema';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
+const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== null, {
+  path: ['wrapTime'],
+  error: i18n.t('pay.errors.wrapRequired'),
+});
 
-/** Edits the check-in, call, meals and wrap of `shoot`. */
-export function DayTimesSheet({ shoot, title, onClose }) {
+/**
+ * Edits the check-in, call, meals and wrap of `shoot`.
+ * @param {{ asksForWrap?: boolean }} props Requires a wrap time, and hides the check-in.
+ */
+export function DayTimesSheet({ shoot, asksForWrap = false, onClose }) {
   const { t } = useTranslation();
   const { updateShoot } = useActions();
   const [initialShoot] = useState(shoot);
   const initialCheckInTime = getCheckInTime(initialShoot);
   const form = useForm({
-    resolver: zodResolver(dayTimesSchema),
+    resolver: zodResolver(asksForWrap ? wrappedTimesSchema : dayTimesSchema),
     defaultValues: { ...pickShootTimes(initialShoot), checkInTime: initialCheckInTime },
   });
 
@@ -36,20 +44,22 @@ export function DayTimesSheet({ shoot, title, onClose }) {
 
   return (
     <FormSheet
-      title={title ?? t('payClock.times.title')}
+      title={asksForWrap ? t('pay.missingWrap.title') : t('payClock.times.title')}
       subtitle={formatLongDate(shoot.date)}
       form={form}
       onSave={saveTimes}
       onClose={onClose}
     >
-      <DateTimeField
-        control={form.control}
-        name="checkInTime"
-        mode="time"
-        label={t('payClock.times.checkIn')}
-        initialPickerValue={shoot.callTime}
-        isClearable
-      />
+      {!asksForWrap && (
+        <DateTimeField
+          control={form.control}
+          name="checkInTime"
+          mode="time"
+          label={t('payClock.times.checkIn')}
+          initialPickerValue={shoot.callTime}
+          isClearable
+        />
+      )}
       <ShootTimeFields form={form} />
     </FormSheet>
   );

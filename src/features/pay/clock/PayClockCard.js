@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { ClockHeader } from './ClockHeader';
 import { RunningClock } from './RunningClock';
 import { WrappedClock } from './WrappedClock';
@@ -11,13 +13,14 @@ import { selectShootRow } from '../../../store/selectors';
  *   the production and links to the shoot, its times and its pay.
  */
 export function PayClockCard({ shootId, hasTitle = false }) {
+  const { t } = useTranslation();
   const row = useStore((state) => selectShootRow(state, shootId));
   if (!row) {
     return null;
   }
   const { shoot, production, paycheck } = row;
   return (
-    <KeyCard>
+    <KeyCard role="group" aria-label={t('payClock.label')}>
       <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
       {shoot.wrapTime === null ? (
         <RunningClock shoot={shoot} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClearWrapButton } from './ClearWrapButton';
 import { ClockReading } from './ClockReading';
 import { DayTimesSheet } from './DayTimesSheet';
 import { Badge } from '../../../components/Badge';
@@ -25,9 +26,10 @@ export function WrappedClock({ shoot, paycheck, hasActions }) {
         <Badge
           tone="inverse"
           icon="flag"
-          label={t('payClock.wrapped', { time: formatClockTime(shoot.wrapTime) })}
+          label={t('payClock.wrapTime', { time: formatClockTime(shoot.wrapTime) })}
         />
       </ClockReading>
+      <ClearWrapButton shoot={shoot} />
       {hasActions && (
         <EqualRow>
           <Button
