@@ -15,13 +15,10 @@ export function SegmentBar({ label, segments }) {
     <View accessible role="img" aria-label={label} style={styles.bar}>
       {segments
         .filter((segment) => segment.value > 0)
-        .map((segment, index) => (
+        .map(({ value, color }, index) => (
           <View
             key={index}
-            style={[
-              styles.segment,
-              { flexGrow: segment.value, backgroundColor: colors[segment.color] },
-            ]}
+            style={[styles.segment, { flexGrow: value, backgroundColor: colors[color] }]}
           />
         ))}
     </View>
