@@ -34,6 +34,7 @@ export function ShootDetail({ row, onDelete }) {
   const { shoot, production, paycheck } = row;
   const { cancelShoot, restoreShoot } = useCancellation(row);
   const isToday = useClockValue(() => isTodayShoot(shoot, { today, now: getCurrentMinute() }));
+  const hasForecast = weather !== null && (isToday || shoot.date > today);
   const scrollRef = useRef(null);
 
   async function handleCancel() {
@@ -85,7 +86,7 @@ export function ShootDetail({ row, onDelete }) {
       <DayTimesCard shootId={shoot.id} />
       {hasEarnings(row) && <PaycheckLink row={row} />}
       <EqualRow>
-        {weather && <WeatherCard shootId={shoot.id} />}
+        {hasForecast && <WeatherCard shootId={shoot.id} />}
         <ZoneCard shootId={shoot.id} />
       </EqualRow>
       <WardrobeSection shootId={shoot.id} />

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { selectPastProductions } from './editorSelectors';
+import { selectCurrentProductions } from './editorSelectors';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 
 const MAX_CHIP_COUNT = 8;
 
 export function CopyFromChips({ selectedId, onSelect }) {
   const { t } = useTranslation();
-  const pastProductions = useStore(selectPastProductions);
+  const today = useToday();
+  const pastProductions = useStore((state) => selectCurrentProductions(state, today));
 
   function renderChip(pastProduction) {
     const { id, title } = pastProduction.production;

@@ -27,6 +27,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useSave } from '../../../components/overlay/useSave';
 import { Section } from '../../../components/Section';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { useStore } from '../../../hooks/useStore';
 import { spacing } from '../../../theme';
 import { CoordinatesField } from '../../zone/CoordinatesField';
 
@@ -47,6 +48,7 @@ const FIELD_NAMES_BY_SECTION = {
 export function ShootEditor({ title, row, initialRateSource = null, onSave, onSaved }) {
   const { t } = useTranslation();
   const saveChange = useSave();
+  const productions = useStore((state) => state.productions);
   const isNew = !row.production;
   const [initialValues] = useState(() => getFormValues(row));
   const [isSaved, setIsSaved] = useState(false);
@@ -62,8 +64,20 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
   const { scrollRef, recordSectionLayout, scrollToError } =
     useScrollToError(FIELD_NAMES_BY_SECTION);
 
+  function handleDateChange() {
+    autofill.handleDateChange();
+    form.trigger(TIME_FIELD_NAMES);
+  }
+
+  // Typing "night desk" selects the production "Night Desk" and must not rename it.
+  function restoreSavedTitle(production) {
+    const isReused = production.id !== initialValues.production.id && production.id in productions;
+    return isReused ? { ...production, title: productions[production.id].title } : production;
+  }
+
   async function saveFields(fields) {
-    if (await saveChange(() => onSave(fields))) {
+    const production = restoreSavedTitle(fields.production);
+    if (await saveChange(() => onSave({ ...fields, production }))) {
       setIsSaved(true);
       leaveWithoutAsking(onSaved);
     }
@@ -106,7 +120,7 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
           name="date"
           mode="date"
           label={t('shoots.editor.date')}
-          onChange={autofill.handleDateChange}
+          onChange={handleDateChange}
         />
         <ShootTimeFields form={form} />
       </Card>

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../domain/collections';
+import { countDaysBetween } from '../../../domain/dates';
 import { buildSearchText } from '../../../domain/text';
 import { selectProfile, selectRates, selectShootRows } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
@@ -22,3 +23,17 @@ export const selectPastProductions = createSelector([selectShootRows], (rows) =>
     searchText: buildSearchText([production.title]),
   }));
 });
+
+/** Sorts `selectPastProductions` by the days between `today` and each one's nearest shoot. */
+export const selectCurrentProductions = createSelector(
+  [selectPastProductions, (state, today) => today],
+  (pastProductions, today) =>
+    pastProductions
+      .map((pastProduction) => ({
+        ...pastProduction,
+        dayCount: Math.min(
+          ...pastProduction.shoots.map(({ date }) => Math.abs(countDaysBetween(today, date))),
+        ),
+      }))
+      .sort((first, second) => first.dayCount - second.dayCount),
+);
