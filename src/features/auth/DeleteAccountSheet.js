@@ -7,9 +7,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useToast } from '../../components/overlay/ToastProvider';
+import { hasRecurringCharge } from '../../domain/account/membership';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
-import { hasRecurringCharge } from '../subscription/membership';
 
 /** Unlike `useConfirm`, this sheet stays open to show the request's progress or failure. */
 export function DeleteAccountSheet({ onClose }) {

@@ -35,7 +35,8 @@ export function ForgotPasswordScreen({ initialEmail = '' }) {
   return (
     <AuthScreen
       title={t('auth.reset.confirmTitle')}
-      message={t('auth.reset.confirmMessage', { email })}
+      message={t('auth.reset.confirmMessage')}
+      email={email}
       onBack={returnToSignIn}
     >
       <NewPasswordForm

@@ -38,7 +38,8 @@ export function VerifyScreen() {
     <AuthScreen
       badge={<Badge tone="primary" icon="mail-unread-outline" label={t('auth.verify.badge')} />}
       title={t('auth.verify.title')}
-      message={t('auth.verify.message', { email })}
+      message={t('auth.verify.message')}
+      email={email}
     >
       <CodeField
         control={form.control}

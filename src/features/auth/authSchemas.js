@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { CODE_LENGTH } from './emailCode';
 import { zEmailAuthRequest } from '../../api/schemas';
 import { createTextSchema } from '../../components/form/fieldSchemas';
+import { CODE_LENGTH } from '../../domain/account/emailCode';
 import { removeInvisibleCharacters } from '../../domain/text';
 import { i18n } from '../../i18n';
 

@@ -10,7 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
-import { multiplyCents } from '../../domain/arithmetic';
+import { rankPlans } from '../../domain/account/plans';
 import { spacing } from '../../theme';
 
 const NOTICE_STYLES = {
@@ -19,15 +19,6 @@ const NOTICE_STYLES = {
   unavailable: { tone: 'info' },
   not_found: { tone: 'info' },
 };
-
-/** Adds `monthlyCents` to the recurring plans, and lists them cheapest first before the others. */
-function rankPlans(plans) {
-  const recurringPlans = plans
-    .filter((plan) => plan.months)
-    .map((plan) => ({ ...plan, monthlyCents: multiplyCents(plan.priceCents, [], plan.months) }))
-    .sort((first, second) => first.monthlyCents - second.monthlyCents);
-  return [...recurringPlans, ...plans.filter((plan) => !plan.months)];
-}
 
 /** @param {{ checkout: object, renewingPlanId: ?string }} props `checkout` is from `useCheckout`. */
 export function PlanCheckout({ checkout, renewingPlanId }) {

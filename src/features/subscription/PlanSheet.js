@@ -13,7 +13,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 export function PlanSheet() {
   const { t } = useTranslation();
   const { state, renewingPlanId, textValues } = useMembership();
-  const checkout = useCheckout();
+  const checkout = useCheckout(renewingPlanId);
   const getStateText = (key) => t(`subscription.states.${state}.${key}`, textValues);
 
   if (checkout.hasSucceeded || state === 'lifetime') {

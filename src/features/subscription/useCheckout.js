@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { hasPaidAccess } from './membership';
 import { ApiError } from '../../api/ApiError';
 import { useServices } from '../../context/ServicesContext';
+import { hasPaidAccess } from '../../domain/account/membership';
 import { useClient } from '../../hooks/useClient';
 
 const SUCCESS_STATUSES = ['purchased', 'restored'];
@@ -16,10 +16,11 @@ async function restoreSubscription(billing) {
  * Runs one purchase or restore at a time. `status` is 'idle', 'purchasing', 'restoring' or the last
  * outcome: 'purchased', 'restored', 'canceled', 'not_found', 'unavailable', 'unreachable', 'failed'.
  */
-export function useCheckout() {
+export function useCheckout(renewingPlanId) {
   const { billing } = useClient();
   const { haptics } = useServices();
   const [status, setStatus] = useState('idle');
+  const [requestedPlanId, setRequestedPlanId] = useState(null);
   const isPendingRef = useRef(false);
 
   async function runOperation(pendingStatus, operation) {
@@ -39,11 +40,18 @@ export function useCheckout() {
     }
   }
 
+  function purchasePlan(planId) {
+    setRequestedPlanId(planId);
+    return runOperation('purchasing', () => billing.purchase(planId));
+  }
+
+  // The store's event can reach the server after the checkout page has closed.
+  const isRequestedPlanActive = requestedPlanId !== null && requestedPlanId === renewingPlanId;
   return {
     status,
     isPending: status === 'purchasing' || status === 'restoring',
-    hasSucceeded: SUCCESS_STATUSES.includes(status),
-    purchasePlan: (planId) => runOperation('purchasing', () => billing.purchase(planId)),
+    hasSucceeded: SUCCESS_STATUSES.includes(status) || isRequestedPlanActive,
+    purchasePlan,
     restorePurchases: () => runOperation('restoring', () => restoreSubscription(billing)),
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getMembershipState } from './membership';
 import { useServices } from '../../context/ServicesContext';
+import { getMembershipState } from '../../domain/account/membership';
 import { formatShortDate } from '../../domain/dateFormat';
 import { countDaysBetween, getDateInZone } from '../../domain/dates';
 import { useClockValue } from '../../hooks/useClockValue';

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { hasProAccess } from './membership';
 import { openPlanSheet } from './openPlanSheet';
+import { hasProAccess } from '../../domain/account/membership';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
 

@@ -31,12 +31,13 @@ export const auth = {
   verify: {
     badge: 'Unverified',
     title: 'Check your email',
-    message: 'Enter the code we sent to {{email}}. It works for 15 minutes.',
+    message: 'Enter the code we sent to',
     action: 'Verify email',
     signOut: 'Back to sign-in',
   },
   code: {
     label: '6-digit code',
+    hint: 'Good for 15 minutes. Check your spam folder too.',
     paste: 'Paste code',
     nothingToPaste: 'Copy the code from the email first.',
     send: 'Send code',
@@ -53,7 +54,7 @@ export const auth = {
     requestTitle: 'Reset your password',
     requestMessage: 'We’ll email you a code to set a new one.',
     confirmTitle: 'Set a new password',
-    confirmMessage: 'If {{email}} has an account, we’ve sent it a code.',
+    confirmMessage: 'We sent a code if there’s an account for',
     action: 'Save password and sign in',
     done: 'Password changed',
   },

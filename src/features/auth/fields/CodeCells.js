@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../context/ThemeContext';
+import { CODE_LENGTH } from '../../../domain/account/emailCode';
 import { radius, spacing } from '../../../theme';
-import { CODE_LENGTH } from '../emailCode';
 
 export function CodeCells({ value, isFocused, hasError }) {
   const { colors } = useTheme();

@@ -9,8 +9,8 @@ import { useToast } from '../../../components/overlay/ToastProvider';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { CODE_LENGTH, findCode, parseCodeInput } from '../../../domain/account/emailCode';
 import { spacing } from '../../../theme';
-import { CODE_LENGTH, findCode, parseCodeInput } from '../emailCode';
 
 // iOS sends no touches to a view that is more transparent than this.
 const MIN_TOUCHABLE_OPACITY = 0.02;
@@ -54,7 +54,7 @@ export function CodeField({ control, action, onComplete }) {
 
   return (
     <View>
-      <Field label={t('auth.code.label')} error={error?.message}>
+      <Field label={t('auth.code.label')} hint={t('auth.code.hint')} error={error?.message}>
         <View>
           <CodeCells value={value} isFocused={isFocused} hasError={Boolean(error)} />
           <TextInput

@@ -13,18 +13,28 @@ import { radius, spacing } from '../../../theme';
 const FULL_HEADER_MIN_WINDOW_HEIGHT = 660;
 // Room under the caret for the rest of the field, a link and the primary action.
 const KEYBOARD_CLEARANCE = 140;
-const CURVE_WIDTHS = { narrow: 190, wide: 720 };
+const CURVE_WIDTHS = { compact: 140, full: 190, wide: 720 };
 
 /**
  * The frame of the signed-out screens: a navy header above a sheet, which is a centered card in a
  * wide window.
- * @param {{ badge?: React.ReactNode }} props `badge` is shown above the title.
+ * @param {{ badge?: React.ReactNode, email?: string }} props `badge` is shown above the title, and
+ *   `email` on its own line after the message, where a typo stands out.
  */
-export function AuthScreen({ title, message, badge, hasFullHeader = false, onBack, children }) {
+export function AuthScreen({
+  title,
+  message,
+  email,
+  badge,
+  hasFullHeader = false,
+  onBack,
+  children,
+}) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isTall = useWindowDimensions().height >= FULL_HEADER_MIN_WINDOW_HEIGHT;
+  const headerSize = hasFullHeader && isTall ? 'full' : 'compact';
   // The inset is outside the scroll view, so the sheet never passes under the light status bar.
   const screenStyle = {
     backgroundColor: isDark ? colors.background : colors.surfaceInverse,
@@ -44,8 +54,8 @@ export function AuthScreen({ title, message, badge, hasFullHeader = false, onBac
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
         <View>
-          {!isWide && <BrandCurve width={CURVE_WIDTHS.narrow} bottom={-radius.sheet} />}
-          {hasFullHeader && isTall ? <FullBrandHeader /> : <CompactBrandHeader onBack={onBack} />}
+          {!isWide && <BrandCurve width={CURVE_WIDTHS[headerSize]} bottom={-radius.sheet} />}
+          {headerSize === 'full' ? <FullBrandHeader /> : <CompactBrandHeader onBack={onBack} />}
         </View>
         <View style={[styles.sheet, sheetStyle, isWide && styles.card]}>
           <View style={styles.titles}>
@@ -56,6 +66,7 @@ export function AuthScreen({ title, message, badge, hasFullHeader = false, onBac
             {message ? (
               <AppText color="onSurfaceVariant" align="center" style={styles.message}>
                 {message}
+                {email ? <AppText variant="bodyStrong">{`\n${email}`}</AppText> : null}
               </AppText>
             ) : null}
           </View>

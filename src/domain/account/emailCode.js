@@ -12,8 +12,13 @@ export function findCode(text) {
   return match && removeNonDigits(match[0]);
 }
 
-/** Returns the code field's next value. A pasted code replaces the digits typed before it. */
+/**
+ * Returns the code field's next value. A pasted code replaces the digits before it, and a digit
+ * typed after a whole code starts a new one.
+ */
 export function parseCodeInput(text, previousValue) {
   const appendedText = text.slice(previousValue.length);
-  return findCode(appendedText) ?? findCode(text) ?? removeNonDigits(text).slice(0, CODE_LENGTH);
+  const startsNewCode = previousValue.length === CODE_LENGTH && appendedText !== '';
+  const digits = removeNonDigits(startsNewCode ? appendedText : text);
+  return findCode(appendedText) ?? findCode(text) ?? digits.slice(0, CODE_LENGTH);
 }

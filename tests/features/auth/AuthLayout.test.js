@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildUnverifiedAccount, renderAuthRoute } from './renderAuthRoute';
+
+describe('AuthLayout', () => {
+  test.each(['/', '/verify'])('shows sign-in at %s without a session', async (path) => {
+    await renderAuthRoute(path);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Welcome back');
+  });
+
+  test.each(['/', '/sign-up'])('shows the code screen at %s while unverified', async (path) => {
+    await renderAuthRoute(path, { account: buildUnverifiedAccount() });
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Check your email');
+  });
+});

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  ANNUAL,
+  buildSubscriber,
+  buildTrial,
+  CREDITED,
+  LAPSED,
+  LIFETIME,
+  NOW,
+} from './subscriptions';
+import { MembershipSection } from '../../../src/features/subscription/MembershipSection';
+import { renderApp, renderScreen } from '../../support/renderApp';
+
+describe('MembershipSection', () => {
+  test.each([
+    { caption: '30 days left', fields: buildTrial('2027-03-31T20:00:00.000Z') },
+    { caption: '1 day left', fields: buildTrial('2027-03-02T09:00:00.000Z') },
+    { caption: 'Ends today', fields: buildTrial('2027-03-02T07:00:00.000Z') },
+    { caption: 'Renews Apr 1', fields: ANNUAL },
+    { caption: 'Canceled · Pro until Apr 1', fields: { ...ANNUAL, status: 'canceled' } },
+    { caption: 'Payment failed · Pro until Apr 1', fields: { ...ANNUAL, status: 'past_due' } },
+    { caption: 'Free until Apr 1', fields: CREDITED },
+    { caption: 'Yours for good', fields: LIFETIME },
+    { caption: 'Your trial has ended', fields: LAPSED },
+  ])('shows $caption from the cached subscription', async ({ caption, fields }) => {
+    await renderScreen(<MembershipSection />, { account: buildSubscriber(fields), now: NOW });
+
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
+  test('refetches the account when Profile regains focus', async () => {
+    const routes = {};
+    const account = buildSubscriber(LAPSED);
+    const { user } = await renderApp('/profile', { account, routes, now: NOW });
+    await user.press(screen.getByRole('tab', { name: 'Shoots' }));
+    routes['GET /account'] = () => buildSubscriber(ANNUAL);
+
+    await user.press(screen.getByRole('tab', { name: 'Profile' }));
+
+    expect(await screen.findByText('Pro Annual')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,25 @@
+import { buildAccount, buildSubscription } from '../../support/createTestClient';
+
+export const NOW = '2027-03-01T20:00:00.000Z';
+
+const PAST_TRIAL_END = '2027-02-01T20:00:00.000Z';
+const PERIOD_END = '2027-04-01T20:00:00.000Z';
+
+export function buildTrial(trialEndsAt) {
+  return { trialEndsAt, proEndsAt: trialEndsAt };
+}
+
+export const LAPSED = { ...buildTrial(PAST_TRIAL_END), status: 'expired' };
+export const CREDITED = { ...LAPSED, creditedMonths: 2, proEndsAt: PERIOD_END };
+export const LIFETIME = { ...LAPSED, plan: 'lifetime', status: 'active', proEndsAt: null };
+export const ANNUAL = {
+  ...LAPSED,
+  plan: 'annual',
+  status: 'active',
+  currentPeriodEnd: PERIOD_END,
+  proEndsAt: PERIOD_END,
+};
+
+export function buildSubscriber(subscriptionFields, accountFields) {
+  return buildAccount({ subscription: buildSubscription(subscriptionFields), ...accountFields });
+}
