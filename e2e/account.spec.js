@@ -1,0 +1,116 @@
+import {
+  clickButton,
+  enterMailedCode,
+  expectSignedIn,
+  fillField,
+  submitSignIn,
+} from './flows/auth';
+import { createAccount, createEmail, expect, goOffline, test } from './support';
+
+const NEW_PASSWORD = 'new-e2e-password';
+const SHOOT = { production: { title: 'Night Desk' } };
+
+async function signInWithProvider(openDevice, providerName, identityEmail) {
+  const page = await openDevice({ deviceState: { identityEmail } });
+  await page.goto('/');
+  await clickButton(page, `Continue with ${providerName}`);
+  await expectSignedIn(page);
+  return page;
+}
+
+async function resetPassword(page, email) {
+  await page.goto('/');
+  await fillField(page, 'Email', email);
+  await clickButton(page, 'Forgot password?');
+  await clickButton(page, 'Send code');
+  await enterMailedCode(page, email);
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await clickButton(page, 'Save password and sign in');
+  await expectSignedIn(page);
+}
+
+async function listStoredKeys(page, userId) {
+  const keys = await page.evaluate(() => Object.keys(localStorage));
+  return keys.filter((key) => key.includes(userId));
+}
+
+for (const providerName of ['Apple', 'Google']) {
+  test(`${providerName} sign-in creates an account with the provider's name`, async ({
+    openDevice,
+  }) => {
+    const page = await signInWithProvider(openDevice, providerName, createEmail());
+
+    await page.getByRole('tab', { name: 'Profile' }).click();
+
+    await expect(page.getByText('Jordan Vale')).toBeVisible();
+  });
+}
+
+test('provider sign-in opens the existing account with that address', async ({ openDevice }) => {
+  const account = await createAccount();
+  await account.seedShoot(SHOOT);
+  const page = await signInWithProvider(openDevice, 'Apple', account.email);
+
+  await page.goto('/shoots');
+
+  await expect(page.getByText('Night Desk')).toBeVisible();
+});
+
+test('a reset password signs in on another device', async ({ page, openDevice }) => {
+  const { email } = await createAccount();
+  await resetPassword(page, email);
+  const otherPage = await openDevice();
+  await otherPage.goto('/');
+
+  await submitSignIn(otherPage, { email, password: NEW_PASSWORD });
+
+  await expectSignedIn(otherPage);
+});
+
+test('a password reset signs other devices out', async ({ page, account, openDevice }) => {
+  await page.goto('/');
+  await expectSignedIn(page);
+
+  await resetPassword(await openDevice(), account.email);
+
+  await expect(page.getByText('You were signed out')).toBeVisible();
+});
+
+test("sign-out removes the account's records from the device", async ({ page, account }) => {
+  await account.seedShoot(SHOOT);
+  await page.goto('/profile');
+  await clickButton(page, /^Sign out/);
+  expect(await listStoredKeys(page, account.id)).not.toEqual([]);
+
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+
+  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
+  await expect.poll(() => listStoredKeys(page, account.id)).toEqual([]);
+});
+
+test('sign-out warns about a change made offline', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ wrapTime: '17:00' });
+  await page.goto(`/shoot/${shoot.id}/pay`);
+  await expect(page.getByRole('button', { name: 'Save paycheck' })).toBeVisible();
+  await goOffline(page);
+  await clickButton(page, 'Save paycheck');
+  await expect(page.getByRole('status')).toBeVisible();
+
+  await page.goto('/profile');
+  await clickButton(page, /^Sign out/);
+
+  await expect(page.getByRole('dialog')).toContainText(/changes? not backed up/);
+});
+
+test('deleting the account revokes its tokens and its password', async ({ page, account }) => {
+  await account.seedShoot(SHOOT);
+  await page.goto('/profile');
+
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Delete everything');
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(account.fetchJson('/account')).rejects.toThrow('returned 401');
+  await submitSignIn(page, account);
+  await expect(page.getByRole('alert')).toContainText('don’t match');
+});

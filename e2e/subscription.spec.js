@@ -1,0 +1,116 @@
+import { clickButton, enterMailedCode, expectSignedIn, submitSignUp } from './flows/auth';
+import { createEmail, expect, goOffline, readDeviceState, test } from './support';
+import { MS_PER_DAY } from '../src/domain/dates';
+
+function expireTrial(account) {
+  return account.setTrialEnd(new Date(Date.now() - MS_PER_DAY));
+}
+
+async function fetchCreditedMonths(account) {
+  const { subscription } = await account.fetchJson('/account');
+  return subscription.creditedMonths;
+}
+
+async function purchasePlan(page, planName) {
+  await page.getByRole('radio', { name: planName }).click();
+  await clickButton(page, `Continue with ${planName}`);
+  await clickButton(page.getByRole('dialog', { name: 'You’re on Pro' }), 'Done');
+}
+
+async function shareReferralCode(page) {
+  await page.goto('/profile');
+  await clickButton(page, /^Invite friends/);
+  await clickButton(page, 'Share');
+  const { sharedTexts } = await readDeviceState(page);
+  return sharedTexts[0].split(' ').at(-1);
+}
+
+test("a friend's first payment credits the referrer one month", async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const referralCode = await shareReferralCode(page);
+  const friendEmail = createEmail();
+  const friendPage = await openDevice();
+  await friendPage.goto('/sign-up');
+  await submitSignUp(friendPage, {
+    email: friendEmail,
+    referralCode: ` ${referralCode.toLowerCase()} `,
+  });
+  await enterMailedCode(friendPage, friendEmail);
+  await expectSignedIn(friendPage);
+  expect(await fetchCreditedMonths(account)).toBe(0);
+
+  await friendPage.getByRole('tab', { name: 'Profile' }).click();
+  await clickButton(friendPage, /^Pro trial/);
+  await purchasePlan(friendPage, 'Monthly');
+
+  expect(await fetchCreditedMonths(account)).toBe(1);
+  await clickButton(page, 'Back');
+  await expect(page.getByText('1 free month earned')).toBeVisible();
+});
+
+test('an unknown referral code is a field error', async ({ page }) => {
+  await page.goto('/sign-up');
+
+  await submitSignUp(page, { email: createEmail(), referralCode: 'AAAAAA' });
+
+  await expect(page.getByRole('alert')).toContainText('We can’t find that code');
+});
+
+test('after the trial Forecast opens the plan sheet and shoots stay readable', async ({
+  page,
+  account,
+}) => {
+  await account.seedShoot({ production: { title: 'Night Desk' } });
+  await expireTrial(account);
+  await page.goto('/');
+
+  await clickButton(page, /^Forecast/);
+
+  const planSheet = page.getByRole('dialog', { name: 'Keep going with Pro' });
+  await expect(planSheet.getByRole('radio')).toHaveCount(4);
+  await clickButton(planSheet, 'Close');
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Shoots' }).click();
+  await clickButton(page, /Night Desk/);
+  await expect(page.getByRole('heading', { name: 'Night Desk' })).toBeVisible();
+});
+
+test('a purchase unlocks the screen under the plan sheet', async ({ page, account }) => {
+  await account.seedShoot({ paycheck: {} });
+  await expireTrial(account);
+  await page.goto('/forecast');
+
+  await purchasePlan(page, 'Annual');
+
+  await expect(page.getByText('Expected in the next 8 weeks')).toBeVisible();
+});
+
+test('a purchased plan is still shown after an offline restart', async ({ page, account }) => {
+  await expireTrial(account);
+  await page.goto('/profile');
+  await clickButton(page, /^Free plan/);
+  await purchasePlan(page, 'Lifetime');
+
+  await goOffline(page);
+  await page.goto('/profile');
+
+  await expect(page.getByText('Pro Lifetime')).toBeVisible();
+});
+
+test.describe('with a failing checkout', () => {
+  test.use({ deviceState: { billingOutcome: 'failure' } });
+
+  test('Forecast stays locked', async ({ page, account }) => {
+    await expireTrial(account);
+    await page.goto('/forecast');
+
+    await clickButton(page, 'Continue with Annual');
+
+    await expect(page.getByRole('alert')).toContainText('didn’t go through');
+    await clickButton(page, 'Close');
+    await expect(page.getByRole('button', { name: 'See Pro plans' })).toBeVisible();
+  });
+});
