@@ -16,11 +16,10 @@ async function restoreSubscription(billing) {
  * Runs one purchase or restore at a time. `status` is 'idle', 'purchasing', 'restoring' or the last
  * outcome: 'purchased', 'restored', 'canceled', 'not_found', 'unavailable', 'unreachable', 'failed'.
  */
-export function useCheckout(renewingPlanId) {
+export function useCheckout() {
   const { billing } = useClient();
   const { haptics } = useServices();
   const [status, setStatus] = useState('idle');
-  const [requestedPlanId, setRequestedPlanId] = useState(null);
   const isPendingRef = useRef(false);
 
   async function runOperation(pendingStatus, operation) {
@@ -40,18 +39,11 @@ export function useCheckout(renewingPlanId) {
     }
   }
 
-  function purchasePlan(planId) {
-    setRequestedPlanId(planId);
-    return runOperation('purchasing', () => billing.purchase(planId));
-  }
-
-  // The store's event can reach the server after the checkout page has closed.
-  const isRequestedPlanActive = requestedPlanId !== null && requestedPlanId === renewingPlanId;
   return {
     status,
     isPending: status === 'purchasing' || status === 'restoring',
-    hasSucceeded: SUCCESS_STATUSES.includes(status) || isRequestedPlanActive,
-    purchasePlan,
+    hasSucceeded: SUCCESS_STATUSES.includes(status),
+    purchasePlan: (planId) => runOperation('purchasing', () => billing.purchase(planId)),
     restorePurchases: () => runOperation('restoring', () => restoreSubscription(billing)),
   };
 }

@@ -2,7 +2,8 @@ export const subscription = {
   membership: 'Membership',
   seePlans: 'See Pro plans',
   offerTitle: 'Keep going with Pro',
-  changeTitle: 'Your Pro plan',
+  changePlan: 'Change plan',
+  cancellation: 'You can cancel any time where you subscribed.',
   states: {
     trial: {
       title: 'Pro trial',
@@ -16,7 +17,7 @@ export const subscription = {
     active: {
       title: 'Pro {{planName}}',
       caption: 'Renews {{renewalDate}}',
-      offer: '{{planName}} renews {{renewalDate}}. You can cancel where you subscribed.',
+      offer: 'Your {{planName}} plan renews {{renewalDate}}.',
     },
     canceled: {
       title: 'Pro {{planName}}',

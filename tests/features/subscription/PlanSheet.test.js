@@ -93,8 +93,17 @@ describe('PlanSheet catalog', () => {
     expect(screen.getByRole('button', { name: 'Continue with Annual' })).toBeDisabled();
   });
 
-  test('does not offer the plan that already renews', async () => {
+  test('shows a subscriber the renewal date instead of the plans', async () => {
     await renderPlanSheet({ subscription: ANNUAL });
+
+    expect(screen.getByText('Renews Apr 1')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  test('does not offer the current plan in a plan change', async () => {
+    const { pressButton } = await renderPlanSheet({ subscription: ANNUAL });
+
+    await pressButton('Change plan');
 
     expect(screen.getByRole('radio', { name: /Annual/, checked: false })).toBeDisabled();
   });

@@ -5,6 +5,7 @@ import { buildSubscriber, buildTrial, CREDITED, LAPSED, NOW } from './subscripti
 import { Button } from '../../../src/components/Button';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { useProAccess } from '../../../src/features/subscription/useProAccess';
+import { buildProduction, buildShoot } from '../../support/factories';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 function GatedButton({ onAllowed }) {
@@ -23,6 +24,8 @@ async function renderGatedButton(subscriptionFields) {
 }
 
 describe('useProAccess', () => {
+  afterEach(() => jest.spyOn(router, 'navigate').mockRestore());
+
   test('allows the action for status expired while credited months run', async () => {
     const { onAllowed, pressButton } = await renderGatedButton(CREDITED);
 
@@ -51,10 +54,14 @@ describe('useProAccess', () => {
 
   test('does not reopen the sheet of promptsOnOpen after it is closed', async () => {
     const account = buildSubscriber(LAPSED);
-    const { user, getPathname } = await renderApp('/forecast', { account, now: NOW });
+    const production = buildProduction();
+    const shoot = buildShoot({ productionId: production.id });
+    const records = { productions: [production], shoots: [shoot] };
+    const lockedPath = `/shoot/${shoot.id}/zone`;
+    const { user, getPathname } = await renderApp(lockedPath, { account, records, now: NOW });
 
     await user.press(await screen.findByRole('button', { name: 'Close' }));
 
-    expect(getPathname()).toBe('/forecast');
+    expect(getPathname()).toBe(lockedPath);
   });
 });
