@@ -6,6 +6,7 @@ import { Sidebar } from './Sidebar';
 import { useIsWide } from '../../components/layout/useIsWide';
 import { useStore } from '../../hooks/useStore';
 import { selectIsReady } from '../../store/selectors';
+import { OverdueAlerts } from '../payments/alerts/OverdueAlerts';
 import { useCalendarReconciliation } from '../shoots/calendar/useCalendarReconciliation';
 
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
@@ -22,6 +23,7 @@ export function AccountLayout() {
       <View style={styles.stack}>
         <AppStack />
       </View>
+      <OverdueAlerts />
     </View>
   );
 }

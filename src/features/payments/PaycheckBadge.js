@@ -6,7 +6,7 @@ import { formatMoney } from '../../domain/money';
 import { findOpenShortfall } from '../../domain/payments/shortfall';
 import { useToday } from '../../hooks/useToday';
 
-/** The status of a shoot row that has a paycheck. */
+/** The payment status of a shoot row. */
 export function PaycheckBadge({ row }) {
   const { t } = useTranslation();
   const status = getPaymentStatus(row, useToday());

@@ -1,8 +1,8 @@
 import { compareStrings } from '../../domain/collections';
 import { isOwed, summarizeOwedPay } from '../../domain/payments/owedPay';
-import { countDaysLate, isPaid } from '../../domain/payments/paycheckStatus';
+import { countDaysLate } from '../../domain/payments/paycheckStatus';
 import { findOpenShortfall } from '../../domain/payments/shortfall';
-import { selectShootRows } from '../../store/selectors';
+import { selectPaidRows, selectShootRows } from '../../store/selectors';
 import { createSelector, hasSameItems } from '../../store/selectors/createSelector';
 
 /** The result keeps its identity until a matching row changes, so other edits render nothing. */
@@ -37,14 +37,12 @@ export const selectExpectedRows = createSelector([selectOwedRows, selectToday], 
 );
 
 /** The paid rows, the latest received first. */
-export const selectReceivedRows = createSelector(
-  [createRowFilterSelector(selectShootRows, ({ payment }) => isPaid(payment))],
-  (rows) =>
-    [...rows]
-      .sort((first, second) =>
-        compareStrings(first.payment.receivedDate, second.payment.receivedDate),
-      )
-      .reverse(),
+export const selectReceivedRows = createSelector([selectPaidRows], (rows) =>
+  [...rows]
+    .sort((first, second) =>
+      compareStrings(first.payment.receivedDate, second.payment.receivedDate),
+    )
+    .reverse(),
 );
 
 /** The paid rows whose shortfall is neither corrected nor dismissed, the latest received first. */

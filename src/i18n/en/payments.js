@@ -14,6 +14,7 @@ export const payments = {
   expectedOn: 'Expected {{date}}',
   validation: {
     dateOutOfRange: 'Choose a date from {{minYear}} to {{maxYear}}.',
+    expectedBeforeShoot: 'Choose the shoot day or later.',
     futureDate: 'Choose today or an earlier day.',
     dueDays: 'Enter a whole number from 0 to {{maxDays}}.',
   },

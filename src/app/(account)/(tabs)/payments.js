@@ -1,1 +1,8 @@
-export { NotFoundScreen as default } from '../../../features/navigation/NotFoundScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { PaymentsScreen } from '../../../features/payments/list/PaymentsScreen';
+
+export default function PaymentsRoute() {
+  const { filter } = useLocalSearchParams();
+  return <PaymentsScreen requestedFilter={filter} />;
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CopyFallbackSheet } from './CopyFallbackSheet';
+import { FollowUpSheet } from './FollowUpSheet';
+import { buildPayrollEmail, formatEmailText } from './payrollEmail';
+import { selectPayrollContact } from './selectPayrollContact';
+import { Button } from '../../../components/Button';
+import { EqualRow } from '../../../components/layout/EqualRow';
+import { TextButton } from '../../../components/TextButton';
+import { useServices } from '../../../context/ServicesContext';
+import { useStore } from '../../../hooks/useStore';
+import { selectProfile } from '../../../store/selectors';
+
+const UNION_PHONE = '855-724-2387';
+const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
+
+/** Opens the dialer or a mail draft, then offers to log the follow-up. */
+export function FollowUpButtons({ row, today, isEmphasized }) {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const senderName = useStore((state) => selectProfile(state).displayName);
+  const payrollContact = useStore((state) => selectPayrollContact(state, row.production.id));
+  const [fallback, setFallback] = useState(null);
+  const [offeredMethod, setOfferedMethod] = useState(null);
+  const closeOffer = () => setOfferedMethod(null);
+
+  function offerLogging(method) {
+    setFallback(null);
+    setOfferedMethod(method);
+  }
+
+  async function callUnion() {
+    if (await links.openDialer(UNION_PHONE)) {
+      offerLogging('call');
+    } else {
+      setFallback({ method: 'call', text: UNION_PHONE });
+    }
+  }
+
+  async function emailPayroll() {
+    const draft = {
+      to: payrollContact?.email ?? null,
+      ...buildPayrollEmail(row, { today, senderName }),
+    };
+    if (await links.openMail(draft)) {
+      offerLogging('email');
+    } else {
+      setFallback({ method: 'email', text: formatEmailText(draft) });
+    }
+  }
+
+  return (
+    <>
+      <EqualRow>
+        <Button
+          variant="secondary"
+          icon="call-outline"
+          label={t('payments.contact.callUnion')}
+          onPress={callUnion}
+        />
+        <Button
+          variant={isEmphasized ? 'primary' : 'secondary'}
+          icon="mail-outline"
+          label={t('payments.contact.emailPayroll')}
+          onPress={emailPayroll}
+        />
+      </EqualRow>
+      {fallback && (
+        <CopyFallbackSheet
+          {...fallback}
+          onLog={() => offerLogging(fallback.method)}
+          onClose={() => setFallback(null)}
+        />
+      )}
+      {offeredMethod !== null && (
+        <FollowUpSheet
+          title={t(`payments.followUps.offers.${offeredMethod}`)}
+          followUp={{
+            paycheckId: row.paycheck.id,
+            method: offeredMethod,
+            recipient: RECIPIENTS_BY_METHOD[offeredMethod],
+          }}
+          today={today}
+          secondaryAction={
+            <TextButton
+              variant="bodyStrong"
+              label={t('payments.followUps.declineOffer')}
+              onPress={closeOffer}
+            />
+          }
+          onClose={closeOffer}
+        />
+      )}
+    </>
+  );
+}

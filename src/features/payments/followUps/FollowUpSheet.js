@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getFollowUpDate, saveFollowUp } from './followUpRecords';
+import { zFollowUp, zFollowUpMethod, zFollowUpRecipient } from '../../../api/schemas';
+import { ChipField } from '../../../components/form/ChipField';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { createTextSchema, MAX_NOTE_LENGTH } from '../../../components/form/fieldSchemas';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { TextField } from '../../../components/form/TextField';
+import { useServices } from '../../../context/ServicesContext';
+import { useActions } from '../../../hooks/useActions';
+import { pickChangedFields } from '../../shoots/editor/shootChanges';
+import { createPastDateSchema } from '../dateSchemas';
+
+function createFollowUpSchema(today) {
+  return zFollowUp.pick({ method: true, recipient: true }).extend({
+    date: createPastDateSchema(today),
+    note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+  });
+}
+
+/** Edits a saved `followUp`, or creates one from `{ paycheckId, method, recipient }`. */
+export function FollowUpSheet({ followUp, today, ...sheetProps }) {
+  const { t } = useTranslation();
+  const { getTimeZone } = useServices();
+  const { runTransaction } = useActions();
+  const { id, paycheckId, method, recipient, note = '' } = followUp;
+  const date = id ? getFollowUpDate(followUp, getTimeZone()) : today;
+  const defaultValues = { method, recipient, date, note };
+  const form = useForm({ resolver: zodResolver(createFollowUpSchema(today)), defaultValues });
+
+  function saveValues(values) {
+    const fields = id
+      ? { id, ...pickChangedFields(values, defaultValues) }
+      : { paycheckId, ...values };
+    return runTransaction((transaction) => saveFollowUp(transaction, fields, getTimeZone()));
+  }
+
+  return (
+    <FormSheet form={form} onSave={saveValues} {...sheetProps}>
+      <ChipField
+        control={form.control}
+        name="method"
+        label={t('payments.followUps.method')}
+        options={zFollowUpMethod.options.map((value) => ({
+          value,
+          label: t(`payments.followUps.methods.${value}`),
+        }))}
+      />
+      <ChipField
+        control={form.control}
+        name="recipient"
+        label={t('payments.followUps.recipient')}
+        options={zFollowUpRecipient.options.map((value) => ({
+          value,
+          label: t(`payments.followUps.recipients.${value}`),
+        }))}
+      />
+      <DateTimeField
+        control={form.control}
+        name="date"
+        mode="date"
+        label={t('payments.followUps.date')}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('payments.followUps.note')}
+        placeholder={t('payments.followUps.notePlaceholder')}
+        multiline
+      />
+    </FormSheet>
+  );
+}

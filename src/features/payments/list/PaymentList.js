@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OwedCard } from './OwedCard';
+import { PaymentRow } from './PaymentRow';
+import { PAYMENT_FILTERS } from './usePaymentRows';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchInput } from '../../../components/form/SearchInput';
+import { IconButton } from '../../../components/IconButton';
+import { CardList } from '../../../components/layout/CardList';
+import { ListScreen } from '../../../components/layout/ListScreen';
+import { TabHeader } from '../../../components/layout/TabHeader';
+import { NoMatchesState } from '../../../components/NoMatchesState';
+import { useSync } from '../../../hooks/useSync';
+import { spacing } from '../../../theme';
+import { ADD_SHOOT_HREF } from '../../navigation/destinations';
+import { createShootRowMatcher } from '../../shoots/shootSearch';
+import { AlertsDeniedBanner } from '../alerts/AlertsDeniedBanner';
+import { ExportButton } from '../export/ExportButton';
+
+const COUNTED_FILTERS = ['overdue', 'expected'];
+
+export function PaymentList({
+  rowsByFilter,
+  filter,
+  today,
+  selectedId,
+  onFilterChange,
+  onOpenRow,
+}) {
+  const { t } = useTranslation();
+  const { syncNow } = useSync();
+  // Null while the search field is closed.
+  const [query, setQuery] = useState(null);
+  const isSearching = query !== null;
+  const hasRows = rowsByFilter.all.length > 0;
+  const rows = query
+    ? rowsByFilter[filter].filter(createShootRowMatcher(query))
+    : rowsByFilter[filter];
+
+  function buildFilterOption(value) {
+    const name = t(`payments.list.filters.${value}`);
+    const rowCount = rowsByFilter[value].length;
+    const hasCount = COUNTED_FILTERS.includes(value) && rowCount > 0;
+    return {
+      value,
+      label: hasCount ? t('payments.list.filterWithCount', { filter: name, rowCount }) : name,
+    };
+  }
+
+  function resetFilters() {
+    setQuery(null);
+    onFilterChange('all');
+  }
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon={isSearching ? 'close' : 'search-outline'}
+        label={isSearching ? t('payments.list.closeSearch') : t('payments.list.search')}
+        onPress={() => setQuery(isSearching ? null : '')}
+      />
+      <ExportButton />
+    </>
+  );
+  const screenHeader = (
+    <>
+      <TabHeader title={t('payments.list.title')} action={hasRows && headerActions} />
+      {hasRows && isSearching && (
+        <View style={styles.search}>
+          <SearchInput
+            label={t('payments.list.search')}
+            placeholder={t('payments.list.searchPlaceholder')}
+            autoFocus
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+    </>
+  );
+  // While searching, the results need the space above the keyboard.
+  const listHeader = (
+    <>
+      {!isSearching && <OwedCard today={today} />}
+      {!isSearching && <AlertsDeniedBanner />}
+      <ChipGroup
+        label={t('payments.list.filterLabel')}
+        options={PAYMENT_FILTERS.map(buildFilterOption)}
+        value={filter}
+        onChange={onFilterChange}
+      />
+    </>
+  );
+  const noChecksState = (
+    <EmptyState
+      icon="wallet-outline"
+      title={t('payments.list.empty.title')}
+      message={t('payments.list.empty.message')}
+      actionLabel={t('payments.list.empty.action')}
+      onAction={() => router.navigate(ADD_SHOOT_HREF)}
+    />
+  );
+
+  return (
+    <ListScreen header={screenHeader}>
+      <CardList
+        // A new key resets the scroll position.
+        key={isSearching}
+        sections={[{ key: 'payments', items: rows }]}
+        getItemKey={(row) => row.shoot.id}
+        selectedKey={selectedId}
+        renderItem={(row) => <PaymentRow row={row} today={today} onPress={() => onOpenRow(row)} />}
+        header={hasRows && listHeader}
+        emptyState={hasRows ? <NoMatchesState onReset={resetFilters} /> : noChecksState}
+        onRefresh={syncNow}
+      />
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { saveDueDate } from './paymentActions';
+import { zPaycheck } from '../../../api/schemas';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { TextField } from '../../../components/form/TextField';
+import { formatWeekdayDate } from '../../../domain/dateFormat';
+import { parseDecimal } from '../../../domain/money';
+import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
+import { useActions } from '../../../hooks/useActions';
+import { i18n } from '../../../i18n';
+import { pickChangedFields } from '../../shoots/editor/shootChanges';
+import { createExpectedDateSchema } from '../dateSchemas';
+
+const dueDaysSchema = z
+  .string()
+  .transform(parseDecimal)
+  .refine(
+    (dueDays) => zPaycheck.shape.dueDays.safeParse(dueDays).success,
+    i18n.t('payments.validation.dueDays', { maxDays: zPaycheck.shape.dueDays.maxValue }),
+  );
+
+export function DueDateSheet({ row, today, onClose }) {
+  const { t } = useTranslation();
+  const { runTransaction } = useActions();
+  const { paycheck } = row;
+  const [initialPaycheck] = useState(paycheck);
+  const dueDateSchema = z.object({
+    expectedDate: createExpectedDateSchema(row),
+    dueDays: dueDaysSchema,
+  });
+  const form = useForm({
+    resolver: zodResolver(dueDateSchema),
+    defaultValues: { expectedDate: paycheck.expectedDate, dueDays: String(paycheck.dueDays) },
+  });
+  const { data: validValues } = dueDateSchema.safeParse(useWatch({ control: form.control }));
+  const overdueDate = validValues && formatWeekdayDate(getOverdueDate(validValues), today);
+
+  function saveValues(values) {
+    const changes = pickChangedFields(values, initialPaycheck);
+    return runTransaction((transaction) => saveDueDate(transaction, paycheck.id, changes));
+  }
+
+  return (
+    <FormSheet
+      title={t('payments.dueDate.title')}
+      form={form}
+      onSave={saveValues}
+      onClose={onClose}
+    >
+      <DateTimeField
+        control={form.control}
+        name="expectedDate"
+        mode="date"
+        label={t('payments.dueDate.expectedDate')}
+      />
+      <TextField
+        control={form.control}
+        name="dueDays"
+        label={t('payments.dueDate.dueDays')}
+        hint={overdueDate && t('payments.dueDate.dueDaysHint', { date: overdueDate })}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+    </FormSheet>
+  );
+}
