@@ -1,0 +1,148 @@
+import { expect, goOffline, pickDateTime } from '../support';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function fillTextbox(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+function buildSearchScreen({ query, expectedText, ...screen }) {
+  return {
+    ...screen,
+    async open({ page }) {
+      await page.goto('/shoot/new');
+      await fillTextbox(page, 'Production', query);
+      await expect(page.getByText(expectedText)).toBeVisible();
+    },
+  };
+}
+
+function buildDetailScreen(name, idName) {
+  return {
+    name,
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids[idName]}`);
+      await expect(getButton(page, 'Edit shoot')).toBeVisible();
+    },
+  };
+}
+
+export const shootsScreens = [
+  {
+    name: 'shoots',
+    accounts: ['demo', 'new'],
+    async open({ page }) {
+      await page.goto('/shoots');
+      await expect(page.getByRole('heading', { name: /^(Upcoming|No shoots yet)$/ })).toBeVisible();
+    },
+  },
+  {
+    name: 'shoots-no-matches',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/shoots');
+      await getButton(page, 'Search shoots').click();
+      await page.getByRole('searchbox').fill('western');
+      await expect(page.getByText('No matches')).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-editor',
+    accounts: ['demo', 'new'],
+    async open({ page }) {
+      await page.goto('/shoot/new');
+      await expect(getButton(page, 'Save shoot')).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-editor-paid',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.paidPrincipal}/edit`);
+      await expect(page.getByText('This shoot is already paid')).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-editor-errors',
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/shoot/new');
+      await getButton(page, 'Add meal').click();
+      await pickDateTime(page, 'Wrap', '05:00');
+      await getButton(page, 'Save shoot').click();
+      await expect(page.getByText('Enter the production’s title.')).toBeInViewport();
+    },
+  },
+  buildSearchScreen({
+    name: 'shoot-editor-suggestions',
+    accounts: ['demo'],
+    query: 'the',
+    expectedText: 'The Last Ferry Home',
+  }),
+  buildSearchScreen({
+    name: 'shoot-editor-credits-empty',
+    accounts: ['new'],
+    query: 'Untitled Pilot',
+    expectedText: 'No titles found',
+  }),
+  buildSearchScreen({
+    name: 'shoot-editor-credits-error',
+    accounts: ['new'],
+    device: { isCreditsFailing: true },
+    query: 'Orbit',
+    expectedText: 'The search didn’t work.',
+  }),
+  buildSearchScreen({
+    name: 'shoot-editor-credits-locked',
+    accounts: ['lapsed'],
+    query: 'Night',
+    expectedText: 'Fill in the title, year and studio',
+  }),
+  {
+    name: 'shoot-editor-credits-offline',
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/shoot/new');
+      await fillTextbox(page, 'Production', 'Orbit');
+      await goOffline(page);
+      await expect(page.getByText('Unavailable offline')).toBeVisible();
+    },
+  },
+  {
+    name: 'pay-rules-sheet',
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/shoot/new');
+      await getButton(page, /^Pay rules:/).click();
+      await page.getByRole('radio', { name: 'SAG-AFTRA', exact: true }).click();
+      await expect(page.getByText('Forced call')).toBeVisible();
+    },
+  },
+  buildDetailScreen('shoot-detail-today', 'today'),
+  buildDetailScreen('shoot-detail-scheduled', 'nextBooking'),
+  buildDetailScreen('shoot-detail-paid', 'underpaid'),
+  {
+    name: 'shoot-detail-canceled',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/shoots');
+      await page.getByRole('radio', { name: 'Canceled' }).click();
+      await getButton(page, /Canceled$/)
+        .first()
+        .click();
+      await expect(getButton(page, 'Restore shoot')).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-delete-sheet',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.longOverdue}`);
+      await getButton(page, 'Delete shoot').click();
+      await expect(page.getByRole('dialog', { name: 'Delete this shoot?' })).toBeVisible();
+    },
+  },
+];

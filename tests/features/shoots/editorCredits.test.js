@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, enterText, pressControl, renderShootRoute } from './support';
+import { buildAccount, buildSubscription } from '../../support/createTestClient';
+import { createTestServices } from '../../support/createTestServices';
+
+const SEARCH_DELAY_MS = 300;
+
+async function searchCredits(query) {
+  await enterText('Production', query);
+  await advanceTime(SEARCH_DELAY_MS);
+}
+
+describe('credits search', () => {
+  test('shows a loading state until the service answers', async () => {
+    await renderShootRoute('/shoot/new', { isOnline: true });
+
+    await enterText('Production', 'orbit');
+
+    expect(screen.getByRole('progressbar', { name: 'Searching credits' })).toBeOnTheScreen();
+  });
+
+  test('saves the title, year and studio of the chosen result', async () => {
+    const { listRecords } = await renderShootRoute('/shoot/new', { isOnline: true });
+    await searchCredits('orbit');
+
+    await pressControl(/Orbit County/);
+    await pressControl('Save shoot');
+
+    expect(listRecords('productions').at(-1)).toMatchObject({
+      title: 'Orbit County',
+      year: 2027,
+      studio: 'Larkfield Media',
+      externalId: 'fake-8',
+    });
+  });
+
+  test('says so when no title matches', async () => {
+    await renderShootRoute('/shoot/new', { isOnline: true });
+
+    await searchCredits('Untitled Pilot');
+
+    expect(screen.getByText(/No titles found/)).toBeOnTheScreen();
+  });
+
+  test('searches again on Retry after a failure', async () => {
+    const { device } = await renderShootRoute('/shoot/new', { isOnline: true });
+    device.setState({ isCreditsFailing: true });
+    await searchCredits('orbit');
+    device.setState({ isCreditsFailing: false });
+
+    await pressControl('Retry');
+    await advanceTime(SEARCH_DELAY_MS);
+
+    expect(screen.getByText('Orbit County')).toBeOnTheScreen();
+  });
+
+  test('is unavailable offline', async () => {
+    await renderShootRoute('/shoot/new', { isOnline: false });
+
+    await searchCredits('orbit');
+
+    expect(screen.getByText('Unavailable offline')).toBeOnTheScreen();
+  });
+
+  test('leads to the plans without Pro', async () => {
+    const subscription = buildSubscription({
+      status: 'expired',
+      proEndsAt: '2027-01-01T00:00:00.000Z',
+    });
+    const { getPathname } = await renderShootRoute('/shoot/new', {
+      account: buildAccount({ subscription }),
+    });
+    await searchCredits('orbit');
+
+    await pressControl(/Fill in the title, year and studio/);
+
+    expect(getPathname()).toBe('/plans');
+  });
+
+  test('is absent when the credits service is null', async () => {
+    await renderShootRoute('/shoot/new', { services: createTestServices({ credits: null }) });
+
+    await searchCredits('orbit');
+
+    expect(screen.queryByText('Film and TV credits')).toBeNull();
+  });
+});
