@@ -85,8 +85,9 @@ test('sign-in ignores the case of the email and spaces around it', async ({ page
 
 test('Retry completes a sign-in that failed offline', async ({ page }) => {
   const account = await createAccount();
-  await goOffline(page);
   await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
+  await goOffline(page);
   await submitSignIn(page, account);
   await expect(page.getByRole('alert')).toContainText('Can’t reach Callwrap');
 

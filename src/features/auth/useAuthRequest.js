@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { findFieldError } from './authErrors';
+import { ApiError } from '../../api/ApiError';
 
 function buildFailure(error, retryRequest) {
   return { error, failedAt: Date.now(), retryRequest };
@@ -21,6 +22,9 @@ export function useAuthRequest(form) {
   const isPendingRef = useRef(false);
 
   function showError(error, retryRequest) {
+    if (!(error instanceof ApiError)) {
+      console.error(error);
+    }
     const fieldError = findFieldError(error);
     if (fieldError && form?.getValues(fieldError.name) !== undefined) {
       form.setError(fieldError.name, { message: fieldError.message }, { shouldFocus: true });

@@ -29,7 +29,14 @@ export function ReferralCodeCard({ code }) {
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {t('subscription.referrals.codeLabel')}
         </AppText>
-        <AppText selectable variant="keyAmount" color="inverseAccent" style={styles.code}>
+        <AppText
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant="keyAmount"
+          color="inverseAccent"
+          style={styles.code}
+        >
           {code}
         </AppText>
         <AppText color="onSurfaceInverse">{t('subscription.referrals.reward')}</AppText>

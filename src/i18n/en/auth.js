@@ -23,7 +23,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create your account',
-    message: 'It’s free, and comes with 30 days of Pro.',
+    message: 'Free, with 30 days of Pro included.',
     action: 'Create account',
     signInQuestion: 'Already have an account?',
   },
@@ -37,7 +37,7 @@ export const auth = {
   },
   code: {
     label: '6-digit code',
-    hint: 'Good for 15 minutes. Check your spam folder too.',
+    hint: 'Good for 15 minutes. Check spam too.',
     paste: 'Paste code',
     nothingToPaste: 'Copy the code from the email first.',
     send: 'Send code',

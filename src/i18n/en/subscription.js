@@ -3,7 +3,7 @@ export const subscription = {
   seePlans: 'See Pro plans',
   offerTitle: 'Keep going with Pro',
   changePlan: 'Change plan',
-  cancellation: 'You can cancel any time where you subscribed.',
+  cancellation: 'Cancel any time where you subscribed.',
   states: {
     trial: {
       title: 'Pro trial',

@@ -53,6 +53,7 @@ describe('ProviderButtons', () => {
   });
 
   test('shows an error when the native prompt rejects', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
     const signIn = () => Promise.reject(new Error('signInAsync failed'));
     const { pressButton } = await renderSignUp({ apple: { signIn } });
 

@@ -82,7 +82,8 @@ export function CodeField({ control, action, onComplete }) {
 }
 
 const styles = StyleSheet.create({
-  input: { opacity: MIN_TOUCHABLE_OPACITY },
+  // With text this small, a tap on any cell puts the caret after the last digit.
+  input: { opacity: MIN_TOUCHABLE_OPACITY, fontSize: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
