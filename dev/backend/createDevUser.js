@@ -44,17 +44,23 @@ export async function createDevUser(apiUrl, user) {
     }
   }
 
-  /** Returns the server's records in `collection`, without tombstones. */
-  async function fetchRecords(collection) {
+  /** Returns every record on the server by collection, tombstones included. */
+  async function pullRecords() {
     let page = await fetchJson('/sync?since=0');
-    const pages = [page];
+    const recordsByCollection = page.records;
     while (page.hasMore) {
       page = await fetchJson(`/sync?since=${page.cursor}&syncEpoch=${page.syncEpoch}`);
-      pages.push(page);
+      for (const [collection, records] of Object.entries(page.records)) {
+        recordsByCollection[collection].push(...records);
+      }
     }
-    return pages
-      .flatMap(({ records }) => records[collection] ?? [])
-      .filter((record) => record.deletedAt === null);
+    return recordsByCollection;
+  }
+
+  /** Returns the server's records in `collection`, without tombstones. */
+  async function fetchRecords(collection) {
+    const recordsByCollection = await pullRecords();
+    return recordsByCollection[collection].filter((record) => record.deletedAt === null);
   }
 
   async function uploadFile(id, bytes) {
@@ -70,5 +76,14 @@ export async function createDevUser(apiUrl, user) {
     return callApi('POST', '/dev/trial', { endsAt });
   }
 
-  return { session, callApi, fetchJson, pushRecords, fetchRecords, uploadFile, setTrialEnd };
+  return {
+    session,
+    callApi,
+    fetchJson,
+    pushRecords,
+    pullRecords,
+    fetchRecords,
+    uploadFile,
+    setTrialEnd,
+  };
 }

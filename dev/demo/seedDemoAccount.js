@@ -41,13 +41,21 @@ function buildProductions(today) {
  * Adds a tombstone for each record in `collection` that was saved in the app on a demo shoot, since
  * it would contradict the shoot once that is reset.
  */
-async function appendTombstones(user, shootRecords, collection) {
+function appendTombstones(shootRecords, savedRecords, collection) {
   const shootIds = new Set(shootRecords.shoots.map(({ id }) => id));
   const seededIds = new Set(shootRecords[collection].map(({ id }) => id));
-  const tombstones = (await user.fetchRecords(collection))
+  const tombstones = savedRecords[collection]
     .filter(({ id }) => shootIds.has(id) && !seededIds.has(id))
     .map((record) => ({ ...record, deletedAt: new Date().toISOString() }));
   return [...shootRecords[collection], ...tombstones];
+}
+
+/** An edit from a device whose clock was set ahead would otherwise win the conflict. */
+function getNextUpdatedAt(savedRecords) {
+  const timestamp = Object.values(savedRecords)
+    .flat()
+    .reduce((latest, record) => Math.max(latest, Date.parse(record.updatedAt) + 1), Date.now());
+  return new Date(timestamp).toISOString();
 }
 
 /**
@@ -57,12 +65,13 @@ async function appendTombstones(user, shootRecords, collection) {
 export async function seedDemoRecords(user, { now, timeZone }) {
   const clock = { now, timeZone, today: getDateInZone(now, timeZone) };
   const shootRecords = buildShootRecords(await user.fetchJson('/rates'), clock);
+  const savedRecords = await user.pullRecords();
   const recordsByCollection = {
     profiles: [{ id: user.session.account.id, ...PROFILE_FIELDS }],
     productions: buildProductions(clock.today),
     shoots: shootRecords.shoots,
-    paychecks: await appendTombstones(user, shootRecords, 'paychecks'),
-    paycheckPayments: await appendTombstones(user, shootRecords, 'paycheckPayments'),
+    paychecks: appendTombstones(shootRecords, savedRecords, 'paychecks'),
+    paycheckPayments: appendTombstones(shootRecords, savedRecords, 'paycheckPayments'),
     followUps: buildFollowUps(clock),
     wardrobeItems: WARDROBE_ITEMS,
     contacts: CONTACTS,
@@ -70,7 +79,7 @@ export async function seedDemoRecords(user, { now, timeZone }) {
     ...buildMonthlyRecords(shootRecords, clock.today),
   };
 
-  const updatedAt = new Date().toISOString();
+  const updatedAt = getNextUpdatedAt(savedRecords);
   for (const [collection, records] of Object.entries(recordsByCollection)) {
     await user.pushRecords({
       [collection]: records.map((record) => ({ deletedAt: null, ...record, updatedAt })),
