@@ -15,13 +15,13 @@ function formatExactHours(minutes) {
   return i18n.t('pay.duration.hours', { hours: minutes / MINUTES_PER_HOUR });
 }
 
-/** Omits a factor of 1. */
+/** Omits a factor of 1. The no-break space keeps an operator with its operand. */
 function formatProduct(...factors) {
-  return factors.filter((factor) => factor !== 1).join(' × ');
+  return factors.filter((factor) => factor !== 1).join(' ×\u00a0');
 }
 
 function formatSum(terms) {
-  return terms.join(' + ');
+  return terms.join(' +\u00a0');
 }
 
 function describeHourlyPay({ minutes, hourlyRateCents, factor = 1 }) {

@@ -134,8 +134,6 @@ export const pay = {
     amountNotPositive: 'Enter an amount above $0.',
     invalidNumber: 'Enter a number, 0 or more.',
     fittingOutOfRange: 'Enter from 1 minute to 24 hours.',
-    expectedBeforeShoot: 'Choose the shoot’s date or a later one.',
-    expectedTooLate: 'Choose a date no later than {{date}}.',
     tooManyAdjustments: 'A day can have up to {{maxCount}} bumps.',
     too_many_lines: 'A paycheck can have up to {{maxCount}} custom amounts. Remove one to save.',
     pay_too_large: 'That’s more than one paycheck can hold. Check the rate and the amounts.',

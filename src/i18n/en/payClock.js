@@ -28,7 +28,7 @@ export const payClock = {
     startMeal: 'Start meal',
     endMeal: 'End meal',
     wrap: 'Wrap',
-    clearWrap: 'Not wrapped yet? Run the clock',
+    clearWrap: 'Clear wrap, run the clock',
   },
   refusals: {
     shoot_canceled: 'This shoot is canceled. Restore it to use the clock.',

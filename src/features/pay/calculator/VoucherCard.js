@@ -10,7 +10,7 @@ import { calculatePay } from '../../../domain/pay/calculatePay';
 import { countMealPenalties } from '../../../domain/pay/mealPenalties';
 import { listMealIntervals } from '../../../domain/shoots/shootTimes';
 import { spacing } from '../../../theme';
-import { FigureRow } from '../FigureRow';
+import { FigureGrid } from '../FigureGrid';
 
 /** The figures that the production's voucher also states. Edited lines do not affect them. */
 export function VoucherCard({ shoot, onEdit }) {
@@ -52,7 +52,7 @@ export function VoucherCard({ shoot, onEdit }) {
         )}
       </View>
       <Divider />
-      <FigureRow figures={figures} />
+      <FigureGrid figures={figures} />
     </Card>
   );
 }

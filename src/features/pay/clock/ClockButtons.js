@@ -10,11 +10,13 @@ import {
   startMeal,
   wrapShoot,
 } from '../../../domain/clock/clockTransitions';
+import { COMPACT_WIDTH, useScaledWidth } from '../useScaledWidth';
 
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
 export function ClockButtons({ shoot, phase }) {
   const { t } = useTranslation();
   const runTransition = useClockTransition(shoot);
+  const isCompact = useScaledWidth() < COMPACT_WIDTH;
   const isCheckedIn = shoot.checkInAt !== null;
   const isOnMeal = phase === 'meal';
 
@@ -37,13 +39,13 @@ export function ClockButtons({ shoot, phase }) {
         <EqualRow>
           <Button
             variant={isCheckedIn && isOnMeal ? 'primary' : 'inverse'}
-            icon="restaurant-outline"
+            icon={isCompact ? undefined : 'restaurant-outline'}
             label={isOnMeal ? t('payClock.actions.endMeal') : t('payClock.actions.startMeal')}
             onPress={() => runTransition(isOnMeal ? endMeal : startMeal)}
           />
           <Button
             variant={isCheckedIn && !isOnMeal ? 'primary' : 'inverse'}
-            icon="flag-outline"
+            icon={isCompact ? undefined : 'flag-outline'}
             label={t('payClock.actions.wrap')}
             onPress={wrapAndOpenCalculator}
           />

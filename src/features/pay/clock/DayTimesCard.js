@@ -15,7 +15,7 @@ import {
 import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootRow } from '../../../store/selectors';
-import { FigureRow } from '../FigureRow';
+import { FigureGrid } from '../FigureGrid';
 
 const NO_MEAL = { name: 'meal', time: null };
 
@@ -66,7 +66,7 @@ export function DayTimesCard({ shootId }) {
         aria-label={t('payClock.times.editLabel', { times: spokenTimes.join(', ') })}
         onPress={() => setIsSheetOpen(true)}
       >
-        <FigureRow figures={figures} isAccessible={false} />
+        <FigureGrid figures={figures} isAccessible={false} />
       </Card>
       {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
     </>

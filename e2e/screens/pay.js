@@ -1,0 +1,70 @@
+import { expect, getRelativeDate, setClock } from '../support';
+
+/** Defines the state of a demo shoot's calculator after pressing `buttonNames` in order. */
+function defineCalculatorScreen({ name, shootName, buttonNames = [], heading }) {
+  return {
+    name,
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids[shootName]}/pay`);
+      for (const buttonName of buttonNames) {
+        await page.getByRole('button', { name: buttonName }).click();
+      }
+      await expect(page.getByRole('heading', { name: heading }).last()).toBeVisible();
+    },
+  };
+}
+
+function defineClockScreen({ name, time, text }) {
+  return {
+    name,
+    accounts: ['demo'],
+    async open({ page }) {
+      await setClock(page, getRelativeDate(0), time);
+      await page.goto('/');
+      await expect(page.getByRole('group', { name: 'Pay clock' })).toContainText(text);
+    },
+  };
+}
+
+const VOUCHER_HEADING = 'Compare with your voucher';
+
+const calculatorScreens = [
+  { name: 'pay', shootName: 'expectedNight', heading: VOUCHER_HEADING },
+  { name: 'pay-paid', shootName: 'underpaid', heading: VOUCHER_HEADING },
+  { name: 'pay-missing-wrap', shootName: 'today', heading: 'When did you wrap?' },
+  { name: 'pay-line', shootName: 'expectedNight', buttonNames: [/^Overtime/], heading: 'Overtime' },
+  { name: 'pay-adjustment', shootName: 'expectedNight', buttonNames: [/^Smoke/], heading: 'Smoke' },
+  {
+    name: 'pay-times',
+    shootName: 'expectedNight',
+    buttonNames: ['Edit times'],
+    heading: 'Your times',
+  },
+  {
+    name: 'pay-add-item',
+    shootName: 'expectedStunt',
+    buttonNames: ['Add item'],
+    heading: 'Add item',
+  },
+  {
+    name: 'pay-custom-amount',
+    shootName: 'expectedStunt',
+    buttonNames: ['Add item', 'Custom amount'],
+    heading: 'Custom amount',
+  },
+  {
+    name: 'pay-fitting',
+    shootName: 'expectedStunt',
+    buttonNames: ['Add item', 'Fitting time'],
+    heading: 'Fitting time',
+  },
+].map(defineCalculatorScreen);
+
+const clockScreens = [
+  { name: 'pay-clock-countdown', time: '06:50', text: 'until call' },
+  { name: 'pay-clock-meal', time: '13:12', text: 'On a meal' },
+  { name: 'pay-clock-double-time', time: '21:10', text: 'Double time' },
+].map(defineClockScreen);
+
+export const payScreens = [...calculatorScreens, ...clockScreens];

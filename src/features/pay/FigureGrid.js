@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_WIDTH, useScaledWidth } from './useScaledWidth';
+import { AppText } from '../../components/AppText';
+import { clampNumber, PERCENT } from '../../domain/arithmetic';
+import { spacing } from '../../theme';
+
+const MAX_COLUMN_COUNT = 4;
+const MIN_WINDOW_WIDTH_PER_COLUMN = 80;
+
+/**
+ * Centered figures in equally filled rows, each an optional icon above a value and its label.
+ * @param {object} props
+ * @param {{ label: string, value: string, icon?: React.ReactNode }[]} props.figures
+ * @param {boolean} [props.isAccessible] False inside a button, which has its own label.
+ */
+export function FigureGrid({ figures, isAccessible = true }) {
+  const scaledWidth = useScaledWidth();
+  const availableColumnCount = Math.floor(scaledWidth / MIN_WINDOW_WIDTH_PER_COLUMN);
+  const rowCount = Math.ceil(
+    figures.length / clampNumber(availableColumnCount, 1, MAX_COLUMN_COUNT),
+  );
+  const width = `${Math.floor(PERCENT / Math.ceil(figures.length / rowCount))}%`;
+  const valueVariant = scaledWidth < COMPACT_WIDTH ? 'captionStrong' : 'amount';
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, icon }, index) => (
+        <View key={index} accessible={isAccessible} style={[styles.figure, { width }]}>
+          {icon && <View style={styles.icon}>{icon}</View>}
+          <AppText variant={valueVariant} align="center">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
+  figure: { alignItems: 'center' },
+  icon: { marginBottom: spacing.xs },
+});

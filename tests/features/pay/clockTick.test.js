@@ -1,0 +1,32 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { advanceMinutes, renderHome, renderShootDetail } from './renderShoot';
+
+/** A component that renders again passes a new props object to each host element it creates. */
+function collectHostProps() {
+  const hostElements = screen.root.findAll((element) => typeof element.type === 'string');
+  return new Map(hostElements.map((element) => [element, element.props]));
+}
+
+describe('a pay clock tick', () => {
+  test.each([
+    { screenName: 'Home', renderRoute: renderHome },
+    { screenName: 'Shoot detail', renderRoute: renderShootDetail },
+  ])('renders only elements of its own card on $screenName', async ({ renderRoute }) => {
+    await renderRoute({ time: '09:10' });
+    // Lets the screen's own requests settle.
+    await advanceMinutes(1);
+    const previousProps = collectHostProps();
+
+    await advanceMinutes(1);
+
+    const card = screen.getByLabelText('Pay clock');
+    const cardElements = new Set(card.findAll(() => true));
+    const otherRenderedTypes = [...collectHostProps()]
+      .filter(([element, props]) => props !== previousProps.get(element))
+      .filter(([element]) => !cardElements.has(element))
+      .map(([element]) => element.type);
+    expect(within(card).getByText('earned so far · 2 h 12 min')).toBeOnTheScreen();
+    expect(otherRenderedTypes).toEqual([]);
+  });
+});

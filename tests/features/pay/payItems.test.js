@@ -1,0 +1,201 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderCalculator } from './renderShoot';
+import { MAX_ADJUSTMENT_COUNT } from '../../../src/features/pay/items/adjustmentPresets';
+import { buildAdjustment, createTestId } from '../../support/factories';
+
+const SMOKE_SHOOT = { adjustments: [buildAdjustment()] };
+
+async function openAddItem(shoot) {
+  const view = await renderCalculator({ shoot });
+  await view.pressButton('Add item');
+  return view;
+}
+
+async function editLineAmount({ pressButton, fillField }, lineName, amountText) {
+  await pressButton(lineName);
+  await fillField('Amount', amountText);
+  await pressButton('Done');
+}
+
+async function addCustomLine({ sign, amountText }) {
+  const view = await openAddItem();
+  await view.pressButton(/^Custom amount/);
+  await view.pressControl('radio', sign);
+  await view.fillField('Name', 'Parking');
+  await view.fillField('Amount', amountText);
+  await view.pressButton('Done');
+  return view;
+}
+
+describe('a calculated line', () => {
+  test('is stored with its edited amount', async () => {
+    const view = await renderCalculator();
+    await editLineAmount(view, /^Overtime/, '800');
+
+    await view.pressButton('Save paycheck');
+
+    expect(view.getPaycheck().payLines[1]).toMatchObject({ amountCents: 80000, isEdited: true });
+  });
+
+  test('returns to its calculated amount on reset', async () => {
+    const view = await renderCalculator();
+    await editLineAmount(view, /^Overtime/, '800');
+
+    await view.pressButton(/^Overtime/);
+    await view.pressButton('Reset to $750.00');
+
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+});
+
+describe('a custom line', () => {
+  test.each([
+    { sign: 'Add', amountText: '25', gross: '$1,775.00' },
+    { sign: 'Subtract', amountText: '25', gross: '$1,725.00' },
+    { sign: 'Add', amountText: '-25', gross: '$1,725.00' },
+    { sign: 'Subtract', amountText: '-25', gross: '$1,725.00' },
+  ])('gives $gross for $sign $amountText', async ({ gross, ...line }) => {
+    await addCustomLine(line);
+
+    expect(screen.getByText(gross)).toBeOnTheScreen();
+  });
+
+  test('refuses an amount of 0', async () => {
+    await addCustomLine({ sign: 'Add', amountText: '0' });
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount above $0.');
+  });
+
+  test('can be removed', async () => {
+    const { pressButton } = await addCustomLine({ sign: 'Add', amountText: '25' });
+
+    await pressButton(/^Parking/);
+    await pressButton('Remove');
+
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+});
+
+describe('an adjustment', () => {
+  test('raises overtime when its preset raises the base rate', async () => {
+    const { pressControl } = await openAddItem();
+
+    await pressControl('checkbox', 'Smoke $14');
+
+    expect(screen.getByText('Gross $1,774.50')).toBeOnTheScreen();
+  });
+
+  test('is removed by its checked chip', async () => {
+    const { pressControl } = await openAddItem(SMOKE_SHOOT);
+
+    await pressControl('checkbox', 'Smoke $14');
+
+    expect(screen.getByText('Gross $1,750.00')).toBeOnTheScreen();
+  });
+
+  test('is added once for each press of a repeatable preset', async () => {
+    const { pressButton } = await openAddItem();
+
+    await pressButton(/^Further change/);
+    await pressButton(/^Further change/);
+
+    expect(screen.getByText('Gross $1,762.50')).toBeOnTheScreen();
+  });
+
+  test('asks for the amount when its preset has none', async () => {
+    const { pressControl, fillField, pressButton } = await openAddItem();
+
+    await pressControl('checkbox', 'Stunt adjustment');
+    await fillField('Amount', '200');
+    await pressButton('Done');
+
+    expect(screen.getByText('$2,100.00')).toBeOnTheScreen();
+  });
+
+  test('changes the overtime rate when its amount is edited', async () => {
+    const view = await renderCalculator({ shoot: SMOKE_SHOOT });
+
+    await editLineAmount(view, /^Smoke/, '40');
+
+    expect(screen.getByText('4 h × $130.00 × 1.5')).toBeOnTheScreen();
+  });
+
+  test('is refused past the limit', async () => {
+    const adjustments = Array.from({ length: MAX_ADJUSTMENT_COUNT }, () =>
+      buildAdjustment({ id: createTestId() }),
+    );
+    const { pressControl } = await openAddItem({ adjustments });
+
+    await pressControl('checkbox', 'Pet $23');
+
+    expect(screen.getByRole('checkbox', { name: 'Pet $23' })).not.toBeChecked();
+  });
+});
+
+describe('fitting time', () => {
+  async function addFitting(hoursText) {
+    const { pressButton, fillField } = await openAddItem();
+    await pressButton(/^Fitting time/);
+    await fillField('Hours', hoursText);
+    await pressButton('Done');
+  }
+
+  test('accepts decimal hours', async () => {
+    await addFitting('1,5');
+
+    expect(screen.getByText('1.5 h × $125.00')).toBeOnTheScreen();
+  });
+
+  test('refuses more than 24 hours', async () => {
+    await addFitting('25');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter from 1 minute to 24 hours.');
+  });
+
+  test('is removed together with its edited line', async () => {
+    const view = await renderCalculator({ shoot: { fittingMinutes: 60 } });
+    await editLineAmount(view, /^Fitting/, '200');
+
+    await view.pressButton(/^Fitting/);
+    await view.pressButton('Remove');
+
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+});
+
+describe('the day type', () => {
+  test('multiplies the day rate on a sixth day', async () => {
+    const { pressControl } = await openAddItem();
+
+    await pressControl('radio', 'Sixth day');
+
+    expect(screen.getByText('Gross $2,250.00')).toBeOnTheScreen();
+  });
+
+  test('can be removed from the base line', async () => {
+    const { pressButton } = await renderCalculator({ shoot: { dayType: 'holiday' } });
+
+    await pressButton(/^Day rate/);
+    await pressButton('Make it a regular day');
+
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+});
+
+describe('a forced call', () => {
+  test('adds its line under a contract that pays it', async () => {
+    const { pressControl, pressButton } = await openAddItem({ contractType: 'sag_aftra' });
+
+    await pressControl('switch', /^Forced call/);
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: /^Forced call/ })).toHaveTextContent(/\$900\.00/);
+  });
+
+  test('is not offered under a contract that does not pay it', async () => {
+    await openAddItem();
+
+    expect(screen.queryByRole('switch', { name: /^Forced call/ })).not.toBeOnTheScreen();
+  });
+});
