@@ -1,3 +1,5 @@
+import isEqual from 'lodash.isequal';
+
 import { assertPermissionGranted, createFakePermission } from './permissions';
 
 function serializeEvent(id, event) {
@@ -39,6 +41,16 @@ export function createFakeCalendar({ deviceStore, createId }) {
           storedEvent.id === id ? serializeEvent(id, event) : storedEvent,
         ),
       });
+    },
+    async findEventIds({ title, startDate, notes }) {
+      return readEvents()
+        .filter((event) =>
+          isEqual(
+            [event.title, event.startDate, event.notes],
+            [title, startDate.toISOString(), notes],
+          ),
+        )
+        .map(({ id }) => id);
     },
     hasEvent: async (id) => readEvents().some((event) => event.id === id),
     async deleteEvent(id) {

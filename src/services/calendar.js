@@ -8,14 +8,18 @@ import {
   getCalendarsAsync,
   getDefaultCalendarAsync,
   getEventAsync,
+  getEventsAsync,
   requestCalendarPermissionsAsync,
   updateEventAsync,
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { createPermission } from './permissions';
+import { MS_PER_DAY } from '../domain/dates';
 
 const EVENT_NOT_FOUND_CODE = Platform.OS === 'ios' ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND';
+// Android lists only the events that also end within the searched range.
+const SEARCH_RANGE_MS = 2 * MS_PER_DAY;
 
 async function findWritableCalendar() {
   if (Platform.OS === 'ios') {
@@ -67,6 +71,20 @@ export const calendar = {
       details.alarms = storedEvent.alarms ?? [];
     }
     await updateEventAsync(id, details);
+  },
+  /** Returns the ids of the events, in any calendar, with this title, start and notes. */
+  async findEventIds({ title, startDate, notes }) {
+    const calendars = await getCalendarsAsync(EntityTypes.EVENT);
+    const startTime = startDate.getTime();
+    const events = await getEventsAsync(
+      calendars.map(({ id }) => id),
+      startDate,
+      new Date(startTime + SEARCH_RANGE_MS),
+    );
+    return events
+      .filter((event) => event.title === title && event.notes?.trim() === notes)
+      .filter((event) => Date.parse(event.startDate) === startTime)
+      .map(({ id }) => id);
   },
   hasEvent: async (id) => (await findEvent(id)) !== null,
   async deleteEvent(id) {

@@ -4,6 +4,7 @@ import {
   getCalendarsAsync,
   getDefaultCalendarAsync,
   getEventAsync,
+  getEventsAsync,
   updateEventAsync,
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
@@ -28,6 +29,21 @@ const NOT_FOUND_ERROR = {
 beforeEach(() => {
   jest.clearAllMocks();
   getEventAsync.mockResolvedValue({ id: 'event-1' });
+});
+
+describe('calendar.findEventIds', () => {
+  test('returns only the events with the same title, start and notes', async () => {
+    const storedEvent = { ...EVENT, startDate: EVENT.startDate.toISOString() };
+    getCalendarsAsync.mockResolvedValue([{ id: 'default' }]);
+    getEventsAsync.mockResolvedValue([
+      { ...storedEvent, id: 'same' },
+      { ...storedEvent, id: 'other-title', title: 'Dentist' },
+      { ...storedEvent, id: 'other-start', startDate: '2027-03-03T02:00:00.000Z' },
+      { ...storedEvent, id: 'no-notes', notes: null },
+    ]);
+
+    expect(await calendar.findEventIds(EVENT)).toEqual(['same']);
+  });
 });
 
 describe('calendar.createEvent', () => {

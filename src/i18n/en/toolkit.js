@@ -48,6 +48,6 @@ export const toolkit = {
     deniedTitle: 'Calendar access is off',
     deniedMessage:
       'Allow full access in Settings, and Callwrap adds your shoots and keeps their call times up to date.',
-    eventNotes: '{{role}} · Call {{callTime}}\nAdded by Callwrap',
+    eventNotes: '{{role}} · Call {{callTime}} · Added by Callwrap',
   },
 };

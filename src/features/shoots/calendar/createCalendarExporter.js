@@ -13,6 +13,14 @@ export function createCalendarExporter({ store, actions }, calendar) {
     return actions.setDeviceValue(CALENDAR_LINKS, shootId, link);
   }
 
+  /** Finds an event exported before a sign-out, or by another device that shares the calendar. */
+  async function findUnlinkedEventId(event) {
+    const eventIds = await calendar.findEventIds(event);
+    const links = Object.values(selectCalendarLinks(store.getState()));
+    return eventIds.find((id) => !links.some((link) => link.calendarEventId === id));
+  }
+
+  /** Resolves with whether it created an event. */
   async function addShoot(shootId) {
     const row = selectShootRow(store.getState(), shootId);
     const link = selectCalendarLinks(store.getState())[shootId];
@@ -20,7 +28,13 @@ export function createCalendarExporter({ store, actions }, calendar) {
       return false;
     }
     const content = getEventContent(row);
-    const calendarEventId = await calendar.createEvent(buildCalendarEvent(content));
+    const event = buildCalendarEvent(content);
+    const unlinkedEventId = await findUnlinkedEventId(event);
+    if (unlinkedEventId) {
+      await reconcileEvent({ shootId, calendarEventId: unlinkedEventId, content });
+      return false;
+    }
+    const calendarEventId = await calendar.createEvent(event);
     try {
       await saveLink(shootId, { calendarEventId, content });
     } catch (error) {
