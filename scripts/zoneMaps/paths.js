@@ -58,10 +58,12 @@ function buildRoundedPath(geometry, projection) {
 export function buildPaths(projection) {
   const { nation, counties } = topology.objects;
   const countyBorders = mesh(topology, counties, (first, second) => first !== second);
+  const [[left, top], [right, bottom]] = projection.clipExtent();
+  const squarePath = `M${left},${top}H${right}V${bottom}H${left}Z`;
   return {
-    landPath: [feature(topology, nation), FOREIGN_LAND]
-      .map((land) => buildRoundedPath(land, projection))
-      .join(''),
+    // Under the even-odd rule, the land is a hole in the map's square.
+    waterPath: squarePath + buildRoundedPath(feature(topology, nation), projection),
+    foreignLandPath: buildRoundedPath(FOREIGN_LAND, projection),
     countyPath: geoPath(projection).digits(DECIMAL_DIGIT_COUNT)(countyBorders),
     riverPath: buildRoundedPath(mesh(topology, counties, isRiverBorder), projection),
     channelPath: buildRoundedPath(mesh(topology, counties, isChannelBorder), projection),

@@ -16,7 +16,15 @@ export const REGIONS = [
   {
     fileName: 'newYork.json',
     center: { lat: 40.7681, lng: -73.9819 },
-    featuredCityNames: ['Manhattan', 'Brooklyn', 'Queens', 'Yonkers', 'Newark', 'White Plains'],
+    featuredCityNames: [
+      'New York City',
+      'Manhattan',
+      'Brooklyn',
+      'Queens',
+      'Yonkers',
+      'Newark',
+      'White Plains',
+    ],
   },
   {
     fileName: 'sanFrancisco.json',

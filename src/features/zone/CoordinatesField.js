@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocationDeniedBanner } from './LocationDeniedBanner';
+import { LocationFailureBanner } from './LocationFailureBanner';
 import { useCurrentLocation } from './useCurrentLocation';
 import { InputButton } from '../../components/form/InputButton';
 import { TextField } from '../../components/form/TextField';
@@ -17,7 +17,7 @@ export function CoordinatesField({ control, name, label, hint }) {
   const { clipboard } = useServices();
   const showToast = useToast();
   const { field } = useController({ control, name });
-  const { locateDevice, isLocating, isDenied } = useCurrentLocation((coordinates) =>
+  const { locateDevice, isLocating, failure } = useCurrentLocation((coordinates) =>
     field.onChange(formatCoordinates(coordinates)),
   );
 
@@ -59,7 +59,7 @@ export function CoordinatesField({ control, name, label, hint }) {
         onPress={locateDevice}
         style={styles.locateButton}
       />
-      {isDenied && <LocationDeniedBanner />}
+      {failure ? <LocationFailureBanner failure={failure} /> : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocationDeniedBanner } from './LocationDeniedBanner';
+import { LocationFailureBanner } from './LocationFailureBanner';
 import { PinSheet } from './PinSheet';
 import { useCurrentLocation } from './useCurrentLocation';
 import { AppText } from '../../components/AppText';
@@ -20,12 +20,12 @@ export function PinActions({ editor, hasMap }) {
   const { shoot, draft, isEditing, startEditing, stopEditing, saveCoordinates } = editor;
   const savePin = (coordinates) =>
     saveChange(() => saveCoordinates(coordinates), t('zone.pin.saved'));
-  const { locateDevice, isLocating, isDenied } = useCurrentLocation(savePin);
+  const { locateDevice, isLocating, failure } = useCurrentLocation(savePin);
   const openSheet = () => setIsSheetOpen(true);
 
   return (
     <>
-      {isDenied && !isEditing && <LocationDeniedBanner />}
+      {failure && !isEditing ? <LocationFailureBanner failure={failure} /> : null}
       {isEditing ? (
         <View>
           <View style={styles.hintRow}>

@@ -1,34 +1,34 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
 
 /**
- * Backs an "I'm here now" button. `isDenied` turns true only after the actor has pressed it.
+ * Backs an "I'm here now" button. `failure` is that of the last press: 'denied', 'unavailable' or
+ * null.
  * @param {(coordinates: { lat: number, lng: number }) => unknown} onLocate
  */
 export function useCurrentLocation(onLocate) {
-  const { t } = useTranslation();
   const { location } = useServices();
   const { status, requestPermission } = usePermission(location);
-  const showToast = useToast();
   const [isLocating, setIsLocating] = useState(false);
-  const [hasRequested, setHasRequested] = useState(false);
+  const [failure, setFailure] = useState(null);
 
   async function locateDevice() {
     setIsLocating(true);
+    setFailure(null);
     try {
       if (await requestPermission()) {
         await onLocate(await location.getCurrentCoordinates());
+      } else {
+        setFailure('denied');
       }
     } catch {
-      showToast(t('zone.location.failed'), 'error');
+      setFailure('unavailable');
     }
-    setHasRequested(true);
     setIsLocating(false);
   }
 
-  return { locateDevice, isLocating, isDenied: hasRequested && status === 'denied' };
+  const isGrantedInSettings = failure === 'denied' && status === 'granted';
+  return { locateDevice, isLocating, failure: isGrantedInSettings ? null : failure };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { selectStudioZones } from './zoneSelectors';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useServices } from '../../context/ServicesContext';
 import { calculateZoneFields } from '../../domain/zone/studioZone';
 import { useActions } from '../../hooks/useActions';
@@ -16,6 +17,7 @@ export function usePinEditor(savedShoot) {
   const zones = useStore((state) => selectStudioZones(state, savedShoot.contractType));
   const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState(null);
+  useDiscardGuard(draft !== null);
 
   function moveDraft(coordinates) {
     haptics.signalSelection();

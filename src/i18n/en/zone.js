@@ -25,7 +25,7 @@ export const zone = {
     },
     no_coordinates: {
       title: 'Where’s the set?',
-      caption: 'Tap the map to place the pin and see if you’re owed mileage.',
+      caption: 'Tap it on the map to see if you’re owed mileage.',
       caption_locked: 'Add its coordinates to see if you’re owed mileage.',
     },
   },
@@ -60,7 +60,7 @@ export const zone = {
   },
   location: {
     action: 'I’m here now',
-    failed: 'Couldn’t find exactly where you are. Turn on precise location, or type it in.',
+    unavailable: 'Couldn’t find exactly where you are. Turn on precise location, or type it in.',
     deniedTitle: 'Location is off',
     deniedMessage: 'Allow it in Settings to pin the set where you are, or type the coordinates.',
   },

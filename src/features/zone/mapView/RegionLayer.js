@@ -1,15 +1,17 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../context/ThemeContext';
+
+export const ZONE_TINT_OPACITY = 0.14;
 
 const COUNTY_LINE_WIDTH = 1;
 const RIVER_WIDTH_MILES = 0.7;
 const CHANNEL_WIDTH_MILES = 0.25;
 
-/** A bundled map's water, land and county lines. */
-export function RegionLayer({ region, camera }) {
+/** A bundled map. Water is drawn over the tint of the zone's `circle`, which would turn it gray. */
+export function RegionLayer({ region, circle, camera }) {
   const { colors } = useTheme();
-  const { extentMiles, landPath, countyPath, riverPath, channelPath } = region;
+  const { extentMiles, waterPath, foreignLandPath, countyPath, riverPath, channelPath } = region;
   return (
     <G
       transform={`translate(${camera.x} ${camera.y}) scale(${camera.scale})`}
@@ -22,14 +24,24 @@ export function RegionLayer({ region, camera }) {
         y={-extentMiles}
         width={2 * extentMiles}
         height={2 * extentMiles}
-        fill={colors.mapWater}
+        fill={colors.mapLand}
       />
-      <Path d={landPath} fill={colors.mapLand} />
+      {circle && (
+        <Circle
+          cx={circle.x}
+          cy={circle.y}
+          r={circle.radius}
+          fill={colors.primary}
+          fillOpacity={ZONE_TINT_OPACITY}
+        />
+      )}
       <Path
         d={countyPath}
         stroke={colors.mapBoundary}
         strokeWidth={COUNTY_LINE_WIDTH / camera.scale}
       />
+      <Path d={waterPath} fill={colors.mapWater} fillRule="evenodd" />
+      {foreignLandPath ? <Path d={foreignLandPath} fill={colors.mapLand} /> : null}
       {riverPath ? (
         <Path d={riverPath} stroke={colors.mapWater} strokeWidth={RIVER_WIDTH_MILES} />
       ) : null}

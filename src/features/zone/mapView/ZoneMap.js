@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 
 import { convertToScreen } from './camera';
 import { listRingRadii } from './distanceRings';
@@ -9,9 +9,10 @@ import { MapLabel } from './MapLabel';
 import { CENTER_DOT_RADIUS, layOutOverlay } from './overlayLayout';
 import { COMPACT_MARKER_SIZE, MARKER_SIZE, PinMarker } from './PinMarker';
 import { RegionLayer } from './RegionLayer';
+import { RingLayer } from './RingLayer';
 import { useTheme } from '../../../context/ThemeContext';
 
-const ZONE_STYLE = { fillOpacity: 0.13, strokeWidth: 2 };
+const BOUNDARY_WIDTH = 2;
 const DISTANCE_LINE_STYLE = { strokeWidth: 2, strokeDasharray: [2, 5], strokeLinecap: 'round' };
 
 /**
@@ -42,36 +43,26 @@ export function ZoneMap({ scene, camera, size, isCompact = false, coveredBoxes =
   return (
     <Svg aria-hidden width={size.width} height={size.height} style={styles.map}>
       {region ? (
-        <RegionLayer region={region} camera={camera} />
+        <RegionLayer region={region} circle={scene.circle} camera={camera} />
       ) : (
-        <Rect width={size.width} height={size.height} fill={colors.mapLand} />
+        <RingLayer ringRadii={ringRadii} circle={scene.circle} camera={camera} size={size} />
       )}
-      {ringRadii.map((miles) => (
-        <Circle
-          key={miles}
-          cx={camera.x}
-          cy={camera.y}
-          r={miles * camera.scale}
-          fill="none"
-          stroke={colors.mapBoundary}
-        />
-      ))}
       {circle && (
         <>
           <Circle
             cx={circle.x}
             cy={circle.y}
             r={circle.radius}
-            fill={colors.primary}
+            fill="none"
             stroke={colors.primary}
-            {...ZONE_STYLE}
+            strokeWidth={BOUNDARY_WIDTH}
           />
           <Circle cx={circle.x} cy={circle.y} r={CENTER_DOT_RADIUS} fill={colors.mapCenter} />
         </>
       )}
       {!isCompact &&
         listLabels().map((label, index) => (
-          <MapLabel key={index} label={label} hasDot={Boolean(region)} />
+          <MapLabel key={index} label={label} hasDot={Boolean(region) && !label.isPointCovered} />
         ))}
       {distanceLine && (
         <Line {...distanceLine} stroke={colors.onSurface} {...DISTANCE_LINE_STYLE} />

@@ -2,7 +2,7 @@ import { sumBy } from '../../../domain/collections';
 
 export const LABEL_FONT_SIZE = 11;
 
-// SVG text cannot be measured before it is drawn. These are upper bounds for Inter, in ems.
+// SVG text cannot be measured before it is drawn. These widths, in ems, overestimate Inter's.
 const NARROW_CHARACTER = { pattern: /[fijlrtI .,'’]/, width: 0.38 };
 const WIDE_CHARACTER = { pattern: /[mwMW]/, width: 1 };
 const CAPITAL_CHARACTER = { pattern: /[A-Z]/, width: 0.77 };
@@ -10,10 +10,13 @@ const DEFAULT_CHARACTER_WIDTH = 0.63;
 
 const LABEL_HEIGHT = 14;
 const POINT_CLEARANCE = 3;
-const SIDE_CLEARANCE = 5;
-const LABEL_GAP = 11;
-// One label for each square of this side keeps the map calm at any size.
-const POINTS_PER_LABEL_SIDE = 100;
+// Enough to pass the zone's center dot, so that the city under it keeps its name.
+const COVERED_POINT_CLEARANCE = 10;
+const SIDE_MARGIN = 2;
+const EDGE_MARGIN = 6;
+const LABEL_GAP = 13;
+// One label for each square of this side keeps the map uncluttered at any size.
+const LABEL_CELL_SIDE = 105;
 
 function estimateTextWidth(text) {
   const characterClasses = [NARROW_CHARACTER, WIDE_CHARACTER, CAPITAL_CHARACTER];
@@ -24,15 +27,17 @@ function estimateTextWidth(text) {
 }
 
 /** Lists a label's possible boxes: above its point, below, to the right and to the left. */
-function listPlacements({ name, x, y }) {
+function listPlacements({ name, x, y }, clearance) {
   const size = { width: estimateTextWidth(name), height: LABEL_HEIGHT };
   const centered = { ...size, x: x - size.width / 2, textAnchor: 'middle', textX: x };
   const beside = { ...size, y: y - LABEL_HEIGHT / 2 };
+  const right = x + clearance + SIDE_MARGIN;
+  const left = x - clearance - SIDE_MARGIN;
   return [
-    { ...centered, y: y - POINT_CLEARANCE - LABEL_HEIGHT },
-    { ...centered, y: y + POINT_CLEARANCE },
-    { ...beside, x: x + SIDE_CLEARANCE, textAnchor: 'start', textX: x + SIDE_CLEARANCE },
-    { ...beside, x: x - SIDE_CLEARANCE - size.width, textAnchor: 'end', textX: x - SIDE_CLEARANCE },
+    { ...centered, y: y - clearance - LABEL_HEIGHT },
+    { ...centered, y: y + clearance },
+    { ...beside, x: right, textAnchor: 'start', textX: right },
+    { ...beside, x: left - size.width, textAnchor: 'end', textX: left },
   ];
 }
 
@@ -45,11 +50,11 @@ function hasOverlap(first, second, gap) {
   );
 }
 
-function isInView(box, size) {
+export function isInView(box, size) {
   return (
-    Math.min(box.x, box.y) >= SIDE_CLEARANCE &&
-    box.x + box.width <= size.width - SIDE_CLEARANCE &&
-    box.y + box.height <= size.height - SIDE_CLEARANCE
+    Math.min(box.x, box.y) >= EDGE_MARGIN &&
+    box.x + box.width <= size.width - EDGE_MARGIN &&
+    box.y + box.height <= size.height - EDGE_MARGIN
   );
 }
 
@@ -69,23 +74,30 @@ function isOnCircle(box, circle) {
  * Every position is in screen points, and a box is `{ x, y, width, height }`.
  * @param {{ name: string, x: number, y: number }[]} candidates By descending priority.
  * @param {{ size: object, obstacles: object[], circle: ?object }} options
- * @returns {object[]} The chosen candidates, each with the `box` of its text.
+ * @returns {object[]} The chosen candidates, each with the `box` of its text and `isPointCovered`.
  */
 export function layOutLabels(candidates, { size, obstacles, circle }) {
-  const maxLabelCount = (size.width * size.height) / POINTS_PER_LABEL_SIDE ** 2;
+  const maxLabelCount = (size.width * size.height) / LABEL_CELL_SIDE ** 2;
   const labels = [];
   const occupiedBoxes = [];
+  const isCovered = (box) =>
+    obstacles.some((obstacle) => hasOverlap(box, obstacle, POINT_CLEARANCE));
   const isFree = (box) =>
     isInView(box, size) &&
-    !obstacles.some((obstacle) => hasOverlap(box, obstacle, POINT_CLEARANCE)) &&
     !occupiedBoxes.some((occupiedBox) => hasOverlap(box, occupiedBox, LABEL_GAP));
-  const isReadable = (box) => isFree(box) && !(circle && isOnCircle(box, circle));
+  const isReadable = (box) =>
+    isFree(box) && !isCovered(box) && !(circle && isOnCircle(box, circle));
 
   for (const candidate of candidates) {
     const pointBox = { x: candidate.x, y: candidate.y, width: 0, height: 0 };
-    const box = isFree(pointBox) && listPlacements(candidate).find(isReadable);
+    if (!isFree(pointBox)) {
+      continue;
+    }
+    const isPointCovered = isCovered(pointBox);
+    const clearance = isPointCovered ? COVERED_POINT_CLEARANCE : POINT_CLEARANCE;
+    const box = listPlacements(candidate, clearance).find(isReadable);
     if (box) {
-      labels.push({ ...candidate, box });
+      labels.push({ ...candidate, box, isPointCovered });
       occupiedBoxes.push(box, pointBox);
     }
     if (labels.length >= maxLabelCount) {

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { convertToMiles, fitCamera, getScreenCenter, panCamera, zoomCamera } from './camera';
+import {
+  convertToMiles,
+  convertToScreen,
+  fitCamera,
+  getScreenCenter,
+  panCamera,
+  zoomCamera,
+} from './camera';
+import { isInView } from './labelLayout';
 import { MARKER_SIZE } from './PinMarker';
 import { unprojectPoint } from './projection';
 import { spacing } from '../../../theme';
@@ -16,7 +24,12 @@ export function useMapCamera({ scene, size, onTap }) {
   const fittedCamera = fitCamera(scene, size, FIT_OPTIONS);
   const camera = movedCamera ?? fittedCamera;
 
-  function zoomMap(factor, focus = getScreenCenter(size)) {
+  function getDefaultFocus() {
+    const pin = scene.pin && convertToScreen(scene.pin, camera);
+    return pin && isInView({ ...pin, width: 0, height: 0 }, size) ? pin : getScreenCenter(size);
+  }
+
+  function zoomMap(factor, focus = getDefaultFocus()) {
     setMovedCamera((previous) => zoomCamera(previous ?? fittedCamera, { factor, focus }, size));
   }
 
@@ -36,12 +49,14 @@ export function useMapCamera({ scene, size, onTap }) {
     onTap(unprojectPoint(convertToMiles(screenPoint, camera), scene.origin));
   }
 
+  // Rings around the pin alone give nothing to place a pin by.
+  const hasReferencePoint = Boolean(scene.region ?? scene.circle);
   const gesture = Gesture.Race(
     Gesture.Simultaneous(
       Gesture.Pan().runOnJS(true).averageTouches(true).hitSlop(PAN_HIT_SLOP).onChange(handlePan),
       Gesture.Pinch().runOnJS(true).onChange(handlePinch),
     ),
-    Gesture.Tap().runOnJS(true).withTestId('map-tap').onStart(handleTap),
+    Gesture.Tap().runOnJS(true).enabled(hasReferencePoint).withTestId('map-tap').onStart(handleTap),
   );
 
   return { camera, gesture, isFitted: !movedCamera, zoomMap, fitMap: () => setMovedCamera(null) };

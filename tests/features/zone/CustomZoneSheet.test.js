@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { ATLANTA_ZONE } from './locations';
+import { CustomZoneSheet } from '../../../src/features/zone/CustomZoneSheet';
+import { selectProfile } from '../../../src/store/selectors';
+import { renderScreen } from '../../support/renderApp';
+
+async function renderCustomZoneSheet(customStudioZone) {
+  const { client, user } = await renderScreen(<CustomZoneSheet onClose={jest.fn()} />, {
+    profile: { customStudioZone },
+  });
+  return {
+    getZone: () => selectProfile(client.store.getState()).customStudioZone,
+    fillField: (label, text) => user.paste(screen.getByLabelText(label), text),
+    pressButton: (name) => user.press(screen.getByRole('button', { name })),
+  };
+}
+
+describe('CustomZoneSheet', () => {
+  test('saves the center and a radius with a decimal comma', async () => {
+    const { getZone, fillField, pressButton } = await renderCustomZoneSheet(null);
+    await fillField('Zone center', '33.749, -84.388');
+    await fillField('Radius in miles', '27,5');
+
+    await pressButton('Save zone');
+
+    expect(getZone()).toEqual({ ...ATLANTA_ZONE, radiusMiles: 27.5 });
+  });
+
+  test('requires a center', async () => {
+    const { pressButton } = await renderCustomZoneSheet(null);
+
+    await pressButton('Save zone');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter the center’s coordinates.');
+  });
+
+  test.each(['', '0', '201', 'far'])('shows a field error for the radius "%s"', async (text) => {
+    const { fillField, pressButton } = await renderCustomZoneSheet(ATLANTA_ZONE);
+    await fillField('Radius in miles', text);
+
+    await pressButton('Save zone');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a radius above 0, up to 200 miles.');
+  });
+
+  test('removes the zone after a confirmation', async () => {
+    const { getZone, pressButton } = await renderCustomZoneSheet(ATLANTA_ZONE);
+    await pressButton('Remove zone');
+
+    await pressButton('Remove');
+
+    expect(getZone()).toBeNull();
+  });
+});

@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+
+import { BURBANK, OXNARD, SENOIA } from './locations';
+import { ZoneCard } from '../../../src/features/zone/ZoneCard';
+import { buildShoot } from '../../support/factories';
+import { renderScreen } from '../../support/renderApp';
+
+describe('ZoneCard', () => {
+  test.each([
+    { shootFields: OXNARD, expectedStatus: 'Outside 12.0 mi' },
+    { shootFields: BURBANK, expectedStatus: 'Inside' },
+    { shootFields: SENOIA, expectedStatus: 'No zone nearby' },
+    { shootFields: {}, expectedStatus: 'Place the pin' },
+  ])('reads "$expectedStatus"', async ({ shootFields, expectedStatus }) => {
+    const shoot = buildShoot(shootFields);
+
+    await renderScreen(<ZoneCard shootId={shoot.id} />, { records: { shoots: [shoot] } });
+
+    expect(screen.getByRole('button')).toHaveAccessibleName(`Studio zone, ${expectedStatus}`);
+  });
+});

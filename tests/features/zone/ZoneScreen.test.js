@@ -1,0 +1,151 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { ATLANTA_ZONE, BURBANK, OXNARD, SENOIA } from './locations';
+import { MAP_SIZE, renderZoneScreen } from './renderZoneScreen';
+import { buildAccount, buildSubscription } from '../../support/createTestClient';
+import { buildPaycheck, buildPaycheckPayment, createTestId } from '../../support/factories';
+
+// The fitted 30-mile circle is 360 points wide, so this point is 10 miles north of it.
+const TEN_MILES_OUTSIDE = { x: MAP_SIZE.width / 2, y: MAP_SIZE.height / 2 - 240 };
+const LAPSED_ACCOUNT = buildAccount({
+  subscription: buildSubscription({ status: 'expired', proEndsAt: '2020-01-01T00:00:00.000Z' }),
+});
+
+function tapMap(point) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('map-tap'), [{ ...point, state: State.ACTIVE }]),
+  );
+}
+
+describe('ZoneScreen', () => {
+  test('shows the distance and the mileage of a shoot outside the zone', async () => {
+    await renderZoneScreen(OXNARD);
+
+    expect(screen.getByText('Outside')).toBeOnTheScreen();
+    expect(screen.getByText('12.0 mi')).toBeOnTheScreen();
+    expect(screen.getByText('$7.20')).toBeOnTheScreen();
+  });
+
+  test('shows no mileage for a shoot inside the zone', async () => {
+    await renderZoneScreen(BURBANK);
+
+    expect(screen.getByText('Inside')).toBeOnTheScreen();
+    expect(screen.queryByText('Mileage added to your pay')).toBeNull();
+  });
+
+  test('does not claim mileage that a paid paycheck lacks', async () => {
+    const id = createTestId();
+    const records = {
+      paychecks: [buildPaycheck({ id })],
+      paycheckPayments: [buildPaycheckPayment({ id })],
+    };
+
+    await renderZoneScreen({ id, ...OXNARD }, { records });
+
+    expect(screen.getByText('Mileage for this distance')).toBeOnTheScreen();
+  });
+
+  test('credits the map data', async () => {
+    await renderZoneScreen(BURBANK);
+
+    expect(screen.getByText(/US Census Bureau · GeoNames/)).toBeOnTheScreen();
+  });
+
+  test('opens on the 8-mile New York zone for that contract without coordinates', async () => {
+    await renderZoneScreen({ contractType: 'sag_aftra_new_york' });
+
+    expect(screen.getByText('New York · 8 miles')).toBeOnTheScreen();
+  });
+
+  test('switches the zone while the shoot has no coordinates', async () => {
+    const { user } = await renderZoneScreen();
+
+    await user.press(screen.getByRole('radio', { name: 'San Francisco' }));
+
+    expect(screen.getByText('San Francisco · 30 miles')).toBeOnTheScreen();
+  });
+
+  test('previews a tapped pin without saving it', async () => {
+    const { getShoot } = await renderZoneScreen(BURBANK);
+
+    await tapMap(TEN_MILES_OUTSIDE);
+
+    expect(screen.getByText('10.0 mi')).toBeOnTheScreen();
+    expect(getShoot()).toMatchObject(BURBANK);
+  });
+
+  test('saves a tapped pin', async () => {
+    const { getShoot, pressButton } = await renderZoneScreen();
+    await tapMap(TEN_MILES_OUTSIDE);
+
+    await pressButton('Save pin');
+
+    expect(getShoot()).toMatchObject({ inZone: false, milesOutside: 10 });
+  });
+
+  test('restores the saved pin on Cancel', async () => {
+    const { pressButton } = await renderZoneScreen(BURBANK);
+    await tapMap(TEN_MILES_OUTSIDE);
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Inside')).toBeOnTheScreen();
+  });
+
+  test('counts typed coordinates 30.04 miles from the center as inside', async () => {
+    const { user, pressButton } = await renderZoneScreen();
+    await pressButton('Type it in');
+    await user.paste(screen.getByLabelText('Coordinates'), '34.51057, -118.3766');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Inside')).toBeOnTheScreen();
+  });
+
+  test('saves the coordinates of the device', async () => {
+    const { getShoot, pressButton } = await renderZoneScreen();
+
+    await pressButton('I’m here now');
+
+    expect(getShoot()).toMatchObject({ lat: 34.17, lng: -119.11 });
+  });
+
+  test('links to Settings when the location permission is denied', async () => {
+    const { device, pressButton } = await renderZoneScreen();
+    device.setPermission('location', 'denied');
+
+    await pressButton('I’m here now');
+
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  test('offers a custom zone instead of mileage far from every zone', async () => {
+    await renderZoneScreen(SENOIA);
+
+    expect(screen.getByRole('button', { name: 'Set a custom zone' })).toBeOnTheScreen();
+    expect(screen.queryByText('Mileage added to your pay')).toBeNull();
+  });
+
+  test('opens on the custom zone without coordinates', async () => {
+    await renderZoneScreen({}, { profile: { customStudioZone: ATLANTA_ZONE } });
+
+    expect(screen.getByText('Your zone · 30 miles')).toBeOnTheScreen();
+  });
+
+  test('opens the plan sheet without Pro', async () => {
+    const { getPathname } = await renderZoneScreen(OXNARD, { account: LAPSED_ACCOUNT });
+
+    expect(getPathname()).toBe('/plans');
+  });
+
+  test('locks the map and keeps the mileage without Pro', async () => {
+    const { pressButton } = await renderZoneScreen(OXNARD, { account: LAPSED_ACCOUNT });
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('img', { name: 'Map of the studio zone' })).toBeNull();
+    expect(screen.getByText('$7.20')).toBeOnTheScreen();
+  });
+});
