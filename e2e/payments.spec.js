@@ -1,0 +1,120 @@
+import { clickButton, fillField } from './flows/auth';
+import { expect, getRelativeDate, goOffline, pickDateTime, readDeviceState, test } from './support';
+import { TIME_ZONE } from './support/time';
+import { getTimestamp } from '../src/domain/dates';
+
+function seedOverdueShoot(account) {
+  return account.seedShoot({
+    date: getRelativeDate(-27),
+    paycheck: { expectedDate: getRelativeDate(-20), dueDays: 14 },
+  });
+}
+
+function getPaymentRow(page) {
+  return page.getByRole('button', { name: /Harbor Lights/ });
+}
+
+async function readNotifications(page) {
+  return (await readDeviceState(page)).notifications;
+}
+
+function getAlertTimestamp(dayOffset) {
+  return getTimestamp(getRelativeDate(dayOffset), '09:00', TIME_ZONE);
+}
+
+test('an overdue paycheck delivers one notification across a restart and a sync', async ({
+  page,
+  account,
+}) => {
+  const { paycheck } = await seedOverdueShoot(account);
+  await page.goto('/payments');
+  await expect(getPaymentRow(page)).toContainText('Overdue');
+  await expect.poll(() => readNotifications(page)).toMatchObject([{ id: paycheck.id }]);
+  const [notification] = await readNotifications(page);
+  expect(notification.deliveryTimestamp).toBeLessThanOrEqual(Date.now());
+
+  await page.reload();
+  // The second paycheck's pending alert shows that the reconciler has run again.
+  const { shoot } = await account.seedShoot({ paycheck: {} });
+
+  await expect.poll(() => readNotifications(page)).toMatchObject([notification, { id: shoot.id }]);
+});
+
+test('an overdue paycheck lists a follow-up and becomes paid with a received amount', async ({
+  page,
+  account,
+}) => {
+  await seedOverdueShoot(account);
+  await page.goto('/payments');
+  await getPaymentRow(page).click();
+
+  await clickButton(page, 'Log one');
+  await fillField(page, 'Note', 'Left a message.');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Mark as paid');
+  await fillField(page, 'Amount received', '1,301.18');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /Called payroll/ })).toContainText(
+    'Left a message.',
+  );
+  await clickButton(page, 'Back');
+  await expect(getPaymentRow(page)).toContainText('Paid');
+  await expect
+    .poll(() => account.fetchRecords('paycheckPayments'))
+    .toMatchObject([{ receivedDate: getRelativeDate(0), receivedCents: 130118 }]);
+});
+
+test('a stub without the overtime marks the check short and drafts an email', async ({
+  page,
+  account,
+}) => {
+  const { paycheck } = await account.seedShoot({ payment: {} });
+  await page.goto(`/paycheck/${paycheck.id}`);
+
+  await clickButton(page, 'Edit');
+  await fillField(page, 'Gross on the stub', '1000');
+  await clickButton(page, 'Save');
+  await expect(page.getByText('That matches your overtime.')).toBeVisible();
+  await clickButton(page, 'Email payroll');
+
+  await expect(page.getByRole('dialog', { name: 'Log this email?' })).toBeVisible();
+  expect((await readDeviceState(page)).openedLinks).toMatchObject([
+    { type: 'mail', body: expect.stringContaining('$750.00 less than the $1,750.00') },
+  ]);
+});
+
+test('an expected date changed on another device moves the alert', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const { paycheck } = await account.seedShoot({ paycheck: { expectedDate: getRelativeDate(7) } });
+  await page.goto('/payments');
+  await expect
+    .poll(() => readNotifications(page))
+    .toMatchObject([{ deliveryTimestamp: getAlertTimestamp(22) }]);
+  const otherPage = await openDevice({ account });
+  await otherPage.goto(`/paycheck/${paycheck.id}`);
+
+  await clickButton(otherPage, 'Edit');
+  await pickDateTime(otherPage, 'Expected date', getRelativeDate(10));
+  await clickButton(otherPage, 'Save');
+
+  await expect
+    .poll(() => readNotifications(page))
+    .toMatchObject([{ deliveryTimestamp: getAlertTimestamp(25) }]);
+});
+
+test('a payment saved offline cancels the alert', async ({ page, account }) => {
+  const { paycheck } = await account.seedShoot({ paycheck: {} });
+  await page.goto(`/paycheck/${paycheck.id}`);
+  await expect.poll(() => readNotifications(page)).toHaveLength(1);
+  await goOffline(page);
+  await page.reload();
+
+  await clickButton(page, 'Mark as paid');
+  await clickButton(page, 'Save');
+
+  await expect.poll(() => readNotifications(page)).toEqual([]);
+});
