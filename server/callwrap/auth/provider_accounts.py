@@ -44,8 +44,8 @@ def resolve_identity(
     """Return the user that `identity` signs in as, unverified if its address needs our code."""
     lock_emails(db, identity.email)
     user = find_linked_user(db, provider, identity.subject)
-    is_outdated = user and (identity.is_email_trusted or identity.email != user.email)
-    if user and not user.email_verified and is_outdated:
+    if user and not user.email_verified:
+        # As with a second email sign-up, start again: the address or its trust may have changed.
         delete_unverified_user(db, user.email)
         user = None
     user = user or link_identity(db, provider, identity, referral_code)
