@@ -1,5 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
 from tests.support.records import NEWER_INSTANT, build_full_batch, build_record, build_records
 from tests.support.requests import get_error
 from tests.support.sync import get_sync, pull_page, push_records
@@ -73,15 +75,11 @@ def test_pull_returns_410_for_cursor_beyond_revision(client, user):
     assert get_error(get_sync(client, user, since=revision + 1)) == (410, "sync_epoch_changed")
 
 
-def create_and_edit_records(client, user, collection):
-    edited_records = []
-    for _ in range(8):
-        records = build_records(collection, 5)
-        push_records(client, user, **{collection: records}).raise_for_status()
-        records = [record | {"updatedAt": NEWER_INSTANT} for record in records]
-        push_records(client, user, **{collection: records}).raise_for_status()
-        edited_records += records
-    return edited_records
+def push_records_one_by_one(client, user, collection):
+    records = build_records(collection, 15)
+    for record in records:
+        push_records(client, user, **{collection: [record]}).raise_for_status()
+    return records
 
 
 def pull_until_writers_finish(client, user, writers):
@@ -95,14 +93,15 @@ def pull_until_writers_finish(client, user, writers):
     return records_by_id
 
 
+@pytest.mark.parametrize("page_size", [7, 1000], ids=["reader behind", "reader at latest revision"])
 def test_paging_reader_skips_no_record_of_concurrent_writers(
-    client, start_worker, user, monkeypatch
+    client, start_worker, user, monkeypatch, page_size
 ):
-    monkeypatch.setattr("callwrap.sync.pull.MAX_PAGE_RECORDS", 13)
+    monkeypatch.setattr("callwrap.sync.pull.MAX_PAGE_RECORDS", page_size)
 
     with ThreadPoolExecutor(max_workers=8) as executor:
         writers = [
-            executor.submit(create_and_edit_records, worker, user, collection)
+            executor.submit(push_records_one_by_one, worker, user, collection)
             for worker in (client, start_worker())
             for collection in ("productions", "shoots", "contacts", "followUps")
         ]

@@ -13,7 +13,7 @@ from tests.support.records import (
     build_record,
     build_records,
 )
-from tests.support.requests import get_error
+from tests.support.requests import get_error, send_concurrently
 from tests.support.sync import pull_page, pull_records, push_records
 
 
@@ -46,6 +46,14 @@ def test_push_assigns_one_revision_per_applied_record(client, user):
     response = push_records(client, user, shoots=build_records("shoots", 3))
 
     assert response.json() == {"revision": revision + 3}
+
+
+def test_concurrent_pushes_receive_distinct_revisions(client, user):
+    responses = send_concurrently(
+        lambda: push_records(client, user, shoots=[build_record("shoots")]), request_count=10
+    )
+
+    assert len({response.json()["revision"] for response in responses}) == 10
 
 
 def test_identical_resend_succeeds_without_new_revision(client, user):
