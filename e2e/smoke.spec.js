@@ -1,4 +1,4 @@
-import { expect, goOffline, openDeveloperPanel, test } from './support';
+import { expect, goOffline, goOnline, openDeveloperPanel, test } from './support';
 
 test('a stored session opens the tabs', async ({ page, account }) => {
   await account.seedDemoRecords();
@@ -18,6 +18,16 @@ test('a stored session opens the tabs after an offline restart', async ({ page, 
   await page.reload();
 
   await expect(shootsTab).toBeVisible();
+});
+
+test('a device that started offline syncs after reconnecting', async ({ page, account }) => {
+  await account.seedShoot({ production: { title: 'Harbor Lights' } });
+  await goOffline(page);
+  await page.goto('/shoots');
+
+  await goOnline(page);
+
+  await expect(page.getByRole('button', { name: /Harbor Lights/ })).toBeVisible();
 });
 
 test('the keyboard shortcut opens the developer panel', async ({ page }) => {

@@ -33,13 +33,15 @@ export function readDeviceState(page) {
 
 /** Cuts the device's network. As on a phone, the app itself still loads, so a reload works. */
 export async function goOffline(page) {
+  const context = page.context();
+  const appUrl = process.env.E2E_APP_URL;
   // `route.fetch` runs in Node, outside the browser's network emulation.
-  await page
-    .context()
-    .route(`${process.env.E2E_APP_URL}/**`, async (route) =>
-      route.fulfill({ response: await route.fetch() }),
-    );
-  await page.context().setOffline(true);
+  await context.route(`${appUrl}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  // Chromium treats a fulfilled document as public, so it needs this to reach the API on loopback.
+  await context.grantPermissions(['local-network-access'], { origin: appUrl });
+  await context.setOffline(true);
 }
 
 export function goOnline(page) {
