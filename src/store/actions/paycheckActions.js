@@ -1,6 +1,5 @@
 import { updateShoot } from './shootActions';
-import { calculatePaycheck } from '../../domain/payments/paycheck';
-import { isPaid } from '../../domain/payments/paycheckStatus';
+import { calculatePaycheck, resolveTaxRatePct } from '../../domain/payments/paycheck';
 import { selectDelayDays, selectProfile } from '../selectors';
 
 /**
@@ -13,8 +12,8 @@ export function savePaycheck(transaction, shootId, { shootChanges, payLines, exp
   const { state } = transaction;
   const shoot = updateShoot(transaction, shootId, shootChanges);
   const savedPaycheck = transaction.getRecord('paychecks', shootId);
-  const keepsTaxRate = savedPaycheck && isPaid(state.paycheckPayments[shootId]);
-  const { taxRatePct } = keepsTaxRate ? savedPaycheck : selectProfile(state);
+  const payment = transaction.getRecord('paycheckPayments', shootId);
+  const taxRatePct = resolveTaxRatePct({ paycheck: savedPaycheck, payment }, selectProfile(state));
   const production = transaction.getRecord('productions', shoot.productionId);
   const delayDays = savedPaycheck ? undefined : selectDelayDays(state, production);
 
