@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../dates
 import { getDayFactor, getDayRateCents } from '../pay/dayRate';
 import { isOwed, summarizeOwedPay } from '../payments/owedPay';
 import { countDaysLate } from '../payments/paycheckStatus';
-import { calculatePayrollDelays, getPayrollDelay } from '../payments/payrollDelay';
+import { getPayrollDelay } from '../payments/payrollDelay';
 
 const FORECAST_WEEK_COUNT = 8;
 
@@ -20,8 +20,7 @@ function listWorkedItems(rows, today) {
 }
 
 /** A past shoot with no paycheck stays booked until the date on which its pay is expected. */
-function listBookedItems(rows, today) {
-  const payrollDelays = calculatePayrollDelays(rows);
+function listBookedItems(rows, today, payrollDelays) {
   return rows
     .filter(({ shoot, paycheck }) => !paycheck && !shoot.isCanceled)
     .map((row) => {
@@ -48,10 +47,11 @@ function buildWeek(startDate, items) {
  * Returns the gross expected in each of eight Monday weeks from the current one. A check past its
  * expected date counts in the current week until it is overdue, and then only in `overdueCents`.
  * Each week's `items` are `{ type: 'worked' | 'booked', row, amountCents, expectedDate }`.
+ * @param {Map} payrollDelays The result of `calculatePayrollDelays`.
  */
-export function buildForecast(rows, today) {
+export function buildForecast(rows, today, payrollDelays) {
   const firstDate = getWeekStart(today);
-  const items = [...listWorkedItems(rows, today), ...listBookedItems(rows, today)];
+  const items = [...listWorkedItems(rows, today), ...listBookedItems(rows, today, payrollDelays)];
   items.sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
   const itemsByWeekIndex = groupBy(items, ({ expectedDate }) =>
     Math.max(0, Math.floor(countDaysBetween(firstDate, expectedDate) / DAYS_PER_WEEK)),

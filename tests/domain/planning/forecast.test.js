@@ -1,15 +1,20 @@
+import { calculatePayrollDelays } from '../../../src/domain/payments/payrollDelay';
 import { buildForecast } from '../../../src/domain/planning/forecast';
 import { buildShootRow } from '../../support/factories';
 
 const TODAY = '2027-01-19';
 
+function buildTodayForecast(rows) {
+  return buildForecast(rows, TODAY, calculatePayrollDelays(rows));
+}
+
 function findWeekIndex(rows) {
-  return buildForecast(rows, TODAY).weeks.findIndex((week) => week.totalCents > 0);
+  return buildTodayForecast(rows).weeks.findIndex((week) => week.totalCents > 0);
 }
 
 describe('buildForecast on Tuesday, January 19', () => {
   test('returns eight weeks from Monday, January 18', () => {
-    const startDates = buildForecast([], TODAY).weeks.map((week) => week.startDate.slice(5));
+    const startDates = buildTodayForecast([]).weeks.map((week) => week.startDate.slice(5));
 
     expect(startDates).toEqual([
       '01-18',
@@ -35,7 +40,7 @@ describe('buildForecast on Tuesday, January 19', () => {
   test('states overdue pay apart from the weeks', () => {
     const rows = [buildShootRow({ paycheck: { expectedDate: '2027-01-04' } })];
 
-    expect(buildForecast(rows, TODAY)).toMatchObject({ totalCents: 0, overdueCents: 175000 });
+    expect(buildTodayForecast(rows)).toMatchObject({ totalCents: 0, overdueCents: 175000 });
   });
 
   test('counts a booking at its base rate, apart from worked pay', () => {
@@ -44,7 +49,7 @@ describe('buildForecast on Tuesday, January 19', () => {
       buildShootRow({ shoot: { date: TODAY }, paycheck: { expectedDate: '2027-01-26' } }),
     ];
 
-    expect(buildForecast(rows, TODAY).weeks[1]).toMatchObject({
+    expect(buildTodayForecast(rows).weeks[1]).toMatchObject({
       workedCents: 175000,
       bookedCents: 20000,
       totalCents: 195000,
@@ -72,6 +77,6 @@ describe('buildForecast on Tuesday, January 19', () => {
     { name: 'a canceled booking', row: { shoot: { date: '2027-01-20', isCanceled: true } } },
     { name: 'an old shoot with no paycheck', row: { shoot: { date: '2026-11-01' } } },
   ])('excludes $name', ({ row }) => {
-    expect(buildForecast([buildShootRow(row)], TODAY).totalCents).toBe(0);
+    expect(buildTodayForecast([buildShootRow(row)]).totalCents).toBe(0);
   });
 });

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ChartBar } from './ChartBar';
+import { useTheme } from '../../context/ThemeContext';
+import { formatCompactMoney } from '../../domain/money';
+import { radius, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+/**
+ * A chart of amounts in which one bar is selected.
+ * @param {object} props
+ * @param {{ key: string, axisLabel: string, description: string, totalCents: number,
+ *   solidCents: number }[]} props.bars `description` is the bar's text alternative.
+ * @param {number} props.height The height of the tallest bar.
+ */
+export function BarChart({ label, bars, height, selectedKey, onSelect }) {
+  const { colors } = useTheme();
+  const pointsPerCent = height / Math.max(1, ...bars.map((bar) => bar.totalCents));
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.chart}>
+      {bars.map((bar) => {
+        const isSelected = bar.key === selectedKey;
+        return (
+          <Touchable
+            key={bar.key}
+            role="radio"
+            aria-label={bar.description}
+            aria-checked={isSelected}
+            onPress={() => onSelect(bar.key)}
+            style={[styles.column, isSelected && { backgroundColor: colors.surfaceVariant }]}
+          >
+            {bar.totalCents > 0 && <ChartLabel>{formatCompactMoney(bar.totalCents)}</ChartLabel>}
+            <ChartBar
+              totalHeight={bar.totalCents * pointsPerCent}
+              solidHeight={bar.solidCents * pointsPerCent}
+            />
+            <ChartLabel color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+              {bar.axisLabel}
+            </ChartLabel>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+// A column has no room for larger text; the selected bar's amounts are listed below the chart.
+function ChartLabel(textProps) {
+  return (
+    <AppText
+      variant="overline"
+      align="center"
+      maxFontSizeMultiplier={1}
+      style={styles.label}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+  label: { width: 48, letterSpacing: -0.2 },
+});

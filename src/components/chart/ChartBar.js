@@ -1,0 +1,42 @@
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { Rect, Svg } from 'react-native-svg';
+
+import { useAnimatedValue } from './useAnimatedValue';
+import { useTheme } from '../../context/ThemeContext';
+import { radius } from '../../theme';
+
+const EMPTY_BAR_HEIGHT = 3;
+
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
+
+/** A bar that grows from its baseline: solid up to `solidHeight`, and lighter above it. */
+export function ChartBar({ totalHeight, solidHeight }) {
+  const baseline = Math.max(totalHeight, EMPTY_BAR_HEIGHT);
+  return (
+    <Svg width="76%" height={baseline}>
+      <GrowingRect
+        baseline={baseline}
+        height={baseline}
+        color={totalHeight === 0 ? 'outline' : 'chartPrimaryMuted'}
+      />
+      {solidHeight > 0 && <GrowingRect baseline={baseline} height={solidHeight} color="primary" />}
+    </Svg>
+  );
+}
+
+function GrowingRect({ baseline, height, color }) {
+  const { colors } = useTheme();
+  const animatedHeight = useAnimatedValue(height);
+  const animatedProps = useAnimatedProps(() => ({
+    y: baseline - animatedHeight.get(),
+    height: animatedHeight.get(),
+  }));
+  return (
+    <AnimatedRect
+      width="100%"
+      rx={Math.min(radius.badge, height / 2)}
+      fill={colors[color]}
+      animatedProps={animatedProps}
+    />
+  );
+}

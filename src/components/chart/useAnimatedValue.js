@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const DURATION_MS = 600;
+
+/** Returns a shared value that moves from 0 to `targetValue`, at once under Reduce Motion. */
+export function useAnimatedValue(targetValue) {
+  const animatedValue = useSharedValue(0);
+
+  useEffect(() => {
+    animatedValue.set(
+      withTiming(targetValue, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [animatedValue, targetValue]);
+
+  return animatedValue;
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { ForecastCard } from './ForecastCard';
+import { selectForecast } from './forecastSelectors';
+import { GoalCard } from './goal/GoalCard';
+import { WeekSection } from './WeekSection';
+import { Columns } from '../../components/layout/Columns';
+import { useStore } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
+
+export function ForecastContent() {
+  const today = useToday();
+  const forecast = useStore((state) => selectForecast(state, today));
+  const [selectedStartDate, setSelectedStartDate] = useState(null);
+  const selectedWeek =
+    forecast.weeks.find((week) => week.startDate === selectedStartDate) ??
+    forecast.weeks.find((week) => week.items.length > 0);
+
+  return (
+    <Columns
+      first={
+        <ForecastCard
+          forecast={forecast}
+          selectedWeek={selectedWeek}
+          onSelectWeek={setSelectedStartDate}
+        />
+      }
+      second={
+        <>
+          <GoalCard />
+          {selectedWeek && <WeekSection week={selectedWeek} />}
+        </>
+      }
+    />
+  );
+}

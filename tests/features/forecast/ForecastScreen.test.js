@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRecords } from '../../support/buildRecords';
+import { buildShootRow } from '../../support/factories';
+import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { renderApp } from '../../support/renderApp';
+
+const WORKED_ROW = {
+  production: { title: 'Night Desk' },
+  paycheck: { expectedDate: '2027-01-21' },
+};
+const BOOKED_ROW = { production: { title: 'Paper Moons' }, shoot: { date: '2027-01-27' } };
+
+function renderForecast(rowOverrides, options) {
+  const records = buildRecords(rowOverrides.map(buildShootRow));
+  return renderApp('/forecast', { now: '2027-01-19T12:00:00-08:00', records, ...options });
+}
+
+describe('ForecastScreen', () => {
+  test('describes each bar in text', async () => {
+    await renderForecast([WORKED_ROW]);
+
+    expect(
+      screen.getByRole('radio', { name: 'Week of Jan 18: $1,750 worked, $0 booked' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('starts on the first week that has a payment', async () => {
+    await renderForecast([BOOKED_ROW]);
+
+    expect(screen.getByRole('radio', { name: /^Week of Feb 1:/ })).toBeChecked();
+  });
+
+  test('lists the payments of a pressed bar', async () => {
+    const { user } = await renderForecast([WORKED_ROW, BOOKED_ROW]);
+
+    await user.press(screen.getByRole('radio', { name: /^Week of Feb 1:/ }));
+
+    expect(screen.getByRole('button', { name: /Paper Moons/ })).toHaveTextContent(/\$1,000\.00/);
+  });
+
+  test('states overdue money apart', async () => {
+    await renderForecast([{ paycheck: { expectedDate: '2026-12-08' } }]);
+
+    expect(screen.getByRole('button', { name: '+ $1,750 overdue' })).toBeOnTheScreen();
+  });
+
+  test('shows an empty state without bookings or unpaid checks', async () => {
+    await renderForecast([]);
+
+    expect(screen.getByText('Nothing to forecast yet')).toBeOnTheScreen();
+  });
+
+  test('opens the plan sheet without Pro', async () => {
+    const { getPathname } = await renderForecast([], { account: LAPSED_ACCOUNT });
+
+    expect(getPathname()).toBe('/plans');
+  });
+});
