@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../collections';
+import { sumBy } from '../collections';
 import { addMonths, getMonth } from '../dates';
 import { isPaid } from '../payments/paycheckStatus';
 import { normalizeText } from '../text';
@@ -10,13 +10,11 @@ function getIncomeCents({ paycheck, payment }) {
   return payment.receivedCents ?? paycheck.takeHomeCents;
 }
 
-function listIncomeHistory(rows, lastMonth) {
-  const paidRows = rows.filter(({ payment }) => isPaid(payment));
-  const rowsByMonth = groupBy(paidRows, ({ payment }) => getMonth(payment.receivedDate));
-  return Array.from({ length: HISTORY_MONTH_COUNT }, (_month, index) => {
-    const month = addMonths(lastMonth, index + 1 - HISTORY_MONTH_COUNT);
-    return { month, incomeCents: sumBy(rowsByMonth.get(month) ?? [], getIncomeCents) };
-  });
+function sumIncomeCents(rows, month) {
+  const monthRows = rows.filter(
+    ({ payment }) => isPaid(payment) && getMonth(payment.receivedDate) === month,
+  );
+  return sumBy(monthRows, getIncomeCents);
 }
 
 function listMonthCategories(budgetCategories, month) {
@@ -25,22 +23,23 @@ function listMonthCategories(budgetCategories, month) {
 
 /**
  * Compares the money received in `month` with its categories. `remainingCents` is negative when the
- * plan exceeds the income. `history` is the six months that end with `month`, oldest first.
+ * plan exceeds the income.
  */
 export function summarizeBudget(rows, budgetCategories, month) {
   const categories = listMonthCategories(budgetCategories, month);
-  const history = listIncomeHistory(rows, month);
-  const { incomeCents } = history.at(-1);
+  const incomeCents = sumIncomeCents(rows, month);
   const plannedCents = sumBy(categories, (category) => category.plannedCents);
+  return { categories, incomeCents, plannedCents, remainingCents: incomeCents - plannedCents };
+}
+
+/** Returns the income of the six months that end with `lastMonth`, oldest first, and its mean. */
+export function summarizeIncome(rows, lastMonth) {
+  const history = Array.from({ length: HISTORY_MONTH_COUNT }, (_month, index) => {
+    const month = addMonths(lastMonth, index + 1 - HISTORY_MONTH_COUNT);
+    return { month, incomeCents: sumIncomeCents(rows, month) };
+  });
   const historyCents = sumBy(history, (entry) => entry.incomeCents);
-  return {
-    categories,
-    incomeCents,
-    plannedCents,
-    remainingCents: incomeCents - plannedCents,
-    history,
-    averageIncomeCents: Math.round(historyCents / HISTORY_MONTH_COUNT),
-  };
+  return { history, averageIncomeCents: Math.round(historyCents / HISTORY_MONTH_COUNT) };
 }
 
 /** Returns the fields of the previous month's categories whose names `month` does not have. */

@@ -1,4 +1,8 @@
-import { copyPreviousCategories, summarizeBudget } from '../../../src/domain/planning/budget';
+import {
+  copyPreviousCategories,
+  summarizeBudget,
+  summarizeIncome,
+} from '../../../src/domain/planning/budget';
 import { buildBudgetCategory, buildShootRow } from '../../support/factories';
 
 function buildPaidRow(receivedDate, receivedCents) {
@@ -9,14 +13,14 @@ function buildPaidRow(receivedDate, receivedCents) {
   });
 }
 
-describe('summarizeBudget', () => {
-  const rows = [
-    buildPaidRow('2027-01-05', 100000),
-    buildPaidRow('2026-08-01', 50000),
-    buildPaidRow('2026-07-31', 70000),
-    buildPaidRow(null, 30000),
-  ];
+const rows = [
+  buildPaidRow('2027-01-05', 100000),
+  buildPaidRow('2026-08-01', 50000),
+  buildPaidRow('2026-07-31', 70000),
+  buildPaidRow(null, 30000),
+];
 
+describe('summarizeBudget', () => {
   test("subtracts the month's categories from the money received in it", () => {
     const categories = [
       buildBudgetCategory({ plannedCents: 180000 }),
@@ -35,15 +39,17 @@ describe('summarizeBudget', () => {
       131250,
     );
   });
+});
 
+describe('summarizeIncome', () => {
   test('lists six months of income, oldest first', () => {
-    const { history } = summarizeBudget(rows, [], '2027-01');
+    const { history } = summarizeIncome(rows, '2027-01');
 
     expect(history.map((entry) => entry.incomeCents)).toEqual([50000, 0, 0, 0, 0, 100000]);
   });
 
   test('averages over all six months', () => {
-    expect(summarizeBudget(rows, [], '2027-01').averageIncomeCents).toBe(25000);
+    expect(summarizeIncome(rows, '2027-01').averageIncomeCents).toBe(25000);
   });
 });
 
