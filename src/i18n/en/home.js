@@ -1,1 +1,38 @@
-export const home = {};
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  openProfile: 'Your profile',
+  noShoots: {
+    title: 'No shoots yet',
+    message: 'Add a day on set to see what it should pay, to the cent.',
+    action: 'Add your first shoot',
+  },
+  nothingBooked: {
+    title: 'Nothing booked',
+    message: 'Add your next day on set and its pay clock will be waiting here.',
+    action: 'Add a booking',
+  },
+  nextShoot: {
+    badge: 'Next shoot',
+    roleAndLocation: '{{role}} · {{location}}',
+    call: 'Call {{time}}',
+    tomorrow: 'Tomorrow',
+    inDays: 'In {{count}} days',
+  },
+  overdue_one: '{{count}} check overdue',
+  overdue_other: '{{count}} checks overdue',
+  short_one: '{{production}} looks short',
+  short_other: '{{count}} checks look short',
+  uncalculated_one: '{{count}} day has no paycheck yet',
+  uncalculated_other: '{{count}} days have no paycheck yet',
+  nextPayments: {
+    title: 'Next payments',
+    seeAll: 'See all',
+    emptyTitle: 'No checks on the way',
+    emptyMessage: 'Save a paycheck after you wrap and it shows up here.',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    inDays: 'in {{count}} days',
+    daysAgo_one: 'expected yesterday',
+    daysAgo_other: 'expected {{count}} days ago',
+  },
+};

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/navigation/NotFoundScreen';
+export { HomeScreen as default } from '../../../features/home/HomeScreen';

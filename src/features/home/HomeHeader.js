@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { useServices } from '../../context/ServicesContext';
+import { formatFullDate } from '../../domain/dateFormat';
+import { getClockTimeInZone } from '../../domain/dates';
+import { getCurrentMinute, useClockValue } from '../../hooks/useClockValue';
+import { useToday } from '../../hooks/useToday';
+
+const MORNING_START = '04:00';
+const AFTERNOON_START = '12:00';
+const EVENING_START = '17:00';
+
+function getDayPeriod(clockTime) {
+  if (clockTime < MORNING_START || clockTime >= EVENING_START) {
+    return 'evening';
+  }
+  return clockTime < AFTERNOON_START ? 'morning' : 'afternoon';
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const { getTimeZone } = useServices();
+  const today = useToday();
+  const dayPeriod = useClockValue(() =>
+    getDayPeriod(getClockTimeInZone(getCurrentMinute(), getTimeZone())),
+  );
+  return (
+    <TabHeader
+      caption={formatFullDate(today)}
+      title={t(`home.greetings.${dayPeriod}`)}
+      action={
+        <IconButton
+          icon="person"
+          tone="primary"
+          label={t('home.openProfile')}
+          onPress={() => router.navigate('/profile')}
+        />
+      }
+    />
+  );
+}

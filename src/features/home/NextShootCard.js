@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { KeyAmount } from '../../components/KeyAmount';
+import { KeyCard } from '../../components/KeyCard';
+import { Touchable } from '../../components/Touchable';
+import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
+import { countDaysBetween } from '../../domain/dates';
+import { spacing } from '../../theme';
+
+export function NextShootCard({ row: { shoot, production }, today }) {
+  const { t } = useTranslation();
+  const dayCount = countDaysBetween(today, shoot.date);
+  const role = t(`common.roles.${shoot.roleType}`);
+  const location = shoot.locationLabel;
+  return (
+    <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)}>
+      <KeyCard>
+        <View style={styles.header}>
+          <Badge tone="inverseAccent" icon="calendar" label={t('home.nextShoot.badge')} />
+          <AppText variant="caption" color="onSurfaceInverseVariant">
+            {dayCount === 1
+              ? t('home.nextShoot.tomorrow')
+              : t('home.nextShoot.inDays', { count: dayCount })}
+          </AppText>
+        </View>
+        <View>
+          <AppText variant="sectionTitle" color="onSurfaceInverse">
+            {production.title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceInverseVariant">
+            {location ? t('home.nextShoot.roleAndLocation', { role, location }) : role}
+          </AppText>
+        </View>
+        <View>
+          <KeyAmount>{formatWeekdayDate(shoot.date)}</KeyAmount>
+          <AppText variant="bodyStrong" color="inverseAccent">
+            {t('home.nextShoot.call', { time: formatClockTime(shoot.callTime) })}
+          </AppText>
+        </View>
+      </KeyCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});
