@@ -142,3 +142,16 @@ test('a shoot is canceled, restored and deleted from its detail screen', async (
 
   await expect(page.getByText('No shoots yet')).toBeVisible();
 });
+
+test('a tablet shows the selected shoot beside the list', async ({ page, account }) => {
+  await account.seedShoot({ date: getRelativeDate(3) });
+  await account.seedShoot({ date: getRelativeDate(5), production: { title: 'Night Desk' } });
+  await page.setViewportSize({ width: 1024, height: 1366 });
+  await page.goto('/shoots');
+  await expect(page.getByRole('heading', { name: 'Harbor Lights' })).toBeVisible();
+
+  await getButton(page, /Night Desk/).click();
+
+  await expect(page.getByRole('heading', { name: 'Night Desk' })).toBeVisible();
+  await expect(getButton(page, /Harbor Lights/)).toBeVisible();
+});

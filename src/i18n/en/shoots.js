@@ -15,8 +15,9 @@ export const shoots = {
     filterLabel: 'Status',
     filters: { all: 'All', upcoming: 'Upcoming', wrapped: 'Wrapped', canceled: 'Canceled' },
     upcoming: 'Upcoming',
-    monthTotal_one: '{{count}} day · {{amount}}',
-    monthTotal_other: '{{count}} days · {{amount}}',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+    monthTotal: '{{days}} · {{amount}}',
     empty: {
       title: 'No shoots yet',
       message: 'Add a booking or a day you’ve worked to see what it should pay.',

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
@@ -23,7 +22,6 @@ export function PaycheckLink({ row }) {
       <ListRow
         title={t('shoots.detail.paycheck')}
         subtitle={subtitle}
-        leading={<IconCircle icon="wallet-outline" tone="primary" />}
         trailing={
           <RowAmount amountCents={paycheck.grossCents}>
             <PaycheckBadge row={row} />

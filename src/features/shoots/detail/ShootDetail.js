@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BookingSection } from './BookingSection';
 import { DeleteShootButton } from './DeleteShootButton';
@@ -68,6 +69,7 @@ export function ShootDetail({ row, onDelete }) {
       <Button
         label={paycheck ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
         onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
+        style={styles.payButton}
       />
     </EqualRow>
   );
@@ -100,3 +102,7 @@ export function ShootDetail({ row, onDelete }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  payButton: { flexGrow: 1 },
+});

@@ -23,10 +23,11 @@ export function filterShootRows(rows, { filter, query, upcomingIds }) {
 function describeMonthTotal(rows) {
   const workedRows = rows.filter((row) => !row.shoot.isCanceled || hasEarnings(row));
   if (workedRows.length === 0) return undefined;
-  return i18n.t('shoots.list.monthTotal', {
-    count: new Set(workedRows.map((row) => row.shoot.date)).size,
-    amount: formatMoney(sumGrossCents(workedRows.filter(hasEarnings))),
-  });
+  const count = new Set(workedRows.map((row) => row.shoot.date)).size;
+  const days = i18n.t('shoots.list.dayCount', { count });
+  const grossCents = sumGrossCents(workedRows.filter(hasEarnings));
+  if (grossCents === 0) return days;
+  return i18n.t('shoots.list.monthTotal', { days, amount: formatMoney(grossCents) });
 }
 
 /** Groups ascending `rows` into the upcoming rows, soonest first, and month sections, latest first. */
