@@ -1,0 +1,56 @@
+import { expect, goOffline } from '../support';
+
+async function revealText(page, text) {
+  await page.getByText(text).scrollIntoViewIfNeeded();
+  await expect(page.getByText(text)).toBeInViewport();
+}
+
+function buildSheetScreen({ buttonName, sheetName, ...screen }) {
+  return {
+    accounts: ['demo'],
+    ...screen,
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.today}`);
+      await page.getByRole('button', { name: buttonName }).click();
+      await expect(page.getByRole('dialog', { name: sheetName })).toBeVisible();
+    },
+  };
+}
+
+export const toolkitScreens = [
+  buildSheetScreen({
+    name: 'wardrobe-add',
+    buttonName: 'Add wardrobe item',
+    sheetName: 'Add wardrobe item',
+  }),
+  buildSheetScreen({
+    name: 'wardrobe-edit',
+    buttonName: 'Navy peacoat',
+    sheetName: 'Edit wardrobe item',
+  }),
+  buildSheetScreen({
+    name: 'calendar-denied',
+    device: { permissions: { calendar: 'denied' } },
+    buttonName: 'Add to calendar',
+    sheetName: 'Calendar access is off',
+  }),
+  {
+    name: 'weather-error',
+    accounts: ['demo'],
+    device: { isWeatherFailing: true },
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.nextBooking}`);
+      await revealText(page, 'Couldn’t load the forecast.');
+    },
+  },
+  {
+    name: 'weather-offline',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.nextBooking}`);
+      await revealText(page, /^Low \d+°/);
+      await goOffline(page);
+      await revealText(page, 'Unavailable offline');
+    },
+  },
+];

@@ -1,0 +1,99 @@
+import {
+  expect,
+  getRelativeDate,
+  goOffline,
+  goOnline,
+  pickDateTime,
+  readDeviceState,
+  test,
+} from './support';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function expectCalendarEvents(page) {
+  return expect.poll(async () => (await readDeviceState(page)).calendarEvents ?? []);
+}
+
+async function openExportedShoot(page, account) {
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(3) });
+  await page.goto(`/shoot/${shoot.id}`);
+  await pressButton(page, 'Add to calendar');
+  await expect(page.getByRole('button', { name: 'In calendar' })).toBeVisible();
+  return shoot;
+}
+
+test('a wardrobe item with a fitting adds a fitting line', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(-1), paycheck: {} });
+  await page.goto(`/shoot/${shoot.id}`);
+
+  await pressButton(page, 'Add wardrobe item');
+  await page.getByRole('textbox', { name: 'Item' }).fill('Navy peacoat');
+  await page.getByRole('switch', { name: /Fitting/ }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'View pay');
+
+  await expect(page.getByRole('button', { name: /^Fitting/ })).toContainText('$125.00');
+});
+
+test('the weather is unavailable offline and returns with the connection', async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot({ lat: 34.18, lng: -118.31 });
+  const forecast = page.getByText(/^Low \d+°/);
+  await page.goto(`/shoot/${shoot.id}`);
+  await expect(forecast).toBeVisible();
+
+  await goOffline(page);
+  await expect(page.getByText('Unavailable offline')).toBeVisible();
+  await goOnline(page);
+
+  await expect(forecast).toBeVisible();
+});
+
+test('adding all upcoming shoots leaves one event for each', async ({ page, account }) => {
+  await account.seedShoot({ date: getRelativeDate(5), production: { title: 'Night Desk' } });
+  await openExportedShoot(page, account);
+  await page.goto('/shoots');
+
+  await pressButton(page, 'Add all upcoming');
+
+  await expectCalendarEvents(page).toMatchObject([
+    { title: 'Harbor Lights' },
+    { title: 'Night Desk' },
+  ]);
+});
+
+test('editing the call time updates the event', async ({ page, account }) => {
+  await openExportedShoot(page, account);
+
+  await pressButton(page, 'Edit shoot');
+  await pickDateTime(page, 'Call', '09:30');
+  await pressButton(page, 'Save shoot');
+
+  await expectCalendarEvents(page).toMatchObject([{ notes: expect.stringMatching(/9:30\sAM/) }]);
+});
+
+test('canceling on another device removes the event', async ({ page, account, openDevice }) => {
+  const shoot = await openExportedShoot(page, account);
+  const otherPage = await openDevice({ account });
+  await otherPage.goto(`/shoot/${shoot.id}`);
+
+  await pressButton(otherPage, 'Cancel shoot');
+
+  await expectCalendarEvents(page).toEqual([]);
+});
+
+test('adding to the calendar after the trial ends opens the plans', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot();
+  await account.setTrialEnd(new Date(getRelativeDate(-2)));
+  await page.goto(`/shoot/${shoot.id}`);
+  await expect(page.getByText('Map with Pro')).toBeVisible();
+
+  await pressButton(page, 'Add to calendar');
+
+  await expect(page).toHaveURL('/plans');
+  await expectCalendarEvents(page).toEqual([]);
+});

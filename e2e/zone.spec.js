@@ -1,0 +1,107 @@
+import { expect, getRelativeDate, goOffline, test } from './support';
+
+const COORDINATES_42_MILES_OUT = { lat: 34.17, lng: -119.1018 };
+const WRAPPED_YESTERDAY = { date: getRelativeDate(-1), paycheck: {} };
+
+function getMap(page) {
+  return page.getByRole('img', { name: 'Map of the studio zone' });
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function expectMileageLine(page, shoot, amount) {
+  await page.goto(`/shoot/${shoot.id}/pay`);
+  await expect(page.getByRole('button', { name: /^Mileage/ })).toContainText(amount);
+}
+
+/** Returns the text of each drawn label that intersects another. */
+function listOverlappingLabels(page) {
+  return getMap(page)
+    .locator('text')
+    .evaluateAll((labels) => {
+      const boxes = labels.map((label) => label.getBoundingClientRect());
+      const hasOverlap = (first, second) =>
+        first !== second &&
+        Math.max(first.left, second.left) < Math.min(first.right, second.right) &&
+        Math.max(first.top, second.top) < Math.min(first.bottom, second.bottom);
+      return labels
+        .filter((label, index) => boxes.some((box) => hasOverlap(box, boxes[index])))
+        .map((label) => label.textContent);
+    });
+}
+
+test('a shoot 42 miles from the center is 12.0 miles outside and earns mileage', async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot(WRAPPED_YESTERDAY);
+  await page.goto(`/shoot/${shoot.id}`);
+  await pressButton(page, 'Edit shoot');
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('34.17° N, 119.1018° W');
+  await pressButton(page, 'Save shoot');
+
+  await pressButton(page, 'Studio zone, Outside 12.0 mi');
+
+  await expect(getMap(page)).toBeVisible();
+  for (const text of ['Outside', '12.0 mi', 'Mileage added to your pay']) {
+    await expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+  }
+  await expectMileageLine(page, shoot, '$7.20');
+});
+
+test('a pin tapped on a city while offline is saved at that city', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot();
+  await page.goto(`/shoot/${shoot.id}/zone`);
+  const cityDot = getMap(page).locator('circle:has(+ text:text-is("Burbank"))');
+  const { x, y, width, height } = await cityDot.boundingBox();
+  await goOffline(page);
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await pressButton(page, 'Save pin');
+
+  await expect(page.getByText('Pin saved')).toBeVisible();
+  await page.goto(`/shoot/${shoot.id}/edit`);
+  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(
+    /^34\.1[78]\d*, -118\.3[01]\d*$/,
+  );
+});
+
+test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, lat: 33.3023, lng: -84.5538 });
+  await page.goto(`/shoot/${shoot.id}/zone`);
+  await expect(page.getByText('No studio zone nearby')).toBeVisible();
+
+  await pressButton(page, 'Set a custom zone');
+  await page.getByLabel('Zone center').fill('33.749 -84.388');
+  await pressButton(page, 'Save zone');
+
+  await expect(getMap(page).getByText('20 mi')).toBeVisible();
+  await expectMileageLine(page, shoot, '$1.38');
+});
+
+test('the mileage line stays after the trial ends', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, ...COORDINATES_42_MILES_OUT });
+
+  await account.setTrialEnd(new Date(getRelativeDate(-2)));
+  await page.goto(`/shoot/${shoot.id}`);
+  await expect(page.getByText('Map with Pro')).toBeVisible();
+
+  await expectMileageLine(page, shoot, '$7.20');
+});
+
+for (const zoneName of ['Los Angeles', 'New York', 'San Francisco']) {
+  test(`the labels of ${zoneName} do not overlap at any zoom step`, async ({ page, account }) => {
+    const { shoot } = await account.seedShoot();
+    await page.goto(`/shoot/${shoot.id}/zone`);
+    await page.getByRole('radio', { name: zoneName }).click();
+
+    for (const buttonName of [...Array(3).fill('Zoom out'), ...Array(6).fill('Zoom in')]) {
+      await pressButton(page, buttonName);
+
+      await expect(getMap(page).locator('text').nth(1)).toBeVisible();
+      expect(await listOverlappingLabels(page)).toEqual([]);
+    }
+  });
+}
