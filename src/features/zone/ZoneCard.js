@@ -42,7 +42,9 @@ export function ZoneCard({ shootId }) {
     >
       <View onLayout={handleLayout} style={[styles.map, { backgroundColor: colors.mapLand }]}>
         {hasPro && size && <MapThumbnail shoot={shoot} size={size} />}
-        {!hasPro && <Badge tone="solid" icon="lock-closed" label={t('zone.locked.badge')} />}
+        <View style={styles.frame}>
+          {!hasPro && <Badge tone="solid" icon="lock-closed" label={t('zone.locked.badge')} />}
+        </View>
       </View>
       <View style={styles.caption}>
         <AppText variant="bodyStrong">{statusText}</AppText>
@@ -63,7 +65,9 @@ function MapThumbnail({ shoot, size }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  map: { flexGrow: 1, minHeight: 100, alignItems: 'center', justifyContent: 'center' },
+  map: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },
+  // A flatter map would have to zoom out past its region's edge to fit a distant pin.
+  frame: { width: '100%', aspectRatio: 2.2, alignItems: 'center', justifyContent: 'center' },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

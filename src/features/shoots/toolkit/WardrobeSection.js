@@ -13,7 +13,10 @@ import { selectShootWardrobeItems } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
 
 const selectSortedItems = createSelector([selectShootWardrobeItems], (items) =>
-  [...items].sort((first, second) => first.name.localeCompare(second.name)),
+  [...items].sort(
+    (first, second) =>
+      Number(second.fitting) - Number(first.fitting) || first.name.localeCompare(second.name),
+  ),
 );
 
 export function WardrobeSection({ shootId }) {

@@ -14,11 +14,15 @@ const ZOOM_STEP = 2;
 const MAX_CONTROL_COUNT = 3;
 const CREDIT_SIZE = { width: 240, height: typography.overline.lineHeight + spacing.xs };
 
+function getControlsBox(size) {
+  const width = sizes.touchTarget + spacing.lg;
+  const height = MAX_CONTROL_COUNT * sizes.touchTarget + spacing.md;
+  return { x: size.width - width, y: 0, width, height };
+}
+
 function listCoveredBoxes(size) {
-  const controlsWidth = sizes.touchTarget + spacing.lg;
-  const controlsHeight = MAX_CONTROL_COUNT * sizes.touchTarget + spacing.md;
   return [
-    { x: size.width - controlsWidth, y: 0, width: controlsWidth, height: controlsHeight },
+    getControlsBox(size),
     { x: spacing.lg, y: size.height - CREDIT_SIZE.height, ...CREDIT_SIZE },
     { x: 0, y: size.height, width: size.width, height: radius.sheet },
   ];
@@ -30,7 +34,12 @@ function listCoveredBoxes(size) {
  */
 export function InteractiveZoneMap({ scene, size, onTap }) {
   const { t } = useTranslation();
-  const { camera, gesture, isFitted, zoomMap, fitMap } = useMapCamera({ scene, size, onTap });
+  const { camera, gesture, isFitted, zoomMap, fitMap } = useMapCamera({
+    scene,
+    size,
+    controlsBox: getControlsBox(size),
+    onTap,
+  });
   const drawnSize = { width: size.width, height: size.height + radius.sheet };
   return (
     <>

@@ -1,3 +1,4 @@
+import { hasOverlap, isInView, isOnCircle } from './boxes';
 import { sumBy } from '../../../domain/collections';
 
 export const LABEL_FONT_SIZE = 11;
@@ -12,8 +13,7 @@ const LABEL_HEIGHT = 14;
 const POINT_CLEARANCE = 3;
 // Enough to pass the zone's center dot, so that the city under it keeps its name.
 const COVERED_POINT_CLEARANCE = 10;
-const SIDE_MARGIN = 2;
-const EDGE_MARGIN = 6;
+const SIDE_CLEARANCE = 5;
 const LABEL_GAP = 13;
 // One label for each square of this side keeps the map uncluttered at any size.
 const LABEL_CELL_SIDE = 105;
@@ -27,51 +27,24 @@ function estimateTextWidth(text) {
 }
 
 /** Lists a label's possible boxes: above its point, below, to the right and to the left. */
-function listPlacements({ name, x, y }, clearance) {
+function listPlacements({ name, x, y }, isPointCovered) {
   const size = { width: estimateTextWidth(name), height: LABEL_HEIGHT };
   const centered = { ...size, x: x - size.width / 2, textAnchor: 'middle', textX: x };
+  if (isPointCovered) {
+    return [{ ...centered, y: y + COVERED_POINT_CLEARANCE }];
+  }
   const beside = { ...size, y: y - LABEL_HEIGHT / 2 };
-  const right = x + clearance + SIDE_MARGIN;
-  const left = x - clearance - SIDE_MARGIN;
   return [
-    { ...centered, y: y - clearance - LABEL_HEIGHT },
-    { ...centered, y: y + clearance },
-    { ...beside, x: right, textAnchor: 'start', textX: right },
-    { ...beside, x: left - size.width, textAnchor: 'end', textX: left },
+    { ...centered, y: y - POINT_CLEARANCE - LABEL_HEIGHT },
+    { ...centered, y: y + POINT_CLEARANCE },
+    { ...beside, x: x + SIDE_CLEARANCE, textAnchor: 'start', textX: x + SIDE_CLEARANCE },
+    { ...beside, x: x - SIDE_CLEARANCE - size.width, textAnchor: 'end', textX: x - SIDE_CLEARANCE },
   ];
-}
-
-function hasOverlap(first, second, gap) {
-  return (
-    first.x < second.x + second.width + gap &&
-    second.x < first.x + first.width + gap &&
-    first.y < second.y + second.height + gap &&
-    second.y < first.y + first.height + gap
-  );
-}
-
-export function isInView(box, size) {
-  return (
-    Math.min(box.x, box.y) >= EDGE_MARGIN &&
-    box.x + box.width <= size.width - EDGE_MARGIN &&
-    box.y + box.height <= size.height - EDGE_MARGIN
-  );
-}
-
-function isOnCircle(box, circle) {
-  const offsetX = Math.abs(box.x + box.width / 2 - circle.x);
-  const offsetY = Math.abs(box.y + box.height / 2 - circle.y);
-  const nearestDistance = Math.hypot(
-    Math.max(0, offsetX - box.width / 2),
-    Math.max(0, offsetY - box.height / 2),
-  );
-  const farthestDistance = Math.hypot(offsetX + box.width / 2, offsetY + box.height / 2);
-  return nearestDistance <= circle.radius && circle.radius <= farthestDistance;
 }
 
 /**
  * Chooses the labels that fit without touching each other, an obstacle or the zone's boundary.
- * Every position is in screen points, and a box is `{ x, y, width, height }`.
+ * Every position is in screen points.
  * @param {{ name: string, x: number, y: number }[]} candidates By descending priority.
  * @param {{ size: object, obstacles: object[], circle: ?object }} options
  * @returns {object[]} The chosen candidates, each with the `box` of its text and `isPointCovered`.
@@ -94,8 +67,7 @@ export function layOutLabels(candidates, { size, obstacles, circle }) {
       continue;
     }
     const isPointCovered = isCovered(pointBox);
-    const clearance = isPointCovered ? COVERED_POINT_CLEARANCE : POINT_CLEARANCE;
-    const box = listPlacements(candidate, clearance).find(isReadable);
+    const box = listPlacements(candidate, isPointCovered).find(isReadable);
     if (box) {
       labels.push({ ...candidate, box, isPointCovered });
       occupiedBoxes.push(box, pointBox);

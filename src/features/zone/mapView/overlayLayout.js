@@ -1,3 +1,4 @@
+import { getMarkerBox } from './boxes';
 import { convertToScreen } from './camera';
 
 export const CENTER_DOT_RADIUS = 4;
@@ -46,7 +47,7 @@ export function layOutOverlay(scene, camera, markerSize) {
     boxes.push({ x: circle.x - CENTER_DOT_RADIUS, y: circle.y - CENTER_DOT_RADIUS, ...dotSize });
   }
   if (pin) {
-    boxes.push({ x: pin.x - markerSize.width / 2, y: pin.y - markerSize.height, ...markerSize });
+    boxes.push(getMarkerBox(pin, markerSize));
   }
   const distanceLine = boundaryPoint && {
     x1: pin.x,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
+import { getMarkerBox, hasOverlap, isInView } from './boxes';
 import {
   convertToMiles,
   convertToScreen,
@@ -9,7 +10,6 @@ import {
   panCamera,
   zoomCamera,
 } from './camera';
-import { isInView } from './labelLayout';
 import { MARKER_SIZE } from './PinMarker';
 import { unprojectPoint } from './projection';
 import { spacing } from '../../../theme';
@@ -18,15 +18,24 @@ const FIT_OPTIONS = { padding: spacing.xxl, markerSize: MARKER_SIZE };
 // Leaves the screen's left edge to the iOS back gesture.
 const PAN_HIT_SLOP = { left: -spacing.xl };
 
+/** Uses the full width unless that would put the pin under the controls. */
+function fitBesideControls(scene, size, controlsBox) {
+  const camera = fitCamera(scene, size, FIT_OPTIONS);
+  const markerBox = scene.pin && getMarkerBox(convertToScreen(scene.pin, camera), MARKER_SIZE);
+  return markerBox && hasOverlap(markerBox, controlsBox, spacing.xs)
+    ? fitCamera(scene, { ...size, width: controlsBox.x }, FIT_OPTIONS)
+    : camera;
+}
+
 /** Holds a map's camera, which fits the scene until the actor moves or taps the map. */
-export function useMapCamera({ scene, size, onTap }) {
+export function useMapCamera({ scene, size, controlsBox, onTap }) {
   const [movedCamera, setMovedCamera] = useState(null);
-  const fittedCamera = fitCamera(scene, size, FIT_OPTIONS);
+  const fittedCamera = fitBesideControls(scene, size, controlsBox);
   const camera = movedCamera ?? fittedCamera;
 
   function getDefaultFocus() {
     const pin = scene.pin && convertToScreen(scene.pin, camera);
-    return pin && isInView({ ...pin, width: 0, height: 0 }, size) ? pin : getScreenCenter(size);
+    return pin && isInView(getMarkerBox(pin, MARKER_SIZE), size) ? pin : getScreenCenter(size);
   }
 
   function zoomMap(factor, focus = getDefaultFocus()) {
