@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.records import NEWER_INSTANT, build_full_batch, build_record, build_records
+from tests.support.records import build_full_batch, build_record, build_records
 from tests.support.requests import get_error
 from tests.support.sync import get_sync, pull_page, push_records
 
