@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { formatFullDate } from '../../domain/dateFormat';
 import { getClockTimeInZone } from '../../domain/dates';
 import { getCurrentMinute, useClockValue } from '../../hooks/useClockValue';
 import { useToday } from '../../hooks/useToday';
+import { sizes } from '../../theme';
+import { ProfileAvatar } from '../profile/ProfileAvatar';
 
 const MORNING_START = '04:00';
 const AFTERNOON_START = '12:00';
@@ -32,12 +34,9 @@ export function HomeHeader() {
       caption={formatFullDate(today)}
       title={t(`home.greetings.${dayPeriod}`)}
       action={
-        <IconButton
-          icon="person"
-          tone="primary"
-          label={t('home.openProfile')}
-          onPress={() => router.navigate('/profile')}
-        />
+        <Touchable aria-label={t('home.openProfile')} onPress={() => router.navigate('/profile')}>
+          <ProfileAvatar diameter={sizes.touchTarget} />
+        </Touchable>
       }
     />
   );

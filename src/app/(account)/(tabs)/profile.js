@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/navigation/NotFoundScreen';
+export { ProfileScreen as default } from '../../../features/profile/ProfileScreen';

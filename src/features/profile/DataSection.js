@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBackupSummary } from './backup/useBackupSummary';
+import { buildDataExport } from './buildDataExport';
+import { Badge } from '../../components/Badge';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { ExportSheet } from '../payments/export/ExportSheet';
+import { useProAccess } from '../subscription/useProAccess';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const { hasPro, requirePro } = useProAccess();
+  const backup = useBackupSummary();
+  const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false);
+
+  return (
+    <Section title={t('profile.data.title')}>
+      <RowGroup>
+        <ListRow
+          leading={<IconCircle icon={backup.icon} tone={backup.tone} />}
+          title={t('profile.backup.title')}
+          subtitle={backup.title}
+          hasChevron
+          onPress={() => router.navigate('/backup')}
+        />
+        <ListRow
+          leading={<IconCircle icon="grid-outline" />}
+          title={t('profile.data.csv')}
+          subtitle={t('profile.data.csvCaption')}
+          trailing={
+            !hasPro && <Badge tone="primary" icon="lock-closed" label={t('profile.data.pro')} />
+          }
+          hasChevron
+          onPress={() => setIsCsvSheetOpen(requirePro())}
+        />
+        <JsonExportRow />
+      </RowGroup>
+      {isCsvSheetOpen && <ExportSheet onClose={() => setIsCsvSheetOpen(false)} />}
+    </Section>
+  );
+}
+
+function JsonExportRow() {
+  const { t } = useTranslation();
+  const { appVersion, sharing } = useServices();
+  const showToast = useToast();
+  const today = useToday();
+  const account = useSession((session) => session.account);
+  const store = useSession((session) => session.userScope.store);
+  const [isSharing, setIsSharing] = useState(false);
+
+  function shareData() {
+    setIsSharing(true);
+    sharing
+      .shareFile(buildDataExport(store.getState(), { account, appVersion, today }))
+      .catch(() => showToast(t('profile.data.exportFailed'), 'error'))
+      .finally(() => setIsSharing(false));
+  }
+
+  return (
+    <ListRow
+      leading={<IconCircle icon="download-outline" />}
+      title={t('profile.data.json')}
+      subtitle={t('profile.data.jsonCaption')}
+      isDisabled={isSharing}
+      onPress={shareData}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { DeleteButton } from '../../components/DeleteButton';
+import { Sheet } from '../../components/overlay/Sheet';
+import { useActions } from '../../hooks/useActions';
+import { useSync } from '../../hooks/useSync';
+import { FileSources } from '../files/FileSources';
+
+export function PhotoSheet({ hasPhoto, onClose }) {
+  const { t } = useTranslation();
+  const { updateProfile } = useActions();
+  const { setProfilePhoto } = useSync();
+  return (
+    <Sheet
+      title={t('profile.photo.title')}
+      subtitle={t('profile.photo.subtitle')}
+      onClose={onClose}
+    >
+      <FileSources isSquare onImport={setProfilePhoto} onComplete={onClose} />
+      {hasPhoto && (
+        <DeleteButton
+          label={t('profile.photo.delete')}
+          title={t('profile.photo.deleteTitle')}
+          message={t('profile.photo.deleteMessage')}
+          onDelete={() => updateProfile({ photoUrl: null })}
+          onDeleted={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

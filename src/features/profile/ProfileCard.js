@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EditProfileSheet } from './EditProfileSheet';
+import { PhotoSheet } from './PhotoSheet';
+import { ProfileAvatar } from './ProfileAvatar';
+import { useOpenLink } from './useOpenLink';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { KeyCard } from '../../components/KeyCard';
+import { EqualRow } from '../../components/layout/EqualRow';
+import { Touchable } from '../../components/Touchable';
+import { useSession } from '../../hooks/useSession';
+import { useStore } from '../../hooks/useStore';
+import { selectProfile } from '../../store/selectors';
+import { spacing } from '../../theme';
+
+const AVATAR_DIAMETER = 76;
+const CAMERA_BADGE_DIAMETER = 28;
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const email = useSession((session) => session.account.email);
+  const profile = useStore(selectProfile);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const openEditor = () => setOpenSheet('editor');
+  const reelButtonProps = profile.reelUrl
+    ? {
+        icon: 'play',
+        label: t('profile.details.openReel'),
+        onPress: () => openLink(profile.reelUrl),
+      }
+    : { icon: 'add', label: t('profile.details.addReel'), onPress: openEditor };
+
+  return (
+    <KeyCard style={styles.card}>
+      <View style={styles.identity}>
+        <Touchable aria-label={t('profile.photo.change')} onPress={() => setOpenSheet('photo')}>
+          <ProfileAvatar diameter={AVATAR_DIAMETER} />
+          <View style={styles.cameraBadge}>
+            <IconCircle icon="camera" tone="solid" diameter={CAMERA_BADGE_DIAMETER} />
+          </View>
+        </Touchable>
+        <View style={styles.text}>
+          <AppText variant="sheetTitle" color="onSurfaceInverse" numberOfLines={2}>
+            {profile.displayName || t('profile.details.unnamed')}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceInverseVariant">
+            {email}
+          </AppText>
+        </View>
+      </View>
+      <EqualRow>
+        <Button variant="inverse" label={t('profile.details.edit')} onPress={openEditor} />
+        <Button {...reelButtonProps} />
+      </EqualRow>
+      {openSheet === 'editor' && <EditProfileSheet profile={profile} onClose={closeSheet} />}
+      {openSheet === 'photo' && (
+        <PhotoSheet hasPhoto={profile.photoUrl !== null} onClose={closeSheet} />
+      )}
+    </KeyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  cameraBadge: { position: 'absolute', right: -spacing.xxs, bottom: -spacing.xxs },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,39 @@
+import { i18n } from '../../../i18n';
+import { selectShootRow } from '../../../store/selectors';
+
+/** Returns the route of the screen on which the actor can correct the record. */
+function getRecordHref(collection, record) {
+  const hrefs = {
+    profiles: '/profile',
+    productions: '/shoots',
+    shoots: `/shoot/${record.id}`,
+    paychecks: `/paycheck/${record.id}`,
+    paycheckPayments: `/paycheck/${record.id}`,
+    followUps: `/paycheck/${record.paycheckId}`,
+    wardrobeItems: `/shoot/${record.shootId}`,
+    contacts: `/contact/${record.id}`,
+    attachments: `/file/${record.id}`,
+    goals: '/forecast',
+    budgetCategories: '/budget',
+  };
+  return hrefs[collection];
+}
+
+function describeReason({ field, message }) {
+  return i18n.t('profile.backup.reason', {
+    field: i18n.t([`profile.backup.fields.${field}`, 'profile.backup.unknownField']),
+    message,
+  });
+}
+
+/** Returns `{ title, reason, href }`. `href` is null for a deleted record. */
+export function describeRejectedEntry(state, { collection, record, reasons }) {
+  const kind = i18n.t(`profile.backup.collections.${collection}`);
+  const shootRow = selectShootRow(state, record.paycheckId ?? record.id);
+  const name = record.name ?? record.title ?? shootRow?.production.title;
+  return {
+    title: name ? i18n.t('profile.backup.namedItem', { kind, name }) : kind,
+    reason: reasons.map(describeReason).join('\n'),
+    href: record.deletedAt === null ? getRecordHref(collection, record) : null,
+  };
+}
