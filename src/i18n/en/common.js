@@ -13,6 +13,8 @@ export const common = {
   labeledValue: '{{label}}, {{value}}',
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
+  copied: 'Copied',
+  copyFailed: 'That didn’t copy. Press and hold the text to copy it.',
   currencySymbol: '$',
   amountPlaceholder: '0.00',
   unavailableOffline: 'Unavailable offline',
