@@ -27,10 +27,11 @@ export function ChartBar({ totalHeight, solidHeight }) {
 function GrowingRect({ baseline, height, color }) {
   const { colors } = useTheme();
   const animatedHeight = useAnimatedValue(height);
-  const animatedProps = useAnimatedProps(() => ({
-    y: baseline - animatedHeight.get(),
-    height: animatedHeight.get(),
-  }));
+  const animatedProps = useAnimatedProps(() => {
+    // The first frame's timestamp can precede the animation's start, which eases to below 0.
+    const frameHeight = Math.max(0, animatedHeight.get());
+    return { y: baseline - frameHeight, height: frameHeight };
+  });
   return (
     <AnimatedRect
       width="100%"
