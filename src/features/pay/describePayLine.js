@@ -8,6 +8,7 @@ import { i18n } from '../../i18n';
 
 // Three minutes are 0.05 hours. No smaller step has a finite decimal form.
 const EXACT_DECIMAL_STEP_MINUTES = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** "1.5 h", but "1 h 10 min": rounded hours would not multiply to the line's amount. */
 function formatExactHours(minutes) {
@@ -17,11 +18,11 @@ function formatExactHours(minutes) {
 
 /** Omits a factor of 1. The no-break space keeps an operator with its operand. */
 function formatProduct(...factors) {
-  return factors.filter((factor) => factor !== 1).join(' ×\u00a0');
+  return factors.filter((factor) => factor !== 1).join(` ×${NO_BREAK_SPACE}`);
 }
 
 function formatSum(terms) {
-  return terms.join(' +\u00a0');
+  return terms.join(` +${NO_BREAK_SPACE}`);
 }
 
 function describeHourlyPay({ minutes, hourlyRateCents, factor = 1 }) {
@@ -41,7 +42,7 @@ function describeGoldenTime({ hourCount, dayRateCents }) {
 
 function describeMealPenalty({ intervalIndex, intervalMinutes, stepsCents }) {
   const terms = [...groupBy(stepsCents, (cents) => cents)].map(([cents, equalSteps]) =>
-    formatProduct(equalSteps.length, formatShortMoney(cents)),
+    formatProduct(equalSteps.length, formatShortMoney(cents)).replace(' ', NO_BREAK_SPACE),
   );
   const values = { duration: formatDuration(intervalMinutes), steps: formatSum(terms) };
   return intervalIndex === 0

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceMinutes,
-  renderHome,
-  renderShootElement,
-  WRAPPED_TIMES,
-} from './renderShoot';
+import { advanceMinutes, renderHome, renderShootElement, WRAPPED_TIMES } from './renderShoot';
 import { MAX_MEAL_COUNT } from '../../../src/domain/shoots/shootValidation';
 import { PayClockCard } from '../../../src/features/pay/clock/PayClockCard';
 import { buildMealBreak } from '../../support/factories';
