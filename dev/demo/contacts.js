@@ -39,6 +39,15 @@ export const CONTACTS = [
     notes: 'Text for rush calls.',
     productions: [nightDesk, secondShift, canyonCounty],
   }),
+  // The same number in another format, so the duplicate banner has a pair to show.
+  buildContact({
+    name: 'Marcus (rush calls)',
+    category: 'casting',
+    phone: '+1 818.555.0117',
+    email: 'rush.calls@example.com',
+    company: null,
+    productions: [],
+  }),
   buildContact({
     name: 'Priya Raman',
     category: 'on_set',

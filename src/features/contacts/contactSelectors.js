@@ -1,0 +1,94 @@
+import { compareStrings } from '../../domain/collections';
+import { buildDuplicateIndex } from '../../domain/contacts/duplicates';
+import { buildSearchText, createSearchMatcher, normalizeText } from '../../domain/text';
+import { createSelector } from '../../store/selectors/createSelector';
+import { selectPastProductions } from '../shoots/editor/editorSelectors';
+
+const PHONE_QUERY_PATTERN = /^[\s(+]*\d[\d\s().-]*$/;
+const NATIONAL_NUMBER_LENGTH = 10;
+
+/** Drops the punctuation and the calling code, so every spelling of a number gives one text. */
+function getNationalDigits(phone) {
+  return phone.replace(/\D/g, '').slice(-NATIONAL_NUMBER_LENGTH);
+}
+
+const selectSortedContacts = createSelector([(state) => state.contacts], (contacts) =>
+  Object.values(contacts)
+    .map((contact) => ({ contact, sortKey: normalizeText(contact.name) }))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ contact }) => contact),
+);
+
+const selectSearchEntries = createSelector(
+  [selectSortedContacts, (state) => state.productions],
+  (contacts, productions) =>
+    contacts.map((contact) => ({
+      contact,
+      searchText: buildSearchText([
+        contact.name,
+        contact.company,
+        contact.email,
+        contact.phone,
+        contact.notes,
+        ...contact.productionIds.map((id) => productions[id]?.title),
+      ]),
+      phoneDigits: contact.phone?.replace(/\D/g, '') ?? '',
+    })),
+);
+
+const selectSearchResults = createSelector(
+  [selectSearchEntries, (state, query) => normalizeText(query)],
+  (entries, query) => {
+    const matchesQuery = createSearchMatcher(query);
+    const queryDigits = PHONE_QUERY_PATTERN.test(query) ? getNationalDigits(query) : null;
+    const matchesPhone = (digits) => queryDigits !== null && digits.includes(queryDigits);
+    return entries
+      .filter(
+        ({ searchText, phoneDigits }) => matchesQuery(searchText) || matchesPhone(phoneDigits),
+      )
+      .map(({ contact }) => contact);
+  },
+);
+
+export function selectHasContacts(state) {
+  return selectSortedContacts(state).length > 0;
+}
+
+/** Returns the matches sorted by name. An empty `query` builds no search text. */
+export function selectMatchingContacts(state, query) {
+  return query === '' ? selectSortedContacts(state) : selectSearchResults(state, query);
+}
+
+export const selectProductionContacts = createSelector(
+  [selectSortedContacts, (state, productionId) => productionId],
+  (contacts, productionId) =>
+    contacts.filter((contact) => contact.productionIds.includes(productionId)),
+);
+
+/** Returns the production's first payroll contact, by name, that has an email address, or null. */
+export function selectPayrollContact(state, productionId) {
+  const contacts = selectProductionContacts(state, productionId);
+  return contacts.find(({ category, email }) => category === 'payroll' && email) ?? null;
+}
+
+/** Returns the entries of `selectPastProductions` whose id is in `productionIds`. */
+export const selectLinkedProductions = createSelector(
+  [selectPastProductions, (state, productionIds) => productionIds],
+  (entries, productionIds) =>
+    entries.filter(({ production }) => productionIds.includes(production.id)),
+);
+
+export const selectMatchingProductions = createSelector(
+  [selectPastProductions, (state, query) => query],
+  (entries, query) => {
+    const matchesQuery = createSearchMatcher(query);
+    return entries
+      .filter(({ searchText }) => matchesQuery(searchText))
+      .map(({ production }) => production);
+  },
+);
+
+export const selectDuplicateIndex = createSelector(
+  [selectSortedContacts, (state, regionCode) => regionCode],
+  buildDuplicateIndex,
+);

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { formatMediumDate } from '../../../domain/dateFormat';
+import { useStore } from '../../../hooks/useStore';
+import { selectShootRows } from '../../../store/selectors';
+import { describeProduction } from '../../shoots/describeProduction';
+import { selectMatchingProductions } from '../contactSelectors';
+import { LinkSection } from '../links/LinkSection';
+import { LinkSheet } from '../links/LinkSheet';
+import { useProductionLink } from '../links/useProductionLink';
+
+/** @param {{ linkedProductions: object[] }} props The result of `selectLinkedProductions`. */
+export function ContactProductionsSection({ contact, linkedProductions }) {
+  const { t } = useTranslation();
+  const saveLink = useProductionLink();
+  const hasShoots = useStore((state) => selectShootRows(state).length > 0);
+  const [isLinking, setIsLinking] = useState(false);
+
+  if (!hasShoots) {
+    return null;
+  }
+  return (
+    <>
+      <LinkSection
+        collection="productions"
+        emptyIcon="film-outline"
+        rows={linkedProductions.map(({ production, shoots }) => (
+          <ListRow
+            key={production.id}
+            leading={<IconCircle icon="film-outline" tone="primary" />}
+            title={production.title}
+            subtitle={t('contacts.links.shootCount', {
+              count: shoots.length,
+              date: formatMediumDate(shoots[0].date),
+            })}
+            hasChevron
+            onPress={() => router.navigate(`/shoot/${shoots[0].id}`)}
+          />
+        ))}
+        onEdit={() => setIsLinking(true)}
+      />
+      {isLinking && (
+        <LinkSheet
+          collection="productions"
+          ownerName={contact.name}
+          selectMatches={selectMatchingProductions}
+          describeRecord={(production) => ({
+            title: production.title,
+            subtitle: describeProduction(production),
+          })}
+          linkedIds={contact.productionIds}
+          onChange={(production, isLinked) => saveLink(contact, production.id, isLinked)}
+          onClose={() => setIsLinking(false)}
+        />
+      )}
+    </>
+  );
+}
