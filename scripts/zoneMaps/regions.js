@@ -16,15 +16,7 @@ export const REGIONS = [
   {
     fileName: 'newYork.json',
     center: { lat: 40.7681, lng: -73.9819 },
-    featuredCityNames: [
-      'New York City',
-      'Manhattan',
-      'Brooklyn',
-      'Queens',
-      'Yonkers',
-      'Newark',
-      'White Plains',
-    ],
+    featuredCityNames: ['Manhattan', 'Brooklyn', 'Queens', 'Yonkers', 'Newark', 'White Plains'],
   },
   {
     fileName: 'sanFrancisco.json',

@@ -7,6 +7,7 @@ import { COMPACT_MARKER_SIZE } from './mapView/PinMarker';
 import { useLayoutSize } from './mapView/useLayoutSize';
 import { ZoneMap } from './mapView/ZoneMap';
 import { useZoneScene } from './useZoneScene';
+import { selectShootWithDistance } from './zoneSelectors';
 import { formatMilesOutside, getZoneStatus } from './zoneStatus';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -24,7 +25,7 @@ export function ZoneCard({ shootId }) {
   const { colors } = useTheme();
   const { hasPro } = useProAccess();
   const { size, handleLayout } = useLayoutSize();
-  const shoot = useStore((state) => state.shoots[shootId]);
+  const shoot = useStore((state) => selectShootWithDistance(state, shootId));
   if (!shoot) {
     return null;
   }

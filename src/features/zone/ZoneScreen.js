@@ -24,22 +24,22 @@ import { useProAccess } from '../subscription/useProAccess';
 
 export function ZoneScreen({ shootId }) {
   const row = useStore((state) => selectShootRow(state, shootId));
-  return row ? <ShootZone savedShoot={row.shoot} paycheck={row.paycheck} /> : <NotFoundScreen />;
+  return row ? <ShootZone row={row} /> : <NotFoundScreen />;
 }
 
-function ShootZone({ savedShoot, paycheck }) {
+function ShootZone({ row }) {
   const { t } = useTranslation();
   const { hasPro } = useProAccess({ promptsOnOpen: true });
   const { size, handleLayout } = useLayoutSize();
   const [chosenZoneId, setChosenZoneId] = useState(null);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
-  const editor = usePinEditor(savedShoot);
+  const editor = usePinEditor(row.shoot.id);
   const { zones, zone, scene } = useZoneScene(editor.shoot, chosenZoneId);
   const status = getZoneStatus(editor.shoot);
   const getZoneName = ({ id }) => t([`zone.names.${id}`, 'zone.title']);
   const openZoneSheet = () => setIsZoneSheetOpen(true);
   // A new key resets the camera, so a saved pin or another zone is fitted again.
-  const cameraKey = JSON.stringify([savedShoot.lat, savedShoot.lng, scene.origin, zone]);
+  const cameraKey = JSON.stringify([row.shoot.lat, row.shoot.lng, scene.origin, zone]);
 
   return (
     <Screen>
@@ -67,12 +67,7 @@ function ShootZone({ savedShoot, paycheck }) {
         )}
       </View>
       <ZonePanel>
-        <ZoneSummary
-          shoot={editor.shoot}
-          paycheck={paycheck}
-          isDraft={Boolean(editor.draft)}
-          hasMap={hasPro}
-        />
+        <ZoneSummary shoot={editor.shoot} savedRow={row} hasMap={hasPro} />
         {status === 'no_coordinates' && hasPro && (
           <ChipGroup
             label={t('zone.title')}

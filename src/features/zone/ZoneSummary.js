@@ -16,7 +16,7 @@ import { describePayLine } from '../pay/describePayLine';
 const BADGE_TONES = { inside: 'success', outside: 'primary' };
 
 /** The distance beyond the boundary and the mileage that it earns. */
-export function ZoneSummary({ shoot, paycheck, isDraft, hasMap }) {
+export function ZoneSummary({ shoot, savedRow, hasMap }) {
   const { t } = useTranslation();
   const status = getZoneStatus(shoot);
   const hasDistance = shoot.inZone !== null;
@@ -45,17 +45,19 @@ export function ZoneSummary({ shoot, paycheck, isDraft, hasMap }) {
           />
         )}
       </View>
-      {status === 'outside' && <MileageRow shoot={shoot} paycheck={paycheck} isDraft={isDraft} />}
+      {status === 'outside' && <MileageRow shoot={shoot} savedRow={savedRow} />}
     </View>
   );
 }
 
-function MileageRow({ shoot, paycheck, isDraft }) {
+function MileageRow({ shoot, savedRow }) {
   const { t } = useTranslation();
   const line = calculateMileageLine(shoot);
-  // A paid paycheck and an edited line keep their own amount when the pin moves.
-  const savedLine = paycheck ? paycheck.payLines.find(({ id }) => id === line.id) : line;
-  const isInPay = !isDraft && savedLine?.amountCents === line.amountCents;
+  // A draft pin, a paid paycheck and an edited line each leave the pay with another amount.
+  const savedLines = savedRow.paycheck?.payLines ?? [calculateMileageLine(savedRow.shoot)];
+  const isInPay = savedLines.some(
+    ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
+  );
   return (
     <View style={styles.mileage}>
       <ListRow

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { selectStudioZones } from './zoneSelectors';
+import { selectShootWithDistance, selectStudioZones } from './zoneSelectors';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useServices } from '../../context/ServicesContext';
 import { calculateZoneFields } from '../../domain/zone/studioZone';
@@ -11,9 +11,10 @@ import { useStore } from '../../hooks/useStore';
  * Holds a moved pin as a draft until it is saved, so a stray tap never changes the pay.
  * `shoot` in the result is the saved shoot with the draft's coordinates and distance.
  */
-export function usePinEditor(savedShoot) {
+export function usePinEditor(shootId) {
   const { haptics } = useServices();
   const { updateShoot } = useActions();
+  const savedShoot = useStore((state) => selectShootWithDistance(state, shootId));
   const zones = useStore((state) => selectStudioZones(state, savedShoot.contractType));
   const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState(null);
@@ -31,7 +32,7 @@ export function usePinEditor(savedShoot) {
   }
 
   async function saveCoordinates(coordinates) {
-    await updateShoot(savedShoot.id, coordinates);
+    await updateShoot(shootId, coordinates);
     stopEditing();
   }
 

@@ -1,4 +1,8 @@
-import { findNearestZone, listStudioZones } from '../../domain/zone/studioZone';
+import {
+  calculateZoneFields,
+  findNearestZone,
+  listStudioZones,
+} from '../../domain/zone/studioZone';
 import { selectProfile, selectRates, selectShootRows } from '../../store/selectors';
 import { createSelector } from '../../store/selectors/createSelector';
 
@@ -21,4 +25,17 @@ export const selectDefaultZone = createSelector(
     const latestShoot = rows.findLast(({ shoot }) => shoot.inZone !== null)?.shoot;
     return contractZone || (latestShoot && findNearestZone(latestShoot, zones)) || zones[0];
   },
+);
+
+/**
+ * `(state, shootId)`: the shoot, or undefined. A custom zone that was set after the shoot was paid
+ * leaves its stored distance null, so that distance is calculated here for display.
+ */
+export const selectShootWithDistance = createSelector(
+  [
+    (state, shootId) => state.shoots[shootId],
+    (state, shootId) => selectStudioZones(state, state.shoots[shootId]?.contractType),
+  ],
+  (shoot, zones) =>
+    shoot?.inZone === null ? { ...shoot, ...calculateZoneFields(shoot, zones) } : shoot,
 );

@@ -4,14 +4,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { ATLANTA_ZONE, BURBANK, OXNARD, SENOIA } from './locations';
 import { MAP_SIZE, renderZoneScreen } from './renderZoneScreen';
-import { buildAccount, buildSubscription } from '../../support/createTestClient';
 import { buildPaycheck, buildPaycheckPayment, createTestId } from '../../support/factories';
+import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
 
 // The fitted 30-mile circle is 360 points wide, so this point is 10 miles north of it.
 const TEN_MILES_OUTSIDE = { x: MAP_SIZE.width / 2, y: MAP_SIZE.height / 2 - 240 };
-const LAPSED_ACCOUNT = buildAccount({
-  subscription: buildSubscription({ status: 'expired', proEndsAt: '2020-01-01T00:00:00.000Z' }),
-});
 
 function tapMap(point) {
   return act(async () =>
@@ -94,6 +91,15 @@ describe('ZoneScreen', () => {
     expect(screen.getByText('Inside')).toBeOnTheScreen();
   });
 
+  test('asks before leaving with an unsaved pin', async () => {
+    const { pressButton } = await renderZoneScreen(BURBANK);
+    await tapMap(TEN_MILES_OUTSIDE);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
   test('counts typed coordinates 30.04 miles from the center as inside', async () => {
     const { user, pressButton } = await renderZoneScreen();
     await pressButton('Type it in');
@@ -126,6 +132,13 @@ describe('ZoneScreen', () => {
 
     expect(screen.getByRole('button', { name: 'Set a custom zone' })).toBeOnTheScreen();
     expect(screen.queryByText('Mileage added to your pay')).toBeNull();
+  });
+
+  test('shows the distance to a custom zone that the stored shoot predates', async () => {
+    await renderZoneScreen(SENOIA, { profile: { customStudioZone: ATLANTA_ZONE } });
+
+    expect(screen.getByText('2.3 mi')).toBeOnTheScreen();
+    expect(screen.getByText('Mileage for this distance')).toBeOnTheScreen();
   });
 
   test('opens on the custom zone without coordinates', async () => {
