@@ -18,7 +18,7 @@ function hasAlertTextChanged(plannedRows, state) {
 
 /**
  * Keeps the device's notifications equal to the plan for the store's paychecks.
- * @param {() => void} options.onFailure Called for the first failed run. Failed runs are retried.
+ * @param {() => void} options.onFailure Called for a failed run, but not for its failed retries.
  * @returns {() => void} Stops the reconciler.
  */
 export function startAlertReconciler({ store, actions, services, onFailure }) {
@@ -57,7 +57,10 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
       } catch (error) {
         // Without the rollback, the unscheduled alerts would count as delivered.
         const unscheduledIds = notifications.slice(index).flatMap((item) => item.paycheckIds);
-        await storeAlerts(unscheduledIds.map((paycheckId) => [paycheckId, null]));
+        const previousAlerts = selectStoredAlerts(state);
+        await storeAlerts(
+          unscheduledIds.map((paycheckId) => [paycheckId, previousAlerts[paycheckId] ?? null]),
+        );
         throw error;
       }
     }
@@ -85,6 +88,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     isDeferred = false;
     try {
       await reconcileAlerts();
+      hasFailed = false;
     } catch (error) {
       if (!hasFailed && !isStopped) onFailure();
       hasFailed = true;
