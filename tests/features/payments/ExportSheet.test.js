@@ -35,6 +35,14 @@ describe('ExportSheet', () => {
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
   });
 
+  test('counts the wrapped shoots that the file omits for lack of a paycheck', async () => {
+    const { user } = await renderWithRows('/payments', [{ ...buildRow(), paycheck: null }]);
+
+    await user.press(screen.getByRole('button', { name: 'Export earnings' }));
+
+    expect(screen.getByText(/^1 wrapped shoot is left out/)).toBeOnTheScreen();
+  });
+
   test('shows an error when sharing rejects', async () => {
     const { user, client } = await openExportSheet();
     jest.spyOn(client.services.sharing, 'shareFile').mockRejectedValue(new Error('ENOSPC'));

@@ -88,8 +88,14 @@ describe('PaymentsScreen', () => {
     expect(listRowTitles()).toEqual(['Title Overdue']);
   });
 
-  test('ignores an unknown filter parameter', async () => {
-    await renderWithRows('/payments?filter=unknown', ROWS);
+  test('lists only the short checks under the short filter', async () => {
+    await renderWithRows('/payments?filter=short', ROWS);
+
+    expect(listRowTitles()).toEqual(['Title Short']);
+  });
+
+  test.each(['unknown', 'short'])('ignores the filter %s when it has no chip', async (filter) => {
+    await renderWithRows(`/payments?filter=${filter}`, [OVERDUE_ROW]);
 
     expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
   });

@@ -2,6 +2,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { buildExportFile } from './buildExportFile';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ChipField } from '../../../components/form/ChipField';
 import { IconCircle } from '../../../components/IconCircle';
@@ -11,6 +12,7 @@ import { useToast } from '../../../components/overlay/ToastProvider';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
 import { useServices } from '../../../context/ServicesContext';
+import { getYear } from '../../../domain/dates';
 import { listExportRows, listTaxYears } from '../../../domain/payments/earningsCsv';
 import { sumGrossCents } from '../../../domain/payments/owedPay';
 import { useStore } from '../../../hooks/useStore';
@@ -18,6 +20,7 @@ import { useToday } from '../../../hooks/useToday';
 import { selectShootRows } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
 import { useProAccess } from '../../subscription/useProAccess';
+import { useUncalculatedRows } from '../useUncalculatedRows';
 
 const YEAR_BASES = ['worked', 'paid'];
 
@@ -38,6 +41,9 @@ export function ExportSheet({ onClose }) {
   const { isSubmitting } = useFormState({ control });
   const { year, yearBasis } = useWatch({ control });
   const rows = listExportRows(useStore(selectShootRows), { year, yearBasis });
+  const uncalculatedCount = useUncalculatedRows().filter(
+    ({ shoot }) => year === null || getYear(shoot.date) === year,
+  ).length;
 
   async function shareCsv() {
     if (!requirePro()) return;
@@ -84,6 +90,9 @@ export function ExportSheet({ onClose }) {
           trailing={<RowAmount amountCents={sumGrossCents(rows)} />}
         />
       </RowGroup>
+      {uncalculatedCount > 0 && (
+        <Banner message={t('payments.export.uncalculated', { count: uncalculatedCount })} />
+      )}
       <Button
         icon="share-outline"
         label={t('payments.export.share')}

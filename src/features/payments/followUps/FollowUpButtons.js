@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CopyFallbackSheet } from './CopyFallbackSheet';
 import { FollowUpSheet } from './FollowUpSheet';
@@ -11,6 +12,7 @@ import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
+import { spacing } from '../../../theme';
 
 const UNION_PHONE = '855-724-2387';
 const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
@@ -58,12 +60,14 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
           icon="call-outline"
           label={t('payments.contact.callUnion')}
           onPress={callUnion}
+          style={styles.button}
         />
         <Button
           variant={isEmphasized ? 'primary' : 'secondary'}
           icon="mail-outline"
           label={t('payments.contact.emailPayroll')}
           onPress={emailPayroll}
+          style={styles.button}
         />
       </EqualRow>
       {fallback && (
@@ -95,3 +99,8 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps each label on one line in a 320-point window.
+  button: { paddingHorizontal: spacing.xs },
+});

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteFollowUpButton } from './DeleteFollowUpButton';
 import { getFollowUpDate } from './followUpRecords';
 import { FollowUpSheet } from './FollowUpSheet';
 import { AppText } from '../../../components/AppText';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -12,6 +12,7 @@ import { Section } from '../../../components/Section';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { selectPaycheckFollowUps } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
@@ -28,6 +29,7 @@ const selectLatestFollowUps = createSelector([selectPaycheckFollowUps], (followU
 
 export function FollowUpSection({ paycheckId, today }) {
   const { t } = useTranslation();
+  const { deleteRecord } = useActions();
   const followUps = useStore((state) => selectLatestFollowUps(state, paycheckId));
   // The follow-up as it was when its sheet opened. A new one has no id.
   const [openFollowUp, setOpenFollowUp] = useState(null);
@@ -67,7 +69,13 @@ export function FollowUpSection({ paycheckId, today }) {
           today={today}
           secondaryAction={
             openFollowUp.id ? (
-              <DeleteFollowUpButton followUpId={openFollowUp.id} onDeleted={closeSheet} />
+              <DeleteButton
+                label={t('payments.followUps.delete')}
+                title={t('payments.followUps.deleteTitle')}
+                message={t('payments.followUps.deleteMessage')}
+                onDelete={() => deleteRecord('followUps', openFollowUp.id)}
+                onDeleted={closeSheet}
+              />
             ) : null
           }
           onClose={closeSheet}

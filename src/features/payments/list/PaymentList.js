@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OwedCard } from './OwedCard';
+import { PaymentFilters } from './PaymentFilters';
 import { PaymentRow } from './PaymentRow';
-import { PAYMENT_FILTERS } from './usePaymentRows';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { IconButton } from '../../../components/IconButton';
@@ -20,8 +19,6 @@ import { ADD_SHOOT_HREF } from '../../navigation/destinations';
 import { createShootRowMatcher } from '../../shoots/shootSearch';
 import { AlertsDeniedBanner } from '../alerts/AlertsDeniedBanner';
 import { ExportButton } from '../export/ExportButton';
-
-const COUNTED_FILTERS = ['overdue', 'expected'];
 
 export function PaymentList({
   rowsByFilter,
@@ -40,16 +37,6 @@ export function PaymentList({
   const rows = query
     ? rowsByFilter[filter].filter(createShootRowMatcher(query))
     : rowsByFilter[filter];
-
-  function buildFilterOption(value) {
-    const name = t(`payments.list.filters.${value}`);
-    const rowCount = rowsByFilter[value].length;
-    const hasCount = COUNTED_FILTERS.includes(value) && rowCount > 0;
-    return {
-      value,
-      label: hasCount ? t('payments.list.filterWithCount', { filter: name, rowCount }) : name,
-    };
-  }
 
   function resetFilters() {
     setQuery(null);
@@ -87,12 +74,7 @@ export function PaymentList({
     <>
       {!isSearching && <OwedCard today={today} />}
       {!isSearching && <AlertsDeniedBanner />}
-      <ChipGroup
-        label={t('payments.list.filterLabel')}
-        options={PAYMENT_FILTERS.map(buildFilterOption)}
-        value={filter}
-        onChange={onFilterChange}
-      />
+      <PaymentFilters rowsByFilter={rowsByFilter} value={filter} onChange={onFilterChange} />
     </>
   );
   const noChecksState = (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { PaymentList } from './PaymentList';
-import { PAYMENT_FILTERS, usePaymentRows } from './usePaymentRows';
+import { usePaymentRows } from './usePaymentRows';
 import { SplitView } from '../../../components/layout/SplitView';
 import { useIsWide } from '../../../components/layout/useIsWide';
 import { useToday } from '../../../hooks/useToday';
@@ -21,7 +21,7 @@ export function PaymentsScreen({ requestedFilter }) {
   const today = useToday();
   const rowsByFilter = usePaymentRows(today);
   const [selectedId, setSelectedId] = useState(null);
-  const filter = PAYMENT_FILTERS.includes(requestedFilter) ? requestedFilter : 'all';
+  const filter = Object.keys(rowsByFilter).includes(requestedFilter) ? requestedFilter : 'all';
   const detailId = isWide ? findDetailRow(rowsByFilter, filter, selectedId)?.shoot.id : undefined;
 
   // The default selection is stored, so the pane stays on a check that is then paid.

@@ -9,8 +9,6 @@ import {
 } from '../paymentSelectors';
 import { useUncalculatedRows } from '../useUncalculatedRows';
 
-export const PAYMENT_FILTERS = ['all', 'overdue', 'expected', 'paid'];
-
 const selectShortFirstRows = createSelector(
   [selectShortRows, selectReceivedRows],
   (shortRows, receivedRows) => [
@@ -19,11 +17,18 @@ const selectShortFirstRows = createSelector(
   ],
 );
 
-/** Returns the rows of each of `PAYMENT_FILTERS`, the most urgent first. */
+/** Returns the rows by filter, the most urgent first. `short` is present only when it has rows. */
 export function usePaymentRows(today) {
   const overdue = useStore((state) => selectOverdueRows(state, today));
   const uncalculated = useUncalculatedRows();
   const expected = useStore((state) => selectExpectedRows(state, today));
   const paid = useStore(selectShortFirstRows);
-  return { all: [...overdue, ...uncalculated, ...expected, ...paid], overdue, expected, paid };
+  const short = useStore(selectShortRows);
+  return {
+    all: [...overdue, ...uncalculated, ...expected, ...paid],
+    overdue,
+    ...(short.length > 0 && { short }),
+    expected,
+    paid,
+  };
 }

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ChipGroup } from '../../../components/ChipGroup';
+import { spacing } from '../../../theme';
+
+const COUNTED_FILTERS = ['overdue', 'short', 'expected'];
+
+/** One chip for each key of `rowsByFilter`, in a row that scrolls on a narrow window. */
+export function PaymentFilters({ rowsByFilter, value, onChange }) {
+  const { t } = useTranslation();
+
+  function buildOption([filter, rows]) {
+    const name = t(`payments.list.filters.${filter}`);
+    const hasCount = COUNTED_FILTERS.includes(filter) && rows.length > 0;
+    return {
+      value: filter,
+      label: hasCount ? t('payments.list.filterWithCount', { name, rowCount: rows.length }) : name,
+    };
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <ChipGroup
+        label={t('payments.list.filterLabel')}
+        options={Object.entries(rowsByFilter).map(buildOption)}
+        value={value}
+        onChange={onChange}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the list's padding, so that the chips scroll to the edge of the screen.
+  scrollView: { marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+});
