@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceMinutes, renderHome, renderShootDetail } from './renderShoot';
 
@@ -20,13 +20,14 @@ describe('a pay clock tick', () => {
 
     await advanceMinutes(1);
 
-    const card = screen.getByLabelText('Pay clock');
-    const cardElements = new Set(card.findAll(() => true));
+    // Home and its card stay mounted under a pushed screen.
+    const cards = screen.getAllByLabelText('Pay clock', { includeHiddenElements: true });
+    const cardElements = new Set(cards.flatMap((card) => card.findAll(() => true)));
     const otherRenderedTypes = [...collectHostProps()]
       .filter(([element, props]) => props !== previousProps.get(element))
       .filter(([element]) => !cardElements.has(element))
       .map(([element]) => element.type);
-    expect(within(card).getByText('earned so far · 2 h 12 min')).toBeOnTheScreen();
+    expect(screen.getByText('earned so far · 2 h 12 min')).toBeOnTheScreen();
     expect(otherRenderedTypes).toEqual([]);
   });
 });
