@@ -34,6 +34,8 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, postFil
       const childPaths = storedPaths.filter((storedPath) => storedPath.startsWith(`${path}/`));
       await Promise.all(childPaths.map((childPath) => blobStore.delete(childPath)));
     },
+    // The fake pickers and the fake share sheet keep no copies.
+    async deleteCachedCopies() {},
     async openFile(path, mimeType) {
       await readBlob(path);
       appendItem(deviceStore, 'openedFiles', { path, mimeType });

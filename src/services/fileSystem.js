@@ -4,6 +4,8 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { ACCOUNT_CACHE_DIRECTORY_NAMES, DOWNLOAD_DIRECTORY_NAME } from './cacheDirectories';
+
 const HTTP_OK = 200;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -12,8 +14,7 @@ const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
 
 const getFile = (path) => new File(Paths.document, path);
 
-function prepareDestination(path) {
-  const file = getFile(path);
+function prepareDestination(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
@@ -55,15 +56,14 @@ async function uploadFile({ path, url, headers, fields, mimeType, onProgress, si
 
 async function downloadFile({ url, headers, path }) {
   // Android streams into the target, so an interrupted download would leave a partial file there.
-  const temporaryName = randomUUID();
+  const temporaryPath = `${DOWNLOAD_DIRECTORY_NAME}/${randomUUID()}`;
   try {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, temporaryName), {
-      headers,
-    });
-    await file.move(prepareDestination(path), { overwrite: true });
+    const temporaryFile = prepareDestination(new File(Paths.cache, temporaryPath));
+    const file = await File.downloadFileAsync(url, temporaryFile, { headers });
+    await file.move(prepareDestination(getFile(path)), { overwrite: true });
     return { status: HTTP_OK };
   } catch (error) {
-    deleteIfExists(new File(Paths.cache, temporaryName));
+    deleteIfExists(new File(Paths.cache, temporaryPath));
     const statusMatch = DOWNLOAD_STATUS_PATTERN.exec(error.message);
     if (!statusMatch) {
       throw error;
@@ -75,7 +75,7 @@ async function downloadFile({ url, headers, path }) {
 /** Every `path` is relative to the document directory, which iOS moves between app updates. */
 export const fileSystem = {
   async importFile(sourceUri, path) {
-    await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+    await new File(sourceUri).copy(prepareDestination(getFile(path)), { overwrite: true });
   },
   async getUri(path) {
     const file = getFile(path);
@@ -83,6 +83,12 @@ export const fileSystem = {
   },
   deleteFile: async (path) => deleteIfExists(getFile(path)),
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
+  // The rest of the cache holds fonts and other files that the running app still reads.
+  async deleteCachedCopies() {
+    for (const name of ACCOUNT_CACHE_DIRECTORY_NAMES) {
+      deleteIfExists(new Directory(Paths.cache, name));
+    }
+  },
   openFile,
   uploadFile,
   downloadFile,

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-const EXPORT_DIRECTORY_NAME = 'exports';
+import { EXPORT_DIRECTORY_NAME } from './cacheDirectories';
 
 export const sharing = {
   async shareFile({ name, mimeType, content }) {

@@ -134,6 +134,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     await Promise.all([
       deleteUserData(storage, account.id),
       fileSystem.deleteDirectory(getUserDirectory(account.id)),
+      fileSystem.deleteCachedCopies(),
       notifier.cancelAll(),
     ]);
   }

@@ -61,6 +61,23 @@ describe.each([
   });
 });
 
+describe('fileSystem.deleteCachedCopies', () => {
+  test.each([
+    { path: 'ImagePicker/voucher.jpg', isKept: false },
+    { path: 'DocumentPicker/voucher.pdf', isKept: false },
+    { path: 'exports/pay.csv', isKept: false },
+    { path: 'downloads/partial', isKept: false },
+    { path: 'ExponentAsset-font.ttf', isKept: true },
+  ])('gives isKept=$isKept for $path', async ({ path, isKept }) => {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true });
+
+    await fileSystem.deleteCachedCopies();
+
+    expect(file.exists).toBe(isKept);
+  });
+});
+
 describe('fileSystem.openFile', () => {
   beforeEach(() => importVoucher());
 

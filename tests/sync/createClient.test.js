@@ -50,6 +50,15 @@ describe('signOut while offline', () => {
     expect(services.device.getScheduledNotifications()).toEqual([]);
   });
 
+  test('deletes the cached copies of picked and exported files', async () => {
+    const { auth, services } = await createTestClient();
+    const deleteCachedCopies = jest.spyOn(services.fileSystem, 'deleteCachedCopies');
+
+    await auth.signOut();
+
+    expect(deleteCachedCopies).toHaveBeenCalled();
+  });
+
   test('stays signed out after a restart', async () => {
     const { auth, services } = await createTestClient();
 
