@@ -1,0 +1,24 @@
+const PDF_MIME_TYPE = 'application/pdf';
+const BYTES_PER_KILOBYTE = 1000;
+const KILOBYTES_PER_MEGABYTE = 1000;
+
+/** In display order. */
+export const ATTACHMENT_KINDS = ['call_sheet', 'receipt', 'photo', 'pdf', 'other'];
+
+/** Every other accepted file is an image. */
+export function isPdf({ mimeType }) {
+  return mimeType === PDF_MIME_TYPE;
+}
+
+/** Returns `selectedKind`, except that 'photo' and 'pdf' follow the file's actual type. */
+export function resolveAttachmentKind(selectedKind, file) {
+  if (selectedKind !== 'photo' && selectedKind !== 'pdf') return selectedKind;
+  return isPdf(file) ? 'pdf' : 'photo';
+}
+
+/** "240 KB", "2.4 MB" */
+export function formatFileSize(sizeBytes) {
+  const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
+  if (kilobytes < KILOBYTES_PER_MEGABYTE) return `${kilobytes} KB`;
+  return `${(kilobytes / KILOBYTES_PER_MEGABYTE).toFixed(1)} MB`;
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AttachSheet } from './AttachSheet';
+import { FileRow } from './FileRow';
+import { selectAttachments, selectMatchingAttachments } from './fileSelectors';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchInput } from '../../components/form/SearchInput';
+import { IconButton } from '../../components/IconButton';
+import { CardList } from '../../components/layout/CardList';
+import { DestinationHeader } from '../../components/layout/DestinationHeader';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { NoMatchesState } from '../../components/NoMatchesState';
+import { ATTACHMENT_KINDS, isPdf } from '../../domain/files';
+import { useStore } from '../../hooks/useStore';
+import { useSync } from '../../hooks/useSync';
+import { spacing } from '../../theme';
+
+const FILTERS = ['all', ...ATTACHMENT_KINDS];
+
+// A call sheet that is a PDF is also expected under "PDFs".
+function matchesFilter(attachment, filter) {
+  return filter === 'all' || attachment.kind === filter || (filter === 'pdf' && isPdf(attachment));
+}
+
+export function FilesScreen() {
+  const { t } = useTranslation();
+  const { syncNow } = useSync();
+  const [filter, setFilter] = useState('all');
+  const [query, setQuery] = useState('');
+  const [isAttaching, setIsAttaching] = useState(false);
+  const hasFiles = useStore((state) => selectAttachments(state).length > 0);
+  const matches = useStore((state) => selectMatchingAttachments(state, query));
+  const items = matches.filter((attachment) => matchesFilter(attachment, filter));
+  const openSheet = () => setIsAttaching(true);
+
+  function resetFilters() {
+    setFilter('all');
+    setQuery('');
+  }
+
+  const attachButton = (
+    <IconButton icon="add" tone="solid" label={t('files.attach.title')} onPress={openSheet} />
+  );
+  const filters = (
+    <>
+      <SearchInput label={t('files.list.search')} value={query} onChangeText={setQuery} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.filters}
+        contentContainerStyle={styles.filterContent}
+      >
+        <ChipGroup
+          label={t('files.list.filterLabel')}
+          options={FILTERS.map((value) => ({ value, label: t(`files.list.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </ScrollView>
+    </>
+  );
+  const noFilesState = (
+    <EmptyState
+      icon="folder-open-outline"
+      title={t('files.list.emptyTitle')}
+      message={t('files.list.emptyMessage')}
+      actionLabel={t('files.attach.title')}
+      onAction={openSheet}
+    />
+  );
+
+  return (
+    <ListScreen
+      header={<DestinationHeader title={t('files.title')} action={hasFiles && attachButton} />}
+    >
+      <CardList
+        header={hasFiles && filters}
+        sections={[{ key: 'files', items }]}
+        getItemKey={(attachment) => attachment.id}
+        renderItem={(attachment) => <FileRow attachment={attachment} showsShoot />}
+        emptyState={hasFiles ? <NoMatchesState onReset={resetFilters} /> : noFilesState}
+        onRefresh={syncNow}
+      />
+      {isAttaching && (
+        <AttachSheet
+          defaultKind={filter === 'all' ? 'receipt' : filter}
+          onAttached={resetFilters}
+          onClose={() => setIsAttaching(false)}
+        />
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { marginHorizontal: -spacing.lg },
+  filterContent: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChipField } from '../../components/form/ChipField';
+import { ATTACHMENT_KINDS } from '../../domain/files';
+
+/** Offers 'pdf' for a document and 'photo' otherwise, beside the kinds that fit any file. */
+export function KindField({ control, isDocument }) {
+  const { t } = useTranslation();
+  const kinds = ATTACHMENT_KINDS.filter((kind) => kind !== (isDocument ? 'photo' : 'pdf'));
+  return (
+    <ChipField
+      control={control}
+      name="kind"
+      label={t('files.detail.kind')}
+      options={kinds.map((value) => ({ value, label: t(`files.kinds.${value}`) }))}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { zAttachmentKind } from '../../../api/schemas';
+import { createTextSchema } from '../../../components/form/fieldSchemas';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { pickChangedValues } from '../../../components/form/pickChangedValues';
+import { TextField } from '../../../components/form/TextField';
+import { isPdf } from '../../../domain/files';
+import { useActions } from '../../../hooks/useActions';
+import { i18n } from '../../../i18n';
+import { KindField } from '../KindField';
+
+const fileSchema = z.object({
+  name: createTextSchema({ requiredMessage: i18n.t('files.detail.nameRequired') }),
+  kind: zAttachmentKind,
+});
+
+export function EditFileSheet({ attachment, onClose }) {
+  const { id, name, kind } = attachment;
+  const { t } = useTranslation();
+  const { updateRecord } = useActions();
+  const form = useForm({ resolver: zodResolver(fileSchema), defaultValues: { name, kind } });
+  const { dirtyFields } = useFormState({ control: form.control });
+
+  return (
+    <FormSheet
+      title={t('files.detail.editTitle')}
+      form={form}
+      onSave={(values) => updateRecord('attachments', id, pickChangedValues(values, dirtyFields))}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('files.detail.name')}
+        autoComplete="off"
+        selectTextOnFocus
+      />
+      <KindField control={form.control} isDocument={isPdf(attachment)} />
+    </FormSheet>
+  );
+}

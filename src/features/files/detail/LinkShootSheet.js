@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ShootDayRow } from './ShootDayRow';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { SearchInput } from '../../../components/form/SearchInput';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { useSave } from '../../../components/overlay/useSave';
+import { RowGroup } from '../../../components/RowGroup';
+import { useActions } from '../../../hooks/useActions';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { selectShootRows } from '../../../store/selectors';
+import { createShootRowMatcher } from '../../shoots/shootSearch';
+
+// A month of daily shoots fits, so a search by month and year reaches every shoot.
+const MAX_PAST_COUNT = 31;
+const MAX_UPCOMING_COUNT = 31;
+
+export function LinkShootSheet({ attachment, onClose }) {
+  const { t } = useTranslation();
+  const { updateRecord } = useActions();
+  const saveChange = useSave();
+  const rows = useStore(selectShootRows);
+
+  async function linkShoot(shootId) {
+    if (await saveChange(() => updateRecord('attachments', attachment.id, { shootId }))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet title={t('files.link.title')} onClose={onClose}>
+      {attachment.shootId !== null && (
+        <Button
+          variant="secondary"
+          label={t('files.link.unlink')}
+          onPress={() => linkShoot(null)}
+        />
+      )}
+      {rows.length > 0 ? (
+        <ShootSearch rows={rows} linkedId={attachment.shootId} onSelect={linkShoot} />
+      ) : (
+        <AppText color="onSurfaceVariant">{t('files.link.noShoots')}</AppText>
+      )}
+    </Sheet>
+  );
+}
+
+/** Paperwork mostly follows the day, so the latest days worked come before the next bookings. */
+function listNearestRows(rows, today) {
+  const pastRows = rows.filter(({ shoot }) => shoot.date <= today);
+  const upcomingRows = rows.slice(pastRows.length);
+  return [
+    ...pastRows.slice(-MAX_PAST_COUNT).reverse(),
+    ...upcomingRows.slice(0, MAX_UPCOMING_COUNT),
+  ];
+}
+
+function ShootSearch({ rows, linkedId, onSelect }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const matchingRows = rows.filter(createShootRowMatcher(query));
+  const visibleRows = listNearestRows(matchingRows, today);
+
+  return (
+    <>
+      <SearchInput label={t('files.link.search')} value={query} onChangeText={setQuery} />
+      {visibleRows.length === 0 ? (
+        <AppText color="onSurfaceVariant">{t('files.link.noMatches')}</AppText>
+      ) : (
+        <RowGroup>
+          {visibleRows.map((row) => (
+            <ShootDayRow
+              key={row.shoot.id}
+              row={row}
+              trailing={
+                row.shoot.id === linkedId && (
+                  <Badge tone="success" label={t('files.link.current')} />
+                )
+              }
+              onPress={() => onSelect(row.shoot.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {visibleRows.length < matchingRows.length && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('files.link.searchHint')}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { Skeleton } from '../../../components/Skeleton';
+
+export const PREVIEW_HEIGHT = 280;
+
+const STATUS_ICONS = {
+  not_uploaded: { icon: 'phone-portrait-outline', tone: 'info' },
+  offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
+  failed: { icon: 'alert', tone: 'error' },
+};
+
+/** Shown instead of a file whose `useLocalFile` result has no URI. */
+export function MissingFileState({ localFile: { status, retryDownload } }) {
+  const { t } = useTranslation();
+  if (status === 'reading') {
+    return <View style={{ height: PREVIEW_HEIGHT }} />;
+  }
+  if (status === 'downloading') {
+    return (
+      <View accessible role="progressbar" aria-label={t('files.download.downloading')}>
+        <Skeleton height={PREVIEW_HEIGHT} />
+      </View>
+    );
+  }
+  return (
+    <EmptyState
+      {...STATUS_ICONS[status]}
+      title={t(`files.download.${status}.title`)}
+      message={t(`files.download.${status}.message`)}
+      actionLabel={t('common.retry')}
+      onAction={status === 'offline' ? undefined : retryDownload}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkShootSheet } from './LinkShootSheet';
+import { ShootDayRow } from './ShootDayRow';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { TextButton } from '../../../components/TextButton';
+import { useStore } from '../../../hooks/useStore';
+import { selectShootRow } from '../../../store/selectors';
+
+export function ShootLink({ attachment }) {
+  const { t } = useTranslation();
+  const row = useStore((state) => selectShootRow(state, attachment.shootId));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+
+  return (
+    <>
+      <RowGroup>
+        {row ? (
+          <ShootDayRow
+            row={row}
+            actions={
+              <TextButton
+                label={t('files.link.change')}
+                aria-label={t('files.link.changeLabel')}
+                onPress={openSheet}
+              />
+            }
+            onPress={() => router.navigate(`/shoot/${row.shoot.id}`)}
+          />
+        ) : (
+          <ListRow
+            leading={<IconCircle icon="link-outline" tone="primary" />}
+            title={t('files.link.title')}
+            subtitle={t('files.link.hint')}
+            hasChevron
+            onPress={openSheet}
+          />
+        )}
+      </RowGroup>
+      {isSheetOpen && (
+        <LinkShootSheet attachment={attachment} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

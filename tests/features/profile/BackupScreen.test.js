@@ -1,0 +1,62 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildHttpError } from '../../support/createFakeApi';
+import { buildContact } from '../../support/factories';
+import { RATES } from '../../support/rates';
+import { renderApp } from '../../support/renderApp';
+import { buildPullPage } from '../../sync/createOnlineClient';
+
+const WORKING_ROUTES = {
+  'GET /rates': () => RATES,
+  'GET /sync': () => buildPullPage(),
+  'POST /sync': () => ({ revision: 1 }),
+};
+
+function rejectPhoneNumber() {
+  const issue = { loc: ['body', 'records', 'contacts', 0, 'phone'], msg: 'Too long' };
+  throw buildHttpError(422, { code: 'validation_failed', detail: [issue] });
+}
+
+async function renderWithPendingContact(routes) {
+  const { client, user } = await renderApp('/backup', { now: '2027-01-19T17:42:00-08:00', routes });
+  await act(() => client.actions.saveRecord('contacts', buildContact({ name: 'Dana Cole' })));
+  const pressBackUp = () => user.press(screen.getByRole('button', { name: 'Back up now' }));
+  return { client, pressBackUp };
+}
+
+describe('BackupScreen', () => {
+  test('counts the changes and files that wait offline', async () => {
+    const { client } = await renderWithPendingContact();
+
+    await act(() => client.sync.setProfilePhoto(client.services.device.createPickedFile()));
+
+    expect(screen.root).toHaveTextContent(/Waiting for signal.*Changes waiting2Files waiting1/);
+  });
+
+  test('shows the time of a successful backup', async () => {
+    const { pressBackUp } = await renderWithPendingContact(WORKING_ROUTES);
+
+    await pressBackUp();
+
+    expect(screen.root).toHaveTextContent(/Everything is backed up.*Today, 5:42 PM/);
+  });
+
+  test('says that the data is kept when the server is unreachable', async () => {
+    const { pressBackUp } = await renderWithPendingContact();
+
+    await pressBackUp();
+
+    expect(screen.getByText(/didn’t back up\. Everything is still/)).toBeOnTheScreen();
+  });
+
+  test('names a rejected record and its reason', async () => {
+    const routes = { ...WORKING_ROUTES, 'POST /sync': rejectPhoneNumber };
+    const { pressBackUp } = await renderWithPendingContact(routes);
+
+    await pressBackUp();
+
+    expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(
+      /The phone number wasn’t accepted: Too long/,
+    );
+  });
+});
