@@ -82,7 +82,10 @@ function CardCell({ isFirst, isLast, isSelected, children }) {
   const { colors } = useTheme();
   const themeStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <View style={[styles.cell, themeStyle, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+    <View
+      testID="listRow"
+      style={[styles.cell, themeStyle, isFirst && styles.firstCell, isLast && styles.lastCell]}
+    >
       {!isFirst && <Divider />}
       {children}
       {isSelected && <View style={[styles.selectionBar, { backgroundColor: colors.primary }]} />}
