@@ -20,6 +20,7 @@ import { isTodayShoot } from '../../../domain/shoots/shootStatus';
 import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
+import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
 import { ShootFilesSection } from '../../files/ShootFilesSection';
 import { DayTimesCard } from '../../pay/clock/DayTimesCard';
 import { PayClockCard } from '../../pay/clock/PayClockCard';
@@ -93,6 +94,7 @@ export function ShootDetail({ row, onDelete }) {
         <ZoneCard shootId={shoot.id} />
       </EqualRow>
       <WardrobeSection shootId={shoot.id} />
+      <ProductionContactsSection productionId={production.id} />
       <ShootFilesSection shootId={shoot.id} />
       <BookingSection row={row} />
       <EqualRow>
