@@ -94,8 +94,8 @@ export function ShootDetail({ row, onDelete }) {
         <ZoneCard shootId={shoot.id} />
       </EqualRow>
       <WardrobeSection shootId={shoot.id} />
-      <ProductionContactsSection productionId={production.id} />
       <ShootFilesSection shootId={shoot.id} />
+      <ProductionContactsSection productionId={production.id} />
       <BookingSection row={row} />
       <EqualRow>
         {!shoot.isCanceled && (
