@@ -116,8 +116,6 @@ export const payments = {
   contact: {
     callUnion: 'Call union',
     emailPayroll: 'Email payroll',
-    copied: 'Copied',
-    copyFailed: 'That didn’t copy. Press and hold the text to copy it.',
     call: {
       title: 'Call the union',
       message: 'This device can’t make calls. Dial this number from a phone.',

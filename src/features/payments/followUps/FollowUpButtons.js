@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CopyFallbackSheet } from './CopyFallbackSheet';
 import { FollowUpSheet } from './FollowUpSheet';
 import { buildPayrollEmail, formatEmailText } from './payrollEmail';
-import { selectPayrollContact } from './selectPayrollContact';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
+import { CopySheet } from '../../../components/overlay/CopySheet';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
 import { spacing } from '../../../theme';
+import { selectPayrollContact } from '../../contacts/contactSelectors';
 
 const UNION_PHONE = '855-724-2387';
 const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
@@ -36,7 +36,7 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
     if (await links.openDialer(UNION_PHONE)) {
       offerLogging('call');
     } else {
-      setFallback({ method: 'call', text: UNION_PHONE });
+      setFallback({ method: 'call', textType: 'phone', text: UNION_PHONE });
     }
   }
 
@@ -48,7 +48,7 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
     if (await links.openMail(draft)) {
       offerLogging('email');
     } else {
-      setFallback({ method: 'email', text: formatEmailText(draft) });
+      setFallback({ method: 'email', textType: 'draft', text: formatEmailText(draft) });
     }
   }
 
@@ -71,9 +71,19 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
         />
       </EqualRow>
       {fallback && (
-        <CopyFallbackSheet
-          {...fallback}
-          onLog={() => offerLogging(fallback.method)}
+        <CopySheet
+          title={t(`payments.contact.${fallback.method}.title`)}
+          subtitle={t(`payments.contact.${fallback.method}.message`)}
+          text={fallback.text}
+          textType={fallback.textType}
+          copyLabel={t(`payments.contact.${fallback.method}.copy`)}
+          secondaryAction={
+            <Button
+              variant="secondary"
+              label={t('payments.followUps.add')}
+              onPress={() => offerLogging(fallback.method)}
+            />
+          }
           onClose={() => setFallback(null)}
         />
       )}
