@@ -1,0 +1,82 @@
+import { clickButton } from './flows/auth';
+import { expectDecodedImage, PHOTO, pickFile } from './flows/files';
+import { expect, goOffline, goOnline, test } from './support';
+
+const UPLOAD_URL = `${process.env.E2E_API_URL}/files`;
+
+async function attachFile(page, file) {
+  await clickButton(page, 'Attach a file');
+  await pickFile(page, 'Browse files', file);
+}
+
+test('a call sheet photographed offline is pending, then done with its remote URL', async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot();
+  await page.goto(`/shoot/${shoot.id}`);
+  await clickButton(page, 'Add a file');
+  await goOffline(page);
+  await pickFile(page, 'Take a photo');
+  const fileRow = page.getByRole('button', { name: /^Call sheet, / });
+  await expect(fileRow).toContainText('Pending');
+
+  await goOnline(page);
+
+  await expect(fileRow).toContainText('Done');
+  await fileRow.click();
+  await expect(page.getByText(`${UPLOAD_URL}/`)).toHaveText(/\/files\/[\da-f-]{36}$/);
+});
+
+test('a file attached offline survives a restart and uploads unchanged', async ({
+  page,
+  account,
+}) => {
+  await page.goto('/files');
+  await expect(page.getByText('No files yet')).toBeVisible();
+  await goOffline(page);
+  await attachFile(page);
+  await expect(page.getByText('Pending')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Pending')).toBeVisible();
+  await goOnline(page);
+
+  await expect(page.getByText('Done')).toBeVisible();
+  await expect.poll(() => account.fetchRecords('attachments')).toHaveLength(1);
+  const [{ remoteUrl }] = await account.fetchRecords('attachments');
+  const response = await account.callApi('GET', remoteUrl);
+  expect(Buffer.from(await response.arrayBuffer())).toEqual(PHOTO.buffer);
+});
+
+test('a second device waits for the upload, then shows the photo', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const uploadRoute = new Promise((resolve) => page.route(UPLOAD_URL, resolve));
+  await page.goto('/files');
+  await attachFile(page);
+  const secondPage = await openDevice({ account });
+  await secondPage.goto('/files');
+  await clickButton(secondPage, /^Voucher/);
+  await expect(secondPage.getByText('Still on the other device')).toBeVisible();
+
+  await (await uploadRoute).continue();
+
+  await clickButton(secondPage, 'View full screen');
+  await expectDecodedImage(secondPage, PHOTO.name);
+});
+
+test('a text file named as a photo fails with the accepted types', async ({
+  openDevice,
+  account,
+}) => {
+  const page = await openDevice({ account });
+  await page.goto('/files');
+
+  await attachFile(page, { ...PHOTO, buffer: Buffer.from('Plain text, not a photo') });
+  await clickButton(page, /^Voucher.*Failed/);
+
+  await expect(page.getByText(/JPEG, PNG, HEIC and WebP/)).toBeVisible();
+});

@@ -1,0 +1,25 @@
+import { clickButton } from './auth';
+import { encodePng } from '../../dev/demo/files/encodePng';
+import { RECEIPT_PICTURE } from '../../dev/demo/files/pictures';
+import { expect } from '../support';
+
+export const PHOTO = {
+  name: 'Voucher.png',
+  mimeType: 'image/png',
+  buffer: encodePng(RECEIPT_PICTURE),
+};
+
+/** Opens the camera or picker named `sourceName` in the open sheet and gives it `file`. */
+export async function pickFile(page, sourceName, file = PHOTO) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, sourceName),
+  ]);
+  await fileChooser.setFiles(file);
+}
+
+export async function expectDecodedImage(page, name) {
+  const image = page.getByRole('img', { name });
+  await expect(image).toBeVisible();
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
+}

@@ -1,0 +1,56 @@
+import { clickButton } from '../flows/auth';
+import { expect } from '../support';
+
+function buildSheetScreen({ name, buttonName, title }) {
+  return {
+    name,
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/profile');
+      await clickButton(page, buttonName);
+      await expect(page.getByRole('dialog', { name: title })).toBeVisible();
+    },
+  };
+}
+
+export const profileScreens = [
+  {
+    name: 'profile',
+    accounts: ['demo', 'new', 'lapsed'],
+    async open({ page }) {
+      await page.goto('/profile');
+      await expect(page.getByRole('heading', { name: 'Profile', exact: true })).toBeVisible();
+    },
+  },
+  {
+    name: 'backup',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/backup');
+      await expect(
+        page.getByRole('heading', { name: 'Everything is backed up', exact: true }),
+      ).toBeVisible();
+    },
+  },
+  buildSheetScreen({
+    name: 'profile-edit-sheet',
+    buttonName: 'Edit profile',
+    title: 'Edit profile',
+  }),
+  buildSheetScreen({
+    name: 'profile-photo-sheet',
+    buttonName: 'Change photo',
+    title: 'Profile photo',
+  }),
+  buildSheetScreen({ name: 'profile-tax-sheet', buttonName: /^Tax rate/, title: 'Tax rate' }),
+  buildSheetScreen({
+    name: 'profile-rate-sheet',
+    buttonName: /^Principal/,
+    title: 'Principal rate',
+  }),
+  buildSheetScreen({
+    name: 'profile-credits-sheet',
+    buttonName: 'Data credits',
+    title: 'Data credits',
+  }),
+];
