@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectCurrentProductions } from './editorSelectors';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { spacing } from '../../../theme';
 
 const MAX_CHIP_COUNT = 8;
 
@@ -34,23 +34,15 @@ export function CopyFromChips({ selectedId, onSelect }) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
+    <ChipScroller>
       <AppText aria-hidden variant="caption" color="onSurfaceVariant">
         {t('shoots.production.copyFrom')}
       </AppText>
       {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.lg },
-  row: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: { maxWidth: 220 },
 });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SHOOT_FILTERS } from './shootSections';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { IconButton } from '../../../components/IconButton';
 import { TabHeader } from '../../../components/layout/TabHeader';
@@ -29,8 +30,8 @@ export function ShootListHeader({ filter, query, onChangeFilter, onChangeQuery }
   return (
     <View>
       <TabHeader title={t('shoots.list.title')} action={searchButton} />
-      {isSearchOpen && (
-        <View style={styles.search}>
+      <View style={styles.filters}>
+        {isSearchOpen && (
           <SearchInput
             label={t('shoots.list.search')}
             placeholder={t('shoots.list.searchPlaceholder')}
@@ -38,29 +39,23 @@ export function ShootListHeader({ filter, query, onChangeFilter, onChangeQuery }
             value={query}
             onChangeText={onChangeQuery}
           />
-        </View>
-      )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.filters}
-      >
-        <ChipGroup
-          label={t('shoots.list.filterLabel')}
-          options={SHOOT_FILTERS.map((value) => ({
-            value,
-            label: t(`shoots.list.filters.${value}`),
-          }))}
-          value={filter}
-          onChange={onChangeFilter}
-        />
-      </ScrollView>
+        )}
+        <ChipScroller>
+          <ChipGroup
+            label={t('shoots.list.filterLabel')}
+            options={SHOOT_FILTERS.map((value) => ({
+              value,
+              label: t(`shoots.list.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={onChangeFilter}
+          />
+        </ChipScroller>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  filters: { paddingHorizontal: spacing.lg },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
