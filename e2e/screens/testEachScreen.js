@@ -1,0 +1,79 @@
+import { authScreens } from './auth';
+import { budgetScreens } from './budget';
+import { contactsScreens } from './contacts';
+import { filesScreens } from './files';
+import { forecastScreens } from './forecast';
+import { homeScreens } from './home';
+import { payScreens } from './pay';
+import { paymentsScreens } from './payments';
+import { profileScreens } from './profile';
+import { shootsScreens } from './shoots';
+import { subscriptionScreens } from './subscription';
+import { toolkitScreens } from './toolkit';
+import { zoneScreens } from './zone';
+import { SHOOT_IDS } from '../../dev/demo/schedule';
+import { getTimestamp, MS_PER_DAY } from '../../src/domain/dates';
+import { createAccount, getRelativeDate, test } from '../support';
+import { TIME_ZONE } from '../support/time';
+
+// The demo account's shoot is in overtime at this time of day.
+const CLOCK_TIME = '17:42';
+const DAYS_SINCE_TRIAL_END = 2;
+
+const SCREENS = [
+  ...authScreens,
+  ...homeScreens,
+  ...shootsScreens,
+  ...toolkitScreens,
+  ...zoneScreens,
+  ...payScreens,
+  ...paymentsScreens,
+  ...forecastScreens,
+  ...budgetScreens,
+  ...contactsScreens,
+  ...filesScreens,
+  ...profileScreens,
+  ...subscriptionScreens,
+];
+
+/** @param {'none' | 'new' | 'demo' | 'lapsed'} accountKind A lapsed account has the demo records. */
+async function prepareAccount(accountKind, now) {
+  if (accountKind === 'none') {
+    return {};
+  }
+  const account = await createAccount();
+  if (accountKind === 'new') {
+    return { account };
+  }
+  await account.seedDemoRecords(now);
+  if (accountKind === 'lapsed') {
+    await account.setTrialEnd(new Date(now - DAYS_SINCE_TRIAL_END * MS_PER_DAY));
+  }
+  const { records } = await account.fetchJson('/sync');
+  const firstIds = Object.entries(records).map(([collection, [record]]) => [
+    collection,
+    record?.id,
+  ]);
+  return { account, ids: { ...SHOOT_IDS, ...Object.fromEntries(firstIds) } };
+}
+
+/**
+ * Declares one test for each screen and account kind. It opens the screen, then calls
+ * `inspectScreen(page, screenName)`.
+ */
+export function testEachScreen(expectation, inspectScreen) {
+  for (const { name, accounts, device, open: openScreen } of SCREENS) {
+    for (const accountKind of accounts) {
+      test(`${name} with account ${accountKind} ${expectation}`, async ({ openDevice }) => {
+        const now = getTimestamp(getRelativeDate(0), CLOCK_TIME, TIME_ZONE);
+        const { account, ids } = await prepareAccount(accountKind, now);
+        const page = await openDevice({ account, deviceState: device, reducedMotion: 'reduce' });
+        await page.clock.setSystemTime(now);
+
+        await openScreen({ page, context: page.context(), ids });
+
+        await inspectScreen(page, `${name}-${accountKind}`);
+      });
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import { expect } from '@playwright/test';
+
+export const THEMES = ['light', 'dark'];
+
+const POLL_INTERVAL_MS = 100;
+
+/** Switches the system theme and waits until the page's markup stops changing. */
+export async function switchTheme(page, theme) {
+  await page.emulateMedia({ colorScheme: theme });
+  let previousMarkup;
+  async function isMarkupStable() {
+    const markup = await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      return document.body.innerHTML;
+    });
+    const isStable = markup === previousMarkup;
+    previousMarkup = markup;
+    return isStable;
+  }
+  await expect.poll(isMarkupStable, { intervals: [POLL_INTERVAL_MS] }).toBe(true);
+}

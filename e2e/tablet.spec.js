@@ -1,0 +1,91 @@
+import { expect, getRelativeDate, test } from './support';
+
+const ORIENTATIONS = {
+  portrait: { width: 768, height: 1024 },
+  landscape: { width: 1366, height: 1024 },
+};
+const FORM_MAX_WIDTH = 640;
+
+async function expectSideBySide(leftLocator, rightLocator) {
+  const left = await leftLocator.boundingBox();
+  const right = await rightLocator.boundingBox();
+  expect(right.x).toBeGreaterThanOrEqual(left.x + left.width);
+}
+
+for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
+  test.describe(`a tablet in ${orientation}`, () => {
+    test.use({ viewport });
+
+    test.beforeEach(async ({ account }) => {
+      await account.seedShoot({ production: { title: 'Harbor Lights' } });
+      await account.seedShoot({
+        date: getRelativeDate(-2),
+        production: { title: 'Night Desk' },
+        paycheck: {},
+      });
+    });
+
+    test('the sidebar opens every destination', async ({ page }) => {
+      await page.goto('/');
+
+      for (const name of [
+        'Forecast',
+        'Shoots',
+        'Budget',
+        'Contacts',
+        'Payments',
+        'Files',
+        'Profile',
+      ]) {
+        await page.getByRole('tab', { name }).click();
+
+        await expect(page.getByRole('heading').first()).toContainText(name);
+        await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
+      }
+    });
+
+    test('Home has two columns', async ({ page }) => {
+      await page.goto('/');
+
+      await expectSideBySide(
+        page.getByText('Shooting Today'),
+        page.getByRole('heading', { name: 'Next payments' }),
+      );
+    });
+
+    test('Forecast has two columns', async ({ page }) => {
+      await page.goto('/forecast');
+
+      await expectSideBySide(
+        page.getByRole('radiogroup'),
+        page.getByRole('heading', { name: / goal$/ }),
+      );
+    });
+
+    test('Shoots shows the pressed shoot beside the list', async ({ page }) => {
+      await page.goto('/shoots');
+      const row = page.getByRole('button', { name: /Night Desk/ });
+
+      await row.click();
+
+      await expectSideBySide(row, page.getByRole('heading', { name: 'Night Desk' }));
+    });
+
+    test('Payments shows a paycheck beside the list', async ({ page }) => {
+      await page.goto('/payments');
+
+      await expectSideBySide(
+        page.getByRole('button', { name: /Night Desk.*Expected/ }),
+        page.getByRole('heading', { name: 'Paycheck' }),
+      );
+    });
+
+    test('the shoot editor is at most 640 points wide', async ({ page }) => {
+      await page.goto('/shoot/new');
+
+      const { width } = await page.getByRole('radiogroup', { name: 'Role' }).boundingBox();
+
+      expect(width).toBeLessThanOrEqual(FORM_MAX_WIDTH);
+    });
+  });
+}
