@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { markDistinct } from './duplicateActions';
@@ -12,7 +12,17 @@ import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
 import { selectDuplicateIndex } from '../contactSelectors';
 
-/** Returns `{ contactIds, message }` or null. The contact that was saved earlier comes first. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/** Orders the contact with more productions first, and otherwise the one saved earlier. */
+function compareMergePriority(first, second) {
+  return (
+    second.productionIds.length - first.productionIds.length ||
+    Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
+  );
+}
+
+/** Returns `{ contactIds: [targetId, sourceId], message }`, or null. */
 function findFirstPair(contacts, duplicateIndex) {
   const contact = contacts.find(
     (candidate) => findDuplicates(candidate, duplicateIndex).length > 0,
@@ -21,15 +31,13 @@ function findFirstPair(contacts, duplicateIndex) {
     return null;
   }
   const [duplicate] = findDuplicates(contact, duplicateIndex);
-  const [earlier, later] = [contact, duplicate.contact].sort(
-    (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
-  );
-  const messageKey = earlier.name === later.name ? 'sameNameMessage' : 'message';
+  const [target, source] = [contact, duplicate.contact].sort(compareMergePriority);
+  const messageKey = target.name === source.name ? 'sameNameMessage' : 'message';
   return {
-    contactIds: [earlier.id, later.id],
+    contactIds: [target.id, source.id],
     message: i18n.t(`contacts.duplicates.${messageKey}`, {
-      firstName: earlier.name,
-      secondName: later.name,
+      firstName: target.name,
+      secondName: source.name,
       reason: i18n.t(`contacts.duplicates.reasons.${duplicate.reasons[0]}`),
     }),
   };
@@ -52,8 +60,14 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
   const target = useStore((state) => state.contacts[targetId]);
   const source = useStore((state) => state.contacts[sourceId]);
   const pair = findFirstPair(contacts, duplicateIndex);
+  const lastKeepTime = useRef(0);
 
   function keepContacts(contactIds) {
+    // The next pair appears at the same position, where a double tap would dismiss it unseen.
+    if (Date.now() - lastKeepTime.current < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastKeepTime.current = Date.now();
     saveChange(
       () => runTransaction((transaction) => markDistinct(transaction, contactIds)),
       t('contacts.duplicates.keptBoth'),

@@ -8,6 +8,7 @@ import { zContactCategory } from '../../../api/schemas';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
+import { pickChangedValues } from '../../../components/form/pickChangedValues';
 import { TextField } from '../../../components/form/TextField';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -17,7 +18,7 @@ import { describeCategory } from '../describeContact';
 
 /**
  * The form of a new or saved contact.
- * @param {(fields: object) => Promise<unknown>} props.onSave
+ * @param {(fields: object, changedFields: object) => Promise<unknown>} props.onSave
  * @param {() => void} props.onSaved Leaves the screen.
  */
 export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved }) {
@@ -28,12 +29,12 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
     resolver: zodResolver(contactFormSchema),
     defaultValues: getFormValues(initialContact),
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { dirtyFields, isDirty, isSubmitting } = useFormState({ control });
   const category = useWatch({ control, name: 'category' });
   const leaveWithoutAsking = useDiscardGuard(isDirty);
 
   async function saveFields(fields) {
-    if (await saveChange(() => onSave(fields))) {
+    if (await saveChange(() => onSave(fields, pickChangedValues(fields, dirtyFields)))) {
       setIsSaved(true);
       leaveWithoutAsking(onSaved);
     }

@@ -6,7 +6,6 @@ import { goBack } from '../../../components/layout/goBack';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
 
 export function EditContactScreen({ contactId }) {
   const { t } = useTranslation();
@@ -23,9 +22,7 @@ export function EditContactScreen({ contactId }) {
     <ContactEditor
       title={t('contacts.editor.editTitle')}
       initialContact={initialContact}
-      onSave={(fields) =>
-        saveRecord('contacts', { ...contact, ...pickChangedFields(fields, initialContact) })
-      }
+      onSave={(fields, changedFields) => saveRecord('contacts', { ...contact, ...changedFields })}
       onSaved={goBack}
     />
   );

@@ -13,7 +13,7 @@ import { useStore } from '../../../hooks/useStore';
 import { sizes } from '../../../theme';
 
 // A sheet is not virtualized, so further records are reached through the search.
-const MAX_UNLINKED_ROW_COUNT = 8;
+const MAX_UNLINKED_ROW_COUNT = 6;
 
 /**
  * A searchable checklist that links and unlinks records. Each change is saved at once.
