@@ -1,0 +1,71 @@
+import { expect, getRelativeDate, readDeviceState, test } from './support';
+import { buildContact } from '../tests/support/factories';
+
+const DUPLICATE_TITLE = 'Possible duplicate';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function saveContact(page, valuesByLabel) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  }
+  await pressButton(page, 'Save contact');
+}
+
+test('saving an email that differs only in case offers a merge', async ({ page, account }) => {
+  await page.goto('/contacts');
+  await pressButton(page, 'Add contact');
+  await saveContact(page, { Name: 'Dana Whitfield', Email: 'dana@example.com' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add contact');
+  await saveContact(page, { Name: 'Dana W', Email: 'DANA@Example.com', Phone: '310-555-0142' });
+
+  await pressButton(page, 'Merge');
+  await pressButton(page, 'Merge into one contact');
+
+  await expect(page.getByRole('heading', { name: 'Dana Whitfield' })).toBeVisible();
+  await expect
+    .poll(() => account.fetchRecords('contacts'))
+    .toMatchObject([
+      {
+        name: 'Dana Whitfield',
+        email: 'dana@example.com',
+        phone: '310-555-0142',
+        notes: 'Other name: Dana W',
+      },
+    ]);
+});
+
+test('Keep both dismisses a duplicate on every device', async ({ page, account, openDevice }) => {
+  await account.pushRecords({ contacts: [buildContact({ phone: '(310) 555-0142' })] });
+  await page.goto('/contacts');
+  const secondPage = await openDevice({ account });
+  await secondPage.goto('/contact/new');
+  await saveContact(secondPage, { Name: 'Front desk', Phone: '+1 310.555.0142' });
+  await expect(secondPage.getByText(DUPLICATE_TITLE)).toBeVisible();
+
+  await pressButton(page, 'Keep both');
+
+  await expect(secondPage.getByText(DUPLICATE_TITLE)).toBeHidden();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Call Front desk' })).toBeVisible();
+  await expect(page.getByText(DUPLICATE_TITLE)).toBeHidden();
+});
+
+test('a payroll contact added on a shoot addresses Email payroll', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
+  await page.goto(`/shoot/${shoot.id}`);
+  await pressButton(page, 'Add or remove contacts');
+  await page.getByRole('radio', { name: 'Payroll' }).click();
+  await saveContact(page, { Name: 'Helen Okafor', Email: 'helen@example.com' });
+  await expect(page.getByRole('button', { name: 'Email Helen Okafor' })).toBeVisible();
+
+  await page.goto(`/paycheck/${shoot.id}`);
+  await pressButton(page, 'Email payroll');
+
+  await expect
+    .poll(async () => (await readDeviceState(page)).openedLinks)
+    .toMatchObject([{ type: 'mail', to: 'helen@example.com' }]);
+});

@@ -1,0 +1,69 @@
+import { expect } from '../support';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openContact(page) {
+  await page.goto('/contacts');
+  await page.getByRole('button', { name: /^Priya Raman/ }).click();
+  await expect(page.getByRole('heading', { name: 'Priya Raman' })).toBeVisible();
+}
+
+export const contactsScreens = [
+  {
+    name: 'contacts',
+    accounts: ['demo', 'new'],
+    async open({ page }) {
+      await page.goto('/contacts');
+      await expect(page.getByRole('heading', { name: 'Contacts', exact: true })).toBeVisible();
+    },
+  },
+  { name: 'contact', accounts: ['demo'], open: ({ page }) => openContact(page) },
+  {
+    name: 'contact-editor',
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/contact/new');
+      await pressButton(page, 'Save contact');
+      await expect(page.getByText('Enter a name.')).toBeVisible();
+    },
+  },
+  {
+    name: 'contact-productions-sheet',
+    accounts: ['demo'],
+    async open({ page }) {
+      await openContact(page);
+      await pressButton(page, 'Add or remove productions');
+      await expect(page.getByRole('dialog', { name: 'Productions' })).toBeVisible();
+    },
+  },
+  {
+    name: 'contact-merge-sheet',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/contacts');
+      await pressButton(page, 'Merge');
+      await expect(page.getByRole('heading', { name: 'After merging' })).toBeVisible();
+    },
+  },
+  {
+    name: 'contact-no-dialer-sheet',
+    accounts: ['demo'],
+    device: { hasDialer: false },
+    async open({ page }) {
+      await page.goto('/contacts');
+      await pressButton(page, 'Call Dana Whitfield');
+      await expect(page.getByRole('button', { name: 'Copy number' })).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-contacts-sheet',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.today}`);
+      await pressButton(page, 'Add or remove contacts');
+      await expect(page.getByRole('dialog', { name: 'Contacts' })).toBeVisible();
+    },
+  },
+];

@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import { listContacts, pressButton, receiveContact } from './support';
+import { ContactsScreen } from '../../../src/features/contacts/ContactsScreen';
+import {
+  markDistinct,
+  saveMerge,
+} from '../../../src/features/contacts/duplicates/duplicateActions';
+import { createTestClient } from '../../support/createTestClient';
+import { buildContact } from '../../support/factories';
+import { renderScreen } from '../../support/renderApp';
+
+const ORIGINAL = buildContact({
+  name: 'Dana Whitfield',
+  phone: '(310) 555-0142',
+  updatedAt: '2027-01-01T00:00:00.000Z',
+});
+const DUPLICATE = buildContact({
+  name: 'Dana W',
+  phone: '+1 310.555.0142',
+  email: 'dana@example.com',
+  updatedAt: '2027-01-02T00:00:00.000Z',
+});
+
+function renderContacts(contacts = [ORIGINAL, DUPLICATE]) {
+  return renderScreen(<ContactsScreen />, { records: { contacts } });
+}
+
+async function openMergeSheet(contacts) {
+  const context = await renderContacts(contacts);
+  await pressButton(context.user, 'Merge');
+  return context;
+}
+
+describe('DuplicateBanner', () => {
+  test('names a duplicate that arrives from another device', async () => {
+    const { client } = await renderContacts([ORIGINAL]);
+
+    await receiveContact(client, DUPLICATE);
+
+    expect(
+      screen.getByText('Dana Whitfield and Dana W have the same phone number.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('disappears after Keep both', async () => {
+    const { user, client } = await renderContacts();
+
+    await pressButton(user, 'Keep both');
+
+    expect(screen.queryByText('Possible duplicate')).not.toBeOnTheScreen();
+    expect(listContacts(client)).toHaveLength(2);
+  });
+
+  test('keeps the next pair after a double tap on Keep both', async () => {
+    const nextPair = ['Sam', 'Sam D'].map((name) =>
+      buildContact({ name, email: 'sam@example.com' }),
+    );
+    const { user } = await renderContacts([ORIGINAL, DUPLICATE, ...nextPair]);
+
+    await pressButton(user, 'Keep both');
+    await pressButton(user, 'Keep both');
+
+    expect(screen.getByText('Sam and Sam D have the same email.')).toBeOnTheScreen();
+  });
+});
+
+describe('MergeSheet', () => {
+  test('previews the unchosen value in the notes', async () => {
+    await openMergeSheet();
+
+    expect(screen.getByText('Other name: Dana W')).toBeOnTheScreen();
+  });
+
+  test('saves one contact with the chosen value and every other value', async () => {
+    const { user, client } = await openMergeSheet();
+    await user.press(screen.getByRole('radio', { name: 'Dana W' }));
+
+    await pressButton(user, 'Merge into one contact');
+
+    expect(listContacts(client)).toMatchObject([
+      {
+        name: 'Dana W',
+        phone: '(310) 555-0142',
+        email: 'dana@example.com',
+        notes: 'Other name: Dana Whitfield',
+      },
+    ]);
+  });
+
+  test('saves with one write', async () => {
+    const { user, client } = await openMergeSheet();
+    const multiSet = jest.spyOn(client.services.storage, 'multiSet');
+
+    await pressButton(user, 'Merge into one contact');
+
+    expect(multiSet).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays open with both contacts stored after a failed write', async () => {
+    const { user, client } = await openMergeSheet();
+    jest.spyOn(client.services.storage, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await pressButton(user, 'Merge into one contact');
+
+    expect(screen.getByRole('button', { name: 'Merge into one contact' })).toBeEnabled();
+    expect(listContacts(client)).toHaveLength(2);
+  });
+
+  test('refuses a merge whose notes exceed the limit', async () => {
+    await openMergeSheet([{ ...ORIGINAL, notes: 'a'.repeat(2000) }, DUPLICATE]);
+
+    expect(screen.getByText(/over 2000 characters/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Merge into one contact' })).toBeDisabled();
+  });
+
+  test('closes when another device deletes one of the contacts', async () => {
+    const { client } = await openMergeSheet();
+
+    await receiveContact(client, { ...DUPLICATE, deletedAt: DUPLICATE.updatedAt });
+
+    expect(screen.queryByText('Merge contacts')).not.toBeOnTheScreen();
+  });
+});
+
+describe('saveMerge', () => {
+  function mergePair(client, contactIds) {
+    const options = { formatNote: (field, value) => value };
+    return client.actions.runTransaction((transaction) =>
+      saveMerge(transaction, contactIds, options),
+    );
+  }
+
+  test('keeps the same id on devices that merge in opposite directions', async () => {
+    const records = { contacts: [ORIGINAL, DUPLICATE] };
+    const firstClient = await createTestClient({ records });
+    const secondClient = await createTestClient({ records });
+
+    await mergePair(firstClient, [ORIGINAL.id, DUPLICATE.id]);
+    await mergePair(secondClient, [DUPLICATE.id, ORIGINAL.id]);
+
+    expect(listContacts(firstClient)[0].id).toBe(listContacts(secondClient)[0].id);
+  });
+
+  test('keeps an earlier Keep both choice of the source contact', async () => {
+    const colleague = buildContact({ name: 'Sam', phone: ORIGINAL.phone });
+    const client = await createTestClient({
+      records: { contacts: [ORIGINAL, DUPLICATE, colleague] },
+    });
+    await client.actions.runTransaction((transaction) =>
+      markDistinct(transaction, [colleague.id, DUPLICATE.id]),
+    );
+
+    await mergePair(client, [ORIGINAL.id, DUPLICATE.id]);
+
+    const mergedContact = listContacts(client).find(({ id }) => id !== colleague.id);
+    expect(mergedContact.distinctContactIds).toEqual([colleague.id]);
+  });
+});
