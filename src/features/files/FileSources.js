@@ -86,7 +86,7 @@ export function FileSources({ isSquare = false, onImport, onComplete }) {
             leading={<IconCircle icon={SOURCE_ICONS[source]} tone="primary" />}
             title={t(`files.sources.${source}`)}
             hasChevron
-            isDisabled={isBusy}
+            isDisabled={isBusy || (source === 'camera' && camera.status === 'denied')}
             onPress={() => selectSource(source)}
           />
         ))}

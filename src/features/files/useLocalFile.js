@@ -29,15 +29,15 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
       if (isCurrent) setResult({ fileId, status, uri });
     }
 
-    const publishFailure = () => publishStatus('failed');
-
     // A finished upload changes no synced record, so only another request can detect it.
     async function pollServer(attemptCount) {
-      const uri = await downloadFile(fileId);
-      publishStatus(uri ? 'ready' : 'not_uploaded', uri);
-      if (!uri && isCurrent) {
-        const pollAgain = () => pollServer(attemptCount + 1).catch(publishFailure);
-        timeoutId = setTimeout(pollAgain, getBackoffDelayMs(attemptCount));
+      const download = await downloadFile(fileId).then(
+        (uri) => ({ status: uri ? 'ready' : 'not_uploaded', uri }),
+        () => ({ status: 'failed', uri: null }),
+      );
+      publishStatus(download.status, download.uri);
+      if (download.uri === null && isCurrent) {
+        timeoutId = setTimeout(() => pollServer(attemptCount + 1), getBackoffDelayMs(attemptCount));
       }
     }
 
@@ -50,7 +50,7 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
       return pollServer(1);
     }
 
-    loadFile().catch(publishFailure);
+    loadFile().catch(() => publishStatus('failed'));
     return () => {
       isCurrent = false;
       clearTimeout(timeoutId);

@@ -50,7 +50,8 @@ export const files = {
     file_too_large: 'It’s over the limit of 25 MB a file.',
     storage_quota_exceeded:
       'It would put your account over its 5 GB limit. Delete some files first.',
-    unsupported_file_type: 'Callwrap takes JPEG, PNG, HEIC and WebP photos, and PDFs.',
+    unsupported_file_type:
+      'It’s damaged or another type of file. Callwrap takes PDFs and JPEG, PNG, HEIC and WebP photos.',
     network: 'The connection kept dropping.',
     importFailed: 'Check that this device has free space, then try again.',
     uploadFailed: 'It didn’t go through after three tries.',
@@ -65,7 +66,7 @@ export const files = {
     },
     offlineMessage: 'Saved on this device. It uploads when you have signal.',
     queuedMessage: 'Saved on this device. It uploads while Callwrap is open.',
-    doneMessage: 'Stored at this address, which only your account can open:',
+    doneMessage: 'Only your account can open this address.',
     progressLabel: 'Upload progress',
   },
   download: {
@@ -85,6 +86,7 @@ export const files = {
     openPhoto: 'View full screen',
     openLabel: 'Open {{name}}',
     pdfDocument: 'PDF document',
+    noPreview: 'This device can’t show this photo',
     openFailed: 'No app on this device could open it.',
     editTitle: 'Edit file',
     name: 'Name',

@@ -7,7 +7,7 @@ export const profile = {
     name: 'Name',
     reel: 'Demo reel link',
     reelPlaceholder: 'vimeo.com/123',
-    openReel: 'Demo reel',
+    openReel: 'My reel',
     addReel: 'Add reel',
     errors: {
       invalid_url: 'Enter a web link, like vimeo.com/123.',
@@ -72,7 +72,8 @@ export const profile = {
       geoNames: { title: 'GeoNames', caption: 'City names and positions, under CC BY 4.0' },
       union: {
         title: 'SAG-AFTRA',
-        caption: 'Published rates and pay rules. Callwrap isn’t affiliated with the union.',
+        caption:
+          'Pay rules, some of them from secondary sources. Callwrap isn’t affiliated with the union.',
       },
     },
   },

@@ -42,7 +42,7 @@ describe('name, reel and photo', () => {
     const url = 'https://vimeo.com/123';
     const { pressButton, device } = await renderProfile({ profile: { reelUrl: url } });
 
-    await pressButton('Demo reel');
+    await pressButton('My reel');
 
     expect(device.getState().openedLinks).toEqual([{ type: 'browser', url }]);
   });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,11 +10,12 @@ import { useTheme } from '../../../context/ThemeContext';
 import { isPdf } from '../../../domain/files';
 import { LocalImage } from '../LocalImage';
 
-const PDF_ICON_DIAMETER = 96;
+const ICON_DIAMETER = 96;
 
 export function FilePreview({ attachment, localFile, onOpen }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
   const cardProps = {
     'aria-label': t('files.detail.openLabel', { name: attachment.name }),
     onPress: onOpen,
@@ -26,11 +28,14 @@ export function FilePreview({ attachment, localFile, onOpen }) {
       </Card>
     );
   }
-  if (isPdf(attachment)) {
+  if (isPdf(attachment) || hasDecodeFailed) {
+    const icon = hasDecodeFailed ? 'image-outline' : 'document-text-outline';
     return (
       <Card {...cardProps} style={styles.preview}>
-        <IconCircle icon="document-text-outline" tone="info" diameter={PDF_ICON_DIAMETER} />
-        <AppText variant="sectionTitle">{t('files.detail.pdfDocument')}</AppText>
+        <IconCircle icon={icon} tone="info" diameter={ICON_DIAMETER} />
+        <AppText variant="sectionTitle" align="center">
+          {hasDecodeFailed ? t('files.detail.noPreview') : t('files.detail.pdfDocument')}
+        </AppText>
       </Card>
     );
   }
@@ -39,7 +44,11 @@ export function FilePreview({ attachment, localFile, onOpen }) {
       {...cardProps}
       style={[styles.frame, styles.preview, { backgroundColor: colors.surfaceInverse }]}
     >
-      <LocalImage uri={localFile.uri} contentFit="contain" />
+      <LocalImage
+        uri={localFile.uri}
+        contentFit="contain"
+        onError={() => setHasDecodeFailed(true)}
+      />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { SearchInput } from '../../../components/form/SearchInput';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
+import { countDaysBetween } from '../../../domain/dates';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -16,8 +17,7 @@ import { selectShootRows } from '../../../store/selectors';
 import { createShootRowMatcher } from '../../shoots/shootSearch';
 
 // A month of daily shoots fits, so a search by month and year reaches every shoot.
-const MAX_PAST_COUNT = 31;
-const MAX_UPCOMING_COUNT = 31;
+const MAX_ROW_COUNT = 31;
 
 export function LinkShootSheet({ attachment, onClose }) {
   const { t } = useTranslation();
@@ -49,14 +49,13 @@ export function LinkShootSheet({ attachment, onClose }) {
   );
 }
 
-/** Paperwork mostly follows the day, so the latest days worked come before the next bookings. */
+/** A call sheet comes just before its day and a voucher just after, so the nearest days come first. */
 function listNearestRows(rows, today) {
-  const pastRows = rows.filter(({ shoot }) => shoot.date <= today);
-  const upcomingRows = rows.slice(pastRows.length);
-  return [
-    ...pastRows.slice(-MAX_PAST_COUNT).reverse(),
-    ...upcomingRows.slice(0, MAX_UPCOMING_COUNT),
-  ];
+  return rows
+    .map((row) => ({ row, dayCount: Math.abs(countDaysBetween(today, row.shoot.date)) }))
+    .sort((first, second) => first.dayCount - second.dayCount)
+    .slice(0, MAX_ROW_COUNT)
+    .map(({ row }) => row);
 }
 
 function ShootSearch({ rows, linkedId, onSelect }) {

@@ -43,11 +43,13 @@ export function BackupProblems() {
 function FailedFileRow({ fileId }) {
   const { t } = useTranslation();
   const { failureReason, retryUpload } = useUpload(fileId);
-  const name = useStore((state) => state.attachments[fileId]?.name) ?? t('profile.photo.title');
+  const attachment = useStore((state) => state.attachments[fileId]);
+  const name = attachment?.name ?? t('profile.photo.title');
   return (
     <ListRow
       title={name}
       subtitle={failureReason}
+      onPress={() => router.navigate(attachment ? `/file/${fileId}` : '/profile')}
       actions={
         <TextButton
           label={t('common.retry')}

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { ChipField } from '../../../components/form/ChipField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
+import { pickChangedValues } from '../../../components/form/pickChangedValues';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
@@ -35,9 +36,8 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { dirtyFields } = useFormState({ control: form.control });
 
   function saveItem(values) {
-    const changedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
     const fields = item
-      ? { id: item.id, ...Object.fromEntries(changedEntries) }
+      ? { id: item.id, ...pickChangedValues(values, dirtyFields) }
       : { shootId, ...values };
     return runTransaction((transaction) => saveWardrobeItem(transaction, fields));
   }
