@@ -46,7 +46,8 @@ export function buildAuthSession(account = buildAccount()) {
   return { accessToken: 'access-1', refreshToken: 'refresh-1', account };
 }
 
-async function storeSession(services, { account, records, profile, rates }) {
+/** Writes what a device holds after `account` has signed in and completed its first sync. */
+export async function storeSession(services, { account, records, profile, rates }) {
   await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(buildAuthSession(account)));
   const store = await openStore(services.storage, account.id);
   await mergeServerRecords(store, {
