@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { AttachSheet } from './AttachSheet';
 import { FileRow } from './FileRow';
 import { selectAttachments, selectMatchingAttachments } from './fileSelectors';
 import { ChipGroup } from '../../components/ChipGroup';
+import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchInput } from '../../components/form/SearchInput';
 import { IconButton } from '../../components/IconButton';
@@ -16,7 +16,6 @@ import { NoMatchesState } from '../../components/NoMatchesState';
 import { ATTACHMENT_KINDS, isPdf } from '../../domain/files';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { spacing } from '../../theme';
 
 const FILTERS = ['all', ...ATTACHMENT_KINDS];
 
@@ -47,20 +46,14 @@ export function FilesScreen() {
   const filters = (
     <>
       <SearchInput label={t('files.list.search')} value={query} onChangeText={setQuery} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.filterContent}
-      >
+      <ChipScroller>
         <ChipGroup
           label={t('files.list.filterLabel')}
           options={FILTERS.map((value) => ({ value, label: t(`files.list.filters.${value}`) }))}
           value={filter}
           onChange={setFilter}
         />
-      </ScrollView>
+      </ChipScroller>
     </>
   );
   const noFilesState = (
@@ -95,8 +88,3 @@ export function FilesScreen() {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { marginHorizontal: -spacing.lg },
-  filterContent: { paddingHorizontal: spacing.lg },
-});
