@@ -1,11 +1,7 @@
-import { expect, getRelativeDate, readDeviceState, test } from './support';
+import { expect, getRelativeDate, pressButton, readDeviceState, test } from './support';
 import { buildContact } from '../tests/support/factories';
 
 const DUPLICATE_TITLE = 'Possible duplicate';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function saveContact(page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {

@@ -4,13 +4,10 @@ import {
   goOffline,
   goOnline,
   pickDateTime,
+  pressButton,
   readDeviceState,
   test,
 } from './support';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function expectCalendarEvents(page) {
   return expect.poll(async () => (await readDeviceState(page)).calendarEvents ?? []);

@@ -1,14 +1,10 @@
-import { expect, getRelativeDate, goOffline, test } from './support';
+import { expect, getRelativeDate, goOffline, pressButton, test } from './support';
 
 const COORDINATES_42_MILES_OUT = { lat: 34.17, lng: -119.1018 };
 const WRAPPED_YESTERDAY = { date: getRelativeDate(-1), paycheck: {} };
 
 function getMap(page) {
   return page.getByRole('img', { name: 'Map of the studio zone' });
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function expectMileageLine(page, shoot, amount) {

@@ -1,8 +1,4 @@
-import { expect } from '../support';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { expect, pressButton } from '../support';
 
 async function openContact(page) {
   await page.goto('/contacts');

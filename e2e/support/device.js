@@ -48,6 +48,10 @@ export function goOnline(page) {
   return page.context().setOffline(false);
 }
 
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 /**
  * Opens the date or time field named `label` and confirms `value`.
  * @param {string} value `YYYY-MM-DD` or `HH:mm`.
