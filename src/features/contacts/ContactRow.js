@@ -8,17 +8,20 @@ import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
 
-// In a narrower window the name needs the avatar's width beside three buttons.
+// Window widths at font scale 1. Below them the name needs the width of these parts.
 const MIN_WIDTH_FOR_AVATAR = 390;
+const MIN_WIDTH_FOR_ALL_METHODS = 300;
 const METHOD_ICON_DIAMETER = 36;
 
 /** Opens the contact, with separate buttons to call, text and email. */
 export function ContactRow({ contact, subtitle }) {
   const { width, fontScale } = useWindowDimensions();
   const { methods, fallbackSheet } = useContactMethods(contact);
+  const scaledWidth = width / fontScale;
+  const visibleMethods = scaledWidth >= MIN_WIDTH_FOR_ALL_METHODS ? methods : methods.slice(0, 1);
   const buttons = (
     <View style={styles.buttons}>
-      {methods.map(({ id, icon, title, onPress }) => (
+      {visibleMethods.map(({ id, icon, title, onPress }) => (
         <Touchable key={id} aria-label={title} onPress={onPress} style={styles.button}>
           <IconCircle
             icon={icon}
@@ -32,7 +35,7 @@ export function ContactRow({ contact, subtitle }) {
   );
   return (
     <ListRow
-      leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <ContactAvatar contact={contact} />}
+      leading={scaledWidth >= MIN_WIDTH_FOR_AVATAR && <ContactAvatar contact={contact} />}
       title={contact.name}
       subtitle={subtitle}
       actions={buttons}
