@@ -10,7 +10,7 @@ export function createFakeProviders({ deviceStore, apiUrl, createId }) {
   return {
     identity: createFakeIdentity({ deviceStore, createId }),
     createBilling: (apiCalls) => createFakeBilling({ deviceStore, billingProvider, ...apiCalls }),
-    weather: createFakeWeather(deviceStore),
+    weather: deviceStore.getState().hasWeatherProvider ? createFakeWeather(deviceStore) : null,
     credits: createFakeCredits(deviceStore),
 
     // Only the developer panel and tests read these two.

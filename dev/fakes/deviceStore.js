@@ -18,6 +18,8 @@ function createInitialState() {
     hasDialer: true,
     hasMailApp: true,
     billingOutcome: 'success',
+    // Read at launch. False gives the null weather service of a release.
+    hasWeatherProvider: true,
     isWeatherFailing: false,
     isCreditsFailing: false,
     identityEmail: 'jordan.vale@example.com',

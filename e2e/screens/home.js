@@ -1,4 +1,4 @@
-import { expect } from '../support';
+import { expect, getRelativeDate } from '../support';
 
 export const homeScreens = [
   {
@@ -7,6 +7,24 @@ export const homeScreens = [
     async open({ page }) {
       await page.goto('/');
       await expect(page.getByRole('heading', { name: 'Next payments' })).toBeVisible();
+    },
+  },
+  {
+    name: 'home-next-shoot',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ date: getRelativeDate(1) });
+      await page.goto('/');
+      await expect(page.getByText('Next shoot')).toBeVisible();
+    },
+  },
+  {
+    name: 'home-wrapped',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ wrapTime: '17:00', paycheck: {} });
+      await page.goto('/');
+      await expect(page.getByText('for the day')).toBeVisible();
     },
   },
   {

@@ -4,11 +4,13 @@ import { contactsScreens } from './contacts';
 import { filesScreens } from './files';
 import { forecastScreens } from './forecast';
 import { homeScreens } from './home';
+import { longContentScreens } from './longContent';
 import { payScreens } from './pay';
 import { paymentsScreens } from './payments';
 import { profileScreens } from './profile';
 import { shootsScreens } from './shoots';
 import { subscriptionScreens } from './subscription';
+import { syncScreens } from './sync';
 import { toolkitScreens } from './toolkit';
 import { zoneScreens } from './zone';
 import { SHOOT_IDS } from '../../dev/demo/schedule';
@@ -34,6 +36,8 @@ const SCREENS = [
   ...filesScreens,
   ...profileScreens,
   ...subscriptionScreens,
+  ...syncScreens,
+  ...longContentScreens,
 ];
 
 /** @param {'none' | 'new' | 'demo' | 'lapsed'} accountKind A lapsed account has the demo records. */
@@ -70,7 +74,7 @@ export function testEachScreen(expectation, inspectScreen) {
         const page = await openDevice({ account, deviceState: device, reducedMotion: 'reduce' });
         await page.clock.setSystemTime(now);
 
-        await openScreen({ page, context: page.context(), ids });
+        await openScreen({ page, context: page.context(), account, ids });
 
         await inspectScreen(page, `${name}-${accountKind}`);
       });

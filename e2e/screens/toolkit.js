@@ -1,4 +1,4 @@
-import { expect, goOffline } from '../support';
+import { expect, getRelativeDate, goOffline } from '../support';
 
 async function revealText(page, text) {
   await page.getByText(text).scrollIntoViewIfNeeded();
@@ -34,6 +34,24 @@ export const toolkitScreens = [
     buttonName: 'Add to calendar',
     sheetName: 'Calendar access is off',
   }),
+  {
+    name: 'weather-no-provider',
+    accounts: ['demo'],
+    device: { hasWeatherProvider: false },
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.nextBooking}`);
+      await revealText(page, 'Inside');
+    },
+  },
+  {
+    name: 'weather-no-coordinates',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { shoot } = await account.seedShoot({ date: getRelativeDate(1) });
+      await page.goto(`/shoot/${shoot.id}`);
+      await revealText(page, 'Place the pin to see the forecast.');
+    },
+  },
   {
     name: 'weather-error',
     accounts: ['demo'],

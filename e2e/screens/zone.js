@@ -1,11 +1,23 @@
+import { clickButton, fillField } from '../flows/auth';
 import { expect } from '../support';
 
-function buildZoneScreen({ idName = 'today', buttonNames = [], expectedText, ...screen }) {
+const ATLANTA = { lat: 33.75, lng: -84.39 };
+const ATHENS = { lat: 33.96, lng: -83.38 };
+
+/** With `shootFields` the entry seeds its own shoot. Without, it opens the demo shoot `idName`. */
+function buildZoneScreen({
+  idName = 'today',
+  shootFields,
+  buttonNames = [],
+  expectedText,
+  ...screen
+}) {
   return {
-    accounts: ['demo'],
+    accounts: [shootFields ? 'new' : 'demo'],
     ...screen,
-    async open({ page, ids }) {
-      await page.goto(`/shoot/${ids[idName]}/zone`);
+    async open({ page, account, ids }) {
+      const shootId = shootFields ? (await account.seedShoot(shootFields)).shoot.id : ids[idName];
+      await page.goto(`/shoot/${shootId}/zone`);
       for (const name of buttonNames) {
         await page.getByRole('button', { name, exact: true }).click();
       }
@@ -14,9 +26,17 @@ function buildZoneScreen({ idName = 'today', buttonNames = [], expectedText, ...
   };
 }
 
-export const zoneScreens = [
+const ZONE_SCREENS = [
   { name: 'zone-outside', expectedText: 'Mileage added to your pay' },
   { name: 'zone-inside', idName: 'nextBooking', expectedText: 'In the zone' },
+  { name: 'zone-no-coordinates', shootFields: {}, expectedText: 'Where’s the set?' },
+  { name: 'zone-out-of-range', shootFields: ATHENS, expectedText: 'No studio zone nearby' },
+  {
+    name: 'zone-custom-sheet',
+    shootFields: ATHENS,
+    buttonNames: ['Set a custom zone'],
+    expectedText: 'Save zone',
+  },
   { name: 'zone-move-pin', buttonNames: ['Move pin'], expectedText: 'Save pin' },
   {
     name: 'zone-coordinates',
@@ -35,4 +55,20 @@ export const zoneScreens = [
     buttonNames: ['Close'],
     expectedText: 'See the zone on a map',
   },
-].map(buildZoneScreen);
+];
+
+export const zoneScreens = [
+  ...ZONE_SCREENS.map(buildZoneScreen),
+  {
+    name: 'zone-custom',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { shoot } = await account.seedShoot(ATHENS);
+      await page.goto(`/shoot/${shoot.id}/zone`);
+      await clickButton(page, 'Set a custom zone');
+      await fillField(page, 'Zone center', `${ATLANTA.lat}, ${ATLANTA.lng}`);
+      await clickButton(page, 'Save zone');
+      await expect(page.getByText('beyond the zone boundary')).toBeVisible();
+    },
+  },
+];

@@ -4,9 +4,7 @@ export const THEMES = ['light', 'dark'];
 
 const POLL_INTERVAL_MS = 100;
 
-/** Switches the system theme and waits until the page's markup stops changing. */
-export async function switchTheme(page, theme) {
-  await page.emulateMedia({ colorScheme: theme });
+export async function waitForStableMarkup(page) {
   let previousMarkup;
   async function isMarkupStable() {
     const markup = await page.evaluate(async () => {
@@ -18,4 +16,10 @@ export async function switchTheme(page, theme) {
     return isStable;
   }
   await expect.poll(isMarkupStable, { intervals: [POLL_INTERVAL_MS] }).toBe(true);
+}
+
+/** Switches the system theme and waits until the page has rendered it. */
+export async function switchTheme(page, theme) {
+  await page.emulateMedia({ colorScheme: theme });
+  await waitForStableMarkup(page);
 }

@@ -1,0 +1,77 @@
+import { buildAttachment } from '../../tests/support/factories';
+import { clickButton } from '../flows/auth';
+import { pickFile } from '../flows/files';
+import { expect, goOffline } from '../support';
+
+function buildFirstSyncScreen({ name, handleRoute, expectedText }) {
+  return {
+    name,
+    accounts: ['new'],
+    async open({ page, context }) {
+      await context.route(`${process.env.E2E_API_URL}/sync?*`, handleRoute);
+      await page.goto('/');
+      await expect(page.getByText(expectedText)).toBeVisible();
+    },
+  };
+}
+
+/** Attaches a photo offline, then opens `path` and clicks the optional `buttonName`. */
+function buildOfflineScreen({ name, path, buttonName, expectedText }) {
+  return {
+    name,
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/files');
+      await clickButton(page, 'Attach a file');
+      await goOffline(page);
+      await pickFile(page, 'Choose from library');
+      await expect(page.getByText('Pending')).toBeVisible();
+      await page.goto(path);
+      if (buttonName) {
+        await clickButton(page, buttonName);
+      }
+      await expect(page.getByText(expectedText)).toBeVisible();
+    },
+  };
+}
+
+export const syncScreens = [
+  buildFirstSyncScreen({
+    name: 'first-sync',
+    // The request stays pending.
+    handleRoute: () => {},
+    expectedText: 'Getting your account ready',
+  }),
+  buildFirstSyncScreen({
+    name: 'first-sync-error',
+    handleRoute: (route) => route.abort(),
+    expectedText: 'Can’t reach Callwrap',
+  }),
+  buildOfflineScreen({
+    name: 'backup-offline',
+    path: '/backup',
+    expectedText: 'Waiting for signal',
+  }),
+  buildOfflineScreen({
+    name: 'file-pending',
+    path: '/files',
+    buttonName: /Pending/,
+    expectedText: 'Waiting to upload',
+  }),
+  buildOfflineScreen({
+    name: 'sign-out-pending',
+    path: '/profile',
+    buttonName: 'Sign out',
+    expectedText: 'Sign out anyway',
+  }),
+  {
+    name: 'file-on-other-device',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const attachment = buildAttachment({ remoteUrl: null });
+      await account.pushRecords({ attachments: [attachment] });
+      await page.goto(`/file/${attachment.id}`);
+      await expect(page.getByText('Still on the other device')).toBeVisible();
+    },
+  },
+];
