@@ -38,6 +38,8 @@ def test_download_forbids_sniffing_and_caching(client, user):
         (b"\x00\x00\x00\x18ftypheix\x00\x00\x00\x00mif1heix", "image/heic"),
         (b"RIFF\x24\x00\x00\x00WEBPVP8 ", "image/webp"),
         (b"%PDF-1.7", "application/pdf"),
+        (b"\r\n %PDF-1.7", "application/pdf"),
+        (b"\xef\xbb\xbf%PDF-1.7", "application/pdf"),
     ],
 )
 def test_file_named_jpg_is_served_with_type_of_its_content(client, user, content, expected_type):
