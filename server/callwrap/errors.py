@@ -38,5 +38,5 @@ class ApiError(HTTPException):
         return JSONResponse(body.model_dump(), self.status_code, self.headers)
 
 
-def build_unauthorized_error(detail: str) -> ApiError:
-    return ApiError(401, "invalid_token", detail, {"WWW-Authenticate": "Bearer"})
+def build_unauthorized_error(detail: str, code: str = "invalid_token") -> ApiError:
+    return ApiError(401, code, detail, {"WWW-Authenticate": "Bearer"})

@@ -3,7 +3,7 @@ from datetime import UTC
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlmodel import col, delete
 
-from callwrap.auth.models import EmailCode, RateLimitCounter, UserSession
+from callwrap.auth.models import DeletedAccountToken, EmailCode, RateLimitCounter, UserSession
 from callwrap.clock import get_now
 from callwrap.context import AppContext
 from callwrap.database import try_advisory_lock
@@ -20,7 +20,7 @@ def run_cleanup(context: AppContext) -> None:
             return
         context.file_storage.delete_abandoned_uploads()
         delete_unreferenced_files(db, context.file_storage)
-        for model in (EmailCode, UserSession, RateLimitCounter):
+        for model in (EmailCode, UserSession, DeletedAccountToken, RateLimitCounter):
             db.exec(delete(model).where(col(model.expires_at) <= get_now()))
 
 

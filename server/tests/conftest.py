@@ -73,7 +73,8 @@ def execute_sql(database_url):
 
 @pytest.fixture
 def settings(database_url, execute_sql, tmp_path):
-    execute_sql("DELETE FROM users; DELETE FROM email_codes; DELETE FROM rate_limit_counters")
+    for table_name in ("users", "email_codes", "deleted_account_tokens", "rate_limit_counters"):
+        execute_sql(f"DELETE FROM {table_name}")
     return Settings(
         database_url=database_url,
         files_directory=tmp_path / "files",

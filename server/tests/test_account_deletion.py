@@ -1,5 +1,7 @@
 from sqlmodel import SQLModel
 
+from callwrap.auth.sessions import SESSION_IDLE_LIFETIME
+from callwrap.jobs import run_cleanup
 from tests.support.accounts import (
     SignedInUser,
     get_account,
@@ -57,6 +59,37 @@ def test_deletion_revokes_tokens_of_every_device(client, user):
 
     assert get_sync(client, other_device).status_code == 401
     assert post_refresh(client, other_device.refresh_token).status_code == 401
+
+
+def test_refresh_returns_account_deleted_after_deletion(client, user):
+    delete_account(client, user)
+
+    assert post_refresh(client, user.refresh_token).json()["code"] == "account_deleted"
+
+
+def test_refresh_returns_account_deleted_for_token_whose_successor_was_lost(client, user):
+    post_refresh(client, user.refresh_token)
+
+    delete_account(client, user)
+
+    assert post_refresh(client, user.refresh_token).json()["code"] == "account_deleted"
+
+
+def test_refresh_returns_invalid_token_for_user_missing_after_restore(client, user, execute_sql):
+    execute_sql("DELETE FROM users")
+
+    assert post_refresh(client, user.refresh_token).json()["code"] == "invalid_token"
+
+
+def test_cleanup_removes_expired_tokens_of_deleted_account(
+    client, user, context, clock, execute_sql
+):
+    delete_account(client, user)
+    clock.shift(SESSION_IDLE_LIFETIME)
+
+    run_cleanup(context)
+
+    assert execute_sql("SELECT count(*) FROM deleted_account_tokens") == [0]
 
 
 def test_address_can_sign_up_again_after_deletion(client, user, create_user):

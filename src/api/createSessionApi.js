@@ -8,8 +8,9 @@ import { ApiError } from './ApiError';
  * @param {() => { accessToken: string, refreshToken: string }} options.getTokens
  * @param {(tokens: object) => Promise<void>} options.saveTokens
  * @param {() => Promise<void>} options.onExpired Called when the server refuses the refresh token.
+ * @param {() => Promise<void>} options.onAccountDeleted Called instead if the account was deleted.
  */
-export function createSessionApi({ http, getTokens, saveTokens, onExpired }) {
+export function createSessionApi({ http, getTokens, saveTokens, onExpired, onAccountDeleted }) {
   let refreshPromise = null;
   let isClosed = false;
 
@@ -24,8 +25,11 @@ export function createSessionApi({ http, getTokens, saveTokens, onExpired }) {
     try {
       await saveTokens(await http.post('/auth/refresh', { refreshToken }));
     } catch (error) {
-      if (error.status === HttpStatusCode.Unauthorized) {
+      // The code decides, because a proxy or a captive portal can answer 401 too.
+      if (error.code === 'invalid_token') {
         await onExpired();
+      } else if (error.code === 'account_deleted') {
+        await onAccountDeleted();
       }
       throw error;
     } finally {

@@ -7,7 +7,7 @@ import { createEmptyState } from '../store/state';
 
 function createSessionState() {
   return {
-    /** @type {'loading' | 'signed_out' | 'unverified' | 'signed_in'} */
+    /** @type {'loading' | 'load_failed' | 'signed_out' | 'unverified' | 'signed_in'} */
     status: 'loading',
     isOnline: true,
     hasSessionExpired: false,
@@ -48,7 +48,7 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
     billing,
     auth: createAuth({ http, sessionManager }),
 
-    /** Restores the stored session without the network. Rejects if the storage is unreadable. */
+    /** Restores the stored session without the network. Unreadable storage sets `load_failed`. */
     start() {
       subscriptions = [
         services.network.subscribe(handleNetworkChange),
@@ -57,6 +57,8 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
       ];
       return sessionManager.restoreSession();
     },
+
+    retryLoad: sessionManager.restoreSession,
 
     /** Ends all background work. The stored session and its data stay for the next `start`. */
     stop() {

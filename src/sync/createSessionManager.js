@@ -67,6 +67,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
       saveTokens: (tokens) => enqueueIfCurrent(session, () => saveAuthSession(session, tokens)),
       // The records and files stay, so pending ones are sent when the same account signs in again.
       onExpired: () => enqueueIfCurrent(session, () => endSession({ hasSessionExpired: true })),
+      onAccountDeleted: () => enqueueIfCurrent(session, () => eraseSession(session)),
     });
     current = session;
     return publishSession(session);
@@ -109,7 +110,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     // A value that the keystore can no longer decrypt leads to sign-in, and the records stay.
     const authSession = parseJson(await secureStorage.getItem(SESSION_KEY).catch(() => null));
     if (authSession?.account) {
-      await openSession(authSession);
+      await openSession(authSession).catch(() => sessionStore.setState({ status: 'load_failed' }));
     } else {
       sessionStore.setState({ status: 'signed_out' });
     }

@@ -2,7 +2,7 @@ import { ApiError } from '../../src/api/ApiError';
 import { createSessionApi } from '../../src/api/createSessionApi';
 
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
-const UNAUTHORIZED_ERROR = new ApiError({ status: 401 });
+const UNAUTHORIZED_ERROR = new ApiError({ status: 401, code: 'invalid_token' });
 
 async function requireNewToken(accessToken) {
   if (accessToken !== NEW_TOKENS.accessToken) {
@@ -48,7 +48,7 @@ describe('callWithAccessToken', () => {
     expect(postRefresh).toHaveBeenCalledTimes(1);
   });
 
-  test('expires the session when the refresh returns 401', async () => {
+  test('expires the session when the refresh returns invalid_token', async () => {
     const { api, postRefresh, onExpired } = createApiWithExpiredToken();
     postRefresh.mockRejectedValue(UNAUTHORIZED_ERROR);
 
@@ -57,11 +57,11 @@ describe('callWithAccessToken', () => {
     expect(onExpired).toHaveBeenCalledTimes(1);
   });
 
-  test('keeps the session when the refresh returns 503', async () => {
+  test.each([401, 503])('keeps the session when a proxy answers the refresh %d', async (status) => {
     const { api, postRefresh, onExpired } = createApiWithExpiredToken();
-    postRefresh.mockRejectedValue(new ApiError({ status: 503 }));
+    postRefresh.mockRejectedValue(new ApiError({ status }));
 
-    await expect(api.callWithAccessToken(requireNewToken)).rejects.toMatchObject({ status: 503 });
+    await expect(api.callWithAccessToken(requireNewToken)).rejects.toMatchObject({ status });
 
     expect(onExpired).not.toHaveBeenCalled();
   });

@@ -89,6 +89,18 @@ test("deleteAccount ends the session of the user's other device", async () => {
   ]);
 });
 
+test("deleteAccount removes the records from the user's other device", async () => {
+  const [phone, tablet] = await createDevicePair();
+  tablet.setOnline(false);
+  await phone.auth.deleteAccount();
+
+  tablet.setOnline(true);
+  await tablet.sync.syncNow();
+  await tablet.stop();
+
+  expect(await tablet.services.storage.getAllKeys()).toEqual([]);
+});
+
 test('a purchase updates the account on both devices', async () => {
   const [phone, tablet] = await createDevicePair();
   const getPlan = (device) => device.getSession().account.subscription.plan;

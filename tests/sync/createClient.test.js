@@ -104,7 +104,7 @@ test.each([
 ])(
   'signIn of $user keeps $alertCount alerts of an expired session',
   async ({ account, alertCount }) => {
-    const refuseToken = () => Promise.reject(buildHttpError(401));
+    const refuseToken = () => Promise.reject(buildHttpError(401, { code: 'invalid_token' }));
     const { auth, sync, services } = await createTestClient({
       routes: {
         'GET /sync': refuseToken,

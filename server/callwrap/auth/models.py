@@ -14,6 +14,18 @@ class UserSession(SQLModel, table=True):
     expires_at: datetime
 
 
+class DeletedAccountToken(SQLModel, table=True):
+    """Tells a device to erase a deleted account. It holds nothing that identifies the user.
+
+    A missing user cannot tell it: after a restore, the device may hold the only copy.
+    """
+
+    __tablename__ = "deleted_account_tokens"
+
+    refresh_token_hash: str = Field(primary_key=True)
+    expires_at: datetime
+
+
 class ProviderIdentity(SQLModel, table=True):
     __tablename__ = "provider_identities"
 

@@ -12,10 +12,10 @@ from callwrap.account.models import User
 from callwrap.account.service import build_account
 from callwrap.auth.codes import CodeSender, send_verification_code
 from callwrap.auth.hashing import compute_sha256
-from callwrap.auth.models import EmailCode, UserSession
+from callwrap.auth.models import DeletedAccountToken, EmailCode, UserSession
 from callwrap.auth.schemas import AuthSession, TokenPair
 from callwrap.clock import get_now
-from callwrap.errors import build_unauthorized_error
+from callwrap.errors import ApiError, build_unauthorized_error
 from callwrap.notifications import NotificationType, notify_user
 
 ACCESS_TOKEN_ALGORITHM = "HS256"
@@ -110,11 +110,17 @@ def derive_successor(refresh_token: str, token_secret: SecretStr) -> str:
     return hmac.digest(token_secret.get_secret_value().encode(), message, "sha256").hex()
 
 
+def build_refresh_error(db: Session, refresh_token: str) -> ApiError:
+    if db.get(DeletedAccountToken, compute_sha256(refresh_token)):
+        return build_unauthorized_error("The account is deleted", code="account_deleted")
+    return build_unauthorized_error("refreshToken is invalid or expired")
+
+
 def rotate_refresh_token(db: Session, refresh_token: str, token_secret: SecretStr) -> TokenPair:
     """`refresh_token` stays valid until its successor is used, in case the response is lost."""
     session = lock_session(db, refresh_token)
     if session is None:
-        raise build_unauthorized_error("refreshToken is invalid or expired")
+        raise build_refresh_error(db, refresh_token)
     successor = derive_successor(refresh_token, token_secret)
     session.previous_refresh_token_hash = compute_sha256(refresh_token)
     session.refresh_token_hash = compute_sha256(successor)
@@ -135,3 +141,14 @@ def revoke_sessions_and_codes(db: Session, user_id: UUID) -> None:
     db.exec(delete(EmailCode).where(col(EmailCode.user_id) == user_id))
     db.exec(delete(UserSession).where(col(UserSession.user_id) == user_id))
     notify_user(db, user_id, NotificationType.SESSION_REVOKED)
+
+
+def record_deleted_account_tokens(db: Session, user_id: UUID) -> None:
+    """Call this before the user is deleted, while the sessions are still stored."""
+    statement = select(UserSession).where(UserSession.user_id == user_id).with_for_update()
+    db.add_all(
+        DeletedAccountToken(refresh_token_hash=token_hash, expires_at=session.expires_at)
+        for session in db.exec(statement).all()
+        for token_hash in (session.refresh_token_hash, session.previous_refresh_token_hash)
+        if token_hash
+    )

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { CenteredScreen } from '../../components/layout/CenteredScreen';
 import { ProgressBar } from '../../components/ProgressBar';
+import { TextButton } from '../../components/TextButton';
 import { useSession } from '../../hooks/useSession';
 import { useSync } from '../../hooks/useSync';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSignOut } from '../auth/useSignOut';
 
 const PERCENT_PER_WHOLE = 100;
 
@@ -27,6 +29,7 @@ export function FirstSyncScreen() {
           actionLabel={t('common.retry')}
           onAction={() => syncNow()}
         />
+        <SignOutButton />
       </CenteredScreen>
     );
   }
@@ -45,6 +48,17 @@ export function FirstSyncScreen() {
       </View>
     </CenteredScreen>
   );
+}
+
+/** Hidden while signing out would discard work that is not backed up. */
+function SignOutButton() {
+  const { t } = useTranslation();
+  const { pendingCount, rejectedEntries, waitingFileIds, failedFileIds } = useSyncStatus();
+  const signOut = useSignOut();
+  if (pendingCount + rejectedEntries.length + waitingFileIds.length + failedFileIds.length > 0) {
+    return null;
+  }
+  return <TextButton color="onSurfaceVariant" label={t('auth.signOut.action')} onPress={signOut} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,13 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { CrashScreen } from './CrashScreen';
 import { useAppFonts } from './useAppFonts';
+import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
 
 export function RootLayout() {
+  const { retryLoad } = useClient();
   const status = useSession((session) => session.status);
   const areFontsSettled = useAppFonts();
   const isReady = areFontsSettled && status !== 'loading';
@@ -18,6 +21,9 @@ export function RootLayout() {
 
   if (!isReady) {
     return null;
+  }
+  if (status === 'load_failed') {
+    return <CrashScreen retry={retryLoad} />;
   }
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
