@@ -58,10 +58,10 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
       const url = `${apiUrl}${buildRemoteUrl(fileId)}`;
       return checkFound(sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path })));
     },
-    isServerReachable: () =>
+    isServerHealthy: () =>
       api.sendRequest({ url: '/health' }).then(
         () => true,
-        (error) => error.status !== null,
+        () => false,
       ),
     deleteFile(fileId) {
       return checkFound(api.sendRequest({ method: 'delete', url: buildRemoteUrl(fileId) }));

@@ -1,12 +1,12 @@
-import { create } from 'axios';
+import { create, HttpStatusCode } from 'axios';
 
 import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-function getResponseBody({ data }) {
-  // The API answers with JSON or nothing. A Wi-Fi login page must not pass for a confirmed backup.
-  if (typeof data === 'string' && data !== '') {
+function getResponseBody({ status, data }) {
+  // The API answers with JSON or a 204. A captive portal's 200 must not count as a confirmed push.
+  if (typeof data === 'string' && status !== HttpStatusCode.NoContent) {
     throw new ApiError({ code: NETWORK_ERROR_CODE });
   }
   return data;

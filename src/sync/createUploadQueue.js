@@ -2,7 +2,6 @@ import { HttpStatusCode } from 'axios';
 
 import { createRetryingTask } from './createRetryingTask';
 import { locateFile } from './filePaths';
-import { NETWORK_ERROR_CODE } from '../api/ApiError';
 import { selectLocalFiles, selectWaitingFileIds } from '../store/selectors';
 import { patchTable } from '../store/state';
 
@@ -21,11 +20,12 @@ export function createUploadQueue({ store, actions, fileApi, fileSystem, getIsOn
     }));
   }
 
-  // A phone reports a connection even when no data gets through. That is time offline too.
+  // A dead connection, a captive portal and a server outage all count as time offline.
   async function shouldCountAttempt(fileId, error) {
-    const isReachable =
-      error.code !== NETWORK_ERROR_CODE || (getIsOnline() && (await fileApi.isServerReachable()));
-    return isReachable && selectWaitingFileIds(store.getState()).includes(fileId);
+    const isFileSpecific =
+      PERMANENT_STATUSES.includes(error.status) ||
+      (getIsOnline() && (await fileApi.isServerHealthy()));
+    return isFileSpecific && selectWaitingFileIds(store.getState()).includes(fileId);
   }
 
   function recordFailedAttempt(fileId, error) {

@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import { mergeServerRecords } from './mergeServerRecords';
+import { zPushResult } from '../api/schemas';
 import { groupBy } from '../domain/collections';
 import { selectPendingEntries } from '../store/selectors';
 
@@ -44,7 +45,7 @@ function buildRecordBatch(entries) {
 async function pushBatch({ store, api }, entries) {
   const records = buildRecordBatch(entries);
   try {
-    await api.sendRequest({ method: 'post', url: '/sync', data: { records } });
+    zPushResult.parse(await api.sendRequest({ method: 'post', url: '/sync', data: { records } }));
   } catch (error) {
     const issues = error.code === 'validation_failed' ? error.body.detail : [];
     const rejectedEntries = findRejectedEntries(issues, records);
@@ -55,7 +56,7 @@ async function pushBatch({ store, api }, entries) {
     if (error.status === HttpStatusCode.PayloadTooLarge && entries.length > 1) {
       return pushBatch({ store, api }, entries.slice(0, Math.ceil(entries.length / 2)));
     }
-    if (error.status !== HttpStatusCode.Conflict) {
+    if (error.status !== HttpStatusCode.Conflict || !error.body?.serverRecords) {
       throw error;
     }
     await mergeServerRecords(store, error.body.serverRecords);

@@ -1,5 +1,3 @@
-import { HttpStatusCode } from 'axios';
-
 import { mergeServerRecords } from './mergeServerRecords';
 import { pushRecords } from './pushRecords';
 
@@ -43,7 +41,7 @@ export async function syncRecords({ store, api, onServerRestored }) {
   try {
     await pullRecords({ store, api });
   } catch (error) {
-    if (error.status !== HttpStatusCode.Gone) {
+    if (error.code !== 'sync_epoch_changed') {
       throw error;
     }
     // The database was restored from a backup and may lack records that it once confirmed.

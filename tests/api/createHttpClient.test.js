@@ -15,8 +15,10 @@ describe('createHttpClient', () => {
     await expect(requestRates(null)).rejects.toMatchObject({ code: 'network', status: null });
   });
 
-  test('rejects with code network for a 200 that is not JSON', async () => {
-    await expect(requestRates(() => '<html>')).rejects.toMatchObject({ code: 'network' });
+  test.each(['<html>', ''])('rejects with code network for a 200 with body "%s"', async (data) => {
+    const http = createHttpClient({ adapter: async () => ({ status: 200, headers: {}, data }) });
+
+    await expect(http.get('/rates')).rejects.toMatchObject({ code: 'network' });
   });
 
   test("rejects with the server's code, status and Retry-After", async () => {

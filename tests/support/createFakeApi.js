@@ -17,6 +17,7 @@ export function createFakeApi(routes) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     }
     const body = data ? JSON.parse(data) : null;
-    return { status: 200, headers: {}, data: await route({ body, params, headers }) };
+    const responseBody = await route({ body, params, headers });
+    return { status: responseBody ? 200 : 204, headers: {}, data: responseBody };
   };
 }

@@ -1,5 +1,6 @@
 import { createOnlineClient, flushPromises } from './createOnlineClient';
 import { selectLocalFiles, selectUploadState } from '../../src/store/selectors';
+import { buildHttpError } from '../support/createFakeApi';
 import { createTestClient, startTestClient } from '../support/createTestClient';
 import { buildAttachment } from '../support/factories';
 
@@ -113,6 +114,17 @@ describe('upload queue', () => {
     const client = await createOnlineClient();
     client.uploadFile.mockRejectedValue(new Error('timeout'));
     delete client.routes['GET /health'];
+
+    const fileId = await attachPhoto(client);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(getLocalFile(client, fileId)).toMatchObject({ uploadState: 'pending', attemptCount: 0 });
+  });
+
+  test('uses no attempt while a proxy answers every request 502', async () => {
+    const client = await createOnlineClient();
+    client.uploadFile.mockResolvedValue({ status: 502, body: '<html>' });
+    client.routes['GET /health'].mockRejectedValue(buildHttpError(502, '<html>'));
 
     const fileId = await attachPhoto(client);
     await jest.advanceTimersByTimeAsync(HOUR_MS);

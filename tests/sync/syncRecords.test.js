@@ -74,6 +74,21 @@ describe('push', () => {
     expect(store.getState().goals).toBe(goals);
   });
 
+  test.each([
+    { response: 'a 200 with HTML', respond: () => '<html>' },
+    { response: 'an empty response', respond: () => '' },
+    { response: 'a 200 with other JSON', respond: () => ({ captive: true }) },
+    { response: 'a 409 with HTML', respond: () => Promise.reject(buildHttpError(409, '<html>')) },
+  ])('keeps a record pending after $response', async ({ respond }) => {
+    const { store, actions, routes } = await createOnlineClient();
+    routes['POST /sync'].mockImplementation(respond);
+
+    const record = await actions.saveRecord('goals', GOAL);
+    await flushPromises();
+
+    expect(selectPendingEntries(store.getState())).toMatchObject([{ record }]);
+  });
+
   test('stores the field and message of a 422', async () => {
     const { store, actions, routes } = await createOnlineClient();
     routes['POST /sync'].mockRejectedValue(VALIDATION_ERROR);
@@ -121,6 +136,15 @@ describe('pull', () => {
 
     await sync.syncNow();
     expect(selectIsPullIncomplete(store.getState())).toBe(false);
+  });
+
+  test("queues no record after a proxy's 410", async () => {
+    const { sync, routes } = await createOnlineClient();
+    routes['GET /sync'].mockRejectedValue(buildHttpError(410, '<html>'));
+
+    await sync.syncNow();
+
+    expect(routes['POST /sync']).not.toHaveBeenCalled();
   });
 
   test("keeps the cursor when a page's records cannot be stored", async () => {

@@ -11,6 +11,7 @@ export async function renderFiles(path, attachments = []) {
   const app = await renderApp(path, {
     now: '2027-01-19T12:00:00-08:00',
     records: { ...buildRecords([SHOOT_ROW]), attachments },
+    routes: { 'GET /health': () => ({ status: 'ok' }) },
   });
   const pressButton = (name) => app.user.press(screen.getByRole('button', { name }));
 
