@@ -4,19 +4,21 @@ import { Button } from './Button';
 import { useConfirm } from './overlay/ConfirmProvider';
 import { useSave } from './overlay/useSave';
 
-/** Asks with `title` and `message`, runs `onDelete`, and calls `onDeleted` if that succeeded. */
-export function DeleteButton({ label, title, message, onDelete, onDeleted }) {
+/**
+ * Asks for confirmation, runs `onDelete`, and calls `onDeleted` if that succeeded. The remaining
+ * props are the question of `useConfirm`.
+ */
+export function DeleteButton({ label, successMessage, onDelete, onDeleted, ...question }) {
   const { t } = useTranslation();
   const saveChange = useSave();
   const requestConfirmation = useConfirm();
 
   async function confirmAndDelete() {
     const isConfirmed = await requestConfirmation({
-      title,
-      message,
       confirmLabel: t('common.delete'),
+      ...question,
     });
-    if (isConfirmed && (await saveChange(onDelete))) {
+    if (isConfirmed && (await saveChange(onDelete, successMessage))) {
       onDeleted();
     }
   }

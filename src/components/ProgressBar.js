@@ -1,21 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
+import { PERCENT } from '../domain/arithmetic';
 import { radius, spacing } from '../theme';
-
-const FULL_PERCENT = 100;
 
 /** @param {{ label: string, percent: number }} props A `percent` above 100 fills the bar. */
 export function ProgressBar({ label, percent, color = 'primary' }) {
   const { colors } = useTheme();
-  const filledPercent = Math.min(Math.floor(percent), FULL_PERCENT);
+  const filledPercent = Math.min(Math.floor(percent), PERCENT);
   return (
     <View
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={FULL_PERCENT}
+      aria-valuemax={PERCENT}
       aria-valuenow={filledPercent}
       style={[styles.bar, { backgroundColor: colors.outline }]}
     >

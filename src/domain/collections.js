@@ -1,3 +1,5 @@
+import isEqual from 'lodash.isequal';
+
 export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
@@ -17,4 +19,11 @@ export function groupBy(items, getKey) {
 export function compareStrings(first, second) {
   if (first === second) return 0;
   return first < second ? -1 : 1;
+}
+
+/** Returns the `fields` that differ from `initialFields`, so a save keeps another device's edits. */
+export function pickChangedFields(fields, initialFields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => !isEqual(value, initialFields[name])),
+  );
 }

@@ -35,7 +35,7 @@ function getUtcMidnight(date) {
   return Date.UTC(getYear(date), getMonthIndex(date), getDayOfMonth(date));
 }
 
-export function getUtcDate(timestamp) {
+function getUtcDate(timestamp) {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 

@@ -10,6 +10,11 @@ export function isPdf({ mimeType }) {
   return mimeType === PDF_MIME_TYPE;
 }
 
+/** A call sheet or receipt that is a PDF also matches the kind 'pdf'. */
+export function matchesKind(attachment, kind) {
+  return attachment.kind === kind || (kind === 'pdf' && isPdf(attachment));
+}
+
 /** Returns `selectedKind`, except that 'photo' and 'pdf' follow the file's actual type. */
 export function resolveAttachmentKind(selectedKind, file) {
   if (selectedKind !== 'photo' && selectedKind !== 'pdf') return selectedKind;

@@ -4,10 +4,10 @@ import { useServices } from '../context/ServicesContext';
 import { MS_PER_MINUTE } from '../domain/dates';
 
 function subscribeToMinutes(appState, listener) {
-  let timer;
+  let timeoutId;
   function scheduleTick() {
-    clearTimeout(timer);
-    timer = setTimeout(handleTick, MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(handleTick, MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE));
   }
   function handleTick() {
     scheduleTick();
@@ -18,7 +18,7 @@ function subscribeToMinutes(appState, listener) {
   // Timers do not run in the background.
   const unsubscribeFromForeground = appState.onForeground(handleTick);
   return () => {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     unsubscribeFromForeground();
   };
 }

@@ -10,7 +10,6 @@ const fixedColors = {
   chartNeutral: '#94A3B8',
   chartError: '#F87171',
   chartSuccess: '#34D399',
-  chartInfo: '#60A5FA',
   mapCenter: '#D97706',
   switchThumb: '#FFFFFF',
   transparent: 'transparent',

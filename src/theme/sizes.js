@@ -6,5 +6,6 @@ export const sizes = {
   iconLarge: 24,
   formMaxWidth: 640,
   contentMaxWidth: 1080,
+  compactBreakpoint: 360,
   wideBreakpoint: 768,
 };

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { formatWholeDollars, MAX_AMOUNT_CENTS, parseMoney } from '../../domain/money';
+import { formatWholeDollars, MAX_AMOUNT_CENTS, parseDecimal, parseMoney } from '../../domain/money';
 import { i18n } from '../../i18n';
 
 const MAX_TEXT_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 2000;
 
 /**
  * Creates the schema of a `TextField`. Its output is trimmed.
@@ -42,6 +41,14 @@ export function createMoneySchema({ requiredMessage, allowsNegative = false } = 
       }
       return cents;
     });
+}
+
+/** Creates the schema of a `TextField` for a number that `numberSchema` accepts. */
+export function createDecimalSchema(numberSchema, invalidMessage) {
+  return z
+    .string()
+    .transform((text) => parseDecimal(text))
+    .refine((value) => numberSchema.safeParse(value).success, invalidMessage);
 }
 
 function findAmountError(cents, allowsNegative) {

@@ -1,7 +1,7 @@
 import { getCaselessKey, getPhoneKey } from './contactKeys';
+import { MAX_NOTE_LENGTH } from '../text';
 
 const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];
-const MAX_NOTES_LENGTH = 2000;
 const PHONE_FORMATTING_PATTERN = /[\d\s()+.,-]|ext|x/gi;
 
 function isBlank(value) {
@@ -64,5 +64,13 @@ export function mergeContacts(target, source, { choices = {}, formatNote, region
     noteLines.push(formatNote(field, isSourceChosen ? targetValue : sourceValue));
   }
   contact.notes = noteLines.join('\n');
-  return contact.notes.length > MAX_NOTES_LENGTH ? { error: 'notes_too_long' } : { contact };
+  return contact.notes.length > MAX_NOTE_LENGTH ? { error: 'notes_too_long' } : { contact };
+}
+
+/** Orders the contact with more productions first, and otherwise the one saved earlier. */
+export function compareMergePriority(first, second) {
+  return (
+    second.productionIds.length - first.productionIds.length ||
+    Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
+  );
 }

@@ -1,6 +1,6 @@
 import { compareShoots } from './shootStatus';
 import { listMealIntervals } from './shootTimes';
-import { addClockMinutes } from '../dates';
+import { addClockMinutes, addDays } from '../dates';
 import { MEAL_DEADLINE_MINUTES } from '../pay/mealPenalties';
 import { getScaleRateCents } from '../pay/payRules';
 
@@ -70,4 +70,12 @@ export function getDefaultMealBreak({ callTime, mealBreaks }) {
     MEAL_DEADLINE_MINUTES,
   );
   return { start, end: addClockMinutes(start, DEFAULT_MEAL_MINUTES), isPaid: false };
+}
+
+/** Returns the first date from `startDate` on which none of `shoots` is booked. */
+export function findUnbookedDate(shoots, startDate) {
+  const bookedDates = new Set(shoots.filter((shoot) => !shoot.isCanceled).map(({ date }) => date));
+  let date = startDate;
+  while (bookedDates.has(date)) date = addDays(date, 1);
+  return date;
 }

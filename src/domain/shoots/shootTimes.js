@@ -4,6 +4,7 @@ import {
   addClockMinutes,
   addDays,
   countClockMinutes,
+  getClockTimeInZone,
   getMinuteOfDay,
   getTimestamp,
   isNearOffsetChange,
@@ -64,4 +65,14 @@ export function getCheckInInstant(shoot, clockTime) {
   const minutesBeforeCall = countClockMinutes(clockTime, shoot.callTime);
   const clockMinute = minutesBeforeCall < minutesAfterCall ? -minutesBeforeCall : minutesAfterCall;
   return new Date(getShootTimestamp(shoot, clockMinute)).toISOString();
+}
+
+/** Returns the shoot's check-in as `HH:mm` in its own zone, or null. */
+export function getCheckInTime({ checkInAt, timeZone }) {
+  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), timeZone);
+}
+
+/** Returns the fields of `shoot` that `validateShootTimes` checks. */
+export function pickShootTimes({ date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks }) {
+  return { date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks };
 }

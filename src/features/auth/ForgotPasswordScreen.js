@@ -16,9 +16,9 @@ export function ForgotPasswordScreen({ initialEmail = '' }) {
   const [resetToken, setResetToken] = useState(null);
 
   async function requestCode(values) {
-    const ticket = await auth.requestPasswordReset(values);
+    const response = await auth.requestPasswordReset(values);
     setEmail(values.email);
-    setResetToken(ticket.resetToken);
+    setResetToken(response.resetToken);
   }
 
   if (!resetToken) {

@@ -16,7 +16,7 @@ const PROVIDERS = [
 
 async function listAvailableProviders(identity) {
   const availability = await Promise.all(PROVIDERS.map(({ id }) => identity[id].isAvailable()));
-  return PROVIDERS.filter((_, index) => availability[index]);
+  return PROVIDERS.filter((_provider, index) => availability[index]);
 }
 
 /**

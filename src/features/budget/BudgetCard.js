@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { KeyAmount } from '../../components/KeyAmount';
 import { KeyCard } from '../../components/KeyCard';
 import { KeyFigure } from '../../components/KeyFigure';
+import { KeyTotal } from '../../components/KeyTotal';
+import { SpreadRow } from '../../components/layout/SpreadRow';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
-import { spacing } from '../../theme';
 
 export function BudgetCard({ budget }) {
   const { t } = useTranslation();
@@ -17,14 +15,11 @@ export function BudgetCard({ budget }) {
   const planned = formatMoney(plannedCents);
   return (
     <KeyCard>
-      <View accessible>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {isOver ? t('budget.over') : t('budget.left')}
-        </AppText>
-        <KeyAmount color={isOver ? 'inverseError' : 'onSurfaceInverse'}>
-          {formatMoney(Math.abs(remainingCents))}
-        </KeyAmount>
-      </View>
+      <KeyTotal
+        label={isOver ? t('budget.over') : t('budget.left')}
+        amountCents={Math.abs(remainingCents)}
+        color={isOver ? 'inverseError' : 'onSurfaceInverse'}
+      />
       {incomeCents + plannedCents > 0 && (
         <SegmentBar
           label={t('budget.bar', { planned, received })}
@@ -34,19 +29,10 @@ export function BudgetCard({ budget }) {
           ]}
         />
       )}
-      <View style={styles.figures}>
+      <SpreadRow>
         <KeyFigure label={t('budget.received')} value={received} />
         <KeyFigure label={t('budget.planned')} value={planned} align="right" />
-      </View>
+      </SpreadRow>
     </KeyCard>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
-});

@@ -10,7 +10,7 @@ import { useStore } from '../../hooks/useStore';
 import { useProAccess } from '../subscription/useProAccess';
 
 // Reads the transaction's own state, so a second tap finds nothing left to copy.
-function stageCopies(transaction, month) {
+function saveCopiedCategories(transaction, month) {
   for (const fields of selectCopyableCategories(transaction.state, month)) {
     transaction.saveRecord('budgetCategories', fields);
   }
@@ -27,7 +27,7 @@ export function CopyCategoriesButton({ month }) {
   function copyCategories() {
     if (requirePro()) {
       saveChange(
-        () => runTransaction((transaction) => stageCopies(transaction, month)),
+        () => runTransaction((transaction) => saveCopiedCategories(transaction, month)),
         t('budget.categories.copied', { count }),
       );
     }

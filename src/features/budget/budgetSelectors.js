@@ -5,9 +5,7 @@ import {
   summarizeIncome,
 } from '../../domain/planning/budget';
 import { selectPaidRows } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
-
-const selectMonth = (_state, month) => month;
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** The categories of every month, the largest amount first. */
 export const selectBudgetCategories = createSelector(
@@ -21,15 +19,15 @@ export const selectBudgetCategories = createSelector(
 
 /** `(state, month)`: see `summarizeBudget`. */
 export const selectBudget = createSelector(
-  [selectPaidRows, selectBudgetCategories, selectMonth],
+  [selectPaidRows, selectBudgetCategories, selectArgument],
   summarizeBudget,
 );
 
 /** `(state, month)`: see `copyPreviousCategories`. */
 export const selectCopyableCategories = createSelector(
-  [selectBudgetCategories, selectMonth],
+  [selectBudgetCategories, selectArgument],
   copyPreviousCategories,
 );
 
 /** `(state, lastMonth)`: see `summarizeIncome`. */
-export const selectIncome = createSelector([selectPaidRows, selectMonth], summarizeIncome);
+export const selectIncome = createSelector([selectPaidRows, selectArgument], summarizeIncome);

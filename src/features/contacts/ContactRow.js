@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ContactAvatar } from './ContactAvatar';
 import { useContactMethods } from './useContactMethods';
 import { IconCircle } from '../../components/IconCircle';
+import { useScaledWidth } from '../../components/layout/useScaledWidth';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
@@ -15,9 +16,8 @@ const METHOD_ICON_DIAMETER = 36;
 
 /** Opens the contact, with separate buttons to call, text and email. */
 export function ContactRow({ contact, subtitle }) {
-  const { width, fontScale } = useWindowDimensions();
   const { methods, fallbackSheet } = useContactMethods(contact);
-  const scaledWidth = width / fontScale;
+  const scaledWidth = useScaledWidth();
   const visibleMethods = scaledWidth >= MIN_WIDTH_FOR_ALL_METHODS ? methods : methods.slice(0, 1);
   const buttons = (
     <View style={styles.buttons}>

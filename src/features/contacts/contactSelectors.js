@@ -1,8 +1,8 @@
 import { compareStrings } from '../../domain/collections';
 import { buildDuplicateIndex } from '../../domain/contacts/duplicates';
 import { buildSearchText, createSearchMatcher, normalizeText } from '../../domain/text';
-import { createSelector } from '../../store/selectors/createSelector';
-import { selectPastProductions } from '../shoots/editor/editorSelectors';
+import { selectPastProductions } from '../../store/selectors';
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 const PHONE_QUERY_PATTERN = /^[\s(+]*\d[\d\s().-]*$/;
 const NATIONAL_NUMBER_LENGTH = 10;
@@ -59,8 +59,9 @@ export function selectMatchingContacts(state, query) {
   return query === '' ? selectSortedContacts(state) : selectSearchResults(state, query);
 }
 
+/** `(state, productionId)`: the linked contacts, by name. */
 export const selectProductionContacts = createSelector(
-  [selectSortedContacts, (state, productionId) => productionId],
+  [selectSortedContacts, selectArgument],
   (contacts, productionId) =>
     contacts.filter((contact) => contact.productionIds.includes(productionId)),
 );
@@ -71,15 +72,16 @@ export function selectPayrollContact(state, productionId) {
   return contacts.find(({ category, email }) => category === 'payroll' && email) ?? null;
 }
 
-/** Returns the entries of `selectPastProductions` whose id is in `productionIds`. */
+/** `(state, productionIds)`: the entries of `selectPastProductions` with those ids. */
 export const selectLinkedProductions = createSelector(
-  [selectPastProductions, (state, productionIds) => productionIds],
+  [selectPastProductions, selectArgument],
   (entries, productionIds) =>
     entries.filter(({ production }) => productionIds.includes(production.id)),
 );
 
+/** `(state, query)`: the productions whose title matches, the latest first. */
 export const selectMatchingProductions = createSelector(
-  [selectPastProductions, (state, query) => query],
+  [selectPastProductions, selectArgument],
   (entries, query) => {
     const matchesQuery = createSearchMatcher(query);
     return entries
@@ -89,6 +91,6 @@ export const selectMatchingProductions = createSelector(
 );
 
 export const selectDuplicateIndex = createSelector(
-  [selectSortedContacts, (state, regionCode) => regionCode],
+  [selectSortedContacts, selectArgument],
   buildDuplicateIndex,
 );

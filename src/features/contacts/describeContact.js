@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 
 export function describeCategory(category) {
   return i18n.t(`contacts.categories.${category}`);
@@ -6,5 +7,5 @@ export function describeCategory(category) {
 
 /** "Casting · Whitfield Casting", or the category alone. */
 export function describeContact({ category, company }) {
-  return [describeCategory(category), company].filter(Boolean).join(i18n.t('contacts.separator'));
+  return joinDetails([describeCategory(category), company]);
 }

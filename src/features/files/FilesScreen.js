@@ -13,16 +13,12 @@ import { CardList } from '../../components/layout/CardList';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { NoMatchesState } from '../../components/NoMatchesState';
-import { ATTACHMENT_KINDS, isPdf } from '../../domain/files';
+import { ATTACHMENT_KINDS, matchesKind } from '../../domain/files';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { translateOptions } from '../../i18n/translateOptions';
 
 const FILTERS = ['all', ...ATTACHMENT_KINDS];
-
-// A call sheet that is a PDF is also expected under "PDFs".
-function matchesFilter(attachment, filter) {
-  return filter === 'all' || attachment.kind === filter || (filter === 'pdf' && isPdf(attachment));
-}
 
 export function FilesScreen() {
   const { t } = useTranslation();
@@ -32,7 +28,7 @@ export function FilesScreen() {
   const [isAttaching, setIsAttaching] = useState(false);
   const hasFiles = useStore((state) => selectAttachments(state).length > 0);
   const matches = useStore((state) => selectMatchingAttachments(state, query));
-  const items = matches.filter((attachment) => matchesFilter(attachment, filter));
+  const items = matches.filter((attachment) => filter === 'all' || matchesKind(attachment, filter));
   const openSheet = () => setIsAttaching(true);
 
   function resetFilters() {
@@ -49,7 +45,7 @@ export function FilesScreen() {
       <ChipScroller>
         <ChipGroup
           label={t('files.list.filterLabel')}
-          options={FILTERS.map((value) => ({ value, label: t(`files.list.filters.${value}`) }))}
+          options={translateOptions('files.list.filters', FILTERS)}
           value={filter}
           onChange={setFilter}
         />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../components/form/ChipField';
 import { ATTACHMENT_KINDS } from '../../domain/files';
+import { translateOptions } from '../../i18n/translateOptions';
 
 /** Offers 'pdf' for a document and 'photo' otherwise, beside the kinds that fit any file. */
 export function KindField({ control, isDocument }) {
@@ -12,7 +13,7 @@ export function KindField({ control, isDocument }) {
       control={control}
       name="kind"
       label={t('files.detail.kind')}
-      options={kinds.map((value) => ({ value, label: t(`files.kinds.${value}`) }))}
+      options={translateOptions('files.kinds', kinds)}
     />
   );
 }

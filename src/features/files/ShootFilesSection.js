@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachSheet } from './AttachSheet';
 import { FileRow } from './FileRow';
 import { selectSortedShootAttachments } from './fileSelectors';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
-import { TextButton } from '../../components/TextButton';
+import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
 
 export function ShootFilesSection({ shootId }) {
@@ -19,30 +15,21 @@ export function ShootFilesSection({ shootId }) {
   const hasCallSheet = attachments.some(({ kind }) => kind === 'call_sheet');
 
   return (
-    <Section
-      title={t('files.shoot.title')}
-      action={
-        <TextButton
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('files.shoot.add')}
-          onPress={openSheet}
-        />
-      }
-    >
-      <RowGroup>
-        {attachments.length === 0 && (
-          <ListRow
-            leading={<IconCircle icon="document-attach-outline" />}
-            title={t('files.shoot.emptyTitle')}
-            subtitle={t('files.shoot.emptyMessage')}
-            onPress={openSheet}
-          />
-        )}
+    <>
+      <RowSection
+        title={t('files.shoot.title')}
+        buttonProps={{ 'aria-label': t('files.shoot.add') }}
+        emptyRow={{
+          icon: 'document-attach-outline',
+          title: t('files.shoot.emptyTitle'),
+          subtitle: t('files.shoot.emptyMessage'),
+        }}
+        onAdd={openSheet}
+      >
         {attachments.map((attachment) => (
           <FileRow key={attachment.id} attachment={attachment} />
         ))}
-      </RowGroup>
+      </RowSection>
       {isAttaching && (
         <AttachSheet
           shootId={shootId}
@@ -50,6 +37,6 @@ export function ShootFilesSection({ shootId }) {
           onClose={() => setIsAttaching(false)}
         />
       )}
-    </Section>
+    </>
   );
 }

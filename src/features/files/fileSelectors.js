@@ -1,7 +1,7 @@
 import { compareStrings } from '../../domain/collections';
 import { buildSearchText, createSearchMatcher } from '../../domain/text';
 import { selectShootAttachments } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 function sortNewestFirst(attachments) {
   return [...attachments].sort((first, second) =>
@@ -31,7 +31,7 @@ export const selectMatchingAttachments = createSelector(
   [
     selectAttachments,
     (state, query) => (query === '' ? null : selectSearchTexts(state)),
-    (state, query) => query,
+    selectArgument,
   ],
   (attachments, searchTexts, query) => {
     const matchesQuery = createSearchMatcher(query);

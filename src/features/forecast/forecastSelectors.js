@@ -5,22 +5,19 @@ import {
   sumEarnedCents,
 } from '../../domain/planning/goals';
 import { selectPayrollDelays, selectShootRows } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
-
-const selectToday = (_state, today) => today;
-const selectMonth = (_state, month) => month;
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** `(state, today)`: see `buildForecast`. */
 export const selectForecast = createSelector(
-  [selectShootRows, selectToday, selectPayrollDelays],
+  [selectShootRows, selectArgument, selectPayrollDelays],
   buildForecast,
 );
 
-const selectEarnedCents = createSelector([selectShootRows, selectMonth], sumEarnedCents);
+const selectEarnedCents = createSelector([selectShootRows, selectArgument], sumEarnedCents);
 
 /** `(state, month)`. `progress` is null without a goal. */
 export const selectGoalSummary = createSelector(
-  [(state) => state.goals, selectEarnedCents, selectMonth],
+  [(state) => state.goals, selectEarnedCents, selectArgument],
   (goals, earnedCents, month) => {
     const targetCents = goals[month]?.targetCents ?? 0;
     return {

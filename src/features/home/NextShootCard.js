@@ -1,38 +1,37 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { KeyAmount } from '../../components/KeyAmount';
 import { KeyCard } from '../../components/KeyCard';
+import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
 import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
 import { countDaysBetween } from '../../domain/dates';
-import { spacing } from '../../theme';
+import { describeRoleAndLocation } from '../shoots/describeShoot';
 
 export function NextShootCard({ row: { shoot, production }, today }) {
   const { t } = useTranslation();
   const dayCount = countDaysBetween(today, shoot.date);
-  const role = t(`common.roles.${shoot.roleType}`);
-  const location = shoot.locationLabel;
   return (
     <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)}>
       <KeyCard>
-        <View style={styles.header}>
+        <SpreadRow>
           <Badge tone="inverseAccent" icon="calendar" label={t('home.nextShoot.badge')} />
           <AppText variant="caption" color="onSurfaceInverseVariant">
             {dayCount === 1
               ? t('home.nextShoot.tomorrow')
               : t('home.nextShoot.inDays', { count: dayCount })}
           </AppText>
-        </View>
+        </SpreadRow>
         <View>
           <AppText variant="sectionTitle" color="onSurfaceInverse">
             {production.title}
           </AppText>
           <AppText variant="caption" color="onSurfaceInverseVariant">
-            {location ? t('home.nextShoot.roleAndLocation', { role, location }) : role}
+            {describeRoleAndLocation(shoot)}
           </AppText>
         </View>
         <View>
@@ -45,13 +44,3 @@ export function NextShootCard({ row: { shoot, production }, today }) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

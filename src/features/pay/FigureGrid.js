@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_WIDTH, useScaledWidth } from './useScaledWidth';
 import { AppText } from '../../components/AppText';
+import { useIsCompact } from '../../components/layout/useIsCompact';
+import { useScaledWidth } from '../../components/layout/useScaledWidth';
 import { clampNumber, PERCENT } from '../../domain/arithmetic';
 import { spacing } from '../../theme';
 
@@ -21,7 +22,7 @@ export function FigureGrid({ figures, isAccessible = true }) {
     figures.length / clampNumber(availableColumnCount, 1, MAX_COLUMN_COUNT),
   );
   const width = `${Math.floor(PERCENT / Math.ceil(figures.length / rowCount))}%`;
-  const valueVariant = scaledWidth < COMPACT_WIDTH ? 'captionStrong' : 'amount';
+  const valueVariant = useIsCompact() ? 'captionStrong' : 'amount';
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, icon }, index) => (

@@ -7,7 +7,7 @@ import { i18n } from '../../i18n';
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2100;
 
-export const dateSchema = z
+const dateSchema = z
   .string()
   .refine(
     (date) => getYear(date) >= MIN_YEAR && getYear(date) <= MAX_YEAR,

@@ -3,7 +3,7 @@ import { isOwed, summarizeOwedPay } from '../../domain/payments/owedPay';
 import { countDaysLate } from '../../domain/payments/paycheckStatus';
 import { findOpenShortfall } from '../../domain/payments/shortfall';
 import { selectPaidRows, selectShootRows } from '../../store/selectors';
-import { createSelector, hasSameItems } from '../../store/selectors/createSelector';
+import { createSelector, hasSameItems, selectArgument } from '../../store/selectors/createSelector';
 
 /** The result keeps its identity until a matching row changes, so other edits render nothing. */
 function createRowFilterSelector(selectRows, isMatch) {
@@ -12,15 +12,13 @@ function createRowFilterSelector(selectRows, isMatch) {
   });
 }
 
-const selectToday = (_state, today) => today;
-
 export const selectOwedRows = createRowFilterSelector(selectShootRows, isOwed);
 
 /** `(state, today)`: see `summarizeOwedPay`. */
-export const selectOwedSummary = createSelector([selectOwedRows, selectToday], summarizeOwedPay);
+export const selectOwedSummary = createSelector([selectOwedRows, selectArgument], summarizeOwedPay);
 
 /** `(state, today)`: the longest overdue first. */
-export const selectOverdueRows = createSelector([selectOwedRows, selectToday], (rows, today) => {
+export const selectOverdueRows = createSelector([selectOwedRows, selectArgument], (rows, today) => {
   const getDaysLate = ({ paycheck }) => countDaysLate(paycheck, today);
   return rows
     .filter((row) => getDaysLate(row) > 0)
@@ -28,7 +26,7 @@ export const selectOverdueRows = createSelector([selectOwedRows, selectToday], (
 });
 
 /** `(state, today)`: the earliest expected date first. */
-export const selectExpectedRows = createSelector([selectOwedRows, selectToday], (rows, today) =>
+export const selectExpectedRows = createSelector([selectOwedRows, selectArgument], (rows, today) =>
   rows
     .filter(({ paycheck }) => countDaysLate(paycheck, today) === 0)
     .sort((first, second) =>

@@ -3,16 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBackupSummary } from './backup/useBackupSummary';
-import { buildDataExport } from './buildDataExport';
+import { JsonExportRow } from './JsonExportRow';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/overlay/ToastProvider';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
 import { ExportSheet } from '../payments/export/ExportSheet';
 import { useProAccess } from '../subscription/useProAccess';
 
@@ -46,33 +42,5 @@ export function DataSection() {
       </RowGroup>
       {isCsvSheetOpen && <ExportSheet onClose={() => setIsCsvSheetOpen(false)} />}
     </Section>
-  );
-}
-
-function JsonExportRow() {
-  const { t } = useTranslation();
-  const { appVersion, sharing } = useServices();
-  const showToast = useToast();
-  const today = useToday();
-  const account = useSession((session) => session.account);
-  const store = useSession((session) => session.userScope.store);
-  const [isSharing, setIsSharing] = useState(false);
-
-  function shareData() {
-    setIsSharing(true);
-    sharing
-      .shareFile(buildDataExport(store.getState(), { account, appVersion, today }))
-      .catch(() => showToast(t('profile.data.exportFailed'), 'error'))
-      .finally(() => setIsSharing(false));
-  }
-
-  return (
-    <ListRow
-      leading={<IconCircle icon="download-outline" />}
-      title={t('profile.data.json')}
-      subtitle={t('profile.data.jsonCaption')}
-      isDisabled={isSharing}
-      onPress={shareData}
-    />
   );
 }

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
-import { pickChangedValues } from '../../components/form/pickChangedValues';
 import { TextField } from '../../components/form/TextField';
+import { pickChangedFields } from '../../domain/collections';
 import { normalizeReelUrl } from '../../domain/reelUrl';
 import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
@@ -26,17 +27,17 @@ const profileSchema = z.object({
 export function EditProfileSheet({ profile, onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
+  const [initialProfile] = useState(profile);
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: profile.displayName, reelUrl: profile.reelUrl ?? '' },
   });
-  const { dirtyFields } = useFormState({ control: form.control });
 
   return (
     <FormSheet
       title={t('profile.details.edit')}
       form={form}
-      onSave={(values) => updateProfile(pickChangedValues(values, dirtyFields))}
+      onSave={(values) => updateProfile(pickChangedFields(values, initialProfile))}
       onClose={onClose}
     >
       <TextField

@@ -5,16 +5,13 @@ import { DataSection } from './DataSection';
 import { DefaultRatesSection } from './DefaultRatesSection';
 import { PaySection } from './PaySection';
 import { PermissionsSection } from './PermissionsSection';
+import { PhotoFailureBanner } from './PhotoFailureBanner';
 import { ProfileCard } from './ProfileCard';
 import { ThemeCard } from './ThemeCard';
-import { Banner } from '../../components/Banner';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { selectProfilePhotoId } from '../../store/selectors';
 import { AccountSection } from '../auth/AccountSection';
-import { useUpload } from '../files/useUpload';
 import { MembershipSection } from '../subscription/MembershipSection';
 
 export function ProfileScreen() {
@@ -33,22 +30,5 @@ export function ProfileScreen() {
       <AccountSection />
       <AboutFooter />
     </ScrollScreen>
-  );
-}
-
-function PhotoFailureBanner() {
-  const { t } = useTranslation();
-  const { failureReason, retryUpload } = useUpload(useStore(selectProfilePhotoId));
-  if (!failureReason) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="error"
-      icon="alert-circle"
-      title={t('profile.photo.failed')}
-      message={failureReason}
-      actions={[{ label: t('common.retry'), onPress: retryUpload }]}
-    />
   );
 }

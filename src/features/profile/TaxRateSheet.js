@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zProfile } from '../../api/schemas';
+import { createDecimalSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { parseDecimal } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
 
 const taxRateSchema = z.object({
-  taxRatePct: z
-    .string()
-    .transform((text) => parseDecimal(text))
-    .refine(
-      (taxRatePct) => zProfile.shape.taxRatePct.safeParse(taxRatePct).success,
-      i18n.t('profile.tax.invalid'),
-    ),
+  taxRatePct: createDecimalSchema(zProfile.shape.taxRatePct, i18n.t('profile.tax.invalid')),
 });
 
 export function TaxRateSheet({ taxRatePct, onClose }) {

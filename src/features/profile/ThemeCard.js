@@ -7,6 +7,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { useSave } from '../../components/overlay/useSave';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
+import { translateOptions } from '../../i18n/translateOptions';
 import { selectTheme } from '../../store/selectors';
 import { spacing } from '../../theme';
 
@@ -22,7 +23,7 @@ export function ThemeCard() {
       <AppText variant="bodyStrong">{t('profile.theme.title')}</AppText>
       <ChipGroup
         label={t('profile.theme.title')}
-        options={THEMES.map((value) => ({ value, label: t(`profile.theme.options.${value}`) }))}
+        options={translateOptions('profile.theme.options', THEMES)}
         value={savedTheme}
         onChange={(theme) => saveChange(() => updateProfile({ theme }))}
       />

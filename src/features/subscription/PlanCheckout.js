@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlanOption } from './PlanOption';
 import { PlansPlaceholder } from './PlansPlaceholder';
-import { usePlanCatalog } from './usePlanCatalog';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { rankPlans } from '../../domain/account/plans';
+import { useClient } from '../../hooks/useClient';
+import { useRequest } from '../../hooks/useRequest';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 
 const NOTICE_STYLES = {
@@ -24,13 +26,21 @@ const NOTICE_STYLES = {
 export function PlanCheckout({ checkout, renewingPlanId }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { status, catalog, reloadCatalog } = usePlanCatalog();
+  const { billing } = useClient();
+  const isOnline = useSession((session) => session.isOnline);
+  const request = useRequest(() => billing.getPlans(), { isEnabled: isOnline });
   const [selectedPlanId, setSelectedPlanId] = useState(null);
 
-  if (status !== 'ready') {
-    return <PlansPlaceholder status={status} onRetry={reloadCatalog} />;
+  if (request.status !== 'ready') {
+    return (
+      <PlansPlaceholder
+        status={isOnline ? request.status : 'offline'}
+        onRetry={request.retryRequest}
+      />
+    );
   }
 
+  const catalog = request.response;
   const plans = rankPlans(catalog.plans);
   const offeredPlans = plans.filter((plan) => plan.id !== renewingPlanId);
   const selectedPlan = offeredPlans.find((plan) => plan.id === selectedPlanId) ?? offeredPlans[0];

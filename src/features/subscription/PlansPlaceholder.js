@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PLAN_OPTION_HEIGHT } from './PlanOption';
 import { zPlanId } from '../../api/schemas';
 import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
-import { spacing } from '../../theme';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 
 /** @param {{ status: 'loading' | 'offline' | 'failed' }} props */
 export function PlansPlaceholder({ status, onRetry }) {
@@ -30,19 +29,10 @@ export function PlansPlaceholder({ status, onRetry }) {
     );
   }
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('subscription.catalog.loading')}
-      style={styles.skeletons}
-    >
+    <SkeletonGroup label={t('subscription.catalog.loading')}>
       {zPlanId.options.map((planId) => (
         <Skeleton key={planId} height={PLAN_OPTION_HEIGHT} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  skeletons: { gap: spacing.sm },
-});

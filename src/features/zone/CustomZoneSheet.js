@@ -6,12 +6,10 @@ import { z } from 'zod';
 import { CoordinatesField } from './CoordinatesField';
 import { createCoordinatesSchema } from './coordinatesSchema';
 import { zCustomStudioZone } from '../../api/schemas';
-import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
+import { createDecimalSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { useConfirm } from '../../components/overlay/ConfirmProvider';
-import { useSave } from '../../components/overlay/useSave';
-import { parseDecimal } from '../../domain/money';
 import { formatCoordinates } from '../../domain/zone/coordinates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
@@ -23,20 +21,15 @@ const DEFAULT_RADIUS_MILES = 30;
 const radiusSchema = zCustomStudioZone.shape.radiusMiles;
 const customZoneSchema = z.object({
   center: createCoordinatesSchema({ requiredMessage: i18n.t('zone.custom.centerRequired') }),
-  radiusMiles: z
-    .string()
-    .transform((text) => parseDecimal(text))
-    .refine(
-      (radiusMiles) => radiusSchema.safeParse(radiusMiles).success,
-      i18n.t('zone.custom.invalidRadius', { maxMiles: radiusSchema.maxValue }),
-    ),
+  radiusMiles: createDecimalSchema(
+    radiusSchema,
+    i18n.t('zone.custom.invalidRadius', { maxMiles: radiusSchema.maxValue }),
+  ),
 });
 
 export function CustomZoneSheet({ onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
-  const saveChange = useSave();
-  const confirmAction = useConfirm();
   const savedZone = useStore((state) => selectProfile(state).customStudioZone);
   const form = useForm({
     resolver: zodResolver(customZoneSchema),
@@ -50,16 +43,16 @@ export function CustomZoneSheet({ onClose }) {
     return updateProfile({ customStudioZone: { ...center, radiusMiles } });
   }
 
-  async function removeZone() {
-    const isConfirmed = await confirmAction({
-      title: t('zone.custom.removeTitle'),
-      message: t('zone.custom.removeMessage'),
-      confirmLabel: t('zone.custom.removeConfirm'),
-    });
-    if (isConfirmed && (await saveChange(() => updateProfile({ customStudioZone: null })))) {
-      onClose();
-    }
-  }
+  const deleteButton = savedZone && (
+    <DeleteButton
+      label={t('zone.custom.remove')}
+      title={t('zone.custom.removeTitle')}
+      message={t('zone.custom.removeMessage')}
+      confirmLabel={t('zone.custom.removeConfirm')}
+      onDelete={() => updateProfile({ customStudioZone: null })}
+      onDeleted={onClose}
+    />
+  );
 
   return (
     <FormSheet
@@ -67,11 +60,7 @@ export function CustomZoneSheet({ onClose }) {
       subtitle={t('zone.custom.subtitle')}
       form={form}
       saveLabel={t('zone.custom.save')}
-      secondaryAction={
-        savedZone && (
-          <Button variant="danger" label={t('zone.custom.remove')} onPress={removeZone} />
-        )
-      }
+      secondaryAction={deleteButton}
       onSave={saveZone}
       onClose={onClose}
     >
@@ -86,7 +75,7 @@ export function CustomZoneSheet({ onClose }) {
         name="radiusMiles"
         label={t('zone.custom.radius')}
         hint={t('zone.custom.radiusHint')}
-        keyboardType="decimal-pad"
+        inputMode="decimal"
       />
     </FormSheet>
   );

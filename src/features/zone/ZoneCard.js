@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { fitCamera } from './mapView/camera';
 import { COMPACT_MARKER_SIZE } from './mapView/PinMarker';
-import { useLayoutSize } from './mapView/useLayoutSize';
 import { ZoneMap } from './mapView/ZoneMap';
 import { useZoneScene } from './useZoneScene';
 import { selectShootWithDistance } from './zoneSelectors';
-import { formatMilesOutside, getZoneStatus } from './zoneStatus';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
+import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 import { useProAccess } from '../subscription/useProAccess';

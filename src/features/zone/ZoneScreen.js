@@ -4,18 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CustomZoneSheet } from './CustomZoneSheet';
 import { InteractiveZoneMap } from './mapView/InteractiveZoneMap';
-import { useLayoutSize } from './mapView/useLayoutSize';
 import { PinActions } from './PinActions';
 import { usePinEditor } from './usePinEditor';
 import { useZoneScene } from './useZoneScene';
 import { ZonePanel } from './ZonePanel';
-import { getZoneStatus } from './zoneStatus';
 import { ZoneSummary } from './ZoneSummary';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useLayoutSize } from '../../components/layout/useLayoutSize';
+import { getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { selectShootRow } from '../../store/selectors';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -31,10 +31,10 @@ function ShootZone({ row }) {
   const { t } = useTranslation();
   const { hasPro } = useProAccess({ promptsOnOpen: true });
   const { size, handleLayout } = useLayoutSize();
-  const [chosenZoneId, setChosenZoneId] = useState(null);
+  const [selectedZoneId, setSelectedZoneId] = useState(null);
   const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
   const editor = usePinEditor(row.shoot.id);
-  const { zones, zone, scene } = useZoneScene(editor.shoot, chosenZoneId);
+  const { zones, zone, scene } = useZoneScene(editor.shoot, selectedZoneId);
   const status = getZoneStatus(editor.shoot);
   const getZoneName = ({ id }) => t([`zone.names.${id}`, 'zone.title']);
   const openZoneSheet = () => setIsZoneSheetOpen(true);
@@ -73,7 +73,7 @@ function ShootZone({ row }) {
             label={t('zone.title')}
             options={zones.map((option) => ({ value: option.id, label: getZoneName(option) }))}
             value={zone.id}
-            onChange={setChosenZoneId}
+            onChange={setSelectedZoneId}
           />
         )}
         {status === 'no_zone' && !editor.isEditing && (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMilesOutside, getZoneStatus } from './zoneStatus';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { calculateMileageLine } from '../../domain/pay/allowances';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
+import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { spacing } from '../../theme';
 import { describePayLine } from '../pay/describePayLine';
 

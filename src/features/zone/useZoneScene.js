@@ -5,14 +5,14 @@ import { useStore } from '../../hooks/useStore';
 
 /**
  * Returns every zone, the shoot's `zone` (null when none is in range) and the `scene` of its map.
- * @param {?string} [chosenZoneId] The zone to show while the shoot has no coordinates.
+ * @param {?string} [selectedZoneId] The zone to show while the shoot has no coordinates.
  */
-export function useZoneScene({ lat, lng, contractType }, chosenZoneId) {
+export function useZoneScene({ lat, lng, contractType }, selectedZoneId) {
   const zones = useStore((state) => selectStudioZones(state, contractType));
   const defaultZone = useStore((state) => selectDefaultZone(state, contractType));
   const coordinates = lat === null ? null : { lat, lng };
   const zone = coordinates
     ? findNearestZone(coordinates, zones)
-    : (zones.find(({ id }) => id === chosenZoneId) ?? defaultZone);
+    : (zones.find(({ id }) => id === selectedZoneId) ?? defaultZone);
   return { zones, zone, scene: buildScene(zone, coordinates) };
 }

@@ -4,21 +4,17 @@ import {
   listStudioZones,
 } from '../../domain/zone/studioZone';
 import { selectProfile, selectRates, selectShootRows } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** `(state, contractType)`: the contract's zones and the actor's custom one. */
 export const selectStudioZones = createSelector(
-  [
-    selectRates,
-    (state, contractType) => contractType,
-    (state) => selectProfile(state).customStudioZone,
-  ],
+  [selectRates, selectArgument, (state) => selectProfile(state).customStudioZone],
   listStudioZones,
 );
 
 /** `(state, contractType)`: the zone to show for a shoot that has no coordinates yet. */
 export const selectDefaultZone = createSelector(
-  [selectStudioZones, (state, contractType) => contractType, selectShootRows],
+  [selectStudioZones, selectArgument, selectShootRows],
   (zones, contractType, rows) => {
     const contractZone =
       contractType === 'sag_aftra_new_york' && zones.find((zone) => zone.id === 'new_york');

@@ -10,6 +10,7 @@ export const common = {
   save: 'Save',
   openSettings: 'Open Settings',
   notSet: 'Not set',
+  separator: ' · ',
   labeledValue: '{{label}}, {{value}}',
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',

@@ -3,7 +3,6 @@ export const contacts = {
   add: 'Add contact',
   search: 'Search contacts',
   searchPlaceholder: 'Name, company or production',
-  separator: ' · ',
   categories: { casting: 'Casting', on_set: 'On set', payroll: 'Payroll' },
   fields: {
     name: 'Name',

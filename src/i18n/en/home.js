@@ -13,7 +13,6 @@ export const home = {
   },
   nextShoot: {
     badge: 'Next shoot',
-    roleAndLocation: '{{role}} · {{location}}',
     call: 'Call {{time}}',
     tomorrow: 'Tomorrow',
     inDays: 'In {{count}} days',

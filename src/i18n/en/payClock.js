@@ -1,7 +1,6 @@
 export const payClock = {
   label: 'Pay clock',
   callTime: 'Call {{time}}',
-  roleAndLocation: '{{role}} · {{location}}',
   untilCall: 'until call',
   checkedIn: 'Checked in {{time}}',
   earned: 'earned so far · {{duration}}',

@@ -1,5 +1,4 @@
 export const payments = {
-  separator: ' · ',
   status: {
     uncalculated: 'Calculate pay',
     expected: 'Expected',

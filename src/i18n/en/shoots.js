@@ -1,5 +1,4 @@
 export const shoots = {
-  separator: ' · ',
   status: {
     scheduled: 'Scheduled',
     shooting_today: 'Shooting Today',
@@ -157,7 +156,6 @@ export const shoots = {
     time_skipped_by_clock_change: 'The clocks skip this time that night. Choose another.',
   },
   detail: {
-    subtitle: '{{date}} · {{role}}',
     editLabel: 'Edit shoot',
     calculatePay: 'Calculate pay',
     viewPay: 'View pay',

@@ -11,3 +11,8 @@ export const createSelector = createSelectorCreator({ memoize: lruMemoize });
 export function hasSameItems(first, second) {
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
+
+/** The input selector for the second parameter of a `(state, argument)` selector. */
+export function selectArgument(_state, argument) {
+  return argument;
+}

@@ -1,8 +1,9 @@
 import { createSelector, hasSameItems } from './createSelector';
 import { selectShootRows } from './shootSelectors';
+import { groupBy } from '../../domain/collections';
 import { isPaid } from '../../domain/payments/paycheckStatus';
 import { calculatePayrollDelays, getPayrollDelay } from '../../domain/payments/payrollDelay';
-import { normalizeText } from '../../domain/text';
+import { buildSearchText, normalizeText } from '../../domain/text';
 
 const selectProductionsByTitle = createSelector(
   [(state) => state.productions],
@@ -30,3 +31,13 @@ export const selectPayrollDelays = createSelector([selectPaidRows], calculatePay
 export function selectDelayDays(state, production) {
   return getPayrollDelay(selectPayrollDelays(state), production.payrollCompany).delayDays;
 }
+
+/** Returns `{ production, shoots, searchText }` per production that has a shoot, latest first. */
+export const selectPastProductions = createSelector([selectShootRows], (rows) => {
+  const rowsByProduction = groupBy([...rows].reverse(), (row) => row.production);
+  return [...rowsByProduction].map(([production, productionRows]) => ({
+    production,
+    shoots: productionRows.map((row) => row.shoot),
+    searchText: buildSearchText([production.title]),
+  }));
+});

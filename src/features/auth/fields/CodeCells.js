@@ -18,7 +18,7 @@ export function CodeCells({ value, isFocused, hasError }) {
 
   return (
     <View aria-hidden style={styles.cells}>
-      {Array.from({ length: CODE_LENGTH }, (_, index) => (
+      {Array.from({ length: CODE_LENGTH }, (_cell, index) => (
         <View
           key={index}
           style={[

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,37 +7,26 @@ import { zContactCategory } from '../../../api/schemas';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
-import { pickChangedValues } from '../../../components/form/pickChangedValues';
 import { TextField } from '../../../components/form/TextField';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useEditorSave } from '../../../components/form/useEditorSave';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useSave } from '../../../components/overlay/useSave';
-import { describeCategory } from '../describeContact';
+import { translateOptions } from '../../../i18n/translateOptions';
 
 /**
  * The form of a new or saved contact.
- * @param {(fields: object, changedFields: object) => Promise<unknown>} props.onSave
+ * @param {(fields: object) => Promise<unknown>} props.onSave
  * @param {() => void} props.onSaved Leaves the screen.
  */
 export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved }) {
   const { t } = useTranslation();
-  const saveChange = useSave();
-  const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(contactFormSchema),
     defaultValues: getFormValues(initialContact),
   });
-  const { dirtyFields, isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty, isSubmitting } = useFormState({ control });
   const category = useWatch({ control, name: 'category' });
-  const leaveWithoutAsking = useDiscardGuard(isDirty);
-
-  async function saveFields(fields) {
-    if (await saveChange(() => onSave(fields, pickChangedValues(fields, dirtyFields)))) {
-      setIsSaved(true);
-      leaveWithoutAsking(onSaved);
-    }
-  }
+  const { isSaved, saveAndLeave } = useEditorSave({ hasChanges: isDirty, onSaved });
 
   function getSingleLineProps(name, nextName) {
     return {
@@ -61,7 +49,7 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
         <Button
           label={t('contacts.editor.save')}
           isDisabled={isSubmitting || isSaved}
-          onPress={handleSubmit(saveFields)}
+          onPress={handleSubmit((fields) => saveAndLeave(() => onSave(fields)))}
         />
       }
     >
@@ -78,10 +66,7 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
           name="category"
           label={t('contacts.fields.category')}
           hint={category === 'payroll' ? t('contacts.editor.payrollHint') : undefined}
-          options={zContactCategory.options.map((value) => ({
-            value,
-            label: describeCategory(value),
-          }))}
+          options={translateOptions('contacts.categories', zContactCategory.options)}
         />
       </Card>
       <Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactEditor } from './ContactEditor';
 import { goBack } from '../../../components/layout/goBack';
+import { pickChangedFields } from '../../../domain/collections';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
@@ -22,7 +23,9 @@ export function EditContactScreen({ contactId }) {
     <ContactEditor
       title={t('contacts.editor.editTitle')}
       initialContact={initialContact}
-      onSave={(fields, changedFields) => saveRecord('contacts', { ...contact, ...changedFields })}
+      onSave={(fields) =>
+        saveRecord('contacts', { ...contact, ...pickChangedFields(fields, initialContact) })
+      }
       onSaved={goBack}
     />
   );

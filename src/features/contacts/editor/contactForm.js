@@ -1,12 +1,8 @@
 import { z } from 'zod';
 
 import { zContactCategory } from '../../../api/schemas';
-import {
-  createNullableTextSchema,
-  createTextSchema,
-  MAX_NOTE_LENGTH,
-} from '../../../components/form/fieldSchemas';
-import { removeInvisibleCharacters } from '../../../domain/text';
+import { createNullableTextSchema, createTextSchema } from '../../../components/form/fieldSchemas';
+import { MAX_NOTE_LENGTH, removeInvisibleCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
 // One number and an optional extension: any further digit ("after 6") would be dialed too.

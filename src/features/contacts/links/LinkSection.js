@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle } from '../../../components/IconCircle';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
-import { TextButton } from '../../../components/TextButton';
+import { RowSection } from '../../../components/RowSection';
 
 /**
  * Lists a production's contacts or a contact's productions.
@@ -12,31 +8,20 @@ import { TextButton } from '../../../components/TextButton';
  */
 export function LinkSection({ collection, emptyIcon, banner, rows, onEdit }) {
   const { t } = useTranslation();
-  const isEmpty = rows.length === 0;
+  const changeProps = rows.length > 0 && { icon: undefined, label: t('contacts.links.change') };
   return (
-    <Section
+    <RowSection
       title={t(`contacts.links.${collection}.title`)}
-      action={
-        <TextButton
-          icon={isEmpty ? 'add' : undefined}
-          label={isEmpty ? t('common.add') : t('contacts.links.change')}
-          aria-label={t(`contacts.links.${collection}.change`)}
-          onPress={onEdit}
-        />
-      }
+      buttonProps={{ 'aria-label': t(`contacts.links.${collection}.change`), ...changeProps }}
+      banner={banner}
+      emptyRow={{
+        icon: emptyIcon,
+        title: t(`contacts.links.${collection}.emptyTitle`),
+        subtitle: t(`contacts.links.${collection}.emptyMessage`),
+      }}
+      onAdd={onEdit}
     >
-      {banner}
-      <RowGroup>
-        {isEmpty && (
-          <ListRow
-            leading={<IconCircle icon={emptyIcon} />}
-            title={t(`contacts.links.${collection}.emptyTitle`)}
-            subtitle={t(`contacts.links.${collection}.emptyMessage`)}
-            onPress={onEdit}
-          />
-        )}
-        {rows}
-      </RowGroup>
-    </Section>
+      {rows}
+    </RowSection>
   );
 }

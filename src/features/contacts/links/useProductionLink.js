@@ -6,7 +6,7 @@ import { useActions } from '../../../hooks/useActions';
 
 const MAX_PRODUCTION_COUNT = 500;
 
-function stageLink(transaction, { contactId, productionId, isLinked }) {
+function saveProductionLink(transaction, { contactId, productionId, isLinked }) {
   const { productionIds } = transaction.requireRecord('contacts', contactId);
   const otherIds = productionIds.filter((id) => id !== productionId);
   transaction.updateRecord('contacts', contactId, {
@@ -27,6 +27,6 @@ export function useProductionLink() {
       return;
     }
     const link = { contactId: contact.id, productionId, isLinked };
-    saveChange(() => runTransaction((transaction) => stageLink(transaction, link)));
+    saveChange(() => runTransaction((transaction) => saveProductionLink(transaction, link)));
   };
 }

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zAttachmentKind } from '../../../api/schemas';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
-import { pickChangedValues } from '../../../components/form/pickChangedValues';
 import { TextField } from '../../../components/form/TextField';
+import { pickChangedFields } from '../../../domain/collections';
 import { isPdf } from '../../../domain/files';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
@@ -22,14 +23,14 @@ export function EditFileSheet({ attachment, onClose }) {
   const { id, name, kind } = attachment;
   const { t } = useTranslation();
   const { updateRecord } = useActions();
-  const form = useForm({ resolver: zodResolver(fileSchema), defaultValues: { name, kind } });
-  const { dirtyFields } = useFormState({ control: form.control });
+  const [initialValues] = useState({ name, kind });
+  const form = useForm({ resolver: zodResolver(fileSchema), defaultValues: initialValues });
 
   return (
     <FormSheet
       title={t('files.detail.editTitle')}
       form={form}
-      onSave={(values) => updateRecord('attachments', id, pickChangedValues(values, dirtyFields))}
+      onSave={(values) => updateRecord('attachments', id, pickChangedFields(values, initialValues))}
       onClose={onClose}
     >
       <TextField

@@ -7,6 +7,8 @@ import { FilePreview } from './FilePreview';
 import { ShootLink } from './ShootLink';
 import { UploadCard } from './UploadCard';
 import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
+import { goBack } from '../../../components/layout/goBack';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useToast } from '../../../components/overlay/ToastProvider';
@@ -19,7 +21,7 @@ import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { useLocalFile } from '../useLocalFile';
 
-export function FileDetail({ attachment, children }) {
+export function FileDetail({ attachment, onDelete }) {
   const { t } = useTranslation();
   const { getTimeZone } = useServices();
   const { openFile, syncNow } = useSync();
@@ -71,7 +73,13 @@ export function FileDetail({ attachment, children }) {
       <FilePreview attachment={attachment} localFile={localFile} onOpen={openAction.onPress} />
       <UploadCard attachment={attachment} />
       <ShootLink attachment={attachment} />
-      {children}
+      <DeleteButton
+        label={t('files.detail.delete')}
+        title={t('files.detail.deleteTitle')}
+        message={t('files.detail.deleteMessage', { name: attachment.name })}
+        onDelete={onDelete}
+        onDeleted={goBack}
+      />
       {isEditing && <EditFileSheet attachment={attachment} onClose={() => setIsEditing(false)} />}
     </ScrollScreen>
   );

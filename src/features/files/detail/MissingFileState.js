@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 
 export const PREVIEW_HEIGHT = 280;
 
@@ -20,9 +21,9 @@ export function MissingFileState({ localFile: { status, retryDownload } }) {
   }
   if (status === 'downloading') {
     return (
-      <View accessible role="progressbar" aria-label={t('files.download.downloading')}>
+      <SkeletonGroup label={t('files.download.downloading')}>
         <Skeleton height={PREVIEW_HEIGHT} />
-      </View>
+      </SkeletonGroup>
     );
   }
   return (

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../hooks/useSession';
@@ -29,10 +30,10 @@ export function UploadCard({ attachment }) {
   }
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <SpreadRow>
         <AppText variant="bodyStrong">{t(`files.upload.titles.${uploadState}`)}</AppText>
         <UploadBadge uploadState={uploadState} percent={percent} />
-      </View>
+      </SpreadRow>
       {uploadState === 'uploading' && (
         <ProgressBar label={t('files.upload.progressLabel')} percent={percent} />
       )}
@@ -58,11 +59,4 @@ export function UploadCard({ attachment }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
 });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { KeyAmount } from '../../../components/KeyAmount';
 import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
+import { KeyTotal } from '../../../components/KeyTotal';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { groupBy } from '../../../domain/collections';
 import { formatHours } from '../../../domain/dateFormat';
@@ -31,12 +30,10 @@ export function PaySummaryCard({ paycheck }) {
   );
   return (
     <KeyCard>
-      <View accessible>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('pay.summary.gross', { hours: formatHours(workedMinutes) })}
-        </AppText>
-        <KeyAmount>{formatMoney(grossCents)}</KeyAmount>
-      </View>
+      <KeyTotal
+        label={t('pay.summary.gross', { hours: formatHours(workedMinutes) })}
+        amountCents={grossCents}
+      />
       <SegmentBar label={lineAmounts.join(', ')} segments={segments} />
       <View style={styles.figures}>
         <KeyFigure

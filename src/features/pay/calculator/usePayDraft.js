@@ -1,11 +1,11 @@
 import isEqual from 'lodash.isequal';
 import { useState } from 'react';
 
+import { pickChangedFields } from '../../../domain/collections';
 import { addPayLine, editPayLine, resetPayLine } from '../../../domain/pay/payEdits';
 import { calculatePaycheck, resolveTaxRatePct } from '../../../domain/payments/paycheck';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
 
 /**
  * Holds the calculator's unsaved `edits`. `shoot` and `paycheck` are the latest records with those

@@ -1,12 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useEditorSave } from '../../../components/form/useEditorSave';
 import { goBack } from '../../../components/layout/goBack';
-import { useSave } from '../../../components/overlay/useSave';
 import { addDays } from '../../../domain/dates';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -18,7 +16,6 @@ export function usePaycheckForm(row, draft) {
   const { shoot, production, paycheck } = row;
   const { t } = useTranslation();
   const { savePaycheck } = useActions();
-  const saveChange = useSave();
   const defaultDate = useStore(
     (state) => paycheck?.expectedDate ?? addDays(shoot.date, selectDelayDays(state, production)),
   );
@@ -28,15 +25,14 @@ export function usePaycheckForm(row, draft) {
     mode: 'onChange',
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const [isSaved, setIsSaved] = useState(false);
-  const leaveScreen = useDiscardGuard(isDirty || draft.hasChanges);
+  const { isSaved, saveAndLeave } = useEditorSave({
+    hasChanges: isDirty || draft.hasChanges,
+    onSaved: goBack,
+  });
 
-  async function saveValues({ expectedDate }) {
+  function saveValues({ expectedDate }) {
     const edits = isDirty ? { ...draft.edits, expectedDate } : draft.edits;
-    if (await saveChange(() => savePaycheck(shoot.id, edits), t('pay.saved'))) {
-      setIsSaved(true);
-      leaveScreen(goBack);
-    }
+    return saveAndLeave(() => savePaycheck(shoot.id, edits), t('pay.saved'));
   }
 
   return {

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useClockTransition } from './useClockTransition';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import {
   endMeal,
   recordCheckIn,
   startMeal,
   wrapShoot,
 } from '../../../domain/clock/clockTransitions';
-import { COMPACT_WIDTH, useScaledWidth } from '../useScaledWidth';
 
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
 export function ClockButtons({ shoot, phase }) {
   const { t } = useTranslation();
   const runTransition = useClockTransition(shoot);
-  const isCompact = useScaledWidth() < COMPACT_WIDTH;
+  const isCompact = useIsCompact();
   const isCheckedIn = shoot.checkInAt !== null;
   const isOnMeal = phase === 'meal';
 

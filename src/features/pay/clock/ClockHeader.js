@@ -5,23 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { Touchable } from '../../../components/Touchable';
 import { formatClockTime } from '../../../domain/dateFormat';
 import { sizes, spacing } from '../../../theme';
+import { describeRoleAndLocation } from '../../shoots/describeShoot';
 
 /** The status badge and call time, and unless `title` is null, a link to the shoot. */
 export function ClockHeader({ shoot, title }) {
   const { t } = useTranslation();
-  const role = t(`common.roles.${shoot.roleType}`);
-  const location = shoot.locationLabel;
   return (
     <View style={styles.header}>
-      <View style={styles.statusRow}>
+      <SpreadRow>
         <Badge tone="solid" icon="videocam" label={t('shoots.status.shooting_today')} />
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {t('payClock.callTime', { time: formatClockTime(shoot.callTime) })}
         </AppText>
-      </View>
+      </SpreadRow>
       {title !== null && (
         <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.titleRow}>
           <View style={styles.titles}>
@@ -29,7 +29,7 @@ export function ClockHeader({ shoot, title }) {
               {title}
             </AppText>
             <AppText variant="caption" color="onSurfaceInverseVariant" numberOfLines={2}>
-              {location ? t('payClock.roleAndLocation', { role, location }) : role}
+              {describeRoleAndLocation(shoot)}
             </AppText>
           </View>
           <Icon name="chevron-forward" color="onSurfaceInverseVariant" />
@@ -41,13 +41,6 @@ export function ClockHeader({ shoot, title }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: -spacing.xxs },
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

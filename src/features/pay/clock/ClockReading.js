@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { KeyAmount } from '../../../components/KeyAmount';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { spacing } from '../../../theme';
 
 /** The clock's key figure above its caption, with an optional badge as its child. */
@@ -9,22 +10,16 @@ export function ClockReading({ value, caption, children }) {
   return (
     <View>
       <KeyAmount>{value}</KeyAmount>
-      <View style={styles.captionRow}>
+      <SpreadRow style={styles.captionRow}>
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {caption}
         </AppText>
         {children}
-      </View>
+      </SpreadRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  captionRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  captionRow: { gap: spacing.xs },
 });

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayTimesSheet } from './DayTimesSheet';
-import { getCheckInTime } from './getCheckInTime';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { formatClockTime } from '../../../domain/dateFormat';
 import {
   getCallTimestamp,
+  getCheckInTime,
   getShootTimestamp,
   getWrapClockMinute,
   listMealIntervals,
@@ -54,7 +54,7 @@ export function DayTimesCard({ shootId }) {
     value: time ? formatClockTime(time) : t('payClock.times.noTime'),
     icon: <ProgressIcon isSet={time !== null} timestamp={timestamp} />,
   }));
-  const spokenTimes = dayTimes.map(({ name, time }) =>
+  const labeledTimes = dayTimes.map(({ name, time }) =>
     t('payClock.times.labeledTime', {
       label: t(`payClock.times.${name}`),
       time: time ? formatClockTime(time) : t('common.notSet'),
@@ -63,7 +63,7 @@ export function DayTimesCard({ shootId }) {
   return (
     <>
       <Card
-        aria-label={t('payClock.times.editLabel', { times: spokenTimes.join(', ') })}
+        aria-label={t('payClock.times.editLabel', { times: labeledTimes.join(', ') })}
         onPress={() => setIsSheetOpen(true)}
       >
         <FigureGrid figures={figures} isAccessible={false} />

@@ -4,16 +4,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getCheckInTime } from './getCheckInTime';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { formatLongDate } from '../../../domain/dateFormat';
-import { getCheckInInstant } from '../../../domain/shoots/shootTimes';
+import { getShootChanges } from '../../../domain/shoots/shootChanges';
+import {
+  getCheckInInstant,
+  getCheckInTime,
+  pickShootTimes,
+} from '../../../domain/shoots/shootTimes';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
-import { getShootChanges } from '../../shoots/editor/shootChanges';
 import { ShootTimeFields } from '../../shoots/editor/ShootTimeFields';
-import { pickShootTimes, shootTimesSchema } from '../../shoots/editor/shootTimesSchema';
+import { shootTimesSchema } from '../../shoots/editor/shootTimesSchema';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
 const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== null, {

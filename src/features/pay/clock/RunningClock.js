@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ClockButtons } from './ClockButtons';
 import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
-import { getCheckInTime } from './getCheckInTime';
 import { Badge } from '../../../components/Badge';
 import { getPayClock } from '../../../domain/clock/payClock';
 import { formatClockTime } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
+import { getCheckInTime } from '../../../domain/shoots/shootTimes';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { formatDuration } from '../formatDuration';
 

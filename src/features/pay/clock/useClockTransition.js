@@ -1,15 +1,12 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { useServices } from '../../../context/ServicesContext';
+import { pickChangedFields } from '../../../domain/collections';
 import { MAX_MEAL_COUNT } from '../../../domain/shoots/shootValidation';
 import { useActions } from '../../../hooks/useActions';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
-
-// Each transition replaces the pressed button, so a double tap would run the next transition too.
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { useDoubleTapCheck } from '../../../hooks/useDoubleTapCheck';
 
 /**
  * Returns a function that saves a transition of src/domain/clock/clockTransitions.js at the current
@@ -21,14 +18,16 @@ export function useClockTransition(shoot) {
   const { updateShoot } = useActions();
   const saveChange = useSave();
   const showToast = useToast();
-  const lastPressTimeRef = useRef(0);
+  const isDoubleTap = useDoubleTapCheck();
 
   return async function runTransition(transition) {
-    const now = Date.now();
-    if (Math.abs(now - lastPressTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return false;
-    lastPressTimeRef.current = now;
+    // Each transition replaces the pressed button, so a double tap would run the next one too.
+    if (isDoubleTap()) {
+      return false;
+    }
 
-    const { shoot: nextShoot, refusal } = transition(shoot, { now, timeZone: getTimeZone() });
+    const clock = { now: Date.now(), timeZone: getTimeZone() };
+    const { shoot: nextShoot, refusal } = transition(shoot, clock);
     if (refusal) {
       const messageKeys = [`payClock.refusals.${refusal}`, `shoots.errors.${refusal}`];
       showToast(t(messageKeys, { maxMealCount: MAX_MEAL_COUNT }), 'error');

@@ -15,6 +15,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatMoney } from '../../../domain/money';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { formatDuration } from '../formatDuration';
 
 const DAY_TYPES = zShoot.shape.dayType.options;
@@ -52,7 +53,7 @@ export function AddItemSheet({ draft, onClose }) {
       <Field label={t('pay.items.dayType')}>
         <ChipGroup
           label={t('pay.items.dayType')}
-          options={DAY_TYPES.map((value) => ({ value, label: t(`pay.dayTypes.${value}`) }))}
+          options={translateOptions('pay.dayTypes', DAY_TYPES)}
           value={dayType}
           onChange={(value) => draft.changeShoot({ dayType: value })}
         />

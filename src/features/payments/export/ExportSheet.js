@@ -17,6 +17,7 @@ import { listExportRows, listTaxYears } from '../../../domain/payments/earningsC
 import { sumGrossCents } from '../../../domain/payments/owedPay';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { selectShootRows } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
 import { useProAccess } from '../../subscription/useProAccess';
@@ -76,10 +77,7 @@ export function ExportSheet({ onClose }) {
           name="yearBasis"
           label={t('payments.export.yearBasis')}
           hint={t(`payments.export.yearBasisHints.${yearBasis}`, { year })}
-          options={YEAR_BASES.map((value) => ({
-            value,
-            label: t(`payments.export.yearBases.${value}`),
-          }))}
+          options={translateOptions('payments.export.yearBases', YEAR_BASES)}
         />
       )}
       <RowGroup>

@@ -2,16 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getFollowUpDate, saveFollowUp } from './followUpRecords';
+import { getFollowUpDate, saveFollowUp } from './followUpActions';
 import { zFollowUp, zFollowUpMethod, zFollowUpRecipient } from '../../../api/schemas';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
-import { createTextSchema, MAX_NOTE_LENGTH } from '../../../components/form/fieldSchemas';
+import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../context/ServicesContext';
+import { pickChangedFields } from '../../../domain/collections';
+import { MAX_NOTE_LENGTH } from '../../../domain/text';
 import { useActions } from '../../../hooks/useActions';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { createPastDateSchema } from '../dateSchemas';
 
 function createFollowUpSchema(today) {
@@ -44,19 +46,13 @@ export function FollowUpSheet({ followUp, today, ...sheetProps }) {
         control={form.control}
         name="method"
         label={t('payments.followUps.method')}
-        options={zFollowUpMethod.options.map((value) => ({
-          value,
-          label: t(`payments.followUps.methods.${value}`),
-        }))}
+        options={translateOptions('payments.followUps.methods', zFollowUpMethod.options)}
       />
       <ChipField
         control={form.control}
         name="recipient"
         label={t('payments.followUps.recipient')}
-        options={zFollowUpRecipient.options.map((value) => ({
-          value,
-          label: t(`payments.followUps.recipients.${value}`),
-        }))}
+        options={translateOptions('payments.followUps.recipients', zFollowUpRecipient.options)}
       />
       <DateTimeField
         control={form.control}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { KeyAmount } from '../../../components/KeyAmount';
 import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
+import { KeyTotal } from '../../../components/KeyTotal';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { formatMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
-import { spacing } from '../../../theme';
 import { selectOwedSummary } from '../paymentSelectors';
 
 export function OwedCard({ today }) {
@@ -17,12 +16,7 @@ export function OwedCard({ today }) {
 
   return (
     <KeyCard>
-      <View accessible>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('payments.owed')}
-        </AppText>
-        <KeyAmount>{formatMoney(summary.totalCents)}</KeyAmount>
-      </View>
+      <KeyTotal label={t('payments.owed')} amountCents={summary.totalCents} />
       {summary.totalCents > 0 ? (
         <OwedBreakdown summary={summary} />
       ) : (
@@ -46,23 +40,14 @@ function OwedBreakdown({ summary: { overdueCents, expectedCents } }) {
           { value: expectedCents, color: 'primary' },
         ]}
       />
-      <View style={styles.figures}>
+      <SpreadRow>
         <KeyFigure
           label={t('payments.status.overdue')}
           value={overdue}
           color={overdueCents > 0 ? 'inverseError' : 'onSurfaceInverse'}
         />
         <KeyFigure label={t('payments.status.expected')} value={expected} align="right" />
-      </View>
+      </SpreadRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
-});

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChipGroup } from '../../../components/ChipGroup';
-import { spacing } from '../../../theme';
+import { ChipScroller } from '../../../components/ChipScroller';
 
 const COUNTED_FILTERS = ['overdue', 'short', 'expected'];
 
@@ -20,25 +19,13 @@ export function PaymentFilters({ rowsByFilter, value, onChange }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller>
       <ChipGroup
         label={t('payments.list.filterLabel')}
         options={Object.entries(rowsByFilter).map(buildOption)}
         value={value}
         onChange={onChange}
       />
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  // Cancels the list's padding, so that the chips scroll to the edge of the screen.
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg },
-});

@@ -7,6 +7,7 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { countDaysLate } from '../../../domain/payments/paycheckStatus';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { selectPaycheckFollowUps } from '../../../store/selectors';
 import { PaycheckBadge } from '../PaycheckBadge';
 import { getPaymentStatus, STATUS_STYLES } from '../paymentStatus';
@@ -41,7 +42,7 @@ export function PaymentRow({ row, today, onPress }) {
     <ListRow
       leading={<IconCircle {...STATUS_STYLES[status]} />}
       title={production.title}
-      subtitle={subtitleParts.join(t('payments.separator'))}
+      subtitle={joinDetails(subtitleParts)}
       trailing={paycheck ? <RowAmount amountCents={paycheck.grossCents}>{badge}</RowAmount> : badge}
       onPress={onPress}
     />

@@ -7,23 +7,20 @@ import { z } from 'zod';
 import { saveDueDate } from './paymentActions';
 import { zPaycheck } from '../../../api/schemas';
 import { DateTimeField } from '../../../components/form/DateTimeField';
+import { createDecimalSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
+import { pickChangedFields } from '../../../domain/collections';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
-import { parseDecimal } from '../../../domain/money';
 import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
 import { createExpectedDateSchema } from '../dateSchemas';
 
-const dueDaysSchema = z
-  .string()
-  .transform(parseDecimal)
-  .refine(
-    (dueDays) => zPaycheck.shape.dueDays.safeParse(dueDays).success,
-    i18n.t('payments.validation.dueDays', { maxDays: zPaycheck.shape.dueDays.maxValue }),
-  );
+const dueDaysSchema = createDecimalSchema(
+  zPaycheck.shape.dueDays,
+  i18n.t('payments.validation.dueDays', { maxDays: zPaycheck.shape.dueDays.maxValue }),
+);
 
 export function DueDateSheet({ row, today, onClose }) {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { formatHours } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { PayLineList } from '../../pay/PayLineList';
 
 /** Opens the paycheck's stored lines in a sheet. */
@@ -27,16 +28,14 @@ export function PayBreakdownRow({ row: { shoot, paycheck } }) {
       <ListRow
         leading={<IconCircle icon="receipt-outline" tone="primary" />}
         title={t('payments.paycheck.breakdown')}
-        subtitle={[hours, t(`common.contracts.${shoot.contractType}`)].join(
-          t('payments.separator'),
-        )}
+        subtitle={joinDetails([hours, t(`common.contracts.${shoot.contractType}`)])}
         hasChevron
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet
           title={t('payments.paycheck.breakdown')}
-          subtitle={[gross, hours].join(t('payments.separator'))}
+          subtitle={joinDetails([gross, hours])}
           onClose={() => setIsSheetOpen(false)}
         >
           <PayLineList payLines={paycheck.payLines} />

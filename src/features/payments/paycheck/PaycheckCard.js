@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { KeyAmount } from '../../../components/KeyAmount';
 import { KeyCard } from '../../../components/KeyCard';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { formatMoney } from '../../../domain/money';
 import { spacing } from '../../../theme';
 
@@ -14,12 +15,12 @@ export function PaycheckCard({ row, today, children }) {
   return (
     <KeyCard>
       <View accessible style={styles.summary}>
-        <View style={styles.heading}>
+        <SpreadRow style={styles.heading}>
           <AppText variant="caption" color="onSurfaceInverseVariant">
             {caption}
           </AppText>
           <Badge {...badge} />
-        </View>
+        </SpreadRow>
         <KeyAmount color={amountColor}>{formatMoney(amountCents)}</KeyAmount>
         <AppText color="onSurfaceInverse">{message}</AppText>
       </View>
@@ -30,11 +31,5 @@ export function PaycheckCard({ row, today, children }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  heading: { flexWrap: 'wrap-reverse', gap: spacing.xs },
 });

@@ -9,10 +9,10 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createMoneySchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
+import { pickChangedFields } from '../../../domain/collections';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import { findOpenShortfall } from '../../../domain/payments/shortfall';
 import { useActions } from '../../../hooks/useActions';
-import { pickChangedFields } from '../../shoots/editor/shootChanges';
 import { createPastDateSchema } from '../dateSchemas';
 
 function createPaymentSchema(today) {

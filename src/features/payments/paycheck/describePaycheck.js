@@ -5,7 +5,7 @@ import { findShortfall } from '../../../domain/payments/shortfall';
 import { i18n } from '../../../i18n';
 import { describeMatchingLines } from '../describeMatchingLines';
 
-function describeOwedCheck(paycheck, today) {
+function describeOwedPaycheck(paycheck, today) {
   const daysLate = countDaysLate(paycheck, today);
   const date = formatShortDate(paycheck.expectedDate, today);
   return {
@@ -19,7 +19,7 @@ function describeOwedCheck(paycheck, today) {
   };
 }
 
-function describeCanceledCheck(paycheck) {
+function describeCanceledPaycheck(paycheck) {
   return {
     caption: i18n.t('payments.paycheck.calculatedGross'),
     amountCents: paycheck.grossCents,
@@ -28,7 +28,7 @@ function describeCanceledCheck(paycheck) {
   };
 }
 
-function describeShortCheck({ shortfallCents, matchingLines }) {
+function describeShortPaycheck({ shortfallCents, matchingLines }) {
   const item = describeMatchingLines(matchingLines);
   return {
     caption: i18n.t('payments.shortfall.title'),
@@ -50,9 +50,9 @@ function describeStub(payment, dismissedShortfall) {
     : i18n.t('payments.paycheck.stubCovers');
 }
 
-function describePaidCheck(paycheck, payment) {
+function describePaidPaycheck(paycheck, payment) {
   const shortfall = findShortfall(paycheck, payment);
-  if (shortfall && !shortfall.isDismissed) return describeShortCheck(shortfall);
+  if (shortfall && !shortfall.isDismissed) return describeShortPaycheck(shortfall);
   return {
     caption:
       payment.receivedCents === null
@@ -70,11 +70,13 @@ function describePaidCheck(paycheck, payment) {
  */
 export function describePaycheck({ shoot, paycheck, payment }, today) {
   if (!isPaid(payment)) {
-    return shoot.isCanceled ? describeCanceledCheck(paycheck) : describeOwedCheck(paycheck, today);
+    return shoot.isCanceled
+      ? describeCanceledPaycheck(paycheck)
+      : describeOwedPaycheck(paycheck, today);
   }
   const date = formatShortDate(payment.receivedDate, today);
   return {
-    ...describePaidCheck(paycheck, payment),
+    ...describePaidPaycheck(paycheck, payment),
     badge: { tone: 'inverse', label: i18n.t('payments.paycheck.paidOn', { date }) },
   };
 }

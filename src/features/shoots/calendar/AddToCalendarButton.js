@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { useAddToCalendar } from './useAddToCalendar';
 import { useIsInCalendar } from './useIsInCalendar';
 import { Button } from '../../../components/Button';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { spacing } from '../../../theme';
-
-// In half of a narrower window, the icon would wrap the label.
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 export function AddToCalendarButton({ shootId }) {
   const { t } = useTranslation();
-  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isCompact = useIsCompact();
   const isInCalendar = useIsInCalendar(shootId);
   const { addShoots, isAdding, isDenied, dismissDenial } = useAddToCalendar();
   const icon = isInCalendar ? 'checkmark-circle-outline' : 'calendar-outline';
@@ -20,7 +18,7 @@ export function AddToCalendarButton({ shootId }) {
     <>
       <Button
         variant="secondary"
-        icon={hasIcon ? icon : null}
+        icon={isCompact ? undefined : icon}
         label={isInCalendar ? t('toolkit.calendar.inCalendar') : t('toolkit.calendar.add')}
         isDisabled={isAdding}
         onPress={() => addShoots([shootId])}

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/overlay/ConfirmProvider';
+import { DeleteButton } from '../../../components/DeleteButton';
+import { goBack } from '../../../components/layout/goBack';
+import { DetailPaneContext } from '../../../components/layout/SplitView';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
@@ -40,23 +42,27 @@ function describeDeletion(
 /** Asks first, naming what is deleted with the shoot. */
 export function DeleteShootButton({ row, onDelete }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const isDetailPane = use(DetailPaneContext);
   const shootId = row.shoot.id;
   const followUps = useStore((state) => selectPaycheckFollowUps(state, shootId));
   const wardrobeItems = useStore((state) => selectShootWardrobeItems(state, shootId));
   const attachments = useStore((state) => selectShootAttachments(state, shootId));
 
-  async function requestDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('shoots.deletion.title'),
-      message: describeDeletion(row, { followUps, wardrobeItems, attachments }),
-      confirmLabel: t('common.delete'),
-      cancelLabel: t('shoots.cancellation.keep'),
-    });
-    if (isConfirmed) {
-      onDelete();
+  function leaveScreen() {
+    if (!isDetailPane) {
+      goBack();
     }
   }
 
-  return <Button variant="danger" label={t('shoots.detail.delete')} onPress={requestDeletion} />;
+  return (
+    <DeleteButton
+      label={t('shoots.detail.delete')}
+      title={t('shoots.deletion.title')}
+      message={describeDeletion(row, { followUps, wardrobeItems, attachments })}
+      cancelLabel={t('shoots.cancellation.keep')}
+      successMessage={t('shoots.detail.deleted')}
+      onDelete={onDelete}
+      onDeleted={leaveScreen}
+    />
+  );
 }

@@ -14,7 +14,6 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
-import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { hasEarnings } from '../../../domain/payments/owedPay';
 import { isTodayShoot } from '../../../domain/shoots/shootStatus';
 import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
@@ -26,6 +25,7 @@ import { DayTimesCard } from '../../pay/clock/DayTimesCard';
 import { PayClockCard } from '../../pay/clock/PayClockCard';
 import { ZoneCard } from '../../zone/ZoneCard';
 import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { describeDateAndRole } from '../describeShoot';
 import { WardrobeSection } from '../toolkit/WardrobeSection';
 import { WeatherCard } from '../toolkit/WeatherCard';
 
@@ -49,10 +49,7 @@ export function ShootDetail({ row, onDelete }) {
   const header = (
     <ScreenHeader
       title={production.title}
-      subtitle={t('shoots.detail.subtitle', {
-        date: formatWeekdayDate(shoot.date, today),
-        role: t(`common.roles.${shoot.roleType}`),
-      })}
+      subtitle={describeDateAndRole(shoot, today)}
       action={
         <TextButton
           variant="bodyStrong"

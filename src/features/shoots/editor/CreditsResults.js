@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { useSession } from '../../../hooks/useSession';
@@ -21,9 +22,8 @@ export function CreditsResults({ query, onSelect }) {
   const { t } = useTranslation();
   const { hasPro, requirePro } = useProAccess();
   const isOnline = useSession((session) => session.isOnline);
-  const { status, titles, retrySearch } = useCreditsSearch(query, {
-    isEnabled: hasPro && isOnline,
-  });
+  const isEnabled = hasPro && isOnline;
+  const { status, response: titles, retryRequest } = useCreditsSearch(query, { isEnabled });
 
   if (!hasPro) {
     return (
@@ -39,20 +39,15 @@ export function CreditsResults({ query, onSelect }) {
   }
   if (status === 'loading') {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('shoots.credits.loading')}
-        style={styles.row}
-      >
+      <SkeletonGroup label={t('shoots.credits.loading')} style={styles.row}>
         <Skeleton width="60%" height={sizes.iconSmall} />
-      </View>
+      </SkeletonGroup>
     );
   }
   if (status === 'failed') {
     return (
       <StatusRow icon="alert-circle-outline" message={t('shoots.credits.failed')}>
-        <TextButton label={t('common.retry')} onPress={retrySearch} />
+        <TextButton label={t('common.retry')} onPress={retryRequest} />
       </StatusRow>
     );
   }

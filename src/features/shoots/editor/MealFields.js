@@ -16,7 +16,7 @@ import { addClockMinutes, countClockMinutes } from '../../../domain/dates';
 import { sizes, spacing } from '../../../theme';
 
 /** One meal as a summary row that expands to its fields. An invalid meal is always expanded. */
-export function MealFields({ form, index, isExpanded, onExpandedChange, onChange, onRemove }) {
+export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange, onRemove }) {
   const { t } = useTranslation();
   const { control } = form;
   const name = `mealBreaks.${index}`;
@@ -27,7 +27,7 @@ export function MealFields({ form, index, isExpanded, onExpandedChange, onChange
   const labelValues = { mealNumber: index + 1 };
 
   function handleChange() {
-    onExpandedChange(true);
+    onChangeExpanded(true);
     onChange();
   }
 
@@ -46,7 +46,7 @@ export function MealFields({ form, index, isExpanded, onExpandedChange, onChange
       <View style={styles.header}>
         <Touchable
           aria-expanded={areFieldsVisible}
-          onPress={() => onExpandedChange(!isExpanded)}
+          onPress={() => onChangeExpanded(!isExpanded)}
           style={styles.summary}
         >
           <Icon name="restaurant-outline" color="onSurfaceVariant" />

@@ -37,7 +37,7 @@ export function MealList({ form, onChange }) {
           form={form}
           index={index}
           isExpanded={index === expandedIndex}
-          onExpandedChange={(isExpanded) => setExpandedIndex(isExpanded ? index : null)}
+          onChangeExpanded={(isExpanded) => setExpandedIndex(isExpanded ? index : null)}
           onChange={onChange}
           onRemove={() => removeMeal(index)}
         />

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildDraftShoot } from './buildDraftShoot';
 import { selectRateSources } from './editorSelectors';
 import { ShootEditor } from './ShootEditor';
 import { useServices } from '../../../context/ServicesContext';
+import { buildDraftShoot } from '../../../domain/shoots/buildDraftShoot';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';

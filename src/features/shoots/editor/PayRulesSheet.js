@@ -9,6 +9,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { translateOptions } from '../../../i18n/translateOptions';
 
 /** Chooses the contract, and explains the `payRules` that it gives `shoot`. */
 export function PayRulesSheet({ shoot, onChangeContract, onClose }) {
@@ -22,10 +23,7 @@ export function PayRulesSheet({ shoot, onChangeContract, onClose }) {
     >
       <ChipGroup
         label={t('shoots.payRules.title')}
-        options={zContractType.options.map((value) => ({
-          value,
-          label: t(`common.contracts.${value}`),
-        }))}
+        options={translateOptions('common.contracts', zContractType.options)}
         value={shoot.contractType}
         onChange={onChangeContract}
       />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { CreditsResults } from './CreditsResults';
-import { selectPastProductions } from './editorSelectors';
 import { SuggestionGroup } from './SuggestionGroup';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
@@ -10,6 +9,7 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { createSearchMatcher } from '../../../domain/text';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { selectPastProductions } from '../../../store/selectors';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_CREDITS_QUERY_LENGTH = 2;

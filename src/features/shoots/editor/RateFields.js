@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { zRateUnit } from '../../../api/schemas';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { MoneyField } from '../../../components/form/MoneyField';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
 
 /** @param {{ rateSource: ?string }} props Where an auto-loaded rate came from; null when typed. */
@@ -24,10 +25,7 @@ export function RateFields({ control, rateSource, onChange }) {
     <View style={styles.units}>
       <ChipGroup
         label={t('shoots.rate.unitLabel')}
-        options={zRateUnit.options.map((value) => ({
-          value,
-          label: t(`shoots.rate.units.${value}`),
-        }))}
+        options={translateOptions('shoots.rate.units', zRateUnit.options)}
         value={unitField.value}
         onChange={changeUnit}
       />

@@ -12,7 +12,6 @@ import { RateFields } from './RateFields';
 import { getFormValues, shootFormSchema } from './shootForm';
 import { ShootTimeFields, TIME_FIELD_NAMES } from './ShootTimeFields';
 import { useAutofill } from './useAutofill';
-import { useScrollToError } from './useScrollToError';
 import { zRoleType } from '../../../api/schemas';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -20,14 +19,15 @@ import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { TextField } from '../../../components/form/TextField';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useEditorSave } from '../../../components/form/useEditorSave';
+import { useScrollToError } from '../../../components/form/useScrollToError';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useSave } from '../../../components/overlay/useSave';
 import { Section } from '../../../components/Section';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
 import { useStore } from '../../../hooks/useStore';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
 import { CoordinatesField } from '../../zone/CoordinatesField';
 
@@ -47,11 +47,9 @@ const FIELD_NAMES_BY_SECTION = {
  */
 export function ShootEditor({ title, row, initialRateSource = null, onSave, onSaved }) {
   const { t } = useTranslation();
-  const saveChange = useSave();
   const productions = useStore((state) => state.productions);
   const isNew = !row.production;
   const [initialValues] = useState(() => getFormValues(row));
-  const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(shootFormSchema),
     defaultValues: initialValues,
@@ -59,7 +57,7 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
   });
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
-  const leaveWithoutAsking = useDiscardGuard(isDirty);
+  const { isSaved, saveAndLeave } = useEditorSave({ hasChanges: isDirty, onSaved });
   const autofill = useAutofill(form, { initialValues, initialRateSource, isNew });
   const { scrollRef, recordSectionLayout, scrollToError } =
     useScrollToError(FIELD_NAMES_BY_SECTION);
@@ -75,12 +73,9 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
     return isReused ? { ...production, title: productions[production.id].title } : production;
   }
 
-  async function saveFields(fields) {
+  function saveFields(fields) {
     const production = restoreSavedTitle(fields.production);
-    if (await saveChange(() => onSave({ ...fields, production }))) {
-      setIsSaved(true);
-      leaveWithoutAsking(onSaved);
-    }
+    return saveAndLeave(() => onSave({ ...fields, production }));
   }
 
   const footer = (
@@ -111,7 +106,7 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
         control={control}
         name="roleType"
         label={t('shoots.editor.role')}
-        options={zRoleType.options.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+        options={translateOptions('common.roles', zRoleType.options)}
         onChange={autofill.handleRoleChange}
       />
       <Card onLayout={(event) => recordSectionLayout('times', event)}>

@@ -6,6 +6,7 @@ import {
   MEAL_PENALTY_STEP_MINUTES,
 } from '../../../domain/pay/mealPenalties';
 import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 
 function translateRule(key, values) {
   return i18n.t(`shoots.payRules.${key}`, values);
@@ -92,10 +93,8 @@ export function describePayRules(payRules) {
 
 /** "1.5× after 8 h, 2× after 12 h · night pay" */
 export function summarizePayRules(payRules) {
-  return [
+  return joinDetails([
     translateRule('summary.overtime', getOvertimeValues(payRules)),
     hasNightPremium(payRules) && translateRule('summary.nightPremium'),
-  ]
-    .filter(Boolean)
-    .join(i18n.t('shoots.separator'));
+  ]);
 }

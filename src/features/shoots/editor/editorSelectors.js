@@ -1,8 +1,11 @@
-import { groupBy } from '../../../domain/collections';
 import { countDaysBetween } from '../../../domain/dates';
-import { buildSearchText } from '../../../domain/text';
-import { selectProfile, selectRates, selectShootRows } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
+import {
+  selectPastProductions,
+  selectProfile,
+  selectRates,
+  selectShootRows,
+} from '../../../store/selectors';
+import { createSelector, selectArgument } from '../../../store/selectors/createSelector';
 
 /** Returns the second argument of `getDefaultRate`. */
 export const selectRateSources = createSelector(
@@ -14,19 +17,9 @@ export const selectRateSources = createSelector(
   }),
 );
 
-/** Returns `{ production, shoots, searchText }` per production that has a shoot, latest first. */
-export const selectPastProductions = createSelector([selectShootRows], (rows) => {
-  const rowsByProduction = groupBy([...rows].reverse(), (row) => row.production);
-  return [...rowsByProduction].map(([production, productionRows]) => ({
-    production,
-    shoots: productionRows.map((row) => row.shoot),
-    searchText: buildSearchText([production.title]),
-  }));
-});
-
-/** Sorts `selectPastProductions` by the days between `today` and each one's nearest shoot. */
+/** `(state, today)`: `selectPastProductions` by the days from `today` to each one's nearest shoot. */
 export const selectCurrentProductions = createSelector(
-  [selectPastProductions, (state, today) => today],
+  [selectPastProductions, selectArgument],
   (pastProductions, today) =>
     pastProductions
       .map((pastProduction) => ({

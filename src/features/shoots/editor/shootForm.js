@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { getShootChanges, pickChangedFields } from './shootChanges';
-import { pickShootTimes, shootTimesSchema } from './shootTimesSchema';
+import { shootTimesSchema } from './shootTimesSchema';
 import {
   createMoneySchema,
   createNullableTextSchema,
   createTextSchema,
 } from '../../../components/form/fieldSchemas';
+import { pickChangedFields } from '../../../domain/collections';
 import { formatMoneyInput, formatWholeDollars, MAX_AMOUNT_CENTS } from '../../../domain/money';
+import { getShootChanges } from '../../../domain/shoots/shootChanges';
+import { pickShootTimes } from '../../../domain/shoots/shootTimes';
 import { validateRate } from '../../../domain/shoots/shootValidation';
 import { i18n } from '../../../i18n';
 import { createCoordinatesSchema, formatCoordinatesInput } from '../../zone/coordinatesSchema';

@@ -29,8 +29,3 @@ export const shootTimesSchema = z
     ...times,
     wrapsNextDay: times.wrapsNextDay && times.wrapTime !== null,
   }));
-
-/** Returns the fields of `shoot` that `shootTimesSchema` takes. */
-export function pickShootTimes({ date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks }) {
-  return { date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks };
-}

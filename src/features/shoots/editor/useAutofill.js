@@ -1,21 +1,18 @@
 import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 
-import { selectPastProductions, selectRateSources } from './editorSelectors';
+import { selectRateSources } from './editorSelectors';
 import { getLocationValues, getProductionDetailValues, getRateValues } from './shootForm';
-import { addDays } from '../../../domain/dates';
-import { getDefaultContractType, getDefaultRate } from '../../../domain/shoots/shootDefaults';
+import {
+  findUnbookedDate,
+  getDefaultContractType,
+  getDefaultRate,
+} from '../../../domain/shoots/shootDefaults';
 import { normalizeText } from '../../../domain/text';
 import { useStore } from '../../../hooks/useStore';
+import { selectPastProductions } from '../../../store/selectors';
 
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
-function findUnbookedDate(shoots, startDate) {
-  const bookedDates = new Set(shoots.filter((shoot) => !shoot.isCanceled).map(({ date }) => date));
-  let date = startDate;
-  while (bookedDates.has(date)) date = addDays(date, 1);
-  return date;
-}
 
 /**
  * Fills the form from the actor's history, never over a value that the actor entered.
@@ -26,10 +23,10 @@ export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
   const rateSources = useStore(selectRateSources);
   const pastProductions = useStore(selectPastProductions);
   const [rateSource, setRateSource] = useState(initialRateSource);
-  const filledValues = useRef(new Map());
+  const filledValuesRef = useRef(new Map());
 
   function isEdited(name) {
-    const { current } = filledValues;
+    const { current } = filledValuesRef;
     const filledValue = current.has(name) ? current.get(name) : get(initialValues, name);
     return form.getValues(name) !== filledValue && form.getValues(name) !== '';
   }
@@ -38,7 +35,7 @@ export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
   function fillValues(values) {
     if (Object.keys(values).some(isEdited)) return;
     for (const [name, value] of Object.entries(values)) {
-      filledValues.current.set(name, value);
+      filledValuesRef.current.set(name, value);
       form.setValue(name, value, SET_VALUE_OPTIONS);
     }
   }

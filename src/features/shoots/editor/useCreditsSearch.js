@@ -1,32 +1,22 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
+import { useRequest } from '../../../hooks/useRequest';
 
 const DEBOUNCE_MS = 300;
 
-/** Returns `{ status: 'loading' | 'failed' | 'loaded', titles, retrySearch }` for `query`. */
+/** Returns the `useRequest` result for `query`, which is sent once the actor stops typing. */
 export function useCreditsSearch(query, { isEnabled }) {
   const { credits } = useServices();
-  const [result, setResult] = useState(null);
-  const isLoading = result?.query !== query;
+  const [debouncedQuery, setDebouncedQuery] = useState(null);
 
   useEffect(() => {
-    if (!isEnabled || !isLoading) {
-      return undefined;
-    }
-    let isStale = false;
-    const timeoutId = setTimeout(async () => {
-      const outcome = await credits.searchTitles(query).then(
-        (titles) => ({ status: 'loaded', titles }),
-        () => ({ status: 'failed' }),
-      );
-      if (!isStale) setResult({ ...outcome, query });
-    }, DEBOUNCE_MS);
-    return () => {
-      isStale = true;
-      clearTimeout(timeoutId);
-    };
-  }, [credits, query, isEnabled, isLoading]);
+    const timeoutId = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [query]);
 
-  return { ...(isLoading ? { status: 'loading' } : result), retrySearch: () => setResult(null) };
+  return useRequest(() => credits.searchTitles(query), {
+    key: query,
+    isEnabled: isEnabled && query === debouncedQuery,
+  });
 }

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
 import { rateSchema } from './shootForm';
-import { pickShootTimes } from './shootTimesSchema';
 import { resolvePayRules } from '../../../domain/pay/payRules';
+import { pickShootTimes } from '../../../domain/shoots/shootTimes';
 import { parseCoordinates } from '../../../domain/zone/coordinates';
 import { calculateZoneFields, listStudioZones } from '../../../domain/zone/studioZone';
 import { useStore } from '../../../hooks/useStore';

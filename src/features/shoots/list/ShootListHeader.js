@@ -8,6 +8,7 @@ import { ChipScroller } from '../../../components/ChipScroller';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { IconButton } from '../../../components/IconButton';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
 
 export function ShootListHeader({ filter, query, onChangeFilter, onChangeQuery }) {
@@ -43,10 +44,7 @@ export function ShootListHeader({ filter, query, onChangeFilter, onChangeQuery }
         <ChipScroller>
           <ChipGroup
             label={t('shoots.list.filterLabel')}
-            options={SHOOT_FILTERS.map((value) => ({
-              value,
-              label: t(`shoots.list.filters.${value}`),
-            }))}
+            options={translateOptions('shoots.list.filters', SHOOT_FILTERS)}
             value={filter}
             onChange={onChangeFilter}
           />

@@ -1,20 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { deleteWardrobeItem, saveWardrobeItem } from './wardrobeActions';
 import { zWardrobeItem } from '../../../api/schemas';
-import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { ChipField } from '../../../components/form/ChipField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
-import { pickChangedValues } from '../../../components/form/pickChangedValues';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
-import { useConfirm } from '../../../components/overlay/ConfirmProvider';
-import { useSave } from '../../../components/overlay/useSave';
+import { pickChangedFields } from '../../../domain/collections';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
+import { translateOptions } from '../../../i18n/translateOptions';
 
 const SOURCES = zWardrobeItem.shape.source.options;
 const NEW_ITEM = { name: '', source: 'mine', fitting: false };
@@ -27,45 +27,38 @@ const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).e
 export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { t } = useTranslation();
   const { runTransaction } = useActions();
-  const saveChange = useSave();
-  const confirmAction = useConfirm();
+  const [initialItem] = useState(item);
   const form = useForm({
     resolver: zodResolver(wardrobeItemSchema),
     defaultValues: item ?? NEW_ITEM,
   });
-  const { dirtyFields } = useFormState({ control: form.control });
 
   function saveItem(values) {
     const fields = item
-      ? { id: item.id, ...pickChangedValues(values, dirtyFields) }
+      ? { id: item.id, ...pickChangedFields(values, initialItem) }
       : { shootId, ...values };
     return runTransaction((transaction) => saveWardrobeItem(transaction, fields));
   }
 
-  async function deleteItem() {
-    const isConfirmed = await confirmAction({
-      title: t('toolkit.wardrobe.deleteTitle', { name: item.name }),
-      message: isOnlyFitting
-        ? t('toolkit.wardrobe.deleteLastFittingMessage')
-        : t('toolkit.wardrobe.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    const writeChange = () =>
-      runTransaction((transaction) => deleteWardrobeItem(transaction, item));
-    if (isConfirmed && (await saveChange(writeChange))) {
-      onClose();
-    }
-  }
+  const deleteButton = item && (
+    <DeleteButton
+      label={t('toolkit.wardrobe.delete')}
+      title={t('toolkit.wardrobe.deleteTitle', { name: item.name })}
+      message={
+        isOnlyFitting
+          ? t('toolkit.wardrobe.deleteLastFittingMessage')
+          : t('toolkit.wardrobe.deleteMessage')
+      }
+      onDelete={() => runTransaction((transaction) => deleteWardrobeItem(transaction, item))}
+      onDeleted={onClose}
+    />
+  );
 
   return (
     <FormSheet
       title={item ? t('toolkit.wardrobe.edit') : t('toolkit.wardrobe.add')}
       form={form}
-      secondaryAction={
-        item && (
-          <Button variant="danger" label={t('toolkit.wardrobe.delete')} onPress={deleteItem} />
-        )
-      }
+      secondaryAction={deleteButton}
       onSave={saveItem}
       onClose={onClose}
     >
@@ -80,7 +73,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
         control={form.control}
         name="source"
         label={t('toolkit.wardrobe.source')}
-        options={SOURCES.map((value) => ({ value, label: t(`toolkit.wardrobe.sources.${value}`) }))}
+        options={translateOptions('toolkit.wardrobe.sources', SOURCES)}
       />
       <SwitchField
         control={form.control}

@@ -5,9 +5,7 @@ import { WardrobeItemSheet } from './WardrobeItemSheet';
 import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
-import { TextButton } from '../../../components/TextButton';
+import { RowSection } from '../../../components/RowSection';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootWardrobeItems } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
@@ -28,26 +26,17 @@ export function WardrobeSection({ shootId }) {
   const fittingCount = items.filter((item) => item.fitting).length;
 
   return (
-    <Section
-      title={t('toolkit.wardrobe.title')}
-      action={
-        <TextButton
-          icon="add"
-          label={t('common.add')}
-          aria-label={t('toolkit.wardrobe.add')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
-    >
-      <RowGroup>
-        {items.length === 0 && (
-          <ListRow
-            leading={<IconCircle icon="shirt-outline" />}
-            title={t('toolkit.wardrobe.emptyTitle')}
-            subtitle={t('toolkit.wardrobe.emptyMessage')}
-            onPress={() => setIsAdding(true)}
-          />
-        )}
+    <>
+      <RowSection
+        title={t('toolkit.wardrobe.title')}
+        buttonProps={{ 'aria-label': t('toolkit.wardrobe.add') }}
+        emptyRow={{
+          icon: 'shirt-outline',
+          title: t('toolkit.wardrobe.emptyTitle'),
+          subtitle: t('toolkit.wardrobe.emptyMessage'),
+        }}
+        onAdd={() => setIsAdding(true)}
+      >
         {items.map((item) => (
           <ListRow
             key={item.id}
@@ -62,7 +51,7 @@ export function WardrobeSection({ shootId }) {
             onPress={() => setEditedItemId(item.id)}
           />
         ))}
-      </RowGroup>
+      </RowSection>
       {isAdding && <WardrobeItemSheet shootId={shootId} onClose={() => setIsAdding(false)} />}
       {editedItem && (
         <WardrobeItemSheet
@@ -71,6 +60,6 @@ export function WardrobeSection({ shootId }) {
           onClose={() => setEditedItemId(null)}
         />
       )}
-    </Section>
+    </>
   );
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useWeatherForecast } from './useWeatherForecast';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
+import { useRequest } from '../../../hooks/useRequest';
 import { useSession } from '../../../hooks/useSession';
 import { useStore } from '../../../hooks/useStore';
 import { spacing, typography } from '../../../theme';
@@ -48,24 +49,22 @@ function WeatherContent({ shoot }) {
   return <WeatherForecast shoot={shoot} />;
 }
 
-function WeatherForecast({ shoot }) {
+function WeatherForecast({ shoot: { date, lat, lng } }) {
   const { t } = useTranslation();
-  const { status, forecast, retryRequest } = useWeatherForecast(shoot);
+  const { weather } = useServices();
+  const fetchForecast = () => weather.getForecast({ date, lat, lng });
+  const key = [date, lat, lng].join();
+  const { status, response: forecast, retryRequest } = useRequest(fetchForecast, { key });
   if (status === 'loading') {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('toolkit.weather.loading')}
-        style={styles.skeletons}
-      >
+      <SkeletonGroup label={t('toolkit.weather.loading')}>
         <Skeleton width={ICON_SIZE} height={ICON_SIZE} />
         <Skeleton width="50%" height={typography.screenTitle.fontSize} />
         <Skeleton height={typography.screenTitle.fontSize} />
-      </View>
+      </SkeletonGroup>
     );
   }
-  if (status === 'error') {
+  if (status === 'failed') {
     return (
       <WeatherNotice icon="alert-circle-outline" message={t('toolkit.weather.error')}>
         <TextButton label={t('common.retry')} onPress={retryRequest} style={styles.retryButton} />
@@ -110,6 +109,5 @@ function WeatherNotice({ icon = 'partly-sunny-outline', message, children }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
   heading: { marginTop: spacing.xxs },
-  skeletons: { gap: spacing.sm },
   retryButton: { justifyContent: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

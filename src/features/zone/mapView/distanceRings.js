@@ -12,7 +12,7 @@ export function listRingRadii(camera, size) {
   const centerMiles = Math.hypot(viewCenter.x, viewCenter.y);
   const viewRadiusMiles = Math.hypot(size.width, size.height) / 2 / camera.scale;
   const ringCount = Math.floor((centerMiles + viewRadiusMiles) / intervalMiles);
-  return Array.from({ length: ringCount }, (value, index) => (index + 1) * intervalMiles).filter(
+  return Array.from({ length: ringCount }, (_ring, index) => (index + 1) * intervalMiles).filter(
     (miles) => miles >= centerMiles - viewRadiusMiles,
   );
 }

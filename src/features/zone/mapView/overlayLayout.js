@@ -17,7 +17,7 @@ function findBoundaryPoint(circle, pin) {
 
 /** Covers a line with small boxes, because one box around a diagonal would hide many labels. */
 function listLineBoxes(lineStart, lineEnd) {
-  return Array.from({ length: LINE_SEGMENT_COUNT }, (value, index) => {
+  return Array.from({ length: LINE_SEGMENT_COUNT }, (_segment, index) => {
     const start = interpolatePoint(lineStart, lineEnd, index / LINE_SEGMENT_COUNT);
     const end = interpolatePoint(lineStart, lineEnd, (index + 1) / LINE_SEGMENT_COUNT);
     return {

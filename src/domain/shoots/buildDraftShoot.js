@@ -1,10 +1,10 @@
-import { buildPayRules } from '../../../domain/pay/payRules';
 import {
   findLatestShoot,
   getDefaultContractType,
   getDefaultRate,
   OPTIONAL_SHOOT_FIELDS,
-} from '../../../domain/shoots/shootDefaults';
+} from './shootDefaults';
+import { buildPayRules } from '../pay/payRules';
 
 const DEFAULT_ROLE_TYPE = 'principal';
 const DEFAULT_CALL_TIME = '07:00';

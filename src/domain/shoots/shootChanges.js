@@ -1,13 +1,6 @@
-import isEqual from 'lodash.isequal';
-
-import { pickShootTimes } from './shootTimesSchema';
-import { validateShootTimes } from '../../../domain/shoots/shootValidation';
-
-export function pickChangedFields(fields, initialFields) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => !isEqual(value, initialFields[name])),
-  );
-}
+import { validateShootTimes } from './shootValidation';
+import { pickChangedFields } from '../collections';
+import { pickShootTimes } from './shootTimes';
 
 /**
  * Returns the `fields` that differ from `initialShoot`, the version that the form opened with. If

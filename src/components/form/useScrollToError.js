@@ -8,10 +8,10 @@ import { Keyboard } from 'react-native';
  */
 export function useScrollToError(fieldNamesBySection) {
   const scrollRef = useRef(null);
-  const sectionOffsets = useRef({});
+  const sectionOffsetsRef = useRef({});
 
   function recordSectionLayout(section, event) {
-    sectionOffsets.current[section] = event.nativeEvent.layout.y;
+    sectionOffsetsRef.current[section] = event.nativeEvent.layout.y;
   }
 
   function scrollToError(errors) {
@@ -19,7 +19,7 @@ export function useScrollToError(fieldNamesBySection) {
       fieldNamesBySection[candidate].some((name) => get(errors, name)),
     );
     Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y: sectionOffsets.current[section] });
+    scrollRef.current.scrollTo({ y: sectionOffsetsRef.current[section] });
   }
 
   return { scrollRef, recordSectionLayout, scrollToError };
