@@ -116,7 +116,7 @@ export const profile = {
     moreProblems: 'And {{count}} more',
     retryLabel: 'Retry {{name}}',
     namedItem: '{{kind}}: {{name}}',
-    reason: '{{field}} wasn’t accepted: {{message}}',
+    reason: '{{field}} wasn’t accepted. Check it and save again.',
     unknownField: 'A detail',
     collections: {
       profiles: 'Profile',

@@ -49,14 +49,14 @@ describe('BackupScreen', () => {
     expect(screen.getByText(/didn’t back up\. Everything is still/)).toBeOnTheScreen();
   });
 
-  test('names a rejected record and its reason', async () => {
+  test('names a rejected record and the field to correct', async () => {
     const routes = { ...WORKING_ROUTES, 'POST /sync': rejectPhoneNumber };
     const { pressBackUp } = await renderWithPendingContact(routes);
 
     await pressBackUp();
 
     expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(
-      /The phone number wasn’t accepted: Too long/,
+      /The phone number wasn’t accepted\. Check it and save again\./,
     );
   });
 });

@@ -19,10 +19,10 @@ function getRecordHref(collection, record) {
   return hrefs[collection];
 }
 
-function describeReason({ field, message }) {
+// The reason's `message` is the server's technical text, so only its field is displayed.
+function describeReason({ field }) {
   return i18n.t('profile.backup.reason', {
     field: i18n.t([`profile.backup.fields.${field}`, 'profile.backup.unknownField']),
-    message,
   });
 }
 
@@ -33,7 +33,7 @@ export function describeRejectedEntry(state, { collection, record, reasons }) {
   const name = record.name ?? record.title ?? shootRow?.production.title;
   return {
     title: name ? i18n.t('profile.backup.namedItem', { kind, name }) : kind,
-    reason: reasons.map(describeReason).join('\n'),
+    reason: [...new Set(reasons.map(describeReason))].join('\n'),
     href: record.deletedAt === null ? getRecordHref(collection, record) : null,
   };
 }
