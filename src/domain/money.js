@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from './text';
+
 /** Largest magnitude of a typed amount that the server accepts. */
 export const MAX_AMOUNT_CENTS = 100_000_000;
 
@@ -18,7 +20,7 @@ const NUMBER_PATTERNS = [
 ];
 
 function splitNumber(text) {
-  const signedText = text.normalize('NFKC').trim();
+  const signedText = removeInvisibleCharacters(text).normalize('NFKC').trim();
   const digitText = signedText.replace(SIGN_PATTERN, '$1').replace(UNIT_PATTERN, '').trim();
   const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(digitText)).find(Boolean);
   if (!match) return null;

@@ -20,6 +20,7 @@ describe('parseMoney', () => {
     { text: ' $1,250.50 ', expected: 125050 },
     { text: '1.250,50', expected: 125050 },
     { text: '1\u00a0250,5', expected: 125050 },
+    { text: '\u202a$210.50\u202c', expected: 21050 },
     { text: '.5', expected: 50 },
     { text: '12.', expected: 1200 },
     { text: '１２', expected: 1200 },
