@@ -12,11 +12,42 @@ const PLATFORM_IMPORT_PATTERN = {
   message: 'src/domain must not import React, React Native or Expo modules.',
 };
 
+const UI_DIRECTORIES = ['components', 'context', 'i18n', 'theme', 'domain'];
+
+/** The other directories of src/ that each one may import. */
+const ALLOWED_IMPORTS = {
+  app: ['features'],
+  features: ['hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
+  hooks: ['sync', 'store', 'api', 'domain', 'context'],
+  sync: ['store', 'api', 'domain'],
+  store: ['api', 'domain'],
+  api: [],
+  domain: ['i18n/en/formats.js'],
+  services: UI_DIRECTORIES,
+  components: UI_DIRECTORIES,
+  context: ['theme'],
+  i18n: [],
+  theme: [],
+};
+
+const LAYER_ZONES = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
+  target: `./src/${directory}`,
+  from: './src',
+  except: [...new Set([directory, ...allowedPaths])],
+  message: `See ALLOWED_IMPORTS.${directory} in eslint.config.js.`,
+}));
+
+const COLOR_LITERAL_SYNTAX = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?[(]|hsla?[(])/i]',
+  message: 'Define the color in src/theme and use its token.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', '.cache/', 'test-results/']),
   expoConfig,
   {
     rules: {
+      curly: 'error',
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
@@ -33,6 +64,19 @@ module.exports = defineConfig([
   {
     files: ['index.js', 'src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT_PATTERN] }] },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
+      // User-facing text belongs in src/i18n.
+      'react/jsx-no-literals': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/theme/**'],
+    rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL_SYNTAX] },
   },
   {
     files: ['src/domain/**'],

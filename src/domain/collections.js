@@ -9,7 +9,9 @@ export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
     const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
     groups.get(key).push(item);
   }
   return groups;
@@ -17,7 +19,9 @@ export function groupBy(items, getKey) {
 
 /** Ascending comparator for dates, months and clock times; `localeCompare` is slow on Hermes. */
 export function compareStrings(first, second) {
-  if (first === second) return 0;
+  if (first === second) {
+    return 0;
+  }
   return first < second ? -1 : 1;
 }
 

@@ -7,30 +7,8 @@ import {
   getYear,
   MINUTES_PER_HOUR,
 } from './dates';
+import { formats } from '../i18n/en/formats';
 
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
 const ABBREVIATION_LENGTH = 3;
 const HOURS_PER_MERIDIEM = 12;
 
@@ -40,18 +18,20 @@ function isOtherYear(dateOrMonth, today) {
 
 /** "Jan" */
 export function formatShortMonth(dateOrMonth) {
-  return MONTH_NAMES[getMonthIndex(dateOrMonth)].slice(0, ABBREVIATION_LENGTH);
+  return formats.monthNames[getMonthIndex(dateOrMonth)].slice(0, ABBREVIATION_LENGTH);
 }
 
 /** "January 2027" */
 export function formatMonthAndYear(dateOrMonth) {
-  return `${MONTH_NAMES[getMonthIndex(dateOrMonth)]} ${getYear(dateOrMonth)}`;
+  return `${formats.monthNames[getMonthIndex(dateOrMonth)]} ${getYear(dateOrMonth)}`;
 }
 
 /** "January"; "January 2026" when the optional `today` is in another year. */
 export function formatMonth(dateOrMonth, today) {
-  if (isOtherYear(dateOrMonth, today)) return formatMonthAndYear(dateOrMonth);
-  return MONTH_NAMES[getMonthIndex(dateOrMonth)];
+  if (isOtherYear(dateOrMonth, today)) {
+    return formatMonthAndYear(dateOrMonth);
+  }
+  return formats.monthNames[getMonthIndex(dateOrMonth)];
 }
 
 /** "Jan 19, 2027" */
@@ -61,12 +41,14 @@ export function formatMediumDate(date) {
 
 /** "Jan 19"; "Jan 19, 2026" when the optional `today` is in another year. */
 export function formatShortDate(date, today) {
-  if (isOtherYear(date, today)) return formatMediumDate(date);
+  if (isOtherYear(date, today)) {
+    return formatMediumDate(date);
+  }
   return `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
 }
 
 function formatShortWeekday(date) {
-  return WEEKDAY_NAMES[getWeekdayIndex(date)].slice(0, ABBREVIATION_LENGTH);
+  return formats.weekdayNames[getWeekdayIndex(date)].slice(0, ABBREVIATION_LENGTH);
 }
 
 /** "Tue, Jan 19"; with the year when the optional `today` is in another year. */
@@ -81,14 +63,14 @@ export function formatLongDate(date) {
 
 /** "Tuesday, January 19" */
 export function formatFullDate(date) {
-  return `${WEEKDAY_NAMES[getWeekdayIndex(date)]}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
+  return `${formats.weekdayNames[getWeekdayIndex(date)]}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
 }
 
 function splitClockTime(clockTime) {
   const hour = Math.floor(getMinuteOfDay(clockTime) / MINUTES_PER_HOUR);
   return {
     digits: `${hour % HOURS_PER_MERIDIEM || HOURS_PER_MERIDIEM}:${clockTime.slice(3)}`,
-    meridiem: hour < HOURS_PER_MERIDIEM ? 'AM' : 'PM',
+    meridiem: hour < HOURS_PER_MERIDIEM ? formats.beforeNoon : formats.afterNoon,
   };
 }
 

@@ -3,6 +3,7 @@
 // zone lookup, which is slow without a JIT: do not call them for each row of a list.
 import { DateTime, IANAZone } from 'luxon';
 
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;

@@ -1,3 +1,5 @@
+import { formats } from '../i18n/en/formats';
+
 const PDF_MIME_TYPE = 'application/pdf';
 const BYTES_PER_KILOBYTE = 1000;
 const KILOBYTES_PER_MEGABYTE = 1000;
@@ -17,13 +19,17 @@ export function matchesKind(attachment, kind) {
 
 /** Returns `selectedKind`, except that 'photo' and 'pdf' follow the file's actual type. */
 export function resolveAttachmentKind(selectedKind, file) {
-  if (selectedKind !== 'photo' && selectedKind !== 'pdf') return selectedKind;
+  if (selectedKind !== 'photo' && selectedKind !== 'pdf') {
+    return selectedKind;
+  }
   return isPdf(file) ? 'pdf' : 'photo';
 }
 
 /** "240 KB", "2.4 MB" */
 export function formatFileSize(sizeBytes) {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
-  if (kilobytes < KILOBYTES_PER_MEGABYTE) return `${kilobytes} KB`;
-  return `${(kilobytes / KILOBYTES_PER_MEGABYTE).toFixed(1)} MB`;
+  if (kilobytes < KILOBYTES_PER_MEGABYTE) {
+    return `${kilobytes} ${formats.kilobytes}`;
+  }
+  return `${(kilobytes / KILOBYTES_PER_MEGABYTE).toFixed(1)} ${formats.megabytes}`;
 }

@@ -23,7 +23,9 @@ function splitNumber(text) {
   const signedText = removeInvisibleCharacters(text).normalize('NFKC').trim();
   const digitText = signedText.replace(SIGN_PATTERN, '$1').replace(UNIT_PATTERN, '').trim();
   const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(digitText)).find(Boolean);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   return {
     isNegative: SIGN_PATTERN.test(signedText),
     integerDigits: match[1].replace(/\D/g, ''),
@@ -38,7 +40,9 @@ function applySign(magnitude, isNegative) {
 /** Returns the signed cents in a typed amount, or null when `text` is not an amount. */
 export function parseMoney(text) {
   const parts = splitNumber(text);
-  if (!parts || text.includes('%') || parts.fractionDigits.length > CENT_DIGIT_COUNT) return null;
+  if (!parts || text.includes('%') || parts.fractionDigits.length > CENT_DIGIT_COUNT) {
+    return null;
+  }
   const cents = Number(parts.integerDigits + parts.fractionDigits.padEnd(CENT_DIGIT_COUNT, '0'));
   return Number.isSafeInteger(cents) ? applySign(cents, parts.isNegative) : null;
 }
@@ -47,7 +51,9 @@ export function parseMoney(text) {
 export function parseDecimal(text) {
   // These values are below 1,000, so a comma is always the decimal separator.
   const parts = splitNumber(text.replace(',', '.'));
-  if (!parts || text.includes('$')) return null;
+  if (!parts || text.includes('$')) {
+    return null;
+  }
   const magnitude = Number(`${parts.integerDigits}.${parts.fractionDigits}`);
   return Number.isFinite(magnitude) ? applySign(magnitude, parts.isNegative) : null;
 }
@@ -107,8 +113,12 @@ function roundCompactValue(value) {
 /** "$786", "$2.9k", "$29k", "$1.2M" */
 export function formatCompactMoney(cents) {
   const dollars = roundToDollars(cents);
-  if (dollars < COMPACT_UNIT_RATIO) return formatWholeDollars(cents);
+  if (dollars < COMPACT_UNIT_RATIO) {
+    return formatWholeDollars(cents);
+  }
   const thousands = roundCompactValue(dollars / COMPACT_UNIT_RATIO);
-  if (thousands < COMPACT_UNIT_RATIO) return addCurrencySign(`${thousands}k`, cents);
+  if (thousands < COMPACT_UNIT_RATIO) {
+    return addCurrencySign(`${thousands}k`, cents);
+  }
   return addCurrencySign(`${roundCompactValue(dollars / COMPACT_UNIT_RATIO ** 2)}M`, cents);
 }

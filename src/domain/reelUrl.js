@@ -26,8 +26,12 @@ function isWebUrl({ protocol, hostname, username, password }) {
  */
 export function normalizeReelUrl(text) {
   const link = removeInvisibleCharacters(text).trim();
-  if (link === '') return { url: null };
+  if (link === '') {
+    return { url: null };
+  }
   const url = parseUrl(SCHEME_PATTERN.test(link) ? link : `https://${link}`);
-  if (url === null || /\s/.test(link) || !isWebUrl(url)) return { error: 'invalid_url' };
+  if (url === null || /\s/.test(link) || !isWebUrl(url)) {
+    return { error: 'invalid_url' };
+  }
   return url.href.length > MAX_URL_LENGTH ? { error: 'url_too_long' } : { url: url.href };
 }

@@ -27,9 +27,12 @@ export function getCurrentMinute() {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
-/** Reads `getValue()` each minute and on foreground, and renders its caller when it changes. */
+/**
+ * Reads `getValue(now)` each minute and on foreground, and renders its caller when it changes.
+ * `now` is the start of the current minute in epoch milliseconds.
+ */
 export function useClockValue(getValue) {
   const { appState } = useServices();
   const subscribe = useCallback((listener) => subscribeToMinutes(appState, listener), [appState]);
-  return useSyncExternalStore(subscribe, getValue);
+  return useSyncExternalStore(subscribe, () => getValue(getCurrentMinute()));
 }

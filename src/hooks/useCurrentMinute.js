@@ -1,6 +1,6 @@
-import { getCurrentMinute, useClockValue } from './useClockValue';
+import { useClockValue } from './useClockValue';
 
 /** Returns the start of the current minute in epoch milliseconds. The caller renders each minute. */
 export function useCurrentMinute() {
-  return useClockValue(getCurrentMinute);
+  return useClockValue((now) => now);
 }

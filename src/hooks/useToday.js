@@ -1,6 +1,6 @@
 import { lruMemoize } from 'reselect';
 
-import { getCurrentMinute, useClockValue } from './useClockValue';
+import { useClockValue } from './useClockValue';
 import { useServices } from '../context/ServicesContext';
 import { getDateInZone } from '../domain/dates';
 
@@ -10,5 +10,5 @@ const getCachedDate = lruMemoize((minute, getTimeZone) => getDateInZone(minute, 
 /** Returns the device's date as `YYYY-MM-DD`. The caller renders again at midnight. */
 export function useToday() {
   const { getTimeZone } = useServices();
-  return useClockValue(() => getCachedDate(getCurrentMinute(), getTimeZone));
+  return useClockValue((now) => getCachedDate(now, getTimeZone));
 }

@@ -1,7 +1,6 @@
 import { getBackoffDelayMs } from './backoff';
+import { MS_PER_SECOND } from '../domain/dates';
 import { createSerialQueue } from '../store/createSerialQueue';
-
-const MS_PER_SECOND = 1000;
 
 /**
  * Wraps a background operation. Runs never overlap, requests made during a run share one further

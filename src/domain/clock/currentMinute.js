@@ -14,7 +14,9 @@ export function getCurrentClockMinute(shoot, now) {
   let clockMinute = getClockMinute(shoot, getClockTimeInZone(now, shoot.timeZone), dayCount);
   // A stored time means its first occurrence. During the second occurrence of a repeated hour this
   // advances to the hour's last minute, so that times stay in order and pay never decreases.
-  while (getShootTimestamp(shoot, clockMinute + 1) <= now) clockMinute += 1;
+  while (getShootTimestamp(shoot, clockMinute + 1) <= now) {
+    clockMinute += 1;
+  }
   return clockMinute;
 }
 
@@ -25,7 +27,9 @@ export function getCurrentClockMinute(shoot, now) {
 export function partitionMeals(shoot, clockMinute) {
   const meals = listMealIntervals(shoot);
   const unfinishedIndex = meals.findIndex(({ endMinute }) => (endMinute ?? Infinity) > clockMinute);
-  if (unfinishedIndex === -1) return { pastMeals: meals, currentMeal: null, laterMeals: [] };
+  if (unfinishedIndex === -1) {
+    return { pastMeals: meals, currentMeal: null, laterMeals: [] };
+  }
   const hasStarted = meals[unfinishedIndex].startMinute <= clockMinute;
   return {
     pastMeals: meals.slice(0, unfinishedIndex),
@@ -38,7 +42,9 @@ export function partitionMeals(shoot, clockMinute) {
 export function closeMealBreaks(shoot, clockMinute) {
   const { pastMeals, currentMeal } = partitionMeals(shoot, clockMinute);
   const mealBreaks = pastMeals.map((meal) => meal.mealBreak);
-  if (currentMeal === null || currentMeal.startMinute === clockMinute) return mealBreaks;
+  if (currentMeal === null || currentMeal.startMinute === clockMinute) {
+    return mealBreaks;
+  }
   return [
     ...mealBreaks,
     { ...currentMeal.mealBreak, end: addClockMinutes(shoot.callTime, clockMinute) },

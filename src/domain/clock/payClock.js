@@ -41,7 +41,9 @@ function findNextEvent(elapsedMinutes, { meals }, nextSegment) {
   // At the threshold itself the penalty starts with the following minute.
   const penaltyMinutes = Math.max(1, getNextPenaltyThreshold(intervalMinutes) - intervalMinutes);
   const tierMinutes = (nextSegment?.startMinute ?? Infinity) - elapsedMinutes;
-  if (tierMinutes < penaltyMinutes) return { type: nextSegment.tier, minutes: tierMinutes };
+  if (tierMinutes < penaltyMinutes) {
+    return { type: nextSegment.tier, minutes: tierMinutes };
+  }
   return { type: 'meal_penalty', minutes: penaltyMinutes };
 }
 
@@ -57,7 +59,9 @@ function findNextEvent(elapsedMinutes, { meals }, nextSegment) {
  */
 export function getPayClock(shoot, now) {
   const minutesUntilCall = Math.ceil((getCallTimestamp(shoot) - now) / MS_PER_MINUTE);
-  if (minutesUntilCall > 0) return { phase: 'before_call', minutesUntilCall };
+  if (minutesUntilCall > 0) {
+    return { phase: 'before_call', minutesUntilCall };
+  }
 
   const clockMinute = Math.min(getCurrentClockMinute(shoot, now), MINUTES_PER_DAY);
   const { currentMeal } = partitionMeals(shoot, clockMinute);

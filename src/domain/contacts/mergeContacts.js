@@ -9,7 +9,9 @@ function isBlank(value) {
 }
 
 function getComparisonKey(field, value, regionCode) {
-  if (field !== 'phone') return getCaselessKey(value);
+  if (field !== 'phone') {
+    return getCaselessKey(value);
+  }
   // Words beside a number ("after 6") are a value too.
   return (
     getPhoneKey(value, regionCode) + getCaselessKey(value.replace(PHONE_FORMATTING_PATTERN, ''))
@@ -51,7 +53,9 @@ export function mergeContacts(target, source, { choices = {}, formatNote, region
     ),
   };
   for (const field of SINGLE_VALUE_FIELDS) {
-    if (isBlank(target[field])) contact[field] = source[field];
+    if (isBlank(target[field])) {
+      contact[field] = source[field];
+    }
   }
   const noteLines = mergeUnique([target.notes.trim()], [source.notes.trim()]).filter(Boolean);
   for (const { field, targetValue, sourceValue } of listMergeConflicts(

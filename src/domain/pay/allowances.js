@@ -12,8 +12,12 @@ const ROUND_TRIP_FACTOR = 2;
 
 function getPayableFittingMinutes({ fittingMinutes, payRules }) {
   const { fittingHourly, fittingMinimumMinutes, fittingIncrementMinutes } = payRules;
-  if (fittingMinutes === 0) return 0;
-  if (!fittingHourly) return fittingMinimumMinutes;
+  if (fittingMinutes === 0) {
+    return 0;
+  }
+  if (!fittingHourly) {
+    return fittingMinimumMinutes;
+  }
   return roundUpToMultiple(
     Math.max(fittingMinutes, fittingMinimumMinutes),
     fittingIncrementMinutes,

@@ -6,7 +6,9 @@ export const MEAL_DEADLINE_MINUTES = 360;
 export const MEAL_PENALTY_STEP_MINUTES = 30;
 
 function countPenaltySteps(intervalMinutes) {
-  if (intervalMinutes <= MEAL_DEADLINE_MINUTES) return 0;
+  if (intervalMinutes <= MEAL_DEADLINE_MINUTES) {
+    return 0;
+  }
   return Math.ceil((intervalMinutes - MEAL_DEADLINE_MINUTES) / MEAL_PENALTY_STEP_MINUTES);
 }
 

@@ -71,7 +71,9 @@ export function applyPayEdits(pay, previousLines) {
 
 /** Returns 'too_many_lines' or 'pay_too_large' when a paycheck cannot store the pay, else null. */
 export function validatePay({ payLines, grossCents }) {
-  if (payLines.filter(isCustomPayLine).length > MAX_CUSTOM_LINE_COUNT) return 'too_many_lines';
+  if (payLines.filter(isCustomPayLine).length > MAX_CUSTOM_LINE_COUNT) {
+    return 'too_many_lines';
+  }
   const lineAmounts = payLines.flatMap((line) => [line.amountCents, line.calculatedCents ?? 0]);
   const isTooLarge = [grossCents, ...lineAmounts].some(
     (cents) => Math.abs(cents) > MAX_TOTAL_CENTS,

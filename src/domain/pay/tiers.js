@@ -9,7 +9,9 @@ const DOUBLE_TIME_FACTOR = 2;
 export function getOvertimeRateCents(shoot) {
   const { overtimeCapScaleMultiple, scaleRateCents } = shoot.payRules;
   const adjustedRateCents = getAdjustedRateCents(shoot);
-  if (overtimeCapScaleMultiple === null) return adjustedRateCents;
+  if (overtimeCapScaleMultiple === null) {
+    return adjustedRateCents;
+  }
   return Math.min(adjustedRateCents, multiplyCents(scaleRateCents, [overtimeCapScaleMultiple]));
 }
 

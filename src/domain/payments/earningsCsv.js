@@ -36,7 +36,9 @@ function escapeText(text) {
 }
 
 function getTaxYear({ shoot, payment }, yearBasis) {
-  if (yearBasis === 'worked') return getYear(shoot.date);
+  if (yearBasis === 'worked') {
+    return getYear(shoot.date);
+  }
   return isPaid(payment) ? getYear(payment.receivedDate) : null;
 }
 

@@ -38,15 +38,20 @@ function partitionAlerts(rows, storedAlerts, { now, lastAlertDate }) {
     const isDelivered = Boolean(alert) && Date.parse(alert.alertScheduledAt) <= now;
     if (!isOwed(row)) {
       // Kept so that undoing a payment or a cancellation does not alert again.
-      if (isDelivered) keptAlerts[id] = { ...alert, notificationId: null };
+      if (isDelivered) {
+        keptAlerts[id] = { ...alert, notificationId: null };
+      }
       continue;
     }
     const overdueDate = getOverdueDate(row.paycheck);
     const isPast = overdueDate <= lastAlertDate;
     const isSameDate = alert?.overdueDate === overdueDate;
     const isKept = isPast ? isDelivered || isSameDate : isDelivered && isSameDate;
-    if (isKept) keptAlerts[id] = alert;
-    else pendingPaychecks.push({ id, overdueDate, isPast });
+    if (isKept) {
+      keptAlerts[id] = alert;
+    } else {
+      pendingPaychecks.push({ id, overdueDate, isPast });
+    }
   }
   return { keptAlerts, pendingPaychecks };
 }

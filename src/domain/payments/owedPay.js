@@ -23,11 +23,5 @@ export function summarizeOwedPay(rows, today) {
   const overdueRows = owedRows.filter(({ paycheck }) => countDaysLate(paycheck, today) > 0);
   const totalCents = sumGrossCents(owedRows);
   const overdueCents = sumGrossCents(overdueRows);
-  return {
-    totalCents,
-    overdueCents,
-    overdueCount: overdueRows.length,
-    expectedCents: totalCents - overdueCents,
-    expectedCount: owedRows.length - overdueRows.length,
-  };
+  return { totalCents, overdueCents, expectedCents: totalCents - overdueCents };
 }

@@ -49,13 +49,17 @@ export function recalculatePaycheck(
   paycheck,
   { shoot, savedShoot, payment, delayDays = DEFAULT_DELAY_DAYS },
 ) {
-  if (isPaid(payment)) return paycheck;
+  if (isPaid(payment)) {
+    return paycheck;
+  }
   const isRebooked =
     shoot.date !== savedShoot.date || shoot.productionId !== savedShoot.productionId;
   const savedPaycheck =
     isRebooked && !paycheck.isExpectedDateEdited
       ? { ...paycheck, expectedDate: addDays(shoot.date, delayDays) }
       : paycheck;
-  if (shoot.wrapTime === null) return savedPaycheck;
+  if (shoot.wrapTime === null) {
+    return savedPaycheck;
+  }
   return calculatePaycheck(shoot, { savedPaycheck, taxRatePct: paycheck.taxRatePct });
 }

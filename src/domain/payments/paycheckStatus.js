@@ -17,6 +17,8 @@ export function countDaysLate({ expectedDate, dueDays }, today) {
 
 /** @returns {'expected' | 'overdue' | 'paid'} */
 export function getPaycheckStatus(paycheck, payment, today) {
-  if (isPaid(payment)) return 'paid';
+  if (isPaid(payment)) {
+    return 'paid';
+  }
   return countDaysLate(paycheck, today) > 0 ? 'overdue' : 'expected';
 }

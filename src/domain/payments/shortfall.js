@@ -10,7 +10,9 @@ function findMatchingLines(payLines, shortfallCents) {
   const candidates = [...singleLines, ...groupBy(payLines, (line) => line.kind).values()];
   const differences = candidates.map((lines) => Math.abs(sumPayLines(lines) - shortfallCents));
   const smallestDifference = Math.min(...differences);
-  if (smallestDifference > TOLERANCE_CENTS) return [];
+  if (smallestDifference > TOLERANCE_CENTS) {
+    return [];
+  }
   return candidates[differences.indexOf(smallestDifference)];
 }
 
@@ -20,9 +22,13 @@ function findMatchingLines(payLines, shortfallCents) {
  * @returns {{ shortfallCents: number, matchingLines: object[], isDismissed: boolean } | null}
  */
 export function findShortfall(paycheck, payment) {
-  if (!isPaid(payment) || payment.payStubGrossCents === null) return null;
+  if (!isPaid(payment) || payment.payStubGrossCents === null) {
+    return null;
+  }
   const shortfallCents = paycheck.grossCents - payment.payStubGrossCents;
-  if (shortfallCents <= TOLERANCE_CENTS) return null;
+  if (shortfallCents <= TOLERANCE_CENTS) {
+    return null;
+  }
   return {
     shortfallCents,
     matchingLines: findMatchingLines(paycheck.payLines, shortfallCents),

@@ -13,7 +13,9 @@ export function sumEarnedCents(rows, month) {
 }
 
 function getMilestone(progressPct) {
-  if (progressPct >= PERCENT) return 'reached';
+  if (progressPct >= PERCENT) {
+    return 'reached';
+  }
   return progressPct >= NEAR_GOAL_PCT ? 'near' : null;
 }
 
@@ -23,7 +25,9 @@ function getMilestone(progressPct) {
  * @returns {{ progressPct: number, remainingCents: number, milestone: 'near' | 'reached' | null } | null}
  */
 export function calculateGoalProgress(earnedCents, targetCents) {
-  if (targetCents === 0) return null;
+  if (targetCents === 0) {
+    return null;
+  }
   const progressPct = Math.floor((earnedCents * PERCENT) / targetCents);
   return {
     progressPct,
@@ -37,6 +41,8 @@ export function suggestTargetCents(goals, month) {
   const [latestGoal] = goals
     .filter((goal) => goal.id <= month)
     .sort((first, second) => compareStrings(second.id, first.id));
-  if (!latestGoal || latestGoal.id === month || latestGoal.targetCents === 0) return null;
+  if (!latestGoal || latestGoal.id === month || latestGoal.targetCents === 0) {
+    return null;
+  }
   return latestGoal.targetCents;
 }

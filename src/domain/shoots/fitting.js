@@ -7,6 +7,8 @@ function hasFitting(wardrobeItems) {
  * contract's minimum, unless the actor has entered a time; clearing the last flag sets 0.
  */
 export function resolveFittingMinutes({ fittingMinutes, payRules }, previousItems, nextItems) {
-  if (hasFitting(previousItems) === hasFitting(nextItems)) return fittingMinutes;
+  if (hasFitting(previousItems) === hasFitting(nextItems)) {
+    return fittingMinutes;
+  }
   return hasFitting(nextItems) ? fittingMinutes || payRules.fittingMinimumMinutes : 0;
 }

@@ -29,7 +29,9 @@ function isLaterShoot(shoot, otherShoot) {
 
 /** Returns the shoot with the latest date and call time, or null when `shoots` is empty. */
 export function findLatestShoot(shoots) {
-  if (shoots.length === 0) return null;
+  if (shoots.length === 0) {
+    return null;
+  }
   return shoots.reduce((latest, shoot) => (isLaterShoot(shoot, latest) ? shoot : latest));
 }
 
@@ -76,6 +78,8 @@ export function getDefaultMealBreak({ callTime, mealBreaks }) {
 export function findUnbookedDate(shoots, startDate) {
   const bookedDates = new Set(shoots.filter((shoot) => !shoot.isCanceled).map(({ date }) => date));
   let date = startDate;
-  while (bookedDates.has(date)) date = addDays(date, 1);
+  while (bookedDates.has(date)) {
+    date = addDays(date, 1);
+  }
   return date;
 }

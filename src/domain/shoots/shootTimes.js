@@ -54,7 +54,9 @@ export function listMealIntervals({ callTime, mealBreaks }) {
 /** Returns a function that converts a clock minute of `shoot` to an elapsed minute. */
 export function createElapsedMinuteConverter(shoot) {
   // Zone lookups dominate a pay calculation, and all but a few days a year need no more of them.
-  if (!isNearOffsetChange(shoot.date, shoot.timeZone)) return (clockMinute) => clockMinute;
+  if (!isNearOffsetChange(shoot.date, shoot.timeZone)) {
+    return (clockMinute) => clockMinute;
+  }
   const callTimestamp = getCallTimestamp(shoot);
   return (clockMinute) => (getShootTimestamp(shoot, clockMinute) - callTimestamp) / MS_PER_MINUTE;
 }

@@ -9,22 +9,34 @@ const MIN_SHOOT_DATE = '2000-01-01';
 const MAX_SHOOT_DATE = '2099-12-31';
 
 function findWrapErrors(wrapMinute) {
-  if (wrapMinute === null) return [];
-  if (wrapMinute <= 0) return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
-  if (wrapMinute > MINUTES_PER_DAY) return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
+  if (wrapMinute === null) {
+    return [];
+  }
+  if (wrapMinute <= 0) {
+    return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
+  }
+  if (wrapMinute > MINUTES_PER_DAY) {
+    return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
+  }
   return [];
 }
 
 /** An open meal may precede planned meals, but not another open one. */
 function isOverlapping(earlierMeal, meal) {
-  if (earlierMeal.endMinute !== null) return earlierMeal.endMinute > meal.startMinute;
+  if (earlierMeal.endMinute !== null) {
+    return earlierMeal.endMinute > meal.startMinute;
+  }
   return meal.endMinute === null || meal.startMinute === earlierMeal.startMinute;
 }
 
 /** An end before the start resolves to the next day, more than 24 hours after call. */
 function isReversed({ mealBreak, startMinute, endMinute }) {
-  if (endMinute === null) return false;
-  if (mealBreak.end === mealBreak.start) return true;
+  if (endMinute === null) {
+    return false;
+  }
+  if (mealBreak.end === mealBreak.start) {
+    return true;
+  }
   return endMinute > MINUTES_PER_DAY && endMinute - startMinute > MINUTES_PER_DAY / 2;
 }
 
@@ -32,10 +44,18 @@ function findMealErrors(meal, earlierMeals, wrapMinute) {
   const buildErrors = (field, code) => [{ path: ['mealBreaks', meal.index, field], code }];
   const lastMinute = wrapMinute ?? MINUTES_PER_DAY;
   const isOpen = meal.endMinute === null;
-  if (meal.startMinute >= lastMinute) return buildErrors('start', 'meal_outside_shoot');
-  if (isOpen && wrapMinute !== null) return buildErrors('end', 'meal_end_required');
-  if (isReversed(meal)) return buildErrors('end', 'meal_end_not_after_start');
-  if (!isOpen && meal.endMinute > lastMinute) return buildErrors('end', 'meal_outside_shoot');
+  if (meal.startMinute >= lastMinute) {
+    return buildErrors('start', 'meal_outside_shoot');
+  }
+  if (isOpen && wrapMinute !== null) {
+    return buildErrors('end', 'meal_end_required');
+  }
+  if (isReversed(meal)) {
+    return buildErrors('end', 'meal_end_not_after_start');
+  }
+  if (!isOpen && meal.endMinute > lastMinute) {
+    return buildErrors('end', 'meal_outside_shoot');
+  }
   const hasOverlap = earlierMeals.some((earlierMeal) => isOverlapping(earlierMeal, meal));
   return hasOverlap ? buildErrors('start', 'meals_overlap') : [];
 }
@@ -90,6 +110,8 @@ export function validateShootTimes(shoot) {
 
 /** Returns 'rate_not_positive', 'rate_too_large' (a day rate above the amount limit) or null. */
 export function validateRate({ rateCents, rateUnit }) {
-  if (rateCents <= 0) return 'rate_not_positive';
+  if (rateCents <= 0) {
+    return 'rate_not_positive';
+  }
   return getDayRateCents({ rateCents, rateUnit }) > MAX_AMOUNT_CENTS ? 'rate_too_large' : null;
 }

@@ -36,7 +36,9 @@ function parseAngle([sign, degrees, arcminutes = '0', arcseconds = '0', hemisphe
   const isSouthOrWest = hemisphere === 'S' || hemisphere === 'W';
   const hasSignConflict = sign === '-' && hemisphere !== undefined && !isSouthOrWest;
   const hasOverflow = Math.max(Number(arcminutes), Number(arcseconds)) >= ARCMINUTES_PER_DEGREE;
-  if (hasSignConflict || hasOverflow) return {};
+  if (hasSignConflict || hasOverflow) {
+    return {};
+  }
   const magnitude =
     Number(degrees) +
     Number(arcminutes) / ARCMINUTES_PER_DEGREE +
@@ -52,14 +54,22 @@ function parseAngle([sign, degrees, arcminutes = '0', arcseconds = '0', hemisphe
  */
 export function parseCoordinates(text) {
   const groups = PAIR_PATTERN.exec(normalizeNotation(text))?.slice(1);
-  if (!groups) return { error: 'invalid_coordinates' };
+  if (!groups) {
+    return { error: 'invalid_coordinates' };
+  }
   const { lat, lng } = {
     ...parseAngle(groups.slice(0, ANGLE_GROUP_COUNT), 'lat'),
     ...parseAngle(groups.slice(ANGLE_GROUP_COUNT), 'lng'),
   };
-  if (lat === undefined || lng === undefined) return { error: 'invalid_coordinates' };
-  if (Math.abs(lat) > MAX_LATITUDE) return { error: 'latitude_out_of_range' };
-  if (Math.abs(lng) > MAX_LONGITUDE) return { error: 'longitude_out_of_range' };
+  if (lat === undefined || lng === undefined) {
+    return { error: 'invalid_coordinates' };
+  }
+  if (Math.abs(lat) > MAX_LATITUDE) {
+    return { error: 'latitude_out_of_range' };
+  }
+  if (Math.abs(lng) > MAX_LONGITUDE) {
+    return { error: 'longitude_out_of_range' };
+  }
   return { coordinates: { lat, lng } };
 }
 

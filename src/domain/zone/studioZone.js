@@ -41,7 +41,9 @@ export function findNearestZone(coordinates, zones) {
 /** Returns a shoot's `{ inZone, milesOutside }`: both null without coordinates or a zone in range. */
 export function calculateZoneFields({ lat, lng }, zones) {
   const zone = lat === null || lng === null ? null : findNearestZone({ lat, lng }, zones);
-  if (!zone) return { inZone: null, milesOutside: null };
+  if (!zone) {
+    return { inZone: null, milesOutside: null };
+  }
   const excessMiles = Math.max(0, calculateDistanceMiles(zone, { lat, lng }) - zone.radiusMiles);
   const milesOutside = Math.round(excessMiles * TENTHS_PER_MILE) / TENTHS_PER_MILE;
   return { inZone: milesOutside === 0, milesOutside };

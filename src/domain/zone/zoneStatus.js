@@ -1,7 +1,11 @@
 /** @returns {'no_coordinates' | 'no_zone' | 'inside' | 'outside'} */
 export function getZoneStatus({ lat, inZone }) {
-  if (lat === null) return 'no_coordinates';
-  if (inZone === null) return 'no_zone';
+  if (lat === null) {
+    return 'no_coordinates';
+  }
+  if (inZone === null) {
+    return 'no_zone';
+  }
   return inZone ? 'inside' : 'outside';
 }
 

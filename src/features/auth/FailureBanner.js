@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from './authErrors';
 import { NETWORK_ERROR_CODE } from '../../api/ApiError';
 import { Banner } from '../../components/Banner';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/dates';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/dates';
 import { useClockValue } from '../../hooks/useClockValue';
-
-const MS_PER_SECOND = 1000;
 
 /** Shows the `failure` of `useAuthRequest`: the time to wait after a 429, and otherwise Retry. */
 export function FailureBanner({ failure }) {

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatShortDate } from '../../domain/dateFormat';
 import { MS_PER_DAY } from '../../domain/dates';
 import { formatFileSize } from '../../domain/files';
-import { getCurrentMinute, useClockValue } from '../../hooks/useClockValue';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { selectShootRow } from '../../store/selectors';
@@ -21,9 +21,7 @@ export function FileRow({ attachment, showsShoot = false }) {
   const today = useToday();
   const { uploadState, percent } = useUpload(attachment.id);
   const shootRow = useStore((state) => showsShoot && selectShootRow(state, attachment.shootId));
-  const isNew = useClockValue(
-    () => getCurrentMinute() - Date.parse(attachment.createdAt) < NEW_FILE_AGE_MS,
-  );
+  const isNew = useClockValue((now) => now - Date.parse(attachment.createdAt) < NEW_FILE_AGE_MS);
   const hasBadge = uploadState !== null && (uploadState !== 'done' || isNew);
   const captions = [
     t('files.kindAndSize', {

@@ -36,8 +36,12 @@ export function FileSources({ isSquare = false, onImport, onComplete }) {
   const sources = isSquare ? PHOTO_SOURCES : Object.keys(SOURCE_ICONS);
 
   async function pickFiles(source) {
-    if (source === 'documents') return filePicker.pickDocuments();
-    if (source === 'library') return filePicker.pickPhotos({ isSquare });
+    if (source === 'documents') {
+      return filePicker.pickDocuments();
+    }
+    if (source === 'library') {
+      return filePicker.pickPhotos({ isSquare });
+    }
     return (await camera.requestPermission()) ? filePicker.takePhoto({ isSquare }) : [];
   }
 

@@ -26,7 +26,9 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
     let timeoutId;
 
     function publishStatus(status, uri = null) {
-      if (isCurrent) setResult({ fileId, status, uri });
+      if (isCurrent) {
+        setResult({ fileId, status, uri });
+      }
     }
 
     // A finished upload changes no synced record, so only another request can detect it.
@@ -43,9 +45,15 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
 
     async function loadFile() {
       const uri = await getLocalUri(fileId);
-      if (uri) return publishStatus('ready', uri);
-      if (!shouldDownload) return publishStatus('skipped');
-      if (!isOnline) return publishStatus('offline');
+      if (uri) {
+        return publishStatus('ready', uri);
+      }
+      if (!shouldDownload) {
+        return publishStatus('skipped');
+      }
+      if (!isOnline) {
+        return publishStatus('offline');
+      }
       publishStatus('downloading');
       return pollServer(1);
     }

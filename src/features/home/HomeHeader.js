@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { formatFullDate } from '../../domain/dateFormat';
 import { getClockTimeInZone } from '../../domain/dates';
-import { getCurrentMinute, useClockValue } from '../../hooks/useClockValue';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useToday } from '../../hooks/useToday';
 import { sizes } from '../../theme';
 import { ProfileAvatar } from '../profile/ProfileAvatar';
@@ -26,9 +26,7 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const { getTimeZone } = useServices();
   const today = useToday();
-  const dayPeriod = useClockValue(() =>
-    getDayPeriod(getClockTimeInZone(getCurrentMinute(), getTimeZone())),
-  );
+  const dayPeriod = useClockValue((now) => getDayPeriod(getClockTimeInZone(now, getTimeZone())));
   return (
     <TabHeader
       caption={formatFullDate(today)}

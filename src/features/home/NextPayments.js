@@ -18,9 +18,15 @@ const MAX_ROW_COUNT = 3;
 
 function describeExpectedDate(expectedDate, today) {
   const dayCount = countDaysBetween(today, expectedDate);
-  if (dayCount < 0) return i18n.t('home.nextPayments.daysAgo', { count: -dayCount });
-  if (dayCount === 0) return i18n.t('home.nextPayments.today');
-  if (dayCount === 1) return i18n.t('home.nextPayments.tomorrow');
+  if (dayCount < 0) {
+    return i18n.t('home.nextPayments.daysAgo', { count: -dayCount });
+  }
+  if (dayCount === 0) {
+    return i18n.t('home.nextPayments.today');
+  }
+  if (dayCount === 1) {
+    return i18n.t('home.nextPayments.tomorrow');
+  }
   return i18n.t('home.nextPayments.inDays', { count: dayCount });
 }
 

@@ -12,7 +12,9 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** "1.5 h", but "1 h 10 min": rounded hours would not multiply to the line's amount. */
 function formatExactHours(minutes) {
-  if (minutes % EXACT_DECIMAL_STEP_MINUTES !== 0) return formatDuration(minutes);
+  if (minutes % EXACT_DECIMAL_STEP_MINUTES !== 0) {
+    return formatDuration(minutes);
+  }
   return i18n.t('pay.duration.hours', { hours: minutes / MINUTES_PER_HOUR });
 }
 
@@ -31,8 +33,12 @@ function describeHourlyPay({ minutes, hourlyRateCents, factor = 1 }) {
 
 function describeBasePay(quantities) {
   const { dayRateCents, factor } = quantities;
-  if (dayRateCents === undefined) return describeHourlyPay(quantities);
-  if (factor === 1) return i18n.t('pay.captions.baseDay', { hours: BASE_DAY_HOURS });
+  if (dayRateCents === undefined) {
+    return describeHourlyPay(quantities);
+  }
+  if (factor === 1) {
+    return i18n.t('pay.captions.baseDay', { hours: BASE_DAY_HOURS });
+  }
   return formatProduct(formatMoney(dayRateCents), factor);
 }
 
@@ -67,14 +73,18 @@ function describeMileage({ miles, factor, centsPerMile }) {
 }
 
 function describeAdjustment({ adjustmentCents, factor }) {
-  if (factor === 1) return i18n.t('pay.captions.adjustment');
+  if (factor === 1) {
+    return i18n.t('pay.captions.adjustment');
+  }
   return formatProduct(formatMoney(adjustmentCents), factor);
 }
 
 function getCaption(line) {
   const { quantities } = line;
   // An edited line outlives its rule, and its quantities are then stale.
-  if (line.isEdited && line.calculatedCents === 0) return i18n.t('pay.captions.noLongerCalculated');
+  if (line.isEdited && line.calculatedCents === 0) {
+    return i18n.t('pay.captions.noLongerCalculated');
+  }
   switch (getPayLineType(line)) {
     case 'base':
       return describeBasePay(quantities);
@@ -100,7 +110,9 @@ function getCaption(line) {
 }
 
 function getTitle({ id, kind, label, quantities }) {
-  if (label !== null) return label;
+  if (label !== null) {
+    return label;
+  }
   if (kind === 'meal_penalty') {
     return i18n.t('pay.lines.mealPenalty', { count: quantities.stepsCents.length });
   }

@@ -13,7 +13,11 @@ export const STATUS_STYLES = {
 
 /** Returns the key of `STATUS_STYLES` that a shoot row is displayed with. */
 export function getPaymentStatus(row, today) {
-  if (!row.paycheck) return 'uncalculated';
-  if (!hasEarnings(row)) return 'canceled';
+  if (!row.paycheck) {
+    return 'uncalculated';
+  }
+  if (!hasEarnings(row)) {
+    return 'canceled';
+  }
   return findOpenShortfall(row) ? 'short' : getPaycheckStatus(row.paycheck, row.payment, today);
 }

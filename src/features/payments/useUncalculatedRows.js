@@ -1,24 +1,13 @@
-import { lruMemoize } from 'reselect';
-
 import { selectRowsWithoutPaycheck } from './paymentSelectors';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
-import { getCurrentMinute, useClockValue } from '../../hooks/useClockValue';
+import { useClockFilter } from '../../hooks/useClockFilter';
 import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
-import { hasSameItems } from '../../store/selectors/createSelector';
 
-const filterWrappedRows = lruMemoize(
-  (rows, today, now) =>
-    rows.filter(({ shoot }) => getShootStatus(shoot, { today, now }) === 'wrapped'),
-  { resultEqualityCheck: hasSameItems },
-);
+function isWrappedShoot(shoot, clock) {
+  return getShootStatus(shoot, clock) === 'wrapped';
+}
 
-/**
- * Returns the rows of wrapped shoots that have no paycheck, the oldest first. The caller renders
- * when they change, not each minute.
- */
+/** Returns the rows of wrapped shoots that have no paycheck, the oldest first. */
 export function useUncalculatedRows() {
-  const today = useToday();
-  const rows = useStore(selectRowsWithoutPaycheck);
-  return useClockValue(() => filterWrappedRows(rows, today, getCurrentMinute()));
+  return useClockFilter(useStore(selectRowsWithoutPaycheck), isWrappedShoot);
 }

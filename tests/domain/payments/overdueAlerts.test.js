@@ -27,8 +27,11 @@ function createPlanner() {
       ...options,
     });
     for (const [id, alert] of Object.entries(plan.alertChanges)) {
-      if (alert === null) delete storedAlerts[id];
-      else storedAlerts[id] = alert;
+      if (alert === null) {
+        delete storedAlerts[id];
+      } else {
+        storedAlerts[id] = alert;
+      }
     }
     return plan;
   };

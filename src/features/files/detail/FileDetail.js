@@ -34,7 +34,9 @@ export function FileDetail({ attachment, onDelete }) {
 
   function openPdf() {
     // Android rejects a second request while the viewer is starting.
-    if (isViewerOpen) return;
+    if (isViewerOpen) {
+      return;
+    }
     setIsViewerOpen(true);
     openFile(attachment.id)
       .catch(() => showToast(t('files.detail.openFailed'), 'error'))

@@ -12,7 +12,7 @@ import {
   getWrapClockMinute,
   listMealIntervals,
 } from '../../../domain/shoots/shootTimes';
-import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
+import { useClockValue } from '../../../hooks/useClockValue';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootRow } from '../../../store/selectors';
 import { FigureGrid } from '../FigureGrid';
@@ -74,7 +74,7 @@ export function DayTimesCard({ shootId }) {
 }
 
 function ProgressIcon({ isSet, timestamp = 0 }) {
-  const isReached = useClockValue(() => isSet && timestamp <= getCurrentMinute());
+  const isReached = useClockValue((now) => isSet && timestamp <= now);
   return isReached ? (
     <Icon name="checkmark-circle" color="primary" />
   ) : (

@@ -40,7 +40,9 @@ export function DayTimesSheet({ shoot, asksForWrap = false, onClose }) {
 
   function saveTimes({ checkInTime, ...times }) {
     const changes = getShootChanges(times, initialShoot, shoot);
-    if (checkInTime === initialCheckInTime) return updateShoot(shoot.id, changes);
+    if (checkInTime === initialCheckInTime) {
+      return updateShoot(shoot.id, changes);
+    }
     const checkInAt = checkInTime && getCheckInInstant({ ...shoot, ...changes }, checkInTime);
     return updateShoot(shoot.id, { ...changes, checkInAt });
   }

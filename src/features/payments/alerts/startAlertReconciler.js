@@ -50,7 +50,9 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
 
   async function scheduleNotifications(notifications, state) {
     for (const [index, { id, timestamp, paycheckIds }] of notifications.entries()) {
-      if (isStopped) return;
+      if (isStopped) {
+        return;
+      }
       const rows = paycheckIds.map((paycheckId) => selectShootRow(state, paycheckId));
       try {
         await notifier.schedule(id, new Date(timestamp), describeAlert(rows));
@@ -67,10 +69,14 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
   }
 
   async function reconcileAlerts() {
-    if ((await resolvePermission()) !== 'granted') return;
+    if ((await resolvePermission()) !== 'granted') {
+      return;
+    }
     const state = store.getState();
     isDeferred = shouldDefer(state);
-    if (isDeferred) return;
+    if (isDeferred) {
+      return;
+    }
 
     const plan = planOverdueAlerts(selectShootRows(state), selectStoredAlerts(state), {
       now: Date.now(),
@@ -90,14 +96,18 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
       await reconcileAlerts();
       hasFailed = false;
     } catch (error) {
-      if (!hasFailed && !isStopped) onFailure();
+      if (!hasFailed && !isStopped) {
+        onFailure();
+      }
       hasFailed = true;
       throw error;
     }
   }
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
-    if (isDeferred || state.shootRows !== previousState.shootRows) task.requestRun();
+    if (isDeferred || state.shootRows !== previousState.shootRows) {
+      task.requestRun();
+    }
   });
   // The permission and the time zone can change in the background.
   const unsubscribeFromForeground = appState.onForeground(task.requestRun);

@@ -47,7 +47,9 @@ export function ExportSheet({ onClose }) {
   ).length;
 
   async function shareCsv() {
-    if (!requirePro()) return;
+    if (!requirePro()) {
+      return;
+    }
     try {
       await sharing.shareFile(buildExportFile(rows, { year, yearBasis, today }));
       onClose();

@@ -29,7 +29,9 @@ function formatItem(label, value, detail) {
 
 function buildUnpaidRequest(paycheck, today) {
   const daysLate = countDaysLate(paycheck, today);
-  if (daysLate === 0) return { topic: 'unpaid' };
+  if (daysLate === 0) {
+    return { topic: 'unpaid' };
+  }
   return {
     topic: 'overdue',
     count: daysLate,
@@ -40,7 +42,9 @@ function buildUnpaidRequest(paycheck, today) {
 function buildPaidRequest(paycheck, payment) {
   const receivedDate = formatMediumDate(payment.receivedDate);
   const shortfall = findShortfall(paycheck, payment);
-  if (!shortfall) return { topic: 'paid', receivedDate };
+  if (!shortfall) {
+    return { topic: 'paid', receivedDate };
+  }
   return {
     topic: 'short',
     receivedDate,

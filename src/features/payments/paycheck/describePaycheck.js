@@ -52,7 +52,9 @@ function describeStub(payment, dismissedShortfall) {
 
 function describePaidPaycheck(paycheck, payment) {
   const shortfall = findShortfall(paycheck, payment);
-  if (shortfall && !shortfall.isDismissed) return describeShortPaycheck(shortfall);
+  if (shortfall && !shortfall.isDismissed) {
+    return describeShortPaycheck(shortfall);
+  }
   return {
     caption:
       payment.receivedCents === null

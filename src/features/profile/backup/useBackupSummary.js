@@ -14,10 +14,18 @@ const STATE_ICONS = {
 
 function getBackupState(syncStatus, isOnline) {
   const { error, pendingCount, rejectedEntries, waitingFileIds, failedFileIds } = syncStatus;
-  if (error?.name === 'StorageWriteError') return 'storage_full';
-  if (rejectedEntries.length + failedFileIds.length > 0) return 'incomplete';
-  if (pendingCount + waitingFileIds.length === 0) return 'complete';
-  if (!isOnline) return 'offline';
+  if (error?.name === 'StorageWriteError') {
+    return 'storage_full';
+  }
+  if (rejectedEntries.length + failedFileIds.length > 0) {
+    return 'incomplete';
+  }
+  if (pendingCount + waitingFileIds.length === 0) {
+    return 'complete';
+  }
+  if (!isOnline) {
+    return 'offline';
+  }
   return error ? 'unreachable' : 'running';
 }
 

@@ -16,7 +16,9 @@ export function RateFields({ control, rateSource, onChange }) {
   const role = t(`common.roles.${roleType}`).toLowerCase();
 
   function changeUnit(rateUnit) {
-    if (rateUnit === unitField.value) return;
+    if (rateUnit === unitField.value) {
+      return;
+    }
     unitField.onChange(rateUnit);
     onChange();
   }

@@ -33,7 +33,9 @@ export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
 
   /** Sets `values`, which belong together, unless the actor has edited any of them. */
   function fillValues(values) {
-    if (Object.keys(values).some(isEdited)) return;
+    if (Object.keys(values).some(isEdited)) {
+      return;
+    }
     for (const [name, value] of Object.entries(values)) {
       filledValuesRef.current.set(name, value);
       form.setValue(name, value, SET_VALUE_OPTIONS);
@@ -52,7 +54,9 @@ export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
     const isFromProduction = productionShoots.some((shoot) => shoot.roleType === roleType);
     const shoots = isFromProduction ? productionShoots : rateSources.shoots;
     fillValues({ contractType: getDefaultContractType(shoots, roleType) });
-    if (rateSource === null && rateText !== '') return;
+    if (rateSource === null && rateText !== '') {
+      return;
+    }
     const { source, ...rate } = getDefaultRate({ roleType, date }, { ...rateSources, shoots });
     Object.entries(getRateValues(rate)).forEach(([name, value]) =>
       form.setValue(name, value, SET_VALUE_OPTIONS),
@@ -75,24 +79,31 @@ export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
   function copyProduction({ production, shoots }) {
     form.setValue('production.title', production.title, SET_VALUE_OPTIONS);
     fillProductionDetails(getProductionDetailValues(production));
-    if (!isNew) return;
+    if (!isNew) {
+      return;
+    }
     const [latestShoot] = shoots;
     fillValues({ roleType: latestShoot.roleType });
     fillValues({ date: findUnbookedDate(shoots, initialValues.date) });
     fillValues(getLocationValues(latestShoot));
     // A wrap time or a meal was entered for the call time that the form showed.
     const { wrapTime, mealBreaks } = form.getValues();
-    if (wrapTime === null && mealBreaks.length === 0)
+    if (wrapTime === null && mealBreaks.length === 0) {
       fillValues({ callTime: latestShoot.callTime });
+    }
     fillPayTerms(shoots);
   }
 
   function handleRoleChange() {
-    if (isNew) fillPayTerms();
+    if (isNew) {
+      fillPayTerms();
+    }
   }
 
   function handleDateChange() {
-    if (rateSource === 'scale') fillPayTerms();
+    if (rateSource === 'scale') {
+      fillPayTerms();
+    }
   }
 
   return {

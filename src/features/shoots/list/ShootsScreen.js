@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ShootList } from './ShootList';
-import { useUpcomingIds } from './useUpcomingIds';
 import { SplitView } from '../../../components/layout/SplitView';
 import { useIsWide } from '../../../components/layout/useIsWide';
+import { isUpcomingShoot } from '../../../domain/shoots/shootStatus';
+import { useClockFilter } from '../../../hooks/useClockFilter';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectShootRows } from '../../../store/selectors';
@@ -22,7 +23,7 @@ export function ShootsScreen() {
   const isWide = useIsWide();
   const today = useToday();
   const rows = useStore(selectShootRows);
-  const upcomingIds = useUpcomingIds(rows, today);
+  const upcomingIds = new Set(useClockFilter(rows, isUpcomingShoot).map(({ shoot }) => shoot.id));
   const [selectedId, setSelectedId] = useState(null);
   const detailId = isWide ? findDetailRow(rows, selectedId, upcomingIds)?.shoot.id : undefined;
 
