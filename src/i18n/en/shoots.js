@@ -54,6 +54,12 @@ export const shoots = {
     payrollCompany: 'Payroll company',
     payrollCompanyHint: 'Helps predict when the check will arrive.',
   },
+  rename: {
+    title: 'Change every shoot?',
+    message: 'You changed “{{savedTitle}}” to “{{newTitle}}”.',
+    allShoots: 'Change all {{shootCount}} shoots',
+    thisShoot: 'Only this shoot',
+  },
   credits: {
     title: 'Film and TV credits',
     loading: 'Searching credits',

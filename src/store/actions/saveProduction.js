@@ -16,7 +16,7 @@ function hasOtherShoots(state, { id, productionId }) {
 /** Saves the production of a shoot form without duplicating a title, and returns it. */
 export function saveProduction(transaction, { id, title, ...details }, savedShoot) {
   const { state } = transaction;
-  const loadedProduction = state.productions[id ?? savedShoot?.productionId];
+  const loadedProduction = transaction.getRecord('productions', id ?? savedShoot?.productionId);
   const save = (fields) => transaction.saveRecord('productions', fields);
 
   if (loadedProduction && normalizeText(loadedProduction.title) === normalizeText(title)) {

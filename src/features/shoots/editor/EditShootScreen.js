@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { renameProduction } from './renameProduction';
 import { ShootEditor } from './ShootEditor';
 import { getEditChanges } from './shootForm';
 import { goBack } from '../../../components/layout/goBack';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
+import { saveShoot } from '../../../store/actions';
 import { selectShootRow } from '../../../store/selectors';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 
 export function EditShootScreen({ shootId }) {
   const { t } = useTranslation();
-  const { saveShoot } = useActions();
+  const { runTransaction } = useActions();
   const storedRow = useStore((state) => selectShootRow(state, shootId));
   const [initialRow] = useState(storedRow);
 
@@ -20,11 +22,21 @@ export function EditShootScreen({ shootId }) {
   }
   // If another device deletes the shoot the form stays, and saving it restores the shoot.
   const row = storedRow ?? initialRow;
+
+  function saveFields(fields, { renamesProduction = false } = {}) {
+    return runTransaction((transaction) => {
+      if (renamesProduction) {
+        renameProduction(transaction, row.production.id, fields.production.title);
+      }
+      saveShoot(transaction, { ...row.shoot, ...getEditChanges(fields, initialRow, row) });
+    });
+  }
+
   return (
     <ShootEditor
       title={t('shoots.editor.editTitle')}
       row={row}
-      onSave={(fields) => saveShoot({ ...row.shoot, ...getEditChanges(fields, initialRow, row) })}
+      onSave={saveFields}
       onSaved={goBack}
     />
   );

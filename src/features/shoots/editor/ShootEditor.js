@@ -4,11 +4,13 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { selectShootCount } from './editorSelectors';
 import { LiveTotal } from './LiveTotal';
 import { PayRulesField } from './PayRulesField';
 import { ProductionDetailFields } from './ProductionDetailFields';
 import { ProductionPicker } from './ProductionPicker';
 import { RateFields } from './RateFields';
+import { RenameSheet } from './RenameSheet';
 import { getFormValues, shootFormSchema } from './shootForm';
 import { ShootTimeFields, TIME_FIELD_NAMES } from './ShootTimeFields';
 import { useAutofill } from './useAutofill';
@@ -26,6 +28,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Section } from '../../../components/Section';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { normalizeText } from '../../../domain/text';
 import { useStore } from '../../../hooks/useStore';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
@@ -42,14 +45,16 @@ const FIELD_NAMES_BY_SECTION = {
 /**
  * The form of a new or saved shoot. It reads its values from `row` once.
  * @param {object} props.row A shoot row. A new shoot's has only a draft `shoot`.
- * @param {(fields: object) => Promise<unknown>} props.onSave
+ * @param {(fields: object, options?: { renamesProduction: boolean }) => Promise<unknown>} props.onSave
  * @param {() => void} props.onSaved Leaves the screen.
  */
 export function ShootEditor({ title, row, initialRateSource = null, onSave, onSaved }) {
   const { t } = useTranslation();
   const productions = useStore((state) => state.productions);
+  const shootCount = useStore((state) => selectShootCount(state, row.shoot.productionId));
   const isNew = !row.production;
   const [initialValues] = useState(() => getFormValues(row));
+  const [renamedFields, setRenamedFields] = useState(null);
   const form = useForm({
     resolver: zodResolver(shootFormSchema),
     defaultValues: initialValues,
@@ -73,9 +78,16 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
     return isReused ? { ...production, title: productions[production.id].title } : production;
   }
 
-  function saveFields(fields) {
+  function saveFields(fields, options) {
     const production = restoreSavedTitle(fields.production);
-    return saveAndLeave(() => onSave({ ...fields, production }));
+    return saveAndLeave(() => onSave({ ...fields, production }, options));
+  }
+
+  function submitFields(fields) {
+    const changesSharedTitle =
+      shootCount > 1 &&
+      normalizeText(fields.production.title) !== normalizeText(initialValues.production.title);
+    return changesSharedTitle ? setRenamedFields(fields) : saveFields(fields);
   }
 
   const footer = (
@@ -84,7 +96,7 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
       <Button
         label={t('shoots.editor.save')}
         isDisabled={isSubmitting || isSaved}
-        onPress={form.handleSubmit(saveFields, scrollToError)}
+        onPress={form.handleSubmit(submitFields, scrollToError)}
       />
     </EqualRow>
   );
@@ -146,6 +158,15 @@ export function ShootEditor({ title, row, initialRateSource = null, onSave, onSa
           <ProductionDetailFields control={control} />
         </Section>
       </View>
+      {renamedFields && (
+        <RenameSheet
+          savedTitle={initialValues.production.title}
+          newTitle={renamedFields.production.title}
+          shootCount={shootCount}
+          onSelect={(options) => saveFields(renamedFields, options)}
+          onClose={() => setRenamedFields(null)}
+        />
+      )}
     </ScrollScreen>
   );
 }

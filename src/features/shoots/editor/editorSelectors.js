@@ -30,3 +30,10 @@ export const selectCurrentProductions = createSelector(
       }))
       .sort((first, second) => first.dayCount - second.dayCount),
 );
+
+export function selectShootCount(state, productionId) {
+  const match = selectPastProductions(state).find(
+    ({ production }) => production.id === productionId,
+  );
+  return match?.shoots.length ?? 0;
+}
