@@ -4,6 +4,8 @@ import { formatWholeDollars, MAX_AMOUNT_CENTS, parseDecimal, parseMoney } from '
 import { i18n } from '../../i18n';
 
 const MAX_TEXT_LENGTH = 200;
+// NUL and unpaired surrogates, which text copied from a PDF can contain and the server rejects.
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
 
 /**
  * Creates the schema of a `TextField`. Its output is trimmed.
@@ -13,6 +15,7 @@ const MAX_TEXT_LENGTH = 200;
 export function createTextSchema({ requiredMessage, maxLength = MAX_TEXT_LENGTH } = {}) {
   const schema = z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE_PATTERN, ''))
     .trim()
     .max(maxLength, i18n.t('common.validation.tooLong', { maxLength }));
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
