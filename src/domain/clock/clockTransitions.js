@@ -29,6 +29,11 @@ function listPlannedMealBreaks(shoot, clockMinute) {
     .map((meal) => meal.mealBreak);
 }
 
+/** Only a checked-in shoot stays on the clock after midnight. */
+function ensureCheckIn(shoot) {
+  return { ...shoot, checkInAt: shoot.checkInAt ?? getCheckInInstant(shoot, shoot.callTime) };
+}
+
 /** Records the arrival. Pay runs from call whenever the actor checks in. */
 export function recordCheckIn(savedShoot, clock) {
   return applyTransition(savedShoot, clock, (shoot) => ({
@@ -47,9 +52,7 @@ export function startMeal(savedShoot, clock) {
     const openMeal = { start, end: null, isPaid: replacedMeal?.isPaid ?? false };
     return {
       shoot: {
-        ...shoot,
-        // Only a checked-in shoot stays on the clock after midnight.
-        checkInAt: shoot.checkInAt ?? getCheckInInstant(shoot, shoot.callTime),
+        ...ensureCheckIn(shoot),
         mealBreaks: [...closeMealBreaks(shoot, clockMinute), openMeal, ...plannedMeals],
       },
     };
@@ -73,4 +76,12 @@ export function wrapShoot(savedShoot, clock) {
   return applyTransition(savedShoot, clock, (shoot, clockMinute) =>
     clockMinute > 0 ? { shoot: wrapAtMinute(shoot, clockMinute) } : { refusal: 'before_call' },
   );
+}
+
+/** Removes an estimated or accidental wrap time, so that the clock runs. */
+export function clearWrap(savedShoot, clock) {
+  const unwrappedShoot = { ...savedShoot, wrapTime: null, wrapsNextDay: false };
+  return applyTransition(unwrappedShoot, clock, (shoot, clockMinute) => ({
+    shoot: clockMinute < 0 ? shoot : ensureCheckIn(shoot),
+  }));
 }

@@ -45,6 +45,10 @@ export const pay = {
     meal: 'Meal {{range}}',
     paidMeal: 'Paid breakfast {{range}}',
   },
+  longMeal: {
+    message: 'One meal ran {{duration}}. If you forgot to end it, you may be owed more.',
+    action: 'Fix the meal',
+  },
   summary: {
     gross: 'Gross for {{hours}} hours',
     deductions: 'Deductions, {{taxRatePct}}%',
@@ -77,6 +81,9 @@ export const pay = {
     adjustments: 'Bumps',
     presetWithAmount: '{{label}} {{amount}}',
     presetWithCount: '{{label}} × {{addedCount}}',
+    addAdjustment: 'Add a bump',
+    noAdjustmentsTitle: 'Smoke, wet, a wardrobe change?',
+    noAdjustmentsMessage: 'Add it now and the pay clock counts it.',
     otherAdjustment: 'Other bump',
     dayType: 'Type of day',
     forcedCallHint: 'Called back without your full rest',

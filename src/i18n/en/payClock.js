@@ -5,6 +5,7 @@ export const payClock = {
   checkedIn: 'Checked in {{time}}',
   earned: 'earned so far · {{duration}}',
   wrappedTotal: 'for the day · {{duration}}',
+  estimatedTotal: 'if you wrap on time · {{duration}}',
   wrapTime: 'Wrap {{time}}',
   tiers: {
     straight_time: 'Straight time',
@@ -27,7 +28,8 @@ export const payClock = {
     startMeal: 'Start meal',
     endMeal: 'End meal',
     wrap: 'Wrap',
-    clearWrap: 'Clear wrap, run the clock',
+    startClock: 'Start pay clock',
+    undoWrap: 'Undo wrap',
   },
   refusals: {
     shoot_canceled: 'This shoot is canceled. Restore it to use the clock.',

@@ -1,4 +1,5 @@
 import {
+  clearWrap,
   endMeal,
   recordCheckIn,
   startMeal,
@@ -149,5 +150,23 @@ describe('clock transitions', () => {
     },
   ])('$transition.name refuses with $refusal', ({ transition, shoot, time, date, refusal }) => {
     expect(transition(buildShoot(shoot), buildClock(time, date))).toEqual({ refusal });
+  });
+});
+
+describe('clearWrap', () => {
+  const nightShoot = buildShoot({ callTime: '18:00', wrapTime: '03:00', wrapsNextDay: true });
+
+  test('removes the wrap time without a check-in before call', () => {
+    expect(clearWrap(nightShoot, buildClock('17:00')).shoot).toMatchObject({
+      wrapTime: null,
+      wrapsNextDay: false,
+      checkInAt: null,
+    });
+  });
+
+  test('checks in at call once call has passed', () => {
+    const { shoot } = clearWrap(nightShoot, buildClock('01:00', '2027-01-13'));
+
+    expect(shoot.checkInAt).toBe('2027-01-13T02:00:00.000Z');
   });
 });

@@ -1,5 +1,6 @@
 import {
   getShootStatus,
+  getWrapPhase,
   isTodayShoot,
   isUpcomingShoot,
 } from '../../../src/domain/shoots/shootStatus';
@@ -11,6 +12,7 @@ const SHOOTS = {
   booked: BOOKED,
   'checked-in': CHECKED_IN,
   wrapped: { ...CHECKED_IN, wrapTime: '22:00' },
+  overnight: { ...BOOKED, wrapTime: '03:00', wrapsNextDay: true },
   canceled: { ...BOOKED, isCanceled: true },
 };
 
@@ -35,11 +37,24 @@ describe('getShootStatus', () => {
   });
 });
 
+describe('getWrapPhase', () => {
+  test.each([
+    { state: 'booked', time: '2027-01-12T22:00', expected: null },
+    { state: 'wrapped', time: '2027-01-12T21:59', expected: 'estimated' },
+    { state: 'wrapped', time: '2027-01-12T22:00', expected: 'recent' },
+    { state: 'wrapped', time: '2027-01-12T23:00', expected: 'final' },
+  ])('returns $expected for a $state January 12 shoot at $time', ({ state, time, expected }) => {
+    expect(getWrapPhase(SHOOTS[state], buildClock(time).now)).toBe(expected);
+  });
+});
+
 describe('isTodayShoot', () => {
   test.each([
     { state: 'wrapped', time: '2027-01-12T23:00', expected: true },
     { state: 'checked-in', time: '2027-01-13T02:00', expected: true },
     { state: 'wrapped', time: '2027-01-13T02:00', expected: false },
+    { state: 'overnight', time: '2027-01-13T02:59', expected: true },
+    { state: 'overnight', time: '2027-01-13T03:00', expected: false },
     { state: 'canceled', time: '2027-01-12T12:00', expected: false },
   ])('returns $expected for a $state January 12 shoot at $time', ({ state, time, expected }) => {
     expect(isTodayShoot(SHOOTS[state], buildClock(time))).toBe(expected);

@@ -7,7 +7,7 @@ import { buildMealBreak } from '../../support/factories';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);
-const CLEAR_WRAP_LABEL = 'Clear wrap, run the clock';
+const CLEAR_WRAP_LABEL = 'Start pay clock';
 
 function renderClock(options) {
   return renderShootElement((shootId) => <PayClockCard shootId={shootId} hasTitle />, options);

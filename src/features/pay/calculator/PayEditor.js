@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpectedDateCard } from './ExpectedDateCard';
+import { LongMealBanner } from './LongMealBanner';
 import { PaidBanner } from './PaidBanner';
 import { PayFooter } from './PayFooter';
 import { PaySummaryCard } from './PaySummaryCard';
@@ -46,6 +47,7 @@ export function PayEditor({ header, row, draft, paycheckForm, onEditTimes }) {
         />
       )}
       <VoucherCard shoot={shoot} onEdit={onEditTimes} />
+      <LongMealBanner shoot={shoot} onEdit={onEditTimes} />
       <PaySummaryCard paycheck={paycheck} />
       <PayLineList payLines={paycheck.payLines} onPressLine={setSelectedLine} />
       {!isPaid(payment) && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PaidPayView } from './PaidPayView';
 import { PayEditor } from './PayEditor';
+import { UndoWrapButton } from './UndoWrapButton';
 import { usePaycheckForm } from './usePaycheckForm';
 import { usePayDraft } from './usePayDraft';
 import { EmptyState } from '../../../components/EmptyState';
@@ -37,6 +38,7 @@ function PayCalculator({ row }) {
     <ScreenHeader
       title={t('pay.title')}
       subtitle={t('pay.subtitle', { title: production.title, date })}
+      action={<UndoWrapButton row={row} />}
     />
   );
 

@@ -6,6 +6,7 @@ import { addPayLine, editPayLine, resetPayLine } from '../../../domain/pay/payEd
 import { calculatePaycheck, resolveTaxRatePct } from '../../../domain/payments/paycheck';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
+import { createAdjustmentEditor } from '../items/createAdjustmentEditor';
 
 /**
  * Holds the calculator's unsaved `edits`. `shoot` and `paycheck` are the latest records with those
@@ -36,23 +37,12 @@ export function usePayDraft(row) {
     changeShoot(fields);
   }
 
-  function setAdjustment(adjustment) {
-    const adjustmentsById = new Map(shoot.adjustments.map((item) => [item.id, item]));
-    changeShoot({ adjustments: [...adjustmentsById.set(adjustment.id, adjustment).values()] });
-  }
-
-  function removeAdjustment(adjustmentId) {
-    changeShoot({ adjustments: shoot.adjustments.filter(({ id }) => id !== adjustmentId) });
-  }
-
   return {
-    shoot,
+    ...createAdjustmentEditor(shoot, changeShoot),
     paycheck,
     edits: { shootChanges, payLines },
     hasChanges: Object.keys(shootChanges).length > 0 || hasLineChanges,
     changeShoot,
-    setAdjustment,
-    removeAdjustment,
     addLine: (fields) => setPayLines(addPayLine(paycheck.payLines, fields)),
     editLine: (lineId, fields) => setPayLines(editPayLine(paycheck.payLines, lineId, fields)),
     resetLine,

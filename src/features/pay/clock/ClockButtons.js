@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useClockTransition } from './useClockTransition';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { useIsCompact } from '../../../components/layout/useIsCompact';
@@ -13,9 +12,8 @@ import {
 } from '../../../domain/clock/clockTransitions';
 
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
-export function ClockButtons({ shoot, phase }) {
+export function ClockButtons({ shoot, phase, runTransition }) {
   const { t } = useTranslation();
-  const runTransition = useClockTransition(shoot);
   const isCompact = useIsCompact();
   const isCheckedIn = shoot.checkInAt !== null;
   const isOnMeal = phase === 'meal';

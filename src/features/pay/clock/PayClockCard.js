@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClockHeader } from './ClockHeader';
 import { RunningClock } from './RunningClock';
+import { useClockTransition } from './useClockTransition';
 import { WrappedClock } from './WrappedClock';
 import { KeyCard } from '../../../components/KeyCard';
 import { useStore } from '../../../hooks/useStore';
@@ -15,6 +16,7 @@ import { selectShootRow } from '../../../store/selectors';
 export function PayClockCard({ shootId, hasTitle = false }) {
   const { t } = useTranslation();
   const row = useStore((state) => selectShootRow(state, shootId));
+  const runTransition = useClockTransition(row?.shoot);
   if (!row) {
     return null;
   }
@@ -23,9 +25,14 @@ export function PayClockCard({ shootId, hasTitle = false }) {
     <KeyCard role="group" aria-label={t('payClock.label')}>
       <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
       {shoot.wrapTime === null ? (
-        <RunningClock shoot={shoot} />
+        <RunningClock shoot={shoot} runTransition={runTransition} />
       ) : (
-        <WrappedClock shoot={shoot} paycheck={paycheck} hasActions={hasTitle} />
+        <WrappedClock
+          shoot={shoot}
+          paycheck={paycheck}
+          hasActions={hasTitle}
+          runTransition={runTransition}
+        />
       )}
     </KeyCard>
   );

@@ -12,7 +12,7 @@ import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { formatDuration } from '../formatDuration';
 
 /** The part of the card that renders each minute. */
-export function RunningClock({ shoot }) {
+export function RunningClock({ shoot, runTransition }) {
   const clock = getPayClock(shoot, useCurrentMinute());
   return (
     <>
@@ -21,7 +21,7 @@ export function RunningClock({ shoot }) {
       ) : (
         <Earnings clock={clock} />
       )}
-      <ClockButtons shoot={shoot} phase={clock.phase} />
+      <ClockButtons shoot={shoot} phase={clock.phase} runTransition={runTransition} />
     </>
   );
 }

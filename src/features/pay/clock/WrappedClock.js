@@ -2,26 +2,30 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ClearWrapButton } from './ClearWrapButton';
 import { ClockReading } from './ClockReading';
 import { DayTimesSheet } from './DayTimesSheet';
+import { useWrapPhase } from './useWrapPhase';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
+import { clearWrap } from '../../../domain/clock/clockTransitions';
 import { formatClockTime } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { calculatePay } from '../../../domain/pay/calculatePay';
 import { formatDuration } from '../formatDuration';
 
-export function WrappedClock({ shoot, paycheck, hasActions }) {
+export function WrappedClock({ shoot, paycheck, hasActions, runTransition }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isEstimated, canUndo } = useWrapPhase({ shoot, paycheck });
   const { grossCents, workedMinutes } = paycheck ?? calculatePay(shoot);
   return (
     <>
       <ClockReading
         value={formatMoney(grossCents)}
-        caption={t('payClock.wrappedTotal', { duration: formatDuration(workedMinutes) })}
+        caption={t(isEstimated ? 'payClock.estimatedTotal' : 'payClock.wrappedTotal', {
+          duration: formatDuration(workedMinutes),
+        })}
       >
         <Badge
           tone="inverse"
@@ -29,7 +33,21 @@ export function WrappedClock({ shoot, paycheck, hasActions }) {
           label={t('payClock.wrapTime', { time: formatClockTime(shoot.wrapTime) })}
         />
       </ClockReading>
-      <ClearWrapButton shoot={shoot} />
+      {isEstimated && (
+        <Button
+          icon="play"
+          label={t('payClock.actions.startClock')}
+          onPress={() => runTransition(clearWrap)}
+        />
+      )}
+      {canUndo && (
+        <Button
+          variant="inverse"
+          icon="arrow-undo-outline"
+          label={t('payClock.actions.undoWrap')}
+          onPress={() => runTransition(clearWrap)}
+        />
+      )}
       {hasActions && (
         <EqualRow>
           <Button
@@ -38,6 +56,7 @@ export function WrappedClock({ shoot, paycheck, hasActions }) {
             onPress={() => setIsSheetOpen(true)}
           />
           <Button
+            variant={isEstimated ? 'inverse' : 'primary'}
             label={paycheck ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
             onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
           />

@@ -23,6 +23,7 @@ import { ProductionContactsSection } from '../../contacts/ProductionContactsSect
 import { ShootFilesSection } from '../../files/ShootFilesSection';
 import { DayTimesCard } from '../../pay/clock/DayTimesCard';
 import { PayClockCard } from '../../pay/clock/PayClockCard';
+import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
 import { ZoneCard } from '../../zone/ZoneCard';
 import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { describeDateAndRole } from '../describeShoot';
@@ -90,6 +91,7 @@ export function ShootDetail({ row, onDelete }) {
         {hasForecast && <WeatherCard shootId={shoot.id} />}
         <ZoneCard shootId={shoot.id} />
       </EqualRow>
+      {isToday && shoot.wrapTime === null && <AdjustmentsSection shoot={shoot} />}
       <WardrobeSection shootId={shoot.id} />
       <ShootFilesSection shootId={shoot.id} />
       <ProductionContactsSection productionId={production.id} />

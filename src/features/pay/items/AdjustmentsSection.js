@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdjustmentChips } from './AdjustmentChips';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { createAdjustmentEditor } from './createAdjustmentEditor';
+import { Button } from '../../../components/Button';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { useSave } from '../../../components/overlay/useSave';
+import { RowAmount } from '../../../components/RowAmount';
+import { RowSection } from '../../../components/RowSection';
+import { useActions } from '../../../hooks/useActions';
+
+/** Edits a running shoot's adjustments, which the calculator cannot do before wrap. */
+export function AdjustmentsSection({ shoot }) {
+  const { t } = useTranslation();
+  const { updateShoot } = useActions();
+  const saveChange = useSave();
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedAdjustment, setEditedAdjustment] = useState(null);
+  const writeChanges = (changes) => updateShoot(shoot.id, changes);
+  const saveChanges = (changes) => saveChange(() => writeChanges(changes));
+
+  function requestAmount(adjustment) {
+    setIsAdding(false);
+    setEditedAdjustment(adjustment);
+  }
+
+  return (
+    <>
+      <RowSection
+        title={t('pay.items.adjustments')}
+        buttonProps={{ 'aria-label': t('pay.items.addAdjustment') }}
+        emptyRow={{
+          icon: 'cash-outline',
+          title: t('pay.items.noAdjustmentsTitle'),
+          subtitle: t('pay.items.noAdjustmentsMessage'),
+        }}
+        onAdd={() => setIsAdding(true)}
+      >
+        {shoot.adjustments.map((adjustment) => (
+          <ListRow
+            key={adjustment.id}
+            leading={<IconCircle icon="cash-outline" tone="success" />}
+            title={adjustment.label}
+            trailing={<RowAmount amountCents={adjustment.amountCents} />}
+            onPress={() => setEditedAdjustment(adjustment)}
+          />
+        ))}
+      </RowSection>
+      {isAdding && (
+        <Sheet title={t('pay.items.addAdjustment')} onClose={() => setIsAdding(false)}>
+          <AdjustmentChips
+            draft={createAdjustmentEditor(shoot, saveChanges)}
+            onRequestAmount={requestAmount}
+          />
+          <Button label={t('pay.done')} onPress={() => setIsAdding(false)} />
+        </Sheet>
+      )}
+      {editedAdjustment && (
+        <AdjustmentSheet
+          adjustment={editedAdjustment}
+          draft={createAdjustmentEditor(shoot, writeChanges)}
+          onClose={() => setEditedAdjustment(null)}
+        />
+      )}
+    </>
+  );
+}
