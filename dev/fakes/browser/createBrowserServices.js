@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import { TextInput } from 'react-native';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
