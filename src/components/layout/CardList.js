@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -14,8 +15,10 @@ const SCROLL_ANCHORING = { disabled: true };
 /**
  * A virtualized list in which each section looks like a `RowGroup`.
  * @param {object} props
- * @param {{ key: string, title?: string, caption?: string, items: object[] }[]} props.sections
- *   A section without items is omitted. One may also have the `action` of a `SectionHeader`.
+ * @param {{ key: string, title?: string, items: object[] }[]} props.sections A section without
+ *   items is omitted. Its header may have an `action` or a `getCaption(items)`, which is called only
+ *   while that header is mounted.
+ * @param {unknown} [props.scrollResetKey] A new value scrolls to the top.
  * @param {string} [props.selectedKey] Highlights the item that a `SplitView` shows beside the list.
  * @param {React.ReactNode} [props.header] Scrolls with the rows.
  * @param {React.ReactElement} [props.emptyState] Shown when no section has items.
@@ -25,28 +28,33 @@ export function CardList({
   getItemKey,
   renderItem,
   selectedKey,
+  scrollResetKey,
   header,
   emptyState,
   onRefresh,
 }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderCell({ item: { type, section, index } }) {
     if (type === 'header') {
-      return (
-        <SectionHeader title={section.title} caption={section.caption} action={section.action} />
-      );
+      const caption = section.getCaption?.(section.items);
+      return <SectionHeader title={section.title} caption={caption} action={section.action} />;
     }
     const item = section.items[index];
     return (
       <CardCell
+        item={item}
+        renderItem={renderItem}
         isFirst={index === 0}
         isLast={index === section.items.length - 1}
         isSelected={getItemKey(item) === selectedKey}
-      >
-        {renderItem(item)}
-      </CardCell>
+      />
     );
   }
 
@@ -56,6 +64,7 @@ export function CardList({
 
   return (
     <FlashList
+      ref={listRef}
       data={sections.flatMap(listSectionCells)}
       renderItem={renderCell}
       keyExtractor={getCellKey}
@@ -78,7 +87,8 @@ function listSectionCells(section) {
     : rowCells;
 }
 
-function CardCell({ isFirst, isLast, isSelected, children }) {
+// Calling `renderItem` here lets the compiler skip a row whose item has not changed.
+function CardCell({ item, renderItem, isFirst, isLast, isSelected }) {
   const { colors } = useTheme();
   const themeStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
@@ -87,7 +97,7 @@ function CardCell({ isFirst, isLast, isSelected, children }) {
       style={[styles.cell, themeStyle, isFirst && styles.firstCell, isLast && styles.lastCell]}
     >
       {!isFirst && <Divider />}
-      {children}
+      {renderItem(item)}
       {isSelected && <View style={[styles.selectionBar, { backgroundColor: colors.primary }]} />}
     </View>
   );

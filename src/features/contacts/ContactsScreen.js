@@ -61,8 +61,7 @@ export function ContactsScreen() {
         </View>
       )}
       <CardList
-        // A new key scrolls to the first row when a search starts.
-        key={String(query === '')}
+        scrollResetKey={query}
         sections={sections}
         getItemKey={(contact) => contact.id}
         renderItem={(contact) => <ContactRow contact={contact} subtitle={contact.company} />}

@@ -90,8 +90,7 @@ export function PaymentList({
   return (
     <ListScreen header={screenHeader}>
       <CardList
-        // A new key resets the scroll position.
-        key={isSearching}
+        scrollResetKey={query}
         sections={[{ key: 'payments', items: rows }]}
         getItemKey={(row) => row.shoot.id}
         selectedKey={selectedId}

@@ -57,8 +57,7 @@ export function ShootList({ rows, upcomingIds, today, selectedId, onSelect }) {
   return (
     <ListScreen header={header}>
       <CardList
-        // A new key scrolls to the first row when a filter or a search starts.
-        key={`${filter}:${query === ''}`}
+        scrollResetKey={`${filter}:${query}`}
         sections={[upcomingSection, ...monthSections]}
         getItemKey={(row) => row.shoot.id}
         selectedKey={selectedId}

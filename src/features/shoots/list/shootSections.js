@@ -38,7 +38,7 @@ export function groupShootRows(rows, { upcomingIds, today }) {
     ([month, items]) => ({
       key: month,
       title: formatMonth(month, today),
-      caption: describeMonthTotal(items),
+      getCaption: describeMonthTotal,
       items,
     }),
   );
