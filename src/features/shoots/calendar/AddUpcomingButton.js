@@ -4,7 +4,7 @@ import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { useAddToCalendar } from './useAddToCalendar';
 import { TextButton } from '../../../components/TextButton';
 import { isUpcomingShoot } from '../../../domain/shoots/shootStatus';
-import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import { getCurrentMinute } from '../../../hooks/useClockValue';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectShootRows } from '../../../store/selectors';
@@ -12,10 +12,11 @@ import { selectShootRows } from '../../../store/selectors';
 export function AddUpcomingButton() {
   const { t } = useTranslation();
   const rows = useStore(selectShootRows);
-  const clock = { today: useToday(), now: useCurrentMinute() };
+  const today = useToday();
   const { addShoots, isAdding, isDenied, dismissDenial } = useAddToCalendar();
 
   function addUpcomingShoots() {
+    const clock = { today, now: getCurrentMinute() };
     const upcomingRows = rows.filter(({ shoot }) => isUpcomingShoot(shoot, clock));
     return addShoots(upcomingRows.map(({ shoot }) => shoot.id));
   }
