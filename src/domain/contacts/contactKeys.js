@@ -1,9 +1,10 @@
 // Each function returns a comparison key, which is '' for a blank or null value.
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { normalizeText, removeInvisibleCharacters } from '../text';
 
 const DEFAULT_REGION_CODE = 'US';
+const PHONE_SUFFIX_LENGTH = 5;
 
 /** `regionCode` is the country of a number with no calling code. The extension is in the key. */
 export function getPhoneKey(phone, regionCode) {
@@ -12,6 +13,11 @@ export function getPhoneKey(phone, regionCode) {
   const phoneNumber = parsePhoneNumberFromString(text, country);
   if (!phoneNumber) return text.replace(/\D/g, '');
   return `${phoneNumber.number};${phoneNumber.ext ?? ''}`;
+}
+
+/** Returns the last digits, which every spelling of a number shares. It needs no parsing. */
+export function getPhoneSuffixKey(phone) {
+  return parseDigits(phone ?? '').slice(-PHONE_SUFFIX_LENGTH);
 }
 
 /** Ignores case and spacing but not accents, which distinguish email addresses. */

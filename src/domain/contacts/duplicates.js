@@ -1,14 +1,14 @@
-import { getCaselessKey, getNameKey, getPhoneKey } from './contactKeys';
+import { getCaselessKey, getNameKey, getPhoneKey, getPhoneSuffixKey } from './contactKeys';
 import { groupBy } from '../collections';
 
-// Parsing phone numbers dominates indexing. Records are immutable, so each is parsed once.
+// Records are immutable, so each contact's keys are built once.
 const entryCache = new WeakMap();
 
-function buildEntries(contact, regionCode) {
+function buildEntries(contact) {
   const nameKey = getNameKey(contact.name);
   const companyKey = getNameKey(contact.company);
   const valuesByReason = {
-    phone: getPhoneKey(contact.phone, regionCode),
+    phone: getPhoneSuffixKey(contact.phone),
     email: getCaselessKey(contact.email),
     name_and_company: nameKey && companyKey && `${nameKey} ${companyKey}`,
   };
@@ -17,17 +17,14 @@ function buildEntries(contact, regionCode) {
     .map(([reason, value]) => ({ key: `${reason}:${value}`, reason, contact }));
 }
 
-function getCachedEntries(contact, regionCode) {
-  const cached = entryCache.get(contact);
-  if (cached && cached.regionCode === regionCode) return cached.entries;
-  const entries = buildEntries(contact, regionCode);
-  entryCache.set(contact, { regionCode, entries });
-  return entries;
+function getCachedEntries(contact) {
+  if (!entryCache.has(contact)) entryCache.set(contact, buildEntries(contact));
+  return entryCache.get(contact);
 }
 
 /** Indexes `contacts` for `findDuplicates`. `regionCode` is the device's country, or null. */
 export function buildDuplicateIndex(contacts, regionCode) {
-  const entries = contacts.flatMap((contact) => getCachedEntries(contact, regionCode));
+  const entries = contacts.flatMap(getCachedEntries);
   return { regionCode, entriesByKey: groupBy(entries, (entry) => entry.key) };
 }
 
@@ -38,15 +35,21 @@ function isMarkedDistinct(contact, otherContact) {
   );
 }
 
+// Parsing a number is slow, so the index holds suffixes and only their matches are parsed.
+function hasSamePhone(contact, otherContact, regionCode) {
+  return getPhoneKey(contact.phone, regionCode) === getPhoneKey(otherContact.phone, regionCode);
+}
+
 /**
  * Returns the other indexed contacts that match `contact`, except those the actor chose to keep.
  * @returns {{ contact: object, reasons: ('phone' | 'email' | 'name_and_company')[] }[]}
  */
 export function findDuplicates(contact, { regionCode, entriesByKey }) {
-  const matches = getCachedEntries(contact, regionCode)
+  const matches = getCachedEntries(contact)
     .flatMap(({ key }) => entriesByKey.get(key) ?? [])
+    .filter((match) => match.contact.id !== contact.id && !isMarkedDistinct(contact, match.contact))
     .filter(
-      (match) => match.contact.id !== contact.id && !isMarkedDistinct(contact, match.contact),
+      (match) => match.reason !== 'phone' || hasSamePhone(contact, match.contact, regionCode),
     );
   return [...groupBy(matches, (match) => match.contact)].map(([duplicate, entries]) => ({
     contact: duplicate,

@@ -38,6 +38,11 @@ describe('findDuplicates', () => {
       saved: { phone: `${PHONE} x12` },
       added: { phone: `${PHONE} x13` },
     },
+    {
+      name: 'one local number in two area codes',
+      saved: { phone: PHONE },
+      added: { phone: '(818) 555-0142' },
+    },
     { name: 'one name with no company', saved: {}, added: {} },
     {
       name: 'one name at two companies',
