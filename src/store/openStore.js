@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { COLLECTIONS } from './collections';
 import { createSerialQueue } from './createSerialQueue';
 import { loadUserData } from './persistence';
 import { updateShootRows } from './shootRows';
@@ -43,7 +44,7 @@ function patchDeviceValues(state, deviceValues) {
 
 /** Loads one user's data into a zustand store that persists every commit before it shows it. */
 export async function openStore(storage, userId) {
-  const { state: loadedState, entries: storedEntries } = await loadUserData(storage, userId);
+  const { state: loadedState, tombstones } = await loadUserData(storage, userId);
   const store = createStore(() => loadedState);
   const enqueue = createSerialQueue();
   let isClosed = false;
@@ -68,7 +69,10 @@ export async function openStore(storage, userId) {
       throw new StorageWriteError(error);
     }
 
-    entries.forEach((entry) => storedEntries[entry.collection].set(entry.record.id, entry));
+    for (const [key, entry] of entryPairs) {
+      if (entry.record.deletedAt) tombstones.set(key, entry);
+      else tombstones.delete(key);
+    }
     store.setState((state) => ({
       ...patchRecords(state, entries),
       ...metadata,
@@ -80,10 +84,27 @@ export async function openStore(storage, userId) {
     }));
   }
 
+  function getEntry(collection, id) {
+    const state = store.getState();
+    const key = buildRecordKey(userId, collection, id);
+    const record = state[collection][id];
+    if (!record) {
+      return tombstones.get(key);
+    }
+    return state.unsyncedEntries[key] ?? { collection, record, syncStatus: 'synced' };
+  }
+
+  function listEntries() {
+    const liveEntries = COLLECTIONS.flatMap((collection) =>
+      Object.keys(store.getState()[collection]).map((id) => getEntry(collection, id)),
+    );
+    return [...liveEntries, ...tombstones.values()];
+  }
+
   return {
     ...store,
-    getEntry: (collection, id) => storedEntries[collection].get(id),
-    listEntries: () => Object.values(storedEntries).flatMap((entries) => [...entries.values()]),
+    getEntry,
+    listEntries,
 
     /**
      * Writes changes with one multiSet. Commits run one at a time, so `buildChanges` always reads

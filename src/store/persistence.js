@@ -1,4 +1,4 @@
-import { COLLECTIONS } from './collections';
+import { RECORD_SCHEMAS } from './collections';
 import { migrateStorage } from './migrations';
 import { buildShootRows } from './shootRows';
 import { createEmptyState, PENDING_FILE } from './state';
@@ -15,12 +15,14 @@ const METADATA_CHECKS = {
   formatVersion: Number.isInteger,
 };
 
-function loadEntry({ state, entries }, key, entry) {
-  entries[entry.collection].set(entry.record.id, entry);
-  if (entry.record.deletedAt === null) {
-    state[entry.collection][entry.record.id] = entry.record;
+function loadEntry({ state, tombstones }, key, entry) {
+  const { collection, record, syncStatus } = entry;
+  if (record.deletedAt === null) {
+    state[collection][record.id] = record;
+  } else {
+    tombstones.set(key, entry);
   }
-  if (entry.syncStatus !== 'synced') {
+  if (syncStatus !== 'synced') {
     state.unsyncedEntries[key] = entry;
   }
 }
@@ -37,9 +39,9 @@ function loadDeviceValue(state, { name, id }, text) {
 
 /** Loads one stored value into `userData`. Returns false if it must be fetched again. */
 function loadValue(userData, key, text) {
-  const { state, entries } = userData;
+  const { state } = userData;
   const value = parseJson(text);
-  if (value?.record?.id && value.collection in entries) {
+  if (value?.record?.id && value.collection in RECORD_SCHEMAS) {
     loadEntry(userData, key, value);
     return true;
   }
@@ -69,11 +71,10 @@ async function discardCorruptValues(storage, state, corruptKeys) {
   }
 }
 
-/** Reads one user's keys. Returns the store's state and a Map of entries by id per collection. */
+/** Reads one user's keys. Returns the store's state and a Map of its tombstone entries by key. */
 export async function loadUserData(storage, userId) {
   await migrateStorage(storage, userId);
-  const entries = Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()]));
-  const userData = { state: createEmptyState(userId), entries };
+  const userData = { state: createEmptyState(userId), tombstones: new Map() };
   const corruptKeys = [];
   const pairs = await storage.multiGet(await listUserKeys(storage, userId));
   for (const [key, text] of pairs) {
