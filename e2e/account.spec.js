@@ -1,11 +1,17 @@
 import {
-  clickButton,
+  createAccount,
+  createEmail,
   enterMailedCode,
+  expect,
   expectSignedIn,
   fillField,
+  getButton,
+  getHeading,
+  goOffline,
+  pressButton,
   submitSignIn,
-} from './flows/auth';
-import { createAccount, createEmail, expect, goOffline, test } from './support';
+  test,
+} from './support';
 
 const NEW_PASSWORD = 'new-e2e-password';
 const SHOOT = { production: { title: 'Night Desk' } };
@@ -13,7 +19,7 @@ const SHOOT = { production: { title: 'Night Desk' } };
 async function signInWithProvider(openDevice, providerName, identityEmail) {
   const page = await openDevice({ deviceState: { identityEmail } });
   await page.goto('/');
-  await clickButton(page, `Continue with ${providerName}`);
+  await pressButton(page, `Continue with ${providerName}`);
   await expectSignedIn(page);
   return page;
 }
@@ -21,11 +27,11 @@ async function signInWithProvider(openDevice, providerName, identityEmail) {
 async function resetPassword(page, email) {
   await page.goto('/');
   await fillField(page, 'Email', email);
-  await clickButton(page, 'Forgot password?');
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send code');
   await enterMailedCode(page, email);
   await fillField(page, 'New password', NEW_PASSWORD);
-  await clickButton(page, 'Save password and sign in');
+  await pressButton(page, 'Save password and sign in');
   await expectSignedIn(page);
 }
 
@@ -79,25 +85,25 @@ test('a password reset signs other devices out', async ({ page, account, openDev
 test("sign-out removes the account's records from the device", async ({ page, account }) => {
   await account.seedShoot(SHOOT);
   await page.goto('/profile');
-  await clickButton(page, /^Sign out/);
+  await pressButton(page, /^Sign out/);
   expect(await listStoredKeys(page, account.id)).not.toEqual([]);
 
-  await clickButton(page.getByRole('dialog'), 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
 
-  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
+  await expect(getHeading(page, 'Welcome back')).toBeVisible();
   await expect.poll(() => listStoredKeys(page, account.id)).toEqual([]);
 });
 
 test('sign-out warns about a change made offline', async ({ page, account }) => {
   const { shoot } = await account.seedShoot({ wrapTime: '17:00' });
   await page.goto(`/shoot/${shoot.id}/pay`);
-  await expect(page.getByRole('button', { name: 'Save paycheck' })).toBeVisible();
+  await expect(getButton(page, 'Save paycheck')).toBeVisible();
   await goOffline(page);
-  await clickButton(page, 'Save paycheck');
+  await pressButton(page, 'Save paycheck');
   await expect(page.getByRole('status')).toBeVisible();
 
   await page.goto('/profile');
-  await clickButton(page, /^Sign out/);
+  await pressButton(page, /^Sign out/);
 
   await expect(page.getByRole('dialog')).toContainText(/changes? not backed up/);
 });
@@ -106,8 +112,8 @@ test('deleting the account revokes its tokens and its password', async ({ page, 
   await account.seedShoot(SHOOT);
   await page.goto('/profile');
 
-  await clickButton(page, 'Delete account');
-  await clickButton(page, 'Delete everything');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete everything');
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   await expect(account.fetchJson('/account')).rejects.toThrow('returned 401');

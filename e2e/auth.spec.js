@@ -1,20 +1,27 @@
 import {
-  clickButton,
+  createAccount,
+  createEmail,
   enterMailedCode,
+  expect,
   expectSignedIn,
   fillField,
+  getHeading,
+  goOffline,
+  goOnline,
+  pressButton,
+  readCode,
   submitSignIn,
   submitSignUp,
-} from './flows/auth';
-import { createAccount, createEmail, expect, goOffline, goOnline, readCode, test } from './support';
+  test,
+} from './support';
 
 const SIGN_IN_ATTEMPT_LIMIT = 10;
 
 async function createUnverifiedAccount(page) {
   const email = createEmail();
   await page.goto('/');
-  await clickButton(page, 'Create an account');
-  await expect(page.getByRole('heading', { name: 'Create your account' })).toBeVisible();
+  await pressButton(page, 'Create an account');
+  await expect(getHeading(page, 'Create your account')).toBeVisible();
   await submitSignUp(page, { email });
   await expect(page.getByText('Unverified')).toBeVisible();
   return email;
@@ -54,7 +61,7 @@ test('a resent code verifies the account', async ({ page }) => {
   const email = await createUnverifiedAccount(page);
   await readCode(email);
 
-  await clickButton(page, 'Send a new code');
+  await pressButton(page, 'Send a new code');
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   await enterMailedCode(page, email);
 
@@ -65,9 +72,9 @@ test('a corrected address receives the code', async ({ page }) => {
   await createUnverifiedAccount(page);
   const correctedEmail = createEmail();
 
-  await clickButton(page, 'Change email');
+  await pressButton(page, 'Change email');
   await fillField(page, 'Email', correctedEmail);
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await expect(page.getByRole('dialog')).toBeHidden();
   await enterMailedCode(page, correctedEmail);
 
@@ -86,13 +93,13 @@ test('sign-in ignores the case of the email and spaces around it', async ({ page
 test('Retry completes a sign-in that failed offline', async ({ page }) => {
   const account = await createAccount();
   await page.goto('/');
-  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
+  await expect(getHeading(page, 'Welcome back')).toBeVisible();
   await goOffline(page);
   await submitSignIn(page, account);
   await expect(page.getByRole('alert')).toContainText('Can’t reach Callwrap');
 
   await goOnline(page);
-  await clickButton(page, 'Retry');
+  await pressButton(page, 'Retry');
 
   await expectSignedIn(page);
 });

@@ -1,11 +1,21 @@
-import { expect, getRelativeDate, pressButton, readDeviceState, test } from './support';
+import {
+  expect,
+  fillField,
+  getButton,
+  getHeading,
+  getRelativeDate,
+  pressButton,
+  readDeviceState,
+  selectRadio,
+  test,
+} from './support';
 import { buildContact } from '../tests/support/factories';
 
 const DUPLICATE_TITLE = 'Possible duplicate';
 
 async function saveContact(page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
+    await fillField(page, name, value);
   }
   await pressButton(page, 'Save contact');
 }
@@ -21,7 +31,7 @@ test('saving an email that differs only in case offers a merge', async ({ page, 
   await pressButton(page, 'Merge');
   await pressButton(page, 'Merge into one contact');
 
-  await expect(page.getByRole('heading', { name: 'Dana Whitfield' })).toBeVisible();
+  await expect(getHeading(page, 'Dana Whitfield')).toBeVisible();
   await expect
     .poll(() => account.fetchRecords('contacts'))
     .toMatchObject([
@@ -46,7 +56,7 @@ test('Keep both dismisses a duplicate on every device', async ({ page, account, 
 
   await expect(secondPage.getByText(DUPLICATE_TITLE)).toBeHidden();
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Call Front desk' })).toBeVisible();
+  await expect(getButton(page, 'Call Front desk')).toBeVisible();
   await expect(page.getByText(DUPLICATE_TITLE)).toBeHidden();
 });
 
@@ -54,9 +64,9 @@ test('a payroll contact added on a shoot addresses Email payroll', async ({ page
   const { shoot } = await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
   await page.goto(`/shoot/${shoot.id}`);
   await pressButton(page, 'Add or remove contacts');
-  await page.getByRole('radio', { name: 'Payroll' }).click();
+  await selectRadio(page, 'Payroll');
   await saveContact(page, { Name: 'Helen Okafor', Email: 'helen@example.com' });
-  await expect(page.getByRole('button', { name: 'Email Helen Okafor' })).toBeVisible();
+  await expect(getButton(page, 'Email Helen Okafor')).toBeVisible();
 
   await page.goto(`/paycheck/${shoot.id}`);
   await pressButton(page, 'Email payroll');

@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-import { clickButton } from './flows/auth';
-import { expect, test } from './support';
+import { expect, pressButton, selectRadio, test } from './support';
 import { getPythonPath } from '../dev/backend/serverPaths';
 import { buildAdjustment } from '../tests/support/factories';
 
@@ -20,13 +19,13 @@ function parseCsvFile(filePath) {
 /** Selects each of `optionNames` in the export sheet, and returns the exported file's path. */
 async function exportCsv(page, optionNames = []) {
   await page.goto('/payments');
-  await clickButton(page, 'Export earnings');
+  await pressButton(page, 'Export earnings');
   for (const name of optionNames) {
-    await page.getByRole('radio', { name }).click();
+    await selectRadio(page, name);
   }
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickButton(page, 'Export CSV'),
+    pressButton(page, 'Export CSV'),
   ]);
   return download.path();
 }

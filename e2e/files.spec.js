@@ -1,11 +1,19 @@
-import { clickButton } from './flows/auth';
-import { expectDecodedImage, PHOTO, pickFile } from './flows/files';
-import { expect, goOffline, goOnline, test } from './support';
+import {
+  expect,
+  expectDecodedImage,
+  getButton,
+  goOffline,
+  goOnline,
+  PHOTO,
+  pickFile,
+  pressButton,
+  test,
+} from './support';
 
 const UPLOAD_URL = `${process.env.E2E_API_URL}/files`;
 
 async function attachFile(page, file) {
-  await clickButton(page, 'Attach a file');
+  await pressButton(page, 'Attach a file');
   await pickFile(page, 'Browse files', file);
 }
 
@@ -15,10 +23,10 @@ test('a call sheet photographed offline is pending, then done with its remote UR
 }) => {
   const { shoot } = await account.seedShoot();
   await page.goto(`/shoot/${shoot.id}`);
-  await clickButton(page, 'Add a file');
+  await pressButton(page, 'Add a file');
   await goOffline(page);
   await pickFile(page, 'Take a photo');
-  const fileRow = page.getByRole('button', { name: /^Call sheet, / });
+  const fileRow = getButton(page, /^Call sheet, /);
   await expect(fileRow).toContainText('Pending');
 
   await goOnline(page);
@@ -59,12 +67,12 @@ test('a second device waits for the upload, then shows the photo', async ({
   await attachFile(page);
   const secondPage = await openDevice({ account });
   await secondPage.goto('/files');
-  await clickButton(secondPage, /^Voucher/);
+  await pressButton(secondPage, /^Voucher/);
   await expect(secondPage.getByText('Still on the other device')).toBeVisible();
 
   await (await uploadRoute).continue();
 
-  await clickButton(secondPage, 'View full screen');
+  await pressButton(secondPage, 'View full screen');
   await expectDecodedImage(secondPage, PHOTO.name);
 });
 
@@ -76,7 +84,7 @@ test('a text file named as a photo fails with the accepted types', async ({
   await page.goto('/files');
 
   await attachFile(page, { ...PHOTO, buffer: Buffer.from('Plain text, not a photo') });
-  await clickButton(page, /^Voucher.*Failed/);
+  await pressButton(page, /^Voucher.*Failed/);
 
   await expect(page.getByText(/JPEG, PNG, HEIC and WebP/)).toBeVisible();
 });

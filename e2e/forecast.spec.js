@@ -1,4 +1,12 @@
-import { expect, getRelativeDate, test } from './support';
+import {
+  expect,
+  fillField,
+  getButton,
+  getRelativeDate,
+  pressButton,
+  selectRadio,
+  test,
+} from './support';
 
 test('Forecast totals unpaid checks and bookings, without canceled ones', async ({
   page,
@@ -18,22 +26,22 @@ test('pressing a bar lists the payments of its week', async ({ page, account }) 
   await account.seedShoot({ date: getRelativeDate(14), production: { title: 'Paper Moons' } });
   await page.goto('/forecast');
 
-  await page.getByRole('radio', { name: /\$1,000 booked/ }).click();
+  await selectRadio(page, /\$1,000 booked/);
 
-  await expect(page.getByRole('button', { name: /Paper Moons.*\$1,000\.00/ })).toBeVisible();
+  await expect(getButton(page, /Paper Moons.*\$1,000\.00/)).toBeVisible();
 });
 
 test('a goal that is nearly reached shows its message on Home', async ({ page, account }) => {
   await account.seedShoot({ paycheck: {} });
   await page.goto('/');
 
-  await page.getByRole('button', { name: /Set a goal for this month/ }).click();
-  await page.getByRole('button', { name: 'Set a goal', exact: true }).click();
-  await page.getByLabel('Monthly goal').fill('2,000');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, /Set a goal for this month/);
+  await pressButton(page, 'Set a goal');
+  await fillField(page, 'Monthly goal', '2,000');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: /Almost there\. \$250 to go/ })).toBeVisible();
+  await expect(getButton(page, /Almost there\. \$250 to go/)).toBeVisible();
 });
 
 test('Budget subtracts a new category from the money received', async ({ page, account }) => {
@@ -43,10 +51,10 @@ test('Budget subtracts a new category from the money received', async ({ page, a
   });
   await page.goto('/budget');
 
-  await page.getByRole('button', { name: 'Add category' }).click();
-  await page.getByLabel('Name').fill('Classes');
-  await page.getByLabel('Planned amount').fill('300');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Add category');
+  await fillField(page, 'Name', 'Classes');
+  await fillField(page, 'Planned amount', '300');
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('$1,012.50')).toBeVisible();
 });

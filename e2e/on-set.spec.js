@@ -1,16 +1,20 @@
-import { expect, goOffline, readDeviceState, setClock, test } from './support';
+import {
+  expect,
+  getButton,
+  goOffline,
+  pressButton,
+  readDeviceState,
+  setClock,
+  test,
+} from './support';
 import { getCallTimestamp } from '../src/domain/shoots/shootTimes';
 
 // A fixed night, because a daylight-saving transition would change the pay.
 const NIGHT_DATE = '2027-01-12';
 const NEXT_DATE = '2027-01-13';
 
-function locateClock(page) {
+function getPayClock(page) {
   return page.getByRole('group', { name: 'Pay clock' });
-}
-
-function locateClockButton(page, name) {
-  return locateClock(page).getByRole('button', { name, exact: true });
 }
 
 async function restartApp(page, { date, time }) {
@@ -20,7 +24,7 @@ async function restartApp(page, { date, time }) {
 
 /** Restarts the app at `localTime`, presses a clock button and waits until the save removes it. */
 async function pressClockButton(page, name, localTime) {
-  const button = locateClockButton(page, name);
+  const button = getButton(getPayClock(page), name);
   await restartApp(page, localTime);
   await button.click();
   await expect(button).toBeHidden();
@@ -32,10 +36,10 @@ test('a shoot dated today shows Shooting Today on Home and exports to the calend
 }) => {
   const { shoot } = await account.seedShoot();
   await page.goto('/');
-  await expect(locateClock(page)).toContainText('Shooting Today');
+  await expect(getPayClock(page)).toContainText('Shooting Today');
 
-  await locateClockButton(page, /^Harbor Lights/).click();
-  await page.getByRole('button', { name: 'Add to calendar' }).click();
+  await pressButton(getPayClock(page), /^Harbor Lights/);
+  await pressButton(page, 'Add to calendar');
 
   const startDate = new Date(getCallTimestamp(shoot)).toISOString();
   await expect
@@ -49,7 +53,7 @@ test('two shoots on one day each have a pay clock', async ({ page, account }) =>
 
   await page.goto('/');
 
-  await expect(locateClock(page)).toContainText(['Harbor Lights', 'Night Desk']);
+  await expect(getPayClock(page)).toContainText(['Harbor Lights', 'Night Desk']);
 });
 
 test('an offline night shoot survives midnight and restarts, and pays $1,175.00', async ({
@@ -62,7 +66,7 @@ test('an offline night shoot survives midnight and restarts, and pays $1,175.00'
   await pressClockButton(page, 'Start meal', { date: NIGHT_DATE, time: '23:45' });
 
   await pressClockButton(page, 'End meal', { date: NEXT_DATE, time: '00:15' });
-  await expect(locateClock(page)).toContainText('Shooting Today');
+  await expect(getPayClock(page)).toContainText('Shooting Today');
   await pressClockButton(page, 'Wrap', { date: NEXT_DATE, time: '03:00' });
 
   await expect(page.getByText('Meal 11:45 PM – 12:15 AM')).toBeVisible();
@@ -75,7 +79,7 @@ test('the pay clock keeps running while midnight passes', async ({ page, account
 
   await page.clock.fastForward('06:20:00');
 
-  await expect(locateClock(page)).toContainText(/Shooting Today.*earned so far · 6\sh 10\smin/);
+  await expect(getPayClock(page)).toContainText(/Shooting Today.*earned so far · 6\sh 10\smin/);
 });
 
 test('a meal in progress reaches a second device', async ({ page, account, openDevice }) => {
@@ -85,5 +89,5 @@ test('a meal in progress reaches a second device', async ({ page, account, openD
   const secondPage = await openDevice({ account });
   await restartApp(secondPage, { date: NEXT_DATE, time: '00:05' });
 
-  await expect(locateClock(secondPage)).toContainText('Meal so far: 20 min');
+  await expect(getPayClock(secondPage)).toContainText('Meal so far: 20 min');
 });

@@ -1,26 +1,28 @@
-import { expect, getRelativeDate, pickDateTime, test } from './support';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function locateVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
+import {
+  expect,
+  fillField,
+  getButton,
+  getRelativeDate,
+  getVisibleText,
+  pickDateTime,
+  pressButton,
+  selectRadio,
+  test,
+} from './support';
 
 /** Logs a $1,000 principal day from 07:00 to 19:30 with one 30-minute meal, and opens its pay. */
 async function calculateTwelveHourDay(page) {
   await page.goto('/');
-  await clickButton(page, 'Add shoot');
-  await page.getByRole('textbox', { name: 'Production' }).fill('Harbor Lights');
-  await page.getByRole('radio', { name: 'Principal' }).click();
+  await pressButton(page, 'Add shoot');
+  await fillField(page, 'Production', 'Harbor Lights');
+  await selectRadio(page, 'Principal');
   await pickDateTime(page, 'Date', getRelativeDate(-1));
   await pickDateTime(page, 'Call', '07:00');
   await pickDateTime(page, 'Wrap', '19:30');
-  await clickButton(page, 'Add meal');
-  await page.getByRole('textbox', { name: 'Rate' }).fill('1,000');
-  await clickButton(page, 'Save shoot');
-  await clickButton(page, 'Calculate pay');
+  await pressButton(page, 'Add meal');
+  await fillField(page, 'Rate', '1,000');
+  await pressButton(page, 'Save shoot');
+  await pressButton(page, 'Calculate pay');
 }
 
 test('a 12-hour $1,000 day shows $1,750.00 gross and $1,312.50 take-home', async ({
@@ -30,11 +32,9 @@ test('a 12-hour $1,000 day shows $1,750.00 gross and $1,312.50 take-home', async
   await calculateTwelveHourDay(page);
 
   await expect(page.getByText('Gross for 12.0 hours')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Overtime 4 h × $125.00 × 1.5 $750.00' }),
-  ).toBeVisible();
-  await expect(locateVisibleText(page, '$1,750.00')).toBeVisible();
-  await expect(locateVisibleText(page, '$1,312.50')).toBeVisible();
+  await expect(getButton(page, 'Overtime 4 h × $125.00 × 1.5 $750.00')).toBeVisible();
+  await expect(getVisibleText(page, '$1,750.00')).toBeVisible();
+  await expect(getVisibleText(page, '$1,312.50')).toBeVisible();
 });
 
 test('a saved paycheck reaches the server and a second device', async ({
@@ -44,7 +44,7 @@ test('a saved paycheck reaches the server and a second device', async ({
 }) => {
   await calculateTwelveHourDay(page);
 
-  await clickButton(page, 'Save paycheck');
+  await pressButton(page, 'Save paycheck');
 
   await expect
     .poll(() => account.fetchRecords('paychecks'))
@@ -53,23 +53,21 @@ test('a saved paycheck reaches the server and a second device', async ({
     ]);
   const secondPage = await openDevice({ account });
   await secondPage.goto('/payments');
-  await expect(
-    secondPage.getByRole('button', { name: /Harbor Lights.*\$1,750\.00.*Expected/ }),
-  ).toBeVisible();
+  await expect(getButton(secondPage, /Harbor Lights.*\$1,750\.00.*Expected/)).toBeVisible();
 });
 
 test('an edited line keeps its amount when the shoot is edited', async ({ page, account }) => {
   const { shoot } = await account.seedShoot({ date: getRelativeDate(-1), paycheck: {} });
   await page.goto(`/shoot/${shoot.id}`);
-  await clickButton(page, 'View pay');
-  await clickButton(page, /^Day rate/);
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1,100');
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Save paycheck');
+  await pressButton(page, 'View pay');
+  await pressButton(page, /^Day rate/);
+  await fillField(page, 'Amount', '1,100');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save paycheck');
 
-  await clickButton(page, 'Edit shoot');
+  await pressButton(page, 'Edit shoot');
   await pickDateTime(page, 'Wrap', '17:30');
-  await clickButton(page, 'Save shoot');
+  await pressButton(page, 'Save shoot');
 
   await expect
     .poll(() => account.fetchRecords('paychecks'))

@@ -1,6 +1,15 @@
-import { clickButton, fillField } from './flows/auth';
-import { expect, getRelativeDate, goOffline, pickDateTime, readDeviceState, test } from './support';
-import { TIME_ZONE } from './support/time';
+import {
+  expect,
+  fillField,
+  getButton,
+  getRelativeDate,
+  goOffline,
+  pickDateTime,
+  pressButton,
+  readDeviceState,
+  test,
+  TIME_ZONE,
+} from './support';
 import { getTimestamp } from '../src/domain/dates';
 
 function seedOverdueShoot(account) {
@@ -11,7 +20,7 @@ function seedOverdueShoot(account) {
 }
 
 function getPaymentRow(page) {
-  return page.getByRole('button', { name: /Harbor Lights/ });
+  return getButton(page, /Harbor Lights/);
 }
 
 async function readNotifications(page) {
@@ -48,17 +57,15 @@ test('an overdue paycheck lists a follow-up and becomes paid with a received amo
   await page.goto('/payments');
   await getPaymentRow(page).click();
 
-  await clickButton(page, 'Log one');
+  await pressButton(page, 'Log one');
   await fillField(page, 'Note', 'Left a message.');
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Mark as paid');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Mark as paid');
   await fillField(page, 'Amount received', '1,301.18');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /Called payroll/ })).toContainText(
-    'Left a message.',
-  );
-  await clickButton(page, 'Back');
+  await expect(getButton(page, /Called payroll/)).toContainText('Left a message.');
+  await pressButton(page, 'Back');
   await expect(getPaymentRow(page)).toContainText('Paid');
   await expect
     .poll(() => account.fetchRecords('paycheckPayments'))
@@ -72,11 +79,11 @@ test('a stub without the overtime marks the check short and drafts an email', as
   const { paycheck } = await account.seedShoot({ payment: {} });
   await page.goto(`/paycheck/${paycheck.id}`);
 
-  await clickButton(page, 'Edit');
+  await pressButton(page, 'Edit');
   await fillField(page, 'Gross on the stub', '1000');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('That matches your overtime.')).toBeVisible();
-  await clickButton(page, 'Email payroll');
+  await pressButton(page, 'Email payroll');
 
   await expect(page.getByRole('dialog', { name: 'Log this email?' })).toBeVisible();
   expect((await readDeviceState(page)).openedLinks).toMatchObject([
@@ -97,9 +104,9 @@ test('an expected date changed on another device moves the alert', async ({
   const otherPage = await openDevice({ account });
   await otherPage.goto(`/paycheck/${paycheck.id}`);
 
-  await clickButton(otherPage, 'Edit');
+  await pressButton(otherPage, 'Edit');
   await pickDateTime(otherPage, 'Expected date', getRelativeDate(10));
-  await clickButton(otherPage, 'Save');
+  await pressButton(otherPage, 'Save');
 
   await expect
     .poll(() => readNotifications(page))
@@ -113,8 +120,8 @@ test('a payment saved offline cancels the alert', async ({ page, account }) => {
   await goOffline(page);
   await page.reload();
 
-  await clickButton(page, 'Mark as paid');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Mark as paid');
+  await pressButton(page, 'Save');
 
   await expect.poll(() => readNotifications(page)).toEqual([]);
 });

@@ -1,15 +1,23 @@
 import { readFileSync } from 'node:fs';
 
-import { clickButton } from './flows/auth';
-import { expectDecodedImage, pickFile } from './flows/files';
-import { expect, goOffline, goOnline, test } from './support';
+import {
+  expect,
+  expectDecodedImage,
+  fillField,
+  getHeading,
+  goOffline,
+  goOnline,
+  pickFile,
+  pressButton,
+  test,
+} from './support';
 
 test('the profile photo appears on a second device', async ({ page, account, openDevice }) => {
   const secondPage = await openDevice({ account });
   await secondPage.goto('/');
   await page.goto('/profile');
 
-  await clickButton(page, 'Change photo');
+  await pressButton(page, 'Change photo');
   await pickFile(page, 'Choose from library');
 
   await expectDecodedImage(secondPage, 'Profile photo');
@@ -20,16 +28,16 @@ test('a tax rate changed offline waits in Backup until the device reconnects', a
   account,
 }) => {
   await page.goto('/profile');
-  await clickButton(page, /^Tax rate/);
+  await pressButton(page, /^Tax rate/);
   await goOffline(page);
-  await page.getByLabel('Percent withheld').fill('22.5');
-  await clickButton(page, 'Save');
-  await clickButton(page, /^Backup/);
-  await expect(page.getByRole('heading', { name: 'Waiting for signal' })).toBeVisible();
+  await fillField(page, 'Percent withheld', '22.5');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Backup/);
+  await expect(getHeading(page, 'Waiting for signal')).toBeVisible();
 
   await goOnline(page);
 
-  await expect(page.getByRole('heading', { name: 'Everything is backed up' })).toBeVisible();
+  await expect(getHeading(page, 'Everything is backed up')).toBeVisible();
   expect(await account.fetchRecords('profiles')).toMatchObject([{ taxRatePct: 22.5 }]);
 });
 
@@ -39,7 +47,7 @@ test('"Export all my data" holds every record on the server', async ({ page, acc
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickButton(page, /^Export all my data/),
+    pressButton(page, /^Export all my data/),
   ]);
 
   const exportedData = JSON.parse(readFileSync(await download.path(), 'utf8'));

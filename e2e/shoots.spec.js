@@ -1,24 +1,28 @@
-import { expect, getRelativeDate, goOffline, goOnline, pickDateTime, test } from './support';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getTextbox(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import {
+  expect,
+  fillField,
+  getButton,
+  getField,
+  getHeading,
+  getRelativeDate,
+  goOffline,
+  goOnline,
+  pickDateTime,
+  pressButton,
+  test,
+} from './support';
 
 async function saveShoot(page) {
-  await getButton(page, 'Save shoot').click();
+  await pressButton(page, 'Save shoot');
   await expect(getButton(page, 'Edit shoot')).toBeVisible();
 }
 
 async function fillTwelveHourDay(page, date) {
-  await getTextbox(page, 'Production').fill('Paper Moons');
+  await fillField(page, 'Production', 'Paper Moons');
   await pickDateTime(page, 'Date', date);
   await pickDateTime(page, 'Wrap', '19:30');
-  await getButton(page, 'Add meal').click();
-  await getTextbox(page, 'Rate').fill('1,000');
+  await pressButton(page, 'Add meal');
+  await fillField(page, 'Rate', '1,000');
 }
 
 test('a shoot saved offline survives a restart and reaches a second device', async ({
@@ -29,7 +33,7 @@ test('a shoot saved offline survives a restart and reaches a second device', asy
   await page.goto('/shoots');
   await expect(page.getByText('No shoots yet')).toBeVisible();
   await goOffline(page);
-  await getButton(page, 'Add a shoot').click();
+  await pressButton(page, 'Add a shoot');
   await fillTwelveHourDay(page, getRelativeDate(-1));
   await saveShoot(page);
 
@@ -55,8 +59,8 @@ test('a shoot dated March 1 in Honolulu has the same date and pay in Auckland', 
 
   for (const page of [honoluluPage, aucklandPage]) {
     await page.goto('/shoots');
-    await getButton(page, /^Mar 1 Paper Moons/i).click();
-    await getButton(page, 'Edit shoot').click();
+    await pressButton(page, /^Mar 1 Paper Moons/i);
+    await pressButton(page, 'Edit shoot');
     await expect(getButton(page, 'Date, Sun, Mar 1, 2026')).toBeVisible();
     await expect(page.getByRole('status')).toContainText('$1,750.00');
   }
@@ -74,8 +78,8 @@ test('a repeat booking takes three taps', async ({ page, account }) => {
   const { production } = await account.seedShoot({ ...booking, date: getRelativeDate(-7) });
   await page.goto('/shoots');
 
-  await getButton(page, 'Add shoot').click();
-  await getButton(page, 'Copy from Harbor Lights').click();
+  await pressButton(page, 'Add shoot');
+  await pressButton(page, 'Copy from Harbor Lights');
   await saveShoot(page);
 
   await expect
@@ -92,8 +96,8 @@ test('a repeat booking takes three taps', async ({ page, account }) => {
 test('an incoming change never overwrites a form being edited', async ({ page, account }) => {
   const { shoot } = await account.seedShoot({ date: getRelativeDate(3) });
   await page.goto(`/shoot/${shoot.id}`);
-  await getButton(page, 'Edit shoot').click();
-  await getTextbox(page, 'Rate').fill('1,500');
+  await pressButton(page, 'Edit shoot');
+  await fillField(page, 'Rate', '1,500');
 
   const incomingFields = {
     rateCents: 90000,
@@ -104,7 +108,7 @@ test('an incoming change never overwrites a form being edited', async ({ page, a
   // The detail screen under the editor shows that the change has been pulled.
   await expect(page.getByText('Stage 9', { exact: true })).toBeAttached();
 
-  await expect(getTextbox(page, 'Rate')).toHaveValue('1,500');
+  await expect(getField(page, 'Rate')).toHaveValue('1,500');
   await saveShoot(page);
   await expect
     .poll(() => account.fetchRecords('shoots'))
@@ -116,12 +120,12 @@ test('saving an invalid form scrolls to the error and keeps the input', async ({
   account,
 }) => {
   await page.goto('/shoot/new');
-  await getTextbox(page, 'Payroll company').fill('Meridian Payroll');
+  await fillField(page, 'Payroll company', 'Meridian Payroll');
 
-  await getButton(page, 'Save shoot').click();
+  await pressButton(page, 'Save shoot');
 
   await expect(page.getByText('Enter the production’s title.')).toBeInViewport();
-  await expect(getTextbox(page, 'Payroll company')).toHaveValue('Meridian Payroll');
+  await expect(getField(page, 'Payroll company')).toHaveValue('Meridian Payroll');
   expect(await account.fetchRecords('shoots')).toEqual([]);
 });
 
@@ -131,14 +135,14 @@ test('a shoot is canceled, restored and deleted from its detail screen', async (
 }) => {
   await account.seedShoot({ date: getRelativeDate(3) });
   await page.goto('/shoots');
-  await getButton(page, /Harbor Lights.*Scheduled/).click();
+  await pressButton(page, /Harbor Lights.*Scheduled/);
 
-  await getButton(page, 'Cancel shoot').click();
+  await pressButton(page, 'Cancel shoot');
   await expect(page.getByText('This shoot is canceled')).toBeInViewport();
-  await getButton(page, 'Restore shoot').click();
+  await pressButton(page, 'Restore shoot');
   await expect(getButton(page, 'Calculate pay')).toBeVisible();
-  await getButton(page, 'Delete shoot').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete shoot');
+  await pressButton(page, 'Delete');
 
   await expect(page.getByText('No shoots yet')).toBeVisible();
 });
@@ -148,10 +152,10 @@ test('a tablet shows the selected shoot beside the list', async ({ page, account
   await account.seedShoot({ date: getRelativeDate(5), production: { title: 'Night Desk' } });
   await page.setViewportSize({ width: 1024, height: 1366 });
   await page.goto('/shoots');
-  await expect(page.getByRole('heading', { name: 'Harbor Lights' })).toBeVisible();
+  await expect(getHeading(page, 'Harbor Lights')).toBeVisible();
 
-  await getButton(page, /Night Desk/).click();
+  await pressButton(page, /Night Desk/);
 
-  await expect(page.getByRole('heading', { name: 'Night Desk' })).toBeVisible();
+  await expect(getHeading(page, 'Night Desk')).toBeVisible();
   await expect(getButton(page, /Harbor Lights/)).toBeVisible();
 });

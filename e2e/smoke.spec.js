@@ -1,4 +1,4 @@
-import { expect, goOffline, goOnline, openDeveloperPanel, test } from './support';
+import { expect, getButton, goOffline, goOnline, openDeveloperPanel, test } from './support';
 
 test('a stored session opens the tabs', async ({ page, account }) => {
   await account.seedDemoRecords();
@@ -27,7 +27,7 @@ test('a device that started offline syncs after reconnecting', async ({ page, ac
 
   await goOnline(page);
 
-  await expect(page.getByRole('button', { name: /Harbor Lights/ })).toBeVisible();
+  await expect(getButton(page, /Harbor Lights/)).toBeVisible();
 });
 
 test('the keyboard shortcut opens the developer panel', async ({ page }) => {

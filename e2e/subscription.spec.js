@@ -1,5 +1,17 @@
-import { clickButton, enterMailedCode, expectSignedIn, submitSignUp } from './flows/auth';
-import { createEmail, expect, goOffline, readDeviceState, test } from './support';
+import {
+  createEmail,
+  enterMailedCode,
+  expect,
+  expectSignedIn,
+  getButton,
+  getHeading,
+  goOffline,
+  pressButton,
+  readDeviceState,
+  selectRadio,
+  submitSignUp,
+  test,
+} from './support';
 import { MS_PER_DAY } from '../src/domain/dates';
 
 function expireTrial(account) {
@@ -12,15 +24,15 @@ async function fetchCreditedMonths(account) {
 }
 
 async function purchasePlan(page, planName) {
-  await page.getByRole('radio', { name: planName }).click();
-  await clickButton(page, `Continue with ${planName}`);
-  await clickButton(page.getByRole('dialog', { name: 'You’re on Pro' }), 'Done');
+  await selectRadio(page, new RegExp(`^${planName}`));
+  await pressButton(page, `Continue with ${planName}`);
+  await pressButton(page.getByRole('dialog', { name: 'You’re on Pro' }), 'Done');
 }
 
 async function shareReferralCode(page) {
   await page.goto('/profile');
-  await clickButton(page, /^Invite friends/);
-  await clickButton(page, 'Share');
+  await pressButton(page, /^Invite friends/);
+  await pressButton(page, 'Share');
   const { sharedTexts } = await readDeviceState(page);
   return sharedTexts[0].split(' ').at(-1);
 }
@@ -43,11 +55,11 @@ test("a friend's first payment credits the referrer one month", async ({
   expect(await fetchCreditedMonths(account)).toBe(0);
 
   await friendPage.getByRole('tab', { name: 'Profile' }).click();
-  await clickButton(friendPage, /^Pro trial/);
+  await pressButton(friendPage, /^Pro trial/);
   await purchasePlan(friendPage, 'Monthly');
 
   expect(await fetchCreditedMonths(account)).toBe(1);
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByText('1 free month earned')).toBeVisible();
 });
 
@@ -67,15 +79,15 @@ test('after the trial Forecast opens the plan sheet and shoots stay readable', a
   await expireTrial(account);
   await page.goto('/');
 
-  await clickButton(page, /^Forecast/);
+  await pressButton(page, /^Forecast/);
 
   const planSheet = page.getByRole('dialog', { name: 'Keep going with Pro' });
   await expect(planSheet.getByRole('radio')).toHaveCount(4);
-  await clickButton(planSheet, 'Close');
-  await clickButton(page, 'Back');
+  await pressButton(planSheet, 'Close');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Shoots' }).click();
-  await clickButton(page, /Night Desk/);
-  await expect(page.getByRole('heading', { name: 'Night Desk' })).toBeVisible();
+  await pressButton(page, /Night Desk/);
+  await expect(getHeading(page, 'Night Desk')).toBeVisible();
 });
 
 test('a purchase unlocks the screen under the plan sheet', async ({ page, account }) => {
@@ -91,7 +103,7 @@ test('a purchase unlocks the screen under the plan sheet', async ({ page, accoun
 test('a purchased plan is still shown after an offline restart', async ({ page, account }) => {
   await expireTrial(account);
   await page.goto('/profile');
-  await clickButton(page, /^Free plan/);
+  await pressButton(page, /^Free plan/);
   await purchasePlan(page, 'Lifetime');
 
   await goOffline(page);
@@ -107,10 +119,10 @@ test.describe('with a failing checkout', () => {
     await expireTrial(account);
     await page.goto('/forecast');
 
-    await clickButton(page, 'Continue with Annual');
+    await pressButton(page, 'Continue with Annual');
 
     await expect(page.getByRole('alert')).toContainText('didn’t go through');
-    await clickButton(page, 'Close');
-    await expect(page.getByRole('button', { name: 'See Pro plans' })).toBeVisible();
+    await pressButton(page, 'Close');
+    await expect(getButton(page, 'See Pro plans')).toBeVisible();
   });
 });

@@ -1,4 +1,4 @@
-import { expect, getRelativeDate, test } from './support';
+import { expect, getButton, getHeading, getRelativeDate, test } from './support';
 
 const ORIENTATIONS = {
   portrait: { width: 768, height: 1024 },
@@ -47,37 +47,28 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('Home has two columns', async ({ page }) => {
       await page.goto('/');
 
-      await expectSideBySide(
-        page.getByText('Shooting Today'),
-        page.getByRole('heading', { name: 'Next payments' }),
-      );
+      await expectSideBySide(page.getByText('Shooting Today'), getHeading(page, 'Next payments'));
     });
 
     test('Forecast has two columns', async ({ page }) => {
       await page.goto('/forecast');
 
-      await expectSideBySide(
-        page.getByRole('radiogroup'),
-        page.getByRole('heading', { name: / goal$/ }),
-      );
+      await expectSideBySide(page.getByRole('radiogroup'), getHeading(page, / goal$/));
     });
 
     test('Shoots shows the pressed shoot beside the list', async ({ page }) => {
       await page.goto('/shoots');
-      const row = page.getByRole('button', { name: /Night Desk/ });
+      const row = getButton(page, /Night Desk/);
 
       await row.click();
 
-      await expectSideBySide(row, page.getByRole('heading', { name: 'Night Desk' }));
+      await expectSideBySide(row, getHeading(page, 'Night Desk'));
     });
 
     test('Payments shows a paycheck beside the list', async ({ page }) => {
       await page.goto('/payments');
 
-      await expectSideBySide(
-        page.getByRole('button', { name: /Night Desk.*Expected/ }),
-        page.getByRole('heading', { name: 'Paycheck' }),
-      );
+      await expectSideBySide(getButton(page, /Night Desk.*Expected/), getHeading(page, 'Paycheck'));
     });
 
     test('the shoot editor is at most 640 points wide', async ({ page }) => {

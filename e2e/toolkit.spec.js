@@ -1,5 +1,7 @@
 import {
   expect,
+  fillField,
+  getButton,
   getRelativeDate,
   goOffline,
   goOnline,
@@ -17,7 +19,7 @@ async function openExportedShoot(page, account) {
   const { shoot } = await account.seedShoot({ date: getRelativeDate(3) });
   await page.goto(`/shoot/${shoot.id}`);
   await pressButton(page, 'Add to calendar');
-  await expect(page.getByRole('button', { name: 'In calendar' })).toBeVisible();
+  await expect(getButton(page, 'In calendar')).toBeVisible();
   return shoot;
 }
 
@@ -26,12 +28,12 @@ test('a wardrobe item with a fitting adds a fitting line', async ({ page, accoun
   await page.goto(`/shoot/${shoot.id}`);
 
   await pressButton(page, 'Add wardrobe item');
-  await page.getByRole('textbox', { name: 'Item' }).fill('Navy peacoat');
+  await fillField(page, 'Item', 'Navy peacoat');
   await page.getByRole('switch', { name: /Fitting/ }).click();
   await pressButton(page, 'Save');
   await pressButton(page, 'View pay');
 
-  await expect(page.getByRole('button', { name: /^Fitting/ })).toContainText('$125.00');
+  await expect(getButton(page, /^Fitting/)).toContainText('$125.00');
 });
 
 test('the weather is unavailable offline and returns with the connection', async ({

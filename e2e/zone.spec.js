@@ -1,4 +1,15 @@
-import { expect, getRelativeDate, goOffline, pressButton, test } from './support';
+import {
+  expect,
+  fillField,
+  getButton,
+  getField,
+  getRelativeDate,
+  getVisibleText,
+  goOffline,
+  pressButton,
+  selectRadio,
+  test,
+} from './support';
 
 const COORDINATES_42_MILES_OUT = { lat: 34.17, lng: -119.1018 };
 const WRAPPED_YESTERDAY = { date: getRelativeDate(-1), paycheck: {} };
@@ -9,7 +20,7 @@ function getMap(page) {
 
 async function expectMileageLine(page, shoot, amount) {
   await page.goto(`/shoot/${shoot.id}/pay`);
-  await expect(page.getByRole('button', { name: /^Mileage/ })).toContainText(amount);
+  await expect(getButton(page, /^Mileage/)).toContainText(amount);
 }
 
 /** Returns the text of each drawn label that intersects another. */
@@ -35,14 +46,14 @@ test('a shoot 42 miles from the center is 12.0 miles outside and earns mileage',
   const { shoot } = await account.seedShoot(WRAPPED_YESTERDAY);
   await page.goto(`/shoot/${shoot.id}`);
   await pressButton(page, 'Edit shoot');
-  await page.getByRole('textbox', { name: 'Coordinates' }).fill('34.17° N, 119.1018° W');
+  await fillField(page, 'Coordinates', '34.17° N, 119.1018° W');
   await pressButton(page, 'Save shoot');
 
   await pressButton(page, 'Studio zone, Outside 12.0 mi');
 
   await expect(getMap(page)).toBeVisible();
   for (const text of ['Outside', '12.0 mi', 'Mileage added to your pay']) {
-    await expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+    await expect(getVisibleText(page, text)).toBeVisible();
   }
   await expectMileageLine(page, shoot, '$7.20');
 });
@@ -59,9 +70,7 @@ test('a pin tapped on a city while offline is saved at that city', async ({ page
 
   await expect(page.getByText('Pin saved')).toBeVisible();
   await page.goto(`/shoot/${shoot.id}/edit`);
-  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(
-    /^34\.1[78]\d*, -118\.3[01]\d*$/,
-  );
+  await expect(getField(page, 'Coordinates')).toHaveValue(/^34\.1[78]\d*, -118\.3[01]\d*$/);
 });
 
 test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ page, account }) => {
@@ -70,7 +79,7 @@ test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ pa
   await expect(page.getByText('No studio zone nearby')).toBeVisible();
 
   await pressButton(page, 'Set a custom zone');
-  await page.getByLabel('Zone center').fill('33.749 -84.388');
+  await fillField(page, 'Zone center', '33.749 -84.388');
   await pressButton(page, 'Save zone');
 
   await expect(getMap(page).getByText('20 mi')).toBeVisible();
@@ -91,7 +100,7 @@ for (const zoneName of ['Los Angeles', 'New York', 'San Francisco']) {
   test(`the labels of ${zoneName} do not overlap at any zoom step`, async ({ page, account }) => {
     const { shoot } = await account.seedShoot();
     await page.goto(`/shoot/${shoot.id}/zone`);
-    await page.getByRole('radio', { name: zoneName }).click();
+    await selectRadio(page, zoneName);
 
     for (const buttonName of [...Array(3).fill('Zoom out'), ...Array(6).fill('Zoom in')]) {
       await pressButton(page, buttonName);

@@ -1,8 +1,18 @@
-import { clickButton, fillField, submitSignIn, submitSignUp } from '../flows/auth';
-import { createEmail, expect, goOffline, PASSWORD } from '../support';
+import {
+  createEmail,
+  expect,
+  fillField,
+  getButton,
+  getHeading,
+  goOffline,
+  PASSWORD,
+  pressButton,
+  submitSignIn,
+  submitSignUp,
+} from '../support';
 
 function expectHeading(page, name) {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
+  return expect(getHeading(page, name)).toBeVisible();
 }
 
 async function openVerifyScreen({ page }) {
@@ -17,7 +27,7 @@ export const authScreens = [
     accounts: ['none'],
     async open({ page }) {
       await page.goto('/sign-in');
-      await expect(page.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
+      await expect(getButton(page, 'Continue with Apple')).toBeVisible();
     },
   },
   {
@@ -25,7 +35,7 @@ export const authScreens = [
     accounts: ['none'],
     async open({ page }) {
       await page.goto('/sign-in');
-      await clickButton(page, 'Sign in');
+      await pressButton(page, 'Sign in');
       await expect(page.getByText('Enter your email.')).toBeVisible();
     },
   },
@@ -37,7 +47,7 @@ export const authScreens = [
       await expectHeading(page, 'Welcome back');
       await goOffline(page);
       await submitSignIn(page, { email: createEmail(), password: PASSWORD });
-      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+      await expect(getButton(page, 'Retry')).toBeVisible();
     },
   },
   {
@@ -45,7 +55,7 @@ export const authScreens = [
     accounts: ['none'],
     async open({ page }) {
       await page.goto('/sign-up');
-      await expect(page.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
+      await expect(getButton(page, 'Continue with Apple')).toBeVisible();
     },
   },
   { name: 'verify', accounts: ['none'], open: openVerifyScreen },
@@ -54,7 +64,7 @@ export const authScreens = [
     accounts: ['none'],
     async open({ page }) {
       await openVerifyScreen({ page });
-      await clickButton(page, 'Change email');
+      await pressButton(page, 'Change email');
       await expectHeading(page, 'Change email');
     },
   },
@@ -72,7 +82,7 @@ export const authScreens = [
     async open({ page }) {
       await page.goto('/forgot-password');
       await fillField(page, 'Email', createEmail());
-      await clickButton(page, 'Send code');
+      await pressButton(page, 'Send code');
       await expectHeading(page, 'Set a new password');
     },
   },
@@ -81,7 +91,7 @@ export const authScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/profile');
-      await clickButton(page, /^Sign out/);
+      await pressButton(page, /^Sign out/);
       await expectHeading(page, 'Sign out?');
     },
   },
@@ -90,7 +100,7 @@ export const authScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/profile');
-      await clickButton(page, 'Delete account');
+      await pressButton(page, 'Delete account');
       await expectHeading(page, 'Delete your account?');
     },
   },

@@ -1,4 +1,4 @@
-import { expect } from '../support';
+import { expect, getField, getHeading, pressButton } from '../support';
 
 export const budgetScreens = [
   {
@@ -6,7 +6,7 @@ export const budgetScreens = [
     accounts: ['demo', 'new', 'lapsed'],
     async open({ page }) {
       await page.goto('/budget');
-      await expect(page.getByRole('heading', { name: 'Categories' })).toBeVisible();
+      await expect(getHeading(page, 'Categories')).toBeVisible();
     },
   },
   {
@@ -14,8 +14,8 @@ export const budgetScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/budget');
-      await page.getByRole('button', { name: /^Rent/ }).click();
-      await expect(page.getByLabel('Planned amount')).toBeVisible();
+      await pressButton(page, /^Rent/);
+      await expect(getField(page, 'Planned amount')).toBeVisible();
     },
   },
 ];

@@ -1,9 +1,9 @@
-import { expect, pressButton } from '../support';
+import { expect, getButton, getHeading, pressButton } from '../support';
 
 async function openContact(page) {
   await page.goto('/contacts');
-  await page.getByRole('button', { name: /^Priya Raman/ }).click();
-  await expect(page.getByRole('heading', { name: 'Priya Raman' })).toBeVisible();
+  await pressButton(page, /^Priya Raman/);
+  await expect(getHeading(page, 'Priya Raman')).toBeVisible();
 }
 
 export const contactsScreens = [
@@ -12,7 +12,7 @@ export const contactsScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/contacts');
-      await expect(page.getByRole('heading', { name: 'Contacts', exact: true })).toBeVisible();
+      await expect(getHeading(page, 'Contacts')).toBeVisible();
     },
   },
   { name: 'contact', accounts: ['demo'], open: ({ page }) => openContact(page) },
@@ -40,7 +40,7 @@ export const contactsScreens = [
     async open({ page }) {
       await page.goto('/contacts');
       await pressButton(page, 'Merge');
-      await expect(page.getByRole('heading', { name: 'After merging' })).toBeVisible();
+      await expect(getHeading(page, 'After merging')).toBeVisible();
     },
   },
   {
@@ -50,7 +50,7 @@ export const contactsScreens = [
     async open({ page }) {
       await page.goto('/contacts');
       await pressButton(page, 'Call Dana Whitfield');
-      await expect(page.getByRole('button', { name: 'Copy number' })).toBeVisible();
+      await expect(getButton(page, 'Copy number')).toBeVisible();
     },
   },
   {

@@ -1,6 +1,4 @@
-import { clickButton } from '../flows/auth';
-import { expectDecodedImage } from '../flows/files';
-import { expect } from '../support';
+import { expect, expectDecodedImage, getHeading, pressButton } from '../support';
 
 export const filesScreens = [
   {
@@ -8,7 +6,7 @@ export const filesScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/files');
-      await expect(page.getByRole('heading', { name: 'Files', exact: true })).toBeVisible();
+      await expect(getHeading(page, 'Files')).toBeVisible();
     },
   },
   {
@@ -16,8 +14,8 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, 'Attach a file');
-      await expect(page.getByRole('heading', { name: 'Attach a file', exact: true })).toBeVisible();
+      await pressButton(page, 'Attach a file');
+      await expect(getHeading(page, 'Attach a file')).toBeVisible();
     },
   },
   {
@@ -26,7 +24,7 @@ export const filesScreens = [
     device: { permissions: { camera: 'denied' } },
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, 'Attach a file');
+      await pressButton(page, 'Attach a file');
       await expect(page.getByText('The camera is off')).toBeVisible();
     },
   },
@@ -35,7 +33,7 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, /^Call sheet, day 12/);
+      await pressButton(page, /^Call sheet, day 12/);
       await expect(page.getByText('PDF document')).toBeVisible();
     },
   },
@@ -44,7 +42,7 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, /^Parking receipt/);
+      await pressButton(page, /^Parking receipt/);
       await expect(page.getByText('Backed up')).toBeVisible();
     },
   },
@@ -53,8 +51,8 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, /^Parking receipt/);
-      await clickButton(page, 'View full screen');
+      await pressButton(page, /^Parking receipt/);
+      await pressButton(page, 'View full screen');
       await expectDecodedImage(page, 'Parking receipt');
     },
   },
@@ -63,9 +61,9 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, /^Parking receipt/);
-      await clickButton(page, 'Edit file');
-      await expect(page.getByRole('heading', { name: 'Edit file', exact: true })).toBeVisible();
+      await pressButton(page, /^Parking receipt/);
+      await pressButton(page, 'Edit file');
+      await expect(getHeading(page, 'Edit file')).toBeVisible();
     },
   },
   {
@@ -73,11 +71,9 @@ export const filesScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, /^Parking receipt/);
-      await clickButton(page, 'Change shoot');
-      await expect(
-        page.getByRole('heading', { name: 'Link to a shoot', exact: true }),
-      ).toBeVisible();
+      await pressButton(page, /^Parking receipt/);
+      await pressButton(page, 'Change shoot');
+      await expect(getHeading(page, 'Link to a shoot')).toBeVisible();
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { expect } from '../support';
+import { expect, getButton, getField, getHeading, pressButton } from '../support';
 
 export const forecastScreens = [
   {
@@ -6,7 +6,7 @@ export const forecastScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/forecast');
-      await expect(page.getByRole('heading', { name: / goal$/ })).toBeVisible();
+      await expect(getHeading(page, / goal$/)).toBeVisible();
     },
   },
   {
@@ -14,8 +14,8 @@ export const forecastScreens = [
     accounts: ['lapsed'],
     async open({ page }) {
       await page.goto('/forecast');
-      await page.getByRole('button', { name: 'Close' }).click();
-      await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
+      await pressButton(page, 'Close');
+      await expect(getButton(page, 'See plans')).toBeVisible();
     },
   },
   {
@@ -23,8 +23,8 @@ export const forecastScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/forecast');
-      await page.getByRole('button', { name: 'Edit goal' }).click();
-      await expect(page.getByLabel('Monthly goal')).toBeVisible();
+      await pressButton(page, 'Edit goal');
+      await expect(getField(page, 'Monthly goal')).toBeVisible();
     },
   },
 ];

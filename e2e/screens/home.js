@@ -1,4 +1,4 @@
-import { expect, getRelativeDate } from '../support';
+import { expect, getHeading, getRelativeDate } from '../support';
 
 export const homeScreens = [
   {
@@ -6,7 +6,7 @@ export const homeScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/');
-      await expect(page.getByRole('heading', { name: 'Next payments' })).toBeVisible();
+      await expect(getHeading(page, 'Next payments')).toBeVisible();
     },
   },
   {

@@ -1,21 +1,21 @@
-import { expect, getRelativeDate, setClock } from '../support';
+import { expect, getHeading, getRelativeDate, pressButton, setClock } from '../support';
 
-/** Defines the state of a demo shoot's calculator after pressing `buttonNames` in order. */
-function defineCalculatorScreen({ name, shootName, buttonNames = [], heading }) {
+/** Builds the entry of a demo shoot's calculator after pressing `buttonNames` in order. */
+function buildCalculatorScreen({ name, shootName, buttonNames = [], heading }) {
   return {
     name,
     accounts: ['demo'],
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids[shootName]}/pay`);
       for (const buttonName of buttonNames) {
-        await page.getByRole('button', { name: buttonName }).click();
+        await pressButton(page, buttonName);
       }
-      await expect(page.getByRole('heading', { name: heading }).last()).toBeVisible();
+      await expect(getHeading(page, heading).last()).toBeVisible();
     },
   };
 }
 
-function defineClockScreen({ name, time, text }) {
+function buildClockScreen({ name, time, text }) {
   return {
     name,
     accounts: ['demo'],
@@ -50,21 +50,21 @@ const calculatorScreens = [
   {
     name: 'pay-custom-amount',
     shootName: 'expectedStunt',
-    buttonNames: ['Add item', 'Custom amount'],
+    buttonNames: ['Add item', /^Custom amount/],
     heading: 'Custom amount',
   },
   {
     name: 'pay-fitting',
     shootName: 'expectedStunt',
-    buttonNames: ['Add item', 'Fitting time'],
+    buttonNames: ['Add item', /^Fitting time/],
     heading: 'Fitting time',
   },
-].map(defineCalculatorScreen);
+].map(buildCalculatorScreen);
 
 const clockScreens = [
   { name: 'pay-clock-countdown', time: '06:50', text: 'until call' },
   { name: 'pay-clock-meal', time: '13:12', text: 'On a meal' },
   { name: 'pay-clock-double-time', time: '21:10', text: 'Double time' },
-].map(defineClockScreen);
+].map(buildClockScreen);
 
 export const payScreens = [...calculatorScreens, ...clockScreens];

@@ -1,5 +1,4 @@
-import { clickButton } from '../flows/auth';
-import { expect } from '../support';
+import { expect, getHeading, pressButton } from '../support';
 
 function expectText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -25,8 +24,8 @@ function buildPaycheckSheet({ name, buttonName, title, device }) {
     device,
     async open({ page, ids }) {
       await page.goto(`/paycheck/${ids.longOverdue}`);
-      await clickButton(page, buttonName);
-      await expect(page.getByRole('heading', { name: title })).toBeInViewport();
+      await pressButton(page, buttonName);
+      await expect(getHeading(page, title)).toBeInViewport();
     },
   };
 }
@@ -72,7 +71,7 @@ export const paymentsScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/payments');
-      await clickButton(page, 'Search payments');
+      await pressButton(page, 'Search payments');
       await page.getByRole('searchbox').fill('Unknown title');
       await expectText(page, 'No matches');
     },
@@ -91,7 +90,7 @@ export const paymentsScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/payments');
-      await clickButton(page, 'Export earnings');
+      await pressButton(page, 'Export earnings');
       await page
         .getByRole('radio', { name: /^\d{4}$/ })
         .last()

@@ -1,5 +1,4 @@
-import { clickButton } from '../flows/auth';
-import { expect } from '../support';
+import { expect, getHeading, pressButton } from '../support';
 
 function buildSheetScreen({ name, buttonName, title }) {
   return {
@@ -7,7 +6,7 @@ function buildSheetScreen({ name, buttonName, title }) {
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/profile');
-      await clickButton(page, buttonName);
+      await pressButton(page, buttonName);
       await expect(page.getByRole('dialog', { name: title })).toBeVisible();
     },
   };
@@ -19,7 +18,7 @@ export const profileScreens = [
     accounts: ['demo', 'new', 'lapsed'],
     async open({ page }) {
       await page.goto('/profile');
-      await expect(page.getByRole('heading', { name: 'Profile', exact: true })).toBeVisible();
+      await expect(getHeading(page, 'Profile')).toBeVisible();
     },
   },
   {
@@ -27,9 +26,7 @@ export const profileScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/backup');
-      await expect(
-        page.getByRole('heading', { name: 'Everything is backed up', exact: true }),
-      ).toBeVisible();
+      await expect(getHeading(page, 'Everything is backed up')).toBeVisible();
     },
   },
   buildSheetScreen({

@@ -1,19 +1,20 @@
-import { expect, goOffline, pickDateTime } from '../support';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function fillTextbox(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import {
+  expect,
+  fillField,
+  getButton,
+  getHeading,
+  goOffline,
+  pickDateTime,
+  pressButton,
+  selectRadio,
+} from '../support';
 
 function buildSearchScreen({ query, expectedText, ...screen }) {
   return {
     ...screen,
     async open({ page }) {
       await page.goto('/shoot/new');
-      await fillTextbox(page, 'Production', query);
+      await fillField(page, 'Production', query);
       await expect(page.getByText(expectedText)).toBeVisible();
     },
   };
@@ -36,7 +37,7 @@ export const shootsScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/shoots');
-      await expect(page.getByRole('heading', { name: /^(Upcoming|No shoots yet)$/ })).toBeVisible();
+      await expect(getHeading(page, /^(Upcoming|No shoots yet)$/)).toBeVisible();
     },
   },
   {
@@ -44,7 +45,7 @@ export const shootsScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/shoots');
-      await getButton(page, 'Search shoots').click();
+      await pressButton(page, 'Search shoots');
       await page.getByRole('searchbox').fill('western');
       await expect(page.getByText('No matches')).toBeVisible();
     },
@@ -70,9 +71,9 @@ export const shootsScreens = [
     accounts: ['new'],
     async open({ page }) {
       await page.goto('/shoot/new');
-      await getButton(page, 'Add meal').click();
+      await pressButton(page, 'Add meal');
       await pickDateTime(page, 'Wrap', '05:00');
-      await getButton(page, 'Save shoot').click();
+      await pressButton(page, 'Save shoot');
       await expect(page.getByText('Enter the production’s title.')).toBeInViewport();
     },
   },
@@ -106,7 +107,7 @@ export const shootsScreens = [
     accounts: ['new'],
     async open({ page }) {
       await page.goto('/shoot/new');
-      await fillTextbox(page, 'Production', 'Orbit');
+      await fillField(page, 'Production', 'Orbit');
       await goOffline(page);
       await expect(page.getByText('Unavailable offline')).toBeVisible();
     },
@@ -116,8 +117,8 @@ export const shootsScreens = [
     accounts: ['new'],
     async open({ page }) {
       await page.goto('/shoot/new');
-      await getButton(page, /^Pay rules:/).click();
-      await page.getByRole('radio', { name: 'SAG-AFTRA', exact: true }).click();
+      await pressButton(page, /^Pay rules:/);
+      await selectRadio(page, 'SAG-AFTRA');
       await expect(page.getByText('Forced call')).toBeVisible();
     },
   },
@@ -129,7 +130,7 @@ export const shootsScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto('/shoots');
-      await page.getByRole('radio', { name: 'Canceled' }).click();
+      await selectRadio(page, 'Canceled');
       await getButton(page, /Canceled$/)
         .first()
         .click();
@@ -141,7 +142,7 @@ export const shootsScreens = [
     accounts: ['demo'],
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids.longOverdue}`);
-      await getButton(page, 'Delete shoot').click();
+      await pressButton(page, 'Delete shoot');
       await expect(page.getByRole('dialog', { name: 'Delete this shoot?' })).toBeVisible();
     },
   },

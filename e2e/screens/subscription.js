@@ -1,5 +1,4 @@
-import { clickButton } from '../flows/auth';
-import { expect, goOffline } from '../support';
+import { expect, goOffline, pressButton } from '../support';
 
 export const subscriptionScreens = [
   {
@@ -25,7 +24,7 @@ export const subscriptionScreens = [
     device: { billingOutcome: 'failure' },
     async open({ page }) {
       await page.goto('/plans');
-      await clickButton(page, 'Continue with Annual');
+      await pressButton(page, 'Continue with Annual');
       await expect(page.getByText('That purchase didn’t go through')).toBeVisible();
     },
   },
@@ -36,7 +35,7 @@ export const subscriptionScreens = [
       await page.goto('/profile');
       await expect(page.getByText('Free plan')).toBeVisible();
       await goOffline(page);
-      await clickButton(page, /^Free plan/);
+      await pressButton(page, /^Free plan/);
       await expect(page.getByRole('dialog')).toContainText('Unavailable offline');
     },
   },

@@ -1,7 +1,5 @@
 import { buildAttachment } from '../../tests/support/factories';
-import { clickButton } from '../flows/auth';
-import { pickFile } from '../flows/files';
-import { expect, goOffline } from '../support';
+import { expect, goOffline, pickFile, pressButton } from '../support';
 
 function buildFirstSyncScreen({ name, handleRoute, expectedText }) {
   return {
@@ -22,13 +20,13 @@ function buildOfflineScreen({ name, path, buttonName, expectedText }) {
     accounts: ['new'],
     async open({ page }) {
       await page.goto('/files');
-      await clickButton(page, 'Attach a file');
+      await pressButton(page, 'Attach a file');
       await goOffline(page);
       await pickFile(page, 'Choose from library');
       await expect(page.getByText('Pending')).toBeVisible();
       await page.goto(path);
       if (buttonName) {
-        await clickButton(page, buttonName);
+        await pressButton(page, buttonName);
       }
       await expect(page.getByText(expectedText)).toBeVisible();
     },

@@ -15,8 +15,7 @@ import { toolkitScreens } from './toolkit';
 import { zoneScreens } from './zone';
 import { SHOOT_IDS } from '../../dev/demo/schedule';
 import { getTimestamp, MS_PER_DAY } from '../../src/domain/dates';
-import { createAccount, getRelativeDate, test } from '../support';
-import { TIME_ZONE } from '../support/time';
+import { createAccount, getRelativeDate, test, TIME_ZONE } from '../support';
 
 // The demo account's shoot is in overtime at this time of day.
 const CLOCK_TIME = '17:42';

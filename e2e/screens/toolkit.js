@@ -1,4 +1,4 @@
-import { expect, getRelativeDate, goOffline } from '../support';
+import { expect, getRelativeDate, goOffline, pressButton } from '../support';
 
 async function revealText(page, text) {
   await page.getByText(text).scrollIntoViewIfNeeded();
@@ -11,7 +11,7 @@ function buildSheetScreen({ buttonName, sheetName, ...screen }) {
     ...screen,
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids.today}`);
-      await page.getByRole('button', { name: buttonName }).click();
+      await pressButton(page, buttonName);
       await expect(page.getByRole('dialog', { name: sheetName })).toBeVisible();
     },
   };
@@ -25,7 +25,7 @@ export const toolkitScreens = [
   }),
   buildSheetScreen({
     name: 'wardrobe-edit',
-    buttonName: 'Navy peacoat',
+    buttonName: /^Navy peacoat/,
     sheetName: 'Edit wardrobe item',
   }),
   buildSheetScreen({

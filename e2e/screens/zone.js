@@ -1,5 +1,4 @@
-import { clickButton, fillField } from '../flows/auth';
-import { expect } from '../support';
+import { expect, fillField, pressButton } from '../support';
 
 const ATLANTA = { lat: 33.75, lng: -84.39 };
 const ATHENS = { lat: 33.96, lng: -83.38 };
@@ -19,7 +18,7 @@ function buildZoneScreen({
       const shootId = shootFields ? (await account.seedShoot(shootFields)).shoot.id : ids[idName];
       await page.goto(`/shoot/${shootId}/zone`);
       for (const name of buttonNames) {
-        await page.getByRole('button', { name, exact: true }).click();
+        await pressButton(page, name);
       }
       await expect(page.getByText(expectedText)).toBeVisible();
     },
@@ -65,9 +64,9 @@ export const zoneScreens = [
     async open({ page, account }) {
       const { shoot } = await account.seedShoot(ATHENS);
       await page.goto(`/shoot/${shoot.id}/zone`);
-      await clickButton(page, 'Set a custom zone');
+      await pressButton(page, 'Set a custom zone');
       await fillField(page, 'Zone center', `${ATLANTA.lat}, ${ATLANTA.lng}`);
-      await clickButton(page, 'Save zone');
+      await pressButton(page, 'Save zone');
       await expect(page.getByText('beyond the zone boundary')).toBeVisible();
     },
   },

@@ -48,22 +48,6 @@ export function goOnline(page) {
   return page.context().setOffline(false);
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/**
- * Opens the date or time field named `label` and confirms `value`.
- * @param {string} value `YYYY-MM-DD` or `HH:mm`.
- */
-export async function pickDateTime(page, label, value) {
-  await page.getByRole('button', { name: new RegExp(`^${label}, `) }).click();
-  const input = page.getByLabel(label, { exact: true });
-  const dialog = page.getByRole('dialog').filter({ has: input });
-  await dialog.locator(input).fill(value);
-  await dialog.getByRole('button', { name: 'Done' }).click();
-}
-
 export function openDeveloperPanel(page) {
   return page.keyboard.press(DEVELOPER_PANEL_SHORTCUT);
 }

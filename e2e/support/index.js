@@ -1,14 +1,19 @@
 export { expect } from '@playwright/test';
 
 export { createAccount, createEmail, PASSWORD } from './accounts';
+export { enterMailedCode, expectSignedIn, submitSignIn, submitSignUp } from './auth';
+export { goOffline, goOnline, openDeveloperPanel, readDeviceState } from './device';
+export { expectDecodedImage, PHOTO, pickFile } from './files';
+export { test } from './fixtures';
 export {
-  goOffline,
-  goOnline,
-  openDeveloperPanel,
+  fillField,
+  getButton,
+  getField,
+  getHeading,
+  getVisibleText,
   pickDateTime,
   pressButton,
-  readDeviceState,
-} from './device';
-export { test } from './fixtures';
+  selectRadio,
+} from './interactions';
 export { readCode } from './mail';
-export { getRelativeDate, setClock } from './time';
+export { getRelativeDate, setClock, TIME_ZONE } from './time';

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { createMoneySchema } from '../../src/components/form/fieldSchemas';
 import { FormSheet } from '../../src/components/form/FormSheet';
 import { MoneyField } from '../../src/components/form/MoneyField';
+import { fillField, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderApp';
 
 const schema = z.object({
@@ -23,12 +24,11 @@ function AmountSheet(sheetProps) {
 
 async function renderAmountSheet({ typedText, onSave = jest.fn() } = {}) {
   const onClose = jest.fn();
-  const { user } = await renderScreen(<AmountSheet onSave={onSave} onClose={onClose} />);
+  await renderScreen(<AmountSheet onSave={onSave} onClose={onClose} />);
   if (typedText) {
-    await user.paste(screen.getByLabelText('Amount'), typedText);
+    await fillField('Amount', typedText);
   }
-  const pressButton = (name) => user.press(screen.getByRole('button', { name }));
-  return { onSave, onClose, pressButton };
+  return { onSave, onClose };
 }
 
 function rejectWithStorageError() {
@@ -37,7 +37,7 @@ function rejectWithStorageError() {
 
 describe('FormSheet', () => {
   test('saves the parsed values', async () => {
-    const { onSave, pressButton } = await renderAmountSheet({ typedText: '187,50' });
+    const { onSave } = await renderAmountSheet({ typedText: '187,50' });
 
     await pressButton('Save');
 
@@ -45,7 +45,7 @@ describe('FormSheet', () => {
   });
 
   test('closes after a successful save', async () => {
-    const { onClose, pressButton } = await renderAmountSheet({ typedText: '14' });
+    const { onClose } = await renderAmountSheet({ typedText: '14' });
 
     await pressButton('Save');
 
@@ -53,7 +53,7 @@ describe('FormSheet', () => {
   });
 
   test('shows a field error for invalid input', async () => {
-    const { pressButton } = await renderAmountSheet({ typedText: '1.2.3' });
+    await renderAmountSheet({ typedText: '1.2.3' });
 
     await pressButton('Save');
 
@@ -61,7 +61,7 @@ describe('FormSheet', () => {
   });
 
   test('stays open and shows an error when the storage is full', async () => {
-    const { onClose, pressButton } = await renderAmountSheet({
+    const { onClose } = await renderAmountSheet({
       typedText: '14',
       onSave: rejectWithStorageError,
     });
@@ -75,7 +75,7 @@ describe('FormSheet', () => {
   });
 
   test('closes without asking when nothing changed', async () => {
-    const { onClose, pressButton } = await renderAmountSheet();
+    const { onClose } = await renderAmountSheet();
 
     await pressButton('Close');
 
@@ -83,7 +83,7 @@ describe('FormSheet', () => {
   });
 
   test('stays open when the actor keeps editing a changed form', async () => {
-    const { onClose, pressButton } = await renderAmountSheet({ typedText: '14' });
+    const { onClose } = await renderAmountSheet({ typedText: '14' });
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -92,7 +92,7 @@ describe('FormSheet', () => {
   });
 
   test('closes when the actor discards a changed form', async () => {
-    const { onClose, pressButton } = await renderAmountSheet({ typedText: '14' });
+    const { onClose } = await renderAmountSheet({ typedText: '14' });
 
     await pressButton('Close');
     await pressButton('Discard');

@@ -47,9 +47,7 @@ describe('clock arithmetic', () => {
 });
 
 describe('time zones', () => {
-  afterEach(() => {
-    jest.useRealTimers();
-  });
+  afterEach(() => {});
 
   test('getDateInZone returns the local date when UTC is a day ahead', () => {
     expect(getDateInZone(Date.parse('2027-01-13T07:59Z'), LOS_ANGELES)).toBe('2027-01-12');
@@ -62,7 +60,7 @@ describe('time zones', () => {
   test.each(['2027-01-15', '2027-07-15'])(
     'getTimestamp resolves a repeated time to its first occurrence when today is %s',
     (today) => {
-      jest.useFakeTimers({ now: Date.parse(today) });
+      jest.setSystemTime(Date.parse(today));
       Settings.resetCaches();
 
       expect(getTimestamp('2027-11-07', '01:30', LOS_ANGELES)).toBe(

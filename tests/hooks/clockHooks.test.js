@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
 
-import { renderClientHook } from './renderClientHook';
+import { renderClientHook } from './support';
 import { useCurrentMinute } from '../../src/hooks/useCurrentMinute';
 import { useToday } from '../../src/hooks/useToday';
 import { createTestClient } from '../support/createTestClient';
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T23:57:30-08:00') }));
+beforeEach(() => jest.setSystemTime(Date.parse('2027-01-12T23:57:30-08:00')));
 
 describe('useToday', () => {
   test('changes at local midnight', async () => {

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { renderClientHook } from './renderClientHook';
+import { renderClientHook } from './support';
 import { useStore } from '../../src/hooks/useStore';
 import { useSyncStatus } from '../../src/hooks/useSyncStatus';
 import { selectProfile, selectTheme } from '../../src/store/selectors';

@@ -26,7 +26,7 @@ async function subscribeToOpen(notifier) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
+  jest.setSystemTime(NOW);
   jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
 });

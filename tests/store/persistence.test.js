@@ -1,8 +1,9 @@
-import { createClientWithShoot, PAYCHECK, SHOOT } from './createClientWithShoot';
+import { createClientWithShoot, PAYCHECK, SHOOT } from './support';
 import { migrateStorage } from '../../src/store/migrations';
 import { selectIsReady, selectPendingEntries, selectUploadState } from '../../src/store/selectors';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
-import { startTestClient, TEST_USER_ID } from '../support/createTestClient';
+import { TEST_USER_ID } from '../support/accounts';
+import { startTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 
 const SHOOT_KEY = buildRecordKey(TEST_USER_ID, 'shoots', SHOOT.id);

@@ -1,4 +1,4 @@
-import { createClientWithShoot, PAYCHECK, PAYMENT, SHOOT } from './createClientWithShoot';
+import { createClientWithShoot, PAYCHECK, PAYMENT, SHOOT } from './support';
 
 const ATLANTA_SHOOT = { ...SHOOT, lat: 34.3569, lng: -84.388 };
 const ATLANTA_ZONE = { lat: 33.749, lng: -84.388, radiusMiles: 30 };

@@ -1,10 +1,4 @@
-import {
-  createClientWithShoot,
-  PAYCHECK,
-  PAYMENT,
-  PRODUCTION,
-  SHOOT,
-} from './createClientWithShoot';
+import { createClientWithShoot, PAYCHECK, PAYMENT, PRODUCTION, SHOOT } from './support';
 import { editPayLine } from '../../src/domain/pay/payEdits';
 import { selectPendingEntries } from '../../src/store/selectors';
 import {

@@ -6,6 +6,18 @@ export function buildHttpError(status, data = {}, headers = {}) {
   return new AxiosError(`Request failed with status=${status}`, null, null, null, response);
 }
 
+/** A `GET /sync` response body. */
+export function buildPullPage(overrides) {
+  return {
+    records: {},
+    cursor: 1,
+    hasMore: false,
+    revision: 1,
+    syncEpoch: 'epoch-1',
+    ...overrides,
+  };
+}
+
 /**
  * Creates an axios adapter that answers from `routes`, such as `{ 'GET /account': () => account }`.
  * A route receives `{ body, params, headers }`. A request without a route is a network failure.

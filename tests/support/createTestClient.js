@@ -1,50 +1,16 @@
+import { buildAccount, buildAuthSession } from './accounts';
 import { createFakeApi } from './createFakeApi';
 import { createTestServices } from './createTestServices';
 import { buildProfile } from './factories';
 import { RATES } from './rates';
-import { MS_PER_DAY } from '../../src/domain/dates';
 import { openStore } from '../../src/store/openStore';
 import { createClient } from '../../src/sync/createClient';
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
 import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
 
-export const TEST_USER_ID = '7e570000-0000-4000-8000-000000000001';
-const TRIAL_DAYS = 30;
-
 const startedClients = [];
 
 afterEach(() => Promise.all(startedClients.splice(0).map((client) => client.stop())));
-
-/** A subscription whose 30-day trial starts now. */
-export function buildSubscription(overrides) {
-  const trialEndsAt = new Date(Date.now() + TRIAL_DAYS * MS_PER_DAY).toISOString();
-  return {
-    plan: null,
-    status: 'trialing',
-    trialEndsAt,
-    currentPeriodEnd: null,
-    creditedMonths: 0,
-    proEndsAt: trialEndsAt,
-    ...overrides,
-  };
-}
-
-export function buildAccount(overrides) {
-  return {
-    id: TEST_USER_ID,
-    email: 'riley@example.com',
-    emailVerified: true,
-    authProvider: 'email',
-    createdAt: '2027-01-01T00:00:00.000Z',
-    subscription: buildSubscription(),
-    referral: { code: 'K7M2QX', joinedCount: 0, subscribedCount: 0, monthsEarned: 0 },
-    ...overrides,
-  };
-}
-
-export function buildAuthSession(account = buildAccount()) {
-  return { accessToken: 'access-1', refreshToken: 'refresh-1', account };
-}
 
 /** Writes what a device holds after `account` has signed in and completed its first sync. */
 export async function storeSession(services, { account, records, profile, rates }) {
@@ -65,14 +31,19 @@ export async function storeSession(services, { account, records, profile, rates 
 
 /**
  * Starts a client on what `services` has stored, as an app launch does. It is stopped after the
- * test. Beside the client's own fields it has `services`, and the signed-in user's `store`,
- * `actions` and `sync`.
+ * test. Beside the client's own fields it has `services`, `listRecords(collection)`, and the
+ * signed-in user's `store`, `actions` and `sync`.
  */
 export async function startTestClient(services, routes = {}) {
   const client = createClient(services, { httpAdapter: createFakeApi(routes) });
   startedClients.push(client);
   await client.start();
-  const testClient = { ...client, services, ...client.sessionStore.getState().userScope };
+  const testClient = {
+    ...client,
+    ...client.sessionStore.getState().userScope,
+    services,
+    listRecords: (collection) => Object.values(testClient.store.getState()[collection]),
+  };
   client.sessionStore.subscribe(({ userScope }) => Object.assign(testClient, userScope));
   return testClient;
 }
@@ -85,6 +56,7 @@ export async function startTestClient(services, routes = {}) {
  * @param {?object} [options.account] See `buildAccount`. Null starts signed out.
  * @param {?object} [options.rates] Null leaves the first sync unfinished.
  * @param {object} [options.routes] The API's answers: see `createFakeApi`.
+ * @param {object} [options.deviceState] Initial fields of dev/fakes/deviceStore.js.
  */
 export async function createTestClient({
   records = {},
@@ -93,8 +65,10 @@ export async function createTestClient({
   rates = RATES,
   routes = {},
   isOnline = false,
+  deviceState = {},
   services = createTestServices(),
 } = {}) {
+  services.device.setState(deviceState);
   services.device.setOnline(isOnline);
   if (account) {
     await storeSession(services, { account, records, profile, rates });

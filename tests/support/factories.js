@@ -200,3 +200,14 @@ export function buildShootRow({ shoot, production, paycheck, payment } = {}) {
     payment: payment ? buildPaycheckPayment({ id: shootRecord.id, ...payment }) : null,
   };
 }
+
+/** Converts results of `buildShootRow` to the `records` option of `createTestClient`. */
+export function buildRecords(rows) {
+  const listRecords = (key) => rows.map((row) => row[key]).filter(Boolean);
+  return {
+    productions: listRecords('production'),
+    shoots: listRecords('shoot'),
+    paychecks: listRecords('paycheck'),
+    paycheckPayments: listRecords('payment'),
+  };
+}

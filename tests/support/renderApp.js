@@ -1,18 +1,18 @@
 import '../../src/i18n';
 
-import { act, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
+import { DEFAULT_NOW } from './clock';
 import { createTestClient } from './createTestClient';
+import { advanceTime } from './interactions';
 import { AppProviders } from '../../src/features/navigation/AppProviders';
 import { AppStack } from '../../src/features/navigation/AppStack';
+import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
 
-async function renderRoutes(routes, initialUrl, clientOptions) {
-  // renderRouter switches to fake timers, and the client's timers must be of the same kind.
-  jest.useFakeTimers({
-    now: clientOptions?.now ? new Date(clientOptions.now) : jest.getRealSystemTime(),
-  });
+async function renderRoutes(routes, initialUrl, { now = DEFAULT_NOW, ...clientOptions } = {}) {
+  jest.setSystemTime(new Date(now));
   const client = await createTestClient(clientOptions);
   const services = { SheetTextInput: TextInput, ...client.services };
 
@@ -25,12 +25,20 @@ async function renderRoutes(routes, initialUrl, clientOptions) {
   }
 
   const { getPathname } = renderRouter(routes, { initialUrl, wrapper: Providers });
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  return { client, device: services.device, user: userEvent.setup(), getPathname };
+  await advanceTime(0);
+  return {
+    client,
+    device: services.device,
+    getPathname,
+    getSessionStatus: () => client.sessionStore.getState().status,
+    listRecords: client.listRecords,
+    /** Applies `records`, by collection, as a pull from the server does. */
+    receiveRecords: (records) => act(() => mergeServerRecords(client.store, records)),
+  };
 }
 
 /**
- * Renders the whole app at `path`, on fake timers.
+ * Renders the whole app at `path`.
  * @param {object} [options] Those of `createTestClient`, and `now`, an ISO 8601 instant.
  */
 export function renderApp(path, options) {

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { DEFAULT_NOW } from './clock';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,3 +11,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// No test reads the real clock, so results do not depend on the date or the machine's speed.
+beforeEach(() => jest.useFakeTimers({ now: new Date(DEFAULT_NOW) }));

@@ -1,11 +1,7 @@
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
+import { buildAccount, buildAuthSession } from '../support/accounts';
 import { buildHttpError } from '../support/createFakeApi';
-import {
-  buildAccount,
-  buildAuthSession,
-  createTestClient,
-  startTestClient,
-} from '../support/createTestClient';
+import { createTestClient, startTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 import { createTestId } from '../support/factories';
 

@@ -1,9 +1,8 @@
-import { createOnlineClient, flushPromises } from './createOnlineClient';
+import { createOnlineClient } from './support';
 import { getBackoffDelayMs } from '../../src/sync/backoff';
+import { flushPromises } from '../support/clock';
 import { buildHttpError } from '../support/createFakeApi';
 import { buildGoal } from '../support/factories';
-
-jest.useFakeTimers();
 
 const HOUR_MS = 3_600_000;
 

@@ -1,10 +1,9 @@
-import { createOnlineClient, flushPromises } from './createOnlineClient';
+import { createOnlineClient } from './support';
 import { selectLocalFiles, selectUploadState } from '../../src/store/selectors';
 import { buildHttpError } from '../support/createFakeApi';
+import { flushPromises } from '../support/clock';
 import { createTestClient, startTestClient } from '../support/createTestClient';
 import { buildAttachment } from '../support/factories';
-
-jest.useFakeTimers();
 
 const HOUR_MS = 3_600_000;
 const SERVER_ERROR = { status: 500, body: 'Internal Server Error' };

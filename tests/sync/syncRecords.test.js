@@ -1,15 +1,16 @@
-import { buildPullPage, createOnlineClient, flushPromises } from './createOnlineClient';
+import { createOnlineClient } from './support';
 import {
   selectIsPullIncomplete,
   selectPendingEntries,
   selectRejectedEntries,
 } from '../../src/store/selectors';
 import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
-import { buildHttpError } from '../support/createFakeApi';
+import { flushPromises } from '../support/clock';
+import { buildHttpError, buildPullPage } from '../support/createFakeApi';
 import { createTestClient } from '../support/createTestClient';
 import { buildContact, buildGoal } from '../support/factories';
 
-jest.useFakeTimers({ now: Date.parse('2027-01-12T20:00:00Z') });
+beforeEach(() => jest.setSystemTime(Date.parse('2027-01-12T20:00:00Z')));
 
 const GOAL = buildGoal();
 const VALIDATION_ERROR = buildHttpError(422, {

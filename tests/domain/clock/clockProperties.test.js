@@ -10,7 +10,7 @@ import { getPayClock } from '../../../src/domain/clock/payClock';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { calculatePay } from '../../../src/domain/pay/calculatePay';
 import { getCallTimestamp } from '../../../src/domain/shoots/shootTimes';
-import { bookingArbitrary, PROPERTY_OPTIONS } from '../shootArbitraries';
+import { bookingArbitrary, PROPERTY_OPTIONS } from '../support';
 
 const tapArbitrary = fc.record({
   transition: fc.constantFrom(recordCheckIn, startMeal, endMeal),

@@ -1,4 +1,4 @@
-import { calculateLine } from './calculateLine';
+import { calculateLine } from './support';
 import { buildAdjustment } from '../../support/factories';
 
 const UNION = { contractType: 'sag_aftra' };

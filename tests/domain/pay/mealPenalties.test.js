@@ -1,4 +1,4 @@
-import { calculateLine } from './calculateLine';
+import { calculateLine } from './support';
 import { calculatePay } from '../../../src/domain/pay/calculatePay';
 import { countMealPenalties } from '../../../src/domain/pay/mealPenalties';
 import { buildMealBreak, buildShoot } from '../../support/factories';

@@ -1,4 +1,4 @@
-import { calculateLine } from './calculateLine';
+import { calculateLine } from './support';
 
 const NEW_YORK = { contractType: 'sag_aftra_new_york', roleType: 'background', rateCents: 24000 };
 

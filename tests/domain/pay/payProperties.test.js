@@ -9,7 +9,7 @@ import {
   clockMinuteArbitrary,
   hasValidTimes,
   PROPERTY_OPTIONS,
-} from '../shootArbitraries';
+} from '../support';
 
 const payArbitrary = fc
   .tuple(bookingArbitrary, clockMinuteArbitrary)

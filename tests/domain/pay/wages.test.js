@@ -1,4 +1,4 @@
-import { calculateLine } from './calculateLine';
+import { calculateLine } from './support';
 import { buildAdjustment, buildMealBreak } from '../../support/factories';
 
 const UNION_BACKGROUND = { contractType: 'sag_aftra', roleType: 'background', rateCents: 24000 };

@@ -1,31 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AccountSection } from '../../../src/features/auth/AccountSection';
-import { buildAccount, buildSubscription } from '../../support/createTestClient';
+import { buildAccount, buildSubscription } from '../../support/accounts';
 import { buildAttachment } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
-
-async function renderAccountSection(options) {
-  const { client, user } = await renderScreen(<AccountSection />, options);
-  return {
-    client,
-    pressButton: (name) => user.press(screen.getByRole('button', { name })),
-    getStatus: () => client.sessionStore.getState().status,
-  };
-}
 
 describe('AccountSection', () => {
   test('signs out after confirmation', async () => {
-    const { pressButton, getStatus } = await renderAccountSection();
+    const { getSessionStatus } = await renderScreen(<AccountSection />);
     await pressButton(/Sign out/);
 
     await pressButton('Sign out');
 
-    expect(getStatus()).toBe('signed_out');
+    expect(getSessionStatus()).toBe('signed_out');
   });
 
   test('warns about a pending change before sign-out', async () => {
-    const { client, pressButton } = await renderAccountSection();
+    const { client } = await renderScreen(<AccountSection />);
     await act(() => client.actions.updateProfile({ taxRatePct: 30 }));
 
     await pressButton(/Sign out/);
@@ -34,7 +26,7 @@ describe('AccountSection', () => {
   });
 
   test('warns about a pending upload before sign-out', async () => {
-    const { client, pressButton } = await renderAccountSection();
+    const { client } = await renderScreen(<AccountSection />);
     await act(() => client.actions.queueAttachment(buildAttachment({ shootId: null })));
 
     await pressButton(/Sign out/);
@@ -43,7 +35,7 @@ describe('AccountSection', () => {
   });
 
   test('reports a sign-out that could not erase the device', async () => {
-    const { client, pressButton } = await renderAccountSection();
+    const { client } = await renderScreen(<AccountSection />);
     jest
       .spyOn(client.services.storage, 'multiRemove')
       .mockRejectedValue(new Error('multiRemove failed'));
@@ -55,7 +47,7 @@ describe('AccountSection', () => {
   });
 
   test('shows a network failure of the deletion', async () => {
-    const { pressButton } = await renderAccountSection();
+    await renderScreen(<AccountSection />);
     await pressButton(/Delete account/);
 
     await pressButton('Delete everything');
@@ -65,7 +57,7 @@ describe('AccountSection', () => {
 
   test('warns that deletion does not cancel a recurring plan', async () => {
     const subscription = buildSubscription({ plan: 'monthly', status: 'active' });
-    const { pressButton } = await renderAccountSection({ account: buildAccount({ subscription }) });
+    await renderScreen(<AccountSection />, { account: buildAccount({ subscription }) });
 
     await pressButton(/Delete account/);
 

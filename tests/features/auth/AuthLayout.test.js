@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnverifiedAccount, renderAuthRoute } from './renderAuthRoute';
+import { renderAuthRoute } from './support';
+import { buildUnverifiedAccount } from '../../support/accounts';
 
 describe('AuthLayout', () => {
   test.each(['/', '/verify'])('shows sign-in at %s without a session', async (path) => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { EMAIL, PASSWORD, renderAuthRoute } from './renderAuthRoute';
-import { buildAuthSession } from '../../support/createTestClient';
+import { EMAIL, PASSWORD, renderAuthRoute } from './support';
+import { buildAuthSession } from '../../support/accounts';
+import { fillField, pressButton } from '../../support/interactions';
 
 async function requestResetCode() {
   const confirmRoute = jest.fn(() => buildAuthSession());
@@ -12,21 +13,21 @@ async function requestResetCode() {
       .mockReturnValueOnce({ resetToken: 'reset-2' }),
     'POST /auth/password-reset/confirm': confirmRoute,
   };
-  const { fillField, pressButton } = await renderAuthRoute('/forgot-password', { routes });
+  await renderAuthRoute('/forgot-password', { routes });
   await fillField('Email', EMAIL);
   await pressButton('Send code');
+  return { confirmRoute };
+}
 
-  async function submitNewPassword(code = '042917') {
-    await fillField('6-digit code', code);
-    await fillField('New password', PASSWORD);
-    await pressButton('Save password and sign in');
-  }
-  return { confirmRoute, pressButton, submitNewPassword };
+async function submitNewPassword(code = '042917') {
+  await fillField('6-digit code', code);
+  await fillField('New password', PASSWORD);
+  await pressButton('Save password and sign in');
 }
 
 describe('ForgotPasswordScreen', () => {
   test('sends the code and the new password with the reset token', async () => {
-    const { confirmRoute, submitNewPassword } = await requestResetCode();
+    const { confirmRoute } = await requestResetCode();
 
     await submitNewPassword('042917');
 
@@ -40,7 +41,7 @@ describe('ForgotPasswordScreen', () => {
   });
 
   test('uses the newest reset token after a resend', async () => {
-    const { confirmRoute, pressButton, submitNewPassword } = await requestResetCode();
+    const { confirmRoute } = await requestResetCode();
     await pressButton('Send a new code');
 
     await submitNewPassword();
@@ -49,7 +50,7 @@ describe('ForgotPasswordScreen', () => {
   });
 
   test('shows a field error for an incomplete code', async () => {
-    const { submitNewPassword } = await requestResetCode();
+    await requestResetCode();
 
     await submitNewPassword('042');
 
@@ -57,7 +58,7 @@ describe('ForgotPasswordScreen', () => {
   });
 
   test('returns to the email step with the typed address', async () => {
-    const { pressButton } = await requestResetCode();
+    await requestResetCode();
 
     await pressButton('Change email');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorRoute, renderAuthRoute } from './renderAuthRoute';
-import { buildAuthSession } from '../../support/createTestClient';
+import { createErrorRoute, renderAuthRoute } from './support';
+import { buildAuthSession } from '../../support/accounts';
 import { createTestServices } from '../../support/createTestServices';
+import { fillField, pressButton } from '../../support/interactions';
 
 function renderSignUp({ apple, appleRoute }) {
   const services = createTestServices();
@@ -20,7 +21,7 @@ describe('ProviderButtons', () => {
 
   test('sends the referral code with the identity token', async () => {
     const appleRoute = jest.fn(() => buildAuthSession());
-    const { fillField, pressButton } = await renderSignUp({ appleRoute });
+    await renderSignUp({ appleRoute });
     await fillField('Referral code (optional)', 'K7M2QX');
 
     await pressButton('Continue with Apple');
@@ -30,7 +31,7 @@ describe('ProviderButtons', () => {
 
   test('sends no request after a canceled prompt', async () => {
     const appleRoute = jest.fn();
-    const { pressButton } = await renderSignUp({ apple: { signIn: async () => null }, appleRoute });
+    await renderSignUp({ apple: { signIn: async () => null }, appleRoute });
 
     await pressButton('Continue with Apple');
 
@@ -43,7 +44,7 @@ describe('ProviderButtons', () => {
       .mockResolvedValueOnce({ identityToken: 'token-1', displayName: 'Riley Park' })
       .mockResolvedValueOnce({ identityToken: 'token-2', displayName: null });
     const appleRoute = createErrorRoute('provider_unavailable', { status: 503 });
-    const { pressButton } = await renderSignUp({ apple: { signIn }, appleRoute });
+    await renderSignUp({ apple: { signIn }, appleRoute });
     await pressButton('Continue with Apple');
 
     await pressButton('Retry');
@@ -55,7 +56,7 @@ describe('ProviderButtons', () => {
   test('shows an error when the native prompt rejects', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const signIn = () => Promise.reject(new Error('signInAsync failed'));
-    const { pressButton } = await renderSignUp({ apple: { signIn } });
+    await renderSignUp({ apple: { signIn } });
 
     await pressButton('Continue with Apple');
 
@@ -67,7 +68,7 @@ describe('ProviderButtons', () => {
     { code: 'provider_not_configured', message: /isn’t available/ },
     { code: 'provider_unavailable', message: /isn’t answering/ },
   ])('explains $code', async ({ code, message }) => {
-    const { pressButton } = await renderSignUp({ appleRoute: createErrorRoute(code) });
+    await renderSignUp({ appleRoute: createErrorRoute(code) });
 
     await pressButton('Continue with Apple');
 

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createErrorRoute, EMAIL, PASSWORD, renderAuthRoute } from './renderAuthRoute';
+import { createErrorRoute, EMAIL, PASSWORD, renderAuthRoute } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
-import { buildAccount, buildAuthSession } from '../../support/createTestClient';
+import { buildAccount, buildAuthSession } from '../../support/accounts';
+import { fillField, pressButton } from '../../support/interactions';
 
 async function submitSignIn(signInRoute, { email = EMAIL, password = PASSWORD } = {}) {
   const routes = { 'POST /auth/email': signInRoute };
   const app = await renderAuthRoute('/sign-in', { routes });
-  await app.fillField('Email', email);
-  await app.fillField('Password', password);
-  await app.pressButton('Sign in');
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
   return { ...app, routes };
 }
 
@@ -66,12 +67,12 @@ describe('SignInScreen', () => {
   });
 
   test('signs in through Retry after a network failure', async () => {
-    const { routes, pressButton, getStatus } = await submitSignIn(undefined);
+    const { routes, getSessionStatus } = await submitSignIn(undefined);
     routes['POST /auth/email'] = () => buildAuthSession();
 
     await pressButton('Retry');
 
-    expect(getStatus()).toBe('signed_in');
+    expect(getSessionStatus()).toBe('signed_in');
   });
 
   test('ignores the return key while a request is pending', async () => {
@@ -105,7 +106,7 @@ describe('SignInScreen', () => {
   });
 
   test('reveals the password on request', async () => {
-    const { pressButton } = await renderAuthRoute('/sign-in');
+    await renderAuthRoute('/sign-in');
 
     await pressButton('Show password');
 

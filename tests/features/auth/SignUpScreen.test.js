@@ -1,20 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildUnverifiedAccount,
-  createErrorRoute,
-  EMAIL,
-  PASSWORD,
-  renderAuthRoute,
-} from './renderAuthRoute';
-import { buildAuthSession } from '../../support/createTestClient';
+import { createErrorRoute, EMAIL, PASSWORD, renderAuthRoute } from './support';
+import { buildAuthSession, buildUnverifiedAccount } from '../../support/accounts';
+import { fillField, pressButton } from '../../support/interactions';
 
 async function submitSignUp(signUpRoute, referralCode = '') {
-  const app = await renderAuthRoute('/sign-up', { routes: { 'POST /auth/email': signUpRoute } });
-  await app.fillField('Email', EMAIL);
-  await app.fillField('Password', PASSWORD);
-  await app.fillField('Referral code (optional)', referralCode);
-  await app.pressButton('Create account');
+  await renderAuthRoute('/sign-up', { routes: { 'POST /auth/email': signUpRoute } });
+  await fillField('Email', EMAIL);
+  await fillField('Password', PASSWORD);
+  await fillField('Referral code (optional)', referralCode);
+  await pressButton('Create account');
 }
 
 function createSignUpRoute() {
@@ -46,7 +41,7 @@ describe('SignUpScreen', () => {
   });
 
   test('prefills the email typed on the sign-in screen', async () => {
-    const { fillField, pressButton } = await renderAuthRoute('/sign-in');
+    await renderAuthRoute('/sign-in');
     await fillField('Email', 'riley+set@example.com');
 
     await pressButton('Create an account');

@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildUnverifiedAccount,
-  createErrorRoute,
-  EMAIL,
-  renderAuthRoute,
-} from './renderAuthRoute';
-import { buildAccount } from '../../support/createTestClient';
+import { createErrorRoute, EMAIL, renderAuthRoute } from './support';
+import { buildAccount, buildUnverifiedAccount } from '../../support/accounts';
 import { createTestId } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 
 const CODE = '042917';
 const RESEND_ROUTES = { 'POST /auth/verify/resend': () => '' };
@@ -23,13 +19,13 @@ function enterCode() {
 
 describe('VerifyScreen', () => {
   test('submits on the sixth digit', async () => {
-    const { getStatus } = await renderVerifyScreen({
+    const { getSessionStatus } = await renderVerifyScreen({
       'POST /auth/verify': () => buildAccount(),
     });
 
     await enterCode();
 
-    expect(getStatus()).toBe('signed_in');
+    expect(getSessionStatus()).toBe('signed_in');
   });
 
   test('opens the store of the account that the server returns', async () => {
@@ -43,7 +39,7 @@ describe('VerifyScreen', () => {
 
   test('submits the code found on the clipboard', async () => {
     const verifyRoute = jest.fn(() => buildAccount());
-    const { client, pressButton } = await renderVerifyScreen({ 'POST /auth/verify': verifyRoute });
+    const { client } = await renderVerifyScreen({ 'POST /auth/verify': verifyRoute });
     await client.services.clipboard.copyText(`Your Callwrap code is ${CODE}.`);
 
     await pressButton('Paste code');
@@ -52,7 +48,7 @@ describe('VerifyScreen', () => {
   });
 
   test('explains a clipboard without a code', async () => {
-    const { pressButton } = await renderVerifyScreen();
+    await renderVerifyScreen();
 
     await pressButton('Paste code');
 
@@ -71,7 +67,7 @@ describe('VerifyScreen', () => {
   });
 
   test('clears the field after a resend', async () => {
-    const { fillField, pressButton } = await renderVerifyScreen(RESEND_ROUTES);
+    await renderVerifyScreen(RESEND_ROUTES);
     await fillField('6-digit code', '042');
 
     await pressButton('Send a new code');
@@ -80,7 +76,7 @@ describe('VerifyScreen', () => {
   });
 
   test('disables the resend button after a resend', async () => {
-    const { pressButton } = await renderVerifyScreen(RESEND_ROUTES);
+    await renderVerifyScreen(RESEND_ROUTES);
 
     await pressButton('Send a new code');
 
@@ -88,7 +84,7 @@ describe('VerifyScreen', () => {
   });
 
   test('enables the resend button again after 30 seconds', async () => {
-    const { pressButton } = await renderVerifyScreen(RESEND_ROUTES);
+    await renderVerifyScreen(RESEND_ROUTES);
     await pressButton('Send a new code');
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));
@@ -103,13 +99,13 @@ describe('VerifyScreen', () => {
   });
 
   test('signs in when another device has verified the address', async () => {
-    const { getStatus } = await renderVerifyScreen({ 'GET /account': () => buildAccount() });
+    const { getSessionStatus } = await renderVerifyScreen({ 'GET /account': () => buildAccount() });
 
-    expect(getStatus()).toBe('signed_in');
+    expect(getSessionStatus()).toBe('signed_in');
   });
 
   test('returns to sign-in', async () => {
-    const { pressButton, getPathname } = await renderVerifyScreen();
+    const { getPathname } = await renderVerifyScreen();
 
     await pressButton('Back to sign-in');
 

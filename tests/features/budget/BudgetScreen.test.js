@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRecords } from '../../support/buildRecords';
-import { buildBudgetCategory, buildShootRow } from '../../support/factories';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import { buildBudgetCategory, buildRecords, buildShootRow } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
-async function renderBudget(categoryOverrides, options) {
+function renderBudget(categoryOverrides, options) {
   const paidRow = buildShootRow({
     paycheck: {},
     payment: { receivedDate: '2027-01-15', receivedCents: 120000 },
@@ -14,12 +14,7 @@ async function renderBudget(categoryOverrides, options) {
     ...buildRecords([paidRow]),
     budgetCategories: categoryOverrides.map(buildBudgetCategory),
   };
-  const app = await renderApp('/budget', { now: '2027-01-19T12:00:00-08:00', records, ...options });
-  return {
-    ...app,
-    pressButton: (name) => app.user.press(screen.getByRole('button', { name })),
-    listCategories: () => Object.values(app.client.store.getState().budgetCategories),
-  };
+  return renderApp('/budget', { records, ...options });
 }
 
 describe('BudgetScreen', () => {
@@ -42,41 +37,41 @@ describe('BudgetScreen', () => {
   });
 
   test('adds a category to the month that is shown', async () => {
-    const { user, pressButton, listCategories } = await renderBudget([]);
+    const { listRecords } = await renderBudget([]);
 
     await pressButton('Next month');
     await pressButton('Add category');
-    await user.paste(screen.getByLabelText('Name'), ' Classes ');
-    await user.paste(screen.getByLabelText('Planned amount'), '300');
+    await fillField('Name', ' Classes ');
+    await fillField('Planned amount', '300');
     await pressButton('Save');
 
-    expect(listCategories()).toMatchObject([
+    expect(listRecords('budgetCategories')).toMatchObject([
       { month: '2027-02', name: 'Classes', plannedCents: 30000 },
     ]);
   });
 
   test('edits a category', async () => {
-    const { user, pressButton, listCategories } = await renderBudget([{ name: 'Rent' }]);
+    const { listRecords } = await renderBudget([{ name: 'Rent' }]);
 
     await pressButton(/Rent/);
-    await user.paste(screen.getByLabelText('Planned amount'), '1,950');
+    await fillField('Planned amount', '1,950');
     await pressButton('Save');
 
-    expect(listCategories()).toMatchObject([{ name: 'Rent', plannedCents: 195000 }]);
+    expect(listRecords('budgetCategories')).toMatchObject([{ name: 'Rent', plannedCents: 195000 }]);
   });
 
   test('deletes a category after confirmation', async () => {
-    const { pressButton, listCategories } = await renderBudget([{ name: 'Rent' }]);
+    const { listRecords } = await renderBudget([{ name: 'Rent' }]);
 
     await pressButton(/Rent/);
     await pressButton('Delete category');
     await pressButton('Delete');
 
-    expect(listCategories()).toEqual([]);
+    expect(listRecords('budgetCategories')).toEqual([]);
   });
 
   test('copies the categories of the previous month', async () => {
-    const { pressButton } = await renderBudget([{ month: '2026-12', name: 'Rent' }]);
+    await renderBudget([{ month: '2026-12', name: 'Rent' }]);
 
     await pressButton('Copy from December');
 
@@ -90,7 +85,7 @@ describe('BudgetScreen', () => {
   });
 
   test('opens the plan sheet instead of the editor without Pro', async () => {
-    const { pressButton, getPathname } = await renderBudget([{ name: 'Rent' }], {
+    const { getPathname } = await renderBudget([{ name: 'Rent' }], {
       account: LAPSED_ACCOUNT,
     });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './support';
 import { ContactsScreen } from '../../../src/features/contacts/ContactsScreen';
 import { buildContact } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 const PHONE = '(310) 555-0142';
@@ -31,19 +31,19 @@ describe('ContactsScreen', () => {
   });
 
   test('hides the contacts that do not match the search', async () => {
-    const { user } = await renderContacts();
+    await renderContacts();
 
-    await user.paste(screen.getByLabelText('Search contacts'), 'helen');
+    await fillField('Search contacts', 'helen');
 
     expect(screen.getByText('Helen Okafor')).toBeOnTheScreen();
     expect(screen.queryByText('Dana Whitfield')).not.toBeOnTheScreen();
   });
 
   test('clears a search without matches through Show all', async () => {
-    const { user } = await renderContacts();
-    await user.paste(screen.getByLabelText('Search contacts'), 'zzz');
+    await renderContacts();
+    await fillField('Search contacts', 'zzz');
 
-    await pressButton(user, 'Show all');
+    await pressButton('Show all');
 
     expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
   });
@@ -53,9 +53,9 @@ describe('ContactsScreen', () => {
     { label: 'Text', expectedLink: { type: 'message', phone: PHONE } },
     { label: 'Email', expectedLink: { type: 'mail', to: EMAIL } },
   ])('opens the app for $label with one press', async ({ label, expectedLink }) => {
-    const { user, device } = await renderContacts();
+    const { device } = await renderContacts();
 
-    await pressButton(user, `${label} Dana Whitfield`);
+    await pressButton(`${label} Dana Whitfield`);
 
     expect(device.getState().openedLinks).toEqual([expectedLink]);
   });
@@ -67,11 +67,11 @@ describe('ContactsScreen', () => {
   });
 
   test('copies the number on a device without a dialer', async () => {
-    const { user, device, client } = await renderContacts();
+    const { device, client } = await renderContacts();
     device.setState({ hasDialer: false });
-    await pressButton(user, 'Call Dana Whitfield');
+    await pressButton('Call Dana Whitfield');
 
-    await pressButton(user, 'Copy number');
+    await pressButton('Copy number');
 
     expect(await client.services.clipboard.readText()).toBe(PHONE);
   });

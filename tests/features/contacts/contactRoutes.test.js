@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { listContacts, pressButton, receiveContact } from './support';
 import { buildContact, buildProduction, buildShoot } from '../../support/factories';
+import { fillField, pressButton, toggleCheckbox } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const PRODUCTION = buildProduction({ title: 'Harbor Lights' });
@@ -15,18 +15,18 @@ function renderRoute(path, contacts = []) {
 
 describe('NewContactScreen', () => {
   test('opens the saved contact', async () => {
-    const { user, client, getPathname } = await renderRoute('/contact/new');
-    await user.paste(screen.getByLabelText('Name'), 'Priya Raman');
+    const { listRecords, getPathname } = await renderRoute('/contact/new');
+    await fillField('Name', 'Priya Raman');
 
-    await pressButton(user, 'Save contact');
+    await pressButton('Save contact');
 
-    expect(getPathname()).toBe(`/contact/${listContacts(client)[0].id}`);
+    expect(getPathname()).toBe(`/contact/${listRecords('contacts')[0].id}`);
   });
 
   test('requires a name', async () => {
-    const { user } = await renderRoute('/contact/new');
+    await renderRoute('/contact/new');
 
-    await pressButton(user, 'Save contact');
+    await pressButton('Save contact');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
   });
@@ -34,13 +34,15 @@ describe('NewContactScreen', () => {
 
 describe('EditContactScreen', () => {
   test('keeps an incoming change to a field that was not edited', async () => {
-    const { user, client } = await renderRoute(`/contact/${CONTACT.id}/edit`, [CONTACT]);
-    await user.paste(screen.getByLabelText('Company'), 'Whitfield Casting');
-    await receiveContact(client, { ...CONTACT, notes: 'Self-tapes by noon.' });
+    const { listRecords, receiveRecords } = await renderRoute(`/contact/${CONTACT.id}/edit`, [
+      CONTACT,
+    ]);
+    await fillField('Company', 'Whitfield Casting');
+    await receiveRecords({ contacts: [{ ...CONTACT, notes: 'Self-tapes by noon.' }] });
 
-    await pressButton(user, 'Save contact');
+    await pressButton('Save contact');
 
-    expect(listContacts(client)).toMatchObject([
+    expect(listRecords('contacts')).toMatchObject([
       { company: 'Whitfield Casting', notes: 'Self-tapes by noon.' },
     ]);
   });
@@ -48,38 +50,38 @@ describe('EditContactScreen', () => {
 
 describe('ContactScreen', () => {
   test('names the linked production before deleting', async () => {
-    const { user } = await renderRoute(`/contact/${CONTACT.id}`, [LINKED_CONTACT]);
+    await renderRoute(`/contact/${CONTACT.id}`, [LINKED_CONTACT]);
 
-    await pressButton(user, 'Delete contact');
+    await pressButton('Delete contact');
 
     expect(screen.getByText(/come off Harbor Lights/)).toBeOnTheScreen();
   });
 
   test('deletes the contact after confirmation', async () => {
-    const { user, client } = await renderRoute(`/contact/${CONTACT.id}`, [CONTACT]);
-    await pressButton(user, 'Delete contact');
+    const { listRecords } = await renderRoute(`/contact/${CONTACT.id}`, [CONTACT]);
+    await pressButton('Delete contact');
 
-    await pressButton(user, 'Delete');
+    await pressButton('Delete');
 
-    expect(listContacts(client)).toEqual([]);
+    expect(listRecords('contacts')).toEqual([]);
   });
 
   test('links a production', async () => {
-    const { user, client } = await renderRoute(`/contact/${CONTACT.id}`, [CONTACT]);
-    await pressButton(user, 'Add or remove productions');
+    const { listRecords } = await renderRoute(`/contact/${CONTACT.id}`, [CONTACT]);
+    await pressButton('Add or remove productions');
 
-    await user.press(screen.getByRole('checkbox', { name: /Harbor Lights/ }));
+    await toggleCheckbox(/Harbor Lights/);
 
-    expect(listContacts(client)[0].productionIds).toEqual([PRODUCTION.id]);
+    expect(listRecords('contacts')[0].productionIds).toEqual([PRODUCTION.id]);
   });
 
   test('shows the merged contact when the merge deletes the displayed id', async () => {
     const contacts = [1, 2].map(() => buildContact({ email: 'dana@example.com' }));
     const [keptId, deletedId] = contacts.map((contact) => contact.id).sort();
-    const { user, getPathname } = await renderRoute(`/contact/${deletedId}`, contacts);
-    await pressButton(user, 'Merge');
+    const { getPathname } = await renderRoute(`/contact/${deletedId}`, contacts);
+    await pressButton('Merge');
 
-    await pressButton(user, 'Merge into one contact');
+    await pressButton('Merge into one contact');
 
     expect(getPathname()).toBe(`/contact/${keptId}`);
   });
@@ -87,39 +89,39 @@ describe('ContactScreen', () => {
 
 describe('ProductionContactsSection', () => {
   test('links a new contact to the production', async () => {
-    const { user } = await renderRoute(`/shoot/${SHOOT.id}`);
-    await pressButton(user, 'Add or remove contacts');
-    await user.paste(screen.getByLabelText('Name'), 'Priya Raman');
+    await renderRoute(`/shoot/${SHOOT.id}`);
+    await pressButton('Add or remove contacts');
+    await fillField('Name', 'Priya Raman');
 
-    await pressButton(user, 'Save contact');
+    await pressButton('Save contact');
 
     expect(screen.getByRole('button', { name: /Priya Raman/ })).toHaveTextContent(/On set/);
   });
 
   test('links a saved contact', async () => {
-    const { user } = await renderRoute(`/shoot/${SHOOT.id}`, [CONTACT]);
-    await pressButton(user, 'Add or remove contacts');
+    await renderRoute(`/shoot/${SHOOT.id}`, [CONTACT]);
+    await pressButton('Add or remove contacts');
 
-    await user.press(screen.getByRole('checkbox', { name: /Dana Whitfield/ }));
-    await pressButton(user, 'Done');
+    await toggleCheckbox(/Dana Whitfield/);
+    await pressButton('Done');
 
     expect(screen.getByRole('button', { name: /Dana Whitfield/ })).toBeOnTheScreen();
   });
 
   test('unlinks a contact without deleting it', async () => {
-    const { user, client } = await renderRoute(`/shoot/${SHOOT.id}`, [LINKED_CONTACT]);
-    await pressButton(user, 'Add or remove contacts');
+    const { listRecords } = await renderRoute(`/shoot/${SHOOT.id}`, [LINKED_CONTACT]);
+    await pressButton('Add or remove contacts');
 
-    await user.press(screen.getByRole('checkbox', { name: /Dana Whitfield/, checked: true }));
+    await toggleCheckbox(/Dana Whitfield/);
 
-    expect(listContacts(client)).toMatchObject([{ productionIds: [] }]);
+    expect(listRecords('contacts')).toMatchObject([{ productionIds: [] }]);
   });
 
   test('mounts 6 of 30 unlinked contacts and counts the rest', async () => {
     const contacts = Array.from({ length: 30 }, () => buildContact());
-    const { user } = await renderRoute(`/shoot/${SHOOT.id}`, contacts);
+    await renderRoute(`/shoot/${SHOOT.id}`, contacts);
 
-    await pressButton(user, 'Add or remove contacts');
+    await pressButton('Add or remove contacts');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(6);
     expect(screen.getByText('Search to find 24 more.')).toBeOnTheScreen();

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { listContacts, pressButton, receiveContact } from './support';
 import { ContactsScreen } from '../../../src/features/contacts/ContactsScreen';
 import {
   markDistinct,
@@ -8,6 +7,7 @@ import {
 } from '../../../src/features/contacts/duplicates/duplicateActions';
 import { createTestClient } from '../../support/createTestClient';
 import { buildContact } from '../../support/factories';
+import { pressButton, selectRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 const ORIGINAL = buildContact({
@@ -27,16 +27,16 @@ function renderContacts(contacts = [ORIGINAL, DUPLICATE]) {
 }
 
 async function openMergeSheet(contacts) {
-  const context = await renderContacts(contacts);
-  await pressButton(context.user, 'Merge');
-  return context;
+  const app = await renderContacts(contacts);
+  await pressButton('Merge');
+  return app;
 }
 
 describe('DuplicateBanner', () => {
   test('names a duplicate that arrives from another device', async () => {
-    const { client } = await renderContacts([ORIGINAL]);
+    const { receiveRecords } = await renderContacts([ORIGINAL]);
 
-    await receiveContact(client, DUPLICATE);
+    await receiveRecords({ contacts: [DUPLICATE] });
 
     expect(
       screen.getByText('Dana Whitfield and Dana W have the same phone number.'),
@@ -44,22 +44,22 @@ describe('DuplicateBanner', () => {
   });
 
   test('disappears after Keep both', async () => {
-    const { user, client } = await renderContacts();
+    const { listRecords } = await renderContacts();
 
-    await pressButton(user, 'Keep both');
+    await pressButton('Keep both');
 
     expect(screen.queryByText('Possible duplicate')).not.toBeOnTheScreen();
-    expect(listContacts(client)).toHaveLength(2);
+    expect(listRecords('contacts')).toHaveLength(2);
   });
 
   test('keeps the next pair after a double tap on Keep both', async () => {
     const nextPair = ['Sam', 'Sam D'].map((name) =>
       buildContact({ name, email: 'sam@example.com' }),
     );
-    const { user } = await renderContacts([ORIGINAL, DUPLICATE, ...nextPair]);
+    await renderContacts([ORIGINAL, DUPLICATE, ...nextPair]);
 
-    await pressButton(user, 'Keep both');
-    await pressButton(user, 'Keep both');
+    await pressButton('Keep both');
+    await pressButton('Keep both');
 
     expect(screen.getByText('Sam and Sam D have the same email.')).toBeOnTheScreen();
   });
@@ -73,12 +73,12 @@ describe('MergeSheet', () => {
   });
 
   test('saves one contact with the chosen value and every other value', async () => {
-    const { user, client } = await openMergeSheet();
-    await user.press(screen.getByRole('radio', { name: 'Dana W' }));
+    const { listRecords } = await openMergeSheet();
+    await selectRadio('Dana W');
 
-    await pressButton(user, 'Merge into one contact');
+    await pressButton('Merge into one contact');
 
-    expect(listContacts(client)).toMatchObject([
+    expect(listRecords('contacts')).toMatchObject([
       {
         name: 'Dana W',
         phone: '(310) 555-0142',
@@ -89,22 +89,22 @@ describe('MergeSheet', () => {
   });
 
   test('saves with one write', async () => {
-    const { user, client } = await openMergeSheet();
+    const { client } = await openMergeSheet();
     const multiSet = jest.spyOn(client.services.storage, 'multiSet');
 
-    await pressButton(user, 'Merge into one contact');
+    await pressButton('Merge into one contact');
 
     expect(multiSet).toHaveBeenCalledTimes(1);
   });
 
   test('stays open with both contacts stored after a failed write', async () => {
-    const { user, client } = await openMergeSheet();
+    const { client, listRecords } = await openMergeSheet();
     jest.spyOn(client.services.storage, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await pressButton(user, 'Merge into one contact');
+    await pressButton('Merge into one contact');
 
     expect(screen.getByRole('button', { name: 'Merge into one contact' })).toBeEnabled();
-    expect(listContacts(client)).toHaveLength(2);
+    expect(listRecords('contacts')).toHaveLength(2);
   });
 
   test('refuses a merge whose notes exceed the limit', async () => {
@@ -115,9 +115,9 @@ describe('MergeSheet', () => {
   });
 
   test('closes when another device deletes one of the contacts', async () => {
-    const { client } = await openMergeSheet();
+    const { receiveRecords } = await openMergeSheet();
 
-    await receiveContact(client, { ...DUPLICATE, deletedAt: DUPLICATE.updatedAt });
+    await receiveRecords({ contacts: [{ ...DUPLICATE, deletedAt: DUPLICATE.updatedAt }] });
 
     expect(screen.queryByText('Merge contacts')).not.toBeOnTheScreen();
   });
@@ -139,7 +139,9 @@ describe('saveMerge', () => {
     await mergePair(firstClient, [ORIGINAL.id, DUPLICATE.id]);
     await mergePair(secondClient, [DUPLICATE.id, ORIGINAL.id]);
 
-    expect(listContacts(firstClient)[0].id).toBe(listContacts(secondClient)[0].id);
+    expect(firstClient.listRecords('contacts')[0].id).toBe(
+      secondClient.listRecords('contacts')[0].id,
+    );
   });
 
   test('keeps an earlier Keep both choice of the source contact', async () => {
@@ -153,7 +155,7 @@ describe('saveMerge', () => {
 
     await mergePair(client, [ORIGINAL.id, DUPLICATE.id]);
 
-    const mergedContact = listContacts(client).find(({ id }) => id !== colleague.id);
+    const mergedContact = client.listRecords('contacts').find(({ id }) => id !== colleague.id);
     expect(mergedContact.distinctContactIds).toEqual([colleague.id]);
   });
 });

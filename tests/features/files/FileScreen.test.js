@@ -1,14 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderFiles, SHOOT_ROW } from './renderFiles';
+import { renderFiles, SHOOT_ROW } from './support';
 import { buildAttachment } from '../../support/factories';
+import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const RETRY_PERIOD_MS = 30_000;
 const UPLOAD_SUCCESS = { status: 200, body: '{"remoteUrl":"/files/id"}' };
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function goOnline(device) {
   await act(async () => device.setOnline(true));
@@ -18,7 +15,7 @@ async function goOnline(device) {
 async function renderAttachedFile(mimeType = 'image/jpeg') {
   const app = await renderFiles('/files');
   await app.attachFiles([{ name: 'Voucher', mimeType }]);
-  await app.pressButton(/^Voucher/);
+  await pressButton(/^Voucher/);
   return { ...app, uploadFile: jest.spyOn(app.fileSystem, 'uploadFile') };
 }
 
@@ -42,14 +39,16 @@ describe('upload states', () => {
   });
 
   test('shows the remote URL after Retry succeeds', async () => {
-    const { device, uploadFile, pressButton, listAttachments } = await renderAttachedFile();
+    const { device, uploadFile, listRecords } = await renderAttachedFile();
     uploadFile.mockResolvedValue({ status: 500, body: '' });
     await goOnline(device);
     uploadFile.mockResolvedValue(UPLOAD_SUCCESS);
 
     await pressButton('Retry');
 
-    expect(await screen.findByText(new RegExp(listAttachments()[0].remoteUrl))).toBeOnTheScreen();
+    expect(
+      await screen.findByText(new RegExp(listRecords('attachments')[0].remoteUrl)),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -95,7 +94,7 @@ describe("another device's file", () => {
 
 describe('actions', () => {
   test('opens a photo full screen', async () => {
-    const { pressButton } = await renderAttachedFile();
+    await renderAttachedFile();
 
     await pressButton('View full screen');
 
@@ -103,7 +102,7 @@ describe('actions', () => {
   });
 
   test('opens a PDF in the system viewer', async () => {
-    const { pressButton, device } = await renderAttachedFile('application/pdf');
+    const { device } = await renderAttachedFile('application/pdf');
 
     await pressButton('Open PDF');
 
@@ -111,27 +110,27 @@ describe('actions', () => {
   });
 
   test('saves a new name and kind', async () => {
-    const { user, pressButton, selectRadio, listAttachments } = await renderAttachedFile();
+    const { listRecords } = await renderAttachedFile();
 
     await pressButton('Edit file');
-    await user.paste(screen.getByLabelText('Name'), ' Day 3 ');
+    await fillField('Name', ' Day 3 ');
     await selectRadio('Call sheet');
     await pressButton('Save');
 
-    expect(listAttachments()).toMatchObject([{ name: 'Day 3', kind: 'call_sheet' }]);
+    expect(listRecords('attachments')).toMatchObject([{ name: 'Day 3', kind: 'call_sheet' }]);
   });
 
   test('links the file to a shoot', async () => {
-    const { pressButton, listAttachments } = await renderAttachedFile();
+    const { listRecords } = await renderAttachedFile();
 
     await pressButton(/^Link to a shoot/);
     await pressButton(/Harbor Lights/);
 
-    expect(listAttachments()).toMatchObject([{ shootId: SHOOT_ROW.shoot.id }]);
+    expect(listRecords('attachments')).toMatchObject([{ shootId: SHOOT_ROW.shoot.id }]);
   });
 
   test('returns to the list after a confirmed deletion', async () => {
-    const { pressButton } = await renderAttachedFile();
+    await renderAttachedFile();
 
     await pressButton('Delete file');
     await pressButton('Delete');

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderFiles, SHOOT_ROW } from './renderFiles';
+import { renderFiles, SHOOT_ROW } from './support';
 import { buildAttachment } from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const CALL_SHEET = buildAttachment({ name: 'Day 12.pdf', shootId: SHOOT_ROW.shoot.id });
 const RECEIPT = buildAttachment({ name: 'Parking.png', kind: 'receipt', mimeType: 'image/png' });
@@ -16,7 +17,7 @@ describe('the list', () => {
     { filter: 'PDFs', expectedNames: ['Day 12.pdf'] },
     { filter: 'Other', expectedNames: [] },
   ])('shows $expectedNames for the filter $filter', async ({ filter, expectedNames }) => {
-    const { selectRadio } = await renderFiles('/files', [CALL_SHEET, RECEIPT]);
+    await renderFiles('/files', [CALL_SHEET, RECEIPT]);
 
     await selectRadio(filter);
 
@@ -24,9 +25,9 @@ describe('the list', () => {
   });
 
   test('finds a file by its production', async () => {
-    const { user } = await renderFiles('/files', [CALL_SHEET, RECEIPT]);
+    await renderFiles('/files', [CALL_SHEET, RECEIPT]);
 
-    await user.paste(screen.getByLabelText('Search files'), 'harbor');
+    await fillField('Search files', 'harbor');
 
     expect(listFileNames()).toEqual(['Day 12.pdf']);
   });
@@ -43,11 +44,11 @@ describe('attaching', () => {
 
   test('links a camera photo to the shoot and names it by kind and date', async () => {
     const shootId = SHOOT_ROW.shoot.id;
-    const { attachFiles, listAttachments } = await renderFiles(`/shoot/${shootId}`);
+    const { attachFiles, listRecords } = await renderFiles(`/shoot/${shootId}`);
 
     await attachFiles([{ name: '7F3A.jpg' }], { opener: 'Add a file', source: 'Take a photo' });
 
-    expect(listAttachments()).toMatchObject([{ shootId, name: 'Call sheet, Jan 19' }]);
+    expect(listRecords('attachments')).toMatchObject([{ shootId, name: 'Call sheet, Jan 19' }]);
   });
 
   test('names the size limit', async () => {
@@ -70,15 +71,15 @@ describe('attaching', () => {
   });
 
   test('keeps the other files when one is refused', async () => {
-    const { attachFiles, listAttachments } = await renderFiles('/files');
+    const { attachFiles, listRecords } = await renderFiles('/files');
 
     await attachFiles([{ name: 'Notes.txt', mimeType: 'text/plain' }, { name: 'Voucher.jpg' }]);
 
-    expect(listAttachments()).toMatchObject([{ name: 'Voucher.jpg' }]);
+    expect(listRecords('attachments')).toMatchObject([{ name: 'Voucher.jpg' }]);
   });
 
   test('offers Settings when the camera is denied', async () => {
-    const { attachFiles, pressButton, device } = await renderFiles('/files');
+    const { attachFiles, device } = await renderFiles('/files');
     device.setState({ permissionPromptResult: 'denied' });
     await attachFiles([{}], { source: 'Take a photo' });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRecords } from '../../support/buildRecords';
-import { buildShootRow } from '../../support/factories';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import { buildRecords, buildShootRow } from '../../support/factories';
+import { selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const WORKED_ROW = {
@@ -13,7 +13,7 @@ const BOOKED_ROW = { production: { title: 'Paper Moons' }, shoot: { date: '2027-
 
 function renderForecast(rowOverrides, options) {
   const records = buildRecords(rowOverrides.map(buildShootRow));
-  return renderApp('/forecast', { now: '2027-01-19T12:00:00-08:00', records, ...options });
+  return renderApp('/forecast', { records, ...options });
 }
 
 describe('ForecastScreen', () => {
@@ -32,9 +32,9 @@ describe('ForecastScreen', () => {
   });
 
   test('lists the payments of a pressed bar', async () => {
-    const { user } = await renderForecast([WORKED_ROW, BOOKED_ROW]);
+    await renderForecast([WORKED_ROW, BOOKED_ROW]);
 
-    await user.press(screen.getByRole('radio', { name: /^Week of Feb 1:/ }));
+    await selectRadio(/^Week of Feb 1:/);
 
     expect(screen.getByRole('button', { name: /Paper Moons/ })).toHaveTextContent(/\$1,000\.00/);
   });

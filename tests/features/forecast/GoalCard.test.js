@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { GoalCard } from '../../../src/features/forecast/goal/GoalCard';
-import { buildRecords } from '../../support/buildRecords';
-import { buildGoal, buildShootRow } from '../../support/factories';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import { buildGoal, buildRecords, buildShootRow } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 function renderGoal({ earnedCents = 0, goals = [buildGoal({ targetCents: 100000 })], ...options }) {
@@ -11,13 +11,13 @@ function renderGoal({ earnedCents = 0, goals = [buildGoal({ targetCents: 100000 
     ...buildRecords([buildShootRow({ paycheck: { grossCents: earnedCents } })]),
     goals,
   };
-  return renderScreen(<GoalCard />, { now: '2027-01-19T12:00:00-08:00', records, ...options });
+  return renderScreen(<GoalCard />, { records, ...options });
 }
 
-async function enterGoal(user, text) {
-  await user.press(screen.getByRole('button', { name: 'Edit goal' }));
-  await user.paste(screen.getByLabelText('Monthly goal'), text);
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+async function enterGoal(text) {
+  await pressButton('Edit goal');
+  await fillField('Monthly goal', text);
+  await pressButton('Save');
 }
 
 describe('GoalCard', () => {
@@ -46,27 +46,27 @@ describe('GoalCard', () => {
   });
 
   test('offers the previous goal in a new month', async () => {
-    const { user, client } = await renderGoal({
+    const { client } = await renderGoal({
       goals: [buildGoal({ id: '2026-12', targetCents: 500000 })],
     });
 
-    await user.press(screen.getByRole('button', { name: 'Keep $5,000 goal' }));
+    await pressButton('Keep $5,000 goal');
 
     expect(client.store.getState().goals['2027-01'].targetCents).toBe(500000);
   });
 
   test('treats 0 as no goal', async () => {
-    const { user } = await renderGoal({});
+    await renderGoal({});
 
-    await enterGoal(user, '0');
+    await enterGoal('0');
 
     expect(screen.getByRole('button', { name: 'Set a goal' })).toBeOnTheScreen();
   });
 
   test('shows a field error for a negative goal', async () => {
-    const { user } = await renderGoal({});
+    await renderGoal({});
 
-    await enterGoal(user, '-5');
+    await enterGoal('-5');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter $0 or more.');
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRecords } from '../../support/buildRecords';
-import { buildGoal, buildShootRow } from '../../support/factories';
+import { buildGoal, buildRecords, buildShootRow } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const TODAY = '2027-01-19';
@@ -23,9 +23,9 @@ describe('HomeScreen', () => {
   });
 
   test('opens the editor from the empty state', async () => {
-    const { user, getPathname } = await renderHome();
+    const { getPathname } = await renderHome();
 
-    await user.press(queryButton('Add your first shoot'));
+    await pressButton('Add your first shoot');
 
     expect(getPathname()).toBe('/shoot/new');
   });
@@ -52,9 +52,9 @@ describe('HomeScreen', () => {
   });
 
   test('opens a single overdue check directly', async () => {
-    const { user, getPathname } = await renderHome([OVERDUE_ROW]);
+    const { getPathname } = await renderHome([OVERDUE_ROW]);
 
-    await user.press(queryButton(/1 check overdue/));
+    await pressButton(/1 check overdue/);
 
     expect(getPathname()).toMatch(/^\/paycheck\//);
   });
@@ -74,9 +74,9 @@ describe('HomeScreen', () => {
   });
 
   test('leads a wrapped day without a paycheck to the calculator', async () => {
-    const { user, getPathname } = await renderHome([{ shoot: { date: '2027-01-12' } }]);
+    const { getPathname } = await renderHome([{ shoot: { date: '2027-01-12' } }]);
 
-    await user.press(queryButton(/1 day has no paycheck yet/));
+    await pressButton(/1 day has no paycheck yet/);
 
     expect(getPathname()).toMatch(/\/pay$/);
   });

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderShootElement, WRAPPED_TIMES } from './renderShoot';
+import { renderShootElement, WRAPPED_TIMES } from './support';
 import { DayTimesCard } from '../../../src/features/pay/clock/DayTimesCard';
 import { buildMealBreak } from '../../support/factories';
+import { pickDateTime, pressButton } from '../../support/interactions';
 
 const CHECK_IN_AT_0648 = '2027-01-12T14:48:00.000Z';
 
@@ -11,9 +12,9 @@ function renderCard(shoot) {
 }
 
 async function openTimesSheet(shoot) {
-  const view = await renderCard(shoot);
-  await view.pressButton(/^Edit times/);
-  return view;
+  const app = await renderCard(shoot);
+  await pressButton(/^Edit times/);
+  return app;
 }
 
 describe('DayTimesCard', () => {
@@ -25,7 +26,7 @@ describe('DayTimesCard', () => {
   });
 
   test('stores an edited check-in as an instant', async () => {
-    const { pickDateTime, pressButton, getShoot } = await openTimesSheet();
+    const { getShoot } = await openTimesSheet();
 
     await pickDateTime('Check-in', '06:48');
     await pressButton('Save');
@@ -34,7 +35,7 @@ describe('DayTimesCard', () => {
   });
 
   test('clears the wrap time', async () => {
-    const { pressButton, getShoot } = await openTimesSheet(WRAPPED_TIMES);
+    const { getShoot } = await openTimesSheet(WRAPPED_TIMES);
 
     await pressButton('Clear Wrap');
     await pressButton('Save');
@@ -43,7 +44,7 @@ describe('DayTimesCard', () => {
   });
 
   test('refuses a wrap before call', async () => {
-    const { pickDateTime, pressButton, getShoot } = await openTimesSheet();
+    const { getShoot } = await openTimesSheet();
 
     await pickDateTime('Wrap', '05:00');
     await pressButton('Save');
@@ -53,7 +54,7 @@ describe('DayTimesCard', () => {
   });
 
   test('keeps a meal that was stored while the sheet was open', async () => {
-    const { client, shootId, pickDateTime, pressButton, getShoot } = await openTimesSheet();
+    const { client, shootId, getShoot } = await openTimesSheet();
     const mealBreaks = [buildMealBreak('13:00', '13:30')];
     await act(() => client.actions.updateShoot(shootId, { mealBreaks }));
 

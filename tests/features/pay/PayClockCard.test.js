@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceMinutes, renderHome, renderShootElement, WRAPPED_TIMES } from './renderShoot';
+import { renderHome, renderShootElement, WRAPPED_TIMES } from './support';
+import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { MAX_MEAL_COUNT } from '../../../src/domain/shoots/shootValidation';
 import { PayClockCard } from '../../../src/features/pay/clock/PayClockCard';
 import { buildMealBreak } from '../../support/factories';
+import { advanceTime, pressButton } from '../../support/interactions';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);
@@ -27,7 +29,7 @@ describe('PayClockCard before call', () => {
   });
 
   test('shows the check-in time after Check in', async () => {
-    const { pressButton } = await renderClock({ time: '06:48' });
+    await renderClock({ time: '06:48' });
 
     await pressButton('Check in');
 
@@ -62,7 +64,7 @@ describe('PayClockCard while working', () => {
   });
 
   test('Start meal stores an open meal', async () => {
-    const { pressButton, getShoot } = await renderClock({ time: '13:00' });
+    const { getShoot } = await renderClock({ time: '13:00' });
 
     await pressButton('Start meal');
 
@@ -70,7 +72,7 @@ describe('PayClockCard while working', () => {
   });
 
   test('a double tap on Start meal leaves the meal open', async () => {
-    const { pressButton, getShoot } = await renderClock({ time: '13:00' });
+    const { getShoot } = await renderClock({ time: '13:00' });
 
     await pressButton('Start meal');
     await pressButton('End meal');
@@ -79,7 +81,7 @@ describe('PayClockCard while working', () => {
   });
 
   test('Wrap opens the calculator', async () => {
-    const { pressButton, getPathname, shootId } = await renderHome({ time: '19:30' });
+    const { getPathname, shootId } = await renderHome({ time: '19:30' });
 
     await pressButton('Wrap');
 
@@ -87,7 +89,7 @@ describe('PayClockCard while working', () => {
   });
 
   test('explains a wrap in the minute of call', async () => {
-    const { pressButton } = await renderClock({ time: '07:00' });
+    await renderClock({ time: '07:00' });
 
     await pressButton('Wrap');
 
@@ -98,7 +100,7 @@ describe('PayClockCard while working', () => {
     const mealBreaks = Array.from({ length: MAX_MEAL_COUNT }, (_meal, index) =>
       buildMealBreak(`1${index}:00`, `1${index}:10`),
     );
-    const { pressButton } = await renderClock({ time: '19:00', shoot: { mealBreaks } });
+    await renderClock({ time: '19:00', shoot: { mealBreaks } });
 
     await pressButton('Start meal');
 
@@ -110,14 +112,14 @@ describe('PayClockCard during a meal', () => {
   test('counts the minutes of the meal', async () => {
     await renderClock({ time: '13:11', shoot: { mealBreaks: [OPEN_LUNCH] } });
 
-    await advanceMinutes(1);
+    await advanceTime(MS_PER_MINUTE);
 
     expect(screen.getByText('Meal so far: 12 min')).toBeOnTheScreen();
   });
 
   test('End meal stores the end time', async () => {
     const shoot = { mealBreaks: [OPEN_LUNCH] };
-    const { pressButton, getShoot } = await renderClock({ time: '13:30', shoot });
+    const { getShoot } = await renderClock({ time: '13:30', shoot });
 
     await pressButton('End meal');
 
@@ -141,7 +143,7 @@ describe('PayClockCard with a wrap time', () => {
   });
 
   test('runs the clock after a future wrap time is cleared', async () => {
-    const { pressButton } = await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
+    await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
 
     await pressButton(CLEAR_WRAP_LABEL);
 

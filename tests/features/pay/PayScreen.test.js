@@ -1,15 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderCalculator, renderShootDetail, WRAPPED_TIMES } from './renderShoot';
+import { renderCalculator, renderShootDetail, WRAPPED_TIMES } from './support';
 import { MAX_AMOUNT_CENTS } from '../../../src/domain/money';
 import { buildAdjustment, buildMealBreak, createTestId } from '../../support/factories';
+import { pickDateTime, pressButton, toggleCheckbox } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const PAID_RECORDS = { paycheck: {}, payment: { receivedDate: '2027-01-19' } };
 
-async function addCarAdjustment({ pressButton, pressControl }) {
+async function addCarAdjustment() {
   await pressButton('Add item');
-  await pressControl('checkbox', 'Car $37.50');
+  await toggleCheckbox('Car $37.50');
   await pressButton('Done');
 }
 
@@ -31,7 +32,7 @@ describe('PayScreen', () => {
   });
 
   test('recalculates after a time is edited', async () => {
-    const { pressButton, pickDateTime } = await renderCalculator();
+    await renderCalculator();
 
     await pressButton('Edit times');
     await pickDateTime('Wrap', '17:30');
@@ -49,7 +50,7 @@ describe('PayScreen', () => {
 
 describe('PayScreen without a wrap time', () => {
   test('calculates once the requested wrap time is saved', async () => {
-    const { pressButton, pickDateTime } = await renderCalculator({ shoot: { wrapTime: null } });
+    await renderCalculator({ shoot: { wrapTime: null } });
 
     await pickDateTime('Wrap', '19:30');
     await pressButton('Save');
@@ -58,7 +59,7 @@ describe('PayScreen without a wrap time', () => {
   });
 
   test('requires the wrap time', async () => {
-    const { pressButton } = await renderCalculator({ shoot: { wrapTime: null } });
+    await renderCalculator({ shoot: { wrapTime: null } });
 
     await pressButton('Save');
 
@@ -68,7 +69,7 @@ describe('PayScreen without a wrap time', () => {
 
 describe('PayScreen saving', () => {
   test('stores a paycheck expected 7 days after the shoot', async () => {
-    const { pressButton, getPaycheck } = await renderCalculator();
+    const { getPaycheck } = await renderCalculator();
 
     await pressButton('Save paycheck');
 
@@ -80,17 +81,17 @@ describe('PayScreen saving', () => {
   });
 
   test('returns to the previous screen', async () => {
-    const view = await renderShootDetail({ shoot: WRAPPED_TIMES });
-    await view.pressButton('Calculate pay');
-    await addCarAdjustment(view);
+    const app = await renderShootDetail({ shoot: WRAPPED_TIMES });
+    await pressButton('Calculate pay');
+    await addCarAdjustment();
 
-    await view.pressButton('Save paycheck');
+    await pressButton('Save paycheck');
 
-    expect(view.getPathname()).toBe(`/shoot/${view.shootId}`);
+    expect(app.getPathname()).toBe(`/shoot/${app.shootId}`);
   });
 
   test('stores an edited expected date', async () => {
-    const { pickDateTime, pressButton, getPaycheck } = await renderCalculator();
+    const { getPaycheck } = await renderCalculator();
 
     await pickDateTime('Check expected', '2027-02-01');
     await pressButton('Save paycheck');
@@ -99,7 +100,7 @@ describe('PayScreen saving', () => {
   });
 
   test('refuses an expected date before the shoot', async () => {
-    const { pickDateTime, pressButton, getPaycheck } = await renderCalculator();
+    const { getPaycheck } = await renderCalculator();
 
     await pickDateTime('Check expected', '2027-01-11');
     await pressButton('Save paycheck');
@@ -120,32 +121,32 @@ describe('PayScreen saving', () => {
   });
 
   test('keeps the draft after a failed write', async () => {
-    const view = await renderCalculator();
-    await addCarAdjustment(view);
-    jest.spyOn(view.client.services.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+    const app = await renderCalculator();
+    await addCarAdjustment();
+    jest.spyOn(app.client.services.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
 
-    await view.pressButton('Save paycheck');
+    await pressButton('Save paycheck');
 
     expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
     expect(screen.getByText('$1,787.50')).toBeOnTheScreen();
   });
 
   test('applies the draft on top of a change that arrived meanwhile', async () => {
-    const view = await renderCalculator();
-    await addCarAdjustment(view);
-    await act(() => view.client.actions.updateShoot(view.shootId, { fittingMinutes: 60 }));
+    const app = await renderCalculator();
+    await addCarAdjustment();
+    await act(() => app.client.actions.updateShoot(app.shootId, { fittingMinutes: 60 }));
 
-    await view.pressButton('Save paycheck');
+    await pressButton('Save paycheck');
 
-    expect(view.getShoot()).toMatchObject({ fittingMinutes: 60, adjustments: [{ label: 'Car' }] });
+    expect(app.getShoot()).toMatchObject({ fittingMinutes: 60, adjustments: [{ label: 'Car' }] });
   });
 
   test('asks before leaving with a changed draft', async () => {
-    const view = await renderShootDetail({ shoot: WRAPPED_TIMES });
-    await view.pressButton('Calculate pay');
-    await addCarAdjustment(view);
+    await renderShootDetail({ shoot: WRAPPED_TIMES });
+    await pressButton('Calculate pay');
+    await addCarAdjustment();
 
-    await view.pressButton('Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
@@ -167,7 +168,7 @@ describe('PayScreen for a paid paycheck', () => {
   });
 
   test('edits at the tax rate that the paycheck was saved with', async () => {
-    const { pressButton } = await renderCalculator({
+    await renderCalculator({
       ...PAID_RECORDS,
       profile: { taxRatePct: 30 },
     });
@@ -178,12 +179,12 @@ describe('PayScreen for a paid paycheck', () => {
   });
 
   test('stores a correction', async () => {
-    const view = await renderCalculator(PAID_RECORDS);
-    await view.pressButton('Edit pay');
-    await addCarAdjustment(view);
+    const app = await renderCalculator(PAID_RECORDS);
+    await pressButton('Edit pay');
+    await addCarAdjustment();
 
-    await view.pressButton('Save paycheck');
+    await pressButton('Save paycheck');
 
-    expect(view.getPaycheck().grossCents).toBe(178750);
+    expect(app.getPaycheck().grossCents).toBe(178750);
   });
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceMinutes, renderHome, renderShootDetail } from './renderShoot';
+import { renderHome, renderShootDetail } from './support';
+import { MS_PER_MINUTE } from '../../../src/domain/dates';
+import { advanceTime } from '../../support/interactions';
 
 /** A component that renders again passes a new props object to each host element it creates. */
 function collectHostProps() {
@@ -15,10 +17,10 @@ describe('a pay clock tick', () => {
   ])('renders only elements of its own card on $screenName', async ({ renderRoute }) => {
     await renderRoute({ time: '09:10' });
     // Lets the screen's own requests settle.
-    await advanceMinutes(1);
+    await advanceTime(MS_PER_MINUTE);
     const previousProps = collectHostProps();
 
-    await advanceMinutes(1);
+    await advanceTime(MS_PER_MINUTE);
 
     // Home and its card stay mounted under a pushed screen.
     const cards = screen.getAllByLabelText('Pay clock', { includeHiddenElements: true });

@@ -1,49 +1,54 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCalculator } from './renderShoot';
+import { renderCalculator } from './support';
 import { MAX_ADJUSTMENT_COUNT } from '../../../src/features/pay/items/adjustmentPresets';
 import { buildAdjustment, createTestId } from '../../support/factories';
+import {
+  fillField,
+  pressButton,
+  selectRadio,
+  toggleCheckbox,
+  toggleSwitch,
+} from '../../support/interactions';
 
 const SMOKE_SHOOT = { adjustments: [buildAdjustment()] };
 
 async function openAddItem(shoot) {
-  const view = await renderCalculator({ shoot });
-  await view.pressButton('Add item');
-  return view;
+  await renderCalculator({ shoot });
+  await pressButton('Add item');
 }
 
-async function editLineAmount({ pressButton, fillField }, lineName, amountText) {
+async function editLineAmount(lineName, amountText) {
   await pressButton(lineName);
   await fillField('Amount', amountText);
   await pressButton('Done');
 }
 
 async function addCustomLine({ sign, amountText }) {
-  const view = await openAddItem();
-  await view.pressButton(/^Custom amount/);
-  await view.pressControl('radio', sign);
-  await view.fillField('Name', 'Parking');
-  await view.fillField('Amount', amountText);
-  await view.pressButton('Done');
-  return view;
+  await openAddItem();
+  await pressButton(/^Custom amount/);
+  await selectRadio(sign);
+  await fillField('Name', 'Parking');
+  await fillField('Amount', amountText);
+  await pressButton('Done');
 }
 
 describe('a calculated line', () => {
   test('is stored with its edited amount', async () => {
-    const view = await renderCalculator();
-    await editLineAmount(view, /^Overtime/, '800');
+    const app = await renderCalculator();
+    await editLineAmount(/^Overtime/, '800');
 
-    await view.pressButton('Save paycheck');
+    await pressButton('Save paycheck');
 
-    expect(view.getPaycheck().payLines[1]).toMatchObject({ amountCents: 80000, isEdited: true });
+    expect(app.getPaycheck().payLines[1]).toMatchObject({ amountCents: 80000, isEdited: true });
   });
 
   test('returns to its calculated amount on reset', async () => {
-    const view = await renderCalculator();
-    await editLineAmount(view, /^Overtime/, '800');
+    await renderCalculator();
+    await editLineAmount(/^Overtime/, '800');
 
-    await view.pressButton(/^Overtime/);
-    await view.pressButton('Reset to $750.00');
+    await pressButton(/^Overtime/);
+    await pressButton('Reset to $750.00');
 
     expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
   });
@@ -68,7 +73,7 @@ describe('a custom line', () => {
   });
 
   test('can be removed', async () => {
-    const { pressButton } = await addCustomLine({ sign: 'Add', amountText: '25' });
+    await addCustomLine({ sign: 'Add', amountText: '25' });
 
     await pressButton(/^Parking/);
     await pressButton('Remove');
@@ -79,23 +84,23 @@ describe('a custom line', () => {
 
 describe('an adjustment', () => {
   test('raises overtime when its preset raises the base rate', async () => {
-    const { pressControl } = await openAddItem();
+    await openAddItem();
 
-    await pressControl('checkbox', 'Smoke $14');
+    await toggleCheckbox('Smoke $14');
 
     expect(screen.getByText('Gross $1,774.50')).toBeOnTheScreen();
   });
 
   test('is removed by its checked chip', async () => {
-    const { pressControl } = await openAddItem(SMOKE_SHOOT);
+    await openAddItem(SMOKE_SHOOT);
 
-    await pressControl('checkbox', 'Smoke $14');
+    await toggleCheckbox('Smoke $14');
 
     expect(screen.getByText('Gross $1,750.00')).toBeOnTheScreen();
   });
 
   test('is added once for each press of a repeatable preset', async () => {
-    const { pressButton } = await openAddItem();
+    await openAddItem();
 
     await pressButton(/^Further change/);
     await pressButton(/^Further change/);
@@ -104,9 +109,9 @@ describe('an adjustment', () => {
   });
 
   test('asks for the amount when its preset has none', async () => {
-    const { pressControl, fillField, pressButton } = await openAddItem();
+    await openAddItem();
 
-    await pressControl('checkbox', 'Stunt adjustment');
+    await toggleCheckbox('Stunt adjustment');
     await fillField('Amount', '200');
     await pressButton('Done');
 
@@ -114,9 +119,9 @@ describe('an adjustment', () => {
   });
 
   test('changes the overtime rate when its amount is edited', async () => {
-    const view = await renderCalculator({ shoot: SMOKE_SHOOT });
+    await renderCalculator({ shoot: SMOKE_SHOOT });
 
-    await editLineAmount(view, /^Smoke/, '40');
+    await editLineAmount(/^Smoke/, '40');
 
     expect(screen.getByText('4 h × $130.00 × 1.5')).toBeOnTheScreen();
   });
@@ -125,9 +130,9 @@ describe('an adjustment', () => {
     const adjustments = Array.from({ length: MAX_ADJUSTMENT_COUNT }, () =>
       buildAdjustment({ id: createTestId() }),
     );
-    const { pressControl } = await openAddItem({ adjustments });
+    await openAddItem({ adjustments });
 
-    await pressControl('checkbox', 'Pet $23');
+    await toggleCheckbox('Pet $23');
 
     expect(screen.getByRole('checkbox', { name: 'Pet $23' })).not.toBeChecked();
   });
@@ -135,7 +140,7 @@ describe('an adjustment', () => {
 
 describe('fitting time', () => {
   async function addFitting(hoursText) {
-    const { pressButton, fillField } = await openAddItem();
+    await openAddItem();
     await pressButton(/^Fitting time/);
     await fillField('Hours', hoursText);
     await pressButton('Done');
@@ -154,11 +159,11 @@ describe('fitting time', () => {
   });
 
   test('is removed together with its edited line', async () => {
-    const view = await renderCalculator({ shoot: { fittingMinutes: 60 } });
-    await editLineAmount(view, /^Fitting/, '200');
+    await renderCalculator({ shoot: { fittingMinutes: 60 } });
+    await editLineAmount(/^Fitting/, '200');
 
-    await view.pressButton(/^Fitting/);
-    await view.pressButton('Remove');
+    await pressButton(/^Fitting/);
+    await pressButton('Remove');
 
     expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
   });
@@ -166,15 +171,15 @@ describe('fitting time', () => {
 
 describe('the day type', () => {
   test('multiplies the day rate on a sixth day', async () => {
-    const { pressControl } = await openAddItem();
+    await openAddItem();
 
-    await pressControl('radio', 'Sixth day');
+    await selectRadio('Sixth day');
 
     expect(screen.getByText('Gross $2,250.00')).toBeOnTheScreen();
   });
 
   test('can be removed from the base line', async () => {
-    const { pressButton } = await renderCalculator({ shoot: { dayType: 'holiday' } });
+    await renderCalculator({ shoot: { dayType: 'holiday' } });
 
     await pressButton(/^Day rate/);
     await pressButton('Make it a regular day');
@@ -185,9 +190,9 @@ describe('the day type', () => {
 
 describe('a forced call', () => {
   test('adds its line under a contract that pays it', async () => {
-    const { pressControl, pressButton } = await openAddItem({ contractType: 'sag_aftra' });
+    await openAddItem({ contractType: 'sag_aftra' });
 
-    await pressControl('switch', /^Forced call/);
+    await toggleSwitch(/^Forced call/);
     await pressButton('Done');
 
     expect(screen.getByRole('button', { name: /^Forced call/ })).toHaveTextContent(/\$900\.00/);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRow, renderWithRows } from './paymentFixtures';
-import { buildAccount, buildSubscription } from '../../support/createTestClient';
+import { buildRow, renderWithRows } from './support';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import { pressButton, selectRadio } from '../../support/interactions';
 
 const ROWS = [
   buildRow({ shoot: { date: '2026-12-28' }, payment: { receivedDate: '2027-01-05' } }),
@@ -10,15 +11,15 @@ const ROWS = [
 
 async function openExportSheet(options) {
   const app = await renderWithRows('/payments', ROWS, options);
-  await app.user.press(screen.getByRole('button', { name: 'Export earnings' }));
+  await pressButton('Export earnings');
   return app;
 }
 
 describe('ExportSheet', () => {
   test('shares all time by default', async () => {
-    const { user, device } = await openExportSheet();
+    const { device } = await openExportSheet();
 
-    await user.press(screen.getByRole('button', { name: 'Export CSV' }));
+    await pressButton('Export CSV');
 
     expect(device.getSharedFiles()).toMatchObject([
       { name: 'callwrap-earnings-all-time.csv', mimeType: 'text/csv' },
@@ -26,28 +27,28 @@ describe('ExportSheet', () => {
   });
 
   test('disables the export for a year without checks', async () => {
-    const { user } = await openExportSheet();
+    await openExportSheet();
 
-    await user.press(screen.getByRole('radio', { name: '2026' }));
-    await user.press(screen.getByRole('radio', { name: 'Date paid' }));
+    await selectRadio('2026');
+    await selectRadio('Date paid');
 
     expect(screen.getByText('No checks to export')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
   });
 
   test('counts the wrapped shoots that the file omits for lack of a paycheck', async () => {
-    const { user } = await renderWithRows('/payments', [{ ...buildRow(), paycheck: null }]);
+    await renderWithRows('/payments', [{ ...buildRow(), paycheck: null }]);
 
-    await user.press(screen.getByRole('button', { name: 'Export earnings' }));
+    await pressButton('Export earnings');
 
     expect(screen.getByText(/^1 wrapped shoot is left out/)).toBeOnTheScreen();
   });
 
   test('shows an error when sharing rejects', async () => {
-    const { user, client } = await openExportSheet();
+    const { client } = await openExportSheet();
     jest.spyOn(client.services.sharing, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 
-    await user.press(screen.getByRole('button', { name: 'Export CSV' }));
+    await pressButton('Export CSV');
 
     expect(
       screen.getByText(/^The spreadsheet couldn’t be shared/, { includeHiddenElements: true }),
@@ -55,12 +56,7 @@ describe('ExportSheet', () => {
   });
 
   test('opens the plan sheet instead without Pro', async () => {
-    const subscription = buildSubscription({
-      status: 'expired',
-      proEndsAt: '2027-01-01T00:00:00.000Z',
-    });
-
-    const { getPathname } = await openExportSheet({ account: buildAccount({ subscription }) });
+    const { getPathname } = await openExportSheet({ account: LAPSED_ACCOUNT });
 
     expect(getPathname()).toBe('/plans');
   });

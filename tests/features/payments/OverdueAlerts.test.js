@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildRow, renderPaycheck, renderWithRows } from './paymentFixtures';
+import { buildRow, renderPaycheck, renderWithRows } from './support';
 import { createTestServices } from '../../support/createTestServices';
+import { pressButton } from '../../support/interactions';
 
 describe('OverdueAlerts', () => {
   test('opens the paycheck of a tapped alert', async () => {
@@ -34,9 +35,9 @@ describe('OverdueAlerts', () => {
 
   test('links to Settings after the permission prompt is declined', async () => {
     const deviceState = { permissionPromptResult: 'denied' };
-    const { user, device } = await renderWithRows('/payments', [buildRow()], { deviceState });
+    const { device } = await renderWithRows('/payments', [buildRow()], { deviceState });
 
-    await user.press(screen.getByRole('button', { name: 'Open Settings' }));
+    await pressButton('Open Settings');
 
     expect(device.getState().openedLinks).toEqual([{ type: 'settings' }]);
   });

@@ -1,28 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildRow, buildShortRow, renderPaycheck, TODAY } from './paymentFixtures';
+import { buildRow, buildShortRow, renderPaycheck, TODAY } from './support';
 import { buildAdjustment, buildMealBreak } from '../../support/factories';
+import { fillField, pickDateTime, pressButton } from '../../support/interactions';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getPayment = (client, row) => client.store.getState().paycheckPayments[row.shoot.id];
-
-async function pickDate(user, label, date) {
-  await user.press(getButton(new RegExp(`^${label}, `)));
-  await act(async () => fireEvent.changeText(screen.getByTestId('dateTimePicker'), date));
-}
 
 describe('PaycheckScreen', () => {
   test('renders the not-found screen for a shoot without a paycheck', async () => {
     await renderPaycheck({ ...buildRow(), paycheck: null });
 
-    expect(getButton(/Home/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Home/ })).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: 'Paycheck' })).toBeNull();
   });
 
   test('lists the pay lines in the breakdown sheet', async () => {
-    const { user } = await renderPaycheck(buildRow());
+    await renderPaycheck(buildRow());
 
-    await user.press(getButton(/Pay breakdown/));
+    await pressButton(/Pay breakdown/);
 
     expect(screen.getByText('4 h × $125.00 × 1.5')).toBeOnTheScreen();
   });
@@ -31,55 +26,57 @@ describe('PaycheckScreen', () => {
 describe('PaymentSheet', () => {
   test('saves an amount as received today', async () => {
     const row = buildRow();
-    const { user, client } = await renderPaycheck(row);
+    const { client } = await renderPaycheck(row);
 
-    await user.press(getButton('Mark as paid'));
-    await user.paste(screen.getByLabelText('Amount received'), '$1,301.18');
-    await user.press(getButton('Save'));
+    await pressButton('Mark as paid');
+    await fillField('Amount received', '$1,301.18');
+    await pressButton('Save');
 
     expect(getPayment(client, row)).toMatchObject({ receivedDate: TODAY, receivedCents: 130118 });
   });
 
   test('fills in today when an amount is entered without a date', async () => {
-    const { user } = await renderPaycheck(buildRow({ payment: {} }));
-    await user.press(getButton('Edit'));
-    await user.press(getButton('Clear Date received'));
+    await renderPaycheck(buildRow({ payment: {} }));
+    await pressButton('Edit');
+    await pressButton('Clear Date received');
 
-    await user.paste(screen.getByLabelText('Amount received'), '900');
+    await fillField('Amount received', '900');
 
-    expect(getButton('Date received, Wed, Feb 10, 2027')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Date received, Wed, Feb 10, 2027' }),
+    ).toBeOnTheScreen();
   });
 
   test('returns the check to overdue when the date is cleared', async () => {
-    const { user } = await renderPaycheck(buildRow({ payment: {} }));
+    await renderPaycheck(buildRow({ payment: {} }));
 
-    await user.press(getButton('Edit'));
-    await user.press(getButton('Clear Date received'));
-    await user.press(getButton('Save'));
+    await pressButton('Edit');
+    await pressButton('Clear Date received');
+    await pressButton('Save');
 
     expect(screen.getByText('8 days late')).toBeOnTheScreen();
   });
 
   test('rejects a future date with a field error', async () => {
-    const { user } = await renderPaycheck(buildRow());
+    await renderPaycheck(buildRow());
 
-    await user.press(getButton('Mark as paid'));
-    await pickDate(user, 'Date received', '2027-02-11');
-    await user.press(getButton('Save'));
+    await pressButton('Mark as paid');
+    await pickDateTime('Date received', '2027-02-11');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier day.');
   });
 
   test('keeps a field that changed in the store while the sheet was open', async () => {
     const row = buildRow({ payment: {} });
-    const { user, client } = await renderPaycheck(row);
-    await user.press(getButton('Edit'));
+    const { client } = await renderPaycheck(row);
+    await pressButton('Edit');
     await act(() =>
       client.actions.updateRecord('paycheckPayments', row.shoot.id, { receivedCents: 120000 }),
     );
 
-    await user.paste(screen.getByLabelText('Gross on the stub'), '1750');
-    await user.press(getButton('Save'));
+    await fillField('Gross on the stub', '1750');
+    await pressButton('Save');
 
     expect(getPayment(client, row)).toMatchObject({
       receivedCents: 120000,
@@ -91,11 +88,11 @@ describe('PaymentSheet', () => {
 describe('DueDateSheet', () => {
   test('marks a changed expected date as edited', async () => {
     const row = buildRow();
-    const { user, client } = await renderPaycheck(row);
+    const { client } = await renderPaycheck(row);
 
-    await user.press(getButton('Edit'));
-    await pickDate(user, 'Expected date', '2027-02-12');
-    await user.press(getButton('Save'));
+    await pressButton('Edit');
+    await pickDateTime('Expected date', '2027-02-12');
+    await pressButton('Save');
 
     expect(client.store.getState().paychecks[row.shoot.id]).toMatchObject({
       expectedDate: '2027-02-12',
@@ -104,11 +101,11 @@ describe('DueDateSheet', () => {
   });
 
   test('returns an overdue check to expected when the due days increase', async () => {
-    const { user } = await renderPaycheck(buildRow());
+    await renderPaycheck(buildRow());
 
-    await user.press(getButton('Edit'));
-    await user.paste(screen.getByLabelText('Days until overdue'), ' 30 ');
-    await user.press(getButton('Save'));
+    await pressButton('Edit');
+    await fillField('Days until overdue', ' 30 ');
+    await pressButton('Save');
 
     expect(screen.getByText('Expected Jan 19')).toBeOnTheScreen();
   });
@@ -116,11 +113,11 @@ describe('DueDateSheet', () => {
   test.each(['', '1.5', '-1', '366'])(
     'rejects the due days "%s" with a field error',
     async (text) => {
-      const { user } = await renderPaycheck(buildRow());
+      await renderPaycheck(buildRow());
 
-      await user.press(getButton('Edit'));
-      await user.paste(screen.getByLabelText('Days until overdue'), text);
-      await user.press(getButton('Save'));
+      await pressButton('Edit');
+      await fillField('Days until overdue', text);
+      await pressButton('Save');
 
       expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 0 to 365.');
     },
@@ -168,21 +165,19 @@ describe('a short check', () => {
   });
 
   test('can be dismissed', async () => {
-    const { user } = await renderPaycheck(buildShortRow());
+    await renderPaycheck(buildShortRow());
 
-    await user.press(getButton(/Dismiss shortfall/));
+    await pressButton(/Dismiss shortfall/);
 
     expect(screen.getByText('You dismissed a $60.00 shortfall.')).toBeOnTheScreen();
   });
 
   test('is reported again when the stub gross changes after a dismissal', async () => {
-    const { user } = await renderPaycheck(
-      buildShortRow({ payment: { isShortfallDismissed: true } }),
-    );
+    await renderPaycheck(buildShortRow({ payment: { isShortfallDismissed: true } }));
 
-    await user.press(getButton('Edit'));
-    await user.paste(screen.getByLabelText('Gross on the stub'), '1060');
-    await user.press(getButton('Save'));
+    await pressButton('Edit');
+    await fillField('Gross on the stub', '1060');
+    await pressButton('Save');
 
     expect(screen.getByText('This check looks short by')).toBeOnTheScreen();
   });

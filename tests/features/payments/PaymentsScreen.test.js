@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildExpectedRow, buildRow, buildShortRow, renderWithRows } from './paymentFixtures';
+import { buildExpectedRow, buildRow, buildShortRow, renderWithRows } from './support';
 import { buildFollowUp } from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const OVERDUE_ROW = buildRow({ title: 'Title Overdue' });
 const UNCALCULATED_ROW = { ...buildRow({ title: 'Title Uncalculated' }), paycheck: null };
@@ -75,9 +76,9 @@ describe('PaymentsScreen', () => {
   });
 
   test('filters by the selected chip', async () => {
-    const { user } = await renderWithRows('/payments', ROWS);
+    await renderWithRows('/payments', ROWS);
 
-    await user.press(screen.getByRole('radio', { name: 'Expected 1' }));
+    await selectRadio('Expected 1');
 
     expect(listRowTitles()).toEqual(['Title Expected']);
   });
@@ -101,26 +102,26 @@ describe('PaymentsScreen', () => {
   });
 
   test('searches titles without case or accents', async () => {
-    const { user } = await renderWithRows('/payments', ROWS);
+    await renderWithRows('/payments', ROWS);
 
-    await user.press(screen.getByRole('button', { name: 'Search payments' }));
-    await user.paste(screen.getByLabelText('Search payments'), 'cafe');
+    await pressButton('Search payments');
+    await fillField('Search payments', 'cafe');
 
     expect(listRowTitles()).toEqual(['Title Café']);
   });
 
   test('resets the filter from the no-matches state', async () => {
-    const { user } = await renderWithRows('/payments?filter=paid', [OVERDUE_ROW]);
+    await renderWithRows('/payments?filter=paid', [OVERDUE_ROW]);
 
-    await user.press(screen.getByRole('button', { name: 'Show all' }));
+    await pressButton('Show all');
 
     expect(listRowTitles()).toEqual(['Title Overdue']);
   });
 
   test('opens the calculator from a wrapped shoot without a paycheck', async () => {
-    const { user, getPathname } = await renderWithRows('/payments', ROWS);
+    const { getPathname } = await renderWithRows('/payments', ROWS);
 
-    await user.press(screen.getByRole('button', { name: /Calculate pay/ }));
+    await pressButton(/Calculate pay/);
 
     expect(getPathname()).toBe(`/shoot/${UNCALCULATED_ROW.shoot.id}/pay`);
   });

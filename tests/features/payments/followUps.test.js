@@ -1,38 +1,36 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRow, renderPaycheck } from './paymentFixtures';
+import { buildRow, renderPaycheck } from './support';
 import { buildContact, buildFollowUp } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 
 const ROW = buildRow();
 // 19:00 on February 3 in Los Angeles.
 const FOLLOW_UP = buildFollowUp({ paycheckId: ROW.shoot.id, at: '2027-02-04T03:00:00.000Z' });
 
-const getButton = (name) => screen.getByRole('button', { name });
-const listFollowUps = (client) => Object.values(client.store.getState().followUps);
-
 describe('FollowUpSection', () => {
   test('shows a follow-up on its date in the device time zone', async () => {
     await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
 
-    expect(getButton(/Called payroll/)).toHaveTextContent(/Feb 3$/);
+    expect(screen.getByRole('button', { name: /Called payroll/ })).toHaveTextContent(/Feb 3$/);
   });
 
   test('keeps the instant when only the note is edited', async () => {
-    const { user, client } = await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
+    const { listRecords } = await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
 
-    await user.press(getButton(/Called payroll/));
-    await user.paste(screen.getByLabelText('Note'), 'Left a message.');
-    await user.press(getButton('Save'));
+    await pressButton(/Called payroll/);
+    await fillField('Note', 'Left a message.');
+    await pressButton('Save');
 
-    expect(listFollowUps(client)).toMatchObject([{ at: FOLLOW_UP.at, note: 'Left a message.' }]);
+    expect(listRecords('followUps')).toMatchObject([{ at: FOLLOW_UP.at, note: 'Left a message.' }]);
   });
 
   test('deletes a follow-up after confirmation', async () => {
-    const { user } = await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
+    await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
 
-    await user.press(getButton(/Called payroll/));
-    await user.press(getButton('Delete follow-up'));
-    await user.press(getButton('Delete'));
+    await pressButton(/Called payroll/);
+    await pressButton('Delete follow-up');
+    await pressButton('Delete');
 
     expect(screen.getByText('No follow-ups yet')).toBeOnTheScreen();
   });
@@ -40,9 +38,9 @@ describe('FollowUpSection', () => {
 
 describe('FollowUpButtons', () => {
   test('opens the dialer on the union number', async () => {
-    const { user, device } = await renderPaycheck(ROW);
+    const { device } = await renderPaycheck(ROW);
 
-    await user.press(getButton('Call union'));
+    await pressButton('Call union');
 
     expect(device.getState().openedLinks).toEqual([{ type: 'dialer', phone: '855-724-2387' }]);
   });
@@ -51,21 +49,21 @@ describe('FollowUpButtons', () => {
     { buttonName: 'Call union', summary: 'Called the union' },
     { buttonName: 'Email payroll', summary: 'Emailed payroll' },
   ])('logs $summary when the offer is accepted', async ({ buttonName, summary }) => {
-    const { user } = await renderPaycheck(ROW);
+    await renderPaycheck(ROW);
 
-    await user.press(getButton(buttonName));
-    await user.press(getButton('Save'));
+    await pressButton(buttonName);
+    await pressButton('Save');
 
     expect(screen.getByText(summary)).toBeOnTheScreen();
   });
 
   test('logs nothing when the offer is declined', async () => {
-    const { user, client } = await renderPaycheck(ROW);
+    const { listRecords } = await renderPaycheck(ROW);
 
-    await user.press(getButton('Call union'));
-    await user.press(getButton('Not now'));
+    await pressButton('Call union');
+    await pressButton('Not now');
 
-    expect(listFollowUps(client)).toEqual([]);
+    expect(listRecords('followUps')).toEqual([]);
   });
 
   test('addresses the draft to the payroll contact of the production', async () => {
@@ -74,9 +72,9 @@ describe('FollowUpButtons', () => {
       email: 'victor@example.com',
       productionIds: [ROW.production.id],
     });
-    const { user, device } = await renderPaycheck(ROW, { records: { contacts: [contact] } });
+    const { device } = await renderPaycheck(ROW, { records: { contacts: [contact] } });
 
-    await user.press(getButton('Email payroll'));
+    await pressButton('Email payroll');
 
     expect(device.getState().openedLinks).toMatchObject([
       { type: 'mail', to: 'victor@example.com' },
@@ -84,19 +82,19 @@ describe('FollowUpButtons', () => {
   });
 
   test('copies the number on a device without a dialer', async () => {
-    const { user, client } = await renderPaycheck(ROW, { deviceState: { hasDialer: false } });
+    const { client } = await renderPaycheck(ROW, { deviceState: { hasDialer: false } });
 
-    await user.press(getButton('Call union'));
-    await user.press(getButton('Copy number'));
+    await pressButton('Call union');
+    await pressButton('Copy number');
 
     expect(await client.services.clipboard.readText()).toBe('855-724-2387');
   });
 
   test('copies the subject and body on a device without a mail app', async () => {
-    const { user, client } = await renderPaycheck(ROW, { deviceState: { hasMailApp: false } });
+    const { client } = await renderPaycheck(ROW, { deviceState: { hasMailApp: false } });
 
-    await user.press(getButton('Email payroll'));
-    await user.press(getButton('Copy email'));
+    await pressButton('Email payroll');
+    await pressButton('Copy email');
 
     expect(await client.services.clipboard.readText()).toMatch(
       /^Subject: Late payment: Harbor Lights, Jan 12, 2027\n\nHello,/,

@@ -1,4 +1,4 @@
-import { buildExpectedRow, buildRow, buildShortRow, TODAY } from './paymentFixtures';
+import { buildExpectedRow, buildRow, buildShortRow, TODAY } from './support';
 import { buildPayrollEmail } from '../../../src/features/payments/followUps/payrollEmail';
 
 function buildBody(row, senderName = 'Riley Park') {

@@ -1,16 +1,14 @@
-import { buildExpectedRow, buildRecords, buildRow, NOW } from './paymentFixtures';
+import { buildExpectedRow, buildRow, NOW } from './support';
 import { startAlertReconciler } from '../../../src/features/payments/alerts/startAlertReconciler';
+import { flushPromises } from '../../support/clock';
+import { buildPullPage } from '../../support/createFakeApi';
 import { createTestClient, startTestClient } from '../../support/createTestClient';
-import { buildPaycheckPayment } from '../../support/factories';
+import { buildPaycheckPayment, buildRecords } from '../../support/factories';
 import { RATES } from '../../support/rates';
 
 const RETRY_TIMEOUT_MS = 60_000;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-
-function flushTasks() {
-  return jest.advanceTimersByTimeAsync(0);
-}
+beforeEach(() => jest.setSystemTime(new Date(NOW)));
 
 /** Creates an offline client whose pulls return `pages` in order, and then fail. */
 async function createClientWithRows(rows, pages = []) {
@@ -23,12 +21,12 @@ async function createClientWithRows(rows, pages = []) {
 }
 
 function buildPage(records, { hasMore = false } = {}) {
-  return { records, hasMore, cursor: hasMore ? 2 : 3, revision: 3, syncEpoch: 'epoch-1' };
+  return buildPullPage({ records, hasMore, cursor: hasMore ? 2 : 3, revision: 3 });
 }
 
 async function startReconciler({ store, actions, services }) {
   const stopReconciler = startAlertReconciler({ store, actions, services, onFailure: jest.fn() });
-  await flushTasks();
+  await flushPromises();
   return stopReconciler;
 }
 
@@ -85,7 +83,7 @@ describe('startAlertReconciler', () => {
     await startReconciler(client);
 
     await client.sync.syncNow();
-    await flushTasks();
+    await flushPromises();
 
     expect(device.getScheduledNotifications()).toEqual([]);
   });
@@ -96,7 +94,7 @@ describe('startAlertReconciler', () => {
     await startReconciler(client);
 
     await client.actions.updateShoot(row.shoot.id, { rateCents: 200000 });
-    await flushTasks();
+    await flushPromises();
 
     expect(device.getScheduledNotifications()).toMatchObject([
       { body: '$3,500.00 for Jan 12. Tap to follow up.' },
@@ -113,11 +111,11 @@ describe('startAlertReconciler', () => {
     const { client, device } = await createClientWithRows([], pages);
     await startReconciler(client);
     await client.sync.syncNow();
-    await flushTasks();
+    await flushPromises();
 
     pages.push(buildPage({ paycheckPayments }));
     await client.sync.syncNow();
-    await flushTasks();
+    await flushPromises();
 
     expect(device.getDeliveredNotifications()).toMatchObject([{ id: unpaidRow.shoot.id }]);
   });
@@ -138,7 +136,7 @@ describe('startAlertReconciler', () => {
 
     device.setPermission('notifications', 'granted');
     device.emitForeground();
-    await flushTasks();
+    await flushPromises();
 
     expect(device.getDeliveredNotifications()).toHaveLength(1);
   });

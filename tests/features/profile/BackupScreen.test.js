@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildHttpError } from '../../support/createFakeApi';
+import { buildHttpError, buildPullPage } from '../../support/createFakeApi';
 import { buildContact } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { RATES } from '../../support/rates';
 import { renderApp } from '../../support/renderApp';
-import { buildPullPage } from '../../sync/createOnlineClient';
 
 const WORKING_ROUTES = {
   'GET /rates': () => RATES,
@@ -18,10 +18,9 @@ function rejectPhoneNumber() {
 }
 
 async function renderWithPendingContact(routes) {
-  const { client, user } = await renderApp('/backup', { now: '2027-01-19T17:42:00-08:00', routes });
+  const { client } = await renderApp('/backup', { now: '2027-01-19T17:42:00-08:00', routes });
   await act(() => client.actions.saveRecord('contacts', buildContact({ name: 'Dana Cole' })));
-  const pressBackUp = () => user.press(screen.getByRole('button', { name: 'Back up now' }));
-  return { client, pressBackUp };
+  return { client };
 }
 
 describe('BackupScreen', () => {
@@ -34,26 +33,26 @@ describe('BackupScreen', () => {
   });
 
   test('shows the time of a successful backup', async () => {
-    const { pressBackUp } = await renderWithPendingContact(WORKING_ROUTES);
+    await renderWithPendingContact(WORKING_ROUTES);
 
-    await pressBackUp();
+    await pressButton('Back up now');
 
     expect(screen.root).toHaveTextContent(/Everything is backed up.*Today, 5:42 PM/);
   });
 
   test('says that the data is kept when the server is unreachable', async () => {
-    const { pressBackUp } = await renderWithPendingContact();
+    await renderWithPendingContact();
 
-    await pressBackUp();
+    await pressButton('Back up now');
 
     expect(screen.getByText(/didn’t back up\. Everything is still/)).toBeOnTheScreen();
   });
 
   test('names a rejected record and the field to correct', async () => {
     const routes = { ...WORKING_ROUTES, 'POST /sync': rejectPhoneNumber };
-    const { pressBackUp } = await renderWithPendingContact(routes);
+    await renderWithPendingContact(routes);
 
-    await pressBackUp();
+    await pressButton('Back up now');
 
     expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(
       /The phone number wasn’t accepted\. Check it and save again\./,

@@ -1,29 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectProfile } from '../../../src/store/selectors';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
 import { buildContact } from '../../support/factories';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const STUNT_RATE = { roleType: 'stunt', rateCents: 130000, rateUnit: 'daily' };
 
 async function renderProfile(options) {
   const app = await renderApp('/profile', options);
-  const pressButton = (name) => app.user.press(screen.getByRole('button', { name }));
-
-  async function saveField(buttonName, label, text) {
-    await pressButton(buttonName);
-    await app.user.paste(screen.getByLabelText(label), text);
-    await pressButton('Save');
-  }
-
   const getProfile = () => selectProfile(app.client.store.getState());
-  return { ...app, pressButton, saveField, getProfile };
+  return { ...app, getProfile };
+}
+
+async function saveField(buttonName, label, text) {
+  await pressButton(buttonName);
+  await fillField(label, text);
+  await pressButton('Save');
 }
 
 describe('name, reel and photo', () => {
   test('saves a reel link without a scheme as https', async () => {
-    const { saveField, getProfile } = await renderProfile();
+    const { getProfile } = await renderProfile();
 
     await saveField('Add reel', 'Demo reel link', 'vimeo.com/123');
 
@@ -31,7 +30,7 @@ describe('name, reel and photo', () => {
   });
 
   test('refuses a reel link that is not http or https', async () => {
-    const { saveField } = await renderProfile();
+    await renderProfile();
 
     await saveField('Add reel', 'Demo reel link', 'ftp://example.com/reel');
 
@@ -40,7 +39,7 @@ describe('name, reel and photo', () => {
 
   test('opens the reel in the browser', async () => {
     const url = 'https://vimeo.com/123';
-    const { pressButton, device } = await renderProfile({ profile: { reelUrl: url } });
+    const { device } = await renderProfile({ profile: { reelUrl: url } });
 
     await pressButton('My reel');
 
@@ -48,7 +47,7 @@ describe('name, reel and photo', () => {
   });
 
   test('shows a changed name', async () => {
-    const { saveField } = await renderProfile();
+    await renderProfile();
 
     await saveField('Edit profile', 'Name', 'Zoë Park');
 
@@ -56,7 +55,7 @@ describe('name, reel and photo', () => {
   });
 
   test('shows a photo that was picked offline', async () => {
-    const { pressButton, device } = await renderProfile();
+    const { device } = await renderProfile();
     device.setPickerResult([{ name: 'headshot.jpg' }]);
 
     await pressButton('Change photo');
@@ -71,7 +70,7 @@ describe('pay settings', () => {
     { text: '22,5 %', taxRatePct: 22.5 },
     { text: '0', taxRatePct: 0 },
   ])('saves the tax rate $text as $taxRatePct', async ({ text, taxRatePct }) => {
-    const { saveField, getProfile } = await renderProfile();
+    const { getProfile } = await renderProfile();
 
     await saveField(/^Tax rate/, 'Percent withheld', text);
 
@@ -79,7 +78,7 @@ describe('pay settings', () => {
   });
 
   test.each(['100.1', ''])('refuses the tax rate "%s"', async (text) => {
-    const { saveField } = await renderProfile();
+    await renderProfile();
 
     await saveField(/^Tax rate/, 'Percent withheld', text);
 
@@ -88,7 +87,7 @@ describe('pay settings', () => {
 
   test('adds a default rate beside those of other roles', async () => {
     const profile = { defaultRates: [STUNT_RATE] };
-    const { saveField, getProfile } = await renderProfile({ profile });
+    const { getProfile } = await renderProfile({ profile });
 
     await saveField(/^Background/, 'Rate', '$250');
 
@@ -99,7 +98,7 @@ describe('pay settings', () => {
   });
 
   test('refuses a default rate of $0', async () => {
-    const { saveField } = await renderProfile();
+    await renderProfile();
 
     await saveField(/^Background/, 'Rate', '0');
 
@@ -108,7 +107,7 @@ describe('pay settings', () => {
 
   test('removes a default rate', async () => {
     const profile = { defaultRates: [STUNT_RATE] };
-    const { pressButton, getProfile } = await renderProfile({ profile });
+    const { getProfile } = await renderProfile({ profile });
 
     await pressButton(/^Stunt/);
     await pressButton('Use union scale');
@@ -118,16 +117,16 @@ describe('pay settings', () => {
 });
 
 test('turning dark mode on saves the dark theme', async () => {
-  const { user, getProfile } = await renderProfile();
+  const { getProfile } = await renderProfile();
 
-  await user.press(screen.getByRole('radio', { name: 'On' }));
+  await selectRadio('On');
 
   expect(getProfile().theme).toBe('dark');
 });
 
 describe('permissions', () => {
   test('requests an undetermined permission', async () => {
-    const { pressButton } = await renderProfile();
+    await renderProfile();
 
     await pressButton(/^Calendar/);
 
@@ -135,7 +134,7 @@ describe('permissions', () => {
   });
 
   test('opens Settings for a denied permission', async () => {
-    const { pressButton, device } = await renderProfile();
+    const { device } = await renderProfile();
     device.setState({ permissionPromptResult: 'denied' });
     await pressButton(/^Camera/);
 
@@ -149,7 +148,7 @@ describe('exports without Pro', () => {
   const options = { account: LAPSED_ACCOUNT, records: { contacts: [buildContact()] } };
 
   test('the JSON export holds the records', async () => {
-    const { pressButton, device } = await renderProfile(options);
+    const { device } = await renderProfile(options);
 
     await pressButton(/^Export all my data/);
 
@@ -157,7 +156,7 @@ describe('exports without Pro', () => {
   });
 
   test('the CSV export opens the plan sheet', async () => {
-    const { pressButton, getPathname } = await renderProfile(options);
+    const { getPathname } = await renderProfile(options);
 
     await pressButton(/^Export CSV/);
 

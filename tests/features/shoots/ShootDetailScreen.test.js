@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { harborLights, pressControl, renderShootRoute } from './support';
+import { HARBOR_LIGHTS, renderShootRoute } from './support';
 import { navigation } from '../../../src/i18n/en/navigation';
 import {
   buildAttachment,
@@ -9,8 +9,9 @@ import {
   buildWardrobeItem,
   buildWrappedShoot,
 } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 
-const shoot = buildWrappedShoot({ productionId: harborLights.id });
+const shoot = buildWrappedShoot({ productionId: HARBOR_LIGHTS.id });
 const paychecks = [buildPaycheck({ id: shoot.id })];
 
 function renderDetail(records) {
@@ -21,7 +22,7 @@ describe('ShootDetailScreen', () => {
   test('opens the calculator', async () => {
     const { getPathname } = await renderDetail();
 
-    await pressControl('Calculate pay');
+    await pressButton('Calculate pay');
 
     expect(getPathname()).toBe(`/shoot/${shoot.id}/pay`);
   });
@@ -29,7 +30,7 @@ describe('ShootDetailScreen', () => {
   test('opens the saved paycheck', async () => {
     const { getPathname } = await renderDetail({ paychecks });
 
-    await pressControl(/^Paycheck/);
+    await pressButton(/^Paycheck/);
 
     expect(getPathname()).toBe(`/paycheck/${shoot.id}`);
   });
@@ -37,7 +38,7 @@ describe('ShootDetailScreen', () => {
   test('cancels a shoot without a paycheck in one press', async () => {
     const { listRecords } = await renderDetail();
 
-    await pressControl('Cancel shoot');
+    await pressButton('Cancel shoot');
 
     expect(listRecords('shoots')[0].isCanceled).toBe(true);
   });
@@ -45,8 +46,8 @@ describe('ShootDetailScreen', () => {
   test('asks before canceling a shoot with an unpaid paycheck', async () => {
     const { listRecords } = await renderDetail({ paychecks });
 
-    await pressControl('Cancel shoot');
-    await pressControl('Keep shoot');
+    await pressButton('Cancel shoot');
+    await pressButton('Keep shoot');
 
     expect(listRecords('shoots')[0].isCanceled).toBe(false);
   });
@@ -54,7 +55,7 @@ describe('ShootDetailScreen', () => {
   test('restores a canceled shoot', async () => {
     const { listRecords } = await renderDetail({ shoots: [{ ...shoot, isCanceled: true }] });
 
-    await pressControl('Restore shoot');
+    await pressButton('Restore shoot');
 
     expect(listRecords('shoots')[0].isCanceled).toBe(false);
   });
@@ -67,7 +68,7 @@ describe('ShootDetailScreen', () => {
       attachments: [buildAttachment({ shootId: shoot.id })],
     });
 
-    await pressControl('Delete shoot');
+    await pressButton('Delete shoot');
 
     expect(
       screen.getByText(
@@ -79,8 +80,8 @@ describe('ShootDetailScreen', () => {
   test('deletes the shoot and leaves after confirmation', async () => {
     const { getPathname, listRecords } = await renderDetail();
 
-    await pressControl('Delete shoot');
-    await pressControl('Delete');
+    await pressButton('Delete shoot');
+    await pressButton('Delete');
 
     expect(listRecords('shoots')).toEqual([]);
     expect(getPathname()).toBe('/');

@@ -1,33 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  enterText,
-  harborLights,
-  nightDesk,
-  pressControl,
-  renderShootRoute,
-} from './support';
+import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { buildPaycheck, buildShoot, buildWrappedShoot } from '../../support/factories';
+import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const upcomingShoot = buildShoot({
-  productionId: nightDesk.id,
+  productionId: NIGHT_DESK.id,
   date: '2027-01-20',
   roleType: 'stunt',
 });
 const januaryShoot = buildWrappedShoot({
-  productionId: harborLights.id,
+  productionId: HARBOR_LIGHTS.id,
   locationLabel: 'Café Niño',
 });
 const canceledShoot = buildWrappedShoot({
-  productionId: harborLights.id,
+  productionId: HARBOR_LIGHTS.id,
   date: '2027-01-08',
   roleType: 'background',
   isCanceled: true,
 });
 const decemberShoot = buildShoot({
-  productionId: nightDesk.id,
+  productionId: NIGHT_DESK.id,
   date: '2026-12-15',
   roleType: 'stand_in',
 });
@@ -47,7 +41,7 @@ describe('ShootsScreen', () => {
     const { getPathname } = await renderShootRoute('/shoots');
     expect(screen.getByText('No shoots yet')).toBeOnTheScreen();
 
-    await pressControl('Add a shoot');
+    await pressButton('Add a shoot');
 
     expect(getPathname()).toBe('/shoot/new');
   });
@@ -71,26 +65,26 @@ describe('ShootsScreen', () => {
   ])('shows only matching shoots under the $filter filter', async ({ filter, expectedRoles }) => {
     await renderShootRoute('/shoots', { records });
 
-    await pressControl(filter, 'radio');
+    await selectRadio(filter);
 
     expect(listRowRoles()).toEqual(expectedRoles);
   });
 
   test('searches title and location together, ignoring case and accents', async () => {
     await renderShootRoute('/shoots', { records });
-    await pressControl('Search shoots');
+    await pressButton('Search shoots');
 
-    await enterText('Search shoots', 'cafe HARBOR');
+    await fillField('Search shoots', 'cafe HARBOR');
 
     expect(listRowRoles()).toEqual(['Principal']);
   });
 
   test('restores every row from the no-matches state', async () => {
     await renderShootRoute('/shoots', { records });
-    await pressControl('Search shoots');
-    await enterText('Search shoots', 'western');
+    await pressButton('Search shoots');
+    await fillField('Search shoots', 'western');
 
-    await pressControl('Show all');
+    await pressButton('Show all');
 
     expect(listRowRoles()).toHaveLength(4);
   });
@@ -107,7 +101,7 @@ describe('ShootsScreen', () => {
   test('opens the detail of a pressed row', async () => {
     const { getPathname } = await renderShootRoute('/shoots', { records });
 
-    await pressControl(/Stunt/);
+    await pressButton(/Stunt/);
 
     expect(getPathname()).toBe(`/shoot/${upcomingShoot.id}`);
   });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, harborLights, nightDesk, pressControl, renderShootRoute } from './support';
+import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from './support';
 import { buildShoot, buildWrappedShoot } from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const STAND_IN_BOOKING = {
-  productionId: nightDesk.id,
+  productionId: NIGHT_DESK.id,
   roleType: 'stand_in',
   contractType: 'sag_aftra',
   callTime: '06:00',
@@ -15,7 +16,7 @@ const STAND_IN_BOOKING = {
   lng: -119.11,
 };
 const standInShoot = buildWrappedShoot({ ...STAND_IN_BOOKING, date: '2027-01-05' });
-const todayShoot = buildShoot({ productionId: harborLights.id, date: '2027-01-19' });
+const todayShoot = buildShoot({ productionId: HARBOR_LIGHTS.id, date: '2027-01-19' });
 
 async function renderEditorWithHistory() {
   const app = await renderShootRoute('/shoot/new', {
@@ -45,7 +46,7 @@ describe('rate auto-load', () => {
   test('loads the rate, unit and pay rules of the latest shoot of the chosen role', async () => {
     await renderEditorWithHistory();
 
-    await pressControl('Stand-in', 'radio');
+    await selectRadio('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('35.00');
     expect(screen.getByRole('radio', { name: 'Hour' })).toBeChecked();
@@ -54,9 +55,9 @@ describe('rate auto-load', () => {
 
   test('keeps a typed rate when the role changes', async () => {
     await renderEditorWithHistory();
-    await enterText('Rate', '450');
+    await fillField('Rate', '450');
 
-    await pressControl('Stand-in', 'radio');
+    await selectRadio('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('450');
   });
@@ -64,7 +65,7 @@ describe('rate auto-load', () => {
 
 describe('copying a past production', () => {
   test('offers the production that shoots nearest to today first', async () => {
-    const laterShoot = buildShoot({ productionId: nightDesk.id, date: '2027-03-01' });
+    const laterShoot = buildShoot({ productionId: NIGHT_DESK.id, date: '2027-03-01' });
 
     await renderShootRoute('/shoot/new', { records: { shoots: [todayShoot, laterShoot] } });
 
@@ -76,8 +77,8 @@ describe('copying a past production', () => {
   test('saves the booking of its latest shoot without the wrap time or meals', async () => {
     const { getNewShoot } = await renderEditorWithHistory();
 
-    await pressControl('Copy from Night Desk');
-    await pressControl('Save shoot');
+    await pressButton('Copy from Night Desk');
+    await pressButton('Save shoot');
 
     expect(getNewShoot()).toMatchObject({
       ...STAND_IN_BOOKING,
@@ -90,18 +91,18 @@ describe('copying a past production', () => {
   test('moves the date to tomorrow when the production is already booked today', async () => {
     await renderEditorWithHistory();
 
-    await pressControl('Copy from Harbor Lights');
+    await pressButton('Copy from Harbor Lights');
 
     expect(screen.getByRole('button', { name: 'Date, Wed, Jan 20, 2027' })).toBeOnTheScreen();
   });
 
   test('keeps a typed rate and address', async () => {
     const { getNewShoot } = await renderEditorWithHistory();
-    await enterText('Rate', '450');
-    await enterText('Address', 'Stage 4');
+    await fillField('Rate', '450');
+    await fillField('Address', 'Stage 4');
 
-    await pressControl('Copy from Night Desk');
-    await pressControl('Save shoot');
+    await pressButton('Copy from Night Desk');
+    await pressButton('Save shoot');
 
     expect(getNewShoot()).toMatchObject({
       rateCents: 45000,
@@ -113,13 +114,13 @@ describe('copying a past production', () => {
 
   test('replaces the values of an earlier copy', async () => {
     const { getNewShoot } = await renderEditorWithHistory();
-    await pressControl('Copy from Night Desk');
+    await pressButton('Copy from Night Desk');
 
-    await pressControl('Copy from Harbor Lights');
-    await pressControl('Save shoot');
+    await pressButton('Copy from Harbor Lights');
+    await pressButton('Save shoot');
 
     expect(getNewShoot()).toMatchObject({
-      productionId: harborLights.id,
+      productionId: HARBOR_LIGHTS.id,
       roleType: 'principal',
       rateCents: 100000,
       lat: null,
@@ -128,18 +129,18 @@ describe('copying a past production', () => {
 
   test('clears the copied details when another title is typed', async () => {
     await renderEditorWithHistory();
-    await pressControl('Copy from Night Desk');
+    await pressButton('Copy from Night Desk');
 
-    await enterText('Production', 'Paper Moons');
+    await fillField('Production', 'Paper Moons');
 
     expect(screen.getByLabelText('Payroll company')).toHaveDisplayValue('');
   });
 
   test('is suggested for part of its title', async () => {
     await renderEditorWithHistory();
-    await enterText('Production', 'desk');
+    await fillField('Production', 'desk');
 
-    await pressControl(/Night Desk/);
+    await pressButton(/Night Desk/);
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('Oxnard');
   });
@@ -147,10 +148,10 @@ describe('copying a past production', () => {
   test('leaves the production unchanged when its title is typed in another case', async () => {
     const { listRecords } = await renderEditorWithHistory();
 
-    await enterText('Production', ' night  desk');
-    await pressControl('Save shoot');
+    await fillField('Production', ' night  desk');
+    await pressButton('Save shoot');
 
     expect(listRecords('shoots')).toHaveLength(3);
-    expect(listRecords('productions')).toEqual([harborLights, nightDesk]);
+    expect(listRecords('productions')).toEqual([HARBOR_LIGHTS, NIGHT_DESK]);
   });
 });

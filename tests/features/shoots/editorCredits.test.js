@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressControl, renderShootRoute } from './support';
+import { renderShootRoute } from './support';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
 import { createTestServices } from '../../support/createTestServices';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { advanceTime, fillField, pressButton } from '../../support/interactions';
 
 const SEARCH_DELAY_MS = 300;
 
 async function searchCredits(query) {
-  await enterText('Production', query);
+  await fillField('Production', query);
   await advanceTime(SEARCH_DELAY_MS);
 }
 
@@ -15,7 +16,7 @@ describe('credits search', () => {
   test('shows a loading state until the service answers', async () => {
     await renderShootRoute('/shoot/new', { isOnline: true });
 
-    await enterText('Production', 'orbit');
+    await fillField('Production', 'orbit');
 
     expect(screen.getByRole('progressbar', { name: 'Searching credits' })).toBeOnTheScreen();
   });
@@ -24,8 +25,8 @@ describe('credits search', () => {
     const { listRecords } = await renderShootRoute('/shoot/new', { isOnline: true });
     await searchCredits('orbit');
 
-    await pressControl(/Orbit County/);
-    await pressControl('Save shoot');
+    await pressButton(/Orbit County/);
+    await pressButton('Save shoot');
 
     expect(listRecords('productions').at(-1)).toMatchObject({
       title: 'Orbit County',
@@ -49,7 +50,7 @@ describe('credits search', () => {
     await searchCredits('orbit');
     device.setState({ isCreditsFailing: false });
 
-    await pressControl('Retry');
+    await pressButton('Retry');
     await advanceTime(SEARCH_DELAY_MS);
 
     expect(screen.getByText('Orbit County')).toBeOnTheScreen();
@@ -69,7 +70,7 @@ describe('credits search', () => {
     });
     await searchCredits('orbit');
 
-    await pressControl(/Fill in the title, year and studio/);
+    await pressButton(/Fill in the title, year and studio/);
 
     expect(getPathname()).toBe('/plans');
   });

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl, renderShootRoute } from './support';
+import { renderShootRoute } from './support';
 import { describePayRules } from '../../../src/features/shoots/editor/describePayRules';
 import { buildShoot } from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
 function getRuleText(id, shootFields) {
   return describePayRules(buildShoot(shootFields).payRules).find((rule) => rule.id === id)?.text;
 }
 
 async function chooseContract(name) {
-  await pressControl(/^Pay rules:/);
-  await pressControl(name, 'radio');
-  await pressControl('Done');
+  await pressButton(/^Pay rules:/);
+  await selectRadio(name);
+  await pressButton('Done');
 }
 
 describe('pay rules choice', () => {
@@ -27,14 +28,14 @@ describe('pay rules choice', () => {
     await renderShootRoute('/shoot/new');
     await chooseContract('SAG-AFTRA New York');
 
-    await pressControl('Background', 'radio');
+    await selectRadio('Background');
 
     expect(screen.getByText('Pay rules: SAG-AFTRA New York')).toBeOnTheScreen();
   });
 
   test('notes a rate below scale only under a union contract', async () => {
     await renderShootRoute('/shoot/new');
-    await enterText('Rate', '1000');
+    await fillField('Rate', '1000');
     expect(screen.queryByText(/below union scale/)).toBeNull();
 
     await chooseContract('SAG-AFTRA');

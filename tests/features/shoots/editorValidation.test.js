@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pickDateTime, pressControl, renderShootRoute } from './support';
+import { renderShootRoute } from './support';
+import { fillField, pickDateTime, pressButton, toggleSwitch } from '../../support/interactions';
 
 async function renderFilledEditor() {
   const app = await renderShootRoute('/shoot/new');
-  await enterText('Production', 'Paper Moons');
-  await enterText('Rate', '1000');
+  await fillField('Production', 'Paper Moons');
+  await fillField('Rate', '1000');
   return app;
 }
 
@@ -20,7 +21,7 @@ describe('shoot editor totals and meals', () => {
     await renderFilledEditor();
 
     await pickDateTime('Wrap', '19:30');
-    await pressControl('Add meal');
+    await pressButton('Add meal');
 
     expect(screen.getByRole('status')).toHaveTextContent('12.0 hours$1,750.00');
   });
@@ -29,7 +30,7 @@ describe('shoot editor totals and meals', () => {
     await renderFilledEditor();
 
     await pickDateTime('Wrap', '12:00');
-    await enterText('Coordinates', '34.6837, -118.3766');
+    await fillField('Coordinates', '34.6837, -118.3766');
 
     expect(screen.getByRole('status')).toHaveTextContent(/\$1,007\.20/);
   });
@@ -37,9 +38,9 @@ describe('shoot editor totals and meals', () => {
   test('counts a paid breakfast as worked time', async () => {
     await renderFilledEditor();
     await pickDateTime('Wrap', '15:00');
-    await pressControl('Add meal');
+    await pressButton('Add meal');
 
-    await pressControl(/Paid breakfast/, 'switch');
+    await toggleSwitch(/Paid breakfast/);
 
     expect(screen.getByRole('status')).toHaveTextContent(/8\.0 hours/);
   });
@@ -47,15 +48,15 @@ describe('shoot editor totals and meals', () => {
   test('starts a second meal 6 hours after the first ends', async () => {
     await renderFilledEditor();
 
-    await pressControl('Add meal');
-    await pressControl('Add meal');
+    await pressButton('Add meal');
+    await pressButton('Add meal');
 
     expect(screen.getByRole('button', { name: '7:30 – 8:00 PM' })).toBeOnTheScreen();
   });
 
   test('moves the end of a meal with its start', async () => {
     await renderFilledEditor();
-    await pressControl('Add meal');
+    await pressButton('Add meal');
 
     await pickDateTime('Meal 1 start', '14:15');
 
@@ -64,11 +65,11 @@ describe('shoot editor totals and meals', () => {
 
   test('saves the remaining meal after the first is removed', async () => {
     const { listRecords } = await renderFilledEditor();
-    await pressControl('Add meal');
-    await pressControl('Add meal');
+    await pressButton('Add meal');
+    await pressButton('Add meal');
 
-    await pressControl('Remove meal 1');
-    await pressControl('Save shoot');
+    await pressButton('Remove meal 1');
+    await pressButton('Save shoot');
 
     expect(listRecords('shoots')[0].mealBreaks).toEqual([
       { start: '19:30', end: '20:00', isPaid: false },
@@ -89,8 +90,8 @@ describe('shoot editor validation', () => {
     async ({ label, text, message }) => {
       const { listRecords } = await renderFilledEditor();
 
-      await enterText(label, text);
-      await pressControl('Save shoot');
+      await fillField(label, text);
+      await pressButton('Save shoot');
 
       expect(screen.getByRole('alert')).toHaveTextContent(message);
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
@@ -101,9 +102,9 @@ describe('shoot editor validation', () => {
   test('reports the errors of every section at once', async () => {
     await renderShootRoute('/shoot/new');
     await pickDateTime('Wrap', '05:00');
-    await enterText('Rate', '');
+    await fillField('Rate', '');
 
-    await pressControl('Save shoot');
+    await pressButton('Save shoot');
 
     expect(screen.getAllByRole('alert')).toHaveLength(3);
   });
@@ -113,18 +114,18 @@ describe('shoot editor validation', () => {
     await pickDateTime('Wrap', '05:00');
     expect(screen.getByRole('alert')).toHaveTextContent(/Wrap must be after call/);
 
-    await pressControl(/Wraps after midnight/, 'switch');
+    await toggleSwitch(/Wraps after midnight/);
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('refuses overlapping meals', async () => {
     const { listRecords } = await renderFilledEditor();
-    await pressControl('Add meal');
-    await pressControl('Add meal');
+    await pressButton('Add meal');
+    await pressButton('Add meal');
 
     await pickDateTime('Meal 2 start', '13:15');
-    await pressControl('Save shoot');
+    await pressButton('Save shoot');
 
     expect(screen.getByRole('alert')).toHaveTextContent('This meal overlaps another one.');
     expect(listRecords('shoots')).toEqual([]);
@@ -134,7 +135,7 @@ describe('shoot editor validation', () => {
     const { client } = await renderFilledEditor();
     jest.spyOn(client.services.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
 
-    await pressControl('Save shoot');
+    await pressButton('Save shoot');
 
     expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Production')).toHaveDisplayValue('Paper Moons');
@@ -143,7 +144,7 @@ describe('shoot editor validation', () => {
   test('asks before closing a changed form', async () => {
     await renderFilledEditor();
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  ANNUAL,
-  buildSubscriber,
-  buildTrial,
-  CREDITED,
-  LAPSED,
-  LIFETIME,
-  NOW,
-} from './subscriptions';
+import { ANNUAL, buildTrial, CREDITED, LAPSED, LIFETIME, NOW } from './support';
 import { MembershipSection } from '../../../src/features/subscription/MembershipSection';
+import { buildSubscriber } from '../../support/accounts';
 import { renderScreen } from '../../support/renderApp';
 
 describe('MembershipSection', () => {

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { ANNUAL, buildSubscriber, CREDITED, LAPSED, LIFETIME, NOW } from './subscriptions';
+import { ANNUAL, CREDITED, LAPSED, LIFETIME, NOW } from './support';
 import { createCheckoutBilling } from '../../../src/services/billing';
+import { buildSubscriber } from '../../support/accounts';
 import { createTestServices } from '../../support/createTestServices';
+import { pressButton, selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const CATALOG = {
@@ -30,7 +32,7 @@ async function renderPlanSheet({
   const services = createTestServices({
     createBilling: (apiCalls) => createCheckoutBilling({ ...apiCalls, openCheckout }),
   });
-  const { user, device } = await renderApp('/plans', {
+  const { device } = await renderApp('/plans', {
     account,
     routes,
     services,
@@ -41,8 +43,6 @@ async function renderPlanSheet({
     device,
     routes,
     openCheckout,
-    pressButton: (name) => user.press(screen.getByRole('button', { name })),
-    selectPlan: (name) => user.press(screen.getByRole('radio', { name })),
     setServerSubscription(fields) {
       routes['GET /account'] = () => buildSubscriber(fields);
     },
@@ -64,7 +64,7 @@ describe('PlanSheet catalog', () => {
   });
 
   test('loads the plans through Retry after a failure', async () => {
-    const { routes, pressButton } = await renderPlanSheet({ plansRoute: null });
+    const { routes } = await renderPlanSheet({ plansRoute: null });
     routes['GET /billing/plans'] = () => CATALOG;
 
     await pressButton('Retry');
@@ -101,7 +101,7 @@ describe('PlanSheet catalog', () => {
   });
 
   test('does not offer the current plan in a plan change', async () => {
-    const { pressButton } = await renderPlanSheet({ subscription: ANNUAL });
+    await renderPlanSheet({ subscription: ANNUAL });
 
     await pressButton('Change plan');
 
@@ -118,8 +118,8 @@ describe('PlanSheet catalog', () => {
 
 describe('PlanSheet checkout', () => {
   test('opens the checkout of the selected plan', async () => {
-    const { openCheckout, selectPlan, pressButton } = await renderPlanSheet();
-    await selectPlan(/Quarterly/);
+    const { openCheckout } = await renderPlanSheet();
+    await selectRadio(/Quarterly/);
 
     await pressButton('Continue with Quarterly');
 
@@ -127,7 +127,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('is busy during the checkout', async () => {
-    const { openCheckout, pressButton } = await renderPlanSheet();
+    const { openCheckout } = await renderPlanSheet();
     openCheckout.mockImplementation(createPendingPromise);
 
     await pressButton('Continue with Annual');
@@ -136,7 +136,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('confirms a purchase that the server reports', async () => {
-    const { openCheckout, setServerSubscription, pressButton } = await renderPlanSheet();
+    const { openCheckout, setServerSubscription } = await renderPlanSheet();
     openCheckout.mockImplementation(() => setServerSubscription(ANNUAL));
 
     await pressButton('Continue with Annual');
@@ -145,7 +145,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('confirms a purchase whose billing event arrives after the checkout closed', async () => {
-    const { device, setServerSubscription, pressButton } = await renderPlanSheet();
+    const { device, setServerSubscription } = await renderPlanSheet();
     await pressButton('Continue with Annual');
     setServerSubscription(ANNUAL);
 
@@ -155,7 +155,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('allows another attempt after a canceled checkout', async () => {
-    const { pressButton } = await renderPlanSheet();
+    await renderPlanSheet();
 
     await pressButton('Continue with Annual');
 
@@ -163,7 +163,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('reports a failed checkout', async () => {
-    const { openCheckout, pressButton } = await renderPlanSheet();
+    const { openCheckout } = await renderPlanSheet();
     openCheckout.mockRejectedValue(new Error('openCheckout failed'));
 
     await pressButton('Continue with Annual');
@@ -172,7 +172,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('suggests Restore when the server is unreachable after the checkout', async () => {
-    const { openCheckout, routes, pressButton } = await renderPlanSheet();
+    const { openCheckout, routes } = await renderPlanSheet();
     openCheckout.mockImplementation(() => delete routes['GET /account']);
 
     await pressButton('Continue with Annual');
@@ -181,7 +181,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('restores a plan that the server holds', async () => {
-    const { setServerSubscription, pressButton } = await renderPlanSheet();
+    const { setServerSubscription } = await renderPlanSheet();
     setServerSubscription(ANNUAL);
 
     await pressButton('Restore purchases');
@@ -190,7 +190,7 @@ describe('PlanSheet checkout', () => {
   });
 
   test('does not count credited months as a restored purchase', async () => {
-    const { pressButton } = await renderPlanSheet({ subscription: CREDITED });
+    await renderPlanSheet({ subscription: CREDITED });
 
     await pressButton('Restore purchases');
 

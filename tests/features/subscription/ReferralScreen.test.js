@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSubscriber, CREDITED, NOW } from './subscriptions';
+import { CREDITED, NOW } from './support';
 import { ReferralScreen } from '../../../src/features/subscription/ReferralScreen';
+import { buildSubscriber } from '../../support/accounts';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 const REFERRAL = { code: 'K7M2QX', joinedCount: 5, subscribedCount: 2, monthsEarned: 2 };
 
 async function renderReferralScreen() {
   const account = buildSubscriber(CREDITED, { referral: REFERRAL });
-  const { client, user } = await renderScreen(<ReferralScreen />, { account, now: NOW });
+  const { client } = await renderScreen(<ReferralScreen />, { account, now: NOW });
   return {
     services: client.services,
-    pressButton: (name) => user.press(screen.getByRole('button', { name })),
   };
 }
 
@@ -30,7 +31,7 @@ describe('ReferralScreen', () => {
   });
 
   test('copies the code alone', async () => {
-    const { services, pressButton } = await renderReferralScreen();
+    const { services } = await renderReferralScreen();
 
     await pressButton('Copy');
 
@@ -38,7 +39,7 @@ describe('ReferralScreen', () => {
   });
 
   test('shows an error when sharing rejects', async () => {
-    const { services, pressButton } = await renderReferralScreen();
+    const { services } = await renderReferralScreen();
     jest.spyOn(services.sharing, 'shareText').mockRejectedValue(new Error('shareText failed'));
 
     await pressButton('Share');

@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildSubscriber, buildTrial, CREDITED, LAPSED, NOW } from './subscriptions';
+import { buildTrial, CREDITED, LAPSED, NOW } from './support';
 import { Button } from '../../../src/components/Button';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { useProAccess } from '../../../src/features/subscription/useProAccess';
+import { buildSubscriber } from '../../support/accounts';
 import { buildProduction, buildShoot } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 function GatedButton({ onAllowed }) {
@@ -19,25 +21,25 @@ async function renderGatedButton(subscriptionFields) {
   const onAllowed = jest.fn();
   const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {});
   const account = buildSubscriber(subscriptionFields);
-  const { user } = await renderScreen(<GatedButton onAllowed={onAllowed} />, { account, now: NOW });
-  return { onAllowed, navigate, pressButton: () => user.press(screen.getByRole('button')) };
+  await renderScreen(<GatedButton onAllowed={onAllowed} />, { account, now: NOW });
+  return { onAllowed, navigate };
 }
 
 describe('useProAccess', () => {
   afterEach(() => jest.spyOn(router, 'navigate').mockRestore());
 
   test('allows the action for status expired while credited months run', async () => {
-    const { onAllowed, pressButton } = await renderGatedButton(CREDITED);
+    const { onAllowed } = await renderGatedButton(CREDITED);
 
-    await pressButton();
+    await pressButton('Unlocked');
 
     expect(onAllowed).toHaveBeenCalled();
   });
 
   test('opens the plan sheet instead of the action without Pro', async () => {
-    const { onAllowed, navigate, pressButton } = await renderGatedButton(LAPSED);
+    const { onAllowed, navigate } = await renderGatedButton(LAPSED);
 
-    await pressButton();
+    await pressButton('Locked');
 
     expect(navigate).toHaveBeenCalledWith('/plans');
     expect(onAllowed).not.toHaveBeenCalled();
@@ -58,9 +60,9 @@ describe('useProAccess', () => {
     const shoot = buildShoot({ productionId: production.id });
     const records = { productions: [production], shoots: [shoot] };
     const lockedPath = `/shoot/${shoot.id}/zone`;
-    const { user, getPathname } = await renderApp(lockedPath, { account, records, now: NOW });
+    const { getPathname } = await renderApp(lockedPath, { account, records, now: NOW });
 
-    await user.press(await screen.findByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(getPathname()).toBe(lockedPath);
   });

@@ -1,24 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { ATLANTA_ZONE } from './locations';
+import { ATLANTA_ZONE } from './support';
 import { CustomZoneSheet } from '../../../src/features/zone/CustomZoneSheet';
 import { selectProfile } from '../../../src/store/selectors';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 async function renderCustomZoneSheet(customStudioZone) {
-  const { client, user } = await renderScreen(<CustomZoneSheet onClose={jest.fn()} />, {
+  const { client } = await renderScreen(<CustomZoneSheet onClose={jest.fn()} />, {
     profile: { customStudioZone },
   });
   return {
     getZone: () => selectProfile(client.store.getState()).customStudioZone,
-    fillField: (label, text) => user.paste(screen.getByLabelText(label), text),
-    pressButton: (name) => user.press(screen.getByRole('button', { name })),
   };
 }
 
 describe('CustomZoneSheet', () => {
   test('saves the center and a radius with a decimal comma', async () => {
-    const { getZone, fillField, pressButton } = await renderCustomZoneSheet(null);
+    const { getZone } = await renderCustomZoneSheet(null);
     await fillField('Zone center', '33.749, -84.388');
     await fillField('Radius in miles', '27,5');
 
@@ -28,7 +27,7 @@ describe('CustomZoneSheet', () => {
   });
 
   test('requires a center', async () => {
-    const { pressButton } = await renderCustomZoneSheet(null);
+    await renderCustomZoneSheet(null);
 
     await pressButton('Save zone');
 
@@ -36,7 +35,7 @@ describe('CustomZoneSheet', () => {
   });
 
   test.each(['', '0', '201', 'far'])('shows a field error for the radius "%s"', async (text) => {
-    const { fillField, pressButton } = await renderCustomZoneSheet(ATLANTA_ZONE);
+    await renderCustomZoneSheet(ATLANTA_ZONE);
     await fillField('Radius in miles', text);
 
     await pressButton('Save zone');
@@ -45,7 +44,7 @@ describe('CustomZoneSheet', () => {
   });
 
   test('removes the zone after a confirmation', async () => {
-    const { getZone, pressButton } = await renderCustomZoneSheet(ATLANTA_ZONE);
+    const { getZone } = await renderCustomZoneSheet(ATLANTA_ZONE);
     await pressButton('Remove zone');
 
     await pressButton('Remove');

@@ -1,52 +1,51 @@
 import { screen } from '@testing-library/react-native';
 
-import { OXNARD } from './locations';
+import { OXNARD } from './support';
 import { PinSheet } from '../../../src/features/zone/PinSheet';
 import { buildShoot } from '../../support/factories';
+import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 async function renderPinSheet() {
   const onSave = jest.fn();
-  const { client, user } = await renderScreen(
+  const { client } = await renderScreen(
     <PinSheet shoot={buildShoot(OXNARD)} onSave={onSave} onClose={jest.fn()} />,
   );
-  const pressButton = (name) => user.press(screen.getByRole('button', { name }));
+  return { services: client.services, onSave };
+}
 
-  async function submitText(text) {
-    await user.paste(screen.getByLabelText('Coordinates'), text);
-    await pressButton('Save');
-  }
-
-  return { services: client.services, onSave, pressButton, submitText };
+async function submitCoordinates(text) {
+  await fillField('Coordinates', text);
+  await pressButton('Save');
 }
 
 describe('PinSheet', () => {
   test('saves coordinates with hemisphere letters as signed degrees', async () => {
-    const { onSave, submitText } = await renderPinSheet();
+    const { onSave } = await renderPinSheet();
 
-    await submitText('34.17° N, 119.11° W');
+    await submitCoordinates('34.17° N, 119.11° W');
 
     expect(onSave).toHaveBeenCalledWith({ lat: 34.17, lng: -119.11 });
   });
 
   test('saves an empty field as no coordinates', async () => {
-    const { onSave, submitText } = await renderPinSheet();
+    const { onSave } = await renderPinSheet();
 
-    await submitText(' ');
+    await submitCoordinates(' ');
 
     expect(onSave).toHaveBeenCalledWith({ lat: null, lng: null });
   });
 
   test('shows a field error for latitude 91', async () => {
-    const { submitText } = await renderPinSheet();
+    await renderPinSheet();
 
-    await submitText('91, -119.11');
+    await submitCoordinates('91, -119.11');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/between -90 and 90/);
   });
 
   test('fills the field from the clipboard', async () => {
-    const { services, pressButton } = await renderPinSheet();
+    const { services } = await renderPinSheet();
     await services.clipboard.copyText('40.7 -74\n');
 
     await pressButton('Paste coordinates');
@@ -55,7 +54,7 @@ describe('PinSheet', () => {
   });
 
   test('fills the field with the coordinates of the device', async () => {
-    const { pressButton } = await renderPinSheet();
+    await renderPinSheet();
 
     await pressButton('I’m here now');
 
@@ -63,7 +62,7 @@ describe('PinSheet', () => {
   });
 
   test('shows an error when the device has no location', async () => {
-    const { services, pressButton } = await renderPinSheet();
+    const { services } = await renderPinSheet();
     jest.spyOn(services.location, 'getCurrentCoordinates').mockRejectedValue(new Error('No fix'));
 
     await pressButton('I’m here now');

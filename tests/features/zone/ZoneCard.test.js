@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { BURBANK, OXNARD, SENOIA } from './locations';
+import { BURBANK, OXNARD, SENOIA } from './support';
 import { ZoneCard } from '../../../src/features/zone/ZoneCard';
 import { buildShoot } from '../../support/factories';
 import { renderScreen } from '../../support/renderApp';

@@ -1,14 +1,38 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { ATLANTA_ZONE, BURBANK, OXNARD, SENOIA } from './locations';
-import { MAP_SIZE, renderZoneScreen } from './renderZoneScreen';
-import { buildPaycheck, buildPaycheckPayment, createTestId } from '../../support/factories';
-import { LAPSED_ACCOUNT } from '../../support/lapsedAccount';
+import { ATLANTA_ZONE, BURBANK, OXNARD, SENOIA } from './support';
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import {
+  buildPaycheck,
+  buildPaycheckPayment,
+  buildProduction,
+  buildShoot,
+  createTestId,
+} from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
 
+const MAP_SIZE = { width: 408, height: 600 };
 // The fitted 30-mile circle is 360 points wide, so this point is 10 miles north of it.
 const TEN_MILES_OUTSIDE = { x: MAP_SIZE.width / 2, y: MAP_SIZE.height / 2 - 240 };
+
+/** Opens the zone map of a shoot with `shootFields`. `options` are those of `renderApp`. */
+async function renderZoneScreen(shootFields, { records, ...options } = {}) {
+  const production = buildProduction();
+  const shoot = buildShoot({ productionId: production.id, ...shootFields });
+  const app = await renderApp(`/shoot/${shoot.id}/zone`, {
+    records: { productions: [production], shoots: [shoot], ...records },
+    ...options,
+  });
+  const mapArea = screen.getByTestId('map-area', { includeHiddenElements: true });
+  fireEvent(mapArea, 'layout', { nativeEvent: { layout: MAP_SIZE } });
+  return {
+    ...app,
+    getShoot: () => app.client.store.getState().shoots[shoot.id],
+  };
+}
 
 function tapMap(point) {
   return act(async () =>
@@ -57,9 +81,9 @@ describe('ZoneScreen', () => {
   });
 
   test('switches the zone while the shoot has no coordinates', async () => {
-    const { user } = await renderZoneScreen();
+    await renderZoneScreen();
 
-    await user.press(screen.getByRole('radio', { name: 'San Francisco' }));
+    await selectRadio('San Francisco');
 
     expect(screen.getByText('San Francisco · 30 miles')).toBeOnTheScreen();
   });
@@ -74,7 +98,7 @@ describe('ZoneScreen', () => {
   });
 
   test('saves a tapped pin', async () => {
-    const { getShoot, pressButton } = await renderZoneScreen();
+    const { getShoot } = await renderZoneScreen();
     await tapMap(TEN_MILES_OUTSIDE);
 
     await pressButton('Save pin');
@@ -83,7 +107,7 @@ describe('ZoneScreen', () => {
   });
 
   test('restores the saved pin on Cancel', async () => {
-    const { pressButton } = await renderZoneScreen(BURBANK);
+    await renderZoneScreen(BURBANK);
     await tapMap(TEN_MILES_OUTSIDE);
 
     await pressButton('Cancel');
@@ -92,7 +116,7 @@ describe('ZoneScreen', () => {
   });
 
   test('asks before leaving with an unsaved pin', async () => {
-    const { pressButton } = await renderZoneScreen(BURBANK);
+    await renderZoneScreen(BURBANK);
     await tapMap(TEN_MILES_OUTSIDE);
 
     await pressButton('Back');
@@ -101,9 +125,9 @@ describe('ZoneScreen', () => {
   });
 
   test('counts typed coordinates 30.04 miles from the center as inside', async () => {
-    const { user, pressButton } = await renderZoneScreen();
+    await renderZoneScreen();
     await pressButton('Type it in');
-    await user.paste(screen.getByLabelText('Coordinates'), '34.51057, -118.3766');
+    await fillField('Coordinates', '34.51057, -118.3766');
 
     await pressButton('Save');
 
@@ -111,7 +135,7 @@ describe('ZoneScreen', () => {
   });
 
   test('saves the coordinates of the device', async () => {
-    const { getShoot, pressButton } = await renderZoneScreen();
+    const { getShoot } = await renderZoneScreen();
 
     await pressButton('I’m here now');
 
@@ -119,7 +143,7 @@ describe('ZoneScreen', () => {
   });
 
   test('links to Settings when the location permission is denied', async () => {
-    const { device, pressButton } = await renderZoneScreen();
+    const { device } = await renderZoneScreen();
     device.setPermission('location', 'denied');
 
     await pressButton('I’m here now');
@@ -154,7 +178,7 @@ describe('ZoneScreen', () => {
   });
 
   test('locks the map and keeps the mileage without Pro', async () => {
-    const { pressButton } = await renderZoneScreen(OXNARD, { account: LAPSED_ACCOUNT });
+    await renderZoneScreen(OXNARD, { account: LAPSED_ACCOUNT });
 
     await pressButton('Close');
 

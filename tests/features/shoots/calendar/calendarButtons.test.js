@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AddToCalendarButton } from '../../../../src/features/shoots/calendar/AddToCalendarButton';
 import { AddUpcomingButton } from '../../../../src/features/shoots/calendar/AddUpcomingButton';
 import { buildProduction, buildShoot } from '../../../support/factories';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/renderApp';
 
 const production = buildProduction();
@@ -14,17 +15,16 @@ const [todayShoot, ...otherShoots] = [
 ].map((fields) => buildShoot({ productionId: production.id, ...fields }));
 
 async function renderButton(button = <AddToCalendarButton shootId={todayShoot.id} />) {
-  const { client, device, user } = await renderScreen(button, {
+  const { client, device } = await renderScreen(button, {
     now: '2027-01-12T14:00:00.000Z',
     records: { productions: [production], shoots: [todayShoot, ...otherShoots] },
   });
-  const pressButton = (name) => user.press(screen.getByRole('button', { name }));
-  return { calendar: client.services.calendar, device, pressButton };
+  return { calendar: client.services.calendar, device };
 }
 
 describe('AddToCalendarButton', () => {
   test('shows that the shoot is in the calendar after adding it', async () => {
-    const { pressButton } = await renderButton();
+    await renderButton();
 
     await pressButton('Add to calendar');
 
@@ -32,7 +32,7 @@ describe('AddToCalendarButton', () => {
   });
 
   test('offers to add again after the user deletes the event', async () => {
-    const { device, pressButton } = await renderButton();
+    const { device } = await renderButton();
     await pressButton('Add to calendar');
     device.setState({ calendarEvents: [] });
 
@@ -42,7 +42,7 @@ describe('AddToCalendarButton', () => {
   });
 
   test('links to Settings when the permission is denied', async () => {
-    const { device, pressButton } = await renderButton();
+    const { device } = await renderButton();
     device.setPermission('calendar', 'denied');
 
     await pressButton('Add to calendar');
@@ -51,7 +51,7 @@ describe('AddToCalendarButton', () => {
   });
 
   test('shows an error when the calendar rejects the event', async () => {
-    const { calendar, pressButton } = await renderButton();
+    const { calendar } = await renderButton();
     jest.spyOn(calendar, 'createEvent').mockRejectedValue(new Error('No writable calendar'));
 
     await pressButton('Add to calendar');
@@ -62,7 +62,7 @@ describe('AddToCalendarButton', () => {
 
 describe('AddUpcomingButton', () => {
   test('skips past and canceled shoots', async () => {
-    const { device, pressButton } = await renderButton(<AddUpcomingButton />);
+    const { device } = await renderButton(<AddUpcomingButton />);
 
     await pressButton('Add all upcoming');
 
@@ -73,7 +73,7 @@ describe('AddUpcomingButton', () => {
   });
 
   test('says when every upcoming shoot already has an event', async () => {
-    const { pressButton } = await renderButton(<AddUpcomingButton />);
+    await renderButton(<AddUpcomingButton />);
     await pressButton('Add all upcoming');
 
     await pressButton('Add all upcoming');

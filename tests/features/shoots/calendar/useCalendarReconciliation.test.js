@@ -3,8 +3,8 @@ import { Profiler } from 'react';
 
 import { AddToCalendarButton } from '../../../../src/features/shoots/calendar/AddToCalendarButton';
 import { useCalendarReconciliation } from '../../../../src/features/shoots/calendar/useCalendarReconciliation';
-import { mergeServerRecords } from '../../../../src/sync/mergeServerRecords';
 import { buildProduction, buildShoot } from '../../../support/factories';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/renderApp';
 
 const production = buildProduction();
@@ -17,7 +17,7 @@ function Reconciler() {
 
 async function renderWithEvent() {
   const onRender = jest.fn();
-  const { client, device, user } = await renderScreen(
+  const { client, device, receiveRecords } = await renderScreen(
     <>
       <Profiler id="reconciler" onRender={onRender}>
         <Reconciler />
@@ -26,14 +26,14 @@ async function renderWithEvent() {
     </>,
     { records: { productions: [production], shoots: [shoot] } },
   );
-  await user.press(screen.getByRole('button', { name: 'Add to calendar' }));
+  await pressButton('Add to calendar');
   onRender.mockClear();
   return {
     client,
     device,
     onRender,
     getEvents: () => device.getState().calendarEvents,
-    receiveRecords: (records) => act(() => mergeServerRecords(client.store, records)),
+    receiveRecords,
   };
 }
 

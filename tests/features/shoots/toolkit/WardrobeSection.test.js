@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { WardrobeSection } from '../../../../src/features/shoots/toolkit/WardrobeSection';
 import { buildProduction, buildShoot, buildWardrobeItem } from '../../../support/factories';
+import { fillField, pressButton, selectRadio, toggleSwitch } from '../../../support/interactions';
 import { renderScreen } from '../../../support/renderApp';
 
 const PEACOAT_FITTING = { name: 'Navy peacoat', fitting: true };
@@ -12,33 +13,24 @@ async function renderWardrobe({ itemFields = [], ...shootFields } = {}) {
   const wardrobeItems = itemFields.map((fields) =>
     buildWardrobeItem({ shootId: shoot.id, ...fields }),
   );
-  const { client, user } = await renderScreen(<WardrobeSection shootId={shoot.id} />, {
+  const app = await renderScreen(<WardrobeSection shootId={shoot.id} />, {
     records: { productions: [production], shoots: [shoot], wardrobeItems },
   });
-  const pressButton = (name) => user.press(screen.getByRole('button', { name }));
+  return { ...app, getFittingMinutes: () => app.listRecords('shoots')[0].fittingMinutes };
+}
 
-  async function togglePeacoatFitting() {
-    await pressButton(/Navy peacoat/);
-    await user.press(screen.getByRole('switch', { name: /Fitting/ }));
-    await pressButton('Save');
-  }
-
-  return {
-    client,
-    user,
-    pressButton,
-    togglePeacoatFitting,
-    getItems: () => Object.values(client.store.getState().wardrobeItems),
-    getFittingMinutes: () => client.store.getState().shoots[shoot.id].fittingMinutes,
-  };
+async function togglePeacoatFitting() {
+  await pressButton(/Navy peacoat/);
+  await toggleSwitch(/Fitting/);
+  await pressButton('Save');
 }
 
 describe('WardrobeSection', () => {
   test('lists a new item with its source', async () => {
-    const { user, pressButton } = await renderWardrobe();
+    await renderWardrobe();
     await pressButton('Add wardrobe item');
-    await user.paste(screen.getByLabelText('Item'), 'Lab coat');
-    await user.press(screen.getByRole('radio', { name: 'From production' }));
+    await fillField('Item', 'Lab coat');
+    await selectRadio('From production');
 
     await pressButton('Save');
 
@@ -46,7 +38,7 @@ describe('WardrobeSection', () => {
   });
 
   test('requires a name', async () => {
-    const { pressButton } = await renderWardrobe();
+    await renderWardrobe();
     await pressButton('Add wardrobe item');
 
     await pressButton('Save');
@@ -55,7 +47,7 @@ describe('WardrobeSection', () => {
   });
 
   test('sets the minimum fitting time of the contract for the first fitting', async () => {
-    const { togglePeacoatFitting, getFittingMinutes } = await renderWardrobe({
+    const { getFittingMinutes } = await renderWardrobe({
       contractType: 'sag_aftra',
       roleType: 'background',
       itemFields: [{ fitting: false }],
@@ -67,7 +59,7 @@ describe('WardrobeSection', () => {
   });
 
   test('stores the item and the fitting time in one write', async () => {
-    const { client, togglePeacoatFitting } = await renderWardrobe({
+    const { client } = await renderWardrobe({
       itemFields: [{ fitting: false }],
     });
     const multiSet = jest.spyOn(client.services.storage, 'multiSet');
@@ -78,7 +70,7 @@ describe('WardrobeSection', () => {
   });
 
   test('removes the fitting time when the last flag is cleared', async () => {
-    const { togglePeacoatFitting, getFittingMinutes } = await renderWardrobe({
+    const { getFittingMinutes } = await renderWardrobe({
       fittingMinutes: 90,
       itemFields: [PEACOAT_FITTING],
     });
@@ -89,7 +81,7 @@ describe('WardrobeSection', () => {
   });
 
   test('keeps the fitting time while another item is flagged', async () => {
-    const { togglePeacoatFitting, getFittingMinutes } = await renderWardrobe({
+    const { getFittingMinutes } = await renderWardrobe({
       fittingMinutes: 90,
       itemFields: [PEACOAT_FITTING, { name: 'Tuxedo', fitting: true }],
     });
@@ -100,7 +92,7 @@ describe('WardrobeSection', () => {
   });
 
   test('warns that deleting the only fitting removes the fitting time', async () => {
-    const { pressButton } = await renderWardrobe({ itemFields: [PEACOAT_FITTING] });
+    await renderWardrobe({ itemFields: [PEACOAT_FITTING] });
     await pressButton(/Navy peacoat/);
 
     await pressButton('Delete item');
@@ -109,7 +101,7 @@ describe('WardrobeSection', () => {
   });
 
   test('deletes the only fitting together with the fitting time', async () => {
-    const { pressButton, getItems, getFittingMinutes } = await renderWardrobe({
+    const { listRecords, getFittingMinutes } = await renderWardrobe({
       fittingMinutes: 60,
       itemFields: [PEACOAT_FITTING],
     });
@@ -118,21 +110,23 @@ describe('WardrobeSection', () => {
 
     await pressButton('Delete');
 
-    expect(getItems()).toEqual([]);
+    expect(listRecords('wardrobeItems')).toEqual([]);
     expect(getFittingMinutes()).toBe(0);
   });
 
   test('keeps a change to another field that arrives while the sheet is open', async () => {
-    const { client, user, pressButton, getItems } = await renderWardrobe({
+    const { client, listRecords } = await renderWardrobe({
       itemFields: [{ source: 'mine' }],
     });
-    const [{ id }] = getItems();
+    const [{ id }] = listRecords('wardrobeItems');
     await pressButton(/Navy peacoat/);
-    await user.paste(screen.getByLabelText('Item'), 'Gray peacoat');
+    await fillField('Item', 'Gray peacoat');
     await act(() => client.actions.updateRecord('wardrobeItems', id, { source: 'production' }));
 
     await pressButton('Save');
 
-    expect(getItems()).toMatchObject([{ name: 'Gray peacoat', source: 'production' }]);
+    expect(listRecords('wardrobeItems')).toMatchObject([
+      { name: 'Gray peacoat', source: 'production' },
+    ]);
   });
 });

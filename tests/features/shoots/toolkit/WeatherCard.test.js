@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { WeatherCard } from '../../../../src/features/shoots/toolkit/WeatherCard';
 import { createTestServices } from '../../../support/createTestServices';
 import { buildProduction, buildShoot } from '../../../support/factories';
+import { pressButton } from '../../../support/interactions';
 import { renderScreen } from '../../../support/renderApp';
 
 const FORECAST = { condition: 'rain', highFahrenheit: 58, lowFahrenheit: 44, rainChancePct: 80 };
@@ -49,9 +50,9 @@ describe('WeatherCard', () => {
       .fn()
       .mockRejectedValueOnce(new Error('Timeout'))
       .mockResolvedValue(FORECAST);
-    const { user } = await renderWeatherCard({ weather: { getForecast } });
+    await renderWeatherCard({ weather: { getForecast } });
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(screen.getByText('58°')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import {
   projectCoordinates,
   unprojectPoint,
 } from '../../../../src/features/zone/mapView/projection';
-import { LOS_ANGELES_CENTER, OXNARD } from '../locations';
+import { LOS_ANGELES_CENTER, OXNARD } from '../support';
 
 describe('projectCoordinates', () => {
   test('preserves the great-circle distance from the origin', () => {

@@ -1,6 +1,6 @@
 import { buildScene } from '../../../../src/features/zone/mapView/scene';
 import { RATES } from '../../../support/rates';
-import { ATLANTA_ZONE, LOS_ANGELES_CENTER, SENOIA } from '../locations';
+import { ATLANTA_ZONE, LOS_ANGELES_CENTER, SENOIA } from '../support';
 
 describe('buildScene', () => {
   test.each(RATES.studioZones.filter(({ contractType }) => contractType === 'standard'))(

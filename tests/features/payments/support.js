@@ -1,9 +1,9 @@
 import { calculatePaycheck } from '../../../src/domain/payments/paycheck';
-import { createTestServices } from '../../support/createTestServices';
 import {
   buildMealBreak,
   buildPaycheckPayment,
   buildProduction,
+  buildRecords,
   buildWrappedShoot,
 } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
@@ -38,24 +38,9 @@ export function buildShortRow({ title, payment } = {}) {
   });
 }
 
-/** Splits shoot rows into records by collection. */
-export function buildRecords(rows) {
-  const listRecords = (name) => rows.map((row) => row[name]).filter(Boolean);
-  return {
-    productions: listRecords('production'),
-    shoots: listRecords('shoot'),
-    paychecks: listRecords('paycheck'),
-    paycheckPayments: listRecords('payment'),
-  };
-}
-
-/** Takes the options of `renderApp`, and `deviceState`, the fake device's initial fields. */
-export function renderWithRows(path, rows, { records, deviceState = {}, ...options } = {}) {
-  const services = createTestServices();
-  services.device.setState(deviceState);
+export function renderWithRows(path, rows, { records, ...options } = {}) {
   return renderApp(path, {
     now: NOW,
-    services,
     records: { ...buildRecords(rows), ...records },
     ...options,
   });

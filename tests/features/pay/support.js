@@ -1,39 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { getTimestamp, MS_PER_MINUTE } from '../../../src/domain/dates';
-import { buildMealBreak, buildShootRow } from '../../support/factories';
+import { getTimestamp } from '../../../src/domain/dates';
+import { buildMealBreak, buildRecords, buildShootRow } from '../../support/factories';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 /** With the default 07:00 call and $1,000 rate, 12 worked hours that pay $1,750.00. */
 export const WRAPPED_TIMES = { wrapTime: '19:30', mealBreaks: [buildMealBreak('13:00', '13:30')] };
 
 async function renderRow(render, { time = '20:00', profile, ...rowOverrides }) {
-  const { shoot, production, paycheck, payment } = buildShootRow(rowOverrides);
-  const records = {
-    shoots: [shoot],
-    productions: [production],
-    paychecks: paycheck ? [paycheck] : [],
-    paycheckPayments: payment ? [payment] : [],
-  };
+  const row = buildShootRow(rowOverrides);
+  const { shoot } = row;
   const now = new Date(getTimestamp(shoot.date, time, shoot.timeZone)).toISOString();
-  const view = await render(shoot.id, { records, profile, now });
-  const pressControl = (role, name) => view.user.press(screen.getByRole(role, { name }));
-  const pressButton = (name) => pressControl('button', name);
-
-  async function pickDateTime(label, value) {
-    await pressButton(new RegExp(`^${label}, `));
-    await act(async () => fireEvent.changeText(screen.getByTestId('dateTimePicker'), value));
-  }
-
+  const app = await render(shoot.id, { records: buildRecords([row]), profile, now });
   return {
-    ...view,
+    ...app,
     shootId: shoot.id,
-    getShoot: () => view.client.store.getState().shoots[shoot.id],
-    getPaycheck: () => view.client.store.getState().paychecks[shoot.id],
-    fillField: (label, text) => view.user.paste(screen.getByLabelText(label), text),
-    pressControl,
-    pressButton,
-    pickDateTime,
+    getShoot: () => app.client.store.getState().shoots[shoot.id],
+    getPaycheck: () => app.client.store.getState().paychecks[shoot.id],
   };
 }
 
@@ -56,8 +37,4 @@ export function renderCalculator({ shoot, ...options } = {}) {
     ...options,
     shoot: { ...WRAPPED_TIMES, ...shoot },
   });
-}
-
-export function advanceMinutes(minutes) {
-  return act(() => jest.advanceTimersByTimeAsync(minutes * MS_PER_MINUTE));
 }

@@ -1,7 +1,8 @@
-import { clickButton } from './auth';
+import { expect } from '@playwright/test';
+
+import { pressButton } from './interactions';
 import { encodePng } from '../../dev/demo/files/encodePng';
 import { RECEIPT_PICTURE } from '../../dev/demo/files/pictures';
-import { expect } from '../support';
 
 export const PHOTO = {
   name: 'Voucher.png',
@@ -13,7 +14,7 @@ export const PHOTO = {
 export async function pickFile(page, sourceName, file = PHOTO) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    clickButton(page, sourceName),
+    pressButton(page, sourceName),
   ]);
   await fileChooser.setFiles(file);
 }

@@ -1,24 +1,20 @@
-import { expect, PASSWORD, readCode } from '../support';
+import { expect } from '@playwright/test';
 
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(scope, name, text) {
-  return scope.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { PASSWORD } from './accounts';
+import { fillField, pressButton } from './interactions';
+import { readCode } from './mail';
 
 export async function submitSignIn(page, { email, password }) {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
 }
 
 export async function submitSignUp(page, { email, referralCode = '' }) {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', PASSWORD);
   await fillField(page, 'Referral code (optional)', referralCode);
-  await clickButton(page, 'Create account');
+  await pressButton(page, 'Create account');
 }
 
 export async function enterMailedCode(page, email) {

@@ -1,22 +1,9 @@
-import { buildAccount, createTestClient } from '../support/createTestClient';
+import { buildAccount } from '../support/accounts';
+import { flushPromises } from '../support/clock';
+import { buildPullPage } from '../support/createFakeApi';
+import { createTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 import { RATES } from '../support/rates';
-
-export function buildPullPage(overrides) {
-  return {
-    records: {},
-    cursor: 1,
-    hasMore: false,
-    revision: 1,
-    syncEpoch: 'epoch-1',
-    ...overrides,
-  };
-}
-
-/** Runs the promises that are ready. Requires fake timers. */
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
 
 /** Resolves with an idle client whose `routes`, `sockets` and `uploadFile` are Jest mocks. */
 export async function createOnlineClient(records) {

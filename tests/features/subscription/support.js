@@ -1,5 +1,3 @@
-import { buildAccount, buildSubscription } from '../../support/createTestClient';
-
 export const NOW = '2027-03-01T20:00:00.000Z';
 
 const PAST_TRIAL_END = '2027-02-01T20:00:00.000Z';
@@ -19,7 +17,3 @@ export const ANNUAL = {
   currentPeriodEnd: PERIOD_END,
   proEndsAt: PERIOD_END,
 };
-
-export function buildSubscriber(subscriptionFields, accountFields) {
-  return buildAccount({ subscription: buildSubscription(subscriptionFields), ...accountFields });
-}
