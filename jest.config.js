@@ -13,7 +13,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test that renders the app also transforms every route.
+  testTimeout: 300_000,
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -4,6 +4,7 @@ import {
   getButton,
   getHeading,
   getRelativeDate,
+  getVisibleText,
   pressButton,
   readDeviceState,
   selectRadio,
@@ -20,13 +21,27 @@ async function saveContact(page, valuesByLabel) {
   await pressButton(page, 'Save contact');
 }
 
-test('saving an email that differs only in case offers a merge', async ({ page, account }) => {
+async function saveEmailInTwoCases(page) {
   await page.goto('/contacts');
   await pressButton(page, 'Add contact');
   await saveContact(page, { Name: 'Dana Whitfield', Email: 'dana@example.com' });
   await pressButton(page, 'Back');
   await pressButton(page, 'Add contact');
   await saveContact(page, { Name: 'Dana W', Email: 'DANA@Example.com', Phone: '310-555-0142' });
+}
+
+test('saving an email that differs only in case shows a banner that offers a merge', async ({
+  page,
+  account: _account,
+}) => {
+  await saveEmailInTwoCases(page);
+
+  await expect(getVisibleText(page, DUPLICATE_TITLE)).toBeVisible();
+  await expect(getButton(page, 'Merge')).toBeVisible();
+});
+
+test('merging duplicates leaves one contact with the values of both', async ({ page, account }) => {
+  await saveEmailInTwoCases(page);
 
   await pressButton(page, 'Merge');
   await pressButton(page, 'Merge into one contact');

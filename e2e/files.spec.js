@@ -77,10 +77,9 @@ test('a second device waits for the upload, then shows the photo', async ({
 });
 
 test('a text file named as a photo fails with the accepted types', async ({
-  openDevice,
-  account,
+  page,
+  account: _account,
 }) => {
-  const page = await openDevice({ account });
   await page.goto('/files');
 
   await attachFile(page, { ...PHOTO, buffer: Buffer.from('Plain text, not a photo') });

@@ -9,9 +9,9 @@ import {
 } from './support';
 import { getCallTimestamp } from '../src/domain/shoots/shootTimes';
 
-// A fixed night, because a daylight-saving transition would change the pay.
-const NIGHT_DATE = '2027-01-12';
-const NEXT_DATE = '2027-01-13';
+// A fixed night in the past, because a daylight-saving transition would change the pay.
+const NIGHT_DATE = '2025-01-12';
+const NEXT_DATE = '2025-01-13';
 
 function getPayClock(page) {
   return page.getByRole('group', { name: 'Pay clock' });

@@ -25,7 +25,7 @@ async function calculateTwelveHourDay(page) {
   await pressButton(page, 'Calculate pay');
 }
 
-test('a 12-hour $1,000 day shows $1,750.00 gross and $1,312.50 take-home', async ({
+test('a 12-hour $1,000 day pays 4 hours of overtime for $1,750.00 gross', async ({
   page,
   account: _account,
 }) => {
@@ -34,6 +34,15 @@ test('a 12-hour $1,000 day shows $1,750.00 gross and $1,312.50 take-home', async
   await expect(page.getByText('Gross for 12.0 hours')).toBeVisible();
   await expect(getButton(page, 'Overtime 4 h × $125.00 × 1.5 $750.00')).toBeVisible();
   await expect(getVisibleText(page, '$1,750.00')).toBeVisible();
+});
+
+test('a $1,750.00 day at a 25% tax rate shows $1,312.50 take-home', async ({
+  page,
+  account: _account,
+}) => {
+  await calculateTwelveHourDay(page);
+
+  await expect(getVisibleText(page, 'Deductions, 25%')).toBeVisible();
   await expect(getVisibleText(page, '$1,312.50')).toBeVisible();
 });
 

@@ -31,7 +31,7 @@ function getAlertTimestamp(dayOffset) {
   return getTimestamp(getRelativeDate(dayOffset), '09:00', TIME_ZONE);
 }
 
-test('an overdue paycheck delivers one notification across a restart and a sync', async ({
+test('a paycheck expected 20 days ago is overdue and delivers one notification', async ({
   page,
   account,
 }) => {
@@ -40,7 +40,17 @@ test('an overdue paycheck delivers one notification across a restart and a sync'
   await expect(getPaymentRow(page)).toContainText('Overdue');
   await expect.poll(() => readNotifications(page)).toMatchObject([{ id: paycheck.id }]);
   const [notification] = await readNotifications(page);
-  expect(notification.deliveryTimestamp).toBeLessThanOrEqual(Date.now());
+  expect(notification.deliveryTimestamp).toBeLessThanOrEqual(await page.evaluate(() => Date.now()));
+});
+
+test('a delivered notification is not repeated after a restart and a sync', async ({
+  page,
+  account,
+}) => {
+  await seedOverdueShoot(account);
+  await page.goto('/payments');
+  await expect.poll(() => readNotifications(page)).toHaveLength(1);
+  const [notification] = await readNotifications(page);
 
   await page.reload();
   // The second paycheck's pending alert shows that the reconciler has run again.

@@ -1,11 +1,19 @@
-import { expect, getButton, goOffline, goOnline, openDeveloperPanel, test } from './support';
+import {
+  expect,
+  expectSignedIn,
+  getButton,
+  goOffline,
+  goOnline,
+  openDeveloperPanel,
+  test,
+} from './support';
 
 test('a stored session opens the tabs', async ({ page, account }) => {
   await account.seedDemoRecords();
 
   await page.goto('/');
 
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expectSignedIn(page);
 });
 
 test('a stored session opens the tabs after an offline restart', async ({ page, account }) => {

@@ -12,11 +12,6 @@ import {
   submitSignUp,
   test,
 } from './support';
-import { MS_PER_DAY } from '../src/domain/dates';
-
-function expireTrial(account) {
-  return account.setTrialEnd(new Date(Date.now() - MS_PER_DAY));
-}
 
 async function fetchCreditedMonths(account) {
   const { subscription } = await account.fetchJson('/account');
@@ -76,7 +71,7 @@ test('after the trial Forecast opens the plan sheet and shoots stay readable', a
   account,
 }) => {
   await account.seedShoot({ production: { title: 'Night Desk' } });
-  await expireTrial(account);
+  await account.expireTrial();
   await page.goto('/');
 
   await pressButton(page, /^Forecast/);
@@ -92,7 +87,7 @@ test('after the trial Forecast opens the plan sheet and shoots stay readable', a
 
 test('a purchase unlocks the screen under the plan sheet', async ({ page, account }) => {
   await account.seedShoot({ paycheck: {} });
-  await expireTrial(account);
+  await account.expireTrial();
   await page.goto('/forecast');
 
   await purchasePlan(page, 'Annual');
@@ -101,7 +96,7 @@ test('a purchase unlocks the screen under the plan sheet', async ({ page, accoun
 });
 
 test('a purchased plan is still shown after an offline restart', async ({ page, account }) => {
-  await expireTrial(account);
+  await account.expireTrial();
   await page.goto('/profile');
   await pressButton(page, /^Free plan/);
   await purchasePlan(page, 'Lifetime');
@@ -116,7 +111,7 @@ test.describe('with a failing checkout', () => {
   test.use({ deviceState: { billingOutcome: 'failure' } });
 
   test('Forecast stays locked', async ({ page, account }) => {
-    await expireTrial(account);
+    await account.expireTrial();
     await page.goto('/forecast');
 
     await pressButton(page, 'Continue with Annual');

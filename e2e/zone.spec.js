@@ -89,7 +89,7 @@ test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ pa
 test('the mileage line stays after the trial ends', async ({ page, account }) => {
   const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, ...COORDINATES_42_MILES_OUT });
 
-  await account.setTrialEnd(new Date(getRelativeDate(-2)));
+  await account.expireTrial();
   await page.goto(`/shoot/${shoot.id}`);
   await expect(page.getByText('Map with Pro')).toBeVisible();
 

@@ -14,12 +14,11 @@ import { syncScreens } from './sync';
 import { toolkitScreens } from './toolkit';
 import { zoneScreens } from './zone';
 import { SHOOT_IDS } from '../../dev/demo/schedule';
-import { getTimestamp, MS_PER_DAY } from '../../src/domain/dates';
+import { getTimestamp } from '../../src/domain/dates';
 import { createAccount, getRelativeDate, test, TIME_ZONE } from '../support';
 
 // The demo account's shoot is in overtime at this time of day.
 const CLOCK_TIME = '17:42';
-const DAYS_SINCE_TRIAL_END = 2;
 
 const SCREENS = [
   ...authScreens,
@@ -50,7 +49,7 @@ async function prepareAccount(accountKind, now) {
   }
   await account.seedDemoRecords(now);
   if (accountKind === 'lapsed') {
-    await account.setTrialEnd(new Date(now - DAYS_SINCE_TRIAL_END * MS_PER_DAY));
+    await account.expireTrial();
   }
   const { records } = await account.fetchJson('/sync');
   const firstIds = Object.entries(records).map(([collection, [record]]) => [

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getRelativeDate, TIME_ZONE } from './time';
+import { getRelativeDate, START_TIMESTAMP, TIME_ZONE } from './time';
 import { createDevUser } from '../../dev/backend/createDevUser';
 import { seedDemoRecords } from '../../dev/demo/seedDemoAccount';
 import { calculatePaycheck } from '../../src/domain/payments/paycheck';
@@ -85,7 +85,8 @@ export async function createAccount({ email = createEmail(), displayName } = {})
     password: PASSWORD,
     // Each device gets its own session, so signing out in the app does not revoke the test's.
     createSession: async () => (await createUser()).session,
+    expireTrial: () => user.setTrialEnd(new Date(getRelativeDate(-2))),
     seedShoot: (options) => seedShoot(user, options),
-    seedDemoRecords: (now = Date.now()) => seedDemoRecords(user, { now, timeZone: TIME_ZONE }),
+    seedDemoRecords: (now = START_TIMESTAMP) => seedDemoRecords(user, { now, timeZone: TIME_ZONE }),
   };
 }

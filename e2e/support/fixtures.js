@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createAccount } from './accounts';
 import { collectConsoleErrors } from './collectConsoleErrors';
 import { initializeDevice } from './device';
+import { START_TIMESTAMP } from './time';
 
 // A request that is still in a route handler when its context closes would fail the test.
 function removeRoutes(context) {
@@ -24,6 +25,7 @@ export const test = baseTest.extend({
 
   context: async ({ context, consoleErrors, deviceState }, provide) => {
     collectConsoleErrors(context, consoleErrors);
+    await context.clock.setSystemTime(START_TIMESTAMP);
     await initializeDevice(context, { deviceState });
     await provide(context);
     await removeRoutes(context);
@@ -43,6 +45,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       collectConsoleErrors(context, consoleErrors);
+      await context.clock.setSystemTime(START_TIMESTAMP);
       await initializeDevice(context, { account, deviceState });
       return context.newPage();
     });

@@ -47,8 +47,6 @@ describe('clock arithmetic', () => {
 });
 
 describe('time zones', () => {
-  afterEach(() => {});
-
   test('getDateInZone returns the local date when UTC is a day ahead', () => {
     expect(getDateInZone(Date.parse('2027-01-13T07:59Z'), LOS_ANGELES)).toBe('2027-01-12');
   });

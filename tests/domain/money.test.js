@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import {
   formatCompactMoney,
@@ -54,8 +54,8 @@ describe('parseMoney', () => {
   test.each([formatMoney, formatMoneyInput, formatPlainMoney, formatShortMoney])(
     'reverses %p',
     (format) => {
-      fc.assert(
-        fc.property(fc.integer(), (cents) => parseMoney(format(cents)) === cents),
+      fastCheck.assert(
+        fastCheck.property(fastCheck.integer(), (cents) => parseMoney(format(cents)) === cents),
         { seed: 1 },
       );
     },

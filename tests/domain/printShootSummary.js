@@ -1,4 +1,4 @@
-// deviceTimeZone.test.js runs this in a child process: a Jest worker cannot change its own zone.
+// dates.deviceTimeZone.test.js runs this in a child process: a Jest worker cannot change its zone.
 import { formatLongDate } from '../../src/domain/dateFormat';
 import { calculatePaycheck } from '../../src/domain/payments/paycheck';
 import { buildWrappedShoot } from '../support/factories';

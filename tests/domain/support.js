@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { addClockMinutes } from '../../src/domain/dates';
 import { validateShootTimes } from '../../src/domain/shoots/shootValidation';
@@ -6,7 +6,7 @@ import { buildAdjustment, buildMealBreak, buildShoot } from '../support/factorie
 
 export const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
 
-export const clockMinuteArbitrary = fc.noBias(fc.integer({ min: 1, max: 1440 }));
+export const clockMinuteArbitrary = fastCheck.noBias(fastCheck.integer({ min: 1, max: 1440 }));
 
 export function hasValidTimes(shoot) {
   return validateShootTimes(shoot).length === 0;
@@ -21,30 +21,36 @@ function buildMealBreaks(callTime, meals) {
   });
 }
 
-const mealArbitrary = fc.record({
-  gapMinutes: fc.nat(450),
-  minutes: fc.integer({ min: 1, max: 100 }),
-  isPaid: fc.boolean(),
+const mealArbitrary = fastCheck.record({
+  gapMinutes: fastCheck.nat(450),
+  minutes: fastCheck.integer({ min: 1, max: 100 }),
+  isPaid: fastCheck.boolean(),
 });
 
-const adjustmentArbitrary = fc
-  .record({ amountCents: fc.nat(50000), isBaseRateAdjustment: fc.boolean() })
+const adjustmentArbitrary = fastCheck
+  .record({ amountCents: fastCheck.nat(50000), isBaseRateAdjustment: fastCheck.boolean() })
   .map(buildAdjustment);
 
 /** Valid shoots with no wrap time. Four of the five dates touch a daylight-saving transition. */
-export const bookingArbitrary = fc
+export const bookingArbitrary = fastCheck
   .record({
-    contractType: fc.constantFrom('standard', 'sag_aftra', 'sag_aftra_new_york'),
-    roleType: fc.constantFrom('principal', 'background', 'stand_in', 'stunt'),
-    date: fc.constantFrom('2027-01-12', '2027-03-13', '2027-03-14', '2027-11-06', '2027-11-07'),
+    contractType: fastCheck.constantFrom('standard', 'sag_aftra', 'sag_aftra_new_york'),
+    roleType: fastCheck.constantFrom('principal', 'background', 'stand_in', 'stunt'),
+    date: fastCheck.constantFrom(
+      '2027-01-12',
+      '2027-03-13',
+      '2027-03-14',
+      '2027-11-06',
+      '2027-11-07',
+    ),
     callTime: clockMinuteArbitrary.map((minutes) => addClockMinutes('00:00', minutes)),
-    meals: fc.array(mealArbitrary, { maxLength: 3 }),
-    rateCents: fc.integer({ min: 1, max: 500000 }),
-    rateUnit: fc.constantFrom('daily', 'hourly'),
-    dayType: fc.constantFrom('regular', 'sixth_day', 'seventh_day', 'holiday'),
-    isForcedCall: fc.boolean(),
-    fittingMinutes: fc.nat(240),
-    adjustments: fc.array(adjustmentArbitrary, { maxLength: 1 }),
+    meals: fastCheck.array(mealArbitrary, { maxLength: 3 }),
+    rateCents: fastCheck.integer({ min: 1, max: 500000 }),
+    rateUnit: fastCheck.constantFrom('daily', 'hourly'),
+    dayType: fastCheck.constantFrom('regular', 'sixth_day', 'seventh_day', 'holiday'),
+    isForcedCall: fastCheck.boolean(),
+    fittingMinutes: fastCheck.nat(240),
+    adjustments: fastCheck.array(adjustmentArbitrary, { maxLength: 1 }),
   })
   .map(({ meals, ...fields }) =>
     buildShoot({ ...fields, mealBreaks: buildMealBreaks(fields.callTime, meals) }),

@@ -18,7 +18,7 @@ async function createCorruptServices(key, text = '{"trunc') {
   return services;
 }
 
-describe('start-up', () => {
+describe('openStore at start-up', () => {
   test('restores a pending edit', async () => {
     const { actions, services } = await createClientWithShoot();
     const record = await actions.updateShoot(SHOOT.id, { locationLabel: 'Stage 4' });

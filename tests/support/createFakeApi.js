@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-/** Returns what a route of `createFakeApi` throws to answer with an error status. */
+/** Returns what a route of `createFakeApi` throws to respond with an error status. */
 export function buildHttpError(status, data = {}, headers = {}) {
   const response = { status, data, headers };
   return new AxiosError(`Request failed with status=${status}`, null, null, null, response);
@@ -19,7 +19,7 @@ export function buildPullPage(overrides) {
 }
 
 /**
- * Creates an axios adapter that answers from `routes`, such as `{ 'GET /account': () => account }`.
+ * Creates an axios adapter that responds from `routes`, such as `{ 'GET /account': () => account }`.
  * A route receives `{ body, params, headers }`. A request without a route is a network failure.
  */
 export function createFakeApi(routes) {

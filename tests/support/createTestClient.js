@@ -55,7 +55,7 @@ export async function startTestClient(services, routes = {}) {
  * @param {object} [options.profile] Overrides fields of the profile.
  * @param {?object} [options.account] See `buildAccount`. Null starts signed out.
  * @param {?object} [options.rates] Null leaves the first sync unfinished.
- * @param {object} [options.routes] The API's answers: see `createFakeApi`.
+ * @param {object} [options.routes] The API's responses: see `createFakeApi`.
  * @param {object} [options.deviceState] Initial fields of dev/fakes/deviceStore.js.
  */
 export async function createTestClient({

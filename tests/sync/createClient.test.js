@@ -16,7 +16,7 @@ function scheduleAlert({ notifier, device }) {
   return notifier.schedule('alert-1', new Date('2099-01-01'), { title: 'Overdue', body: '$1,750' });
 }
 
-describe('start', () => {
+describe('client.start', () => {
   test.each([
     { status: 'signed_out', account: null },
     { status: 'unverified', account: buildAccount({ emailVerified: false }) },

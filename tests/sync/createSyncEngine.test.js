@@ -1,5 +1,4 @@
 import { createOnlineClient } from './support';
-import { getBackoffDelayMs } from '../../src/sync/backoff';
 import { flushPromises } from '../support/clock';
 import { buildHttpError } from '../support/createFakeApi';
 import { buildGoal } from '../support/factories';
@@ -11,21 +10,7 @@ function receiveMessage(socket, message) {
   return flushPromises();
 }
 
-test.each([
-  { failureCount: 0, maxDelayMs: 1000 },
-  { failureCount: 3, maxDelayMs: 8000 },
-  { failureCount: 5000, maxDelayMs: 60_000 },
-])(
-  'getBackoffDelayMs lies in the upper half of $maxDelayMs ms after $failureCount failures',
-  ({ failureCount, maxDelayMs }) => {
-    const delayMs = getBackoffDelayMs(failureCount);
-
-    expect(delayMs).toBeGreaterThanOrEqual(maxDelayMs / 2);
-    expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
-  },
-);
-
-describe('sync engine', () => {
+describe('createSyncEngine', () => {
   test('pushes an edit after an hour of 503 responses', async () => {
     const { store, actions, routes } = await createOnlineClient();
     routes['POST /sync'].mockRejectedValue(buildHttpError(503));
@@ -91,7 +76,7 @@ describe('sync engine', () => {
   });
 });
 
-describe('live connection', () => {
+describe('createLiveConnection', () => {
   test.each([
     { message: { type: 'ready' }, pullCount: 1 },
     { message: { type: 'revision_changed', revision: 2 }, pullCount: 1 },

@@ -28,7 +28,7 @@ function listPushedBatches(routes, collection) {
   return routes['POST /sync'].mock.calls.map(([{ body }]) => body.records[collection]);
 }
 
-describe('push', () => {
+describe('syncRecords push', () => {
   test('sends at most 500 records a request', async () => {
     const { actions, routes } = await createOnlineClient();
 
@@ -114,7 +114,7 @@ describe('push', () => {
   });
 });
 
-describe('pull', () => {
+describe('syncRecords pull', () => {
   test('follows the cursor through every page', async () => {
     const { sync, routes } = await createOnlineClient();
     routes['GET /sync'].mockReturnValueOnce(

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorRoute, EMAIL, PASSWORD, renderAuthRoute } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { buildAccount, buildAuthSession } from '../../support/accounts';
-import { fillField, pressButton } from '../../support/interactions';
+import { advanceTime, fillField, pressButton } from '../../support/interactions';
 
 async function submitSignIn(signInRoute, { email = EMAIL, password = PASSWORD } = {}) {
   const routes = { 'POST /auth/email': signInRoute };
@@ -100,7 +100,7 @@ describe('SignInScreen', () => {
   test('offers Retry once Retry-After has elapsed', async () => {
     await submitSignIn(createRateLimitRoute(60));
 
-    await act(() => jest.advanceTimersByTimeAsync(2 * MS_PER_MINUTE));
+    await advanceTime(2 * MS_PER_MINUTE);
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });

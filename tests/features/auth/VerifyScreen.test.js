@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorRoute, EMAIL, renderAuthRoute } from './support';
 import { buildAccount, buildUnverifiedAccount } from '../../support/accounts';
 import { createTestId } from '../../support/factories';
-import { fillField, pressButton } from '../../support/interactions';
+import { advanceTime, fillField, pressButton } from '../../support/interactions';
 
 const CODE = '042917';
 const RESEND_ROUTES = { 'POST /auth/verify/resend': () => '' };
@@ -87,7 +87,7 @@ describe('VerifyScreen', () => {
     await renderVerifyScreen(RESEND_ROUTES);
     await pressButton('Send a new code');
 
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
   });
@@ -95,7 +95,7 @@ describe('VerifyScreen', () => {
   test('offers no email change for an address from a provider', async () => {
     await renderVerifyScreen({}, { authProvider: 'google' });
 
-    expect(screen.queryByRole('button', { name: 'Change email' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Change email' })).not.toBeOnTheScreen();
   });
 
   test('signs in when another device has verified the address', async () => {
@@ -104,7 +104,7 @@ describe('VerifyScreen', () => {
     expect(getSessionStatus()).toBe('signed_in');
   });
 
-  test('returns to sign-in', async () => {
+  test('opens the sign-in screen on Back to sign-in', async () => {
     const { getPathname } = await renderVerifyScreen();
 
     await pressButton('Back to sign-in');

@@ -4,7 +4,7 @@ import { renderApp } from '../../support/renderApp';
 export const EMAIL = 'riley@example.com';
 export const PASSWORD = 'golden-hour';
 
-/** Creates a route of `createFakeApi` that answers with the error `code`. */
+/** Creates a route of `createFakeApi` that responds with the error `code`. */
 export function createErrorRoute(code, { status = 400, detail, headers } = {}) {
   return jest.fn().mockRejectedValue(buildHttpError(status, { code, detail }, headers));
 }

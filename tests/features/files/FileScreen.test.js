@@ -19,7 +19,7 @@ async function renderAttachedFile(mimeType = 'image/jpeg') {
   return { ...app, uploadFile: jest.spyOn(app.fileSystem, 'uploadFile') };
 }
 
-describe('upload states', () => {
+describe('FileScreen upload states', () => {
   test('shows the progress of an upload', async () => {
     const { device, uploadFile } = await renderAttachedFile();
     uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));
@@ -52,7 +52,7 @@ describe('upload states', () => {
   });
 });
 
-describe("another device's file", () => {
+describe("FileScreen for another device's file", () => {
   async function renderRemoteFile() {
     const attachment = buildAttachment();
     const app = await renderFiles(`/file/${attachment.id}`, [attachment]);
@@ -92,7 +92,7 @@ describe("another device's file", () => {
   });
 });
 
-describe('actions', () => {
+describe('FileScreen actions', () => {
   test('opens a photo full screen', async () => {
     await renderAttachedFile();
 

@@ -11,7 +11,7 @@ function listFileNames() {
   return screen.queryAllByText(/\.(pdf|png)$/).map((text) => text.props.children);
 }
 
-describe('the list', () => {
+describe('FilesScreen', () => {
   test.each([
     { filter: 'Receipts', expectedNames: ['Parking.png'] },
     { filter: 'PDFs', expectedNames: ['Day 12.pdf'] },
@@ -33,7 +33,7 @@ describe('the list', () => {
   });
 });
 
-describe('attaching', () => {
+describe('AttachSheet', () => {
   test('shows a file that was attached offline as pending', async () => {
     const { attachFiles } = await renderFiles('/files');
 
@@ -46,12 +46,15 @@ describe('attaching', () => {
     const shootId = SHOOT_ROW.shoot.id;
     const { attachFiles, listRecords } = await renderFiles(`/shoot/${shootId}`);
 
-    await attachFiles([{ name: '7F3A.jpg' }], { opener: 'Add a file', source: 'Take a photo' });
+    await attachFiles([{ name: '7F3A.jpg' }], {
+      buttonName: 'Add a file',
+      sourceName: 'Take a photo',
+    });
 
     expect(listRecords('attachments')).toMatchObject([{ shootId, name: 'Call sheet, Jan 19' }]);
   });
 
-  test('names the size limit', async () => {
+  test('names the size limit for a file over 25 MB', async () => {
     const { attachFiles } = await renderFiles('/files');
 
     await attachFiles([{ name: 'Scan.jpg', content: 'x'.repeat(25_000_001) }]);
@@ -59,13 +62,13 @@ describe('attaching', () => {
     expect(screen.root).toHaveTextContent(/Scan\.jpg wasn’t added.*25 MB a file/);
   });
 
-  test('names the account limit', async () => {
+  test('names the account limit when 5 GB are stored', async () => {
     const attachments = Array.from({ length: 200 }, () =>
       buildAttachment({ sizeBytes: 25_000_000 }),
     );
     const { attachFiles } = await renderFiles(`/shoot/${SHOOT_ROW.shoot.id}`, attachments);
 
-    await attachFiles([{}], { opener: 'Add a file' });
+    await attachFiles([{}], { buttonName: 'Add a file' });
 
     expect(screen.getByText(/its 5 GB limit/)).toBeOnTheScreen();
   });
@@ -81,7 +84,7 @@ describe('attaching', () => {
   test('offers Settings when the camera is denied', async () => {
     const { attachFiles, device } = await renderFiles('/files');
     device.setState({ permissionPromptResult: 'denied' });
-    await attachFiles([{}], { source: 'Take a photo' });
+    await attachFiles([{}], { sourceName: 'Take a photo' });
 
     await pressButton('Open Settings');
 

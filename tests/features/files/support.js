@@ -11,10 +11,13 @@ export async function renderFiles(path, attachments = []) {
     routes: { 'GET /health': () => ({ status: 'ok' }) },
   });
 
-  async function attachFiles(files, { opener = 'Attach a file', source = 'Browse files' } = {}) {
+  async function attachFiles(
+    files,
+    { buttonName = 'Attach a file', sourceName = 'Browse files' } = {},
+  ) {
     app.device.setPickerResult(files);
-    await pressButton(opener);
-    await pressButton(source);
+    await pressButton(buttonName);
+    await pressButton(sourceName);
   }
 
   return {

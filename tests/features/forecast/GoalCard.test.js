@@ -25,12 +25,13 @@ describe('GoalCard', () => {
     await renderGoal({ earnedCents: 79900 });
 
     expect(screen.getByText('79%')).toBeOnTheScreen();
+    expect(screen.queryByText(/80%/)).not.toBeOnTheScreen();
   });
 
   test('shows no message at 79.9% of the goal', async () => {
     await renderGoal({ earnedCents: 79900 });
 
-    expect(screen.queryByText(/Almost there/)).toBeNull();
+    expect(screen.queryByText(/Almost there/)).not.toBeOnTheScreen();
   });
 
   test('shows the remainder from 80% of the goal', async () => {

@@ -70,10 +70,10 @@ describe('HomeScreen', () => {
       { paycheck: {}, payment: { payStubGrossCents: 170750, isShortfallDismissed: true } },
     ]);
 
-    expect(queryButton(/looks short/)).toBeNull();
+    expect(queryButton(/looks short/)).not.toBeOnTheScreen();
   });
 
-  test('leads a wrapped day without a paycheck to the calculator', async () => {
+  test('opens the calculator for a wrapped day without a paycheck', async () => {
     const { getPathname } = await renderHome([{ shoot: { date: '2027-01-12' } }]);
 
     await pressButton(/1 day has no paycheck yet/);

@@ -1,24 +1,25 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildPullPage } from '../../support/createFakeApi';
 import { buildGoal } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { RATES } from '../../support/rates';
 import { renderApp } from '../../support/renderApp';
-import { buildPullPage } from '../../sync/createOnlineClient';
 
 describe('FirstSyncScreen while offline', () => {
   test('opens Home after Retry succeeds', async () => {
     const routes = { 'GET /sync': () => buildPullPage(), 'GET /rates': () => RATES };
-    const { user } = await renderApp('/', { rates: null, routes });
+    await renderApp('/', { rates: null, routes });
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
   test('opens sign-in after Sign out', async () => {
-    const { user, getPathname } = await renderApp('/', { rates: null });
+    const { getPathname } = await renderApp('/', { rates: null });
 
-    await user.press(screen.getByRole('button', { name: 'Sign out' }));
+    await pressButton('Sign out');
 
     expect(getPathname()).toBe('/sign-in');
   });
@@ -28,6 +29,6 @@ describe('FirstSyncScreen while offline', () => {
 
     await act(() => client.actions.saveRecord('goals', buildGoal()));
 
-    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Sign out' })).not.toBeOnTheScreen();
   });
 });

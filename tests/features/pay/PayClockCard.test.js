@@ -63,7 +63,7 @@ describe('PayClockCard while working', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  test('Start meal stores an open meal', async () => {
+  test('stores an open meal on Start meal', async () => {
     const { getShoot } = await renderClock({ time: '13:00' });
 
     await pressButton('Start meal');
@@ -71,7 +71,7 @@ describe('PayClockCard while working', () => {
     expect(getShoot().mealBreaks).toEqual([OPEN_LUNCH]);
   });
 
-  test('a double tap on Start meal leaves the meal open', async () => {
+  test('leaves the meal open after a double tap on Start meal', async () => {
     const { getShoot } = await renderClock({ time: '13:00' });
 
     await pressButton('Start meal');
@@ -80,7 +80,7 @@ describe('PayClockCard while working', () => {
     expect(getShoot().mealBreaks).toEqual([OPEN_LUNCH]);
   });
 
-  test('Wrap opens the calculator', async () => {
+  test('opens the calculator on Wrap', async () => {
     const { getPathname, shootId } = await renderHome({ time: '19:30' });
 
     await pressButton('Wrap');
@@ -117,7 +117,7 @@ describe('PayClockCard during a meal', () => {
     expect(screen.getByText('Meal so far: 12 min')).toBeOnTheScreen();
   });
 
-  test('End meal stores the end time', async () => {
+  test('stores the end time on End meal', async () => {
     const shoot = { mealBreaks: [OPEN_LUNCH] };
     const { getShoot } = await renderClock({ time: '13:30', shoot });
 

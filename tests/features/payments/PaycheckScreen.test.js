@@ -11,7 +11,7 @@ describe('PaycheckScreen', () => {
     await renderPaycheck({ ...buildRow(), paycheck: null });
 
     expect(screen.getByRole('button', { name: /Home/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('heading', { name: 'Paycheck' })).toBeNull();
+    expect(screen.queryByRole('heading', { name: 'Paycheck' })).not.toBeOnTheScreen();
   });
 
   test('lists the pay lines in the breakdown sheet', async () => {
@@ -124,7 +124,7 @@ describe('DueDateSheet', () => {
   );
 });
 
-describe('a short check', () => {
+describe('a short check on PaycheckScreen', () => {
   const twoMeals = [buildMealBreak('13:00', '13:30'), buildMealBreak('19:30', '20:00')];
   const car = buildAdjustment({ label: 'Car', amountCents: 3750, isBaseRateAdjustment: false });
 

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildExpectedRow, buildRow, buildShortRow, renderWithRows } from './support';
 import { buildFollowUp } from '../../support/factories';
-import { fillField, pressButton, selectRadio } from '../../support/interactions';
+import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const OVERDUE_ROW = buildRow({ title: 'Title Overdue' });
 const UNCALCULATED_ROW = { ...buildRow({ title: 'Title Uncalculated' }), paycheck: null };
@@ -70,7 +70,7 @@ describe('PaymentsScreen', () => {
     await renderWithRows('/payments', [buildExpectedRow()], { now: '2027-03-15T23:59:00-07:00' });
     expect(screen.getByText('Expected Mar 1')).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
 
     expect(screen.getByText('1 day late')).toBeOnTheScreen();
   });

@@ -24,7 +24,7 @@ async function renderWithPendingContact(routes) {
 }
 
 describe('BackupScreen', () => {
-  test('counts the changes and files that wait offline', async () => {
+  test('counts the pending changes and files while offline', async () => {
     const { client } = await renderWithPendingContact();
 
     await act(() => client.sync.setProfilePhoto(client.services.device.createPickedFile()));

@@ -20,7 +20,7 @@ async function saveField(buttonName, label, text) {
   await pressButton('Save');
 }
 
-describe('name, reel and photo', () => {
+describe('ProfileScreen name, reel and photo', () => {
   test('saves a reel link without a scheme as https', async () => {
     const { getProfile } = await renderProfile();
 
@@ -65,7 +65,7 @@ describe('name, reel and photo', () => {
   });
 });
 
-describe('pay settings', () => {
+describe('ProfileScreen pay settings', () => {
   test.each([
     { text: '22,5 %', taxRatePct: 22.5 },
     { text: '0', taxRatePct: 0 },
@@ -116,7 +116,7 @@ describe('pay settings', () => {
   });
 });
 
-test('turning dark mode on saves the dark theme', async () => {
+test('ProfileScreen saves the dark theme when dark mode is turned on', async () => {
   const { getProfile } = await renderProfile();
 
   await selectRadio('On');
@@ -124,7 +124,7 @@ test('turning dark mode on saves the dark theme', async () => {
   expect(getProfile().theme).toBe('dark');
 });
 
-describe('permissions', () => {
+describe('ProfileScreen permissions', () => {
   test('requests an undetermined permission', async () => {
     await renderProfile();
 
@@ -144,10 +144,10 @@ describe('permissions', () => {
   });
 });
 
-describe('exports without Pro', () => {
+describe('ProfileScreen exports without Pro', () => {
   const options = { account: LAPSED_ACCOUNT, records: { contacts: [buildContact()] } };
 
-  test('the JSON export holds the records', async () => {
+  test('shares the records as JSON', async () => {
     const { device } = await renderProfile(options);
 
     await pressButton(/^Export all my data/);
@@ -155,7 +155,7 @@ describe('exports without Pro', () => {
     expect(JSON.parse(device.getSharedFiles()[0].content)).toMatchObject(options.records);
   });
 
-  test('the CSV export opens the plan sheet', async () => {
+  test('opens the plan sheet instead of the CSV export', async () => {
     const { getPathname } = await renderProfile(options);
 
     await pressButton(/^Export CSV/);

@@ -1,4 +1,5 @@
 import { buildProduction } from '../../support/factories';
+import { fillField } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 export const HARBOR_LIGHTS = buildProduction({ title: 'Harbor Lights' });
@@ -15,4 +16,12 @@ export function renderShootRoute(path, { records, ...options } = {}) {
     records: { productions: [HARBOR_LIGHTS, NIGHT_DESK], ...records },
     ...options,
   });
+}
+
+/** Renders the editor of a new shoot with a title and a $1,000 day rate. */
+export async function renderFilledEditor() {
+  const app = await renderShootRoute('/shoot/new');
+  await fillField('Production', 'Paper Moons');
+  await fillField('Rate', '1000');
+  return app;
 }

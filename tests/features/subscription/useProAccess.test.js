@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildTrial, CREDITED, LAPSED, NOW } from './support';
@@ -7,7 +7,7 @@ import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { useProAccess } from '../../../src/features/subscription/useProAccess';
 import { buildSubscriber } from '../../support/accounts';
 import { buildProduction, buildShoot } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 function GatedButton({ onAllowed }) {
@@ -49,7 +49,7 @@ describe('useProAccess', () => {
     await renderGatedButton(buildTrial('2027-03-01T20:01:00.000Z'));
     expect(screen.getByRole('button')).toHaveAccessibleName('Unlocked');
 
-    await act(() => jest.advanceTimersByTimeAsync(MS_PER_MINUTE));
+    await advanceTime(MS_PER_MINUTE);
 
     expect(screen.getByRole('button')).toHaveAccessibleName('Locked');
   });

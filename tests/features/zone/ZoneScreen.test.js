@@ -53,7 +53,7 @@ describe('ZoneScreen', () => {
     await renderZoneScreen(BURBANK);
 
     expect(screen.getByText('Inside')).toBeOnTheScreen();
-    expect(screen.queryByText('Mileage added to your pay')).toBeNull();
+    expect(screen.queryByText('Mileage added to your pay')).not.toBeOnTheScreen();
   });
 
   test('does not claim mileage that a paid paycheck lacks', async () => {
@@ -124,7 +124,7 @@ describe('ZoneScreen', () => {
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
-  test('counts typed coordinates 30.04 miles from the center as inside', async () => {
+  test('counts typed coordinates 30.04 miles from the center as inside, without mileage', async () => {
     await renderZoneScreen();
     await pressButton('Type it in');
     await fillField('Coordinates', '34.51057, -118.3766');
@@ -132,6 +132,7 @@ describe('ZoneScreen', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Inside')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Mileage (added|for)/)).not.toBeOnTheScreen();
   });
 
   test('saves the coordinates of the device', async () => {
@@ -155,7 +156,7 @@ describe('ZoneScreen', () => {
     await renderZoneScreen(SENOIA);
 
     expect(screen.getByRole('button', { name: 'Set a custom zone' })).toBeOnTheScreen();
-    expect(screen.queryByText('Mileage added to your pay')).toBeNull();
+    expect(screen.queryByText('Mileage added to your pay')).not.toBeOnTheScreen();
   });
 
   test('shows the distance to a custom zone that the stored shoot predates', async () => {
@@ -182,7 +183,7 @@ describe('ZoneScreen', () => {
 
     await pressButton('Close');
 
-    expect(screen.queryByRole('img', { name: 'Map of the studio zone' })).toBeNull();
+    expect(screen.queryByRole('img', { name: 'Map of the studio zone' })).not.toBeOnTheScreen();
     expect(screen.getByText('$7.20')).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { i18n } from '../../../src/i18n';
 import { IosDateTimePicker } from '../../../src/services/dateTimePicker/IosDateTimePicker';
+import { pressButton } from '../../support/interactions';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-screens', () => ({ FullWindowOverlay: 'FullWindowOverlay' }));
@@ -21,34 +22,30 @@ function pickTime(time) {
   fireEvent(screen.getByLabelText('Call'), 'valueChange', {}, new Date(`2000-01-01T${time}Z`));
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('IosDateTimePicker', () => {
-  test('confirms the initial value when the user changes nothing', () => {
+  test('confirms the initial value when the user changes nothing', async () => {
     const { onConfirm } = renderPicker();
 
-    pressButton('Done');
+    await pressButton('Done');
 
     expect(onConfirm).toHaveBeenCalledWith('07:00');
   });
 
-  test('confirms only the last picked value', () => {
+  test('confirms only the last picked value', async () => {
     const { onConfirm } = renderPicker();
     pickTime('08:00');
     pickTime('08:30');
 
-    pressButton('Done');
+    await pressButton('Done');
 
     expect(onConfirm.mock.calls).toEqual([['08:30']]);
   });
 
-  test('discards the picked value on Cancel', () => {
+  test('discards the picked value on Cancel', async () => {
     const { onConfirm, onDismiss } = renderPicker();
     pickTime('08:00');
 
-    pressButton('Cancel');
+    await pressButton('Cancel');
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();

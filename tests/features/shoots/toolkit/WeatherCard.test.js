@@ -39,7 +39,7 @@ describe('WeatherCard', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading the weather' })).toBeOnTheScreen();
   });
 
-  test('says when the date has no forecast', async () => {
+  test('shows an empty state for a date without a forecast', async () => {
     await renderWeatherCard({ weather: { getForecast: async () => null } });
 
     expect(screen.getByText('No forecast for this date.')).toBeOnTheScreen();
@@ -85,6 +85,6 @@ describe('WeatherCard', () => {
   test('renders no text without a weather service', async () => {
     await renderWeatherCard({ weather: null });
 
-    expect(screen.queryByText(/./)).toBeNull();
+    expect(screen.queryByText(/./)).not.toBeOnTheScreen();
   });
 });

@@ -33,7 +33,7 @@ async function addCustomLine({ sign, amountText }) {
   await pressButton('Done');
 }
 
-describe('a calculated line', () => {
+describe('a calculated line on PayScreen', () => {
   test('is stored with its edited amount', async () => {
     const app = await renderCalculator();
     await editLineAmount(/^Overtime/, '800');
@@ -54,7 +54,7 @@ describe('a calculated line', () => {
   });
 });
 
-describe('a custom line', () => {
+describe('a custom line on PayScreen', () => {
   test.each([
     { sign: 'Add', amountText: '25', gross: '$1,775.00' },
     { sign: 'Subtract', amountText: '25', gross: '$1,725.00' },
@@ -82,7 +82,7 @@ describe('a custom line', () => {
   });
 });
 
-describe('an adjustment', () => {
+describe('an adjustment on PayScreen', () => {
   test('raises overtime when its preset raises the base rate', async () => {
     await openAddItem();
 
@@ -138,7 +138,7 @@ describe('an adjustment', () => {
   });
 });
 
-describe('fitting time', () => {
+describe('fitting time on PayScreen', () => {
   async function addFitting(hoursText) {
     await openAddItem();
     await pressButton(/^Fitting time/);
@@ -169,7 +169,7 @@ describe('fitting time', () => {
   });
 });
 
-describe('the day type', () => {
+describe('the day type on PayScreen', () => {
   test('multiplies the day rate on a sixth day', async () => {
     await openAddItem();
 
@@ -188,7 +188,7 @@ describe('the day type', () => {
   });
 });
 
-describe('a forced call', () => {
+describe('a forced call on PayScreen', () => {
   test('adds its line under a contract that pays it', async () => {
     await openAddItem({ contractType: 'sag_aftra' });
 

@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import {
   endMeal,
@@ -12,19 +12,19 @@ import { calculatePay } from '../../../src/domain/pay/calculatePay';
 import { getCallTimestamp } from '../../../src/domain/shoots/shootTimes';
 import { bookingArbitrary, PROPERTY_OPTIONS } from '../support';
 
-const tapArbitrary = fc.record({
-  transition: fc.constantFrom(recordCheckIn, startMeal, endMeal),
-  delayMinutes: fc.nat(200),
+const tapArbitrary = fastCheck.record({
+  transition: fastCheck.constantFrom(recordCheckIn, startMeal, endMeal),
+  delayMinutes: fastCheck.nat(200),
 });
 
 /** A shoot after up to six taps, and a later timestamp. No booked time is in the skipped hour. */
-const stateArbitrary = fc
+const stateArbitrary = fastCheck
   .tuple(
     bookingArbitrary.filter(({ callTime, mealBreaks }) => {
       const clockTimes = [callTime, ...mealBreaks.flatMap(({ start, end }) => [start, end])];
       return !clockTimes.some((clockTime) => clockTime.startsWith('02:'));
     }),
-    fc.array(tapArbitrary, { maxLength: 6 }),
+    fastCheck.array(tapArbitrary, { maxLength: 6 }),
   )
   .map(([booking, taps]) => {
     let shoot = booking;
@@ -36,25 +36,29 @@ const stateArbitrary = fc
     return { shoot, now: now + MS_PER_MINUTE };
   });
 
-describe('the pay clock after any sequence of taps', () => {
-  test('can wrap, for the pay that it shows', () => {
-    const property = fc.property(stateArbitrary, ({ shoot, now }) => {
+describe('getPayClock after any sequence of transitions', () => {
+  test('returns the pay of a wrap at the same minute', () => {
+    const property = fastCheck.property(stateArbitrary, ({ shoot, now }) => {
       const result = wrapShoot(shoot, { now, timeZone: shoot.timeZone });
 
       expect(result.refusal).toBeUndefined();
       expect(calculatePay(result.shoot)).toEqual(getPayClock(shoot, now).pay);
     });
 
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 
-  test('never shows less pay later', () => {
-    const property = fc.property(stateArbitrary, fc.nat(120), ({ shoot, now }, delayMinutes) => {
-      const laterPay = getPayClock(shoot, now + delayMinutes * MS_PER_MINUTE).pay;
+  test('never returns less pay for a later time', () => {
+    const property = fastCheck.property(
+      stateArbitrary,
+      fastCheck.nat(120),
+      ({ shoot, now }, delayMinutes) => {
+        const laterPay = getPayClock(shoot, now + delayMinutes * MS_PER_MINUTE).pay;
 
-      expect(laterPay.grossCents).toBeGreaterThanOrEqual(getPayClock(shoot, now).pay.grossCents);
-    });
+        expect(laterPay.grossCents).toBeGreaterThanOrEqual(getPayClock(shoot, now).pay.grossCents);
+      },
+    );
 
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 });

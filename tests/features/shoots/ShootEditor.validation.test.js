@@ -1,83 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderShootRoute } from './support';
+import { renderFilledEditor, renderShootRoute } from './support';
 import { fillField, pickDateTime, pressButton, toggleSwitch } from '../../support/interactions';
 
-async function renderFilledEditor() {
-  const app = await renderShootRoute('/shoot/new');
-  await fillField('Production', 'Paper Moons');
-  await fillField('Rate', '1000');
-  return app;
-}
-
-describe('shoot editor totals and meals', () => {
-  test('shows the day rate as the total while there is no wrap time', async () => {
-    await renderFilledEditor();
-
-    expect(screen.getByRole('status')).toHaveTextContent('8-hour day$1,000.00');
-  });
-
-  test('totals a 12-hour day with the default meal at $1,750.00', async () => {
-    await renderFilledEditor();
-
-    await pickDateTime('Wrap', '19:30');
-    await pressButton('Add meal');
-
-    expect(screen.getByRole('status')).toHaveTextContent('12.0 hours$1,750.00');
-  });
-
-  test('adds the mileage of typed coordinates to the total', async () => {
-    await renderFilledEditor();
-
-    await pickDateTime('Wrap', '12:00');
-    await fillField('Coordinates', '34.6837, -118.3766');
-
-    expect(screen.getByRole('status')).toHaveTextContent(/\$1,007\.20/);
-  });
-
-  test('counts a paid breakfast as worked time', async () => {
-    await renderFilledEditor();
-    await pickDateTime('Wrap', '15:00');
-    await pressButton('Add meal');
-
-    await toggleSwitch(/Paid breakfast/);
-
-    expect(screen.getByRole('status')).toHaveTextContent(/8\.0 hours/);
-  });
-
-  test('starts a second meal 6 hours after the first ends', async () => {
-    await renderFilledEditor();
-
-    await pressButton('Add meal');
-    await pressButton('Add meal');
-
-    expect(screen.getByRole('button', { name: '7:30 – 8:00 PM' })).toBeOnTheScreen();
-  });
-
-  test('moves the end of a meal with its start', async () => {
-    await renderFilledEditor();
-    await pressButton('Add meal');
-
-    await pickDateTime('Meal 1 start', '14:15');
-
-    expect(screen.getByRole('button', { name: 'Meal 1 end, 2:45 PM' })).toBeOnTheScreen();
-  });
-
-  test('saves the remaining meal after the first is removed', async () => {
-    const { listRecords } = await renderFilledEditor();
-    await pressButton('Add meal');
-    await pressButton('Add meal');
-
-    await pressButton('Remove meal 1');
-    await pressButton('Save shoot');
-
-    expect(listRecords('shoots')[0].mealBreaks).toEqual([
-      { start: '19:30', end: '20:00', isPaid: false },
-    ]);
-  });
-});
-
-describe('shoot editor validation', () => {
+describe('ShootEditor validation', () => {
   test.each([
     { label: 'Rate', text: '0', message: 'Enter a rate above $0.' },
     { label: 'Rate', text: '1.2.3', message: 'Enter an amount like 187.50.' },
@@ -109,6 +35,17 @@ describe('shoot editor validation', () => {
     expect(screen.getAllByRole('alert')).toHaveLength(3);
   });
 
+  test('keeps a wrap before call with a field error and saves nothing', async () => {
+    const { listRecords } = await renderFilledEditor();
+
+    await pickDateTime('Wrap', '05:00');
+    await pressButton('Save shoot');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Wrap must be after call/);
+    expect(screen.getByRole('button', { name: 'Wrap, 5:00 AM' })).toBeOnTheScreen();
+    expect(listRecords('shoots')).toEqual([]);
+  });
+
   test('clears the error of a wrap before call when "+1 day" is turned on', async () => {
     await renderFilledEditor();
     await pickDateTime('Wrap', '05:00');
@@ -116,10 +53,10 @@ describe('shoot editor validation', () => {
 
     await toggleSwitch(/Wraps after midnight/);
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  test('refuses overlapping meals', async () => {
+  test('keeps overlapping meals with a field error and saves nothing', async () => {
     const { listRecords } = await renderFilledEditor();
     await pressButton('Add meal');
     await pressButton('Add meal');
@@ -128,6 +65,7 @@ describe('shoot editor validation', () => {
     await pressButton('Save shoot');
 
     expect(screen.getByRole('alert')).toHaveTextContent('This meal overlaps another one.');
+    expect(screen.getByRole('button', { name: 'Meal 2 start, 1:15 PM' })).toBeOnTheScreen();
     expect(listRecords('shoots')).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ function collectHostProps() {
   return new Map(hostElements.map((element) => [element, element.props]));
 }
 
-describe('a pay clock tick', () => {
+describe('PayClockCard on a minute tick', () => {
   test.each([
     { screenName: 'Home', renderRoute: renderHome },
     { screenName: 'Shoot detail', renderRoute: renderShootDetail },

@@ -1,7 +1,7 @@
 import { createOnlineClient } from './support';
 import { selectLocalFiles, selectUploadState } from '../../src/store/selectors';
-import { buildHttpError } from '../support/createFakeApi';
 import { flushPromises } from '../support/clock';
+import { buildHttpError } from '../support/createFakeApi';
 import { createTestClient, startTestClient } from '../support/createTestClient';
 import { buildAttachment } from '../support/factories';
 
@@ -46,7 +46,7 @@ describe('attachFile', () => {
   });
 });
 
-describe('upload queue', () => {
+describe('createUploadQueue', () => {
   async function startUnfinishedUpload() {
     const client = await createOnlineClient();
     client.uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.4)));

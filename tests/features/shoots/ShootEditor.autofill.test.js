@@ -27,7 +27,7 @@ async function renderEditorWithHistory() {
   return { ...app, getNewShoot };
 }
 
-describe('rate auto-load', () => {
+describe('ShootEditor default rate', () => {
   test('uses scale without a past shoot or a profile default', async () => {
     await renderShootRoute('/shoot/new');
 
@@ -63,7 +63,7 @@ describe('rate auto-load', () => {
   });
 });
 
-describe('copying a past production', () => {
+describe('ShootEditor copying a past production', () => {
   test('offers the production that shoots nearest to today first', async () => {
     const laterShoot = buildShoot({ productionId: NIGHT_DESK.id, date: '2027-03-01' });
 
@@ -136,7 +136,7 @@ describe('copying a past production', () => {
     expect(screen.getByLabelText('Payroll company')).toHaveDisplayValue('');
   });
 
-  test('is suggested for part of its title', async () => {
+  test('copies from the suggestion for a partial title', async () => {
     await renderEditorWithHistory();
     await fillField('Production', 'desk');
 

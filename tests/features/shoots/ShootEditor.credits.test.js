@@ -12,8 +12,8 @@ async function searchCredits(query) {
   await advanceTime(SEARCH_DELAY_MS);
 }
 
-describe('credits search', () => {
-  test('shows a loading state until the service answers', async () => {
+describe('ShootEditor credits search', () => {
+  test('shows a loading state until the service responds', async () => {
     await renderShootRoute('/shoot/new', { isOnline: true });
 
     await fillField('Production', 'orbit');
@@ -36,7 +36,7 @@ describe('credits search', () => {
     });
   });
 
-  test('says so when no title matches', async () => {
+  test('shows an empty state when no title matches', async () => {
     await renderShootRoute('/shoot/new', { isOnline: true });
 
     await searchCredits('Untitled Pilot');
@@ -64,7 +64,7 @@ describe('credits search', () => {
     expect(screen.getByText('Unavailable offline')).toBeOnTheScreen();
   });
 
-  test('leads to the plans without Pro', async () => {
+  test('opens the plan sheet without Pro', async () => {
     const { getPathname } = await renderShootRoute('/shoot/new', {
       account: LAPSED_ACCOUNT,
     });
@@ -80,6 +80,6 @@ describe('credits search', () => {
 
     await searchCredits('orbit');
 
-    expect(screen.queryByText('Film and TV credits')).toBeNull();
+    expect(screen.queryByText('Film and TV credits')).not.toBeOnTheScreen();
   });
 });

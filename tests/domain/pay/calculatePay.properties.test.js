@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { zPayLine } from '../../../src/api/schemas';
 import { wrapAtMinute } from '../../../src/domain/clock/currentMinute';
@@ -11,7 +11,7 @@ import {
   PROPERTY_OPTIONS,
 } from '../support';
 
-const payArbitrary = fc
+const payArbitrary = fastCheck
   .tuple(bookingArbitrary, clockMinuteArbitrary)
   .map(([booking, wrapMinute]) => wrapAtMinute(booking, wrapMinute))
   .filter(hasValidTimes)
@@ -23,36 +23,39 @@ function getWrapTimestamp(shoot) {
 
 describe('calculatePay for any valid shoot', () => {
   test('returns integer lines that sum to gross', () => {
-    const property = fc.property(payArbitrary, ({ payLines, grossCents }) => {
+    const property = fastCheck.property(payArbitrary, ({ payLines, grossCents }) => {
       const amounts = payLines.map((line) => line.amountCents);
 
       expect(amounts.every(Number.isSafeInteger)).toBe(true);
       expect(amounts.reduce((total, cents) => total + cents, 0)).toBe(grossCents);
     });
 
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 
   test('returns lines that are unchanged by JSON and the API schema', () => {
-    const property = fc.property(payArbitrary, ({ payLines }) => {
+    const property = fastCheck.property(payArbitrary, ({ payLines }) => {
       expect(zPayLine.array().parse(JSON.parse(JSON.stringify(payLines)))).toEqual(payLines);
     });
 
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 
   test('never pays less for a later wrap', () => {
-    const delayArbitrary = fc.oneof(fc.constant(1), fc.integer({ min: 2, max: 600 }));
-    const property = fc.property(
+    const delayArbitrary = fastCheck.oneof(
+      fastCheck.constant(1),
+      fastCheck.integer({ min: 2, max: 600 }),
+    );
+    const property = fastCheck.property(
       bookingArbitrary,
       clockMinuteArbitrary,
       delayArbitrary,
       (booking, wrapMinute, delayMinutes) => {
         const earlierShoot = wrapAtMinute(booking, wrapMinute);
         const laterShoot = wrapAtMinute(booking, Math.min(1440, wrapMinute + delayMinutes));
-        fc.pre(hasValidTimes(earlierShoot) && hasValidTimes(laterShoot));
+        fastCheck.pre(hasValidTimes(earlierShoot) && hasValidTimes(laterShoot));
         // A skipped clock time resolves an hour forward, past later clock times.
-        fc.pre(getWrapTimestamp(laterShoot) >= getWrapTimestamp(earlierShoot));
+        fastCheck.pre(getWrapTimestamp(laterShoot) >= getWrapTimestamp(earlierShoot));
 
         expect(calculatePay(laterShoot).grossCents).toBeGreaterThanOrEqual(
           calculatePay(earlierShoot).grossCents,
@@ -60,6 +63,6 @@ describe('calculatePay for any valid shoot', () => {
       },
     );
 
-    fc.assert(property, PROPERTY_OPTIONS);
+    fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -1,4 +1,19 @@
 import {
+  buildAttachment,
+  buildBudgetCategory,
+  buildContact,
+  buildFollowUp,
+  buildGoal,
+  buildPaycheck,
+  buildPaycheckPayment,
+  buildProduction,
+  buildProfile,
+  buildShoot,
+  buildWardrobeItem,
+  buildWrappedShoot,
+} from './factories';
+import { RATES } from './rates';
+import {
   zAttachment,
   zBudgetCategory,
   zContact,
@@ -12,21 +27,6 @@ import {
   zShoot,
   zWardrobeItem,
 } from '../../src/api/schemas';
-import {
-  buildAttachment,
-  buildBudgetCategory,
-  buildContact,
-  buildFollowUp,
-  buildGoal,
-  buildPaycheck,
-  buildPaycheckPayment,
-  buildProduction,
-  buildProfile,
-  buildShoot,
-  buildWardrobeItem,
-  buildWrappedShoot,
-} from '../support/factories';
-import { RATES } from '../support/rates';
 
 describe('test fixtures', () => {
   test.each([
