@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { typography } from '../theme';
@@ -17,8 +17,18 @@ export function AppText({ variant = 'body', color = 'onSurface', align, style, .
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS scales the font but not lineHeight, so a rounding error in the height would give 4 pt text.
+  fitted: { lineHeight: undefined },
+});
