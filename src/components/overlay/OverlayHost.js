@@ -1,6 +1,6 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmProvider } from './ConfirmProvider';
@@ -14,13 +14,25 @@ import { Toast } from './Toast';
 export function OverlayHost({ children }) {
   const [sheetIds, setSheetIds] = useState([]);
   const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const hasOpenSheet = sheetIds.length > 0;
+
+  // The iOS back gesture would remove the screen together with the sheet's unsaved input.
+  useEffect(() => {
+    if (!hasOpenSheet) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasOpenSheet, navigation]);
+
   return (
     <PortalProvider shouldAddRootHost={false}>
-      <OpenSheetsContext value={{ sheetIds, setSheetIds }}>
+      <OpenSheetsContext value={{ sheetIds, setSheetIds, isFocused }}>
         <ConfirmProvider>
           <View
             collapsable={false}
-            importantForAccessibility={sheetIds.length > 0 ? 'no-hide-descendants' : 'auto'}
+            importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
             style={styles.screen}
           >
             {children}

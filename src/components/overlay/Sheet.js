@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { InsideSheetContext } from './SheetContext';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetLifecycle } from './useSheetLifecycle';
 
 const FADE_DURATION_MS = 150;
@@ -31,6 +32,8 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
       <Animated.View
         role="dialog"
         aria-modal={!isCovered}
+        // A native View ignores aria-modal, and VoiceOver would read the screen behind the sheet.
+        accessibilityViewIsModal={!isCovered}
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         aria-label={title}
         onAccessibilityEscape={onClose}
@@ -57,24 +60,24 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
             keyboardBlurBehavior="restore"
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-                <View style={styles.header}>
-                  <View style={styles.titles}>
-                    <AppText role="heading" variant="sheetTitle">
-                      {title}
+            <SheetScrollView
+              contentStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <AppText role="heading" variant="sheetTitle">
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="caption" color="onSurfaceVariant">
+                      {subtitle}
                     </AppText>
-                    {subtitle ? (
-                      <AppText variant="caption" color="onSurfaceVariant">
-                        {subtitle}
-                      </AppText>
-                    ) : null}
-                  </View>
-                  <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+                  ) : null}
                 </View>
-                <InsideSheetContext value>{children}</InsideSheetContext>
+                <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
               </View>
-            </BottomSheetScrollView>
+              <InsideSheetContext value>{children}</InsideSheetContext>
+            </SheetScrollView>
           </BottomSheet>
         </View>
       </Animated.View>

@@ -6,7 +6,7 @@ import { OpenSheetsContext } from './SheetContext';
 /** Registers an open sheet with its host, hides the keyboard, and handles Android's back button. */
 export function useSheetLifecycle(onClose) {
   const sheetId = useId();
-  const { sheetIds, setSheetIds } = use(OpenSheetsContext);
+  const { sheetIds, setSheetIds, isFocused } = use(OpenSheetsContext);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -22,12 +22,12 @@ export function useSheetLifecycle(onClose) {
   }, [sheetId, setSheetIds]);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isFocused) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 
   return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
 }

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 
 const EDITOR_ROUTE_PATTERN = /\/(new|edit)$/;
+const PANNABLE_ROUTE_PATTERN = /\/(photo|zone)$/;
 const PLAN_SHEET_ROUTE_NAME = 'plans';
 
 /** A stack whose screens can show sheets. Routes named `new` or `edit` are presented as modals. */
@@ -22,6 +23,8 @@ function getScreenOptions({ route }) {
     headerShown: false,
     // On iOS an explicit 'card' that an alert opens above a modal is pushed behind that modal.
     presentation: EDITOR_ROUTE_PATTERN.test(route.name) ? 'fullScreenModal' : undefined,
+    // Since iOS 26 a rightward drag anywhere goes back, which conflicts with panning the content.
+    fullScreenGestureEnabled: PANNABLE_ROUTE_PATTERN.test(route.name) ? false : undefined,
   };
 }
 
