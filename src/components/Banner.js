@@ -5,6 +5,7 @@ import { radius, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * A tinted inline notice.
@@ -13,10 +14,12 @@ import { TextButton } from './TextButton';
 export function Banner({ tone = 'info', icon = 'information-circle', title, message, actions }) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : null);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
