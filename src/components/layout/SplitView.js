@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pane } from './Pane';
 import { useIsWide } from './useIsWide';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -9,14 +10,16 @@ export const DetailPaneContext = createContext(false);
 /** Shows `list` alone on a phone, and `detail` beside it on a wide window. */
 export function SplitView({ list, detail }) {
   const { colors } = useTheme();
-  const isWide = useIsWide();
+  const hasDetail = useIsWide() && Boolean(detail);
   return (
     <View style={styles.row}>
-      <View style={styles.list}>{list}</View>
-      {isWide && detail && (
-        <View style={[styles.detail, { borderColor: colors.outline }]}>
+      <Pane innerEdge={hasDetail ? 'right' : null} style={styles.list}>
+        {list}
+      </Pane>
+      {hasDetail && (
+        <Pane innerEdge="left" style={[styles.detail, { borderColor: colors.outline }]}>
           <DetailPaneContext value>{detail}</DetailPaneContext>
-        </View>
+        </Pane>
       )}
     </View>
   );

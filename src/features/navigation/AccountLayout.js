@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppStack } from './AppStack';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { Sidebar } from './Sidebar';
+import { Pane } from '../../components/layout/Pane';
 import { useIsWide } from '../../components/layout/useIsWide';
 import { useStore } from '../../hooks/useStore';
 import { selectIsReady } from '../../store/selectors';
@@ -20,9 +21,9 @@ export function AccountLayout() {
   return (
     <View style={styles.row}>
       {isWide && <Sidebar />}
-      <View style={styles.stack}>
+      <Pane innerEdge={isWide ? 'left' : null} style={styles.stack}>
         <AppStack />
-      </View>
+      </Pane>
       <OverdueAlerts />
     </View>
   );

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/**
+ * One column of the window. A phone in landscape has side insets, which apply only to outer edges.
+ * @param {{ innerEdge: 'left' | 'right' | null }} props The edge that borders another column.
+ */
+export function Pane({ innerEdge, style, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={innerEdge ? { ...insets, [innerEdge]: 0 } : insets}>
+      <View style={style}>{children}</View>
+    </SafeAreaInsetsContext>
+  );
+}
