@@ -16,6 +16,7 @@ import { createFakeSecureStorage } from './secureStorage';
 export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
   return {
     secureStorage: createFakeSecureStorage(deviceStore),
+    appearance: { setTheme() {} },
     haptics: { signalSuccess() {}, signalSelection() {} },
     links: createFakeLinks(deviceStore),
     sharing: {

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform } from 'react-native';
 
+import { appearance } from './appearance';
 import { appleIdentity } from './appleIdentity';
 import { createCheckoutBilling } from './billing';
 import { calendar } from './calendar';
@@ -33,6 +34,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
     apiUrl: normalizeApiUrl(apiUrl),
     secureStorage,
     network: createNetwork(),
+    appearance,
     haptics,
     links,
     sharing,

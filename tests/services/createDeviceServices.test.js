@@ -32,6 +32,7 @@ describe('createDeviceServices', () => {
   });
 
   test.each([
+    'appearance',
     'appState',
     'calendar',
     'clipboard',

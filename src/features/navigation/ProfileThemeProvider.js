@@ -4,15 +4,22 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useServices } from '../../context/ServicesContext';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useStore } from '../../hooks/useStore';
 import { selectTheme } from '../../store/selectors';
 
-/** Applies the profile's theme to the app, the navigator and the system bars. */
+/** Applies the profile's theme to the app, the navigator, the status bar and native dialogs. */
 export function ProfileThemeProvider({ children }) {
+  const { appearance } = useServices();
   const profileTheme = useStore(selectTheme);
   const systemTheme = useColorScheme();
   const theme = profileTheme === 'system' ? systemTheme : profileTheme;
+
+  useEffect(() => {
+    appearance.setTheme(profileTheme);
+  }, [appearance, profileTheme]);
+
   return (
     <ThemeProvider isDark={theme === 'dark'}>
       <SystemTheme>{children}</SystemTheme>
