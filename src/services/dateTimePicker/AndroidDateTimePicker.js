@@ -14,6 +14,8 @@ export function AndroidDateTimePicker({ mode, value, onConfirm, onDismiss }) {
       ...getInitialProps(),
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => dismissPicker(),
+      // Otherwise the field would count the picker as open, and could not open it again.
+      onError: () => dismissPicker(),
     });
     return () => {
       DateTimePickerAndroid.dismiss(mode);

@@ -51,6 +51,15 @@ describe('AndroidDateTimePicker', () => {
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });
 
+  test('calls onDismiss when the dialog fails to open', () => {
+    const onDismiss = jest.fn();
+    render(buildPicker({ onDismiss }));
+
+    getDialogProps().onError(new Error('E_NO_ACTIVITY'));
+
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
+
   test('closes the dialog when it unmounts', () => {
     render(buildPicker());
 
