@@ -96,7 +96,9 @@ module.exports = {
   web: { output: 'single' },
   experiments: { reactCompiler: true },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The app is in English, so a right-to-left system language must not mirror its layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
     [
       'expo-splash-screen',
