@@ -1,0 +1,66 @@
+import { buildRecords } from '../../support/buildRecords';
+import { buildAccount } from '../../support/createTestClient';
+import {
+  buildAttachment,
+  buildBudgetCategory,
+  buildContact,
+  buildGoal,
+  buildShootRow,
+} from '../../support/factories';
+
+export const NOW = '2027-01-19T12:00:00-08:00';
+
+const wrappedRow = buildShootRow({
+  shoot: { wrapTime: '19:00', lat: 34.1, lng: -118.3, inZone: true, milesOutside: 0 },
+  paycheck: {},
+});
+const todayRow = buildShootRow({
+  shoot: { date: '2027-01-19' },
+  production: { title: 'Night Desk' },
+});
+const shootId = wrappedRow.shoot.id;
+const contact = buildContact({ phone: '310-555-0142', productionIds: [todayRow.production.id] });
+const photo = buildAttachment({ shootId, name: 'Voucher', mimeType: 'image/png' });
+
+export const RECORDS = {
+  ...buildRecords([wrappedRow, todayRow]),
+  contacts: [contact],
+  attachments: [photo],
+  goals: [buildGoal()],
+  budgetCategories: [buildBudgetCategory()],
+};
+
+/** For each route: its file without the groups, a path to it and a heading that it shows. */
+export const ROUTE_CASES = [
+  { file: 'sign-in', heading: 'Welcome back', account: null },
+  { file: 'sign-up', heading: 'Create your account', account: null },
+  { file: 'forgot-password', heading: 'Reset your password', account: null },
+  {
+    file: 'verify',
+    heading: 'Check your email',
+    account: buildAccount({ emailVerified: false, subscription: null, referral: null }),
+  },
+  { file: 'index', path: '/', heading: 'Good afternoon' },
+  { file: 'shoots', heading: 'Shoots' },
+  { file: 'shoot/new', heading: 'New shoot' },
+  { file: 'shoot/[id]/index', path: `/shoot/${todayRow.shoot.id}`, heading: 'Night Desk' },
+  { file: 'shoot/[id]/edit', path: `/shoot/${shootId}/edit`, heading: 'Edit shoot' },
+  { file: 'shoot/[id]/pay', path: `/shoot/${shootId}/pay`, heading: 'Pay' },
+  { file: 'shoot/[id]/zone', path: `/shoot/${shootId}/zone`, heading: 'Studio zone' },
+  { file: 'payments', heading: 'Payments' },
+  { file: 'paycheck/[id]', path: `/paycheck/${shootId}`, heading: 'Paycheck' },
+  { file: 'forecast', heading: 'Forecast & goals' },
+  { file: 'budget', heading: 'Budget' },
+  { file: 'contacts', heading: 'Contacts' },
+  { file: 'contact/new', heading: 'New contact' },
+  { file: 'contact/[id]/index', path: `/contact/${contact.id}`, heading: contact.name },
+  { file: 'contact/[id]/edit', path: `/contact/${contact.id}/edit`, heading: 'Edit contact' },
+  { file: 'files', heading: 'Files' },
+  { file: 'file/[id]/index', path: `/file/${photo.id}`, heading: photo.name },
+  { file: 'file/[id]/photo', path: `/file/${photo.id}/photo`, heading: photo.name },
+  { file: 'profile', heading: 'Profile' },
+  { file: 'backup', heading: 'Backup' },
+  { file: 'plans', heading: 'Keep going with Pro' },
+  { file: 'referrals', heading: 'Invite friends' },
+  { file: '+not-found', path: '/unknown', heading: 'Nothing here' },
+].map((routeCase) => ({ path: `/${routeCase.file}`, ...routeCase }));
