@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
-import { NOW, RECORDS, ROUTE_CASES } from './features/navigation/routeCases';
 import { launchProductionApp, renderRegisteredApp } from './support/launchProductionApp';
+import { RECORDS, ROUTE_CASES } from './support/routeCases';
 
 const HERMES_INTL_NAMES = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 
@@ -24,10 +24,6 @@ beforeAll(() => {
   Object.getOwnPropertyNames(Intl)
     .filter((name) => !HERMES_INTL_NAMES.includes(name))
     .forEach((name) => delete Intl[name]);
-});
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(NOW) });
 });
 
 describe('the production entry', () => {

@@ -3,8 +3,10 @@ import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 
+import { buildAccount } from './accounts';
+import { flushPromises } from './clock';
 import { createFakeApi } from './createFakeApi';
-import { buildAccount, storeSession } from './createTestClient';
+import { storeSession } from './createTestClient';
 import { RATES } from './rates';
 import { registerApp } from '../../src/registerApp';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
@@ -62,7 +64,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// These need Metro: its development socket, its refresh runtime and `require.context`.
+// These need Metro: its development socket, its error overlay and `require.context`.
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('expo-router/build/renderRootComponent', () => ({ renderRootComponent: jest.fn() }));
 jest.mock('../../src/AppRouter', () => {
@@ -77,11 +79,11 @@ axios.defaults.adapter = createFakeApi({});
 
 afterEach(() => AsyncStorage.clear());
 
-/** Renders the root component that was last registered. It needs fake timers. */
+/** Renders the root component that was last registered. */
 export async function renderRegisteredApp() {
   const [App] = renderRootComponent.mock.lastCall;
   render(<App />);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await act(flushPromises);
 }
 
 /** Launches the app offline on the phone's real adapters. A null `account` starts signed out. */

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { HomeScreen } from '../../../src/features/home/HomeScreen';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 jest.mock('../../../src/features/home/HomeScreen', () => ({ HomeScreen: jest.fn() }));
@@ -20,10 +21,10 @@ describe('CrashScreen', () => {
   });
 
   test('renders the app again after Try again', async () => {
-    const { user } = await renderApp('/');
+    await renderApp('/');
     HomeScreen.mockImplementation(() => null);
 
-    await user.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });

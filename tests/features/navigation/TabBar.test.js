@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 describe('TabBar', () => {
@@ -8,9 +9,9 @@ describe('TabBar', () => {
     { name: 'Payments', path: '/payments' },
     { name: 'Profile', path: '/profile' },
   ])('opens $path from the $name tab', async ({ name, path }) => {
-    const { user, getPathname } = await renderApp('/');
+    const { getPathname } = await renderApp('/');
 
-    await user.press(screen.getByRole('tab', { name }));
+    await userEvent.press(screen.getByRole('tab', { name }));
 
     expect(getPathname()).toBe(path);
   });
@@ -22,9 +23,9 @@ describe('TabBar', () => {
   });
 
   test('opens the shoot editor from the center button', async () => {
-    const { user, getPathname } = await renderApp('/profile');
+    const { getPathname } = await renderApp('/profile');
 
-    await user.press(screen.getByRole('button', { name: 'Add shoot' }));
+    await pressButton('Add shoot');
 
     expect(getPathname()).toBe('/shoot/new');
   });

@@ -4,11 +4,12 @@ import { DeviceEventEmitter } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
 import { describeOnPlatform } from '../../services/support/describeOnPlatform';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 async function openSheet() {
   const app = await renderApp('/files');
-  await app.user.press(screen.getByRole('button', { name: 'Attach a file' }));
+  await pressButton('Attach a file');
   return app;
 }
 
@@ -48,9 +49,9 @@ describeOnPlatform('ios', () => {
   });
 
   test('the back gesture is enabled again after the sheet closes', async () => {
-    const { user } = await openSheet();
+    await openSheet();
 
-    await user.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(getTopScreenProps().gestureEnabled).toBe(true);
   });

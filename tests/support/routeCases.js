@@ -1,14 +1,12 @@
-import { buildRecords } from '../../support/buildRecords';
-import { buildAccount } from '../../support/createTestClient';
+import { buildUnverifiedAccount } from './accounts';
 import {
   buildAttachment,
   buildBudgetCategory,
   buildContact,
   buildGoal,
+  buildRecords,
   buildShootRow,
-} from '../../support/factories';
-
-export const NOW = '2027-01-19T12:00:00-08:00';
+} from './factories';
 
 const wrappedRow = buildShootRow({
   shoot: { wrapTime: '19:00', lat: 34.1, lng: -118.3, inZone: true, milesOutside: 0 },
@@ -35,11 +33,7 @@ export const ROUTE_CASES = [
   { file: 'sign-in', heading: 'Welcome back', account: null },
   { file: 'sign-up', heading: 'Create your account', account: null },
   { file: 'forgot-password', heading: 'Reset your password', account: null },
-  {
-    file: 'verify',
-    heading: 'Check your email',
-    account: buildAccount({ emailVerified: false, subscription: null, referral: null }),
-  },
+  { file: 'verify', heading: 'Check your email', account: buildUnverifiedAccount() },
   { file: 'index', path: '/', heading: 'Good afternoon' },
   { file: 'shoots', heading: 'Shoots' },
   { file: 'shoot/new', heading: 'New shoot' },
