@@ -16,7 +16,9 @@ function listRouteFiles() {
 
 /** A phone cannot draw these strings, although the test renderer and a browser accept them. */
 function listStringsOutsideText(node) {
-  if (typeof node === 'string') return [node];
+  if (typeof node === 'string') {
+    return [node];
+  }
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
 }
 

@@ -70,8 +70,11 @@ export async function openStore(storage, userId) {
     }
 
     for (const [key, entry] of entryPairs) {
-      if (entry.record.deletedAt) tombstones.set(key, entry);
-      else tombstones.delete(key);
+      if (entry.record.deletedAt) {
+        tombstones.set(key, entry);
+      } else {
+        tombstones.delete(key);
+      }
     }
     store.setState((state) => ({
       ...patchRecords(state, entries),

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { i18n } from '../../src/i18n';
 
 const SOURCE_DIRECTORY = join(__dirname, '../../src');
-const KEY_PATTERN = /\b(?:t|translateOptions)\(\s*'([^']+)'/g;
+const KEY_PATTERN = /\b(?:t|translateOptions)\(\s*'([^']+)'\s*[,)]/g;
 
 function listLiteralKeys() {
   return readdirSync(SOURCE_DIRECTORY, { recursive: true })

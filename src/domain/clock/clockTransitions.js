@@ -13,11 +13,17 @@ import { getCheckInInstant } from '../shoots/shootTimes';
 import { validateShootTimes } from '../shoots/shootValidation';
 
 function applyTransition(savedShoot, { now, timeZone }, transition) {
-  if (savedShoot.isCanceled) return { refusal: 'shoot_canceled' };
-  if (savedShoot.wrapTime !== null) return { refusal: 'already_wrapped' };
+  if (savedShoot.isCanceled) {
+    return { refusal: 'shoot_canceled' };
+  }
+  if (savedShoot.wrapTime !== null) {
+    return { refusal: 'already_wrapped' };
+  }
   const shoot = { ...savedShoot, timeZone };
   const clockMinute = getCurrentClockMinute(shoot, now);
-  if (clockMinute > MINUTES_PER_DAY) return { refusal: 'over_24_hours' };
+  if (clockMinute > MINUTES_PER_DAY) {
+    return { refusal: 'over_24_hours' };
+  }
   const result = transition(shoot, clockMinute);
   const [error] = result.shoot ? validateShootTimes(result.shoot) : [];
   return error ? { refusal: error.code } : result;
@@ -44,9 +50,15 @@ export function recordCheckIn(savedShoot, clock) {
 /** Opens a meal, which replaces the next planned one so that it is not deducted twice. */
 export function startMeal(savedShoot, clock) {
   return applyTransition(savedShoot, clock, (shoot, clockMinute) => {
-    if (clockMinute < 0) return { refusal: 'before_call' };
-    if (clockMinute === MINUTES_PER_DAY) return { refusal: 'over_24_hours' };
-    if (partitionMeals(shoot, clockMinute).currentMeal) return { refusal: 'meal_in_progress' };
+    if (clockMinute < 0) {
+      return { refusal: 'before_call' };
+    }
+    if (clockMinute === MINUTES_PER_DAY) {
+      return { refusal: 'over_24_hours' };
+    }
+    if (partitionMeals(shoot, clockMinute).currentMeal) {
+      return { refusal: 'meal_in_progress' };
+    }
     const [replacedMeal, ...plannedMeals] = listPlannedMealBreaks(shoot, clockMinute);
     const start = addClockMinutes(shoot.callTime, clockMinute);
     const openMeal = { start, end: null, isPaid: replacedMeal?.isPaid ?? false };
@@ -62,7 +74,9 @@ export function startMeal(savedShoot, clock) {
 /** Ends the current meal. One that ends in the minute it started is removed as an accidental tap. */
 export function endMeal(savedShoot, clock) {
   return applyTransition(savedShoot, clock, (shoot, clockMinute) => {
-    if (!partitionMeals(shoot, clockMinute).currentMeal) return { refusal: 'no_meal_in_progress' };
+    if (!partitionMeals(shoot, clockMinute).currentMeal) {
+      return { refusal: 'no_meal_in_progress' };
+    }
     const mealBreaks = [
       ...closeMealBreaks(shoot, clockMinute),
       ...listPlannedMealBreaks(shoot, clockMinute),

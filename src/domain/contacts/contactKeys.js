@@ -11,7 +11,9 @@ export function getPhoneKey(phone, regionCode) {
   const text = normalizeText(phone);
   const country = isSupportedCountry(regionCode) ? regionCode : DEFAULT_REGION_CODE;
   const phoneNumber = parsePhoneNumberFromString(text, country);
-  if (!phoneNumber) return text.replace(/\D/g, '');
+  if (!phoneNumber) {
+    return text.replace(/\D/g, '');
+  }
   return `${phoneNumber.number};${phoneNumber.ext ?? ''}`;
 }
 

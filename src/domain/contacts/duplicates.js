@@ -18,7 +18,9 @@ function buildEntries(contact) {
 }
 
 function getCachedEntries(contact) {
-  if (!entryCache.has(contact)) entryCache.set(contact, buildEntries(contact));
+  if (!entryCache.has(contact)) {
+    entryCache.set(contact, buildEntries(contact));
+  }
   return entryCache.get(contact);
 }
 

@@ -23,7 +23,9 @@ export function calculatePayrollDelays(rows) {
   );
   const payrollDelays = new Map();
   for (const [companyKey, companySamples] of samplesByCompany) {
-    if (companyKey === '' || companySamples.length < MIN_SAMPLE_COUNT) continue;
+    if (companyKey === '' || companySamples.length < MIN_SAMPLE_COUNT) {
+      continue;
+    }
     const delays = companySamples.map(({ shoot, payment }) =>
       countDaysBetween(shoot.date, payment.receivedDate),
     );
@@ -38,6 +40,8 @@ export function calculatePayrollDelays(rows) {
 /** @returns {{ delayDays: number, source: 'history' | 'default' }} */
 export function getPayrollDelay(payrollDelays, payrollCompany) {
   const delayDays = payrollDelays.get(normalizeText(payrollCompany));
-  if (delayDays === undefined) return { delayDays: DEFAULT_DELAY_DAYS, source: 'default' };
+  if (delayDays === undefined) {
+    return { delayDays: DEFAULT_DELAY_DAYS, source: 'default' };
+  }
   return { delayDays, source: 'history' };
 }

@@ -7,8 +7,12 @@ const MAX_ACTIVE_DAY_COUNT = 3;
 const RECENT_WRAP_MINUTES = 60;
 
 function isStillCheckedIn(shoot, { today, now }) {
-  if (shoot.checkInAt === null) return false;
-  if (countDaysBetween(shoot.date, today) > MAX_ACTIVE_DAY_COUNT) return false;
+  if (shoot.checkInAt === null) {
+    return false;
+  }
+  if (countDaysBetween(shoot.date, today) > MAX_ACTIVE_DAY_COUNT) {
+    return false;
+  }
   return now < getCallTimestamp(shoot) + MS_PER_DAY;
 }
 
@@ -18,9 +22,15 @@ function isStillCheckedIn(shoot, { today, now }) {
  * @returns {'scheduled' | 'shooting_today' | 'wrapped' | 'canceled'}
  */
 export function getShootStatus(shoot, clock) {
-  if (shoot.isCanceled) return 'canceled';
-  if (shoot.date > clock.today) return 'scheduled';
-  if (shoot.wrapTime !== null) return 'wrapped';
+  if (shoot.isCanceled) {
+    return 'canceled';
+  }
+  if (shoot.date > clock.today) {
+    return 'scheduled';
+  }
+  if (shoot.wrapTime !== null) {
+    return 'wrapped';
+  }
   return shoot.date === clock.today || isStillCheckedIn(shoot, clock)
     ? 'shooting_today'
     : 'wrapped';
@@ -52,7 +62,9 @@ function isBeforeOvernightWrap(shoot, { today, now }) {
 
 /** True for a shoot that Home shows: dated today, wrapped or not, or running past midnight. */
 export function isTodayShoot(shoot, clock) {
-  if (shoot.isCanceled) return false;
+  if (shoot.isCanceled) {
+    return false;
+  }
   return (
     shoot.date === clock.today ||
     getShootStatus(shoot, clock) === 'shooting_today' ||
@@ -64,6 +76,10 @@ export function isTodayShoot(shoot, clock) {
 export function isUpcomingShoot(shoot, clock) {
   const status = getShootStatus(shoot, clock);
   return status === 'scheduled' || status === 'shooting_today';
+}
+
+export function isWrappedShoot(shoot, clock) {
+  return getShootStatus(shoot, clock) === 'wrapped';
 }
 
 /** Ascending comparator by date, then call time. */

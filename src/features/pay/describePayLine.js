@@ -81,7 +81,7 @@ function describeAdjustment({ adjustmentCents, factor }) {
 
 function getCaption(line) {
   const { quantities } = line;
-  // An edited line outlives its rule, and its quantities are then stale.
+  // An edited line stays after its rule stops paying, and its quantities are then stale.
   if (line.isEdited && line.calculatedCents === 0) {
     return i18n.t('pay.captions.noLongerCalculated');
   }

@@ -8,7 +8,7 @@ import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 
 /**
- * Holds a moved pin as a draft until it is saved, so a stray tap never changes the pay.
+ * Holds a moved pin as a draft until it is saved, so an accidental tap never changes the pay.
  * `shoot` in the result is the saved shoot with the draft's coordinates and distance.
  */
 export function usePinEditor(shootId) {

@@ -22,7 +22,7 @@ export function PayScreen({ shootId }) {
   return row ? <PayCalculator key={shootId} row={row} /> : <NotFoundScreen />;
 }
 
-// The draft lives here, so that it survives a wrap time that is cleared and entered again.
+// This component holds the draft, because PayEditor unmounts while the wrap time is cleared.
 function PayCalculator({ row }) {
   const { shoot, production, payment } = row;
   const { t } = useTranslation();

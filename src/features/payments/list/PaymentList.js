@@ -25,7 +25,7 @@ export function PaymentList({
   filter,
   today,
   selectedId,
-  onFilterChange,
+  onChangeFilter,
   onOpenRow,
 }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function PaymentList({
 
   function resetFilters() {
     setQuery(null);
-    onFilterChange('all');
+    onChangeFilter('all');
   }
 
   const headerActions = (
@@ -74,10 +74,10 @@ export function PaymentList({
     <>
       {!isSearching && <OwedCard today={today} />}
       {!isSearching && <AlertsDeniedBanner />}
-      <PaymentFilters rowsByFilter={rowsByFilter} value={filter} onChange={onFilterChange} />
+      <PaymentFilters rowsByFilter={rowsByFilter} value={filter} onChange={onChangeFilter} />
     </>
   );
-  const noChecksState = (
+  const noPaychecksState = (
     <EmptyState
       icon="wallet-outline"
       title={t('payments.list.empty.title')}
@@ -96,7 +96,7 @@ export function PaymentList({
         selectedKey={selectedId}
         renderItem={(row) => <PaymentRow row={row} today={today} onPress={() => onOpenRow(row)} />}
         header={hasRows && listHeader}
-        emptyState={hasRows ? <NoMatchesState onReset={resetFilters} /> : noChecksState}
+        emptyState={hasRows ? <NoMatchesState onReset={resetFilters} /> : noPaychecksState}
         onRefresh={syncNow}
       />
     </ListScreen>

@@ -47,7 +47,7 @@ export function PaymentsScreen({ requestedFilter }) {
           filter={filter}
           today={today}
           selectedId={detailId}
-          onFilterChange={(value) => router.setParams({ filter: value })}
+          onChangeFilter={(value) => router.setParams({ filter: value })}
           onOpenRow={openRow}
         />
       }

@@ -4,7 +4,6 @@ import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { useAddToCalendar } from './useAddToCalendar';
 import { TextButton } from '../../../components/TextButton';
 import { isUpcomingShoot } from '../../../domain/shoots/shootStatus';
-import { getCurrentMinute } from '../../../hooks/useClockValue';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectShootRows } from '../../../store/selectors';
@@ -16,7 +15,7 @@ export function AddUpcomingButton() {
   const { addShoots, isAdding, isDenied, dismissDenial } = useAddToCalendar();
 
   function addUpcomingShoots() {
-    const clock = { today, now: getCurrentMinute() };
+    const clock = { today, now: Date.now() };
     const upcomingRows = rows.filter(({ shoot }) => isUpcomingShoot(shoot, clock));
     return addShoots(upcomingRows.map(({ shoot }) => shoot.id));
   }

@@ -9,7 +9,9 @@ import { createShootRowMatcher } from '../shootSearch';
 export const SHOOT_FILTERS = ['all', 'upcoming', 'wrapped', 'canceled'];
 
 function getRowFilter({ shoot }, upcomingIds) {
-  if (shoot.isCanceled) return 'canceled';
+  if (shoot.isCanceled) {
+    return 'canceled';
+  }
   return upcomingIds.has(shoot.id) ? 'upcoming' : 'wrapped';
 }
 
@@ -22,11 +24,15 @@ export function filterShootRows(rows, { filter, query, upcomingIds }) {
 
 function describeMonthTotal(rows) {
   const workedRows = rows.filter((row) => !row.shoot.isCanceled || hasEarnings(row));
-  if (workedRows.length === 0) return undefined;
+  if (workedRows.length === 0) {
+    return undefined;
+  }
   const count = new Set(workedRows.map((row) => row.shoot.date)).size;
   const days = i18n.t('shoots.list.dayCount', { count });
   const grossCents = sumGrossCents(workedRows.filter(hasEarnings));
-  if (grossCents === 0) return days;
+  if (grossCents === 0) {
+    return days;
+  }
   return i18n.t('shoots.list.monthTotal', { days, amount: formatMoney(grossCents) });
 }
 

@@ -58,7 +58,7 @@ export function useMapCamera({ scene, size, controlsBox, onTap }) {
     onTap(unprojectPoint(convertToMiles(screenPoint, camera), scene.origin));
   }
 
-  // Rings around the pin alone give nothing to place a pin by.
+  // Without a region or a zone, the map has no reference for positioning the pin.
   const hasReferencePoint = Boolean(scene.region ?? scene.circle);
   const gesture = Gesture.Race(
     Gesture.Simultaneous(
