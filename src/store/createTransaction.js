@@ -11,6 +11,7 @@ export function createTransaction({ store, createId, now }) {
   const state = store.getState();
   const stagedEntries = new Map();
   const stagedDeviceValues = new Map();
+  let editTime = now;
 
   function getLatestVersion(collection, id) {
     return (stagedEntries.get(`${collection}/${id}`) ?? store.getEntry(collection, id))?.record;
@@ -22,8 +23,18 @@ export function createTransaction({ store, createId, now }) {
 
   // An edit is newer than the version it replaces, even on a device whose clock is behind.
   function getNextUpdatedAt(previous) {
-    const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : now;
-    return new Date(Math.max(now, earliestTime)).toISOString();
+    const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : editTime;
+    return new Date(Math.max(editTime, earliestTime)).toISOString();
+  }
+
+  /**
+   * Calls `stageChanges` for records that the actor did not edit. Each gets the earliest possible
+   * `updatedAt`, so it loses a conflict with an edit or a deletion from another device.
+   */
+  function stageDerivedChanges(stageChanges) {
+    editTime = 0;
+    stageChanges();
+    editTime = now;
   }
 
   function getRecord(collection, id) {
@@ -62,10 +73,12 @@ export function createTransaction({ store, createId, now }) {
   return {
     state,
     now,
+    getLatestVersion,
     getRecord,
     requireRecord,
     saveRecord,
     deleteRecord,
+    stageDerivedChanges,
     updateRecord: (collection, id, changes) =>
       saveRecord(collection, { ...requireRecord(collection, id), ...changes, id }),
     setDeviceValue(name, id, value) {

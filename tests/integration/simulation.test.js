@@ -6,16 +6,24 @@ import { setUpBackend } from './support/setUpBackend';
 import { buildNetworkError } from './support/startDevice';
 import { groupBy } from '../../src/domain/collections';
 import { MS_PER_DAY } from '../../src/domain/dates';
-import { buildContact, buildGoal, buildPaycheck, buildWrappedShoot } from '../support/factories';
+import {
+  buildContact,
+  buildGoal,
+  buildPaycheck,
+  buildProduction,
+  buildWrappedShoot,
+} from '../support/factories';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 25);
 const SEED = Number(process.env.SIMULATION_SEED ?? 20270112);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 5000;
 const DEVICE_COUNT = 3;
+const PRODUCTION = buildProduction();
+const SHOOT = buildWrappedShoot({ productionId: PRODUCTION.id });
 
 // Few records with fixed ids, so that devices often conflict. `field` takes each write's number.
 const SHARED_RECORDS = [
-  { collection: 'shoots', record: buildWrappedShoot(), field: 'rateCents' },
+  { collection: 'shoots', record: SHOOT, field: 'rateCents' },
   { collection: 'paychecks', record: buildPaycheck(), field: 'grossCents' },
   { collection: 'goals', record: buildGoal(), field: 'targetCents' },
 ];
@@ -95,6 +103,10 @@ async function runSchedule(user, { clockOffsetsMs, steps }) {
   const devices = await Promise.all(
     clockOffsetsMs.map((offsetMs) => createFaultyDevice(user, () => now + offsetMs)),
   );
+  await writeRecords({ device: devices[0], writes }, (transaction) =>
+    transaction.saveRecord('productions', PRODUCTION),
+  );
+  await devices[0].syncRecords();
   for (const { type, deviceIndex, recordIndex, elapsedMs } of steps) {
     now += elapsedMs;
     await STEPS[type]({ device: devices[deviceIndex], writes }, SHARED_RECORDS[recordIndex]);

@@ -3,4 +3,5 @@ export * from './fileActions';
 export * from './paycheckActions';
 export * from './profileActions';
 export * from './recordActions';
+export * from './repairActions';
 export * from './shootActions';

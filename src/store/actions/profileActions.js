@@ -13,13 +13,15 @@ export function updateProfile(transaction, changes) {
   const hasZoneChanged = !isEqual(profile.customStudioZone, previous.customStudioZone);
 
   const unpaidRows = selectShootRows(transaction.state).filter((row) => !isPaid(row.payment));
-  for (const { shoot, paycheck } of unpaidRows) {
-    if (hasTaxRateChanged && paycheck) {
-      transaction.saveRecord('paychecks', applyTaxRate(paycheck, profile.taxRatePct));
+  transaction.stageDerivedChanges(() => {
+    for (const { shoot, paycheck } of unpaidRows) {
+      if (hasTaxRateChanged && paycheck) {
+        transaction.saveRecord('paychecks', applyTaxRate(paycheck, profile.taxRatePct));
+      }
+      if (hasZoneChanged && shoot.lat !== null) {
+        updateShoot(transaction, shoot.id, {});
+      }
     }
-    if (hasZoneChanged && shoot.lat !== null) {
-      updateShoot(transaction, shoot.id, {});
-    }
-  }
+  });
   return profile;
 }

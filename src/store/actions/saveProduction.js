@@ -1,7 +1,12 @@
 import { normalizeText } from '../../domain/text';
 import { selectProductionByTitle } from '../selectors';
 
-const EMPTY_PRODUCTION = { year: null, studio: null, externalId: null, payrollCompany: null };
+export const EMPTY_PRODUCTION = {
+  year: null,
+  studio: null,
+  externalId: null,
+  payrollCompany: null,
+};
 
 function omitNullFields(fields) {
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));

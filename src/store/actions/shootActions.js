@@ -79,7 +79,9 @@ export function deleteShoot(transaction, id) {
   deleteRecord('paycheckPayments', id);
   selectPaycheckFollowUps(state, id).forEach((followUp) => deleteRecord('followUps', followUp.id));
   selectShootWardrobeItems(state, id).forEach((item) => deleteRecord('wardrobeItems', item.id));
-  selectShootAttachments(state, id).forEach((attachment) =>
-    updateRecord('attachments', attachment.id, { shootId: null }),
-  );
+  transaction.stageDerivedChanges(() => {
+    for (const attachment of selectShootAttachments(state, id)) {
+      updateRecord('attachments', attachment.id, { shootId: null });
+    }
+  });
 }
