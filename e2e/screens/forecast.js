@@ -15,7 +15,7 @@ export const forecastScreens = [
     async open({ page }) {
       await page.goto('/forecast');
       await pressButton(page, 'Close');
-      await expect(getButton(page, 'See plans')).toBeVisible();
+      await expect(getButton(page, 'See Pro plans')).toBeVisible();
     },
   },
   {

@@ -124,6 +124,7 @@ export const shootsScreens = [
   },
   buildDetailScreen('shoot-detail-today', 'today'),
   buildDetailScreen('shoot-detail-scheduled', 'nextBooking'),
+  { ...buildDetailScreen('shoot-detail-locked', 'nextBooking'), accounts: ['lapsed'] },
   buildDetailScreen('shoot-detail-paid', 'underpaid'),
   {
     name: 'shoot-detail-canceled',

@@ -7,7 +7,7 @@ const CORNER_RADIUS_RATIO = 0.28;
 export function AppLogo({ size }) {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={iconImage}
       style={{ width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }}
     />

@@ -1,9 +1,12 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { InsideEqualRowContext } from './layout/EqualRow';
+import { useIsCompact } from './layout/useIsCompact';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
@@ -29,6 +32,10 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const isInRow = use(InsideEqualRowContext);
+  // Half of a compact row has room for the label only.
+  const hasIcon = Boolean(icon) && !isLoading && !(isInRow && isCompact);
   const { background, border, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -37,13 +44,14 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       style={[
         styles.button,
+        isInRow && styles.rowButton,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading ? <Icon name={icon} color={foreground} /> : null}
+      {hasIcon && <Icon name={icon} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>
@@ -63,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  rowButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

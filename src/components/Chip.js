@@ -4,15 +4,21 @@ import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useScaledWidth } from './layout/useScaledWidth';
 import { Touchable } from './Touchable';
+
+// Below this scaled width, four chips fit on a line only with less padding.
+const MIN_WIDTH_FOR_FULL_PADDING = 380;
 
 /** A compact button. The touch target is taller than the visible shape. */
 export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
   const { colors } = useTheme();
+  const paddingHorizontal =
+    useScaledWidth() >= MIN_WIDTH_FOR_FULL_PADDING ? spacing.md : spacing.sm;
   const { background, foreground } = tones[tone];
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
-      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+      <View style={[styles.chip, { paddingHorizontal, backgroundColor: colors[background] }]}>
         {icon ? <Icon name={icon} size={sizes.iconSmall} color={foreground} /> : null}
         <AppText variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
@@ -31,7 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsCompact } from './layout/useIsCompact';
 import { Touchable } from './Touchable';
 
 const MAX_TITLE_LINES = 2;
@@ -27,10 +28,15 @@ export function ListRow({
   ...containerProps
 }) {
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isCompact = useIsCompact();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <View style={styles.row}>
-      <Container accessible style={styles.content} {...containerProps}>
+      <Container
+        accessible
+        style={[styles.content, isCompact && styles.compactContent]}
+        {...containerProps}
+      >
         {leading}
         <View style={styles.text}>
           <AppText
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  compactContent: { gap: spacing.sm },
   text: { flex: 1 },
   stackedTrailing: { alignItems: 'flex-start' },
 });

@@ -74,10 +74,10 @@ function splitClockTime(clockTime) {
   };
 }
 
-/** "7:00 AM" */
+/** "7:00 AM", with a no-break space. */
 export function formatClockTime(clockTime) {
   const { digits, meridiem } = splitClockTime(clockTime);
-  return `${digits} ${meridiem}`;
+  return `${digits}\u00a0${meridiem}`;
 }
 
 /** "1:00 – 1:30 PM", "11:45 PM – 12:15 AM" */

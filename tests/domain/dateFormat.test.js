@@ -18,9 +18,9 @@ describe('date and time formats', () => {
     { format: formatWeekdayDate, value: '2027-01-19', expected: 'Tue, Jan 19' },
     { format: formatShortDate, value: '2027-12-01', expected: 'Dec 1' },
     { format: formatShortMonth, value: '2027-09', expected: 'Sep' },
-    { format: formatClockTime, value: '00:05', expected: '12:05 AM' },
-    { format: formatClockTime, value: '12:00', expected: '12:00 PM' },
-    { format: formatClockTime, value: '19:30', expected: '7:30 PM' },
+    { format: formatClockTime, value: '00:05', expected: '12:05\u00a0AM' },
+    { format: formatClockTime, value: '12:00', expected: '12:00\u00a0PM' },
+    { format: formatClockTime, value: '19:30', expected: '7:30\u00a0PM' },
     { format: formatHours, value: 720, expected: '12.0' },
     { format: formatHours, value: 490, expected: '8.17' },
   ])('$format.name formats $value as $expected', ({ format, value, expected }) => {
@@ -37,11 +37,11 @@ describe('date and time formats', () => {
   });
 
   test('formatClockRange states a shared meridiem once', () => {
-    expect(formatClockRange('13:00', '13:30')).toBe('1:00 – 1:30 PM');
+    expect(formatClockRange('13:00', '13:30')).toBe('1:00 – 1:30\u00a0PM');
   });
 
   test('formatClockRange states both meridiems across midnight', () => {
-    expect(formatClockRange('23:45', '00:15')).toBe('11:45 PM – 12:15 AM');
+    expect(formatClockRange('23:45', '00:15')).toBe('11:45\u00a0PM – 12:15\u00a0AM');
   });
 
   test('splitDuration returns hours and remaining minutes', () => {

@@ -8,10 +8,14 @@ import { formatClockTime, formatLongDate } from '../../domain/dateFormat';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { useScaledWidth } from '../layout/useScaledWidth';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 import { InputButton } from './InputButton';
 import { InputFrame } from './InputFrame';
+
+// Two times share a row. Below this scaled width, a clearable one has no room for its icon.
+const MIN_WIDTH_FOR_ICON = 375;
 
 const MODES = {
   date: { icon: 'calendar-outline', formatValue: formatLongDate },
@@ -39,6 +43,7 @@ export function DateTimeField({
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { icon, formatValue } = MODES[mode];
+  const hasIcon = useScaledWidth() >= MIN_WIDTH_FOR_ICON;
   const hasValue = field.value !== null;
   const valueText = hasValue ? formatValue(field.value) : t('common.notSet');
 
@@ -61,7 +66,7 @@ export function DateTimeField({
           onPress={openPicker}
           style={styles.button}
         >
-          <Icon name={icon} color="onSurfaceVariant" />
+          {hasIcon && <Icon name={icon} color="onSurfaceVariant" />}
           <AppText color={hasValue ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
             {valueText}
           </AppText>

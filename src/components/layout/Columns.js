@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsWide } from './useIsWide';
+import { WidthProvider } from './WidthProvider';
 import { spacing } from '../../theme';
+
+const SCREEN_PADDING = 2 * spacing.lg;
 
 /** Stacks `first` above `second` on a phone, and puts them side by side on a wide window. */
 export function Columns({ first, second }) {
@@ -9,8 +12,12 @@ export function Columns({ first, second }) {
   const columnStyle = [styles.stack, isWide && styles.wideColumn];
   return (
     <View style={isWide ? styles.wideRow : styles.stack}>
-      <View style={columnStyle}>{first}</View>
-      <View style={columnStyle}>{second}</View>
+      <WidthProvider outerPadding={SCREEN_PADDING} style={columnStyle}>
+        {first}
+      </WidthProvider>
+      <WidthProvider outerPadding={SCREEN_PADDING} style={columnStyle}>
+        {second}
+      </WidthProvider>
     </View>
   );
 }

@@ -1,9 +1,11 @@
-import { Children } from 'react';
+import { Children, createContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
 const MIN_CELL_WIDTH = 116;
+
+export const InsideEqualRowContext = createContext(false);
 
 /** Gives buttons or fields equal widths, and stacks them when large text leaves no room. */
 export function EqualRow({ children }) {
@@ -12,7 +14,7 @@ export function EqualRow({ children }) {
     <View style={styles.row}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}>
-          {child}
+          <InsideEqualRowContext value>{child}</InsideEqualRowContext>
         </View>
       ))}
     </View>

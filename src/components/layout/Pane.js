@@ -1,5 +1,6 @@
-import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WidthProvider } from './WidthProvider';
 
 /**
  * One column of the window. A phone in landscape has side insets, which apply only to outer edges.
@@ -9,7 +10,7 @@ export function Pane({ innerEdge, style, children }) {
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaInsetsContext value={innerEdge ? { ...insets, [innerEdge]: 0 } : insets}>
-      <View style={style}>{children}</View>
+      <WidthProvider style={style}>{children}</WidthProvider>
     </SafeAreaInsetsContext>
   );
 }

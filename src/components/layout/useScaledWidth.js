@@ -1,7 +1,10 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-/** Returns the window's width divided by the font scale: large text acts as a narrow window. */
+import { AvailableWidthContext } from './WidthProvider';
+
+/** Returns the available width divided by the font scale: large text acts as a narrow window. */
 export function useScaledWidth() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale;
+  return (use(AvailableWidthContext) ?? width) / fontScale;
 }

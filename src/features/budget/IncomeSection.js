@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectIncome } from './budgetSelectors';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { formatMonthAndYear, formatShortMonth } from '../../domain/dateFormat';
 import { formatWholeDollars } from '../../domain/money';
@@ -19,9 +21,13 @@ export function IncomeSection({ currentMonth, selectedMonth, onSelectMonth }) {
   if (averageIncomeCents === 0) {
     return (
       <Section title={t('budget.income.title')}>
-        <Card>
-          <AppText color="onSurfaceVariant">{t('budget.income.empty')}</AppText>
-        </Card>
+        <RowGroup>
+          <ListRow
+            leading={<IconCircle icon="wallet-outline" />}
+            title={t('budget.income.emptyTitle')}
+            subtitle={t('budget.income.emptyMessage')}
+          />
+        </RowGroup>
       </Section>
     );
   }

@@ -8,6 +8,7 @@ import { BarChart } from '../../components/chart/BarChart';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { KeyAmount } from '../../components/KeyAmount';
+import { useIsWide } from '../../components/layout/useIsWide';
 import { TextButton } from '../../components/TextButton';
 import { formatShortDate } from '../../domain/dateFormat';
 import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/dates';
@@ -17,6 +18,7 @@ import { sizes, spacing } from '../../theme';
 import { ADD_SHOOT_HREF } from '../navigation/destinations';
 
 const CHART_HEIGHT = 150;
+const WIDE_CHART_HEIGHT = 260;
 
 function describeWeek(week, index) {
   const date = formatShortDate(week.startDate);
@@ -38,6 +40,7 @@ function describeWeek(week, index) {
 /** `selectedWeek` is undefined when no week has a payment. */
 export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const overdueLink = forecast.overdueCents > 0 && (
     <TextButton
       color="onErrorContainer"
@@ -71,7 +74,7 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
       <BarChart
         label={t('forecast.chart')}
         bars={forecast.weeks.map(describeWeek)}
-        height={CHART_HEIGHT}
+        height={isWide ? WIDE_CHART_HEIGHT : CHART_HEIGHT}
         selectedKey={selectedWeek.startDate}
         onSelect={onSelectWeek}
       />
@@ -103,8 +106,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
   },
-  legend: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.md },
+  legend: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

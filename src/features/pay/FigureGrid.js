@@ -12,7 +12,8 @@ const MIN_WINDOW_WIDTH_PER_COLUMN = 80;
 /**
  * Centered figures in equally filled rows, each an optional icon above a value and its label.
  * @param {object} props
- * @param {{ label: string, value: string, icon?: React.ReactNode }[]} props.figures
+ * @param {{ label: string, value: string, icon?: React.ReactNode,
+ *   isMuted?: boolean }[]} props.figures
  * @param {boolean} [props.isAccessible] False inside a button, which has its own label.
  */
 export function FigureGrid({ figures, isAccessible = true }) {
@@ -25,15 +26,19 @@ export function FigureGrid({ figures, isAccessible = true }) {
   const valueVariant = useIsCompact() ? 'captionStrong' : 'amount';
   return (
     <View style={styles.grid}>
-      {figures.map(({ label, value, icon }, index) => (
+      {figures.map(({ label, value, icon, isMuted }, index) => (
         <View key={index} accessible={isAccessible} style={[styles.figure, { width }]}>
-          {icon && <View style={styles.icon}>{icon}</View>}
-          <AppText variant={valueVariant} align="center">
-            {value}
-          </AppText>
           <AppText variant="caption" color="onSurfaceVariant" align="center">
             {label}
           </AppText>
+          <AppText
+            variant={valueVariant}
+            color={isMuted ? 'onSurfaceVariant' : 'onSurface'}
+            align="center"
+          >
+            {value}
+          </AppText>
+          {icon && <View style={styles.icon}>{icon}</View>}
         </View>
       ))}
     </View>
@@ -47,6 +52,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.md,
   },
-  figure: { alignItems: 'center' },
+  // Reversed, so that a screen reader reads the label before the value.
+  figure: { flexDirection: 'column-reverse', alignItems: 'center' },
   icon: { marginBottom: spacing.xs },
 });

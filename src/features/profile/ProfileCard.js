@@ -49,7 +49,12 @@ export function ProfileCard() {
           <AppText variant="sheetTitle" color="onSurfaceInverse" numberOfLines={2}>
             {profile.displayName || t('profile.details.unnamed')}
           </AppText>
-          <AppText variant="caption" color="onSurfaceInverseVariant">
+          <AppText
+            variant="caption"
+            color="onSurfaceInverseVariant"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {email}
           </AppText>
         </View>

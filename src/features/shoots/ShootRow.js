@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShootStatus } from './useShootStatus';
 import { Badge } from '../../components/Badge';
 import { DateTile } from '../../components/DateTile';
+import { useIsCompact } from '../../components/layout/useIsCompact';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours } from '../../domain/dateFormat';
@@ -21,6 +22,9 @@ export function ShootRow({ row, ...listRowProps }) {
   const { t } = useTranslation();
   const { shoot, production, paycheck } = row;
   const status = useShootStatus(shoot);
+  const isCompact = useIsCompact();
+  // "Upcoming" implies this status, and a compact row needs the width for the call time.
+  const hasBadge = !(isCompact && status === 'scheduled');
   const role = t(`common.roles.${shoot.roleType}`);
 
   const summaryProps = hasEarnings(row)
@@ -34,7 +38,9 @@ export function ShootRow({ row, ...listRowProps }) {
       }
     : {
         subtitle: t('shoots.row.booked', { role, callTime: formatClockTime(shoot.callTime) }),
-        trailing: <Badge tone={STATUS_TONES[status].badge} label={t(`shoots.status.${status}`)} />,
+        trailing: hasBadge && (
+          <Badge tone={STATUS_TONES[status].badge} label={t(`shoots.status.${status}`)} />
+        ),
       };
 
   return (

@@ -47,7 +47,6 @@ export function PinActions({ editor, hasMap }) {
             label={t('zone.location.action')}
             isLoading={isLocating}
             onPress={locateDevice}
-            style={styles.locateButton}
           />
           {hasMap && shoot.inZone !== null ? (
             <Button
@@ -76,5 +75,4 @@ export function PinActions({ editor, hasMap }) {
 const styles = StyleSheet.create({
   hintRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm },
   hint: { flex: 1 },
-  locateButton: { paddingHorizontal: spacing.xs },
 });

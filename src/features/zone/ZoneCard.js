@@ -33,11 +33,12 @@ export function ZoneCard({ shootId }) {
   const status = getZoneStatus(shoot);
   const statusText = t(`zone.status.${status}`);
   const distanceText =
-    status === 'outside' ? t('zone.miles', { miles: formatMilesOutside(shoot) }) : '';
+    shoot.inZone === null ? '' : t(`zone.distance.${status}`, { miles: formatMilesOutside(shoot) });
+  const label = hasPro ? t('zone.title') : t('zone.locked.label');
   const value = `${statusText} ${distanceText}`.trim();
   return (
     <Card
-      aria-label={t('common.labeledValue', { label: t('zone.title'), value })}
+      aria-label={t('common.labeledValue', { label, value })}
       onPress={() => router.navigate(`/shoot/${shootId}/zone`)}
       style={styles.card}
     >

@@ -52,7 +52,7 @@ export const auth = {
   },
   reset: {
     requestTitle: 'Reset your password',
-    requestMessage: 'We’ll email you a code to set a new one.',
+    requestMessage: 'We’ll email you a 6-digit code.',
     confirmTitle: 'Set a new password',
     confirmMessage: 'We sent a code if there’s an account for',
     action: 'Save password and sign in',

@@ -34,7 +34,7 @@ export const forecast = {
     edit: 'Edit goal',
     set: 'Set a goal',
     keep: 'Keep {{target}} goal',
-    prompt: 'Set a goal for this month.',
+    prompt: 'Set a goal for this month',
     amount: 'Monthly goal',
     amountHint: 'Gross pay for the days you work this month. Enter 0 for no goal.',
     amountRequired: 'Enter a goal, or 0 for no goal.',

@@ -21,8 +21,8 @@ export const home = {
   overdue_other: '{{count}} checks overdue',
   short_one: '{{production}} looks short',
   short_other: '{{count}} checks look short',
-  uncalculated_one: '{{count}} day has no paycheck yet',
-  uncalculated_other: '{{count}} days have no paycheck yet',
+  uncalculated_one: 'Calculate pay for {{count}} day',
+  uncalculated_other: 'Calculate pay for {{count}} days',
   nextPayments: {
     title: 'Next payments',
     seeAll: 'See all',

@@ -50,6 +50,5 @@ export const payClock = {
     breakfast: 'Breakfast',
     wrap: 'Wrap',
     wrapNextDay: 'Wrap +1',
-    noTime: '–',
   },
 };

@@ -29,8 +29,8 @@ export const payments = {
     nothingOwed: 'No checks to wait for.',
     workedOn: 'Worked {{date}}',
     receivedOn: 'Received {{date}}',
-    followUpCount_one: '{{count}} follow-up',
-    followUpCount_other: '{{count}} follow-ups',
+    followUpCount_one: '{{count}}\u00a0follow-up',
+    followUpCount_other: '{{count}}\u00a0follow-ups',
     empty: {
       title: 'No checks yet',
       message: 'Once a shoot wraps, track its check here until it’s paid in full.',

@@ -40,7 +40,7 @@ export const profile = {
   rates: {
     title: 'Default rates',
     sheetTitle: '{{role}} rate',
-    subtitle: 'Fills in your first shoot in this role. After that, your last rate does.',
+    subtitle: 'For your first shoot in this role. Later ones start from your last rate.',
     scale: 'Union scale',
     reset: 'Use union scale',
   },

@@ -68,7 +68,7 @@ export const shoots = {
     locked: 'Fill in the title, year and studio',
     pro: 'Pro',
   },
-  times: { call: 'Call', wrap: 'Wrap', wrapsNextDay: 'Wraps after midnight (+1 day)' },
+  times: { call: 'Call', wrap: 'Wrap', wrapsNextDay: 'Wraps after midnight (+1\u00a0day)' },
   meals: {
     empty: 'No meals',
     add: 'Add meal',
@@ -103,7 +103,7 @@ export const shoots = {
       'These are estimates, and Callwrap isn’t affiliated with any union. If your contract differs, you can edit any line in the calculator.',
     summary: {
       overtime: '{{factor}}× after {{overtimeHours}} h, 2× after {{doubleHours}} h',
-      nightPremium: 'night pay',
+      nightPremium: 'night\u00a0pay',
     },
     dayRate: {
       title: 'Day rate',

@@ -15,6 +15,7 @@ export const zone = {
     no_zone: 'No zone nearby',
     no_coordinates: 'Place the pin',
   },
+  distance: { inside: 'the zone', outside: '{{miles}} mi' },
   summary: {
     inside: { title: 'In the zone', caption: 'No mileage is paid inside the boundary.' },
     outside: { title: '{{miles}} mi', caption: 'beyond the zone boundary' },
@@ -85,5 +86,6 @@ export const zone = {
     title: 'See the zone on a map',
     message: 'The map is part of Pro. Your mileage pay is always worked out for free.',
     badge: 'Map with Pro',
+    label: 'Studio zone map with Pro',
   },
 };

@@ -21,13 +21,13 @@ describe('BudgetScreen', () => {
   test('shows what is left of the money received', async () => {
     await renderBudget([{ plannedCents: 100000 }]);
 
-    expect(screen.root).toHaveTextContent(/Left after your plan\$200\.00/);
+    expect(screen.root).toHaveTextContent(/Left after your budget\$200\.00/);
   });
 
   test('shows by how much the plan is over', async () => {
     await renderBudget([{ plannedCents: 180000 }]);
 
-    expect(screen.root).toHaveTextContent(/Your plan is over by\$600\.00/);
+    expect(screen.root).toHaveTextContent(/Your budget is over by\$600\.00/);
   });
 
   test('averages the income of six months', async () => {

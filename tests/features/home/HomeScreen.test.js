@@ -76,7 +76,7 @@ describe('HomeScreen', () => {
   test('opens the calculator for a wrapped day without a paycheck', async () => {
     const { getPathname } = await renderHome([{ shoot: { date: '2027-01-12' } }]);
 
-    await pressButton(/1 day has no paycheck yet/);
+    await pressButton(/Calculate pay for 1 day/);
 
     expect(getPathname()).toMatch(/\/pay$/);
   });

@@ -8,7 +8,7 @@ import { renderScreen } from '../../support/renderApp';
 describe('ZoneCard', () => {
   test.each([
     { shootFields: OXNARD, expectedStatus: 'Outside 12.0 mi' },
-    { shootFields: BURBANK, expectedStatus: 'Inside' },
+    { shootFields: BURBANK, expectedStatus: 'Inside the zone' },
     { shootFields: SENOIA, expectedStatus: 'No zone nearby' },
     { shootFields: {}, expectedStatus: 'Place the pin' },
   ])('reads "$expectedStatus"', async ({ shootFields, expectedStatus }) => {

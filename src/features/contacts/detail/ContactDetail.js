@@ -5,10 +5,10 @@ import { ContactCard } from './ContactCard';
 import { ContactValues } from '../ContactValues';
 import { ContactProductionsSection } from './ContactProductionsSection';
 import { DeleteButton } from '../../../components/DeleteButton';
+import { EditButton } from '../../../components/EditButton';
 import { goBack } from '../../../components/layout/goBack';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { TextButton } from '../../../components/TextButton';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { selectLinkedProductions } from '../contactSelectors';
@@ -21,9 +21,8 @@ export function ContactDetail({ contact, onDelete }) {
   const openEditor = () => router.navigate(`/contact/${contact.id}/edit`);
 
   const editButton = (
-    <TextButton
+    <EditButton
       variant="bodyStrong"
-      label={t('common.edit')}
       aria-label={t('contacts.editor.editTitle')}
       onPress={openEditor}
     />

@@ -8,11 +8,11 @@ import { ShootLink } from './ShootLink';
 import { UploadCard } from './UploadCard';
 import { Button } from '../../../components/Button';
 import { DeleteButton } from '../../../components/DeleteButton';
+import { EditButton } from '../../../components/EditButton';
 import { goBack } from '../../../components/layout/goBack';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useToast } from '../../../components/overlay/ToastProvider';
-import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { getDateInZone } from '../../../domain/dates';
@@ -56,9 +56,8 @@ export function FileDetail({ attachment, onDelete }) {
         date: formatShortDate(createdDate, today),
       })}
       action={
-        <TextButton
+        <EditButton
           variant="bodyStrong"
-          label={t('common.edit')}
           aria-label={t('files.detail.editTitle')}
           onPress={() => setIsEditing(true)}
         />

@@ -16,10 +16,6 @@ export function FilePreview({ attachment, localFile, onOpen }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [hasDecodeFailed, setHasDecodeFailed] = useState(false);
-  const cardProps = {
-    'aria-label': t('files.detail.openLabel', { name: attachment.name }),
-    onPress: onOpen,
-  };
 
   if (localFile.uri === null) {
     return (
@@ -31,7 +27,7 @@ export function FilePreview({ attachment, localFile, onOpen }) {
   if (isPdf(attachment) || hasDecodeFailed) {
     const icon = hasDecodeFailed ? 'image-outline' : 'document-text-outline';
     return (
-      <Card {...cardProps} style={styles.preview}>
+      <Card onPress={onOpen} style={styles.preview}>
         <IconCircle icon={icon} tone="info" diameter={ICON_DIAMETER} />
         <AppText variant="sectionTitle" align="center">
           {hasDecodeFailed ? t('files.detail.noPreview') : t('files.detail.pdfDocument')}
@@ -41,7 +37,8 @@ export function FilePreview({ attachment, localFile, onOpen }) {
   }
   return (
     <Card
-      {...cardProps}
+      aria-label={t('files.detail.openLabel', { name: attachment.name })}
+      onPress={onOpen}
       style={[styles.frame, styles.preview, { backgroundColor: colors.surfaceInverse }]}
     >
       <LocalImage

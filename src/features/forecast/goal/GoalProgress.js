@@ -1,38 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeMilestone } from './describeMilestone';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { ProgressRing } from '../../../components/chart/ProgressRing';
+import { EditButton } from '../../../components/EditButton';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { TextButton } from '../../../components/TextButton';
 import { formatMonth } from '../../../domain/dateFormat';
 import { formatShortMoney } from '../../../domain/money';
 import { spacing } from '../../../theme';
 
+const MIN_DETAILS_WIDTH = 120;
+
 export function GoalProgress({ summary, onEdit }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { month, earnedCents, targetCents, progress } = summary;
   const percent = progress.progressPct;
+  const header = (
+    <SectionHeader
+      title={t('forecast.goal.title', { month: formatMonth(month) })}
+      action={<EditButton aria-label={t('forecast.goal.edit')} onPress={onEdit} />}
+    />
+  );
+
   return (
     <View style={styles.row}>
+      {isCompact && <View style={styles.compactHeader}>{header}</View>}
       <ProgressRing
         percent={percent}
         text={t('forecast.goal.percent', { percent })}
         label={t('forecast.goal.percentLabel', { percent })}
       />
-      <View style={styles.details}>
-        <SectionHeader
-          title={t('forecast.goal.title', { month: formatMonth(month) })}
-          action={
-            <TextButton
-              label={t('common.edit')}
-              aria-label={t('forecast.goal.edit')}
-              onPress={onEdit}
-            />
-          }
-        />
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+        {!isCompact && header}
         <AppText variant="caption" color="onSurfaceVariant" style={styles.amounts}>
           {t('forecast.goal.progress', {
             earned: formatShortMoney(earnedCents),
@@ -58,9 +62,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.lg,
+    gap: spacing.lg,
   },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  compactHeader: { width: '100%', marginTop: -spacing.sm },
+  details: { flexGrow: 1, flexShrink: 1 },
   amounts: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   milestone: { alignSelf: 'flex-start' },
 });

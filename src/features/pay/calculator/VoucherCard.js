@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { TextButton } from '../../../components/TextButton';
+import { EditButton } from '../../../components/EditButton';
 import { formatClockRange, formatClockTime, formatHours } from '../../../domain/dateFormat';
 import { calculatePay } from '../../../domain/pay/calculatePay';
 import { countMealPenalties } from '../../../domain/pay/mealPenalties';
@@ -42,14 +42,7 @@ export function VoucherCard({ shoot, onEdit }) {
             {meals.length > 0 ? meals.join('\n') : t('pay.voucher.noMeals')}
           </AppText>
         </View>
-        {onEdit && (
-          <TextButton
-            label={t('common.edit')}
-            aria-label={t('payClock.times.edit')}
-            onPress={onEdit}
-            style={styles.editButton}
-          />
-        )}
+        {onEdit && <EditButton aria-label={t('payClock.times.edit')} onPress={onEdit} />}
       </View>
       <Divider />
       <FigureGrid figures={figures} />
@@ -61,5 +54,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  editButton: { justifyContent: 'flex-end' },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
-import { useIsCompact } from '../../../components/layout/useIsCompact';
 import {
   endMeal,
   recordCheckIn,
@@ -14,7 +13,6 @@ import {
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
 export function ClockButtons({ shoot, phase, runTransition }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const isCheckedIn = shoot.checkInAt !== null;
   const isOnMeal = phase === 'meal';
 
@@ -37,13 +35,13 @@ export function ClockButtons({ shoot, phase, runTransition }) {
         <EqualRow>
           <Button
             variant={isCheckedIn && isOnMeal ? 'primary' : 'inverse'}
-            icon={isCompact ? undefined : 'restaurant-outline'}
+            icon="restaurant-outline"
             label={isOnMeal ? t('payClock.actions.endMeal') : t('payClock.actions.startMeal')}
             onPress={() => runTransition(isOnMeal ? endMeal : startMeal)}
           />
           <Button
             variant={isCheckedIn && !isOnMeal ? 'primary' : 'inverse'}
-            icon={isCompact ? undefined : 'flag-outline'}
+            icon="flag-outline"
             label={t('payClock.actions.wrap')}
             onPress={wrapAndOpenCalculator}
           />

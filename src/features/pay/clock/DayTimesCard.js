@@ -48,17 +48,14 @@ export function DayTimesCard({ shootId }) {
     return null;
   }
 
-  const dayTimes = listDayTimes(shoot);
-  const figures = dayTimes.map(({ name, time, timestamp }) => ({
+  const figures = listDayTimes(shoot).map(({ name, time, timestamp }) => ({
     label: t(`payClock.times.${name}`),
-    value: time ? formatClockTime(time) : t('payClock.times.noTime'),
+    value: time ? formatClockTime(time) : t('common.notSet'),
+    isMuted: time === null,
     icon: <ProgressIcon isSet={time !== null} timestamp={timestamp} />,
   }));
-  const labeledTimes = dayTimes.map(({ name, time }) =>
-    t('payClock.times.labeledTime', {
-      label: t(`payClock.times.${name}`),
-      time: time ? formatClockTime(time) : t('common.notSet'),
-    }),
+  const labeledTimes = figures.map(({ label, value }) =>
+    t('payClock.times.labeledTime', { label, time: value }),
   );
   return (
     <>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { FollowUpSheet } from './FollowUpSheet';
 import { buildPayrollEmail, formatEmailText } from './payrollEmail';
@@ -11,7 +10,6 @@ import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
-import { spacing } from '../../../theme';
 import { selectPayrollContact } from '../../contacts/contactSelectors';
 
 const UNION_PHONE = '855-724-2387';
@@ -60,14 +58,12 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
           icon="call-outline"
           label={t('payments.contact.callUnion')}
           onPress={callUnion}
-          style={styles.button}
         />
         <Button
           variant={isEmphasized ? 'primary' : 'secondary'}
           icon="mail-outline"
           label={t('payments.contact.emailPayroll')}
           onPress={emailPayroll}
-          style={styles.button}
         />
       </EqualRow>
       {fallback && (
@@ -109,8 +105,3 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps each label on one line in a 320-point window.
-  button: { paddingHorizontal: spacing.xs },
-});

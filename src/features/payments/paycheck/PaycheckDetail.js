@@ -9,12 +9,12 @@ import { PaycheckCard } from './PaycheckCard';
 import { PaycheckFigures } from './PaycheckFigures';
 import { PaymentSheet } from './PaymentSheet';
 import { Button } from '../../../components/Button';
+import { EditButton } from '../../../components/EditButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { TextButton } from '../../../components/TextButton';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
 import { findShortfall } from '../../../domain/payments/shortfall';
@@ -43,9 +43,7 @@ export function PaycheckDetail({ row }) {
         <ScreenHeader
           title={t('payments.paycheck.title')}
           subtitle={joinDetails([production.title, formatShortDate(shoot.date, today)])}
-          action={
-            <TextButton variant="bodyStrong" label={t('common.edit')} onPress={openEditSheet} />
-          }
+          action={<EditButton variant="bodyStrong" onPress={openEditSheet} />}
         />
       }
       footer={<FollowUpButtons row={row} today={today} isEmphasized={needsFollowUp} />}

@@ -69,6 +69,7 @@ function LabeledValue({ label, value, ...containerProps }) {
       <AppText>{label}</AppText>
       <AppText
         variant="amount"
+        align="right"
         color={value === null ? 'onPrimaryContainer' : 'onSurface'}
         style={styles.value}
       >
@@ -83,9 +84,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingVertical: spacing.md,
   },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

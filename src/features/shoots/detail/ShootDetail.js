@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { BookingSection } from './BookingSection';
 import { DeleteShootButton } from './DeleteShootButton';
@@ -9,10 +8,10 @@ import { PaycheckLink } from './PaycheckLink';
 import { useCancellation } from './useCancellation';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { EditButton } from '../../../components/EditButton';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { hasEarnings } from '../../../domain/payments/owedPay';
 import { isTodayShoot } from '../../../domain/shoots/shootStatus';
@@ -52,9 +51,8 @@ export function ShootDetail({ row, onDelete }) {
       title={production.title}
       subtitle={describeDateAndRole(shoot, today)}
       action={
-        <TextButton
+        <EditButton
           variant="bodyStrong"
-          label={t('common.edit')}
           aria-label={t('shoots.detail.editLabel')}
           onPress={() => router.navigate(`/shoot/${shoot.id}/edit`)}
         />
@@ -69,7 +67,6 @@ export function ShootDetail({ row, onDelete }) {
       <Button
         label={paycheck ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
         onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
-        style={styles.payButton}
       />
     </EqualRow>
   );
@@ -105,7 +102,3 @@ export function ShootDetail({ row, onDelete }) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  payButton: { flexGrow: 1 },
-});
