@@ -23,7 +23,7 @@ function subscribeToMinutes(appState, listener) {
   };
 }
 
-export function getCurrentMinute() {
+function getCurrentMinute() {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 

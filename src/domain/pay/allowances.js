@@ -47,6 +47,14 @@ export function calculateMileageLine({ inZone, milesOutside, payRules }) {
   });
 }
 
+/** A draft pin, a paid paycheck and an edited line each leave the row's pay with another amount. */
+export function isMileageInPay(line, { shoot, paycheck }) {
+  const savedLines = paycheck?.payLines ?? [calculateMileageLine(shoot)];
+  return savedLines.some(
+    ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
+  );
+}
+
 export function getAdjustmentLineId(adjustmentId) {
   return `adjustment_${adjustmentId}`;
 }

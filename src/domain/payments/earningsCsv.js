@@ -8,7 +8,7 @@ import { formatPlainMoney } from '../money';
 import { PAY_LINE_KINDS, sumPayLines } from '../pay/payLines';
 import { compareShoots } from '../shoots/shootStatus';
 
-export const CSV_COLUMNS = [
+const CSV_COLUMNS = [
   'date',
   'production',
   'gross',

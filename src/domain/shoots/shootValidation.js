@@ -2,9 +2,11 @@ import { createElapsedMinuteConverter, getWrapClockMinute, listMealIntervals } f
 import { MINUTES_PER_DAY } from '../dates';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { getDayRateCents } from '../pay/dayRate';
+import { countIntervalMinutes } from '../pay/intervals';
 
 export const MAX_MEAL_COUNT = 8;
 
+const MAX_USUAL_MEAL_MINUTES = 90;
 const MIN_SHOOT_DATE = '2000-01-01';
 const MAX_SHOOT_DATE = '2099-12-31';
 
@@ -114,4 +116,10 @@ export function validateRate({ rateCents, rateUnit }) {
     return 'rate_not_positive';
   }
   return getDayRateCents({ rateCents, rateUnit }) > MAX_AMOUNT_CENTS ? 'rate_too_large' : null;
+}
+
+/** Returns the length of the longest meal if it is unusually long, and otherwise null. */
+export function findLongMealMinutes(shoot) {
+  const longestMinutes = Math.max(0, ...listMealIntervals(shoot).map(countIntervalMinutes));
+  return longestMinutes > MAX_USUAL_MEAL_MINUTES ? longestMinutes : null;
 }

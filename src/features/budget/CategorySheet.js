@@ -14,8 +14,8 @@ import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
 
 const categorySchema = z.object({
-  name: createTextSchema({ requiredMessage: i18n.t('budget.categories.nameRequired') }),
-  plannedCents: createMoneySchema({ requiredMessage: i18n.t('budget.categories.amountRequired') }),
+  name: createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') }),
+  plannedCents: createMoneySchema({ requiredMessage: i18n.t('common.validation.amountRequired') }),
 });
 
 /** Edits a saved `category`, or creates one from `{ month }`. */

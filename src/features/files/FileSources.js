@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeImportError } from './fileErrors';
+import { getCameraService } from './getCameraService';
 import { Banner } from '../../components/Banner';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
@@ -27,10 +28,7 @@ const PHOTO_SOURCES = ['camera', 'library'];
 export function FileSources({ isSquare = false, onImport, onComplete }) {
   const { t } = useTranslation();
   const { filePicker, haptics } = useServices();
-  const camera = usePermission({
-    getPermission: filePicker.getCameraPermission,
-    requestPermission: filePicker.requestCameraPermission,
-  });
+  const camera = usePermission(getCameraService(filePicker));
   const [isBusy, setIsBusy] = useState(false);
   const [failures, setFailures] = useState([]);
   const sources = isSquare ? PHOTO_SOURCES : Object.keys(SOURCE_ICONS);

@@ -32,9 +32,7 @@ export function DataSection() {
           leading={<IconCircle icon="grid-outline" />}
           title={t('profile.data.csv')}
           subtitle={t('profile.data.csvCaption')}
-          trailing={
-            !hasPro && <Badge tone="primary" icon="lock-closed" label={t('profile.data.pro')} />
-          }
+          trailing={!hasPro && <Badge tone="primary" icon="lock-closed" label={t('common.pro')} />}
           hasChevron
           onPress={() => setIsCsvSheetOpen(requirePro())}
         />

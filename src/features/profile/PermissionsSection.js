@@ -9,16 +9,14 @@ import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
+import { getCameraService } from '../files/getCameraService';
 
 const STATUS_TONES = { granted: 'success', denied: 'error', undetermined: 'neutral' };
 
 export function PermissionsSection() {
   const { t } = useTranslation();
   const { notifier, filePicker, calendar, location, links } = useServices();
-  const camera = {
-    getPermission: filePicker.getCameraPermission,
-    requestPermission: filePicker.requestCameraPermission,
-  };
+  const camera = getCameraService(filePicker);
   return (
     <Section
       title={t('profile.permissions.title')}

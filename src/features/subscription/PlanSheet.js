@@ -37,7 +37,7 @@ export function PlanSheet() {
           title={getStateText('title')}
           message={getStateText('caption')}
         />
-        <Button label={t('subscription.success.action')} onPress={goBack} />
+        <Button label={t('common.done')} onPress={goBack} />
         {keepsPlan && !checkout.hasSucceeded && (
           <View>
             <AppText variant="caption" color="onSurfaceVariant" align="center">

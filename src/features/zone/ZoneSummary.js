@@ -7,7 +7,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { KeyAmount } from '../../components/KeyAmount';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
-import { calculateMileageLine } from '../../domain/pay/allowances';
+import { calculateMileageLine, isMileageInPay } from '../../domain/pay/allowances';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { spacing } from '../../theme';
@@ -53,11 +53,7 @@ export function ZoneSummary({ shoot, savedRow, hasMap }) {
 function MileageRow({ shoot, savedRow }) {
   const { t } = useTranslation();
   const line = calculateMileageLine(shoot);
-  // A draft pin, a paid paycheck and an edited line each leave the pay with another amount.
-  const savedLines = savedRow.paycheck?.payLines ?? [calculateMileageLine(savedRow.shoot)];
-  const isInPay = savedLines.some(
-    ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
-  );
+  const isInPay = isMileageInPay(line, savedRow);
   return (
     <View style={styles.mileage}>
       <ListRow

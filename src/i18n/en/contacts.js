@@ -53,12 +53,10 @@ export const contacts = {
     namePlaceholder: 'A person or an office',
     notesPlaceholder: '2nd AD. Signs the vouchers.',
     payrollHint: '“Email payroll” writes to this contact for their productions.',
-    nameRequired: 'Enter a name.',
     invalidPhone: 'Enter one number, like (310) 555-0142 ext. 12. Anything else can go in Notes.',
     invalidEmail: 'Enter one address with an @, like dana@example.com.',
   },
   links: {
-    done: 'Done',
     hiddenCount: 'Search to find {{count}} more.',
     limitReached: 'A contact can be on up to {{maxCount}} productions. Remove an old one first.',
     change: 'Add or remove',

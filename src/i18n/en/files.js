@@ -90,7 +90,6 @@ export const files = {
     openFailed: 'No app on this device could open it.',
     editTitle: 'Edit file',
     name: 'Name',
-    nameRequired: 'Enter a name.',
     kind: 'Kind',
     subtitle: '{{kind}} · {{size}} · {{date}}',
     delete: 'Delete file',

@@ -34,7 +34,6 @@ export const pay = {
   subtitle: '{{title}} · {{date}}',
   save: 'Save paycheck',
   saved: 'Paycheck saved',
-  done: 'Done',
   disclaimer: 'An estimate under {{contract}} pay rules. Tap any line to change it.',
   voucher: {
     title: 'Compare with your voucher',
@@ -136,8 +135,6 @@ export const pay = {
   },
   errors: {
     wrapRequired: 'Enter your wrap time.',
-    nameRequired: 'Enter a name.',
-    amountRequired: 'Enter an amount.',
     amountNotPositive: 'Enter an amount above $0.',
     invalidNumber: 'Enter a number, 0 or more.',
     fittingOutOfRange: 'Enter from 1 minute to 24 hours.',

@@ -20,7 +20,6 @@ export const payments = {
   list: {
     title: 'Payments',
     search: 'Search payments',
-    closeSearch: 'Close search',
     searchPlaceholder: 'Production, payroll company or month',
     filterLabel: 'Status',
     filters: { all: 'All', overdue: 'Overdue', short: 'Short', expected: 'Expected', paid: 'Paid' },

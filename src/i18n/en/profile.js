@@ -58,7 +58,6 @@ export const profile = {
     title: 'Your data',
     csv: 'Export CSV',
     csvCaption: 'Earnings for your accountant',
-    pro: 'Pro',
     json: 'Export all my data',
     jsonCaption: 'One JSON file, without photos and PDFs',
     jsonFileName: 'callwrap-data-{{date}}.json',

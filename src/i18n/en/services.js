@@ -1,4 +1,3 @@
 export const services = {
-  done: 'Done',
   notificationChannel: 'Overdue checks',
 };

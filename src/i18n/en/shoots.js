@@ -10,7 +10,6 @@ export const shoots = {
     title: 'Shoots',
     search: 'Search shoots',
     searchPlaceholder: 'Production, role or location',
-    closeSearch: 'Close search',
     filterLabel: 'Status',
     filters: { all: 'All', upcoming: 'Upcoming', wrapped: 'Wrapped', canceled: 'Canceled' },
     upcoming: 'Upcoming',
@@ -66,7 +65,6 @@ export const shoots = {
     noResults: 'No titles found. You can keep what you typed.',
     failed: 'The search didn’t work.',
     locked: 'Fill in the title, year and studio',
-    pro: 'Pro',
   },
   times: { call: 'Call', wrap: 'Wrap', wrapsNextDay: 'Wraps after midnight (+1\u00a0day)' },
   meals: {
@@ -98,7 +96,6 @@ export const shoots = {
     title: 'Pay rules',
     choice: 'Pay rules: {{contract}}',
     subtitle: 'How a {{role}} day is paid',
-    done: 'Done',
     disclaimer:
       'These are estimates, and Callwrap isn’t affiliated with any union. If your contract differs, you can edit any line in the calculator.',
     summary: {

@@ -81,7 +81,7 @@ export const subscription = {
     unavailable: 'Purchases aren’t available right now. Please check back later.',
     not_found: 'We found no active purchase for this account.',
   },
-  success: { title: 'You’re on Pro', message: 'Every feature is unlocked.', action: 'Done' },
+  success: { title: 'You’re on Pro', message: 'Every feature is unlocked.' },
   referrals: {
     title: 'Invite friends',
     caption_zero: 'Earn free months of Pro',

@@ -33,7 +33,7 @@ export function PickerDialog({ title, onConfirm, onDismiss, children }) {
             onPress={() => onDismiss()}
             style={styles.action}
           />
-          <Button label={t('services.done')} onPress={() => onConfirm()} style={styles.action} />
+          <Button label={t('common.done')} onPress={() => onConfirm()} style={styles.action} />
         </View>
       </View>
     </View>

@@ -2,16 +2,18 @@ import Papa from 'papaparse';
 
 import {
   buildEarningsCsv,
-  CSV_COLUMNS,
   listExportRows,
   listTaxYears,
 } from '../../../src/domain/payments/earningsCsv';
+import { payments } from '../../../src/i18n/en/payments';
 import { buildPayLine, buildShootRow } from '../../support/factories';
 
 const OPTIONS = {
   today: '2027-01-20',
   labels: {
-    columns: Object.fromEntries(CSV_COLUMNS.map((column) => [column, column])),
+    columns: Object.fromEntries(
+      Object.keys(payments.export.columns).map((column) => [column, column]),
+    ),
     roles: { principal: 'Principal' },
     statuses: { expected: 'Expected', paid: 'Paid' },
   },

@@ -17,7 +17,7 @@ function createPatternSchema(pattern, message) {
 }
 
 export const contactFormSchema = z.object({
-  name: createTextSchema({ requiredMessage: i18n.t('contacts.editor.nameRequired') }),
+  name: createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') }),
   category: zContactCategory,
   company: createNullableTextSchema(),
   phone: createPatternSchema(PHONE_PATTERN, i18n.t('contacts.editor.invalidPhone')),

@@ -34,7 +34,7 @@ export function LinkSheet({ collection, ownerName, createButton, onClose, ...che
     >
       {createButton}
       <Checklist searchLabel={t(`contacts.links.${collection}.search`)} {...checklistProps} />
-      <Button label={t('contacts.links.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ import { i18n } from '../../../i18n';
 import { KindField } from '../KindField';
 
 const fileSchema = z.object({
-  name: createTextSchema({ requiredMessage: i18n.t('files.detail.nameRequired') }),
+  name: createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') }),
   kind: zAttachmentKind,
 });
 

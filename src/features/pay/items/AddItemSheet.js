@@ -82,7 +82,7 @@ export function AddItemSheet({ draft, onClose }) {
           onPress={() => setItemForm({ FormComponent: CustomLineSheet })}
         />
       </RowGroup>
-      <Button label={t('pay.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

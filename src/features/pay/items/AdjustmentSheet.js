@@ -51,7 +51,7 @@ export function AdjustmentSheet({ adjustment, draft, onClose }) {
     <FormSheet
       title={label || t('pay.items.otherAdjustment')}
       form={form}
-      saveLabel={t('pay.done')}
+      saveLabel={t('common.done')}
       secondaryAction={actions}
       onSave={(values) => draft.setAdjustment({ id, ...values })}
       onClose={onClose}

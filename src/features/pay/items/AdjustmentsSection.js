@@ -56,7 +56,7 @@ export function AdjustmentsSection({ shoot }) {
             draft={createAdjustmentEditor(shoot, saveChanges)}
             onRequestAmount={requestAmount}
           />
-          <Button label={t('pay.done')} onPress={() => setIsAdding(false)} />
+          <Button label={t('common.done')} onPress={() => setIsAdding(false)} />
         </Sheet>
       )}
       {editedAdjustment && (

@@ -72,7 +72,7 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
       title={title}
       subtitle={caption}
       form={form}
-      saveLabel={t('pay.done')}
+      saveLabel={t('common.done')}
       secondaryAction={actions}
       onSave={(values) => draft.editLine(line.id, values)}
       onClose={onClose}

@@ -46,7 +46,7 @@ export function CustomLineSheet({ line, draft, onClose }) {
     <FormSheet
       title={t('pay.customLine.title')}
       form={form}
-      saveLabel={t('pay.done')}
+      saveLabel={t('common.done')}
       secondaryAction={removeButton}
       onSave={saveLine}
       onClose={onClose}

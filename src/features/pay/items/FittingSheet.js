@@ -41,7 +41,7 @@ export function FittingSheet({ draft, onClose }) {
         duration: formatDuration(payRules.fittingMinimumMinutes),
       })}
       form={form}
-      saveLabel={t('pay.done')}
+      saveLabel={t('common.done')}
       secondaryAction={removeButton}
       onSave={changeFitting}
       onClose={onClose}

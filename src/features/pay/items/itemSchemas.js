@@ -5,9 +5,9 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../domain/dates';
 import { parseDecimal } from '../../../domain/money';
 import { i18n } from '../../../i18n';
 
-const requiredMessage = i18n.t('pay.errors.amountRequired');
+const requiredMessage = i18n.t('common.validation.amountRequired');
 const notPositiveMessage = i18n.t('pay.errors.amountNotPositive');
-const labelSchema = createTextSchema({ requiredMessage: i18n.t('pay.errors.nameRequired') });
+const labelSchema = createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') });
 
 export const calculatedLineSchema = z.object({
   amountCents: createMoneySchema({ requiredMessage }),

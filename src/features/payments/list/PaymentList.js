@@ -8,11 +8,11 @@ import { PaymentFilters } from './PaymentFilters';
 import { PaymentRow } from './PaymentRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchInput } from '../../../components/form/SearchInput';
-import { IconButton } from '../../../components/IconButton';
 import { CardList } from '../../../components/layout/CardList';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
+import { SearchButton } from '../../../components/SearchButton';
 import { useSync } from '../../../hooks/useSync';
 import { spacing } from '../../../theme';
 import { ADD_SHOOT_HREF } from '../../navigation/destinations';
@@ -45,9 +45,9 @@ export function PaymentList({
 
   const headerActions = (
     <>
-      <IconButton
-        icon={isSearching ? 'close' : 'search-outline'}
-        label={isSearching ? t('payments.list.closeSearch') : t('payments.list.search')}
+      <SearchButton
+        label={t('payments.list.search')}
+        isOpen={isSearching}
         onPress={() => setQuery(isSearching ? null : '')}
       />
       <ExportButton />

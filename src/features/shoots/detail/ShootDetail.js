@@ -15,7 +15,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useServices } from '../../../context/ServicesContext';
 import { hasEarnings } from '../../../domain/payments/owedPay';
 import { isTodayShoot } from '../../../domain/shoots/shootStatus';
-import { getCurrentMinute, useClockValue } from '../../../hooks/useClockValue';
+import { useClockValue } from '../../../hooks/useClockValue';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
@@ -36,7 +36,7 @@ export function ShootDetail({ row, onDelete }) {
   const today = useToday();
   const { shoot, production, paycheck } = row;
   const { cancelShoot, restoreShoot } = useCancellation(row);
-  const isToday = useClockValue(() => isTodayShoot(shoot, { today, now: getCurrentMinute() }));
+  const isToday = useClockValue((now) => isTodayShoot(shoot, { today, now: now }));
   const hasForecast = weather !== null && (isToday || shoot.date > today);
   const scrollRef = useRef(null);
 

@@ -29,7 +29,7 @@ export function CreditsResults({ query, onSelect }) {
     return (
       <Touchable onPress={() => requirePro()}>
         <StatusRow icon="lock-closed-outline" message={t('shoots.credits.locked')}>
-          <Badge tone="primary" label={t('shoots.credits.pro')} />
+          <Badge tone="primary" label={t('common.pro')} />
         </StatusRow>
       </Touchable>
     );

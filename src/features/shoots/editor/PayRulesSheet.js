@@ -40,7 +40,7 @@ export function PayRulesSheet({ shoot, onChangeContract, onClose }) {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('shoots.payRules.disclaimer')}
       </AppText>
-      <Button label={t('shoots.payRules.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

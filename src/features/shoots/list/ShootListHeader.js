@@ -6,8 +6,8 @@ import { SHOOT_FILTERS } from './shootSections';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { SearchInput } from '../../../components/form/SearchInput';
-import { IconButton } from '../../../components/IconButton';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { SearchButton } from '../../../components/SearchButton';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
 
@@ -21,11 +21,7 @@ export function ShootListHeader({ filter, query, onChangeFilter, onChangeQuery }
   }
 
   const searchButton = (
-    <IconButton
-      icon={isSearchOpen ? 'close' : 'search-outline'}
-      label={isSearchOpen ? t('shoots.list.closeSearch') : t('shoots.list.search')}
-      onPress={toggleSearch}
-    />
+    <SearchButton label={t('shoots.list.search')} isOpen={isSearchOpen} onPress={toggleSearch} />
   );
 
   return (
