@@ -34,6 +34,13 @@ describe('contactFormSchema', () => {
     },
   );
 
+  test.each(['Dana Cole <dana@example.com>', 'mailto:dana@example.com'])(
+    'extracts the email from "%s"',
+    (text) => {
+      expect(emailSchema.parse(text)).toBe('dana@example.com');
+    },
+  );
+
   test('returns null for a blank email', () => {
     expect(emailSchema.parse('  ')).toBeNull();
   });

@@ -9,9 +9,19 @@ import { i18n } from '../../../i18n';
 const PHONE_PATTERN =
   /^[\s(+]*(\d[\s()./\u2010-\u2015-]*){3,18}((,\s*)?(ext[a-z]*|x|[#,;])\W*\d+\)?)?$/i;
 
+// Mail apps copy an address as "Dana Cole <dana@example.com>", and browsers copy its link.
+const NAMED_ADDRESS_PATTERN = /^[^<>@]*<([^<>]+)>\s*$/;
+const LINK_SCHEME_PATTERN = /^\s*(mailto|tel):/i;
+
+function extractAddress(text) {
+  return removeInvisibleCharacters(text)
+    .replace(NAMED_ADDRESS_PATTERN, '$1')
+    .replace(LINK_SCHEME_PATTERN, '');
+}
+
 function createPatternSchema(pattern, message) {
   return z.preprocess(
-    removeInvisibleCharacters,
+    extractAddress,
     createNullableTextSchema().refine((text) => text === null || pattern.test(text), message),
   );
 }
