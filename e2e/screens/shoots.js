@@ -67,6 +67,25 @@ export const shootsScreens = [
     },
   },
   {
+    name: 'shoot-editor-rename',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.today}/edit`);
+      await fillField(page, 'Production', 'Harbor Nights');
+      await pressButton(page, 'Save shoot');
+      await expect(getHeading(page, 'Change every shoot?')).toBeVisible();
+    },
+  },
+  {
+    name: 'shoot-add-adjustment',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/shoot/${ids.today}`);
+      await pressButton(page, 'Add a bump');
+      await expect(getHeading(page, 'Add a bump')).toBeVisible();
+    },
+  },
+  {
     name: 'shoot-editor-errors',
     accounts: ['new'],
     async open({ page }) {

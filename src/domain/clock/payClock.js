@@ -9,6 +9,7 @@ import { getCallTimestamp } from '../shoots/shootTimes';
 
 const MIN_TIMELINE_MINUTES = 14 * MINUTES_PER_HOUR;
 const TIMELINE_MARGIN_MINUTES = MINUTES_PER_HOUR;
+const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 
 /** Returns contiguous segments from call to the workday's wrap. */
 function listDaySegments(shoot, workday) {
@@ -53,6 +54,7 @@ function findNextEvent(elapsedMinutes, { meals }, nextSegment) {
  * - `phase`: 'working' or 'meal'
  * - `pay`: the result of `calculatePay` for a wrap at this minute
  * - `tier`: straight_time, overtime, double_time or golden_time, and its `factor` (golden: null)
+ * - `isLongDay`: true from 14 hours after call, when the actor may have forgotten to wrap
  * - `mealMinutes`: the current meal's length, or null
  * - `nextEvent`: `{ type, minutes }` for the next tier or 'meal_penalty'; null during a meal
  * - `timeline`: `{ totalMinutes, segments: [{ tier or 'meal', startMinute, endMinute }] }`
@@ -78,6 +80,7 @@ export function getPayClock(shoot, now) {
     pay: calculatePay(wrappedShoot),
     tier,
     factor,
+    isLongDay: elapsedMinutes >= LONG_DAY_MINUTES,
     mealMinutes: currentMeal
       ? Math.max(0, elapsedMinutes - toElapsedMinute(currentMeal.startMinute))
       : null,

@@ -29,6 +29,7 @@ export const payClock = {
     endMeal: 'End meal',
     wrap: 'Wrap',
     startClock: 'Start pay clock',
+    enterWrap: 'I wrapped earlier',
     undoWrap: 'Undo wrap',
   },
   refusals: {

@@ -9,7 +9,7 @@ import { advanceTime, pressButton } from '../../support/interactions';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);
-const CLEAR_WRAP_LABEL = 'Start pay clock';
+const START_CLOCK_LABEL = 'Start pay clock';
 
 function renderClock(options) {
   return renderShootElement((shootId) => <PayClockCard shootId={shootId} hasTitle />, options);
@@ -142,17 +142,23 @@ describe('PayClockCard with a wrap time', () => {
     expect(screen.getByText('$1,800.00')).toBeOnTheScreen();
   });
 
+  test('labels the total of a future wrap time as an estimate', async () => {
+    await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
+
+    expect(screen.getByText('if you wrap on time · 12 h')).toBeOnTheScreen();
+  });
+
   test('runs the clock after a future wrap time is cleared', async () => {
     await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
 
-    await pressButton(CLEAR_WRAP_LABEL);
+    await pressButton(START_CLOCK_LABEL);
 
     expect(screen.getByText('earned so far · 2 h')).toBeOnTheScreen();
   });
 
-  test('does not offer to clear a wrap time that has been reached', async () => {
+  test('does not treat a wrap time that has been reached as an estimate', async () => {
     await renderClock({ time: '19:30', shoot: WRAPPED_TIMES });
 
-    expect(screen.queryByRole('button', { name: CLEAR_WRAP_LABEL })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: START_CLOCK_LABEL })).not.toBeOnTheScreen();
   });
 });

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ClockButtons } from './ClockButtons';
 import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { getPayClock } from '../../../domain/clock/payClock';
 import { formatClockTime } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
@@ -13,6 +15,7 @@ import { formatDuration } from '../formatDuration';
 
 /** The part of the card that renders each minute. */
 export function RunningClock({ shoot, runTransition }) {
+  const { t } = useTranslation();
   const clock = getPayClock(shoot, useCurrentMinute());
   return (
     <>
@@ -22,6 +25,13 @@ export function RunningClock({ shoot, runTransition }) {
         <Earnings clock={clock} />
       )}
       <ClockButtons shoot={shoot} phase={clock.phase} runTransition={runTransition} />
+      {clock.isLongDay && (
+        <Button
+          variant="inverse"
+          label={t('payClock.actions.enterWrap')}
+          onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
+        />
+      )}
     </>
   );
 }
