@@ -132,6 +132,17 @@ export const shootsScreens = [
     },
   },
   {
+    name: 'discard-sheet',
+    accounts: ['new'],
+    async open({ page }) {
+      await page.goto('/');
+      await pressButton(page, 'Add shoot');
+      await fillField(page, 'Address', 'Stage 14');
+      await pressButton(page, 'Close');
+      await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
+    },
+  },
+  {
     name: 'pay-rules-sheet',
     accounts: ['new'],
     async open({ page }) {

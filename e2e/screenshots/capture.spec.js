@@ -18,6 +18,7 @@ function measureOverflowHeight(page) {
     const root = [...document.querySelectorAll('[role="dialog"]')].at(-1) ?? document.body;
     const overflowHeights = [...root.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...overflowHeights);
   });

@@ -1,11 +1,10 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
-import { typography } from '../theme';
+import { maxFontScales, typography } from '../theme';
 
-// Display sizes are already large, so they grow less than body text under large-text settings.
-const MAX_FONT_SCALES = { keyAmount: 1.2, screenTitle: 1.5 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const MaxFontScaleContext = createContext(maxFontScales.content);
 
 /**
  * @param {object} props
@@ -14,9 +13,13 @@ const DEFAULT_MAX_FONT_SCALE = 2;
  */
 export function AppText({ variant = 'body', color = 'onSurface', align, style, ...textProps }) {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    maxFontScales.variants[variant] ?? Infinity,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -4,6 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsStacked } from './layout/useIsStacked';
 import { useScaledWidth } from './layout/useScaledWidth';
 import { Touchable } from './Touchable';
 
@@ -13,6 +14,7 @@ const MIN_WIDTH_FOR_FULL_PADDING = 380;
 /** A compact button. The touch target is taller than the visible shape. */
 export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
   const { colors } = useTheme();
+  const isStacked = useIsStacked();
   const paddingHorizontal =
     useScaledWidth() >= MIN_WIDTH_FOR_FULL_PADDING ? spacing.md : spacing.sm;
   const { background, foreground } = tones[tone];
@@ -20,7 +22,12 @@ export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
       <View style={[styles.chip, { paddingHorizontal, backgroundColor: colors[background] }]}>
         {icon ? <Icon name={icon} size={sizes.iconSmall} color={foreground} /> : null}
-        <AppText variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={foreground}
+          numberOfLines={isStacked ? 2 : 1}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -1,16 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
 import { formatShortMonth } from '../domain/dateFormat';
 import { getDayOfMonth } from '../domain/dates';
-import { radius, spacing, tones } from '../theme';
+import { maxFontScales, radius, spacing, tones } from '../theme';
 import { AppText } from './AppText';
+
+// Every tile is as wide as the widest month, so the titles beside them align.
+const MAX_MONTH_WIDTH = 30;
 
 export function DateTile({ date, tone = 'neutral' }) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MAX_MONTH_WIDTH * Math.min(fontScale, maxFontScales.content) + 2 * spacing.sm;
   return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+    <View style={[styles.tile, { minWidth, backgroundColor: colors[background] }]}>
       <AppText variant="overline" color={foreground} style={styles.month}>
         {formatShortMonth(date)}
       </AppText>
@@ -23,7 +28,6 @@ export function DateTile({ date, tone = 'neutral' }) {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 46,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,11 +4,12 @@ import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useIsCompact } from './layout/useIsCompact';
+import { useIsStacked } from './layout/useIsStacked';
 import { Touchable } from './Touchable';
 
 const MAX_TITLE_LINES = 2;
-// From this font scale a title and an amount no longer fit side by side.
-const STACKED_FONT_SCALE = 1.35;
+// `trailing` wraps below the text when it would leave less width than this.
+const MIN_TEXT_WIDTH = 96;
 
 /**
  * One row of a `RowGroup` or `CardList`.
@@ -27,33 +28,32 @@ export function ListRow({
   hasChevron = false,
   ...containerProps
 }) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsStacked();
+  const columnGap = useIsCompact() && !isStacked ? spacing.sm : spacing.md;
+  const flexBasis = isStacked ? '100%' : MIN_TEXT_WIDTH * fontScale;
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <View style={styles.row}>
-      <Container
-        accessible
-        style={[styles.content, isCompact && styles.compactContent]}
-        {...containerProps}
-      >
+      <Container accessible style={[styles.content, { columnGap }]} {...containerProps}>
         {leading}
-        <View style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            color={titleColor}
-            numberOfLines={isStacked ? undefined : MAX_TITLE_LINES}
-          >
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {subtitle}
+        <View style={[styles.body, { columnGap }]}>
+          <View style={[styles.text, { flexBasis }]}>
+            <AppText
+              variant="bodyStrong"
+              color={titleColor}
+              numberOfLines={isStacked ? undefined : MAX_TITLE_LINES}
+            >
+              {title}
             </AppText>
-          ) : null}
-          {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
+            {subtitle ? (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {trailing}
         </View>
-        {!isStacked && trailing}
         {hasChevron && <Icon name="chevron-forward" color="onSurfaceVariant" />}
       </Container>
       {actions}
@@ -68,10 +68,14 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  compactContent: { gap: spacing.sm },
-  text: { flex: 1 },
-  stackedTrailing: { alignItems: 'flex-start' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

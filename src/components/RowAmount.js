@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../domain/money';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { useIsStacked } from './layout/useIsStacked';
 
 /** The trailing amount of a `ListRow`, with an optional badge as its child. */
 export function RowAmount({ amountCents, color, children }) {
+  const isStacked = useIsStacked();
   return (
-    <View style={styles.column}>
+    <View style={isStacked ? styles.stackedColumn : styles.column}>
       <AppText variant="amount" color={color}>
         {formatMoney(amountCents)}
       </AppText>
@@ -17,5 +19,6 @@ export function RowAmount({ amountCents, color, children }) {
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'flex-end', gap: spacing.xxs },
+  column: { alignItems: 'flex-end', gap: spacing.xxs, marginLeft: 'auto' },
+  stackedColumn: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xxs },
 });

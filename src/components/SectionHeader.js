@@ -11,7 +11,7 @@ export function SectionHeader({ title, caption, action }) {
         {title}
       </AppText>
       {caption ? (
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
           {caption}
         </AppText>
       ) : null}
@@ -30,5 +30,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
+  caption: { flexShrink: 1, paddingVertical: spacing.xs },
 });

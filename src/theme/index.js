@@ -4,4 +4,4 @@ export { shadows } from './shadows';
 export { sizes } from './sizes';
 export { spacing } from './spacing';
 export { tones } from './tones';
-export { fontFamilies, typography } from './typography';
+export { fontFamilies, maxFontScales, typography } from './typography';

@@ -6,6 +6,7 @@ export const sizes = {
   iconLarge: 24,
   formMaxWidth: 640,
   contentMaxWidth: 1080,
+  stackedBreakpoint: 290,
   compactBreakpoint: 360,
   wideBreakpoint: 768,
 };

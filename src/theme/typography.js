@@ -23,3 +23,12 @@ export const typography = {
   badge: { fontFamily: fontFamilies.textSemiBold, fontSize: 12, lineHeight: 16 },
   overline: { fontFamily: fontFamilies.textSemiBold, fontSize: 11, lineHeight: 14 },
 };
+
+/** The limits on the system's text size setting. */
+export const maxFontScales = {
+  content: 2,
+  // A header does not scroll, so larger text would cover the content.
+  header: 1.3,
+  // Display sizes are already large, so they grow less than body text.
+  variants: { keyAmount: 1.2, screenTitle: 1.5, sheetTitle: 1.6, sectionTitle: 1.8 },
+};

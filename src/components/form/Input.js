@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { spacing, typography } from '../../theme';
+import { maxFontScales, spacing, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { InputFrame } from './InputFrame';
@@ -46,6 +46,7 @@ export function Input({
       ) : null}
       <NativeInput
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.onSurfaceVariant}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={handleFocus}

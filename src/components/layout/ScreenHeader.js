@@ -2,8 +2,8 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { maxFontScales, sizes, spacing } from '../../theme';
+import { AppText, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 import { goBack } from './goBack';
 import { DetailPaneContext } from './SplitView';
@@ -16,28 +16,30 @@ export function ScreenHeader({ title, subtitle, action, isModal = false, onBack 
   const { t } = useTranslation();
   const isDetailPane = use(DetailPaneContext);
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>
-        {!isDetailPane && (
-          <IconButton
-            icon={isModal ? 'close' : 'arrow-back'}
-            label={isModal ? t('common.close') : t('common.back')}
-            onPress={() => onBack()}
-          />
-        )}
-      </View>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
-            {subtitle}
+    <MaxFontScaleContext value={maxFontScales.header}>
+      <View style={styles.header}>
+        <View style={styles.side}>
+          {!isDetailPane && (
+            <IconButton
+              icon={isModal ? 'close' : 'arrow-back'}
+              label={isModal ? t('common.close') : t('common.back')}
+              onPress={() => onBack()}
+            />
+          )}
+        </View>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.side}>{action}</View>
       </View>
-      <View style={styles.side}>{action}</View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

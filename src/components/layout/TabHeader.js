@@ -1,24 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { maxFontScales, sizes, spacing } from '../../theme';
+import { AppText, MaxFontScaleContext } from '../AppText';
 
 /** The large, left-aligned title of a top-level screen. `caption` stands above the title. */
 export function TabHeader({ title, caption, action }) {
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        {caption ? (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {caption}
+    <MaxFontScaleContext value={maxFontScales.header}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {caption ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {caption}
+            </AppText>
+          ) : null}
+          <AppText role="heading" variant="screenTitle">
+            {title}
           </AppText>
-        ) : null}
-        <AppText role="heading" variant="screenTitle">
-          {title}
-        </AppText>
+        </View>
+        {action}
       </View>
-      {action}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -22,9 +22,10 @@ export function GoalSummaryCard() {
           {t(titleKey, { month: formatMonth(month) })}
         </AppText>
         <AppText variant="amount">
-          {formatShortMoney(earnedCents)}{' '}
+          {formatShortMoney(earnedCents)}
           {progress && (
             <AppText variant="caption" color="onSurfaceVariant">
+              {' '}
               {t('forecast.goal.ofTarget', { target: formatShortMoney(targetCents) })}
             </AppText>
           )}

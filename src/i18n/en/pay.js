@@ -2,7 +2,7 @@ export const pay = {
   duration: {
     hours: '{{hours}}\u00a0h',
     minutes: '{{minutes}}\u00a0min',
-    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+    hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
   },
   lines: {
     dayRate: 'Day rate',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { KeyTotal } from '../../../components/KeyTotal';
+import { useIsStacked } from '../../../components/layout/useIsStacked';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { groupBy } from '../../../domain/collections';
 import { formatHours } from '../../../domain/dateFormat';
@@ -16,6 +17,7 @@ import { getPayLineColor } from '../getPayLineColor';
 
 export function PaySummaryCard({ paycheck }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const { workedMinutes, payLines, grossCents, taxRatePct } = paycheck;
   const { takeHomeCents, deductionsCents } = calculateTakeHome(grossCents, taxRatePct);
   const segments = [...groupBy(payLines, getPayLineColor)].map(([color, lines]) => ({
@@ -35,7 +37,7 @@ export function PaySummaryCard({ paycheck }) {
         amountCents={grossCents}
       />
       <SegmentBar label={lineAmounts.join(', ')} segments={segments} />
-      <View style={styles.figures}>
+      <View style={[styles.figures, isStacked && styles.stackedFigures]}>
         <KeyFigure
           label={t('pay.summary.deductions', { taxRatePct })}
           value={formatMoney(-deductionsCents)}
@@ -53,4 +55,5 @@ export function PaySummaryCard({ paycheck }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  stackedFigures: { flexDirection: 'column' },
 });

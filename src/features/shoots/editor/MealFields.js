@@ -9,6 +9,7 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { Icon } from '../../../components/Icon';
 import { EqualRow } from '../../../components/layout/EqualRow';
+import { useIsStacked } from '../../../components/layout/useIsStacked';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { formatClockRange, formatClockTime } from '../../../domain/dateFormat';
@@ -18,6 +19,7 @@ import { sizes, spacing } from '../../../theme';
 /** One meal as a summary row that expands to its fields. An invalid meal is always expanded. */
 export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange, onRemove }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const { control } = form;
   const name = `mealBreaks.${index}`;
   const mealBreak = useWatch({ control, name });
@@ -43,7 +45,7 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
   return (
     <View>
       <Divider />
-      <View style={styles.header}>
+      <View style={!isStacked && styles.header}>
         <Touchable
           aria-expanded={areFieldsVisible}
           onPress={() => onChangeExpanded(!isExpanded)}
@@ -67,6 +69,7 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
           aria-label={t('shoots.meals.removeLabel', labelValues)}
           color="onSurfaceVariant"
           onPress={onRemove}
+          style={styles.removeButton}
         />
       </View>
       {areFieldsVisible && (
@@ -103,12 +106,14 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
   summary: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  range: { flexShrink: 1 },
+  range: { flexShrink: 1, paddingVertical: spacing.sm },
+  removeButton: { justifyContent: 'flex-end' },
   fields: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { zRateUnit } from '../../../api/schemas';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { MoneyField } from '../../../components/form/MoneyField';
+import { useIsStacked } from '../../../components/layout/useIsStacked';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { spacing } from '../../../theme';
 
 /** @param {{ rateSource: ?string }} props Where an auto-loaded rate came from; null when typed. */
 export function RateFields({ control, rateSource, onChange }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const roleType = useWatch({ control, name: 'roleType' });
   const { field: unitField } = useController({ control, name: 'rateUnit' });
   const role = t(`common.roles.${roleType}`).toLowerCase();
@@ -35,14 +37,17 @@ export function RateFields({ control, rateSource, onChange }) {
   );
 
   return (
-    <MoneyField
-      control={control}
-      name="rate"
-      label={t('shoots.rate.label')}
-      hint={rateSource && t(`shoots.rate.sources.${rateSource}`, { role })}
-      trailing={unitChoice}
-      onChangeText={onChange}
-    />
+    <>
+      <MoneyField
+        control={control}
+        name="rate"
+        label={t('shoots.rate.label')}
+        hint={rateSource && t(`shoots.rate.sources.${rateSource}`, { role })}
+        trailing={!isStacked && unitChoice}
+        onChangeText={onChange}
+      />
+      {isStacked && unitChoice}
+    </>
   );
 }
 
