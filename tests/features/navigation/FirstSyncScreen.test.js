@@ -6,6 +6,15 @@ import { pressButton } from '../../support/interactions';
 import { RATES } from '../../support/rates';
 import { renderApp } from '../../support/renderApp';
 
+test('FirstSyncScreen shows progress while the first sync is running', async () => {
+  const createPendingResponse = () => new Promise(() => {});
+  const routes = { 'GET /sync': createPendingResponse, 'GET /rates': createPendingResponse };
+
+  await renderApp('/', { rates: null, routes, isOnline: true });
+
+  expect(screen.getByRole('progressbar', { name: 'Download progress' })).toBeOnTheScreen();
+});
+
 describe('FirstSyncScreen while offline', () => {
   test('opens Home after Retry succeeds', async () => {
     const routes = { 'GET /sync': () => buildPullPage(), 'GET /rates': () => RATES };
