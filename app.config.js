@@ -99,6 +99,7 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     // The app is in English, so a right-to-left system language must not mirror its layout.
     ['expo-localization', { supportsRTL: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     'expo-apple-authentication',
     [
       'expo-splash-screen',

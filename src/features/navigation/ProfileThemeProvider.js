@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
@@ -9,7 +10,7 @@ import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useStore } from '../../hooks/useStore';
 import { selectTheme } from '../../store/selectors';
 
-/** Applies the profile's theme to the app, the navigator, the status bar and native dialogs. */
+/** Applies the profile's theme to the app, the navigator, the system bars and native dialogs. */
 export function ProfileThemeProvider({ children }) {
   const { appearance } = useServices();
   const profileTheme = useStore(selectTheme);
@@ -29,6 +30,7 @@ export function ProfileThemeProvider({ children }) {
 
 function SystemTheme({ children }) {
   const { colors, isDark } = useTheme();
+  const barStyle = isDark ? 'light' : 'dark';
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -41,7 +43,8 @@ function SystemTheme({ children }) {
 
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {children}
     </NavigationThemeProvider>
   );

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 
 import { MissingFileState } from './MissingFileState';
@@ -19,6 +20,7 @@ export function PhotoScreen({ fileId }) {
   return (
     <ThemeProvider isDark>
       <StatusBar style="light" />
+      <NavigationBar style="light" />
       <Screen>
         <ScreenHeader isModal title={attachment.name} />
         <ZoomablePhoto attachment={attachment} />
