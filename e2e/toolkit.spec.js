@@ -12,7 +12,7 @@ import {
 } from './support';
 
 function expectCalendarEvents(page) {
-  return expect.poll(async () => (await readDeviceState(page)).calendarEvents ?? []);
+  return expect.poll(async () => (await readDeviceState(page)).calendarEvents);
 }
 
 async function openExportedShoot(page, account) {

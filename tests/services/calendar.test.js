@@ -9,8 +9,8 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import { describeOnPlatform } from './support/describeOnPlatform';
 import { calendar } from '../../src/services/calendar';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('expo-calendar/legacy');
 

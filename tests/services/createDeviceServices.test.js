@@ -4,11 +4,13 @@ import { createTestServices } from '../support/createTestServices';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@notifee/react-native', () => require('./support/loadNotifee').loadNotifee());
+jest.mock('@notifee/react-native', () => require('../support/loadNotifee').loadNotifee());
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@react-native-google-signin/google-signin', () => require('./support/fakeGoogleSignIn'));
+jest.mock('@react-native-google-signin/google-signin', () =>
+  require('../support/fakeGoogleSignIn'),
+);
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));

@@ -2,8 +2,8 @@ import { File, Paths, UploadType } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 
-import { describeOnPlatform } from './support/describeOnPlatform';
 import { fileSystem } from '../../src/services/fileSystem';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'temporary-name' }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 
 import { createGoogleIdentity } from '../../src/services/googleIdentity';
 
-jest.mock('@react-native-google-signin/google-signin', () => require('./support/fakeGoogleSignIn'));
+jest.mock('@react-native-google-signin/google-signin', () =>
+  require('../support/fakeGoogleSignIn'),
+);
 
 const CLIENT_IDS = { webClientId: 'web-client', iosClientId: 'ios-client' };
 

@@ -2,13 +2,13 @@ import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import { describeOnPlatform } from './support/describeOnPlatform';
 import { notificationPermission } from '../../src/services/notificationPermission';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@notifee/react-native', () => require('./support/loadNotifee').loadNotifee());
+jest.mock('@notifee/react-native', () => require('../support/loadNotifee').loadNotifee());
 
 const { getPermission, requestPermission } = notificationPermission;
 

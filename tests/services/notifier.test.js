@@ -1,13 +1,13 @@
 import notifee, { EventType, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import { describeOnPlatform } from './support/describeOnPlatform';
 import { createNotifier } from '../../src/services/notifier';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@notifee/react-native', () => require('./support/loadNotifee').loadNotifee());
+jest.mock('@notifee/react-native', () => require('../support/loadNotifee').loadNotifee());
 
 const CONTENT = { title: 'Check overdue', body: 'Night Desk owes you $435.50.' };
 const NOW = new Date('2027-03-01T17:00:00Z');

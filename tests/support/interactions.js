@@ -12,6 +12,10 @@ export function selectRadio(name) {
   return pressControl('radio', name);
 }
 
+export function selectTab(name) {
+  return pressControl('tab', name);
+}
+
 export function toggleCheckbox(name) {
   return pressControl('checkbox', name);
 }

@@ -15,7 +15,7 @@ const mockPermissionResponse = { granted: false, canAskAgain: true };
 
 // The native modules for which jest-expo has no working mock.
 jest.mock('@notifee/react-native', () => {
-  const notifeeModule = require('../services/support/loadNotifee').loadNotifee();
+  const notifeeModule = require('./loadNotifee').loadNotifee();
   const { default: notifee, AuthorizationStatus } = notifeeModule;
   notifee.getInitialNotification.mockResolvedValue(null);
   notifee.getNotificationSettings.mockResolvedValue({

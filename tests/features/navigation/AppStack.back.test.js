@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { describeOnPlatform } from '../../services/support/describeOnPlatform';
+import { describeOnPlatform } from '../../support/describeOnPlatform';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -27,7 +27,7 @@ describeOnPlatform('android', () => {
 
     await pressBackButton();
 
-    expect(screen.queryByRole('heading', { name: 'Attach a file' })).toBeNull();
+    expect(screen.queryByRole('heading', { name: 'Attach a file' })).not.toBeOnTheScreen();
     expect(getPathname()).toBe('/files');
   });
 

@@ -5,7 +5,7 @@ import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 describe('NotFoundScreen', () => {
-  test.each(['/unknown', '/shoot/unknown'])('leads from %s to Home', async (path) => {
+  test.each(['/unknown', '/shoot/unknown'])('opens Home from %s', async (path) => {
     await renderApp(path);
 
     await pressButton('Go to Home');
@@ -13,7 +13,7 @@ describe('NotFoundScreen', () => {
     expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 
-  test('leads a signed-out user to sign-in', async () => {
+  test('opens sign-in for a signed-out user', async () => {
     const { getPathname } = await renderApp('/unknown', { account: null });
 
     await pressButton('Go to Home');
@@ -21,7 +21,7 @@ describe('NotFoundScreen', () => {
     expect(getPathname()).toBe('/sign-in');
   });
 
-  test('leads an unverified user to the code screen', async () => {
+  test('opens the code screen for an unverified user', async () => {
     await renderApp('/unknown', { account: buildUnverifiedAccount() });
 
     await pressButton('Go to Home');

@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/interactions';
+import { pressButton, selectTab } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 describe('TabBar', () => {
@@ -11,7 +11,7 @@ describe('TabBar', () => {
   ])('opens $path from the $name tab', async ({ name, path }) => {
     const { getPathname } = await renderApp('/');
 
-    await userEvent.press(screen.getByRole('tab', { name }));
+    await selectTab(name);
 
     expect(getPathname()).toBe(path);
   });

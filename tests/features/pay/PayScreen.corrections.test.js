@@ -5,7 +5,7 @@ import { buildMealBreak } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 
 describe('PayScreen after an accidental wrap', () => {
-  test('Undo wrap returns to the running clock', async () => {
+  test('returns to the running clock on Undo wrap', async () => {
     await renderHome({ time: '09:00' });
     await pressButton('Wrap');
 
