@@ -49,7 +49,8 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // On this import graph the strongly connected component analysis costs more than it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {
