@@ -1,4 +1,12 @@
-import { expect, getButton, getHeading, getRelativeDate, test } from './support';
+import {
+  expect,
+  fillField,
+  getButton,
+  getHeading,
+  getRelativeDate,
+  pressButton,
+  test,
+} from './support';
 
 const ORIENTATIONS = {
   portrait: { width: 768, height: 1024 },
@@ -42,6 +50,16 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
         await expect(page.getByRole('heading').first()).toContainText(name);
         await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
       }
+    });
+
+    test('the sidebar asks before leaving a changed form', async ({ page }) => {
+      await page.goto('/');
+      await pressButton(page, 'Add shoot');
+      await fillField(page, 'Address', 'Stage 14');
+
+      await page.getByRole('tab', { name: 'Budget' }).click();
+
+      await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
     });
 
     test('Home has two columns', async ({ page }) => {

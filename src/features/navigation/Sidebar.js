@@ -58,7 +58,7 @@ export function Sidebar() {
                 destination={destination}
                 isSelected={isSelected}
                 isHorizontal={isExpanded}
-                onPress={() => openDestination(destination)}
+                onPress={() => openDestination(destination.href)}
                 style={[styles.item, isSelected && { backgroundColor: colors.primaryContainer }]}
               />
             );

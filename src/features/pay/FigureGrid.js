@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
   },
   // Reversed, so that a screen reader reads the label before the value.
-  figure: { flexDirection: 'column-reverse', alignItems: 'center' },
+  figure: { flexDirection: 'column-reverse', alignItems: 'center', justifyContent: 'flex-end' },
   icon: { marginBottom: spacing.xs },
 });

@@ -11,7 +11,7 @@ import { openDestination } from '../../navigation/openDestination';
 
 function openNotification(notificationId) {
   if (isSummaryNotificationId(notificationId)) {
-    openDestination({ href: '/payments?filter=overdue', isTab: true });
+    openDestination('/payments?filter=overdue');
   } else {
     router.navigate(`/paycheck/${notificationId}`);
   }
