@@ -13,6 +13,7 @@ const ORIENTATIONS = {
   landscape: { width: 1366, height: 1024 },
 };
 const FORM_MAX_WIDTH = 640;
+const FULL_SHEET_MAX_TITLE_Y = 60;
 
 async function expectSideBySide(leftLocator, rightLocator) {
   const left = await leftLocator.boundingBox();
@@ -98,3 +99,17 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     });
   });
 }
+
+test('a tall sheet fills the window after a rotation', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ paycheck: {} });
+  await page.setViewportSize({ width: 500, height: 1024 });
+  await page.goto(`/shoot/${shoot.id}/pay`);
+  await pressButton(page, 'Add item');
+  // A trial click waits for the opening animation to end.
+  await getButton(page, 'Done').click({ trial: true });
+
+  await page.setViewportSize({ width: 1024, height: 500 });
+
+  const getTitleY = async () => (await getHeading(page, 'Add item').boundingBox()).y;
+  await expect.poll(getTitleY).toBeLessThan(FULL_SHEET_MAX_TITLE_Y);
+});

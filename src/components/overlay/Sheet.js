@@ -12,6 +12,7 @@ import { IconButton } from '../IconButton';
 import { InsideSheetContext } from './SheetContext';
 import { SheetScrollView } from './SheetScrollView';
 import { useSheetLifecycle } from './useSheetLifecycle';
+import { useLayoutSize } from '../layout/useLayoutSize';
 
 const FADE_DURATION_MS = 150;
 
@@ -25,6 +26,7 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { size, handleLayout } = useLayoutSize();
   const { isCovered } = useSheetLifecycle(onClose);
 
   return (
@@ -47,7 +49,7 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
           onPress={() => onClose()}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
-        <View style={styles.frame}>
+        <View onLayout={handleLayout} style={styles.frame}>
           <BottomSheet
             // An accessible container would hide the sheet's content from screen readers.
             accessible={false}
@@ -55,7 +57,9 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
             accessibilityLabel={null}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
-            topInset={insets.top + spacing.lg}
+            topInset={insets.top}
+            // After a rotation the library ignores a move to position 0, so no sheet reaches it.
+            maxDynamicContentSize={size ? size.height - insets.top - spacing.lg : undefined}
             enablePanDownToClose={isDraggable}
             keyboardBlurBehavior="restore"
             onClose={onClose}
