@@ -46,8 +46,14 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     url = parse_database_url(database_url)
     with connect_to_server(url) as connection:
+        # WITH (FORCE) would fail during an autovacuum, which only a superuser may terminate.
+        terminate_connections = sa.text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = :name AND usename = current_user"
+        )
+        connection.execute(terminate_connections, {"name": url.database})
         name = quote_database_name(connection, url)
-        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name}")
 
 
 def main() -> None:
