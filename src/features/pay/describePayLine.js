@@ -64,7 +64,8 @@ function describeNightPremium({ hourlyRateCents, termMinutes, termPcts, termFact
       termFactors[index],
     ),
   );
-  return formatSum(terms);
+  // One term a line: a sum of products is misread when it wraps inside a product.
+  return terms.join(`\n+${NO_BREAK_SPACE}`);
 }
 
 function describeMileage({ miles, factor, centsPerMile }) {

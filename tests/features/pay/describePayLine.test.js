@@ -106,7 +106,7 @@ describe('describePayLine', () => {
     );
   });
 
-  test('lists one night premium term for each overtime factor', () => {
+  test('puts the night premium of each overtime factor on its own line', () => {
     const shoot = {
       ...UNION_BACKGROUND,
       contractType: 'sag_aftra_new_york',
@@ -115,7 +115,7 @@ describe('describePayLine', () => {
     };
 
     expect(describeCalculatedLine('night_premium', shoot).caption).toBe(
-      '1 h × $28.00 × 10% + 1 h × $28.00 × 10% × 1.5',
+      '1 h × $28.00 × 10%\n+ 1 h × $28.00 × 10% × 1.5',
     );
   });
 
