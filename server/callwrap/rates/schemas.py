@@ -12,8 +12,9 @@ MAX_MEAL_PENALTY_STEPS = 12
 Hours = Annotated[int, Field(ge=0, le=24)]
 Factor = Annotated[float, Field(ge=1, le=10)]
 IncrementMinutes = Annotated[int, Field(ge=1, le=60)]
-FittingMinutes = Annotated[int, Field(ge=0, le=MINUTES_PER_DAY)]
+DayMinutes = Annotated[int, Field(ge=0, le=MINUTES_PER_DAY)]
 PremiumPct = Annotated[int, Field(ge=0, le=100)]
+MealPenaltySteps = Annotated[list[Cents], Field(max_length=MAX_MEAL_PENALTY_STEPS)]
 
 
 class RoleType(StrEnum):
@@ -25,17 +26,25 @@ class RoleType(StrEnum):
 
 class ContractType(StrEnum):
     STANDARD = auto()
+    NON_UNION = auto()
+    NON_UNION_CALIFORNIA = auto()
     SAG_AFTRA = auto()
     SAG_AFTRA_NEW_YORK = auto()
+    SAG_AFTRA_LOW_BUDGET = auto()
+
+
+class MailingDeadline(StrEnum):
+    FIFTH_BUSINESS_DAY = auto()
+    THURSDAY_AFTER_WEEK = auto()
 
 
 class ContractRules(ApiModel):
     overtime_after_hours: Hours
     overtime_factor: Factor
-    double_after_hours: Hours
+    double_after_hours: Hours | None
     rounding_increment_minutes: IncrementMinutes
-    max_unpaid_meal_minutes: int | None = Field(ge=0, le=MINUTES_PER_DAY)
-    meal_penalty_steps_cents: list[Cents] = Field(min_length=1, max_length=MAX_MEAL_PENALTY_STEPS)
+    max_unpaid_meal_minutes: DayMinutes | None
+    meal_penalty_steps_cents: MealPenaltySteps
     night_premium_pct: PremiumPct
     late_night_premium_pct: PremiumPct
     night_premium_includes_overtime: bool
@@ -43,9 +52,14 @@ class ContractRules(ApiModel):
     overtime_cap_scale_multiple: Factor | None
     forced_call_cap_cents: Cents | None
     fitting_hourly: bool
-    fitting_minimum_minutes: FittingMinutes
+    fitting_minimum_minutes: DayMinutes
     fitting_increment_minutes: IncrementMinutes
     mileage_cents_per_mile: Cents
+    guarantee_includes_overtime: bool
+    meal_premium_hours: Hours
+    change_out_exempt_minutes: DayMinutes
+    travel_overtime_factor: Factor | None
+    weekly_overtime_cap_cents: Cents | None
 
 
 class PayRules(ContractRules):
@@ -63,6 +77,7 @@ class ScaleRate(ApiModel):
     role_type: RoleType
     effective_date: date
     day_rate_cents: RateCents
+    week_rate_cents: RateCents | None
 
 
 class AdjustmentPreset(ApiModel):
@@ -79,8 +94,31 @@ class StudioZone(ApiModel):
     radius_miles: float
 
 
+class LateFeeRule(ApiModel):
+    contract_type: ContractType
+    role_type: RoleType
+    mailing_deadline: MailingDeadline
+    cents_per_business_day: Cents
+    max_cents: Cents
+
+
+class MileageRate(ApiModel):
+    """The IRS standard mileage rate of one tax year."""
+
+    year: int
+    cents_per_mile: float
+
+
+class HealthPlanThreshold(ApiModel):
+    year: int
+    threshold_cents: Cents
+
+
 class Rates(ApiModel):
     rate_table: list[RateTableEntry]
     scale_rates: list[ScaleRate]
     adjustment_presets: list[AdjustmentPreset]
     studio_zones: list[StudioZone]
+    late_fee_rules: list[LateFeeRule]
+    mileage_rates: list[MileageRate]
+    health_plan_thresholds: list[HealthPlanThreshold]

@@ -23,7 +23,18 @@ def create_profile(db: Session, user_id: UUID) -> None:
         tax_rate_pct=DEFAULT_TAX_RATE_PCT,
         theme=Theme.SYSTEM,
         default_rates=[],
-        custom_studio_zone=None,
+        custom_studio_zones=[],
+        default_role_type=None,
+        union_status=None,
+        work_state=None,
+        is_setup_dismissed=False,
+        is_meal_reminder_enabled=True,
+        is_wrap_reminder_enabled=True,
+        is_evening_reminder_enabled=True,
+        agent_commission_pct=0,
+        manager_commission_pct=0,
+        health_plan_threshold_cents=None,
+        health_plan_first_quarter=None,
     )
     apply_batch(db, user_id, RecordBatch(profiles=[profile]))
 

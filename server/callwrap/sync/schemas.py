@@ -6,7 +6,9 @@ from callwrap.schemas import ApiModel, Text
 from callwrap.sync.records.attachments import Attachment
 from callwrap.sync.records.budgets import BudgetCategory, Goal
 from callwrap.sync.records.contacts import Contact
-from callwrap.sync.records.paychecks import FollowUp, Paycheck, PaycheckPayment
+from callwrap.sync.records.expenses import Expense
+from callwrap.sync.records.paychecks import FollowUp, Paycheck
+from callwrap.sync.records.payments import Payment
 from callwrap.sync.records.profiles import Profile
 from callwrap.sync.records.shoots import Production, Shoot, WardrobeItem
 
@@ -21,7 +23,8 @@ class RecordBatch(ApiModel):
     productions: list[Production] = Field(default_factory=list)
     shoots: list[Shoot] = Field(default_factory=list)
     paychecks: list[Paycheck] = Field(default_factory=list)
-    paycheck_payments: list[PaycheckPayment] = Field(default_factory=list)
+    payments: list[Payment] = Field(default_factory=list)
+    expenses: list[Expense] = Field(default_factory=list)
     follow_ups: list[FollowUp] = Field(default_factory=list)
     wardrobe_items: list[WardrobeItem] = Field(default_factory=list)
     contacts: list[Contact] = Field(default_factory=list)

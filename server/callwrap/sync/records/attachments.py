@@ -12,6 +12,7 @@ from callwrap.sync.records.base import Record, RecordRow
 class AttachmentKind(StrEnum):
     RECEIPT = auto()
     CALL_SHEET = auto()
+    PAY_STUB = auto()
     PDF = auto()
     PHOTO = auto()
     OTHER = auto()
@@ -22,6 +23,8 @@ class Attachment(Record):
 
     id: UUID
     shoot_id: UUID | None
+    payment_id: UUID | None
+    expense_id: UUID | None
     kind: AttachmentKind
     name: RequiredText
     mime_type: RequiredText
@@ -35,6 +38,8 @@ class AttachmentRow(RecordRow, table=True):
 
     id: UUID
     shoot_id: UUID | None
+    payment_id: UUID | None
+    expense_id: UUID | None
     kind: str
     name: str
     mime_type: str

@@ -13,12 +13,15 @@ from sqlmodel import Field, SQLModel
 from callwrap.schemas import ApiModel, Instant, Text
 
 MAX_NOTE_LENGTH = 2000
+MAX_ITEM_ID_LENGTH = 80
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2100, 12, 31)
 
 CalendarDate = Annotated[date, pydantic.Field(ge=MIN_DATE, le=MAX_DATE)]
 Note = Annotated[Text, pydantic.Field(max_length=MAX_NOTE_LENGTH)]
-TaxRatePct = Annotated[float, pydantic.Field(ge=0, le=100)]
+Percentage = Annotated[float, pydantic.Field(ge=0, le=100)]
+ItemId = Annotated[Text, pydantic.Field(min_length=1, max_length=MAX_ITEM_ID_LENGTH)]
+StateCode = Annotated[str, pydantic.Field(pattern=r"^[A-Z]{2}$")]
 
 JsonObject = dict[str, Any]
 

@@ -5,19 +5,30 @@ from pydantic import Field
 
 from callwrap.files.schemas import FileUrl
 from callwrap.rates.schemas import RoleType
-from callwrap.schemas import ApiModel, Latitude, Longitude, RateCents, ShortText
+from callwrap.schemas import (
+    ApiModel,
+    Cents,
+    Latitude,
+    Longitude,
+    RateCents,
+    RequiredText,
+    ShortText,
+)
 from callwrap.sync.records.base import (
+    ItemId,
     JsonObject,
+    Percentage,
     Record,
     RecordRow,
-    TaxRatePct,
+    StateCode,
     create_json_field,
 )
-from callwrap.sync.records.shoots import RateUnit
+from callwrap.sync.records.shoots import GuaranteedHours, RateUnit
 
 MAX_URL_LENGTH = 500
 WEB_URL_PATTERN = r"^https?://[^\s\x00]+$"
 MAX_ZONE_RADIUS_MILES = 200
+MAX_CUSTOM_ZONES = 20
 DEFAULT_TAX_RATE_PCT = 25
 
 
@@ -27,13 +38,21 @@ class Theme(StrEnum):
     DARK = auto()
 
 
+class UnionStatus(StrEnum):
+    NON_UNION = auto()
+    SAG_AFTRA = auto()
+
+
 class DefaultRate(ApiModel):
     role_type: RoleType
     rate_cents: RateCents
     rate_unit: RateUnit
+    guaranteed_hours: GuaranteedHours | None
 
 
 class CustomStudioZone(ApiModel):
+    id: ItemId
+    name: RequiredText
     lat: Latitude
     lng: Longitude
     radius_miles: float = Field(gt=0, le=MAX_ZONE_RADIUS_MILES)
@@ -46,10 +65,21 @@ class Profile(Record):
     display_name: ShortText
     photo_url: FileUrl | None
     reel_url: str | None = Field(max_length=MAX_URL_LENGTH, pattern=WEB_URL_PATTERN)
-    tax_rate_pct: TaxRatePct
+    tax_rate_pct: Percentage
     theme: Theme
     default_rates: list[DefaultRate] = Field(max_length=len(RoleType))
-    custom_studio_zone: CustomStudioZone | None
+    custom_studio_zones: list[CustomStudioZone] = Field(max_length=MAX_CUSTOM_ZONES)
+    default_role_type: RoleType | None
+    union_status: UnionStatus | None
+    work_state: StateCode | None
+    is_setup_dismissed: bool
+    is_meal_reminder_enabled: bool
+    is_wrap_reminder_enabled: bool
+    is_evening_reminder_enabled: bool
+    agent_commission_pct: Percentage
+    manager_commission_pct: Percentage
+    health_plan_threshold_cents: Cents | None
+    health_plan_first_quarter: int | None = Field(ge=1, le=4)
 
 
 class ProfileRow(RecordRow, table=True):
@@ -62,4 +92,15 @@ class ProfileRow(RecordRow, table=True):
     tax_rate_pct: float
     theme: str
     default_rates: list[JsonObject] = create_json_field()
-    custom_studio_zone: JsonObject | None = create_json_field()
+    custom_studio_zones: list[JsonObject] = create_json_field()
+    default_role_type: str | None
+    union_status: str | None
+    work_state: str | None
+    is_setup_dismissed: bool
+    is_meal_reminder_enabled: bool
+    is_wrap_reminder_enabled: bool
+    is_evening_reminder_enabled: bool
+    agent_commission_pct: float
+    manager_commission_pct: float
+    health_plan_threshold_cents: int | None
+    health_plan_first_quarter: int | None
