@@ -16,13 +16,14 @@ const UI_DIRECTORIES = ['components', 'context', 'i18n', 'theme', 'domain'];
 
 /** The other directories of src/ that each one may import. */
 const ALLOWED_IMPORTS = {
-  app: ['features'],
-  features: ['hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
+  app: ['features', 'shared'],
+  features: ['shared', 'hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
+  shared: ['hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
   hooks: ['sync', 'store', 'api', 'domain', 'context'],
   sync: ['store', 'api', 'domain'],
   store: ['api', 'domain'],
   api: [],
-  domain: ['i18n/en/formats.js'],
+  domain: ['api/schemas.js', 'i18n/en/formats.js'],
   services: UI_DIRECTORIES,
   components: UI_DIRECTORIES,
   context: ['theme'],
@@ -35,6 +36,39 @@ const LAYER_ZONES = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPath
   from: './src',
   except: [...new Set([directory, ...allowedPaths])],
   message: `See ALLOWED_IMPORTS.${directory} in eslint.config.js.`,
+}));
+
+/** A feature may import only the features before it, so features form no cycle. */
+const FEATURE_ORDER = [
+  'auth',
+  'subscription',
+  'zone',
+  'files',
+  'contacts',
+  'calendar',
+  'alerts',
+  'clock',
+  'pay',
+  'export',
+  'expenses',
+  'payments',
+  'forecast',
+  'budget',
+  'earnings',
+  'import',
+  'editor',
+  'profile',
+  'production',
+  'shoots',
+  'home',
+  'navigation',
+];
+
+const FEATURE_ZONES = FEATURE_ORDER.map((feature, index) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: FEATURE_ORDER.slice(0, index + 1),
+  message: 'See FEATURE_ORDER in eslint.config.js.',
 }));
 
 const COLOR_LITERAL_SYNTAX = {
@@ -69,7 +103,10 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...LAYER_ZONES, ...FEATURE_ZONES] },
+      ],
       // User-facing text belongs in src/i18n.
       'react/jsx-no-literals': 'error',
     },

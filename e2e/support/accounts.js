@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { getRelativeDate, START_TIMESTAMP, TIME_ZONE } from './time';
 import { createDevUser } from '../../dev/backend/createDevUser';
 import { seedDemoRecords } from '../../dev/demo/seedDemoAccount';
-import { calculatePaycheck } from '../../src/domain/payments/paycheck';
+import { calculatePay } from '../../src/domain/pay/calculatePay';
+import { calculateTakeHome } from '../../src/domain/pay/takeHome';
 import { calculateZoneFields, listStudioZones } from '../../src/domain/zone/studioZone';
 import {
-  buildPaycheckPayment,
+  buildPaycheck,
+  buildPayment,
   buildProduction,
   buildShoot,
   buildWrappedShoot,
@@ -31,14 +33,15 @@ function addZoneFields(shoot) {
   return { ...shoot, ...calculateZoneFields(shoot, listStudioZones(RATES, shoot.contractType)) };
 }
 
-function buildCalculatedPaycheck(shoot, overrides) {
-  const taxRatePct = overrides?.taxRatePct ?? DEFAULT_TAX_RATE_PCT;
-  return { ...calculatePaycheck(shoot, { taxRatePct }), updatedAt: shoot.updatedAt, ...overrides };
-}
-
-function buildFullPayment({ id, takeHomeCents }, overrides) {
-  const receivedDate = getRelativeDate(0);
-  return buildPaycheckPayment({ id, receivedDate, receivedCents: takeHomeCents, ...overrides });
+function buildFullPayment(shoot, overrides) {
+  const { takeHomeCents } = calculateTakeHome(calculatePay(shoot).grossCents, DEFAULT_TAX_RATE_PCT);
+  return buildPayment({
+    productionId: shoot.productionId,
+    shootIds: [shoot.id],
+    receivedDate: getRelativeDate(0),
+    receivedCents: takeHomeCents,
+    ...overrides,
+  });
 }
 
 /**
@@ -46,9 +49,9 @@ function buildFullPayment({ id, takeHomeCents }, overrides) {
  * Each option overrides fields of its record; pass `{}` for the defaults.
  * @param {object} [options] The shoot's fields, and:
  * @param {object} [options.production] A saved production with the same title is reused.
- * @param {object} [options.paycheck] Adds the calculated paycheck. The shoot is then a wrapped
+ * @param {object} [options.paycheck] Adds a paycheck. The shoot is then a wrapped
  *   $1,750.00 day by default.
- * @param {object} [options.payment] Adds the paycheck and its payment, received today by default.
+ * @param {object} [options.payment] Adds a payment, received today by default, for the same day.
  */
 async function seedShoot(user, options = {}) {
   const {
@@ -57,18 +60,18 @@ async function seedShoot(user, options = {}) {
     payment: paymentFields,
     ...shootFields
   } = options;
-  const hasPaycheck = Boolean(paycheckFields ?? paymentFields);
+  const isWrapped = Boolean(paycheckFields ?? paymentFields);
   const production = await findOrBuildProduction(user, productionFields);
   const fields = { productionId: production.id, date: getRelativeDate(0), ...shootFields };
-  const shoot = addZoneFields(hasPaycheck ? buildWrappedShoot(fields) : buildShoot(fields));
-  const paycheck = hasPaycheck ? buildCalculatedPaycheck(shoot, paycheckFields) : null;
-  const payment = paymentFields ? buildFullPayment(paycheck, paymentFields) : null;
+  const shoot = addZoneFields(isWrapped ? buildWrappedShoot(fields) : buildShoot(fields));
+  const paycheck = paycheckFields ? buildPaycheck({ id: shoot.id, ...paycheckFields }) : null;
+  const payment = paymentFields ? buildFullPayment(shoot, paymentFields) : null;
 
   await user.pushRecords({
     productions: [production],
     shoots: [shoot],
     paychecks: paycheck ? [paycheck] : [],
-    paycheckPayments: payment ? [payment] : [],
+    payments: payment ? [payment] : [],
   });
   return { production, shoot, paycheck, payment };
 }

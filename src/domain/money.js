@@ -1,8 +1,5 @@
 import { removeInvisibleCharacters } from './text';
 
-/** Largest magnitude of a typed amount that the server accepts. */
-export const MAX_AMOUNT_CENTS = 100_000_000;
-
 const CENTS_PER_DOLLAR = 100;
 const CENT_DIGIT_COUNT = 2;
 const MINUS_SIGN = '−';

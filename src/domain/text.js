@@ -1,6 +1,3 @@
-/** Length of the longest note that the server accepts. */
-export const MAX_NOTE_LENGTH = 2000;
-
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 

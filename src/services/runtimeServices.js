@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import legacyStorage, { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -14,7 +14,8 @@ export const runtimeServices = {
   createWebSocket: (url) => new WebSocket(url),
   getTimeZone,
   getRegionCode: () => getLocales()[0].regionCode,
-  storage: AsyncStorage,
+  storage: createAsyncStorage('callwrap'),
+  legacyStorage,
   appState,
   clipboard,
 };

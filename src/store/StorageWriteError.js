@@ -1,7 +1,7 @@
 /** The device refused a write, usually because its storage is full. */
 export class StorageWriteError extends Error {
   constructor(cause) {
-    super(`multiSet failed: ${cause?.message}`, { cause });
+    super(`setMany failed: ${cause?.message}`, { cause });
     this.name = 'StorageWriteError';
   }
 }

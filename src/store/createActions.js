@@ -4,7 +4,7 @@ import { createTransaction } from './createTransaction';
 /**
  * Binds every export of ./actions to a store. An action is a synchronous function
  * `(transaction, ...parameters)`. Its bound form takes the parameters alone, writes with one
- * multiSet and resolves with the action's result. It rejects on an invalid record or a failed write.
+ * setMany and resolves with the action's result. It rejects on an invalid record or a failed write.
  */
 export function createActions({ store, createId, getNow }) {
   async function runAction(action, parameters) {

@@ -1,6 +1,7 @@
 import isEqual from 'lodash.isequal';
 
 import { RECORD_SCHEMAS } from './collections';
+import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
 /**
  * Collects the changes of one user action. `transaction.state` is the state before the action;
@@ -46,7 +47,14 @@ export function createTransaction({ store, createId, now }) {
     const id = fields.id ?? createId();
     const previous = getLatestVersion(collection, id);
     const updatedAt = getNextUpdatedAt(previous);
-    const record = RECORD_SCHEMAS[collection].parse({ ...fields, id, updatedAt, deletedAt: null });
+    const record = RECORD_SCHEMAS[collection].parse({
+      ...RECORD_DEFAULTS[collection],
+      ...getRecord(collection, id),
+      ...fields,
+      id,
+      updatedAt,
+      deletedAt: null,
+    });
     if (isEqual(record, { ...previous, updatedAt })) {
       return previous;
     }
@@ -73,6 +81,7 @@ export function createTransaction({ store, createId, now }) {
   return {
     state,
     now,
+    createId,
     getLatestVersion,
     getRecord,
     requireRecord,

@@ -15,6 +15,6 @@ export async function migrateStorage(storage, userId, migrations = MIGRATIONS) {
   for (const migrate of migrations.slice(formatVersion - FIRST_FORMAT_VERSION)) {
     await migrate(storage, userId);
     formatVersion += 1;
-    await storage.multiSet([[key, JSON.stringify(formatVersion)]]);
+    await storage.setMany([[key, JSON.stringify(formatVersion)]]);
   }
 }

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { COLLECTIONS } from './collections';
 import { createSerialQueue } from './createSerialQueue';
 import { loadUserData } from './persistence';
-import { updateShootRows } from './shootRows';
 import { patchTable } from './state';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
 import { StorageWriteError } from './StorageWriteError';
@@ -30,8 +29,7 @@ function patchRecords(state, entries) {
     const pairs = group.map((entry) => [entry.record.id, getLiveRecord(entry)]);
     collections[collection] = patchTable(state[collection], pairs);
   }
-  const shootRows = updateShootRows(state, { ...state, ...collections }, changedEntries);
-  return { ...collections, shootRows };
+  return collections;
 }
 
 function patchDeviceValues(state, deviceValues) {
@@ -54,7 +52,7 @@ export async function openStore(storage, userId) {
       buildRecordKey(userId, entry.collection, entry.record.id),
       entry,
     ]);
-    // multiSet is not atomic on iOS. Device values go first, so no attachment lacks its upload.
+    // setMany is not atomic on iOS. Device values go first, so no attachment lacks its upload.
     const pairs = [
       ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
       ...entryPairs,
@@ -64,7 +62,9 @@ export async function openStore(storage, userId) {
       return;
     }
     try {
-      await storage.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
+      await storage.setMany(
+        Object.fromEntries(pairs.map(([key, value]) => [key, JSON.stringify(value)])),
+      );
     } catch (error) {
       throw new StorageWriteError(error);
     }
@@ -110,7 +110,7 @@ export async function openStore(storage, userId) {
     listEntries,
 
     /**
-     * Writes changes with one multiSet. Commits run one at a time, so `buildChanges` always reads
+     * Writes changes with one setMany. Commits run one at a time, so `buildChanges` always reads
      * the result of the previous one. A failed write rejects and leaves the state as it was.
      * @param {(state: object) => Changes} buildChanges
      */

@@ -1,6 +1,4 @@
 import { RECORD_SCHEMAS } from './collections';
-import { migrateStorage } from './migrations';
-import { buildShootRows } from './shootRows';
 import { createEmptyState, PENDING_FILE } from './state';
 import { buildMetadataKey, listUserKeys, parseKey } from './storageKeys';
 import { parseJson } from '../api/parseJson';
@@ -64,8 +62,8 @@ async function discardCorruptValues(storage, state, corruptKeys) {
   const hasCompletedPull = state.cursor.hasCompletedPull || corruptKeys.includes(cursorKey);
   state.cursor = { ...state.cursor, revision: 0, hasCompletedPull };
   try {
-    await storage.multiSet([[cursorKey, JSON.stringify(state.cursor)]]);
-    await storage.multiRemove(corruptKeys.filter((key) => key !== cursorKey));
+    await storage.setMany({ [cursorKey]: JSON.stringify(state.cursor) });
+    await storage.removeMany(corruptKeys.filter((key) => key !== cursorKey));
   } catch {
     // A full device must still start. The next launch finds the same keys and tries again.
   }
@@ -73,11 +71,10 @@ async function discardCorruptValues(storage, state, corruptKeys) {
 
 /** Reads one user's keys. Returns the store's state and a Map of its tombstone entries by key. */
 export async function loadUserData(storage, userId) {
-  await migrateStorage(storage, userId);
   const userData = { state: createEmptyState(userId), tombstones: new Map() };
   const corruptKeys = [];
-  const pairs = await storage.multiGet(await listUserKeys(storage, userId));
-  for (const [key, text] of pairs) {
+  const texts = await storage.getMany(await listUserKeys(storage, userId));
+  for (const [key, text] of Object.entries(texts)) {
     if (!loadValue(userData, key, text)) {
       corruptKeys.push(key);
     }
@@ -85,13 +82,12 @@ export async function loadUserData(storage, userId) {
   if (corruptKeys.length > 0) {
     await discardCorruptValues(storage, userData.state, corruptKeys);
   }
-  userData.state.shootRows = buildShootRows(userData.state);
   return userData;
 }
 
 export async function deleteUserData(storage, userId) {
   const keys = await listUserKeys(storage, userId);
   // The cursor goes first: an interrupted deletion must not leave it ahead of missing records.
-  await storage.multiRemove([buildMetadataKey(userId, 'cursor')]);
-  await storage.multiRemove(keys);
+  await storage.removeMany([buildMetadataKey(userId, 'cursor')]);
+  await storage.removeMany(keys);
 }

@@ -15,8 +15,6 @@ export function createEmptyState(userId) {
     userId,
     // Live records by id, one object per collection: `state.shoots[id]`.
     ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, {}])),
-    // The shoots joined with their records: see shootRows.js.
-    shootRows: [],
     // Pending and rejected entries by storage key, tombstones included.
     unsyncedEntries: {},
     // Values that never leave this device: `deviceValues[name][id]`.

@@ -2,7 +2,6 @@ import isEqual from 'lodash.isequal';
 
 import { createFileOperations } from './createFileOperations';
 import { createLiveConnection } from './createLiveConnection';
-import { createPageRepairer } from './createPageRepairer';
 import { createRetryingTask } from './createRetryingTask';
 import { createUploadQueue } from './createUploadQueue';
 import { removeObsoleteFiles } from './removeObsoleteFiles';
@@ -16,7 +15,6 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   const { apiUrl, createId, createWebSocket, fileSystem } = services;
   const fileApi = createFileApi({ api, apiUrl, fileSystem });
   const fileContext = { store, actions, fileApi, fileSystem };
-  const repairPage = createPageRepairer({ store, actions });
   let isOnline = false;
   let areRatesStale = true;
   let shouldResendRejected = false;
@@ -53,7 +51,7 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
         shouldResendRejected = false;
         await requeueEntries(store, 'rejected');
       }
-      await syncRecords({ store, api, repairPage, onServerRestored: reuploadFiles });
+      await syncRecords({ store, api, onServerRestored: reuploadFiles });
       await store.commit(() => ({ metadata: { lastSyncedAt: new Date(getNow()).toISOString() } }));
       if (areRatesStale) {
         await refreshRates();

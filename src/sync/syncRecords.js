@@ -5,7 +5,7 @@ function updateCursor(store, changes) {
   return store.commit(({ cursor }) => ({ metadata: { cursor: { ...cursor, ...changes } } }));
 }
 
-async function pullRecords({ store, api, repairPage }) {
+async function pullRecords({ store, api }) {
   let page;
   do {
     const { revision, syncEpoch, hasCompletedPull } = store.getState().cursor;
@@ -14,9 +14,6 @@ async function pullRecords({ store, api, repairPage }) {
       await updateCursor(store, { isPullIncomplete: true });
     }
     await mergeServerRecords(store, page.records);
-    if (!page.hasMore) {
-      await repairPage(page.records);
-    }
     // A separate write: the stored cursor must never be ahead of the stored records.
     await updateCursor(store, {
       revision: page.cursor,
@@ -39,10 +36,10 @@ export function requeueEntries(store, syncStatus) {
 }
 
 /** Pushes the pending records, then pulls the server's changes. */
-export async function syncRecords({ store, api, repairPage, onServerRestored }) {
+export async function syncRecords({ store, api, onServerRestored }) {
   await pushRecords({ store, api });
   try {
-    await pullRecords({ store, api, repairPage });
+    await pullRecords({ store, api });
   } catch (error) {
     if (error.code !== 'sync_epoch_changed') {
       throw error;
@@ -52,6 +49,6 @@ export async function syncRecords({ store, api, repairPage, onServerRestored }) 
     await onServerRestored();
     await updateCursor(store, { revision: 0, syncEpoch: null });
     await pushRecords({ store, api });
-    await pullRecords({ store, api, repairPage });
+    await pullRecords({ store, api });
   }
 }

@@ -32,7 +32,7 @@ async function renderAmountSheet({ typedText, onSave = jest.fn() } = {}) {
 }
 
 function rejectWithStorageError() {
-  return Promise.reject(Object.assign(new Error('multiSet failed'), { name: 'StorageWriteError' }));
+  return Promise.reject(Object.assign(new Error('setMany failed'), { name: 'StorageWriteError' }));
 }
 
 describe('FormSheet', () => {

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { setUpBackend } from './support/setUpBackend';
 import { addPayLine } from '../../src/domain/pay/payEdits';
-import { selectShootRows } from '../../src/store/selectors';
+import { selectDays } from '../../src/store/selectors';
 import { buildAttachment, buildPaycheckPayment, buildWrappedShoot } from '../support/factories';
 
 const SHOOT = buildWrappedShoot();
@@ -44,8 +44,8 @@ describe.each([
       await device.syncRecords();
     }
     const [firstState, secondState] = devices.map((device) => device.getState());
-    expect(selectShootRows(firstState)).toEqual(selectShootRows(secondState));
-    return { rows: selectShootRows(firstState), attachments: firstState.attachments };
+    expect(selectDays(firstState)).toEqual(selectDays(secondState));
+    return { rows: selectDays(firstState), attachments: firstState.attachments };
   }
 
   test('a new rate and a newer expected date both reach the paycheck', async () => {

@@ -2,7 +2,7 @@ import { setUpBackend } from './support/setUpBackend';
 import { RUN_COUNT, simulateDevices, SIMULATION_TIMEOUT_MS } from './support/simulateDevices';
 import { isOwed } from '../../src/domain/payments/owedPay';
 import { calculatePaycheck } from '../../src/domain/payments/paycheck';
-import { selectProfile, selectShootRows } from '../../src/store/selectors';
+import { selectProfile, selectDays } from '../../src/store/selectors';
 import { buildWrappedShoot } from '../support/factories';
 
 const SHOOTS = [buildWrappedShoot(), buildWrappedShoot()];
@@ -37,7 +37,7 @@ async function saveShoots({ device }) {
 
 function expectCurrentPaychecks({ device }) {
   const { taxRatePct } = selectProfile(device.getState());
-  const owedRows = selectShootRows(device.getState()).filter(isOwed);
+  const owedRows = selectDays(device.getState()).filter(isOwed);
   expect(owedRows.map(({ shoot }) => shoot.id)).toContain(KEPT_SHOOT.id);
   for (const { shoot, paycheck } of owedRows) {
     expect(paycheck).toEqual(calculatePaycheck(shoot, { taxRatePct, savedPaycheck: paycheck }));

@@ -1,6 +1,6 @@
 import { setUpBackend } from './support/setUpBackend';
 import { waitUntil } from '../../dev/backend/waitUntil';
-import { selectIsReady, selectRejectedEntries, selectShootRows } from '../../src/store/selectors';
+import { selectIsReady, selectRejectedEntries, selectDays } from '../../src/store/selectors';
 import { buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
 import { buildContact, buildGoal, buildWrappedShoot } from '../support/factories';
 
@@ -30,13 +30,13 @@ test('a paycheck saved offline survives a restart and reaches a second device', 
     production: { title: 'Café Niño' },
   });
   await phone.actions.savePaycheck(shoot.id);
-  const expectedRows = selectShootRows(phone.getState());
+  const expectedRows = selectDays(phone.getState());
   await phone.restart();
 
   phone.setOnline(true);
 
   await waitUntil(() => tablet.getState().paychecks[shoot.id], 'the live update');
-  expect(selectShootRows(tablet.getState())).toEqual(expectedRows);
+  expect(selectDays(tablet.getState())).toEqual(expectedRows);
 });
 
 test("two users with the same record id cannot read or change each other's record", async () => {
@@ -102,7 +102,7 @@ test('a corrupt stored record is pulled again', async () => {
   const contact = await saveContact(phone);
   await phone.syncRecords();
   const key = buildRecordKey(phone.getState().userId, 'contacts', contact.id);
-  await phone.services.storage.multiSet([[key, '{"trunc']]);
+  await phone.services.storage.setMany([[key, '{"trunc']]);
 
   await phone.restart();
   await phone.syncRecords();
@@ -112,9 +112,7 @@ test('a corrupt stored record is pulled again', async () => {
 
 test('corrupt stored rates are fetched again', async () => {
   const phone = await createSignedInDevice();
-  await phone.services.storage.multiSet([
-    [buildMetadataKey(phone.getState().userId, 'rates'), '{'],
-  ]);
+  await phone.services.storage.setMany([[buildMetadataKey(phone.getState().userId, 'rates'), '{']]);
 
   await phone.restart();
   await phone.syncRecords();

@@ -2,7 +2,7 @@ import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { createTestServices } from '../support/createTestServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@notifee/react-native', () => require('../support/loadNotifee').loadNotifee());
 jest.mock('@react-native-community/netinfo', () =>

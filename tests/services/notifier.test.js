@@ -5,7 +5,7 @@ import { createNotifier } from '../../src/services/notifier';
 import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  require('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@notifee/react-native', () => require('../support/loadNotifee').loadNotifee());
 

@@ -15,9 +15,9 @@ describe('savePaycheck', () => {
     });
   });
 
-  test('saves shoot changes and an added line with one multiSet', async () => {
+  test('saves shoot changes and an added line with one setMany', async () => {
     const { actions, services } = await createClientWithShoot();
-    const multiSet = jest.spyOn(services.storage, 'multiSet');
+    const setMany = jest.spyOn(services.storage, 'setMany');
 
     const paycheck = await actions.savePaycheck(SHOOT.id, {
       shootChanges: { wrapTime: '15:30' },
@@ -25,7 +25,7 @@ describe('savePaycheck', () => {
     });
 
     expect(paycheck.grossCents).toBe(101500);
-    expect(multiSet).toHaveBeenCalledTimes(1);
+    expect(setMany).toHaveBeenCalledTimes(1);
   });
 
   test.each([

@@ -14,7 +14,7 @@ async function loadState(services) {
 
 async function createCorruptServices(key, text = '{"trunc') {
   const { services } = await createClientWithShoot();
-  await services.storage.multiSet([[key, text]]);
+  await services.storage.setMany([[key, text]]);
   return services;
 }
 
@@ -45,7 +45,7 @@ describe('openStore at start-up', () => {
 
   test('succeeds with a corrupt record on a full device', async () => {
     const services = await createCorruptServices(SHOOT_KEY);
-    jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('disk is full'));
+    jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('disk is full'));
 
     expect(selectIsReady(await loadState(services))).toBe(true);
   });

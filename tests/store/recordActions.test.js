@@ -17,11 +17,11 @@ describe('saveRecord', () => {
 
   test('writes nothing for an unchanged record', async () => {
     const { actions, services } = await createClientWithContact();
-    const multiSet = jest.spyOn(services.storage, 'multiSet');
+    const setMany = jest.spyOn(services.storage, 'setMany');
 
     await actions.saveRecord('contacts', { ...contact });
 
-    expect(multiSet).not.toHaveBeenCalled();
+    expect(setMany).not.toHaveBeenCalled();
   });
 
   test('rejects a record that fails its schema', async () => {
@@ -37,7 +37,7 @@ describe('saveRecord', () => {
 describe('updateRecord', () => {
   test('rejects and keeps the state when the device store is full', async () => {
     const { store, actions, services } = await createClientWithContact();
-    jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk is full'));
+    jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(new Error('disk is full'));
 
     const update = actions.updateRecord('contacts', contact.id, { name: 'Sam' });
 
@@ -85,16 +85,16 @@ test('deleteRecord hides the record and queues its tombstone', async () => {
 });
 
 describe('runTransaction', () => {
-  test('writes several records with one multiSet', async () => {
+  test('writes several records with one setMany', async () => {
     const { actions, services } = await createClientWithContact();
-    const multiSet = jest.spyOn(services.storage, 'multiSet');
+    const setMany = jest.spyOn(services.storage, 'setMany');
 
     await actions.runTransaction((transaction) => {
       transaction.saveRecord('goals', buildGoal());
       transaction.deleteRecord('contacts', contact.id);
     });
 
-    expect(multiSet.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
+    expect(setMany.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
   });
 
   test('writes nothing when one record is invalid', async () => {

@@ -1,21 +1,17 @@
 import { createClientWithShoot, PAYCHECK, PAYMENT, PRODUCTION, SHOOT } from './support';
-import {
-  selectShootRow,
-  selectShootRows,
-  selectShootWardrobeItems,
-} from '../../src/store/selectors';
+import { selectDay, selectDays, selectShootWardrobeItems } from '../../src/store/selectors';
 import { buildShoot, buildWardrobeItem } from '../support/factories';
 
 const EARLIER_SHOOT = buildShoot({ productionId: PRODUCTION.id, date: '2026-12-01' });
 
-describe('selectShootRows', () => {
+describe('selectDays', () => {
   test('joins the records of each shoot in date order', async () => {
     const { store } = await createClientWithShoot({
       shoots: [SHOOT, EARLIER_SHOOT],
       paycheckPayments: [PAYMENT],
     });
 
-    expect(selectShootRows(store.getState())).toEqual([
+    expect(selectDays(store.getState())).toEqual([
       { shoot: EARLIER_SHOOT, production: PRODUCTION, paycheck: null, payment: null },
       { shoot: SHOOT, production: PRODUCTION, paycheck: PAYCHECK, payment: PAYMENT },
     ]);
@@ -24,27 +20,27 @@ describe('selectShootRows', () => {
   test('hides a shoot whose production has not arrived', async () => {
     const { store } = await createClientWithShoot({ productions: [] });
 
-    expect(selectShootRows(store.getState())).toEqual([]);
+    expect(selectDays(store.getState())).toEqual([]);
   });
 
   test('replaces only the row whose record changed', async () => {
     const { store, actions } = await createClientWithShoot({ shoots: [SHOOT, EARLIER_SHOOT] });
-    const [earlierRow] = selectShootRows(store.getState());
+    const [earlierRow] = selectDays(store.getState());
 
     const payment = await actions.saveRecord('paycheckPayments', PAYMENT);
 
-    const rows = selectShootRows(store.getState());
+    const rows = selectDays(store.getState());
     expect(rows[0]).toBe(earlierRow);
     expect(rows[1].payment).toBe(payment);
   });
 });
 
-test('selectShootRow returns null for a deleted shoot', async () => {
+test('selectDay returns null for a deleted shoot', async () => {
   const { store, actions } = await createClientWithShoot();
 
   await actions.deleteShoot(SHOOT.id);
 
-  expect(selectShootRow(store.getState(), SHOOT.id)).toBeNull();
+  expect(selectDay(store.getState(), SHOOT.id)).toBeNull();
 });
 
 describe('selectShootWardrobeItems', () => {

@@ -23,14 +23,14 @@ function listTitles(store) {
 }
 
 describe('saveShoot', () => {
-  test('creates a shoot and its new production with one multiSet', async () => {
+  test('creates a shoot and its new production with one setMany', async () => {
     const { store, actions, services } = await createClientWithShoot();
-    const multiSet = jest.spyOn(services.storage, 'multiSet');
+    const setMany = jest.spyOn(services.storage, 'setMany');
 
     const shoot = await actions.saveShoot({ ...BOOKING, production: { title: 'Night Ferry' } });
 
     expect(store.getState().productions[shoot.productionId].title).toBe('Night Ferry');
-    expect(multiSet).toHaveBeenCalledTimes(1);
+    expect(setMany).toHaveBeenCalledTimes(1);
   });
 
   test('reuses a production, unchanged, for a title that differs in case and accents', async () => {
@@ -142,11 +142,11 @@ describe('updateShoot', () => {
       buildShoot({ productionId: PRODUCTION.id }),
     );
     const { actions, services } = await createClientWithShoot({ shoots: [SHOOT, ...otherShoots] });
-    const multiSet = jest.spyOn(services.storage, 'multiSet');
+    const setMany = jest.spyOn(services.storage, 'setMany');
 
     await actions.updateShoot(SHOOT.id, { wrapTime: '17:30' });
 
-    expect(multiSet.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
+    expect(setMany.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
   });
 });
 

@@ -80,6 +80,7 @@ export function createTestServices(overrides = {}) {
     getTimeZone: () => 'America/Los_Angeles',
     getRegionCode: () => 'US',
     storage: createMemoryStorage(),
+    legacyStorage: createMemoryStorage(),
     network,
     appState: { onForeground: foregroundEmitter.subscribe },
     clipboard: createFakeClipboard(),

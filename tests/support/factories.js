@@ -1,5 +1,6 @@
 import { RATES } from './rates';
 import { buildPayRules } from '../../src/domain/pay/payRules';
+import { MEAL_BREAK_DEFAULTS, RECORD_DEFAULTS } from '../../src/domain/recordDefaults';
 
 const CREATED_AT = '2027-01-01T00:00:00.000Z';
 
@@ -11,65 +12,36 @@ export function createTestId() {
   return `fac70000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
 }
 
-function buildRecord(fields, overrides) {
-  return { id: createTestId(), updatedAt: CREATED_AT, deletedAt: null, ...fields, ...overrides };
+function buildRecord(collection, fields) {
+  const commonFields = { id: createTestId(), updatedAt: CREATED_AT, deletedAt: null };
+  return { ...commonFields, ...RECORD_DEFAULTS[collection], ...fields };
 }
 
 export function buildProfile(overrides) {
-  const fields = {
-    displayName: 'Riley Park',
-    photoUrl: null,
-    reelUrl: null,
-    taxRatePct: 25,
-    theme: 'system',
-    defaultRates: [],
-    customStudioZone: null,
-  };
-  return buildRecord(fields, overrides);
+  return buildRecord('profiles', { displayName: 'Riley Park', taxRatePct: 25, ...overrides });
 }
 
 export function buildProduction(overrides) {
-  const fields = {
-    title: 'Harbor Lights',
-    year: null,
-    studio: null,
-    externalId: null,
-    payrollCompany: null,
-  };
-  return buildRecord(fields, overrides);
+  return buildRecord('productions', { title: 'Harbor Lights', ...overrides });
 }
 
 export function buildMealBreak(start, end, overrides) {
-  return { start, end, isPaid: false, ...overrides };
+  return { ...MEAL_BREAK_DEFAULTS, id: `meal_${start}`, start, end, ...overrides };
 }
 
 /** A $1,000 principal booking with no wrap. `payRules` follows its contract, role and date. */
 export function buildShoot(overrides) {
-  const fields = {
+  const shoot = buildRecord('shoots', {
     productionId: createTestId(),
     roleType: 'principal',
     contractType: 'standard',
     date: '2027-01-12',
     timeZone: 'America/Los_Angeles',
     callTime: '07:00',
-    wrapTime: null,
-    wrapsNextDay: false,
-    checkInAt: null,
-    mealBreaks: [],
-    locationLabel: '',
-    lat: null,
-    lng: null,
-    inZone: null,
-    milesOutside: null,
     rateCents: 100000,
     rateUnit: 'daily',
-    isCanceled: false,
-    dayType: 'regular',
-    isForcedCall: false,
-    fittingMinutes: 0,
-    adjustments: [],
-  };
-  const shoot = buildRecord(fields, overrides);
+    ...overrides,
+  });
   return { ...shoot, payRules: shoot.payRules ?? buildPayRules(RATES, shoot) };
 }
 
@@ -92,122 +64,92 @@ export function buildAdjustment(overrides) {
   };
 }
 
-export function buildPayLine({ amountCents = 100000, ...overrides } = {}) {
-  return {
-    id: 'base',
-    kind: 'base',
-    label: null,
-    amountCents,
-    isEdited: false,
-    calculatedCents: amountCents,
-    quantities: { minutes: 480, dayRateCents: 100000, factor: 1 },
-    ...overrides,
-  };
-}
-
-/** The paycheck of `buildWrappedShoot()`. Pass the shoot's `id`. */
+/** Pass the shoot's `id`. */
 export function buildPaycheck(overrides) {
-  const overtimeLine = buildPayLine({
-    id: 'overtime',
-    kind: 'overtime',
-    amountCents: 75000,
-    quantities: { minutes: 240, hourlyRateCents: 12500, factor: 1.5 },
-  });
-  const fields = {
-    workedMinutes: 720,
-    payLines: [buildPayLine(), overtimeLine],
-    grossCents: 175000,
-    takeHomeCents: 131250,
-    taxRatePct: 25,
-    expectedDate: '2027-01-19',
-    isExpectedDateEdited: false,
-    dueDays: 14,
-  };
-  return buildRecord(fields, overrides);
+  return buildRecord('paychecks', overrides);
 }
 
-/** A received payment. Pass the shoot's `id`. */
-export function buildPaycheckPayment(overrides) {
-  const fields = {
-    receivedDate: '2027-01-19',
-    receivedCents: 131250,
-    payStubGrossCents: null,
-    isShortfallDismissed: false,
-  };
-  return buildRecord(fields, overrides);
+/** A check with the take-home of `buildWrappedShoot()` and no stub. Pass its `shootIds`. */
+export function buildPayment(overrides) {
+  const fields = { receivedDate: '2027-01-19', receivedCents: 131250, taxRatePct: 25 };
+  return buildRecord('payments', { ...fields, ...overrides });
+}
+
+export function buildExpense(overrides) {
+  const fields = { date: '2027-01-12', category: 'classes', amountCents: 26000 };
+  return buildRecord('expenses', { ...fields, ...overrides });
 }
 
 export function buildFollowUp(overrides) {
-  const fields = {
-    paycheckId: createTestId(),
+  return buildRecord('followUps', {
+    shootId: createTestId(),
     at: '2027-02-03T18:00:00.000Z',
     method: 'call',
     recipient: 'payroll',
-    note: '',
-  };
-  return buildRecord(fields, overrides);
+    ...overrides,
+  });
 }
 
 export function buildWardrobeItem(overrides) {
-  const fields = { shootId: createTestId(), name: 'Navy peacoat', source: 'mine', fitting: false };
-  return buildRecord(fields, overrides);
+  const fields = { shootId: createTestId(), name: 'Navy peacoat' };
+  return buildRecord('wardrobeItems', { ...fields, ...overrides });
 }
 
 export function buildContact(overrides) {
-  const fields = {
-    name: 'Dana Whitfield',
-    category: 'casting',
-    phone: null,
-    email: null,
-    company: null,
-    notes: '',
-    productionIds: [],
-    distinctContactIds: [],
-  };
-  return buildRecord(fields, overrides);
+  return buildRecord('contacts', { name: 'Dana Whitfield', category: 'casting', ...overrides });
 }
 
 export function buildAttachment({ id = createTestId(), ...overrides } = {}) {
-  const fields = {
+  return buildRecord('attachments', {
     id,
-    shootId: null,
     kind: 'call_sheet',
     name: 'Call sheet.pdf',
     mimeType: 'application/pdf',
     sizeBytes: 240000,
     remoteUrl: `/files/${id}`,
     createdAt: CREATED_AT,
-  };
-  return buildRecord(fields, overrides);
+    ...overrides,
+  });
 }
 
 export function buildGoal(overrides) {
-  return buildRecord({ id: '2027-01', targetCents: 600000 }, overrides);
+  return buildRecord('goals', { id: '2027-01', targetCents: 600000, ...overrides });
 }
 
 export function buildBudgetCategory(overrides) {
-  return buildRecord({ month: '2027-01', name: 'Rent', plannedCents: 180000 }, overrides);
+  const fields = { month: '2027-01', name: 'Rent', plannedCents: 180000 };
+  return buildRecord('budgetCategories', { ...fields, ...overrides });
 }
 
-/** Joins a shoot with its records. `paycheck` and `payment` are overrides, and null when omitted. */
-export function buildShootRow({ shoot, production, paycheck, payment } = {}) {
+/**
+ * Builds a Day. Each option overrides fields of its record. `paycheck` and `payment` add that
+ * record, and make the shoot a wrapped $1,750.00 day by default.
+ */
+export function buildDay({ shoot, production, paycheck, payment } = {}) {
   const productionRecord = buildProduction(production);
-  const shootRecord = buildShoot({ productionId: productionRecord.id, ...shoot });
+  const productionId = productionRecord.id;
+  const shootFields = { productionId, ...shoot };
+  const shootRecord =
+    paycheck || payment ? buildWrappedShoot(shootFields) : buildShoot(shootFields);
   return {
     shoot: shootRecord,
     production: productionRecord,
     paycheck: paycheck ? buildPaycheck({ id: shootRecord.id, ...paycheck }) : null,
-    payment: payment ? buildPaycheckPayment({ id: shootRecord.id, ...payment }) : null,
+    payments: payment
+      ? [buildPayment({ productionId, shootIds: [shootRecord.id], ...payment })]
+      : [],
+    hasFitting: false,
+    periodShoots: [],
   };
 }
 
-/** Converts results of `buildShootRow` to the `records` option of `createTestClient`. */
-export function buildRecords(rows) {
-  const listRecords = (key) => rows.map((row) => row[key]).filter(Boolean);
+/** Converts results of `buildDay` to the `records` option of `createTestClient`. */
+export function buildRecords(days) {
+  const listRecords = (key) => [...new Set(days.flatMap((day) => day[key] ?? []))];
   return {
     productions: listRecords('production'),
     shoots: listRecords('shoot'),
     paychecks: listRecords('paycheck'),
-    paycheckPayments: listRecords('payment'),
+    payments: listRecords('payments'),
   };
 }

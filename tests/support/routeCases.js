@@ -5,14 +5,14 @@ import {
   buildContact,
   buildGoal,
   buildRecords,
-  buildShootRow,
+  buildDay,
 } from './factories';
 
-const wrappedRow = buildShootRow({
+const wrappedRow = buildDay({
   shoot: { wrapTime: '19:00', lat: 34.1, lng: -118.3, inZone: true, milesOutside: 0 },
   paycheck: {},
 });
-const todayRow = buildShootRow({
+const todayRow = buildDay({
   shoot: { date: '2027-01-19' },
   production: { title: 'Night Desk' },
 });

@@ -38,7 +38,7 @@ describe('attachFile', () => {
 
   test('leaves no file when the record cannot be stored', async () => {
     const client = await createTestClient();
-    jest.spyOn(client.services.storage, 'multiSet').mockRejectedValue(new Error('disk is full'));
+    jest.spyOn(client.services.storage, 'setMany').mockRejectedValue(new Error('disk is full'));
 
     await expect(attachPhoto(client)).rejects.toMatchObject({ name: 'StorageWriteError' });
 

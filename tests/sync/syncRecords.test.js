@@ -151,7 +151,7 @@ describe('syncRecords pull', () => {
   test("keeps the cursor when a page's records cannot be stored", async () => {
     const { store, sync, routes, services } = await createOnlineClient();
     routes['GET /sync'].mockReturnValue(buildPullPage({ records: { goals: [GOAL] }, cursor: 2 }));
-    jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('disk is full'));
+    jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(new Error('disk is full'));
 
     await sync.syncNow();
 

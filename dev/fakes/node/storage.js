@@ -3,8 +3,9 @@ export function createMemoryStorage() {
   const values = new Map();
   return {
     getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+    setMany: async (entries) =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async (keys) => keys.forEach((key) => values.delete(key)),
   };
 }

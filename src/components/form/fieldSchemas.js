@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { formatWholeDollars, MAX_AMOUNT_CENTS, parseDecimal, parseMoney } from '../../domain/money';
+import { MAX_AMOUNT_CENTS, MAX_TEXT_LENGTH } from '../../domain/limits';
+import { formatWholeDollars, parseDecimal, parseMoney } from '../../domain/money';
 import { i18n } from '../../i18n';
 
-const MAX_TEXT_LENGTH = 200;
 // NUL and unpaired surrogates, which text copied from a PDF can contain and the server rejects.
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
 

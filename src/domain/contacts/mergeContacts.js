@@ -1,5 +1,5 @@
 import { getCaselessKey, getPhoneKey } from './contactKeys';
-import { MAX_NOTE_LENGTH } from '../text';
+import { MAX_NOTE_LENGTH } from '../limits';
 
 const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];
 const PHONE_FORMATTING_PATTERN = /[\d\s()+.,-]|ext|x/gi;

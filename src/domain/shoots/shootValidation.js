@@ -1,10 +1,8 @@
 import { createElapsedMinuteConverter, getWrapClockMinute, listMealIntervals } from './shootTimes';
 import { MINUTES_PER_DAY } from '../dates';
-import { MAX_AMOUNT_CENTS } from '../money';
+import { MAX_AMOUNT_CENTS, MAX_MEAL_COUNT } from '../limits';
 import { getDayRateCents } from '../pay/dayRate';
 import { countIntervalMinutes } from '../pay/intervals';
-
-export const MAX_MEAL_COUNT = 8;
 
 const MAX_USUAL_MEAL_MINUTES = 90;
 const MIN_SHOOT_DATE = '2000-01-01';

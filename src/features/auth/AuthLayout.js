@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
 import { useSession } from '../../hooks/useSession';
-import { AppStack } from '../navigation/AppStack';
+import { AppStack } from '../../shared/navigation/AppStack';
 
 /** Holds an unverified account on the code screen, and everybody else off it. */
 export function AuthLayout() {

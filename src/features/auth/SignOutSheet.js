@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from './useSignOut';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { i18n } from '../../i18n';
+import { useSignOut } from '../../shared/account/useSignOut';
 
 /** Returns "3 changes and 1 file", or undefined when everything is backed up. */
 function describeUnsyncedItems({ pendingCount, rejectedEntries, waitingFileIds, failedFileIds }) {

@@ -11,14 +11,14 @@ import { FailureBanner } from './FailureBanner';
 import { CodeField } from './fields/CodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useAccountRefresh } from './useAccountRefresh';
 import { useAuthRequest } from './useAuthRequest';
-import { useSignOut } from './useSignOut';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
+import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
+import { useSignOut } from '../../shared/account/useSignOut';
 
 export function VerifyScreen() {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { ProLockedState } from '../subscription/ProLockedState';
-import { useProAccess } from '../subscription/useProAccess';
+import { ProLockedState } from '../../shared/subscription/ProLockedState';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function BudgetScreen() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { formatMonth } from '../../domain/dateFormat';
-import { useProAccess } from '../subscription/useProAccess';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function CategorySection({ month, categories }) {
   const { t } = useTranslation();

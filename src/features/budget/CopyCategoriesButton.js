@@ -7,7 +7,7 @@ import { formatMonth } from '../../domain/dateFormat';
 import { addMonths } from '../../domain/dates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { useProAccess } from '../subscription/useProAccess';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 
 // Reads the transaction's own state, so a second tap finds nothing left to copy.
 function saveCopiedCategories(transaction, month) {

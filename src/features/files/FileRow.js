@@ -11,7 +11,7 @@ import { formatFileSize } from '../../domain/files';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { selectShootRow } from '../../store/selectors';
+import { selectDay } from '../../store/selectors';
 
 // A finished upload is confirmed on a new file only. On older ones a badge marks the exceptions.
 const NEW_FILE_AGE_MS = MS_PER_DAY / 2;
@@ -20,7 +20,7 @@ export function FileRow({ attachment, showsShoot = false }) {
   const { t } = useTranslation();
   const today = useToday();
   const { uploadState, percent } = useUpload(attachment.id);
-  const shootRow = useStore((state) => showsShoot && selectShootRow(state, attachment.shootId));
+  const shootRow = useStore((state) => showsShoot && selectDay(state, attachment.shootId));
   const isNew = useClockValue((now) => now - Date.parse(attachment.createdAt) < NEW_FILE_AGE_MS);
   const hasBadge = uploadState !== null && (uploadState !== 'done' || isNew);
   const captions = [

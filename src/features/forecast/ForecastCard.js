@@ -14,8 +14,8 @@ import { formatShortDate } from '../../domain/dateFormat';
 import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/dates';
 import { formatWholeDollars } from '../../domain/money';
 import { i18n } from '../../i18n';
+import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
 import { sizes, spacing } from '../../theme';
-import { ADD_SHOOT_HREF } from '../navigation/destinations';
 
 const CHART_HEIGHT = 150;
 const WIDE_CHART_HEIGHT = 260;

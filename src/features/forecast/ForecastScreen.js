@@ -7,9 +7,9 @@ import { Columns } from '../../components/layout/Columns';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useSync } from '../../hooks/useSync';
+import { ProLockedState } from '../../shared/subscription/ProLockedState';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 import { sizes } from '../../theme';
-import { ProLockedState } from '../subscription/ProLockedState';
-import { useProAccess } from '../subscription/useProAccess';
 
 export function ForecastScreen() {
   const { t } = useTranslation();

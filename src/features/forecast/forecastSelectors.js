@@ -4,16 +4,16 @@ import {
   suggestTargetCents,
   sumEarnedCents,
 } from '../../domain/planning/goals';
-import { selectPayrollDelays, selectShootRows } from '../../store/selectors';
+import { selectPayrollDelays, selectDays } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** `(state, today)`: see `buildForecast`. */
 export const selectForecast = createSelector(
-  [selectShootRows, selectArgument, selectPayrollDelays],
+  [selectDays, selectArgument, selectPayrollDelays],
   buildForecast,
 );
 
-const selectEarnedCents = createSelector([selectShootRows, selectArgument], sumEarnedCents);
+const selectEarnedCents = createSelector([selectDays, selectArgument], sumEarnedCents);
 
 /** `(state, month)`. `progress` is null without a goal. */
 export const selectGoalSummary = createSelector(

@@ -4,13 +4,13 @@ import { isTodayShoot } from '../../domain/shoots/shootStatus';
 import { useClockFilter } from '../../hooks/useClockFilter';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { selectShootRows } from '../../store/selectors';
-import { PayClockCard } from '../pay/clock/PayClockCard';
+import { selectDays } from '../../store/selectors';
+import { PayClockCard } from '../clock/PayClockCard';
 
 /** A pay clock for each of today's shoots, or else the next booking. */
 export function CurrentShoots() {
   const today = useToday();
-  const rows = useStore(selectShootRows);
+  const rows = useStore(selectDays);
   const todayRows = useClockFilter(rows, isTodayShoot);
 
   if (todayRows.length > 0) {

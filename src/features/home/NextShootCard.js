@@ -10,7 +10,7 @@ import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
 import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
 import { countDaysBetween } from '../../domain/dates';
-import { describeRoleAndLocation } from '../shoots/describeShoot';
+import { describeRoleAndLocation } from '../../shared/shoots/describeShoot';
 
 export function NextShootCard({ row: { shoot, production }, today }) {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { KeyCard } from '../../components/KeyCard';
+import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
 import { sizes } from '../../theme';
-import { ADD_SHOOT_HREF } from '../navigation/destinations';
 
 export function NoShootCard({ hasPastShoots }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { sizes, spacing } from '../../theme';
-import { DESTINATIONS } from '../navigation/destinations';
 
 const SHORTCUTS = Object.values(DESTINATIONS).filter((destination) => !destination.isTab);
 const MIN_TILE_WIDTH = 64;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppStack } from './AppStack';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { Sidebar } from './Sidebar';
 import { Pane } from '../../components/layout/Pane';
 import { useIsWide } from '../../components/layout/useIsWide';
 import { useStore } from '../../hooks/useStore';
+import { AppStack } from '../../shared/navigation/AppStack';
 import { selectIsReady } from '../../store/selectors';
-import { OverdueAlerts } from '../payments/alerts/OverdueAlerts';
-import { useCalendarReconciliation } from '../shoots/calendar/useCalendarReconciliation';
+import { OverdueAlerts } from '../alerts/OverdueAlerts';
+import { useCalendarReconciliation } from '../calendar/useCalendarReconciliation';
 
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
 export function AccountLayout() {

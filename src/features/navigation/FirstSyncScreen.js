@@ -8,7 +8,7 @@ import { TextButton } from '../../components/TextButton';
 import { useSession } from '../../hooks/useSession';
 import { useSync } from '../../hooks/useSync';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useSignOut } from '../auth/useSignOut';
+import { useSignOut } from '../../shared/account/useSignOut';
 
 const PERCENT_PER_WHOLE = 100;
 

@@ -4,13 +4,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AddShootButton } from './AddShootButton';
-import { ADD_SHOOT_HREF, DESTINATIONS } from './destinations';
 import { NavigationItem } from './NavigationItem';
-import { openDestination } from './openDestination';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useTheme } from '../../context/ThemeContext';
+import { ADD_SHOOT_HREF, DESTINATIONS } from '../../shared/navigation/destinations';
+import { openDestination } from '../../shared/navigation/openDestination';
 import { radius, sizes, spacing } from '../../theme';
 
 // Below this window width the sidebar is a narrow rail, which leaves room for list and detail.

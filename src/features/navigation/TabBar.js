@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddShootButton } from './AddShootButton';
-import { DESTINATIONS } from './destinations';
 import { NavigationItem } from './NavigationItem';
 import { useTheme } from '../../context/ThemeContext';
+import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { spacing } from '../../theme';
 
 const FIRST_INDEX_AFTER_ADD_BUTTON = 2;

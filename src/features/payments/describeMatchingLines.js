@@ -1,6 +1,6 @@
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { i18n } from '../../i18n';
-import { describePayLine } from '../pay/describePayLine';
+import { describePayLine } from '../../shared/pay/describePayLine';
 
 /** Names a shortfall's `matchingLines` inside a sentence: "4 meal penalties". Null without lines. */
 export function describeMatchingLines(matchingLines) {

@@ -2,7 +2,7 @@ import { compareStrings } from '../../domain/collections';
 import { isOwed, summarizeOwedPay } from '../../domain/payments/owedPay';
 import { countDaysLate } from '../../domain/payments/paycheckStatus';
 import { findOpenShortfall } from '../../domain/payments/shortfall';
-import { selectPaidRows, selectShootRows } from '../../store/selectors';
+import { selectPaidRows, selectDays } from '../../store/selectors';
 import { createSelector, hasSameItems, selectArgument } from '../../store/selectors/createSelector';
 
 /** The result keeps its identity until a matching row changes, so other edits render nothing. */
@@ -12,7 +12,7 @@ function createRowFilterSelector(selectRows, isMatch) {
   });
 }
 
-export const selectOwedRows = createRowFilterSelector(selectShootRows, isOwed);
+export const selectOwedRows = createRowFilterSelector(selectDays, isOwed);
 
 /** `(state, today)`: see `summarizeOwedPay`. */
 export const selectOwedSummary = createSelector([selectOwedRows, selectArgument], summarizeOwedPay);
@@ -48,6 +48,6 @@ export const selectShortRows = createRowFilterSelector(selectReceivedRows, findO
 
 /** Includes upcoming shoots; `useUncalculatedRows` narrows them to the wrapped ones. */
 export const selectRowsWithoutPaycheck = createRowFilterSelector(
-  selectShootRows,
+  selectDays,
   ({ paycheck }) => paycheck === null,
 );

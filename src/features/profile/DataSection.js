@@ -9,8 +9,8 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { ExportSheet } from '../payments/export/ExportSheet';
-import { useProAccess } from '../subscription/useProAccess';
+import { useProAccess } from '../../shared/subscription/useProAccess';
+import { ExportSheet } from '../export/ExportSheet';
 
 export function DataSection() {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { useSave } from '../../components/overlay/useSave';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
+import { RateFields } from '../../shared/rates/RateFields';
 import { selectProfile } from '../../store/selectors';
-import { RateFields } from '../shoots/editor/RateFields';
-import { getRateValues, rateSchema } from '../shoots/editor/shootForm';
+import { getRateValues, rateSchema } from '../editor/shootForm';
 
 const EMPTY_RATE_VALUES = { rate: '', rateUnit: 'daily' };
 

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours } from '../../domain/dateFormat';
 import { hasEarnings } from '../../domain/payments/owedPay';
-import { PaycheckBadge } from '../payments/PaycheckBadge';
+import { PaycheckBadge } from '../../shared/payments/PaycheckBadge';
 
 const STATUS_TONES = {
   shooting_today: { tile: 'solid', badge: 'primary' },
@@ -17,7 +17,7 @@ const STATUS_TONES = {
   canceled: { tile: 'neutral', badge: 'neutral' },
 };
 
-/** A `ListRow` for a row of `selectShootRows`, with its paycheck if it has one, else its status. */
+/** A `ListRow` for a row of `selectDays`, with its paycheck if it has one, else its status. */
 export function ShootRow({ row, ...listRowProps }) {
   const { t } = useTranslation();
   const { shoot, production, paycheck } = row;

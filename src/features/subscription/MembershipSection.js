@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { openPlanSheet } from './openPlanSheet';
 import { useMembership } from './useMembership';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSession } from '../../hooks/useSession';
-import { useAccountRefresh } from '../auth/useAccountRefresh';
+import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
+import { openPlanSheet } from '../../shared/subscription/openPlanSheet';
 
 const PRO_ICON = { icon: 'star', tone: 'primary' };
 const FREE_ICON = { icon: 'star-outline', tone: 'neutral' };

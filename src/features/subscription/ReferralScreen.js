@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ReferralCodeCard } from './ReferralCodeCard';
 import { useMembership } from './useMembership';
-import { useProAccess } from './useProAccess';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { IconCircle } from '../../components/IconCircle';
@@ -13,7 +12,8 @@ import { useToast } from '../../components/overlay/ToastProvider';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSession } from '../../hooks/useSession';
-import { useAccountRefresh } from '../auth/useAccountRefresh';
+import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 
 const TOTALS = [
   { field: 'joinedCount', icon: 'people-outline', tone: 'info' },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CoordinatesField } from './CoordinatesField';
-import { createCoordinatesSchema } from './coordinatesSchema';
 import { zCustomStudioZone } from '../../api/schemas';
 import { DeleteButton } from '../../components/DeleteButton';
 import { createDecimalSchema } from '../../components/form/fieldSchemas';
@@ -14,6 +13,7 @@ import { formatCoordinates } from '../../domain/zone/coordinates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
+import { createCoordinatesSchema } from '../../shared/zone/coordinatesSchema';
 import { selectProfile } from '../../store/selectors';
 
 const DEFAULT_RADIUS_MILES = 30;

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CoordinatesField } from './CoordinatesField';
-import { createCoordinatesSchema, formatCoordinatesInput } from './coordinatesSchema';
 import { FormSheet } from '../../components/form/FormSheet';
+import {
+  createCoordinatesSchema,
+  formatCoordinatesInput,
+} from '../../shared/zone/coordinatesSchema';
 
 const pinSchema = z.object({ coordinates: createCoordinatesSchema() });
 

@@ -14,8 +14,8 @@ import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
+import { useProAccess } from '../../shared/subscription/useProAccess';
 import { spacing } from '../../theme';
-import { useProAccess } from '../subscription/useProAccess';
 
 const FIT_OPTIONS = { padding: spacing.sm, markerSize: COMPACT_MARKER_SIZE };
 

@@ -17,13 +17,13 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
-import { selectShootRow } from '../../store/selectors';
-import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { ProLockedState } from '../subscription/ProLockedState';
-import { useProAccess } from '../subscription/useProAccess';
+import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
+import { ProLockedState } from '../../shared/subscription/ProLockedState';
+import { useProAccess } from '../../shared/subscription/useProAccess';
+import { selectDay } from '../../store/selectors';
 
 export function ZoneScreen({ shootId }) {
-  const row = useStore((state) => selectShootRow(state, shootId));
+  const row = useStore((state) => selectDay(state, shootId));
   return row ? <ShootZone row={row} /> : <NotFoundScreen />;
 }
 

@@ -10,8 +10,8 @@ import { RowAmount } from '../../components/RowAmount';
 import { calculateMileageLine, isMileageInPay } from '../../domain/pay/allowances';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
+import { describePayLine } from '../../shared/pay/describePayLine';
 import { spacing } from '../../theme';
-import { describePayLine } from '../pay/describePayLine';
 
 const BADGE_TONES = { inside: 'success', outside: 'primary' };
 

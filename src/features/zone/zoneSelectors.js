@@ -3,7 +3,7 @@ import {
   findNearestZone,
   listStudioZones,
 } from '../../domain/zone/studioZone';
-import { selectProfile, selectRates, selectShootRows } from '../../store/selectors';
+import { selectProfile, selectRates, selectDays } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** `(state, contractType)`: the contract's zones and the actor's custom one. */
@@ -14,7 +14,7 @@ export const selectStudioZones = createSelector(
 
 /** `(state, contractType)`: the zone to show for a shoot that has no coordinates yet. */
 export const selectDefaultZone = createSelector(
-  [selectStudioZones, selectArgument, selectShootRows],
+  [selectStudioZones, selectArgument, selectDays],
   (zones, contractType, rows) => {
     const contractZone =
       contractType === 'sag_aftra_new_york' && zones.find((zone) => zone.id === 'new_york');

@@ -3,5 +3,4 @@ export * from './fileActions';
 export * from './paycheckActions';
 export * from './profileActions';
 export * from './recordActions';
-export * from './repairActions';
 export * from './shootActions';

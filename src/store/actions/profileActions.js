@@ -3,7 +3,7 @@ import isEqual from 'lodash.isequal';
 import { updateShoot } from './shootActions';
 import { applyTaxRate } from '../../domain/payments/paycheck';
 import { isPaid } from '../../domain/payments/paycheckStatus';
-import { selectProfile, selectShootRows } from '../selectors';
+import { selectProfile, selectDays } from '../selectors';
 
 /** Changes the profile and returns it. A new tax rate or custom zone updates unpaid work only. */
 export function updateProfile(transaction, changes) {
@@ -12,7 +12,7 @@ export function updateProfile(transaction, changes) {
   const hasTaxRateChanged = profile.taxRatePct !== previous.taxRatePct;
   const hasZoneChanged = !isEqual(profile.customStudioZone, previous.customStudioZone);
 
-  const unpaidRows = selectShootRows(transaction.state).filter((row) => !isPaid(row.payment));
+  const unpaidRows = selectDays(transaction.state).filter((row) => !isPaid(row.payment));
   transaction.stageDerivedChanges(() => {
     for (const { shoot, paycheck } of unpaidRows) {
       if (hasTaxRateChanged && paycheck) {

@@ -17,7 +17,7 @@ export function setDeviceValue(transaction, name, id, value) {
   transaction.setDeviceValue(name, id, value);
 }
 
-/** Writes everything that the synchronous `stageChanges(transaction)` stages with one multiSet. */
+/** Writes everything that the synchronous `stageChanges(transaction)` stages with one setMany. */
 export function runTransaction(transaction, stageChanges) {
   return stageChanges(transaction);
 }

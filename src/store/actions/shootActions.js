@@ -7,7 +7,7 @@ import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
 import {
   selectDelayDays,
-  selectPaycheckFollowUps,
+  selectShootFollowUps,
   selectShootAttachments,
   selectShootWardrobeItems,
 } from '../selectors';
@@ -77,7 +77,7 @@ export function deleteShoot(transaction, id) {
   deleteRecord('shoots', id);
   deleteRecord('paychecks', id);
   deleteRecord('paycheckPayments', id);
-  selectPaycheckFollowUps(state, id).forEach((followUp) => deleteRecord('followUps', followUp.id));
+  selectShootFollowUps(state, id).forEach((followUp) => deleteRecord('followUps', followUp.id));
   selectShootWardrobeItems(state, id).forEach((item) => deleteRecord('wardrobeItems', item.id));
   transaction.stageDerivedChanges(() => {
     for (const attachment of selectShootAttachments(state, id)) {

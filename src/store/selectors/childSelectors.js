@@ -8,11 +8,10 @@ function createChildSelector(collection, parentField) {
   const selectIndex = createSelector([(state) => state[collection]], (records) =>
     groupBy(Object.values(records), (record) => record[parentField]),
   );
-  // A paycheck has its shoot's id, so every parent id here is a shoot id.
   return (state, shootId) =>
     (state.shoots[shootId] && selectIndex(state).get(shootId)) ?? NO_CHILDREN;
 }
 
 export const selectShootAttachments = createChildSelector('attachments', 'shootId');
 export const selectShootWardrobeItems = createChildSelector('wardrobeItems', 'shootId');
-export const selectPaycheckFollowUps = createChildSelector('followUps', 'paycheckId');
+export const selectShootFollowUps = createChildSelector('followUps', 'shootId');

@@ -2,5 +2,5 @@ export * from './accountSelectors';
 export * from './childSelectors';
 export * from './deviceSelectors';
 export * from './productionSelectors';
-export * from './shootSelectors';
+export * from './daySelectors';
 export * from './syncSelectors';

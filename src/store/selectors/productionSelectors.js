@@ -1,5 +1,5 @@
 import { createSelector, hasSameItems } from './createSelector';
-import { selectShootRows } from './shootSelectors';
+import { selectDays } from './daySelectors';
 import { groupBy } from '../../domain/collections';
 import { isPaid } from '../../domain/payments/paycheckStatus';
 import { calculatePayrollDelays, getPayrollDelay } from '../../domain/payments/payrollDelay';
@@ -20,7 +20,7 @@ export function selectProductionByTitle(state, title) {
 
 // An edit of unpaid work keeps this list's identity, so the medians are not calculated again.
 export const selectPaidRows = createSelector(
-  [selectShootRows],
+  [selectDays],
   (rows) => rows.filter((row) => isPaid(row.payment)),
   { memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
@@ -33,7 +33,7 @@ export function selectDelayDays(state, production) {
 }
 
 /** Returns `{ production, shoots, searchText }` per production that has a shoot, latest first. */
-export const selectPastProductions = createSelector([selectShootRows], (rows) => {
+export const selectPastProductions = createSelector([selectDays], (rows) => {
   const rowsByProduction = groupBy([...rows].reverse(), (row) => row.production);
   return [...rowsByProduction].map(([production, productionRows]) => ({
     production,

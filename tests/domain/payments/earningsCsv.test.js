@@ -6,7 +6,7 @@ import {
   listTaxYears,
 } from '../../../src/domain/payments/earningsCsv';
 import { payments } from '../../../src/i18n/en/payments';
-import { buildPayLine, buildShootRow } from '../../support/factories';
+import { buildPayLine, buildDay } from '../../support/factories';
 
 const OPTIONS = {
   today: '2027-01-20',
@@ -20,13 +20,12 @@ const OPTIONS = {
 };
 
 function exportRecord(overrides) {
-  return Papa.parse(buildEarningsCsv([buildShootRow(overrides)], OPTIONS), { header: true })
-    .data[0];
+  return Papa.parse(buildEarningsCsv([buildDay(overrides)], OPTIONS), { header: true }).data[0];
 }
 
 describe('buildEarningsCsv', () => {
   test('writes a header and one line for each paycheck', () => {
-    const row = buildShootRow({
+    const row = buildDay({
       production: { payrollCompany: 'Marquee' },
       paycheck: {},
       payment: {},
@@ -73,7 +72,7 @@ describe('buildEarningsCsv', () => {
   });
 
   test('quotes a title that contains a semicolon', () => {
-    const row = buildShootRow({ production: { title: 'One;Two' }, paycheck: {} });
+    const row = buildDay({ production: { title: 'One;Two' }, paycheck: {} });
 
     expect(buildEarningsCsv([row], OPTIONS)).toContain(',"One;Two",');
   });
@@ -90,14 +89,14 @@ describe('buildEarningsCsv', () => {
 
 describe('tax years', () => {
   const rows = [
-    buildShootRow({ shoot: { date: '2027-01-12' }, paycheck: {} }),
-    buildShootRow({
+    buildDay({ shoot: { date: '2027-01-12' }, paycheck: {} }),
+    buildDay({
       shoot: { date: '2026-12-30' },
       paycheck: {},
       payment: { receivedDate: '2027-01-06' },
     }),
-    buildShootRow({ shoot: { date: '2025-06-01', isCanceled: true }, paycheck: {} }),
-    buildShootRow({ shoot: { date: '2024-06-01' } }),
+    buildDay({ shoot: { date: '2025-06-01', isCanceled: true }, paycheck: {} }),
+    buildDay({ shoot: { date: '2024-06-01' } }),
   ];
 
   test.each([

@@ -3,7 +3,7 @@ import {
   isSummaryNotificationId,
   planOverdueAlerts,
 } from '../../../src/domain/payments/overdueAlerts';
-import { buildShootRow } from '../../support/factories';
+import { buildDay } from '../../support/factories';
 
 const BEFORE_ALERT = Date.parse('2027-03-10T12:00-08:00');
 const ALERT_TIME = Date.parse('2027-03-16T09:00-07:00');
@@ -11,7 +11,7 @@ const AFTER_ALERT = Date.parse('2027-03-21T12:00-07:00');
 const NO_CHANGE = { notifications: [], canceledIds: [], alertChanges: {} };
 
 function buildRow(id, { expectedDate = '2027-03-01', isCanceled = false, payment } = {}) {
-  return buildShootRow({ shoot: { id, isCanceled }, paycheck: { expectedDate }, payment });
+  return buildDay({ shoot: { id, isCanceled }, paycheck: { expectedDate }, payment });
 }
 
 const ROW = buildRow('first');

@@ -1,7 +1,7 @@
 import { getDateInZone } from '../../../src/domain/dates';
 import { summarizeOwedPay } from '../../../src/domain/payments/owedPay';
 import { countDaysLate, getPaycheckStatus } from '../../../src/domain/payments/paycheckStatus';
-import { buildPaycheck, buildPaycheckPayment, buildShootRow } from '../../support/factories';
+import { buildPaycheck, buildPaycheckPayment, buildDay } from '../../support/factories';
 
 const PAYCHECK = buildPaycheck({ expectedDate: '2027-03-01', dueDays: 14 });
 
@@ -34,11 +34,11 @@ describe('countDaysLate', () => {
 describe('summarizeOwedPay', () => {
   test('sums only the unpaid paychecks of uncanceled shoots', () => {
     const rows = [
-      buildShootRow({ paycheck: { grossCents: 100, expectedDate: '2026-12-01' } }),
-      buildShootRow({ paycheck: { grossCents: 20 } }),
-      buildShootRow({ paycheck: {}, payment: {} }),
-      buildShootRow({ paycheck: {}, shoot: { isCanceled: true } }),
-      buildShootRow(),
+      buildDay({ paycheck: { grossCents: 100, expectedDate: '2026-12-01' } }),
+      buildDay({ paycheck: { grossCents: 20 } }),
+      buildDay({ paycheck: {}, payment: {} }),
+      buildDay({ paycheck: {}, shoot: { isCanceled: true } }),
+      buildDay(),
     ];
 
     expect(summarizeOwedPay(rows, '2027-01-19')).toEqual({

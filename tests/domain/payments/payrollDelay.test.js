@@ -1,10 +1,10 @@
 import { addDays } from '../../../src/domain/dates';
 import { calculatePayrollDelays, getPayrollDelay } from '../../../src/domain/payments/payrollDelay';
-import { buildShootRow } from '../../support/factories';
+import { buildDay } from '../../support/factories';
 
 function buildPayrollDelays(payrollCompany, delays) {
   const rows = delays.map((delayDays) =>
-    buildShootRow({
+    buildDay({
       production: { payrollCompany },
       paycheck: {},
       payment: { receivedDate: addDays('2027-01-12', delayDays) },

@@ -3,10 +3,10 @@ import {
   summarizeBudget,
   summarizeIncome,
 } from '../../../src/domain/planning/budget';
-import { buildBudgetCategory, buildShootRow } from '../../support/factories';
+import { buildBudgetCategory, buildDay } from '../../support/factories';
 
 function buildPaidRow(receivedDate, receivedCents) {
-  return buildShootRow({
+  return buildDay({
     shoot: { date: '2026-07-01' },
     paycheck: {},
     payment: { receivedDate, receivedCents },

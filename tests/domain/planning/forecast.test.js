@@ -1,6 +1,6 @@
 import { calculatePayrollDelays } from '../../../src/domain/payments/payrollDelay';
 import { buildForecast } from '../../../src/domain/planning/forecast';
-import { buildShootRow } from '../../support/factories';
+import { buildDay } from '../../support/factories';
 
 const TODAY = '2027-01-19';
 
@@ -34,19 +34,19 @@ describe('buildForecast on Tuesday, January 19', () => {
     { expectedDate: '2027-01-25', weekIndex: 1 },
     { expectedDate: '2027-03-14', weekIndex: 7 },
   ])('puts a check expected $expectedDate in week $weekIndex', ({ expectedDate, weekIndex }) => {
-    expect(findWeekIndex([buildShootRow({ paycheck: { expectedDate } })])).toBe(weekIndex);
+    expect(findWeekIndex([buildDay({ paycheck: { expectedDate } })])).toBe(weekIndex);
   });
 
   test('states overdue pay apart from the weeks', () => {
-    const rows = [buildShootRow({ paycheck: { expectedDate: '2027-01-04' } })];
+    const rows = [buildDay({ paycheck: { expectedDate: '2027-01-04' } })];
 
     expect(buildTodayForecast(rows)).toMatchObject({ totalCents: 0, overdueCents: 175000 });
   });
 
   test('counts a booking at its base rate, apart from worked pay', () => {
     const rows = [
-      buildShootRow({ shoot: { date: '2027-01-20', rateCents: 2500, rateUnit: 'hourly' } }),
-      buildShootRow({ shoot: { date: TODAY }, paycheck: { expectedDate: '2027-01-26' } }),
+      buildDay({ shoot: { date: '2027-01-20', rateCents: 2500, rateUnit: 'hourly' } }),
+      buildDay({ shoot: { date: TODAY }, paycheck: { expectedDate: '2027-01-26' } }),
     ];
 
     expect(buildTodayForecast(rows).weeks[1]).toMatchObject({
@@ -59,13 +59,13 @@ describe('buildForecast on Tuesday, January 19', () => {
 
   test('expects a booking after the median delay of its payroll company', () => {
     const production = { payrollCompany: 'Marquee' };
-    const paidRow = buildShootRow({
+    const paidRow = buildDay({
       production,
       shoot: { date: '2026-12-01' },
       paycheck: {},
       payment: { receivedDate: '2026-12-22' },
     });
-    const booking = buildShootRow({ production, shoot: { date: TODAY } });
+    const booking = buildDay({ production, shoot: { date: TODAY } });
 
     expect(findWeekIndex([paidRow, paidRow, paidRow, booking])).toBe(3);
   });
@@ -77,6 +77,6 @@ describe('buildForecast on Tuesday, January 19', () => {
     { name: 'a canceled booking', row: { shoot: { date: '2027-01-20', isCanceled: true } } },
     { name: 'an old shoot with no paycheck', row: { shoot: { date: '2026-11-01' } } },
   ])('excludes $name', ({ row }) => {
-    expect(buildTodayForecast([buildShootRow(row)]).totalCents).toBe(0);
+    expect(buildTodayForecast([buildDay(row)]).totalCents).toBe(0);
   });
 });

@@ -3,7 +3,7 @@ import {
   suggestTargetCents,
   sumEarnedCents,
 } from '../../../src/domain/planning/goals';
-import { buildGoal, buildShootRow } from '../../support/factories';
+import { buildGoal, buildDay } from '../../support/factories';
 
 describe('sumEarnedCents for January', () => {
   test.each([
@@ -21,7 +21,7 @@ describe('sumEarnedCents for January', () => {
       expected: 175000,
     },
   ])('returns $expected for $name', ({ row, expected }) => {
-    expect(sumEarnedCents([buildShootRow(row)], '2027-01')).toBe(expected);
+    expect(sumEarnedCents([buildDay(row)], '2027-01')).toBe(expected);
   });
 });
 

@@ -37,8 +37,8 @@ describe('AccountSection', () => {
   test('reports a sign-out that could not erase the device', async () => {
     const { client } = await renderScreen(<AccountSection />);
     jest
-      .spyOn(client.services.storage, 'multiRemove')
-      .mockRejectedValue(new Error('multiRemove failed'));
+      .spyOn(client.services.storage, 'removeMany')
+      .mockRejectedValue(new Error('removeMany failed'));
     await pressButton(/Sign out/);
 
     await pressButton('Sign out');

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { LAPSED_ACCOUNT } from '../../support/accounts';
-import { buildBudgetCategory, buildRecords, buildShootRow } from '../../support/factories';
+import { buildBudgetCategory, buildRecords, buildDay } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function renderBudget(categoryOverrides, options) {
-  const paidRow = buildShootRow({
+  const paidRow = buildDay({
     paycheck: {},
     payment: { receivedDate: '2027-01-15', receivedCents: 120000 },
   });

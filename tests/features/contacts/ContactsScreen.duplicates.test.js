@@ -85,16 +85,16 @@ describe('MergeSheet', () => {
 
   test('saves with one write', async () => {
     const { client } = await openMergeSheet();
-    const multiSet = jest.spyOn(client.services.storage, 'multiSet');
+    const setMany = jest.spyOn(client.services.storage, 'setMany');
 
     await pressButton('Merge into one contact');
 
-    expect(multiSet).toHaveBeenCalledTimes(1);
+    expect(setMany).toHaveBeenCalledTimes(1);
   });
 
   test('stays open with both contacts stored after a failed write', async () => {
     const { client, listRecords } = await openMergeSheet();
-    jest.spyOn(client.services.storage, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
+    jest.spyOn(client.services.storage, 'setMany').mockRejectedValueOnce(new Error('ENOSPC'));
 
     await pressButton('Merge into one contact');
 

@@ -1,8 +1,8 @@
-import { buildRecords, buildShootRow } from '../../support/factories';
+import { buildRecords, buildDay } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
-export const SHOOT_ROW = buildShootRow();
+export const SHOOT_ROW = buildDay();
 
 /** Renders `path` offline, with one shoot and `attachments` that another device attached. */
 export async function renderFiles(path, attachments = []) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { LAPSED_ACCOUNT } from '../../support/accounts';
-import { buildRecords, buildShootRow } from '../../support/factories';
+import { buildRecords, buildDay } from '../../support/factories';
 import { selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -12,7 +12,7 @@ const WORKED_ROW = {
 const BOOKED_ROW = { production: { title: 'Paper Moons' }, shoot: { date: '2027-01-27' } };
 
 function renderForecast(rowOverrides, options) {
-  const records = buildRecords(rowOverrides.map(buildShootRow));
+  const records = buildRecords(rowOverrides.map(buildDay));
   return renderApp('/forecast', { records, ...options });
 }
 

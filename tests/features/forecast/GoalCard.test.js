@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { GoalCard } from '../../../src/features/forecast/goal/GoalCard';
 import { LAPSED_ACCOUNT } from '../../support/accounts';
-import { buildGoal, buildRecords, buildShootRow } from '../../support/factories';
+import { buildGoal, buildRecords, buildDay } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 function renderGoal({ earnedCents = 0, goals = [buildGoal({ targetCents: 100000 })], ...options }) {
   const records = {
-    ...buildRecords([buildShootRow({ paycheck: { grossCents: earnedCents } })]),
+    ...buildRecords([buildDay({ paycheck: { grossCents: earnedCents } })]),
     goals,
   };
   return renderScreen(<GoalCard />, { records, ...options });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGoal, buildRecords, buildShootRow } from '../../support/factories';
+import { buildGoal, buildRecords, buildDay } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -8,7 +8,7 @@ const TODAY = '2027-01-19';
 const NOW = '2027-01-19T17:42:00-08:00';
 
 function renderHome(rowOverrides = [], otherRecords = {}) {
-  const records = { ...buildRecords(rowOverrides.map(buildShootRow)), ...otherRecords };
+  const records = { ...buildRecords(rowOverrides.map(buildDay)), ...otherRecords };
   return renderApp('/', { now: NOW, records });
 }
 

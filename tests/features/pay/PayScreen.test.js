@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderCalculator, renderShootDetail, WRAPPED_TIMES } from './support';
-import { MAX_AMOUNT_CENTS } from '../../../src/domain/money';
+import { MAX_AMOUNT_CENTS } from '../../../src/domain/limits';
 import { buildAdjustment, buildMealBreak, createTestId } from '../../support/factories';
 import { pickDateTime, pressButton, toggleCheckbox } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -123,7 +123,7 @@ describe('PayScreen saving', () => {
   test('keeps the draft after a failed write', async () => {
     const app = await renderCalculator();
     await addCarAdjustment();
-    jest.spyOn(app.client.services.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+    jest.spyOn(app.client.services.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
 
     await pressButton('Save paycheck');
 

@@ -1,12 +1,12 @@
 import { getTimestamp } from '../../../src/domain/dates';
-import { buildMealBreak, buildRecords, buildShootRow } from '../../support/factories';
+import { buildMealBreak, buildRecords, buildDay } from '../../support/factories';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
 /** With the default 07:00 call and $1,000 rate, 12 worked hours that pay $1,750.00. */
 export const WRAPPED_TIMES = { wrapTime: '19:30', mealBreaks: [buildMealBreak('13:00', '13:30')] };
 
 async function renderRow(render, { time = '20:00', profile, ...rowOverrides }) {
-  const row = buildShootRow(rowOverrides);
+  const row = buildDay(rowOverrides);
   const { shoot } = row;
   const now = new Date(getTimestamp(shoot.date, time, shoot.timeZone)).toISOString();
   const app = await render(shoot.id, { records: buildRecords([row]), profile, now });
@@ -18,7 +18,7 @@ async function renderRow(render, { time = '20:00', profile, ...rowOverrides }) {
   };
 }
 
-/** Renders `renderElement(shootId)`. `options` are `buildShootRow`'s, and the local `time`. */
+/** Renders `renderElement(shootId)`. `options` are `buildDay`'s, and the local `time`. */
 export function renderShootElement(renderElement, options = {}) {
   return renderRow((id, clientOptions) => renderScreen(renderElement(id), clientOptions), options);
 }

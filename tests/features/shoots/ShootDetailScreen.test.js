@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { HARBOR_LIGHTS, renderShootRoute } from './support';
 import {
   buildAttachment,
   buildFollowUp,
@@ -9,6 +8,7 @@ import {
   buildWrappedShoot,
 } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
+import { HARBOR_LIGHTS, renderShootRoute } from '../editor/support';
 
 const shoot = buildWrappedShoot({ productionId: HARBOR_LIGHTS.id });
 const paychecks = [buildPaycheck({ id: shoot.id })];

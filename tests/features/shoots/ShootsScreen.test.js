@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { buildPaycheck, buildShoot, buildWrappedShoot } from '../../support/factories';
 import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
+import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from '../editor/support';
 
 const upcomingShoot = buildShoot({
   productionId: NIGHT_DESK.id,

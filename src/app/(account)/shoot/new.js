@@ -1,1 +1,1 @@
-export { NewShootScreen as default } from '../../../features/shoots/editor/NewShootScreen';
+export { NewShootScreen as default } from '../../../features/editor/NewShootScreen';

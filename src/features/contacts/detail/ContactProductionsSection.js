@@ -6,8 +6,8 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { useStore } from '../../../hooks/useStore';
-import { selectShootRows } from '../../../store/selectors';
-import { describeProduction } from '../../shoots/describeProduction';
+import { describeProduction } from '../../../shared/shoots/describeProduction';
+import { selectDays } from '../../../store/selectors';
 import { selectMatchingProductions } from '../contactSelectors';
 import { LinkSection } from '../links/LinkSection';
 import { LinkSheet } from '../links/LinkSheet';
@@ -17,7 +17,7 @@ import { useProductionLink } from '../links/useProductionLink';
 export function ContactProductionsSection({ contact, linkedProductions }) {
   const { t } = useTranslation();
   const saveLink = useProductionLink();
-  const hasShoots = useStore((state) => selectShootRows(state).length > 0);
+  const hasShoots = useStore((state) => selectDays(state).length > 0);
   const [isLinking, setIsLinking] = useState(false);
 
   if (!hasShoots) {

@@ -3,7 +3,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 export function ContactScreen({ contactId }) {
   const { deleteRecord } = useActions();

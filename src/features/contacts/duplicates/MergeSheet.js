@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { useSave } from '../../../components/overlay/useSave';
 import { Section } from '../../../components/Section';
 import { listMergeConflicts, mergeContacts } from '../../../domain/contacts/mergeContacts';
-import { MAX_NOTE_LENGTH } from '../../../domain/text';
+import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
 import { ContactAvatar } from '../ContactAvatar';

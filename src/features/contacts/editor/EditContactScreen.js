@@ -6,7 +6,7 @@ import { goBack } from '../../../components/layout/goBack';
 import { pickChangedFields } from '../../../domain/collections';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 export function EditContactScreen({ contactId }) {
   const { t } = useTranslation();

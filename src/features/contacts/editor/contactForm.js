@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { zContactCategory } from '../../../api/schemas';
 import { createNullableTextSchema, createTextSchema } from '../../../components/form/fieldSchemas';
-import { MAX_NOTE_LENGTH, removeInvisibleCharacters } from '../../../domain/text';
+import { MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { removeInvisibleCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
 // One number and an optional extension: any further digit ("after 6") would be dialed too.

@@ -13,8 +13,8 @@ import { countDaysBetween } from '../../../domain/dates';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectShootRows } from '../../../store/selectors';
-import { createShootRowMatcher } from '../../shoots/shootSearch';
+import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
+import { selectDays } from '../../../store/selectors';
 
 // A month of daily shoots fits, so a search by month and year reaches every shoot.
 const MAX_ROW_COUNT = 31;
@@ -23,7 +23,7 @@ export function LinkShootSheet({ attachment, onClose }) {
   const { t } = useTranslation();
   const { updateRecord } = useActions();
   const saveChange = useSave();
-  const rows = useStore(selectShootRows);
+  const rows = useStore(selectDays);
 
   async function linkShoot(shootId) {
     if (await saveChange(() => updateRecord('attachments', attachment.id, { shootId }))) {

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ThemeProvider } from '../../../context/ThemeContext';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { LocalImage } from '../LocalImage';
 import { useLocalFile } from '../useLocalFile';
 

@@ -1,7 +1,7 @@
 import { DateTile } from '../../../components/DateTile';
 import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../hooks/useToday';
-import { describeDateAndRole } from '../../shoots/describeShoot';
+import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 
 /** Identifies a shoot outside a list by month: its caption has the full date and no pay. */
 export function ShootDayRow({ row: { shoot, production }, ...listRowProps }) {

@@ -9,11 +9,11 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { TextButton } from '../../../components/TextButton';
 import { useStore } from '../../../hooks/useStore';
-import { selectShootRow } from '../../../store/selectors';
+import { selectDay } from '../../../store/selectors';
 
 export function ShootLink({ attachment }) {
   const { t } = useTranslation();
-  const row = useStore((state) => selectShootRow(state, attachment.shootId));
+  const row = useStore((state) => selectDay(state, attachment.shootId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 

@@ -7,7 +7,7 @@ import { useGoalSummary } from './useGoalSummary';
 import { Card } from '../../../components/Card';
 import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
-import { useProAccess } from '../../subscription/useProAccess';
+import { useProAccess } from '../../../shared/subscription/useProAccess';
 
 /** The current month's goal. It stays readable without Pro. */
 export function GoalCard() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { findLongMealMinutes } from '../../../domain/shoots/shootValidation';
-import { formatDuration } from '../formatDuration';
+import { formatDuration } from '../../../shared/pay/formatDuration';
 
 /** A meal that the actor forgot to end runs until wrap, which hides overtime and penalties. */
 export function LongMealBanner({ shoot, onEdit }) {

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { formatMoney } from '../../../domain/money';
-import { PayLineList } from '../PayLineList';
+import { PayLineList } from '../../../shared/pay/PayLineList';
 
 /**
  * A paid paycheck as it was saved.

@@ -11,9 +11,9 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { PayLineList } from '../../../shared/pay/PayLineList';
 import { AddItemSheet } from '../items/AddItemSheet';
 import { EditLineSheet } from '../items/EditLineSheet';
-import { PayLineList } from '../PayLineList';
 
 export function PayEditor({ header, row, draft, paycheckForm, onEditTimes }) {
   const { t } = useTranslation();

@@ -13,12 +13,12 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectShootRow } from '../../../store/selectors';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
-import { DayTimesSheet } from '../clock/DayTimesSheet';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
+import { selectDay } from '../../../store/selectors';
+import { DayTimesSheet } from '../../clock/DayTimesSheet';
 
 export function PayScreen({ shootId }) {
-  const row = useStore((state) => selectShootRow(state, shootId));
+  const row = useStore((state) => selectDay(state, shootId));
   return row ? <PayCalculator key={shootId} row={row} /> : <NotFoundScreen />;
 }
 

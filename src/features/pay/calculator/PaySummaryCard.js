@@ -11,9 +11,9 @@ import { formatHours } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { sumPayLines } from '../../../domain/pay/payLines';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
+import { describePayLine } from '../../../shared/pay/describePayLine';
+import { getPayLineColor } from '../../../shared/pay/getPayLineColor';
 import { spacing } from '../../../theme';
-import { describePayLine } from '../describePayLine';
-import { getPayLineColor } from '../getPayLineColor';
 
 export function PaySummaryCard({ paycheck }) {
   const { t } = useTranslation();

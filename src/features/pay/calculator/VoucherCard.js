@@ -5,12 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { EditButton } from '../../../components/EditButton';
+import { FigureGrid } from '../../../components/FigureGrid';
 import { formatClockRange, formatClockTime, formatHours } from '../../../domain/dateFormat';
 import { calculatePay } from '../../../domain/pay/calculatePay';
 import { countMealPenalties } from '../../../domain/pay/mealPenalties';
 import { listMealIntervals } from '../../../domain/shoots/shootTimes';
 import { spacing } from '../../../theme';
-import { FigureGrid } from '../FigureGrid';
 
 /** The figures that the production's voucher also states. Edited lines do not affect them. */
 export function VoucherCard({ shoot, onEdit }) {

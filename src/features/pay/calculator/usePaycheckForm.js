@@ -8,8 +8,8 @@ import { goBack } from '../../../components/layout/goBack';
 import { addDays } from '../../../domain/dates';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
+import { createExpectedDateSchema } from '../../../shared/payments/dateSchemas';
 import { selectDelayDays } from '../../../store/selectors';
-import { createExpectedDateSchema } from '../../payments/dateSchemas';
 
 /** The form of the expected date. Submitting it saves `draft` too, and leaves the screen. */
 export function usePaycheckForm(row, draft) {

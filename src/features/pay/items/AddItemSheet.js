@@ -16,7 +16,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatMoney } from '../../../domain/money';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { formatDuration } from '../formatDuration';
+import { formatDuration } from '../../../shared/pay/formatDuration';
 
 const DAY_TYPES = zShoot.shape.dayType.options;
 

@@ -10,7 +10,7 @@ import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
-import { describePayLine } from '../describePayLine';
+import { describePayLine } from '../../../shared/pay/describePayLine';
 
 const REMOVAL_CHANGES_BY_LINE_ID = {
   fitting: { fittingMinutes: 0 },

@@ -8,7 +8,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { splitDuration } from '../../../domain/dateFormat';
-import { formatDuration } from '../formatDuration';
+import { formatDuration } from '../../../shared/pay/formatDuration';
 
 const FIELD_NAMES = ['hours', 'minutes'];
 

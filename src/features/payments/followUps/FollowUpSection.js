@@ -7,10 +7,10 @@ import { DeleteButton } from '../../../components/DeleteButton';
 import { RowSection } from '../../../components/RowSection';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { selectPaycheckFollowUps } from '../../../store/selectors';
+import { selectShootFollowUps } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
 
-const selectLatestFollowUps = createSelector([selectPaycheckFollowUps], (followUps) =>
+const selectLatestFollowUps = createSelector([selectShootFollowUps], (followUps) =>
   [...followUps].sort((first, second) => Date.parse(second.at) - Date.parse(first.at)),
 );
 

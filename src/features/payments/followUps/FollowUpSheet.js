@@ -11,10 +11,10 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../context/ServicesContext';
 import { pickChangedFields } from '../../../domain/collections';
-import { MAX_NOTE_LENGTH } from '../../../domain/text';
+import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { createPastDateSchema } from '../dateSchemas';
+import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
 
 function createFollowUpSchema(today) {
   return zFollowUp.pick({ method: true, recipient: true }).extend({

@@ -9,7 +9,7 @@ import { formatMoney } from '../../../domain/money';
 import { countDaysLate, isPaid } from '../../../domain/payments/paycheckStatus';
 import { findShortfall } from '../../../domain/payments/shortfall';
 import { i18n } from '../../../i18n';
-import { describePayLine } from '../../pay/describePayLine';
+import { describePayLine } from '../../../shared/pay/describePayLine';
 import { describeMatchingLines } from '../describeMatchingLines';
 
 // The captions of these kinds are arithmetic. The others address the actor, not payroll.

@@ -14,11 +14,11 @@ import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { SearchButton } from '../../../components/SearchButton';
 import { useSync } from '../../../hooks/useSync';
+import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
+import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
 import { spacing } from '../../../theme';
-import { ADD_SHOOT_HREF } from '../../navigation/destinations';
-import { createShootRowMatcher } from '../../shoots/shootSearch';
-import { AlertsDeniedBanner } from '../alerts/AlertsDeniedBanner';
-import { ExportButton } from '../export/ExportButton';
+import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
+import { ExportButton } from '../../export/ExportButton';
 
 export function PaymentList({
   rowsByFilter,

@@ -8,9 +8,9 @@ import { countDaysLate } from '../../../domain/payments/paycheckStatus';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { selectPaycheckFollowUps } from '../../../store/selectors';
-import { PaycheckBadge } from '../PaycheckBadge';
-import { getPaymentStatus, STATUS_STYLES } from '../paymentStatus';
+import { PaycheckBadge } from '../../../shared/payments/PaycheckBadge';
+import { getPaymentStatus, STATUS_STYLES } from '../../../shared/payments/paymentStatus';
+import { selectShootFollowUps } from '../../../store/selectors';
 
 function describeTiming({ shoot, paycheck, payment }, status, today) {
   switch (status) {
@@ -30,7 +30,7 @@ function describeTiming({ shoot, paycheck, payment }, status, today) {
 export function PaymentRow({ row, today, onPress }) {
   const { t } = useTranslation();
   const { shoot, production, paycheck } = row;
-  const followUpCount = useStore((state) => selectPaycheckFollowUps(state, shoot.id).length);
+  const followUpCount = useStore((state) => selectShootFollowUps(state, shoot.id).length);
   const status = getPaymentStatus(row, today);
   const subtitleParts = [describeTiming(row, status, today)];
   if (status === 'overdue' && followUpCount > 0) {

@@ -15,7 +15,7 @@ import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
-import { createExpectedDateSchema } from '../dateSchemas';
+import { createExpectedDateSchema } from '../../../shared/payments/dateSchemas';
 
 const dueDaysSchema = createDecimalSchema(
   zPaycheck.shape.dueDays,

@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { formatHours } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { PayLineList } from '../../pay/PayLineList';
+import { PayLineList } from '../../../shared/pay/PayLineList';
 
 /** Opens the paycheck's stored lines in a sheet. */
 export function PayBreakdownRow({ row: { shoot, paycheck } }) {

@@ -21,10 +21,10 @@ import { findShortfall } from '../../../domain/payments/shortfall';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { describeDateAndRole } from '../../shoots/describeShoot';
+import { getPaymentStatus } from '../../../shared/payments/paymentStatus';
+import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
 import { FollowUpSection } from '../followUps/FollowUpSection';
-import { getPaymentStatus } from '../paymentStatus';
 
 export function PaycheckDetail({ row }) {
   const { t } = useTranslation();

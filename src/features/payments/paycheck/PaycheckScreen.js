@@ -1,9 +1,9 @@
 import { PaycheckDetail } from './PaycheckDetail';
 import { useStore } from '../../../hooks/useStore';
-import { selectShootRow } from '../../../store/selectors';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
+import { selectDay } from '../../../store/selectors';
 
 export function PaycheckScreen({ paycheckId }) {
-  const row = useStore((state) => selectShootRow(state, paycheckId));
+  const row = useStore((state) => selectDay(state, paycheckId));
   return row?.paycheck ? <PaycheckDetail row={row} /> : <NotFoundScreen />;
 }

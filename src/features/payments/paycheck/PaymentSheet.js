@@ -13,7 +13,7 @@ import { pickChangedFields } from '../../../domain/collections';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import { findOpenShortfall } from '../../../domain/payments/shortfall';
 import { useActions } from '../../../hooks/useActions';
-import { createPastDateSchema } from '../dateSchemas';
+import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
 
 function createPaymentSchema(today) {
   return z.object({

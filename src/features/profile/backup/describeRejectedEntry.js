@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n';
-import { selectShootRow } from '../../../store/selectors';
+import { selectDay } from '../../../store/selectors';
 
 /** Returns the route of the screen on which the actor can correct the record. */
 function getRecordHref(collection, record) {
@@ -29,7 +29,7 @@ function describeReason({ field }) {
 /** Returns `{ title, reason, href }`. `href` is null for a deleted record. */
 export function describeRejectedEntry(state, { collection, record, reasons }) {
   const kind = i18n.t(`profile.backup.collections.${collection}`);
-  const shootRow = selectShootRow(state, record.paycheckId ?? record.id);
+  const shootRow = selectDay(state, record.paycheckId ?? record.id);
   const name = record.name ?? record.title ?? shootRow?.production.title;
   return {
     title: name ? i18n.t('profile.backup.namedItem', { kind, name }) : kind,

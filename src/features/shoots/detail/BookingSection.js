@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatMoney } from '../../../domain/money';
-import { describeProduction } from '../describeProduction';
+import { describeProduction } from '../../../shared/shoots/describeProduction';
 
 export function BookingSection({ row: { shoot, production } }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { formatMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
 import {
-  selectPaycheckFollowUps,
+  selectShootFollowUps,
   selectShootAttachments,
   selectShootWardrobeItems,
 } from '../../../store/selectors';
@@ -44,7 +44,7 @@ export function DeleteShootButton({ row, onDelete }) {
   const { t } = useTranslation();
   const isDetailPane = use(DetailPaneContext);
   const shootId = row.shoot.id;
-  const followUps = useStore((state) => selectPaycheckFollowUps(state, shootId));
+  const followUps = useStore((state) => selectShootFollowUps(state, shootId));
   const wardrobeItems = useStore((state) => selectShootWardrobeItems(state, shootId));
   const attachments = useStore((state) => selectShootAttachments(state, shootId));
 

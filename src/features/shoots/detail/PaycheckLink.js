@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { isPaid } from '../../../domain/payments/paycheckStatus';
 import { useToday } from '../../../hooks/useToday';
-import { PaycheckBadge } from '../../payments/PaycheckBadge';
+import { PaycheckBadge } from '../../../shared/payments/PaycheckBadge';
 
 export function PaycheckLink({ row }) {
   const { t } = useTranslation();

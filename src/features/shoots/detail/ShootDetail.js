@@ -18,14 +18,14 @@ import { isTodayShoot } from '../../../domain/shoots/shootStatus';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
+import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
+import { AddToCalendarButton } from '../../calendar/AddToCalendarButton';
+import { DayTimesCard } from '../../clock/DayTimesCard';
+import { PayClockCard } from '../../clock/PayClockCard';
 import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
 import { ShootFilesSection } from '../../files/ShootFilesSection';
-import { DayTimesCard } from '../../pay/clock/DayTimesCard';
-import { PayClockCard } from '../../pay/clock/PayClockCard';
 import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
 import { ZoneCard } from '../../zone/ZoneCard';
-import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
-import { describeDateAndRole } from '../describeShoot';
 import { WardrobeSection } from '../toolkit/WardrobeSection';
 import { WeatherCard } from '../toolkit/WeatherCard';
 

@@ -3,12 +3,12 @@ import { Screen } from '../../../components/layout/Screen';
 import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
-import { selectShootRow } from '../../../store/selectors';
-import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
+import { selectDay } from '../../../store/selectors';
 
 export function ShootDetailScreen({ shootId }) {
   const { deleteShoot } = useActions();
-  const row = useStore((state) => selectShootRow(state, shootId));
+  const row = useStore((state) => selectDay(state, shootId));
   const { isDeleting, runDeletion } = useDeletion(() => deleteShoot(shootId));
 
   if (!row) {

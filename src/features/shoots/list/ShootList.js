@@ -9,8 +9,8 @@ import { ListScreen } from '../../../components/layout/ListScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { useSync } from '../../../hooks/useSync';
-import { ADD_SHOOT_HREF } from '../../navigation/destinations';
-import { AddUpcomingButton } from '../calendar/AddUpcomingButton';
+import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
+import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
 import { ShootRow } from '../ShootRow';
 import { ShootListHeader } from './ShootListHeader';
 

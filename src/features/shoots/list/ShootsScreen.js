@@ -8,7 +8,7 @@ import { isUpcomingShoot } from '../../../domain/shoots/shootStatus';
 import { useClockFilter } from '../../../hooks/useClockFilter';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectShootRows } from '../../../store/selectors';
+import { selectDays } from '../../../store/selectors';
 import { ShootDetailScreen } from '../detail/ShootDetailScreen';
 
 function findDetailRow(rows, selectedId, upcomingIds) {
@@ -22,7 +22,7 @@ function findDetailRow(rows, selectedId, upcomingIds) {
 export function ShootsScreen() {
   const isWide = useIsWide();
   const today = useToday();
-  const rows = useStore(selectShootRows);
+  const rows = useStore(selectDays);
   const upcomingIds = new Set(useClockFilter(rows, isUpcomingShoot).map(({ shoot }) => shoot.id));
   const [selectedId, setSelectedId] = useState(null);
   const detailId = isWide ? findDetailRow(rows, selectedId, upcomingIds)?.shoot.id : undefined;

@@ -4,7 +4,7 @@ import { getMonth } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { hasEarnings, sumGrossCents } from '../../../domain/payments/owedPay';
 import { i18n } from '../../../i18n';
-import { createShootRowMatcher } from '../shootSearch';
+import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
 
 export const SHOOT_FILTERS = ['all', 'upcoming', 'wrapped', 'canceled'];
 

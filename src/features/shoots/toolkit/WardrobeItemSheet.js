@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { deleteWardrobeItem, saveWardrobeItem } from './wardrobeActions';
 import { zWardrobeItem } from '../../../api/schemas';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { ChipField } from '../../../components/form/ChipField';
@@ -26,7 +25,7 @@ const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).e
 /** Edits `item`, or adds one to the shoot when `item` is omitted. */
 export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { t } = useTranslation();
-  const { runTransaction } = useActions();
+  const { saveRecord, updateRecord, deleteRecord } = useActions();
   const [initialItem] = useState(item);
   const form = useForm({
     resolver: zodResolver(wardrobeItemSchema),
@@ -34,10 +33,9 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   });
 
   function saveItem(values) {
-    const fields = item
-      ? { id: item.id, ...pickChangedFields(values, initialItem) }
-      : { shootId, ...values };
-    return runTransaction((transaction) => saveWardrobeItem(transaction, fields));
+    return item
+      ? updateRecord('wardrobeItems', item.id, pickChangedFields(values, initialItem))
+      : saveRecord('wardrobeItems', { shootId, ...values });
   }
 
   const deleteButton = item && (
@@ -49,7 +47,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
           ? t('toolkit.wardrobe.deleteLastFittingMessage')
           : t('toolkit.wardrobe.deleteMessage')
       }
-      onDelete={() => runTransaction((transaction) => deleteWardrobeItem(transaction, item))}
+      onDelete={() => deleteRecord('wardrobeItems', item.id)}
       onDeleted={onClose}
     />
   );

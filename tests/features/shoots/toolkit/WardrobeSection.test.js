@@ -62,11 +62,11 @@ describe('WardrobeSection', () => {
     const { client } = await renderWardrobe({
       itemFields: [{ fitting: false }],
     });
-    const multiSet = jest.spyOn(client.services.storage, 'multiSet');
+    const setMany = jest.spyOn(client.services.storage, 'setMany');
 
     await togglePeacoatFitting();
 
-    expect(multiSet.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
+    expect(setMany.mock.calls.map(([pairs]) => pairs.length)).toEqual([2]);
   });
 
   test('removes the fitting time when the last flag is cleared', async () => {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditShootScreen } from '../../../../features/shoots/editor/EditShootScreen';
+import { EditShootScreen } from '../../../../features/editor/EditShootScreen';
 
 export default function EditShootRoute() {
   const { id } = useLocalSearchParams();

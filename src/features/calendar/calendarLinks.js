@@ -1,0 +1,11 @@
+import { selectDeviceValues } from '../../store/selectors';
+
+/**
+ * The name of the device values that link a shoot's id to `{ calendarEventId, content }`, where
+ * `content` is what was last written to that event.
+ */
+export const CALENDAR_LINKS = 'calendarLinks';
+
+export function selectCalendarLinks(state) {
+  return selectDeviceValues(state, CALENDAR_LINKS);
+}

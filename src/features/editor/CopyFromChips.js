@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCurrentProductions } from './editorSelectors';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
+import { useStore } from '../../hooks/useStore';
+import { useToday } from '../../hooks/useToday';
+
+const MAX_CHIP_COUNT = 8;
+
+export function CopyFromChips({ selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const pastProductions = useStore((state) => selectCurrentProductions(state, today));
+
+  function renderChip(pastProduction) {
+    const { id, title } = pastProduction.production;
+    return (
+      <View key={id} style={styles.chip}>
+        <Chip
+          label={title}
+          aria-label={t('shoots.production.copyFromLabel', { title })}
+          icon={id === selectedId ? 'checkmark' : 'copy-outline'}
+          tone="primary"
+          onPress={() => onSelect(pastProduction)}
+        />
+      </View>
+    );
+  }
+
+  if (pastProductions.length === 0) {
+    return null;
+  }
+  return (
+    <ChipScroller>
+      <AppText aria-hidden variant="caption" color="onSurfaceVariant">
+        {t('shoots.production.copyFrom')}
+      </AppText>
+      {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
+    </ChipScroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 220 },
+});

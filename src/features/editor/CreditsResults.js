@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCreditsSearch } from './useCreditsSearch';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
+import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
+import { useSession } from '../../hooks/useSession';
+import { describeProduction } from '../../shared/shoots/describeProduction';
+import { useProAccess } from '../../shared/subscription/useProAccess';
+import { sizes, spacing } from '../../theme';
+
+const MAX_RESULT_COUNT = 4;
+
+export function CreditsResults({ query, onSelect }) {
+  const { t } = useTranslation();
+  const { hasPro, requirePro } = useProAccess();
+  const isOnline = useSession((session) => session.isOnline);
+  const isEnabled = hasPro && isOnline;
+  const { status, response: titles, retryRequest } = useCreditsSearch(query, { isEnabled });
+
+  if (!hasPro) {
+    return (
+      <Touchable onPress={() => requirePro()}>
+        <StatusRow icon="lock-closed-outline" message={t('shoots.credits.locked')}>
+          <Badge tone="primary" label={t('common.pro')} />
+        </StatusRow>
+      </Touchable>
+    );
+  }
+  if (!isOnline) {
+    return <StatusRow icon="cloud-offline-outline" message={t('common.unavailableOffline')} />;
+  }
+  if (status === 'loading') {
+    return (
+      <SkeletonGroup label={t('shoots.credits.loading')} style={styles.row}>
+        <Skeleton width="60%" height={sizes.iconSmall} />
+      </SkeletonGroup>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <StatusRow icon="alert-circle-outline" message={t('shoots.credits.failed')}>
+        <TextButton label={t('common.retry')} onPress={retryRequest} />
+      </StatusRow>
+    );
+  }
+  if (titles.length === 0) {
+    return <StatusRow icon="search-outline" message={t('shoots.credits.noResults')} />;
+  }
+  return titles
+    .slice(0, MAX_RESULT_COUNT)
+    .map((credit) => (
+      <ListRow
+        key={credit.externalId}
+        title={credit.title}
+        subtitle={describeProduction(credit)}
+        leading={<IconCircle icon="film-outline" tone="info" />}
+        onPress={() => onSelect(credit)}
+      />
+    ));
+}
+
+function StatusRow({ icon, message, children }) {
+  return (
+    <View aria-live="polite" style={styles.row}>
+      <Icon name={icon} size={sizes.iconSmall} color="onSurfaceVariant" />
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  message: { flex: 1 },
+});

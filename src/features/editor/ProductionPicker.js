@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { CopyFromChips } from './CopyFromChips';
+import { ProductionSuggestions } from './ProductionSuggestions';
+import { TextField } from '../../components/form/TextField';
+
+/** The production's title, with suggestions while the actor types and recent productions before. */
+export function ProductionPicker({ control, autofill, isNew }) {
+  const { t } = useTranslation();
+  const [title, productionId] = useWatch({ control, name: ['production.title', 'production.id'] });
+  const [isSearching, setIsSearching] = useState(false);
+  const hasQuery = isSearching && title.trim() !== '';
+
+  function handleChangeText(text) {
+    setIsSearching(true);
+    autofill.handleTitleChange(text);
+  }
+
+  function endSearch() {
+    setIsSearching(false);
+    Keyboard.dismiss();
+  }
+
+  function copyProduction(pastProduction) {
+    autofill.copyProduction(pastProduction);
+    endSearch();
+  }
+
+  function selectCredit(credit) {
+    autofill.selectCredit(credit);
+    endSearch();
+  }
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="production.title"
+        label={t('shoots.production.title')}
+        placeholder={t('shoots.production.titlePlaceholder')}
+        icon="search-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={handleChangeText}
+        onSubmitEditing={endSearch}
+      />
+      {hasQuery && (
+        <ProductionSuggestions
+          query={title.trim()}
+          onSelectProduction={copyProduction}
+          onSelectCredit={selectCredit}
+        />
+      )}
+      {isNew && !hasQuery && <CopyFromChips selectedId={productionId} onSelect={copyProduction} />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportSheet } from './ExportSheet';
+import { IconButton } from '../../components/IconButton';
+import { useProAccess } from '../../shared/subscription/useProAccess';
+
+export function ExportButton() {
+  const { t } = useTranslation();
+  const { requirePro } = useProAccess();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('payments.export.title')}
+        onPress={() => setIsSheetOpen(requirePro())}
+      />
+      {isSheetOpen && <ExportSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

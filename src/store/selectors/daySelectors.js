@@ -1,0 +1,99 @@
+import { createSelector, hasSameItems } from './createSelector';
+import { compareStrings, groupBy } from '../../domain/collections';
+import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
+import { compareShoots } from '../../domain/shoots/shootStatus';
+
+/**
+ * @typedef {object} Day A shoot with every record that its pay and status depend on.
+ * @property {object} shoot
+ * @property {object} production
+ * @property {?object} paycheck
+ * @property {object[]} payments The dated payments that cover it, by received date, then id.
+ * @property {boolean} hasFitting Whether a wardrobe item has the fitting flag.
+ * @property {object[]} periodShoots The shoots of its weekly period, or none on another rate.
+ */
+
+const NO_ITEMS = [];
+const daysByShoot = new WeakMap();
+
+/** Returns the payments that have a date, by received date, then id. */
+export const selectDatedPayments = createSelector([(state) => state.payments], (payments) =>
+  Object.values(payments)
+    .filter(({ receivedDate }) => receivedDate !== null)
+    .sort(
+      (first, second) =>
+        compareStrings(first.receivedDate, second.receivedDate) ||
+        compareStrings(first.id, second.id),
+    ),
+);
+
+const selectPaymentsByShootId = createSelector([selectDatedPayments], (payments) => {
+  const pairs = payments.flatMap((payment) => payment.shootIds.map((id) => ({ id, payment })));
+  const groups = [...groupBy(pairs, ({ id }) => id)];
+  return new Map(groups.map(([id, group]) => [id, group.map(({ payment }) => payment)]));
+});
+
+const selectFittingShootIds = createSelector([(state) => state.wardrobeItems], (items) => {
+  const fittingItems = Object.values(items).filter((item) => item.fitting);
+  return new Set(fittingItems.map((item) => item.shootId));
+});
+
+const selectSortedShoots = createSelector([(state) => state.shoots], (shoots) =>
+  Object.values(shoots).sort(
+    (first, second) => compareShoots(first, second) || compareStrings(first.id, second.id),
+  ),
+);
+
+function reuseUnchangedDay(day) {
+  const previousDay = daysByShoot.get(day.shoot);
+  const isUnchanged =
+    previousDay?.production === day.production &&
+    previousDay.paycheck === day.paycheck &&
+    previousDay.hasFitting === day.hasFitting &&
+    hasSameItems(previousDay.payments, day.payments) &&
+    hasSameItems(previousDay.periodShoots, day.periodShoots);
+  if (isUnchanged) {
+    return previousDay;
+  }
+  daysByShoot.set(day.shoot, day);
+  return day;
+}
+
+/**
+ * Returns every Day, canceled ones and holds included, by ascending date and call time. A Day keeps
+ * its identity until one of its records changes. A shoot whose production has not arrived is hidden.
+ */
+export const selectDays = createSelector(
+  [
+    selectSortedShoots,
+    (state) => state.productions,
+    (state) => state.paychecks,
+    selectPaymentsByShootId,
+    selectFittingShootIds,
+  ],
+  (shoots, productions, paychecks, paymentsByShootId, fittingShootIds) => {
+    const periodsByShootId = groupWeeklyPeriods(shoots);
+    return shoots
+      .filter((shoot) => shoot.productionId in productions)
+      .map((shoot) =>
+        reuseUnchangedDay({
+          shoot,
+          production: productions[shoot.productionId],
+          paycheck: paychecks[shoot.id] ?? null,
+          payments: paymentsByShootId.get(shoot.id) ?? NO_ITEMS,
+          hasFitting: fittingShootIds.has(shoot.id),
+          periodShoots: periodsByShootId.get(shoot.id) ?? NO_ITEMS,
+        }),
+      );
+  },
+);
+
+export const selectDaysById = createSelector(
+  [selectDays],
+  (days) => new Map(days.map((day) => [day.shoot.id, day])),
+);
+
+/** Returns the Day of a shoot id, or null when the shoot is missing or deleted. */
+export function selectDay(state, shootId) {
+  return selectDaysById(state).get(shootId) ?? null;
+}

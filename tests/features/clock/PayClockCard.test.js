@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { MS_PER_MINUTE } from '../../../src/domain/dates';
+import { MAX_MEAL_COUNT } from '../../../src/domain/limits';
+import { PayClockCard } from '../../../src/features/clock/PayClockCard';
+import { buildMealBreak } from '../../support/factories';
+import { advanceTime, pressButton } from '../../support/interactions';
+import { renderHome, renderShootElement, WRAPPED_TIMES } from '../pay/support';
+
+const LUNCH = buildMealBreak('13:00', '13:30');
+const OPEN_LUNCH = buildMealBreak('13:00', null);
+const START_CLOCK_LABEL = 'Start pay clock';
+
+function renderClock(options) {
+  return renderShootElement((shootId) => <PayClockCard shootId={shootId} hasTitle />, options);
+}
+
+describe('PayClockCard before call', () => {
+  test('counts down to call', async () => {
+    await renderClock({ time: '05:45' });
+
+    expect(screen.getByText('1 h 15 min')).toBeOnTheScreen();
+  });
+
+  test('offers no Wrap button', async () => {
+    await renderClock({ time: '05:45' });
+
+    expect(screen.queryByRole('button', { name: 'Wrap' })).not.toBeOnTheScreen();
+  });
+
+  test('shows the check-in time after Check in', async () => {
+    await renderClock({ time: '06:48' });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Checked in 6:48 AM')).toBeOnTheScreen();
+  });
+});
+
+describe('PayClockCard while working', () => {
+  test('shows the pay, worked time and tier of the current minute', async () => {
+    await renderClock({ time: '17:42', shoot: { mealBreaks: [LUNCH] } });
+
+    expect(screen.getByText('$1,412.50')).toBeOnTheScreen();
+    expect(screen.getByText('earned so far · 10 h 12 min')).toBeOnTheScreen();
+    expect(screen.getByText('Overtime 1.5×')).toBeOnTheScreen();
+  });
+
+  test('gives the timeline a text alternative', async () => {
+    await renderClock({ time: '16:00', shoot: { mealBreaks: [LUNCH] } });
+
+    const name = /Straight time 6 h, Meal 30 min, Straight time 2 h, Overtime 30 min$/;
+    expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  test.each([
+    { time: '12:15', mealBreaks: [], expected: 'Meal penalty in 45 min' },
+    { time: '13:40', mealBreaks: [], expected: '2 meal penalties · next in 20 min' },
+    { time: '14:00', mealBreaks: [LUNCH], expected: 'Overtime in 1 h 30 min' },
+  ])('shows $expected at $time', async ({ time, mealBreaks, expected }) => {
+    await renderClock({ time, shoot: { mealBreaks } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('stores an open meal on Start meal', async () => {
+    const { getShoot } = await renderClock({ time: '13:00' });
+
+    await pressButton('Start meal');
+
+    expect(getShoot().mealBreaks).toEqual([OPEN_LUNCH]);
+  });
+
+  test('leaves the meal open after a double tap on Start meal', async () => {
+    const { getShoot } = await renderClock({ time: '13:00' });
+
+    await pressButton('Start meal');
+    await pressButton('End meal');
+
+    expect(getShoot().mealBreaks).toEqual([OPEN_LUNCH]);
+  });
+
+  test('opens the calculator on Wrap', async () => {
+    const { getPathname, shootId } = await renderHome({ time: '19:30' });
+
+    await pressButton('Wrap');
+
+    expect(getPathname()).toBe(`/shoot/${shootId}/pay`);
+  });
+
+  test('explains a wrap in the minute of call', async () => {
+    await renderClock({ time: '07:00' });
+
+    await pressButton('Wrap');
+
+    expect(screen.getByText(/The clock starts after call/)).toBeOnTheScreen();
+  });
+
+  test('explains a meal past the limit', async () => {
+    const mealBreaks = Array.from({ length: MAX_MEAL_COUNT }, (_meal, index) =>
+      buildMealBreak(`1${index}:00`, `1${index}:10`),
+    );
+    await renderClock({ time: '19:00', shoot: { mealBreaks } });
+
+    await pressButton('Start meal');
+
+    expect(screen.getByText('A day can have up to 8 meals.')).toBeOnTheScreen();
+  });
+});
+
+describe('PayClockCard during a meal', () => {
+  test('counts the minutes of the meal', async () => {
+    await renderClock({ time: '13:11', shoot: { mealBreaks: [OPEN_LUNCH] } });
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(screen.getByText('Meal so far: 12 min')).toBeOnTheScreen();
+  });
+
+  test('stores the end time on End meal', async () => {
+    const shoot = { mealBreaks: [OPEN_LUNCH] };
+    const { getShoot } = await renderClock({ time: '13:30', shoot });
+
+    await pressButton('End meal');
+
+    expect(getShoot().mealBreaks).toEqual([LUNCH]);
+  });
+});
+
+describe('PayClockCard with a wrap time', () => {
+  test('keeps the badge and adds the wrap time and total', async () => {
+    await renderClock({ shoot: WRAPPED_TIMES });
+
+    expect(screen.getByText('Shooting Today')).toBeOnTheScreen();
+    expect(screen.getByText('Wrap 7:30 PM')).toBeOnTheScreen();
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+
+  test('shows the gross of a saved paycheck', async () => {
+    await renderClock({ shoot: WRAPPED_TIMES, paycheck: { grossCents: 180000 } });
+
+    expect(screen.getByText('$1,800.00')).toBeOnTheScreen();
+  });
+
+  test('labels the total of a future wrap time as an estimate', async () => {
+    await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
+
+    expect(screen.getByText('if you wrap on time · 12 h')).toBeOnTheScreen();
+  });
+
+  test('runs the clock after a future wrap time is cleared', async () => {
+    await renderClock({ time: '09:00', shoot: WRAPPED_TIMES });
+
+    await pressButton(START_CLOCK_LABEL);
+
+    expect(screen.getByText('earned so far · 2 h')).toBeOnTheScreen();
+  });
+
+  test('does not treat a wrap time that has been reached as an estimate', async () => {
+    await renderClock({ time: '19:30', shoot: WRAPPED_TIMES });
+
+    expect(screen.queryByRole('button', { name: START_CLOCK_LABEL })).not.toBeOnTheScreen();
+  });
+});
