@@ -11,7 +11,7 @@ class RateTableRow(SQLModel, table=True):
     role_type: str = Field(primary_key=True)
     overtime_after_hours: int
     overtime_factor: float
-    double_after_hours: int
+    double_after_hours: int | None
     rounding_increment_minutes: int
     max_unpaid_meal_minutes: int | None
     meal_penalty_steps_cents: list[int] = Field(sa_column=Column(ARRAY(Integer), nullable=False))
@@ -25,6 +25,11 @@ class RateTableRow(SQLModel, table=True):
     fitting_minimum_minutes: int
     fitting_increment_minutes: int
     mileage_cents_per_mile: int
+    guarantee_includes_overtime: bool
+    meal_premium_hours: int
+    change_out_exempt_minutes: int
+    travel_overtime_factor: float | None
+    weekly_overtime_cap_cents: int | None
 
 
 class ScaleRateRow(SQLModel, table=True):
@@ -33,6 +38,7 @@ class ScaleRateRow(SQLModel, table=True):
     role_type: str = Field(primary_key=True)
     effective_date: date = Field(primary_key=True)
     day_rate_cents: int
+    week_rate_cents: int | None
 
 
 class AdjustmentPresetRow(SQLModel, table=True):
@@ -52,3 +58,27 @@ class StudioZoneRow(SQLModel, table=True):
     lat: float
     lng: float
     radius_miles: float
+
+
+class LateFeeRuleRow(SQLModel, table=True):
+    __tablename__ = "late_fee_rules"
+
+    contract_type: str = Field(primary_key=True)
+    role_type: str = Field(primary_key=True)
+    mailing_deadline: str
+    cents_per_business_day: int
+    max_cents: int
+
+
+class MileageRateRow(SQLModel, table=True):
+    __tablename__ = "mileage_rates"
+
+    year: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    cents_per_mile: float
+
+
+class HealthPlanThresholdRow(SQLModel, table=True):
+    __tablename__ = "health_plan_thresholds"
+
+    year: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    threshold_cents: int
