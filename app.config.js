@@ -1,7 +1,12 @@
 const { version } = require('./package.json');
 
 const APP_ID = process.env.APP_ID || 'app.callwrap';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const GOOGLE_IOS_CLIENT_ID = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer, received ${BUILD_NUMBER}`);
+}
 
 // Expo cannot load ES modules from this file, so these repeat values of src/theme/colors.js.
 const AMBER = '#F59E0B';
@@ -48,7 +53,9 @@ const PERMISSION_PLUGINS = [
         'Callwrap pins the set where you are to check the studio zone and work out your mileage pay.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // The package links CoreMotion, so App Store Connect requires a text that is never shown.
+      motionUsagePermission:
+        'Callwrap does not read your motion activity. It only uses your location to pin a set.',
     },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
@@ -74,6 +81,7 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     usesAppleSignIn: true,
     icon: {
@@ -86,6 +94,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -112,12 +121,18 @@ module.exports = {
     ],
     [
       'expo-build-properties',
-      // Notifee ships its core library as a local Maven repository. The path starts at android/app.
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+        ios: { enableSceneSupport: true },
+        // Notifee ships its core library as a local Maven repository. The path starts at android/app.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+      },
     ],
     ['./plugins/withAccentColor', ACCENT_COLORS],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     ['./plugins/withNotificationIcon', { icon: './assets/notification-icon.png' }],
+    './plugins/withReleaseSigning',
+    './plugins/withRequiredReleaseSettings',
     ...PERMISSION_PLUGINS,
     ...getGoogleSignInPlugins(),
   ],
