@@ -1,8 +1,12 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+
+import { appState } from './appState';
 
 export function createNetwork() {
   // The default reachability check polls a Google host.
   configure({ reachabilityShouldRun: () => false });
+  // iOS reports no change that happened while the app was in the background.
+  appState.onForeground(refresh);
 
   return {
     // `isConnected` is null while unknown; a request is then worth trying.

@@ -1,30 +1,60 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { AppState, NativeModules } from 'react-native';
 
 import { createNetwork } from '../../src/services/network';
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+// The package's JavaScript runs on a fake of its native module.
+jest.mock('@react-native-community/netinfo', () => {
+  require('react-native').NativeModules.RNCNetInfo = {
+    configure() {},
+    addListener() {},
+    removeListeners() {},
+    getCurrentState: jest.fn(),
+  };
+  return jest.requireActual('@react-native-community/netinfo');
+});
+
+function setNativeState(isConnected) {
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected });
+}
+
+async function subscribeToNetwork() {
+  const listener = jest.fn();
+  createNetwork().subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  return listener;
+}
 
 describe('createNetwork', () => {
-  test('turns off the reachability requests', () => {
-    createNetwork();
+  test('sends no reachability request', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+    setNativeState(true);
 
-    const [{ reachabilityShouldRun }] = configure.mock.lastCall;
-    expect(reachabilityShouldRun()).toBe(false);
+    await subscribeToNetwork();
+
+    expect(fetchSpy).not.toHaveBeenCalled();
   });
 
   test.each([
     { isConnected: true, expected: true },
     { isConnected: false, expected: false },
     { isConnected: null, expected: true },
-  ])('reports $expected when isConnected is $isConnected', ({ isConnected, expected }) => {
-    const listener = jest.fn();
-    createNetwork().subscribe(listener);
-    const [emitState] = addEventListener.mock.lastCall;
+  ])('reports $expected when isConnected is $isConnected', async ({ isConnected, expected }) => {
+    setNativeState(isConnected);
 
-    emitState({ isConnected, isInternetReachable: false });
+    const listener = await subscribeToNetwork();
 
-    expect(listener).toHaveBeenCalledWith(expected);
+    expect(listener).toHaveBeenLastCalledWith(expected);
+  });
+
+  test('reports a connection that returned while the app was in the background', async () => {
+    setNativeState(false);
+    const listener = await subscribeToNetwork();
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    setNativeState(true);
+    emitAppState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listener).toHaveBeenLastCalledWith(true);
   });
 });

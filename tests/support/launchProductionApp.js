@@ -29,6 +29,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
+  refresh() {},
   addEventListener(listener) {
     listener({ isConnected: false });
     return () => {};
