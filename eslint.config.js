@@ -76,6 +76,17 @@ const COLOR_LITERAL_SYNTAX = {
   message: 'Define the color in src/theme and use its token.',
 };
 
+// Node and browsers have these, so only a phone would show the crash.
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+const MISSING_HERMES_GLOBALS = ['Worker', 'SharedArrayBuffer', 'WebAssembly', 'crypto'];
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', '.cache/', 'test-results/']),
   expoConfig,
@@ -106,6 +117,14 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...LAYER_ZONES, ...FEATURE_ZONES] },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
       // User-facing text belongs in src/i18n.
       'react/jsx-no-literals': 'error',
