@@ -1,4 +1,4 @@
-import './coveredScreens.css';
+import './browser.css';
 
 import { TextInput } from 'react-native';
 

@@ -75,8 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   prefix: { marginRight: -spacing.xs },

@@ -6,3 +6,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* An input's frame shows its focus, and a phone draws no ring inside it. */
+input,
+textarea {
+  outline: none;
+}
