@@ -96,6 +96,11 @@ export const files = {
     deleteTitle: 'Delete this file?',
     deleteMessage: '{{name}} will be removed from all your devices and from your backup.',
   },
+  expense: {
+    add: 'Add as an expense',
+    hint: 'Count it in your year’s totals',
+    linked: 'Expense',
+  },
   link: {
     title: 'Link to a shoot',
     hint: 'Keep it with the day it belongs to',

@@ -7,6 +7,8 @@ export const navigation = {
     payments: 'Payments',
     forecast: 'Forecast',
     budget: 'Budget',
+    earnings: 'Earnings',
+    expenses: 'Expenses',
     contacts: 'Contacts',
     files: 'Files',
     profile: 'Profile',

@@ -5,6 +5,8 @@ export const DESTINATIONS = {
   payments: { id: 'payments', href: '/payments', icon: 'wallet', isTab: true },
   forecast: { id: 'forecast', href: '/forecast', icon: 'bar-chart', isTab: false },
   budget: { id: 'budget', href: '/budget', icon: 'pie-chart', isTab: false },
+  earnings: { id: 'earnings', href: '/earnings', icon: 'cash', isTab: false },
+  expenses: { id: 'expenses', href: '/expenses', icon: 'receipt', isTab: false },
   contacts: { id: 'contacts', href: '/contacts', icon: 'people', isTab: false },
   files: { id: 'files', href: '/files', icon: 'folder', isTab: false },
   profile: { id: 'profile', href: '/profile', icon: 'person', isTab: true },

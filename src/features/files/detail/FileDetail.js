@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditFileSheet } from './EditFileSheet';
+import { ExpenseLink } from './ExpenseLink';
 import { FilePreview } from './FilePreview';
 import { ShootLink } from './ShootLink';
 import { UploadCard } from './UploadCard';
@@ -72,6 +73,7 @@ export function FileDetail({ attachment, onDelete }) {
       onRefresh={syncNow}
     >
       <FilePreview attachment={attachment} localFile={localFile} onOpen={openAction.onPress} />
+      <ExpenseLink attachment={attachment} />
       <UploadCard attachment={attachment} />
       <ShootLink attachment={attachment} />
       <DeleteButton

@@ -7,10 +7,8 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { countDaysBetween } from '../../../domain/dates';
-import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
@@ -19,29 +17,18 @@ import { selectDays } from '../../../store/selectors';
 // A month of daily shoots fits, so a search by month and year reaches every shoot.
 const MAX_ROW_COUNT = 31;
 
-export function LinkShootSheet({ attachment, onClose }) {
+/** `onSelect` receives a shoot's id, or null to remove the link to `linkedId`. */
+export function LinkShootSheet({ linkedId, onSelect, onClose }) {
   const { t } = useTranslation();
-  const { updateRecord } = useActions();
-  const saveChange = useSave();
   const rows = useStore(selectDays);
-
-  async function linkShoot(shootId) {
-    if (await saveChange(() => updateRecord('attachments', attachment.id, { shootId }))) {
-      onClose();
-    }
-  }
 
   return (
     <Sheet title={t('files.link.title')} onClose={onClose}>
-      {attachment.shootId !== null && (
-        <Button
-          variant="secondary"
-          label={t('files.link.unlink')}
-          onPress={() => linkShoot(null)}
-        />
+      {linkedId !== null && (
+        <Button variant="secondary" label={t('files.link.unlink')} onPress={() => onSelect(null)} />
       )}
       {rows.length > 0 ? (
-        <ShootSearch rows={rows} linkedId={attachment.shootId} onSelect={linkShoot} />
+        <ShootSearch rows={rows} linkedId={linkedId} onSelect={onSelect} />
       ) : (
         <AppText color="onSurfaceVariant">{t('files.link.noShoots')}</AppText>
       )}

@@ -6,16 +6,26 @@ import { LinkShootSheet } from './LinkShootSheet';
 import { ShootDayRow } from './ShootDayRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
+import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { TextButton } from '../../../components/TextButton';
+import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { selectDay } from '../../../store/selectors';
 
 export function ShootLink({ attachment }) {
   const { t } = useTranslation();
+  const { updateRecord } = useActions();
+  const saveChange = useSave();
   const row = useStore((state) => selectDay(state, attachment.shootId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
+
+  async function linkShoot(shootId) {
+    if (await saveChange(() => updateRecord('attachments', attachment.id, { shootId }))) {
+      setIsSheetOpen(false);
+    }
+  }
 
   return (
     <>
@@ -43,7 +53,11 @@ export function ShootLink({ attachment }) {
         )}
       </RowGroup>
       {isSheetOpen && (
-        <LinkShootSheet attachment={attachment} onClose={() => setIsSheetOpen(false)} />
+        <LinkShootSheet
+          linkedId={attachment.shootId}
+          onSelect={linkShoot}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
