@@ -6,20 +6,26 @@ const FOLLOW_UP_TIME = '10:15';
 
 const FOLLOW_UPS = [
   {
-    paycheckId: SHOOT_IDS.longOverdue,
+    shootId: SHOOT_IDS.longOverdue,
     daysAgo: 9,
     method: 'call',
     note: 'Victor is waiting on the time card from production.',
   },
   {
-    paycheckId: SHOOT_IDS.longOverdue,
+    shootId: SHOOT_IDS.longOverdue,
     daysAgo: 3,
     method: 'email',
     note: 'Asked for a pay date in writing.',
   },
-  { paycheckId: SHOOT_IDS.underpaid, daysAgo: 4, method: 'call', note: 'Left a message.' },
   {
-    paycheckId: SHOOT_IDS.underpaid,
+    shootId: SHOOT_IDS.overdueWeek,
+    daysAgo: 2,
+    method: 'email',
+    note: 'Sent all five vouchers to Helen.',
+  },
+  { shootId: SHOOT_IDS.underpaid, daysAgo: 4, method: 'call', note: 'Left a message.' },
+  {
+    shootId: SHOOT_IDS.underpaid,
     daysAgo: 1,
     method: 'email',
     note: 'Sent the breakdown and my voucher.',

@@ -1,12 +1,13 @@
 import { createDemoId } from './createDemoId';
 
-export const MARQUEE_PAYROLL = { name: 'Marquee Payroll', delayDays: 7 };
-export const BACKLOT_PAY = { name: 'Backlot Pay Services', delayDays: 9 };
-export const SLATE_LEDGER = { name: 'Slate & Ledger', delayDays: 16 };
+export const MARQUEE_PAYROLL = { name: 'Marquee Payroll', delayDays: 7, taxForm: 'w2' };
+export const BACKLOT_PAY = { name: 'Backlot Pay Services', delayDays: 9, taxForm: 'w2' };
+export const SLATE_LEDGER = { name: 'Slate & Ledger', delayDays: 16, taxForm: 'w2' };
+const LANTERN_SHORTS = { name: 'Lantern Shorts', delayDays: 5, taxForm: '1099' };
 
-function defineProduction(title, studio, payroll, [locationLabel, lat, lng]) {
+function defineProduction(title, studio, payroll, [locationLabel, lat, lng, workState = 'CA']) {
   const id = createDemoId('production', title);
-  return { id, title, studio, payroll, location: { locationLabel, lat, lng } };
+  return { id, title, studio, payroll, location: { locationLabel, lat, lng, workState } };
 }
 
 // Every title and company is fictional.
@@ -55,5 +56,11 @@ export const PRODUCTIONS = {
     'Astoria, Queens',
     40.7644,
     -73.9235,
+    'NY',
+  ]),
+  lastBusHome: defineProduction('Last Bus Home', 'Lantern Shorts', LANTERN_SHORTS, [
+    'Echo Park',
+    34.0782,
+    -118.2606,
   ]),
 };

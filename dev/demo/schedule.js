@@ -13,112 +13,141 @@ const {
   canyonCounty,
   cafeNino,
   crosstownLocal,
+  lastBusHome,
 } = PRODUCTIONS;
-const { short, regular, long, early, lateMeal, overnight, longOvernight, goldenTime } = HOURS;
+const { short, regular, long, early, evening, lateMeal, overnight, longOvernight } = HOURS;
+const { principal, unionPrincipal, standIn, stunt, background, nonUnionBackground } = ROLES;
 
-// [days from today, production, role, other shoot fields, state of the check (default: none)]
-const RECENT_DAYS = {
-  longOverdue: [-42, glassHarbor, ROLES.principal, long, 'unpaid'],
-  newlyOverdue: [-33, secondShift, ROLES.hourlyBackground, long, 'unpaid'],
-  paidStunt: [-26, theLongTake, ROLES.stunt, regular, 'paid'],
-  paidStandIn: [-22, nightDesk, ROLES.standIn, long, 'paid'],
-  paidBackground: [-15, paperMoons, ROLES.background, { ...long, ...PAY_ITEMS.formalWear }, 'paid'],
-  underpaid: [-14, nightDesk, ROLES.standIn, lateMeal, 'short'],
-  paidPrincipal: [-12, paperMoons, ROLES.principal, overnight, 'paid'],
-  expectedNight: [
-    -6,
-    nightDesk,
-    ROLES.background,
-    { ...longOvernight, ...PAY_ITEMS.smoke },
-    'unpaid',
+const WEEKS_PER_YEAR = 52;
+// The earlier year omits every sixth job, so that the two years' totals differ.
+const OMITTED_JOB_INTERVAL = 6;
+const NO_TIMES = {};
+const ON_HOLD = { isTentative: true };
+const SMOKY_NIGHT = { ...longOvernight, ...PAY_ITEMS.smoke };
+const WEEKLY_STUNT = { ...stunt, rateUnit: 'weekly', rateCents: 500000 };
+
+// A job is [start, production, role, the shoot fields of each consecutive day, state of its check].
+// It starts `days` from today, or on the Monday `weeks` from this one. The offsets keep each check's
+// status, and keep the dates apart, on any weekday.
+const NAMED_JOBS = {
+  weeklyContract: [
+    { weeks: -17 },
+    theLongTake,
+    WEEKLY_STUNT,
+    [long, regular, long, early, long],
+    'paid',
   ],
-  expectedStunt: [-4, theLongTake, ROLES.stunt, early, 'unpaid'],
-  uncalculated: [-2, canyonCounty, ROLES.background, regular],
-  today: [0, harborLights, ROLES.principal, { fittingMinutes: 60 }],
-  nextBooking: [3, nightDesk, ROLES.standIn, { callTime: '16:00' }],
+  flatFee: [{ weeks: -9 }, lastBusHome, ROLES.flatPrincipal, [NO_TIMES, NO_TIMES], 'paid'],
+  settledWeek: [{ weeks: -7 }, nightDesk, standIn, [regular, lateMeal, long], 'settled'],
+  longOverdue: [{ weeks: -6 }, glassHarbor, principal, [long]],
+  paidStunt: [{ weeks: -5 }, theLongTake, stunt, [regular], 'paid'],
+  overdueWeek: [{ weeks: -4 }, nightDesk, standIn, [early, regular, long, regular, evening]],
+  paidBackground: [
+    { weeks: -3 },
+    paperMoons,
+    background,
+    [{ ...long, ...PAY_ITEMS.formalWear }],
+    'paid',
+  ],
+  nonUnion: [{ days: -19 }, canyonCounty, nonUnionBackground, [long], 'paid'],
+  underpaid: [{ days: -14 }, nightDesk, standIn, [lateMeal], 'short'],
+  paidPrincipal: [{ days: -12 }, paperMoons, principal, [overnight], 'paid'],
+  expectedNight: [{ days: -7 }, secondShift, background, [SMOKY_NIGHT]],
+  expectedStunt: [{ days: -5 }, theLongTake, stunt, [evening]],
+  forcedCall: [{ days: -4 }, theLongTake, stunt, [early]],
+  needsTimes: [{ days: -2 }, canyonCounty, nonUnionBackground, [{ callTime: '07:30' }]],
+  today: [{ days: 0 }, harborLights, principal, [NO_TIMES]],
+  nextBooking: [{ days: 3 }, nightDesk, standIn, [{ callTime: '16:00' }]],
+  noCallTime: [{ days: 4 }, nightDesk, standIn, [NO_TIMES]],
+  multiDay: [
+    { weeks: 2 },
+    canyonCounty,
+    nonUnionBackground,
+    [{ callTime: '06:30' }, NO_TIMES, NO_TIMES],
+  ],
+  hold: [{ weeks: 3 }, secondShift, background, [ON_HOLD, ON_HOLD]],
 };
 
-// [weeks from this one, production, role, shoot fields of each consecutive day from Monday]
+// [weeks from this one, production, role, the shoot fields of each consecutive day from Monday]
 const PAID_WEEKS = [
-  [-52, nightDesk, ROLES.standIn, [regular, long, regular]],
-  [-50, cafeNino, ROLES.principal, [{ ...regular, ...PAY_ITEMS.fitting }, long]],
-  [-48, nightDesk, ROLES.standIn, [long, lateMeal, regular]],
+  [-52, nightDesk, standIn, [regular, long, regular]],
+  [-50, cafeNino, principal, [{ ...regular, ...PAY_ITEMS.fitting }, long]],
+  [-48, nightDesk, standIn, [regular, lateMeal, long]],
   [-46, secondShift, ROLES.hourlyBackground, [regular, long]],
-  [-44, canyonCounty, ROLES.stunt, [{ ...regular, ...PAY_ITEMS.stunt }]],
-  [-42, nightDesk, ROLES.standIn, [early, regular, long, overnight]],
-  [-40, cafeNino, ROLES.principal, [short, overnight]],
-  [-38, canyonCounty, ROLES.background, [{ ...long, ...PAY_ITEMS.car }, goldenTime]],
-  [-36, nightDesk, ROLES.unionPrincipal, [regular]],
-  [-34, nightDesk, ROLES.standIn, [regular, long, long]],
-  [-32, cafeNino, ROLES.principal, [long]],
-  [
-    -29,
-    crosstownLocal,
-    ROLES.newYorkBackground,
-    [regular, long, { ...longOvernight, ...PAY_ITEMS.smoke }],
-  ],
-  [-27, canyonCounty, ROLES.stunt, [short]],
+  [-44, theLongTake, stunt, [{ ...regular, ...PAY_ITEMS.stunt }]],
+  [-42, nightDesk, standIn, [early, regular, long, overnight]],
+  [-40, cafeNino, principal, [short, overnight]],
+  [-38, paperMoons, background, [{ ...regular, ...PAY_ITEMS.car }, HOURS.goldenTime]],
+  [-36, nightDesk, unionPrincipal, [regular]],
+  [-34, nightDesk, standIn, [regular, long, regular]],
+  [-32, cafeNino, principal, [long]],
+  [-29, crosstownLocal, ROLES.newYorkBackground, [regular, long, SMOKY_NIGHT]],
+  [-27, theLongTake, stunt, [short]],
   [-25, secondShift, ROLES.hourlyBackground, [long, short, regular]],
-  [-23, paperMoons, ROLES.principal, [regular, long]],
+  [-23, paperMoons, principal, [regular, long]],
   [
     -21,
     nightDesk,
-    ROLES.standIn,
-    [early, long, regular, long, lateMeal, { ...short, ...PAY_ITEMS.sixthDay }],
+    standIn,
+    [early, long, regular, lateMeal, long, { ...short, ...PAY_ITEMS.sixthDay }],
   ],
-  [-19, canyonCounty, ROLES.background, [regular, { ...long, ...PAY_ITEMS.car }]],
-  [-16, theLongTake, ROLES.stunt, [long, { ...lateMeal, ...PAY_ITEMS.forcedCall }]],
-  [-14, nightDesk, ROLES.standIn, [regular, long]],
-  [-12, glassHarbor, ROLES.principal, [regular, short]],
-  [-10, nightDesk, ROLES.standIn, [long, regular, overnight]],
-  [-8, harborLights, ROLES.principal, [regular, long]],
+  [-19, canyonCounty, nonUnionBackground, [regular, { ...long, ...PAY_ITEMS.car }]],
+  [-15, theLongTake, stunt, [long, { ...lateMeal, ...PAY_ITEMS.forcedCall }]],
+  [-14, nightDesk, standIn, [regular, long]],
+  [-12, glassHarbor, principal, [regular, short]],
+  [-10, nightDesk, standIn, [long, regular, overnight]],
+  [-8, harborLights, principal, [regular, long]],
 ];
+
+const EARLIER_PAID_WEEKS = PAID_WEEKS.filter(
+  (_job, index) => index % OMITTED_JOB_INTERVAL !== 0,
+).map(([weeks, ...terms]) => [weeks - WEEKS_PER_YEAR, ...terms]);
 
 const BOOKED_WEEKS = [
-  [2, theLongTake, ROLES.stunt, [{ callTime: '06:00' }]],
-  [
-    3,
-    nightDesk,
-    ROLES.standIn,
-    [{ callTime: '07:00' }, { callTime: '08:00' }, { callTime: '09:30' }],
-  ],
-  [
-    4,
-    paperMoons,
-    ROLES.unionPrincipal,
-    [{ callTime: '08:00' }, { callTime: '08:00', isCanceled: true }],
-  ],
-  [5, harborLights, ROLES.principal, [{ callTime: '07:00' }, { callTime: '10:00' }]],
-  [6, canyonCounty, ROLES.background, [{ callTime: '06:30' }]],
-  [8, nightDesk, ROLES.standIn, [{ callTime: '07:00' }]],
+  [4, paperMoons, unionPrincipal, [{ callTime: '08:00' }, { callTime: '08:00', isCanceled: true }]],
+  [5, harborLights, principal, [{ callTime: '07:00' }, { callTime: '10:00' }]],
+  [6, theLongTake, stunt, [{ callTime: '06:00' }]],
+  [8, nightDesk, standIn, [{ callTime: '07:00' }]],
 ];
 
-export const SHOOT_IDS = Object.fromEntries(
-  Object.keys(RECENT_DAYS).map((key) => [key, createDemoId('shoot', key)]),
-);
+const JOBS = [
+  ...[...EARLIER_PAID_WEEKS, ...PAID_WEEKS].map(([weeks, ...terms]) => [
+    weeks,
+    [{ weeks }, ...terms, 'paid'],
+  ]),
+  ...Object.entries(NAMED_JOBS),
+  ...BOOKED_WEEKS.map(([weeks, ...terms]) => [weeks, [{ weeks }, ...terms]]),
+];
 
-function expandWeeks(weeks, today, checkState) {
-  return weeks.flatMap(([weekOffset, production, role, days]) =>
-    days.map((day, dayIndex) => {
-      const id = createDemoId('shoot', weekOffset, dayIndex);
-      const date = addDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK + dayIndex);
-      return { production, checkState, fields: { id, date, ...role, ...day } };
-    }),
-  );
+function createShootId(jobKey, dayIndex) {
+  return createDemoId('shoot', jobKey, dayIndex);
 }
 
-/** Returns `{ production, checkState, fields }` for each shoot, from a year ago to eight weeks ahead. */
+/** The id of each named job's first day. */
+export const SHOOT_IDS = Object.fromEntries(
+  Object.keys(NAMED_JOBS).map((key) => [key, createShootId(key, 0)]),
+);
+
+function getStartDate({ days, weeks }, today) {
+  return weeks === undefined
+    ? addDays(today, days)
+    : addDays(getWeekStart(today), weeks * DAYS_PER_WEEK);
+}
+
+/**
+ * Returns `{ key, production, checkState, shootFields }` for each job, from two years ago to eight
+ * weeks ahead. `shootFields` has one item per day.
+ */
 export function buildSchedule(today) {
-  const recentDays = Object.entries(RECENT_DAYS).map(
-    ([key, [dayOffset, production, role, day, checkState]]) => ({
-      production,
-      checkState,
-      fields: { id: SHOOT_IDS[key], date: addDays(today, dayOffset), ...role, ...day },
-    }),
-  );
-  return [
-    ...expandWeeks(PAID_WEEKS, today, 'paid'),
-    ...recentDays,
-    ...expandWeeks(BOOKED_WEEKS, today),
-  ];
+  return JOBS.map(([key, [start, production, role, days, checkState]]) => ({
+    key,
+    production,
+    checkState,
+    shootFields: days.map((day, dayIndex) => ({
+      id: createShootId(key, dayIndex),
+      date: addDays(getStartDate(start, today), dayIndex),
+      ...role,
+      ...day,
+    })),
+  }));
 }

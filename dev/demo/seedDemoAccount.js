@@ -1,30 +1,24 @@
+import { buildExpenses } from './buildExpenses';
 import { buildFollowUps } from './buildFollowUps';
+import { buildJobs } from './buildJobs';
 import { buildMonthlyRecords } from './buildMonthlyRecords';
-import { buildShootRecords, TAX_RATE_PCT } from './buildShootRecords';
+import { buildPayments } from './buildPayments';
 import { CONTACTS } from './contacts';
 import { uploadAttachments } from './files/uploadAttachments';
 import { PRODUCTIONS } from './productions';
+import { PROFILE_FIELDS } from './profile';
 import { WARDROBE_ITEMS } from './wardrobeItems';
 import { getDateInZone, getYear, MS_PER_DAY } from '../../src/domain/dates';
+import { RECORD_DEFAULTS } from '../../src/domain/recordDefaults';
 import { createDevUser } from '../backend/createDevUser';
 
 export const DEMO_USER = {
   email: 'demo@example.com',
   password: 'callwrap-demo',
-  displayName: 'Riley Park',
+  displayName: PROFILE_FIELDS.displayName,
 };
 
 const TRIAL_DAYS = 30;
-
-const PROFILE_FIELDS = {
-  displayName: DEMO_USER.displayName,
-  photoUrl: null,
-  reelUrl: 'https://example.com/riley-park/reel',
-  taxRatePct: TAX_RATE_PCT,
-  theme: 'system',
-  defaultRates: [{ roleType: 'principal', rateCents: 100000, rateUnit: 'daily' }],
-  customStudioZone: null,
-};
 
 function buildProductions(today) {
   return Object.values(PRODUCTIONS).map(({ id, title, studio, payroll }) => ({
@@ -32,22 +26,17 @@ function buildProductions(today) {
     title,
     studio,
     year: getYear(today),
-    externalId: null,
     payrollCompany: payroll.name,
   }));
 }
 
-/**
- * Adds a tombstone for each record in `collection` that was saved in the app on a demo shoot, since
- * it would contradict the shoot once that is reset.
- */
-function appendTombstones(shootRecords, savedRecords, collection) {
-  const shootIds = new Set(shootRecords.shoots.map(({ id }) => id));
-  const seededIds = new Set(shootRecords[collection].map(({ id }) => id));
-  const tombstones = savedRecords[collection]
-    .filter(({ id }) => shootIds.has(id) && !seededIds.has(id))
+/** Appends a tombstone for each of `savedRecords` that is not one of `seededRecords`. */
+function appendTombstones(seededRecords, savedRecords) {
+  const seededIds = new Set(seededRecords.map(({ id }) => id));
+  const tombstones = savedRecords
+    .filter(({ id }) => !seededIds.has(id))
     .map((record) => ({ ...record, deletedAt: new Date().toISOString() }));
-  return [...shootRecords[collection], ...tombstones];
+  return [...seededRecords, ...tombstones];
 }
 
 /** An edit from a device whose clock was set ahead would otherwise win the conflict. */
@@ -64,25 +53,34 @@ function getNextUpdatedAt(savedRecords) {
  */
 export async function seedDemoRecords(user, { now, timeZone }) {
   const clock = { now, timeZone, today: getDateInZone(now, timeZone) };
-  const shootRecords = buildShootRecords(await user.fetchJson('/rates'), clock);
+  const jobs = buildJobs(await user.fetchJson('/rates'), clock);
+  const days = jobs.flatMap((job) => job.days);
+  const shootIds = new Set(days.map(({ shoot }) => shoot.id));
   const savedRecords = await user.pullRecords();
+  // What was saved in the app on a demo shoot would contradict the shoot once that is reset.
+  const savedPaychecks = savedRecords.paychecks.filter(({ id }) => shootIds.has(id));
+  const savedPayments = savedRecords.payments.filter((payment) =>
+    payment.shootIds.some((id) => shootIds.has(id)),
+  );
   const recordsByCollection = {
     profiles: [{ id: user.session.account.id, ...PROFILE_FIELDS }],
     productions: buildProductions(clock.today),
-    shoots: shootRecords.shoots,
-    paychecks: appendTombstones(shootRecords, savedRecords, 'paychecks'),
-    paycheckPayments: appendTombstones(shootRecords, savedRecords, 'paycheckPayments'),
+    shoots: days.map(({ shoot }) => shoot),
+    paychecks: appendTombstones([], savedPaychecks),
+    payments: appendTombstones(buildPayments(jobs, clock.today), savedPayments),
+    expenses: buildExpenses(jobs, clock.today),
     followUps: buildFollowUps(clock),
     wardrobeItems: WARDROBE_ITEMS,
     contacts: CONTACTS,
     attachments: await uploadAttachments(user, now),
-    ...buildMonthlyRecords(shootRecords, clock.today),
+    ...buildMonthlyRecords(days, clock.today),
   };
 
   const updatedAt = getNextUpdatedAt(savedRecords);
   for (const [collection, records] of Object.entries(recordsByCollection)) {
+    const defaults = { ...RECORD_DEFAULTS[collection], deletedAt: null };
     await user.pushRecords({
-      [collection]: records.map((record) => ({ deletedAt: null, ...record, updatedAt })),
+      [collection]: records.map((record) => ({ ...defaults, ...record, updatedAt })),
     });
   }
 }

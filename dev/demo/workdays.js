@@ -1,4 +1,5 @@
 // Sets of shoot fields that schedule.js combines. A role without `rateCents` is paid scale.
+import { MEAL_BREAK_DEFAULTS } from '../../src/domain/recordDefaults';
 
 export const ROLES = {
   principal: { roleType: 'principal', contractType: 'standard', rateCents: 100000 },
@@ -11,6 +12,18 @@ export const ROLES = {
     contractType: 'sag_aftra_new_york',
     timeZone: 'America/New_York',
   },
+  nonUnionBackground: {
+    roleType: 'background',
+    contractType: 'non_union_california',
+    rateCents: 18700,
+    guaranteedHours: 10,
+  },
+  flatPrincipal: {
+    roleType: 'principal',
+    contractType: 'non_union',
+    rateCents: 42500,
+    rateUnit: 'flat',
+  },
   hourlyBackground: {
     roleType: 'background',
     contractType: 'standard',
@@ -19,12 +32,16 @@ export const ROLES = {
   },
 };
 
+export function defineMeal([start, end]) {
+  return { ...MEAL_BREAK_DEFAULTS, id: `meal_${start}`, start, end };
+}
+
 function defineHours(callTime, wrapTime, ...meals) {
   return {
     callTime,
     wrapTime,
     wrapsNextDay: wrapTime < callTime,
-    mealBreaks: meals.map(([start, end]) => ({ start, end, isPaid: false })),
+    mealBreaks: meals.map(defineMeal),
   };
 }
 
@@ -34,6 +51,7 @@ export const HOURS = {
   long: defineHours('07:00', '19:30', ['13:00', '13:30']),
   early: defineHours('06:00', '19:00', ['12:00', '13:00']),
   lateMeal: defineHours('06:00', '17:00', ['13:45', '14:15']),
+  evening: defineHours('12:00', '22:30', ['17:30', '18:00']),
   overnight: defineHours('18:00', '03:00', ['23:45', '00:15']),
   longOvernight: defineHours('16:00', '05:00', ['22:00', '22:30']),
   goldenTime: defineHours('06:00', '23:06', ['12:00', '12:30'], ['18:30', '19:00']),

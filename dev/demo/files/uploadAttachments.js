@@ -2,8 +2,12 @@ import { encodePdf } from './encodePdf';
 import { encodePng } from './encodePng';
 import { PEACOAT_PICTURE, RECEIPT_PICTURE } from './pictures';
 import { MS_PER_DAY } from '../../../src/domain/dates';
+import { EXPENSE_IDS } from '../buildExpenses';
+import { PAYMENT_IDS } from '../buildPayments';
 import { createDemoId } from '../createDemoId';
 import { SHOOT_IDS } from '../schedule';
+
+const RECEIPT_BYTES = encodePng(RECEIPT_PICTURE);
 
 // The server keeps the first upload of an id, so the content must not depend on today's date.
 const FILES = [
@@ -30,9 +34,9 @@ const FILES = [
   {
     name: 'Parking receipt.png',
     kind: 'receipt',
-    shootId: SHOOT_IDS.expectedStunt,
+    expenseId: EXPENSE_IDS.parkingExpense,
     daysAgo: 4,
-    bytes: encodePng(RECEIPT_PICTURE),
+    bytes: RECEIPT_BYTES,
   },
   {
     name: 'Signed voucher.pdf',
@@ -45,6 +49,31 @@ const FILES = [
       'Wrap: 5:00 PM',
       'Meal penalties: 4',
     ]),
+  },
+  {
+    name: 'Signed Exhibit G.pdf',
+    kind: 'pdf',
+    shootId: SHOOT_IDS.forcedCall,
+    daysAgo: 4,
+    bytes: encodePdf('The Long Take: Exhibit G', [
+      'Call: 6:00 AM',
+      'Meal: 12:00 PM to 1:00 PM',
+      'Wrap: 7:00 PM',
+    ]),
+  },
+  {
+    name: 'Night Desk stub.png',
+    kind: 'pay_stub',
+    paymentId: PAYMENT_IDS.shortCheck,
+    daysAgo: 6,
+    bytes: RECEIPT_BYTES,
+  },
+  {
+    name: 'Headshot invoice.pdf',
+    kind: 'receipt',
+    expenseId: EXPENSE_IDS.headshotExpense,
+    daysAgo: 38,
+    bytes: encodePdf('Northside Portraits: invoice', ['Session, three looks: $450.00']),
   },
 ];
 

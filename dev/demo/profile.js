@@ -1,0 +1,12 @@
+export const PROFILE_FIELDS = {
+  displayName: 'Riley Park',
+  reelUrl: 'https://example.com/riley-park/reel',
+  taxRatePct: 25,
+  defaultRates: [
+    { roleType: 'principal', rateCents: 100000, rateUnit: 'daily', guaranteedHours: null },
+  ],
+  unionStatus: 'sag_aftra',
+  workState: 'CA',
+  isSetupDismissed: true,
+  agentCommissionPct: 10,
+};
