@@ -13,6 +13,8 @@ import { subscriptionScreens } from './subscription';
 import { syncScreens } from './sync';
 import { toolkitScreens } from './toolkit';
 import { zoneScreens } from './zone';
+import { EXPENSE_IDS } from '../../dev/demo/buildExpenses';
+import { PAYMENT_IDS } from '../../dev/demo/buildPayments';
 import { SHOOT_IDS } from '../../dev/demo/schedule';
 import { getTimestamp } from '../../src/domain/dates';
 import { createAccount, getRelativeDate, test, TIME_ZONE } from '../support';
@@ -56,7 +58,10 @@ async function prepareAccount(accountKind, now) {
     collection,
     record?.id,
   ]);
-  return { account, ids: { ...SHOOT_IDS, ...Object.fromEntries(firstIds) } };
+  return {
+    account,
+    ids: { ...SHOOT_IDS, ...PAYMENT_IDS, ...EXPENSE_IDS, ...Object.fromEntries(firstIds) },
+  };
 }
 
 /**

@@ -1,23 +1,23 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
-import { formatShortMonth } from '../domain/dateFormat';
+import { formatShortWeekday } from '../domain/dateFormat';
 import { getDayOfMonth } from '../domain/dates';
 import { maxFontScales, radius, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 
-// Every tile is as wide as the widest month, so the titles beside them align.
-const MAX_MONTH_WIDTH = 30;
+// Every tile is as wide as the widest weekday, so the titles beside them align.
+const MAX_WEEKDAY_WIDTH = 30;
 
 export function DateTile({ date, tone = 'neutral' }) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
   const { fontScale } = useWindowDimensions();
-  const minWidth = MAX_MONTH_WIDTH * Math.min(fontScale, maxFontScales.content) + 2 * spacing.sm;
+  const minWidth = MAX_WEEKDAY_WIDTH * Math.min(fontScale, maxFontScales.content) + 2 * spacing.sm;
   return (
     <View style={[styles.tile, { minWidth, backgroundColor: colors[background] }]}>
-      <AppText variant="overline" color={foreground} style={styles.month}>
-        {formatShortMonth(date)}
+      <AppText variant="overline" color={foreground} style={styles.weekday}>
+        {formatShortWeekday(date)}
       </AppText>
       <AppText variant="sectionTitle" color={tone === 'neutral' ? 'onSurface' : foreground}>
         {getDayOfMonth(date)}
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radius.control,
   },
-  month: { textTransform: 'uppercase' },
+  weekday: { textTransform: 'uppercase' },
 });

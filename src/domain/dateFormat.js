@@ -47,7 +47,8 @@ export function formatShortDate(date, today) {
   return `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
 }
 
-function formatShortWeekday(date) {
+/** "Tue" */
+export function formatShortWeekday(date) {
   return formats.weekdayNames[getWeekdayIndex(date)].slice(0, ABBREVIATION_LENGTH);
 }
 

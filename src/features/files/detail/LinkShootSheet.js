@@ -11,7 +11,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { countDaysBetween } from '../../../domain/dates';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
+import { createDayMatcher } from '../../../shared/shoots/shootSearch';
 import { selectDays } from '../../../store/selectors';
 
 // A month of daily shoots fits, so a search by month and year reaches every shoot.
@@ -49,7 +49,7 @@ function ShootSearch({ rows, linkedId, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
   const [query, setQuery] = useState('');
-  const matchingRows = rows.filter(createShootRowMatcher(query));
+  const matchingRows = rows.filter(createDayMatcher(query));
   const visibleRows = listNearestRows(matchingRows, today);
 
   return (

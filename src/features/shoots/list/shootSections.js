@@ -4,7 +4,7 @@ import { getMonth } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { hasEarnings, sumGrossCents } from '../../../domain/payments/owedPay';
 import { i18n } from '../../../i18n';
-import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
+import { createDayMatcher } from '../../../shared/shoots/shootSearch';
 
 export const SHOOT_FILTERS = ['all', 'upcoming', 'wrapped', 'canceled'];
 
@@ -16,7 +16,7 @@ function getRowFilter({ shoot }, upcomingIds) {
 }
 
 export function filterShootRows(rows, { filter, query, upcomingIds }) {
-  const matchesQuery = createShootRowMatcher(query);
+  const matchesQuery = createDayMatcher(query);
   return rows.filter(
     (row) => (filter === 'all' || getRowFilter(row, upcomingIds) === filter) && matchesQuery(row),
   );
