@@ -96,15 +96,21 @@ export function getClockTimeInZone(timestamp, timeZone) {
 
 /**
  * Resolves a local date and clock time. At a daylight-saving transition a repeated clock time is
- * its first occurrence and a skipped one moves forward.
+ * its first occurrence unless `isSecondOccurrence`, and a skipped one moves forward.
  */
-export function getTimestamp(date, clockTime, timeZone) {
+export function getTimestamp(date, clockTime, timeZone, isSecondOccurrence = false) {
   const dateTime = DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone });
   if (!dateTime.isValid) {
     throw new RangeError(`Invalid date ${date}, clockTime ${clockTime} or timeZone ${timeZone}`);
   }
   // Luxon resolves a repeated time by the current offset, which changes with the season.
-  return Math.min(...dateTime.getPossibleOffsets().map((candidate) => candidate.toMillis()));
+  const timestamps = dateTime.getPossibleOffsets().map((candidate) => candidate.toMillis());
+  return isSecondOccurrence ? Math.max(...timestamps) : Math.min(...timestamps);
+}
+
+/** False for a name or alias that is missing from this device's time zone database. */
+export function isKnownTimeZone(timeZone) {
+  return IANAZone.create(timeZone).isValid;
 }
 
 /** False when `timeZone` has one UTC offset throughout `date` and the following day. */

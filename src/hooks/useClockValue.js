@@ -1,9 +1,11 @@
 import { useCallback, useSyncExternalStore } from 'react';
+import { lruMemoize } from 'reselect';
 
 import { useServices } from '../context/ServicesContext';
-import { MS_PER_MINUTE } from '../domain/dates';
+import { getDateInZone, MS_PER_MINUTE } from '../domain/dates';
 
-function subscribeToMinutes(appState, listener) {
+/** Calls `listener` each minute and on foreground. Returns the function that unsubscribes. */
+export function subscribeToMinutes(appState, listener) {
   let timeoutId;
   function scheduleTick() {
     clearTimeout(timeoutId);
@@ -25,6 +27,17 @@ function subscribeToMinutes(appState, listener) {
 
 function getCurrentMinute() {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+// Time zone lookups are slow without a JIT, and every render of every caller asks.
+const buildClock = lruMemoize((now, getTimeZone) => ({
+  today: getDateInZone(now, getTimeZone()),
+  now,
+}));
+
+/** Returns `{ today, now }`: the device's date and the start of the minute. One object a minute. */
+export function getClock(getTimeZone) {
+  return buildClock(getCurrentMinute(), getTimeZone);
 }
 
 /**

@@ -1,88 +1,113 @@
-import { getCallTimestamp, getShootTimestamp, getWrapClockMinute } from './shootTimes';
+// `clock` is `{ today, now }`: the device's date and the current timestamp.
+import { hasActualWrap, hasPlannedTimes } from './plannedTimes';
+import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from './shootTimes';
 import { compareStrings } from '../collections';
-import { countDaysBetween, MS_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { addDays, countDaysBetween, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
 
-// Between any two zones, 24 hours after call is at most this many dates after the shoot's date.
+// Between any two zones, a running shoot's date is at most this many dates from the device's.
 const MAX_ACTIVE_DAY_COUNT = 3;
-const RECENT_WRAP_MINUTES = 60;
+const EARLY_CHECK_IN_MS = 180 * MS_PER_MINUTE;
+const RECENT_WRAP_MS = 60 * MS_PER_MINUTE;
+// Sorts after every clock time.
+const UNKNOWN_CALL_SORT_KEY = '24:00';
 
-function isStillCheckedIn(shoot, { today, now }) {
-  if (shoot.checkInAt === null) {
-    return false;
-  }
-  if (countDaysBetween(shoot.date, today) > MAX_ACTIVE_DAY_COUNT) {
-    return false;
-  }
-  return now < getCallTimestamp(shoot) + MS_PER_DAY;
+/** Only such a shoot needs a zone lookup to find its status. */
+function hasCallNearToday(shoot, { today }) {
+  return (
+    shoot.callTime !== null &&
+    shoot.workType !== 'idle' &&
+    Math.abs(countDaysBetween(shoot.date, today)) <= MAX_ACTIVE_DAY_COUNT
+  );
+}
+
+/** True from call until the same clock time on the next day. */
+export function isWithinDayOfCall(shoot, clock) {
+  return (
+    hasCallNearToday(shoot, clock) &&
+    clock.now >= getCallTimestamp(shoot) &&
+    clock.now < getShootTimestamp(shoot, MINUTES_PER_DAY)
+  );
 }
 
 /**
- * A future booking is scheduled even with a wrap time, which can only be an estimate.
- * @param {{ today: string, now: number }} clock The device's date and the current timestamp.
- * @returns {'scheduled' | 'shooting_today' | 'wrapped' | 'canceled'}
+ * A day is shooting from midnight until its actual wrap. Without one, it ends with its date or 24
+ * hours after call, whichever is later.
+ * @returns {'scheduled' | 'on_hold' | 'shooting_today' | 'wrapped' | 'canceled'}
  */
 export function getShootStatus(shoot, clock) {
   if (shoot.isCanceled) {
     return 'canceled';
   }
-  if (shoot.date > clock.today) {
-    return 'scheduled';
+  if (shoot.isTentative) {
+    return 'on_hold';
   }
-  if (shoot.wrapTime !== null) {
-    return 'wrapped';
+  if (shoot.date === clock.today || isWithinDayOfCall(shoot, clock)) {
+    return hasActualWrap(shoot) ? 'wrapped' : 'shooting_today';
   }
-  return shoot.date === clock.today || isStillCheckedIn(shoot, clock)
-    ? 'shooting_today'
-    : 'wrapped';
+  return shoot.date > clock.today ? 'scheduled' : 'wrapped';
 }
 
-/**
- * Returns 'estimated' before the shoot's wrap time, 'recent' for an hour after it, then 'final'.
- * It is null without a wrap time.
- */
-export function getWrapPhase(shoot, now) {
-  if (shoot.wrapTime === null) {
-    return null;
-  }
-  const elapsedMinutes =
-    (now - getShootTimestamp(shoot, getWrapClockMinute(shoot))) / MS_PER_MINUTE;
-  if (elapsedMinutes < 0) {
-    return 'estimated';
-  }
-  return elapsedMinutes < RECENT_WRAP_MINUTES ? 'recent' : 'final';
-}
-
-function isBeforeOvernightWrap(shoot, { today, now }) {
-  return (
-    shoot.wrapsNextDay &&
-    countDaysBetween(shoot.date, today) === 1 &&
-    getWrapPhase(shoot, now) === 'estimated'
-  );
-}
-
-/** True for a shoot that Home shows: dated today, wrapped or not, or running past midnight. */
-export function isTodayShoot(shoot, clock) {
-  if (shoot.isCanceled) {
-    return false;
-  }
-  return (
-    shoot.date === clock.today ||
-    getShootStatus(shoot, clock) === 'shooting_today' ||
-    isBeforeOvernightWrap(shoot, clock)
-  );
-}
-
-/** True for a shoot that is scheduled or shooting today. */
+/** True for a booking that is scheduled or shooting today. A hold is neither. */
 export function isUpcomingShoot(shoot, clock) {
   const status = getShootStatus(shoot, clock);
   return status === 'scheduled' || status === 'shooting_today';
 }
 
-export function isWrappedShoot(shoot, clock) {
+/** True for a day that is earned and owed: wrapped, past, or canceled with pay from its date on. */
+export function isWorkedShoot(shoot, clock) {
+  if (shoot.isCanceled) {
+    return shoot.cancellationPayPct > 0 && !shoot.isTentative && shoot.date <= clock.today;
+  }
   return getShootStatus(shoot, clock) === 'wrapped';
 }
 
-/** Ascending comparator by date, then call time. */
+/** True for a past day whose pay depends on times that are missing or only planned. */
+export function needsTimes(shoot, clock) {
+  const isPaidByTime = shoot.workType === 'shoot' && shoot.rateUnit !== 'flat';
+  const isIncomplete = shoot.callTime === null || shoot.wrapTime === null || hasPlannedTimes(shoot);
+  return isPaidByTime && isIncomplete && getShootStatus(shoot, clock) === 'wrapped';
+}
+
+/** True while the pay clock takes taps: on the day, and shortly before a call after midnight. */
+export function hasOpenClock(shoot, clock) {
+  const status = getShootStatus(shoot, clock);
+  if (status === 'scheduled' && hasCallNearToday(shoot, clock)) {
+    return clock.now >= getCallTimestamp(shoot) - EARLY_CHECK_IN_MS;
+  }
+  return status === 'shooting_today';
+}
+
+/** True until an hour after an actual wrap. */
+export function isRecentlyWrapped(shoot, clock) {
+  return (
+    hasActualWrap(shoot) &&
+    hasCallNearToday(shoot, clock) &&
+    getShootStatus(shoot, clock) === 'wrapped' &&
+    clock.now < getWrapTimestamp(shoot) + RECENT_WRAP_MS
+  );
+}
+
+/** True for a wrapped day that is dated today, ended today, or ended within the last hour. */
+export function isWrappedToday(shoot, clock) {
+  if (!hasActualWrap(shoot) || getShootStatus(shoot, clock) !== 'wrapped') {
+    return false;
+  }
+  const endsToday = shoot.wrapsNextDay && addDays(shoot.date, 1) === clock.today;
+  return shoot.date === clock.today || endsToday || isRecentlyWrapped(shoot, clock);
+}
+
+/** True for a shoot that has a pay clock card, open or wrapped. */
+export function isTodayShoot(shoot, clock) {
+  return hasOpenClock(shoot, clock) || isWrappedToday(shoot, clock);
+}
+
+/** Ascending comparator by date, then call time. An unknown call time is last. */
 export function compareShoots(first, second) {
-  return compareStrings(first.date, second.date) || compareStrings(first.callTime, second.callTime);
+  return (
+    compareStrings(first.date, second.date) ||
+    compareStrings(
+      first.callTime ?? UNKNOWN_CALL_SORT_KEY,
+      second.callTime ?? UNKNOWN_CALL_SORT_KEY,
+    )
+  );
 }

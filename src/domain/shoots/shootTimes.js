@@ -1,25 +1,55 @@
 // A time within a shoot has two measures, both counted from call. A clock minute is what the wall
 // clock shows. An elapsed minute is real time. They differ after a daylight-saving transition.
+// Every function that counts from call needs a `callTime`.
 import {
   addClockMinutes,
   addDays,
   countClockMinutes,
   getClockTimeInZone,
+  getDateInZone,
   getMinuteOfDay,
   getTimestamp,
+  isKnownTimeZone,
   isNearOffsetChange,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
 } from '../dates';
 
-export function getCallTimestamp({ date, callTime, timeZone }) {
-  return getTimestamp(date, callTime, timeZone);
+export const USUAL_MEAL_MINUTES = 30;
+
+const TIME_FIELDS = [
+  'date',
+  'timeZone',
+  'callTime',
+  'isCallSecondOccurrence',
+  'wrapTime',
+  'isWrapSecondOccurrence',
+  'wrapsNextDay',
+  'isWrapPlanned',
+  'mealBreaks',
+  'travelMinutes',
+  'changeOutMinutes',
+];
+
+/** A synced zone can be unknown here. The device's stands in until the actor corrects it. */
+function getUsableTimeZone({ timeZone }) {
+  return isKnownTimeZone(timeZone) ? timeZone : 'system';
 }
 
 /** Returns the timestamp at which the wall clock is `clockMinute` minutes past call. */
-export function getShootTimestamp({ date, callTime, timeZone }, clockMinute) {
+export function getShootTimestamp(shoot, clockMinute, isSecondOccurrence = false) {
+  const { date, callTime } = shoot;
   const dayCount = Math.floor((getMinuteOfDay(callTime) + clockMinute) / MINUTES_PER_DAY);
-  return getTimestamp(addDays(date, dayCount), addClockMinutes(callTime, clockMinute), timeZone);
+  return getTimestamp(
+    addDays(date, dayCount),
+    addClockMinutes(callTime, clockMinute),
+    getUsableTimeZone(shoot),
+    isSecondOccurrence,
+  );
+}
+
+export function getCallTimestamp(shoot) {
+  return getShootTimestamp(shoot, 0, shoot.isCallSecondOccurrence);
 }
 
 /** Returns the clock minute of `clockTime` on the day `dayCount` days after the shoot's date. */
@@ -31,50 +61,115 @@ export function getWrapClockMinute(shoot) {
   return getClockMinute(shoot, shoot.wrapTime, shoot.wrapsNextDay ? 1 : 0);
 }
 
-/** The end is the next occurrence after the start, so equal times are 24 hours apart. */
-function countMealMinutes(start, end) {
-  return countClockMinutes(start, end) || MINUTES_PER_DAY;
+export function getWrapTimestamp(shoot) {
+  return getShootTimestamp(shoot, getWrapClockMinute(shoot), shoot.isWrapSecondOccurrence);
 }
 
-/**
- * Returns the meals in chronological order as `{ mealBreak, index, startMinute, endMinute }`, in
- * clock minutes. A time earlier than call is on the next day; an open meal's `endMinute` is null.
- */
-export function listMealIntervals({ callTime, mealBreaks }) {
-  return mealBreaks
-    .map((mealBreak, index) => {
-      const { start, end } = mealBreak;
-      const startMinute = countClockMinutes(callTime, start);
-      const endMinute = end === null ? null : startMinute + countMealMinutes(start, end);
-      return { mealBreak, index, startMinute, endMinute };
-    })
-    .sort((first, second) => first.startMinute - second.startMinute);
+/** Returns the elapsed minute that contains `timestamp`, which is negative before call. */
+export function getElapsedMinute(shoot, timestamp) {
+  return Math.floor((timestamp - getCallTimestamp(shoot)) / MS_PER_MINUTE);
 }
 
-/** Returns a function that converts a clock minute of `shoot` to an elapsed minute. */
-export function createElapsedMinuteConverter(shoot) {
+/** Returns `timestamp` as `{ date, clockTime, isSecondOccurrence }` in the shoot's zone. */
+export function getLocalTime(shoot, timestamp) {
+  const timeZone = getUsableTimeZone(shoot);
+  const date = getDateInZone(timestamp, timeZone);
+  const clockTime = getClockTimeInZone(timestamp, timeZone);
+  const isSecondOccurrence = timestamp - getTimestamp(date, clockTime, timeZone) >= MS_PER_MINUTE;
+  return { date, clockTime, isSecondOccurrence };
+}
+
+/** Returns the `getLocalTime` of an elapsed minute. */
+export function getLocalTimeAtMinute(shoot, elapsedMinute) {
+  return getLocalTime(shoot, getCallTimestamp(shoot) + elapsedMinute * MS_PER_MINUTE);
+}
+
+/** True when the wall clock shows `clockMinute` twice, because daylight-saving time ends. */
+export function isRepeatedClockMinute(shoot, clockMinute) {
+  return (
+    isNearOffsetChange(shoot.date, shoot.timeZone) &&
+    getShootTimestamp(shoot, clockMinute) !== getShootTimestamp(shoot, clockMinute, true)
+  );
+}
+
+function createElapsedMinuteConverter(shoot) {
   // Zone lookups dominate a pay calculation, and all but a few days a year need no more of them.
   if (!isNearOffsetChange(shoot.date, shoot.timeZone)) {
     return (clockMinute) => clockMinute;
   }
   const callTimestamp = getCallTimestamp(shoot);
-  return (clockMinute) => (getShootTimestamp(shoot, clockMinute) - callTimestamp) / MS_PER_MINUTE;
+  return (clockMinute, isSecondOccurrence) =>
+    (getShootTimestamp(shoot, clockMinute, isSecondOccurrence) - callTimestamp) / MS_PER_MINUTE;
+}
+
+/** A start is the next such time from call, and an end the next one after the start. */
+function resolveMeal(mealBreak, callTime, toElapsedMinute) {
+  function resolveTime(clockMinute, isSecondOccurrence, previousMinute) {
+    // A second occurrence follows a later clock time in the same night: 01:50, then 01:20.
+    const isSameNight =
+      isSecondOccurrence && toElapsedMinute(clockMinute - MINUTES_PER_DAY, true) > previousMinute;
+    const resolvedMinute = isSameNight ? clockMinute - MINUTES_PER_DAY : clockMinute;
+    return {
+      clockMinute: resolvedMinute,
+      elapsedMinute: toElapsedMinute(resolvedMinute, isSecondOccurrence),
+    };
+  }
+
+  const { start, isStartSecondOccurrence, end, isEndSecondOccurrence } = mealBreak;
+  const startTime = resolveTime(countClockMinutes(callTime, start), isStartSecondOccurrence, 0);
+  const startMinute = startTime.elapsedMinute;
+  if (end === null) {
+    return { startMinute, endMinute: null };
+  }
+  const endClockMinute = startTime.clockMinute + (countClockMinutes(start, end) || MINUTES_PER_DAY);
+  const endTime = resolveTime(endClockMinute, isEndSecondOccurrence, startMinute);
+  return { startMinute, endMinute: endTime.elapsedMinute };
+}
+
+/**
+ * Resolves the times of a shoot, planned ones included, to elapsed minutes. It accepts times that
+ * fail `validateShootTimes`.
+ * @returns {{ wrapMinute: ?number, meals: object[], toElapsedMinute: Function }} `meals` holds
+ *   `{ mealBreak, index, startMinute, endMinute }` in chronological order. A meal without an end is
+ *   given the usual length, up to the next meal or wrap. `toElapsedMinute` converts a clock minute.
+ */
+export function resolveShootTimes(shoot) {
+  const toElapsedMinute = createElapsedMinuteConverter(shoot);
+  const wrapMinute =
+    shoot.wrapTime === null
+      ? null
+      : toElapsedMinute(getWrapClockMinute(shoot), shoot.isWrapSecondOccurrence);
+  const sortedMeals = shoot.mealBreaks
+    .map((mealBreak, index) => ({
+      mealBreak,
+      index,
+      ...resolveMeal(mealBreak, shoot.callTime, toElapsedMinute),
+    }))
+    .sort((first, second) => first.startMinute - second.startMinute);
+  const meals = sortedMeals.map((meal, sortedIndex) => {
+    const nextMinute = sortedMeals[sortedIndex + 1]?.startMinute ?? wrapMinute ?? Infinity;
+    const usualEndMinute = Math.min(meal.startMinute + USUAL_MEAL_MINUTES, nextMinute);
+    return { ...meal, endMinute: meal.endMinute ?? usualEndMinute };
+  });
+  return { wrapMinute, meals, toElapsedMinute };
 }
 
 /** Returns the `checkInAt` for an edited check-in time: its occurrence nearest to call. */
 export function getCheckInInstant(shoot, clockTime) {
-  const minutesAfterCall = countClockMinutes(shoot.callTime, clockTime);
-  const minutesBeforeCall = countClockMinutes(clockTime, shoot.callTime);
+  const callTime = shoot.callTime ?? clockTime;
+  const minutesAfterCall = countClockMinutes(callTime, clockTime);
+  const minutesBeforeCall = countClockMinutes(clockTime, callTime);
   const clockMinute = minutesBeforeCall < minutesAfterCall ? -minutesBeforeCall : minutesAfterCall;
-  return new Date(getShootTimestamp(shoot, clockMinute)).toISOString();
+  return new Date(getShootTimestamp({ ...shoot, callTime }, clockMinute)).toISOString();
 }
 
 /** Returns the shoot's check-in as `HH:mm` in its own zone, or null. */
-export function getCheckInTime({ checkInAt, timeZone }) {
-  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), timeZone);
+export function getCheckInTime(shoot) {
+  const { checkInAt } = shoot;
+  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), getUsableTimeZone(shoot));
 }
 
-/** Returns the fields of `shoot` that `validateShootTimes` checks. */
-export function pickShootTimes({ date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks }) {
-  return { date, timeZone, callTime, wrapTime, wrapsNextDay, mealBreaks };
+/** Returns the fields of `shoot` that the time fields of a form hold. */
+export function pickShootTimes(shoot) {
+  return Object.fromEntries(TIME_FIELDS.map((field) => [field, shoot[field]]));
 }

@@ -1,5 +1,6 @@
-import { createElapsedMinuteConverter, getWrapClockMinute, listMealIntervals } from './shootTimes';
-import { MINUTES_PER_DAY } from '../dates';
+import { hasActualWrap } from './plannedTimes';
+import { getLocalTimeAtMinute, resolveShootTimes } from './shootTimes';
+import { isKnownTimeZone, MINUTES_PER_DAY } from '../dates';
 import { MAX_AMOUNT_CENTS, MAX_MEAL_COUNT } from '../limits';
 import { getDayRateCents } from '../pay/dayRate';
 import { countIntervalMinutes } from '../pay/intervals';
@@ -8,49 +9,48 @@ const MAX_USUAL_MEAL_MINUTES = 90;
 const MIN_SHOOT_DATE = '2000-01-01';
 const MAX_SHOOT_DATE = '2099-12-31';
 
-function findWrapErrors(wrapMinute) {
+function findWrapErrors(wrapMinute, maxMinute) {
   if (wrapMinute === null) {
     return [];
   }
   if (wrapMinute <= 0) {
     return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
   }
-  if (wrapMinute > MINUTES_PER_DAY) {
+  if (wrapMinute > maxMinute) {
     return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
   }
   return [];
 }
 
+function isOpenMeal({ mealBreak }) {
+  return mealBreak.end === null;
+}
+
 /** An open meal may precede planned meals, but not another open one. */
 function isOverlapping(earlierMeal, meal) {
-  if (earlierMeal.endMinute !== null) {
-    return earlierMeal.endMinute > meal.startMinute;
+  if (isOpenMeal(earlierMeal)) {
+    return isOpenMeal(meal) || meal.startMinute === earlierMeal.startMinute;
   }
-  return meal.endMinute === null || meal.startMinute === earlierMeal.startMinute;
+  return earlierMeal.endMinute > meal.startMinute;
 }
 
-/** An end before the start resolves to the next day, more than 24 hours after call. */
-function isReversed({ mealBreak, startMinute, endMinute }) {
-  if (endMinute === null) {
-    return false;
-  }
-  if (mealBreak.end === mealBreak.start) {
-    return true;
-  }
-  return endMinute > MINUTES_PER_DAY && endMinute - startMinute > MINUTES_PER_DAY / 2;
+/** An end before the start usually resolves to the next day, more than 24 hours after call. */
+function isReversed(meal, maxMinute) {
+  const mealMinutes = countIntervalMinutes(meal);
+  const isOnNextDay = meal.endMinute > maxMinute || meal.mealBreak.end === meal.mealBreak.start;
+  return mealMinutes <= 0 || (isOnNextDay && mealMinutes > MINUTES_PER_DAY / 2);
 }
 
-function findMealErrors(meal, earlierMeals, wrapMinute) {
+function findMealErrors(meal, earlierMeals, { lastMinute, maxMinute, isWrapped }) {
   const buildErrors = (field, code) => [{ path: ['mealBreaks', meal.index, field], code }];
-  const lastMinute = wrapMinute ?? MINUTES_PER_DAY;
-  const isOpen = meal.endMinute === null;
-  if (meal.startMinute >= lastMinute) {
+  const isOpen = isOpenMeal(meal);
+  if (meal.startMinute < 0 || meal.startMinute >= lastMinute) {
     return buildErrors('start', 'meal_outside_shoot');
   }
-  if (isOpen && wrapMinute !== null) {
+  if (isOpen && isWrapped) {
     return buildErrors('end', 'meal_end_required');
   }
-  if (isReversed(meal)) {
+  if (!isOpen && isReversed(meal, maxMinute)) {
     return buildErrors('end', 'meal_end_not_after_start');
   }
   if (!isOpen && meal.endMinute > lastMinute) {
@@ -60,52 +60,68 @@ function findMealErrors(meal, earlierMeals, wrapMinute) {
   return hasOverlap ? buildErrors('start', 'meals_overlap') : [];
 }
 
-function findOrderErrors(wrapMinute, meals) {
-  const wrapErrors = findWrapErrors(wrapMinute);
+function findSequenceErrors(shoot, { wrapMinute, meals, toElapsedMinute }) {
+  const maxMinute = toElapsedMinute(MINUTES_PER_DAY);
+  const wrapErrors = findWrapErrors(wrapMinute, maxMinute);
   // An invalid wrap would put every meal outside the shoot, which is not the cause.
-  const validWrapMinute = wrapErrors.length === 0 ? wrapMinute : null;
+  const hasValidWrap = wrapMinute !== null && wrapErrors.length === 0;
+  const bounds = {
+    lastMinute: hasValidWrap ? wrapMinute : maxMinute,
+    maxMinute,
+    isWrapped: hasValidWrap && hasActualWrap(shoot),
+  };
   return [
     ...wrapErrors,
-    ...meals.flatMap((meal, order) => findMealErrors(meal, meals.slice(0, order), validWrapMinute)),
+    ...meals.flatMap((meal, sortedIndex) =>
+      findMealErrors(meal, meals.slice(0, sortedIndex), bounds),
+    ),
   ];
 }
 
-/** A skipped clock time moves forward an hour, which can put it at or after the following time. */
-function findSkippedTimeErrors(shoot, wrapMinute, meals) {
-  const toElapsedMinute = createElapsedMinuteConverter(shoot);
+function findSkippedTimeErrors(shoot, { wrapMinute, meals }) {
   const times = [
-    { path: ['callTime'], minute: 0 },
-    ...meals.flatMap(({ index, startMinute, endMinute }) => [
-      { path: ['mealBreaks', index, 'start'], minute: startMinute },
-      { path: ['mealBreaks', index, 'end'], minute: endMinute },
+    { path: ['callTime'], clockTime: shoot.callTime, minute: 0 },
+    ...meals.flatMap(({ mealBreak, index, startMinute, endMinute }) => [
+      { path: ['mealBreaks', index, 'start'], clockTime: mealBreak.start, minute: startMinute },
+      { path: ['mealBreaks', index, 'end'], clockTime: mealBreak.end, minute: endMinute },
     ]),
-    { path: ['wrapTime'], minute: wrapMinute },
-  ].filter(({ minute }) => minute !== null);
+    { path: ['wrapTime'], clockTime: shoot.wrapTime, minute: wrapMinute },
+  ];
   return times
-    .filter(({ minute }, order) => {
-      const nextMinute = times[order + 1]?.minute ?? minute;
-      return nextMinute > minute && toElapsedMinute(nextMinute) <= toElapsedMinute(minute);
-    })
+    .filter(({ clockTime }) => clockTime !== null)
+    .filter(({ clockTime, minute }) => getLocalTimeAtMinute(shoot, minute).clockTime !== clockTime)
     .map(({ path }) => ({ path, code: 'time_skipped_by_clock_change' }));
 }
 
 /**
- * Checks `date`, `timeZone`, `callTime`, `wrapTime`, `wrapsNextDay` and `mealBreaks` together.
+ * Checks the fields of `pickShootTimes` together. It never throws.
  * @returns {{ path: (string | number)[], code: string }[]} Empty when valid. The codes are
- *   date_out_of_range, too_many_meals, wrap_not_after_call, wrap_over_24_hours, meal_outside_shoot,
- *   meal_end_required, meal_end_not_after_start, meals_overlap and time_skipped_by_clock_change.
+ *   date_out_of_range, unknown_time_zone, too_many_meals, call_required, wrap_not_after_call,
+ *   wrap_over_24_hours, meal_outside_shoot, meal_end_required, meal_end_not_after_start,
+ *   meals_overlap and time_skipped_by_clock_change.
  */
 export function validateShootTimes(shoot) {
   if (shoot.date < MIN_SHOOT_DATE || shoot.date > MAX_SHOOT_DATE) {
     return [{ path: ['date'], code: 'date_out_of_range' }];
   }
+  if (!isKnownTimeZone(shoot.timeZone)) {
+    return [{ path: ['timeZone'], code: 'unknown_time_zone' }];
+  }
   if (shoot.mealBreaks.length > MAX_MEAL_COUNT) {
     return [{ path: ['mealBreaks'], code: 'too_many_meals' }];
   }
-  const wrapMinute = shoot.wrapTime === null ? null : getWrapClockMinute(shoot);
-  const meals = listMealIntervals(shoot);
-  const orderErrors = findOrderErrors(wrapMinute, meals);
-  return orderErrors.length > 0 ? orderErrors : findSkippedTimeErrors(shoot, wrapMinute, meals);
+  if (shoot.callTime === null) {
+    const hasLaterTimes = shoot.wrapTime !== null || shoot.mealBreaks.length > 0;
+    return hasLaterTimes ? [{ path: ['callTime'], code: 'call_required' }] : [];
+  }
+  const times = resolveShootTimes(shoot);
+  const sequenceErrors = findSequenceErrors(shoot, times);
+  if (sequenceErrors.length === 0) {
+    return [];
+  }
+  // A skipped clock time moves forward an hour, which can put it after the following time.
+  const skippedTimeErrors = findSkippedTimeErrors(shoot, times);
+  return skippedTimeErrors.length > 0 ? skippedTimeErrors : sequenceErrors;
 }
 
 /** Returns 'rate_not_positive', 'rate_too_large' (a day rate above the amount limit) or null. */
@@ -118,6 +134,7 @@ export function validateRate({ rateCents, rateUnit }) {
 
 /** Returns the length of the longest meal if it is unusually long, and otherwise null. */
 export function findLongMealMinutes(shoot) {
-  const longestMinutes = Math.max(0, ...listMealIntervals(shoot).map(countIntervalMinutes));
+  const meals = shoot.callTime === null ? [] : resolveShootTimes(shoot).meals;
+  const longestMinutes = Math.max(0, ...meals.map(countIntervalMinutes));
   return longestMinutes > MAX_USUAL_MEAL_MINUTES ? longestMinutes : null;
 }

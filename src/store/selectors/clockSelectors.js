@@ -1,0 +1,51 @@
+// Each selector takes `(state, clock)`, as `useClockSelector` passes them. A list keeps its
+// identity from minute to minute while its Days keep theirs.
+import { createSelector, hasSameItems, selectArgument } from './createSelector';
+import { selectDays } from './daySelectors';
+import {
+  hasOpenClock,
+  isUpcomingShoot,
+  isWorkedShoot,
+  isWrappedToday,
+  needsTimes,
+} from '../../domain/shoots/shootStatus';
+
+function createDayFilter(selectSourceDays, isMatch) {
+  return createSelector(
+    [selectSourceDays, selectArgument],
+    (days, clock) => days.filter((day) => isMatch(day, clock)),
+    { memoizeOptions: { resultEqualityCheck: hasSameItems } },
+  );
+}
+
+/** Returns the Days that are earned, paid or not, by ascending date. */
+export const selectWorkedDays = createDayFilter(selectDays, ({ shoot }, clock) =>
+  isWorkedShoot(shoot, clock),
+);
+
+/** Returns the booked Days that are scheduled or shooting today, by ascending date. */
+export const selectUpcomingDays = createDayFilter(selectDays, ({ shoot }, clock) =>
+  isUpcomingShoot(shoot, clock),
+);
+
+/** Returns the unpaid past Days whose times are missing or only planned. */
+export const selectDaysNeedingTimes = createDayFilter(
+  selectWorkedDays,
+  ({ shoot, payments }, clock) => payments.length === 0 && needsTimes(shoot, clock),
+);
+
+/** Returns the Days whose pay clock is running or counting down, by ascending call. */
+export const selectOpenClockDays = createDayFilter(selectUpcomingDays, ({ shoot }, clock) =>
+  hasOpenClock(shoot, clock),
+);
+
+export const selectDaysWrappedToday = createDayFilter(selectWorkedDays, ({ shoot }, clock) =>
+  isWrappedToday(shoot, clock),
+);
+
+/** Returns the first booked Day whose pay clock has not opened, or null. A day off has no call. */
+export const selectNextCallDay = createSelector(
+  [selectUpcomingDays, selectOpenClockDays],
+  (days, openDays) =>
+    days.find((day) => day.shoot.workType !== 'idle' && !openDays.includes(day)) ?? null,
+);
