@@ -1,5 +1,6 @@
 export * from './accountSelectors';
 export * from './childSelectors';
+export * from './clockSelectors';
 export * from './deviceSelectors';
 export * from './productionSelectors';
 export * from './daySelectors';
