@@ -17,6 +17,7 @@ function createInitialState() {
     coordinates: { lat: 34.17, lng: -119.11 },
     hasDialer: true,
     hasMailApp: true,
+    hasMapsApp: true,
     billingOutcome: 'success',
     // Read at launch. False gives the null weather service of a release.
     hasWeatherProvider: true,

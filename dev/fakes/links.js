@@ -13,6 +13,8 @@ export function createFakeLinks(deviceStore) {
     openMessage: (phone) =>
       recordLink({ type: 'message', phone }, deviceStore.getState().hasDialer),
     openMail: (draft) => recordLink({ type: 'mail', ...draft }, deviceStore.getState().hasMailApp),
+    openDirections: (destination) =>
+      recordLink({ type: 'directions', destination }, deviceStore.getState().hasMapsApp),
     openBrowser: (url) => recordLink({ type: 'browser', url }),
     openSettings: () => recordLink({ type: 'settings' }),
   };

@@ -36,6 +36,7 @@ export function DeviceSection() {
         />
         <DeviceSwitch name="hasDialer" label="Has a dialer" />
         <DeviceSwitch name="hasMailApp" label="Has a mail app" />
+        <DeviceSwitch name="hasMapsApp" label="Has a maps app" />
       </Card>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { canOpenURL, openSettings, openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { parseIncompletePhoneNumber } from 'libphonenumber-js';
+import { Platform } from 'react-native';
 
 const EXTENSION_PATTERN = /(?:ext[a-z]*|x|[#,;])\W*(\d+)\W*$/i;
 
@@ -23,6 +24,12 @@ function buildMailUrl({ to, subject = '', body = '' }) {
   return `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodedBody}`;
 }
 
+// Android offers every installed maps app for a geo URI. iOS opens Apple Maps for its web address.
+function buildDirectionsUrl(destination) {
+  const query = encodeURIComponent(destination);
+  return Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${query}` : `geo:0,0?q=${query}`;
+}
+
 /** Resolves false when no installed app handles `url`. */
 async function openInApp(url) {
   try {
@@ -37,6 +44,7 @@ export const links = {
   openDialer: (phone) => openInApp(buildDialerUrl(phone)),
   openMessage: (phone) => openInApp(`sms:${splitPhone(phone).number}`),
   openMail: (draft) => openInApp(buildMailUrl(draft)),
+  openDirections: (destination) => openInApp(buildDirectionsUrl(destination)),
   openBrowser: (url) => openBrowserAsync(url),
   openSettings: () => openSettings(),
 };

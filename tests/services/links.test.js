@@ -1,4 +1,5 @@
 import { canOpenURL, openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { links } from '../../src/services/links';
 
@@ -41,6 +42,19 @@ describe('links.openMessage', () => {
     await links.openMessage('(310) 555-0142 x12');
 
     expect(openURL).toHaveBeenLastCalledWith('sms:3105550142');
+  });
+});
+
+describe('links.openDirections', () => {
+  test("encodes the destination in the platform's maps URL", async () => {
+    const expectedUrls = {
+      ios: 'https://maps.apple.com/?daddr=5th%20%26%20Main%20%232',
+      android: 'geo:0,0?q=5th%20%26%20Main%20%232',
+    };
+
+    await links.openDirections('5th & Main #2');
+
+    expect(openURL).toHaveBeenLastCalledWith(expectedUrls[Platform.OS]);
   });
 });
 
