@@ -1,7 +1,8 @@
 import { removeInvisibleCharacters } from './text';
 
-const CENTS_PER_DOLLAR = 100;
+export const CENTS_PER_DOLLAR = 100;
 const CENT_DIGIT_COUNT = 2;
+const HOURLY_CENT_FRACTION_DIGIT_COUNT = 3;
 const MINUS_SIGN = '−';
 const COMPACT_UNIT_RATIO = 1000;
 const COMPACT_DECIMAL_LIMIT = 10;
@@ -98,9 +99,10 @@ export function formatShortMoney(cents) {
   return cents % CENTS_PER_DOLLAR === 0 ? formatWholeDollars(cents) : formatMoney(cents);
 }
 
-/** "$125.00", "$27.125": a day rate ÷ 8 is not rounded, so `cents` may have a fraction. */
+/** "$125.00", "$27.125", "$12.83333": an hourly rate is not rounded, so `cents` may have a fraction. */
 export function formatHourlyRate(cents) {
-  return formatMoney(Math.floor(cents)) + String(cents % 1).slice('0.'.length);
+  const [wholeCents, fractionDigits] = cents.toFixed(HOURLY_CENT_FRACTION_DIGIT_COUNT).split('.');
+  return formatMoney(Number(wholeCents)) + fractionDigits.replace(/0+$/, '');
 }
 
 function roundCompactValue(value) {

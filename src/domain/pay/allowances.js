@@ -1,37 +1,32 @@
-import {
-  BASE_DAY_HOURS,
-  BASE_DAY_MINUTES,
-  getAdjustedRateCents,
-  getDayFactor,
-  getDayRateCents,
-} from './dayRate';
+import { getAdjustedRateCents, getDayFactor, getDayRateCents } from './dayRate';
+import { getHourlyRate, getHourlyRateCents, priceMinutes } from './hourlyRate';
 import { createPayLine } from './payLines';
+import { countStraightTimeMinutes } from './tiers';
 import { multiplyCents, roundUpToMultiple } from '../arithmetic';
 
 const ROUND_TRIP_FACTOR = 2;
 
-function getPayableFittingMinutes({ fittingMinutes, payRules }) {
-  const { fittingHourly, fittingMinimumMinutes, fittingIncrementMinutes } = payRules;
-  if (fittingMinutes === 0) {
+/** A fitting day without a typed duration lasts from call to wrap; overtime pays any excess. */
+function getPayableFittingMinutes(shoot, workedMinutes) {
+  const { fittingHourly, fittingMinimumMinutes, fittingIncrementMinutes } = shoot.payRules;
+  if (!shoot.fittingMinutes && shoot.workType !== 'fitting') {
     return 0;
   }
   if (!fittingHourly) {
     return fittingMinimumMinutes;
   }
-  return roundUpToMultiple(
-    Math.max(fittingMinutes, fittingMinimumMinutes),
-    fittingIncrementMinutes,
-  );
+  const minutes = shoot.fittingMinutes || countStraightTimeMinutes(shoot, workedMinutes);
+  return roundUpToMultiple(Math.max(minutes, fittingMinimumMinutes), fittingIncrementMinutes);
 }
 
-export function calculateFittingLine(shoot) {
-  const minutes = getPayableFittingMinutes(shoot);
-  const dayRateCents = getDayRateCents(shoot);
+export function calculateFittingLine(shoot, workedMinutes) {
+  const minutes = getPayableFittingMinutes(shoot, workedMinutes);
+  const hourlyRate = getHourlyRate(shoot, getDayRateCents(shoot));
   return createPayLine({
     id: 'fitting',
     kind: 'fitting',
-    amountCents: multiplyCents(dayRateCents, [minutes], BASE_DAY_MINUTES),
-    quantities: { minutes, hourlyRateCents: dayRateCents / BASE_DAY_HOURS },
+    amountCents: priceMinutes(hourlyRate, minutes),
+    quantities: { minutes, hourlyRateCents: getHourlyRateCents(hourlyRate) },
   });
 }
 
@@ -45,14 +40,6 @@ export function calculateMileageLine({ inZone, milesOutside, payRules }) {
     amountCents: multiplyCents(centsPerMile, [miles, ROUND_TRIP_FACTOR]),
     quantities: { miles, factor: ROUND_TRIP_FACTOR, centsPerMile },
   });
-}
-
-/** A draft pin, a paid paycheck and an edited line each leave the row's pay with another amount. */
-export function isMileageInPay(line, { shoot, paycheck }) {
-  const savedLines = paycheck?.payLines ?? [calculateMileageLine(shoot)];
-  return savedLines.some(
-    ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
-  );
 }
 
 export function getAdjustmentLineId(adjustmentId) {

@@ -1,31 +1,46 @@
+import { hasFixedPay, isNonUnionContract } from './contracts';
+import { multiplyCents } from '../arithmetic';
 import { sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
 
 export const BASE_DAY_HOURS = 8;
 export const BASE_DAY_MINUTES = BASE_DAY_HOURS * MINUTES_PER_HOUR;
+export const WORK_WEEK_DAYS = 5;
 
 const DAY_FACTORS = { regular: 1, sixth_day: 1.5, seventh_day: 2, holiday: 2 };
 
-export function getDayRateCents({ rateCents, rateUnit }) {
-  return rateUnit === 'hourly' ? rateCents * BASE_DAY_HOURS : rateCents;
+/** Returns one day's rate × each multiplier ÷ `divisor`, rounded once. */
+export function multiplyDayRate({ rateCents, rateUnit }, multipliers, divisor = 1) {
+  const unitsPerDay = rateUnit === 'hourly' ? BASE_DAY_HOURS : 1;
+  const daysPerUnit = rateUnit === 'weekly' ? WORK_WEEK_DAYS : 1;
+  return multiplyCents(rateCents, [unitsPerDay, ...multipliers], daysPerUnit * divisor);
+}
+
+export function getDayRateCents(shoot) {
+  return multiplyDayRate(shoot, []);
+}
+
+export function sumBaseRateAdjustments({ adjustments }) {
+  return sumBy(adjustments, ({ isBaseRateAdjustment, amountCents }) =>
+    isBaseRateAdjustment ? amountCents : 0,
+  );
 }
 
 /** Returns the day rate plus the adjustments that raise it. */
 export function getAdjustedRateCents(shoot) {
-  const baseRateAdjustments = shoot.adjustments.filter(
-    (adjustment) => adjustment.isBaseRateAdjustment,
-  );
-  const adjustmentCents = sumBy(baseRateAdjustments, (adjustment) => adjustment.amountCents);
-  return Math.max(0, getDayRateCents(shoot) + adjustmentCents);
+  return Math.max(0, getDayRateCents(shoot) + sumBaseRateAdjustments(shoot));
 }
 
-export function getDayFactor({ dayType }) {
-  return DAY_FACTORS[dayType];
+export function getDayFactor(shoot) {
+  return hasFixedPay(shoot) ? 1 : DAY_FACTORS[shoot.dayType];
 }
 
-/** True for a union contract whose day rate is below scale. */
-export function isBelowScale(shoot) {
-  return (
-    shoot.contractType !== 'standard' && getDayRateCents(shoot) < shoot.payRules.scaleRateCents
-  );
+/** True for a non-union daily rate, which is quoted with its hours: "187/10". */
+export function hasQuotedHours({ contractType, rateUnit }) {
+  return rateUnit === 'daily' && isNonUnionContract(contractType);
+}
+
+/** Returns the hours that one day's rate buys. */
+export function getGuaranteedHours(shoot) {
+  return hasQuotedHours(shoot) ? (shoot.guaranteedHours ?? BASE_DAY_HOURS) : BASE_DAY_HOURS;
 }

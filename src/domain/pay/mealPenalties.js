@@ -1,9 +1,14 @@
+import { hasFixedPay } from './contracts';
+import { getAdjustedRateCents } from './dayRate';
+import { getHourlyRate, getHourlyRateCents, priceMinutes } from './hourlyRate';
 import { countIntervalMinutes, invertIntervals } from './intervals';
 import { createPayLine } from './payLines';
 import { sumBy } from '../collections';
+import { MINUTES_PER_HOUR } from '../dates';
 
 export const MEAL_DEADLINE_MINUTES = 360;
 export const MEAL_PENALTY_STEP_MINUTES = 30;
+export const MEAL_GRACE_MINUTES = 12;
 
 function countPenaltySteps(intervalMinutes) {
   if (intervalMinutes <= MEAL_DEADLINE_MINUTES) {
@@ -12,19 +17,36 @@ function countPenaltySteps(intervalMinutes) {
   return Math.ceil((intervalMinutes - MEAL_DEADLINE_MINUTES) / MEAL_PENALTY_STEP_MINUTES);
 }
 
-/** Returns the longest that an interval of `intervalMinutes` can run without a further penalty. */
-export function getNextPenaltyThreshold(intervalMinutes) {
-  return MEAL_DEADLINE_MINUTES + countPenaltySteps(intervalMinutes) * MEAL_PENALTY_STEP_MINUTES;
+/** Returns the minutes at the end of an interval that earn no penalty. The last has no `meal`. */
+function countExemptMinutes({ changeOutMinutes, payRules }, intervalMinutes, meal) {
+  if (!meal) {
+    return changeOutMinutes <= payRules.changeOutExemptMinutes ? changeOutMinutes : 0;
+  }
+  const isWithinGrace = intervalMinutes <= MEAL_DEADLINE_MINUTES + MEAL_GRACE_MINUTES;
+  return meal.isGrace && isWithinGrace ? MEAL_GRACE_MINUTES : 0;
+}
+
+/** Returns `{ intervalMinutes, stepCount }` for each interval without a meal, from call on. */
+function listWorkIntervals(shoot, { meals, wrapMinute }) {
+  return invertIntervals(meals, wrapMinute).map((interval, index) => {
+    const intervalMinutes = countIntervalMinutes(interval);
+    const exemptMinutes = countExemptMinutes(shoot, intervalMinutes, meals[index]);
+    return { intervalMinutes, stepCount: countPenaltySteps(intervalMinutes - exemptMinutes) };
+  });
+}
+
+function hasLateMeal(shoot, workday) {
+  return listWorkIntervals(shoot, workday).some(({ stepCount }) => stepCount > 0);
 }
 
 /** One line for each interval without a meal; `intervalIndex` 0 is the interval from call. */
-export function calculateMealPenaltyLines({ payRules }, { meals, wrapMinute }) {
-  const { mealPenaltyStepsCents } = payRules;
-  return invertIntervals(meals, wrapMinute).map((interval, intervalIndex) => {
-    const intervalMinutes = countIntervalMinutes(interval);
+export function calculateMealPenaltyLines(shoot, workday) {
+  const { mealPenaltyStepsCents } = shoot.payRules;
+  const lastStepCents = mealPenaltyStepsCents.at(-1) ?? 0;
+  return listWorkIntervals(shoot, workday).map(({ intervalMinutes, stepCount }, intervalIndex) => {
     const stepsCents = Array.from(
-      { length: countPenaltySteps(intervalMinutes) },
-      (_step, stepIndex) => mealPenaltyStepsCents[stepIndex] ?? mealPenaltyStepsCents.at(-1),
+      { length: stepCount },
+      (_step, stepIndex) => mealPenaltyStepsCents[stepIndex] ?? lastStepCents,
     );
     return createPayLine({
       id: `meal_penalty_${intervalIndex}`,
@@ -35,7 +57,39 @@ export function calculateMealPenaltyLines({ payRules }, { meals, wrapMinute }) {
   });
 }
 
-/** Counts the penalties in `payLines`, as a voucher states them. */
+export function calculateMealPremiumLine(shoot, workday) {
+  const { mealPremiumHours } = shoot.payRules;
+  const isEarned = mealPremiumHours > 0 && hasLateMeal(shoot, workday);
+  const minutes = isEarned ? mealPremiumHours * MINUTES_PER_HOUR : 0;
+  const hourlyRate = getHourlyRate(shoot, getAdjustedRateCents(shoot));
+  return createPayLine({
+    id: 'meal_premium',
+    kind: 'meal_penalty',
+    amountCents: priceMinutes(hourlyRate, minutes),
+    quantities: { minutes, hourlyRateCents: getHourlyRateCents(hourlyRate) },
+  });
+}
+
+/**
+ * Returns the last elapsed minute, from `elapsedMinute` on, that work after the workday's last meal
+ * can reach without a further penalty or premium. It is null when neither can be earned any more.
+ */
+export function getNextPenaltyMinute(shoot, { meals }, elapsedMinute) {
+  const { mealPenaltyStepsCents, mealPremiumHours } = shoot.payRules;
+  const canEarnStep = mealPenaltyStepsCents.some((stepCents) => stepCents > 0);
+  const canEarnPremium =
+    mealPremiumHours > 0 && !hasLateMeal(shoot, { meals, wrapMinute: elapsedMinute });
+  if (hasFixedPay(shoot) || !(canEarnStep || canEarnPremium)) {
+    return null;
+  }
+  const startMinute = meals.at(-1)?.endMinute ?? 0;
+  const stepCount = countPenaltySteps(elapsedMinute - startMinute);
+  return startMinute + MEAL_DEADLINE_MINUTES + stepCount * MEAL_PENALTY_STEP_MINUTES;
+}
+
+/** Counts the penalties in `payLines`, as a voucher states them. A meal premium is one. */
 export function countMealPenalties(payLines) {
-  return sumBy(payLines, (line) => line.quantities.stepsCents?.length ?? 0);
+  return sumBy(payLines, ({ id, quantities }) =>
+    id === 'meal_premium' ? 1 : (quantities.penaltyCount ?? quantities.stepsCents?.length ?? 0),
+  );
 }

@@ -1,4 +1,5 @@
-import { BASE_DAY_HOURS, BASE_DAY_MINUTES, getAdjustedRateCents } from './dayRate';
+import { getAdjustedRateCents } from './dayRate';
+import { getHourlyRate, getHourlyRateCents } from './hourlyRate';
 import { clipIntervals, countIntervalMinutes } from './intervals';
 import { createPayLine } from './payLines';
 import { listTierSegments } from './tiers';
@@ -46,16 +47,16 @@ function listPremiumTerms(shoot, workday) {
 
 /** The `term…` quantities are parallel arrays: the line sums minutes × percentage × factor. */
 export function calculateNightPremiumLine(shoot, workday) {
-  const rateCents = getAdjustedRateCents(shoot);
+  const hourlyRate = getHourlyRate(shoot, getAdjustedRateCents(shoot));
   const terms = listPremiumTerms(shoot, workday);
   const weightedMinutes = sumBy(terms, ({ minutes, pct, factor }) => minutes * pct * factor);
   return createPayLine({
     id: 'night_premium',
     kind: 'night_premium',
-    amountCents: multiplyCents(rateCents, [weightedMinutes], BASE_DAY_MINUTES * PERCENT),
+    amountCents: multiplyCents(hourlyRate.cents, [weightedMinutes], hourlyRate.minutes * PERCENT),
     quantities: {
       minutes: sumBy(terms, (term) => term.minutes),
-      hourlyRateCents: rateCents / BASE_DAY_HOURS,
+      hourlyRateCents: getHourlyRateCents(hourlyRate),
       termMinutes: terms.map((term) => term.minutes),
       termPcts: terms.map((term) => term.pct),
       termFactors: terms.map((term) => term.factor),

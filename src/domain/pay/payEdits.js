@@ -1,46 +1,70 @@
-import { calculateGrossCents, getPayLineType } from './payLines';
+// Applies a Paycheck's `lineOverrides` and `customLines` to the lines that the engine calculated.
+import { countMealPenalties } from './mealPenalties';
+import { createPayLine } from './payLines';
+import { sumBy } from '../collections';
 
-// With the 47 lines that the engine can produce, this stays within a paycheck's limit of 80.
-export const MAX_CUSTOM_LINE_COUNT = 30;
+const MEAL_PENALTY_KEY = 'meal_penalty';
 
-const MAX_TOTAL_CENTS = 2_000_000_000;
+// An override with one of these keys stays as a line of its kind when its rule no longer pays.
+const RETAINED_OVERRIDE_KINDS = new Map([
+  ['base', 'base'],
+  ['overtime', 'overtime'],
+  ['double_time', 'overtime'],
+  ['travel_overtime', 'overtime'],
+  ['golden_time', 'overtime'],
+  [MEAL_PENALTY_KEY, 'meal_penalty'],
+  ['night_premium', 'night_premium'],
+  ['fitting', 'fitting'],
+  ['mileage', 'mileage'],
+  ['forced_call', 'other'],
+]);
 
 /** True for a line that the actor added. */
 export function isCustomPayLine(line) {
   return line.calculatedCents === null;
 }
 
-function setLineAmount(line, amountCents) {
-  return { ...line, amountCents, isEdited: amountCents !== line.calculatedCents };
+export function getCustomLineId(customLineId) {
+  return `custom_${customLineId}`;
 }
 
-function updatePayLine(payLines, lineId, updateLine) {
+/** All meal penalties share one key, because a change to the meals renumbers their lines. */
+export function getOverrideKey({ id, kind }) {
+  return kind === 'meal_penalty' ? MEAL_PENALTY_KEY : id;
+}
+
+/** Returns `payLines` with one line for each override key, which is then the line's id. */
+export function mergeMealPenalties(payLines) {
+  const penaltyLines = payLines.filter((line) => getOverrideKey(line) === MEAL_PENALTY_KEY);
+  const mergedLine = {
+    ...penaltyLines[0],
+    id: MEAL_PENALTY_KEY,
+    amountCents: sumBy(penaltyLines, (line) => line.amountCents),
+    calculatedCents: sumBy(penaltyLines, (line) => line.calculatedCents),
+    quantities: { penaltyCount: countMealPenalties(penaltyLines) },
+  };
   return payLines
-    .map((line) => (line.id === lineId ? updateLine(line) : line))
-    .filter((line) => line.isEdited || line.amountCents !== 0);
+    .map((line) => (line === penaltyLines[0] ? mergedLine : line))
+    .filter((line) => !penaltyLines.includes(line));
 }
 
-/** Sets a line's amount, and an added line's label. The calculated amount counts as no edit. */
-export function editPayLine(payLines, lineId, { amountCents, label }) {
-  return updatePayLine(payLines, lineId, (line) => ({
-    ...setLineAmount(line, amountCents),
-    label: isCustomPayLine(line) && label !== undefined ? label : line.label,
-  }));
+/** Replaces the amount of each line whose id has an override. */
+export function overrideLines(payLines, lineOverrides) {
+  return payLines.map((line) => {
+    const override = lineOverrides.find(({ id }) => id === line.id);
+    return override ? { ...line, amountCents: override.amountCents, isEdited: true } : line;
+  });
 }
 
-/** Restores a line's calculated amount, or removes the line if the engine does not produce it. */
-export function resetPayLine(payLines, lineId) {
-  return updatePayLine(payLines, lineId, (line) => ({
-    ...line,
-    amountCents: line.calculatedCents ?? 0,
-    isEdited: false,
-  }));
+function listRetainedLines(payLines, overriddenKeys) {
+  return [...RETAINED_OVERRIDE_KINDS]
+    .filter(([id]) => overriddenKeys.includes(id) && !payLines.some((line) => line.id === id))
+    .map(([id, kind]) => createPayLine({ id, kind, amountCents: 0, quantities: {} }));
 }
 
-/** Appends the actor's own line. `id` is any unique text and `amountCents` may be negative. */
-export function addPayLine(payLines, { id, label, amountCents }) {
-  const customLine = {
-    id: `custom_${id}`,
+function buildCustomLine({ id, label, amountCents }) {
+  return {
+    id: getCustomLineId(id),
     kind: 'other',
     label,
     amountCents,
@@ -48,35 +72,17 @@ export function addPayLine(payLines, { id, label, amountCents }) {
     calculatedCents: null,
     quantities: {},
   };
-  return [...payLines, customLine];
 }
 
-/**
- * Carries the edited and added lines of `previousLines` onto a new `calculatePay` result. An edited
- * line stays when its rule no longer pays, unless it belongs to an adjustment that was removed.
- */
-export function applyPayEdits(pay, previousLines) {
-  const editedLines = previousLines.filter((line) => line.isEdited);
-  const calculatedLines = pay.payLines.map((line) => {
-    const editedLine = editedLines.find(({ id }) => id === line.id);
-    return editedLine ? { ...line, amountCents: editedLine.amountCents, isEdited: true } : line;
-  });
-  const remainingLines = editedLines
-    .filter((line) => getPayLineType(line) !== 'adjustment')
-    .filter((line) => !pay.payLines.some(({ id }) => id === line.id))
-    .map((line) => (isCustomPayLine(line) ? line : { ...line, calculatedCents: 0 }));
-  const payLines = [...calculatedLines, ...remainingLines];
-  return { ...pay, payLines, grossCents: calculateGrossCents(payLines) };
-}
-
-/** Returns 'too_many_lines' or 'pay_too_large' when a paycheck cannot store the pay, else null. */
-export function validatePay({ payLines, grossCents }) {
-  if (payLines.filter(isCustomPayLine).length > MAX_CUSTOM_LINE_COUNT) {
-    return 'too_many_lines';
-  }
-  const lineAmounts = payLines.flatMap((line) => [line.amountCents, line.calculatedCents ?? 0]);
-  const isTooLarge = [grossCents, ...lineAmounts].some(
-    (cents) => Math.abs(cents) > MAX_TOTAL_CENTS,
-  );
-  return isTooLarge ? 'pay_too_large' : null;
+/** Returns the calculated `payLines` with the actor's overrides, followed by the custom lines. */
+export function applyPayEdits(payLines, { lineOverrides, customLines }) {
+  const overriddenKeys = lineOverrides.map(({ id }) => id);
+  const keyedLines = overriddenKeys.includes(MEAL_PENALTY_KEY)
+    ? mergeMealPenalties(payLines)
+    : payLines;
+  const retainedLines = listRetainedLines(keyedLines, overriddenKeys);
+  return [
+    ...overrideLines([...keyedLines, ...retainedLines], lineOverrides),
+    ...customLines.map(buildCustomLine),
+  ];
 }

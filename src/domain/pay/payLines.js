@@ -26,9 +26,8 @@ export function createPayLine({ id, kind, label = null, amountCents, quantities 
 }
 
 /**
- * Returns the line's id without its suffix, which determines the keys of `quantities`: base,
- * overtime, double_time, golden_time, meal_penalty, night_premium, fitting, mileage, adjustment,
- * forced_call or custom.
+ * Returns the line's id without its suffix, which determines the keys of `quantities`.
+ * docs/pay-rules.md lists both.
  */
 export function getPayLineType({ id }) {
   return SUFFIXED_ID_PATTERN.exec(id)?.[1] ?? id;

@@ -1,16 +1,31 @@
+import isEqual from 'lodash.isequal';
+
 import { compareStrings } from '../collections';
 
-/** Returns the scale day rate in effect on `date`; the earliest rate also covers earlier dates. */
-export function getScaleRateCents(rates, roleType, date) {
+const RULE_INPUT_FIELDS = [
+  'contractType',
+  'roleType',
+  'date',
+  'ruleOverrides',
+  'rateUnit',
+  'travelMinutes',
+  'changeOutMinutes',
+];
+
+/** Returns the scale row in effect on `date`; the earliest row also covers earlier dates. */
+export function findScaleRate(rates, roleType, date) {
   const newestFirst = rates.scaleRates
     .filter((scaleRate) => scaleRate.roleType === roleType)
     .sort((first, second) => compareStrings(second.effectiveDate, first.effectiveDate));
-  const effectiveRate = newestFirst.find((scaleRate) => scaleRate.effectiveDate <= date);
-  return (effectiveRate ?? newestFirst.at(-1)).dayRateCents;
+  return newestFirst.find((scaleRate) => scaleRate.effectiveDate <= date) ?? newestFirst.at(-1);
 }
 
-/** Copies the rate table row and the scale rate that a shoot stores as `payRules`. */
-export function buildPayRules(rates, { contractType, roleType, date }) {
+export function getScaleRateCents(rates, roleType, date) {
+  return findScaleRate(rates, roleType, date).dayRateCents;
+}
+
+/** Returns a shoot's `payRules`: its rate table row, its `ruleOverrides` and its date's scale. */
+export function buildPayRules(rates, { contractType, roleType, date, ruleOverrides }) {
   const row = rates.rateTable.find(
     (candidate) => candidate.contractType === contractType && candidate.roleType === roleType,
   );
@@ -20,17 +35,15 @@ export function buildPayRules(rates, { contractType, roleType, date }) {
     );
   }
   const { contractType: _contractType, roleType: _roleType, ...rules } = row;
-  return { ...rules, scaleRateCents: getScaleRateCents(rates, roleType, date) };
+  return { ...rules, ...ruleOverrides, scaleRateCents: getScaleRateCents(rates, roleType, date) };
 }
 
 /**
- * Returns the `payRules` to save with `shoot`. They are copied again only when the contract, role
- * or date differs from `savedShoot` (null for a new shoot), so a rate update rewrites no past pay.
+ * Returns the `payRules` to save with `shoot`. They are copied again only when a field that selects
+ * rules differs from `savedShoot` (null for a new shoot), so a rate update rewrites no past pay.
  */
 export function resolvePayRules(rates, shoot, savedShoot) {
   const isUnchanged =
-    shoot.contractType === savedShoot?.contractType &&
-    shoot.roleType === savedShoot.roleType &&
-    shoot.date === savedShoot.date;
+    savedShoot && RULE_INPUT_FIELDS.every((field) => isEqual(shoot[field], savedShoot[field]));
   return isUnchanged ? savedShoot.payRules : buildPayRules(rates, shoot);
 }

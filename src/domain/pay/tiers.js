@@ -1,32 +1,56 @@
-import { getAdjustedRateCents, getDayFactor } from './dayRate';
+import { hasFixedPay } from './contracts';
+import { getAdjustedRateCents, getDayFactor, getGuaranteedHours, hasQuotedHours } from './dayRate';
+import {
+  DOUBLE_TIME_FACTOR,
+  getDailyOvertimeCapCents,
+  getOvertimeRate,
+  priceMinutes,
+  WORK_WEEK_MINUTES,
+} from './hourlyRate';
 import { clipIntervals, sumIntervalMinutes } from './intervals';
-import { multiplyCents } from '../arithmetic';
+import { getWeeklyDoubleTimeMinute, isInWorkWeek } from './weekTotals';
+import { clampNumber } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 
-const DOUBLE_TIME_FACTOR = 2;
-
-/** Returns the day rate that overtime is based on: the adjusted rate, up to the contract's cap. */
-export function getOvertimeRateCents(shoot) {
-  const { overtimeCapScaleMultiple, scaleRateCents } = shoot.payRules;
-  const adjustedRateCents = getAdjustedRateCents(shoot);
-  if (overtimeCapScaleMultiple === null) {
-    return adjustedRateCents;
-  }
-  return Math.min(adjustedRateCents, multiplyCents(scaleRateCents, [overtimeCapScaleMultiple]));
+function getDailyThresholds(shoot) {
+  const { payRules } = shoot;
+  const quotedHours = hasQuotedHours(shoot) ? getGuaranteedHours(shoot) : 0;
+  const overtimeHour = Math.max(quotedHours, payRules.overtimeAfterHours);
+  const isCapped = getAdjustedRateCents(shoot) > getDailyOvertimeCapCents(payRules);
+  const doubleTimeHour = isCapped ? Infinity : (payRules.doubleAfterHours ?? Infinity);
+  return {
+    overtimeMinute: overtimeHour * MINUTES_PER_HOUR,
+    overtimeFactor: Math.max(payRules.overtimeFactor, getDayFactor(shoot)),
+    doubleTimeMinute: Math.max(overtimeHour, doubleTimeHour) * MINUTES_PER_HOUR,
+  };
 }
 
-/** Returns each tier's `{ tier, factor }` as an interval of accumulated worked minutes. */
+function getWeeklyThresholds(shoot) {
+  const doubleTimeMinute = getWeeklyDoubleTimeMinute(shoot);
+  const remainingMinutes = isInWorkWeek(shoot)
+    ? WORK_WEEK_MINUTES - (shoot.weekTotals?.earlierMinutes ?? 0)
+    : Infinity;
+  return {
+    overtimeMinute: clampNumber(remainingMinutes, 0, doubleTimeMinute),
+    overtimeFactor: shoot.payRules.overtimeFactor,
+    doubleTimeMinute,
+  };
+}
+
+/** Returns each tier's `{ tier, factor }` as an interval, possibly empty, of worked minutes. */
 export function listTiers(shoot) {
-  const { overtimeAfterHours, overtimeFactor, doubleAfterHours } = shoot.payRules;
-  const dayFactor = getDayFactor(shoot);
-  const isCapped = getOvertimeRateCents(shoot) < getAdjustedRateCents(shoot);
-  const overtimeMinute = overtimeAfterHours * MINUTES_PER_HOUR;
-  const doubleTimeMinute = isCapped ? Infinity : doubleAfterHours * MINUTES_PER_HOUR;
+  const { overtimeMinute, overtimeFactor, doubleTimeMinute } =
+    shoot.rateUnit === 'weekly' ? getWeeklyThresholds(shoot) : getDailyThresholds(shoot);
   return [
-    { tier: 'straight_time', factor: dayFactor, startMinute: 0, endMinute: overtimeMinute },
+    {
+      tier: 'straight_time',
+      factor: getDayFactor(shoot),
+      startMinute: 0,
+      endMinute: overtimeMinute,
+    },
     {
       tier: 'overtime',
-      factor: Math.max(overtimeFactor, dayFactor),
+      factor: overtimeFactor,
       startMinute: overtimeMinute,
       endMinute: doubleTimeMinute,
     },
@@ -37,6 +61,31 @@ export function listTiers(shoot) {
       endMinute: Infinity,
     },
   ];
+}
+
+export function countStraightTimeMinutes(shoot, payableMinutes) {
+  const [straightTime] = listTiers(shoot);
+  return Math.min(payableMinutes, straightTime.endMinute);
+}
+
+/** Returns the parts of the overtime and double-time tiers that `payableMinutes` reach. */
+export function listOvertimeTiers(shoot, payableMinutes) {
+  const [, ...overtimeTiers] = listTiers(shoot);
+  return clipIntervals(overtimeTiers, 0, payableMinutes);
+}
+
+/** Returns when the day's first overtime starts and what an hour of it pays, or null if never. */
+export function getOvertimeTerms(shoot) {
+  const [firstTier] = hasFixedPay(shoot) ? [] : listOvertimeTiers(shoot, Infinity);
+  if (!firstTier) {
+    return null;
+  }
+  const { startMinute, factor } = firstTier;
+  return {
+    afterHours: startMinute / MINUTES_PER_HOUR,
+    factor,
+    hourlyRateCents: priceMinutes(getOvertimeRate(shoot), MINUTES_PER_HOUR, factor),
+  };
 }
 
 /** Splits the workday's payable intervals where the tier changes, in elapsed minutes from call. */

@@ -1,42 +1,106 @@
+import { hasFixedPay } from './contracts';
 import {
-  BASE_DAY_HOURS,
   BASE_DAY_MINUTES,
   getAdjustedRateCents,
   getDayFactor,
   getDayRateCents,
+  getGuaranteedHours,
+  multiplyDayRate,
 } from './dayRate';
-import { clipIntervals, countIntervalMinutes } from './intervals';
+import { getHourlyRate, getHourlyRateCents, getOvertimeRate, priceMinutes } from './hourlyRate';
+import { countIntervalMinutes } from './intervals';
 import { createPayLine } from './payLines';
-import { getOvertimeRateCents, listTiers } from './tiers';
-import { multiplyCents } from '../arithmetic';
+import { countStraightTimeMinutes, listOvertimeTiers } from './tiers';
+import { PERCENT } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 
-export function calculateBaseLine(shoot, { payableMinutes }) {
-  const isHourly = shoot.rateUnit === 'hourly';
-  const dayRateCents = getDayRateCents(shoot);
-  const minutes = isHourly ? Math.min(payableMinutes, BASE_DAY_MINUTES) : BASE_DAY_MINUTES;
+function priceHourlyBase(shoot, minutes, factor) {
+  return {
+    amountCents: multiplyDayRate(shoot, [minutes, factor], BASE_DAY_MINUTES),
+    quantities: { minutes, hourlyRateCents: shoot.rateCents, factor },
+  };
+}
+
+function priceWeeklyBase(shoot, factor) {
+  return {
+    amountCents: multiplyDayRate(shoot, [factor]),
+    quantities: { weekRateCents: shoot.rateCents, factor },
+  };
+}
+
+/** A guarantee under 8 hours adds the straight time past it, at the hourly rate. */
+function priceDailyBase(shoot, straightMinutes, factor) {
+  const dayRateCents = shoot.rateCents;
+  const minutes = getGuaranteedHours(shoot) * MINUTES_PER_HOUR;
+  const extraMinutes = minutes < BASE_DAY_MINUTES ? Math.max(0, straightMinutes - minutes) : 0;
+  const hourlyRate = getHourlyRate(shoot, dayRateCents);
+  const extraTime = { extraMinutes, hourlyRateCents: getHourlyRateCents(hourlyRate) };
+  return {
+    amountCents: priceMinutes(hourlyRate, hourlyRate.minutes + extraMinutes, factor),
+    quantities: { minutes, dayRateCents, factor, ...(extraMinutes > 0 && extraTime) },
+  };
+}
+
+function priceBase(shoot, workday) {
+  const { rateUnit, workType } = shoot;
+  if (hasFixedPay(shoot)) {
+    const fixedPayType = rateUnit === 'flat' ? rateUnit : workType;
+    return { amountCents: getDayRateCents(shoot), quantities: { fixedPayType } };
+  }
   const factor = getDayFactor(shoot);
-  const rate = isHourly ? { hourlyRateCents: shoot.rateCents } : { dayRateCents };
+  if (rateUnit === 'weekly') {
+    return priceWeeklyBase(shoot, factor);
+  }
+  const straightMinutes = workday
+    ? countStraightTimeMinutes(shoot, workday.payableMinutes)
+    : getGuaranteedHours(shoot) * MINUTES_PER_HOUR;
+  return rateUnit === 'hourly'
+    ? priceHourlyBase(shoot, straightMinutes, factor)
+    : priceDailyBase(shoot, straightMinutes, factor);
+}
+
+/** With a null `workday` the line pays the guaranteed hours. */
+export function calculateBaseLine(shoot, workday) {
+  return createPayLine({ id: 'base', kind: 'base', ...priceBase(shoot, workday) });
+}
+
+export function calculateCancellationLine(shoot) {
+  const pct = shoot.cancellationPayPct ?? 0;
   return createPayLine({
-    id: 'base',
+    id: 'cancellation',
     kind: 'base',
-    amountCents: multiplyCents(dayRateCents, [minutes, factor], BASE_DAY_MINUTES),
-    quantities: { minutes, ...rate, factor },
+    amountCents: multiplyDayRate(shoot, [pct], PERCENT),
+    quantities: { pct, dayRateCents: getDayRateCents(shoot) },
   });
 }
 
+/** Moves up to `travelMinutes` of a double-time term into a term of their own. */
+function splitTravelTerm(shoot, term) {
+  const { travelOvertimeFactor } = shoot.payRules;
+  if (term.id !== 'double_time' || !travelOvertimeFactor || !shoot.travelMinutes) {
+    return [term];
+  }
+  const minutes = Math.min(shoot.travelMinutes, term.minutes);
+  const factor = Math.max(travelOvertimeFactor, getDayFactor(shoot));
+  return [
+    { ...term, minutes: term.minutes - minutes },
+    { id: 'travel_overtime', minutes, factor },
+  ];
+}
+
 export function calculateOvertimeLines(shoot, { payableMinutes }) {
-  const rateCents = getOvertimeRateCents(shoot);
-  const overtimeTiers = listTiers(shoot).filter(({ tier }) => tier !== 'straight_time');
-  return clipIntervals(overtimeTiers, 0, payableMinutes).map(({ tier, factor, ...interval }) => {
-    const minutes = countIntervalMinutes(interval);
-    return createPayLine({
-      id: tier,
-      kind: 'overtime',
-      amountCents: multiplyCents(rateCents, [minutes, factor], BASE_DAY_MINUTES),
-      quantities: { minutes, hourlyRateCents: rateCents / BASE_DAY_HOURS, factor },
-    });
-  });
+  const hourlyRate = getOvertimeRate(shoot);
+  return listOvertimeTiers(shoot, payableMinutes)
+    .map((tier) => ({ id: tier.tier, minutes: countIntervalMinutes(tier), factor: tier.factor }))
+    .flatMap((term) => splitTravelTerm(shoot, term))
+    .map(({ id, minutes, factor }) =>
+      createPayLine({
+        id,
+        kind: 'overtime',
+        amountCents: priceMinutes(hourlyRate, minutes, factor),
+        quantities: { minutes, hourlyRateCents: getHourlyRateCents(hourlyRate), factor },
+      }),
+    );
 }
 
 export function calculateGoldenTimeLine(shoot, { wrapMinute, goldenStartMinute }) {

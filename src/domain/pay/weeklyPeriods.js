@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
 
 function isWeeklyDay({ rateUnit, workType, isCanceled, isTentative }) {
@@ -5,20 +6,25 @@ function isWeeklyDay({ rateUnit, workType, isCanceled, isTentative }) {
 }
 
 /**
- * Returns a Map from each weekly day's id to the shoots of its period: the production's weekly days
- * within 7 calendar days of the first. `sortedShoots` must be in date order.
+ * Returns the periods of one production's `sortedShoots`: each holds the weekly days within 7
+ * calendar days of its first.
  */
-export function groupWeeklyPeriods(sortedShoots) {
-  const periodsByShootId = new Map();
-  const latestPeriods = new Map();
+export function listWeeklyPeriods(sortedShoots) {
+  const periods = [];
   for (const shoot of sortedShoots.filter(isWeeklyDay)) {
-    const latestPeriod = latestPeriods.get(shoot.productionId);
-    const isInPeriod =
-      latestPeriod && countDaysBetween(latestPeriod[0].date, shoot.date) < DAYS_PER_WEEK;
-    const period = isInPeriod ? latestPeriod : [];
-    period.push(shoot);
-    latestPeriods.set(shoot.productionId, period);
-    periodsByShootId.set(shoot.id, period);
+    const period = periods.at(-1);
+    if (period && countDaysBetween(period[0].date, shoot.date) < DAYS_PER_WEEK) {
+      period.push(shoot);
+    } else {
+      periods.push([shoot]);
+    }
   }
-  return periodsByShootId;
+  return periods;
+}
+
+/** Returns a Map from each weekly day's id to its period. `sortedShoots` must be in date order. */
+export function groupWeeklyPeriods(sortedShoots) {
+  const groups = groupBy(sortedShoots.filter(isWeeklyDay), (shoot) => shoot.productionId);
+  const periods = [...groups.values()].flatMap(listWeeklyPeriods);
+  return new Map(periods.flatMap((period) => period.map((shoot) => [shoot.id, period])));
 }

@@ -1,19 +1,20 @@
 import { clipIntervals, invertIntervals, sumIntervalMinutes } from './intervals';
 import { roundUpToMultiple } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
-import {
-  createElapsedMinuteConverter,
-  getWrapClockMinute,
-  listMealIntervals,
-} from '../shoots/shootTimes';
+import { resolveShootTimes } from '../shoots/shootTimes';
 
-function resolveMeals(shoot, toElapsedMinute, wrapMinute) {
-  const meals = listMealIntervals(shoot).map(({ mealBreak, startMinute, endMinute }) => ({
-    isPaid: mealBreak.isPaid,
-    startMinute: toElapsedMinute(startMinute),
-    endMinute: endMinute === null ? wrapMinute : toElapsedMinute(endMinute),
+export function hasCallAndWrap({ callTime, wrapTime }) {
+  return callTime !== null && wrapTime !== null;
+}
+
+function listMeals({ meals, wrapMinute }) {
+  const intervals = meals.map(({ mealBreak: { isPaid, isGrace }, startMinute, endMinute }) => ({
+    isPaid,
+    isGrace,
+    startMinute,
+    endMinute,
   }));
-  return clipIntervals(meals, 0, wrapMinute);
+  return clipIntervals(intervals, 0, wrapMinute);
 }
 
 function listUnpaidIntervals(meals, { maxUnpaidMealMinutes }) {
@@ -31,12 +32,12 @@ function listUnpaidIntervals(meals, { maxUnpaidMealMinutes }) {
  */
 export function buildWorkday(shoot) {
   const { callTime, wrapTime, payRules } = shoot;
-  if (wrapTime === null || getWrapClockMinute(shoot) < 0) {
+  const times = hasCallAndWrap(shoot) ? resolveShootTimes(shoot) : null;
+  if (times === null || times.wrapMinute < 0) {
     throw new RangeError(`wrapTime must not precede callTime ${callTime}, received ${wrapTime}`);
   }
-  const toElapsedMinute = createElapsedMinuteConverter(shoot);
-  const wrapMinute = toElapsedMinute(getWrapClockMinute(shoot));
-  const meals = resolveMeals(shoot, toElapsedMinute, wrapMinute);
+  const { toElapsedMinute, wrapMinute } = times;
+  const meals = listMeals(times);
   const unpaidIntervals = listUnpaidIntervals(meals, payRules);
   const workedIntervals = invertIntervals(unpaidIntervals, wrapMinute);
   const goldenStartMinute = (payRules.goldenTimeAfterHours ?? Infinity) * MINUTES_PER_HOUR;

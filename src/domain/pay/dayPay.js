@@ -1,0 +1,74 @@
+import { calculateGuarantee, calculatePay } from './calculatePay';
+import { hasFixedPay, requiresTimes } from './contracts';
+import { applyPayEdits, overrideLines } from './payEdits';
+import { calculateGrossCents } from './payLines';
+import { calculateWeekTotals } from './weekTotals';
+import { hasCallAndWrap } from './workday';
+import { validateShootTimes } from '../shoots/shootValidation';
+
+const payByDay = new WeakMap();
+
+/** Returns the Day's shoot with what the engine needs from its other records. */
+export function resolveDayShoot({ shoot, hasFitting, periodShoots = [] }) {
+  const derivedFittingMinutes = hasFitting ? shoot.payRules.fittingMinimumMinutes : 0;
+  // A fitting day derives its duration from its times instead.
+  const fittingMinutes =
+    shoot.fittingMinutes ?? (shoot.workType === 'fitting' ? null : derivedFittingMinutes);
+  const otherShoots = periodShoots.filter(({ id }) => id !== shoot.id);
+  return { ...shoot, fittingMinutes, weekTotals: calculateWeekTotals(shoot, otherShoots) };
+}
+
+function getPayBasis(shoot) {
+  if (shoot.isCanceled) {
+    return 'actual';
+  }
+  if (validateShootTimes(shoot).length > 0) {
+    return 'invalid';
+  }
+  if (!hasCallAndWrap(shoot)) {
+    return requiresTimes(shoot) ? 'guarantee' : 'actual';
+  }
+  const isPlanned = shoot.isWrapPlanned || shoot.mealBreaks.some((meal) => meal.isPlanned);
+  return isPlanned && !hasFixedPay(shoot) ? 'planned' : 'actual';
+}
+
+function editPayLines(payLines, { shoot, paycheck }) {
+  if (!paycheck) {
+    return payLines;
+  }
+  // Edits to the work that was canceled count again only if the day is restored.
+  return shoot.isCanceled
+    ? overrideLines(payLines, paycheck.lineOverrides)
+    : applyPayEdits(payLines, paycheck);
+}
+
+function calculateDayPay(day) {
+  const shoot = resolveDayShoot(day);
+  const basis = getPayBasis(shoot);
+  const isGuarantee = basis === 'guarantee' || basis === 'invalid';
+  const pay = isGuarantee ? calculateGuarantee(shoot) : calculatePay(shoot);
+  const payLines = editPayLines(pay.payLines, day);
+  return { ...pay, payLines, grossCents: calculateGrossCents(payLines), basis };
+}
+
+/**
+ * Returns a Day's `calculatePay` result with the actor's edits, memoized by the Day's identity. A
+ * draft needs only `shoot`. `basis` says what the amounts rest on:
+ * - 'actual': times that happened, or none where none are required
+ * - 'planned': at least one planned time
+ * - 'guarantee': a required time is missing, so the day counts at its guarantee
+ * - 'invalid': the times contradict each other, with the same effect
+ */
+export function getDayPay(day) {
+  if (!payByDay.has(day)) {
+    payByDay.set(day, calculateDayPay(day));
+  }
+  return payByDay.get(day);
+}
+
+/** False when the Day pays another amount than `line`: a draft pin, an override, a cancellation. */
+export function isMileageInPay(line, day) {
+  return getDayPay(day).payLines.some(
+    ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
+  );
+}

@@ -1,0 +1,64 @@
+// An hourly rate is the fraction `{ cents, minutes }`, so that a line is rounded only once.
+import { getAdjustedRateCents, getGuaranteedHours, sumBaseRateAdjustments } from './dayRate';
+import { multiplyCents } from '../arithmetic';
+import { MINUTES_PER_HOUR } from '../dates';
+
+export const DOUBLE_TIME_FACTOR = 2;
+export const WORK_WEEK_HOURS = 44;
+export const WORK_WEEK_MINUTES = WORK_WEEK_HOURS * MINUTES_PER_HOUR;
+
+/** Counts each guaranteed hour at its overtime factor when the rate includes overtime. */
+function getRateDivisorHours(shoot) {
+  const hours = getGuaranteedHours(shoot);
+  const { guaranteeIncludesOvertime, overtimeAfterHours, overtimeFactor, doubleAfterHours } =
+    shoot.payRules;
+  if (!guaranteeIncludesOvertime || shoot.rateUnit !== 'daily') {
+    return hours;
+  }
+  const straightHours = Math.min(hours, overtimeAfterHours);
+  const doubleHours = Math.max(0, hours - Math.max(straightHours, doubleAfterHours ?? hours));
+  const overtimeHours = hours - straightHours - doubleHours;
+  return straightHours + overtimeHours * overtimeFactor + doubleHours * DOUBLE_TIME_FACTOR;
+}
+
+/** Returns the hourly rate of `dayRateCents` under the shoot's guarantee. */
+export function getHourlyRate(shoot, dayRateCents) {
+  return {
+    cents: dayRateCents,
+    minutes: Math.round(getRateDivisorHours(shoot) * MINUTES_PER_HOUR),
+  };
+}
+
+function getWeeklyOvertimeRate(shoot) {
+  const { rateCents, payRules, weekTotals } = shoot;
+  const adjustmentCents = sumBaseRateAdjustments(shoot) + (weekTotals?.otherAdjustmentCents ?? 0);
+  const adjustedCents = Math.max(0, rateCents + adjustmentCents);
+  return {
+    cents: Math.min(adjustedCents, payRules.weeklyOvertimeCapCents ?? Infinity),
+    minutes: WORK_WEEK_MINUTES,
+  };
+}
+
+export function getDailyOvertimeCapCents({ overtimeCapScaleMultiple, scaleRateCents }) {
+  return overtimeCapScaleMultiple === null
+    ? Infinity
+    : multiplyCents(scaleRateCents, [overtimeCapScaleMultiple]);
+}
+
+/** Returns the hourly rate that overtime is based on: the adjusted one, up to the contract's cap. */
+export function getOvertimeRate(shoot) {
+  if (shoot.rateUnit === 'weekly') {
+    return getWeeklyOvertimeRate(shoot);
+  }
+  const capCents = getDailyOvertimeCapCents(shoot.payRules);
+  return getHourlyRate(shoot, Math.min(getAdjustedRateCents(shoot), capCents));
+}
+
+/** Returns the cents of one hour, not rounded. */
+export function getHourlyRateCents({ cents, minutes }) {
+  return (cents * MINUTES_PER_HOUR) / minutes;
+}
+
+export function priceMinutes(hourlyRate, minutes, factor = 1) {
+  return multiplyCents(hourlyRate.cents, [minutes, factor], hourlyRate.minutes);
+}
