@@ -23,6 +23,8 @@ export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
       shareFile: async (file) => fileHost.saveFile(file),
       shareText: async (message) => appendItem(deviceStore, 'sharedTexts', message),
     },
+    // The fake PDF holds the HTML, so that a test can read it.
+    printer: { createPdf: async (html) => new TextEncoder().encode(html) },
     notifier: createFakeNotifier(deviceStore),
     calendar: createFakeCalendar({ deviceStore, createId }),
     location: createFakeLocation(deviceStore),

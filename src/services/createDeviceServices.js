@@ -16,6 +16,7 @@ import { location } from './location';
 import { createNetwork } from './network';
 import { createNotifier } from './notifier';
 import { openCheckout } from './openCheckout';
+import { printer } from './printer';
 import { runtimeServices } from './runtimeServices';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -38,6 +39,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
     haptics,
     links,
     sharing,
+    printer,
     notifier: createNotifier(),
     calendar,
     location,
