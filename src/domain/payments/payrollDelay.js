@@ -1,47 +1,50 @@
-import { isPaid } from './paycheckStatus';
-import { calculateMedian, clampNumber } from '../arithmetic';
+import { getPayerKey } from './payers';
+import { calculateMedian } from '../arithmetic';
 import { groupBy } from '../collections';
 import { countDaysBetween } from '../dates';
-import { normalizeText } from '../text';
 
 export const DEFAULT_DELAY_DAYS = 7;
 
 const MIN_SAMPLE_COUNT = 3;
 const MAX_DELAY_DAYS = 365;
 
-/**
- * Returns a Map, for `getPayrollDelay`, of the median days from shoot to payment of each payroll
- * company with at least three paid checks.
- * @param {{ shoot, production, payment }[]} rows
- */
-export function calculatePayrollDelays(rows) {
-  const samples = rows.filter(
-    ({ production, payment }) => isPaid(payment) && production.payrollCompany,
-  );
-  const samplesByCompany = groupBy(samples, ({ production }) =>
-    normalizeText(production.payrollCompany),
-  );
-  const payrollDelays = new Map();
-  for (const [companyKey, companySamples] of samplesByCompany) {
-    if (companyKey === '' || companySamples.length < MIN_SAMPLE_COUNT) {
-      continue;
-    }
-    const delays = companySamples.map(({ shoot, payment }) =>
-      countDaysBetween(shoot.date, payment.receivedDate),
-    );
-    payrollDelays.set(
-      companyKey,
-      clampNumber(Math.round(calculateMedian(delays)), 0, MAX_DELAY_DAYS),
-    );
-  }
-  return payrollDelays;
+// A production without a payroll company is its own payer.
+function getDelayKey({ id, payrollCompany }) {
+  return getPayerKey(payrollCompany) || id;
 }
 
-/** @returns {{ delayDays: number, source: 'history' | 'default' }} */
-export function getPayrollDelay(payrollDelays, payrollCompany) {
-  const delayDays = payrollDelays.get(normalizeText(payrollCompany));
-  if (delayDays === undefined) {
+/**
+ * Returns a Map, for `getPayrollDelay`, of each payer's `{ receivedDate, delayDays }` samples: one
+ * per check, from the last day that it was the first to pay. A remainder is therefore no sample,
+ * nor is a check dated on its work day, which is how an import dates a row that says only "paid".
+ * @param {object[]} paidDays In date order.
+ */
+export function collectDelaySamples(paidDays) {
+  const lastDaysByPayment = new Map(paidDays.map((day) => [day.payments[0], day]));
+  const samples = [...lastDaysByPayment]
+    .map(([{ receivedDate }, { shoot, production }]) => ({
+      production,
+      receivedDate,
+      delayDays: countDaysBetween(shoot.date, receivedDate),
+    }))
+    .filter(({ delayDays }) => delayDays > 0);
+  const productions = [...new Set(samples.map(({ production }) => production))];
+  const keys = new Map(productions.map((production) => [production, getDelayKey(production)]));
+  return groupBy(samples, ({ production }) => keys.get(production));
+}
+
+/**
+ * Returns the median delay of the checks that the production's payer had paid by `date`, once there
+ * are three.
+ * @returns {{ delayDays: number, source: 'history' | 'default' }}
+ */
+export function getPayrollDelay(delaySamples, production, date) {
+  const delays = (delaySamples.get(getDelayKey(production)) ?? [])
+    .filter(({ receivedDate }) => receivedDate <= date)
+    .map(({ delayDays }) => delayDays);
+  if (delays.length < MIN_SAMPLE_COUNT) {
     return { delayDays: DEFAULT_DELAY_DAYS, source: 'default' };
   }
+  const delayDays = Math.min(Math.round(calculateMedian(delays)), MAX_DELAY_DAYS);
   return { delayDays, source: 'history' };
 }

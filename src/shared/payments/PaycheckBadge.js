@@ -1,19 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPaymentStatus, STATUS_STYLES } from './paymentStatus';
+import { STATUS_STYLES } from './paymentStatus';
 import { Badge } from '../../components/Badge';
 import { formatMoney } from '../../domain/money';
-import { findOpenShortfall } from '../../domain/payments/shortfall';
-import { useToday } from '../../hooks/useToday';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { useStore } from '../../hooks/useStore';
+import { selectDay, selectDayPaymentStatus, selectLedger } from '../../store/selectors';
 
-/** The payment status of a shoot row. */
-export function PaycheckBadge({ row }) {
+/** The payment status of a Day. It is empty for a day that is owed nothing yet. */
+export function PaycheckBadge({ day: { shoot }, hiddenStatuses = [] }) {
   const { t } = useTranslation();
-  const status = getPaymentStatus(row, useToday());
-  const label =
-    status === 'short'
-      ? t('payments.status.short', { amount: formatMoney(findOpenShortfall(row).shortfallCents) })
-      : t(`payments.status.${status}`);
+  const status = useClockSelector((state, clock) => selectDayPaymentStatus(state, clock, shoot.id));
 
-  return <Badge tone={STATUS_STYLES[status].tone} label={label} />;
+  if (status === null || hiddenStatuses.includes(status)) {
+    return null;
+  }
+  if (status === 'short') {
+    return <ShortBadge shootId={shoot.id} />;
+  }
+  return <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />;
+}
+
+function ShortBadge({ shootId }) {
+  const { t } = useTranslation();
+  const shortfallCents = useStore((state) => {
+    const day = selectDay(state, shootId);
+    return day ? selectLedger(state).getShortfallCents(day) : 0;
+  });
+  const label = t('payments.shortBy', { amount: formatMoney(shortfallCents) });
+
+  return <Badge tone={STATUS_STYLES.short.tone} label={label} />;
 }

@@ -19,11 +19,10 @@ export function createPastDateSchema(today) {
   return dateSchema.refine((date) => date <= today, i18n.t('payments.validation.futureDate'));
 }
 
-/** Creates the schema of a shoot row's expected date. */
-export function createExpectedDateSchema({ shoot, paycheck }) {
-  // A saved date stays valid when the shoot has since moved past it.
+/** Creates the schema of a Day's expected date. */
+export function createExpectedDateSchema({ shoot }) {
   return dateSchema.refine(
-    (date) => date >= shoot.date || date === paycheck?.expectedDate,
+    (date) => date >= shoot.date,
     i18n.t('payments.validation.expectedBeforeShoot'),
   );
 }

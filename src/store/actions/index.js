@@ -1,6 +1,7 @@
 // Every function exported here becomes a method of `useActions()`: see createActions.
 export * from './fileActions';
 export * from './paycheckActions';
+export * from './paymentActions';
 export * from './profileActions';
 export * from './recordActions';
 export * from './shootActions';

@@ -1,0 +1,103 @@
+import { findShortfallCauses, TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
+import { multiplyCents, PERCENT } from '../arithmetic';
+import { sumBy } from '../collections';
+import { calculateTakeHome } from '../pay/takeHome';
+
+const UNTAXED_FORMS = ['1099', 'cash'];
+
+function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
+  if (receivedCents === null) {
+    return dueCents;
+  }
+  if (UNTAXED_FORMS.includes(taxForm)) {
+    return receivedCents;
+  }
+  if (dueCents > 0 || taxRatePct === PERCENT) {
+    return Math.max(dueCents, receivedCents);
+  }
+  return Math.round((receivedCents * PERCENT) / (PERCENT - taxRatePct));
+}
+
+/** Returns both amounts of a payment whose days were owed `dueCents`, estimating a missing one. */
+function resolveAmounts(payment, dueCents) {
+  const grossCents = payment.payStubGrossCents ?? estimateGrossCents(payment, dueCents);
+  const taxRatePct = UNTAXED_FORMS.includes(payment.taxForm) ? 0 : payment.taxRatePct;
+  return {
+    grossCents,
+    isGrossEstimated: payment.payStubGrossCents === null,
+    receivedCents: payment.receivedCents ?? calculateTakeHome(grossCents, taxRatePct).takeHomeCents,
+    isReceivedEstimated: payment.receivedCents === null,
+  };
+}
+
+function getVerdict({ payStubGrossCents }, balances, dueCents) {
+  if (payStubGrossCents === null || balances.length === 0) {
+    return 'unchecked';
+  }
+  if (Math.abs(dueCents - payStubGrossCents) <= TOLERANCE_CENTS_PER_DAY * balances.length) {
+    return 'correct';
+  }
+  if (payStubGrossCents < dueCents) {
+    return 'short';
+  }
+  // The excess may be the remainder of an earlier check whose stub is unknown.
+  return balances.every((balance) => balance.isVerified) ? 'overpaid' : 'correct';
+}
+
+function findOnlyExplainingDay(balances, shortfallCents) {
+  const causes = findShortfallCauses(balances, shortfallCents);
+  const days = new Set(causes.flatMap(({ mistakes }) => mistakes.map(({ day }) => day)));
+  return days.size === 1 ? [...days][0] : null;
+}
+
+/** Takes `differenceCents` from `firstDay`, then from the last day backward; an excess is negative. */
+function divideGross(balances, differenceCents, firstDay) {
+  const shares = new Map(balances.map(({ day, dueCents }) => [day, dueCents]));
+  const latestFirstDays = [...shares.keys()].reverse();
+  let remainingCents = differenceCents;
+  for (const day of firstDay ? [firstDay, ...latestFirstDays] : latestFirstDays) {
+    const deductedCents = Math.min(remainingCents, shares.get(day));
+    shares.set(day, shares.get(day) - deductedCents);
+    remainingCents -= deductedCents;
+  }
+  return [...shares.values()];
+}
+
+/** Divides `totalCents` in proportion to `weights`. Rounding the running total loses no cent. */
+function divideProportionally(totalCents, weights) {
+  const totalWeight = sumBy(weights, (weight) => weight);
+  let runningWeight = 0;
+  let dividedCents = 0;
+  return weights.map((weight, index) => {
+    runningWeight += weight;
+    const previousCents = dividedCents;
+    dividedCents =
+      index === weights.length - 1
+        ? totalCents
+        : multiplyCents(totalCents, [runningWeight], Math.max(1, totalWeight));
+    return dividedCents - previousCents;
+  });
+}
+
+/**
+ * Compares a payment with what its days are owed, and divides both of its amounts among them.
+ * @param {{ day: object, dueCents: number, isVerified: boolean }[]} balances In date order.
+ *   `isVerified` is false when an earlier payment of the day has no stub gross.
+ */
+export function allocatePayment(payment, balances) {
+  const dueCents = sumBy(balances, (balance) => balance.dueCents);
+  const amounts = resolveAmounts(payment, dueCents);
+  const verdict = getVerdict(payment, balances, dueCents);
+  const differenceCents = dueCents - amounts.grossCents;
+  const needsCause = verdict === 'short' && balances.length > 1;
+  const explainingDay = needsCause ? findOnlyExplainingDay(balances, differenceCents) : null;
+  const grossShares = divideGross(balances, differenceCents, explainingDay);
+  const receivedShares = divideProportionally(amounts.receivedCents, grossShares);
+  const allocations = balances.map((balance, index) => ({
+    ...balance,
+    grossCents: grossShares[index],
+    receivedCents: receivedShares[index],
+    balanceCents: verdict === 'correct' ? 0 : Math.max(0, balance.dueCents - grossShares[index]),
+  }));
+  return { ...amounts, dueCents, verdict, allocations };
+}

@@ -1,0 +1,26 @@
+import { normalizeText } from '../text';
+
+// Spaces, ASCII punctuation and the General Punctuation block.
+const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2010-\u205e]/g;
+
+/** Returns a key that ignores case, accents, punctuation and spacing. Null becomes ''. */
+export function getPayerKey(payerName) {
+  return normalizeText(payerName).replace(SEPARATOR_PATTERN, '');
+}
+
+/** Returns the payment's own payer, else its production's payroll company, else null. */
+export function getPayerName(payment, production) {
+  return payment.payerName ?? production?.payrollCompany ?? null;
+}
+
+/** Keeps the first spelling of each payer in the nullable `payerNames`. */
+export function listDistinctPayers(payerNames) {
+  const namesByKey = new Map();
+  for (const payerName of new Set(payerNames)) {
+    const key = getPayerKey(payerName);
+    if (key !== '' && !namesByKey.has(key)) {
+      namesByKey.set(key, payerName);
+    }
+  }
+  return [...namesByKey.values()];
+}

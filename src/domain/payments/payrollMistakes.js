@@ -1,0 +1,138 @@
+import { groupBy } from '../collections';
+import { addClockMinutes, getMinuteOfDay, MINUTES_PER_DAY } from '../dates';
+import { getDayPay } from '../pay/dayPay';
+import { getPayLineType, sumPayLines } from '../pay/payLines';
+
+/**
+ * @typedef {object} Mistake One way in which payroll underpays a day.
+ * @property {string} type 'day', 'line', 'kind', 'meal_penalties', 'bump_rate', 'double_time_rate'
+ *   or 'early_wrap'.
+ * @property {string} key Equal for the same mistake on any day.
+ * @property {number} amountCents
+ */
+
+const TIME_AND_A_HALF_FACTOR = 1.5;
+const WRAP_STEP_MINUTES = 6;
+const MAX_WRAP_DIFFERENCE_MINUTES = 120;
+
+/** Returns how much less the day pays with `shootChanges`, or 0 if they make its times invalid. */
+function calculateLossCents(day, shootChanges) {
+  const pay = getDayPay({ ...day, shoot: { ...day.shoot, ...shootChanges } });
+  return pay.basis === 'invalid' ? 0 : getDayPay(day).grossCents - pay.grossCents;
+}
+
+function buildLineMistake(line, amountCents) {
+  return { type: 'line', key: `line_${line.label ?? getPayLineType(line)}`, line, amountCents };
+}
+
+function buildKindMistake(kind, amountCents) {
+  return { type: 'kind', key: `kind_${kind}`, kind, amountCents };
+}
+
+function hasPenaltySteps({ quantities, isEdited }) {
+  return Boolean(quantities.stepsCents?.length) && !isEdited;
+}
+
+/** One mistake for each sum that some of the day's penalty steps add up to. */
+function listMissingPenalties(payLines) {
+  const stepsCents = payLines.filter(hasPenaltySteps).flatMap((line) => line.quantities.stepsCents);
+  const countsBySum = new Map([[0, 0]]);
+  for (const stepCents of stepsCents) {
+    for (const [sumCents, count] of [...countsBySum]) {
+      const knownCount = countsBySum.get(sumCents + stepCents) ?? Infinity;
+      countsBySum.set(sumCents + stepCents, Math.min(knownCount, count + 1));
+    }
+  }
+  return [...countsBySum].map(([amountCents, penaltyCount]) => ({
+    type: 'meal_penalties',
+    key: 'kind_meal_penalty',
+    penaltyCount,
+    amountCents,
+  }));
+}
+
+// Lines that make up the whole day are left to the 'day' mistake.
+function listMissingLines({ payLines, grossCents }) {
+  const lines = payLines.filter((line) => !hasPenaltySteps(line));
+  const kindMistakes = [...groupBy(lines, (line) => line.kind)]
+    .filter(([, kindLines]) => kindLines.length > 1)
+    .map(([kind, kindLines]) => buildKindMistake(kind, sumPayLines(kindLines)));
+  return [...lines.map((line) => buildLineMistake(line, line.amountCents)), ...kindMistakes].filter(
+    ({ amountCents }) => amountCents !== grossCents,
+  );
+}
+
+/** A bump that raises the rate also changes overtime, so its own line understates the loss. */
+function listBumpMistakes(day) {
+  const { adjustments } = day.shoot;
+  const rateBumps = adjustments.filter((bump) => bump.isBaseRateAdjustment);
+  const calculateRemovalCents = (bumps) =>
+    calculateLossCents(day, { adjustments: adjustments.filter((bump) => !bumps.includes(bump)) });
+  const buildRateMistake = (bumps, label) => ({
+    type: 'bump_rate',
+    key: `bump_rate_${label}`,
+    label,
+    amountCents: calculateLossCents(day, {
+      adjustments: adjustments.map((bump) =>
+        bumps.includes(bump) ? { ...bump, isBaseRateAdjustment: false } : bump,
+      ),
+    }),
+  });
+
+  const mistakes = rateBumps.flatMap((bump) => [
+    buildLineMistake({ kind: 'adjustment', label: bump.label }, calculateRemovalCents([bump])),
+    buildRateMistake([bump], bump.label),
+  ]);
+  if (rateBumps.length > 0 && adjustments.length > 1) {
+    mistakes.push(buildKindMistake('adjustment', calculateRemovalCents(adjustments)));
+  }
+  if (rateBumps.length > 1) {
+    mistakes.push(buildRateMistake(rateBumps, null));
+  }
+  return mistakes;
+}
+
+// The travel rule lowers the factor of double-time minutes under every contract.
+function buildDoubleTimeMistake(day) {
+  const payRules = { ...day.shoot.payRules, travelOvertimeFactor: TIME_AND_A_HALF_FACTOR };
+  const amountCents = calculateLossCents(day, { payRules, travelMinutes: MINUTES_PER_DAY });
+  return { type: 'double_time_rate', key: 'double_time_rate', amountCents };
+}
+
+// A Day keeps its identity until one of its records changes.
+function memoizeLosses(listMistakes) {
+  const mistakesByDay = new WeakMap();
+  return (day) => {
+    if (!mistakesByDay.has(day)) {
+      const mistakes = listMistakes(day).filter(({ amountCents }) => amountCents > 0);
+      mistakesByDay.set(day, mistakes);
+    }
+    return mistakesByDay.get(day);
+  };
+}
+
+/** Returns each Mistake that leaves an item out of a Day's pay or pays it at the wrong rate. */
+export const listItemMistakes = memoizeLosses((day) => {
+  const pay = getDayPay(day);
+  return [
+    { type: 'day', key: 'day', amountCents: pay.grossCents },
+    ...listMissingPenalties(pay.payLines),
+    ...listMissingLines(pay),
+    ...listBumpMistakes(day),
+    buildDoubleTimeMistake(day),
+  ];
+});
+
+/** Returns a Mistake for each tenth of an hour, up to two hours, by which a wrap can be early. */
+export const listEarlyWraps = memoizeLosses((day) => {
+  const { wrapTime, wrapsNextDay } = day.shoot;
+  const stepCount = wrapTime === null ? 0 : MAX_WRAP_DIFFERENCE_MINUTES / WRAP_STEP_MINUTES;
+  return Array.from({ length: stepCount }, (_step, stepIndex) => {
+    const minutes = (stepIndex + 1) * WRAP_STEP_MINUTES;
+    const amountCents = calculateLossCents(day, {
+      wrapTime: addClockMinutes(wrapTime, -minutes),
+      wrapsNextDay: wrapsNextDay && getMinuteOfDay(wrapTime) >= minutes,
+    });
+    return { type: 'early_wrap', key: 'early_wrap', minutes, amountCents };
+  });
+});

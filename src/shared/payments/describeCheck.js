@@ -1,0 +1,44 @@
+import { formatMediumDate, formatShortDate, formatWeekdayDate } from '../../domain/dateFormat';
+import { getDayOfMonth, getMonth, getYear } from '../../domain/dates';
+import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
+
+/** "Jan 4–8", "Jan 28 – Feb 2"; with the year unless `today` is in it. */
+export function formatDateRange(startDate, endDate, today) {
+  const year = getYear(endDate);
+  if (getYear(startDate) !== year) {
+    return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
+  }
+  const yearSuffix = today && getYear(today) === year ? '' : `, ${year}`;
+  if (startDate === endDate) {
+    return `${formatShortDate(startDate)}${yearSuffix}`;
+  }
+  return getMonth(startDate) === getMonth(endDate)
+    ? `${formatShortDate(startDate)}–${getDayOfMonth(endDate)}${yearSuffix}`
+    : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}${yearSuffix}`;
+}
+
+/** "Jan 4–8" or "Thu, Jan 28", for at least one Day in date order. */
+export function formatWorkDates(days, today) {
+  const startDate = days[0].shoot.date;
+  const endDate = days.at(-1).shoot.date;
+  return startDate === endDate
+    ? formatWeekdayDate(startDate, today)
+    : formatDateRange(startDate, endDate, today);
+}
+
+/** "Jan 4–8 · 5 days" or "Thu, Jan 28" */
+export function describeWorkDates(days, today) {
+  const dayCount = days.length > 1 && i18n.t('payments.dayCount', { count: days.length });
+  return joinDetails([formatWorkDates(days, today), dayCount]);
+}
+
+/** Names a ReceivedCheck by its production, else its payer, else its kind. */
+export function getCheckTitle({ production, payerName, payment }) {
+  return production?.title ?? payerName ?? i18n.t(`payments.kinds.${payment.kind}`);
+}
+
+/** Returns the route of an ExpectedCheck or a ReceivedCheck. */
+export function getCheckHref({ payment, days }) {
+  return payment ? `/payment/${payment.id}` : `/paycheck/${days[0].shoot.id}`;
+}

@@ -1,0 +1,41 @@
+import { selectLedger, selectProfile } from '../selectors';
+
+/** Creates a payment at the profile's tax rate, or changes the one with `fields.id`. Returns it. */
+export function savePayment(transaction, fields) {
+  const { taxRatePct } = transaction.state.payments[fields.id] ?? selectProfile(transaction.state);
+  return transaction.saveRecord('payments', { taxRatePct, ...fields });
+}
+
+/** Deletes a payment. Its stub photos stay in Files and its commissions in Expenses. */
+export function deletePayment(transaction, paymentId) {
+  transaction.deleteRecord('payments', paymentId);
+}
+
+/** Sets `expectedDate`, `dueDays` or both on each day of an expected check. */
+export function setCheckDueDate(transaction, shootIds, changes) {
+  for (const id of shootIds) {
+    transaction.saveRecord('paychecks', { id, ...changes });
+  }
+}
+
+function listAllocations({ state }, paymentId) {
+  return selectLedger(state).getCheck(state.payments[paymentId]).allocations;
+}
+
+/** Hides a check's current shortfall. A larger one shows again, in full. */
+export function dismissShortfall(transaction, paymentId) {
+  for (const { day, shortfallCents } of listAllocations(transaction, paymentId)) {
+    if (shortfallCents > 0) {
+      const fields = { id: day.shoot.id, dismissedShortfallCents: shortfallCents };
+      transaction.saveRecord('paychecks', fields);
+    }
+  }
+}
+
+export function restoreShortfall(transaction, paymentId) {
+  for (const { day, dismissedCents } of listAllocations(transaction, paymentId)) {
+    if (dismissedCents > 0) {
+      transaction.saveRecord('paychecks', { id: day.shoot.id, dismissedShortfallCents: 0 });
+    }
+  }
+}

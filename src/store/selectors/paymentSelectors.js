@@ -1,0 +1,132 @@
+// `clock` is `{ today, now }`. No result depends on `now` except through the list of worked days.
+import { createSelector, hasSameItems, selectArgument } from './createSelector';
+import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
+import { selectWorkedDays } from './clockSelectors';
+import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
+import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
+import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import { listDistinctPayers } from '../../domain/payments/payers';
+import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
+
+const STABLE_LIST_OPTIONS = { memoizeOptions: { resultEqualityCheck: hasSameItems } };
+
+function selectToday(_state, { today }) {
+  return today;
+}
+
+const selectPaidDays = createSelector(
+  [selectDays],
+  (days) => days.filter(isPaidDay),
+  STABLE_LIST_OPTIONS,
+);
+
+const selectOwedDays = createSelector(
+  [selectWorkedDays],
+  (days) => days.filter((day) => !isPaidDay(day)),
+  STABLE_LIST_OPTIONS,
+);
+
+function isPayableBooking({ isTentative, isCanceled, cancellationPayPct }) {
+  return !isTentative && (!isCanceled || cancellationPayPct > 0);
+}
+
+const selectBookedDays = createSelector(
+  [selectDays, selectOwedDays],
+  (days, owedDays) => {
+    const owedDaySet = new Set(owedDays);
+    return days.filter(
+      (day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableBooking(day.shoot),
+    );
+  },
+  STABLE_LIST_OPTIONS,
+);
+
+const selectDelaySamples = createSelector([selectPaidDays], collectDelaySamples);
+
+/** `(state, production, date)`: see `getPayrollDelay`. */
+export const selectPayrollDelay = createSelector(
+  [selectDelaySamples, selectArgument, (_state, _production, date) => date],
+  getPayrollDelay,
+);
+
+function createChecksSelector(selectUnpaidDays) {
+  return createSelector(
+    [selectUnpaidDays, selectDelaySamples, selectToday],
+    (days, delaySamples, today) => buildExpectedChecks(days, { delaySamples, today }),
+  );
+}
+
+/** `(state, clock)`: the ExpectedChecks of the days worked, the earliest expected date first. */
+export const selectExpectedChecks = createChecksSelector(selectOwedDays);
+
+/** `(state, clock)`: the ExpectedChecks that the days still to be worked will become. */
+export const selectBookedChecks = createChecksSelector(selectBookedDays);
+
+function createCheckIndexSelector(selectChecks) {
+  return createSelector(
+    [selectChecks],
+    (checks) => new Map(checks.flatMap((check) => check.days.map((day) => [day.shoot.id, check]))),
+  );
+}
+
+const selectExpectedChecksByShootId = createCheckIndexSelector(selectExpectedChecks);
+const selectBookedChecksByShootId = createCheckIndexSelector(selectBookedChecks);
+
+/** Returns the ExpectedCheck of a day that is worked and unpaid, or null. */
+export function selectOwedCheck(state, clock, shootId) {
+  return selectExpectedChecksByShootId(state, clock).get(shootId) ?? null;
+}
+
+/** Returns the ExpectedCheck of an unpaid day, worked or booked, or null. */
+export function selectDayCheck(state, clock, shootId) {
+  return (
+    selectOwedCheck(state, clock, shootId) ??
+    selectBookedChecksByShootId(state, clock).get(shootId) ??
+    null
+  );
+}
+
+export const selectLedger = createSelector(
+  [selectDaysById, (state) => state.productions],
+  createLedger,
+);
+
+/** `(state, clock)`: the last 12 months' ReceivedChecks with an open shortfall, the latest first. */
+export const selectShortChecks = createSelector(
+  [selectLedger, selectDatedPayments, selectToday],
+  (ledger, payments, today) =>
+    payments
+      .filter((payment) => hasStubGross(payment) && isRecentPayment(payment, today))
+      .map(ledger.getCheck)
+      .filter((check) => check.shortfallCents > 0)
+      .reverse(),
+  STABLE_LIST_OPTIONS,
+);
+
+/** `(state, clock)`: see `summarizeOwedPay`. */
+export const selectOwedSummary = createSelector(
+  [selectExpectedChecks, selectShortChecks],
+  summarizeOwedPay,
+);
+
+/** Returns 'expected', 'overdue', 'short' or 'paid', or null for a day that is owed nothing yet. */
+export function selectDayPaymentStatus(state, clock, shootId) {
+  const day = selectDay(state, shootId);
+  if (!day || !isPaidDay(day)) {
+    return selectOwedCheck(state, clock, shootId)?.status ?? null;
+  }
+  const isShort =
+    isRecentPayment(day.payments.at(-1), clock.today) &&
+    selectLedger(state).getShortfallCents(day) > 0;
+  return isShort ? 'short' : 'paid';
+}
+
+/** Returns one spelling of each payer and payroll company, the latest payer first. */
+export const selectPayerNames = createSelector(
+  [selectDatedPayments, (state) => state.productions],
+  (payments, productions) =>
+    listDistinctPayers([
+      ...payments.map(({ payerName }) => payerName).reverse(),
+      ...Object.values(productions).map(({ payrollCompany }) => payrollCompany),
+    ]),
+);
