@@ -1,77 +1,111 @@
+import { isContractCached, isRateAllowed, pickRate, pickRules } from './payTerms';
 import { compareShoots } from './shootStatus';
-import { listMealIntervals } from './shootTimes';
-import { addClockMinutes, addDays } from '../dates';
-import { MEAL_DEADLINE_MINUTES } from '../pay/mealPenalties';
+import { addDays } from '../dates';
+import { isNonUnionContract } from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
 
-export const OPTIONAL_SHOOT_FIELDS = {
-  wrapTime: null,
-  wrapsNextDay: false,
-  checkInAt: null,
-  mealBreaks: [],
-  locationLabel: '',
-  lat: null,
-  lng: null,
-  isCanceled: false,
-  dayType: 'regular',
-  isForcedCall: false,
-  fittingMinutes: 0,
-  adjustments: [],
+/**
+ * @typedef {object} History What the defaults of a new shoot are taken from.
+ * @property {object[]} shoots Every shoot.
+ * @property {object[]} productionShoots The shoots of the chosen production, if any.
+ * @property {object} profile
+ * @property {object} rates
+ */
+
+const DEFAULT_ROLE_TYPE = 'principal';
+const DEFAULT_CONTRACT_TYPE = 'standard';
+const STATE_CONTRACT_TYPES = {
+  non_union: { CA: 'non_union_california' },
+  sag_aftra: { NY: 'sag_aftra_new_york' },
 };
 
-const DEFAULT_CONTRACT_TYPE = 'standard';
-const DEFAULT_MEAL_MINUTES = 30;
-
 function isLaterShoot(shoot, otherShoot) {
-  const order = compareShoots(shoot, otherShoot);
-  return order === 0 ? Date.parse(shoot.updatedAt) > Date.parse(otherShoot.updatedAt) : order > 0;
+  const comparison = compareShoots(shoot, otherShoot);
+  return comparison === 0
+    ? Date.parse(shoot.updatedAt) > Date.parse(otherShoot.updatedAt)
+    : comparison > 0;
 }
 
-/** Returns the shoot with the latest date and call time, or null when `shoots` is empty. */
-export function findLatestShoot(shoots) {
+function findLatestShoot(shoots) {
   if (shoots.length === 0) {
     return null;
   }
   return shoots.reduce((latest, shoot) => (isLaterShoot(shoot, latest) ? shoot : latest));
 }
 
-function findLatestShootOfRole(shoots, roleType) {
-  return findLatestShoot(shoots.filter((shoot) => shoot.roleType === roleType));
+function isUsualDay({ rateUnit, workType, isCanceled }) {
+  return rateUnit !== 'flat' && workType !== 'fitting' && !isCanceled;
 }
 
-/** @returns {{ rateCents: number, rateUnit: string, source: 'latest_shoot' | 'profile' | 'scale' }} */
-export function getDefaultRate({ roleType, date }, { shoots, defaultRates, rates }) {
-  const latestShoot = findLatestShootOfRole(shoots, roleType);
-  if (latestShoot) {
-    return {
-      rateCents: latestShoot.rateCents,
-      rateUnit: latestShoot.rateUnit,
-      source: 'latest_shoot',
-    };
-  }
-  const profileRate = defaultRates.find((rate) => rate.roleType === roleType);
-  if (profileRate) {
-    return { rateCents: profileRate.rateCents, rateUnit: profileRate.rateUnit, source: 'profile' };
-  }
-  return {
-    rateCents: getScaleRateCents(rates, roleType, date),
-    rateUnit: 'daily',
-    source: 'scale',
-  };
+/** Returns the latest shoot that is not flat, a fitting or canceled, or null. */
+export function findTermsShoot(shoots) {
+  return findLatestShoot(shoots.filter(isUsualDay));
 }
 
-export function getDefaultContractType(shoots, roleType) {
-  return findLatestShootOfRole(shoots, roleType)?.contractType ?? DEFAULT_CONTRACT_TYPE;
+/** Returns the day whose role and location a production's next day takes, or null. */
+export function findTemplateShoot(productionShoots) {
+  return findTermsShoot(productionShoots) ?? findLatestShoot(productionShoots);
 }
 
-/** Returns a 30-minute meal that starts 6 hours after call or after the last meal. */
-export function getDefaultMealBreak({ callTime, mealBreaks }) {
-  const lastMeal = listMealIntervals({ callTime, mealBreaks }).at(-1)?.mealBreak;
-  const start = addClockMinutes(
-    lastMeal?.end ?? lastMeal?.start ?? callTime,
-    MEAL_DEADLINE_MINUTES,
+/** Returns the cached variant of `baseContractType` for `workState`, or null if none is cached. */
+export function getStateContractType(rates, baseContractType, workState) {
+  const candidates = [STATE_CONTRACT_TYPES[baseContractType]?.[workState], baseContractType];
+  return candidates.find((contractType) => isContractCached(rates, contractType)) ?? null;
+}
+
+/** Returns the contract that the profile's union status implies in `workState`. */
+export function getProfileContractType({ profile, rates }, workState = profile.workState) {
+  return getStateContractType(rates, profile.unionStatus, workState) ?? DEFAULT_CONTRACT_TYPE;
+}
+
+/** @param {History} history */
+export function getDefaultRoleType({ shoots, productionShoots, profile }) {
+  return (
+    findTemplateShoot(productionShoots)?.roleType ??
+    profile.defaultRoleType ??
+    (findTermsShoot(shoots) ?? profile.defaultRates[0])?.roleType ??
+    DEFAULT_ROLE_TYPE
   );
-  return { start, end: addClockMinutes(start, DEFAULT_MEAL_MINUTES), isPaid: false };
+}
+
+/** Returns `{ contractType, ruleOverrides }`. Overrides never leave their production. */
+export function getDefaultRules({ roleType, workState }, history) {
+  const productionShoot = findTermsShoot(history.productionShoots);
+  if (productionShoot) {
+    return pickRules(productionShoot);
+  }
+  const roleShoot = findTermsShoot(history.shoots.filter((shoot) => shoot.roleType === roleType));
+  const contractType = roleShoot?.contractType ?? getProfileContractType(history, workState);
+  return { contractType, ruleOverrides: {} };
+}
+
+/**
+ * Returns the first rate of the role that the contract allows, as `pickRate` fields with a
+ * `rateSource` of 'production', 'latest_shoot', 'profile' or 'scale'. Non-union work has no scale:
+ * its `rateCents` is then null, and its source 'none'.
+ */
+export function getDefaultRate({ roleType, contractType, date }, history) {
+  const isUsable = (rate) =>
+    rate.roleType === roleType && isRateAllowed(rate, { contractType, roleType });
+  const candidates = {
+    production: findTermsShoot(history.productionShoots.filter(isUsable)),
+    latest_shoot: findTermsShoot(history.shoots.filter(isUsable)),
+    profile: history.profile.defaultRates.find(isUsable),
+  };
+  const rateSource = Object.keys(candidates).find((source) => candidates[source]);
+  if (rateSource) {
+    return { ...pickRate(candidates[rateSource]), rateSource };
+  }
+  const unit = { rateUnit: 'daily', guaranteedHours: null };
+  return isNonUnionContract(contractType)
+    ? { ...unit, rateCents: null, rateSource: 'none' }
+    : { ...unit, rateCents: getScaleRateCents(history.rates, roleType, date), rateSource: 'scale' };
+}
+
+/** Returns the production's last state, else the profile's, which may be null. */
+export function getDefaultWorkState({ productionShoots, profile }) {
+  const shootsWithState = productionShoots.filter(({ workState }) => workState !== null);
+  return findTemplateShoot(shootsWithState)?.workState ?? profile.workState;
 }
 
 /** Returns the first date from `startDate` on which none of `shoots` is booked. */

@@ -1,87 +1,89 @@
-import { saveProduction } from './saveProduction';
+import isEqual from 'lodash.isequal';
+
+import { saveProduction } from './productionActions';
 import { resolvePayRules } from '../../domain/pay/payRules';
-import { recalculatePaycheck } from '../../domain/payments/paycheck';
-import { isPaid } from '../../domain/payments/paycheckStatus';
-import { OPTIONAL_SHOOT_FIELDS } from '../../domain/shoots/shootDefaults';
+import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
+import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
+import { findPinTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
+import { pickShootTimes } from '../../domain/shoots/shootTimes';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
-import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
-import {
-  selectDelayDays,
-  selectShootFollowUps,
-  selectShootAttachments,
-  selectShootWardrobeItems,
-} from '../selectors';
+import { selectProfile, selectSolePayments } from '../selectors';
 
-const ZONE_INPUT_FIELDS = ['lat', 'lng', 'contractType'];
+/** Returns what follows from a new date or pin, unless `fields` sets it. */
+function getImpliedChanges(fields, savedShoot) {
+  const shoot = { ...savedShoot, ...fields };
+  const pinTimeZone = findPinTimeZone(shoot);
+  const hasNewTimeZone = pinTimeZone !== null && pinTimeZone !== findPinTimeZone(savedShoot);
+  return {
+    checkInAt: shoot.date === savedShoot.date ? savedShoot.checkInAt : null,
+    timeZone: hasNewTimeZone ? pinTimeZone : savedShoot.timeZone,
+  };
+}
 
-function assertValidTimes(shoot) {
-  const [error] = validateShootTimes(shoot);
+// Merged times can contradict each other, which must not block an edit of other fields.
+function resolveTimes(shoot, savedShoot, now) {
+  if (savedShoot && isEqual(pickShootTimes(shoot), pickShootTimes(savedShoot))) {
+    return shoot;
+  }
+  const markedShoot = markPlannedTimes(shoot, savedShoot, now);
+  const [error] = validateShootTimes(markedShoot);
   if (error) {
     throw new RangeError(`Shoot field ${error.path.join('.')} is invalid: ${error.code}`);
   }
-}
-
-function resolveZoneFields(transaction, { shoot, savedShoot, payment }) {
-  // Paid work keeps the distance that it was paid for when the zones change.
-  if (isPaid(payment) && ZONE_INPUT_FIELDS.every((field) => shoot[field] === savedShoot[field])) {
-    return { inZone: savedShoot.inZone, milesOutside: savedShoot.milesOutside };
-  }
-  const { rates, userId } = transaction.state;
-  const { customStudioZone } = transaction.requireRecord('profiles', userId);
-  return calculateZoneFields(shoot, listStudioZones(rates, shoot.contractType, customStudioZone));
+  return markedShoot;
 }
 
 /**
- * Creates a shoot, or merges `fields` into the one with `fields.id`, and returns it. It derives
- * `payRules`, `inZone` and `milesOutside`, and recalculates the shoot's unpaid paycheck.
- * @param {object} fields Shoot fields with either `productionId` or, from a form,
- *   `production: { id?, title, year?, studio?, externalId?, payrollCompany? }`.
+ * Creates a shoot, or merges `fields` into the one with `fields.id`, and returns it.
+ * @param {object} fields Shoot fields. A new shoot needs `productionId`, or `production` with the
+ *   fields of `saveProduction`.
  */
-export function saveShoot(transaction, { production: productionFields, ...fields }) {
+export function saveShoot(transaction, { production, ...fields }) {
+  const { state } = transaction;
+  const { rates } = state;
   const savedShoot = transaction.getRecord('shoots', fields.id);
-  const payment = savedShoot && transaction.getRecord('paycheckPayments', fields.id);
-  const paycheck = savedShoot && transaction.getRecord('paychecks', fields.id);
-  const draft = { ...OPTIONAL_SHOOT_FIELDS, ...savedShoot, ...fields };
-  assertValidTimes(draft);
+  const baseShoot = savedShoot
+    ? { ...savedShoot, ...getImpliedChanges(fields, savedShoot) }
+    : RECORD_DEFAULTS.shoots;
+  const shoot = resolveTimes({ ...baseShoot, ...fields }, savedShoot, transaction.now);
 
-  const production = productionFields
-    ? saveProduction(transaction, productionFields, savedShoot)
-    : transaction.requireRecord('productions', draft.productionId);
-  const shoot = transaction.saveRecord('shoots', {
-    ...draft,
-    ...resolveZoneFields(transaction, { shoot: draft, savedShoot, payment }),
-    productionId: production.id,
-    payRules: resolvePayRules(transaction.state.rates, draft, savedShoot),
+  return transaction.saveRecord('shoots', {
+    ...shoot,
+    ...resolveZoneFields(shoot, savedShoot, { rates, profile: selectProfile(state) }),
+    productionId: production ? saveProduction(transaction, production).id : shoot.productionId,
+    payRules: resolvePayRules(rates, shoot, savedShoot),
   });
-  if (paycheck) {
-    // The delay reads every paid check, and only a new date or production needs it.
-    const needsDelay = shoot.date !== savedShoot.date || production.id !== savedShoot.productionId;
-    const delayDays = needsDelay ? selectDelayDays(transaction.state, production) : undefined;
-    transaction.saveRecord(
-      'paychecks',
-      recalculatePaycheck(paycheck, { shoot, savedShoot, payment, delayDays }),
-    );
-  }
-  return shoot;
 }
 
-/** Changes fields of a live shoot, with everything that `saveShoot` derives from them. */
+/** Changes fields of a live shoot, by the rules of `saveShoot`. */
 export function updateShoot(transaction, id, changes) {
   transaction.requireRecord('shoots', id);
   return saveShoot(transaction, { ...changes, id });
 }
 
-/** Deletes a shoot and its children. Its attachments are unlinked and stay in Files. */
-export function deleteShoot(transaction, id) {
-  const { state, deleteRecord, updateRecord } = transaction;
-  deleteRecord('shoots', id);
-  deleteRecord('paychecks', id);
-  deleteRecord('paycheckPayments', id);
-  selectShootFollowUps(state, id).forEach((followUp) => deleteRecord('followUps', followUp.id));
-  selectShootWardrobeItems(state, id).forEach((item) => deleteRecord('wardrobeItems', item.id));
-  transaction.stageDerivedChanges(() => {
-    for (const attachment of selectShootAttachments(state, id)) {
-      updateRecord('attachments', attachment.id, { shootId: null });
-    }
-  });
+export function cancelShoot(transaction, id, cancellationPayPct = 0) {
+  return transaction.updateRecord('shoots', id, { isCanceled: true, cancellationPayPct });
+}
+
+export function restoreShoot(transaction, id) {
+  return transaction.updateRecord('shoots', id, { isCanceled: false, cancellationPayPct: 0 });
+}
+
+export function bookHold(transaction, shootIds) {
+  shootIds.forEach((id) => transaction.updateRecord('shoots', id, { isTentative: false }));
+}
+
+/** Cancels the days instead of deleting them, so that `restoreShoot` can undo a release. */
+export function releaseHold(transaction, shootIds) {
+  shootIds.forEach((id) => cancelShoot(transaction, id));
+}
+
+/**
+ * Marks only the shoot, so that a newer edit on another device restores it with its children.
+ * @param {boolean} [options.deletesPayments] Also deletes the payments that have no other day.
+ */
+export function deleteShoot(transaction, id, { deletesPayments = false } = {}) {
+  const payments = deletesPayments ? selectSolePayments(transaction.state, id) : [];
+  payments.forEach((payment) => transaction.deleteRecord('payments', payment.id));
+  transaction.deleteRecord('shoots', id);
 }

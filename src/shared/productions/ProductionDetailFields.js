@@ -1,20 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/TextField';
 import { spacing } from '../../theme';
 
-export function ProductionDetailFields({ control }) {
+/** The payroll company, studio and year of a form that has `productionSchema` at `production`. */
+export function ProductionDetailFields({ control, payrollHint }) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <>
+      <TextField
+        control={control}
+        name="production.payrollCompany"
+        label={t('editor.production.payrollCompany')}
+        hint={payrollHint ?? t('editor.production.payrollCompanyHint')}
+        autoCapitalize="words"
+      />
       <View style={styles.row}>
         <View style={styles.studio}>
           <TextField
             control={control}
             name="production.studio"
-            label={t('shoots.production.studio')}
+            label={t('editor.production.studio')}
             autoCapitalize="words"
           />
         </View>
@@ -22,19 +29,12 @@ export function ProductionDetailFields({ control }) {
           <TextField
             control={control}
             name="production.year"
-            label={t('shoots.production.year')}
+            label={t('editor.production.year')}
             inputMode="numeric"
           />
         </View>
       </View>
-      <TextField
-        control={control}
-        name="production.payrollCompany"
-        label={t('shoots.production.payrollCompany')}
-        hint={t('shoots.production.payrollCompanyHint')}
-        autoCapitalize="words"
-      />
-    </Card>
+    </>
   );
 }
 

@@ -1,0 +1,43 @@
+import { zShoot } from '../../api/schemas';
+import { parseMoney } from '../money';
+import { BASE_DAY_HOURS } from '../pay/dayRate';
+import { normalizeText } from '../text';
+
+// Captures the amount, and what it buys after an optional separator.
+const QUOTE_PATTERN = /^([^a-z/]+)(?:\/|(?:for|per|an?)\b)? ?(.*)$/;
+const HOURS_PATTERN = /^(\d+) ?(?:h|hrs?|hours?)?\.?$/;
+const UNIT_PATTERNS = {
+  daily: /^(?:d|day|daily)\.?$/,
+  hourly: /^(?:h|hr|hour|hourly)\.?$/,
+  flat: /^flat(?: fee| rate)?\.?$/,
+  weekly: /^(?:w|wk|week|weekly)\.?$/,
+};
+
+/** Returns the `{ rateUnit, guaranteedHours }` of a daily rate that buys `hours`. */
+export function buildDailyUnit(hours) {
+  return { rateUnit: 'daily', guaranteedHours: hours === BASE_DAY_HOURS ? null : hours };
+}
+
+function parseUnit(text) {
+  const hours = Number(HOURS_PATTERN.exec(text)?.[1]);
+  if (zShoot.shape.guaranteedHours.safeParse(hours).success) {
+    return buildDailyUnit(hours);
+  }
+  const rateUnit = Object.keys(UNIT_PATTERNS).find((unit) => UNIT_PATTERNS[unit].test(text));
+  return rateUnit ? { rateUnit, guaranteedHours: null } : null;
+}
+
+/**
+ * Reads an amount with its unit, such as "187/10", "$154 for 12 hrs", "25/hr" or "100 flat".
+ * @returns {?{ rateCents: number, rateUnit: string, guaranteedHours: ?number }} Null for any other
+ *   text, including an amount without a unit.
+ */
+export function parseRateQuote(text) {
+  const match = QUOTE_PATTERN.exec(normalizeText(text));
+  if (!match) {
+    return null;
+  }
+  const rateCents = parseMoney(match[1]);
+  const unit = parseUnit(match[2]);
+  return rateCents === null || unit === null ? null : { rateCents, ...unit };
+}
