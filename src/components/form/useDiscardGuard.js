@@ -6,7 +6,8 @@ import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before any navigation removes a screen whose form has changes.
- * @returns {(navigate: () => void) => void} Runs a navigation without asking, for use after a save.
+ * @returns `leaveScreen(navigate)` navigates without asking, for use after a save. `isLeaving` is
+ *   true from then on, when the screen's Save button must stay disabled.
  */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
@@ -24,5 +25,5 @@ export function useDiscardGuard(hasChanges) {
     exit?.navigate();
   }, [exit]);
 
-  return (navigate) => setExit({ navigate });
+  return { isLeaving: exit !== null, leaveScreen: (navigate) => setExit({ navigate }) };
 }

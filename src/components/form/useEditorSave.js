@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useDiscardGuard } from './useDiscardGuard';
 import { useSave } from '../overlay/useSave';
 
@@ -10,15 +8,13 @@ import { useSave } from '../overlay/useSave';
  */
 export function useEditorSave({ hasChanges, onSaved }) {
   const saveChange = useSave();
-  const leaveWithoutAsking = useDiscardGuard(hasChanges);
-  const [isSaved, setIsSaved] = useState(false);
+  const { isLeaving, leaveScreen } = useDiscardGuard(hasChanges);
 
   async function saveAndLeave(writeChange, successMessage) {
     if (await saveChange(writeChange, successMessage)) {
-      setIsSaved(true);
-      leaveWithoutAsking(onSaved);
+      leaveScreen(onSaved);
     }
   }
 
-  return { isSaved, saveAndLeave };
+  return { isSaved: isLeaving, saveAndLeave };
 }

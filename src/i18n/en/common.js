@@ -49,7 +49,11 @@ export const common = {
   roles: { principal: 'Principal', background: 'Background', stand_in: 'Stand-in', stunt: 'Stunt' },
   contracts: {
     standard: 'Standard',
+    non_union: 'Non-union',
+    non_union_california: 'Non-union California',
     sag_aftra: 'SAG-AFTRA',
     sag_aftra_new_york: 'SAG-AFTRA New York',
+    sag_aftra_low_budget: 'SAG-AFTRA low budget',
   },
+  workTypes: { shoot: 'Shoot', fitting: 'Fitting', travel: 'Travel day', idle: 'Paid day off' },
 };

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { budget } from './budget';
 export { common } from './common';
 export { contacts } from './contacts';
+export { editor } from './editor';
 export { files } from './files';
 export { forecast } from './forecast';
 export { home } from './home';
