@@ -84,12 +84,15 @@ export function getLocalTimeAtMinute(shoot, elapsedMinute) {
   return getLocalTime(shoot, getCallTimestamp(shoot) + elapsedMinute * MS_PER_MINUTE);
 }
 
-/** True when the wall clock shows `clockMinute` twice, because daylight-saving time ends. */
-export function isRepeatedClockMinute(shoot, clockMinute) {
-  return (
-    isNearOffsetChange(shoot.date, shoot.timeZone) &&
-    getShootTimestamp(shoot, clockMinute) !== getShootTimestamp(shoot, clockMinute, true)
-  );
+/** True when `clockTime` comes twice in the day from call, because daylight-saving time ends. */
+export function isRepeatedTime(shoot, clockTime) {
+  if (!isNearOffsetChange(shoot.date, shoot.timeZone)) {
+    return false;
+  }
+  const isRepeated = (minute) =>
+    getShootTimestamp(shoot, minute) !== getShootTimestamp(shoot, minute, true);
+  const clockMinute = countClockMinutes(shoot.callTime, clockTime);
+  return isRepeated(clockMinute) || (isRepeated(0) && isRepeated(clockMinute - MINUTES_PER_DAY));
 }
 
 function createElapsedMinuteConverter(shoot) {

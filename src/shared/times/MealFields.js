@@ -2,22 +2,21 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { DisclosureRow } from './DisclosureRow';
+import { OccurrenceField } from './OccurrenceField';
 import { Badge } from '../../components/Badge';
 import { Divider } from '../../components/Divider';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { SwitchField } from '../../components/form/SwitchField';
-import { Icon } from '../../components/Icon';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useIsStacked } from '../../components/layout/useIsStacked';
 import { TextButton } from '../../components/TextButton';
-import { Touchable } from '../../components/Touchable';
 import { formatClockRange, formatClockTime } from '../../domain/dateFormat';
 import { addClockMinutes, countClockMinutes } from '../../domain/dates';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** One meal as a summary row that expands to its fields. An invalid meal is always expanded. */
-export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange, onRemove }) {
+export function MealFields({ form, index, hasGrace, isExpanded, onChangeExpanded, onChange, onRemove }) {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const { control } = form;
@@ -42,31 +41,30 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
     handleChange();
   }
 
+  function handleStartOccurrenceChange(isSecondOccurrence) {
+    form.setValue(`${name}.isEndSecondOccurrence`, isSecondOccurrence, { shouldDirty: true });
+    handleChange();
+  }
+
   return (
     <View>
       <Divider />
       <View style={!isStacked && styles.header}>
-        <Touchable
-          aria-expanded={areFieldsVisible}
+        <DisclosureRow
+          icon="restaurant-outline"
+          label={
+            end === null
+              ? t('times.meals.inProgress', { time: formatClockTime(start) })
+              : formatClockRange(start, end)
+          }
+          isExpanded={areFieldsVisible}
           onPress={() => onChangeExpanded(!isExpanded)}
-          style={styles.summary}
         >
-          <Icon name="restaurant-outline" color="onSurfaceVariant" />
-          <AppText style={styles.range}>
-            {end === null
-              ? t('shoots.meals.inProgress', { time: formatClockTime(start) })
-              : formatClockRange(start, end)}
-          </AppText>
-          {isPaid && <Badge tone="success" label={t('shoots.meals.paid')} />}
-          <Icon
-            name={areFieldsVisible ? 'chevron-up' : 'chevron-down'}
-            size={sizes.iconSmall}
-            color="onSurfaceVariant"
-          />
-        </Touchable>
+          {isPaid && <Badge tone="success" label={t('times.meals.paid')} />}
+        </DisclosureRow>
         <TextButton
-          label={t('shoots.meals.remove')}
-          aria-label={t('shoots.meals.removeLabel', labelValues)}
+          label={t('times.meals.remove')}
+          aria-label={t('times.meals.removeLabel', labelValues)}
           color="onSurfaceVariant"
           onPress={onRemove}
           style={styles.removeButton}
@@ -79,24 +77,46 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
               control={control}
               name={`${name}.start`}
               mode="time"
-              label={t('shoots.meals.start', labelValues)}
+              label={t('times.meals.start', labelValues)}
               onChange={handleStartChange}
             />
             <DateTimeField
               control={control}
               name={`${name}.end`}
               mode="time"
-              label={t('shoots.meals.end', labelValues)}
+              label={t('times.meals.end', labelValues)}
               initialPickerValue={start}
               onChange={handleChange}
             />
           </EqualRow>
+          <OccurrenceField
+            control={control}
+            name={`${name}.isStartSecondOccurrence`}
+            label={t('times.meals.start', labelValues)}
+            clockTime={start}
+            onChange={handleStartOccurrenceChange}
+          />
+          <OccurrenceField
+            control={control}
+            name={`${name}.isEndSecondOccurrence`}
+            label={t('times.meals.end', labelValues)}
+            clockTime={end}
+            onChange={handleChange}
+          />
           <SwitchField
             control={control}
             name={`${name}.isPaid`}
-            label={t('shoots.meals.paidBreakfast')}
-            hint={t('shoots.meals.paidBreakfastHint')}
+            label={t('times.meals.paidBreakfast')}
+            hint={t('times.meals.paidBreakfastHint')}
           />
+          {hasGrace && (
+            <SwitchField
+              control={control}
+              name={`${name}.isGrace`}
+              label={t('times.meals.grace')}
+              hint={t('times.meals.graceHint')}
+            />
+          )}
         </View>
       )}
     </View>
@@ -105,15 +125,6 @@ export function MealFields({ form, index, isExpanded, onChangeExpanded, onChange
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  range: { flexShrink: 1, paddingVertical: spacing.sm },
   removeButton: { justifyContent: 'flex-end' },
   fields: { gap: spacing.sm, paddingBottom: spacing.md },
 });

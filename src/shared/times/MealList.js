@@ -1,24 +1,41 @@
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MealFields } from './MealFields';
+import { describeTimeError } from './shootTimesSchema';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
+import { FieldError } from '../../components/form/FieldError';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
+import { useServices } from '../../context/ServicesContext';
+import { addClockMinutes } from '../../domain/dates';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
-import { getDefaultMealBreak } from '../../domain/shoots/shootDefaults';
+import { MEAL_DEADLINE_MINUTES } from '../../domain/pay/mealPenalties';
+import { MEAL_BREAK_DEFAULTS } from '../../domain/recordDefaults';
+import { resolveShootTimes, USUAL_MEAL_MINUTES } from '../../domain/shoots/shootTimes';
 import { spacing } from '../../theme';
 
-export function MealList({ form, onChange }) {
+/** Returns the times of a usual meal that starts 6 hours after call or after the last meal. */
+function getNextMealTimes(times) {
+  const lastMeal = resolveShootTimes(times).meals.at(-1)?.mealBreak;
+  const previousTime = lastMeal?.end ?? lastMeal?.start ?? times.callTime;
+  const start = addClockMinutes(previousTime, MEAL_DEADLINE_MINUTES);
+  return { start, end: addClockMinutes(start, USUAL_MEAL_MINUTES) };
+}
+
+export function MealList({ form, hasGrace, onChange }) {
   const { t } = useTranslation();
+  const { createId } = useServices();
+  const callTime = useWatch({ control: form.control, name: 'callTime' });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'mealBreaks' });
   const [expandedIndex, setExpandedIndex] = useState(null);
 
   function addMeal() {
-    append(getDefaultMealBreak(form.getValues()), { shouldFocus: false });
+    const mealTimes = getNextMealTimes(form.getValues());
+    append({ ...MEAL_BREAK_DEFAULTS, id: createId(), ...mealTimes }, { shouldFocus: false });
     setExpandedIndex(fields.length);
     onChange();
   }
@@ -36,13 +53,15 @@ export function MealList({ form, onChange }) {
           key={field.id}
           form={form}
           index={index}
+          hasGrace={hasGrace}
           isExpanded={index === expandedIndex}
           onChangeExpanded={(isExpanded) => setExpandedIndex(isExpanded ? index : null)}
           onChange={onChange}
           onRemove={() => removeMeal(index)}
         />
       ))}
-      {fields.length < MAX_MEAL_COUNT && (
+      {fields.length > MAX_MEAL_COUNT && <FieldError message={describeTimeError('too_many_meals')} />}
+      {fields.length < MAX_MEAL_COUNT && callTime !== null && (
         <>
           <Divider />
           <View style={styles.addRow}>
@@ -50,11 +69,11 @@ export function MealList({ form, onChange }) {
               <>
                 <Icon name="restaurant-outline" color="onSurfaceVariant" />
                 <AppText color="onSurfaceVariant" style={styles.emptyText}>
-                  {t('shoots.meals.empty')}
+                  {t('times.meals.empty')}
                 </AppText>
               </>
             )}
-            <TextButton icon="add" label={t('shoots.meals.add')} onPress={addMeal} />
+            <TextButton icon="add" label={t('times.meals.add')} onPress={addMeal} />
           </View>
         </>
       )}

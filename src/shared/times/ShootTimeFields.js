@@ -2,54 +2,99 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ExtraTimeFields } from './ExtraTimeFields';
 import { MealList } from './MealList';
+import { OccurrenceField } from './OccurrenceField';
+import { TimeZoneBanner } from './TimeZoneBanner';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { addClockMinutes } from '../../domain/dates';
+import { getTimeInputs } from '../../domain/pay/contracts';
 import { BASE_DAY_MINUTES } from '../../domain/pay/dayRate';
+import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
 import { spacing } from '../../theme';
 
-export const TIME_FIELD_NAMES = ['date', 'callTime', 'wrapTime', 'mealBreaks'];
+export const TIME_FIELD_NAMES = ['date', 'timeZone', 'callTime', 'wrapTime', 'mealBreaks'];
+export const USUAL_CALL_TIME = '07:00';
 
-/** Call, wrap, "+1 day" and the meals of a `form` that is validated by `shootTimesSchema`. */
-export function ShootTimeFields({ form }) {
+/**
+ * Every time of a day, in a `form` that holds `pickShootTimes` and is validated by
+ * `shootTimesSchema`. Without a call time it is only the row of call and wrap.
+ * @param {object} props
+ * @param {object} props.shoot Its contract decides on travel time, changing out and grace.
+ * @param {boolean} [props.showsOtherZone] For a form that has no field for the time zone.
+ */
+export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
   const { t } = useTranslation();
   const { control } = form;
-  const callTime = useWatch({ control, name: 'callTime' });
+  const [callTime, wrapTime, mealBreaks] = useWatch({
+    control,
+    name: ['callTime', 'wrapTime', 'mealBreaks'],
+  });
+  const { hasTravel, hasChangeOut, hasGrace } = getTimeInputs({ ...shoot, mealBreaks });
 
   // A change of one time can cause or clear an error on another.
   function validateTimes() {
+    const { defaultValues } = form.formState;
+    const times = { ...form.getValues(), isWrapPlanned: defaultValues.isWrapPlanned };
+    // A meal may stay open before a planned wrap only.
+    const { isWrapPlanned } = markPlannedTimes(times, defaultValues, Date.now());
+    form.setValue('isWrapPlanned', isWrapPlanned);
     form.trigger(TIME_FIELD_NAMES);
   }
 
   return (
     <View style={styles.fields}>
+      <TimeZoneBanner form={form} showsOtherZone={showsOtherZone} onChange={validateTimes} />
       <EqualRow>
         <DateTimeField
           control={control}
           name="callTime"
           mode="time"
-          label={t('shoots.times.call')}
+          label={t('times.call')}
+          initialPickerValue={USUAL_CALL_TIME}
+          isClearable
           onChange={validateTimes}
         />
         <DateTimeField
           control={control}
           name="wrapTime"
           mode="time"
-          label={t('shoots.times.wrap')}
-          initialPickerValue={addClockMinutes(callTime, BASE_DAY_MINUTES)}
+          label={t('times.wrap')}
+          initialPickerValue={addClockMinutes(callTime ?? USUAL_CALL_TIME, BASE_DAY_MINUTES)}
           isClearable
           onChange={validateTimes}
         />
       </EqualRow>
-      <SwitchField
+      <OccurrenceField
         control={control}
-        name="wrapsNextDay"
-        label={t('shoots.times.wrapsNextDay')}
+        name="isCallSecondOccurrence"
+        label={t('times.call')}
+        clockTime={callTime}
         onChange={validateTimes}
       />
-      <MealList form={form} onChange={validateTimes} />
+      {wrapTime !== null && (
+        <SwitchField
+          control={control}
+          name="wrapsNextDay"
+          label={t('times.wrapsNextDay')}
+          onChange={validateTimes}
+        />
+      )}
+      <OccurrenceField
+        control={control}
+        name="isWrapSecondOccurrence"
+        label={t('times.wrap')}
+        clockTime={wrapTime}
+        onChange={validateTimes}
+      />
+      {(callTime !== null || mealBreaks.length > 0) && (
+        <MealList form={form} hasGrace={hasGrace} onChange={validateTimes} />
+      )}
+      {callTime !== null && (
+        <ExtraTimeFields control={control} hasTravel={hasTravel} hasChangeOut={hasChangeOut} />
+      )}
     </View>
   );
 }

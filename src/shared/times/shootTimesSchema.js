@@ -1,29 +1,42 @@
 import { z } from 'zod';
 
+import { zShoot } from '../../api/schemas';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { i18n } from '../../i18n';
 
-const mealBreakSchema = z.object({
-  start: z.string(),
-  end: z.string().nullable(),
-  isPaid: z.boolean(),
-});
+/** Returns the message for a `code` of `validateShootTimes`. */
+export function describeTimeError(code) {
+  return i18n.t(`times.errors.${code}`, { maxMealCount: MAX_MEAL_COUNT });
+}
+
+function createMinutesSchema(recordSchema) {
+  return z.custom(
+    (minutes) => recordSchema.safeParse(minutes).success,
+    i18n.t('times.errors.invalid_minutes', { maxMinutes: recordSchema.maxValue }),
+  );
+}
 
 /** Validates the values of `ShootTimeFields`. Daylight saving makes them depend on date and zone. */
-export const shootTimesSchema = z
-  .object({
+export const shootTimesSchema = zShoot
+  .pick({
+    timeZone: true,
+    callTime: true,
+    isCallSecondOccurrence: true,
+    wrapTime: true,
+    isWrapSecondOccurrence: true,
+    wrapsNextDay: true,
+    isWrapPlanned: true,
+  })
+  .extend({
     date: z.string(),
-    timeZone: z.string(),
-    callTime: z.string(),
-    wrapTime: z.string().nullable(),
-    wrapsNextDay: z.boolean(),
-    mealBreaks: z.array(mealBreakSchema),
+    mealBreaks: z.array(zShoot.shape.mealBreaks.element),
+    travelMinutes: createMinutesSchema(zShoot.shape.travelMinutes),
+    changeOutMinutes: createMinutesSchema(zShoot.shape.changeOutMinutes),
   })
   .superRefine((times, context) => {
     for (const { path, code } of validateShootTimes(times)) {
-      const message = i18n.t(`shoots.errors.${code}`, { maxMealCount: MAX_MEAL_COUNT });
-      context.addIssue({ code: 'custom', path, message });
+      context.addIssue({ code: 'custom', path, message: describeTimeError(code) });
     }
   })
   .transform((times) => ({

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ShootTimeFields, USUAL_CALL_TIME } from './ShootTimeFields';
+import { shootTimesSchema } from './shootTimesSchema';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormSheet } from '../../components/form/FormSheet';
+import { formatLongDate } from '../../domain/dateFormat';
+import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
+import { getShootChanges } from '../../domain/shoots/shootChanges';
+import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/shoots/shootTimes';
+import { i18n } from '../../i18n';
+
+const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
+const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== null, {
+  path: ['wrapTime'],
+  error: i18n.t('times.errors.wrap_required'),
+});
+
+/**
+ * Edits the check-in, call, meals and wrap of `shoot`, which may be a draft. It writes nothing.
+ * @param {object} props
+ * @param {boolean} [props.asksForWrap] Requires a wrap time, and hides the check-in.
+ * @param {(changes: object) => unknown} props.onSave Receives the shoot fields that changed.
+ */
+export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
+  const { t } = useTranslation();
+  const [initialShoot] = useState(shoot);
+  const initialCheckInTime = getCheckInTime(initialShoot);
+  const form = useForm({
+    resolver: zodResolver(asksForWrap ? wrappedTimesSchema : dayTimesSchema),
+    defaultValues: { ...pickShootTimes(initialShoot), checkInTime: initialCheckInTime },
+  });
+
+  function saveTimes({ checkInTime, ...times }) {
+    const markedTimes = markPlannedTimes(times, initialShoot, Date.now());
+    const changes = getShootChanges(markedTimes, initialShoot, shoot);
+    if (checkInTime === initialCheckInTime) {
+      return onSave(changes);
+    }
+    const checkInAt = checkInTime && getCheckInInstant({ ...shoot, ...changes }, checkInTime);
+    return onSave({ ...changes, checkInAt });
+  }
+
+  return (
+    <FormSheet
+      title={asksForWrap ? t('times.wrapTitle') : t('times.title')}
+      subtitle={formatLongDate(shoot.date)}
+      form={form}
+      onSave={saveTimes}
+      onClose={onClose}
+    >
+      {!asksForWrap && (
+        <DateTimeField
+          control={form.control}
+          name="checkInTime"
+          mode="time"
+          label={t('times.checkIn')}
+          initialPickerValue={shoot.callTime ?? USUAL_CALL_TIME}
+          isClearable
+        />
+      )}
+      <ShootTimeFields form={form} shoot={shoot} showsOtherZone />
+    </FormSheet>
+  );
+}
