@@ -14,5 +14,6 @@ export { profile } from './profile';
 export { services } from './services';
 export { shoots } from './shoots';
 export { subscription } from './subscription';
+export { times } from './times';
 export { toolkit } from './toolkit';
 export { zone } from './zone';
