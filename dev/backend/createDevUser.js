@@ -1,4 +1,8 @@
-const MAX_BATCH_RECORD_COUNT = 500;
+import { HttpStatusCode } from 'axios';
+
+import { MAX_PUSH_RECORD_COUNT, SCHEMA_VERSION } from '../../src/domain/limits';
+
+const SYNC_PATH = `/sync?schemaVersion=${SCHEMA_VERSION}`;
 
 async function sendRequest(url, { method, accessToken, body }) {
   const isJson = body !== undefined && !(body instanceof FormData);
@@ -11,9 +15,21 @@ async function sendRequest(url, { method, accessToken, body }) {
     body: isJson ? JSON.stringify(body) : body,
   });
   if (!response.ok) {
-    throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
+    const { status } = response;
+    const text = await response.text();
+    throw new Error(`${method} ${url} returned ${status}: ${text}`, { cause: { status, text } });
   }
   return response;
+}
+
+/** Returns the `baseUpdatedAt` of a push that replaces `recordsByCollection`. */
+export function buildBaseVersions(recordsByCollection) {
+  return Object.fromEntries(
+    Object.entries(recordsByCollection).map(([collection, records]) => [
+      collection,
+      Object.fromEntries(records.map(({ id, updatedAt }) => [id, updatedAt])),
+    ]),
+  );
 }
 
 /**
@@ -34,22 +50,37 @@ export async function createDevUser(apiUrl, user) {
     return response.json();
   }
 
-  /** @param {Record<string, object[]>} recordsByCollection */
+  async function pushBatch(records) {
+    try {
+      await callApi('POST', SYNC_PATH, { records });
+    } catch (error) {
+      if (error.cause?.status !== HttpStatusCode.Conflict) {
+        throw error;
+      }
+      const baseUpdatedAt = buildBaseVersions(JSON.parse(error.cause.text).serverRecords);
+      await callApi('POST', SYNC_PATH, { records, baseUpdatedAt });
+    }
+  }
+
+  /**
+   * Each record replaces the server's version, which must be older.
+   * @param {Record<string, object[]>} recordsByCollection
+   */
   async function pushRecords(recordsByCollection) {
     for (const [collection, records] of Object.entries(recordsByCollection)) {
-      for (let offset = 0; offset < records.length; offset += MAX_BATCH_RECORD_COUNT) {
-        const batch = records.slice(offset, offset + MAX_BATCH_RECORD_COUNT);
-        await callApi('POST', '/sync', { records: { [collection]: batch } });
+      for (let offset = 0; offset < records.length; offset += MAX_PUSH_RECORD_COUNT) {
+        const batch = records.slice(offset, offset + MAX_PUSH_RECORD_COUNT);
+        await pushBatch({ [collection]: batch });
       }
     }
   }
 
   /** Returns every record on the server by collection, tombstones included. */
   async function pullRecords() {
-    let page = await fetchJson('/sync?since=0');
+    let page = await fetchJson(SYNC_PATH);
     const recordsByCollection = page.records;
     while (page.hasMore) {
-      page = await fetchJson(`/sync?since=${page.cursor}&syncEpoch=${page.syncEpoch}`);
+      page = await fetchJson(`${SYNC_PATH}&since=${page.cursor}&syncEpoch=${page.syncEpoch}`);
       for (const [collection, records] of Object.entries(page.records)) {
         recordsByCollection[collection].push(...records);
       }

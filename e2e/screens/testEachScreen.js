@@ -53,7 +53,7 @@ async function prepareAccount(accountKind, now) {
   if (accountKind === 'lapsed') {
     await account.expireTrial();
   }
-  const { records } = await account.fetchJson('/sync');
+  const records = await account.pullRecords();
   const firstIds = Object.entries(records).map(([collection, [record]]) => [
     collection,
     record?.id,

@@ -7,7 +7,7 @@ from callwrap.auth.models import DeletedAccountToken, EmailCode, RateLimitCounte
 from callwrap.clock import get_now
 from callwrap.context import AppContext
 from callwrap.database import try_advisory_lock
-from callwrap.files.cleanup import delete_unreferenced_files
+from callwrap.sync.file_cleanup import delete_unreferenced_files
 
 CLEANUP_LOCK_NAME = "job:cleanup"
 MAIL_RETRY_INTERVAL_SECONDS = 30

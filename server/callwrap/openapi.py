@@ -2,7 +2,22 @@
 
 import json
 
+from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES
 from callwrap.main import create_api
+from callwrap.schemas import ApiModel
+from callwrap.sync.schemas import MAX_PUSH_RECORDS, SCHEMA_VERSION
+
+
+class ApiConstants(ApiModel):
+    """The values that a client needs and that no request or response schema states."""
+
+    schema_version: int = SCHEMA_VERSION
+    max_push_records: int = MAX_PUSH_RECORDS
+    max_file_bytes: int = MAX_FILE_BYTES
+    max_account_bytes: int = MAX_ACCOUNT_BYTES
+
 
 if __name__ == "__main__":
-    print(json.dumps(create_api().openapi(), indent=2))
+    document = create_api().openapi()
+    document["components"]["schemas"]["ApiConstants"] = ApiConstants.model_json_schema()
+    print(json.dumps(document, indent=2))

@@ -3,6 +3,7 @@ import { HttpStatusCode } from 'axios';
 import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
 import { buildAuthHeaders } from './createSessionApi';
 import { parseJson } from './parseJson';
+import { zHealth, zStoredFile } from './schemas';
 
 const FILES_PATH = '/files';
 
@@ -50,7 +51,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
       const result = await sendTransfer((headers) =>
         fileSystem.uploadFile({ ...options, url, headers, fields: { id: fileId } }),
       );
-      if (!result?.remoteUrl) {
+      if (!zStoredFile.safeParse(result).success) {
         throw new ApiError({ code: NETWORK_ERROR_CODE });
       }
     },
@@ -59,7 +60,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
       return checkFound(sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path })));
     },
     isServerHealthy: () =>
-      api.sendRequest({ url: '/health' }).then(
+      api.sendRequest({ url: '/health', responseSchema: zHealth }).then(
         () => true,
         () => false,
       ),

@@ -4,12 +4,14 @@ import { ApiError, NETWORK_ERROR_CODE } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-function getResponseBody({ status, data }) {
-  // The API answers with JSON or a 204. A captive portal's 200 must not count as a confirmed push.
-  if (typeof data === 'string' && status !== HttpStatusCode.NoContent) {
-    throw new ApiError({ code: NETWORK_ERROR_CODE });
+// A captive portal answers any request with a 200, in HTML or in its own JSON.
+function parseResponse({ config: { responseSchema }, status, data }) {
+  const result = responseSchema?.safeParse(data);
+  const isValid = result ? result.success : status === HttpStatusCode.NoContent;
+  if (!isValid) {
+    throw new ApiError({ code: NETWORK_ERROR_CODE, cause: result?.error });
   }
-  return data;
+  return result?.data;
 }
 
 function throwApiError(error) {
@@ -25,9 +27,12 @@ function throwApiError(error) {
   });
 }
 
-/** Creates the axios instance. Requests resolve with the response body or reject with ApiError. */
+/**
+ * Creates the axios instance. A request resolves with the body that its `responseSchema` option
+ * parses, or rejects with an ApiError. Without that option the response must be a 204.
+ */
 export function createHttpClient({ apiUrl, adapter }) {
   const http = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
-  http.interceptors.response.use(getResponseBody, throwApiError);
+  http.interceptors.response.use(parseResponse, throwApiError);
   return http;
 }

@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import { ApiError } from './ApiError';
+import { zTokenPair } from './schemas';
 
 /**
  * Creates the authenticated API of one session. After `close` it sends no further request.
@@ -23,7 +24,9 @@ export function createSessionApi({ http, getTokens, saveTokens, onExpired, onAcc
   async function rotateTokens() {
     const { refreshToken } = getTokens();
     try {
-      await saveTokens(await http.post('/auth/refresh', { refreshToken }));
+      await saveTokens(
+        await http.post('/auth/refresh', { refreshToken }, { responseSchema: zTokenPair }),
+      );
     } catch (error) {
       // The code decides, because a proxy or a captive portal can answer 401 too.
       if (error.code === 'invalid_token') {

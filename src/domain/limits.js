@@ -1,5 +1,12 @@
 // The server's limits that several modules share. Read any other from its generated schema.
-import { zContact, zGoal, zShoot } from '../api/schemas';
+import { zApiConstants, zContact, zGoal, zShoot } from '../api/schemas';
+
+export const {
+  schemaVersion: SCHEMA_VERSION,
+  maxPushRecords: MAX_PUSH_RECORD_COUNT,
+  maxFileBytes: MAX_FILE_BYTES,
+  maxAccountBytes: MAX_ACCOUNT_BYTES,
+} = zApiConstants.parse({});
 
 export const MAX_TEXT_LENGTH = zContact.shape.name.maxLength;
 export const MAX_NOTE_LENGTH = zContact.shape.notes.maxLength;

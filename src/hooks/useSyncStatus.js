@@ -4,7 +4,6 @@ import { useStore } from './useStore';
 import {
   selectFailedFileIds,
   selectIsReady,
-  selectPendingEntries,
   selectRejectedEntries,
   selectWaitingFileIds,
 } from '../store/selectors';
@@ -16,7 +15,7 @@ function selectSyncStatus(state) {
     progress: state.pullProgress,
     error: state.syncError,
     lastSyncedAt: state.lastSyncedAt,
-    pendingCount: selectPendingEntries(state).length,
+    pendingCount: state.pendingCount,
     rejectedEntries: selectRejectedEntries(state),
     waitingFileIds: selectWaitingFileIds(state),
     failedFileIds: selectFailedFileIds(state),

@@ -1,65 +1,58 @@
 import isEqual from 'lodash.isequal';
 
 import { RECORD_SCHEMAS } from './collections';
+import { createStagedState } from './createStagedState';
+import { buildChanges, getNextUpdatedAt, isEnteredField, listChangedFields } from './recordEdits';
+import { getEditHistory } from './state';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
+/** Validates `draft`. A list that a merge left over its limit passes while it does not grow. */
+function parseRecord(collection, draft, liveRecord) {
+  const schema = RECORD_SCHEMAS[collection];
+  const { data, error } = schema.safeParse(draft);
+  if (!error) {
+    return data;
+  }
+  const isMergedExcess = ({ code, path: [field, ...itemPath] }) =>
+    code === 'too_big' &&
+    itemPath.length === 0 &&
+    draft[field].length <= liveRecord?.[field]?.length;
+  if (!error.issues.every(isMergedExcess)) {
+    throw error;
+  }
+  return Object.fromEntries(Object.keys(schema.shape).map((field) => [field, draft[field]]));
+}
+
 /**
- * Collects the changes of one user action. `transaction.state` is the state before the action;
- * `getRecord` also sees the action's own changes.
+ * Collects the changes of one action. Every read sees the writes that are staged before it.
  * @param {number} options.now The device's time in epoch milliseconds.
  */
 export function createTransaction({ store, createId, now }) {
-  const state = store.getState();
+  const stagedState = createStagedState(store.getState());
   const stagedEntries = new Map();
   const stagedDeviceValues = new Map();
-  let editTime = now;
 
-  function getLatestVersion(collection, id) {
-    return (stagedEntries.get(`${collection}/${id}`) ?? store.getEntry(collection, id))?.record;
+  function getEntry(collection, id) {
+    return stagedEntries.get(`${collection}/${id}`) ?? store.getEntry(collection, id);
   }
 
-  function stageRecord(collection, record) {
-    stagedEntries.set(`${collection}/${record.id}`, { collection, record, syncStatus: 'pending' });
-  }
-
-  // An edit is newer than the version it replaces, even on a device whose clock is behind.
-  function getNextUpdatedAt(previous) {
-    const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : editTime;
-    return new Date(Math.max(editTime, earliestTime)).toISOString();
-  }
-
-  /**
-   * Calls `stageChanges` for records that the actor did not edit. Each gets the earliest possible
-   * `updatedAt`, so it loses a conflict with an edit or a deletion from another device.
-   */
-  function stageDerivedChanges(stageChanges) {
-    editTime = 0;
-    stageChanges();
-    editTime = now;
+  function stageEdit(collection, record, changes) {
+    const { baseUpdatedAt, edits } = getEditHistory(getEntry(collection, record.id));
+    const entry = {
+      collection,
+      record,
+      syncStatus: 'pending',
+      baseUpdatedAt,
+      edits: [...edits, { editedAt: record.updatedAt, changes }],
+    };
+    stagedEntries.set(`${collection}/${record.id}`, entry);
+    stagedState.addEntry(entry);
+    return record;
   }
 
   function getRecord(collection, id) {
-    const record = getLatestVersion(collection, id);
+    const record = getEntry(collection, id)?.record;
     return record?.deletedAt === null ? record : null;
-  }
-
-  function saveRecord(collection, fields) {
-    const id = fields.id ?? createId();
-    const previous = getLatestVersion(collection, id);
-    const updatedAt = getNextUpdatedAt(previous);
-    const record = RECORD_SCHEMAS[collection].parse({
-      ...RECORD_DEFAULTS[collection],
-      ...getRecord(collection, id),
-      ...fields,
-      id,
-      updatedAt,
-      deletedAt: null,
-    });
-    if (isEqual(record, { ...previous, updatedAt })) {
-      return previous;
-    }
-    stageRecord(collection, record);
-    return record;
   }
 
   function requireRecord(collection, id) {
@@ -70,33 +63,69 @@ export function createTransaction({ store, createId, now }) {
     return record;
   }
 
+  function buildRecord(collection, id, fields) {
+    const liveRecord = getRecord(collection, id);
+    const updatedAt = getNextUpdatedAt(getEntry(collection, id)?.record, now);
+    const values = { ...RECORD_DEFAULTS[collection], ...liveRecord, ...fields };
+    return parseRecord(collection, { ...values, id, updatedAt, deletedAt: null }, liveRecord);
+  }
+
+  function saveRecord(collection, fields) {
+    const record = buildRecord(collection, fields.id ?? createId(), fields);
+    const previousRecord = getEntry(collection, record.id)?.record ?? RECORD_DEFAULTS[collection];
+    const changedFields = listChangedFields(previousRecord, record);
+    if (changedFields.length === 0) {
+      return previousRecord;
+    }
+    // A recalculation takes the earliest time, so it cannot undo a deletion on another device.
+    if (!changedFields.some(isEnteredField)) {
+      record.updatedAt = getNextUpdatedAt(previousRecord, 0);
+    }
+    return stageEdit(collection, record, buildChanges(collection, previousRecord, record));
+  }
+
+  /** Its edit has no changes, so it also leaves a version from another device as it is. */
+  function createRecordIfAbsent(collection, fields) {
+    return (
+      getRecord(collection, fields.id) ??
+      stageEdit(collection, buildRecord(collection, fields.id, fields), {})
+    );
+  }
+
   function deleteRecord(collection, id) {
     const record = getRecord(collection, id);
     if (record) {
-      const updatedAt = getNextUpdatedAt(record);
-      stageRecord(collection, { ...record, updatedAt, deletedAt: updatedAt });
+      const updatedAt = getNextUpdatedAt(record, now);
+      const tombstone = { ...record, updatedAt, deletedAt: updatedAt };
+      stageEdit(collection, tombstone, buildChanges(collection, record, tombstone));
     }
   }
 
+  function setDeviceValue(name, id, value = null) {
+    stagedDeviceValues.set(`${name}/${id}`, { name, id, value });
+    stagedState.addDeviceValue({ name, id, value });
+  }
+
   return {
-    state,
+    get state() {
+      return stagedState.getState();
+    },
     now,
     createId,
-    getLatestVersion,
     getRecord,
     requireRecord,
     saveRecord,
+    createRecordIfAbsent,
     deleteRecord,
-    stageDerivedChanges,
-    updateRecord: (collection, id, changes) =>
-      saveRecord(collection, { ...requireRecord(collection, id), ...changes, id }),
-    setDeviceValue(name, id, value) {
-      stagedDeviceValues.set(`${name}/${id}`, { name, id, value: value ?? null });
+    setDeviceValue,
+    updateRecord(collection, id, changes) {
+      requireRecord(collection, id);
+      return saveRecord(collection, { ...changes, id });
     },
     getChanges: () => ({
       entries: [...stagedEntries.values()],
       deviceValues: [...stagedDeviceValues.values()].filter(
-        ({ name, id, value }) => !isEqual(value, state.deviceValues[name]?.[id] ?? null),
+        ({ name, id, value }) => !isEqual(value, store.getState().deviceValues[name]?.[id] ?? null),
       ),
     }),
   };

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { COLLECTIONS } from './collections';
 import { createSerialQueue } from './createSerialQueue';
 import { loadUserData } from './persistence';
-import { patchTable } from './state';
+import { patchDeviceValues, patchRecords, patchTable } from './state';
 import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
 import { StorageWriteError } from './StorageWriteError';
 import { groupBy } from '../domain/collections';
@@ -15,35 +14,18 @@ import { groupBy } from '../domain/collections';
  * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
  */
 
-function getLiveRecord({ record }) {
-  return record.deletedAt ? null : record;
-}
-
-function patchRecords(state, entries) {
-  // A change of syncStatus alone keeps the collection's identity, so no screen renders.
-  const changedEntries = entries.filter(
-    (entry) => getLiveRecord(entry) !== (state[entry.collection][entry.record.id] ?? null),
+function patchCollections(state, entries) {
+  const groups = [...groupBy(entries, (entry) => entry.collection)];
+  return Object.fromEntries(
+    groups.map(([collection, group]) => [collection, patchRecords(state[collection], group)]),
   );
-  const collections = {};
-  for (const [collection, group] of groupBy(changedEntries, (entry) => entry.collection)) {
-    const pairs = group.map((entry) => [entry.record.id, getLiveRecord(entry)]);
-    collections[collection] = patchTable(state[collection], pairs);
-  }
-  return collections;
-}
-
-function patchDeviceValues(state, deviceValues) {
-  const tables = [...groupBy(deviceValues, ({ name }) => name)].map(([name, group]) => {
-    const pairs = group.map(({ id, value }) => [id, value]);
-    return [name, patchTable(state.deviceValues[name], pairs)];
-  });
-  return patchTable(state.deviceValues, tables);
 }
 
 /** Loads one user's data into a zustand store that persists every commit before it shows it. */
 export async function openStore(storage, userId) {
-  const { state: loadedState, tombstones } = await loadUserData(storage, userId);
-  const store = createStore(() => loadedState);
+  // The entries are outside the immutable state, which would be copied for each pushed batch.
+  const { state: loadedState, entriesByKey, pendingKeys } = await loadUserData(storage, userId);
+  const store = createStore(() => ({ ...loadedState, pendingCount: pendingKeys.size }));
   const enqueue = createSerialQueue();
   let isClosed = false;
 
@@ -52,7 +34,6 @@ export async function openStore(storage, userId) {
       buildRecordKey(userId, entry.collection, entry.record.id),
       entry,
     ]);
-    // setMany is not atomic on iOS. Device values go first, so no attachment lacks its upload.
     const pairs = [
       ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
       ...entryPairs,
@@ -70,44 +51,30 @@ export async function openStore(storage, userId) {
     }
 
     for (const [key, entry] of entryPairs) {
-      if (entry.record.deletedAt) {
-        tombstones.set(key, entry);
+      entriesByKey.set(key, entry);
+      if (entry.syncStatus === 'pending') {
+        pendingKeys.add(key);
       } else {
-        tombstones.delete(key);
+        pendingKeys.delete(key);
       }
     }
     store.setState((state) => ({
-      ...patchRecords(state, entries),
+      ...patchCollections(state, entries),
       ...metadata,
-      deviceValues: patchDeviceValues(state, deviceValues),
-      unsyncedEntries: patchTable(
-        state.unsyncedEntries,
-        entryPairs.map(([key, entry]) => [key, entry.syncStatus === 'synced' ? null : entry]),
+      deviceValues: patchDeviceValues(state.deviceValues, deviceValues),
+      pendingCount: pendingKeys.size,
+      rejectedEntries: patchTable(
+        state.rejectedEntries,
+        entryPairs.map(([key, entry]) => [key, entry.syncStatus === 'rejected' ? entry : null]),
       ),
     }));
   }
 
-  function getEntry(collection, id) {
-    const state = store.getState();
-    const key = buildRecordKey(userId, collection, id);
-    const record = state[collection][id];
-    if (!record) {
-      return tombstones.get(key);
-    }
-    return state.unsyncedEntries[key] ?? { collection, record, syncStatus: 'synced' };
-  }
-
-  function listEntries() {
-    const liveEntries = COLLECTIONS.flatMap((collection) =>
-      Object.keys(store.getState()[collection]).map((id) => getEntry(collection, id)),
-    );
-    return [...liveEntries, ...tombstones.values()];
-  }
-
   return {
     ...store,
-    getEntry,
-    listEntries,
+    getEntry: (collection, id) => entriesByKey.get(buildRecordKey(userId, collection, id)),
+    listEntries: () => [...entriesByKey.values()],
+    listPendingEntries: () => [...pendingKeys].map((key) => entriesByKey.get(key)),
 
     /**
      * Writes changes with one setMany. Commits run one at a time, so `buildChanges` always reads

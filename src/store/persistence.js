@@ -1,5 +1,6 @@
 import { RECORD_SCHEMAS } from './collections';
 import { createEmptyState, PENDING_FILE } from './state';
+import { readValues, removeValues } from './storageBatches';
 import { buildMetadataKey, listUserKeys, parseKey } from './storageKeys';
 import { parseJson } from '../api/parseJson';
 
@@ -13,15 +14,16 @@ const METADATA_CHECKS = {
   formatVersion: Number.isInteger,
 };
 
-function loadEntry({ state, tombstones }, key, entry) {
+function loadEntry({ state, entriesByKey, pendingKeys }, key, entry) {
   const { collection, record, syncStatus } = entry;
+  entriesByKey.set(key, entry);
   if (record.deletedAt === null) {
     state[collection][record.id] = record;
-  } else {
-    tombstones.set(key, entry);
   }
-  if (syncStatus !== 'synced') {
-    state.unsyncedEntries[key] = entry;
+  if (syncStatus === 'pending') {
+    pendingKeys.add(key);
+  } else if (syncStatus === 'rejected') {
+    state.rejectedEntries[key] = entry;
   }
 }
 
@@ -63,18 +65,25 @@ async function discardCorruptValues(storage, state, corruptKeys) {
   state.cursor = { ...state.cursor, revision: 0, hasCompletedPull };
   try {
     await storage.setMany({ [cursorKey]: JSON.stringify(state.cursor) });
-    await storage.removeMany(corruptKeys.filter((key) => key !== cursorKey));
+    await removeValues(
+      storage,
+      corruptKeys.filter((key) => key !== cursorKey),
+    );
   } catch {
     // A full device must still start. The next launch finds the same keys and tries again.
   }
 }
 
-/** Reads one user's keys. Returns the store's state and a Map of its tombstone entries by key. */
+/** Reads one user's keys. Returns `{ state, entriesByKey, pendingKeys }`. */
 export async function loadUserData(storage, userId) {
-  const userData = { state: createEmptyState(userId), tombstones: new Map() };
+  const userData = {
+    state: createEmptyState(userId),
+    entriesByKey: new Map(),
+    pendingKeys: new Set(),
+  };
   const corruptKeys = [];
-  const texts = await storage.getMany(await listUserKeys(storage, userId));
-  for (const [key, text] of Object.entries(texts)) {
+  const pairs = await readValues(storage, await listUserKeys(storage, userId));
+  for (const [key, text] of pairs) {
     if (!loadValue(userData, key, text)) {
       corruptKeys.push(key);
     }
@@ -89,5 +98,5 @@ export async function deleteUserData(storage, userId) {
   const keys = await listUserKeys(storage, userId);
   // The cursor goes first: an interrupted deletion must not leave it ahead of missing records.
   await storage.removeMany([buildMetadataKey(userId, 'cursor')]);
-  await storage.removeMany(keys);
+  await removeValues(storage, keys);
 }

@@ -1,10 +1,13 @@
 import { COLLECTIONS } from './collections';
+import { groupBy } from '../domain/collections';
 
 /**
  * @typedef {object} Entry A record, live or deleted, as it is stored.
  * @property {string} collection
  * @property {object} record
  * @property {'pending' | 'synced' | 'rejected'} syncStatus
+ * @property {?string} [baseUpdatedAt] The server version that `edits` start from; null if none.
+ * @property {import('./recordEdits').Edit[]} [edits] Those that the server has not confirmed.
  * @property {{ field: string | null, message: string }[]} [reasons] Why the server rejected it.
  */
 
@@ -15,8 +18,9 @@ export function createEmptyState(userId) {
     userId,
     // Live records by id, one object per collection: `state.shoots[id]`.
     ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, {}])),
-    // Pending and rejected entries by storage key, tombstones included.
-    unsyncedEntries: {},
+    // The number of pending entries, and the rejected ones by storage key.
+    pendingCount: 0,
+    rejectedEntries: {},
     // Values that never leave this device: `deviceValues[name][id]`.
     deviceValues: {},
     // Metadata, stored under one key each.
@@ -31,9 +35,17 @@ export function createEmptyState(userId) {
   };
 }
 
-/** Returns a copy of `table` with the `[key, value]` pairs applied. A null value deletes its key. */
+/** Returns `{ baseUpdatedAt, edits }`. An entry without edits is based on its own version. */
+export function getEditHistory(entry) {
+  return entry?.edits ? entry : { baseUpdatedAt: entry?.record.updatedAt ?? null, edits: [] };
+}
+
+/**
+ * Returns `table` with the `[key, value]` pairs applied. A null value deletes its key. The table is
+ * copied only if it changes, so that its readers do not render otherwise.
+ */
 export function patchTable(table, pairs) {
-  if (pairs.length === 0) {
+  if (pairs.every(([key, value]) => value === (table[key] ?? null))) {
     return table;
   }
   const patchedTable = { ...table };
@@ -45,4 +57,19 @@ export function patchTable(table, pairs) {
     }
   }
   return patchedTable;
+}
+
+export function patchRecords(records, entries) {
+  return patchTable(
+    records,
+    entries.map(({ record }) => [record.id, record.deletedAt ? null : record]),
+  );
+}
+
+export function patchDeviceValues(tables, deviceValues) {
+  const tablePairs = [...groupBy(deviceValues, ({ name }) => name)].map(([name, group]) => {
+    const pairs = group.map(({ id, value }) => [id, value]);
+    return [name, patchTable(tables[name] ?? {}, pairs)];
+  });
+  return patchTable(tables, tablePairs);
 }

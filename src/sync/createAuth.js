@@ -1,10 +1,12 @@
+import { zAuthSession, zPasswordResetTicket } from '../api/schemas';
+
 /** Creates the account operations. Each rejects with an ApiError whose `code` names the cause. */
 export function createAuth({ http, sessionManager }) {
   const { beginSession, eraseSession, refreshAccount, requestAccount, requireSession } =
     sessionManager;
 
   async function requestSession(url, body) {
-    await beginSession(await http.post(url, body));
+    await beginSession(await http.post(url, body, { responseSchema: zAuthSession }));
   }
 
   return {
@@ -41,12 +43,14 @@ export function createAuth({ http, sessionManager }) {
         method: 'post',
         url: '/auth/change-email',
         data: { email },
+        responseSchema: zAuthSession,
       });
       await sessionManager.replaceSession(session, authSession);
     },
 
     /** Resolves with `{ resetToken }`, which `confirmPasswordReset` takes. */
-    requestPasswordReset: ({ email }) => http.post('/auth/password-reset', { email }),
+    requestPasswordReset: ({ email }) =>
+      http.post('/auth/password-reset', { email }, { responseSchema: zPasswordResetTicket }),
 
     confirmPasswordReset: ({ resetToken, email, code, password }) =>
       requestSession('/auth/password-reset/confirm', { resetToken, email, code, password }),

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAuth } from './createAuth';
 import { createSessionManager } from './createSessionManager';
 import { createHttpClient } from '../api/createHttpClient';
+import { zPlanCatalog } from '../api/schemas';
 import { createEmptyState } from '../store/state';
 
 function createSessionState() {
@@ -31,7 +32,9 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
   const sessionManager = createSessionManager({ services, http, sessionStore, getNow });
   const billing = services.createBilling({
     fetchPlans: async () =>
-      sessionManager.requireSession().api.sendRequest({ url: '/billing/plans' }),
+      sessionManager
+        .requireSession()
+        .api.sendRequest({ url: '/billing/plans', responseSchema: zPlanCatalog }),
     fetchAccount: sessionManager.refreshAccount,
   });
   let subscriptions = [];

@@ -1,12 +1,9 @@
 import { buildFilePath, FILE_EXTENSIONS, locateFile } from './filePaths';
 import { ApiError } from '../api/ApiError';
 import { sumBy } from '../domain/collections';
+import { MAX_ACCOUNT_BYTES, MAX_FILE_BYTES, MAX_TEXT_LENGTH } from '../domain/limits';
 import { selectProfilePhotoId } from '../store/selectors';
 import { PENDING_FILE } from '../store/state';
-
-const MAX_FILE_BYTES = 25_000_000;
-const MAX_ACCOUNT_BYTES = 5_000_000_000;
-const MAX_NAME_LENGTH = 200;
 
 /** Throws the error that the server would answer the upload with. */
 function assertUploadable(state, { mimeType, sizeBytes }) {
@@ -66,7 +63,7 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
     attachFile(pickedFile, { kind, shootId = null }) {
       const id = createId();
       const { mimeType, sizeBytes } = pickedFile;
-      const name = pickedFile.name.slice(0, MAX_NAME_LENGTH);
+      const name = pickedFile.name.slice(0, MAX_TEXT_LENGTH);
       return importFile(pickedFile, buildFilePath(userId, id, mimeType), () =>
         actions.queueAttachment({ id, shootId, kind, name, mimeType, sizeBytes }),
       );

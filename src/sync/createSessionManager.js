@@ -5,6 +5,7 @@ import { getUserDirectory } from './filePaths';
 import { ApiError } from '../api/ApiError';
 import { createSessionApi } from '../api/createSessionApi';
 import { parseJson } from '../api/parseJson';
+import { zAccount } from '../api/schemas';
 import { createActions } from '../store/createActions';
 import { createSerialQueue } from '../store/createSerialQueue';
 import { openStore } from '../store/openStore';
@@ -92,7 +93,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     const session = requireSession();
     // One at a time, so that an older response cannot replace a newer one.
     return session.enqueueAccountRequest(async () => {
-      const account = await session.api.sendRequest(config);
+      const account = await session.api.sendRequest({ ...config, responseSchema: zAccount });
       await enqueueIfCurrent(session, async () => {
         await saveAuthSession(session, { account });
         await publishSession(session);

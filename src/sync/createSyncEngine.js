@@ -8,7 +8,6 @@ import { removeObsoleteFiles } from './removeObsoleteFiles';
 import { requeueEntries, syncRecords } from './syncRecords';
 import { createFileApi } from '../api/createFileApi';
 import { zRates } from '../api/schemas';
-import { selectPendingEntries } from '../store/selectors';
 
 /** Decides when one user's records, files, rates and account are exchanged with the server. */
 export function createSyncEngine({ store, actions, api, services, refreshAccount, getNow }) {
@@ -34,7 +33,7 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   const unsubscribeFromStore = store.subscribe(handleStoreChange);
 
   async function refreshRates() {
-    const rates = zRates.parse(await api.sendRequest({ url: '/rates' }));
+    const rates = await api.sendRequest({ url: '/rates', responseSchema: zRates });
     await store.commit((state) => (isEqual(rates, state.rates) ? {} : { metadata: { rates } }));
     areRatesStale = false;
   }
@@ -75,8 +74,7 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   }
 
   function handleStoreChange(state, previousState) {
-    const hasQueueChanged = state.unsyncedEntries !== previousState.unsyncedEntries;
-    if (hasQueueChanged && selectPendingEntries(state).length > 0) {
+    if (state.pendingCount > previousState.pendingCount) {
       syncTask.requestRun();
     }
   }

@@ -1,25 +1,51 @@
 import isEqual from 'lodash.isequal';
 
 import { COLLECTIONS } from '../store/collections';
+import { getNextUpdatedAt, listChangedFields, replayEdits } from '../store/recordEdits';
+import { getEditHistory } from '../store/state';
 
-function shouldReplace(localEntry, serverRecord) {
-  if (!localEntry) {
-    return true;
-  }
-  if (localEntry.syncStatus === 'synced') {
-    return !isEqual(localEntry.record, serverRecord);
-  }
-  // The server keeps its version on a tie, so the device must adopt it too.
-  return Date.parse(serverRecord.updatedAt) >= Date.parse(localEntry.record.updatedAt);
+function mergeRecord(entry, serverRecord) {
+  const { collection, record } = entry;
+  const { baseUpdatedAt, edits } = getEditHistory(entry);
+  // The server has the version that the edits started from or, after a restore, an older one.
+  const isServerBehind =
+    baseUpdatedAt !== null &&
+    serverRecord.updatedAt <= baseUpdatedAt &&
+    serverRecord.updatedAt < record.updatedAt;
+  const mergedRecord = isServerBehind ? record : replayEdits(collection, serverRecord, edits);
+  // A deleted attachment's file is removed, so no edit can restore it.
+  return collection === 'attachments'
+    ? { ...mergedRecord, deletedAt: serverRecord.deletedAt ?? record.deletedAt }
+    : mergedRecord;
 }
 
-/** Stores a RecordBatch from the server, except where the device holds a newer unsynced edit. */
-export function mergeServerRecords(store, recordBatch) {
+/** Returns the entry that replaces `entry`, which is undefined for a record new to this device. */
+function mergeEntry(collection, entry, serverRecord) {
+  const isUnsynced = entry && entry.syncStatus !== 'synced';
+  const record = isUnsynced ? mergeRecord(entry, serverRecord) : serverRecord;
+  if (!isUnsynced || listChangedFields(serverRecord, record).length === 0) {
+    return { collection, record: serverRecord, syncStatus: 'synced' };
+  }
+  const updatedAt = getNextUpdatedAt(serverRecord, Date.parse(entry.record.updatedAt));
+  return {
+    collection,
+    record: { ...record, updatedAt },
+    syncStatus: 'pending',
+    baseUpdatedAt: serverRecord.updatedAt,
+    edits: getEditHistory(entry).edits,
+  };
+}
+
+/** Replays the unsent edits on a RecordBatch from the server, and commits it with `metadata`. */
+export function mergeServerRecords(store, recordBatch, metadata) {
   return store.commit(() => ({
+    metadata,
     entries: COLLECTIONS.flatMap((collection) =>
-      (recordBatch[collection] ?? [])
-        .filter((record) => shouldReplace(store.getEntry(collection, record.id), record))
-        .map((record) => ({ collection, record, syncStatus: 'synced' })),
+      (recordBatch[collection] ?? []).flatMap((serverRecord) => {
+        const entry = store.getEntry(collection, serverRecord.id);
+        const mergedEntry = mergeEntry(collection, entry, serverRecord);
+        return isEqual(mergedEntry, entry) ? [] : mergedEntry;
+      }),
     ),
   }));
 }

@@ -1,76 +1,111 @@
 import { HttpStatusCode } from 'axios';
 
 import { mergeServerRecords } from './mergeServerRecords';
-import { zPushResult } from '../api/schemas';
+import { zPushConflict, zPushResult, zValidationErrorBody } from '../api/schemas';
 import { groupBy } from '../domain/collections';
-import { selectPendingEntries } from '../store/selectors';
+import { MAX_PUSH_RECORD_COUNT, SCHEMA_VERSION } from '../domain/limits';
+import { getEditHistory } from '../store/state';
 
-const MAX_BATCH_SIZE = 500;
+// At 200 kbit/s, a batch and a 409 of the same size take half of the request timeout.
+const MAX_BATCH_BYTES = 180_000;
+// Strict, so that a conflict with an invalid record cannot pass as a success.
+const PUSH_RESPONSE_SCHEMA = zPushConflict.or(zPushResult.strict());
 
-/** Stores the outcome of a push. A record that was edited in the meantime stays pending. */
-function saveOutcomes(store, entries) {
-  return store.commit(() => ({
-    entries: entries.filter(
-      ({ collection, record }) => store.getEntry(collection, record.id).record === record,
-    ),
-  }));
+function splitIntoBatches(entries) {
+  const textEncoder = new TextEncoder();
+  const batches = [];
+  let remainingBytes = 0;
+  for (const entry of entries) {
+    const sizeBytes = textEncoder.encode(JSON.stringify(entry.record)).length;
+    if (sizeBytes > remainingBytes || batches.at(-1).length === MAX_PUSH_RECORD_COUNT) {
+      batches.push([]);
+      remainingBytes = MAX_BATCH_BYTES;
+    }
+    batches.at(-1).push(entry);
+    remainingBytes -= sizeBytes;
+  }
+  return batches;
+}
+
+function buildPushRequest(entriesByCollection) {
+  const request = { records: {}, baseUpdatedAt: {} };
+  for (const [collection, entries] of entriesByCollection) {
+    request.records[collection] = entries.map(({ record }) => record);
+    request.baseUpdatedAt[collection] = Object.fromEntries(
+      entries.map((entry) => [entry.record.id, getEditHistory(entry).baseUpdatedAt]),
+    );
+  }
+  return request;
 }
 
 /** Maps the issues of a 422, located at ['body', 'records', collection, index, field], to entries. */
-function findRejectedEntries(issues, records) {
-  const issuesByRecord = groupBy(
+function groupIssuesByEntry(error, entriesByCollection) {
+  const issues = zValidationErrorBody.safeParse(error.body).data?.detail ?? [];
+  const issuesByEntry = groupBy(
     issues,
-    ({ loc: [, , collection, index] }) => records[collection]?.[index],
+    ({ loc: [, , collection, index] }) => entriesByCollection.get(collection)?.[index],
   );
-  issuesByRecord.delete(undefined);
-  return [...issuesByRecord].map(([record, recordIssues]) => {
-    const [, , collection] = recordIssues[0].loc;
-    const reasons = recordIssues.map(({ loc: [, , , , field = null], msg }) => ({
-      field,
-      message: msg,
-    }));
-    return { collection, record, syncStatus: 'rejected', reasons };
-  });
+  issuesByEntry.delete(undefined);
+  return issuesByEntry;
 }
 
-function buildRecordBatch(entries) {
-  const records = {};
-  for (const { collection, record } of entries) {
-    records[collection] ??= [];
-    records[collection].push(record);
-  }
-  return records;
+/** Marks entries as rejected, except those that were edited during the request. */
+function saveRejections(store, issuesByEntry) {
+  return store.commit(() => ({
+    entries: [...issuesByEntry]
+      .filter(([entry]) => store.getEntry(entry.collection, entry.record.id) === entry)
+      .map(([entry, issues]) => ({
+        ...entry,
+        syncStatus: 'rejected',
+        reasons: issues.map(({ loc: [, , , , field = null], msg }) => ({ field, message: msg })),
+      })),
+  }));
+}
+
+/** Drops the edits that the server has stored. Those made since stay pending on the new version. */
+function saveConfirmations(store, sentEntries) {
+  return store.commit(() => ({
+    entries: sentEntries.map((sentEntry) => {
+      const { collection, record } = sentEntry;
+      const entry = store.getEntry(collection, record.id);
+      const edits = getEditHistory(entry).edits.slice(getEditHistory(sentEntry).edits.length);
+      return edits.length > 0
+        ? { ...entry, baseUpdatedAt: record.updatedAt, edits }
+        : { collection, record, syncStatus: 'synced' };
+    }),
+  }));
 }
 
 async function pushBatch({ store, api }, entries) {
-  const records = buildRecordBatch(entries);
+  const entriesByCollection = groupBy(entries, (entry) => entry.collection);
   try {
-    zPushResult.parse(await api.sendRequest({ method: 'post', url: '/sync', data: { records } }));
+    const { serverRecords = {} } = await api.sendRequest({
+      method: 'post',
+      url: '/sync',
+      params: { schemaVersion: SCHEMA_VERSION },
+      data: buildPushRequest(entriesByCollection),
+      validateStatus: (status) => [HttpStatusCode.Ok, HttpStatusCode.Conflict].includes(status),
+      responseSchema: PUSH_RESPONSE_SCHEMA,
+    });
+    const isStored = ({ collection, record }) =>
+      !serverRecords[collection]?.some(({ id }) => id === record.id);
+    await saveConfirmations(store, entries.filter(isStored));
+    await mergeServerRecords(store, serverRecords);
   } catch (error) {
-    const issues = error.code === 'validation_failed' ? error.body.detail : [];
-    const rejectedEntries = findRejectedEntries(issues, records);
-    if (rejectedEntries.length > 0) {
-      // The server applied nothing: the valid records stay pending for the next batch.
-      return saveOutcomes(store, rejectedEntries);
-    }
-    if (error.status === HttpStatusCode.PayloadTooLarge && entries.length > 1) {
-      return pushBatch({ store, api }, entries.slice(0, Math.ceil(entries.length / 2)));
-    }
-    if (error.status !== HttpStatusCode.Conflict || !error.body?.serverRecords) {
+    const issuesByEntry = groupIssuesByEntry(error, entriesByCollection);
+    if (issuesByEntry.size === 0) {
       throw error;
     }
-    await mergeServerRecords(store, error.body.serverRecords);
+    // The server stored nothing: the valid records stay pending.
+    await saveRejections(store, issuesByEntry);
   }
-  return saveOutcomes(
-    store,
-    entries.map((entry) => ({ ...entry, syncStatus: 'synced' })),
-  );
 }
 
-/** Sends batches until no record is pending. */
+/** Sends batches until no record is pending. A merged conflict is pending again. */
 export async function pushRecords({ store, api }) {
-  const getBatch = () => selectPendingEntries(store.getState()).slice(0, MAX_BATCH_SIZE);
-  for (let batch = getBatch(); batch.length > 0; batch = getBatch()) {
-    await pushBatch({ store, api }, batch);
+  while (store.getState().pendingCount > 0) {
+    for (const batch of splitIntoBatches(store.listPendingEntries())) {
+      await pushBatch({ store, api }, batch);
+    }
   }
 }

@@ -1,26 +1,24 @@
 import { mergeServerRecords } from './mergeServerRecords';
 import { pushRecords } from './pushRecords';
-
-function updateCursor(store, changes) {
-  return store.commit(({ cursor }) => ({ metadata: { cursor: { ...cursor, ...changes } } }));
-}
+import { zPullPage } from '../api/schemas';
+import { SCHEMA_VERSION } from '../domain/limits';
 
 async function pullRecords({ store, api }) {
   let page;
   do {
     const { revision, syncEpoch, hasCompletedPull } = store.getState().cursor;
-    page = await api.sendRequest({ url: '/sync', params: { since: revision, syncEpoch } });
-    if (page.hasMore) {
-      await updateCursor(store, { isPullIncomplete: true });
-    }
-    await mergeServerRecords(store, page.records);
-    // A separate write: the stored cursor must never be ahead of the stored records.
-    await updateCursor(store, {
+    page = await api.sendRequest({
+      url: '/sync',
+      params: { schemaVersion: SCHEMA_VERSION, since: revision, syncEpoch },
+      responseSchema: zPullPage,
+    });
+    const cursor = {
       revision: page.cursor,
       syncEpoch: page.syncEpoch,
       hasCompletedPull: hasCompletedPull || !page.hasMore,
       isPullIncomplete: page.hasMore,
-    });
+    };
+    await mergeServerRecords(store, page.records, { cursor });
     store.setState({ pullProgress: page.hasMore ? page.cursor / page.revision : 1 });
   } while (page.hasMore);
 }
@@ -31,7 +29,7 @@ export function requeueEntries(store, syncStatus) {
     entries: store
       .listEntries()
       .filter((entry) => entry.syncStatus === syncStatus)
-      .map(({ collection, record }) => ({ collection, record, syncStatus: 'pending' })),
+      .map((entry) => ({ ...entry, syncStatus: 'pending' })),
   }));
 }
 
@@ -47,7 +45,9 @@ export async function syncRecords({ store, api, onServerRestored }) {
     // The database was restored from a backup and may lack records that it once confirmed.
     await requeueEntries(store, 'synced');
     await onServerRestored();
-    await updateCursor(store, { revision: 0, syncEpoch: null });
+    await store.commit(({ cursor }) => ({
+      metadata: { cursor: { ...cursor, revision: 0, syncEpoch: null } },
+    }));
     await pushRecords({ store, api });
     await pullRecords({ store, api });
   }

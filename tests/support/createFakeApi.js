@@ -1,5 +1,7 @@
 import { AxiosError } from 'axios';
 
+export const SYNC_EPOCH = 'e90c0000-0000-4000-8000-000000000001';
+
 /** Returns what a route of `createFakeApi` throws to respond with an error status. */
 export function buildHttpError(status, data = {}, headers = {}) {
   const response = { status, data, headers };
@@ -13,7 +15,7 @@ export function buildPullPage(overrides) {
     cursor: 1,
     hasMore: false,
     revision: 1,
-    syncEpoch: 'epoch-1',
+    syncEpoch: SYNC_EPOCH,
     ...overrides,
   };
 }
@@ -23,13 +25,14 @@ export function buildPullPage(overrides) {
  * A route receives `{ body, params, headers }`. A request without a route is a network failure.
  */
 export function createFakeApi(routes) {
-  return async function handleRequest({ method, url, data, params, headers }) {
+  return async function handleRequest(config) {
+    const { method, url, data, params, headers } = config;
     const route = routes[`${method.toUpperCase()} ${url}`];
     if (!route) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     }
     const body = data ? JSON.parse(data) : null;
     const responseBody = await route({ body, params, headers });
-    return { status: responseBody ? 200 : 204, headers: {}, data: responseBody };
+    return { config, status: responseBody ? 200 : 204, headers: {}, data: responseBody };
   };
 }

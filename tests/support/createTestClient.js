@@ -1,5 +1,5 @@
 import { buildAccount, buildAuthSession } from './accounts';
-import { createFakeApi } from './createFakeApi';
+import { createFakeApi, SYNC_EPOCH } from './createFakeApi';
 import { createTestServices } from './createTestServices';
 import { buildProfile } from './factories';
 import { RATES } from './rates';
@@ -22,7 +22,7 @@ export async function storeSession(services, { account, records, profile, rates 
   });
   const cursor = {
     revision: 1,
-    syncEpoch: 'epoch-1',
+    syncEpoch: SYNC_EPOCH,
     hasCompletedPull: true,
     isPullIncomplete: false,
   };

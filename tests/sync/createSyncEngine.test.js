@@ -20,7 +20,7 @@ describe('createSyncEngine', () => {
     routes['POST /sync'].mockResolvedValue({ revision: 2 });
     await jest.advanceTimersByTimeAsync(60_000);
 
-    expect(store.getState().unsyncedEntries).toEqual({});
+    expect(store.getState().pendingCount).toBe(0);
   });
 
   test('does not retry before Retry-After', async () => {

@@ -7,6 +7,7 @@ from pydantic import Field
 from callwrap.schemas import ApiModel
 
 MAX_FILE_BYTES = 25_000_000
+MAX_ACCOUNT_BYTES = 5_000_000_000
 FILE_URL_PREFIX = "/files/"
 UUID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 

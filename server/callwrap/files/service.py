@@ -1,13 +1,11 @@
 from pathlib import Path
 from uuid import UUID
 
+from callwrap.account.locks import lock_user
 from callwrap.context import AppContext
 from callwrap.errors import ApiError
 from callwrap.files.mime_types import detect_mime_type
-from callwrap.files.schemas import MAX_FILE_BYTES, StoredFile, format_file_url
-from callwrap.sync.push import lock_user
-
-MAX_ACCOUNT_BYTES = 5_000_000_000
+from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES, StoredFile, format_file_url
 
 
 def describe_file(path: Path, file_id: UUID) -> StoredFile:

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from sqlmodel import Session
 
+from callwrap.account.locks import lock_user
 from callwrap.clock import get_now
 from callwrap.schemas import MAX_SHORT_TEXT_LENGTH
-from callwrap.sync.push import apply_batch
+from callwrap.sync.push import apply_push
 from callwrap.sync.records.profiles import DEFAULT_TAX_RATE_PCT, Profile, ProfileRow, Theme
-from callwrap.sync.schemas import RecordBatch
+from callwrap.sync.schemas import PushRequest, RecordBatch
 
 
 def create_profile(db: Session, user_id: UUID) -> None:
@@ -36,15 +37,18 @@ def create_profile(db: Session, user_id: UUID) -> None:
         health_plan_threshold_cents=None,
         health_plan_first_quarter=None,
     )
-    apply_batch(db, user_id, RecordBatch(profiles=[profile]))
+    apply_push(db, user_id, PushRequest(records=RecordBatch(profiles=[profile])))
 
 
 def fill_display_name(db: Session, user_id: UUID, display_name: str) -> None:
     """Set `display_name`, unless it is blank or the profile already has a name."""
+    lock_user(db, user_id)
     profile = Profile.model_validate(db.get_one(ProfileRow, (user_id, user_id)))
     if profile.display_name or not display_name.strip():
         return
+    base_updated_at = {"profiles": {str(user_id): profile.updated_at}}
     profile.display_name = display_name.strip()[:MAX_SHORT_TEXT_LENGTH]
     # The smallest increment, so that an edit that is pending on a device still wins.
     profile.updated_at += timedelta(milliseconds=1)
-    apply_batch(db, user_id, RecordBatch(profiles=[profile]))
+    records = RecordBatch(profiles=[profile])
+    apply_push(db, user_id, PushRequest(records=records, base_updated_at=base_updated_at))

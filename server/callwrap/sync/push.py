@@ -1,30 +1,23 @@
 """Applies a batch with a number of SQL statements that does not depend on its size."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
 import sqlalchemy as sa
+from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy.dialects.postgresql import JSONB, insert
-from sqlmodel import Session, select
+from sqlmodel import Session
 
+from callwrap.account.locks import lock_user
 from callwrap.account.models import User
-from callwrap.errors import build_unauthorized_error
-from callwrap.files.cleanup import add_cleanup_candidates
 from callwrap.notifications import NotificationType, notify_user
+from callwrap.sync.file_cleanup import add_cleanup_candidates
 from callwrap.sync.records.base import Record
-from callwrap.sync.schemas import PushConflict, PushResult, RecordBatch
+from callwrap.sync.schemas import PushConflict, PushRequest, PushResult
 from callwrap.sync.tables import RECORD_TABLES
-
-
-def lock_user(db: Session, user_id: UUID) -> User:
-    """Serialize a user's writes, so that revisions become visible in ascending order."""
-    statement = select(User).where(User.id == user_id).with_for_update(key_share=True)
-    user = db.exec(statement.execution_options(populate_existing=True)).first()
-    if user is None:
-        raise build_unauthorized_error("The account is deleted")
-    return user
 
 
 def remove_duplicates(records: Sequence[Record]) -> list[Record]:
@@ -40,22 +33,27 @@ def build_id_filter(
     return (table.c.user_id == user.id) & (table.c.id == sa.any_(record_ids))
 
 
-def partition_by_age(
-    db: Session, table: sa.Table, user: User, records: Sequence[Record]
+def partition_by_base(
+    db: Session,
+    table: sa.Table,
+    user: User,
+    records: Sequence[Record],
+    base_instants: Mapping[str, datetime | None],
 ) -> tuple[list[Record], list[Record]]:
-    """Return the records that are new or newer than their stored versions, and the others."""
+    """Return the records that are new or succeed their stored versions, and the others."""
     statement = sa.select(table.c.id, table.c.updated_at).where(
         build_id_filter(table, user, records)
     )
     stored_instants = dict(db.connection().execute(statement).tuples().all())
-    newer_records, stale_records = [], []
+    accepted_records, stale_records = [], []
     for record in records:
         stored_instant = stored_instants.get(record.id)
-        if stored_instant is None or record.updated_at > stored_instant:
-            newer_records.append(record)
+        is_base_stored = base_instants.get(str(record.id)) == stored_instant
+        if stored_instant is None or (is_base_stored and record.updated_at > stored_instant):
+            accepted_records.append(record)
         else:
             stale_records.append(record)
-    return newer_records, stale_records
+    return accepted_records, stale_records
 
 
 def upsert_records(db: Session, table: sa.Table, user: User, records: Sequence[Record]) -> None:
@@ -95,16 +93,19 @@ def find_conflicts(
     return conflicts
 
 
-def apply_batch(db: Session, user_id: UUID, batch: RecordBatch) -> PushResult | PushConflict:
-    """Store each record that is newer than its stored version. A conflict blocks no other."""
+def apply_push(db: Session, user_id: UUID, push: PushRequest) -> PushResult | PushConflict:
+    """Store each record that is based on its stored version. A conflict blocks no other."""
     user = lock_user(db, user_id)
     previous_revision = user.revision
-    add_cleanup_candidates(db, user_id, batch)
+    add_cleanup_candidates(db, user_id, push.records)
     conflicts: dict[str, list[Record]] = {}
     for table in RECORD_TABLES:
-        if records := remove_duplicates(getattr(batch, table.name)):
-            newer_records, stale_records = partition_by_age(db, table, user, records)
-            upsert_records(db, table, user, newer_records)
+        if records := remove_duplicates(getattr(push.records, table.name)):
+            base_instants = push.base_updated_at.get(to_camel(table.name), {})
+            accepted_records, stale_records = partition_by_base(
+                db, table, user, records, base_instants
+            )
+            upsert_records(db, table, user, accepted_records)
             conflicts[table.name] = find_conflicts(db, table, user, stale_records)
     if user.revision > previous_revision:
         notify_user(db, user_id, NotificationType.REVISION_CHANGED, user.revision)

@@ -1,18 +1,26 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 from fastapi.exceptions import RequestValidationError
 
 from callwrap.auth.dependencies import VerifiedPrincipal
 from callwrap.context import Context
-from callwrap.errors import Violation
+from callwrap.errors import ApiError, Violation
 from callwrap.sync.pull import read_page
-from callwrap.sync.push import apply_batch
+from callwrap.sync.push import apply_push
 from callwrap.sync.records.profiles import Profile
-from callwrap.sync.schemas import PullPage, PushConflict, PushRequest, PushResult
+from callwrap.sync.schemas import SCHEMA_VERSION, PullPage, PushConflict, PushRequest, PushResult
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+
+async def check_schema_version(
+    schema_version: Annotated[str | None, Query(alias="schemaVersion")] = None,
+) -> None:
+    if schema_version != str(SCHEMA_VERSION):
+        raise ApiError(426, "upgrade_required", f"schemaVersion must be {SCHEMA_VERSION}")
+
+
+router = APIRouter(prefix="/sync", tags=["sync"], dependencies=[Depends(check_schema_version)])
 
 
 def validate_profiles(profiles: list[Profile], user_id: UUID) -> None:
@@ -37,7 +45,7 @@ def push_records(
     """With a 409, every record that is not in `serverRecords` has still been stored."""
     validate_profiles(body.records.profiles, principal.user_id)
     with context.database.begin() as db:
-        result = apply_batch(db, principal.user_id, body.records)
+        result = apply_push(db, principal.user_id, body)
     if isinstance(result, PushConflict):
         response.status_code = 409
     return result

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, field_validator
 
-from callwrap.schemas import ApiModel, Text
+from callwrap.schemas import ApiModel, Instant, Text
 from callwrap.sync.records.attachments import Attachment
 from callwrap.sync.records.budgets import BudgetCategory, Goal
 from callwrap.sync.records.contacts import Contact
@@ -12,6 +12,8 @@ from callwrap.sync.records.payments import Payment
 from callwrap.sync.records.profiles import Profile
 from callwrap.sync.records.shoots import Production, Shoot, WardrobeItem
 
+# Raise it with each change to the records or the protocol.
+SCHEMA_VERSION = 2
 MAX_PUSH_RECORDS = 500
 
 
@@ -35,6 +37,10 @@ class RecordBatch(ApiModel):
 
 class PushRequest(ApiModel):
     records: RecordBatch
+    base_updated_at: dict[Text, dict[Text, Instant | None]] = Field(
+        default_factory=dict,
+        description="By collection and id, the `updatedAt` of the version that was edited.",
+    )
 
     @field_validator("records", mode="before")
     @classmethod

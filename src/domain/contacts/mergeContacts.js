@@ -78,3 +78,12 @@ export function compareMergePriority(first, second) {
     Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
   );
 }
+
+/**
+ * Returns the id that a merge keeps and the id that it deletes. Every device makes the same choice,
+ * so two offline merges of one pair cannot each delete the contact that the other kept.
+ */
+export function getMergeIds(contactIds) {
+  const [keptId, deletedId] = [...contactIds].sort();
+  return { keptId, deletedId };
+}

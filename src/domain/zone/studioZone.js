@@ -21,12 +21,10 @@ export function calculateDistanceMiles(start, end) {
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Returns the contract's zones, preceded by the profile's zone (id 'custom') if it has one. */
-export function listStudioZones(rates, contractType, customStudioZone) {
+/** Returns the profile's zones, then the contract's. */
+export function listStudioZones(rates, contractType, customStudioZones = []) {
   const contractZones = rates.studioZones.filter((zone) => zone.contractType === contractType);
-  return customStudioZone
-    ? [{ id: 'custom', ...customStudioZone }, ...contractZones]
-    : contractZones;
+  return [...customStudioZones, ...contractZones];
 }
 
 /** Returns the zone with the nearest center (the first on a tie), or null when none is in range. */

@@ -12,7 +12,8 @@ import { CustomZoneSheet } from '../zone/CustomZoneSheet';
 
 export function PaySection() {
   const { t } = useTranslation();
-  const { taxRatePct, customStudioZone } = useStore(selectProfile);
+  const { taxRatePct, customStudioZones } = useStore(selectProfile);
+  const [customStudioZone] = customStudioZones;
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const zoneRadius =

@@ -30,7 +30,7 @@ const customZoneSchema = z.object({
 export function CustomZoneSheet({ onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
-  const savedZone = useStore((state) => selectProfile(state).customStudioZone);
+  const savedZone = useStore((state) => selectProfile(state).customStudioZones[0]);
   const form = useForm({
     resolver: zodResolver(customZoneSchema),
     defaultValues: {
@@ -40,7 +40,8 @@ export function CustomZoneSheet({ onClose }) {
   });
 
   function saveZone({ center, radiusMiles }) {
-    return updateProfile({ customStudioZone: { ...center, radiusMiles } });
+    const zone = { id: 'custom', name: t('zone.names.custom'), ...center, radiusMiles };
+    return updateProfile({ customStudioZones: [zone] });
   }
 
   const deleteButton = savedZone && (
@@ -49,7 +50,7 @@ export function CustomZoneSheet({ onClose }) {
       title={t('zone.custom.removeTitle')}
       message={t('zone.custom.removeMessage')}
       confirmLabel={t('zone.custom.removeConfirm')}
-      onDelete={() => updateProfile({ customStudioZone: null })}
+      onDelete={() => updateProfile({ customStudioZones: [] })}
       onDeleted={onClose}
     />
   );

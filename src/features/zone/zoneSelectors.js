@@ -6,9 +6,9 @@ import {
 import { selectProfile, selectRates, selectDays } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
-/** `(state, contractType)`: the contract's zones and the actor's custom one. */
+/** `(state, contractType)`: the contract's zones and the actor's custom ones. */
 export const selectStudioZones = createSelector(
-  [selectRates, selectArgument, (state) => selectProfile(state).customStudioZone],
+  [selectRates, selectArgument, (state) => selectProfile(state).customStudioZones],
   listStudioZones,
 );
 

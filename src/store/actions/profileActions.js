@@ -1,27 +1,21 @@
-import isEqual from 'lodash.isequal';
+import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
+import { selectShootPayments } from '../selectors';
 
-import { updateShoot } from './shootActions';
-import { applyTaxRate } from '../../domain/payments/paycheck';
-import { isPaid } from '../../domain/payments/paycheckStatus';
-import { selectProfile, selectDays } from '../selectors';
-
-/** Changes the profile and returns it. A new tax rate or custom zone updates unpaid work only. */
-export function updateProfile(transaction, changes) {
-  const previous = selectProfile(transaction.state);
-  const profile = transaction.updateRecord('profiles', previous.id, changes);
-  const hasTaxRateChanged = profile.taxRatePct !== previous.taxRatePct;
-  const hasZoneChanged = !isEqual(profile.customStudioZone, previous.customStudioZone);
-
-  const unpaidRows = selectDays(transaction.state).filter((row) => !isPaid(row.payment));
-  transaction.stageDerivedChanges(() => {
-    for (const { shoot, paycheck } of unpaidRows) {
-      if (hasTaxRateChanged && paycheck) {
-        transaction.saveRecord('paychecks', applyTaxRate(paycheck, profile.taxRatePct));
-      }
-      if (hasZoneChanged && shoot.lat !== null) {
-        updateShoot(transaction, shoot.id, {});
-      }
+function updateUnpaidZoneFields(transaction, customStudioZones) {
+  const { state } = transaction;
+  for (const shoot of Object.values(state.shoots)) {
+    if (shoot.lat !== null && selectShootPayments(state, shoot.id).length === 0) {
+      const zones = listStudioZones(state.rates, shoot.contractType, customStudioZones);
+      transaction.updateRecord('shoots', shoot.id, calculateZoneFields(shoot, zones));
     }
-  });
+  }
+}
+
+/** Changes the profile and returns it. Paid days keep their distance when the zones change. */
+export function updateProfile(transaction, changes) {
+  const profile = transaction.updateRecord('profiles', transaction.state.userId, changes);
+  if (changes.customStudioZones) {
+    updateUnpaidZoneFields(transaction, profile.customStudioZones);
+  }
   return profile;
 }

@@ -33,6 +33,11 @@ const selectPaymentsByShootId = createSelector([selectDatedPayments], (payments)
   return new Map(groups.map(([id, group]) => [id, group.map(({ payment }) => payment)]));
 });
 
+/** Returns the dated payments that cover a shoot, without joining every Day. */
+export function selectShootPayments(state, shootId) {
+  return selectPaymentsByShootId(state).get(shootId) ?? NO_ITEMS;
+}
+
 const selectFittingShootIds = createSelector([(state) => state.wardrobeItems], (items) => {
   const fittingItems = Object.values(items).filter((item) => item.fitting);
   return new Set(fittingItems.map((item) => item.shootId));

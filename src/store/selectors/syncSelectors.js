@@ -7,19 +7,15 @@ export function selectIsReady(state) {
   return state.cursor.hasCompletedPull && Boolean(selectProfile(state) && state.rates);
 }
 
-/** Whether pages of a pull are outstanding, so that a paycheck may still lack its payment. */
+/** Whether pages of a pull are outstanding, so that a day may still lack its payment. */
 export function selectIsPullIncomplete(state) {
   return state.cursor.isPullIncomplete;
 }
 
-function createEntrySelector(syncStatus) {
-  return createSelector([(state) => state.unsyncedEntries], (entries) =>
-    Object.values(entries).filter((entry) => entry.syncStatus === syncStatus),
-  );
-}
-
-export const selectPendingEntries = createEntrySelector('pending');
-export const selectRejectedEntries = createEntrySelector('rejected');
+export const selectRejectedEntries = createSelector(
+  [(state) => state.rejectedEntries],
+  Object.values,
+);
 
 function createFileIdSelector(uploadState) {
   return createSelector(

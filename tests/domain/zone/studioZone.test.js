@@ -10,7 +10,7 @@ const LOS_ANGELES = { lat: 34.0758, lng: -118.3766 };
 const NEW_YORK = { lat: 40.7681, lng: -73.9819 };
 const ATLANTA = { lat: 33.749, lng: -84.388 };
 const MILES_PER_DEGREE = (3958.8 * Math.PI) / 180;
-const STANDARD_ZONES = listStudioZones(RATES, 'standard', null);
+const STANDARD_ZONES = listStudioZones(RATES, 'standard');
 const NO_ZONE = { inZone: null, milesOutside: null };
 
 function moveNorth({ lat, lng }, miles) {
@@ -43,7 +43,7 @@ describe('calculateZoneFields', () => {
   ])(
     'is $expected miles outside at 10 miles from New York under $contractType',
     ({ contractType, expected }) => {
-      const zones = listStudioZones(RATES, contractType, null);
+      const zones = listStudioZones(RATES, contractType);
 
       expect(calculateZoneFields(moveNorth(NEW_YORK, 10), zones).milesOutside).toBe(expected);
     },
@@ -58,7 +58,7 @@ describe('calculateZoneFields', () => {
   });
 
   test('measures from a custom zone', () => {
-    const zones = listStudioZones(RATES, 'standard', { ...ATLANTA, radiusMiles: 25 });
+    const zones = listStudioZones(RATES, 'standard', [{ ...ATLANTA, radiusMiles: 25 }]);
 
     expect(calculateZoneFields(moveNorth(ATLANTA, 30), zones).milesOutside).toBe(5);
   });
@@ -71,11 +71,11 @@ describe('findNearestZone', () => {
   ])(
     'returns $expected when the custom center is $customMiles miles farther',
     ({ customMiles, expected }) => {
-      const customZone = { ...moveNorth(LOS_ANGELES, customMiles), radiusMiles: 10 };
+      const customZone = { id: 'custom', ...moveNorth(LOS_ANGELES, customMiles), radiusMiles: 10 };
 
-      expect(findNearestZone(LOS_ANGELES, listStudioZones(RATES, 'standard', customZone)).id).toBe(
-        expected,
-      );
+      expect(
+        findNearestZone(LOS_ANGELES, listStudioZones(RATES, 'standard', [customZone])).id,
+      ).toBe(expected);
     },
   );
 });

@@ -6,28 +6,28 @@ import { selectProfile } from '../../../src/store/selectors';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
-async function renderCustomZoneSheet(customStudioZone) {
+async function renderCustomZoneSheet(customStudioZones) {
   const { client } = await renderScreen(<CustomZoneSheet onClose={jest.fn()} />, {
-    profile: { customStudioZone },
+    profile: { customStudioZones },
   });
   return {
-    getZone: () => selectProfile(client.store.getState()).customStudioZone,
+    getZones: () => selectProfile(client.store.getState()).customStudioZones,
   };
 }
 
 describe('CustomZoneSheet', () => {
   test('saves the center and a radius with a decimal comma', async () => {
-    const { getZone } = await renderCustomZoneSheet(null);
+    const { getZones } = await renderCustomZoneSheet([]);
     await fillField('Zone center', '33.749, -84.388');
     await fillField('Radius in miles', '27,5');
 
     await pressButton('Save zone');
 
-    expect(getZone()).toEqual({ ...ATLANTA_ZONE, radiusMiles: 27.5 });
+    expect(getZones()).toEqual([{ ...ATLANTA_ZONE, radiusMiles: 27.5 }]);
   });
 
   test('requires a center', async () => {
-    await renderCustomZoneSheet(null);
+    await renderCustomZoneSheet([]);
 
     await pressButton('Save zone');
 
@@ -35,7 +35,7 @@ describe('CustomZoneSheet', () => {
   });
 
   test.each(['', '0', '201', 'far'])('shows a field error for the radius "%s"', async (text) => {
-    await renderCustomZoneSheet(ATLANTA_ZONE);
+    await renderCustomZoneSheet([ATLANTA_ZONE]);
     await fillField('Radius in miles', text);
 
     await pressButton('Save zone');
@@ -44,11 +44,11 @@ describe('CustomZoneSheet', () => {
   });
 
   test('removes the zone after a confirmation', async () => {
-    const { getZone } = await renderCustomZoneSheet(ATLANTA_ZONE);
+    const { getZones } = await renderCustomZoneSheet([ATLANTA_ZONE]);
     await pressButton('Remove zone');
 
     await pressButton('Remove');
 
-    expect(getZone()).toBeNull();
+    expect(getZones()).toEqual([]);
   });
 });

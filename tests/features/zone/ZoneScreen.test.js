@@ -160,14 +160,14 @@ describe('ZoneScreen', () => {
   });
 
   test('shows the distance to a custom zone that the stored shoot predates', async () => {
-    await renderZoneScreen(SENOIA, { profile: { customStudioZone: ATLANTA_ZONE } });
+    await renderZoneScreen(SENOIA, { profile: { customStudioZones: [ATLANTA_ZONE] } });
 
     expect(screen.getByText('2.3 mi')).toBeOnTheScreen();
     expect(screen.getByText('Mileage for this distance')).toBeOnTheScreen();
   });
 
   test('opens on the custom zone without coordinates', async () => {
-    await renderZoneScreen({}, { profile: { customStudioZone: ATLANTA_ZONE } });
+    await renderZoneScreen({}, { profile: { customStudioZones: [ATLANTA_ZONE] } });
 
     expect(screen.getByText('Your zone · 30 miles')).toBeOnTheScreen();
   });

@@ -1,5 +1,11 @@
 export const LOS_ANGELES_CENTER = { lat: 34.0758, lng: -118.3766 };
-export const ATLANTA_ZONE = { lat: 33.749, lng: -84.388, radiusMiles: 30 };
+export const ATLANTA_ZONE = {
+  id: 'custom',
+  name: 'Your zone',
+  lat: 33.749,
+  lng: -84.388,
+  radiusMiles: 30,
+};
 
 // Shoot fields, with the distance that the standard zones give.
 export const OXNARD = { lat: 34.17, lng: -119.1018, inZone: false, milesOutside: 12 };

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { markDistinct } from './duplicateActions';
 import { MergeSheet } from './MergeSheet';
 import { Banner } from '../../../components/Banner';
 import { useSave } from '../../../components/overlay/useSave';
@@ -20,7 +19,7 @@ import { useDoubleTapCheck } from '../../../hooks/useDoubleTapCheck';
 export function DuplicateBanner({ contacts, onBeforeMerge }) {
   const { t } = useTranslation();
   const { getRegionCode } = useServices();
-  const { runTransaction } = useActions();
+  const { markContactsDistinct } = useActions();
   const saveChange = useSave();
   const regionCode = getRegionCode();
   const duplicateIndex = useStore((state) => selectDuplicateIndex(state, regionCode));
@@ -36,10 +35,7 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
     if (isDoubleTap()) {
       return;
     }
-    saveChange(
-      () => runTransaction((transaction) => markDistinct(transaction, contactIds)),
-      t('contacts.duplicates.keptBoth'),
-    );
+    saveChange(() => markContactsDistinct(contactIds), t('contacts.duplicates.keptBoth'));
   }
 
   return (

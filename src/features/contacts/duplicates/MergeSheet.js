@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMergeIds, saveMerge } from './duplicateActions';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -10,7 +9,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useSave } from '../../../components/overlay/useSave';
 import { Section } from '../../../components/Section';
-import { listMergeConflicts, mergeContacts } from '../../../domain/contacts/mergeContacts';
+import {
+  getMergeIds,
+  listMergeConflicts,
+  mergeContacts,
+} from '../../../domain/contacts/mergeContacts';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
@@ -29,7 +32,7 @@ function formatNote(field, value) {
 /** Previews and saves a merge. Where values conflict, those of `target` are preselected. */
 export function MergeSheet({ target, source, regionCode, onBeforeMerge, onClose }) {
   const { t } = useTranslation();
-  const { runTransaction } = useActions();
+  const { saveContactMerge } = useActions();
   const saveChange = useSave();
   const [choices, setChoices] = useState({});
   const [isSaving, setIsSaving] = useState(false);
@@ -42,7 +45,7 @@ export function MergeSheet({ target, source, regionCode, onBeforeMerge, onClose 
     setIsSaving(true);
     onBeforeMerge?.(getMergeIds(contactIds).keptId);
     const isMerged = await saveChange(
-      () => runTransaction((transaction) => saveMerge(transaction, contactIds, mergeOptions)),
+      () => saveContactMerge(contactIds, mergeOptions),
       t('contacts.merge.merged'),
     );
     setIsSaving(false);

@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { zContact } from '../../../api/schemas';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { useSave } from '../../../components/overlay/useSave';
+import { getMaxItemCount } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 
-const MAX_PRODUCTION_COUNT = 500;
-
-function saveProductionLink(transaction, { contactId, productionId, isLinked }) {
-  const { productionIds } = transaction.requireRecord('contacts', contactId);
-  const otherIds = productionIds.filter((id) => id !== productionId);
-  transaction.updateRecord('contacts', contactId, {
-    productionIds: isLinked ? [...otherIds, productionId] : otherIds,
-  });
-}
+const MAX_PRODUCTION_COUNT = getMaxItemCount(zContact.shape.productionIds);
 
 /** Returns the function that links a contact to a production, or unlinks it. */
 export function useProductionLink() {
   const { t } = useTranslation();
-  const { runTransaction } = useActions();
+  const { setProductionLink } = useActions();
   const saveChange = useSave();
   const showToast = useToast();
 
@@ -26,7 +20,6 @@ export function useProductionLink() {
       showToast(t('contacts.links.limitReached', { maxCount: MAX_PRODUCTION_COUNT }), 'error');
       return;
     }
-    const link = { contactId: contact.id, productionId, isLinked };
-    saveChange(() => runTransaction((transaction) => saveProductionLink(transaction, link)));
+    saveChange(() => setProductionLink({ contactId: contact.id, productionId, isLinked }));
   };
 }

@@ -1,19 +1,13 @@
-import {
-  markDistinct,
-  saveMerge,
-} from '../../../src/features/contacts/duplicates/duplicateActions';
-import { createTestClient } from '../../support/createTestClient';
-import { buildContact } from '../../support/factories';
+import { createTestClient } from '../support/createTestClient';
+import { buildContact } from '../support/factories';
 
 const ORIGINAL = buildContact({ phone: '(310) 555-0142' });
 const DUPLICATE = buildContact({ name: 'Dana W', phone: '+1 310.555.0142' });
 
-describe('saveMerge', () => {
+describe('saveContactMerge', () => {
   function mergePair(client, contactIds) {
     const options = { formatNote: (field, value) => value };
-    return client.actions.runTransaction((transaction) =>
-      saveMerge(transaction, contactIds, options),
-    );
+    return client.actions.saveContactMerge(contactIds, options);
   }
 
   test('keeps the same id on devices that merge in opposite directions', async () => {
@@ -34,9 +28,7 @@ describe('saveMerge', () => {
     const client = await createTestClient({
       records: { contacts: [ORIGINAL, DUPLICATE, colleague] },
     });
-    await client.actions.runTransaction((transaction) =>
-      markDistinct(transaction, [colleague.id, DUPLICATE.id]),
-    );
+    await client.actions.markContactsDistinct([colleague.id, DUPLICATE.id]);
 
     await mergePair(client, [ORIGINAL.id, DUPLICATE.id]);
 

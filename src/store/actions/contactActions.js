@@ -1,16 +1,7 @@
-import { mergeContacts } from '../../../domain/contacts/mergeContacts';
+import { getMergeIds, mergeContacts } from '../../domain/contacts/mergeContacts';
 
-/**
- * Returns the id that a merge keeps and the id that it deletes. Every device makes the same choice,
- * so two offline merges of one pair cannot each delete the contact that the other kept.
- */
-export function getMergeIds(contactIds) {
-  const [keptId, deletedId] = [...contactIds].sort();
-  return { keptId, deletedId };
-}
-
-/** Stages the merge of the latest versions of two contacts, with the `options` of mergeContacts. */
-export function saveMerge(transaction, [targetId, sourceId], options) {
+/** Merges the latest versions of two contacts, with the `options` of mergeContacts. */
+export function saveContactMerge(transaction, [targetId, sourceId], options) {
   const { contact, error } = mergeContacts(
     transaction.requireRecord('contacts', targetId),
     transaction.requireRecord('contacts', sourceId),
@@ -31,8 +22,16 @@ function addDistinctId(transaction, contactId, distinctId) {
   });
 }
 
-/** Stages "Keep both" on each contact, so the choice outlives a later merge of either one. */
-export function markDistinct(transaction, [firstId, secondId]) {
+/** Stores "Keep both" on each contact, so the choice outlives a later merge of either one. */
+export function markContactsDistinct(transaction, [firstId, secondId]) {
   addDistinctId(transaction, firstId, secondId);
   addDistinctId(transaction, secondId, firstId);
+}
+
+export function setProductionLink(transaction, { contactId, productionId, isLinked }) {
+  const { productionIds } = transaction.requireRecord('contacts', contactId);
+  const otherIds = productionIds.filter((id) => id !== productionId);
+  transaction.updateRecord('contacts', contactId, {
+    productionIds: isLinked ? [...otherIds, productionId] : otherIds,
+  });
 }

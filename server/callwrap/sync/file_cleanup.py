@@ -17,7 +17,7 @@ from callwrap.sync.records.attachments import AttachmentRow
 from callwrap.sync.records.profiles import ProfileRow
 from callwrap.sync.schemas import RecordBatch
 
-# A newer edit from a device that was offline can restore an attachment or a previous photo.
+# A device that was offline can still upload the file, or merge its photo into the profile.
 CLEANUP_GRACE_PERIOD = timedelta(days=7)
 
 
@@ -29,7 +29,7 @@ def add_cleanup_candidates(db: Session, user_id: UUID, batch: RecordBatch) -> No
     """Call this before `batch` is written, while the previous photo is still stored."""
     file_ids = {attachment.id for attachment in batch.attachments if attachment.deleted_at}
     if batch.profiles:
-        # Either the stored or the pushed photo loses, depending on which profile is newer.
+        # Either the stored or the pushed photo loses, depending on the device's merge.
         photo_urls = {
             get_photo_url(db, user_id),
             *(profile.photo_url for profile in batch.profiles),

@@ -1,0 +1,99 @@
+import isEqual from 'lodash.isequal';
+
+/**
+ * @typedef {object} Edit One save of one record.
+ * @property {string} editedAt
+ * @property {Record<string, { from: any, to: any }>} changes By field. Groups are complete.
+ */
+
+const VERSION_FIELDS = ['id', 'updatedAt'];
+
+// Fields that are meaningful only together, so a merge takes all of them from one device.
+const FIELD_GROUPS = {
+  shoots: [
+    ['callTime', 'isCallSecondOccurrence'],
+    ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence', 'isWrapPlanned'],
+    ['rateCents', 'rateUnit', 'guaranteedHours'],
+    ['lat', 'lng', 'inZone', 'milesOutside'],
+    ['contractType', 'roleType', 'ruleOverrides', 'payRules'],
+    ['isCanceled', 'cancellationPayPct'],
+  ],
+  expenses: [['category', 'amountCents', 'miles']],
+};
+
+// The app calculates these from the rest of their group. They never decide a conflict.
+const CALCULATED_FIELDS = ['inZone', 'milesOutside', 'payRules'];
+
+export function isEnteredField(field) {
+  return !CALCULATED_FIELDS.includes(field);
+}
+
+function getFieldGroup(collection, field) {
+  return FIELD_GROUPS[collection]?.find((group) => group.includes(field)) ?? [field];
+}
+
+export function listChangedFields(previousRecord, record) {
+  return Object.keys(record).filter(
+    (field) => !VERSION_FIELDS.includes(field) && !isEqual(previousRecord[field], record[field]),
+  );
+}
+
+/** Returns the `changes` of the Edit that turns `previousRecord` into `record`. */
+export function buildChanges(collection, previousRecord, record) {
+  return Object.fromEntries(
+    listChangedFields(previousRecord, record)
+      .flatMap((field) => getFieldGroup(collection, field))
+      .map((field) => [field, { from: previousRecord[field], to: record[field] }]),
+  );
+}
+
+/** Returns `timestamp` as an instant, or 1 ms after `record.updatedAt` if that is later. */
+export function getNextUpdatedAt(record, timestamp) {
+  const earliestTimestamp = record ? Date.parse(record.updatedAt) + 1 : timestamp;
+  return new Date(Math.max(timestamp, earliestTimestamp)).toISOString();
+}
+
+// A default rate is identified by its role, and an item of an id list by its value.
+function getItemKey(item) {
+  return item.id ?? item.roleType ?? item;
+}
+
+function applyListChange(items, { from, to }, isNewer) {
+  const findItem = (list, key) => list.find((item) => getItemKey(item) === key);
+  const keys = new Set([...items, ...to].map(getItemKey));
+  return [...keys].flatMap((key) => {
+    const [item, fromItem, toItem] = [items, from, to].map((list) => findItem(list, key));
+    const isApplied = isEqual(item, fromItem) || (isNewer && !isEqual(fromItem, toItem));
+    return (isApplied ? toItem : item) ?? [];
+  });
+}
+
+function resolveField(record, field, { collection, changes, isNewer }) {
+  const { to } = changes[field];
+  const enteredFields = getFieldGroup(collection, field).filter(isEnteredField);
+  if (enteredFields.every((name) => isEqual(record[name], changes[name].from))) {
+    return to;
+  }
+  if (Array.isArray(to)) {
+    return applyListChange(record[field], changes[field], isNewer);
+  }
+  const isEntered = enteredFields.some((name) => !isEqual(changes[name].from, changes[name].to));
+  return isNewer && isEntered ? to : record[field];
+}
+
+/**
+ * Applies `edits` in order to a version of the record that they were not made on. A field takes its
+ * new value if it still has the old one, or if the edit is newer than `serverRecord`.
+ */
+export function replayEdits(collection, serverRecord, edits) {
+  return edits.reduce((record, { editedAt, changes }) => {
+    const isNewer = editedAt > serverRecord.updatedAt;
+    const fieldPairs = Object.keys(changes).map((field) => [
+      field,
+      resolveField(record, field, { collection, changes, isNewer }),
+    ]);
+    // A deletion conflicts with every edit of its record, and the newer of the two wins.
+    const deletedAt = isNewer ? (changes.deletedAt?.to ?? null) : record.deletedAt;
+    return { ...record, ...Object.fromEntries(fieldPairs), deletedAt };
+  }, serverRecord);
+}
