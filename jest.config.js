@@ -14,6 +14,8 @@ function createPlatformProject(platform, testPatterns) {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: testPatterns.map((pattern) => `<rootDir>/tests/${pattern}.test.js`),
     testPathIgnorePatterns: ['<rootDir>/tests/integration/'],
+    // The preset resolves uuid to its ES module build, which it does not transform.
+    moduleNameMapper: { '^uuid$': require.resolve('uuid') },
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/setup.js',
       '<rootDir>/tests/support/failOnConsole.js',
