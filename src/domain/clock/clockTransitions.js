@@ -1,101 +1,136 @@
-// Each transition takes the shoot and `{ now, timeZone }`: the current timestamp and the device's
-// zone, which becomes the shoot's. It returns `{ shoot }` with valid times, or `{ refusal }`:
-// shoot_canceled, already_wrapped, before_call, over_24_hours, meal_in_progress,
-// no_meal_in_progress, or a code of `validateShootTimes` such as too_many_meals.
+// Each transition takes the shoot and the timestamp of the tap. It returns `{ shoot }` with valid
+// times, or `{ errorCode }`: shoot_canceled, shoot_on_hold, already_wrapped, before_call,
+// over_24_hours, meal_in_progress, no_meal_in_progress, or a code of `validateShootTimes`.
+import { closeMealBreaks, partitionMeals, wrapAtMinute } from './actualTimes';
+import { deriveId } from '../derivedId';
+import { MEAL_BREAK_DEFAULTS } from '../recordDefaults';
+import { hasActualWrap, markPlannedTimes } from '../shoots/plannedTimes';
 import {
-  closeMealBreaks,
-  getCurrentClockMinute,
-  partitionMeals,
-  wrapAtMinute,
-} from './currentMinute';
-import { addClockMinutes, MINUTES_PER_DAY } from '../dates';
-import { getCheckInInstant } from '../shoots/shootTimes';
+  getElapsedMinute,
+  getLocalTime,
+  getWrapTimestamp,
+  resolveShootTimes,
+} from '../shoots/shootTimes';
 import { validateShootTimes } from '../shoots/shootValidation';
 
-function applyTransition(savedShoot, { now, timeZone }, transition) {
-  if (savedShoot.isCanceled) {
-    return { refusal: 'shoot_canceled' };
+const NO_WRAP = {
+  wrapTime: null,
+  isWrapSecondOccurrence: false,
+  wrapsNextDay: false,
+  isWrapPlanned: false,
+};
+// A meal that starts later than this after a planned paid breakfast is not that breakfast.
+const MAX_BREAKFAST_DELAY_MINUTES = 120;
+
+function findStateErrorCode(shoot) {
+  if (shoot.isCanceled) {
+    return 'shoot_canceled';
   }
-  if (savedShoot.wrapTime !== null) {
-    return { refusal: 'already_wrapped' };
+  if (shoot.isTentative) {
+    return 'shoot_on_hold';
   }
-  const shoot = { ...savedShoot, timeZone };
-  const clockMinute = getCurrentClockMinute(shoot, now);
-  if (clockMinute > MINUTES_PER_DAY) {
-    return { refusal: 'over_24_hours' };
+  if (shoot.callTime === null) {
+    return 'call_required';
   }
-  const result = transition(shoot, clockMinute);
+  return hasActualWrap(shoot) ? 'already_wrapped' : null;
+}
+
+function applyTransition(shoot, now, transition) {
+  const errorCode = findStateErrorCode(shoot);
+  if (errorCode) {
+    return { errorCode };
+  }
+  const minute = getElapsedMinute(shoot, now);
+  if (minute >= resolveShootTimes(shoot).maxMinute) {
+    return { errorCode: 'over_24_hours' };
+  }
+  const result = transition(minute);
   const [error] = result.shoot ? validateShootTimes(result.shoot) : [];
-  return error ? { refusal: error.code } : result;
+  return error ? { errorCode: error.code } : result;
 }
 
-function listPlannedMealBreaks(shoot, clockMinute) {
-  return partitionMeals(shoot, clockMinute)
-    .laterMeals.filter((meal) => meal.endMinute !== null && meal.startMinute > clockMinute)
-    .map((meal) => meal.mealBreak);
-}
-
-/** Only a checked-in shoot stays on the clock after midnight. */
-function ensureCheckIn(shoot) {
-  return { ...shoot, checkInAt: shoot.checkInAt ?? getCheckInInstant(shoot, shoot.callTime) };
+/** Sets the meals that happened by `minute`, and drops the planned times that it has passed. */
+function setActualMeals(shoot, minute, { mealBreaks, pendingMeals }) {
+  const laterMeals = pendingMeals.filter(
+    ({ mealBreak, startMinute }) => startMinute > minute && mealBreak.end !== null,
+  );
+  const { wrapMinute } = resolveShootTimes(shoot);
+  return {
+    ...shoot,
+    ...(wrapMinute !== null && wrapMinute <= minute && NO_WRAP),
+    mealBreaks: [...mealBreaks, ...laterMeals.map((meal) => meal.mealBreak)],
+  };
 }
 
 /** Records the arrival. Pay runs from call whenever the actor checks in. */
-export function recordCheckIn(savedShoot, clock) {
-  return applyTransition(savedShoot, clock, (shoot) => ({
-    shoot: { ...shoot, checkInAt: shoot.checkInAt ?? new Date(clock.now).toISOString() },
+export function recordCheckIn(shoot, now) {
+  return applyTransition(shoot, now, () => ({
+    shoot: { ...shoot, checkInAt: shoot.checkInAt ?? new Date(now).toISOString() },
   }));
 }
 
-/** Opens a meal, which replaces the next planned one so that it is not deducted twice. */
-export function startMeal(savedShoot, clock) {
-  return applyTransition(savedShoot, clock, (shoot, clockMinute) => {
-    if (clockMinute < 0) {
-      return { refusal: 'before_call' };
+/** Opens a meal in place of the first planned one. */
+export function startMeal(shoot, now) {
+  return applyTransition(shoot, now, (minute) => {
+    if (minute < 0) {
+      return { errorCode: 'before_call' };
     }
-    if (clockMinute === MINUTES_PER_DAY) {
-      return { refusal: 'over_24_hours' };
+    const { currentMeal, pendingMeals } = partitionMeals(shoot, minute);
+    if (currentMeal) {
+      return { errorCode: 'meal_in_progress' };
     }
-    if (partitionMeals(shoot, clockMinute).currentMeal) {
-      return { refusal: 'meal_in_progress' };
-    }
-    const [replacedMeal, ...plannedMeals] = listPlannedMealBreaks(shoot, clockMinute);
-    const start = addClockMinutes(shoot.callTime, clockMinute);
-    const openMeal = { start, end: null, isPaid: replacedMeal?.isPaid ?? false };
-    return {
-      shoot: {
-        ...ensureCheckIn(shoot),
-        mealBreaks: [...closeMealBreaks(shoot, clockMinute), openMeal, ...plannedMeals],
-      },
+    const [replacedMeal, ...otherMeals] = pendingMeals;
+    const { clockTime, isSecondOccurrence } = getLocalTime(shoot, now);
+    const openMeal = {
+      ...MEAL_BREAK_DEFAULTS,
+      id: deriveId(shoot.id, now),
+      start: clockTime,
+      isStartSecondOccurrence: isSecondOccurrence,
+      isPaid:
+        Boolean(replacedMeal?.mealBreak.isPaid) &&
+        minute <= replacedMeal.startMinute + MAX_BREAKFAST_DELAY_MINUTES,
     };
+    const mealBreaks = [...closeMealBreaks(shoot, minute), openMeal];
+    return { shoot: setActualMeals(shoot, minute, { mealBreaks, pendingMeals: otherMeals }) };
   });
 }
 
 /** Ends the current meal. One that ends in the minute it started is removed as an accidental tap. */
-export function endMeal(savedShoot, clock) {
-  return applyTransition(savedShoot, clock, (shoot, clockMinute) => {
-    if (!partitionMeals(shoot, clockMinute).currentMeal) {
-      return { refusal: 'no_meal_in_progress' };
+export function endMeal(shoot, now) {
+  return applyTransition(shoot, now, (minute) => {
+    const { currentMeal, pendingMeals } = partitionMeals(shoot, minute);
+    if (!currentMeal) {
+      return { errorCode: 'no_meal_in_progress' };
     }
-    const mealBreaks = [
-      ...closeMealBreaks(shoot, clockMinute),
-      ...listPlannedMealBreaks(shoot, clockMinute),
-    ];
-    return { shoot: { ...shoot, mealBreaks } };
+    const mealBreaks = closeMealBreaks(shoot, minute);
+    return { shoot: setActualMeals(shoot, minute, { mealBreaks, pendingMeals }) };
   });
 }
 
-/** Sets the wrap time and `wrapsNextDay`, ends the current meal and removes later ones. */
-export function wrapShoot(savedShoot, clock) {
-  return applyTransition(savedShoot, clock, (shoot, clockMinute) =>
-    clockMinute > 0 ? { shoot: wrapAtMinute(shoot, clockMinute) } : { refusal: 'before_call' },
+/** Sets the wrap, ends the current meal and drops the planned ones. */
+export function wrapShoot(shoot, now) {
+  return applyTransition(shoot, now, (minute) =>
+    minute > 0 ? { shoot: wrapAtMinute(shoot, minute) } : { errorCode: 'before_call' },
   );
 }
 
-/** Removes an estimated or accidental wrap time, so that the clock runs. */
-export function clearWrap(savedShoot, clock) {
-  const unwrappedShoot = { ...savedShoot, wrapTime: null, wrapsNextDay: false };
-  return applyTransition(unwrappedShoot, clock, (shoot, clockMinute) => ({
-    shoot: clockMinute < 0 ? shoot : ensureCheckIn(shoot),
-  }));
+function removeWrap(shoot, now) {
+  // Times that were confirmed ahead are still the actor's estimate.
+  if (getWrapTimestamp(shoot) > now) {
+    return markPlannedTimes(shoot, null, now);
+  }
+  const { meals, wrapMinute } = resolveShootTimes(shoot);
+  const mealBreaks = meals.map(({ mealBreak, endMinute }) =>
+    endMinute === wrapMinute
+      ? { ...mealBreak, end: null, isEndSecondOccurrence: false }
+      : mealBreak,
+  );
+  return { ...shoot, ...NO_WRAP, mealBreaks };
+}
+
+/** Makes the clock run again, and reopens a meal that the wrap ended. */
+export function undoWrap(shoot, now) {
+  const isWrapped = hasActualWrap(shoot) && shoot.callTime !== null;
+  const runningShoot = isWrapped ? removeWrap(shoot, now) : shoot;
+  return applyTransition(runningShoot, now, () => ({ shoot: runningShoot }));
 }

@@ -1,15 +1,18 @@
-import { getCurrentClockMinute, partitionMeals, wrapAtMinute } from './currentMinute';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates';
-import { calculatePay } from '../pay/calculatePay';
+import { partitionMeals, wrapAtMinute } from './actualTimes';
+import { MINUTES_PER_HOUR } from '../dates';
+import { requiresTimes } from '../pay/contracts';
+import { getDayPay, resolveDayShoot } from '../pay/dayPay';
 import { clipIntervals } from '../pay/intervals';
-import { getNextPenaltyThreshold } from '../pay/mealPenalties';
+import { getNextPenaltyMinute } from '../pay/mealPenalties';
 import { listTiers, listTierSegments } from '../pay/tiers';
 import { buildWorkday } from '../pay/workday';
-import { getCallTimestamp } from '../shoots/shootTimes';
+import { getElapsedMinute, resolveShootTimes } from '../shoots/shootTimes';
+import { validateShootTimes } from '../shoots/shootValidation';
+
+export const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 
 const MIN_TIMELINE_MINUTES = 14 * MINUTES_PER_HOUR;
 const TIMELINE_MARGIN_MINUTES = MINUTES_PER_HOUR;
-const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 
 /** Returns contiguous segments from call to the workday's wrap. */
 function listDaySegments(shoot, workday) {
@@ -29,65 +32,74 @@ function listDaySegments(shoot, workday) {
 }
 
 /** During a meal, the current tier is the one in which work resumes. */
-function findCurrentTier(shoot, segments, elapsedMinutes) {
+function findCurrentTier(shoot, segments, minute) {
   const paidSegments = segments.filter(({ tier }) => tier !== 'meal');
-  const remainingSegments = paidSegments.filter(({ endMinute }) => endMinute > elapsedMinutes);
+  const remainingSegments = paidSegments.filter(({ endMinute }) => endMinute > minute);
   // After 24 hours no segment remains, and a meal left open from call leaves no paid one.
   const { tier, factor } = remainingSegments[0] ?? paidSegments.at(-1) ?? listTiers(shoot)[0];
   return { tier, factor, nextSegment: remainingSegments.find((segment) => segment.tier !== tier) };
 }
 
-function findNextEvent(elapsedMinutes, { meals }, nextSegment) {
-  const intervalMinutes = elapsedMinutes - (meals.at(-1)?.endMinute ?? 0);
+function findNextEvent(minute, penaltyMinute, nextSegment) {
   // At the threshold itself the penalty starts with the following minute.
-  const penaltyMinutes = Math.max(1, getNextPenaltyThreshold(intervalMinutes) - intervalMinutes);
-  const tierMinutes = (nextSegment?.startMinute ?? Infinity) - elapsedMinutes;
+  const penaltyMinutes = penaltyMinute === null ? Infinity : Math.max(1, penaltyMinute - minute);
+  const tierMinutes = (nextSegment?.startMinute ?? Infinity) - minute;
   if (tierMinutes < penaltyMinutes) {
     return { type: nextSegment.tier, minutes: tierMinutes };
   }
-  return { type: 'meal_penalty', minutes: penaltyMinutes };
+  return penaltyMinute === null ? null : { type: 'meal_penalty', minutes: penaltyMinutes };
+}
+
+/** `shoot` is wrapped at `minute`. */
+function buildTimeline(shoot, minute, maxMinute) {
+  // The longest possible day with no further meal shows where each later tier would start.
+  const workday = buildWorkday(wrapAtMinute(shoot, maxMinute));
+  const segments = listDaySegments(shoot, workday);
+  const { tier, factor, nextSegment } = findCurrentTier(shoot, segments, minute);
+  return {
+    tier,
+    factor,
+    nextEvent: findNextEvent(minute, getNextPenaltyMinute(shoot, workday, minute), nextSegment),
+    totalMinutes: Math.max(MIN_TIMELINE_MINUTES, minute + TIMELINE_MARGIN_MINUTES),
+    segments: clipIntervals(segments, 0, minute),
+  };
 }
 
 /**
- * Returns the state of a shoot with no wrap time at the timestamp `now`. Before call it is
- * `{ phase: 'before_call', minutesUntilCall }`, and from call on:
+ * Returns the state of a Day with no actual wrap at the timestamp `now`, ignoring planned times.
+ * Before it runs, `phase` is 'invalid_times', 'no_call', or 'before_call' with `minutesUntilCall`.
+ * From call on:
  * - `phase`: 'working' or 'meal'
- * - `pay`: the result of `calculatePay` for a wrap at this minute
- * - `tier`: straight_time, overtime, double_time or golden_time, and its `factor` (golden: null)
+ * - `pay`: the result of `getDayPay` for a wrap at this minute
  * - `isLongDay`: true from 14 hours after call, when the actor may have forgotten to wrap
  * - `mealMinutes`: the current meal's length, or null
- * - `nextEvent`: `{ type, minutes }` for the next tier or 'meal_penalty'; null during a meal
- * - `timeline`: `{ totalMinutes, segments: [{ tier or 'meal', startMinute, endMinute }] }`
+ * - `timeline`: null for a day without overtime tiers, such as a flat fee. Otherwise the current
+ *   `tier` and `factor` (golden time: null), `nextEvent` as `{ type, minutes }` for the next tier
+ *   or 'meal_penalty' (or null), `totalMinutes`, and `segments` of a tier or 'meal'.
  */
-export function getPayClock(shoot, now) {
-  const minutesUntilCall = Math.ceil((getCallTimestamp(shoot) - now) / MS_PER_MINUTE);
-  if (minutesUntilCall > 0) {
-    return { phase: 'before_call', minutesUntilCall };
+export function getPayClock(day, now) {
+  const { shoot } = day;
+  if (validateShootTimes(shoot).length > 0) {
+    return { phase: 'invalid_times' };
+  }
+  if (shoot.callTime === null) {
+    return { phase: 'no_call' };
+  }
+  const { maxMinute } = resolveShootTimes(shoot);
+  const minute = Math.min(getElapsedMinute(shoot, now), maxMinute);
+  if (minute < 0) {
+    return { phase: 'before_call', minutesUntilCall: -minute };
   }
 
-  const clockMinute = Math.min(getCurrentClockMinute(shoot, now), MINUTES_PER_DAY);
-  const { currentMeal } = partitionMeals(shoot, clockMinute);
-  const wrappedShoot = wrapAtMinute(shoot, clockMinute);
-  // The longest possible day with no further meal shows where each later tier would start.
-  const projectedDay = buildWorkday(wrapAtMinute(wrappedShoot, MINUTES_PER_DAY));
-  const { toElapsedMinute } = projectedDay;
-  const elapsedMinutes = toElapsedMinute(clockMinute);
-  const segments = listDaySegments(shoot, projectedDay);
-  const { tier, factor, nextSegment } = findCurrentTier(shoot, segments, elapsedMinutes);
-
+  const { currentMeal } = partitionMeals(shoot, minute);
+  const wrappedDay = { ...day, shoot: wrapAtMinute(shoot, minute) };
   return {
     phase: currentMeal ? 'meal' : 'working',
-    pay: calculatePay(wrappedShoot),
-    tier,
-    factor,
-    isLongDay: elapsedMinutes >= LONG_DAY_MINUTES,
-    mealMinutes: currentMeal
-      ? Math.max(0, elapsedMinutes - toElapsedMinute(currentMeal.startMinute))
+    pay: getDayPay(wrappedDay),
+    isLongDay: minute >= LONG_DAY_MINUTES,
+    mealMinutes: currentMeal && minute - currentMeal.startMinute,
+    timeline: requiresTimes(shoot)
+      ? buildTimeline(resolveDayShoot(wrappedDay), minute, maxMinute)
       : null,
-    nextEvent: currentMeal ? null : findNextEvent(elapsedMinutes, projectedDay, nextSegment),
-    timeline: {
-      totalMinutes: Math.max(MIN_TIMELINE_MINUTES, elapsedMinutes + TIMELINE_MARGIN_MINUTES),
-      segments: clipIntervals(segments, 0, elapsedMinutes),
-    },
   };
 }

@@ -3,6 +3,7 @@ import { hasActualWrap, hasPlannedTimes } from './plannedTimes';
 import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from './shootTimes';
 import { compareStrings } from '../collections';
 import { addDays, countDaysBetween, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { requiresTimes } from '../pay/contracts';
 
 // Between any two zones, a running shoot's date is at most this many dates from the device's.
 const MAX_ACTIVE_DAY_COUNT = 3;
@@ -63,9 +64,8 @@ export function isWorkedShoot(shoot, clock) {
 
 /** True for a past day whose pay depends on times that are missing or only planned. */
 export function needsTimes(shoot, clock) {
-  const isPaidByTime = shoot.workType === 'shoot' && shoot.rateUnit !== 'flat';
   const isIncomplete = shoot.callTime === null || shoot.wrapTime === null || hasPlannedTimes(shoot);
-  return isPaidByTime && isIncomplete && getShootStatus(shoot, clock) === 'wrapped';
+  return isIncomplete && requiresTimes(shoot) && getShootStatus(shoot, clock) === 'wrapped';
 }
 
 /** True while the pay clock takes taps: on the day, and shortly before a call after midnight. */

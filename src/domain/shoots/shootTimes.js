@@ -132,9 +132,11 @@ function resolveMeal(mealBreak, callTime, toElapsedMinute) {
 /**
  * Resolves the times of a shoot, planned ones included, to elapsed minutes. It accepts times that
  * fail `validateShootTimes`.
- * @returns {{ wrapMinute: ?number, meals: object[], toElapsedMinute: Function }} `meals` holds
- *   `{ mealBreak, index, startMinute, endMinute }` in chronological order. A meal without an end is
- *   given the usual length, up to the next meal or wrap. `toElapsedMinute` converts a clock minute.
+ * - `wrapMinute`: null without a wrap
+ * - `maxMinute`: the call time on the next day, which is the latest possible wrap
+ * - `meals`: `{ mealBreak, index, startMinute, endMinute }` in chronological order. A meal without
+ *   an end is given the usual length, up to the next meal or wrap.
+ * - `toElapsedMinute`: converts a clock minute
  */
 export function resolveShootTimes(shoot) {
   const toElapsedMinute = createElapsedMinuteConverter(shoot);
@@ -154,7 +156,7 @@ export function resolveShootTimes(shoot) {
     const usualEndMinute = Math.min(meal.startMinute + USUAL_MEAL_MINUTES, nextMinute);
     return { ...meal, endMinute: meal.endMinute ?? usualEndMinute };
   });
-  return { wrapMinute, meals, toElapsedMinute };
+  return { wrapMinute, maxMinute: toElapsedMinute(MINUTES_PER_DAY), meals, toElapsedMinute };
 }
 
 /** Returns the `checkInAt` for an edited check-in time: its occurrence nearest to call. */

@@ -60,8 +60,7 @@ function findMealErrors(meal, earlierMeals, { lastMinute, maxMinute, isWrapped }
   return hasOverlap ? buildErrors('start', 'meals_overlap') : [];
 }
 
-function findSequenceErrors(shoot, { wrapMinute, meals, toElapsedMinute }) {
-  const maxMinute = toElapsedMinute(MINUTES_PER_DAY);
+function findSequenceErrors(shoot, { wrapMinute, maxMinute, meals }) {
   const wrapErrors = findWrapErrors(wrapMinute, maxMinute);
   // An invalid wrap would put every meal outside the shoot, which is not the cause.
   const hasValidWrap = wrapMinute !== null && wrapErrors.length === 0;

@@ -2,24 +2,34 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TodayBadge } from './TodayBadge';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
-import { formatClockTime } from '../../domain/dateFormat';
+import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
 import { describeRoleAndLocation } from '../../shared/shoots/describeShoot';
+import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { sizes, spacing } from '../../theme';
 
 /** The status badge and call time, and unless `title` is null, a link to the shoot. */
 export function ClockHeader({ shoot, title }) {
   const { t } = useTranslation();
+  const today = useToday();
+  const zoneLabel = useTimeZoneLabel(shoot);
+  const callDetails = joinDetails([
+    shoot.date !== today && formatWeekdayDate(shoot.date),
+    shoot.callTime && t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
+    zoneLabel,
+  ]);
   return (
     <View style={styles.header}>
       <SpreadRow>
-        <Badge tone="solid" icon="videocam" label={t('shoots.status.shooting_today')} />
+        <TodayBadge shoot={shoot} />
         <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('payClock.callTime', { time: formatClockTime(shoot.callTime) })}
+          {callDetails}
         </AppText>
       </SpreadRow>
       {title !== null && (

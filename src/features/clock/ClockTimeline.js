@@ -25,9 +25,12 @@ function describeSegment(segment) {
   });
 }
 
-function describeNextEvent({ nextEvent, mealMinutes, pay }) {
-  if (nextEvent === null) {
+function describeNextEvent({ timeline: { nextEvent }, mealMinutes, pay }) {
+  if (mealMinutes !== null) {
     return i18n.t('payClock.mealLength', { duration: formatDuration(mealMinutes) });
+  }
+  if (nextEvent === null) {
+    return i18n.t('payClock.lastTier');
   }
   const duration = formatDuration(nextEvent.minutes);
   if (nextEvent.type !== 'meal_penalty') {
@@ -41,9 +44,9 @@ function describeNextEvent({ nextEvent, mealMinutes, pay }) {
 }
 
 /** The day's tiers and meals as a bar, above the time to the next penalty or tier. */
-export function ClockTimeline({ clock }) {
+export function ClockTimeline({ payClock }) {
   const { t } = useTranslation();
-  const { segments, totalMinutes } = clock.timeline;
+  const { segments, totalMinutes } = payClock.timeline;
   const barSegments = [
     ...segments.map((segment) => ({
       value: countIntervalMinutes(segment),
@@ -58,7 +61,7 @@ export function ClockTimeline({ clock }) {
         segments={barSegments}
       />
       <AppText variant="caption" color="onSurfaceInverseVariant">
-        {describeNextEvent(clock)}
+        {describeNextEvent(payClock)}
       </AppText>
     </View>
   );

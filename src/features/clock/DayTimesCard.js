@@ -2,76 +2,111 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayTimesSheet } from './DayTimesSheet';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
 import { Icon } from '../../components/Icon';
 import { formatClockTime } from '../../domain/dateFormat';
+import { getDayPay } from '../../domain/pay/dayPay';
+import { needsTimes } from '../../domain/shoots/shootStatus';
 import {
   getCallTimestamp,
   getCheckInTime,
-  getShootTimestamp,
-  getWrapClockMinute,
-  listMealIntervals,
+  resolveShootTimes,
 } from '../../domain/shoots/shootTimes';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
+import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { selectDay } from '../../store/selectors';
 
 const NO_MEAL = { name: 'meal', time: null };
 
-/** A time is reached at its `timestamp`. A check-in has none: it is reached once it is set. */
-function listDayTimes(shoot) {
-  const { callTime, wrapTime } = shoot;
-  const meals = listMealIntervals(shoot).map(({ mealBreak, startMinute }) => ({
+function listMealTimes(shoot) {
+  const meals = shoot.callTime === null ? [] : resolveShootTimes(shoot).meals;
+  const mealTimes = meals.map(({ mealBreak }) => ({
     name: mealBreak.isPaid ? 'breakfast' : 'meal',
     time: mealBreak.start,
-    timestamp: getShootTimestamp(shoot, startMinute),
+    isPlanned: mealBreak.isPlanned,
   }));
+  return mealTimes.length > 0 ? mealTimes : [NO_MEAL];
+}
+
+/** A time is reached once it is set, unless it is planned or its `timestamp` is still to come. */
+function listDayTimes(shoot) {
+  const { callTime, wrapTime, wrapsNextDay, isWrapPlanned } = shoot;
   return [
     { name: 'checkIn', time: getCheckInTime(shoot) },
-    { name: 'call', time: callTime, timestamp: getCallTimestamp(shoot) },
-    ...(meals.length > 0 ? meals : [NO_MEAL]),
-    {
-      name: shoot.wrapsNextDay ? 'wrapNextDay' : 'wrap',
-      time: wrapTime,
-      timestamp: wrapTime && getShootTimestamp(shoot, getWrapClockMinute(shoot)),
-    },
+    { name: 'call', time: callTime, timestamp: callTime && getCallTimestamp(shoot) },
+    ...listMealTimes(shoot),
+    { name: wrapsNextDay ? 'wrapNextDay' : 'wrap', time: wrapTime, isPlanned: isWrapPlanned },
   ];
 }
 
-/** A shoot's check-in, call, meals and wrap. Pressing the card edits them. */
+/** A shoot's check-in, call, meals and wrap, below a request for any that its pay still needs. */
 export function DayTimesCard({ shootId }) {
-  const { t } = useTranslation();
-  const shoot = useStore((state) => selectDay(state, shootId)?.shoot);
+  const day = useStore((state) => selectDay(state, shootId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!shoot) {
+  if (!day) {
     return null;
   }
-
-  const figures = listDayTimes(shoot).map(({ name, time, timestamp }) => ({
-    label: t(`payClock.times.${name}`),
-    value: time ? formatClockTime(time) : t('common.notSet'),
-    isMuted: time === null,
-    icon: <ProgressIcon isSet={time !== null} timestamp={timestamp} />,
-  }));
-  const labeledTimes = figures.map(({ label, value }) =>
-    t('payClock.times.labeledTime', { label, time: value }),
-  );
+  const { shoot } = day;
+  const openSheet = () => setIsSheetOpen(true);
   return (
     <>
-      <Card
-        aria-label={t('payClock.times.editLabel', { times: labeledTimes.join(', ') })}
-        onPress={() => setIsSheetOpen(true)}
-      >
-        <FigureGrid figures={figures} isAccessible={false} />
-      </Card>
+      <TimesRequestBanner day={day} onPress={openSheet} />
+      {shoot.workType !== 'idle' && <TimeFigures shoot={shoot} onPress={openSheet} />}
       {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-function ProgressIcon({ isSet, timestamp = 0 }) {
-  const isReached = useClockValue((now) => isSet && timestamp <= now);
+function TimesRequestBanner({ day, onPress }) {
+  const { t } = useTranslation();
+  const isIncomplete = useClockSelector((_state, clock) => needsTimes(day.shoot, clock));
+  const { basis } = getDayPay(day);
+  if (basis !== 'invalid' && !(isIncomplete && day.payments.length === 0)) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="time-outline"
+      title={t(`payClock.requests.${basis}.title`)}
+      message={t(`payClock.requests.${basis}.message`)}
+      actions={[{ label: t(`payClock.requests.${basis}.action`), onPress }]}
+    />
+  );
+}
+
+function TimeFigures({ shoot, onPress }) {
+  const { t } = useTranslation();
+  const zoneLabel = useTimeZoneLabel(shoot);
+  const figures = listDayTimes(shoot).map(({ name, time, timestamp, isPlanned }) => ({
+    label: t(`payClock.${isPlanned ? 'plannedTimes' : 'times'}.${name}`),
+    value: time ? formatClockTime(time) : t('common.notSet'),
+    isMuted: time === null || isPlanned,
+    icon: <ProgressIcon isActual={time !== null && !isPlanned} timestamp={timestamp} />,
+  }));
+  const labeledTimes = figures.map(({ label, value }) =>
+    t('payClock.times.labeledTime', { label, time: value }),
+  );
+  const times = [...labeledTimes, zoneLabel].filter(Boolean).join(', ');
+  return (
+    <Card aria-label={t('payClock.times.editLabel', { times })} onPress={onPress}>
+      <FigureGrid figures={figures} isAccessible={false} />
+      {zoneLabel !== null && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('times.zone.notice', { zone: zoneLabel })}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+function ProgressIcon({ isActual, timestamp = 0 }) {
+  const isReached = useClockValue((now) => isActual && timestamp <= now);
   return isReached ? (
     <Icon name="checkmark-circle" color="primary" />
   ) : (

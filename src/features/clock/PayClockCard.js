@@ -1,38 +1,43 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallTimeSheet } from './CallTimeSheet';
 import { ClockHeader } from './ClockHeader';
+import { DayTimesSheet } from './DayTimesSheet';
+import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
-import { useClockTransition } from './useClockTransition';
-import { WrappedClock } from './WrappedClock';
 import { KeyCard } from '../../components/KeyCard';
+import { hasActualWrap } from '../../domain/shoots/plannedTimes';
 import { useStore } from '../../hooks/useStore';
 import { selectDay } from '../../store/selectors';
 
 /**
  * The live pay of one of today's shoots.
  * @param {{ hasTitle?: boolean }} props For use outside the shoot's own screen: the card then names
- *   the production and links to the shoot, its times and its pay.
+ *   the production and links to the shoot.
  */
 export function PayClockCard({ shootId, hasTitle = false }) {
   const { t } = useTranslation();
-  const row = useStore((state) => selectDay(state, shootId));
-  const runTransition = useClockTransition(row?.shoot);
-  if (!row) {
+  const day = useStore((state) => selectDay(state, shootId));
+  const [sheetName, setSheetName] = useState(null);
+  if (!day) {
     return null;
   }
-  const { shoot, production, paycheck } = row;
+  const { shoot, production } = day;
+  const closeSheet = () => setSheetName(null);
   return (
     <KeyCard role="group" aria-label={t('payClock.label')}>
       <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
-      {shoot.wrapTime === null ? (
-        <RunningClock shoot={shoot} runTransition={runTransition} />
+      {hasActualWrap(shoot) || shoot.workType === 'idle' ? (
+        <DayTotal day={day} />
       ) : (
-        <WrappedClock
-          shoot={shoot}
-          paycheck={paycheck}
-          hasActions={hasTitle}
-          runTransition={runTransition}
-        />
+        <RunningClock day={day} onOpenSheet={setSheetName} />
+      )}
+      {(sheetName === 'call' || sheetName === 'check_in') && (
+        <CallTimeSheet shoot={shoot} checksIn={sheetName === 'check_in'} onClose={closeSheet} />
+      )}
+      {(sheetName === 'times' || sheetName === 'wrap') && (
+        <DayTimesSheet shoot={shoot} asksForWrap={sheetName === 'wrap'} onClose={closeSheet} />
       )}
     </KeyCard>
   );

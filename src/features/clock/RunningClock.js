@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ClockButtons } from './ClockButtons';
 import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
+import { DayTotal } from './DayTotal';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { EqualRow } from '../../components/layout/EqualRow';
 import { getPayClock } from '../../domain/clock/payClock';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
@@ -13,23 +14,55 @@ import { getCheckInTime } from '../../domain/shoots/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { formatDuration } from '../../shared/pay/formatDuration';
 
-/** The part of the card that renders each minute. */
-export function RunningClock({ shoot, runTransition }) {
+/**
+ * The part of the card that renders each minute.
+ * @param {{ onOpenSheet: (name: 'call' | 'check_in' | 'times' | 'wrap') => void }} props
+ */
+export function RunningClock({ day, onOpenSheet }) {
   const { t } = useTranslation();
-  const clock = getPayClock(shoot, useCurrentMinute());
+  const { shoot } = day;
+  const payClock = getPayClock(day, useCurrentMinute());
+  if (payClock.phase === 'invalid_times') {
+    return (
+      <>
+        <DayTotal day={day} />
+        <Button label={t('payClock.times.edit')} onPress={() => onOpenSheet('times')} />
+      </>
+    );
+  }
+  if (payClock.phase === 'no_call') {
+    return (
+      <>
+        <DayTotal day={day} />
+        <EqualRow>
+          <Button
+            variant="inverse"
+            icon="time-outline"
+            label={t('payClock.actions.setCall')}
+            onPress={() => onOpenSheet('call')}
+          />
+          <Button
+            icon="checkmark-circle-outline"
+            label={t('payClock.actions.checkIn')}
+            onPress={() => onOpenSheet('check_in')}
+          />
+        </EqualRow>
+      </>
+    );
+  }
   return (
     <>
-      {clock.phase === 'before_call' ? (
-        <Countdown minutes={clock.minutesUntilCall} checkInTime={getCheckInTime(shoot)} />
+      {payClock.phase === 'before_call' ? (
+        <Countdown minutes={payClock.minutesUntilCall} checkInTime={getCheckInTime(shoot)} />
       ) : (
-        <Earnings clock={clock} />
+        <Earnings payClock={payClock} />
       )}
-      <ClockButtons shoot={shoot} phase={clock.phase} runTransition={runTransition} />
-      {clock.isLongDay && (
+      <ClockButtons shoot={shoot} phase={payClock.phase} />
+      {payClock.isLongDay && (
         <Button
           variant="inverse"
           label={t('payClock.actions.enterWrap')}
-          onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
+          onPress={() => onOpenSheet('wrap')}
         />
       )}
     </>
@@ -51,26 +84,35 @@ function Countdown({ minutes, checkInTime }) {
   );
 }
 
-function Earnings({ clock }) {
+function Earnings({ payClock }) {
   const { t } = useTranslation();
-  const { phase, pay, factor } = clock;
-  const tier = t(`payClock.tiers.${clock.tier}`);
+  const { phase, pay, timeline } = payClock;
   return (
     <>
       <ClockReading
         value={formatMoney(pay.grossCents)}
-        caption={t('payClock.earned', { duration: formatDuration(pay.workedMinutes) })}
+        caption={t(timeline ? 'payClock.earned' : 'payClock.earnedForDay', {
+          duration: formatDuration(pay.workedMinutes),
+        })}
       >
-        {phase === 'meal' ? (
+        {phase === 'meal' && (
           <Badge tone="inverse" icon="restaurant" label={t('payClock.onMeal')} />
-        ) : (
-          <Badge
-            tone={factor === 1 ? 'inverse' : 'inverseAccent'}
-            label={factor > 1 ? t('payClock.tierWithFactor', { tier, factor }) : tier}
-          />
         )}
+        {phase === 'working' && timeline && <TierBadge timeline={timeline} />}
       </ClockReading>
-      <ClockTimeline clock={clock} />
+      {timeline && <ClockTimeline payClock={payClock} />}
     </>
+  );
+}
+
+function TierBadge({ timeline }) {
+  const { t } = useTranslation();
+  const { factor } = timeline;
+  const tier = t(`payClock.tiers.${timeline.tier}`);
+  return (
+    <Badge
+      tone={factor === 1 ? 'inverse' : 'inverseAccent'}
+      label={factor > 1 ? t('payClock.tierWithFactor', { tier, factor }) : tier}
+    />
   );
 }

@@ -2,37 +2,35 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useSave } from '../../components/overlay/useSave';
-import { useServices } from '../../context/ServicesContext';
-import { pickChangedFields } from '../../domain/collections';
+import * as transitions from '../../domain/clock/clockTransitions';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { useActions } from '../../hooks/useActions';
 import { useDoubleTapCheck } from '../../hooks/useDoubleTapCheck';
 
 /**
- * Returns a function that saves a transition of src/domain/clock/clockTransitions.js at the current
- * time, or shows the reason for its refusal. It resolves true when the transition was saved.
+ * Returns a function that takes the name of a clock transition and runs its action, or shows why
+ * the shoot does not allow it. It resolves true when the transition was saved.
  */
 export function useClockTransition(shoot) {
   const { t } = useTranslation();
-  const { getTimeZone } = useServices();
-  const { updateShoot } = useActions();
+  const actions = useActions();
   const saveChange = useSave();
   const showToast = useToast();
   const isDoubleTap = useDoubleTapCheck();
 
-  return async function runTransition(transition) {
+  return async function runTransition(name) {
     // Each transition replaces the pressed button, so a double tap would run the next one too.
     if (isDoubleTap()) {
       return false;
     }
 
-    const clock = { now: Date.now(), timeZone: getTimeZone() };
-    const { shoot: nextShoot, refusal } = transition(shoot, clock);
-    if (refusal) {
-      const messageKeys = [`payClock.refusals.${refusal}`, `shoots.errors.${refusal}`];
+    const { [name]: applyTransition } = transitions;
+    const { errorCode } = applyTransition(shoot, Date.now());
+    if (errorCode) {
+      const messageKeys = [`payClock.errors.${errorCode}`, `times.errors.${errorCode}`];
       showToast(t(messageKeys, { maxMealCount: MAX_MEAL_COUNT }), 'error');
       return false;
     }
-    return saveChange(() => updateShoot(shoot.id, pickChangedFields(nextShoot, shoot)));
+    return saveChange(() => actions[name](shoot.id));
   };
 }

@@ -1,11 +1,17 @@
 export const payClock = {
   label: 'Pay clock',
+  badges: {
+    shoot: 'Shooting Today',
+    fitting: 'Fitting Today',
+    travel: 'Traveling Today',
+    idle: 'Paid Day Off',
+    afterMidnight: 'Tonight',
+  },
   callTime: 'Call {{time}}',
   untilCall: 'until call',
   checkedIn: 'Checked in {{time}}',
   earned: 'earned so far · {{duration}}',
-  wrappedTotal: 'for the day · {{duration}}',
-  estimatedTotal: 'if you wrap on time · {{duration}}',
+  earnedForDay: 'for the day · {{duration}} so far',
   wrapTime: 'Wrap {{time}}',
   tiers: {
     straight_time: 'Straight time',
@@ -18,6 +24,7 @@ export const payClock = {
   timeline: 'Your day so far: {{segments}}',
   timelineSegment: '{{tier}} {{duration}}',
   nextTier: '{{tier}} in {{duration}}',
+  lastTier: 'This rate holds until you wrap',
   firstPenalty: 'Meal penalty in {{duration}}',
   nextPenalty_one: '{{count}} meal penalty · next in {{duration}}',
   nextPenalty_other: '{{count}} meal penalties · next in {{duration}}',
@@ -28,11 +35,35 @@ export const payClock = {
     startMeal: 'Start meal',
     endMeal: 'End meal',
     wrap: 'Wrap',
-    startClock: 'Start pay clock',
+    setCall: 'Set call time',
     enterWrap: 'I wrapped earlier',
     undoWrap: 'Undo wrap',
   },
-  refusals: {
+  callSheet: {
+    title: 'What’s your call time?',
+    hint: 'Your pay runs from call.',
+    required: 'Choose your call time.',
+    checkIn: 'Save and check in',
+  },
+  requests: {
+    guarantee: {
+      title: 'This day needs its times',
+      message: 'Until then it counts at your guarantee, without overtime or penalties.',
+      action: 'Add times',
+    },
+    planned: {
+      title: 'Did the day go as planned?',
+      message: 'Its pay is an estimate until you confirm or correct the times.',
+      action: 'Confirm times',
+    },
+    invalid: {
+      title: 'These times can’t be used',
+      message: 'The day counts at your guarantee until you correct them.',
+      action: 'Correct times',
+    },
+  },
+  errors: {
+    shoot_on_hold: 'This day is on hold. Book it to use the clock.',
     shoot_canceled: 'This shoot is canceled. Restore it to use the clock.',
     already_wrapped: 'You’ve already wrapped. Clear the wrap time to keep going.',
     before_call: 'The clock starts after call. If you started early, change your call time.',
@@ -51,5 +82,11 @@ export const payClock = {
     breakfast: 'Breakfast',
     wrap: 'Wrap',
     wrapNextDay: 'Wrap +1',
+  },
+  plannedTimes: {
+    meal: 'Planned meal',
+    breakfast: 'Planned breakfast',
+    wrap: 'Planned wrap',
+    wrapNextDay: 'Planned wrap\u00a0+1',
   },
 };

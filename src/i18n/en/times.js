@@ -28,7 +28,7 @@ export const times = {
     paidBreakfast: 'Paid breakfast',
     paidBreakfastHint: 'Counts as time worked (NDB)',
     grace: 'Grace was called',
-    graceHint: 'No penalty if the meal was up to 12 minutes late',
+    graceHint: 'No penalty if the meal was up to {{minutes}} minutes late',
   },
   extras: {
     travelAndChangeOut: 'Travel and changing out',
@@ -50,7 +50,7 @@ export const times = {
     unknown_time_zone: 'This device doesn’t know this shoot’s time zone.',
     too_many_meals: 'A day can have up to {{maxMealCount}} meals.',
     call_required: 'Enter your call time too.',
-    wrap_required: 'Enter the time you wrapped.',
+    wrap_required: 'Enter your wrap time.',
     wrap_not_after_call: 'Wrap must be after call. Past midnight? Turn on +1 day.',
     wrap_over_24_hours: 'That’s over 24 hours after call. Turn off +1 day.',
     meal_outside_shoot: 'A meal must be between call and wrap.',

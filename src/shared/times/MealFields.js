@@ -13,10 +13,19 @@ import { useIsStacked } from '../../components/layout/useIsStacked';
 import { TextButton } from '../../components/TextButton';
 import { formatClockRange, formatClockTime } from '../../domain/dateFormat';
 import { addClockMinutes, countClockMinutes } from '../../domain/dates';
+import { MEAL_GRACE_MINUTES } from '../../domain/pay/mealPenalties';
 import { spacing } from '../../theme';
 
 /** One meal as a summary row that expands to its fields. An invalid meal is always expanded. */
-export function MealFields({ form, index, hasGrace, isExpanded, onChangeExpanded, onChange, onRemove }) {
+export function MealFields({
+  form,
+  index,
+  hasGrace,
+  isExpanded,
+  onChangeExpanded,
+  onChange,
+  onRemove,
+}) {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const { control } = form;
@@ -114,7 +123,7 @@ export function MealFields({ form, index, hasGrace, isExpanded, onChangeExpanded
               control={control}
               name={`${name}.isGrace`}
               label={t('times.meals.grace')}
-              hint={t('times.meals.graceHint')}
+              hint={t('times.meals.graceHint', { minutes: MEAL_GRACE_MINUTES })}
             />
           )}
         </View>

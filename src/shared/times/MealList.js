@@ -60,7 +60,9 @@ export function MealList({ form, hasGrace, onChange }) {
           onRemove={() => removeMeal(index)}
         />
       ))}
-      {fields.length > MAX_MEAL_COUNT && <FieldError message={describeTimeError('too_many_meals')} />}
+      {fields.length > MAX_MEAL_COUNT && (
+        <FieldError message={describeTimeError('too_many_meals')} />
+      )}
       {fields.length < MAX_MEAL_COUNT && callTime !== null && (
         <>
           <Divider />

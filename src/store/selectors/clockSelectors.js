@@ -2,6 +2,7 @@
 // identity from minute to minute while its Days keep theirs.
 import { createSelector, hasSameItems, selectArgument } from './createSelector';
 import { selectDays } from './daySelectors';
+import { getDayPay } from '../../domain/pay/dayPay';
 import {
   hasOpenClock,
   isUpcomingShoot,
@@ -28,10 +29,12 @@ export const selectUpcomingDays = createDayFilter(selectDays, ({ shoot }, clock)
   isUpcomingShoot(shoot, clock),
 );
 
-/** Returns the unpaid past Days whose times are missing or only planned. */
+/** Returns the unpaid past Days whose times are missing, only planned or invalid. */
 export const selectDaysNeedingTimes = createDayFilter(
   selectWorkedDays,
-  ({ shoot, payments }, clock) => payments.length === 0 && needsTimes(shoot, clock),
+  (day, clock) =>
+    day.payments.length === 0 &&
+    (needsTimes(day.shoot, clock) || getDayPay(day).basis === 'invalid'),
 );
 
 /** Returns the Days whose pay clock is running or counting down, by ascending call. */

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { TodayBadge } from './TodayBadge';
+import { useUndoWrap } from './useUndoWrap';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SpreadRow } from '../../components/layout/SpreadRow';
+import { ListRow } from '../../components/ListRow';
+import { TextButton } from '../../components/TextButton';
+import { formatClockTime } from '../../domain/dateFormat';
+import { formatMoney } from '../../domain/money';
+import { getDayPay } from '../../domain/pay/dayPay';
+import { useStore } from '../../hooks/useStore';
+import { describePayTotal } from '../../shared/pay/describePayTotal';
+import { selectDay } from '../../store/selectors';
+import { sizes, spacing } from '../../theme';
+
+/** Home's small card for a day that wrapped today. */
+export function WrappedDayCard({ shootId }) {
+  const { t } = useTranslation();
+  const day = useStore((state) => selectDay(state, shootId));
+  if (!day?.shoot.wrapTime) {
+    return null;
+  }
+  return (
+    <Card role="group" aria-label={t('payClock.label')} style={styles.card}>
+      <WrapHeader day={day} />
+      <ListRow
+        title={day.production.title}
+        subtitle={describePayTotal(day)}
+        trailing={<AppText variant="amount">{formatMoney(getDayPay(day).grossCents)}</AppText>}
+        hasChevron
+        onPress={() => router.navigate(`/shoot/${shootId}`)}
+      />
+    </Card>
+  );
+}
+
+function WrapHeader({ day }) {
+  const { t } = useTranslation();
+  const undoWrap = useUndoWrap(day);
+  return (
+    <SpreadRow style={styles.header}>
+      <TodayBadge shoot={day.shoot} />
+      {undoWrap ? (
+        <TextButton
+          icon="arrow-undo-outline"
+          label={t('payClock.actions.undoWrap')}
+          onPress={undoWrap}
+        />
+      ) : (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('payClock.wrapTime', { time: formatClockTime(day.shoot.wrapTime) })}
+        </AppText>
+      )}
+    </SpreadRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: spacing.xs },
+  header: {
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    marginBottom: -spacing.sm,
+    zIndex: 1,
+  },
+});

@@ -1,0 +1,10 @@
+import { useClockTransition } from './useClockTransition';
+import { isRecentlyWrapped } from '../../domain/shoots/shootStatus';
+import { useClockSelector } from '../../hooks/useClockSelector';
+
+/** Returns the handler of Undo wrap until an hour after an unpaid Day's wrap, and otherwise null. */
+export function useUndoWrap({ shoot, payments }) {
+  const runTransition = useClockTransition(shoot);
+  const isRecent = useClockSelector((_state, clock) => isRecentlyWrapped(shoot, clock));
+  return isRecent && payments.length === 0 ? () => runTransition('undoWrap') : null;
+}

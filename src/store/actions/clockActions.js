@@ -1,0 +1,44 @@
+import { updateShoot } from './shootActions';
+import * as transitions from '../../domain/clock/clockTransitions';
+import { confirmPlannedTimes } from '../../domain/shoots/plannedTimes';
+import { getWrapTimestamp } from '../../domain/shoots/shootTimes';
+
+function saveTransition(transaction, shootId, transition) {
+  const savedShoot = transaction.requireRecord('shoots', shootId);
+  const { shoot, errorCode } = transition(savedShoot, transaction.now);
+  if (errorCode) {
+    throw new RangeError(`Clock transition failed for shootId=${shootId}: ${errorCode}`);
+  }
+  return transaction.saveRecord('shoots', shoot);
+}
+
+/** @param {object} [callFields] The call time and its occurrence, for a shoot that has none. */
+export function recordCheckIn(transaction, shootId, callFields) {
+  if (callFields) {
+    updateShoot(transaction, shootId, callFields);
+  }
+  return saveTransition(transaction, shootId, transitions.recordCheckIn);
+}
+
+export function startMeal(transaction, shootId) {
+  return saveTransition(transaction, shootId, transitions.startMeal);
+}
+
+export function endMeal(transaction, shootId) {
+  return saveTransition(transaction, shootId, transitions.endMeal);
+}
+
+export function wrapShoot(transaction, shootId) {
+  return saveTransition(transaction, shootId, transitions.wrapShoot);
+}
+
+export function undoWrap(transaction, shootId) {
+  return saveTransition(transaction, shootId, transitions.undoWrap);
+}
+
+/** Saves `changes`, and makes the planned times actual if the wrap has passed. */
+export function confirmShootTimes(transaction, shootId, changes) {
+  const shoot = updateShoot(transaction, shootId, changes);
+  const hasWrapPassed = shoot.wrapTime !== null && getWrapTimestamp(shoot) <= transaction.now;
+  return hasWrapPassed ? transaction.saveRecord('shoots', confirmPlannedTimes(shoot)) : shoot;
+}
