@@ -1,4 +1,5 @@
 // Every function exported here becomes a method of `useActions()`: see createActions.
+export * from './clockActions';
 export * from './contactActions';
 export * from './fileActions';
 export * from './paycheckActions';
