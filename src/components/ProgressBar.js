@@ -4,8 +4,8 @@ import { useTheme } from '../context/ThemeContext';
 import { PERCENT } from '../domain/arithmetic';
 import { radius, spacing } from '../theme';
 
-/** @param {{ label: string, percent: number }} props A `percent` above 100 fills the bar. */
-export function ProgressBar({ label, percent, color = 'primary' }) {
+/** A `percent` above 100 fills the bar. `pendingPercent` extends it in a lighter color. */
+export function ProgressBar({ label, percent, pendingPercent = 0, color = 'primary' }) {
   const { colors } = useTheme();
   const filledPercent = Math.min(Math.floor(percent), PERCENT);
   return (
@@ -18,6 +18,18 @@ export function ProgressBar({ label, percent, color = 'primary' }) {
       aria-valuenow={filledPercent}
       style={[styles.bar, { backgroundColor: colors.outline }]}
     >
+      {pendingPercent > 0 && (
+        <View
+          style={[
+            styles.bar,
+            styles.pending,
+            {
+              width: `${filledPercent + pendingPercent}%`,
+              backgroundColor: colors.chartPrimaryMuted,
+            },
+          ]}
+        />
+      )}
       <View style={[styles.bar, { width: `${filledPercent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
@@ -25,4 +37,5 @@ export function ProgressBar({ label, percent, color = 'primary' }) {
 
 const styles = StyleSheet.create({
   bar: { height: spacing.sm, borderRadius: radius.full, overflow: 'hidden' },
+  pending: { position: 'absolute' },
 });

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChartBar } from './ChartBar';
 import { useTheme } from '../../context/ThemeContext';
 import { formatCompactMoney } from '../../domain/money';
-import { radius, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 /**
- * A chart of amounts in which one bar is selected.
+ * A chart of amounts in which one bar is selected. It reaches its card's edges, and scrolls where
+ * the card is too narrow to give each bar a full touch target.
  * @param {object} props
  * @param {{ key: string, axisLabel: string, description: string, totalCents: number,
  *   solidCents: number }[]} props.bars `description` is the bar's text alternative.
@@ -18,30 +19,38 @@ export function BarChart({ label, bars, height, selectedKey, onSelect }) {
   const { colors } = useTheme();
   const pointsPerCent = height / Math.max(1, ...bars.map((bar) => bar.totalCents));
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chart}>
-      {bars.map((bar) => {
-        const isSelected = bar.key === selectedKey;
-        return (
-          <Touchable
-            key={bar.key}
-            role="radio"
-            aria-label={bar.description}
-            aria-checked={isSelected}
-            onPress={() => onSelect(bar.key)}
-            style={[styles.column, isSelected && { backgroundColor: colors.surfaceVariant }]}
-          >
-            {bar.totalCents > 0 && <ChartLabel>{formatCompactMoney(bar.totalCents)}</ChartLabel>}
-            <ChartBar
-              totalHeight={bar.totalCents * pointsPerCent}
-              solidHeight={bar.solidCents * pointsPerCent}
-            />
-            <ChartLabel color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
-              {bar.axisLabel}
-            </ChartLabel>
-          </Touchable>
-        );
-      })}
-    </View>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chart}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.chart}>
+        {bars.map((bar) => {
+          const isSelected = bar.key === selectedKey;
+          return (
+            <Touchable
+              key={bar.key}
+              role="radio"
+              aria-label={bar.description}
+              aria-checked={isSelected}
+              onPress={() => onSelect(bar.key)}
+              style={[styles.column, isSelected && { backgroundColor: colors.surfaceVariant }]}
+            >
+              {bar.totalCents > 0 && <ChartLabel>{formatCompactMoney(bar.totalCents)}</ChartLabel>}
+              <ChartBar
+                totalHeight={bar.totalCents * pointsPerCent}
+                solidHeight={bar.solidCents * pointsPerCent}
+              />
+              <ChartLabel color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+                {bar.axisLabel}
+              </ChartLabel>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -59,14 +68,16 @@ function ChartLabel(textProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  scroller: { marginHorizontal: spacing.xxs - spacing.lg },
+  chart: { flexGrow: 1, flexDirection: 'row' },
   column: {
-    flex: 1,
+    width: sizes.touchTarget,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
-  label: { width: 48, letterSpacing: -0.2 },
+  label: { width: sizes.touchTarget, letterSpacing: -0.2 },
 });

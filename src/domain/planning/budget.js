@@ -1,20 +1,19 @@
-import { sumBy } from '../collections';
+import { compareStrings, groupBy, sumBy } from '../collections';
 import { addMonths, getMonth } from '../dates';
-import { isPaid } from '../payments/paycheckStatus';
+import { deriveId } from '../derivedId';
+import { listReceivedChecks } from '../earnings/receivedChecks';
 import { normalizeText } from '../text';
 
 const HISTORY_MONTH_COUNT = 6;
 
-/** A check marked paid with no amount counts at its estimated take-home. */
-function getIncomeCents({ paycheck, payment }) {
-  return payment.receivedCents ?? paycheck.takeHomeCents;
-}
-
-function sumIncomeCents(rows, month) {
-  const monthRows = rows.filter(
-    ({ payment }) => isPaid(payment) && getMonth(payment.receivedDate) === month,
-  );
-  return sumBy(monthRows, getIncomeCents);
+/** Sums the money received in `month`. `isEstimate` marks a check without an amount received. */
+export function summarizeMonthIncome(payments, ledger, month) {
+  const checks = listReceivedChecks(payments, ledger, month);
+  return {
+    month,
+    incomeCents: sumBy(checks, (check) => check.receivedCents),
+    isEstimate: checks.some((check) => check.isReceivedEstimated),
+  };
 }
 
 function listMonthCategories(budgetCategories, month) {
@@ -22,32 +21,75 @@ function listMonthCategories(budgetCategories, month) {
 }
 
 /**
- * Compares the money received in `month` with its categories. `remainingCents` is negative when the
- * plan exceeds the income.
+ * Compares a result of `summarizeMonthIncome` with its month's categories. `remainingCents` is
+ * negative when the plan exceeds the income.
  */
-export function summarizeBudget(rows, budgetCategories, month) {
-  const categories = listMonthCategories(budgetCategories, month);
-  const incomeCents = sumIncomeCents(rows, month);
+export function summarizeBudget(income, budgetCategories) {
+  const categories = listMonthCategories(budgetCategories, income.month);
   const plannedCents = sumBy(categories, (category) => category.plannedCents);
-  return { categories, incomeCents, plannedCents, remainingCents: incomeCents - plannedCents };
+  return { ...income, categories, plannedCents, remainingCents: income.incomeCents - plannedCents };
 }
 
-/** Returns the income of the six months that end with `lastMonth`, oldest first, and its mean. */
-export function summarizeIncome(rows, lastMonth) {
-  const history = Array.from({ length: HISTORY_MONTH_COUNT }, (_month, index) => {
-    const month = addMonths(lastMonth, index + 1 - HISTORY_MONTH_COUNT);
-    return { month, incomeCents: sumIncomeCents(rows, month) };
-  });
+/**
+ * Returns the income of the six months that end with `lastMonth`, oldest first, and its mean over
+ * those that are not before the first of `payments`, which are in date order.
+ */
+export function summarizeIncome(payments, ledger, lastMonth) {
+  const history = Array.from({ length: HISTORY_MONTH_COUNT }, (_month, index) =>
+    summarizeMonthIncome(payments, ledger, addMonths(lastMonth, index + 1 - HISTORY_MONTH_COUNT)),
+  );
   const historyCents = sumBy(history, (entry) => entry.incomeCents);
-  return { history, averageIncomeCents: Math.round(historyCents / HISTORY_MONTH_COUNT) };
+  if (historyCents === 0) {
+    return { history, averageIncomeCents: 0 };
+  }
+  const firstMonth = getMonth(payments[0].receivedDate);
+  const monthCount = history.filter(({ month }) => month >= firstMonth).length;
+  return { history, averageIncomeCents: Math.round(historyCents / monthCount) };
 }
 
-/** Returns the fields of the previous month's categories whose names `month` does not have. */
-export function copyPreviousCategories(budgetCategories, month) {
-  const existingNames = listMonthCategories(budgetCategories, month).map(({ name }) =>
+/**
+ * Returns the ExpectedChecks that should arrive in `month`, earliest first. One that is past its
+ * date but not yet overdue counts in the month of `today`.
+ */
+export function listChecksExpectedIn(checks, month, today) {
+  return checks
+    .filter(({ expectedDate, status }) => {
+      const isImminent = status === 'expected' && expectedDate < today;
+      return getMonth(isImminent ? today : expectedDate) === month;
+    })
+    .sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
+}
+
+/** Every device gives a month's category the same id. `index` separates categories of one name. */
+export function deriveCategoryId({ month, name }, index) {
+  return deriveId('budget_category', month, normalizeText(name), index);
+}
+
+/**
+ * Returns the latest month before `month` that has a plan, or null, and copies of the categories of
+ * that plan which `month` lacks.
+ */
+export function planBudgetCopy(budgetCategories, month) {
+  const earlierMonths = budgetCategories
+    .map((category) => category.month)
+    .filter((other) => other < month);
+  const sourceMonth = earlierMonths.sort(compareStrings).at(-1) ?? null;
+  const existingCategories = listMonthCategories(budgetCategories, month);
+  const sourcesByName = groupBy(listMonthCategories(budgetCategories, sourceMonth), ({ name }) =>
     normalizeText(name),
   );
-  return listMonthCategories(budgetCategories, addMonths(month, -1))
-    .filter(({ name }) => !existingNames.includes(normalizeText(name)))
-    .map(({ name, plannedCents }) => ({ month, name, plannedCents }));
+  const copies = [...sourcesByName.values()].flatMap((sources) =>
+    sources.map(({ name, plannedCents }, index) => ({
+      id: deriveCategoryId({ month, name }, index),
+      month,
+      name,
+      plannedCents,
+    })),
+  );
+  // A copy that was renamed still has its id.
+  const isMissing = (copy) =>
+    !existingCategories.some(
+      ({ id, name }) => id === copy.id || normalizeText(name) === normalizeText(copy.name),
+    );
+  return { sourceMonth, copies: copies.filter(isMissing) };
 }

@@ -1,15 +1,22 @@
 import { PERCENT } from '../arithmetic';
-import { compareStrings } from '../collections';
+import { compareStrings, sumBy } from '../collections';
 import { getMonth } from '../dates';
-import { hasEarnings, sumGrossCents } from '../payments/owedPay';
+import { listReceivedChecks } from '../earnings/receivedChecks';
+import { sumGrossCents } from '../payments/expectedChecks';
 
 const NEAR_GOAL_PCT = 80;
 
-/** Sums the gross of the shoots dated in `month`. */
-export function sumEarnedCents(rows, month) {
-  return sumGrossCents(
-    rows.filter((row) => getMonth(row.shoot.date) === month && hasEarnings(row)),
+/** Sums the gross of the `days` dated in `month`. */
+export function sumMonthGrossCents(days, month) {
+  return sumGrossCents(days.filter(({ shoot }) => getMonth(shoot.date) === month));
+}
+
+/** Sums the days worked in `month`, paid or not, and the income without a day received in it. */
+export function sumEarnedCents(workedDays, payments, ledger, month) {
+  const checks = listReceivedChecks(payments, ledger, month).filter(
+    ({ days }) => days.length === 0,
   );
+  return sumMonthGrossCents(workedDays, month) + sumBy(checks, (check) => check.grossCents);
 }
 
 function getMilestone(progressPct) {
@@ -21,16 +28,20 @@ function getMilestone(progressPct) {
 
 /**
  * Returns null for a target of 0, which means no goal. `progressPct` can exceed 100 and is rounded
- * down, so it never shows a milestone that has not been reached.
- * @returns {{ progressPct: number, remainingCents: number, milestone: 'near' | 'reached' | null } | null}
+ * down, so it never shows a milestone that has not been reached. `bookedPct` is what the bookings
+ * would add to it, up to the target.
+ * @returns {{ progressPct: number, bookedPct: number, remainingCents: number,
+ *   milestone: 'near' | 'reached' | null } | null}
  */
-export function calculateGoalProgress(earnedCents, targetCents) {
+export function calculateGoalProgress({ earnedCents, bookedCents, targetCents }) {
   if (targetCents === 0) {
     return null;
   }
   const progressPct = Math.floor((earnedCents * PERCENT) / targetCents);
+  const projectedPct = Math.floor(((earnedCents + bookedCents) * PERCENT) / targetCents);
   return {
     progressPct,
+    bookedPct: Math.max(0, Math.min(projectedPct, PERCENT) - progressPct),
     remainingCents: Math.max(0, targetCents - earnedCents),
     milestone: getMilestone(progressPct),
   };

@@ -6,31 +6,34 @@ import { KeyTotal } from '../../components/KeyTotal';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
+import { joinDetails } from '../../i18n/joinDetails';
 
-export function BudgetCard({ budget }) {
+export function BudgetCard({ budget, isPastMonth }) {
   const { t } = useTranslation();
   const { incomeCents, plannedCents, remainingCents } = budget;
-  const isOver = remainingCents < 0;
+  const isCovered = remainingCents >= 0;
+  const uncoveredLabel = isPastMonth ? t('budget.notCovered') : t('budget.stillToCome');
+  const estimateLabel = budget.isEstimate && t('budget.estimated');
   const received = formatMoney(incomeCents);
   const planned = formatMoney(plannedCents);
   return (
     <KeyCard>
       <KeyTotal
-        label={isOver ? t('budget.over') : t('budget.left')}
+        label={joinDetails([isCovered ? t('budget.left') : uncoveredLabel, estimateLabel])}
         amountCents={Math.abs(remainingCents)}
-        color={isOver ? 'inverseError' : 'onSurfaceInverse'}
+        color={isCovered ? 'onSurfaceInverse' : 'inverseAccent'}
       />
       {incomeCents + plannedCents > 0 && (
         <SegmentBar
           label={t('budget.bar', { planned, received })}
           segments={[
             { value: Math.min(incomeCents, plannedCents), color: 'primary' },
-            { value: Math.abs(remainingCents), color: isOver ? 'chartError' : 'chartSuccess' },
+            { value: Math.abs(remainingCents), color: isCovered ? 'chartSuccess' : 'chartNeutral' },
           ]}
         />
       )}
       <SpreadRow>
-        <KeyFigure label={t('budget.received')} value={received} />
+        <KeyFigure label={joinDetails([t('budget.received'), estimateLabel])} value={received} />
         <KeyFigure label={t('budget.planned')} value={planned} align="right" />
       </SpreadRow>
     </KeyCard>

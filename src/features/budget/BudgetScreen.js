@@ -2,30 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import { selectBudgetCategories } from './budgetSelectors';
 import { MonthBudget } from './MonthBudget';
-import { Banner } from '../../components/Banner';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { ProLockedState } from '../../shared/subscription/ProLockedState';
+import { ReadOnlyBanner } from '../../shared/subscription/ReadOnlyBanner';
 import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function BudgetScreen() {
   const { t } = useTranslation();
   const { syncNow } = useSync();
   const hasBudgets = useStore((state) => selectBudgetCategories(state).length > 0);
-  const { hasPro, requirePro } = useProAccess({ promptsOnOpen: !hasBudgets });
+  const { hasPro } = useProAccess({ promptsOnOpen: !hasBudgets });
 
   return (
     <ScrollScreen header={<DestinationHeader title={t('budget.title')} />} onRefresh={syncNow}>
-      {!hasPro && hasBudgets && (
-        <Banner
-          tone="primary"
-          icon="lock-closed"
-          message={t('budget.locked.readOnly')}
-          actions={[{ label: t('subscription.seePlans'), onPress: requirePro }]}
-        />
-      )}
+      {!hasPro && hasBudgets && <ReadOnlyBanner message={t('budget.locked.readOnly')} />}
       {hasPro || hasBudgets ? (
         <MonthBudget />
       ) : (

@@ -8,9 +8,11 @@ import { createMoneySchema, createTextSchema } from '../../components/form/field
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { TextField } from '../../components/form/TextField';
+import { pickChangedFields } from '../../domain/collections';
 import { formatMonthAndYear } from '../../domain/dateFormat';
 import { formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 
 const categorySchema = z.object({
@@ -21,13 +23,25 @@ const categorySchema = z.object({
 /** Edits a saved `category`, or creates one from `{ month }`. */
 export function CategorySheet({ category, onClose }) {
   const { t } = useTranslation();
-  const { saveRecord, deleteRecord } = useActions();
+  const { addBudgetCategory, saveRecord, deleteRecord } = useActions();
   const { id, month, name = '', plannedCents } = category;
+  const storedCategory = useStore((state) => state.budgetCategories[id]);
   const isSaved = id !== undefined;
   const form = useForm({
     resolver: zodResolver(categorySchema),
     defaultValues: { name, plannedCents: isSaved ? formatMoneyInput(plannedCents) : '' },
   });
+
+  function saveValues(values) {
+    if (!isSaved) {
+      return addBudgetCategory({ month, ...values });
+    }
+    // If another device deleted the category, saving restores it.
+    return saveRecord('budgetCategories', {
+      ...(storedCategory ?? category),
+      ...pickChangedFields(values, category),
+    });
+  }
 
   const deleteButton = (
     <DeleteButton
@@ -44,7 +58,7 @@ export function CategorySheet({ category, onClose }) {
       subtitle={formatMonthAndYear(month)}
       form={form}
       secondaryAction={isSaved && deleteButton}
-      onSave={(values) => saveRecord('budgetCategories', { ...category, ...values })}
+      onSave={saveValues}
       onClose={onClose}
     >
       <TextField

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectIncome } from './budgetSelectors';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
 import { IconCircle } from '../../components/IconCircle';
@@ -32,10 +33,10 @@ export function IncomeSection({ currentMonth, selectedMonth, onSelectMonth }) {
     );
   }
 
-  const bars = history.map(({ month, incomeCents }) => ({
+  const bars = history.map(({ month, incomeCents, isEstimate }) => ({
     key: month,
     axisLabel: formatShortMonth(month),
-    description: t('budget.income.bar', {
+    description: t(isEstimate ? 'budget.income.estimatedBar' : 'budget.income.bar', {
       month: formatMonthAndYear(month),
       amount: formatWholeDollars(incomeCents),
     }),
@@ -55,6 +56,11 @@ export function IncomeSection({ currentMonth, selectedMonth, onSelectMonth }) {
           selectedKey={selectedMonth}
           onSelect={onSelectMonth}
         />
+        {history.some(({ isEstimate }) => isEstimate) && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('budget.income.estimateNote')}
+          </AppText>
+        )}
       </Card>
     </Section>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { BudgetCard } from './BudgetCard';
 import { selectBudget } from './budgetSelectors';
 import { CategorySection } from './CategorySection';
+import { ExpectedSection } from './ExpectedSection';
 import { IncomeSection } from './IncomeSection';
 import { MonthStepper } from './MonthStepper';
 import { getMonth } from '../../domain/dates';
@@ -16,8 +17,9 @@ export function MonthBudget() {
   return (
     <>
       <MonthStepper month={month} onChange={setMonth} />
-      <BudgetCard budget={budget} />
+      <BudgetCard budget={budget} isPastMonth={month < currentMonth} />
       <CategorySection month={month} categories={budget.categories} />
+      <ExpectedSection month={month} />
       <IncomeSection currentMonth={currentMonth} selectedMonth={month} onSelectMonth={setMonth} />
     </>
   );

@@ -15,7 +15,7 @@ export function MonthStepper({ month, onChange }) {
       <IconButton
         tone="primary"
         icon="chevron-back"
-        label={t('budget.previousMonth')}
+        label={t('common.previousMonth')}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <AppText
@@ -30,7 +30,7 @@ export function MonthStepper({ month, onChange }) {
       <IconButton
         tone="primary"
         icon="chevron-forward"
-        label={t('budget.nextMonth')}
+        label={t('common.nextMonth')}
         onPress={() => onChange(addMonths(month, 1))}
       />
     </Card>

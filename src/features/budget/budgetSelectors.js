@@ -1,10 +1,11 @@
 import { compareStrings } from '../../domain/collections';
 import {
-  copyPreviousCategories,
+  planBudgetCopy,
   summarizeBudget,
   summarizeIncome,
+  summarizeMonthIncome,
 } from '../../domain/planning/budget';
-import { selectPaidRows } from '../../store/selectors';
+import { selectDatedPayments, selectLedger } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 /** The categories of every month, the largest amount first. */
@@ -17,17 +18,25 @@ export const selectBudgetCategories = createSelector(
     ),
 );
 
+const selectMonthIncome = createSelector(
+  [selectDatedPayments, selectLedger, selectArgument],
+  summarizeMonthIncome,
+);
+
 /** `(state, month)`: see `summarizeBudget`. */
 export const selectBudget = createSelector(
-  [selectPaidRows, selectBudgetCategories, selectArgument],
+  [selectMonthIncome, selectBudgetCategories],
   summarizeBudget,
 );
 
-/** `(state, month)`: see `copyPreviousCategories`. */
-export const selectCopyableCategories = createSelector(
+/** `(state, month)`: see `planBudgetCopy`. */
+export const selectBudgetCopy = createSelector(
   [selectBudgetCategories, selectArgument],
-  copyPreviousCategories,
+  planBudgetCopy,
 );
 
 /** `(state, lastMonth)`: see `summarizeIncome`. */
-export const selectIncome = createSelector([selectPaidRows, selectArgument], summarizeIncome);
+export const selectIncome = createSelector(
+  [selectDatedPayments, selectLedger, selectArgument],
+  summarizeIncome,
+);

@@ -14,7 +14,7 @@ export function ExportButton() {
     <>
       <IconButton
         icon="share-outline"
-        label={t('payments.export.title')}
+        label={t('csvExport.title')}
         onPress={() => setIsSheetOpen(requirePro())}
       />
       {isSheetOpen && <ExportSheet onClose={() => setIsSheetOpen(false)} />}

@@ -1,8 +1,9 @@
+import { useDeferredValue } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildExportFile } from './buildExportFile';
-import { Banner } from '../../components/Banner';
+import { CSV_LABELS } from './csvLabels';
+import { selectExportSource } from './exportSelectors';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChipField';
 import { IconCircle } from '../../components/IconCircle';
@@ -12,90 +13,82 @@ import { useToast } from '../../components/overlay/ToastProvider';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../context/ServicesContext';
-import { getYear } from '../../domain/dates';
-import { listExportRows, listTaxYears } from '../../domain/payments/earningsCsv';
-import { sumGrossCents } from '../../domain/payments/owedPay';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
+import {
+  buildEarningsCsv,
+  listExportRows,
+  listTaxYears,
+  sumExportGrossCents,
+} from '../../domain/export/earningsCsv';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { translateOptions } from '../../i18n/translateOptions';
 import { useProAccess } from '../../shared/subscription/useProAccess';
-import { selectDays } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
-import { useUncalculatedRows } from '../payments/useUncalculatedRows';
 
 const YEAR_BASES = ['worked', 'paid'];
-
-// The years of both bases, so that changing the basis never removes the selected year.
-const selectTaxYears = createSelector([selectDays], (rows) => {
-  const years = new Set(YEAR_BASES.flatMap((yearBasis) => listTaxYears(rows, yearBasis)));
-  return [...years].sort((first, second) => second - first);
-});
 
 export function ExportSheet({ onClose }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { requirePro } = useProAccess();
   const showToast = useToast();
-  const today = useToday();
-  const years = useStore(selectTaxYears);
+  const source = useClockSelector(selectExportSource);
   const { control, handleSubmit } = useForm({ defaultValues: { year: null, yearBasis: 'worked' } });
   const { isSubmitting } = useFormState({ control });
   const { year, yearBasis } = useWatch({ control });
-  const rows = listExportRows(useStore(selectDays), { year, yearBasis });
-  const uncalculatedCount = useUncalculatedRows().filter(
-    ({ shoot }) => year === null || getYear(shoot.date) === year,
-  ).length;
+  const rows = listExportRows(source, { year, yearBasis });
+  // The total prices every exported day, so the sheet opens without waiting for it.
+  const showsTotal = useDeferredValue(true, false);
 
   async function shareCsv() {
     if (!requirePro()) {
       return;
     }
+    const name =
+      year === null
+        ? t('csvExport.allTimeFileName')
+        : t('csvExport.yearFileName', { year, yearBasis });
     try {
-      await sharing.shareFile(buildExportFile(rows, { year, yearBasis, today }));
+      await sharing.shareFile({
+        name,
+        mimeType: 'text/csv',
+        content: buildEarningsCsv(rows, source, CSV_LABELS),
+      });
       onClose();
     } catch {
-      showToast(t('payments.export.failed'), 'error');
+      showToast(t('csvExport.failed'), 'error');
     }
   }
 
   return (
-    <Sheet
-      title={t('payments.export.title')}
-      subtitle={t('payments.export.subtitle')}
-      onClose={onClose}
-    >
+    <Sheet title={t('csvExport.title')} subtitle={t('csvExport.subtitle')} onClose={onClose}>
       <ChipField
         control={control}
         name="year"
-        label={t('payments.export.period')}
+        label={t('csvExport.period')}
         options={[
-          { value: null, label: t('payments.export.allTime') },
-          ...years.map((value) => ({ value, label: String(value) })),
+          { value: null, label: t('csvExport.allTime') },
+          ...listTaxYears(source).map((value) => ({ value, label: String(value) })),
         ]}
       />
       {year !== null && (
         <ChipField
           control={control}
           name="yearBasis"
-          label={t('payments.export.yearBasis')}
-          hint={t(`payments.export.yearBasisHints.${yearBasis}`, { year })}
-          options={translateOptions('payments.export.yearBases', YEAR_BASES)}
+          label={t('csvExport.yearBasis')}
+          hint={t(`csvExport.yearBasisHints.${yearBasis}`, { year })}
+          options={translateOptions('csvExport.yearBases', YEAR_BASES)}
         />
       )}
       <RowGroup>
         <ListRow
           leading={<IconCircle icon="grid-outline" tone="success" />}
-          title={t('payments.export.checkCount', { count: rows.length })}
-          subtitle={t('payments.export.totalGross')}
-          trailing={<RowAmount amountCents={sumGrossCents(rows)} />}
+          title={t('csvExport.rowCount', { count: rows.length })}
+          subtitle={t('csvExport.totalGross')}
+          trailing={showsTotal && <RowAmount amountCents={sumExportGrossCents(rows, source)} />}
         />
       </RowGroup>
-      {uncalculatedCount > 0 && (
-        <Banner message={t('payments.export.uncalculated', { count: uncalculatedCount })} />
-      )}
       <Button
         icon="share-outline"
-        label={t('payments.export.share')}
+        label={t('csvExport.share')}
         isDisabled={rows.length === 0 || isSubmitting}
         onPress={handleSubmit(shareCsv)}
       />

@@ -5,12 +5,10 @@ import { selectForecast } from './forecastSelectors';
 import { GoalCard } from './goal/GoalCard';
 import { WeekSection } from './WeekSection';
 import { Columns } from '../../components/layout/Columns';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
+import { useClockSelector } from '../../hooks/useClockSelector';
 
 export function ForecastContent() {
-  const today = useToday();
-  const forecast = useStore((state) => selectForecast(state, today));
+  const forecast = useClockSelector(selectForecast);
   const [selectedStartDate, setSelectedStartDate] = useState(null);
   const selectedWeek =
     forecast.weeks.find((week) => week.startDate === selectedStartDate) ??

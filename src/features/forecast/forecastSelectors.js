@@ -1,30 +1,50 @@
+import { getMonth } from '../../domain/dates';
 import { buildForecast } from '../../domain/planning/forecast';
 import {
   calculateGoalProgress,
   suggestTargetCents,
   sumEarnedCents,
+  sumMonthGrossCents,
 } from '../../domain/planning/goals';
-import { selectPayrollDelays, selectDays } from '../../store/selectors';
-import { createSelector, selectArgument } from '../../store/selectors/createSelector';
+import {
+  selectBookedChecks,
+  selectDatedPayments,
+  selectExpectedChecks,
+  selectLedger,
+  selectUpcomingDays,
+  selectWorkedDays,
+} from '../../store/selectors';
+import { createSelector } from '../../store/selectors/createSelector';
 
-/** `(state, today)`: see `buildForecast`. */
+/** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(
-  [selectDays, selectArgument, selectPayrollDelays],
+  [selectExpectedChecks, selectBookedChecks, (_state, { today }) => today],
   buildForecast,
 );
 
-const selectEarnedCents = createSelector([selectDays, selectArgument], sumEarnedCents);
+function selectCurrentMonth(_state, { today }) {
+  return getMonth(today);
+}
 
-/** `(state, month)`. `progress` is null without a goal. */
+const selectEarnedCents = createSelector(
+  [selectWorkedDays, selectDatedPayments, selectLedger, selectCurrentMonth],
+  sumEarnedCents,
+);
+
+const selectBookedCents = createSelector(
+  [selectUpcomingDays, selectCurrentMonth],
+  sumMonthGrossCents,
+);
+
+/** `(state, clock)`: the current month against its goal. `progress` is null without a goal. */
 export const selectGoalSummary = createSelector(
-  [(state) => state.goals, selectEarnedCents, selectArgument],
-  (goals, earnedCents, month) => {
-    const targetCents = goals[month]?.targetCents ?? 0;
+  [(state) => state.goals, selectEarnedCents, selectBookedCents, selectCurrentMonth],
+  (goals, earnedCents, bookedCents, month) => {
+    const amounts = { earnedCents, bookedCents, targetCents: goals[month]?.targetCents ?? 0 };
     return {
       month,
-      earnedCents,
-      targetCents,
-      progress: calculateGoalProgress(earnedCents, targetCents),
+      ...amounts,
+      progress: calculateGoalProgress(amounts),
       suggestedTargetCents: suggestTargetCents(Object.values(goals), month),
     };
   },

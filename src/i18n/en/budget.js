@@ -1,10 +1,11 @@
 export const budget = {
   title: 'Budget',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   left: 'Left after your budget',
-  over: 'Your budget is over by',
+  stillToCome: 'Still to come in',
+  notCovered: 'Not covered by that month’s checks',
+  estimated: 'estimated',
   received: 'Received',
+  expected: { title: 'Expected in {{month}}', total: '{{amount}} gross' },
   planned: 'Planned',
   bar: '{{planned}} planned of {{received}} received',
   categories: {
@@ -28,8 +29,10 @@ export const budget = {
     average: '{{amount}} a month on average',
     chart: 'Money received by month',
     bar: '{{month}}: {{amount}} received',
+    estimatedBar: '{{month}}: an estimated {{amount}} received',
+    estimateNote: 'Checks without an amount received count at their estimated take-home.',
     emptyTitle: 'No income yet',
-    emptyMessage: 'Checks you mark as paid show up here by month.',
+    emptyMessage: 'Checks and residuals you record show up here by month.',
   },
   locked: {
     title: 'Budget is part of Pro',

@@ -8,9 +8,12 @@ export const forecast = {
   overdue: '+ {{amount}} overdue',
   week: 'Week of {{date}}',
   workedOn: 'Worked {{date}}',
-  bookedFor: 'Booked for {{date}}, at base rate',
-  usualDelay_one: 'Booked for {{date}} · usually pays in {{count}} day',
-  usualDelay_other: 'Booked for {{date}} · usually pays in {{count}} days',
+  bookedFor: 'Booked for {{date}}',
+  plannedTimes: 'from planned times',
+  baseRate: 'at base rate',
+  estimate: 'Estimate',
+  usualDelay_one: 'usually pays in {{count}} day',
+  usualDelay_other: 'usually pays in {{count}} days',
   emptyWeek: 'No checks are expected this week.',
   empty: {
     title: 'Nothing to forecast yet',
@@ -25,6 +28,7 @@ export const forecast = {
     title: '{{month}} goal',
     earnedTitle: 'Earned in {{month}}',
     earned: '{{earned}} earned so far',
+    booked: '{{booked}} more booked',
     progress: '{{earned}} of {{target}}',
     ofTarget: 'of {{target}}',
     percent: '{{percent}}%',
@@ -36,7 +40,8 @@ export const forecast = {
     keep: 'Keep {{target}} goal',
     prompt: 'Set a goal for this month',
     amount: 'Monthly goal',
-    amountHint: 'Gross pay for the days you work this month. Enter 0 for no goal.',
+    amountHint:
+      'Gross for the days you work this month, plus residuals and other income. Enter 0 for no goal.',
     amountRequired: 'Enter a goal, or 0 for no goal.',
   },
 };

@@ -1,8 +1,12 @@
+export { accountant } from './accountant';
 export { auth } from './auth';
 export { budget } from './budget';
 export { common } from './common';
 export { contacts } from './contacts';
+export { csvExport } from './csvExport';
+export { earnings } from './earnings';
 export { editor } from './editor';
+export { expenses } from './expenses';
 export { files } from './files';
 export { forecast } from './forecast';
 export { home } from './home';

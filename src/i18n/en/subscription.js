@@ -49,7 +49,7 @@ export const subscription = {
   features: {
     planning: 'Forecast, goals and budget',
     zoneMap: 'Studio zone map',
-    spreadsheets: 'Spreadsheets for your accountant',
+    spreadsheets: 'Earnings, expenses and exports for your accountant',
     calendar: 'Calendar export',
     credits: 'Film and TV credits auto-fill',
   },

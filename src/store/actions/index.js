@@ -1,6 +1,8 @@
 // Every function exported here becomes a method of `useActions()`: see createActions.
+export * from './budgetActions';
 export * from './clockActions';
 export * from './contactActions';
+export * from './expenseActions';
 export * from './fileActions';
 export * from './paycheckActions';
 export * from './paymentActions';

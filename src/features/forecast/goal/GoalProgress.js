@@ -18,7 +18,7 @@ export function GoalProgress({ summary, onEdit }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsCompact();
-  const { month, earnedCents, targetCents, progress } = summary;
+  const { month, earnedCents, bookedCents, targetCents, progress } = summary;
   const percent = progress.progressPct;
   const header = (
     <SectionHeader
@@ -37,12 +37,19 @@ export function GoalProgress({ summary, onEdit }) {
       />
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         {!isCompact && header}
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.amounts}>
-          {t('forecast.goal.progress', {
-            earned: formatShortMoney(earnedCents),
-            target: formatShortMoney(targetCents),
-          })}
-        </AppText>
+        <View style={styles.amounts}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('forecast.goal.progress', {
+              earned: formatShortMoney(earnedCents),
+              target: formatShortMoney(targetCents),
+            })}
+          </AppText>
+          {bookedCents > 0 && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) })}
+            </AppText>
+          )}
+        </View>
         {progress.milestone !== null && (
           <Badge
             tone="success"

@@ -6,11 +6,12 @@ import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { formatMonth } from '../../../domain/dateFormat';
 import { formatShortMoney } from '../../../domain/money';
+import { joinDetails } from '../../../i18n/joinDetails';
 
 /** Asks for a goal in a month that has none, and offers the previous one. */
 export function GoalPrompt({ summary, onEdit, onKeep }) {
   const { t } = useTranslation();
-  const { month, earnedCents, suggestedTargetCents } = summary;
+  const { month, earnedCents, bookedCents, suggestedTargetCents } = summary;
   return (
     <>
       <View>
@@ -18,7 +19,10 @@ export function GoalPrompt({ summary, onEdit, onKeep }) {
           {t('forecast.goal.title', { month: formatMonth(month) })}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {t('forecast.goal.earned', { earned: formatShortMoney(earnedCents) })}
+          {joinDetails([
+            t('forecast.goal.earned', { earned: formatShortMoney(earnedCents) }),
+            bookedCents > 0 && t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) }),
+          ])}
         </AppText>
       </View>
       <EqualRow>

@@ -1,10 +1,7 @@
-import { getMonth } from '../../../domain/dates';
-import { useStore } from '../../../hooks/useStore';
-import { useToday } from '../../../hooks/useToday';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { selectGoalSummary } from '../forecastSelectors';
 
-/** Returns the current month's earnings against its goal. */
+/** Returns the current month's earnings and bookings against its goal. */
 export function useGoalSummary() {
-  const month = getMonth(useToday());
-  return useStore((state) => selectGoalSummary(state, month));
+  return useClockSelector(selectGoalSummary);
 }

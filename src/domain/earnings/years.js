@@ -1,0 +1,13 @@
+import { addMonths, getYear } from '../dates';
+
+export const MONTHS_PER_YEAR = 12;
+
+/** Returns the distinct years of `dates`, latest first. */
+export function listYears(dates) {
+  return [...new Set(dates.map(getYear))].sort((first, second) => second - first);
+}
+
+/** Returns the twelve 'YYYY-MM' months of `year`. */
+export function listYearMonths(year) {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_month, index) => addMonths(`${year}-01`, index));
+}

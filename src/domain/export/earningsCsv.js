@@ -1,0 +1,190 @@
+import { buildCsv, escapeCsvText, formatCsvMoney } from './csv';
+import { compareStrings, sumBy } from '../collections';
+import { formatHours } from '../dateFormat';
+import { getYear } from '../dates';
+import { listCheckShares, listReceivedChecks } from '../earnings/receivedChecks';
+import { listYears } from '../earnings/years';
+import { getDayPay } from '../pay/dayPay';
+import { PAY_LINE_KINDS, sumPayLines } from '../pay/payLines';
+import { calculateTakeHome } from '../pay/takeHome';
+import { getWithholdingPct } from '../payments/allocation';
+
+/**
+ * @typedef {object} ExportSource
+ * @property {object[]} days The Days that are worked or paid, in date order.
+ * @property {object[]} payments The dated payments, in date order.
+ * @property {object} ledger
+ * @property {Set<object>} overdueDays
+ * @property {number} taxRatePct Estimates the take-home of an unpaid day.
+ * @property {(day: object) => ?string} getWorkState
+ *
+ * @typedef {object} ExportRow A whole day, one payment's part of a day, or income without a day.
+ * @property {?object} day
+ * @property {?object} payment
+ */
+
+// Actors' own spreadsheets depend on this order, so a new column goes last.
+const CSV_COLUMNS = [
+  'date',
+  'production',
+  'gross',
+  'take_home',
+  'role',
+  'payroll_company',
+  'hours',
+  'status',
+  'received_date',
+  'received_amount',
+  ...PAY_LINE_KINDS,
+  'stub_gross',
+  'shortfall',
+  'income_type',
+  'state',
+  'tax_form',
+  'check_number',
+];
+
+/** Returns the years in which a day was worked or a payment received, latest first. */
+export function listTaxYears({ days, payments }) {
+  return listYears([
+    ...days.map(({ shoot }) => shoot.date),
+    ...payments.map(({ receivedDate }) => receivedDate),
+  ]);
+}
+
+function getRowDate({ day, payment }) {
+  return day ? day.shoot.date : payment.receivedDate;
+}
+
+function listRowsByDatePaid({ payments, ledger }, year) {
+  return listReceivedChecks(payments, ledger, year)
+    .flatMap(listCheckShares)
+    .map(({ day, check }) => ({ day, payment: check.payment }));
+}
+
+function listRowsByDateWorked({ days, payments }, year) {
+  const dayPayments = new Set(days.flatMap((day) => day.payments));
+  return [
+    ...days.map((day) => ({ day, payment: null })),
+    ...payments
+      .filter((payment) => !dayPayments.has(payment))
+      .map((payment) => ({ day: null, payment })),
+  ].filter((row) => year === null || getYear(getRowDate(row)) === year);
+}
+
+/**
+ * Returns the ExportRows of a tax year by `yearBasis` 'worked' or 'paid', in date order. A null
+ * `year` is all time, with one row per day.
+ */
+export function listExportRows(source, { year, yearBasis }) {
+  const listRows =
+    year !== null && yearBasis === 'paid' ? listRowsByDatePaid : listRowsByDateWorked;
+  return listRows(source, year).sort((first, second) =>
+    compareStrings(getRowDate(first), getRowDate(second)),
+  );
+}
+
+function getShare(ledger, payment, day) {
+  return listCheckShares(ledger.getCheck(payment)).find((share) => share.day === day);
+}
+
+/** Whether the row holds the last of its day's payments, or the whole day. */
+function isLastRow({ day, payment }) {
+  return payment === null || payment === day.payments.at(-1);
+}
+
+/** The rows of a day add up to its calculated gross: the last one takes what the others left. */
+function getRowGrossCents(row, ledger) {
+  const { day, payment } = row;
+  if (!day || !isLastRow(row)) {
+    return getShare(ledger, payment, day).grossCents;
+  }
+  const earlierPayments = payment ? day.payments.slice(0, -1) : [];
+  return (
+    getDayPay(day).grossCents -
+    sumBy(earlierPayments, (earlier) => getShare(ledger, earlier, day).grossCents)
+  );
+}
+
+export function sumExportGrossCents(rows, { ledger }) {
+  return sumBy(rows, (row) => getRowGrossCents(row, ledger));
+}
+
+/** A day's hours and lines are on its first row. Other makes each row's lines add up to its gross. */
+function buildPayCells({ day, payment }, grossCents) {
+  const isFirstRow = day !== null && (payment === null || payment === day.payments[0]);
+  const payLines = isFirstRow ? getDayPay(day).payLines.filter(({ kind }) => kind !== 'other') : [];
+  const lineCells = PAY_LINE_KINDS.map((kind) => [
+    kind,
+    formatCsvMoney(sumPayLines(payLines.filter((line) => line.kind === kind))),
+  ]);
+  return {
+    hours: isFirstRow ? formatHours(getDayPay(day).workedMinutes) : null,
+    ...Object.fromEntries(lineCells),
+    other: formatCsvMoney(grossCents - sumPayLines(payLines)),
+  };
+}
+
+/** An amount that would include an estimate is left empty. */
+function buildPaymentCells(shares, shortfallCents, labels) {
+  const { payment, payerName } = shares.at(-1).check;
+  const hasAmountsReceived = shares.every(({ check }) => !check.isReceivedEstimated);
+  const hasStubs = shares.every(({ check }) => !check.isGrossEstimated);
+  return {
+    payroll_company: escapeCsvText(payerName),
+    status: shortfallCents > 0 ? labels.statuses.short : labels.statuses.paid,
+    received_date: payment.receivedDate,
+    received_amount: formatCsvMoney(
+      hasAmountsReceived ? sumBy(shares, (share) => share.receivedCents) : null,
+    ),
+    stub_gross: formatCsvMoney(hasStubs ? sumBy(shares, (share) => share.grossCents) : null),
+    shortfall: formatCsvMoney(hasStubs ? shortfallCents : null),
+    income_type: labels.incomeTypes[payment.kind],
+    tax_form: labels.taxForms[payment.taxForm],
+    check_number: escapeCsvText(payment.checkNumber),
+  };
+}
+
+function buildUnpaidCells(day, { overdueDays }, labels) {
+  return {
+    payroll_company: escapeCsvText(day.production.payrollCompany),
+    status: overdueDays.has(day) ? labels.statuses.overdue : labels.statuses.expected,
+    income_type: labels.incomeTypes.wages,
+  };
+}
+
+function buildCells(row, source, labels) {
+  const { day, payment } = row;
+  const { ledger } = source;
+  const shares = (payment ? [payment] : day.payments).map((rowPayment) =>
+    getShare(ledger, rowPayment, day),
+  );
+  const lastCheck = shares.at(-1)?.check;
+  const grossCents = getRowGrossCents(row, ledger);
+  const taxRatePct = lastCheck ? getWithholdingPct(lastCheck.payment) : source.taxRatePct;
+  const shortfallCents = day && isLastRow(row) ? ledger.getShortfallCents(day) : 0;
+  return {
+    date: getRowDate(row),
+    production: escapeCsvText((day ?? lastCheck).production?.title),
+    gross: formatCsvMoney(grossCents),
+    take_home: formatCsvMoney(calculateTakeHome(grossCents, taxRatePct).takeHomeCents),
+    role: day && labels.roles[day.shoot.roleType],
+    state: day && source.getWorkState(day),
+    ...buildPayCells(row, grossCents),
+    ...(lastCheck
+      ? buildPaymentCells(shares, shortfallCents, labels)
+      : buildUnpaidCells(day, source, labels)),
+  };
+}
+
+/**
+ * Returns the CSV text for the result of `listExportRows`.
+ * @param {{ columns, roles, statuses, incomeTypes, taxForms }} labels The text of each value.
+ */
+export function buildEarningsCsv(rows, source, labels) {
+  return buildCsv(
+    CSV_COLUMNS,
+    labels.columns,
+    rows.map((row) => buildCells(row, source, labels)),
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { sumBy } from '../../domain/collections';
+import { formatMonth } from '../../domain/dateFormat';
+import { formatMoney } from '../../domain/money';
+import { listChecksExpectedIn } from '../../domain/planning/budget';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { useToday } from '../../hooks/useToday';
+import { ExpectedCheckRow } from '../../shared/payments/ExpectedCheckRow';
+import { selectBookedChecks, selectExpectedChecks } from '../../store/selectors';
+
+/** The checks for worked and booked days that should arrive in `month`. */
+export function ExpectedSection({ month }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const workedChecks = useClockSelector(selectExpectedChecks);
+  const bookedChecks = useClockSelector(selectBookedChecks);
+  const checks = listChecksExpectedIn([...workedChecks, ...bookedChecks], month, today);
+
+  if (checks.length === 0) {
+    return null;
+  }
+  const amount = formatMoney(sumBy(checks, (check) => check.grossCents));
+  return (
+    <Section
+      title={t('budget.expected.title', { month: formatMonth(month) })}
+      caption={t('budget.expected.total', { amount })}
+    >
+      <RowGroup>
+        {checks.map((check) => (
+          <ExpectedCheckRow key={check.days[0].shoot.id} check={check} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

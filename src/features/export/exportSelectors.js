@@ -1,0 +1,40 @@
+import { createWorkStateResolver } from '../../domain/earnings/workStates';
+import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import {
+  selectDatedPayments,
+  selectDays,
+  selectExpectedChecks,
+  selectLedger,
+  selectProfile,
+  selectWorkedDays,
+} from '../../store/selectors';
+import { createSelector } from '../../store/selectors/createSelector';
+
+/** See `createWorkStateResolver`. */
+export const selectWorkStateResolver = createSelector(
+  [selectDays, (state) => selectProfile(state).workState],
+  createWorkStateResolver,
+);
+
+// A payment is exported even if its day has since been canceled or moved to a future date.
+const selectExportDays = createSelector([selectDays, selectWorkedDays], (days, workedDays) => {
+  const workedDaySet = new Set(workedDays);
+  return days.filter((day) => workedDaySet.has(day) || isPaidDay(day));
+});
+
+/** `(state, clock)`: the ExportSource of src/domain/export/earningsCsv.js. */
+export const selectExportSource = createSelector(
+  [
+    selectExportDays,
+    selectDatedPayments,
+    selectLedger,
+    selectExpectedChecks,
+    selectProfile,
+    selectWorkStateResolver,
+  ],
+  (days, payments, ledger, expectedChecks, { taxRatePct }, getWorkState) => {
+    const overdueChecks = expectedChecks.filter(({ status }) => status === 'overdue');
+    const overdueDays = new Set(overdueChecks.flatMap((check) => check.days));
+    return { days, payments, ledger, overdueDays, taxRatePct, getWorkState };
+  },
+);

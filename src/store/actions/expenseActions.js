@@ -1,0 +1,20 @@
+/**
+ * Creates an expense, or changes the one with `fields.id`, and returns it. A removed receipt stays
+ * in Files.
+ * @param {{ addedIds?: string[], removedIds?: string[] }} [receiptChanges] Attachment ids.
+ */
+export function saveExpense(transaction, fields, { addedIds = [], removedIds = [] } = {}) {
+  const expense = transaction.saveRecord('expenses', fields);
+  // Another device may have deleted or moved a receipt while the form was open.
+  for (const id of addedIds) {
+    if (transaction.getRecord('attachments', id)) {
+      transaction.updateRecord('attachments', id, { expenseId: expense.id });
+    }
+  }
+  for (const id of removedIds) {
+    if (transaction.getRecord('attachments', id)?.expenseId === expense.id) {
+      transaction.updateRecord('attachments', id, { expenseId: null });
+    }
+  }
+  return expense;
+}
