@@ -8,6 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useStore } from '../../hooks/useStore';
 import { selectProfile } from '../../store/selectors';
+import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
 import { CustomZoneSheet } from '../zone/CustomZoneSheet';
 
 export function PaySection() {
@@ -29,6 +30,7 @@ export function PaySection() {
           hasChevron
           onPress={() => setOpenSheet('taxRate')}
         />
+        <CommissionRatesRow />
         <ListRow
           title={t('profile.pay.zone')}
           subtitle={t('profile.pay.zoneHint')}

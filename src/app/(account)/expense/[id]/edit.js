@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EditExpenseScreen } from '../../../../features/expenses/editor/EditExpenseScreen';
+
+export default function EditExpenseRoute() {
+  const { id } = useLocalSearchParams();
+  return <EditExpenseScreen key={id} expenseId={id} />;
+}

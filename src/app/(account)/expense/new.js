@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { NewExpenseScreen } from '../../../features/expenses/editor/NewExpenseScreen';
+
+export default function NewExpenseRoute() {
+  const { shootId, attachmentId } = useLocalSearchParams();
+  return <NewExpenseScreen shootId={shootId} attachmentId={attachmentId} />;
+}

@@ -1,0 +1,48 @@
+import { clampNumber, multiplyCents, PERCENT } from '../arithmetic';
+import { sumBy } from '../collections';
+import { deriveId } from '../derivedId';
+import { getAdjustmentLineId } from '../pay/allowances';
+import { isPerformer } from '../pay/contracts';
+import { getDayPay } from '../pay/dayPay';
+import { sumPayLines } from '../pay/payLines';
+
+/** The profile's field with each representative's percentage. */
+export const COMMISSION_FIELDS = { agent: 'agentCommissionPct', manager: 'managerCommissionPct' };
+
+const WAGE_LINE_KINDS = ['base', 'overtime', 'night_premium', 'fitting'];
+
+/** An adjustment is wages when it raises the base rate, and an allowance otherwise. */
+function sumWageCents(day) {
+  const wageAdjustmentIds = day.shoot.adjustments
+    .filter((adjustment) => adjustment.isBaseRateAdjustment)
+    .map((adjustment) => getAdjustmentLineId(adjustment.id));
+  return sumPayLines(
+    getDayPay(day).payLines.filter(
+      ({ id, kind }) => WAGE_LINE_KINDS.includes(kind) || wageAdjustmentIds.includes(id),
+    ),
+  );
+}
+
+/** A day's checks pay its wages first, so a remainder that pays a penalty earns no commission. */
+function getPaidWageCents({ day, dueCents, grossCents }) {
+  const previouslyPaidCents = getDayPay(day).grossCents - dueCents;
+  return clampNumber(sumWageCents(day) - previouslyPaidCents, 0, grossCents);
+}
+
+/**
+ * Returns the agent's and the manager's commission on the performer's wages of a ReceivedCheck.
+ * `amountCents` is 0 where none is due. Every device derives the same `expenseId`.
+ */
+export function listCommissions(check, profile) {
+  const performerAllocations = check.allocations.filter(({ day }) =>
+    isPerformer(day.shoot.roleType),
+  );
+  const wageCents = sumBy(performerAllocations, getPaidWageCents);
+  return Object.entries(COMMISSION_FIELDS).map(([representative, field]) => ({
+    representative,
+    expenseId: deriveId('commission', check.payment.id, representative),
+    percent: profile[field],
+    wageCents,
+    amountCents: multiplyCents(wageCents, [profile[field]], PERCENT),
+  }));
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryIcon } from './CategoryIcon';
+import { selectExpenseProductionTitle, selectReceipts } from './expenseSelectors';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { formatShortDate } from '../../domain/dateFormat';
+import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
+import { useStore } from '../../hooks/useStore';
+import { joinDetails } from '../../i18n/joinDetails';
+
+export function ExpenseRow({ expense, showsProduction = true }) {
+  const { t } = useTranslation();
+  const hasReceipt = useStore((state) => selectReceipts(state, expense.id).length > 0);
+  const productionTitle = useStore((state) => selectExpenseProductionTitle(state, expense));
+  // A commission is documented by its check.
+  const needsReceipt = !hasReceipt && expense.category !== COMMISSION_CATEGORY;
+  return (
+    <ListRow
+      leading={<CategoryIcon category={expense.category} />}
+      title={expense.note || t(`expenses.categories.${expense.category}`)}
+      subtitle={joinDetails([
+        formatShortDate(expense.date),
+        showsProduction && productionTitle,
+        hasReceipt && t('expenses.receiptAttached'),
+      ])}
+      trailing={
+        <RowAmount amountCents={expense.amountCents}>
+          {needsReceipt && (
+            <AppText variant="badge" color="onPrimaryContainer">
+              {t('expenses.addReceipt')}
+            </AppText>
+          )}
+        </RowAmount>
+      }
+      onPress={() => router.navigate(`/expense/${expense.id}/edit`)}
+    />
+  );
+}

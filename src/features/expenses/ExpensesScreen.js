@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryIcon } from './CategoryIcon';
+import { ExpenseRow } from './ExpenseRow';
+import { selectExpenseYears, selectYearSpending } from './expenseSelectors';
+import { listMonthSections } from './listMonthSections';
+import { describeMileage } from './mileage/describeMileage';
+import { SpendingCard } from './SpendingCard';
+import { useSelectedYear } from './useSelectedYear';
+import { YearChips } from './YearChips';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { CardList } from '../../components/layout/CardList';
+import { DestinationHeader } from '../../components/layout/DestinationHeader';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { RowGroup } from '../../components/RowGroup';
+import { MILEAGE_CATEGORY, sumExpenseCents } from '../../domain/earnings/expenses';
+import { formatMoney } from '../../domain/money';
+import { useStore } from '../../hooks/useStore';
+import { useSync } from '../../hooks/useSync';
+import { ProLockedState } from '../../shared/subscription/ProLockedState';
+import { ReadOnlyBanner } from '../../shared/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../shared/subscription/useProAccess';
+
+export function ExpensesScreen() {
+  const { t } = useTranslation();
+  const { syncNow } = useSync();
+  const years = useStore(selectExpenseYears);
+  const [year, setYear] = useSelectedYear(years);
+  const spending = useStore((state) => selectYearSpending(state, year));
+  const { hasPro, requirePro } = useProAccess({ promptsOnOpen: years.length === 0 });
+  const hasExpenses = spending.expenses.length > 0;
+
+  function addExpense() {
+    if (requirePro()) {
+      router.navigate('/expense/new');
+    }
+  }
+
+  if (!hasPro && years.length === 0) {
+    return (
+      <ScrollScreen header={<DestinationHeader title={t('expenses.title')} />}>
+        <ProLockedState title={t('expenses.locked.title')} message={t('expenses.locked.message')} />
+      </ScrollScreen>
+    );
+  }
+
+  const addButton = (
+    <IconButton icon="add" tone="solid" label={t('expenses.add')} onPress={addExpense} />
+  );
+  const summary = (
+    <>
+      {!hasPro && <ReadOnlyBanner message={t('expenses.locked.readOnly')} />}
+      <YearChips years={years} value={year} onChange={setYear} />
+      {hasExpenses && <SpendingCard spending={spending} />}
+      <MileageLogCard mileageLog={spending.mileageLog} year={year} />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('expenses.empty.title', { year })}
+      message={t('expenses.empty.message')}
+      actionLabel={t('expenses.add')}
+      onAction={addExpense}
+    />
+  );
+  return (
+    <ListScreen
+      header={
+        <DestinationHeader
+          title={t('expenses.title')}
+          subtitle={String(year)}
+          action={hasExpenses && addButton}
+        />
+      }
+    >
+      <CardList
+        header={summary}
+        sections={listMonthSections(
+          spending.expenses,
+          (expense) => expense.date,
+          (expenses) => formatMoney(sumExpenseCents(expenses)),
+        )}
+        getItemKey={(expense) => expense.id}
+        renderItem={(expense) => <ExpenseRow expense={expense} />}
+        emptyState={emptyState}
+        onRefresh={syncNow}
+      />
+    </ListScreen>
+  );
+}
+
+function MileageLogCard({ mileageLog, year }) {
+  const { t } = useTranslation();
+  const hasTrips = mileageLog.entries.length > 0;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<CategoryIcon category={MILEAGE_CATEGORY} />}
+        title={t('expenses.mileage.title')}
+        subtitle={hasTrips ? describeMileage(mileageLog) : t('expenses.mileage.hint')}
+        trailing={
+          hasTrips &&
+          mileageLog.valueCents !== null && <RowAmount amountCents={mileageLog.valueCents} />
+        }
+        hasChevron
+        onPress={() => router.navigate(`/mileage?year=${year}`)}
+      />
+    </RowGroup>
+  );
+}

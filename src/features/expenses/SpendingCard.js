@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { KeyCard } from '../../components/KeyCard';
+import { KeyFigure } from '../../components/KeyFigure';
+import { KeyTotal } from '../../components/KeyTotal';
+import { SpreadRow } from '../../components/layout/SpreadRow';
+import { SegmentBar } from '../../components/SegmentBar';
+import { sumExpenseCents } from '../../domain/earnings/expenses';
+import { formatMoney } from '../../domain/money';
+import { i18n } from '../../i18n';
+
+const SEGMENT_STYLES = [
+  { color: 'primary', textColor: 'inverseAccent' },
+  { color: 'chartSuccess', textColor: 'chartSuccess' },
+  { color: 'chartNeutral', textColor: 'onSurfaceInverse' },
+];
+
+/** Returns one segment per category. When there are too many, the last one holds the rest. */
+function listSegments(categoryTotals) {
+  return categoryTotals.slice(0, SEGMENT_STYLES.length).map((total, index) => {
+    const totals = index === SEGMENT_STYLES.length - 1 ? categoryTotals.slice(index) : [total];
+    const label =
+      totals.length === 1
+        ? i18n.t(`expenses.shortCategories.${total.category}`)
+        : i18n.t('expenses.otherCategories', { count: totals.length });
+    return { ...SEGMENT_STYLES[index], label, value: sumExpenseCents(totals) };
+  });
+}
+
+export function SpendingCard({ spending }) {
+  const { t } = useTranslation();
+  const segments = listSegments(spending.categoryTotals);
+  return (
+    <KeyCard>
+      <KeyTotal label={t('expenses.spent')} amountCents={spending.totalCents} />
+      {spending.totalCents > 0 && (
+        <>
+          <SegmentBar label={t('expenses.bar')} segments={segments} />
+          <SpreadRow>
+            {segments.map(({ label, value, textColor }, index) => (
+              <KeyFigure
+                key={label}
+                label={label}
+                value={formatMoney(value)}
+                color={textColor}
+                align={index > 0 && index === segments.length - 1 ? 'right' : 'left'}
+              />
+            ))}
+          </SpreadRow>
+        </>
+      )}
+    </KeyCard>
+  );
+}

@@ -1,0 +1,149 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ReceiptsField } from './ReceiptsField';
+import { ShootField } from './ShootField';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ChipField } from '../../../components/form/ChipField';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { createTextSchema } from '../../../components/form/fieldSchemas';
+import { MoneyField } from '../../../components/form/MoneyField';
+import { TextField } from '../../../components/form/TextField';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { goBack } from '../../../components/layout/goBack';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { useConfirm } from '../../../components/overlay/ConfirmProvider';
+import { useSave } from '../../../components/overlay/useSave';
+import { getYear } from '../../../domain/dates';
+import { EXPENSE_CATEGORIES } from '../../../domain/earnings/expenses';
+import { MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { formatMoneyInput } from '../../../domain/money';
+import { useActions } from '../../../hooks/useActions';
+import { useToday } from '../../../hooks/useToday';
+import { i18n } from '../../../i18n';
+import { translateOptions } from '../../../i18n/translateOptions';
+import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
+import { ReadOnlyBanner } from '../../../shared/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../../shared/subscription/useProAccess';
+import { expenseAmountSchema } from '../expenseAmountSchema';
+import { useExpenseSave } from '../useExpenseSave';
+
+function createExpenseSchema(today) {
+  return z.object({
+    amountCents: expenseAmountSchema,
+    category: z.enum(EXPENSE_CATEGORIES, i18n.t('expenses.editor.categoryRequired')),
+    date: createPastDateSchema(today),
+    note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+    shootId: z.string().nullable(),
+    receiptIds: z.array(z.string()),
+  });
+}
+
+/** Edits a saved `expense`, or creates one from its initial fields. */
+export function ExpenseEditor({ expense, receipts }) {
+  const { t } = useTranslation();
+  const { deleteRecord } = useActions();
+  const requestConfirmation = useConfirm();
+  const { hasPro, requirePro } = useProAccess();
+  const [initialExpense] = useState(expense);
+  const [initialIds] = useState(() => receipts.map(({ id }) => id));
+  const saveValues = useExpenseSave(initialExpense);
+  const isNew = initialExpense.id === undefined;
+  const { control, getValues, handleSubmit } = useForm({
+    resolver: zodResolver(createExpenseSchema(useToday())),
+    defaultValues: {
+      ...initialExpense,
+      amountCents: isNew ? '' : formatMoneyInput(initialExpense.amountCents),
+      receiptIds: initialIds,
+    },
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const saveChange = useSave();
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
+
+  async function saveAndLeave(writeChange, successMessage) {
+    if (await saveChange(writeChange, successMessage)) {
+      leaveScreen(goBack);
+    }
+  }
+
+  async function submitValues({ receiptIds, ...values }) {
+    const receiptChanges = {
+      addedIds: receiptIds.filter((id) => isNew || !initialIds.includes(id)),
+      removedIds: initialIds.filter((id) => !receiptIds.includes(id)),
+    };
+    if (requirePro()) {
+      await saveAndLeave(
+        () => saveValues(values, receiptChanges),
+        t('expenses.editor.saved', { year: getYear(values.date) }),
+      );
+    }
+  }
+
+  async function confirmAndDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: t('expenses.editor.deleteTitle'),
+      message: t('expenses.editor.deleteMessage', { count: receipts.length }),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
+      await saveAndLeave(() => deleteRecord('expenses', expense.id));
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={isNew ? t('expenses.editor.newTitle') : t('expenses.editor.editTitle')}
+          isModal
+        />
+      }
+      footer={
+        <Button
+          label={t('expenses.editor.save')}
+          isDisabled={isSubmitting || isLeaving}
+          onPress={handleSubmit(submitValues)}
+        />
+      }
+    >
+      {!hasPro && <ReadOnlyBanner message={t('expenses.locked.readOnly')} />}
+      <Card>
+        <MoneyField
+          control={control}
+          name="amountCents"
+          label={t('expenses.editor.amount')}
+          autoFocus={isNew}
+        />
+        <ChipField
+          control={control}
+          name="category"
+          label={t('expenses.editor.category')}
+          options={translateOptions('expenses.categories', EXPENSE_CATEGORIES)}
+        />
+        <DateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={t('expenses.editor.date')}
+        />
+        <TextField
+          control={control}
+          name="note"
+          label={t('expenses.editor.note')}
+          placeholder={t('expenses.editor.notePlaceholder')}
+        />
+      </Card>
+      <ReceiptsField control={control} getValues={getValues} />
+      <ShootField control={control} />
+      {!isNew && (
+        <Button variant="danger" label={t('expenses.editor.delete')} onPress={confirmAndDelete} />
+      )}
+    </ScrollScreen>
+  );
+}

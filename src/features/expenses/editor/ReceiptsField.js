@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/IconButton';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { useStore } from '../../../hooks/useStore';
+import { AttachSheet } from '../../files/AttachSheet';
+import { FileThumbnail } from '../../files/FileThumbnail';
+
+/** Edits `receiptIds`. A picked file is stored in Files at once, so discarding the form keeps it. */
+export function ReceiptsField({ control, getValues }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'receiptIds' });
+  const shootId = useWatch({ control, name: 'shootId' });
+  const attachments = useStore((state) => state.attachments);
+  const [isAttaching, setIsAttaching] = useState(false);
+  const receipts = field.value.flatMap((id) => attachments[id] ?? []);
+
+  // Several picked files arrive before the next render, so `field.value` would be stale.
+  function addReceipt({ id }) {
+    field.onChange([...getValues('receiptIds'), id]);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {receipts.map((receipt) => (
+          <ListRow
+            key={receipt.id}
+            leading={<FileThumbnail attachment={receipt} />}
+            title={receipt.name}
+            actions={
+              <IconButton
+                icon="close"
+                label={t('expenses.editor.removeReceipt', { name: receipt.name })}
+                onPress={() => field.onChange(field.value.filter((id) => id !== receipt.id))}
+              />
+            }
+            onPress={() => router.navigate(`/file/${receipt.id}`)}
+          />
+        ))}
+        <ListRow
+          leading={<IconCircle icon="camera-outline" tone="primary" />}
+          title={receipts.length === 0 ? t('expenses.addReceipt') : t('expenses.editor.addPage')}
+          hasChevron
+          onPress={() => setIsAttaching(true)}
+        />
+      </RowGroup>
+      {isAttaching && (
+        <AttachSheet
+          shootId={shootId}
+          defaultKind="receipt"
+          onAttached={addReceipt}
+          onClose={() => setIsAttaching(false)}
+        />
+      )}
+    </>
+  );
+}

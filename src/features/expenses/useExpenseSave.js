@@ -1,0 +1,17 @@
+import { pickChangedFields } from '../../domain/collections';
+import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
+
+/**
+ * Returns the function that saves the values of a form that opened on `initialExpense`. It writes
+ * only the changed fields, and restores an expense that another device deleted meanwhile.
+ */
+export function useExpenseSave(initialExpense) {
+  const { saveExpense } = useActions();
+  const storedExpense = useStore((state) => state.expenses[initialExpense.id]);
+  return (values, receiptChanges) =>
+    saveExpense(
+      { ...(storedExpense ?? initialExpense), ...pickChangedFields(values, initialExpense) },
+      receiptChanges,
+    );
+}
