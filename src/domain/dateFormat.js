@@ -47,9 +47,14 @@ export function formatShortDate(date, today) {
   return `${formatShortMonth(date)} ${getDayOfMonth(date)}`;
 }
 
+/** "Tuesday" */
+export function formatWeekday(date) {
+  return formats.weekdayNames[getWeekdayIndex(date)];
+}
+
 /** "Tue" */
 export function formatShortWeekday(date) {
-  return formats.weekdayNames[getWeekdayIndex(date)].slice(0, ABBREVIATION_LENGTH);
+  return formatWeekday(date).slice(0, ABBREVIATION_LENGTH);
 }
 
 /** "Tue, Jan 19"; with the year when the optional `today` is in another year. */
@@ -64,7 +69,7 @@ export function formatLongDate(date) {
 
 /** "Tuesday, January 19" */
 export function formatFullDate(date) {
-  return `${formats.weekdayNames[getWeekdayIndex(date)]}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
+  return `${formatWeekday(date)}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
 }
 
 function splitClockTime(clockTime) {

@@ -54,8 +54,12 @@ export function findHoliday(date) {
   return holidaysByYear.get(year).get(date) ?? null;
 }
 
+export function isWeekend(date) {
+  return getWeekdayIndex(date) >= SATURDAY;
+}
+
 export function isBusinessDay(date) {
-  return getWeekdayIndex(date) < SATURDAY && findHoliday(date) === null;
+  return !isWeekend(date) && findHoliday(date) === null;
 }
 
 /** Returns the `dayCount`th business day after `date`. */

@@ -70,16 +70,23 @@ export function calculateMealPremiumLine(shoot, workday) {
   });
 }
 
+function hasPenaltySteps({ payRules }) {
+  return payRules.mealPenaltyStepsCents.some((stepCents) => stepCents > 0);
+}
+
+/** True when a late meal earns a penalty or a premium on this day. */
+export function canEarnMealPenalty(shoot) {
+  return !hasFixedPay(shoot) && (hasPenaltySteps(shoot) || shoot.payRules.mealPremiumHours > 0);
+}
+
 /**
  * Returns the last elapsed minute, from `elapsedMinute` on, that work after the workday's last meal
  * can reach without a further penalty or premium. It is null when neither can be earned any more.
  */
 export function getNextPenaltyMinute(shoot, { meals }, elapsedMinute) {
-  const { mealPenaltyStepsCents, mealPremiumHours } = shoot.payRules;
-  const canEarnStep = mealPenaltyStepsCents.some((stepCents) => stepCents > 0);
-  const canEarnPremium =
-    mealPremiumHours > 0 && !hasLateMeal(shoot, { meals, wrapMinute: elapsedMinute });
-  if (hasFixedPay(shoot) || !(canEarnStep || canEarnPremium)) {
+  const isOnlyPremiumEarned =
+    !hasPenaltySteps(shoot) && hasLateMeal(shoot, { meals, wrapMinute: elapsedMinute });
+  if (!canEarnMealPenalty(shoot) || isOnlyPremiumEarned) {
     return null;
   }
   const startMinute = meals.at(-1)?.endMinute ?? 0;

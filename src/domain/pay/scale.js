@@ -25,10 +25,10 @@ export function listScaleRates(rates, { contractType, roleType, date, rateUnit }
     : [scaleCents];
 }
 
-/** Returns the contract's lowest scale if the rate is below it, else null. A flat fee has none. */
+/** Returns the contract's lowest scale if the rate is below it, else null. */
 export function findMissedScaleCents(rates, shoot) {
   const { rateUnit, rateCents } = shoot;
   const lowestScaleCents = listScaleRates(rates, shoot).at(-1) ?? 0;
   const comparedCents = rateUnit === 'weekly' ? rateCents : getDayRateCents(shoot);
-  return rateUnit !== 'flat' && comparedCents < lowestScaleCents ? lowestScaleCents : null;
+  return comparedCents < lowestScaleCents ? lowestScaleCents : null;
 }

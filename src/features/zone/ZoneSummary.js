@@ -60,7 +60,7 @@ function MileageRow({ shoot, savedRow }) {
       <ListRow
         leading={<IconCircle icon="car-outline" tone={isInPay ? 'success' : 'neutral'} />}
         title={isInPay ? t('zone.mileageAdded') : t('zone.mileageForDistance')}
-        subtitle={describePayLine(line).caption}
+        subtitle={line.amountCents > 0 ? describePayLine(line).caption : t('zone.noMileageRate')}
         trailing={<RowAmount amountCents={line.amountCents} />}
       />
     </View>

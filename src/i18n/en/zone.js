@@ -31,6 +31,7 @@ export const zone = {
     },
   },
   mileageAdded: 'Mileage added to your pay',
+  noMileageRate: 'This day’s pay rules include no mileage',
   mileageForDistance: 'Mileage for this distance',
   map: {
     label: 'Map of the studio zone',

@@ -2,7 +2,8 @@ import { formatDuration } from './formatDuration';
 import { groupBy } from '../../domain/collections';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { formatHourlyRate, formatMoney, formatShortMoney } from '../../domain/money';
-import { BASE_DAY_HOURS } from '../../domain/pay/dayRate';
+import { WORK_WEEK_DAYS } from '../../domain/pay/dayRate';
+import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { getPayLineType } from '../../domain/pay/payLines';
 import { i18n } from '../../i18n';
 
@@ -31,15 +32,37 @@ function describeHourlyPay({ minutes, hourlyRateCents, factor = 1 }) {
   return formatProduct(formatExactHours(minutes), formatHourlyRate(hourlyRateCents), factor);
 }
 
-function describeBasePay(quantities) {
-  const { dayRateCents, factor } = quantities;
-  if (dayRateCents === undefined) {
-    return describeHourlyPay(quantities);
+function describeDailyPay({ minutes, dayRateCents, factor, extraMinutes, hourlyRateCents }) {
+  const dayRate = formatProduct(formatMoney(dayRateCents), factor);
+  if (extraMinutes) {
+    const extraPay = describeHourlyPay({ minutes: extraMinutes, hourlyRateCents, factor });
+    return formatSum([dayRate, extraPay]);
   }
-  if (factor === 1) {
-    return i18n.t('pay.captions.baseDay', { hours: BASE_DAY_HOURS });
+  return factor === 1
+    ? i18n.t('pay.captions.baseDay', { count: minutes / MINUTES_PER_HOUR })
+    : dayRate;
+}
+
+function describeWeeklyPay({ weekRateCents, factor }) {
+  return formatProduct(`${formatMoney(weekRateCents)} ÷${NO_BREAK_SPACE}${WORK_WEEK_DAYS}`, factor);
+}
+
+function describeBaseLine(quantities) {
+  const { fixedPayType } = quantities;
+  if (fixedPayType) {
+    const caption = i18n.t(`pay.captions.${fixedPayType === 'flat' ? 'flat' : 'oneDay'}`);
+    return { title: i18n.t(`pay.lines.${fixedPayType}`), caption };
   }
-  return formatProduct(formatMoney(dayRateCents), factor);
+  if ('weekRateCents' in quantities) {
+    return { title: i18n.t('pay.lines.weeklyPay'), caption: describeWeeklyPay(quantities) };
+  }
+  return 'dayRateCents' in quantities
+    ? { title: i18n.t('pay.lines.base'), caption: describeDailyPay(quantities) }
+    : { title: i18n.t('pay.lines.hourlyPay'), caption: describeHourlyPay(quantities) };
+}
+
+function describeCancellation({ dayRateCents, pct }) {
+  return formatProduct(formatMoney(dayRateCents), i18n.t('pay.captions.percent', { percent: pct }));
 }
 
 function describeGoldenTime({ hourCount, dayRateCents }) {
@@ -47,6 +70,9 @@ function describeGoldenTime({ hourCount, dayRateCents }) {
 }
 
 function describeMealPenalty({ intervalIndex, intervalMinutes, stepsCents }) {
+  if (!stepsCents) {
+    return i18n.t('pay.captions.allPenalties');
+  }
   const terms = [...groupBy(stepsCents, (cents) => cents)].map(([cents, equalSteps]) =>
     formatProduct(equalSteps.length, formatShortMoney(cents)).replace(' ', NO_BREAK_SPACE),
   );
@@ -82,17 +108,16 @@ function describeAdjustment({ adjustmentCents, factor }) {
 
 function getCaption(line) {
   const { quantities } = line;
-  // An edited line stays after its rule stops paying, and its quantities are then stale.
-  if (line.isEdited && line.calculatedCents === 0) {
-    return i18n.t('pay.captions.noLongerCalculated');
-  }
   switch (getPayLineType(line)) {
-    case 'base':
-      return describeBasePay(quantities);
+    case 'cancellation':
+      return describeCancellation(quantities);
     case 'overtime':
     case 'double_time':
+    case 'travel_overtime':
     case 'fitting':
       return describeHourlyPay(quantities);
+    case 'meal_premium':
+      return i18n.t('pay.captions.mealPremium', { amount: describeHourlyPay(quantities) });
     case 'golden_time':
       return describeGoldenTime(quantities);
     case 'meal_penalty':
@@ -110,20 +135,23 @@ function getCaption(line) {
   }
 }
 
-function getTitle({ id, kind, label, quantities }) {
-  if (label !== null) {
-    return label;
+function getTitle(line) {
+  if (getPayLineType(line) === 'meal_penalty') {
+    return i18n.t('pay.lines.countedMealPenalty', { count: countMealPenalties([line]) });
   }
-  if (kind === 'meal_penalty') {
-    return i18n.t('pay.lines.mealPenalty', { count: quantities.stepsCents.length });
-  }
-  if (kind === 'base') {
-    return i18n.t('dayRateCents' in quantities ? 'pay.lines.dayRate' : 'pay.lines.hourlyPay');
-  }
-  return i18n.t(`pay.lines.${id}`);
+  return line.label ?? i18n.t(`pay.lines.${line.id}`);
 }
 
 /** Returns a pay line's `title`, and as `caption` the arithmetic of its calculated amount. */
 export function describePayLine(line) {
-  return { title: getTitle(line), caption: getCaption(line) };
+  // An overridden line stays after its rule stops paying, and then has no quantities.
+  if (line.isEdited && line.calculatedCents === 0) {
+    return {
+      title: i18n.t(`pay.lines.${line.id}`),
+      caption: i18n.t('pay.captions.noLongerCalculated'),
+    };
+  }
+  return line.id === 'base'
+    ? describeBaseLine(line.quantities)
+    : { title: getTitle(line), caption: getCaption(line) };
 }

@@ -1,26 +1,60 @@
-import { updateShoot } from './shootActions';
-import { calculatePaycheck, resolveTaxRatePct } from '../../domain/payments/paycheck';
-import { selectDelayDays, selectProfile } from '../selectors';
+import { setCheckDueDate } from './paymentActions';
+import { saveShoot, updateShoot } from './shootActions';
+import { deriveId } from '../../domain/derivedId';
+import { confirmPlannedTimes } from '../../domain/shoots/plannedTimes';
+import { getLocalTime } from '../../domain/shoots/shootTimes';
+
+const IDLE_DAY_FIELDS = [
+  'productionId',
+  'roleType',
+  'contractType',
+  'ruleOverrides',
+  'rateCents',
+  'rateUnit',
+  'timeZone',
+  'workState',
+];
 
 /**
- * Creates or updates the one paycheck of a wrapped shoot, and returns it.
- * @param {object} [edits.shootChanges] Shoot fields that were changed in the calculator.
- * @param {object[]} [edits.payLines] Lines with the actor's edits; by default the saved ones.
- * @param {string} [edits.expectedDate] Counts as the actor's own if it differs from the paycheck's.
+ * Saves the calculator's input. On or after the shoot's date, that confirms its planned times.
+ * @param {object} [edits.shootChanges] The changed Shoot fields.
+ * @param {object} [edits.paycheckChanges] The changed Paycheck fields.
+ * @param {{ shootIds: string[], expectedDate: string }} [edits.checkChanges] A new expected date
+ *   for the days of the shoot's check.
  */
-export function savePaycheck(transaction, shootId, { shootChanges, payLines, expectedDate } = {}) {
-  const { state } = transaction;
+export function savePaycheck(transaction, shootId, edits = {}) {
+  const { shootChanges, paycheckChanges = {}, checkChanges } = edits;
   const shoot = updateShoot(transaction, shootId, shootChanges);
-  const savedPaycheck = transaction.getRecord('paychecks', shootId);
-  const payment = transaction.getRecord('paycheckPayments', shootId);
-  const taxRatePct = resolveTaxRatePct({ paycheck: savedPaycheck, payment }, selectProfile(state));
-  const production = transaction.getRecord('productions', shoot.productionId);
-  const delayDays = savedPaycheck ? undefined : selectDelayDays(state, production);
+  if (shoot.date <= getLocalTime(shoot, transaction.now).date) {
+    transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
+  }
+  if (Object.keys(paycheckChanges).length > 0) {
+    transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
+  }
+  if (checkChanges) {
+    const { shootIds, expectedDate } = checkChanges;
+    setCheckDueDate(transaction, shootIds, { expectedDate });
+  }
+}
 
-  const paycheck = calculatePaycheck(shoot, { taxRatePct, savedPaycheck, payLines, delayDays });
-  const isDateEdited = expectedDate && expectedDate !== paycheck.expectedDate;
-  return transaction.saveRecord(
-    'paychecks',
-    isDateEdited ? { ...paycheck, expectedDate, isExpectedDateEdited: true } : paycheck,
-  );
+/** The id is derived, so two devices that accept the same suggestion add the same day. */
+function addIdleDay(transaction, shoot, date) {
+  const fields = Object.fromEntries(IDLE_DAY_FIELDS.map((field) => [field, shoot[field]]));
+  const derivedId = deriveId('idle_day', shoot.productionId, date);
+  // A day that was added before and then moved still holds that id.
+  const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
+  saveShoot(transaction, { ...fields, id, date, workType: 'idle' });
+}
+
+/** Applies a PaySuggestion of the shoot with `shootId`. */
+export function acceptPaySuggestion(transaction, shootId, { shootIds, changes, idleDates }) {
+  const shoot = transaction.requireRecord('shoots', shootId);
+  shootIds.forEach((id) => updateShoot(transaction, id, changes));
+  idleDates.forEach((date) => addIdleDay(transaction, shoot, date));
+}
+
+export function dismissPaySuggestion(transaction, shootId, suggestionId) {
+  const dismissedIds = new Set(transaction.getRecord('paychecks', shootId)?.dismissedSuggestions);
+  const dismissedSuggestions = [...dismissedIds.add(suggestionId)];
+  transaction.saveRecord('paychecks', { id: shootId, dismissedSuggestions });
 }

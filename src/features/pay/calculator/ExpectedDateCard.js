@@ -5,18 +5,21 @@ import { Card } from '../../../components/Card';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
-import { getPayrollDelay } from '../../../domain/payments/payrollDelay';
 import { useStore } from '../../../hooks/useStore';
-import { selectPayrollDelays } from '../../../store/selectors';
+import { selectPayrollDelay } from '../../../store/selectors';
 
-export function ExpectedDateCard({ control, payrollCompany, dueDays }) {
+export function ExpectedDateCard({ control, check }) {
   const { t } = useTranslation();
+  const { production, days, dueDays } = check;
   const expectedDate = useWatch({ control, name: 'expectedDate' });
-  const { delayDays, source } = getPayrollDelay(useStore(selectPayrollDelays), payrollCompany);
+  const { delayDays, source } = useStore((state) =>
+    selectPayrollDelay(state, production, days.at(-1).shoot.date),
+  );
   const overdueDate = getOverdueDate({ expectedDate, dueDays });
   const hintSentences = [
+    days.length > 1 && t('pay.expectedDate.sharedCheck', { dayCount: days.length }),
     source === 'history' &&
-      t('pay.expectedDate.usualDelay', { company: payrollCompany, count: delayDays }),
+      t('pay.expectedDate.usualDelay', { company: production.payrollCompany, count: delayDays }),
     t('pay.expectedDate.overdueFrom', { date: formatShortDate(overdueDate) }),
   ];
   return (

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import { hasFixedPay } from '../../../domain/pay/contracts';
+import { getDayPay } from '../../../domain/pay/dayPay';
 import { findLongMealMinutes } from '../../../domain/shoots/shootValidation';
 import { formatDuration } from '../../../shared/pay/formatDuration';
 
 /** A meal that the actor forgot to end runs until wrap, which hides overtime and penalties. */
-export function LongMealBanner({ shoot, onEdit }) {
+export function LongMealBanner({ day, onEdit }) {
   const { t } = useTranslation();
-  const mealMinutes = findLongMealMinutes(shoot);
+  const affectsPay = !hasFixedPay(day.shoot) && getDayPay(day).basis !== 'invalid';
+  const mealMinutes = affectsPay ? findLongMealMinutes(day.shoot) : null;
   if (mealMinutes === null) {
     return null;
   }

@@ -4,9 +4,9 @@ import { Banner } from '../../../components/Banner';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { useToday } from '../../../hooks/useToday';
 
-export function PaidBanner({ payment, message }) {
+export function PaidBanner({ day, message }) {
   const { t } = useTranslation();
-  const date = formatShortDate(payment.receivedDate, useToday());
+  const date = formatShortDate(day.payments.at(-1).receivedDate, useToday());
   return (
     <Banner
       tone="success"

@@ -1,62 +1,68 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ExpectedDateCard } from './ExpectedDateCard';
 import { LongMealBanner } from './LongMealBanner';
 import { PaidBanner } from './PaidBanner';
-import { PayFooter } from './PayFooter';
+import { PayBasisBanner } from './PayBasisBanner';
 import { PaySummaryCard } from './PaySummaryCard';
+import { usePaycheckForm } from './usePaycheckForm';
+import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../../domain/payments/paycheckStatus';
 import { PayLineList } from '../../../shared/pay/PayLineList';
+import { TimesSheet } from '../../../shared/times/TimesSheet';
+import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
 import { EditLineSheet } from '../items/EditLineSheet';
 
-export function PayEditor({ header, row, draft, paycheckForm, onEditTimes }) {
+/** Every change, of times too, stays in the draft until Save paycheck. */
+export function PayEditor({ header, savedDay }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
+  const draft = usePayDraft(savedDay);
+  const { check, control, isSaving, submitForm } = usePaycheckForm(savedDay, draft);
+  const { day, pay } = draft;
+  const { shoot } = day;
+  const needsWrap = pay.basis === 'guarantee';
   const [selectedLine, setSelectedLine] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
-  const { shoot, paycheck } = draft;
-  const { production, payment } = row;
-
-  function submitPaycheck() {
-    paycheckForm.submitForm(() => scrollRef.current?.scrollToEnd());
-  }
+  const [isEditingTimes, setIsEditingTimes] = useState(needsWrap);
+  const editTimes = () => setIsEditingTimes(true);
 
   const footer = (
-    <PayFooter
-      paycheck={paycheck}
-      isSaving={paycheckForm.isSaving}
-      onAddItem={() => setIsAddingItem(true)}
-      onSave={submitPaycheck}
-    />
+    <View style={styles.buttons}>
+      {!shoot.isCanceled && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('pay.items.add')}
+          onPress={() => setIsAddingItem(true)}
+          style={styles.addButton}
+        />
+      )}
+      <Button
+        label={t('pay.save')}
+        isDisabled={isSaving}
+        onPress={() => submitForm(() => scrollRef.current?.scrollToEnd())}
+        style={styles.saveButton}
+      />
+    </View>
   );
 
   return (
     <ScrollScreen header={header} footer={footer} scrollRef={scrollRef}>
-      {isPaid(payment) && <PaidBanner payment={payment} message={t('pay.paid.editing')} />}
-      {shoot.isCanceled && (
-        <Banner
-          tone="primary"
-          title={t('shoots.detail.canceledTitle')}
-          message={t('shoots.detail.canceledMessage')}
-        />
-      )}
-      <VoucherCard shoot={shoot} onEdit={onEditTimes} />
-      <LongMealBanner shoot={shoot} onEdit={onEditTimes} />
-      <PaySummaryCard paycheck={paycheck} />
-      <PayLineList payLines={paycheck.payLines} onPressLine={setSelectedLine} />
-      {!isPaid(payment) && (
-        <ExpectedDateCard
-          control={paycheckForm.control}
-          payrollCompany={production.payrollCompany}
-          dueDays={paycheck.dueDays}
-        />
-      )}
+      {isPaidDay(day) && <PaidBanner day={day} message={t('pay.paid.editing')} />}
+      <PayBasisBanner day={day} onEditTimes={editTimes} />
+      <VoucherCard day={day} onEdit={editTimes} />
+      <LongMealBanner day={day} onEdit={editTimes} />
+      <PaySummaryCard day={day} />
+      <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />
+      {check && <ExpectedDateCard control={control} check={check} />}
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {t('pay.disclaimer', { contract: t(`common.contracts.${shoot.contractType}`) })}
       </AppText>
@@ -64,6 +70,20 @@ export function PayEditor({ header, row, draft, paycheckForm, onEditTimes }) {
         <EditLineSheet line={selectedLine} draft={draft} onClose={() => setSelectedLine(null)} />
       )}
       {isAddingItem && <AddItemSheet draft={draft} onClose={() => setIsAddingItem(false)} />}
+      {isEditingTimes && (
+        <TimesSheet
+          shoot={shoot}
+          asksForWrap={needsWrap}
+          onSave={draft.changeShoot}
+          onClose={() => setIsEditingTimes(false)}
+        />
+      )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  addButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 6 },
+});

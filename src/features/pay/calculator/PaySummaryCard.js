@@ -5,38 +5,28 @@ import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { KeyTotal } from '../../../components/KeyTotal';
 import { useIsStacked } from '../../../components/layout/useIsStacked';
-import { SegmentBar } from '../../../components/SegmentBar';
-import { groupBy } from '../../../domain/collections';
-import { formatHours } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
-import { sumPayLines } from '../../../domain/pay/payLines';
+import { getDayPay } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
-import { describePayLine } from '../../../shared/pay/describePayLine';
-import { getPayLineColor } from '../../../shared/pay/getPayLineColor';
+import { useStore } from '../../../hooks/useStore';
+import { describePayTotal } from '../../../shared/pay/describePayTotal';
+import { PayBar } from '../../../shared/pay/PayBar';
+import { selectProfile } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
-export function PaySummaryCard({ paycheck }) {
+/** A paid day estimates at its check's tax rate, and any other at the profile's. */
+export function PaySummaryCard({ day }) {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
-  const { workedMinutes, payLines, grossCents, taxRatePct } = paycheck;
+  const profile = useStore(selectProfile);
+  const { payLines, grossCents } = getDayPay(day);
+  const [payment] = day.payments;
+  const taxRatePct = payment ? payment.taxRatePct : profile.taxRatePct;
   const { takeHomeCents, deductionsCents } = calculateTakeHome(grossCents, taxRatePct);
-  const segments = [...groupBy(payLines, getPayLineColor)].map(([color, lines]) => ({
-    color,
-    value: sumPayLines(lines),
-  }));
-  const lineAmounts = payLines.map((line) =>
-    t('pay.summary.lineAmount', {
-      title: describePayLine(line).title,
-      amount: formatMoney(line.amountCents),
-    }),
-  );
   return (
     <KeyCard>
-      <KeyTotal
-        label={t('pay.summary.gross', { hours: formatHours(workedMinutes) })}
-        amountCents={grossCents}
-      />
-      <SegmentBar label={lineAmounts.join(', ')} segments={segments} />
+      <KeyTotal label={describePayTotal(day)} amountCents={grossCents} />
+      <PayBar payLines={payLines} />
       <View style={[styles.figures, isStacked && styles.stackedFigures]}>
         <KeyFigure
           label={t('pay.summary.deductions', { taxRatePct })}

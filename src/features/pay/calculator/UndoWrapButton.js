@@ -2,21 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../components/layout/goBack';
 import { TextButton } from '../../../components/TextButton';
-import { clearWrap } from '../../../domain/clock/clockTransitions';
-import { useClockTransition } from '../../clock/useClockTransition';
-import { useWrapPhase } from '../../clock/useWrapPhase';
+import { useUndoWrap } from '../../clock/useUndoWrap';
 
 /** Wrap takes one tap and opens the calculator, so an accidental one is undone here. */
-export function UndoWrapButton({ row }) {
+export function UndoWrapButton({ day }) {
   const { t } = useTranslation();
-  const { canUndo } = useWrapPhase(row);
-  const runTransition = useClockTransition(row.shoot);
+  const undoWrap = useUndoWrap(day);
 
-  async function undoWrap() {
-    if (await runTransition(clearWrap)) {
+  async function undoAndLeave() {
+    if (await undoWrap()) {
       goBack();
     }
   }
 
-  return canUndo && <TextButton label={t('payClock.actions.undoWrap')} onPress={undoWrap} />;
+  return undoWrap && <TextButton label={t('payClock.actions.undoWrap')} onPress={undoAndLeave} />;
 }

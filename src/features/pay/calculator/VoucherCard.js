@@ -1,36 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listVoucherFigures, listVoucherNotes } from './describeVoucher';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { EditButton } from '../../../components/EditButton';
 import { FigureGrid } from '../../../components/FigureGrid';
-import { formatClockRange, formatClockTime, formatHours } from '../../../domain/dateFormat';
-import { calculatePay } from '../../../domain/pay/calculatePay';
-import { countMealPenalties } from '../../../domain/pay/mealPenalties';
-import { listMealIntervals } from '../../../domain/shoots/shootTimes';
+import { hasFixedPay } from '../../../domain/pay/contracts';
 import { spacing } from '../../../theme';
 
-/** The figures that the production's voucher also states. Edited lines do not affect them. */
-export function VoucherCard({ shoot, onEdit }) {
+/** The figures that the production's voucher also states. Overridden lines do not affect them. */
+export function VoucherCard({ day, onEdit }) {
   const { t } = useTranslation();
-  const { workedMinutes, payLines } = calculatePay(shoot);
-  const penaltyCount = countMealPenalties(payLines);
-  const figures = [
-    { label: t('payClock.times.call'), value: formatClockTime(shoot.callTime) },
-    {
-      label: shoot.wrapsNextDay ? t('payClock.times.wrapNextDay') : t('payClock.times.wrap'),
-      value: formatClockTime(shoot.wrapTime),
-    },
-    { label: t('pay.voucher.hours'), value: formatHours(workedMinutes) },
-    { label: t('pay.voucher.penalties', { count: penaltyCount }), value: String(penaltyCount) },
-  ];
-  const meals = listMealIntervals(shoot).map(({ mealBreak: { start, end, isPaid } }) =>
-    t(isPaid ? 'pay.voucher.paidMeal' : 'pay.voucher.meal', {
-      range: formatClockRange(start, end),
-    }),
-  );
+  const { shoot } = day;
+  const offersTimes = Boolean(onEdit) && !hasFixedPay(shoot);
+  if (shoot.isCanceled || (shoot.callTime === null && !offersTimes)) {
+    return null;
+  }
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -39,13 +26,13 @@ export function VoucherCard({ shoot, onEdit }) {
             {t('pay.voucher.title')}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {meals.length > 0 ? meals.join('\n') : t('pay.voucher.noMeals')}
+            {listVoucherNotes(shoot).join('\n')}
           </AppText>
         </View>
-        {onEdit && <EditButton aria-label={t('payClock.times.edit')} onPress={onEdit} />}
+        {onEdit && <EditButton aria-label={t('pay.voucher.edit')} onPress={onEdit} />}
       </View>
       <Divider />
-      <FigureGrid figures={figures} />
+      <FigureGrid figures={listVoucherFigures(day)} />
     </Card>
   );
 }

@@ -1,51 +1,59 @@
-import isEqual from 'lodash.isequal';
 import { useState } from 'react';
 
 import { pickChangedFields } from '../../../domain/collections';
-import { addPayLine, editPayLine, resetPayLine } from '../../../domain/pay/payEdits';
-import { calculatePaycheck, resolveTaxRatePct } from '../../../domain/payments/paycheck';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { resolvePayRules } from '../../../domain/pay/payRules';
+import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useStore } from '../../../hooks/useStore';
-import { selectProfile } from '../../../store/selectors';
-import { createAdjustmentEditor } from '../items/createAdjustmentEditor';
+import { buildChanges, replayEdits } from '../../../store/recordEdits';
+import { selectRates } from '../../../store/selectors';
+import { createListEditor } from '../items/createListEditor';
 
-/**
- * Holds the calculator's unsaved `edits`. `shoot` and `paycheck` are the latest records with those
- * edits applied; `paycheck` is null while the shoot has no wrap time.
- */
-export function usePayDraft(row) {
-  const profile = useStore(selectProfile);
-  const [shootChanges, setShootChanges] = useState({});
-  const [payLines, setPayLines] = useState(undefined);
-  const shoot = { ...row.shoot, ...shootChanges };
-  const options = { taxRatePct: resolveTaxRatePct(row, profile), savedPaycheck: row.paycheck };
-  const paycheck = shoot.wrapTime && calculatePaycheck(shoot, { ...options, payLines });
-  const hasLineChanges =
-    payLines !== undefined &&
-    (paycheck === null || !isEqual(paycheck, calculatePaycheck(shoot, options)));
+// An unsaved edit is newer than every stored version of its record.
+const DRAFT_EDITED_AT = '9999-12-31T00:00:00.000Z';
 
-  function changeShoot(fields) {
-    setShootChanges(pickChangedFields({ ...shootChanges, ...fields }, row.shoot));
+/** Merges the edits into the latest `savedRecord`, which another device can change meanwhile. */
+function useRecordDraft(collection, savedRecord) {
+  const [edits, setEdits] = useState([]);
+  const record = replayEdits(collection, savedRecord, edits);
+
+  function changeRecord(fields) {
+    const changes = buildChanges(collection, record, { ...record, ...fields });
+    setEdits((previousEdits) => [...previousEdits, { editedAt: DRAFT_EDITED_AT, changes }]);
   }
 
-  function resetLine(lineId) {
-    setPayLines(resetPayLine(paycheck.payLines, lineId));
-  }
+  return [record, changeRecord];
+}
 
-  // An edited amount would hide the effect of `fields` on the line, so it is reset.
+/** Holds the calculator's unsaved `edits`. `day` is `savedDay` with them, and `pay` is its pay. */
+export function usePayDraft(savedDay) {
+  const rates = useStore(selectRates);
+  const savedPaycheck = savedDay.paycheck ?? { ...RECORD_DEFAULTS.paychecks, deletedAt: null };
+  const [shoot, changeShoot] = useRecordDraft('shoots', savedDay.shoot);
+  const [paycheck, changePaycheck] = useRecordDraft('paychecks', savedPaycheck);
+  const payRules = resolvePayRules(rates, shoot, savedDay.shoot);
+  const day = { ...savedDay, shoot: { ...shoot, payRules }, paycheck };
+  const lineOverrides = createListEditor(paycheck, 'lineOverrides', changePaycheck);
+  const edits = {
+    shootChanges: pickChangedFields(shoot, savedDay.shoot),
+    paycheckChanges: pickChangedFields(paycheck, savedPaycheck),
+  };
+
+  // An override would hide the effect of `fields` on the line, so it is removed.
   function recalculateLine(lineId, fields) {
-    resetLine(lineId);
+    lineOverrides.removeItem(lineId);
     changeShoot(fields);
   }
 
   return {
-    ...createAdjustmentEditor(shoot, changeShoot),
-    paycheck,
-    edits: { shootChanges, payLines },
-    hasChanges: Object.keys(shootChanges).length > 0 || hasLineChanges,
+    day,
+    pay: getDayPay(day),
+    edits,
+    hasChanges: Object.values(edits).some((changes) => Object.keys(changes).length > 0),
+    adjustments: createListEditor(shoot, 'adjustments', changeShoot),
+    customLines: createListEditor(paycheck, 'customLines', changePaycheck),
+    lineOverrides,
     changeShoot,
-    addLine: (fields) => setPayLines(addPayLine(paycheck.payLines, fields)),
-    editLine: (lineId, fields) => setPayLines(editPayLine(paycheck.payLines, lineId, fields)),
-    resetLine,
     recalculateLine,
   };
 }

@@ -3,41 +3,46 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useEditorSave } from '../../../components/form/useEditorSave';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { goBack } from '../../../components/layout/goBack';
-import { addDays } from '../../../domain/dates';
+import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
-import { useStore } from '../../../hooks/useStore';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { createExpectedDateSchema } from '../../../shared/payments/dateSchemas';
-import { selectDelayDays } from '../../../store/selectors';
+import { selectDayCheck } from '../../../store/selectors';
 
-/** The form of the expected date. Submitting it saves `draft` too, and leaves the screen. */
-export function usePaycheckForm(row, draft) {
-  const { shoot, production, paycheck } = row;
+/**
+ * The form of the expected date of the day's `check`, which is null for a paid day or a hold.
+ * Submitting it saves `draft` too, and leaves the screen.
+ */
+export function usePaycheckForm(day, draft) {
+  const { shoot } = day;
   const { t } = useTranslation();
   const { savePaycheck } = useActions();
-  const defaultDate = useStore(
-    (state) => paycheck?.expectedDate ?? addDays(shoot.date, selectDelayDays(state, production)),
-  );
+  const saveChange = useSave();
+  const check = useClockSelector((state, clock) => selectDayCheck(state, clock, shoot.id));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ expectedDate: createExpectedDateSchema(row) })),
-    defaultValues: { expectedDate: defaultDate },
+    resolver: zodResolver(z.object({ expectedDate: createExpectedDateSchema(day) })),
+    values: { expectedDate: check?.expectedDate ?? shoot.date },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
     mode: 'onChange',
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const { isSaved, saveAndLeave } = useEditorSave({
-    hasChanges: isDirty || draft.hasChanges,
-    onSaved: goBack,
-  });
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty || draft.hasChanges);
 
-  function saveValues({ expectedDate }) {
-    const edits = isDirty ? { ...draft.edits, expectedDate } : draft.edits;
-    return saveAndLeave(() => savePaycheck(shoot.id, edits), t('pay.saved'));
+  async function saveValues({ expectedDate }) {
+    const checkChanges =
+      isDirty && check ? { shootIds: check.days.map((item) => item.shoot.id), expectedDate } : null;
+    const edits = { ...draft.edits, checkChanges };
+    if (await saveChange(() => savePaycheck(shoot.id, edits), t('pay.saved'))) {
+      leaveScreen(goBack);
+    }
   }
 
   return {
+    check,
     control,
-    isSaving: isSubmitting || isSaved,
+    isSaving: isSubmitting || isLeaving,
     submitForm: (onInvalid) => handleSubmit(saveValues, onInvalid)(),
   };
 }

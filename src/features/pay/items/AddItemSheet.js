@@ -5,59 +5,120 @@ import { AdjustmentChips } from './AdjustmentChips';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { CustomLineSheet } from './CustomLineSheet';
 import { FittingSheet } from './FittingSheet';
-import { zShoot } from '../../../api/schemas';
+import { zPaycheck, zShoot } from '../../../api/schemas';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Field } from '../../../components/form/Field';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { useToast } from '../../../components/overlay/ToastProvider';
 import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { getMaxItemCount } from '../../../domain/limits';
 import { formatMoney } from '../../../domain/money';
+import { hasFixedPay, isNonUnionContract, requiresTimes } from '../../../domain/pay/contracts';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { formatDuration } from '../../../shared/pay/formatDuration';
 
 const DAY_TYPES = zShoot.shape.dayType.options;
+const MAX_CUSTOM_LINE_COUNT = getMaxItemCount(zPaycheck.shape.customLines);
 
 /** Each choice changes the draft at once. An item that needs typing replaces this sheet. */
 export function AddItemSheet({ draft, onClose }) {
   const { t } = useTranslation();
-  const [itemForm, setItemForm] = useState(null);
-  const { dayType, isForcedCall, fittingMinutes, payRules } = draft.shoot;
+  const showToast = useToast();
+  const [formName, setFormName] = useState(null);
+  const [newAdjustment, setNewAdjustment] = useState(null);
+  const { day, pay, adjustments, customLines } = draft;
+  const { shoot } = day;
 
-  if (itemForm) {
-    const { FormComponent, adjustment } = itemForm;
-    return <FormComponent adjustment={adjustment} draft={draft} onClose={onClose} />;
+  if (newAdjustment) {
+    return (
+      <AdjustmentSheet
+        shoot={shoot}
+        adjustment={newAdjustment}
+        adjustments={adjustments}
+        onClose={onClose}
+      />
+    );
+  }
+  if (formName === 'fitting') {
+    return <FittingSheet draft={draft} onClose={onClose} />;
+  }
+  if (formName === 'customLine') {
+    return <CustomLineSheet customLines={customLines} onClose={onClose} />;
   }
 
+  function openCustomLineForm() {
+    if (customLines.items.length >= MAX_CUSTOM_LINE_COUNT) {
+      showToast(t('pay.errors.tooManyCustomLines', { maxCount: MAX_CUSTOM_LINE_COUNT }), 'error');
+    } else {
+      setFormName('customLine');
+    }
+  }
+
+  const minimumDuration = formatDuration(shoot.payRules.fittingMinimumMinutes);
   const fittingSummary =
-    fittingMinutes > 0
-      ? formatDuration(fittingMinutes)
-      : t('pay.fitting.minimum', { duration: formatDuration(payRules.fittingMinimumMinutes) });
+    shoot.fittingMinutes > 0
+      ? formatDuration(shoot.fittingMinutes)
+      : t('pay.fitting.minimum', { duration: minimumDuration });
+  const totalKey = pay.basis === 'actual' ? 'pay.items.gross' : 'pay.items.estimate';
 
   return (
     <Sheet
       title={t('pay.items.add')}
-      subtitle={t('pay.items.gross', { amount: formatMoney(draft.paycheck.grossCents) })}
+      subtitle={t(totalKey, { amount: formatMoney(pay.grossCents) })}
       onClose={onClose}
     >
       <Field label={t('pay.items.adjustments')}>
         <AdjustmentChips
-          draft={draft}
-          onRequestAmount={(adjustment) =>
-            setItemForm({ FormComponent: AdjustmentSheet, adjustment })
-          }
+          shoot={shoot}
+          adjustments={adjustments}
+          onRequestAmount={setNewAdjustment}
         />
       </Field>
-      <Field label={t('pay.items.dayType')}>
-        <ChipGroup
-          label={t('pay.items.dayType')}
-          options={translateOptions('pay.dayTypes', DAY_TYPES)}
-          value={dayType}
-          onChange={(value) => draft.changeShoot({ dayType: value })}
+      {requiresTimes(shoot) && <PremiumFields draft={draft} />}
+      <RowGroup>
+        {!hasFixedPay(shoot) && (
+          <ListRow
+            title={t('pay.fitting.title')}
+            subtitle={fittingSummary}
+            leading={<IconCircle icon="shirt-outline" tone="primary" />}
+            hasChevron
+            onPress={() => setFormName('fitting')}
+          />
+        )}
+        <ListRow
+          title={t('pay.customLine.title')}
+          subtitle={t('pay.customLine.summary')}
+          leading={<IconCircle icon="cash-outline" tone="success" />}
+          hasChevron
+          onPress={openCustomLineForm}
         />
-      </Field>
+      </RowGroup>
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function PremiumFields({ draft }) {
+  const { t } = useTranslation();
+  const { contractType, dayType, isForcedCall, payRules } = draft.day.shoot;
+  // A day type that was set under another contract still pays, so it stays removable.
+  const [hasDayTypes] = useState(!isNonUnionContract(contractType) || dayType !== 'regular');
+  return (
+    <>
+      {hasDayTypes && (
+        <Field label={t('pay.items.dayType')}>
+          <ChipGroup
+            label={t('pay.items.dayType')}
+            options={translateOptions('pay.dayTypes', DAY_TYPES)}
+            value={dayType}
+            onChange={(value) => draft.changeShoot({ dayType: value })}
+          />
+        </Field>
+      )}
       {payRules.forcedCallCapCents !== null && (
         <SwitchRow
           label={t('pay.lines.forced_call')}
@@ -66,23 +127,6 @@ export function AddItemSheet({ draft, onClose }) {
           onChange={(value) => draft.recalculateLine('forced_call', { isForcedCall: value })}
         />
       )}
-      <RowGroup>
-        <ListRow
-          title={t('pay.fitting.title')}
-          subtitle={fittingSummary}
-          leading={<IconCircle icon="shirt-outline" tone="primary" />}
-          hasChevron
-          onPress={() => setItemForm({ FormComponent: FittingSheet })}
-        />
-        <ListRow
-          title={t('pay.customLine.title')}
-          subtitle={t('pay.customLine.summary')}
-          leading={<IconCircle icon="cash-outline" tone="success" />}
-          hasChevron
-          onPress={() => setItemForm({ FormComponent: CustomLineSheet })}
-        />
-      </RowGroup>
-      <Button label={t('common.done')} onPress={onClose} />
-    </Sheet>
+    </>
   );
 }

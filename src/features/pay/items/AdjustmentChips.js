@@ -1,50 +1,56 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  buildPresetAdjustment,
-  getPresetLabel,
-  isFromPreset,
-  isRepeatablePreset,
-  MAX_ADJUSTMENT_COUNT,
-} from './adjustmentPresets';
+  buildOptionAdjustment,
+  isFromOption,
+  isRepeatableOption,
+  listAdjustmentOptions,
+} from './adjustmentOptions';
+import { zShoot } from '../../../api/schemas';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
+import { getMaxItemCount } from '../../../domain/limits';
 import { formatShortMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
-import { selectRates } from '../../../store/selectors';
+import { selectDays, selectRates } from '../../../store/selectors';
 
+const MAX_ADJUSTMENT_COUNT = getMaxItemCount(zShoot.shape.adjustments);
 const BLANK_ADJUSTMENT = { label: '', amountCents: null, isBaseRateAdjustment: false };
 
-/** @param {{ onRequestAmount: (adjustment: object) => void }} props For one with no set amount. */
-export function AdjustmentChips({ draft, onRequestAmount }) {
+/**
+ * @param {object} props
+ * @param {object} props.adjustments The `createListEditor` of the shoot's adjustments.
+ * @param {(adjustment: object) => void} props.onRequestAmount For one with no set amount.
+ */
+export function AdjustmentChips({ shoot, adjustments, onRequestAmount }) {
   const { t } = useTranslation();
   const { createId, haptics } = useServices();
   const showToast = useToast();
   const { adjustmentPresets } = useStore(selectRates);
-  const { adjustments } = draft.shoot;
+  const days = useStore(selectDays);
 
   function addAdjustment(adjustment) {
-    if (adjustments.length >= MAX_ADJUSTMENT_COUNT) {
+    if (adjustments.items.length >= MAX_ADJUSTMENT_COUNT) {
       showToast(t('pay.errors.tooManyAdjustments', { maxCount: MAX_ADJUSTMENT_COUNT }), 'error');
     } else if (adjustment.amountCents === null) {
       onRequestAmount(adjustment);
     } else {
       haptics.signalSelection();
-      draft.setAdjustment(adjustment);
+      adjustments.setItem(adjustment);
     }
   }
 
   return (
     <ChipRow role="group" aria-label={t('pay.items.adjustments')}>
-      {adjustmentPresets.map((preset) => (
-        <PresetChip
-          key={preset.id}
-          preset={preset}
-          adjustments={adjustments.filter((adjustment) => isFromPreset(adjustment, preset))}
-          onAdd={() => addAdjustment(buildPresetAdjustment(preset, createId()))}
-          onRemove={draft.removeAdjustment}
+      {listAdjustmentOptions(shoot, adjustmentPresets, days).map((option) => (
+        <OptionChip
+          key={option.id}
+          option={option}
+          addedItems={adjustments.items.filter((adjustment) => isFromOption(adjustment, option))}
+          onAdd={() => addAdjustment(buildOptionAdjustment(option, createId()))}
+          onRemove={adjustments.removeItem}
         />
       ))}
       <Chip
@@ -57,20 +63,19 @@ export function AdjustmentChips({ draft, onRequestAmount }) {
   );
 }
 
-/** Toggles the preset's adjustment. A repeatable preset adds another with each press. */
-function PresetChip({ preset, adjustments, onAdd, onRemove }) {
+/** Toggles the option's adjustment. A repeatable option adds another with each press. */
+function OptionChip({ option, addedItems, onAdd, onRemove }) {
   const { t } = useTranslation();
-  const addedCount = adjustments.length;
+  const addedCount = addedItems.length;
   const isAdded = addedCount > 0;
-  const { amountCents } = adjustments[0] ?? preset;
-  const name = getPresetLabel(preset);
+  const { label: name, amountCents } = addedItems[0] ?? option;
   const label =
     amountCents === null
       ? name
       : t('pay.items.presetWithAmount', { label: name, amount: formatShortMoney(amountCents) });
   const tone = isAdded ? 'solid' : 'neutral';
 
-  if (isRepeatablePreset(preset)) {
+  if (isRepeatableOption(option)) {
     const countedLabel = isAdded ? t('pay.items.presetWithCount', { label, addedCount }) : label;
     return <Chip icon="add" tone={tone} label={countedLabel} onPress={onAdd} />;
   }
@@ -80,7 +85,7 @@ function PresetChip({ preset, adjustments, onAdd, onRemove }) {
       aria-checked={isAdded}
       tone={tone}
       label={label}
-      onPress={isAdded ? () => onRemove(adjustments[0].id) : onAdd}
+      onPress={isAdded ? () => onRemove(addedItems[0].id) : onAdd}
     />
   );
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { isFromPreset } from './adjustmentPresets';
+import { isFromOption, listPresetOptions } from './adjustmentOptions';
 import { DraftActionButton } from './DraftActionButton';
 import { adjustmentSchema } from './itemSchemas';
 import { NameAndAmountFields } from './NameAndAmountFields';
@@ -12,8 +12,8 @@ import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
 
-/** Edits `adjustment`. One whose `amountCents` is null is new, and is added on save. */
-export function AdjustmentSheet({ adjustment, draft, onClose }) {
+/** Edits `adjustment` in the list editor `adjustments`. A null `amountCents` marks a new one. */
+export function AdjustmentSheet({ shoot, adjustment, adjustments, onClose }) {
   const { t } = useTranslation();
   const { adjustmentPresets } = useStore(selectRates);
   const { id, label, amountCents, isBaseRateAdjustment } = adjustment;
@@ -26,7 +26,9 @@ export function AdjustmentSheet({ adjustment, draft, onClose }) {
       isBaseRateAdjustment,
     },
   });
-  const preset = adjustmentPresets.find((candidate) => isFromPreset(adjustment, candidate));
+  const preset = listPresetOptions(shoot, adjustmentPresets).find((option) =>
+    isFromOption(adjustment, option),
+  );
   const defaultCents = preset?.amountCents ?? amountCents;
 
   const actions = !isNew && (
@@ -34,14 +36,14 @@ export function AdjustmentSheet({ adjustment, draft, onClose }) {
       {defaultCents !== amountCents && (
         <DraftActionButton
           label={t('pay.lineEditor.reset', { amount: formatMoney(defaultCents) })}
-          onAction={() => draft.setAdjustment({ ...adjustment, amountCents: defaultCents })}
+          onAction={() => adjustments.setItem({ ...adjustment, amountCents: defaultCents })}
           onClose={onClose}
         />
       )}
       <DraftActionButton
         variant="danger"
         label={t('pay.lineEditor.remove')}
-        onAction={() => draft.removeAdjustment(id)}
+        onAction={() => adjustments.removeItem(id)}
         onClose={onClose}
       />
     </>
@@ -53,7 +55,7 @@ export function AdjustmentSheet({ adjustment, draft, onClose }) {
       form={form}
       saveLabel={t('common.done')}
       secondaryAction={actions}
-      onSave={(values) => draft.setAdjustment({ id, ...values })}
+      onSave={(values) => adjustments.setItem({ id, ...values })}
       onClose={onClose}
     >
       <NameAndAmountFields

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdjustmentChips } from './AdjustmentChips';
 import { AdjustmentSheet } from './AdjustmentSheet';
-import { createAdjustmentEditor } from './createAdjustmentEditor';
+import { createListEditor } from './createListEditor';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
@@ -13,7 +13,7 @@ import { RowAmount } from '../../../components/RowAmount';
 import { RowSection } from '../../../components/RowSection';
 import { useActions } from '../../../hooks/useActions';
 
-/** Edits a running shoot's adjustments, which the calculator cannot do before wrap. */
+/** Edits a running shoot's adjustments, and saves each change at once. */
 export function AdjustmentsSection({ shoot }) {
   const { t } = useTranslation();
   const { updateShoot } = useActions();
@@ -53,7 +53,8 @@ export function AdjustmentsSection({ shoot }) {
       {isAdding && (
         <Sheet title={t('pay.items.addAdjustment')} onClose={() => setIsAdding(false)}>
           <AdjustmentChips
-            draft={createAdjustmentEditor(shoot, saveChanges)}
+            shoot={shoot}
+            adjustments={createListEditor(shoot, 'adjustments', saveChanges)}
             onRequestAmount={requestAmount}
           />
           <Button label={t('common.done')} onPress={() => setIsAdding(false)} />
@@ -62,7 +63,8 @@ export function AdjustmentsSection({ shoot }) {
       {editedAdjustment && (
         <AdjustmentSheet
           adjustment={editedAdjustment}
-          draft={createAdjustmentEditor(shoot, writeChanges)}
+          shoot={shoot}
+          adjustments={createListEditor(shoot, 'adjustments', writeChanges)}
           onClose={() => setEditedAdjustment(null)}
         />
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftActionButton } from './DraftActionButton';
 import { FittingSheet } from './FittingSheet';
+import { getLineRemoval } from './getLineRemoval';
 import { calculatedLineSchema } from './itemSchemas';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -12,12 +13,7 @@ import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import { describePayLine } from '../../../shared/pay/describePayLine';
 
-const REMOVAL_CHANGES_BY_LINE_ID = {
-  fitting: { fittingMinutes: 0 },
-  forced_call: { isForcedCall: false },
-};
-
-/** Overrides or resets the amount of a line that the pay rules produce. */
+/** Overrides or resets the amount of a calculated line, whose id is its override key. */
 export function CalculatedLineSheet({ line, draft, onClose }) {
   const { t } = useTranslation();
   const [isEditingFittingTime, setIsEditingFittingTime] = useState(false);
@@ -27,10 +23,18 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
   });
   const { title, caption } = describePayLine(line);
   const amount = formatMoney(line.calculatedCents);
-  const removalChanges = REMOVAL_CHANGES_BY_LINE_ID[line.id];
+  const removalChanges = getLineRemoval(line.id, draft.day);
 
   if (isEditingFittingTime) {
     return <FittingSheet draft={draft} onClose={onClose} />;
+  }
+
+  function saveAmount({ amountCents }) {
+    if (amountCents === line.calculatedCents) {
+      draft.lineOverrides.removeItem(line.id);
+    } else {
+      draft.lineOverrides.setItem({ id: line.id, amountCents });
+    }
   }
 
   const actions = (
@@ -38,11 +42,11 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
       {line.isEdited && (
         <DraftActionButton
           label={t('pay.lineEditor.reset', { amount })}
-          onAction={() => draft.resetLine(line.id)}
+          onAction={() => draft.lineOverrides.removeItem(line.id)}
           onClose={onClose}
         />
       )}
-      {line.id === 'base' && draft.shoot.dayType !== 'regular' && (
+      {line.id === 'base' && line.quantities.factor > 1 && (
         <DraftActionButton
           label={t('pay.lineEditor.removeDayType')}
           onAction={() => draft.changeShoot({ dayType: 'regular' })}
@@ -74,7 +78,7 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
       form={form}
       saveLabel={t('common.done')}
       secondaryAction={actions}
-      onSave={(values) => draft.editLine(line.id, values)}
+      onSave={saveAmount}
       onClose={onClose}
     >
       <MoneyField

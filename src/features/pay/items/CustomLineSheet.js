@@ -20,8 +20,8 @@ function getLineValues({ label, amountCents }) {
   };
 }
 
-/** Edits the actor's own `line`, or adds one when `line` is omitted. */
-export function CustomLineSheet({ line, draft, onClose }) {
+/** Edits `line` in the list editor `customLines`, or adds one when `line` is omitted. */
+export function CustomLineSheet({ line, customLines, onClose }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const form = useForm({
@@ -30,14 +30,14 @@ export function CustomLineSheet({ line, draft, onClose }) {
   });
 
   function saveLine(values) {
-    return line ? draft.editLine(line.id, values) : draft.addLine({ ...values, id: createId() });
+    customLines.setItem({ id: line?.id ?? createId(), ...values });
   }
 
   const removeButton = line && (
     <DraftActionButton
       variant="danger"
       label={t('pay.lineEditor.remove')}
-      onAction={() => draft.resetLine(line.id)}
+      onAction={() => customLines.removeItem(line.id)}
       onClose={onClose}
     />
   );

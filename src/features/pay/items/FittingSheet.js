@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DraftActionButton } from './DraftActionButton';
+import { getLineRemoval } from './getLineRemoval';
 import { fittingSchema } from './itemSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
@@ -14,22 +15,28 @@ const FIELD_NAMES = ['hours', 'minutes'];
 
 export function FittingSheet({ draft, onClose }) {
   const { t } = useTranslation();
-  const { fittingMinutes, payRules } = draft.shoot;
-  const { hours, minutes } = splitDuration(fittingMinutes || payRules.fittingMinimumMinutes);
+  const { fittingMinutes, payRules } = draft.day.shoot;
+  const paidMinutes = draft.pay.payLines.find(({ id }) => id === 'fitting')?.quantities.minutes;
+  const currentMinutes = fittingMinutes || paidMinutes;
+  const { hours, minutes } = splitDuration(currentMinutes ?? payRules.fittingMinimumMinutes);
+  const removalChanges = currentMinutes && getLineRemoval('fitting', draft.day);
   const form = useForm({
     resolver: zodResolver(fittingSchema),
     defaultValues: { hours: String(hours), minutes: String(minutes) },
   });
 
-  function changeFitting(changes) {
-    draft.recalculateLine('fitting', changes);
+  function saveDuration(changes) {
+    // An unchanged duration is not stored, so a derived one keeps following the role and times.
+    if (changes.fittingMinutes !== currentMinutes) {
+      draft.recalculateLine('fitting', changes);
+    }
   }
 
-  const removeButton = fittingMinutes > 0 && (
+  const removeButton = removalChanges && (
     <DraftActionButton
       variant="danger"
       label={t('pay.lineEditor.remove')}
-      onAction={() => changeFitting({ fittingMinutes: 0 })}
+      onAction={() => draft.recalculateLine('fitting', removalChanges)}
       onClose={onClose}
     />
   );
@@ -43,7 +50,7 @@ export function FittingSheet({ draft, onClose }) {
       form={form}
       saveLabel={t('common.done')}
       secondaryAction={removeButton}
-      onSave={changeFitting}
+      onSave={saveDuration}
       onClose={onClose}
     >
       <EqualRow>

@@ -1,0 +1,80 @@
+import { isUnionContract } from './contracts';
+import { getDayPay } from './dayPay';
+import { getDayRateCents } from './dayRate';
+import {
+  proposeConsecutiveDay,
+  proposeForcedCall,
+  proposeFullWeek,
+  proposeHoliday,
+  proposeScaleRate,
+} from './suggestionRules';
+import { sumBy } from '../collections';
+
+/**
+ * @typedef {object} PaySuggestion Pay that the actor may have missed.
+ * @property {string} id forced_call, holiday, sixth_day, seventh_day, below_scale or short_week.
+ * @property {object} values The facts of its reason.
+ * @property {number} amountCents What accepting it adds, over the day's whole weekly period.
+ * @property {string[]} shootIds The shoots that take `changes`.
+ * @property {object} changes
+ * @property {string[]} idleDates The dates of the paid days off that it adds.
+ */
+
+const RULES = [
+  proposeForcedCall,
+  proposeHoliday,
+  proposeConsecutiveDay,
+  proposeScaleRate,
+  proposeFullWeek,
+];
+
+function sumGrossCents(days) {
+  return sumBy(days, (day) => getDayPay(day).grossCents);
+}
+
+function calculateGainCents(periodDays, shootIds, changes) {
+  const changeShoot = (shoot) => (shootIds.includes(shoot.id) ? { ...shoot, ...changes } : shoot);
+  const changedDays = periodDays.map((day) => ({
+    ...day,
+    shoot: changeShoot(day.shoot),
+    periodShoots: day.periodShoots.map(changeShoot),
+  }));
+  return sumGrossCents(changedDays) - sumGrossCents(periodDays);
+}
+
+/** Returns null for a proposal that adds nothing, or was dismissed on a day that it concerns. */
+function buildSuggestion(proposal, day, periodDays) {
+  const { id, values, changes = {}, idleDates = [], isForPeriod } = proposal;
+  const targetDays = isForPeriod
+    ? periodDays.filter(({ shoot }) => shoot.rateCents === day.shoot.rateCents)
+    : [day];
+  if (targetDays.some(({ paycheck }) => paycheck?.dismissedSuggestions.includes(id))) {
+    return null;
+  }
+  const shootIds = targetDays.map(({ shoot }) => shoot.id);
+  const idleCents = idleDates.length * getDayRateCents(day.shoot);
+  const amountCents = calculateGainCents(periodDays, shootIds, changes) + idleCents;
+  return amountCents > 0 ? { id, values, amountCents, shootIds, changes, idleDates } : null;
+}
+
+/**
+ * Returns the open PaySuggestions of a wrapped Day, none unless its contract is the union's.
+ * @param {object[]} productionDays Every Day of its production.
+ */
+export function listPaySuggestions(day, productionDays, rates) {
+  if (!isUnionContract(day.shoot.contractType) || getDayPay(day).basis === 'invalid') {
+    return [];
+  }
+  const shoots = productionDays
+    .map(({ shoot }) => shoot)
+    .filter(({ isCanceled, isTentative }) => !isCanceled && !isTentative);
+  const periodDays = productionDays.filter(
+    ({ shoot }) => shoot === day.shoot || day.periodShoots.includes(shoot),
+  );
+  const suggestions = RULES.flatMap((propose) => propose(day, { shoots, rates }) ?? []).flatMap(
+    (proposal) => buildSuggestion(proposal, day, periodDays) ?? [],
+  );
+  // A day has one type, so the amounts of two types would not add up.
+  const [, ...otherDayTypes] = suggestions.filter(({ changes }) => changes.dayType);
+  return suggestions.filter((suggestion) => !otherDayTypes.includes(suggestion));
+}

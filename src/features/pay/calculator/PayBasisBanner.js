@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { getLocalTime } from '../../../domain/shoots/shootTimes';
+import { useClockValue } from '../../../hooks/useClockValue';
+
+const PROMPT_STYLES = {
+  canceled: { tone: 'primary', icon: 'close-circle' },
+  invalid: { tone: 'error', icon: 'alert-circle', hasAction: true },
+  guarantee: { tone: 'primary', icon: 'flag', hasAction: true },
+  planned: { tone: 'info', icon: 'time' },
+  future: { tone: 'info', icon: 'calendar' },
+};
+
+function getPromptType(day, isFuture) {
+  if (day.shoot.isCanceled) {
+    return 'canceled';
+  }
+  const { basis } = getDayPay(day);
+  if (basis === 'invalid' || !isFuture) {
+    return basis === 'actual' ? null : basis;
+  }
+  return 'future';
+}
+
+/** Says why the day's amount is not final. It renders nothing when the amount is. */
+export function PayBasisBanner({ day, onEditTimes }) {
+  const { t } = useTranslation();
+  const isFuture = useClockValue((now) => day.shoot.date > getLocalTime(day.shoot, now).date);
+  const promptType = getPromptType(day, isFuture);
+  if (promptType === null) {
+    return null;
+  }
+  const { tone, icon, hasAction } = PROMPT_STYLES[promptType];
+  const translate = (name) => t(`pay.prompts.${promptType}.${name}`);
+  return (
+    <Banner
+      tone={tone}
+      icon={icon}
+      title={translate('title')}
+      message={translate('message')}
+      actions={hasAction && onEditTimes && [{ label: translate('action'), onPress: onEditTimes }]}
+    />
+  );
+}
