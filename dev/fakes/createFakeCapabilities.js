@@ -14,6 +14,7 @@ import { createFakeSecureStorage } from './secureStorage';
  *   `blobStore`, `blobUris`, `chooseFiles`, `postFile` and `saveFile`.
  */
 export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
+  const exportFiles = new Map();
   return {
     secureStorage: createFakeSecureStorage(deviceStore),
     appearance: { setTheme() {} },
@@ -21,6 +22,8 @@ export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
     links: createFakeLinks(deviceStore),
     sharing: {
       shareFile: async (file) => fileHost.saveFile(file),
+      shareExportFile: async (uri, mimeType) =>
+        fileHost.saveFile({ ...exportFiles.get(uri), mimeType }),
       shareText: async (message) => appendItem(deviceStore, 'sharedTexts', message),
     },
     // The fake PDF holds the HTML, so that a test can read it.
@@ -29,6 +32,6 @@ export function createFakeCapabilities({ deviceStore, createId, fileHost }) {
     calendar: createFakeCalendar({ deviceStore, createId }),
     location: createFakeLocation(deviceStore),
     filePicker: createFakeFilePicker({ deviceStore, ...fileHost }),
-    fileSystem: createFakeFileSystem({ deviceStore, ...fileHost }),
+    fileSystem: createFakeFileSystem({ deviceStore, exportFiles, ...fileHost }),
   };
 }

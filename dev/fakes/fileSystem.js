@@ -7,9 +7,10 @@ const HTTP_OK = 200;
  * @param {object} dependencies
  * @param {Map<string, Blob>} dependencies.blobStore Blobs by path. Its methods may be async.
  * @param {{create: Function, resolve: Function}} dependencies.blobUris Blob to URI and back.
+ * @param {Map<string, { name: string, content: Blob }>} dependencies.exportFiles By URI.
  * @param {Function} dependencies.postFile Sends one multipart request.
  */
-export function createFakeFileSystem({ deviceStore, blobStore, blobUris, postFile }) {
+export function createFakeFileSystem({ deviceStore, blobStore, blobUris, exportFiles, postFile }) {
   async function readBlob(path) {
     const blob = await blobStore.get(path);
     if (!blob) {
@@ -25,6 +26,17 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, postFil
     async getUri(path) {
       const blob = await blobStore.get(path);
       return blob ? blobUris.create(blob) : null;
+    },
+    async readBytes(uri) {
+      const blob = await blobUris.resolve(uri);
+      return new Uint8Array(await blob.arrayBuffer());
+    },
+    async writeExportFile(name, writeContent) {
+      const chunks = [];
+      await writeContent((bytes) => chunks.push(bytes));
+      const uri = `file:///exports/${name}`;
+      exportFiles.set(uri, { name, content: new Blob(chunks) });
+      return uri;
     },
     async deleteFile(path) {
       await blobStore.delete(path);

@@ -4,7 +4,11 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { ACCOUNT_CACHE_DIRECTORY_NAMES, DOWNLOAD_DIRECTORY_NAME } from './cacheDirectories';
+import {
+  ACCOUNT_CACHE_DIRECTORY_NAMES,
+  DOWNLOAD_DIRECTORY_NAME,
+  EXPORT_DIRECTORY_NAME,
+} from './cacheDirectories';
 
 const HTTP_OK = 200;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -72,6 +76,28 @@ async function downloadFile({ url, headers, path }) {
   }
 }
 
+/**
+ * Streams a file for the share sheet to the cache and returns its URI. `writeContent` receives the
+ * function that appends a Uint8Array. If it rejects, the partial file is deleted.
+ */
+async function writeExportFile(name, writeContent) {
+  // The receiving app may read the file after the share sheet closes, so the next export deletes it.
+  deleteIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+  const file = prepareDestination(new File(Paths.cache, EXPORT_DIRECTORY_NAME, name));
+  // iOS opens a handle only on an existing file.
+  file.create();
+  const handle = file.open();
+  try {
+    await writeContent((bytes) => handle.writeBytes(bytes));
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
+  } finally {
+    handle.close();
+  }
+  return file.uri;
+}
+
 /** Every `path` is relative to the document directory, which iOS moves between app updates. */
 export const fileSystem = {
   async importFile(sourceUri, path) {
@@ -81,6 +107,7 @@ export const fileSystem = {
     const file = getFile(path);
     return file.exists ? file.uri : null;
   },
+  readBytes: (uri) => new File(uri).bytes(),
   deleteFile: async (path) => deleteIfExists(getFile(path)),
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
   // The rest of the cache holds fonts and other files that the running app still reads.
@@ -92,4 +119,5 @@ export const fileSystem = {
   openFile,
   uploadFile,
   downloadFile,
+  writeExportFile,
 };

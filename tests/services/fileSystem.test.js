@@ -78,6 +78,27 @@ describe('fileSystem.deleteCachedCopies', () => {
   });
 });
 
+describe('fileSystem.writeExportFile', () => {
+  test('appends the chunks in order', async () => {
+    const uri = await fileSystem.writeExportFile('year.zip', async (writeBytes) => {
+      writeBytes(Uint8Array.of(1, 2));
+      writeBytes(Uint8Array.of(3));
+    });
+
+    expect([...(await fileSystem.readBytes(uri))]).toEqual([1, 2, 3]);
+  });
+
+  test('leaves no partial file when writeContent rejects', async () => {
+    const write = fileSystem.writeExportFile('year.zip', async (writeBytes) => {
+      writeBytes(Uint8Array.of(1, 2));
+      throw new Error('ENOSPC');
+    });
+
+    await expect(write).rejects.toThrow('ENOSPC');
+    expect(new File(Paths.cache, 'exports/year.zip').exists).toBe(false);
+  });
+});
+
 describe('fileSystem.openFile', () => {
   beforeEach(() => importVoucher());
 
