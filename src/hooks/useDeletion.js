@@ -7,9 +7,9 @@ import { useState } from 'react';
 export function useDeletion(deleteRecord) {
   const [isDeleting, setIsDeleting] = useState(false);
 
-  function runDeletion() {
+  function runDeletion(options) {
     setIsDeleting(true);
-    return deleteRecord().catch((error) => {
+    return deleteRecord(options).catch((error) => {
       setIsDeleting(false);
       throw error;
     });

@@ -1,27 +1,35 @@
-import { NextShootCard } from './NextShootCard';
+import { NextCallRow } from './NextCallRow';
 import { NoShootCard } from './NoShootCard';
-import { isTodayShoot } from '../../domain/shoots/shootStatus';
-import { useClockFilter } from '../../hooks/useClockFilter';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
-import { selectDays } from '../../store/selectors';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import {
+  selectDaysWrappedToday,
+  selectNextCallDay,
+  selectOpenClockDays,
+} from '../../store/selectors';
 import { PayClockCard } from '../clock/PayClockCard';
+import { WrappedDayCard } from '../clock/WrappedDayCard';
+import { CallCard } from '../shoots/CallCard';
 
-/** A pay clock for each of today's shoots, or else the next booking. */
-export function CurrentShoots() {
-  const today = useToday();
-  const rows = useStore(selectDays);
-  const todayRows = useClockFilter(rows, isTodayShoot);
+/** The running pay clocks, then the next call, then the days that wrapped today. */
+export function CurrentShoots({ hasShoots }) {
+  const openDays = useClockSelector(selectOpenClockDays);
+  const nextDay = useClockSelector(selectNextCallDay);
+  const wrappedDays = useClockSelector(selectDaysWrappedToday);
+  const hasOpenDay = openDays.length > 0;
 
-  if (todayRows.length > 0) {
-    return todayRows.map(({ shoot }) => (
-      <PayClockCard key={shoot.id} shootId={shoot.id} hasTitle />
-    ));
+  if (!hasOpenDay && !nextDay && wrappedDays.length === 0) {
+    return <NoShootCard hasShoots={hasShoots} />;
   }
-  const nextRow = rows.find(({ shoot }) => shoot.date > today && !shoot.isCanceled);
-  return nextRow ? (
-    <NextShootCard row={nextRow} today={today} />
-  ) : (
-    <NoShootCard hasPastShoots={rows.length > 0} />
+  return (
+    <>
+      {openDays.map(({ shoot }) => (
+        <PayClockCard key={shoot.id} shootId={shoot.id} hasTitle />
+      ))}
+      {nextDay && hasOpenDay && <NextCallRow key={nextDay.shoot.id} day={nextDay} />}
+      {nextDay && !hasOpenDay && <CallCard key={nextDay.shoot.id} day={nextDay} hasTitle />}
+      {wrappedDays.map(({ shoot }) => (
+        <WrappedDayCard key={shoot.id} shootId={shoot.id} />
+      ))}
+    </>
   );
 }

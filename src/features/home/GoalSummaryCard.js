@@ -4,19 +4,46 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
 import { formatMonth } from '../../domain/dateFormat';
-import { formatShortMoney } from '../../domain/money';
+import { formatShortMoney, formatWholeDollars } from '../../domain/money';
+import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { spacing } from '../../theme';
 import { describeMilestone } from '../forecast/goal/describeMilestone';
-import { useGoalSummary } from '../forecast/goal/useGoalSummary';
+import { GoalBar } from '../forecast/goal/GoalBar';
 
-export function GoalSummaryCard() {
+function openForecast() {
+  router.navigate(DESTINATIONS.forecast.href);
+}
+
+/** Replaces the card in a month without a goal, earnings or bookings. */
+export function GoalPromptRow({ month }) {
   const { t } = useTranslation();
-  const { month, earnedCents, targetCents, progress } = useGoalSummary();
-  const titleKey = progress ? 'forecast.goal.title' : 'forecast.goal.earnedTitle';
+
   return (
-    <Card onPress={() => router.navigate('/forecast')} style={styles.card}>
+    <ListRow
+      leading={<IconCircle icon="flag-outline" tone="primary" />}
+      title={t('home.goal.promptTitle', { month: formatMonth(month) })}
+      subtitle={t('home.goal.promptMessage')}
+      hasChevron
+      onPress={openForecast}
+    />
+  );
+}
+
+/** @param {{ summary: object }} props The result of `useGoalSummary`. */
+export function GoalSummaryCard({ summary }) {
+  const { t } = useTranslation();
+  const { month, earnedCents, bookedCents, targetCents, progress } = summary;
+  const titleKey = progress ? 'forecast.goal.title' : 'forecast.goal.earnedTitle';
+  const messages = [
+    progress?.milestone && describeMilestone(progress),
+    bookedCents > 0 &&
+      t('home.goal.booked', { amount: formatWholeDollars(earnedCents + bookedCents) }),
+  ].filter(Boolean);
+  return (
+    <Card onPress={openForecast} style={styles.card}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" style={styles.title}>
           {t(titleKey, { month: formatMonth(month) })}
@@ -32,20 +59,17 @@ export function GoalSummaryCard() {
         </AppText>
       </View>
       {progress ? (
-        <ProgressBar
-          label={t('forecast.goal.percentLabel', { percent: progress.progressPct })}
-          percent={progress.progressPct}
-        />
+        <GoalBar summary={summary} />
       ) : (
         <AppText variant="captionStrong" color="onPrimaryContainer">
           {t('forecast.goal.prompt')}
         </AppText>
       )}
-      {progress?.milestone ? (
+      {messages.length > 0 && (
         <AppText variant="caption" color="onSurfaceVariant">
-          {describeMilestone(progress)}
+          {messages.join('\n')}
         </AppText>
-      ) : null}
+      )}
     </Card>
   );
 }

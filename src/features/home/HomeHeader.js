@@ -22,7 +22,7 @@ function getDayPeriod(clockTime) {
   return clockTime < AFTERNOON_START ? 'morning' : 'afternoon';
 }
 
-export function HomeHeader() {
+export function HomeHeader({ hasShoots }) {
   const { t } = useTranslation();
   const { getTimeZone } = useServices();
   const today = useToday();
@@ -30,7 +30,7 @@ export function HomeHeader() {
   return (
     <TabHeader
       caption={formatFullDate(today)}
-      title={t(`home.greetings.${dayPeriod}`)}
+      title={hasShoots ? t(`home.greetings.${dayPeriod}`) : t('home.welcome')}
       action={
         <Touchable aria-label={t('home.openProfile')} onPress={() => router.navigate('/profile')}>
           <ProfileAvatar diameter={sizes.touchTarget} />

@@ -2,23 +2,31 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { CurrentShoots } from './CurrentShoots';
-import { GoalSummaryCard } from './GoalSummaryCard';
+import { GoalPromptRow, GoalSummaryCard } from './GoalSummaryCard';
 import { HomeHeader } from './HomeHeader';
-import { NextPayments } from './NextPayments';
-import { PaymentNotices } from './PaymentNotices';
 import { Shortcuts } from './Shortcuts';
+import { SummaryCard } from './SummaryCard';
 import { Columns } from '../../components/layout/Columns';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useIsWide } from '../../components/layout/useIsWide';
 import { useTheme } from '../../context/ThemeContext';
+import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { selectDays } from '../../store/selectors';
 import { sizes } from '../../theme';
+import { useGoalSummary } from '../forecast/goal/useGoalSummary';
 
 export function HomeScreen() {
   const { colors } = useTheme();
   const { syncNow } = useSync();
+  const isWide = useIsWide();
+  const hasShoots = useStore((state) => selectDays(state).length > 0);
+  const goalSummary = useGoalSummary();
+  const hasGoalCard =
+    goalSummary.progress !== null || goalSummary.earnedCents + goalSummary.bookedCents > 0;
   return (
     <ScrollScreen
-      header={<HomeHeader />}
+      header={<HomeHeader hasShoots={hasShoots} />}
       backdrop={
         <LinearGradient
           colors={[colors.headerGradientStart, colors.background]}
@@ -31,15 +39,15 @@ export function HomeScreen() {
       <Columns
         first={
           <>
-            <CurrentShoots />
-            <PaymentNotices />
+            <CurrentShoots hasShoots={hasShoots} />
+            {isWide && <Shortcuts />}
           </>
         }
         second={
           <>
-            <GoalSummaryCard />
-            <Shortcuts />
-            <NextPayments />
+            <SummaryCard>{!hasGoalCard && <GoalPromptRow month={goalSummary.month} />}</SummaryCard>
+            {hasGoalCard && <GoalSummaryCard summary={goalSummary} />}
+            {!isWide && <Shortcuts />}
           </>
         }
       />

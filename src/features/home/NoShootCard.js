@@ -1,31 +1,34 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconCircle } from '../../components/IconCircle';
 import { KeyCard } from '../../components/KeyCard';
+import { KeyHeading } from '../../components/KeyHeading';
+import { EqualRow } from '../../components/layout/EqualRow';
 import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
-import { sizes } from '../../theme';
 
-export function NoShootCard({ hasPastShoots }) {
+export function NoShootCard({ hasShoots }) {
   const { t } = useTranslation();
-  const state = hasPastShoots ? 'nothingBooked' : 'noShoots';
+  const state = hasShoots ? 'nothingBooked' : 'noShoots';
+
   return (
     <KeyCard>
-      <IconCircle icon="videocam" tone="inverseAccent" diameter={sizes.control} />
-      <View>
-        <AppText role="heading" variant="screenTitle" color="onSurfaceInverse">
-          {t(`home.${state}.title`)}
-        </AppText>
-        <AppText color="onSurfaceInverseVariant">{t(`home.${state}.message`)}</AppText>
-      </View>
-      <Button
-        icon="add"
-        label={t(`home.${state}.action`)}
-        onPress={() => router.navigate(ADD_SHOOT_HREF)}
-      />
+      <KeyHeading title={t(`home.${state}.title`)} caption={t(`home.${state}.message`)} />
+      <EqualRow>
+        {!hasShoots && (
+          <Button
+            variant="inverse"
+            icon="grid-outline"
+            label={t('home.noShoots.import')}
+            onPress={() => router.navigate('/import')}
+          />
+        )}
+        <Button
+          icon="add"
+          label={t(`home.${state}.action`)}
+          onPress={() => router.navigate(ADD_SHOOT_HREF)}
+        />
+      </EqualRow>
     </KeyCard>
   );
 }

@@ -1,30 +1,31 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useIsStacked } from '../../components/layout/useIsStacked';
 import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { sizes, spacing } from '../../theme';
 
-const SHORTCUTS = Object.values(DESTINATIONS).filter((destination) => !destination.isTab);
-const MIN_TILE_WIDTH = 64;
+const SHORTCUTS = ['earnings', 'forecast', 'budget', 'expenses', 'contacts', 'files'].map(
+  (id) => DESTINATIONS[id],
+);
+// With the gaps, these widths give three and two tiles a row.
+const TILE_WIDTH = '30%';
+const STACKED_TILE_WIDTH = '45%';
 
 /** Links to the screens that have no tab. */
 export function Shortcuts() {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = useIsStacked() ? STACKED_TILE_WIDTH : TILE_WIDTH;
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ id, href, icon }) => (
-        <Card
-          key={id}
-          onPress={() => router.navigate(href)}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-        >
+        <Card key={id} onPress={() => router.navigate(href)} style={[styles.tile, { flexBasis }]}>
           <Icon name={`${icon}-outline`} size={sizes.iconLarge} color="onPrimaryContainer" />
-          <AppText variant="badge">{t(`navigation.destinations.${id}`)}</AppText>
+          <AppText variant="captionStrong">{t(`navigation.destinations.${id}`)}</AppText>
         </Card>
       ))}
     </View>

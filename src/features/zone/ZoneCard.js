@@ -10,6 +10,7 @@ import { selectShootWithDistance } from './zoneSelectors';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
@@ -17,9 +18,10 @@ import { useStore } from '../../hooks/useStore';
 import { useProAccess } from '../../shared/subscription/useProAccess';
 import { spacing } from '../../theme';
 
+const MIN_PROMPT_TEXT_WIDTH = 120;
 const FIT_OPTIONS = { padding: spacing.sm, markerSize: COMPACT_MARKER_SIZE };
 
-/** A shoot's zone status under a small map. Without Pro the status stays and the map is locked. */
+/** A shoot's zone status, under a small map if it has a pin. Without Pro the map is locked. */
 export function ZoneCard({ shootId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -32,6 +34,25 @@ export function ZoneCard({ shootId }) {
 
   const status = getZoneStatus(shoot);
   const statusText = t(`zone.status.${status}`);
+  const openZone = () => router.navigate(`/shoot/${shootId}/zone`);
+
+  if (status === 'no_coordinates') {
+    return (
+      <Card
+        aria-label={t('common.labeledValue', { label: t('zone.title'), value: statusText })}
+        onPress={openZone}
+        style={styles.prompt}
+      >
+        <IconCircle icon="map-outline" />
+        <View style={styles.promptText}>
+          <AppText variant="bodyStrong">{statusText}</AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('toolkit.zonePrompt')}
+          </AppText>
+        </View>
+      </Card>
+    );
+  }
   const distanceText =
     shoot.inZone === null ? '' : t(`zone.distance.${status}`, { miles: formatMilesOutside(shoot) });
   const label = hasPro ? t('zone.title') : t('zone.locked.label');
@@ -39,7 +60,7 @@ export function ZoneCard({ shootId }) {
   return (
     <Card
       aria-label={t('common.labeledValue', { label, value })}
-      onPress={() => router.navigate(`/shoot/${shootId}/zone`)}
+      onPress={openZone}
       style={styles.card}
     >
       <View onLayout={handleLayout} style={[styles.map, { backgroundColor: colors.mapLand }]}>
@@ -67,6 +88,15 @@ function MapThumbnail({ shoot, size }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  prompt: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    rowGap: spacing.xs,
+  },
+  promptText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PROMPT_TEXT_WIDTH },
   map: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },
   // A flatter map would have to zoom out past its region's edge to fit a distant pin.
   frame: { width: '100%', aspectRatio: 2.2, alignItems: 'center', justifyContent: 'center' },

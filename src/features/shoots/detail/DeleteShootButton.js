@@ -1,31 +1,34 @@
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteButton } from '../../../components/DeleteButton';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { goBack } from '../../../components/layout/goBack';
 import { DetailPaneContext } from '../../../components/layout/SplitView';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { useSave } from '../../../components/overlay/useSave';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
 import {
-  selectShootFollowUps,
+  selectOwedCheck,
   selectShootAttachments,
+  selectShootFollowUps,
   selectShootWardrobeItems,
+  selectSolePayments,
 } from '../../../store/selectors';
 
 function describeCount(key, records) {
   return records.length > 0 && i18n.t(`shoots.deletion.${key}`, { count: records.length });
 }
 
-function describeDeletion(
-  { shoot, production, paycheck },
-  { followUps, wardrobeItems, attachments },
-) {
+function selectDeletionMessage(state, { shoot, production }) {
   const children = [
-    paycheck && i18n.t('shoots.deletion.paycheck', { amount: formatMoney(paycheck.grossCents) }),
-    describeCount('followUps', followUps),
-    describeCount('wardrobeItems', wardrobeItems),
+    describeCount('followUps', selectShootFollowUps(state, shoot.id)),
+    describeCount('wardrobeItems', selectShootWardrobeItems(state, shoot.id)),
   ].filter(Boolean);
   return [
     i18n.t('shoots.deletion.message', {
@@ -33,36 +36,78 @@ function describeDeletion(
       date: formatMediumDate(shoot.date),
     }),
     children.length > 0 && i18n.t('shoots.deletion.children', { children: children.join(', ') }),
-    describeCount('attachments', attachments),
+    describeCount('attachments', selectShootAttachments(state, shoot.id)),
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-/** Asks first, naming what is deleted with the shoot. */
-export function DeleteShootButton({ row, onDelete }) {
+/**
+ * Asks first, naming what is deleted with the shoot. For a check's only day it also asks whether to
+ * delete that check.
+ * @param {{ onDelete: (options: { deletesPayments: boolean }) => Promise<unknown> }} props
+ */
+export function DeleteShootButton({ day, onDelete }) {
   const { t } = useTranslation();
-  const isDetailPane = use(DetailPaneContext);
-  const shootId = row.shoot.id;
-  const followUps = useStore((state) => selectShootFollowUps(state, shootId));
-  const wardrobeItems = useStore((state) => selectShootWardrobeItems(state, shootId));
-  const attachments = useStore((state) => selectShootAttachments(state, shootId));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function leaveScreen() {
-    if (!isDetailPane) {
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={t('shoots.detail.delete')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <DeletionSheet day={day} onDelete={onDelete} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function DeletionSheet({ day, onDelete, onClose }) {
+  const { t } = useTranslation();
+  const saveChange = useSave();
+  const isDetailPane = use(DetailPaneContext);
+  const shootId = day.shoot.id;
+  const message = useStore((state) => selectDeletionMessage(state, day));
+  const checkCount = useStore((state) => selectSolePayments(state, shootId).length);
+  const isOwed = useClockSelector(
+    (state, clock) => selectOwedCheck(state, clock, shootId) !== null,
+  );
+
+  async function deleteAndLeave(options) {
+    onClose();
+    const isDeleted = await saveChange(() => onDelete(options), t('shoots.detail.deleted'));
+    if (isDeleted && !isDetailPane) {
       goBack();
     }
   }
 
   return (
-    <DeleteButton
-      label={t('shoots.detail.delete')}
-      title={t('shoots.deletion.title')}
-      message={describeDeletion(row, { followUps, wardrobeItems, attachments })}
-      cancelLabel={t('shoots.cancellation.keep')}
-      successMessage={t('shoots.detail.deleted')}
-      onDelete={onDelete}
-      onDeleted={leaveScreen}
-    />
+    <Sheet title={t('shoots.deletion.title')} onClose={onClose}>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+      {isOwed && (
+        <AppText>
+          {t('shoots.deletion.owed', { amount: formatMoney(getDayPay(day).grossCents) })}
+        </AppText>
+      )}
+      {checkCount > 0 && (
+        <>
+          <AppText>{t('shoots.deletion.checkQuestion', { count: checkCount })}</AppText>
+          <Button
+            variant="danger"
+            label={t('shoots.deletion.withCheck', { count: checkCount })}
+            onPress={() => deleteAndLeave({ deletesPayments: true })}
+          />
+        </>
+      )}
+      <Button
+        variant="danger"
+        label={checkCount > 0 ? t('shoots.deletion.withoutCheck') : t('common.delete')}
+        onPress={() => deleteAndLeave({ deletesPayments: false })}
+      />
+      <Button variant="secondary" label={t('shoots.cancellation.keep')} onPress={onClose} />
+    </Sheet>
   );
 }

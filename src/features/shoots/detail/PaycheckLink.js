@@ -1,34 +1,38 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { isPaid } from '../../../domain/payments/paycheckStatus';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useToday } from '../../../hooks/useToday';
-import { PaycheckBadge } from '../../../shared/payments/PaycheckBadge';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { describeWorkDates } from '../../../shared/payments/describeCheck';
+import { selectOwedCheck } from '../../../store/selectors';
 
-export function PaycheckLink({ row }) {
+/** Opens the check that pays a worked Day. It renders nothing for a day that is owed nothing yet. */
+export function PaycheckLink({ day: { shoot, production, payments } }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { paycheck, payment } = row;
-  const subtitle = isPaid(payment)
+  const check = useClockSelector((state, clock) => selectOwedCheck(state, clock, shoot.id));
+  const payment = payments.at(-1);
+
+  if (!check && !payment) {
+    return null;
+  }
+  const dates = payment
     ? t('shoots.detail.paycheckReceived', { date: formatShortDate(payment.receivedDate, today) })
-    : t('shoots.detail.paycheckExpected', { date: formatShortDate(paycheck.expectedDate, today) });
+    : describeWorkDates(check.days, today);
 
   return (
     <RowGroup>
       <ListRow
+        leading={<IconCircle icon="wallet-outline" tone="info" />}
         title={t('shoots.detail.paycheck')}
-        subtitle={subtitle}
-        trailing={
-          <RowAmount amountCents={paycheck.grossCents}>
-            <PaycheckBadge row={row} />
-          </RowAmount>
-        }
+        subtitle={joinDetails([dates, payment?.payerName ?? production.payrollCompany])}
         hasChevron
-        onPress={() => router.navigate(`/paycheck/${paycheck.id}`)}
+        onPress={() => router.navigate(`/paycheck/${shoot.id}`)}
       />
     </RowGroup>
   );

@@ -1,48 +1,60 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BookingSection } from './BookingSection';
+import { CanceledBanner } from './CanceledBanner';
+import { CancellationSheet } from './CancellationSheet';
+import { DayOverview } from './DayOverview';
+import { PastDaySections, UpcomingDaySections } from './DaySections';
 import { DeleteShootButton } from './DeleteShootButton';
 import { PaycheckLink } from './PaycheckLink';
-import { useCancellation } from './useCancellation';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EditButton } from '../../../components/EditButton';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useServices } from '../../../context/ServicesContext';
-import { hasEarnings } from '../../../domain/payments/owedPay';
-import { isTodayShoot } from '../../../domain/shoots/shootStatus';
-import { useClockValue } from '../../../hooks/useClockValue';
+import { useSave } from '../../../components/overlay/useSave';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { getDirectionsDestination } from '../../../domain/shoots/directions';
+import { getShootStatus, isTodayShoot } from '../../../domain/shoots/shootStatus';
+import { useActions } from '../../../hooks/useActions';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
+import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
 import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 import { AddToCalendarButton } from '../../calendar/AddToCalendarButton';
-import { DayTimesCard } from '../../clock/DayTimesCard';
-import { PayClockCard } from '../../clock/PayClockCard';
-import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
-import { ShootFilesSection } from '../../files/ShootFilesSection';
-import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
-import { ZoneCard } from '../../zone/ZoneCard';
-import { WardrobeSection } from '../toolkit/WardrobeSection';
-import { WeatherCard } from '../toolkit/WeatherCard';
+import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
+import { DirectionsButton } from '../DirectionsButton';
 
-export function ShootDetail({ row, onDelete }) {
+export function ShootDetail({ day, onDelete }) {
   const { t } = useTranslation();
-  const { weather } = useServices();
   const { syncNow } = useSync();
+  const { releaseHold, restoreShoot } = useActions();
+  const saveChange = useSave();
   const today = useToday();
-  const { shoot, production, paycheck } = row;
-  const { cancelShoot, restoreShoot } = useCancellation(row);
-  const isToday = useClockValue((now) => isTodayShoot(shoot, { today, now: now }));
-  const hasForecast = weather !== null && (isToday || shoot.date > today);
+  const { shoot, production } = day;
+  const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
+  const hasClock = useClockSelector((_state, clock) => isTodayShoot(shoot, clock));
+  const [isCanceling, setIsCanceling] = useState(false);
   const scrollRef = useRef(null);
 
-  async function handleCancel() {
-    if (await cancelShoot()) {
-      scrollRef.current?.scrollTo({ y: 0 });
+  const isUpcoming = status === 'scheduled' || status === 'shooting_today';
+  const hasTotal =
+    day.paycheck !== null ||
+    (status === 'wrapped' && !hasClock && getDayPay(day).basis === 'actual');
+  const destination = getDirectionsDestination(shoot);
+  // A day that is scheduled and has no clock yet has Directions on its call card.
+  const hasDirections = destination !== null && (status !== 'scheduled' || hasClock);
+
+  function showCancellation() {
+    setIsCanceling(false);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  async function releaseDay() {
+    if (await saveChange(() => releaseHold([shoot.id]))) {
+      showCancellation();
     }
   }
 
@@ -59,13 +71,27 @@ export function ShootDetail({ row, onDelete }) {
       }
     />
   );
+
+  const calendarButton = <AddToCalendarButton shootId={shoot.id} />;
+  const bookAgainButton = (
+    <Button
+      variant="secondary"
+      label={t('shoots.detail.bookAgain')}
+      onPress={() => router.navigate(`${ADD_SHOOT_HREF}?productionId=${production.id}`)}
+    />
+  );
+
   const footer = shoot.isCanceled ? (
-    <Button icon="arrow-undo-outline" label={t('shoots.detail.restore')} onPress={restoreShoot} />
+    <Button
+      icon="arrow-undo-outline"
+      label={t('shoots.detail.restore')}
+      onPress={() => saveChange(() => restoreShoot(shoot.id), t('shoots.detail.restored'))}
+    />
   ) : (
     <EqualRow>
-      <AddToCalendarButton shootId={shoot.id} />
+      {isUpcoming ? calendarButton : bookAgainButton}
       <Button
-        label={paycheck ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
+        label={hasTotal ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
         onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
       />
     </EqualRow>
@@ -74,31 +100,41 @@ export function ShootDetail({ row, onDelete }) {
   return (
     <ScrollScreen header={header} footer={footer} scrollRef={scrollRef} onRefresh={syncNow}>
       {shoot.isCanceled && (
-        <Banner
-          tone="plain"
-          icon="close-circle"
-          title={t('shoots.detail.canceledTitle')}
-          message={t('shoots.detail.canceledMessage')}
+        <CanceledBanner shoot={shoot} onChangePay={() => setIsCanceling(true)} />
+      )}
+      <DayOverview day={day} />
+      <PaySuggestions day={day} />
+      <PaycheckLink day={day} />
+      {status === 'wrapped' || status === 'canceled' ? (
+        <PastDaySections day={day} />
+      ) : (
+        <UpcomingDaySections day={day} hasClock={hasClock} />
+      )}
+      <EqualRow>
+        {hasDirections && <DirectionsButton variant="secondary" destination={destination} />}
+        {status === 'wrapped' && calendarButton}
+        {(isUpcoming || shoot.isCanceled) && bookAgainButton}
+      </EqualRow>
+      <EqualRow>
+        {status === 'on_hold' && (
+          <Button variant="secondary" label={t('shoots.hold.releaseDay')} onPress={releaseDay} />
+        )}
+        {(isUpcoming || status === 'wrapped') && (
+          <Button
+            variant="secondary"
+            label={t('shoots.detail.cancel')}
+            onPress={() => setIsCanceling(true)}
+          />
+        )}
+        <DeleteShootButton day={day} onDelete={onDelete} />
+      </EqualRow>
+      {isCanceling && (
+        <CancellationSheet
+          day={day}
+          onSaved={showCancellation}
+          onClose={() => setIsCanceling(false)}
         />
       )}
-      {isToday && <PayClockCard shootId={shoot.id} />}
-      <DayTimesCard shootId={shoot.id} />
-      {hasEarnings(row) && <PaycheckLink row={row} />}
-      <EqualRow>
-        {hasForecast && <WeatherCard shootId={shoot.id} />}
-        <ZoneCard shootId={shoot.id} />
-      </EqualRow>
-      {isToday && shoot.wrapTime === null && <AdjustmentsSection shoot={shoot} />}
-      <WardrobeSection shootId={shoot.id} />
-      <ShootFilesSection shootId={shoot.id} />
-      <ProductionContactsSection productionId={production.id} />
-      <BookingSection row={row} />
-      <EqualRow>
-        {!shoot.isCanceled && (
-          <Button variant="secondary" label={t('shoots.detail.cancel')} onPress={handleCancel} />
-        )}
-        <DeleteShootButton row={row} onDelete={onDelete} />
-      </EqualRow>
     </ScrollScreen>
   );
 }

@@ -8,11 +8,11 @@ import { selectDay } from '../../../store/selectors';
 
 export function ShootDetailScreen({ shootId }) {
   const { deleteShoot } = useActions();
-  const row = useStore((state) => selectDay(state, shootId));
-  const { isDeleting, runDeletion } = useDeletion(() => deleteShoot(shootId));
+  const day = useStore((state) => selectDay(state, shootId));
+  const { isDeleting, runDeletion } = useDeletion((options) => deleteShoot(shootId, options));
 
-  if (!row) {
+  if (!day) {
     return isDeleting ? <Screen /> : <NotFoundScreen />;
   }
-  return <ShootDetail row={row} onDelete={runDeletion} />;
+  return <ShootDetail day={day} onDelete={runDeletion} />;
 }

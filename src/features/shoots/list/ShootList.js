@@ -1,70 +1,101 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { filterShootRows, groupShootRows } from './shootSections';
-import { EmptyState } from '../../../components/EmptyState';
+import { ProductionResults } from './ProductionResults';
+import { buildShootSections, createFilterMatcher } from './shootSections';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { CardList } from '../../../components/layout/CardList';
-import { ListScreen } from '../../../components/layout/ListScreen';
-import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
+import { getMonth } from '../../../domain/dates';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
-import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
+import { useToday } from '../../../hooks/useToday';
+import { translateOptions } from '../../../i18n/translateOptions';
+import { createDayMatcher } from '../../../shared/shoots/shootSearch';
+import { selectDays, selectDaysNeedingTimes, selectUpcomingDays } from '../../../store/selectors';
+import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
-import { ShootRow } from '../ShootRow';
-import { ShootListHeader } from './ShootListHeader';
+import { DayListRow } from '../DayListRow';
+import { HoldRow } from '../holds/HoldRow';
+import { selectHolds } from '../holds/holdSelectors';
 
-export function ShootList({ rows, upcomingIds, today, selectedId, onSelect }) {
+const STATUS_FILTERS = ['upcoming', 'wrapped', 'canceled'];
+
+function getItemId(dayOrHold) {
+  return dayOrHold.shoot?.id ?? dayOrHold.id;
+}
+
+/** The filter chips and every Day and Hold that matches them and `query`. */
+export function ShootList({ initialFilter = 'all', query, selectedId, onClearQuery, onSelect }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
-  const [filter, setFilter] = useState('all');
-  const [query, setQuery] = useState('');
-  const hasShoots = rows.length > 0;
-  const visibleRows = filterShootRows(rows, { filter, query, upcomingIds });
-  const { upcomingRows, monthSections } = groupShootRows(visibleRows, { upcomingIds, today });
-  const upcomingSection = {
-    key: 'upcoming',
-    title: t('shoots.list.upcoming'),
-    action: upcomingRows.some((row) => !row.shoot.isCanceled) && <AddUpcomingButton />,
-    items: upcomingRows,
-  };
+  const today = useToday();
+  const days = useStore(selectDays);
+  const holds = useClockSelector(selectHolds);
+  const upcomingDays = new Set(useClockSelector(selectUpcomingDays));
+  const daysNeedingTimes = new Set(useClockSelector(selectDaysNeedingTimes));
+  const [filter, setFilter] = useState(initialFilter);
+
+  const hasTimesFilter = daysNeedingTimes.size > 0 || filter === 'needsTimes';
+  const filters = ['all', ...(hasTimesFilter ? ['needsTimes'] : []), ...STATUS_FILTERS];
+  const matchesFilter = createFilterMatcher(filter, { upcomingDays, daysNeedingTimes });
+  const matchesQuery = createDayMatcher(query);
+  const isVisible = (day) => matchesFilter(day) && matchesQuery(day);
+  const sections = buildShootSections(days.filter(isVisible), {
+    upcomingDays,
+    holds: holds.filter((hold) => hold.days.some(isVisible)),
+    today,
+  }).map((section) =>
+    section.key === 'upcoming' ? { ...section, action: <AddUpcomingButton /> } : section,
+  );
 
   function resetFilters() {
     setFilter('all');
-    setQuery('');
+    onClearQuery();
   }
 
-  const header = hasShoots ? (
-    <ShootListHeader
-      filter={filter}
-      query={query}
-      onChangeFilter={setFilter}
-      onChangeQuery={setQuery}
-    />
-  ) : (
-    <TabHeader title={t('shoots.list.title')} />
-  );
-  const noShootsState = (
-    <EmptyState
-      icon="film-outline"
-      title={t('shoots.list.empty.title')}
-      message={t('shoots.list.empty.message')}
-      actionLabel={t('shoots.list.empty.action')}
-      onAction={() => router.navigate(ADD_SHOOT_HREF)}
-    />
-  );
+  function renderItem(item) {
+    const selectItem = () => onSelect(getItemId(item));
+    return item.shoot ? (
+      <DayListRow
+        day={item}
+        hasDate={getMonth(item.shoot.date) > getMonth(today)}
+        onPress={selectItem}
+      />
+    ) : (
+      <HoldRow hold={item} onPress={selectItem} />
+    );
+  }
 
   return (
-    <ListScreen header={header}>
+    <>
+      <View style={styles.filters}>
+        <ChipScroller>
+          <ChipGroup
+            label={t('shoots.list.filterLabel')}
+            options={translateOptions('shoots.list.filters', filters)}
+            value={filter}
+            onChange={setFilter}
+          />
+        </ChipScroller>
+      </View>
       <CardList
         scrollResetKey={`${filter}:${query}`}
-        sections={[upcomingSection, ...monthSections]}
-        getItemKey={(row) => row.shoot.id}
+        header={query !== '' && <ProductionResults query={query} />}
+        sections={sections}
+        getItemKey={getItemId}
         selectedKey={selectedId}
-        renderItem={(row) => <ShootRow row={row} onPress={() => onSelect(row.shoot.id)} />}
-        emptyState={hasShoots ? <NoMatchesState onReset={resetFilters} /> : noShootsState}
+        renderItem={renderItem}
+        emptyState={<NoMatchesState onReset={resetFilters} />}
         onRefresh={syncNow}
       />
-    </ListScreen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg },
+});

@@ -1,44 +1,50 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ShootList } from './ShootList';
+import { ShootsPane } from './ShootsPane';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { SplitView } from '../../../components/layout/SplitView';
+import { TabHeader } from '../../../components/layout/TabHeader';
 import { useIsWide } from '../../../components/layout/useIsWide';
-import { isUpcomingShoot } from '../../../domain/shoots/shootStatus';
-import { useClockFilter } from '../../../hooks/useClockFilter';
-import { useStore } from '../../../hooks/useStore';
-import { useToday } from '../../../hooks/useToday';
-import { selectDays } from '../../../store/selectors';
+import { TextButton } from '../../../components/TextButton';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useSync } from '../../../hooks/useSync';
+import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
+import { selectDay, selectDays, selectUpcomingDays } from '../../../store/selectors';
+import { spacing } from '../../../theme';
 import { ShootDetailScreen } from '../detail/ShootDetailScreen';
-
-function findDetailRow(rows, selectedId, upcomingIds) {
-  return (
-    rows.find(({ shoot }) => shoot.id === selectedId) ??
-    rows.find(({ shoot }) => upcomingIds.has(shoot.id)) ??
-    rows.at(-1)
-  );
-}
 
 export function ShootsScreen() {
   const isWide = useIsWide();
-  const today = useToday();
-  const rows = useStore(selectDays);
-  const upcomingIds = new Set(useClockFilter(rows, isUpcomingShoot).map(({ shoot }) => shoot.id));
+  // Each link from Home has a new `needsTimesAt`, which resets the search and the filter.
+  const { needsTimesAt } = useLocalSearchParams();
   const [selectedId, setSelectedId] = useState(null);
-  const detailId = isWide ? findDetailRow(rows, selectedId, upcomingIds)?.shoot.id : undefined;
+  const shownId = useClockSelector((state, clock) => {
+    const day =
+      selectDay(state, selectedId) ??
+      selectUpcomingDays(state, clock)[0] ??
+      selectDays(state).at(-1);
+    return day?.shoot.id;
+  });
 
+  const detailId = isWide ? shownId : undefined;
   // The default selection is stored, so the pane stays on a shoot that is then wrapped or canceled.
   if (detailId && detailId !== selectedId) {
     setSelectedId(detailId);
   }
 
+  if (shownId === undefined) {
+    return <NoShootsScreen />;
+  }
   return (
     <SplitView
       list={
-        <ShootList
-          rows={rows}
-          upcomingIds={upcomingIds}
-          today={today}
+        <ShootsPane
+          key={needsTimesAt}
+          initialFilter={needsTimesAt ? 'needsTimes' : undefined}
           selectedId={detailId}
           onSelect={isWide ? setSelectedId : (shootId) => router.navigate(`/shoot/${shootId}`)}
         />
@@ -47,3 +53,31 @@ export function ShootsScreen() {
     />
   );
 }
+
+function NoShootsScreen() {
+  const { t } = useTranslation();
+  const { syncNow } = useSync();
+
+  return (
+    <ScrollScreen header={<TabHeader title={t('shoots.list.title')} />} onRefresh={syncNow}>
+      <EmptyState
+        icon="film-outline"
+        title={t('shoots.list.empty.title')}
+        message={t('shoots.list.empty.message')}
+        actionLabel={t('shoots.list.empty.action')}
+        onAction={() => router.navigate(ADD_SHOOT_HREF)}
+      />
+      <TextButton
+        icon="grid-outline"
+        variant="bodyStrong"
+        label={t('shoots.list.empty.import')}
+        onPress={() => router.navigate('/import')}
+        style={styles.importButton}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  importButton: { alignSelf: 'center', marginTop: -spacing.xxxl },
+});

@@ -2,51 +2,71 @@ import { groupBy } from '../../../domain/collections';
 import { formatMonth } from '../../../domain/dateFormat';
 import { getMonth } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
-import { hasEarnings, sumGrossCents } from '../../../domain/payments/owedPay';
+import { isOnHold } from '../../../domain/shoots/holds';
 import { i18n } from '../../../i18n';
-import { createDayMatcher } from '../../../shared/shoots/shootSearch';
+import { summarizeDays } from '../summarizeDays';
 
-export const SHOOT_FILTERS = ['all', 'upcoming', 'wrapped', 'canceled'];
-
-function getRowFilter({ shoot }, upcomingIds) {
-  if (shoot.isCanceled) {
-    return 'canceled';
-  }
-  return upcomingIds.has(shoot.id) ? 'upcoming' : 'wrapped';
-}
-
-export function filterShootRows(rows, { filter, query, upcomingIds }) {
-  const matchesQuery = createDayMatcher(query);
-  return rows.filter(
-    (row) => (filter === 'all' || getRowFilter(row, upcomingIds) === filter) && matchesQuery(row),
+function describeMonthTotal(days) {
+  const { dateCount, grossCents } = summarizeDays(
+    days.filter(({ shoot }) => !shoot.isCanceled || shoot.cancellationPayPct > 0),
   );
+  return dateCount === 0
+    ? undefined
+    : i18n.t('shoots.list.monthTotal', { count: dateCount, amount: formatMoney(grossCents) });
 }
 
-function describeMonthTotal(rows) {
-  const workedRows = rows.filter((row) => !row.shoot.isCanceled || hasEarnings(row));
-  if (workedRows.length === 0) {
-    return undefined;
-  }
-  const count = new Set(workedRows.map((row) => row.shoot.date)).size;
-  const days = i18n.t('shoots.list.dayCount', { count });
-  const grossCents = sumGrossCents(workedRows.filter(hasEarnings));
-  if (grossCents === 0) {
-    return days;
-  }
-  return i18n.t('shoots.list.monthTotal', { days, amount: formatMoney(grossCents) });
+function buildMonthSections(ascendingDays, today) {
+  const daysByMonth = groupBy([...ascendingDays].reverse(), ({ shoot }) => getMonth(shoot.date));
+  return [...daysByMonth].map(([month, items]) => ({
+    key: month,
+    title: formatMonth(month, today),
+    getCaption: describeMonthTotal,
+    items,
+  }));
 }
 
-/** Groups ascending `rows` into the upcoming rows, soonest first, and month sections, latest first. */
-export function groupShootRows(rows, { upcomingIds, today }) {
-  const isUpcoming = ({ shoot }) => upcomingIds.has(shoot.id) || shoot.date > today;
-  const pastRows = rows.filter((row) => !isUpcoming(row)).reverse();
-  const monthSections = [...groupBy(pastRows, (row) => getMonth(row.shoot.date))].map(
-    ([month, items]) => ({
-      key: month,
-      title: formatMonth(month, today),
-      getCaption: describeMonthTotal,
-      items,
-    }),
-  );
-  return { upcomingRows: rows.filter(isUpcoming), monthSections };
+function buildSection(key, items) {
+  return { key, title: i18n.t(`shoots.list.sections.${key}`), items };
+}
+
+/** Returns a predicate on Days for one of the list's filter chips. */
+export function createFilterMatcher(filter, { upcomingDays, daysNeedingTimes }) {
+  const isUpcoming = (day) => upcomingDays.has(day) || isOnHold(day.shoot);
+  const matchers = {
+    all: () => true,
+    upcoming: isUpcoming,
+    wrapped: (day) => !day.shoot.isCanceled && !isUpcoming(day),
+    canceled: (day) => day.shoot.isCanceled,
+    needsTimes: (day) => daysNeedingTimes.has(day),
+  };
+  return matchers[filter];
+}
+
+/**
+ * Returns the `CardList` sections for ascending `days`: what is ahead, soonest first, then each past
+ * month, latest first. An item is a Day or a Hold.
+ * @param {{ upcomingDays: Set<object>, holds: object[], today: string }} context
+ */
+export function buildShootSections(days, { upcomingDays, holds, today }) {
+  const otherDays = days.filter((day) => !upcomingDays.has(day) && !isOnHold(day.shoot));
+  const isCanceledAhead = ({ shoot }) => shoot.isCanceled && shoot.date > today;
+  return [
+    buildSection(
+      'passedHolds',
+      holds.filter((hold) => hold.isPassed),
+    ),
+    buildSection(
+      'upcoming',
+      days.filter((day) => upcomingDays.has(day)),
+    ),
+    buildSection(
+      'holds',
+      holds.filter((hold) => !hold.isPassed),
+    ),
+    buildSection('canceled', otherDays.filter(isCanceledAhead)),
+    ...buildMonthSections(
+      otherDays.filter((day) => !isCanceledAhead(day)),
+      today,
+    ),
+  ];
 }

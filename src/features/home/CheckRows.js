@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { describeProductionDays } from './describeProductionDays';
+import { AppText } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { sumBy } from '../../domain/collections';
+import { formatShortDate } from '../../domain/dateFormat';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekdayIndex } from '../../domain/dates';
+import { useToday } from '../../hooks/useToday';
+import { i18n } from '../../i18n';
+import { formats } from '../../i18n/en/formats';
+import { getCheckHref } from '../../shared/payments/describeCheck';
+import { openPayments } from '../../shared/payments/openPayments';
+import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
+
+/**
+ * Counts and totals ExpectedChecks or short ReceivedChecks. A single one opens directly.
+ * @param {{ status: 'overdue' | 'short' | 'expected' }} props
+ */
+export function CheckTotalRow({ status, checks }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const amountCents = sumBy(checks, (check) =>
+    status === 'short' ? check.shortfallCents : check.grossCents,
+  );
+
+  return (
+    <ListRow
+      leading={<IconCircle {...STATUS_STYLES[status]} />}
+      title={t(`home.summary.${status}`, { count: checks.length })}
+      subtitle={describeProductionDays(
+        checks.flatMap((check) => check.days),
+        today,
+      )}
+      trailing={
+        <CheckAmount
+          amountCents={amountCents}
+          isEstimate={checks.some((check) => check.isEstimate)}
+        />
+      }
+      hasChevron
+      onPress={() =>
+        checks.length === 1 ? router.navigate(getCheckHref(checks[0])) : openPayments(status)
+      }
+    />
+  );
+}
+
+function describeNextCheck({ expectedDate }, today) {
+  const dayCount = countDaysBetween(today, expectedDate);
+  const date = formatShortDate(expectedDate);
+  if (dayCount < 0) {
+    return i18n.t('home.nextCheck.passed', { date });
+  }
+  if (dayCount <= 1) {
+    return i18n.t(dayCount === 0 ? 'home.nextCheck.today' : 'home.nextCheck.tomorrow');
+  }
+  const weekday = formats.weekdayNames[getWeekdayIndex(expectedDate)];
+  return i18n.t('home.nextCheck.later', { date: dayCount < DAYS_PER_WEEK ? weekday : date });
+}
+
+export function NextCheckRow({ check }) {
+  const today = useToday();
+
+  return (
+    <ListRow
+      leading={<IconCircle {...STATUS_STYLES.expected} />}
+      title={describeNextCheck(check, today)}
+      subtitle={check.production.title}
+      trailing={<CheckAmount amountCents={check.grossCents} isEstimate={check.isEstimate} />}
+      hasChevron
+      onPress={() => router.navigate(getCheckHref(check))}
+    />
+  );
+}
+
+function CheckAmount({ amountCents, isEstimate }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowAmount amountCents={amountCents}>
+      {isEstimate && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('shoots.row.estimated')}
+        </AppText>
+      )}
+    </RowAmount>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/Chip';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
+import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
+import { CallTimeSheet } from '../clock/CallTimeSheet';
+import { describeCall, describeCallDate } from '../shoots/describeCall';
+
+/** The next call in one row, for use under a running pay clock. */
+export function NextCallRow({ day: { shoot, production } }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const timeZoneLabel = useTimeZoneLabel(shoot);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasCall = shoot.callTime !== null;
+  const callDetails = hasCall ? [describeCall(shoot), timeZoneLabel] : [];
+
+  return (
+    <>
+      <RowGroup role="group" aria-label={t('shoots.call.nextLabel')}>
+        <ListRow
+          leading={<IconCircle icon="calendar-outline" tone="primary" />}
+          title={production.title}
+          subtitle={joinDetails([describeCallDate(shoot, today), ...callDetails])}
+          hasChevron={hasCall}
+          actions={
+            !hasCall && (
+              <Chip
+                tone="primary"
+                label={t('shoots.call.set')}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )
+          }
+          onPress={() => router.navigate(`/shoot/${shoot.id}`)}
+        />
+      </RowGroup>
+      {isSheetOpen && <CallTimeSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CheckTotalRow, NextCheckRow } from './CheckRows';
+import { describeProductionDays } from './describeProductionDays';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { useToday } from '../../hooks/useToday';
+import { DESTINATIONS } from '../../shared/navigation/destinations';
+import {
+  selectDaysNeedingTimes,
+  selectExpectedChecks,
+  selectShortChecks,
+} from '../../store/selectors';
+import { DayTimesSheet } from '../clock/DayTimesSheet';
+import { selectHolds } from '../shoots/holds/holdSelectors';
+
+/**
+ * The checks to chase and to wait for, then the days that need an answer, then `children`. The
+ * checks come first so that the next one is visible under a running pay clock.
+ */
+export function SummaryCard({ children }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const checks = useClockSelector(selectExpectedChecks);
+  const shortChecks = useClockSelector(selectShortChecks);
+  const daysNeedingTimes = useClockSelector(selectDaysNeedingTimes);
+  const holds = useClockSelector(selectHolds);
+
+  const overdueChecks = checks.filter(({ status }) => status === 'overdue');
+  const [nextCheck, ...laterChecks] = checks.filter(({ status }) => status === 'expected');
+  const hold = holds.find(
+    ({ days }) => countDaysBetween(today, days[0].shoot.date) < DAYS_PER_WEEK,
+  );
+
+  return (
+    <RowGroup role="group" aria-label={t('home.summary.label')}>
+      {overdueChecks.length > 0 && <CheckTotalRow status="overdue" checks={overdueChecks} />}
+      {shortChecks.length > 0 && <CheckTotalRow status="short" checks={shortChecks} />}
+      {nextCheck && <NextCheckRow check={nextCheck} />}
+      {laterChecks.length > 0 && <CheckTotalRow status="expected" checks={laterChecks} />}
+      {checks.length === 0 && shortChecks.length === 0 && (
+        <ListRow
+          leading={<IconCircle icon="wallet-outline" tone="plain" />}
+          title={t('home.summary.emptyTitle')}
+          subtitle={t('home.summary.emptyMessage')}
+        />
+      )}
+      {daysNeedingTimes.length > 0 && <MissingTimesRow days={daysNeedingTimes} />}
+      {hold && (
+        <ListRow
+          leading={<IconCircle icon="help" tone="plain" />}
+          title={t(hold.isPassed ? 'home.summary.passedHold' : 'home.summary.nearHold')}
+          subtitle={describeProductionDays(hold.days, today)}
+          hasChevron
+          onPress={() => router.navigate(`/shoot/${hold.id}`)}
+        />
+      )}
+      {children}
+    </RowGroup>
+  );
+}
+
+/** Asks for a single day's times directly, and opens several as a list. */
+function MissingTimesRow({ days }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [editedId, setEditedId] = useState(null);
+  const editedDay = days.find(({ shoot }) => shoot.id === editedId);
+
+  function askForTimes() {
+    if (days.length === 1) {
+      setEditedId(days[0].shoot.id);
+    } else {
+      router.navigate(`${DESTINATIONS.shoots.href}?needsTimesAt=${Date.now()}`);
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon="create-outline" tone="plain" />}
+        title={t('home.summary.needsTimes', { count: days.length })}
+        subtitle={describeProductionDays(days, today)}
+        hasChevron
+        onPress={askForTimes}
+      />
+      {editedDay && <DayTimesSheet shoot={editedDay.shoot} onClose={() => setEditedId(null)} />}
+    </>
+  );
+}

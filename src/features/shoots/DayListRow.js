@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { DateTile } from '../../components/DateTile';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { formatClockTime, formatHours, formatShortDate } from '../../domain/dateFormat';
+import { getDayPay } from '../../domain/pay/dayPay';
+import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import { getShootStatus } from '../../domain/shoots/shootStatus';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { useToday } from '../../hooks/useToday';
+import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
+import { PaycheckBadge } from '../../shared/payments/PaycheckBadge';
+import { formatRateQuote } from '../../shared/rates/describeRate';
+
+const TILE_TONES = { shooting_today: 'solid', scheduled: 'primary' };
+const ROUTINE_PAYMENT_STATUSES = ['paid', 'expected'];
+
+/** Returns the detail that follows the role, or null. */
+function describeTimes(day, status) {
+  const { workType, callTime } = day.shoot;
+  const { workedMinutes, basis } = getDayPay(day);
+  if (workType !== 'shoot') {
+    return i18n.t(`common.workTypes.${workType}`);
+  }
+  if (status === 'canceled') {
+    return null;
+  }
+  if (status !== 'wrapped') {
+    return callTime === null ? i18n.t('shoots.row.noCall') : formatClockTime(callTime);
+  }
+  if (basis !== 'actual') {
+    return i18n.t('shoots.row.estimated');
+  }
+  return workedMinutes === 0
+    ? null
+    : i18n.t('shoots.row.hours', { hours: formatHours(workedMinutes) });
+}
+
+/**
+ * A `ListRow` for a Day: its gross once it is worked, else its rate. Only an exception has a badge.
+ * @param {{ hasDate?: boolean }} props For a row whose section does not give its month.
+ */
+export function DayListRow({ day, hasDate = false, onPress }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { shoot, production } = day;
+  const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
+  const isInvalid = getDayPay(day).basis === 'invalid';
+  const details = isInvalid
+    ? [t('shoots.row.invalidTimes')]
+    : [t(`common.roles.${shoot.roleType}`), describeTimes(day, status)];
+
+  return (
+    <ListRow
+      leading={<DateTile date={shoot.date} tone={isInvalid ? 'error' : TILE_TONES[status]} />}
+      title={production.title}
+      titleColor={shoot.isCanceled ? 'onSurfaceVariant' : 'onSurface'}
+      subtitle={joinDetails([hasDate && formatShortDate(shoot.date, today), ...details])}
+      trailing={<DaySummary day={day} status={status} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function DaySummary({ day, status }) {
+  const { t } = useTranslation();
+  const { shoot } = day;
+  const { grossCents, basis } = getDayPay(day);
+
+  if (status === 'scheduled') {
+    return <AppText variant="amount">{formatRateQuote(shoot)}</AppText>;
+  }
+  if (status === 'wrapped') {
+    const isEstimate = basis === 'guarantee' || basis === 'planned';
+    return (
+      <RowAmount amountCents={grossCents}>
+        {isEstimate && !isPaidDay(day) && <Badge tone="info" label={t('shoots.row.needsTimes')} />}
+        <PaycheckBadge day={day} hiddenStatuses={ROUTINE_PAYMENT_STATUSES} />
+      </RowAmount>
+    );
+  }
+  const isReleased = shoot.isCanceled && shoot.isTentative;
+  const badge = (
+    <Badge
+      tone={status === 'shooting_today' ? 'primary' : 'neutral'}
+      label={t(`shoots.status.${isReleased ? 'released' : status}`)}
+    />
+  );
+  return shoot.isCanceled && grossCents > 0 ? (
+    <RowAmount amountCents={grossCents}>{badge}</RowAmount>
+  ) : (
+    badge
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { useStore } from '../../hooks/useStore';
+import { joinDetails } from '../../i18n/joinDetails';
+import { describeProduction } from '../../shared/shoots/describeProduction';
+import { selectProductionShoots } from '../../store/selectors';
+
+/** A `ListRow` that opens a production's page. */
+export function ProductionLink({ production }) {
+  const { t } = useTranslation();
+  const shoots = useStore((state) => selectProductionShoots(state, production.id));
+  const count = shoots.filter(({ isCanceled, isTentative }) => !isCanceled && !isTentative).length;
+
+  return (
+    <ListRow
+      leading={<IconCircle icon="film-outline" tone="plain" />}
+      title={production.title}
+      subtitle={joinDetails([
+        count > 0 && t('shoots.dayCount', { count }),
+        describeProduction(production),
+      ])}
+      hasChevron
+      onPress={() => router.navigate(`/production/${production.id}`)}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
+import { addDays } from '../../domain/dates';
+import { i18n } from '../../i18n';
+
+/** "Call 7:00 AM", or "Call time not set". */
+export function describeCall({ callTime }) {
+  return callTime === null
+    ? i18n.t('shoots.call.missing')
+    : i18n.t('shoots.call.time', { time: formatClockTime(callTime) });
+}
+
+/** "Tomorrow", or "Fri, Jan 22". */
+export function describeCallDate({ date }, today) {
+  return date === addDays(today, 1)
+    ? i18n.t('shoots.call.tomorrow')
+    : formatWeekdayDate(date, today);
+}

@@ -1,0 +1,32 @@
+import { DayTotalCard } from './DayTotalCard';
+import { isTodayShoot, isWorkedShoot } from '../../../domain/shoots/shootStatus';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { DayTimesCard } from '../../clock/DayTimesCard';
+import { PayClockCard } from '../../clock/PayClockCard';
+import { CallCard } from '../CallCard';
+import { HoldCard } from '../holds/HoldCard';
+import { selectShootHold } from '../holds/holdSelectors';
+
+/** The cards that lead a shoot's screen: its hold, pay clock, call or total. */
+export function DayOverview({ day }) {
+  const { shoot } = day;
+  const hold = useClockSelector((state, clock) => selectShootHold(state, clock, shoot.id));
+  const hasClock = useClockSelector((_state, clock) => isTodayShoot(shoot, clock));
+  const isWorked = useClockSelector((_state, clock) => isWorkedShoot(shoot, clock));
+
+  if (hold) {
+    return <HoldCard hold={hold} />;
+  }
+  if (shoot.isCanceled) {
+    return shoot.cancellationPayPct > 0 && <DayTotalCard day={day} />;
+  }
+  if (shoot.workType === 'idle' || (isWorked && !hasClock)) {
+    return <DayTotalCard day={day} />;
+  }
+  return (
+    <>
+      {hasClock ? <PayClockCard shootId={shoot.id} /> : <CallCard day={day} />}
+      <DayTimesCard shootId={shoot.id} />
+    </>
+  );
+}

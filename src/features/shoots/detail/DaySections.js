@@ -1,0 +1,47 @@
+import { BookingSection } from './BookingSection';
+import { EqualRow } from '../../../components/layout/EqualRow';
+import { useServices } from '../../../context/ServicesContext';
+import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
+import { ShootExpensesSection } from '../../expenses/ShootExpensesSection';
+import { ShootFilesSection } from '../../files/ShootFilesSection';
+import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
+import { ZoneCard } from '../../zone/ZoneCard';
+import { WardrobeSection } from '../toolkit/WardrobeSection';
+import { WeatherCard } from '../toolkit/WeatherCard';
+
+/** Before wrap, what the actor needs on set comes first. */
+export function UpcomingDaySections({ day, hasClock }) {
+  const { weather } = useServices();
+  const { shoot, production } = day;
+
+  return (
+    <>
+      <EqualRow>
+        {weather !== null && <WeatherCard shootId={shoot.id} />}
+        <ZoneCard shootId={shoot.id} />
+      </EqualRow>
+      {hasClock && <AdjustmentsSection shoot={shoot} />}
+      <WardrobeSection shootId={shoot.id} />
+      <ShootFilesSection shootId={shoot.id} />
+      <ProductionContactsSection productionId={production.id} />
+      <ShootExpensesSection shootId={shoot.id} />
+      <BookingSection day={day} />
+    </>
+  );
+}
+
+/** After wrap, the voucher and receipts come first. */
+export function PastDaySections({ day }) {
+  const { shoot, production } = day;
+
+  return (
+    <>
+      <ShootFilesSection shootId={shoot.id} />
+      <ShootExpensesSection shootId={shoot.id} />
+      <BookingSection day={day} />
+      <ZoneCard shootId={shoot.id} />
+      <WardrobeSection shootId={shoot.id} />
+      <ProductionContactsSection productionId={production.id} />
+    </>
+  );
+}

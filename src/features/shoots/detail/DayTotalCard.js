@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { KeyAmount } from '../../../components/KeyAmount';
+import { KeyCard } from '../../../components/KeyCard';
+import { KeyFigure } from '../../../components/KeyFigure';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
+import { Touchable } from '../../../components/Touchable';
+import { formatClockRange, formatClockTime, formatShortDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { hasActualWrap } from '../../../domain/shoots/plannedTimes';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { i18n } from '../../../i18n';
+import { describePayTotal } from '../../../shared/pay/describePayTotal';
+import { PayBar } from '../../../shared/pay/PayBar';
+import { PaycheckBadge } from '../../../shared/payments/PaycheckBadge';
+import { STATUS_STYLES } from '../../../shared/payments/paymentStatus';
+import { useTimeZoneLabel } from '../../../shared/times/useTimeZoneLabel';
+import { selectOwedCheck } from '../../../store/selectors';
+import { sizes, spacing } from '../../../theme';
+import { DayTimesCard } from '../../clock/DayTimesCard';
+import { DayTimesSheet } from '../../clock/DayTimesSheet';
+
+function describeMeals({ mealBreaks }) {
+  return mealBreaks.length === 1
+    ? formatClockRange(mealBreaks[0].start, mealBreaks[0].end)
+    : i18n.t('shoots.detail.mealCount', { count: mealBreaks.length });
+}
+
+/** A Day's gross and payment status, with its times, or above the card that asks for them. */
+export function DayTotalCard({ day }) {
+  const { shoot } = day;
+  const { grossCents, payLines, basis } = getDayPay(day);
+  const hasFinalTimes = basis === 'actual' && hasActualWrap(shoot);
+
+  return (
+    <>
+      <KeyCard>
+        <View>
+          <SpreadRow>
+            <AppText variant="caption" color="onSurfaceInverseVariant">
+              {describePayTotal(day)}
+            </AppText>
+            <StatusBadge day={day} />
+          </SpreadRow>
+          <KeyAmount>{formatMoney(grossCents)}</KeyAmount>
+        </View>
+        {payLines.length > 1 && <PayBar payLines={payLines} />}
+        {!shoot.isCanceled && hasFinalTimes && <FinalTimes shoot={shoot} />}
+      </KeyCard>
+      {!shoot.isCanceled && !hasFinalTimes && <DayTimesCard shootId={shoot.id} />}
+    </>
+  );
+}
+
+function StatusBadge({ day }) {
+  const { t } = useTranslation();
+  const check = useClockSelector((state, clock) => selectOwedCheck(state, clock, day.shoot.id));
+
+  if (check?.status !== 'expected') {
+    return <PaycheckBadge day={day} />;
+  }
+  const label = t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  return <Badge tone={STATUS_STYLES.expected.tone} label={label} />;
+}
+
+function FinalTimes({ shoot }) {
+  const { t } = useTranslation();
+  const timeZoneLabel = useTimeZoneLabel(shoot);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const figures = [
+    { label: t('payClock.times.call'), value: formatClockTime(shoot.callTime) },
+    { label: t('payClock.times.meal'), value: describeMeals(shoot) },
+    {
+      label: t(shoot.wrapsNextDay ? 'payClock.times.wrapNextDay' : 'payClock.times.wrap'),
+      value: formatClockTime(shoot.wrapTime),
+      align: 'right',
+    },
+  ];
+  const times = figures.map(({ label, value }) =>
+    t('payClock.times.labeledTime', { label, time: value }),
+  );
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('payClock.times.editLabel', { times: times.join(', ') })}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.times}
+      >
+        <SpreadRow>
+          {figures.map((figure) => (
+            <KeyFigure key={figure.label} {...figure} />
+          ))}
+        </SpreadRow>
+        {timeZoneLabel !== null && (
+          <AppText variant="caption" color="onSurfaceInverseVariant">
+            {timeZoneLabel}
+          </AppText>
+        )}
+      </Touchable>
+      {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { minHeight: sizes.touchTarget, marginBottom: -spacing.xs },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useHoldButtons } from './useHoldButtons';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { KeyCard } from '../../../components/KeyCard';
+import { KeyHeading } from '../../../components/KeyHeading';
+import { EqualRow } from '../../../components/layout/EqualRow';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
+import { useToday } from '../../../hooks/useToday';
+import { describeWorkDates } from '../../../shared/payments/describeCheck';
+
+/** Leads the screen of a day that is on hold. */
+export function HoldCard({ hold }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { releaseButtonProps, bookButtonProps } = useHoldButtons(hold);
+  const state = hold.isPassed ? 'passed' : 'open';
+
+  return (
+    <KeyCard>
+      <SpreadRow>
+        <Badge tone="inverseAccent" label={t('shoots.status.on_hold')} />
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {describeWorkDates(hold.days, today)}
+        </AppText>
+      </SpreadRow>
+      <KeyHeading
+        title={t(`shoots.hold.${state}.title`)}
+        caption={t(`shoots.hold.${state}.message`)}
+      />
+      <EqualRow>
+        <Button variant="inverse" {...releaseButtonProps} />
+        <Button {...bookButtonProps} />
+      </EqualRow>
+    </KeyCard>
+  );
+}

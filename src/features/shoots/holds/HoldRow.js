@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useHoldButtons } from './useHoldButtons';
+import { Chip } from '../../../components/Chip';
+import { DateTile } from '../../../components/DateTile';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
+import { ListRow } from '../../../components/ListRow';
+import { useToday } from '../../../hooks/useToday';
+import { formatWorkDates } from '../../../shared/payments/describeCheck';
+import { spacing } from '../../../theme';
+
+/** A `ListRow` for a Hold, with the buttons that settle all of its days. */
+export function HoldRow({ hold, onPress }) {
+  const today = useToday();
+  const isCompact = useIsCompact();
+  const { releaseButtonProps, bookButtonProps } = useHoldButtons(hold);
+  const hasButtonsBelow = isCompact || hold.isPassed;
+
+  const buttons = (
+    <>
+      <Chip {...releaseButtonProps} />
+      <Chip tone="solid" {...bookButtonProps} />
+    </>
+  );
+
+  return (
+    <View>
+      <ListRow
+        leading={<DateTile date={hold.days[0].shoot.date} />}
+        title={hold.production.title}
+        subtitle={formatWorkDates(hold.days, today)}
+        actions={!hasButtonsBelow && buttons}
+        onPress={onPress}
+      />
+      {hasButtonsBelow && <View style={styles.buttons}>{buttons}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+});
