@@ -1,6 +1,7 @@
 import { authScreens } from './auth';
 import { budgetScreens } from './budget';
 import { contactsScreens } from './contacts';
+import { earningsScreens } from './earnings';
 import { filesScreens } from './files';
 import { forecastScreens } from './forecast';
 import { homeScreens } from './home';
@@ -32,6 +33,7 @@ const SCREENS = [
   ...paymentsScreens,
   ...forecastScreens,
   ...budgetScreens,
+  ...earningsScreens,
   ...contactsScreens,
   ...filesScreens,
   ...profileScreens,

@@ -8,5 +8,6 @@ export const tones = {
   info: { background: 'infoContainer', foreground: 'onInfoContainer' },
   solid: { background: 'primary', foreground: 'onPrimary' },
   inverse: { background: 'inverseContainer', foreground: 'onSurfaceInverse' },
+  inverseSuccess: { background: 'inverseContainer', foreground: 'chartSuccess' },
   inverseAccent: { background: 'inverseContainer', foreground: 'inverseAccent' },
 };

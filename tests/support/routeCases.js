@@ -3,6 +3,7 @@ import {
   buildAttachment,
   buildBudgetCategory,
   buildContact,
+  buildExpense,
   buildGoal,
   buildRecords,
   buildDay,
@@ -18,12 +19,14 @@ const todayRow = buildDay({
 });
 const shootId = wrappedRow.shoot.id;
 const contact = buildContact({ phone: '310-555-0142', productionIds: [todayRow.production.id] });
+const expense = buildExpense({ shootId });
 const photo = buildAttachment({ shootId, name: 'Voucher', mimeType: 'image/png' });
 
 export const RECORDS = {
   ...buildRecords([wrappedRow, todayRow]),
   contacts: [contact],
   attachments: [photo],
+  expenses: [expense],
   goals: [buildGoal()],
   budgetCategories: [buildBudgetCategory()],
 };
@@ -45,6 +48,12 @@ export const ROUTE_CASES = [
   { file: 'paycheck/[id]', path: `/paycheck/${shootId}`, heading: 'Paycheck' },
   { file: 'forecast', heading: 'Forecast & goals' },
   { file: 'budget', heading: 'Budget' },
+  { file: 'earnings/index', path: '/earnings', heading: 'Earnings' },
+  { file: 'earnings/checks', heading: 'Checks' },
+  { file: 'expenses', heading: 'Expenses' },
+  { file: 'expense/new', heading: 'New expense' },
+  { file: 'expense/[id]/edit', path: `/expense/${expense.id}/edit`, heading: 'Edit expense' },
+  { file: 'mileage', heading: 'Mileage log' },
   { file: 'contacts', heading: 'Contacts' },
   { file: 'contact/new', heading: 'New contact' },
   { file: 'contact/[id]/index', path: `/contact/${contact.id}`, heading: contact.name },

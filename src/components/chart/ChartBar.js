@@ -10,14 +10,14 @@ const EMPTY_BAR_HEIGHT = 3;
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 /** A bar that grows from its baseline: solid up to `solidHeight`, and lighter above it. */
-export function ChartBar({ totalHeight, solidHeight }) {
+export function ChartBar({ totalHeight, solidHeight, emptyColor = 'outline' }) {
   const baseline = Math.max(totalHeight, EMPTY_BAR_HEIGHT);
   return (
     <Svg width="76%" height={baseline}>
       <GrowingRect
         baseline={baseline}
         height={baseline}
-        color={totalHeight === 0 ? 'outline' : 'chartPrimaryMuted'}
+        color={totalHeight === 0 ? emptyColor : 'chartPrimaryMuted'}
       />
       {solidHeight > 0 && <GrowingRect baseline={baseline} height={solidHeight} color="primary" />}
     </Svg>

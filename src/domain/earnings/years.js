@@ -11,3 +11,8 @@ export function listYears(dates) {
 export function listYearMonths(year) {
   return Array.from({ length: MONTHS_PER_YEAR }, (_month, index) => addMonths(`${year}-01`, index));
 }
+
+/** Returns December 31 of `year`, or `today` while that year is in progress. */
+export function getLastElapsedDate(year, today) {
+  return getYear(today) === year ? today : `${year}-12-31`;
+}

@@ -48,7 +48,7 @@ export function selectShootExpenses(state, shootId) {
   return selectExpensesByShootId(state).get(shootId) ?? NO_ITEMS;
 }
 
-const selectReceiptsByExpenseId = createSelector([selectAttachments], (attachments) =>
+export const selectReceiptsByExpenseId = createSelector([selectAttachments], (attachments) =>
   groupBy([...attachments].reverse(), (attachment) => attachment.expenseId),
 );
 

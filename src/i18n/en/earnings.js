@@ -35,17 +35,15 @@ export const earnings = {
   listSeparator: ', ',
   checks: {
     titles: { missingStubs: 'No stub gross', missingAmounts: 'No amount received', none: 'Checks' },
-    subtitle: 'Paid in {{year}}',
-    paidOn: 'Paid {{date}}',
-    worked: 'worked {{dates}}',
+    worked: 'Worked {{dates}}',
     partOf: 'part of a {{amount}} check',
     emptyTitle: 'No checks left here',
     emptyMessage: 'Your totals already include what you changed.',
     emptyAction: 'Back to Earnings',
   },
+  ofTarget: 'of {{target}}',
   healthPlan: {
     title: 'Health plan',
-    ofThreshold: 'of {{threshold}}',
     period: 'Estimated union earnings, {{start}} – {{end}}',
     defaultThreshold: '{{year}} threshold',
     progress: '{{percent}}% of the health plan’s threshold',
@@ -57,7 +55,6 @@ export const earnings = {
   },
   vouchers: {
     title: 'Union vouchers',
-    ofRequired: 'of {{count}}',
     caption: 'Background and stand-in days under SAG-AFTRA rules',
     complete: 'That may be enough to join. The union confirms it.',
     progress: '{{dayCount}} of {{requiredCount}} vouchers',

@@ -1,0 +1,48 @@
+import { listReceiptFiles } from '../../../domain/export/receiptFiles';
+import { i18n } from '../../../i18n';
+import { selectProfile } from '../../../store/selectors';
+import { createSelector } from '../../../store/selectors/createSelector';
+import { FILE_EXTENSIONS } from '../../../sync/filePaths';
+import {
+  selectExpenseProductionTitle,
+  selectReceiptsByExpenseId,
+  selectYearSpending,
+} from '../../expenses/expenseSelectors';
+import { selectExportSource } from '../../export/exportSelectors';
+import { selectYearEarnings } from '../earningsSelectors';
+
+/**
+ * @typedef {object} YearReport Everything that the accountant's files hold.
+ * @property {number} year
+ * @property {string} today
+ * @property {string} actorName
+ * @property {object} earnings The result of `summarizeYearEarnings` that the screen shows.
+ * @property {object} spending See `selectYearSpending`.
+ * @property {object} exportSource
+ * @property {(expense: object) => ?string} getProductionTitle
+ * @property {object[]} receiptFiles See `listReceiptFiles`.
+ */
+
+/** `(state, year)`: see `listReceiptFiles`. */
+export const selectReceiptFiles = createSelector(
+  [selectYearSpending, selectReceiptsByExpenseId],
+  ({ expenses }, receiptsByExpenseId) =>
+    listReceiptFiles(expenses, ({ id }) => receiptsByExpenseId.get(id) ?? [], {
+      categories: i18n.t('expenses.categories', { returnObjects: true }),
+      extensions: FILE_EXTENSIONS,
+    }),
+);
+
+/** Returns the YearReport of one `state`, so that a sync during the export cannot mix two. */
+export function buildYearReport(state, clock, year) {
+  return {
+    year,
+    today: clock.today,
+    actorName: selectProfile(state).displayName,
+    earnings: selectYearEarnings(state, year),
+    spending: selectYearSpending(state, year),
+    exportSource: selectExportSource(state, clock),
+    getProductionTitle: (expense) => selectExpenseProductionTitle(state, expense),
+    receiptFiles: selectReceiptFiles(state, year),
+  };
+}

@@ -1,0 +1,54 @@
+import { listReceivedChecks } from '../../domain/earnings/receivedChecks';
+import { countVoucherDays, summarizeHealthPlan } from '../../domain/earnings/unionProgress';
+import { summarizeYearEarnings, sumPreviousPeriodCents } from '../../domain/earnings/yearEarnings';
+import { listYears } from '../../domain/earnings/years';
+import {
+  selectDatedPayments,
+  selectLedger,
+  selectProfile,
+  selectRates,
+  selectWorkedDays,
+} from '../../store/selectors';
+import { createSelector, selectArgument } from '../../store/selectors/createSelector';
+import { selectExpenses, selectYearSpending } from '../expenses/expenseSelectors';
+import { selectWorkStateResolver } from '../export/exportSelectors';
+
+/** The years that have a payment, an expense or a trip, latest first. */
+export const selectEarningsYears = createSelector(
+  [selectDatedPayments, selectExpenses],
+  (payments, expenses) =>
+    listYears([
+      ...payments.map(({ receivedDate }) => receivedDate),
+      ...expenses.map(({ date }) => date),
+    ]),
+);
+
+const selectYearChecks = createSelector(
+  [selectDatedPayments, selectLedger, selectArgument],
+  listReceivedChecks,
+);
+
+/** `(state, year)`: see `summarizeYearEarnings`. */
+export const selectYearEarnings = createSelector(
+  [
+    selectYearChecks,
+    selectWorkStateResolver,
+    (state, year) => selectYearSpending(state, year).totalCents,
+  ],
+  summarizeYearEarnings,
+);
+
+/** `(state, year, today)`: see `sumPreviousPeriodCents`. */
+export const selectPreviousPeriodCents = createSelector(
+  [selectDatedPayments, selectLedger, selectArgument, (_state, _year, today) => today],
+  sumPreviousPeriodCents,
+);
+
+/** `(state, date)`: see `summarizeHealthPlan`. */
+export const selectHealthPlan = createSelector(
+  [selectDatedPayments, selectLedger, selectProfile, selectRates, selectArgument],
+  summarizeHealthPlan,
+);
+
+/** `(state, clock)` */
+export const selectVoucherCount = createSelector([selectWorkedDays], countVoucherDays);

@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HealthPlanSheet } from './HealthPlanSheet';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconCircle } from '../../../components/IconCircle';
+import { SpreadRow } from '../../../components/layout/SpreadRow';
+import { ListRow } from '../../../components/ListRow';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { RowGroup } from '../../../components/RowGroup';
+import { PERCENT } from '../../../domain/arithmetic';
+import { formatShortMonth } from '../../../domain/dateFormat';
+import { getYear } from '../../../domain/dates';
+import { REQUIRED_VOUCHER_COUNT } from '../../../domain/earnings/unionProgress';
+import { getLastElapsedDate } from '../../../domain/earnings/years';
+import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { DESTINATIONS } from '../../../shared/navigation/destinations';
+import { openDestination } from '../../../shared/navigation/openDestination';
+import { selectProfile } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { selectHealthPlan, selectVoucherCount } from '../earningsSelectors';
+
+/** A member's progress toward the health plan, or a non-member's toward joining. */
+export function UnionProgressCard({ year }) {
+  const { t } = useTranslation();
+  const unionStatus = useStore((state) => selectProfile(state).unionStatus);
+
+  if (unionStatus === null) {
+    return (
+      <RowGroup>
+        <ListRow
+          leading={<IconCircle icon="ribbon-outline" />}
+          title={t('earnings.unionPrompt.title')}
+          subtitle={t('earnings.unionPrompt.message')}
+          hasChevron
+          onPress={() => openDestination(DESTINATIONS.profile.href)}
+        />
+      </RowGroup>
+    );
+  }
+  return unionStatus === 'sag_aftra' ? <HealthPlanCard year={year} /> : <VoucherCard />;
+}
+
+function HealthPlanCard({ year }) {
+  const { t } = useTranslation();
+  const date = getLastElapsedDate(year, useToday());
+  const plan = useStore((state) => selectHealthPlan(state, date));
+  const [editedPlan, setEditedPlan] = useState(null);
+  const { earnedCents, thresholdCents, defaultThreshold } = plan;
+  const percent = thresholdCents ? Math.floor((earnedCents * PERCENT) / thresholdCents) : 0;
+  const caption = joinDetails([
+    t('earnings.healthPlan.period', {
+      start: formatPeriodMonth(plan.startMonth),
+      end: formatPeriodMonth(plan.endMonth),
+    }),
+    plan.ownThresholdCents === null &&
+      defaultThreshold &&
+      t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year }),
+  ]);
+  return (
+    <>
+      <ProgressCard
+        title={t('earnings.healthPlan.title')}
+        value={formatWholeDollars(earnedCents)}
+        target={thresholdCents !== null && formatShortMoney(thresholdCents)}
+        percent={percent}
+        progressLabel={t('earnings.healthPlan.progress', { percent })}
+        caption={caption}
+        onPress={() => setEditedPlan(plan)}
+      />
+      {editedPlan && <HealthPlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}
+    </>
+  );
+}
+
+function formatPeriodMonth(month) {
+  return `${formatShortMonth(month)}\u00a0${getYear(month)}`;
+}
+
+function VoucherCard() {
+  const { t } = useTranslation();
+  const dayCount = useClockSelector(selectVoucherCount);
+  return (
+    <ProgressCard
+      title={t('earnings.vouchers.title')}
+      value={dayCount}
+      target={REQUIRED_VOUCHER_COUNT}
+      percent={(dayCount * PERCENT) / REQUIRED_VOUCHER_COUNT}
+      progressLabel={t('earnings.vouchers.progress', {
+        dayCount,
+        requiredCount: REQUIRED_VOUCHER_COUNT,
+      })}
+      caption={
+        dayCount >= REQUIRED_VOUCHER_COUNT
+          ? t('earnings.vouchers.complete')
+          : t('earnings.vouchers.caption')
+      }
+    />
+  );
+}
+
+function ProgressCard({ title, value, target, percent, progressLabel, caption, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <SpreadRow>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="amount">
+          {value}
+          {target && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {' '}
+              {t('earnings.ofTarget', { target })}
+            </AppText>
+          )}
+        </AppText>
+      </SpreadRow>
+      <ProgressBar label={progressLabel} percent={percent} color="chartSuccess" />
+      <View style={styles.footer}>
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+          {caption}
+        </AppText>
+        {onPress && (
+          <AppText variant="captionStrong" color="onPrimaryContainer">
+            {t('common.edit')}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  caption: { flex: 1 },
+});
