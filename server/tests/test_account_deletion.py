@@ -13,7 +13,7 @@ from tests.support.billing import build_invoice, post_billing_event
 from tests.support.files import list_file_names, upload_file
 from tests.support.identity import post_identity
 from tests.support.records import INSTANT, build_full_batch, build_record
-from tests.support.sync import get_sync, push_records
+from tests.support.sync import get_sync, push_edits, push_records
 
 
 def delete_account(client, user):
@@ -29,7 +29,7 @@ def find_tables_with_user(execute_sql, user):
 
 
 def test_deletion_removes_every_row(client, user, create_user, execute_sql):
-    push_records(client, user, **build_full_batch(user))
+    push_edits(client, user, **build_full_batch(user))
     push_records(client, user, attachments=[build_record("attachments", deletedAt=INSTANT)])
     post_identity(client, "apple", email=user.email)
     post_password_reset(client, user.email)

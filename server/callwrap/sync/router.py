@@ -14,6 +14,7 @@ from callwrap.sync.schemas import SCHEMA_VERSION, PullPage, PushConflict, PushRe
 
 
 async def check_schema_version(
+    _principal: VerifiedPrincipal,
     schema_version: Annotated[str | None, Query(alias="schemaVersion")] = None,
 ) -> None:
     if schema_version != str(SCHEMA_VERSION):

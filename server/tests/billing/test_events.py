@@ -8,7 +8,7 @@ from tests.support.accounts import get_account, post_verify, renew_access_token
 from tests.support.billing import build_invoice, post_billing_event
 from tests.support.records import FUTURE_INSTANT, build_full_batch, build_record
 from tests.support.requests import get_error
-from tests.support.sync import push_records
+from tests.support.sync import push_edits, push_records
 
 
 def get_subscription(client, user):
@@ -30,7 +30,7 @@ def test_sync_keeps_working_after_trial(client, user, clock):
     renew_access_token(client, user)
 
     assert get_subscription(client, user)["status"] == "expired"
-    assert push_records(client, user, **build_full_batch(user)).status_code == 200
+    assert push_edits(client, user, **build_full_batch(user)).status_code == 200
 
 
 def test_plans_have_prices_and_no_checkout_url_by_default(client, user):
@@ -115,6 +115,6 @@ def test_sync_ignores_account_fields_in_profile(client, user):
         "profiles", id=user.id, plan="lifetime", trialEndsAt=FUTURE_INSTANT, email="a@example.com"
     )
 
-    push_records(client, user, profiles=[profile]).raise_for_status()
+    push_edits(client, user, profiles=[profile]).raise_for_status()
 
     assert get_account(client, user).json() == account

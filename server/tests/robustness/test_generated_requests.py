@@ -10,10 +10,10 @@ from tests.support.accounts import PASSWORD, build_auth_headers, get_account
 from tests.support.billing import WEBHOOK_SECRET, build_invoice
 from tests.support.files import post_file
 from tests.support.identity import NONCE, sign_token
-from tests.support.records import FIELDS_BY_COLLECTION, build_full_batch
+from tests.support.records import FIELDS_BY_COLLECTION, INSTANT, build_full_batch
 from tests.support.requests import JSON_HEADERS
 from tests.support.strategies import mutate_body
-from tests.support.sync import get_sync, receive_close_code
+from tests.support.sync import SYNC_PATH, get_sync, receive_close_code
 
 JSON_PATHS = [
     path
@@ -52,7 +52,7 @@ def build_valid_bodies(user):
         "/auth/password-reset/confirm": {**credentials, "resetToken": "token", "code": "123456"},
         "/auth/refresh": {"refreshToken": user.refresh_token},
         "/auth/sign-out": {"refreshToken": user.refresh_token},
-        "/sync": {"records": {"goals": []}},
+        "/sync": {"records": {"goals": []}, "baseUpdatedAt": {"goals": {"2027-03": INSTANT}}},
         "/billing/events": build_invoice(user),
     }
 
@@ -70,7 +70,9 @@ def test_generated_json_body_causes_no_500(
         token = WEBHOOK_SECRET if path == "/billing/events" else user.access_token
 
     response = client.post(
-        path, content=json.dumps(body), headers=build_auth_headers(token) | JSON_HEADERS
+        SYNC_PATH if path == "/sync" else path,
+        content=json.dumps(body),
+        headers=build_auth_headers(token) | JSON_HEADERS,
     )
 
     assert response.status_code < 500
@@ -83,7 +85,7 @@ def test_generated_record_is_rejected_or_can_be_pulled(client, user, collection,
     record = data.draw(mutate_body(build_full_batch(user)[collection][0]))
     content = json.dumps({"records": {collection: [record]}})
 
-    response = client.post("/sync", content=content, headers=user.auth_headers | JSON_HEADERS)
+    response = client.post(SYNC_PATH, content=content, headers=user.auth_headers | JSON_HEADERS)
 
     assert response.status_code in {200, 409, 422}
     assert response.status_code == 422 or get_sync(client, user).status_code == 200

@@ -4,14 +4,14 @@ import pytest
 
 from tests.support.records import build_record, build_records
 from tests.support.requests import JSON_HEADERS, get_error
-from tests.support.sync import push_records
+from tests.support.sync import SYNC_PATH, push_records
 
 
 def post_raw_json(client, user, path, content):
     return client.post(path, content=content, headers=user.auth_headers | JSON_HEADERS)
 
 
-@pytest.mark.parametrize(("path", "max_bytes"), [("/auth/email", 64_000), ("/sync", 5_000_000)])
+@pytest.mark.parametrize(("path", "max_bytes"), [("/auth/email", 64_000), (SYNC_PATH, 5_000_000)])
 def test_body_past_limit_returns_413(client, user, path, max_bytes):
     response_at_limit = post_raw_json(client, user, path, b"{}".ljust(max_bytes))
     response_past_limit = post_raw_json(client, user, path, b"{}".ljust(max_bytes + 1))
@@ -42,7 +42,7 @@ def test_batch_of_501_records_across_collections_returns_422(client, user):
         pytest.param("contacts", "notes", "x" * 2001, id="long note"),
         pytest.param("productions", "title", "a\x00b", id="NUL"),
         pytest.param("productions", "title", "\ud83c", id="lone surrogate"),
-        pytest.param("paychecks", "grossCents", 2**31, id="integer overflow"),
+        pytest.param("paychecks", "dismissedShortfallCents", 2**31, id="integer overflow"),
         pytest.param("shoots", "rateCents", 12.5, id="fractional cents"),
         pytest.param("shoots", "lat", 91, id="latitude"),
         pytest.param("shoots", "lng", float("nan"), id="NaN"),
@@ -58,7 +58,7 @@ def test_batch_of_501_records_across_collections_returns_422(client, user):
 def test_invalid_field_returns_422_that_names_it(client, user, collection, field, value):
     body = {"records": {collection: [build_record(collection, **{field: value})]}}
 
-    response = post_raw_json(client, user, "/sync", json.dumps(body))
+    response = post_raw_json(client, user, SYNC_PATH, json.dumps(body))
 
     [violation] = response.json()["detail"]
     assert violation["loc"] == ["body", "records", collection, 0, field]
@@ -70,4 +70,4 @@ def test_invalid_field_returns_422_that_names_it(client, user, collection, field
     ids=["empty", "truncated", "not UTF-8", "deeply nested", "huge integer"],
 )
 def test_malformed_json_returns_client_error(client, user, content):
-    assert post_raw_json(client, user, "/sync", content).status_code in {400, 422}
+    assert post_raw_json(client, user, SYNC_PATH, content).status_code in {400, 422}

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.records import build_full_batch, build_record, build_records
 from tests.support.requests import get_error
-from tests.support.sync import get_sync, pull_page, push_records
+from tests.support.sync import get_sync, pull_page, push_edits, push_records
 
 ROTATE_EPOCH_SQL = "UPDATE sync_state SET epoch = gen_random_uuid()"
 
@@ -26,7 +26,7 @@ def test_pull_omits_records_of_other_user(client, user, create_user):
     other_user = create_user()
     page_before_push = pull_page(client, user)
 
-    push_records(client, other_user, **build_full_batch(other_user)).raise_for_status()
+    push_edits(client, other_user, **build_full_batch(other_user)).raise_for_status()
 
     assert pull_page(client, user) == page_before_push
 
