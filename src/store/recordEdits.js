@@ -81,6 +81,14 @@ function resolveField(record, field, { collection, changes, isNewer }) {
   return isNewer && isEntered ? to : record[field];
 }
 
+/** A deletion conflicts with every edit of its record, and the newer of the two wins. */
+function resolveDeletedAt({ deletedAt }, { editedAt, changes, isNewer }) {
+  if (changes.deletedAt?.to) {
+    return isNewer ? changes.deletedAt.to : deletedAt;
+  }
+  return deletedAt !== null && deletedAt >= editedAt ? deletedAt : null;
+}
+
 /**
  * Applies `edits` in order to a version of the record that they were not made on. A field takes its
  * new value if it still has the old one, or if the edit is newer than `serverRecord`.
@@ -92,8 +100,7 @@ export function replayEdits(collection, serverRecord, edits) {
       field,
       resolveField(record, field, { collection, changes, isNewer }),
     ]);
-    // A deletion conflicts with every edit of its record, and the newer of the two wins.
-    const deletedAt = isNewer ? (changes.deletedAt?.to ?? null) : record.deletedAt;
+    const deletedAt = resolveDeletedAt(record, { editedAt, changes, isNewer });
     return { ...record, ...Object.fromEntries(fieldPairs), deletedAt };
   }, serverRecord);
 }

@@ -8,7 +8,7 @@ import { groupBy } from '../domain/collections';
  * @property {'pending' | 'synced' | 'rejected'} syncStatus
  * @property {?string} [baseUpdatedAt] The server version that `edits` start from; null if none.
  * @property {import('./recordEdits').Edit[]} [edits] Those that the server has not confirmed.
- * @property {{ field: string | null, message: string }[]} [reasons] Why the server rejected it.
+ * @property {{ field: ?string, type: string, message: string }[]} [reasons] Of a rejection.
  */
 
 export const PENDING_FILE = { uploadState: 'pending', attemptCount: 0, errorCode: null };

@@ -57,7 +57,11 @@ function saveRejections(store, issuesByEntry) {
       .map(([entry, issues]) => ({
         ...entry,
         syncStatus: 'rejected',
-        reasons: issues.map(({ loc: [, , , , field = null], msg }) => ({ field, message: msg })),
+        reasons: issues.map(({ loc: [, , , , field = null], msg, type }) => ({
+          field,
+          type,
+          message: msg,
+        })),
       })),
   }));
 }

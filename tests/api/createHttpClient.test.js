@@ -1,24 +1,38 @@
 import { createHttpClient } from '../../src/api/createHttpClient';
+import { zRates } from '../../src/api/schemas';
 import { buildHttpError, createFakeApi } from '../support/createFakeApi';
+import { RATES } from '../support/rates';
 
 function requestRates(route) {
   const adapter = createFakeApi({ 'GET /rates': route });
-  return createHttpClient({ apiUrl: 'https://api.example.com', adapter }).get('/rates');
+  return createHttpClient({ apiUrl: 'https://api.example.com', adapter }).get('/rates', {
+    responseSchema: zRates,
+  });
 }
 
 describe('createHttpClient', () => {
   test('resolves with the response body', async () => {
-    await expect(requestRates(() => ({ rateTable: [] }))).resolves.toEqual({ rateTable: [] });
+    await expect(requestRates(() => RATES)).resolves.toEqual(RATES);
   });
 
   test('rejects with code network when no response arrives', async () => {
     await expect(requestRates(null)).rejects.toMatchObject({ code: 'network', status: null });
   });
 
-  test.each(['<html>', ''])('rejects with code network for a 200 with body "%s"', async (data) => {
-    const http = createHttpClient({ adapter: async () => ({ status: 200, headers: {}, data }) });
+  describe.each([
+    { expectedBody: 'rates', responseSchema: zRates },
+    { expectedBody: 'no body', responseSchema: undefined },
+  ])('when it expects $expectedBody', ({ responseSchema }) => {
+    test.each(['<html>', '', { captive: true }])(
+      'rejects a 200 with %j as code network',
+      async (data) => {
+        const adapter = async (config) => ({ config, status: 200, headers: {}, data });
 
-    await expect(http.get('/rates')).rejects.toMatchObject({ code: 'network' });
+        const request = createHttpClient({ adapter }).get('/rates', { responseSchema });
+
+        await expect(request).rejects.toMatchObject({ code: 'network' });
+      },
+    );
   });
 
   test("rejects with the server's code, status and Retry-After", async () => {

@@ -1,128 +1,86 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
+import { CONFLICT_CASES } from './support/conflictCases';
+import {
+  applyEdits,
+  BOOKED_SHOOT,
+  createConflictDevices,
+  WRAPPED_SHOOT,
+} from './support/conflictDevices';
 import { setUpBackend } from './support/setUpBackend';
-import { addPayLine } from '../../src/domain/pay/payEdits';
-import { selectDays } from '../../src/store/selectors';
-import { buildAttachment, buildPaycheckPayment, buildWrappedShoot } from '../support/factories';
+import { buildNetworkError, syncInOrder } from './support/startDevice';
+import { zShoot } from '../../src/api/schemas';
+import { getMaxItemCount } from '../../src/domain/limits';
+import { selectRejectedEntries } from '../../src/store/selectors';
+import { buildAdjustment } from '../support/factories';
 
-const SHOOT = buildWrappedShoot();
-const PRODUCTION = { title: 'Harbor Lights' };
-const EDIT_INTERVAL_MS = 10;
-
-const { createDevicePair } = setUpBackend();
-
-/** Resolves with two offline devices that hold the same $1,750.00 shoot and unpaid paycheck. */
-async function createOfflinePair({ shootFields, attachment } = {}) {
-  const devices = await createDevicePair();
-  const [{ actions }] = devices;
-  await actions.saveShoot({ ...SHOOT, ...shootFields, production: PRODUCTION });
-  await actions.savePaycheck(SHOOT.id);
-  if (attachment) {
-    await actions.saveRecord('attachments', attachment);
-  }
-  for (const device of devices) {
-    await device.syncRecords();
-    device.setOnline(false);
-  }
-  return devices;
-}
+const backend = setUpBackend();
 
 describe.each([
-  { firstEdit: 'older', sortDevices: (devices) => devices },
-  { firstEdit: 'newer', sortDevices: (devices) => devices.toReversed() },
-])('offline edits on two devices, when the $firstEdit edit syncs first', ({ sortDevices }) => {
-  /** Runs each edit on its own device, syncs, and resolves with the state that both reach. */
-  async function runConflict({ olderEdit, newerEdit, ...pairOptions }) {
-    const devices = await createOfflinePair(pairOptions);
-    await olderEdit(devices[0]);
-    await sleep(EDIT_INTERVAL_MS);
-    await newerEdit(devices[1]);
-    const [firstDevice, secondDevice] = sortDevices(devices);
-    // The second device syncs twice, to push what its first pull repaired.
-    for (const device of [firstDevice, secondDevice, secondDevice, firstDevice]) {
-      device.setOnline(true);
-      await device.syncRecords();
-    }
-    const [firstState, secondState] = devices.map((device) => device.getState());
-    expect(selectDays(firstState)).toEqual(selectDays(secondState));
-    return { rows: selectDays(firstState), attachments: firstState.attachments };
+  { firstEdit: 'older', deviceIndexes: [0, 1, 0] },
+  { firstEdit: 'newer', deviceIndexes: [1, 0, 1] },
+])('offline edits on two devices, when the $firstEdit edit syncs first', ({ deviceIndexes }) => {
+  test.each(CONFLICT_CASES)('merges $name', async ({ edits, selectResult, expected }) => {
+    const devices = await createConflictDevices(backend);
+    await applyEdits(devices, edits);
+
+    await syncInOrder(deviceIndexes.map((index) => devices[index]));
+
+    const results = devices.map((device) => selectResult(device.getState()));
+    expect(results).toMatchObject([expected, expected]);
+  });
+});
+
+test('a wrap whose response is lost stays undone after Undo wrap', async () => {
+  const [phone, tablet] = await createConflictDevices(backend);
+  phone.setClock('2027-01-12T12:00:00-08:00');
+  await phone.actions.wrapShoot(BOOKED_SHOOT.id);
+  jest
+    .spyOn(phone, 'interceptRequest')
+    .mockImplementationOnce(({ send }) => send().then(() => Promise.reject(buildNetworkError())));
+  await phone.sync.syncNow();
+  await tablet.syncRecords();
+  expect(tablet.getState().shoots[BOOKED_SHOOT.id].wrapTime).toBe('12:00');
+  tablet.setClock('2027-01-12T13:00:00-08:00');
+  await tablet.actions.updateShoot(BOOKED_SHOOT.id, { notes: 'Gate 4' });
+
+  await phone.actions.undoWrap(BOOKED_SHOOT.id);
+  await syncInOrder([tablet, phone, tablet]);
+
+  expect(tablet.getState().shoots[BOOKED_SHOOT.id]).toMatchObject({
+    wrapTime: null,
+    notes: 'Gate 4',
+  });
+});
+
+describe('a merged list that exceeds its limit', () => {
+  const maxCount = getMaxItemCount(zShoot.shape.adjustments);
+  const bumps = Array.from({ length: maxCount + 1 }, (_, index) =>
+    buildAdjustment({ id: `bump_${index}` }),
+  );
+  const saveBumps = ({ actions }, adjustments) =>
+    actions.updateShoot(WRAPPED_SHOOT.id, { adjustments });
+
+  async function mergeBumps() {
+    const [phone, tablet] = await createConflictDevices(backend);
+    await saveBumps(tablet, bumps.slice(0, maxCount));
+    await saveBumps(phone, bumps.slice(maxCount));
+    await syncInOrder([tablet, phone]);
+    return { phone, tablet };
   }
 
-  test('a new rate and a newer expected date both reach the paycheck', async () => {
-    const { rows } = await runConflict({
-      olderEdit: ({ actions }) => actions.updateShoot(SHOOT.id, { rateCents: 200000 }),
-      newerEdit: ({ actions }) => actions.savePaycheck(SHOOT.id, { expectedDate: '2027-03-01' }),
-    });
+  test('stays whole on the device, as a rejected record', async () => {
+    const { phone } = await mergeBumps();
 
-    expect(rows).toMatchObject([{ paycheck: { grossCents: 350000, expectedDate: '2027-03-01' } }]);
-  });
-
-  test('the paycheck follows the shoot that wins', async () => {
-    const { rows } = await runConflict({
-      olderEdit: ({ actions }) => actions.updateShoot(SHOOT.id, { rateCents: 200000 }),
-      newerEdit: ({ actions }) => actions.updateShoot(SHOOT.id, { locationLabel: 'Stage 14' }),
-    });
-
-    expect(rows).toMatchObject([
-      { shoot: { rateCents: 100000 }, paycheck: { grossCents: 175000 } },
+    expect(selectRejectedEntries(phone.getState())).toMatchObject([
+      { record: { adjustments: bumps }, reasons: [{ field: 'adjustments', type: 'too_long' }] },
     ]);
   });
 
-  test('a newer tax rate keeps an added pay line', async () => {
-    const payLines = addPayLine([], { id: '1', label: 'Kit fee', amountCents: 25000 });
+  test('syncs after an item is removed', async () => {
+    const { phone, tablet } = await mergeBumps();
 
-    const { rows } = await runConflict({
-      olderEdit: ({ actions }) => actions.savePaycheck(SHOOT.id, { payLines }),
-      newerEdit: ({ actions }) => actions.updateProfile({ taxRatePct: 50 }),
-    });
+    await saveBumps(phone, bumps.slice(1));
+    await syncInOrder([phone, tablet]);
 
-    expect(rows).toMatchObject([{ paycheck: { grossCents: 200000, takeHomeCents: 100000 } }]);
-  });
-
-  test('a newer custom zone keeps a changed wrap time', async () => {
-    const customStudioZone = { lat: 33.75, lng: -84.39, radiusMiles: 10 };
-
-    const { rows } = await runConflict({
-      shootFields: { lat: 33.3, lng: -84.55 },
-      olderEdit: ({ actions }) => actions.updateShoot(SHOOT.id, { wrapTime: '19:00' }),
-      newerEdit: ({ actions }) => actions.updateProfile({ customStudioZone }),
-    });
-
-    expect(rows).toMatchObject([{ shoot: { wrapTime: '19:00', inZone: false } }]);
-  });
-
-  test('a newer edit restores a deleted shoot with its paycheck and payment', async () => {
-    const { rows } = await runConflict({
-      async olderEdit({ actions }) {
-        await actions.saveRecord('paycheckPayments', buildPaycheckPayment({ id: SHOOT.id }));
-        await actions.deleteShoot(SHOOT.id);
-      },
-      newerEdit: ({ actions }) => actions.updateShoot(SHOOT.id, { locationLabel: 'Stage 14' }),
-    });
-
-    expect(rows).toMatchObject([
-      { paycheck: { grossCents: 175000 }, payment: { receivedCents: 131250 } },
-    ]);
-  });
-
-  test('deleting a shoot does not restore its deleted attachment', async () => {
-    const attachment = buildAttachment({ shootId: SHOOT.id });
-
-    const { attachments } = await runConflict({
-      attachment,
-      olderEdit: ({ actions }) => actions.deleteRecord('attachments', attachment.id),
-      newerEdit: ({ actions }) => actions.deleteShoot(SHOOT.id),
-    });
-
-    expect(attachments).toEqual({});
-  });
-
-  test('booking the same new title on both keeps both shoots', async () => {
-    const bookShoot = ({ actions }) =>
-      actions.saveShoot({ ...buildWrappedShoot(), production: { title: 'Night Desk' } });
-
-    const { rows } = await runConflict({ olderEdit: bookShoot, newerEdit: bookShoot });
-
-    expect(rows.filter(({ production }) => production.title === 'Night Desk')).toHaveLength(2);
+    expect(tablet.getState().shoots[WRAPPED_SHOOT.id].adjustments).toEqual(bumps.slice(1));
   });
 });

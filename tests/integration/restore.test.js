@@ -1,13 +1,22 @@
+import { CONFLICT_CASES } from './support/conflictCases';
+import { applyEdits, createConflictDevices } from './support/conflictDevices';
 import { attachPhoto, verifyDownload, waitForUploadState } from './support/files';
 import { setUpBackend } from './support/setUpBackend';
-import { buildNetworkError } from './support/startDevice';
+import { buildNetworkError, syncInOrder } from './support/startDevice';
 import { buildContact } from '../support/factories';
 
-const { createUser, createSignedInDevice, dumpDatabase, runSql } = setUpBackend();
+const backend = setUpBackend();
+const { createUser, createSignedInDevice, dumpDatabase, runSql } = backend;
 
 const TRUNCATE_ALL_TABLES_SQL = `
   SELECT 'TRUNCATE ' || string_agg(quote_ident(tablename), ', ')
   FROM pg_tables WHERE schemaname = 'public' \\gexec`;
+
+function loadDump(dump) {
+  runSql(TRUNCATE_ALL_TABLES_SQL);
+  runSql(dump);
+  runSql('UPDATE sync_state SET epoch = gen_random_uuid()');
+}
 
 async function restoreDatabase(dump, devices) {
   for (const device of devices) {
@@ -15,9 +24,7 @@ async function restoreDatabase(dump, devices) {
     // Waits for the sync in progress.
     await device.sync.syncNow();
   }
-  runSql(TRUNCATE_ALL_TABLES_SQL);
-  runSql(dump);
-  runSql('UPDATE sync_state SET epoch = gen_random_uuid()');
+  loadDump(dump);
   for (const device of devices) {
     device.interceptRequest = ({ send }) => send();
     device.setOnline(true);
@@ -38,7 +45,7 @@ describe('a database restored from an older dump', () => {
     for (const device of devices) {
       await device.actions.saveRecord('contacts', buildContact());
       await device.sync.syncNow();
-      expect(device.getState().unsyncedEntries).toEqual({});
+      expect(device.getState().pendingCount).toBe(0);
     }
 
     await restoreDatabase(dump, devices);
@@ -58,5 +65,46 @@ describe('a database restored from an older dump', () => {
 
     await waitForUploadState(phone, fileId, 'done');
     expect(await verifyDownload(await createSignedInDevice(user), fileId)).toBe(true);
+  });
+});
+
+describe.each([
+  { lostWork: 'both merged edits', indexesBefore: [0, 1, 0], indexesAfter: [1, 0, 1] },
+  { lostWork: 'a merge that one device holds', indexesBefore: [0, 1], indexesAfter: [0, 1, 0] },
+  { lostWork: 'the older edit', indexesBefore: [0], indexesAfter: [0, 1, 0] },
+  { lostWork: 'the newer edit', indexesBefore: [1], indexesAfter: [1, 0, 1] },
+])('a restore that drops $lostWork', ({ indexesBefore, indexesAfter }) => {
+  const statesByName = new Map();
+
+  // Each case has its own user, so that one restore serves them all.
+  beforeAll(async () => {
+    const devicesByName = new Map();
+    async function syncEachCase(indexes) {
+      for (const devices of devicesByName.values()) {
+        await syncInOrder(indexes.map((index) => devices[index]));
+      }
+    }
+    for (const { name, edits } of CONFLICT_CASES) {
+      devicesByName.set(name, await createConflictDevices(backend));
+      await applyEdits(devicesByName.get(name), edits);
+    }
+    const dump = dumpDatabase();
+    await syncEachCase(indexesBefore);
+
+    loadDump(dump);
+    await syncEachCase(indexesAfter);
+
+    for (const [name, devices] of devicesByName) {
+      statesByName.set(
+        name,
+        devices.map((device) => device.getState()),
+      );
+    }
+  });
+
+  test.each(CONFLICT_CASES)('ends with $name merged', ({ name, selectResult, expected }) => {
+    const results = statesByName.get(name).map((state) => selectResult(state));
+
+    expect(results).toMatchObject([expected, expected]);
   });
 });

@@ -3,17 +3,12 @@ import { waitUntil } from '../../dev/backend/waitUntil';
 import { selectIsReady, selectRejectedEntries, selectDays } from '../../src/store/selectors';
 import { buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
 import { buildContact, buildGoal, buildWrappedShoot } from '../support/factories';
+import { saveContacts } from '../support/transactions';
 
 const { createUser, createSignedInDevice, createDevicePair } = setUpBackend();
 
 function saveContact(device, overrides) {
   return device.actions.saveRecord('contacts', buildContact(overrides));
-}
-
-function saveContacts(device, contactCount) {
-  return device.actions.runTransaction((transaction) =>
-    Array.from({ length: contactCount }, () => transaction.saveRecord('contacts', buildContact())),
-  );
 }
 
 function listContactNames(device) {
@@ -29,14 +24,14 @@ test('a paycheck saved offline survives a restart and reaches a second device', 
     ...buildWrappedShoot(),
     production: { title: 'Café Niño' },
   });
-  await phone.actions.savePaycheck(shoot.id);
-  const expectedRows = selectDays(phone.getState());
+  await phone.actions.savePaycheck(shoot.id, { paycheckChanges: { dueDays: 30 } });
+  const expectedDays = selectDays(phone.getState());
   await phone.restart();
 
   phone.setOnline(true);
 
   await waitUntil(() => tablet.getState().paychecks[shoot.id], 'the live update');
-  expect(selectDays(tablet.getState())).toEqual(expectedRows);
+  expect(selectDays(tablet.getState())).toEqual(expectedDays);
 });
 
 test("two users with the same record id cannot read or change each other's record", async () => {
@@ -102,7 +97,7 @@ test('a corrupt stored record is pulled again', async () => {
   const contact = await saveContact(phone);
   await phone.syncRecords();
   const key = buildRecordKey(phone.getState().userId, 'contacts', contact.id);
-  await phone.services.storage.setMany([[key, '{"trunc']]);
+  await phone.services.storage.setMany({ [key]: '{"trunc' });
 
   await phone.restart();
   await phone.syncRecords();
@@ -112,7 +107,8 @@ test('a corrupt stored record is pulled again', async () => {
 
 test('corrupt stored rates are fetched again', async () => {
   const phone = await createSignedInDevice();
-  await phone.services.storage.setMany([[buildMetadataKey(phone.getState().userId, 'rates'), '{']]);
+  const key = buildMetadataKey(phone.getState().userId, 'rates');
+  await phone.services.storage.setMany({ [key]: '{' });
 
   await phone.restart();
   await phone.syncRecords();

@@ -86,6 +86,36 @@ test('a changeEmail response that arrives after sign-out opens no session', asyn
   expect(getStatus(client)).toBe('signed_out');
 });
 
+describe('a 200 with foreign JSON', () => {
+  const respondAsPortal = () => ({ captive: true });
+
+  test.each([
+    { route: 'GET /account', routes: { 'GET /account': respondAsPortal } },
+    {
+      route: 'POST /auth/refresh',
+      routes: {
+        'GET /account': () => Promise.reject(buildHttpError(401)),
+        'POST /auth/refresh': respondAsPortal,
+      },
+    },
+  ])('from $route keeps the stored session', async ({ routes }) => {
+    const { auth, services } = await createTestClient({ routes });
+
+    await expect(auth.refreshAccount()).rejects.toMatchObject({ code: 'network' });
+
+    const storedText = await services.secureStorage.getItem(SESSION_KEY);
+    expect(JSON.parse(storedText)).toEqual(buildAuthSession());
+  });
+
+  test('does not pass for a deleted account', async () => {
+    const client = await createTestClient({ routes: { 'DELETE /account': respondAsPortal } });
+
+    await expect(client.auth.deleteAccount()).rejects.toMatchObject({ code: 'network' });
+
+    expect(getStatus(client)).toBe('signed_in');
+  });
+});
+
 test('deleteAccount keeps the session when the server is unreachable', async () => {
   const client = await createTestClient();
 

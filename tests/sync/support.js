@@ -9,7 +9,7 @@ import { RATES } from '../support/rates';
 export async function createOnlineClient(records) {
   const routes = {
     'GET /account': jest.fn(() => buildAccount()),
-    'GET /health': jest.fn(() => ({})),
+    'GET /health': jest.fn(() => ({ status: 'ok' })),
     'GET /rates': jest.fn(() => RATES),
     'GET /sync': jest.fn(() => buildPullPage()),
     'POST /sync': jest.fn(() => ({ revision: 1 })),
@@ -23,9 +23,9 @@ export async function createOnlineClient(records) {
   });
   const uploadFile = jest
     .spyOn(services.fileSystem, 'uploadFile')
-    .mockImplementation(async ({ fields }) => ({
+    .mockImplementation(async ({ fields, mimeType }) => ({
       status: 200,
-      body: JSON.stringify({ remoteUrl: `/files/${fields.id}` }),
+      body: JSON.stringify({ remoteUrl: `/files/${fields.id}`, mimeType, sizeBytes: 1 }),
     }));
   const client = await createTestClient({ records, routes, services, isOnline: true });
   await flushPromises();

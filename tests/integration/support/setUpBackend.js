@@ -45,10 +45,25 @@ export function setUpBackend() {
     return device;
   }
 
+  /** Resolves with synced devices of one new user, which sync only through `syncRecords`. */
+  async function createManualDevices(deviceCount) {
+    // With a password, hashing would take most of a test.
+    const identityToken = JSON.stringify({ sub: randomUUID(), email: buildCredentials().email });
+    const manualDevices = [];
+    while (manualDevices.length < deviceCount) {
+      const device = await createDevice({ isManual: true });
+      await device.auth.signInWithProvider('apple', { identityToken, nonce: randomUUID() });
+      await device.syncRecords();
+      manualDevices.push(device);
+    }
+    return manualDevices;
+  }
+
   function runPostgresTool(tool, options, input) {
     return execFileSync(tool, [...options, '--dbname', backend.databaseUrl], {
       input,
       stdio: 'pipe',
+      maxBuffer: Infinity,
     });
   }
 
@@ -56,7 +71,7 @@ export function setUpBackend() {
     createUser,
     createDevice,
     createSignedInDevice,
-    stopDevices,
+    createManualDevices,
     async createDevicePair() {
       const user = await createUser();
       return Promise.all([createSignedInDevice(user), createSignedInDevice(user)]);

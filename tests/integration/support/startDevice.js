@@ -10,13 +10,24 @@ export function buildNetworkError() {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
-/** Starts the app's real client on an in-memory device that talks to `apiUrl`. */
-export async function startDevice({ getNow, ...serviceOverrides }) {
+export async function syncInOrder(devices) {
+  for (const device of devices) {
+    await device.syncRecords();
+  }
+}
+
+/**
+ * Starts the app's real client on an in-memory device that talks to `apiUrl`.
+ * @param {boolean} [options.isManual] The device reports no connection, so it syncs only on request.
+ */
+export async function startDevice({ isManual = false, ...serviceOverrides }) {
   const services = createTestServices({
     createWebSocket: (url) => new WebSocket(url),
     ...serviceOverrides,
   });
+  services.device.setOnline(!isManual);
   let client;
+  let fixedNow = null;
 
   const device = {
     services,
@@ -27,6 +38,9 @@ export async function startDevice({ getNow, ...serviceOverrides }) {
     getSession: () => client.sessionStore.getState(),
     getState: () => device.store.getState(),
     setOnline: services.device.setOnline,
+    setClock(instant) {
+      fixedNow = new Date(instant).getTime();
+    },
     stop: () => client.stop(),
     async restart() {
       await client.stop();
@@ -41,7 +55,7 @@ export async function startDevice({ getNow, ...serviceOverrides }) {
   };
 
   async function httpAdapter(config) {
-    if (!device.getSession().isOnline) {
+    if (!isManual && !device.getSession().isOnline) {
       throw buildNetworkError();
     }
     const route = `${config.method.toUpperCase()} ${config.url}`;
@@ -53,7 +67,7 @@ export async function startDevice({ getNow, ...serviceOverrides }) {
   }
 
   function launchApp() {
-    client = createClient(services, { getNow, httpAdapter });
+    client = createClient(services, { getNow: () => fixedNow ?? Date.now(), httpAdapter });
     Object.assign(device, { auth: client.auth, billing: client.billing });
     // Adds the signed-in user's `store`, `actions` and `sync`.
     client.sessionStore.subscribe(({ userScope }) => Object.assign(device, userScope));

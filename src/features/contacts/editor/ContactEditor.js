@@ -8,9 +8,10 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
 import { TextField } from '../../../components/form/TextField';
-import { useEditorSave } from '../../../components/form/useEditorSave';
+import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { useSave } from '../../../components/overlay/useSave';
 import { translateOptions } from '../../../i18n/translateOptions';
 
 /**
@@ -26,7 +27,14 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
   });
   const { isDirty, isSubmitting } = useFormState({ control });
   const category = useWatch({ control, name: 'category' });
-  const { isSaved, saveAndLeave } = useEditorSave({ hasChanges: isDirty, onSaved });
+  const saveChange = useSave();
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
+
+  async function saveContact(fields) {
+    if (await saveChange(() => onSave(fields))) {
+      leaveScreen(onSaved);
+    }
+  }
 
   function getSingleLineProps(name, nextName) {
     return {
@@ -48,8 +56,8 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
       footer={
         <Button
           label={t('contacts.editor.save')}
-          isDisabled={isSubmitting || isSaved}
-          onPress={handleSubmit((fields) => saveAndLeave(() => onSave(fields)))}
+          isDisabled={isSubmitting || isLeaving}
+          onPress={handleSubmit(saveContact)}
         />
       }
     >
