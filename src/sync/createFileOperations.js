@@ -59,13 +59,14 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
     /**
      * Resolves with the new attachment. Rejects with code `unsupported_file_type`, `file_too_large`
      * or `storage_quota_exceeded`. Deleting the attachment's record also removes its file.
+     * @param {{ kind: string, shootId?: string, paymentId?: string, expenseId?: string }} fields
      */
-    attachFile(pickedFile, { kind, shootId = null }) {
+    attachFile(pickedFile, fields) {
       const id = createId();
       const { mimeType, sizeBytes } = pickedFile;
       const name = pickedFile.name.slice(0, MAX_TEXT_LENGTH);
       return importFile(pickedFile, buildFilePath(userId, id, mimeType), () =>
-        actions.queueAttachment({ id, shootId, kind, name, mimeType, sizeBytes }),
+        actions.queueAttachment({ ...fields, id, name, mimeType, sizeBytes }),
       );
     },
 

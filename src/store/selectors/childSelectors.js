@@ -8,10 +8,16 @@ function createChildSelector(collection, parentField) {
   const selectIndex = createSelector([(state) => state[collection]], (records) =>
     groupBy(Object.values(records), (record) => record[parentField]),
   );
-  return (state, shootId) =>
-    (state.shoots[shootId] && selectIndex(state).get(shootId)) ?? NO_CHILDREN;
+  return (state, parentId) => selectIndex(state).get(parentId) ?? NO_CHILDREN;
 }
 
-export const selectShootAttachments = createChildSelector('attachments', 'shootId');
-export const selectShootWardrobeItems = createChildSelector('wardrobeItems', 'shootId');
-export const selectShootFollowUps = createChildSelector('followUps', 'shootId');
+/** A deleted shoot keeps its children, which are hidden until an edit restores it. */
+function createShootChildSelector(collection) {
+  const selectChildren = createChildSelector(collection, 'shootId');
+  return (state, shootId) => (state.shoots[shootId] ? selectChildren(state, shootId) : NO_CHILDREN);
+}
+
+export const selectShootAttachments = createShootChildSelector('attachments');
+export const selectShootWardrobeItems = createShootChildSelector('wardrobeItems');
+export const selectShootFollowUps = createShootChildSelector('followUps');
+export const selectPaymentAttachments = createChildSelector('attachments', 'paymentId');
