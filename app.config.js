@@ -129,7 +129,6 @@ module.exports = {
       },
     ],
     ['./plugins/withAccentColor', ACCENT_COLORS],
-    ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     ['./plugins/withNotificationIcon', { icon: './assets/notification-icon.png' }],
     './plugins/withReleaseSigning',
     './plugins/withRequiredReleaseSettings',

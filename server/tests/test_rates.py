@@ -21,6 +21,9 @@ UNION_PERFORMER_OVERRIDES = {
     "overtimeCapScaleMultiple": 2,
     "forcedCallCapCents": 90_000,
     "fittingIncrementMinutes": 15,
+    "changeOutExemptMinutes": 15,
+    "travelOvertimeFactor": 1.5,
+    "weeklyOvertimeCapCents": 550_000,
 }
 UNION_BACKGROUND_OVERRIDES = {
     **UNION_OVERRIDES,
@@ -64,10 +67,10 @@ def test_rate_table_holds_rules_of_contract_and_role(rates, contract_type, role_
 @pytest.mark.parametrize(
     ("role_type", "expected_cents"),
     [
-        ("principal", [115_800, 120_400, 124_600, 128_300]),
-        ("stunt", [115_800, 120_400, 124_600, 128_300]),
-        ("background", [20_800, 21_600, 22_400, 23_100]),
-        ("stand_in", [24_300, 25_300, 26_200, 27_000]),
+        ("principal", [115_800, 120_400, 124_600, 128_300, 132_100]),
+        ("stunt", [115_800, 120_400, 124_600, 128_300, 132_100]),
+        ("background", [20_800, 21_600, 22_400, 23_100, 23_800]),
+        ("stand_in", [24_300, 25_300, 26_200, 27_000, 27_800]),
     ],
 )
 def test_scale_rates_are_listed_by_effective_date(rates, role_type, expected_cents):
@@ -79,6 +82,7 @@ def test_scale_rates_are_listed_by_effective_date(rates, role_type, expected_cen
         "2024-07-01",
         "2025-07-01",
         "2026-07-01",
+        "2027-07-01",
     ]
 
 
@@ -99,6 +103,9 @@ def test_new_york_zone_is_8_miles_under_union_contracts(rates):
 
     assert {zone["contractType"]: zone["radiusMiles"] for zone in zones} == {
         "standard": 30,
+        "non_union": 30,
+        "non_union_california": 30,
         "sag_aftra": 8,
         "sag_aftra_new_york": 8,
+        "sag_aftra_low_budget": 8,
     }

@@ -11,6 +11,7 @@ import { createSerialQueue } from '../store/createSerialQueue';
 import { openStore } from '../store/openStore';
 import { deleteUserData } from '../store/persistence';
 import { hasOtherUserKeys } from '../store/storageKeys';
+import { upgradeStorage } from '../store/upgrade/upgradeStorage';
 
 /** The secure storage key of the AuthSession: both tokens and the last known account. */
 export const SESSION_KEY = 'session';
@@ -106,15 +107,22 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     return requestAccount({ url: '/account' });
   }
 
-  async function restoreSession() {
-    await closeSession();
+  async function loadSession() {
+    await upgradeStorage(services);
     // A value that the keystore can no longer decrypt leads to sign-in, and the records stay.
     const authSession = parseJson(await secureStorage.getItem(SESSION_KEY).catch(() => null));
     if (authSession?.account) {
-      await openSession(authSession).catch(() => sessionStore.setState({ status: 'load_failed' }));
+      await openSession(authSession);
     } else {
       sessionStore.setState({ status: 'signed_out' });
     }
+  }
+
+  async function restoreSession() {
+    await closeSession();
+    await loadSession().catch((loadError) =>
+      sessionStore.setState({ status: 'load_failed', loadError }),
+    );
   }
 
   async function beginSession(authSession) {

@@ -10,6 +10,7 @@ import { useSession } from '../../hooks/useSession';
 export function RootLayout() {
   const { retryLoad } = useClient();
   const status = useSession((session) => session.status);
+  const loadError = useSession((session) => session.loadError);
   const areFontsSettled = useAppFonts();
   const isReady = areFontsSettled && status !== 'loading';
 
@@ -23,7 +24,7 @@ export function RootLayout() {
     return null;
   }
   if (status === 'load_failed') {
-    return <CrashScreen retry={retryLoad} />;
+    return <CrashScreen error={loadError} retry={retryLoad} />;
   }
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>

@@ -16,6 +16,8 @@ export const navigation = {
   crash: {
     title: 'Something went wrong',
     message: 'Everything you saved is still on this device.',
+    storageFull:
+      'Free up some space so Callwrap can finish its update. Everything you saved is still on this device.',
     action: 'Try again',
   },
   notFound: {

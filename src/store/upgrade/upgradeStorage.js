@@ -1,0 +1,75 @@
+import { convertEntries } from './convertEntries';
+import { parseJson } from '../../api/parseJson';
+import { groupBy } from '../../domain/collections';
+import { convertRates } from '../../domain/upgrade/convertRecords';
+import { readValues, removeValues } from '../storageBatches';
+import { buildMetadataKey, buildRecordKey, parseKey } from '../storageKeys';
+import { StorageWriteError } from '../StorageWriteError';
+
+// Outside every account's prefix, so that a sign-out cannot bring format 1 data back.
+const FORMAT_VERSION_KEY = 'formatVersion';
+const FORMAT_VERSION = '2';
+
+function convertMetadata(userId, texts) {
+  const cursorKey = buildMetadataKey(userId, 'cursor');
+  const ratesKey = buildMetadataKey(userId, 'rates');
+  const cursor = parseJson(texts[cursorKey]);
+  const rates = parseJson(texts[ratesKey]);
+  return {
+    ...(cursor && { [cursorKey]: JSON.stringify({ ...cursor, revision: 0 }) }),
+    ...(rates?.rateTable && { [ratesKey]: JSON.stringify(convertRates(rates)) }),
+  };
+}
+
+/** Device values stay as they are. So does an unreadable value, which the store then discards. */
+function convertUserValues(userId, texts) {
+  const convertedTexts = {};
+  const entries = [];
+  for (const [key, text] of Object.entries(texts)) {
+    const value = parseJson(text);
+    if (value?.record?.id) {
+      entries.push(value);
+    } else if (text !== null) {
+      convertedTexts[key] = text;
+    }
+  }
+  for (const entry of convertEntries(entries)) {
+    const key = buildRecordKey(userId, entry.collection, entry.record.id);
+    convertedTexts[key] = JSON.stringify(entry);
+  }
+  return { ...convertedTexts, ...convertMetadata(userId, texts) };
+}
+
+async function writeValues(storage, texts) {
+  try {
+    await storage.setMany(texts);
+  } catch (error) {
+    throw new StorageWriteError(error);
+  }
+}
+
+/**
+ * Moves the format 1 data of every account, signed in or not, from `legacyStorage` to `storage`.
+ * No store may open until it resolves. The old data is deleted last, so after an interruption or a
+ * rejection the next call completes the move.
+ */
+export async function upgradeStorage({ legacyStorage, storage }) {
+  // Keys of no account, such as the secure storage marker, stay in use where they are.
+  const keys = (await legacyStorage.getAllKeys()).filter((key) => parseKey(key).name);
+  if (keys.length === 0) {
+    return;
+  }
+  const versionTexts = await storage.getMany([FORMAT_VERSION_KEY]);
+  if (versionTexts[FORMAT_VERSION_KEY] !== FORMAT_VERSION) {
+    for (const [userId, userKeys] of groupBy(keys, (key) => key.split('/')[0])) {
+      const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
+      await writeValues(storage, convertUserValues(userId, texts));
+    }
+    await writeValues(storage, { [FORMAT_VERSION_KEY]: FORMAT_VERSION });
+  }
+  try {
+    await removeValues(legacyStorage, keys);
+  } catch {
+    // The converted data is complete, so the app can start. The next launch deletes the rest.
+  }
+}
