@@ -1,4 +1,4 @@
-import { expect, getHeading, getRelativeDate } from '../support';
+import { expect, getButton, getRelativeDate } from '../support';
 
 export const homeScreens = [
   {
@@ -6,16 +6,34 @@ export const homeScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/');
-      await expect(getHeading(page, 'Next payments')).toBeVisible();
+      await expect(getButton(page, /^(Set a goal for|Next check|Check expected)/)).toBeVisible();
     },
   },
   {
     name: 'home-next-shoot',
     accounts: ['new'],
     async open({ page, account }) {
-      await account.seedShoot({ date: getRelativeDate(1) });
+      await account.seedShoot({ date: getRelativeDate(3), locationLabel: 'Oxnard' });
       await page.goto('/');
-      await expect(page.getByText('Next shoot')).toBeVisible();
+      await expect(page.getByText('In 3 days')).toBeVisible();
+    },
+  },
+  {
+    name: 'home-no-call-time',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const booking = {
+        production: { title: 'Night Desk' },
+        roleType: 'stand_in',
+        rateCents: 27000,
+        locationLabel: 'Burbank',
+      };
+      await account.seedShoot({ ...booking, date: getRelativeDate(-30), paycheck: {} });
+      await account.seedShoot({ ...booking, date: getRelativeDate(1), callTime: null });
+      await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
+      await account.seedShoot({ date: getRelativeDate(-1), isTentative: true });
+      await page.goto('/');
+      await expect(getButton(page, 'Set call time')).toBeVisible();
     },
   },
   {
@@ -23,8 +41,9 @@ export const homeScreens = [
     accounts: ['new'],
     async open({ page, account }) {
       await account.seedShoot({ wrapTime: '17:00', paycheck: {} });
+      await account.seedShoot({ date: getRelativeDate(1) });
       await page.goto('/');
-      await expect(page.getByText('for the day')).toBeVisible();
+      await expect(page.getByText('Shooting Today')).toBeVisible();
     },
   },
   {

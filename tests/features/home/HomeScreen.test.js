@@ -1,95 +1,128 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGoal, buildRecords, buildDay } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { buildWrappedShoot } from '../../support/factories';
+import { pickDateTime, pressButton } from '../../support/interactions';
+import { buildNightDeskShoots, HARBOR_LIGHTS, renderWithRecords } from '../shoots/support';
 
 const TODAY = '2027-01-19';
-const NOW = '2027-01-19T17:42:00-08:00';
+const TOMORROW = '2027-01-20';
 
-function renderHome(rowOverrides = [], otherRecords = {}) {
-  const records = { ...buildRecords(rowOverrides.map(buildDay)), ...otherRecords };
-  return renderApp('/', { now: NOW, records });
+function renderHome(shoots = [], options = {}) {
+  return renderWithRecords('/', { shoots }, { now: '2027-01-19T17:42:00-08:00', ...options });
 }
 
-const queryButton = (name) => screen.queryByRole('button', { name });
-const OVERDUE_ROW = { shoot: { date: '2026-12-01' }, paycheck: { expectedDate: '2026-12-08' } };
+const getNextShoot = () => screen.getByLabelText('Next shoot');
+
+describe('HomeScreen without shoots', () => {
+  test('welcomes the actor', async () => {
+    await renderHome();
+
+    expect(screen.getByRole('heading', { name: 'Welcome' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    { name: 'Add a shoot', expectedPathname: '/shoot/new' },
+    { name: 'Import', expectedPathname: '/import' },
+    { name: /^Set a goal for January/, expectedPathname: '/forecast' },
+    { name: 'Earnings', expectedPathname: '/earnings' },
+    { name: 'Expenses', expectedPathname: '/expenses' },
+  ])('opens $expectedPathname', async ({ name, expectedPathname }) => {
+    const { getPathname } = await renderHome();
+
+    await pressButton(name);
+
+    expect(getPathname()).toBe(expectedPathname);
+  });
+});
 
 describe('HomeScreen', () => {
   test('greets by the time of day', async () => {
-    await renderHome();
+    await renderHome(buildNightDeskShoots([TOMORROW]));
 
     expect(screen.getByRole('heading', { name: 'Good evening' })).toBeOnTheScreen();
   });
 
-  test('opens the editor from the empty state', async () => {
-    const { getPathname } = await renderHome();
-
-    await pressButton('Add your first shoot');
-
-    expect(getPathname()).toBe('/shoot/new');
-  });
-
   test('shows a pay clock for each of two shoots today', async () => {
-    await renderHome([{ shoot: { date: TODAY } }, { shoot: { date: TODAY, callTime: '19:00' } }]);
+    await renderHome(buildNightDeskShoots([TODAY, TODAY]));
 
     expect(screen.getAllByText('Shooting Today')).toHaveLength(2);
   });
 
-  test('shows the next uncanceled booking on a day without a shoot', async () => {
+  test('shows the running shoot before the next call', async () => {
+    await renderHome(buildNightDeskShoots([TODAY, TOMORROW]));
+
+    const [firstCard, secondCard] = screen.getAllByLabelText(/^(Pay clock|Next shoot)$/);
+
+    expect(firstCard).toHaveTextContent(/Shooting Today/);
+    expect(secondCard).toHaveTextContent(/Tomorrow · Call 7:00\sAM/);
+  });
+
+  test("shows tomorrow's call before a day that wrapped today", async () => {
+    const wrappedShoot = buildWrappedShoot({
+      productionId: HARBOR_LIGHTS.id,
+      date: TODAY,
+      wrapTime: '15:30',
+    });
+    await renderHome([wrappedShoot, ...buildNightDeskShoots([TOMORROW])]);
+
+    const [firstCard, secondCard] = screen.getAllByLabelText(/^(Pay clock|Next shoot)$/);
+
+    expect(firstCard).toHaveTextContent(/Tomorrow.*Night Desk/);
+    expect(secondCard).toHaveTextContent(/Shooting Today.*\$1,000\.00/);
+  });
+
+  test('skips canceled days and holds for the next call', async () => {
     await renderHome([
-      { shoot: { date: '2027-01-20', isCanceled: true } },
-      { shoot: { date: '2027-01-22' }, production: { title: 'Night Desk' } },
+      ...buildNightDeskShoots([TOMORROW], { isCanceled: true }),
+      ...buildNightDeskShoots(['2027-01-21'], { isTentative: true }),
+      ...buildNightDeskShoots(['2027-01-22']),
     ]);
 
-    expect(queryButton(/Next shoot/)).toHaveTextContent(/In 3 days.*Night Desk/);
+    expect(getNextShoot()).toHaveTextContent(/Fri, Jan 22In 3 days/);
   });
 
-  test('counts and totals the overdue checks', async () => {
-    await renderHome([OVERDUE_ROW, OVERDUE_ROW]);
+  test("numbers the next call within its production's week", async () => {
+    await renderHome(buildNightDeskShoots(['2027-01-18', TOMORROW, '2027-01-21', '2027-01-25']));
 
-    expect(queryButton(/2 checks overdue/)).toHaveTextContent(/\$3,500\.00/);
+    expect(getNextShoot()).toHaveTextContent(/Day 2 of 3 this week/);
   });
 
-  test('opens a single overdue check directly', async () => {
-    const { getPathname } = await renderHome([OVERDUE_ROW]);
+  test('does not show a hold as Shooting Today', async () => {
+    await renderHome(buildNightDeskShoots([TODAY], { isTentative: true }));
 
-    await pressButton(/1 check overdue/);
-
-    expect(getPathname()).toMatch(/^\/paycheck\//);
+    expect(screen.getByRole('button', { name: /^Still on hold/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Shooting Today')).not.toBeOnTheScreen();
   });
 
-  test('shows a short check with its shortfall', async () => {
-    await renderHome([{ paycheck: {}, payment: { payStubGrossCents: 170750 } }]);
+  test('asks for a missing call time', async () => {
+    await renderHome(buildNightDeskShoots([TOMORROW], { callTime: null }));
 
-    expect(queryButton(/looks short/)).toHaveTextContent(/\$42\.50/);
+    await pressButton('Set call time');
+    await pickDateTime('Call', '06:30');
+    await pressButton('Save');
+
+    expect(getNextShoot()).toHaveTextContent(/Call 6:30\sAM/);
   });
 
-  test('omits a short check that was dismissed', async () => {
-    await renderHome([
-      { paycheck: {}, payment: { payStubGrossCents: 170750, isShortfallDismissed: true } },
+  test('opens directions to the next call', async () => {
+    const { device } = await renderHome(
+      buildNightDeskShoots([TOMORROW], { locationLabel: 'Oxnard' }),
+    );
+
+    await pressButton('Directions');
+
+    expect(device.getState().openedLinks).toMatchObject([
+      { type: 'directions', destination: 'Oxnard' },
     ]);
-
-    expect(queryButton(/looks short/)).not.toBeOnTheScreen();
   });
 
-  test('opens the calculator for a wrapped day without a paycheck', async () => {
-    const { getPathname } = await renderHome([{ shoot: { date: '2027-01-12' } }]);
+  test('reports a device without a maps app', async () => {
+    await renderHome(buildNightDeskShoots([TOMORROW], { locationLabel: 'Oxnard' }), {
+      deviceState: { hasMapsApp: false },
+    });
 
-    await pressButton(/Calculate pay for 1 day/);
+    await pressButton('Directions');
 
-    expect(getPathname()).toMatch(/\/pay$/);
-  });
-
-  test('lists an expected payment with the days until it', async () => {
-    await renderHome([{ paycheck: { expectedDate: '2027-01-21' } }]);
-
-    expect(queryButton(/in 2 days/)).toHaveTextContent(/\$1,750\.00/);
-  });
-
-  test('shows the earnings against the goal', async () => {
-    await renderHome([{ paycheck: {} }], { goals: [buildGoal({ targetCents: 600000 })] });
-
-    expect(queryButton(/January goal/)).toHaveTextContent(/\$1,750 of \$6,000/);
+    expect(screen.getByText('This device has no maps app.')).toBeOnTheScreen();
   });
 });

@@ -1,54 +1,107 @@
 import { screen } from '@testing-library/react-native';
 
+import { HARBOR_LIGHTS, renderWithRecords } from './support';
 import {
   buildAttachment,
   buildFollowUp,
-  buildPaycheck,
+  buildPayment,
   buildWardrobeItem,
   buildWrappedShoot,
 } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
-import { HARBOR_LIGHTS, renderShootRoute } from '../editor/support';
+import { pickDateTime, pressButton } from '../../support/interactions';
 
 const shoot = buildWrappedShoot({ productionId: HARBOR_LIGHTS.id });
-const paychecks = [buildPaycheck({ id: shoot.id })];
 
 function renderDetail(records) {
-  return renderShootRoute(`/shoot/${shoot.id}`, { records: { shoots: [shoot], ...records } });
+  return renderWithRecords(`/shoot/${shoot.id}`, { shoots: [shoot], ...records });
 }
 
 describe('ShootDetailScreen', () => {
-  test('opens the calculator', async () => {
+  test("shows a wrapped day's gross without a saved paycheck", async () => {
+    await renderDetail();
+
+    expect(screen.getByText('Gross for 12.0 hours')).toBeOnTheScreen();
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { name: 'View pay', expectedPathname: `/shoot/${shoot.id}/pay` },
+    { name: /^Paycheck/, expectedPathname: `/paycheck/${shoot.id}` },
+    { name: /^Harbor Lights/, expectedPathname: `/production/${HARBOR_LIGHTS.id}` },
+  ])('opens the screen behind $name', async ({ name, expectedPathname }) => {
     const { getPathname } = await renderDetail();
 
-    await pressButton('Calculate pay');
+    await pressButton(name);
 
-    expect(getPathname()).toBe(`/shoot/${shoot.id}/pay`);
+    expect(getPathname()).toBe(expectedPathname);
   });
 
-  test('opens the saved paycheck', async () => {
-    const { getPathname } = await renderDetail({ paychecks });
+  test('starts a booking of the same production', async () => {
+    await renderDetail();
 
-    await pressButton(/^Paycheck/);
+    await pressButton('Book again');
 
-    expect(getPathname()).toBe(`/paycheck/${shoot.id}`);
+    expect(screen.getByDisplayValue('Harbor Lights')).toBeOnTheScreen();
   });
 
-  test('cancels a shoot without a paycheck in one press', async () => {
+  test.each([{ wrapTime: '06:00' }, { timeZone: 'Mars/Olympus' }, { callTime: null }])(
+    'counts a day with %o at its guarantee',
+    async (fields) => {
+      await renderDetail({ shoots: [{ ...shoot, ...fields }] });
+
+      expect(screen.getByText('Check this day’s times')).toBeOnTheScreen();
+      expect(screen.getByText('$1,000.00')).toBeOnTheScreen();
+    },
+  );
+
+  test('prices a day again once its wrap is corrected', async () => {
+    await renderDetail({ shoots: [{ ...shoot, wrapTime: '06:00' }] });
+
+    await pressButton('Correct times');
+    await pickDateTime('Wrap', '19:30');
+    await pressButton('Save');
+
+    expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+
+  test('shows the not-found screen for an unknown id', async () => {
+    await renderDetail({ shoots: [] });
+
+    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  });
+});
+
+describe('ShootDetailScreen cancellation', () => {
+  test.each([
+    { name: 'No pay', cancellationPayPct: 0 },
+    { name: /^Half pay.*\$500\.00/, cancellationPayPct: 50 },
+    { name: /^Full pay.*\$1,000\.00/, cancellationPayPct: 100 },
+  ])('cancels with $cancellationPayPct% of the rate', async ({ name, cancellationPayPct }) => {
     const { listRecords } = await renderDetail();
 
     await pressButton('Cancel shoot');
+    await pressButton(name);
 
-    expect(listRecords('shoots')[0].isCanceled).toBe(true);
+    expect(listRecords('shoots')).toMatchObject([{ isCanceled: true, cancellationPayPct }]);
   });
 
-  test('asks before canceling a shoot with an unpaid paycheck', async () => {
-    const { listRecords } = await renderDetail({ paychecks });
+  test('keeps the shoot when the question is declined', async () => {
+    const { listRecords } = await renderDetail();
 
     await pressButton('Cancel shoot');
     await pressButton('Keep shoot');
 
     expect(listRecords('shoots')[0].isCanceled).toBe(false);
+  });
+
+  test("changes a canceled day's pay", async () => {
+    await renderDetail({ shoots: [{ ...shoot, isCanceled: true }] });
+
+    await pressButton('Change what it pays');
+    await pressButton(/^Half pay/);
+
+    expect(screen.getByText('It still pays half of the day’s rate.')).toBeOnTheScreen();
+    expect(screen.getByText('$500.00')).toBeOnTheScreen();
   });
 
   test('restores a canceled shoot', async () => {
@@ -58,11 +111,12 @@ describe('ShootDetailScreen', () => {
 
     expect(listRecords('shoots')[0].isCanceled).toBe(false);
   });
+});
 
+describe('ShootDetailScreen deletion', () => {
   test('names what is deleted with the shoot and what stays', async () => {
     await renderDetail({
-      paychecks,
-      followUps: [buildFollowUp({ paycheckId: shoot.id })],
+      followUps: [buildFollowUp({ shootId: shoot.id })],
       wardrobeItems: [buildWardrobeItem({ shootId: shoot.id })],
       attachments: [buildAttachment({ shootId: shoot.id })],
     });
@@ -70,10 +124,9 @@ describe('ShootDetailScreen', () => {
     await pressButton('Delete shoot');
 
     expect(
-      screen.getByText(
-        /its \$1,750\.00 paycheck, 1 follow-up, 1 wardrobe item\. Its file stays in Files\./,
-      ),
+      screen.getByText(/1 follow-up, 1 wardrobe item\. Its file stays in Files\./),
     ).toBeOnTheScreen();
+    expect(screen.getByText('Its $1,750.00 comes off what you’re owed.')).toBeOnTheScreen();
   });
 
   test('deletes the shoot and leaves after confirmation', async () => {
@@ -86,9 +139,34 @@ describe('ShootDetailScreen', () => {
     expect(getPathname()).toBe('/');
   });
 
-  test('shows the not-found screen for an unknown id', async () => {
-    await renderDetail({ shoots: [] });
+  test.each([
+    { answer: 'Delete shoot and check', expectedPaymentCount: 0 },
+    { answer: 'Delete shoot only', expectedPaymentCount: 1 },
+  ])(
+    'leaves $expectedPaymentCount checks after "$answer" on a check’s only day',
+    async ({ answer, expectedPaymentCount }) => {
+      const { listRecords } = await renderDetail({
+        payments: [buildPayment({ shootIds: [shoot.id] })],
+      });
 
-    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+      await pressButton('Delete shoot');
+      await pressButton(answer);
+
+      expect(listRecords('shoots')).toEqual([]);
+      expect(listRecords('payments')).toHaveLength(expectedPaymentCount);
+    },
+  );
+
+  test('keeps a check that has another day, without asking', async () => {
+    const otherShoot = buildWrappedShoot({ productionId: HARBOR_LIGHTS.id, date: '2027-01-13' });
+    const { listRecords } = await renderDetail({
+      shoots: [shoot, otherShoot],
+      payments: [buildPayment({ shootIds: [shoot.id, otherShoot.id] })],
+    });
+
+    await pressButton('Delete shoot');
+    await pressButton('Delete');
+
+    expect(listRecords('payments')).toHaveLength(1);
   });
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildNightDeskShoots, HARBOR_LIGHTS, NIGHT_DESK, renderWithRecords } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
-import { buildPaycheck, buildShoot, buildWrappedShoot } from '../../support/factories';
+import { buildShoot, buildWrappedShoot } from '../../support/factories';
 import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
-import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from '../editor/support';
 
 const upcomingShoot = buildShoot({
   productionId: NIGHT_DESK.id,
@@ -27,7 +27,6 @@ const decemberShoot = buildShoot({
 });
 const records = {
   shoots: [decemberShoot, upcomingShoot, canceledShoot, januaryShoot],
-  paychecks: [buildPaycheck({ id: januaryShoot.id }), buildPaycheck({ id: canceledShoot.id })],
 };
 
 function listRowRoles() {
@@ -38,7 +37,7 @@ function listRowRoles() {
 
 describe('ShootsScreen', () => {
   test('opens the editor from the empty state', async () => {
-    const { getPathname } = await renderShootRoute('/shoots');
+    const { getPathname } = await renderWithRecords('/shoots');
     expect(screen.getByText('No shoots yet')).toBeOnTheScreen();
 
     await pressButton('Add a shoot');
@@ -47,13 +46,13 @@ describe('ShootsScreen', () => {
   });
 
   test('lists upcoming shoots, then past ones from the latest', async () => {
-    await renderShootRoute('/shoots', { records });
+    await renderWithRecords('/shoots', records);
 
     expect(listRowRoles()).toEqual(['Stunt', 'Principal', 'Background', 'Stand-in']);
   });
 
   test('totals a month without its canceled shoots', async () => {
-    await renderShootRoute('/shoots', { records });
+    await renderWithRecords('/shoots', records);
 
     expect(screen.getByText('1 day · $1,750.00')).toBeOnTheScreen();
   });
@@ -63,7 +62,7 @@ describe('ShootsScreen', () => {
     { filter: 'Wrapped', expectedRoles: ['Principal', 'Stand-in'] },
     { filter: 'Canceled', expectedRoles: ['Background'] },
   ])('shows only matching shoots under the $filter filter', async ({ filter, expectedRoles }) => {
-    await renderShootRoute('/shoots', { records });
+    await renderWithRecords('/shoots', records);
 
     await selectRadio(filter);
 
@@ -71,7 +70,7 @@ describe('ShootsScreen', () => {
   });
 
   test('searches title and location together, ignoring case and accents', async () => {
-    await renderShootRoute('/shoots', { records });
+    await renderWithRecords('/shoots', records);
     await pressButton('Search shoots');
 
     await fillField('Search shoots', 'cafe HARBOR');
@@ -80,7 +79,7 @@ describe('ShootsScreen', () => {
   });
 
   test('restores every row from the no-matches state', async () => {
-    await renderShootRoute('/shoots', { records });
+    await renderWithRecords('/shoots', records);
     await pressButton('Search shoots');
     await fillField('Search shoots', 'western');
 
@@ -90,8 +89,8 @@ describe('ShootsScreen', () => {
   });
 
   test('marks a shoot as Shooting Today at midnight while open', async () => {
-    await renderShootRoute('/shoots', { records, now: '2027-01-20T07:59:00.000Z' });
-    expect(screen.getByText('Scheduled')).toBeOnTheScreen();
+    await renderWithRecords('/shoots', records, { now: '2027-01-20T07:59:00.000Z' });
+    expect(screen.queryByText('Shooting Today')).not.toBeOnTheScreen();
 
     await advanceTime(MS_PER_MINUTE);
 
@@ -99,10 +98,90 @@ describe('ShootsScreen', () => {
   });
 
   test('opens the detail of a pressed row', async () => {
-    const { getPathname } = await renderShootRoute('/shoots', { records });
+    const { getPathname } = await renderWithRecords('/shoots', records);
 
     await pressButton(/Stunt/);
 
     expect(getPathname()).toBe(`/shoot/${upcomingShoot.id}`);
+  });
+
+  test('opens the import from the empty state', async () => {
+    const { getPathname } = await renderWithRecords('/shoots');
+
+    await pressButton('Import a spreadsheet');
+
+    expect(getPathname()).toBe('/import');
+  });
+
+  test("opens a production's page from a search", async () => {
+    const { getPathname } = await renderWithRecords('/shoots', records);
+    await pressButton('Search shoots');
+    await fillField('Search shoots', 'night');
+
+    await pressButton(/^Night Desk.*2 days/);
+
+    expect(getPathname()).toBe(`/production/${NIGHT_DESK.id}`);
+  });
+
+  test('does not list a canceled booking under Upcoming', async () => {
+    await renderWithRecords('/shoots', { shoots: [{ ...upcomingShoot, isCanceled: true }] });
+
+    expect(screen.getByRole('heading', { name: 'No longer booked' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Upcoming' })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    { shoot: upcomingShoot, expectedText: 'Wed20Night DeskStunt · 7:00 AM$1,000' },
+    { shoot: januaryShoot, expectedText: 'Tue12Harbor LightsPrincipal · 12.0 h$1,750.00' },
+    {
+      shoot: { ...januaryShoot, date: '2026-12-01' },
+      expectedText: 'Tue1Harbor LightsPrincipal · 12.0 h$1,750.00Overdue',
+    },
+    {
+      shoot: { ...januaryShoot, wrapTime: null },
+      expectedText: 'Tue12Harbor LightsPrincipal · estimated$1,000.00Needs times',
+    },
+    {
+      shoot: { ...januaryShoot, wrapTime: '06:00' },
+      expectedText: 'Tue12Harbor LightsCheck this day’s times$1,000.00',
+    },
+  ])('shows the row "$expectedText"', async ({ shoot, expectedText }) => {
+    await renderWithRecords('/shoots', { shoots: [shoot] });
+
+    expect(screen.getByTestId('listRow')).toHaveTextContent(expectedText);
+  });
+});
+
+describe('ShootsScreen holds', () => {
+  const shoots = buildNightDeskShoots(['2027-01-11', '2027-01-12', '2027-02-16', '2027-02-17'], {
+    isTentative: true,
+  });
+
+  function listDates(savedShoots) {
+    return savedShoots.map(({ date }) => date).sort();
+  }
+
+  test.each([
+    { name: 'Book, Night Desk, Feb 16–17', expectedDates: ['2027-02-16', '2027-02-17'] },
+    { name: 'I worked it, Night Desk, Jan 11–12', expectedDates: ['2027-01-11', '2027-01-12'] },
+  ])('books only the days of "$name"', async ({ name, expectedDates }) => {
+    const { listRecords } = await renderWithRecords('/shoots', { shoots });
+
+    await pressButton(name);
+
+    expect(listDates(listRecords('shoots').filter((shoot) => !shoot.isTentative))).toEqual(
+      expectedDates,
+    );
+  });
+
+  test('releases only the days of the pressed hold', async () => {
+    const { listRecords } = await renderWithRecords('/shoots', { shoots });
+
+    await pressButton('Release, Night Desk, Feb 16–17');
+
+    expect(listDates(listRecords('shoots').filter((shoot) => shoot.isCanceled))).toEqual([
+      '2027-02-16',
+      '2027-02-17',
+    ]);
   });
 });

@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDay, buildGoal, buildRecords } from '../../support/factories';
+import { pickDateTime, pressButton } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+
+const OVERDUE_DAY = { shoot: { date: '2026-12-01' }, paycheck: {} };
+const SHORT_PAYMENT = { payStubGrossCents: 170750 };
+
+function renderHome(dayOverrides, otherRecords) {
+  return renderApp('/', {
+    records: { ...buildRecords(dayOverrides.map(buildDay)), ...otherRecords },
+  });
+}
+
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+describe('HomeScreen summary', () => {
+  test('counts and totals the overdue checks', async () => {
+    await renderHome([OVERDUE_DAY, OVERDUE_DAY]);
+
+    expect(queryButton(/2 checks overdue/)).toHaveTextContent(/\$3,500\.00/);
+  });
+
+  test('opens a single overdue check directly', async () => {
+    const { getPathname } = await renderHome([OVERDUE_DAY]);
+
+    await pressButton(/1 check overdue/);
+
+    expect(getPathname()).toMatch(/^\/paycheck\//);
+  });
+
+  test('shows a short check with its shortfall', async () => {
+    await renderHome([{ payment: SHORT_PAYMENT }]);
+
+    expect(queryButton(/1 check short/)).toHaveTextContent(/\$42\.50/);
+  });
+
+  test('omits a short check that was dismissed', async () => {
+    await renderHome([{ paycheck: { dismissedShortfallCents: 4250 }, payment: SHORT_PAYMENT }]);
+
+    expect(screen.getByText('No checks to wait for')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { expectedDate: '2027-01-18', expectedTitle: /^Check expected Jan 18/ },
+    { expectedDate: '2027-01-19', expectedTitle: /^Next check today/ },
+    { expectedDate: '2027-01-20', expectedTitle: /^Next check tomorrow/ },
+    { expectedDate: '2027-01-21', expectedTitle: /^Next check Thursday/ },
+    { expectedDate: '2027-01-26', expectedTitle: /^Next check Jan 26/ },
+  ])('names a check expected on $expectedDate', async ({ expectedDate, expectedTitle }) => {
+    await renderHome([{ paycheck: { expectedDate } }]);
+
+    expect(queryButton(expectedTitle)).toHaveTextContent(/\$1,750\.00/);
+  });
+
+  test('totals the checks after the next one', async () => {
+    await renderHome([{ paycheck: {} }, { paycheck: {} }, { paycheck: {} }]);
+
+    expect(queryButton(/^2 more on the way/)).toHaveTextContent(/\$3,500\.00/);
+  });
+
+  test('marks the check of a day without times as estimated', async () => {
+    await renderHome([{ shoot: { date: '2027-01-12' } }]);
+
+    expect(queryButton(/^Next check/)).toHaveTextContent(/\$1,000\.00estimated/);
+  });
+
+  test("asks for a past day's times", async () => {
+    await renderHome([{ shoot: { date: '2027-01-12' } }]);
+
+    await pressButton(/^1 day needs times/);
+    await pickDateTime('Wrap', '12:00');
+    await pressButton('Save');
+
+    expect(queryButton(/needs times/)).not.toBeOnTheScreen();
+    expect(queryButton(/^Next check/)).not.toHaveTextContent(/estimated/);
+  });
+
+  test('lists several days that need times in Shoots', async () => {
+    await renderHome([
+      { shoot: { date: '2027-01-11' } },
+      { shoot: { date: '2027-01-13' } },
+      { paycheck: {} },
+    ]);
+
+    await pressButton(/^2 days need times/);
+
+    expect(screen.getAllByTestId('listRow')).toHaveLength(2);
+  });
+
+  test('counts a passed hold as owed once the actor says it was worked', async () => {
+    await renderHome([{ shoot: { date: '2027-01-12', isTentative: true } }]);
+
+    await pressButton(/^What happened to this hold\?/);
+    await pressButton(/^I worked it/);
+
+    expect(screen.getByText('Expected Jan 19')).toBeOnTheScreen();
+  });
+});
+
+describe('HomeScreen goal', () => {
+  const goals = [buildGoal({ targetCents: 600000 })];
+
+  test('shows the earnings against the goal', async () => {
+    await renderHome([{ paycheck: {} }], { goals });
+
+    expect(queryButton(/January goal/)).toHaveTextContent(/\$1,750 of \$6,000/);
+  });
+
+  test('adds bookings, but not holds, to what the month will reach', async () => {
+    await renderHome(
+      [
+        { paycheck: {} },
+        { shoot: { date: '2027-01-25' } },
+        { shoot: { date: '2027-01-28', isTentative: true } },
+      ],
+      { goals },
+    );
+
+    expect(queryButton(/January goal/)).toHaveTextContent(/you’ll reach \$2,750\./);
+  });
+});
