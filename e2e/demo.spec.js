@@ -1,7 +1,7 @@
 import { createAccount, expect, test } from './support';
 import { SHOOT_IDS } from '../dev/demo/schedule';
 import { MS_PER_DAY } from '../src/domain/dates';
-import { buildPaycheck } from '../tests/support/factories';
+import { buildPaycheck, buildPayment } from '../tests/support/factories';
 
 const LATER_DAY_COUNT = 40;
 
@@ -33,6 +33,16 @@ test.describe('seeding the demo account again', () => {
     await account.seedDemoRecords();
 
     expect(await fetchIds(account, 'paychecks')).not.toContain(SHOOT_IDS.today);
+  });
+
+  test('deletes a check recorded for the overdue week', async () => {
+    const account = await createSeededAccount();
+    const payment = buildPayment({ shootIds: [SHOOT_IDS.overdueWeek] });
+    await account.pushRecords({ payments: [payment] });
+
+    await account.seedDemoRecords();
+
+    expect(await fetchIds(account, 'payments')).not.toContain(payment.id);
   });
 
   test('resets a record whose updatedAt is in the future', async () => {

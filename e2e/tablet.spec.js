@@ -42,6 +42,8 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
         'Forecast',
         'Shoots',
         'Budget',
+        'Earnings',
+        'Expenses',
         'Contacts',
         'Payments',
         'Files',
@@ -67,7 +69,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('Home has two columns', async ({ page }) => {
       await page.goto('/');
 
-      await expectSideBySide(page.getByText('Shooting Today'), getHeading(page, 'Next payments'));
+      await expectSideBySide(page.getByText('Shooting Today'), getButton(page, /^Next check/));
     });
 
     test('Forecast has two columns', async ({ page }) => {
@@ -83,6 +85,17 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
       await row.click();
 
       await expectSideBySide(row, getHeading(page, 'Night Desk'));
+    });
+
+    test("Shoots shows the pressed date's shoot beside the month", async ({ page }) => {
+      await page.goto('/shoots');
+      await pressButton(page, /Night Desk/);
+      await pressButton(page, 'Month view');
+      const cell = page.getByRole('radio', { name: /Today, Harbor Lights/ });
+
+      await cell.click();
+
+      await expectSideBySide(cell, getHeading(page, 'Harbor Lights'));
     });
 
     test('Payments shows a paycheck beside the list', async ({ page }) => {

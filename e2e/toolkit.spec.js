@@ -57,7 +57,7 @@ test('adding all upcoming shoots leaves one event for each', async ({ page, acco
   await openExportedShoot(page, account);
   await page.goto('/shoots');
 
-  await pressButton(page, 'Add all upcoming');
+  await pressButton(page, /^Add all/);
 
   await expectCalendarEvents(page).toMatchObject([
     { title: 'Harbor Lights' },
@@ -81,6 +81,7 @@ test('canceling on another device removes the event', async ({ page, account, op
   await otherPage.goto(`/shoot/${shoot.id}`);
 
   await pressButton(otherPage, 'Cancel shoot');
+  await pressButton(otherPage, 'No pay');
 
   await expectCalendarEvents(page).toEqual([]);
 });

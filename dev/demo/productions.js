@@ -1,4 +1,5 @@
 import { createDemoId } from './createDemoId';
+import { getYear } from '../../src/domain/dates';
 
 export const MARQUEE_PAYROLL = { name: 'Marquee Payroll', delayDays: 7, taxForm: 'w2' };
 export const BACKLOT_PAY = { name: 'Backlot Pay Services', delayDays: 9, taxForm: 'w2' };
@@ -64,3 +65,13 @@ export const PRODUCTIONS = {
     -118.2606,
   ]),
 };
+
+export function buildProductions(today) {
+  return Object.values(PRODUCTIONS).map(({ id, title, studio, payroll }) => ({
+    id,
+    title,
+    studio,
+    year: getYear(today),
+    payrollCompany: payroll.name,
+  }));
+}

@@ -5,10 +5,10 @@ import { buildMonthlyRecords } from './buildMonthlyRecords';
 import { buildPayments } from './buildPayments';
 import { CONTACTS } from './contacts';
 import { uploadAttachments } from './files/uploadAttachments';
-import { PRODUCTIONS } from './productions';
+import { buildProductions } from './productions';
 import { PROFILE_FIELDS } from './profile';
 import { WARDROBE_ITEMS } from './wardrobeItems';
-import { getDateInZone, getYear, MS_PER_DAY } from '../../src/domain/dates';
+import { getDateInZone, MS_PER_DAY } from '../../src/domain/dates';
 import { RECORD_DEFAULTS } from '../../src/domain/recordDefaults';
 import { createDevUser } from '../backend/createDevUser';
 
@@ -19,16 +19,6 @@ export const DEMO_USER = {
 };
 
 const TRIAL_DAYS = 30;
-
-function buildProductions(today) {
-  return Object.values(PRODUCTIONS).map(({ id, title, studio, payroll }) => ({
-    id,
-    title,
-    studio,
-    year: getYear(today),
-    payrollCompany: payroll.name,
-  }));
-}
 
 /** Appends a tombstone for each of `savedRecords` that is not one of `seededRecords`. */
 function appendTombstones(seededRecords, savedRecords) {

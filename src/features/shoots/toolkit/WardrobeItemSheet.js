@@ -11,12 +11,14 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { pickChangedFields } from '../../../domain/collections';
+import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useActions } from '../../../hooks/useActions';
+import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
 import { translateOptions } from '../../../i18n/translateOptions';
 
 const SOURCES = zWardrobeItem.shape.source.options;
-const NEW_ITEM = { name: '', source: 'mine', fitting: false };
+const NEW_ITEM = { ...RECORD_DEFAULTS.wardrobeItems, name: '' };
 
 const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).extend({
   name: createTextSchema({ requiredMessage: i18n.t('toolkit.wardrobe.nameRequired') }),
@@ -26,6 +28,8 @@ const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).e
 export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { t } = useTranslation();
   const { saveRecord, updateRecord, deleteRecord } = useActions();
+  // A typed fitting time is paid whatever the items' flags are.
+  const hasTypedFitting = useStore((state) => state.shoots[shootId]?.fittingMinutes !== null);
   const [initialItem] = useState(item);
   const form = useForm({
     resolver: zodResolver(wardrobeItemSchema),
@@ -43,7 +47,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
       label={t('toolkit.wardrobe.delete')}
       title={t('toolkit.wardrobe.deleteTitle', { name: item.name })}
       message={
-        isOnlyFitting
+        isOnlyFitting && !hasTypedFitting
           ? t('toolkit.wardrobe.deleteLastFittingMessage')
           : t('toolkit.wardrobe.deleteMessage')
       }
@@ -77,7 +81,9 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
         control={form.control}
         name="fitting"
         label={t('toolkit.wardrobe.fitting')}
-        hint={t('toolkit.wardrobe.fittingHint')}
+        hint={t(
+          hasTypedFitting ? 'toolkit.wardrobe.typedFittingHint' : 'toolkit.wardrobe.fittingHint',
+        )}
       />
     </FormSheet>
   );

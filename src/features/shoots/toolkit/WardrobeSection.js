@@ -55,6 +55,7 @@ export function WardrobeSection({ shootId }) {
       {isAdding && <WardrobeItemSheet shootId={shootId} onClose={() => setIsAdding(false)} />}
       {editedItem && (
         <WardrobeItemSheet
+          shootId={shootId}
           item={editedItem}
           isOnlyFitting={editedItem.fitting && fittingCount === 1}
           onClose={() => setEditedItemId(null)}
