@@ -5,6 +5,11 @@ import { calculateTakeHome } from '../pay/takeHome';
 
 const UNTAXED_FORMS = ['1099', 'cash'];
 
+/** Returns the tax rate that estimates what was withheld: none from a 1099 or cash payment. */
+export function getWithholdingPct({ taxForm, taxRatePct }) {
+  return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
+}
+
 function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
   if (receivedCents === null) {
     return dueCents;
@@ -21,7 +26,7 @@ function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
 /** Returns both amounts of a payment whose days were owed `dueCents`, estimating a missing one. */
 function resolveAmounts(payment, dueCents) {
   const grossCents = payment.payStubGrossCents ?? estimateGrossCents(payment, dueCents);
-  const taxRatePct = UNTAXED_FORMS.includes(payment.taxForm) ? 0 : payment.taxRatePct;
+  const taxRatePct = getWithholdingPct(payment);
   return {
     grossCents,
     isGrossEstimated: payment.payStubGrossCents === null,

@@ -82,10 +82,13 @@ export function createLedger(daysById, productionsById) {
     return { day, dueCents, isVerified: earlierPayments.every(hasStubGross) };
   }
 
+  /** Returns the live Days of `shootIds`, in date order. */
+  function listDays(shootIds) {
+    return [...new Set(shootIds)].flatMap((id) => daysById.get(id) ?? []).sort(compareDays);
+  }
+
   function buildCheck(payment) {
-    const days = [...new Set(payment.shootIds)]
-      .flatMap((shootId) => daysById.get(shootId) ?? [])
-      .sort(compareDays);
+    const days = listDays(payment.shootIds);
     const balances = days.map((day) => getBalance(day, payment));
     const result = allocatePayment(payment, balances);
     const allocations = result.allocations.map((allocation) => addShortfall(allocation, payment));
@@ -121,5 +124,5 @@ export function createLedger(daysById, productionsById) {
     return isComparable ? getAllocation(day.payments.at(-1), day).shortfallCents : 0;
   }
 
-  return { getBalance, getCheck, getShortfallCents };
+  return { listDays, getBalance, getCheck, getShortfallCents };
 }

@@ -1,5 +1,6 @@
 import { normalizeText } from '../text';
 
+const MAX_SUGGESTION_COUNT = 3;
 // Spaces, ASCII punctuation and the General Punctuation block.
 const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2010-\u205e]/g;
 
@@ -23,4 +24,14 @@ export function listDistinctPayers(payerNames) {
     }
   }
   return [...namesByKey.values()];
+}
+
+/** Returns the first few `names` that contain the typed `text`, and none once it is one of them. */
+export function suggestNames(names, text) {
+  const key = getPayerKey(text);
+  if (key === '' || names.includes(text.trim())) {
+    return [];
+  }
+  const matches = names.filter((name) => getPayerKey(name).includes(key));
+  return [...new Set(matches)].slice(0, MAX_SUGGESTION_COUNT);
 }

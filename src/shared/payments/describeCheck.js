@@ -3,8 +3,13 @@ import { getDayOfMonth, getMonth, getYear } from '../../domain/dates';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 
-/** "Jan 4–8", "Jan 28 – Feb 2"; with the year unless `today` is in it. */
-export function formatDateRange(startDate, endDate, today) {
+/**
+ * "Jan 4–8" or "Jan 28 – Feb 2", for at least one Day in date order. It has the year unless the
+ * optional `today` is in that year.
+ */
+export function formatDateRange(days, today) {
+  const startDate = days[0].shoot.date;
+  const endDate = days.at(-1).shoot.date;
   const year = getYear(endDate);
   if (getYear(startDate) !== year) {
     return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
@@ -18,13 +23,12 @@ export function formatDateRange(startDate, endDate, today) {
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}${yearSuffix}`;
 }
 
-/** "Jan 4–8" or "Thu, Jan 28", for at least one Day in date order. */
+/** "Jan 4–8" or "Thu, Jan 28" */
 export function formatWorkDates(days, today) {
-  const startDate = days[0].shoot.date;
-  const endDate = days.at(-1).shoot.date;
-  return startDate === endDate
-    ? formatWeekdayDate(startDate, today)
-    : formatDateRange(startDate, endDate, today);
+  const { date } = days[0].shoot;
+  return date === days.at(-1).shoot.date
+    ? formatWeekdayDate(date, today)
+    : formatDateRange(days, today);
 }
 
 /** "Jan 4–8 · 5 days" or "Thu, Jan 28" */

@@ -4,6 +4,7 @@ export * from './clockActions';
 export * from './contactActions';
 export * from './expenseActions';
 export * from './fileActions';
+export * from './followUpActions';
 export * from './paycheckActions';
 export * from './paymentActions';
 export * from './profileActions';

@@ -1,9 +1,17 @@
+import { findOrCreateProduction } from './productionActions';
 import { selectLedger, selectProfile } from '../selectors';
 
-/** Creates a payment at the profile's tax rate, or changes the one with `fields.id`. Returns it. */
-export function savePayment(transaction, fields) {
-  const { taxRatePct } = transaction.state.payments[fields.id] ?? selectProfile(transaction.state);
-  return transaction.saveRecord('payments', { taxRatePct, ...fields });
+/**
+ * Creates a payment at the profile's tax rate, or changes the one with `fields.id`, and returns it.
+ * `productionTitle` links it to the existing or new production with that title.
+ */
+export function savePayment(transaction, { productionTitle, ...fields }) {
+  const { taxRatePct } =
+    transaction.getRecord('payments', fields.id) ?? selectProfile(transaction.state);
+  const productionFields = productionTitle && {
+    productionId: findOrCreateProduction(transaction, productionTitle).id,
+  };
+  return transaction.saveRecord('payments', { taxRatePct, ...fields, ...productionFields });
 }
 
 /** Deletes a payment. Its stub photos stay in Files and its commissions in Expenses. */

@@ -130,3 +130,14 @@ export const selectPayerNames = createSelector(
       ...Object.values(productions).map(({ payrollCompany }) => payrollCompany),
     ]),
 );
+
+/** Returns the productions that have a shoot, the latest first, then those with only a payment. */
+export const selectListedProductions = createSelector(
+  [selectDays, selectDatedPayments, (state) => state.productions],
+  (days, payments, productions) => [
+    ...new Set([
+      ...days.map(({ production }) => production).reverse(),
+      ...payments.flatMap(({ productionId }) => productions[productionId] ?? []),
+    ]),
+  ],
+);

@@ -4,5 +4,5 @@ import { PaycheckScreen } from '../../../features/payments/paycheck/PaycheckScre
 
 export default function PaycheckRoute() {
   const { id } = useLocalSearchParams();
-  return <PaycheckScreen key={id} paycheckId={id} />;
+  return <PaycheckScreen key={id} shootId={id} />;
 }

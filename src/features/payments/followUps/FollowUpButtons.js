@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FollowUpSheet } from './FollowUpSheet';
-import { buildPayrollEmail, formatEmailText } from './payrollEmail';
+import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { CopySheet } from '../../../components/overlay/CopySheet';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
+import { isNonUnionContract } from '../../../domain/pay/contracts';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
 import { selectPayrollContact } from '../../contacts/contactSelectors';
@@ -16,11 +17,12 @@ const UNION_PHONE = '855-724-2387';
 const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
 
 /** Opens the dialer or a mail draft, then offers to log the follow-up. */
-export function FollowUpButtons({ row, today, isEmphasized }) {
+export function FollowUpButtons({ check, lateFees, today }) {
   const { t } = useTranslation();
   const { links } = useServices();
   const senderName = useStore((state) => selectProfile(state).displayName);
-  const payrollContact = useStore((state) => selectPayrollContact(state, row.production.id));
+  const payrollContact = useStore((state) => selectPayrollContact(state, check.production.id));
+  const hasUnion = check.days.some(({ shoot }) => !isNonUnionContract(shoot.contractType));
   const [fallback, setFallback] = useState(null);
   const [offeredMethod, setOfferedMethod] = useState(null);
   const closeOffer = () => setOfferedMethod(null);
@@ -41,7 +43,7 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
   async function emailPayroll() {
     const draft = {
       to: payrollContact?.email ?? null,
-      ...buildPayrollEmail(row, { today, senderName }),
+      ...buildPayrollEmail(check, { lateFees, senderName }),
     };
     if (await links.openMail(draft)) {
       offerLogging('email');
@@ -53,14 +55,16 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
   return (
     <>
       <EqualRow>
+        {hasUnion && (
+          <Button
+            variant="inverse"
+            icon="call-outline"
+            label={t('payments.contact.callUnion')}
+            onPress={callUnion}
+          />
+        )}
         <Button
-          variant="secondary"
-          icon="call-outline"
-          label={t('payments.contact.callUnion')}
-          onPress={callUnion}
-        />
-        <Button
-          variant={isEmphasized ? 'primary' : 'secondary'}
+          variant="inverse"
           icon="mail-outline"
           label={t('payments.contact.emailPayroll')}
           onPress={emailPayroll}
@@ -87,7 +91,7 @@ export function FollowUpButtons({ row, today, isEmphasized }) {
         <FollowUpSheet
           title={t(`payments.followUps.offers.${offeredMethod}`)}
           followUp={{
-            paycheckId: row.paycheck.id,
+            shootId: check.days[0].shoot.id,
             method: offeredMethod,
             recipient: RECIPIENTS_BY_METHOD[offeredMethod],
           }}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { getFollowUpDate } from './followUpActions';
 import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { getDateInZone } from '../../../domain/dates';
 
 const METHOD_STYLES = {
   call: { icon: 'call-outline', tone: 'success' },
@@ -25,7 +25,7 @@ export function FollowUpRow({ followUp, today, onPress }) {
       subtitle={followUp.note}
       trailing={
         <AppText variant="caption" color="onSurfaceVariant">
-          {formatShortDate(getFollowUpDate(followUp, getTimeZone()), today)}
+          {formatShortDate(getDateInZone(Date.parse(followUp.at), getTimeZone()), today)}
         </AppText>
       }
       onPress={onPress}

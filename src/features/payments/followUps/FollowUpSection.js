@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { FollowUpRow } from './FollowUpRow';
 import { FollowUpSheet } from './FollowUpSheet';
@@ -8,20 +9,22 @@ import { RowSection } from '../../../components/RowSection';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootFollowUps } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
 
-const selectLatestFollowUps = createSelector([selectShootFollowUps], (followUps) =>
-  [...followUps].sort((first, second) => Date.parse(second.at) - Date.parse(first.at)),
-);
+function selectLatestFollowUps(state, days) {
+  return days
+    .flatMap(({ shoot }) => selectShootFollowUps(state, shoot.id))
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
+}
 
-export function FollowUpSection({ paycheckId, today }) {
+/** One log for all the `days` of a check. A new follow-up refers to the first. */
+export function FollowUpSection({ days, today }) {
   const { t } = useTranslation();
   const { deleteRecord } = useActions();
-  const followUps = useStore((state) => selectLatestFollowUps(state, paycheckId));
+  const followUps = useStore(useShallow((state) => selectLatestFollowUps(state, days)));
   // The follow-up as it was when its sheet opened. A new one has no id.
   const [openFollowUp, setOpenFollowUp] = useState(null);
   const openNewFollowUp = () =>
-    setOpenFollowUp({ paycheckId, method: 'call', recipient: 'payroll' });
+    setOpenFollowUp({ shootId: days[0].shoot.id, method: 'call', recipient: 'payroll' });
   const closeSheet = () => setOpenFollowUp(null);
 
   return (

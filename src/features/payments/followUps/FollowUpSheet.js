@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getFollowUpDate, saveFollowUp } from './followUpActions';
 import { zFollowUp, zFollowUpMethod, zFollowUpRecipient } from '../../../api/schemas';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -11,6 +10,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../context/ServicesContext';
 import { pickChangedFields } from '../../../domain/collections';
+import { getDateInZone } from '../../../domain/dates';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { translateOptions } from '../../../i18n/translateOptions';
@@ -23,21 +23,21 @@ function createFollowUpSchema(today) {
   });
 }
 
-/** Edits a saved `followUp`, or creates one from `{ paycheckId, method, recipient }`. */
+/** Edits a saved `followUp`, or creates one from `{ shootId, method, recipient }`. */
 export function FollowUpSheet({ followUp, today, ...sheetProps }) {
   const { t } = useTranslation();
   const { getTimeZone } = useServices();
-  const { runTransaction } = useActions();
-  const { id, paycheckId, method, recipient, note = '' } = followUp;
-  const date = id ? getFollowUpDate(followUp, getTimeZone()) : today;
+  const { saveFollowUp } = useActions();
+  const { id, shootId, method, recipient, note = '' } = followUp;
+  const date = id ? getDateInZone(Date.parse(followUp.at), getTimeZone()) : today;
   const defaultValues = { method, recipient, date, note };
   const form = useForm({ resolver: zodResolver(createFollowUpSchema(today)), defaultValues });
 
   function saveValues(values) {
     const fields = id
       ? { id, ...pickChangedFields(values, defaultValues) }
-      : { paycheckId, ...values };
-    return runTransaction((transaction) => saveFollowUp(transaction, fields, getTimeZone()));
+      : { shootId, ...values };
+    return saveFollowUp(fields, getTimeZone());
   }
 
   return (

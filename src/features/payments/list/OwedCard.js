@@ -7,36 +7,39 @@ import { KeyTotal } from '../../../components/KeyTotal';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { formatMoney } from '../../../domain/money';
-import { useStore } from '../../../hooks/useStore';
-import { selectOwedSummary } from '../paymentSelectors';
 
-export function OwedCard({ today }) {
+export function OwedCard({ summary, children }) {
   const { t } = useTranslation();
-  const summary = useStore((state) => selectOwedSummary(state, today));
 
   return (
     <KeyCard>
-      <KeyTotal label={t('payments.owed')} amountCents={summary.totalCents} />
+      <KeyTotal
+        label={t(summary.isEstimate ? 'payments.owedWithEstimates' : 'payments.owed')}
+        amountCents={summary.totalCents}
+      />
       {summary.totalCents > 0 ? (
         <OwedBreakdown summary={summary} />
       ) : (
         <AppText color="onSurfaceInverse">{t('payments.list.nothingOwed')}</AppText>
       )}
+      {children}
     </KeyCard>
   );
 }
 
-function OwedBreakdown({ summary: { overdueCents, expectedCents } }) {
+function OwedBreakdown({ summary: { overdueCents, shortCents, expectedCents } }) {
   const { t } = useTranslation();
   const overdue = formatMoney(overdueCents);
+  const short = formatMoney(shortCents);
   const expected = formatMoney(expectedCents);
 
   return (
     <>
       <SegmentBar
-        label={t('payments.list.owedChart', { overdue, expected })}
+        label={t('payments.list.owedChart', { overdue, short, expected })}
         segments={[
           { value: overdueCents, color: 'chartError' },
+          { value: shortCents, color: 'chartPrimaryMuted' },
           { value: expectedCents, color: 'primary' },
         ]}
       />
@@ -46,6 +49,9 @@ function OwedBreakdown({ summary: { overdueCents, expectedCents } }) {
           value={overdue}
           color={overdueCents > 0 ? 'inverseError' : 'onSurfaceInverse'}
         />
+        {shortCents > 0 && (
+          <KeyFigure label={t('payments.status.short')} value={short} color="inverseAccent" />
+        )}
         <KeyFigure label={t('payments.status.expected')} value={expected} align="right" />
       </SpreadRow>
     </>

@@ -3,18 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
 
-const COUNTED_FILTERS = ['overdue', 'short', 'expected'];
+const FILTERS = ['all', 'overdue', 'short', 'expected', 'paid'];
 
-/** One chip for each key of `rowsByFilter`, in a row that scrolls on a narrow window. */
-export function PaymentFilters({ rowsByFilter, value, onChange }) {
+/** 'short' is a filter only while a check is short. */
+export function listFilters({ shortCount }) {
+  return FILTERS.filter((filter) => filter !== 'short' || shortCount > 0);
+}
+
+export function PaymentFilters({ summary, value, onChange }) {
   const { t } = useTranslation();
+  const { overdueCount, shortCount, expectedCount } = summary;
+  const checkCounts = { overdue: overdueCount, short: shortCount, expected: expectedCount };
 
-  function buildOption([filter, rows]) {
+  function buildOption(filter) {
     const name = t(`payments.list.filters.${filter}`);
-    const hasCount = COUNTED_FILTERS.includes(filter) && rows.length > 0;
+    const checkCount = checkCounts[filter];
     return {
       value: filter,
-      label: hasCount ? t('payments.list.filterWithCount', { name, rowCount: rows.length }) : name,
+      label: checkCount ? t('payments.list.filterWithCount', { name, checkCount }) : name,
     };
   }
 
@@ -22,7 +28,7 @@ export function PaymentFilters({ rowsByFilter, value, onChange }) {
     <ChipScroller>
       <ChipGroup
         label={t('payments.list.filterLabel')}
-        options={Object.entries(rowsByFilter).map(buildOption)}
+        options={listFilters(summary).map(buildOption)}
         value={value}
         onChange={onChange}
       />

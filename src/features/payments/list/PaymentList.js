@@ -3,9 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DuplicateNotice } from './DuplicateNotice';
 import { OwedCard } from './OwedCard';
 import { PaymentFilters } from './PaymentFilters';
-import { PaymentRow } from './PaymentRow';
+import { selectItemMatcher } from './paymentSearch';
+import { formatSectionTotal } from './paymentSections';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { CardList } from '../../../components/layout/CardList';
@@ -13,30 +16,61 @@ import { ListScreen } from '../../../components/layout/ListScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { SearchButton } from '../../../components/SearchButton';
+import { TextButton } from '../../../components/TextButton';
+import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
+import { useToday } from '../../../hooks/useToday';
 import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
-import { createShootRowMatcher } from '../../../shared/shoots/shootSearch';
+import { ExpectedCheckRow } from '../../../shared/payments/ExpectedCheckRow';
+import { ReceivedCheckRow } from '../../../shared/payments/ReceivedCheckRow';
+import { selectLedger } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
 import { ExportButton } from '../../export/ExportButton';
+import { selectDuplicatePayments } from '../duplicateSelectors';
+import { RemainderRow } from '../RemainderRow';
 
+function openPaymentForm() {
+  router.navigate('/payment/new');
+}
+
+/** `sections` hold only the items of `filter`, and `hasChecks` is true if any filter has items. */
 export function PaymentList({
-  rowsByFilter,
+  sections,
+  summary,
+  hasChecks,
   filter,
-  today,
-  selectedId,
+  selectedKey,
   onChangeFilter,
-  onOpenRow,
+  onOpenItem,
 }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
+  const today = useToday();
   // Null while the search field is closed.
   const [query, setQuery] = useState(null);
   const isSearching = query !== null;
-  const hasRows = rowsByFilter.all.length > 0;
-  const rows = query
-    ? rowsByFilter[filter].filter(createShootRowMatcher(query))
-    : rowsByFilter[filter];
+  const ledger = useStore(selectLedger);
+  const duplicatesById = useStore((state) => selectDuplicatePayments(state, today));
+  const matchesQuery = useStore((state) => (query ? selectItemMatcher(state, query) : null));
+  const [firstDuplicate] = duplicatesById.values();
+  const visibleSections = sections.map((section) => ({
+    ...section,
+    items: matchesQuery ? section.items.filter(matchesQuery) : section.items,
+    getCaption: (items) => formatSectionTotal(items, ledger),
+  }));
+
+  function renderItem(item) {
+    const openItem = () => onOpenItem(item);
+    if (item.type === 'paid') {
+      const notice = duplicatesById.has(item.payment.id) && t('payments.duplicate.notice');
+      return <ReceivedCheckRow payment={item.payment} notice={notice} onPress={openItem} />;
+    }
+    if (item.type === 'short') {
+      return <RemainderRow check={item.check} today={today} onPress={openItem} />;
+    }
+    return <ExpectedCheckRow check={item.check} onPress={openItem} />;
+  }
 
   function resetFilters() {
     setQuery(null);
@@ -55,8 +89,8 @@ export function PaymentList({
   );
   const screenHeader = (
     <>
-      <TabHeader title={t('payments.list.title')} action={hasRows && headerActions} />
-      {hasRows && isSearching && (
+      <TabHeader title={t('payments.list.title')} action={hasChecks && headerActions} />
+      {hasChecks && isSearching && (
         <View style={styles.search}>
           <SearchInput
             label={t('payments.list.search')}
@@ -72,31 +106,48 @@ export function PaymentList({
   // While searching, the results need the space above the keyboard.
   const listHeader = (
     <>
-      {!isSearching && <OwedCard today={today} />}
-      {!isSearching && <AlertsDeniedBanner />}
-      <PaymentFilters rowsByFilter={rowsByFilter} value={filter} onChange={onChangeFilter} />
+      {!isSearching && (
+        <>
+          <OwedCard summary={summary}>
+            <Button icon="add" label={t('payments.form.newTitle')} onPress={openPaymentForm} />
+          </OwedCard>
+          <AlertsDeniedBanner />
+          {firstDuplicate && (
+            <DuplicateNotice check={ledger.getCheck(firstDuplicate)} today={today} />
+          )}
+        </>
+      )}
+      <PaymentFilters summary={summary} value={filter} onChange={onChangeFilter} />
     </>
   );
-  const noPaychecksState = (
-    <EmptyState
-      icon="wallet-outline"
-      title={t('payments.list.empty.title')}
-      message={t('payments.list.empty.message')}
-      actionLabel={t('payments.list.empty.action')}
-      onAction={() => router.navigate(ADD_SHOOT_HREF)}
-    />
+  const noChecksState = (
+    <>
+      {' '}
+      <EmptyState
+        icon="wallet-outline"
+        title={t('payments.list.empty.title')}
+        message={t('payments.list.empty.message')}
+        actionLabel={t('payments.list.empty.action')}
+        onAction={() => router.navigate(ADD_SHOOT_HREF)}
+      />
+      <TextButton
+        variant="bodyStrong"
+        label={t('payments.form.newTitle')}
+        onPress={openPaymentForm}
+      />
+    </>
   );
 
   return (
     <ListScreen header={screenHeader}>
       <CardList
         scrollResetKey={query}
-        sections={[{ key: 'payments', items: rows }]}
-        getItemKey={(row) => row.shoot.id}
-        selectedKey={selectedId}
-        renderItem={(row) => <PaymentRow row={row} today={today} onPress={() => onOpenRow(row)} />}
-        header={hasRows && listHeader}
-        emptyState={hasRows ? <NoMatchesState onReset={resetFilters} /> : noPaychecksState}
+        sections={visibleSections}
+        getItemKey={(item) => item.key}
+        selectedKey={selectedKey}
+        renderItem={renderItem}
+        header={hasChecks && listHeader}
+        emptyState={hasChecks ? <NoMatchesState onReset={resetFilters} /> : noChecksState}
         onRefresh={syncNow}
       />
     </ListScreen>

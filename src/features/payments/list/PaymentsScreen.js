@@ -1,41 +1,71 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { listFilters } from './PaymentFilters';
 import { PaymentList } from './PaymentList';
-import { usePaymentRows } from './usePaymentRows';
+import { selectPaymentSections } from './paymentSections';
 import { SplitView } from '../../../components/layout/SplitView';
 import { useIsWide } from '../../../components/layout/useIsWide';
-import { useToday } from '../../../hooks/useToday';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { getCheckHref } from '../../../shared/payments/describeCheck';
+import { selectOwedSummary } from '../../../store/selectors';
 import { PaycheckScreen } from '../paycheck/PaycheckScreen';
+import { PaymentScreen } from '../paycheck/PaymentScreen';
 
-function findDetailRow(rowsByFilter, filter, selectedId) {
+function listItems(sections) {
+  return sections.flatMap((section) => section.items);
+}
+
+function listShootIds({ check, payment }) {
+  return payment?.shootIds ?? check.days.map(({ shoot }) => shoot.id);
+}
+
+/** Finds the current version of `selectedItem`, whose check may have been paid or settled since. */
+function findCurrentItem(sections, selectedItem) {
+  const items = listItems(sections);
+  const [shootId] = listShootIds(selectedItem);
   return (
-    rowsByFilter.all.find(({ paycheck }) => paycheck?.id === selectedId) ??
-    rowsByFilter[filter].find(({ paycheck }) => paycheck)
+    items.find(({ key }) => key === selectedItem.key) ??
+    items.find(({ payment }) => payment && payment.id === selectedItem.payment?.id) ??
+    items.find((item) => listShootIds(item).includes(shootId))
   );
 }
 
-/** The filter is a route parameter, so Home and the summary alert can link to one. */
-export function PaymentsScreen({ requestedFilter }) {
+function filterSections(sections, filter) {
+  if (filter === 'all') {
+    return sections;
+  }
+  return sections.map((section) => ({
+    ...section,
+    items: section.items.filter(({ type }) => type === filter),
+  }));
+}
+
+/**
+ * The filter is a route parameter, so Home and the summary alert can link to one. A new `openedAt`
+ * resets the search and the scroll position.
+ */
+export function PaymentsScreen({ requestedFilter, openedAt }) {
   const isWide = useIsWide();
-  const today = useToday();
-  const rowsByFilter = usePaymentRows(today);
-  const [selectedId, setSelectedId] = useState(null);
-  const filter = Object.keys(rowsByFilter).includes(requestedFilter) ? requestedFilter : 'all';
-  const detailId = isWide ? findDetailRow(rowsByFilter, filter, selectedId)?.shoot.id : undefined;
+  const summary = useClockSelector(selectOwedSummary);
+  const allSections = useClockSelector(selectPaymentSections);
+  const [selectedItem, setSelectedItem] = useState(null);
+  const filter = listFilters(summary).includes(requestedFilter) ? requestedFilter : 'all';
+  const sections = filterSections(allSections, filter);
+  const detailItem = isWide
+    ? ((selectedItem && findCurrentItem(allSections, selectedItem)) ?? listItems(sections)[0])
+    : undefined;
 
   // The default selection is stored, so the pane stays on a check that is then paid.
-  if (detailId && detailId !== selectedId) {
-    setSelectedId(detailId);
+  if (detailItem && detailItem.key !== selectedItem?.key) {
+    setSelectedItem(detailItem);
   }
 
-  function openRow({ shoot, paycheck }) {
-    if (!paycheck) {
-      router.navigate(`/shoot/${shoot.id}/pay`);
-    } else if (isWide) {
-      setSelectedId(paycheck.id);
+  function openItem(item) {
+    if (isWide) {
+      setSelectedItem(item);
     } else {
-      router.navigate(`/paycheck/${paycheck.id}`);
+      router.navigate(getCheckHref(item.check ?? item));
     }
   }
 
@@ -43,15 +73,25 @@ export function PaymentsScreen({ requestedFilter }) {
     <SplitView
       list={
         <PaymentList
-          rowsByFilter={rowsByFilter}
+          key={openedAt}
+          sections={sections}
+          summary={summary}
+          hasChecks={allSections.some(({ items }) => items.length > 0)}
           filter={filter}
-          today={today}
-          selectedId={detailId}
+          selectedKey={detailItem?.key}
           onChangeFilter={(value) => router.setParams({ filter: value })}
-          onOpenRow={openRow}
+          onOpenItem={openItem}
         />
       }
-      detail={detailId ? <PaycheckScreen key={detailId} paycheckId={detailId} /> : null}
+      detail={detailItem && <ItemDetail item={detailItem} />}
     />
+  );
+}
+
+function ItemDetail({ item: { check, payment } }) {
+  return payment ? (
+    <PaymentScreen key={payment.id} paymentId={payment.id} />
+  ) : (
+    <PaycheckScreen key={check.id} shootId={check.days[0].shoot.id} />
   );
 }

@@ -5,25 +5,21 @@ import { ListRow } from '../../../components/ListRow';
 import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
 
-/** Dismisses the shortfall of `payment`, or restores a dismissed one. */
-export function DismissShortfallRow({ payment: { id, isShortfallDismissed } }) {
+/** Dismisses the shortfall of a ReceivedCheck, or restores a dismissed one. */
+export function DismissShortfallRow({ check: { payment, shortfallCents } }) {
   const { t } = useTranslation();
-  const { updateRecord } = useActions();
+  const { dismissShortfall, restoreShortfall } = useActions();
   const saveChange = useSave();
-  const action = isShortfallDismissed ? 'restore' : 'dismiss';
-
-  function toggleDismissal() {
-    saveChange(() =>
-      updateRecord('paycheckPayments', id, { isShortfallDismissed: !isShortfallDismissed }),
-    );
-  }
+  const isDismissed = shortfallCents === 0;
+  const labelKey = isDismissed ? 'restore' : 'dismiss';
+  const toggleDismissal = isDismissed ? restoreShortfall : dismissShortfall;
 
   return (
     <ListRow
-      leading={<IconCircle icon={isShortfallDismissed ? 'flag-outline' : 'checkmark-done'} />}
-      title={t(`payments.shortfall.${action}`)}
-      subtitle={t(`payments.shortfall.${action}Hint`)}
-      onPress={toggleDismissal}
+      leading={<IconCircle icon={isDismissed ? 'flag-outline' : 'checkmark-done'} />}
+      title={t(`payments.shortfall.${labelKey}`)}
+      subtitle={t(`payments.shortfall.${labelKey}Hint`)}
+      onPress={() => saveChange(() => toggleDismissal(payment.id))}
     />
   );
 }

@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { saveDueDate } from './paymentActions';
 import { zPaycheck } from '../../../api/schemas';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createDecimalSchema } from '../../../components/form/fieldSchemas';
@@ -22,25 +21,25 @@ const dueDaysSchema = createDecimalSchema(
   i18n.t('payments.validation.dueDays', { maxDays: zPaycheck.shape.dueDays.maxValue }),
 );
 
-export function DueDateSheet({ row, today, onClose }) {
+export function DueDateSheet({ check, today, onClose }) {
   const { t } = useTranslation();
-  const { runTransaction } = useActions();
-  const { paycheck } = row;
-  const [initialPaycheck] = useState(paycheck);
+  const { setCheckDueDate } = useActions();
+  const [initialCheck] = useState(check);
   const dueDateSchema = z.object({
-    expectedDate: createExpectedDateSchema(row),
+    expectedDate: createExpectedDateSchema(check.days.at(-1)),
     dueDays: dueDaysSchema,
   });
   const form = useForm({
     resolver: zodResolver(dueDateSchema),
-    defaultValues: { expectedDate: paycheck.expectedDate, dueDays: String(paycheck.dueDays) },
+    defaultValues: { expectedDate: check.expectedDate, dueDays: String(check.dueDays) },
   });
   const { data: validValues } = dueDateSchema.safeParse(useWatch({ control: form.control }));
   const overdueDate = validValues && formatWeekdayDate(getOverdueDate(validValues), today);
 
   function saveValues(values) {
-    const changes = pickChangedFields(values, initialPaycheck);
-    return runTransaction((transaction) => saveDueDate(transaction, paycheck.id, changes));
+    const changes = pickChangedFields(values, initialCheck);
+    const shootIds = check.days.map(({ shoot }) => shoot.id);
+    return setCheckDueDate(shootIds, changes);
   }
 
   return (

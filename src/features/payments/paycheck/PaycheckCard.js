@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describePaycheck } from './describePaycheck';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { KeyAmount } from '../../../components/KeyAmount';
@@ -9,9 +8,15 @@ import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { formatMoney } from '../../../domain/money';
 import { spacing } from '../../../theme';
 
-export function PaycheckCard({ row, today, children }) {
-  const { caption, badge, amountCents, amountColor, message } = describePaycheck(row, today);
-
+export function PaycheckCard({
+  caption,
+  badge,
+  amountCents,
+  amountColor,
+  message,
+  details,
+  children,
+}) {
   return (
     <KeyCard>
       <View accessible style={styles.summary}>
@@ -22,7 +27,12 @@ export function PaycheckCard({ row, today, children }) {
           <Badge {...badge} />
         </SpreadRow>
         <KeyAmount color={amountColor}>{formatMoney(amountCents)}</KeyAmount>
-        <AppText color="onSurfaceInverse">{message}</AppText>
+        {message ? <AppText color="onSurfaceInverse">{message}</AppText> : null}
+        {details ? (
+          <AppText variant="caption" color="onSurfaceInverseVariant">
+            {details}
+          </AppText>
+        ) : null}
       </View>
       {children}
     </KeyCard>
@@ -30,6 +40,6 @@ export function PaycheckCard({ row, today, children }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
+  summary: { gap: spacing.xxs },
   heading: { flexWrap: 'wrap-reverse', gap: spacing.xs },
 });

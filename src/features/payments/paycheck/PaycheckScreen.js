@@ -1,9 +1,51 @@
-import { PaycheckDetail } from './PaycheckDetail';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ExpectedCheckDetail } from './ExpectedCheckDetail';
+import { ReceivedCheckDetail } from './ReceivedCheckDetail';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { useActions } from '../../../hooks/useActions';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
-import { selectDay } from '../../../store/selectors';
+import { selectDay, selectOwedCheck } from '../../../store/selectors';
 
-export function PaycheckScreen({ paycheckId }) {
-  const row = useStore((state) => selectDay(state, paycheckId));
-  return row?.paycheck ? <PaycheckDetail row={row} /> : <NotFoundScreen />;
+/** The check that a day is waiting for, or the latest one that paid it. */
+export function PaycheckScreen({ shootId }) {
+  const { t } = useTranslation();
+  const { deletePayment } = useActions();
+  const day = useStore((state) => selectDay(state, shootId));
+  const expectedCheck = useClockSelector((state, clock) => selectOwedCheck(state, clock, shootId));
+  const payment = day?.payments.at(-1);
+
+  if (!day) {
+    return <NotFoundScreen />;
+  }
+  if (payment) {
+    return (
+      <ReceivedCheckDetail
+        key={payment.id}
+        payment={payment}
+        onDelete={() => deletePayment(payment.id)}
+      />
+    );
+  }
+  if (expectedCheck) {
+    return <ExpectedCheckDetail check={expectedCheck} />;
+  }
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t('payments.paycheck.title')} subtitle={day.production.title} />}
+    >
+      <EmptyState
+        icon="wallet-outline"
+        title={t('payments.paycheck.notOwed.title')}
+        message={t('payments.paycheck.notOwed.message')}
+        actionLabel={t('payments.days.shoot')}
+        onAction={() => router.navigate(`/shoot/${shootId}`)}
+      />
+    </ScrollScreen>
+  );
 }

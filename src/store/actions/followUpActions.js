@@ -1,8 +1,4 @@
-import { getClockTimeInZone, getDateInZone, getTimestamp } from '../../../domain/dates';
-
-export function getFollowUpDate({ at }, timeZone) {
-  return getDateInZone(Date.parse(at), timeZone);
-}
+import { getClockTimeInZone, getDateInZone, getTimestamp } from '../../domain/dates';
 
 // The form asks only for a date. The current time of day keeps one date's entries in order.
 function getInstantOnDate(date, now, timeZone) {

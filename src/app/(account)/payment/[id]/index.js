@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PaymentScreen } from '../../../../features/payments/paycheck/PaymentScreen';
+
+export default function PaymentRoute() {
+  const { id } = useLocalSearchParams();
+  return <PaymentScreen key={id} paymentId={id} />;
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { NewPaymentScreen } from '../../../features/payments/form/NewPaymentScreen';
+
+export default function NewPaymentRoute() {
+  const { shootId, productionId } = useLocalSearchParams();
+  return <NewPaymentScreen shootId={shootId} productionId={productionId} />;
+}

@@ -1,0 +1,57 @@
+import { getWorkWeekId } from './expectedChecks';
+import { groupBy } from '../collections';
+import { addDays, getWeekStart } from '../dates';
+import { addBusinessDays, countBusinessDays } from '../pay/holidays';
+
+/**
+ * @typedef {object} LateFee The estimated fee of one production's work week.
+ * @property {object[]} days
+ * @property {object} rule The entry of `rates.lateFeeRules`.
+ * @property {string} deadlineDate The last date on which the check may be mailed.
+ * @property {number} businessDayCount
+ * @property {number} feeCents
+ */
+
+const MAILING_BUSINESS_DAY_COUNT = 5;
+const DAYS_FROM_MONDAY_TO_NEXT_THURSDAY = 10;
+
+function getDeadlineDate({ mailingDeadline }, lastDate) {
+  return mailingDeadline === 'fifth_business_day'
+    ? addBusinessDays(lastDate, MAILING_BUSINESS_DAY_COUNT)
+    : addDays(getWeekStart(lastDate), DAYS_FROM_MONDAY_TO_NEXT_THURSDAY);
+}
+
+/** Returns the LateFee of a week's check mailed on `mailedDate`, or null if no day has a rule. */
+export function calculateLateFee(days, mailedDate, lateFeeRules) {
+  const rule = days
+    .flatMap(({ shoot }) =>
+      lateFeeRules.filter(
+        ({ contractType, roleType }) =>
+          contractType === shoot.contractType && roleType === shoot.roleType,
+      ),
+    )
+    .at(-1);
+  if (!rule) {
+    return null;
+  }
+  const deadlineDate = getDeadlineDate(rule, days.at(-1).shoot.date);
+  const businessDayCount = countBusinessDays(deadlineDate, mailedDate);
+  const feeCents = Math.min(businessDayCount * rule.centsPerBusinessDay, rule.maxCents);
+  return { days, rule, deadlineDate, businessDayCount, feeCents };
+}
+
+/**
+ * Returns an ExpectedCheck's LateFee up to `today`. A ReceivedCheck has one for each week that it
+ * was the first to pay and arrived late for, up to its postmark or else its arrival.
+ */
+export function listLateFees({ payment, days }, { lateFeeRules, today }) {
+  if (!payment) {
+    return [calculateLateFee(days, today, lateFeeRules)].filter(Boolean);
+  }
+  const { id, postmarkDate, receivedDate } = payment;
+  const mailedDate = postmarkDate && postmarkDate < receivedDate ? postmarkDate : receivedDate;
+  const firstPaidDays = days.filter(({ payments }) => payments[0].id === id);
+  return [...groupBy(firstPaidDays, getWorkWeekId).values()]
+    .map((weekDays) => calculateLateFee(weekDays, mailedDate, lateFeeRules))
+    .filter((lateFee) => lateFee !== null && lateFee.deadlineDate < receivedDate);
+}

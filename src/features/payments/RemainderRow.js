@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { describeWorkDates } from '../../shared/payments/describeCheck';
+import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
+
+/** What a short ReceivedCheck still owes. */
+export function RemainderRow({ check, today, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      leading={<IconCircle {...STATUS_STYLES.short} />}
+      title={check.production.title}
+      subtitle={describeWorkDates(check.days, today)}
+      trailing={
+        <RowAmount amountCents={check.shortfallCents}>
+          <Badge tone={STATUS_STYLES.short.tone} label={t('payments.status.short')} />
+        </RowAmount>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../components/overlay/Sheet';
+import { RowSection } from '../../components/RowSection';
+import { formatShortDate } from '../../domain/dateFormat';
+import { resolveAttachmentKind } from '../../domain/files';
+import { useStore } from '../../hooks/useStore';
+import { useSync } from '../../hooks/useSync';
+import { selectPaymentAttachments } from '../../store/selectors';
+import { FileRow } from '../files/FileRow';
+import { FileSources } from '../files/FileSources';
+
+/** A photo is stored at once, so it stays in Files if its check is never saved. */
+export function StubPhotoSection({ paymentId, today }) {
+  const { t } = useTranslation();
+  const { attachFile } = useSync();
+  const attachments = useStore((state) => selectPaymentAttachments(state, paymentId));
+  const [isAttaching, setIsAttaching] = useState(false);
+  const closeSheet = () => setIsAttaching(false);
+
+  function importFile(pickedFile, source) {
+    // The camera's own file name is a random id.
+    const name =
+      source === 'camera'
+        ? t('payments.photos.name', { date: formatShortDate(today) })
+        : pickedFile.name;
+    const kind = resolveAttachmentKind('photo', pickedFile);
+    return attachFile({ ...pickedFile, name }, { kind, paymentId });
+  }
+
+  return (
+    <>
+      <RowSection
+        title={t('payments.photos.title')}
+        buttonProps={{ 'aria-label': t('payments.photos.add') }}
+        emptyRow={{
+          icon: 'camera-outline',
+          title: t('payments.photos.emptyTitle'),
+          subtitle: t('payments.photos.emptyMessage'),
+        }}
+        onAdd={() => setIsAttaching(true)}
+      >
+        {attachments.map((attachment) => (
+          <FileRow key={attachment.id} attachment={attachment} />
+        ))}
+      </RowSection>
+      {isAttaching && (
+        <Sheet title={t('payments.photos.add')} onClose={closeSheet}>
+          <FileSources onImport={importFile} onComplete={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { describeCause } from './describeCause';
+import { formatMoney } from '../../domain/money';
+import { isEstimatedDay } from '../../domain/payments/expectedChecks';
+import { findShortfallCauses } from '../../domain/payments/shortfallCauses';
+import { i18n } from '../../i18n';
+
+function describeCauses({ allocations, shortfallCents }) {
+  const dayCount = allocations.length;
+  const causes = findShortfallCauses(allocations, shortfallCents)
+    .map((cause) => describeCause(cause, { dayCount, pronoun: 'your' }))
+    .join(i18n.t('payments.shortfall.causeSeparator'));
+  return causes
+    ? i18n.t('payments.shortfall.match', { causes, count: dayCount })
+    : i18n.t('payments.shortfall.noMatch');
+}
+
+function describeOutcome(check, difference) {
+  if (check.shortfallCents > 0) {
+    return describeCauses(check);
+  }
+  if (check.dismissedCents > 0) {
+    return i18n.t('payments.verdict.dismissed', { amount: formatMoney(check.dismissedCents) });
+  }
+  return check.verdict === 'short'
+    ? i18n.t('payments.verdict.continued', { amount: difference })
+    : i18n.t(`payments.verdict.${check.verdict}`);
+}
+
+/**
+ * Says how the stub of a ReceivedCheck with days compares with their pay.
+ * @returns {{ title: ?string, sentences: string[] }} `title` is null without a stub.
+ */
+export function describeVerdict(check) {
+  const amount = formatMoney(Math.abs(check.dueCents - check.grossCents));
+  const hasStub = check.verdict !== 'unchecked';
+  const sentences = [describeOutcome(check, amount)];
+  if (hasStub && check.days.some(isEstimatedDay)) {
+    sentences.push(i18n.t('payments.verdict.estimate'));
+  }
+  const title = hasStub ? i18n.t(`payments.verdict.titles.${check.verdict}`, { amount }) : null;
+  return { title, sentences };
+}

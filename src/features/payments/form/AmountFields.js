@@ -1,0 +1,51 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { MoneyField } from '../../../components/form/MoneyField';
+import { EqualRow } from '../../../components/layout/EqualRow';
+
+export function AmountFields({ form, hasDays, today }) {
+  const { t } = useTranslation();
+  const [grossText, receivedText, receivedDate] = useWatch({
+    control: form.control,
+    name: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
+  });
+
+  // Deleting from an amount must not undo a cleared date.
+  function fillMissingDate(text, previousText) {
+    const isDeletion = text === '' || text.length === previousText.length - 1;
+    if (receivedDate === null && !isDeletion) {
+      form.setValue('receivedDate', today, { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  return (
+    <Card>
+      <EqualRow>
+        <MoneyField
+          control={form.control}
+          name="payStubGrossCents"
+          label={t('payments.paycheck.stubGross')}
+          onChangeText={(text) => fillMissingDate(text, grossText)}
+        />
+        <MoneyField
+          control={form.control}
+          name="receivedCents"
+          label={t('payments.form.amount')}
+          onChangeText={(text) => fillMissingDate(text, receivedText)}
+        />
+      </EqualRow>
+      <DateTimeField
+        control={form.control}
+        name="receivedDate"
+        mode="date"
+        label={t('payments.form.date')}
+        hint={hasDays && receivedDate === null && t('payments.form.noDateHint')}
+        initialPickerValue={today}
+        isClearable={hasDays}
+      />
+    </Card>
+  );
+}

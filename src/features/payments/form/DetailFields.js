@@ -1,0 +1,117 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { zTaxForm } from '../../../api/schemas';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { ChipField } from '../../../components/form/ChipField';
+import { TextField } from '../../../components/form/TextField';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { suggestNames } from '../../../domain/payments/payers';
+import { useStore } from '../../../hooks/useStore';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { translateOptions } from '../../../i18n/translateOptions';
+import { selectListedProductions, selectPayerNames } from '../../../store/selectors';
+import { createSelector } from '../../../store/selectors/createSelector';
+
+const selectProductionTitles = createSelector([selectListedProductions], (productions) =>
+  productions.map(({ title }) => title),
+);
+
+function SuggestionField({ control, name, selectNames, ...fieldProps }) {
+  const { field } = useController({ control, name });
+  const suggestions = suggestNames(useStore(selectNames), field.value);
+
+  return (
+    <View>
+      <TextField control={control} name={name} autoCapitalize="words" {...fieldProps} />
+      <ChipRow>
+        {suggestions.map((suggestion) => (
+          <Chip key={suggestion} label={suggestion} onPress={() => field.onChange(suggestion)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+function PayerField(fieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <SuggestionField
+      name="payerName"
+      label={t('payments.form.payer')}
+      selectNames={selectPayerNames}
+      {...fieldProps}
+    />
+  );
+}
+
+/** What income without a day was for, and who paid it. */
+export function SourceFields({ control }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <SuggestionField
+        control={control}
+        name="productionTitle"
+        label={t('payments.form.production')}
+        selectNames={selectProductionTitles}
+      />
+      <PayerField control={control} />
+    </Card>
+  );
+}
+
+/** Summarizes the `DetailFields` while they are hidden. */
+export function DetailsRow({ input: { kind, payerName, taxForm, checkNumber }, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Icon name="camera-outline" color="onSurfaceVariant" />}
+        title={t('payments.form.details')}
+        subtitle={joinDetails([
+          kind === 'wages' && payerName,
+          taxForm && t(`payments.taxForms.${taxForm}`),
+          checkNumber,
+        ])}
+        hasChevron
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}
+
+export function DetailFields({ control, hasPayerField, payrollCompany }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      {hasPayerField && <PayerField control={control} placeholder={payrollCompany ?? undefined} />}
+      <ChipField
+        control={control}
+        name="taxForm"
+        label={t('payments.form.taxForm')}
+        options={[
+          ...translateOptions('payments.taxForms', zTaxForm.options),
+          { value: null, label: t('payments.form.unknownTaxForm') },
+        ]}
+      />
+      <TextField
+        control={control}
+        name="checkNumber"
+        label={t('payments.form.checkNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField control={control} name="note" label={t('payments.form.note')} multiline />
+    </Card>
+  );
+}

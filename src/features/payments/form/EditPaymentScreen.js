@@ -1,0 +1,14 @@
+import { PaymentEditor } from './PaymentEditor';
+import { goBack } from '../../../components/layout/goBack';
+import { useStore } from '../../../hooks/useStore';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
+
+export function EditPaymentScreen({ paymentId }) {
+  const payment = useStore((state) => state.payments[paymentId]);
+  const productionTitle = useStore((state) => state.productions[payment?.productionId]?.title);
+
+  if (!payment) {
+    return <NotFoundScreen />;
+  }
+  return <PaymentEditor payment={payment} productionTitle={productionTitle} onSaved={goBack} />;
+}

@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountFields } from './AmountFields';
+import { CheckPicker } from './CheckPicker';
+import { CoveredDays } from './CoveredDays';
+import { DetailFields, DetailsRow, SourceFields } from './DetailFields';
+import { buildDraftPayment } from './paymentForm';
+import { usePaymentForm } from './usePaymentForm';
+import { VerdictBanner } from './VerdictBanner';
+import { zPaymentKind } from '../../../api/schemas';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { useScrollToError } from '../../../components/form/useScrollToError';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { translateOptions } from '../../../i18n/translateOptions';
+import { selectLedger } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { StubPhotoSection } from '../StubPhotoSection';
+
+const FIELD_NAMES_BY_SECTION = {
+  amounts: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
+  source: ['shootIds', 'productionTitle'],
+  details: ['payerName', 'checkNumber', 'note'],
+};
+
+/** Takes the options of `usePaymentForm`. `hasCheckPicker` offers the other open checks. */
+export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { payment, isNew } = formOptions;
+  const { form, isSaveDisabled, selectKind, selectCheck, saveValues } = usePaymentForm(formOptions);
+  const { scrollRef, recordSectionLayout, scrollToError } =
+    useScrollToError(FIELD_NAMES_BY_SECTION);
+  const [showsDetails, setShowsDetails] = useState(false);
+  const hasScrolledRef = useRef(false);
+  const input = useWatch({ control: form.control });
+  const draftCheck = useStore(selectLedger).getCheck(buildDraftPayment(payment, input, today));
+  const isWages = input.kind === 'wages';
+  const production = isWages ? draftCheck.production : null;
+
+  function handleDetailsLayout(event) {
+    recordSectionLayout('details', event);
+    // The fields replace the last row, so they would otherwise open below the fold.
+    if (showsDetails && !hasScrolledRef.current) {
+      hasScrolledRef.current = true;
+      scrollRef.current.scrollTo({ y: event.nativeEvent.layout.y });
+    }
+  }
+
+  return (
+    <ScrollScreen
+      scrollRef={scrollRef}
+      header={
+        <ScreenHeader
+          isModal
+          title={t(isNew ? 'payments.form.newTitle' : 'payments.form.editTitle')}
+          subtitle={joinDetails([production?.title, production?.payrollCompany])}
+        />
+      }
+      footer={
+        <Button
+          label={t('payments.form.save')}
+          isDisabled={isSaveDisabled}
+          onPress={form.handleSubmit(saveValues, scrollToError)}
+        />
+      }
+    >
+      <ChipGroup
+        label={t('payments.form.kind')}
+        options={translateOptions('payments.form.kinds', zPaymentKind.options)}
+        value={input.kind}
+        onChange={selectKind}
+      />
+      {isWages && hasCheckPicker && (
+        <CheckPicker draftCheck={draftCheck} today={today} onSelect={selectCheck} />
+      )}
+      <View onLayout={(event) => recordSectionLayout('amounts', event)}>
+        <AmountFields form={form} hasDays={draftCheck.days.length > 0} today={today} />
+      </View>
+      <VerdictBanner check={draftCheck} />
+      <View onLayout={(event) => recordSectionLayout('source', event)}>
+        {isWages ? (
+          <CoveredDays control={form.control} draftCheck={draftCheck} today={today} />
+        ) : (
+          <SourceFields control={form.control} />
+        )}
+      </View>
+      <View style={styles.details} onLayout={handleDetailsLayout}>
+        {showsDetails ? (
+          <>
+            <StubPhotoSection paymentId={payment.id} today={today} />
+            <DetailFields
+              control={form.control}
+              hasPayerField={isWages}
+              payrollCompany={production?.payrollCompany}
+            />
+          </>
+        ) : (
+          <DetailsRow input={input} onPress={() => setShowsDetails(true)} />
+        )}
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md },
+});

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { zPayment } from '../../../api/schemas';
+import {
+  createMoneySchema,
+  createNullableTextSchema,
+  createTextSchema,
+} from '../../../components/form/fieldSchemas';
+import { pickChangedFields } from '../../../domain/collections';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { getMaxItemCount, MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { formatMoneyInput } from '../../../domain/money';
+import { i18n } from '../../../i18n';
+import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
+
+const MAX_DAY_COUNT = getMaxItemCount(zPayment.shape.shootIds);
+
+const amountSchema = createMoneySchema();
+
+const fieldsSchema = zPayment.pick({ kind: true, productionId: true, taxForm: true }).extend({
+  payStubGrossCents: amountSchema,
+  receivedCents: amountSchema,
+  productionTitle: createNullableTextSchema(),
+  shootIds: z.array(z.string()),
+  payerName: createNullableTextSchema(),
+  checkNumber: createNullableTextSchema(),
+  note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+});
+
+// The form keeps its days while another kind is selected, so that switching back loses nothing.
+function listCoveredIds({ kind, shootIds }) {
+  return kind === 'wages' ? shootIds : [];
+}
+
+export function createPaymentSchema({ today, daysById }) {
+  return fieldsSchema
+    .extend({ receivedDate: createPastDateSchema(today).nullable() })
+    .superRefine((values, context) => {
+      function addError(name, key, options) {
+        const message = i18n.t(`payments.validation.${key}`, options);
+        context.addIssue({ code: 'custom', path: [name], message });
+      }
+      const { kind, receivedDate, payStubGrossCents, receivedCents } = values;
+      const shootIds = listCoveredIds(values);
+      const [firstDate] = shootIds.flatMap((id) => daysById.get(id)?.shoot.date ?? []).sort();
+
+      if (kind === 'wages' && shootIds.length === 0) {
+        addError('shootIds', 'daysRequired');
+        return;
+      }
+      if (shootIds.length > MAX_DAY_COUNT) {
+        addError('shootIds', 'tooManyDays', { maxDays: MAX_DAY_COUNT });
+      }
+      if (firstDate && receivedDate !== null && receivedDate < firstDate) {
+        addError('receivedDate', 'beforeFirstDay', { date: formatShortDate(firstDate, today) });
+      }
+      // Without a day nothing estimates an amount, and no screen leads to an undated payment.
+      if (!firstDate && payStubGrossCents === null && receivedCents === null) {
+        addError('payStubGrossCents', 'amountRequired');
+      }
+      if (!firstDate && receivedDate === null) {
+        addError('receivedDate', 'dateRequired');
+      }
+    });
+}
+
+function formatAmountInput(cents) {
+  return cents === null ? '' : formatMoneyInput(cents);
+}
+
+/** Returns the form's input for a saved or new `payment`. One without a date starts at `today`. */
+export function buildPaymentValues(payment, { productionTitle, today }) {
+  return {
+    kind: payment.kind,
+    payStubGrossCents: formatAmountInput(payment.payStubGrossCents),
+    receivedCents: formatAmountInput(payment.receivedCents),
+    receivedDate: payment.receivedDate ?? today,
+    productionId: payment.productionId,
+    productionTitle: productionTitle ?? '',
+    shootIds: payment.shootIds,
+    payerName: payment.payerName ?? '',
+    taxForm: payment.taxForm,
+    checkNumber: payment.checkNumber ?? '',
+    note: payment.note,
+  };
+}
+
+/** Returns `payment` with the form's unvalidated input, for the ledger. A bad amount is null. */
+export function buildDraftPayment(payment, input, today) {
+  return {
+    ...payment,
+    payStubGrossCents: amountSchema.safeParse(input.payStubGrossCents).data ?? null,
+    receivedDate: input.receivedDate ?? today,
+    productionId: input.productionId,
+    shootIds: listCoveredIds(input),
+  };
+}
+
+/**
+ * Converts the schema's output to the fields of the `savePayment` action. For a `savedPayment` it
+ * returns only those that changed.
+ */
+export function buildPaymentFields(values, { savedPayment, savedTitle }) {
+  const { productionId, productionTitle, ...fields } = values;
+  const hasSameTitle = Boolean(savedPayment) && (productionTitle ?? '') === savedTitle;
+  const productionFields =
+    values.kind === 'wages' || hasSameTitle
+      ? { productionId }
+      : { productionId: null, productionTitle };
+  return pickChangedFields(
+    { ...fields, ...productionFields, shootIds: listCoveredIds(values) },
+    savedPayment ?? {},
+  );
+}

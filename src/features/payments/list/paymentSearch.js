@@ -1,0 +1,45 @@
+import { getPayerName } from '../../../domain/payments/payers';
+import { buildSearchText } from '../../../domain/text';
+import { i18n } from '../../../i18n';
+import {
+  createDatedSearchMatcher,
+  createDayMatcher,
+  listDateSearchFields,
+} from '../../../shared/shoots/shootSearch';
+import { selectDatedPayments, selectDaysById } from '../../../store/selectors';
+import { createSelector, selectArgument } from '../../../store/selectors/createSelector';
+
+const KIND_NAMES = i18n.t('payments.kinds', { returnObjects: true });
+
+const selectSearchTexts = createSelector(
+  [selectDatedPayments, (state) => state.productions],
+  (payments, productions) =>
+    new Map(
+      payments.map((payment) => {
+        const production = productions[payment.productionId];
+        const fields = [
+          production?.title,
+          getPayerName(payment, production),
+          KIND_NAMES[payment.kind],
+          payment.checkNumber,
+          payment.note,
+          ...listDateSearchFields(payment.receivedDate),
+        ];
+        return [payment.id, buildSearchText(fields)];
+      }),
+    ),
+);
+
+/** `(state, query)`: a predicate on PaymentItems, by any of their days or by their payment. */
+export const selectItemMatcher = createSelector(
+  [selectDaysById, selectSearchTexts, selectArgument],
+  (daysById, searchTexts, query) => {
+    const matchesDay = createDayMatcher(query);
+    const matchesText = createDatedSearchMatcher(query);
+    return ({ check, payment }) =>
+      payment
+        ? payment.shootIds.some((id) => daysById.has(id) && matchesDay(daysById.get(id))) ||
+          matchesText(searchTexts.get(payment.id), payment.receivedDate)
+        : check.days.some(matchesDay);
+  },
+);

@@ -1,0 +1,82 @@
+import { groupBy, sumBy } from '../../../domain/collections';
+import { formatMonth } from '../../../domain/dateFormat';
+import { getMonth } from '../../../domain/dates';
+import { formatMoney } from '../../../domain/money';
+import { i18n } from '../../../i18n';
+import {
+  selectDatedPayments,
+  selectExpectedChecks,
+  selectShortChecks,
+} from '../../../store/selectors';
+import { createSelector } from '../../../store/selectors/createSelector';
+
+/**
+ * @typedef {object} PaymentItem One row. A short check has two: its remainder and what arrived.
+ * @property {string} key
+ * @property {'overdue' | 'short' | 'expected' | 'paid'} type
+ * @property {object} [check] Absent when paid, so that only a visible row is priced.
+ * @property {object} [payment] Present when short or paid.
+ */
+
+const selectReceivedItemsByMonth = createSelector([selectDatedPayments], (payments) => {
+  const items = payments
+    .map((payment) => ({ key: `paid_${payment.id}`, type: 'paid', payment }))
+    .reverse();
+  return [...groupBy(items, ({ payment }) => getMonth(payment.receivedDate))];
+});
+
+function listExpectedItems(checks, status) {
+  return checks
+    .filter((check) => check.status === status)
+    .map((check) => ({ key: check.id, type: status, check }));
+}
+
+function buildShortItem(check) {
+  return { key: `short_${check.payment.id}`, type: 'short', check, payment: check.payment };
+}
+
+/** `(state, clock)`: the list's `{ key, title, items }` sections, some of which may be empty. */
+export const selectPaymentSections = createSelector(
+  [
+    selectExpectedChecks,
+    selectShortChecks,
+    selectReceivedItemsByMonth,
+    (_state, { today }) => today,
+  ],
+  (expectedChecks, shortChecks, receivedItemsByMonth, today) => [
+    {
+      key: 'overdueAndShort',
+      title: i18n.t('payments.list.toChase'),
+      items: [...listExpectedItems(expectedChecks, 'overdue'), ...shortChecks.map(buildShortItem)],
+    },
+    {
+      key: 'expected',
+      title: i18n.t('payments.list.onTheWay'),
+      items: listExpectedItems(expectedChecks, 'expected'),
+    },
+    ...receivedItemsByMonth.map(([month, items]) => ({
+      key: month,
+      title: i18n.t('payments.list.receivedIn', { month: formatMonth(month, today) }),
+      items,
+    })),
+  ],
+);
+
+function getItemAmount({ type, check, payment }, ledger) {
+  if (type === 'paid') {
+    const { receivedCents, isReceivedEstimated } = ledger.getCheck(payment);
+    return { amountCents: receivedCents, isEstimate: isReceivedEstimated };
+  }
+  return type === 'short'
+    ? { amountCents: check.shortfallCents, isEstimate: false }
+    : { amountCents: check.grossCents, isEstimate: check.isEstimate };
+}
+
+/** Returns the sum of the amounts that the rows of `items` show, marked if one is an estimate. */
+export function formatSectionTotal(items, ledger) {
+  const amounts = items.map((item) => getItemAmount(item, ledger));
+  const amount = formatMoney(sumBy(amounts, ({ amountCents }) => amountCents));
+  return amounts.some(({ isEstimate }) => isEstimate)
+    ? i18n.t('payments.about', { amount })
+    : amount;
+}

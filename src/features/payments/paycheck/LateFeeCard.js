@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PostmarkSheet } from './PostmarkSheet';
+import { AppText } from '../../../components/AppText';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { RowAmount } from '../../../components/RowAmount';
+import { RowGroup } from '../../../components/RowGroup';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { i18n } from '../../../i18n';
+import { describeLateFee } from '../describeLateFee';
+
+function describeRow(lateFee, payment, today) {
+  const date = formatShortDate(lateFee.deadlineDate, today);
+  const deadline = i18n.t('payments.lateFee.deadline', { date });
+  const hasFee = lateFee.feeCents > 0;
+  if (!payment) {
+    const title = hasFee && i18n.t('payments.lateFee.titles.pending');
+    return [title, deadline, describeLateFee(lateFee)];
+  }
+  const postmark = payment.postmarkDate
+    ? i18n.t('payments.lateFee.postmarked', { date: formatShortDate(payment.postmarkDate, today) })
+    : i18n.t('payments.lateFee.addPostmark');
+  const title = i18n.t(`payments.lateFee.titles.${hasFee ? 'final' : 'none'}`);
+  return [title, deadline, hasFee && describeLateFee(lateFee), postmark];
+}
+
+/** The mailing deadline and late fee of each work week. A received check takes its postmark. */
+export function LateFeeCard({ check, lateFees, today }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (lateFees.length === 0) {
+    return null;
+  }
+
+  function renderRow(lateFee) {
+    const [title, ...captions] = describeRow(lateFee, check.payment, today).filter(Boolean);
+    const hasFee = lateFee.feeCents > 0;
+    return (
+      <ListRow
+        key={lateFee.days[0].shoot.id}
+        leading={<IconCircle icon="hourglass-outline" tone={hasFee ? 'primary' : 'neutral'} />}
+        title={title}
+        subtitle={captions.join('\n')}
+        trailing={
+          hasFee && (
+            <RowAmount amountCents={lateFee.feeCents}>
+              <AppText variant="caption" color="onSurfaceVariant">
+                {t('payments.lateFee.estimate')}
+              </AppText>
+            </RowAmount>
+          )
+        }
+        onPress={check.payment && (() => setIsSheetOpen(true))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>{lateFees.map(renderRow)}</RowGroup>
+      {isSheetOpen && (
+        <PostmarkSheet check={check} today={today} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,170 @@
+import {
+  formatClockRange,
+  formatClockTime,
+  formatHours,
+  formatMediumDate,
+  formatWeekdayDate,
+} from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { isEstimatedDay, sumGrossCents } from '../../../domain/payments/expectedChecks';
+import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
+import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
+import { i18n } from '../../../i18n';
+import { describePayLine } from '../../../shared/pay/describePayLine';
+import { formatDateRange } from '../../../shared/payments/describeCheck';
+import { describeCause } from '../describeCause';
+import { describeWork, formatDayTimes, hasPricedTimes } from '../describeDay';
+import { describeLateFee } from '../describeLateFee';
+
+/** @typedef {{ label: string, value: string, detail: string }} Item `detail` may be empty. */
+
+// The captions of these kinds are arithmetic. The others address the actor, not payroll.
+const ARITHMETIC_KINDS = ['overtime', 'night_premium', 'fitting', 'mileage'];
+
+function translateStatement(key, values) {
+  return i18n.t(`payments.statement.${key}`, values);
+}
+
+function joinClauses(clauses) {
+  return clauses.filter(Boolean).join(', ');
+}
+
+function buildItem(labelKey, value, detailKeys = []) {
+  const details = detailKeys.map((key) => key && translateStatement(key));
+  return { label: translateStatement(labelKey), value, detail: joinClauses(details) };
+}
+
+/** "Wrap: 1:00 AM (next day)" */
+export function formatItem(item) {
+  return translateStatement(item.detail ? 'itemWithDetail' : 'item', item);
+}
+
+function listTimeItems(day) {
+  const { shoot } = day;
+  const roleItem = buildItem('role', i18n.t(`common.roles.${shoot.roleType}`));
+  if (!hasPricedTimes(day)) {
+    return [roleItem];
+  }
+  const mealItems = resolveShootTimes(shoot).meals.map(({ mealBreak }) => {
+    const { start, end, isPaid, isPlanned } = mealBreak;
+    const times = end ? formatClockRange(start, end) : formatClockTime(start);
+    return buildItem('meal', times, [isPaid && 'paidMeal', isPlanned && 'planned']);
+  });
+  return [
+    roleItem,
+    buildItem('call', formatClockTime(shoot.callTime)),
+    ...mealItems,
+    buildItem('wrap', formatClockTime(shoot.wrapTime), [
+      shoot.wrapsNextDay && 'nextDay',
+      shoot.isWrapPlanned && 'planned',
+    ]),
+    buildItem('hours', formatHours(getDayPay(day).workedMinutes)),
+  ];
+}
+
+function buildPayLineItem(line) {
+  const { title, caption } = describePayLine(line);
+  const hasArithmetic = ARITHMETIC_KINDS.includes(line.kind) && !line.isEdited;
+  const detail = hasArithmetic ? caption.replaceAll('\n', ' ') : '';
+  return { label: title, value: formatMoney(line.amountCents), detail };
+}
+
+function buildDayStatement(day) {
+  const { payLines, grossCents, basis } = getDayPay(day);
+  const grossItem = buildItem('gross', formatMoney(grossCents), [
+    isEstimatedDay(day) && `bases.${basis}`,
+  ]);
+  return {
+    summaryItem: {
+      label: formatWeekdayDate(day.shoot.date),
+      value: grossItem.value,
+      detail: joinClauses([formatDayTimes(day), describeWork(day), grossItem.detail]),
+    },
+    timeItems: listTimeItems(day),
+    payItems: payLines.map(buildPayLineItem),
+    grossItem,
+  };
+}
+
+function listTotalItems({ days, dueCents, grossCents }, topic) {
+  const totalCents = sumGrossCents(days);
+  const totalItem = buildItem('total', formatMoney(totalCents), [
+    days.some(isEstimatedDay) && 'planned',
+  ]);
+  if (topic !== 'short') {
+    return [totalItem];
+  }
+  return [
+    totalItem,
+    dueCents < totalCents && buildItem('paidEarlier', formatMoney(totalCents - dueCents)),
+    buildItem('stubGross', formatMoney(grossCents)),
+    buildItem('balance', formatMoney(dueCents - grossCents)),
+  ].filter(Boolean);
+}
+
+function getTopic({ payment, status, shortfallCents, dismissedCents }) {
+  if (!payment) {
+    return status;
+  }
+  return shortfallCents + dismissedCents > 0 ? 'short' : 'paid';
+}
+
+function describeSituation({ payment, expectedDate, dueCents, grossCents }, topic) {
+  const values = payment
+    ? {
+        receivedDate: formatMediumDate(payment.receivedDate),
+        stubGross: formatMoney(grossCents),
+        shortfall: formatMoney(dueCents - grossCents),
+        due: formatMoney(dueCents),
+      }
+    : { expectedDate: formatMediumDate(expectedDate) };
+  return translateStatement(`summaries.${topic}`, values);
+}
+
+// Naming one of several possible causes could blame payroll for a mistake that it did not make.
+function describeOnlyCause({ allocations, dueCents, grossCents }) {
+  const causes = findShortfallCauses(allocations, dueCents - grossCents);
+  if (causes.length !== 1) {
+    return null;
+  }
+  const cause = describeCause(causes[0], { dayCount: allocations.length, pronoun: 'my' });
+  return translateStatement('match', { cause });
+}
+
+function describeDeadlineAndFee(lateFee, payment) {
+  const deadline = translateStatement('deadline', {
+    dates: formatDateRange(lateFee.days),
+    deadline: formatMediumDate(lateFee.deadlineDate),
+  });
+  if (lateFee.feeCents === 0) {
+    return deadline;
+  }
+  const paidKey = payment?.postmarkDate ? 'postmark' : 'arrival';
+  const fee = translateStatement(`lateFees.${payment ? paidKey : 'pending'}`, {
+    amount: formatMoney(lateFee.feeCents),
+    arithmetic: describeLateFee(lateFee),
+    postmark: payment?.postmarkDate && formatMediumDate(payment.postmarkDate),
+  });
+  return `${deadline} ${fee}`;
+}
+
+/**
+ * Returns the texts that the email and the PDF share, for an expected or received check with days.
+ * `topic` is 'expected', 'overdue', 'short' or 'paid'.
+ */
+export function buildStatement(check, lateFees) {
+  const topic = getTopic(check);
+  return {
+    topic,
+    title: check.production.title,
+    dates: formatDateRange(check.days),
+    situation: describeSituation(check, topic),
+    notes: [
+      topic === 'short' && describeOnlyCause(check),
+      ...lateFees.map((lateFee) => describeDeadlineAndFee(lateFee, check.payment)),
+    ].filter(Boolean),
+    days: check.days.map(buildDayStatement),
+    totalItems: listTotalItems(check, topic),
+  };
+}

@@ -1,0 +1,49 @@
+import { buildStatement, formatItem } from './buildStatement';
+import { html } from '../../../domain/pdf/html';
+import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { buildPdfDocument } from '../../../shared/pdf/buildPdfDocument';
+
+/** The last of `items` is set as the total. */
+function renderTable(items) {
+  const rows = items.map(
+    ({ label, detail, value }, index) =>
+      html`<tr class="${index === items.length - 1 && 'total'}">
+        <td width="30%">${label}</td>
+        <td class="muted">${detail}</td>
+        <td class="amount">${value}</td>
+      </tr>`,
+  );
+  return html`<table>
+    ${rows}
+  </table>`;
+}
+
+function renderDay({ summaryItem, timeItems, payItems, grossItem }) {
+  return html`<section>
+    <h2>${summaryItem.label}</h2>
+    <p class="muted">${joinDetails(timeItems.map(formatItem))}</p>
+    ${renderTable([...payItems, grossItem])}
+  </section>`;
+}
+
+/** Returns the printable form of the statement in `buildPayrollEmail`. */
+export function buildStatementHtml(check, { lateFees, senderName }) {
+  const { title, dates, situation, notes, days, totalItems } = buildStatement(check, lateFees);
+  const keyItem = totalItems.at(-1);
+  const hasSummary = days.length > 1 || totalItems.length > 1;
+  return buildPdfDocument({
+    title: i18n.t('payments.statement.title'),
+    subtitle: joinDetails([senderName, title, dates]),
+    body: html`<div class="key">
+        ${joinDetails([keyItem.label, keyItem.detail])}<strong>${keyItem.value}</strong>
+      </div>
+      ${[situation, ...notes].map((text) => html`<p>${text}</p>`)}
+      ${
+        hasSummary &&
+        html`<h2>${i18n.t('payments.days.title')}</h2>
+          ${renderTable([...days.map((day) => day.summaryItem), ...totalItems])}`
+      }
+      ${days.map(renderDay)}`,
+  });
+}

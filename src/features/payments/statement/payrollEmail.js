@@ -1,0 +1,55 @@
+import { buildStatement, formatItem } from './buildStatement';
+import { i18n } from '../../../i18n';
+
+function translateEmail(key, values) {
+  return i18n.t(`payments.email.${key}`, values);
+}
+
+function joinLines(lines) {
+  return lines.filter(Boolean).join('\n');
+}
+
+function formatItems(items) {
+  return joinLines(items.map(formatItem));
+}
+
+function listItemParagraphs({ days, totalItems }) {
+  if (days.length === 1) {
+    const [{ timeItems, payItems, grossItem }] = days;
+    // The first total repeats the day's gross.
+    return [formatItems(timeItems), formatItems([...payItems, grossItem, ...totalItems.slice(1)])];
+  }
+  return [
+    formatItems([...days.map((day) => day.summaryItem), ...totalItems]),
+    ...days.map(({ summaryItem, timeItems, payItems, grossItem }) =>
+      joinLines([summaryItem.label, formatItems([...timeItems, ...payItems, grossItem])]),
+    ),
+  ];
+}
+
+/** Returns the `{ subject, body }` of a draft about an expected or received check. */
+export function buildPayrollEmail(check, { lateFees, senderName }) {
+  const statement = buildStatement(check, lateFees);
+  const { topic, title, dates, situation, notes } = statement;
+  const introduction = translateEmail('introduction', { title, dates, count: check.days.length });
+  const paragraphs = [
+    translateEmail('greeting'),
+    [introduction, situation, translateEmail(`requests.${topic}`)].join(' '),
+    ...notes,
+    ...listItemParagraphs(statement),
+    joinLines([translateEmail('closing'), senderName]),
+  ];
+  return {
+    subject: translateEmail(`subjects.${topic}`, { title, dates }),
+    body: paragraphs.join('\n\n'),
+  };
+}
+
+/** Returns a draft with its headers as one text, for copying. `to` may be null. */
+export function formatEmailText({ to, subject, body }) {
+  const headers = joinLines([
+    to && translateEmail('toLine', { to }),
+    translateEmail('subjectLine', { subject }),
+  ]);
+  return `${headers}\n\n${body}`;
+}
