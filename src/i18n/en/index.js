@@ -14,6 +14,7 @@ export { navigation } from './navigation';
 export { pay } from './pay';
 export { payClock } from './payClock';
 export { payments } from './payments';
+export { production } from './production';
 export { profile } from './profile';
 export { services } from './services';
 export { shoots } from './shoots';

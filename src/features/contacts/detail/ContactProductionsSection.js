@@ -38,7 +38,7 @@ export function ContactProductionsSection({ contact, linkedProductions }) {
               date: formatMediumDate(shoots[0].date),
             })}
             hasChevron
-            onPress={() => router.navigate(`/shoot/${shoots[0].id}`)}
+            onPress={() => router.navigate(`/production/${production.id}`)}
           />
         ))}
         onEdit={() => setIsLinking(true)}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { MergeProductionSheet } from './MergeProductionSheet';
+import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/form/FormSheet';
+import { TextField } from '../../components/form/TextField';
+import { pickChangedFields } from '../../domain/collections';
+import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
+import { ProductionDetailFields } from '../../shared/productions/ProductionDetailFields';
+import { getProductionValues, productionSchema } from '../../shared/productions/productionForm';
+import { selectMergeTarget } from '../../store/selectors';
+
+/** Edits and renames a production. A title that another one has leads to the merge instead. */
+export function ProductionSheet({ production, onClose }) {
+  const { t } = useTranslation();
+  const { updateRecord } = useActions();
+  const [initialProduction] = useState(production);
+  const [isMerging, setIsMerging] = useState(false);
+  const state = useStore((currentState) => currentState);
+  const findTitleConflict = (title) =>
+    title.trim() === initialProduction.title
+      ? null
+      : selectMergeTarget(state, production.id, title);
+  const schema = productionSchema.refine(({ title }) => !findTitleConflict(title), {
+    path: ['title'],
+    message: t('production.edit.titleTaken'),
+  });
+  const form = useForm({
+    resolver: zodResolver(z.object({ production: schema })),
+    defaultValues: { production: getProductionValues(production) },
+  });
+  const title = useWatch({ control: form.control, name: 'production.title' });
+
+  function saveValues(values) {
+    const changes = pickChangedFields(values.production, initialProduction);
+    return updateRecord('productions', production.id, changes);
+  }
+
+  return (
+    <>
+      <FormSheet
+        title={t('production.edit.title')}
+        subtitle={t('production.edit.subtitle')}
+        form={form}
+        secondaryAction={
+          <Button
+            variant="secondary"
+            icon="git-merge-outline"
+            label={t('production.merge.open')}
+            onPress={() => setIsMerging(true)}
+          />
+        }
+        onSave={saveValues}
+        onClose={onClose}
+      >
+        <TextField
+          control={form.control}
+          name="production.title"
+          label={t('production.edit.titleField')}
+          autoCapitalize="words"
+        />
+        <ProductionDetailFields control={form.control} />
+      </FormSheet>
+      {isMerging && (
+        <MergeProductionSheet
+          production={production}
+          initialQuery={findTitleConflict(title)?.title ?? ''}
+          onClose={() => setIsMerging(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import {
+  selectProductionFiles,
+  selectProductionIncome,
+  selectProductionWeeks,
+} from './productionSelectors';
+import { WeekRow } from './WeekRow';
+import { ReceivedCheckRow } from '../../shared/payments/ReceivedCheckRow';
+import { FileRow } from '../files/FileRow';
+
+/** The lists that the page previews and `/production/[id]/[list]` shows whole. Items have an id. */
+export const PRODUCTION_LISTS = {
+  weeks: {
+    icon: 'calendar-outline',
+    selectItems: selectProductionWeeks,
+    renderItem: (week) => <WeekRow week={week} />,
+  },
+  income: {
+    icon: 'cash-outline',
+    selectItems: selectProductionIncome,
+    renderItem: (payment) => <ReceivedCheckRow payment={payment} />,
+  },
+  files: {
+    icon: 'document-attach-outline',
+    selectItems: selectProductionFiles,
+    renderItem: (attachment) => <FileRow attachment={attachment} showsShoot />,
+  },
+};

@@ -1,0 +1,105 @@
+// Each selector takes `(state, productionId)`, and some a third `clock`.
+import { compareStrings, groupBy, sumBy } from '../../domain/collections';
+import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
+import { hasStubGross } from '../../domain/payments/ledger';
+import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import {
+  selectDatedPayments,
+  selectDays,
+  selectExpectedChecks,
+  selectLedger,
+  selectShortChecks,
+  selectWorkedDays,
+} from '../../store/selectors';
+import { createSelector, hasSameItems, selectArgument } from '../../store/selectors/createSelector';
+
+function passClock(selector) {
+  return (state, _productionId, clock) => selector(state, clock);
+}
+
+function filterByProduction(items, productionId) {
+  return items.filter(({ production }) => production.id === productionId);
+}
+
+const selectProductionDays = createSelector([selectDays, selectArgument], filterByProduction, {
+  memoizeOptions: { resultEqualityCheck: hasSameItems },
+});
+
+/** The days that were worked or paid. */
+export const selectEarningDays = createSelector(
+  [selectProductionDays, passClock(selectWorkedDays), selectArgument],
+  (days, workedDays, productionId) =>
+    new Set([...filterByProduction(workedDays, productionId), ...days.filter(isPaidDay)]),
+);
+
+function isListedDay(day) {
+  return !day.shoot.isCanceled || day.shoot.cancellationPayPct > 0 || isPaidDay(day);
+}
+
+/** Returns `{ id, days }` for each Monday-to-Sunday week, the latest first. */
+export const selectProductionWeeks = createSelector([selectProductionDays], (days) =>
+  [...groupBy(days.filter(isListedDay), getWorkWeekId)]
+    .map(([id, weekDays]) => ({ id, days: weekDays }))
+    .reverse(),
+);
+
+// A stub that covers only these days needs no pricing.
+function sumPaidCents(payment, shootIds, ledger) {
+  if (hasStubGross(payment) && payment.shootIds.every((id) => shootIds.has(id))) {
+    return payment.payStubGrossCents;
+  }
+  return sumBy(ledger.getCheck(payment).allocations, ({ day, grossCents }) =>
+    shootIds.has(day.shoot.id) ? grossCents : 0,
+  );
+}
+
+/** The gross of the production's days that has been paid, and that is still owed. */
+export const selectProductionTotals = createSelector(
+  [
+    selectProductionDays,
+    selectLedger,
+    passClock(selectExpectedChecks),
+    passClock(selectShortChecks),
+    selectArgument,
+  ],
+  (days, ledger, expectedChecks, shortChecks, productionId) => {
+    const shootIds = new Set(days.map(({ shoot }) => shoot.id));
+    const payments = [...new Set(days.flatMap((day) => day.payments))];
+    const owedSummary = summarizeOwedPay(
+      filterByProduction(expectedChecks, productionId),
+      filterByProduction(shortChecks, productionId),
+    );
+    return {
+      paidCents: sumBy(payments, (payment) => sumPaidCents(payment, shootIds, ledger)),
+      owedCents: owedSummary.totalCents,
+      isEstimate: owedSummary.isEstimate || !payments.every(hasStubGross),
+    };
+  },
+);
+
+/** The production's dated payments that have no day, such as residuals, the latest first. */
+export const selectProductionIncome = createSelector(
+  [selectDatedPayments, (state) => state.shoots, selectArgument],
+  (payments, shoots, productionId) =>
+    payments
+      .filter((payment) => payment.productionId === productionId)
+      .filter(({ shootIds }) => !shootIds.some((id) => id in shoots))
+      .reverse(),
+);
+
+/** The files of the production's days and payments, the newest first. */
+export const selectProductionFiles = createSelector(
+  [
+    (state) => state.attachments,
+    (state) => state.shoots,
+    (state) => state.payments,
+    selectArgument,
+  ],
+  (attachments, shoots, payments, productionId) =>
+    Object.values(attachments)
+      .filter(
+        ({ shootId, paymentId }) =>
+          (shoots[shootId] ?? payments[paymentId])?.productionId === productionId,
+      )
+      .sort((first, second) => compareStrings(second.createdAt, first.createdAt)),
+);
