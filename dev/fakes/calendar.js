@@ -1,5 +1,3 @@
-import isEqual from 'lodash.isequal';
-
 import { assertPermissionGranted, createFakePermission } from './permissions';
 
 function serializeEvent(id, event) {
@@ -42,15 +40,17 @@ export function createFakeCalendar({ deviceStore, createId }) {
         ),
       });
     },
-    async findEventIds({ title, startDate, notes }) {
+    async listEvents(startDate, endDate) {
       return readEvents()
-        .filter((event) =>
-          isEqual(
-            [event.title, event.startDate, event.notes],
-            [title, startDate.toISOString(), notes],
-          ),
+        .filter(
+          (event) => new Date(event.startDate) >= startDate && new Date(event.endDate) <= endDate,
         )
-        .map(({ id }) => id);
+        .map(({ id, title, notes, startDate: start }) => ({
+          id,
+          title,
+          notes,
+          startDate: new Date(start),
+        }));
     },
     hasEvent: async (id) => readEvents().some((event) => event.id === id),
     async deleteEvent(id) {

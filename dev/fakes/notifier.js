@@ -36,6 +36,10 @@ export function createFakeNotifier(deviceStore) {
         isCanceled: false,
       });
     },
+    async listScheduledIds() {
+      const { notifications } = deviceStore.getState();
+      return notifications.filter((notification) => !isDelivered(notification)).map(({ id }) => id);
+    },
     cancel: async (id) => cancelMatching((notification) => notification.id === id),
     cancelAll: async () => cancelMatching(() => true),
     onOpen: openEmitter.subscribe,

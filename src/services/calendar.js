@@ -14,22 +14,26 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
+import { getTimeZone } from './getTimeZone';
 import { createPermission } from './permissions';
-import { MS_PER_DAY } from '../domain/dates';
+import { getDateInZone, getTimestamp } from '../domain/dates';
 
 const EVENT_NOT_FOUND_CODE = Platform.OS === 'ios' ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND';
-// Android lists only the events that also end within the searched range.
-const SEARCH_RANGE_MS = 2 * MS_PER_DAY;
+
+// Read-only calendars, such as holidays, hold no shoot.
+async function listWritableCalendars() {
+  const calendars = await getCalendarsAsync(EntityTypes.EVENT);
+  return calendars.filter(({ allowsModifications }) => allowsModifications);
+}
 
 async function findWritableCalendar() {
   if (Platform.OS === 'ios') {
     return getDefaultCalendarAsync();
   }
-  // Android has no default calendar, and lists read-only ones such as holidays.
-  const calendars = await getCalendarsAsync(EntityTypes.EVENT);
-  const writableCalendars = calendars.filter(({ allowsModifications }) => allowsModifications);
+  // Android has no default calendar.
+  const writableCalendars = await listWritableCalendars();
   if (writableCalendars.length === 0) {
-    throw new Error(`None of the device's ${calendars.length} calendars is writable`);
+    throw new Error('No calendar on this device is writable');
   }
   return (
     writableCalendars.find(({ isVisible, isPrimary }) => isVisible && isPrimary) ??
@@ -49,9 +53,24 @@ async function findEvent(id) {
   }
 }
 
-// The text fields of an event are not nullable on iOS.
+// Android stores an all-day event between UTC midnights. iOS reads its dates in the device's zone,
+// and includes the end date.
+function buildIosAllDayTimes({ startDate }) {
+  // An update without `timeZone` would keep the zone of the timed event that it replaces.
+  const timeZone = getTimeZone();
+  const date = getDateInZone(startDate.getTime(), 'UTC');
+  const localMidnight = new Date(getTimestamp(date, '00:00', timeZone));
+  return { startDate: localMidnight, endDate: localMidnight, timeZone };
+}
+
 function buildDetails(event) {
-  return { ...event, location: event.location ?? '', notes: event.notes ?? '' };
+  // The text fields of an event are not nullable on iOS.
+  const details = { ...event, location: event.location ?? '', notes: event.notes ?? '' };
+  if (Platform.OS === 'android') {
+    // It would otherwise end in the device's zone.
+    return { ...details, endTimeZone: event.timeZone };
+  }
+  return event.allDay ? { ...details, ...buildIosAllDayTimes(event) } : details;
 }
 
 export const calendar = {
@@ -72,19 +91,18 @@ export const calendar = {
     }
     await updateEventAsync(id, details);
   },
-  /** Returns the ids of the events, in any calendar, with this title, start and notes. */
-  async findEventIds({ title, startDate, notes }) {
-    const calendars = await getCalendarsAsync(EntityTypes.EVENT);
-    const startTime = startDate.getTime();
-    const events = await getEventsAsync(
-      calendars.map(({ id }) => id),
-      startDate,
-      new Date(startTime + SEARCH_RANGE_MS),
-    );
-    return events
-      .filter((event) => event.title === title && event.notes?.trim() === notes)
-      .filter((event) => Date.parse(event.startDate) === startTime)
-      .map(({ id }) => id);
+  /** Returns the `{ id, title, notes, startDate }` of the events that lie within the range. */
+  async listEvents(startDate, endDate) {
+    const calendarIds = (await listWritableCalendars()).map(({ id }) => id);
+    // `getEventsAsync` rejects an empty list.
+    const events =
+      calendarIds.length > 0 ? await getEventsAsync(calendarIds, startDate, endDate) : [];
+    return events.map((event) => ({
+      id: event.id,
+      title: event.title,
+      notes: event.notes ?? '',
+      startDate: new Date(event.startDate),
+    }));
   },
   hasEvent: async (id) => (await findEvent(id)) !== null,
   async deleteEvent(id) {

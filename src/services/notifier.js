@@ -6,7 +6,11 @@ import { notificationPermission } from './notificationPermission';
 import { i18n } from '../i18n';
 import { lightColors } from '../theme';
 
-const CHANNEL_ID = 'overdue-checks';
+// Android lets the actor mute each channel on its own.
+const CHANNELS = {
+  overdue: { id: 'overdue-checks', importance: AndroidImportance.DEFAULT },
+  reminder: { id: 'shoot-reminders', importance: AndroidImportance.HIGH },
+};
 
 // The drawable that plugins/withNotificationIcon.js adds.
 const SMALL_ICON_NAME = 'notification_icon';
@@ -19,11 +23,10 @@ function escapeText(text) {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function schedule(id, date, { title, body }) {
+async function schedule(id, date, { channel = 'overdue', title, body }) {
   await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: i18n.t('services.notificationChannel'),
-    importance: AndroidImportance.DEFAULT,
+    ...CHANNELS[channel],
+    name: i18n.t(`alerts.channels.${channel}`),
     sound: 'default',
   });
   const notification = {
@@ -32,7 +35,7 @@ async function schedule(id, date, { title, body }) {
     body: escapeText(body),
     ios: { sound: 'default' },
     android: {
-      channelId: CHANNEL_ID,
+      channelId: CHANNELS[channel].id,
       smallIcon: SMALL_ICON_NAME,
       color: lightColors.primary,
       pressAction: { id: 'default' },
@@ -83,6 +86,7 @@ export function createNotifier() {
   return {
     ...notificationPermission,
     schedule,
+    listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancel: (id) => notifee.cancelNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     onOpen(listener) {

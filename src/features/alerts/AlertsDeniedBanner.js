@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectIsPermissionDenied } from './alertState';
+import { selectIsPermissionDenied } from './alertPermission';
 import { PermissionBanner } from '../../components/PermissionBanner';
-import { useStore } from '../../hooks/useStore';
-import { selectOwedRows } from '../payments/paymentSelectors';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { selectExpectedChecks } from '../../store/selectors';
 
 /** Shown while the notification permission is denied and a check could turn overdue. */
 export function AlertsDeniedBanner() {
   const { t } = useTranslation();
-  const isVisible = useStore(
-    (state) => selectIsPermissionDenied(state) && selectOwedRows(state).length > 0,
+  const isVisible = useClockSelector(
+    (state, clock) =>
+      selectIsPermissionDenied(state) && selectExpectedChecks(state, clock).length > 0,
   );
 
   if (!isVisible) {
@@ -18,8 +19,8 @@ export function AlertsDeniedBanner() {
   return (
     <PermissionBanner
       icon="notifications-off-outline"
-      title={t('payments.alerts.deniedTitle')}
-      message={t('payments.alerts.deniedMessage')}
+      title={t('alerts.deniedTitle')}
+      message={t('alerts.deniedMessage')}
     />
   );
 }

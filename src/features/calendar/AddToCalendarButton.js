@@ -15,7 +15,7 @@ export function AddToCalendarButton({ shootId }) {
       <Button
         variant="secondary"
         icon={icon}
-        label={isInCalendar ? t('toolkit.calendar.inCalendar') : t('toolkit.calendar.add')}
+        label={isInCalendar ? t('calendar.inCalendar') : t('calendar.add')}
         isDisabled={isAdding}
         onPress={() => addShoots([shootId])}
       />

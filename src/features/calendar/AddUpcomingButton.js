@@ -3,30 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { useAddToCalendar } from './useAddToCalendar';
 import { TextButton } from '../../components/TextButton';
-import { isUpcomingShoot } from '../../domain/shoots/shootStatus';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
-import { selectDays } from '../../store/selectors';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { selectUpcomingDays } from '../../store/selectors';
 
 export function AddUpcomingButton() {
   const { t } = useTranslation();
-  const rows = useStore(selectDays);
-  const today = useToday();
+  const upcomingDays = useClockSelector(selectUpcomingDays);
   const { addShoots, isAdding, isDenied, dismissDenial } = useAddToCalendar();
-
-  function addUpcomingShoots() {
-    const clock = { today, now: Date.now() };
-    const upcomingRows = rows.filter(({ shoot }) => isUpcomingShoot(shoot, clock));
-    return addShoots(upcomingRows.map(({ shoot }) => shoot.id));
-  }
-
   return (
     <>
       <TextButton
         icon="calendar-outline"
-        label={t('toolkit.calendar.addUpcoming')}
+        label={t('calendar.addUpcoming')}
         isDisabled={isAdding}
-        onPress={addUpcomingShoots}
+        onPress={() => addShoots(upcomingDays.map(({ shoot }) => shoot.id))}
       />
       {isDenied && <CalendarDeniedSheet onClose={dismissDenial} />}
     </>

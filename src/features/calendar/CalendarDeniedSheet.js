@@ -15,8 +15,8 @@ export function CalendarDeniedSheet({ onClose }) {
   }
 
   return (
-    <Sheet title={t('toolkit.calendar.deniedTitle')} onClose={onClose}>
-      <AppText color="onSurfaceVariant">{t('toolkit.calendar.deniedMessage')}</AppText>
+    <Sheet title={t('calendar.deniedTitle')} onClose={onClose}>
+      <AppText color="onSurfaceVariant">{t('calendar.deniedMessage')}</AppText>
       <Button label={t('common.openSettings')} onPress={openSettings} />
     </Sheet>
   );

@@ -6,6 +6,9 @@ import { selectDeviceValues } from '../../store/selectors';
  */
 export const CALENDAR_LINKS = 'calendarLinks';
 
+/** The link of a canceled or deleted shoot, whose event returns if the shoot does. */
+export const REMOVED_EVENT_LINK = { calendarEventId: null, content: null };
+
 export function selectCalendarLinks(state) {
   return selectDeviceValues(state, CALENDAR_LINKS);
 }

@@ -1,44 +1,85 @@
 import isEqual from 'lodash.isequal';
+import { weakMapMemoize } from 'reselect';
 
-import { CALENDAR_LINKS, selectCalendarLinks } from './calendarLinks';
-import { buildCalendarEvent, getEventContent } from './eventContent';
+import { CALENDAR_LINKS, REMOVED_EVENT_LINK, selectCalendarLinks } from './calendarLinks';
+import {
+  buildCalendarEvent,
+  findMarkedShootId,
+  getEventContent,
+  isUnmarkedCopy,
+} from './eventContent';
+import { groupBy } from '../../domain/collections';
+import { MS_PER_DAY } from '../../domain/dates';
 import { createSerialQueue } from '../../store/createSerialQueue';
 import { selectDay } from '../../store/selectors';
+
+const SEARCH_RADIUS_MS = 366 * MS_PER_DAY;
+// From midnight in UTC on a shoot's date, this contains its event in every zone.
+const SHOOT_SEARCH_RADIUS_MS = 3 * MS_PER_DAY;
+
+// Every save checks every link.
+const isLinkCurrent = weakMapMemoize((link, day) => isEqual(link.content, getEventContent(day)));
 
 /** Writes shoots to the device's calendar one operation at a time, so none gets two events. */
 export function createCalendarExporter({ store, actions }, calendar) {
   const enqueue = createSerialQueue();
+  // The last search's events by shoot id. They include those added before a sign-out, or by another
+  // device that shares the calendar.
+  let markedEvents = new Map();
 
-  function saveLink(shootId, link) {
-    return actions.setDeviceValue(CALENDAR_LINKS, shootId, link);
+  const getLinks = () => selectCalendarLinks(store.getState());
+  const saveLink = (shootId, link) => actions.setDeviceValue(CALENDAR_LINKS, shootId, link);
+
+  function listEventsAround(timestamp, radiusMs) {
+    return calendar.listEvents(new Date(timestamp - radiusMs), new Date(timestamp + radiusMs));
   }
 
-  /** Finds an event exported before a sign-out, or by another device that shares the calendar. */
-  async function findUnlinkedEventId(event) {
-    const eventIds = await calendar.findEventIds(event);
-    const links = Object.values(selectCalendarLinks(store.getState()));
-    return eventIds.find((id) => !links.some((link) => link.calendarEventId === id));
+  async function searchMarkedEvents() {
+    const events = await listEventsAround(Date.now(), SEARCH_RADIUS_MS);
+    markedEvents = groupBy(events.filter(findMarkedShootId), findMarkedShootId);
   }
 
-  /** Resolves with whether it created an event. */
-  async function addShoot(shootId) {
-    const row = selectDay(store.getState(), shootId);
-    const link = selectCalendarLinks(store.getState())[shootId];
-    if (!row || row.shoot.isCanceled || (link && (await calendar.hasEvent(link.calendarEventId)))) {
+  /** Two devices can each add an event before their calendars sync, so a shoot can have several. */
+  async function findEventIds(shootId) {
+    const markedIds = (markedEvents.get(shootId) ?? []).map(({ id }) => id);
+    const ids = [...new Set([getLinks()[shootId]?.calendarEventId, ...markedIds])].filter(Boolean);
+    const existenceFlags = await Promise.all(ids.map((id) => calendar.hasEvent(id)));
+    return ids.filter((_id, index) => existenceFlags[index]);
+  }
+
+  /** Finds an event that the search misses: one outside its range, or without a mark. */
+  async function findEventOnDate(content) {
+    const events = await listEventsAround(Date.parse(content.times.date), SHOOT_SEARCH_RADIUS_MS);
+    const linkedIds = Object.values(getLinks()).map((link) => link.calendarEventId);
+    return events.find(
+      (event) =>
+        findMarkedShootId(event) === content.shootId ||
+        (!linkedIds.includes(event.id) && isUnmarkedCopy(event, content)),
+    );
+  }
+
+  async function updateEvents(eventIds, content) {
+    for (const id of eventIds) {
+      await calendar.updateEvent(id, buildCalendarEvent(content));
+    }
+    await saveLink(content.shootId, { calendarEventId: eventIds[0], content });
+  }
+
+  /** Resolves with whether it had to create the event. */
+  async function ensureEvent(content) {
+    const { shootId } = content;
+    const eventId = (await findEventIds(shootId))[0] ?? (await findEventOnDate(content))?.id;
+    if (eventId) {
+      if (eventId !== getLinks()[shootId]?.calendarEventId) {
+        await updateEvents([eventId], content);
+      }
       return false;
     }
-    const content = getEventContent(row);
-    const event = buildCalendarEvent(content);
-    const unlinkedEventId = await findUnlinkedEventId(event);
-    if (unlinkedEventId) {
-      await reconcileEvent({ shootId, calendarEventId: unlinkedEventId, content });
-      return false;
-    }
-    const calendarEventId = await calendar.createEvent(event);
+    const calendarEventId = await calendar.createEvent(buildCalendarEvent(content));
     try {
       await saveLink(shootId, { calendarEventId, content });
     } catch (error) {
-      // An event without a link would never be updated, and a retry would duplicate it.
+      // The actor is told that adding failed.
       await calendar.deleteEvent(calendarEventId);
       throw error;
     }
@@ -47,55 +88,75 @@ export function createCalendarExporter({ store, actions }, calendar) {
 
   /** Lists the events that differ from their shoots. A null `content` means "remove". */
   function listOutdatedEvents() {
-    const state = store.getState();
-    return Object.entries(selectCalendarLinks(state)).flatMap(([shootId, link]) => {
-      const row = selectDay(state, shootId);
-      const isAwaitingProduction = !row && shootId in state.shoots;
-      const content = row && !row.shoot.isCanceled ? getEventContent(row) : null;
-      return isAwaitingProduction || isEqual(content, link.content)
-        ? []
-        : [{ shootId, calendarEventId: link.calendarEventId, content }];
+    const links = getLinks();
+    return [...new Set([...Object.keys(links), ...markedEvents.keys()])].flatMap((shootId) => {
+      const day = selectDay(store.getState(), shootId);
+      const link = links[shootId];
+      if (day && !day.shoot.isCanceled) {
+        return link && isLinkCurrent(link, day) ? [] : [{ shootId, content: getEventContent(day) }];
+      }
+      // Any other shoot belongs to another account, or has not arrived with its production.
+      const isRemoved = Boolean(day ?? store.getEntry('shoots', shootId)?.record.deletedAt);
+      return isRemoved && link?.content !== null ? [{ shootId, content: null }] : [];
     });
   }
 
-  async function reconcileEvent({ shootId, calendarEventId, content }) {
-    if (!content) {
-      await calendar.deleteEvent(calendarEventId);
-      await saveLink(shootId, null);
-    } else if (await calendar.hasEvent(calendarEventId)) {
-      await calendar.updateEvent(calendarEventId, buildCalendarEvent(content));
-      await saveLink(shootId, { calendarEventId, content });
-    } else {
-      // The actor deleted the event, and an edit must not recreate it.
-      await saveLink(shootId, null);
-    }
-  }
-
-  async function reconcileEvents() {
-    const outdatedEvents = listOutdatedEvents();
-    if (outdatedEvents.length === 0 || (await calendar.getPermission()) !== 'granted') {
+  async function reconcileEvent({ shootId, content }) {
+    const isRestored = content !== null && getLinks()[shootId]?.content === null;
+    if (isRestored) {
+      await ensureEvent(content);
       return;
     }
-    const results = await Promise.allSettled(outdatedEvents.map(reconcileEvent));
+    const eventIds = await findEventIds(shootId);
+    if (content !== null && eventIds.length > 0) {
+      await updateEvents(eventIds, content);
+      return;
+    }
+    await Promise.all(eventIds.map((id) => calendar.deleteEvent(id)));
+    // An event that the actor deleted is not created again by an edit or a restore.
+    await saveLink(shootId, eventIds.length > 0 ? REMOVED_EVENT_LINK : null);
+    markedEvents.delete(shootId);
+  }
+
+  async function reconcileEvents(searchesCalendar) {
+    if (!searchesCalendar && listOutdatedEvents().length === 0) {
+      return [];
+    }
+    if ((await calendar.getPermission()) !== 'granted') {
+      return listOutdatedEvents();
+    }
+    if (searchesCalendar) {
+      await searchMarkedEvents();
+    }
+    const results = await Promise.allSettled(listOutdatedEvents().map(reconcileEvent));
     const failure = results.find(({ status }) => status === 'rejected');
     if (failure) {
       throw failure.reason;
     }
+    return [];
+  }
+
+  async function addShoots(shootIds) {
+    await searchMarkedEvents();
+    let addedCount = 0;
+    for (const shootId of shootIds) {
+      const day = selectDay(store.getState(), shootId);
+      if (day && !day.shoot.isCanceled && (await ensureEvent(getEventContent(day)))) {
+        addedCount += 1;
+      }
+    }
+    return addedCount;
   }
 
   return {
     /** Creates the missing events of `shootIds` and resolves with their count. */
-    async addShoots(shootIds) {
-      let addedCount = 0;
-      for (const shootId of shootIds) {
-        if (await enqueue(() => addShoot(shootId))) {
-          addedCount += 1;
-        }
-      }
-      return addedCount;
-    },
+    addShoots: (shootIds) => enqueue(() => addShoots(shootIds)),
 
-    /** Updates and removes outdated events. One that fails stays outdated for the next call. */
-    reconcileEvents: () => enqueue(reconcileEvents),
+    /**
+     * Updates, removes and restores events. One that fails stays outdated for the next call. It
+     * resolves with the events that stay outdated for lack of the permission.
+     */
+    reconcileEvents: ({ searchesCalendar = false } = {}) =>
+      enqueue(() => reconcileEvents(searchesCalendar)),
   };
 }

@@ -1,23 +1,69 @@
 import { formatClockTime } from '../../domain/dateFormat';
 import { getCalendarEventTimes } from '../../domain/shoots/calendarEvent';
 import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 import { formatCoordinatesInput } from '../../shared/zone/coordinatesSchema';
 
-/** Returns everything that a shoot's event depends on. Comparing it needs no time zone lookup. */
+// An event's mark is its shoot's deep link, in the notes: the one field that both platforms have and
+// every calendar service keeps.
+const MARK_PREFIX = 'callwrap://shoot/';
+const MARK_PATTERN = new RegExp(`${MARK_PREFIX}([0-9a-f-]{36})`);
+
+/** Returns the id of the shoot that a stored event is marked with, or null. */
+export function findMarkedShootId({ notes }) {
+  return MARK_PATTERN.exec(notes)?.[1] ?? null;
+}
+
+/** Returns everything that a Day's event depends on. Comparing it needs no time zone lookup. */
 export function getEventContent({ shoot, production }) {
-  const { roleType, date, timeZone, callTime, wrapTime, wrapsNextDay } = shoot;
+  const { date, timeZone, callTime, isCallSecondOccurrence } = shoot;
+  const { wrapTime, isWrapSecondOccurrence, wrapsNextDay } = shoot;
   return {
+    shootId: shoot.id,
     title: production.title,
     location: shoot.locationLabel || formatCoordinatesInput(shoot),
-    roleType,
-    times: { date, timeZone, callTime, wrapTime, wrapsNextDay },
+    roleType: shoot.roleType,
+    workType: shoot.workType,
+    isTentative: shoot.isTentative,
+    times: {
+      date,
+      timeZone,
+      callTime,
+      isCallSecondOccurrence,
+      wrapTime,
+      isWrapSecondOccurrence,
+      wrapsNextDay,
+    },
   };
 }
 
-export function buildCalendarEvent({ title, location, roleType, times }) {
-  const notes = i18n.t('toolkit.calendar.eventNotes', {
-    role: i18n.t(`common.roles.${roleType}`),
-    callTime: formatClockTime(times.callTime),
-  });
-  return { title, location, notes, ...getCalendarEventTimes(times) };
+function describeEvent({ roleType, workType, times: { callTime } }) {
+  return joinDetails([
+    i18n.t(`common.roles.${roleType}`),
+    workType !== 'shoot' && i18n.t(`common.workTypes.${workType}`),
+    callTime === null
+      ? i18n.t('calendar.event.missingCall')
+      : i18n.t('calendar.event.call', { time: formatClockTime(callTime) }),
+    i18n.t('calendar.event.signature'),
+  ]);
+}
+
+export function buildCalendarEvent(content) {
+  const { shootId, title, location, isTentative, times } = content;
+  return {
+    title: isTentative ? i18n.t('calendar.event.holdTitle', { title }) : title,
+    location,
+    notes: `${describeEvent(content)}\n${MARK_PREFIX}${shootId}`,
+    ...getCalendarEventTimes(times),
+  };
+}
+
+/** True when `storedEvent` is the event of `content` without its mark. */
+export function isUnmarkedCopy(storedEvent, content) {
+  const { title, startDate } = buildCalendarEvent(content);
+  return (
+    storedEvent.title === title &&
+    storedEvent.startDate.getTime() === startDate.getTime() &&
+    storedEvent.notes.trim() === describeEvent(content)
+  );
 }

@@ -23,15 +23,13 @@ export function useAddToCalendar() {
     }
     const count = await exporter.addShoots(shootIds);
     haptics.signalSuccess();
-    showToast(
-      count === 0 ? t('toolkit.calendar.alreadyAdded') : t('toolkit.calendar.added', { count }),
-    );
+    showToast(count === 0 ? t('calendar.alreadyAdded') : t('calendar.added', { count }));
   }
 
   async function addShoots(shootIds) {
     if (requirePro()) {
       setIsAdding(true);
-      await exportShoots(shootIds).catch(() => showToast(t('toolkit.calendar.addFailed'), 'error'));
+      await exportShoots(shootIds).catch(() => showToast(t('calendar.addFailed'), 'error'));
       setIsAdding(false);
     }
   }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash.isequal';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCalendarExporter } from './useCalendarExporter';
@@ -16,15 +17,27 @@ export function useCalendarReconciliation() {
   const store = useSession((session) => session.userScope.store);
   const exporter = useCalendarExporter();
   const showToast = useToast();
-  const showFailure = useEffectEvent(() =>
-    showToast(i18n.t('toolkit.calendar.updateFailed'), 'error'),
-  );
+  const showError = useEffectEvent((message) => showToast(message, 'error'));
 
   useEffect(() => {
-    const reconcileEvents = () => exporter.reconcileEvents().catch(() => showFailure());
-    reconcileEvents();
-    // The permission may have been granted again in Settings.
-    const unsubscribeFromForeground = appState.onForeground(reconcileEvents);
+    // Null until the first run, so that an event left outdated does not warn at every launch.
+    let deniedEvents = null;
+    async function reconcileEvents(options) {
+      try {
+        const events = await exporter.reconcileEvents(options);
+        if (events.length > 0 && deniedEvents !== null && !isEqual(events, deniedEvents)) {
+          showError(i18n.t('calendar.updateDenied'));
+        }
+        deniedEvents = events;
+      } catch {
+        showError(i18n.t('calendar.updateFailed'));
+      }
+    }
+
+    // The permission and the calendar can change in the background.
+    const searchAndReconcile = () => reconcileEvents({ searchesCalendar: true });
+    searchAndReconcile();
+    const unsubscribeFromForeground = appState.onForeground(searchAndReconcile);
     const unsubscribeFromStore = store.subscribe(({ shoots, productions }, previousState) => {
       if (shoots !== previousState.shoots || productions !== previousState.productions) {
         reconcileEvents();

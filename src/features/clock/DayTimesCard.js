@@ -71,7 +71,7 @@ function TimesRequestBanner({ day, onPress }) {
   }
   return (
     <Banner
-      tone="warning"
+      tone="primary"
       icon="time-outline"
       title={t(`payClock.requests.${basis}.title`)}
       message={t(`payClock.requests.${basis}.message`)}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { findReminderShootId } from '../../domain/clock/reminders';
+import { isSummaryNotificationId } from '../../domain/payments/overdueAlerts';
+import { openPayments } from '../../shared/payments/openPayments';
+
+function openNotification(notificationId) {
+  const reminderShootId = findReminderShootId(notificationId);
+  if (reminderShootId) {
+    router.navigate(`/shoot/${reminderShootId}`);
+  } else if (isSummaryNotificationId(notificationId)) {
+    openPayments('overdue');
+  } else {
+    router.navigate(`/paycheck/${notificationId}`);
+  }
+}
+
+/** Opens the screen of a tapped notification. Mount it once, beside the account's stack. */
+export function OpenedNotificationRouter() {
+  const { notifier } = useServices();
+  useEffect(() => notifier.onOpen(openNotification), [notifier]);
+  return null;
+}
