@@ -13,6 +13,7 @@ import { calendar } from '../../src/services/calendar';
 import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('expo-calendar/legacy');
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'America/New_York' }] }));
 
 const EVENT = {
   title: 'Harbor Lights',
@@ -31,18 +32,23 @@ beforeEach(() => {
   getEventAsync.mockResolvedValue({ id: 'event-1' });
 });
 
-describe('calendar.findEventIds', () => {
-  test('returns only the events with the same title, start and notes', async () => {
-    const storedEvent = { ...EVENT, startDate: EVENT.startDate.toISOString() };
-    getCalendarsAsync.mockResolvedValue([{ id: 'default' }]);
+describe('calendar.listEvents', () => {
+  test('returns an event without notes with an empty text and a parsed start', async () => {
+    getCalendarsAsync.mockResolvedValue([{ id: 'default', allowsModifications: true }]);
     getEventsAsync.mockResolvedValue([
-      { ...storedEvent, id: 'same' },
-      { ...storedEvent, id: 'other-title', title: 'Dentist' },
-      { ...storedEvent, id: 'other-start', startDate: '2027-03-03T02:00:00.000Z' },
-      { ...storedEvent, id: 'no-notes', notes: null },
+      { id: 'event-1', title: 'Dentist', notes: null, startDate: '2027-03-02T02:00:00.000Z' },
     ]);
 
-    expect(await calendar.findEventIds(EVENT)).toEqual(['same']);
+    expect(await calendar.listEvents(EVENT.startDate, EVENT.endDate)).toEqual([
+      { id: 'event-1', title: 'Dentist', notes: '', startDate: EVENT.startDate },
+    ]);
+  });
+
+  test('returns nothing when every calendar is read-only', async () => {
+    getCalendarsAsync.mockResolvedValue([{ id: 'holidays', allowsModifications: false }]);
+    getEventsAsync.mockRejectedValue(new Error('calendarIds must not be empty'));
+
+    expect(await calendar.listEvents(EVENT.startDate, EVENT.endDate)).toEqual([]);
   });
 });
 
@@ -54,6 +60,20 @@ describe('calendar.createEvent', () => {
       await calendar.createEvent(EVENT);
 
       expect(createEventAsync).toHaveBeenCalledWith('default', EVENT);
+    });
+
+    test('puts an all-day event on its date in the zone of the device', async () => {
+      getDefaultCalendarAsync.mockResolvedValue({ id: 'default' });
+      const [startDate, endDate] = [new Date('2027-03-02'), new Date('2027-03-03')];
+
+      await calendar.createEvent({ ...EVENT, allDay: true, startDate, endDate, timeZone: 'UTC' });
+
+      const localMidnight = new Date('2027-03-02T00:00-05:00');
+      expect(createEventAsync.mock.lastCall[1]).toMatchObject({
+        allDay: true,
+        startDate: localMidnight,
+        endDate: localMidnight,
+      });
     });
   });
 
@@ -79,7 +99,10 @@ describe('calendar.createEvent', () => {
 
         await calendar.createEvent(EVENT);
 
-        expect(createEventAsync).toHaveBeenCalledWith(expectedId, EVENT);
+        expect(createEventAsync).toHaveBeenCalledWith(expectedId, {
+          ...EVENT,
+          endTimeZone: 'America/Los_Angeles',
+        });
       },
     );
 

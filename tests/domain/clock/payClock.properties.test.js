@@ -30,7 +30,7 @@ const stateArbitrary = fastCheck
     let shoot = booking;
     let now = getCallTimestamp(booking);
     for (const { transition, delayMinutes } of taps) {
-      shoot = transition(shoot, { now, timeZone: shoot.timeZone }).shoot ?? shoot;
+      shoot = transition(shoot, now).shoot ?? shoot;
       now += delayMinutes * MS_PER_MINUTE;
     }
     return { shoot, now: now + MS_PER_MINUTE };
@@ -39,10 +39,10 @@ const stateArbitrary = fastCheck
 describe('getPayClock after any sequence of transitions', () => {
   test('returns the pay of a wrap at the same minute', () => {
     const property = fastCheck.property(stateArbitrary, ({ shoot, now }) => {
-      const result = wrapShoot(shoot, { now, timeZone: shoot.timeZone });
+      const result = wrapShoot(shoot, now);
 
-      expect(result.refusal).toBeUndefined();
-      expect(calculatePay(result.shoot)).toEqual(getPayClock(shoot, now).pay);
+      expect(result.errorCode).toBeUndefined();
+      expect(getPayClock({ shoot }, now).pay).toMatchObject(calculatePay(result.shoot));
     });
 
     fastCheck.assert(property, PROPERTY_OPTIONS);
@@ -53,9 +53,11 @@ describe('getPayClock after any sequence of transitions', () => {
       stateArbitrary,
       fastCheck.nat(120),
       ({ shoot, now }, delayMinutes) => {
-        const laterPay = getPayClock(shoot, now + delayMinutes * MS_PER_MINUTE).pay;
+        const laterPay = getPayClock({ shoot }, now + delayMinutes * MS_PER_MINUTE).pay;
 
-        expect(laterPay.grossCents).toBeGreaterThanOrEqual(getPayClock(shoot, now).pay.grossCents);
+        expect(laterPay.grossCents).toBeGreaterThanOrEqual(
+          getPayClock({ shoot }, now).pay.grossCents,
+        );
       },
     );
 

@@ -8,6 +8,20 @@ const NIGHT = { callTime: '18:00', wrapTime: '06:00', wrapsNextDay: true };
 describe('validateShootTimes', () => {
   test.each([
     { name: 'a booking with no wrap', shoot: {} },
+    { name: 'a booking with no call', shoot: { callTime: null } },
+    { name: 'a zone alias', shoot: { timeZone: 'US/Pacific', wrapTime: '19:00' } },
+    {
+      name: 'an open meal before a planned wrap',
+      shoot: { wrapTime: '19:00', isWrapPlanned: true, mealBreaks: [OPEN_MEAL] },
+    },
+    {
+      name: 'a meal from the first 01:15 to the second',
+      shoot: {
+        ...NIGHT,
+        date: '2026-10-31',
+        mealBreaks: [buildMealBreak('01:15', '01:15', { isEndSecondOccurrence: true })],
+      },
+    },
     { name: 'a wrap 24 hours after call', shoot: { wrapTime: '07:00', wrapsNextDay: true } },
     { name: 'a meal that ends at wrap', shoot: { wrapTime: '13:30', mealBreaks: [LUNCH] } },
     {
@@ -35,6 +49,28 @@ describe('validateShootTimes', () => {
       shoot: { wrapTime: '03:00', mealBreaks: [LUNCH] },
       path: ['wrapTime'],
       code: 'wrap_not_after_call',
+    },
+    {
+      name: 'an unknown zone',
+      shoot: { timeZone: 'Mars/Olympus' },
+      path: ['timeZone'],
+      code: 'unknown_time_zone',
+    },
+    {
+      name: 'a wrap without a call',
+      shoot: { callTime: null, wrapTime: '19:00' },
+      path: ['callTime'],
+      code: 'call_required',
+    },
+    {
+      name: 'a meal from the second 01:10 to the first 01:40',
+      shoot: {
+        ...NIGHT,
+        date: '2026-10-31',
+        mealBreaks: [buildMealBreak('01:10', '01:40', { isStartSecondOccurrence: true })],
+      },
+      path: ['mealBreaks', 0, 'end'],
+      code: 'meal_end_not_after_start',
     },
     {
       name: 'a wrap at call',

@@ -56,6 +56,28 @@ describe('addShoots', () => {
     expect(getEvents()).toMatchObject([{ endDate: '2027-01-13T11:00:00.000Z' }]);
   });
 
+  test('creates an all-day event for a shoot without a call time', async () => {
+    const { addShoots, shoot, getEvents } = await createExporter({ callTime: null });
+
+    await addShoots([shoot.id]);
+
+    expect(getEvents()).toMatchObject([{ allDay: true, startDate: '2027-01-12T00:00:00.000Z' }]);
+  });
+
+  test('marks an event that was exported without a mark', async () => {
+    const { addShoots, client, shoot, getEvents } = await createExporter();
+    await client.services.calendar.createEvent({
+      title: 'Harbor Lights',
+      notes: 'Principal · Call 7:00\u00a0AM · Added by Callwrap',
+      startDate: new Date('2027-01-12T15:00Z'),
+      endDate: new Date('2027-01-12T23:00Z'),
+    });
+
+    await addShoots([shoot.id]);
+
+    expect(getEvents()).toMatchObject([{ notes: expect.stringContaining(shoot.id) }]);
+  });
+
   test('creates one event for two concurrent calls', async () => {
     const { addShoots, shoot, getEvents } = await createExporter();
 
@@ -140,6 +162,17 @@ describe('reconcileEvents', () => {
     expect(getEvents()).toEqual([]);
   });
 
+  test('restores the event of a restored shoot', async () => {
+    const { reconcileEvents, client, shoot, getEvents } = await createExporterWithEvent();
+    await client.actions.cancelShoot(shoot.id);
+    await reconcileEvents();
+    await client.actions.restoreShoot(shoot.id);
+
+    await reconcileEvents();
+
+    expect(getEvents()).toMatchObject([{ title: 'Harbor Lights' }]);
+  });
+
   test('removes the event of a deleted shoot', async () => {
     const { reconcileEvents, client, shoot, getEvents } = await createExporterWithEvent();
     await client.actions.deleteShoot(shoot.id);
@@ -179,5 +212,51 @@ describe('reconcileEvents', () => {
     await reconcileEvents();
 
     expect(getEvents()).toMatchObject([{ startDate: '2027-01-12T17:30:00.000Z' }]);
+  });
+});
+
+describe('an exporter without links, as after signing in or on a second device', () => {
+  async function createSecondExporter() {
+    const firstExporter = await createExporterWithEvent();
+    const { client, shoot } = firstExporter;
+    await client.actions.setDeviceValue(CALENDAR_LINKS, shoot.id, null);
+    return { ...firstExporter, ...createCalendarExporter(client, client.services.calendar) };
+  }
+
+  test('moves the event of a shoot that is edited after its search', async () => {
+    const { reconcileEvents, client, shoot, getEvents } = await createSecondExporter();
+    await reconcileEvents({ searchesCalendar: true });
+    await client.actions.updateShoot(shoot.id, { date: '2027-03-02' });
+
+    await reconcileEvents();
+
+    expect(getEvents()).toMatchObject([{ startDate: '2027-03-02T15:00:00.000Z' }]);
+  });
+
+  test('adds no second event for a shoot that has moved', async () => {
+    const { addShoots, client, shoot, getEvents } = await createSecondExporter();
+    await client.actions.updateShoot(shoot.id, { date: '2027-03-02' });
+
+    await addShoots([shoot.id]);
+
+    expect(getEvents()).toMatchObject([{ startDate: '2027-03-02T15:00:00.000Z' }]);
+  });
+
+  test('removes the event of a deleted shoot', async () => {
+    const { reconcileEvents, client, shoot, getEvents } = await createSecondExporter();
+    await client.actions.deleteShoot(shoot.id);
+
+    await reconcileEvents({ searchesCalendar: true });
+
+    expect(getEvents()).toEqual([]);
+  });
+
+  test('leaves the event of another account', async () => {
+    const { client, getEvents } = await createExporterWithEvent();
+    const exporter = createCalendarExporter(await createTestClient(), client.services.calendar);
+
+    await exporter.reconcileEvents({ searchesCalendar: true });
+
+    expect(getEvents()).toHaveLength(1);
   });
 });

@@ -64,7 +64,7 @@ describe('AddUpcomingButton', () => {
   test('skips past and canceled shoots', async () => {
     const { device } = await renderButton(<AddUpcomingButton />);
 
-    await pressButton('Add all upcoming');
+    await pressButton('Add all upcoming to calendar');
 
     expect(device.getState().calendarEvents).toMatchObject([
       { startDate: '2027-01-12T15:00:00.000Z' },
@@ -74,9 +74,9 @@ describe('AddUpcomingButton', () => {
 
   test('says when every upcoming shoot already has an event', async () => {
     await renderButton(<AddUpcomingButton />);
-    await pressButton('Add all upcoming');
+    await pressButton('Add all upcoming to calendar');
 
-    await pressButton('Add all upcoming');
+    await pressButton('Add all upcoming to calendar');
 
     expect(screen.getByText('Already in your calendar')).toBeOnTheScreen();
   });

@@ -65,6 +65,15 @@ describe('useCalendarReconciliation', () => {
     expect(getEvents()).toEqual([]);
   });
 
+  test('warns when an event cannot be updated because access was revoked', async () => {
+    const { device, receiveRecords } = await renderWithEvent();
+    device.setPermission('calendar', 'denied');
+
+    await receiveRecords({ shoots: [{ ...shoot, callTime: '09:30' }] });
+
+    expect(screen.getByText(/because calendar access is off/)).toBeOnTheScreen();
+  });
+
   test('shows an error when the calendar rejects an update', async () => {
     const { client, receiveRecords } = await renderWithEvent();
     jest.spyOn(client.services.calendar, 'updateEvent').mockRejectedValue(new Error('Locked'));

@@ -2,17 +2,23 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DayTimesCard } from '../../../src/features/clock/DayTimesCard';
 import { buildMealBreak } from '../../support/factories';
-import { pickDateTime, pressButton } from '../../support/interactions';
-import { renderShootElement, WRAPPED_TIMES } from '../pay/support';
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  selectRadio,
+  toggleSwitch,
+} from '../../support/interactions';
+import { PLANNED_TIMES, renderShootElement, WRAPPED_TIMES } from './support';
 
 const CHECK_IN_AT_0648 = '2027-01-12T14:48:00.000Z';
 
-function renderCard(shoot) {
-  return renderShootElement((shootId) => <DayTimesCard shootId={shootId} />, { shoot });
+function renderCard(shoot, options) {
+  return renderShootElement((shootId) => <DayTimesCard shootId={shootId} />, { shoot, ...options });
 }
 
-async function openTimesSheet(shoot) {
-  const app = await renderCard(shoot);
+async function openTimesSheet(shoot, options) {
+  const app = await renderCard(shoot, options);
   await pressButton(/^Edit times/);
   return app;
 }
@@ -62,5 +68,96 @@ describe('DayTimesCard', () => {
     await pressButton('Save');
 
     expect(getShoot()).toMatchObject({ callTime: '07:30', mealBreaks });
+  });
+});
+
+describe('DayTimesCard with planned times', () => {
+  test('confirms those of a past day on Save', async () => {
+    const { getShoot } = await renderCard(PLANNED_TIMES, { date: '2027-01-15' });
+
+    await pressButton('Confirm times');
+    await pressButton('Save');
+
+    expect(getShoot()).toMatchObject({ ...WRAPPED_TIMES, isWrapPlanned: false });
+  });
+
+  test('leaves those of a running day planned on Save', async () => {
+    const { getShoot } = await openTimesSheet(PLANNED_TIMES);
+
+    await pickDateTime('Check-in', '06:48');
+    await pressButton('Save');
+
+    expect(getShoot()).toMatchObject({ ...PLANNED_TIMES, checkInAt: CHECK_IN_AT_0648 });
+  });
+
+  test('asks for the end of an open meal when a past wrap is typed', async () => {
+    await openTimesSheet({ ...PLANNED_TIMES, mealBreaks: [buildMealBreak('13:00', null)] });
+
+    await pickDateTime('Wrap', '18:00');
+
+    expect(screen.getByText('Enter when this meal ended.')).toBeOnTheScreen();
+  });
+});
+
+describe('DayTimesCard across zones', () => {
+  test('replaces an unknown zone with that of the device', async () => {
+    const { getShoot } = await renderCard({ ...WRAPPED_TIMES, timeZone: 'Mars/Olympus' });
+
+    await pressButton('Correct times');
+    await pressButton('Use Los Angeles time');
+    await pressButton('Save');
+
+    expect(getShoot().timeZone).toBe('America/Los_Angeles');
+  });
+
+  test('asks which occurrence a wrap in the repeated hour means', async () => {
+    const { getShoot } = await openTimesSheet({ date: '2026-10-31', callTime: '19:30' });
+
+    await pickDateTime('Wrap', '01:30');
+    await toggleSwitch(/^Wraps after midnight/);
+    await selectRadio('After the change');
+    await pressButton('Save');
+
+    expect(getShoot()).toMatchObject({ wrapTime: '01:30', isWrapSecondOccurrence: true });
+  });
+});
+
+describe('DayTimesCard under each contract', () => {
+  const unionDay = { ...WRAPPED_TIMES, contractType: 'sag_aftra' };
+
+  test('offers no travel time under Standard rules', async () => {
+    await openTimesSheet(WRAPPED_TIMES);
+
+    expect(screen.queryByText(/^Travel/)).not.toBeOnTheScreen();
+  });
+
+  test('stores the travel time of a union performer', async () => {
+    const { getShoot } = await openTimesSheet(unionDay);
+
+    await pressButton(/Travel and changing out/);
+    await fillField('Travel time (minutes)', '90');
+    await pressButton('Save');
+
+    expect(getShoot().travelMinutes).toBe(90);
+  });
+
+  test.each(['1.5', '1h', '-5', '2000'])('explains a travel time of %s', async (text) => {
+    await openTimesSheet(unionDay);
+
+    await pressButton(/Travel and changing out/);
+    await fillField('Travel time (minutes)', text);
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Enter whole minutes/)).toBeOnTheScreen();
+  });
+
+  test('stores grace on a union meal', async () => {
+    const { getShoot } = await openTimesSheet(unionDay);
+
+    await pressButton(/1:00 – 1:30/);
+    await toggleSwitch(/^Grace was called/);
+    await pressButton('Save');
+
+    expect(getShoot().mealBreaks).toMatchObject([{ isGrace: true }]);
   });
 });

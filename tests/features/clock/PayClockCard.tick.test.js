@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { advanceTime } from '../../support/interactions';
-import { renderHome, renderShootDetail } from '../pay/support';
+import { renderHome, renderShootDetail } from './support';
 
 /** A component that renders again passes a new props object to each host element it creates. */
 function collectHostProps() {

@@ -1,0 +1,91 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildExpectedDay, buildOverdueDay, buildTomorrowDay, NOW } from './support';
+import { createTestServices } from '../../support/createTestServices';
+import { buildRecords } from '../../support/factories';
+import { advanceTime, pressButton, toggleSwitch } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+
+function renderWithDays(path, days, options) {
+  return renderApp(path, { now: NOW, records: buildRecords(days), ...options });
+}
+
+describe('useAlertReconciliation', () => {
+  test('removes a reminder that is switched off in Profile', async () => {
+    const { device } = await renderWithDays('/profile', [buildTomorrowDay()]);
+
+    await toggleSwitch(/^Meal penalty/);
+    await advanceTime(0);
+
+    expect(device.getScheduledNotifications().map(({ title }) => title)).toEqual([
+      'Harbor Lights tomorrow',
+      'Still on set?',
+    ]);
+  });
+
+  test('cancels alerts and reminders when the session expires', async () => {
+    const { client, device } = await renderWithDays('/', [buildExpectedDay(), buildTomorrowDay()]);
+    expect(device.getScheduledNotifications()).toHaveLength(4);
+
+    await act(async () => client.sessionStore.setState({ status: 'signed_out' }));
+    await advanceTime(0);
+
+    expect(device.getScheduledNotifications()).toEqual([]);
+  });
+
+  test('links to Settings after the permission prompt is declined', async () => {
+    const deviceState = { permissionPromptResult: 'denied' };
+    const { device } = await renderWithDays('/payments', [buildOverdueDay()], { deviceState });
+
+    await pressButton('Open Settings');
+
+    expect(device.getState().openedLinks).toEqual([{ type: 'settings' }]);
+  });
+
+  test('shows an error when scheduling rejects', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.notifier, 'schedule').mockRejectedValue(new Error('Scheduler unavailable'));
+
+    await renderWithDays('/payments', [buildOverdueDay()], { services });
+
+    expect(screen.getByText(/^Your overdue alerts and reminders couldn’t/)).toBeOnTheScreen();
+  });
+});
+
+describe('a tapped notification', () => {
+  test('opens the check of an alert', async () => {
+    const day = buildOverdueDay();
+    const { device, getPathname } = await renderWithDays('/payments', [day]);
+
+    await act(async () => device.openNotification(device.getDeliveredNotifications()[0].id));
+
+    expect(getPathname()).toBe(`/paycheck/${day.shoot.id}`);
+  });
+
+  test('opens the check of the alert that launched the app', async () => {
+    const day = buildOverdueDay();
+    const services = createTestServices();
+    services.device.openNotification(day.shoot.id);
+
+    const { getPathname } = await renderWithDays('/', [day], { services });
+
+    expect(getPathname()).toBe(`/paycheck/${day.shoot.id}`);
+  });
+
+  test('opens the overdue list of a summary', async () => {
+    const { device } = await renderWithDays('/', [buildOverdueDay(), buildOverdueDay()]);
+
+    await act(async () => device.openNotification(device.getDeliveredNotifications()[0].id));
+
+    expect(screen.getByRole('radio', { name: 'Overdue 2' })).toBeChecked();
+  });
+
+  test('opens the shoot of a reminder', async () => {
+    const day = buildTomorrowDay();
+    const { device, getPathname } = await renderWithDays('/', [day]);
+
+    await act(async () => device.openNotification(device.getScheduledNotifications()[0].id));
+
+    expect(getPathname()).toBe(`/shoot/${day.shoot.id}`);
+  });
+});
