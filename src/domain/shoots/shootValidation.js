@@ -1,5 +1,5 @@
 import { hasActualWrap } from './plannedTimes';
-import { getLocalTimeAtMinute, resolveShootTimes } from './shootTimes';
+import { getLocalTimeAtMinute, getWrapClockMinute, resolveShootTimes } from './shootTimes';
 import { isKnownTimeZone, MINUTES_PER_DAY } from '../dates';
 import { MAX_AMOUNT_CENTS, MAX_MEAL_COUNT } from '../limits';
 import { getDayRateCents } from '../pay/dayRate';
@@ -9,14 +9,15 @@ const MAX_USUAL_MEAL_MINUTES = 90;
 const MIN_SHOOT_DATE = '2000-01-01';
 const MAX_SHOOT_DATE = '2099-12-31';
 
-function findWrapErrors(wrapMinute, maxMinute) {
+function findWrapErrors(shoot, wrapMinute, maxMinute) {
   if (wrapMinute === null) {
     return [];
   }
   if (wrapMinute <= 0) {
     return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
   }
-  if (wrapMinute > maxMinute) {
+  // A skipped time moves forward, so it can exceed one measure of the limit and not the other.
+  if (wrapMinute > maxMinute && getWrapClockMinute(shoot) > MINUTES_PER_DAY) {
     return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
   }
   return [];
@@ -61,7 +62,7 @@ function findMealErrors(meal, earlierMeals, { lastMinute, maxMinute, isWrapped }
 }
 
 function findSequenceErrors(shoot, { wrapMinute, maxMinute, meals }) {
-  const wrapErrors = findWrapErrors(wrapMinute, maxMinute);
+  const wrapErrors = findWrapErrors(shoot, wrapMinute, maxMinute);
   // An invalid wrap would put every meal outside the shoot, which is not the cause.
   const hasValidWrap = wrapMinute !== null && wrapErrors.length === 0;
   const bounds = {

@@ -22,6 +22,10 @@ describe('validateShootTimes', () => {
         mealBreaks: [buildMealBreak('01:15', '01:15', { isEndSecondOccurrence: true })],
       },
     },
+    {
+      name: 'a skipped wrap under 24 clock hours after call',
+      shoot: { date: '2027-03-13', callTime: '03:02', wrapTime: '02:49', wrapsNextDay: true },
+    },
     { name: 'a wrap 24 hours after call', shoot: { wrapTime: '07:00', wrapsNextDay: true } },
     { name: 'a meal that ends at wrap', shoot: { wrapTime: '13:30', mealBreaks: [LUNCH] } },
     {
