@@ -7,7 +7,7 @@ import { useIsWide } from '../../components/layout/useIsWide';
 import { useStore } from '../../hooks/useStore';
 import { AppStack } from '../../shared/navigation/AppStack';
 import { selectIsReady } from '../../store/selectors';
-import { OverdueAlerts } from '../alerts/OverdueAlerts';
+import { OpenedNotificationRouter } from '../alerts/OpenedNotificationRouter';
 import { useCalendarReconciliation } from '../calendar/useCalendarReconciliation';
 
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
@@ -24,7 +24,7 @@ export function AccountLayout() {
       <Pane innerEdge={isWide ? 'left' : null} style={styles.stack}>
         <AppStack />
       </Pane>
-      <OverdueAlerts />
+      <OpenedNotificationRouter />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { CrashScreen } from './CrashScreen';
 import { useAppFonts } from './useAppFonts';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
+import { useAlertReconciliation } from '../alerts/useAlertReconciliation';
 
 export function RootLayout() {
   const { retryLoad } = useClient();
@@ -13,6 +14,7 @@ export function RootLayout() {
   const loadError = useSession((session) => session.loadError);
   const areFontsSettled = useAppFonts();
   const isReady = areFontsSettled && status !== 'loading';
+  useAlertReconciliation();
 
   useEffect(() => {
     if (isReady) {

@@ -11,6 +11,7 @@ import { ThemeCard } from './ThemeCard';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useSync } from '../../hooks/useSync';
+import { RemindersSection } from '../alerts/RemindersSection';
 import { AccountSection } from '../auth/AccountSection';
 import { MembershipSection } from '../subscription/MembershipSection';
 
@@ -25,6 +26,7 @@ export function ProfileScreen() {
       <MembershipSection />
       <PaySection />
       <DefaultRatesSection />
+      <RemindersSection />
       <DataSection />
       <PermissionsSection />
       <AccountSection />

@@ -1,6 +1,8 @@
 export { accountant } from './accountant';
+export { alerts } from './alerts';
 export { auth } from './auth';
 export { budget } from './budget';
+export { calendar } from './calendar';
 export { common } from './common';
 export { contacts } from './contacts';
 export { csvExport } from './csvExport';
@@ -16,7 +18,6 @@ export { payClock } from './payClock';
 export { payments } from './payments';
 export { production } from './production';
 export { profile } from './profile';
-export { services } from './services';
 export { shoots } from './shoots';
 export { subscription } from './subscription';
 export { times } from './times';
