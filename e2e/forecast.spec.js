@@ -31,6 +31,25 @@ test('pressing a bar lists the payments of its week', async ({ page, account }) 
   await expect(getButton(page, /Paper Moons.*\$1,000\.00/)).toBeVisible();
 });
 
+for (const width of [320, 390]) {
+  test(`each forecast bar is a 44-point target in a window ${width} wide`, async ({
+    page,
+    account,
+  }) => {
+    await account.seedShoot({ date: getRelativeDate(14) });
+    await page.setViewportSize({ width, height: 568 });
+    await page.goto('/forecast');
+    const bars = page.getByRole('radio', { name: /^Week of/ });
+    await expect(bars).toHaveCount(8);
+
+    const sides = await bars.evaluateAll((elements) =>
+      elements.flatMap((element) => [element.offsetWidth, element.offsetHeight]),
+    );
+
+    expect(Math.min(...sides)).toBeGreaterThanOrEqual(44);
+  });
+}
+
 test('a goal that is nearly reached shows its message on Home', async ({ page, account }) => {
   await account.seedShoot({ paycheck: {} });
   await page.goto('/');

@@ -1,119 +1,215 @@
-import Papa from 'papaparse';
-
 import {
   buildEarningsCsv,
   listExportRows,
   listTaxYears,
-} from '../../../src/domain/payments/earningsCsv';
-import { payments } from '../../../src/i18n/en/payments';
-import { buildPayLine, buildDay } from '../../support/factories';
+} from '../../../src/domain/export/earningsCsv';
+import { CSV_LABELS } from '../../../src/features/export/csvLabels';
+import { selectExportSource } from '../../../src/features/export/exportSelectors';
+import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
+import {
+  buildDay,
+  buildPayment,
+  buildProduction,
+  buildRecords,
+  buildShoot,
+} from '../../support/factories';
+import { readCsv } from '../../support/readCsv';
 
-const OPTIONS = {
-  today: '2027-01-20',
-  labels: {
-    columns: Object.fromEntries(
-      Object.keys(payments.export.columns).map((column) => [column, column]),
-    ),
-    roles: { principal: 'Principal' },
-    statuses: { expected: 'Expected', paid: 'Paid' },
-  },
-};
+const ALL_TIME = { year: null, yearBasis: 'worked' };
 
-function exportRecord(overrides) {
-  return Papa.parse(buildEarningsCsv([buildDay(overrides)], OPTIONS), { header: true }).data[0];
+function exportText(records, period = ALL_TIME) {
+  const source = selectExportSource(buildState(records), DEFAULT_CLOCK);
+  return buildEarningsCsv(listExportRows(source, period), source, CSV_LABELS);
+}
+
+function exportRows(records, period) {
+  return readCsv(exportText(records, period));
+}
+
+function exportDay(overrides) {
+  return exportRows(buildRecords([buildDay(overrides)]))[0];
 }
 
 describe('buildEarningsCsv', () => {
-  test('writes a header and one line for each paycheck', () => {
-    const row = buildDay({
-      production: { payrollCompany: 'Marquee' },
-      paycheck: {},
-      payment: {},
-    });
-    const line =
-      '2027-01-12,Harbor Lights,1750.00,1312.50,Principal,Marquee,12.0,Paid,2027-01-19,1312.50,' +
-      '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00';
-
-    const csv = buildEarningsCsv([row, row, row], OPTIONS);
-
-    expect(csv.split('\r\n').slice(1)).toEqual([line, line, line]);
+  test('starts with one byte-order mark and the columns in their fixed order', () => {
+    expect(exportText({})).toBe(
+      '\ufeffDate,Production,Gross,Take-home (estimated),Role,Payroll company,Hours,Status,' +
+        'Received date,Received amount,Base,Overtime,Meal penalties,Night premium,Fitting,Mileage,' +
+        'Adjustments,Other,Stub gross,Shortfall,Income type,State,Tax form,Check number',
+    );
   });
 
-  test('starts with one byte-order mark before the header', () => {
-    expect(buildEarningsCsv([], OPTIONS)).toMatch(/^\ufeffdate,production,gross,take_home,/);
+  test('writes a paid day', () => {
+    const day = buildDay({
+      shoot: { workState: 'CA' },
+      production: { payrollCompany: 'Marquee' },
+      payment: { payStubGrossCents: 175000, taxForm: 'w2', checkNumber: '4417' },
+    });
+
+    expect(
+      exportText(buildRecords([day]))
+        .split('\r\n')
+        .slice(1),
+    ).toEqual([
+      '2027-01-12,Harbor Lights,1750.00,1312.50,Principal,Marquee,12.0,Paid,2027-01-19,1312.50,' +
+        '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00,1750.00,0.00,Wages,CA,W-2,4417',
+    ]);
+  });
+
+  test('keeps the calculated gross of a short check beside its stub and shortfall', () => {
+    expect(exportDay({ payment: { payStubGrossCents: 170000 } })).toMatchObject({
+      Gross: '1750.00',
+      Status: 'Short',
+      'Stub gross': '1700.00',
+      Shortfall: '50.00',
+    });
+  });
+
+  test('leaves estimated amounts empty', () => {
+    expect(exportDay({ payment: { receivedCents: null } })).toMatchObject({
+      Status: 'Paid',
+      'Received amount': '',
+      'Stub gross': '',
+      Shortfall: '',
+    });
   });
 
   test('leaves the received columns empty when the received date is cleared', () => {
-    expect(exportRecord({ paycheck: {}, payment: { receivedDate: null } })).toMatchObject({
-      status: 'Expected',
-      received_date: '',
-      received_amount: '',
+    expect(exportDay({ payment: { receivedDate: null } })).toMatchObject({
+      Status: 'Expected',
+      'Received date': '',
+      'Received amount': '',
     });
+  });
+
+  test('exports a past day that has no paycheck', () => {
+    expect(exportDay({ shoot: { date: '2026-11-02' } })).toMatchObject({
+      Gross: '1000.00',
+      Status: 'Overdue',
+    });
+  });
+
+  test.each([
+    { name: 'a future day', shoot: { date: '2027-01-28' } },
+    { name: 'a hold', shoot: { isTentative: true } },
+    { name: 'a day canceled without pay', shoot: { isCanceled: true } },
+  ])('omits $name', ({ shoot }) => {
+    expect(exportRows(buildRecords([buildDay({ shoot, paycheck: {} })]))).toEqual([]);
+  });
+
+  test('estimates no withholding for a 1099 payment', () => {
+    expect(exportDay({ payment: { taxForm: '1099' } })['Take-home (estimated)']).toBe('1750.00');
   });
 
   test.each(['Love, "Maybe"', 'Café Niño', 'Two\nLines', '1923'])(
     'keeps the title %j unchanged',
     (title) => {
-      expect(exportRecord({ production: { title }, paycheck: {} }).production).toBe(title);
+      expect(exportDay({ production: { title } }).Production).toBe(title);
     },
   );
 
-  test.each(['=1+1', '-30-', '-25.00', '+1', '@home', ' =1+1', '=1\n+1', '9-1-1', '007'])(
-    'marks the title %j as text',
-    (title) => {
-      expect(exportRecord({ production: { title }, paycheck: {} }).production).toBe(`'${title}`);
-    },
-  );
+  test("marks each of the actor's texts that a spreadsheet would convert", () => {
+    const row = exportDay({
+      production: { title: '9-1-1', payrollCompany: '=A1' },
+      payment: { checkNumber: '0042' },
+    });
 
-  test('marks a payroll company that reads as a formula as text', () => {
-    expect(
-      exportRecord({ production: { payrollCompany: '=A1' }, paycheck: {} }).payroll_company,
-    ).toBe("'=A1");
-  });
-
-  test('quotes a title that contains a semicolon', () => {
-    const row = buildDay({ production: { title: 'One;Two' }, paycheck: {} });
-
-    expect(buildEarningsCsv([row], OPTIONS)).toContain(',"One;Two",');
+    expect(row).toMatchObject({
+      Production: "'9-1-1",
+      'Payroll company': "'=A1",
+      'Check number': "'0042",
+    });
   });
 
   test('writes a negative amount as a number', () => {
-    const payLines = [
-      buildPayLine(),
-      buildPayLine({ id: 'custom_fee', kind: 'other', amountCents: -2500 }),
-    ];
+    const customLines = [{ id: 'fee', label: 'Fee', amountCents: -2500 }];
 
-    expect(exportRecord({ paycheck: { payLines } }).other).toBe('-25.00');
+    expect(exportDay({ paycheck: { customLines } }).Other).toBe('-25.00');
   });
+
+  test.each([ALL_TIME, { year: 2027, yearBasis: 'worked' }, { year: 2027, yearBasis: 'paid' }])(
+    'gives a residual its own row for the year $year by date $yearBasis',
+    (period) => {
+      const payments = [
+        buildPayment({
+          kind: 'residual',
+          payerName: 'Backlot',
+          payStubGrossCents: 4317,
+          receivedCents: 3238,
+        }),
+      ];
+
+      expect(exportRows({ payments }, period)).toMatchObject([
+        {
+          Date: '2027-01-19',
+          Gross: '43.17',
+          Role: '',
+          'Payroll company': 'Backlot',
+          'Received amount': '32.38',
+          'Income type': 'Residual',
+        },
+      ]);
+    },
+  );
 });
 
-describe('tax years', () => {
-  const rows = [
-    buildDay({ shoot: { date: '2027-01-12' }, paycheck: {} }),
-    buildDay({
-      shoot: { date: '2026-12-30' },
-      paycheck: {},
-      payment: { receivedDate: '2027-01-06' },
-    }),
-    buildDay({ shoot: { date: '2025-06-01', isCanceled: true }, paycheck: {} }),
-    buildDay({ shoot: { date: '2024-06-01' } }),
-  ];
+describe('two December days with a short December check and a January remainder', () => {
+  const production = buildProduction();
+  const shoots = ['2026-12-14', '2026-12-15'].map((date) =>
+    buildShoot({ productionId: production.id, date, rateUnit: 'flat' }),
+  );
+  const records = {
+    productions: [production],
+    shoots,
+    payments: [
+      buildPayment({
+        shootIds: shoots.map(({ id }) => id),
+        receivedDate: '2026-12-22',
+        payStubGrossCents: 190000,
+        receivedCents: 152000,
+      }),
+      buildPayment({
+        shootIds: [shoots[1].id],
+        receivedDate: '2027-01-08',
+        payStubGrossCents: 10000,
+        receivedCents: 9000,
+      }),
+    ],
+  };
 
-  test.each([
-    { year: null, yearBasis: 'paid', expected: ['2026-12-30', '2027-01-12'] },
-    { year: 2027, yearBasis: 'worked', expected: ['2027-01-12'] },
-    { year: 2027, yearBasis: 'paid', expected: ['2026-12-30'] },
-  ])(
-    'listExportRows returns $expected for the year $year by date $yearBasis',
-    ({ expected, ...period }) => {
-      expect(listExportRows(rows, period).map(({ shoot }) => shoot.date)).toEqual(expected);
+  test.each([ALL_TIME, { year: 2026, yearBasis: 'worked' }])(
+    'have one row per day for the year $year by date worked',
+    (period) => {
+      expect(exportRows(records, period)).toMatchObject([
+        { Gross: '1000.00', 'Received date': '2026-12-22', 'Received amount': '800.00' },
+        { Gross: '1000.00', 'Received date': '2027-01-08', 'Received amount': '810.00' },
+      ]);
     },
   );
 
-  test.each([
-    { yearBasis: 'worked', expected: [2027, 2026] },
-    { yearBasis: 'paid', expected: [2027] },
-  ])('listTaxYears returns $expected by date $yearBasis', ({ yearBasis, expected }) => {
-    expect(listTaxYears(rows, yearBasis)).toEqual(expected);
+  test('have only the shares of the December check in 2026 by date paid', () => {
+    expect(exportRows(records, { year: 2026, yearBasis: 'paid' })).toMatchObject([
+      { Gross: '1000.00', 'Stub gross': '1000.00', 'Received amount': '800.00' },
+      { Gross: '900.00', 'Stub gross': '900.00', 'Received amount': '720.00', Other: '-100.00' },
+    ]);
+  });
+
+  test('have only the remainder in 2027 by date paid', () => {
+    expect(exportRows(records, { year: 2027, yearBasis: 'paid' })).toMatchObject([
+      {
+        Date: '2026-12-15',
+        Gross: '100.00',
+        Hours: '',
+        'Received amount': '90.00',
+        Base: '0.00',
+        Other: '100.00',
+      },
+    ]);
+  });
+
+  test('are in two tax years', () => {
+    expect(listTaxYears(selectExportSource(buildState(records), DEFAULT_CLOCK))).toEqual([
+      2027, 2026,
+    ]);
   });
 });

@@ -1,29 +1,5 @@
-import {
-  calculateGoalProgress,
-  suggestTargetCents,
-  sumEarnedCents,
-} from '../../../src/domain/planning/goals';
-import { buildGoal, buildDay } from '../../support/factories';
-
-describe('sumEarnedCents for January', () => {
-  test.each([
-    { name: 'an unpaid January shoot', row: { paycheck: {} }, expected: 175000 },
-    { name: 'a booking', row: {}, expected: 0 },
-    {
-      name: 'a December shoot paid in January',
-      row: { shoot: { date: '2026-12-31' }, paycheck: {}, payment: {} },
-      expected: 0,
-    },
-    { name: 'a canceled shoot', row: { shoot: { isCanceled: true }, paycheck: {} }, expected: 0 },
-    {
-      name: 'a canceled shoot that was paid',
-      row: { shoot: { isCanceled: true }, paycheck: {}, payment: {} },
-      expected: 175000,
-    },
-  ])('returns $expected for $name', ({ row, expected }) => {
-    expect(sumEarnedCents([buildDay(row)], '2027-01')).toBe(expected);
-  });
-});
+import { calculateGoalProgress, suggestTargetCents } from '../../../src/domain/planning/goals';
+import { buildGoal } from '../../support/factories';
 
 describe('calculateGoalProgress', () => {
   test.each([
@@ -35,12 +11,26 @@ describe('calculateGoalProgress', () => {
   ])(
     'returns $progressPct percent and the milestone $milestone for $earnedCents of 100000',
     ({ earnedCents, ...expected }) => {
-      expect(calculateGoalProgress(earnedCents, 100000)).toEqual(expected);
+      expect(calculateGoalProgress({ earnedCents, bookedCents: 0, targetCents: 100000 })).toEqual({
+        ...expected,
+        bookedPct: 0,
+      });
+    },
+  );
+
+  test.each([
+    { earnedCents: 30000, bookedCents: 25000, expected: 25 },
+    { earnedCents: 30000, bookedCents: 90000, expected: 70 },
+    { earnedCents: 120000, bookedCents: 25000, expected: 0 },
+  ])(
+    'gives bookedPct $expected for $bookedCents booked after $earnedCents earned',
+    ({ expected, ...amounts }) => {
+      expect(calculateGoalProgress({ ...amounts, targetCents: 100000 }).bookedPct).toBe(expected);
     },
   );
 
   test('returns null for a target of 0', () => {
-    expect(calculateGoalProgress(500, 0)).toBeNull();
+    expect(calculateGoalProgress({ earnedCents: 500, bookedCents: 0, targetCents: 0 })).toBeNull();
   });
 });
 

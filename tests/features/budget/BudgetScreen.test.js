@@ -6,12 +6,12 @@ import { fillField, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function renderBudget(categoryOverrides, options) {
-  const paidRow = buildDay({
+  const paidDay = buildDay({
     paycheck: {},
     payment: { receivedDate: '2027-01-15', receivedCents: 120000 },
   });
   const records = {
-    ...buildRecords([paidRow]),
+    ...buildRecords([paidDay]),
     budgetCategories: categoryOverrides.map(buildBudgetCategory),
   };
   return renderApp('/budget', { records, ...options });
@@ -24,16 +24,24 @@ describe('BudgetScreen', () => {
     expect(screen.root).toHaveTextContent(/Left after your budget\$200\.00/);
   });
 
-  test('shows by how much the plan is over', async () => {
+  test('shows how much of the plan is still to come in', async () => {
     await renderBudget([{ plannedCents: 180000 }]);
 
-    expect(screen.root).toHaveTextContent(/Your budget is over by\$600\.00/);
+    expect(screen.root).toHaveTextContent(/Still to come in\$600\.00/);
   });
 
-  test('averages the income of six months', async () => {
-    await renderBudget([]);
+  test('marks the income of a check without an amount received as estimated', async () => {
+    const records = buildRecords([buildDay({ payment: { receivedCents: null } })]);
 
-    expect(screen.getByText('$200 a month on average')).toBeOnTheScreen();
+    await renderApp('/budget', { records });
+
+    expect(screen.root).toHaveTextContent(/Received · estimated\$1,312\.50/);
+  });
+
+  test('lists a check that is expected this month', async () => {
+    await renderApp('/budget', { records: buildRecords([buildDay({ paycheck: {} })]) });
+
+    expect(screen.root).toHaveTextContent(/Expected in January\$1,750\.00 gross.*Harbor Lights/);
   });
 
   test('adds a category to the month that is shown', async () => {
@@ -70,10 +78,10 @@ describe('BudgetScreen', () => {
     expect(listRecords('budgetCategories')).toEqual([]);
   });
 
-  test('copies the categories of the previous month', async () => {
-    await renderBudget([{ month: '2026-12', name: 'Rent' }]);
+  test('copies the categories of the latest month that has a plan', async () => {
+    await renderBudget([{ month: '2026-10', name: 'Rent' }]);
 
-    await pressButton('Copy from December');
+    await pressButton('Copy from October');
 
     expect(screen.getByRole('button', { name: /Rent/ })).toBeOnTheScreen();
   });

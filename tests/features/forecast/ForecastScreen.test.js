@@ -5,20 +5,20 @@ import { buildRecords, buildDay } from '../../support/factories';
 import { selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
-const WORKED_ROW = {
+const WORKED_DAY = {
   production: { title: 'Night Desk' },
   paycheck: { expectedDate: '2027-01-21' },
 };
-const BOOKED_ROW = { production: { title: 'Paper Moons' }, shoot: { date: '2027-01-27' } };
+const BOOKED_DAY = { production: { title: 'Paper Moons' }, shoot: { date: '2027-01-27' } };
 
-function renderForecast(rowOverrides, options) {
-  const records = buildRecords(rowOverrides.map(buildDay));
+function renderForecast(dayOverrides, options) {
+  const records = buildRecords(dayOverrides.map(buildDay));
   return renderApp('/forecast', { records, ...options });
 }
 
 describe('ForecastScreen', () => {
   test('describes each bar in text', async () => {
-    await renderForecast([WORKED_ROW]);
+    await renderForecast([WORKED_DAY]);
 
     expect(
       screen.getByRole('radio', { name: 'Week of Jan 18: $1,750 worked, $0 booked' }),
@@ -26,17 +26,27 @@ describe('ForecastScreen', () => {
   });
 
   test('starts on the first week that has a payment', async () => {
-    await renderForecast([BOOKED_ROW]);
+    await renderForecast([BOOKED_DAY]);
 
     expect(screen.getByRole('radio', { name: /^Week of Feb 1:/ })).toBeChecked();
   });
 
   test('lists the payments of a pressed bar', async () => {
-    await renderForecast([WORKED_ROW, BOOKED_ROW]);
+    await renderForecast([WORKED_DAY, BOOKED_DAY]);
 
     await selectRadio(/^Week of Feb 1:/);
 
     expect(screen.getByRole('button', { name: /Paper Moons/ })).toHaveTextContent(/\$1,000\.00/);
+  });
+
+  test('labels a booking with planned times as an estimate', async () => {
+    await renderForecast([
+      { shoot: { date: '2027-01-28', wrapTime: '12:00', isWrapPlanned: true } },
+    ]);
+
+    expect(screen.getByRole('button', { name: /Harbor Lights/ })).toHaveTextContent(
+      /from planned times\$1,000\.00Estimate/,
+    );
   });
 
   test('states overdue money apart', async () => {

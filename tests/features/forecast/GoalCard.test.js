@@ -6,9 +6,13 @@ import { buildGoal, buildRecords, buildDay } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
-function renderGoal({ earnedCents = 0, goals = [buildGoal({ targetCents: 100000 })], ...options }) {
+function renderGoal({
+  earnedCents = 10000,
+  goals = [buildGoal({ targetCents: 100000 })],
+  ...options
+}) {
   const records = {
-    ...buildRecords([buildDay({ paycheck: { grossCents: earnedCents } })]),
+    ...buildRecords([buildDay({ shoot: { rateUnit: 'flat', rateCents: earnedCents } })]),
     goals,
   };
   return renderScreen(<GoalCard />, { records, ...options });

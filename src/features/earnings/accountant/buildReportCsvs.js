@@ -1,6 +1,6 @@
-import { compareStrings, groupBy } from '../../../domain/collections';
+import { groupBy } from '../../../domain/collections';
+import { listCheckShares } from '../../../domain/earnings/receivedChecks';
 import { buildCsv, escapeCsvText, formatCsvMoney } from '../../../domain/export/csv';
-import { buildEarningsCsv, listExportRows } from '../../../domain/export/earningsCsv';
 import { i18n } from '../../../i18n';
 import { CSV_LABELS } from '../../export/csvLabels';
 
@@ -18,6 +18,21 @@ const CHECK_COLUMNS = [
   'received_estimated',
   'note',
 ];
+const DAY_COLUMNS = [
+  'work_date',
+  'production',
+  'role',
+  'state',
+  'paid_date',
+  'payer',
+  'income_type',
+  'check_number',
+  'gross',
+  'deductions',
+  'received',
+  'gross_estimated',
+  'received_estimated',
+];
 const EXPENSE_COLUMNS = [
   'date',
   'category',
@@ -30,6 +45,16 @@ const EXPENSE_COLUMNS = [
 const MILEAGE_COLUMNS = ['date', 'miles', 'purpose', 'value'];
 const COLUMN_LABELS = i18n.t('accountant.columns', { returnObjects: true });
 
+/** Takes a check or one of its shares. */
+function buildAmountCells({ grossCents, receivedCents }) {
+  return {
+    gross: formatCsvMoney(grossCents),
+    deductions: formatCsvMoney(grossCents - receivedCents),
+    received: formatCsvMoney(receivedCents),
+  };
+}
+
+/** A check takes its payer group's name and tax form, so a pivot table matches the summary. */
 function buildCheckCells(check, payerGroup) {
   const { payment } = check;
   const formatFlag = (isSet) => (isSet ? i18n.t('accountant.yes') : null);
@@ -40,20 +65,36 @@ function buildCheckCells(check, payerGroup) {
     income_type: CSV_LABELS.incomeTypes[payment.kind],
     production: escapeCsvText(check.production?.title),
     check_number: escapeCsvText(payment.checkNumber),
-    gross: formatCsvMoney(check.grossCents),
-    deductions: formatCsvMoney(check.grossCents - check.receivedCents),
-    received: formatCsvMoney(check.receivedCents),
+    ...buildAmountCells(check),
     gross_estimated: formatFlag(check.isGrossEstimated),
     received_estimated: formatFlag(check.isReceivedEstimated),
     note: escapeCsvText(payment.note),
   };
 }
 
-/** Each check takes its payer group's name and tax form, so a pivot table matches the summary. */
-function listCheckRecords({ groups }) {
-  return groups.payer
-    .flatMap((group) => group.parts.map(({ check }) => buildCheckCells(check, group)))
-    .sort((first, second) => compareStrings(first.paid_date, second.paid_date));
+function buildDayCells(day, getWorkState) {
+  return {
+    work_date: day.shoot.date,
+    production: escapeCsvText(day.production.title),
+    role: CSV_LABELS.roles[day.shoot.roleType],
+    state: getWorkState(day),
+  };
+}
+
+/** Returns the cells of each check, and of each of its shares. Both add up to the year's totals. */
+function listIncomeRecords({ earnings, getWorkState }) {
+  const payerGroupsByCheck = new Map(
+    earnings.groups.payer.flatMap((group) => group.parts.map(({ check }) => [check, group])),
+  );
+  return earnings.parts.map(({ check }) => {
+    const checkCells = buildCheckCells(check, payerGroupsByCheck.get(check));
+    const shareCells = listCheckShares(check).map((share) => ({
+      ...checkCells,
+      ...buildAmountCells(share),
+      ...(share.day && buildDayCells(share.day, getWorkState)),
+    }));
+    return { checkCells, shareCells };
+  });
 }
 
 function listExpenseRecords({ spending, receiptFiles, getProductionTitle }, includedFiles) {
@@ -84,16 +125,23 @@ function buildTripCells({ trip, valueCents }) {
 
 /** Returns the four CSV texts of a YearReport. `includedFiles` are its receipts in the archive. */
 export function buildReportCsvs(report, includedFiles) {
-  const { year, earnings, spending, exportSource } = report;
-  const dayRows = listExportRows(exportSource, { year, yearBasis: 'paid' });
+  const incomeRecords = listIncomeRecords(report);
   return {
-    checks: buildCsv(CHECK_COLUMNS, COLUMN_LABELS, listCheckRecords(earnings)),
-    days: buildEarningsCsv(dayRows, exportSource, CSV_LABELS),
+    checks: buildCsv(
+      CHECK_COLUMNS,
+      COLUMN_LABELS,
+      incomeRecords.map(({ checkCells }) => checkCells),
+    ),
+    days: buildCsv(
+      DAY_COLUMNS,
+      COLUMN_LABELS,
+      incomeRecords.flatMap(({ shareCells }) => shareCells),
+    ),
     expenses: buildCsv(EXPENSE_COLUMNS, COLUMN_LABELS, listExpenseRecords(report, includedFiles)),
     mileage: buildCsv(
       MILEAGE_COLUMNS,
       COLUMN_LABELS,
-      spending.mileageLog.entries.map(buildTripCells),
+      report.spending.mileageLog.entries.map(buildTripCells),
     ),
   };
 }

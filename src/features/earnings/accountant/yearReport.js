@@ -8,7 +8,7 @@ import {
   selectReceiptsByExpenseId,
   selectYearSpending,
 } from '../../expenses/expenseSelectors';
-import { selectExportSource } from '../../export/exportSelectors';
+import { selectWorkStateResolver } from '../../export/exportSelectors';
 import { selectYearEarnings } from '../earningsSelectors';
 
 /**
@@ -18,7 +18,7 @@ import { selectYearEarnings } from '../earningsSelectors';
  * @property {string} actorName
  * @property {object} earnings The result of `summarizeYearEarnings` that the screen shows.
  * @property {object} spending See `selectYearSpending`.
- * @property {object} exportSource
+ * @property {(day: object) => ?string} getWorkState
  * @property {(expense: object) => ?string} getProductionTitle
  * @property {object[]} receiptFiles See `listReceiptFiles`.
  */
@@ -34,14 +34,14 @@ export const selectReceiptFiles = createSelector(
 );
 
 /** Returns the YearReport of one `state`, so that a sync during the export cannot mix two. */
-export function buildYearReport(state, clock, year) {
+export function buildYearReport(state, { today }, year) {
   return {
     year,
-    today: clock.today,
+    today,
     actorName: selectProfile(state).displayName,
     earnings: selectYearEarnings(state, year),
     spending: selectYearSpending(state, year),
-    exportSource: selectExportSource(state, clock),
+    getWorkState: selectWorkStateResolver(state),
     getProductionTitle: (expense) => selectExpenseProductionTitle(state, expense),
     receiptFiles: selectReceiptFiles(state, year),
   };

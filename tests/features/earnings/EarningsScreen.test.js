@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { LAPSED_ACCOUNT } from '../../support/accounts';
+import { buildDay, buildRecords } from '../../support/factories';
+import { fillField, pressButton, selectRadio } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+
+const DAYS = [
+  buildDay({
+    production: { title: 'Night Desk', payrollCompany: 'Marquee' },
+    payment: { payStubGrossCents: 175000, taxForm: 'w2' },
+  }),
+  buildDay({ production: { title: 'Paper Moons', payrollCompany: 'Backlot' }, payment: {} }),
+  buildDay({
+    shoot: { date: '2026-01-05' },
+    payment: { receivedDate: '2026-01-12', payStubGrossCents: 250000 },
+  }),
+];
+
+function renderEarnings(options) {
+  return renderApp('/earnings', { records: buildRecords(DAYS), ...options });
+}
+
+describe('EarningsScreen', () => {
+  test('marks a gross that includes an estimate', async () => {
+    await renderEarnings();
+
+    expect(screen.root).toHaveTextContent(/Estimated gross in 2027 · 2 days worked\$3,500\.00/);
+  });
+
+  test('compares the year in progress with the same period of the previous one', async () => {
+    await renderEarnings();
+
+    expect(screen.getByText('+40% on 2026 to date')).toBeOnTheScreen();
+  });
+
+  test('describes the chart of the selected year in text', async () => {
+    await renderEarnings();
+
+    await selectRadio('2026');
+
+    expect(screen.getByLabelText('Gross by month: January $2,500.00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { row: /Marquee/, listedTitle: /Night Desk/ },
+    { row: /1 check has no stub gross/, listedTitle: /Paper Moons/ },
+  ])('opens only the checks of the row $row', async ({ row, listedTitle }) => {
+    await renderEarnings();
+
+    await pressButton(row);
+
+    expect(screen.getByRole('button', { name: /Worked/ })).toHaveTextContent(listedTitle);
+  });
+
+  test('names the year of the default health plan threshold', async () => {
+    await renderEarnings({ profile: { unionStatus: 'sag_aftra' } });
+
+    expect(screen.getByRole('button', { name: /Health plan/ })).toHaveTextContent(
+      /of \$27,540.*2025 threshold/,
+    );
+  });
+
+  test("saves a member's own threshold and first quarter", async () => {
+    const { listRecords } = await renderEarnings({ profile: { unionStatus: 'sag_aftra' } });
+
+    await pressButton(/Health plan/);
+    await fillField('Earnings to qualify', '$28,090');
+    await selectRadio('April');
+    await pressButton('Save');
+
+    expect(listRecords('profiles')).toMatchObject([
+      { healthPlanThresholdCents: 2809000, healthPlanFirstQuarter: 2 },
+    ]);
+  });
+
+  test('shows a non-member the vouchers', async () => {
+    const day = buildDay({ shoot: { roleType: 'background', contractType: 'sag_aftra' } });
+
+    await renderEarnings({ records: buildRecords([day]), profile: { unionStatus: 'non_union' } });
+
+    expect(screen.getByRole('progressbar', { name: '1 of 3 vouchers' })).toBeOnTheScreen();
+  });
+
+  test('keeps the sheet open with an error when the archive cannot be written', async () => {
+    const { client } = await renderEarnings();
+    jest
+      .spyOn(client.services.fileSystem, 'writeExportFile')
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Send to my accountant');
+    await pressButton('Create and share');
+
+    expect(screen.getByText(/^The file couldn’t be made/)).toBeOnTheScreen();
+  });
+
+  test('shows progress while the archive is written', async () => {
+    const { client } = await renderEarnings();
+    jest.spyOn(client.services.printer, 'createPdf').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Send to my accountant');
+    await pressButton('Create and share');
+
+    expect(screen.getByText('Adding file 1 of 5')).toBeOnTheScreen();
+  });
+
+  test('opens the plan sheet without Pro', async () => {
+    const { getPathname } = await renderEarnings({ account: LAPSED_ACCOUNT });
+
+    expect(getPathname()).toBe('/plans');
+  });
+});
