@@ -1,6 +1,4 @@
-
-import { screen } from '@testing-library/react-native';
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { groupBy, sumBy } from '../../../src/domain/collections';
 import { buildReportCsvs } from '../../../src/features/earnings/accountant/buildReportCsvs';

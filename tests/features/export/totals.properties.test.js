@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import * as fastCheck from 'fast-check';
 
 import { sumBy } from '../../../src/domain/collections';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';

@@ -1,0 +1,219 @@
+import { execFileSync } from 'node:child_process';
+
+import {
+  expect,
+  fillField,
+  getButton,
+  getRelativeDate,
+  getVisibleText,
+  goOffline,
+  PHOTO,
+  pickFile,
+  pressButton,
+  selectRadio,
+  test,
+} from './support';
+import { getPythonPath } from '../dev/backend/serverPaths';
+import { getYear } from '../src/domain/dates';
+import { buildAttachment, buildExpense, buildPayment } from '../tests/support/factories';
+import { readCsv } from '../tests/support/readCsv';
+
+const MAX_TAP_COUNT = 4;
+const TODAY = getRelativeDate(0);
+const YEAR = getYear(TODAY);
+const RECEIPT_NAME = `${TODAY} Classes 260.00.png`;
+
+// Python's zipfile shares no code with the app's ZIP writer, and verifies each checksum.
+const ZIP_TO_JSON_SCRIPT = `
+import json, sys, zipfile
+with zipfile.ZipFile(sys.argv[1]) as archive:
+    json.dump({name: archive.read(name).hex() for name in archive.namelist()}, sys.stdout)
+`;
+
+/** Shares the archive from the open sheet, and returns a Buffer for each of its paths. */
+async function downloadArchive(page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Create and share'),
+  ]);
+  const output = execFileSync(getPythonPath(), ['-c', ZIP_TO_JSON_SCRIPT, await download.path()]);
+  return Object.fromEntries(
+    Object.entries(JSON.parse(output)).map(([path, hex]) => [path, Buffer.from(hex, 'hex')]),
+  );
+}
+
+/** Opens `path`, and returns the number of taps that the page receives during `runSteps`. */
+async function countTaps(page, path, runSteps) {
+  await page.goto(path);
+  const taps = await page.evaluateHandle(() => {
+    const events = [];
+    document.addEventListener('pointerdown', (event) => events.push(event), true);
+    return events;
+  });
+  await runSteps();
+  return taps.evaluate((events) => events.length);
+}
+
+/** Types into the field that has the focus, so that a missing autofocus fails the test. */
+async function enterExpense(page) {
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
+  await page.keyboard.type('260');
+  await selectRadio(page, 'Classes');
+}
+
+async function seedReceipt(account, fields) {
+  const receipt = buildAttachment({
+    kind: 'receipt',
+    name: PHOTO.name,
+    mimeType: PHOTO.mimeType,
+    sizeBytes: PHOTO.buffer.length,
+    ...fields,
+  });
+  await account.pushRecords({ attachments: [receipt] });
+  await account.uploadFile(receipt.id, PHOTO.buffer);
+}
+
+test('an expense takes at most 4 taps and one field from Home', async ({ page, account }) => {
+  const tapCount = await countTaps(page, '/', async () => {
+    await pressButton(page, 'Expenses');
+    await pressButton(page, 'Add an expense');
+    await enterExpense(page);
+    await pressButton(page, 'Save expense');
+  });
+
+  await expect(getButton(page, /^Classes.*\$260\.00/)).toBeVisible();
+  await expect
+    .poll(() => account.fetchRecords('expenses'))
+    .toMatchObject([{ date: TODAY, category: 'classes', amountCents: 26000 }]);
+  expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
+
+test("an expense added from a shoot takes that shoot's date in at most 4 taps", async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
+
+  const tapCount = await countTaps(page, '/shoots', async () => {
+    await pressButton(page, /Harbor Lights/);
+    await pressButton(page, 'Add an expense');
+    await enterExpense(page);
+    await pressButton(page, 'Save expense');
+  });
+
+  await expect
+    .poll(() => account.fetchRecords('expenses'))
+    .toMatchObject([{ date: shoot.date, shootId: shoot.id }]);
+  expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
+
+test('an existing receipt becomes an expense in at most 4 taps', async ({ page, account }) => {
+  await seedReceipt(account);
+
+  const tapCount = await countTaps(page, '/files', async () => {
+    await pressButton(page, /Voucher\.png/);
+    await pressButton(page, /^Add as an expense/);
+    await enterExpense(page);
+    await pressButton(page, 'Save expense');
+  });
+
+  await expect(getButton(page, 'Expense Classes $260.00')).toBeVisible();
+  expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
+
+test("an agent's commission on a recorded check lowers what was kept, not the gross", async ({
+  page,
+  account,
+}) => {
+  await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
+  await page.goto('/profile');
+  await pressButton(page, /^Commissions/);
+  await fillField(page, 'Agent’s percentage', '10%');
+  await pressButton(page, 'Save');
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await pressButton(page, /Harbor Lights/);
+  await pressButton(page, 'Record this check');
+  await fillField(page, 'Gross on the stub', '1750');
+  await fillField(page, 'Amount received', '1400');
+  await pressButton(page, 'Save check');
+
+  await pressButton(page, /^Agent, 10%/);
+  await pressButton(page, 'Save expense');
+  await expect.poll(() => account.fetchRecords('expenses')).toHaveLength(1);
+  await page.goto('/earnings');
+
+  await expect(page.locator('body')).toContainText(
+    /1 day worked\$1,750\.00.*Deducted\$350\.00Expenses\$175\.00You kept\$1,225\.00/,
+  );
+});
+
+test("a payer's row opens its checks, whatever their spelling", async ({ page, account }) => {
+  await account.seedShoot({
+    production: { payrollCompany: 'Marquee Payroll' },
+    payment: { payStubGrossCents: 175000, taxForm: 'w2' },
+  });
+  const residual = {
+    kind: 'residual',
+    payerName: 'MARQUEE PAYROLL.',
+    receivedDate: TODAY,
+    payStubGrossCents: 4317,
+    receivedCents: 3238,
+  };
+  await account.pushRecords({ payments: [buildPayment(residual)] });
+  await page.goto('/earnings');
+
+  await pressButton(page, /W-2 · 1 check, 1 residual \$1,793\.17/);
+
+  await expect(getButton(page, /Harbor Lights.*\$1,750\.00/)).toBeVisible();
+  await expect(getButton(page, /Residual \$43\.17/)).toBeVisible();
+});
+
+test("the accountant's ZIP is made offline, with the summary, four CSVs and the receipt", async ({
+  page,
+  account,
+}) => {
+  await account.seedShoot({ payment: { payStubGrossCents: 175000 } });
+  await page.goto('/');
+  await pressButton(page, 'Expenses');
+  await goOffline(page);
+  await pressButton(page, 'Add an expense');
+  await enterExpense(page);
+  await pressButton(page, 'Add receipt');
+  await pickFile(page, 'Choose from library');
+  await pressButton(page, 'Save expense');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Earnings');
+  await pressButton(page, 'Send to my accountant');
+
+  const files = await downloadArchive(page);
+
+  expect(Object.keys(files)).toEqual([
+    `summary-${YEAR}.pdf`,
+    `checks-${YEAR}.csv`,
+    `days-${YEAR}.csv`,
+    `expenses-${YEAR}.csv`,
+    `mileage-${YEAR}.csv`,
+    `receipts/${RECEIPT_NAME}`,
+  ]);
+  expect(files[`receipts/${RECEIPT_NAME}`]).toEqual(PHOTO.buffer);
+  expect(readCsv(String(files[`expenses-${YEAR}.csv`]))).toMatchObject([
+    { Amount: '260.00', Receipts: RECEIPT_NAME },
+  ]);
+});
+
+test('a receipt from another device is listed, and is in the ZIP once downloaded', async ({
+  page,
+  account,
+}) => {
+  const expense = buildExpense({ date: TODAY });
+  await account.pushRecords({ expenses: [expense] });
+  await seedReceipt(account, { expenseId: expense.id });
+  await page.goto('/earnings');
+  await pressButton(page, 'Send to my accountant');
+  await expect(getVisibleText(page, RECEIPT_NAME)).toBeVisible();
+
+  await pressButton(page, 'Download');
+  const files = await downloadArchive(page);
+
+  expect(files[`receipts/${RECEIPT_NAME}`]).toEqual(PHOTO.buffer);
+});
