@@ -1,13 +1,11 @@
 import { calculatePay } from '../../src/domain/pay/calculatePay';
+import { getDayPay } from '../../src/domain/pay/dayPay';
 import { describePayLine } from '../../src/shared/pay/describePayLine';
-import {
-  buildAdjustment,
-  buildMealBreak,
-  buildPayLine,
-  buildWrappedShoot,
-} from '../support/factories';
+import { buildAdjustment, buildMealBreak, buildDay, buildWrappedShoot } from '../support/factories';
 
 const UNION_BACKGROUND = { contractType: 'sag_aftra', roleType: 'background', rateCents: 22400 };
+const NON_UNION = { contractType: 'non_union', rateCents: 18700, guaranteedHours: 10 };
+const WEEKLY = { contractType: 'sag_aftra', rateUnit: 'weekly', rateCents: 478500 };
 
 function describeCalculatedLine(lineId, shootFields) {
   const { payLines } = calculatePay(buildWrappedShoot(shootFields));
@@ -73,6 +71,51 @@ describe('describePayLine', () => {
       title: 'Forced call',
       caption: 'A day’s pay, up to $900',
     },
+    { lineId: 'base', shoot: NON_UNION, title: 'Day rate', caption: '10 hours' },
+    { lineId: 'overtime', shoot: NON_UNION, title: 'Overtime', caption: '2 h × $18.70 × 1.5' },
+    {
+      lineId: 'overtime',
+      shoot: { ...NON_UNION, rateCents: 10000, guaranteedHours: 9 },
+      title: 'Overtime',
+      caption: '3 h × $11.11111 × 1.5',
+    },
+    {
+      lineId: 'base',
+      shoot: { ...NON_UNION, rateCents: 10000, guaranteedHours: 4 },
+      title: 'Day rate',
+      caption: '$100.00 + 4 h × $25.00',
+    },
+    {
+      lineId: 'base',
+      shoot: { rateUnit: 'flat' },
+      title: 'Flat fee',
+      caption: 'However long the day runs',
+    },
+    {
+      lineId: 'base',
+      shoot: { workType: 'travel' },
+      title: 'Travel day',
+      caption: 'One day’s rate',
+    },
+    { lineId: 'base', shoot: WEEKLY, title: 'Weekly rate', caption: '$4,785.00 ÷ 5' },
+    {
+      lineId: 'travel_overtime',
+      shoot: { ...WEEKLY, travelMinutes: 60 },
+      title: 'Travel time',
+      caption: '1 h × $108.75 × 1.5',
+    },
+    {
+      lineId: 'meal_premium',
+      shoot: { contractType: 'non_union_california', mealBreaks: [] },
+      title: 'Meal premium',
+      caption: 'For a late or missed meal: 1 h × $125.00',
+    },
+    {
+      lineId: 'cancellation',
+      shoot: { isCanceled: true, cancellationPayPct: 50 },
+      title: 'Cancellation pay',
+      caption: '$1,000.00 × 50%',
+    },
   ])('describes $lineId as $caption', ({ lineId, shoot, title, caption }) => {
     expect(describeCalculatedLine(lineId, shoot)).toEqual({ title, caption });
   });
@@ -119,14 +162,18 @@ describe('describePayLine', () => {
     );
   });
 
-  test('omits the arithmetic of an edited line whose rule no longer pays', () => {
-    const line = buildPayLine({
-      id: 'overtime',
-      kind: 'overtime',
-      isEdited: true,
-      calculatedCents: 0,
-    });
+  test.each([
+    { wrapTime: '19:30', title: 'Meal penalties', caption: 'No longer due under the pay rules' },
+    { wrapTime: '20:30', title: '2 meal penalties', caption: 'For the whole day' },
+  ])(
+    'describes overridden penalties as $caption for a $wrapTime wrap',
+    ({ wrapTime, ...expected }) => {
+      const lineOverrides = [{ id: 'meal_penalty', amountCents: 11000 }];
+      const { payLines } = getDayPay(
+        buildDay({ shoot: { wrapTime }, paycheck: { lineOverrides } }),
+      );
 
-    expect(describePayLine(line).caption).toBe('No longer due under the pay rules');
-  });
+      expect(describePayLine(payLines.find((line) => line.isEdited))).toEqual(expected);
+    },
+  );
 });

@@ -1,69 +1,69 @@
-import { createClientWithShoot, PAYCHECK, PAYMENT, PRODUCTION, SHOOT } from './support';
-import { addPayLine } from '../../src/domain/pay/payEdits';
-import { buildPaycheck, buildPaycheckPayment, buildWrappedShoot } from '../support/factories';
+import { createTestClient } from '../support/createTestClient';
+import { buildDay, buildMealBreak, buildRecords } from '../support/factories';
+
+const PARKING = { id: 'parking', label: 'Parking', amountCents: 1500 };
+
+async function createClientWithDays(...days) {
+  const client = await createTestClient({ records: buildRecords(days) });
+  const shootId = days[0].shoot.id;
+  const getRecord = (collection, id = shootId) => client.store.getState()[collection][id];
+  return { ...client, shootId, getRecord };
+}
 
 describe('savePaycheck', () => {
-  test("creates a paycheck with its shoot's id, expected 7 days later", async () => {
-    const { actions, getPaycheck } = await createClientWithShoot({ paychecks: [] });
+  test('stores no paycheck when the actor changed nothing', async () => {
+    const { actions, shootId, getRecord } = await createClientWithDays(
+      buildDay({ shoot: { wrapTime: '12:00' } }),
+    );
 
-    await actions.savePaycheck(SHOOT.id);
+    await actions.savePaycheck(shootId);
 
-    expect(getPaycheck()).toMatchObject({
-      grossCents: 175000,
-      takeHomeCents: 131250,
-      expectedDate: '2027-01-19',
+    expect(getRecord('paychecks')).toBeUndefined();
+  });
+
+  test('keeps the paycheck fields that it is not given', async () => {
+    const { actions, shootId, getRecord } = await createClientWithDays(
+      buildDay({ paycheck: { dueDays: 30 } }),
+    );
+
+    await actions.savePaycheck(shootId, { paycheckChanges: { customLines: [PARKING] } });
+
+    expect(getRecord('paychecks')).toMatchObject({
+      dueDays: 30,
+      expectedDate: null,
+      customLines: [PARKING],
     });
   });
 
-  test('saves shoot changes and an added line with one setMany', async () => {
-    const { actions, services } = await createClientWithShoot();
-    const setMany = jest.spyOn(services.storage, 'setMany');
+  test('sets an expected date on each day of the check', async () => {
+    const days = [buildDay(), buildDay()];
+    const shootIds = days.map(({ shoot }) => shoot.id);
+    const { actions, getRecord } = await createClientWithDays(...days);
 
-    const paycheck = await actions.savePaycheck(SHOOT.id, {
-      shootChanges: { wrapTime: '15:30' },
-      payLines: addPayLine(PAYCHECK.payLines, { id: '1', label: 'Parking', amountCents: 1500 }),
+    await actions.savePaycheck(shootIds[0], {
+      checkChanges: { shootIds, expectedDate: '2027-02-01' },
     });
 
-    expect(paycheck.grossCents).toBe(101500);
-    expect(setMany).toHaveBeenCalledTimes(1);
+    expect(shootIds.map((id) => getRecord('paychecks', id).expectedDate)).toEqual([
+      '2027-02-01',
+      '2027-02-01',
+    ]);
   });
 
   test.each([
-    { expectedDate: '2027-01-19', isExpectedDateEdited: false },
-    { expectedDate: '2027-02-01', isExpectedDateEdited: true },
-  ])('sets isExpectedDateEdited to $isExpectedDateEdited for $expectedDate', async (expected) => {
-    const { actions } = await createClientWithShoot();
+    { name: 'yesterday', date: '2027-01-18', isPlanned: false },
+    { name: 'later today', date: '2027-01-19', isPlanned: false },
+    { name: 'tomorrow', date: '2027-01-20', isPlanned: true },
+  ])('leaves isPlanned $isPlanned for times planned for $name', async ({ date, isPlanned }) => {
+    const mealBreaks = [buildMealBreak('13:00', '13:30', { isPlanned: true })];
+    const shoot = { date, wrapTime: '19:30', isWrapPlanned: true, mealBreaks };
+    const { actions, shootId, getRecord } = await createClientWithDays(buildDay({ shoot }));
 
-    const paycheck = await actions.savePaycheck(SHOOT.id, { expectedDate: expected.expectedDate });
+    await actions.savePaycheck(shootId);
 
-    expect(paycheck).toMatchObject(expected);
-  });
-
-  test("uses the payroll company's median delay after three paid checks", async () => {
-    const paidShoots = Array.from({ length: 3 }, () =>
-      buildWrappedShoot({ productionId: PRODUCTION.id, date: '2026-06-01' }),
-    );
-    const { actions } = await createClientWithShoot({
-      shoots: [SHOOT, ...paidShoots],
-      paychecks: paidShoots.map(({ id }) => buildPaycheck({ id })),
-      paycheckPayments: paidShoots.map(({ id }) =>
-        buildPaycheckPayment({ id, receivedDate: '2026-06-11' }),
-      ),
+    expect(getRecord('shoots')).toMatchObject({
+      isWrapPlanned: isPlanned,
+      mealBreaks: [{ isPlanned }],
     });
-
-    const paycheck = await actions.savePaycheck(SHOOT.id);
-
-    expect(paycheck.expectedDate).toBe('2027-01-22');
-  });
-
-  test('keeps the tax rate of a paid paycheck', async () => {
-    const { actions } = await createClientWithShoot({
-      paychecks: [{ ...PAYCHECK, taxRatePct: 10 }],
-      paycheckPayments: [PAYMENT],
-    });
-
-    const paycheck = await actions.savePaycheck(SHOOT.id);
-
-    expect(paycheck.taxRatePct).toBe(10);
   });
 });

@@ -50,10 +50,6 @@ export const pay = {
   disclaimer: 'An estimate under {{contract}} pay rules. Tap any line to change it.',
   voucher: {
     title: 'Compare with your voucher',
-    edit: 'Edit times',
-    call: 'Call',
-    wrap: 'Wrap',
-    wrapNextDay: 'Wrap +1',
     hours: 'Hours',
     unknown: '–',
     penalties_one: 'Penalty',

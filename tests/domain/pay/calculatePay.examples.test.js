@@ -1,5 +1,5 @@
-import { calculatePay } from '../../../src/domain/pay/calculatePay';
-import { buildAdjustment, buildMealBreak, buildShoot } from '../../support/factories';
+import { calculateCentsByKind } from './support';
+import { buildAdjustment, buildMealBreak } from '../../support/factories';
 
 const STANDARD_EXAMPLES = [
   {
@@ -176,15 +176,6 @@ const UNION_EXAMPLES = [
     },
   },
 ];
-
-function calculateCentsByKind(overrides) {
-  const { payLines, grossCents } = calculatePay(buildShoot(overrides));
-  const centsByKind = { gross: grossCents };
-  for (const { kind, amountCents } of payLines) {
-    centsByKind[kind] = (centsByKind[kind] ?? 0) + amountCents;
-  }
-  return centsByKind;
-}
 
 describe('calculatePay', () => {
   test.each(STANDARD_EXAMPLES)('pays $name under the standard rules', ({ shoot, expected }) => {

@@ -17,7 +17,7 @@ describe('AdjustmentsSection', () => {
   });
 
   test('asks for the amount of a preset that has none', async () => {
-    const { getShoot } = await renderShootDetail({ time: '09:00' });
+    const { getShoot } = await renderShootDetail({ time: '09:00', shoot: { roleType: 'stunt' } });
     await pressButton('Add a bump');
 
     await toggleCheckbox('Stunt adjustment');

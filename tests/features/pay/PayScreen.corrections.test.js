@@ -14,8 +14,8 @@ describe('PayScreen after an accidental wrap', () => {
     expect(screen.getByText('earned so far · 2 h')).toBeOnTheScreen();
   });
 
-  test('offers no Undo wrap once the paycheck is saved', async () => {
-    await renderCalculator({ time: '19:31', paycheck: {} });
+  test('offers no Undo wrap once the day is paid', async () => {
+    await renderCalculator({ time: '19:31', payment: { receivedDate: '2027-01-12' } });
 
     expect(screen.queryByRole('button', { name: 'Undo wrap' })).not.toBeOnTheScreen();
   });

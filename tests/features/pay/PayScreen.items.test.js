@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderCalculator } from './support';
-import { MAX_ADJUSTMENT_COUNT } from '../../../src/features/pay/items/adjustmentPresets';
-import { buildAdjustment, createTestId } from '../../support/factories';
+import {
+  buildAdjustment,
+  buildMealBreak,
+  buildWardrobeItem,
+  createTestId,
+} from '../../support/factories';
 import {
   fillField,
   pressButton,
@@ -40,7 +44,16 @@ describe('a calculated line on PayScreen', () => {
 
     await pressButton('Save paycheck');
 
-    expect(app.getPaycheck().payLines[1]).toMatchObject({ amountCents: 80000, isEdited: true });
+    expect(app.getPaycheck().lineOverrides).toEqual([{ id: 'overtime', amountCents: 80000 }]);
+  });
+
+  test('overrides the penalties of both intervals together', async () => {
+    const mealBreaks = [buildMealBreak('13:10', '13:20')];
+    await renderCalculator({ shoot: { mealBreaks } });
+
+    await editLineAmount(/after call without a meal/, '110');
+
+    expect(screen.getByRole('button', { name: /meal penalt/ })).toHaveTextContent(/\$110\.00/);
   });
 
   test('returns to its calculated amount on reset', async () => {
@@ -109,7 +122,7 @@ describe('an adjustment on PayScreen', () => {
   });
 
   test('asks for the amount when its preset has none', async () => {
-    await openAddItem();
+    await openAddItem({ roleType: 'stunt' });
 
     await toggleCheckbox('Stunt adjustment');
     await fillField('Amount', '200');
@@ -127,9 +140,7 @@ describe('an adjustment on PayScreen', () => {
   });
 
   test('is refused past the limit', async () => {
-    const adjustments = Array.from({ length: MAX_ADJUSTMENT_COUNT }, () =>
-      buildAdjustment({ id: createTestId() }),
-    );
+    const adjustments = Array.from({ length: 30 }, () => buildAdjustment({ id: createTestId() }));
     await openAddItem({ adjustments });
 
     await toggleCheckbox('Pet $23');
@@ -156,6 +167,20 @@ describe('fitting time on PayScreen', () => {
     await addFitting('25');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter from 1 minute to 24 hours.');
+  });
+
+  test('stays derived when its sheet is confirmed unchanged', async () => {
+    const app = await renderCalculator();
+    await app.receiveRecords({
+      wardrobeItems: [buildWardrobeItem({ shootId: app.shootId, fitting: true })],
+    });
+    await pressButton(/^Fitting/);
+    await pressButton('Change fitting time');
+    await pressButton('Done');
+
+    await pressButton('Save paycheck');
+
+    expect(app.getShoot().fittingMinutes).toBeNull();
   });
 
   test('is removed together with its edited line', async () => {
@@ -185,6 +210,20 @@ describe('the day type on PayScreen', () => {
     await pressButton('Make it a regular day');
 
     expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+});
+
+describe('Add item on PayScreen', () => {
+  test('offers no day type on a non-union day', async () => {
+    await openAddItem({ contractType: 'non_union' });
+
+    expect(screen.queryByRole('radio', { name: 'Sixth day' })).not.toBeOnTheScreen();
+  });
+
+  test('offers no fitting on a flat day', async () => {
+    await openAddItem({ rateUnit: 'flat' });
+
+    expect(screen.queryByRole('button', { name: /^Fitting time/ })).not.toBeOnTheScreen();
   });
 });
 

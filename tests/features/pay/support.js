@@ -5,11 +5,11 @@ import { renderApp, renderScreen } from '../../support/renderApp';
 /** With the default 07:00 call and $1,000 rate, 12 worked hours that pay $1,750.00. */
 export const WRAPPED_TIMES = { wrapTime: '19:30', mealBreaks: [buildMealBreak('13:00', '13:30')] };
 
-async function renderRow(render, { time = '20:00', profile, ...rowOverrides }) {
-  const row = buildDay(rowOverrides);
-  const { shoot } = row;
+async function renderDay(render, { time = '20:00', profile, ...dayOverrides }) {
+  const day = buildDay(dayOverrides);
+  const { shoot } = day;
   const now = new Date(getTimestamp(shoot.date, time, shoot.timeZone)).toISOString();
-  const app = await render(shoot.id, { records: buildRecords([row]), profile, now });
+  const app = await render(shoot.id, { records: buildRecords([day]), profile, now });
   return {
     ...app,
     shootId: shoot.id,
@@ -20,20 +20,20 @@ async function renderRow(render, { time = '20:00', profile, ...rowOverrides }) {
 
 /** Renders `renderElement(shootId)`. `options` are `buildDay`'s, and the local `time`. */
 export function renderShootElement(renderElement, options = {}) {
-  return renderRow((id, clientOptions) => renderScreen(renderElement(id), clientOptions), options);
+  return renderDay((id, clientOptions) => renderScreen(renderElement(id), clientOptions), options);
 }
 
 export function renderHome(options) {
-  return renderRow((_id, clientOptions) => renderApp('/', clientOptions), options);
+  return renderDay((_id, clientOptions) => renderApp('/', clientOptions), options);
 }
 
 export function renderShootDetail(options) {
-  return renderRow((id, clientOptions) => renderApp(`/shoot/${id}`, clientOptions), options);
+  return renderDay((id, clientOptions) => renderApp(`/shoot/${id}`, clientOptions), options);
 }
 
 /** Renders the calculator of a shoot that by default has `WRAPPED_TIMES`. */
 export function renderCalculator({ shoot, ...options } = {}) {
-  return renderRow((id, clientOptions) => renderApp(`/shoot/${id}/pay`, clientOptions), {
+  return renderDay((id, clientOptions) => renderApp(`/shoot/${id}/pay`, clientOptions), {
     ...options,
     shoot: { ...WRAPPED_TIMES, ...shoot },
   });

@@ -29,7 +29,7 @@ export function VoucherCard({ day, onEdit }) {
             {listVoucherNotes(shoot).join('\n')}
           </AppText>
         </View>
-        {onEdit && <EditButton aria-label={t('pay.voucher.edit')} onPress={onEdit} />}
+        {onEdit && <EditButton aria-label={t('payClock.times.edit')} onPress={onEdit} />}
       </View>
       <Divider />
       <FigureGrid figures={listVoucherFigures(day)} />

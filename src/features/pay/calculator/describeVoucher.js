@@ -14,13 +14,14 @@ function buildFigure(label, value) {
 /** Returns call, wrap, hours and, where the rules have any, the count of meal penalties. */
 export function listVoucherFigures(day) {
   const { shoot } = day;
-  const { callTime, wrapTime, wrapsNextDay } = shoot;
+  const { callTime, wrapTime, wrapsNextDay, isWrapPlanned } = shoot;
   const { basis, workedMinutes, payLines } = getDayPay({ ...day, paycheck: null });
   const isPriced = basis !== 'invalid' && hasCallAndWrap(shoot);
   const count = countMealPenalties(payLines);
-  const wrapLabel = i18n.t(wrapsNextDay ? 'pay.voucher.wrapNextDay' : 'pay.voucher.wrap');
+  const labelGroup = isWrapPlanned ? 'plannedTimes' : 'times';
+  const wrapLabel = i18n.t(`payClock.${labelGroup}.${wrapsNextDay ? 'wrapNextDay' : 'wrap'}`);
   return [
-    buildFigure(i18n.t('pay.voucher.call'), callTime && formatClockTime(callTime)),
+    buildFigure(i18n.t('payClock.times.call'), callTime && formatClockTime(callTime)),
     buildFigure(wrapLabel, wrapTime && formatClockTime(wrapTime)),
     buildFigure(i18n.t('pay.voucher.hours'), isPriced ? formatHours(workedMinutes) : null),
     canEarnMealPenalty(shoot) &&
