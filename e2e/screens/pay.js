@@ -15,6 +15,23 @@ function buildCalculatorScreen({ name, shootName, buttonNames = [], heading }) {
   };
 }
 
+/** Builds the entry of yesterday's 12-hour day, changed by `shoot`, on a new account. */
+function buildDayScreen({ name, shoot: fields, subpath = '/pay', text }) {
+  return {
+    name,
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { shoot } = await account.seedShoot({
+        date: getRelativeDate(-1),
+        paycheck: {},
+        ...fields,
+      });
+      await page.goto(`/shoot/${shoot.id}${subpath}`);
+      await expect(page.getByText(text)).toBeVisible();
+    },
+  };
+}
+
 function buildClockScreen({ name, time, text }) {
   return {
     name,
@@ -32,6 +49,15 @@ const VOUCHER_HEADING = 'Compare with your voucher';
 const calculatorScreens = [
   { name: 'pay', shootName: 'expectedNight', heading: VOUCHER_HEADING },
   { name: 'pay-paid', shootName: 'underpaid', heading: VOUCHER_HEADING },
+  { name: 'pay-non-union', shootName: 'nonUnion', heading: VOUCHER_HEADING },
+  { name: 'pay-weekly', shootName: 'weeklyContract', heading: VOUCHER_HEADING },
+  { name: 'pay-flat', shootName: 'flatFee', buttonNames: ['Edit pay'], heading: 'Pay' },
+  {
+    name: 'pay-guarantee',
+    shootName: 'needsTimes',
+    buttonNames: ['Close'],
+    heading: VOUCHER_HEADING,
+  },
   { name: 'pay-missing-wrap', shootName: 'today', heading: 'When did you wrap?' },
   { name: 'pay-line', shootName: 'expectedNight', buttonNames: [/^Overtime/], heading: 'Overtime' },
   { name: 'pay-adjustment', shootName: 'expectedNight', buttonNames: [/^Smoke/], heading: 'Smoke' },
@@ -61,10 +87,35 @@ const calculatorScreens = [
   },
 ].map(buildCalculatorScreen);
 
+const dayScreens = [
+  {
+    name: 'pay-planned',
+    shoot: {
+      isWrapPlanned: true,
+      contractType: 'sag_aftra',
+      travelMinutes: 90,
+      changeOutMinutes: 15,
+    },
+    text: 'These times were planned',
+  },
+  { name: 'pay-invalid', shoot: { wrapTime: '06:00' }, text: 'Fix times' },
+  {
+    name: 'pay-canceled',
+    shoot: { isCanceled: true, cancellationPayPct: 50 },
+    text: 'This shoot is canceled',
+  },
+  {
+    name: 'pay-suggestions',
+    shoot: { contractType: 'sag_aftra', date: '2025-01-20' },
+    subpath: '',
+    text: 'Raise to scale',
+  },
+].map(buildDayScreen);
+
 const clockScreens = [
   { name: 'pay-clock-countdown', time: '06:50', text: 'until call' },
   { name: 'pay-clock-meal', time: '13:12', text: 'On a meal' },
   { name: 'pay-clock-double-time', time: '21:10', text: 'Double time' },
 ].map(buildClockScreen);
 
-export const payScreens = [...calculatorScreens, ...clockScreens];
+export const payScreens = [...calculatorScreens, ...dayScreens, ...clockScreens];

@@ -11,14 +11,18 @@ async function createClientWithDays(...days) {
 }
 
 describe('savePaycheck', () => {
-  test('stores no paycheck when the actor changed nothing', async () => {
+  test('stores no amount or date when the actor changed nothing', async () => {
     const { actions, shootId, getRecord } = await createClientWithDays(
       buildDay({ shoot: { wrapTime: '12:00' } }),
     );
 
     await actions.savePaycheck(shootId);
 
-    expect(getRecord('paychecks')).toBeUndefined();
+    expect(getRecord('paychecks')).toMatchObject({
+      lineOverrides: [],
+      customLines: [],
+      expectedDate: null,
+    });
   });
 
   test('keeps the paycheck fields that it is not given', async () => {

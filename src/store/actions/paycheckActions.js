@@ -23,14 +23,12 @@ const IDLE_DAY_FIELDS = [
  *   for the days of the shoot's check.
  */
 export function savePaycheck(transaction, shootId, edits = {}) {
-  const { shootChanges, paycheckChanges = {}, checkChanges } = edits;
+  const { shootChanges, paycheckChanges, checkChanges } = edits;
   const shoot = updateShoot(transaction, shootId, shootChanges);
   if (shoot.date <= getLocalTime(shoot, transaction.now).date) {
     transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
   }
-  if (Object.keys(paycheckChanges).length > 0) {
-    transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
-  }
+  transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
   if (checkChanges) {
     const { shootIds, expectedDate } = checkChanges;
     setCheckDueDate(transaction, shootIds, { expectedDate });
