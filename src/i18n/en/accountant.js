@@ -35,6 +35,8 @@ export const accountant = {
   },
   yes: 'Yes',
   columns: {
+    work_date: 'Date worked',
+    role: 'Role',
     paid_date: 'Date paid',
     payer: 'Payer',
     tax_form: 'Tax form',
@@ -57,7 +59,7 @@ export const accountant = {
     value: 'Value at the IRS rate',
     state: 'State',
     month: 'Month',
-    check_count: 'Checks',
+    form_and_checks: 'Tax form and checks',
     expense_count: 'Entries',
   },
   pdf: {
