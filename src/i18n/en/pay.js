@@ -95,6 +95,7 @@ export const pay = {
       title: 'These times were planned',
       message: 'Saving the paycheck confirms them. If the day ran differently, change them first.',
     },
+    hold: { title: 'This day is on hold', message: 'It doesn’t count as pay until you book it.' },
     future: {
       title: 'This day hasn’t happened yet',
       message: 'You’re not owed anything until you work it.',
@@ -213,7 +214,7 @@ export const pay = {
     },
     short_week: {
       reason:
-        'A weekly contract usually pays five days, and this week has {{dayCount}}. The rest are paid days off.',
+        'A weekly contract usually pays five days, and you have {{dayCount}}. If that’s the whole week, the rest are paid days off.',
       action: 'Add days off',
     },
   },

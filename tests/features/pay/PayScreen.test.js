@@ -82,7 +82,7 @@ describe('PayScreen saving', () => {
 
   test('returns to the previous screen', async () => {
     const app = await renderShootDetail({ shoot: WRAPPED_TIMES });
-    await pressButton(/^(Calculate|View) pay$/);
+    await pressButton('Calculate pay');
     await addCarAdjustment();
 
     await pressButton('Save paycheck');
@@ -132,9 +132,20 @@ describe('PayScreen saving', () => {
     expect(app.getShoot().adjustments).toMatchObject([{ label: 'Smoke' }, { label: 'Car' }]);
   });
 
+  test('reopens the times when they contradict a meal that arrived meanwhile', async () => {
+    const app = await renderCalculator();
+    await editWrapTime('17:30');
+    const mealBreaks = [buildMealBreak('18:00', '18:30')];
+    await act(() => app.client.actions.updateShoot(app.shootId, { mealBreaks }));
+
+    await pressButton('Save paycheck');
+
+    expect(screen.getByRole('heading', { name: 'Your times' })).toBeOnTheScreen();
+  });
+
   test('keeps the saved times after Discard', async () => {
     const app = await renderShootDetail({ shoot: WRAPPED_TIMES });
-    await pressButton(/^(Calculate|View) pay$/);
+    await pressButton('Calculate pay');
     await editWrapTime('17:30');
 
     await pressButton('Back');

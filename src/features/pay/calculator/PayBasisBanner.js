@@ -10,6 +10,7 @@ const PROMPT_STYLES = {
   invalid: { tone: 'error', icon: 'alert-circle', hasAction: true },
   guarantee: { tone: 'primary', icon: 'flag', hasAction: true },
   planned: { tone: 'info', icon: 'time' },
+  hold: { tone: 'info', icon: 'calendar' },
   future: { tone: 'info', icon: 'calendar' },
 };
 
@@ -18,10 +19,13 @@ function getPromptType(day, isFuture) {
     return 'canceled';
   }
   const { basis } = getDayPay(day);
-  if (basis === 'invalid' || !isFuture) {
-    return basis === 'actual' ? null : basis;
+  if (basis === 'invalid') {
+    return basis;
   }
-  return 'future';
+  if (day.shoot.isTentative) {
+    return 'hold';
+  }
+  return isFuture ? 'future' : basis;
 }
 
 /** Says why the day's amount is not final. It renders nothing when the amount is. */
@@ -29,7 +33,7 @@ export function PayBasisBanner({ day, onEditTimes }) {
   const { t } = useTranslation();
   const isFuture = useClockValue((now) => day.shoot.date > getLocalTime(day.shoot, now).date);
   const promptType = getPromptType(day, isFuture);
-  if (promptType === null) {
+  if (promptType === 'actual') {
     return null;
   }
   const { tone, icon, hasAction } = PROMPT_STYLES[promptType];

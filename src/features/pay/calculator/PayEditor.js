@@ -14,6 +14,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { isPaidDay } from '../../../domain/payments/paycheckStatus';
+import { useToday } from '../../../hooks/useToday';
 import { PayLineList } from '../../../shared/pay/PayLineList';
 import { TimesSheet } from '../../../shared/times/TimesSheet';
 import { spacing } from '../../../theme';
@@ -23,6 +24,7 @@ import { EditLineSheet } from '../items/EditLineSheet';
 /** Every change, of times too, stays in the draft until Save paycheck. */
 export function PayEditor({ header, savedDay }) {
   const { t } = useTranslation();
+  const today = useToday();
   const scrollRef = useRef(null);
   const draft = usePayDraft(savedDay);
   const { check, control, isSaving, submitForm } = usePaycheckForm(savedDay, draft);
@@ -31,8 +33,11 @@ export function PayEditor({ header, savedDay }) {
   const needsWrap = pay.basis === 'guarantee';
   const [selectedLine, setSelectedLine] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
-  const [isEditingTimes, setIsEditingTimes] = useState(needsWrap);
+  const [isEditingTimes, setIsEditingTimes] = useState(
+    needsWrap && shoot.date <= today && !isPaidDay(day),
+  );
   const editTimes = () => setIsEditingTimes(true);
+  const submitPaycheck = () => submitForm(() => scrollRef.current?.scrollToEnd());
 
   const footer = (
     <View style={styles.buttons}>
@@ -48,7 +53,7 @@ export function PayEditor({ header, savedDay }) {
       <Button
         label={t('pay.save')}
         isDisabled={isSaving}
-        onPress={() => submitForm(() => scrollRef.current?.scrollToEnd())}
+        onPress={draft.hasConflictingTimes ? editTimes : submitPaycheck}
         style={styles.saveButton}
       />
     </View>

@@ -8,6 +8,7 @@ import { useIsStacked } from '../../../components/layout/useIsStacked';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
+import { getWithholdingPct } from '../../../domain/payments/allocation';
 import { useStore } from '../../../hooks/useStore';
 import { describePayTotal } from '../../../shared/pay/describePayTotal';
 import { PayBar } from '../../../shared/pay/PayBar';
@@ -21,7 +22,7 @@ export function PaySummaryCard({ day }) {
   const profile = useStore(selectProfile);
   const { payLines, grossCents } = getDayPay(day);
   const [payment] = day.payments;
-  const taxRatePct = payment ? payment.taxRatePct : profile.taxRatePct;
+  const taxRatePct = payment ? getWithholdingPct(payment) : profile.taxRatePct;
   const { takeHomeCents, deductionsCents } = calculateTakeHome(grossCents, taxRatePct);
   return (
     <KeyCard>

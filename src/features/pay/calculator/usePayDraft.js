@@ -1,9 +1,11 @@
+import isEqual from 'lodash.isequal';
 import { useState } from 'react';
 
 import { pickChangedFields } from '../../../domain/collections';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { resolvePayRules } from '../../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
+import { pickShootTimes } from '../../../domain/shoots/shootTimes';
 import { useStore } from '../../../hooks/useStore';
 import { buildChanges, replayEdits } from '../../../store/recordEdits';
 import { selectRates } from '../../../store/selectors';
@@ -33,6 +35,7 @@ export function usePayDraft(savedDay) {
   const [paycheck, changePaycheck] = useRecordDraft('paychecks', savedPaycheck);
   const payRules = resolvePayRules(rates, shoot, savedDay.shoot);
   const day = { ...savedDay, shoot: { ...shoot, payRules }, paycheck };
+  const pay = getDayPay(day);
   const lineOverrides = createListEditor(paycheck, 'lineOverrides', changePaycheck);
   const edits = {
     shootChanges: pickChangedFields(shoot, savedDay.shoot),
@@ -47,9 +50,12 @@ export function usePayDraft(savedDay) {
 
   return {
     day,
-    pay: getDayPay(day),
+    pay,
     edits,
     hasChanges: Object.values(edits).some((changes) => Object.keys(changes).length > 0),
+    // Valid edits can contradict times that have since arrived from another device.
+    hasConflictingTimes:
+      pay.basis === 'invalid' && !isEqual(pickShootTimes(shoot), pickShootTimes(savedDay.shoot)),
     adjustments: createListEditor(shoot, 'adjustments', changeShoot),
     customLines: createListEditor(paycheck, 'customLines', changePaycheck),
     lineOverrides,
