@@ -1,27 +1,59 @@
 import {
-  findLatestShoot,
-  getDefaultContractType,
+  findTemplateShoot,
+  findUnbookedDate,
   getDefaultRate,
-  OPTIONAL_SHOOT_FIELDS,
+  getDefaultRoleType,
+  getDefaultRules,
+  getDefaultWorkState,
 } from './shootDefaults';
-import { buildPayRules } from '../pay/payRules';
+import { findPinTimeZone, getAddressPin, resolveTimeZone } from './shootLocation';
+import { isKnownTimeZone } from '../dates';
+import { RECORD_DEFAULTS } from '../recordDefaults';
 
-const DEFAULT_ROLE_TYPE = 'principal';
-const DEFAULT_CALL_TIME = '07:00';
-
-/** Returns the unsaved shoot that a new form starts from, and the `rateSource` of its rate. */
-export function buildDraftShoot({ date, timeZone }, rateSources) {
-  const { shoots, defaultRates, rates } = rateSources;
-  const roleType = (findLatestShoot(shoots) ?? defaultRates[0])?.roleType ?? DEFAULT_ROLE_TYPE;
-  const { source, ...rate } = getDefaultRate({ roleType, date }, rateSources);
-  const shoot = {
-    ...rate,
-    roleType,
-    contractType: getDefaultContractType(shoots, roleType),
-    date,
-    timeZone,
-    callTime: DEFAULT_CALL_TIME,
-    ...OPTIONAL_SHOOT_FIELDS,
+function buildDraftLocation(entries, history, deviceTimeZone) {
+  const template = findTemplateShoot(history.productionShoots) ?? {
+    ...RECORD_DEFAULTS.shoots,
+    timeZone: deviceTimeZone,
   };
-  return { shoot: { ...shoot, payRules: buildPayRules(rates, shoot) }, rateSource: source };
+  const {
+    locationLabel = template.locationLabel,
+    pin = getAddressPin(locationLabel, template),
+    workState = getDefaultWorkState(history),
+  } = entries;
+  const templateTimeZone = isKnownTimeZone(template.timeZone) ? template.timeZone : deviceTimeZone;
+  return { locationLabel, ...pin, workState, timeZone: findPinTimeZone(pin) ?? templateTimeZone };
+}
+
+/**
+ * Returns the fields of a new shoot, with the `rateSource` of `getDefaultRate`.
+ * @param {object} entries Those of `date`, `roleType`, `contractType`, `locationLabel`, `pin` and
+ *   `workState` that the actor entered. The defaults of the other fields depend on them.
+ * @param {object} history See shootDefaults.js.
+ */
+export function buildDraftShoot(entries, history, { today, deviceTimeZone }) {
+  const location = buildDraftLocation(entries, history, deviceTimeZone);
+  const {
+    date = findUnbookedDate(history.productionShoots, today),
+    roleType = getDefaultRoleType(history),
+  } = entries;
+  const rules = getDefaultRules({ roleType, workState: location.workState }, history);
+  const { contractType = rules.contractType } = entries;
+  return {
+    ...RECORD_DEFAULTS.shoots,
+    ...location,
+    ...getDefaultRate({ roleType, contractType, date }, history),
+    date,
+    roleType,
+    contractType,
+    ruleOverrides: rules.ruleOverrides,
+  };
+}
+
+/** Returns `savedShoot` with the pin and time zone that follow from the actor's `entries`. */
+export function buildEditedShoot(entries, savedShoot) {
+  // A first address names the pin that is already there.
+  const locationLabel =
+    savedShoot.locationLabel && (entries.locationLabel ?? savedShoot.locationLabel);
+  const { pin = getAddressPin(locationLabel, savedShoot) } = entries;
+  return { ...savedShoot, ...pin, timeZone: resolveTimeZone(pin, savedShoot), rateSource: null };
 }

@@ -1,4 +1,4 @@
-import { isNonUnionContract, listRateUnits } from '../pay/contracts';
+import { isNonUnionContract, isUnionContract, listRateUnits } from '../pay/contracts';
 
 export function pickRate({ rateCents, rateUnit, guaranteedHours }) {
   return { rateCents, rateUnit, guaranteedHours };
@@ -6,6 +6,14 @@ export function pickRate({ rateCents, rateUnit, guaranteedHours }) {
 
 export function pickRules({ contractType, ruleOverrides }) {
   return { contractType, ruleOverrides };
+}
+
+/** Returns 'non_union', 'sag_aftra' or 'standard': the contract that `contractType` is a variant of. */
+export function getBaseContractType(contractType) {
+  if (isUnionContract(contractType)) {
+    return 'sag_aftra';
+  }
+  return isNonUnionContract(contractType) ? 'non_union' : 'standard';
 }
 
 /** Whether the contract and role have the unit and the guarantee of `rate`. */

@@ -18,6 +18,11 @@ export function buildDailyUnit(hours) {
   return { rateUnit: 'daily', guaranteedHours: hours === BASE_DAY_HOURS ? null : hours };
 }
 
+function splitQuote(text) {
+  const [, amountText = '', unitText = ''] = QUOTE_PATTERN.exec(normalizeText(text)) ?? [];
+  return { amountText, unitText };
+}
+
 function parseUnit(text) {
   const hours = Number(HOURS_PATTERN.exec(text)?.[1]);
   if (zShoot.shape.guaranteedHours.safeParse(hours).success) {
@@ -33,11 +38,13 @@ function parseUnit(text) {
  *   text, including an amount without a unit.
  */
 export function parseRateQuote(text) {
-  const match = QUOTE_PATTERN.exec(normalizeText(text));
-  if (!match) {
-    return null;
-  }
-  const rateCents = parseMoney(match[1]);
-  const unit = parseUnit(match[2]);
+  const { amountText, unitText } = splitQuote(text);
+  const rateCents = parseMoney(amountText);
+  const unit = parseUnit(unitText);
   return rateCents === null || unit === null ? null : { rateCents, ...unit };
+}
+
+/** True for a quote that names a number of hours: "64/8", but not "64/day". */
+export function isQuoteWithHours(text) {
+  return parseRateQuote(text) !== null && HOURS_PATTERN.test(splitQuote(text).unitText);
 }

@@ -1,8 +1,17 @@
-import { isContractCached, isRateAllowed, pickRate, pickRules } from './payTerms';
+import {
+  getBaseContractType,
+  isContractCached,
+  isRateAllowed,
+  pickRate,
+  pickRules,
+} from './payTerms';
+import { isQuoteWithHours, parseRateQuote } from './rateQuote';
 import { compareShoots } from './shootStatus';
+import { validateRate } from './shootValidation';
 import { addDays } from '../dates';
-import { isNonUnionContract } from '../pay/contracts';
+import { isNonUnionContract, isUnionContract } from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
+import { findMissedScaleCents } from '../pay/scale';
 
 /**
  * @typedef {object} History What the defaults of a new shoot are taken from.
@@ -58,6 +67,26 @@ export function getProfileContractType({ profile, rates }, workState = profile.w
   return getStateContractType(rates, profile.unionStatus, workState) ?? DEFAULT_CONTRACT_TYPE;
 }
 
+/**
+ * Returns the contract of `shoot` after `rateText` is typed. A rate with its hours is non-union,
+ * except that union work is also quoted for 8 hours, at scale or more.
+ */
+export function getQuoteContractType(rateText, shoot, rates) {
+  const { contractType, workState } = shoot;
+  const quote = parseRateQuote(rateText);
+  if (!isQuoteWithHours(rateText) || validateRate(quote) !== null) {
+    return contractType;
+  }
+  const isUnionQuote =
+    isUnionContract(contractType) &&
+    quote.guaranteedHours === null &&
+    findMissedScaleCents(rates, { ...shoot, ...quote }) === null;
+  if (isUnionQuote || isNonUnionContract(contractType)) {
+    return contractType;
+  }
+  return getStateContractType(rates, 'non_union', workState) ?? contractType;
+}
+
 /** @param {History} history */
 export function getDefaultRoleType({ shoots, productionShoots, profile }) {
   return (
@@ -68,15 +97,27 @@ export function getDefaultRoleType({ shoots, productionShoots, profile }) {
   );
 }
 
+/** The role's last contract counts unless it contradicts the profile's union status. */
+function getRoleContractType({ roleType, workState }, history) {
+  const { shoots, profile, rates } = history;
+  const hasRole = (record) => record.roleType === roleType;
+  const fitsUnionStatus = ({ contractType }) =>
+    profile.unionStatus === null || getBaseContractType(contractType) === profile.unionStatus;
+  const roleShoot = findTermsShoot(shoots.filter(hasRole).filter(fitsUnionStatus));
+  const hasQuotedDefaultRate = Boolean(profile.defaultRates.find(hasRole)?.guaranteedHours);
+  return (
+    roleShoot?.contractType ??
+    (hasQuotedDefaultRate ? getStateContractType(rates, 'non_union', workState) : null) ??
+    getProfileContractType(history, workState)
+  );
+}
+
 /** Returns `{ contractType, ruleOverrides }`. Overrides never leave their production. */
 export function getDefaultRules({ roleType, workState }, history) {
   const productionShoot = findTermsShoot(history.productionShoots);
-  if (productionShoot) {
-    return pickRules(productionShoot);
-  }
-  const roleShoot = findTermsShoot(history.shoots.filter((shoot) => shoot.roleType === roleType));
-  const contractType = roleShoot?.contractType ?? getProfileContractType(history, workState);
-  return { contractType, ruleOverrides: {} };
+  return productionShoot
+    ? pickRules(productionShoot)
+    : { contractType: getRoleContractType({ roleType, workState }, history), ruleOverrides: {} };
 }
 
 /**

@@ -1,12 +1,28 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 
+import { normalizeText } from '../text';
 import { calculateZoneFields, listStudioZones } from '../zone/studioZone';
+
+export const NO_PIN = { lat: null, lng: null };
 
 const ZONE_INPUT_FIELDS = ['lat', 'lng', 'contractType'];
 
 /** Returns the IANA time zone at the pin, or null without a pin. */
 export function findPinTimeZone({ lat, lng }) {
   return lat === null || lng === null ? null : lookUpTimeZone(lat, lng);
+}
+
+/** Returns the zone of a pin that moved to another time zone, and otherwise the saved zone. */
+export function resolveTimeZone(pin, savedShoot) {
+  const pinTimeZone = findPinTimeZone(pin);
+  const hasMoved = pinTimeZone !== null && pinTimeZone !== findPinTimeZone(savedShoot);
+  return hasMoved ? pinTimeZone : savedShoot.timeZone;
+}
+
+/** Returns the pin of `shoot` if `locationLabel` is its address, and otherwise `NO_PIN`. */
+export function getAddressPin(locationLabel, shoot) {
+  const isSameAddress = normalizeText(locationLabel) === normalizeText(shoot.locationLabel);
+  return isSameAddress ? { lat: shoot.lat, lng: shoot.lng } : NO_PIN;
 }
 
 /**

@@ -1,43 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash.isequal';
 import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { renameProduction } from './renameProduction';
+import { buildLaterDaysQuestion, buildRenameQuestion, ScopeSheet } from './ScopeSheet';
 import { ShootEditor } from './ShootEditor';
-import { getEditChanges } from './shootForm';
+import { getFormValues, shootSchema, untimedShootSchema } from './shootForm';
+import { useAutofill } from './useAutofill';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { goBack } from '../../components/layout/goBack';
+import { useSave } from '../../components/overlay/useSave';
+import { pickChangedFields } from '../../domain/collections';
+import { buildEditedShoot } from '../../domain/shoots/buildDraftShoot';
+import { listChangedTerms, listLaterDayChanges } from '../../domain/shoots/laterDays';
+import { getShootChanges } from '../../domain/shoots/shootChanges';
+import { pickShootTimes } from '../../domain/shoots/shootTimes';
+import { normalizeText } from '../../domain/text';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
-import { saveShoot } from '../../store/actions';
-import { selectDay } from '../../store/selectors';
+import { selectDay, selectProductionShoots } from '../../store/selectors';
 
 export function EditShootScreen({ shootId }) {
-  const { t } = useTranslation();
-  const { runTransaction } = useActions();
-  const storedRow = useStore((state) => selectDay(state, shootId));
-  const [initialRow] = useState(storedRow);
-
-  if (!initialRow) {
+  const storedDay = useStore((state) => selectDay(state, shootId));
+  const [initialDay] = useState(storedDay);
+  if (!initialDay) {
     return <NotFoundScreen />;
   }
   // If another device deletes the shoot the form stays, and saving it restores the shoot.
-  const row = storedRow ?? initialRow;
+  return <EditShootForm initialDay={initialDay} day={storedDay ?? initialDay} />;
+}
 
-  function saveFields(fields, { renamesProduction = false } = {}) {
-    return runTransaction((transaction) => {
-      if (renamesProduction) {
-        renameProduction(transaction, row.production.id, fields.production.title);
-      }
-      saveShoot(transaction, { ...row.shoot, ...getEditChanges(fields, initialRow, row) });
-    });
+/** Merged times can contradict each other, so they are validated only once the actor edits them. */
+function createResolver(initialShoot) {
+  return (values, ...parameters) => {
+    const keepsTimes = isEqual(pickShootTimes(values), pickShootTimes(initialShoot));
+    return zodResolver(keepsTimes ? untimedShootSchema : shootSchema)(values, ...parameters);
+  };
+}
+
+function EditShootForm({ initialDay, day }) {
+  const { t } = useTranslation();
+  const { editShoot } = useActions();
+  const saveChange = useSave();
+  const { shoot: initialShoot, production: initialProduction } = initialDay;
+  const productionShoots = useStore((state) => selectProductionShoots(state, day.production.id));
+  const [question, setQuestion] = useState(null);
+  const form = useForm({
+    resolver: createResolver(initialShoot),
+    defaultValues: getFormValues(initialShoot, initialProduction),
+    shouldFocusError: false,
+  });
+  const autofill = useAutofill(form, {
+    initialShoot,
+    initialProduction,
+    savedProduction: initialProduction,
+    buildShoot: (entries) => buildEditedShoot(entries, initialShoot),
+  });
+  const { isDirty, isSubmitting, dirtyFields } = useFormState({ control: form.control });
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
+
+  /** Resolves with 'all', 'one', or null when the actor closes the sheet. */
+  async function askScope(content) {
+    const scope = await new Promise((onAnswer) => setQuestion({ ...content, onAnswer }));
+    setQuestion(null);
+    return scope;
+  }
+
+  async function saveEdit({ production, lat, lng, ...fields }) {
+    // The field shows a rounded pin, which must not replace the saved one.
+    const pin = dirtyFields.coordinates ? { lat, lng } : {};
+    const changes = getShootChanges({ ...fields, ...pin }, initialShoot, day.shoot);
+    const hasNewTitle = normalizeText(production.title) !== normalizeText(initialProduction.title);
+    const titleScope =
+      hasNewTitle && productionShoots.length > 1
+        ? await askScope(
+            buildRenameQuestion(initialProduction, production, productionShoots.length),
+          )
+        : 'all';
+    if (titleScope === null) {
+      return;
+    }
+
+    const edit = { shoot: { ...day.shoot, ...changes }, savedShoot: day.shoot };
+    const laterDays = titleScope === 'all' ? listLaterDayChanges(edit, productionShoots) : [];
+    const termsScope =
+      laterDays.length > 0
+        ? await askScope(
+            buildLaterDaysQuestion(production, listChangedTerms(edit), laterDays.length),
+          )
+        : 'one';
+    if (termsScope === null) {
+      return;
+    }
+
+    const isSaved = await saveChange(() =>
+      editShoot(day.shoot, {
+        changes,
+        production: hasNewTitle ? production : pickChangedFields(production, initialProduction),
+        renamesProduction: titleScope === 'all',
+        laterDayChanges: termsScope === 'all' ? laterDays : [],
+      }),
+    );
+    if (isSaved) {
+      leaveScreen(goBack);
+    }
   }
 
   return (
-    <ShootEditor
-      title={t('shoots.editor.editTitle')}
-      row={row}
-      onSave={saveFields}
-      onSaved={goBack}
-    />
+    <>
+      <ShootEditor
+        title={t('editor.editTitle')}
+        form={form}
+        autofill={autofill}
+        savedDay={day}
+        isSaving={isSubmitting || isLeaving}
+        onSubmit={saveEdit}
+      />
+      {question && <ScopeSheet key={question.title} {...question} />}
+    </>
   );
 }

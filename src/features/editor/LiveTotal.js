@@ -1,46 +1,74 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useShootPreview } from './useShootPreview';
 import { AppText } from '../../components/AppText';
+import { sumBy } from '../../domain/collections';
 import { formatHours } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
-import { calculatePay } from '../../domain/pay/calculatePay';
-import { BASE_DAY_HOURS, getDayRateCents } from '../../domain/pay/dayRate';
-import { applyPayEdits } from '../../domain/pay/payEdits';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { hasFixedPay } from '../../domain/pay/contracts';
+import { getGuaranteedHours } from '../../domain/pay/dayRate';
+import { priceBooking } from '../../domain/shoots/booking';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useStore } from '../../hooks/useStore';
+import { i18n } from '../../i18n';
+import { selectProductionShoots } from '../../store/selectors';
 
-/** The gross of the form's values with the edits of `paycheck`, or the day rate without a wrap. */
-export function LiveTotal({ control, baseShoot, paycheck }) {
-  const { t } = useTranslation();
-  const { shoot, hasValidRate } = useShootPreview(control, baseShoot);
-
-  if (!hasValidRate) {
-    return <Total caption={t('shoots.total.invalidRate')} amount={t('shoots.total.noAmount')} />;
+function describeDayPay(shoot, { basis, workedMinutes }) {
+  if (basis === 'guarantee') {
+    return shoot.rateUnit === 'weekly'
+      ? i18n.t('editor.total.weeklyGuarantee')
+      : i18n.t('editor.total.guarantee', { hours: getGuaranteedHours(shoot) });
   }
-  if (validateShootTimes(shoot).length > 0) {
-    return <Total caption={t('shoots.total.invalidTimes')} amount={t('shoots.total.noAmount')} />;
+  if (hasFixedPay(shoot) || workedMinutes === 0) {
+    return i18n.t('editor.total.fixed');
   }
-  if (shoot.wrapTime === null) {
-    const caption = t('shoots.total.baseDay', { hours: BASE_DAY_HOURS });
-    return <Total caption={caption} amount={formatMoney(getDayRateCents(shoot))} />;
-  }
-  const { workedMinutes, grossCents } = applyPayEdits(
-    calculatePay(shoot),
-    paycheck?.payLines ?? [],
-  );
-  const caption = t('shoots.total.hours', { hours: formatHours(workedMinutes) });
-  return <Total caption={caption} amount={formatMoney(grossCents)} />;
+  const hours = formatHours(workedMinutes);
+  return i18n.t(`editor.total.${basis === 'planned' ? 'estimatedHours' : 'hours'}`, { hours });
 }
 
-function Total({ caption, amount }) {
+function describeBookingPay(bases) {
+  const count = bases.length;
+  if (bases.includes('guarantee')) {
+    return i18n.t('editor.total.guaranteedDays', { count });
+  }
+  return i18n.t(`editor.total.${bases.includes('planned') ? 'estimatedDays' : 'days'}`, { count });
+}
+
+/** The gross of the draft `shoot` on all its `dates`, with the pay edits of `savedDay`. */
+export function LiveTotal({ shoot, dates, savedDay, production }) {
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const productionId = production?.id;
+  const productionShoots = useStore((state) => selectProductionShoots(state, productionId));
+
+  if (dates.length === 0) {
+    return <Total caption={t('editor.total.noDays')} />;
+  }
+  if (shoot.rateCents === null) {
+    return <Total caption={t('editor.total.invalidRate')} />;
+  }
+  const pays = priceBooking({ ...shoot, productionId }, dates, { savedDay, productionShoots, now });
+  const bases = pays.map((pay) => pay.basis);
+  if (bases.includes('invalid')) {
+    return <Total caption={t('editor.total.invalidTimes')} />;
+  }
+  return (
+    <Total
+      caption={pays.length === 1 ? describeDayPay(shoot, pays[0]) : describeBookingPay(bases)}
+      amountCents={sumBy(pays, (pay) => pay.grossCents)}
+    />
+  );
+}
+
+function Total({ caption, amountCents = null }) {
+  const { t } = useTranslation();
   return (
     <View accessible role="status" style={styles.total}>
       <AppText variant="caption" color="onSurfaceVariant">
         {caption}
       </AppText>
       <AppText variant="sheetTitle" numberOfLines={1} adjustsFontSizeToFit>
-        {amount}
+        {amountCents === null ? t('editor.total.noAmount') : formatMoney(amountCents)}
       </AppText>
     </View>
   );

@@ -1,34 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { selectRateSources } from './editorSelectors';
+import { selectHistory } from './editorSelectors';
 import { ShootEditor } from './ShootEditor';
+import { createBookingSchema, getFormValues } from './shootForm';
+import { useAutofill } from './useAutofill';
+import { zShoot } from '../../api/schemas';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { goBack } from '../../components/layout/goBack';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useSave } from '../../components/overlay/useSave';
 import { useServices } from '../../context/ServicesContext';
+import { pickChangedFields } from '../../domain/collections';
+import { requiresTimes } from '../../domain/pay/contracts';
+import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { buildDraftShoot } from '../../domain/shoots/buildDraftShoot';
 import { useActions } from '../../hooks/useActions';
-import { useStore } from '../../hooks/useStore';
+import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 
-export function NewShootScreen() {
+/** `productionId` and `date` come from the route: each is ignored when missing or invalid. */
+export function NewShootScreen({ productionId, date }) {
   const { t } = useTranslation();
   const { createId, getTimeZone } = useServices();
-  const { saveShoot } = useActions();
+  const { bookDays } = useActions();
+  const store = useSession((session) => session.userScope.store);
   const today = useToday();
-  const rateSources = useStore(selectRateSources);
-  // The id is fixed for the screen, so a repeated save cannot create a second shoot.
-  const [shootId] = useState(() => createId());
-  const [draft] = useState(() =>
-    buildDraftShoot({ date: today, timeZone: getTimeZone() }, rateSources),
+  const saveChange = useSave();
+  const showToast = useToast();
+  const hasDate = zShoot.shape.date.safeParse(date).success;
+
+  function buildShoot(entries, state, production) {
+    const device = { today, deviceTimeZone: getTimeZone() };
+    return buildDraftShoot(entries, selectHistory(state, production), device);
+  }
+
+  const [bookingId] = useState(() => createId());
+  const [initialProduction] = useState(() => store.getState().productions[productionId] ?? null);
+  const [initialShoot] = useState(() =>
+    buildShoot(hasDate ? { date } : {}, store.getState(), initialProduction),
   );
+  const form = useForm({
+    resolver: zodResolver(createBookingSchema(today)),
+    defaultValues: getFormValues(initialShoot, initialProduction),
+    shouldFocusError: false,
+  });
+  const autofill = useAutofill(form, {
+    initialShoot,
+    initialProduction,
+    initialEntryNames: hasDate ? ['date', 'dates'] : [],
+    buildShoot,
+  });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
+
+  function showSavedShoots(shoots) {
+    const [firstShoot] = shoots;
+    if (shoots.length === 1) {
+      router.replace(`/shoot/${firstShoot.id}`);
+    } else if (firstShoot.date < today && !firstShoot.isTentative && requiresTimes(firstShoot)) {
+      router.replace({
+        pathname: '/shoot/days',
+        params: {
+          productionId: firstShoot.productionId,
+          startDate: firstShoot.date,
+          endDate: shoots.at(-1).date,
+        },
+      });
+    } else {
+      const count = shoots.length;
+      showToast(t(firstShoot.isTentative ? 'editor.daysHeld' : 'editor.daysSaved', { count }));
+      goBack();
+    }
+  }
+
+  function saveBooking({ production, ...booking }) {
+    const details = pickChangedFields(
+      production,
+      autofill.production ?? RECORD_DEFAULTS.productions,
+    );
+    return saveChange(async () => {
+      const productionFields = { ...details, title: production.title };
+      const shoots = await bookDays(bookingId, { ...booking, production: productionFields });
+      leaveScreen(() => showSavedShoots(shoots));
+    });
+  }
 
   return (
     <ShootEditor
-      title={t('shoots.editor.newTitle')}
-      row={{ shoot: draft.shoot }}
-      initialRateSource={draft.rateSource}
-      onSave={(fields) => saveShoot({ ...fields, id: shootId })}
-      onSaved={() => router.replace(`/shoot/${shootId}`)}
+      title={t('editor.newTitle')}
+      form={form}
+      autofill={autofill}
+      savedDay={null}
+      isSaving={isSubmitting || isLeaving}
+      onSubmit={saveBooking}
     />
   );
 }

@@ -1,21 +1,25 @@
+import { groupBy } from '../../domain/collections';
 import { countDaysBetween } from '../../domain/dates';
 import {
   selectPastProductions,
+  selectProductionShoots,
   selectProfile,
   selectRates,
   selectDays,
 } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
-/** Returns the second argument of `getDefaultRate`. */
-export const selectRateSources = createSelector(
-  [selectDays, selectProfile, selectRates],
-  (rows, { defaultRates }, rates) => ({
-    shoots: rows.map((row) => row.shoot),
-    defaultRates,
-    rates,
-  }),
-);
+const selectShoots = createSelector([selectDays], (days) => days.map((day) => day.shoot));
+
+/** Returns a new `History` (see shootDefaults.js) for a production, which may be null. */
+export function selectHistory(state, production) {
+  return {
+    shoots: selectShoots(state),
+    productionShoots: selectProductionShoots(state, production?.id),
+    profile: selectProfile(state),
+    rates: selectRates(state),
+  };
+}
 
 /** `(state, today)`: `selectPastProductions` by the days from `today` to each one's nearest shoot. */
 export const selectCurrentProductions = createSelector(
@@ -31,9 +35,10 @@ export const selectCurrentProductions = createSelector(
       .sort((first, second) => first.dayCount - second.dayCount),
 );
 
-export function selectShootCount(state, productionId) {
-  const match = selectPastProductions(state).find(
-    ({ production }) => production.id === productionId,
-  );
-  return match?.shoots.length ?? 0;
-}
+/** Returns a Map from each date to its bookings and holds. */
+export const selectActiveDaysByDate = createSelector([selectDays], (days) =>
+  groupBy(
+    days.filter(({ shoot }) => !shoot.isCanceled),
+    ({ shoot }) => shoot.date,
+  ),
+);

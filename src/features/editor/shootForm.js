@@ -1,114 +1,111 @@
 import { z } from 'zod';
 
-import {
-  createMoneySchema,
-  createNullableTextSchema,
-  createTextSchema,
-} from '../../components/form/fieldSchemas';
-import { pickChangedFields } from '../../domain/collections';
-import { MAX_AMOUNT_CENTS } from '../../domain/limits';
-import { formatMoneyInput, formatWholeDollars } from '../../domain/money';
-import { getShootChanges } from '../../domain/shoots/shootChanges';
+import { zShoot } from '../../api/schemas';
+import { createTextSchema } from '../../components/form/fieldSchemas';
+import { formatShortDate } from '../../domain/dateFormat';
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
+import { isNonUnionContract, listRateUnits } from '../../domain/pay/contracts';
+import { isPastBooking } from '../../domain/shoots/booking';
+import { pickRules } from '../../domain/shoots/payTerms';
 import { pickShootTimes } from '../../domain/shoots/shootTimes';
-import { validateRate } from '../../domain/shoots/shootValidation';
+import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { i18n } from '../../i18n';
+import { getProductionValues, productionSchema } from '../../shared/productions/productionForm';
+import { createRateSchema, getRateValues } from '../../shared/rates/rateForm';
 import { shootTimesSchema } from '../../shared/times/shootTimesSchema';
 import {
   createCoordinatesSchema,
   formatCoordinatesInput,
 } from '../../shared/zone/coordinatesSchema';
 
-const MIN_YEAR = 1880;
-const MAX_YEAR = 2100;
+export function getAllowedUnits(shoot) {
+  return {
+    rateUnits: listRateUnits(shoot),
+    allowsGuarantee: isNonUnionContract(shoot.contractType),
+  };
+}
 
-const yearSchema = z
-  .string()
-  .trim()
-  .transform((text) => (text === '' ? null : Number(text)))
-  .refine(
-    (year) => year === null || (Number.isInteger(year) && year >= MIN_YEAR && year <= MAX_YEAR),
-    i18n.t('shoots.errors.invalidYear', { minYear: MIN_YEAR, maxYear: MAX_YEAR }),
-  );
+export const rateSchema = createRateSchema(getAllowedUnits);
 
-const productionSchema = z.object({
-  id: z.string().nullable(),
-  title: createTextSchema({ requiredMessage: i18n.t('shoots.errors.titleRequired') }),
-  year: yearSchema,
-  studio: createNullableTextSchema(),
-  payrollCompany: createNullableTextSchema(),
-  externalId: z.string().nullable(),
+/** The values that are chosen and not typed, so they are always valid. */
+export const choicesSchema = zShoot.pick({
+  roleType: true,
+  contractType: true,
+  ruleOverrides: true,
+  workType: true,
+  isTentative: true,
+  workState: true,
 });
 
-export const rateSchema = z
-  .object({
-    rate: createMoneySchema({
-      requiredMessage: i18n.t('shoots.errors.rate_not_positive'),
-      allowsNegative: true,
-    }),
-    rateUnit: z.string(),
-  })
-  .transform(({ rate, rateUnit }) => ({ rateCents: rate, rateUnit }))
-  .superRefine((rate, context) => {
-    const code = validateRate(rate);
-    if (code) {
-      const maxAmount = formatWholeDollars(MAX_AMOUNT_CENTS);
-      const message = i18n.t(`shoots.errors.${code}`, { maxAmount });
-      context.addIssue({ code: 'custom', path: ['rate'], message });
-    }
-  });
-
-const bookingSchema = z
+const textSchema = z
   .object({
     production: productionSchema,
-    roleType: z.string(),
-    contractType: z.string(),
     locationLabel: createTextSchema(),
     coordinates: createCoordinatesSchema(),
+    notes: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
   })
   .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
-/** Its output is the `fields` of `saveShoot`. An intersection reports the errors of every part. */
-export const shootFormSchema = bookingSchema.and(shootTimesSchema).and(rateSchema);
+// An intersection reports the errors of every part.
+export const untimedShootSchema = choicesSchema.and(textSchema).and(rateSchema);
+export const shootSchema = untimedShootSchema.and(shootTimesSchema);
 
-/** Returns the form values of a production other than its title. `production` may be null. */
-export function getProductionDetailValues(production) {
+function findDatesError(values) {
+  if (values.dates.length === 0) {
+    return i18n.t('editor.errors.dayRequired');
+  }
+  const hasValidTimes = (date) => validateShootTimes({ ...values, date }).length === 0;
+  // The time fields report the errors of the first date.
+  const invalidDate =
+    hasValidTimes(values.date) && values.dates.find((date) => !hasValidTimes(date));
+  return invalidDate
+    ? i18n.t('editor.errors.timesInvalidOnDate', { date: formatShortDate(invalidDate) })
+    : null;
+}
+
+function findPaidDateError(paidDate, dates, today) {
+  if (paidDate < dates[0]) {
+    return i18n.t('editor.errors.paidTooEarly');
+  }
+  return paidDate > today ? i18n.t('editor.errors.paidInFuture') : null;
+}
+
+/** Creates the schema of a new shoot's form. Its output is the booking that `bookDays` takes. */
+export function createBookingSchema(today) {
+  const daysSchema = z.looseObject({ dates: z.array(z.string()) }).transform((values, context) => {
+    const { dates, isAlreadyPaid } = values;
+    const paidDate = isAlreadyPaid && isPastBooking(values, today) ? values.paidDate : null;
+    const messages = {
+      dates: findDatesError(values),
+      paidDate: paidDate && findPaidDateError(paidDate, dates, today),
+    };
+    for (const [name, message] of Object.entries(messages)) {
+      if (message) {
+        context.addIssue({ code: 'custom', path: [name], message });
+      }
+    }
+    return { dates, paidDate };
+  });
+  return shootSchema.and(daysSchema);
+}
+
+/** `date` is always the first of `dates`, or the last date chosen while `dates` is empty. */
+export function getFormValues(shoot, production) {
+  const { roleType, workType, isTentative, workState, locationLabel, notes } = shoot;
   return {
-    id: production?.id ?? null,
-    year: String(production?.year ?? ''),
-    studio: production?.studio ?? '',
-    payrollCompany: production?.payrollCompany ?? '',
-    externalId: production?.externalId ?? null,
-  };
-}
-
-export function getRateValues({ rateCents, rateUnit }) {
-  return { rate: formatMoneyInput(rateCents), rateUnit };
-}
-
-export function getLocationValues(shoot) {
-  return { locationLabel: shoot.locationLabel, coordinates: formatCoordinatesInput(shoot) };
-}
-
-export function getFormValues({ shoot, production }) {
-  return {
-    production: { title: production?.title ?? '', ...getProductionDetailValues(production) },
-    roleType: shoot.roleType,
-    contractType: shoot.contractType,
     ...pickShootTimes(shoot),
+    ...pickRules(shoot),
     ...getRateValues(shoot),
-    ...getLocationValues(shoot),
-  };
-}
-
-/**
- * Returns the `updateShoot` changes of an edit, so that the fields which the actor left alone keep
- * whatever has arrived in `latestRow` since the form opened with `initialRow`.
- */
-export function getEditChanges({ production, ...shootFields }, initialRow, latestRow) {
-  const isOtherProduction = production.id !== initialRow.production.id;
-  const productionChanges = pickChangedFields(production, initialRow.production);
-  return {
-    ...getShootChanges(shootFields, initialRow.shoot, latestRow.shoot),
-    production: isOtherProduction ? production : { ...latestRow.production, ...productionChanges },
+    production: getProductionValues(production),
+    dates: [shoot.date],
+    coordinates: formatCoordinatesInput(shoot),
+    isAlreadyPaid: false,
+    paidDate: null,
+    roleType,
+    workType,
+    isTentative,
+    workState,
+    locationLabel,
+    notes,
   };
 }

@@ -1,118 +1,135 @@
+import isEqual from 'lodash.isequal';
 import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 
-import { selectRateSources } from './editorSelectors';
-import { getLocationValues, getProductionDetailValues, getRateValues } from './shootForm';
-import {
-  findUnbookedDate,
-  getDefaultContractType,
-  getDefaultRate,
-} from '../../domain/shoots/shootDefaults';
+import { getFormValues } from './shootForm';
+import { isNonUnionContract } from '../../domain/pay/contracts';
+import { getDefaultPaidDate } from '../../domain/shoots/booking';
+import { isRateAllowed } from '../../domain/shoots/payTerms';
+import { NO_PIN } from '../../domain/shoots/shootLocation';
 import { normalizeText } from '../../domain/text';
-import { useStore } from '../../hooks/useStore';
-import { selectPastProductions } from '../../store/selectors';
+import { parseCoordinates } from '../../domain/zone/coordinates';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { selectProductionByTitle } from '../../store/selectors';
 
-const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+const SET_VALUE_OPTIONS = { shouldDirty: true };
+const RATE_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
+const FILLED_NAMES = [
+  ...['year', 'studio', 'payrollCompany', 'externalId'].map((name) => `production.${name}`),
+  ...['date', 'dates', 'paidDate', 'timeZone', 'locationLabel', 'coordinates', 'workState'],
+  ...['roleType', 'contractType', 'ruleOverrides', ...RATE_NAMES],
+];
+/** Entering one of these values also accepts the ones that it belongs with. */
+const ACCEPTED_NAMES = {
+  rate: RATE_NAMES,
+  dates: ['dates', 'date'],
+  coordinates: ['coordinates', 'locationLabel'],
+};
+
+function getEntries(values, enteredNames) {
+  const entries = Object.fromEntries([...enteredNames].map((name) => [name, get(values, name)]));
+  return enteredNames.has('coordinates')
+    ? { ...entries, pin: parseCoordinates(values.coordinates).coordinates ?? NO_PIN }
+    : entries;
+}
+
+function getCreditDetails(credit, title) {
+  const isCurrent = credit !== null && normalizeText(credit.title) === normalizeText(title);
+  return isCurrent ? Object.fromEntries(Object.entries(credit).filter(([, value]) => value)) : {};
+}
 
 /**
- * Fills the form from the actor's history, never over a value that the actor entered.
- * @param {?string} options.initialRateSource Where the initial rate came from; null for a saved one.
- * @returns The handlers for the fields, and `rateSource`, which is null once the actor types a rate.
+ * Keeps every value that the actor has not entered at its default, which depends on the entered ones.
+ * @param {object} options.initialShoot With `initialProduction`, what the form opened with.
+ * @param {?object} [options.savedProduction] Supplies the details while the title matches no other.
+ * @param {string[]} [options.initialEntryNames] The form values that count as entered from the start.
+ * @param {(entries: object, state: object, production: ?object) => object} options.buildShoot
+ *   Returns the defaults, as a shoot with a `rateSource`.
+ * @returns Beside the handlers, the `production` whose details were loaded, and the `rateSource`,
+ *   which is null for an entered or saved rate.
  */
-export function useAutofill(form, { initialValues, initialRateSource, isNew }) {
-  const rateSources = useStore(selectRateSources);
-  const pastProductions = useStore(selectPastProductions);
-  const [rateSource, setRateSource] = useState(initialRateSource);
-  const filledValuesRef = useRef(new Map());
+export function useAutofill(form, options) {
+  const { initialShoot, initialProduction, savedProduction = null, buildShoot } = options;
+  const store = useSession((session) => session.userScope.store);
+  const today = useToday();
+  const [production, setProduction] = useState(initialProduction);
+  const [rateSource, setRateSource] = useState(initialShoot.rateSource ?? null);
+  const enteredNamesRef = useRef(new Set(options.initialEntryNames));
+  const defaultsRef = useRef(getFormValues(initialShoot, initialProduction));
+  const creditRef = useRef(null);
+  const hasQuoteRef = useRef(false);
 
-  function isEdited(name) {
-    const { current } = filledValuesRef;
-    const filledValue = current.has(name) ? current.get(name) : get(initialValues, name);
-    return form.getValues(name) !== filledValue && form.getValues(name) !== '';
+  function buildDefaultShoot(values, matchingProduction) {
+    const entries = getEntries(values, enteredNamesRef.current);
+    const shoot = buildShoot(entries, store.getState(), matchingProduction);
+    const contradictsRate =
+      ('rate' in entries && !isRateAllowed(values, { ...shoot, roleType: values.roleType })) ||
+      (hasQuoteRef.current && !isNonUnionContract(shoot.contractType));
+    return contradictsRate ? { ...shoot, contractType: values.contractType } : shoot;
   }
 
-  /** Sets `values`, which belong together, unless the actor has edited any of them. */
-  function fillValues(values) {
-    if (Object.keys(values).some(isEdited)) {
-      return;
-    }
-    for (const [name, value] of Object.entries(values)) {
-      filledValuesRef.current.set(name, value);
-      form.setValue(name, value, SET_VALUE_OPTIONS);
-    }
-  }
-
-  function fillProductionDetails(details) {
-    Object.entries(details).forEach(([name, value]) =>
-      fillValues({ [`production.${name}`]: value }),
+  function fillDefaults() {
+    const values = form.getValues();
+    const { title } = values.production;
+    const enteredNames = enteredNamesRef.current;
+    const matchingProduction = selectProductionByTitle(store.getState(), title) ?? savedProduction;
+    const shoot = buildDefaultShoot(values, matchingProduction);
+    const details = { ...matchingProduction, ...getCreditDetails(creditRef.current, title) };
+    const defaults = {
+      ...getFormValues(shoot, details),
+      paidDate: values.isAlreadyPaid
+        ? getDefaultPaidDate(values.dates.at(-1) ?? today, today)
+        : null,
+    };
+    const changedNames = FILLED_NAMES.filter(
+      (name) =>
+        !enteredNames.has(name) && !isEqual(get(defaults, name), get(defaultsRef.current, name)),
     );
+    changedNames.forEach((name) => form.setValue(name, get(defaults, name), SET_VALUE_OPTIONS));
+    defaultsRef.current = defaults;
+    setProduction(matchingProduction);
+    setRateSource(enteredNames.has('rate') ? null : shoot.rateSource);
   }
 
-  /** Fills the rate and pay rules of the form's role, from `productionShoots` if it has that role. */
-  function fillPayTerms(productionShoots = []) {
-    const { roleType, date, rate: rateText } = form.getValues();
-    const isFromProduction = productionShoots.some((shoot) => shoot.roleType === roleType);
-    const shoots = isFromProduction ? productionShoots : rateSources.shoots;
-    fillValues({ contractType: getDefaultContractType(shoots, roleType) });
-    if (rateSource === null && rateText !== '') {
-      return;
-    }
-    const { source, ...rate } = getDefaultRate({ roleType, date }, { ...rateSources, shoots });
-    Object.entries(getRateValues(rate)).forEach(([name, value]) =>
-      form.setValue(name, value, SET_VALUE_OPTIONS),
+  /** Call it after the actor has changed the form value at `name`. */
+  function recordEntry(name) {
+    (ACCEPTED_NAMES[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
+    fillDefaults();
+    // One entry can resolve the errors of other fields.
+    const invalidNames = [name, ...FILLED_NAMES].filter(
+      (field) => form.getFieldState(field).invalid,
     );
-    setRateSource(isFromProduction ? 'production' : source);
-  }
-
-  function handleTitleChange(title) {
-    const match = pastProductions.find(({ searchText }) => searchText === normalizeText(title));
-    fillProductionDetails(getProductionDetailValues(match?.production ?? initialValues.production));
-  }
-
-  function selectCredit({ title, ...credit }) {
-    form.setValue('production.title', title, SET_VALUE_OPTIONS);
-    handleTitleChange(title);
-    const details = Object.entries(getProductionDetailValues(credit));
-    fillProductionDetails(Object.fromEntries(details.filter(([, value]) => value)));
-  }
-
-  function copyProduction({ production, shoots }) {
-    form.setValue('production.title', production.title, SET_VALUE_OPTIONS);
-    fillProductionDetails(getProductionDetailValues(production));
-    if (!isNew) {
-      return;
-    }
-    const [latestShoot] = shoots;
-    fillValues({ roleType: latestShoot.roleType });
-    fillValues({ date: findUnbookedDate(shoots, initialValues.date) });
-    fillValues(getLocationValues(latestShoot));
-    // A wrap time or a meal was entered for the call time that the form showed.
-    const { wrapTime, mealBreaks } = form.getValues();
-    if (wrapTime === null && mealBreaks.length === 0) {
-      fillValues({ callTime: latestShoot.callTime });
-    }
-    fillPayTerms(shoots);
-  }
-
-  function handleRoleChange() {
-    if (isNew) {
-      fillPayTerms();
+    if (invalidNames.length > 0) {
+      form.trigger(invalidNames);
     }
   }
 
-  function handleDateChange() {
-    if (rateSource === 'scale') {
-      fillPayTerms();
-    }
+  function enterValue(name, value) {
+    form.setValue(name, value, SET_VALUE_OPTIONS);
+    recordEntry(name);
+  }
+
+  /** A quote says that the rules are non-union, so a production can still supply their variant. */
+  function enterQuoteContract(contractType) {
+    hasQuoteRef.current = true;
+    enteredNamesRef.current.delete('contractType');
+    form.setValue('contractType', contractType, SET_VALUE_OPTIONS);
+    recordEntry('rate');
+  }
+
+  function selectCredit(credit) {
+    creditRef.current = credit;
+    enterValue('production.title', credit.title);
   }
 
   return {
+    production,
     rateSource,
-    copyProduction,
+    isEntered: (name) => enteredNamesRef.current.has(name),
+    recordEntry,
+    enterValue,
+    enterQuoteContract,
     selectCredit,
-    handleTitleChange,
-    handleRoleChange,
-    handleDateChange,
-    handleRateChange: () => setRateSource(null),
   };
 }

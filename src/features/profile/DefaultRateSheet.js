@@ -5,23 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useSave } from '../../components/overlay/useSave';
+import { listRateUnits } from '../../domain/pay/contracts';
+import { isContractCached } from '../../domain/shoots/payTerms';
+import { getProfileContractType } from '../../domain/shoots/shootDefaults';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { RateFields } from '../../shared/rates/RateFields';
-import { selectProfile } from '../../store/selectors';
-import { getRateValues, rateSchema } from '../editor/shootForm';
+import { createRateSchema, getRateValues } from '../../shared/rates/rateForm';
+import { selectProfile, selectRates } from '../../store/selectors';
 
-const EMPTY_RATE_VALUES = { rate: '', rateUnit: 'daily' };
+const EMPTY_RATE = { rateCents: null, rateUnit: 'daily', guaranteedHours: null };
+
+/** A flat fee is never a default. A guarantee is always allowed: it selects non-union rules. */
+function getAllowedUnits(roleType, profile, rates) {
+  const contractType = getProfileContractType({ profile, rates });
+  return {
+    rateUnits: listRateUnits({ contractType, roleType }).filter((unit) => unit !== 'flat'),
+    allowsGuarantee: isContractCached(rates, 'non_union'),
+  };
+}
 
 export function DefaultRateSheet({ roleType, savedRate, onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
   const saveChange = useSave();
-  const { defaultRates } = useStore(selectProfile);
-  const otherRates = defaultRates.filter((rate) => rate.roleType !== roleType);
+  const profile = useStore(selectProfile);
+  const allowedUnits = getAllowedUnits(roleType, profile, useStore(selectRates));
+  const removeLabel = t(
+    profile.unionStatus === 'non_union' ? 'editor.setup.removeRate' : 'profile.rates.reset',
+  );
+  const otherRates = profile.defaultRates.filter((rate) => rate.roleType !== roleType);
   const form = useForm({
-    resolver: zodResolver(rateSchema),
-    defaultValues: { roleType, ...(savedRate ? getRateValues(savedRate) : EMPTY_RATE_VALUES) },
+    resolver: zodResolver(createRateSchema(() => allowedUnits)),
+    defaultValues: getRateValues(savedRate ?? EMPTY_RATE),
   });
 
   async function removeRate() {
@@ -36,14 +52,12 @@ export function DefaultRateSheet({ roleType, savedRate, onClose }) {
       subtitle={t('profile.rates.subtitle')}
       form={form}
       secondaryAction={
-        savedRate && (
-          <Button variant="secondary" label={t('profile.rates.reset')} onPress={removeRate} />
-        )
+        savedRate && <Button variant="secondary" label={removeLabel} onPress={removeRate} />
       }
       onSave={(rate) => updateProfile({ defaultRates: [...otherRates, { roleType, ...rate }] })}
       onClose={onClose}
     >
-      <RateFields control={form.control} onChange={() => form.clearErrors()} />
+      <RateFields form={form} allowedUnits={allowedUnits} />
     </FormSheet>
   );
 }

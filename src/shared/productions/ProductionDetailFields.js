@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/form/TextField';
 import { spacing } from '../../theme';
 
-/** The payroll company, studio and year of a form that has `productionSchema` at `production`. */
-export function ProductionDetailFields({ control, payrollHint }) {
+/**
+ * The payroll company, studio and year of a form that has `productionSchema` at `production`.
+ * @param {{ onChange?: (fieldName: string) => void }} props
+ */
+export function ProductionDetailFields({ control, payrollHint, onChange }) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,6 +16,7 @@ export function ProductionDetailFields({ control, payrollHint }) {
         control={control}
         name="production.payrollCompany"
         label={t('editor.production.payrollCompany')}
+        onChangeText={() => onChange?.('production.payrollCompany')}
         hint={payrollHint ?? t('editor.production.payrollCompanyHint')}
         autoCapitalize="words"
       />
@@ -22,6 +26,7 @@ export function ProductionDetailFields({ control, payrollHint }) {
             control={control}
             name="production.studio"
             label={t('editor.production.studio')}
+            onChangeText={() => onChange?.('production.studio')}
             autoCapitalize="words"
           />
         </View>
@@ -30,6 +35,7 @@ export function ProductionDetailFields({ control, payrollHint }) {
             control={control}
             name="production.year"
             label={t('editor.production.year')}
+            onChangeText={() => onChange?.('production.year')}
             inputMode="numeric"
           />
         </View>

@@ -1,56 +1,97 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { zRateUnit } from '../../api/schemas';
-import { ChipGroup } from '../../components/ChipGroup';
+import { RateUnitSelect } from './RateUnitSelect';
+import { AppText } from '../../components/AppText';
 import { MoneyField } from '../../components/form/MoneyField';
-import { useIsStacked } from '../../components/layout/useIsStacked';
-import { translateOptions } from '../../i18n/translateOptions';
+import { EqualRow } from '../../components/layout/EqualRow';
+import { formatMoneyInput } from '../../domain/money';
+import { parseRateQuote } from '../../domain/shoots/rateQuote';
 import { spacing } from '../../theme';
 
-/** @param {{ rateSource: ?string }} props Where an auto-loaded rate came from; null when typed. */
-export function RateFields({ control, rateSource, onChange }) {
+/**
+ * The amount and unit of a `form` that is validated by `createRateSchema`. A typed quote such as
+ * "187/10" fills both.
+ * @param {object} props
+ * @param {import('./rateForm').AllowedUnits} props.allowedUnits
+ */
+export function RateFields({ form, allowedUnits, hint, onChange }) {
   const { t } = useTranslation();
-  const isStacked = useIsStacked();
-  const roleType = useWatch({ control, name: 'roleType' });
-  const { field: unitField } = useController({ control, name: 'rateUnit' });
-  const role = t(`common.roles.${roleType}`).toLowerCase();
+  const { control } = form;
+  const { field: unitField, fieldState } = useController({ control, name: 'rateUnit' });
+  const { field: hoursField } = useController({ control, name: 'guaranteedHours' });
+  const unitBeforeQuoteRef = useRef(null);
+  const unit = { rateUnit: unitField.value, guaranteedHours: hoursField.value };
 
-  function changeUnit(rateUnit) {
-    if (rateUnit === unitField.value) {
-      return;
-    }
+  function setUnit({ rateUnit, guaranteedHours }) {
+    hoursField.onChange(guaranteedHours);
     unitField.onChange(rateUnit);
-    onChange();
   }
 
-  const unitChoice = (
-    <View style={styles.units}>
-      <ChipGroup
-        label={t('shoots.rate.unitLabel')}
-        options={translateOptions('shoots.rate.units', zRateUnit.options)}
-        value={unitField.value}
-        onChange={changeUnit}
-      />
-    </View>
-  );
+  // Deleting "/10" passes through "/1", which must not remain as the guarantee.
+  function handleTextChange(text) {
+    const quote = parseRateQuote(text);
+    const unitBeforeQuote = unitBeforeQuoteRef.current ?? unit;
+    unitBeforeQuoteRef.current = quote && unitBeforeQuote;
+    setUnit(quote ?? unitBeforeQuote);
+    onChange?.();
+  }
+
+  function removeUnitFromText() {
+    const quote = parseRateQuote(form.getValues('rate'));
+    unitBeforeQuoteRef.current = null;
+    if (quote) {
+      form.setValue('rate', formatMoneyInput(quote.rateCents), { shouldValidate: true });
+    }
+  }
+
+  // A guarantee that the form cannot take stays in the text, where validation reports it.
+  function handleBlur() {
+    if (allowedUnits.allowsGuarantee || form.getValues('guaranteedHours') === null) {
+      removeUnitFromText();
+    }
+  }
+
+  function selectUnit(selectedUnit) {
+    setUnit(selectedUnit);
+    removeUnitFromText();
+    onChange?.();
+  }
 
   return (
-    <>
-      <MoneyField
-        control={control}
-        name="rate"
-        label={t('shoots.rate.label')}
-        hint={rateSource && t(`shoots.rate.sources.${rateSource}`, { role })}
-        trailing={!isStacked && unitChoice}
-        onChangeText={onChange}
-      />
-      {isStacked && unitChoice}
-    </>
+    <View style={styles.fields}>
+      <EqualRow>
+        <MoneyField
+          control={control}
+          name="rate"
+          label={t('editor.rate.label')}
+          // The decimal keypad has no slash.
+          inputMode={undefined}
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onChangeText={handleTextChange}
+          onBlur={handleBlur}
+        />
+        <RateUnitSelect
+          {...unit}
+          allowedUnits={allowedUnits}
+          error={fieldState.error?.message}
+          onChange={selectUnit}
+        />
+      </EqualRow>
+      {hint ? (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  units: { paddingRight: spacing.xs + spacing.xxs },
+  fields: { gap: spacing.xs },
 });

@@ -7,16 +7,22 @@ import { US_STATES } from '../../domain/usStates';
 const STATE_OPTIONS = Object.entries(US_STATES).map(([value, label]) => ({ value, label }));
 
 /** Chooses the nullable state code at `name` in a react-hook-form `control`. */
-export function StateField({ control, name, label, hint }) {
+export function StateField({ control, name, label, hint, onChange }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
+
+  function handleChange(stateCode) {
+    field.onChange(stateCode);
+    onChange?.(stateCode);
+  }
+
   return (
     <Select
       label={label}
       hint={hint}
       options={[{ value: null, label: t('common.notSet') }, ...STATE_OPTIONS]}
       value={field.value}
-      onChange={field.onChange}
+      onChange={handleChange}
     />
   );
 }

@@ -4,7 +4,7 @@ import { saveProduction } from './productionActions';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
-import { findPinTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
+import { resolveTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
 import { pickShootTimes } from '../../domain/shoots/shootTimes';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { selectProfile, selectSolePayments } from '../selectors';
@@ -12,11 +12,9 @@ import { selectProfile, selectSolePayments } from '../selectors';
 /** Returns what follows from a new date or pin, unless `fields` sets it. */
 function getImpliedChanges(fields, savedShoot) {
   const shoot = { ...savedShoot, ...fields };
-  const pinTimeZone = findPinTimeZone(shoot);
-  const hasNewTimeZone = pinTimeZone !== null && pinTimeZone !== findPinTimeZone(savedShoot);
   return {
     checkInAt: shoot.date === savedShoot.date ? savedShoot.checkInAt : null,
-    timeZone: hasNewTimeZone ? pinTimeZone : savedShoot.timeZone,
+    timeZone: resolveTimeZone(shoot, savedShoot),
   };
 }
 

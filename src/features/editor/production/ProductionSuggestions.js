@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { CreditsResults } from './CreditsResults';
 import { SuggestionGroup } from './SuggestionGroup';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { useServices } from '../../context/ServicesContext';
-import { formatShortDate } from '../../domain/dateFormat';
-import { createSearchMatcher } from '../../domain/text';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
-import { selectPastProductions } from '../../store/selectors';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { useServices } from '../../../context/ServicesContext';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { createSearchMatcher } from '../../../domain/text';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { selectPastProductions } from '../../../store/selectors';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_CREDITS_QUERY_LENGTH = 2;
@@ -27,23 +27,23 @@ export function ProductionSuggestions({ query, onSelectProduction, onSelectCredi
   return (
     <>
       {matches.length > 0 && (
-        <SuggestionGroup title={t('shoots.production.suggestions')}>
+        <SuggestionGroup title={t('editor.production.suggestions')}>
           {matches.map((match) => (
             <ListRow
               key={match.production.id}
               title={match.production.title}
-              subtitle={t('shoots.production.lastShoot', {
+              subtitle={t('editor.production.lastShoot', {
                 role: t(`common.roles.${match.shoots[0].roleType}`),
                 date: formatShortDate(match.shoots[0].date, today),
               })}
               leading={<IconCircle icon="copy-outline" tone="primary" />}
-              onPress={() => onSelectProduction(match)}
+              onPress={() => onSelectProduction(match.production)}
             />
           ))}
         </SuggestionGroup>
       )}
       {credits !== null && query.length >= MIN_CREDITS_QUERY_LENGTH && (
-        <SuggestionGroup title={t('shoots.credits.title')}>
+        <SuggestionGroup title={t('editor.credits.title')}>
           <CreditsResults query={query} onSelect={onSelectCredit} />
         </SuggestionGroup>
       )}

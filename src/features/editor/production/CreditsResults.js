@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCreditsSearch } from './useCreditsSearch';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonGroup } from '../../components/SkeletonGroup';
-import { TextButton } from '../../components/TextButton';
-import { Touchable } from '../../components/Touchable';
-import { useSession } from '../../hooks/useSession';
-import { describeProduction } from '../../shared/shoots/describeProduction';
-import { useProAccess } from '../../shared/subscription/useProAccess';
-import { sizes, spacing } from '../../theme';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
+import { TextButton } from '../../../components/TextButton';
+import { Touchable } from '../../../components/Touchable';
+import { useSession } from '../../../hooks/useSession';
+import { describeProduction } from '../../../shared/shoots/describeProduction';
+import { useProAccess } from '../../../shared/subscription/useProAccess';
+import { sizes, spacing } from '../../../theme';
 
 const MAX_RESULT_COUNT = 4;
 
@@ -28,7 +28,7 @@ export function CreditsResults({ query, onSelect }) {
   if (!hasPro) {
     return (
       <Touchable onPress={() => requirePro()}>
-        <StatusRow icon="lock-closed-outline" message={t('shoots.credits.locked')}>
+        <StatusRow icon="lock-closed-outline" message={t('editor.credits.locked')}>
           <Badge tone="primary" label={t('common.pro')} />
         </StatusRow>
       </Touchable>
@@ -39,20 +39,20 @@ export function CreditsResults({ query, onSelect }) {
   }
   if (status === 'loading') {
     return (
-      <SkeletonGroup label={t('shoots.credits.loading')} style={styles.row}>
+      <SkeletonGroup label={t('editor.credits.loading')} style={styles.row}>
         <Skeleton width="60%" height={sizes.iconSmall} />
       </SkeletonGroup>
     );
   }
   if (status === 'failed') {
     return (
-      <StatusRow icon="alert-circle-outline" message={t('shoots.credits.failed')}>
+      <StatusRow icon="alert-circle-outline" message={t('editor.credits.failed')}>
         <TextButton label={t('common.retry')} onPress={retryRequest} />
       </StatusRow>
     );
   }
   if (titles.length === 0) {
-    return <StatusRow icon="search-outline" message={t('shoots.credits.noResults')} />;
+    return <StatusRow icon="search-outline" message={t('editor.credits.noResults')} />;
   }
   return titles
     .slice(0, MAX_RESULT_COUNT)

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { useRequest } from '../../hooks/useRequest';
+import { useServices } from '../../../context/ServicesContext';
+import { useRequest } from '../../../hooks/useRequest';
 
 const DEBOUNCE_MS = 300;
 

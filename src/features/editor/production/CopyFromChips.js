@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentProductions } from './editorSelectors';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { ChipScroller } from '../../components/ChipScroller';
-import { useStore } from '../../hooks/useStore';
-import { useToday } from '../../hooks/useToday';
+import { selectCurrentProductions } from '../editorSelectors';
+import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { ChipScroller } from '../../../components/ChipScroller';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
 
 const MAX_CHIP_COUNT = 8;
 
@@ -15,16 +15,16 @@ export function CopyFromChips({ selectedId, onSelect }) {
   const today = useToday();
   const pastProductions = useStore((state) => selectCurrentProductions(state, today));
 
-  function renderChip(pastProduction) {
-    const { id, title } = pastProduction.production;
+  function renderChip({ production }) {
+    const { id, title } = production;
     return (
       <View key={id} style={styles.chip}>
         <Chip
           label={title}
-          aria-label={t('shoots.production.copyFromLabel', { title })}
+          aria-label={t('editor.production.copyFromLabel', { title })}
           icon={id === selectedId ? 'checkmark' : 'copy-outline'}
           tone="primary"
-          onPress={() => onSelect(pastProduction)}
+          onPress={() => onSelect(production)}
         />
       </View>
     );
@@ -36,7 +36,7 @@ export function CopyFromChips({ selectedId, onSelect }) {
   return (
     <ChipScroller>
       <AppText aria-hidden variant="caption" color="onSurfaceVariant">
-        {t('shoots.production.copyFrom')}
+        {t('editor.production.copyFrom')}
       </AppText>
       {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
     </ChipScroller>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { spacing } from '../../theme';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { spacing } from '../../../theme';
 
 export function SuggestionGroup({ title, children }) {
   return (

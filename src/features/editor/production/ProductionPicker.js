@@ -5,18 +5,18 @@ import { Keyboard } from 'react-native';
 
 import { CopyFromChips } from './CopyFromChips';
 import { ProductionSuggestions } from './ProductionSuggestions';
-import { TextField } from '../../components/form/TextField';
+import { TextField } from '../../../components/form/TextField';
 
 /** The production's title, with suggestions while the actor types and recent productions before. */
 export function ProductionPicker({ control, autofill, isNew }) {
   const { t } = useTranslation();
-  const [title, productionId] = useWatch({ control, name: ['production.title', 'production.id'] });
+  const title = useWatch({ control, name: 'production.title' });
   const [isSearching, setIsSearching] = useState(false);
   const hasQuery = isSearching && title.trim() !== '';
 
-  function handleChangeText(text) {
+  function handleChangeText() {
     setIsSearching(true);
-    autofill.handleTitleChange(text);
+    autofill.recordEntry('production.title');
   }
 
   function endSearch() {
@@ -24,8 +24,8 @@ export function ProductionPicker({ control, autofill, isNew }) {
     Keyboard.dismiss();
   }
 
-  function copyProduction(pastProduction) {
-    autofill.copyProduction(pastProduction);
+  function copyProduction(production) {
+    autofill.enterValue('production.title', production.title);
     endSearch();
   }
 
@@ -39,8 +39,8 @@ export function ProductionPicker({ control, autofill, isNew }) {
       <TextField
         control={control}
         name="production.title"
-        label={t('shoots.production.title')}
-        placeholder={t('shoots.production.titlePlaceholder')}
+        label={t('editor.production.title')}
+        placeholder={t('editor.production.titlePlaceholder')}
         icon="search-outline"
         autoCapitalize="words"
         autoCorrect={false}
@@ -55,7 +55,9 @@ export function ProductionPicker({ control, autofill, isNew }) {
           onSelectCredit={selectCredit}
         />
       )}
-      {isNew && !hasQuery && <CopyFromChips selectedId={productionId} onSelect={copyProduction} />}
+      {isNew && !hasQuery && (
+        <CopyFromChips selectedId={autofill.production?.id} onSelect={copyProduction} />
+      )}
     </>
   );
 }

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DayTimesRow } from './DayTimesRow';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { KeyCard } from '../../../components/KeyCard';
+import { KeyTotal } from '../../../components/KeyTotal';
+import { CardList } from '../../../components/layout/CardList';
+import { goBack } from '../../../components/layout/goBack';
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenFooter } from '../../../components/layout/ScreenFooter';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { sumBy } from '../../../domain/collections';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
+import { formatWorkDates } from '../../../shared/payments/describeCheck';
+import { selectDays } from '../../../store/selectors';
+import { sizes, spacing } from '../../../theme';
+
+/** A production's days from `startDate` to `endDate`, each with its call and wrap to correct. */
+export function DayListScreen({ productionId, startDate, endDate }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const days = useStore(selectDays).filter(
+    ({ shoot }) =>
+      shoot.productionId === productionId &&
+      shoot.date >= startDate &&
+      shoot.date <= endDate &&
+      !shoot.isCanceled &&
+      !shoot.isTentative,
+  );
+
+  if (days.length === 0) {
+    return <NotFoundScreen />;
+  }
+  const pays = days.map(getDayPay);
+  const isEstimate = pays.some(({ basis }) => basis !== 'actual');
+  const summary = (
+    <KeyCard style={styles.summary}>
+      <KeyTotal
+        label={t(`editor.dayList.${isEstimate ? 'estimate' : 'total'}`, { count: days.length })}
+        amountCents={sumBy(pays, ({ grossCents }) => grossCents)}
+      />
+      <AppText variant="caption" color="onSurfaceInverseVariant">
+        {t('editor.dayList.intro')}
+      </AppText>
+    </KeyCard>
+  );
+
+  return (
+    <Screen>
+      <View style={styles.column}>
+        <ScreenHeader
+          title={t('editor.dayList.title')}
+          subtitle={joinDetails([days[0].production.title, formatWorkDates(days, today)])}
+        />
+        <CardList
+          sections={[{ key: 'days', items: days }]}
+          getItemKey={({ shoot }) => shoot.id}
+          // The key stops the list from recycling one day's form for another.
+          renderItem={(day) => <DayTimesRow key={day.shoot.id} day={day} />}
+          header={summary}
+        />
+      </View>
+      <ScreenFooter>
+        <Button label={t('common.done')} onPress={goBack} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center' },
+  summary: { gap: spacing.sm },
+});

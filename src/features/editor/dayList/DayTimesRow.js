@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { EqualRow } from '../../../components/layout/EqualRow';
+import { ListRow } from '../../../components/ListRow';
+import { useSave } from '../../../components/overlay/useSave';
+import { RowAmount } from '../../../components/RowAmount';
+import { formatClockRange, formatHours, formatWeekdayDate } from '../../../domain/dateFormat';
+import { addClockMinutes, isNearOffsetChange } from '../../../domain/dates';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { BASE_DAY_MINUTES } from '../../../domain/pay/dayRate';
+import { validateShootTimes } from '../../../domain/shoots/shootValidation';
+import { useActions } from '../../../hooks/useActions';
+import { useToday } from '../../../hooks/useToday';
+import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { USUAL_CALL_TIME } from '../../../shared/times/ShootTimeFields';
+import { TimesSheet } from '../../../shared/times/TimesSheet';
+import { spacing } from '../../../theme';
+
+function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
+  if (workedMinutes === 0) {
+    return i18n.t('editor.dayList.needsTimes');
+  }
+  const meals = mealBreaks
+    .filter(({ end }) => end !== null)
+    .map(({ start, end }) => formatClockRange(start, end));
+  return joinDetails([
+    i18n.t('editor.dayList.hours', { hours: formatHours(workedMinutes) }),
+    wrapsNextDay && i18n.t('editor.dayList.nextDay'),
+    meals.length === 0
+      ? i18n.t('editor.dayList.noMeals')
+      : i18n.t('editor.dayList.meals', { count: meals.length, times: meals.join(', ') }),
+  ]);
+}
+
+/** Saves a new call or wrap at once. One that needs a further choice opens all the day's times. */
+export function DayTimesRow({ day }) {
+  const { t } = useTranslation();
+  const { updateShoot } = useActions();
+  const saveChange = useSave();
+  const today = useToday();
+  const { shoot } = day;
+  const pay = getDayPay(day);
+  const savedTimes = { callTime: shoot.callTime, wrapTime: shoot.wrapTime };
+  const form = useForm({ values: savedTimes });
+  const [sheetChanges, setSheetChanges] = useState(null);
+  const date = formatWeekdayDate(shoot.date, today);
+
+  async function changeTime(time) {
+    const { callTime, wrapTime } = { ...savedTimes, ...time };
+    const wrapsNextDay = callTime !== null && wrapTime !== null && wrapTime < callTime;
+    const changes = { ...time, wrapsNextDay };
+    // Near a change of clocks a time can occur twice, and the sheet asks which one is meant.
+    const needsSheet =
+      validateShootTimes({ ...shoot, ...changes }).length > 0 ||
+      (wrapsNextDay && isNearOffsetChange(shoot.date, shoot.timeZone));
+    if (needsSheet) {
+      form.reset(savedTimes);
+      setSheetChanges(changes);
+    } else if (!(await saveChange(() => updateShoot(shoot.id, changes)))) {
+      form.reset(savedTimes);
+    }
+  }
+
+  return (
+    <View role="group" aria-label={date} style={styles.row}>
+      <ListRow
+        title={date}
+        subtitle={describeTimes(shoot, pay)}
+        trailing={<RowAmount amountCents={pay.grossCents} />}
+        hasChevron
+        onPress={() => setSheetChanges({})}
+      />
+      <EqualRow>
+        <DateTimeField
+          control={form.control}
+          name="callTime"
+          mode="time"
+          label={t('times.call')}
+          initialPickerValue={USUAL_CALL_TIME}
+          onChange={(callTime) => changeTime({ callTime })}
+        />
+        <DateTimeField
+          control={form.control}
+          name="wrapTime"
+          mode="time"
+          label={t('times.wrap')}
+          initialPickerValue={addClockMinutes(
+            shoot.callTime ?? USUAL_CALL_TIME,
+            BASE_DAY_MINUTES,
+          )}
+          onChange={(wrapTime) => changeTime({ wrapTime })}
+        />
+      </EqualRow>
+      {sheetChanges && (
+        <TimesSheet
+          shoot={{ ...shoot, ...sheetChanges }}
+          onSave={(changes) => updateShoot(shoot.id, { ...sheetChanges, ...changes })}
+          onClose={() => setSheetChanges(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.lg },
+});

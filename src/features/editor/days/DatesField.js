@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CalendarSheet } from './CalendarSheet';
+import { WeekStrip } from './WeekStrip';
+import { Banner } from '../../../components/Banner';
+import { FieldError } from '../../../components/form/FieldError';
+import { useServices } from '../../../context/ServicesContext';
+import { formatWeekdayDate } from '../../../domain/dateFormat';
+import { MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { TIME_FIELD_NAMES } from '../../../shared/times/ShootTimeFields';
+import { spacing } from '../../../theme';
+import { selectActiveDaysByDate } from '../editorSelectors';
+
+/** Chooses the form's `dates`, and points out other shoots on them. */
+export function DatesField({ form, autofill, shoot, allowsSeveral }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const dates = useWatch({ control: form.control, name: 'dates' });
+  const { errors } = useFormState({ control: form.control });
+  const daysByDate = useStore(selectActiveDaysByDate);
+  const [browsedDate, setBrowsedDate] = useState(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const visibleDate = browsedDate ?? shoot.date;
+  const errorMessage = (errors.dates ?? errors.date)?.message;
+
+  function listOtherDays(date) {
+    return (daysByDate.get(date) ?? []).filter((day) => day.shoot.id !== shoot.id);
+  }
+
+  function enterDates(newDates) {
+    haptics.signalSelection();
+    form.setValue('date', newDates[0] ?? shoot.date, { shouldDirty: true });
+    autofill.enterValue('dates', newDates);
+    form.trigger(TIME_FIELD_NAMES);
+  }
+
+  function addDate(date) {
+    const newDates = [...new Set([...dates, date])].sort();
+    if (newDates.length > MAX_BOOKING_DAY_COUNT) {
+      const message = t('editor.errors.tooManyDays', { count: MAX_BOOKING_DAY_COUNT });
+      form.setError('dates', { message });
+    } else {
+      enterDates(newDates);
+    }
+  }
+
+  // The first press replaces the date that the form suggested.
+  function toggleDate(date) {
+    setBrowsedDate(date);
+    if (!allowsSeveral || !autofill.isEntered('dates')) {
+      enterDates([date]);
+    } else if (dates.includes(date)) {
+      enterDates(dates.filter((chosenDate) => chosenDate !== date));
+    } else {
+      addDate(date);
+    }
+  }
+
+  function pickDate(date) {
+    setBrowsedDate(date);
+    if (dates.length > 1) {
+      addDate(date);
+    } else {
+      enterDates([date]);
+    }
+  }
+
+  function getCellProps(date) {
+    const isChosen = dates.includes(date);
+    const isBusy = listOtherDays(date).length > 0;
+    const busyTone = isBusy ? 'info' : undefined;
+    return {
+      role: 'checkbox',
+      'aria-checked': isChosen,
+      tone: isChosen ? 'solid' : busyTone,
+      caption: isBusy ? t('editor.days.busyMark') : undefined,
+      description: isBusy ? t('editor.days.busy') : undefined,
+    };
+  }
+
+  return (
+    <View style={styles.field}>
+      <WeekStrip
+        visibleDate={visibleDate}
+        firstDate={shoot.date}
+        title={t(allowsSeveral ? 'editor.days.title' : 'editor.days.singleTitle')}
+        getCellProps={getCellProps}
+        onBrowse={setBrowsedDate}
+        onPressDate={toggleDate}
+        onPickDate={pickDate}
+        onOpenCalendar={() => setIsCalendarOpen(true)}
+      />
+      <FieldError message={isCalendarOpen ? null : errorMessage} />
+      <OverlapNotice days={dates.flatMap(listOtherDays)} />
+      {isCalendarOpen && (
+        <CalendarSheet
+          initialDate={visibleDate}
+          dateCount={dates.length}
+          errorMessage={errorMessage}
+          getCellProps={getCellProps}
+          onPressDate={toggleDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function OverlapNotice({ days }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (days.length === 0) {
+    return null;
+  }
+  const [{ shoot, production }, ...otherDays] = days;
+  const sentences = [
+    t(shoot.isTentative ? 'editor.days.held' : 'editor.days.booked', {
+      title: production.title,
+      date: formatWeekdayDate(shoot.date, today),
+    }),
+    otherDays.length > 0 && t('editor.days.moreOverlaps', { count: otherDays.length }),
+  ];
+  return <Banner message={sentences.filter(Boolean).join(' ')} />;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm, marginBottom: spacing.xs },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldsRow } from './FieldsRow';
+import { Banner } from '../../../components/Banner';
+import { TextField } from '../../../components/form/TextField';
+import { getStateName } from '../../../domain/usStates';
+import { StateField } from '../../../shared/states/StateField';
+import { CoordinatesField } from '../../zone/CoordinatesField';
+import { TimeZoneSelect } from '../days/TimeZoneFields';
+
+const FIELD_NAMES = ['locationLabel', 'coordinates'];
+
+/** "Fayetteville, GA". The state is added unless the address names it. */
+function summarizeLocation(address, workState) {
+  if (workState === null || address.split(/\W/).includes(workState)) {
+    return address;
+  }
+  return address === '' ? getStateName(workState) : `${address}, ${workState}`;
+}
+
+export function LocationRow({ form, autofill, shoot }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const [locationLabel, coordinates] = useWatch({ control, name: FIELD_NAMES });
+  const [removedCoordinates, setRemovedCoordinates] = useState('');
+
+  function handleAddressChange() {
+    const previousCoordinates = form.getValues('coordinates');
+    autofill.recordEntry('locationLabel');
+    if (previousCoordinates !== form.getValues('coordinates')) {
+      setRemovedCoordinates(previousCoordinates);
+    }
+  }
+
+  function handleCoordinatesChange() {
+    setRemovedCoordinates('');
+    autofill.recordEntry('coordinates');
+  }
+
+  function restorePin() {
+    form.setValue('coordinates', removedCoordinates, { shouldDirty: true });
+    handleCoordinatesChange();
+  }
+
+  return (
+    <FieldsRow
+      form={form}
+      fieldNames={FIELD_NAMES}
+      icon="location-outline"
+      title={t('editor.location.title')}
+      summary={summarizeLocation(locationLabel.trim() || coordinates.trim(), shoot.workState)}
+    >
+      <TextField
+        control={control}
+        name="locationLabel"
+        label={t('editor.location.address')}
+        placeholder={t('editor.location.addressPlaceholder')}
+        autoCapitalize="words"
+        onChangeText={handleAddressChange}
+      />
+      {removedCoordinates !== '' && coordinates === '' && (
+        <Banner
+          message={t('editor.location.pinRemoved')}
+          actions={[{ label: t('editor.location.keepPin'), onPress: restorePin }]}
+        />
+      )}
+      <CoordinatesField control={control} name="coordinates" onChange={handleCoordinatesChange} />
+      <StateField
+        control={control}
+        name="workState"
+        label={t('editor.location.state')}
+        onChange={() => autofill.recordEntry('workState')}
+      />
+      <TimeZoneSelect form={form} autofill={autofill} shoot={shoot} />
+    </FieldsRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldsRow } from './FieldsRow';
+import { TextField } from '../../../components/form/TextField';
+import { useStore } from '../../../hooks/useStore';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { ProductionDetailFields } from '../../../shared/productions/ProductionDetailFields';
+import { selectProductionShoots } from '../../../store/selectors';
+
+const FIELD_NAMES = ['production.payrollCompany', 'notes', 'production.studio', 'production.year'];
+
+export function PayrollRow({ form, autofill, shoot }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { production } = autofill;
+  const [payrollCompany, notes, studio, year] = useWatch({ control, name: FIELD_NAMES }).map(
+    (text) => text.trim(),
+  );
+  const hasOtherDays = useStore((state) =>
+    selectProductionShoots(state, production?.id).some(({ id }) => id !== shoot.id),
+  );
+  const payrollHint = hasOtherDays
+    ? t('editor.production.sharedPayrollHint', { title: production.title })
+    : null;
+
+  return (
+    <FieldsRow
+      form={form}
+      fieldNames={FIELD_NAMES}
+      icon="business-outline"
+      title={t('editor.details.title')}
+      summary={joinDetails([payrollCompany, notes]) || joinDetails([studio, year])}
+    >
+      <ProductionDetailFields
+        control={control}
+        payrollHint={payrollHint}
+        onChange={autofill.recordEntry}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('editor.details.notes')}
+        placeholder={t('editor.details.notesPlaceholder')}
+        multiline
+      />
+    </FieldsRow>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ContractChoice } from './ContractChoice';
+import { describePayRules } from './describePayRules';
+import { RuleOverridesSheet } from './RuleOverridesSheet';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { useStore } from '../../../hooks/useStore';
+import { selectRates } from '../../../store/selectors';
+
+/** Explains how `shoot` is paid, and changes its contract or its own rules. */
+export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onClose }) {
+  const { t } = useTranslation();
+  const rates = useStore(selectRates);
+  const [isEditing, setIsEditing] = useState(false);
+  const role = t(`common.roles.${shoot.roleType}`).toLowerCase();
+  const contract = t(`common.contracts.${shoot.contractType}`);
+
+  return (
+    <>
+      <Sheet
+        title={t('payRules.title')}
+        subtitle={t('payRules.subtitle', { role })}
+        onClose={onClose}
+      >
+        <ContractChoice shoot={shoot} onChange={onChangeContract} />
+        {Object.keys(shoot.ruleOverrides).length > 0 && (
+          <Banner
+            message={t('payRules.overrides.notice', { contract })}
+            actions={[
+              { label: t('payRules.overrides.reset'), onPress: () => onChangeOverrides({}) },
+            ]}
+          />
+        )}
+        <View>
+          {describePayRules(rates, shoot).map(({ id, icon, title, text }) => (
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={text}
+              leading={<IconCircle icon={icon} tone="primary" />}
+            />
+          ))}
+        </View>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('payRules.disclaimer')}
+        </AppText>
+        <Button
+          variant="secondary"
+          label={t('payRules.overrides.title')}
+          onPress={() => setIsEditing(true)}
+        />
+        <Button label={t('common.done')} onPress={onClose} />
+      </Sheet>
+      {isEditing && (
+        <RuleOverridesSheet
+          shoot={shoot}
+          onSave={onChangeOverrides}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SetupFields } from './SetupFields';
+import { useSetupForm } from './useSetupForm';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { useSave } from '../../../components/overlay/useSave';
+import { Touchable } from '../../../components/Touchable';
+import { useStore } from '../../../hooks/useStore';
+import { selectProfile } from '../../../store/selectors';
+import { sizes, spacing } from '../../../theme';
+
+/** Asks for the defaults of new shoots, until the actor answers or dismisses it on any device. */
+export function SetupCard() {
+  const { t } = useTranslation();
+  const saveChange = useSave();
+  const { isSetupDismissed } = useStore(selectProfile);
+  const { form, saveAnswers } = useSetupForm();
+
+  function submitAnswers(answers) {
+    return saveChange(() => saveAnswers(answers), t('editor.setup.saved'));
+  }
+
+  if (isSetupDismissed) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="sectionTitle" style={styles.title}>
+          {t('editor.setup.title')}
+        </AppText>
+        <Touchable
+          aria-label={t('editor.setup.dismiss')}
+          onPress={() => saveChange(() => saveAnswers({}))}
+          style={styles.dismissButton}
+        >
+          <Icon name="close" color="onSurfaceVariant" />
+        </Touchable>
+      </View>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('editor.setup.message')}
+      </AppText>
+      <SetupFields control={form.control} />
+      <Button
+        variant="secondary"
+        label={t('common.save')}
+        onPress={form.handleSubmit(submitAnswers)}
+        style={styles.saveButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  header: { flexDirection: 'row', gap: spacing.lg },
+  title: { flex: 1 },
+  dismissButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: -spacing.md,
+  },
+  saveButton: { marginTop: spacing.xs },
+});

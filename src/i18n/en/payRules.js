@@ -1,0 +1,130 @@
+const scaleSentences = {
+  scale: 'Union scale is {{scale}}.',
+  budgetScale: 'Scale is {{amounts}} or {{scale}}, depending on the film’s budget.',
+};
+
+export const payRules = {
+  title: 'Pay rules',
+  rowLabel: 'Pay rules: {{contract}}. {{result}}. {{summary}}',
+  subtitle: 'How a {{role}} day is paid',
+  disclaimer:
+    'These are estimates, and Callwrap isn’t affiliated with any union. If your deal differs, change these rules or edit any line in the calculator.',
+  variant: 'Variant',
+  variants: {
+    non_union: 'Most states',
+    non_union_california: 'California',
+    sag_aftra: 'Basic',
+    sag_aftra_new_york: 'New York',
+    sag_aftra_low_budget: 'Low budget',
+  },
+  summary: {
+    contract: '{{contract}} pay rules',
+    overtime_one: '{{amount}} an hour after {{count}} hour',
+    overtime_other: '{{amount}} an hour after {{count}} hours',
+    weeklyOvertime: 'Overtime counts by the week only',
+    fixed: '{{amount}} for the day, whatever the hours',
+    fitting: 'At least {{amount}} for the fitting',
+    changed: 'Your own rules',
+    doubleTime: '2× after {{hours}}\u00a0h',
+    mealsAndNight: 'Meal penalties · Night pay',
+    mealsOnly: 'Meal penalties',
+    nightOnly: 'Night pay, no meal penalties',
+    noExtras: 'No meal penalties or night premium',
+    noTimePay: 'No overtime or penalties',
+  },
+  dayRate: {
+    title: 'Day rate',
+    text_one: 'Covers {{count}} hour, even if you wrap early.',
+    text_other: 'Covers {{count}} hours, even if you wrap early.',
+    shortGuarantee: 'After that you earn your hourly rate until overtime starts.',
+    includesOvertime:
+      'It already includes overtime after {{hours}} hours, which makes your hourly rate lower.',
+    ...scaleSentences,
+  },
+  weeklyRate: {
+    title: 'Weekly rate',
+    text: 'Each day earns a fifth of it. A week is the 7 days from your first day.',
+    ...scaleSentences,
+  },
+  fixedPay: {
+    title: 'The day',
+    flat: 'A flat fee pays the same whatever the hours.',
+    travel: 'A travel day pays one day’s rate, whatever the hours.',
+    idle: 'A paid day off pays one day’s rate.',
+    extras: 'Bumps are added. There’s no overtime, meal penalty or night premium.',
+  },
+  overtime: {
+    title: 'Overtime',
+    daily: '{{factor}}× after {{hours}} hours of work.',
+    weekly:
+      '{{factor}}× after {{hours}} hours in the week. An hour is the weekly rate ÷ {{hours}}.',
+    double: 'Double time after {{hours}} hours in a day.',
+    noDouble: 'There’s no double time.',
+    rounding: 'Your time rounds up to the next {{minutes}} minutes.',
+    cap: 'Above {{amount}} a day, all overtime is {{factor}}× and figured on {{amount}}.',
+    weeklyCap: 'It’s figured on at most {{amount}} a week.',
+  },
+  goldenTime: {
+    title: 'Golden time',
+    text: 'From {{hours}} hours after call, every hour you start pays a full day’s rate.',
+  },
+  meals: {
+    title: 'Meal penalties',
+    text: 'After {{hours}} hours without a meal, each {{minutes}} minutes adds a penalty: {{amounts}}, with the last repeating.',
+    grace: 'When grace is called, a meal can start {{minutes}} minutes late.',
+    premium_one: 'Working over {{hours}} hours without a meal adds an hour’s pay, once a day.',
+    premium_other:
+      'Working over {{hours}} hours without a meal adds {{count}} hours’ pay, once a day.',
+    none: 'A late meal earns nothing extra.',
+    unpaid: 'Meals are unpaid.',
+    unpaidLimit: 'Only the first {{minutes}} minutes of a meal are unpaid.',
+  },
+  nightPremium: {
+    title: 'Night premium',
+    flat: '{{percent}}% extra from 8 PM to 6 AM.',
+    tiered: '{{percent}}% extra from 8 PM to 1 AM, and {{latePercent}}% from 1 to 6 AM.',
+    includesOvertime: 'It applies to your overtime too.',
+  },
+  travelTime: {
+    title: 'Travel time',
+    text: 'Travel between call and wrap counts as work, but pays {{factor}}× in place of double time.',
+  },
+  changeOut: {
+    title: 'Changing out',
+    text: 'Up to {{minutes}} minutes out of wardrobe and make-up are paid, but earn no meal penalty.',
+  },
+  fitting: {
+    title: 'Fittings',
+    hourly: 'Paid at your hourly rate, for at least {{minutes}} minutes.',
+    flat: 'Paid as {{minutes}} minutes at your hourly rate.',
+  },
+  mileage: {
+    title: 'Mileage',
+    text: '{{amount}} a mile beyond the studio zone, there and back.',
+  },
+  forcedCall: {
+    title: 'Forced call',
+    text: 'Called back without your full rest, you get another day’s pay, up to {{amount}}.',
+  },
+  overrides: {
+    title: 'Change these rules',
+    subtitle: 'For a deal that no preset fits, such as a commercial',
+    notice: 'These are {{contract}} rules with your own changes.',
+    reset: 'Undo my changes',
+    save: 'Use these rules',
+    none: 'None',
+    fields: {
+      overtimeAfterHours: 'Overtime after',
+      doubleAfterHours: 'Double time after',
+      mealPenaltyStepsCents: 'Meal penalties',
+      nightPremiumPct: 'Night, 8 PM–1 AM',
+      lateNightPremiumPct: 'Night, 1–6 AM',
+      roundingIncrementMinutes: 'Round time up to',
+      mileageCentsPerMile: 'Mileage, per mile',
+    },
+    units: { hours: 'hours', minutes: 'min', percent: '% extra' },
+    stepsHint: 'One amount for each half hour late. The last one repeats.',
+    invalidInteger: 'Enter a whole number from {{minValue}} to {{maxValue}}.',
+    invalidSteps: 'Enter up to {{count}} amounts, like 7.50, 10, 12.50.',
+  },
+};
