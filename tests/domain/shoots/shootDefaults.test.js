@@ -1,84 +1,52 @@
 import {
-  getDefaultContractType,
-  getDefaultMealBreak,
-  getDefaultRate,
+  getProfileContractType,
+  getQuoteContractType,
 } from '../../../src/domain/shoots/shootDefaults';
-import { buildMealBreak, buildShoot } from '../../support/factories';
+import { buildProfile, buildShoot } from '../../support/factories';
 import { RATES } from '../../support/rates';
 
-const DEFAULT_RATES = [{ roleType: 'principal', rateCents: 9000, rateUnit: 'hourly' }];
+const STANDARD_ONLY_RATES = {
+  ...RATES,
+  rateTable: RATES.rateTable.filter(({ contractType }) => contractType === 'standard'),
+};
 
-function getPrincipalRate({ shoots = [], defaultRates = DEFAULT_RATES }) {
-  return getDefaultRate(
-    { roleType: 'principal', date: '2027-01-12' },
-    { shoots, defaultRates, rates: RATES },
-  );
-}
-
-describe('getDefaultRate', () => {
-  test('uses the latest shoot of the role', () => {
-    const shoots = [
-      buildShoot({ date: '2027-01-05', rateCents: 150000 }),
-      buildShoot({ date: '2026-12-01', rateCents: 110000 }),
-      buildShoot({ date: '2027-01-08', rateCents: 23100, roleType: 'background' }),
-    ];
-
-    expect(getPrincipalRate({ shoots })).toEqual({
-      rateCents: 150000,
-      rateUnit: 'daily',
-      source: 'latest_shoot',
-    });
-  });
-
-  test('uses the last saved of two shoots with the same call', () => {
-    const shoots = [
-      buildShoot(),
-      buildShoot({ rateCents: 150000, updatedAt: '2027-01-02T00:00:00.000Z' }),
-    ];
-
-    expect(getPrincipalRate({ shoots }).rateCents).toBe(150000);
-  });
-
-  test('uses the profile rate when the role has no shoot', () => {
-    expect(getPrincipalRate({})).toEqual({
-      rateCents: 9000,
-      rateUnit: 'hourly',
-      source: 'profile',
-    });
-  });
-
-  test('uses scale when the role has no shoot or profile rate', () => {
-    expect(getPrincipalRate({ defaultRates: [] })).toEqual({
-      rateCents: 128300,
-      rateUnit: 'daily',
-      source: 'scale',
-    });
-  });
-});
-
-describe('getDefaultContractType', () => {
+describe('getProfileContractType', () => {
   test.each([
-    { roleType: 'stunt', expected: 'sag_aftra' },
-    { roleType: 'principal', expected: 'standard' },
-  ])('returns $expected for $roleType after one union stunt day', ({ roleType, expected }) => {
-    const shoots = [buildShoot({ roleType: 'stunt', contractType: 'sag_aftra' })];
+    { unionStatus: null, workState: 'CA', expected: 'standard' },
+    { unionStatus: 'non_union', workState: 'GA', expected: 'non_union' },
+    { unionStatus: 'non_union', workState: 'CA', expected: 'non_union_california' },
+    { unionStatus: 'sag_aftra', workState: null, expected: 'sag_aftra' },
+    { unionStatus: 'sag_aftra', workState: 'NY', expected: 'sag_aftra_new_york' },
+  ])('returns $expected for $unionStatus in $workState', ({ expected, ...answers }) => {
+    expect(getProfileContractType({ profile: buildProfile(answers), rates: RATES })).toBe(expected);
+  });
 
-    expect(getDefaultContractType(shoots, roleType)).toBe(expected);
+  test('returns standard while the contract is not cached', () => {
+    const profile = buildProfile({ unionStatus: 'non_union' });
+
+    expect(getProfileContractType({ profile, rates: STANDARD_ONLY_RATES })).toBe('standard');
   });
 });
 
-describe('getDefaultMealBreak', () => {
-  test('starts 6 hours after call', () => {
-    expect(getDefaultMealBreak({ callTime: '17:45', mealBreaks: [] })).toEqual(
-      buildMealBreak('23:45', '00:15'),
-    );
+describe('getQuoteContractType', () => {
+  test.each([
+    { text: '187/10', contractType: 'standard', expected: 'non_union' },
+    { text: '64/8', contractType: 'standard', expected: 'non_union' },
+    { text: '300/10', contractType: 'sag_aftra', expected: 'non_union' },
+    { text: '64/8', contractType: 'sag_aftra', expected: 'non_union' },
+    { text: '231/8', contractType: 'sag_aftra', expected: 'sag_aftra' },
+    { text: '187/10', contractType: 'non_union_california', expected: 'non_union_california' },
+    { text: '187', contractType: 'standard', expected: 'standard' },
+    { text: '25/hr', contractType: 'standard', expected: 'standard' },
+  ])('returns $expected for "$text" under $contractType', ({ text, contractType, expected }) => {
+    const shoot = buildShoot({ roleType: 'background', contractType });
+
+    expect(getQuoteContractType(text, shoot, RATES)).toBe(expected);
   });
 
-  test('starts 6 hours after the end of the chronologically last meal', () => {
-    const mealBreaks = [buildMealBreak('00:30', '01:00'), buildMealBreak('19:00', '19:15')];
+  test('returns the variant of the state of the shoot', () => {
+    const shoot = buildShoot({ workState: 'CA' });
 
-    expect(getDefaultMealBreak({ callTime: '18:00', mealBreaks })).toEqual(
-      buildMealBreak('07:00', '07:30'),
-    );
+    expect(getQuoteContractType('187/10', shoot, RATES)).toBe('non_union_california');
   });
 });

@@ -18,7 +18,7 @@ async function changeFirstShootTitle(title, scopeLabel) {
   await pressButton('Save shoot');
   await pressButton(scopeLabel);
   return {
-    productions: selectDays(client.store.getState()).map((row) => row.production),
+    productions: selectDays(client.store.getState()).map((day) => day.production),
     contact: listRecords('contacts')[0],
   };
 }
@@ -48,4 +48,15 @@ describe('EditShootScreen with a title that two shoots share', () => {
 
     expect(contact.productionIds).toEqual([HARBOR_LIGHTS.id]);
   });
+});
+
+test('EditShootScreen keeps the contacts when an only shoot is corrected to an existing title', async () => {
+  const { listRecords } = await renderShootRoute(`/shoot/${shoots[2].id}/edit`, {
+    records: { shoots, contacts: [buildContact({ productionIds: [HARBOR_LIGHTS.id] })] },
+  });
+
+  await fillField('Production', 'Night Desk');
+  await pressButton('Save shoot');
+
+  expect(listRecords('contacts')[0].productionIds).toEqual([NIGHT_DESK.id]);
 });

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { HARBOR_LIGHTS, NIGHT_DESK, renderShootRoute } from './support';
+import {
+  fillRowField,
+  getJanuaryDate,
+  HARBOR_LIGHTS,
+  NIGHT_DESK,
+  pressJanuaryDates,
+  renderShootRoute,
+} from './support';
 import { buildShoot, buildWrappedShoot } from '../../support/factories';
 import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
@@ -8,7 +15,8 @@ const STAND_IN_BOOKING = {
   productionId: NIGHT_DESK.id,
   roleType: 'stand_in',
   contractType: 'sag_aftra',
-  callTime: '06:00',
+  ruleOverrides: { doubleAfterHours: 11 },
+  workState: 'CA',
   rateCents: 3500,
   rateUnit: 'hourly',
   locationLabel: 'Oxnard',
@@ -18,13 +26,10 @@ const STAND_IN_BOOKING = {
 const standInShoot = buildWrappedShoot({ ...STAND_IN_BOOKING, date: '2027-01-05' });
 const todayShoot = buildShoot({ productionId: HARBOR_LIGHTS.id, date: '2027-01-19' });
 
-async function renderEditorWithHistory() {
-  const app = await renderShootRoute('/shoot/new', {
-    records: { shoots: [standInShoot, todayShoot] },
-  });
-  const getNewShoot = () =>
-    app.listRecords('shoots').find(({ id }) => id !== standInShoot.id && id !== todayShoot.id);
-  return { ...app, getNewShoot };
+async function renderEditorWithHistory(otherShoots = []) {
+  const shoots = [standInShoot, todayShoot, ...otherShoots];
+  const app = await renderShootRoute('/shoot/new', { records: { shoots } });
+  return { ...app, getNewShoot: () => app.listRecords('shoots')[shoots.length] };
 }
 
 describe('ShootEditor default rate', () => {
@@ -35,22 +40,14 @@ describe('ShootEditor default rate', () => {
     expect(screen.getByText('Union scale for principal work')).toBeOnTheScreen();
   });
 
-  test('prefers the profile default to scale', async () => {
-    const defaultRates = [{ roleType: 'background', rateCents: 19000, rateUnit: 'daily' }];
-
-    await renderShootRoute('/shoot/new', { profile: { defaultRates } });
-
-    expect(screen.getByLabelText('Rate')).toHaveDisplayValue('190.00');
-  });
-
   test('loads the rate, unit and pay rules of the latest shoot of the chosen role', async () => {
     await renderEditorWithHistory();
 
     await selectRadio('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('35.00');
-    expect(screen.getByRole('radio', { name: 'Hour' })).toBeChecked();
-    expect(screen.getByText('Pay rules: SAG-AFTRA')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'For, An hour' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'SAG-AFTRA' })).toBeChecked();
   });
 
   test('keeps a typed rate when the role changes', async () => {
@@ -74,7 +71,7 @@ describe('ShootEditor copying a past production', () => {
     );
   });
 
-  test('saves the booking of its latest shoot without the wrap time or meals', async () => {
+  test('saves the terms of its latest shoot without its times', async () => {
     const { getNewShoot } = await renderEditorWithHistory();
 
     await pressButton('Copy from Night Desk');
@@ -83,6 +80,7 @@ describe('ShootEditor copying a past production', () => {
     expect(getNewShoot()).toMatchObject({
       ...STAND_IN_BOOKING,
       date: '2027-01-19',
+      callTime: null,
       wrapTime: null,
       mealBreaks: [],
     });
@@ -99,7 +97,7 @@ describe('ShootEditor copying a past production', () => {
   test('keeps a typed rate and address', async () => {
     const { getNewShoot } = await renderEditorWithHistory();
     await fillField('Rate', '450');
-    await fillField('Address', 'Stage 4');
+    await fillRowField('Location', 'Address', 'Stage 4');
 
     await pressButton('Copy from Night Desk');
     await pressButton('Save shoot');
@@ -133,7 +131,7 @@ describe('ShootEditor copying a past production', () => {
 
     await fillField('Production', 'Paper Moons');
 
-    expect(screen.getByLabelText('Payroll company')).toHaveDisplayValue('');
+    expect(screen.getByRole('button', { name: 'Payroll and notes, Add' })).toBeOnTheScreen();
   });
 
   test('copies from the suggestion for a partial title', async () => {
@@ -142,7 +140,7 @@ describe('ShootEditor copying a past production', () => {
 
     await pressButton(/Night Desk/);
 
-    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Oxnard');
+    expect(screen.getByRole('button', { name: 'Location, Oxnard, CA' })).toBeOnTheScreen();
   });
 
   test('leaves the production unchanged when its title is typed in another case', async () => {
@@ -153,5 +151,100 @@ describe('ShootEditor copying a past production', () => {
 
     expect(listRecords('shoots')).toHaveLength(3);
     expect(listRecords('productions')).toEqual([HARBOR_LIGHTS, NIGHT_DESK]);
+  });
+});
+
+describe('ShootEditor keeping the terms of a production', () => {
+  const otherStandInShoot = buildShoot({ productionId: HARBOR_LIGHTS.id, roleType: 'stand_in' });
+
+  test('keeps its rate and rules when the selected role is pressed again', async () => {
+    const { getNewShoot } = await renderEditorWithHistory([otherStandInShoot]);
+    await pressButton('Copy from Night Desk');
+
+    await selectRadio('Stand-in');
+    await pressButton('Save shoot');
+
+    expect(getNewShoot()).toMatchObject(STAND_IN_BOOKING);
+  });
+
+  test('keeps its rules for another role', async () => {
+    await renderEditorWithHistory();
+    await pressButton('Copy from Night Desk');
+
+    await selectRadio('Principal');
+
+    expect(screen.getByRole('radio', { name: 'SAG-AFTRA' })).toBeChecked();
+  });
+
+  test('loads them when its title is typed in full', async () => {
+    const { getNewShoot } = await renderEditorWithHistory();
+
+    await fillField('Production', 'Night Desk');
+    await pressButton('Save shoot');
+
+    expect(getNewShoot()).toMatchObject(STAND_IN_BOOKING);
+  });
+
+  test('loads them for the production and date of the route', async () => {
+    const { listRecords } = await renderShootRoute(
+      `/shoot/new?productionId=${NIGHT_DESK.id}&date=2027-02-10`,
+      { records: { shoots: [standInShoot] } },
+    );
+
+    await pressButton('Save shoot');
+
+    expect(listRecords('shoots')[1]).toMatchObject({ ...STAND_IN_BOOKING, date: '2027-02-10' });
+  });
+
+  test('loads the variant of its non-union rules after a quote was typed', async () => {
+    const shoot = buildShoot({ productionId: NIGHT_DESK.id, contractType: 'non_union_california' });
+    await renderEditorWithHistory([shoot]);
+    await fillField('Rate', '187/10');
+
+    await pressButton('Copy from Night Desk');
+
+    expect(screen.getByRole('radio', { name: 'California' })).toBeChecked();
+  });
+
+  test('keeps a date that was already chosen', async () => {
+    await renderEditorWithHistory();
+    await pressJanuaryDates([19]);
+
+    await pressButton('Copy from Harbor Lights');
+
+    expect(getJanuaryDate(19)).toBeChecked();
+  });
+
+  test('drops the old pin and its mileage for a new address', async () => {
+    const { getNewShoot } = await renderEditorWithHistory();
+    await pressButton('Copy from Night Desk');
+
+    await fillRowField('Location', 'Address', 'Stage 4');
+    await pressButton('Save shoot');
+
+    expect(getNewShoot()).toMatchObject({ lat: null, lng: null, milesOutside: null });
+  });
+
+  test('keeps the pin for a corrected address on request', async () => {
+    const { getNewShoot } = await renderEditorWithHistory();
+    await pressButton('Copy from Night Desk');
+    await pressButton(/^Location, /);
+    await fillField('Address', 'Oxnard harbor');
+
+    await pressButton('Keep the pin');
+    await pressButton('Done');
+    await pressButton('Save shoot');
+
+    expect(getNewShoot()).toMatchObject({ locationLabel: 'Oxnard harbor', lat: 34.17 });
+  });
+
+  test('shows the details that it saves for a title whose shoots were deleted', async () => {
+    await renderShootRoute('/shoot/new');
+
+    await fillField('Production', 'Night Desk');
+
+    expect(screen.getByRole('button', { name: /^Payroll and notes/ })).toHaveAccessibleName(
+      'Payroll and notes, Meridian Payroll',
+    );
   });
 });

@@ -9,8 +9,7 @@ describe('ShootEditor validation', () => {
     { label: 'Rate', text: '1.2.3', message: 'Enter an amount like 187.50.' },
     { label: 'Rate', text: '1e3', message: 'Enter an amount like 187.50.' },
     { label: 'Production', text: ' ', message: 'Enter the production’s title.' },
-    { label: 'Year', text: '27', message: 'Enter a year from 1880 to 2100.' },
-    { label: 'Coordinates', text: '91, -119.11', message: /latitude/i },
+    { label: 'Rate', text: '187/40', message: 'Enter a rate like 187/10, for 1 to 16 hours.' },
   ])(
     'keeps $label "$text" with a field error and saves nothing',
     async ({ label, text, message }) => {
@@ -21,6 +20,24 @@ describe('ShootEditor validation', () => {
 
       expect(screen.getByRole('alert')).toHaveTextContent(message);
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+      expect(listRecords('shoots')).toEqual([]);
+    },
+  );
+
+  test.each([
+    { row: /^Payroll/, label: 'Year', text: '27', message: 'Enter a year from 1880 to 2100.' },
+    { row: /^Location/, label: 'Coordinates', text: '91, -119.11', message: /latitude/i },
+  ])(
+    'shows the error of $label "$text" under its closed row',
+    async ({ row, label, text, message }) => {
+      const { listRecords } = await renderFilledEditor();
+      await pressButton(row);
+      await fillField(label, text);
+      await pressButton('Close');
+
+      await pressButton('Save shoot');
+
+      expect(screen.getByRole('alert')).toHaveTextContent(message);
       expect(listRecords('shoots')).toEqual([]);
     },
   );

@@ -1,5 +1,7 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
 import { buildProduction } from '../../support/factories';
-import { fillField } from '../../support/interactions';
+import { fillField, pickDateTime, pressButton, selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 export const HARBOR_LIGHTS = buildProduction({ title: 'Harbor Lights' });
@@ -18,10 +20,33 @@ export function renderShootRoute(path, { records, ...options } = {}) {
   });
 }
 
-/** Renders the editor of a new shoot with a title and a $1,000 day rate. */
+/** Renders the editor of a new shoot with a title, a 7:00 call and a $1,000 day rate. */
 export async function renderFilledEditor() {
   const app = await renderShootRoute('/shoot/new');
   await fillField('Production', 'Paper Moons');
   await fillField('Rate', '1000');
+  await pickDateTime('Call', '07:00');
   return app;
+}
+
+/** Opens the row named `rowTitle`, fills its field `label` and closes it. */
+export async function fillRowField(rowTitle, label, text) {
+  await pressButton(new RegExp(`^${rowTitle}, `));
+  await fillField(label, text);
+  await pressButton('Done');
+}
+
+export async function chooseOption(label, optionName) {
+  await pressButton(new RegExp(`^${label}, `));
+  await selectRadio(optionName);
+}
+
+export function getJanuaryDate(dayOfMonth) {
+  return screen.getByRole('checkbox', { name: new RegExp(`January ${dayOfMonth}\\b`) });
+}
+
+export async function pressJanuaryDates(daysOfMonth) {
+  for (const dayOfMonth of daysOfMonth) {
+    await userEvent.press(getJanuaryDate(dayOfMonth));
+  }
 }

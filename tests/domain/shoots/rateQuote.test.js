@@ -1,0 +1,31 @@
+import { parseRateQuote } from '../../../src/domain/shoots/rateQuote';
+
+describe('parseRateQuote', () => {
+  test.each([
+    { text: '187/10', rateCents: 18700, guaranteedHours: 10 },
+    { text: '$154/12', rateCents: 15400, guaranteedHours: 12 },
+    { text: ' $ 187.50 / 10 HRS. ', rateCents: 18750, guaranteedHours: 10 },
+    { text: '１８７／１０', rateCents: 18700, guaranteedHours: 10 },
+    { text: '1,200 for 12 hours', rateCents: 120000, guaranteedHours: 12 },
+    { text: '64/8', rateCents: 6400, guaranteedHours: null },
+    { text: '1283/day', rateCents: 128300, guaranteedHours: null },
+  ])('reads "$text" as a daily rate', ({ text, ...expected }) => {
+    expect(parseRateQuote(text)).toEqual({ rateUnit: 'daily', ...expected });
+  });
+
+  test.each([
+    { text: '25/hr', rateCents: 2500, rateUnit: 'hourly' },
+    { text: '$25 an hour', rateCents: 2500, rateUnit: 'hourly' },
+    { text: '4,785 per week', rateCents: 478500, rateUnit: 'weekly' },
+    { text: '$100 flat', rateCents: 10000, rateUnit: 'flat' },
+  ])('reads "$text" as $rateUnit', ({ text, ...expected }) => {
+    expect(parseRateQuote(text)).toEqual({ guaranteedHours: null, ...expected });
+  });
+
+  test.each(['', '187', '187/', '/10', '187/0', '187/17', '187/10.5', '1/5/2027', 'TBD/10'])(
+    'returns null for "%s"',
+    (text) => {
+      expect(parseRateQuote(text)).toBeNull();
+    },
+  );
+});
