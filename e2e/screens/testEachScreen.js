@@ -2,6 +2,7 @@ import { authScreens } from './auth';
 import { budgetScreens } from './budget';
 import { contactsScreens } from './contacts';
 import { earningsScreens } from './earnings';
+import { editorScreens } from './editor';
 import { filesScreens } from './files';
 import { forecastScreens } from './forecast';
 import { homeScreens } from './home';
@@ -27,6 +28,7 @@ const SCREENS = [
   ...authScreens,
   ...homeScreens,
   ...shootsScreens,
+  ...editorScreens,
   ...toolkitScreens,
   ...zoneScreens,
   ...payScreens,

@@ -12,19 +12,25 @@ import { useServices } from '../../context/ServicesContext';
 import { formatCoordinates } from '../../domain/zone/coordinates';
 
 /** A text field for typed, pasted or current coordinates: see `createCoordinatesSchema`. */
-export function CoordinatesField({ control, name, label, hint }) {
+export function CoordinatesField({ control, name, label, hint, onChange }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useToast();
   const { field } = useController({ control, name });
+
+  function changeText(text) {
+    field.onChange(text);
+    onChange?.(text);
+  }
+
   const { locateDevice, isLocating, failure } = useCurrentLocation((coordinates) =>
-    field.onChange(formatCoordinates(coordinates)),
+    changeText(formatCoordinates(coordinates)),
   );
 
   async function pasteCoordinates() {
     const text = await clipboard.readText().catch(() => '');
     if (text) {
-      field.onChange(text.trim());
+      changeText(text.trim());
     } else {
       showToast(t('zone.coordinates.nothingToPaste'), 'error');
     }
@@ -43,6 +49,7 @@ export function CoordinatesField({ control, name, label, hint }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        onChangeText={onChange}
         trailing={
           <InputButton
             icon="clipboard-outline"

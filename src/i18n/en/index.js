@@ -16,6 +16,7 @@ export { navigation } from './navigation';
 export { pay } from './pay';
 export { payClock } from './payClock';
 export { payments } from './payments';
+export { payRules } from './payRules';
 export { production } from './production';
 export { profile } from './profile';
 export { shoots } from './shoots';
