@@ -90,7 +90,7 @@ test("sign-out removes the account's records from the device", async ({ page, ac
 
   await pressButton(page.getByRole('dialog'), 'Sign out');
 
-  await expect(getHeading(page, 'Welcome back')).toBeVisible();
+  await expect(getHeading(page, 'Sign in to Callwrap')).toBeVisible();
   await expect.poll(() => listStoredKeys(page, account.id)).toEqual([]);
 });
 

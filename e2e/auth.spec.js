@@ -94,7 +94,7 @@ test('sign-in ignores the case of the email and spaces around it', async ({ page
 test('Retry completes a sign-in that failed offline', async ({ page }) => {
   const account = await createAccount();
   await page.goto('/');
-  await expect(getHeading(page, 'Welcome back')).toBeVisible();
+  await expect(getHeading(page, 'Sign in to Callwrap')).toBeVisible();
   await goOffline(page);
   await submitSignIn(page, account);
   await expect(page.getByRole('alert')).toContainText('Can’t reach Callwrap');

@@ -34,7 +34,7 @@ describe('the production entry', () => {
 
     await renderRegisteredApp();
 
-    expect(screen.getByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Sign in to Callwrap' })).toBeOnTheScreen();
   });
 
   test('has a case in ROUTE_CASES for every route file', () => {

@@ -44,7 +44,7 @@ export const authScreens = [
     accounts: ['none'],
     async open({ page }) {
       await page.goto('/sign-in');
-      await expectHeading(page, 'Welcome back');
+      await expectHeading(page, 'Sign in to Callwrap');
       await goOffline(page);
       await submitSignIn(page, { email: createEmail(), password: PASSWORD });
       await expect(getButton(page, 'Retry')).toBeVisible();

@@ -33,13 +33,18 @@ export const RECORDS = {
 
 /** For each route: its file without the groups, a path to it and a heading that it shows. */
 export const ROUTE_CASES = [
-  { file: 'sign-in', heading: 'Welcome back', account: null },
+  { file: 'sign-in', heading: 'Sign in to Callwrap', account: null },
   { file: 'sign-up', heading: 'Create your account', account: null },
   { file: 'forgot-password', heading: 'Reset your password', account: null },
   { file: 'verify', heading: 'Check your email', account: buildUnverifiedAccount() },
   { file: 'index', path: '/', heading: 'Good afternoon' },
   { file: 'shoots', heading: 'Shoots' },
   { file: 'shoot/new', heading: 'New shoot' },
+  {
+    file: 'shoot/days',
+    path: `/shoot/days?productionId=${wrappedRow.production.id}&startDate=2027-01-11&endDate=2027-01-15`,
+    heading: 'Check your times',
+  },
   { file: 'shoot/[id]/index', path: `/shoot/${todayRow.shoot.id}`, heading: 'Night Desk' },
   { file: 'shoot/[id]/edit', path: `/shoot/${shootId}/edit`, heading: 'Edit shoot' },
   { file: 'shoot/[id]/pay', path: `/shoot/${shootId}/pay`, heading: 'Pay' },

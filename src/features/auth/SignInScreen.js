@@ -39,7 +39,7 @@ export function SignInScreen() {
   }
 
   return (
-    <AuthScreen hasFullHeader title={t('auth.signIn.title')}>
+    <AuthScreen hasFullHeader title={t(`auth.signIn.${expiredEmail ? 'returningTitle' : 'title'}`)}>
       {expiredEmail ? (
         <Banner title={t('auth.signIn.expiredTitle')} message={t('auth.signIn.expiredMessage')} />
       ) : null}

@@ -13,7 +13,8 @@ export const auth = {
     referralCodePlaceholder: 'From a friend',
   },
   signIn: {
-    title: 'Welcome back',
+    title: 'Sign in to Callwrap',
+    returningTitle: 'Welcome back',
     action: 'Sign in',
     forgotPassword: 'Forgot password?',
     signUpQuestion: 'New here?',

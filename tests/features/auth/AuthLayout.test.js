@@ -7,7 +7,7 @@ describe('AuthLayout', () => {
   test.each(['/', '/verify'])('shows sign-in at %s without a session', async (path) => {
     await renderAuthRoute(path);
 
-    expect(screen.getByRole('heading')).toHaveTextContent('Welcome back');
+    expect(screen.getByRole('heading')).toHaveTextContent('Sign in to Callwrap');
   });
 
   test.each(['/', '/sign-up'])('shows the code screen at %s while unverified', async (path) => {

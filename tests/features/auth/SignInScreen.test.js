@@ -113,6 +113,18 @@ describe('SignInScreen', () => {
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
+  test('does not say "Welcome back" on a first launch', async () => {
+    await renderAuthRoute('/sign-in');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Sign in to Callwrap');
+  });
+
+  test('says "Welcome back" after an expired session', async () => {
+    await renderExpiredSession();
+
+    expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
+  });
+
   test('explains an expired session', async () => {
     await renderExpiredSession();
 
