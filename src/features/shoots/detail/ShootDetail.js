@@ -14,7 +14,9 @@ import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useSave } from '../../../components/overlay/useSave';
+import { countDaysBetween } from '../../../domain/dates';
 import { getDayPay } from '../../../domain/pay/dayPay';
+import { isPaidDay } from '../../../domain/payments/paycheckStatus';
 import { getDirectionsDestination } from '../../../domain/shoots/directions';
 import { getShootStatus, isTodayShoot } from '../../../domain/shoots/shootStatus';
 import { useActions } from '../../../hooks/useActions';
@@ -26,6 +28,14 @@ import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 import { AddToCalendarButton } from '../../calendar/AddToCalendarButton';
 import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
 import { DirectionsButton } from '../DirectionsButton';
+
+/** False while the actor is likely to have times or bumps left to enter. */
+function isPaySettled(day, today) {
+  const isOlderDay = countDaysBetween(day.shoot.date, today) > 1;
+  return (
+    day.paycheck !== null || isPaidDay(day) || (isOlderDay && getDayPay(day).basis === 'actual')
+  );
+}
 
 export function ShootDetail({ day, onDelete }) {
   const { t } = useTranslation();
@@ -40,9 +50,6 @@ export function ShootDetail({ day, onDelete }) {
   const scrollRef = useRef(null);
 
   const isUpcoming = status === 'scheduled' || status === 'shooting_today';
-  const hasTotal =
-    day.paycheck !== null ||
-    (status === 'wrapped' && !hasClock && getDayPay(day).basis === 'actual');
   const destination = getDirectionsDestination(shoot);
   // A day that is scheduled and has no clock yet has Directions on its call card.
   const hasDirections = destination !== null && (status !== 'scheduled' || hasClock);
@@ -91,7 +98,9 @@ export function ShootDetail({ day, onDelete }) {
     <EqualRow>
       {isUpcoming ? calendarButton : bookAgainButton}
       <Button
-        label={hasTotal ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')}
+        label={
+          isPaySettled(day, today) ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')
+        }
         onPress={() => router.navigate(`/shoot/${shoot.id}/pay`)}
       />
     </EqualRow>

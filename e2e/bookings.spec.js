@@ -1,0 +1,203 @@
+import {
+  expect,
+  getButton,
+  getHeading,
+  getRelativeDate,
+  getVisibleText,
+  goOffline,
+  goOnline,
+  pickDateTime,
+  pressButton,
+  selectRadio,
+  setClock,
+  test,
+} from './support';
+import { formatFullDate } from '../src/domain/dateFormat';
+import { addDays, getWeekStart } from '../src/domain/dates';
+
+// The status bar and home indicator of a 390×844 phone, which the browser lacks.
+const PHONE_INSETS_HEIGHT = 47 + 34;
+// The editor's week strip starts on Sunday, so the tests that use it run on a fixed weekday.
+const WEDNESDAY = addDays(getWeekStart(getRelativeDate(0)), 2);
+const NEXT_WEEKDAYS = [5, 6, 7, 8, 9].map((dayCount) => addDays(WEDNESDAY, dayCount));
+
+function getDatePattern(date) {
+  return new RegExp(`^${formatFullDate(date)}\\b`);
+}
+
+function expectShootDates(account, isMatch) {
+  return expect.poll(async () => {
+    const shoots = await account.fetchRecords('shoots');
+    return shoots
+      .filter(isMatch)
+      .map(({ date }) => date)
+      .sort();
+  });
+}
+
+async function seedHold(account, dayOffsets) {
+  const dates = dayOffsets.map((dayOffset) => getRelativeDate(dayOffset));
+  for (const date of dates) {
+    await account.seedShoot({ date, callTime: null, isTentative: true });
+  }
+  return dates;
+}
+
+/** Takes three taps from Home, and one more for each of next week's `dates`. */
+async function chooseNextWeekDates(page, account, dates) {
+  await account.seedShoot({ date: getRelativeDate(-14), roleType: 'stand_in', rateCents: 27000 });
+  await setClock(page, WEDNESDAY, '12:00');
+  await page.goto('/');
+  await pressButton(page, 'Add shoot');
+  await pressButton(page, 'Copy from Harbor Lights');
+  await pressButton(page, 'Next week');
+  for (const date of dates) {
+    await page.getByRole('checkbox', { name: getDatePattern(date) }).click();
+  }
+}
+
+test("next week's five days take nine taps from Home", async ({ page, account }) => {
+  await chooseNextWeekDates(page, account, NEXT_WEEKDAYS);
+
+  await pressButton(page, 'Save 5 days');
+
+  await expectShootDates(
+    account,
+    ({ date, rateCents }) => date > WEDNESDAY && rateCents === 27000,
+  ).toEqual(NEXT_WEEKDAYS);
+});
+
+test.describe('a hold', () => {
+  test('entered in the editor is booked with one tap', async ({ page, account }) => {
+    const dates = NEXT_WEEKDAYS.slice(0, 3);
+    await chooseNextWeekDates(page, account, dates);
+    await selectRadio(page, 'On hold');
+    await pressButton(page, 'Save 3 days');
+    await expectShootDates(account, ({ isTentative }) => isTentative).toEqual(dates);
+    await page.goto('/shoots');
+
+    await pressButton(page, /^Book, Harbor Lights/);
+
+    await expectShootDates(
+      account,
+      ({ date, isTentative }) => date > WEDNESDAY && !isTentative,
+    ).toEqual(dates);
+  });
+
+  test('released offline is released on a second device', async ({ page, account, openDevice }) => {
+    await seedHold(account, [8, 9]);
+    await page.goto('/shoots');
+    await expect(getHeading(page, 'On hold')).toBeVisible();
+    await goOffline(page);
+
+    await pressButton(page, /^Release, Harbor Lights/);
+    await goOnline(page);
+
+    const secondPage = await openDevice({ account });
+    await secondPage.goto('/shoots');
+    await expect(getButton(secondPage, /Released$/)).toHaveCount(2);
+  });
+
+  test('asks what happened after midnight passes its date', async ({ page, account }) => {
+    await seedHold(account, [0]);
+    await page.goto('/');
+    await expect(getButton(page, /^Still on hold/)).toBeVisible();
+
+    await page.clock.fastForward('12:01:00');
+
+    await expect(getButton(page, /^What happened to this hold\?/)).toBeVisible();
+  });
+});
+
+test.describe('the month view', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await account.seedShoot();
+    await page.goto('/shoots');
+    await pressButton(page, 'Month view');
+    await expect(getButton(page, 'List view')).toBeVisible();
+  });
+
+  test('is remembered after a restart', async ({ page }) => {
+    await page.reload();
+
+    await expect(page.getByText('1 day · $1,000 booked')).toBeVisible();
+  });
+
+  test('adds a shoot on the selected date', async ({ page, account }) => {
+    await pressButton(page, 'Next month');
+    await selectRadio(page, / 15$/);
+
+    await pressButton(page, /^Add a shoot on/);
+    await pressButton(page, 'Copy from Harbor Lights');
+    await pressButton(page, 'Save shoot');
+
+    await expectShootDates(account, ({ date }) => date > getRelativeDate(0)).toEqual([
+      expect.stringMatching(/-15$/),
+    ]);
+  });
+});
+
+test.describe('Home', () => {
+  test('saves a missing call time', async ({ page, account }) => {
+    await account.seedShoot({ date: getRelativeDate(1), callTime: null });
+    await page.goto('/');
+
+    await pressButton(page, 'Set call time');
+    await pickDateTime(page, 'Call', '06:30');
+    await pressButton(page, 'Save');
+
+    await expect.poll(() => account.fetchRecords('shoots')).toMatchObject([{ callTime: '06:30' }]);
+  });
+
+  test('shows the next payment above the tab bar at 390×844', async ({ page, account }) => {
+    await account.seedDemoRecords();
+    await page.goto('/');
+    await expect(getButton(page, /^2 checks overdue/)).toBeVisible();
+
+    const row = await getButton(page, /^(Next check|Check expected)/).boundingBox();
+    const addButton = await getButton(page, 'Add shoot').boundingBox();
+
+    expect(row.y + row.height).toBeLessThanOrEqual(addButton.y - PHONE_INSETS_HEIGHT);
+  });
+
+  test('opens Payments without its old search', async ({ page, account }) => {
+    await account.seedDemoRecords();
+    await page.goto('/payments');
+    await pressButton(page, /^Search/);
+    await page.getByRole('searchbox').fill('western');
+    await page.getByRole('tab', { name: 'Home' }).click();
+
+    await pressButton(page, /^2 checks overdue/);
+
+    await expect(getButton(page, /Glass Harbor.*Overdue/)).toBeVisible();
+  });
+});
+
+test("Book again keeps the production's terms", async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({
+    date: getRelativeDate(-3),
+    roleType: 'background',
+    contractType: 'non_union',
+    rateCents: 18700,
+    guaranteedHours: 10,
+  });
+  await page.goto(`/shoot/${shoot.id}`);
+
+  await pressButton(page, 'Book again');
+  await pressButton(page, 'Save shoot');
+
+  await expectShootDates(account, ({ guaranteedHours }) => guaranteedHours === 10).toEqual([
+    shoot.date,
+    getRelativeDate(0),
+  ]);
+});
+
+test("a shoot links to its production's totals", async ({ page, account }) => {
+  await account.seedShoot({ date: getRelativeDate(-20), payment: {} });
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(-3), paycheck: {} });
+  await page.goto(`/shoot/${shoot.id}`);
+
+  await pressButton(page, /^Harbor Lights 2 days/);
+
+  await expect(getVisibleText(page, '$3,500.00')).toBeVisible();
+});
