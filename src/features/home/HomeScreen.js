@@ -14,6 +14,7 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { selectDays } from '../../store/selectors';
 import { sizes } from '../../theme';
+import { SetupCard } from '../editor/setup/SetupCard';
 import { useGoalSummary } from '../forecast/goal/useGoalSummary';
 
 export function HomeScreen() {
@@ -40,6 +41,7 @@ export function HomeScreen() {
         first={
           <>
             <CurrentShoots hasShoots={hasShoots} />
+            {!hasShoots && <SetupCard />}
             {isWide && <Shortcuts />}
           </>
         }
