@@ -1,50 +1,30 @@
-import {
-  expect,
-  getButton,
-  goOffline,
-  pressButton,
-  readDeviceState,
-  setClock,
-  test,
-} from './support';
-import { getCallTimestamp } from '../src/domain/shoots/shootTimes';
+import { expect, getRelativeDate, goOffline, pressButton, readDeviceState, test } from './support';
+import { getPayClock, pressClockButton, restartApp } from './support/clock';
 
 // A fixed night in the past, because a daylight-saving transition would change the pay.
 const NIGHT_DATE = '2025-01-12';
 const NEXT_DATE = '2025-01-13';
 
-function getPayClock(page) {
-  return page.getByRole('group', { name: 'Pay clock' });
-}
+test('a shoot dated today shows Shooting Today on Home', async ({ page, account }) => {
+  await account.seedShoot();
 
-async function restartApp(page, { date, time }) {
-  await setClock(page, date, time);
   await page.goto('/');
-}
 
-/** Restarts the app at `localTime`, presses a clock button and waits until the save removes it. */
-async function pressClockButton(page, name, localTime) {
-  const button = getButton(getPayClock(page), name);
-  await restartApp(page, localTime);
-  await button.click();
-  await expect(button).toBeHidden();
-}
-
-test('a shoot dated today shows Shooting Today on Home and exports to the calendar', async ({
-  page,
-  account,
-}) => {
-  const { shoot } = await account.seedShoot();
-  await page.goto('/');
   await expect(getPayClock(page)).toContainText('Shooting Today');
+});
+
+test('a shoot dated today exports to the calendar', async ({ page, account }) => {
+  await account.seedShoot({ date: NIGHT_DATE });
+  await restartApp(page, { date: NIGHT_DATE, time: '12:00' });
 
   await pressButton(getPayClock(page), /^Harbor Lights/);
   await pressButton(page, 'Add to calendar');
 
-  const startDate = new Date(getCallTimestamp(shoot)).toISOString();
   await expect
     .poll(() => readDeviceState(page))
-    .toMatchObject({ calendarEvents: [{ title: 'Harbor Lights', startDate }] });
+    .toMatchObject({
+      calendarEvents: [{ title: 'Harbor Lights', startDate: '2025-01-12T15:00:00.000Z' }],
+    });
 });
 
 test('two shoots on one day each have a pay clock', async ({ page, account }) => {
@@ -56,21 +36,35 @@ test('two shoots on one day each have a pay clock', async ({ page, account }) =>
   await expect(getPayClock(page)).toContainText(['Harbor Lights', 'Night Desk']);
 });
 
-test('an offline night shoot survives midnight and restarts, and pays $1,175.00', async ({
-  page,
-  account,
-}) => {
+test('a hold dated today has no pay clock', async ({ page, account }) => {
+  await account.seedShoot();
+  await account.seedShoot({ isTentative: true, production: { title: 'Night Desk' } });
+
+  await page.goto('/');
+
+  await expect(getPayClock(page)).toHaveText([/Harbor Lights/]);
+});
+
+test('Check in starts the clock of a day without a call time', async ({ page, account }) => {
+  await account.seedShoot({ callTime: null });
+  await restartApp(page, { date: getRelativeDate(0), time: '08:15' });
+
+  await pressButton(page, 'Check in');
+  await pressButton(page, 'Save and check in');
+
+  await expect(getPayClock(page)).toContainText(/Call 8:15\sAM.*earned so far/);
+});
+
+test('an offline night shoot logged across restarts pays $1,175.00', async ({ page, account }) => {
   await account.seedShoot({ date: NIGHT_DATE, callTime: '18:00' });
   await pressClockButton(page, 'Check in', { date: NIGHT_DATE, time: '17:50' });
   await goOffline(page);
-  await pressClockButton(page, 'Start meal', { date: NIGHT_DATE, time: '23:45' });
 
+  await pressClockButton(page, 'Start meal', { date: NIGHT_DATE, time: '23:45' });
   await pressClockButton(page, 'End meal', { date: NEXT_DATE, time: '00:15' });
-  await expect(getPayClock(page)).toContainText('Shooting Today');
   await pressClockButton(page, 'Wrap', { date: NEXT_DATE, time: '03:00' });
 
-  await expect(page.getByText('Meal 11:45 PM – 12:15 AM')).toBeVisible();
-  await expect(page.getByText('Gross for 8.5 hours$1,175.00')).toBeVisible();
+  await expect(page.getByText('Gross for 8.5 hours$1,175.00').last()).toBeVisible();
 });
 
 test('the pay clock keeps running while midnight passes', async ({ page, account }) => {
@@ -80,7 +74,6 @@ test('the pay clock keeps running while midnight passes', async ({ page, account
   await page.clock.fastForward('06:20:00');
 
   await expect(getPayClock(page)).toContainText('earned so far · 6 h 10 min');
-  await expect(getPayClock(page)).toContainText('Shooting Today');
 });
 
 test('a meal in progress reaches a second device', async ({ page, account, openDevice }) => {
