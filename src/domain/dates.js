@@ -2,6 +2,7 @@
 // milliseconds. Dates and months compare as strings. Only the functions that take `timeZone` do a
 // zone lookup, which is slow without a JIT: do not call them for each row of a list.
 import { DateTime, IANAZone } from 'luxon';
+import { lruMemoize } from 'reselect';
 
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
@@ -113,10 +114,13 @@ export function isKnownTimeZone(timeZone) {
   return IANAZone.create(timeZone).isValid;
 }
 
-/** False when `timeZone` has one UTC offset throughout `date` and the following day. */
-export function isNearOffsetChange(date, timeZone) {
+/**
+ * False when `timeZone` has one UTC offset throughout `date` and the following day. It keeps its
+ * last result, because validating and pricing a day ask several times.
+ */
+export const isNearOffsetChange = lruMemoize((date, timeZone) => {
   const zone = IANAZone.create(timeZone);
   // One day of margin on each side covers every UTC offset.
   const startOffset = zone.offset(getUtcMidnight(date) - MS_PER_DAY);
   return startOffset !== zone.offset(getUtcMidnight(date) + 3 * MS_PER_DAY);
-}
+});

@@ -29,7 +29,7 @@ export function describeAlert({ checks }) {
     };
   }
   const [{ days, production, overdueDate }] = checks;
-  const dates = formatDateRange(days[0].shoot.date, days.at(-1).shoot.date, overdueDate);
+  const dates = formatDateRange(days, overdueDate);
   return {
     title: i18n.t('alerts.overdue.title', { title: production.title }),
     body: i18n.t('alerts.overdue.body', { amount, dates }),

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ShootTimeFields, USUAL_CALL_TIME } from './ShootTimeFields';
+import { ShootTimeFields, TIME_FIELD_NAMES, USUAL_CALL_TIME } from './ShootTimeFields';
 import { shootTimesSchema } from './shootTimesSchema';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -12,6 +12,7 @@ import { formatLongDate } from '../../domain/dateFormat';
 import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
 import { getShootChanges } from '../../domain/shoots/shootChanges';
 import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/shoots/shootTimes';
+import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { i18n } from '../../i18n';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
@@ -34,6 +35,13 @@ export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
     resolver: zodResolver(asksForWrap ? wrappedTimesSchema : dayTimesSchema),
     defaultValues: { ...pickShootTimes(initialShoot), checkInTime: initialCheckInTime },
   });
+
+  // Times that were merged from two devices can be invalid before any edit.
+  useEffect(() => {
+    if (validateShootTimes(initialShoot).length > 0) {
+      form.trigger(TIME_FIELD_NAMES);
+    }
+  }, [form, initialShoot]);
 
   function saveTimes({ checkInTime, ...times }) {
     const markedTimes = markPlannedTimes(times, initialShoot, Date.now());

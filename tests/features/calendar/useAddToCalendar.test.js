@@ -9,7 +9,7 @@ import { renderScreen } from '../../support/renderApp';
 const production = buildProduction();
 const [todayShoot, ...otherShoots] = [
   { date: '2027-01-12' },
-  { date: '2027-01-11' },
+  { date: '2027-01-11', wrapTime: '17:00' },
   { date: '2027-01-14' },
   { date: '2027-01-15', isCanceled: true },
 ].map((fields) => buildShoot({ productionId: production.id, ...fields }));

@@ -59,6 +59,27 @@ describe('DayTimesCard', () => {
     expect(getShoot().wrapTime).toBeNull();
   });
 
+  test('names the cause of contradictory times as the sheet opens', async () => {
+    await openTimesSheet({
+      mealBreaks: [buildMealBreak('13:00', '13:30'), buildMealBreak('13:15', '13:45')],
+    });
+
+    expect(await screen.findByText('This meal overlaps another one.')).toBeOnTheScreen();
+  });
+
+  test('adds each meal 6 hours after call or the previous meal', async () => {
+    const { getShoot } = await openTimesSheet();
+
+    await pressButton('Add meal');
+    await pressButton('Add meal');
+    await pressButton('Save');
+
+    expect(getShoot().mealBreaks).toMatchObject([
+      { start: '13:00', end: '13:30' },
+      { start: '19:30', end: '20:00' },
+    ]);
+  });
+
   test('keeps a meal that was stored while the sheet was open', async () => {
     const { client, shootId, getShoot } = await openTimesSheet();
     const mealBreaks = [buildMealBreak('13:00', '13:30')];

@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { MAX_MEAL_COUNT } from '../../../src/domain/limits';
 import { PayClockCard } from '../../../src/features/clock/PayClockCard';
 import { buildMealBreak } from '../../support/factories';
-import { advanceTime, pressButton } from '../../support/interactions';
+import { advanceTime, pickDateTime, pressButton } from '../../support/interactions';
 import { PLANNED_TIMES, renderHome, renderShootElement, WRAPPED_TIMES } from './support';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
