@@ -142,7 +142,7 @@ const SUMMARY_STYLE = html`<style>
     font-size: 15pt;
   }
   th.amount {
-    width: 76pt;
+    width: 88pt;
   }
   td.text {
     overflow-wrap: anywhere;
