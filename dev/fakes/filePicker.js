@@ -27,6 +27,7 @@ export function createFakeFilePicker({ deviceStore, blobUris, chooseFiles }) {
     },
     pickPhotos: ({ isSquare = false } = {}) =>
       pickFiles({ accept: PHOTO_TYPES, multiple: !isSquare }),
+    pickImportFile: () => pickFiles({ accept: '*/*', multiple: false }),
     pickDocuments: () => pickFiles({ accept: DOCUMENT_TYPES, multiple: true }),
   };
 }

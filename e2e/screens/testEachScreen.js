@@ -6,6 +6,7 @@ import { editorScreens } from './editor';
 import { filesScreens } from './files';
 import { forecastScreens } from './forecast';
 import { homeScreens } from './home';
+import { importScreens } from './import';
 import { longContentScreens } from './longContent';
 import { payScreens } from './pay';
 import { paymentsScreens } from './payments';
@@ -38,6 +39,7 @@ const SCREENS = [
   ...earningsScreens,
   ...contactsScreens,
   ...filesScreens,
+  ...importScreens,
   ...profileScreens,
   ...subscriptionScreens,
   ...syncScreens,

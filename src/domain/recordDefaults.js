@@ -1,3 +1,6 @@
+/** The rate with which the server creates a profile. */
+export const DEFAULT_TAX_RATE_PCT = 25;
+
 export const MEAL_BREAK_DEFAULTS = {
   isStartSecondOccurrence: false,
   end: null,

@@ -51,6 +51,10 @@ export const filePicker = {
     const options = isSquare ? SQUARE_CROP_OPTIONS : MULTIPLE_PHOTO_OPTIONS;
     return describeResult(await launchImageLibraryAsync(options));
   },
+  // Android's providers label a CSV with any of several types, so no filter admits them all.
+  async pickImportFile() {
+    return describeResult(await getDocumentAsync({ type: '*/*' }));
+  },
   async pickDocuments() {
     return describeResult(await getDocumentAsync({ type: DOCUMENT_TYPES, multiple: true }));
   },

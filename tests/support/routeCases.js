@@ -67,6 +67,7 @@ export const ROUTE_CASES = [
   { file: 'file/[id]/index', path: `/file/${photo.id}`, heading: photo.name },
   { file: 'file/[id]/photo', path: `/file/${photo.id}/photo`, heading: photo.name },
   { file: 'profile', heading: 'Profile' },
+  { file: 'import', heading: 'Import' },
   { file: 'backup', heading: 'Backup' },
   { file: 'plans', heading: 'Keep going with Pro' },
   { file: 'referrals', heading: 'Invite friends' },

@@ -37,6 +37,13 @@ export function DataSection() {
           onPress={() => setIsCsvSheetOpen(requirePro())}
         />
         <JsonExportRow />
+        <ListRow
+          leading={<IconCircle icon="albums-outline" />}
+          title={t('importer.entry')}
+          subtitle={t('importer.entryCaption')}
+          hasChevron
+          onPress={() => router.navigate('/import')}
+        />
       </RowGroup>
       {isCsvSheetOpen && <ExportSheet onClose={() => setIsCsvSheetOpen(false)} />}
     </Section>

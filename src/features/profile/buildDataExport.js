@@ -1,18 +1,28 @@
+import { BACKUP_FORMAT_VERSION } from '../../domain/import/file/readBackup';
 import { i18n } from '../../i18n';
 import { COLLECTIONS } from '../../store/collections';
 
 const JSON_INDENT = 2;
+const SHOOT_ID_FIELDS = { paychecks: 'id', followUps: 'shootId', wardrobeItems: 'shootId' };
+
+/** The children of a deleted shoot stay in the store, but the actor has deleted them. */
+function listVisibleRecords(state, collection) {
+  const field = SHOOT_ID_FIELDS[collection];
+  return Object.values(state[collection]).filter(
+    (record) => !field || record[field] in state.shoots,
+  );
+}
 
 /** Returns the file for `sharing.shareFile` with the account and every live record, synced or not. */
 export function buildDataExport(state, { account, appVersion, today }) {
   const records = Object.fromEntries(
-    COLLECTIONS.map((collection) => [collection, Object.values(state[collection])]),
+    COLLECTIONS.map((collection) => [collection, listVisibleRecords(state, collection)]),
   );
   return {
     name: i18n.t('profile.data.jsonFileName', { date: today }),
     mimeType: 'application/json',
     content: JSON.stringify(
-      { exportDate: today, appVersion, account, ...records },
+      { formatVersion: BACKUP_FORMAT_VERSION, exportDate: today, appVersion, account, ...records },
       null,
       JSON_INDENT,
     ),

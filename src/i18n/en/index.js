@@ -12,6 +12,7 @@ export { expenses } from './expenses';
 export { files } from './files';
 export { forecast } from './forecast';
 export { home } from './home';
+export { importer } from './importer';
 export { navigation } from './navigation';
 export { pay } from './pay';
 export { payClock } from './payClock';

@@ -2,11 +2,11 @@ import { Stack } from 'expo-router';
 
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 
-const EDITOR_ROUTE_PATTERN = /\/(new|edit)$/;
+const EDITOR_ROUTE_PATTERN = /(^|\/)(new|edit|import)$/;
 const PANNABLE_ROUTE_PATTERN = /\/(photo|zone)$/;
 const PLAN_SHEET_ROUTE_NAME = 'plans';
 
-/** A stack whose screens can show sheets. Routes named `new` or `edit` are presented as modals. */
+/** A stack whose screens can show sheets. Routes named `new`, `edit` or `import` are modals. */
 export function AppStack({ children }) {
   return (
     <Stack screenOptions={getScreenOptions} screenLayout={renderScreenLayout}>

@@ -5,6 +5,7 @@ export * from './contactActions';
 export * from './expenseActions';
 export * from './fileActions';
 export * from './followUpActions';
+export * from './importActions';
 export * from './paycheckActions';
 export * from './paymentActions';
 export * from './profileActions';

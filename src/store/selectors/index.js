@@ -2,6 +2,7 @@ export * from './accountSelectors';
 export * from './childSelectors';
 export * from './clockSelectors';
 export * from './deviceSelectors';
+export * from './importSelectors';
 export * from './paymentSelectors';
 export * from './productionSelectors';
 export * from './daySelectors';

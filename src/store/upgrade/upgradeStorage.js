@@ -2,6 +2,7 @@ import { convertEntries } from './convertEntries';
 import { parseJson } from '../../api/parseJson';
 import { groupBy } from '../../domain/collections';
 import { convertRates } from '../../domain/upgrade/convertRecords';
+import { ALERT_LOG_KEY } from '../alertLog';
 import { readValues, removeValues } from '../storageBatches';
 import { buildMetadataKey, buildRecordKey, parseKey } from '../storageKeys';
 import { StorageWriteError } from '../StorageWriteError';
@@ -9,6 +10,23 @@ import { StorageWriteError } from '../StorageWriteError';
 // Outside every account's prefix, so that a sign-out cannot bring format 1 data back.
 const FORMAT_VERSION_KEY = 'formatVersion';
 const FORMAT_VERSION = '2';
+
+function isAlertKey(key) {
+  return parseKey(key).name === 'overdueAlerts';
+}
+
+/** Moves the alerts of every account into the one log, so that none is delivered again. */
+function buildAlertLog(pairs) {
+  const alerts = pairs.map(([key, text]) => ({ shootId: parseKey(key).id, ...parseJson(text) }));
+  return Object.fromEntries(
+    alerts
+      .filter(({ alertScheduledAt }) => alertScheduledAt)
+      .map(({ shootId, notificationId, alertScheduledAt }) => [
+        shootId,
+        { notificationId, scheduledAt: Date.parse(alertScheduledAt) },
+      ]),
+  );
+}
 
 function convertMetadata(userId, texts) {
   const cursorKey = buildMetadataKey(userId, 'cursor');
@@ -48,6 +66,16 @@ async function writeValues(storage, texts) {
   }
 }
 
+async function copyValues({ legacyStorage, storage }, keys) {
+  const otherKeys = keys.filter((key) => !isAlertKey(key));
+  for (const [userId, userKeys] of groupBy(otherKeys, (key) => key.split('/')[0])) {
+    const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
+    await writeValues(storage, convertUserValues(userId, texts));
+  }
+  const alertLog = buildAlertLog(await readValues(legacyStorage, keys.filter(isAlertKey)));
+  await writeValues(storage, { [ALERT_LOG_KEY]: JSON.stringify(alertLog) });
+}
+
 /**
  * Moves the format 1 data of every account, signed in or not, from `legacyStorage` to `storage`.
  * No store may open until it resolves. The old data is deleted last, so after an interruption or a
@@ -61,10 +89,7 @@ export async function upgradeStorage({ legacyStorage, storage }) {
   }
   const versionTexts = await storage.getMany([FORMAT_VERSION_KEY]);
   if (versionTexts[FORMAT_VERSION_KEY] !== FORMAT_VERSION) {
-    for (const [userId, userKeys] of groupBy(keys, (key) => key.split('/')[0])) {
-      const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
-      await writeValues(storage, convertUserValues(userId, texts));
-    }
+    await copyValues({ legacyStorage, storage }, keys);
     await writeValues(storage, { [FORMAT_VERSION_KEY]: FORMAT_VERSION });
   }
   try {

@@ -1,0 +1,72 @@
+// Each name is a result of `getHeaderKey`. A field prefers its earlier names.
+
+const splitNames = (text) => text.split(/,\s+/);
+
+export const JOB_COLUMN_NAMES = {
+  date: splitNames(`date worked, work date, dates worked, shoot date, job date, date of work,
+    day worked, date, dates, shoot day, work day, start date, booking date, worked, day, when`),
+  production: splitNames(`production, production title, production name, show, show name,
+    show title, project, project name, project title, title, job, job name, gig, film, movie,
+    series, booking, job title, name, client`),
+  gross: splitNames(`gross, gross pay, gross amount, gross wages, gross earnings, gross total,
+    total gross, total pay, total earned, total earnings, total amount, total, earnings, earned,
+    amount earned, amount, pay, wages, income, fee`),
+  rate: splitNames('rate, day rate, daily rate, base rate, pay rate, quote, hourly rate, base pay'),
+  datePaid: splitNames(`date paid, paid on, paid date, pay date, payment date, date received,
+    received date, received on, check date, deposit date, date deposited, check received,
+    payment received, payday, paid, received`),
+  received: splitNames(`amount received, received amount, net, net pay, net amount, net received,
+    take home, take home pay, check amount, amount paid, paid amount, after tax, after taxes,
+    deposit, deposited, payment received, received, payment, paid`),
+  isPaid: splitNames('paid, paid y n, paid yet, payment status, pay status, payment, status'),
+  role: splitNames('role, role type, category, position, type'),
+  call: splitNames('call, call time, in, time in, in time, start, start time, clock in'),
+  wrap: splitNames('wrap, wrap time, out, time out, out time, end, end time, clock out, finish'),
+  payrollCompany: splitNames('payroll company, payroll, payroll house, payroll co, paid by, payer'),
+  state: splitNames('state, work state, state worked, st'),
+  notes: splitNames('notes, note, comments, comment, memo, remarks, details, description'),
+};
+
+/** The formats that need no matching, each recognized by the columns of its `requiredFields`. */
+export const FIXED_FORMATS = [
+  {
+    format: 'residuals',
+    requiredFields: ['checkNumber', 'date', 'gross', 'titleGross'],
+    // The member id and the payee's name are left out, so that nothing can store them.
+    columnNames: {
+      date: 'check date',
+      production: 'production episode title',
+      gross: 'gross amount',
+      received: 'net amount',
+      titleGross: 'prod title gross amt',
+      checkNumber: 'check',
+      payrollCompany: 'payroll house',
+      company: 'company',
+      // Read only to tell the order of day and month.
+      statusDate: 'check status date',
+      datePaid: 'received date',
+    },
+  },
+  {
+    format: 'earnings',
+    requiredFields: ['date', 'production', 'gross', 'takeHome', 'role', 'hours', 'datePaid'],
+    columnNames: {
+      date: 'date',
+      production: 'production',
+      gross: 'gross',
+      takeHome: 'take home estimated',
+      role: 'role',
+      payrollCompany: 'payroll company',
+      hours: 'hours',
+      isPaid: 'status',
+      datePaid: 'received date',
+      received: 'received amount',
+      stubGross: 'stub gross',
+      shortfall: 'shortfall',
+      incomeType: 'income type',
+      state: 'state',
+      taxForm: 'tax form',
+      checkNumber: 'check number',
+    },
+  },
+];

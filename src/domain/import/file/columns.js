@@ -1,0 +1,123 @@
+import { FIXED_FORMATS, JOB_COLUMN_NAMES } from './columnNames';
+import { normalizeText } from '../../text';
+import { MAX_HEADER_ROW_NUMBER } from '../importLimits';
+import { isBlankCell, parseAmountCell, parsePaidCell, parseRoleCell } from '../rows/cells';
+import { isDateCell } from '../rows/dateCells';
+
+const MIN_HEADER_NAME_COUNT = 2;
+const MIN_TABLE_COLUMN_COUNT = 3;
+const SAMPLE_ROW_COUNT = 200;
+const KNOWN_NAMES = new Set(Object.values(JOB_COLUMN_NAMES).flat());
+
+const isAmountCell = (cell) => parseAmountCell(cell) !== null;
+const isPaidCell = (cell) => parsePaidCell(cell) !== null;
+
+// A name that says too little: "Paid" can head dates, amounts or yes and no, and "Day" weekdays.
+const AMBIGUOUS_NAMES = {
+  date: { names: ['day', 'shoot day', 'work day', 'worked'], isValue: isDateCell },
+  datePaid: {
+    names: ['paid', 'received', 'check received', 'payment received'],
+    isValue: (cell) => isDateCell(cell) || isPaidCell(cell),
+  },
+  received: { names: ['paid', 'received', 'payment', 'deposited'], isValue: isAmountCell },
+  isPaid: { names: ['status'], isValue: isPaidCell },
+  role: {
+    names: ['category', 'position', 'type'],
+    isValue: (cell) => parseRoleCell(cell) !== null,
+  },
+};
+
+/** Ignores case, accents and punctuation: "Date_Paid?" and "datePaid" are "date paid". */
+export function getHeaderKey(header) {
+  return normalizeText(header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+/** Returns the header's own key, then those of its parts: "Show / Project", "Gross (USD)". */
+function listHeaderKeys(header) {
+  return [header, ...header.replace(/\(.*/, '').split(/[/&]| or /i)].map(getHeaderKey);
+}
+
+function countKnownNames(cells) {
+  return cells.filter((cell) => cell && listHeaderKeys(cell).some((key) => KNOWN_NAMES.has(key)))
+    .length;
+}
+
+/**
+ * Finds the row with the most column names, else the first full row unless it holds a date.
+ * @returns {{ rowIndex: number, nameCount: number }} `rowIndex` is -1 without a header.
+ */
+export function findHeader(rows) {
+  const firstRows = rows.slice(0, MAX_HEADER_ROW_NUMBER);
+  const nameCounts = firstRows.map(countKnownNames);
+  const nameCount = Math.max(0, ...nameCounts);
+  if (nameCount >= MIN_HEADER_NAME_COUNT) {
+    return { rowIndex: nameCounts.indexOf(nameCount), nameCount };
+  }
+  const rowIndex = firstRows.findIndex(
+    (cells) => cells.filter(Boolean).length >= MIN_TABLE_COLUMN_COUNT,
+  );
+  return { rowIndex: firstRows[rowIndex]?.some(isDateCell) ? -1 : rowIndex, nameCount: 0 };
+}
+
+function hasFittingValues({ field, name }, cells) {
+  const { names = [], isValue } = AMBIGUOUS_NAMES[field] ?? {};
+  if (!names.includes(name)) {
+    return true;
+  }
+  const values = cells.filter((cell) => !isBlankCell(cell));
+  return values.filter(isValue).length >= values.length / 2;
+}
+
+function matchJobColumns(headers, rows) {
+  const columns = Object.fromEntries(Object.keys(JOB_COLUMN_NAMES).map((field) => [field, null]));
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const candidates = Object.entries(JOB_COLUMN_NAMES).flatMap(([field, names]) =>
+    names.map((name) => ({ field, name })),
+  );
+  // Every field has its chance at a whole header before any takes a part of one.
+  for (const keyLists of [
+    headers.map((header) => [getHeaderKey(header)]),
+    headers.map(listHeaderKeys),
+  ]) {
+    for (const candidate of candidates) {
+      const columnIndex = keyLists.findIndex(
+        (keys, index) =>
+          keys.includes(candidate.name) &&
+          !Object.values(columns).includes(index) &&
+          hasFittingValues(
+            candidate,
+            sampleRows.map(({ cells }) => cells[index] ?? ''),
+          ),
+      );
+      columns[candidate.field] ??= columnIndex < 0 ? null : columnIndex;
+    }
+  }
+  return columns;
+}
+
+/** Returns the `{ format, columns }` of a Table. */
+export function matchColumns(headers, rows) {
+  const headerKeys = headers.map(getHeaderKey);
+  for (const { format, requiredFields, columnNames } of FIXED_FORMATS) {
+    if (requiredFields.every((field) => headerKeys.includes(columnNames[field]))) {
+      const pairs = Object.entries(columnNames).map(([field, name]) => [
+        field,
+        headerKeys.indexOf(name),
+      ]);
+      return { format, columns: Object.fromEntries(pairs.filter(([, index]) => index >= 0)) };
+    }
+  }
+  return { format: 'jobs', columns: matchJobColumns(headers, rows) };
+}
+
+/** Returns what a job list cannot do without: any of 'date', 'production' and 'gross' (or a rate). */
+export function listMissingFields({ date, production, gross, rate }) {
+  const indexes = { date, production, gross: gross ?? rate };
+  return Object.keys(indexes).filter((field) => indexes[field] === null);
+}
+
+export function hasPaymentColumn({ datePaid, received, isPaid }) {
+  return (datePaid ?? received ?? isPaid) !== null;
+}

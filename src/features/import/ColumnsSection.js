@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { shortenCell } from './describeImport';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/overlay/OptionSheet';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { formatMediumDate } from '../../domain/dateFormat';
+import { listMissingFields } from '../../domain/import/file/columns';
+import { DATE_FIELDS, getColumnAnswers } from '../../domain/import/planImport';
+import { parseDateCell } from '../../domain/import/rows/dateCells';
+
+const MAX_BADGE_LENGTH = 16;
+
+/** Shows which column fills each field, with a sample, and lets the actor choose another. */
+export function ColumnsSection({ table, answers, onChange }) {
+  const { t } = useTranslation();
+  const [editedField, setEditedField] = useState(null);
+  const [showsAllFields, setShowsAllFields] = useState(false);
+  const { columns, isDayFirst } = answers;
+  const missingFields = listMissingFields(columns);
+  const options = table.headers
+    .map((header, index) => ({
+      value: index,
+      label: shortenCell(header || t('importer.columns.unnamed', { number: index + 1 })),
+      hint: shortenCell(table.rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
+    }))
+    .filter(({ value, hint }) => hint || table.headers[value]);
+  const allFields = Object.keys(columns);
+  const fields = allFields.filter(
+    (field) => showsAllFields || columns[field] !== null || missingFields.includes(field),
+  );
+  const unusedNames = options
+    .filter(({ value, hint }) => hint && !Object.values(columns).includes(value))
+    .map(({ label }) => label);
+
+  function describeSample(field, text) {
+    const date = DATE_FIELDS.includes(field) && parseDateCell(text, isDayFirst);
+    const spelledDate = date ? formatMediumDate(date) : text;
+    return spelledDate === text
+      ? text
+      : t('importer.columns.dateSample', { text, date: spelledDate });
+  }
+
+  function selectColumn(columnIndex) {
+    const newColumns = { ...columns, [editedField]: columnIndex };
+    const isDateField = DATE_FIELDS.includes(editedField);
+    onChange(isDateField ? getColumnAnswers(table, newColumns) : { columns: newColumns });
+  }
+
+  function renderField(field) {
+    const option = options.find(({ value }) => value === columns[field]);
+    const badgeProps = option
+      ? { label: shortenCell(option.label, MAX_BADGE_LENGTH) }
+      : missingFields.includes(field) && { label: t('importer.columns.choose'), tone: 'primary' };
+    return (
+      <ListRow
+        key={field}
+        title={t(`importer.columns.fields.${field}`)}
+        subtitle={option ? describeSample(field, option.hint) : t('importer.columns.none')}
+        trailing={badgeProps && <Badge {...badgeProps} />}
+        hasChevron
+        onPress={() => setEditedField(field)}
+      />
+    );
+  }
+
+  return (
+    <Section title={t('importer.columns.title')} caption={t('importer.columns.hint')}>
+      <RowGroup>
+        {fields.map(renderField)}
+        {fields.length < allFields.length && (
+          <ListRow
+            title={t('importer.columns.more')}
+            titleColor="onPrimaryContainer"
+            subtitle={
+              unusedNames.length > 0 &&
+              t('importer.columns.notesHint', { names: unusedNames.join(', ') })
+            }
+            onPress={() => setShowsAllFields(true)}
+          />
+        )}
+      </RowGroup>
+      {editedField && (
+        <OptionSheet
+          title={t(`importer.columns.fields.${editedField}`)}
+          options={[...options, { value: null, label: t('importer.columns.none') }]}
+          value={columns[editedField]}
+          onChange={selectColumn}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </Section>
+  );
+}

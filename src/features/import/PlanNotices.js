@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeRowProblem } from './describeImport';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { RowGroup } from '../../components/RowGroup';
+import { formatMediumDate } from '../../domain/dateFormat';
+
+const PAGE_SIZE = 30;
+
+/** A notice that opens a sheet of the rows that it counts. */
+function RowsNotice({ icon, tone, title, subtitle, hint, items, getRowProps }) {
+  const { t } = useTranslation();
+  const [shownCount, setShownCount] = useState(0);
+  const showMore = () => setShownCount(shownCount + PAGE_SIZE);
+
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        hasChevron
+        onPress={showMore}
+      />
+      {shownCount > 0 && (
+        <Sheet title={title} subtitle={hint ?? subtitle} onClose={() => setShownCount(0)}>
+          <RowGroup>
+            {items.slice(0, shownCount).map((item, index) => (
+              <ListRow key={index} {...getRowProps(item)} />
+            ))}
+          </RowGroup>
+          {shownCount < items.length && (
+            <Button variant="secondary" label={t('importer.preview.showMore')} onPress={showMore} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Says what an import leaves out or assumes. */
+export function PlanNotices({ plan }) {
+  const { t } = useTranslation();
+  const problems = [...plan.rowErrors, ...plan.rowWarnings];
+  const { duplicates } = plan;
+  const assumptions = [
+    { name: 'paidOnWorkDate', icon: 'calendar-outline', count: plan.paidOnWorkDateCount },
+    { name: 'newlyPaid', icon: 'wallet-outline', count: plan.newlyPaidCount },
+    { name: 'settings', icon: 'options-outline', count: Object.keys(plan.profileChanges).length },
+    { name: 'skippedFiles', icon: 'images-outline', count: plan.skippedFileCount },
+  ].filter(({ count }) => count > 0);
+
+  function getProblemProps(problem) {
+    const isLeftOut = plan.rowErrors.includes(problem);
+    return {
+      title: t('importer.preview.row', { rowNumber: problem.rowNumber }),
+      subtitle: describeRowProblem(problem),
+      trailing: (
+        <Badge
+          tone={isLeftOut ? 'error' : 'neutral'}
+          label={t(isLeftOut ? 'importer.preview.leftOut' : 'importer.preview.included')}
+        />
+      ),
+    };
+  }
+
+  function getDuplicateProps({ rowNumber, title, date }) {
+    const parts = [formatMediumDate(date), rowNumber && t('importer.preview.row', { rowNumber })];
+    return {
+      title: title ?? t('importer.preview.untitled'),
+      subtitle: parts.filter(Boolean).join(t('common.separator')),
+    };
+  }
+
+  if (problems.length + duplicates.length + assumptions.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {problems.length > 0 && (
+        <RowsNotice
+          icon="alert"
+          tone="primary"
+          title={t('importer.preview.problems', {
+            count: new Set(problems.map(({ rowNumber }) => rowNumber)).size,
+          })}
+          subtitle={t('importer.preview.rowProblem', {
+            rowNumber: problems[0].rowNumber,
+            cause: describeRowProblem(problems[0]),
+          })}
+          hint={t('importer.preview.problemsHint')}
+          items={problems}
+          getRowProps={getProblemProps}
+        />
+      )}
+      {duplicates.length > 0 && (
+        <RowsNotice
+          icon="copy-outline"
+          title={t('importer.preview.duplicates', { count: duplicates.length })}
+          subtitle={t('importer.preview.duplicatesHint', { count: duplicates.length })}
+          items={duplicates}
+          getRowProps={getDuplicateProps}
+        />
+      )}
+      {assumptions.map(({ name, icon, count }) => (
+        <ListRow
+          key={name}
+          leading={<IconCircle icon={icon} />}
+          title={t(`importer.preview.${name}`, { count })}
+          subtitle={t(`importer.preview.${name}Hint`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { waitForFrame } from './waitForFrame';
+import { useServices } from '../../context/ServicesContext';
+import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
+import { ImportError } from '../../domain/import/ImportError';
+import { getDefaultAnswers, planImport } from '../../domain/import/planImport';
+import { getClock } from '../../hooks/useClockValue';
+import { useSession } from '../../hooks/useSession';
+import { selectProfile } from '../../store/selectors';
+
+const EMPTY_PREVIEW = {
+  pickedFile: null,
+  file: null,
+  answers: null,
+  plan: null,
+  error: null,
+  progress: null,
+};
+
+/**
+ * Reads a picked file and plans its import, again after each change of the answers. `progress` is a
+ * fraction while it works, during which `plan` is the previous one.
+ */
+export function useImportPreview() {
+  const { filePicker, fileSystem, getTimeZone } = useServices();
+  const store = useSession((session) => session.userScope.store);
+  const [preview, setPreview] = useState(EMPTY_PREVIEW);
+  const currentTaskRef = useRef(null);
+
+  useEffect(
+    () => () => {
+      currentTaskRef.current = null;
+    },
+    [],
+  );
+
+  function getAccount() {
+    const state = store.getState();
+    return { ...state, profile: selectProfile(state), timeZone: getTimeZone() };
+  }
+
+  /** Runs `task(updatePreview)`. A later task or leaving the screen ends it at its next update. */
+  function startTask(task) {
+    currentTaskRef.current = task;
+    const mergeChanges = (changes) => setPreview((current) => ({ ...current, ...changes }));
+    function updatePreview(changes) {
+      if (currentTaskRef.current !== task) {
+        throw new ImportError('superseded');
+      }
+      mergeChanges(changes);
+      return waitForFrame();
+    }
+    task(updatePreview).catch((error) => {
+      if (currentTaskRef.current === task) {
+        mergeChanges({ error, plan: null, progress: null });
+      }
+    });
+  }
+
+  async function planFile(file, answers, updatePreview) {
+    await updatePreview({ file, answers, progress: 0 });
+    const plan = await planImport(file, answers, {
+      account: getAccount(),
+      clock: getClock(getTimeZone),
+      reportProgress: (progress) => updatePreview({ progress }),
+    });
+    updatePreview({ plan, error: null, progress: null });
+  }
+
+  function chooseFile() {
+    startTask(async (updatePreview) => {
+      const [pickedFile] = await filePicker.pickImportFile();
+      if (!pickedFile) {
+        return;
+      }
+      await updatePreview({ ...EMPTY_PREVIEW, pickedFile, progress: 0 });
+      assertFileSize(pickedFile.sizeBytes);
+      const file = await readImportFile(await fileSystem.readBytes(pickedFile.uri));
+      await planFile(file, getDefaultAnswers(file.tables, getAccount()), updatePreview);
+    });
+  }
+
+  function changeAnswers(changes) {
+    startTask((updatePreview) =>
+      planFile(preview.file, { ...preview.answers, ...changes }, updatePreview),
+    );
+  }
+
+  return {
+    ...preview,
+    chooseFile,
+    changeAnswers,
+    selectTable: (index) =>
+      changeAnswers(getDefaultAnswers(preview.file.tables, getAccount(), index)),
+    clearFile: () => setPreview(EMPTY_PREVIEW),
+  };
+}

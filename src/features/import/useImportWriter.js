@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeContent } from './describeImport';
+import { waitForFrame } from './waitForFrame';
+import { useConfirm } from '../../components/overlay/ConfirmProvider';
+import { useSave } from '../../components/overlay/useSave';
+import { useActions } from '../../hooks/useActions';
+
+/** Writes and undoes imports batch by batch. `task` is `{ label, progress }` while either runs. */
+export function useImportWriter() {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const confirm = useConfirm();
+  const saveChange = useSave();
+  const [task, setTask] = useState(null);
+
+  async function writeBatches({ label, batches, writeBatch, successMessage }) {
+    const isSaved = await saveChange(async () => {
+      for (const [index, batch] of batches.entries()) {
+        setTask({ label, progress: index / batches.length });
+        await waitForFrame();
+        await writeBatch(batch);
+      }
+    }, successMessage);
+    setTask(null);
+    return isSaved;
+  }
+
+  function runImport(source, batches) {
+    const writeBatch = (batch) => actions.importBatch(source, batch);
+    return writeBatches({ label: t('importer.importing'), batches, writeBatch });
+  }
+
+  /** Asks first. Takes a result of `selectImports`, and resolves with whether it was undone. */
+  async function undoImport(pastImport) {
+    const isConfirmed = await confirm({
+      title: t('importer.undo.title'),
+      message: t('importer.undo.message', {
+        fileName: pastImport.fileName,
+        content: describeContent(pastImport).toLowerCase(),
+      }),
+      confirmLabel: t('importer.undo.confirm'),
+    });
+    return (
+      isConfirmed &&
+      writeBatches({
+        label: t('importer.undoing'),
+        batches: pastImport.batchIds,
+        writeBatch: actions.undoImportBatch,
+        successMessage: t('importer.undo.done'),
+      })
+    );
+  }
+
+  return { task, runImport, undoImport };
+}

@@ -1,0 +1,49 @@
+import isEqual from 'lodash.isequal';
+
+import { IMPORT_BATCHES, selectDeviceValues, selectProfile } from '../selectors';
+
+/**
+ * Writes one batch of an import, and what `undoImportBatch` needs to reverse it.
+ * @param {{ importId: string, fileName: string }} source
+ * @param {{ collection: string, record: object }[]} batch.items
+ */
+export function importBatch(transaction, source, { items, profileChanges = {} }) {
+  const ids = {};
+  for (const { collection, record } of items) {
+    // Another device may have imported it since the preview.
+    if (!transaction.getRecord(collection, record.id)) {
+      transaction.createRecordIfAbsent(collection, record);
+      (ids[collection] ??= []).push(record.id);
+    }
+  }
+  const profile = selectProfile(transaction.state);
+  transaction.updateRecord('profiles', profile.id, profileChanges);
+  transaction.setDeviceValue(IMPORT_BATCHES, transaction.createId(), {
+    ...source,
+    importedAt: transaction.now,
+    ids,
+    settings: Object.entries(profileChanges).map(([field, to]) => ({
+      field,
+      from: profile[field],
+      to,
+    })),
+  });
+}
+
+/** Deletes what a batch created. A setting that the actor has changed since stays. */
+export function undoImportBatch(transaction, batchId) {
+  const { ids, settings } = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
+  // A production is never deleted: without shoots or payments it is not listed.
+  const { productions: _productions, ...deletedIds } = ids;
+  for (const [collection, recordIds] of Object.entries(deletedIds)) {
+    recordIds.forEach((id) => transaction.deleteRecord(collection, id));
+  }
+  const profile = selectProfile(transaction.state);
+  const unchangedSettings = settings.filter(({ field, to }) => isEqual(profile[field], to));
+  transaction.updateRecord(
+    'profiles',
+    profile.id,
+    Object.fromEntries(unchangedSettings.map(({ field, from }) => [field, from])),
+  );
+  transaction.setDeviceValue(IMPORT_BATCHES, batchId, null);
+}
