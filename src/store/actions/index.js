@@ -1,4 +1,5 @@
 // Every function exported here becomes a method of `useActions()`: see createActions.
+export * from './bookingActions';
 export * from './budgetActions';
 export * from './clockActions';
 export * from './contactActions';
@@ -8,6 +9,7 @@ export * from './followUpActions';
 export * from './importActions';
 export * from './paycheckActions';
 export * from './paymentActions';
+export * from './productionActions';
 export * from './profileActions';
 export * from './recordActions';
 export * from './shootActions';
