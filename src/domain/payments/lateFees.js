@@ -22,7 +22,7 @@ function getDeadlineDate({ mailingDeadline }, lastDate) {
 }
 
 /** Returns the LateFee of a week's check mailed on `mailedDate`, or null if no day has a rule. */
-export function calculateLateFee(days, mailedDate, lateFeeRules) {
+function calculateLateFee(days, mailedDate, lateFeeRules) {
   const rule = days
     .flatMap(({ shoot }) =>
       lateFeeRules.filter(

@@ -300,7 +300,7 @@ export const payments = {
       paid: 'I received a check on {{receivedDate}}.',
     },
     match: 'The difference matches {{cause}}.',
-    deadline: 'Under the contract, the check for {{dates}} must be mailed by {{deadline}}.',
+    deadline: 'Under the contract, the mailing deadline for {{dates}} is {{deadline}}.',
     lateFees: {
       pending: 'I estimate the late fee so far at {{amount}} ({{arithmetic}}).',
       arrival:

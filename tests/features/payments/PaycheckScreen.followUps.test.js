@@ -1,22 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRow, renderPaycheck } from './support';
+import { buildTitledDay, renderPaycheck, renderWithDays } from './support';
+import { buildStandInWeek } from '../../domain/payments/support';
 import { buildContact, buildFollowUp } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
 
-const ROW = buildRow();
+const DAY = buildTitledDay();
 // 19:00 on February 3 in Los Angeles.
-const FOLLOW_UP = buildFollowUp({ paycheckId: ROW.shoot.id, at: '2027-02-04T03:00:00.000Z' });
+const FOLLOW_UP = buildFollowUp({ shootId: DAY.shoot.id, at: '2027-02-04T03:00:00.000Z' });
 
 describe('FollowUpSection', () => {
   test('shows a follow-up on its date in the device time zone', async () => {
-    await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
+    await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     expect(screen.getByRole('button', { name: /Called payroll/ })).toHaveTextContent(/Feb 3$/);
   });
 
+  test('lists the follow-up of any day of the check', async () => {
+    const days = buildStandInWeek();
+    const followUps = [buildFollowUp({ shootId: days[3].shoot.id })];
+
+    await renderWithDays(`/paycheck/${days[0].shoot.id}`, days, { records: { followUps } });
+
+    expect(screen.getByText('Called payroll')).toBeOnTheScreen();
+  });
+
   test('keeps the instant when only the note is edited', async () => {
-    const { listRecords } = await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
+    const { listRecords } = await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     await pressButton(/Called payroll/);
     await fillField('Note', 'Left a message.');
@@ -26,7 +36,7 @@ describe('FollowUpSection', () => {
   });
 
   test('deletes a follow-up after confirmation', async () => {
-    await renderPaycheck(ROW, { records: { followUps: [FOLLOW_UP] } });
+    await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     await pressButton(/Called payroll/);
     await pressButton('Delete follow-up');
@@ -38,7 +48,7 @@ describe('FollowUpSection', () => {
 
 describe('FollowUpButtons', () => {
   test('opens the dialer on the union number', async () => {
-    const { device } = await renderPaycheck(ROW);
+    const { device } = await renderPaycheck(DAY);
 
     await pressButton('Call union');
 
@@ -49,7 +59,7 @@ describe('FollowUpButtons', () => {
     { buttonName: 'Call union', summary: 'Called the union' },
     { buttonName: 'Email payroll', summary: 'Emailed payroll' },
   ])('logs $summary when the offer is accepted', async ({ buttonName, summary }) => {
-    await renderPaycheck(ROW);
+    await renderPaycheck(DAY);
 
     await pressButton(buttonName);
     await pressButton('Save');
@@ -57,8 +67,15 @@ describe('FollowUpButtons', () => {
     expect(screen.getByText(summary)).toBeOnTheScreen();
   });
 
+  test('hides Call union under a non-union contract', async () => {
+    await renderPaycheck(buildTitledDay({ shoot: { contractType: 'non_union' } }));
+
+    expect(screen.getByRole('button', { name: 'Email payroll' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Call union' })).not.toBeOnTheScreen();
+  });
+
   test('logs nothing when the offer is declined', async () => {
-    const { listRecords } = await renderPaycheck(ROW);
+    const { listRecords } = await renderPaycheck(DAY);
 
     await pressButton('Call union');
     await pressButton('Not now');
@@ -70,9 +87,9 @@ describe('FollowUpButtons', () => {
     const contact = buildContact({
       category: 'payroll',
       email: 'victor@example.com',
-      productionIds: [ROW.production.id],
+      productionIds: [DAY.production.id],
     });
-    const { device } = await renderPaycheck(ROW, { records: { contacts: [contact] } });
+    const { device } = await renderPaycheck(DAY, { records: { contacts: [contact] } });
 
     await pressButton('Email payroll');
 
@@ -82,7 +99,7 @@ describe('FollowUpButtons', () => {
   });
 
   test('copies the number on a device without a dialer', async () => {
-    const { client } = await renderPaycheck(ROW, { deviceState: { hasDialer: false } });
+    const { client } = await renderPaycheck(DAY, { deviceState: { hasDialer: false } });
 
     await pressButton('Call union');
     await pressButton('Copy number');
@@ -91,7 +108,7 @@ describe('FollowUpButtons', () => {
   });
 
   test('copies the subject and body on a device without a mail app', async () => {
-    const { client } = await renderPaycheck(ROW, { deviceState: { hasMailApp: false } });
+    const { client } = await renderPaycheck(DAY, { deviceState: { hasMailApp: false } });
 
     await pressButton('Email payroll');
     await pressButton('Copy email');

@@ -1,11 +1,4 @@
-import { calculatePaycheck } from '../../../src/domain/payments/paycheck';
-import {
-  buildMealBreak,
-  buildPaycheckPayment,
-  buildProduction,
-  buildRecords,
-  buildWrappedShoot,
-} from '../../support/factories';
+import { buildDay, buildMealBreak, buildRecords } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
 export const TODAY = '2027-02-10';
@@ -13,39 +6,27 @@ export const TODAY = '2027-02-10';
 export const NOW = '2027-02-10T20:00:00.000Z';
 
 /** A $1,750.00 day on January 12, by default unpaid and 8 days late. Each option overrides fields. */
-export function buildRow({ title = 'Harbor Lights', shoot, paycheck, payment } = {}) {
-  const production = buildProduction({ title });
-  const shootRecord = buildWrappedShoot({ productionId: production.id, ...shoot });
-  const { id, updatedAt } = shootRecord;
-  return {
-    production,
-    shoot: shootRecord,
-    paycheck: { ...calculatePaycheck(shootRecord, { taxRatePct: 25 }), updatedAt, ...paycheck },
-    payment: payment ? buildPaycheckPayment({ id, ...payment }) : null,
-  };
+export function buildTitledDay({ title = 'Harbor Lights', ...options } = {}) {
+  return buildDay({ production: { title }, paycheck: {}, ...options });
 }
 
-export function buildExpectedRow(options) {
-  return buildRow({ paycheck: { expectedDate: '2027-03-01' }, ...options });
+export function buildExpectedDay(options) {
+  return buildTitledDay({ paycheck: { expectedDate: '2027-03-01' }, ...options });
 }
 
 /** A paid $1,810.00 day whose stub lacks its two meal penalties, $60.00. */
-export function buildShortRow({ title, payment } = {}) {
-  return buildRow({
-    title,
+export function buildShortDay({ payment, ...options } = {}) {
+  return buildTitledDay({
     shoot: { mealBreaks: [buildMealBreak('12:00', '12:30')] },
     payment: { payStubGrossCents: 175000, ...payment },
-  });
-}
-
-export function renderWithRows(path, rows, { records, ...options } = {}) {
-  return renderApp(path, {
-    now: NOW,
-    records: { ...buildRecords(rows), ...records },
     ...options,
   });
 }
 
-export function renderPaycheck(row, options) {
-  return renderWithRows(`/paycheck/${row.shoot.id}`, [row], options);
+export function renderWithDays(path, days, { records, ...options } = {}) {
+  return renderApp(path, { now: NOW, records: { ...buildRecords(days), ...records }, ...options });
+}
+
+export function renderPaycheck(day, options) {
+  return renderWithDays(`/paycheck/${day.shoot.id}`, [day], options);
 }

@@ -30,16 +30,23 @@ const selectSearchTexts = createSelector(
     ),
 );
 
-/** `(state, query)`: a predicate on PaymentItems, by any of their days or by their payment. */
+/** `(state, query)`: a predicate on PaymentItems, by their days, payment or shown date. */
 export const selectItemMatcher = createSelector(
   [selectDaysById, selectSearchTexts, selectArgument],
   (daysById, searchTexts, query) => {
     const matchesDay = createDayMatcher(query);
     const matchesText = createDatedSearchMatcher(query);
-    return ({ check, payment }) =>
+    const matchesPayment = ({ id, shootIds, receivedDate }) =>
+      shootIds.flatMap((shootId) => daysById.get(shootId) ?? []).some(matchesDay) ||
+      matchesText(searchTexts.get(id), receivedDate);
+    const matchesExpectedDate = ({ production, expectedDate }) =>
+      matchesText(
+        buildSearchText([production.title, ...listDateSearchFields(expectedDate)]),
+        expectedDate,
+      );
+    return ({ type, check, payment }) =>
       payment
-        ? payment.shootIds.some((id) => daysById.has(id) && matchesDay(daysById.get(id))) ||
-          matchesText(searchTexts.get(payment.id), payment.receivedDate)
-        : check.days.some(matchesDay);
+        ? matchesPayment(payment)
+        : check.days.some(matchesDay) || (type === 'expected' && matchesExpectedDate(check));
   },
 );

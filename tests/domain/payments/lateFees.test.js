@@ -1,0 +1,65 @@
+import {
+  buildLedger,
+  buildPaymentFor,
+  buildReceivedCheck,
+  buildStandInWeek,
+  buildWorkedDay,
+} from './support';
+import { listLateFees } from '../../../src/domain/payments/lateFees';
+import { RATES } from '../../support/rates';
+
+function listFees(check, today = '2027-02-02') {
+  return listLateFees(check, { lateFeeRules: RATES.lateFeeRules, today });
+}
+
+function buildUnionDay(roleType, date = '2027-01-04') {
+  return buildWorkedDay(date, { contractType: 'sag_aftra', roleType });
+}
+
+describe('listLateFees', () => {
+  test.each([
+    { roleType: 'background', deadlineDate: '2027-01-14', feeCents: 1500 },
+    { roleType: 'principal', deadlineDate: '2027-01-11', feeCents: 8000 },
+  ])('runs to the postmark of a $roleType check', ({ roleType, ...expected }) => {
+    const dates = { postmarkDate: '2027-01-22', receivedDate: '2027-01-27' };
+
+    expect(listFees(buildReceivedCheck([buildUnionDay(roleType)], dates))).toMatchObject([
+      expected,
+    ]);
+  });
+
+  test('runs to today for an unpaid week', () => {
+    expect(listFees({ days: buildStandInWeek() })).toMatchObject([
+      { businessDayCount: 12, feeCents: 3600 },
+    ]);
+  });
+
+  test.each([
+    { roleType: 'background', feeCents: 7500 },
+    { roleType: 'stunt', feeCents: 20000 },
+  ])('stops at $feeCents cents for $roleType', ({ roleType, feeCents }) => {
+    expect(listFees({ days: [buildUnionDay(roleType)] }, '2027-06-01')).toMatchObject([
+      { feeCents },
+    ]);
+  });
+
+  test.each(['standard', 'non_union'])('returns none under the %s contract', (contractType) => {
+    expect(listFees({ days: [buildWorkedDay('2027-01-04', { contractType })] })).toEqual([]);
+  });
+
+  test('lists only the late week of a check for two weeks', () => {
+    const days = [buildUnionDay('background'), buildUnionDay('background', '2027-01-11')];
+
+    expect(listFees(buildReceivedCheck(days, { receivedDate: '2027-01-21' }))).toMatchObject([
+      { deadlineDate: '2027-01-14', feeCents: 1200 },
+    ]);
+  });
+
+  test('returns none for a remainder', () => {
+    const days = [buildUnionDay('background')];
+    const remainder = buildPaymentFor(days, { receivedDate: '2027-02-01' });
+    const ledger = buildLedger(days, [buildPaymentFor(days), remainder]);
+
+    expect(listFees(ledger.getCheck(remainder))).toEqual([]);
+  });
+});

@@ -1,0 +1,148 @@
+import {
+  buildLedger,
+  buildPaymentFor,
+  buildReceivedCheck,
+  buildStandInWeek,
+  buildWorkedDay,
+} from './support';
+import { isRecentPayment } from '../../../src/domain/payments/ledger';
+
+const WEEK = buildStandInWeek();
+const DAY = buildWorkedDay('2027-01-12');
+
+function listShortfalls({ allocations }) {
+  return allocations.map(({ shortfallCents }) => shortfallCents);
+}
+
+/** Returns the checks of a payment for `WEEK` and of a later one for its last day. */
+function buildWeekAndRemainder(weekStubCents, remainderStubCents) {
+  const payments = [
+    buildPaymentFor(WEEK, { payStubGrossCents: weekStubCents }),
+    buildPaymentFor(WEEK.slice(-1), {
+      payStubGrossCents: remainderStubCents,
+      receivedDate: '2027-02-09',
+    }),
+  ];
+  return payments.map(buildLedger(WEEK, payments).getCheck);
+}
+
+describe('getCheck', () => {
+  test.each([
+    { payStubGrossCents: 248100, verdict: 'correct', shortfallCents: 0 },
+    { payStubGrossCents: 248099, verdict: 'short', shortfallCents: 26 },
+    { payStubGrossCents: 248150, verdict: 'correct', shortfallCents: 0 },
+    { payStubGrossCents: 248151, verdict: 'overpaid', shortfallCents: 0 },
+    { payStubGrossCents: null, verdict: 'unchecked', shortfallCents: 0 },
+  ])(
+    'calls a stub of $payStubGrossCents cents for 248125 $verdict',
+    ({ payStubGrossCents, ...expected }) => {
+      expect(buildReceivedCheck(WEEK, { payStubGrossCents })).toMatchObject(expected);
+    },
+  );
+
+  test('gives a shortfall to the only day that explains it', () => {
+    const check = buildReceivedCheck(WEEK, { payStubGrossCents: 248125 - 1750 });
+
+    expect(listShortfalls(check)).toEqual([0, 0, 0, 1750, 0]);
+  });
+
+  test('gives a shortfall that several days explain to the last day', () => {
+    const check = buildReceivedCheck(WEEK, { payStubGrossCents: 234625 });
+
+    expect(listShortfalls(check)).toEqual([0, 0, 0, 0, 13500]);
+  });
+
+  test('takes an unexplained shortfall from the last day backward', () => {
+    const check = buildReceivedCheck(WEEK, { payStubGrossCents: 200000 });
+
+    expect(listShortfalls(check)).toEqual([0, 0, 0, 4250, 43875]);
+  });
+
+  test('settles a shortfall with a second check', () => {
+    expect(buildWeekAndRemainder(234625, 13500)).toMatchObject([
+      { verdict: 'short', shortfallCents: 0 },
+      { verdict: 'correct', dueCents: 13500, shortfallCents: 0 },
+    ]);
+  });
+
+  test('moves what a second check leaves open to that check', () => {
+    expect(buildWeekAndRemainder(234625, 10000)).toMatchObject([
+      { shortfallCents: 0 },
+      { shortfallCents: 3500 },
+    ]);
+  });
+
+  test('reports no shortfall once a check without a stub follows', () => {
+    expect(buildWeekAndRemainder(234625, null)).toMatchObject([
+      { shortfallCents: 0 },
+      { shortfallCents: 0, grossCents: 13500 },
+    ]);
+  });
+
+  test('does not call the remainder of a check without a stub overpaid', () => {
+    expect(buildWeekAndRemainder(null, 13500)[1].verdict).toBe('correct');
+  });
+
+  test.each([
+    { payStubGrossCents: 174900, shortfallCents: 0, dismissedCents: 100 },
+    { payStubGrossCents: 107025, shortfallCents: 67975, dismissedCents: 0 },
+  ])(
+    'leaves $shortfallCents cents open after a dismissal of 100',
+    ({ payStubGrossCents, ...expected }) => {
+      const day = buildWorkedDay('2027-01-12', { paycheck: { dismissedShortfallCents: 100 } });
+
+      expect(buildReceivedCheck([day], { payStubGrossCents })).toMatchObject(expected);
+    },
+  );
+
+  test('ignores an earlier payment without a date', () => {
+    const payments = [buildPaymentFor([DAY], { receivedDate: null }), buildPaymentFor([DAY])];
+
+    expect(buildLedger([DAY], payments).getCheck(payments[1]).dueCents).toBe(175000);
+  });
+
+  test('keeps the amount and production of a payment whose day was deleted', () => {
+    const payment = buildPaymentFor([DAY], { receivedCents: 131250 });
+
+    expect(buildLedger(WEEK, [payment]).getCheck(payment)).toMatchObject({
+      production: { title: 'Night Desk' },
+      receivedCents: 131250,
+      allocations: [],
+    });
+  });
+
+  test.each([
+    { days: [DAY], fields: {}, grossCents: 175000, receivedCents: 131250 },
+    { days: [DAY], fields: { receivedCents: 120000 }, grossCents: 175000, receivedCents: 120000 },
+    {
+      days: [DAY],
+      fields: { payStubGrossCents: 100000 },
+      grossCents: 100000,
+      receivedCents: 75000,
+    },
+    { days: [DAY], fields: { taxForm: '1099' }, grossCents: 175000, receivedCents: 175000 },
+    {
+      days: [DAY],
+      fields: { taxForm: 'cash', receivedCents: 9000 },
+      grossCents: 9000,
+      receivedCents: 9000,
+    },
+    {
+      days: [],
+      fields: { kind: 'residual', receivedCents: 7500 },
+      grossCents: 10000,
+      receivedCents: 7500,
+    },
+  ])('estimates the missing amounts of $fields', ({ days, fields, ...expected }) => {
+    expect(buildReceivedCheck(days, fields)).toMatchObject(expected);
+  });
+});
+
+describe('isRecentPayment', () => {
+  test.each([
+    { receivedDate: '2026-01-19', isRecent: true },
+    { receivedDate: '2026-01-18', isRecent: false },
+  ])('returns $isRecent on 2027-01-19 for $receivedDate', ({ receivedDate, isRecent }) => {
+    expect(isRecentPayment({ receivedDate }, '2027-01-19')).toBe(isRecent);
+  });
+});

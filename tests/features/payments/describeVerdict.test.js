@@ -1,0 +1,81 @@
+import { sumGrossCents } from '../../../src/domain/payments/expectedChecks';
+import { describeVerdict } from '../../../src/features/payments/describeVerdict';
+import {
+  buildReceivedCheck,
+  buildStandInWeek,
+  buildWorkedDay,
+} from '../../domain/payments/support';
+import { buildAdjustment, buildMealBreak } from '../../support/factories';
+
+const SMOKE_BUMP = { adjustments: [buildAdjustment({ amountCents: 8000 })] };
+const TWO_PENALTIES = { wrapTime: '15:30', mealBreaks: [buildMealBreak('14:00', '14:30')] };
+// 14 hours: $750.00 of overtime and $500.00 of double time.
+const DOUBLE_TIME = {
+  callTime: '06:00',
+  wrapTime: '20:00',
+  mealBreaks: [
+    buildMealBreak('11:00', '11:30', { isPaid: true }),
+    buildMealBreak('16:00', '16:30', { isPaid: true }),
+  ],
+};
+
+function describeShortfall(days, shortfallCents) {
+  const payStubGrossCents = sumGrossCents(days) - shortfallCents;
+  return describeVerdict(buildReceivedCheck(days, { payStubGrossCents })).sentences.join(' ');
+}
+
+describe('describeVerdict', () => {
+  test.each([
+    { shoot: TWO_PENALTIES, shortfallCents: 3500, causes: 'your $35 meal penalty' },
+    { shoot: TWO_PENALTIES, shortfallCents: 2500, causes: 'your $25 meal penalty' },
+    { shoot: TWO_PENALTIES, shortfallCents: 6000, causes: 'your 2 meal penalties' },
+    { shoot: {}, shortfallCents: 75003, causes: 'your overtime' },
+    { shoot: DOUBLE_TIME, shortfallCents: 50000, causes: 'your double time' },
+    { shoot: DOUBLE_TIME, shortfallCents: 125000, causes: 'your overtime' },
+    { shoot: DOUBLE_TIME, shortfallCents: 12500, causes: 'your double time paid at 1.5×' },
+    { shoot: SMOKE_BUMP, shortfallCents: 8000, causes: 'your “Smoke” line' },
+    { shoot: SMOKE_BUMP, shortfallCents: 14000, causes: 'your “Smoke” line' },
+    {
+      shoot: SMOKE_BUMP,
+      shortfallCents: 6000,
+      causes: 'your “Smoke” bump left out of the overtime rate',
+    },
+    { shoot: {}, shortfallCents: 5625, causes: 'your wrap recorded 18 minutes early' },
+    {
+      shoot: { callTime: '15:30', wrapTime: '00:00', wrapsNextDay: true, mealBreaks: [] },
+      shortfallCents: 5000,
+      causes: 'your $50 meal penalty, or your night premium',
+    },
+  ])('explains $shortfallCents cents as $causes', ({ shoot, shortfallCents, causes }) => {
+    const days = [buildWorkedDay('2027-01-12', shoot)];
+
+    expect(describeShortfall(days, shortfallCents)).toBe(`That matches ${causes}.`);
+  });
+
+  test.each([
+    { shortfallCents: 13500, causes: 'one day’s double time' },
+    { shortfallCents: 1750, causes: 'the 2 meal penalties on Thu, Jan 7' },
+    { shortfallCents: 64125, causes: 'the whole pay on Wed, Jan 6' },
+    { shortfallCents: 15188, causes: 'the double time paid at 1.5× on all days together' },
+  ])('explains $shortfallCents cents of a week as $causes', ({ shortfallCents, causes }) => {
+    expect(describeShortfall(buildStandInWeek(), shortfallCents)).toBe(`That equals ${causes}.`);
+  });
+
+  test('names no cause when none fits', () => {
+    expect(describeShortfall([buildWorkedDay('2027-01-12')], 4242)).toBe(
+      'Compare your stub with the pay breakdown.',
+    );
+  });
+
+  test('says that a day without a wrap is compared with an estimate', () => {
+    const days = [buildWorkedDay('2027-01-12', { wrapTime: null })];
+
+    expect(describeShortfall(days, 0)).toContain('Some of that pay is an estimate');
+  });
+
+  test('states an overpayment', () => {
+    const check = buildReceivedCheck(buildStandInWeek(), { payStubGrossCents: 251725 });
+
+    expect(describeVerdict(check).title).toBe('$36.00 more than you worked out');
+  });
+});
