@@ -1,16 +1,20 @@
-import { expect, getHeading, pressButton } from '../support';
+import { PRODUCTIONS } from '../../dev/demo/productions';
+import { expect, fillField, getHeading, pressButton, selectRadio } from '../support';
 
 function expectText(page, text) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeInViewport();
 }
 
-/** Builds the entry of a demo paycheck's screen. `shootName` is a key of `ids`. */
-function buildPaycheckScreen({ name, shootName, text }) {
+/** Builds the entry of the demo screen at `getPath(ids)`, after pressing any `buttonNames`. */
+function buildDemoScreen({ name, getPath, buttonNames = [], text }) {
   return {
     name,
     accounts: ['demo'],
     async open({ page, ids }) {
-      await page.goto(`/paycheck/${ids[shootName]}`);
+      await page.goto(getPath(ids));
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+      }
       await expectText(page, text);
     },
   };
@@ -30,17 +34,72 @@ function buildPaycheckSheet({ name, buttonName, title, device }) {
   };
 }
 
-const PAYCHECK_SCREENS = [
-  { name: 'paycheck-expected', shootName: 'expectedStunt', text: 'Mark as paid' },
-  { name: 'paycheck-overdue', shootName: 'longOverdue', text: 'Mark as paid' },
-  { name: 'paycheck-paid', shootName: 'paidPrincipal', text: 'Gross on the stub' },
-  { name: 'paycheck-short', shootName: 'underpaid', text: 'This check looks short by' },
+const PRODUCTION_PATH = `/production/${PRODUCTIONS.nightDesk.id}`;
+
+const DEMO_SCREENS = [
+  {
+    name: 'paycheck-expected',
+    getPath: (ids) => `/paycheck/${ids.expectedStunt}`,
+    text: 'Record this check',
+  },
+  {
+    name: 'paycheck-estimated',
+    getPath: (ids) => `/paycheck/${ids.needsTimes}`,
+    text: 'Record this check',
+  },
+  {
+    name: 'paycheck-overdue',
+    getPath: (ids) => `/paycheck/${ids.overdueWeek}`,
+    text: 'Record this check',
+  },
+  {
+    name: 'paycheck-not-owed',
+    getPath: (ids) => `/paycheck/${ids.nextBooking}`,
+    text: 'Nothing is owed',
+  },
+  { name: 'paycheck-paid', getPath: (ids) => `/paycheck/${ids.paidStunt}`, text: 'You received' },
+  {
+    name: 'paycheck-short',
+    getPath: (ids) => `/payment/${ids.shortCheck}`,
+    text: 'This check looks short by',
+  },
+  {
+    name: 'paycheck-remainder',
+    getPath: (ids) => `/payment/${ids.remainderCheck}`,
+    text: 'You received',
+  },
+  { name: 'paycheck-residual', getPath: (ids) => `/payment/${ids.residual}`, text: 'You received' },
+  {
+    name: 'check-form-picker',
+    getPath: () => '/payment/new',
+    buttonNames: [/Change$/],
+    text: 'Which check is it?',
+  },
+  {
+    name: 'check-form-details',
+    getPath: (ids) => `/payment/${ids.shortCheck}/edit`,
+    buttonNames: [/Stub photo and more/],
+    text: 'Payer',
+  },
+  { name: 'production-page', getPath: () => PRODUCTION_PATH, text: 'Book more days' },
+  { name: 'production-weeks', getPath: () => `${PRODUCTION_PATH}/weeks`, text: 'Overdue' },
+  {
+    name: 'production-edit',
+    getPath: () => PRODUCTION_PATH,
+    buttonNames: ['Edit'],
+    text: 'Edit production',
+  },
+  {
+    name: 'production-merge',
+    getPath: () => PRODUCTION_PATH,
+    buttonNames: ['Edit', 'Merge with another production'],
+    text: 'Merge productions',
+  },
 ];
 
 const PAYCHECK_SHEETS = [
-  { name: 'payment-sheet', buttonName: 'Mark as paid', title: 'Payment received' },
   { name: 'due-date-sheet', buttonName: 'Edit', title: 'When it’s due' },
-  { name: 'pay-breakdown-sheet', buttonName: /^Pay breakdown/, title: 'Pay breakdown' },
+  { name: 'pay-breakdown-sheet', buttonName: /hours/, title: 'Pay breakdown' },
   { name: 'follow-up-sheet', buttonName: /^Called payroll/, title: 'Edit follow-up' },
   { name: 'follow-up-offer', buttonName: 'Email payroll', title: 'Log this email?' },
   {
@@ -98,6 +157,26 @@ export const paymentsScreens = [
       await expect(page.getByRole('radio', { name: 'Date paid' })).toBeVisible();
     },
   },
-  ...PAYCHECK_SCREENS.map(buildPaycheckScreen),
+  {
+    name: 'check-form-short',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/payment/new?shootId=${ids.overdueWeek}`);
+      await fillField(page, 'Gross on the stub', '2,000.00');
+      await expectText(page, /\d short$/);
+    },
+  },
+  {
+    name: 'check-form-residual',
+    accounts: ['demo', 'new'],
+    async open({ page }) {
+      await page.goto('/payment/new');
+      await selectRadio(page, 'Residual');
+      await fillField(page, 'Production (optional)', 'h');
+      await pressButton(page, 'Save check');
+      await expectText(page, 'Enter either amount.');
+    },
+  },
+  ...DEMO_SCREENS.map(buildDemoScreen),
   ...PAYCHECK_SHEETS.map(buildPaycheckSheet),
 ];

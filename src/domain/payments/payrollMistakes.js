@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { groupBy } from '../collections';
 import { addClockMinutes, getMinuteOfDay, MINUTES_PER_DAY } from '../dates';
 import { getDayPay } from '../pay/dayPay';
@@ -15,10 +17,11 @@ const TIME_AND_A_HALF_FACTOR = 1.5;
 const WRAP_STEP_MINUTES = 6;
 const MAX_WRAP_DIFFERENCE_MINUTES = 120;
 
-/** Returns how much less the day pays with `shootChanges`, or 0 if they make its times invalid. */
+/** Returns how much less the day pays with `shootChanges`: Infinity if its times become invalid. */
 function calculateLossCents(day, shootChanges) {
   const pay = getDayPay({ ...day, shoot: { ...day.shoot, ...shootChanges } });
-  return pay.basis === 'invalid' ? 0 : getDayPay(day).grossCents - pay.grossCents;
+  const { basis, grossCents } = getDayPay(day);
+  return pay.basis === basis ? grossCents - pay.grossCents : Infinity;
 }
 
 function buildLineMistake(line, amountCents) {
@@ -99,20 +102,8 @@ function buildDoubleTimeMistake(day) {
   return { type: 'double_time_rate', key: 'double_time_rate', amountCents };
 }
 
-// A Day keeps its identity until one of its records changes.
-function memoizeLosses(listMistakes) {
-  const mistakesByDay = new WeakMap();
-  return (day) => {
-    if (!mistakesByDay.has(day)) {
-      const mistakes = listMistakes(day).filter(({ amountCents }) => amountCents > 0);
-      mistakesByDay.set(day, mistakes);
-    }
-    return mistakesByDay.get(day);
-  };
-}
-
 /** Returns each Mistake that leaves an item out of a Day's pay or pays it at the wrong rate. */
-export const listItemMistakes = memoizeLosses((day) => {
+export const listItemMistakes = weakMapMemoize((day) => {
   const pay = getDayPay(day);
   return [
     { type: 'day', key: 'day', amountCents: pay.grossCents },
@@ -123,16 +114,31 @@ export const listItemMistakes = memoizeLosses((day) => {
   ];
 });
 
-/** Returns a Mistake for each tenth of an hour, up to two hours, by which a wrap can be early. */
-export const listEarlyWraps = memoizeLosses((day) => {
+const buildEarlyWrapMistake = weakMapMemoize((day, stepCount) => {
   const { wrapTime, wrapsNextDay } = day.shoot;
-  const stepCount = wrapTime === null ? 0 : MAX_WRAP_DIFFERENCE_MINUTES / WRAP_STEP_MINUTES;
-  return Array.from({ length: stepCount }, (_step, stepIndex) => {
-    const minutes = (stepIndex + 1) * WRAP_STEP_MINUTES;
-    const amountCents = calculateLossCents(day, {
-      wrapTime: addClockMinutes(wrapTime, -minutes),
-      wrapsNextDay: wrapsNextDay && getMinuteOfDay(wrapTime) >= minutes,
-    });
-    return { type: 'early_wrap', key: 'early_wrap', minutes, amountCents };
+  const minutes = stepCount * WRAP_STEP_MINUTES;
+  const amountCents = calculateLossCents(day, {
+    wrapTime: addClockMinutes(wrapTime, -minutes),
+    wrapsNextDay: wrapsNextDay && getMinuteOfDay(wrapTime) >= minutes,
   });
+  return { type: 'early_wrap', key: 'early_wrap', minutes, amountCents };
 });
+
+/**
+ * Returns the Mistake of the latest wrap, in tenths of an hour, that loses at least `minLossCents`,
+ * or else that of a wrap two hours early. The Day must have a wrap time.
+ */
+export function findEarlyWrap(day, minLossCents) {
+  // An earlier wrap never pays more, so a binary search applies.
+  let minStepCount = 1;
+  let maxStepCount = MAX_WRAP_DIFFERENCE_MINUTES / WRAP_STEP_MINUTES;
+  while (minStepCount < maxStepCount) {
+    const stepCount = Math.floor((minStepCount + maxStepCount) / 2);
+    if (buildEarlyWrapMistake(day, stepCount).amountCents >= minLossCents) {
+      maxStepCount = stepCount;
+    } else {
+      minStepCount = stepCount + 1;
+    }
+  }
+  return buildEarlyWrapMistake(day, minStepCount);
+}

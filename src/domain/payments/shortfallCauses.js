@@ -1,4 +1,4 @@
-import { listEarlyWraps, listItemMistakes } from './payrollMistakes';
+import { findEarlyWrap, listItemMistakes } from './payrollMistakes';
 import { groupBy, sumBy } from '../collections';
 
 // Payroll systems round differently.
@@ -10,10 +10,11 @@ export const TOLERANCE_CENTS_PER_DAY = 5;
  * @property {boolean} isOnEveryDay Whether those mistakes fit together; otherwise each fits alone.
  */
 
+/** Groups the mistakes that each day's balance leaves room for by key, and then by day. */
 function groupMistakes(balances, listMistakes, toleranceCents) {
   const mistakes = balances.flatMap(({ day, dueCents }) =>
     listMistakes(day)
-      .filter(({ amountCents }) => amountCents <= dueCents + toleranceCents)
+      .filter(({ amountCents }) => amountCents > 0 && amountCents <= dueCents + toleranceCents)
       .map((mistake) => ({ ...mistake, day })),
   );
   return [...groupBy(mistakes, ({ key }) => key).values()].map((keyMistakes) => [
@@ -62,5 +63,7 @@ export function findShortfallCauses(balances, shortfallCents) {
   if (everyDayCauses.length > 0) {
     return everyDayCauses;
   }
+  const listEarlyWraps = (day) =>
+    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, shortfallCents - toleranceCents)];
   return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), isMatch);
 }

@@ -325,13 +325,4 @@ export const payments = {
     stubGross: 'Paid on this check',
     balance: 'Still owed',
   },
-  alerts: {
-    title: 'Your {{title}} check is overdue',
-    body: '{{amount}} for {{date}}. Tap to follow up.',
-    summaryTitle: '{{checkCount}} checks are overdue',
-    summaryBody: '{{amount}} in all. Tap to follow up.',
-    failed: 'Your overdue alerts couldn’t be set. Callwrap will keep trying.',
-    deniedTitle: 'Overdue alerts are off',
-    deniedMessage: 'Allow notifications, and Callwrap will tell you the day a check is overdue.',
-  },
 };

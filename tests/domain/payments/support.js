@@ -1,3 +1,4 @@
+import { addDays } from '../../../src/domain/dates';
 import { createLedger } from '../../../src/domain/payments/ledger';
 import { selectDaysById } from '../../../src/store/selectors';
 import {
@@ -21,13 +22,12 @@ export function buildWorkedDay(date, { paycheck = {}, ...shoot } = {}) {
   };
 }
 
-/** January 4 to 8 at $270 a day: $506.25, $371.25, $641.25, $523.75 and $438.75, $2,481.25 in all. */
-export function buildStandInWeek() {
+/** Five days at $270: $506.25, $371.25, $641.25, $523.75 and $438.75, $2,481.25 in all. */
+export function buildStandInWeek(mondayDate = '2027-01-04') {
   const workdays = [
-    { date: '2027-01-04', callTime: '07:00', wrapTime: '19:30', meals: [['13:00', '13:30']] },
-    { date: '2027-01-05', callTime: '07:00', wrapTime: '17:30', meals: [['13:00', '13:30']] },
+    { callTime: '07:00', wrapTime: '19:30', meals: [['13:00', '13:30']] },
+    { callTime: '07:00', wrapTime: '17:30', meals: [['13:00', '13:30']] },
     {
-      date: '2027-01-06',
       callTime: '05:00',
       wrapTime: '20:00',
       meals: [
@@ -35,11 +35,11 @@ export function buildStandInWeek() {
         ['17:00', '17:30'],
       ],
     },
-    { date: '2027-01-07', callTime: '07:00', wrapTime: '19:30', meals: [['14:00', '14:30']] },
-    { date: '2027-01-08', callTime: '07:00', wrapTime: '18:30', meals: [['13:00', '13:30']] },
+    { callTime: '07:00', wrapTime: '19:30', meals: [['14:00', '14:30']] },
+    { callTime: '07:00', wrapTime: '18:30', meals: [['13:00', '13:30']] },
   ];
-  return workdays.map(({ date, meals, ...times }) =>
-    buildWorkedDay(date, {
+  return workdays.map(({ meals, ...times }, dayIndex) =>
+    buildWorkedDay(addDays(mondayDate, dayIndex), {
       roleType: 'stand_in',
       contractType: 'sag_aftra',
       rateCents: 27000,

@@ -3,6 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { NewPaymentScreen } from '../../../features/payments/form/NewPaymentScreen';
 
 export default function NewPaymentRoute() {
-  const { shootId, productionId } = useLocalSearchParams();
-  return <NewPaymentScreen shootId={shootId} productionId={productionId} />;
+  const { shootId, productionId, from } = useLocalSearchParams();
+  return (
+    <NewPaymentScreen
+      shootId={shootId}
+      productionId={productionId}
+      isOverPaycheck={from === 'paycheck'}
+    />
+  );
 }

@@ -4,14 +4,18 @@ import { parse as parseUuid, v7 as createTimeOrderedUuid } from 'uuid';
 
 import { findUsualPayer, listOwedDays, selectInitialCheck } from './paymentDefaults';
 import { PaymentEditor } from './PaymentEditor';
+import { goBack } from '../../../components/layout/goBack';
 import { useServices } from '../../../context/ServicesContext';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { selectDatedPayments, selectProfile } from '../../../store/selectors';
 
-/** Starts from the check of the day with `shootId`, or else from the oldest one that is owed. */
-export function NewPaymentScreen({ shootId, productionId }) {
+/**
+ * Starts from the check of the day with `shootId`, or else from the oldest one that is owed.
+ * `isOverPaycheck` is true when that day's `PaycheckScreen` opened it.
+ */
+export function NewPaymentScreen({ shootId, productionId, isOverPaycheck }) {
   const { createId } = useServices();
   // Checks of one date apply in id order, so a remainder must sort after the check it completes.
   const [id] = useState(() => createTimeOrderedUuid({ random: parseUuid(createId()) }));
@@ -30,9 +34,9 @@ export function NewPaymentScreen({ shootId, productionId }) {
   const usualPayer = findUsualPayer(datedPayments, source);
 
   function openSavedCheck({ shootIds }) {
-    // The expected check's screen, which is below this one, now shows the payment.
-    if (shootIds.includes(shootId) && !check?.payment && router.canGoBack()) {
-      router.back();
+    // A paid day's screen shows its payment.
+    if (isOverPaycheck && shootIds.includes(shootId)) {
+      goBack();
     } else {
       router.replace(`/payment/${id}`);
     }
