@@ -5,6 +5,7 @@ import {
   buildContact,
   buildExpense,
   buildGoal,
+  buildPayment,
   buildRecords,
   buildDay,
 } from './factories';
@@ -20,6 +21,8 @@ const todayRow = buildDay({
 const shootId = wrappedRow.shoot.id;
 const contact = buildContact({ phone: '310-555-0142', productionIds: [todayRow.production.id] });
 const expense = buildExpense({ shootId });
+const productionId = wrappedRow.production.id;
+const residual = buildPayment({ kind: 'residual' });
 const photo = buildAttachment({ shootId, name: 'Voucher', mimeType: 'image/png' });
 
 export const RECORDS = {
@@ -27,6 +30,7 @@ export const RECORDS = {
   contacts: [contact],
   attachments: [photo],
   expenses: [expense],
+  payments: [residual],
   goals: [buildGoal()],
   budgetCategories: [buildBudgetCategory()],
 };
@@ -51,6 +55,11 @@ export const ROUTE_CASES = [
   { file: 'shoot/[id]/zone', path: `/shoot/${shootId}/zone`, heading: 'Studio zone' },
   { file: 'payments', heading: 'Payments' },
   { file: 'paycheck/[id]', path: `/paycheck/${shootId}`, heading: 'Paycheck' },
+  { file: 'payment/new', heading: 'Record a check' },
+  { file: 'payment/[id]/index', path: `/payment/${residual.id}`, heading: 'Residual' },
+  { file: 'payment/[id]/edit', path: `/payment/${residual.id}/edit`, heading: 'Edit check' },
+  { file: 'production/[id]/index', path: `/production/${productionId}`, heading: 'Harbor Lights' },
+  { file: 'production/[id]/[list]', path: `/production/${productionId}/weeks`, heading: 'Weeks' },
   { file: 'forecast', heading: 'Forecast & goals' },
   { file: 'budget', heading: 'Budget' },
   { file: 'earnings/index', path: '/earnings', heading: 'Earnings' },
