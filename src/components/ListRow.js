@@ -22,6 +22,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLines,
   leading,
   trailing,
   actions,
@@ -47,7 +48,11 @@ export function ListRow({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="onSurfaceVariant">
+              <AppText
+                variant="caption"
+                color="onSurfaceVariant"
+                numberOfLines={isStacked ? undefined : maxSubtitleLines}
+              >
                 {subtitle}
               </AppText>
             ) : null}

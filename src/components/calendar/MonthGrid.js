@@ -31,16 +31,9 @@ export function MonthGrid({ month, today, caption, getCellProps, onChangeMonth, 
   return (
     <View>
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.title}>
-          <AppText role="heading" variant="sectionTitle">
-            {formatMonthAndYear(month)}
-          </AppText>
-          {caption ? (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
+        <AppText role="heading" aria-live="polite" variant="sectionTitle" style={styles.title}>
+          {formatMonthAndYear(month)}
+        </AppText>
         <IconButton
           icon="chevron-back"
           label={t('common.previousMonth')}
@@ -52,6 +45,11 @@ export function MonthGrid({ month, today, caption, getCellProps, onChangeMonth, 
           onPress={() => onChangeMonth(addMonths(month, 1))}
         />
       </View>
+      {caption ? (
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+          {caption}
+        </AppText>
+      ) : null}
       <MaxFontScaleContext value={maxFontScales.header}>
         <View aria-hidden style={styles.week}>
           {weekDaysList.map((initial, index) => (
@@ -93,9 +91,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
-    marginBottom: spacing.sm,
   },
   title: { flex: 1 },
+  caption: { paddingHorizontal: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.md },
   week: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0 },
 });

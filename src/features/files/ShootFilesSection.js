@@ -7,7 +7,7 @@ import { selectSortedShootAttachments } from './fileSelectors';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
 
-export function ShootFilesSection({ shootId }) {
+export function ShootFilesSection({ shootId, title }) {
   const { t } = useTranslation();
   const attachments = useStore((state) => selectSortedShootAttachments(state, shootId));
   const [isAttaching, setIsAttaching] = useState(false);
@@ -17,7 +17,7 @@ export function ShootFilesSection({ shootId }) {
   return (
     <>
       <RowSection
-        title={t('files.shoot.title')}
+        title={title ?? t('files.shoot.title')}
         buttonProps={{ 'aria-label': t('files.shoot.add') }}
         emptyRow={{
           icon: 'document-attach-outline',

@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { describeProductionDays } from './describeProductionDays';
-import { AppText } from '../../components/AppText';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { RowAmount } from '../../components/RowAmount';
+import { SummaryRow } from './SummaryRow';
 import { sumBy } from '../../domain/collections';
 import { formatShortDate } from '../../domain/dateFormat';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekdayIndex } from '../../domain/dates';
@@ -22,26 +18,17 @@ import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
  */
 export function CheckTotalRow({ status, checks }) {
   const { t } = useTranslation();
-  const today = useToday();
   const amountCents = sumBy(checks, (check) =>
     status === 'short' ? check.shortfallCents : check.grossCents,
   );
 
   return (
-    <ListRow
-      leading={<IconCircle {...STATUS_STYLES[status]} />}
+    <SummaryRow
+      {...STATUS_STYLES[status]}
       title={t(`home.summary.${status}`, { count: checks.length })}
-      subtitle={describeProductionDays(
-        checks.flatMap((check) => check.days),
-        today,
-      )}
-      trailing={
-        <CheckAmount
-          amountCents={amountCents}
-          isEstimate={checks.some((check) => check.isEstimate)}
-        />
-      }
-      hasChevron
+      days={checks.flatMap((check) => check.days)}
+      amountCents={amountCents}
+      isEstimate={checks.some((check) => check.isEstimate)}
       onPress={() =>
         checks.length === 1 ? router.navigate(getCheckHref(checks[0])) : openPayments(status)
       }
@@ -66,27 +53,13 @@ export function NextCheckRow({ check }) {
   const today = useToday();
 
   return (
-    <ListRow
-      leading={<IconCircle {...STATUS_STYLES.expected} />}
+    <SummaryRow
+      {...STATUS_STYLES.expected}
       title={describeNextCheck(check, today)}
-      subtitle={check.production.title}
-      trailing={<CheckAmount amountCents={check.grossCents} isEstimate={check.isEstimate} />}
-      hasChevron
+      days={check.days}
+      amountCents={check.grossCents}
+      isEstimate={check.isEstimate}
       onPress={() => router.navigate(getCheckHref(check))}
     />
-  );
-}
-
-function CheckAmount({ amountCents, isEstimate }) {
-  const { t } = useTranslation();
-
-  return (
-    <RowAmount amountCents={amountCents}>
-      {isEstimate && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('shoots.row.estimated')}
-        </AppText>
-      )}
-    </RowAmount>
   );
 }

@@ -58,16 +58,15 @@ export function GoalSummaryCard({ summary }) {
           )}
         </AppText>
       </View>
-      {progress ? (
-        <GoalBar summary={summary} />
-      ) : (
-        <AppText variant="captionStrong" color="onPrimaryContainer">
-          {t('forecast.goal.prompt')}
-        </AppText>
-      )}
+      {progress && <GoalBar summary={summary} />}
       {messages.length > 0 && (
         <AppText variant="caption" color="onSurfaceVariant">
           {messages.join('\n')}
+        </AppText>
+      )}
+      {!progress && (
+        <AppText variant="captionStrong" color="onPrimaryContainer">
+          {t('forecast.goal.prompt')}
         </AppText>
       )}
     </Card>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
-import { describeProductionDays } from './describeProductionDays';
+import { SummaryRow } from './SummaryRow';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -52,11 +52,10 @@ export function SummaryCard({ children }) {
       )}
       {daysNeedingTimes.length > 0 && <MissingTimesRow days={daysNeedingTimes} />}
       {hold && (
-        <ListRow
-          leading={<IconCircle icon="help" tone="plain" />}
+        <SummaryRow
+          icon="help"
           title={t(hold.isPassed ? 'home.summary.passedHold' : 'home.summary.nearHold')}
-          subtitle={describeProductionDays(hold.days, today)}
-          hasChevron
+          days={hold.days}
           onPress={() => router.navigate(`/shoot/${hold.id}`)}
         />
       )}
@@ -68,7 +67,6 @@ export function SummaryCard({ children }) {
 /** Asks for a single day's times directly, and opens several as a list. */
 function MissingTimesRow({ days }) {
   const { t } = useTranslation();
-  const today = useToday();
   const [editedId, setEditedId] = useState(null);
   const editedDay = days.find(({ shoot }) => shoot.id === editedId);
 
@@ -82,11 +80,10 @@ function MissingTimesRow({ days }) {
 
   return (
     <>
-      <ListRow
-        leading={<IconCircle icon="create-outline" tone="plain" />}
+      <SummaryRow
+        icon="create-outline"
         title={t('home.summary.needsTimes', { count: days.length })}
-        subtitle={describeProductionDays(days, today)}
-        hasChevron
+        days={days}
         onPress={askForTimes}
       />
       {editedDay && <DayTimesSheet shoot={editedDay.shoot} onClose={() => setEditedId(null)} />}

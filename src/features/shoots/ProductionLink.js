@@ -5,7 +5,6 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeProduction } from '../../shared/shoots/describeProduction';
 import { selectProductionShoots } from '../../store/selectors';
 
 /** A `ListRow` that opens a production's page. */
@@ -20,7 +19,7 @@ export function ProductionLink({ production }) {
       title={production.title}
       subtitle={joinDetails([
         count > 0 && t('shoots.dayCount', { count }),
-        describeProduction(production),
+        production.payrollCompany ?? production.studio,
       ])}
       hasChevron
       onPress={() => router.navigate(`/production/${production.id}`)}

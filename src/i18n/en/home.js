@@ -20,7 +20,6 @@ export const home = {
     short_one: '{{count}} check short',
     short_other: '{{count}} checks short',
     expected: '{{count}} more on the way',
-    otherTitles: '{{title}} and {{count}} more',
     needsTimes_one: '{{count}} day needs times',
     needsTimes_other: '{{count}} days need times',
     passedHold: 'What happened to this hold?',

@@ -76,7 +76,7 @@ export const shoots = {
   hold: {
     open: {
       title: 'Is it booked yet?',
-      message: 'A hold stays out of your forecast and goal until you book it.',
+      message: 'It doesn’t count as income until you book it.',
     },
     passed: {
       title: 'What happened?',
@@ -105,6 +105,7 @@ export const shoots = {
     mealCount_other: '{{count}} meals',
     paycheck: 'Paycheck',
     paycheckReceived: 'Received {{date}}',
+    voucher: 'Voucher and receipts',
     booking: 'Booking',
     contract: '{{contract}} pay rules',
     zone: { inside: 'In the studio zone', outside: '{{miles}} mi outside the zone' },

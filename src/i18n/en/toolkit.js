@@ -38,18 +38,4 @@ export const toolkit = {
       snow: 'Snow',
     },
   },
-  calendar: {
-    add: 'Add to calendar',
-    inCalendar: 'In calendar',
-    addUpcoming: 'Add all upcoming',
-    added_one: 'Added to your calendar',
-    added_other: '{{count}} shoots added to your calendar',
-    alreadyAdded: 'Already in your calendar',
-    addFailed: 'Couldn’t add to your calendar. Check that this device has one, then try again.',
-    updateFailed: 'Couldn’t update a shoot in your calendar. Go by the times in Callwrap.',
-    deniedTitle: 'Calendar access is off',
-    deniedMessage:
-      'Allow full access in Settings, and Callwrap adds your shoots and keeps their call times up to date.',
-    eventNotes: '{{role}} · Call {{callTime}} · Added by Callwrap',
-  },
 };

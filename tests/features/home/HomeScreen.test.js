@@ -94,6 +94,15 @@ describe('HomeScreen', () => {
     expect(screen.queryByText('Shooting Today')).not.toBeOnTheScreen();
   });
 
+  test.each(['2027-01-18', TODAY, TOMORROW])(
+    'shows a shoot on %s with an unknown time zone',
+    async (date) => {
+      await renderHome(buildNightDeskShoots([date], { timeZone: 'Mars/Olympus' }));
+
+      expect(screen.getByRole('button', { name: /Night Desk/ })).toBeOnTheScreen();
+    },
+  );
+
   test('asks for a missing call time', async () => {
     await renderHome(buildNightDeskShoots([TOMORROW], { callTime: null }));
 

@@ -74,8 +74,8 @@ describe('ShootDetailScreen', () => {
 describe('ShootDetailScreen cancellation', () => {
   test.each([
     { name: 'No pay', cancellationPayPct: 0 },
-    { name: /^Half pay.*\$500\.00/, cancellationPayPct: 50 },
-    { name: /^Full pay.*\$1,000\.00/, cancellationPayPct: 100 },
+    { name: 'Half pay', cancellationPayPct: 50 },
+    { name: 'Full pay', cancellationPayPct: 100 },
   ])('cancels with $cancellationPayPct% of the rate', async ({ name, cancellationPayPct }) => {
     const { listRecords } = await renderDetail();
 
@@ -83,6 +83,14 @@ describe('ShootDetailScreen cancellation', () => {
     await pressButton(name);
 
     expect(listRecords('shoots')).toMatchObject([{ isCanceled: true, cancellationPayPct }]);
+  });
+
+  test('offers a share of the rate, without overtime', async () => {
+    await renderDetail();
+
+    await pressButton('Cancel shoot');
+
+    expect(screen.getByRole('button', { name: 'Half pay' })).toHaveTextContent(/\$500\.00/);
   });
 
   test('keeps the shoot when the question is declined', async () => {

@@ -1,4 +1,5 @@
 import { DayTotalCard } from './DayTotalCard';
+import { getDayPay } from '../../../domain/pay/dayPay';
 import { isTodayShoot, isWorkedShoot } from '../../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { DayTimesCard } from '../../clock/DayTimesCard';
@@ -23,10 +24,11 @@ export function DayOverview({ day }) {
   if (shoot.workType === 'idle' || (isWorked && !hasClock)) {
     return <DayTotalCard day={day} />;
   }
+  const hasTimes = shoot.callTime !== null || getDayPay(day).basis === 'invalid';
   return (
     <>
       {hasClock ? <PayClockCard shootId={shoot.id} /> : <CallCard day={day} />}
-      <DayTimesCard shootId={shoot.id} />
+      {(hasClock || hasTimes) && <DayTimesCard shootId={shoot.id} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { BookingSection } from './BookingSection';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -32,11 +34,12 @@ export function UpcomingDaySections({ day, hasClock }) {
 
 /** After wrap, the voucher and receipts come first. */
 export function PastDaySections({ day }) {
+  const { t } = useTranslation();
   const { shoot, production } = day;
 
   return (
     <>
-      <ShootFilesSection shootId={shoot.id} />
+      <ShootFilesSection shootId={shoot.id} title={t('shoots.detail.voucher')} />
       <ShootExpensesSection shootId={shoot.id} />
       <BookingSection day={day} />
       <ZoneCard shootId={shoot.id} />

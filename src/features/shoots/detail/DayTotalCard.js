@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -8,6 +8,7 @@ import { KeyAmount } from '../../../components/KeyAmount';
 import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { Touchable } from '../../../components/Touchable';
 import { formatClockRange, formatClockTime, formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
@@ -25,14 +26,20 @@ import { sizes, spacing } from '../../../theme';
 import { DayTimesCard } from '../../clock/DayTimesCard';
 import { DayTimesSheet } from '../../clock/DayTimesSheet';
 
-function describeMeals({ mealBreaks }) {
-  return mealBreaks.length === 1
-    ? formatClockRange(mealBreaks[0].start, mealBreaks[0].end)
-    : i18n.t('shoots.detail.mealCount', { count: mealBreaks.length });
+// The badge wraps below the caption when it would leave less width than this.
+const MIN_CAPTION_WIDTH = 110;
+
+function describeMeals(mealBreaks, isCompact) {
+  if (mealBreaks.length !== 1) {
+    return i18n.t('shoots.detail.mealCount', { count: mealBreaks.length });
+  }
+  const [{ start, end }] = mealBreaks;
+  return isCompact ? formatClockTime(start) : formatClockRange(start, end);
 }
 
 /** A Day's gross and payment status, with its times, or above the card that asks for them. */
 export function DayTotalCard({ day }) {
+  const { fontScale } = useWindowDimensions();
   const { shoot } = day;
   const { grossCents, payLines, basis } = getDayPay(day);
   const hasFinalTimes = basis === 'actual' && hasActualWrap(shoot);
@@ -42,7 +49,11 @@ export function DayTotalCard({ day }) {
       <KeyCard>
         <View>
           <SpreadRow>
-            <AppText variant="caption" color="onSurfaceInverseVariant">
+            <AppText
+              variant="caption"
+              color="onSurfaceInverseVariant"
+              style={[styles.caption, { flexBasis: MIN_CAPTION_WIDTH * fontScale }]}
+            >
               {describePayTotal(day)}
             </AppText>
             <StatusBadge day={day} />
@@ -70,11 +81,12 @@ function StatusBadge({ day }) {
 
 function FinalTimes({ shoot }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const timeZoneLabel = useTimeZoneLabel(shoot);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const figures = [
     { label: t('payClock.times.call'), value: formatClockTime(shoot.callTime) },
-    { label: t('payClock.times.meal'), value: describeMeals(shoot) },
+    { label: t('payClock.times.meal'), value: describeMeals(shoot.mealBreaks, isCompact) },
     {
       label: t(shoot.wrapsNextDay ? 'payClock.times.wrapNextDay' : 'payClock.times.wrap'),
       value: formatClockTime(shoot.wrapTime),
@@ -109,5 +121,6 @@ function FinalTimes({ shoot }) {
 }
 
 const styles = StyleSheet.create({
+  caption: { flexGrow: 1, flexShrink: 1 },
   times: { minHeight: sizes.touchTarget, marginBottom: -spacing.xs },
 });

@@ -96,7 +96,8 @@ export function ShootDetail({ day, onDelete }) {
     />
   ) : (
     <EqualRow>
-      {isUpcoming ? calendarButton : bookAgainButton}
+      {isUpcoming && calendarButton}
+      {status === 'wrapped' && bookAgainButton}
       <Button
         label={
           isPaySettled(day, today) ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')
@@ -119,11 +120,13 @@ export function ShootDetail({ day, onDelete }) {
       ) : (
         <UpcomingDaySections day={day} hasClock={hasClock} />
       )}
-      <EqualRow>
-        {hasDirections && <DirectionsButton variant="secondary" destination={destination} />}
-        {status === 'wrapped' && calendarButton}
-        {(isUpcoming || shoot.isCanceled) && bookAgainButton}
-      </EqualRow>
+      {(hasDirections || status !== 'on_hold') && (
+        <EqualRow>
+          {hasDirections && <DirectionsButton variant="secondary" destination={destination} />}
+          {status === 'wrapped' && calendarButton}
+          {(isUpcoming || shoot.isCanceled) && bookAgainButton}
+        </EqualRow>
+      )}
       <EqualRow>
         {status === 'on_hold' && (
           <Button variant="secondary" label={t('shoots.hold.releaseDay')} onPress={releaseDay} />

@@ -119,5 +119,5 @@ export function MonthView({ onSelect }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  gridCard: { padding: spacing.md },
+  gridCard: { padding: spacing.md, paddingTop: spacing.sm },
 });

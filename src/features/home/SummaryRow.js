@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
+import { useIsCompact } from '../../components/layout/useIsCompact';
+import { ListRow } from '../../components/ListRow';
+import { RowAmount } from '../../components/RowAmount';
+import { countDaysBetween } from '../../domain/dates';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
+import { formatDateRange } from '../../shared/payments/describeCheck';
+
+// Older work is shown with its year.
+const MAX_RECENT_DAY_COUNT = 300;
+
+/** "Night Desk · Jan 4–8" for one production's Days, else their productions' titles. */
+function describeDays(days, today) {
+  const titles = [...new Set(days.map(({ production }) => production.title))];
+  if (titles.length > 1) {
+    return titles.join(', ');
+  }
+  const dates = days.map(({ shoot }) => shoot.date).sort();
+  const endDate = dates.at(-1);
+  const isRecent = countDaysBetween(endDate, today) <= MAX_RECENT_DAY_COUNT;
+  return joinDetails([titles[0], formatDateRange(dates[0], endDate, isRecent ? endDate : today)]);
+}
+
+/** A row of `SummaryCard` about some `days`, with an optional amount. */
+export function SummaryRow({
+  icon,
+  tone = 'plain',
+  title,
+  days,
+  amountCents,
+  isEstimate = false,
+  onPress,
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isCompact = useIsCompact();
+
+  const amount = amountCents !== undefined && (
+    <RowAmount amountCents={amountCents}>
+      {isEstimate && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('shoots.row.estimated')}
+        </AppText>
+      )}
+    </RowAmount>
+  );
+
+  return (
+    <ListRow
+      leading={<IconCircle icon={icon} tone={tone} />}
+      title={title}
+      subtitle={describeDays(days, today)}
+      maxSubtitleLines={isCompact ? 2 : 1}
+      trailing={amount}
+      hasChevron={!isCompact}
+      onPress={onPress}
+    />
+  );
+}
