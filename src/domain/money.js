@@ -2,7 +2,7 @@ import { removeInvisibleCharacters } from './text';
 
 export const CENTS_PER_DOLLAR = 100;
 const CENT_DIGIT_COUNT = 2;
-const HOURLY_CENT_FRACTION_DIGIT_COUNT = 3;
+const HOURLY_CENT_FRACTION_DIGIT_COUNT = 2;
 const MINUS_SIGN = '−';
 const COMPACT_UNIT_RATIO = 1000;
 const COMPACT_DECIMAL_LIMIT = 10;
@@ -99,7 +99,7 @@ export function formatShortMoney(cents) {
   return cents % CENTS_PER_DOLLAR === 0 ? formatWholeDollars(cents) : formatMoney(cents);
 }
 
-/** "$125.00", "$27.125", "$12.83333": an hourly rate is not rounded, so `cents` may have a fraction. */
+/** "$125.00", "$27.125", "$12.8333": an hourly rate is not rounded, so `cents` may have a fraction. */
 export function formatHourlyRate(cents) {
   const [wholeCents, fractionDigits] = cents.toFixed(HOURLY_CENT_FRACTION_DIGIT_COUNT).split('.');
   return formatMoney(Number(wholeCents)) + fractionDigits.replace(/0+$/, '');

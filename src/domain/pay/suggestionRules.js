@@ -1,4 +1,4 @@
-// Each rule takes a Day and its production's booked `shoots`, and returns null or a proposal:
+// Each rule takes a Day and its production's paying `shoots`, and returns null or a proposal:
 // `{ id, values, changes?, isForPeriod?, idleDates? }`. `values` are the facts of its reason.
 // `changes` apply to the shoot, or with `isForPeriod` to each shoot of its weekly period.
 import { BASE_DAY_HOURS, WORK_WEEK_DAYS } from './dayRate';
@@ -19,7 +19,9 @@ const CONSECUTIVE_DAY_TYPES = { 6: 'sixth_day', 0: 'seventh_day' };
 
 function findPreviousShoot(shoot, shoots) {
   return shoots
-    .filter(({ date, workType }) => date < shoot.date && workType === 'shoot')
+    .filter(
+      ({ date, workType, isCanceled }) => date < shoot.date && workType === 'shoot' && !isCanceled,
+    )
     .sort(compareShoots)
     .at(-1);
 }
@@ -48,7 +50,9 @@ export function proposeHoliday({ shoot }) {
 }
 
 export function proposeConsecutiveDay({ shoot }, { shoots }) {
-  const workedShoots = shoots.filter(({ workType }) => CONSECUTIVE_WORK_TYPES.includes(workType));
+  const workedShoots = shoots.filter(
+    ({ workType, isCanceled }) => CONSECUTIVE_WORK_TYPES.includes(workType) && !isCanceled,
+  );
   const workedDates = new Set(workedShoots.map(({ date }) => date));
   let dayCount = 0;
   while (workedDates.has(addDays(shoot.date, -dayCount))) {
@@ -71,15 +75,18 @@ export function proposeScaleRate({ shoot }, { rates }) {
 }
 
 /** Fills the period with paid days off, on its free weekdays first. */
-export function proposeFullWeek({ periodShoots }) {
-  const dayCount = periodShoots.length;
-  if (dayCount === 0 || dayCount >= WORK_WEEK_DAYS) {
+export function proposeFullWeek({ periodShoots }, { shoots }) {
+  if (periodShoots.length === 0) {
     return null;
   }
-  const idleDates = Array.from({ length: DAYS_PER_WEEK }, (_item, dayOffset) =>
+  const freeDates = Array.from({ length: DAYS_PER_WEEK }, (_item, dayOffset) =>
     addDays(periodShoots[0].date, dayOffset),
-  )
-    .filter((date) => !periodShoots.some((shoot) => shoot.date === date))
+  ).filter((date) => !shoots.some((shoot) => shoot.date === date));
+  const dayCount = DAYS_PER_WEEK - freeDates.length;
+  if (dayCount >= WORK_WEEK_DAYS) {
+    return null;
+  }
+  const idleDates = freeDates
     .sort((first, second) => isWeekend(first) - isWeekend(second))
     .slice(0, WORK_WEEK_DAYS - dayCount);
   return { id: 'short_week', values: { dayCount }, idleDates, isForPeriod: true };

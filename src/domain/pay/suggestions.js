@@ -67,7 +67,7 @@ export function listPaySuggestions(day, productionDays, rates) {
   }
   const shoots = productionDays
     .map(({ shoot }) => shoot)
-    .filter(({ isCanceled, isTentative }) => !isCanceled && !isTentative);
+    .filter((shoot) => !shoot.isTentative && (!shoot.isCanceled || shoot.cancellationPayPct > 0));
   const periodDays = productionDays.filter(
     ({ shoot }) => shoot === day.shoot || day.periodShoots.includes(shoot),
   );

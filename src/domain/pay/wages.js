@@ -90,6 +90,10 @@ function splitTravelTerm(shoot, term) {
 
 export function calculateOvertimeLines(shoot, { payableMinutes }) {
   const hourlyRate = getOvertimeRate(shoot);
+  const rateQuantities = {
+    hourlyRateCents: getHourlyRateCents(hourlyRate),
+    ...(shoot.rateUnit === 'weekly' && { isWeekly: true }),
+  };
   return listOvertimeTiers(shoot, payableMinutes)
     .map((tier) => ({ id: tier.tier, minutes: countIntervalMinutes(tier), factor: tier.factor }))
     .flatMap((term) => splitTravelTerm(shoot, term))
@@ -98,7 +102,7 @@ export function calculateOvertimeLines(shoot, { payableMinutes }) {
         id,
         kind: 'overtime',
         amountCents: priceMinutes(hourlyRate, minutes, factor),
-        quantities: { minutes, hourlyRateCents: getHourlyRateCents(hourlyRate), factor },
+        quantities: { minutes, ...rateQuantities, factor },
       }),
     );
 }

@@ -13,6 +13,7 @@ export const pay = {
     idle: 'Paid day off',
     cancellation: 'Cancellation pay',
     overtime: 'Overtime',
+    weeklyOvertime: 'Overtime past {{hours}} hours',
     double_time: 'Double time',
     travel_overtime: 'Travel time',
     golden_time: 'Golden time',
@@ -205,7 +206,7 @@ export const pay = {
     },
     holiday: {
       reason: 'Your contract counts this date as {{holiday}}. A holiday usually pays double.',
-      action: 'Add holiday pay',
+      action: 'Add holiday',
     },
     below_scale: {
       reason: 'Your rate is below scale for this date, which is at least {{scale}} a day.',

@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/collections';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { formatHourlyRate, formatMoney, formatShortMoney } from '../../domain/money';
 import { WORK_WEEK_DAYS } from '../../domain/pay/dayRate';
+import { WORK_WEEK_HOURS } from '../../domain/pay/hourlyRate';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { getPayLineType } from '../../domain/pay/payLines';
 import { i18n } from '../../i18n';
@@ -138,6 +139,9 @@ function getCaption(line) {
 function getTitle(line) {
   if (getPayLineType(line) === 'meal_penalty') {
     return i18n.t('pay.lines.countedMealPenalty', { count: countMealPenalties([line]) });
+  }
+  if (line.id === 'overtime' && line.quantities.isWeekly) {
+    return i18n.t('pay.lines.weeklyOvertime', { hours: WORK_WEEK_HOURS });
   }
   return line.label ?? i18n.t(`pay.lines.${line.id}`);
 }

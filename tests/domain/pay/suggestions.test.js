@@ -42,7 +42,10 @@ describe('listPaySuggestions', () => {
       name: 'a short rest after a planned wrap',
       days: [{ ...LATE_WRAP, isWrapPlanned: true }, {}],
     },
-    { name: 'a short rest after a canceled day', days: [{ ...LATE_WRAP, isCanceled: true }, {}] },
+    {
+      name: 'a short rest after a canceled day',
+      days: [{ ...LATE_WRAP, isCanceled: true, cancellationPayPct: 100 }, {}],
+    },
     { name: "background's short rest", days: [LATE_WRAP, { roleType: 'background' }] },
     { name: 'six days with a paid day off', days: [{}, {}, { workType: 'idle' }, {}, {}, {}] },
     { name: 'an eighth day', days: Array(8).fill({}) },
@@ -84,6 +87,12 @@ describe('listPaySuggestions on a weekly rate', () => {
     expect(listLastDaySuggestions(shoots)).toMatchObject([
       { id: 'short_week', amountCents: 191400, idleDates: ['2027-01-06', '2027-01-07'] },
     ]);
+  });
+
+  test('counts a day that was canceled with pay toward the five', () => {
+    const canceledDay = { isCanceled: true, cancellationPayPct: 100 };
+
+    expect(getCentsById(buildWeeklyShoots([{}, {}, canceledDay, {}, {}]))).toEqual({});
   });
 
   test('omits a short period that was dismissed on another of its days', () => {

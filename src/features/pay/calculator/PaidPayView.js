@@ -28,8 +28,8 @@ export function PaidPayView({ header, day, onEdit }) {
     <ScrollScreen header={header} footer={footer}>
       <PaidBanner day={day} message={t('pay.paid.reading')} />
       {basis === 'invalid' && <PayBasisBanner day={day} />}
-      <VoucherCard day={day} />
       <PaySummaryCard day={day} />
+      <VoucherCard day={day} />
       <PayLineList payLines={payLines} />
     </ScrollScreen>
   );

@@ -63,9 +63,9 @@ export function PayEditor({ header, savedDay }) {
     <ScrollScreen header={header} footer={footer} scrollRef={scrollRef}>
       {isPaidDay(day) && <PaidBanner day={day} message={t('pay.paid.editing')} />}
       <PayBasisBanner day={day} onEditTimes={editTimes} />
+      <PaySummaryCard day={day} />
       <VoucherCard day={day} onEdit={editTimes} />
       <LongMealBanner day={day} onEdit={editTimes} />
-      <PaySummaryCard day={day} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />
       {check && <ExpectedDateCard control={control} check={check} />}
       <AppText variant="caption" color="onSurfaceVariant" align="center">
