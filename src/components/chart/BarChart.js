@@ -22,7 +22,6 @@ export function BarChart({ label, bars, height, selectedKey, onSelect }) {
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.chart}
     >

@@ -3,9 +3,9 @@ import { Rect, Svg } from 'react-native-svg';
 
 import { useAnimatedValue } from './useAnimatedValue';
 import { useTheme } from '../../context/ThemeContext';
-import { radius } from '../../theme';
 
 const EMPTY_BAR_HEIGHT = 3;
+const CORNER_RADIUS = 6;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
@@ -35,7 +35,7 @@ function GrowingRect({ baseline, height, color }) {
   return (
     <AnimatedRect
       width="100%"
-      rx={Math.min(radius.badge, height / 2)}
+      rx={Math.min(CORNER_RADIUS, height / 2)}
       fill={colors[color]}
       animatedProps={animatedProps}
     />

@@ -6,17 +6,23 @@ import { sumGrossCents } from '../payments/expectedChecks';
 
 const NEAR_GOAL_PCT = 80;
 
-/** Sums the gross of the `days` dated in `month`. */
-export function sumMonthGrossCents(days, month) {
-  return sumGrossCents(days.filter(({ shoot }) => getMonth(shoot.date) === month));
-}
-
-/** Sums the days worked in `month`, paid or not, and the income without a day received in it. */
-export function sumEarnedCents(workedDays, payments, ledger, month) {
-  const checks = listReceivedChecks(payments, ledger, month).filter(
+/**
+ * Sums the month of `today`. Earned are its worked or paid days up to today and the income without
+ * a day that was received in it. Its other upcoming days are booked.
+ */
+export function summarizeGoalMonth(workedOrPaidDays, upcomingDays, payments, ledger, today) {
+  const month = getMonth(today);
+  const isInMonth = ({ shoot }) => getMonth(shoot.date) === month;
+  const earnedDays = workedOrPaidDays.filter((day) => isInMonth(day) && day.shoot.date <= today);
+  const bookedDays = upcomingDays.filter((day) => isInMonth(day) && !earnedDays.includes(day));
+  const otherIncome = listReceivedChecks(payments, ledger, month).filter(
     ({ days }) => days.length === 0,
   );
-  return sumMonthGrossCents(workedDays, month) + sumBy(checks, (check) => check.grossCents);
+  return {
+    month,
+    earnedCents: sumGrossCents(earnedDays) + sumBy(otherIncome, (check) => check.grossCents),
+    bookedCents: sumGrossCents(bookedDays),
+  };
 }
 
 function getMilestone(progressPct) {

@@ -47,7 +47,6 @@ export function EarningsCard({ year, earnings }) {
           label={markEstimate(t('earnings.kept'), earnings.isReceivedEstimated)}
           value={formatMoney(earnings.keptCents)}
           color="inverseAccent"
-          align="right"
         />
       </SpreadRow>
     </KeyCard>

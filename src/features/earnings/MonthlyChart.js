@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChartBar } from '../../components/chart/ChartBar';
+import { useIsWide } from '../../components/layout/useIsWide';
 import { formatMonth } from '../../domain/dateFormat';
 import { listYearMonths } from '../../domain/earnings/years';
 import { formatMoney } from '../../domain/money';
 import { spacing } from '../../theme';
 
 const CHART_HEIGHT = 78;
+const WIDE_CHART_HEIGHT = 200;
 
 /** Twelve bars of gross on a `KeyCard`, with the best month highlighted. */
 export function MonthlyChart({ year, monthGroups }) {
   const { t } = useTranslation();
+  const chartHeight = useIsWide() ? WIDE_CHART_HEIGHT : CHART_HEIGHT;
   const maxCents = Math.max(1, ...monthGroups.map((group) => group.grossCents));
   const months = monthGroups
     .map(({ name, grossCents }) =>
@@ -23,7 +26,7 @@ export function MonthlyChart({ year, monthGroups }) {
     <View accessible role="img" aria-label={t('earnings.chart', { months })} style={styles.chart}>
       {listYearMonths(year).map((month) => {
         const grossCents = monthGroups.find(({ name }) => name === month)?.grossCents ?? 0;
-        const height = (CHART_HEIGHT * grossCents) / maxCents;
+        const height = (chartHeight * grossCents) / maxCents;
         return (
           <View key={month} style={styles.column}>
             <ChartBar

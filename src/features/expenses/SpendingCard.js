@@ -37,14 +37,8 @@ export function SpendingCard({ spending }) {
         <>
           <SegmentBar label={t('expenses.bar')} segments={segments} />
           <SpreadRow>
-            {segments.map(({ label, value, textColor }, index) => (
-              <KeyFigure
-                key={label}
-                label={label}
-                value={formatMoney(value)}
-                color={textColor}
-                align={index > 0 && index === segments.length - 1 ? 'right' : 'left'}
-              />
+            {segments.map(({ label, value, textColor }) => (
+              <KeyFigure key={label} label={label} value={formatMoney(value)} color={textColor} />
             ))}
           </SpreadRow>
         </>

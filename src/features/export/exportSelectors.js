@@ -16,16 +16,19 @@ export const selectWorkStateResolver = createSelector(
   createWorkStateResolver,
 );
 
-// A payment is exported even if its day has since been canceled or moved to a future date.
-const selectExportDays = createSelector([selectDays, selectWorkedDays], (days, workedDays) => {
-  const workedDaySet = new Set(workedDays);
-  return days.filter((day) => workedDaySet.has(day) || isPaidDay(day));
-});
+/** `(state, clock)`. A paid day stays, even if it has since been canceled, held or moved. */
+export const selectWorkedOrPaidDays = createSelector(
+  [selectDays, selectWorkedDays],
+  (days, workedDays) => {
+    const workedDaySet = new Set(workedDays);
+    return days.filter((day) => workedDaySet.has(day) || isPaidDay(day));
+  },
+);
 
 /** `(state, clock)`: the ExportSource of src/domain/export/earningsCsv.js. */
 export const selectExportSource = createSelector(
   [
-    selectExportDays,
+    selectWorkedOrPaidDays,
     selectDatedPayments,
     selectLedger,
     selectExpectedChecks,

@@ -15,6 +15,7 @@ import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/dates';
 import { formatWholeDollars } from '../../domain/money';
 import { i18n } from '../../i18n';
 import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
+import { openPayments } from '../../shared/payments/openPayments';
 import { sizes, spacing } from '../../theme';
 
 const CHART_HEIGHT = 150;
@@ -45,7 +46,7 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
     <TextButton
       color="onErrorContainer"
       label={t('forecast.overdue', { amount: formatWholeDollars(forecast.overdueCents) })}
-      onPress={() => router.dismissTo('/payments?filter=overdue')}
+      onPress={() => openPayments('overdue')}
     />
   );
 

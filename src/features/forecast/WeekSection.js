@@ -15,7 +15,6 @@ import { getDayPay } from '../../domain/pay/dayPay';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
-import { joinDetails } from '../../i18n/joinDetails';
 import { formatWorkDates } from '../../shared/payments/describeCheck';
 import { selectPayrollDelay } from '../../store/selectors';
 
@@ -44,9 +43,15 @@ export function WeekSection({ week }) {
   );
 }
 
-function describeEstimate(days) {
-  const hasPlannedDay = days.some((day) => getDayPay(day).basis === 'planned');
-  return hasPlannedDay ? i18n.t('forecast.plannedTimes') : i18n.t('forecast.baseRate');
+/** Returns what the amount or the date rests on, or null for a day with actual times. */
+function describeBasis({ days, isEstimate }, usualDelayDays) {
+  if (days.some((day) => getDayPay(day).basis === 'planned')) {
+    return i18n.t('forecast.plannedTimes');
+  }
+  if (usualDelayDays !== null) {
+    return i18n.t('forecast.usualDelay', { count: usualDelayDays });
+  }
+  return isEstimate ? i18n.t('forecast.baseRate') : null;
 }
 
 function ForecastRow({ type, check }) {
@@ -57,17 +62,15 @@ function ForecastRow({ type, check }) {
   const isBooked = type === 'booked';
   const date = formatWorkDates(days, today);
   const shootId = days[0].shoot.id;
+  const captionLines = [
+    isBooked ? t('forecast.bookedFor', { date }) : t('forecast.workedOn', { date }),
+    describeBasis(check, isBooked && delay.source === 'history' ? delay.delayDays : null),
+  ];
   return (
     <ListRow
       leading={<DateTile date={check.expectedDate} tone={isBooked ? 'primary' : 'neutral'} />}
       title={production.title}
-      subtitle={joinDetails([
-        isBooked ? t('forecast.bookedFor', { date }) : t('forecast.workedOn', { date }),
-        isEstimate && describeEstimate(days),
-        isBooked &&
-          delay.source === 'history' &&
-          t('forecast.usualDelay', { count: delay.delayDays }),
-      ])}
+      subtitle={captionLines.filter(Boolean).join('\n')}
       trailing={
         <RowAmount amountCents={check.grossCents}>
           {isEstimate && <Badge label={t('forecast.estimate')} />}

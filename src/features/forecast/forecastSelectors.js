@@ -1,10 +1,8 @@
-import { getMonth } from '../../domain/dates';
 import { buildForecast } from '../../domain/planning/forecast';
 import {
   calculateGoalProgress,
   suggestTargetCents,
-  sumEarnedCents,
-  sumMonthGrossCents,
+  summarizeGoalMonth,
 } from '../../domain/planning/goals';
 import {
   selectBookedChecks,
@@ -12,34 +10,29 @@ import {
   selectExpectedChecks,
   selectLedger,
   selectUpcomingDays,
-  selectWorkedDays,
 } from '../../store/selectors';
 import { createSelector } from '../../store/selectors/createSelector';
+import { selectWorkedOrPaidDays } from '../export/exportSelectors';
+
+function selectToday(_state, { today }) {
+  return today;
+}
 
 /** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(
-  [selectExpectedChecks, selectBookedChecks, (_state, { today }) => today],
+  [selectExpectedChecks, selectBookedChecks, selectToday],
   buildForecast,
 );
 
-function selectCurrentMonth(_state, { today }) {
-  return getMonth(today);
-}
-
-const selectEarnedCents = createSelector(
-  [selectWorkedDays, selectDatedPayments, selectLedger, selectCurrentMonth],
-  sumEarnedCents,
-);
-
-const selectBookedCents = createSelector(
-  [selectUpcomingDays, selectCurrentMonth],
-  sumMonthGrossCents,
+const selectMonthAmounts = createSelector(
+  [selectWorkedOrPaidDays, selectUpcomingDays, selectDatedPayments, selectLedger, selectToday],
+  summarizeGoalMonth,
 );
 
 /** `(state, clock)`: the current month against its goal. `progress` is null without a goal. */
 export const selectGoalSummary = createSelector(
-  [(state) => state.goals, selectEarnedCents, selectBookedCents, selectCurrentMonth],
-  (goals, earnedCents, bookedCents, month) => {
+  [(state) => state.goals, selectMonthAmounts],
+  (goals, { month, earnedCents, bookedCents }) => {
     const amounts = { earnedCents, bookedCents, targetCents: goals[month]?.targetCents ?? 0 };
     return {
       month,

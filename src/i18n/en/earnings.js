@@ -45,7 +45,7 @@ export const earnings = {
   healthPlan: {
     title: 'Health plan',
     period: 'Estimated union earnings, {{start}} – {{end}}',
-    defaultThreshold: '{{year}} threshold',
+    defaultThreshold: 'Against the {{year}} threshold',
     progress: '{{percent}}% of the health plan’s threshold',
     subtitle:
       'Counts residuals and checks for days under SAG-AFTRA rules. The plan’s own statement decides.',

@@ -45,12 +45,12 @@ describe('ForecastScreen', () => {
     ]);
 
     expect(screen.getByRole('button', { name: /Harbor Lights/ })).toHaveTextContent(
-      /from planned times\$1,000\.00Estimate/,
+      /From planned times\$1,000\.00Estimate/,
     );
   });
 
   test('states overdue money apart', async () => {
-    await renderForecast([{ paycheck: { expectedDate: '2026-12-08' } }]);
+    await renderForecast([{ shoot: { date: '2026-12-01' }, paycheck: {} }]);
 
     expect(screen.getByRole('button', { name: '+ $1,750 overdue' })).toBeOnTheScreen();
   });

@@ -106,6 +106,19 @@ describe('selectGoalSummary for January', () => {
   test.each([
     { name: 'a wrapped day', day: { shoot: WRAPPED_TIMES }, earnedCents: 175000 },
     { name: 'a paid day, once', day: { payment: {} }, earnedCents: 175000 },
+    {
+      name: 'a flat day that is paid on its own date',
+      day: {
+        shoot: { date: TODAY, rateUnit: 'flat', wrapTime: null, mealBreaks: [] },
+        payment: {},
+      },
+      earnedCents: 100000,
+    },
+    {
+      name: 'a paid day that moved to a future date',
+      day: { shoot: { date: '2027-01-28' }, payment: {} },
+      bookedCents: 175000,
+    },
     { name: 'a past day without times', day: {}, earnedCents: 100000 },
     {
       name: 'a day canceled at half pay',

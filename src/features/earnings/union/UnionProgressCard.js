@@ -19,7 +19,6 @@ import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { joinDetails } from '../../../i18n/joinDetails';
 import { DESTINATIONS } from '../../../shared/navigation/destinations';
 import { openDestination } from '../../../shared/navigation/openDestination';
 import { selectProfile } from '../../../store/selectors';
@@ -54,7 +53,7 @@ function HealthPlanCard({ year }) {
   const [editedPlan, setEditedPlan] = useState(null);
   const { earnedCents, thresholdCents, defaultThreshold } = plan;
   const percent = thresholdCents ? Math.floor((earnedCents * PERCENT) / thresholdCents) : 0;
-  const caption = joinDetails([
+  const captionLines = [
     t('earnings.healthPlan.period', {
       start: formatPeriodMonth(plan.startMonth),
       end: formatPeriodMonth(plan.endMonth),
@@ -62,7 +61,7 @@ function HealthPlanCard({ year }) {
     plan.ownThresholdCents === null &&
       defaultThreshold &&
       t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year }),
-  ]);
+  ];
   return (
     <>
       <ProgressCard
@@ -71,7 +70,7 @@ function HealthPlanCard({ year }) {
         target={thresholdCents !== null && formatShortMoney(thresholdCents)}
         percent={percent}
         progressLabel={t('earnings.healthPlan.progress', { percent })}
-        caption={caption}
+        caption={captionLines.filter(Boolean).join('\n')}
         onPress={() => setEditedPlan(plan)}
       />
       {editedPlan && <HealthPlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}

@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { isPdf } from '../../../domain/files';
 import { useStore } from '../../../hooks/useStore';
 import { AttachSheet } from '../../files/AttachSheet';
 import { FileThumbnail } from '../../files/FileThumbnail';
@@ -40,7 +41,9 @@ export function ReceiptsField({ control, getValues }) {
                 onPress={() => field.onChange(field.value.filter((id) => id !== receipt.id))}
               />
             }
-            onPress={() => router.navigate(`/file/${receipt.id}`)}
+            onPress={() =>
+              router.navigate(isPdf(receipt) ? `/file/${receipt.id}` : `/file/${receipt.id}/photo`)
+            }
           />
         ))}
         <ListRow
