@@ -1,5 +1,6 @@
 import {
   expect,
+  fillField,
   getButton,
   getVisibleText,
   pickDateTime,
@@ -179,6 +180,18 @@ test.describe('the night the clocks go back', () => {
 test.describe('a New York job on a device in Los Angeles', () => {
   const JOB = { date: DATE, callTime: '09:00', timeZone: 'America/New_York' };
 
+  test('takes its zone from the pin', async ({ page, account }) => {
+    const { shoot } = await account.seedShoot({ date: DATE });
+    await restartApp(page, buildLocalTime('12:00', PREVIOUS_DATE), `/shoot/${shoot.id}/edit`);
+
+    await pressButton(page, /^Location/);
+    await fillField(page, 'Coordinates', '40.7128, -74.006');
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Save shoot');
+
+    await expect.poll(() => fetchShoot(account)).toMatchObject({ timeZone: 'America/New_York' });
+  });
+
   test('counts down in New York time', async ({ page, account }) => {
     await account.seedShoot(JOB);
 
@@ -210,7 +223,7 @@ test.describe('Home', () => {
 
     await restartApp(page, buildLocalTime('00:30', NEXT_DATE));
 
-    await expect(getPayClock(page)).toContainText(/Thu, Jan 9.*earned so far · 6\sh 30\smin/);
+    await expect(getPayClock(page)).toContainText(/Thu, Jan 9.*earned so far · 6\sh\s30\smin/);
   });
 
   test('stops an open day 24 hours after call', async ({ page, account }) => {
@@ -307,6 +320,29 @@ test('the fitting minimum follows a change from background to principal', async 
   await pressButton(page, 'View pay');
 
   await expect(getButton(page, /^Fitting 1\sh/)).toBeVisible();
+});
+
+test('a typed fitting time survives unflagging and flagging its item', async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot({ date: DATE, wrapTime: '12:00', fittingMinutes: 150 });
+  await account.pushRecords({
+    wardrobeItems: [buildWardrobeItem({ shootId: shoot.id, fitting: true })],
+  });
+  async function toggleFitting() {
+    await pressButton(page, /^Navy peacoat/);
+    await page.getByRole('switch', { name: /^Fitting/ }).click();
+    await pressButton(page, 'Save');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await page.goto(`/shoot/${shoot.id}`);
+
+  await toggleFitting();
+  await toggleFitting();
+  await pressButton(page, 'View pay');
+
+  await expect(getButton(page, /^Fitting.*\$312\.50/)).toBeVisible();
 });
 
 test('a booking schedules its three reminders', async ({ page, account }) => {
