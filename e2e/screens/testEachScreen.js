@@ -1,5 +1,6 @@
 import { authScreens } from './auth';
 import { budgetScreens } from './budget';
+import { clockScreens } from './clock';
 import { contactsScreens } from './contacts';
 import { earningsScreens } from './earnings';
 import { editorScreens } from './editor';
@@ -28,6 +29,7 @@ const CLOCK_TIME = '17:42';
 const SCREENS = [
   ...authScreens,
   ...homeScreens,
+  ...clockScreens,
   ...shootsScreens,
   ...editorScreens,
   ...toolkitScreens,

@@ -8,8 +8,8 @@ export function getPayClock(page) {
 }
 
 /** Restarts the app at a local date and `HH:mm`. */
-export async function restartApp(page, { date, time }, path = '/') {
-  await setClock(page, date, time);
+export async function restartApp(page, { date, time, isSecondOccurrence }, path = '/') {
+  await setClock(page, date, time, isSecondOccurrence);
   await page.goto(path);
 }
 

@@ -14,6 +14,6 @@ export function getRelativeDate(dayOffset) {
 }
 
 /** Sets the page's clock to a local date and `HH:mm`. The clock keeps running from there. */
-export function setClock(page, date, clockTime) {
-  return page.clock.setSystemTime(getTimestamp(date, clockTime, TIME_ZONE));
+export function setClock(page, date, clockTime, isSecondOccurrence = false) {
+  return page.clock.setSystemTime(getTimestamp(date, clockTime, TIME_ZONE, isSecondOccurrence));
 }
