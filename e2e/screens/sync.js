@@ -45,6 +45,18 @@ export const syncScreens = [
     handleRoute: (route) => route.abort(),
     expectedText: 'Can’t reach Callwrap',
   }),
+  {
+    name: 'backup-outdated',
+    accounts: ['new'],
+    async open({ page, context }) {
+      await page.goto('/backup');
+      await expect(page.getByText('Everything is backed up')).toBeVisible();
+      const syncUrl = `${process.env.E2E_API_URL}/sync`;
+      await context.route(`${syncUrl}?*`, (route) => route.continue({ url: syncUrl }));
+      await page.reload();
+      await expect(page.getByText('Update Callwrap to keep backing up')).toBeVisible();
+    },
+  },
   buildOfflineScreen({
     name: 'backup-offline',
     path: '/backup',

@@ -1,4 +1,5 @@
 export const NETWORK_ERROR_CODE = 'network';
+export const UPGRADE_REQUIRED_CODE = 'upgrade_required';
 const UNKNOWN_ERROR_CODE = 'unknown';
 
 /** A refused or failed API call. `status` is null when no response was received. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UPGRADE_REQUIRED_CODE } from '../../api/ApiError';
 import { EmptyState } from '../../components/EmptyState';
 import { CenteredScreen } from '../../components/layout/CenteredScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -19,13 +20,14 @@ export function FirstSyncScreen() {
   const isOnline = useSession((session) => session.isOnline);
 
   if (error || !isOnline) {
+    const cause = error?.code === UPGRADE_REQUIRED_CODE ? 'outdated' : 'error';
     return (
       <CenteredScreen>
         <EmptyState
           icon="cloud-offline-outline"
           tone="neutral"
-          title={t('navigation.firstSync.errorTitle')}
-          message={t('navigation.firstSync.errorMessage')}
+          title={t(`navigation.firstSync.${cause}Title`)}
+          message={t(`navigation.firstSync.${cause}Message`)}
           actionLabel={t('common.retry')}
           onAction={() => syncNow()}
         />

@@ -31,5 +31,7 @@ export const navigation = {
     progressLabel: 'Download progress',
     errorTitle: 'Can’t reach Callwrap',
     errorMessage: 'This device needs a connection once to load your shoots and pay rules.',
+    outdatedTitle: 'Update Callwrap',
+    outdatedMessage: 'This version can’t load your account. Your shoots are safe in your backup.',
   },
 };

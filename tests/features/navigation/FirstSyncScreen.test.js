@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPullPage } from '../../support/createFakeApi';
+import { buildHttpError, buildPullPage } from '../../support/createFakeApi';
 import { buildGoal } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { RATES } from '../../support/rates';
@@ -13,6 +13,15 @@ test('FirstSyncScreen shows progress while the first sync is running', async () 
   await renderApp('/', { rates: null, routes, isOnline: true });
 
   expect(screen.getByRole('progressbar', { name: 'Download progress' })).toBeOnTheScreen();
+});
+
+test('FirstSyncScreen asks for an update after a 426', async () => {
+  const error = buildHttpError(426, { code: 'upgrade_required' });
+  const routes = { 'GET /sync': () => Promise.reject(error) };
+
+  await renderApp('/', { rates: null, routes, isOnline: true });
+
+  expect(await screen.findByText('Update Callwrap')).toBeOnTheScreen();
 });
 
 describe('FirstSyncScreen while offline', () => {

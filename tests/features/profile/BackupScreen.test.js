@@ -12,11 +12,6 @@ const WORKING_ROUTES = {
   'POST /sync': () => ({ revision: 1 }),
 };
 
-function rejectPhoneNumber() {
-  const issue = { loc: ['body', 'records', 'contacts', 0, 'phone'], msg: 'Too long' };
-  throw buildHttpError(422, { code: 'validation_failed', detail: [issue] });
-}
-
 async function renderWithPendingContact(routes) {
   const { client } = await renderApp('/backup', { now: '2027-01-19T17:42:00-08:00', routes });
   await act(() => client.actions.saveRecord('contacts', buildContact({ name: 'Dana Cole' })));
@@ -48,14 +43,32 @@ describe('BackupScreen', () => {
     expect(screen.getByText(/didn’t back up\. Everything is still/)).toBeOnTheScreen();
   });
 
-  test('names a rejected record and the field to correct', async () => {
-    const routes = { ...WORKING_ROUTES, 'POST /sync': rejectPhoneNumber };
-    await renderWithPendingContact(routes);
+  test.each([
+    {
+      field: 'phone',
+      type: 'string_too_long',
+      reason: /The phone number wasn’t accepted\. Check it and save again\./,
+    },
+    { field: 'productionIds', type: 'too_long', reason: /too many productions\. Remove some/ },
+  ])('names a rejected record and its $field', async ({ field, type, reason }) => {
+    const issue = { loc: ['body', 'records', 'contacts', 0, field], msg: 'Too long', type };
+    const error = buildHttpError(422, { code: 'validation_failed', detail: [issue] });
+    await renderWithPendingContact({
+      ...WORKING_ROUTES,
+      'POST /sync': () => Promise.reject(error),
+    });
 
     await pressButton('Back up now');
 
-    expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(
-      /The phone number wasn’t accepted\. Check it and save again\./,
-    );
+    expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(reason);
+  });
+
+  test('asks for an update after a 426, and keeps the change waiting', async () => {
+    const error = buildHttpError(426, { code: 'upgrade_required' });
+    await renderWithPendingContact({ 'POST /sync': () => Promise.reject(error) });
+
+    await pressButton('Back up now');
+
+    expect(screen.root).toHaveTextContent(/Update Callwrap to keep backing up.*Changes waiting1/);
   });
 });

@@ -5,11 +5,12 @@ import { selectDay } from '../../../store/selectors';
 function getRecordHref(collection, record) {
   const hrefs = {
     profiles: '/profile',
-    productions: '/shoots',
+    productions: `/production/${record.id}`,
     shoots: `/shoot/${record.id}`,
-    paychecks: `/paycheck/${record.id}`,
-    paycheckPayments: `/paycheck/${record.id}`,
-    followUps: `/paycheck/${record.paycheckId}`,
+    paychecks: `/shoot/${record.id}/pay`,
+    payments: `/payment/${record.id}`,
+    expenses: `/expense/${record.id}/edit`,
+    followUps: `/paycheck/${record.shootId}`,
     wardrobeItems: `/shoot/${record.shootId}`,
     contacts: `/contact/${record.id}`,
     attachments: `/file/${record.id}`,
@@ -20,7 +21,13 @@ function getRecordHref(collection, record) {
 }
 
 // The reason's `message` is the server's technical text, so only its field is displayed.
-function describeReason({ field }) {
+function describeReason(record, { field, type }) {
+  const hasTooManyItems = type === 'too_long' && Array.isArray(record[field]);
+  if (hasTooManyItems) {
+    return i18n.t('profile.backup.tooManyItems', {
+      items: i18n.t([`profile.backup.lists.${field}`, 'profile.backup.unknownList']),
+    });
+  }
   return i18n.t('profile.backup.reason', {
     field: i18n.t([`profile.backup.fields.${field}`, 'profile.backup.unknownField']),
   });
@@ -29,11 +36,11 @@ function describeReason({ field }) {
 /** Returns `{ title, reason, href }`. `href` is null for a deleted record. */
 export function describeRejectedEntry(state, { collection, record, reasons }) {
   const kind = i18n.t(`profile.backup.collections.${collection}`);
-  const shootRow = selectDay(state, record.paycheckId ?? record.id);
-  const name = record.name ?? record.title ?? shootRow?.production.title;
+  const day = selectDay(state, record.shootId ?? record.id);
+  const name = record.name ?? record.title ?? day?.production.title;
   return {
     title: name ? i18n.t('profile.backup.namedItem', { kind, name }) : kind,
-    reason: [...new Set(reasons.map(describeReason))].join('\n'),
+    reason: [...new Set(reasons.map((reason) => describeReason(record, reason)))].join('\n'),
     href: record.deletedAt === null ? getRecordHref(collection, record) : null,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { UPGRADE_REQUIRED_CODE } from '../../../api/ApiError';
 import { useSession } from '../../../hooks/useSession';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 
@@ -8,12 +9,16 @@ const STATE_ICONS = {
   running: { icon: 'cloud-upload-outline', tone: 'info' },
   offline: { icon: 'cloud-offline-outline', tone: 'primary' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'primary' },
+  outdated: { icon: 'arrow-up-circle-outline', tone: 'error' },
   storage_full: { icon: 'alert', tone: 'error' },
   incomplete: { icon: 'alert', tone: 'error' },
 };
 
 function getBackupState(syncStatus, isOnline) {
   const { error, pendingCount, rejectedEntries, waitingFileIds, failedFileIds } = syncStatus;
+  if (error?.code === UPGRADE_REQUIRED_CODE) {
+    return 'outdated';
+  }
   if (error?.name === 'StorageWriteError') {
     return 'storage_full';
   }
