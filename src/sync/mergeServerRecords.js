@@ -26,13 +26,15 @@ function mergeEntry(collection, entry, serverRecord) {
   if (!isUnsynced || listChangedFields(serverRecord, record).length === 0) {
     return { collection, record: serverRecord, syncStatus: 'synced' };
   }
+  const { baseUpdatedAt, edits } = getEditHistory(entry);
   const updatedAt = getNextUpdatedAt(serverRecord, Date.parse(entry.record.updatedAt));
   return {
-    collection,
+    ...entry,
     record: { ...record, updatedAt },
-    syncStatus: 'pending',
+    // A rejected record is sent again only if the server's version is new to it.
+    syncStatus: serverRecord.updatedAt === baseUpdatedAt ? entry.syncStatus : 'pending',
     baseUpdatedAt: serverRecord.updatedAt,
-    edits: getEditHistory(entry).edits,
+    edits,
   };
 }
 
