@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import { MAX_PUSH_RECORD_COUNT, SCHEMA_VERSION } from '../../src/domain/limits';
 
-const SYNC_PATH = `/sync?schemaVersion=${SCHEMA_VERSION}`;
+export const SYNC_PATH = `/sync?schemaVersion=${SCHEMA_VERSION}`;
 
 async function sendRequest(url, { method, accessToken, body }) {
   const isJson = body !== undefined && !(body instanceof FormData);
