@@ -11,7 +11,6 @@ const METADATA_CHECKS = {
   rates: (value) => Array.isArray(value?.rateTable),
   cursor: (value) => Number.isInteger(value?.revision),
   lastSyncedAt: (value) => typeof value === 'string',
-  formatVersion: Number.isInteger,
 };
 
 function loadEntry({ state, entriesByKey, pendingKeys }, key, entry) {

@@ -22,8 +22,3 @@ export async function listUserKeys(storage, userId) {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
 }
-
-export async function hasOtherUserKeys(storage, userId) {
-  const keys = await storage.getAllKeys();
-  return keys.some((key) => !key.startsWith(userId) && parseKey(key).kind === 'record');
-}

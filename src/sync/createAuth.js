@@ -57,7 +57,7 @@ export function createAuth({ http, sessionManager }) {
 
     refreshAccount,
 
-    /** Removes the account's records, files and alerts from the device, also while offline. */
+    /** Removes the account's records and files from the device, also while offline. */
     async signOut() {
       const session = requireSession();
       await eraseSession(session);

@@ -10,7 +10,6 @@ import { createActions } from '../store/createActions';
 import { createSerialQueue } from '../store/createSerialQueue';
 import { openStore } from '../store/openStore';
 import { deleteUserData } from '../store/persistence';
-import { hasOtherUserKeys } from '../store/storageKeys';
 import { upgradeStorage } from '../store/upgrade/upgradeStorage';
 
 /** The secure storage key of the AuthSession: both tokens and the last known account. */
@@ -18,7 +17,7 @@ export const SESSION_KEY = 'session';
 
 /** Opens and closes sessions. Each has its own API, store and sync engine. */
 export function createSessionManager({ services, http, sessionStore, getNow }) {
-  const { storage, secureStorage, fileSystem, notifier, createId } = services;
+  const { storage, legacyStorage, secureStorage, fileSystem, createId } = services;
   // Transitions never overlap, so a token refresh cannot store a session that was just closed.
   const enqueue = createSerialQueue();
   let current = null;
@@ -128,10 +127,6 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   async function beginSession(authSession) {
     await secureStorage.setItem(SESSION_KEY, JSON.stringify(authSession));
     await closeSession();
-    // Alerts outlive an expired session, and must not show its paychecks to another user.
-    if (await hasOtherUserKeys(storage, authSession.account.id)) {
-      await notifier.cancelAll();
-    }
     await openSession(authSession);
   }
 
@@ -143,9 +138,9 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     }
     await Promise.all([
       deleteUserData(storage, account.id),
+      deleteUserData(legacyStorage, account.id),
       fileSystem.deleteDirectory(getUserDirectory(account.id)),
       fileSystem.deleteCachedCopies(),
-      notifier.cancelAll(),
     ]);
   }
 

@@ -1,4 +1,4 @@
-/** Creates or replaces a record and returns it. Without `fields.id` the record gets a new id. */
+/** Creates a record, or merges `fields` into the one with `fields.id`, and returns it. */
 export function saveRecord(transaction, collection, fields) {
   return transaction.saveRecord(collection, fields);
 }
@@ -15,9 +15,4 @@ export function deleteRecord(transaction, collection, id) {
 /** Stores a value that never syncs, such as `('calendarEventIds', shootId, id)`. Null deletes it. */
 export function setDeviceValue(transaction, name, id, value) {
   transaction.setDeviceValue(name, id, value);
-}
-
-/** Writes everything that the synchronous `stageChanges(transaction)` stages with one setMany. */
-export function runTransaction(transaction, stageChanges) {
-  return stageChanges(transaction);
 }
