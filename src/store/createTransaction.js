@@ -66,7 +66,12 @@ export function createTransaction({ store, createId, now }) {
   function buildRecord(collection, id, fields) {
     const liveRecord = getRecord(collection, id);
     const updatedAt = getNextUpdatedAt(getEntry(collection, id)?.record, now);
-    const values = { ...RECORD_DEFAULTS[collection], ...liveRecord, ...fields };
+    const definedPairs = Object.entries(fields).filter(([, value]) => value !== undefined);
+    const values = {
+      ...RECORD_DEFAULTS[collection],
+      ...liveRecord,
+      ...Object.fromEntries(definedPairs),
+    };
     return parseRecord(collection, { ...values, id, updatedAt, deletedAt: null }, liveRecord);
   }
 

@@ -15,6 +15,14 @@ describe('saveRecord', () => {
     expect(store.listPendingEntries()).toMatchObject([{ record }]);
   });
 
+  test('treats an undefined field as omitted', async () => {
+    const { actions } = await createTestClient();
+
+    const record = await actions.saveRecord('contacts', buildContact({ phone: undefined }));
+
+    expect(record.phone).toBeNull();
+  });
+
   test('writes nothing for an unchanged record', async () => {
     const { actions, services } = await createClientWithContact();
     const setMany = jest.spyOn(services.storage, 'setMany');

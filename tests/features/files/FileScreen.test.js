@@ -5,7 +5,7 @@ import { buildAttachment } from '../../support/factories';
 import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const RETRY_PERIOD_MS = 30_000;
-const UPLOAD_SUCCESS = { status: 200, body: '{"remoteUrl":"/files/id"}' };
+const UPLOAD_SUCCESS = { status: 200, body: JSON.stringify(buildAttachment()) };
 
 async function goOnline(device) {
   await act(async () => device.setOnline(true));
