@@ -6,6 +6,7 @@ import { useIsCompact } from '../../components/layout/useIsCompact';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { countDaysBetween } from '../../domain/dates';
+import { compareShoots } from '../../domain/shoots/shootStatus';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import { formatDateRange } from '../../shared/payments/describeCheck';
@@ -19,10 +20,10 @@ function describeDays(days, today) {
   if (titles.length > 1) {
     return titles.join(', ');
   }
-  const dates = days.map(({ shoot }) => shoot.date).sort();
-  const endDate = dates.at(-1);
+  const sortedDays = [...days].sort((first, second) => compareShoots(first.shoot, second.shoot));
+  const endDate = sortedDays.at(-1).shoot.date;
   const isRecent = countDaysBetween(endDate, today) <= MAX_RECENT_DAY_COUNT;
-  return joinDetails([titles[0], formatDateRange(dates[0], endDate, isRecent ? endDate : today)]);
+  return joinDetails([titles[0], formatDateRange(sortedDays, isRecent ? endDate : today)]);
 }
 
 /** A row of `SummaryCard` about some `days`, with an optional amount. */
