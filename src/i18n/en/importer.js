@@ -167,6 +167,7 @@ export const importer = {
     invalid_role: '“{{value}}” is not a role Callwrap knows, so it goes in the notes',
     invalid_state: '“{{value}}” is not a US state, so it goes in the notes',
     meridiem_missing: 'The wrap “{{value}}” has no AM or PM, so it goes in the notes',
+    shares_mismatch: 'The titles on its check don’t add up to the gross. The gross is used',
     notes_shortened: 'Its notes are too long, and are cut short',
     paid_in_future: 'It’s marked paid on “{{value}}”, which is still to come',
     received_missing: 'It has no amount received, so its check counts only its other days’ amounts',

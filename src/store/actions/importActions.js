@@ -35,6 +35,8 @@ export function undoImportBatch(transaction, batchId) {
   const { ids, settings } = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
   // A production is never deleted: without shoots or payments it is not listed.
   const { productions: _productions, ...deletedIds } = ids;
+  // A paycheck has its shoot's id, so it would change the pay of a day that is imported again.
+  deletedIds.paychecks = [...(ids.paychecks ?? []), ...(ids.shoots ?? [])];
   for (const [collection, recordIds] of Object.entries(deletedIds)) {
     recordIds.forEach((id) => transaction.deleteRecord(collection, id));
   }

@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { MS_PER_MINUTE } from '../../dates';
@@ -24,11 +24,20 @@ function unpackXmlFiles(bytes) {
 }
 
 /** Returns the row of the last cell with content, without parsing the sheet. */
-function findLastRowNumber(sheetBytes) {
-  const xml = strFromU8(sheetBytes);
+function findLastRowNumber(xml) {
   const endIndex = xml.lastIndexOf('</c>');
   const cellXml = xml.slice(xml.lastIndexOf('<c ', endIndex), endIndex);
   return Number(/ r="[A-Z]+(\d+)"/.exec(cellXml)?.[1] ?? 0);
+}
+
+function prepareSheet(sheetBytes) {
+  const xml = strFromU8(sheetBytes);
+  if (findLastRowNumber(xml) > MAX_HEADER_ROW_NUMBER + MAX_ROW_COUNT) {
+    throw new ImportError('too_many_rows');
+  }
+  // The library reads an error such as #REF! as an empty cell. As text, it is reported with its row.
+  const xmlWithErrors = xml.replace(/(<c [^>]*t=)"e"/g, '$1"str"');
+  return xmlWithErrors === xml ? sheetBytes : strToU8(xmlWithErrors);
 }
 
 function formatDateCell(date) {
@@ -54,10 +63,8 @@ function formatCell(value) {
 export async function readWorkbook(bytes) {
   try {
     const files = unpackXmlFiles(bytes);
-    const sheetNames = Object.keys(files).filter((name) => name.includes('worksheets/'));
-    const maxRowNumber = MAX_HEADER_ROW_NUMBER + MAX_ROW_COUNT;
-    if (sheetNames.some((name) => findLastRowNumber(files[name]) > maxRowNumber)) {
-      throw new ImportError('too_many_rows');
+    for (const path of Object.keys(files).filter((name) => name.includes('worksheets/'))) {
+      files[path] = prepareSheet(files[path]);
     }
     // The library inflates a large entry in a Worker, which Hermes lacks. A stored one needs none.
     const sheets = await readXlsxFile(zipSync(files, { level: 0 }));

@@ -58,11 +58,24 @@ function getStubGrossCents(parts) {
   return isDaysPay && sumAmounts(parts, 'receivedCents') <= grossCents ? grossCents : null;
 }
 
+const isShortPart = ({ draft }) => draft.shortfallCents > 0;
+
+function getDifferenceCents(parts) {
+  return sumRateCents(parts) - (sumAmounts(parts, 'payStubGrossCents') ?? Infinity);
+}
+
+/** Gives short days their own check where another day's difference would change their shortfall. */
+function separateShortDays(parts) {
+  if (!parts.some(isShortPart) || getDifferenceCents(parts) === sumBy(parts, ({ draft }) => draft.shortfallCents)) {
+    return [parts];
+  }
+  return [...groupBy(parts, isShortPart).values()];
+}
+
 /** A stub below the gross that the export does not call short was dismissed or paid up later. */
 function listDismissals(parts) {
-  const differenceCents =
-    sumRateCents(parts) - (sumAmounts(parts, 'payStubGrossCents') ?? Infinity);
-  if (differenceCents <= 0 || parts.some(({ draft }) => draft.isShort)) {
+  const differenceCents = getDifferenceCents(parts);
+  if (differenceCents <= 0 || parts.some(isShortPart)) {
     return [];
   }
   return parts
@@ -87,7 +100,7 @@ export async function planChecks(days, { account, mapInChunks }) {
   const allParts = days.flatMap((day) =>
     day.draft.payments.map((payment) => ({ ...day, payment })),
   );
-  const checks = [...groupBy(allParts, getCheckKey).values()].flatMap(splitOversizedCheck);
+  const checks = [...groupBy(allParts, getCheckKey).values()].flatMap(separateShortDays).flatMap(splitOversizedCheck);
   const payments = await mapInChunks(checks, (parts) => ({
     ...RECORD_DEFAULTS.payments,
     taxRatePct: account.profile.taxRatePct,

@@ -58,7 +58,7 @@ const getDayKey = ({ productionId, date }) => `${productionId}/${date}`;
  * Resolves each DayDraft to the account's shoot for it, or to a new one.
  * @returns {Promise<{ draft: object, shoot: object, isNew: boolean }[]>}
  */
-export async function planDays(dayDrafts, productionIndex, options) {
+export async function planDays(dayDrafts, { productionIndex, paidShootIds }, options) {
   const { account, mapInChunks } = options;
   const { shoots } = account;
   const deriveRowId = createIdSequence(ID_SEQUENCE_NAME);
@@ -74,7 +74,7 @@ export async function planDays(dayDrafts, productionIndex, options) {
   // A day from an earlier import stays its row's day after a change of date or title.
   const keysByRowId = new Map(drafts.map(({ rowId, key }) => [rowId, key]));
   const candidates = Object.values(shoots)
-    .filter((shoot) => keysByRowId.has(shoot.id) || isMatchableShoot(shoot))
+    .filter((shoot) => keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || isMatchableShoot(shoot))
     .map((shoot) => ({
       shoot,
       key: keysByRowId.get(shoot.id) ?? getDayKey(shoot),

@@ -30,6 +30,7 @@ function buildAmountRule(field) {
 
 const INCOME_RULES = [
   { getKey: ({ id }) => id },
+  { getKey: ({ kind, receivedDate, payStubGrossCents, receivedCents }) => [kind, receivedDate, payStubGrossCents, receivedCents].join('/'), isMatch: isSameCheck },
   buildAmountRule('payStubGrossCents'),
   buildAmountRule('receivedCents'),
 ];
@@ -65,7 +66,7 @@ export async function planIncome(incomeDrafts, productionIndex, { account, mapIn
 
   return payments.map((payment, index) => {
     const draft = incomeDrafts[index];
-    const isLoggedRemainder = Boolean(draft.workDate) && wagesKeys.has(getWagesKey(payment));
+    const isLoggedRemainder = draft.isDayShare && wagesKeys.has(getWagesKey(payment));
     return {
       draft,
       payment,

@@ -10,8 +10,8 @@ export async function planTable(table, options) {
   const { account } = options;
   const { dayDrafts, incomeDrafts, rowErrors, rowWarnings } = await readDrafts(table, options);
   const productionIndex = createProductionIndex(account);
-  const days = await planDays(dayDrafts, productionIndex, options);
   const paidShootIds = collectPaidShootIds(Object.values(account.payments));
+  const days = await planDays(dayDrafts, { productionIndex, paidShootIds }, options);
   const isNewlyPaid = ({ draft, shoot }) =>
     draft.payments.length > 0 && !paidShootIds.has(shoot.id);
   const newlyPaidDays = days.filter(isNewlyPaid);

@@ -8,9 +8,9 @@ const CURRENCY_NAME_PATTERN = /\busd|usd\b|\bus(?=\$)|dollars/gi;
 // Three fraction digits could be a thousands group, so only more of them are rounded.
 const LONG_FRACTION_PATTERN = /^\$?(\d{1,9})[.,](\d{4,})$/;
 const PAID_PATTERN =
-  /^(?:y|yes|x|true|paid|paid in full|pd|short|received|deposited|cleared|cash|[✓✔✅☑])\W*$/;
+  /^(?:1|y|yes|x|true|paid|paid in full|pd|short|received|deposited|cleared|cash|[✓✔✅☑])\W*$/;
 const UNPAID_PATTERN =
-  /^(?:n|no|false|unpaid|not (?:yet|paid|received).*|pending|waiting|awaiting.*|owed|due|late|overdue|expected|outstanding|invoiced|tbd|[?☐❌])\W*$/;
+  /^(?:0|n|no|false|unpaid|not (?:yet|paid|received).*|pending|waiting|awaiting.*|owed|due|late|overdue|expected|outstanding|invoiced|tbd|[?☐❌])\W*$/;
 const ROLE_PATTERNS = {
   stand_in: /\b(?:stand.?in|si|photo.?double)\b/,
   stunt: /\bstunts?\b/,

@@ -11,6 +11,8 @@ const FIRST_SHORT_YEAR_OF_1900S = 69;
 
 const WEEKDAY_PATTERN = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_SUFFIX_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d{2}.*$/;
+// "Mar 9-11" and "3/9-11" are ranges of days, not dates in 2011.
+const DAY_RANGE_PATTERN = /^(?:[a-z]+\.? |\d+\/)\d+[a-z]* ?[-–&] ?\d\d?[a-z]*$/i;
 const DATE_PREFIX_PATTERN = /^\d+[-/.]\d+[-/.]\d+(?:t|,? )/;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d{2}))?(?::\d{2}(?:\.\d+)?z?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
@@ -60,14 +62,12 @@ export function parseDateCell(cell, isDayFirst = false) {
     return parseDateNumber(numberMatch[1]);
   }
   const parts = splitDate(cell);
-  if (parts.length !== 3) {
+  if (parts.length !== 3 || DAY_RANGE_PATTERN.test(cell)) {
     return null;
   }
   const [first, second, third] = parts;
   if (findMonthNumber(first)) {
-    // "Mar 9-11" is a range of days, not a date in 2011.
-    const isRange = /[a-z.] \d+\w* ?[-–&/] ?\d\d?\b/i.test(cell);
-    return isRange ? null : buildDate(third, findMonthNumber(first), second);
+    return buildDate(third, findMonthNumber(first), second);
   }
   if (first.length > 2) {
     return buildDate(first, findMonthNumber(second) || second, third);

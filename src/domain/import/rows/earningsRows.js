@@ -1,8 +1,11 @@
 // Reads the CSV that src/domain/export/earningsCsv.js writes. Version 1.0.0 lacked its last columns.
+import { parseAmountCell, parseRoleCell } from './cells';
 import { requireValue } from './createRowReader';
-import { readJobRow } from './jobRows';
 import { clampNumber, PERCENT } from '../../arithmetic';
+import { sumBy } from '../../collections';
+import { MAX_AMOUNT_CENTS } from '../../limits';
 import { normalizeText } from '../../text';
+import { findStateCode } from '../../usStates';
 
 const TAX_RATE_STEPS_PER_PERCENT = 100;
 const PAYMENT_KINDS = new Map([
@@ -17,7 +20,7 @@ const TAX_FORMS = new Map([
 
 /** Recovers the tax rate from the take-home estimate, so that estimated income stays as it was. */
 function readTaxRate(row) {
-  const [grossCents, takeHomeCents] = [row.readAmount('gross'), row.readAmount('takeHome')];
+  const [grossCents, takeHomeCents] = ['gross', 'takeHome'].map(row.getText).map(parseAmountCell);
   if (!grossCents || takeHomeCents === null) {
     return {};
   }
@@ -27,67 +30,94 @@ function readTaxRate(row) {
   };
 }
 
-function readPaymentFields(row) {
-  return {
-    receivedCents: row.readAmount('received'),
-    payStubGrossCents: row.readAmount('stubGross'),
-    payerName: row.readPayerName(),
-    taxForm: TAX_FORMS.get(normalizeText(row.getText('taxForm'))) ?? null,
-    checkNumber: row.readName('checkNumber'),
-    ...readTaxRate(row),
-  };
+function readPayment(row) {
+  const receivedDate = row.readDate('datePaid');
+  return (
+    receivedDate && {
+      kind: PAYMENT_KINDS.get(normalizeText(row.getText('incomeType'))) ?? 'wages',
+      receivedDate,
+      receivedCents: row.readAmount('received'),
+      payStubGrossCents: row.readAmount('stubGross'),
+      payerName: row.readPayerName(),
+      taxForm: TAX_FORMS.get(normalizeText(row.getText('taxForm'))) ?? null,
+      checkNumber: row.readName('checkNumber'),
+      ...readTaxRate(row),
+    }
+  );
 }
 
-/** A row without hours is income without a day or, if it has a role, a day's later payment. */
-function readIncomeRow(row) {
-  const receivedDate = requireValue(row.readDate('datePaid'), 'date_missing');
-  const kind = PAYMENT_KINDS.get(normalizeText(row.getText('incomeType'))) ?? 'wages';
+/** Reads a day, a day's later payment (no hours) or income without a day (no role either). */
+export function readEarningsRow(row) {
+  // A later payment's gross is negative when the first one overpaid.
+  const grossCents = parseAmountCell(row.getText('gross'));
+  if (grossCents === null) {
+    throw row.buildError(row.isBlank('gross') ? 'gross_missing' : 'invalid_amount', 'gross');
+  }
+  row.assertAmountInRange(Math.abs(grossCents), 'gross');
+  const payment = readPayment(row);
+  const isRemainder = payment !== null && row.isBlank('hours');
+  const isIncome = isRemainder && row.isBlank('role');
+  const title = row.readName('production');
   return {
     rowNumber: row.rowNumber,
-    title: row.readName('production'),
-    date: receivedDate,
-    fields: { kind, receivedDate, ...readPaymentFields(row) },
-    workDate: row.isBlank('role') ? null : row.readDate('date'),
-    grossCents: row.readAmount('gross') ?? 0,
+    title: isIncome ? title : requireValue(title, 'production_missing'),
+    date: requireValue(row.readDate('date'), 'date_missing'),
+    roleType: parseRoleCell(row.getText('role')),
+    workState: findStateCode(row.getText('state')),
+    payerName: row.readPayerName(),
+    shortfallCents: row.readAmount('shortfall') ?? 0,
+    grossCents,
+    payment,
+    isRemainder,
+    isIncome,
   };
 }
 
-/** Returns a DayDraft or an IncomeDraft. Either also has `isShort`. */
-export function readEarningsRow(row, options) {
-  const isShort = row.readAmount('shortfall') > 0;
-  if (row.isBlank('hours') && !row.isBlank('datePaid')) {
-    return { ...readIncomeRow(row), isShort };
-  }
-  const draft = readJobRow(row, options);
-  return {
-    ...draft,
-    isShort,
-    fields: { ...draft.fields, notes: '' },
-    payments: draft.payments.map((payment) => ({ ...payment, ...readPaymentFields(row) })),
-  };
-}
-
-/** Adds each remainder to its day. One whose day was paid in another year's file stays income. */
-export function combineEarningsRows(drafts) {
-  const dayDrafts = [];
-  const incomeDrafts = [];
-  const dayIndexes = new Map();
-  for (const draft of drafts) {
-    const dayIndex = dayIndexes.get(`${draft.workDate}/${draft.title}`);
-    if (draft.payments) {
-      dayIndexes.set(`${draft.date}/${draft.title}`, dayDrafts.length);
-      dayDrafts.push(draft);
-    } else if (dayIndex === undefined) {
-      incomeDrafts.push(draft);
-    } else {
-      const day = dayDrafts[dayIndex];
-      dayDrafts[dayIndex] = {
-        ...day,
-        isShort: draft.isShort,
-        fields: { ...day.fields, rateCents: day.fields.rateCents + draft.grossCents },
-        payments: [...day.payments, draft.fields],
-      };
+function groupDayRows(rows) {
+  const groups = [];
+  const latestGroups = new Map();
+  for (const row of rows) {
+    const key = `${row.date}/${row.title}`;
+    if (!row.isRemainder || !latestGroups.has(key)) {
+      groups.push([]);
+      latestGroups.set(key, groups.at(-1));
     }
+    latestGroups.get(key).push(row);
   }
-  return { dayDrafts, incomeDrafts };
+  return groups;
+}
+
+function buildDayDraft(rows) {
+  const [{ rowNumber, title, date, payerName, roleType, workState }] = rows;
+  const grossCents = sumBy(rows, (row) => row.grossCents);
+  return {
+    rowNumber,
+    title,
+    date,
+    payerName,
+    fields: {
+      rateCents: clampNumber(grossCents, 1, MAX_AMOUNT_CENTS),
+      rateUnit: 'flat',
+      // A rate cannot be zero. The export has such a day when it was canceled after its payment.
+      isCanceled: grossCents <= 0,
+      roleType,
+      workState,
+    },
+    payments: rows.flatMap(({ payment }) => payment ?? []),
+    shortfallCents: rows.at(-1).shortfallCents,
+  };
+}
+
+function buildIncomeDraft({ rowNumber, title, payment, isIncome }) {
+  return { rowNumber, title, date: payment.receivedDate, fields: payment, isDayShare: !isIncome };
+}
+
+/** Joins each day's rows. A remainder whose day is in another year's file becomes income. */
+export function combineEarningsRows(rows) {
+  const groups = groupDayRows(rows.filter(({ isIncome }) => !isIncome));
+  const remainders = groups.filter(([{ isRemainder }]) => isRemainder).flat();
+  return {
+    dayDrafts: groups.filter(([{ isRemainder }]) => !isRemainder).map(buildDayDraft),
+    incomeDrafts: [...rows.filter(({ isIncome }) => isIncome), ...remainders].map(buildIncomeDraft),
+  };
 }

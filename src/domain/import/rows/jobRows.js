@@ -17,6 +17,7 @@ import { getHeaderKey, hasPaymentColumn } from '../file/columns';
  * @property {?string} payerName
  * @property {object[]} payments Payment fields. An absent `payStubGrossCents` is the days' gross.
  * @property {boolean} isPaidOnWorkDate The row says that it was paid, but not when.
+ * @property {number} [shortfallCents] What Callwrap's own CSV calls short.
  */
 
 // A residuals file that lost a column is read as a job list.
@@ -94,8 +95,7 @@ function buildNotes(row, usedFields) {
 }
 
 function readIsPaid(row) {
-  const text = row.getText('isPaid');
-  const isPaid = /^[01]$/.test(text) ? text === '1' : parsePaidCell(text);
+  const isPaid = parsePaidCell(row.getText('isPaid'));
   if (isPaid === null && !row.isBlank('isPaid')) {
     throw row.buildError('invalid_status', 'isPaid');
   }
@@ -105,7 +105,8 @@ function readIsPaid(row) {
 function readPayment(row, date, { clock: { today }, arePaid }) {
   const isPaidWithoutDate = parsePaidCell(row.getText('datePaid'));
   const datePaid = isPaidWithoutDate === null ? row.readDate('datePaid') : null;
-  const isPaidWithoutAmount = parsePaidCell(row.getText('received'));
+  const receivedText = row.getText('received');
+  const isPaidWithoutAmount = /\d/.test(receivedText) ? null : parsePaidCell(receivedText);
   const receivedCents = (isPaidWithoutAmount === null && row.readAmount('received')) || null;
   const isPaid = hasPaymentColumn(row.columns)
     ? datePaid !== null ||

@@ -51,11 +51,12 @@ export async function readDrafts({ format, headers, rows }, options) {
     dayDrafts = [],
     incomeDrafts = [],
     rowErrors = [],
+    rowWarnings = [],
   } = combineRows(results.flatMap(({ draft }) => draft ?? []));
   return {
     dayDrafts,
     incomeDrafts,
     rowErrors: [...results.flatMap(({ error }) => error ?? []), ...rowErrors],
-    rowWarnings: results.flatMap(({ warnings }) => warnings ?? []),
+    rowWarnings: [...results.flatMap(({ warnings }) => warnings ?? []), ...rowWarnings],
   };
 }

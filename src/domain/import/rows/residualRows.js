@@ -1,5 +1,5 @@
 import { requireValue, truncateNote } from './createRowReader';
-import { groupBy } from '../../collections';
+import { groupBy, sumBy } from '../../collections';
 import { formatMoney } from '../../money';
 import { getPayerKey } from '../../payments/payers';
 import { normalizeText } from '../../text';
@@ -10,6 +10,7 @@ import { normalizeText } from '../../text';
  * @property {?string} title
  * @property {string} date
  * @property {object} fields Payment fields.
+ * @property {boolean} [isDayShare] It is one day's share of a check for wages.
  */
 
 const PAYER_CODE_PATTERN = / ?\(\d+\)$/;
@@ -28,6 +29,7 @@ export function readResidualRow(row) {
     rowNumber: row.rowNumber,
     title: titleParts[0] || null,
     date,
+    shareCents: shareCents ?? 0,
     fields: {
       kind: 'residual',
       receivedDate: date,
@@ -44,30 +46,48 @@ export function readResidualRow(row) {
 }
 
 // Check numbers repeat across payroll houses, and over the years within one.
-function getCheckKey({ fields: { payerName, checkNumber, receivedDate, payStubGrossCents } }) {
-  return [getPayerKey(payerName), receivedDate, checkNumber ?? payStubGrossCents].join('/');
+function getCheckKey({ fields }, field) {
+  return [getPayerKey(fields.payerName), fields.receivedDate, fields[field]].join('/');
+}
+
+/** Each share may be off by one cent of rounding. */
+function hasAllShares(drafts) {
+  const shareCents = sumBy(drafts, (draft) => draft.shareCents);
+  return Math.abs(shareCents - drafts[0].fields.payStubGrossCents) <= drafts.length;
+}
+
+/** Rows with a blank or mistyped number would count their check twice, so they join by amount. */
+function groupCheckRows(drafts) {
+  const groups = [...groupBy(drafts, (draft) => draft.fields.checkNumber === null ? draft : getCheckKey(draft, 'checkNumber')).values()];
+  const isSeparateCheck = (group) => hasAllShares(group) || listGrossErrors(group).length > 0;
+  const unmatchedDrafts = groups.filter((group) => !isSeparateCheck(group)).flat();
+  return [
+    ...groups.filter(isSeparateCheck),
+    ...groupBy(unmatchedDrafts, (draft) => getCheckKey(draft, 'payStubGrossCents')).values(),
+  ];
+}
+
+function combineCheck(drafts) {
+  const [first] = drafts;
+  const hasOneTitle = drafts.every(({ title }) => normalizeText(title) === normalizeText(first.title));
+  const note = truncateNote(drafts.map(({ fields }) => fields.note).join('\n'));
+  return { ...first, title: hasOneTitle ? first.title : null, fields: { ...first.fields, note } };
+}
+
+function listGrossErrors([first, ...drafts]) {
+  return drafts
+    .filter(({ fields }) => fields.payStubGrossCents !== first.fields.payStubGrossCents)
+    .map(({ rowNumber }) => ({ rowNumber, code: 'check_mismatch', value: String(first.rowNumber) }));
 }
 
 /** Joins the rows of each check, all of which repeat its gross and net. */
 export function combineResidualRows(drafts) {
-  const incomeDrafts = [];
-  const rowErrors = [];
-  for (const group of groupBy(drafts, getCheckKey).values()) {
-    const [first] = group;
-    for (const { rowNumber, fields } of group) {
-      if (fields.payStubGrossCents !== first.fields.payStubGrossCents) {
-        rowErrors.push({ rowNumber, code: 'check_mismatch', value: String(first.rowNumber) });
-      }
-    }
-    const hasOneTitle = group.every(
-      ({ title }) => normalizeText(title) === normalizeText(first.title),
-    );
-    const note = truncateNote(group.map(({ fields }) => fields.note).join('\n'));
-    incomeDrafts.push({
-      ...first,
-      title: hasOneTitle ? first.title : null,
-      fields: { ...first.fields, note },
-    });
-  }
-  return { incomeDrafts, rowErrors };
+  const groups = groupCheckRows(drafts);
+  return {
+    incomeDrafts: groups.map(combineCheck),
+    rowErrors: groups.flatMap(listGrossErrors),
+    rowWarnings: groups
+      .filter((group) => !hasAllShares(group))
+      .map(([{ rowNumber }]) => ({ rowNumber, code: 'shares_mismatch' })),
+  };
 }

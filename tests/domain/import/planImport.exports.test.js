@@ -1,0 +1,151 @@
+import { readFileSync } from 'node:fs';
+
+import * as fastCheck from 'fast-check';
+
+import { planFile } from './support';
+import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
+import { CSV_LABELS } from '../../../src/features/export/csvLabels';
+import { selectExportSource } from '../../../src/features/export/exportSelectors';
+import { buildDataExport } from '../../../src/features/profile/buildDataExport';
+import { selectOwedSummary } from '../../../src/store/selectors';
+import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
+import { buildDay, buildPayment, buildRecords, buildWardrobeItem } from '../../support/factories';
+import { historyArbitrary } from '../../support/historyArbitrary';
+import { readCsv, sumColumnCents } from '../../support/readCsv';
+import { PROPERTY_OPTIONS } from '../support';
+
+const ALL_TIME = { year: null, yearBasis: 'worked' };
+const FORMAT_1_JSON = readFileSync('tests/fixtures/format1/export.json');
+
+function exportCsv(state, period = ALL_TIME) {
+  const source = selectExportSource(state, DEFAULT_CLOCK);
+  return buildEarningsCsv(listExportRows(source, period), source, CSV_LABELS);
+}
+
+function exportJson(state) {
+  return buildDataExport(state, { today: DEFAULT_CLOCK.today }).content;
+}
+
+async function importIntoNewAccount(content) {
+  const { records, profileChanges } = await planFile(content);
+  return buildState(records, profileChanges);
+}
+
+function sumColumns(csv, columns) {
+  return columns.map((column) => sumColumnCents(readCsv(csv), column));
+}
+
+function checkHistories(assertState) {
+  const property = fastCheck.asyncProperty(historyArbitrary, (records) => assertState(buildState(records)));
+  return fastCheck.assert(property, { ...PROPERTY_OPTIONS, numRuns: 200 });
+}
+
+describe('for any history', () => {
+  test.each([
+    { period: ALL_TIME, columns: ['Gross', 'Received amount', 'Stub gross', 'Shortfall'] },
+    { period: { year: 2026, yearBasis: 'paid' }, columns: ['Received amount', 'Stub gross'] },
+  ])('importing the CSV of $period keeps the totals $columns', ({ period, columns }) =>
+    checkHistories(async (state) => {
+      const csv = exportCsv(state, period);
+      fastCheck.pre(readCsv(csv).length > 0);
+
+      const importedState = await importIntoNewAccount(csv);
+
+      expect(sumColumns(exportCsv(importedState, period), columns)).toEqual(sumColumns(csv, columns));
+    }),
+  );
+
+  test('importing the JSON keeps every exported cell, what is owed and the expenses', () =>
+    checkHistories(async (state) => {
+      const describeState = (target) => [exportCsv(target), selectOwedSummary(target, DEFAULT_CLOCK), target.expenses];
+
+      const importedState = await importIntoNewAccount(exportJson(state));
+
+      expect(describeState(importedState)).toEqual(describeState(state));
+    }));
+
+  test.each([exportCsv, exportJson])("the account's own %p adds nothing", (exportState) =>
+    checkHistories(async (state) => {
+      fastCheck.pre(readCsv(exportCsv(state)).length > 0);
+
+      expect(await planFile(exportState(state), { state })).toMatchObject({ dayCount: 0, paymentCount: 0 });
+    }),
+  );
+});
+
+describe('the CSV by date paid', () => {
+  const day = buildDay({ shoot: { date: '2026-12-01' }, payment: { receivedDate: '2026-12-15', payStubGrossCents: 160000 } });
+
+  function exportWithRemainder(receivedDate, year) {
+    const remainder = buildPayment({ shootIds: [day.shoot.id], receivedDate, receivedCents: null, payStubGrossCents: 15000 });
+    const state = buildState({ ...buildRecords([day]), payments: [...day.payments, remainder] });
+    return { state, csv: exportCsv(state, { year, yearBasis: 'paid' }) };
+  }
+
+  test('gives one day with two checks for a remainder', async () => {
+    const { csv } = exportWithRemainder('2026-12-29', 2026);
+
+    expect(await planFile(csv)).toMatchObject({ dayCount: 1, paymentCount: 2, grossCents: 175000 });
+  });
+
+  test("gives only the income for a remainder whose day is in another year's file", async () => {
+    const { csv } = exportWithRemainder('2027-01-05', 2027);
+
+    expect(await planFile(csv)).toMatchObject({ dayCount: 0, paymentCount: 1, grossCents: 15000 });
+  });
+
+  test('does not add that remainder to the account that has it', async () => {
+    const { csv, state } = exportWithRemainder('2027-01-05', 2027);
+
+    expect((await planFile(csv, { state })).paymentCount).toBe(0);
+  });
+});
+
+describe('the JSON export', () => {
+  test('keeps a hand-logged day of the same title and date as it is', async () => {
+    const exportedDay = buildDay({ paycheck: { dueDays: 30 }, payment: { receivedCents: 100 } });
+    const state = buildState(buildRecords([buildDay({ payment: {} })]));
+
+    const { records } = await planFile(exportJson(buildState(buildRecords([exportedDay]))), { state });
+
+    expect(Object.values(records).flat()).toEqual([]);
+  });
+
+  test('restores only the settings that are still at their defaults', async () => {
+    const json = exportJson(buildState({}, { taxRatePct: 30, agentCommissionPct: 10 }));
+
+    const { profileChanges } = await planFile(json, { state: buildState({}, { taxRatePct: 18 }) });
+
+    expect(profileChanges).toEqual({ agentCommissionPct: 10 });
+  });
+
+  test('leaves out the wardrobe of a deleted shoot', () => {
+    const json = exportJson(buildState({ wardrobeItems: [buildWardrobeItem()] }));
+
+    expect(JSON.parse(json).wardrobeItems).toEqual([]);
+  });
+});
+
+describe('an export of version 1.0.0', () => {
+  test('as CSV keeps its total gross', async () => {
+    const plan = await planFile(readFileSync('tests/fixtures/format1/export.csv'));
+
+    expect(plan).toMatchObject({ dayCount: 8, paymentCount: 6, grossCents: 7 * 175000 + 248875, rowErrors: [] });
+  });
+
+  test('as JSON restores everything but its files', async () => {
+    expect(await planFile(FORMAT_1_JSON)).toMatchObject({
+      dayCount: 11,
+      paymentCount: 6,
+      skippedFileCount: 2,
+      rowErrors: [],
+      records: { followUps: [{ note: 'Left a message' }], wardrobeItems: [{ name: 'Navy suit' }], goals: [{ targetCents: 500000 }] },
+    });
+  });
+
+  test('as JSON shows only the shortfall that was open', async () => {
+    const state = await importIntoNewAccount(FORMAT_1_JSON);
+
+    expect(selectOwedSummary(state, DEFAULT_CLOCK).shortCents).toBe(15000);
+  });
+});
