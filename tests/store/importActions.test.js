@@ -92,7 +92,9 @@ describe('undoImportBatch', () => {
 
     await undoImport(client);
 
-    expect([...client.listRecords('shoots'), ...client.listRecords('payments')]).toEqual([day.shoot]);
+    expect([...client.listRecords('shoots'), ...client.listRecords('payments')]).toEqual([
+      day.shoot,
+    ]);
   });
 
   test('lets the file be imported again', async () => {
@@ -102,13 +104,18 @@ describe('undoImportBatch', () => {
 
     await importFile(client, JOBS_CSV);
 
-    expect(selectImports(client.store.getState())).toMatchObject([{ dayCount: 4, paymentCount: 2 }]);
+    expect(selectImports(client.store.getState())).toMatchObject([
+      { dayCount: 4, paymentCount: 2 },
+    ]);
   });
 
   test('deletes a later edit of the pay, which would otherwise return with its day', async () => {
     const client = await createTestClient();
     await importFile(client, JOBS_CSV);
-    await client.actions.saveRecord('paychecks', { id: client.listRecords('shoots')[0].id, dueDays: 30 });
+    await client.actions.saveRecord('paychecks', {
+      id: client.listRecords('shoots')[0].id,
+      dueDays: 30,
+    });
 
     await undoImport(client);
 
@@ -117,11 +124,17 @@ describe('undoImportBatch', () => {
 
   test('resets the imported settings that the actor has not changed since', async () => {
     const client = await createTestClient();
-    await client.actions.importBatch(SOURCE, { items: [], profileChanges: { taxRatePct: 30, agentCommissionPct: 10 } });
+    await client.actions.importBatch(SOURCE, {
+      items: [],
+      profileChanges: { taxRatePct: 30, agentCommissionPct: 10 },
+    });
     await client.actions.updateProfile({ taxRatePct: 18 });
 
     await undoImport(client);
 
-    expect(selectProfile(client.store.getState())).toMatchObject({ taxRatePct: 18, agentCommissionPct: 0 });
+    expect(selectProfile(client.store.getState())).toMatchObject({
+      taxRatePct: 18,
+      agentCommissionPct: 0,
+    });
   });
 });

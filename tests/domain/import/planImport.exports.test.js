@@ -36,7 +36,9 @@ function sumColumns(csv, columns) {
 }
 
 function checkHistories(assertState) {
-  const property = fastCheck.asyncProperty(historyArbitrary, (records) => assertState(buildState(records)));
+  const property = fastCheck.asyncProperty(historyArbitrary, (records) =>
+    assertState(buildState(records)),
+  );
   return fastCheck.assert(property, { ...PROPERTY_OPTIONS, numRuns: 200 });
 }
 
@@ -51,13 +53,19 @@ describe('for any history', () => {
 
       const importedState = await importIntoNewAccount(csv);
 
-      expect(sumColumns(exportCsv(importedState, period), columns)).toEqual(sumColumns(csv, columns));
+      expect(sumColumns(exportCsv(importedState, period), columns)).toEqual(
+        sumColumns(csv, columns),
+      );
     }),
   );
 
   test('importing the JSON keeps every exported cell, what is owed and the expenses', () =>
     checkHistories(async (state) => {
-      const describeState = (target) => [exportCsv(target), selectOwedSummary(target, DEFAULT_CLOCK), target.expenses];
+      const describeState = (target) => [
+        exportCsv(target),
+        selectOwedSummary(target, DEFAULT_CLOCK),
+        target.expenses,
+      ];
 
       const importedState = await importIntoNewAccount(exportJson(state));
 
@@ -68,16 +76,27 @@ describe('for any history', () => {
     checkHistories(async (state) => {
       fastCheck.pre(readCsv(exportCsv(state)).length > 0);
 
-      expect(await planFile(exportState(state), { state })).toMatchObject({ dayCount: 0, paymentCount: 0 });
+      expect(await planFile(exportState(state), { state })).toMatchObject({
+        dayCount: 0,
+        paymentCount: 0,
+      });
     }),
   );
 });
 
 describe('the CSV by date paid', () => {
-  const day = buildDay({ shoot: { date: '2026-12-01' }, payment: { receivedDate: '2026-12-15', payStubGrossCents: 160000 } });
+  const day = buildDay({
+    shoot: { date: '2026-12-01' },
+    payment: { receivedDate: '2026-12-15', payStubGrossCents: 160000 },
+  });
 
   function exportWithRemainder(receivedDate, year) {
-    const remainder = buildPayment({ shootIds: [day.shoot.id], receivedDate, receivedCents: null, payStubGrossCents: 15000 });
+    const remainder = buildPayment({
+      shootIds: [day.shoot.id],
+      receivedDate,
+      receivedCents: null,
+      payStubGrossCents: 15000,
+    });
     const state = buildState({ ...buildRecords([day]), payments: [...day.payments, remainder] });
     return { state, csv: exportCsv(state, { year, yearBasis: 'paid' }) };
   }
@@ -106,7 +125,9 @@ describe('the JSON export', () => {
     const exportedDay = buildDay({ paycheck: { dueDays: 30 }, payment: { receivedCents: 100 } });
     const state = buildState(buildRecords([buildDay({ payment: {} })]));
 
-    const { records } = await planFile(exportJson(buildState(buildRecords([exportedDay]))), { state });
+    const { records } = await planFile(exportJson(buildState(buildRecords([exportedDay]))), {
+      state,
+    });
 
     expect(Object.values(records).flat()).toEqual([]);
   });
@@ -130,7 +151,12 @@ describe('an export of version 1.0.0', () => {
   test('as CSV keeps its total gross', async () => {
     const plan = await planFile(readFileSync('tests/fixtures/format1/export.csv'));
 
-    expect(plan).toMatchObject({ dayCount: 8, paymentCount: 6, grossCents: 7 * 175000 + 248875, rowErrors: [] });
+    expect(plan).toMatchObject({
+      dayCount: 8,
+      paymentCount: 6,
+      grossCents: 7 * 175000 + 248875,
+      rowErrors: [],
+    });
   });
 
   test('as JSON restores everything but its files', async () => {
@@ -139,7 +165,11 @@ describe('an export of version 1.0.0', () => {
       paymentCount: 6,
       skippedFileCount: 2,
       rowErrors: [],
-      records: { followUps: [{ note: 'Left a message' }], wardrobeItems: [{ name: 'Navy suit' }], goals: [{ targetCents: 500000 }] },
+      records: {
+        followUps: [{ note: 'Left a message' }],
+        wardrobeItems: [{ name: 'Navy suit' }],
+        goals: [{ targetCents: 500000 }],
+      },
     });
   });
 

@@ -49,7 +49,9 @@ describe('a typical job list', () => {
   });
 
   test('puts other columns into the notes', async () => {
-    expect((await planFile(JOBS_CSV)).records.shoots[1].notes).toBe('smoke bump\nAgency: Faces\nRate: $200/10');
+    expect((await planFile(JOBS_CSV)).records.shoots[1].notes).toBe(
+      'smoke bump\nAgency: Faces\nRate: $200/10',
+    );
   });
 });
 
@@ -82,7 +84,10 @@ describe('a row', () => {
     { cells: { 'Payment status': 'partly' }, code: 'invalid_status' },
     { cells: { Gross: '1\t200' }, code: 'too_many_cells' },
   ])('is left out with $code', async ({ cells, code }) => {
-    expect(await planRow(cells)).toMatchObject({ dayCount: 0, rowErrors: [{ rowNumber: 2, code }] });
+    expect(await planRow(cells)).toMatchObject({
+      dayCount: 0,
+      rowErrors: [{ rowNumber: 2, code }],
+    });
   });
 
   test.each([
@@ -90,9 +95,15 @@ describe('a row', () => {
     { cells: { State: 'Ontario' }, code: 'invalid_state', notes: 'State: Ontario' },
     { cells: { Call: 'early' }, code: 'invalid_call', notes: 'Call: early' },
     { cells: { Call: '7:00', Wrap: '6:30' }, code: 'meridiem_missing', notes: 'Wrap: 6:30' },
-  ])('is imported with the warning $code and the cell in its notes', async ({ cells, code, notes }) => {
-    expect(await planRow(cells)).toMatchObject({ records: { shoots: [{ notes }] }, rowWarnings: [{ code }] });
-  });
+  ])(
+    'is imported with the warning $code and the cell in its notes',
+    async ({ cells, code, notes }) => {
+      expect(await planRow(cells)).toMatchObject({
+        records: { shoots: [{ notes }] },
+        rowWarnings: [{ code }],
+      });
+    },
+  );
 
   test.each([
     { cell: '5/18/26', expectedPayments: [{ receivedDate: '2026-05-18', receivedCents: null }] },
@@ -105,9 +116,12 @@ describe('a row', () => {
     expect((await planRow({ 'Paid?': cell })).records.payments).toMatchObject(expectedPayments);
   });
 
-  test.each([true, false])('follows the answer arePaid=%s when no column is about payment', async (arePaid) => {
-    expect((await planRow({}, { answers: { arePaid } })).paymentCount).toBe(arePaid ? 1 : 0);
-  });
+  test.each([true, false])(
+    'follows the answer arePaid=%s when no column is about payment',
+    async (arePaid) => {
+      expect((await planRow({}, { answers: { arePaid } })).paymentCount).toBe(arePaid ? 1 : 0);
+    },
+  );
 
   test('in the future is a booking with planned times', async () => {
     expect(await planRow({ Date: '2/1/27', Call: '7am', Wrap: '5pm' })).toMatchObject({
@@ -117,7 +131,10 @@ describe('a row', () => {
   });
 
   test('takes its role and state', async () => {
-    expect(await planShoot({ Role: 'Stand In', State: 'georgia' })).toMatchObject({ roleType: 'stand_in', workState: 'GA' });
+    expect(await planShoot({ Role: 'Stand In', State: 'georgia' })).toMatchObject({
+      roleType: 'stand_in',
+      workState: 'GA',
+    });
   });
 
   test('keeps a member id out of its notes', async () => {
@@ -127,7 +144,11 @@ describe('a row', () => {
 
 describe('a day that was logged by hand', () => {
   function buildLoggedState({ shoot, payment } = {}) {
-    const day = buildDay({ production: { title: 'PINE RIDGE' }, shoot: { date: '2026-05-04', ...shoot }, payment });
+    const day = buildDay({
+      production: { title: 'PINE RIDGE' },
+      shoot: { date: '2026-05-04', ...shoot },
+      payment,
+    });
     return buildState(buildRecords([day]));
   }
 

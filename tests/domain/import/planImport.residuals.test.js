@@ -5,7 +5,13 @@ import { MEMBER_ID, RESIDUALS_CSV } from '../../support/importFiles';
 
 describe('the residuals download', () => {
   test('counts each check once, also when two payroll houses share a number', async () => {
-    expect(await planFile(RESIDUALS_CSV)).toMatchObject({ dayCount: 0, paymentCount: 3, grossCents: 136050, rowErrors: [], rowWarnings: [] });
+    expect(await planFile(RESIDUALS_CSV)).toMatchObject({
+      dayCount: 0,
+      paymentCount: 3,
+      grossCents: 136050,
+      rowErrors: [],
+      rowWarnings: [],
+    });
   });
 
   test("lists each title's share in its check's note", async () => {
@@ -28,7 +34,9 @@ describe('the residuals download', () => {
   });
 
   test('reports a row that gives its check another gross', async () => {
-    const { rowErrors } = await planFile(RESIDUALS_CSV.replace('$50.00,$38.00,8/6/26,No,$5.00', '$60.00,$38.00,8/6/26,No,$5.00'));
+    const { rowErrors } = await planFile(
+      RESIDUALS_CSV.replace('$50.00,$38.00,8/6/26,No,$5.00', '$60.00,$38.00,8/6/26,No,$5.00'),
+    );
 
     expect(rowErrors).toEqual([{ rowNumber: 4, code: 'check_mismatch', value: '2' }]);
   });
@@ -38,7 +46,11 @@ describe('the residuals download', () => {
   });
 
   test('recognizes a residual that was logged when it arrived', async () => {
-    const payment = buildPayment({ kind: 'residual', receivedDate: '2026-08-25', receivedCents: 97500 });
+    const payment = buildPayment({
+      kind: 'residual',
+      receivedDate: '2026-08-25',
+      receivedCents: 97500,
+    });
 
     const plan = await planFile(RESIDUALS_CSV, { state: buildState({ payments: [payment] }) });
 

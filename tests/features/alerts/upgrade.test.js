@@ -12,5 +12,7 @@ test('an upgrade raises one summary for the newly owed days, and repeats no aler
   await advanceTime(10_000);
 
   // The two days without a paycheck, of which one has a $125 fitting.
-  expect(device.getDeliveredNotifications()).toMatchObject([{ body: expect.stringContaining('$3,625.00') }]);
+  expect(device.getDeliveredNotifications()).toMatchObject([
+    { body: expect.stringContaining('$3,625.00') },
+  ]);
 });

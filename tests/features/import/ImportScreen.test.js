@@ -45,11 +45,14 @@ describe('ImportScreen', () => {
     expect(client.store.listPendingEntries()).toEqual([]);
   });
 
-  test.each(['Row 8: “TBD” is not a date', '1 paid day has no date paid', '5/4/26 is May 4, 2026'])('says "%s" in the preview', async (text) => {
-    await renderPreview(JOBS_CSV);
+  test.each(['Row 8: “TBD” is not a date', '1 paid day has no date paid', '5/4/26 is May 4, 2026'])(
+    'says "%s" in the preview',
+    async (text) => {
+      await renderPreview(JOBS_CSV);
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
 
   test('imports a list without a header once its columns are chosen', async () => {
     const { listRecords } = await renderPreview('5/4/26,Pine Ridge,230');
@@ -90,12 +93,17 @@ describe('ImportScreen', () => {
     const { client } = await renderPreview(buildJobRows(120).join('\n'));
     const { storage } = client.services;
     const { setMany } = storage;
-    jest.spyOn(storage, 'setMany').mockImplementationOnce(setMany).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    jest
+      .spyOn(storage, 'setMany')
+      .mockImplementationOnce(setMany)
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await pressAndWait('Import 120 days');
 
     await pressAndWait('Import 60 days');
 
-    expect(screen.getByRole('heading', { name: '120 days and 30 checks imported' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: '120 days and 30 checks imported' }),
+    ).toBeOnTheScreen();
   });
 
   test('undoes an import after asking', async () => {
@@ -110,7 +118,12 @@ describe('ImportScreen', () => {
 
   test('raises one alert for many overdue weeks', async () => {
     const app = await renderApp('/import');
-    await chooseFile(app, buildJobRows(250).map((cells) => cells.slice(0, -1)).join('\n'));
+    await chooseFile(
+      app,
+      buildJobRows(250)
+        .map((cells) => cells.slice(0, -1))
+        .join('\n'),
+    );
     await selectAnswer('No, still owed');
 
     await pressAndWait('Import 250 days');

@@ -26,7 +26,10 @@ export function readCsv(fileText) {
   const text = fileText.replace(/\r+\n|\r/g, '\n');
   const delimiter = findDelimiter(text);
   // Papa reads a quote after a space as part of the cell. A closing or doubled quote is left.
-  const paddedQuotePattern = new RegExp(`([${delimiter}]) +"(?![${delimiter}\n]|$|"[^${delimiter}\n])`, 'g');
+  const paddedQuotePattern = new RegExp(
+    `([${delimiter}]) +"(?![${delimiter}\n]|$|"[^${delimiter}\n])`,
+    'g',
+  );
   const { data, errors } = Papa.parse(text.replace(paddedQuotePattern, '$1"'), {
     delimiter,
     transform: unescapeCsvText,

@@ -66,7 +66,10 @@ function getDifferenceCents(parts) {
 
 /** Gives short days their own check where another day's difference would change their shortfall. */
 function separateShortDays(parts) {
-  if (!parts.some(isShortPart) || getDifferenceCents(parts) === sumBy(parts, ({ draft }) => draft.shortfallCents)) {
+  if (
+    !parts.some(isShortPart) ||
+    getDifferenceCents(parts) === sumBy(parts, ({ draft }) => draft.shortfallCents)
+  ) {
     return [parts];
   }
   return [...groupBy(parts, isShortPart).values()];
@@ -100,7 +103,9 @@ export async function planChecks(days, { account, mapInChunks }) {
   const allParts = days.flatMap((day) =>
     day.draft.payments.map((payment) => ({ ...day, payment })),
   );
-  const checks = [...groupBy(allParts, getCheckKey).values()].flatMap(separateShortDays).flatMap(splitOversizedCheck);
+  const checks = [...groupBy(allParts, getCheckKey).values()]
+    .flatMap(separateShortDays)
+    .flatMap(splitOversizedCheck);
   const payments = await mapInChunks(checks, (parts) => ({
     ...RECORD_DEFAULTS.payments,
     taxRatePct: account.profile.taxRatePct,

@@ -74,7 +74,9 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
   // A day from an earlier import stays its row's day after a change of date or title.
   const keysByRowId = new Map(drafts.map(({ rowId, key }) => [rowId, key]));
   const candidates = Object.values(shoots)
-    .filter((shoot) => keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || isMatchableShoot(shoot))
+    .filter(
+      (shoot) => keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || isMatchableShoot(shoot),
+    )
     .map((shoot) => ({
       shoot,
       key: keysByRowId.get(shoot.id) ?? getDayKey(shoot),

@@ -30,7 +30,11 @@ function buildAmountRule(field) {
 
 const INCOME_RULES = [
   { getKey: ({ id }) => id },
-  { getKey: ({ kind, receivedDate, payStubGrossCents, receivedCents }) => [kind, receivedDate, payStubGrossCents, receivedCents].join('/'), isMatch: isSameCheck },
+  {
+    getKey: ({ kind, receivedDate, payStubGrossCents, receivedCents }) =>
+      [kind, receivedDate, payStubGrossCents, receivedCents].join('/'),
+    isMatch: isSameCheck,
+  },
   buildAmountRule('payStubGrossCents'),
   buildAmountRule('receivedCents'),
 ];

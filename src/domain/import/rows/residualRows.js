@@ -58,7 +58,11 @@ function hasAllShares(drafts) {
 
 /** Rows with a blank or mistyped number would count their check twice, so they join by amount. */
 function groupCheckRows(drafts) {
-  const groups = [...groupBy(drafts, (draft) => draft.fields.checkNumber === null ? draft : getCheckKey(draft, 'checkNumber')).values()];
+  const groups = [
+    ...groupBy(drafts, (draft) =>
+      draft.fields.checkNumber === null ? draft : getCheckKey(draft, 'checkNumber'),
+    ).values(),
+  ];
   const isSeparateCheck = (group) => hasAllShares(group) || listGrossErrors(group).length > 0;
   const unmatchedDrafts = groups.filter((group) => !isSeparateCheck(group)).flat();
   return [
@@ -69,7 +73,9 @@ function groupCheckRows(drafts) {
 
 function combineCheck(drafts) {
   const [first] = drafts;
-  const hasOneTitle = drafts.every(({ title }) => normalizeText(title) === normalizeText(first.title));
+  const hasOneTitle = drafts.every(
+    ({ title }) => normalizeText(title) === normalizeText(first.title),
+  );
   const note = truncateNote(drafts.map(({ fields }) => fields.note).join('\n'));
   return { ...first, title: hasOneTitle ? first.title : null, fields: { ...first.fields, note } };
 }
@@ -77,7 +83,11 @@ function combineCheck(drafts) {
 function listGrossErrors([first, ...drafts]) {
   return drafts
     .filter(({ fields }) => fields.payStubGrossCents !== first.fields.payStubGrossCents)
-    .map(({ rowNumber }) => ({ rowNumber, code: 'check_mismatch', value: String(first.rowNumber) }));
+    .map(({ rowNumber }) => ({
+      rowNumber,
+      code: 'check_mismatch',
+      value: String(first.rowNumber),
+    }));
 }
 
 /** Joins the rows of each check, all of which repeat its gross and net. */
