@@ -4,8 +4,6 @@ import { buildHttpError } from '../support/createFakeApi';
 import { createTestClient, startTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 
-const CREDENTIALS = { email: 'riley@example.com', password: 'correct horse' };
-
 function getStatus({ sessionStore }) {
   return sessionStore.getState().status;
 }

@@ -92,6 +92,15 @@ describe("FileScreen for another device's file", () => {
   });
 });
 
+test("FileScreen shows a deleted shoot's file as unlinked", async () => {
+  const attachment = buildAttachment({ shootId: SHOOT_ROW.shoot.id });
+  const { client } = await renderFiles(`/file/${attachment.id}`, [attachment]);
+
+  await act(() => client.actions.deleteShoot(SHOOT_ROW.shoot.id));
+
+  expect(screen.getByRole('button', { name: /^Link to a shoot/ })).toBeOnTheScreen();
+});
+
 describe('FileScreen actions', () => {
   test('opens a photo full screen', async () => {
     await renderAttachedFile();

@@ -1,3 +1,13 @@
+import {
+  ATTACHMENT,
+  BOOKED_SHOOT,
+  CONTACT,
+  DUPLICATE_CONTACT,
+  FOLLOW_UP,
+  PRODUCTIONS,
+  WARDROBE_ITEM,
+  WRAPPED_SHOOT,
+} from './conflictDevices';
 import { getDayPay } from '../../../src/domain/pay/dayPay';
 import {
   selectDay,
@@ -9,16 +19,6 @@ import {
   selectShootWardrobeItems,
 } from '../../../src/store/selectors';
 import { buildAdjustment, buildShoot, createTestId } from '../../support/factories';
-import {
-  ATTACHMENT,
-  BOOKED_SHOOT,
-  CONTACT,
-  DUPLICATE_CONTACT,
-  FOLLOW_UP,
-  PRODUCTIONS,
-  WARDROBE_ITEM,
-  WRAPPED_SHOOT,
-} from './conflictDevices';
 
 const PHOTO_ID = createTestId();
 const DEFAULT_RATE = { rateCents: 27000, rateUnit: 'daily', guaranteedHours: null };
