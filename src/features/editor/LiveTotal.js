@@ -14,6 +14,9 @@ import { i18n } from '../../i18n';
 import { selectProductionShoots } from '../../store/selectors';
 
 function describeDayPay(shoot, { basis, workedMinutes }) {
+  if (shoot.isCanceled) {
+    return i18n.t('editor.total.canceled');
+  }
   if (basis === 'guarantee') {
     return shoot.rateUnit === 'weekly'
       ? i18n.t('editor.total.weeklyGuarantee')

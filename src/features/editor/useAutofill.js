@@ -82,6 +82,7 @@ export function useAutofill(form, options) {
         ? getDefaultPaidDate(values.dates.at(-1) ?? today, today)
         : null,
     };
+    // Writing only the defaults that changed keeps a value that a shared field set by itself.
     const changedNames = FILLED_NAMES.filter(
       (name) =>
         !enteredNames.has(name) && !isEqual(get(defaults, name), get(defaultsRef.current, name)),
@@ -92,9 +93,21 @@ export function useAutofill(form, options) {
     setRateSource(enteredNames.has('rate') ? null : shoot.rateSource);
   }
 
+  // A rate that the actor emptied loads again with the next role or production.
+  function releaseEmptyRate() {
+    const { rate, rateUnit, guaranteedHours } = form.getValues();
+    if (rate === '' && guaranteedHours === null) {
+      RATE_NAMES.forEach((name) => enteredNamesRef.current.delete(name));
+      defaultsRef.current = { ...defaultsRef.current, rate, rateUnit, guaranteedHours };
+    }
+  }
+
   /** Call it after the actor has changed the form value at `name`. */
   function recordEntry(name) {
     (ACCEPTED_NAMES[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
+    if (name === 'roleType' || name === 'production.title') {
+      releaseEmptyRate();
+    }
     fillDefaults();
     // One entry can resolve the errors of other fields.
     const invalidNames = [name, ...FILLED_NAMES].filter(

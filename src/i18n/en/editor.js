@@ -14,6 +14,7 @@ export const editor = {
     guarantee: '{{hours}}-hour day',
     weeklyGuarantee: 'A fifth of the week',
     fixed: 'Gross',
+    canceled: 'Cancellation pay',
     days: '{{count}} days',
     estimatedDays: '{{count}} days, estimated',
     guaranteedDays: '{{count}} days, at least',

@@ -26,7 +26,7 @@ export const payRules = {
     fitting: 'At least {{amount}} for the fitting',
     changed: 'Your own rules',
     doubleTime: '2× after {{hours}}\u00a0h',
-    mealsAndNight: 'Meal penalties · Night pay',
+    mealsAndNight: 'Meal penalties · Night\u00a0pay',
     mealsOnly: 'Meal penalties',
     nightOnly: 'Night pay, no meal penalties',
     noExtras: 'No meal penalties or night premium',

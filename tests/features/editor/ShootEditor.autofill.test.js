@@ -50,6 +50,15 @@ describe('ShootEditor default rate', () => {
     expect(screen.getByRole('radio', { name: 'SAG-AFTRA' })).toBeChecked();
   });
 
+  test('loads a rate into the emptied field when the role changes', async () => {
+    await renderEditorWithHistory();
+    await fillField('Rate', '');
+
+    await selectRadio('Stand-in');
+
+    expect(screen.getByLabelText('Rate')).toHaveDisplayValue('35.00');
+  });
+
   test('keeps a typed rate when the role changes', async () => {
     await renderEditorWithHistory();
     await fillField('Rate', '450');

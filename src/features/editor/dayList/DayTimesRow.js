@@ -57,7 +57,7 @@ export function DayTimesRow({ day }) {
     // Near a change of clocks a time can occur twice, and the sheet asks which one is meant.
     const needsSheet =
       validateShootTimes({ ...shoot, ...changes }).length > 0 ||
-      (wrapsNextDay && isNearOffsetChange(shoot.date, shoot.timeZone));
+      isNearOffsetChange(shoot.date, shoot.timeZone);
     if (needsSheet) {
       form.reset(savedTimes);
       setSheetChanges(changes);
@@ -89,10 +89,7 @@ export function DayTimesRow({ day }) {
           name="wrapTime"
           mode="time"
           label={t('times.wrap')}
-          initialPickerValue={addClockMinutes(
-            shoot.callTime ?? USUAL_CALL_TIME,
-            BASE_DAY_MINUTES,
-          )}
+          initialPickerValue={addClockMinutes(shoot.callTime ?? USUAL_CALL_TIME, BASE_DAY_MINUTES)}
           onChange={(wrapTime) => changeTime({ wrapTime })}
         />
       </EqualRow>

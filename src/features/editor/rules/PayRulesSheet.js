@@ -38,6 +38,12 @@ export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onCl
             ]}
           />
         )}
+        <Button
+          variant="secondary"
+          icon="options-outline"
+          label={t('payRules.overrides.title')}
+          onPress={() => setIsEditing(true)}
+        />
         <View>
           {describePayRules(rates, shoot).map(({ id, icon, title, text }) => (
             <ListRow
@@ -51,11 +57,6 @@ export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onCl
         <AppText variant="caption" color="onSurfaceVariant">
           {t('payRules.disclaimer')}
         </AppText>
-        <Button
-          variant="secondary"
-          label={t('payRules.overrides.title')}
-          onPress={() => setIsEditing(true)}
-        />
         <Button label={t('common.done')} onPress={onClose} />
       </Sheet>
       {isEditing && (
