@@ -141,9 +141,7 @@ test('entering old work from two weeks raises one alert', async ({ page, account
   await pressButton(page, 'Save 4 days');
 
   await expect.poll(() => account.fetchRecords('shoots')).toHaveLength(4);
-  await expect
-    .poll(async () => (await readDeviceState(page)).deliveredNotifications)
-    .toHaveLength(1);
+  await expect.poll(async () => (await readDeviceState(page)).notifications).toHaveLength(1);
 });
 
 test('the calendar refuses a 61st day', async ({ page, account }) => {

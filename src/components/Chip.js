@@ -11,12 +11,18 @@ import { Touchable } from './Touchable';
 // Below this scaled width, four chips fit on a line only with less padding.
 const MIN_WIDTH_FOR_FULL_PADDING = 380;
 
+function getHorizontalPadding(scaledWidth) {
+  if (scaledWidth >= MIN_WIDTH_FOR_FULL_PADDING) {
+    return spacing.md;
+  }
+  return scaledWidth >= sizes.compactBreakpoint ? spacing.sm : spacing.xs + spacing.xxs;
+}
+
 /** A compact button. The touch target is taller than the visible shape. */
 export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
   const { colors } = useTheme();
   const isStacked = useIsStacked();
-  const paddingHorizontal =
-    useScaledWidth() >= MIN_WIDTH_FOR_FULL_PADDING ? spacing.md : spacing.sm;
+  const paddingHorizontal = getHorizontalPadding(useScaledWidth());
   const { background, foreground } = tones[tone];
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>

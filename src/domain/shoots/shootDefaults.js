@@ -115,9 +115,13 @@ function getRoleContractType({ roleType, workState }, history) {
 /** Returns `{ contractType, ruleOverrides }`. Overrides never leave their production. */
 export function getDefaultRules({ roleType, workState }, history) {
   const productionShoot = findTermsShoot(history.productionShoots);
-  return productionShoot
+  const rules = productionShoot
     ? pickRules(productionShoot)
     : { contractType: getRoleContractType({ roleType, workState }, history), ruleOverrides: {} };
+  // A shoot can arrive from another device before the rates that have its contract.
+  return isContractCached(history.rates, rules.contractType)
+    ? rules
+    : { ...rules, contractType: getProfileContractType(history, workState) };
 }
 
 /**
