@@ -59,7 +59,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('the sidebar asks before leaving a changed form', async ({ page }) => {
       await page.goto('/');
       await pressButton(page, 'Add shoot');
-      await fillField(page, 'Address', 'Stage 14');
+      await fillField(page, 'Production', 'Paper Moons');
 
       await page.getByRole('tab', { name: 'Budget' }).click();
 
@@ -75,12 +75,15 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('Forecast has two columns', async ({ page }) => {
       await page.goto('/forecast');
 
-      await expectSideBySide(page.getByRole('radiogroup'), getHeading(page, / goal$/));
+      // The bars can be wider than the scroll view that clips them.
+      const chartViewport = page.getByRole('radiogroup').locator('../..');
+
+      await expectSideBySide(chartViewport, getHeading(page, / goal$/));
     });
 
     test('Shoots shows the pressed shoot beside the list', async ({ page }) => {
       await page.goto('/shoots');
-      const row = getButton(page, /Night Desk/);
+      const row = getButton(page.getByTestId('listRow'), /Night Desk/);
 
       await row.click();
 

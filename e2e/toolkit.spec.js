@@ -87,7 +87,7 @@ test('canceling on another device removes the event', async ({ page, account, op
 });
 
 test('adding to the calendar after the trial ends opens the plans', async ({ page, account }) => {
-  const { shoot } = await account.seedShoot();
+  const { shoot } = await account.seedShoot({ lat: 34.18, lng: -118.31 });
   await account.expireTrial();
   await page.goto(`/shoot/${shoot.id}`);
   await expect(page.getByText('Map with Pro')).toBeVisible();

@@ -51,8 +51,7 @@ export function ShootDetail({ day, onDelete }) {
 
   const isUpcoming = status === 'scheduled' || status === 'shooting_today';
   const destination = getDirectionsDestination(shoot);
-  // A day that is scheduled and has no clock yet has Directions on its call card.
-  const hasDirections = destination !== null && (status !== 'scheduled' || hasClock);
+  const isPast = status === 'wrapped' || status === 'canceled';
 
   function showCancellation() {
     setIsCanceling(false);
@@ -79,6 +78,9 @@ export function ShootDetail({ day, onDelete }) {
     />
   );
 
+  const directionsButton = destination !== null && (
+    <DirectionsButton variant="secondary" destination={destination} />
+  );
   const calendarButton = <AddToCalendarButton shootId={shoot.id} />;
   const bookAgainButton = (
     <Button
@@ -96,8 +98,7 @@ export function ShootDetail({ day, onDelete }) {
     />
   ) : (
     <EqualRow>
-      {isUpcoming && calendarButton}
-      {status === 'wrapped' && bookAgainButton}
+      {status === 'wrapped' ? bookAgainButton : calendarButton}
       <Button
         label={
           isPaySettled(day, today) ? t('shoots.detail.viewPay') : t('shoots.detail.calculatePay')
@@ -113,20 +114,18 @@ export function ShootDetail({ day, onDelete }) {
         <CanceledBanner shoot={shoot} onChangePay={() => setIsCanceling(true)} />
       )}
       <DayOverview day={day} />
+      {isUpcoming && hasClock && directionsButton}
       <PaySuggestions day={day} />
       <PaycheckLink day={day} />
-      {status === 'wrapped' || status === 'canceled' ? (
+      {isPast ? (
         <PastDaySections day={day} />
       ) : (
         <UpcomingDaySections day={day} hasClock={hasClock} />
       )}
-      {(hasDirections || status !== 'on_hold') && (
-        <EqualRow>
-          {hasDirections && <DirectionsButton variant="secondary" destination={destination} />}
-          {status === 'wrapped' && calendarButton}
-          {(isUpcoming || shoot.isCanceled) && bookAgainButton}
-        </EqualRow>
-      )}
+      <EqualRow>
+        {!isUpcoming && directionsButton}
+        {status === 'wrapped' ? calendarButton : bookAgainButton}
+      </EqualRow>
       <EqualRow>
         {status === 'on_hold' && (
           <Button variant="secondary" label={t('shoots.hold.releaseDay')} onPress={releaseDay} />
