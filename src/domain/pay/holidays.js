@@ -58,7 +58,7 @@ export function isWeekend(date) {
   return getWeekdayIndex(date) >= SATURDAY;
 }
 
-export function isBusinessDay(date) {
+function isBusinessDay(date) {
   return !isWeekend(date) && findHoliday(date) === null;
 }
 

@@ -4,7 +4,7 @@ import { findScaleRate } from './payRules';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { CENTS_PER_DOLLAR } from '../money';
 
-export const LOW_BUDGET_SCALE_PCTS = [65, 35, 20];
+const LOW_BUDGET_SCALE_PCTS = [65, 35, 20];
 
 function getLowBudgetScaleCents(scaleCents, pct) {
   return multiplyCents(scaleCents, [pct], PERCENT * CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR;
