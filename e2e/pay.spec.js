@@ -31,7 +31,7 @@ test('a 12-hour $1,000 day pays 4 hours of overtime for $1,750.00 gross', async 
 }) => {
   await calculateTwelveHourDay(page);
 
-  await expect(page.getByText('Gross for 12.0 hours')).toBeVisible();
+  await expect(getVisibleText(page, 'Gross for 12.0 hours')).toBeVisible();
   await expect(getButton(page, 'Overtime 4 h × $125.00 × 1.5 $750.00')).toBeVisible();
   await expect(getVisibleText(page, '$1,750.00')).toBeVisible();
 });

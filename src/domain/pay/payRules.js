@@ -24,11 +24,15 @@ export function getScaleRateCents(rates, roleType, date) {
   return findScaleRate(rates, roleType, date).dayRateCents;
 }
 
+function findRateRow(rates, { contractType, roleType }) {
+  return rates.rateTable.find(
+    (row) => row.contractType === contractType && row.roleType === roleType,
+  );
+}
+
 /** Returns a shoot's `payRules`: its rate table row, its `ruleOverrides` and its date's scale. */
 export function buildPayRules(rates, { contractType, roleType, date, ruleOverrides }) {
-  const row = rates.rateTable.find(
-    (candidate) => candidate.contractType === contractType && candidate.roleType === roleType,
-  );
+  const row = findRateRow(rates, { contractType, roleType });
   if (!row) {
     throw new RangeError(
       `rateTable has no row for contractType ${contractType}, roleType ${roleType}`,
@@ -45,5 +49,12 @@ export function buildPayRules(rates, { contractType, roleType, date, ruleOverrid
 export function resolvePayRules(rates, shoot, savedShoot) {
   const isUnchanged =
     savedShoot && RULE_INPUT_FIELDS.every((field) => isEqual(shoot[field], savedShoot[field]));
-  return isUnchanged ? savedShoot.payRules : buildPayRules(rates, shoot);
+  if (isUnchanged) {
+    return savedShoot.payRules;
+  }
+  // A synced shoot can arrive before the rates that have its contract.
+  if (shoot.contractType === savedShoot?.contractType && !findRateRow(rates, shoot)) {
+    return { ...savedShoot.payRules, ...shoot.ruleOverrides };
+  }
+  return buildPayRules(rates, shoot);
 }

@@ -39,6 +39,15 @@ describe('resolvePayRules', () => {
     expect(payRules.doubleAfterHours).toBe(12);
   });
 
+  test('keeps the saved rules when the cached rates lack their contract', () => {
+    const savedShoot = buildShoot({ contractType: 'non_union' });
+    const shoot = { ...savedShoot, date: '2027-01-13' };
+
+    const payRules = resolvePayRules({ ...RATES, rateTable: [] }, shoot, savedShoot);
+
+    expect(payRules).toEqual(savedShoot.payRules);
+  });
+
   test('keeps the saved rules when only the wrap time changes', () => {
     const payRules = resolvePayRules(
       UPDATED_RATES,
