@@ -94,14 +94,15 @@ describe('HomeScreen', () => {
     expect(screen.queryByText('Shooting Today')).not.toBeOnTheScreen();
   });
 
-  test.each(['2027-01-18', TODAY, TOMORROW])(
-    'shows a shoot on %s with an unknown time zone',
-    async (date) => {
-      await renderHome(buildNightDeskShoots([date], { timeZone: 'Mars/Olympus' }));
+  test.each([
+    { date: '2027-01-18', cardLabel: 'Checks and days to look at' },
+    { date: TODAY, cardLabel: 'Pay clock' },
+    { date: TOMORROW, cardLabel: 'Next shoot' },
+  ])('shows a shoot on $date with an unknown time zone', async ({ date, cardLabel }) => {
+    await renderHome(buildNightDeskShoots([date], { timeZone: 'Mars/Olympus' }));
 
-      expect(screen.getByRole('button', { name: /Night Desk/ })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByLabelText(cardLabel)).toHaveTextContent(/Night Desk/);
+  });
 
   test('asks for a missing call time', async () => {
     await renderHome(buildNightDeskShoots([TOMORROW], { callTime: null }));
