@@ -9,6 +9,8 @@ async function sendRequest(url, { method, accessToken, body }) {
   const response = await fetch(url, {
     method,
     headers: {
+      // The server closes an idle connection while a caller generates records synchronously.
+      Connection: 'close',
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       ...(isJson && { 'Content-Type': 'application/json' }),
     },
