@@ -282,7 +282,7 @@ test.describe('Home', () => {
     await account.seedShoot({ date: DATE, timeZone: 'Mars/Olympus' });
     await restartApp(page, buildLocalTime('09:00'));
 
-    await pressButton(getPayClock(page), 'Edit times');
+    await pressButton(getPayClock(page), 'Check this day’s times');
     await pressButton(page, 'Use Los Angeles time');
     await pressButton(page, 'Save');
 

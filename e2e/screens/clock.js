@@ -47,7 +47,7 @@ const shootScreens = [
     name: 'clock-planned-times',
     shoot: { ...PLANNED_TIMES, timeZone: 'America/Denver' },
     isDetail: true,
-    text: 'Planned wrap',
+    text: 'Est. wrap',
   },
   {
     name: 'clock-confirm-times',
@@ -58,7 +58,7 @@ const shootScreens = [
   {
     name: 'clock-unknown-zone',
     shoot: { timeZone: 'Mars/Olympus' },
-    buttonNames: ['Edit times'],
+    buttonNames: ['Check this day’s times'],
     text: 'Use Los Angeles time',
   },
   {

@@ -1,8 +1,10 @@
 // `clock` is `{ today, now }`: the device's date and the current timestamp.
+import { lruMemoize, weakMapMemoize } from 'reselect';
+
 import { hasActualWrap, hasPlannedTimes } from './plannedTimes';
 import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from './shootTimes';
 import { compareStrings } from '../collections';
-import { addDays, countDaysBetween, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
 import { requiresTimes } from '../pay/contracts';
 
 // Between any two zones, a running shoot's date is at most this many dates from the device's.
@@ -12,22 +14,31 @@ const RECENT_WRAP_MS = 60 * MS_PER_MINUTE;
 // Sorts after every clock time.
 const UNKNOWN_CALL_SORT_KEY = '24:00';
 
+/** Returns the first and last date of a shoot that can be running `today`. */
+export const getActiveDateRange = lruMemoize((today) => ({
+  firstDate: addDays(today, -MAX_ACTIVE_DAY_COUNT),
+  lastDate: addDays(today, MAX_ACTIVE_DAY_COUNT),
+}));
+
+// Every selector and row asks again each minute.
+const getRunningRange = weakMapMemoize((shoot) => ({
+  startTimestamp: getCallTimestamp(shoot),
+  endTimestamp: getShootTimestamp(shoot, MINUTES_PER_DAY),
+}));
+
 /** Only such a shoot needs a zone lookup to find its status. */
-function hasCallNearToday(shoot, { today }) {
-  return (
-    shoot.callTime !== null &&
-    shoot.workType !== 'idle' &&
-    Math.abs(countDaysBetween(shoot.date, today)) <= MAX_ACTIVE_DAY_COUNT
-  );
+function hasCallNearToday({ date, callTime, workType }, { today }) {
+  const { firstDate, lastDate } = getActiveDateRange(today);
+  return date >= firstDate && date <= lastDate && callTime !== null && workType !== 'idle';
 }
 
 /** True from call until the same clock time on the next day. */
-export function isWithinDayOfCall(shoot, clock) {
-  return (
-    hasCallNearToday(shoot, clock) &&
-    clock.now >= getCallTimestamp(shoot) &&
-    clock.now < getShootTimestamp(shoot, MINUTES_PER_DAY)
-  );
+function isWithinDayOfCall(shoot, clock) {
+  if (!hasCallNearToday(shoot, clock)) {
+    return false;
+  }
+  const { startTimestamp, endTimestamp } = getRunningRange(shoot);
+  return clock.now >= startTimestamp && clock.now < endTimestamp;
 }
 
 /**
@@ -72,7 +83,7 @@ export function needsTimes(shoot, clock) {
 export function hasOpenClock(shoot, clock) {
   const status = getShootStatus(shoot, clock);
   if (status === 'scheduled' && hasCallNearToday(shoot, clock)) {
-    return clock.now >= getCallTimestamp(shoot) - EARLY_CHECK_IN_MS;
+    return clock.now >= getRunningRange(shoot).startTimestamp - EARLY_CHECK_IN_MS;
   }
   return status === 'shooting_today';
 }

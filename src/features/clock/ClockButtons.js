@@ -6,10 +6,11 @@ import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
 
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
-export function ClockButtons({ shoot, phase }) {
+export function ClockButtons({ shoot, payClock: { phase, isLongDay } }) {
   const { t } = useTranslation();
   const runTransition = useClockTransition(shoot);
-  const hasArrived = shoot.checkInAt !== null || shoot.mealBreaks.some((meal) => !meal.isPlanned);
+  const hasArrived =
+    isLongDay || shoot.checkInAt !== null || shoot.mealBreaks.some((meal) => !meal.isPlanned);
   const isOnMeal = phase === 'meal';
 
   async function wrapAndOpenCalculator() {

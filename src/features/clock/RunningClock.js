@@ -26,7 +26,7 @@ export function RunningClock({ day, onOpenSheet }) {
     return (
       <>
         <DayTotal day={day} />
-        <Button label={t('payClock.times.edit')} onPress={() => onOpenSheet('times')} />
+        <Button label={t('payClock.requests.invalid.title')} onPress={() => onOpenSheet('times')} />
       </>
     );
   }
@@ -57,7 +57,7 @@ export function RunningClock({ day, onOpenSheet }) {
       ) : (
         <Earnings payClock={payClock} />
       )}
-      <ClockButtons shoot={shoot} phase={payClock.phase} />
+      <ClockButtons shoot={shoot} payClock={payClock} />
       {payClock.isLongDay && (
         <Button
           variant="inverse"

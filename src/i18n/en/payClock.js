@@ -57,7 +57,7 @@ export const payClock = {
       action: 'Confirm times',
     },
     invalid: {
-      title: 'These times can’t be used',
+      title: 'Check this day’s times',
       message: 'The day counts at your guarantee until you correct them.',
       action: 'Correct times',
     },
@@ -84,9 +84,9 @@ export const payClock = {
     wrapNextDay: 'Wrap +1',
   },
   plannedTimes: {
-    meal: 'Planned meal',
-    breakfast: 'Planned breakfast',
-    wrap: 'Planned wrap',
-    wrapNextDay: 'Planned wrap\u00a0+1',
+    meal: 'Est. meal',
+    breakfast: 'Est. breakfast',
+    wrap: 'Est. wrap',
+    wrapNextDay: 'Est. wrap\u00a0+1',
   },
 };

@@ -4,6 +4,7 @@ import { createSelector, hasSameItems, selectArgument } from './createSelector';
 import { selectDays } from './daySelectors';
 import { getDayPay } from '../../domain/pay/dayPay';
 import {
+  getActiveDateRange,
   hasOpenClock,
   isUpcomingShoot,
   isWorkedShoot,
@@ -19,13 +20,19 @@ function createDayFilter(selectSourceDays, isMatch) {
   );
 }
 
+/** Leaves out the years of Days that are too old to be running. */
+const selectRecentAndFutureDays = createSelector(
+  [selectDays, (_state, { today }) => getActiveDateRange(today).firstDate],
+  (days, firstDate) => days.slice(days.findLastIndex(({ shoot }) => shoot.date < firstDate) + 1),
+);
+
 /** Returns the Days that are earned, paid or not, by ascending date. */
 export const selectWorkedDays = createDayFilter(selectDays, ({ shoot }, clock) =>
   isWorkedShoot(shoot, clock),
 );
 
 /** Returns the booked Days that are scheduled or shooting today, by ascending date. */
-export const selectUpcomingDays = createDayFilter(selectDays, ({ shoot }, clock) =>
+export const selectUpcomingDays = createDayFilter(selectRecentAndFutureDays, ({ shoot }, clock) =>
   isUpcomingShoot(shoot, clock),
 );
 
@@ -42,8 +49,9 @@ export const selectOpenClockDays = createDayFilter(selectUpcomingDays, ({ shoot 
   hasOpenClock(shoot, clock),
 );
 
-export const selectDaysWrappedToday = createDayFilter(selectWorkedDays, ({ shoot }, clock) =>
-  isWrappedToday(shoot, clock),
+export const selectDaysWrappedToday = createDayFilter(
+  selectRecentAndFutureDays,
+  ({ shoot }, clock) => isWrappedToday(shoot, clock),
 );
 
 /** Returns the first booked Day whose pay clock has not opened, or null. A day off has no call. */

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { PLANNED_TIMES, renderShootElement, WRAPPED_TIMES } from './support';
 import { DayTimesCard } from '../../../src/features/clock/DayTimesCard';
 import { buildMealBreak } from '../../support/factories';
 import {
@@ -9,7 +10,6 @@ import {
   selectRadio,
   toggleSwitch,
 } from '../../support/interactions';
-import { PLANNED_TIMES, renderShootElement, WRAPPED_TIMES } from './support';
 
 const CHECK_IN_AT_0648 = '2027-01-12T14:48:00.000Z';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { PLANNED_TIMES, renderHome, renderShootElement, WRAPPED_TIMES } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { MAX_MEAL_COUNT } from '../../../src/domain/limits';
 import { PayClockCard } from '../../../src/features/clock/PayClockCard';
 import { buildMealBreak } from '../../support/factories';
 import { advanceTime, pickDateTime, pressButton } from '../../support/interactions';
-import { PLANNED_TIMES, renderHome, renderShootElement, WRAPPED_TIMES } from './support';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);

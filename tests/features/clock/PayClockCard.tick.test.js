@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderHome, renderShootDetail } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { advanceTime } from '../../support/interactions';
-import { renderHome, renderShootDetail } from './support';
 
 /** A component that renders again passes a new props object to each host element it creates. */
 function collectHostProps() {
