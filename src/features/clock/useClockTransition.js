@@ -2,10 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useSave } from '../../components/overlay/useSave';
-import * as transitions from '../../domain/clock/clockTransitions';
+import {
+  endMeal,
+  recordCheckIn,
+  startMeal,
+  undoWrap,
+  wrapShoot,
+} from '../../domain/clock/clockTransitions';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { useActions } from '../../hooks/useActions';
 import { useDoubleTapCheck } from '../../hooks/useDoubleTapCheck';
+
+const TRANSITIONS_BY_ACTION_NAME = { recordCheckIn, startMeal, endMeal, wrapShoot, undoWrap };
 
 /**
  * Returns a function that takes the name of a clock transition and runs its action, or shows why
@@ -24,8 +32,7 @@ export function useClockTransition(shoot) {
       return false;
     }
 
-    const { [name]: applyTransition } = transitions;
-    const { errorCode } = applyTransition(shoot, Date.now());
+    const { errorCode } = TRANSITIONS_BY_ACTION_NAME[name](shoot, Date.now());
     if (errorCode) {
       const messageKeys = [`payClock.errors.${errorCode}`, `times.errors.${errorCode}`];
       showToast(t(messageKeys, { maxMealCount: MAX_MEAL_COUNT }), 'error');
