@@ -112,6 +112,14 @@ export const earningsScreens = [
     },
   },
   {
+    name: 'expenses-commission-offer',
+    accounts: ['demo'],
+    async open({ page, ids }) {
+      await page.goto(`/paycheck/${ids.paidStunt}`);
+      await expect(getButton(page, /^Agent, 10%/)).toBeVisible();
+    },
+  },
+  {
     name: 'expenses-commission-rates-sheet',
     accounts: ['new'],
     async open({ page }) {
