@@ -14,7 +14,6 @@ import { MoneyField } from '../../components/form/MoneyField';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { listCommissions } from '../../domain/earnings/commissions';
 import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
@@ -27,7 +26,6 @@ const commissionSchema = z.object({ amountCents: expenseAmountSchema });
 
 /** Lists a check's commissions: the saved expenses, and an offer for each one that is still due. */
 export function CommissionOffer({ paymentId }) {
-  const { t } = useTranslation();
   const profile = useStore(selectProfile);
   const ledger = useStore(selectLedger);
   const payment = useStore((state) => state.payments[paymentId]);
@@ -46,16 +44,14 @@ export function CommissionOffer({ paymentId }) {
     return null;
   }
   return (
-    <Section title={t('expenses.commissions.title')}>
-      <RowGroup>
-        {savedExpenses.map((expense) => (
-          <ExpenseRow key={expense.id} expense={expense} showsProduction={false} />
-        ))}
-        {offers.map((commission) => (
-          <OfferRow key={commission.expenseId} commission={commission} payment={payment} />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      {savedExpenses.map((expense) => (
+        <ExpenseRow key={expense.id} expense={expense} showsProduction={false} />
+      ))}
+      {offers.map((commission) => (
+        <OfferRow key={commission.expenseId} commission={commission} payment={payment} />
+      ))}
+    </RowGroup>
   );
 }
 

@@ -87,7 +87,7 @@ export const expenses = {
   commissions: {
     title: 'Commissions',
     notes: { agent: 'Agent, {{percent}}%', manager: 'Manager, {{percent}}%' },
-    basis: 'On {{wages}} of wages',
+    basis: 'Commission on {{wages}} of wages',
     add: 'Add expense',
     notSet: 'Your agent’s and manager’s percentages',
     amountHint: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',

@@ -104,6 +104,19 @@ describe('EarningsScreen', () => {
     expect(screen.getByText('Adding file 1 of 5')).toBeOnTheScreen();
   });
 
+  test('starts no second archive while a canceled one is still being written', async () => {
+    const { client } = await renderEarnings();
+    jest.spyOn(client.services.printer, 'createPdf').mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Send to my accountant');
+    await pressButton('Create and share');
+    await pressButton('Cancel');
+
+    await pressButton('Send to my accountant');
+    await pressButton('Create and share');
+
+    expect(screen.getByText('Preparing the summary')).toBeOnTheScreen();
+  });
+
   test('opens the plan sheet without Pro', async () => {
     const { getPathname } = await renderEarnings({ account: LAPSED_ACCOUNT });
 

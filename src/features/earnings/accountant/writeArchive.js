@@ -1,7 +1,13 @@
+import { weakMapMemoize } from 'reselect';
+
 import { buildReportCsvs } from './buildReportCsvs';
 import { buildSummaryHtml } from './buildSummaryHtml';
 import { writeZip } from '../../../domain/export/writeZip';
 import { i18n } from '../../../i18n';
+import { createSerialQueue } from '../../../store/createSerialQueue';
+
+// A canceled write deletes its file, so it must end before another starts at the same path.
+const getWriteQueue = weakMapMemoize(() => createSerialQueue());
 
 async function locateReceipts(receiptFiles, getLocalUri) {
   const urisByFile = new Map();
@@ -51,7 +57,7 @@ export async function writeArchive(
     onProgress({ index, count: entries.length });
   }
 
-  return fileSystem.writeExportFile(getFileName('archive'), (writeBytes) =>
-    writeZip(entries, writeBytes, reportEntry),
-  );
+  const writeContent = (writeBytes) => writeZip(entries, writeBytes, reportEntry);
+  const enqueue = getWriteQueue(fileSystem);
+  return enqueue(() => fileSystem.writeExportFile(getFileName('archive'), writeContent));
 }
