@@ -1,4 +1,9 @@
+import { ScreenErrorBoundary } from '../../features/navigation/CrashScreen';
+
 export { AccountLayout as default } from '../../features/navigation/AccountLayout';
 
-// Keeps the tabs under a screen that a link or an alert opened.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // Keeps the tabs under a screen that a link or an alert opened.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenErrorBoundary,
+};

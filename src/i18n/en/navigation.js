@@ -19,6 +19,7 @@ export const navigation = {
     storageFull:
       'Free up some space so Callwrap can finish its update. Everything you saved is still on this device.',
     action: 'Try again',
+    back: 'Go back',
   },
   notFound: {
     title: 'Nothing here',

@@ -1,16 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
+import { BudgetScreen } from '../../../src/features/budget/BudgetScreen';
 import { HomeScreen } from '../../../src/features/home/HomeScreen';
-import { pressButton } from '../../support/interactions';
+import { pressButton, selectTab } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
+jest.mock('../../../src/features/budget/BudgetScreen', () => ({ BudgetScreen: jest.fn() }));
 jest.mock('../../../src/features/home/HomeScreen', () => ({ HomeScreen: jest.fn() }));
+
+function throwRenderError() {
+  throw new Error('Simulated render failure');
+}
 
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  HomeScreen.mockImplementation(() => {
-    throw new Error('Simulated render failure');
-  });
+  HomeScreen.mockImplementation(throwRenderError);
+  BudgetScreen.mockImplementation(throwRenderError);
 });
 
 describe('CrashScreen', () => {
@@ -20,12 +25,28 @@ describe('CrashScreen', () => {
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   });
 
-  test('renders the app again after Try again', async () => {
+  test('renders the screen again after Try again', async () => {
     await renderApp('/');
     HomeScreen.mockImplementation(() => null);
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Something went wrong' })).toBeNull();
+  });
+
+  test('leaves the other tabs working', async () => {
+    await renderApp('/');
+
+    await selectTab('Shoots');
+
+    expect(screen.getByRole('heading', { name: 'Shoots' })).toBeOnTheScreen();
+  });
+
+  test('leaves a stacked screen through Go back', async () => {
+    const { getPathname } = await renderApp('/budget');
+
+    await pressButton('Go back');
+
+    expect(getPathname()).toBe('/');
   });
 });
