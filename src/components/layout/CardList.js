@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../theme';
@@ -71,13 +72,19 @@ export function CardList({
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={KeyboardSpacer}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={contentPadding}
     />
   );
+}
+
+// `automaticallyAdjustKeyboardInsets` works only on iOS.
+function KeyboardSpacer() {
+  const height = useKeyboardState((keyboard) => keyboard.height);
+  return <View style={{ height }} />;
 }
 
 function listSectionCells(section) {

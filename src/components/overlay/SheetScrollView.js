@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 
 // Room under the focused input for its hint or error message.
@@ -9,20 +9,33 @@ const INPUT_CLEARANCE = 48;
 export function SheetScrollView({ contentStyle, children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
+  const viewportHeightRef = useRef(0);
 
-  function scrollToFocusedInput({ nativeEvent: { layout: viewport } }) {
+  function scrollToFocusedInput() {
     const input = Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : null;
     input?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const overflow = top + height + INPUT_CLEARANCE - viewport.height;
+      const overflow = top + height + INPUT_CLEARANCE - viewportHeightRef.current;
       scrollRef.current.scrollTo({ y: Math.max(0, Math.min(overflow, top)), animated: false });
     });
   }
+
+  function handleLayout({ nativeEvent }) {
+    viewportHeightRef.current = nativeEvent.layout.height;
+    scrollToFocusedInput();
+  }
+
+  // Android shrinks the sheet after the keyboard counts as visible, and iOS before.
+  const handleKeyboardShown = useEffectEvent(scrollToFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShown());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <BottomSheetScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={scrollToFocusedInput}
+      onLayout={handleLayout}
     >
       <View ref={contentRef} style={contentStyle}>
         {children}
