@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ProfileThemeProvider } from './ProfileThemeProvider';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { ToastProvider } from '../../components/overlay/ToastProvider';
 import { ClientContext } from '../../context/ClientContext';
 import { ServicesContext } from '../../context/ServicesContext';
@@ -13,7 +14,9 @@ export function AppProviders({ services, client, children }) {
         <ProfileThemeProvider>
           <GestureHandlerRootView>
             <KeyboardProvider>
-              <ToastProvider>{children}</ToastProvider>
+              <DoubleTapGuard>
+                <ToastProvider>{children}</ToastProvider>
+              </DoubleTapGuard>
             </KeyboardProvider>
           </GestureHandlerRootView>
         </ProfileThemeProvider>

@@ -1,0 +1,49 @@
+import { createContext, useEffect, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { sizes } from '../theme';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const BLOCKED_RADIUS = sizes.touchTarget / 2;
+
+/** Holds `blockSecondTap({ pageX, pageY })`, which a control calls when it is pressed. */
+export const DoubleTapContext = createContext(() => {});
+
+/**
+ * Covers the point of each tap for a moment. Otherwise the second tap of a double tap would press
+ * whatever the first one put there: another screen's button, or the same button's opposite.
+ */
+export function DoubleTapGuard({ children }) {
+  const [tapPoint, setTapPoint] = useState(null);
+
+  useEffect(() => {
+    if (!tapPoint) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setTapPoint(null), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [tapPoint]);
+
+  return (
+    <DoubleTapContext value={setTapPoint}>
+      {children}
+      {tapPoint && <BlockedArea {...tapPoint} />}
+    </DoubleTapContext>
+  );
+}
+
+function BlockedArea({ pageX, pageY }) {
+  const position = { left: pageX - BLOCKED_RADIUS, top: pageY - BLOCKED_RADIUS };
+  const area = <View collapsable={false} style={[styles.area, position]} />;
+  // On iOS a native modal screen covers everything that is mounted at the root.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{area}</FullWindowOverlay>
+  ) : (
+    area
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', width: 2 * BLOCKED_RADIUS, height: 2 * BLOCKED_RADIUS },
+});
