@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { StackActions, usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
 import { useConfirmDiscard } from './useConfirmDiscard';
@@ -11,10 +11,25 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
+  const { key: routeKey } = useRoute();
   const confirmDiscard = useConfirmDiscard();
   const [exit, setExit] = useState(null);
 
+  // The question appears on this screen, so it must be the visible one.
+  function closeCoveringScreens() {
+    const { routes, index, key } = navigation.getState();
+    const coveringCount = index - routes.findIndex((route) => route.key === routeKey);
+    if (coveringCount > 0) {
+      navigation.dispatch({
+        ...StackActions.pop(coveringCount),
+        source: routes[index].key,
+        target: key,
+      });
+    }
+  }
+
   usePreventRemove(hasChanges && exit === null, async ({ data }) => {
+    closeCoveringScreens();
     if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }

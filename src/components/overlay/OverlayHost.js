@@ -1,10 +1,10 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmProvider } from './ConfirmProvider';
-import { OpenSheetsContext } from './SheetContext';
+import { OpenSheetsContext, SheetListenerContext } from './SheetContext';
 import { Toast } from './Toast';
 
 /**
@@ -15,6 +15,7 @@ export function OverlayHost({ children }) {
   const [sheetIds, setSheetIds] = useState([]);
   const isFocused = useIsFocused();
   const navigation = useNavigation();
+  const setHasOpenSheet = use(SheetListenerContext);
   const hasOpenSheet = sheetIds.length > 0;
 
   // The iOS back gesture would remove the screen together with the sheet's unsaved input.
@@ -25,6 +26,14 @@ export function OverlayHost({ children }) {
     navigation.setOptions({ gestureEnabled: false });
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [hasOpenSheet, navigation]);
+
+  useEffect(() => {
+    if (!hasOpenSheet || !isFocused) {
+      return undefined;
+    }
+    setHasOpenSheet(true);
+    return () => setHasOpenSheet(false);
+  }, [hasOpenSheet, isFocused, setHasOpenSheet]);
 
   return (
     <PortalProvider shouldAddRootHost={false}>

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { Sidebar } from './Sidebar';
 import { Pane } from '../../components/layout/Pane';
 import { useIsWide } from '../../components/layout/useIsWide';
+import { SheetListenerContext } from '../../components/overlay/SheetContext';
 import { useStore } from '../../hooks/useStore';
 import { AppStack } from '../../shared/navigation/AppStack';
 import { selectIsReady } from '../../store/selectors';
@@ -14,15 +16,18 @@ import { useCalendarReconciliation } from '../calendar/useCalendarReconciliation
 export function AccountLayout() {
   const isReady = useStore(selectIsReady);
   const isWide = useIsWide();
+  const [hasOpenSheet, setHasOpenSheet] = useState(false);
   useCalendarReconciliation();
   if (!isReady) {
     return <FirstSyncScreen />;
   }
   return (
     <View style={styles.row}>
-      {isWide && <Sidebar />}
+      {isWide && <Sidebar isCovered={hasOpenSheet} />}
       <Pane innerEdge={isWide ? 'left' : null} style={styles.stack}>
-        <AppStack />
+        <SheetListenerContext value={setHasOpenSheet}>
+          <AppStack />
+        </SheetListenerContext>
       </Pane>
       <OpenedNotificationRouter />
     </View>

@@ -15,8 +15,10 @@ import { radius, sizes, spacing } from '../../theme';
 
 // Below this window width the sidebar is a narrow rail, which leaves room for list and detail.
 const EXPANDED_BREAKPOINT = 1000;
+const BORDER_WIDTH = 1;
 
-export function Sidebar() {
+/** `isCovered` extends an open sheet's scrim over the sidebar, which could discard its input. */
+export function Sidebar({ isCovered }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,7 +32,7 @@ export function Sidebar() {
   };
 
   return (
-    <View role="navigation" style={[styles.frame, frameStyle]}>
+    <View role="navigation" aria-hidden={isCovered} style={[styles.frame, frameStyle]}>
       <ScrollView contentContainerStyle={[styles.content, isExpanded && styles.expandedContent]}>
         <View style={styles.brand}>
           <AppLogo size={sizes.touchTarget} />
@@ -65,12 +67,14 @@ export function Sidebar() {
           })}
         </View>
       </ScrollView>
+      {isCovered && <View style={[styles.scrim, { backgroundColor: colors.scrim }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRightWidth: 1 },
+  frame: { borderRightWidth: BORDER_WIDTH },
+  scrim: { position: 'absolute', top: 0, right: -BORDER_WIDTH, bottom: 0, left: 0 },
   content: {
     width: 88,
     gap: spacing.xl,

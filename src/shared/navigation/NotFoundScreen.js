@@ -1,15 +1,33 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { CenteredScreen } from '../../components/layout/CenteredScreen';
+import { goBack } from '../../components/layout/goBack';
+import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../hooks/useSession';
 
-/** Shown for an unknown link, and by a detail screen whose record no longer exists. */
+/**
+ * Shown for an unknown link, and by a detail screen whose record no longer exists. A screen that lost
+ * its record while another covered it is skipped on the way back.
+ */
 export function NotFoundScreen() {
   const { t } = useTranslation();
   // The router ignores a navigation to a protected route.
   const homePath = useSession(({ status }) => (status === 'signed_in' ? '/' : '/sign-in'));
+  const isFocused = useIsFocused();
+  const [isSkipped] = useState(!isFocused);
+
+  useEffect(() => {
+    if (isSkipped && isFocused) {
+      goBack();
+    }
+  }, [isSkipped, isFocused]);
+
+  if (isSkipped) {
+    return <Screen />;
+  }
   return (
     <CenteredScreen>
       <EmptyState
