@@ -45,9 +45,9 @@ export function ZoneCard({ shootId }) {
       >
         <IconCircle icon="map-outline" />
         <View style={styles.promptText}>
-          <AppText variant="bodyStrong">{statusText}</AppText>
+          <AppText variant="bodyStrong">{t('zone.title')}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {t('toolkit.zonePrompt')}
+            {statusText}
           </AppText>
         </View>
       </Card>

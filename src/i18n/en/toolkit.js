@@ -19,7 +19,6 @@ export const toolkit = {
     deleteLastFittingMessage:
       'It’s the only fitting, so the fitting time comes off this shoot too.',
   },
-  zonePrompt: 'See if you’re owed mileage.',
   weather: {
     title: 'Weather',
     loading: 'Loading the weather',
