@@ -29,11 +29,9 @@ function saveEditedProduction(transaction, productionId, { title, ...details }, 
   if (title === undefined) {
     return transaction.updateRecord('productions', productionId, details);
   }
-  if (isRename) {
-    const { id } = renameProduction(transaction, productionId, title);
-    return transaction.updateRecord('productions', id, details);
-  }
-  return saveProduction(transaction, { title, ...details });
+  return isRename
+    ? renameProduction(transaction, productionId, title, details)
+    : saveProduction(transaction, { title, ...details });
 }
 
 /**
@@ -49,10 +47,8 @@ export function editShoot(transaction, shoot, edit) {
   for (const laterDay of laterDayChanges.filter(isLive)) {
     updateShoot(transaction, laterDay.id, laterDay.changes);
   }
-  const { productionId } = transaction.saveRecord(
-    'shoots',
-    isLive(shoot) ? { id: shoot.id } : shoot,
-  );
+  const { productionId } =
+    transaction.getRecord('shoots', shoot.id) ?? transaction.saveRecord('shoots', shoot);
   const { id } = saveEditedProduction(transaction, productionId, production, renamesProduction);
   return updateShoot(transaction, shoot.id, { ...changes, productionId: id });
 }

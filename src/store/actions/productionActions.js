@@ -27,8 +27,11 @@ export function saveProduction(transaction, { title, ...details }) {
   return transaction.updateRecord('productions', id, details);
 }
 
-/** Moves shoots, payments and contact links to the target, fills its blank details and returns it. */
-export function mergeProductions(transaction, sourceId, targetId) {
+/**
+ * Moves shoots, payments and contact links to the target, and returns it. The target takes
+ * `details`, and the source's value for any other detail that it lacks.
+ */
+export function mergeProductions(transaction, sourceId, targetId, details = {}) {
   const { state } = transaction;
   const source = transaction.requireRecord('productions', sourceId);
   const target = transaction.requireRecord('productions', targetId);
@@ -48,14 +51,16 @@ export function mergeProductions(transaction, sourceId, targetId) {
   }
 
   const detailNames = Object.keys(RECORD_DEFAULTS.productions);
-  const details = detailNames.map((name) => [name, target[name] ?? source[name]]);
-  return transaction.updateRecord('productions', targetId, Object.fromEntries(details));
+  const mergedDetails = Object.fromEntries(
+    detailNames.map((name) => [name, target[name] ?? source[name]]),
+  );
+  return transaction.updateRecord('productions', targetId, { ...mergedDetails, ...details });
 }
 
 /** Changes the title, or merges into the production that has it. Returns the one that remains. */
-export function renameProduction(transaction, id, title) {
+export function renameProduction(transaction, id, title, details = {}) {
   const target = selectMergeTarget(transaction.state, id, title);
   return target
-    ? mergeProductions(transaction, id, target.id)
-    : transaction.updateRecord('productions', id, { title });
+    ? mergeProductions(transaction, id, target.id, details)
+    : transaction.updateRecord('productions', id, { ...details, title });
 }

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { HARBOR_LIGHTS, NIGHT_DESK, pressJanuaryDates, renderShootRoute } from './support';
+import {
+  fillRowField,
+  HARBOR_LIGHTS,
+  NIGHT_DESK,
+  pressJanuaryDates,
+  renderShootRoute,
+} from './support';
 import { buildPayment, buildShoot, buildWrappedShoot } from '../../support/factories';
 import { fillField, pickDateTime, pressButton, selectRadio } from '../../support/interactions';
 
@@ -76,7 +82,7 @@ describe('EditShootScreen', () => {
 
   test('keeps a pulled production detail that the actor did not edit', async () => {
     const { listRecords, receiveRecords } = await renderEditor();
-    await fillField('Year', '2027');
+    await fillRowField('Payroll and notes', 'Year', '2027');
     await receiveRecords({ productions: [{ ...NIGHT_DESK, studio: 'Larkfield Media' }] });
 
     await pressButton('Save shoot');

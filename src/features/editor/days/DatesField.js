@@ -88,6 +88,7 @@ export function DatesField({ form, autofill, shoot, allowsSeveral }) {
       <WeekStrip
         visibleDate={visibleDate}
         firstDate={shoot.date}
+        isSingleDate={dates.length === 1}
         title={t(allowsSeveral ? 'editor.days.title' : 'editor.days.singleTitle')}
         getCellProps={getCellProps}
         onBrowse={setBrowsedDate}

@@ -10,7 +10,7 @@ import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
-import { formatLongDate, formatShortMonth } from '../../../domain/dateFormat';
+import { formatLongDate, formatMediumDate, formatShortMonth } from '../../../domain/dateFormat';
 import { addDays, DAYS_PER_WEEK, getWeekStart, getYear } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useToday';
 import { maxFontScales, sizes, spacing } from '../../../theme';
@@ -35,6 +35,7 @@ function formatWeekMonths(weekDates) {
 export function WeekStrip({
   visibleDate,
   firstDate,
+  isSingleDate,
   title,
   getCellProps,
   onBrowse,
@@ -49,6 +50,9 @@ export function WeekStrip({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const weekDates = listWeekDates(visibleDate);
   const label = t('editor.days.date');
+  const showsDate = isSingleDate && weekDates.includes(firstDate);
+  const caption = showsDate ? formatMediumDate(firstDate) : formatWeekMonths(weekDates);
+  const spokenCaption = showsDate ? formatLongDate(firstDate) : caption;
 
   function openPicker() {
     Keyboard.dismiss();
@@ -72,11 +76,11 @@ export function WeekStrip({
               onPress={() => onBrowse(addDays(visibleDate, -DAYS_PER_WEEK))}
             />
             <TextButton
-              label={formatWeekMonths(weekDates)}
-              aria-label={t('common.labeledValue', { label, value: formatLongDate(firstDate) })}
+              label={caption}
+              aria-label={t('common.labeledValue', { label, value: spokenCaption })}
               color="onSurface"
               onPress={openPicker}
-              style={styles.months}
+              style={styles.caption}
             />
             <StepButton
               icon="chevron-forward"
@@ -123,7 +127,7 @@ const styles = StyleSheet.create({
   header: { gap: 0 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   // As wide as two months, so that the buttons stay under the finger from week to week.
-  months: { minWidth: 96 },
+  caption: { minWidth: 96 },
   stepButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { selectCurrentProductions } from '../editorSelectors';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { selectCurrentProductions } from '../editorSelectors';
 
 const MAX_CHIP_COUNT = 8;
 

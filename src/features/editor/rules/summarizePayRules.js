@@ -1,13 +1,13 @@
+import { formatScale, hasMealPenalties, hasNightPremium } from './describePayRules';
+import { MINUTES_PER_HOUR } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
 import { calculateFittingLine } from '../../../domain/pay/allowances';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayRateCents } from '../../../domain/pay/dayRate';
 import { findMissedScaleCents, listScaleRates } from '../../../domain/pay/scale';
 import { getOvertimeTerms, listOvertimeTiers } from '../../../domain/pay/tiers';
-import { MINUTES_PER_HOUR } from '../../../domain/dates';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { formatScale, hasMealPenalties, hasNightPremium } from './describePayRules';
 
 function translateSummary(key, values) {
   return i18n.t(`payRules.summary.${key}`, values);

@@ -1,5 +1,6 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SetupFields } from './SetupFields';
 import { useSetupForm } from './useSetupForm';
@@ -7,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { AvailableWidthContext } from '../../../components/layout/WidthProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { Touchable } from '../../../components/Touchable';
 import { useStore } from '../../../hooks/useStore';
@@ -19,6 +21,8 @@ export function SetupCard() {
   const saveChange = useSave();
   const { isSetupDismissed } = useStore(selectProfile);
   const { form, saveAnswers } = useSetupForm();
+  const { width: windowWidth } = useWindowDimensions();
+  const availableWidth = use(AvailableWidthContext) ?? windowWidth;
 
   function submitAnswers(answers) {
     return saveChange(() => saveAnswers(answers), t('editor.setup.saved'));
@@ -44,7 +48,10 @@ export function SetupCard() {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('editor.setup.message')}
       </AppText>
-      <SetupFields control={form.control} />
+      {/* The chips size themselves for the card, so the four roles fit on one line. */}
+      <AvailableWidthContext value={availableWidth - 2 * spacing.lg}>
+        <SetupFields control={form.control} />
+      </AvailableWidthContext>
       <Button
         variant="secondary"
         label={t('common.save')}
