@@ -88,7 +88,7 @@ test('a stub without the overtime marks the check short and drafts an email', as
   page,
   account,
 }) => {
-  const { shoot } = await account.seedShoot({ payment: {} });
+  const { shoot } = await account.seedShoot({ payment: { receivedCents: 75000 } });
   await page.goto(`/paycheck/${shoot.id}`);
 
   await pressButton(page, 'Edit');
