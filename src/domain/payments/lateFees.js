@@ -53,5 +53,5 @@ export function listLateFees({ payment, days }, { lateFeeRules, today }) {
   const firstPaidDays = days.filter(({ payments }) => payments[0].id === id);
   return [...groupBy(firstPaidDays, getWorkWeekId).values()]
     .map((weekDays) => calculateLateFee(weekDays, mailedDate, lateFeeRules))
-    .filter((lateFee) => lateFee !== null && lateFee.deadlineDate < receivedDate);
+    .filter((lateFee) => lateFee && countBusinessDays(lateFee.deadlineDate, receivedDate) > 0);
 }

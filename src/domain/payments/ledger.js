@@ -38,11 +38,21 @@ export function isRecentPayment({ receivedDate }, today) {
   return receivedDate >= today.replace(getYear(today), getYear(today) - 1);
 }
 
+/** True when a ReceivedCheck's shortfall counts as owed: it is recent, and of no future day. */
+export function hasOwedShortfall({ payment, allocations }, today) {
+  const shortAllocations = allocations.filter(({ shortfallCents }) => shortfallCents > 0);
+  return (
+    shortAllocations.length > 0 &&
+    shortAllocations.every(({ day }) => day.shoot.date <= today) &&
+    isRecentPayment(payment, today)
+  );
+}
+
 function isEarlierPayment(payment, otherPayment) {
-  const order =
+  const comparison =
     compareStrings(payment.receivedDate, otherPayment.receivedDate) ||
     compareStrings(payment.id, otherPayment.id);
-  return payment.id !== otherPayment.id && order < 0;
+  return payment.id !== otherPayment.id && comparison < 0;
 }
 
 function compareDays(first, second) {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowSection } from '../../components/RowSection';
 import { formatShortDate } from '../../domain/dateFormat';
-import { resolveAttachmentKind } from '../../domain/files';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { selectPaymentAttachments } from '../../store/selectors';
@@ -25,8 +24,7 @@ export function StubPhotoSection({ paymentId, today }) {
       source === 'camera'
         ? t('payments.photos.name', { date: formatShortDate(today) })
         : pickedFile.name;
-    const kind = resolveAttachmentKind('photo', pickedFile);
-    return attachFile({ ...pickedFile, name }, { kind, paymentId });
+    return attachFile({ ...pickedFile, name }, { kind: 'pay_stub', paymentId });
   }
 
   return (

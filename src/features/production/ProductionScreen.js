@@ -22,7 +22,7 @@ import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
 import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
 import { ProductionContactsSection } from '../contacts/ProductionContactsSection';
 
-const PREVIEW_ROW_COUNT = 3;
+const PREVIEW_ROW_COUNT = 5;
 
 export function ProductionScreen({ productionId }) {
   const { t } = useTranslation();

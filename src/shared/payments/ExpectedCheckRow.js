@@ -5,6 +5,7 @@ import { describeWorkDates, getCheckHref } from './describeCheck';
 import { STATUS_STYLES } from './paymentStatus';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
+import { useIsCompact } from '../../components/layout/useIsCompact';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { sumBy } from '../../domain/collections';
@@ -21,20 +22,22 @@ export function ExpectedCheckRow({ check, onPress }) {
   const followUpCount = useStore((state) =>
     sumBy(days, ({ shoot }) => selectShootFollowUps(state, shoot.id).length),
   );
-  const statusLabel =
-    status === 'overdue'
-      ? t('payments.status.overdue')
-      : t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  const isCompact = useIsCompact();
+  const dateLabel =
+    status === 'expected' &&
+    t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  const statusLabel = dateLabel && !isCompact ? dateLabel : t(`payments.status.${status}`);
+  const captions = [
+    joinDetails([describeWorkDates(days, today), check.isEstimate && t('payments.estimated')]),
+    isCompact && dateLabel,
+    followUpCount > 0 && t('payments.list.followUpCount', { count: followUpCount }),
+  ];
 
   return (
     <ListRow
       leading={<IconCircle {...STATUS_STYLES[status]} />}
       title={production.title}
-      subtitle={joinDetails([
-        describeWorkDates(days, today),
-        check.isEstimate && t('payments.estimated'),
-        followUpCount > 0 && t('payments.list.followUpCount', { count: followUpCount }),
-      ])}
+      subtitle={captions.filter(Boolean).join('\n')}
       trailing={
         <RowAmount amountCents={check.grossCents}>
           <Badge tone={STATUS_STYLES[status].tone} label={statusLabel} />

@@ -1,7 +1,9 @@
 import { formatMediumDate, formatShortDate, formatWeekdayDate } from '../../domain/dateFormat';
-import { getDayOfMonth, getMonth, getYear } from '../../domain/dates';
+import { countDaysBetween, getDayOfMonth, getMonth, getYear } from '../../domain/dates';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
+
+const RECENT_DAY_COUNT = 120;
 
 /**
  * "Jan 4–8" or "Jan 28 – Feb 2", for at least one Day in date order. It has the year unless the
@@ -23,12 +25,13 @@ export function formatDateRange(days, today) {
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}${yearSuffix}`;
 }
 
-/** "Jan 4–8" or "Thu, Jan 28" */
+/** "Jan 4–8" or "Thu, Jan 28". A row is narrow, so recent dates omit even last year. */
 export function formatWorkDates(days, today) {
   const { date } = days[0].shoot;
-  return date === days.at(-1).shoot.date
-    ? formatWeekdayDate(date, today)
-    : formatDateRange(days, today);
+  const referenceDate = Math.abs(countDaysBetween(date, today)) <= RECENT_DAY_COUNT ? date : today;
+  return date === days.at(-1).shoot.date && getYear(date) === getYear(referenceDate)
+    ? formatWeekdayDate(date)
+    : formatDateRange(days, referenceDate);
 }
 
 /** "Jan 4–8 · 5 days" or "Thu, Jan 28" */

@@ -1,9 +1,14 @@
 // `clock` is `{ today, now }`. No result depends on `now` except through the list of worked days.
+import { selectWorkedDays } from './clockSelectors';
 import { createSelector, hasSameItems, selectArgument } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
-import { selectWorkedDays } from './clockSelectors';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
-import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
+import {
+  createLedger,
+  hasOwedShortfall,
+  hasStubGross,
+  isRecentPayment,
+} from '../../domain/payments/ledger';
 import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
@@ -98,7 +103,7 @@ export const selectShortChecks = createSelector(
     payments
       .filter((payment) => hasStubGross(payment) && isRecentPayment(payment, today))
       .map(ledger.getCheck)
-      .filter((check) => check.shortfallCents > 0)
+      .filter((check) => hasOwedShortfall(check, today))
       .reverse(),
   STABLE_LIST_OPTIONS,
 );
@@ -116,6 +121,7 @@ export function selectDayPaymentStatus(state, clock, shootId) {
     return selectOwedCheck(state, clock, shootId)?.status ?? null;
   }
   const isShort =
+    day.shoot.date <= clock.today &&
     isRecentPayment(day.payments.at(-1), clock.today) &&
     selectLedger(state).getShortfallCents(day) > 0;
   return isShort ? 'short' : 'paid';

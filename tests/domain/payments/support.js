@@ -59,15 +59,20 @@ export function buildPaymentFor(days, overrides) {
   });
 }
 
-/** Returns the ledger of `days` joined with `payments`, as the store joins them. */
-export function buildLedger(days, payments) {
+/** Returns the tables that the day and payment selectors read. */
+export function buildState(days, payments) {
   const tables = Object.entries({ ...buildRecords(days), payments, wardrobeItems: [] });
-  const state = Object.fromEntries(
+  return Object.fromEntries(
     tables.map(([name, records]) => [
       name,
       Object.fromEntries(records.map((record) => [record.id, record])),
     ]),
   );
+}
+
+/** Returns the ledger of `days` joined with `payments`, as the store joins them. */
+export function buildLedger(days, payments) {
+  const state = buildState(days, payments);
   return createLedger(selectDaysById(state), state.productions);
 }
 

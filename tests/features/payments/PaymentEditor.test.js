@@ -85,6 +85,16 @@ describe('a new check', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter either amount.');
   });
 
+  test('clears the missing amount error when the amount received is typed', async () => {
+    await renderNewCheck();
+    await selectRadio('Residual');
+    await pressButton('Save check');
+
+    await fillField('Amount received', '32.38');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   test.each([
     { amount: '131250', question: 'Is $131,250.00 right?' },
     { amount: '1800', question: 'You received more than the gross?' },

@@ -74,7 +74,7 @@ describe('PaymentsScreen', () => {
     await renderWithDays('/payments', DAYS);
 
     expect(screen.getByRole('button', { name: /Title Café/ })).toHaveTextContent(
-      /Dec 15, 2026.*\$1,299\.00Paid/,
+      /Tue, Dec 15.*\$1,299\.00Paid/,
     );
   });
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FollowUpSheet } from './FollowUpSheet';
-import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { CopySheet } from '../../../components/overlay/CopySheet';
@@ -12,6 +11,7 @@ import { isNonUnionContract } from '../../../domain/pay/contracts';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
 import { selectPayrollContact } from '../../contacts/contactSelectors';
+import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
 
 const UNION_PHONE = '855-724-2387';
 const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };

@@ -13,11 +13,15 @@ export function AmountFields({ form, hasDays, today }) {
     name: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
   });
 
-  // Deleting from an amount must not undo a cleared date.
-  function fillMissingDate(text, previousText) {
+  function handleAmountChange(text, previousText) {
+    // Deleting from an amount must not undo a cleared date.
     const isDeletion = text === '' || text.length === previousText.length - 1;
     if (receivedDate === null && !isDeletion) {
       form.setValue('receivedDate', today, { shouldDirty: true, shouldValidate: true });
+    }
+    // That field also shows the error of having neither amount.
+    if (form.getFieldState('payStubGrossCents').invalid) {
+      form.trigger('payStubGrossCents');
     }
   }
 
@@ -28,13 +32,13 @@ export function AmountFields({ form, hasDays, today }) {
           control={form.control}
           name="payStubGrossCents"
           label={t('payments.paycheck.stubGross')}
-          onChangeText={(text) => fillMissingDate(text, grossText)}
+          onChangeText={(text) => handleAmountChange(text, grossText)}
         />
         <MoneyField
           control={form.control}
           name="receivedCents"
           label={t('payments.form.amount')}
-          onChangeText={(text) => fillMissingDate(text, receivedText)}
+          onChangeText={(text) => handleAmountChange(text, receivedText)}
         />
       </EqualRow>
       <DateTimeField

@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { zTaxForm } from '../../../api/schemas';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -17,6 +16,8 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { selectListedProductions, selectPayerNames } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
+
+const TAX_FORMS = ['w2', '1099', 'cash'];
 
 const selectProductionTitles = createSelector([selectListedProductions], (productions) =>
   productions.map(({ title }) => title),
@@ -100,7 +101,7 @@ export function DetailFields({ control, hasPayerField, payrollCompany }) {
         name="taxForm"
         label={t('payments.form.taxForm')}
         options={[
-          ...translateOptions('payments.taxForms', zTaxForm.options),
+          ...translateOptions('payments.taxForms', TAX_FORMS),
           { value: null, label: t('payments.form.unknownTaxForm') },
         ]}
       />

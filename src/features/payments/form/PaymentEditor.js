@@ -13,6 +13,7 @@ import { VerdictBanner } from './VerdictBanner';
 import { zPaymentKind } from '../../../api/schemas';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { useScrollToError } from '../../../components/form/useScrollToError';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -72,12 +73,15 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
         />
       }
     >
-      <ChipGroup
-        label={t('payments.form.kind')}
-        options={translateOptions('payments.form.kinds', zPaymentKind.options)}
-        value={input.kind}
-        onChange={selectKind}
-      />
+      <ChipScroller>
+        {' '}
+        <ChipGroup
+          label={t('payments.form.kind')}
+          options={translateOptions('payments.form.kinds', zPaymentKind.options)}
+          value={input.kind}
+          onChange={selectKind}
+        />
+      </ChipScroller>
       {isWages && hasCheckPicker && (
         <CheckPicker draftCheck={draftCheck} today={today} onSelect={selectCheck} />
       )}

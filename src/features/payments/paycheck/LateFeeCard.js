@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PostmarkSheet } from './PostmarkSheet';
-import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/IconCircle';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
@@ -28,7 +27,7 @@ function describeRow(lateFee, payment, today) {
 
 /** The mailing deadline and late fee of each work week. A received check takes its postmark. */
 export function LateFeeCard({ check, lateFees, today }) {
-  const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (lateFees.length === 0) {
@@ -41,18 +40,14 @@ export function LateFeeCard({ check, lateFees, today }) {
     return (
       <ListRow
         key={lateFee.days[0].shoot.id}
-        leading={<IconCircle icon="hourglass-outline" tone={hasFee ? 'primary' : 'neutral'} />}
-        title={title}
-        subtitle={captions.join('\n')}
-        trailing={
-          hasFee && (
-            <RowAmount amountCents={lateFee.feeCents}>
-              <AppText variant="caption" color="onSurfaceVariant">
-                {t('payments.lateFee.estimate')}
-              </AppText>
-            </RowAmount>
+        leading={
+          !isCompact && (
+            <IconCircle icon="hourglass-outline" tone={hasFee ? 'primary' : 'neutral'} />
           )
         }
+        title={title}
+        subtitle={captions.join('\n')}
+        trailing={hasFee && <RowAmount amountCents={lateFee.feeCents} />}
         onPress={check.payment && (() => setIsSheetOpen(true))}
       />
     );

@@ -95,7 +95,9 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       )}
       <ReceivedCheckCard check={check} lateFees={lateFees} today={today} />
       <CommissionOffer paymentId={payment.id} />
-      <ReceivedCheckFigures check={check} onEdit={openEditor} />
+      <Section title={t('payments.paycheck.figures')}>
+        <ReceivedCheckFigures check={check} onEdit={openEditor} />
+      </Section>
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       {hasDays && <DaysSection check={check} lateFees={lateFees} today={today} />}
       {otherPayments.length > 0 && (
