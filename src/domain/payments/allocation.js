@@ -3,6 +3,14 @@ import { multiplyCents, PERCENT } from '../arithmetic';
 import { sumBy } from '../collections';
 import { calculateTakeHome } from '../pay/takeHome';
 
+/**
+ * @typedef {object} Balance A day as a payment finds it.
+ * @property {object} day
+ * @property {number} dueCents What earlier payments have left owed.
+ * @property {boolean} isVerified False when an earlier payment has no stub gross.
+ * @property {number} laterStubCents The stub gross of the day's later payments.
+ */
+
 const UNTAXED_FORMS = ['1099', 'cash'];
 
 /** Returns the tax rate that estimates what was withheld: none from a 1099 or cash payment. */
@@ -55,13 +63,24 @@ function findOnlyExplainingDay(balances, shortfallCents) {
   return days.size === 1 ? [...days][0] : null;
 }
 
-/** Takes `differenceCents` from `firstDay`, then from the last day backward; an excess is negative. */
-function divideGross(balances, differenceCents, firstDay) {
+/**
+ * Takes `differenceCents`, which is negative for an excess, from `explainingDay` and then from the
+ * last day backward. What later stubs pay for a day is taken first: correcting another day can
+ * change which day explains the difference, and must not detach a remainder from its day.
+ */
+function divideGross(balances, differenceCents, explainingDay) {
   const shares = new Map(balances.map(({ day, dueCents }) => [day, dueCents]));
-  const latestFirstDays = [...shares.keys()].reverse();
+  const orderedBalances = [
+    ...balances.filter(({ day }) => day === explainingDay),
+    ...balances.filter(({ day }) => day !== explainingDay).reverse(),
+  ];
+  const deductions = [
+    ...orderedBalances.map(({ day, laterStubCents }) => ({ day, maxCents: laterStubCents })),
+    ...orderedBalances.map(({ day }) => ({ day, maxCents: Infinity })),
+  ];
   let remainingCents = differenceCents;
-  for (const day of firstDay ? [firstDay, ...latestFirstDays] : latestFirstDays) {
-    const deductedCents = Math.min(remainingCents, shares.get(day));
+  for (const { day, maxCents } of deductions) {
+    const deductedCents = Math.min(remainingCents, shares.get(day), maxCents);
     shares.set(day, shares.get(day) - deductedCents);
     remainingCents -= deductedCents;
   }
@@ -86,8 +105,7 @@ function divideProportionally(totalCents, weights) {
 
 /**
  * Compares a payment with what its days are owed, and divides both of its amounts among them.
- * @param {{ day: object, dueCents: number, isVerified: boolean }[]} balances In date order.
- *   `isVerified` is false when an earlier payment of the day has no stub gross.
+ * @param {Balance[]} balances In date order.
  */
 export function allocatePayment(payment, balances) {
   const dueCents = sumBy(balances, (balance) => balance.dueCents);

@@ -82,14 +82,20 @@ function addShortfall(allocation, payment) {
 export function createLedger(daysById, productionsById) {
   const checksByPayment = new WeakMap();
 
-  /** Returns what `day` is owed before `payment`, which need not cover it. */
+  /** Returns the Balance of `day` before `payment`, which need not cover it. */
   function getBalance(day, payment) {
     const earlierPayments = day.payments.filter((other) => isEarlierPayment(other, payment));
     const dueCents =
       earlierPayments.length === 0
         ? getDayPay(day).grossCents
         : getAllocation(earlierPayments.at(-1), day).balanceCents;
-    return { day, dueCents, isVerified: earlierPayments.every(hasStubGross) };
+    const laterPayments = day.payments.filter((other) => isEarlierPayment(payment, other));
+    return {
+      day,
+      dueCents,
+      isVerified: earlierPayments.every(hasStubGross),
+      laterStubCents: sumBy(laterPayments, (other) => other.payStubGrossCents ?? 0),
+    };
   }
 
   /** Returns the live Days of `shootIds`, in date order. */

@@ -327,6 +327,7 @@ export const payments = {
     total: 'Total gross',
     paidEarlier: 'Paid on earlier checks',
     stubGross: 'Paid on this check',
+    paidLater: 'Covered by a later check',
     balance: 'Still owed',
   },
 };

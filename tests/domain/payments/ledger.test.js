@@ -72,6 +72,20 @@ describe('getCheck', () => {
     ]);
   });
 
+  test('keeps a paid remainder on its day when another day is corrected by $50', () => {
+    const customLines = [{ id: 'parking', label: 'Parking', amountCents: 5000 }];
+    const days = [{ ...WEEK[0], paycheck: { ...WEEK[0].paycheck, customLines } }, ...WEEK.slice(1)];
+    const payments = [
+      buildPaymentFor(days, { payStubGrossCents: 248125 - 1750 }),
+      buildPaymentFor([days[3]], { payStubGrossCents: 1750, receivedDate: '2027-02-09' }),
+    ];
+
+    expect(payments.map(buildLedger(days, payments).getCheck)).toMatchObject([
+      { shortfallCents: 5000 },
+      { verdict: 'correct' },
+    ]);
+  });
+
   test('reports no shortfall once a check without a stub follows', () => {
     expect(buildWeekAndRemainder(234625, null)).toMatchObject([
       { shortfallCents: 0 },

@@ -87,7 +87,13 @@ function buildDayStatement(day) {
   };
 }
 
-function listTotalItems({ days, dueCents, grossCents }, topic) {
+// A dismissal hides a shortfall from the actor's totals, not from the statement of that check.
+function getUnpaidCents({ shortfallCents, dismissedCents }) {
+  return shortfallCents + dismissedCents;
+}
+
+function listTotalItems(check, topic) {
+  const { days, dueCents, grossCents } = check;
   const totalCents = sumGrossCents(days);
   const totalItem = buildItem('total', formatMoney(totalCents), [
     days.some(isEstimatedDay) && 'planned',
@@ -95,19 +101,21 @@ function listTotalItems({ days, dueCents, grossCents }, topic) {
   if (topic !== 'short') {
     return [totalItem];
   }
+  const laterCents = dueCents - grossCents - getUnpaidCents(check);
   return [
     totalItem,
     dueCents < totalCents && buildItem('paidEarlier', formatMoney(totalCents - dueCents)),
     buildItem('stubGross', formatMoney(grossCents)),
-    buildItem('balance', formatMoney(dueCents - grossCents)),
+    laterCents > 0 && buildItem('paidLater', formatMoney(laterCents)),
+    buildItem('balance', formatMoney(getUnpaidCents(check))),
   ].filter(Boolean);
 }
 
-function getTopic({ payment, status, shortfallCents, dismissedCents }) {
-  if (!payment) {
-    return status;
+function getTopic(check) {
+  if (!check.payment) {
+    return check.status;
   }
-  return shortfallCents + dismissedCents > 0 ? 'short' : 'paid';
+  return getUnpaidCents(check) > 0 ? 'short' : 'paid';
 }
 
 function describeSituation({ payment, expectedDate, dueCents, grossCents }, topic) {
@@ -123,12 +131,12 @@ function describeSituation({ payment, expectedDate, dueCents, grossCents }, topi
 }
 
 // Naming one of several possible causes could blame payroll for a mistake that it did not make.
-function describeOnlyCause({ allocations, dueCents, grossCents }) {
-  const causes = findShortfallCauses(allocations, dueCents - grossCents);
+function describeOnlyCause(check) {
+  const causes = findShortfallCauses(check.allocations, getUnpaidCents(check));
   if (causes.length !== 1) {
     return null;
   }
-  const cause = describeCause(causes[0], { dayCount: allocations.length, pronoun: 'my' });
+  const cause = describeCause(causes[0], { dayCount: check.days.length, pronoun: 'my' });
   return translateStatement('match', { cause });
 }
 
