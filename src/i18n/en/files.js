@@ -3,6 +3,7 @@ export const files = {
   kinds: {
     call_sheet: 'Call sheet',
     receipt: 'Receipt',
+    pay_stub: 'Pay stub',
     photo: 'Photo',
     pdf: 'PDF',
     other: 'Other',
