@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { formatClockTime, formatLongDate } from '../../domain/dateFormat';
-import { spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useScaledWidth } from '../layout/useScaledWidth';
-import { Touchable } from '../Touchable';
 import { Field } from './Field';
 import { InputButton } from './InputButton';
 import { InputFrame } from './InputFrame';
+import { PickerButton } from './PickerButton';
 
 // Two times share a row. Below this scaled width, a clearable one has no room for its icon.
 const MIN_WIDTH_FOR_ICON = 375;
@@ -45,7 +43,6 @@ export function DateTimeField({
   const { icon, formatValue } = MODES[mode];
   const hasIcon = useScaledWidth() >= MIN_WIDTH_FOR_ICON;
   const hasValue = field.value !== null;
-  const valueText = hasValue ? formatValue(field.value) : t('common.notSet');
 
   function openPicker() {
     Keyboard.dismiss();
@@ -61,16 +58,12 @@ export function DateTimeField({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <InputFrame isFocused={isPickerOpen} hasError={fieldState.invalid}>
-        <Touchable
-          aria-label={t('common.labeledValue', { label, value: valueText })}
+        <PickerButton
+          label={label}
+          valueText={hasValue ? formatValue(field.value) : null}
+          leading={hasIcon && <Icon name={icon} color="onSurfaceVariant" />}
           onPress={openPicker}
-          style={styles.button}
-        >
-          {hasIcon && <Icon name={icon} color="onSurfaceVariant" />}
-          <AppText color={hasValue ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
-            {valueText}
-          </AppText>
-        </Touchable>
+        />
         {isClearable && hasValue && (
           <InputButton
             icon="close-circle"
@@ -91,14 +84,3 @@ export function DateTimeField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  value: { flexShrink: 1 },
-});

@@ -117,7 +117,7 @@ export function WeekStrip({
 
 function StepButton({ icon, label, onPress }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.stepButton}>
+    <Touchable aria-label={label} isRepeatable onPress={onPress} style={styles.stepButton}>
       <Icon name={icon} color="onSurfaceVariant" />
     </Touchable>
   );
