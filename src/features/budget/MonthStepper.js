@@ -16,6 +16,7 @@ export function MonthStepper({ month, onChange }) {
         tone="primary"
         icon="chevron-back"
         label={t('common.previousMonth')}
+        isRepeatable
         onPress={() => onChange(addMonths(month, -1))}
       />
       <AppText
@@ -31,6 +32,7 @@ export function MonthStepper({ month, onChange }) {
         tone="primary"
         icon="chevron-forward"
         label={t('common.nextMonth')}
+        isRepeatable
         onPress={() => onChange(addMonths(month, 1))}
       />
     </Card>
