@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeContent, describeFileError, describeMainContent } from './describeImport';
+import { describeFileError, describeMainContent } from './describeImport';
+import { ImportDone } from './ImportDone';
 import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
+import { ImportStep } from './ImportStep';
 import { ProgressCard } from './ProgressCard';
 import { useImportPreview } from './useImportPreview';
 import { useImportWriter } from './useImportWriter';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { deriveId } from '../../domain/derivedId';
 import { splitPlan } from '../../domain/import/splitPlan';
 import { useStore } from '../../hooks/useStore';
-import { openDestination } from '../../shared/navigation/openDestination';
 import { selectImports } from '../../store/selectors';
 
 export function ImportScreen() {
@@ -24,9 +23,11 @@ export function ImportScreen() {
   const { task, runImport, undoImport } = useImportWriter();
   const imports = useStore(selectImports);
   const [outcome, setOutcome] = useState(null);
-  const { pickedFile, file, plan, error, progress } = preview;
+  const { fileName, sizeBytes, file, plan, error, progress } = preview;
+  const tableIndex = preview.answers?.tableIndex;
   const lastImport = imports.find(({ importId }) => importId === outcome?.importId);
   const batches = plan ? splitPlan(plan) : [];
+  const canImport = batches.length > 0;
 
   function chooseFile() {
     setOutcome(null);
@@ -35,8 +36,8 @@ export function ImportScreen() {
 
   async function confirmImport() {
     // A second run of an interrupted import gets the same id, so that one undo removes both.
-    const importId = deriveId(pickedFile.name, pickedFile.sizeBytes, preview.answers?.tableIndex);
-    const isComplete = await runImport({ importId, fileName: pickedFile.name }, batches);
+    const importId = deriveId(fileName, sizeBytes, tableIndex);
+    const isComplete = await runImport({ importId, fileName }, batches);
     setOutcome({ importId, isComplete });
     if (isComplete) {
       preview.clearFile();
@@ -45,89 +46,54 @@ export function ImportScreen() {
     }
   }
 
-  function renderStep(key, footer, content) {
-    const header = <ScreenHeader isModal title={t('importer.title')} subtitle={pickedFile?.name} />;
-    return (
-      <ScrollScreen key={key} header={header} footer={footer}>
-        {content}
-      </ScrollScreen>
-    );
-  }
-
   const chooseButton = (
     <Button
+      variant={canImport ? 'secondary' : 'primary'}
       icon="document-outline"
-      label={t(pickedFile ? 'importer.chooseAnother' : 'importer.choose')}
+      label={t(fileName ? 'importer.chooseAnother' : 'importer.choose')}
       isDisabled={progress !== null}
       onPress={chooseFile}
     />
   );
 
-  if (task || (pickedFile && !plan && !error)) {
-    return renderStep(
-      'progress',
-      null,
-      <ProgressCard label={t('importer.reading')} progress={progress} {...task} />,
+  if (task || (fileName && !plan && !error)) {
+    return (
+      <ImportStep key="progress" fileName={fileName}>
+        <ProgressCard {...(task ?? { label: t('importer.reading'), progress })} />
+      </ImportStep>
     );
   }
   if (outcome?.isComplete && lastImport) {
-    const [label, href] =
-      lastImport.dayCount > 0 ? ['seeShoots', '/shoots'] : ['seePayments', '/payments'];
-    return renderStep(
-      'done',
-      <Button label={t(`importer.done.${label}`)} onPress={() => openDestination(href)} />,
-      <>
-        <EmptyState
-          icon="checkmark"
-          tone="success"
-          title={t('importer.done.title', { content: describeContent(lastImport) })}
-          message={t('importer.done.message')}
-        />
-        <Button variant="secondary" label={t('importer.chooseAnother')} onPress={chooseFile} />
-        <Button
-          variant="danger"
-          label={t('importer.undo.label')}
-          onPress={() => undoImport(lastImport)}
-        />
-      </>,
-    );
+    return <ImportDone pastImport={lastImport} onChooseFile={chooseFile} onUndo={undoImport} />;
   }
   if (file) {
-    const confirmButton = batches.length > 0 && (
+    const confirmButton = canImport && (
       <Button
         label={t('importer.preview.confirm', { content: describeMainContent(plan).toLowerCase() })}
         isLoading={progress !== null}
         onPress={confirmImport}
       />
     );
-    return renderStep(
-      'preview',
-      confirmButton || chooseButton,
-      <>
+    return (
+      <ImportStep key="preview" fileName={fileName} footer={confirmButton || chooseButton}>
         {outcome && <Banner tone="error" icon="alert-circle" message={t('importer.interrupted')} />}
-        <ImportPreview preview={preview} isEmpty={batches.length === 0} />
-        {confirmButton && (
-          <Button
-            variant="secondary"
-            label={t('importer.chooseAnother')}
-            isDisabled={progress !== null}
-            onPress={chooseFile}
-          />
-        )}
-      </>,
+        <ImportPreview preview={preview} isEmpty={!canImport} />
+        {canImport && chooseButton}
+      </ImportStep>
     );
   }
-  if (error) {
-    return renderStep(
-      'error',
-      chooseButton,
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('importer.fileErrorTitle')}
-        message={describeFileError(error)}
-      />,
-    );
-  }
-  return renderStep('start', chooseButton, <ImportStart imports={imports} onUndo={undoImport} />);
+  return (
+    <ImportStep key="start" fileName={fileName} footer={chooseButton}>
+      {error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('importer.fileErrorTitle')}
+          message={describeFileError(error)}
+        />
+      ) : (
+        <ImportStart imports={imports} onUndo={undoImport} />
+      )}
+    </ImportStep>
+  );
 }

@@ -10,7 +10,8 @@ import { useSession } from '../../hooks/useSession';
 import { selectProfile } from '../../store/selectors';
 
 const EMPTY_PREVIEW = {
-  pickedFile: null,
+  fileName: null,
+  sizeBytes: 0,
   file: null,
   answers: null,
   plan: null,
@@ -27,6 +28,7 @@ export function useImportPreview() {
   const store = useSession((session) => session.userScope.store);
   const [preview, setPreview] = useState(EMPTY_PREVIEW);
   const currentTaskRef = useRef(null);
+  const tables = preview.file?.tables;
 
   useEffect(
     () => () => {
@@ -74,9 +76,10 @@ export function useImportPreview() {
       if (!pickedFile) {
         return;
       }
-      await updatePreview({ ...EMPTY_PREVIEW, pickedFile, progress: 0 });
-      assertFileSize(pickedFile.sizeBytes);
-      const file = await readImportFile(await fileSystem.readBytes(pickedFile.uri));
+      const { name: fileName, sizeBytes, uri } = pickedFile;
+      await updatePreview({ ...EMPTY_PREVIEW, fileName, sizeBytes, progress: 0 });
+      assertFileSize(sizeBytes);
+      const file = await readImportFile(await fileSystem.readBytes(uri));
       await planFile(file, getDefaultAnswers(file.tables, getAccount()), updatePreview);
     });
   }
@@ -91,8 +94,7 @@ export function useImportPreview() {
     ...preview,
     chooseFile,
     changeAnswers,
-    selectTable: (index) =>
-      changeAnswers(getDefaultAnswers(preview.file.tables, getAccount(), index)),
+    selectTable: (index) => changeAnswers(getDefaultAnswers(tables, getAccount(), index)),
     clearFile: () => setPreview(EMPTY_PREVIEW),
   };
 }
