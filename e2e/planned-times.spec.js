@@ -161,7 +161,7 @@ test.describe('the night the clocks go back', () => {
     await pressClockButton(page, 'Wrap', buildLocalTime('06:00', '2026-11-01'));
 
     await expect(getPayTotal(page, 'Gross for 11.0 hours')).toBeVisible();
-    await expect(getButton(page, /^Meal penalt.*\$60\.00/)).toBeVisible();
+    await expect(getButton(page, /^2 meal penalties.*\$60\.00/)).toBeVisible();
   });
 
   test('asks which 01:30 a typed wrap means', async ({ page, account }) => {
@@ -313,7 +313,8 @@ test('the fitting minimum follows a change from background to principal', async 
   await account.pushRecords({
     wardrobeItems: [buildWardrobeItem({ shootId: shoot.id, fitting: true })],
   });
-  await page.goto(`/shoot/${shoot.id}/edit`);
+  await page.goto(`/shoot/${shoot.id}`);
+  await pressButton(page, 'Edit shoot');
 
   await selectRadio(page, 'Principal');
   await pressButton(page, 'Save shoot');

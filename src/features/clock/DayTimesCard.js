@@ -92,13 +92,14 @@ function TimeFigures({ shoot, onPress }) {
   const labeledTimes = figures.map(({ label, value }) =>
     t('payClock.times.labeledTime', { label, time: value }),
   );
-  const times = [...labeledTimes, zoneLabel].filter(Boolean).join(', ');
+  const zoneNotice = zoneLabel && t('times.zone.notice', { zone: zoneLabel });
+  const times = [...labeledTimes, zoneNotice].filter(Boolean).join(', ');
   return (
     <Card aria-label={t('payClock.times.editLabel', { times })} onPress={onPress}>
       <FigureGrid figures={figures} isAccessible={false} />
-      {zoneLabel !== null && (
+      {zoneNotice !== null && (
         <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {t('times.zone.notice', { zone: zoneLabel })}
+          {zoneNotice}
         </AppText>
       )}
     </Card>

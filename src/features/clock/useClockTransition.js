@@ -11,7 +11,6 @@ import {
 } from '../../domain/clock/clockTransitions';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { useActions } from '../../hooks/useActions';
-import { useDoubleTapCheck } from '../../hooks/useDoubleTapCheck';
 
 const TRANSITIONS_BY_ACTION_NAME = { recordCheckIn, startMeal, endMeal, wrapShoot, undoWrap };
 
@@ -24,14 +23,8 @@ export function useClockTransition(shoot) {
   const actions = useActions();
   const saveChange = useSave();
   const showToast = useToast();
-  const isDoubleTap = useDoubleTapCheck();
 
   return async function runTransition(name) {
-    // Each transition replaces the pressed button, so a double tap would run the next one too.
-    if (isDoubleTap()) {
-      return false;
-    }
-
     const { errorCode } = TRANSITIONS_BY_ACTION_NAME[name](shoot, Date.now());
     if (errorCode) {
       const messageKeys = [`payClock.errors.${errorCode}`, `times.errors.${errorCode}`];
