@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -68,6 +68,7 @@ export function CardList({
       ref={listRef}
       data={sections.flatMap(listSectionCells)}
       renderItem={renderCell}
+      CellRendererComponent={CellContainer}
       keyExtractor={getCellKey}
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
@@ -92,6 +93,27 @@ function listSectionCells(section) {
   return section.title && rowCells.length > 0
     ? [{ type: 'header', section }, ...rowCells]
     : rowCells;
+}
+
+// FlashList throws if a layout event arrives for an index that the list has lost since, as during
+// a search: https://github.com/Shopify/flash-list/issues/2291
+function CellContainer({ index, onLayout, ...viewProps }) {
+  const currentIndexRef = useRef(index);
+
+  useLayoutEffect(() => {
+    currentIndexRef.current = index;
+    return () => {
+      currentIndexRef.current = null;
+    };
+  }, [index]);
+
+  function handleLayout(event) {
+    if (index === currentIndexRef.current) {
+      onLayout(event);
+    }
+  }
+
+  return <View onLayout={handleLayout} {...viewProps} />;
 }
 
 // Calling `renderItem` here lets the compiler skip a row whose item has not changed.
