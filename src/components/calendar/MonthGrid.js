@@ -36,11 +36,13 @@ export function MonthGrid({ month, today, caption, getCellProps, onChangeMonth, 
         </AppText>
         <IconButton
           icon="chevron-back"
+          isRepeatable
           label={t('common.previousMonth')}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
         <IconButton
           icon="chevron-forward"
+          isRepeatable
           label={t('common.nextMonth')}
           onPress={() => onChangeMonth(addMonths(month, 1))}
         />
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },
-  caption: { paddingHorizontal: spacing.xs, marginTop: -spacing.xs, marginBottom: spacing.md },
+  caption: { paddingHorizontal: spacing.xs, marginBottom: spacing.md },
   week: { flexDirection: 'row' },
   column: { flex: 1, minWidth: 0 },
 });

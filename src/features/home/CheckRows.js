@@ -56,7 +56,7 @@ export function NextCheckRow({ check }) {
     <SummaryRow
       {...STATUS_STYLES.expected}
       title={describeNextCheck(check, today)}
-      days={check.days}
+      subtitle={check.production.title}
       amountCents={check.grossCents}
       isEstimate={check.isEstimate}
       onPress={() => router.navigate(getCheckHref(check))}

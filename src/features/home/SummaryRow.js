@@ -8,17 +8,18 @@ import { RowAmount } from '../../components/RowAmount';
 import { countDaysBetween } from '../../domain/dates';
 import { compareShoots } from '../../domain/shoots/shootStatus';
 import { useToday } from '../../hooks/useToday';
+import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { formatDateRange } from '../../shared/payments/describeCheck';
 
 // Older work is shown with its year.
 const MAX_RECENT_DAY_COUNT = 300;
 
-/** "Night Desk · Jan 4–8" for one production's Days, else their productions' titles. */
+/** "Night Desk · Jan 4–8" for one production's Days, else "Night Desk +1". */
 function describeDays(days, today) {
   const titles = [...new Set(days.map(({ production }) => production.title))];
   if (titles.length > 1) {
-    return titles.join(', ');
+    return i18n.t('home.summary.otherTitles', { title: titles[0], count: titles.length - 1 });
   }
   const sortedDays = [...days].sort((first, second) => compareShoots(first.shoot, second.shoot));
   const endDate = sortedDays.at(-1).shoot.date;
@@ -26,12 +27,13 @@ function describeDays(days, today) {
   return joinDetails([titles[0], formatDateRange(sortedDays, isRecent ? endDate : today)]);
 }
 
-/** A row of `SummaryCard` about some `days`, with an optional amount. */
+/** A row of `SummaryCard` with an optional amount. Without `subtitle` it describes `days`. */
 export function SummaryRow({
   icon,
   tone = 'plain',
   title,
   days,
+  subtitle,
   amountCents,
   isEstimate = false,
   onPress,
@@ -54,7 +56,7 @@ export function SummaryRow({
     <ListRow
       leading={<IconCircle icon={icon} tone={tone} />}
       title={title}
-      subtitle={describeDays(days, today)}
+      subtitle={subtitle ?? describeDays(days, today)}
       maxSubtitleLines={isCompact ? 2 : 1}
       trailing={amount}
       hasChevron={!isCompact}

@@ -10,7 +10,7 @@ import { selectShootWithDistance } from './zoneSelectors';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
+import { Icon } from '../../components/Icon';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
@@ -18,6 +18,7 @@ import { useStore } from '../../hooks/useStore';
 import { useProAccess } from '../../shared/subscription/useProAccess';
 import { spacing } from '../../theme';
 
+const PROMPT_ICON_SIZE = 32;
 const MIN_PROMPT_TEXT_WIDTH = 120;
 const FIT_OPTIONS = { padding: spacing.sm, markerSize: COMPACT_MARKER_SIZE };
 
@@ -43,7 +44,7 @@ export function ZoneCard({ shootId }) {
         onPress={openZone}
         style={styles.prompt}
       >
-        <IconCircle icon="map-outline" />
+        <Icon name="map-outline" size={PROMPT_ICON_SIZE} color="onSurfaceVariant" />
         <View style={styles.promptText}>
           <AppText variant="bodyStrong">{t('zone.title')}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
@@ -93,8 +94,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    rowGap: spacing.xs,
+    alignContent: 'flex-start',
+    rowGap: spacing.xxs,
   },
   promptText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PROMPT_TEXT_WIDTH },
   map: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },

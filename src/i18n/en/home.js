@@ -20,6 +20,7 @@ export const home = {
     short_one: '{{count}} check short',
     short_other: '{{count}} checks short',
     expected: '{{count}} more on the way',
+    otherTitles: '{{title}} +{{count}}',
     needsTimes_one: '{{count}} day needs times',
     needsTimes_other: '{{count}} days need times',
     passedHold: 'What happened to this hold?',
