@@ -48,8 +48,8 @@ export function SetupCard() {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('editor.setup.message')}
       </AppText>
-      {/* The chips size themselves for the card, so the four roles fit on one line. */}
-      <AvailableWidthContext value={availableWidth - 2 * spacing.lg}>
+      {/* A smaller width reduces the padding of the chips, so four roles fit in the card. */}
+      <AvailableWidthContext value={availableWidth - spacing.lg}>
         <SetupFields control={form.control} />
       </AvailableWidthContext>
       <Button
