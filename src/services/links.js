@@ -3,7 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { parseIncompletePhoneNumber } from 'libphonenumber-js';
 import { Platform } from 'react-native';
 
-const EXTENSION_PATTERN = /(?:ext[a-z]*|x|[#,;])\W*(\d+)\W*$/i;
+const EXTENSION_PATTERN = /(?:ext[a-z]*|x|[#,;])\W*(\d[\d,;#*]*)\W*$/i;
 
 // The number keeps the form it was typed in: the dialer knows the country better than the app.
 function splitPhone(phone) {
@@ -13,8 +13,13 @@ function splitPhone(phone) {
 
 function buildDialerUrl(phone) {
   const { number, extension } = splitPhone(phone);
-  // Both platforms' dialers read a comma as a pause.
-  return extension ? `tel:${number},${extension}` : `tel:${number}`;
+  if (!extension) {
+    return `tel:${number}`;
+  }
+  // Both platforms' dialers read a comma as a pause. iOS does not dial a URL that holds # or *.
+  const keys =
+    Platform.OS === 'ios' ? extension.replace(/[#*]/g, '') : extension.replace(/#/g, '%23');
+  return `tel:${number},${keys}`;
 }
 
 // RFC 6068: a line break is CRLF, and a space is %20, which rules out URLSearchParams.

@@ -16,6 +16,11 @@ describe('links.openDialer', () => {
     { phone: '3105550142x12', expected: 'tel:3105550142,12' },
     { phone: '310 555 0142 #12', expected: 'tel:3105550142,12' },
     { phone: '+13105550142;ext=12', expected: 'tel:+13105550142,12' },
+    { phone: '(310) 555-0142,2,,12', expected: 'tel:3105550142,2,,12' },
+    {
+      phone: '(310) 555-0142,12#',
+      expected: Platform.select({ ios: 'tel:3105550142,12', android: 'tel:3105550142,12%23' }),
+    },
   ])('opens $expected for "$phone"', async ({ phone, expected }) => {
     await links.openDialer(phone);
 

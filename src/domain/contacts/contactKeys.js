@@ -1,6 +1,7 @@
 // Each function returns a comparison key, which is '' for a blank or null value.
 import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
 
+import { extractAddress } from './extractAddress';
 import { normalizeText, removeInvisibleCharacters } from '../text';
 
 const DEFAULT_REGION_CODE = 'US';
@@ -28,6 +29,11 @@ export function getCaselessKey(text) {
     .normalize('NFC')
     .toLowerCase()
     .replace(/\s/g, '');
+}
+
+/** Also ignores the punctuation around a pasted address. */
+export function getEmailKey(email) {
+  return email ? getCaselessKey(extractAddress(email)) : '';
 }
 
 /** Ignores case, spacing and accents. */

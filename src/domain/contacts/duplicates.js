@@ -1,4 +1,4 @@
-import { getCaselessKey, getNameKey, getPhoneKey, getPhoneSuffixKey } from './contactKeys';
+import { getEmailKey, getNameKey, getPhoneKey, getPhoneSuffixKey } from './contactKeys';
 import { groupBy } from '../collections';
 
 // Records are immutable, so each contact's keys are built once.
@@ -9,7 +9,7 @@ function buildEntries(contact) {
   const companyKey = getNameKey(contact.company);
   const valuesByReason = {
     phone: getPhoneSuffixKey(contact.phone),
-    email: getCaselessKey(contact.email),
+    email: getEmailKey(contact.email),
     name_and_company: nameKey && companyKey && `${nameKey} ${companyKey}`,
   };
   return Object.entries(valuesByReason)

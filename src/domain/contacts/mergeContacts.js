@@ -1,7 +1,9 @@
-import { getCaselessKey, getPhoneKey } from './contactKeys';
+import { getCaselessKey, getEmailKey, getPhoneKey } from './contactKeys';
+import { extractAddress } from './extractAddress';
 import { MAX_NOTE_LENGTH } from '../limits';
 
 const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];
+const PAYROLL_RECIPIENT_FIELDS = ['category', 'email'];
 const PHONE_FORMATTING_PATTERN = /[\d\s()+.,-]|ext|x/gi;
 
 function isBlank(value) {
@@ -9,6 +11,9 @@ function isBlank(value) {
 }
 
 function getComparisonKey(field, value, regionCode) {
+  if (field === 'email') {
+    return getEmailKey(value);
+  }
   if (field !== 'phone') {
     return getCaselessKey(value);
   }
@@ -38,9 +43,18 @@ export function listMergeConflicts(target, source, regionCode) {
 }
 
 /**
+ * Returns whose value wins a conflict by default: the target's, except that a payroll contact
+ * stays the recipient of the payroll email.
+ */
+export function getDefaultChoice(field, target, source) {
+  const isOnlySourcePayroll = source.category === 'payroll' && target.category !== 'payroll';
+  return isOnlySourcePayroll && PAYROLL_RECIPIENT_FIELDS.includes(field) ? 'source' : 'target';
+}
+
+/**
  * Merges `source` into `target`, which keeps its id. Each value that loses a conflict is appended
  * to the notes; the merge is refused, never truncated, when they would not fit.
- * @param {Object<string, 'target' | 'source'>} options.choices By field; 'target' by default.
+ * @param {Object<string, 'target' | 'source'>} options.choices By field; see `getDefaultChoice`.
  * @param {(field: string, value: string) => string} options.formatNote Words an unchosen value.
  * @returns {{ contact: object } | { error: 'notes_too_long' }}
  */
@@ -63,10 +77,11 @@ export function mergeContacts(target, source, { choices = {}, formatNote, region
     source,
     regionCode,
   )) {
-    const isSourceChosen = choices[field] === 'source';
+    const isSourceChosen = (choices[field] ?? getDefaultChoice(field, target, source)) === 'source';
     contact[field] = isSourceChosen ? sourceValue : targetValue;
     noteLines.push(formatNote(field, isSourceChosen ? targetValue : sourceValue));
   }
+  contact.email &&= extractAddress(contact.email);
   contact.notes = noteLines.join('\n');
   return contact.notes.length > MAX_NOTE_LENGTH ? { error: 'notes_too_long' } : { contact };
 }

@@ -1,3 +1,4 @@
+import { describeCategory } from './describeContact';
 import { compareStrings } from '../../domain/collections';
 import { buildDuplicateIndex } from '../../domain/contacts/duplicates';
 import { buildSearchText, createSearchMatcher, normalizeText } from '../../domain/text';
@@ -26,6 +27,7 @@ const selectSearchEntries = createSelector(
       contact,
       searchText: buildSearchText([
         contact.name,
+        describeCategory(contact.category),
         contact.company,
         contact.email,
         contact.phone,

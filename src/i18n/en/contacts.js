@@ -54,7 +54,7 @@ export const contacts = {
     notesPlaceholder: '2nd AD. Signs the vouchers.',
     payrollHint: '“Email payroll” writes to this contact for their productions.',
     invalidPhone: 'Enter one number, like (310) 555-0142 ext. 12. Anything else can go in Notes.',
-    invalidEmail: 'Enter one address with an @, like dana@example.com.',
+    invalidEmail: 'Enter one whole address with an @ and a dot, like dana@example.com.',
   },
   links: {
     hiddenCount: 'Search to find {{count}} more.',

@@ -23,6 +23,18 @@ describe('findDuplicates', () => {
       added: { email: ' dana@example.com' },
       reason: 'email',
     },
+    { saved: { phone: `${PHONE} x12` }, added: { phone: `${PHONE},12#` }, reason: 'phone' },
+    { saved: { phone: PHONE }, added: { phone: '３１０－５５５－０１４２' }, reason: 'phone' },
+    {
+      saved: { phone: '+44 20 7946 0018' },
+      added: { phone: '+44 (0)20 7946 0018' },
+      reason: 'phone',
+    },
+    {
+      saved: { email: 'dana@example.com,' },
+      added: { email: 'dana@example.com' },
+      reason: 'email',
+    },
     {
       saved: { name: 'José De León', company: 'Café Films' },
       added: { name: 'jose  deleon', company: 'CAFE FILMS' },

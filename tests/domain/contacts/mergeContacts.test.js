@@ -1,6 +1,9 @@
 import { listMergeConflicts, mergeContacts } from '../../../src/domain/contacts/mergeContacts';
 import { buildContact } from '../../support/factories';
 
+const ON_SET_FIELDS = { category: 'on_set', email: 'dana@example.com' };
+const PAYROLL_FIELDS = { category: 'payroll', email: 'payroll@example.com' };
+
 function mergeFields(targetFields, sourceFields, choices) {
   const formatNote = (field, value) => `${field}: ${value}`;
   return mergeContacts(buildContact(targetFields), buildContact(sourceFields), {
@@ -31,6 +34,7 @@ describe('listMergeConflicts', () => {
   test.each([
     { field: 'phone', targetValue: '(310) 555-0142', sourceValue: '+1 310.555.0142' },
     { field: 'email', targetValue: 'dana@example.com', sourceValue: 'Dana@Example.com' },
+    { field: 'email', targetValue: 'dana@example.com', sourceValue: 'dana@example.com,' },
     { field: 'company', targetValue: null, sourceValue: 'Marquee' },
   ])('does not report $targetValue against $sourceValue', (values) => {
     expect(listFieldConflicts(values)).toEqual([]);
@@ -72,6 +76,19 @@ describe('mergeContacts', () => {
     expect(mergeFields({ notes: 'Prefers texts' }, { notes: sourceNotes }).contact.notes).toBe(
       expected,
     );
+  });
+
+  test.each([
+    { payrollSide: 'target', contacts: [PAYROLL_FIELDS, ON_SET_FIELDS] },
+    { payrollSide: 'source', contacts: [ON_SET_FIELDS, PAYROLL_FIELDS] },
+  ])('keeps the group and email of a payroll $payrollSide by default', ({ contacts }) => {
+    expect(mergeFields(...contacts).contact).toMatchObject(PAYROLL_FIELDS);
+  });
+
+  test('drops the payroll group when the other one is chosen', () => {
+    const { contact } = mergeFields(ON_SET_FIELDS, PAYROLL_FIELDS, { category: 'target' });
+
+    expect(contact.category).toBe('on_set');
   });
 
   test('links the productions of both contacts once', () => {

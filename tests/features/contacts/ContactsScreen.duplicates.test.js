@@ -46,18 +46,6 @@ describe('DuplicateBanner', () => {
     expect(screen.queryByText('Possible duplicate')).not.toBeOnTheScreen();
     expect(listRecords('contacts')).toHaveLength(2);
   });
-
-  test('keeps the next pair after a double tap on Keep both', async () => {
-    const nextPair = ['Sam', 'Sam D'].map((name) =>
-      buildContact({ name, email: 'sam@example.com' }),
-    );
-    await renderContacts([ORIGINAL, DUPLICATE, ...nextPair]);
-
-    await pressButton('Keep both');
-    await pressButton('Keep both');
-
-    expect(screen.getByText('Sam and Sam D have the same email.')).toBeOnTheScreen();
-  });
 });
 
 describe('MergeSheet', () => {
@@ -81,6 +69,15 @@ describe('MergeSheet', () => {
         notes: 'Other name: Dana Whitfield',
       },
     ]);
+  });
+
+  test('preselects the payroll group', async () => {
+    await openMergeSheet([
+      { ...ORIGINAL, category: 'on_set' },
+      { ...DUPLICATE, category: 'payroll' },
+    ]);
+
+    expect(screen.getByRole('radio', { name: 'Payroll' })).toBeChecked();
   });
 
   test('saves with one write', async () => {

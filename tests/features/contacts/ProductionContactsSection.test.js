@@ -42,6 +42,18 @@ describe('ProductionContactsSection', () => {
     expect(listRecords('contacts')).toMatchObject([{ productionIds: [] }]);
   });
 
+  test('keeps a contact that was linked through the search in the list', async () => {
+    const contacts = Array.from({ length: 10 }, () => buildContact({ name: 'Ann' }));
+    await renderContactRoute(`/shoot/${SHOOT.id}`, [...contacts, CONTACT]);
+    await pressButton('Add or remove contacts');
+    await fillField('Search contacts', 'dana');
+    await toggleCheckbox(/Dana Whitfield/);
+
+    await fillField('Search contacts', '');
+
+    expect(screen.getByRole('checkbox', { name: /Dana Whitfield/ })).toBeChecked();
+  });
+
   test('mounts 6 of 30 unlinked contacts and counts the rest', async () => {
     const contacts = Array.from({ length: 30 }, () => buildContact());
     await renderContactRoute(`/shoot/${SHOOT.id}`, contacts);

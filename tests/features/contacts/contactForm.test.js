@@ -12,6 +12,8 @@ describe('contactFormSchema', () => {
     '310-555-0142, ext. 12',
     '310-555-0142 (ext 12)',
     '3105550142,12',
+    '(310) 555-0142,12#',
+    '(310) 555-0142,2,,12#',
   ])('accepts the phone "%s"', (phone) => {
     expect(phoneSchema.parse(phone)).toBe(phone);
   });
@@ -27,19 +29,37 @@ describe('contactFormSchema', () => {
     expect(phoneSchema.parse('\u202d(310) 555-0142\u202c ')).toBe('(310) 555-0142');
   });
 
-  test.each(['dana.example.com', 'dana@example.com, sam@example.com'])(
-    'rejects the email "%s"',
+  test('converts a full-width phone to ASCII', () => {
+    expect(phoneSchema.parse('（３１０）５５５－０１４２')).toBe('(310)555-0142');
+  });
+
+  test.each(["d.o'neil+pay@mail.example.co.uk", 'zoë@café.example'])(
+    'accepts the email "%s"',
     (email) => {
-      expect(emailSchema.safeParse(email).success).toBe(false);
+      expect(emailSchema.parse(email)).toBe(email);
     },
   );
 
-  test.each(['Dana Cole <dana@example.com>', 'mailto:dana@example.com'])(
-    'extracts the email from "%s"',
-    (text) => {
-      expect(emailSchema.parse(text)).toBe('dana@example.com');
-    },
-  );
+  test.each([
+    'dana.example.com',
+    'dana@gmail',
+    'dana@gmail,com',
+    'dana@gmail..com',
+    'dana,cole@example.com',
+    'dana@example.com, sam@example.com',
+  ])('rejects the email "%s"', (email) => {
+    expect(emailSchema.safeParse(email).success).toBe(false);
+  });
+
+  test.each([
+    'Dana Cole <dana@example.com>',
+    'mailto:dana@example.com',
+    'dana@example.com, ',
+    'Dana Cole <dana@example.com>;',
+    'dana＠example．com',
+  ])('extracts the email from "%s"', (text) => {
+    expect(emailSchema.parse(text)).toBe('dana@example.com');
+  });
 
   test('returns null for a blank email', () => {
     expect(emailSchema.parse('  ')).toBeNull();

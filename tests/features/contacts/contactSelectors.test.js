@@ -25,6 +25,7 @@ describe('selectMatchingContacts', () => {
   test.each([
     { field: 'name', query: 'renee' },
     { field: 'company', query: 'CROWD' },
+    { field: 'group', query: 'payroll' },
     { field: 'email', query: 'desk@' },
     { field: 'notes', query: '2nd ad' },
     { field: 'production', query: 'harbor' },
@@ -33,6 +34,7 @@ describe('selectMatchingContacts', () => {
   ])('matches the $field for "$query"', ({ query }) => {
     const contact = buildContact({
       name: 'Renée Ito',
+      category: 'payroll',
       company: 'Crowd Scene',
       email: 'desk@example.com',
       notes: '2nd AD',

@@ -9,7 +9,6 @@ import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { selectDuplicateIndex } from '../contactSelectors';
 import { findFirstPair } from './findFirstPair';
-import { useDoubleTapCheck } from '../../../hooks/useDoubleTapCheck';
 
 /**
  * Offers Merge or Keep both for the first of `contacts` that duplicates any saved contact. It is
@@ -28,13 +27,8 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
   const target = useStore((state) => state.contacts[targetId]);
   const source = useStore((state) => state.contacts[sourceId]);
   const pair = findFirstPair(contacts, duplicateIndex);
-  const isDoubleTap = useDoubleTapCheck();
 
   function keepContacts(contactIds) {
-    // The next pair appears at the same position, where a double tap would dismiss it unseen.
-    if (isDoubleTap()) {
-      return;
-    }
     saveChange(() => markContactsDistinct(contactIds), t('contacts.duplicates.keptBoth'));
   }
 

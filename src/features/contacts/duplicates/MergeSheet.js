@@ -10,6 +10,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { useSave } from '../../../components/overlay/useSave';
 import { Section } from '../../../components/Section';
 import {
+  getDefaultChoice,
   getMergeIds,
   listMergeConflicts,
   mergeContacts,
@@ -29,7 +30,7 @@ function formatNote(field, value) {
   return i18n.t(`contacts.merge.unchosenValues.${field}`, { value: formatValue(field, value) });
 }
 
-/** Previews and saves a merge. Where values conflict, those of `target` are preselected. */
+/** Previews and saves a merge. Where values conflict, the actor chooses. */
 export function MergeSheet({ target, source, regionCode, onBeforeMerge, onClose }) {
   const { t } = useTranslation();
   const { saveContactMerge } = useActions();
@@ -70,7 +71,7 @@ export function MergeSheet({ target, source, regionCode, onBeforeMerge, onClose 
               { value: 'target', label: formatValue(field, targetValue) },
               { value: 'source', label: formatValue(field, sourceValue) },
             ]}
-            value={choices[field] ?? 'target'}
+            value={choices[field] ?? getDefaultChoice(field, target, source)}
             onChange={(choice) => setChoices({ ...choices, [field]: choice })}
           />
         </Field>

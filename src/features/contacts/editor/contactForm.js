@@ -2,23 +2,17 @@ import { z } from 'zod';
 
 import { zContactCategory } from '../../../api/schemas';
 import { createNullableTextSchema, createTextSchema } from '../../../components/form/fieldSchemas';
+import { extractAddress } from '../../../domain/contacts/extractAddress';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
-import { removeInvisibleCharacters } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
-// One number and an optional extension: any further digit ("after 6") would be dialed too.
+// One number, then an extension or menu keys: any further digit ("after 6") would be dialed too.
 const PHONE_PATTERN =
-  /^[\s(+]*(\d[\s()./\u2010-\u2015-]*){3,18}((,\s*)?(ext[a-z]*|x|[#,;])\W*\d+\)?)?$/i;
+  /^[\s(+]*(\d[\s()./\u2010-\u2015\u2212-]*){3,18}((,\s*)?(ext[a-z]*|x|[#,;])\W*\d[\d,;#*]*\)?)?$/i;
 
-// Mail apps copy an address as "Dana Cole <dana@example.com>", and browsers copy its link.
-const NAMED_ADDRESS_PATTERN = /^[^<>@]*<([^<>]+)>\s*$/;
-const LINK_SCHEME_PATTERN = /^\s*(mailto|tel):/i;
-
-function extractAddress(text) {
-  return removeInvisibleCharacters(text)
-    .replace(NAMED_ADDRESS_PATTERN, '$1')
-    .replace(LINK_SCHEME_PATTERN, '');
-}
+// Dot-separated parts on both sides of the @. Any non-ASCII character counts as a letter.
+const EMAIL_PATTERN =
+  /^[^\s@.,;:<>()"]+(\.[^\s@.,;:<>()"]+)*@([a-z\d\u00a1-\uffff-]+\.)+[a-z\u00a1-\uffff][a-z\d\u00a1-\uffff-]+$/i;
 
 function createPatternSchema(pattern, message) {
   return z.preprocess(
@@ -32,7 +26,7 @@ export const contactFormSchema = z.object({
   category: zContactCategory,
   company: createNullableTextSchema(),
   phone: createPatternSchema(PHONE_PATTERN, i18n.t('contacts.editor.invalidPhone')),
-  email: createPatternSchema(z.regexes.unicodeEmail, i18n.t('contacts.editor.invalidEmail')),
+  email: createPatternSchema(EMAIL_PATTERN, i18n.t('contacts.editor.invalidEmail')),
   notes: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
 });
 

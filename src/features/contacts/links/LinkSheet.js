@@ -42,14 +42,19 @@ export function LinkSheet({ collection, ownerName, createButton, onClose, ...che
 function Checklist({ searchLabel, selectMatches, describeRecord, linkedIds, onChange }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  // The order follows the initial links, so a row does not move when it is toggled.
-  const [initialIds] = useState(() => new Set(linkedIds));
+  // Linked rows come first. They regroup only with the query, so none moves when it is toggled.
+  const [pinnedIds, setPinnedIds] = useState(() => new Set(linkedIds));
   const matches = useStore((state) => selectMatches(state, query));
   const visibleRecords = [
-    ...matches.filter(({ id }) => initialIds.has(id)),
-    ...matches.filter(({ id }) => !initialIds.has(id)).slice(0, MAX_UNLINKED_ROW_COUNT),
+    ...matches.filter(({ id }) => pinnedIds.has(id)),
+    ...matches.filter(({ id }) => !pinnedIds.has(id)).slice(0, MAX_UNLINKED_ROW_COUNT),
   ];
   const hiddenCount = matches.length - visibleRecords.length;
+
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    setPinnedIds(new Set([...pinnedIds, ...linkedIds]));
+  }
 
   function renderRow(record) {
     const isLinked = linkedIds.includes(record.id);
@@ -73,11 +78,11 @@ function Checklist({ searchLabel, selectMatches, describeRecord, linkedIds, onCh
 
   return (
     <>
-      <SearchInput label={searchLabel} value={query} onChangeText={setQuery} />
+      <SearchInput label={searchLabel} value={query} onChangeText={changeQuery} />
       {matches.length > 0 ? (
         <RowGroup>{visibleRecords.map(renderRow)}</RowGroup>
       ) : (
-        <NoMatchesState onReset={() => setQuery('')} />
+        <NoMatchesState onReset={() => changeQuery('')} />
       )}
       {hiddenCount > 0 && (
         <AppText variant="caption" color="onSurfaceVariant" align="center">

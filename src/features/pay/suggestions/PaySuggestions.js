@@ -13,7 +13,6 @@ import { listPaySuggestions } from '../../../domain/pay/suggestions';
 import { getShootStatus } from '../../../domain/shoots/shootStatus';
 import { useActions } from '../../../hooks/useActions';
 import { useClockSelector } from '../../../hooks/useClockSelector';
-import { useDoubleTapCheck } from '../../../hooks/useDoubleTapCheck';
 import { useStore } from '../../../hooks/useStore';
 import { selectDays, selectRates } from '../../../store/selectors';
 import { radius, spacing, tones } from '../../../theme';
@@ -23,7 +22,6 @@ export function PaySuggestions({ day }) {
   const { t } = useTranslation();
   const { acceptPaySuggestion, dismissPaySuggestion } = useActions();
   const saveChange = useSave();
-  const isDoubleTap = useDoubleTapCheck();
   const days = useStore(selectDays);
   const rates = useStore(selectRates);
   const { shoot, production } = day;
@@ -32,15 +30,10 @@ export function PaySuggestions({ day }) {
     return null;
   }
 
-  // The next suggestion moves under the finger, so a double tap would answer it too.
-  function saveAnswer(writeChange, successMessage) {
-    return !isDoubleTap() && saveChange(writeChange, successMessage);
-  }
-
   function acceptSuggestion(suggestion) {
     const amount = formatShortMoney(suggestion.amountCents);
     const message = t('pay.suggestions.applied', { amount });
-    return saveAnswer(() => acceptPaySuggestion(shoot.id, suggestion), message);
+    return saveChange(() => acceptPaySuggestion(shoot.id, suggestion), message);
   }
 
   const productionDays = days.filter((other) => other.production.id === production.id);
@@ -49,7 +42,7 @@ export function PaySuggestions({ day }) {
       key={suggestion.id}
       suggestion={suggestion}
       onAccept={() => acceptSuggestion(suggestion)}
-      onDismiss={() => saveAnswer(() => dismissPaySuggestion(shoot.id, suggestion.id))}
+      onDismiss={() => saveChange(() => dismissPaySuggestion(shoot.id, suggestion.id))}
     />
   ));
 }
