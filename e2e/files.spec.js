@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   expect,
   expectDecodedImage,
@@ -9,6 +11,7 @@ import {
   pressButton,
   test,
 } from './support';
+import { buildAttachment } from '../tests/support/factories';
 
 const UPLOAD_URL = `${process.env.E2E_API_URL}/files`;
 
@@ -33,6 +36,7 @@ test('a call sheet photographed offline is pending, then done with its remote UR
 
   await expect(fileRow).toContainText('Done');
   await fileRow.click();
+  await pressButton(page, 'Details');
   await expect(page.getByText(`${UPLOAD_URL}/`)).toHaveText(/\/files\/[\da-f-]{36}$/);
 });
 
@@ -76,14 +80,31 @@ test('a second device waits for the upload, then shows the photo', async ({
   await expectDecodedImage(secondPage, PHOTO.name);
 });
 
-test('a text file named as a photo fails with the accepted types', async ({
+test('a text file named as a photo is refused with the accepted types', async ({
   page,
   account: _account,
 }) => {
   await page.goto('/files');
 
   await attachFile(page, { ...PHOTO, buffer: Buffer.from('Plain text, not a photo') });
-  await pressButton(page, /^Voucher.*Failed/);
 
   await expect(page.getByText(/JPEG, PNG, HEIC and WebP/)).toBeVisible();
+});
+
+test('a captive portal’s page is not kept as the photo', async ({ page, account }) => {
+  const id = randomUUID();
+  const storedFile = await account.uploadFile(id, PHOTO.buffer);
+  await account.pushRecords({
+    attachments: [buildAttachment({ ...storedFile, id, name: PHOTO.name })],
+  });
+  await page.route(`${UPLOAD_URL}/*`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Accept the terms</h1>' }),
+  );
+  await page.goto(`/file/${id}`);
+  await expect(page.getByText('That didn’t download')).toBeVisible();
+
+  await page.unroute(`${UPLOAD_URL}/*`);
+
+  await pressButton(page, 'View full screen');
+  await expectDecodedImage(page, PHOTO.name);
 });

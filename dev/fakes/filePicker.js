@@ -27,6 +27,8 @@ export function createFakeFilePicker({ deviceStore, blobUris, chooseFiles }) {
     },
     pickPhotos: ({ isSquare = false } = {}) =>
       pickFiles({ accept: PHOTO_TYPES, multiple: !isSquare }),
+    // Only Android destroys an activity.
+    getPendingPhotos: async () => [],
     pickImportFile: () => pickFiles({ accept: '*/*', multiple: false }),
     pickDocuments: () => pickFiles({ accept: DOCUMENT_TYPES, multiple: true }),
   };

@@ -1,4 +1,5 @@
 import { appendItem } from './deviceStore';
+import { detectMimeType, FILE_HEADER_BYTES } from '../../src/domain/files';
 
 const HTTP_OK = 200;
 
@@ -19,6 +20,12 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, exportF
     return blob;
   }
 
+  function storeExportFile(name, content) {
+    const uri = `file:///exports/${name}`;
+    exportFiles.set(uri, { name, content });
+    return uri;
+  }
+
   return {
     async importFile(sourceUri, path) {
       await blobStore.set(path, await blobUris.resolve(sourceUri));
@@ -31,12 +38,21 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, exportF
       const blob = await blobUris.resolve(uri);
       return new Uint8Array(await blob.arrayBuffer());
     },
+    async inspectFile(uri) {
+      const blob = await blobUris.resolve(uri);
+      const header = new Uint8Array(await blob.slice(0, FILE_HEADER_BYTES).arrayBuffer());
+      return { mimeType: detectMimeType(header), sizeBytes: blob.size };
+    },
     async writeExportFile(name, writeContent) {
       const chunks = [];
       await writeContent((bytes) => chunks.push(bytes));
-      const uri = `file:///exports/${name}`;
-      exportFiles.set(uri, { name, content: new Blob(chunks) });
-      return uri;
+      return storeExportFile(name, new Blob(chunks));
+    },
+    async copyExportFile(sourceUri, name) {
+      return storeExportFile(name, await blobUris.resolve(sourceUri));
+    },
+    async openExportFile(uri, mimeType) {
+      appendItem(deviceStore, 'openedFiles', { name: exportFiles.get(uri).name, mimeType });
     },
     async deleteFile(path) {
       await blobStore.delete(path);
@@ -48,10 +64,6 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, exportF
     },
     // The fake pickers and the fake share sheet keep no copies.
     async deleteCachedCopies() {},
-    async openFile(path, mimeType) {
-      await readBlob(path);
-      appendItem(deviceStore, 'openedFiles', { path, mimeType });
-    },
     async uploadFile({ path, url, headers, fields, mimeType, onProgress, signal }) {
       const blob = await readBlob(path);
       const formData = new FormData();
@@ -59,10 +71,13 @@ export function createFakeFileSystem({ deviceStore, blobStore, blobUris, exportF
       formData.append('file', blob.slice(0, blob.size, mimeType), path.split('/').pop());
       return postFile({ url, headers, formData, onProgress, signal });
     },
-    async downloadFile({ url, headers, path }) {
+    async downloadFile({ url, headers, path, isValidFile }) {
       const response = await fetch(url, { headers });
       const blob = await response.blob();
       if (response.status === HTTP_OK) {
+        if (!(await isValidFile(blobUris.create(blob)))) {
+          throw new Error(`The response from url=${url} has an unexpected size or type`);
+        }
         await blobStore.set(path, blob);
       }
       return { status: response.status };

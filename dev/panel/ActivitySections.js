@@ -19,8 +19,8 @@ export function ActivitySections() {
         ))}
       </ListSection>
       <ListSection title="Opened files">
-        {openedFiles.map(({ path, mimeType }, index) => (
-          <ListRow key={index} title={mimeType} subtitle={path} />
+        {openedFiles.map(({ name, mimeType }, index) => (
+          <ListRow key={index} title={mimeType} subtitle={name} />
         ))}
       </ListSection>
       <ListSection title="Shared text">

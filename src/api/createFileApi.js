@@ -22,11 +22,13 @@ export function parseFileId(remoteUrl) {
 export function createFileApi({ api, apiUrl, fileSystem }) {
   function sendTransfer(startTransfer) {
     return api.callWithAccessToken(async (accessToken) => {
-      const { status, body } = await startTransfer(buildAuthHeaders(accessToken)).catch((cause) => {
+      const transfer = startTransfer(buildAuthHeaders(accessToken));
+      const { status, body, headers } = await transfer.catch((cause) => {
         throw new ApiError({ code: NETWORK_ERROR_CODE, cause });
       });
       if (status >= HttpStatusCode.MultipleChoices) {
-        throw new ApiError({ code: parseJson(body)?.code, status });
+        const retryAfterSeconds = Number(new Headers(headers).get('Retry-After')) || null;
+        throw new ApiError({ code: parseJson(body)?.code, status, retryAfterSeconds });
       }
       return parseJson(body);
     });
@@ -46,6 +48,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
   }
 
   return {
+    /** Resolves with the StoredFile, whose `mimeType` the server detected from the content. */
     async uploadFile(fileId, options) {
       const url = `${apiUrl}${FILES_PATH}`;
       const result = await sendTransfer((headers) =>
@@ -54,10 +57,14 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
       if (!zStoredFile.safeParse(result).success) {
         throw new ApiError({ code: NETWORK_ERROR_CODE });
       }
+      return result;
     },
-    downloadFile(fileId, path) {
+    /** Resolves with whether the server has the file. Invalid content is a network error. */
+    downloadFile(fileId, path, isValidFile) {
       const url = `${apiUrl}${buildRemoteUrl(fileId)}`;
-      return checkFound(sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path })));
+      return checkFound(
+        sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path, isValidFile })),
+      );
     },
     isServerHealthy: () =>
       api.sendRequest({ url: '/health', responseSchema: zHealth }).then(

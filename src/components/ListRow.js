@@ -21,6 +21,7 @@ const MIN_TEXT_WIDTH = 96;
 export function ListRow({
   title,
   titleColor,
+  maxTitleLines = MAX_TITLE_LINES,
   subtitle,
   maxSubtitleLines,
   leading,
@@ -43,7 +44,7 @@ export function ListRow({
             <AppText
               variant="bodyStrong"
               color={titleColor}
-              numberOfLines={isStacked ? undefined : MAX_TITLE_LINES}
+              numberOfLines={isStacked ? undefined : maxTitleLines}
             >
               {title}
             </AppText>

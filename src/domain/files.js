@@ -1,11 +1,47 @@
+import { MAX_TEXT_LENGTH } from './limits';
 import { formats } from '../i18n/en/formats';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const BYTES_PER_KILOBYTE = 1000;
 const KILOBYTES_PER_MEGABYTE = 1000;
 
+/** System viewers choose by extension. */
+export const FILE_EXTENSIONS = {
+  'image/jpeg': '.jpg',
+  'image/png': '.png',
+  'image/heic': '.heic',
+  'image/heif': '.heic',
+  'image/webp': '.webp',
+  [PDF_MIME_TYPE]: '.pdf',
+};
+
+/** The number of leading bytes that `detectMimeType` needs. */
+export const FILE_HEADER_BYTES = 256;
+
+// The types that the server accepts, as patterns over one character per byte.
+const SIGNATURES = {
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/png': /^\x89PNG/,
+  'image/heic': /^.{4}ftyp(hei[cx]|m[is]f1.*heic)/s,
+  'image/webp': /^RIFF.{4}WEBPVP/s,
+  [PDF_MIME_TYPE]: /^\s*(\xef\xbb\xbf)?%PDF/,
+};
+
+const OPTIONAL_EXTENSION_PATTERN = /(\.(jpe?g|png|hei[cf]|webp|pdf))?$/i;
+// Reserved by a file system, or illegal in the java.net.URI that Android builds from a path.
+const RESERVED_CHARACTER_PATTERN = /[\0-\x1f/\\:*?"<>|[\]^]/g;
+// A file name holds 255 bytes, and a UTF-16 code unit takes up to three.
+const MAX_EXPORT_STEM_LENGTH = 80;
+const DEFAULT_EXPORT_STEM = 'Callwrap';
+
 /** In display order. */
-export const ATTACHMENT_KINDS = ['call_sheet', 'receipt', 'photo', 'pdf', 'other'];
+export const ATTACHMENT_KINDS = ['call_sheet', 'receipt', 'pay_stub', 'photo', 'pdf', 'other'];
+
+/** Returns the type of a file that starts with the bytes of `header`, or null if none accepted. */
+export function detectMimeType(header) {
+  const text = String.fromCharCode(...header);
+  return Object.keys(SIGNATURES).find((mimeType) => SIGNATURES[mimeType].test(text)) ?? null;
+}
 
 /** Every other accepted file is an image. */
 export function isPdf({ mimeType }) {
@@ -32,4 +68,35 @@ export function formatFileSize(sizeBytes) {
     return `${kilobytes} ${formats.kilobytes}`;
   }
   return `${(kilobytes / KILOBYTES_PER_MEGABYTE).toFixed(1)} ${formats.megabytes}`;
+}
+
+/** Removes the middle, because a series of files differs at the end. Surrogate pairs stay whole. */
+export function shortenFileName(name, maxLength) {
+  if (name.length <= maxLength) {
+    return name;
+  }
+  const suffixLength = Math.floor(maxLength / 2);
+  const prefix = name.slice(0, maxLength - suffixLength - 1).replace(/[\ud800-\udbff]$/, '');
+  const suffix = name.slice(-suffixLength).replace(/^[\udc00-\udfff]/, '');
+  return `${prefix}…${suffix}`;
+}
+
+/** Returns `name` within the length limit, numbered like "Scan (2).pdf" if it is in `usedNames`. */
+export function buildUniqueFileName(name, usedNames) {
+  let uniqueName = shortenFileName(name, MAX_TEXT_LENGTH);
+  for (let number = 2; usedNames.includes(uniqueName); number += 1) {
+    const numberedName = name.replace(OPTIONAL_EXTENSION_PATTERN, ` (${number})$&`);
+    uniqueName = shortenFileName(numberedName, MAX_TEXT_LENGTH);
+  }
+  return uniqueName;
+}
+
+/** Returns the name under which another app receives an attachment. */
+export function buildExportFileName({ name, mimeType }) {
+  const stem = name
+    .replace(OPTIONAL_EXTENSION_PATTERN, '')
+    .replace(RESERVED_CHARACTER_PATTERN, '-')
+    .replace(/^[\s.]+/, '');
+  const shortStem = shortenFileName(stem || DEFAULT_EXPORT_STEM, MAX_EXPORT_STEM_LENGTH);
+  return `${shortStem}${FILE_EXTENSIONS[mimeType] ?? ''}`;
 }

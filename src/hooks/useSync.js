@@ -1,6 +1,6 @@
 import { useSession } from './useSession';
 
-/** Returns `syncNow` and the operations of src/sync/createFileOperations.js. */
+/** Returns the `operations` of src/sync/createSyncEngine.js. */
 export function useSync() {
   return useSession((session) => session.userScope.sync);
 }

@@ -11,6 +11,7 @@ import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { createGoogleIdentity } from './googleIdentity';
 import { haptics } from './haptics';
+import { IosPdfView } from './IosPdfView';
 import { links } from './links';
 import { location } from './location';
 import { createNetwork } from './network';
@@ -56,6 +57,7 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
     weather: null,
     credits: null,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    PdfView: Platform.OS === 'ios' ? IosPdfView : null,
     SheetTextInput: BottomSheetTextInput,
   };
 }

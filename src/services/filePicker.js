@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -50,6 +51,11 @@ export const filePicker = {
   async pickPhotos({ isSquare = false } = {}) {
     const options = isSquare ? SQUARE_CROP_OPTIONS : MULTIPLE_PHOTO_OPTIONS;
     return describeResult(await launchImageLibraryAsync(options));
+  },
+  /** Resolves, once, with the photos of a picker during which Android destroyed the activity. */
+  async getPendingPhotos() {
+    const result = await getPendingResultAsync();
+    return result ? describeResult(result) : [];
   },
   // Android's providers label a CSV with any of several types, so no filter admits them all.
   async pickImportFile() {

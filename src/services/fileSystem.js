@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import {
   ACCOUNT_CACHE_DIRECTORY_NAMES,
   DOWNLOAD_DIRECTORY_NAME,
   EXPORT_DIRECTORY_NAME,
 } from './cacheDirectories';
+import { detectMimeType, FILE_HEADER_BYTES } from '../domain/files';
 
 const HTTP_OK = 200;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -29,22 +28,20 @@ function deleteIfExists(fileOrDirectory) {
   }
 }
 
-async function openFile(path, mimeType) {
-  const file = getFile(path);
-  if (Platform.OS === 'android') {
-    // Another app can read a private file only through a content URI with a read grant.
-    await startActivityAsync('android.intent.action.VIEW', {
-      data: file.contentUri,
-      type: mimeType,
-      flags: FLAG_GRANT_READ_URI_PERMISSION,
-    });
-  } else {
-    await shareAsync(file.uri, { mimeType });
+/** Resolves with `{ mimeType, sizeBytes }`. `mimeType` is null unless the server accepts it. */
+async function inspectFile(uri) {
+  const file = new File(uri);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return { mimeType: detectMimeType(handle.readBytes(FILE_HEADER_BYTES)), sizeBytes: file.size };
+  } finally {
+    handle.close();
   }
 }
 
-async function uploadFile({ path, url, headers, fields, mimeType, onProgress, signal }) {
-  const { status, body } = await getFile(path).upload(url, {
+/** Resolves with the response's `{ status, body, headers }`, for an error status too. */
+function uploadFile({ path, url, headers, fields, mimeType, onProgress, signal }) {
+  return getFile(path).upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     parameters: fields,
@@ -55,15 +52,18 @@ async function uploadFile({ path, url, headers, fields, mimeType, onProgress, si
     sessionType: 'foreground',
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
   });
-  return { status, body };
 }
 
-async function downloadFile({ url, headers, path }) {
+/** Stores the response at `path` only if `isValidFile(uri)` resolves with true for it. */
+async function downloadFile({ url, headers, path, isValidFile }) {
   // Android streams into the target, so an interrupted download would leave a partial file there.
   const temporaryPath = `${DOWNLOAD_DIRECTORY_NAME}/${randomUUID()}`;
   try {
     const temporaryFile = prepareDestination(new File(Paths.cache, temporaryPath));
     const file = await File.downloadFileAsync(url, temporaryFile, { headers });
+    if (!(await isValidFile(file.uri))) {
+      throw new Error(`The response from url=${url} has an unexpected size or type`);
+    }
     await file.move(prepareDestination(getFile(path)), { overwrite: true });
     return { status: HTTP_OK };
   } catch (error) {
@@ -76,14 +76,35 @@ async function downloadFile({ url, headers, path }) {
   }
 }
 
+function prepareExportFile(name) {
+  // The receiving app may read the file after the share sheet closes, so the next export deletes it.
+  deleteIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+  return prepareDestination(new File(Paths.cache, EXPORT_DIRECTORY_NAME, name));
+}
+
+/** Copies a file to the cache under `name`, for another app, and returns the copy's URI. */
+async function copyExportFile(sourceUri, name) {
+  const file = prepareExportFile(name);
+  await new File(sourceUri).copy(file);
+  return file.uri;
+}
+
+/** Opens a result of `copyExportFile` in an installed viewer. Android only. */
+async function openExportFile(uri, mimeType) {
+  // Another app can read a private file only through a content URI with a read grant.
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: new File(uri).contentUri,
+    type: mimeType,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  });
+}
+
 /**
  * Streams a file for the share sheet to the cache and returns its URI. `writeContent` receives the
  * function that appends a Uint8Array. If it rejects, the partial file is deleted.
  */
 async function writeExportFile(name, writeContent) {
-  // The receiving app may read the file after the share sheet closes, so the next export deletes it.
-  deleteIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
-  const file = prepareDestination(new File(Paths.cache, EXPORT_DIRECTORY_NAME, name));
+  const file = prepareExportFile(name);
   // iOS opens a handle only on an existing file.
   file.create();
   const handle = file.open();
@@ -116,8 +137,10 @@ export const fileSystem = {
       deleteIfExists(new Directory(Paths.cache, name));
     }
   },
-  openFile,
+  inspectFile,
   uploadFile,
   downloadFile,
   writeExportFile,
+  copyExportFile,
+  openExportFile,
 };

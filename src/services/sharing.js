@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { fileSystem } from './fileSystem';
 
-/** `uri` is a result of `fileSystem.writeExportFile`. */
+/** `uri` is a result of `fileSystem.writeExportFile` or `fileSystem.copyExportFile`. */
 async function shareExportFile(uri, mimeType) {
   await shareAsync(uri, { mimeType });
 }

@@ -1,17 +1,19 @@
-import { buildFilePath, FILE_EXTENSIONS, locateFile } from './filePaths';
+import { buildFilePath, deleteLocalCopy, findLocalCopy, locateFile } from './filePaths';
 import { ApiError } from '../api/ApiError';
 import { sumBy } from '../domain/collections';
-import { MAX_ACCOUNT_BYTES, MAX_FILE_BYTES, MAX_TEXT_LENGTH } from '../domain/limits';
-import { selectProfilePhotoId } from '../store/selectors';
-import { PENDING_FILE } from '../store/state';
+import { MAX_ACCOUNT_BYTES, MAX_FILE_BYTES } from '../domain/limits';
+import { selectProfilePhotoId, selectUploadState } from '../store/selectors';
 
-/** Throws the error that the server would answer the upload with. */
+/** Throws for a file whose upload the server would refuse. */
 function assertUploadable(state, { mimeType, sizeBytes }) {
-  if (!(mimeType in FILE_EXTENSIONS)) {
-    throw new ApiError({ code: 'unsupported_file_type' });
+  if (sizeBytes === 0) {
+    throw new ApiError({ code: 'empty_file' });
   }
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new ApiError({ code: 'file_too_large' });
+  }
+  if (mimeType === null) {
+    throw new ApiError({ code: 'unsupported_file_type' });
   }
   const usedBytes = sumBy(Object.values(state.attachments), (attachment) => attachment.sizeBytes);
   if (usedBytes + sizeBytes > MAX_ACCOUNT_BYTES) {
@@ -24,11 +26,17 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
   const { userId } = store.getState();
   const downloadsByFileId = new Map();
 
+  // A picker takes the type from the file's name, so the content decides.
+  async function inspectPickedFile({ uri }) {
+    const content = await fileSystem.inspectFile(uri);
+    assertUploadable(store.getState(), content);
+    return content;
+  }
+
   // The picker's copy is in a cache that iOS purges, so the file is copied before it is queued.
   async function importFile(pickedFile, path, queueUpload) {
-    assertUploadable(store.getState(), pickedFile);
-    await fileSystem.importFile(pickedFile.uri, path);
     try {
+      await fileSystem.importFile(pickedFile.uri, path);
       const record = await queueUpload();
       onQueued();
       return record;
@@ -38,50 +46,73 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
     }
   }
 
+  // A captive portal answers a download with a 200 and its own page.
+  async function isValidCopy(fileId, uri) {
+    const { mimeType, sizeBytes } = await fileSystem.inspectFile(uri);
+    const attachment = store.getState().attachments[fileId];
+    return mimeType !== null && (!attachment || sizeBytes === attachment.sizeBytes);
+  }
+
+  async function getLocalUri(fileId) {
+    const localCopy = await findLocalCopy({ store, fileSystem }, fileId);
+    if (!localCopy) {
+      return null;
+    }
+    // The server has no replacement for a copy that is not uploaded yet.
+    const isReplaceable = [null, 'done'].includes(selectUploadState(store.getState(), fileId));
+    return !isReplaceable || (await isValidCopy(fileId, localCopy.uri)) ? localCopy.uri : null;
+  }
+
   async function downloadMissingFile(fileId) {
+    const localUri = await getLocalUri(fileId);
+    if (localUri) {
+      return localUri;
+    }
+    await deleteLocalCopy({ store, fileSystem }, fileId);
     const { path } = locateFile(store, fileId);
     const isProfilePhoto = fileId === selectProfilePhotoId(store.getState());
-    if (!(await fileSystem.getUri(path))) {
-      try {
-        if (await fileApi.downloadFile(fileId, path)) {
-          await actions.updateLocalFile(fileId, { uploadState: 'done', isProfilePhoto });
-        }
-      } catch (error) {
-        // A download that ends after sign-out must leave no file.
-        await fileSystem.deleteFile(path);
-        throw error;
+    try {
+      if (!(await fileApi.downloadFile(fileId, path, (uri) => isValidCopy(fileId, uri)))) {
+        return null;
       }
+      const uri = await fileSystem.getUri(path);
+      const { mimeType } = await fileSystem.inspectFile(uri);
+      await actions.completeFileTransfer(fileId, { mimeType, isProfilePhoto });
+      return uri;
+    } catch (error) {
+      // A download that ends after sign-out must leave no file.
+      await fileSystem.deleteFile(path);
+      throw error;
     }
-    return fileSystem.getUri(path);
   }
 
   return {
     /**
-     * Resolves with the new attachment. Rejects with code `unsupported_file_type`, `file_too_large`
-     * or `storage_quota_exceeded`. Deleting the attachment's record also removes its file.
+     * Resolves with the new attachment, or rejects with a code of `assertUploadable`. Deleting the
+     * attachment's record also removes its file.
      * @param {{ kind: string, shootId?: string, paymentId?: string, expenseId?: string }} fields
      */
-    attachFile(pickedFile, fields) {
+    async attachFile(pickedFile, fields) {
       const id = createId();
-      const { mimeType, sizeBytes } = pickedFile;
-      const name = pickedFile.name.slice(0, MAX_TEXT_LENGTH);
-      return importFile(pickedFile, buildFilePath(userId, id, mimeType), () =>
-        actions.queueAttachment({ ...fields, id, name, mimeType, sizeBytes }),
+      const content = await inspectPickedFile(pickedFile);
+      return importFile(pickedFile, buildFilePath(userId, id, content.mimeType), () =>
+        actions.queueAttachment({ ...fields, ...content, id, name: pickedFile.name }),
       );
     },
 
-    setProfilePhoto(pickedFile) {
+    async setProfilePhoto(pickedFile) {
       const id = createId();
+      await inspectPickedFile(pickedFile);
       return importFile(pickedFile, buildFilePath(userId, id), () => actions.queueProfilePhoto(id));
     },
 
     async retryUpload(fileId) {
-      await actions.updateLocalFile(fileId, PENDING_FILE);
+      await actions.requeueLocalFiles([fileId]);
       onQueued();
     },
 
-    /** Resolves with a renderable URI, or null when this device does not hold the file. */
-    getLocalUri: (fileId) => fileSystem.getUri(locateFile(store, fileId).path),
+    /** Resolves with a renderable URI, or null when this device holds no valid copy. */
+    getLocalUri,
 
     /**
      * Resolves with the local URI, after a download if needed, or with null while the file is still
@@ -95,12 +126,6 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
         downloadsByFileId.set(fileId, download);
       }
       return downloadsByFileId.get(fileId);
-    },
-
-    /** Opens a local file in the system viewer. */
-    openFile(fileId) {
-      const { path, mimeType } = locateFile(store, fileId);
-      return fileSystem.openFile(path, mimeType);
     },
   };
 }

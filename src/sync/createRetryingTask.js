@@ -1,5 +1,4 @@
-import { getBackoffDelayMs } from './backoff';
-import { MS_PER_SECOND } from '../domain/dates';
+import { getRetryDelayMs } from './backoff';
 import { createSerialQueue } from '../store/createSerialQueue';
 
 /**
@@ -17,8 +16,7 @@ export function createRetryingTask(operation, getIsOnline) {
     if (isStopped || !getIsOnline()) {
       return;
     }
-    const retryAfterMs = (error.retryAfterSeconds ?? 0) * MS_PER_SECOND;
-    retryTimer = setTimeout(requestRun, Math.max(retryAfterMs, getBackoffDelayMs(failureCount)));
+    retryTimer = setTimeout(requestRun, getRetryDelayMs(error, failureCount));
     failureCount += 1;
   }
 

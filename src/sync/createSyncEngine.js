@@ -8,6 +8,7 @@ import { removeObsoleteFiles } from './removeObsoleteFiles';
 import { requeueEntries, syncRecords } from './syncRecords';
 import { createFileApi } from '../api/createFileApi';
 import { zRates } from '../api/schemas';
+import { selectFailedFileIds, selectLocalFiles } from '../store/selectors';
 
 /** Decides when one user's records, files, rates and account are exchanged with the server. */
 export function createSyncEngine({ store, actions, api, services, refreshAccount, getNow }) {
@@ -39,7 +40,7 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   }
 
   async function reuploadFiles() {
-    await actions.requeueLocalFiles();
+    await actions.requeueLocalFiles(Object.keys(selectLocalFiles(store.getState())));
     uploadQueue.requestRun();
   }
 
@@ -105,12 +106,23 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
 
   /**
    * Syncs at once, rejected records included, even when the device reports no connection. Resolves
-   * with whether the records synced; `useSyncStatus().error` holds the cause of a failure.
+   * with whether the records synced; `useSyncStatus().error` holds the cause of a failure. It
+   * starts the waiting uploads and does not wait for them.
    */
   function syncNow() {
     shouldResendRejected = true;
     uploadQueue.requestRun();
     return syncTask.runNow();
+  }
+
+  /** Sends every record and file, failed ones included, and resolves when all have been tried. */
+  async function backUpNow() {
+    await actions.requeueLocalFiles(selectFailedFileIds(store.getState()));
+    const [hasSynced] = await Promise.all([syncNow(), uploadQueue.runNow()]);
+    // An upload can correct its attachment's type.
+    if (hasSynced && store.getState().pendingCount > 0) {
+      await syncTask.runNow();
+    }
   }
 
   const fileOperations = createFileOperations({
@@ -123,6 +135,6 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
     resume,
     stop,
     requestAccountRefresh: accountTask.requestRun,
-    operations: { syncNow, ...fileOperations },
+    operations: { syncNow, backUpNow, cancelUpload: uploadQueue.cancelUpload, ...fileOperations },
   };
 }

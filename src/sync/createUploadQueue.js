@@ -1,95 +1,116 @@
-import { HttpStatusCode } from 'axios';
+import { attemptUpload } from './attemptUpload';
+import { getRetryDelayMs } from './backoff';
+import { selectWaitingFileIds } from '../store/selectors';
 
-import { createRetryingTask } from './createRetryingTask';
-import { locateFile } from './filePaths';
-import { selectLocalFiles, selectWaitingFileIds } from '../store/selectors';
-import { patchTable } from '../store/state';
+export const UPLOAD_CANCELED_CODE = 'canceled';
 
-const MAX_ATTEMPT_COUNT = 3;
 const MAX_CONCURRENT_UPLOADS = 2;
-const PERMANENT_STATUSES = [HttpStatusCode.PayloadTooLarge, HttpStatusCode.UnsupportedMediaType];
 
-/** Creates the task that uploads waiting files. */
-export function createUploadQueue({ store, actions, fileApi, fileSystem, getIsOnline }) {
-  const abortController = new AbortController();
+/** Returns a function that runs operations in order, at most `maxCount` at a time. */
+function createConcurrencyLimiter(maxCount) {
+  const waiters = [];
+  let operationCount = 0;
 
-  // Progress is not stored, so an upload that a restart interrupts is still pending.
-  function setProgress(fileId, progress) {
-    store.setState((state) => ({
-      uploadProgress: patchTable(state.uploadProgress, [[fileId, progress]]),
-    }));
+  return async function runLimited(operation) {
+    operationCount += 1;
+    if (operationCount > maxCount) {
+      await new Promise((resolve) => waiters.push(resolve));
+    }
+    try {
+      return await operation();
+    } finally {
+      operationCount -= 1;
+      waiters.shift()?.();
+    }
+  };
+}
+
+/** Creates the task that uploads waiting files. Each is queued alone, so none waits for a batch. */
+export function createUploadQueue(context) {
+  const { store, actions, getIsOnline } = context;
+  const runLimited = createConcurrencyLimiter(MAX_CONCURRENT_UPLOADS);
+  const attemptsByFileId = new Map();
+  const abortControllersByFileId = new Map();
+  let retryTimer = null;
+  let retryCount = 0;
+  let isStopped = false;
+  const unsubscribeFromStore = store.subscribe(abortObsoleteUploads);
+
+  function isWaiting(fileId) {
+    return !isStopped && selectWaitingFileIds(store.getState()).includes(fileId);
   }
 
-  // A dead connection, a captive portal and a server outage all count as time offline.
-  async function shouldCountAttempt(fileId, error) {
-    const isFileSpecific =
-      PERMANENT_STATUSES.includes(error.status) ||
-      (getIsOnline() && (await fileApi.isServerHealthy()));
-    return isFileSpecific && selectWaitingFileIds(store.getState()).includes(fileId);
+  /** Aborts the upload of each file that was canceled, deleted or replaced. */
+  function abortObsoleteUploads() {
+    for (const [fileId, abortController] of abortControllersByFileId) {
+      if (!isWaiting(fileId)) {
+        abortController.abort();
+      }
+    }
   }
 
-  function recordFailedAttempt(fileId, error) {
-    const attemptCount = selectLocalFiles(store.getState())[fileId].attemptCount + 1;
-    const hasFailed =
-      attemptCount >= MAX_ATTEMPT_COUNT || PERMANENT_STATUSES.includes(error.status);
-    return actions.updateLocalFile(fileId, {
-      uploadState: hasFailed ? 'failed' : 'pending',
-      attemptCount,
-      errorCode: error.code ?? null,
+  function retryUploads() {
+    retryCount += 1;
+    requestRun();
+  }
+
+  function scheduleRetry(error) {
+    clearTimeout(retryTimer);
+    if (!isStopped && getIsOnline()) {
+      retryTimer = setTimeout(retryUploads, getRetryDelayMs(error, retryCount));
+    }
+  }
+
+  async function uploadIfWaiting(fileId) {
+    if (!isWaiting(fileId)) {
+      return;
+    }
+    const abortController = new AbortController();
+    abortControllersByFileId.set(fileId, abortController);
+    try {
+      await attemptUpload(context, fileId, abortController);
+      retryCount = 0;
+    } catch (error) {
+      scheduleRetry(error);
+    }
+    abortControllersByFileId.delete(fileId);
+  }
+
+  function queueAttempt(fileId) {
+    if (!attemptsByFileId.has(fileId)) {
+      const attempt = runLimited(() => uploadIfWaiting(fileId)).finally(() =>
+        attemptsByFileId.delete(fileId),
+      );
+      attemptsByFileId.set(fileId, attempt);
+    }
+    return attemptsByFileId.get(fileId);
+  }
+
+  /** Resolves once each waiting file has had one attempt. Never rejects. */
+  function runNow() {
+    return Promise.all(selectWaitingFileIds(store.getState()).map(queueAttempt));
+  }
+
+  function requestRun() {
+    if (getIsOnline()) {
+      runNow();
+    }
+  }
+
+  /** Stops a file's upload until `retryUpload`. The file stays on the device. */
+  function cancelUpload(fileId) {
+    return actions.updatePendingFile(fileId, {
+      uploadState: 'failed',
+      errorCode: UPLOAD_CANCELED_CODE,
     });
   }
 
-  async function uploadFile(fileId) {
-    setProgress(fileId, 0);
-    try {
-      await fileApi.uploadFile(fileId, {
-        ...locateFile(store, fileId),
-        signal: abortController.signal,
-        onProgress(progress) {
-          // A native progress event can arrive after the response.
-          if (fileId in store.getState().uploadProgress) {
-            setProgress(fileId, progress);
-          }
-        },
-      });
-      await actions.updateLocalFile(fileId, { uploadState: 'done', errorCode: null });
-    } catch (error) {
-      if (!abortController.signal.aborted && (await shouldCountAttempt(fileId, error))) {
-        await recordFailedAttempt(fileId, error);
-      }
-      throw error;
-    } finally {
-      setProgress(fileId, null);
-    }
+  function stop() {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribeFromStore();
+    abortObsoleteUploads();
   }
 
-  /** Tries each waiting file once, and rejects at the end if any attempt failed. */
-  async function uploadWaitingFiles() {
-    const attemptedIds = new Set();
-    const errors = [];
-    const findNextId = () =>
-      selectWaitingFileIds(store.getState()).find((id) => !attemptedIds.has(id));
-
-    async function runWorker() {
-      for (let fileId = findNextId(); fileId; fileId = findNextId()) {
-        attemptedIds.add(fileId);
-        await uploadFile(fileId).catch((error) => errors.push(error));
-      }
-    }
-
-    await Promise.all(Array.from({ length: MAX_CONCURRENT_UPLOADS }, runWorker));
-    if (errors.length > 0) {
-      throw errors[0];
-    }
-  }
-
-  const task = createRetryingTask(uploadWaitingFiles, getIsOnline);
-
-  return {
-    ...task,
-    stop() {
-      task.stop();
-      abortController.abort();
-    },
-  };
+  return { runNow, requestRun, cancelUpload, stop };
 }

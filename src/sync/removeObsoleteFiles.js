@@ -1,4 +1,4 @@
-import { locateFile } from './filePaths';
+import { deleteLocalCopy } from './filePaths';
 import { selectLocalFiles, selectProfilePhotoId } from '../store/selectors';
 
 // A deletion can still lose a conflict, so a file stays until the server has accepted the change.
@@ -17,7 +17,7 @@ function isObsolete(store, fileId, { isProfilePhoto }) {
 export async function removeObsoleteFiles({ store, actions, fileApi, fileSystem }) {
   for (const [fileId, localFile] of Object.entries(selectLocalFiles(store.getState()))) {
     if (isObsolete(store, fileId, localFile)) {
-      await fileSystem.deleteFile(locateFile(store, fileId).path);
+      await deleteLocalCopy({ store, fileSystem }, fileId);
       // The server removes replaced profile photos itself.
       if (!localFile.isProfilePhoto) {
         await fileApi.deleteFile(fileId);

@@ -64,13 +64,14 @@ test('a file deleted offline is removed from the device and the server later', a
   expect(await tablet.sync.downloadFile(fileId)).toBeNull();
 });
 
-test('text named as a photo fails with unsupported_file_type', async () => {
-  const phone = await createSignedInDevice();
+test('a HEIC file that the picker labels JPEG is HEIC on a second device', async () => {
+  const [phone, tablet] = await createDevicePair();
 
-  const fileId = await attachPhoto(phone, 'plain text');
+  const fileId = await attachPhoto(phone, '\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  await waitForUploadState(phone, fileId, 'done');
 
-  await waitForUploadState(phone, fileId, 'failed');
-  expect(selectLocalFiles(phone.getState())[fileId].errorCode).toBe('unsupported_file_type');
+  const attachment = await waitUntil(() => tablet.getState().attachments[fileId], 'the attachment');
+  expect(attachment.mimeType).toBe('image/heic');
 });
 
 test('the profile photo reaches a second device', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createElement } from 'react';
+
 import { createFakeCapabilities } from '../../dev/fakes/createFakeCapabilities';
 import { createFakeProviders } from '../../dev/fakes/createFakeProviders';
 import { createDeviceStore } from '../../dev/fakes/deviceStore';
@@ -85,6 +87,7 @@ export function createTestServices(overrides = {}) {
     appState: { onForeground: foregroundEmitter.subscribe },
     clipboard: createFakeClipboard(),
     DateTimePicker: TestDateTimePicker,
+    PdfView: ({ uri, label }) => createElement('View', { accessibilityLabel: label, uri }),
     ...capabilities,
     ...createFakeProviders({ deviceStore, apiUrl, createId }),
     device,

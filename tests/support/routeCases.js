@@ -75,6 +75,7 @@ export const ROUTE_CASES = [
   { file: 'files', heading: 'Files' },
   { file: 'file/[id]/index', path: `/file/${photo.id}`, heading: photo.name },
   { file: 'file/[id]/photo', path: `/file/${photo.id}/photo`, heading: photo.name },
+  { file: 'file/[id]/pdf', path: `/file/${photo.id}/pdf`, heading: photo.name },
   { file: 'profile', heading: 'Profile' },
   { file: 'import', heading: 'Import' },
   { file: 'backup', heading: 'Backup' },

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { DEFAULT_NOW } from './clock';
 
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -4,6 +4,7 @@ import { buildPullPage } from '../support/createFakeApi';
 import { createTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 import { RATES } from '../support/rates';
+import { acceptUpload } from '../support/transfers';
 
 /** Resolves with an idle client whose `routes`, `sockets` and `uploadFile` are Jest mocks. */
 export async function createOnlineClient(records) {
@@ -21,14 +22,18 @@ export async function createOnlineClient(records) {
       return sockets.at(-1);
     },
   });
-  const uploadFile = jest
-    .spyOn(services.fileSystem, 'uploadFile')
-    .mockImplementation(async ({ fields, mimeType }) => ({
-      status: 200,
-      body: JSON.stringify({ remoteUrl: `/files/${fields.id}`, mimeType, sizeBytes: 1 }),
-    }));
+  const uploadFile = jest.spyOn(services.fileSystem, 'uploadFile').mockImplementation(acceptUpload);
   const client = await createTestClient({ records, routes, services, isOnline: true });
   await flushPromises();
   Object.values(routes).forEach((route) => route.mockClear());
   return { ...client, routes, sockets, uploadFile };
+}
+
+/** Attaches the file that `createPickedFile` builds from `file`, and resolves with its id. */
+export async function attachPhoto({ sync, services }, file) {
+  const attachment = await sync.attachFile(services.device.createPickedFile(file), {
+    kind: 'photo',
+  });
+  await flushPromises();
+  return attachment.id;
 }

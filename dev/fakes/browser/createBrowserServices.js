@@ -3,6 +3,7 @@ import './browser.css';
 import { TextInput } from 'react-native';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserPdfView } from './BrowserPdfView';
 import { browserFileHost } from './fileHost';
 import { browserNetwork } from './network';
 import { runtimeServices } from '../../../src/services/runtimeServices';
@@ -16,6 +17,7 @@ export function createBrowserServices({ apiUrl, deviceStore }) {
     ...createFakeCapabilities({ deviceStore, createId, fileHost: browserFileHost }),
     network: browserNetwork,
     DateTimePicker: BrowserDateTimePicker,
+    PdfView: BrowserPdfView,
     // BottomSheetTextInput calls a TextInput API that react-native-web lacks.
     SheetTextInput: TextInput,
   };

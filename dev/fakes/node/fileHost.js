@@ -1,5 +1,10 @@
 import { File } from 'node:buffer';
 
+const SIGNATURES = {
+  'image/jpeg': Uint8Array.of(0xff, 0xd8, 0xff, 0xe0),
+  'application/pdf': '%PDF-1.4',
+};
+
 function createBlobUris() {
   const blobsByUri = new Map();
   return {
@@ -23,8 +28,10 @@ async function postFile({ url, headers, formData, onProgress, signal }) {
   return { status: response.status, body: await response.text() };
 }
 
-export function createFile({ name = 'photo.jpg', mimeType = 'image/jpeg', content = name } = {}) {
-  return new File([content], name, { type: mimeType });
+/** Without `content`, the file holds the signature of `mimeType` and its own name. */
+export function createFile({ name = 'photo.jpg', mimeType = 'image/jpeg', content } = {}) {
+  const parts = content === undefined ? [SIGNATURES[mimeType] ?? '', name] : [content];
+  return new File(parts, name, { type: mimeType });
 }
 
 /** Keeps files in memory. A picker takes all of `selectedFiles`, so an empty list cancels it. */

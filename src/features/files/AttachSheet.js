@@ -5,33 +5,13 @@ import { FileSources } from './FileSources';
 import { KindField } from './KindField';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { formatShortDate } from '../../domain/dateFormat';
-import { resolveAttachmentKind } from '../../domain/files';
-import { useSync } from '../../hooks/useSync';
-import { useToday } from '../../hooks/useToday';
 
-/** Attaches files to the shoot with `shootId`, or to none. `onAttached` runs after each file. */
-export function AttachSheet({ shootId, defaultKind, onAttached, onClose }) {
+/** Attaches files to the shoot with `shootId`, or to none. Other props go to `FileSources`. */
+export function AttachSheet({ shootId = null, defaultKind, onClose, ...sourceProps }) {
   const { t } = useTranslation();
-  const { attachFile } = useSync();
   const showToast = useToast();
-  const today = useToday();
   const { control } = useForm({ defaultValues: { kind: defaultKind } });
-  const selectedKind = useWatch({ control, name: 'kind' });
-
-  async function importFile(pickedFile, source) {
-    const kind = resolveAttachmentKind(selectedKind, pickedFile);
-    // The camera's own file name is a random id.
-    const name =
-      source === 'camera'
-        ? t('files.attach.photoName', {
-            kind: t(`files.kinds.${kind}`),
-            date: formatShortDate(today),
-          })
-        : pickedFile.name;
-    const attachment = await attachFile({ ...pickedFile, name }, { kind, shootId });
-    onAttached?.(attachment);
-  }
+  const kind = useWatch({ control, name: 'kind' });
 
   function handleComplete(fileCount) {
     showToast(t('files.attach.attached', { count: fileCount }));
@@ -40,8 +20,8 @@ export function AttachSheet({ shootId, defaultKind, onAttached, onClose }) {
 
   return (
     <Sheet title={t('files.attach.title')} subtitle={t('files.attach.subtitle')} onClose={onClose}>
-      <KindField control={control} isDocument={defaultKind === 'pdf'} />
-      <FileSources onImport={importFile} onComplete={handleComplete} />
+      <KindField control={control} isDocument={kind === 'pdf'} />
+      <FileSources target={{ kind, shootId }} onComplete={handleComplete} {...sourceProps} />
     </Sheet>
   );
 }

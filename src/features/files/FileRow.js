@@ -1,45 +1,50 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FileNameRow } from './FileNameRow';
+import { selectCheckCaption, selectExpenseCaption } from './fileSelectors';
 import { FileThumbnail } from './FileThumbnail';
 import { UploadBadge } from './UploadBadge';
 import { useUpload } from './useUpload';
-import { ListRow } from '../../components/ListRow';
 import { formatShortDate } from '../../domain/dateFormat';
 import { MS_PER_DAY } from '../../domain/dates';
 import { formatFileSize } from '../../domain/files';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
 import { selectDay } from '../../store/selectors';
 
 // A finished upload is confirmed on a new file only. On older ones a badge marks the exceptions.
 const NEW_FILE_AGE_MS = MS_PER_DAY / 2;
 
-export function FileRow({ attachment, showsShoot = false }) {
+function selectOwnerCaption(state, { paymentId, expenseId, shootId }, today) {
+  const day = selectDay(state, shootId);
+  return (
+    selectCheckCaption(state, paymentId) ??
+    selectExpenseCaption(state, expenseId) ??
+    (day && joinDetails([day.production.title, formatShortDate(day.shoot.date, today)]))
+  );
+}
+
+/** `showsOwner` adds the check, expense or shoot that the file belongs to. */
+export function FileRow({ attachment, showsOwner = false }) {
   const { t } = useTranslation();
   const today = useToday();
   const { uploadState, percent } = useUpload(attachment.id);
-  const shootRow = useStore((state) => showsShoot && selectDay(state, attachment.shootId));
+  const owner = useStore((state) => showsOwner && selectOwnerCaption(state, attachment, today));
   const isNew = useClockValue((now) => now - Date.parse(attachment.createdAt) < NEW_FILE_AGE_MS);
   const hasBadge = uploadState !== null && (uploadState !== 'done' || isNew);
-  const captions = [
-    t('files.kindAndSize', {
-      kind: t(`files.kinds.${attachment.kind}`),
-      size: formatFileSize(attachment.sizeBytes),
-    }),
-    shootRow &&
-      t('files.shootAndDate', {
-        title: shootRow.production.title,
-        date: formatShortDate(shootRow.shoot.date, today),
-      }),
-  ];
+  const kindAndSize = joinDetails([
+    t(`files.kinds.${attachment.kind}`),
+    formatFileSize(attachment.sizeBytes),
+  ]);
 
   return (
-    <ListRow
+    <FileNameRow
       leading={<FileThumbnail attachment={attachment} />}
-      title={attachment.name}
-      subtitle={captions.filter(Boolean).join('\n')}
+      name={attachment.name}
+      subtitle={[kindAndSize, owner].filter(Boolean).join('\n')}
       trailing={hasBadge && <UploadBadge uploadState={uploadState} percent={percent} />}
       hasChevron={!hasBadge}
       onPress={() => router.navigate(`/file/${attachment.id}`)}

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeImportError } from './fileErrors';
 import { getCameraService } from './getCameraService';
+import { PICKER_VALUE_NAME, useFileImport } from './useFileImport';
 import { Banner } from '../../components/Banner';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { PermissionBanner } from '../../components/PermissionBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../context/ServicesContext';
+import { useActions } from '../../hooks/useActions';
 import { usePermission } from '../../hooks/usePermission';
 
 const SOURCE_ICONS = {
@@ -21,16 +22,21 @@ const PHOTO_SOURCES = ['camera', 'library'];
 /**
  * Offers the camera and the pickers, and explains each picked file that could not be imported.
  * @param {object} props
- * @param {boolean} [props.isSquare] Picks one cropped photo instead of any number of files.
- * @param {(pickedFile: object, source: string) => Promise<unknown>} props.onImport
+ * @param {object} props.target What the files are for: see PickerRequest.
+ * @param {object} [props.recoveryFields] Added to `target` for a photo that `PhotoRecovery` imports:
+ *   the links that the caller's form would have saved.
+ * @param {(records: object[]) => void} [props.onImported] Called when any file was imported.
  * @param {(fileCount: number) => void} props.onComplete Called when every file was imported.
  */
-export function FileSources({ isSquare = false, onImport, onComplete }) {
+export function FileSources({ target, recoveryFields, onImported, onComplete }) {
   const { t } = useTranslation();
   const { filePicker, haptics } = useServices();
+  const { setDeviceValue } = useActions();
+  const importFiles = useFileImport();
   const camera = usePermission(getCameraService(filePicker));
   const [isBusy, setIsBusy] = useState(false);
-  const [failures, setFailures] = useState([]);
+  const [{ records, failures }, setResult] = useState({ records: [], failures: [] });
+  const isSquare = Boolean(target.isProfilePhoto);
   const sources = isSquare ? PHOTO_SOURCES : Object.keys(SOURCE_ICONS);
 
   async function pickFiles(source) {
@@ -40,32 +46,37 @@ export function FileSources({ isSquare = false, onImport, onComplete }) {
     if (source === 'library') {
       return filePicker.pickPhotos({ isSquare });
     }
+    // Android reports a dismissed prompt as a final refusal, so even 'denied' is requested again.
     return (await camera.requestPermission()) ? filePicker.takePhoto({ isSquare }) : [];
   }
 
-  async function importFiles(source) {
+  async function pickAndImportFiles(source) {
+    const recoveryRequest = { source, target: { ...target, ...recoveryFields } };
+    await setDeviceValue(PICKER_VALUE_NAME, 'request', recoveryRequest);
     const pickedFiles = await pickFiles(source);
-    const importFailures = [];
-    // One at a time, so that each file's quota check counts the files before it.
-    for (const pickedFile of pickedFiles) {
-      await onImport(pickedFile, source).catch((error) =>
-        importFailures.push({
-          title: t('files.sources.refused', { name: pickedFile.name }),
-          message: describeImportError(error),
-        }),
-      );
+    await setDeviceValue(PICKER_VALUE_NAME, 'request', null);
+    const result = await importFiles(pickedFiles, { source, target });
+    setResult(result);
+    if (result.records.length === 0) {
+      return;
     }
-    setFailures(importFailures);
-    if (pickedFiles.length > 0 && importFailures.length === 0) {
+    onImported?.(result.records);
+    if (result.failures.length === 0) {
       haptics.signalSuccess();
-      onComplete(pickedFiles.length);
+      onComplete(result.records.length);
     }
+  }
+
+  function showPickerError(error) {
+    const isStorageFull = error.name === 'StorageWriteError';
+    const message = isStorageFull ? t('common.storageFull') : t('files.sources.pickerFailed');
+    setResult({ records: [], failures: [{ message }] });
   }
 
   function selectSource(source) {
     setIsBusy(true);
-    importFiles(source)
-      .catch(() => setFailures([{ message: t('files.sources.pickerFailed') }]))
+    pickAndImportFiles(source)
+      .catch(showPickerError)
       .finally(() => setIsBusy(false));
   }
 
@@ -74,6 +85,13 @@ export function FileSources({ isSquare = false, onImport, onComplete }) {
       {failures.map((failure, index) => (
         <Banner key={index} tone="error" icon="alert-circle" {...failure} />
       ))}
+      {failures.length > 0 && records.length > 0 && (
+        <Banner
+          tone="success"
+          icon="checkmark-circle"
+          message={t('files.sources.othersAdded', { count: records.length })}
+        />
+      )}
       {camera.status === 'denied' && (
         <PermissionBanner
           icon="camera-outline"
@@ -88,7 +106,7 @@ export function FileSources({ isSquare = false, onImport, onComplete }) {
             leading={<IconCircle icon={SOURCE_ICONS[source]} tone="primary" />}
             title={t(`files.sources.${source}`)}
             hasChevron
-            isDisabled={isBusy || (source === 'camera' && camera.status === 'denied')}
+            isDisabled={isBusy}
             onPress={() => selectSource(source)}
           />
         ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachSheet } from './AttachSheet';
 import { FileRow } from './FileRow';
 import { selectAttachments, selectMatchingAttachments } from './fileSelectors';
+import { useRecentKind } from './useRecentKind';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
@@ -26,7 +27,9 @@ export function FilesScreen() {
   const [filter, setFilter] = useState('all');
   const [query, setQuery] = useState('');
   const [isAttaching, setIsAttaching] = useState(false);
-  const hasFiles = useStore((state) => selectAttachments(state).length > 0);
+  const [latestAttachment] = useStore(selectAttachments);
+  const hasFiles = latestAttachment !== undefined;
+  const defaultKind = useRecentKind(latestAttachment) ?? 'receipt';
   const matches = useStore((state) => selectMatchingAttachments(state, query));
   const items = matches.filter((attachment) => filter === 'all' || matchesKind(attachment, filter));
   const openSheet = () => setIsAttaching(true);
@@ -70,14 +73,14 @@ export function FilesScreen() {
         header={hasFiles && filters}
         sections={[{ key: 'files', items }]}
         getItemKey={(attachment) => attachment.id}
-        renderItem={(attachment) => <FileRow attachment={attachment} showsShoot />}
+        renderItem={(attachment) => <FileRow attachment={attachment} showsOwner />}
         emptyState={hasFiles ? <NoMatchesState onReset={resetFilters} /> : noFilesState}
         onRefresh={syncNow}
       />
       {isAttaching && (
         <AttachSheet
-          defaultKind={filter === 'all' ? 'receipt' : filter}
-          onAttached={resetFilters}
+          defaultKind={filter === 'all' ? defaultKind : filter}
+          onImported={resetFilters}
           onClose={() => setIsAttaching(false)}
         />
       )}

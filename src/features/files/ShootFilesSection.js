@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachSheet } from './AttachSheet';
 import { FileRow } from './FileRow';
 import { selectSortedShootAttachments } from './fileSelectors';
+import { useRecentKind } from './useRecentKind';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
 
@@ -13,6 +14,7 @@ export function ShootFilesSection({ shootId, title }) {
   const [isAttaching, setIsAttaching] = useState(false);
   const openSheet = () => setIsAttaching(true);
   const hasCallSheet = attachments.some(({ kind }) => kind === 'call_sheet');
+  const defaultKind = useRecentKind(attachments[0]) ?? (hasCallSheet ? 'receipt' : 'call_sheet');
 
   return (
     <>
@@ -33,7 +35,7 @@ export function ShootFilesSection({ shootId, title }) {
       {isAttaching && (
         <AttachSheet
           shootId={shootId}
-          defaultKind={hasCallSheet ? 'receipt' : 'call_sheet'}
+          defaultKind={defaultKind}
           onClose={() => setIsAttaching(false)}
         />
       )}

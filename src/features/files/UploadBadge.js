@@ -7,6 +7,7 @@ const STATE_STYLES = {
   uploading: { tone: 'info', icon: 'cloud-upload-outline' },
   done: { tone: 'success', icon: 'cloud-done-outline' },
   failed: { tone: 'error', icon: 'alert-circle' },
+  canceled: { tone: 'neutral', icon: 'close-circle-outline' },
 };
 
 export function UploadBadge({ uploadState, percent }) {

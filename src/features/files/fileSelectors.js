@@ -1,5 +1,9 @@
 import { compareStrings } from '../../domain/collections';
+import { isPdf } from '../../domain/files';
 import { buildSearchText, createSearchMatcher } from '../../domain/text';
+import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
+import { getCheckTitle } from '../../shared/payments/describeCheck';
 import { selectShootAttachments } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
@@ -18,15 +22,52 @@ export const selectSortedShootAttachments = createSelector(
   sortNewestFirst,
 );
 
+/** "Check · Night Desk", or null if `paymentId` names no live payment. */
+export function selectCheckCaption({ payments, productions }, paymentId) {
+  const payment = payments[paymentId];
+  if (!payment) {
+    return null;
+  }
+  const { payerName, productionId } = payment;
+  const title = getCheckTitle({ payment, payerName, production: productions[productionId] });
+  return joinDetails([i18n.t('files.check.linked'), title]);
+}
+
+/** "Expense · Parking and tolls", or null if `expenseId` names no live expense. */
+export function selectExpenseCaption({ expenses }, expenseId) {
+  const expense = expenses[expenseId];
+  if (!expense) {
+    return null;
+  }
+  const category = i18n.t(`expenses.categories.${expense.category}`);
+  return joinDetails([i18n.t('files.expense.linked'), category]);
+}
+
 const selectSearchTexts = createSelector(
-  [selectAttachments, (state) => state.shoots, (state) => state.productions],
-  (attachments, shoots, productions) =>
-    attachments.map(({ name, shootId }) =>
-      buildSearchText([name, productions[shoots[shootId]?.productionId]?.title]),
-    ),
+  [
+    selectAttachments,
+    (state) => state.shoots,
+    (state) => state.productions,
+    (state) => state.payments,
+    (state) => state.expenses,
+  ],
+  (attachments, shoots, productions, payments, expenses) => {
+    // The plural names contain the singular ones, so either spelling matches.
+    const kindNames = i18n.t('files.list.filters', { returnObjects: true });
+    return attachments.map((attachment) =>
+      buildSearchText([
+        attachment.name,
+        kindNames[attachment.kind],
+        isPdf(attachment) ? kindNames.pdf : null,
+        productions[shoots[attachment.shootId]?.productionId]?.title,
+        selectCheckCaption({ payments, productions }, attachment.paymentId),
+        selectExpenseCaption({ expenses }, attachment.expenseId),
+      ]),
+    );
+  },
 );
 
-/** `(state, query)`: the attachments whose name or production matches. */
+/** `(state, query)`: the attachments whose name, kind, production, check or expense matches. */
 export const selectMatchingAttachments = createSelector(
   [
     selectAttachments,

@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/useSession';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { selectLocalFiles } from '../../store/selectors';
+import { FILE_MISSING_CODE } from '../../sync/attemptUpload';
 import { getBackoffDelayMs } from '../../sync/backoff';
 
 const UNREAD_FILE = { status: 'reading', uri: null };
@@ -11,13 +12,15 @@ const UNREAD_FILE = { status: 'reading', uri: null };
 /**
  * Returns this device's copy of a file, after downloading it if it is missing.
  * @returns {{ uri: ?string, retryDownload: () => void, status: 'reading' | 'ready' | 'downloading'
- *   | 'not_uploaded' | 'offline' | 'skipped' | 'failed' }}
+ *   | 'not_uploaded' | 'offline' | 'skipped' | 'failed' | 'missing' }} 'missing' means that the
+ *   copy disappeared from this device before its upload.
  */
 export function useLocalFile(fileId, { shouldDownload = true } = {}) {
   const { getLocalUri, downloadFile } = useSync();
   const isOnline = useSession((session) => session.isOnline);
   // Changes when another screen downloads the file.
   const isStored = useStore((state) => fileId in selectLocalFiles(state));
+  const errorCode = useStore((state) => selectLocalFiles(state)[fileId]?.errorCode);
   const [result, setResult] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -67,5 +70,9 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
 
   // A recycled list row still holds the result of its previous file.
   const { status, uri } = result?.fileId === fileId ? result : UNREAD_FILE;
-  return { status, uri, retryDownload: () => setRetryCount(retryCount + 1) };
+  return {
+    status: uri === null && errorCode === FILE_MISSING_CODE ? 'missing' : status,
+    uri,
+    retryDownload: () => setRetryCount(retryCount + 1),
+  };
 }

@@ -1,22 +1,31 @@
-import { describeUploadError } from './fileErrors';
+import { useTranslation } from 'react-i18next';
+
 import { useSave } from '../../components/overlay/useSave';
 import { PERCENT } from '../../domain/arithmetic';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { selectLocalFiles, selectUploadState } from '../../store/selectors';
+import { UPLOAD_CANCELED_CODE } from '../../sync/createUploadQueue';
 
-/** Follows one file's upload. `failureReason` is null unless `uploadState` is 'failed'. */
+/**
+ * Follows one file's upload. `uploadState` is that of `selectUploadState`, or 'canceled'.
+ * `errorCode` is the last attempt's, and `failureReason` is set once no further attempt follows.
+ */
 export function useUpload(fileId) {
-  const { retryUpload } = useSync();
+  const { t } = useTranslation();
+  const { cancelUpload, retryUpload } = useSync();
   const saveChange = useSave();
   const uploadState = useStore((state) => selectUploadState(state, fileId));
-  const localFile = useStore((state) => selectLocalFiles(state)[fileId]);
+  const errorCode = useStore((state) => selectLocalFiles(state)[fileId]?.errorCode);
   const percent = useStore((state) => Math.floor((state.uploadProgress[fileId] ?? 0) * PERCENT));
+  const reasonKeys = [`files.errors.${errorCode}`, 'files.errors.uploadFailed'];
 
   return {
-    uploadState,
+    uploadState: errorCode === UPLOAD_CANCELED_CODE ? 'canceled' : uploadState,
     percent,
-    failureReason: uploadState === 'failed' ? describeUploadError(localFile) : null,
+    errorCode,
+    failureReason: uploadState === 'failed' ? t(reasonKeys) : null,
+    cancelUpload: () => saveChange(() => cancelUpload(fileId)),
     retryUpload: () => saveChange(() => retryUpload(fileId)),
   };
 }

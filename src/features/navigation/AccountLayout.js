@@ -11,6 +11,7 @@ import { AppStack } from '../../shared/navigation/AppStack';
 import { selectIsReady } from '../../store/selectors';
 import { OpenedNotificationRouter } from '../alerts/OpenedNotificationRouter';
 import { useCalendarReconciliation } from '../calendar/useCalendarReconciliation';
+import { PhotoRecovery } from '../files/PhotoRecovery';
 
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
 export function AccountLayout() {
@@ -30,6 +31,7 @@ export function AccountLayout() {
         </SheetListenerContext>
       </Pane>
       <OpenedNotificationRouter />
+      <PhotoRecovery />
     </View>
   );
 }

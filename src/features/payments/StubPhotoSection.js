@@ -3,29 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowSection } from '../../components/RowSection';
-import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
-import { useSync } from '../../hooks/useSync';
 import { selectPaymentAttachments } from '../../store/selectors';
 import { FileRow } from '../files/FileRow';
 import { FileSources } from '../files/FileSources';
 
 /** A photo is stored at once, so it stays in Files if its check is never saved. */
-export function StubPhotoSection({ paymentId, today }) {
+export function StubPhotoSection({ paymentId }) {
   const { t } = useTranslation();
-  const { attachFile } = useSync();
   const attachments = useStore((state) => selectPaymentAttachments(state, paymentId));
   const [isAttaching, setIsAttaching] = useState(false);
   const closeSheet = () => setIsAttaching(false);
-
-  function importFile(pickedFile, source) {
-    // The camera's own file name is a random id.
-    const name =
-      source === 'camera'
-        ? t('payments.photos.name', { date: formatShortDate(today) })
-        : pickedFile.name;
-    return attachFile({ ...pickedFile, name }, { kind: 'pay_stub', paymentId });
-  }
 
   return (
     <>
@@ -45,7 +33,7 @@ export function StubPhotoSection({ paymentId, today }) {
       </RowSection>
       {isAttaching && (
         <Sheet title={t('payments.photos.add')} onClose={closeSheet}>
-          <FileSources onImport={importFile} onComplete={closeSheet} />
+          <FileSources target={{ kind: 'pay_stub', paymentId }} onComplete={closeSheet} />
         </Sheet>
       )}
     </>

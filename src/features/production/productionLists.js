@@ -22,6 +22,6 @@ export const PRODUCTION_LISTS = {
   files: {
     icon: 'document-attach-outline',
     selectItems: selectProductionFiles,
-    renderItem: (attachment) => <FileRow attachment={attachment} showsShoot />,
+    renderItem: (attachment) => <FileRow attachment={attachment} showsOwner />,
   },
 };

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useActions } from '../../hooks/useActions';
-import { useSync } from '../../hooks/useSync';
 import { FileSources } from '../files/FileSources';
 
 export function PhotoSheet({ hasPhoto, onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
-  const { setProfilePhoto } = useSync();
   return (
     <Sheet
       title={t('profile.photo.title')}
       subtitle={t('profile.photo.subtitle')}
       onClose={onClose}
     >
-      <FileSources isSquare onImport={setProfilePhoto} onComplete={onClose} />
+      <FileSources target={{ isProfilePhoto: true }} onComplete={onClose} />
       {hasPhoto && (
         <DeleteButton
           label={t('profile.photo.delete')}

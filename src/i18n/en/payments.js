@@ -225,7 +225,6 @@ export const payments = {
     add: 'Add a stub photo',
     emptyTitle: 'No photo yet',
     emptyMessage: 'Keep the stub with its check.',
-    name: 'Pay stub, {{date}}',
   },
   dueDate: {
     title: 'When it’s due',

@@ -81,6 +81,7 @@ export const profile = {
     backUpNow: 'Back up now',
     succeeded: 'Your changes are backed up',
     failed: 'That didn’t back up. Everything is still on this device.',
+    partlyFailed: 'Not everything was backed up.',
     states: {
       complete: {
         title: 'Everything is backed up',
@@ -95,6 +96,10 @@ export const profile = {
         title: 'Can’t reach Callwrap',
         message: 'Everything is saved on this device. Callwrap keeps trying.',
       },
+      delayed: {
+        title: 'Some files aren’t uploading',
+        message: 'They’re saved on this device. Callwrap keeps trying.',
+      },
       outdated: {
         title: 'Update Callwrap to keep backing up',
         message: 'Everything is saved on this device, and backs up after the update.',
@@ -105,7 +110,7 @@ export const profile = {
       },
       incomplete: {
         title: 'Some things aren’t backed up',
-        message: 'They’re still saved on this device.',
+        message: 'Each one is listed below, with the reason.',
       },
     },
     lastBackup: 'Last backed up',
@@ -118,6 +123,10 @@ export const profile = {
     problems: 'Not backed up',
     moreProblems: 'And {{count}} more',
     retryLabel: 'Retry {{name}}',
+    cancelLabel: 'Cancel upload of {{name}}',
+    percentSent: '{{percent}}% sent',
+    accountFull:
+      'Your account has reached its limit of saved items, so this stays on this device. Edits to older items still back up.',
     namedItem: '{{kind}}: {{name}}',
     reason: '{{field}} wasn’t accepted. Check it and save again.',
     unknownField: 'A detail',

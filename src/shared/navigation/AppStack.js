@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { OverlayHost } from '../../components/overlay/OverlayHost';
 
 const EDITOR_ROUTE_PATTERN = /(^|\/)(new|edit|import)$/;
-const PANNABLE_ROUTE_PATTERN = /\/(photo|zone)$/;
+const PANNABLE_ROUTE_PATTERN = /\/(photo|pdf|zone)$/;
 const PLAN_SHEET_ROUTE_NAME = 'plans';
 
 /** A stack whose screens can show sheets. Routes named `new`, `edit` or `import` are modals. */

@@ -1,13 +1,21 @@
 import { buildRemoteUrl } from '../../api/createFileApi';
+import { MS_PER_DAY } from '../../domain/dates';
+import { buildUniqueFileName, resolveAttachmentKind } from '../../domain/files';
 import { selectLocalFiles } from '../selectors';
 import { PENDING_FILE } from '../state';
 
 // Screens use the file operations of `useSync()`, which also copy and transfer the file itself.
 
+/** Creates an attachment. A name that was used in the last 24 hours gets a number. */
 export function queueAttachment(transaction, fields) {
+  const recentNames = Object.values(transaction.state.attachments)
+    .filter(({ createdAt }) => transaction.now - Date.parse(createdAt) < MS_PER_DAY)
+    .map(({ name }) => name);
   transaction.setDeviceValue('files', fields.id, PENDING_FILE);
   return transaction.saveRecord('attachments', {
     ...fields,
+    kind: resolveAttachmentKind(fields.kind, fields),
+    name: buildUniqueFileName(fields.name, recentNames),
     remoteUrl: buildRemoteUrl(fields.id),
     createdAt: new Date(transaction.now).toISOString(),
   });
@@ -20,13 +28,29 @@ export function queueProfilePhoto(transaction, fileId) {
   });
 }
 
-export function updateLocalFile(transaction, fileId, changes) {
+function updateLocalFile(transaction, fileId, changes) {
   const localFile = selectLocalFiles(transaction.state)[fileId];
   transaction.setDeviceValue('files', fileId, { ...PENDING_FILE, ...localFile, ...changes });
 }
 
-export function requeueLocalFiles(transaction) {
-  for (const fileId of Object.keys(selectLocalFiles(transaction.state))) {
-    updateLocalFile(transaction, fileId, PENDING_FILE);
+/** Applies `changes` unless the upload has meanwhile finished or been canceled. */
+export function updatePendingFile(transaction, fileId, changes) {
+  if (selectLocalFiles(transaction.state)[fileId]?.uploadState === 'pending') {
+    updateLocalFile(transaction, fileId, changes);
+  }
+}
+
+/** Records that the device and the server both hold a file whose content is of `mimeType`. */
+export function completeFileTransfer(transaction, fileId, { mimeType, ...localFields }) {
+  updateLocalFile(transaction, fileId, { ...localFields, uploadState: 'done', errorCode: null });
+  if (transaction.getRecord('attachments', fileId)) {
+    transaction.updateRecord('attachments', fileId, { mimeType });
+  }
+}
+
+export function requeueLocalFiles(transaction, fileIds) {
+  const localFiles = selectLocalFiles(transaction.state);
+  for (const fileId of fileIds) {
+    transaction.setDeviceValue('files', fileId, { ...localFiles[fileId], ...PENDING_FILE });
   }
 }

@@ -1,14 +1,17 @@
-import { buildRecords, buildDay } from '../../support/factories';
+import { buildDay, buildExpense, buildPayment, buildRecords } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
-export const SHOOT_ROW = buildDay();
+export const DAY = buildDay();
+export const EXPENSE = buildExpense({ category: 'travel' });
+export const PAYMENT = buildPayment({ kind: 'residual', payerName: 'Marquee Payroll' });
 
-/** Renders `path` offline, with one shoot and `attachments` that another device attached. */
-export async function renderFiles(path, attachments = []) {
+/** Renders `path` offline, with the records above and `attachments` from another device. */
+export async function renderFiles(path, attachments = [], options = {}) {
   const app = await renderApp(path, {
-    records: { ...buildRecords([SHOOT_ROW]), attachments },
+    records: { ...buildRecords([DAY]), attachments, expenses: [EXPENSE], payments: [PAYMENT] },
     routes: { 'GET /health': () => ({ status: 'ok' }) },
+    ...options,
   });
 
   async function attachFiles(

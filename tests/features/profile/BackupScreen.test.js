@@ -2,10 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildHttpError, buildPullPage } from '../../support/createFakeApi';
 import { buildContact } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { RATES } from '../../support/rates';
 import { renderApp } from '../../support/renderApp';
+import { acceptUpload, stallUpload } from '../../support/transfers';
 
+const SUCCESS_MESSAGE = 'Your changes are backed up';
 const WORKING_ROUTES = {
   'GET /rates': () => RATES,
   'GET /sync': () => buildPullPage(),
@@ -63,6 +65,31 @@ describe('BackupScreen', () => {
     expect(screen.getByRole('button', { name: /^Contact: Dana Cole/ })).toHaveTextContent(reason);
   });
 
+  test('explains the limit on an account’s records', async () => {
+    const issue = {
+      loc: ['body', 'records', 'contacts', 0],
+      msg: 'Too many records',
+      type: 'record_quota_exceeded',
+    };
+    const error = buildHttpError(422, { code: 'validation_failed', detail: [issue] });
+    await renderWithPendingContact({
+      ...WORKING_ROUTES,
+      'POST /sync': () => Promise.reject(error),
+    });
+
+    await pressButton('Back up now');
+
+    expect(screen.getByText(/reached its limit of saved items/)).toBeOnTheScreen();
+  });
+
+  test('reports success offline when nothing is waiting', async () => {
+    await renderApp('/backup');
+
+    await pressButton('Back up now');
+
+    expect(screen.getByText(SUCCESS_MESSAGE)).toBeOnTheScreen();
+  });
+
   test('asks for an update after a 426, and keeps the change waiting', async () => {
     const error = buildHttpError(426, { code: 'upgrade_required' });
     await renderWithPendingContact({ 'POST /sync': () => Promise.reject(error) });
@@ -70,5 +97,52 @@ describe('BackupScreen', () => {
     await pressButton('Back up now');
 
     expect(screen.root).toHaveTextContent(/Update Callwrap to keep backing up.*Changes waiting1/);
+  });
+});
+
+describe('BackupScreen with a waiting file', () => {
+  async function startBackup(uploadFile) {
+    const { client, device } = await renderApp('/backup', {
+      routes: WORKING_ROUTES,
+      isOnline: true,
+    });
+    jest.spyOn(client.services.fileSystem, 'uploadFile').mockImplementation(uploadFile);
+    await act(() => client.sync.setProfilePhoto(device.createPickedFile()));
+    await pressButton('Back up now');
+  }
+
+  test('reports nothing while the upload runs', async () => {
+    await startBackup(stallUpload);
+
+    expect(screen.root).not.toHaveTextContent(/are backed up|was backed up|didn’t back up/);
+  });
+
+  test('reports success once a slow upload has finished', async () => {
+    await startBackup(
+      (request) =>
+        new Promise((resolve) => setTimeout(() => resolve(acceptUpload(request)), 20_000)),
+    );
+
+    await advanceTime(20_000);
+
+    expect(screen.getByText(SUCCESS_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    { status: 415, summary: 'Some things aren’t backed up' },
+    { status: 507, summary: 'Some files aren’t uploading' },
+  ])('agrees with its summary after a $status', async ({ status, summary }) => {
+    await startBackup(async () => ({ status, body: '' }));
+
+    expect(screen.getByText(summary)).toBeOnTheScreen();
+    expect(screen.getByText('Not everything was backed up.')).toBeOnTheScreen();
+  });
+
+  test('ends the backup when the upload is canceled', async () => {
+    await startBackup(stallUpload);
+
+    await pressButton('Cancel upload of Profile photo');
+
+    expect(screen.getByText('Not everything was backed up.')).toBeOnTheScreen();
   });
 });

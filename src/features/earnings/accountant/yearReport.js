@@ -1,8 +1,8 @@
 import { listReceiptFiles } from '../../../domain/export/receiptFiles';
+import { FILE_EXTENSIONS } from '../../../domain/files';
 import { i18n } from '../../../i18n';
 import { selectProfile } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
-import { FILE_EXTENSIONS } from '../../../sync/filePaths';
 import {
   selectExpenseProductionTitle,
   selectReceiptsByExpenseId,

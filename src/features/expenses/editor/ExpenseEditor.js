@@ -54,7 +54,7 @@ export function ExpenseEditor({ expense, receipts }) {
   const [initialIds] = useState(() => receipts.map(({ id }) => id));
   const saveValues = useExpenseSave(initialExpense);
   const isNew = initialExpense.id === undefined;
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createExpenseSchema(useToday())),
     defaultValues: {
       ...initialExpense,
@@ -139,7 +139,7 @@ export function ExpenseEditor({ expense, receipts }) {
           placeholder={t('expenses.editor.notePlaceholder')}
         />
       </Card>
-      <ReceiptsField control={control} getValues={getValues} />
+      <ReceiptsField control={control} expenseId={expense.id ?? null} />
       <ShootField control={control} />
       {!isNew && (
         <Button variant="danger" label={t('expenses.editor.delete')} onPress={confirmAndDelete} />

@@ -10,10 +10,11 @@ import { RowGroup } from '../../../components/RowGroup';
 import { isPdf } from '../../../domain/files';
 import { useStore } from '../../../hooks/useStore';
 import { AttachSheet } from '../../files/AttachSheet';
+import { FileNameRow } from '../../files/FileNameRow';
 import { FileThumbnail } from '../../files/FileThumbnail';
 
 /** Edits `receiptIds`. A picked file is stored in Files at once, so discarding the form keeps it. */
-export function ReceiptsField({ control, getValues }) {
+export function ReceiptsField({ control, expenseId }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'receiptIds' });
   const shootId = useWatch({ control, name: 'shootId' });
@@ -21,19 +22,18 @@ export function ReceiptsField({ control, getValues }) {
   const [isAttaching, setIsAttaching] = useState(false);
   const receipts = field.value.flatMap((id) => attachments[id] ?? []);
 
-  // Several picked files arrive before the next render, so `field.value` would be stale.
-  function addReceipt({ id }) {
-    field.onChange([...getValues('receiptIds'), id]);
+  function addReceipts(newReceipts) {
+    field.onChange([...field.value, ...newReceipts.map(({ id }) => id)]);
   }
 
   return (
     <>
       <RowGroup>
         {receipts.map((receipt) => (
-          <ListRow
+          <FileNameRow
             key={receipt.id}
             leading={<FileThumbnail attachment={receipt} />}
-            title={receipt.name}
+            name={receipt.name}
             actions={
               <IconButton
                 icon="close"
@@ -57,7 +57,8 @@ export function ReceiptsField({ control, getValues }) {
         <AttachSheet
           shootId={shootId}
           defaultKind="receipt"
-          onAttached={addReceipt}
+          recoveryFields={{ expenseId }}
+          onImported={addReceipts}
           onClose={() => setIsAttaching(false)}
         />
       )}

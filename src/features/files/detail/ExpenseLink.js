@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
-import { RowGroup } from '../../../components/RowGroup';
 import { useStore } from '../../../hooks/useStore';
 import { useProAccess } from '../../../shared/subscription/useProAccess';
-
-const NON_RECEIPT_KINDS = ['call_sheet', 'pay_stub'];
 
 /** Opens the expense that a receipt belongs to, or offers to create it. */
 export function ExpenseLink({ attachment }) {
@@ -25,30 +22,23 @@ export function ExpenseLink({ attachment }) {
 
   if (expense) {
     return (
-      <RowGroup>
-        <ListRow
-          leading={icon}
-          title={t('files.expense.linked')}
-          subtitle={t(`expenses.categories.${expense.category}`)}
-          trailing={<RowAmount amountCents={expense.amountCents} />}
-          hasChevron
-          onPress={() => router.navigate(`/expense/${expense.id}/edit`)}
-        />
-      </RowGroup>
-    );
-  }
-  if (NON_RECEIPT_KINDS.includes(attachment.kind)) {
-    return null;
-  }
-  return (
-    <RowGroup>
       <ListRow
         leading={icon}
-        title={t('files.expense.add')}
-        subtitle={t('files.expense.hint')}
+        title={t('files.expense.linked')}
+        subtitle={t(`expenses.categories.${expense.category}`)}
+        trailing={<RowAmount amountCents={expense.amountCents} />}
         hasChevron
-        onPress={addExpense}
+        onPress={() => router.navigate(`/expense/${expense.id}/edit`)}
       />
-    </RowGroup>
+    );
+  }
+  return (
+    <ListRow
+      leading={icon}
+      title={t('files.expense.add')}
+      subtitle={t('files.expense.hint')}
+      hasChevron
+      onPress={addExpense}
+    />
   );
 }

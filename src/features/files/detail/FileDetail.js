@@ -2,18 +2,21 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailsRow } from './DetailsRow';
 import { EditFileSheet } from './EditFileSheet';
-import { ExpenseLink } from './ExpenseLink';
+import { FileHeader } from './FileHeader';
+import { FileLinks } from './FileLinks';
 import { FilePreview } from './FilePreview';
-import { ShootLink } from './ShootLink';
 import { UploadCard } from './UploadCard';
+import { useFileExport } from './useFileExport';
 import { Button } from '../../../components/Button';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { EditButton } from '../../../components/EditButton';
+import { IconCircle } from '../../../components/IconCircle';
 import { goBack } from '../../../components/layout/goBack';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useToast } from '../../../components/overlay/ToastProvider';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { useServices } from '../../../context/ServicesContext';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { getDateInZone } from '../../../domain/dates';
@@ -24,33 +27,22 @@ import { useLocalFile } from '../useLocalFile';
 
 export function FileDetail({ attachment, onDelete }) {
   const { t } = useTranslation();
-  const { getTimeZone } = useServices();
-  const { openFile, syncNow } = useSync();
-  const showToast = useToast();
+  const { getTimeZone, PdfView } = useServices();
+  const { syncNow } = useSync();
   const today = useToday();
   const localFile = useLocalFile(attachment.id);
   const [isEditing, setIsEditing] = useState(false);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { shareFile, openInOtherApp } = useFileExport(attachment, localFile.uri);
   const createdDate = getDateInZone(Date.parse(attachment.createdAt), getTimeZone());
 
-  function openPdf() {
-    // Android rejects a second request while the viewer is starting.
-    if (isViewerOpen) {
-      return;
-    }
-    setIsViewerOpen(true);
-    openFile(attachment.id)
-      .catch(() => showToast(t('files.detail.openFailed'), 'error'))
-      .finally(() => setIsViewerOpen(false));
-  }
-
+  const openPdf = PdfView ? () => router.navigate(`/file/${attachment.id}/pdf`) : openInOtherApp;
   const openPhoto = () => router.navigate(`/file/${attachment.id}/photo`);
   const openAction = isPdf(attachment)
     ? { icon: 'open-outline', label: t('files.detail.openPdf'), onPress: openPdf }
     : { icon: 'expand-outline', label: t('files.detail.openPhoto'), onPress: openPhoto };
   const header = (
-    <ScreenHeader
-      title={attachment.name}
+    <FileHeader
+      name={attachment.name}
       subtitle={t('files.detail.subtitle', {
         kind: t(`files.kinds.${attachment.kind}`),
         size: formatFileSize(attachment.sizeBytes),
@@ -73,9 +65,18 @@ export function FileDetail({ attachment, onDelete }) {
       onRefresh={syncNow}
     >
       <FilePreview attachment={attachment} localFile={localFile} onOpen={openAction.onPress} />
-      <ExpenseLink attachment={attachment} />
-      <UploadCard attachment={attachment} />
-      <ShootLink attachment={attachment} />
+      {localFile.status !== 'missing' && <UploadCard fileId={attachment.id} />}
+      <FileLinks attachment={attachment} />
+      <RowGroup>
+        <ListRow
+          leading={<IconCircle icon="share-outline" />}
+          title={t('files.detail.share')}
+          hasChevron
+          isDisabled={localFile.uri === null}
+          onPress={shareFile}
+        />
+        <DetailsRow attachment={attachment} />
+      </RowGroup>
       <DeleteButton
         label={t('files.detail.delete')}
         title={t('files.detail.deleteTitle')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShootDayRow } from './ShootDayRow';
+import { DatedShootRow } from './DatedShootRow';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -20,15 +20,15 @@ const MAX_ROW_COUNT = 31;
 /** `onSelect` receives a shoot's id, or null to remove the link to `linkedId`. */
 export function LinkShootSheet({ linkedId, onSelect, onClose }) {
   const { t } = useTranslation();
-  const rows = useStore(selectDays);
+  const days = useStore(selectDays);
 
   return (
     <Sheet title={t('files.link.title')} onClose={onClose}>
       {linkedId !== null && (
         <Button variant="secondary" label={t('files.link.unlink')} onPress={() => onSelect(null)} />
       )}
-      {rows.length > 0 ? (
-        <ShootSearch rows={rows} linkedId={linkedId} onSelect={onSelect} />
+      {days.length > 0 ? (
+        <ShootSearch days={days} linkedId={linkedId} onSelect={onSelect} />
       ) : (
         <AppText color="onSurfaceVariant">{t('files.link.noShoots')}</AppText>
       )}
@@ -37,43 +37,43 @@ export function LinkShootSheet({ linkedId, onSelect, onClose }) {
 }
 
 /** A call sheet comes just before its day and a voucher just after, so the nearest days come first. */
-function listNearestRows(rows, today) {
-  return rows
-    .map((row) => ({ row, dayCount: Math.abs(countDaysBetween(today, row.shoot.date)) }))
+function listNearestDays(days, today) {
+  return days
+    .map((day) => ({ day, dayCount: Math.abs(countDaysBetween(today, day.shoot.date)) }))
     .sort((first, second) => first.dayCount - second.dayCount)
     .slice(0, MAX_ROW_COUNT)
-    .map(({ row }) => row);
+    .map(({ day }) => day);
 }
 
-function ShootSearch({ rows, linkedId, onSelect }) {
+function ShootSearch({ days, linkedId, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
   const [query, setQuery] = useState('');
-  const matchingRows = rows.filter(createDayMatcher(query));
-  const visibleRows = listNearestRows(matchingRows, today);
+  const matchingDays = days.filter(createDayMatcher(query));
+  const visibleDays = listNearestDays(matchingDays, today);
 
   return (
     <>
       <SearchInput label={t('files.link.search')} value={query} onChangeText={setQuery} />
-      {visibleRows.length === 0 ? (
+      {visibleDays.length === 0 ? (
         <AppText color="onSurfaceVariant">{t('files.link.noMatches')}</AppText>
       ) : (
         <RowGroup>
-          {visibleRows.map((row) => (
-            <ShootDayRow
-              key={row.shoot.id}
-              row={row}
+          {visibleDays.map((day) => (
+            <DatedShootRow
+              key={day.shoot.id}
+              day={day}
               trailing={
-                row.shoot.id === linkedId && (
+                day.shoot.id === linkedId && (
                   <Badge tone="success" label={t('files.link.current')} />
                 )
               }
-              onPress={() => onSelect(row.shoot.id)}
+              onPress={() => onSelect(day.shoot.id)}
             />
           ))}
         </RowGroup>
       )}
-      {visibleRows.length < matchingRows.length && (
+      {visibleDays.length < matchingDays.length && (
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {t('files.link.searchHint')}
         </AppText>

@@ -11,7 +11,9 @@ const STATUS_ICONS = {
   not_uploaded: { icon: 'phone-portrait-outline', tone: 'info' },
   offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
   failed: { icon: 'alert', tone: 'error' },
+  missing: { icon: 'alert', tone: 'error' },
 };
+const RETRYABLE_STATUSES = ['not_uploaded', 'failed'];
 
 /** Shown instead of a file whose `useLocalFile` result has no URI. */
 export function MissingFileState({ localFile: { status, retryDownload } }) {
@@ -32,7 +34,7 @@ export function MissingFileState({ localFile: { status, retryDownload } }) {
       title={t(`files.download.${status}.title`)}
       message={t(`files.download.${status}.message`)}
       actionLabel={t('common.retry')}
-      onAction={status === 'offline' ? undefined : retryDownload}
+      onAction={RETRYABLE_STATUSES.includes(status) ? retryDownload : undefined}
     />
   );
 }

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DatedShootRow } from './DatedShootRow';
 import { LinkShootSheet } from './LinkShootSheet';
-import { ShootDayRow } from './ShootDayRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useSave } from '../../../components/overlay/useSave';
-import { RowGroup } from '../../../components/RowGroup';
 import { TextButton } from '../../../components/TextButton';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -17,7 +16,7 @@ export function ShootLink({ attachment }) {
   const { t } = useTranslation();
   const { updateRecord } = useActions();
   const saveChange = useSave();
-  const row = useStore((state) => selectDay(state, attachment.shootId));
+  const day = useStore((state) => selectDay(state, attachment.shootId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
@@ -29,32 +28,30 @@ export function ShootLink({ attachment }) {
 
   return (
     <>
-      <RowGroup>
-        {row ? (
-          <ShootDayRow
-            row={row}
-            actions={
-              <TextButton
-                label={t('files.link.change')}
-                aria-label={t('files.link.changeLabel')}
-                onPress={openSheet}
-              />
-            }
-            onPress={() => router.navigate(`/shoot/${row.shoot.id}`)}
-          />
-        ) : (
-          <ListRow
-            leading={<IconCircle icon="link-outline" tone="primary" />}
-            title={t('files.link.title')}
-            subtitle={t('files.link.hint')}
-            hasChevron
-            onPress={openSheet}
-          />
-        )}
-      </RowGroup>
+      {day ? (
+        <DatedShootRow
+          day={day}
+          actions={
+            <TextButton
+              label={t('files.link.change')}
+              aria-label={t('files.link.changeLabel')}
+              onPress={openSheet}
+            />
+          }
+          onPress={() => router.navigate(`/shoot/${day.shoot.id}`)}
+        />
+      ) : (
+        <ListRow
+          leading={<IconCircle icon="link-outline" tone="primary" />}
+          title={t('files.link.title')}
+          subtitle={t('files.link.hint')}
+          hasChevron
+          onPress={openSheet}
+        />
+      )}
       {isSheetOpen && (
         <LinkShootSheet
-          linkedId={attachment.shootId}
+          linkedId={day?.shoot.id ?? null}
           onSelect={linkShoot}
           onClose={() => setIsSheetOpen(false)}
         />

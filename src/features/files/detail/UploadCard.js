@@ -6,24 +6,26 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 import { UploadBadge } from '../UploadBadge';
 import { useUpload } from '../useUpload';
 
 /** The upload of a file that this device holds. */
-export function UploadCard({ attachment }) {
+export function UploadCard({ fileId }) {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
   const isOnline = useSession((session) => session.isOnline);
-  const { uploadState, percent, failureReason, retryUpload } = useUpload(attachment.id);
+  const { uploadState, percent, errorCode, failureReason, cancelUpload, retryUpload } =
+    useUpload(fileId);
+  const onlineMessage = errorCode
+    ? t('files.upload.retryMessage')
+    : t('files.upload.queuedMessage');
   const messages = {
-    pending: isOnline ? t('files.upload.queuedMessage') : t('files.upload.offlineMessage'),
+    pending: isOnline ? onlineMessage : t('files.upload.offlineMessage'),
     uploading: t('files.upload.queuedMessage'),
     done: t('files.upload.doneMessage'),
-    failed: failureReason,
   };
+  const canCancel = uploadState === 'uploading' || (uploadState === 'pending' && isOnline);
 
   if (uploadState === null) {
     return null;
@@ -38,14 +40,12 @@ export function UploadCard({ attachment }) {
         <ProgressBar label={t('files.upload.progressLabel')} percent={percent} />
       )}
       <AppText variant="caption" color="onSurfaceVariant">
-        {messages[uploadState]}
+        {failureReason ?? messages[uploadState]}
       </AppText>
-      {uploadState === 'done' && (
-        <AppText variant="caption" selectable>
-          {apiUrl + attachment.remoteUrl}
-        </AppText>
+      {canCancel && (
+        <Button variant="secondary" label={t('files.upload.cancel')} onPress={cancelUpload} />
       )}
-      {uploadState === 'failed' && (
+      {failureReason && (
         <Button
           variant="secondary"
           icon="refresh"

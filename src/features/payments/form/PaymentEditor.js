@@ -99,7 +99,7 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
       <View style={styles.details} onLayout={handleDetailsLayout}>
         {showsDetails ? (
           <>
-            <StubPhotoSection paymentId={payment.id} today={today} />
+            <StubPhotoSection paymentId={payment.id} />
             <DetailFields
               control={form.control}
               hasPayerField={isWages}

@@ -110,7 +110,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
         </Section>
       )}
       {hasDays && <FollowUpSection days={days} today={today} />}
-      <StubPhotoSection paymentId={payment.id} today={today} />
+      <StubPhotoSection paymentId={payment.id} />
       {production && (
         <RowGroup>
           <ProductionRow production={production} />

@@ -1,31 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectBackupState } from './useBackupSummary';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { useSession } from '../../../hooks/useSession';
-import { selectFailedFileIds, selectRejectedEntries } from '../../../store/selectors';
 
-/** Sends everything at once, failed uploads and rejected records included. */
+/** Sends everything at once, then reports the state that the screen's summary also shows. */
 export function BackUpButton() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { store, sync } = useSession((session) => session.userScope);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function runBackup() {
-    await Promise.all(selectFailedFileIds(store.getState()).map((id) => sync.retryUpload(id)));
-    const hasSynced = await sync.syncNow();
-    return hasSynced && selectRejectedEntries(store.getState()).length === 0;
-  }
-
   async function handlePress() {
     setIsRunning(true);
-    const hasSucceeded = await runBackup().catch(() => false);
+    const backupState = await sync.backUpNow().then(
+      () => selectBackupState(store.getState()),
+      () => 'storage_full',
+    );
     setIsRunning(false);
-    if (hasSucceeded) {
+    if (backupState === 'complete') {
       showToast(t('profile.backup.succeeded'));
-    } else {
+    } else if (backupState === 'incomplete' || backupState === 'delayed') {
+      showToast(t('profile.backup.partlyFailed'), 'error');
+    } else if (backupState !== 'running') {
       showToast(t('profile.backup.failed'), 'error');
     }
   }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { describeRejectedEntry } from './describeRejectedEntry';
+import { UploadRow } from './UploadRow';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
-import { TextButton } from '../../../components/TextButton';
 import { useStore } from '../../../hooks/useStore';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { useUpload } from '../../files/useUpload';
 
 const MAX_ROW_COUNT = 30;
 
@@ -18,7 +17,7 @@ export function BackupProblems() {
   const { t } = useTranslation();
   const { failedFileIds, rejectedEntries } = useSyncStatus();
   const rows = [
-    ...failedFileIds.map((fileId) => <FailedFileRow key={fileId} fileId={fileId} />),
+    ...failedFileIds.map((fileId) => <UploadRow key={fileId} fileId={fileId} />),
     ...rejectedEntries.map((entry) => (
       <RejectedEntryRow key={`${entry.collection}/${entry.record.id}`} entry={entry} />
     )),
@@ -37,27 +36,6 @@ export function BackupProblems() {
         )}
       </RowGroup>
     </Section>
-  );
-}
-
-function FailedFileRow({ fileId }) {
-  const { t } = useTranslation();
-  const { failureReason, retryUpload } = useUpload(fileId);
-  const attachment = useStore((state) => state.attachments[fileId]);
-  const name = attachment?.name ?? t('profile.photo.title');
-  return (
-    <ListRow
-      title={name}
-      subtitle={failureReason}
-      onPress={() => router.navigate(attachment ? `/file/${fileId}` : '/profile')}
-      actions={
-        <TextButton
-          label={t('common.retry')}
-          aria-label={t('profile.backup.retryLabel', { name })}
-          onPress={retryUpload}
-        />
-      }
-    />
   );
 }
 

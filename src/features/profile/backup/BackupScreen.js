@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { BackUpButton } from './BackUpButton';
 import { BackupProblems } from './BackupProblems';
+import { UploadRow } from './UploadRow';
 import { useBackupSummary } from './useBackupSummary';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
 import { useServices } from '../../../context/ServicesContext';
 import { formatClockTime, formatShortDate } from '../../../domain/dateFormat';
 import { getClockTimeInZone, getDateInZone } from '../../../domain/dates';
+import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useToday } from '../../../hooks/useToday';
@@ -65,6 +69,24 @@ export function BackupScreen() {
           onPress={hasWaitingFiles ? () => router.navigate('/files') : undefined}
         />
       </RowGroup>
+      <RunningUploads />
     </ScrollScreen>
+  );
+}
+
+function RunningUploads() {
+  const { t } = useTranslation();
+  const fileIds = useStore(useShallow((state) => Object.keys(state.uploadProgress)));
+  if (fileIds.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('files.upload.titles.uploading')}>
+      <RowGroup>
+        {fileIds.map((fileId) => (
+          <UploadRow key={fileId} fileId={fileId} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

@@ -22,6 +22,9 @@ function getRecordHref(collection, record) {
 
 // The reason's `message` is the server's technical text, so only its field is displayed.
 function describeReason(record, { field, type }) {
+  if (type === 'record_quota_exceeded') {
+    return i18n.t('profile.backup.accountFull');
+  }
   const hasTooManyItems = type === 'too_long' && Array.isArray(record[field]);
   if (hasTooManyItems) {
     return i18n.t('profile.backup.tooManyItems', {

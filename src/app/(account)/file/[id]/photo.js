@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PhotoScreen } from '../../../../features/files/detail/PhotoScreen';
+import { ViewerScreen } from '../../../../features/files/detail/ViewerScreen';
 
 export default function PhotoRoute() {
   const { id } = useLocalSearchParams();
-  return <PhotoScreen key={id} fileId={id} />;
+  return <ViewerScreen key={id} fileId={id} />;
 }

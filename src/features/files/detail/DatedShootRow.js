@@ -4,7 +4,7 @@ import { useToday } from '../../../hooks/useToday';
 import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 
 /** Identifies a shoot outside a list by month: its caption has the full date and no pay. */
-export function ShootDayRow({ row: { shoot, production }, ...listRowProps }) {
+export function DatedShootRow({ day: { shoot, production }, ...listRowProps }) {
   const today = useToday();
   return (
     <ListRow
