@@ -38,16 +38,6 @@ export function isRecentPayment({ receivedDate }, today) {
   return receivedDate >= today.replace(getYear(today), getYear(today) - 1);
 }
 
-/** True when a ReceivedCheck's shortfall counts as owed: it is recent, and of no future day. */
-export function hasOwedShortfall({ payment, allocations }, today) {
-  const shortAllocations = allocations.filter(({ shortfallCents }) => shortfallCents > 0);
-  return (
-    shortAllocations.length > 0 &&
-    shortAllocations.every(({ day }) => day.shoot.date <= today) &&
-    isRecentPayment(payment, today)
-  );
-}
-
 function isEarlierPayment(payment, otherPayment) {
   const comparison =
     compareStrings(payment.receivedDate, otherPayment.receivedDate) ||

@@ -3,12 +3,7 @@ import { selectWorkedDays } from './clockSelectors';
 import { createSelector, hasSameItems, selectArgument } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
-import {
-  createLedger,
-  hasOwedShortfall,
-  hasStubGross,
-  isRecentPayment,
-} from '../../domain/payments/ledger';
+import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
 import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
@@ -103,7 +98,7 @@ export const selectShortChecks = createSelector(
     payments
       .filter((payment) => hasStubGross(payment) && isRecentPayment(payment, today))
       .map(ledger.getCheck)
-      .filter((check) => hasOwedShortfall(check, today))
+      .filter((check) => check.shortfallCents > 0)
       .reverse(),
   STABLE_LIST_OPTIONS,
 );
@@ -121,7 +116,6 @@ export function selectDayPaymentStatus(state, clock, shootId) {
     return selectOwedCheck(state, clock, shootId)?.status ?? null;
   }
   const isShort =
-    day.shoot.date <= clock.today &&
     isRecentPayment(day.payments.at(-1), clock.today) &&
     selectLedger(state).getShortfallCents(day) > 0;
   return isShort ? 'short' : 'paid';
