@@ -4,6 +4,7 @@ import { ColumnsSection } from './ColumnsSection';
 import { describeFileError } from './describeImport';
 import { PlanCard } from './PlanCard';
 import { PlanNotices } from './PlanNotices';
+import { SampleChecks } from './SampleChecks';
 import { zRoleType } from '../../api/schemas';
 import { Banner } from '../../components/Banner';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -58,6 +59,7 @@ export function ImportPreview({ preview, isEmpty }) {
         />
       )}
       {isJobList && <ColumnsSection table={table} answers={answers} onChange={changeAnswers} />}
+      {table?.format === 'residuals' && !isEmpty && <SampleChecks payments={plan.records.payments} />}
       {plan?.defaultRoleCount > 0 && (
         <Question
           label={t('importer.questions.role')}

@@ -91,7 +91,7 @@ describe('a row', () => {
   });
 
   test.each([
-    { cells: { Role: 'Nurse #2' }, code: 'invalid_role', notes: 'Role: Nurse #2' },
+    { cells: { 'Role type': 'Nurse' }, code: 'invalid_role', notes: 'Role type: Nurse' },
     { cells: { State: 'Ontario' }, code: 'invalid_state', notes: 'State: Ontario' },
     { cells: { Call: 'early' }, code: 'invalid_call', notes: 'Call: early' },
     { cells: { Call: '7:00', Wrap: '6:30' }, code: 'meridiem_missing', notes: 'Wrap: 6:30' },

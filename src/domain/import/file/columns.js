@@ -22,7 +22,7 @@ const AMBIGUOUS_NAMES = {
   received: { names: ['paid', 'received', 'payment', 'deposited'], isValue: isAmountCell },
   isPaid: { names: ['status'], isValue: isPaidCell },
   role: {
-    names: ['category', 'position', 'type'],
+    names: ['role', 'category', 'position', 'type'],
     isValue: (cell) => parseRoleCell(cell) !== null,
   },
 };
