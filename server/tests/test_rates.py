@@ -1,11 +1,27 @@
 import pytest
 
-from tests.support.records import FIELDS_BY_COLLECTION
-
 STANDARD_RULES = {
-    name: value
-    for name, value in FIELDS_BY_COLLECTION["shoots"]["payRules"].items()
-    if name != "scaleRateCents"
+    "overtimeAfterHours": 8,
+    "overtimeFactor": 1.5,
+    "doubleAfterHours": 12,
+    "roundingIncrementMinutes": 1,
+    "maxUnpaidMealMinutes": None,
+    "mealPenaltyStepsCents": [2500, 3500, 5000],
+    "nightPremiumPct": 10,
+    "lateNightPremiumPct": 10,
+    "nightPremiumIncludesOvertime": False,
+    "goldenTimeAfterHours": None,
+    "overtimeCapScaleMultiple": None,
+    "forcedCallCapCents": None,
+    "fittingHourly": True,
+    "fittingMinimumMinutes": 60,
+    "fittingIncrementMinutes": 1,
+    "mileageCentsPerMile": 30,
+    "guaranteeIncludesOvertime": False,
+    "mealPremiumHours": 0,
+    "changeOutExemptMinutes": 0,
+    "travelOvertimeFactor": None,
+    "weeklyOvertimeCapCents": None,
 }
 BACKGROUND_OVERRIDES = {"mealPenaltyStepsCents": [750, 1000, 1250]}
 UNION_OVERRIDES = {
