@@ -1,14 +1,18 @@
+import asyncio
+import time
 from dataclasses import dataclass
 
 from fastapi.responses import JSONResponse
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.types import ASGIApp, Receive, Scope, Send
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from callwrap.errors import ApiError
 from callwrap.files.schemas import MAX_FILE_BYTES
 
 MULTIPART_OVERHEAD_BYTES = 64_000
+BODY_IDLE_TIMEOUT_SECONDS = 30
+MIN_BODY_BYTES_PER_SECOND = 1000
 
 
 @dataclass(frozen=True)
@@ -33,6 +37,31 @@ def get_body_limit(scope: Scope) -> BodyLimit:
     return LIMITS_BY_PATH.get(path, DEFAULT_LIMIT)
 
 
+def add_receive_timeout(receive: Receive) -> Receive:
+    """Wrap `receive` so that it raises a 408 error if the body stalls or arrives too slowly."""
+    remaining_seconds: float = BODY_IDLE_TIMEOUT_SECONDS
+    has_more_body = True
+
+    async def receive_with_timeout() -> Message:
+        nonlocal remaining_seconds, has_more_body
+        if not has_more_body:
+            return await receive()
+        start_time = time.monotonic()
+        try:
+            async with asyncio.timeout(remaining_seconds):
+                message = await receive()
+        except TimeoutError as error:
+            detail = "The request body stalled"
+            raise ApiError(408, "request_timeout", detail, {"Connection": "close"}) from error
+        has_more_body = message.get("more_body", False)
+        remaining_seconds -= time.monotonic() - start_time
+        remaining_seconds += len(message.get("body", b"")) / MIN_BODY_BYTES_PER_SECOND
+        remaining_seconds = min(remaining_seconds, BODY_IDLE_TIMEOUT_SECONDS)
+        return message
+
+    return receive_with_timeout
+
+
 class BodyLimitMiddleware:
     """Applies each path's body limit. Starlette's own 413 is plain text, without an error code."""
 
@@ -40,8 +69,10 @@ class BodyLimitMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        handler = self.select_handler(scope) if scope["type"] == "http" else self.app
-        await handler(scope, receive, send)
+        if scope["type"] == "http":
+            await self.select_handler(scope)(scope, add_receive_timeout(receive), send)
+        else:
+            await self.app(scope, receive, send)
 
     def select_handler(self, scope: Scope) -> ASGIApp:
         limit = get_body_limit(scope)

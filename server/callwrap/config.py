@@ -1,7 +1,7 @@
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import BeforeValidator, Field, HttpUrl, SecretStr
+from pydantic import BeforeValidator, Field, FilePath, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -22,11 +22,14 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(repr=False)
 
 
-class Settings(DatabaseSettings):
+class StorageSettings(DatabaseSettings):
+    files_directory: Path
+
+
+class Settings(StorageSettings):
     """Each field is read from the environment variable with the same name in upper case."""
 
     database_pool_size: int = Field(default=10, ge=1)
-    files_directory: Path
     token_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
     billing_webhook_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
     checkout_url: HttpUrl | None = None
@@ -39,6 +42,19 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr = SecretStr("")
 
     apple_audiences: CommaSeparatedList = []
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key_path: FilePath | None = None
+    apple_api_url: str = "https://appleid.apple.com"
     google_audiences: CommaSeparatedList = []
     cors_origins: CommaSeparatedList = []
     client_rate_limit: int = Field(default=60, ge=1)
+
+    @model_validator(mode="after")
+    def check_apple_key_settings(self) -> Self:
+        values = (self.apple_team_id, self.apple_key_id, self.apple_private_key_path)
+        if any(values) and not all(values):
+            raise ValueError(
+                "Set all or none of APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY_PATH"
+            )
+        return self

@@ -8,7 +8,9 @@ from sqlalchemy.orm import sessionmaker
 from sqlmodel import Session
 
 from callwrap.account.schemas import AuthProvider
+from callwrap.auth.apple_tokens import AppleTokenService
 from callwrap.auth.identity import IdentityVerifier
+from callwrap.concurrency import AccountLimiters
 from callwrap.config import Settings
 from callwrap.files.storage import FileStorage
 from callwrap.mail import Mailer
@@ -27,6 +29,8 @@ class AppContext:
     mailer: Mailer
     notification_listener: NotificationListener
     identity_verifiers: Mapping[AuthProvider, IdentityVerifier]
+    apple_tokens: AppleTokenService
+    limiters: AccountLimiters
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

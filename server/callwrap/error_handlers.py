@@ -1,18 +1,14 @@
-import logging
 from http import HTTPStatus
 
-import sqlalchemy.exc
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from callwrap.body_limits import get_body_limit
+from callwrap.database import DATABASE_ERRORS, report_database_error
 from callwrap.errors import ApiError, ValidationErrorBody
-
-MAX_REPORTED_VIOLATIONS = 1000
-
-logger = logging.getLogger(__name__)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -31,13 +27,15 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_invalid_request(
         request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        body = ValidationErrorBody(
-            code="validation_failed", detail=error.errors()[:MAX_REPORTED_VIOLATIONS]
-        )
+        body = ValidationErrorBody(code="validation_failed", detail=error.errors())
         return JSONResponse(body.model_dump(), 422)
 
-    @app.exception_handler(sqlalchemy.exc.OperationalError)
-    @app.exception_handler(sqlalchemy.exc.TimeoutError)
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+        return ApiError(400, "request_interrupted", "The client disconnected").build_response()
+
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database unavailable for %s: %s", request.url.path, error)
-        return ApiError(503, "database_unavailable", "PostgreSQL is unavailable").build_response()
+        return report_database_error(error).build_response()
+
+    for error_class in DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

@@ -1,6 +1,8 @@
 from collections.abc import Mapping
 
+from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import ValidationError
 from starlette.exceptions import HTTPException
 
 from callwrap.schemas import ApiModel
@@ -25,7 +27,7 @@ class ValidationErrorBody(ApiModel):
 
 
 class ApiError(HTTPException):
-    """A refusal with a `code` that the app maps to a message."""
+    """An error response with a `code` that the app maps to a message."""
 
     def __init__(
         self, status_code: int, code: str, detail: str, headers: Mapping[str, str] | None = None
@@ -40,3 +42,9 @@ class ApiError(HTTPException):
 
 def build_unauthorized_error(detail: str, code: str = "invalid_token") -> ApiError:
     return ApiError(401, code, detail, {"WWW-Authenticate": "Bearer"})
+
+
+def build_body_error(error: ValidationError) -> RequestValidationError:
+    """Return the 422 error for a body that a route validates itself."""
+    violations = error.errors(include_url=False, include_input=False)
+    return RequestValidationError([{**item, "loc": ("body", *item["loc"])} for item in violations])

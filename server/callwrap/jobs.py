@@ -3,7 +3,13 @@ from datetime import UTC
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlmodel import col, delete
 
-from callwrap.auth.models import DeletedAccountToken, EmailCode, RateLimitCounter, UserSession
+from callwrap.auth.models import (
+    AppleRevocation,
+    EmailCode,
+    RateLimitCounter,
+    RevokedToken,
+    UserSession,
+)
 from callwrap.clock import get_now
 from callwrap.context import AppContext
 from callwrap.database import try_advisory_lock
@@ -20,13 +26,14 @@ def run_cleanup(context: AppContext) -> None:
             return
         context.file_storage.delete_abandoned_uploads()
         delete_unreferenced_files(db, context.file_storage)
-        for model in (EmailCode, UserSession, DeletedAccountToken, RateLimitCounter):
+        for model in (EmailCode, UserSession, RevokedToken, AppleRevocation, RateLimitCounter):
             db.exec(delete(model).where(col(model.expires_at) <= get_now()))
 
 
 def create_scheduler(context: AppContext) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(run_cleanup, "cron", minute=0, args=[context])
+    scheduler.add_job(context.apple_tokens.revoke_queued_tokens, "interval", hours=1)
     # This job takes no lock, because each worker retries the mail in its own memory.
     scheduler.add_job(
         context.mailer.retry_failed_mails, "interval", seconds=MAIL_RETRY_INTERVAL_SECONDS

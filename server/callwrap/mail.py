@@ -7,10 +7,13 @@ from datetime import datetime
 from email.message import EmailMessage
 from email.utils import make_msgid
 
+from anyio import CapacityLimiter, to_thread
+
 from callwrap.clock import get_now
 from callwrap.config import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
+MAX_SMTP_THREADS = 4
 
 logger = logging.getLogger(__name__)
 
@@ -60,23 +63,29 @@ class Mailer:
     def __init__(self, transport: MailTransport) -> None:
         self._transport = transport
         self._failed_mails_by_recipient: dict[str, Mail] = {}
+        # Separate from the request threads, which a hanging SMTP server would otherwise occupy.
+        self._thread_limiter = CapacityLimiter(MAX_SMTP_THREADS)
 
-    def send_mail(self, mail: Mail) -> None:
+    async def send_mail(self, mail: Mail) -> None:
         # An earlier code must not arrive after the one that replaces it.
         self._failed_mails_by_recipient.pop(mail.recipient, None)
-        if not self._try_delivery(mail):
+        if not await to_thread.run_sync(self._try_delivery, mail, limiter=self._thread_limiter):
             self._failed_mails_by_recipient[mail.recipient] = mail
 
     def retry_failed_mails(self) -> None:
         for recipient in list(self._failed_mails_by_recipient):
             mail = self._failed_mails_by_recipient.pop(recipient, None)
-            if mail and mail.expires_at > get_now() and not self._try_delivery(mail):
+            if mail and not self._try_delivery(mail):
                 self._failed_mails_by_recipient.setdefault(recipient, mail)
 
     def _try_delivery(self, mail: Mail) -> bool:
+        """Return False if `mail` needs a retry."""
+        if mail.expires_at <= get_now():
+            return True
         try:
             self._transport(mail)
         except OSError as error:
-            logger.warning("Mail delivery failed, retrying until %s: %r", mail.expires_at, error)
+            # The message of an SMTP error can quote the recipient.
+            logger.warning("Mail delivery failed and will be retried: %s", type(error).__name__)
             return False
         return True

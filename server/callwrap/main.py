@@ -5,6 +5,7 @@ from functools import partial
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 from sqlmodel import Session
 
@@ -12,22 +13,44 @@ from callwrap import health
 from callwrap.account import router as account
 from callwrap.account.schemas import AuthProvider
 from callwrap.auth import router as auth
+from callwrap.auth.apple_tokens import AppleTokenService
 from callwrap.auth.identity import IdentityVerifier, create_identity_verifiers
 from callwrap.billing import router as billing
 from callwrap.body_limits import BodyLimitMiddleware
+from callwrap.concurrency import AccountLimiters
 from callwrap.config import Settings
 from callwrap.context import AppContext
-from callwrap.database import create_engine
+from callwrap.database import create_worker_engine
+from callwrap.deletion_page import router as deletion_page
 from callwrap.error_handlers import add_error_handlers
 from callwrap.errors import ErrorBody, ValidationErrorBody
 from callwrap.files import router as files
 from callwrap.files.storage import FileStorage
 from callwrap.jobs import create_scheduler
+from callwrap.logs import configure_logging
 from callwrap.mail import Mailer, MailTransport, send_smtp_mail
 from callwrap.notifications import NotificationListener
 from callwrap.rates import router as rates
+from callwrap.responses import ResponseMiddleware
 from callwrap.sync import live
 from callwrap.sync import router as sync
+
+# Routes are matched in this order, so the most requested come first.
+ROUTERS = (
+    sync.router,
+    live.router,
+    auth.router,
+    auth.session_router,
+    account.router,
+    rates.router,
+    files.router,
+    billing.router,
+    billing.webhook_router,
+    deletion_page.router,
+    health.router,
+)
+MIN_COMPRESSED_BYTES = 1400
+COMPRESSION_LEVEL = 5
 
 
 @asynccontextmanager
@@ -57,8 +80,8 @@ def create_api() -> FastAPI:
             "default": {"model": ErrorBody, "description": "Error"},
         },
     )
-    for module in (auth, account, sync, live, rates, files, billing, health):
-        app.include_router(module.router)
+    for router in ROUTERS:
+        app.include_router(router)
     add_error_handlers(app)
     return app
 
@@ -69,16 +92,26 @@ def create_app(
     mail_transport: MailTransport,
 ) -> FastAPI:
     app = create_api()
-    app.state.engine = create_engine(settings.database_url, settings.database_pool_size)
+    app.state.engine = create_worker_engine(settings.database_url, settings.database_pool_size)
+    database = sessionmaker(app.state.engine, class_=Session, expire_on_commit=False)
     app.state.context = AppContext(
         settings=settings,
-        database=sessionmaker(app.state.engine, class_=Session, expire_on_commit=False),
+        database=database,
         file_storage=FileStorage(settings.files_directory),
         mailer=Mailer(mail_transport),
         notification_listener=NotificationListener(settings.database_url),
         identity_verifiers=identity_verifiers,
+        apple_tokens=AppleTokenService(settings, database),
+        limiters=AccountLimiters(),
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=MIN_COMPRESSED_BYTES,
+        compresslevel=COMPRESSION_LEVEL,
+        exclude_content_types=("image/*", "application/pdf"),
+    )
+    app.add_middleware(ResponseMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -91,6 +124,7 @@ def create_app(
 
 def create_production_app() -> FastAPI:
     settings = Settings()
+    configure_logging()
     return create_app(
         settings, create_identity_verifiers(settings), partial(send_smtp_mail, settings)
     )

@@ -11,7 +11,7 @@ import psycopg
 from pydantic import BaseModel
 from sqlmodel import Session, func, select
 
-from callwrap.database import parse_database_url
+from callwrap.database import build_conninfo
 
 CHANNEL = "user_notifications"
 RECONNECT_DELAY_SECONDS = 1
@@ -47,8 +47,7 @@ class NotificationListener:
     """Holds one LISTEN connection and dispatches its notifications to this worker's subscribers."""
 
     def __init__(self, database_url: str) -> None:
-        url = parse_database_url(database_url).set(drivername="postgresql")
-        self._connection_string = url.render_as_string(hide_password=False)
+        self._conninfo = build_conninfo(database_url)
         self._queues_by_user_id: dict[UUID, set[NotificationQueue]] = {}
         self._listening = asyncio.Event()
 
@@ -83,7 +82,7 @@ class NotificationListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _dispatch_notifications(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._connection_string, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(self._conninfo, autocommit=True)
         async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self._listening.set()

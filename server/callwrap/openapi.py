@@ -5,7 +5,7 @@ import json
 from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES
 from callwrap.main import create_api
 from callwrap.schemas import ApiModel
-from callwrap.sync.schemas import MAX_PUSH_RECORDS, SCHEMA_VERSION
+from callwrap.sync.schemas import MAX_PUSH_RECORDS, SCHEMA_VERSION, PushRequest
 
 
 class ApiConstants(ApiModel):
@@ -19,5 +19,9 @@ class ApiConstants(ApiModel):
 
 if __name__ == "__main__":
     document = create_api().openapi()
-    document["components"]["schemas"]["ApiConstants"] = ApiConstants.model_json_schema()
+    # No route declares these. The models that they refer to are all in some response.
+    for model in (PushRequest, ApiConstants):
+        schema = model.model_json_schema(ref_template="#/components/schemas/{model}")
+        schema.pop("$defs", None)
+        document["components"]["schemas"][model.__name__] = schema
     print(json.dumps(document, indent=2))

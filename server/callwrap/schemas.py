@@ -1,13 +1,14 @@
 """The base model and the field types that every request and response schema shares."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
+    FailFast,
     Field,
     PlainSerializer,
     WithJsonSchema,
@@ -48,6 +49,10 @@ Instant = Annotated[
 Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 ShortText = Annotated[Text, Field(max_length=MAX_SHORT_TEXT_LENGTH)]
 RequiredText = Annotated[ShortText, Field(min_length=1)]
+
+Item = TypeVar("Item")
+# Building an error for every item would make an invalid body far costlier than a valid one.
+FailFastList = Annotated[list[Item], FailFast()]
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

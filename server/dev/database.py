@@ -7,10 +7,10 @@ from contextlib import contextmanager
 
 import sqlalchemy as sa
 from alembic import command
-from alembic.config import Config
 
 from callwrap.database import parse_database_url
-from dev.settings import SERVER_DIRECTORY, DevDatabaseSettings
+from callwrap.migrations import build_alembic_config
+from dev.settings import DevDatabaseSettings
 
 MAINTENANCE_DATABASE = "postgres"
 
@@ -28,18 +28,18 @@ def quote_database_name(connection: sa.Connection, url: sa.URL) -> str:
     return connection.dialect.identifier_preparer.quote_identifier(url.database or "")
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-
-
-def create_database(database_url: str) -> None:
-    """Create the database if it is missing, and apply every migration."""
+def create_empty_database(database_url: str) -> None:
+    """Create the database if it is missing."""
     url = parse_database_url(database_url)
     with connect_to_server(url) as connection:
         query = sa.text("SELECT true FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": url.database}):
             name = quote_database_name(connection, url)
             connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+
+
+def create_database(database_url: str) -> None:
+    create_empty_database(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 

@@ -73,7 +73,13 @@ def execute_sql(database_url):
 
 @pytest.fixture
 def settings(database_url, execute_sql, tmp_path):
-    for table_name in ("users", "email_codes", "deleted_account_tokens", "rate_limit_counters"):
+    for table_name in (
+        "users",
+        "email_codes",
+        "revoked_tokens",
+        "apple_revocations",
+        "rate_limit_counters",
+    ):
         execute_sql(f"DELETE FROM {table_name}")
     return Settings(
         database_url=database_url,

@@ -28,10 +28,11 @@ def find_tables_with_user(execute_sql, user):
     }
 
 
-def test_deletion_removes_every_row(client, user, create_user, execute_sql):
+def test_deletion_removes_every_row(client, user, create_user, execute_sql, monkeypatch):
     push_edits(client, user, **build_full_batch(user))
     push_records(client, user, attachments=[build_record("attachments", deletedAt=INSTANT)])
-    post_identity(client, "apple", email=user.email)
+    monkeypatch.setattr("callwrap.auth.sessions.MAX_ACCOUNT_SESSIONS", 1)
+    user = SignedInUser(post_identity(client, "apple", email=user.email))
     post_password_reset(client, user.email)
     post_billing_event(client, build_invoice(user))
     create_user(referralCode=get_account(client, user).json()["referral"]["code"])
@@ -89,7 +90,7 @@ def test_cleanup_removes_expired_tokens_of_deleted_account(
 
     run_cleanup(context)
 
-    assert execute_sql("SELECT count(*) FROM deleted_account_tokens") == [0]
+    assert execute_sql("SELECT count(*) FROM revoked_tokens") == [0]
 
 
 def test_address_can_sign_up_again_after_deletion(client, user, create_user):

@@ -34,7 +34,9 @@ def _environment(settings, monkeypatch):
 
 
 @pytest.fixture
-def production_client():
+def production_client(monkeypatch):
+    # It would replace pytest's log handlers for the rest of the run.
+    monkeypatch.setattr("callwrap.main.configure_logging", lambda: None)
     with TestClient(create_production_app()) as client:
         yield client
 

@@ -8,10 +8,14 @@ from callwrap.jobs import CLEANUP_LOCK_NAME, create_scheduler, run_cleanup
 pytestmark = pytest.mark.usefixtures("unverified_user")
 
 
-def test_scheduler_runs_cleanup_and_mail_retry(context):
+def test_scheduler_runs_cleanup_and_retries(context):
     job_functions = {job.func for job in create_scheduler(context).get_jobs()}
 
-    assert job_functions == {run_cleanup, context.mailer.retry_failed_mails}
+    assert job_functions == {
+        run_cleanup,
+        context.mailer.retry_failed_mails,
+        context.apple_tokens.revoke_queued_tokens,
+    }
 
 
 @pytest.mark.parametrize("table_name", ["email_codes", "sessions", "rate_limit_counters"])

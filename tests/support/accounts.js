@@ -7,6 +7,7 @@ const PAST_TRIAL_END = '2026-12-01T00:00:00.000Z';
 export function buildSubscription(overrides) {
   return {
     plan: null,
+    renewingPlan: null,
     status: 'trialing',
     trialEndsAt: FUTURE_TRIAL_END,
     currentPeriodEnd: null,
@@ -24,7 +25,14 @@ export function buildAccount(overrides) {
     authProvider: 'email',
     createdAt: '2027-01-01T00:00:00.000Z',
     subscription: buildSubscription(),
-    referral: { code: 'K7M2QX', joinedCount: 0, subscribedCount: 0, monthsEarned: 0 },
+    referral: {
+      code: 'K7M2QX',
+      joinedCount: 0,
+      subscribedCount: 0,
+      monthsEarned: 0,
+      isReferred: false,
+      canEnterCode: true,
+    },
     ...overrides,
   };
 }

@@ -21,4 +21,6 @@ class User(SQLModel, table=True):
     referral_code: str | None = Field(default=None, unique=True)
     trial_ends_at: datetime | None = None
     revision: int = Field(default=0, sa_type=BigInteger)
+    # Deleted records count too, because their rows stay.
+    record_count: int = 0
     created_at: datetime = Field(default_factory=get_now)

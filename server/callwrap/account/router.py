@@ -1,25 +1,47 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
+from callwrap.account.deletion import delete_user
 from callwrap.account.schemas import Account
-from callwrap.account.service import build_account, delete_user, lock_emails
-from callwrap.auth.dependencies import AnyPrincipal, VerifiedPrincipal
-from callwrap.auth.sessions import get_session_user, record_deleted_account_tokens
+from callwrap.account.service import build_account, lock_emails
+from callwrap.auth.dependencies import (
+    AccessTokenRoute,
+    Claims,
+    ClientRateLimiter,
+    VerifiedPrincipal,
+)
+from callwrap.auth.rate_limits import REFERRAL_LIMIT
+from callwrap.auth.schemas import ReferralRequest
+from callwrap.auth.sessions import get_session_user
+from callwrap.billing.referrals import record_referral
 from callwrap.context import Context
 
-router = APIRouter(prefix="/account", tags=["account"])
+router = APIRouter(prefix="/account", tags=["account"], route_class=AccessTokenRoute)
 
 
 @router.get("")
-def get_account(principal: AnyPrincipal, context: Context) -> Account:
+def get_account(claims: Claims, context: Context) -> Account:
     with context.database.begin() as db:
+        return build_account(db, get_session_user(db, claims.session_id))
+
+
+@router.post("/referral")
+def enter_referral_code(
+    body: ReferralRequest,
+    principal: VerifiedPrincipal,
+    rate_limiter: ClientRateLimiter,
+    context: Context,
+) -> Account:
+    with context.database.begin() as db:
+        rate_limiter.count_request(db, REFERRAL_LIMIT, principal.email)
+    with context.database.begin() as db:
+        record_referral(db, body.referral_code, principal.user_id)
         return build_account(db, get_session_user(db, principal.session_id))
 
 
 @router.delete("", status_code=204)
-def delete_account(principal: VerifiedPrincipal, context: Context) -> None:
+def delete_account(
+    principal: VerifiedPrincipal, background_tasks: BackgroundTasks, context: Context
+) -> None:
     with context.database.begin() as db:
         lock_emails(db, principal.email)
-        record_deleted_account_tokens(db, principal.user_id)
-        delete_user(db, principal.user_id)
-        # Before the commit, so that a disk error leaves an account that can be deleted again.
-        context.file_storage.delete_user_files(principal.user_id)
+        delete_user(db, principal.user_id, background_tasks, context)

@@ -1,10 +1,9 @@
-from uuid import UUID
-
 from sqlmodel import Session, col, delete, select
 
 from callwrap.account.models import User
 from callwrap.account.schemas import Account
 from callwrap.billing.referrals import (
+    find_pending_referral_code,
     generate_referral_code,
     get_referral_summary,
     record_referral,
@@ -12,7 +11,6 @@ from callwrap.billing.referrals import (
 from callwrap.billing.service import TRIAL_DURATION, get_subscription
 from callwrap.clock import get_now
 from callwrap.database import acquire_advisory_lock
-from callwrap.notifications import NotificationType, notify_user
 from callwrap.sync.profile import create_profile
 
 
@@ -39,6 +37,7 @@ def delete_unverified_user(db: Session, email: str) -> None:
 
 def add_user(db: Session, user: User, referral_code: str | None) -> None:
     """Insert `user` with a profile, replacing an unverified user with the same address."""
+    referral_code = referral_code or find_pending_referral_code(db, user.email)
     delete_unverified_user(db, user.email)
     db.add(user)
     db.flush()
@@ -53,12 +52,6 @@ def mark_verified(db: Session, user: User) -> None:
         user.referral_code = generate_referral_code(db)
         user.trial_ends_at = get_now() + TRIAL_DURATION
         user.email_verified = True
-
-
-def delete_user(db: Session, user_id: UUID) -> None:
-    """Delete a user and, through cascading foreign keys, every row that the user owns."""
-    db.exec(delete(User).where(col(User.id) == user_id))
-    notify_user(db, user_id, NotificationType.SESSION_REVOKED)
 
 
 def build_account(db: Session, user: User) -> Account:

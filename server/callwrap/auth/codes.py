@@ -25,17 +25,25 @@ MAX_CODE_ATTEMPTS = 5
 class CodePurpose(StrEnum):
     VERIFY_EMAIL = auto()
     RESET_PASSWORD = auto()
+    DELETE_ACCOUNT = auto()
 
 
-MAIL_SUBJECTS = {
-    CodePurpose.VERIFY_EMAIL: "Confirm your email for Callwrap",
-    CodePurpose.RESET_PASSWORD: "Reset your Callwrap password",
-}
-MAIL_BODY_TEMPLATE = """Your Callwrap code is {code}.
+APP_CODE_TEMPLATE = """Your Callwrap code is {code}.
 
 Enter it in the app within {minutes} minutes, and don't share it with anyone.
 If you didn't ask for a code, you can ignore this email.
 """
+DELETION_CODE_TEMPLATE = """Your code to delete your Callwrap account is {code}.
+
+Enter it on the deletion page within {minutes} minutes, and don't share it with anyone.
+It deletes your account and everything in it, and can't be undone.
+If you didn't ask for this, ignore this email and your account stays as it is.
+"""
+MAIL_TEMPLATES = {
+    CodePurpose.VERIFY_EMAIL: ("Confirm your email for Callwrap", APP_CODE_TEMPLATE),
+    CodePurpose.RESET_PASSWORD: ("Reset your Callwrap password", APP_CODE_TEMPLATE),
+    CodePurpose.DELETE_ACCOUNT: ("Delete your Callwrap account", DELETION_CODE_TEMPLATE),
+}
 
 
 @dataclass(frozen=True)
@@ -69,8 +77,8 @@ def issue_code(db: Session, binding: CodeBinding, user: User | None, sender: Cod
     )
     db.merge(email_code)
     if user:
-        subject = MAIL_SUBJECTS[binding.purpose]
-        body = MAIL_BODY_TEMPLATE.format(code=code, minutes=CODE_LIFETIME_MINUTES)
+        subject, body_template = MAIL_TEMPLATES[binding.purpose]
+        body = body_template.format(code=code, minutes=CODE_LIFETIME_MINUTES)
         sender.enqueue_mail(Mail(binding.email, subject, body, email_code.expires_at))
 
 

@@ -1,39 +1,71 @@
-from typing import Annotated
+from collections.abc import Awaitable, Callable, Coroutine
+from typing import Annotated, Any
 
-from fastapi import BackgroundTasks, Depends, Request
+from fastapi import BackgroundTasks, Depends, Request, Response
+from fastapi.routing import APIRoute
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from callwrap.auth.access_tokens import (
+    Principal,
+    TokenClaims,
+    authenticate_session,
+    authenticate_verified_session,
+    decode_access_token,
+)
 from callwrap.auth.codes import CodeSender
 from callwrap.auth.rate_limits import RateLimiter, get_client_network
-from callwrap.auth.sessions import Principal, authenticate_access_token
-from callwrap.context import Context
-from callwrap.errors import ApiError, build_unauthorized_error
+from callwrap.context import Context, get_context
+from callwrap.errors import build_unauthorized_error
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+CredentialCheck = Callable[[Request, Credentials], Awaitable[object]]
 
 
-async def get_bearer_token(credentials: Credentials) -> str:
+def get_bearer_token(credentials: Credentials) -> str:
     if credentials is None:
         raise build_unauthorized_error("The Authorization header must hold a bearer token")
     return credentials.credentials
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+def create_route_class(check_credentials: CredentialCheck) -> type[APIRoute]:
+    """FastAPI reads a declared body before any dependency. These routes authenticate first."""
+
+    class AuthenticatedRoute(APIRoute):
+        def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+            handle_request = super().get_route_handler()
+
+            async def handle_authenticated_request(request: Request) -> Response:
+                await check_credentials(request, await bearer_scheme(request))
+                return await handle_request(request)
+
+            return handle_authenticated_request
+
+    return AuthenticatedRoute
 
 
-def get_principal(access_token: BearerToken, context: Context) -> Principal:
+async def get_token_claims(request: Request, credentials: Credentials) -> TokenClaims:
+    context = await get_context(request)
+    return decode_access_token(get_bearer_token(credentials), context.settings.token_secret)
+
+
+Claims = Annotated[TokenClaims, Depends(get_token_claims)]
+AccessTokenRoute = create_route_class(get_token_claims)
+
+
+def get_principal(claims: Claims, context: Context) -> Principal:
     with context.database.begin() as db:
-        return authenticate_access_token(db, access_token, context.settings.token_secret)
+        user = authenticate_session(db, claims.session_id)
+    return Principal(claims.session_id, user.id, user.email)
 
 
 AnyPrincipal = Annotated[Principal, Depends(get_principal)]
 
 
-def get_verified_principal(access_token: BearerToken, context: Context) -> Principal:
-    principal = get_principal(access_token, context)
-    if not principal.is_verified:
-        raise ApiError(403, "email_unverified", "The account's email is not verified")
-    return principal
+def get_verified_principal(claims: Claims, context: Context) -> Principal:
+    with context.database.begin() as db:
+        user = authenticate_verified_session(db, claims.session_id)
+    return Principal(claims.session_id, user.id, user.email)
 
 
 VerifiedPrincipal = Annotated[Principal, Depends(get_verified_principal)]

@@ -10,11 +10,12 @@ from callwrap.account.service import (
     lock_emails,
     mark_verified,
 )
+from callwrap.auth.access_tokens import Principal
 from callwrap.auth.codes import CodeBinding, CodeSender, consume_code, issue_code
 from callwrap.auth.hashing import hash_secret, verify_secret
 from callwrap.auth.provider_accounts import merge_into_verified_user
 from callwrap.auth.rate_limits import SIGN_IN_LIMIT, reset_counter
-from callwrap.auth.sessions import Principal, get_session_user, revoke_sessions_and_codes
+from callwrap.auth.sessions import RevocationReason, get_session_user, revoke_sessions_and_codes
 from callwrap.errors import ApiError
 
 
@@ -67,7 +68,7 @@ def replace_unverified_email(db: Session, principal: Principal, email: str) -> U
     check_email_available(db, email)
     if email != user.email:
         delete_unverified_user(db, email)
-    revoke_sessions_and_codes(db, user.id)
+    revoke_sessions_and_codes(db, user.id, RevocationReason.EMAIL_CHANGED)
     user.email = email
     return user
 
@@ -86,6 +87,6 @@ def reset_password(db: Session, binding: CodeBinding, code: str, password: str) 
     user = consume_code(db, binding, code)
     user.password_hash = hash_secret(password)
     mark_verified(db, user)
-    revoke_sessions_and_codes(db, user.id)
+    revoke_sessions_and_codes(db, user.id, RevocationReason.PASSWORD_RESET)
     reset_counter(db, SIGN_IN_LIMIT, user.email)
     return user

@@ -29,10 +29,12 @@ GOOGLE_KEYS_URL = "https://www.googleapis.com/oauth2/v3/certs"
 
 class Identity(BaseModel):
     subject: Text
-    email: Email
+    # Apple may omit it after the first authorization.
+    email: Email | None
     # True where the provider owns the check of this address, so that our code is not needed.
     is_email_trusted: bool
     display_name: Text = ""
+    audience: Text = ""
 
 
 # Takes the identity token and, for Apple, the raw nonce.
@@ -71,12 +73,15 @@ def verify_apple_token(
             audience=audiences,
             issuer=APPLE_ISSUER,
             leeway=CLOCK_SKEW_SECONDS,
-            options={"require": ["exp", "sub", "email", "nonce"]},
+            options={"require": ["exp", "sub", "nonce"]},
         )
         if nonce is None or claims["nonce"] != compute_sha256(nonce):
             raise build_invalid_token_error("the nonce claim is not the SHA-256 of nonce")
         return Identity(
-            subject=claims["sub"], email=claims["email"], is_email_trusted=is_email_verified(claims)
+            subject=claims["sub"],
+            email=claims.get("email"),
+            is_email_trusted=is_email_verified(claims),
+            audience=claims["aud"],
         )
     except (jwt.PyJWTError, ValueError) as error:
         raise build_invalid_token_error(type(error).__name__) from error
@@ -97,12 +102,12 @@ def verify_google_token(
         if claims["iss"] not in GOOGLE_ISSUERS:
             raise build_invalid_token_error(f"iss must be one of {GOOGLE_ISSUERS}")
         # Google checked any other address only once, and it may have changed owner since.
-        is_hosted_by_google = claims["email"].lower().endswith("@gmail.com") or bool(
+        is_hosted_by_google = claims.get("email", "").lower().endswith("@gmail.com") or bool(
             claims.get("hd")
         )
         return Identity(
             subject=claims["sub"],
-            email=claims["email"],
+            email=claims.get("email"),
             is_email_trusted=is_email_verified(claims) and is_hosted_by_google,
             display_name=claims.get("name", ""),
         )

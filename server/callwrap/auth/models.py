@@ -14,15 +14,17 @@ class UserSession(SQLModel, table=True):
     expires_at: datetime
 
 
-class DeletedAccountToken(SQLModel, table=True):
-    """Tells a device to erase a deleted account. It holds nothing that identifies the user.
+class RevokedToken(SQLModel, table=True):
+    """Tells a device why its session ended. It identifies nobody once the user is deleted.
 
-    A missing user cannot tell it: after a restore, the device may hold the only copy.
+    A missing user cannot signal a deletion: after a restore, the device may hold the only copy.
     """
 
-    __tablename__ = "deleted_account_tokens"
+    __tablename__ = "revoked_tokens"
 
     refresh_token_hash: str = Field(primary_key=True)
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
+    reason: str
     expires_at: datetime
 
 
@@ -32,6 +34,19 @@ class ProviderIdentity(SQLModel, table=True):
     provider: str = Field(primary_key=True)
     subject: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    # Apple's token and its audience, which are kept only for the revocation.
+    client_id: str | None = None
+    refresh_token: str | None = None
+
+
+class AppleRevocation(SQLModel, table=True):
+    """A deleted account's token, queued until Apple confirms its revocation."""
+
+    __tablename__ = "apple_revocations"
+
+    refresh_token: str = Field(primary_key=True)
+    client_id: str
+    expires_at: datetime
 
 
 class EmailCode(SQLModel, table=True):

@@ -9,9 +9,11 @@ from callwrap.account.service import (
     lock_emails,
     mark_verified,
 )
+from callwrap.auth.access_tokens import Principal
 from callwrap.auth.identity import Identity
 from callwrap.auth.models import ProviderIdentity, UserSession
-from callwrap.auth.sessions import Principal
+from callwrap.billing.referrals import find_pending_referral_code
+from callwrap.errors import ApiError
 from callwrap.sync.profile import fill_display_name
 
 
@@ -28,6 +30,8 @@ def link_identity(
     db: Session, provider: AuthProvider, identity: Identity, referral_code: str | None
 ) -> User:
     """Link to the verified user with a trusted address, or else to a new user."""
+    if identity.email is None:
+        raise ApiError(400, "identity_email_missing", "A new identity needs an email claim")
     user = find_verified_user(db, identity.email) if identity.is_email_trusted else None
     if user is None:
         user = User(email=identity.email, auth_provider=provider)
@@ -42,10 +46,12 @@ def resolve_identity(
     db: Session, provider: AuthProvider, identity: Identity, referral_code: str | None
 ) -> User:
     """Return the user that `identity` signs in as, unverified if its address needs our code."""
-    lock_emails(db, identity.email)
+    if identity.email:
+        lock_emails(db, identity.email)
     user = find_linked_user(db, provider, identity.subject)
     if user and not user.email_verified:
         # As with a second email sign-up, start again: the address or its trust may have changed.
+        referral_code = referral_code or find_pending_referral_code(db, user.email)
         delete_unverified_user(db, user.email)
         user = None
     user = user or link_identity(db, provider, identity, referral_code)

@@ -25,6 +25,7 @@ class RateLimit:
 
 
 SIGN_IN_LIMIT = RateLimit("sign_in", max_requests=10, window=timedelta(minutes=15))
+REFERRAL_LIMIT = RateLimit("referral", max_requests=10, window=timedelta(minutes=15))
 MAIL_LIMIT = RateLimit("mail", max_requests=5, window=timedelta(hours=1))
 # A code has only a million values, so this window is long enough to stop sustained guessing.
 CODE_ATTEMPT_LIMIT = RateLimit("code_attempt", max_requests=20, window=timedelta(days=1))

@@ -1,6 +1,6 @@
 import secrets
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from callwrap.account.schemas import Account, AuthProvider
 from callwrap.account.service import build_account, lock_emails
@@ -8,14 +8,19 @@ from callwrap.auth import email_accounts
 from callwrap.auth.codes import (
     CodeBinding,
     CodePurpose,
-    CodeSender,
     bind_verification_code,
     count_code_attempt,
     send_verification_code,
 )
-from callwrap.auth.dependencies import AnyPrincipal, ClientCodeSender, ClientRateLimiter
+from callwrap.auth.dependencies import (
+    AccessTokenRoute,
+    AnyPrincipal,
+    ClientCodeSender,
+    ClientRateLimiter,
+)
+from callwrap.auth.identity import Identity
 from callwrap.auth.provider_accounts import resolve_identity
-from callwrap.auth.rate_limits import SIGN_IN_LIMIT
+from callwrap.auth.rate_limits import SIGN_IN_LIMIT, RateLimiter
 from callwrap.auth.schemas import (
     AppleAuthRequest,
     AuthSession,
@@ -40,6 +45,7 @@ from callwrap.context import AppContext, Context
 from callwrap.errors import ApiError
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+session_router = APIRouter(prefix="/auth", tags=["auth"], route_class=AccessTokenRoute)
 
 
 @router.post("/email")
@@ -61,7 +67,7 @@ def authenticate_with_email(
         return start_session(db, user, context.settings.token_secret, code_sender)
 
 
-@router.post("/verify")
+@session_router.post("/verify")
 def verify_email(
     body: VerifyRequest, principal: AnyPrincipal, rate_limiter: ClientRateLimiter, context: Context
 ) -> Account:
@@ -73,7 +79,7 @@ def verify_email(
         return build_account(db, email_accounts.confirm_email(db, principal, binding, body.code))
 
 
-@router.post("/verify/resend", status_code=204)
+@session_router.post("/verify/resend", status_code=204)
 def resend_code(principal: AnyPrincipal, code_sender: ClientCodeSender, context: Context) -> None:
     with context.database.begin() as db:
         lock_emails(db, principal.email)
@@ -82,7 +88,7 @@ def resend_code(principal: AnyPrincipal, code_sender: ClientCodeSender, context:
             send_verification_code(db, user, principal.session_id, code_sender)
 
 
-@router.post("/change-email")
+@session_router.post("/change-email")
 def change_email(
     body: ChangeEmailRequest,
     principal: AnyPrincipal,
@@ -97,40 +103,53 @@ def change_email(
         return start_session(db, user, context.settings.token_secret, code_sender)
 
 
-def authenticate_with_provider(
+def verify_identity(
     provider: AuthProvider,
-    body: ProviderAuthRequest,
-    code_sender: CodeSender,
+    identity_token: str,
+    rate_limiter: RateLimiter,
     context: AppContext,
     nonce: str | None = None,
-    display_name: str | None = None,
-) -> AuthSession:
+) -> Identity:
     verify_token = context.identity_verifiers.get(provider)
     if verify_token is None:
         raise ApiError(400, "provider_not_configured", f"{provider} has no configured audience")
     with context.database.begin() as db:
-        code_sender.rate_limiter.count_request(db, SIGN_IN_LIMIT)
-    identity = verify_token(body.identity_token, nonce)
-    identity.display_name = display_name or identity.display_name
-    with context.database.begin() as db:
-        user = resolve_identity(db, provider, identity, body.referral_code)
-        return start_session(db, user, context.settings.token_secret, code_sender)
+        rate_limiter.count_request(db, SIGN_IN_LIMIT)
+    return verify_token(identity_token, nonce)
 
 
 @router.post("/apple")
 def authenticate_with_apple(
-    body: AppleAuthRequest, code_sender: ClientCodeSender, context: Context
+    body: AppleAuthRequest,
+    rate_limiter: ClientRateLimiter,
+    code_sender: ClientCodeSender,
+    background_tasks: BackgroundTasks,
+    context: Context,
 ) -> AuthSession:
-    return authenticate_with_provider(
-        AuthProvider.APPLE, body, code_sender, context, body.nonce, body.display_name
+    identity = verify_identity(
+        AuthProvider.APPLE, body.identity_token, rate_limiter, context, body.nonce
     )
+    identity.display_name = body.display_name or identity.display_name
+    if body.authorization_code:
+        background_tasks.add_task(
+            context.apple_tokens.exchange_code, identity, body.authorization_code
+        )
+    with context.database.begin() as db:
+        user = resolve_identity(db, AuthProvider.APPLE, identity, body.referral_code)
+        return start_session(db, user, context.settings.token_secret, code_sender)
 
 
 @router.post("/google")
 def authenticate_with_google(
-    body: ProviderAuthRequest, code_sender: ClientCodeSender, context: Context
+    body: ProviderAuthRequest,
+    rate_limiter: ClientRateLimiter,
+    code_sender: ClientCodeSender,
+    context: Context,
 ) -> AuthSession:
-    return authenticate_with_provider(AuthProvider.GOOGLE, body, code_sender, context)
+    identity = verify_identity(AuthProvider.GOOGLE, body.identity_token, rate_limiter, context)
+    with context.database.begin() as db:
+        user = resolve_identity(db, AuthProvider.GOOGLE, identity, body.referral_code)
+        return start_session(db, user, context.settings.token_secret, code_sender)
 
 
 @router.post("/password-reset")

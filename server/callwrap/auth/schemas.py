@@ -56,6 +56,11 @@ class ProviderAuthRequest(ApiModel):
 class AppleAuthRequest(ProviderAuthRequest):
     nonce: RequiredText
     display_name: ShortText | None = None
+    authorization_code: ShortText | None = None
+
+
+class ReferralRequest(ApiModel):
+    referral_code: TypedCode
 
 
 class PasswordResetRequest(ApiModel):

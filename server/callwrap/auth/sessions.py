@@ -1,42 +1,34 @@
 import hmac
 import secrets
-from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
+from enum import StrEnum, auto
 from uuid import UUID
 
-import jwt
 from pydantic import SecretStr
 from sqlmodel import Session, col, delete, or_, select
 
 from callwrap.account.models import User
 from callwrap.account.service import build_account
+from callwrap.auth.access_tokens import create_access_token
 from callwrap.auth.codes import CodeSender, send_verification_code
 from callwrap.auth.hashing import compute_sha256
-from callwrap.auth.models import DeletedAccountToken, EmailCode, UserSession
+from callwrap.auth.models import EmailCode, RevokedToken, UserSession
 from callwrap.auth.schemas import AuthSession, TokenPair
 from callwrap.clock import get_now
 from callwrap.errors import ApiError, build_unauthorized_error
 from callwrap.notifications import NotificationType, notify_user
 
-ACCESS_TOKEN_ALGORITHM = "HS256"
-ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_IDLE_LIFETIME = timedelta(days=180)
+MAX_ACCOUNT_SESSIONS = 50
 
 
-@dataclass(frozen=True)
-class Principal:
-    """The caller that an access token identifies."""
+class RevocationReason(StrEnum):
+    """Each is the error code of a later refresh."""
 
-    session_id: UUID
-    user_id: UUID
-    email: str
-    is_verified: bool
-    token_expires_at: datetime
-
-
-def create_access_token(session_id: UUID, token_secret: SecretStr) -> str:
-    claims = {"sid": str(session_id), "exp": get_now() + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, token_secret.get_secret_value(), ACCESS_TOKEN_ALGORITHM)
+    ACCOUNT_DELETED = auto()
+    PASSWORD_RESET = auto()
+    EMAIL_CHANGED = auto()
+    TOO_MANY_SESSIONS = auto()
 
 
 def get_session_user(db: Session, session_id: UUID) -> User:
@@ -51,32 +43,39 @@ def get_session_user(db: Session, session_id: UUID) -> User:
     return user
 
 
-def authenticate_access_token(db: Session, access_token: str, token_secret: SecretStr) -> Principal:
-    """Also reads the session's row, so that a revocation takes effect at once."""
-    try:
-        claims = jwt.decode(
-            access_token,
-            token_secret.get_secret_value(),
-            algorithms=[ACCESS_TOKEN_ALGORITHM],
-            options={"require": ["sid", "exp"]},
-        )
-    except jwt.InvalidTokenError as error:
-        raise build_unauthorized_error("The access token is invalid or expired") from error
-    session_id = UUID(claims["sid"])
-    user = get_session_user(db, session_id)
-    return Principal(
-        session_id=session_id,
-        user_id=user.id,
-        email=user.email,
-        is_verified=user.email_verified,
-        token_expires_at=datetime.fromtimestamp(claims["exp"], UTC),
+def revoke_sessions(
+    db: Session, user_id: UUID, reason: RevocationReason, retained_count: int = 0
+) -> None:
+    """Revoke a user's sessions, except the `retained_count` most recently refreshed."""
+    session_ids = (
+        select(UserSession.id)
+        .where(UserSession.user_id == user_id)
+        .order_by(col(UserSession.expires_at).desc())
+        .offset(retained_count)
     )
+    statement = delete(UserSession).where(col(UserSession.id).in_(session_ids))
+    revoked_tokens = [
+        RevokedToken(
+            refresh_token_hash=token_hash,
+            user_id=user_id,
+            reason=reason,
+            expires_at=session.expires_at,
+        )
+        for session in db.exec(statement.returning(UserSession)).scalars()
+        for token_hash in (session.refresh_token_hash, session.previous_refresh_token_hash)
+        if token_hash
+    ]
+    if revoked_tokens:
+        db.add_all(revoked_tokens)
+        notify_user(db, user_id, NotificationType.SESSION_REVOKED)
 
 
 def start_session(
     db: Session, user: User, token_secret: SecretStr, code_sender: CodeSender
 ) -> AuthSession:
     """Create a session. For an unverified `user`, also mail the code that is bound to it."""
+    # Refusing the sign-in instead would lock out a user who reinstalls the app often.
+    revoke_sessions(db, user.id, RevocationReason.TOO_MANY_SESSIONS, MAX_ACCOUNT_SESSIONS - 1)
     refresh_token = secrets.token_urlsafe()
     session = UserSession(
         user_id=user.id,
@@ -111,8 +110,8 @@ def derive_successor(refresh_token: str, token_secret: SecretStr) -> str:
 
 
 def build_refresh_error(db: Session, refresh_token: str) -> ApiError:
-    if db.get(DeletedAccountToken, compute_sha256(refresh_token)):
-        return build_unauthorized_error("The account is deleted", code="account_deleted")
+    if revoked_token := db.get(RevokedToken, compute_sha256(refresh_token)):
+        return build_unauthorized_error("refreshToken is revoked", code=revoked_token.reason)
     return build_unauthorized_error("refreshToken is invalid or expired")
 
 
@@ -137,18 +136,6 @@ def revoke_session(db: Session, refresh_token: str) -> None:
         notify_user(db, session.user_id, NotificationType.SESSION_REVOKED)
 
 
-def revoke_sessions_and_codes(db: Session, user_id: UUID) -> None:
+def revoke_sessions_and_codes(db: Session, user_id: UUID, reason: RevocationReason) -> None:
     db.exec(delete(EmailCode).where(col(EmailCode.user_id) == user_id))
-    db.exec(delete(UserSession).where(col(UserSession.user_id) == user_id))
-    notify_user(db, user_id, NotificationType.SESSION_REVOKED)
-
-
-def record_deleted_account_tokens(db: Session, user_id: UUID) -> None:
-    """Call this before the user is deleted, while the sessions are still stored."""
-    statement = select(UserSession).where(UserSession.user_id == user_id).with_for_update()
-    db.add_all(
-        DeletedAccountToken(refresh_token_hash=token_hash, expires_at=session.expires_at)
-        for session in db.exec(statement).all()
-        for token_hash in (session.refresh_token_hash, session.previous_refresh_token_hash)
-        if token_hash
-    )
+    revoke_sessions(db, user_id, reason)

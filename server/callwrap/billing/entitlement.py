@@ -37,17 +37,17 @@ class Credit:
         full_end: datetime = self.starts_at + relativedelta(months=self.month_count)
         return max(self.starts_at, full_end - self.used_duration)
 
-    def reset_if_used_up(self, instant: datetime) -> None:
+    def clear_expired_months(self, instant: datetime) -> None:
         if self.ends_at <= instant:
             self.starts_at, self.month_count, self.used_duration = instant, 0, timedelta()
 
     def add_month(self, instant: datetime) -> None:
-        self.reset_if_used_up(instant)
+        self.clear_expired_months(instant)
         self.month_count += 1
 
     def move_start(self, instant: datetime, starts_at: datetime) -> None:
         """Let the credit that remains at `instant` run from `starts_at`."""
-        self.reset_if_used_up(instant)
+        self.clear_expired_months(instant)
         elapsed_duration = instant - self.starts_at
         if elapsed_duration > RENEWAL_GRACE_PERIOD:
             self.used_duration += elapsed_duration
@@ -107,12 +107,18 @@ class Entitlement:
             return SubscriptionStatus.ACTIVE
         if self.period_end and now < self.period_end:
             return self.period_status
-        if now < self.trial_ends_at:
-            return SubscriptionStatus.TRIALING
         # A renewal fails at the end of the period, and the store then keeps retrying it.
         if self.period_status == SubscriptionStatus.PAST_DUE:
             return SubscriptionStatus.PAST_DUE
+        if now < self.trial_ends_at:
+            return SubscriptionStatus.TRIALING
         return SubscriptionStatus.EXPIRED
+
+    def get_renewing_plan(self, now: datetime) -> PlanId | None:
+        if self.period_status == SubscriptionStatus.PAST_DUE:
+            return self.plan
+        is_current = self.period_end and now < self.period_end + RENEWAL_GRACE_PERIOD
+        return self.plan if is_current and self.period_status == SubscriptionStatus.ACTIVE else None
 
 
 def sort_history(
@@ -143,6 +149,7 @@ def derive_subscription(
     has_lifetime = entitlement.has_lifetime
     return Subscription(
         plan=PlanId.LIFETIME if has_lifetime else entitlement.plan,
+        renewing_plan=entitlement.get_renewing_plan(now),
         status=entitlement.get_status(now),
         trial_ends_at=trial_ends_at,
         current_period_end=None if has_lifetime else entitlement.period_end,

@@ -2,11 +2,13 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select, update
 
+from callwrap.account.locks import lock_user
 from callwrap.account.models import User
-from callwrap.billing.models import Referral
-from callwrap.billing.schemas import ReferralSummary
+from callwrap.billing.models import BillingEventRow, Referral
+from callwrap.billing.schemas import BillingEventType, ReferralSummary
 from callwrap.clock import get_now
 from callwrap.errors import ApiError
 from callwrap.notifications import NotificationType, notify_user
@@ -28,10 +30,48 @@ def generate_referral_code(db: Session) -> str:
             return code
 
 
-def record_referral(db: Session, referral_code: str, referred_user_id: UUID) -> None:
+def require_referrer_id(db: Session, referral_code: str) -> UUID:
     referrer_id = find_referrer_id(db, referral_code)
     if referrer_id is None:
         raise ApiError(400, "unknown_referral_code", f"No user has referralCode {referral_code}")
+    return referrer_id
+
+
+def find_pending_referral_code(db: Session, email: str) -> str | None:
+    """Return the code that an unverified sign-up of `email` entered."""
+    referred_user = aliased(User)
+    statement = (
+        select(User.referral_code)
+        .join(Referral, col(Referral.referrer_id) == User.id)
+        .join(referred_user, col(referred_user.id) == Referral.referred_user_id)
+        .where(referred_user.email == email, ~col(referred_user.email_verified))
+    )
+    return db.exec(statement).first()
+
+
+def find_referral(db: Session, referred_user_id: UUID) -> Referral | None:
+    return db.exec(select(Referral).where(Referral.referred_user_id == referred_user_id)).first()
+
+
+def has_paid_invoice(db: Session, user_id: UUID) -> bool:
+    statement = select(BillingEventRow.id).where(
+        BillingEventRow.user_id == user_id, BillingEventRow.type == BillingEventType.INVOICE_PAID
+    )
+    return db.exec(statement.limit(1)).first() is not None
+
+
+def record_referral(db: Session, referral_code: str, referred_user_id: UUID) -> None:
+    """Accept one code per user, until the first payment. Resending that code changes nothing."""
+    referrer_id = require_referrer_id(db, referral_code)
+    if referrer_id == referred_user_id:
+        raise ApiError(400, "own_referral_code", "referralCode belongs to this account")
+    lock_user(db, referred_user_id)
+    if referral := find_referral(db, referred_user_id):
+        if referral.referrer_id == referrer_id:
+            return
+        raise ApiError(409, "already_referred", "The account entered another referralCode")
+    if has_paid_invoice(db, referred_user_id):
+        raise ApiError(409, "already_paid", "referralCode must precede the first payment")
     db.add(Referral(referrer_id=referrer_id, referred_user_id=referred_user_id))
 
 
@@ -65,9 +105,12 @@ def get_referral_summary(db: Session, user: User) -> ReferralSummary | None:
         .outerjoin(User, col(User.id) == Referral.referred_user_id)
         .where(Referral.referrer_id == user.id)
     ).one()
+    is_referred = find_referral(db, user.id) is not None
     return ReferralSummary(
         code=user.referral_code,
         joined_count=joined_count,
         subscribed_count=subscribed_count,
         months_earned=subscribed_count,
+        is_referred=is_referred,
+        can_enter_code=not is_referred and not has_paid_invoice(db, user.id),
     )

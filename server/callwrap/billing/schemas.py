@@ -64,6 +64,8 @@ class Subscription(ApiModel):
     """Pro lasts until `proEndsAt`, whatever the `status`. It is null only for the lifetime plan."""
 
     plan: PlanId | None
+    # The plan that the provider will charge again, also after a lifetime purchase.
+    renewing_plan: PlanId | None
     status: SubscriptionStatus
     trial_ends_at: Instant | None
     current_period_end: Instant | None
@@ -76,3 +78,5 @@ class ReferralSummary(ApiModel):
     joined_count: int
     subscribed_count: int
     months_earned: int
+    is_referred: bool
+    can_enter_code: bool

@@ -32,7 +32,8 @@ def get_subscription(db: Session, user: User) -> Subscription | None:
 
 def record_event(db: Session, event: BillingEvent) -> None:
     """Store `event`, unless an event with its id is already stored."""
-    user = db.get(User, event.user_id, with_for_update={"read": True, "key_share": True})
+    # The lock orders an invoice and a referral code that is entered at the same time.
+    user = db.get(User, event.user_id, with_for_update={"read": True})
     if user is None or not user.email_verified:
         raise ApiError(404, "user_not_found", f"No verified user has userId {event.user_id}")
     statement = insert(BillingEventRow).values(event.model_dump()).on_conflict_do_nothing()

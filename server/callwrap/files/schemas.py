@@ -8,6 +8,7 @@ from callwrap.schemas import ApiModel
 
 MAX_FILE_BYTES = 25_000_000
 MAX_ACCOUNT_BYTES = 5_000_000_000
+MAX_ACCOUNT_FILES = 50_000
 FILE_URL_PREFIX = "/files/"
 UUID_PATTERN = "[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}"
 
@@ -22,8 +23,11 @@ def parse_file_url(file_url: str) -> UUID:
     return UUID(file_url.removeprefix(FILE_URL_PREFIX))
 
 
-class UploadForm(ApiModel):
+class UploadFields(ApiModel):
     id: UUID
+
+
+class UploadForm(UploadFields):
     file: UploadFile
 
 

@@ -5,7 +5,13 @@ from callwrap.account.locks import lock_user
 from callwrap.context import AppContext
 from callwrap.errors import ApiError
 from callwrap.files.mime_types import detect_mime_type
-from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES, StoredFile, format_file_url
+from callwrap.files.schemas import (
+    MAX_ACCOUNT_BYTES,
+    MAX_ACCOUNT_FILES,
+    MAX_FILE_BYTES,
+    StoredFile,
+    format_file_url,
+)
 
 
 def describe_file(path: Path, file_id: UUID) -> StoredFile:
@@ -16,12 +22,16 @@ def describe_file(path: Path, file_id: UUID) -> StoredFile:
     )
 
 
-def check_size_limits(size_bytes: int, used_bytes: int) -> None:
+def check_limits(size_bytes: int, stored_sizes: list[int]) -> None:
+    used_bytes = sum(stored_sizes)
     if size_bytes > MAX_FILE_BYTES:
         detail = f"file must be at most {MAX_FILE_BYTES} bytes, received {size_bytes}"
         raise ApiError(413, "file_too_large", detail)
     if used_bytes + size_bytes > MAX_ACCOUNT_BYTES:
         detail = f"An account stores at most {MAX_ACCOUNT_BYTES} bytes, and {used_bytes} are used"
+        raise ApiError(413, "storage_quota_exceeded", detail)
+    if len(stored_sizes) >= MAX_ACCOUNT_FILES:
+        detail = f"An account stores at most {MAX_ACCOUNT_FILES} files"
         raise ApiError(413, "storage_quota_exceeded", detail)
 
 
@@ -37,6 +47,6 @@ def store_upload(
         if existing_path.exists():
             return describe_file(existing_path, file_id)
         stored_file = describe_file(staged_path, file_id)
-        check_size_limits(stored_file.size_bytes, storage.measure_used_bytes(user_id))
+        check_limits(stored_file.size_bytes, storage.list_file_sizes(user_id))
         storage.commit_upload(staged_path, user_id, file_id)
         return stored_file

@@ -1,21 +1,37 @@
+import errno
+import logging
 import os
 import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+import tempfile
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
-from fastapi import UploadFile
 from fastapi.concurrency import run_in_threadpool
 
 from callwrap.clock import get_now
+from callwrap.errors import ApiError
 
-CHUNK_BYTES = 256 * 1024
 ABANDONED_UPLOAD_AGE = timedelta(days=1)
 OWNER_ONLY_MODE = 0o700
+
+logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    """Raise a 5xx error for a failure of the disk, so that a client retries later."""
+    try:
+        yield
+    except OSError as error:
+        logger.error("FILES_DIRECTORY is unavailable: %s", error.strerror)
+        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+            raise ApiError(507, "storage_full", "The file storage is full") from error
+        raise ApiError(503, "storage_unavailable", "The file storage is unavailable") from error
 
 
 class FileStorage:
@@ -34,21 +50,30 @@ class FileStorage:
     def get_path(self, user_id: UUID, file_id: UUID) -> Path:
         return self._get_user_directory(user_id) / str(file_id)
 
-    def measure_used_bytes(self, user_id: UUID) -> int:
-        used_bytes = 0
+    def list_file_sizes(self, user_id: UUID) -> list[int]:
+        sizes = []
         for path in self._get_user_directory(user_id).glob("*"):
             with suppress(FileNotFoundError):
-                used_bytes += path.stat().st_size
-        return used_bytes
+                sizes.append(path.stat().st_size)
+        return sizes
+
+    def create_staging_path(self) -> Path:
+        """Return an unused path on the same file system as the stored files."""
+        self._staging_directory.mkdir(OWNER_ONLY_MODE, parents=True, exist_ok=True)
+        return self._staging_directory / str(uuid4())
+
+    def check_writable(self) -> None:
+        for directory in (self.create_staging_path().parent, self._root_directory):
+            with tempfile.TemporaryFile(dir=directory, buffering=0) as file:
+                file.write(b"\0")
 
     @asynccontextmanager
-    async def stage_upload(self, upload: UploadFile) -> AsyncIterator[Path]:
-        """Write `upload` to a temporary path, which is deleted on exit unless it was committed."""
-        await aiofiles.os.makedirs(self._staging_directory, OWNER_ONLY_MODE, exist_ok=True)
-        staged_path = self._staging_directory / str(uuid4())
+    async def stage_upload(self, chunks: AsyncIterator[bytes]) -> AsyncIterator[Path]:
+        """Write `chunks` to a temporary path, which is deleted on exit unless it was committed."""
+        staged_path = await run_in_threadpool(self.create_staging_path)
         try:
             async with aiofiles.open(staged_path, "wb") as staged_file:
-                while chunk := await upload.read(CHUNK_BYTES):
+                async for chunk in chunks:
                     await staged_file.write(chunk)
                 await staged_file.flush()
                 await run_in_threadpool(os.fsync, staged_file.fileno())
@@ -64,8 +89,9 @@ class FileStorage:
 
     def delete_user_files(self, user_id: UUID) -> None:
         user_directory = self._get_user_directory(user_id)
-        if user_directory.exists():
-            shutil.rmtree(user_directory)
+        with translate_storage_errors():
+            if user_directory.exists():
+                shutil.rmtree(user_directory)
 
     def delete_abandoned_uploads(self) -> None:
         """Delete the staged files that a crashed worker left."""

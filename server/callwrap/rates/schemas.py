@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from callwrap.schemas import ApiModel, Cents, Latitude, Longitude, RateCents
+from callwrap.schemas import ApiModel, Cents, FailFastList, Latitude, Longitude, RateCents
 
 MINUTES_PER_DAY = 1440
 MAX_MEAL_PENALTY_STEPS = 12
@@ -14,7 +14,7 @@ Factor = Annotated[float, Field(ge=1, le=10)]
 IncrementMinutes = Annotated[int, Field(ge=1, le=60)]
 DayMinutes = Annotated[int, Field(ge=0, le=MINUTES_PER_DAY)]
 PremiumPct = Annotated[int, Field(ge=0, le=100)]
-MealPenaltySteps = Annotated[list[Cents], Field(max_length=MAX_MEAL_PENALTY_STEPS)]
+MealPenaltySteps = Annotated[FailFastList[Cents], Field(max_length=MAX_MEAL_PENALTY_STEPS)]
 
 
 class RoleType(StrEnum):

@@ -2,23 +2,26 @@
 
 import asyncio
 from contextlib import suppress
+from http import HTTPStatus
 
-import sqlalchemy.exc
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 from starlette.status import WS_1013_TRY_AGAIN_LATER
 
+from callwrap.auth.access_tokens import TokenClaims, decode_access_token
 from callwrap.auth.dependencies import get_verified_principal
 from callwrap.clock import get_now
 from callwrap.context import AppContext, Context
+from callwrap.database import DATABASE_ERRORS
 from callwrap.errors import ApiError
 from callwrap.notifications import NotificationQueue, NotificationType
 from callwrap.sync.schemas import LiveHandshake
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 WS_4401_UNAUTHORIZED = 4401
+WS_4429_TOO_MANY_CONNECTIONS = 4429
 
 router = APIRouter()
 
@@ -36,7 +39,7 @@ async def end_queue_on_disconnect(websocket: WebSocket, queue: NotificationQueue
 
 
 async def relay_notifications(
-    websocket: WebSocket, queue: NotificationQueue, access_token: str, context: AppContext
+    websocket: WebSocket, queue: NotificationQueue, claims: TokenClaims, context: AppContext
 ) -> None:
     disconnect_task = asyncio.create_task(end_queue_on_disconnect(websocket, queue))
     try:
@@ -44,7 +47,7 @@ async def relay_notifications(
         while notification := await queue.get():
             if notification.type == NotificationType.SESSION_REVOKED:
                 # Raises if the revoked session is this one.
-                await run_in_threadpool(get_verified_principal, access_token, context)
+                await run_in_threadpool(get_verified_principal, claims, context)
             else:
                 message = notification.model_dump_json(exclude={"user_id"}, exclude_none=True)
                 await websocket.send_text(message)
@@ -56,12 +59,16 @@ async def serve_connection(websocket: WebSocket, context: AppContext) -> int:
     """Authenticate, relay notifications until the token expires, and return the close code."""
     async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
         access_token = await receive_access_token(websocket)
-        principal = await run_in_threadpool(get_verified_principal, access_token, context)
+        claims = decode_access_token(access_token, context.settings.token_secret)
+        principal = await run_in_threadpool(get_verified_principal, claims, context)
         await context.notification_listener.wait_until_listening()
     try:
-        async with asyncio.timeout((principal.token_expires_at - get_now()).total_seconds()):
-            with context.notification_listener.subscribe_to_user(principal.user_id) as queue:
-                await relay_notifications(websocket, queue, access_token, context)
+        async with asyncio.timeout((claims.expires_at - get_now()).total_seconds()):
+            with (
+                context.limiters.websockets.acquire_slot(principal.user_id),
+                context.notification_listener.subscribe_to_user(principal.user_id) as queue,
+            ):
+                await relay_notifications(websocket, queue, claims, context)
     except TimeoutError:
         return WS_4401_UNAUTHORIZED
     return WS_1013_TRY_AGAIN_LATER
@@ -73,9 +80,12 @@ async def stream_notifications(websocket: WebSocket, context: Context) -> None:
         await websocket.accept()
         try:
             close_code = await serve_connection(websocket, context)
-        except (ApiError, ValidationError):
+        except ApiError as error:
+            is_over_limit = error.status_code == HTTPStatus.TOO_MANY_REQUESTS
+            close_code = WS_4429_TOO_MANY_CONNECTIONS if is_over_limit else WS_4401_UNAUTHORIZED
+        except ValidationError:
             close_code = WS_4401_UNAUTHORIZED
-        except (TimeoutError, sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError):
+        except (TimeoutError, *DATABASE_ERRORS):
             close_code = WS_1013_TRY_AGAIN_LATER
         if websocket.client_state == WebSocketState.CONNECTED:
             await websocket.close(close_code)

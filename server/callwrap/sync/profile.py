@@ -37,12 +37,12 @@ def create_profile(db: Session, user_id: UUID) -> None:
         health_plan_threshold_cents=None,
         health_plan_first_quarter=None,
     )
-    apply_push(db, user_id, PushRequest(records=RecordBatch(profiles=[profile])))
+    apply_push(db, lock_user(db, user_id), PushRequest(records=RecordBatch(profiles=[profile])))
 
 
 def fill_display_name(db: Session, user_id: UUID, display_name: str) -> None:
     """Set `display_name`, unless it is blank or the profile already has a name."""
-    lock_user(db, user_id)
+    user = lock_user(db, user_id)
     profile = Profile.model_validate(db.get_one(ProfileRow, (user_id, user_id)))
     if profile.display_name or not display_name.strip():
         return
@@ -51,4 +51,4 @@ def fill_display_name(db: Session, user_id: UUID, display_name: str) -> None:
     # The smallest increment, so that an edit that is pending on a device still wins.
     profile.updated_at += timedelta(milliseconds=1)
     records = RecordBatch(profiles=[profile])
-    apply_push(db, user_id, PushRequest(records=records, base_updated_at=base_updated_at))
+    apply_push(db, user, PushRequest(records=records, base_updated_at=base_updated_at))

@@ -1,70 +1,75 @@
-from collections.abc import Sequence
+from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
-from sqlmodel import Session, select
+from pydantic_core import from_json
+from sqlmodel import Session, col, select
 
 from callwrap.account.models import User
-from callwrap.errors import ApiError, build_unauthorized_error
+from callwrap.auth.access_tokens import SESSION_USER_QUERY
+from callwrap.errors import ApiError
 from callwrap.sync.models import SyncState
 from callwrap.sync.schemas import PullPage
 from callwrap.sync.tables import RECORD_TABLES
 
 MAX_PAGE_RECORDS = 1000
+# At 200 kbit/s this takes 20 seconds even without compression, and the app waits for 30.
+MAX_PAGE_BYTES = 500_000
+
+PULL_USER_QUERY = SESSION_USER_QUERY.add_columns(
+    col(User.revision), select(SyncState.epoch).scalar_subquery().label("epoch")
+)
 
 
-def get_revision_and_epoch(db: Session, user_id: UUID) -> tuple[int, UUID]:
-    epoch = select(SyncState.epoch).scalar_subquery()
-    row = db.exec(select(User.revision, epoch).where(User.id == user_id)).first()
-    if row is None:
-        raise build_unauthorized_error("The account is deleted")
-    return row
-
-
-def list_changes(db: Session, user_id: UUID, since: int) -> Sequence[sa.Row[tuple[int, str]]]:
-    """Return the revision and table name of each record of the page, in revision order."""
-    selects = [
-        sa.select(table.c.revision, sa.literal(table.name).label("table_name")).where(
-            table.c.user_id == user_id, table.c.revision > since
+def build_page_query() -> sa.Select[Any]:
+    """Select the records after revision `since` as JSON, until they reach `max_bytes`."""
+    # With a bound limit, PostgreSQL would plan the prepared statement again on each execution.
+    limit = sa.literal_column(str(MAX_PAGE_RECORDS), sa.Integer)
+    branches = []
+    for table in RECORD_TABLES:
+        rows = (
+            sa.select(table)
+            .where(table.c.user_id == sa.bindparam("user_id"))
+            .where(table.c.revision > sa.bindparam("since"))
+            .order_by(table.c.revision)
+            .limit(limit)
+            .subquery()
         )
-        for table in RECORD_TABLES
-    ]
-    statement = sa.union_all(*selects).order_by("revision").limit(MAX_PAGE_RECORDS)
-    return db.connection().execute(statement).all()
+        table_name = sa.literal(table.name).label("table_name")
+        record = sa.func.row_to_json(rows.table_valued()).cast(sa.Text).label("record")
+        branches.append(sa.select(rows.c.revision, table_name, record).order_by(rows.c.revision))
+    changes = sa.union_all(*branches).order_by("revision").limit(limit).subquery()
+    size = sa.func.octet_length(changes.c.record)
+    end_offset = sa.func.sum(size).over(order_by=changes.c.revision, rows=(None, 0))
+    page = sa.select(changes, size.label("size"), end_offset.label("end_offset")).subquery()
+    is_in_page = page.c.end_offset - page.c.size < sa.bindparam("max_bytes")
+    return sa.select(page).where(is_in_page).order_by(page.c.revision)
 
 
-def read_rows(
-    db: Session, table: sa.Table, user_id: UUID, since: int, cursor: int
-) -> list[dict[str, object]]:
-    statement = (
-        sa.select(*(column for column in table.c if column.name not in {"user_id", "revision"}))
-        .where(table.c.user_id == user_id, table.c.revision > since, table.c.revision <= cursor)
-        .order_by(table.c.revision)
-    )
-    return [row._asdict() for row in db.connection().execute(statement)]
+# One statement reads one snapshot, so a concurrent push cannot leave a gap below the cursor.
+PAGE_QUERY = build_page_query()
 
 
-def read_page(db: Session, user_id: UUID, since: int, client_epoch: UUID | None) -> PullPage:
-    """Read the next records after revision `since`. This must start the transaction of `db`."""
-    # All queries share one snapshot, so no record lies above the revision that is read first.
-    db.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    revision, epoch = get_revision_and_epoch(db, user_id)
-    if client_epoch not in (None, epoch) or since > revision:
+def read_page(db: Session, user: sa.Row[Any], since: int, client_epoch: UUID | None) -> PullPage:
+    """Read the next records after revision `since`. `user` is a row of PULL_USER_QUERY."""
+    if client_epoch not in (None, user.epoch) or since > user.revision:
         detail = f"since={since} and syncEpoch={client_epoch} predate a database restore"
         raise ApiError(410, "sync_epoch_changed", detail)
 
-    changes = list_changes(db, user_id, since) if since < revision else []
-    cursor = changes[-1].revision if len(changes) == MAX_PAGE_RECORDS else revision
-    changed_table_names = {change.table_name for change in changes}
-    records = {
-        table.name: read_rows(db, table, user_id, since, cursor)
-        for table in RECORD_TABLES
-        if table.name in changed_table_names
-    }
+    parameters = {"user_id": user.id, "since": since, "max_bytes": MAX_PAGE_BYTES}
+    rows = db.connection().execute(PAGE_QUERY, parameters).all() if since < user.revision else []
+    records = defaultdict(list)
+    for row in rows:
+        records[row.table_name].append(from_json(row.record))
+    last_revision, page_bytes = (rows[-1].revision, rows[-1].end_offset) if rows else (since, 0)
+    is_full = len(rows) == MAX_PAGE_RECORDS or page_bytes >= MAX_PAGE_BYTES
+    # A push may have committed since `user` was read.
+    revision = max(user.revision, last_revision)
     return PullPage(
         records=records,
-        cursor=cursor,
-        has_more=cursor < revision,
+        cursor=last_revision if is_full else revision,
+        has_more=is_full,
         revision=revision,
-        sync_epoch=epoch,
+        sync_epoch=user.epoch,
     )

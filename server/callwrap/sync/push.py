@@ -1,22 +1,29 @@
 """Applies a batch with a number of SQL statements that does not depend on its size."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Container, Mapping, Sequence
 from datetime import datetime
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
+from fastapi.exceptions import RequestValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlmodel import Session
 
-from callwrap.account.locks import lock_user
 from callwrap.account.models import User
-from callwrap.notifications import NotificationType, notify_user
+from callwrap.errors import Violation
+from callwrap.notifications import Notification, NotificationType
 from callwrap.sync.file_cleanup import add_cleanup_candidates
+from callwrap.sync.push_statements import (
+    PUBLISH_REVISION_STATEMENT,
+    build_record_query,
+    build_upsert_statement,
+    build_version_query,
+)
 from callwrap.sync.records.base import Record
-from callwrap.sync.schemas import PushConflict, PushRequest, PushResult
+from callwrap.sync.schemas import MAX_ACCOUNT_RECORDS, PushConflict, PushRequest, PushResult
 from callwrap.sync.tables import RECORD_TABLES
 
 
@@ -26,25 +33,20 @@ def remove_duplicates(records: Sequence[Record]) -> list[Record]:
     return list({record.id: record for record in oldest_first}.values())
 
 
-def build_id_filter(
-    table: sa.Table, user: User, records: Sequence[Record]
-) -> sa.ColumnElement[bool]:
-    record_ids = sa.literal([record.id for record in records], sa.ARRAY(table.c.id.type))
-    return (table.c.user_id == user.id) & (table.c.id == sa.any_(record_ids))
+def read_versions(
+    db: Session, table: sa.Table, user_id: UUID, records: Sequence[Record]
+) -> dict[UUID | str, datetime]:
+    """Return the stored `updated_at` of each of `records` that exists."""
+    parameters = {"owner_id": user_id, "record_ids": [record.id for record in records]}
+    return dict(db.connection().execute(build_version_query(table), parameters).tuples().all())
 
 
 def partition_by_base(
-    db: Session,
-    table: sa.Table,
-    user: User,
     records: Sequence[Record],
+    stored_instants: Mapping[UUID | str, datetime],
     base_instants: Mapping[str, datetime | None],
 ) -> tuple[list[Record], list[Record]]:
     """Return the records that are new or succeed their stored versions, and the others."""
-    statement = sa.select(table.c.id, table.c.updated_at).where(
-        build_id_filter(table, user, records)
-    )
-    stored_instants = dict(db.connection().execute(statement).tuples().all())
     accepted_records, stale_records = [], []
     for record in records:
         stored_instant = stored_instants.get(record.id)
@@ -56,35 +58,27 @@ def partition_by_base(
     return accepted_records, stale_records
 
 
-def upsert_records(db: Session, table: sa.Table, user: User, records: Sequence[Record]) -> None:
-    """Write `records` under the user's next revisions, as one statement with one JSON parameter."""
-    if not records:
-        return
-    field_names = list(type(records[0]).model_fields)
-    records_json = sa.literal(to_json(records, by_alias=False).decode()).cast(JSONB)
-    source = sa.func.jsonb_populate_recordset(
-        sa.literal_column(f"NULL::{table.name}"), records_json
-    ).table_valued(*field_names, with_ordinality="ordinality")
-    rows = sa.select(
-        sa.literal(user.id),
-        source.c.ordinality + user.revision,
-        *(source.c[name] for name in field_names),
-    )
-    statement = insert(table).from_select(["user_id", "revision", *field_names], rows)
-    new_values = {name: statement.excluded[name] for name in ["revision", *field_names]}
-    upsert = statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
-    db.connection().execute(upsert)
-    user.revision += len(records)
+def upsert_records(
+    db: Session, table: sa.Table, user_id: UUID, records: Sequence[Record], last_revision: int
+) -> None:
+    if records:
+        parameters = {
+            "owner_id": user_id,
+            "last_revision": last_revision,
+            "records_json": to_json(records, by_alias=False).decode(),
+        }
+        db.connection().execute(build_upsert_statement(table), parameters)
 
 
 def find_conflicts(
-    db: Session, table: sa.Table, user: User, stale_records: Sequence[Record]
+    db: Session, table: sa.Table, user_id: UUID, stale_records: Sequence[Record]
 ) -> list[Record]:
     """Return the stored versions that differ from `stale_records`. An identical one is a resend."""
     if not stale_records:
         return []
-    statement = sa.select(table).where(build_id_filter(table, user, stale_records))
-    rows_by_id = {row.id: row for row in db.connection().execute(statement)}
+    parameters = {"owner_id": user_id, "record_ids": [record.id for record in stale_records]}
+    rows = db.connection().execute(build_record_query(table), parameters)
+    rows_by_id = {row.id: row for row in rows}
     conflicts = []
     for record in stale_records:
         stored_record = record.model_validate(rows_by_id[record.id]._asdict())
@@ -93,22 +87,62 @@ def find_conflicts(
     return conflicts
 
 
-def apply_push(db: Session, user_id: UUID, push: PushRequest) -> PushResult | PushConflict:
-    """Store each record that is based on its stored version. A conflict blocks no other."""
-    user = lock_user(db, user_id)
-    previous_revision = user.revision
-    add_cleanup_candidates(db, user_id, push.records)
+def build_quota_error(
+    push: PushRequest, table: sa.Table, stored_ids: Container[UUID | str]
+) -> RequestValidationError:
+    """Name each new record, so that the device can set those aside and still push its edits."""
+    return RequestValidationError(
+        [
+            Violation(
+                loc=["body", "records", to_camel(table.name), index],
+                msg=f"An account stores at most {MAX_ACCOUNT_RECORDS} records",
+                type="record_quota_exceeded",
+            )
+            for index, record in enumerate(getattr(push.records, table.name))
+            if record.id not in stored_ids
+        ]
+    )
+
+
+def publish_revision(db: Session, user_id: UUID, revision: int, record_count: int) -> None:
+    notification = Notification(
+        user_id=user_id, type=NotificationType.REVISION_CHANGED, revision=revision
+    )
+    parameters = {
+        "owner_id": user_id,
+        "new_revision": revision,
+        "new_record_count": record_count,
+        "notification": notification.model_dump_json(),
+    }
+    db.connection().execute(PUBLISH_REVISION_STATEMENT, parameters).close()
+
+
+def apply_push(
+    db: Session, user: User | sa.Row[Any], push: PushRequest
+) -> PushResult | PushConflict:
+    """Store each record that is based on its stored version. A conflict blocks no other.
+
+    `user` must come from `lock_user` or PUSH_USER_QUERY, and is stale afterward.
+    """
+    revision, record_count = user.revision, user.record_count
+    add_cleanup_candidates(db, user.id, push.records)
     conflicts: dict[str, list[Record]] = {}
     for table in RECORD_TABLES:
-        if records := remove_duplicates(getattr(push.records, table.name)):
-            base_instants = push.base_updated_at.get(to_camel(table.name), {})
-            accepted_records, stale_records = partition_by_base(
-                db, table, user, records, base_instants
-            )
-            upsert_records(db, table, user, accepted_records)
-            conflicts[table.name] = find_conflicts(db, table, user, stale_records)
-    if user.revision > previous_revision:
-        notify_user(db, user_id, NotificationType.REVISION_CHANGED, user.revision)
+        records = remove_duplicates(getattr(push.records, table.name))
+        if not records:
+            continue
+        stored_instants = read_versions(db, table, user.id, records)
+        new_record_count = len(records) - len(stored_instants)
+        record_count += new_record_count
+        if new_record_count > 0 and record_count > MAX_ACCOUNT_RECORDS:
+            raise build_quota_error(push, table, stored_instants)
+        base_instants = push.base_updated_at.get(to_camel(table.name), {})
+        accepted_records, stale_records = partition_by_base(records, stored_instants, base_instants)
+        upsert_records(db, table, user.id, accepted_records, revision)
+        revision += len(accepted_records)
+        conflicts[table.name] = find_conflicts(db, table, user.id, stale_records)
+    if revision > user.revision:
+        publish_revision(db, user.id, revision, record_count)
     if any(conflicts.values()):
-        return PushConflict(revision=user.revision, server_records=conflicts)
-    return PushResult(revision=user.revision)
+        return PushConflict(revision=revision, server_records=conflicts)
+    return PushResult(revision=revision)

@@ -1,63 +1,87 @@
+"""Each route is one transaction in one thread call, and authenticates in its first query."""
+
+from contextlib import AbstractContextManager, nullcontext
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query, Response
-from fastapi.exceptions import RequestValidationError
+from fastapi import APIRouter, Query, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
-from callwrap.auth.dependencies import VerifiedPrincipal
+from callwrap.auth.access_tokens import authenticate_verified_session
+from callwrap.auth.dependencies import Claims, get_verified_principal
+from callwrap.body_limits import DEFAULT_LIMIT
 from callwrap.context import Context
-from callwrap.errors import ApiError, Violation
-from callwrap.sync.pull import read_page
+from callwrap.errors import ApiError
+from callwrap.sync.pull import PULL_USER_QUERY, read_page
 from callwrap.sync.push import apply_push
-from callwrap.sync.records.profiles import Profile
-from callwrap.sync.schemas import SCHEMA_VERSION, PullPage, PushConflict, PushRequest, PushResult
+from callwrap.sync.push_parsing import parse_push
+from callwrap.sync.push_statements import PUSH_USER_QUERY
+from callwrap.sync.schemas import SCHEMA_VERSION, PullPage, PushConflict, PushResult
+
+PUSH_REQUEST_BODY = {
+    "required": True,
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/PushRequest"}}},
+}
+
+SchemaVersion = Annotated[str | None, Query(alias="schemaVersion")]
+
+router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-async def check_schema_version(
-    _principal: VerifiedPrincipal,
-    schema_version: Annotated[str | None, Query(alias="schemaVersion")] = None,
-) -> None:
+def check_schema_version(schema_version: str | None) -> None:
     if schema_version != str(SCHEMA_VERSION):
         raise ApiError(426, "upgrade_required", f"schemaVersion must be {SCHEMA_VERSION}")
 
 
-router = APIRouter(prefix="/sync", tags=["sync"], dependencies=[Depends(check_schema_version)])
+async def admit_push(
+    request: Request, claims: Claims, context: Context
+) -> AbstractContextManager[None]:
+    """Before a large body is read, require a verified session and one of its account's slots."""
+    is_chunked = "Transfer-Encoding" in request.headers
+    if is_chunked or int(request.headers.get("Content-Length", 0)) > DEFAULT_LIMIT.max_bytes:
+        principal = await run_in_threadpool(get_verified_principal, claims, context)
+        return context.limiters.large_pushes.acquire_slot(principal.user_id)
+    return nullcontext()
 
 
-def validate_profiles(profiles: list[Profile], user_id: UUID) -> None:
-    """A client may edit its profile, but not delete it or create another."""
-    violations = [
-        Violation(
-            loc=["body", "records", "profiles", index],
-            msg=f"id must be {user_id} and deletedAt must be null",
-            type="value_error",
-        )
-        for index, profile in enumerate(profiles)
-        if profile.id != user_id or profile.deleted_at
-    ]
-    if violations:
-        raise RequestValidationError(violations)
-
-
-@router.post("", responses={409: {"model": PushConflict}})
-def push_records(
-    body: PushRequest, principal: VerifiedPrincipal, context: Context, response: Response
+@router.post(
+    "", responses={409: {"model": PushConflict}}, openapi_extra={"requestBody": PUSH_REQUEST_BODY}
+)
+async def push_records(
+    request: Request,
+    response: Response,
+    claims: Claims,
+    context: Context,
+    schema_version: SchemaVersion = None,
 ) -> PushConflict | PushResult:
     """With a 409, every record that is not in `serverRecords` has still been stored."""
-    validate_profiles(body.records.profiles, principal.user_id)
-    with context.database.begin() as db:
-        result = apply_push(db, principal.user_id, body)
+
+    def run_transaction(body: bytes) -> PushConflict | PushResult:
+        with context.database.begin() as db:
+            user = authenticate_verified_session(db, claims.session_id, PUSH_USER_QUERY)
+            check_schema_version(schema_version)
+            # Under the user's lock, so that an account parses one body at a time.
+            return apply_push(db, user, parse_push(body, user.id))
+
+    with await admit_push(request, claims, context):
+        result = await run_in_threadpool(run_transaction, await request.body())
     if isinstance(result, PushConflict):
         response.status_code = 409
     return result
 
 
 @router.get("")
-def pull_records(
-    principal: VerifiedPrincipal,
+async def pull_records(
+    claims: Claims,
     context: Context,
     since: Annotated[int, Query(ge=0)] = 0,
     sync_epoch: Annotated[UUID | None, Query(alias="syncEpoch")] = None,
+    schema_version: SchemaVersion = None,
 ) -> PullPage:
-    with context.database.begin() as db:
-        return read_page(db, principal.user_id, since, sync_epoch)
+    def run_transaction() -> PullPage:
+        with context.database.begin() as db:
+            user = authenticate_verified_session(db, claims.session_id, PULL_USER_QUERY)
+            check_schema_version(schema_version)
+            return read_page(db, user, since, sync_epoch)
+
+    return await run_in_threadpool(run_transaction)

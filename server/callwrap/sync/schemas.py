@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, field_validator
 
-from callwrap.schemas import ApiModel, Instant, Text
+from callwrap.schemas import ApiModel, FailFastList, Instant, Text
 from callwrap.sync.records.attachments import Attachment
 from callwrap.sync.records.budgets import BudgetCategory, Goal
 from callwrap.sync.records.contacts import Contact
@@ -15,24 +15,25 @@ from callwrap.sync.records.shoots import Production, Shoot, WardrobeItem
 # Raise it with each change to the records or the protocol.
 SCHEMA_VERSION = 2
 MAX_PUSH_RECORDS = 500
+MAX_ACCOUNT_RECORDS = 200_000
 
 
 class RecordBatch(ApiModel):
     # Ignoring an unknown collection would acknowledge records that were never stored.
     model_config = ConfigDict(extra="forbid")
 
-    profiles: list[Profile] = Field(default_factory=list)
-    productions: list[Production] = Field(default_factory=list)
-    shoots: list[Shoot] = Field(default_factory=list)
-    paychecks: list[Paycheck] = Field(default_factory=list)
-    payments: list[Payment] = Field(default_factory=list)
-    expenses: list[Expense] = Field(default_factory=list)
-    follow_ups: list[FollowUp] = Field(default_factory=list)
-    wardrobe_items: list[WardrobeItem] = Field(default_factory=list)
-    contacts: list[Contact] = Field(default_factory=list)
-    attachments: list[Attachment] = Field(default_factory=list)
-    goals: list[Goal] = Field(default_factory=list)
-    budget_categories: list[BudgetCategory] = Field(default_factory=list)
+    profiles: FailFastList[Profile] = Field(default_factory=list)
+    productions: FailFastList[Production] = Field(default_factory=list)
+    shoots: FailFastList[Shoot] = Field(default_factory=list)
+    paychecks: FailFastList[Paycheck] = Field(default_factory=list)
+    payments: FailFastList[Payment] = Field(default_factory=list)
+    expenses: FailFastList[Expense] = Field(default_factory=list)
+    follow_ups: FailFastList[FollowUp] = Field(default_factory=list)
+    wardrobe_items: FailFastList[WardrobeItem] = Field(default_factory=list)
+    contacts: FailFastList[Contact] = Field(default_factory=list)
+    attachments: FailFastList[Attachment] = Field(default_factory=list)
+    goals: FailFastList[Goal] = Field(default_factory=list)
+    budget_categories: FailFastList[BudgetCategory] = Field(default_factory=list)
 
 
 class PushRequest(ApiModel):
@@ -42,17 +43,18 @@ class PushRequest(ApiModel):
         description="By collection and id, the `updatedAt` of the version that was edited.",
     )
 
-    @field_validator("records", mode="before")
+    @field_validator("records", "base_updated_at", mode="before")
     @classmethod
-    def check_record_count(cls, records: object) -> object:
+    def check_counts(cls, collections: object) -> object:
         """Refuse an oversized batch before any of its records is validated."""
-        if isinstance(records, dict):
-            record_count = sum(len(value) for value in records.values() if isinstance(value, list))
-            if record_count > MAX_PUSH_RECORDS:
-                raise ValueError(
-                    f"records must hold at most {MAX_PUSH_RECORDS} records, received {record_count}"
-                )
-        return records
+        if not isinstance(collections, dict):
+            return collections
+        if len(collections) > len(RecordBatch.model_fields):
+            raise ValueError(f"expected at most {len(RecordBatch.model_fields)} collections")
+        count = sum(len(items) for items in collections.values() if isinstance(items, list | dict))
+        if count > MAX_PUSH_RECORDS:
+            raise ValueError(f"expected at most {MAX_PUSH_RECORDS} records, received {count}")
+        return collections
 
 
 class PushResult(ApiModel):

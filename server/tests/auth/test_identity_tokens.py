@@ -17,7 +17,6 @@ INVALID_TOKEN_OPTIONS = {
     "expired": {"exp": 1},
     "no expiry": {"exp": None},
     "no subject": {"sub": None},
-    "no email": {"email": None},
 }
 
 
@@ -71,3 +70,15 @@ def test_unreachable_key_server_returns_503(client, jwks_client, provider):
     jwks_client.is_reachable = False
 
     assert get_error(post_identity(client, provider)) == (503, "provider_unavailable")
+
+
+def test_token_without_email_signs_in_linked_user(client, provider):
+    user = SignedInUser(post_identity(client, provider))
+
+    response = post_identity(client, provider, email=None, email_verified=None)
+
+    assert SignedInUser(response).id == user.id
+
+
+def test_token_without_email_returns_400_for_new_identity(client, provider):
+    assert get_error(post_identity(client, provider, email=None)) == (400, "identity_email_missing")

@@ -5,6 +5,7 @@ from tests.support.accounts import (
     get_account,
     post_change_email,
     post_password_reset,
+    post_refresh,
     post_reset_confirmation,
     post_sign_in,
     request_reset_token,
@@ -105,3 +106,17 @@ def test_reset_sends_no_mail_for_unverified_provider_identity(client, mailbox):
 
 def test_reset_errors_are_identical_for_known_and_unknown_address(client, user):
     assert collect_guess_errors(client, user.email) == collect_guess_errors(client, UNKNOWN_EMAIL)
+
+
+def test_refresh_returns_password_reset_on_other_device(client, mailbox, user):
+    reset_password(client, mailbox, user.email)
+
+    assert get_error(post_refresh(client, user.refresh_token)) == (401, "password_reset")
+
+
+def test_device_signed_out_by_reset_learns_of_later_deletion(client, mailbox, user):
+    new_session = reset_password(client, mailbox, user.email)
+
+    client.delete("/account", headers=new_session.auth_headers)
+
+    assert get_error(post_refresh(client, user.refresh_token)) == (401, "account_deleted")

@@ -100,3 +100,14 @@ def test_sign_out_is_idempotent(client, user):
     post_sign_out(client, user)
 
     assert post_sign_out(client, user).status_code == 204
+
+
+def test_sign_in_past_session_limit_revokes_least_recently_used(client, user, monkeypatch):
+    monkeypatch.setattr("callwrap.auth.sessions.MAX_ACCOUNT_SESSIONS", 2)
+    idle_device = SignedInUser(post_sign_in(client, user.email))
+    renew_access_token(client, user)
+
+    post_sign_in(client, user.email).raise_for_status()
+
+    assert get_error(post_refresh(client, idle_device.refresh_token)) == (401, "too_many_sessions")
+    assert get_account(client, user).status_code == 200

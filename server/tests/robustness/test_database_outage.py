@@ -1,5 +1,9 @@
+import time
+from uuid import UUID
+
 import pytest
 
+from callwrap.account.locks import lock_user
 from tests.support.accounts import post_refresh, post_sign_in
 from tests.support.billing import build_invoice, post_billing_event
 from tests.support.database_proxy import DatabaseProxy
@@ -77,3 +81,37 @@ def test_more_requests_than_threads_share_one_connection(start_worker, user):
     responses = send_concurrently(lambda: get_sync(client, user, since=1), request_count=100)
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_health_returns_503_within_5_seconds_of_suspended_database(client, user, proxy):
+    proxy.is_suspended = True
+    start_time = time.monotonic()
+
+    response = client.get("/health")
+
+    proxy.is_suspended = False
+    assert get_error(response) == (503, "database_unavailable")
+    assert time.monotonic() - start_time < 5
+    assert client.get("/health").status_code == 200
+
+
+def test_query_returns_503_only_while_database_is_suspended(client, user, proxy, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr("callwrap.database.RESPONSE_TIMEOUT_SECONDS", 0.2)
+        proxy.is_suspended = True
+        response_during_suspension = get_sync(client, user)
+        proxy.is_suspended = False
+
+    assert get_error(response_during_suspension) == (503, "database_unavailable")
+    assert get_sync(client, user).status_code == 200
+
+
+def test_blocked_statement_returns_503(start_worker, context, user, monkeypatch):
+    monkeypatch.setattr("callwrap.database.STATEMENT_TIMEOUT_SECONDS", 0.2)
+    other_worker = start_worker()
+
+    with context.database.begin() as db:
+        lock_user(db, UUID(user.id))
+        response = push_records(other_worker, user, goals=[build_record("goals")])
+
+    assert get_error(response) == (503, "database_unavailable")

@@ -29,7 +29,10 @@ class ForwardingHandler(socketserver.BaseRequestHandler):
             upstream.connect(self.server.upstream_address)
             destinations = {self.request: upstream, upstream: self.request}
             while self.server.is_available:
-                readable_sockets, _, _ = select.select(destinations, [], [], POLL_INTERVAL_SECONDS)
+                sources = [] if self.server.is_suspended else destinations
+                readable_sockets, _, _ = select.select(sources, [], [], POLL_INTERVAL_SECONDS)
+                if self.server.is_suspended:
+                    continue
                 for source in readable_sockets:
                     chunk = source.recv(CHUNK_BYTES)
                     if not chunk or not self.server.is_available:
@@ -43,6 +46,8 @@ class DatabaseProxy(socketserver.ThreadingTCPServer):
     def __init__(self, database_url):
         super().__init__(("127.0.0.1", 0), ForwardingHandler)
         self.is_available = True
+        # Keeps connections open and forwards nothing, as a stopped process does.
+        self.is_suspended = False
         self.upstream_family, self.upstream_address = get_server_address(database_url)
         host, port = self.server_address
         url = (

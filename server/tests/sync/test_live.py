@@ -1,6 +1,9 @@
+import getpass
+from contextlib import ExitStack
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import make_url
 
 from callwrap.clock import get_now
 from tests.support.accounts import (
@@ -44,10 +47,10 @@ def test_billing_event_notifies_subscriber(client, user):
 
 
 def test_first_invoice_notifies_referrer(client, user, create_user):
-    friend = create_user(referralCode=get_account(client, user).json()["referral"]["code"])
+    referred_user = create_user(referralCode=get_account(client, user).json()["referral"]["code"])
 
     with connect_live(client, user) as websocket:
-        post_billing_event(client, build_invoice(friend)).raise_for_status()
+        post_billing_event(client, build_invoice(referred_user)).raise_for_status()
 
         assert websocket.receive_json() == {"type": "account_changed"}
 
@@ -103,6 +106,28 @@ def test_account_deletion_closes_with_4401(client, user):
 def test_sign_out_of_other_device_keeps_connection(client, user):
     with connect_live(client, user) as websocket:
         post_sign_out(client, SignedInUser(post_sign_in(client, user.email)))
+        expected_message = push_shoots(client, user)
+
+        assert websocket.receive_json() == expected_message
+
+
+def test_connection_past_20_of_one_account_closes_with_4429(client, user):
+    with ExitStack() as exit_stack:
+        for _ in range(20):
+            exit_stack.enter_context(connect_live(client, user))
+        websocket = exit_stack.enter_context(client.websocket_connect("/sync/live"))
+
+        websocket.send_json({"accessToken": user.access_token})
+
+        assert receive_close_code(websocket) == 4429
+
+
+def test_listener_accepts_database_url_with_spaces(start_worker, user, database_url):
+    url = make_url(database_url).update_query_dict({"options": "-c timezone=Asia/Tokyo"})
+    url = url.set(username=url.username or getpass.getuser(), password=url.password or "two words")
+    client = start_worker(database_url=url.render_as_string(hide_password=False))
+
+    with connect_live(client, user) as websocket:
         expected_message = push_shoots(client, user)
 
         assert websocket.receive_json() == expected_message

@@ -45,13 +45,27 @@ def test_pull_pages_1000_records_in_revision_order(client, user):
     assert (second_page["records"]["contacts"], second_page["hasMore"]) == (contacts[-2:], False)
 
 
-def test_pull_without_changes_runs_two_queries(client, user, sql_statements):
+def test_pull_ends_page_at_500_kilobytes(client, user):
+    contacts = [build_record("contacts", notes="é" * 2000) for _ in range(200)]
+    push_records(client, user, contacts=contacts)
+
+    first_response = get_sync(client, user)
+    second_page = pull_page(client, user, since=first_response.json()["cursor"])
+
+    assert 450_000 < len(first_response.content) < 505_000
+    assert (
+        first_response.json()["records"]["contacts"] + second_page["records"]["contacts"]
+        == contacts
+    )
+
+
+def test_pull_without_changes_runs_one_query(client, user, sql_statements):
     page = pull_page(client, user)
     sql_statements.clear()
 
     pull_page(client, user, since=page["cursor"], syncEpoch=page["syncEpoch"])
 
-    assert len(sql_statements) == 2
+    assert len(sql_statements) == 1
 
 
 def test_pull_returns_410_after_epoch_rotation(client, user, execute_sql):
@@ -93,11 +107,13 @@ def pull_until_writers_finish(client, user, writers):
     return records_by_id
 
 
-@pytest.mark.parametrize("page_size", [7, 1000], ids=["reader behind", "reader at latest revision"])
+@pytest.mark.parametrize(
+    "page_bytes", [3000, 500_000], ids=["reader behind", "reader at latest revision"]
+)
 def test_paging_reader_skips_no_record_of_concurrent_writers(
-    client, start_worker, user, monkeypatch, page_size
+    client, start_worker, user, monkeypatch, page_bytes
 ):
-    monkeypatch.setattr("callwrap.sync.pull.MAX_PAGE_RECORDS", page_size)
+    monkeypatch.setattr("callwrap.sync.pull.MAX_PAGE_BYTES", page_bytes)
 
     with ThreadPoolExecutor(max_workers=8) as executor:
         writers = [

@@ -183,10 +183,32 @@ def test_invalid_record_returns_422_with_its_index(client, user):
     assert violation["loc"] == ["body", "records", "shoots", 1, "rateCents"]
 
 
-def test_statement_count_does_not_depend_on_batch_size(client, user, sql_statements):
+def test_statement_count_does_not_grow_with_batch_size(client, user, sql_statements):
     def count_statements(record_count):
         sql_statements.clear()
         push_records(client, user, shoots=build_records("shoots", record_count)).raise_for_status()
         return len(sql_statements)
 
-    assert count_statements(500) == count_statements(1)
+    # A large body has its session checked once more, before it is read.
+    assert [count_statements(count) for count in (1, 10, 100, 500)] == [4, 4, 5, 5]
+
+
+@pytest.fixture
+def _two_record_quota(monkeypatch):
+    monkeypatch.setattr("callwrap.sync.push.MAX_ACCOUNT_RECORDS", 2)
+
+
+@pytest.mark.usefixtures("_two_record_quota")
+def test_push_past_record_quota_returns_422_for_new_records(client, user, shoot):
+    response = push_edits(client, user, shoots=[shoot, build_record("shoots")])
+
+    [violation] = response.json()["detail"]
+    assert violation["type"] == "record_quota_exceeded"
+    assert violation["loc"] == ["body", "records", "shoots", 1]
+
+
+@pytest.mark.usefixtures("_two_record_quota")
+def test_edit_succeeds_at_record_quota(client, user, shoot):
+    response = push_edits(client, user, shoots=[shoot | {"updatedAt": NEWER_INSTANT}])
+
+    assert response.status_code == 200

@@ -6,7 +6,14 @@ import { buildSubscriber } from '../../support/accounts';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
-const REFERRAL = { code: 'K7M2QX', joinedCount: 5, subscribedCount: 2, monthsEarned: 2 };
+const REFERRAL = {
+  code: 'K7M2QX',
+  joinedCount: 5,
+  subscribedCount: 2,
+  monthsEarned: 2,
+  isReferred: false,
+  canEnterCode: false,
+};
 
 async function renderReferralScreen() {
   const account = buildSubscriber(CREDITED, { referral: REFERRAL });

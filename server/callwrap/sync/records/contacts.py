@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from callwrap.schemas import RequiredText, ShortText
+from callwrap.schemas import FailFastList, RequiredText, ShortText
 from callwrap.sync.records.base import Note, Record, RecordRow, create_json_field
 
 MAX_LINKED_PRODUCTIONS = 500
@@ -24,8 +24,8 @@ class Contact(Record):
     email: ShortText | None
     company: ShortText | None
     notes: Note
-    production_ids: list[UUID] = Field(max_length=MAX_LINKED_PRODUCTIONS)
-    distinct_contact_ids: list[UUID] = Field(max_length=MAX_DISTINCT_CONTACTS)
+    production_ids: FailFastList[UUID] = Field(max_length=MAX_LINKED_PRODUCTIONS)
+    distinct_contact_ids: FailFastList[UUID] = Field(max_length=MAX_DISTINCT_CONTACTS)
 
 
 class ContactRow(RecordRow, table=True):

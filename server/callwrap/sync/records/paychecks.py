@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from callwrap.schemas import ApiModel, Instant, LineCents, ShortText, TotalCents
+from callwrap.schemas import ApiModel, FailFastList, Instant, LineCents, ShortText, TotalCents
 from callwrap.sync.records.base import (
     CalendarDate,
     ItemId,
@@ -48,12 +48,12 @@ class Paycheck(Record):
     """The actor's input on the pay of the shoot with the same id. The app derives the amounts."""
 
     id: UUID
-    line_overrides: list[LineOverride] = Field(max_length=MAX_LINE_OVERRIDES)
-    custom_lines: list[CustomLine] = Field(max_length=MAX_CUSTOM_LINES)
+    line_overrides: FailFastList[LineOverride] = Field(max_length=MAX_LINE_OVERRIDES)
+    custom_lines: FailFastList[CustomLine] = Field(max_length=MAX_CUSTOM_LINES)
     expected_date: CalendarDate | None
     due_days: int = Field(ge=0, le=MAX_DUE_DAYS)
     dismissed_shortfall_cents: TotalCents
-    dismissed_suggestions: list[ItemId] = Field(max_length=MAX_DISMISSED_SUGGESTIONS)
+    dismissed_suggestions: FailFastList[ItemId] = Field(max_length=MAX_DISMISSED_SUGGESTIONS)
 
 
 class PaycheckRow(RecordRow, table=True):

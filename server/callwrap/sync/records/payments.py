@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from callwrap.schemas import Cents, ShortText
+from callwrap.schemas import Cents, FailFastList, ShortText
 from callwrap.sync.records.base import (
     CalendarDate,
     Note,
@@ -45,8 +45,8 @@ class Payment(Record):
     tax_form: TaxForm | None
     check_number: ShortText | None
     note: Note
-    shoot_ids: list[UUID] = Field(max_length=MAX_PAYMENT_DAYS)
-    distinct_payment_ids: list[UUID] = Field(max_length=MAX_DISTINCT_PAYMENTS)
+    shoot_ids: FailFastList[UUID] = Field(max_length=MAX_PAYMENT_DAYS)
+    distinct_payment_ids: FailFastList[UUID] = Field(max_length=MAX_DISTINCT_PAYMENTS)
 
 
 class PaymentRow(RecordRow, table=True):

@@ -8,6 +8,7 @@ from callwrap.rates.schemas import RoleType
 from callwrap.schemas import (
     ApiModel,
     Cents,
+    FailFastList,
     Latitude,
     Longitude,
     RateCents,
@@ -67,8 +68,8 @@ class Profile(Record):
     reel_url: str | None = Field(max_length=MAX_URL_LENGTH, pattern=WEB_URL_PATTERN)
     tax_rate_pct: Percentage
     theme: Theme
-    default_rates: list[DefaultRate] = Field(max_length=len(RoleType))
-    custom_studio_zones: list[CustomStudioZone] = Field(max_length=MAX_CUSTOM_ZONES)
+    default_rates: FailFastList[DefaultRate] = Field(max_length=len(RoleType))
+    custom_studio_zones: FailFastList[CustomStudioZone] = Field(max_length=MAX_CUSTOM_ZONES)
     default_role_type: RoleType | None
     union_status: UnionStatus | None
     work_state: StateCode | None

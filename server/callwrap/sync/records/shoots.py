@@ -19,6 +19,7 @@ from callwrap.rates.schemas import (
 from callwrap.schemas import (
     ApiModel,
     Cents,
+    FailFastList,
     Instant,
     Latitude,
     Longitude,
@@ -148,7 +149,7 @@ class Shoot(Record):
     wraps_next_day: bool
     is_wrap_planned: bool
     check_in_at: Instant | None
-    meal_breaks: list[MealBreak] = Field(max_length=MAX_MEAL_BREAKS)
+    meal_breaks: FailFastList[MealBreak] = Field(max_length=MAX_MEAL_BREAKS)
     travel_minutes: DayMinutes
     change_out_minutes: DayMinutes
     location_label: ShortText
@@ -168,7 +169,7 @@ class Shoot(Record):
     day_type: DayType
     is_forced_call: bool
     fitting_minutes: DayMinutes | None
-    adjustments: list[Adjustment] = Field(max_length=MAX_ADJUSTMENTS)
+    adjustments: FailFastList[Adjustment] = Field(max_length=MAX_ADJUSTMENTS)
     notes: Note
 
 

@@ -1,0 +1,25 @@
+from uuid import UUID
+
+from fastapi import BackgroundTasks
+from sqlmodel import Session, col, delete, update
+
+from callwrap.account.models import User
+from callwrap.auth.apple_tokens import queue_apple_revocations
+from callwrap.auth.models import RevokedToken
+from callwrap.auth.sessions import RevocationReason, revoke_sessions
+from callwrap.context import AppContext
+
+
+def delete_user(
+    db: Session, user_id: UUID, background_tasks: BackgroundTasks, context: AppContext
+) -> None:
+    """Delete a user's files and, through cascading foreign keys, every row that the user owns."""
+    reason = RevocationReason.ACCOUNT_DELETED
+    revoke_sessions(db, user_id, reason)
+    # A device that was signed out earlier still holds a copy of the account.
+    db.exec(update(RevokedToken).where(col(RevokedToken.user_id) == user_id).values(reason=reason))
+    queue_apple_revocations(db, user_id)
+    db.exec(delete(User).where(col(User.id) == user_id))
+    # Before the commit, so that a disk error leaves an account that can be deleted again.
+    context.file_storage.delete_user_files(user_id)
+    background_tasks.add_task(context.apple_tokens.flush_revocations)
