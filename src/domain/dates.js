@@ -4,6 +4,8 @@
 import { DateTime, IANAZone } from 'luxon';
 import { lruMemoize } from 'reselect';
 
+import { getCanonicalTimeZone } from './timeZoneAliases';
+
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
@@ -85,13 +87,17 @@ export function countClockMinutes(startTime, endTime) {
   return normalizeMinuteOfDay(getMinuteOfDay(endTime) - getMinuteOfDay(startTime));
 }
 
+function getDateTimeInZone(timestamp, timeZone) {
+  return DateTime.fromMillis(timestamp, { zone: getCanonicalTimeZone(timeZone) });
+}
+
 /** Returns the calendar date in `timeZone`; with the current timestamp, today. */
 export function getDateInZone(timestamp, timeZone) {
-  return DateTime.fromMillis(timestamp, { zone: timeZone }).toISODate();
+  return getDateTimeInZone(timestamp, timeZone).toISODate();
 }
 
 export function getClockTimeInZone(timestamp, timeZone) {
-  const { hour, minute } = DateTime.fromMillis(timestamp, { zone: timeZone });
+  const { hour, minute } = getDateTimeInZone(timestamp, timeZone);
   return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
 }
 
@@ -100,7 +106,9 @@ export function getClockTimeInZone(timestamp, timeZone) {
  * its first occurrence unless `isSecondOccurrence`, and a skipped one moves forward.
  */
 export function getTimestamp(date, clockTime, timeZone, isSecondOccurrence = false) {
-  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone });
+  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, {
+    zone: getCanonicalTimeZone(timeZone),
+  });
   if (!dateTime.isValid) {
     throw new RangeError(`Invalid date ${date}, clockTime ${clockTime} or timeZone ${timeZone}`);
   }
@@ -109,9 +117,9 @@ export function getTimestamp(date, clockTime, timeZone, isSecondOccurrence = fal
   return isSecondOccurrence ? Math.max(...timestamps) : Math.min(...timestamps);
 }
 
-/** False for a name or alias that is missing from this device's time zone database. */
+/** False for a name that is missing from this device's time zone database. */
 export function isKnownTimeZone(timeZone) {
-  return IANAZone.create(timeZone).isValid;
+  return IANAZone.create(getCanonicalTimeZone(timeZone)).isValid;
 }
 
 /**
@@ -119,7 +127,7 @@ export function isKnownTimeZone(timeZone) {
  * last result, because validating and pricing a day ask several times.
  */
 export const isNearOffsetChange = lruMemoize((date, timeZone) => {
-  const zone = IANAZone.create(timeZone);
+  const zone = IANAZone.create(getCanonicalTimeZone(timeZone));
   // One day of margin on each side covers every UTC offset.
   const startOffset = zone.offset(getUtcMidnight(date) - MS_PER_DAY);
   return startOffset !== zone.offset(getUtcMidnight(date) + 3 * MS_PER_DAY);

@@ -18,6 +18,10 @@ describe('getTimeZone', () => {
     expect(readTimeZones(timeZones)).toEqual(timeZones);
   });
 
+  test('returns the canonical name of an alias', () => {
+    expect(readTimeZones(['US/Central'])).toEqual(['America/Chicago']);
+  });
+
   test('creates one default formatter for each new time zone', () => {
     jest.spyOn(Intl, 'DateTimeFormat');
 

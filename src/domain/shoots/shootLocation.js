@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 
+import { isKnownTimeZone } from '../dates';
 import { normalizeText } from '../text';
 import { calculateZoneFields, listStudioZones } from '../zone/studioZone';
 
@@ -7,9 +8,15 @@ export const NO_PIN = { lat: null, lng: null };
 
 const ZONE_INPUT_FIELDS = ['lat', 'lng', 'contractType'];
 
-/** Returns the IANA time zone at the pin, or null without a pin. */
+/** Returns the IANA time zone at the pin, or null without a pin or a usable zone there. */
 export function findPinTimeZone({ lat, lng }) {
-  return lat === null || lng === null ? null : lookUpTimeZone(lat, lng);
+  if (lat === null || lng === null) {
+    return null;
+  }
+  const timeZone = lookUpTimeZone(lat, lng);
+  // At sea it is a fixed offset such as Etc/GMT+8, which ignores daylight saving and which Hermes on
+  // iOS rejects.
+  return !timeZone.startsWith('Etc/') && isKnownTimeZone(timeZone) ? timeZone : null;
 }
 
 /** Returns the zone of a pin that moved to another time zone, and otherwise the saved zone. */

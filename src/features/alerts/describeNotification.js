@@ -8,7 +8,7 @@ import { getLocalTime } from '../../domain/shoots/shootTimes';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { formatDateRange } from '../../shared/payments/describeCheck';
-import { formatTimeZone } from '../../shared/times/useTimeZoneLabel';
+import { formatOtherTimeZone } from '../../shared/times/useTimeZoneLabel';
 
 /** The values that the reminders' strings interpolate. */
 export const REMINDER_VALUES = {
@@ -42,7 +42,7 @@ function describeCall({ callTime, timeZone, locationLabel }, deviceTimeZone) {
   }
   return joinDetails([
     i18n.t('alerts.reminders.evening.call', { time: formatClockTime(callTime) }),
-    timeZone !== deviceTimeZone && formatTimeZone(timeZone),
+    formatOtherTimeZone(timeZone, deviceTimeZone),
     locationLabel,
   ]);
 }
