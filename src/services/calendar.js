@@ -83,13 +83,9 @@ export const calendar = {
     return createEventAsync(calendarId, buildDetails(event));
   },
   async updateEvent(id, event) {
-    const details = buildDetails(event);
-    if (Platform.OS === 'ios') {
-      // An update without `alarms` would remove the reminders that the user added.
-      const storedEvent = await getEventAsync(id);
-      details.alarms = storedEvent.alarms ?? [];
-    }
-    await updateEventAsync(id, details);
+    // An update without `alarms` would remove the reminders that the user added.
+    const { alarms } = await getEventAsync(id);
+    await updateEventAsync(id, { ...buildDetails(event), alarms: alarms ?? [] });
   },
   /** Returns the `{ id, title, notes, startDate }` of the events that lie within the range. */
   async listEvents(startDate, endDate) {

@@ -124,14 +124,16 @@ describe('calendar.updateEvent', () => {
     );
   });
 
-  describeOnPlatform('ios', () => {
-    test('keeps the alarms that the user added', async () => {
-      const alarms = [{ relativeOffset: -90 }];
-      getEventAsync.mockResolvedValue({ id: 'event-1', alarms });
+  test('keeps the alarms that the user added', async () => {
+    const alarms = [{ relativeOffset: -90 }];
+    getEventAsync.mockResolvedValue({ id: 'event-1', alarms });
 
-      await calendar.updateEvent('event-1', EVENT);
+    await calendar.updateEvent('event-1', EVENT);
 
-      expect(updateEventAsync).toHaveBeenCalledWith('event-1', { ...EVENT, alarms });
+    expect(updateEventAsync).toHaveBeenCalledWith('event-1', {
+      ...EVENT,
+      ...Platform.select({ android: { endTimeZone: EVENT.timeZone } }),
+      alarms,
     });
   });
 });
