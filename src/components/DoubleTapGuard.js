@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { sizes } from '../theme';
@@ -10,12 +10,27 @@ const BLOCKED_RADIUS = sizes.touchTarget / 2;
 /** Holds `blockSecondTap({ pageX, pageY })`, which a control calls when it is pressed. */
 export const DoubleTapContext = createContext(() => {});
 
+function useIsVoiceOverEnabled() {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'ios') {
+      return undefined;
+    }
+    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
+
 /**
  * Covers the point of each tap for a moment. Otherwise the second tap of a double tap would press
  * whatever the first one put there: another screen's button, or the same button's opposite.
  */
 export function DoubleTapGuard({ children }) {
   const [tapPoint, setTapPoint] = useState(null);
+  // VoiceOver presses by simulating a tap, and mounting a FullWindowOverlay moves its focus.
+  const isVoiceOverEnabled = useIsVoiceOverEnabled();
 
   useEffect(() => {
     if (!tapPoint) {
@@ -28,7 +43,7 @@ export function DoubleTapGuard({ children }) {
   return (
     <DoubleTapContext value={setTapPoint}>
       {children}
-      {tapPoint && <BlockedArea {...tapPoint} />}
+      {tapPoint && !isVoiceOverEnabled && <BlockedArea {...tapPoint} />}
     </DoubleTapContext>
   );
 }
