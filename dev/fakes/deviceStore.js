@@ -9,6 +9,7 @@ function createInitialState() {
     // Inputs, set by the developer panel or a test.
     permissions: {
       notifications: 'undetermined',
+      exactAlarms: 'granted',
       calendar: 'undetermined',
       location: 'undetermined',
       camera: 'undetermined',

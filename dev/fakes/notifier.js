@@ -25,13 +25,18 @@ export function createFakeNotifier(deviceStore) {
 
   return {
     ...createFakePermission(deviceStore, 'notifications'),
-    async schedule(id, date, { title, body }) {
+    getExactAlarmPermission: createFakePermission(deviceStore, 'exactAlarms').getPermission,
+    async openExactAlarmSettings() {
+      appendItem(deviceStore, 'openedLinks', { type: 'alarmSettings' });
+    },
+    async schedule(id, date, { title, body, isExact }) {
       cancelMatching((notification) => notification.id === id);
       const deliveryTimestamp = Math.max(date.getTime(), Date.now());
       appendItem(deviceStore, 'notifications', {
         id,
         title,
         body,
+        isExact,
         deliveryTimestamp,
         isCanceled: false,
       });

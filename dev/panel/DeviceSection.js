@@ -6,6 +6,7 @@ import { Section } from '../../src/components/Section';
 
 const PERMISSION_LABELS = {
   notifications: 'Notification permission',
+  exactAlarms: 'Exact alarm permission',
   calendar: 'Calendar permission',
   location: 'Location permission',
   camera: 'Camera permission',

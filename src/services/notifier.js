@@ -1,4 +1,10 @@
-import notifee, { AndroidImportance, EventType, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createBufferedEmitter } from './createBufferedEmitter';
@@ -23,7 +29,22 @@ function escapeText(text) {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-async function schedule(id, date, { channel = 'overdue', title, body }) {
+// Without `alarmManager` Android uses WorkManager, which Doze defers for hours. Notifee discards an
+// exact alarm that lacks the permission, without an error.
+function getAlarmOptions(isExact) {
+  const type = isExact
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  return { alarmManager: { type } };
+}
+
+/** Only Android 12 and later can deny it. */
+async function getExactAlarmPermission() {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.DISABLED ? 'denied' : 'granted';
+}
+
+async function schedule(id, date, { channel = 'overdue', isExact = false, title, body }) {
   await notifee.createChannel({
     ...CHANNELS[channel],
     name: i18n.t(`alerts.channels.${channel}`),
@@ -47,10 +68,10 @@ async function schedule(id, date, { channel = 'overdue', title, body }) {
     await notifee.cancelTriggerNotification(id);
     await notifee.displayNotification(notification);
   } else {
-    // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
       timestamp: date.getTime(),
+      ...(channel === 'reminder' && getAlarmOptions(isExact)),
     });
   }
 }
@@ -85,6 +106,8 @@ export function createNotifier() {
 
   return {
     ...notificationPermission,
+    getExactAlarmPermission,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     schedule,
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancel: (id) => notifee.cancelNotification(id),

@@ -1,4 +1,9 @@
-import notifee, { EventType, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import { createNotifier } from '../../src/services/notifier';
@@ -41,6 +46,18 @@ describe('notifier.schedule', () => {
     );
   });
 
+  test.each([
+    { isExact: true, typeName: 'SET_EXACT_AND_ALLOW_WHILE_IDLE' },
+    { isExact: false, typeName: 'SET_AND_ALLOW_WHILE_IDLE' },
+  ])('uses $typeName for a reminder when isExact is $isExact', async ({ isExact, typeName }) => {
+    const content = { ...CONTENT, channel: 'reminder', isExact };
+
+    await createNotifier().schedule('reminder-1', FUTURE_DATE, content);
+
+    const [, trigger] = notifee.createTriggerNotification.mock.lastCall;
+    expect(trigger.alarmManager).toEqual({ type: AlarmType[typeName] });
+  });
+
   test('replaces the trigger with an immediate notification for a date that has arrived', async () => {
     await createNotifier().schedule('check-1', NOW, CONTENT);
 
@@ -64,6 +81,20 @@ describe('notifier.schedule', () => {
     expect(title).toBe(
       Platform.select({ ios: '<Untitled> & Co', android: '&lt;Untitled> &amp; Co' }),
     );
+  });
+});
+
+describe('notifier.getExactAlarmPermission', () => {
+  test.each([
+    { settingName: 'ENABLED', expected: 'granted' },
+    { settingName: 'NOT_SUPPORTED', expected: 'granted' },
+    { settingName: 'DISABLED', expected: 'denied' },
+  ])('returns $expected for the alarm setting $settingName', async ({ settingName, expected }) => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      android: { alarm: AndroidNotificationSetting[settingName] },
+    });
+
+    expect(await createNotifier().getExactAlarmPermission()).toBe(expected);
   });
 });
 

@@ -16,10 +16,11 @@ const mockPermissionResponse = { granted: false, canAskAgain: true };
 // The native modules for which jest-expo has no working mock.
 jest.mock('@notifee/react-native', () => {
   const notifeeModule = require('./loadNotifee').loadNotifee();
-  const { default: notifee, AuthorizationStatus } = notifeeModule;
+  const { default: notifee, AndroidNotificationSetting, AuthorizationStatus } = notifeeModule;
   notifee.getInitialNotification.mockResolvedValue(null);
   notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,
+    android: { alarm: AndroidNotificationSetting.ENABLED },
   });
   return notifeeModule;
 });

@@ -127,8 +127,10 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
       batchEndTimestamp = now + BATCH_TIMEOUT_MS;
     }
 
+    // As part of the content, a change of this permission schedules the reminders again.
+    const isExact = (await notifier.getExactAlarmPermission()) === 'granted';
     for (const reminder of reminders) {
-      await scheduleNotification(reminder, describeReminder(reminder, timeZone));
+      await scheduleNotification(reminder, { ...describeReminder(reminder, timeZone), isExact });
     }
     for (const alert of alerts.filter(({ timestamp }) => timestamp > now)) {
       await scheduleNotification(alert, describeAlert(alert));
@@ -174,7 +176,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
   const unsubscribeFunctions = [
     store.subscribe(runIfInputsChanged),
     subscribeToMinutes(appState, runIfInputsChanged),
-    // The permission and the time zone can change in the background.
+    // The permissions and the time zone can change in the background.
     appState.onForeground(task.requestRun),
   ];
   task.requestRun();

@@ -36,6 +36,29 @@ async function startReconciler({ store, actions, services }) {
 }
 
 describe('startAlertReconciler', () => {
+  test('makes the three reminders of a day exact once exact alarms are allowed', async () => {
+    const { client, device } = await createClientWithDays([buildTomorrowDay()]);
+    const listExactFlags = () => device.getScheduledNotifications().map(({ isExact }) => isExact);
+    device.setPermission('exactAlarms', 'denied');
+    await startReconciler(client);
+    expect(listExactFlags()).toEqual([false, false, false]);
+
+    device.setPermission('exactAlarms', 'granted');
+    device.emitForeground();
+    await flushPromises();
+
+    expect(listExactFlags()).toEqual([true, true, true]);
+  });
+
+  test('names no time zone in a reminder for an alias of the device’s', async () => {
+    const day = buildTomorrowDay({ callTime: '07:00', locationLabel: '', timeZone: 'US/Pacific' });
+    const { client, device } = await createClientWithDays([day]);
+
+    await startReconciler(client);
+
+    expect(device.getScheduledNotifications()[0].body).toMatch(/^Call 7:00\sAM$/);
+  });
+
   test('schedules an alert at 09:00 local time on the overdue date', async () => {
     const { client, device } = await createClientWithDays([buildExpectedDay()]);
 
