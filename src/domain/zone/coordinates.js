@@ -1,3 +1,4 @@
+import { findMapLink } from './mapLink';
 import { removeInvisibleCharacters } from '../text';
 
 const MAX_LATITUDE = 90;
@@ -9,20 +10,24 @@ const AXIS_BY_HEMISPHERE = { N: 'lat', S: 'lat', E: 'lng', W: 'lng' };
 const DECIMAL_DIGIT_COUNT = 6;
 
 const NUMBER = '(\\d+(?:\\.\\d+)?)';
+const ARCMINUTE_MARK = "(?:'|(?= ?[NSEW]))";
 // Captures the sign, degrees, arcminutes, arcseconds and hemisphere.
-const ANGLE = `([+-]?)${NUMBER}(?: ?°(?: ?${NUMBER}'(?: ?${NUMBER}")?)?)?(?: ?([NSEW]))?`;
+const ANGLE = `([+-]?)${NUMBER}(?: ?°(?: ?${NUMBER}${ARCMINUTE_MARK}(?: ?${NUMBER}")?)?)?(?: ?([NSEW]))?`;
 const ANGLE_GROUP_COUNT = 5;
 const PAIR_PATTERN = new RegExp(`^${ANGLE}(?: ?[,;/] ?| )${ANGLE}$`);
+const LEADING_HEMISPHERES_PATTERN = /^([NSEW]) ?(.+?) ?[,;/]? ?([NSEW]) ?(.+)$/;
 
 function normalizeNotation(text) {
   const notation = removeInvisibleCharacters(text)
     .toUpperCase()
     .replace(/[−–—]/g, '-')
     .replace(/[º˚]/g, '°')
-    .replace(/[′’]/g, "'")
-    .replace(/[″”]/g, '"')
+    .replace(/[′‘’]/g, "'")
+    .replace(/[″“”]|''/g, '"')
+    .normalize('NFKC')
     .replace(/[\s()]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(LEADING_HEMISPHERES_PATTERN, '$2$1 $4$3');
   // Without a decimal point, a comma between digits is the decimal separator.
   return notation.includes('.') ? notation : notation.replace(/(\d),(\d)/g, '$1.$2');
 }
@@ -47,12 +52,7 @@ function parseAngle([sign, degrees, arcminutes = '0', arcseconds = '0', hemisphe
   return { [axis]: roundDegrees(sign === '-' || isSouthOrWest ? -magnitude : magnitude) };
 }
 
-/**
- * Parses decimal degrees or degrees, minutes and seconds, with signs or hemisphere letters.
- * @returns {{ coordinates: { lat: number, lng: number } } | { error: string }} The errors are
- *   invalid_coordinates, latitude_out_of_range and longitude_out_of_range.
- */
-export function parseCoordinates(text) {
+function parseAnglePair(text) {
   const groups = PAIR_PATTERN.exec(normalizeNotation(text))?.slice(1);
   if (!groups) {
     return { error: 'invalid_coordinates' };
@@ -71,6 +71,23 @@ export function parseCoordinates(text) {
     return { error: 'longitude_out_of_range' };
   }
   return { coordinates: { lat, lng } };
+}
+
+/**
+ * Parses decimal degrees or degrees, minutes and seconds, with signs or hemisphere letters, or a
+ * link from a maps app.
+ * @returns {{ coordinates: { lat: number, lng: number } } | { error: string }} The errors are
+ *   invalid_coordinates, latitude_out_of_range, longitude_out_of_range, short_link and
+ *   link_without_coordinates.
+ */
+export function parseCoordinates(text) {
+  const link = findMapLink(text);
+  if (!link) {
+    return parseAnglePair(text);
+  }
+  const results = link.candidates.map(parseAnglePair);
+  const linkError = link.isShort ? 'short_link' : 'link_without_coordinates';
+  return results.find(({ error }) => error !== 'invalid_coordinates') ?? { error: linkError };
 }
 
 /** "34.17, -119.11" */
