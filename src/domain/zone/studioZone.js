@@ -27,13 +27,21 @@ export function listStudioZones(rates, contractType, customStudioZones = []) {
   return [...customStudioZones, ...contractZones];
 }
 
-/** Returns the zone with the nearest center (the first on a tie), or null when none is in range. */
+/** Negative inside the zone. */
+function calculateMilesBeyondBoundary(zone, coordinates) {
+  return calculateDistanceMiles(zone, coordinates) - zone.radiusMiles;
+}
+
+/**
+ * Returns the zone that `coordinates` are farthest inside, or else the one with the nearest
+ * boundary: the first on a tie, and null when none is in range.
+ */
 export function findNearestZone(coordinates, zones) {
-  const distances = zones.map((zone) => calculateDistanceMiles(zone, coordinates));
-  const nearestDistance = Math.min(...distances);
-  return nearestDistance > MAX_CENTER_DISTANCE_MILES
-    ? null
-    : zones[distances.indexOf(nearestDistance)];
+  const zonesInRange = zones.filter(
+    (zone) => calculateDistanceMiles(zone, coordinates) <= MAX_CENTER_DISTANCE_MILES,
+  );
+  const distances = zonesInRange.map((zone) => calculateMilesBeyondBoundary(zone, coordinates));
+  return zonesInRange[distances.indexOf(Math.min(...distances))] ?? null;
 }
 
 /** Returns a shoot's `{ inZone, milesOutside }`: both null without coordinates or a zone in range. */
@@ -42,7 +50,7 @@ export function calculateZoneFields({ lat, lng }, zones) {
   if (!zone) {
     return { inZone: null, milesOutside: null };
   }
-  const excessMiles = Math.max(0, calculateDistanceMiles(zone, { lat, lng }) - zone.radiusMiles);
+  const excessMiles = Math.max(0, calculateMilesBeyondBoundary(zone, { lat, lng }));
   const milesOutside = Math.round(excessMiles * TENTHS_PER_MILE) / TENTHS_PER_MILE;
   return { inZone: milesOutside === 0, milesOutside };
 }

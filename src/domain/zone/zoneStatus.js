@@ -9,6 +9,10 @@ export function getZoneStatus({ lat, inZone }) {
   return inZone ? 'inside' : 'outside';
 }
 
+export function hasMileageRate({ payRules }) {
+  return payRules.mileageCentsPerMile > 0;
+}
+
 /** "12.0" */
 export function formatMilesOutside({ milesOutside }) {
   return (milesOutside ?? 0).toFixed(1);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,9 @@ import { TextField } from '../../components/form/TextField';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
-import { formatCoordinates } from '../../domain/zone/coordinates';
+import { formatCoordinates, parseCoordinates } from '../../domain/zone/coordinates';
+import { findMapLink } from '../../domain/zone/mapLink';
+import { spacing } from '../../theme';
 
 /** A text field for typed, pasted or current coordinates: see `createCoordinatesSchema`. */
 export function CoordinatesField({ control, name, label, hint, onChange }) {
@@ -17,20 +20,30 @@ export function CoordinatesField({ control, name, label, hint, onChange }) {
   const { clipboard } = useServices();
   const showToast = useToast();
   const { field } = useController({ control, name });
+  const [replacement, setReplacement] = useState(null);
+  const canUndo = replacement?.to === field.value && replacement.from !== field.value;
 
   function changeText(text) {
     field.onChange(text);
     onChange?.(text);
   }
 
+  function replaceText(text) {
+    // After several replacements in a row, an undo restores the text from before the first.
+    setReplacement({ from: canUndo ? replacement.from : field.value, to: text });
+    changeText(text);
+  }
+
   const { locateDevice, isLocating, failure } = useCurrentLocation((coordinates) =>
-    changeText(formatCoordinates(coordinates)),
+    replaceText(formatCoordinates(coordinates)),
   );
 
   async function pasteCoordinates() {
     const text = await clipboard.readText().catch(() => '');
     if (text) {
-      changeText(text.trim());
+      // The field is too narrow to show what a link holds.
+      const coordinates = findMapLink(text) && parseCoordinates(text).coordinates;
+      replaceText(coordinates ? formatCoordinates(coordinates) : text.trim());
     } else {
       showToast(t('zone.coordinates.nothingToPaste'), 'error');
     }
@@ -58,19 +71,27 @@ export function CoordinatesField({ control, name, label, hint, onChange }) {
           />
         }
       />
-      <TextButton
-        icon="locate-outline"
-        label={t('zone.location.action')}
-        aria-busy={isLocating}
-        isDisabled={isLocating}
-        onPress={locateDevice}
-        style={styles.locateButton}
-      />
+      <View style={styles.actions}>
+        <TextButton
+          icon="locate-outline"
+          label={t('zone.location.action')}
+          aria-busy={isLocating}
+          isDisabled={isLocating}
+          onPress={locateDevice}
+        />
+        {canUndo && (
+          <TextButton
+            icon="arrow-undo-outline"
+            label={t('zone.undo')}
+            onPress={() => changeText(replacement.from)}
+          />
+        )}
+      </View>
       {failure ? <LocationFailureBanner failure={failure} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  locateButton: { alignSelf: 'flex-start' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
 });

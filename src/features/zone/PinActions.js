@@ -26,19 +26,22 @@ export function PinActions({ editor, hasMap }) {
   return (
     <>
       {failure && !isEditing ? <LocationFailureBanner failure={failure} /> : null}
+      {editor.canUndo && !isEditing && (
+        <HintRow
+          hint={t(shoot.lat === null ? 'zone.pin.removed' : 'zone.pin.undoHint')}
+          icon="arrow-undo-outline"
+          label={t('zone.undo')}
+          onPress={() => saveChange(editor.undoMove, t('zone.pin.undone'))}
+        />
+      )}
       {isEditing ? (
-        <View>
-          <View style={styles.hintRow}>
-            <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
-              {t('zone.pin.moveHint')}
-            </AppText>
-            <TextButton label={t('zone.pin.type')} onPress={openSheet} />
-          </View>
+        <>
+          <HintRow hint={t('zone.pin.moveHint')} label={t('zone.pin.type')} onPress={openSheet} />
           <EqualRow>
             <Button variant="secondary" label={t('common.cancel')} onPress={stopEditing} />
             <Button label={t('zone.pin.save')} isDisabled={!draft} onPress={() => savePin(draft)} />
           </EqualRow>
-        </View>
+        </>
       ) : (
         <EqualRow>
           <Button
@@ -72,7 +75,24 @@ export function PinActions({ editor, hasMap }) {
   );
 }
 
+function HintRow({ hint, ...buttonProps }) {
+  return (
+    <View style={styles.hintRow}>
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
+        {hint}
+      </AppText>
+      <TextButton {...buttonProps} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  hintRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm },
+  hintRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   hint: { flex: 1 },
 });

@@ -4,10 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CustomZoneSheet } from './CustomZoneSheet';
 import { InteractiveZoneMap } from './mapView/InteractiveZoneMap';
+import { OutdatedDistanceBanner } from './OutdatedDistanceBanner';
 import { PinActions } from './PinActions';
 import { usePinEditor } from './usePinEditor';
 import { useZoneScene } from './useZoneScene';
 import { ZonePanel } from './ZonePanel';
+import { selectCustomZones } from './zoneSelectors';
 import { ZoneSummary } from './ZoneSummary';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -15,7 +17,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
-import { getZoneStatus } from '../../domain/zone/zoneStatus';
+import { getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
 import { ProLockedState } from '../../shared/subscription/ProLockedState';
@@ -23,23 +25,23 @@ import { useProAccess } from '../../shared/subscription/useProAccess';
 import { selectDay } from '../../store/selectors';
 
 export function ZoneScreen({ shootId }) {
-  const row = useStore((state) => selectDay(state, shootId));
-  return row ? <ShootZone row={row} /> : <NotFoundScreen />;
+  const day = useStore((state) => selectDay(state, shootId));
+  return day ? <DayZone day={day} /> : <NotFoundScreen />;
 }
 
-function ShootZone({ row }) {
+function DayZone({ day }) {
   const { t } = useTranslation();
   const { hasPro } = useProAccess({ promptsOnOpen: true });
   const { size, handleLayout } = useLayoutSize();
   const [selectedZoneId, setSelectedZoneId] = useState(null);
-  const [isZoneSheetOpen, setIsZoneSheetOpen] = useState(false);
-  const editor = usePinEditor(row.shoot.id);
+  const [sheetProps, setSheetProps] = useState(null);
+  const editor = usePinEditor(day.shoot);
   const { zones, zone, scene } = useZoneScene(editor.shoot, selectedZoneId);
+  const isCustomZone = useStore(selectCustomZones).includes(zone);
   const status = getZoneStatus(editor.shoot);
-  const getZoneName = ({ id }) => t([`zone.names.${id}`, 'zone.title']);
-  const openZoneSheet = () => setIsZoneSheetOpen(true);
+  const getZoneName = ({ id, name }) => name ?? t([`zone.names.${id}`, 'zone.title']);
   // A new key resets the camera, so a saved pin or another zone is fitted again.
-  const cameraKey = JSON.stringify([row.shoot.lat, row.shoot.lng, scene.origin, zone]);
+  const cameraKey = JSON.stringify([day.shoot.lat, day.shoot.lng, scene.origin, zone]);
 
   return (
     <Screen>
@@ -47,11 +49,11 @@ function ShootZone({ row }) {
         title={t('zone.title')}
         subtitle={zone && t('zone.subtitle', { name: getZoneName(zone), count: zone.radiusMiles })}
         action={
-          zone?.id === 'custom' && (
+          isCustomZone && (
             <IconButton
               icon="options-outline"
               label={t('zone.custom.edit')}
-              onPress={openZoneSheet}
+              onPress={() => setSheetProps({ zone })}
             />
           )
         }
@@ -67,7 +69,8 @@ function ShootZone({ row }) {
         )}
       </View>
       <ZonePanel>
-        <ZoneSummary shoot={editor.shoot} savedRow={row} hasMap={hasPro} />
+        <ZoneSummary shoot={editor.shoot} savedDay={day} hasMap={hasPro} />
+        {!editor.isEditing && <OutdatedDistanceBanner shoot={day.shoot} zones={zones} />}
         {status === 'no_coordinates' && hasPro && (
           <ChipGroup
             label={t('zone.title')}
@@ -76,12 +79,12 @@ function ShootZone({ row }) {
             onChange={setSelectedZoneId}
           />
         )}
-        {status === 'no_zone' && !editor.isEditing && (
-          <Button label={t('zone.custom.action')} onPress={openZoneSheet} />
+        {status === 'no_zone' && hasMileageRate(day.shoot) && !editor.isEditing && (
+          <Button label={t('zone.custom.action')} onPress={() => setSheetProps({ zone: null })} />
         )}
         <PinActions editor={editor} hasMap={hasPro} />
       </ZonePanel>
-      {isZoneSheetOpen && <CustomZoneSheet onClose={() => setIsZoneSheetOpen(false)} />}
+      {sheetProps && <CustomZoneSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,14 +11,21 @@ import { RowAmount } from '../../components/RowAmount';
 import { calculateMileageLine } from '../../domain/pay/allowances';
 import { isMileageInPay } from '../../domain/pay/dayPay';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
-import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
+import { formatMilesOutside, getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { describePayLine } from '../../shared/pay/describePayLine';
 import { spacing } from '../../theme';
 
 const BADGE_TONES = { inside: 'success', outside: 'primary' };
 
+function getCaptionContext(shoot, hasMap) {
+  if (!hasMileageRate(shoot)) {
+    return 'noRate';
+  }
+  return hasMap ? undefined : 'locked';
+}
+
 /** The distance beyond the boundary and the mileage that it earns. */
-export function ZoneSummary({ shoot, savedRow, hasMap }) {
+export function ZoneSummary({ shoot, savedDay, hasMap }) {
   const { t } = useTranslation();
   const status = getZoneStatus(shoot);
   const hasDistance = shoot.inZone !== null;
@@ -34,7 +42,7 @@ export function ZoneSummary({ shoot, savedRow, hasMap }) {
           <AppText variant="caption" color="onSurfaceVariant">
             {t(`zone.summary.${status}.caption`, {
               maxMiles: MAX_CENTER_DISTANCE_MILES,
-              context: hasMap ? undefined : 'locked',
+              context: getCaptionContext(shoot, hasMap),
             })}
           </AppText>
         </View>
@@ -46,24 +54,43 @@ export function ZoneSummary({ shoot, savedRow, hasMap }) {
           />
         )}
       </View>
-      {status === 'outside' && <MileageRow shoot={shoot} savedRow={savedRow} />}
+      {status === 'outside' && (
+        <View style={styles.mileage}>
+          {hasMileageRate(shoot) ? (
+            <MileageRow shoot={shoot} savedDay={savedDay} />
+          ) : (
+            <NoMileageRateRow shootId={shoot.id} />
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
-function MileageRow({ shoot, savedRow }) {
+function MileageRow({ shoot, savedDay }) {
   const { t } = useTranslation();
   const line = calculateMileageLine(shoot);
-  const isInPay = isMileageInPay(line, savedRow);
+  const isInPay = isMileageInPay(line, savedDay);
   return (
-    <View style={styles.mileage}>
-      <ListRow
-        leading={<IconCircle icon="car-outline" tone={isInPay ? 'success' : 'neutral'} />}
-        title={isInPay ? t('zone.mileageAdded') : t('zone.mileageForDistance')}
-        subtitle={line.amountCents > 0 ? describePayLine(line).caption : t('zone.noMileageRate')}
-        trailing={<RowAmount amountCents={line.amountCents} />}
-      />
-    </View>
+    <ListRow
+      leading={<IconCircle icon="car-outline" tone={isInPay ? 'success' : 'neutral'} />}
+      title={isInPay ? t('zone.mileageAdded') : t('zone.mileageForDistance')}
+      subtitle={describePayLine(line).caption}
+      trailing={<RowAmount amountCents={line.amountCents} />}
+    />
+  );
+}
+
+function NoMileageRateRow({ shootId }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<IconCircle icon="car-outline" />}
+      title={t('zone.noMileageRate.title')}
+      subtitle={t('zone.noMileageRate.hint')}
+      hasChevron
+      onPress={() => router.navigate(`/shoot/${shootId}/edit`)}
+    />
   );
 }
 

@@ -7,17 +7,22 @@ import { calculateZoneFields } from '../../domain/zone/studioZone';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 
+function hasSamePin(first, second) {
+  return first.lat === second.lat && first.lng === second.lng;
+}
+
 /**
- * Holds a moved pin as a draft until it is saved, so an accidental tap never changes the pay.
- * `shoot` in the result is the saved shoot with the draft's coordinates and distance.
+ * Holds a moved pin as a draft until it is saved, so an accidental tap never changes the pay, and
+ * keeps saved moves for undoing. `shoot` in the result has the draft's coordinates and distance.
  */
-export function usePinEditor(shootId) {
+export function usePinEditor(savedShoot) {
   const { haptics } = useServices();
-  const { updateShoot } = useActions();
-  const savedShoot = useStore((state) => selectShootWithDistance(state, shootId));
+  const { updateShoot, restorePin } = useActions();
+  const shoot = useStore((state) => selectShootWithDistance(state, savedShoot.id));
   const zones = useStore((state) => selectStudioZones(state, savedShoot.contractType));
   const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState(null);
+  const [undoStack, setUndoStack] = useState([]);
   useDiscardGuard(draft !== null);
 
   function moveDraft(coordinates) {
@@ -32,17 +37,28 @@ export function usePinEditor(shootId) {
   }
 
   async function saveCoordinates(coordinates) {
-    await updateShoot(shootId, coordinates);
+    const updatedShoot = await updateShoot(savedShoot.id, coordinates);
+    if (!hasSamePin(updatedShoot, savedShoot)) {
+      setUndoStack((moves) => [...moves, { from: savedShoot, to: updatedShoot }]);
+    }
     stopEditing();
   }
 
+  async function undoMove() {
+    await restorePin(undoStack.at(-1).from);
+    setUndoStack(undoStack.slice(0, -1));
+  }
+
   return {
-    shoot: draft ? { ...savedShoot, ...draft, ...calculateZoneFields(draft, zones) } : savedShoot,
+    shoot: draft ? { ...shoot, ...draft, ...calculateZoneFields(draft, zones) } : shoot,
     draft,
     isEditing,
     startEditing: () => setIsEditing(true),
     stopEditing,
     moveDraft,
     saveCoordinates,
+    // An undo must not discard a newer pin from another device.
+    canUndo: undoStack.length > 0 && hasSamePin(undoStack.at(-1).to, savedShoot),
+    undoMove,
   };
 }

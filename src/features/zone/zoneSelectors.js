@@ -6,19 +6,23 @@ import {
 import { selectProfile, selectRates, selectDays } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
+export function selectCustomZones(state) {
+  return selectProfile(state).customStudioZones;
+}
+
 /** `(state, contractType)`: the contract's zones and the actor's custom ones. */
 export const selectStudioZones = createSelector(
-  [selectRates, selectArgument, (state) => selectProfile(state).customStudioZones],
+  [selectRates, selectArgument, selectCustomZones],
   listStudioZones,
 );
 
 /** `(state, contractType)`: the zone to show for a shoot that has no coordinates yet. */
 export const selectDefaultZone = createSelector(
   [selectStudioZones, selectArgument, selectDays],
-  (zones, contractType, rows) => {
+  (zones, contractType, days) => {
     const contractZone =
       contractType === 'sag_aftra_new_york' && zones.find((zone) => zone.id === 'new_york');
-    const latestShoot = rows.findLast(({ shoot }) => shoot.inZone !== null)?.shoot;
+    const latestShoot = days.findLast(({ shoot }) => shoot.inZone !== null)?.shoot;
     return contractZone || (latestShoot && findNearestZone(latestShoot, zones)) || zones[0];
   },
 );

@@ -6,7 +6,6 @@ export const zone = {
     los_angeles: 'Los Angeles',
     new_york: 'New York',
     san_francisco: 'San Francisco',
-    custom: 'Your zone',
   },
   miles: '{{miles}} mi',
   status: {
@@ -17,22 +16,41 @@ export const zone = {
   },
   distance: { inside: 'the zone', outside: '{{miles}} mi' },
   summary: {
-    inside: { title: 'In the zone', caption: 'No mileage is paid inside the boundary.' },
+    inside: {
+      title: 'In the zone',
+      caption: 'No mileage is paid inside the boundary.',
+      caption_noRate: 'This day’s pay rules include no mileage, inside or out.',
+    },
     outside: { title: '{{miles}} mi', caption: 'beyond the zone boundary' },
     no_zone: {
       title: 'No studio zone nearby',
       caption:
         'This set is over {{maxMiles}} miles from every zone, so it earns no mileage. Add your local zone to track it.',
+      caption_noRate:
+        'This set is over {{maxMiles}} miles from every zone. This day’s pay rules include no mileage anyway.',
     },
     no_coordinates: {
       title: 'Where’s the set?',
       caption: 'Tap it on the map to see if you’re owed mileage.',
       caption_locked: 'Add its coordinates to see if you’re owed mileage.',
+      caption_noRate: 'Pin it for directions. This day’s pay rules include no mileage.',
     },
   },
   mileageAdded: 'Mileage added to your pay',
-  noMileageRate: 'This day’s pay rules include no mileage',
   mileageForDistance: 'Mileage for this distance',
+  noMileageRate: {
+    title: 'No mileage under these rules',
+    hint: 'If your deal pays it, change this day’s rules.',
+  },
+  outdated: {
+    inside: 'This day was measured before your zones changed. Its set is now inside one.',
+    outside:
+      'This day was measured before your zones changed. Its set is now {{miles}} mi outside.',
+    no_zone: 'This day was measured before your zones changed. Its set now has none nearby.',
+    update: 'Update this day',
+    updated: 'Distance updated',
+  },
+  undo: 'Undo',
   map: {
     label: 'Map of the studio zone',
     credit: 'US Census Bureau · GeoNames (CC BY 4.0)',
@@ -45,19 +63,26 @@ export const zone = {
     moveHint: 'Tap the map to move the pin.',
     save: 'Save pin',
     saved: 'Pin saved',
+    removed: 'Pin removed.',
+    undoHint: 'Not the right spot?',
+    undone: 'Pin change undone',
     type: 'Type it in',
     sheetTitle: 'Set location',
   },
   coordinates: {
     label: 'Coordinates',
     placeholder: '34.17, -119.11',
-    hint: 'Copy them from a dropped pin in your maps app.',
+    hint: 'Paste them, or a link, from Google Maps or Apple Maps.',
     paste: 'Paste coordinates',
     nothingToPaste: 'Nothing to paste. Copy the coordinates first.',
     errors: {
       invalid_coordinates: 'Enter latitude and longitude, like 34.17, -119.11.',
       latitude_out_of_range: 'Latitude, the first number, must be between -90 and 90.',
       longitude_out_of_range: 'Longitude, the second number, must be between -180 and 180.',
+      short_link:
+        'A short link hides the coordinates. Open it, touch and hold the spot to drop a pin, and copy the pin’s coordinates.',
+      link_without_coordinates:
+        'This link doesn’t say where the spot is. Open it, touch and hold the spot to drop a pin, and copy the pin’s coordinates.',
     },
   },
   location: {
@@ -69,18 +94,27 @@ export const zone = {
   custom: {
     title: 'Custom studio zone',
     subtitle: 'For work outside Los Angeles, New York and San Francisco.',
+    listTitle: 'Custom studio zones',
+    listHint: 'Mileage counts from the nearest boundary. A set inside any zone earns none.',
+    emptyHint: 'For mileage in other cities',
+    radiusCaption: '{{miles}}-mile radius',
+    add: 'Add a zone',
+    limit: 'You can keep up to {{maxCount}} zones. Remove one in Profile to add another.',
     action: 'Set a custom zone',
     edit: 'Edit custom zone',
+    name: 'Zone name',
+    defaultName: 'Your zone',
+    numberedName: 'Your zone {{number}}',
+    duplicateName: 'You already have a zone with this name.',
     center: 'Zone center',
     centerHint: 'Your union local can tell you its center and radius.',
     centerRequired: 'Enter the center’s coordinates.',
     radius: 'Radius in miles',
-    radiusHint: 'Mileage updates on checks that aren’t paid yet.',
+    effect: 'Mileage is worked out again for unpaid days. Paid days keep theirs.',
     invalidRadius: 'Enter a radius above 0, up to {{maxMiles}} miles.',
     save: 'Save zone',
     remove: 'Remove zone',
-    removeTitle: 'Remove your custom zone?',
-    removeMessage: 'Its mileage comes off checks that aren’t paid yet. Paid checks don’t change.',
+    removeTitle: 'Remove “{{name}}”?',
     removeConfirm: 'Remove',
   },
   locked: {

@@ -13,3 +13,4 @@ export * from './productionActions';
 export * from './profileActions';
 export * from './recordActions';
 export * from './shootActions';
+export * from './zoneActions';

@@ -62,20 +62,44 @@ describe('calculateZoneFields', () => {
 
     expect(calculateZoneFields(moveNorth(ATLANTA, 30), zones).milesOutside).toBe(5);
   });
+
+  test('is inside a zone although the center of another is nearer', () => {
+    const smallZone = { ...moveNorth(LOS_ANGELES, 35), radiusMiles: 2 };
+    const zones = listStudioZones(RATES, 'standard', [smallZone]);
+
+    expect(calculateZoneFields(moveNorth(LOS_ANGELES, 25), zones).inZone).toBe(true);
+  });
+
+  test('measures to the nearest boundary although the center of another zone is nearer', () => {
+    const smallZone = { ...moveNorth(LOS_ANGELES, 50), radiusMiles: 5 };
+    const zones = listStudioZones(RATES, 'standard', [smallZone]);
+
+    expect(calculateZoneFields(moveNorth(LOS_ANGELES, 34), zones).milesOutside).toBe(4);
+  });
+
+  test('ignores the nearer boundary of a zone whose center is out of range', () => {
+    const zones = [
+      { ...moveNorth(ATLANTA, 205), radiusMiles: 200 },
+      { ...moveNorth(ATLANTA, -50), radiusMiles: 30 },
+    ];
+
+    expect(calculateZoneFields(ATLANTA, zones).milesOutside).toBe(20);
+  });
 });
 
 describe('findNearestZone', () => {
   test.each([
-    { customMiles: 0, expected: 'custom' },
-    { customMiles: 5, expected: 'los_angeles' },
+    { radiusMiles: 10, expected: 'los_angeles' },
+    { radiusMiles: 30, expected: 'custom' },
+    { radiusMiles: 40, expected: 'custom' },
   ])(
-    'returns $expected when the custom center is $customMiles miles farther',
-    ({ customMiles, expected }) => {
-      const customZone = { id: 'custom', ...moveNorth(LOS_ANGELES, customMiles), radiusMiles: 10 };
+    'returns $expected inside a concentric custom zone of $radiusMiles miles',
+    ({ radiusMiles, expected }) => {
+      const zones = listStudioZones(RATES, 'standard', [
+        { id: 'custom', ...LOS_ANGELES, radiusMiles },
+      ]);
 
-      expect(
-        findNearestZone(LOS_ANGELES, listStudioZones(RATES, 'standard', [customZone])).id,
-      ).toBe(expected);
+      expect(findNearestZone(LOS_ANGELES, zones).id).toBe(expected);
     },
   );
 });

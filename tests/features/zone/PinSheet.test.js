@@ -61,6 +61,34 @@ describe('PinSheet', () => {
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('34.17, -119.11');
   });
 
+  test('restores the typed text on Undo after two presses of I’m here now', async () => {
+    await renderPinSheet();
+    await fillField('Coordinates', '40.7 -74');
+    await pressButton('I’m here now');
+    await pressButton('I’m here now');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('40.7 -74');
+  });
+
+  test('shows the coordinates of a pasted link', async () => {
+    const { services } = await renderPinSheet();
+    await services.clipboard.copyText('https://maps.apple.com/?ll=34.1,-118.3');
+
+    await pressButton('Paste coordinates');
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('34.1, -118.3');
+  });
+
+  test('says what to copy in place of a short link', async () => {
+    await renderPinSheet();
+
+    await submitCoordinates('https://maps.app.goo.gl/Ab12');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/short link.*copy the pin’s coordinates/);
+  });
+
   test('shows an error when the device has no location', async () => {
     const { services } = await renderPinSheet();
     jest.spyOn(services.location, 'getCurrentCoordinates').mockRejectedValue(new Error('No fix'));

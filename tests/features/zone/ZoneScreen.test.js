@@ -136,6 +136,64 @@ describe('ZoneScreen', () => {
     expect(getShoot()).toMatchObject({ lat: 34.17, lng: -119.11 });
   });
 
+  test('restores the pin and its distance on Undo after I’m here now', async () => {
+    const { getShoot } = await renderZoneScreen(BURBANK);
+    await pressButton('I’m here now');
+
+    await pressButton('Undo');
+
+    expect(getShoot()).toMatchObject(BURBANK);
+  });
+
+  test('undoes two moves one at a time', async () => {
+    const { getShoot } = await renderZoneScreen();
+    await tapMap(TEN_MILES_OUTSIDE);
+    await pressButton('Save pin');
+    await pressButton('I’m here now');
+
+    await pressButton('Undo');
+    expect(getShoot().milesOutside).toBe(10);
+    await pressButton('Undo');
+    expect(getShoot().lat).toBeNull();
+  });
+
+  test('offers no Undo once the pin was moved elsewhere', async () => {
+    const { client, getShoot } = await renderZoneScreen(BURBANK);
+    await pressButton('I’m here now');
+
+    await act(() => client.actions.updateShoot(getShoot().id, { lat: 34, lng: -118 }));
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('shows no amount outside the zone under a contract without mileage', async () => {
+    await renderZoneScreen({ ...OXNARD, contractType: 'non_union' });
+
+    expect(screen.getByText('No mileage under these rules')).toBeOnTheScreen();
+    expect(screen.queryByText(/\$/)).not.toBeOnTheScreen();
+  });
+
+  test('promises no mileage for a pin under a contract without mileage', async () => {
+    await renderZoneScreen({ contractType: 'non_union' });
+
+    expect(screen.getByText(/pay rules include no mileage/)).toBeOnTheScreen();
+  });
+
+  test('explains a stored distance to a zone that was removed', async () => {
+    await renderZoneScreen({ ...SENOIA, inZone: false, milesOutside: 2.3 });
+
+    expect(screen.getByText(/before your zones changed.*none nearby/)).toBeOnTheScreen();
+  });
+
+  test('adds the mileage of a newer zone on Update this day', async () => {
+    await renderZoneScreen(SENOIA, { profile: { customStudioZones: [ATLANTA_ZONE] } });
+
+    await pressButton('Update this day');
+
+    expect(screen.getByText('Mileage added to your pay')).toBeOnTheScreen();
+    expect(screen.queryByText(/before your zones changed/)).not.toBeOnTheScreen();
+  });
+
   test('links to Settings when the location permission is denied', async () => {
     const { device } = await renderZoneScreen();
     device.setPermission('location', 'denied');
@@ -162,7 +220,7 @@ describe('ZoneScreen', () => {
   test('opens on the custom zone without coordinates', async () => {
     await renderZoneScreen({}, { profile: { customStudioZones: [ATLANTA_ZONE] } });
 
-    expect(screen.getByText('Your zone · 30 miles')).toBeOnTheScreen();
+    expect(screen.getByText('Atlanta · 30 miles')).toBeOnTheScreen();
   });
 
   test('opens the plan sheet without Pro', async () => {

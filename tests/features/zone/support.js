@@ -1,7 +1,7 @@
 export const LOS_ANGELES_CENTER = { lat: 34.0758, lng: -118.3766 };
 export const ATLANTA_ZONE = {
-  id: 'custom',
-  name: 'Your zone',
+  id: 'atlanta',
+  name: 'Atlanta',
   lat: 33.749,
   lng: -84.388,
   radiusMiles: 30,
