@@ -1,9 +1,8 @@
 import isEqual from 'lodash.isequal';
 
 import { RECORD_SCHEMAS } from './collections';
-import { createStagedState } from './createStagedState';
 import { buildChanges, getNextUpdatedAt, isEnteredField, listChangedFields } from './recordEdits';
-import { getEditHistory } from './state';
+import { getEditHistory, patchState } from './state';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
 /** Validates `draft`. A list that a merge left over its limit passes while it does not grow. */
@@ -28,7 +27,6 @@ function parseRecord(collection, draft, liveRecord) {
  * @param {number} options.now The device's time in epoch milliseconds.
  */
 export function createTransaction({ store, createId, now }) {
-  const stagedState = createStagedState(store.getState());
   const stagedEntries = new Map();
   const stagedDeviceValues = new Map();
 
@@ -46,7 +44,6 @@ export function createTransaction({ store, createId, now }) {
       edits: [...edits, { editedAt: record.updatedAt, changes }],
     };
     stagedEntries.set(`${collection}/${record.id}`, entry);
-    stagedState.addEntry(entry);
     return record;
   }
 
@@ -89,6 +86,11 @@ export function createTransaction({ store, createId, now }) {
     return stageEdit(collection, record, buildChanges(collection, previousRecord, record));
   }
 
+  function updateRecord(collection, id, changes) {
+    requireRecord(collection, id);
+    return saveRecord(collection, { ...changes, id });
+  }
+
   /** Its edit has no changes, so it also leaves a version from another device as it is. */
   function createRecordIfAbsent(collection, fields) {
     return (
@@ -108,30 +110,30 @@ export function createTransaction({ store, createId, now }) {
 
   function setDeviceValue(name, id, value = null) {
     stagedDeviceValues.set(`${name}/${id}`, { name, id, value });
-    stagedState.addDeviceValue({ name, id, value });
+  }
+
+  function getChanges() {
+    const { deviceValues } = store.getState();
+    const isChanged = ({ name, id, value }) => !isEqual(value, deviceValues[name]?.[id] ?? null);
+    return {
+      entries: [...stagedEntries.values()],
+      deviceValues: [...stagedDeviceValues.values()].filter(isChanged),
+    };
   }
 
   return {
     get state() {
-      return stagedState.getState();
+      return patchState(store.getState(), getChanges());
     },
     now,
     createId,
     getRecord,
     requireRecord,
     saveRecord,
+    updateRecord,
     createRecordIfAbsent,
     deleteRecord,
     setDeviceValue,
-    updateRecord(collection, id, changes) {
-      requireRecord(collection, id);
-      return saveRecord(collection, { ...changes, id });
-    },
-    getChanges: () => ({
-      entries: [...stagedEntries.values()],
-      deviceValues: [...stagedDeviceValues.values()].filter(
-        ({ name, id, value }) => !isEqual(value, store.getState().deviceValues[name]?.[id] ?? null),
-      ),
-    }),
+    getChanges,
   };
 }

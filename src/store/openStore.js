@@ -1,57 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createSerialQueue } from './createSerialQueue';
-import { loadUserData } from './persistence';
-import { patchDeviceValues, patchRecords, patchTable } from './state';
-import { buildDeviceValueKey, buildMetadataKey, buildRecordKey } from './storageKeys';
-import { StorageWriteError } from './StorageWriteError';
-import { groupBy } from '../domain/collections';
-
-/**
- * @typedef {object} Changes
- * @property {import('./state').Entry[]} [entries]
- * @property {{ name: string, id: string, value: any }[]} [deviceValues] A null value deletes.
- * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
- */
-
-function patchCollections(state, entries) {
-  const groups = [...groupBy(entries, (entry) => entry.collection)];
-  return Object.fromEntries(
-    groups.map(([collection, group]) => [collection, patchRecords(state[collection], group)]),
-  );
-}
+import { loadUserData, saveUserData } from './persistence';
+import { createEmptyState, patchState, patchTable } from './state';
 
 /** Loads one user's data into a zustand store that persists every commit before it shows it. */
 export async function openStore(storage, userId) {
+  const store = createStore(() => createEmptyState(userId));
   // The entries are outside the immutable state, which would be copied for each pushed batch.
-  const { state: loadedState, entriesByKey, pendingKeys } = await loadUserData(storage, userId);
-  const store = createStore(() => ({ ...loadedState, pendingCount: pendingKeys.size }));
+  const entriesByKey = new Map();
+  const pendingKeys = new Set();
   const enqueue = createSerialQueue();
   let isClosed = false;
 
-  async function applyChanges({ entries = [], deviceValues = [], metadata = {} }) {
-    const entryPairs = entries.map((entry) => [
-      buildRecordKey(userId, entry.collection, entry.record.id),
-      entry,
-    ]);
-    const pairs = [
-      ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
-      ...entryPairs,
-      ...Object.entries(metadata).map(([name, value]) => [buildMetadataKey(userId, name), value]),
-    ];
-    if (pairs.length === 0) {
-      return;
-    }
-    try {
-      await storage.setMany(
-        Object.fromEntries(pairs.map(([key, value]) => [key, JSON.stringify(value)])),
-      );
-    } catch (error) {
-      throw new StorageWriteError(error);
-    }
-
-    for (const [key, entry] of entryPairs) {
+  function applyChanges(changes) {
+    const rejectedPairs = [];
+    for (const entry of changes.entries ?? []) {
+      const key = `${entry.collection}/${entry.record.id}`;
       entriesByKey.set(key, entry);
+      rejectedPairs.push([key, entry.syncStatus === 'rejected' ? entry : null]);
       if (entry.syncStatus === 'pending') {
         pendingKeys.add(key);
       } else {
@@ -59,34 +26,35 @@ export async function openStore(storage, userId) {
       }
     }
     store.setState((state) => ({
-      ...patchCollections(state, entries),
-      ...metadata,
-      deviceValues: patchDeviceValues(state.deviceValues, deviceValues),
+      ...patchState(state, changes),
       pendingCount: pendingKeys.size,
-      rejectedEntries: patchTable(
-        state.rejectedEntries,
-        entryPairs.map(([key, entry]) => [key, entry.syncStatus === 'rejected' ? entry : null]),
-      ),
+      rejectedEntries: patchTable(state.rejectedEntries, rejectedPairs),
     }));
   }
 
+  applyChanges(await loadUserData(storage, userId));
+
   return {
     ...store,
-    getEntry: (collection, id) => entriesByKey.get(buildRecordKey(userId, collection, id)),
+    getEntry: (collection, id) => entriesByKey.get(`${collection}/${id}`),
     listEntries: () => [...entriesByKey.values()],
     listPendingEntries: () => [...pendingKeys].map((key) => entriesByKey.get(key)),
 
     /**
      * Writes changes with one setMany. Commits run one at a time, so `buildChanges` always reads
      * the result of the previous one. A failed write rejects and leaves the state as it was.
-     * @param {(state: object) => Changes} buildChanges
+     * @param {(state: object) => import('./state').Changes} buildChanges
      */
     commit: (buildChanges) =>
-      enqueue(() => {
+      enqueue(async () => {
         if (isClosed) {
           throw new Error(`Cannot commit to the closed store of userId=${userId}`);
         }
-        return applyChanges(buildChanges(store.getState()));
+        const changes = buildChanges(store.getState());
+        if (changes.entries?.length || changes.deviceValues?.length || changes.metadata) {
+          await saveUserData(storage, userId, changes);
+          applyChanges(changes);
+        }
       }),
 
     /** Finishes the queued commits and rejects later ones. The state stays readable. */

@@ -1,7 +1,13 @@
-import { RECORD_SCHEMAS } from './collections';
-import { createEmptyState, PENDING_FILE } from './state';
-import { readValues, removeValues } from './storageBatches';
-import { buildMetadataKey, listUserKeys, parseKey } from './storageKeys';
+import { COLLECTIONS } from './collections';
+import { INITIAL_CURSOR, PENDING_FILE } from './state';
+import {
+  buildDeviceValueKey,
+  buildMetadataKey,
+  buildRecordKey,
+  listUserKeys,
+  parseKey,
+} from './storageKeys';
+import { readValues, removeValues, writeValues } from './storageValues';
 import { parseJson } from '../api/parseJson';
 
 const DELETED_DEVICE_VALUE = JSON.stringify(null);
@@ -13,84 +19,67 @@ const METADATA_CHECKS = {
   lastSyncedAt: (value) => typeof value === 'string',
 };
 
-function loadEntry({ state, entriesByKey, pendingKeys }, key, entry) {
-  const { collection, record, syncStatus } = entry;
-  entriesByKey.set(key, entry);
-  if (record.deletedAt === null) {
-    state[collection][record.id] = record;
-  }
-  if (syncStatus === 'pending') {
-    pendingKeys.add(key);
-  } else if (syncStatus === 'rejected') {
-    state.rejectedEntries[key] = entry;
-  }
+export function saveUserData(storage, userId, { entries = [], deviceValues = [], metadata = {} }) {
+  const pairs = [
+    ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
+    ...entries.map((entry) => [buildRecordKey(userId, entry.collection, entry.record.id), entry]),
+    ...Object.entries(metadata).map(([name, value]) => [buildMetadataKey(userId, name), value]),
+  ];
+  const textPairs = pairs.map(([key, value]) => [key, JSON.stringify(value)]);
+  return writeValues(storage, Object.fromEntries(textPairs));
 }
 
-function loadDeviceValue(state, { name, id }, text) {
-  // Uploads are idempotent, so a file whose state is unreadable is sent again.
-  const fallback = name === 'files' && text !== DELETED_DEVICE_VALUE ? PENDING_FILE : null;
-  const value = parseJson(text) ?? fallback;
-  if (value !== null) {
-    state.deviceValues[name] ??= {};
-    state.deviceValues[name][id] = value;
-  }
-}
-
-/** Loads one stored value into `userData`. Returns false if it must be fetched again. */
-function loadValue(userData, key, text) {
-  const { state } = userData;
+/** Adds one stored value to `changes`. Returns false if it must be fetched again. */
+function loadValue(changes, key, text) {
   const value = parseJson(text);
-  if (value?.record?.id && value.collection in RECORD_SCHEMAS) {
-    loadEntry(userData, key, value);
+  if (value?.record?.id && COLLECTIONS.includes(value.collection)) {
+    changes.entries.push(value);
     return true;
   }
   const { kind, name, id } = parseKey(key);
   if (kind === 'device') {
-    loadDeviceValue(state, { name, id }, text);
+    // Uploads are idempotent, so a file whose state is unreadable is sent again.
+    const fallback = name === 'files' && text !== DELETED_DEVICE_VALUE ? PENDING_FILE : null;
+    changes.deviceValues.push({ name, id, value: value ?? fallback });
     return true;
   }
   if (kind === 'metadata' && METADATA_CHECKS[name]?.(value)) {
-    state[name] = value;
+    changes.metadata[name] = value;
     return true;
   }
   return false;
 }
 
-/** Rewinds the cursor, so that the next pull restores what `corruptKeys` held. */
-async function discardCorruptValues(storage, state, corruptKeys) {
-  const cursorKey = buildMetadataKey(state.userId, 'cursor');
+/** Resolves with a rewound cursor, so that the next pull restores what `corruptKeys` held. */
+async function discardCorruptValues(storage, userId, { cursor = INITIAL_CURSOR, corruptKeys }) {
+  const cursorKey = buildMetadataKey(userId, 'cursor');
   // Losing only the cursor must not lock an offline user out of intact records.
-  const hasCompletedPull = state.cursor.hasCompletedPull || corruptKeys.includes(cursorKey);
-  state.cursor = { ...state.cursor, revision: 0, hasCompletedPull };
+  const hasCompletedPull = cursor.hasCompletedPull || corruptKeys.includes(cursorKey);
+  const rewoundCursor = { ...cursor, revision: 0, hasCompletedPull };
+  const otherKeys = corruptKeys.filter((key) => key !== cursorKey);
   try {
-    await storage.setMany({ [cursorKey]: JSON.stringify(state.cursor) });
-    await removeValues(
-      storage,
-      corruptKeys.filter((key) => key !== cursorKey),
-    );
+    await saveUserData(storage, userId, { metadata: { cursor: rewoundCursor } });
+    await removeValues(storage, otherKeys);
   } catch {
     // A full device must still start. The next launch finds the same keys and tries again.
   }
+  return rewoundCursor;
 }
 
-/** Reads one user's keys. Returns `{ state, entriesByKey, pendingKeys }`. */
+/** Resolves with everything that is stored for one user, as the Changes to an empty state. */
 export async function loadUserData(storage, userId) {
-  const userData = {
-    state: createEmptyState(userId),
-    entriesByKey: new Map(),
-    pendingKeys: new Set(),
-  };
+  const changes = { entries: [], deviceValues: [], metadata: {} };
   const corruptKeys = [];
-  const pairs = await readValues(storage, await listUserKeys(storage, userId));
-  for (const [key, text] of pairs) {
-    if (!loadValue(userData, key, text)) {
+  for (const [key, text] of await readValues(storage, await listUserKeys(storage, userId))) {
+    if (!loadValue(changes, key, text)) {
       corruptKeys.push(key);
     }
   }
   if (corruptKeys.length > 0) {
-    await discardCorruptValues(storage, userData.state, corruptKeys);
+    const { cursor } = changes.metadata;
+    changes.metadata.cursor = await discardCorruptValues(storage, userId, { cursor, corruptKeys });
   }
-  return userData;
+  return changes;
 }
 
 export async function deleteUserData(storage, userId) {

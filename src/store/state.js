@@ -9,23 +9,35 @@ import { groupBy } from '../domain/collections';
  * @property {?string} [baseUpdatedAt] The server version that `edits` start from; null if none.
  * @property {import('./recordEdits').Edit[]} [edits] Those that the server has not confirmed.
  * @property {{ field: ?string, type: string, message: string }[]} [reasons] Of a rejection.
+ *
+ * @typedef {object} Changes
+ * @property {Entry[]} [entries]
+ * @property {{ name: string, id: string, value: any }[]} [deviceValues] A null value deletes.
+ * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
  */
 
 export const PENDING_FILE = { uploadState: 'pending', attemptCount: 0, errorCode: null };
+
+export const INITIAL_CURSOR = {
+  revision: 0,
+  syncEpoch: null,
+  hasCompletedPull: false,
+  isPullIncomplete: false,
+};
 
 export function createEmptyState(userId) {
   return {
     userId,
     // Live records by id, one object per collection: `state.shoots[id]`.
     ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, {}])),
-    // The number of pending entries, and the rejected ones by storage key.
+    // The number of pending entries, and the rejected ones by collection and id.
     pendingCount: 0,
     rejectedEntries: {},
     // Values that never leave this device: `deviceValues[name][id]`.
     deviceValues: {},
     // Metadata, stored under one key each.
     rates: null,
-    cursor: { revision: 0, syncEpoch: null, hasCompletedPull: false, isPullIncomplete: false },
+    cursor: INITIAL_CURSOR,
     lastSyncedAt: null,
     // Held in memory only.
     isSyncing: false,
@@ -59,17 +71,25 @@ export function patchTable(table, pairs) {
   return patchedTable;
 }
 
-export function patchRecords(records, entries) {
-  return patchTable(
-    records,
-    entries.map(({ record }) => [record.id, record.deletedAt ? null : record]),
-  );
-}
-
-export function patchDeviceValues(tables, deviceValues) {
-  const tablePairs = [...groupBy(deviceValues, ({ name }) => name)].map(([name, group]) => {
+/** Applies each `{ name, id, value }` of `writes` to `tables[name][id]`. */
+function patchTables(tables, writes) {
+  const tablePairs = [...groupBy(writes, ({ name }) => name)].map(([name, group]) => {
     const pairs = group.map(({ id, value }) => [id, value]);
     return [name, patchTable(tables[name] ?? {}, pairs)];
   });
   return patchTable(tables, tablePairs);
+}
+
+/** Returns `state` with the records, device values and metadata of some Changes. */
+export function patchState(state, { entries = [], deviceValues = [], metadata }) {
+  const recordWrites = entries.map(({ collection, record }) => ({
+    name: collection,
+    id: record.id,
+    value: record.deletedAt ? null : record,
+  }));
+  return {
+    ...patchTables(state, recordWrites),
+    ...metadata,
+    deviceValues: patchTables(state.deviceValues, deviceValues),
+  };
 }

@@ -3,9 +3,8 @@ import { parseJson } from '../../api/parseJson';
 import { groupBy } from '../../domain/collections';
 import { convertRates } from '../../domain/upgrade/convertRecords';
 import { ALERT_LOG_KEY } from '../alertLog';
-import { readValues, removeValues } from '../storageBatches';
 import { buildMetadataKey, buildRecordKey, parseKey } from '../storageKeys';
-import { StorageWriteError } from '../StorageWriteError';
+import { readValues, removeValues, writeValues } from '../storageValues';
 
 // Outside every account's prefix, so that a sign-out cannot bring format 1 data back.
 const FORMAT_VERSION_KEY = 'formatVersion';
@@ -56,14 +55,6 @@ function convertUserValues(userId, texts) {
     convertedTexts[key] = JSON.stringify(entry);
   }
   return { ...convertedTexts, ...convertMetadata(userId, texts) };
-}
-
-async function writeValues(storage, texts) {
-  try {
-    await storage.setMany(texts);
-  } catch (error) {
-    throw new StorageWriteError(error);
-  }
 }
 
 async function copyValues({ legacyStorage, storage }, keys) {

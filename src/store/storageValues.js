@@ -1,3 +1,5 @@
+import { StorageWriteError } from './StorageWriteError';
+
 // getMany and removeMany bind one SQL variable per key, and Android 11 allows at most 999.
 const MAX_BATCH_KEY_COUNT = 500;
 
@@ -11,6 +13,15 @@ function splitKeys(keys) {
 export async function readValues(storage, keys) {
   const results = await Promise.all(splitKeys(keys).map((batch) => storage.getMany(batch)));
   return results.flatMap((textsByKey) => Object.entries(textsByKey));
+}
+
+/** Writes `textsByKey` with one setMany, or rejects with a StorageWriteError. */
+export async function writeValues(storage, textsByKey) {
+  try {
+    await storage.setMany(textsByKey);
+  } catch (error) {
+    throw new StorageWriteError(error);
+  }
 }
 
 /** Removes any number of `keys`, in order. */
