@@ -33,11 +33,21 @@ export function requeueEntries(store, syncStatus) {
   }));
 }
 
+async function exchangeRecords({ store, api }) {
+  const { cursor, pendingCount } = store.getState();
+  // A format 1 server would confirm a push and drop its new fields. Its pages fail validation, so
+  // after an upgrade nothing is pushed before one has been pulled.
+  if (cursor.revision === 0 && pendingCount > 0) {
+    await pullRecords({ store, api });
+  }
+  await pushRecords({ store, api });
+  await pullRecords({ store, api });
+}
+
 /** Pushes the pending records, then pulls the server's changes. */
 export async function syncRecords({ store, api, onServerRestored }) {
-  await pushRecords({ store, api });
   try {
-    await pullRecords({ store, api });
+    await exchangeRecords({ store, api });
   } catch (error) {
     if (error.code !== 'sync_epoch_changed') {
       throw error;
@@ -48,7 +58,6 @@ export async function syncRecords({ store, api, onServerRestored }) {
     await store.commit(({ cursor }) => ({
       metadata: { cursor: { ...cursor, revision: 0, syncEpoch: null } },
     }));
-    await pushRecords({ store, api });
-    await pullRecords({ store, api });
+    await exchangeRecords({ store, api });
   }
 }

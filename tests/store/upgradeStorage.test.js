@@ -7,9 +7,11 @@ import { StorageWriteError } from '../../src/store/StorageWriteError';
 import { upgradeStorage } from '../../src/store/upgrade/upgradeStorage';
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
 import { buildAccount, buildAuthSession } from '../support/accounts';
+import { buildPullPage } from '../support/createFakeApi';
 import { startTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 import {
+  buildFormat1Record,
   FORMAT_1_USER,
   getFormat1Texts,
   QUEUED_FILE_ID,
@@ -168,6 +170,18 @@ describe('an offline launch on format 1 data', () => {
 
     expect(client.listRecords('shoots')).toHaveLength(11);
   });
+});
+
+test('an upgraded device keeps its records pending while the server has format 1', async () => {
+  const records = { shoots: [buildFormat1Record('shoots')] };
+  const { store, sync } = await startTestClient(await createFormat1Services(), {
+    'GET /sync': () => buildPullPage({ records }),
+    'POST /sync': () => ({ revision: 1 }),
+  });
+
+  await sync.syncNow();
+
+  expect(store.getEntry('shoots', SHOOT_IDS.pending).syncStatus).toBe('pending');
 });
 
 describe('upgradeStorage', () => {
