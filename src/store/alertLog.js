@@ -5,10 +5,12 @@ import { parseJson } from '../api/parseJson';
  * @typedef {object} AlertEntry
  * @property {?string} notificationId Null once the notification is removed.
  * @property {?number} scheduledAt A timestamp, or null once it is known to be delivered.
+ * @property {string} overdueDate The date that the alert is for.
+ * @property {?string} [alertedDate] That of the previous alert, for a postponed check.
  */
 
 // Outside every account's keys, so that signing out and in does not repeat an alert. It holds only
-// ids and timestamps.
+// ids and dates.
 export const ALERT_LOG_KEY = 'alertLog';
 
 /** @returns {Promise<Object<string, AlertEntry>>} By shoot id. */

@@ -5,26 +5,43 @@ import { addDays, getClockTimeInZone, getDateInZone, getTimestamp } from '../dat
 const ALERT_TIME = '09:00';
 const MAX_SEPARATE_ALERT_COUNT = 3;
 const SUMMARY_ID_PREFIX = 'summary_';
-const REMOVED_ENTRY = { notificationId: null, scheduledAt: null };
 
 /** The id of an alert that is not a summary is that of its check's first shoot. */
 export function isSummaryNotificationId(notificationId) {
   return notificationId.startsWith(SUMMARY_ID_PREFIX);
 }
 
-function isDelivered(entry, now) {
-  return Boolean(entry) && (entry.scheduledAt === null || entry.scheduledAt <= now);
+function isDelivered({ scheduledAt }, now) {
+  return scheduledAt === null || scheduledAt <= now;
+}
+
+/** Returns the latest overdue date for which any of `entries` was delivered, or null. */
+function findAlertedDate(entries, now) {
+  const dates = entries.map((entry) =>
+    isDelivered(entry, now) ? entry.overdueDate : entry.alertedDate,
+  );
+  return dates.filter(Boolean).sort().at(-1) ?? null;
+}
+
+function buildDeliveredEntry(overdueDate, notificationId = null) {
+  return { notificationId, scheduledAt: null, overdueDate };
 }
 
 /** Returns the log of a device whose notifications were all canceled at the timestamp `now`. */
 export function clearAlertLog(alertLog, now) {
-  const deliveredIds = Object.keys(alertLog).filter((id) => isDelivered(alertLog[id], now));
-  return Object.fromEntries(deliveredIds.map((id) => [id, REMOVED_ENTRY]));
+  return Object.fromEntries(
+    Object.entries(alertLog).flatMap(([shootId, entry]) => {
+      const alertedDate = findAlertedDate([entry], now);
+      return alertedDate ? [[shootId, buildDeliveredEntry(alertedDate)]] : [];
+    }),
+  );
 }
 
-/** Returns the ids of the alerts that are scheduled or still shown. */
-export function listAlertIds(alertLog) {
-  return Object.values(alertLog).flatMap(({ notificationId }) => notificationId ?? []);
+/** Returns the ids of the alerts that are delivered and not yet removed. */
+export function listShownAlertIds(alertLog, now) {
+  return Object.values(alertLog)
+    .filter((entry) => isDelivered(entry, now))
+    .flatMap(({ notificationId }) => notificationId ?? []);
 }
 
 function listShootIds(check) {
@@ -56,7 +73,7 @@ function buildFutureAlerts(checks, { timeZone, maxCount }) {
 
 /**
  * Plans one alert for each ExpectedCheck that has had none on this device: at 09:00 on its overdue
- * date, or at `now` if that has passed.
+ * date, or at `now` if that has passed. A check that is postponed alerts again on its new date.
  * @param {object} options
  * @param {number} options.maxCount The most alerts to schedule ahead.
  * @param {boolean} [options.mutesNewChecks] Logs a check that is overdue when it is first seen as
@@ -68,6 +85,7 @@ export function planOverdueAlerts(checks, alertLog, options) {
   const { now, timeZone, mutesNewChecks = false } = options;
   const lastAlertDate = getLastAlertDate(now, timeZone);
   const nextLog = clearAlertLog(alertLog, now);
+  const listEntries = (check) => listShootIds(check).flatMap((id) => alertLog[id] ?? []);
   function setEntries(check, entry) {
     for (const shootId of listShootIds(check)) {
       nextLog[shootId] = entry;
@@ -77,15 +95,17 @@ export function planOverdueAlerts(checks, alertLog, options) {
   const pastChecks = [];
   const futureChecks = [];
   for (const check of checks) {
-    const entries = listShootIds(check).flatMap((shootId) => alertLog[shootId] ?? []);
-    const deliveredEntry = entries.find((entry) => isDelivered(entry, now));
-    if (deliveredEntry) {
-      const notificationId = check.status === 'overdue' ? deliveredEntry.notificationId : null;
-      setEntries(check, { notificationId, scheduledAt: null });
-    } else if (check.overdueDate > lastAlertDate) {
+    const entries = listEntries(check);
+    const alertedDate = findAlertedDate(entries, now);
+    const isNewDate = alertedDate === null || check.overdueDate > alertedDate;
+    if (isNewDate && check.overdueDate > lastAlertDate) {
       futureChecks.push(check);
+    } else if (alertedDate) {
+      const shownEntry = entries.find((entry) => isDelivered(entry, now));
+      const notificationId = check.status === 'overdue' ? shownEntry?.notificationId : null;
+      setEntries(check, buildDeliveredEntry(alertedDate, notificationId));
     } else if (mutesNewChecks && entries.length === 0) {
-      setEntries(check, REMOVED_ENTRY);
+      setEntries(check, buildDeliveredEntry(check.overdueDate));
     } else {
       pastChecks.push(check);
     }
@@ -93,8 +113,14 @@ export function planOverdueAlerts(checks, alertLog, options) {
 
   const alerts = [...buildAlerts(pastChecks, now, 1), ...buildFutureAlerts(futureChecks, options)];
   for (const { id, timestamp, checks: alertChecks } of alerts) {
-    const entry = { notificationId: id, scheduledAt: timestamp > now ? timestamp : null };
-    alertChecks.forEach((check) => setEntries(check, entry));
+    for (const check of alertChecks) {
+      setEntries(check, {
+        notificationId: id,
+        scheduledAt: timestamp > now ? timestamp : null,
+        overdueDate: check.overdueDate,
+        alertedDate: findAlertedDate(listEntries(check), now),
+      });
+    }
   }
   return { alerts, alertLog: nextLog };
 }

@@ -7,7 +7,7 @@ import { planReminders } from '../../domain/clock/reminders';
 import { MS_PER_MINUTE } from '../../domain/dates';
 import {
   clearAlertLog,
-  listAlertIds,
+  listShownAlertIds,
   planOverdueAlerts,
 } from '../../domain/payments/overdueAlerts';
 import { getClock, subscribeToMinutes } from '../../hooks/useClockValue';
@@ -75,13 +75,14 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     return isDeferred || isStopped ? null : selectPlanInputs(state, getClock(getTimeZone));
   }
 
-  async function cancelObsoleteNotifications(activeIds, storedLog) {
-    const knownIds = new Set([
-      ...(await notifier.listScheduledIds()),
-      ...scheduledNotifications.keys(),
-      ...listAlertIds(storedLog),
+  async function cancelObsoleteNotifications(plannedIds, { storedLog, alertLog, now }) {
+    const scheduledIds = [...(await notifier.listScheduledIds()), ...scheduledNotifications.keys()];
+    const obsoleteIds = new Set([
+      ...scheduledIds.filter((id) => !plannedIds.includes(id)),
+      ...listShownAlertIds(storedLog, now),
     ]);
-    for (const id of [...knownIds].filter((knownId) => !activeIds.has(knownId))) {
+    listShownAlertIds(alertLog, now).forEach((id) => obsoleteIds.delete(id));
+    for (const id of obsoleteIds) {
       await notifier.cancel(id);
       scheduledNotifications.delete(id);
     }
@@ -109,8 +110,8 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
       maxCount: MAX_NOTIFICATION_COUNT - reminders.length,
       mutesNewChecks: now < batchEndTimestamp,
     });
-    const activeIds = new Set([...listAlertIds(alertLog), ...reminders.map(({ id }) => id)]);
-    await cancelObsoleteNotifications(activeIds, storedLog);
+    const plannedIds = [...alerts, ...reminders].map(({ id }) => id);
+    await cancelObsoleteNotifications(plannedIds, { storedLog, alertLog, now });
 
     // Stored first, so that a failed write cannot repeat an immediate alert.
     await saveAlertLog(storage, alertLog, storedLog);

@@ -20,9 +20,9 @@ function buildAlertLog(pairs) {
   return Object.fromEntries(
     alerts
       .filter(({ alertScheduledAt }) => alertScheduledAt)
-      .map(({ shootId, notificationId, alertScheduledAt }) => [
+      .map(({ shootId, notificationId, alertScheduledAt, overdueDate }) => [
         shootId,
-        { notificationId, scheduledAt: Date.parse(alertScheduledAt) },
+        { notificationId, scheduledAt: Date.parse(alertScheduledAt), overdueDate },
       ]),
   );
 }

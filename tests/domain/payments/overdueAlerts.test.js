@@ -1,7 +1,7 @@
 import { addDays } from '../../../src/domain/dates';
 import {
   clearAlertLog,
-  listAlertIds,
+  listShownAlertIds,
   planOverdueAlerts,
 } from '../../../src/domain/payments/overdueAlerts';
 
@@ -103,17 +103,34 @@ describe('planOverdueAlerts after delivering an alert', () => {
   test('keeps it shown while the check is overdue', () => {
     const plan = planAlerts([WEEK], AFTER_ALERT + 1, { alertLog });
 
-    expect(listAlertIds(plan.alertLog)).toContain('monday');
+    expect(listShownAlertIds(plan.alertLog, AFTER_ALERT + 1)).toContain('monday');
   });
 
   test.each(changes)('removes it after a $name', ({ checks }) => {
-    expect(listAlertIds(planAlerts(checks, AFTER_ALERT, { alertLog }).alertLog)).toEqual([]);
+    const plan = planAlerts(checks, AFTER_ALERT, { alertLog });
+
+    expect(listShownAlertIds(plan.alertLog, AFTER_ALERT)).toEqual([]);
   });
 
   test.each(changes)('does not repeat it when a $name is undone', ({ checks }) => {
     const plan = planAlerts(checks, AFTER_ALERT, { alertLog });
 
     expect(planAlerts([WEEK], AFTER_ALERT, { alertLog: plan.alertLog }).alerts).toEqual([]);
+  });
+
+  test('plans another for the new date of a postponed check', () => {
+    expect(planAlerts([POSTPONED_WEEK], AFTER_ALERT, { alertLog }).alerts).toMatchObject([
+      { timestamp: Date.parse('2027-04-16T09:00-07:00') },
+    ]);
+  });
+
+  test('does not repeat the alert of a postponed check', () => {
+    const plan = planAlerts([POSTPONED_WEEK], AFTER_ALERT, { alertLog });
+    const options = { alertLog: plan.alertLog, timeZone: 'Pacific/Honolulu' };
+
+    const { alerts } = planAlerts([POSTPONED_WEEK], Date.parse('2027-04-16T09:00-07:00'), options);
+
+    expect(alerts).toEqual([]);
   });
 
   test('does not repeat it when the check gains and loses a day', () => {

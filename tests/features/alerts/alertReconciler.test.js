@@ -94,6 +94,21 @@ describe('startAlertReconciler', () => {
     expect(device.getScheduledNotifications()).toHaveLength(1);
   });
 
+  test('replaces a delivered alert with one for the new expected date', async () => {
+    const day = buildOverdueDay();
+    const { client, device } = await createClientWithDays([day]);
+    await startReconciler(client);
+    const cancel = jest.spyOn(client.services.notifier, 'cancel');
+
+    await client.actions.setCheckDueDate([day.shoot.id], { expectedDate: '2027-03-01' });
+    await flushPromises();
+
+    expect(cancel).toHaveBeenCalledWith(day.shoot.id);
+    expect(device.getScheduledNotifications()).toMatchObject([
+      { deliveryTimestamp: Date.parse('2027-03-16T09:00:00-07:00') },
+    ]);
+  });
+
   test('delivers one summary for four overdue checks', async () => {
     const { client, device } = await createClientWithDays(
       Array.from({ length: 4 }, () => buildOverdueDay()),
