@@ -114,23 +114,23 @@ export function wrapShoot(shoot, now) {
   );
 }
 
-function removeWrap(shoot, now) {
+function removeWrap(shoot, now, reopensMeal) {
   // Times that were confirmed ahead are still the actor's estimate.
   if (getWrapTimestamp(shoot) > now) {
     return markPlannedTimes(shoot, null, now);
   }
   const { meals, wrapMinute } = resolveShootTimes(shoot);
   const mealBreaks = meals.map(({ mealBreak, endMinute }) =>
-    endMinute === wrapMinute
+    reopensMeal && endMinute === wrapMinute
       ? { ...mealBreak, end: null, isEndSecondOccurrence: false }
       : mealBreak,
   );
   return { ...shoot, ...NO_WRAP, mealBreaks };
 }
 
-/** Makes the clock run again, and reopens a meal that the wrap ended. */
-export function undoWrap(shoot, now) {
+/** Makes the clock run again, and with `reopensMeal` reopens a meal that ends at the wrap. */
+export function undoWrap(shoot, now, { reopensMeal = true } = {}) {
   const isWrapped = hasActualWrap(shoot) && shoot.callTime !== null;
-  const runningShoot = isWrapped ? removeWrap(shoot, now) : shoot;
+  const runningShoot = isWrapped ? removeWrap(shoot, now, reopensMeal) : shoot;
   return applyTransition(runningShoot, now, () => ({ shoot: runningShoot }));
 }

@@ -2,6 +2,10 @@ import { updateShoot } from './shootActions';
 import * as transitions from '../../domain/clock/clockTransitions';
 import { confirmPlannedTimes } from '../../domain/shoots/plannedTimes';
 import { getWrapTimestamp } from '../../domain/shoots/shootTimes';
+import { selectDeviceValues } from '../selectors';
+
+// By shoot id. The record cannot tell such a meal from one that Wrap ended.
+const MEALS_ENDED_IN_WRAP_MINUTE = 'mealsEndedInWrapMinute';
 
 function saveTransition(transaction, shootId, transition) {
   const savedShoot = transaction.requireRecord('shoots', shootId);
@@ -29,11 +33,18 @@ export function endMeal(transaction, shootId) {
 }
 
 export function wrapShoot(transaction, shootId) {
-  return saveTransition(transaction, shootId, transitions.wrapShoot);
+  const { mealBreaks } = transaction.requireRecord('shoots', shootId);
+  const shoot = saveTransition(transaction, shootId, transitions.wrapShoot);
+  const endedMeal = mealBreaks.find(({ end, isPlanned }) => end === shoot.wrapTime && !isPlanned);
+  transaction.setDeviceValue(MEALS_ENDED_IN_WRAP_MINUTE, shootId, endedMeal?.id);
+  return shoot;
 }
 
 export function undoWrap(transaction, shootId) {
-  return saveTransition(transaction, shootId, transitions.undoWrap);
+  const endedMealIds = selectDeviceValues(transaction.state, MEALS_ENDED_IN_WRAP_MINUTE);
+  return saveTransition(transaction, shootId, (shoot, now) =>
+    transitions.undoWrap(shoot, now, { reopensMeal: !(shootId in endedMealIds) }),
+  );
 }
 
 /** Saves `changes`, and makes the planned times actual if the wrap has passed. */
