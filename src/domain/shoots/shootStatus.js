@@ -32,13 +32,13 @@ function hasCallNearToday({ date, callTime, workType }, { today }) {
   return date >= firstDate && date <= lastDate && callTime !== null && workType !== 'idle';
 }
 
-/** True from call until the same clock time on the next day. */
-function isWithinDayOfCall(shoot, clock) {
+/** True until the call's clock time on the next day. In another zone, the call can be on any date. */
+function isShootingPeriod(shoot, clock) {
   if (!hasCallNearToday(shoot, clock)) {
     return false;
   }
   const { startTimestamp, endTimestamp } = getRunningRange(shoot);
-  return clock.now >= startTimestamp && clock.now < endTimestamp;
+  return (shoot.date < clock.today || clock.now >= startTimestamp) && clock.now < endTimestamp;
 }
 
 /**
@@ -53,7 +53,7 @@ export function getShootStatus(shoot, clock) {
   if (shoot.isTentative) {
     return 'on_hold';
   }
-  if (shoot.date === clock.today || isWithinDayOfCall(shoot, clock)) {
+  if (shoot.date === clock.today || isShootingPeriod(shoot, clock)) {
     return hasActualWrap(shoot) ? 'wrapped' : 'shooting_today';
   }
   return shoot.date > clock.today ? 'scheduled' : 'wrapped';
