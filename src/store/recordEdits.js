@@ -3,10 +3,13 @@ import isEqual from 'lodash.isequal';
 /**
  * @typedef {object} Edit One save of one record.
  * @property {string} editedAt
- * @property {Record<string, { from: any, to: any }>} changes By field. Groups are complete.
+ * @property {Record<string, { from: any, to: any }>} changes By field. Groups are complete. It is
+ *   empty for `createRecordIfAbsent`.
  */
 
 const VERSION_FIELDS = ['id', 'updatedAt'];
+// An unsaved edit is newer than every stored version of its record.
+const DRAFT_EDITED_AT = '9999-12-31T00:00:00.000Z';
 
 // Fields that are meaningful only together, so a merge takes all of them from one device.
 const FIELD_GROUPS = {
@@ -92,8 +95,9 @@ function resolveDeletedAt({ deletedAt }, { editedAt, changes, isNewer }) {
 /**
  * Applies `edits` in order to a version of the record that they were not made on. A field takes its
  * new value if it still has the old one, or if the edit is newer than `serverRecord`.
+ * @param {object} [editedRecord] The edits' own result, which replaces a record that they recreate.
  */
-export function replayEdits(collection, serverRecord, edits) {
+export function replayEdits(collection, serverRecord, edits, editedRecord) {
   return edits.reduce((record, { editedAt, changes }) => {
     const isNewer = editedAt > serverRecord.updatedAt;
     const fieldPairs = Object.keys(changes).map((field) => [
@@ -101,6 +105,19 @@ export function replayEdits(collection, serverRecord, edits) {
       resolveField(record, field, { collection, changes, isNewer }),
     ]);
     const deletedAt = resolveDeletedAt(record, { editedAt, changes, isNewer });
-    return { ...record, ...Object.fromEntries(fieldPairs), deletedAt };
+    const isRecreated = fieldPairs.length === 0 && deletedAt !== record.deletedAt;
+    const fields = isRecreated ? editedRecord : Object.fromEntries(fieldPairs);
+    return { ...record, ...fields, deletedAt };
   }, serverRecord);
+}
+
+/** Returns the unsaved Edit that sets `fields` on `record`. */
+export function buildDraftEdit(collection, record, fields) {
+  const changes = buildChanges(collection, record, { ...record, ...fields });
+  return { editedAt: DRAFT_EDITED_AT, changes };
+}
+
+/** Returns `latestRecord` with what a form changed since it opened on `initialRecord`. */
+export function mergeFormFields(collection, fields, initialRecord, latestRecord) {
+  return replayEdits(collection, latestRecord, [buildDraftEdit(collection, initialRecord, fields)]);
 }

@@ -12,7 +12,9 @@ function mergeRecord(entry, serverRecord) {
     baseUpdatedAt !== null &&
     serverRecord.updatedAt <= baseUpdatedAt &&
     serverRecord.updatedAt < record.updatedAt;
-  const mergedRecord = isServerBehind ? record : replayEdits(collection, serverRecord, edits);
+  const mergedRecord = isServerBehind
+    ? record
+    : replayEdits(collection, serverRecord, edits, record);
   // A deleted attachment's file is removed, so no edit can restore it.
   return collection === 'attachments'
     ? { ...mergedRecord, deletedAt: serverRecord.deletedAt ?? record.deletedAt }

@@ -140,10 +140,12 @@ describe('mergeServerRecords with a pending creation', () => {
     expect(await mergeContact('createRecordIfAbsent', serverContact)).toEqual([serverContact]);
   });
 
-  test('restores a record that was deleted before createRecordIfAbsent', async () => {
+  test('replaces a record that was deleted before createRecordIfAbsent', async () => {
     const tombstone = { ...serverContact, deletedAt: BEFORE_EDIT };
 
-    expect(await mergeContact('createRecordIfAbsent', tombstone)).toHaveLength(1);
+    expect(await mergeContact('createRecordIfAbsent', tombstone)).toMatchObject([
+      { name: 'Device', company: CONTACT.company },
+    ]);
   });
 });
 

@@ -14,12 +14,12 @@ import { useSave } from '../../components/overlay/useSave';
 import { pickChangedFields } from '../../domain/collections';
 import { buildEditedShoot } from '../../domain/shoots/buildDraftShoot';
 import { listChangedTerms, listLaterDayChanges } from '../../domain/shoots/laterDays';
-import { getShootChanges } from '../../domain/shoots/shootChanges';
 import { pickShootTimes } from '../../domain/shoots/shootTimes';
 import { normalizeText } from '../../domain/text';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
+import { getShootChanges } from '../../shared/times/getShootChanges';
 import { selectDay, selectProductionShoots } from '../../store/selectors';
 
 export function EditShootScreen({ shootId }) {
@@ -71,7 +71,11 @@ function EditShootForm({ initialDay, day }) {
   async function saveEdit({ production, lat, lng, ...fields }) {
     // The field shows a rounded pin, which must not replace the saved one.
     const pin = dirtyFields.coordinates ? { lat, lng } : {};
-    const changes = getShootChanges({ ...fields, ...pin }, initialShoot, day.shoot);
+    const changes = {
+      // Without the form's zone, a moved pin would set its own.
+      ...(dirtyFields.coordinates && { timeZone: form.getValues('timeZone') }),
+      ...getShootChanges({ ...fields, ...pin }, initialShoot, day.shoot),
+    };
     const hasNewTitle = normalizeText(production.title) !== normalizeText(initialProduction.title);
     const titleScope =
       hasNewTitle && productionShoots.length > 1

@@ -1,6 +1,6 @@
-import { pickChangedFields } from '../../domain/collections';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
+import { mergeFormFields } from '../../store/recordEdits';
 
 /**
  * Returns the function that saves the values of a form that opened on `initialExpense`. It writes
@@ -11,7 +11,7 @@ export function useExpenseSave(initialExpense) {
   const storedExpense = useStore((state) => state.expenses[initialExpense.id]);
   return (values, receiptChanges) =>
     saveExpense(
-      { ...(storedExpense ?? initialExpense), ...pickChangedFields(values, initialExpense) },
+      mergeFormFields('expenses', values, initialExpense, storedExpense ?? initialExpense),
       receiptChanges,
     );
 }

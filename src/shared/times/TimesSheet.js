@@ -4,13 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { getShootChanges } from './getShootChanges';
 import { ShootTimeFields, TIME_FIELD_NAMES, USUAL_CALL_TIME } from './ShootTimeFields';
 import { shootTimesSchema } from './shootTimesSchema';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
+import { pickChangedFields } from '../../domain/collections';
 import { formatLongDate } from '../../domain/dateFormat';
 import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
-import { getShootChanges } from '../../domain/shoots/shootChanges';
 import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/shoots/shootTimes';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { i18n } from '../../i18n';
@@ -44,12 +45,12 @@ export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
   }, [form, initialShoot]);
 
   function saveTimes({ checkInTime, ...times }) {
-    const markedTimes = markPlannedTimes(times, initialShoot, Date.now());
-    const changes = getShootChanges(markedTimes, initialShoot, shoot);
+    const editedShoot = { ...shoot, ...getShootChanges(times, initialShoot, shoot) };
+    const changes = pickChangedFields(markPlannedTimes(editedShoot, shoot, Date.now()), shoot);
     if (checkInTime === initialCheckInTime) {
       return onSave(changes);
     }
-    const checkInAt = checkInTime && getCheckInInstant({ ...shoot, ...changes }, checkInTime);
+    const checkInAt = checkInTime && getCheckInInstant(editedShoot, checkInTime);
     return onSave({ ...changes, checkInAt });
   }
 

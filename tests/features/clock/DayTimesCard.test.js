@@ -90,9 +90,31 @@ describe('DayTimesCard', () => {
 
     expect(getShoot()).toMatchObject({ callTime: '07:30', mealBreaks });
   });
+
+  test('adds a meal beside one that was stored while the sheet was open', async () => {
+    const { client, shootId, getShoot } = await openTimesSheet();
+    const mealBreaks = [buildMealBreak('19:00', '19:30')];
+    await act(() => client.actions.updateShoot(shootId, { mealBreaks }));
+
+    await pressButton('Add meal');
+    await pressButton('Save');
+
+    expect(getShoot().mealBreaks).toMatchObject([{ start: '19:00' }, { start: '13:00' }]);
+  });
 });
 
 describe('DayTimesCard with planned times', () => {
+  test('does not confirm a meal that was replaced while the sheet was open', async () => {
+    const { client, shootId, getShoot } = await openTimesSheet(PLANNED_TIMES);
+    const mealBreaks = [buildMealBreak('14:10', '14:40')];
+    await act(() => client.actions.updateShoot(shootId, { mealBreaks }));
+
+    await pickDateTime('Wrap', '19:45');
+    await pressButton('Save');
+
+    expect(getShoot()).toMatchObject({ wrapTime: '19:45', isWrapPlanned: false, mealBreaks });
+  });
+
   test('confirms those of a past day on Save', async () => {
     const { getShoot } = await renderCard(PLANNED_TIMES, { date: '2027-01-15' });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  chooseOption,
   fillRowField,
   HARBOR_LIGHTS,
   NIGHT_DESK,
@@ -88,6 +89,28 @@ describe('EditShootScreen', () => {
     await pressButton('Save shoot');
 
     expect(listRecords('productions')[1]).toMatchObject({ year: 2027, studio: 'Larkfield Media' });
+  });
+
+  test('saves a typed rate with the unit that the form shows, not a pulled one', async () => {
+    const { listRecords, receiveRecords } = await renderEditor();
+    await fillField('Rate', '1200');
+    await receiveRecords({ shoots: [{ ...shoot, rateCents: 2500, rateUnit: 'hourly' }] });
+
+    await pressButton('Save shoot');
+
+    expect(listRecords('shoots')).toMatchObject([{ rateCents: 120000, rateUnit: 'daily' }]);
+  });
+
+  test('keeps the saved time zone when the actor chooses it over that of a new pin', async () => {
+    const { listRecords } = await renderEditor();
+    await pressButton(/^Location, /);
+    await fillField('Coordinates', '40.768, -73.982');
+
+    await chooseOption('Time zone', 'Los Angeles time');
+    await pressButton('Done');
+    await pressButton('Save shoot');
+
+    expect(listRecords('shoots')).toMatchObject([{ lat: 40.768, timeZone: 'America/Los_Angeles' }]);
   });
 
   test('saves all of its times when an edited one contradicts a pulled one', async () => {

@@ -7,12 +7,9 @@ import { resolvePayRules } from '../../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { pickShootTimes } from '../../../domain/shoots/shootTimes';
 import { useStore } from '../../../hooks/useStore';
-import { buildChanges, replayEdits } from '../../../store/recordEdits';
+import { buildDraftEdit, replayEdits } from '../../../store/recordEdits';
 import { selectRates } from '../../../store/selectors';
 import { createListEditor } from '../items/createListEditor';
-
-// An unsaved edit is newer than every stored version of its record.
-const DRAFT_EDITED_AT = '9999-12-31T00:00:00.000Z';
 
 /** Merges the edits into the latest `savedRecord`, which another device can change meanwhile. */
 function useRecordDraft(collection, savedRecord) {
@@ -20,8 +17,7 @@ function useRecordDraft(collection, savedRecord) {
   const record = replayEdits(collection, savedRecord, edits);
 
   function changeRecord(fields) {
-    const changes = buildChanges(collection, record, { ...record, ...fields });
-    setEdits((previousEdits) => [...previousEdits, { editedAt: DRAFT_EDITED_AT, changes }]);
+    setEdits((previousEdits) => [...previousEdits, buildDraftEdit(collection, record, fields)]);
   }
 
   return [record, changeRecord];
