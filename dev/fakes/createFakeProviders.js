@@ -12,6 +12,7 @@ export function createFakeProviders({ deviceStore, apiUrl, createId }) {
     createBilling: (apiCalls) => createFakeBilling({ deviceStore, billingProvider, ...apiCalls }),
     weather: deviceStore.getState().hasWeatherProvider ? createFakeWeather(deviceStore) : null,
     credits: createFakeCredits(deviceStore),
+    legalUrls: { privacy: 'https://example.com/privacy', terms: 'https://example.com/terms' },
 
     // Only the developer panel and tests read these two.
     deviceStore,

@@ -1,5 +1,5 @@
 import { buildMealBreak } from '../../tests/support/factories';
-import { expect, getHeading, getRelativeDate, pressButton } from '../support';
+import { expect, getRelativeDate, pressButton } from '../support';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const PLANNED_TIMES = {
@@ -87,8 +87,8 @@ export const clockScreens = [
     device: { permissions: { notifications: 'denied' } },
     async open({ page }) {
       await page.goto('/profile');
-      await getHeading(page, 'Reminders').evaluate((heading) => heading.scrollIntoView());
-      await expect(page.getByText('Notifications are off')).toBeVisible();
+      await pressButton(page, /^Reminders/);
+      await expect(page.getByRole('dialog')).toContainText('Notifications are off');
     },
   },
 ];

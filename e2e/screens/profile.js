@@ -41,9 +41,24 @@ export const profileScreens = [
   }),
   buildSheetScreen({ name: 'profile-tax-sheet', buttonName: /^Tax rate/, title: 'Tax rate' }),
   buildSheetScreen({
+    name: 'profile-rates-sheet',
+    buttonName: /^Default rates/,
+    title: 'Default rates',
+  }),
+  {
     name: 'profile-rate-sheet',
-    buttonName: /^Principal/,
-    title: 'Principal rate',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto('/profile');
+      await pressButton(page, /^Default rates/);
+      await pressButton(page, /^Principal/);
+      await expect(getHeading(page, 'Principal rate')).toBeVisible();
+    },
+  },
+  buildSheetScreen({
+    name: 'profile-permissions-sheet',
+    buttonName: /^Permissions/,
+    title: 'Permissions',
   }),
   buildSheetScreen({
     name: 'profile-credits-sheet',

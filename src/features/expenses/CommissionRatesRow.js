@@ -8,7 +8,7 @@ import { zProfile } from '../../api/schemas';
 import { createDecimalSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { ListRow } from '../../components/ListRow';
+import { SheetRow } from '../../components/SheetRow';
 import { pickChangedFields } from '../../domain/collections';
 import { COMMISSION_FIELDS } from '../../domain/earnings/commissions';
 import { useActions } from '../../hooks/useActions';
@@ -39,7 +39,6 @@ const ratesSchema = z.object(
 export function CommissionRatesRow() {
   const { t } = useTranslation();
   const profile = useStore(selectProfile);
-  const [editedProfile, setEditedProfile] = useState(null);
   const summary = joinDetails(
     FIELD_ENTRIES.map(
       ([representative, field]) =>
@@ -48,33 +47,29 @@ export function CommissionRatesRow() {
     ),
   );
   return (
-    <>
-      <ListRow
-        title={t('expenses.commissions.title')}
-        subtitle={summary || t('expenses.commissions.notSet')}
-        hasChevron
-        onPress={() => setEditedProfile(profile)}
-      />
-      {editedProfile && (
-        <CommissionRatesSheet profile={editedProfile} onClose={() => setEditedProfile(null)} />
-      )}
-    </>
+    <SheetRow
+      icon="briefcase-outline"
+      title={t('expenses.commissions.title')}
+      subtitle={summary || t('expenses.commissions.notSet')}
+      renderSheet={(closeSheet) => <CommissionRatesSheet profile={profile} onClose={closeSheet} />}
+    />
   );
 }
 
 function CommissionRatesSheet({ profile, onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
+  const [initialProfile] = useState(profile);
   const form = useForm({
     resolver: zodResolver(ratesSchema),
-    defaultValues: mapFields((field) => String(profile[field])),
+    defaultValues: mapFields((field) => String(initialProfile[field])),
   });
   return (
     <FormSheet
       title={t('expenses.commissions.title')}
       subtitle={t('expenses.commissions.settingHint')}
       form={form}
-      onSave={(values) => updateProfile(pickChangedFields(values, profile))}
+      onSave={(values) => updateProfile(pickChangedFields(values, initialProfile))}
       onClose={onClose}
     >
       {FIELD_ENTRIES.map(([representative, field]) => (

@@ -7,6 +7,7 @@ import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
+import { LegalLinks } from '../../shared/account/LegalLinks';
 import { spacing } from '../../theme';
 
 const LOGO_SIZE = 36;
@@ -21,7 +22,14 @@ export function AboutFooter() {
       <AppText variant="caption" color="onSurfaceVariant" style={styles.version}>
         {t('profile.about.version', { version: appVersion })}
       </AppText>
-      <TextButton label={t('profile.about.credits')} onPress={() => setIsSheetOpen(true)} />
+      <LegalLinks>
+        <TextButton
+          variant="caption"
+          color="onSurfaceVariant"
+          label={t('profile.about.credits')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </LegalLinks>
       {isSheetOpen && <DataCreditsSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );

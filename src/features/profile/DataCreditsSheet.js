@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from './useOpenLink';
+import { useOpenLink } from '../../shared/navigation/useOpenLink';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';

@@ -29,6 +29,13 @@ export function DataSection() {
           onPress={() => router.navigate('/backup')}
         />
         <ListRow
+          leading={<IconCircle icon="albums-outline" />}
+          title={t('importer.entry')}
+          subtitle={t('importer.entryCaption')}
+          hasChevron
+          onPress={() => router.navigate('/import')}
+        />
+        <ListRow
           leading={<IconCircle icon="grid-outline" />}
           title={t('profile.data.csv')}
           subtitle={t('profile.data.csvCaption')}
@@ -37,13 +44,6 @@ export function DataSection() {
           onPress={() => setIsCsvSheetOpen(requirePro())}
         />
         <JsonExportRow />
-        <ListRow
-          leading={<IconCircle icon="albums-outline" />}
-          title={t('importer.entry')}
-          subtitle={t('importer.entryCaption')}
-          hasChevron
-          onPress={() => router.navigate('/import')}
-        />
       </RowGroup>
       {isCsvSheetOpen && <ExportSheet onClose={() => setIsCsvSheetOpen(false)} />}
     </Section>

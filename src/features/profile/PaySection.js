@@ -1,46 +1,59 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DefaultRatesRow } from './DefaultRatesRow';
 import { SettingValue } from './SettingValue';
 import { TaxRateSheet } from './TaxRateSheet';
-import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SheetRow } from '../../components/SheetRow';
+import { getStateName } from '../../domain/usStates';
 import { useStore } from '../../hooks/useStore';
+import { joinDetails } from '../../i18n/joinDetails';
 import { selectProfile } from '../../store/selectors';
+import { SetupSheet } from '../editor/setup/SetupSheet';
 import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
 import { CustomZoneSheet } from '../zone/CustomZoneSheet';
 
 export function PaySection() {
   const { t } = useTranslation();
-  const { taxRatePct, customStudioZones } = useStore(selectProfile);
+  const { defaultRoleType, unionStatus, workState, taxRatePct, customStudioZones } =
+    useStore(selectProfile);
   const [customStudioZone] = customStudioZones;
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const workSummary = joinDetails([
+    defaultRoleType && t(`common.roles.${defaultRoleType}`),
+    unionStatus && t(`common.contracts.${unionStatus}`),
+    workState && getStateName(workState),
+  ]);
   const zoneRadius =
     customStudioZone && t('profile.pay.zoneRadius', { miles: customStudioZone.radiusMiles });
 
   return (
     <Section title={t('profile.pay.title')}>
       <RowGroup>
-        <ListRow
+        <SheetRow
+          icon="film-outline"
+          title={t('editor.setup.rowTitle')}
+          subtitle={workSummary || t('editor.setup.rowPlaceholder')}
+          renderSheet={(closeSheet) => <SetupSheet onClose={closeSheet} />}
+        />
+        <DefaultRatesRow />
+        <SheetRow
+          icon="calculator-outline"
           title={t('profile.tax.title')}
           subtitle={t('profile.tax.caption')}
           trailing={<SettingValue value={t('profile.tax.value', { percent: taxRatePct })} />}
-          hasChevron
-          onPress={() => setOpenSheet('taxRate')}
+          renderSheet={(closeSheet) => (
+            <TaxRateSheet taxRatePct={taxRatePct} onClose={closeSheet} />
+          )}
         />
         <CommissionRatesRow />
-        <ListRow
+        <SheetRow
+          icon="map-outline"
           title={t('profile.pay.zone')}
-          subtitle={t('profile.pay.zoneHint')}
-          trailing={<SettingValue value={zoneRadius} fallback={t('common.notSet')} />}
-          hasChevron
-          onPress={() => setOpenSheet('zone')}
+          subtitle={zoneRadius ?? t('profile.pay.zoneHint')}
+          renderSheet={(closeSheet) => <CustomZoneSheet onClose={closeSheet} />}
         />
       </RowGroup>
-      {openSheet === 'taxRate' && <TaxRateSheet taxRatePct={taxRatePct} onClose={closeSheet} />}
-      {openSheet === 'zone' && <CustomZoneSheet onClose={closeSheet} />}
     </Section>
   );
 }

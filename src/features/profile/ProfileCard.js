@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EditProfileSheet } from './EditProfileSheet';
 import { PhotoSheet } from './PhotoSheet';
 import { ProfileAvatar } from './ProfileAvatar';
-import { useOpenLink } from './useOpenLink';
+import { useOpenLink } from '../../shared/navigation/useOpenLink';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';

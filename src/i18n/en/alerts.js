@@ -9,6 +9,9 @@ export const alerts = {
   },
   reminders: {
     title: 'Reminders',
+    summary_zero: 'All off',
+    summary_one: '1 reminder on',
+    summary_other: '{{count}} reminders on',
     evening: {
       label: 'Evening before a shoot',
       hint: 'Tomorrow’s call, at {{eveningTime}}',

@@ -26,6 +26,8 @@ export const common = {
   amountPlaceholder: '0.00',
   unavailableOffline: 'Unavailable offline',
   saveFailed: 'That didn’t save. Please try again.',
+  linkFailed: 'That link didn’t open.',
+  legal: { privacy: 'Privacy policy', terms: 'Terms of use' },
   storageFull: 'That didn’t save. Free up some space on this device and try again.',
   noMatches: {
     title: 'No matches',

@@ -89,7 +89,7 @@ export const expenses = {
     notes: { agent: 'Agent, {{percent}}%', manager: 'Manager, {{percent}}%' },
     basis: 'Commission on {{wages}} of wages',
     add: 'Add expense',
-    notSet: 'Your agent’s and manager’s percentages',
+    notSet: 'For your agent and manager',
     amountHint: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',
     settingHint: 'Offered as an expense on principal and stunt checks',
     fields: { agent: 'Agent’s percentage', manager: 'Manager’s percentage' },

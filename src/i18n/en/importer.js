@@ -1,7 +1,7 @@
 export const importer = {
   title: 'Import',
   entry: 'Import your history',
-  entryCaption: 'A spreadsheet, residuals or a Callwrap export',
+  entryCaption: 'From a spreadsheet or an export',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
   reading: 'Reading your file',

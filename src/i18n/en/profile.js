@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Profile',
-  linkFailed: 'That link didn’t open.',
+  preferences: 'Preferences',
   details: {
     edit: 'Edit profile',
     unnamed: 'Your profile',
@@ -24,7 +24,7 @@ export const profile = {
     failed: 'Your photo isn’t backed up',
   },
   pay: {
-    title: 'Pay',
+    title: 'Work and pay',
     zone: 'Custom studio zone',
     zoneHint: 'For mileage in other cities',
     zoneRadius: '{{miles}} mi',
@@ -47,8 +47,9 @@ export const profile = {
   theme: { title: 'Dark mode', options: { system: 'System', dark: 'On', light: 'Off' } },
   permissions: {
     title: 'Permissions',
+    caption: 'Camera, calendar and more',
     failed: 'That didn’t open. You can change it in this device’s Settings.',
-    notifications: { title: 'Notifications', purpose: 'Alerts for overdue checks' },
+    notifications: { title: 'Notifications', purpose: 'Late checks and reminders' },
     camera: { title: 'Camera', purpose: 'Vouchers and receipts' },
     calendar: { title: 'Calendar', purpose: 'Adds your shoot days' },
     location: { title: 'Location', purpose: 'Pins a set for mileage' },

@@ -13,6 +13,7 @@ function renderWithDays(path, days, options) {
 describe('useAlertReconciliation', () => {
   test('removes a reminder that is switched off in Profile', async () => {
     const { device } = await renderWithDays('/profile', [buildTomorrowDay()]);
+    await pressButton(/^Reminders/);
 
     await toggleSwitch(/^Meal penalty/);
     await advanceTime(0);

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { SheetRow } from '../../components/SheetRow';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
@@ -13,26 +14,36 @@ import { getCameraService } from '../files/getCameraService';
 
 const STATUS_TONES = { granted: 'success', denied: 'error', undetermined: 'neutral' };
 
-export function PermissionsSection() {
+export function PermissionsRow() {
+  const { t } = useTranslation();
+  return (
+    <SheetRow
+      icon="shield-checkmark-outline"
+      title={t('profile.permissions.title')}
+      subtitle={t('profile.permissions.caption')}
+      renderSheet={(closeSheet) => <PermissionsSheet onClose={closeSheet} />}
+    />
+  );
+}
+
+function PermissionsSheet({ onClose }) {
   const { t } = useTranslation();
   const { notifier, filePicker, calendar, location, links } = useServices();
   const camera = getCameraService(filePicker);
   return (
-    <Section
-      title={t('profile.permissions.title')}
-      action={<TextButton label={t('common.openSettings')} onPress={() => links.openSettings()} />}
-    >
+    <Sheet title={t('profile.permissions.title')} onClose={onClose}>
       <RowGroup>
-        <PermissionRow name="notifications" service={notifier} />
-        <PermissionRow name="camera" service={camera} />
-        <PermissionRow name="calendar" service={calendar} />
-        <PermissionRow name="location" service={location} />
+        <StatusRow name="notifications" service={notifier} />
+        <StatusRow name="camera" service={camera} />
+        <StatusRow name="calendar" service={calendar} />
+        <StatusRow name="location" service={location} />
       </RowGroup>
-    </Section>
+      <TextButton label={t('common.openSettings')} onPress={() => links.openSettings()} />
+    </Sheet>
   );
 }
 
-function PermissionRow({ name, service }) {
+function StatusRow({ name, service }) {
   const { t } = useTranslation();
   const { links } = useServices();
   const showToast = useToast();

@@ -8,5 +8,5 @@ export function useOpenLink() {
   const { t } = useTranslation();
   const { links } = useServices();
   const showToast = useToast();
-  return (url) => links.openBrowser(url).catch(() => showToast(t('profile.linkFailed'), 'error'));
+  return (url) => links.openBrowser(url).catch(() => showToast(t('common.linkFailed'), 'error'));
 }

@@ -1,25 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PermissionsRow } from './PermissionsRow';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { useSave } from '../../components/overlay/useSave';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { translateOptions } from '../../i18n/translateOptions';
 import { selectTheme } from '../../store/selectors';
 import { spacing } from '../../theme';
+import { RemindersRow } from '../alerts/RemindersRow';
 
 const THEMES = ['system', 'dark', 'light'];
 
-export function ThemeCard() {
+export function PreferencesSection() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('profile.preferences')}>
+      <RowGroup>
+        <ThemeRow />
+        <RemindersRow />
+        <PermissionsRow />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ThemeRow() {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
   const saveChange = useSave();
   const savedTheme = useStore(selectTheme);
   return (
-    <Card style={styles.card}>
+    <View style={styles.themeRow}>
       <AppText variant="bodyStrong">{t('profile.theme.title')}</AppText>
       <ChipGroup
         label={t('profile.theme.title')}
@@ -27,17 +43,17 @@ export function ThemeCard() {
         value={savedTheme}
         onChange={(theme) => saveChange(() => updateProfile({ theme }))}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  themeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
 });

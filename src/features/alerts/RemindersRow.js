@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { selectIsPermissionDenied } from './alertPermission';
+import { REMINDER_VALUES } from './describeNotification';
+import { Sheet } from '../../components/overlay/Sheet';
+import { useSave } from '../../components/overlay/useSave';
+import { PermissionBanner } from '../../components/PermissionBanner';
+import { SheetRow } from '../../components/SheetRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { REMINDER_FIELDS } from '../../domain/clock/reminders';
+import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
+import { selectProfile } from '../../store/selectors';
+
+/** Profile's row for the reminder switches. */
+export function RemindersRow() {
+  const { t } = useTranslation();
+  const profile = useStore(selectProfile);
+  const enabledCount = Object.values(REMINDER_FIELDS).filter((field) => profile[field]).length;
+  const isBlocked = useStore(selectIsPermissionDenied) && enabledCount > 0;
+  return (
+    <SheetRow
+      icon={isBlocked ? 'notifications-off-outline' : 'notifications-outline'}
+      tone={isBlocked ? 'primary' : 'neutral'}
+      title={t('alerts.reminders.title')}
+      subtitle={t(`alerts.reminders.${isBlocked ? 'deniedTitle' : 'summary'}`, {
+        count: enabledCount,
+      })}
+      renderSheet={(closeSheet) => (
+        <RemindersSheet profile={profile} isBlocked={isBlocked} onClose={closeSheet} />
+      )}
+    />
+  );
+}
+
+function RemindersSheet({ profile, isBlocked, onClose }) {
+  const { t } = useTranslation();
+  const { updateProfile } = useActions();
+  const saveChange = useSave();
+  return (
+    <Sheet title={t('alerts.reminders.title')} onClose={onClose}>
+      {isBlocked && (
+        <PermissionBanner
+          icon="notifications-off-outline"
+          title={t('alerts.reminders.deniedTitle')}
+          message={t('alerts.reminders.deniedMessage')}
+        />
+      )}
+      {Object.entries(REMINDER_FIELDS).map(([type, field]) => (
+        <SwitchRow
+          key={type}
+          label={t(`alerts.reminders.${type}.label`)}
+          hint={t(`alerts.reminders.${type}.hint`, REMINDER_VALUES)}
+          value={profile[field]}
+          onChange={(isEnabled) => saveChange(() => updateProfile({ [field]: isEnabled }))}
+        />
+      ))}
+    </Sheet>
+  );
+}
