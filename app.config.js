@@ -21,7 +21,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'READ_EXTERNAL_STORAGE',
-  'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
@@ -100,6 +99,8 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: AMBER,
     },
+    // Google Play restricts USE_EXACT_ALARM to alarm and calendar apps. The user grants this one.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   web: { output: 'single' },

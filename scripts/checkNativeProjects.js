@@ -16,6 +16,7 @@ const EXPECTED_PATTERNS_BY_FILE = {
     new RegExp(`<key>CFBundleVersion</key>\\s*<string>${BUILD_NUMBER}</string>`),
   ],
   'ios/Callwrap/Callwrap.entitlements': [/com\.apple\.developer\.applesignin/],
+  'android/app/src/main/AndroidManifest.xml': [/"android\.permission\.SCHEDULE_EXACT_ALARM"\/>/],
   'android/app/build.gradle': [
     new RegExp(`versionCode ${BUILD_NUMBER}\\b`),
     /signingConfig signingConfigs\.release(?![^]*signingConfigs\.debug)/,

@@ -34,6 +34,10 @@ export function createDeviceServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL 
   return {
     ...runtimeServices,
     apiUrl: normalizeApiUrl(apiUrl),
+    legalUrls: {
+      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+      terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    },
     secureStorage,
     network: createNetwork(),
     appearance,
