@@ -36,7 +36,9 @@ async function resetPassword(page, email) {
 }
 
 async function listStoredKeys(page, userId) {
-  const keys = await page.evaluate(() => Object.keys(localStorage));
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  const stores = origins.flatMap(({ indexedDB }) => indexedDB).flatMap(({ stores }) => stores);
+  const keys = stores.flatMap(({ records }) => records).map(({ key }) => key);
   return keys.filter((key) => key.includes(userId));
 }
 
@@ -73,13 +75,19 @@ test('a reset password signs in on another device', async ({ page, openDevice })
   await expectSignedIn(otherPage);
 });
 
-test('a password reset signs other devices out', async ({ page, account, openDevice }) => {
+test('another device says after a restart that a password reset signed it out', async ({
+  page,
+  account,
+  openDevice,
+}) => {
   await page.goto('/');
   await expectSignedIn(page);
-
   await resetPassword(await openDevice(), account.email);
-
   await expect(page.getByText('You were signed out')).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByText(/^Your password was reset.*still on this device/)).toBeVisible();
 });
 
 test("sign-out removes the account's records from the device", async ({ page, account }) => {

@@ -2,9 +2,11 @@ const DISPLAY_NAME = 'Jordan Vale';
 
 /** Signs in with the unsigned JSON tokens that only the dev server accepts. */
 export function createFakeIdentity({ deviceStore, createId }) {
+  const getEmail = () => deviceStore.getState().identityEmail;
+  const getSubject = (provider) => `${provider}:${getEmail()}`;
+
   function createIdentityToken(provider, claims) {
-    const email = deviceStore.getState().identityEmail;
-    return JSON.stringify({ sub: `${provider}:${email}`, email, ...claims });
+    return JSON.stringify({ sub: getSubject(provider), email: getEmail(), ...claims });
   }
 
   return {
@@ -12,7 +14,9 @@ export function createFakeIdentity({ deviceStore, createId }) {
       isAvailable: async () => true,
       signIn: async () => ({
         identityToken: createIdentityToken('apple'),
+        authorizationCode: createId(),
         nonce: createId(),
+        subject: getSubject('apple'),
         displayName: DISPLAY_NAME,
       }),
     },

@@ -21,6 +21,18 @@ async function openVerifyScreen({ page }) {
   await expectHeading(page, 'Check your email');
 }
 
+/** Leaves an unsent change on a device whose session a password reset ended. */
+async function openEndedSession({ page, context }) {
+  await page.goto('/profile');
+  await pressButton(page, /^Tax rate/);
+  await fillField(page, 'Percent withheld', '22.5');
+  await context.route(`${process.env.E2E_API_URL}/**`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'password_reset' } }),
+  );
+  await pressButton(page, 'Save');
+  await expect(page.getByText('You were signed out')).toBeVisible();
+}
+
 export const authScreens = [
   {
     name: 'sign-in',
@@ -48,6 +60,25 @@ export const authScreens = [
       await goOffline(page);
       await submitSignIn(page, { email: createEmail(), password: PASSWORD });
       await expect(getButton(page, 'Retry')).toBeVisible();
+    },
+  },
+  {
+    name: 'sign-in-referral',
+    accounts: ['none'],
+    async open({ page }) {
+      await page.goto('/sign-in');
+      await pressButton(page, 'Have a referral code?');
+      await fillField(page, 'Referral code (optional)', 'K7M2QX');
+    },
+  },
+  { name: 'sign-in-ended', accounts: ['new'], open: openEndedSession },
+  {
+    name: 'sign-in-remove-data',
+    accounts: ['new'],
+    async open({ page, context }) {
+      await openEndedSession({ page, context });
+      await pressButton(page, 'Remove from this device');
+      await expect(getButton(page, 'Remove anyway')).toBeVisible();
     },
   },
   {

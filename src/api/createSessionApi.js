@@ -3,15 +3,24 @@ import { HttpStatusCode } from 'axios';
 import { ApiError } from './ApiError';
 import { zTokenPair } from './schemas';
 
+// The code decides, because a proxy or a captive portal can answer 401 too.
+const SESSION_END_CODES = [
+  'invalid_token',
+  'password_reset',
+  'email_changed',
+  'too_many_sessions',
+  'account_deleted',
+];
+
 /**
  * Creates the authenticated API of one session. After `close` it sends no further request.
  * @param {object} options
  * @param {() => { accessToken: string, refreshToken: string }} options.getTokens
  * @param {(tokens: object) => Promise<void>} options.saveTokens
- * @param {() => Promise<void>} options.onExpired Called when the server refuses the refresh token.
- * @param {() => Promise<void>} options.onAccountDeleted Called instead if the account was deleted.
+ * @param {(code: string) => Promise<void>} options.onEnded Called when the server refuses the refresh
+ *   token.
  */
-export function createSessionApi({ http, getTokens, saveTokens, onExpired, onAccountDeleted }) {
+export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {
   let refreshPromise = null;
   let isClosed = false;
 
@@ -28,11 +37,8 @@ export function createSessionApi({ http, getTokens, saveTokens, onExpired, onAcc
         await http.post('/auth/refresh', { refreshToken }, { responseSchema: zTokenPair }),
       );
     } catch (error) {
-      // The code decides, because a proxy or a captive portal can answer 401 too.
-      if (error.code === 'invalid_token') {
-        await onExpired();
-      } else if (error.code === 'account_deleted') {
-        await onAccountDeleted();
+      if (SESSION_END_CODES.includes(error.code)) {
+        await onEnded(error.code);
       }
       throw error;
     } finally {

@@ -13,7 +13,6 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', border: 'transparent', foreground: 'onPrimary' },
   secondary: { background: 'surface', border: 'outline', foreground: 'onSurface' },
   danger: { background: 'errorContainer', border: 'transparent', foreground: 'onErrorContainer' },
-  contrast: { background: 'contrast', border: 'transparent', foreground: 'onContrast' },
   inverse: {
     background: 'inverseContainer',
     border: 'transparent',

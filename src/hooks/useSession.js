@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useClient } from './useClient';
 
-/** Selects from `{ status, account, isOnline, hasSessionExpired }`. */
+/** Selects from `{ status, account, isOnline, signedOutAccounts }`. */
 export function useSession(selector) {
   return useStore(useClient().sessionStore, selector);
 }

@@ -22,3 +22,9 @@ export async function listUserKeys(storage, userId) {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));
 }
+
+/** Lists the users who have any key in `storage`. */
+export async function listUserIds(storage) {
+  const userKeys = (await storage.getAllKeys()).filter((key) => parseKey(key).name);
+  return [...new Set(userKeys.map((key) => key.split(SEPARATOR)[0]))];
+}

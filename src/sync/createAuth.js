@@ -1,12 +1,19 @@
+import { createSignUpDraft } from './createSignUpDraft';
 import { zAuthSession, zPasswordResetTicket } from '../api/schemas';
+import { openStore } from '../store/openStore';
 
 /** Creates the account operations. Each rejects with an ApiError whose `code` names the cause. */
-export function createAuth({ http, sessionManager }) {
+export function createAuth({ http, storage, sessionManager }) {
   const { beginSession, eraseSession, refreshAccount, requestAccount, requireSession } =
     sessionManager;
+  const signUpDraft = createSignUpDraft(storage);
 
   async function requestSession(url, body) {
-    await beginSession(await http.post(url, body, { responseSchema: zAuthSession }));
+    const authSession = await http.post(url, body, { responseSchema: zAuthSession });
+    await beginSession(authSession);
+    if (authSession.account.emailVerified) {
+      await signUpDraft.clearReferralCode();
+    }
   }
 
   return {
@@ -25,14 +32,19 @@ export function createAuth({ http, sessionManager }) {
      * @param {'apple' | 'google'} provider
      * @param {object} fields The result of `identity[provider].signIn()`, and any `referralCode`.
      */
-    signInWithProvider: (provider, fields) =>
-      requestSession(`/auth/${provider}`, {
-        ...fields,
-        referralCode: omitIfBlank(fields.referralCode),
-      }),
+    async signInWithProvider(provider, { subject, displayName, referralCode, ...credentials }) {
+      await requestSession(`/auth/${provider}`, {
+        ...credentials,
+        displayName: await signUpDraft.resolveName(provider, { subject, displayName }),
+        referralCode: omitIfBlank(referralCode),
+      });
+      await signUpDraft.clearName(provider);
+    },
 
-    verifyEmail: ({ email, code }) =>
-      requestAccount({ method: 'post', url: '/auth/verify', data: { email, code } }),
+    async verifyEmail({ email, code }) {
+      await requestAccount({ method: 'post', url: '/auth/verify', data: { email, code } });
+      await signUpDraft.clearReferralCode();
+    },
 
     resendCode: async () =>
       requireSession().api.sendRequest({ method: 'post', url: '/auth/verify/resend' }),
@@ -56,6 +68,17 @@ export function createAuth({ http, sessionManager }) {
       requestSession('/auth/password-reset/confirm', { resetToken, email, code, password }),
 
     refreshAccount,
+
+    /** The referral code typed before sign-up, which is kept until an account is verified. */
+    readReferralCode: signUpDraft.readReferralCode,
+    saveReferralCode: signUpDraft.saveReferralCode,
+
+    applyReferralCode: ({ referralCode }) =>
+      requestAccount({ method: 'post', url: '/account/referral', data: { referralCode } }),
+
+    /** Resolves with the store state of a signed-out account, which `eraseAccount` removes. */
+    readStoredState: async (userId) => (await openStore(storage, userId)).getState(),
+    eraseAccount: sessionManager.eraseAccount,
 
     /** Removes the account's records and files from the device, also while offline. */
     async signOut() {

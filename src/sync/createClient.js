@@ -11,7 +11,8 @@ function createSessionState() {
     /** @type {'loading' | 'load_failed' | 'signed_out' | 'unverified' | 'signed_in'} */
     status: 'loading',
     isOnline: true,
-    hasSessionExpired: false,
+    // While signed out, the result of `listSignedOutAccounts`.
+    signedOutAccounts: [],
     // Sign-out leaves these two readable for the screens that are still mounted, so only `status`
     // says whether anybody is signed in.
     account: null,
@@ -39,26 +40,36 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
   });
   let subscriptions = [];
 
+  function checkSignedOutAccounts() {
+    const { isOnline, signedOutAccounts } = sessionStore.getState();
+    if (isOnline && signedOutAccounts.length > 0) {
+      // After a failure the sign-in screen still offers the removal.
+      sessionManager.eraseDeletedAccounts().catch(() => {});
+    }
+  }
+
   function handleNetworkChange(isOnline) {
     if (isOnline !== sessionStore.getState().isOnline) {
       sessionStore.setState({ isOnline });
       sessionManager.getEngine()?.setOnline(isOnline);
+      checkSignedOutAccounts();
     }
   }
 
   return {
     sessionStore,
     billing,
-    auth: createAuth({ http, sessionManager }),
+    auth: createAuth({ http, storage: services.storage, sessionManager }),
 
     /** Restores the stored session without the network. Unreadable storage sets `load_failed`. */
     start() {
       subscriptions = [
         services.network.subscribe(handleNetworkChange),
         services.appState.onForeground(() => sessionManager.getEngine()?.resume()),
+        services.appState.onForeground(checkSignedOutAccounts),
         billing.onChange(() => sessionManager.getEngine()?.requestAccountRefresh()),
       ];
-      return sessionManager.restoreSession();
+      return sessionManager.restoreSession().then(checkSignedOutAccounts);
     },
 
     retryLoad: sessionManager.restoreSession,

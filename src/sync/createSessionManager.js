@@ -1,7 +1,13 @@
 import isEqual from 'lodash.isequal';
 
 import { createSyncEngine } from './createSyncEngine';
-import { getUserDirectory } from './filePaths';
+import {
+  eraseAccount,
+  fetchAccountDeletions,
+  listSignedOutAccounts,
+  pruneEndedSessions,
+  recordEndedSession,
+} from './signedOutAccounts';
 import { ApiError } from '../api/ApiError';
 import { createSessionApi } from '../api/createSessionApi';
 import { parseJson } from '../api/parseJson';
@@ -9,7 +15,6 @@ import { zAccount } from '../api/schemas';
 import { createActions } from '../store/createActions';
 import { createSerialQueue } from '../store/createSerialQueue';
 import { openStore } from '../store/openStore';
-import { deleteUserData } from '../store/persistence';
 import { upgradeStorage } from '../store/upgrade/upgradeStorage';
 
 /** The secure storage key of the AuthSession: both tokens and the last known account. */
@@ -17,7 +22,7 @@ export const SESSION_KEY = 'session';
 
 /** Opens and closes sessions. Each has its own API, store and sync engine. */
 export function createSessionManager({ services, http, sessionStore, getNow }) {
-  const { storage, legacyStorage, secureStorage, fileSystem, createId } = services;
+  const { storage, secureStorage, createId } = services;
   // Transitions never overlap, so a token refresh cannot store a session that was just closed.
   const enqueue = createSerialQueue();
   let current = null;
@@ -48,7 +53,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
       authSession: { account },
     } = session;
     const status = account.emailVerified ? 'signed_in' : 'unverified';
-    const sessionState = { status, account, hasSessionExpired: false };
+    const sessionState = { status, account, signedOutAccounts: [] };
     if (account.emailVerified && !session.store) {
       const store = await openStore(storage, account.id);
       const actions = createActions({ store, createId, getNow });
@@ -66,9 +71,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
       http,
       getTokens: () => session.authSession,
       saveTokens: (tokens) => enqueueIfCurrent(session, () => saveAuthSession(session, tokens)),
-      // The records and files stay, so pending ones are sent when the same account signs in again.
-      onExpired: () => enqueueIfCurrent(session, () => endSession({ hasSessionExpired: true })),
-      onAccountDeleted: () => enqueueIfCurrent(session, () => eraseSession(session)),
+      onEnded: (reason) => enqueueIfCurrent(session, () => endSession(session, reason)),
     });
     current = session;
     return publishSession(session);
@@ -82,10 +85,25 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     await session?.store?.close();
   }
 
-  async function endSession({ hasSessionExpired }) {
+  async function discardSession() {
     await secureStorage.deleteItem(SESSION_KEY);
     await closeSession();
-    sessionStore.setState({ status: 'signed_out', hasSessionExpired });
+  }
+
+  async function publishSignedOutAccounts() {
+    if (!current) {
+      // Unreadable storage must not keep the screens of a closed session open.
+      const signedOutAccounts = await listSignedOutAccounts(services).catch(() => []);
+      sessionStore.setState({ status: 'signed_out', signedOutAccounts });
+    }
+  }
+
+  /** Signs out because the server refused the refresh token with the error code `reason`. */
+  async function endSession(session, reason) {
+    const { account, refreshToken } = session.authSession;
+    const endedSession = { userId: account.id, email: account.email, reason, refreshToken };
+    await discardSession();
+    await recordEndedSession(services, endedSession).finally(publishSignedOutAccounts);
   }
 
   /** Sends a request that returns the Account, then stores and returns it. */
@@ -113,7 +131,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     if (authSession?.account) {
       await openSession(authSession);
     } else {
-      sessionStore.setState({ status: 'signed_out' });
+      await publishSignedOutAccounts();
     }
   }
 
@@ -125,6 +143,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   }
 
   async function beginSession(authSession) {
+    await pruneEndedSessions(services, authSession.account.id);
     await secureStorage.setItem(SESSION_KEY, JSON.stringify(authSession));
     await closeSession();
     await openSession(authSession);
@@ -132,16 +151,18 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
 
   /** Signs out and removes the account's data from the device, even if `session` just expired. */
   async function eraseSession(session) {
-    const { account } = session.authSession;
     if (!current || current === session) {
-      await endSession({ hasSessionExpired: false });
+      await discardSession();
+      sessionStore.setState({ status: 'signed_out' });
     }
-    await Promise.all([
-      deleteUserData(storage, account.id),
-      deleteUserData(legacyStorage, account.id),
-      fileSystem.deleteDirectory(getUserDirectory(account.id)),
-      fileSystem.deleteCachedCopies(),
-    ]);
+    await eraseAccount(services, session.authSession.account.id).finally(publishSignedOutAccounts);
+  }
+
+  /** Removes the data of the signed-out accounts that were deleted on another device. */
+  async function eraseDeletedAccounts() {
+    for (const deletion of await fetchAccountDeletions(services, http)) {
+      await enqueue(() => recordEndedSession(services, deletion).finally(publishSignedOutAccounts));
+    }
   }
 
   return {
@@ -154,6 +175,9 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     replaceSession: (session, authSession) =>
       enqueueIfCurrent(session, () => beginSession(authSession)),
     eraseSession: (session) => enqueue(() => eraseSession(session)),
+    eraseAccount: (userId) =>
+      enqueue(() => eraseAccount(services, userId).finally(publishSignedOutAccounts)),
+    eraseDeletedAccounts,
     closeSession: () => enqueue(closeSession),
   };
 }

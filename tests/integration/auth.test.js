@@ -55,14 +55,48 @@ test.each(['apple', 'google'])('signInWithProvider signs in with %s', async (pro
   expect(phone.getSession().status).toBe('signed_in');
 });
 
+async function resetPassword(device, email) {
+  const { resetToken } = await device.auth.requestPasswordReset({ email });
+  const code = await readCode(email);
+  await device.auth.confirmPasswordReset({ resetToken, email, code, password: 'new password' });
+}
+
 test('confirmPasswordReset signs in', async () => {
   const [{ email }, phone] = await Promise.all([createUser(), createDevice()]);
-  const { resetToken } = await phone.auth.requestPasswordReset({ email });
-  const code = await readCode(email);
 
-  await phone.auth.confirmPasswordReset({ resetToken, email, code, password: 'new password' });
+  await resetPassword(phone, email);
 
   expect(phone.getSession().status).toBe('signed_in');
+});
+
+describe('a device that a password reset signed out', () => {
+  async function signOutTabletByReset() {
+    const [phone, tablet] = await createDevicePair();
+    await resetPassword(phone, phone.getSession().account.email);
+    await waitUntil(() => tablet.getSession().status === 'signed_out', 'the sign-out');
+    return { phone, tablet };
+  }
+
+  test('keeps the reason and the data across a restart', async () => {
+    const { tablet } = await signOutTabletByReset();
+
+    await tablet.restart();
+
+    expect(tablet.getSession().signedOutAccounts).toMatchObject([
+      { reason: 'password_reset', hasData: true },
+    ]);
+  });
+
+  test('erases the data after the account is deleted', async () => {
+    const { phone, tablet } = await signOutTabletByReset();
+    await phone.auth.deleteAccount();
+
+    tablet.services.device.emitForeground();
+
+    const getReason = () => tablet.getSession().signedOutAccounts[0].reason;
+    await waitUntil(() => getReason() === 'account_deleted', 'the deletion check');
+    expect(await tablet.services.storage.getAllKeys()).toEqual([]);
+  });
 });
 
 test('signOut revokes the session on the server', async () => {
@@ -74,7 +108,7 @@ test('signOut revokes the session on the server', async () => {
   await phone.services.secureStorage.setItem(SESSION_KEY, storedSession);
   await phone.restart();
   await phone.sync.syncNow();
-  expect(phone.getSession().hasSessionExpired).toBe(true);
+  expect(phone.getSession().signedOutAccounts).toMatchObject([{ reason: 'invalid_token' }]);
 });
 
 test("deleteAccount ends the session of the user's other device", async () => {

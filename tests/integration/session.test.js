@@ -25,7 +25,7 @@ async function expireSessionWithPendingWork() {
   const fileId = await attachPhoto(phone);
   runSql('DELETE FROM sessions');
   phone.setOnline(true);
-  await waitUntil(() => phone.getSession().hasSessionExpired, 'the session to expire');
+  await waitUntil(() => phone.getSession().status === 'signed_out', 'the session to expire');
   return { user, phone, fileId };
 }
 

@@ -1,13 +1,24 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { digestStringAsync, randomUUID } from 'expo-crypto';
 
+import { ThemeProvider } from '../../src/context/ThemeContext';
 import { appleIdentity } from '../../src/services/appleIdentity';
+import { describeOnPlatform } from '../support/describeOnPlatform';
 
-jest.mock('expo-apple-authentication');
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  signInAsync: jest.fn(),
+}));
 jest.mock('expo-crypto');
 
 function setFullName(fullName) {
-  signInAsync.mockResolvedValue({ identityToken: 'apple-token', fullName });
+  signInAsync.mockResolvedValue({
+    identityToken: 'apple-token',
+    authorizationCode: 'apple-code',
+    user: 'apple-user',
+    fullName,
+  });
 }
 
 beforeEach(() => {
@@ -25,10 +36,12 @@ describe('appleIdentity.signIn', () => {
     );
   });
 
-  test('returns the token, the raw nonce and the name', async () => {
+  test('returns the credentials, the raw nonce and the name', async () => {
     expect(await appleIdentity.signIn()).toEqual({
       identityToken: 'apple-token',
+      authorizationCode: 'apple-code',
       nonce: 'raw-nonce',
+      subject: 'apple-user',
       displayName: 'Jordan Vale',
     });
   });
@@ -49,5 +62,43 @@ describe('appleIdentity.signIn', () => {
     signInAsync.mockRejectedValue({ code: 'ERR_REQUEST_FAILED' });
 
     await expect(appleIdentity.signIn()).rejects.toEqual({ code: 'ERR_REQUEST_FAILED' });
+  });
+});
+
+describeOnPlatform('ios', () => {
+  const { SignInButton } = appleIdentity;
+  // The raw values of ButtonStyle in the package's Swift source.
+  const WHITE_STYLE = 0;
+  const BLACK_STYLE = 2;
+
+  test.each([
+    { isDark: false, buttonStyle: BLACK_STYLE },
+    { isDark: true, buttonStyle: WHITE_STYLE },
+  ])(
+    'SignInButton has native style $buttonStyle when isDark is $isDark',
+    ({ isDark, buttonStyle }) => {
+      render(
+        <ThemeProvider isDark={isDark}>
+          <SignInButton />
+        </ThemeProvider>,
+      );
+
+      expect(screen.root).toHaveProp('buttonStyle', buttonStyle);
+    },
+  );
+
+  test('SignInButton has a size, without which the native view is invisible', () => {
+    render(<SignInButton />);
+
+    expect(screen.root).toHaveStyle({ width: '100%', height: 50 });
+  });
+
+  test("SignInButton reports the native view's buttonPress event", () => {
+    const onPress = jest.fn();
+    render(<SignInButton onPress={onPress} />);
+
+    fireEvent(screen.root, 'buttonPress');
+
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 });

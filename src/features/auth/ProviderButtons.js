@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { referralCodeSchema } from './authSchemas';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
@@ -9,42 +10,34 @@ import { useServices } from '../../context/ServicesContext';
 import { useClient } from '../../hooks/useClient';
 import { spacing } from '../../theme';
 
-const PROVIDERS = [
-  { id: 'apple', icon: 'logo-apple', variant: 'contrast' },
-  { id: 'google', icon: 'logo-google', variant: 'secondary' },
-];
-
 async function listAvailableProviders(identity) {
-  const availability = await Promise.all(PROVIDERS.map(({ id }) => identity[id].isAvailable()));
-  return PROVIDERS.filter((_provider, index) => availability[index]);
+  const providers = Object.keys(identity);
+  const availability = await Promise.all(providers.map((name) => identity[name].isAvailable()));
+  return providers.filter((_provider, index) => availability[index]);
 }
 
 /**
- * A button for each identity provider that this device offers.
- * @param {{ request: object, getReferralCode?: () => string }} props `request` is the screen's
- *   `useAuthRequest` result.
+ * A button for each identity provider that this device offers: its own `SignInButton` if it has
+ * one. `children` follow the buttons, and are hidden with them.
+ * @param {{ form: object, request: object }} props `form` has a `referralCode`, and `request` is
+ *   the screen's `useAuthRequest` result.
  */
-export function ProviderButtons({ request, getReferralCode }) {
+export function ProviderButtons({ form, request, children }) {
   const { t } = useTranslation();
   const { auth } = useClient();
   const { identity } = useServices();
   const [providers, setProviders] = useState([]);
-  // Apple sends the name only once, so it is kept for the attempt after a refused or lost request.
-  const displayNamesRef = useRef({});
 
   useEffect(() => {
     listAvailableProviders(identity).then(setProviders);
   }, [identity]);
 
-  async function signInWithProvider(providerId) {
-    const fields = await identity[providerId].signIn();
-    if (!fields) {
-      return;
+  async function signInWithProvider(provider) {
+    const fields = await identity[provider].signIn();
+    if (fields) {
+      const referralCode = referralCodeSchema.parse(form.getValues('referralCode'));
+      await auth.signInWithProvider(provider, { ...fields, referralCode });
     }
-    const displayName = fields.displayName ?? displayNamesRef.current[providerId];
-    displayNamesRef.current[providerId] = displayName;
-    const referralCode = getReferralCode?.();
-    await auth.signInWithProvider(providerId, { ...fields, displayName, referralCode });
   }
 
   if (providers.length === 0) {
@@ -59,17 +52,31 @@ export function ProviderButtons({ request, getReferralCode }) {
         </AppText>
         <Divider style={styles.line} />
       </View>
-      {providers.map(({ id, icon, variant }) => (
-        <Button
-          key={id}
-          icon={icon}
-          variant={variant}
-          label={t(`auth.providers.${id}`)}
-          isLoading={request.pendingName === id}
-          onPress={() => request.sendRequest(id, () => signInWithProvider(id))}
-        />
-      ))}
+      {providers.map((provider) => {
+        const SignInButton = identity[provider].SignInButton ?? LogoButton;
+        return (
+          <SignInButton
+            key={provider}
+            provider={provider}
+            isLoading={request.pendingName === provider}
+            onPress={() => request.sendRequest(provider, () => signInWithProvider(provider))}
+          />
+        );
+      })}
+      {children}
     </>
+  );
+}
+
+function LogoButton({ provider, ...buttonProps }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      icon={`logo-${provider}`}
+      variant="secondary"
+      label={t(`auth.providers.${provider}`)}
+      {...buttonProps}
+    />
   );
 }
 

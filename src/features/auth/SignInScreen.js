@@ -9,40 +9,49 @@ import { signInSchema } from './authSchemas';
 import { FailureBanner } from './FailureBanner';
 import { EmailField } from './fields/EmailField';
 import { PasswordField } from './fields/PasswordField';
+import { StoredReferralCodeField } from './fields/StoredReferralCodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ProviderButtons } from './ProviderButtons';
+import { SignedOutBanner } from './SignedOutBanner';
 import { useAuthRequest } from './useAuthRequest';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
+import { LegalLinks } from '../../shared/account/LegalLinks';
 import { spacing } from '../../theme';
-
-function selectExpiredEmail({ hasSessionExpired, account }) {
-  return hasSessionExpired ? account.email : '';
-}
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const { auth } = useClient();
-  const expiredEmail = useSession(selectExpiredEmail);
+  const signedOutAccounts = useSession((session) => session.signedOutAccounts);
+  const lastEmail = signedOutAccounts[0]?.email ?? '';
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: expiredEmail, password: '' },
+    defaultValues: { email: lastEmail, password: '', referralCode: '' },
   });
   const request = useAuthRequest(form);
   const submitForm = () => request.sendRequest('submit', form.handleSubmit(auth.signIn));
+
+  function clearEmail(email) {
+    if (form.getValues('email') === email) {
+      form.setValue('email', '');
+    }
+  }
 
   function navigateWithEmail(pathname) {
     router.navigate({ pathname, params: { email: form.getValues('email') } });
   }
 
   return (
-    <AuthScreen hasFullHeader title={t(`auth.signIn.${expiredEmail ? 'returningTitle' : 'title'}`)}>
-      {expiredEmail ? (
-        <Banner title={t('auth.signIn.expiredTitle')} message={t('auth.signIn.expiredMessage')} />
-      ) : null}
+    <AuthScreen hasFullHeader title={t(`auth.signIn.${lastEmail ? 'returningTitle' : 'title'}`)}>
+      {signedOutAccounts.map((account) => (
+        <SignedOutBanner
+          key={account.userId}
+          account={account}
+          onRemoved={() => clearEmail(account.email)}
+        />
+      ))}
       <EmailField
         control={form.control}
         enterKeyHint="next"
@@ -60,16 +69,20 @@ export function SignInScreen() {
         isLoading={request.pendingName === 'submit'}
         onPress={submitForm}
       />
-      <ProviderButtons request={request} />
+      <ProviderButtons form={form} request={request}>
+        <StoredReferralCodeField form={form} isCollapsible />
+      </ProviderButtons>
       <AuthPrompt
         question={t('auth.signIn.signUpQuestion')}
         actionLabel={t('auth.signIn.signUpAction')}
         onAction={() => navigateWithEmail('/sign-up')}
       />
+      <LegalLinks style={styles.legalLinks} />
     </AuthScreen>
   );
 }
 
 const styles = StyleSheet.create({
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  legalLinks: { marginVertical: -spacing.md },
 });

@@ -1,30 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { describeUnsyncedItems } from './describeUnsyncedItems';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { i18n } from '../../i18n';
+import { useStore } from '../../hooks/useStore';
 import { useSignOut } from '../../shared/account/useSignOut';
-
-/** Returns "3 changes and 1 file", or undefined when everything is backed up. */
-function describeUnsyncedItems({ pendingCount, rejectedEntries, waitingFileIds, failedFileIds }) {
-  const counts = {
-    changes: pendingCount + rejectedEntries.length,
-    files: waitingFileIds.length + failedFileIds.length,
-  };
-  const [first, second] = Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => i18n.t(`auth.signOut.${kind}`, { count }));
-  return second ? i18n.t('auth.signOut.bothKinds', { first, second }) : first;
-}
 
 /** Confirms signing out. Its warning follows the backup, which may finish while it is open. */
 export function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
-  const unsyncedItems = describeUnsyncedItems(useSyncStatus());
+  const unsyncedItems = useStore(describeUnsyncedItems);
   const signOut = useSignOut();
 
   function confirmSignOut() {

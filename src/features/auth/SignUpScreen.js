@@ -1,19 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AuthPrompt } from './AuthPrompt';
-import { referralCodeSchema, signUpSchema } from './authSchemas';
+import { signUpSchema } from './authSchemas';
 import { FailureBanner } from './FailureBanner';
 import { EmailField } from './fields/EmailField';
 import { PasswordField } from './fields/PasswordField';
+import { StoredReferralCodeField } from './fields/StoredReferralCodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ProviderButtons } from './ProviderButtons';
 import { returnToSignIn } from './returnToSignIn';
 import { useAuthRequest } from './useAuthRequest';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
 import { useClient } from '../../hooks/useClient';
+import { LegalLinks } from '../../shared/account/LegalLinks';
 
 export function SignUpScreen({ initialEmail = '' }) {
   const { t } = useTranslation();
@@ -43,32 +46,25 @@ export function SignUpScreen({ initialEmail = '' }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('referralCode')}
       />
-      <TextField
-        control={form.control}
-        name="referralCode"
-        label={t('auth.fields.referralCode')}
-        placeholder={t('auth.fields.referralCodePlaceholder')}
-        icon="gift-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="done"
-      />
+      <StoredReferralCodeField form={form} />
       <FailureBanner failure={request.failure} />
       <Button
         label={t('auth.signUp.action')}
         isLoading={request.pendingName === 'submit'}
         onPress={submitForm}
       />
-      <ProviderButtons
-        request={request}
-        getReferralCode={() => referralCodeSchema.parse(form.getValues('referralCode'))}
-      />
+      <ProviderButtons form={form} request={request} />
       <AuthPrompt
         question={t('auth.signUp.signInQuestion')}
         actionLabel={t('auth.signIn.action')}
         onAction={returnToSignIn}
       />
+      <View>
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('auth.signUp.agreement')}
+        </AppText>
+        <LegalLinks />
+      </View>
     </AuthScreen>
   );
 }

@@ -6,6 +6,9 @@ const FIELD_NAMES_BY_CODE = {
   email_already_verified: 'email',
   email_from_provider: 'email',
   unknown_referral_code: 'referralCode',
+  own_referral_code: 'referralCode',
+  already_referred: 'referralCode',
+  already_paid: 'referralCode',
   invalid_code: 'code',
   code_expired: 'code',
 };

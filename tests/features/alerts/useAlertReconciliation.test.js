@@ -5,6 +5,7 @@ import { createTestServices } from '../../support/createTestServices';
 import { buildRecords } from '../../support/factories';
 import { advanceTime, pressButton, toggleSwitch } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
+import { revokeSession } from '../auth/support';
 
 function renderWithDays(path, days, options) {
   return renderApp(path, { now: NOW, records: buildRecords(days), ...options });
@@ -24,15 +25,19 @@ describe('useAlertReconciliation', () => {
     ]);
   });
 
-  test('cancels alerts and reminders when the session expires', async () => {
-    const { client, device } = await renderWithDays('/', [buildExpectedDay(), buildTomorrowDay()]);
-    expect(device.getScheduledNotifications()).toHaveLength(4);
+  test.each(['invalid_token', 'password_reset', 'account_deleted'])(
+    'cancels alerts and reminders when the session ends with %s',
+    async (code) => {
+      const routes = {};
+      const days = [buildExpectedDay(), buildTomorrowDay()];
+      const { client, device } = await renderWithDays('/', days, { routes });
+      expect(device.getScheduledNotifications()).toHaveLength(4);
 
-    await act(async () => client.sessionStore.setState({ status: 'signed_out' }));
-    await advanceTime(0);
+      await revokeSession({ client, routes }, code);
 
-    expect(device.getScheduledNotifications()).toEqual([]);
-  });
+      expect(device.getScheduledNotifications()).toEqual([]);
+    },
+  );
 
   test('links to Settings after the permission prompt is declined', async () => {
     const deviceState = { permissionPromptResult: 'denied' };

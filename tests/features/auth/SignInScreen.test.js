@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorRoute, EMAIL, PASSWORD, renderAuthRoute } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
-import { buildAccount, buildAuthSession } from '../../support/accounts';
+import { buildAuthSession } from '../../support/accounts';
 import { advanceTime, fillField, pressButton } from '../../support/interactions';
 
 async function submitSignIn(signInRoute, { email = EMAIL, password = PASSWORD } = {}) {
@@ -17,12 +17,6 @@ async function submitSignIn(signInRoute, { email = EMAIL, password = PASSWORD } 
 function createRateLimitRoute(retryAfterSeconds) {
   const headers = { 'retry-after': String(retryAfterSeconds) };
   return createErrorRoute('rate_limited', { status: 429, headers });
-}
-
-async function renderExpiredSession() {
-  const unauthorizedRoute = createErrorRoute('invalid_token', { status: 401 });
-  const routes = { 'GET /account': unauthorizedRoute, 'POST /auth/refresh': unauthorizedRoute };
-  await renderAuthRoute('/referrals', { account: buildAccount(), routes });
 }
 
 describe('SignInScreen', () => {
@@ -117,23 +111,5 @@ describe('SignInScreen', () => {
     await renderAuthRoute('/sign-in');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Sign in to Callwrap');
-  });
-
-  test('says "Welcome back" after an expired session', async () => {
-    await renderExpiredSession();
-
-    expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
-  });
-
-  test('explains an expired session', async () => {
-    await renderExpiredSession();
-
-    expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
-  });
-
-  test('prefills the email of an expired session', async () => {
-    await renderExpiredSession();
-
-    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 });
