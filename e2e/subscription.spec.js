@@ -1,8 +1,10 @@
 import {
+  createAccount,
   createEmail,
   enterMailedCode,
   expect,
   expectSignedIn,
+  fillField,
   getButton,
   getHeading,
   goOffline,
@@ -12,6 +14,7 @@ import {
   submitSignUp,
   test,
 } from './support';
+import { LATE_EVENT_DELAY_MS } from '../dev/fakes/billing';
 
 async function fetchCreditedMonths(account) {
   const { subscription } = await account.fetchJson('/account');
@@ -32,30 +35,47 @@ async function shareReferralCode(page) {
   return sharedTexts[0].split(' ').at(-1);
 }
 
-test("a friend's first payment credits the referrer one month", async ({
+test("a referred user's first payment credits the referrer one month", async ({
   page,
   account,
   openDevice,
 }) => {
   const referralCode = await shareReferralCode(page);
-  const friendEmail = createEmail();
-  const friendPage = await openDevice();
-  await friendPage.goto('/sign-up');
-  await submitSignUp(friendPage, {
-    email: friendEmail,
+  const referredEmail = createEmail();
+  const referredPage = await openDevice();
+  await referredPage.goto('/sign-up');
+  await submitSignUp(referredPage, {
+    email: referredEmail,
     referralCode: ` ${referralCode.toLowerCase()} `,
   });
-  await enterMailedCode(friendPage, friendEmail);
-  await expectSignedIn(friendPage);
+  await enterMailedCode(referredPage, referredEmail);
+  await expectSignedIn(referredPage);
   expect(await fetchCreditedMonths(account)).toBe(0);
 
-  await friendPage.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(friendPage, /^Pro trial/);
-  await purchasePlan(friendPage, 'Monthly');
+  await referredPage.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(referredPage, /^Pro trial/);
+  await purchasePlan(referredPage, 'Monthly');
 
   expect(await fetchCreditedMonths(account)).toBe(1);
   await pressButton(page, 'Back');
   await expect(page.getByText('1 free month earned')).toBeVisible();
+});
+
+test('a code entered just before the first payment credits the referrer', async ({
+  page,
+  account,
+}) => {
+  const referrer = await createAccount();
+  await account.expireTrial();
+  await page.goto('/plans');
+  await pressButton(page, 'Have a referral code?');
+  await fillField(page, 'Referral code', referrer.session.account.referral.code.toLowerCase());
+  await pressButton(page, 'Add code');
+  await expect(page.getByText('Referral code added')).toBeVisible();
+
+  await purchasePlan(page, 'Monthly');
+
+  expect(await fetchCreditedMonths(referrer)).toBe(1);
 });
 
 test('an unknown referral code is a field error', async ({ page }) => {
@@ -105,6 +125,21 @@ test('a purchased plan is still shown after an offline restart', async ({ page, 
   await page.goto('/profile');
 
   await expect(page.getByText('Pro Lifetime')).toBeVisible();
+});
+
+test.describe('with a late billing event', () => {
+  test.use({ deviceState: { billingOutcome: 'late_event' } });
+
+  test('a pending purchase completes by itself', async ({ page, account }) => {
+    await account.expireTrial();
+    await page.goto('/plans');
+    await pressButton(page, 'Continue with Annual');
+    await expect(getHeading(page, 'Purchase pending')).toBeVisible();
+
+    await page.clock.fastForward(LATE_EVENT_DELAY_MS);
+
+    await expect(getHeading(page, 'You’re on Pro')).toBeVisible();
+  });
 });
 
 test.describe('with a failing checkout', () => {

@@ -1,12 +1,19 @@
 import { createCheckoutBilling } from '../../src/services/billing';
 
 const CHECKOUT_URL = 'https://checkout.example.com';
+export const LATE_EVENT_DELAY_MS = 10_000;
 
 /**
  * The production billing adapter with a checkout page that ends at once in the device's
- * `billingOutcome`: 'success', 'canceled', 'failure' or 'unavailable'.
+ * `billingOutcome`: 'success', 'late_event', 'canceled', 'failure' or 'unavailable'.
  */
 export function createFakeBilling({ deviceStore, billingProvider, fetchPlans, fetchAccount }) {
+  async function payInvoice(planId) {
+    const [{ plans }, account] = await Promise.all([fetchPlans(), fetchAccount()]);
+    const plan = plans.find(({ id }) => id === planId);
+    await billingProvider.payInvoice(account, plan);
+  }
+
   return createCheckoutBilling({
     fetchAccount,
     async fetchPlans() {
@@ -20,9 +27,9 @@ export function createFakeBilling({ deviceStore, billingProvider, fetchPlans, fe
         throw new Error(`Checkout of plan ${planId} failed because billingOutcome is "failure"`);
       }
       if (billingOutcome === 'success') {
-        const [{ plans }, account] = await Promise.all([fetchPlans(), fetchAccount()]);
-        const plan = plans.find(({ id }) => id === planId);
-        await billingProvider.payInvoice(account, plan);
+        await payInvoice(planId);
+      } else if (billingOutcome === 'late_event') {
+        setTimeout(() => payInvoice(planId), LATE_EVENT_DELAY_MS);
       }
     },
   });

@@ -7,6 +7,7 @@ import { useSession } from '../../src/hooks/useSession';
 
 const OUTCOME_LABELS = {
   success: 'Success',
+  late_event: 'Late event',
   canceled: 'Canceled',
   failure: 'Failure',
   unavailable: 'Unavailable',

@@ -1,13 +1,5 @@
 import { createEmitter } from './createEmitter';
-
-function isNewPurchase(previousSubscription, subscription) {
-  return (
-    subscription.status === 'active' &&
-    ['status', 'plan', 'currentPeriodEnd'].some(
-      (field) => subscription[field] !== previousSubscription[field],
-    )
-  );
-}
+import { isNewPurchase } from '../domain/account/membership';
 
 /**
  * Billing through the checkout page that the server names. Only the subscription that the server
@@ -35,14 +27,19 @@ export function createCheckoutBilling({ fetchPlans, fetchAccount, openCheckout }
       const { plans, checkoutUrl } = await fetchPlans();
       return { plans, canPurchase: Boolean(checkoutUrl) };
     },
+    /** Resolves with 'purchased', 'pending' or 'unavailable'. Rejects only before any payment. */
     async purchase(planId) {
       const [{ checkoutUrl }, account] = await Promise.all([fetchPlans(), fetchAccount()]);
       if (!checkoutUrl) {
         return 'unavailable';
       }
       await openCheckout({ checkoutUrl, planId, userId: account.id });
-      const subscription = await refreshSubscription();
-      return isNewPurchase(account.subscription, subscription) ? 'purchased' : 'canceled';
+      // An abandoned checkout cannot be told from a payment whose event is late.
+      return refreshSubscription().then(
+        (subscription) =>
+          isNewPurchase(account.subscription, subscription) ? 'purchased' : 'pending',
+        () => 'pending',
+      );
     },
     restore: refreshSubscription,
     getStatus,

@@ -53,9 +53,9 @@ describe('billing.purchase', () => {
   });
 
   test.each([TRIAL, MONTHLY])(
-    'returns canceled when a subscription stays $status',
+    'returns pending when a subscription stays $status',
     async (subscriptionBefore) => {
-      expect(await createBilling({ subscriptionBefore }).purchase('monthly')).toBe('canceled');
+      expect(await createBilling({ subscriptionBefore }).purchase('monthly')).toBe('pending');
     },
   );
 });

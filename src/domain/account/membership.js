@@ -1,40 +1,95 @@
-const PAID_PERIOD_STATUSES = ['active', 'canceled', 'past_due'];
+import { MS_PER_DAY } from '../dates';
+
+// How long after its period a renewing plan keeps Pro without news from the server.
+const RENEWAL_GRACE_MS = 14 * MS_PER_DAY;
+const PENDING_PURCHASE_TIMEOUT_MS = 3 * MS_PER_DAY;
+const PAID_STATES = ['lifetime', 'active', 'canceled', 'past_due', 'renewal_pending'];
 
 function isBefore(now, instant) {
   return instant !== null && now < Date.parse(instant);
 }
 
-/** Pro depends on `proEndsAt` alone, which is null for the lifetime plan. */
-export function hasProAccess({ proEndsAt }, now) {
-  return proEndsAt === null || isBefore(now, proEndsAt);
+/** Returns the plan that the provider will charge again, also beside a lifetime purchase, or null. */
+export function getRenewingPlan({ renewingPlan, plan, status }) {
+  // An account that version 1.0 cached has no `renewingPlan`.
+  const isRenewing = plan !== 'lifetime' && (status === 'active' || status === 'past_due');
+  return renewingPlan ?? (isRenewing ? plan : null);
+}
+
+function isRenewalExpected(subscription, now) {
+  return (
+    getRenewingPlan(subscription) !== null &&
+    subscription.status !== 'past_due' &&
+    isBefore(now - RENEWAL_GRACE_MS, subscription.currentPeriodEnd)
+  );
+}
+
+/** Pro lasts until `proEndsAt`, which is null for the lifetime plan, and while a renewal is expected. */
+export function hasProAccess(subscription, now) {
+  const { proEndsAt } = subscription;
+  return proEndsAt === null || isBefore(now, proEndsAt) || isRenewalExpected(subscription, now);
+}
+
+function getProState(subscription, now) {
+  const { status, trialEndsAt, currentPeriodEnd, proEndsAt } = subscription;
+  if (proEndsAt === null) {
+    return 'lifetime';
+  }
+  if (status === 'past_due') {
+    return 'past_due';
+  }
+  if (isRenewalExpected(subscription, now)) {
+    return isBefore(now, currentPeriodEnd) ? 'active' : 'renewal_pending';
+  }
+  if (status === 'canceled' && isBefore(now, currentPeriodEnd)) {
+    return 'canceled';
+  }
+  return isBefore(now, trialEndsAt) ? 'trial' : 'credit';
+}
+
+function getLapsedState(subscription) {
+  if (subscription.status === 'past_due') {
+    return 'payment_failed';
+  }
+  if (getRenewingPlan(subscription)) {
+    return 'renewal_unconfirmed';
+  }
+  return subscription.plan ? 'plan_ended' : 'trial_ended';
 }
 
 /**
  * Returns why the account has Pro at `now`, or why not. `status` alone cannot tell: it may have been
  * cached before a period ended, and it is 'expired' while credited months run.
- * @returns {'lifetime' | 'active' | 'canceled' | 'past_due' | 'trial' | 'credit' | 'trial_ended'
- *   | 'plan_ended'}
+ * @returns {'lifetime' | 'past_due' | 'active' | 'renewal_pending' | 'canceled' | 'trial' | 'credit'
+ *   | 'payment_failed' | 'renewal_unconfirmed' | 'plan_ended' | 'trial_ended'}
  */
 export function getMembershipState(subscription, now) {
-  const { plan, status, trialEndsAt, currentPeriodEnd, proEndsAt } = subscription;
-  if (!hasProAccess(subscription, now)) {
-    return plan ? 'plan_ended' : 'trial_ended';
-  }
-  if (proEndsAt === null) {
-    return 'lifetime';
-  }
-  if (PAID_PERIOD_STATUSES.includes(status) && isBefore(now, currentPeriodEnd)) {
-    return status;
-  }
-  return isBefore(now, trialEndsAt) ? 'trial' : 'credit';
+  return hasProAccess(subscription, now)
+    ? getProState(subscription, now)
+    : getLapsedState(subscription);
 }
 
 export function hasPaidAccess(subscription, now) {
-  const state = getMembershipState(subscription, now);
-  return state === 'lifetime' || PAID_PERIOD_STATUSES.includes(state);
+  return PAID_STATES.includes(getMembershipState(subscription, now));
 }
 
-/** Whether the store will charge again: it renews an active plan and retries a failed payment. */
-export function hasRecurringCharge({ plan, status }) {
-  return plan !== 'lifetime' && (status === 'active' || status === 'past_due');
+export function isNewPurchase(previousSubscription, subscription) {
+  return (
+    subscription.status === 'active' &&
+    ['status', 'plan', 'currentPeriodEnd'].some(
+      (field) => subscription[field] !== previousSubscription[field],
+    )
+  );
+}
+
+/**
+ * Whether a checkout may have taken a payment that `subscription` does not show yet.
+ * @param {{ startedAt: number, previousSubscription: object }} checkout
+ */
+export function isPurchasePending({ startedAt, previousSubscription }, subscription, now) {
+  // A plan that was bought and then canceled is no longer active, but it has a new period.
+  const isResolved =
+    isNewPurchase(previousSubscription, subscription) ||
+    subscription.currentPeriodEnd !== previousSubscription.currentPeriodEnd;
+  return !isResolved && now < startedAt + PENDING_PURCHASE_TIMEOUT_MS;
 }

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { hasRecurringCharge } from '../../domain/account/membership';
+import { getRenewingPlan } from '../../domain/account/membership';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
 
@@ -27,7 +27,7 @@ export function DeleteAccountSheet({ onClose }) {
   return (
     <Sheet title={t('auth.deleteAccount.title')} onClose={onClose}>
       <AppText color="onSurfaceVariant">{t('auth.deleteAccount.message')}</AppText>
-      {hasRecurringCharge(subscription) && (
+      {getRenewingPlan(subscription) && (
         <Banner tone="primary" icon="card-outline" message={t('auth.deleteAccount.planWarning')} />
       )}
       <FailureBanner failure={request.failure} />

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { useMembership } from './useMembership';
+import { usePendingPurchase } from './usePendingPurchase';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -12,8 +14,11 @@ import { openPlanSheet } from '../../shared/subscription/openPlanSheet';
 
 const PRO_ICON = { icon: 'star', tone: 'primary' };
 const FREE_ICON = { icon: 'star-outline', tone: 'neutral' };
+const FAILURE_ICON = { icon: 'alert', tone: 'error' };
 const STATE_ICONS = {
-  past_due: { icon: 'alert', tone: 'error' },
+  past_due: FAILURE_ICON,
+  payment_failed: FAILURE_ICON,
+  renewal_unconfirmed: FREE_ICON,
   trial_ended: FREE_ICON,
   plan_ended: FREE_ICON,
 };
@@ -21,17 +26,23 @@ const STATE_ICONS = {
 export function MembershipSection() {
   const { t } = useTranslation();
   const { state, textValues } = useMembership();
+  const { pendingPlanId } = usePendingPurchase();
   const monthsEarned = useSession((session) => session.account.referral.monthsEarned);
   const canChangePlan = state !== 'lifetime';
   useAccountRefresh();
 
   return (
     <Section title={t('subscription.membership')}>
+      {state === 'lifetime' && <CancelRenewalBanner />}
       <RowGroup>
         <ListRow
           leading={<IconCircle {...(STATE_ICONS[state] ?? PRO_ICON)} />}
           title={t(`subscription.states.${state}.title`, textValues)}
-          subtitle={t(`subscription.states.${state}.caption`, textValues)}
+          subtitle={
+            pendingPlanId
+              ? t('subscription.pending.title')
+              : t(`subscription.states.${state}.caption`, textValues)
+          }
           hasChevron={canChangePlan}
           onPress={canChangePlan ? openPlanSheet : undefined}
         />

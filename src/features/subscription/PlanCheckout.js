@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { PlanOption } from './PlanOption';
 import { PlansPlaceholder } from './PlansPlaceholder';
+import { ReferralCodeSheet } from './ReferralCodeSheet';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -22,14 +24,16 @@ const NOTICE_STYLES = {
   not_found: { tone: 'info' },
 };
 
-/** @param {{ checkout: object, renewingPlanId: ?string }} props `checkout` is from `useCheckout`. */
-export function PlanCheckout({ checkout, renewingPlanId }) {
+/** @param {{ checkout: object, currentPlanId: ?string }} props `checkout` is from `useCheckout`. */
+export function PlanCheckout({ checkout, currentPlanId }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { billing } = useClient();
   const isOnline = useSession((session) => session.isOnline);
   const request = useRequest(() => billing.getPlans(), { isEnabled: isOnline });
   const [selectedPlanId, setSelectedPlanId] = useState(null);
+  const canEnterCode = useSession((session) => session.account.referral.canEnterCode);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
 
   if (request.status !== 'ready') {
     return (
@@ -42,7 +46,7 @@ export function PlanCheckout({ checkout, renewingPlanId }) {
 
   const catalog = request.response;
   const plans = rankPlans(catalog.plans);
-  const offeredPlans = plans.filter((plan) => plan.id !== renewingPlanId);
+  const offeredPlans = plans.filter((plan) => plan.id !== currentPlanId);
   const selectedPlan = offeredPlans.find((plan) => plan.id === selectedPlanId) ?? offeredPlans[0];
   const planName = t(`subscription.planNames.${selectedPlan.id}`);
   const notice =
@@ -62,13 +66,14 @@ export function PlanCheckout({ checkout, renewingPlanId }) {
             key={plan.id}
             plan={plan}
             isBestValue={index === 0}
-            isCurrent={plan.id === renewingPlanId}
+            isCurrent={plan.id === currentPlanId}
             isSelected={plan.id === selectedPlan.id}
-            isDisabled={checkout.isPending}
+            isDisabled={checkout.isBusy}
             onPress={() => selectPlan(plan.id)}
           />
         ))}
       </View>
+      {selectedPlan.id === 'lifetime' && <CancelRenewalBanner />}
       {notice in NOTICE_STYLES && (
         <Banner {...NOTICE_STYLES[notice]} message={t(`subscription.notices.${notice}`)} />
       )}
@@ -77,27 +82,43 @@ export function PlanCheckout({ checkout, renewingPlanId }) {
           isPurchasing ? t('subscription.purchasing') : t('subscription.purchase', { planName })
         }
         isLoading={isPurchasing}
-        isDisabled={checkout.isPending || !catalog.canPurchase}
+        isDisabled={checkout.isBusy || !catalog.canPurchase}
         onPress={() => checkout.purchasePlan(selectedPlan.id)}
       />
       <View>
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {t('subscription.renewal', { count: selectedPlan.months ?? 0 })}
         </AppText>
-        <TextButton
-          label={
-            checkout.status === 'restoring'
-              ? t('subscription.restoring')
-              : t('subscription.restore')
-          }
-          isDisabled={checkout.isPending}
-          onPress={checkout.restorePurchases}
-        />
+        <View style={styles.links}>
+          <TextButton
+            label={
+              checkout.status === 'restoring'
+                ? t('subscription.restoring')
+                : t('subscription.restore')
+            }
+            isDisabled={checkout.isBusy}
+            onPress={checkout.restorePurchases}
+          />
+          {canEnterCode && (
+            <TextButton
+              label={t('auth.fields.referralCodePrompt')}
+              isDisabled={checkout.isBusy}
+              onPress={() => setIsEnteringCode(true)}
+            />
+          )}
+        </View>
       </View>
+      {isEnteringCode && <ReferralCodeSheet onClose={() => setIsEnteringCode(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ReferralCodeCard } from './ReferralCodeCard';
+import { ReferralCodeSheet } from './ReferralCodeSheet';
 import { useMembership } from './useMembership';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -11,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SheetRow } from '../../components/SheetRow';
 import { useSession } from '../../hooks/useSession';
 import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
 import { useProAccess } from '../../shared/subscription/useProAccess';
@@ -69,6 +71,16 @@ export function ReferralScreen() {
           {t('subscription.referrals.terms')}
         </AppText>
       </Section>
+      {referral.canEnterCode && (
+        <RowGroup>
+          <SheetRow
+            icon="ticket-outline"
+            title={t('subscription.enterCode.title')}
+            subtitle={t('subscription.enterCode.caption')}
+            renderSheet={(closeSheet) => <ReferralCodeSheet onClose={closeSheet} />}
+          />
+        </RowGroup>
+      )}
     </ScrollScreen>
   );
 }

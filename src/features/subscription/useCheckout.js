@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { usePendingPurchase } from './usePendingPurchase';
 import { ApiError } from '../../api/ApiError';
 import { useServices } from '../../context/ServicesContext';
 import { hasPaidAccess } from '../../domain/account/membership';
@@ -14,36 +15,46 @@ async function restoreSubscription(billing) {
 
 /**
  * Runs one purchase or restore at a time. `status` is 'idle', 'purchasing', 'restoring' or the last
- * outcome: 'purchased', 'restored', 'canceled', 'not_found', 'unavailable', 'unreachable', 'failed'.
+ * outcome: 'purchased', 'restored', 'pending', 'not_found', 'unavailable', 'unreachable', 'failed'.
  */
 export function useCheckout() {
   const { billing } = useClient();
   const { haptics } = useServices();
+  const { recordCheckout, clearCheckout } = usePendingPurchase();
   const [status, setStatus] = useState('idle');
-  const isPendingRef = useRef(false);
+  const isBusyRef = useRef(false);
 
-  async function runOperation(pendingStatus, operation) {
-    if (isPendingRef.current) {
+  async function runOperation(busyStatus, operation) {
+    if (isBusyRef.current) {
       return;
     }
-    isPendingRef.current = true;
-    setStatus(pendingStatus);
-    // An API failure can follow a payment that succeeded, so it is not reported as a failed one.
+    isBusyRef.current = true;
+    setStatus(busyStatus);
     const outcome = await operation().catch((error) =>
       error instanceof ApiError ? 'unreachable' : 'failed',
     );
-    isPendingRef.current = false;
+    if (outcome !== 'pending') {
+      // A checkout that cannot be cleared times out.
+      await clearCheckout().catch(() => {});
+    }
+    isBusyRef.current = false;
     setStatus(outcome);
     if (SUCCESS_STATUSES.includes(outcome)) {
       haptics.signalSuccess();
     }
   }
 
+  async function purchasePlan(planId) {
+    // Stored first, because the system can end the app while the checkout page is open.
+    await recordCheckout(planId);
+    return billing.purchase(planId);
+  }
+
   return {
     status,
-    isPending: status === 'purchasing' || status === 'restoring',
+    isBusy: status === 'purchasing' || status === 'restoring',
     hasSucceeded: SUCCESS_STATUSES.includes(status),
-    purchasePlan: (planId) => runOperation('purchasing', () => billing.purchase(planId)),
+    purchasePlan: (planId) => runOperation('purchasing', () => purchasePlan(planId)),
     restorePurchases: () => runOperation('restoring', () => restoreSubscription(billing)),
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
-import { getMembershipState } from '../../domain/account/membership';
+import { getMembershipState, getRenewingPlan } from '../../domain/account/membership';
 import { formatShortDate } from '../../domain/dateFormat';
 import { countDaysBetween, getDateInZone } from '../../domain/dates';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -25,7 +25,7 @@ export function useMembership() {
 
   return {
     state,
-    renewingPlanId: state === 'active' ? plan : null,
+    renewingPlanId: getRenewingPlan(subscription),
     textValues: {
       planName: plan && t(`subscription.planNames.${plan}`),
       count: trialEndsAt && countDaysBetween(today, getLocalDate(trialEndsAt)),

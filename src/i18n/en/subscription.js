@@ -17,7 +17,20 @@ export const subscription = {
     active: {
       title: 'Pro {{planName}}',
       caption: 'Renews {{renewalDate}}',
+      offerTitle: 'Change plan',
       offer: 'Your {{planName}} plan renews {{renewalDate}}.',
+    },
+    renewal_pending: {
+      title: 'Pro {{planName}}',
+      caption: 'Confirming your {{renewalDate}} renewal',
+      offerTitle: 'Change plan',
+      offer: 'Your {{planName}} plan was due to renew {{renewalDate}}.',
+    },
+    renewal_unconfirmed: {
+      title: 'Pro is paused',
+      caption: 'Go online to confirm your renewal',
+      offerTitle: 'Pro is paused',
+      offer: 'Go online to confirm your {{renewalDate}} renewal. There’s no need to pay again.',
     },
     canceled: {
       title: 'Pro {{planName}}',
@@ -27,7 +40,15 @@ export const subscription = {
     past_due: {
       title: 'Pro {{planName}}',
       caption: 'Payment failed · Pro until {{proEndDate}}',
-      offer: 'Your last payment didn’t go through. You have Pro until {{proEndDate}}.',
+      offerTitle: 'Payment failed',
+      offer: 'Update your payment method where you subscribed. You have Pro until {{proEndDate}}.',
+    },
+    payment_failed: {
+      title: 'Payment failed',
+      caption: 'Pro is paused until it goes through',
+      offerTitle: 'Payment failed',
+      offer:
+        'Your {{planName}} plan didn’t renew. Update your payment method where you subscribed.',
     },
     credit: {
       title: 'Pro from referrals',
@@ -76,10 +97,30 @@ export const subscription = {
   restoring: 'Looking for your purchase…',
   notices: {
     failed: 'That purchase didn’t go through. Please try again.',
-    unreachable:
-      'Can’t reach Callwrap. If you already paid, tap Restore purchases once you’re back online.',
+    unreachable: 'Can’t reach Callwrap. Check your connection.',
     unavailable: 'Purchases aren’t available right now. Please check back later.',
     not_found: 'We found no active purchase for this account.',
+  },
+  pending: {
+    title: 'Purchase pending',
+    message:
+      'If you paid, there’s no need to pay again. Your {{planName}} plan starts as soon as the payment is confirmed.',
+    unchanged: 'No payment yet. You can close this and keep working.',
+    check: 'Check again',
+    abandon: 'I didn’t pay',
+  },
+  cancelRenewal: {
+    title: 'Cancel your {{planName}} plan',
+    message: 'Lifetime doesn’t stop its payments. Cancel it where you subscribed.',
+  },
+  enterCode: {
+    title: 'Enter a friend’s code',
+    caption: 'Until your first payment',
+    message: 'They get a free month of Pro when you subscribe.',
+    label: 'Referral code',
+    required: 'Enter the code from your friend.',
+    action: 'Add code',
+    done: 'Referral code added',
   },
   success: { title: 'You’re on Pro', message: 'Every feature is unlocked.' },
   referrals: {

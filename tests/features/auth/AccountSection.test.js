@@ -55,12 +55,15 @@ describe('AccountSection', () => {
     expect(screen.getByText('Can’t reach Callwrap. Check your connection.')).toBeOnTheScreen();
   });
 
-  test('warns that deletion does not cancel a recurring plan', async () => {
-    const subscription = buildSubscription({ plan: 'monthly', status: 'active' });
-    await renderScreen(<AccountSection />, { account: buildAccount({ subscription }) });
+  test.each(['monthly', 'lifetime'])(
+    'warns on the %s plan that deletion does not cancel a renewal',
+    async (plan) => {
+      const subscription = buildSubscription({ plan, renewingPlan: 'monthly', status: 'active' });
+      await renderScreen(<AccountSection />, { account: buildAccount({ subscription }) });
 
-    await pressButton(/Delete account/);
+      await pressButton(/Delete account/);
 
-    expect(screen.getByText(/Cancel it where you subscribed/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/Cancel it where you subscribed/)).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,53 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { ANNUAL, CREDITED, LAPSED, LIFETIME, NOW } from './support';
-import { createCheckoutBilling } from '../../../src/services/billing';
-import { buildSubscriber } from '../../support/accounts';
-import { createTestServices } from '../../support/createTestServices';
+import { CATALOG, createPendingPromise, renderPlanSheet } from './renderPlanSheet';
+import { ANNUAL, DUE_ANNUAL, LIFETIME } from './support';
 import { pressButton, selectRadio } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-
-const CATALOG = {
-  checkoutUrl: 'https://checkout.example.com',
-  plans: [
-    { id: 'monthly', priceCents: 499, months: 1 },
-    { id: 'quarterly', priceCents: 1299, months: 3 },
-    { id: 'annual', priceCents: 3999, months: 12 },
-    { id: 'lifetime', priceCents: 9999, months: null },
-  ],
-};
-
-function createPendingPromise() {
-  return new Promise(() => {});
-}
-
-async function renderPlanSheet({
-  subscription = LAPSED,
-  plansRoute = () => CATALOG,
-  isOnline = true,
-} = {}) {
-  const account = buildSubscriber(subscription);
-  const routes = { 'GET /account': () => account, 'GET /billing/plans': plansRoute };
-  const openCheckout = jest.fn();
-  const services = createTestServices({
-    createBilling: (apiCalls) => createCheckoutBilling({ ...apiCalls, openCheckout }),
-  });
-  const { device } = await renderApp('/plans', {
-    account,
-    routes,
-    services,
-    isOnline,
-    now: NOW,
-  });
-  return {
-    device,
-    routes,
-    openCheckout,
-    setServerSubscription(fields) {
-      routes['GET /account'] = () => buildSubscriber(fields);
-    },
-  };
-}
 
 describe('PlanSheet catalog', () => {
   test('shows a skeleton while the plans load', async () => {
@@ -116,84 +71,37 @@ describe('PlanSheet catalog', () => {
   });
 });
 
-describe('PlanSheet checkout', () => {
-  test('opens the checkout of the selected plan', async () => {
-    const { openCheckout } = await renderPlanSheet();
-    await selectRadio(/Quarterly/);
+describe('PlanSheet renewal', () => {
+  test('keeps Pro for a subscriber who is offline at the renewal', async () => {
+    await renderPlanSheet({ subscription: DUE_ANNUAL, isOnline: false });
 
-    await pressButton('Continue with Quarterly');
-
-    expect(openCheckout.mock.lastCall[0].planId).toBe('quarterly');
+    expect(screen.getByRole('heading', { name: 'You’re on Pro' })).toBeOnTheScreen();
   });
 
-  test('is busy during the checkout', async () => {
-    const { openCheckout } = await renderPlanSheet();
-    openCheckout.mockImplementation(createPendingPromise);
+  test("offers no plan while the server waits for the renewal's event", async () => {
+    await renderPlanSheet({ subscription: { ...DUE_ANNUAL, status: 'expired' } });
 
-    await pressButton('Continue with Annual');
-
-    expect(screen.getByRole('button', { name: 'Finishing your purchase…' })).toBeBusy();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
-  test('confirms a purchase that the server reports', async () => {
-    const { openCheckout, setServerSubscription } = await renderPlanSheet();
-    openCheckout.mockImplementation(() => setServerSubscription(ANNUAL));
+  test('says that a renewal failed after the end of the period', async () => {
+    await renderPlanSheet({ subscription: { ...DUE_ANNUAL, status: 'past_due' } });
 
-    await pressButton('Continue with Annual');
-
-    expect(screen.getByText('You’re on Pro')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Payment failed' })).toBeOnTheScreen();
   });
 
-  test('confirms a purchase whose billing event arrives after the checkout closed', async () => {
-    const { device, setServerSubscription } = await renderPlanSheet();
-    await pressButton('Continue with Annual');
-    setServerSubscription(ANNUAL);
+  test('says to cancel the renewing plan when Lifetime is selected', async () => {
+    await renderPlanSheet({ subscription: ANNUAL });
+    await pressButton('Change plan');
 
-    await act(async () => device.emitForeground());
+    await selectRadio(/Lifetime/);
 
-    expect(await screen.findByText('You’re on Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Cancel your Annual plan')).toBeOnTheScreen();
   });
 
-  test('allows another attempt after a canceled checkout', async () => {
-    await renderPlanSheet();
+  test('says to cancel the renewing plan after Lifetime is bought', async () => {
+    await renderPlanSheet({ subscription: { ...LIFETIME, renewingPlan: 'monthly' } });
 
-    await pressButton('Continue with Annual');
-
-    expect(screen.getByRole('button', { name: 'Continue with Annual' })).toBeEnabled();
-  });
-
-  test('reports a failed checkout', async () => {
-    const { openCheckout } = await renderPlanSheet();
-    openCheckout.mockRejectedValue(new Error('openCheckout failed'));
-
-    await pressButton('Continue with Annual');
-
-    expect(screen.getByText(/didn’t go through/)).toBeOnTheScreen();
-  });
-
-  test('suggests Restore when the server is unreachable after the checkout', async () => {
-    const { openCheckout, routes } = await renderPlanSheet();
-    openCheckout.mockImplementation(() => delete routes['GET /account']);
-
-    await pressButton('Continue with Annual');
-
-    expect(screen.getByText(/If you already paid, tap Restore purchases/)).toBeOnTheScreen();
-  });
-
-  test('restores a plan that the server holds', async () => {
-    const { setServerSubscription } = await renderPlanSheet();
-    setServerSubscription(ANNUAL);
-
-    await pressButton('Restore purchases');
-
-    expect(screen.getByText('You’re on Pro')).toBeOnTheScreen();
-  });
-
-  test('does not count credited months as a restored purchase', async () => {
-    await renderPlanSheet({ subscription: CREDITED });
-
-    await pressButton('Restore purchases');
-
-    expect(screen.getByText(/no active purchase/)).toBeOnTheScreen();
+    expect(screen.getByText('Cancel your Monthly plan')).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { createTextSchema } from '../../components/form/fieldSchemas';
+import { Sheet } from '../../components/overlay/Sheet';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useClient } from '../../hooks/useClient';
+import { i18n } from '../../i18n';
+import { referralCodeSchema } from '../auth/authSchemas';
+import { FailureBanner } from '../auth/FailureBanner';
+import { ReferralCodeField } from '../auth/fields/ReferralCodeField';
+import { useAuthRequest } from '../auth/useAuthRequest';
+
+const formSchema = z.object({
+  referralCode: referralCodeSchema.pipe(
+    createTextSchema({ requiredMessage: i18n.t('subscription.enterCode.required') }),
+  ),
+});
+
+/** Names the account's referrer after sign-up. The server accepts that until the first payment. */
+export function ReferralCodeSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { auth } = useClient();
+  const showToast = useToast();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { referralCode: '' } });
+  const request = useAuthRequest(form);
+
+  async function applyCode(values) {
+    await auth.applyReferralCode(values);
+    showToast(t('subscription.enterCode.done'));
+    onClose();
+  }
+
+  const submitForm = () => request.sendRequest('submit', form.handleSubmit(applyCode));
+
+  return (
+    <Sheet
+      title={t('subscription.enterCode.title')}
+      subtitle={t('subscription.enterCode.message')}
+      onClose={onClose}
+    >
+      <ReferralCodeField
+        control={form.control}
+        label={t('subscription.enterCode.label')}
+        onSubmitEditing={submitForm}
+      />
+      <FailureBanner failure={request.failure} />
+      <Button
+        label={t('subscription.enterCode.action')}
+        isLoading={request.pendingName === 'submit'}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}
