@@ -74,7 +74,6 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
       }
     >
       <ChipScroller>
-        {' '}
         <ChipGroup
           label={t('payments.form.kind')}
           options={translateOptions('payments.form.kinds', zPaymentKind.options)}

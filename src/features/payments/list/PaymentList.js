@@ -122,7 +122,6 @@ export function PaymentList({
   );
   const noChecksState = (
     <>
-      {' '}
       <EmptyState
         icon="wallet-outline"
         title={t('payments.list.empty.title')}
