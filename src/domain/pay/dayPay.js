@@ -4,6 +4,7 @@ import { applyPayEdits, overrideLines } from './payEdits';
 import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
 import { hasCallAndWrap } from './workday';
+import { sumBy } from '../collections';
 import { validateShootTimes } from '../shoots/shootValidation';
 
 const payByDay = new WeakMap();
@@ -64,6 +65,20 @@ export function getDayPay(day) {
     payByDay.set(day, calculateDayPay(day));
   }
   return payByDay.get(day);
+}
+
+export function sumGrossCents(days) {
+  return sumBy(days, (day) => getDayPay(day).grossCents);
+}
+
+/** Returns drafts of `days` in which the shoots with `shootIds` have `changes`, in periods too. */
+export function applyShootChanges(days, shootIds, changes) {
+  const changeShoot = (shoot) => (shootIds.includes(shoot.id) ? { ...shoot, ...changes } : shoot);
+  return days.map((day) => ({
+    ...day,
+    shoot: changeShoot(day.shoot),
+    periodShoots: day.periodShoots.map(changeShoot),
+  }));
 }
 
 /** False when the Day pays another amount than `line`: a draft pin, an override, a cancellation. */

@@ -1,5 +1,5 @@
 import { isUnionContract } from './contracts';
-import { getDayPay } from './dayPay';
+import { applyShootChanges, getDayPay, sumGrossCents } from './dayPay';
 import { getDayRateCents } from './dayRate';
 import {
   proposeConsecutiveDay,
@@ -8,7 +8,6 @@ import {
   proposeHoliday,
   proposeScaleRate,
 } from './suggestionRules';
-import { sumBy } from '../collections';
 
 /**
  * @typedef {object} PaySuggestion Pay that the actor may have missed.
@@ -28,20 +27,6 @@ const RULES = [
   proposeFullWeek,
 ];
 
-function sumGrossCents(days) {
-  return sumBy(days, (day) => getDayPay(day).grossCents);
-}
-
-function calculateGainCents(periodDays, shootIds, changes) {
-  const changeShoot = (shoot) => (shootIds.includes(shoot.id) ? { ...shoot, ...changes } : shoot);
-  const changedDays = periodDays.map((day) => ({
-    ...day,
-    shoot: changeShoot(day.shoot),
-    periodShoots: day.periodShoots.map(changeShoot),
-  }));
-  return sumGrossCents(changedDays) - sumGrossCents(periodDays);
-}
-
 /** Returns null for a proposal that adds nothing, or was dismissed on a day that it concerns. */
 function buildSuggestion(proposal, day, periodDays) {
   const { id, values, changes = {}, idleDates = [], isForPeriod } = proposal;
@@ -53,7 +38,8 @@ function buildSuggestion(proposal, day, periodDays) {
   }
   const shootIds = targetDays.map(({ shoot }) => shoot.id);
   const idleCents = idleDates.length * getDayRateCents(day.shoot);
-  const amountCents = calculateGainCents(periodDays, shootIds, changes) + idleCents;
+  const changedDays = applyShootChanges(periodDays, shootIds, changes);
+  const amountCents = sumGrossCents(changedDays) - sumGrossCents(periodDays) + idleCents;
   return amountCents > 0 ? { id, values, amountCents, shootIds, changes, idleDates } : null;
 }
 

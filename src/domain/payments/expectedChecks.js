@@ -2,7 +2,7 @@ import { countDaysLate, getOverdueDate } from './paycheckStatus';
 import { getPayrollDelay } from './payrollDelay';
 import { compareStrings, groupBy, sumBy } from '../collections';
 import { addDays, getWeekStart } from '../dates';
-import { getDayPay } from '../pay/dayPay';
+import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { RECORD_DEFAULTS } from '../recordDefaults';
 
 /**
@@ -18,10 +18,6 @@ import { RECORD_DEFAULTS } from '../recordDefaults';
  * @property {number} daysLate
  * @property {'expected' | 'overdue'} status
  */
-
-export function sumGrossCents(days) {
-  return sumBy(days, (day) => getDayPay(day).grossCents);
-}
 
 /** True when the day's pay rests on planned, missing or contradictory times. */
 export function isEstimatedDay(day) {

@@ -2,7 +2,7 @@ import { PERCENT } from '../arithmetic';
 import { compareStrings, sumBy } from '../collections';
 import { getMonth } from '../dates';
 import { listReceivedChecks } from '../earnings/receivedChecks';
-import { sumGrossCents } from '../payments/expectedChecks';
+import { sumGrossCents } from '../pay/dayPay';
 
 const NEAR_GOAL_PCT = 80;
 

@@ -1,4 +1,4 @@
-import { sumGrossCents } from '../../../src/domain/payments/expectedChecks';
+import { sumGrossCents } from '../../../src/domain/pay/dayPay';
 import { describeVerdict } from '../../../src/features/payments/describeVerdict';
 import {
   buildReceivedCheck,

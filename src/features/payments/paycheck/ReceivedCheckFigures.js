@@ -4,7 +4,7 @@ import { LabeledValue } from './LabeledValue';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { formatMoney } from '../../../domain/money';
-import { sumGrossCents } from '../../../domain/payments/expectedChecks';
+import { sumGrossCents } from '../../../domain/pay/dayPay';
 
 function formatNullableMoney(cents) {
   return cents === null ? null : formatMoney(cents);

@@ -6,8 +6,8 @@ import {
   formatWeekdayDate,
 } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
-import { getDayPay } from '../../../domain/pay/dayPay';
-import { isEstimatedDay, sumGrossCents } from '../../../domain/payments/expectedChecks';
+import { getDayPay, sumGrossCents } from '../../../domain/pay/dayPay';
+import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
 import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
 import { i18n } from '../../../i18n';
