@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { groupBy } from '../collections';
 import { addClockMinutes, getMinuteOfDay, MINUTES_PER_DAY } from '../dates';
-import { getDayPay } from '../pay/dayPay';
+import { applyShootChanges, getDayPay, sumGrossCents } from '../pay/dayPay';
 import { getPayLineType, sumPayLines } from '../pay/payLines';
 
 /**
@@ -11,25 +11,34 @@ import { getPayLineType, sumPayLines } from '../pay/payLines';
  *   or 'early_wrap'.
  * @property {string} key Equal for the same mistake on any day.
  * @property {number} amountCents
+ * @property {?string} [soleLineKey] For a kind that has one line on its day, that line's `key`.
  */
 
 const TIME_AND_A_HALF_FACTOR = 1.5;
 const WRAP_STEP_MINUTES = 6;
 const MAX_WRAP_DIFFERENCE_MINUTES = 120;
 
-/** Returns how much less the day pays with `shootChanges`: Infinity if its times become invalid. */
-function calculateLossCents(day, shootChanges) {
-  const pay = getDayPay({ ...day, shoot: { ...day.shoot, ...shootChanges } });
-  const { basis, grossCents } = getDayPay(day);
-  return pay.basis === basis ? grossCents - pay.grossCents : Infinity;
+/**
+ * Returns how much less `days` pay when the first has `shootChanges`: Infinity if its times become
+ * invalid. The others are of its weekly period, whose overtime depends on it.
+ */
+function calculateLossCents(days, shootChanges) {
+  const changedDays = applyShootChanges(days, [days[0].shoot.id], shootChanges);
+  const hasSameBasis = getDayPay(changedDays[0]).basis === getDayPay(days[0]).basis;
+  return hasSameBasis ? sumGrossCents(days) - sumGrossCents(changedDays) : Infinity;
+}
+
+function getLineKey(line) {
+  return `line_${line.label ?? getPayLineType(line)}`;
 }
 
 function buildLineMistake(line, amountCents) {
-  return { type: 'line', key: `line_${line.label ?? getPayLineType(line)}`, line, amountCents };
+  return { type: 'line', key: getLineKey(line), line, amountCents };
 }
 
-function buildKindMistake(kind, amountCents) {
-  return { type: 'kind', key: `kind_${kind}`, kind, amountCents };
+function buildKindMistake(kind, lines, amountCents) {
+  const soleLineKey = lines.length === 1 ? getLineKey(lines[0]) : null;
+  return { type: 'kind', key: `kind_${kind}`, kind, soleLineKey, amountCents };
 }
 
 function hasPenaltySteps({ quantities, isEdited }) {
@@ -57,25 +66,25 @@ function listMissingPenalties(payLines) {
 // Lines that make up the whole day are left to the 'day' mistake.
 function listMissingLines({ payLines, grossCents }) {
   const lines = payLines.filter((line) => !hasPenaltySteps(line));
-  const kindMistakes = [...groupBy(lines, (line) => line.kind)]
-    .filter(([, kindLines]) => kindLines.length > 1)
-    .map(([kind, kindLines]) => buildKindMistake(kind, sumPayLines(kindLines)));
+  const kindMistakes = [...groupBy(lines, (line) => line.kind)].map(([kind, kindLines]) =>
+    buildKindMistake(kind, kindLines, sumPayLines(kindLines)),
+  );
   return [...lines.map((line) => buildLineMistake(line, line.amountCents)), ...kindMistakes].filter(
     ({ amountCents }) => amountCents !== grossCents,
   );
 }
 
 /** A bump that raises the rate also changes overtime, so its own line understates the loss. */
-function listBumpMistakes(day) {
-  const { adjustments } = day.shoot;
+function listBumpMistakes(days) {
+  const { adjustments } = days[0].shoot;
   const rateBumps = adjustments.filter((bump) => bump.isBaseRateAdjustment);
   const calculateRemovalCents = (bumps) =>
-    calculateLossCents(day, { adjustments: adjustments.filter((bump) => !bumps.includes(bump)) });
+    calculateLossCents(days, { adjustments: adjustments.filter((bump) => !bumps.includes(bump)) });
   const buildRateMistake = (bumps, label) => ({
     type: 'bump_rate',
     key: `bump_rate_${label}`,
     label,
-    amountCents: calculateLossCents(day, {
+    amountCents: calculateLossCents(days, {
       adjustments: adjustments.map((bump) =>
         bumps.includes(bump) ? { ...bump, isBaseRateAdjustment: false } : bump,
       ),
@@ -86,8 +95,8 @@ function listBumpMistakes(day) {
     buildLineMistake({ kind: 'adjustment', label: bump.label }, calculateRemovalCents([bump])),
     buildRateMistake([bump], bump.label),
   ]);
-  if (rateBumps.length > 0 && adjustments.length > 1) {
-    mistakes.push(buildKindMistake('adjustment', calculateRemovalCents(adjustments)));
+  if (rateBumps.length > 0) {
+    mistakes.push(buildKindMistake('adjustment', adjustments, calculateRemovalCents(adjustments)));
   }
   if (rateBumps.length > 1) {
     mistakes.push(buildRateMistake(rateBumps, null));
@@ -98,26 +107,29 @@ function listBumpMistakes(day) {
 // The travel rule lowers the factor of double-time minutes under every contract.
 function buildDoubleTimeMistake(day) {
   const payRules = { ...day.shoot.payRules, travelOvertimeFactor: TIME_AND_A_HALF_FACTOR };
-  const amountCents = calculateLossCents(day, { payRules, travelMinutes: MINUTES_PER_DAY });
+  const amountCents = calculateLossCents([day], { payRules, travelMinutes: MINUTES_PER_DAY });
   return { type: 'double_time_rate', key: 'double_time_rate', amountCents };
 }
 
-/** Returns each Mistake that leaves an item out of a Day's pay or pays it at the wrong rate. */
-export const listItemMistakes = weakMapMemoize((day) => {
+/**
+ * Returns each Mistake that leaves an item out of a Day's pay or pays it at the wrong rate.
+ * `otherDays` are the check's other Days in its weekly period.
+ */
+export const listItemMistakes = weakMapMemoize((day, ...otherDays) => {
   const pay = getDayPay(day);
   return [
     { type: 'day', key: 'day', amountCents: pay.grossCents },
     ...listMissingPenalties(pay.payLines),
     ...listMissingLines(pay),
-    ...listBumpMistakes(day),
+    ...listBumpMistakes([day, ...otherDays]),
     buildDoubleTimeMistake(day),
   ];
 });
 
-const buildEarlyWrapMistake = weakMapMemoize((day, stepCount) => {
+const buildEarlyWrapMistake = weakMapMemoize((stepCount, day, ...otherDays) => {
   const { wrapTime, wrapsNextDay } = day.shoot;
   const minutes = stepCount * WRAP_STEP_MINUTES;
-  const amountCents = calculateLossCents(day, {
+  const amountCents = calculateLossCents([day, ...otherDays], {
     wrapTime: addClockMinutes(wrapTime, -minutes),
     wrapsNextDay: wrapsNextDay && getMinuteOfDay(wrapTime) >= minutes,
   });
@@ -128,17 +140,17 @@ const buildEarlyWrapMistake = weakMapMemoize((day, stepCount) => {
  * Returns the Mistake of the latest wrap, in tenths of an hour, that loses at least `minLossCents`,
  * or else that of a wrap two hours early. The Day must have a wrap time.
  */
-export function findEarlyWrap(day, minLossCents) {
+export function findEarlyWrap(day, otherDays, minLossCents) {
   // An earlier wrap never pays more, so a binary search applies.
   let minStepCount = 1;
   let maxStepCount = MAX_WRAP_DIFFERENCE_MINUTES / WRAP_STEP_MINUTES;
   while (minStepCount < maxStepCount) {
     const stepCount = Math.floor((minStepCount + maxStepCount) / 2);
-    if (buildEarlyWrapMistake(day, stepCount).amountCents >= minLossCents) {
+    if (buildEarlyWrapMistake(stepCount, day, ...otherDays).amountCents >= minLossCents) {
       maxStepCount = stepCount;
     } else {
       minStepCount = stepCount + 1;
     }
   }
-  return buildEarlyWrapMistake(day, minStepCount);
+  return buildEarlyWrapMistake(minStepCount, day, ...otherDays);
 }

@@ -22,11 +22,16 @@ function groupMistakes(balances, listMistakes, toleranceCents) {
   ]);
 }
 
+/** True when a missing kind is the same one line in all `mistakes`, which is a Cause of its own. */
+function repeatsLineCause(mistakes) {
+  const [{ soleLineKey }] = mistakes;
+  return Boolean(soleLineKey) && mistakes.every((mistake) => mistake.soleLineKey === soleLineKey);
+}
+
 function findOneDayCauses(mistakeGroups, isMatch) {
+  const isCause = (mistake) => isMatch(mistake.amountCents) && !repeatsLineCause([mistake]);
   return mistakeGroups
-    .map((dayGroups) =>
-      dayGroups.flatMap((group) => group.find(({ amountCents }) => isMatch(amountCents)) ?? []),
-    )
+    .map((dayGroups) => dayGroups.flatMap((group) => group.find(isCause) ?? []))
     .filter((mistakes) => mistakes.length > 0)
     .map((mistakes) => ({ mistakes, isOnEveryDay: false }));
 }
@@ -40,30 +45,36 @@ function findLargestMistake(mistakes) {
 function findEveryDayCauses(mistakeGroups, isMatch) {
   return mistakeGroups
     .map((dayGroups) => dayGroups.map(findLargestMistake))
+    .filter((mistakes) => mistakes.length > 1 && !repeatsLineCause(mistakes))
     .filter((mistakes) => isMatch(sumBy(mistakes, ({ amountCents }) => amountCents)))
     .map((mistakes) => ({ mistakes, isOnEveryDay: true }));
 }
 
 /**
- * Returns every Cause of the simplest sort that fits: a mistake on one day, else the same mistake on
- * every day, else an earlier wrap on one day.
+ * Returns every Cause that fits: a mistake on one day, or the same mistake on every day. When there
+ * is none, an earlier wrap on one day can fit.
  * @param {{ day: object, dueCents: number }[]} balances What each day of the check was owed.
  * @returns {Cause[]}
  */
 export function findShortfallCauses(balances, shortfallCents) {
   const toleranceCents = TOLERANCE_CENTS_PER_DAY * balances.length;
   const isMatch = (amountCents) => Math.abs(amountCents - shortfallCents) <= toleranceCents;
-  const itemGroups = groupMistakes(balances, listItemMistakes, toleranceCents);
+  const listOtherPeriodDays = ({ shoot, periodShoots }) =>
+    balances
+      .map(({ day }) => day)
+      .filter((other) => other.shoot !== shoot && periodShoots.includes(other.shoot));
 
-  const oneDayCauses = findOneDayCauses(itemGroups, isMatch);
-  if (oneDayCauses.length > 0) {
-    return oneDayCauses;
+  const listItems = (day) => listItemMistakes(day, ...listOtherPeriodDays(day));
+  const itemGroups = groupMistakes(balances, listItems, toleranceCents);
+  const itemCauses = [
+    ...findOneDayCauses(itemGroups, isMatch),
+    ...findEveryDayCauses(itemGroups, isMatch),
+  ];
+  if (itemCauses.length > 0) {
+    return itemCauses;
   }
-  const everyDayCauses = findEveryDayCauses(itemGroups, isMatch);
-  if (everyDayCauses.length > 0) {
-    return everyDayCauses;
-  }
+  const minLossCents = shortfallCents - toleranceCents;
   const listEarlyWraps = (day) =>
-    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, shortfallCents - toleranceCents)];
+    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, listOtherPeriodDays(day), minLossCents)];
   return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), isMatch);
 }

@@ -1,9 +1,11 @@
 import { sumGrossCents } from '../../../src/domain/pay/dayPay';
 import { describeVerdict } from '../../../src/features/payments/describeVerdict';
+import { buildWeeklyShoots } from '../../domain/pay/support';
 import {
   buildReceivedCheck,
   buildStandInWeek,
   buildWorkedDay,
+  PRODUCTION,
 } from '../../domain/payments/support';
 import { buildAdjustment, buildMealBreak } from '../../support/factories';
 
@@ -57,8 +59,35 @@ describe('describeVerdict', () => {
     { shortfallCents: 1750, causes: 'the 2 meal penalties on Thu, Jan 7' },
     { shortfallCents: 64125, causes: 'the whole pay on Wed, Jan 6' },
     { shortfallCents: 15188, causes: 'the double time paid at 1.5× on all days together' },
+    // Five days of $101.25 at 1.5×, and $607.50 at 2×.
+    { shortfallCents: 111375, causes: 'the overtime on all days together' },
   ])('explains $shortfallCents cents of a week as $causes', ({ shortfallCents, causes }) => {
     expect(describeShortfall(buildStandInWeek(), shortfallCents)).toBe(`That equals ${causes}.`);
+  });
+
+  test('lists a cause on every day beside a cause on one day', () => {
+    const car = buildAdjustment({ label: 'Car', amountCents: 3000, isBaseRateAdjustment: false });
+    const days = [
+      buildWorkedDay('2027-01-11', { ...TWO_PENALTIES, adjustments: [car] }),
+      buildWorkedDay('2027-01-12', { adjustments: [car] }),
+    ];
+
+    expect(describeShortfall(days, 6000)).toBe(
+      'That equals the 2 meal penalties on Mon, Jan 11, or the “Car” line on all days together.',
+    );
+  });
+
+  test("finds a bump left out of a whole weekly period's overtime rate", () => {
+    const adjustments = [buildAdjustment({ label: 'Fall', amountCents: 49500 })];
+    const days = buildWeeklyShoots([{}, { adjustments }, {}, {}, {}]).map((shoot) =>
+      buildWorkedDay(shoot.date, { ...shoot, productionId: PRODUCTION.id }),
+    );
+
+    const check = buildReceivedCheck(days, { payStubGrossCents: 685125 + 49500 });
+
+    expect(describeVerdict(check).sentences).toEqual([
+      'That equals the “Fall” bump left out of the overtime rate on Tue, Jan 5.',
+    ]);
   });
 
   test('names no cause when none fits', () => {
