@@ -1,4 +1,4 @@
-import { findShortfallCauses, TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
+import { findShortfallCauses } from './shortfallCauses';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { sumBy } from '../collections';
 import { calculateTakeHome } from '../pay/takeHome';
@@ -8,7 +8,7 @@ import { calculateTakeHome } from '../pay/takeHome';
  * @property {object} day
  * @property {number} dueCents What earlier payments have left owed.
  * @property {boolean} isVerified False when an earlier payment has no stub gross.
- * @property {number} laterStubCents The stub gross of the day's later payments.
+ * @property {number} remainderCents The most that the stubs of later payments pay of it.
  */
 
 const UNTAXED_FORMS = ['1099', 'cash'];
@@ -43,15 +43,15 @@ function resolveAmounts(payment, dueCents) {
   };
 }
 
-function getVerdict({ payStubGrossCents }, balances, dueCents) {
+function getVerdict({ payStubGrossCents }, balances, dueCents, toleranceCents) {
   if (payStubGrossCents === null || balances.length === 0) {
     return 'unchecked';
   }
-  if (Math.abs(dueCents - payStubGrossCents) <= TOLERANCE_CENTS_PER_DAY * balances.length) {
+  if (Math.abs(dueCents - payStubGrossCents) <= toleranceCents) {
     return 'correct';
   }
   if (payStubGrossCents < dueCents) {
-    return 'short';
+    return balances.some((balance) => balance.isVerified) ? 'short' : 'unchecked';
   }
   // The excess may be the remainder of an earlier check whose stub is unknown.
   return balances.every((balance) => balance.isVerified) ? 'overpaid' : 'correct';
@@ -75,7 +75,7 @@ function divideGross(balances, differenceCents, explainingDay) {
     ...balances.filter(({ day }) => day !== explainingDay).reverse(),
   ];
   const deductions = [
-    ...orderedBalances.map(({ day, laterStubCents }) => ({ day, maxCents: laterStubCents })),
+    ...orderedBalances.map(({ day, remainderCents }) => ({ day, maxCents: remainderCents })),
     ...orderedBalances.map(({ day }) => ({ day, maxCents: Infinity })),
   ];
   let remainingCents = differenceCents;
@@ -106,11 +106,19 @@ function divideProportionally(totalCents, weights) {
 /**
  * Compares a payment with what its days are owed, and divides both of its amounts among them.
  * @param {Balance[]} balances In date order.
+ * @param {number} [options.toleranceCents] The largest difference that is only rounding.
+ * @param {number} [options.remainderCents] The most that later stubs pay of all the balances. An
+ *   estimated gross leaves it out.
  */
-export function allocatePayment(payment, balances) {
+export function allocatePayment(payment, balances, options = {}) {
+  const { toleranceCents = 0, remainderCents = 0 } = options;
   const dueCents = sumBy(balances, (balance) => balance.dueCents);
-  const amounts = resolveAmounts(payment, dueCents);
-  const verdict = getVerdict(payment, balances, dueCents);
+  const laterCents = Math.min(
+    remainderCents,
+    sumBy(balances, (balance) => balance.remainderCents),
+  );
+  const amounts = resolveAmounts(payment, dueCents - laterCents);
+  const verdict = getVerdict(payment, balances, dueCents, toleranceCents);
   const differenceCents = dueCents - amounts.grossCents;
   const needsCause = verdict === 'short' && balances.length > 1;
   const explainingDay = needsCause ? findOnlyExplainingDay(balances, differenceCents) : null;

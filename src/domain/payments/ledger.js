@@ -1,8 +1,9 @@
 import { allocatePayment } from './allocation';
 import { getPayerName } from './payers';
+import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
 import { compareStrings, sumBy } from '../collections';
 import { getYear } from '../dates';
-import { getDayPay } from '../pay/dayPay';
+import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { compareShoots } from '../shoots/shootStatus';
 
 /**
@@ -51,53 +52,88 @@ function compareDays(first, second) {
   );
 }
 
-function addShortfall(allocation, payment) {
-  const { day, isVerified, balanceCents } = allocation;
-  const hasLaterPayment = day.payments.some((other) => isEarlierPayment(payment, other));
-  const openCents = isVerified && hasStubGross(payment) && !hasLaterPayment ? balanceCents : 0;
-  const isDismissed = openCents <= (day.paycheck?.dismissedShortfallCents ?? 0);
-  return {
-    ...allocation,
-    shortfallCents: isDismissed ? 0 : openCents,
-    dismissedCents: isDismissed ? openCents : 0,
-  };
+function listEarlierPayments(day, payment) {
+  return day.payments.filter((other) => isEarlierPayment(other, payment));
+}
+
+function listLaterPayments(day, payment) {
+  return day.payments.filter((other) => isEarlierPayment(payment, other));
+}
+
+function getOpenCents({ day, isVerified, balanceCents }, payment) {
+  const isLatest = listLaterPayments(day, payment).length === 0;
+  return isVerified && hasStubGross(payment) && isLatest ? balanceCents : 0;
+}
+
+/** The shortfall is the check's: all of its days show their part, or none does. */
+function addShortfalls(allocations, payment, toleranceCents) {
+  const isShort =
+    sumBy(allocations, (allocation) => getOpenCents(allocation, payment)) > toleranceCents;
+  const isDismissed = allocations.every(
+    (allocation) =>
+      getOpenCents(allocation, payment) <= (allocation.day.paycheck?.dismissedShortfallCents ?? 0),
+  );
+  return allocations.map((allocation) => {
+    const openCents = isShort ? getOpenCents(allocation, payment) : 0;
+    return {
+      ...allocation,
+      shortfallCents: isDismissed ? 0 : openCents,
+      dismissedCents: isDismissed ? openCents : 0,
+    };
+  });
 }
 
 /**
  * Creates the lazy view of which payment paid what. A day is priced only when a check that covers
- * it, or a later check for the same day, is asked for.
+ * it, or one that shares a day with that check, is asked for.
  * @param {Map<string, object>} daysById
  * @param {Object<string, object>} productionsById
  */
 export function createLedger(daysById, productionsById) {
   const checksByPayment = new WeakMap();
 
-  /** Returns the Balance of `day` before `payment`, which need not cover it. */
-  function getBalance(day, payment) {
-    const earlierPayments = day.payments.filter((other) => isEarlierPayment(other, payment));
-    const dueCents =
-      earlierPayments.length === 0
-        ? getDayPay(day).grossCents
-        : getAllocation(earlierPayments.at(-1), day).balanceCents;
-    const laterPayments = day.payments.filter((other) => isEarlierPayment(payment, other));
-    return {
-      day,
-      dueCents,
-      isVerified: earlierPayments.every(hasStubGross),
-      laterStubCents: sumBy(laterPayments, (other) => other.payStubGrossCents ?? 0),
-    };
-  }
-
   /** Returns the live Days of `shootIds`, in date order. */
   function listDays(shootIds) {
     return [...new Set(shootIds)].flatMap((id) => daysById.get(id) ?? []).sort(compareDays);
   }
 
+  /** Sums what the later stubs of `days` hold beyond the days that they are the first to pay. */
+  function sumRemainderCents(days, payment) {
+    const laterPayments = new Set(days.flatMap((day) => listLaterPayments(day, payment)));
+    return sumBy([...laterPayments].filter(hasStubGross), (later) => {
+      const firstPaidDays = listDays(later.shootIds).filter((day) => day.payments[0] === later);
+      return Math.max(0, later.payStubGrossCents - sumGrossCents(firstPaidDays));
+    });
+  }
+
+  /** A remainder inherits the rounding of every day on the checks that it completes. */
+  function getToleranceCents(days, payment) {
+    const payments = [payment, ...days.flatMap((day) => listEarlierPayments(day, payment))];
+    return TOLERANCE_CENTS_PER_DAY * listDays(payments.flatMap(({ shootIds }) => shootIds)).length;
+  }
+
+  /** Returns the Balance of `day` before `payment`, which need not cover it. */
+  function getBalance(day, payment) {
+    const earlierPayments = listEarlierPayments(day, payment);
+    const dueCents =
+      earlierPayments.length === 0
+        ? getDayPay(day).grossCents
+        : getAllocation(earlierPayments.at(-1), day).balanceCents;
+    return {
+      day,
+      dueCents,
+      isVerified: earlierPayments.every(hasStubGross),
+      remainderCents: Math.min(dueCents, sumRemainderCents([day], payment)),
+    };
+  }
+
   function buildCheck(payment) {
     const days = listDays(payment.shootIds);
     const balances = days.map((day) => getBalance(day, payment));
-    const result = allocatePayment(payment, balances);
-    const allocations = result.allocations.map((allocation) => addShortfall(allocation, payment));
+    const toleranceCents = getToleranceCents(days, payment);
+    const remainderCents = sumRemainderCents(days, payment);
+    const result = allocatePayment(payment, balances, { toleranceCents, remainderCents });
+    const allocations = addShortfalls(result.allocations, payment, toleranceCents);
     // A check follows its days when they move to another production.
     const production = days.at(-1)?.production ?? productionsById[payment.productionId] ?? null;
     return {

@@ -1,6 +1,7 @@
 import { describeCause } from './describeCause';
 import { formatMoney } from '../../domain/money';
 import { isEstimatedDay } from '../../domain/payments/expectedChecks';
+import { hasStubGross } from '../../domain/payments/ledger';
 import { findShortfallCauses } from '../../domain/payments/shortfallCauses';
 import { i18n } from '../../i18n';
 
@@ -21,6 +22,9 @@ function describeOutcome(check, difference) {
   if (check.dismissedCents > 0) {
     return i18n.t('payments.verdict.dismissed', { amount: formatMoney(check.dismissedCents) });
   }
+  if (check.verdict === 'unchecked' && hasStubGross(check.payment)) {
+    return i18n.t('payments.verdict.earlierUnchecked');
+  }
   return check.verdict === 'short'
     ? i18n.t('payments.verdict.continued', { amount: difference })
     : i18n.t(`payments.verdict.${check.verdict}`);
@@ -28,15 +32,15 @@ function describeOutcome(check, difference) {
 
 /**
  * Says how the stub of a ReceivedCheck with days compares with their pay.
- * @returns {{ title: ?string, sentences: string[] }} `title` is null without a stub.
+ * @returns {{ title: ?string, sentences: string[] }} `title` is null when a stub is missing.
  */
 export function describeVerdict(check) {
   const amount = formatMoney(Math.abs(check.dueCents - check.grossCents));
-  const hasStub = check.verdict !== 'unchecked';
+  const isChecked = check.verdict !== 'unchecked';
   const sentences = [describeOutcome(check, amount)];
-  if (hasStub && check.days.some(isEstimatedDay)) {
+  if (isChecked && check.days.some(isEstimatedDay)) {
     sentences.push(i18n.t('payments.verdict.estimate'));
   }
-  const title = hasStub ? i18n.t(`payments.verdict.titles.${check.verdict}`, { amount }) : null;
+  const title = isChecked ? i18n.t(`payments.verdict.titles.${check.verdict}`, { amount }) : null;
   return { title, sentences };
 }

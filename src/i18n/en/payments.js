@@ -119,6 +119,7 @@ export const payments = {
     correct: 'Your stub covers everything you worked out.',
     overpaid: 'It may include a bump, a late fee or another day.',
     unchecked: 'Add the gross from your stub to see if this check is short.',
+    earlierUnchecked: 'Add the gross from the earlier check’s stub to see if anything is missing.',
     staysOwed: 'It stays owed until the rest arrives.',
     continued: 'This check was {{amount}} short. Another check followed.',
     dismissed: 'You dismissed a {{amount}} shortfall.',

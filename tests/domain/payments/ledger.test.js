@@ -65,6 +65,31 @@ describe('getCheck', () => {
     ]);
   });
 
+  test('allows a remainder the 20 cents by which payroll rounded its week', () => {
+    expect(buildWeekAndRemainder(234605, 13500)[1].verdict).toBe('correct');
+  });
+
+  test('leaves no rounding open on another day once a missing day is paid', () => {
+    const [check] = buildWeekAndRemainder(248125 - 43875 - 3, 43875);
+
+    expect(check.shortfallCents).toBe(0);
+  });
+
+  test("keeps a day short when another day's remainder comes with the next week", () => {
+    const payments = [
+      buildPaymentFor(WEEK, { payStubGrossCents: 200000 }),
+      buildPaymentFor([WEEK[3], DAY], {
+        payStubGrossCents: 4250 + 175000,
+        receivedDate: '2027-02-09',
+      }),
+    ];
+
+    expect(payments.map(buildLedger([...WEEK, DAY], payments).getCheck)).toMatchObject([
+      { shortfallCents: 43875 },
+      { verdict: 'correct' },
+    ]);
+  });
+
   test('moves what a second check leaves open to that check', () => {
     expect(buildWeekAndRemainder(234625, 10000)).toMatchObject([
       { shortfallCents: 0 },
@@ -95,6 +120,31 @@ describe('getCheck', () => {
 
   test('does not call the remainder of a check without a stub overpaid', () => {
     expect(buildWeekAndRemainder(null, 13500)[1].verdict).toBe('correct');
+  });
+
+  test("leaves a remainder's stub out of the estimate for the check before it", () => {
+    expect(buildWeekAndRemainder(null, 13500)).toMatchObject([
+      { grossCents: 234625 },
+      { grossCents: 13500 },
+    ]);
+  });
+
+  test('does not call a stub short after cash without a stub', () => {
+    const payments = [
+      buildPaymentFor([DAY], { taxForm: 'cash', receivedCents: 50000 }),
+      buildPaymentFor([DAY], { payStubGrossCents: 100000, receivedDate: '2027-02-09' }),
+    ];
+
+    expect(buildLedger([DAY], payments).getCheck(payments[1]).verdict).toBe('unchecked');
+  });
+
+  test("shows a week's whole shortfall once it exceeds the dismissed one", () => {
+    const days = [0, 0, 0, 4250, 43875].map((dismissedShortfallCents, index) => ({
+      ...WEEK[index],
+      paycheck: { ...WEEK[index].paycheck, dismissedShortfallCents },
+    }));
+
+    expect(buildReceivedCheck(days, { payStubGrossCents: 195000 }).shortfallCents).toBe(53125);
   });
 
   test.each([
