@@ -96,14 +96,16 @@ function isLastRow({ day, payment }) {
 /** The rows of a day add up to its calculated gross: the last one takes what the others left. */
 function getRowGrossCents(row, ledger) {
   const { day, payment } = row;
-  if (!day || !isLastRow(row)) {
-    return getShare(ledger, payment, day).grossCents;
+  const getShareCents = (rowPayment) => getShare(ledger, rowPayment, day).grossCents;
+  if (!day) {
+    return getShareCents(payment);
   }
-  const earlierPayments = payment ? day.payments.slice(0, -1) : [];
-  return (
-    getDayPay(day).grossCents -
-    sumBy(earlierPayments, (earlier) => getShare(ledger, earlier, day).grossCents)
+  const earlierPayments = payment ? day.payments.slice(0, day.payments.indexOf(payment)) : [];
+  const remainingCents = Math.max(
+    0,
+    getDayPay(day).grossCents - sumBy(earlierPayments, getShareCents),
   );
+  return isLastRow(row) ? remainingCents : Math.min(remainingCents, getShareCents(payment));
 }
 
 export function sumExportGrossCents(rows, { ledger }) {

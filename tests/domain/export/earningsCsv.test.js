@@ -207,6 +207,14 @@ describe('two December days with a short December check and a January remainder'
     ]);
   });
 
+  test('have no negative gross in 2027 once the days are corrected below the first check', () => {
+    const correctedShoots = shoots.map((shoot) => ({ ...shoot, rateCents: 80000 }));
+
+    expect(
+      exportRows({ ...records, shoots: correctedShoots }, { year: 2027, yearBasis: 'paid' }),
+    ).toMatchObject([{ Gross: '0.00', 'Stub gross': '100.00' }]);
+  });
+
   test('are in two tax years', () => {
     expect(listTaxYears(selectExportSource(buildState(records), DEFAULT_CLOCK))).toEqual([
       2027, 2026,
