@@ -9,9 +9,10 @@ export function getPayerKey(payerName) {
   return normalizeText(payerName).replace(SEPARATOR_PATTERN, '');
 }
 
-/** Returns the payment's own payer, else its production's payroll company, else null. */
+/** Returns the payment's own payer, else for wages the production's payroll company, else null. */
 export function getPayerName(payment, production) {
-  return payment.payerName ?? production?.payrollCompany ?? null;
+  const payrollCompany = payment.kind === 'wages' ? production?.payrollCompany : null;
+  return payment.payerName ?? payrollCompany ?? null;
 }
 
 /** Keeps the first spelling of each payer in the nullable `payerNames`. */

@@ -165,6 +165,13 @@ describe('getCheck', () => {
     expect(buildLedger([DAY], payments).getCheck(payments[1]).dueCents).toBe(175000);
   });
 
+  test.each([
+    { kind: 'wages', payerName: 'Marquee Payroll' },
+    { kind: 'residual', payerName: null },
+  ])('names $payerName as the default payer for the kind $kind', ({ kind, payerName }) => {
+    expect(buildReceivedCheck([DAY], { kind, shootIds: [] }).payerName).toBe(payerName);
+  });
+
   test('keeps the amount and production of a payment whose day was deleted', () => {
     const payment = buildPaymentFor([DAY], { receivedCents: 131250 });
 
