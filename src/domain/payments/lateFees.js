@@ -40,6 +40,11 @@ function calculateLateFee(days, mailedDate, lateFeeRules) {
   return { days, rule, deadlineDate, businessDayCount, feeCents };
 }
 
+/** A postmark no longer applies once the received date is corrected to before it. */
+export function getPostmarkDate({ postmarkDate, receivedDate }) {
+  return postmarkDate !== null && postmarkDate <= receivedDate ? postmarkDate : null;
+}
+
 /**
  * Returns an ExpectedCheck's LateFee up to `today`. A ReceivedCheck has one for each week that it
  * was the first to pay and arrived late for, up to its postmark or else its arrival.
@@ -48,8 +53,8 @@ export function listLateFees({ payment, days }, { lateFeeRules, today }) {
   if (!payment) {
     return [calculateLateFee(days, today, lateFeeRules)].filter(Boolean);
   }
-  const { id, postmarkDate, receivedDate } = payment;
-  const mailedDate = postmarkDate && postmarkDate < receivedDate ? postmarkDate : receivedDate;
+  const { id, receivedDate } = payment;
+  const mailedDate = getPostmarkDate(payment) ?? receivedDate;
   const firstPaidDays = days.filter(({ payments }) => payments[0].id === id);
   return [...groupBy(firstPaidDays, getWorkWeekId).values()]
     .map((weekDays) => calculateLateFee(weekDays, mailedDate, lateFeeRules))

@@ -66,6 +66,15 @@ Total gross: $2,481.25
     );
   });
 
+  test('ignores a postmark after the date received', () => {
+    const check = buildReceivedCheck(buildStandInWeek(), {
+      postmarkDate: '2027-01-26',
+      receivedDate: '2027-01-22',
+    });
+
+    expect(buildBody(check)).toContain('the day it arrived, I estimate the late fee at $15.00');
+  });
+
   test('states a shortfall with its only cause', () => {
     const body = buildBody(buildReceivedCheck(buildStandInWeek(), { payStubGrossCents: 234625 }));
 

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { i18n } from '../../../i18n';
 import { describeLateFee } from '../describeLateFee';
 
@@ -18,8 +19,9 @@ function describeRow(lateFee, payment, today) {
     const title = hasFee && i18n.t('payments.lateFee.titles.pending');
     return [title, deadline, describeLateFee(lateFee)];
   }
-  const postmark = payment.postmarkDate
-    ? i18n.t('payments.lateFee.postmarked', { date: formatShortDate(payment.postmarkDate, today) })
+  const postmarkDate = getPostmarkDate(payment);
+  const postmark = postmarkDate
+    ? i18n.t('payments.lateFee.postmarked', { date: formatShortDate(postmarkDate, today) })
     : i18n.t('payments.lateFee.addPostmark');
   const title = i18n.t(`payments.lateFee.titles.${hasFee ? 'final' : 'none'}`);
   return [title, deadline, hasFee && describeLateFee(lateFee), postmark];

@@ -8,6 +8,7 @@ import {
 import { formatMoney } from '../../../domain/money';
 import { getDayPay, sumGrossCents } from '../../../domain/pay/dayPay';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
+import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
 import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
 import { i18n } from '../../../i18n';
@@ -148,11 +149,12 @@ function describeDeadlineAndFee(lateFee, payment) {
   if (lateFee.feeCents === 0) {
     return deadline;
   }
-  const paidKey = payment?.postmarkDate ? 'postmark' : 'arrival';
+  const postmarkDate = payment && getPostmarkDate(payment);
+  const paidKey = postmarkDate ? 'postmark' : 'arrival';
   const fee = translateStatement(`lateFees.${payment ? paidKey : 'pending'}`, {
     amount: formatMoney(lateFee.feeCents),
     arithmetic: describeLateFee(lateFee),
-    postmark: payment?.postmarkDate && formatMediumDate(payment.postmarkDate),
+    postmark: postmarkDate && formatMediumDate(postmarkDate),
   });
   return `${deadline} ${fee}`;
 }
