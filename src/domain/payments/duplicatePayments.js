@@ -34,7 +34,10 @@ function isSimilarPayment(first, second) {
   }
   const knownFields = AMOUNT_FIELDS.filter((name) => first[name] !== null && second[name] !== null);
   const hasEqualAmount = knownFields.some((name) => first[name] === second[name]);
-  if (!hasEqualAmount && (knownFields.length > 0 || !hasSharedDay(first, second))) {
+  const hasCheckNumbers = first.checkNumber !== null && second.checkNumber !== null;
+  // One check number for one day is one check, even if an amount was mistyped.
+  const isAmountDecisive = knownFields.length > 0 && !hasCheckNumbers;
+  if (!hasEqualAmount && (isAmountDecisive || !hasSharedDay(first, second))) {
     return false;
   }
   if (
@@ -48,7 +51,7 @@ function isSimilarPayment(first, second) {
     Math.abs(countDaysBetween(first.receivedDate, second.receivedDate)) <=
       MAX_DATE_DIFFERENCE_DAYS ||
     (hasEqualAmount && hasSharedDay(first, second)) ||
-    (first.checkNumber !== null && second.checkNumber !== null)
+    hasCheckNumbers
   );
 }
 

@@ -15,6 +15,10 @@ describe('findDuplicatePayments', () => {
     { name: 'the same amount and day', fields: { receivedDate: '2027-02-10' } },
     { name: 'only the other amount', fields: { receivedCents: null, payStubGrossCents: 175000 } },
     { name: 'the number without its zeros', fields: { checkNumber: '#412' } },
+    {
+      name: 'the number and a mistyped amount',
+      fields: { checkNumber: '412', receivedCents: 131205 },
+    },
   ])('flags a check with $name', ({ fields }) => {
     const copy = buildCopy(fields);
 
