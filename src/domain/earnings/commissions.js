@@ -1,3 +1,4 @@
+import { COMMISSION_CATEGORY } from './expenses';
 import { clampNumber, multiplyCents, PERCENT } from '../arithmetic';
 import { sumBy } from '../collections';
 import { deriveId } from '../derivedId';
@@ -45,4 +46,11 @@ export function listCommissions(check, profile) {
     wageCents,
     amountCents: multiplyCents(wageCents, [profile[field]], PERCENT),
   }));
+}
+
+/** Returns the commissions that were saved as expenses for the payment with `paymentId`. */
+export function listSavedCommissions(expensesById, paymentId) {
+  return Object.values(expensesById).filter(
+    (expense) => expense.paymentId === paymentId && expense.category === COMMISSION_CATEGORY,
+  );
 }

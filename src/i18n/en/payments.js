@@ -179,6 +179,8 @@ export const payments = {
     message_one: 'What it paid for that day is owed again. Its photos stay in Files.',
     message_other: 'What it paid for those {{count}} days is owed again. Its photos stay in Files.',
     duplicateMessage: 'The other check stays. Photos stay in Files.',
+    commissions_one: 'Deleting the check also deletes its commission from Expenses.',
+    commissions_other: 'Deleting the check also deletes its {{count}} commissions from Expenses.',
     success: 'Check deleted',
   },
   form: {

@@ -1,4 +1,5 @@
 import { findOrCreateProduction } from './productionActions';
+import { listSavedCommissions } from '../../domain/earnings/commissions';
 import { selectLedger, selectProfile } from '../selectors';
 
 /**
@@ -14,8 +15,11 @@ export function savePayment(transaction, { productionTitle, ...fields }) {
   return transaction.saveRecord('payments', { taxRatePct, ...fields, ...productionFields });
 }
 
-/** Deletes a payment. Its stub photos stay in Files and its commissions in Expenses. */
+/** Deletes a payment and its commissions. Its stub photos stay in Files. */
 export function deletePayment(transaction, paymentId) {
+  for (const { id } of listSavedCommissions(transaction.state.expenses, paymentId)) {
+    transaction.deleteRecord('expenses', id);
+  }
   transaction.deleteRecord('payments', paymentId);
 }
 

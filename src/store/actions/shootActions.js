@@ -1,5 +1,6 @@
 import isEqual from 'lodash.isequal';
 
+import { deletePayment } from './paymentActions';
 import { saveProduction } from './productionActions';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
@@ -82,6 +83,6 @@ export function releaseHold(transaction, shootIds) {
  */
 export function deleteShoot(transaction, id, { deletesPayments = false } = {}) {
   const payments = deletesPayments ? selectSolePayments(transaction.state, id) : [];
-  payments.forEach((payment) => transaction.deleteRecord('payments', payment.id));
+  payments.forEach((payment) => deletePayment(transaction, payment.id));
   transaction.deleteRecord('shoots', id);
 }

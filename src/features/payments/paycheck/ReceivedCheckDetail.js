@@ -23,6 +23,7 @@ import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { formatDateRange } from '../../../shared/payments/describeCheck';
 import { ReceivedCheckRow } from '../../../shared/payments/ReceivedCheckRow';
+import { selectCommissionWarning } from '../../../shared/payments/selectCommissionWarning';
 import { selectLedger, selectRates } from '../../../store/selectors';
 import { CommissionOffer } from '../../expenses/CommissionOffer';
 import { selectDuplicatePayments } from '../duplicateSelectors';
@@ -38,6 +39,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
   const duplicate = useStore((state) => selectDuplicatePayments(state, today).get(payment.id));
+  const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
   const { production, payerName, days, allocations } = check;
   const hasDays = days.length > 0;
@@ -49,11 +51,12 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const openEditor = () => router.navigate(`/payment/${payment.id}/edit`);
 
   async function confirmAndDelete() {
+    const message = duplicate
+      ? t('payments.deletion.duplicateMessage')
+      : t('payments.deletion.message', { count: days.length });
     const isConfirmed = await requestConfirmation({
       title: t('payments.deletion.title'),
-      message: duplicate
-        ? t('payments.deletion.duplicateMessage')
-        : t('payments.deletion.message', { count: days.length }),
+      message: [message, commissionWarning].filter(Boolean).join(' '),
       confirmLabel: t('common.delete'),
     });
     if (isConfirmed && (await saveChange(onDelete, t('payments.deletion.success')))) {

@@ -13,6 +13,7 @@ import { getDayPay } from '../../../domain/pay/dayPay';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
+import { selectCommissionWarning } from '../../../shared/payments/selectCommissionWarning';
 import {
   selectOwedCheck,
   selectShootAttachments,
@@ -72,6 +73,9 @@ function DeletionSheet({ day, onDelete, onClose }) {
   const shootId = day.shoot.id;
   const message = useStore((state) => selectDeletionMessage(state, day));
   const checkCount = useStore((state) => selectSolePayments(state, shootId).length);
+  const commissionWarning = useStore((state) =>
+    selectCommissionWarning(state, selectSolePayments(state, shootId)),
+  );
   const isOwed = useClockSelector(
     (state, clock) => selectOwedCheck(state, clock, shootId) !== null,
   );
@@ -95,6 +99,7 @@ function DeletionSheet({ day, onDelete, onClose }) {
       {checkCount > 0 && (
         <>
           <AppText>{t('shoots.deletion.checkQuestion', { count: checkCount })}</AppText>
+          {commissionWarning && <AppText>{commissionWarning}</AppText>}
           <Button
             variant="danger"
             label={t('shoots.deletion.withCheck', { count: checkCount })}
