@@ -9,6 +9,13 @@ const CLOCK = { today: '2027-01-19', now: Date.parse('2027-01-19T20:00:00Z') };
 const FUTURE_DAY = buildWorkedDay('2027-01-28', { isWrapPlanned: true });
 
 describe('selectOwedSummary', () => {
+  test('marks a shortfall against a planned wrap as an estimate', () => {
+    const day = buildWorkedDay('2027-01-12', { isWrapPlanned: true });
+    const state = buildState([day], [buildPaymentFor([day], { payStubGrossCents: 100000 })]);
+
+    expect(selectOwedSummary(state, CLOCK)).toMatchObject({ shortCents: 75000, isEstimate: true });
+  });
+
   test('does not price a day that was paid over 12 months ago', () => {
     const day = buildWorkedDay('2025-06-02');
     const payment = buildPaymentFor([day], { receivedDate: '2025-06-12', payStubGrossCents: 100 });

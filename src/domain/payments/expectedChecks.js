@@ -81,6 +81,6 @@ export function summarizeOwedPay(expectedChecks, shortChecks) {
     overdueCount: overdueChecks.length,
     shortCount: shortChecks.length,
     expectedCount: expectedChecks.length - overdueChecks.length,
-    isEstimate: expectedChecks.some((check) => check.isEstimate),
+    isEstimate: [...expectedChecks, ...shortChecks].some((check) => check.isEstimate),
   };
 }

@@ -1,4 +1,5 @@
 import { allocatePayment } from './allocation';
+import { isEstimatedDay } from './expectedChecks';
 import { getPayerName } from './payers';
 import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
 import { compareStrings, sumBy } from '../collections';
@@ -25,6 +26,7 @@ import { compareShoots } from '../shoots/shootStatus';
  * @property {number} grossCents The stub's gross, or an estimate if `isGrossEstimated`.
  * @property {number} receivedCents What arrived, or an estimate if `isReceivedEstimated`.
  * @property {number} dueCents
+ * @property {boolean} isEstimate Whether `dueCents`, and so a shortfall, rests on an estimated day.
  * @property {'correct' | 'short' | 'overpaid' | 'unchecked'} verdict
  * @property {number} shortfallCents
  * @property {number} dismissedCents
@@ -143,6 +145,7 @@ export function createLedger(daysById, productionsById) {
       payerName: getPayerName(payment, production),
       days,
       allocations,
+      isEstimate: days.some(isEstimatedDay),
       shortfallCents: sumBy(allocations, (allocation) => allocation.shortfallCents),
       dismissedCents: sumBy(allocations, (allocation) => allocation.dismissedCents),
     };

@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
+import { joinDetails } from '../../i18n/joinDetails';
 import { describeWorkDates } from '../../shared/payments/describeCheck';
 import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
 
@@ -15,7 +16,10 @@ export function RemainderRow({ check, today, onPress }) {
     <ListRow
       leading={<IconCircle {...STATUS_STYLES.short} />}
       title={check.production.title}
-      subtitle={describeWorkDates(check.days, today)}
+      subtitle={joinDetails([
+        describeWorkDates(check.days, today),
+        check.isEstimate && t('payments.estimated'),
+      ])}
       trailing={
         <RowAmount amountCents={check.shortfallCents}>
           <Badge tone={STATUS_STYLES.short.tone} label={t('payments.status.short')} />

@@ -1,6 +1,5 @@
 import { describeCause } from './describeCause';
 import { formatMoney } from '../../domain/money';
-import { isEstimatedDay } from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
 import { findShortfallCauses } from '../../domain/payments/shortfallCauses';
 import { i18n } from '../../i18n';
@@ -38,7 +37,7 @@ export function describeVerdict(check) {
   const amount = formatMoney(Math.abs(check.dueCents - check.grossCents));
   const isChecked = check.verdict !== 'unchecked';
   const sentences = [describeOutcome(check, amount)];
-  if (isChecked && check.days.some(isEstimatedDay)) {
+  if (isChecked && check.isEstimate) {
     sentences.push(i18n.t('payments.verdict.estimate'));
   }
   const title = isChecked ? i18n.t(`payments.verdict.titles.${check.verdict}`, { amount }) : null;

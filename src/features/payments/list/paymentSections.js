@@ -67,9 +67,8 @@ function getItemAmount({ type, check, payment }, ledger) {
     const { receivedCents, isReceivedEstimated } = ledger.getCheck(payment);
     return { amountCents: receivedCents, isEstimate: isReceivedEstimated };
   }
-  return type === 'short'
-    ? { amountCents: check.shortfallCents, isEstimate: false }
-    : { amountCents: check.grossCents, isEstimate: check.isEstimate };
+  const amountCents = type === 'short' ? check.shortfallCents : check.grossCents;
+  return { amountCents, isEstimate: check.isEstimate };
 }
 
 /** Returns the sum of the amounts that the rows of `items` show, marked if one is an estimate. */
