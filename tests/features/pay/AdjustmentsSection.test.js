@@ -7,7 +7,7 @@ const SKATES = { id: 'skates', label: 'Skates', amountCents: 1200, isBaseRateAdj
 
 describe('AdjustmentsSection', () => {
   test('adds a preset to the running pay clock', async () => {
-    await renderShootDetail({ time: '09:00' });
+    await renderShootDetail({ time: '09:00', shoot: { roleType: 'background' } });
     await pressButton('Add a bump');
 
     await toggleCheckbox('Smoke $14');

@@ -15,7 +15,8 @@ import {
   toggleSwitch,
 } from '../../support/interactions';
 
-const SMOKE_SHOOT = { adjustments: [buildAdjustment()] };
+const BACKGROUND_SHOOT = { roleType: 'background' };
+const SMOKE_SHOOT = { ...BACKGROUND_SHOOT, adjustments: [buildAdjustment()] };
 
 async function openAddItem(shoot) {
   await renderCalculator({ shoot });
@@ -97,7 +98,7 @@ describe('a custom line on PayScreen', () => {
 
 describe('an adjustment on PayScreen', () => {
   test('raises overtime when its preset raises the base rate', async () => {
-    await openAddItem();
+    await openAddItem(BACKGROUND_SHOOT);
 
     await toggleCheckbox('Smoke $14');
 
@@ -113,7 +114,7 @@ describe('an adjustment on PayScreen', () => {
   });
 
   test('is added once for each press of a repeatable preset', async () => {
-    await openAddItem();
+    await openAddItem(BACKGROUND_SHOOT);
 
     await pressButton(/^Further change/);
     await pressButton(/^Further change/);
@@ -141,7 +142,7 @@ describe('an adjustment on PayScreen', () => {
 
   test('is refused past the limit', async () => {
     const adjustments = Array.from({ length: 30 }, () => buildAdjustment({ id: createTestId() }));
-    await openAddItem({ adjustments });
+    await openAddItem({ ...BACKGROUND_SHOOT, adjustments });
 
     await toggleCheckbox('Pet $23');
 

@@ -5,6 +5,7 @@ import { buildAdjustment, buildMealBreak, createTestId } from '../../support/fac
 import { pickDateTime, pressButton, toggleCheckbox } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
+const BACKGROUND_SHOOT = { ...WRAPPED_TIMES, roleType: 'background' };
 const PAID_RECORDS = { payment: { receivedDate: '2027-01-19' } };
 
 async function addCarAdjustment() {
@@ -81,7 +82,7 @@ describe('PayScreen saving', () => {
   });
 
   test('returns to the previous screen', async () => {
-    const app = await renderShootDetail({ shoot: WRAPPED_TIMES });
+    const app = await renderShootDetail({ shoot: BACKGROUND_SHOOT });
     await pressButton('Calculate pay');
     await addCarAdjustment();
 
@@ -110,7 +111,7 @@ describe('PayScreen saving', () => {
   });
 
   test('keeps the draft after a failed write', async () => {
-    const app = await renderCalculator();
+    const app = await renderCalculator({ shoot: BACKGROUND_SHOOT });
     await addCarAdjustment();
     jest.spyOn(app.client.services.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
 
@@ -121,7 +122,7 @@ describe('PayScreen saving', () => {
   });
 
   test('applies the draft on top of a change that arrived meanwhile', async () => {
-    const app = await renderCalculator();
+    const app = await renderCalculator({ shoot: BACKGROUND_SHOOT });
     await addCarAdjustment();
     await act(() =>
       app.client.actions.updateShoot(app.shootId, { adjustments: [buildAdjustment()] }),
@@ -231,7 +232,7 @@ describe('PayScreen for a paid day', () => {
   });
 
   test('stores a correction', async () => {
-    const app = await renderCalculator(PAID_RECORDS);
+    const app = await renderCalculator({ ...PAID_RECORDS, shoot: BACKGROUND_SHOOT });
     await pressButton('Edit pay');
     await addCarAdjustment();
 

@@ -21,8 +21,8 @@ describe('listAdjustmentOptions', () => {
     expect(listOptions({ roleType: 'stunt' })).toEqual([['Stunt adjustment', null]]);
   });
 
-  test('offers a union principal no preset', () => {
-    expect(listOptions(UNION_PRINCIPAL)).toEqual([]);
+  test.each(['sag_aftra', 'standard'])('offers a principal no preset under %s', (contractType) => {
+    expect(listOptions({ contractType, roleType: 'principal' })).toEqual([]);
   });
 
   test("offers non-union background no union's amount", () => {

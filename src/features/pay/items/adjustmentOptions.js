@@ -32,13 +32,10 @@ export function isFromOption(adjustment, option) {
   );
 }
 
-/** Every preset but the stunt adjustment is background's. Standard rules offer them to principals. */
+/** Every preset but the stunt adjustment is background's. */
 function fitsShoot({ id }, { roleType, contractType }) {
-  if (roleType === 'stunt' || id === STUNT_PRESET_ID) {
+  if (isPerformer(roleType) || id === STUNT_PRESET_ID) {
     return roleType === 'stunt' && id === STUNT_PRESET_ID;
-  }
-  if (isPerformer(roleType)) {
-    return contractType === 'standard';
   }
   return !isNonUnionContract(contractType) || NON_UNION_PRESET_IDS.includes(id);
 }
