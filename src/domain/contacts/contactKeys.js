@@ -1,11 +1,13 @@
 // Each function returns a comparison key, which is '' for a blank or null value.
 import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-import { extractAddress } from './extractAddress';
+import { extractAddress } from './addresses';
 import { normalizeText, removeInvisibleCharacters } from '../text';
 
 const DEFAULT_REGION_CODE = 'US';
 const PHONE_SUFFIX_LENGTH = 5;
+// No calling code or trunk prefix reaches the last eight digits of a number that has ten.
+const LONG_SUFFIX_PATTERN = /\d\d(\d{8})$/;
 
 /** `regionCode` is the country of a number with no calling code. The extension is in the key. */
 export function getPhoneKey(phone, regionCode) {
@@ -21,6 +23,20 @@ export function getPhoneKey(phone, regionCode) {
 /** Returns the last digits, which every spelling of a number shares. It needs no parsing. */
 export function getPhoneSuffixKey(phone) {
   return parseDigits(phone ?? '').slice(-PHONE_SUFFIX_LENGTH);
+}
+
+/** Compares the keys of two numbers. Parsing is slow, so their text decides where it can. */
+export function isSamePhone(phone, otherPhone, regionCode) {
+  if (phone === otherPhone) {
+    return true;
+  }
+  const [suffix, otherSuffix] = [phone, otherPhone].map(
+    (text) => LONG_SUFFIX_PATTERN.exec(text.replace(/\D/g, ''))?.[1],
+  );
+  if (suffix && otherSuffix && suffix !== otherSuffix) {
+    return false;
+  }
+  return getPhoneKey(phone, regionCode) === getPhoneKey(otherPhone, regionCode);
 }
 
 /** Ignores case and spacing but not accents, which distinguish email addresses. */

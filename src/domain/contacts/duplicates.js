@@ -1,4 +1,4 @@
-import { getEmailKey, getNameKey, getPhoneKey, getPhoneSuffixKey } from './contactKeys';
+import { getEmailKey, getNameKey, getPhoneSuffixKey, isSamePhone } from './contactKeys';
 import { groupBy } from '../collections';
 
 // Records are immutable, so each contact's keys are built once.
@@ -8,6 +8,7 @@ function buildEntries(contact) {
   const nameKey = getNameKey(contact.name);
   const companyKey = getNameKey(contact.company);
   const valuesByReason = {
+    // Parsing a number is slow, so the index holds suffixes and only their matches are compared.
     phone: getPhoneSuffixKey(contact.phone),
     email: getEmailKey(contact.email),
     name_and_company: nameKey && companyKey && `${nameKey} ${companyKey}`,
@@ -37,11 +38,6 @@ function isMarkedDistinct(contact, otherContact) {
   );
 }
 
-// Parsing a number is slow, so the index holds suffixes and only their matches are parsed.
-function hasSamePhone(contact, otherContact, regionCode) {
-  return getPhoneKey(contact.phone, regionCode) === getPhoneKey(otherContact.phone, regionCode);
-}
-
 /**
  * Returns the other indexed contacts that match `contact`, except those the actor chose to keep.
  * @returns {{ contact: object, reasons: ('phone' | 'email' | 'name_and_company')[] }[]}
@@ -51,7 +47,7 @@ export function findDuplicates(contact, { regionCode, entriesByKey }) {
     .flatMap(({ key }) => entriesByKey.get(key) ?? [])
     .filter((match) => match.contact.id !== contact.id && !isMarkedDistinct(contact, match.contact))
     .filter(
-      (match) => match.reason !== 'phone' || hasSamePhone(contact, match.contact, regionCode),
+      (match) => match.reason !== 'phone' || isSamePhone(contact.phone, match.contact.phone, regionCode),
     );
   return [...groupBy(matches, (match) => match.contact)].map(([duplicate, entries]) => ({
     contact: duplicate,

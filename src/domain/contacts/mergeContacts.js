@@ -1,5 +1,5 @@
+import { extractAddress } from './addresses';
 import { getCaselessKey, getEmailKey, getPhoneKey } from './contactKeys';
-import { extractAddress } from './extractAddress';
 import { MAX_NOTE_LENGTH } from '../limits';
 
 const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];

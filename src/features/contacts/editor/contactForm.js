@@ -2,17 +2,9 @@ import { z } from 'zod';
 
 import { zContactCategory } from '../../../api/schemas';
 import { createNullableTextSchema, createTextSchema } from '../../../components/form/fieldSchemas';
-import { extractAddress } from '../../../domain/contacts/extractAddress';
+import { EMAIL_PATTERN, extractAddress, PHONE_PATTERN } from '../../../domain/contacts/addresses';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { i18n } from '../../../i18n';
-
-// One number, then an extension or menu keys: any further digit ("after 6") would be dialed too.
-const PHONE_PATTERN =
-  /^[\s(+]*(\d[\s()./\u2010-\u2015\u2212-]*){3,18}((,\s*)?(ext[a-z]*|x|[#,;])\W*\d[\d,;#*]*\)?)?$/i;
-
-// Dot-separated parts on both sides of the @. Any non-ASCII character counts as a letter.
-const EMAIL_PATTERN =
-  /^[^\s@.,;:<>()"]+(\.[^\s@.,;:<>()"]+)*@([a-z\d\u00a1-\uffff-]+\.)+[a-z\u00a1-\uffff][a-z\d\u00a1-\uffff-]+$/i;
 
 function createPatternSchema(pattern, message) {
   return z.preprocess(

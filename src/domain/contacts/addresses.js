@@ -1,5 +1,13 @@
 import { removeInvisibleCharacters } from '../text';
 
+// One number, then an extension or menu keys: any further digit ("after 6") would be dialed too.
+export const PHONE_PATTERN =
+  /^[\s(+]*(\d[\s()./\u2010-\u2015\u2212-]*){3,18}((,\s*)?(ext[a-z]*|x|[#,;])\W*\d[\d,;#*]*\)?)?$/i;
+
+// Dot-separated parts on both sides of the @. Any non-ASCII character counts as a letter.
+export const EMAIL_PATTERN =
+  /^[^\s@.,;:<>()"]+(\.[^\s@.,;:<>()"]+)*@([a-z\d\u00a1-\uffff-]+\.)+[a-z\u00a1-\uffff][a-z\d\u00a1-\uffff-]+$/i;
+
 const FULL_WIDTH_PATTERN = /[\u3000\uff01-\uff5e]/g;
 // Copying from a list or a sentence includes its separator.
 const OUTER_PUNCTUATION_PATTERN = /^[\s,;]+|[\s,;.]+$/g;
