@@ -12,7 +12,8 @@ import { Touchable } from './Touchable';
 const MIN_WIDTH_FOR_FULL_PADDING = 380;
 
 function getHorizontalPadding(scaledWidth) {
-  if (scaledWidth >= MIN_WIDTH_FOR_FULL_PADDING) {
+  // With large text the chips wrap whatever their padding.
+  if (scaledWidth >= MIN_WIDTH_FOR_FULL_PADDING || scaledWidth < sizes.stackedBreakpoint) {
     return spacing.md;
   }
   return scaledWidth >= sizes.compactBreakpoint ? spacing.sm : spacing.xs + spacing.xxs;

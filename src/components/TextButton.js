@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -166,7 +166,7 @@ export const pay = {
   customLine: {
     title: 'Custom amount',
     summary: 'Anything else, added or taken off',
-    namePlaceholder: 'Per diem, parking, advance…',
+    namePlaceholder: 'Per diem, advance…',
     sign: 'Effect on gross',
     add: 'Add',
     subtract: 'Subtract',

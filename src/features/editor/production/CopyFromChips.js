@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
@@ -9,16 +9,18 @@ import { useToday } from '../../../hooks/useToday';
 import { selectCurrentProductions } from '../editorSelectors';
 
 const MAX_CHIP_COUNT = 8;
+const MAX_CHIP_WIDTH = 220;
 
 export function CopyFromChips({ selectedId, onSelect }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const pastProductions = useStore((state) => selectCurrentProductions(state, today));
 
   function renderChip({ production }) {
     const { id, title } = production;
     return (
-      <View key={id} style={styles.chip}>
+      <View key={id} style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}>
         <Chip
           label={title}
           aria-label={t('editor.production.copyFromLabel', { title })}
@@ -42,7 +44,3 @@ export function CopyFromChips({ selectedId, onSelect }) {
     </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { maxWidth: 220 },
-});
