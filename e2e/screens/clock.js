@@ -91,4 +91,14 @@ export const clockScreens = [
       await expect(page.getByRole('dialog')).toContainText('Notifications are off');
     },
   },
+  {
+    name: 'clock-reminders-inexact',
+    accounts: ['new'],
+    device: { permissions: { exactAlarms: 'denied' } },
+    async open({ page }) {
+      await page.goto('/profile');
+      await pressButton(page, /^Reminders/);
+      await expect(page.getByRole('dialog')).toContainText('Meal reminders can be late');
+    },
+  },
 ];

@@ -33,6 +33,8 @@ export const alerts = {
     },
     deniedTitle: 'Notifications are off',
     deniedMessage: 'Allow them to get these reminders.',
+    inexactTitle: 'Meal reminders can be late',
+    inexactMessage: 'Allow “Alarms & reminders” to get yours before the penalty starts.',
   },
   failed: 'Your overdue alerts and reminders couldn’t be set. Callwrap will keep trying.',
   deniedTitle: 'Overdue alerts are off',
