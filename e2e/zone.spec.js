@@ -86,6 +86,27 @@ test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ pa
   await expectMileageLine(page, shoot, '$1.38');
 });
 
+test('a day keeps its mileage when a second zone is added in Profile', async ({
+  page,
+  account,
+}) => {
+  const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, lat: 33.3023, lng: -84.5538 });
+  await page.goto('/profile');
+  await pressButton(page, /^Custom studio zones/);
+  await fillField(page, 'Zone name', 'Atlanta');
+  await fillField(page, 'Zone center', 'https://maps.apple.com/?ll=33.749,-84.388');
+  await pressButton(page, 'Save zone');
+
+  await pressButton(page, /^Custom studio zones.*Atlanta/);
+  await pressButton(page, 'Add a zone');
+  await fillField(page, 'Zone name', 'Chicago');
+  await fillField(page, 'Zone center', 'N41.882 W87.628');
+  await pressButton(page, 'Save zone');
+
+  await expect(getButton(page, /^Chicago/)).toBeVisible();
+  await expectMileageLine(page, shoot, '$1.38');
+});
+
 test('the mileage line stays after the trial ends', async ({ page, account }) => {
   const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, ...COORDINATES_42_MILES_OUT });
 

@@ -1,13 +1,21 @@
 import { expect, fillField, pressButton } from '../support';
 
-const ATLANTA = { lat: 33.75, lng: -84.39 };
+const ATLANTA = { name: 'Atlanta', lat: 33.75, lng: -84.39 };
+const OXNARD = { lat: 34.17, lng: -119.1018 };
 const ATHENS = { lat: 33.96, lng: -83.38 };
+
+async function saveZone(page, { name, lat, lng }) {
+  await fillField(page, 'Zone name', name);
+  await fillField(page, 'Zone center', `${lat}, ${lng}`);
+  await pressButton(page, 'Save zone');
+}
 
 /** With `shootFields` the entry seeds its own shoot. Without, it opens the demo shoot `idName`. */
 function buildZoneScreen({
   idName = 'today',
   shootFields,
   buttonNames = [],
+  customZone,
   expectedText,
   ...screen
 }) {
@@ -19,6 +27,10 @@ function buildZoneScreen({
       await page.goto(`/shoot/${shootId}/zone`);
       for (const name of buttonNames) {
         await pressButton(page, name);
+      }
+      if (customZone) {
+        await pressButton(page, 'Set a custom zone');
+        await saveZone(page, customZone);
       }
       await expect(page.getByText(expectedText)).toBeVisible();
     },
@@ -35,6 +47,29 @@ const ZONE_SCREENS = [
     shootFields: ATHENS,
     buttonNames: ['Set a custom zone'],
     expectedText: 'Save zone',
+  },
+  {
+    name: 'zone-custom',
+    shootFields: ATHENS,
+    customZone: ATLANTA,
+    expectedText: 'beyond the zone boundary',
+  },
+  {
+    name: 'zone-paid-day',
+    shootFields: { ...ATHENS, payment: {} },
+    customZone: ATLANTA,
+    expectedText: 'Update this day',
+  },
+  {
+    name: 'zone-no-mileage-rate',
+    shootFields: { ...OXNARD, contractType: 'non_union' },
+    expectedText: 'No mileage under these rules',
+  },
+  {
+    name: 'zone-undo',
+    shootFields: {},
+    buttonNames: ['I’m here now'],
+    expectedText: 'Not the right spot?',
   },
   { name: 'zone-move-pin', buttonNames: ['Move pin'], expectedText: 'Save pin' },
   {
@@ -59,15 +94,14 @@ const ZONE_SCREENS = [
 export const zoneScreens = [
   ...ZONE_SCREENS.map(buildZoneScreen),
   {
-    name: 'zone-custom',
+    name: 'zone-list',
     accounts: ['new'],
-    async open({ page, account }) {
-      const { shoot } = await account.seedShoot(ATHENS);
-      await page.goto(`/shoot/${shoot.id}/zone`);
-      await pressButton(page, 'Set a custom zone');
-      await fillField(page, 'Zone center', `${ATLANTA.lat}, ${ATLANTA.lng}`);
-      await pressButton(page, 'Save zone');
-      await expect(page.getByText('beyond the zone boundary')).toBeVisible();
+    async open({ page }) {
+      await page.goto('/profile');
+      await pressButton(page, /^Custom studio zones/);
+      await saveZone(page, ATLANTA);
+      await pressButton(page, /^Custom studio zones.*Atlanta/);
+      await expect(page.getByText('30-mile radius')).toBeVisible();
     },
   },
 ];

@@ -12,20 +12,16 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { selectProfile } from '../../store/selectors';
 import { SetupSheet } from '../editor/setup/SetupSheet';
 import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
-import { CustomZoneSheet } from '../zone/CustomZoneSheet';
+import { CustomZonesRow } from '../zone/CustomZonesRow';
 
 export function PaySection() {
   const { t } = useTranslation();
-  const { defaultRoleType, unionStatus, workState, taxRatePct, customStudioZones } =
-    useStore(selectProfile);
-  const [customStudioZone] = customStudioZones;
+  const { defaultRoleType, unionStatus, workState, taxRatePct } = useStore(selectProfile);
   const workSummary = joinDetails([
     defaultRoleType && t(`common.roles.${defaultRoleType}`),
     unionStatus && t(`common.contracts.${unionStatus}`),
     workState && getStateName(workState),
   ]);
-  const zoneRadius =
-    customStudioZone && t('profile.pay.zoneRadius', { miles: customStudioZone.radiusMiles });
 
   return (
     <Section title={t('profile.pay.title')}>
@@ -47,12 +43,7 @@ export function PaySection() {
           )}
         />
         <CommissionRatesRow />
-        <SheetRow
-          icon="map-outline"
-          title={t('profile.pay.zone')}
-          subtitle={zoneRadius ?? t('profile.pay.zoneHint')}
-          renderSheet={(closeSheet) => <CustomZoneSheet onClose={closeSheet} />}
-        />
+        <CustomZonesRow />
       </RowGroup>
     </Section>
   );

@@ -25,9 +25,6 @@ export const profile = {
   },
   pay: {
     title: 'Work and pay',
-    zone: 'Custom studio zone',
-    zoneHint: 'For mileage in other cities',
-    zoneRadius: '{{miles}} mi',
   },
   tax: {
     title: 'Tax rate',
