@@ -1,6 +1,7 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+
+import { storage } from './storage';
 
 const HAS_REQUESTED_KEY = 'device:hasRequestedNotificationPermission';
 const FIRST_ANDROID_API_LEVEL_WITH_PROMPT = 33;
@@ -11,7 +12,7 @@ async function canPrompt(authorizationStatus) {
     return authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
   }
   // Android reports DENIED before the first prompt too, so the app records that it asked.
-  const hasRequested = (await AsyncStorage.getItem(HAS_REQUESTED_KEY)) !== null;
+  const hasRequested = (await storage.getItem(HAS_REQUESTED_KEY)) !== null;
   return Platform.Version >= FIRST_ANDROID_API_LEVEL_WITH_PROMPT && !hasRequested;
 }
 
@@ -25,7 +26,7 @@ export const notificationPermission = {
   },
   async requestPermission() {
     const { authorizationStatus } = await notifee.requestPermission();
-    await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
+    await storage.setItem(HAS_REQUESTED_KEY, 'true');
     return GRANTED_STATUSES.includes(authorizationStatus) ? 'granted' : 'denied';
   },
 };

@@ -1,4 +1,3 @@
-import legacyStorage, { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -6,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { appState } from './appState';
 import { clipboard } from './clipboard';
 import { getTimeZone } from './getTimeZone';
+import { deleteLegacyDatabases, legacyStorage, storage } from './storage';
 
 /** The services that need no permission and no configuration. */
 export const runtimeServices = {
@@ -14,8 +14,9 @@ export const runtimeServices = {
   createWebSocket: (url) => new WebSocket(url),
   getTimeZone,
   getRegionCode: () => getLocales()[0].regionCode,
-  storage: createAsyncStorage('callwrap'),
+  storage,
   legacyStorage,
+  deleteLegacyDatabases,
   appState,
   clipboard,
 };

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
@@ -6,13 +5,15 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
+import { storage } from './storage';
+
 // A token refresh can finish after the phone locks, and a backup must not copy a session.
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const getMarkerKey = (key) => `device:secureItem:${key}`;
 
 async function hasMarker(key) {
-  return (await AsyncStorage.getItem(getMarkerKey(key))) !== null;
+  return (await storage.getItem(getMarkerKey(key))) !== null;
 }
 
 /**
@@ -30,7 +31,7 @@ export const secureStorage = {
   async setItem(key, value) {
     // Writing the marker only once lets a rotated token be saved when AsyncStorage is full.
     if (!(await hasMarker(key))) {
-      await AsyncStorage.setItem(getMarkerKey(key), 'true');
+      await storage.setItem(getMarkerKey(key), 'true');
     }
     await setItemAsync(key, value, KEYCHAIN_OPTIONS);
   },

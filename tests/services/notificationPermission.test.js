@@ -1,8 +1,8 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { notificationPermission } from '../../src/services/notificationPermission';
+import { storage } from '../../src/services/storage';
 import { describeOnPlatform } from '../support/describeOnPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,7 +22,7 @@ function setApiLevel(apiLevel) {
 }
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
+  await storage.clear();
   setApiLevel(33);
   setAuthorizationStatus(AuthorizationStatus.DENIED);
 });

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { secureStorage } from '../../src/services/secureStorage';
+import { storage } from '../../src/services/storage';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -12,7 +12,7 @@ const keychain = new Map();
 
 beforeEach(async () => {
   keychain.clear();
-  await AsyncStorage.clear();
+  await storage.clear();
   getItemAsync.mockImplementation(async (key) => keychain.get(key) ?? null);
   setItemAsync.mockImplementation(async (key, value) => keychain.set(key, value));
   deleteItemAsync.mockImplementation(async (key) => keychain.delete(key));
@@ -31,18 +31,18 @@ describe('secureStorage', () => {
   });
 
   test('discards an item from before a reinstall', async () => {
-    await AsyncStorage.clear();
+    await storage.clear();
 
     expect(await secureStorage.getItem('tokens')).toBeNull();
     expect(keychain.size).toBe(0);
   });
 
   test('replaces an item without writing to AsyncStorage', async () => {
-    AsyncStorage.setItem.mockClear();
+    jest.spyOn(storage, 'setItem');
 
     await secureStorage.setItem('tokens', 'second');
 
     expect(await secureStorage.getItem('tokens')).toBe('second');
-    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+    expect(storage.setItem).not.toHaveBeenCalled();
   });
 });

@@ -185,12 +185,30 @@ test('an upgraded device keeps its records pending while the server has format 1
 });
 
 describe('upgradeStorage', () => {
-  test('leaves only the keys of no account in the legacy storage', async () => {
+  test('empties the legacy storage', async () => {
     const services = await createFormat1Services();
 
     await upgradeStorage(services);
 
-    expect(await readAllTexts(services.legacyStorage)).toEqual(DEVICE_FLAGS);
+    expect(await readAllTexts(services.legacyStorage)).toEqual({});
+  });
+
+  test('moves the keys of no account unchanged', async () => {
+    const services = await createFormat1Services();
+
+    await upgradeStorage(services);
+
+    expect(await readAllTexts(services.storage)).toMatchObject(DEVICE_FLAGS);
+  });
+
+  test('deletes the legacy databases only from the second launch on', async () => {
+    const services = { ...(await createFormat1Services()), deleteLegacyDatabases: jest.fn() };
+    await upgradeStorage(services);
+    expect(services.deleteLegacyDatabases).not.toHaveBeenCalled();
+
+    await upgradeStorage(services);
+
+    expect(services.deleteLegacyDatabases).toHaveBeenCalledTimes(1);
   });
 
   test('rejects with a StorageWriteError when a write fails', async () => {
@@ -211,7 +229,7 @@ describe('upgradeStorage', () => {
       await upgradeStorage(services);
 
       expect(await readAllTexts(services.storage)).toEqual(await readAllTexts(reference.storage));
-      expect(await readAllTexts(services.legacyStorage)).toEqual(DEVICE_FLAGS);
+      expect(await readAllTexts(services.legacyStorage)).toEqual({});
     }
   });
 

@@ -83,6 +83,7 @@ export function createTestServices(overrides = {}) {
     getRegionCode: () => 'US',
     storage: createMemoryStorage(),
     legacyStorage: createMemoryStorage(),
+    deleteLegacyDatabases() {},
     network,
     appState: { onForeground: foregroundEmitter.subscribe },
     clipboard: createFakeClipboard(),

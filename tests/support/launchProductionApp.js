@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
@@ -10,6 +9,7 @@ import { storeSession } from './createTestClient';
 import { RATES } from './rates';
 import { registerApp } from '../../src/registerApp';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
+import { storage } from '../../src/services/storage';
 
 const mockPermissionResponse = { granted: false, canAskAgain: true };
 
@@ -79,7 +79,7 @@ jest.mock('../../src/AppRouter', () => {
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:0';
 axios.defaults.adapter = createFakeApi({});
 
-afterEach(() => AsyncStorage.clear());
+afterEach(() => storage.clear());
 
 /** Renders the root component that was last registered. */
 export async function renderRegisteredApp() {

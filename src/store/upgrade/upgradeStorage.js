@@ -10,6 +10,11 @@ import { readValues, removeValues, writeValues } from '../storageValues';
 const FORMAT_VERSION_KEY = 'formatVersion';
 const FORMAT_VERSION = '2';
 
+/** The secure storage marker and the notification flag belong to no account. */
+function isDeviceKey(key) {
+  return key.startsWith('device:');
+}
+
 function isAlertKey(key) {
   return parseKey(key).name === 'overdueAlerts';
 }
@@ -57,14 +62,19 @@ function convertUserValues(userId, texts) {
   return { ...convertedTexts, ...convertMetadata(userId, texts) };
 }
 
+async function listLegacyKeys(legacyStorage) {
+  return (await legacyStorage.getAllKeys()).filter((key) => isDeviceKey(key) || parseKey(key).name);
+}
+
 async function copyValues({ legacyStorage, storage }, keys) {
-  const otherKeys = keys.filter((key) => !isAlertKey(key));
-  for (const [userId, userKeys] of groupBy(otherKeys, (key) => key.split('/')[0])) {
+  const accountKeys = keys.filter((key) => !isAlertKey(key) && !isDeviceKey(key));
+  for (const [userId, userKeys] of groupBy(accountKeys, (key) => key.split('/')[0])) {
     const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
     await writeValues(storage, convertUserValues(userId, texts));
   }
   const alertLog = buildAlertLog(await readValues(legacyStorage, keys.filter(isAlertKey)));
-  await writeValues(storage, { [ALERT_LOG_KEY]: JSON.stringify(alertLog) });
+  const deviceTexts = Object.fromEntries(await readValues(legacyStorage, keys.filter(isDeviceKey)));
+  await writeValues(storage, { ...deviceTexts, [ALERT_LOG_KEY]: JSON.stringify(alertLog) });
 }
 
 /**
@@ -72,19 +82,20 @@ async function copyValues({ legacyStorage, storage }, keys) {
  * No store may open until it resolves. The old data is deleted last, so after an interruption or a
  * rejection the next call completes the move.
  */
-export async function upgradeStorage({ legacyStorage, storage }) {
-  // Keys of no account, such as the secure storage marker, stay in use where they are.
-  const keys = (await legacyStorage.getAllKeys()).filter((key) => parseKey(key).name);
-  if (keys.length === 0) {
-    return;
-  }
+export async function upgradeStorage({ legacyStorage, storage, deleteLegacyDatabases }) {
   const versionTexts = await storage.getMany([FORMAT_VERSION_KEY]);
-  if (versionTexts[FORMAT_VERSION_KEY] !== FORMAT_VERSION) {
-    await copyValues({ legacyStorage, storage }, keys);
+  const wasUpgraded = versionTexts[FORMAT_VERSION_KEY] === FORMAT_VERSION;
+  const uncopiedKeys = wasUpgraded ? [] : await listLegacyKeys(legacyStorage);
+  if (uncopiedKeys.length > 0) {
+    await copyValues({ legacyStorage, storage }, uncopiedKeys);
     await writeValues(storage, { [FORMAT_VERSION_KEY]: FORMAT_VERSION });
   }
   try {
-    await removeValues(legacyStorage, keys);
+    // The launch that copies the values has the databases open.
+    if (wasUpgraded) {
+      deleteLegacyDatabases();
+    }
+    await removeValues(legacyStorage, await listLegacyKeys(legacyStorage));
   } catch {
     // The converted data is complete, so the app can start. The next launch deletes the rest.
   }
