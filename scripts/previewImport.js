@@ -16,6 +16,7 @@ const ACCOUNT = {
   rates: RATES,
   profile: { ...RECORD_DEFAULTS.profiles, taxRatePct: DEFAULT_TAX_RATE_PCT },
   timeZone: 'America/Los_Angeles',
+  deletedIds: new Set(),
 };
 
 function formatRowProblem(problem) {

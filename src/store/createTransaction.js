@@ -99,13 +99,15 @@ export function createTransaction({ store, createId, now }) {
     );
   }
 
+  /** Returns the tombstone, or null without a live record. */
   function deleteRecord(collection, id) {
     const record = getRecord(collection, id);
-    if (record) {
-      const updatedAt = getNextUpdatedAt(record, now);
-      const tombstone = { ...record, updatedAt, deletedAt: updatedAt };
-      stageEdit(collection, tombstone, buildChanges(collection, record, tombstone));
+    if (!record) {
+      return null;
     }
+    const updatedAt = getNextUpdatedAt(record, now);
+    const tombstone = { ...record, updatedAt, deletedAt: updatedAt };
+    return stageEdit(collection, tombstone, buildChanges(collection, record, tombstone));
   }
 
   function setDeviceValue(name, id, value = null) {

@@ -1,4 +1,5 @@
 import { splitPlan } from '../../src/domain/import/splitPlan';
+import { getImportAccount } from '../../src/features/import/getImportAccount';
 import { selectImports, selectProfile } from '../../src/store/selectors';
 import { planFile } from '../domain/import/support';
 import { createTestClient } from '../support/createTestClient';
@@ -9,7 +10,7 @@ const SOURCE = { importId: 'import-1', fileName: 'jobs.csv' };
 const HEADER = 'Date,Show,Gross,Paid on\n';
 
 async function importFile({ store, actions }, content, maxBatchCount = Infinity) {
-  const plan = await planFile(content, { state: store.getState() });
+  const plan = await planFile(content, { state: getImportAccount(store) });
   for (const batch of splitPlan(plan).slice(0, maxBatchCount)) {
     await actions.importBatch(SOURCE, batch);
   }
@@ -63,6 +64,20 @@ describe('importing again', () => {
     expect(splitPlan(await importFile(client, JOBS_CSV))).toEqual([]);
   });
 
+  test.each([
+    { name: 'day', content: JOBS_CSV, collection: 'shoots' },
+    { name: 'check', content: JOBS_CSV, collection: 'payments' },
+    { name: 'residual', content: RESIDUALS_CSV, collection: 'payments' },
+  ])('leaves out a $name that the actor deleted', async ({ content, collection }) => {
+    const client = await createTestClient();
+    await importFile(client, content);
+    await client.actions.deleteRecord(collection, client.listRecords(collection)[0].id);
+
+    const plan = await importFile(client, content);
+
+    expect(plan).toMatchObject({ dayCount: 0, paymentCount: 0, deletedCount: 1 });
+  });
+
   test('completes an interrupted import', async () => {
     const content = buildJobRows(400).join('\n');
     const [client, referenceClient] = [await createTestClient(), await createTestClient()];
@@ -107,6 +122,16 @@ describe('undoImportBatch', () => {
     expect(selectImports(client.store.getState())).toMatchObject([
       { dayCount: 4, paymentCount: 2 },
     ]);
+  });
+
+  test("lets a corrected file replace a production's payroll company", async () => {
+    const client = await createTestClient();
+    await importFile(client, 'Date,Show,Gross,Payroll\n5/4/26,Pine Ridge,100,Crowd Scene');
+    await undoImport(client);
+
+    await importFile(client, 'Date,Show,Gross,Payroll\n5/4/26,Pine Ridge,100,Marquee');
+
+    expect(client.listRecords('productions')).toMatchObject([{ payrollCompany: 'Marquee' }]);
   });
 
   test('deletes a later edit of the pay, which would otherwise return with its day', async () => {

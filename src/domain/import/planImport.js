@@ -15,6 +15,7 @@ import { getDefaultRoleType } from '../shoots/shootDefaults';
  * @property {boolean} hasNumericDates Whether `isDayFirst` matters.
  * @property {boolean} arePaid Applies when no column is about payment.
  * @property {string} roleType Applies to rows without a role.
+ * @property {boolean} restoresDeleted Applies to the Plan's `deletedCount`.
  *
  * @typedef {object} Plan What an import would do.
  * @property {Object<string, object[]>} records The new records by collection, in writing order.
@@ -25,6 +26,7 @@ import { getDefaultRoleType } from '../shoots/shootDefaults';
  * @property {{ rowNumber: number, code: string, value?: string }[]} rowWarnings Imported rows.
  * @property {number} paidOnWorkDateCount
  * @property {number} newlyPaidCount Days that the account has, and that the import marks as paid.
+ * @property {number} deletedCount Days and checks that were imported before and deleted since.
  * @property {number} defaultRoleCount
  * @property {number} skippedFileCount
  */
@@ -60,6 +62,7 @@ export function getDefaultAnswers(tables, account, selectedIndex) {
     tableIndex,
     ...getColumnAnswers(table, table.columns),
     arePaid: true,
+    restoresDeleted: false,
     roleType: parseRoleCell(table.title) ?? getDefaultRoleType(history),
   };
 }
@@ -80,7 +83,8 @@ function createChunkedMapper(reportProgress) {
 /**
  * Resolves with the Plan for a result of `readImportFile`, and its `summarizeRecords` totals. It
  * writes nothing.
- * @param {object} options.account The store's collections and `rates`, with `profile` and `timeZone`.
+ * @param {object} options.account The store's collections and `rates`, with `profile`, `timeZone`
+ *   and the Set of `deletedIds`.
  * @param {{ today: string, now: number }} options.clock
  * @param {(fraction: number) => ?Promise} [options.reportProgress] Awaited before each chunk of work.
  */

@@ -47,6 +47,17 @@ export function ImportPreview({ preview, isEmpty }) {
         />
       )}
       {plan && <PlanNotices plan={plan} />}
+      {plan?.deletedCount > 0 && (
+        <Question
+          label={t('importer.questions.deleted', { count: plan.deletedCount })}
+          options={[
+            { value: false, label: t('importer.questions.leaveOut') },
+            { value: true, label: t('importer.questions.addAgain') },
+          ]}
+          value={answers.restoresDeleted}
+          onChange={(restoresDeleted) => changeAnswers({ restoresDeleted })}
+        />
+      )}
       {isJobList && !isEmpty && !hasPaymentColumn(answers.columns) && (
         <Question
           label={t('importer.questions.arePaid')}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { getImportAccount } from './getImportAccount';
 import { waitForFrame } from './waitForFrame';
 import { useServices } from '../../context/ServicesContext';
 import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
@@ -7,7 +8,6 @@ import { ImportError } from '../../domain/import/ImportError';
 import { getDefaultAnswers, planImport } from '../../domain/import/planImport';
 import { getClock } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
-import { selectProfile } from '../../store/selectors';
 
 const EMPTY_PREVIEW = {
   fileName: null,
@@ -37,10 +37,7 @@ export function useImportPreview() {
     [],
   );
 
-  function getAccount() {
-    const state = store.getState();
-    return { ...state, profile: selectProfile(state), timeZone: getTimeZone() };
-  }
+  const getAccount = () => getImportAccount(store, getTimeZone());
 
   /** Runs `task(updatePreview)`. A later task or leaving the screen ends it at its next update. */
   function startTask(task) {
@@ -79,7 +76,7 @@ export function useImportPreview() {
       const { name: fileName, sizeBytes, uri } = pickedFile;
       await updatePreview({ ...EMPTY_PREVIEW, fileName, sizeBytes, progress: 0 });
       assertFileSize(sizeBytes);
-      const file = await readImportFile(await fileSystem.readBytes(uri));
+      const file = await readImportFile(await fileSystem.readBytes(uri), waitForFrame);
       await planFile(file, getDefaultAnswers(file.tables, getAccount()), updatePreview);
     });
   }

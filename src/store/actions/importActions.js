@@ -1,6 +1,12 @@
 import isEqual from 'lodash.isequal';
 
-import { IMPORT_BATCHES, selectDeviceValues, selectProfile } from '../selectors';
+import { getDeletionKey } from '../../domain/import/plan/matching';
+import {
+  IMPORT_BATCHES,
+  selectDeviceValues,
+  selectProfile,
+  UNDONE_IMPORT_BATCHES,
+} from '../selectors';
 
 /**
  * Writes one batch of an import, and what `undoImportBatch` needs to reverse it.
@@ -14,6 +20,9 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
     if (!transaction.getRecord(collection, record.id)) {
       transaction.createRecordIfAbsent(collection, record);
       (ids[collection] ??= []).push(record.id);
+    } else if (collection === 'productions') {
+      // An unused production, such as that of an undone import, takes the file's details.
+      transaction.saveRecord(collection, record);
     }
   }
   const profile = selectProfile(transaction.state);
@@ -37,9 +46,10 @@ export function undoImportBatch(transaction, batchId) {
   const { productions: _productions, ...deletedIds } = ids;
   // A paycheck has its shoot's id, so it would change the pay of a day that is imported again.
   deletedIds.paychecks = [...(ids.paychecks ?? []), ...(ids.shoots ?? [])];
-  for (const [collection, recordIds] of Object.entries(deletedIds)) {
-    recordIds.forEach((id) => transaction.deleteRecord(collection, id));
-  }
+  const tombstones = Object.entries(deletedIds).flatMap(([collection, recordIds]) =>
+    recordIds.flatMap((id) => transaction.deleteRecord(collection, id) ?? []),
+  );
+  transaction.setDeviceValue(UNDONE_IMPORT_BATCHES, batchId, tombstones.map(getDeletionKey));
   const profile = selectProfile(transaction.state);
   const unchangedSettings = settings.filter(({ field, to }) => isEqual(profile[field], to));
   transaction.updateRecord(

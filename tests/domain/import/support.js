@@ -5,7 +5,12 @@ import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 
 /** Plans the import of text or bytes into `state`, by default a new account. */
 export async function planFile(content, { state = buildState({}), answers } = {}) {
-  const account = { ...state, profile: selectProfile(state), timeZone: 'America/Los_Angeles' };
+  const account = {
+    deletedIds: new Set(),
+    ...state,
+    profile: selectProfile(state),
+    timeZone: 'America/Los_Angeles',
+  };
   const file = await readImportFile(Uint8Array.from(Buffer.from(content)));
   const defaultAnswers = getDefaultAnswers(file.tables, account);
   return planImport(file, { ...defaultAnswers, ...answers }, { account, clock: DEFAULT_CLOCK });

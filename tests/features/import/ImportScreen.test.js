@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ImportScreen } from '../../../src/features/import/ImportScreen';
 import { buildJobRows, buildWorkbook, JOBS_CSV } from '../../support/importFiles';
@@ -36,6 +36,21 @@ describe('ImportScreen', () => {
     await pressAndWait('Choose a file');
 
     expect(screen.getByRole('heading', { name: 'Bring your history' })).toBeOnTheScreen();
+  });
+
+  test('adds a deleted day again on request', async () => {
+    const content = 'Date,Show,Gross,Paid on\n5/4/26,Pine Ridge,100,';
+    const app = await renderPreview(content);
+    await pressAndWait('Import 1 day');
+    await act(() => app.client.actions.deleteShoot(app.listRecords('shoots')[0].id));
+    app.device.setPickerResult([{ name: 'jobs.csv', mimeType: 'text/csv', content }]);
+    await pressButton('Choose another file');
+    await screen.findByText('You deleted 1 of these before');
+
+    await selectAnswer('Add again');
+    await pressAndWait('Import 1 day');
+
+    expect(app.listRecords('shoots')).toHaveLength(1);
   });
 
   test('writes nothing before the actor confirms', async () => {

@@ -60,14 +60,17 @@ function formatCell(value) {
 }
 
 /** Resolves with `{ name, rows }` for each sheet of an XLSX file, every cell as text. */
-export async function readWorkbook(bytes) {
+export async function readWorkbook(bytes, waitForFrame) {
   try {
     const files = unpackXmlFiles(bytes);
+    await waitForFrame();
     for (const path of Object.keys(files).filter((name) => name.includes('worksheets/'))) {
       files[path] = prepareSheet(files[path]);
     }
     // The library inflates a large entry in a Worker, which Hermes lacks. A stored one needs none.
-    const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
+    const storedArchive = zipSync(files, { level: 0 });
+    await waitForFrame();
+    const sheets = await readXlsxFile(storedArchive);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((cells) => cells.map(formatCell)),

@@ -49,3 +49,8 @@ export function isMatchableShoot({ isCanceled, cancellationPayPct }) {
 export function collectPaidShootIds(payments) {
   return new Set(payments.flatMap(({ receivedDate, shootIds }) => (receivedDate ? shootIds : [])));
 }
+
+/** Identifies one deletion of a record, which can be imported and deleted again. */
+export function getDeletionKey({ id, deletedAt }) {
+  return `${id}/${deletedAt}`;
+}

@@ -140,6 +140,7 @@ export async function planBackup(backup, { account, mapInChunks }) {
     rowWarnings: [],
     paidOnWorkDateCount: 0,
     newlyPaidCount: 0,
+    deletedCount: 0,
     defaultRoleCount: 0,
     skippedFileCount: records.attachments.length,
   };

@@ -7,22 +7,31 @@ import { readDrafts } from '../rows/readDrafts';
 
 /** Resolves with the Plan of a Table. */
 export async function planTable(table, options) {
-  const { account } = options;
+  const { account, restoresDeleted } = options;
   const { dayDrafts, incomeDrafts, rowErrors, rowWarnings } = await readDrafts(table, options);
   const productionIndex = createProductionIndex(account);
   const paidShootIds = collectPaidShootIds(Object.values(account.payments));
-  const days = await planDays(dayDrafts, { productionIndex, paidShootIds }, options);
-  const isNewlyPaid = ({ draft, shoot }) =>
-    draft.payments.length > 0 && !paidShootIds.has(shoot.id);
-  const newlyPaidDays = days.filter(isNewlyPaid);
-  const checks = await planChecks(newlyPaidDays, options);
-  const income = await planIncome(incomeDrafts, productionIndex, options);
 
+  const allDays = await planDays(dayDrafts, { productionIndex, paidShootIds }, options);
+  const isDeletedDay = ({ shoot }) => account.deletedIds.has(shoot.id);
+  const days = allDays.filter((day) => restoresDeleted || !isDeletedDay(day));
   const shoots = days.filter(({ isNew }) => isNew).map(({ shoot }) => shoot);
-  const payments = [
+
+  const unpaidDays = days.filter(({ shoot }) => !paidShootIds.has(shoot.id));
+  const checks = await planChecks(unpaidDays, options);
+  const income = await planIncome(incomeDrafts, productionIndex, options);
+  const allPayments = [
     ...checks.payments,
     ...income.filter(({ isNew }) => isNew).map(({ payment }) => payment),
   ];
+  const newShootIds = new Set(shoots.map(({ id }) => id));
+  const isDeletedPayment = ({ id, shootIds }) =>
+    account.deletedIds.has(id) && !shootIds.some((shootId) => newShootIds.has(shootId));
+  const payments = allPayments.filter((payment) => restoresDeleted || !isDeletedPayment(payment));
+
+  const newlyPaidIds = collectPaidShootIds(payments);
+  const isNewlyPaid = ({ shoot }) => newlyPaidIds.has(shoot.id);
+  const newlyPaidDays = days.filter(isNewlyPaid);
   const duplicates = [...days.filter((day) => !isNewlyPaid(day)), ...income]
     .filter(({ isNew }) => !isNew)
     .map(({ draft: { rowNumber, title, date, fields } }) => ({
@@ -46,6 +55,7 @@ export async function planTable(table, options) {
     ),
     paidOnWorkDateCount: newlyPaidDays.filter(({ draft }) => draft.isPaidOnWorkDate).length,
     newlyPaidCount: newlyPaidDays.filter(({ isNew }) => !isNew).length,
+    deletedCount: allDays.filter(isDeletedDay).length + allPayments.filter(isDeletedPayment).length,
     defaultRoleCount: days.filter(({ draft, isNew }) => isNew && draft.fields.roleType === null)
       .length,
     skippedFileCount: 0,
