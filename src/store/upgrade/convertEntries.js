@@ -1,66 +1,59 @@
 import { groupBy } from '../../domain/collections';
-import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { convertRecords } from '../../domain/upgrade/convertRecords';
-import { getNextUpdatedAt } from '../recordEdits';
+import { buildChanges, getNextUpdatedAt } from '../recordEdits';
 
-/** The fields of a converted record that come from other format 1 records, by their collection. */
-function getSourceFields(collection, record) {
-  if (collection === 'payments') {
-    return { shoots: 'productionId', paychecks: 'taxRatePct' };
-  }
-  if (collection !== 'paychecks') {
-    return {};
-  }
-  // A shoot can only add a difference to dismiss, so it must not undo another device's dismissal.
-  return {
-    paycheckPayments: 'dismissedShortfallCents',
-    ...(record.dismissedShortfallCents > 0 && { shoots: 'dismissedShortfallCents' }),
-  };
+// The format 1 records of a day share its id, and each one's conversion reads the others.
+const DAY_COLLECTIONS = ['shoots', 'paychecks', 'paycheckPayments'];
+
+const getKey = ({ collection, record }) =>
+  `${collection === 'paycheckPayments' ? 'payments' : collection}/${record.id}`;
+const isSynced = ({ syncStatus }) => syncStatus === 'synced';
+
+/** Returns `{ collection, record }` in format 2 for each of `entries`. */
+function listConvertedRecords(entries) {
+  const collections = [...groupBy(entries, (entry) => entry.collection)].map(
+    ([collection, group]) => [collection, group.map((entry) => entry.record)],
+  );
+  return Object.entries(convertRecords(Object.fromEntries(collections))).flatMap(
+    ([collection, records]) => records.map((record) => ({ collection, record })),
+  );
+}
+
+/** Converts each partly synced day without its unsynced records. Returns the results by key. */
+function convertSyncedParts(entries) {
+  const dayEntries = entries.filter(({ collection }) => DAY_COLLECTIONS.includes(collection));
+  const syncedEntries = [...groupBy(dayEntries, ({ record }) => record.id).values()]
+    .filter((group) => !group.every(isSynced))
+    .flatMap((group) => group.filter(isSynced));
+  return new Map(listConvertedRecords(syncedEntries).map((item) => [getKey(item), item.record]));
 }
 
 /**
- * A result is pending if any of its sources is unsynced; the server judges a rejected one again in
- * its new format. Another record's change is queued as an edit of the one field that it gave, so
- * that it overwrites nothing else.
+ * Queues what a synced record took from unsynced ones as an edit. It has the earliest time, so it
+ * overwrites nothing from another device.
  */
-function buildEntry(collection, record, getSourceEntry) {
-  const ownEntry = getSourceEntry(collection === 'payments' ? 'paycheckPayments' : collection);
-  if (ownEntry.syncStatus !== 'synced') {
-    return { collection, record, syncStatus: 'pending' };
-  }
-  const edits = Object.entries(getSourceFields(collection, record)).flatMap(([source, field]) => {
-    const entry = getSourceEntry(source);
-    const changes = { [field]: { from: RECORD_DEFAULTS[collection][field], to: record[field] } };
-    return entry && entry.syncStatus !== 'synced'
-      ? { editedAt: entry.record.updatedAt, changes }
-      : [];
-  });
-  if (edits.length === 0 || record.deletedAt !== null) {
+function buildEntry({ collection, record }, syncedRecord) {
+  const changes = syncedRecord ? buildChanges(collection, syncedRecord, record) : {};
+  if (Object.keys(changes).length === 0 || record.deletedAt !== null) {
     return { collection, record, syncStatus: 'synced' };
   }
-  const editTimes = edits.map((edit) => Date.parse(edit.editedAt));
-  const updatedAt = getNextUpdatedAt(record, Math.max(...editTimes));
+  const updatedAt = getNextUpdatedAt(record, 0);
   return {
     collection,
     record: { ...record, updatedAt },
     syncStatus: 'pending',
     baseUpdatedAt: record.updatedAt,
-    edits,
+    edits: [{ editedAt: updatedAt, changes }],
   };
 }
 
-/** Converts one account's stored format 1 entries. */
+/** Converts one account's stored format 1 entries. A rejected one is sent again in format 2. */
 export function convertEntries(entries) {
-  const entriesByKey = new Map(
-    entries.map((entry) => [`${entry.collection}/${entry.record.id}`, entry]),
-  );
-  const collections = [...groupBy(entries, (entry) => entry.collection)].map(
-    ([collection, group]) => [collection, group.map((entry) => entry.record)],
-  );
-  return Object.entries(convertRecords(Object.fromEntries(collections))).flatMap(
-    ([collection, records]) =>
-      records.map((record) =>
-        buildEntry(collection, record, (source) => entriesByKey.get(`${source}/${record.id}`)),
-      ),
+  const unsyncedKeys = new Set(entries.filter((entry) => !isSynced(entry)).map(getKey));
+  const syncedRecords = convertSyncedParts(entries);
+  return listConvertedRecords(entries).map((item) =>
+    unsyncedKeys.has(getKey(item))
+      ? { ...item, syncStatus: 'pending' }
+      : buildEntry(item, syncedRecords.get(getKey(item))),
   );
 }
