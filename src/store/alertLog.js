@@ -22,3 +22,7 @@ export async function readAlertLog(storage) {
 export function writeAlertLog(storage, alertLog) {
   return storage.setMany({ [ALERT_LOG_KEY]: JSON.stringify(alertLog) });
 }
+
+export function deleteAlertLog(storage) {
+  return storage.removeMany([ALERT_LOG_KEY]);
+}

@@ -1,5 +1,6 @@
 import { createSignUpDraft } from './createSignUpDraft';
 import { zAuthSession, zPasswordResetTicket } from '../api/schemas';
+import { deleteAlertLog } from '../store/alertLog';
 import { openStore } from '../store/openStore';
 
 /** Creates the account operations. Each rejects with an ApiError whose `code` names the cause. */
@@ -93,6 +94,7 @@ export function createAuth({ http, storage, sessionManager }) {
       const session = requireSession();
       await session.api.sendRequest({ method: 'delete', url: '/account' });
       await eraseSession(session);
+      await deleteAlertLog(storage);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { getUserDirectory } from './filePaths';
 import { parseJson } from '../api/parseJson';
 import { zTokenPair } from '../api/schemas';
+import { deleteAlertLog } from '../store/alertLog';
 import { deleteUserData } from '../store/persistence';
 import { listUserIds } from '../store/storageKeys';
 
@@ -71,6 +72,7 @@ export async function recordEndedSession(services, endedSession) {
   const isDeleted = reason === DELETION_REASON;
   if (isDeleted) {
     await eraseAccount(services, userId);
+    await deleteAlertLog(services.storage);
   }
   const storedSessions = await readEndedSessions(services);
   await writeEndedSessions(services, [

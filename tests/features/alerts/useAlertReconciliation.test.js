@@ -39,6 +39,16 @@ describe('useAlertReconciliation', () => {
     },
   );
 
+  test('leaves no alert log after the account is deleted', async () => {
+    const routes = { 'DELETE /account': () => '' };
+    const { client } = await renderWithDays('/', [buildOverdueDay()], { routes });
+
+    await act(() => client.auth.deleteAccount());
+    await advanceTime(0);
+
+    expect(await client.services.storage.getAllKeys()).toEqual([]);
+  });
+
   test('links to Settings after the permission prompt is declined', async () => {
     const deviceState = { permissionPromptResult: 'denied' };
     const { device } = await renderWithDays('/payments', [buildOverdueDay()], { deviceState });
