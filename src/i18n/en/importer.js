@@ -157,6 +157,7 @@ export const importer = {
     production_missing: 'There’s no production',
     name_too_long: '“{{value}}” is too long for a name',
     pay_missing: 'There’s no gross or rate',
+    canceled_without_gross: 'It’s marked canceled, and has no gross',
     gross_missing: 'There’s no gross',
     invalid_amount: '“{{value}}” is not an amount in dollars and cents',
     invalid_rate: '“{{value}}” is not a rate, and there’s no gross',

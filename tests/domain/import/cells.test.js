@@ -18,6 +18,7 @@ describe('parseDateCell', () => {
     'SEPT. 2nd 2026',
     '2 September 2026',
     '2-Sep-26',
+    'Sep 2, 26',
     'Sep-02-2026',
     'Wed 9/2/26',
     'Wednesday, September 2, 2026',
@@ -35,6 +36,9 @@ describe('parseDateCell', () => {
     '9/2/202',
     'Sep 2-14',
     '9/2-14',
+    'Sep 9, 10',
+    'Sep 9/10',
+    '9/9, 10',
     '9/2/26 - 9/4/26',
     '2026',
   ])('returns null for %s', (cell) => {

@@ -78,6 +78,7 @@ describe('a row', () => {
     { cells: { Show: 'x'.repeat(201) }, code: 'name_too_long' },
     { cells: { Gross: '' }, code: 'pay_missing' },
     { cells: { Gross: '', Rate: 'flat' }, code: 'invalid_rate' },
+    { cells: { Gross: '', Rate: '231', Status: 'Cancelled' }, code: 'canceled_without_gross' },
     { cells: { Gross: '(200.00)' }, code: 'amount_not_positive' },
     { cells: { Gross: '2000000' }, code: 'amount_too_large' },
     { cells: { 'Paid on': '5/1/26' }, code: 'paid_before_work' },
@@ -114,6 +115,19 @@ describe('a row', () => {
     { cell: '', expectedPayments: [] },
   ])('reads "$cell" under Paid by its content', async ({ cell, expectedPayments }) => {
     expect((await planRow({ 'Paid?': cell })).records.payments).toMatchObject(expectedPayments);
+  });
+
+  test('stays owed when it has a pay date and says unpaid', async () => {
+    expect(await planRow({ 'Pay date': '5/18/26', Status: 'unpaid' })).toMatchObject({
+      owedCents: 20000,
+      records: { shoots: [{ notes: 'Pay date: 5/18/26' }] },
+    });
+  });
+
+  test('takes a quote under Pay as its rate', async () => {
+    const { records } = await planFile('Date,Show,Pay\n5/4/26,Pine Ridge,187/10');
+
+    expect(records.shoots).toMatchObject([{ rateCents: 18700, guaranteedHours: 10 }]);
   });
 
   test.each([true, false])(

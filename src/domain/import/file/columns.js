@@ -15,6 +15,7 @@ const isPaidCell = (cell) => parsePaidCell(cell) !== null;
 // A name that says too little: "Paid" can head dates, amounts or yes and no, and "Day" weekdays.
 const AMBIGUOUS_NAMES = {
   date: { names: ['day', 'shoot day', 'work day', 'worked'], isValue: isDateCell },
+  gross: { names: ['pay'], isValue: isAmountCell },
   datePaid: {
     names: ['paid', 'received', 'check received', 'payment received'],
     isValue: (cell) => isDateCell(cell) || isPaidCell(cell),

@@ -13,6 +13,7 @@ const WEEKDAY_PATTERN = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_SUFFIX_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d{2}.*$/;
 // "Mar 9-11" and "3/9-11" are ranges of days, not dates in 2011.
 const DAY_RANGE_PATTERN = /^(?:[a-z]+\.? |\d+\/)\d+[a-z]* ?[-–&] ?\d\d?[a-z]*$/i;
+const DAY_PAIR_PATTERN = /^(?:[a-z]+\.? (\d+) ?[,/]|\d+\/(\d+) ?,) ?(\d\d)$/i;
 const DATE_PREFIX_PATTERN = /^\d+[-/.]\d+[-/.]\d+(?:t|,? )/;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d{2}))?(?::\d{2}(?:\.\d+)?z?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
@@ -55,6 +56,12 @@ function parseDateNumber(digits) {
   return match && buildDate(...match.slice(1));
 }
 
+/** True for "Mar 9, 10", which lists two days, and false for "Mar 9, 26". */
+function isDayPair(cell) {
+  const [, dayAfterName, dayAfterNumber, lastNumber] = DAY_PAIR_PATTERN.exec(cell) ?? [];
+  return Number(lastNumber) === Number(dayAfterName ?? dayAfterNumber) + 1;
+}
+
 /** Returns the date in a cell, or null. `isDayFirst` decides only a date like 3/4/26. */
 export function parseDateCell(cell, isDayFirst = false) {
   const numberMatch = /^(\d{5,})(?:[.,]0+)?$/.exec(cell);
@@ -62,7 +69,7 @@ export function parseDateCell(cell, isDayFirst = false) {
     return parseDateNumber(numberMatch[1]);
   }
   const parts = splitDate(cell);
-  if (parts.length !== 3 || DAY_RANGE_PATTERN.test(cell)) {
+  if (parts.length !== 3 || DAY_RANGE_PATTERN.test(cell) || isDayPair(cell)) {
     return null;
   }
   const [first, second, third] = parts;

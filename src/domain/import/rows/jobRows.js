@@ -24,6 +24,8 @@ import { getHeaderKey, hasPaymentColumn } from '../file/columns';
 const PRIVATE_HEADER_PATTERN =
   /\b(?:sag|aftra|member|union) (?:id|number)\b|\bssn\b|social security/;
 
+const CANCELED_PATTERN = /^cancell?ed$/i;
+
 /** A row's own gross wins as a flat rate, so that history is never repriced. */
 function readRate(row, grossCents) {
   const field = grossCents === null ? 'rate' : 'gross';
@@ -108,9 +110,12 @@ function readPayment(row, date, { clock: { today }, arePaid }) {
   const receivedText = row.getText('received');
   const isPaidWithoutAmount = /\d/.test(receivedText) ? null : parsePaidCell(receivedText);
   const receivedCents = (isPaidWithoutAmount === null && row.readAmount('received')) || null;
+  // Beside "unpaid", the date is when the check is expected.
+  const isPaidByDate = datePaid
+    ? parsePaidCell(row.getText('isPaid')) !== false
+    : isPaidWithoutDate;
   const isPaid = hasPaymentColumn(row.columns)
-    ? datePaid !== null ||
-      (isPaidWithoutDate ?? readIsPaid(row) ?? isPaidWithoutAmount ?? receivedCents !== null)
+    ? (isPaidByDate ?? readIsPaid(row) ?? isPaidWithoutAmount ?? receivedCents !== null)
     : arePaid && date <= today;
   if (!isPaid) {
     return { payments: [], isPaidOnWorkDate: false };
@@ -130,6 +135,9 @@ export function readJobRow(row, options) {
   const date = requireValue(row.readDate('date'), 'date_missing');
   const title = requireValue(row.readName('production'), 'production_missing');
   const grossCents = row.readAmount('gross');
+  if (grossCents === null && row.cells.some((cell) => CANCELED_PATTERN.test(cell))) {
+    throw row.buildError('canceled_without_gross', 'gross');
+  }
   const rate = readRate(row, grossCents);
   const payment = readPayment(row, date, options);
   const roleType = readDetail(row, 'role', parseRoleCell);
@@ -138,6 +146,7 @@ export function readJobRow(row, options) {
   const values = {
     rate: grossCents === null || /^flat$/i.test(row.getText('rate')),
     received: payment.payments.length > 0,
+    datePaid: payment.payments.length > 0 || parsePaidCell(row.getText('datePaid')) === false,
     role: roleType,
     state: workState,
     call: times.callTime,
