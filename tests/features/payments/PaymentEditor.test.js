@@ -190,6 +190,21 @@ describe('a saved check', () => {
     expect(listRecords('payments')).toMatchObject([{ receivedDate: TODAY, receivedCents: 131250 }]);
   });
 
+  test('keeps a day that was added in the store while another was cleared', async () => {
+    const week = buildStandInWeek();
+    const shootIds = week.slice(0, 3).map(({ shoot }) => shoot.id);
+    const payment = buildPaymentFor(week.slice(0, 2));
+    const { client, listRecords } = await renderWithDays(`/payment/${payment.id}/edit`, week, {
+      records: { payments: [payment] },
+    });
+    await act(() => client.actions.savePayment({ id: payment.id, shootIds }));
+
+    await toggleCheckbox(/Mon, Jan 4/);
+    await pressButton('Save check');
+
+    expect(listRecords('payments')).toMatchObject([{ shootIds: shootIds.slice(1) }]);
+  });
+
   test('keeps a field that changed in the store while the form was open', async () => {
     const day = buildTitledDay({ payment: {} });
     const { client, listRecords } = await renderSavedCheck(day);

@@ -12,6 +12,7 @@ import { addDistinctIds, listSimilarPayments } from '../../../domain/payments/du
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { mergeFormFields } from '../../../store/recordEdits';
 import {
   selectDatedPayments,
   selectDaysById,
@@ -82,6 +83,15 @@ export function usePaymentForm({ payment, productionTitle, isNew, onSaved }) {
       savedPayment: isNew ? null : initialPayment,
       savedTitle: defaultValues.productionTitle,
     });
+    if (!isNew && fields.shootIds) {
+      // Another device may have added or removed a day since the form opened.
+      fields.shootIds = mergeFormFields(
+        'payments',
+        { shootIds: fields.shootIds },
+        initialPayment,
+        payment,
+      ).shootIds;
+    }
     const needsConfirmation =
       values.receivedDate !== null && QUESTIONED_FIELD_NAMES.some((name) => name in fields);
     const distinctPayments = needsConfirmation ? await confirmFields(fields) : [];
