@@ -3,6 +3,7 @@ import { compareStrings, sumBy } from '../collections';
 import { getMonth } from '../dates';
 import { listReceivedChecks } from '../earnings/receivedChecks';
 import { sumGrossCents } from '../pay/dayPay';
+import { isEstimatedDay } from '../payments/expectedChecks';
 
 const NEAR_GOAL_PCT = 80;
 
@@ -21,6 +22,8 @@ export function summarizeGoalMonth(workedOrPaidDays, upcomingDays, payments, led
   return {
     month,
     earnedCents: sumGrossCents(earnedDays) + sumBy(otherIncome, (check) => check.grossCents),
+    isEarnedEstimated:
+      earnedDays.some(isEstimatedDay) || otherIncome.some((check) => check.isGrossEstimated),
     bookedCents: sumGrossCents(bookedDays),
   };
 }

@@ -39,6 +39,7 @@ export function GoalSummaryCard({ summary }) {
   const titleKey = progress ? 'forecast.goal.title' : 'forecast.goal.earnedTitle';
   const messages = [
     progress?.milestone && describeMilestone(progress),
+    summary.isEarnedEstimated && t('forecast.goal.includesEstimates'),
     bookedCents > 0 &&
       t('home.goal.booked', { amount: formatWholeDollars(earnedCents + bookedCents) }),
   ].filter(Boolean);

@@ -28,6 +28,7 @@ export const forecast = {
     title: '{{month}} goal',
     earnedTitle: 'Earned in {{month}}',
     earned: '{{earned}} earned so far',
+    includesEstimates: 'Includes estimated pay',
     booked: '{{booked}} more booked',
     progress: '{{earned}} of {{target}}',
     ofTarget: 'of {{target}}',

@@ -140,6 +140,18 @@ describe('selectGoalSummary for January', () => {
     expect(selectGoalSummary(state, DEFAULT_CLOCK)).toMatchObject({ earnedCents, bookedCents });
   });
 
+  test.each([
+    { shoot: WRAPPED_TIMES, expected: false },
+    { shoot: PLANNED_TIMES, expected: true },
+  ])(
+    'sets isEarnedEstimated to $expected for a past day whose isWrapPlanned is $expected',
+    ({ shoot, expected }) => {
+      const state = buildState(buildRecords([buildDay({ shoot })]));
+
+      expect(selectGoalSummary(state, DEFAULT_CLOCK).isEarnedEstimated).toBe(expected);
+    },
+  );
+
   test('counts a residual in the month in which it was received', () => {
     const payments = [
       buildPayment({ kind: 'residual', payStubGrossCents: 4317, receivedCents: 3238 }),

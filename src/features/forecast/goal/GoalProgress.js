@@ -44,6 +44,11 @@ export function GoalProgress({ summary, onEdit }) {
               target: formatShortMoney(targetCents),
             })}
           </AppText>
+          {summary.isEarnedEstimated && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('forecast.goal.includesEstimates')}
+            </AppText>
+          )}
           {bookedCents > 0 && (
             <AppText variant="caption" color="onSurfaceVariant">
               {t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) })}

@@ -21,6 +21,7 @@ export function GoalPrompt({ summary, onEdit, onKeep }) {
         <AppText variant="caption" color="onSurfaceVariant">
           {joinDetails([
             t('forecast.goal.earned', { earned: formatShortMoney(earnedCents) }),
+            summary.isEarnedEstimated && t('forecast.goal.includesEstimates'),
             bookedCents > 0 && t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) }),
           ])}
         </AppText>
