@@ -8,6 +8,7 @@ import { getDayPay } from '../pay/dayPay';
 import { PAY_LINE_KINDS, sumPayLines } from '../pay/payLines';
 import { calculateTakeHome } from '../pay/takeHome';
 import { getWithholdingPct } from '../payments/allocation';
+import { isEstimatedDay } from '../payments/expectedChecks';
 
 /**
  * @typedef {object} ExportSource
@@ -42,6 +43,7 @@ const CSV_COLUMNS = [
   'state',
   'tax_form',
   'check_number',
+  'gross_estimated',
 ];
 
 /** Returns the years in which a day was worked or a payment received, latest first. */
@@ -165,10 +167,12 @@ function buildCells(row, source, labels) {
   const grossCents = getRowGrossCents(row, ledger);
   const taxRatePct = lastCheck ? getWithholdingPct(lastCheck.payment) : source.taxRatePct;
   const shortfallCents = day && isLastRow(row) ? ledger.getShortfallCents(day) : 0;
+  const isGrossEstimated = day ? isEstimatedDay(day) : lastCheck.isGrossEstimated;
   return {
     date: getRowDate(row),
     production: escapeCsvText((day ?? lastCheck).production?.title),
     gross: formatCsvMoney(grossCents),
+    gross_estimated: isGrossEstimated ? labels.yes : null,
     take_home: formatCsvMoney(calculateTakeHome(grossCents, taxRatePct).takeHomeCents),
     role: day && labels.roles[day.shoot.roleType],
     state: day && source.getWorkState(day),
@@ -181,7 +185,7 @@ function buildCells(row, source, labels) {
 
 /**
  * Returns the CSV text for the result of `listExportRows`.
- * @param {{ columns, roles, statuses, incomeTypes, taxForms }} labels The text of each value.
+ * @param {{ columns, roles, statuses, incomeTypes, taxForms, yes }} labels The text of each value.
  */
 export function buildEarningsCsv(rows, source, labels) {
   return buildCsv(

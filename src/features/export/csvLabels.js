@@ -6,5 +6,6 @@ export const CSV_LABELS = {
   statuses: i18n.t('csvExport.statuses', { returnObjects: true }),
   incomeTypes: i18n.t('csvExport.incomeTypes', { returnObjects: true }),
   taxForms: i18n.t('csvExport.taxForms', { returnObjects: true }),
+  yes: i18n.t('accountant.yes'),
   roles: i18n.t('common.roles', { returnObjects: true }),
 };

@@ -42,6 +42,7 @@ export const csvExport = {
     state: 'State',
     tax_form: 'Tax form',
     check_number: 'Check number',
+    gross_estimated: 'Gross is estimated',
   },
   statuses: { expected: 'Expected', overdue: 'Overdue', paid: 'Paid', short: 'Short' },
   incomeTypes: { wages: 'Wages', residual: 'Residual', other: 'Other income' },

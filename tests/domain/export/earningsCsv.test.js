@@ -35,7 +35,8 @@ describe('buildEarningsCsv', () => {
     expect(exportText({})).toBe(
       '\ufeffDate,Production,Gross,Take-home (estimated),Role,Payroll company,Hours,Status,' +
         'Received date,Received amount,Base,Overtime,Meal penalties,Night premium,Fitting,Mileage,' +
-        'Adjustments,Other,Stub gross,Shortfall,Income type,State,Tax form,Check number',
+        'Adjustments,Other,Stub gross,Shortfall,Income type,State,Tax form,Check number,' +
+        'Gross is estimated',
     );
   });
 
@@ -52,7 +53,7 @@ describe('buildEarningsCsv', () => {
         .slice(1),
     ).toEqual([
       '2027-01-12,Harbor Lights,1750.00,1312.50,Principal,Marquee,12.0,Paid,2027-01-19,1312.50,' +
-        '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00,1750.00,0.00,Wages,CA,W-2,4417',
+        '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00,1750.00,0.00,Wages,CA,W-2,4417,',
     ]);
   });
 
@@ -80,6 +81,16 @@ describe('buildEarningsCsv', () => {
       'Received date': '',
       'Received amount': '',
     });
+  });
+
+  test.each([
+    { name: 'a day without times', records: buildRecords([buildDay()]) },
+    {
+      name: 'a residual without a stub',
+      records: { payments: [buildPayment({ kind: 'residual' })] },
+    },
+  ])('marks the gross of $name as estimated', ({ records }) => {
+    expect(exportRows(records)).toMatchObject([{ 'Gross is estimated': 'Yes' }]);
   });
 
   test('exports a past day that has no paycheck', () => {

@@ -57,7 +57,7 @@ function buildAmountCells({ grossCents, receivedCents }) {
 /** A check takes its payer group's name and tax form, so a pivot table matches the summary. */
 function buildCheckCells(check, payerGroup) {
   const { payment } = check;
-  const formatFlag = (isSet) => (isSet ? i18n.t('accountant.yes') : null);
+  const formatFlag = (isSet) => (isSet ? CSV_LABELS.yes : null);
   return {
     paid_date: payment.receivedDate,
     payer: escapeCsvText(payerGroup.name),
