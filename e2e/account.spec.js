@@ -116,15 +116,22 @@ test('sign-out warns about a change made offline', async ({ page, account }) => 
   await expect(page.getByRole('dialog')).toContainText(/changes? not backed up/);
 });
 
-test('deleting the account revokes its tokens and its password', async ({ page, account }) => {
-  await account.seedShoot(SHOOT);
-  await page.goto('/profile');
+test.describe('a deleted account', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await account.seedShoot(SHOOT);
+    await page.goto('/profile');
+    await pressButton(page, 'Delete account');
+    await pressButton(page, 'Delete everything');
+    await expect(page.getByRole('status')).toContainText('Your account was deleted.');
+  });
 
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Delete everything');
+  test('has no valid token', async ({ account }) => {
+    await expect(account.fetchJson('/account')).rejects.toThrow('returned 401');
+  });
 
-  await expect(page.getByText('Your account was deleted.')).toBeVisible();
-  await expect(account.fetchJson('/account')).rejects.toThrow('returned 401');
-  await submitSignIn(page, account);
-  await expect(page.getByRole('alert')).toContainText('don’t match');
+  test('cannot sign in with its password', async ({ page, account }) => {
+    await submitSignIn(page, account);
+
+    await expect(page.getByRole('alert')).toContainText('don’t match');
+  });
 });

@@ -44,7 +44,10 @@ export function SignInScreen() {
   }
 
   return (
-    <AuthScreen hasFullHeader title={t(`auth.signIn.${lastEmail ? 'returningTitle' : 'title'}`)}>
+    <AuthScreen
+      hasFullHeader={signedOutAccounts.length === 0}
+      title={t(`auth.signIn.${lastEmail ? 'returningTitle' : 'title'}`)}
+    >
       {signedOutAccounts.map((account) => (
         <SignedOutBanner
           key={account.userId}

@@ -20,12 +20,14 @@ function describeMissingRate({ unionStatus }) {
 export function DefaultRatesRow() {
   const { t } = useTranslation();
   const profile = useStore(selectProfile);
-  const roleNames = profile.defaultRates.map(({ roleType }) => t(`common.roles.${roleType}`));
+  const roles = joinDetails(
+    profile.defaultRates.map(({ roleType }) => t(`common.roles.${roleType}`)),
+  );
   return (
     <SheetRow
       icon="cash-outline"
       title={t('profile.rates.title')}
-      subtitle={joinDetails(roleNames) || describeMissingRate(profile)}
+      subtitle={roles ? t('profile.rates.summary', { roles }) : describeMissingRate(profile)}
       renderSheet={(closeSheet) => <RoleListSheet profile={profile} onClose={closeSheet} />}
     />
   );

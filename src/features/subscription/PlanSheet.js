@@ -1,21 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CurrentPlan } from './CurrentPlan';
+import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { PendingPurchase } from './PendingPurchase';
 import { PlanCheckout } from './PlanCheckout';
 import { ProFeatureList } from './ProFeatureList';
 import { useCheckout } from './useCheckout';
 import { useMembership } from './useMembership';
 import { usePendingPurchase } from './usePendingPurchase';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { goBack } from '../../components/layout/goBack';
 import { Sheet } from '../../components/overlay/Sheet';
+import { TextButton } from '../../components/TextButton';
 import { LegalLinks } from '../../shared/account/LegalLinks';
 import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
 import { spacing } from '../../theme';
 
-const SUBSCRIBER_STATES = ['active', 'renewal_pending'];
+const RENEWAL_PROBLEM_STATES = ['past_due', 'payment_failed', 'renewal_unconfirmed'];
 
 /** The content of the `/plans` route, which is a transparent modal. */
 export function PlanSheet() {
@@ -23,10 +27,13 @@ export function PlanSheet() {
   const { state, renewingPlanId, textValues } = useMembership();
   const { pendingPlanId } = usePendingPurchase();
   const checkout = useCheckout();
-  // A subscriber sees the plans only after "Change plan", and until another plan replaces this one.
-  const [outgoingPlanId, setOutgoingPlanId] = useState(null);
-  const currentPlanId = SUBSCRIBER_STATES.includes(state) ? renewingPlanId : null;
-  const keepsPlan = currentPlanId !== null && currentPlanId !== outgoingPlanId;
+  // A subscriber sees the plans only after "Change plan", and until the plan or its state changes.
+  const [outgoingPlan, setOutgoingPlan] = useState(null);
+  const isChangingPlan = outgoingPlan?.id === renewingPlanId && outgoingPlan.state === state;
+  const keepsPlan = renewingPlanId !== null && !isChangingPlan;
+  const hasRenewalProblem = RENEWAL_PROBLEM_STATES.includes(state);
+  const showPlans = () => setOutgoingPlan({ id: renewingPlanId, state });
+  const getStateText = (key) => t(`subscription.states.${state}.${key}`, textValues);
   useAccountRefresh();
 
   if (pendingPlanId && checkout.status !== 'purchasing') {
@@ -36,8 +43,16 @@ export function PlanSheet() {
       </Sheet>
     );
   }
+  if (keepsPlan && hasRenewalProblem) {
+    return (
+      <Sheet title={getStateText('problem')} onClose={goBack}>
+        <AppText color="onSurfaceVariant">{getStateText('offer')}</AppText>
+        <SubscriberActions onChangePlan={showPlans} />
+      </Sheet>
+    );
+  }
   if (checkout.hasSucceeded || keepsPlan || state === 'lifetime') {
-    const canChangePlan = keepsPlan && !checkout.hasSucceeded;
+    const canChangePlan = !checkout.hasSucceeded && state !== 'lifetime';
     return (
       <Sheet
         title={t('subscription.success.title')}
@@ -45,21 +60,45 @@ export function PlanSheet() {
         onClose={goBack}
       >
         <ProFeatureList />
-        <CurrentPlan onChangePlan={canChangePlan ? () => setOutgoingPlanId(currentPlanId) : null} />
-        <LegalLinks style={styles.legalLinks} />
+        <Banner
+          tone="success"
+          icon="star"
+          title={getStateText('title')}
+          message={getStateText('caption')}
+        />
+        {state === 'lifetime' && <CancelRenewalBanner />}
+        <SubscriberActions onChangePlan={canChangePlan ? showPlans : null} />
       </Sheet>
     );
   }
   return (
     <Sheet
-      title={t([`subscription.states.${state}.offerTitle`, 'subscription.offerTitle'])}
-      subtitle={t(`subscription.states.${state}.offer`, textValues)}
+      title={renewingPlanId ? t('subscription.changePlan') : t('subscription.offerTitle')}
+      subtitle={getStateText('offer')}
       onClose={goBack}
     >
       <ProFeatureList />
-      <PlanCheckout checkout={checkout} currentPlanId={currentPlanId} />
+      <PlanCheckout checkout={checkout} currentPlanId={hasRenewalProblem ? null : renewingPlanId} />
       <LegalLinks style={styles.legalLinks} />
     </Sheet>
+  );
+}
+
+function SubscriberActions({ onChangePlan }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button label={t('common.done')} onPress={goBack} />
+      {onChangePlan && (
+        <View>
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {t('subscription.cancellation')}
+          </AppText>
+          <TextButton label={t('subscription.changePlan')} onPress={onChangePlan} />
+        </View>
+      )}
+      <LegalLinks style={styles.legalLinks} />
+    </>
   );
 }
 

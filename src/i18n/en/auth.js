@@ -31,7 +31,7 @@ export const auth = {
       account_deleted: 'Your account was deleted.',
     },
     data: 'The shoots, checks and files of {{email}} are still on this device.',
-    unnamedData: 'That account’s shoots, checks and files are still on this device.',
+    unnamedData: 'The account’s shoots, checks and files are still on this device.',
     dismiss: 'Dismiss',
   },
   removeData: {

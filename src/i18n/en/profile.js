@@ -36,6 +36,7 @@ export const profile = {
   },
   rates: {
     title: 'Default rates',
+    summary: 'Set for {{roles}}',
     sheetTitle: '{{role}} rate',
     subtitle: 'For your first shoot in this role. Later ones start from your last rate.',
     scale: 'Union scale',

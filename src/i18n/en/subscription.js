@@ -17,19 +17,17 @@ export const subscription = {
     active: {
       title: 'Pro {{planName}}',
       caption: 'Renews {{renewalDate}}',
-      offerTitle: 'Change plan',
       offer: 'Your {{planName}} plan renews {{renewalDate}}.',
     },
     renewal_pending: {
       title: 'Pro {{planName}}',
       caption: 'Confirming your {{renewalDate}} renewal',
-      offerTitle: 'Change plan',
       offer: 'Your {{planName}} plan was due to renew {{renewalDate}}.',
     },
     renewal_unconfirmed: {
       title: 'Pro is paused',
       caption: 'Go online to confirm your renewal',
-      offerTitle: 'Pro is paused',
+      problem: 'Pro is paused',
       offer: 'Go online to confirm your {{renewalDate}} renewal. There’s no need to pay again.',
     },
     canceled: {
@@ -40,13 +38,13 @@ export const subscription = {
     past_due: {
       title: 'Pro {{planName}}',
       caption: 'Payment failed · Pro until {{proEndDate}}',
-      offerTitle: 'Payment failed',
+      problem: 'Payment failed',
       offer: 'Update your payment method where you subscribed. You have Pro until {{proEndDate}}.',
     },
     payment_failed: {
       title: 'Payment failed',
       caption: 'Pro is paused until it goes through',
-      offerTitle: 'Payment failed',
+      problem: 'Payment failed',
       offer:
         'Your {{planName}} plan didn’t renew. Update your payment method where you subscribed.',
     },
@@ -70,7 +68,7 @@ export const subscription = {
   features: {
     planning: 'Forecast, goals and budget',
     zoneMap: 'Studio zone map',
-    spreadsheets: 'Earnings, expenses and exports for your accountant',
+    spreadsheets: 'Earnings, expenses and tax exports',
     calendar: 'Calendar export',
     credits: 'Film and TV credits auto-fill',
   },

@@ -90,6 +90,20 @@ describe('PlanSheet renewal', () => {
     expect(screen.getByRole('heading', { name: 'Payment failed' })).toBeOnTheScreen();
   });
 
+  test('offers no second plan while a failed renewal is retried', async () => {
+    await renderPlanSheet({ subscription: { ...DUE_ANNUAL, status: 'past_due' } });
+
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
+  test('offers the failed plan again in a plan change', async () => {
+    await renderPlanSheet({ subscription: { ...DUE_ANNUAL, status: 'past_due' } });
+
+    await pressButton('Change plan');
+
+    expect(screen.getByRole('button', { name: 'Continue with Annual' })).toBeEnabled();
+  });
+
   test('says to cancel the renewing plan when Lifetime is selected', async () => {
     await renderPlanSheet({ subscription: ANNUAL });
     await pressButton('Change plan');

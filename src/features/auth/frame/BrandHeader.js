@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { sizes, spacing } from '../../../theme';
 
-const LOGO_SIZES = { full: 72, compact: 32 };
+const LOGO_SIZES = { full: 64, compact: 32 };
 
 export function FullBrandHeader() {
   const { t } = useTranslation();
@@ -46,8 +46,8 @@ export function CompactBrandHeader({ onBack }) {
 const styles = StyleSheet.create({
   fullHeader: {
     alignItems: 'center',
-    paddingTop: spacing.xxxl,
-    paddingBottom: 60,
+    paddingTop: spacing.lg,
+    paddingBottom: 52,
     paddingHorizontal: spacing.lg,
   },
   fullName: { marginTop: spacing.sm, fontSize: 30, letterSpacing: 0 },
