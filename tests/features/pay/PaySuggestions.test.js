@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderCalculator } from './support';
 import { PaySuggestions } from '../../../src/features/pay/suggestions/PaySuggestions';
 import { useStore } from '../../../src/hooks/useStore';
 import { selectDay } from '../../../src/store/selectors';
 import { buildProduction, buildWrappedShoot } from '../../support/factories';
-import { pressButton } from '../../support/interactions';
+import { pressButton, selectRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 
 const SHORT_REST = [{ date: '2027-01-13', wrapTime: '23:30' }, { date: '2027-01-14' }];
@@ -69,6 +70,35 @@ describe('PaySuggestions', () => {
 
   test('suggests nothing for a day that has not wrapped', async () => {
     await renderSuggestions([{ date: '2027-02-15' }]);
+
+    expect(screen.queryByText(/You may be owed/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('PayScreen suggestions', () => {
+  // Martin Luther King Day, 5 hours at scale.
+  const shoot = {
+    date: '2027-01-18',
+    wrapTime: '12:00',
+    mealBreaks: [],
+    contractType: 'sag_aftra',
+    rateCents: 128300,
+  };
+
+  test('doubles the gross when the holiday is accepted', async () => {
+    await renderCalculator({ shoot });
+
+    await pressButton('Add holiday');
+
+    expect(screen.getAllByText('$2,566.00')[0]).toBeOnTheScreen();
+  });
+
+  test('does not suggest a holiday that the draft already has', async () => {
+    await renderCalculator({ shoot });
+
+    await pressButton('Add item');
+    await selectRadio('Holiday');
+    await pressButton('Done');
 
     expect(screen.queryByText(/You may be owed/)).not.toBeOnTheScreen();
   });

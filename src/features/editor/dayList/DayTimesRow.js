@@ -20,6 +20,10 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { USUAL_CALL_TIME } from '../../../shared/times/ShootTimeFields';
 import { TimesSheet } from '../../../shared/times/TimesSheet';
 import { spacing } from '../../../theme';
+import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
+
+// These concern the whole booking, so they would repeat in every row.
+const BOOKING_SUGGESTION_IDS = ['below_scale', 'short_week'];
 
 function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
   if (workedMinutes === 0) {
@@ -75,24 +79,30 @@ export function DayTimesRow({ day }) {
         hasChevron
         onPress={() => setSheetChanges({})}
       />
-      <EqualRow>
-        <DateTimeField
-          control={form.control}
-          name="callTime"
-          mode="time"
-          label={t('times.call')}
-          initialPickerValue={USUAL_CALL_TIME}
-          onChange={(callTime) => changeTime({ callTime })}
-        />
-        <DateTimeField
-          control={form.control}
-          name="wrapTime"
-          mode="time"
-          label={t('times.wrap')}
-          initialPickerValue={addClockMinutes(shoot.callTime ?? USUAL_CALL_TIME, BASE_DAY_MINUTES)}
-          onChange={(wrapTime) => changeTime({ wrapTime })}
-        />
-      </EqualRow>
+      <View style={styles.fields}>
+        <EqualRow>
+          <DateTimeField
+            control={form.control}
+            name="callTime"
+            mode="time"
+            label={t('times.call')}
+            initialPickerValue={USUAL_CALL_TIME}
+            onChange={(callTime) => changeTime({ callTime })}
+          />
+          <DateTimeField
+            control={form.control}
+            name="wrapTime"
+            mode="time"
+            label={t('times.wrap')}
+            initialPickerValue={addClockMinutes(
+              shoot.callTime ?? USUAL_CALL_TIME,
+              BASE_DAY_MINUTES,
+            )}
+            onChange={(wrapTime) => changeTime({ wrapTime })}
+          />
+        </EqualRow>
+        <PaySuggestions day={day} hiddenIds={BOOKING_SUGGESTION_IDS} />
+      </View>
       {sheetChanges && (
         <TimesSheet
           shoot={{ ...shoot, ...sheetChanges }}
@@ -106,4 +116,5 @@ export function DayTimesRow({ day }) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.lg },
+  fields: { gap: spacing.md },
 });

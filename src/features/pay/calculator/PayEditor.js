@@ -20,8 +20,12 @@ import { TimesSheet } from '../../../shared/times/TimesSheet';
 import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
 import { EditLineSheet } from '../items/EditLineSheet';
+import { PaySuggestions } from '../suggestions/PaySuggestions';
 
-/** Every change, of times too, stays in the draft until Save paycheck. */
+/**
+ * Every edit, of times too, stays in the draft until Save paycheck. Suggestions describe and change
+ * the saved day, so they are hidden once the draft differs from it.
+ */
 export function PayEditor({ header, savedDay }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -64,6 +68,7 @@ export function PayEditor({ header, savedDay }) {
       {isPaidDay(day) && <PaidBanner day={day} message={t('pay.paid.editing')} />}
       <PayBasisBanner day={day} onEditTimes={editTimes} />
       <PaySummaryCard day={day} />
+      {!draft.hasChanges && <PaySuggestions day={savedDay} />}
       <VoucherCard day={day} onEdit={editTimes} />
       <LongMealBanner day={day} onEdit={editTimes} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />

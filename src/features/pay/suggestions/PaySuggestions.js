@@ -18,7 +18,7 @@ import { selectDays, selectRates } from '../../../store/selectors';
 import { radius, spacing, tones } from '../../../theme';
 
 /** Offers the pay that a wrapped union day may be missing. It renders nothing on other days. */
-export function PaySuggestions({ day }) {
+export function PaySuggestions({ day, hiddenIds = [] }) {
   const { t } = useTranslation();
   const { acceptPaySuggestion, dismissPaySuggestion } = useActions();
   const saveChange = useSave();
@@ -37,7 +37,10 @@ export function PaySuggestions({ day }) {
   }
 
   const productionDays = days.filter((other) => other.production.id === production.id);
-  return listPaySuggestions(day, productionDays, rates).map((suggestion) => (
+  const suggestions = listPaySuggestions(day, productionDays, rates).filter(
+    ({ id }) => !hiddenIds.includes(id),
+  );
+  return suggestions.map((suggestion) => (
     <SuggestionCard
       key={suggestion.id}
       suggestion={suggestion}
