@@ -120,6 +120,7 @@ export const editor = {
       none: 'Type it as it was quoted, like 187/10.',
     },
     belowScale: 'This rate is below union scale, which is {{scale}} for {{role}} work.',
+    useScale: 'Use scale',
     belowLowBudgetScale: 'This rate is below the lowest low-budget scale, which is {{scale}}.',
   },
   scope: {

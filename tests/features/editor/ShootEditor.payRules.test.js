@@ -116,6 +116,16 @@ describe('ShootEditor pay rules', () => {
     expect(screen.getByText(/below union scale, which is \$1,283 a day/)).toBeOnTheScreen();
   });
 
+  test('replaces daily scale with weekly scale on request', async () => {
+    await renderShootRoute('/shoot/new');
+    await selectRadio('SAG-AFTRA');
+    await chooseOption('For', 'A week');
+
+    await pressButton('Use scale');
+
+    expect(screen.getByLabelText('Rate')).toHaveDisplayValue('4,456.00');
+  });
+
   test('saves only the changed rules as overrides', async () => {
     const { listRecords } = await renderFilledEditor();
     await pressButton(/^Pay rules:/);

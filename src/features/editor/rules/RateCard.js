@@ -9,11 +9,15 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
+import { formatMoneyInput } from '../../../domain/money';
+import { listScaleRates } from '../../../domain/pay/scale';
 import { getQuoteContractType } from '../../../domain/shoots/shootDefaults';
 import { useStore } from '../../../hooks/useStore';
 import { RateFields } from '../../../shared/rates/RateFields';
 import { selectRates } from '../../../store/selectors';
 import { getAllowedUnits } from '../shootForm';
+
+const SCALE_RATE_UNITS = ['daily', 'weekly'];
 
 export function RateCard({ form, autofill, shoot }) {
   const { t } = useTranslation();
@@ -22,7 +26,6 @@ export function RateCard({ form, autofill, shoot }) {
   const { rateSource } = autofill;
   const role = t(`common.roles.${shoot.roleType}`).toLowerCase();
   const contract = t(`common.contracts.${shoot.contractType}`);
-  const scaleNote = describeMissedScale(rates, shoot);
   const result = describeRateResult(shoot);
   const summary = summarizePayRules(shoot);
 
@@ -47,7 +50,10 @@ export function RateCard({ form, autofill, shoot }) {
         hint={rateSource && t(`editor.rate.sources.${rateSource}`, { role })}
         onChange={handleRateChange}
       />
-      {scaleNote ? <Banner tone="primary" message={scaleNote} /> : null}
+      <ScaleBanner
+        shoot={shoot}
+        onUseScale={(cents) => autofill.enterValue('rate', formatMoneyInput(cents))}
+      />
       <View>
         <Divider />
         <ListRow
@@ -68,6 +74,20 @@ export function RateCard({ form, autofill, shoot }) {
       )}
     </Card>
   );
+}
+
+/** Notes a rate below scale, and offers scale where the contract has only one for the rate's unit. */
+function ScaleBanner({ shoot, onUseScale }) {
+  const { t } = useTranslation();
+  const rates = useStore(selectRates);
+  const message = describeMissedScale(rates, shoot);
+  if (message === null) {
+    return null;
+  }
+  const scaleRates = listScaleRates(rates, shoot);
+  const offersScale = scaleRates.length === 1 && SCALE_RATE_UNITS.includes(shoot.rateUnit);
+  const action = { label: t('editor.rate.useScale'), onPress: () => onUseScale(scaleRates[0]) };
+  return <Banner tone="primary" message={message} actions={offersScale && [action]} />;
 }
 
 const styles = StyleSheet.create({
