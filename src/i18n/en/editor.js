@@ -52,6 +52,8 @@ export const editor = {
     calendar: 'Calendar',
     selectedCount_one: '{{count}} day chosen',
     selectedCount_other: '{{count}} days chosen',
+    hiddenCount_one: '1 day is chosen in another week.',
+    hiddenCount_other: '{{count}} days are chosen in other weeks.',
     busy: 'has another shoot',
     busyMark: '•',
     booked: 'You already have {{title}} on {{date}}.',

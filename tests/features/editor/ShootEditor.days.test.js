@@ -44,6 +44,16 @@ describe('ShootEditor days', () => {
     expect(screen.getByRole('status')).toHaveTextContent('3 days, at least$561.00');
   });
 
+  test('counts the chosen days that the visible week does not show', async () => {
+    await renderShootRoute('/shoot/new');
+    await pressJanuaryDates([20]);
+
+    await pressButton('Next week');
+    await pressJanuaryDates([27]);
+
+    expect(screen.getByText('1 day is chosen in another week.')).toBeOnTheScreen();
+  });
+
   test('asks for a day when none is chosen', async () => {
     await renderQuotedEditor();
     await pressJanuaryDates([20, 20]);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarSheet } from './CalendarSheet';
-import { WeekStrip } from './WeekStrip';
+import { listWeekDates, WeekStrip } from './WeekStrip';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/form/FieldError';
 import { useServices } from '../../../context/ServicesContext';
@@ -26,6 +27,8 @@ export function DatesField({ form, autofill, shoot, allowsSeveral }) {
   const [browsedDate, setBrowsedDate] = useState(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const visibleDate = browsedDate ?? shoot.date;
+  const visibleDates = listWeekDates(visibleDate);
+  const hiddenDateCount = dates.filter((date) => !visibleDates.includes(date)).length;
   const errorMessage = (errors.dates ?? errors.date)?.message;
 
   function listOtherDays(date) {
@@ -96,6 +99,11 @@ export function DatesField({ form, autofill, shoot, allowsSeveral }) {
         onPickDate={pickDate}
         onOpenCalendar={() => setIsCalendarOpen(true)}
       />
+      {dates.length > 1 && hiddenDateCount > 0 && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('editor.days.hiddenCount', { count: hiddenDateCount })}
+        </AppText>
+      )}
       <FieldError message={isCalendarOpen ? null : errorMessage} />
       <OverlapNotice days={dates.flatMap(listOtherDays)} />
       {isCalendarOpen && (

@@ -16,7 +16,7 @@ import { useToday } from '../../../hooks/useToday';
 import { maxFontScales, sizes, spacing } from '../../../theme';
 
 /** Returns the dates from Sunday to Saturday, as in the month grid, that contain `date`. */
-function listWeekDates(date) {
+export function listWeekDates(date) {
   const sunday = addDays(getWeekStart(addDays(date, 1)), -1);
   return Array.from({ length: DAYS_PER_WEEK }, (_item, index) => addDays(sunday, index));
 }
