@@ -63,6 +63,15 @@ describe('ShootEditor days', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
   });
 
+  test('offers no status for a canceled day, which only Restore shoot books again', async () => {
+    const shoot = buildShoot({ productionId: NIGHT_DESK.id, isCanceled: true, isTentative: true });
+
+    await renderShootRoute(`/shoot/${shoot.id}/edit`, { records: { shoots: [shoot] } });
+
+    expect(screen.getByRole('button', { name: 'Kind of day, Shoot' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Booked' })).not.toBeOnTheScreen();
+  });
+
   test('saves a hold', async () => {
     const { listRecords } = await renderQuotedEditor();
 

@@ -23,15 +23,17 @@ export function DaysCard({ form, autofill, shoot, isNew }) {
       <ShootTimeFields form={form} shoot={shoot} />
       <TimeZoneNotice form={form} autofill={autofill} shoot={shoot} />
       <SpreadRow style={styles.choices}>
-        <ChipGroup
-          label={t('editor.days.status')}
-          options={[
-            { value: false, label: t('editor.days.statuses.booked') },
-            { value: true, label: t('editor.days.statuses.onHold') },
-          ]}
-          value={shoot.isTentative}
-          onChange={(isTentative) => autofill.enterValue('isTentative', isTentative)}
-        />
+        {!shoot.isCanceled && (
+          <ChipGroup
+            label={t('editor.days.status')}
+            options={[
+              { value: false, label: t('editor.days.statuses.booked') },
+              { value: true, label: t('editor.days.statuses.onHold') },
+            ]}
+            value={shoot.isTentative}
+            onChange={(isTentative) => autofill.enterValue('isTentative', isTentative)}
+          />
+        )}
         <WorkTypeButton
           workType={shoot.workType}
           onChange={(workType) => autofill.enterValue('workType', workType)}
