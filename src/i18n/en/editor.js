@@ -20,7 +20,7 @@ export const editor = {
     guaranteedDays: '{{count}} days, at least',
     noDays: 'Choose a day',
     invalidTimes: 'Check the times',
-    invalidRate: 'Check the rate',
+    invalidRate: 'Enter your rate',
     noAmount: '–',
   },
   production: {

@@ -45,7 +45,7 @@ export const pay = {
     noLongerCalculated: 'No longer due under the pay rules',
   },
   title: 'Pay',
-  subtitle: '{{title}} · {{date}}',
+  subtitle: '{{date}} · {{title}}',
   save: 'Save paycheck',
   saved: 'Paycheck saved',
   disclaimer: 'An estimate under {{contract}} pay rules. Tap any line to change it.',

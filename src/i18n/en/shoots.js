@@ -70,7 +70,7 @@ export const shoots = {
     inDays_one: 'Next shoot',
     inDays_other: 'In {{count}} days',
     dayOfThisWeek: 'Day {{dayNumber}} of {{dayCount}} this week',
-    dayOfLaterWeek: 'Day {{dayNumber}} of {{dayCount}} that week',
+    dayOfLaterWeek: 'Day {{dayNumber}} of {{dayCount}}',
   },
   directions: { label: 'Directions', noMapsApp: 'This device has no maps app.' },
   hold: {

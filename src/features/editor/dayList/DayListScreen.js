@@ -56,7 +56,7 @@ export function DayListScreen({ productionId, startDate, endDate }) {
       <View style={styles.column}>
         <ScreenHeader
           title={t('editor.dayList.title')}
-          subtitle={joinDetails([days[0].production.title, formatWorkDates(days, today)])}
+          subtitle={joinDetails([formatWorkDates(days, today), days[0].production.title])}
         />
         <CardList
           sections={[{ key: 'days', items: days }]}

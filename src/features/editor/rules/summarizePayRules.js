@@ -6,6 +6,7 @@ import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayRateCents } from '../../../domain/pay/dayRate';
 import { findMissedScaleCents, listScaleRates } from '../../../domain/pay/scale';
 import { getOvertimeTerms, listOvertimeTiers } from '../../../domain/pay/tiers';
+import { WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 
@@ -54,6 +55,11 @@ export function summarizePayRules(shoot) {
     Object.keys(shoot.ruleOverrides).length > 0 && translateSummary('changed'),
     doubleTime &&
       translateSummary('doubleTime', { hours: doubleTime.startMinute / MINUTES_PER_HOUR }),
+    shoot.rateUnit === 'weekly' &&
+      translateSummary('weeklyTier', {
+        factor: shoot.payRules.overtimeFactor,
+        hours: WORK_WEEK_HOURS,
+      }),
     summarizeExtras(shoot.payRules),
   ]);
 }

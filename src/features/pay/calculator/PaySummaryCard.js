@@ -27,7 +27,7 @@ export function PaySummaryCard({ day }) {
   return (
     <KeyCard>
       <KeyTotal label={describePayTotal(day)} amountCents={grossCents} />
-      <PayBar payLines={payLines} />
+      {payLines.length > 1 && <PayBar payLines={payLines} />}
       <View style={[styles.figures, isStacked && styles.stackedFigures]}>
         <KeyFigure
           label={t('pay.summary.deductions', { taxRatePct })}
