@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { buildDayListHref } from './dayList/buildDayListHref';
 import { selectHistory } from './editorSelectors';
 import { ShootEditor } from './ShootEditor';
 import { createBookingSchema, getFormValues } from './shootForm';
@@ -62,14 +63,7 @@ export function NewShootScreen({ productionId, date }) {
     if (shoots.length === 1) {
       router.replace(`/shoot/${firstShoot.id}`);
     } else if (firstShoot.date < today && !firstShoot.isTentative && requiresTimes(firstShoot)) {
-      router.replace({
-        pathname: '/shoot/days',
-        params: {
-          productionId: firstShoot.productionId,
-          startDate: firstShoot.date,
-          endDate: shoots.at(-1).date,
-        },
-      });
+      router.replace(buildDayListHref(shoots));
     } else {
       const count = shoots.length;
       showToast(t(firstShoot.isTentative ? 'editor.daysHeld' : 'editor.daysSaved', { count }));

@@ -8,6 +8,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
+import { getDayPay } from '../../domain/pay/dayPay';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { DESTINATIONS } from '../../shared/navigation/destinations';
@@ -18,6 +19,7 @@ import {
 } from '../../store/selectors';
 import { DayTimesSheet } from '../clock/DayTimesSheet';
 import { selectHolds } from '../shoots/holds/holdSelectors';
+import { buildDayListHref } from '../editor/dayList/buildDayListHref';
 
 /**
  * The checks to chase and to wait for, then the days that need an answer, then `children`. The
@@ -64,7 +66,18 @@ export function SummaryCard({ children }) {
   );
 }
 
-/** Asks for a single day's times directly, and opens several as a list. */
+/** Whether ascending `days` are one production's, within a week, and each lacks a call or wrap. */
+function isUntimedWeek(days) {
+  const { productionId, date } = days[0].shoot;
+  return days.every(
+    (day) =>
+      day.shoot.productionId === productionId &&
+      countDaysBetween(date, day.shoot.date) < DAYS_PER_WEEK &&
+      getDayPay(day).basis === 'guarantee',
+  );
+}
+
+/** Asks for the times of a single day or week directly, and opens any other days in Shoots. */
 function MissingTimesRow({ days }) {
   const { t } = useTranslation();
   const [editedId, setEditedId] = useState(null);
@@ -73,6 +86,8 @@ function MissingTimesRow({ days }) {
   function askForTimes() {
     if (days.length === 1) {
       setEditedId(days[0].shoot.id);
+    } else if (isUntimedWeek(days)) {
+      router.navigate(buildDayListHref(days.map((day) => day.shoot)));
     } else {
       router.navigate(`${DESTINATIONS.shoots.href}?needsTimesAt=${Date.now()}`);
     }

@@ -150,7 +150,7 @@ export const editor = {
   dayList: {
     title: 'Check your times',
     intro:
-      'Change any call or wrap that was different, or tap a day for its meals. Changes save right away.',
+      'Set or correct each call and wrap, or tap a day for its meals. Changes save right away.',
     needsTimes: 'Guarantee, until times are in',
     hours: '{{hours}}\u00a0h',
     nextDay: '+1\u00a0day',

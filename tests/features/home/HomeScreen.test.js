@@ -104,6 +104,14 @@ describe('HomeScreen', () => {
     expect(screen.getByLabelText(cardLabel)).toHaveTextContent(/Night Desk/);
   });
 
+  test("opens one list for the missing times of a production's week", async () => {
+    await renderHome(buildNightDeskShoots(['2027-01-11', '2027-01-13'], { callTime: null }));
+
+    await pressButton(/^2 days need times/);
+
+    expect(screen.getAllByRole('button', { name: 'Call, Not set' })).toHaveLength(2);
+  });
+
   test('asks for a missing call time', async () => {
     await renderHome(buildNightDeskShoots([TOMORROW], { callTime: null }));
 

@@ -44,7 +44,7 @@ function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
 /** Saves a new call or wrap at once. One that needs a further choice opens all the day's times. */
 export function DayTimesRow({ day }) {
   const { t } = useTranslation();
-  const { updateShoot } = useActions();
+  const { confirmShootTimes, updateShoot } = useActions();
   const saveChange = useSave();
   const today = useToday();
   const { shoot } = day;
@@ -106,7 +106,7 @@ export function DayTimesRow({ day }) {
       {sheetChanges && (
         <TimesSheet
           shoot={{ ...shoot, ...sheetChanges }}
-          onSave={(changes) => updateShoot(shoot.id, { ...sheetChanges, ...changes })}
+          onSave={(changes) => confirmShootTimes(shoot.id, { ...sheetChanges, ...changes })}
           onClose={() => setSheetChanges(null)}
         />
       )}
