@@ -23,11 +23,11 @@ export function UpcomingDaySections({ day, hasClock }) {
         <ZoneCard shootId={shoot.id} />
       </EqualRow>
       {hasClock && <AdjustmentsSection shoot={shoot} />}
+      <BookingSection day={day} />
       <WardrobeSection shootId={shoot.id} />
       <ShootFilesSection shootId={shoot.id} />
       <ProductionContactsSection productionId={production.id} />
       <ShootExpensesSection shootId={shoot.id} />
-      <BookingSection day={day} />
     </>
   );
 }
