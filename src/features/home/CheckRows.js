@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SummaryRow } from './SummaryRow';
 import { sumBy } from '../../domain/collections';
-import { formatShortDate } from '../../domain/dateFormat';
-import { countDaysBetween, DAYS_PER_WEEK, getWeekdayIndex } from '../../domain/dates';
+import { formatShortDate, formatWeekday } from '../../domain/dateFormat';
+import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
-import { formats } from '../../i18n/en/formats';
 import { getCheckHref } from '../../shared/payments/describeCheck';
 import { openPayments } from '../../shared/payments/openPayments';
 import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
@@ -45,7 +44,7 @@ function describeNextCheck({ expectedDate }, today) {
   if (dayCount <= 1) {
     return i18n.t(dayCount === 0 ? 'home.nextCheck.today' : 'home.nextCheck.tomorrow');
   }
-  const weekday = formats.weekdayNames[getWeekdayIndex(expectedDate)];
+  const weekday = formatWeekday(expectedDate);
   return i18n.t('home.nextCheck.later', { date: dayCount < DAYS_PER_WEEK ? weekday : date });
 }
 
