@@ -9,8 +9,11 @@ export function describeCall({ callTime }) {
     : i18n.t('shoots.call.time', { time: formatClockTime(callTime) });
 }
 
-/** "Tomorrow", or "Fri, Jan 22". */
+/** "Today", "Tomorrow", or "Fri, Jan 22". */
 export function describeCallDate({ date }, today) {
+  if (date === today) {
+    return i18n.t('common.today');
+  }
   return date === addDays(today, 1)
     ? i18n.t('shoots.call.tomorrow')
     : formatWeekdayDate(date, today);

@@ -44,9 +44,18 @@ export const selectDaysNeedingTimes = createDayFilter(
     (needsTimes(day.shoot, clock) || getDayPay(day).basis === 'invalid'),
 );
 
-/** Returns the Days whose pay clock is running or counting down, by ascending call. */
-export const selectOpenClockDays = createDayFilter(selectUpcomingDays, ({ shoot }, clock) =>
-  hasOpenClock(shoot, clock),
+/**
+ * Returns the Days whose pay clock is running or counting down, by ascending call. While a shoot
+ * runs past midnight its date counts as today, so the next day's opens only shortly before call.
+ */
+export const selectOpenClockDays = createSelector(
+  [selectUpcomingDays, selectArgument],
+  (days, clock) => {
+    const overnightDay = days.findLast(({ shoot }) => shoot.date < clock.today);
+    const today = overnightDay?.shoot.date ?? clock.today;
+    return days.filter(({ shoot }) => hasOpenClock(shoot, { ...clock, today }));
+  },
+  { memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
 export const selectDaysWrappedToday = createDayFilter(

@@ -35,6 +35,23 @@ describe('HomeScreen without shoots', () => {
   });
 });
 
+describe('HomeScreen during a shoot that runs past midnight', () => {
+  const shoots = buildNightDeskShoots(['2027-01-18', TODAY], { callTime: '18:00' });
+
+  test("shows today's shoot as the next call", async () => {
+    await renderHome(shoots, { now: '2027-01-19T02:00:00-08:00' });
+
+    expect(screen.getByLabelText('Pay clock')).toHaveTextContent(/Mon, Jan 18/);
+    expect(getNextShoot()).toHaveTextContent(/Today · Call 6:00\sPM/);
+  });
+
+  test("opens today's pay clock shortly before its call", async () => {
+    await renderHome(shoots, { now: '2027-01-19T17:30:00-08:00' });
+
+    expect(screen.getAllByLabelText('Pay clock')).toHaveLength(2);
+  });
+});
+
 describe('HomeScreen', () => {
   test('greets by the time of day', async () => {
     await renderHome(buildNightDeskShoots([TOMORROW]));
