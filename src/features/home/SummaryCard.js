@@ -45,7 +45,7 @@ export function SummaryCard({ children }) {
       {shortChecks.length > 0 && <CheckTotalRow status="short" checks={shortChecks} />}
       {nextCheck && <NextCheckRow check={nextCheck} />}
       {laterChecks.length > 0 && <CheckTotalRow status="expected" checks={laterChecks} />}
-      {checks.length === 0 && shortChecks.length === 0 && (
+      {checks.length === 0 && shortChecks.length === 0 && !hold && (
         <ListRow
           leading={<IconCircle icon="wallet-outline" tone="plain" />}
           title={t('home.summary.emptyTitle')}
