@@ -241,3 +241,10 @@ describe('PayScreen for a paid day', () => {
     expect(app.getShoot().adjustments).toMatchObject([{ amountCents: 3750 }]);
   });
 });
+
+test('PayScreen does not ask for the wrap of a day on hold', async () => {
+  await renderCalculator({ shoot: { wrapTime: null, mealBreaks: [], isTentative: true } });
+
+  expect(screen.getByText('This day is on hold')).toBeOnTheScreen();
+  expect(screen.queryByText('When did you wrap?')).not.toBeOnTheScreen();
+});

@@ -38,7 +38,7 @@ export function PayEditor({ header, savedDay }) {
   const [selectedLine, setSelectedLine] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
   const [isEditingTimes, setIsEditingTimes] = useState(
-    needsWrap && shoot.date <= today && !isPaidDay(day),
+    needsWrap && shoot.date <= today && !shoot.isTentative && !isPaidDay(day),
   );
   const editTimes = () => setIsEditingTimes(true);
   const submitPaycheck = () => submitForm(() => scrollRef.current?.scrollToEnd());
