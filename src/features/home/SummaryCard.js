@@ -18,8 +18,8 @@ import {
   selectShortChecks,
 } from '../../store/selectors';
 import { DayTimesSheet } from '../clock/DayTimesSheet';
-import { selectHolds } from '../shoots/holds/holdSelectors';
 import { buildDayListHref } from '../editor/dayList/buildDayListHref';
+import { selectHolds } from '../shoots/holds/holdSelectors';
 
 /**
  * The checks to chase and to wait for, then the days that need an answer, then `children`. The

@@ -4,9 +4,9 @@ import { formatMoney } from '../../../domain/money';
 import { calculateFittingLine } from '../../../domain/pay/allowances';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayRateCents } from '../../../domain/pay/dayRate';
+import { WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
 import { findMissedScaleCents, listScaleRates } from '../../../domain/pay/scale';
 import { getOvertimeTerms, listOvertimeTiers } from '../../../domain/pay/tiers';
-import { WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 
