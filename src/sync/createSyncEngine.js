@@ -23,6 +23,11 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   const syncTask = createRetryingTask(runSync, getIsOnline);
   const accountTask = createRetryingTask(refreshAccount, getIsOnline);
   const uploadQueue = createUploadQueue({ ...fileContext, getIsOnline });
+  const fileOperations = createFileOperations({
+    ...fileContext,
+    createId,
+    onQueued: uploadQueue.requestRun,
+  });
   const cleanupTask = createRetryingTask(() => removeObsoleteFiles(fileContext), getIsOnline);
   const tasks = [syncTask, accountTask, uploadQueue, cleanupTask];
   const liveConnection = createLiveConnection({
@@ -40,7 +45,9 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   }
 
   async function reuploadFiles() {
-    await actions.requeueLocalFiles(Object.keys(selectLocalFiles(store.getState())));
+    const fileIds = Object.keys(selectLocalFiles(store.getState()));
+    const localUris = await Promise.all(fileIds.map(fileOperations.getLocalUri));
+    await actions.requeueLocalFiles(fileIds.filter((_fileId, index) => localUris[index] !== null));
     uploadQueue.requestRun();
   }
 
@@ -125,11 +132,6 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
     }
   }
 
-  const fileOperations = createFileOperations({
-    ...fileContext,
-    createId,
-    onQueued: uploadQueue.requestRun,
-  });
   return {
     setOnline,
     resume,

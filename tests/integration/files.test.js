@@ -2,6 +2,7 @@ import { attachPhoto, pickPhoto, verifyDownload, waitForUploadState } from './su
 import { setUpBackend } from './support/setUpBackend';
 import { waitUntil } from '../../dev/backend/waitUntil';
 import { selectLocalFiles, selectProfilePhotoId } from '../../src/store/selectors';
+import { stallUpload } from '../support/transfers';
 
 const { createSignedInDevice, createDevicePair } = setUpBackend();
 
@@ -34,7 +35,7 @@ test('an upload whose response is lost succeeds when it is sent again', async ()
 
 test('downloadFile resolves with null while the file is still on the other device', async () => {
   const [phone, tablet] = await createDevicePair();
-  jest.spyOn(phone.services.fileSystem, 'uploadFile').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(phone.services.fileSystem, 'uploadFile').mockImplementation(stallUpload);
   const fileId = await attachPhoto(phone);
   await waitUntil(() => tablet.getState().attachments[fileId], 'the attachment');
 

@@ -223,6 +223,24 @@ describe('createUploadQueue', () => {
     expect(client.uploadFile).not.toHaveBeenCalled();
   });
 
+  test('does not upload an invalid copy after a server restore', async () => {
+    const client = await createOnlineClient();
+    await attachPhoto(client);
+    const storedFiles = client.services.device.getStoredFiles();
+    const [invalidPath] = storedFiles.keys();
+    storedFiles.set(invalidPath, new Blob(['<html>']));
+    const validFileId = await attachPhoto(client);
+    client.uploadFile.mockClear();
+    client.routes['GET /sync'].mockRejectedValueOnce(
+      buildHttpError(409, { code: 'sync_epoch_changed' }),
+    );
+
+    await client.sync.syncNow();
+    await flushPromises();
+
+    expect(client.uploadFile.mock.calls.map(([{ fields }]) => fields.id)).toEqual([validFileId]);
+  });
+
   test('stores the type that the server detects', async () => {
     const { client } = await uploadAsHeic();
 

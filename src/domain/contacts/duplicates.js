@@ -47,7 +47,8 @@ export function findDuplicates(contact, { regionCode, entriesByKey }) {
     .flatMap(({ key }) => entriesByKey.get(key) ?? [])
     .filter((match) => match.contact.id !== contact.id && !isMarkedDistinct(contact, match.contact))
     .filter(
-      (match) => match.reason !== 'phone' || isSamePhone(contact.phone, match.contact.phone, regionCode),
+      (match) =>
+        match.reason !== 'phone' || isSamePhone(contact.phone, match.contact.phone, regionCode),
     );
   return [...groupBy(matches, (match) => match.contact)].map(([duplicate, entries]) => ({
     contact: duplicate,

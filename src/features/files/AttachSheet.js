@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,9 @@ import { useToast } from '../../components/overlay/ToastProvider';
 export function AttachSheet({ shootId = null, defaultKind, onClose, ...sourceProps }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { control } = useForm({ defaultValues: { kind: defaultKind } });
+  // `defaultKind` follows the latest file, which can change while the sheet is open.
+  const [initialKind] = useState(defaultKind);
+  const { control } = useForm({ defaultValues: { kind: initialKind } });
   const kind = useWatch({ control, name: 'kind' });
 
   function handleComplete(fileCount) {
@@ -20,7 +23,11 @@ export function AttachSheet({ shootId = null, defaultKind, onClose, ...sourcePro
 
   return (
     <Sheet title={t('files.attach.title')} subtitle={t('files.attach.subtitle')} onClose={onClose}>
-      <KindField control={control} isDocument={kind === 'pdf'} />
+      <KindField
+        control={control}
+        isDocument={initialKind === 'pdf'}
+        offersStub={initialKind === 'pay_stub'}
+      />
       <FileSources target={{ kind, shootId }} onComplete={handleComplete} {...sourceProps} />
     </Sheet>
   );

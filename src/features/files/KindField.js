@@ -5,9 +5,10 @@ import { ATTACHMENT_KINDS } from '../../domain/files';
 import { translateOptions } from '../../i18n/translateOptions';
 
 /** Offers 'pdf' for a document and 'photo' otherwise, beside the kinds that fit any file. */
-export function KindField({ control, isDocument }) {
+export function KindField({ control, isDocument, offersStub = true }) {
   const { t } = useTranslation();
-  const kinds = ATTACHMENT_KINDS.filter((kind) => kind !== (isDocument ? 'photo' : 'pdf'));
+  const hiddenKinds = [isDocument ? 'photo' : 'pdf', !offersStub && 'pay_stub'];
+  const kinds = ATTACHMENT_KINDS.filter((kind) => !hiddenKinds.includes(kind));
   return (
     <ChipField
       control={control}

@@ -54,7 +54,7 @@ describe('FilesScreen', () => {
 
     await renderFiles('/files', [buildAttachment({ name })]);
 
-    expect(listFileNames()).toEqual(['HARBOR_LIGHTS_S02_E…T_REVISED_DAY_13.pdf']);
+    expect(listFileNames()).toEqual(['HARBOR_LIGHTS_S02…REVISED_DAY_13.pdf']);
   });
 });
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsRow } from './DetailsRow';
 import { EditFileSheet } from './EditFileSheet';
-import { FileHeader } from './FileHeader';
 import { FileLinks } from './FileLinks';
 import { FilePreview } from './FilePreview';
 import { UploadCard } from './UploadCard';
@@ -14,6 +13,7 @@ import { DeleteButton } from '../../../components/DeleteButton';
 import { EditButton } from '../../../components/EditButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { goBack } from '../../../components/layout/goBack';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -24,12 +24,14 @@ import { formatFileSize, isPdf } from '../../../domain/files';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { useLocalFile } from '../useLocalFile';
+import { useShortFileName } from '../useShortFileName';
 
 export function FileDetail({ attachment, onDelete }) {
   const { t } = useTranslation();
   const { getTimeZone, PdfView } = useServices();
   const { syncNow } = useSync();
   const today = useToday();
+  const title = useShortFileName(attachment.name);
   const localFile = useLocalFile(attachment.id);
   const [isEditing, setIsEditing] = useState(false);
   const { shareFile, openInOtherApp } = useFileExport(attachment, localFile.uri);
@@ -41,8 +43,8 @@ export function FileDetail({ attachment, onDelete }) {
     ? { icon: 'open-outline', label: t('files.detail.openPdf'), onPress: openPdf }
     : { icon: 'expand-outline', label: t('files.detail.openPhoto'), onPress: openPhoto };
   const header = (
-    <FileHeader
-      name={attachment.name}
+    <ScreenHeader
+      title={title}
       subtitle={t('files.detail.subtitle', {
         kind: t(`files.kinds.${attachment.kind}`),
         size: formatFileSize(attachment.sizeBytes),

@@ -2,12 +2,12 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 
-import { FileHeader } from './FileHeader';
 import { MissingFileState } from './MissingFileState';
 import { useFileExport } from './useFileExport';
 import { ZoomView } from './ZoomView';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useServices } from '../../../context/ServicesContext';
 import { ThemeProvider } from '../../../context/ThemeContext';
 import { isPdf } from '../../../domain/files';
@@ -15,6 +15,7 @@ import { useStore } from '../../../hooks/useStore';
 import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { LocalImage } from '../LocalImage';
 import { useLocalFile } from '../useLocalFile';
+import { useShortFileName } from '../useShortFileName';
 
 /** Shows a photo, or a PDF where the platform has a `PdfView`, full screen and dark in both themes. */
 export function ViewerScreen({ fileId }) {
@@ -35,6 +36,7 @@ export function ViewerScreen({ fileId }) {
 function Viewer({ attachment }) {
   const { t } = useTranslation();
   const { PdfView } = useServices();
+  const title = useShortFileName(attachment.name);
   const localFile = useLocalFile(attachment.id);
   const { shareFile } = useFileExport(attachment, localFile.uri);
   const Content = isPdf(attachment) ? PdfView : ZoomablePhoto;
@@ -49,7 +51,7 @@ function Viewer({ attachment }) {
 
   return (
     <Screen>
-      <FileHeader isModal name={attachment.name} action={shareButton} />
+      <ScreenHeader isModal title={title} action={shareButton} />
       {localFile.uri === null ? (
         <MissingFileState localFile={localFile} />
       ) : (

@@ -17,7 +17,7 @@ export function BackUpButton() {
     setIsRunning(true);
     const backupState = await sync.backUpNow().then(
       () => selectBackupState(store.getState()),
-      () => 'storage_full',
+      () => 'failed',
     );
     setIsRunning(false);
     if (backupState === 'complete') {
