@@ -46,7 +46,9 @@ test('a shoot 42 miles from the center is 12.0 miles outside and earns mileage',
   const { shoot } = await account.seedShoot(WRAPPED_YESTERDAY);
   await page.goto(`/shoot/${shoot.id}`);
   await pressButton(page, 'Edit shoot');
+  await pressButton(page, /^Location/);
   await fillField(page, 'Coordinates', '34.17° N, 119.1018° W');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Save shoot');
 
   await pressButton(page, 'Studio zone, Outside 12.0 mi');
@@ -70,6 +72,7 @@ test('a pin tapped on a city while offline is saved at that city', async ({ page
 
   await expect(page.getByText('Pin saved')).toBeVisible();
   await page.goto(`/shoot/${shoot.id}/edit`);
+  await pressButton(page, /^Location/);
   await expect(getField(page, 'Coordinates')).toHaveValue(/^34\.1[78]\d*, -118\.3[01]\d*$/);
 });
 
