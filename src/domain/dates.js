@@ -2,7 +2,7 @@
 // milliseconds. Dates and months compare as strings. Only the functions that take `timeZone` do a
 // zone lookup, which is slow without a JIT: do not call them for each row of a list.
 import { DateTime, IANAZone } from 'luxon';
-import { lruMemoize } from 'reselect';
+import { lruMemoize, weakMapMemoize } from 'reselect';
 
 import { getCanonicalTimeZone } from './timeZoneAliases';
 
@@ -12,6 +12,7 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
@@ -122,6 +123,15 @@ export function isKnownTimeZone(timeZone) {
   return IANAZone.create(getCanonicalTimeZone(timeZone)).isValid;
 }
 
+const getWeekOffset = weakMapMemoize((zone, weekIndex) => zone.offset(weekIndex * MS_PER_WEEK));
+
+/** No zone changes its offset twice in a week, so most days need no lookup of their own. */
+function getOffset(zone, timestamp) {
+  const weekIndex = Math.floor(timestamp / MS_PER_WEEK);
+  const offset = getWeekOffset(zone, weekIndex);
+  return offset === getWeekOffset(zone, weekIndex + 1) ? offset : zone.offset(timestamp);
+}
+
 /**
  * False when `timeZone` has one UTC offset throughout `date` and the following day. It keeps its
  * last result, because validating and pricing a day ask several times.
@@ -129,6 +139,6 @@ export function isKnownTimeZone(timeZone) {
 export const isNearOffsetChange = lruMemoize((date, timeZone) => {
   const zone = IANAZone.create(getCanonicalTimeZone(timeZone));
   // One day of margin on each side covers every UTC offset.
-  const startOffset = zone.offset(getUtcMidnight(date) - MS_PER_DAY);
-  return startOffset !== zone.offset(getUtcMidnight(date) + 3 * MS_PER_DAY);
+  const startOffset = getOffset(zone, getUtcMidnight(date) - MS_PER_DAY);
+  return startOffset !== getOffset(zone, getUtcMidnight(date) + 3 * MS_PER_DAY);
 });

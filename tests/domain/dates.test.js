@@ -10,6 +10,7 @@ import {
   getDateInZone,
   getTimestamp,
   getWeekStart,
+  isNearOffsetChange,
 } from '../../src/domain/dates';
 
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -75,5 +76,22 @@ describe('time zones', () => {
 
   test('getTimestamp throws for an unknown zone', () => {
     expect(() => getTimestamp('2027-01-12', '07:00', 'Nowhere/City')).toThrow('Nowhere/City');
+  });
+});
+
+describe('isNearOffsetChange', () => {
+  test('is true only from two days before each transition through the day after it', () => {
+    const dates = Array.from({ length: 365 }, (_date, index) => addDays('2027-01-01', index));
+
+    expect(dates.filter((date) => isNearOffsetChange(date, 'America/Los_Angeles'))).toEqual([
+      ...['2027-03-12', '2027-03-13', '2027-03-14', '2027-03-15'],
+      ...['2027-11-05', '2027-11-06', '2027-11-07', '2027-11-08'],
+    ]);
+  });
+
+  test('does not reuse the offsets of another zone', () => {
+    isNearOffsetChange('2027-03-14', 'America/Denver');
+
+    expect(isNearOffsetChange('2027-03-14', 'America/Phoenix')).toBe(false);
   });
 });
