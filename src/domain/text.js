@@ -1,9 +1,20 @@
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 /** Removes the zero-width and direction marks that pasted text can contain. */
 export function removeInvisibleCharacters(text) {
   return text.replace(INVISIBLE_PATTERN, '');
+}
+
+function foldUnicode(text) {
+  return removeInvisibleCharacters(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(DIACRITIC_PATTERN, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s/g, ' ');
 }
 
 /**
@@ -11,14 +22,12 @@ export function removeInvisibleCharacters(text) {
  * typographic quotes that phone keyboards insert. Null becomes ''.
  */
 export function normalizeText(text) {
-  return removeInvisibleCharacters(text ?? '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(DIACRITIC_PATTERN, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ')
-    .trim();
+  if (!text) {
+    return '';
+  }
+  // A first search normalizes every row, and most hold only ASCII.
+  const foldedText = PRINTABLE_ASCII_PATTERN.test(text) ? text.toLowerCase() : foldUnicode(text);
+  return foldedText.replace(/ {2,}/g, ' ').trim();
 }
 
 /** Joins a row's nullable fields into the text that a search matcher takes. Cache it per row. */

@@ -1,10 +1,11 @@
-import { describeCategory } from './describeContact';
 import { compareStrings } from '../../domain/collections';
 import { buildDuplicateIndex } from '../../domain/contacts/duplicates';
 import { buildSearchText, createSearchMatcher, normalizeText } from '../../domain/text';
+import { i18n } from '../../i18n';
 import { selectPastProductions } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
+const CATEGORY_NAMES = i18n.t('contacts.categories', { returnObjects: true });
 const PHONE_QUERY_PATTERN = /^[\s(+]*\d[\d\s().-]*$/;
 const NATIONAL_NUMBER_LENGTH = 10;
 
@@ -27,7 +28,7 @@ const selectSearchEntries = createSelector(
       contact,
       searchText: buildSearchText([
         contact.name,
-        describeCategory(contact.category),
+        CATEGORY_NAMES[contact.category],
         contact.company,
         contact.email,
         contact.phone,

@@ -7,6 +7,11 @@ import { getCheckTitle } from '../../shared/payments/describeCheck';
 import { selectShootAttachments } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
+// Looked up once, because a search builds the caption of every file.
+const CHECK_LABEL = i18n.t('files.check.linked');
+const EXPENSE_LABEL = i18n.t('files.expense.linked');
+const CATEGORY_NAMES = i18n.t('expenses.categories', { returnObjects: true });
+
 function sortNewestFirst(attachments) {
   return [...attachments].sort((first, second) =>
     compareStrings(second.createdAt, first.createdAt),
@@ -30,7 +35,7 @@ export function selectCheckCaption({ payments, productions }, paymentId) {
   }
   const { payerName, productionId } = payment;
   const title = getCheckTitle({ payment, payerName, production: productions[productionId] });
-  return joinDetails([i18n.t('files.check.linked'), title]);
+  return joinDetails([CHECK_LABEL, title]);
 }
 
 /** "Expense · Parking and tolls", or null if `expenseId` names no live expense. */
@@ -39,8 +44,7 @@ export function selectExpenseCaption({ expenses }, expenseId) {
   if (!expense) {
     return null;
   }
-  const category = i18n.t(`expenses.categories.${expense.category}`);
-  return joinDetails([i18n.t('files.expense.linked'), category]);
+  return joinDetails([EXPENSE_LABEL, CATEGORY_NAMES[expense.category]]);
 }
 
 const selectSearchTexts = createSelector(
