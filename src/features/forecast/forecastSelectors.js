@@ -11,12 +11,8 @@ import {
   selectLedger,
   selectUpcomingDays,
 } from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
+import { createSelector, selectToday } from '../../store/selectors/createSelector';
 import { selectWorkedOrPaidDays } from '../export/exportSelectors';
-
-function selectToday(_state, { today }) {
-  return today;
-}
 
 /** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(

@@ -11,7 +11,11 @@ import {
   selectShortChecks,
   selectWorkedDays,
 } from '../../store/selectors';
-import { createSelector, hasSameItems, selectArgument } from '../../store/selectors/createSelector';
+import {
+  createListSelector,
+  createSelector,
+  selectArgument,
+} from '../../store/selectors/createSelector';
 
 function passClock(selector) {
   return (state, _productionId, clock) => selector(state, clock);
@@ -21,9 +25,7 @@ function filterByProduction(items, productionId) {
   return items.filter(({ production }) => production.id === productionId);
 }
 
-const selectProductionDays = createSelector([selectDays, selectArgument], filterByProduction, {
-  memoizeOptions: { resultEqualityCheck: hasSameItems },
-});
+const selectProductionDays = createListSelector([selectDays, selectArgument], filterByProduction);
 
 /** The days that were worked or paid. */
 export const selectEarningDays = createSelector(

@@ -1,8 +1,9 @@
 // Each selector takes `(state, clock)`, as `useClockSelector` passes them. A list keeps its
 // identity from minute to minute while its Days keep theirs.
-import { createSelector, hasSameItems, selectArgument } from './createSelector';
+import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
 import { getDayPay } from '../../domain/pay/dayPay';
+import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import {
   getActiveDateRange,
   hasOpenClock,
@@ -13,10 +14,8 @@ import {
 } from '../../domain/shoots/shootStatus';
 
 function createDayFilter(selectSourceDays, isMatch) {
-  return createSelector(
-    [selectSourceDays, selectArgument],
-    (days, clock) => days.filter((day) => isMatch(day, clock)),
-    { memoizeOptions: { resultEqualityCheck: hasSameItems } },
+  return createListSelector([selectSourceDays, selectArgument], (days, clock) =>
+    days.filter((day) => isMatch(day, clock)),
   );
 }
 
@@ -26,9 +25,29 @@ const selectRecentAndFutureDays = createSelector(
   (days, firstDate) => days.slice(days.findLastIndex(({ shoot }) => shoot.date < firstDate) + 1),
 );
 
-/** Returns the Days that are earned, paid or not, by ascending date. */
-export const selectWorkedDays = createDayFilter(selectDays, ({ shoot }, clock) =>
+const selectOlderDays = createListSelector(
+  [selectDays, selectRecentAndFutureDays],
+  (days, laterDays) => days.slice(0, days.length - laterDays.length),
+);
+
+// Their status does not depend on `now`, so neither a tick nor a recent day's edit reads them.
+const selectOlderWorkedDays = createSelector([selectOlderDays, selectToday], (days, today) =>
+  days.filter(({ shoot }) => isWorkedShoot(shoot, { today })),
+);
+
+const selectRecentWorkedDays = createDayFilter(selectRecentAndFutureDays, ({ shoot }, clock) =>
   isWorkedShoot(shoot, clock),
+);
+
+/** Returns the Days that are earned, paid or not, by ascending date. */
+export const selectWorkedDays = createListSelector(
+  [selectOlderWorkedDays, selectRecentWorkedDays],
+  (olderDays, recentDays) => olderDays.concat(recentDays),
+);
+
+/** Returns the worked Days that have no payment. */
+export const selectOwedDays = createListSelector([selectWorkedDays], (days) =>
+  days.filter((day) => !isPaidDay(day)),
 );
 
 /** Returns the booked Days that are scheduled or shooting today, by ascending date. */
@@ -38,10 +57,8 @@ export const selectUpcomingDays = createDayFilter(selectRecentAndFutureDays, ({ 
 
 /** Returns the unpaid past Days whose times are missing, only planned or invalid. */
 export const selectDaysNeedingTimes = createDayFilter(
-  selectWorkedDays,
-  (day, clock) =>
-    day.payments.length === 0 &&
-    (needsTimes(day.shoot, clock) || getDayPay(day).basis === 'invalid'),
+  selectOwedDays,
+  (day, clock) => needsTimes(day.shoot, clock) || getDayPay(day).basis === 'invalid',
 );
 
 /**

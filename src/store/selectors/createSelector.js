@@ -7,12 +7,26 @@ import { createSelectorCreator, lruMemoize } from 'reselect';
  */
 export const createSelector = createSelectorCreator({ memoize: lruMemoize });
 
-/** A `resultEqualityCheck` that keeps a list's identity while its items keep theirs. */
 export function hasSameItems(first, second) {
-  return first.length === second.length && first.every((item, index) => item === second[index]);
+  return (
+    first === second ||
+    (first.length === second.length && first.every((item, index) => item === second[index]))
+  );
+}
+
+/** Creates a selector whose list keeps its identity while its items keep theirs. */
+export function createListSelector(inputSelectors, buildList) {
+  return createSelector(inputSelectors, buildList, {
+    memoizeOptions: { resultEqualityCheck: hasSameItems },
+  });
 }
 
 /** The input selector for the second parameter of a `(state, argument)` selector. */
 export function selectArgument(_state, argument) {
   return argument;
+}
+
+/** The input selector of a `(state, clock)` selector whose result lasts all day. */
+export function selectToday(_state, { today }) {
+  return today;
 }

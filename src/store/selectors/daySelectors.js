@@ -1,5 +1,5 @@
 import { createSelector, hasSameItems } from './createSelector';
-import { compareStrings, groupBy } from '../../domain/collections';
+import { compareStrings } from '../../domain/collections';
 import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
 import { compareShoots } from '../../domain/shoots/shootStatus';
 
@@ -28,9 +28,13 @@ export const selectDatedPayments = createSelector([(state) => state.payments], (
 );
 
 const selectPaymentsByShootId = createSelector([selectDatedPayments], (payments) => {
-  const pairs = payments.flatMap((payment) => payment.shootIds.map((id) => ({ id, payment })));
-  const groups = [...groupBy(pairs, ({ id }) => id)];
-  return new Map(groups.map(([id, group]) => [id, group.map(({ payment }) => payment)]));
+  const paymentsByShootId = new Map();
+  for (const payment of payments) {
+    for (const shootId of payment.shootIds) {
+      paymentsByShootId.set(shootId, [...(paymentsByShootId.get(shootId) ?? NO_ITEMS), payment]);
+    }
+  }
+  return paymentsByShootId;
 });
 
 /** Returns the dated payments that cover a shoot, without joining every Day. */

@@ -1,6 +1,6 @@
 // `clock` is `{ today, now }`. No result depends on `now` except through the list of worked days.
-import { selectWorkedDays } from './clockSelectors';
-import { createSelector, hasSameItems, selectArgument } from './createSelector';
+import { selectOwedDays } from './clockSelectors';
+import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
@@ -8,38 +8,18 @@ import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
 
-const STABLE_LIST_OPTIONS = { memoizeOptions: { resultEqualityCheck: hasSameItems } };
-
-function selectToday(_state, { today }) {
-  return today;
-}
-
-const selectPaidDays = createSelector(
-  [selectDays],
-  (days) => days.filter(isPaidDay),
-  STABLE_LIST_OPTIONS,
-);
-
-const selectOwedDays = createSelector(
-  [selectWorkedDays],
-  (days) => days.filter((day) => !isPaidDay(day)),
-  STABLE_LIST_OPTIONS,
-);
+const selectPaidDays = createListSelector([selectDays], (days) => days.filter(isPaidDay));
 
 function isPayableBooking({ isTentative, isCanceled, cancellationPayPct }) {
   return !isTentative && (!isCanceled || cancellationPayPct > 0);
 }
 
-const selectBookedDays = createSelector(
-  [selectDays, selectOwedDays],
-  (days, owedDays) => {
-    const owedDaySet = new Set(owedDays);
-    return days.filter(
-      (day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableBooking(day.shoot),
-    );
-  },
-  STABLE_LIST_OPTIONS,
-);
+const selectBookedDays = createListSelector([selectDays, selectOwedDays], (days, owedDays) => {
+  const owedDaySet = new Set(owedDays);
+  return days.filter(
+    (day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableBooking(day.shoot),
+  );
+});
 
 const selectDelaySamples = createSelector([selectPaidDays], collectDelaySamples);
 
@@ -91,16 +71,21 @@ export const selectLedger = createSelector(
   createLedger,
 );
 
+/** `(state, today)`: the dated payments of the last 12 months. */
+export const selectRecentPayments = createSelector(
+  [selectDatedPayments, selectArgument],
+  (payments, today) => payments.filter((payment) => isRecentPayment(payment, today)),
+);
+
 /** `(state, clock)`: the last 12 months' ReceivedChecks with an open shortfall, the latest first. */
-export const selectShortChecks = createSelector(
-  [selectLedger, selectDatedPayments, selectToday],
-  (ledger, payments, today) =>
+export const selectShortChecks = createListSelector(
+  [selectLedger, (state, { today }) => selectRecentPayments(state, today)],
+  (ledger, payments) =>
     payments
-      .filter((payment) => hasStubGross(payment) && isRecentPayment(payment, today))
+      .filter(hasStubGross)
       .map(ledger.getCheck)
       .filter((check) => check.shortfallCents > 0)
       .reverse(),
-  STABLE_LIST_OPTIONS,
 );
 
 /** `(state, clock)`: see `summarizeOwedPay`. */

@@ -8,7 +8,7 @@ import {
   selectExpectedChecks,
   selectShortChecks,
 } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
+import { createSelector, selectToday } from '../../../store/selectors/createSelector';
 
 /**
  * @typedef {object} PaymentItem One row. A short check has two: its remainder and what arrived.
@@ -18,12 +18,20 @@ import { createSelector } from '../../../store/selectors/createSelector';
  * @property {object} [payment] Present when short or paid.
  */
 
-const selectReceivedItemsByMonth = createSelector([selectDatedPayments], (payments) => {
-  const items = payments
-    .map((payment) => ({ key: `paid_${payment.id}`, type: 'paid', payment }))
-    .reverse();
-  return [...groupBy(items, ({ payment }) => getMonth(payment.receivedDate))];
-});
+const selectReceivedSections = createSelector(
+  [selectDatedPayments, selectToday],
+  (payments, today) => {
+    const items = payments
+      .map((payment) => ({ key: `paid_${payment.id}`, type: 'paid', payment }))
+      .reverse();
+    const itemsByMonth = groupBy(items, ({ payment }) => getMonth(payment.receivedDate));
+    return [...itemsByMonth].map(([month, monthItems]) => ({
+      key: month,
+      title: i18n.t('payments.list.receivedIn', { month: formatMonth(month, today) }),
+      items: monthItems,
+    }));
+  },
+);
 
 function listExpectedItems(checks, status) {
   return checks
@@ -37,13 +45,8 @@ function buildShortItem(check) {
 
 /** `(state, clock)`: the list's `{ key, title, items }` sections, some of which may be empty. */
 export const selectPaymentSections = createSelector(
-  [
-    selectExpectedChecks,
-    selectShortChecks,
-    selectReceivedItemsByMonth,
-    (_state, { today }) => today,
-  ],
-  (expectedChecks, shortChecks, receivedItemsByMonth, today) => [
+  [selectExpectedChecks, selectShortChecks, selectReceivedSections],
+  (expectedChecks, shortChecks, receivedSections) => [
     {
       key: 'overdueAndShort',
       title: i18n.t('payments.list.toChase'),
@@ -54,11 +57,7 @@ export const selectPaymentSections = createSelector(
       title: i18n.t('payments.list.onTheWay'),
       items: listExpectedItems(expectedChecks, 'expected'),
     },
-    ...receivedItemsByMonth.map(([month, items]) => ({
-      key: month,
-      title: i18n.t('payments.list.receivedIn', { month: formatMonth(month, today) }),
-      items,
-    })),
+    ...receivedSections,
   ],
 );
 

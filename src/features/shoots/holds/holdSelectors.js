@@ -1,9 +1,9 @@
 import { groupHolds } from '../../../domain/shoots/holds';
 import { selectDays } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
+import { createSelector, selectToday } from '../../../store/selectors/createSelector';
 
 /** `(state, clock)`: see `groupHolds`. */
-export const selectHolds = createSelector([selectDays, (_state, { today }) => today], groupHolds);
+export const selectHolds = createSelector([selectDays, selectToday], groupHolds);
 
 /** Returns the Hold that contains a shoot, or undefined. */
 export function selectShootHold(state, clock, shootId) {
