@@ -12,6 +12,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 // By default FlashList holds the visible row in position, which hides rows added above it.
 const SCROLL_ANCHORING = { disabled: true };
+// By default FlashList fills the first screen two cells at a time, with a layout pass for each pair.
+const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
 
 /**
  * A virtualized list in which each section looks like a `RowGroup`.
@@ -76,6 +78,7 @@ export function CardList({
       ListFooterComponent={KeyboardSpacer}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      overrideProps={INITIAL_DRAW_OPTIONS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}
     />

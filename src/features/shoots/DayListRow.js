@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { DateTile } from '../../components/DateTile';
@@ -45,14 +43,13 @@ function describeTimes(day, status) {
  * @param {{ hasDate?: boolean }} props For a row whose section does not give its month.
  */
 export function DayListRow({ day, hasDate = false, onPress }) {
-  const { t } = useTranslation();
   const today = useToday();
   const { shoot, production } = day;
   const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
   const isInvalid = getDayPay(day).basis === 'invalid';
   const details = isInvalid
-    ? [t('shoots.row.invalidTimes')]
-    : [t(`common.roles.${shoot.roleType}`), describeTimes(day, status)];
+    ? [i18n.t('shoots.row.invalidTimes')]
+    : [i18n.t(`common.roles.${shoot.roleType}`), describeTimes(day, status)];
 
   return (
     <ListRow
@@ -67,7 +64,6 @@ export function DayListRow({ day, hasDate = false, onPress }) {
 }
 
 function DaySummary({ day, status }) {
-  const { t } = useTranslation();
   const { shoot } = day;
   const { grossCents, basis } = getDayPay(day);
 
@@ -78,7 +74,9 @@ function DaySummary({ day, status }) {
     const isEstimate = basis === 'guarantee' || basis === 'planned';
     return (
       <RowAmount amountCents={grossCents}>
-        {isEstimate && !isPaidDay(day) && <Badge tone="info" label={t('shoots.row.needsTimes')} />}
+        {isEstimate && !isPaidDay(day) && (
+          <Badge tone="info" label={i18n.t('shoots.row.needsTimes')} />
+        )}
         <PaycheckBadge day={day} hiddenStatuses={ROUTINE_PAYMENT_STATUSES} />
       </RowAmount>
     );
@@ -87,7 +85,7 @@ function DaySummary({ day, status }) {
   const badge = (
     <Badge
       tone={status === 'shooting_today' ? 'primary' : 'neutral'}
-      label={t(`shoots.status.${isReleased ? 'released' : status}`)}
+      label={i18n.t(`shoots.status.${isReleased ? 'released' : status}`)}
     />
   );
   return shoot.isCanceled && grossCents > 0 ? (

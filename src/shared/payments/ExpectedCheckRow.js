@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { describeWorkDates, getCheckHref } from './describeCheck';
 import { STATUS_STYLES } from './paymentStatus';
@@ -12,11 +11,11 @@ import { sumBy } from '../../domain/collections';
 import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
+import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectShootFollowUps } from '../../store/selectors';
 
 export function ExpectedCheckRow({ check, onPress }) {
-  const { t } = useTranslation();
   const today = useToday();
   const { production, days, status } = check;
   const followUpCount = useStore((state) =>
@@ -25,12 +24,12 @@ export function ExpectedCheckRow({ check, onPress }) {
   const isCompact = useIsCompact();
   const dateLabel =
     status === 'expected' &&
-    t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
-  const statusLabel = dateLabel && !isCompact ? dateLabel : t(`payments.status.${status}`);
+    i18n.t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  const statusLabel = dateLabel && !isCompact ? dateLabel : i18n.t(`payments.status.${status}`);
   const captions = [
-    joinDetails([describeWorkDates(days, today), check.isEstimate && t('payments.estimated')]),
+    joinDetails([describeWorkDates(days, today), check.isEstimate && i18n.t('payments.estimated')]),
     isCompact && dateLabel,
-    followUpCount > 0 && t('payments.list.followUpCount', { count: followUpCount }),
+    followUpCount > 0 && i18n.t('payments.list.followUpCount', { count: followUpCount }),
   ];
 
   return (

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { STATUS_STYLES } from './paymentStatus';
 import { Badge } from '../../components/Badge';
 import { formatMoney } from '../../domain/money';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
+import { i18n } from '../../i18n';
 import { selectDay, selectDayPaymentStatus, selectLedger } from '../../store/selectors';
 
 /** The payment status of a Day. It is empty for a day that is owed nothing yet. */
 export function PaycheckBadge({ day: { shoot }, hiddenStatuses = [] }) {
-  const { t } = useTranslation();
   const status = useClockSelector((state, clock) => selectDayPaymentStatus(state, clock, shoot.id));
 
   if (status === null || hiddenStatuses.includes(status)) {
@@ -18,16 +16,15 @@ export function PaycheckBadge({ day: { shoot }, hiddenStatuses = [] }) {
   if (status === 'short') {
     return <ShortBadge shootId={shoot.id} />;
   }
-  return <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />;
+  return <Badge tone={STATUS_STYLES[status].tone} label={i18n.t(`payments.status.${status}`)} />;
 }
 
 function ShortBadge({ shootId }) {
-  const { t } = useTranslation();
   const shortfallCents = useStore((state) => {
     const day = selectDay(state, shootId);
     return day ? selectLedger(state).getShortfallCents(day) : 0;
   });
-  const label = t('payments.shortBy', { amount: formatMoney(shortfallCents) });
+  const label = i18n.t('payments.shortBy', { amount: formatMoney(shortfallCents) });
 
   return <Badge tone={STATUS_STYLES.short.tone} label={label} />;
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { formatWorkDates, getCheckHref, getCheckTitle } from './describeCheck';
 import { STATUS_STYLES } from './paymentStatus';
@@ -25,7 +24,6 @@ function listDateDetails({ payment, days }, today) {
 
 /** A dated payment with the amount that arrived. `notice` is appended to its subtitle. */
 export function ReceivedCheckRow({ payment, notice, onPress }) {
-  const { t } = useTranslation();
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
   const status = check.shortfallCents > 0 && isRecentPayment(payment, today) ? 'short' : 'paid';
@@ -36,12 +34,12 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
       title={getCheckTitle(check)}
       subtitle={joinDetails([
         ...listDateDetails(check, today),
-        check.isReceivedEstimated && t('payments.estimated'),
+        check.isReceivedEstimated && i18n.t('payments.estimated'),
         notice,
       ])}
       trailing={
         <RowAmount amountCents={check.receivedCents}>
-          <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
+          <Badge tone={STATUS_STYLES[status].tone} label={i18n.t(`payments.status.${status}`)} />
         </RowAmount>
       }
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}
