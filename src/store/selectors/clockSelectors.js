@@ -65,14 +65,13 @@ export const selectDaysNeedingTimes = createDayFilter(
  * Returns the Days whose pay clock is running or counting down, by ascending call. While a shoot
  * runs past midnight its date counts as today, so the next day's opens only shortly before call.
  */
-export const selectOpenClockDays = createSelector(
+export const selectOpenClockDays = createListSelector(
   [selectUpcomingDays, selectArgument],
   (days, clock) => {
     const overnightDay = days.findLast(({ shoot }) => shoot.date < clock.today);
     const today = overnightDay?.shoot.date ?? clock.today;
     return days.filter(({ shoot }) => hasOpenClock(shoot, { ...clock, today }));
   },
-  { memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
 export const selectDaysWrappedToday = createDayFilter(
