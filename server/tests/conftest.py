@@ -7,6 +7,7 @@ import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import event, make_url, text
 
+from callwrap.auth.hashing import ARGON2_CONTEXT
 from callwrap.auth.identity import create_identity_verifiers
 from callwrap.clock import get_now
 from callwrap.config import Settings
@@ -32,6 +33,13 @@ hypothesis.settings.register_profile(
 hypothesis.settings.register_profile(
     "thorough", hypothesis.settings.get_profile("quick"), max_examples=1000, derandomize=False
 )
+
+
+@pytest.fixture(autouse=True)
+def _cheap_hashing(monkeypatch):
+    """With the production parameters, hashing would take most of each test."""
+    cheap_context = ARGON2_CONTEXT.copy(argon2__memory_cost=8)
+    monkeypatch.setattr("callwrap.auth.hashing.ARGON2_CONTEXT", cheap_context)
 
 
 @pytest.fixture(scope="session")

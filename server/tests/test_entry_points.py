@@ -1,12 +1,18 @@
 import json
+import re
+import subprocess
+import sys
 
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
+from websockets.sync.client import connect
 
 from callwrap.config import Settings
 from callwrap.main import create_production_app
 from dev.main import create_dev_app
+from dev.settings import SERVER_DIRECTORY
 from tests.support.accounts import PASSWORD, SignedInUser, get_account
 from tests.support.requests import get_error
 
@@ -98,3 +104,32 @@ def test_dev_trial_route_ends_trial(dev_client):
     )
 
     assert get_account(dev_client, user).json()["subscription"]["status"] == "expired"
+
+
+def read_bound_address(process):
+    return next(
+        match[1]
+        for line in process.stdout
+        if (match := re.search(r"running on http://(\S+)", line))
+    )
+
+
+def test_production_log_omits_client_address_and_query():
+    command = [sys.executable, "-m", "uvicorn", "--factory", "callwrap.main:create_production_app"]
+    with subprocess.Popen(
+        [*command, "--host=127.0.0.1", "--port=0"],
+        cwd=SERVER_DIRECTORY,
+        stdout=subprocess.PIPE,
+        stderr=subprocess.STDOUT,
+        text=True,
+    ) as process:
+        try:
+            address = read_bound_address(process)
+            with connect(f"ws://{address}/sync/live", proxy=None):
+                httpx2.get(f"http://{address}/health?name=Dana", trust_env=False)
+        finally:
+            process.terminate()
+        log = process.stdout.read()
+
+    assert "GET /health status=200" in log
+    assert re.findall(r"127\.0\.0\.1|Dana", log) == []

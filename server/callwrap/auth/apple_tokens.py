@@ -39,15 +39,14 @@ class TokenResponse(BaseModel):
 
 def queue_apple_revocations(db: Session, user_id: UUID) -> None:
     identities = db.exec(select(ProviderIdentity).where(ProviderIdentity.user_id == user_id))
-    db.add_all(
-        AppleRevocation(
-            refresh_token=identity.refresh_token,
-            client_id=identity.client_id,
-            expires_at=get_now() + REVOCATION_RETRY_PERIOD,
-        )
-        for identity in identities.all()
-        if identity.refresh_token and identity.client_id
-    )
+    for identity in identities.all():
+        if identity.refresh_token and identity.client_id:
+            revocation = AppleRevocation(
+                refresh_token=identity.refresh_token,
+                client_id=identity.client_id,
+                expires_at=get_now() + REVOCATION_RETRY_PERIOD,
+            )
+            db.merge(revocation)
 
 
 def parse_refresh_token(response_body: bytes, expected_subject: str) -> str:

@@ -1,6 +1,6 @@
 import hashlib
-import threading
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 
 from passlib.context import CryptContext
 
@@ -8,9 +8,9 @@ from passlib.context import CryptContext
 ARGON2_CONTEXT = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
 )
-# Bounds the memory that a burst of sign-ins takes.
-MAX_CONCURRENT_HASHES = 4
-hash_semaphore = threading.Semaphore(MAX_CONCURRENT_HASHES)
+# malloc retains those 19 MiB for each thread that has hashed, so request threads do not hash.
+HASH_THREAD_COUNT = 2
+hash_executor = ThreadPoolExecutor(HASH_THREAD_COUNT)
 
 
 def normalize_secret(secret: str) -> str:
@@ -20,14 +20,13 @@ def normalize_secret(secret: str) -> str:
 
 def hash_secret(secret: str) -> str:
     """Hash a guessable secret: a password or an emailed code."""
-    with hash_semaphore:
-        return str(ARGON2_CONTEXT.hash(normalize_secret(secret)))
+    return str(hash_executor.submit(ARGON2_CONTEXT.hash, normalize_secret(secret)).result())
 
 
 def verify_secret(secret: str, secret_hash: str | None) -> bool:
     """A `secret_hash` of None returns False after the same work, so timing reveals nothing."""
-    with hash_semaphore:
-        return bool(ARGON2_CONTEXT.verify(normalize_secret(secret), secret_hash))
+    future = hash_executor.submit(ARGON2_CONTEXT.verify, normalize_secret(secret), secret_hash)
+    return bool(future.result())
 
 
 def compute_sha256(text: str) -> str:
