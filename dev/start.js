@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { createCleanupStack } from './backend/createCleanupStack';
 import { createDatabase, getDatabaseUrl } from './backend/database';
-import { probePort } from './backend/ports';
+import { LOOPBACK_HOST, probePort } from './backend/ports';
 import { stopProcess } from './backend/processes';
 import { SERVER_DIRECTORY } from './backend/serverPaths';
 import { startApi } from './backend/startApi';
@@ -12,8 +12,8 @@ import { startSmtpServer } from './backend/startSmtpServer';
 import { DEMO_USER, seedDemoAccount } from './demo/seedDemoAccount';
 import { spawnExpo } from './expoCli';
 
-// A phone reaches the API over the local network.
-const DEFAULT_API_HOST = '0.0.0.0';
+const LAN_FLAG = '--lan';
+const ALL_INTERFACES_HOST = '0.0.0.0';
 const DEFAULT_API_PORT = 8000;
 const DEFAULT_EXPO_PORT = 8081;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
@@ -32,10 +32,17 @@ function printMail({ recipient, code }) {
   console.log(`Code for ${recipient}: ${code}`);
 }
 
-function printSummary({ apiPort, expoPort }) {
+function printSummary({ apiPort, expoPort, isLan }) {
+  const phoneHint = isLan
+    ? `scan Expo's QR code, or enter this machine's address and port ${expoPort}`
+    : `restart with npm run dev -- ${LAN_FLAG}`;
+  const networkAccess = isLan
+    ? 'open: anyone on this network can sign in as any user'
+    : 'none: only this machine can connect';
   console.log(`
   Browser          http://localhost:${expoPort}
-  Phone            scan Expo's QR code, or enter this machine's address and port ${expoPort}
+  Phone            ${phoneHint}
+  Network access   ${networkAccess}
   API              http://localhost:${apiPort}
   Demo login       ${DEMO_USER.email} / ${DEMO_USER.password}
   Emailed codes    printed here
@@ -45,7 +52,9 @@ function printSummary({ apiPort, expoPort }) {
 
 /** Starts each process, then waits until the API or Expo exits or `signal` aborts. */
 async function runProcesses(defer, signal) {
-  const apiHost = process.env.API_HOST || DEFAULT_API_HOST;
+  const userFlags = process.argv.slice(2);
+  const isLan = userFlags.includes(LAN_FLAG);
+  const apiHost = isLan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
   const apiPort = await getAvailablePort('API_PORT', DEFAULT_API_PORT, apiHost);
   const expoPort = await getAvailablePort('EXPO_PORT', DEFAULT_EXPO_PORT);
 
@@ -67,8 +76,9 @@ async function runProcesses(defer, signal) {
   await seedDemoAccount(api.url);
   signal.throwIfAborted();
 
-  printSummary({ apiPort, expoPort });
-  const expoFlags = ['--dev-client', '--port', String(expoPort), ...process.argv.slice(2)];
+  printSummary({ apiPort, expoPort, isLan });
+  const hostFlags = isLan ? [] : ['--localhost'];
+  const expoFlags = ['--dev-client', '--port', String(expoPort), ...hostFlags, ...userFlags];
   const expoProcess = spawnExpo(['start', 'dev', ...expoFlags], {
     env: { EXPO_PUBLIC_API_PORT: String(apiPort) },
     stdio: 'inherit',
