@@ -4,16 +4,15 @@ import path from 'node:path';
 
 import { createCleanupStack } from './backend/createCleanupStack';
 import { createDatabase, getDatabaseUrl } from './backend/database';
-import { LOOPBACK_HOST, probePort } from './backend/ports';
+import { probePort } from './backend/ports';
 import { stopProcess } from './backend/processes';
 import { SERVER_DIRECTORY } from './backend/serverPaths';
 import { startApi } from './backend/startApi';
 import { startSmtpServer } from './backend/startSmtpServer';
 import { DEMO_USER, seedDemoAccount } from './demo/seedDemoAccount';
 import { spawnExpo } from './expoCli';
+import { getNetworkOptions } from './getNetworkOptions';
 
-const LAN_FLAG = '--lan';
-const ALL_INTERFACES_HOST = '0.0.0.0';
 const DEFAULT_API_PORT = 8000;
 const DEFAULT_EXPO_PORT = 8081;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
@@ -35,7 +34,7 @@ function printMail({ recipient, code }) {
 function printSummary({ apiPort, expoPort, isLan }) {
   const phoneHint = isLan
     ? `scan Expo's QR code, or enter this machine's address and port ${expoPort}`
-    : `restart with npm run dev -- ${LAN_FLAG}`;
+    : 'restart with npm run dev -- --lan';
   const networkAccess = isLan
     ? 'open: anyone on this network can sign in as any user'
     : 'none: only this machine can connect';
@@ -52,9 +51,7 @@ function printSummary({ apiPort, expoPort, isLan }) {
 
 /** Starts each process, then waits until the API or Expo exits or `signal` aborts. */
 async function runProcesses(defer, signal) {
-  const userFlags = process.argv.slice(2);
-  const isLan = userFlags.includes(LAN_FLAG);
-  const apiHost = isLan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
+  const { isLan, apiHost, expoFlags } = getNetworkOptions(process.argv.slice(2));
   const apiPort = await getAvailablePort('API_PORT', DEFAULT_API_PORT, apiHost);
   const expoPort = await getAvailablePort('EXPO_PORT', DEFAULT_EXPO_PORT);
 
@@ -77,9 +74,8 @@ async function runProcesses(defer, signal) {
   signal.throwIfAborted();
 
   printSummary({ apiPort, expoPort, isLan });
-  const hostFlags = isLan ? [] : ['--localhost'];
-  const expoFlags = ['--dev-client', '--port', String(expoPort), ...hostFlags, ...userFlags];
-  const expoProcess = spawnExpo(['start', 'dev', ...expoFlags], {
+  const expoArguments = ['start', 'dev', '--dev-client', '--port', String(expoPort), ...expoFlags];
+  const expoProcess = spawnExpo(expoArguments, {
     env: { EXPO_PUBLIC_API_PORT: String(apiPort) },
     stdio: 'inherit',
   });
