@@ -45,6 +45,7 @@ def build_valid_bodies(user):
             "identityToken": sign_token("apple"),
             "nonce": NONCE,
             "displayName": None,
+            "authorizationCode": "code",
             "referralCode": None,
         },
         "/auth/google": {"identityToken": sign_token("google"), "referralCode": None},
@@ -52,6 +53,7 @@ def build_valid_bodies(user):
         "/auth/password-reset/confirm": {**credentials, "resetToken": "token", "code": "123456"},
         "/auth/refresh": {"refreshToken": user.refresh_token},
         "/auth/sign-out": {"refreshToken": user.refresh_token},
+        "/account/referral": {"referralCode": "K7M2QX"},
         "/sync": {"records": {"goals": []}, "baseUpdatedAt": {"goals": {"2027-03": INSTANT}}},
         "/billing/events": build_invoice(user),
     }
@@ -137,3 +139,12 @@ def test_generated_handshake_closes_with_4401(client, handshake):
         websocket.send_text(json.dumps(handshake))
 
         assert receive_close_code(websocket) == 4401
+
+
+@given(
+    form=st.dictionaries(
+        st.sampled_from(["email", "token", "code"]), st.text() | st.just("a@example.com")
+    )
+)
+def test_generated_deletion_form_causes_no_500(client, form):
+    assert client.post("/delete-account", data=form).status_code < 500
