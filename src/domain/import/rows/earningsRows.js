@@ -48,12 +48,7 @@ function readPayment(row) {
 
 /** Reads a day, a day's later payment (no hours) or income without a day (no role either). */
 export function readEarningsRow(row) {
-  // A later payment's gross is negative when the first one overpaid.
-  const grossCents = parseAmountCell(row.getText('gross'));
-  if (grossCents === null) {
-    throw row.buildError(row.isBlank('gross') ? 'gross_missing' : 'invalid_amount', 'gross');
-  }
-  row.assertAmountInRange(Math.abs(grossCents), 'gross');
+  const grossCents = requireValue(row.readAmount('gross'), 'gross_missing');
   const payment = readPayment(row);
   const isRemainder = payment !== null && row.isBlank('hours');
   const isIncome = isRemainder && row.isBlank('role');
