@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildShortDay, buildTitledDay, renderPaycheck, renderWithDays } from './support';
 import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
+import { buildExpense } from '../../support/factories';
 import { fillField, pickDateTime, pressButton } from '../../support/interactions';
 
 const WEEK = buildStandInWeek();
@@ -128,6 +129,16 @@ describe('a received check', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('8 days overdue')).toBeOnTheScreen();
+  });
+
+  test('names its commission before it is deleted', async () => {
+    const day = buildTitledDay({ payment: {} });
+    const expenses = [buildExpense({ category: 'commissions', paymentId: day.payments[0].id })];
+    await renderPaycheck(day, { records: { expenses } });
+
+    await pressButton('Delete check');
+
+    expect(screen.getByText(/also deletes its commission/)).toBeOnTheScreen();
   });
 
   test('is no longer flagged as a duplicate after Keep both', async () => {
