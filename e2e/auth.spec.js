@@ -36,7 +36,7 @@ test('a new account is unverified until its code is entered, then has an empty H
 
   await expectSignedIn(page);
   await expect(page.getByText('No shoots yet')).toBeVisible();
-  await expect(page.getByText('No checks on the way')).toBeVisible();
+  await expect(page.getByText('No checks to wait for')).toBeVisible();
 });
 
 test('a wrong code leaves the account unverified', async ({ page }) => {
