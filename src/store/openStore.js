@@ -14,22 +14,26 @@ export async function openStore(storage, userId) {
   let isClosed = false;
 
   function applyChanges(changes) {
+    const state = store.getState();
     const rejectedPairs = [];
     for (const entry of changes.entries ?? []) {
       const key = `${entry.collection}/${entry.record.id}`;
+      const isRejected = entry.syncStatus === 'rejected';
       entriesByKey.set(key, entry);
-      rejectedPairs.push([key, entry.syncStatus === 'rejected' ? entry : null]);
+      if (isRejected || key in state.rejectedEntries) {
+        rejectedPairs.push([key, isRejected ? entry : null]);
+      }
       if (entry.syncStatus === 'pending') {
         pendingKeys.add(key);
       } else {
         pendingKeys.delete(key);
       }
     }
-    store.setState((state) => ({
+    store.setState({
       ...patchState(state, changes),
       pendingCount: pendingKeys.size,
       rejectedEntries: patchTable(state.rejectedEntries, rejectedPairs),
-    }));
+    });
   }
 
   applyChanges(await loadUserData(storage, userId));
