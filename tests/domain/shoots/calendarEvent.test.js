@@ -6,6 +6,7 @@ describe('getCalendarEventTimes', () => {
     const shoot = buildShoot({ callTime: '18:00', wrapTime: '03:00', wrapsNextDay: true });
 
     expect(getCalendarEventTimes(shoot)).toEqual({
+      allDay: false,
       startDate: new Date('2027-01-12T18:00-08:00'),
       endDate: new Date('2027-01-13T03:00-08:00'),
       timeZone: 'America/Los_Angeles',
