@@ -11,6 +11,7 @@ export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 

@@ -1,5 +1,5 @@
 // The server's limits that several modules share. Read any other from its generated schema.
-import { zApiConstants, zContact, zGoal, zShoot } from '../api/schemas';
+import { zApiConstants, zContact, zGoal, zPayment, zShoot } from '../api/schemas';
 
 export const {
   schemaVersion: SCHEMA_VERSION,
@@ -18,3 +18,4 @@ export function getMaxItemCount(arraySchema) {
 }
 
 export const MAX_MEAL_COUNT = getMaxItemCount(zShoot.shape.mealBreaks);
+export const MAX_PAYMENT_DAY_COUNT = getMaxItemCount(zPayment.shape.shootIds);

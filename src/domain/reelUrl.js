@@ -1,6 +1,7 @@
 import { removeInvisibleCharacters } from './text';
+import { zProfile } from '../api/schemas';
 
-const MAX_URL_LENGTH = 500;
+const MAX_URL_LENGTH = zProfile.shape.reelUrl.unwrap().maxLength;
 const WEB_PROTOCOLS = ['http:', 'https:'];
 // A colon before a digit starts a port.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;

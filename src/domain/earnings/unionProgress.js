@@ -1,7 +1,7 @@
 import { listCheckShares, listReceivedChecks } from './receivedChecks';
-import { listYearMonths, MONTHS_PER_YEAR } from './years';
+import { listYearMonths } from './years';
 import { sumBy } from '../collections';
-import { addMonths, getMonth, getYear } from '../dates';
+import { addMonths, getMonth, getYear, MONTHS_PER_YEAR } from '../dates';
 import { isPerformer, isUnionContract } from '../pay/contracts';
 
 export const REQUIRED_VOUCHER_COUNT = 3;

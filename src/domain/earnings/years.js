@@ -1,6 +1,4 @@
-import { addMonths, getYear } from '../dates';
-
-export const MONTHS_PER_YEAR = 12;
+import { addMonths, getYear, MONTHS_PER_YEAR } from '../dates';
 
 /** Returns the distinct years of `dates`, latest first. */
 export function listYears(dates) {

@@ -1,10 +1,7 @@
 import { createIdSequence } from './matching';
-import { zPayment } from '../../../api/schemas';
 import { groupBy, sumBy } from '../../collections';
-import { MAX_AMOUNT_CENTS, getMaxItemCount } from '../../limits';
+import { MAX_AMOUNT_CENTS, MAX_PAYMENT_DAY_COUNT } from '../../limits';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
-
-const MAX_DAY_COUNT = getMaxItemCount(zPayment.shape.shootIds);
 
 // A part is one day's share of a check: `{ draft, shoot, isNew, payment }`.
 
@@ -37,7 +34,7 @@ function splitOversizedCheck(parts) {
   ];
   if (
     parts.length === 1 ||
-    (parts.length <= MAX_DAY_COUNT && Math.max(...totals) <= MAX_AMOUNT_CENTS)
+    (parts.length <= MAX_PAYMENT_DAY_COUNT && Math.max(...totals) <= MAX_AMOUNT_CENTS)
   ) {
     return [parts];
   }

@@ -1,10 +1,15 @@
 import { formats } from '../../../i18n/en/formats';
-import { addClockMinutes, addDays, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../dates';
+import {
+  addClockMinutes,
+  addDays,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MONTHS_PER_YEAR,
+} from '../../dates';
 import { normalizeText } from '../../text';
 
 const EXCEL_DAY_ZERO = '1899-12-30';
 const MIN_MONTH_NAME_LENGTH = 3;
-const MONTHS_PER_YEAR = 12;
 const HOURS_PER_MERIDIEM = 12;
 // As in POSIX: "99" is 1999, and "26" is 2026.
 const FIRST_SHORT_YEAR_OF_1900S = 69;

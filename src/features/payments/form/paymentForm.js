@@ -8,12 +8,10 @@ import {
 } from '../../../components/form/fieldSchemas';
 import { pickChangedFields } from '../../../domain/collections';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { getMaxItemCount, MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { MAX_NOTE_LENGTH, MAX_PAYMENT_DAY_COUNT } from '../../../domain/limits';
 import { formatMoneyInput } from '../../../domain/money';
 import { i18n } from '../../../i18n';
 import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
-
-const MAX_DAY_COUNT = getMaxItemCount(zPayment.shape.shootIds);
 
 const amountSchema = createMoneySchema();
 
@@ -48,8 +46,8 @@ export function createPaymentSchema({ today, daysById }) {
         addError('shootIds', 'daysRequired');
         return;
       }
-      if (shootIds.length > MAX_DAY_COUNT) {
-        addError('shootIds', 'tooManyDays', { maxDays: MAX_DAY_COUNT });
+      if (shootIds.length > MAX_PAYMENT_DAY_COUNT) {
+        addError('shootIds', 'tooManyDays', { maxDays: MAX_PAYMENT_DAY_COUNT });
       }
       if (firstDate && receivedDate !== null && receivedDate < firstDate) {
         addError('receivedDate', 'beforeFirstDay', { date: formatShortDate(firstDate, today) });
