@@ -77,9 +77,9 @@ async function seedShoot(user, options = {}) {
 }
 
 /** Creates a verified account on its Pro trial. The result also has `createDevUser`'s API calls. */
-export async function createAccount({ email = createEmail(), displayName } = {}) {
-  const createUser = () =>
-    createDevUser(process.env.E2E_API_URL, { email, password: PASSWORD, displayName });
+export async function createAccount() {
+  const email = createEmail();
+  const createUser = () => createDevUser(process.env.E2E_API_URL, { email, password: PASSWORD });
   const user = await createUser();
   return {
     ...user,

@@ -16,4 +16,4 @@ export {
   selectRadio,
 } from './interactions';
 export { readCode } from './mail';
-export { getRelativeDate, setClock, START_TIMESTAMP, TIME_ZONE } from './time';
+export { getRelativeDate, setClock, TIME_ZONE } from './time';

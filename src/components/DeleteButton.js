@@ -8,7 +8,7 @@ import { useSave } from './overlay/useSave';
  * Asks for confirmation, runs `onDelete`, and calls `onDeleted` if that succeeded. The remaining
  * props are the question of `useConfirm`.
  */
-export function DeleteButton({ label, successMessage, onDelete, onDeleted, ...question }) {
+export function DeleteButton({ label, onDelete, onDeleted, ...question }) {
   const { t } = useTranslation();
   const saveChange = useSave();
   const requestConfirmation = useConfirm();
@@ -18,7 +18,7 @@ export function DeleteButton({ label, successMessage, onDelete, onDeleted, ...qu
       confirmLabel: t('common.delete'),
       ...question,
     });
-    if (isConfirmed && (await saveChange(onDelete, successMessage))) {
+    if (isConfirmed && (await saveChange(onDelete))) {
       onDeleted();
     }
   }

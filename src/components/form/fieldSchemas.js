@@ -22,8 +22,8 @@ export function createTextSchema({ requiredMessage, maxLength = MAX_TEXT_LENGTH 
 }
 
 /** Creates the schema of a `TextField` whose output is null when it is empty. */
-export function createNullableTextSchema(options) {
-  return createTextSchema(options).transform((text) => text || null);
+export function createNullableTextSchema() {
+  return createTextSchema().transform((text) => text || null);
 }
 
 /**

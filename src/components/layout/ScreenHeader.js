@@ -12,7 +12,7 @@ import { DetailPaneContext } from './SplitView';
  * A centered title between a round back button and an optional `action`. A modal screen gets a
  * close button instead, and the detail pane of a `SplitView` gets neither.
  */
-export function ScreenHeader({ title, subtitle, action, isModal = false, onBack = goBack }) {
+export function ScreenHeader({ title, subtitle, action, isModal = false }) {
   const { t } = useTranslation();
   const isDetailPane = use(DetailPaneContext);
   return (
@@ -23,7 +23,7 @@ export function ScreenHeader({ title, subtitle, action, isModal = false, onBack 
             <IconButton
               icon={isModal ? 'close' : 'arrow-back'}
               label={isModal ? t('common.close') : t('common.back')}
-              onPress={() => onBack()}
+              onPress={() => goBack()}
             />
           )}
         </View>

@@ -7,7 +7,7 @@ import { US_STATES } from '../../domain/usStates';
 const STATE_OPTIONS = Object.entries(US_STATES).map(([value, label]) => ({ value, label }));
 
 /** Chooses the nullable state code at `name` in a react-hook-form `control`. */
-export function StateField({ control, name, label, hint, onChange }) {
+export function StateField({ control, name, label, onChange }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
 
@@ -19,7 +19,6 @@ export function StateField({ control, name, label, hint, onChange }) {
   return (
     <Select
       label={label}
-      hint={hint}
       options={[{ value: null, label: t('common.notSet') }, ...STATE_OPTIONS]}
       value={field.value}
       onChange={handleChange}

@@ -17,8 +17,8 @@ function renderCard(shoot, options) {
   return renderShootElement((shootId) => <DayTimesCard shootId={shootId} />, { shoot, ...options });
 }
 
-async function openTimesSheet(shoot, options) {
-  const app = await renderCard(shoot, options);
+async function openTimesSheet(shoot) {
+  const app = await renderCard(shoot);
   await pressButton(/^Edit times/);
   return app;
 }

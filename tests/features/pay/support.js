@@ -1,6 +1,6 @@
 import { getTimestamp } from '../../../src/domain/dates';
 import { buildMealBreak, buildRecords, buildDay } from '../../support/factories';
-import { renderApp, renderScreen } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 /** With the default 07:00 call and $1,000 rate, 12 worked hours that pay $1,750.00. */
 export const WRAPPED_TIMES = { wrapTime: '19:30', mealBreaks: [buildMealBreak('13:00', '13:30')] };
@@ -16,11 +16,6 @@ async function renderDay(render, { time = '20:00', profile, ...dayOverrides }) {
     getShoot: () => app.client.store.getState().shoots[shoot.id],
     getPaycheck: () => app.client.store.getState().paychecks[shoot.id],
   };
-}
-
-/** Renders `renderElement(shootId)`. `options` are `buildDay`'s, and the local `time`. */
-export function renderShootElement(renderElement, options = {}) {
-  return renderDay((id, clientOptions) => renderScreen(renderElement(id), clientOptions), options);
 }
 
 export function renderHome(options) {
