@@ -1,5 +1,5 @@
 const FAILING_MESSAGE_TYPES = ['error', 'warning'];
-// Chromium logs these itself: for a blocked or canceled request, and for a refusal by the API.
+// Chromium logs these itself: for a blocked or canceled request, and for an HTTP error status.
 const ABORTED_REQUEST_PATTERN =
   /net::ERR_(INTERNET_DISCONNECTED|FAILED)$|WebSocket is closed before/;
 const CLIENT_ERROR_PATTERN = /^Failed to load resource: .* status of 4\d\d/;

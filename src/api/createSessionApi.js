@@ -46,10 +46,10 @@ export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {
     }
   }
 
-  /** Replaces `refusedToken`. All callers that were refused the same token share one request. */
-  async function refreshAccessToken(refusedToken) {
+  /** Replaces `rejectedToken`. All callers that got a 401 for the same token share one request. */
+  async function refreshAccessToken(rejectedToken) {
     assertOpen();
-    if (getTokens().accessToken === refusedToken) {
+    if (getTokens().accessToken === rejectedToken) {
       refreshPromise ??= rotateTokens();
       await refreshPromise;
     }

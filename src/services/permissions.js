@@ -1,5 +1,5 @@
 /**
- * Adapts the pair of permission functions of an Expo module. After one refusal Android reports
+ * Adapts the pair of permission functions of an Expo module. After one denial Android reports
  * the status "denied" although it can still prompt, so `canAskAgain` decides, not `status`.
  */
 export function createPermission({ getResponse, requestResponse }) {

@@ -34,7 +34,7 @@ describe('notificationPermission.requestPermission', () => {
     expect(await requestPermission()).toBe('granted');
   });
 
-  test('returns denied when the user refuses', async () => {
+  test('returns denied when the user denies the prompt', async () => {
     expect(await requestPermission()).toBe('denied');
   });
 });
@@ -46,7 +46,7 @@ describe('notificationPermission.getPermission', () => {
     expect(await getPermission()).toBe('granted');
   });
 
-  test('returns denied after a refusal', async () => {
+  test('returns denied after the user denied the prompt', async () => {
     await requestPermission();
 
     expect(await getPermission()).toBe('denied');
