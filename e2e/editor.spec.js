@@ -144,7 +144,7 @@ test('entering old work from two weeks raises one alert', async ({ page, account
   await expect.poll(async () => (await readDeviceState(page)).notifications).toHaveLength(1);
 });
 
-test('the calendar refuses a 61st day', async ({ page, account }) => {
+test('the calendar rejects a 61st day', async ({ page, account }) => {
   await page.goto('/shoot/new?date=2030-03-31');
   await fillField(page, 'Production', 'Paper Moons');
   await pressButton(page, 'Calendar');

@@ -17,7 +17,7 @@ const SESSION_END_CODES = [
  * @param {object} options
  * @param {() => { accessToken: string, refreshToken: string }} options.getTokens
  * @param {(tokens: object) => Promise<void>} options.saveTokens
- * @param {(code: string) => Promise<void>} options.onEnded Called when the server refuses the refresh
+ * @param {(code: string) => Promise<void>} options.onEnded Called when the server rejects the refresh
  *   token.
  */
 export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {

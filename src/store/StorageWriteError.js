@@ -1,4 +1,4 @@
-/** The device refused a write, usually because its storage is full. */
+/** The device rejected a write, usually because its storage is full. */
 export class StorageWriteError extends Error {
   constructor(cause) {
     super(`setMany failed: ${cause?.message}`, { cause });

@@ -78,7 +78,7 @@ test('a paging reader skips no record of concurrent writers', async () => {
 test('one invalid record stays on the device and does not block the queue', async () => {
   const [phone, tablet] = await createDevicePair();
   phone.setOnline(false);
-  // Only the server refuses a lone surrogate.
+  // Only the server rejects a lone surrogate.
   const record = await saveContact(phone, { name: 'Invalid \ud800' });
   await saveContact(phone, { name: 'Valid' });
 

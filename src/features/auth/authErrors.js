@@ -17,7 +17,7 @@ export function getErrorMessage(error) {
   return i18n.t([`auth.errors.${error.code}`, 'auth.errors.unknown']);
 }
 
-/** Returns `{ name, message }` when the server refused one field's value, and otherwise null. */
+/** Returns `{ name, message }` when the server rejected one field's value, and otherwise null. */
 export function findFieldError(error) {
   if (error.code === 'validation_failed') {
     const name = error.body.detail[0].loc.at(-1);

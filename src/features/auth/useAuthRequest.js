@@ -9,7 +9,7 @@ function buildFailure(error, retryRequest) {
 }
 
 /**
- * Runs one account request at a time. A refused value becomes an error on its field in `form`; any
+ * Runs one account request at a time. A rejected value becomes an error on its field in `form`; any
  * other error becomes `failure`, which `FailureBanner` shows.
  * @param {import('react-hook-form').UseFormReturn} [form]
  * @returns {{ pendingName: ?string, failure: ?object,

@@ -17,7 +17,7 @@ export function renderAuthRoute(path, options) {
   return renderApp(path, { account: null, ...options });
 }
 
-/** Makes `routes` refuse the session of `client` with the error `code`, and waits for the sign-out. */
+/** Makes `routes` reject the session of `client` with the error `code`, and waits for the sign-out. */
 export async function revokeSession({ client, routes }, code) {
   const errorRoute = createErrorRoute(code, { status: 401 });
   Object.assign(routes, { 'GET /account': errorRoute, 'POST /auth/refresh': errorRoute });

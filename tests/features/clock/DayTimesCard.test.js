@@ -49,7 +49,7 @@ describe('DayTimesCard', () => {
     expect(getShoot().wrapTime).toBeNull();
   });
 
-  test('refuses a wrap before call', async () => {
+  test('rejects a wrap before call', async () => {
     const { getShoot } = await openTimesSheet();
 
     await pickDateTime('Wrap', '05:00');

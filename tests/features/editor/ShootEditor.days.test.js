@@ -115,7 +115,7 @@ describe('ShootEditor "Already paid"', () => {
     expect(listRecords('payments')).toMatchObject([{ shootIds, receivedDate: '2027-01-12' }]);
   });
 
-  test('refuses a date before the work', async () => {
+  test('rejects a date before the work', async () => {
     await renderQuotedEditor();
     await pressJanuaryDates([18]);
     await toggleSwitch(/^Already paid/);

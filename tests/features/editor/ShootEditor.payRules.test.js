@@ -96,7 +96,7 @@ describe('ShootEditor pay rules', () => {
     expect(getRadio('New York')).toBeChecked();
   });
 
-  test('refuses a weekly rate after a change to a role that has none', async () => {
+  test('rejects a weekly rate after a change to a role that has none', async () => {
     const { listRecords } = await renderFilledEditor();
     await selectRadio('SAG-AFTRA');
     await chooseOption('For', 'A week');

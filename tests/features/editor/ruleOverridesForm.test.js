@@ -23,7 +23,7 @@ describe('rulesSchema', () => {
     { name: 'doubleAfterHours', text: 'ten' },
     { name: 'mealPenaltyStepsCents', text: '1,000' },
     { name: 'mealPenaltyStepsCents', text: '-25' },
-  ])('refuses $name "$text"', ({ name, text }) => {
+  ])('rejects $name "$text"', ({ name, text }) => {
     expect(parseField(name, text).error.issues).toMatchObject([{ path: [name] }]);
   });
 });

@@ -80,7 +80,7 @@ describe('a custom line on PayScreen', () => {
     expect(screen.getByText(gross)).toBeOnTheScreen();
   });
 
-  test('refuses an amount of 0', async () => {
+  test('rejects an amount of 0', async () => {
     await addCustomLine({ sign: 'Add', amountText: '0' });
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount above $0.');
@@ -140,7 +140,7 @@ describe('an adjustment on PayScreen', () => {
     expect(screen.getByText('4 h × $130.00 × 1.5')).toBeOnTheScreen();
   });
 
-  test('is refused past the limit', async () => {
+  test('is rejected past the limit', async () => {
     const adjustments = Array.from({ length: 30 }, () => buildAdjustment({ id: createTestId() }));
     await openAddItem({ ...BACKGROUND_SHOOT, adjustments });
 
@@ -164,7 +164,7 @@ describe('fitting time on PayScreen', () => {
     expect(screen.getByText('1.5 h × $125.00')).toBeOnTheScreen();
   });
 
-  test('refuses more than 24 hours', async () => {
+  test('rejects more than 24 hours', async () => {
     await addFitting('25');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter from 1 minute to 24 hours.');

@@ -100,7 +100,7 @@ describe('PayScreen saving', () => {
     expect(getPaycheck().expectedDate).toBe('2027-02-01');
   });
 
-  test('refuses an expected date before the shoot', async () => {
+  test('rejects an expected date before the shoot', async () => {
     const { getPaycheck } = await renderCalculator();
 
     await pickDateTime('Check expected', '2027-01-11');
