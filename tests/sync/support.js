@@ -7,7 +7,7 @@ import { RATES } from '../support/rates';
 import { acceptUpload } from '../support/transfers';
 
 /** Resolves with an idle client whose `routes`, `sockets` and `uploadFile` are Jest mocks. */
-export async function createOnlineClient(records) {
+export async function createOnlineClient() {
   const routes = {
     'GET /account': jest.fn(() => buildAccount()),
     'GET /health': jest.fn(() => ({ status: 'ok' })),
@@ -23,7 +23,7 @@ export async function createOnlineClient(records) {
     },
   });
   const uploadFile = jest.spyOn(services.fileSystem, 'uploadFile').mockImplementation(acceptUpload);
-  const client = await createTestClient({ records, routes, services, isOnline: true });
+  const client = await createTestClient({ routes, services, isOnline: true });
   await flushPromises();
   Object.values(routes).forEach((route) => route.mockClear());
   return { ...client, routes, sockets, uploadFile };

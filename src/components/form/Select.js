@@ -9,12 +9,12 @@ import { InputFrame } from './InputFrame';
 import { PickerButton } from './PickerButton';
 
 /** A labeled field that shows the chosen option and opens an `OptionSheet`. */
-export function Select({ label, hint, error, options, value, onChange }) {
+export function Select({ label, error, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} error={error}>
       <InputFrame isFocused={isOpen} hasError={Boolean(error)}>
         <PickerButton
           label={label}
