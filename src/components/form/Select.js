@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Icon } from '../Icon';
-import { OptionSheet } from '../overlay/OptionSheet';
 import { Field } from './Field';
 import { InputFrame } from './InputFrame';
 import { PickerButton } from './PickerButton';
+import { OptionSheet } from '../overlay/OptionSheet';
 
 /** A labeled field that shows the chosen option and opens an `OptionSheet`. */
 export function Select({ label, error, options, value, onChange }) {
