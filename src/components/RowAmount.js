@@ -10,7 +10,7 @@ export function RowAmount({ amountCents, color, children }) {
   const isStacked = useIsStacked();
   return (
     <View style={isStacked ? styles.stackedColumn : styles.column}>
-      <AppText variant="amount" color={color}>
+      <AppText variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit={isStacked}>
         {formatMoney(amountCents)}
       </AppText>
       {children}
