@@ -80,7 +80,7 @@ test('a second device waits for the upload, then shows the photo', async ({
   await expectDecodedImage(secondPage, PHOTO.name);
 });
 
-test('a text file named as a photo is refused with the accepted types', async ({
+test('a text file named as a photo is rejected with the accepted types', async ({
   page,
   account: _account,
 }) => {

@@ -62,7 +62,7 @@ export const filesScreens = [
     },
   },
   {
-    name: 'files-partly-refused',
+    name: 'files-partly-rejected',
     accounts: ['new'],
     async open({ page }) {
       await startUploads(page, [...PAGES, { ...PHOTO, buffer: Buffer.alloc(0) }]);

@@ -4,7 +4,7 @@ import { sumBy } from '../domain/collections';
 import { MAX_ACCOUNT_BYTES, MAX_FILE_BYTES } from '../domain/limits';
 import { selectProfilePhotoId, selectUploadState } from '../store/selectors';
 
-/** Throws for a file whose upload the server would refuse. */
+/** Throws for a file whose upload the server would reject. */
 function assertUploadable(state, { mimeType, sizeBytes }) {
   if (sizeBytes === 0) {
     throw new ApiError({ code: 'empty_file' });

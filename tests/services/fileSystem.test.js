@@ -167,7 +167,7 @@ describe('fileSystem.downloadFile', () => {
     },
   );
 
-  test('stores no response that isValidFile refuses', async () => {
+  test('stores no response that isValidFile rejects', async () => {
     download.mockImplementation(async (_url, file) => {
       file.write('<html>');
       return file;

@@ -53,7 +53,7 @@ export function getDefaultChoice(field, target, source) {
 
 /**
  * Merges `source` into `target`, which keeps its id. Each value that loses a conflict is appended
- * to the notes; the merge is refused, never truncated, when they would not fit.
+ * to the notes; the merge is rejected, never truncated, when they would not fit.
  * @param {Object<string, 'target' | 'source'>} options.choices By field; see `getDefaultChoice`.
  * @param {(field: string, value: string) => string} options.formatNote Words an unchosen value.
  * @returns {{ contact: object } | { error: 'notes_too_long' }}

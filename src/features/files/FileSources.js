@@ -46,7 +46,7 @@ export function FileSources({ target, recoveryFields, onImported, onComplete }) 
     if (source === 'library') {
       return filePicker.pickPhotos({ isSquare });
     }
-    // Android reports a dismissed prompt as a final refusal, so even 'denied' is requested again.
+    // Android reports a dismissed prompt as a final denial, so even 'denied' is requested again.
     return (await camera.requestPermission()) ? filePicker.takePhoto({ isSquare }) : [];
   }
 

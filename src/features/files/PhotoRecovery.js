@@ -28,7 +28,7 @@ export function PhotoRecovery() {
     const { records, failures } = await importFiles(pickedFiles, request);
     await actions.setDeviceValue(PICKER_VALUE_NAME, 'request', null);
     if (failures.length > 0) {
-      showToast(t('files.recovery.refused', failures[0]), 'error');
+      showToast(t('files.recovery.rejected', failures[0]), 'error');
       return;
     }
     showToast(t('files.recovery.saved', { count: records.length }));

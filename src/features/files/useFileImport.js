@@ -16,7 +16,7 @@ export const PICKER_VALUE_NAME = 'picker';
 
 /**
  * Returns `importFiles(pickedFiles, pickerRequest)`. It resolves with the saved `records` and with
- * `failures`, a `{ title, message }` for each refused file.
+ * `failures`, a `{ title, message }` for each rejected file.
  */
 export function useFileImport() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function useFileImport() {
         (record) => records.push(record),
         (error) =>
           failures.push({
-            title: t('files.sources.refused', { name: pickedFile.name }),
+            title: t('files.sources.rejected', { name: pickedFile.name }),
             message: t([`files.errors.${error.code}`, 'files.errors.importFailed']),
           }),
       );

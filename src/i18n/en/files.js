@@ -44,14 +44,14 @@ export const files = {
     cameraDeniedMessage:
       'Allow it in Settings to take a photo here, or choose one you already have.',
     pickerFailed: 'That didn’t open. Please try again.',
-    refused: '{{name}} wasn’t added',
+    rejected: '{{name}} wasn’t added',
     othersAdded_one: 'The other file was added.',
     othersAdded_other: 'The other {{count}} files were added.',
   },
   recovery: {
     saved_one: 'Your photo was saved',
     saved_other: 'Your {{count}} photos were saved',
-    refused: '{{title}}. {{message}}',
+    rejected: '{{title}}. {{message}}',
     failed: 'Your last photo wasn’t saved. Please take it again.',
   },
   errors: {

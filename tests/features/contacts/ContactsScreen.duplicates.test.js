@@ -99,7 +99,7 @@ describe('MergeSheet', () => {
     expect(listRecords('contacts')).toHaveLength(2);
   });
 
-  test('refuses a merge whose notes exceed the limit', async () => {
+  test('rejects a merge whose notes exceed the limit', async () => {
     await openMergeSheet([{ ...ORIGINAL, notes: 'a'.repeat(2000) }, DUPLICATE]);
 
     expect(screen.getByText(/over 2000 characters/)).toBeOnTheScreen();

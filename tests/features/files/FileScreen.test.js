@@ -31,7 +31,7 @@ describe('FileScreen upload states', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
   });
 
-  test("shows the server's reason for a refusal", async () => {
+  test("shows the server's reason for a rejected upload", async () => {
     const { device, uploadFile } = await renderAttachedFile();
     uploadFile.mockResolvedValue({ status: 413, body: '{"code":"storage_quota_exceeded"}' });
 

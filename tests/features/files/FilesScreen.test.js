@@ -100,7 +100,7 @@ describe('AttachSheet', () => {
     expect(screen.getByRole('radio', { name: 'Receipt' })).toBeChecked();
   });
 
-  test('refuses an empty file', async () => {
+  test('rejects an empty file', async () => {
     const { attachFiles } = await renderFiles('/files');
 
     await attachFiles([{ name: 'Scan.jpg', content: '' }]);
@@ -127,7 +127,7 @@ describe('AttachSheet', () => {
     expect(screen.getByText(/its 5 GB limit/)).toBeOnTheScreen();
   });
 
-  test('keeps the other files when one is refused', async () => {
+  test('keeps the other files when one is rejected', async () => {
     const { attachFiles, listRecords } = await renderFiles('/files');
 
     await attachFiles([{ name: 'Notes.txt', mimeType: 'text/plain' }, { name: 'Voucher.jpg' }]);

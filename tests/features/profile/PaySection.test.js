@@ -40,7 +40,7 @@ describe('PaySection tax rate', () => {
     expect(getProfile().taxRatePct).toBe(taxRatePct);
   });
 
-  test.each(['100.1', ''])('refuses "%s"', async (text) => {
+  test.each(['100.1', ''])('rejects "%s"', async (text) => {
     await openSetting(/^Tax rate/);
 
     await saveField('Percent withheld', text);
@@ -72,7 +72,7 @@ describe('PaySection default rates', () => {
   test.each([
     { text: '0', message: /above \$0/ },
     { text: '100 flat', message: 'A flat fee can’t be a default rate.' },
-  ])('refuses $text', async ({ text, message }) => {
+  ])('rejects $text', async ({ text, message }) => {
     await openSetting(/^Default rates/);
 
     await saveBackgroundRate(text);

@@ -27,7 +27,7 @@ describe('ProfileScreen name, reel and photo', () => {
     expect(getProfile().reelUrl).toBe('https://vimeo.com/123');
   });
 
-  test('refuses a reel link that is not http or https', async () => {
+  test('rejects a reel link that is not http or https', async () => {
     await renderProfile();
 
     await saveField('Add reel', 'Demo reel link', 'ftp://example.com/reel');
