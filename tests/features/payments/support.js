@@ -3,7 +3,7 @@ import { renderApp } from '../../support/renderApp';
 
 export const TODAY = '2027-02-10';
 // 12:00 on TODAY in Los Angeles.
-export const NOW = '2027-02-10T20:00:00.000Z';
+const NOW = '2027-02-10T20:00:00.000Z';
 
 /** A $1,750.00 day on January 12, by default unpaid and 8 days late. Each option overrides fields. */
 export function buildTitledDay({ title = 'Harbor Lights', ...options } = {}) {
