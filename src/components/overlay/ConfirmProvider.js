@@ -8,9 +8,10 @@ import { Sheet } from './Sheet';
 const ConfirmContext = createContext(null);
 
 /**
- * Returns a function that asks about a destructive action in a sheet and resolves with the answer.
- * @returns {(question: { title: string, message: string, confirmLabel: string, cancelLabel?: string })
- *   => Promise<boolean>}
+ * Returns a function that asks a question in a sheet and resolves with the answer. The default
+ * `Button` variants are those of a destructive action.
+ * @returns {(question: { title: string, message: string, confirmLabel: string, cancelLabel?: string,
+ *   confirmVariant?: string, cancelVariant?: string }) => Promise<boolean>}
  */
 export function useConfirm() {
   return use(ConfirmContext);
@@ -36,12 +37,12 @@ export function ConfirmProvider({ children }) {
         <Sheet title={request.title} onClose={() => answerRequest(false)}>
           <AppText color="onSurfaceVariant">{request.message}</AppText>
           <Button
-            variant="danger"
+            variant={request.confirmVariant ?? 'danger'}
             label={request.confirmLabel}
             onPress={() => answerRequest(true)}
           />
           <Button
-            variant="secondary"
+            variant={request.cancelVariant ?? 'secondary'}
             label={request.cancelLabel ?? t('common.cancel')}
             onPress={() => answerRequest(false)}
           />

@@ -10,7 +10,9 @@ function buildQuestion(key, values) {
     title: i18n.t(`payments.form.warnings.${key}.title`, values),
     message: i18n.t(`payments.form.warnings.${key}.message`, values),
     confirmLabel: i18n.t('payments.form.saveAnyway'),
+    confirmVariant: 'secondary',
     cancelLabel: i18n.t('common.discard.cancel'),
+    cancelVariant: 'primary',
   };
 }
 
