@@ -103,8 +103,6 @@ export const payments = {
     rate: 'After that, a late fee of {{rate}} a business day, up to {{max}}',
     arithmetic_one: '{{count}} business day × {{rate}}, up to {{max}}',
     arithmetic_other: '{{count}} business days × {{rate}}, up to {{max}}',
-    postmarked: 'Postmarked {{date}}',
-    addPostmark: 'Tap to enter the postmark',
     postmarkTitle: 'When it was mailed',
     postmarkMessage:
       'The fee runs to the postmark. Without one, it’s counted to the day it arrived.',
@@ -204,6 +202,7 @@ export const payments = {
     details: 'Stub photo and more',
     payer: 'Payer',
     taxForm: 'Tax form',
+    taxFormHint: 'No tax is estimated on 1099 or cash pay.',
     unknownTaxForm: 'Not sure',
     checkNumber: 'Check number',
     note: 'Note',

@@ -27,16 +27,16 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
   const status = check.shortfallCents > 0 && isRecentPayment(payment, today) ? 'short' : 'paid';
+  const captions = [
+    joinDetails(listDateDetails(check, today)),
+    joinDetails([check.isReceivedEstimated && i18n.t('payments.estimated'), notice]),
+  ];
 
   return (
     <ListRow
       leading={<IconCircle {...STATUS_STYLES[status]} />}
       title={getCheckTitle(check)}
-      subtitle={joinDetails([
-        ...listDateDetails(check, today),
-        check.isReceivedEstimated && i18n.t('payments.estimated'),
-        notice,
-      ])}
+      subtitle={captions.filter(Boolean).join('\n')}
       trailing={
         <RowAmount amountCents={check.receivedCents}>
           <Badge tone={STATUS_STYLES[status].tone} label={i18n.t(`payments.status.${status}`)} />

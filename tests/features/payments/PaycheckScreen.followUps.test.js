@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTitledDay, renderPaycheck, renderWithDays } from './support';
-import { buildStandInWeek } from '../../domain/payments/support';
+import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
 import { buildContact, buildFollowUp } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
 
@@ -21,6 +21,19 @@ describe('FollowUpSection', () => {
     const followUps = [buildFollowUp({ shootId: days[3].shoot.id })];
 
     await renderWithDays(`/paycheck/${days[0].shoot.id}`, days, { records: { followUps } });
+
+    expect(screen.getByText('Called payroll')).toBeOnTheScreen();
+  });
+
+  test('lists the follow-ups of a short week on the check for its remainder', async () => {
+    const days = buildStandInWeek();
+    const followUps = [buildFollowUp({ shootId: days[0].shoot.id })];
+    const payments = [
+      buildPaymentFor(days, { receivedDate: '2027-01-20', payStubGrossCents: 234625 }),
+      buildPaymentFor([days[4]], { receivedDate: '2027-02-02', payStubGrossCents: 10000 }),
+    ];
+
+    await renderWithDays(`/payment/${payments[1].id}`, days, { records: { followUps, payments } });
 
     expect(screen.getByText('Called payroll')).toBeOnTheScreen();
   });

@@ -115,11 +115,13 @@ describe('a received check', () => {
   test('counts its late fee to an entered postmark', async () => {
     await renderWeek([buildPaymentFor(WEEK, { receivedDate: '2027-02-02' })]);
 
-    await pressButton(/Late fee/);
+    await pressButton(/^Postmark/);
     await pickDateTime('Postmark', '2027-01-22');
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: /Late fee/ })).toHaveTextContent(/\$15\.00/);
+    expect(screen.root).toHaveTextContent(
+      /5 business days × \$3, up to \$75\$15\.00PostmarkJan 22/,
+    );
   });
 
   test('leaves its day overdue when it is deleted', async () => {

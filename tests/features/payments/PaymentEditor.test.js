@@ -135,6 +135,17 @@ describe('a new check', () => {
     ]);
   });
 
+  test('asks for the tax form of other income without opening the details', async () => {
+    const { listRecords } = await renderNewCheck();
+    await selectRadio('Other income');
+
+    await fillField('Amount received', '850');
+    await selectRadio('1099');
+    await pressButton('Save check');
+
+    expect(listRecords('payments')).toMatchObject([{ kind: 'other', taxForm: '1099' }]);
+  });
+
   test('starts with the tax form of the production’s last check', async () => {
     const days = [buildWorkedDay('2027-02-01'), buildWorkedDay('2027-01-04')];
     const payments = [buildPaymentFor([days[1]], { taxForm: 'w2' })];

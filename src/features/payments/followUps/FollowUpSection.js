@@ -11,8 +11,14 @@ import { useStore } from '../../../hooks/useStore';
 import { selectShootFollowUps } from '../../../store/selectors';
 
 function selectLatestFollowUps(state, days) {
-  return days
-    .flatMap(({ shoot }) => selectShootFollowUps(state, shoot.id))
+  // A remainder's check covers only the short days, but continues the log of the earlier check.
+  const shootIds = days.flatMap(({ shoot, payments }) => [
+    shoot.id,
+    ...payments.flatMap((payment) => payment.shootIds),
+  ]);
+  return [...new Set(shootIds)]
+    .filter((shootId) => shootId in state.shoots)
+    .flatMap((shootId) => selectShootFollowUps(state, shootId))
     .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 

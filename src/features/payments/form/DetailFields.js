@@ -17,6 +17,7 @@ import { translateOptions } from '../../../i18n/translateOptions';
 import { selectListedProductions, selectPayerNames } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
 
+// `zTaxForm.options` lists the numeric key '1099' first.
 const TAX_FORMS = ['w2', '1099', 'cash'];
 
 const selectProductionTitles = createSelector([selectListedProductions], (productions) =>
@@ -39,16 +40,29 @@ function SuggestionField({ control, name, selectNames, ...fieldProps }) {
   );
 }
 
-function PayerField(fieldProps) {
+function PayerFields({ control, payrollCompany }) {
   const { t } = useTranslation();
 
   return (
-    <SuggestionField
-      name="payerName"
-      label={t('payments.form.payer')}
-      selectNames={selectPayerNames}
-      {...fieldProps}
-    />
+    <>
+      <SuggestionField
+        control={control}
+        name="payerName"
+        label={t('payments.form.payer')}
+        placeholder={payrollCompany ?? undefined}
+        selectNames={selectPayerNames}
+      />
+      <ChipField
+        control={control}
+        name="taxForm"
+        label={t('payments.form.taxForm')}
+        hint={t('payments.form.taxFormHint')}
+        options={[
+          ...translateOptions('payments.taxForms', TAX_FORMS),
+          { value: null, label: t('payments.form.unknownTaxForm') },
+        ]}
+      />
+    </>
   );
 }
 
@@ -64,7 +78,7 @@ export function SourceFields({ control }) {
         label={t('payments.form.production')}
         selectNames={selectProductionTitles}
       />
-      <PayerField control={control} />
+      <PayerFields control={control} />
     </Card>
   );
 }
@@ -80,7 +94,7 @@ export function DetailsRow({ input: { kind, payerName, taxForm, checkNumber }, o
         title={t('payments.form.details')}
         subtitle={joinDetails([
           kind === 'wages' && payerName,
-          taxForm && t(`payments.taxForms.${taxForm}`),
+          kind === 'wages' && taxForm && t(`payments.taxForms.${taxForm}`),
           checkNumber,
         ])}
         hasChevron
@@ -90,21 +104,12 @@ export function DetailsRow({ input: { kind, payerName, taxForm, checkNumber }, o
   );
 }
 
-export function DetailFields({ control, hasPayerField, payrollCompany }) {
+export function DetailFields({ control, hasPayerFields, payrollCompany }) {
   const { t } = useTranslation();
 
   return (
     <Card>
-      {hasPayerField && <PayerField control={control} placeholder={payrollCompany ?? undefined} />}
-      <ChipField
-        control={control}
-        name="taxForm"
-        label={t('payments.form.taxForm')}
-        options={[
-          ...translateOptions('payments.taxForms', TAX_FORMS),
-          { value: null, label: t('payments.form.unknownTaxForm') },
-        ]}
-      />
+      {hasPayerFields && <PayerFields control={control} payrollCompany={payrollCompany} />}
       <TextField
         control={control}
         name="checkNumber"

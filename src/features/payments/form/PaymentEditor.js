@@ -101,7 +101,7 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
             <StubPhotoSection paymentId={payment.id} />
             <DetailFields
               control={form.control}
-              hasPayerField={isWages}
+              hasPayerFields={isWages}
               payrollCompany={production?.payrollCompany}
             />
           </>

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LabeledValue } from './LabeledValue';
 import { PostmarkSheet } from './PostmarkSheet';
 import { IconCircle } from '../../../components/IconCircle';
 import { useIsCompact } from '../../../components/layout/useIsCompact';
@@ -19,18 +21,16 @@ function describeRow(lateFee, payment, today) {
     const title = hasFee && i18n.t('payments.lateFee.titles.pending');
     return [title, deadline, describeLateFee(lateFee)];
   }
-  const postmarkDate = getPostmarkDate(payment);
-  const postmark = postmarkDate
-    ? i18n.t('payments.lateFee.postmarked', { date: formatShortDate(postmarkDate, today) })
-    : i18n.t('payments.lateFee.addPostmark');
   const title = i18n.t(`payments.lateFee.titles.${hasFee ? 'final' : 'none'}`);
-  return [title, deadline, hasFee && describeLateFee(lateFee), postmark];
+  return [title, deadline, hasFee && describeLateFee(lateFee)];
 }
 
 /** The mailing deadline and late fee of each work week. A received check takes its postmark. */
 export function LateFeeCard({ check, lateFees, today }) {
+  const { t } = useTranslation();
   const isCompact = useIsCompact();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const postmarkDate = check.payment && getPostmarkDate(check.payment);
 
   if (lateFees.length === 0) {
     return null;
@@ -50,14 +50,22 @@ export function LateFeeCard({ check, lateFees, today }) {
         title={title}
         subtitle={captions.join('\n')}
         trailing={hasFee && <RowAmount amountCents={lateFee.feeCents} />}
-        onPress={check.payment && (() => setIsSheetOpen(true))}
       />
     );
   }
 
   return (
     <>
-      <RowGroup>{lateFees.map(renderRow)}</RowGroup>
+      <RowGroup>
+        {lateFees.map(renderRow)}
+        {check.payment && (
+          <LabeledValue
+            label={t('payments.lateFee.postmark')}
+            value={postmarkDate && formatShortDate(postmarkDate, today)}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </RowGroup>
       {isSheetOpen && (
         <PostmarkSheet check={check} today={today} onClose={() => setIsSheetOpen(false)} />
       )}

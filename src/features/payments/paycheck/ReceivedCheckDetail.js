@@ -100,6 +100,11 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       <CommissionOffer paymentId={payment.id} />
       <Section title={t('payments.paycheck.figures')}>
         <ReceivedCheckFigures check={check} onEdit={openEditor} />
+        {check.shortfallCents + check.dismissedCents > 0 && (
+          <RowGroup>
+            <DismissShortfallRow check={check} />
+          </RowGroup>
+        )}
       </Section>
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       {hasDays && <DaysSection check={check} lateFees={lateFees} today={today} />}
@@ -117,7 +122,6 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       {production && (
         <RowGroup>
           <ProductionRow production={production} />
-          {check.shortfallCents + check.dismissedCents > 0 && <DismissShortfallRow check={check} />}
         </RowGroup>
       )}
       <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
