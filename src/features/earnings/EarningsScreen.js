@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AccountantSheet } from './accountant/AccountantSheet';
 import { EarningsBreakdown, EstimateNotices } from './EarningsBreakdown';
 import { EarningsCard } from './EarningsCard';
-import { selectEarningsYears, selectYearEarnings } from './earningsSelectors';
+import {
+  selectEarningsYears,
+  selectLatestPaymentYear,
+  selectYearEarnings,
+} from './earningsSelectors';
 import { UnionProgressCard } from './union/UnionProgressCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -39,7 +43,7 @@ function YearEarningsScreen() {
   const { t } = useTranslation();
   const { syncNow } = useSync();
   const years = useStore(selectEarningsYears);
-  const [year, setYear] = useSelectedYear(years);
+  const [year, setYear] = useSelectedYear(years, useStore(selectLatestPaymentYear));
   const earnings = useStore((state) => selectYearEarnings(state, year));
   const [isSending, setIsSending] = useState(false);
   const hasChecks = earnings.parts.length > 0;

@@ -1,3 +1,4 @@
+import { getYear } from '../../domain/dates';
 import { listReceivedChecks } from '../../domain/earnings/receivedChecks';
 import { countVoucherDays, summarizeHealthPlan } from '../../domain/earnings/unionProgress';
 import { summarizeYearEarnings, sumPreviousPeriodCents } from '../../domain/earnings/yearEarnings';
@@ -22,6 +23,12 @@ export const selectEarningsYears = createSelector(
       ...expenses.map(({ date }) => date),
     ]),
 );
+
+/** Returns undefined when no payment has a date. */
+export function selectLatestPaymentYear(state) {
+  const payment = selectDatedPayments(state).at(-1);
+  return payment && getYear(payment.receivedDate);
+}
 
 const selectYearChecks = createSelector(
   [selectDatedPayments, selectLedger, selectArgument],

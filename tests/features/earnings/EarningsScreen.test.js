@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { LAPSED_ACCOUNT } from '../../support/accounts';
-import { buildDay, buildRecords } from '../../support/factories';
+import { buildDay, buildExpense, buildRecords } from '../../support/factories';
 import { fillField, pressButton, selectRadio } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -32,6 +32,14 @@ describe('EarningsScreen', () => {
     await renderEarnings();
 
     expect(screen.getByText('+40% on 2026 to date')).toBeOnTheScreen();
+  });
+
+  test('opens on the latest year with a check when a later one has only an expense', async () => {
+    const expenses = [buildExpense({ date: '2027-01-05' })];
+
+    await renderEarnings({ records: { ...buildRecords([DAYS[2]]), expenses } });
+
+    expect(screen.getByRole('radio', { name: '2026' })).toBeChecked();
   });
 
   test('describes the chart of the selected year in text', async () => {
