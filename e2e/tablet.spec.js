@@ -75,10 +75,13 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('Forecast has two columns', async ({ page }) => {
       await page.goto('/forecast');
 
-      // The bars can be wider than the scroll view that clips them.
-      const chartViewport = page.getByRole('radiogroup').locator('../..');
+      await expectSideBySide(getHeading(page, / goal$/), getHeading(page, /^Week of /));
+    });
 
-      await expectSideBySide(chartViewport, getHeading(page, / goal$/));
+    test('Forecast shows its last week without scrolling', async ({ page }) => {
+      await page.goto('/forecast');
+
+      await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 0.99 });
     });
 
     test('Shoots shows the pressed shoot beside the list', async ({ page }) => {

@@ -15,20 +15,13 @@ export function ForecastContent() {
     forecast.weeks.find((week) => week.items.length > 0);
 
   return (
-    <Columns
-      first={
-        <ForecastCard
-          forecast={forecast}
-          selectedWeek={selectedWeek}
-          onSelectWeek={setSelectedStartDate}
-        />
-      }
-      second={
-        <>
-          <GoalCard />
-          {selectedWeek && <WeekSection week={selectedWeek} />}
-        </>
-      }
-    />
+    <>
+      <ForecastCard
+        forecast={forecast}
+        selectedWeek={selectedWeek}
+        onSelectWeek={setSelectedStartDate}
+      />
+      <Columns first={<GoalCard />} second={selectedWeek && <WeekSection week={selectedWeek} />} />
+    </>
   );
 }
