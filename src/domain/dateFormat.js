@@ -21,6 +21,11 @@ export function formatShortMonth(dateOrMonth) {
   return formats.monthNames[getMonthIndex(dateOrMonth)].slice(0, ABBREVIATION_LENGTH);
 }
 
+/** "Jan 2027", with a no-break space. */
+export function formatShortMonthAndYear(dateOrMonth) {
+  return `${formatShortMonth(dateOrMonth)}\u00a0${getYear(dateOrMonth)}`;
+}
+
 /** "January 2027" */
 export function formatMonthAndYear(dateOrMonth) {
   return `${formats.monthNames[getMonthIndex(dateOrMonth)]} ${getYear(dateOrMonth)}`;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { KeyCard } from '../../components/KeyCard';
-import { KeyFigure } from '../../components/KeyFigure';
+import { KeyFigureRow } from '../../components/KeyFigureRow';
 import { KeyTotal } from '../../components/KeyTotal';
-import { SpreadRow } from '../../components/layout/SpreadRow';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -32,10 +31,12 @@ export function BudgetCard({ budget, isPastMonth }) {
           ]}
         />
       )}
-      <SpreadRow>
-        <KeyFigure label={joinDetails([t('budget.received'), estimateLabel])} value={received} />
-        <KeyFigure label={t('budget.planned')} value={planned} align="right" />
-      </SpreadRow>
+      <KeyFigureRow
+        figures={[
+          { label: joinDetails([t('budget.received'), estimateLabel]), value: received },
+          { label: t('budget.planned'), value: planned },
+        ]}
+      />
     </KeyCard>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { KeyAmount } from '../../components/KeyAmount';
 import { KeyCard } from '../../components/KeyCard';
-import { KeyFigure } from '../../components/KeyFigure';
+import { KeyFigureRow } from '../../components/KeyFigureRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { getYear } from '../../domain/dates';
 import { calculateChangePct } from '../../domain/earnings/yearEarnings';
@@ -37,18 +37,20 @@ export function EarningsCard({ year, earnings }) {
         </SpreadRow>
       </View>
       <MonthlyChart year={year} monthGroups={earnings.groups.month} />
-      <SpreadRow>
-        <KeyFigure
-          label={markEstimate(t('earnings.deducted'), earnings.isDeductionEstimated)}
-          value={formatMoney(earnings.deductionsCents)}
-        />
-        <KeyFigure label={t('earnings.expenses')} value={formatMoney(earnings.expensesCents)} />
-        <KeyFigure
-          label={markEstimate(t('earnings.kept'), earnings.isReceivedEstimated)}
-          value={formatMoney(earnings.keptCents)}
-          color="inverseAccent"
-        />
-      </SpreadRow>
+      <KeyFigureRow
+        figures={[
+          {
+            label: markEstimate(t('earnings.deducted'), earnings.isDeductionEstimated),
+            value: formatMoney(earnings.deductionsCents),
+          },
+          { label: t('earnings.expenses'), value: formatMoney(earnings.expensesCents) },
+          {
+            label: markEstimate(t('earnings.kept'), earnings.isReceivedEstimated),
+            value: formatMoney(earnings.keptCents),
+            color: 'inverseAccent',
+          },
+        ]}
+      />
     </KeyCard>
   );
 }

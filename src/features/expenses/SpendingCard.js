@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { KeyCard } from '../../components/KeyCard';
-import { KeyFigure } from '../../components/KeyFigure';
+import { KeyFigureRow } from '../../components/KeyFigureRow';
 import { KeyTotal } from '../../components/KeyTotal';
-import { SpreadRow } from '../../components/layout/SpreadRow';
 import { SegmentBar } from '../../components/SegmentBar';
 import { sumExpenseCents } from '../../domain/earnings/expenses';
 import { formatMoney } from '../../domain/money';
@@ -36,11 +35,13 @@ export function SpendingCard({ spending }) {
       {spending.totalCents > 0 && (
         <>
           <SegmentBar label={t('expenses.bar')} segments={segments} />
-          <SpreadRow>
-            {segments.map(({ label, value, textColor }) => (
-              <KeyFigure key={label} label={label} value={formatMoney(value)} color={textColor} />
-            ))}
-          </SpreadRow>
+          <KeyFigureRow
+            figures={segments.map(({ label, value, textColor }) => ({
+              label,
+              value: formatMoney(value),
+              color: textColor,
+            }))}
+          />
         </>
       )}
     </KeyCard>

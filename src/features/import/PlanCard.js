@@ -5,12 +5,11 @@ import { describeMainContent } from './describeImport';
 import { AppText } from '../../components/AppText';
 import { KeyAmount } from '../../components/KeyAmount';
 import { KeyCard } from '../../components/KeyCard';
-import { KeyFigure } from '../../components/KeyFigure';
-import { SpreadRow } from '../../components/layout/SpreadRow';
+import { KeyFigureRow } from '../../components/KeyFigureRow';
 import { SegmentBar } from '../../components/SegmentBar';
-import { formatShortMonth } from '../../domain/dateFormat';
-import { getYear } from '../../domain/dates';
+import { formatShortMonthAndYear } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
+import { joinDetails } from '../../i18n/joinDetails';
 
 const SEGMENT_COLORS = {
   paid: 'chartSuccess',
@@ -20,12 +19,10 @@ const SEGMENT_COLORS = {
 
 export function PlanCard({ plan, isEmpty }) {
   const { t } = useTranslation();
-  const months = [plan.startDate, plan.endDate]
-    .filter(Boolean)
-    .map((date) => `${formatShortMonth(date)} ${getYear(date)}`);
+  const months = [plan.startDate, plan.endDate].filter(Boolean).map(formatShortMonthAndYear);
   const [start, end] = new Set(months);
   const period = end ? t('importer.preview.monthRange', { start, end }) : start;
-  const caption = [t('importer.preview.ready'), period].filter(Boolean).join(t('common.separator'));
+  const caption = joinDetails([t('importer.preview.ready'), period]);
   const segments = Object.entries(SEGMENT_COLORS)
     .map(([name, color]) => ({ name, color, value: plan[`${name}Cents`] }))
     .filter(({ name, value }) => value > 0 || (name !== 'booked' && plan.dayCount > 0));
@@ -49,17 +46,13 @@ export function PlanCard({ plan, isEmpty }) {
             })}
             segments={segments}
           />
-          <SpreadRow>
-            {segments.map(({ name, color, value }) => (
-              <KeyFigure
-                key={name}
-                label={t(`importer.preview.${name}`)}
-                value={formatMoney(value)}
-                color={color}
-                align={name === 'owed' ? 'right' : 'left'}
-              />
-            ))}
-          </SpreadRow>
+          <KeyFigureRow
+            figures={segments.map(({ name, color, value }) => ({
+              label: t(`importer.preview.${name}`),
+              value: formatMoney(value),
+              color,
+            }))}
+          />
         </>
       )}
     </KeyCard>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { selectEarningDays, selectProductionTotals } from './productionSelectors';
 import { KeyCard } from '../../components/KeyCard';
-import { KeyFigure } from '../../components/KeyFigure';
+import { KeyFigureRow } from '../../components/KeyFigureRow';
 import { KeyTotal } from '../../components/KeyTotal';
-import { SpreadRow } from '../../components/layout/SpreadRow';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
 import { useClockSelector } from '../../hooks/useClockSelector';
@@ -36,15 +35,16 @@ export function EarnedCard({ productionId }) {
               { value: owedCents, color: 'primary' },
             ]}
           />
-          <SpreadRow>
-            <KeyFigure label={t('payments.status.paid')} value={paid} color="chartSuccess" />
-            <KeyFigure
-              label={t('production.owed')}
-              value={owed}
-              color={owedCents > 0 ? 'inverseAccent' : 'onSurfaceInverse'}
-              align="right"
-            />
-          </SpreadRow>
+          <KeyFigureRow
+            figures={[
+              { label: t('payments.status.paid'), value: paid, color: 'chartSuccess' },
+              {
+                label: t('production.owed'),
+                value: owed,
+                color: owedCents > 0 ? 'inverseAccent' : 'onSurfaceInverse',
+              },
+            ]}
+          />
         </>
       )}
     </KeyCard>

@@ -11,8 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { RowGroup } from '../../../components/RowGroup';
 import { PERCENT } from '../../../domain/arithmetic';
-import { formatShortMonth } from '../../../domain/dateFormat';
-import { getYear } from '../../../domain/dates';
+import { formatShortMonthAndYear } from '../../../domain/dateFormat';
 import { REQUIRED_VOUCHER_COUNT } from '../../../domain/earnings/unionProgress';
 import { getLastElapsedDate } from '../../../domain/earnings/years';
 import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
@@ -55,8 +54,8 @@ function HealthPlanCard({ year }) {
   const percent = thresholdCents ? Math.floor((earnedCents * PERCENT) / thresholdCents) : 0;
   const captionLines = [
     t('earnings.healthPlan.period', {
-      start: formatPeriodMonth(plan.startMonth),
-      end: formatPeriodMonth(plan.endMonth),
+      start: formatShortMonthAndYear(plan.startMonth),
+      end: formatShortMonthAndYear(plan.endMonth),
     }),
     plan.ownThresholdCents === null &&
       defaultThreshold &&
@@ -76,10 +75,6 @@ function HealthPlanCard({ year }) {
       {editedPlan && <HealthPlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}
     </>
   );
-}
-
-function formatPeriodMonth(month) {
-  return `${formatShortMonth(month)}\u00a0${getYear(month)}`;
 }
 
 function VoucherCard() {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { KeyCard } from '../../../components/KeyCard';
-import { KeyFigure } from '../../../components/KeyFigure';
+import { KeyFigureRow } from '../../../components/KeyFigureRow';
 import { KeyTotal } from '../../../components/KeyTotal';
-import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { formatMoney } from '../../../domain/money';
 
@@ -43,17 +42,21 @@ function OwedBreakdown({ summary: { overdueCents, shortCents, expectedCents } })
           { value: expectedCents, color: 'primary' },
         ]}
       />
-      <SpreadRow>
-        <KeyFigure
-          label={t('payments.status.overdue')}
-          value={overdue}
-          color={overdueCents > 0 ? 'inverseError' : 'onSurfaceInverse'}
-        />
-        {shortCents > 0 && (
-          <KeyFigure label={t('payments.status.short')} value={short} color="inverseAccent" />
-        )}
-        <KeyFigure label={t('payments.status.expected')} value={expected} align="right" />
-      </SpreadRow>
+      <KeyFigureRow
+        figures={[
+          {
+            label: t('payments.status.overdue'),
+            value: overdue,
+            color: overdueCents > 0 ? 'inverseError' : 'onSurfaceInverse',
+          },
+          shortCents > 0 && {
+            label: t('payments.status.short'),
+            value: short,
+            color: 'inverseAccent',
+          },
+          { label: t('payments.status.expected'), value: expected },
+        ].filter(Boolean)}
+      />
     </>
   );
 }
