@@ -5,7 +5,13 @@ import { PERCENT } from '../domain/arithmetic';
 import { radius, spacing } from '../theme';
 
 /** A `percent` above 100 fills the bar. `pendingPercent` extends it in a lighter color. */
-export function ProgressBar({ label, percent, pendingPercent = 0, color = 'primary' }) {
+export function ProgressBar({
+  label,
+  percent,
+  pendingPercent = 0,
+  color = 'primary',
+  trackColor = 'outline',
+}) {
   const { colors } = useTheme();
   const filledPercent = Math.min(Math.floor(percent), PERCENT);
   return (
@@ -16,7 +22,7 @@ export function ProgressBar({ label, percent, pendingPercent = 0, color = 'prima
       aria-valuemin={0}
       aria-valuemax={PERCENT}
       aria-valuenow={filledPercent}
-      style={[styles.bar, { backgroundColor: colors.outline }]}
+      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
     >
       {pendingPercent > 0 && (
         <View

@@ -70,9 +70,7 @@ export function ImportPreview({ preview, isEmpty }) {
         />
       )}
       {isJobList && <ColumnsSection table={table} answers={answers} onChange={changeAnswers} />}
-      {table?.format === 'residuals' && !isEmpty && (
-        <SampleChecks payments={plan.records.payments} />
-      )}
+      {table?.format === 'residuals' && !isEmpty && <SampleChecks records={plan.records} />}
       {plan?.defaultRoleCount > 0 && (
         <Question
           label={t('importer.questions.role')}

@@ -10,6 +10,7 @@ import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { formatMediumDate } from '../../domain/dateFormat';
 import { getDateInZone } from '../../domain/dates';
+import { joinDetails } from '../../i18n/joinDetails';
 
 const FORMAT_ICONS = {
   jobs: 'grid-outline',
@@ -28,7 +29,7 @@ export function ImportStart({ imports, onUndo }) {
       <ListRow
         key={importId}
         title={fileName}
-        subtitle={[describeContent(pastImport), date].join(t('common.separator'))}
+        subtitle={joinDetails([describeContent(pastImport), date])}
         actions={
           <TextButton
             label={t('importer.undo.action')}

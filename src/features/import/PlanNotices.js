@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import { formatMediumDate } from '../../domain/dateFormat';
+import { joinDetails } from '../../i18n/joinDetails';
 
 const PAGE_SIZE = 30;
 
@@ -73,7 +74,7 @@ export function PlanNotices({ plan }) {
     const parts = [formatMediumDate(date), rowNumber && t('importer.preview.row', { rowNumber })];
     return {
       title: title ?? t('importer.preview.untitled'),
-      subtitle: parts.filter(Boolean).join(t('common.separator')),
+      subtitle: joinDetails(parts),
     };
   }
 

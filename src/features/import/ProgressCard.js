@@ -18,7 +18,7 @@ export function ProgressCard({ label, progress }) {
         </AppText>
         <KeyAmount>{t('importer.percent', { percent })}</KeyAmount>
       </View>
-      <ProgressBar label={label} percent={percent} />
+      <ProgressBar label={label} percent={percent} trackColor="inverseContainer" />
     </KeyCard>
   );
 }

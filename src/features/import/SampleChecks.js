@@ -5,24 +5,35 @@ import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { formatMediumDate } from '../../domain/dateFormat';
+import { useStore } from '../../hooks/useStore';
+import { getCheckTitle } from '../../shared/payments/describeCheck';
 
 const SAMPLE_COUNT = 5;
 
 /** Shows how the first checks of a residuals file were read, since it has no columns to check. */
-export function SampleChecks({ payments }) {
+export function SampleChecks({ records: { payments, productions } }) {
   const { t } = useTranslation();
+  const savedProductions = useStore((state) => state.productions);
+  const titleKey = payments.length > SAMPLE_COUNT ? 'firstChecks' : 'allChecks';
+
+  function renderPayment(payment) {
+    const { productionId, payerName } = payment;
+    const production =
+      productions.find(({ id }) => id === productionId) ?? savedProductions[productionId];
+    const captions = [production && payerName, formatMediumDate(payment.receivedDate)];
+    return (
+      <ListRow
+        key={payment.id}
+        title={getCheckTitle({ production, payerName, payment })}
+        subtitle={captions.filter(Boolean).join('\n')}
+        trailing={<RowAmount amountCents={payment.payStubGrossCents} />}
+      />
+    );
+  }
+
   return (
-    <Section title={t('importer.preview.firstChecks')} caption={t('importer.columns.fields.gross')}>
-      <RowGroup>
-        {payments.slice(0, SAMPLE_COUNT).map((payment) => (
-          <ListRow
-            key={payment.id}
-            title={payment.payerName ?? t('importer.preview.untitled')}
-            subtitle={formatMediumDate(payment.receivedDate)}
-            trailing={<RowAmount amountCents={payment.payStubGrossCents} />}
-          />
-        ))}
-      </RowGroup>
+    <Section title={t(`importer.preview.${titleKey}`)} caption={t('importer.columns.fields.gross')}>
+      <RowGroup>{payments.slice(0, SAMPLE_COUNT).map(renderPayment)}</RowGroup>
     </Section>
   );
 }

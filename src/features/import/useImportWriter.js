@@ -11,7 +11,7 @@ import { useActions } from '../../hooks/useActions';
 export function useImportWriter() {
   const { t } = useTranslation();
   const actions = useActions();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const saveChange = useSave();
   const [task, setTask] = useState(null);
 
@@ -34,7 +34,7 @@ export function useImportWriter() {
 
   /** Asks first. Takes a result of `selectImports`, and resolves with whether it was undone. */
   async function undoImport(pastImport) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('importer.undo.title'),
       message: t('importer.undo.message', {
         fileName: pastImport.fileName,

@@ -55,6 +55,7 @@ export const importer = {
     duplicatesHint_other: 'They won’t be added twice',
     row: 'Row {{rowNumber}}',
     untitled: 'Check',
+    allChecks: 'Checks',
     firstChecks: 'First checks',
     showMore: 'Show more',
     paidOnWorkDate_one: '1 paid day has no date paid',

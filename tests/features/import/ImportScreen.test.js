@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ImportScreen } from '../../../src/features/import/ImportScreen';
-import { buildJobRows, buildWorkbook, JOBS_CSV } from '../../support/importFiles';
+import { buildJobRows, buildWorkbook, JOBS_CSV, RESIDUALS_CSV } from '../../support/importFiles';
 import { advanceTime, pressButton, selectRadio } from '../../support/interactions';
 import { renderApp, renderScreen } from '../../support/renderApp';
 
@@ -30,6 +30,12 @@ async function selectAnswer(name) {
 }
 
 describe('ImportScreen', () => {
+  test('names the production, payer and date of a residual in the preview', async () => {
+    await renderPreview(RESIDUALS_CSV);
+
+    expect(screen.root).toHaveTextContent(/Pine RidgeLot Pay, LLC Aug 3, 2026\$50\.00/);
+  });
+
   test('stays on its start when the picker is canceled', async () => {
     await renderScreen(<ImportScreen />);
 
