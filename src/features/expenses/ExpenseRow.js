@@ -11,6 +11,8 @@ import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
 
+const MAX_SUBTITLE_LINES = 2;
+
 export function ExpenseRow({ expense, showsProduction = true }) {
   const { t } = useTranslation();
   const hasReceipt = useStore((state) => selectReceipts(state, expense.id).length > 0);
@@ -26,6 +28,7 @@ export function ExpenseRow({ expense, showsProduction = true }) {
         showsProduction && productionTitle,
         hasReceipt && t('expenses.receiptAttached'),
       ])}
+      maxSubtitleLines={MAX_SUBTITLE_LINES}
       trailing={
         <RowAmount amountCents={expense.amountCents}>
           {needsReceipt && (

@@ -87,7 +87,7 @@ export const expenses = {
   commissions: {
     title: 'Commissions',
     notes: { agent: 'Agent, {{percent}}%', manager: 'Manager, {{percent}}%' },
-    basis: 'Commission on {{wages}} of wages',
+    basis: 'On {{wages}} of wages',
     add: 'Add expense',
     notSet: 'For your agent and manager',
     amountHint: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',

@@ -10,7 +10,7 @@ export const production = {
   delays: {
     history_one: 'Usually pays you in {{count}} day',
     history_other: 'Usually pays you in {{count}} days',
-    default: 'After three checks, you’ll see how fast it pays',
+    default: 'Its usual wait shows after three checks',
   },
   dayCounts: { worked: '{{count}} worked', booked: '{{count}} booked', hold: '{{count}} on hold' },
   statuses: { booked: 'Booked', hold: 'On hold' },
@@ -29,7 +29,7 @@ export const production = {
     files: {
       title: 'Files',
       emptyTitle: 'No files yet',
-      emptyMessage: 'Files you add to its days and checks show up here.',
+      emptyMessage: 'Call sheets and stubs show up here.',
     },
   },
   bookMore: 'Book more days',

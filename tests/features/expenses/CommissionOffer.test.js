@@ -28,7 +28,7 @@ describe('CommissionOffer', () => {
     await renderOffer({ managerCommissionPct: 15 });
 
     expect(screen.getByRole('button')).toHaveTextContent(
-      /Manager, 15%Commission on \$1,750\.00 of wages\$262\.50/,
+      /Manager, 15%On \$1,750\.00 of wages\$262\.50/,
     );
   });
 

@@ -8,6 +8,7 @@ import { ReceiptsField } from './ReceiptsField';
 import { ShootField } from './ShootField';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
@@ -17,7 +18,6 @@ import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { goBack } from '../../../components/layout/goBack';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { getYear } from '../../../domain/dates';
 import { EXPENSE_CATEGORIES } from '../../../domain/earnings/expenses';
@@ -48,7 +48,6 @@ function createExpenseSchema(today) {
 export function ExpenseEditor({ expense, receipts }) {
   const { t } = useTranslation();
   const { deleteRecord } = useActions();
-  const requestConfirmation = useConfirm();
   const { hasPro, requirePro } = useProAccess();
   const [initialExpense] = useState(expense);
   const [initialIds] = useState(() => receipts.map(({ id }) => id));
@@ -66,33 +65,15 @@ export function ExpenseEditor({ expense, receipts }) {
   const saveChange = useSave();
   const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
 
-  async function saveAndLeave(writeChange, successMessage) {
-    if (await saveChange(writeChange, successMessage)) {
-      leaveScreen(goBack);
-    }
-  }
-
   async function submitValues({ receiptIds, ...values }) {
     const receiptChanges = {
       addedIds: receiptIds.filter((id) => isNew || !initialIds.includes(id)),
       removedIds: initialIds.filter((id) => !receiptIds.includes(id)),
     };
-    if (requirePro()) {
-      await saveAndLeave(
-        () => saveValues(values, receiptChanges),
-        t('expenses.editor.saved', { year: getYear(values.date) }),
-      );
-    }
-  }
-
-  async function confirmAndDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: t('expenses.editor.deleteTitle'),
-      message: t('expenses.editor.deleteMessage', { count: receipts.length }),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) {
-      await saveAndLeave(() => deleteRecord('expenses', expense.id));
+    const successMessage = t('expenses.editor.saved', { year: getYear(values.date) });
+    const writeExpense = () => saveValues(values, receiptChanges);
+    if (requirePro() && (await saveChange(writeExpense, successMessage))) {
+      leaveScreen(goBack);
     }
   }
 
@@ -142,7 +123,13 @@ export function ExpenseEditor({ expense, receipts }) {
       <ReceiptsField control={control} expenseId={expense.id ?? null} />
       <ShootField control={control} />
       {!isNew && (
-        <Button variant="danger" label={t('expenses.editor.delete')} onPress={confirmAndDelete} />
+        <DeleteButton
+          label={t('expenses.editor.delete')}
+          title={t('expenses.editor.deleteTitle')}
+          message={t('expenses.editor.deleteMessage', { count: receipts.length })}
+          onDelete={() => deleteRecord('expenses', expense.id)}
+          onDeleted={() => leaveScreen(goBack)}
+        />
       )}
     </ScrollScreen>
   );
