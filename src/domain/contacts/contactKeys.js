@@ -6,8 +6,9 @@ import { normalizeText, removeInvisibleCharacters } from '../text';
 
 const DEFAULT_REGION_CODE = 'US';
 const PHONE_SUFFIX_LENGTH = 5;
-// No calling code or trunk prefix reaches the last eight digits of a number that has ten.
-const LONG_SUFFIX_PATTERN = /\d\d(\d{8})$/;
+// Each captures digits that no calling code or trunk prefix changes: a whole North American number,
+// and the last eight digits of any number that has ten.
+const FIXED_DIGIT_PATTERNS = [/^1?([2-9]\d{9})$/, /\d\d(\d{8})$/];
 
 /** `regionCode` is the country of a number with no calling code. The extension is in the key. */
 export function getPhoneKey(phone, regionCode) {
@@ -25,15 +26,20 @@ export function getPhoneSuffixKey(phone) {
   return parseDigits(phone ?? '').slice(-PHONE_SUFFIX_LENGTH);
 }
 
+function hasDifferentDigits(phone, otherPhone) {
+  const digitTexts = [phone, otherPhone].map((text) => text.replace(/\D/g, ''));
+  return FIXED_DIGIT_PATTERNS.some((pattern) => {
+    const [digits, otherDigits] = digitTexts.map((text) => pattern.exec(text)?.[1]);
+    return digits && otherDigits && digits !== otherDigits;
+  });
+}
+
 /** Compares the keys of two numbers. Parsing is slow, so their text decides where it can. */
 export function isSamePhone(phone, otherPhone, regionCode) {
   if (phone === otherPhone) {
     return true;
   }
-  const [suffix, otherSuffix] = [phone, otherPhone].map(
-    (text) => LONG_SUFFIX_PATTERN.exec(text.replace(/\D/g, ''))?.[1],
-  );
-  if (suffix && otherSuffix && suffix !== otherSuffix) {
+  if (hasDifferentDigits(phone, otherPhone)) {
     return false;
   }
   return getPhoneKey(phone, regionCode) === getPhoneKey(otherPhone, regionCode);

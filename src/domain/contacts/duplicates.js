@@ -13,9 +13,9 @@ function buildEntries(contact) {
     email: getEmailKey(contact.email),
     name_and_company: nameKey && companyKey && `${nameKey} ${companyKey}`,
   };
-  return Object.entries(valuesByReason)
-    .filter(([, value]) => value !== '')
-    .map(([reason, value]) => ({ key: `${reason}:${value}`, reason, contact }));
+  return Object.keys(valuesByReason)
+    .filter((reason) => valuesByReason[reason] !== '')
+    .map((reason) => ({ key: `${reason}:${valuesByReason[reason]}`, reason, contact }));
 }
 
 function getCachedEntries(contact) {

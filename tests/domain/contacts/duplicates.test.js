@@ -55,6 +55,11 @@ describe('findDuplicates', () => {
       saved: { phone: PHONE },
       added: { phone: '(818) 555-0142' },
     },
+    {
+      name: 'one local number in area codes with the same last digit',
+      saved: { phone: '(718) 555-0142' },
+      added: { phone: '+1 818 555 0142' },
+    },
     { name: 'one name with no company', saved: {}, added: {} },
     {
       name: 'one name at two companies',
@@ -83,6 +88,12 @@ describe('findDuplicates', () => {
 
   test('reads a national number in the device region', () => {
     expect(findReasons({ phone: '020 7946 0018' }, { phone: '+44 20 7946 0018' }, 'GB')).toEqual([
+      'phone',
+    ]);
+  });
+
+  test('matches a trunk prefix with a calling code of the same length', () => {
+    expect(findReasons({ phone: '06 1 234 5678' }, { phone: '+36 1 234 5678' }, 'HU')).toEqual([
       'phone',
     ]);
   });
