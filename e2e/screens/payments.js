@@ -1,5 +1,13 @@
 import { PRODUCTIONS } from '../../dev/demo/productions';
-import { expect, fillField, getHeading, pressButton, selectRadio } from '../support';
+import { createTestId } from '../../tests/support/factories';
+import {
+  expect,
+  fillField,
+  getHeading,
+  getRelativeDate,
+  pressButton,
+  selectRadio,
+} from '../support';
 
 function expectText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeInViewport();
@@ -175,6 +183,27 @@ export const paymentsScreens = [
       await fillField(page, 'Production (optional)', 'h');
       await pressButton(page, 'Save check');
       await expectText(page, 'Enter either amount.');
+    },
+  },
+  {
+    name: 'postmark-sheet',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const fields = { date: getRelativeDate(-30), contractType: 'sag_aftra', payment: {} };
+      const { payment } = await account.seedShoot(fields);
+      await page.goto(`/payment/${payment.id}`);
+      await pressButton(page, /^Postmark/);
+      await expectText(page, 'When it was mailed');
+    },
+  },
+  {
+    name: 'paycheck-duplicate',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { payment } = await account.seedShoot({ payment: {} });
+      await account.pushRecords({ payments: [{ ...payment, id: createTestId() }] });
+      await page.goto(`/payment/${payment.id}`);
+      await expectText(page, 'This check may be recorded twice');
     },
   },
   ...DEMO_SCREENS.map(buildDemoScreen),
