@@ -1,10 +1,13 @@
 """Prints the OpenAPI document: `python -m callwrap.openapi`."""
 
 import json
+from datetime import date
 
 from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES
 from callwrap.main import create_api
 from callwrap.schemas import ApiModel
+from callwrap.sync.records.base import MAX_DATE, MIN_DATE
+from callwrap.sync.records.shoots import MAX_SHOOT_DATE
 from callwrap.sync.schemas import MAX_PUSH_RECORDS, SCHEMA_VERSION, PushRequest
 
 
@@ -15,6 +18,9 @@ class ApiConstants(ApiModel):
     max_push_records: int = MAX_PUSH_RECORDS
     max_file_bytes: int = MAX_FILE_BYTES
     max_account_bytes: int = MAX_ACCOUNT_BYTES
+    min_date: date = MIN_DATE
+    max_date: date = MAX_DATE
+    max_shoot_date: date = MAX_SHOOT_DATE
 
 
 if __name__ == "__main__":

@@ -6,6 +6,9 @@ export const {
   maxPushRecords: MAX_PUSH_RECORD_COUNT,
   maxFileBytes: MAX_FILE_BYTES,
   maxAccountBytes: MAX_ACCOUNT_BYTES,
+  minDate: MIN_DATE,
+  maxDate: MAX_DATE,
+  maxShootDate: MAX_SHOOT_DATE,
 } = zApiConstants.parse({});
 
 export const MAX_TEXT_LENGTH = zContact.shape.name.maxLength;

@@ -1,13 +1,11 @@
 import { hasActualWrap } from './plannedTimes';
 import { getLocalTimeAtMinute, getWrapClockMinute, resolveShootTimes } from './shootTimes';
 import { isKnownTimeZone, MINUTES_PER_DAY } from '../dates';
-import { MAX_AMOUNT_CENTS, MAX_MEAL_COUNT } from '../limits';
+import { MAX_AMOUNT_CENTS, MAX_MEAL_COUNT, MAX_SHOOT_DATE, MIN_DATE } from '../limits';
 import { getDayRateCents } from '../pay/dayRate';
 import { countIntervalMinutes } from '../pay/intervals';
 
 const MAX_USUAL_MEAL_MINUTES = 90;
-const MIN_SHOOT_DATE = '2000-01-01';
-const MAX_SHOOT_DATE = '2099-12-31';
 
 function findWrapErrors(shoot, wrapMinute, maxMinute) {
   if (wrapMinute === null) {
@@ -101,7 +99,7 @@ function findSkippedTimeErrors(shoot, { wrapMinute, meals }) {
  *   meals_overlap and time_skipped_by_clock_change.
  */
 export function validateShootTimes(shoot) {
-  if (shoot.date < MIN_SHOOT_DATE || shoot.date > MAX_SHOOT_DATE) {
+  if (shoot.date < MIN_DATE || shoot.date > MAX_SHOOT_DATE) {
     return [{ path: ['date'], code: 'date_out_of_range' }];
   }
   if (!isKnownTimeZone(shoot.timeZone)) {

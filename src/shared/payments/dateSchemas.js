@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { getYear } from '../../domain/dates';
+import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import { i18n } from '../../i18n';
-
-// The years that the server accepts.
-const MIN_YEAR = 2000;
-const MAX_YEAR = 2100;
 
 const dateSchema = z
   .string()
   .refine(
-    (date) => getYear(date) >= MIN_YEAR && getYear(date) <= MAX_YEAR,
-    i18n.t('payments.validation.dateOutOfRange', { minYear: MIN_YEAR, maxYear: MAX_YEAR }),
+    (date) => date >= MIN_DATE && date <= MAX_DATE,
+    i18n.t('payments.validation.dateOutOfRange', {
+      minYear: getYear(MIN_DATE),
+      maxYear: getYear(MAX_DATE),
+    }),
   );
 
 /** Creates the schema of a date that is `today` or earlier. */
