@@ -27,7 +27,10 @@ async function openEndedSession({ page, context }) {
   await pressButton(page, /^Tax rate/);
   await fillField(page, 'Percent withheld', '22.5');
   await context.route(`${process.env.E2E_API_URL}/**`, (route) =>
-    route.fulfill({ status: 401, json: { code: 'password_reset' } }),
+    route.fulfill({
+      status: 401,
+      json: { code: 'invalid_token', detail: 'refreshToken is revoked', reason: 'password_reset' },
+    }),
   );
   await pressButton(page, 'Save');
   await expect(page.getByText('You were signed out')).toBeVisible();

@@ -7,6 +7,8 @@ from starlette.exceptions import HTTPException
 
 from callwrap.schemas import ApiModel
 
+UNAUTHORIZED_HEADERS = {"WWW-Authenticate": "Bearer"}
+
 
 class ErrorBody(ApiModel):
     code: str
@@ -35,13 +37,15 @@ class ApiError(HTTPException):
         super().__init__(status_code, detail, headers)
         self.code = code
 
+    def build_body(self) -> ErrorBody:
+        return ErrorBody(code=self.code, detail=self.detail)
+
     def build_response(self) -> JSONResponse:
-        body = ErrorBody(code=self.code, detail=self.detail)
-        return JSONResponse(body.model_dump(), self.status_code, self.headers)
+        return JSONResponse(self.build_body().model_dump(), self.status_code, self.headers)
 
 
-def build_unauthorized_error(detail: str, code: str = "invalid_token") -> ApiError:
-    return ApiError(401, code, detail, {"WWW-Authenticate": "Bearer"})
+def build_unauthorized_error(detail: str) -> ApiError:
+    return ApiError(401, "invalid_token", detail, UNAUTHORIZED_HEADERS)
 
 
 def build_body_error(error: ValidationError) -> RequestValidationError:

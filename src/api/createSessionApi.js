@@ -1,24 +1,18 @@
 import { HttpStatusCode } from 'axios';
 
 import { ApiError } from './ApiError';
-import { zTokenPair } from './schemas';
+import { zRefreshErrorBody, zTokenPair } from './schemas';
 
 // The code decides, because a proxy or a captive portal can answer 401 too.
-const SESSION_END_CODES = [
-  'invalid_token',
-  'password_reset',
-  'email_changed',
-  'too_many_sessions',
-  'account_deleted',
-];
+const SESSION_END_CODES = ['invalid_token', 'account_deleted'];
 
 /**
  * Creates the authenticated API of one session. After `close` it sends no further request.
  * @param {object} options
  * @param {() => { accessToken: string, refreshToken: string }} options.getTokens
  * @param {(tokens: object) => Promise<void>} options.saveTokens
- * @param {(code: string) => Promise<void>} options.onEnded Called when the server rejects the refresh
- *   token.
+ * @param {(reason: string) => Promise<void>} options.onEnded Called when the server rejects the
+ *   refresh token, with the response's `reason`, or else its `code`.
  */
 export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {
   let refreshPromise = null;
@@ -38,7 +32,7 @@ export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {
       );
     } catch (error) {
       if (SESSION_END_CODES.includes(error.code)) {
-        await onEnded(error.code);
+        await onEnded(zRefreshErrorBody.safeParse(error.body).data?.reason ?? error.code);
       }
       throw error;
     } finally {

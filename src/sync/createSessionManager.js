@@ -98,7 +98,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     }
   }
 
-  /** Signs out because the server rejected the refresh token with the error code `reason`. */
+  /** Signs out because the server rejected the refresh token for `reason`. */
   async function endSession(session, reason) {
     const { account, refreshToken } = session.authSession;
     const endedSession = { userId: account.id, email: account.email, reason, refreshToken };

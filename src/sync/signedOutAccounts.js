@@ -9,7 +9,7 @@ import { listUserIds } from '../store/storageKeys';
  * A session that the server ended. That of a deleted account has only `userId` and `reason`.
  * @typedef {object} EndedSession
  * @property {string} userId
- * @property {string} reason The error code of the token refresh.
+ * @property {string} reason Why the server rejected the refresh token.
  * @property {string} [email]
  * @property {string} [refreshToken] Revoked, but the server still reports a deletion for it.
  */

@@ -8,6 +8,17 @@ export function buildHttpError(status, data = {}, headers = {}) {
   return new AxiosError(`Request failed with status=${status}`, null, null, null, response);
 }
 
+/** Returns the routes of a session that the server ended for `reason`, or as an 'invalid_token'. */
+export function buildRevokedRoutes(reason) {
+  const body = {
+    code: reason === 'account_deleted' ? reason : 'invalid_token',
+    detail: 'refreshToken is invalid, expired or revoked',
+    reason: reason === 'invalid_token' ? null : reason,
+  };
+  const rejectRequest = () => Promise.reject(buildHttpError(401, body));
+  return { 'GET /account': rejectRequest, 'POST /auth/refresh': rejectRequest };
+}
+
 /** A `GET /sync` response body. */
 export function buildPullPage(overrides) {
   return {

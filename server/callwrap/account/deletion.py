@@ -6,7 +6,8 @@ from sqlmodel import Session, col, delete, update
 from callwrap.account.models import User
 from callwrap.auth.apple_tokens import queue_apple_revocations
 from callwrap.auth.models import RevokedToken
-from callwrap.auth.sessions import RevocationReason, revoke_sessions
+from callwrap.auth.schemas import RevocationReason
+from callwrap.auth.sessions import revoke_sessions
 from callwrap.context import AppContext
 
 

@@ -15,7 +15,8 @@ from callwrap.auth.codes import CodeBinding, CodeSender, consume_code, issue_cod
 from callwrap.auth.hashing import hash_secret, verify_secret
 from callwrap.auth.provider_accounts import merge_into_verified_user
 from callwrap.auth.rate_limits import SIGN_IN_LIMIT, reset_counter
-from callwrap.auth.sessions import RevocationReason, get_session_user, revoke_sessions_and_codes
+from callwrap.auth.schemas import RevocationReason
+from callwrap.auth.sessions import get_session_user, revoke_sessions_and_codes
 from callwrap.errors import ApiError
 
 

@@ -31,6 +31,7 @@ from callwrap.auth.schemas import (
     PasswordResetRequest,
     PasswordResetTicket,
     ProviderAuthRequest,
+    RefreshErrorBody,
     RefreshTokenRequest,
     TokenPair,
     VerifyRequest,
@@ -178,7 +179,7 @@ def confirm_password_reset(
         return start_session(db, user, context.settings.token_secret, code_sender)
 
 
-@router.post("/refresh")
+@router.post("/refresh", responses={401: {"model": RefreshErrorBody}})
 def refresh_session(body: RefreshTokenRequest, context: Context) -> TokenPair:
     with context.database.begin() as db:
         return rotate_refresh_token(db, body.refresh_token, context.settings.token_secret)

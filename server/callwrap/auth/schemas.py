@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, Field
 
 from callwrap.account.schemas import Account
+from callwrap.errors import ErrorBody
 from callwrap.schemas import ApiModel, RequiredText, ShortText, Text
 
 MIN_PASSWORD_LENGTH = 8
@@ -80,6 +81,17 @@ class PasswordResetConfirmation(ApiModel):
 
 class RefreshTokenRequest(ApiModel):
     refresh_token: ShortText
+
+
+class RevocationReason(StrEnum):
+    ACCOUNT_DELETED = auto()
+    PASSWORD_RESET = auto()
+    EMAIL_CHANGED = auto()
+    TOO_MANY_SESSIONS = auto()
+
+
+class RefreshErrorBody(ErrorBody):
+    reason: RevocationReason | None
 
 
 class TokenPair(ApiModel):

@@ -1,7 +1,6 @@
 import hmac
 import secrets
 from datetime import timedelta
-from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import SecretStr
@@ -13,22 +12,26 @@ from callwrap.auth.access_tokens import create_access_token
 from callwrap.auth.codes import CodeSender, send_verification_code
 from callwrap.auth.hashing import compute_sha256
 from callwrap.auth.models import EmailCode, RevokedToken, UserSession
-from callwrap.auth.schemas import AuthSession, TokenPair
+from callwrap.auth.schemas import AuthSession, RefreshErrorBody, RevocationReason, TokenPair
 from callwrap.clock import get_now
-from callwrap.errors import ApiError, build_unauthorized_error
+from callwrap.errors import UNAUTHORIZED_HEADERS, ApiError, build_unauthorized_error
 from callwrap.notifications import NotificationType, notify_user
 
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 MAX_ACCOUNT_SESSIONS = 50
 
 
-class RevocationReason(StrEnum):
-    """Each is the error code of a later refresh."""
+class RefreshError(ApiError):
+    """Installed apps sign out only on these two codes, so any other cause goes in `reason`."""
 
-    ACCOUNT_DELETED = auto()
-    PASSWORD_RESET = auto()
-    EMAIL_CHANGED = auto()
-    TOO_MANY_SESSIONS = auto()
+    def __init__(self, reason: str | None) -> None:
+        code = "account_deleted" if reason == RevocationReason.ACCOUNT_DELETED else "invalid_token"
+        detail = "refreshToken is invalid, expired or revoked"
+        super().__init__(401, code, detail, UNAUTHORIZED_HEADERS)
+        self.reason = reason
+
+    def build_body(self) -> RefreshErrorBody:
+        return RefreshErrorBody(code=self.code, detail=self.detail, reason=self.reason)
 
 
 def get_session_user(db: Session, session_id: UUID) -> User:
@@ -109,17 +112,12 @@ def derive_successor(refresh_token: str, token_secret: SecretStr) -> str:
     return hmac.digest(token_secret.get_secret_value().encode(), message, "sha256").hex()
 
 
-def build_refresh_error(db: Session, refresh_token: str) -> ApiError:
-    if revoked_token := db.get(RevokedToken, compute_sha256(refresh_token)):
-        return build_unauthorized_error("refreshToken is revoked", code=revoked_token.reason)
-    return build_unauthorized_error("refreshToken is invalid or expired")
-
-
 def rotate_refresh_token(db: Session, refresh_token: str, token_secret: SecretStr) -> TokenPair:
     """`refresh_token` stays valid until its successor is used, in case the response is lost."""
     session = lock_session(db, refresh_token)
     if session is None:
-        raise build_refresh_error(db, refresh_token)
+        revoked_token = db.get(RevokedToken, compute_sha256(refresh_token))
+        raise RefreshError(revoked_token.reason if revoked_token else None)
     successor = derive_successor(refresh_token, token_secret)
     session.previous_refresh_token_hash = compute_sha256(refresh_token)
     session.refresh_token_hash = compute_sha256(successor)

@@ -108,10 +108,13 @@ def test_reset_errors_are_identical_for_known_and_unknown_address(client, user):
     assert collect_guess_errors(client, user.email) == collect_guess_errors(client, UNKNOWN_EMAIL)
 
 
-def test_refresh_returns_password_reset_on_other_device(client, mailbox, user):
+def test_refresh_after_reset_returns_invalid_token_with_reason(client, mailbox, user):
     reset_password(client, mailbox, user.email)
 
-    assert get_error(post_refresh(client, user.refresh_token)) == (401, "password_reset")
+    response = post_refresh(client, user.refresh_token)
+
+    assert get_error(response) == (401, "invalid_token")
+    assert response.json()["reason"] == "password_reset"
 
 
 def test_device_signed_out_by_reset_learns_of_later_deletion(client, mailbox, user):

@@ -109,5 +109,7 @@ def test_sign_in_past_session_limit_revokes_least_recently_used(client, user, mo
 
     post_sign_in(client, user.email).raise_for_status()
 
-    assert get_error(post_refresh(client, idle_device.refresh_token)) == (401, "too_many_sessions")
+    response = post_refresh(client, idle_device.refresh_token)
+    assert get_error(response) == (401, "invalid_token")
+    assert response.json()["reason"] == "too_many_sessions"
     assert get_account(client, user).status_code == 200

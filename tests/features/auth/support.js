@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { buildHttpError } from '../../support/createFakeApi';
+import { buildHttpError, buildRevokedRoutes } from '../../support/createFakeApi';
 import { advanceTime } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -17,10 +17,9 @@ export function renderAuthRoute(path, options) {
   return renderApp(path, { account: null, ...options });
 }
 
-/** Makes `routes` reject the session of `client` with the error `code`, and waits for the sign-out. */
-export async function revokeSession({ client, routes }, code) {
-  const errorRoute = createErrorRoute(code, { status: 401 });
-  Object.assign(routes, { 'GET /account': errorRoute, 'POST /auth/refresh': errorRoute });
-  await act(() => expect(client.auth.refreshAccount()).rejects.toMatchObject({ code }));
+/** Makes `routes` reject the session of `client` for `reason`, and waits for the sign-out. */
+export async function revokeSession({ client, routes }, reason) {
+  Object.assign(routes, buildRevokedRoutes(reason));
+  await act(() => expect(client.auth.refreshAccount()).rejects.toMatchObject({ status: 401 }));
   await advanceTime(0);
 }
