@@ -49,7 +49,7 @@ def resolve_identity(
     if identity.email:
         lock_emails(db, identity.email)
     user = find_linked_user(db, provider, identity.subject)
-    if user and not user.email_verified:
+    if user and not user.email_verified and identity.email:
         # As with a second email sign-up, start again: the address or its trust may have changed.
         referral_code = referral_code or find_pending_referral_code(db, user.email)
         delete_unverified_user(db, user.email)

@@ -72,12 +72,14 @@ def test_unreachable_key_server_returns_503(client, jwks_client, provider):
     assert get_error(post_identity(client, provider)) == (503, "provider_unavailable")
 
 
-def test_token_without_email_signs_in_linked_user(client, provider):
-    user = SignedInUser(post_identity(client, provider))
+@pytest.mark.parametrize("is_verified", [True, False])
+def test_token_without_email_signs_in_linked_user(client, provider, is_verified):
+    user = SignedInUser(post_identity(client, provider, email_verified=is_verified))
 
     response = post_identity(client, provider, email=None, email_verified=None)
 
     assert SignedInUser(response).id == user.id
+    assert response.json()["account"]["emailVerified"] == is_verified
 
 
 def test_token_without_email_returns_400_for_new_identity(client, provider):
