@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
 from sqlmodel import SQLModel
 
-from callwrap.auth.sessions import SESSION_IDLE_LIFETIME
+from callwrap.account.locks import lock_user
+from callwrap.auth.sessions import SESSION_IDLE_LIFETIME, start_session
 from callwrap.jobs import run_cleanup
 from tests.support.accounts import (
     SignedInUser,
@@ -14,6 +18,11 @@ from tests.support.files import list_file_names, upload_file
 from tests.support.identity import post_identity
 from tests.support.records import INSTANT, build_full_batch, build_record
 from tests.support.sync import get_sync, push_edits, push_records
+
+BLOCKED_CONNECTIONS_SQL = (
+    "SELECT pid FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 def delete_account(client, user):
@@ -74,6 +83,19 @@ def test_refresh_returns_account_deleted_for_token_whose_successor_was_lost(clie
     delete_account(client, user)
 
     assert post_refresh(client, user.refresh_token).json()["code"] == "account_deleted"
+
+
+def test_refresh_returns_account_deleted_for_session_started_during_deletion(
+    client, user, context, execute_sql
+):
+    with ThreadPoolExecutor(1) as executor, context.database.begin() as db:
+        user_row = lock_user(db, UUID(user.id))
+        session = start_session(db, user_row, context.settings.token_secret, code_sender=None)
+        deletion = executor.submit(delete_account, client, user)
+        while not execute_sql(BLOCKED_CONNECTIONS_SQL):
+            assert not deletion.done()
+
+    assert post_refresh(client, session.refresh_token).json()["code"] == "account_deleted"
 
 
 def test_refresh_returns_invalid_token_for_user_missing_after_restore(client, user, execute_sql):

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import BackgroundTasks
 from sqlmodel import Session, col, delete, update
 
+from callwrap.account.locks import lock_user
 from callwrap.account.models import User
 from callwrap.auth.apple_tokens import queue_apple_revocations
 from callwrap.auth.models import RevokedToken
@@ -15,6 +16,8 @@ def delete_user(
     db: Session, user_id: UUID, background_tasks: BackgroundTasks, context: AppContext
 ) -> None:
     """Delete a user's files and, through cascading foreign keys, every row that the user owns."""
+    # A provider's sign-in can bypass the email lock, and its session must be revoked too.
+    lock_user(db, user_id)
     reason = RevocationReason.ACCOUNT_DELETED
     revoke_sessions(db, user_id, reason)
     # A device that was signed out earlier still holds a copy of the account.
