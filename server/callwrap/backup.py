@@ -24,6 +24,7 @@ from callwrap.migrations import build_alembic_config
 OWNER_ONLY_UMASK = 0o077
 DUMP_NAME = "database.dump"
 UUID_GLOB = "????????-????-????-????-????????????"
+STORED_FILE_GLOB = f"{UUID_GLOB}/{UUID_GLOB}"
 TABLE_NAMES_SQL = "SELECT quote_ident(tablename) FROM pg_tables WHERE schemaname = current_schema"
 # The new epoch makes each device send what the dump lacks. Sessions may have been revoked since.
 AFTER_RESTORE_SQL = (
@@ -63,17 +64,23 @@ def create_backup(settings: StorageSettings, archive_path: Path) -> None:
     """`archive_path` appears only once it is complete."""
     with TemporaryDirectory(dir=archive_path.parent) as directory:
         dump_path, partial_path = Path(directory, DUMP_NAME), Path(directory, "partial.tar")
-        # The database comes first, so that the archive has the file of each dumped record.
+        # Dumped before the files are read, so that the archive has each record's file.
         run_database_tool(
             "pg_dump", settings.database_url, "--format=custom", f"--file={dump_path}"
         )
         with partial_path.open("wb") as file:
             with tarfile.open(fileobj=file, mode="w", dereference=True) as archive:
-                archive.add(dump_path, DUMP_NAME)
                 add_files(archive, settings.files_directory)
+                # Last, because tarfile treats a truncated or damaged header as the archive's end.
+                archive.add(dump_path, DUMP_NAME)
             file.flush()
             os.fsync(file.fileno())
         partial_path.replace(archive_path)
+
+
+def parse_ids(path: Path) -> tuple[UUID, UUID]:
+    """Return the user id and the file id of a `path` that matches STORED_FILE_GLOB."""
+    return UUID(path.parent.name), UUID(path.name)
 
 
 def extract_member(archive: tarfile.TarFile, member: tarfile.TarInfo, path: Path) -> None:
@@ -82,19 +89,23 @@ def extract_member(archive: tarfile.TarFile, member: tarfile.TarInfo, path: Path
         raise BackupError(f"{member.name} is not a regular file")
     with source, path.open("wb") as destination:
         shutil.copyfileobj(source, destination)
+        destination.flush()
+        os.fsync(destination.fileno())
 
 
-def extract_archive(archive_path: Path, dump_path: Path, storage: FileStorage) -> None:
-    """Files that are newer than the archive stay, because devices will send their records again."""
+def extract_archive(archive_path: Path, output_directory: Path, storage: FileStorage) -> None:
+    """Extract the dump, and the files that `storage` lacks: a stored file never changes."""
     with tarfile.open(archive_path) as archive:
+        if DUMP_NAME not in archive.getnames():
+            raise BackupError(f"the archive is incomplete: it has no {DUMP_NAME}")
         for member in archive:
             path = Path(member.name)
             if member.name == DUMP_NAME:
-                extract_member(archive, member, dump_path)
-            elif path.match(f"{UUID_GLOB}/{UUID_GLOB}"):
-                staged_path = storage.create_staging_path()
-                extract_member(archive, member, staged_path)
-                storage.commit_upload(staged_path, UUID(path.parent.name), UUID(path.name))
+                extract_member(archive, member, output_directory / DUMP_NAME)
+            elif path.match(STORED_FILE_GLOB) and not storage.get_path(*parse_ids(path)).exists():
+                user_directory = output_directory / path.parent.name
+                user_directory.mkdir(exist_ok=True)
+                extract_member(archive, member, user_directory / path.name)
 
 
 def load_dump(database_url: str, dump_path: Path, replaced_table_names: list[str]) -> None:
@@ -123,10 +134,13 @@ def restore_backup(settings: StorageSettings, archive_path: Path, can_replace: b
     with TemporaryDirectory(dir=settings.files_directory) as directory:
         dump_path = Path(directory, DUMP_NAME)
         if tarfile.is_tarfile(archive_path):
-            extract_archive(archive_path, dump_path, storage)
+            extract_archive(archive_path, Path(directory), storage)
         else:
             shutil.copyfile(archive_path, dump_path)
         load_dump(settings.database_url, dump_path, table_names)
+        # After the dump, so that a failed restore brings back no file of a deleted account.
+        for path in list(Path(directory).glob(STORED_FILE_GLOB)):
+            storage.commit_upload(path, *parse_ids(path))
     command.upgrade(build_alembic_config(settings.database_url), "head")
 
 

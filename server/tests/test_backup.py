@@ -15,6 +15,8 @@ from tests.support.records import build_full_batch, build_record
 from tests.support.requests import get_error
 from tests.support.sync import get_sync, pull_page, pull_records, push_edits, push_records
 
+DUMP_SIGNATURE = b"PGDMP"
+
 
 @pytest.fixture
 def archive_path(tmp_path):
@@ -114,6 +116,42 @@ def test_restore_of_truncated_archive_keeps_database(client, user, run_command, 
     assert pull_records(client, user, "goals") == goals
 
 
+def test_restore_refuses_archive_truncated_between_members(client, user, run_command, archive_path):
+    upload_file(client, user)
+    run_command("create")
+    with tarfile.open(archive_path) as archive:
+        os.truncate(archive_path, archive.getmembers()[-1].offset)
+
+    with pytest.raises(SystemExit, match="the archive is incomplete"):
+        run_command("restore", "--replace")
+
+
+def test_failed_restore_leaves_no_file_of_deleted_account(
+    client, user, settings, run_command, archive_path
+):
+    upload_file(client, user)
+    run_command("create")
+    client.delete("/account", headers=user.auth_headers).raise_for_status()
+    archive_path.write_bytes(archive_path.read_bytes().replace(DUMP_SIGNATURE, b"XXXXX"))
+
+    with pytest.raises(SystemExit, match="pg_restore"):
+        run_command("restore", "--replace")
+
+    assert list_file_names(settings) == []
+
+
+def test_restore_keeps_stored_file_over_corrupt_copy(
+    client, user, settings, run_command, archive_path
+):
+    file_id = upload_file(client, user)
+    run_command("create")
+    archive_path.write_bytes(archive_path.read_bytes().replace(PDF_BYTES, bytes(len(PDF_BYTES))))
+
+    run_command("restore", "--replace")
+
+    assert (settings.files_directory / user.id / file_id).read_bytes() == PDF_BYTES
+
+
 def test_backup_skips_files_deleted_while_it_runs(
     client, user, settings, run_command, archive_path, monkeypatch
 ):
@@ -131,7 +169,7 @@ def test_backup_skips_files_deleted_while_it_runs(
     run_command("create")
 
     with tarfile.open(archive_path) as archive:
-        [_dump, member] = archive.getmembers()
+        [member, _dump] = archive.getmembers()
         assert archive.extractfile(member).read() == PDF_BYTES
 
 
