@@ -9,13 +9,9 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 from sqlmodel import Session
 
-from callwrap import health
-from callwrap.account import router as account
 from callwrap.account.schemas import AuthProvider
-from callwrap.auth import router as auth
 from callwrap.auth.apple_tokens import AppleTokenService
 from callwrap.auth.identity import IdentityVerifier, create_identity_verifiers
-from callwrap.billing import router as billing
 from callwrap.body_limits import BodyLimitMiddleware
 from callwrap.concurrency import AccountLimiters
 from callwrap.config import Settings
@@ -24,16 +20,13 @@ from callwrap.database import create_worker_engine
 from callwrap.deletion_page import router as deletion_page
 from callwrap.error_handlers import add_error_handlers
 from callwrap.errors import ErrorBody, ValidationErrorBody
-from callwrap.files import router as files
 from callwrap.files.storage import FileStorage
 from callwrap.jobs import create_scheduler
 from callwrap.logs import configure_logging
 from callwrap.mail import Mailer, MailTransport, send_smtp_mail
 from callwrap.notifications import NotificationListener
-from callwrap.rates import router as rates
 from callwrap.responses import ResponseMiddleware
-from callwrap.sync import live
-from callwrap.sync import router as sync
+from callwrap.routes import account, auth, billing, files, health, live, rates, sync
 
 # Routes are matched in this order, so the most requested come first.
 ROUTERS = (

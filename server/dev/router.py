@@ -3,17 +3,17 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter
 from pydantic import Field
 
-from callwrap.account.models import User
 from callwrap.account.schemas import AuthProvider
 from callwrap.account.service import add_user, find_verified_user, lock_emails, mark_verified
-from callwrap.auth.dependencies import ClientCodeSender, VerifiedPrincipal
 from callwrap.auth.hashing import hash_secret
 from callwrap.auth.schemas import AuthSession, Email, Password
 from callwrap.auth.sessions import get_session_user, start_session
 from callwrap.context import Context
 from callwrap.notifications import NotificationType, notify_user
+from callwrap.routes.dependencies import ClientCodeSender, VerifiedPrincipal
 from callwrap.schemas import ApiModel, Instant, ShortText
 from callwrap.sync.profile import fill_display_name
+from callwrap.users import User
 
 router = APIRouter(prefix="/dev")
 

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlmodel import SQLModel
 
-from callwrap.account.locks import lock_user
 from callwrap.auth.sessions import SESSION_IDLE_LIFETIME, start_session
 from callwrap.jobs import run_cleanup
+from callwrap.users import lock_user
 from tests.support.accounts import (
     SignedInUser,
     get_account,

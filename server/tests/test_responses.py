@@ -27,7 +27,7 @@ def _failing_account_route(monkeypatch):
     def raise_error(_db, user):
         raise ValueError(user.email)
 
-    monkeypatch.setattr("callwrap.account.router.build_account", raise_error)
+    monkeypatch.setattr("callwrap.routes.account.build_account", raise_error)
 
 
 @pytest.mark.parametrize("path", [SYNC_PATH, "/account", "/rates", "/delete-account", "/unknown"])

@@ -1,6 +1,5 @@
 from sqlmodel import Session, col, delete, select
 
-from callwrap.account.models import User
 from callwrap.account.schemas import Account
 from callwrap.billing.referrals import (
     find_pending_referral_code,
@@ -12,6 +11,7 @@ from callwrap.billing.service import TRIAL_DURATION, get_subscription
 from callwrap.clock import get_now
 from callwrap.database import acquire_advisory_lock
 from callwrap.sync.profile import create_profile
+from callwrap.users import User
 
 
 def lock_emails(db: Session, *emails: str) -> None:

@@ -8,10 +8,10 @@ import sqlalchemy as sa
 from pydantic import SecretStr
 from sqlmodel import Session, col
 
-from callwrap.account.models import User
 from callwrap.auth.models import UserSession
 from callwrap.clock import get_now
 from callwrap.errors import ApiError, build_unauthorized_error
+from callwrap.users import User
 
 ACCESS_TOKEN_ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)

@@ -9,13 +9,13 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from callwrap.account.models import User
 from callwrap.auth.hashing import compute_sha256, hash_secret, verify_secret
 from callwrap.auth.models import EmailCode
 from callwrap.auth.rate_limits import CODE_ATTEMPT_LIMIT, MAIL_LIMIT, RateLimiter
 from callwrap.clock import get_now
 from callwrap.errors import ApiError
 from callwrap.mail import Mail
+from callwrap.users import User
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 15

@@ -1,6 +1,5 @@
 from sqlmodel import Session
 
-from callwrap.account.models import User
 from callwrap.account.schemas import AuthProvider
 from callwrap.account.service import (
     add_user,
@@ -18,6 +17,7 @@ from callwrap.auth.rate_limits import SIGN_IN_LIMIT, reset_counter
 from callwrap.auth.schemas import RevocationReason
 from callwrap.auth.sessions import get_session_user, revoke_sessions_and_codes
 from callwrap.errors import ApiError
+from callwrap.users import User
 
 
 def check_email_available(db: Session, email: str) -> None:

@@ -1,6 +1,5 @@
 from sqlmodel import Session, col, select, update
 
-from callwrap.account.models import User
 from callwrap.account.schemas import AuthProvider
 from callwrap.account.service import (
     add_user,
@@ -15,6 +14,7 @@ from callwrap.auth.models import ProviderIdentity, UserSession
 from callwrap.billing.referrals import find_pending_referral_code
 from callwrap.errors import ApiError
 from callwrap.sync.profile import fill_display_name
+from callwrap.users import User
 
 
 def find_linked_user(db: Session, provider: AuthProvider, subject: str) -> User | None:

@@ -6,7 +6,6 @@ from uuid import UUID
 from pydantic import SecretStr
 from sqlmodel import Session, col, delete, or_, select
 
-from callwrap.account.models import User
 from callwrap.account.service import build_account
 from callwrap.auth.access_tokens import create_access_token
 from callwrap.auth.codes import CodeSender, send_verification_code
@@ -16,6 +15,7 @@ from callwrap.auth.schemas import AuthSession, RefreshErrorBody, RevocationReaso
 from callwrap.clock import get_now
 from callwrap.errors import UNAUTHORIZED_HEADERS, ApiError, build_unauthorized_error
 from callwrap.notifications import NotificationType, notify_user
+from callwrap.users import User
 
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 MAX_ACCOUNT_SESSIONS = 50

@@ -5,13 +5,12 @@ from uuid import UUID
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, select, update
 
-from callwrap.account.locks import lock_user
-from callwrap.account.models import User
 from callwrap.billing.models import BillingEventRow, Referral
 from callwrap.billing.schemas import BillingEventType, ReferralSummary
 from callwrap.clock import get_now
 from callwrap.errors import ApiError
 from callwrap.notifications import NotificationType, notify_user
+from callwrap.users import User, lock_user
 
 # No 0, 1, I, L or O, which are confused with each other, and no vowels, which spell words.
 REFERRAL_CODE_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXYZ"

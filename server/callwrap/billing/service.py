@@ -3,7 +3,6 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
-from callwrap.account.models import User
 from callwrap.billing.entitlement import derive_subscription
 from callwrap.billing.models import BillingEventRow
 from callwrap.billing.referrals import list_credit_instants, reward_referrer
@@ -11,6 +10,7 @@ from callwrap.billing.schemas import BillingEvent, BillingEventType, Plan, PlanI
 from callwrap.clock import get_now
 from callwrap.errors import ApiError
 from callwrap.notifications import NotificationType, notify_user
+from callwrap.users import User
 
 TRIAL_DURATION = timedelta(days=30)
 PLANS = (

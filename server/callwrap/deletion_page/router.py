@@ -7,8 +7,8 @@ from fastapi import APIRouter, BackgroundTasks, Form
 from fastapi.responses import HTMLResponse
 from pydantic import BaseModel, TypeAdapter, ValidationError
 
-from callwrap.account.deletion import delete_user
 from callwrap.account.service import find_user, lock_emails
+from callwrap.account_deletion import delete_user
 from callwrap.auth.codes import (
     CodeBinding,
     CodePurpose,
@@ -16,12 +16,12 @@ from callwrap.auth.codes import (
     count_code_attempt,
     issue_code,
 )
-from callwrap.auth.dependencies import ClientCodeSender, ClientRateLimiter
 from callwrap.auth.schemas import Email, TypedCode
 from callwrap.context import Context
 from callwrap.database import translate_database_errors
 from callwrap.deletion_page.rendering import render_page
 from callwrap.errors import ApiError
+from callwrap.routes.dependencies import ClientCodeSender, ClientRateLimiter
 from callwrap.schemas import Text
 
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)

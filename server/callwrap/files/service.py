@@ -1,8 +1,8 @@
 from pathlib import Path
 from uuid import UUID
 
-from callwrap.account.locks import lock_user
-from callwrap.context import AppContext
+from sqlmodel import Session
+
 from callwrap.errors import ApiError
 from callwrap.files.mime_types import detect_mime_type
 from callwrap.files.schemas import (
@@ -12,6 +12,8 @@ from callwrap.files.schemas import (
     StoredFile,
     format_file_url,
 )
+from callwrap.files.storage import FileStorage
+from callwrap.users import lock_user
 
 
 def describe_file(path: Path, file_id: UUID) -> StoredFile:
@@ -36,17 +38,15 @@ def check_limits(size_bytes: int, stored_sizes: list[int]) -> None:
 
 
 def store_upload(
-    context: AppContext, staged_path: Path, user_id: UUID, file_id: UUID
+    db: Session, storage: FileStorage, staged_path: Path, user_id: UUID, file_id: UUID
 ) -> StoredFile:
     """Keep the staged file, unless `file_id` is already stored: the first upload wins."""
-    storage = context.file_storage
-    with context.database.begin() as db:
-        # Concurrent uploads cannot pass the quota together, or outlive the account's deletion.
-        lock_user(db, user_id)
-        existing_path = storage.get_path(user_id, file_id)
-        if existing_path.exists():
-            return describe_file(existing_path, file_id)
-        stored_file = describe_file(staged_path, file_id)
-        check_limits(stored_file.size_bytes, storage.list_file_sizes(user_id))
-        storage.commit_upload(staged_path, user_id, file_id)
-        return stored_file
+    # Concurrent uploads cannot pass the quota together, or outlive the account's deletion.
+    lock_user(db, user_id)
+    existing_path = storage.get_path(user_id, file_id)
+    if existing_path.exists():
+        return describe_file(existing_path, file_id)
+    stored_file = describe_file(staged_path, file_id)
+    check_limits(stored_file.size_bytes, storage.list_file_sizes(user_id))
+    storage.commit_upload(staged_path, user_id, file_id)
+    return stored_file

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from callwrap.account.locks import lock_user
 from callwrap.clock import get_now
 from callwrap.schemas import MAX_SHORT_TEXT_LENGTH
 from callwrap.sync.push import apply_push
 from callwrap.sync.records.profiles import DEFAULT_TAX_RATE_PCT, Profile, ProfileRow, Theme
 from callwrap.sync.schemas import PushRequest, RecordBatch
+from callwrap.users import lock_user
 
 
 def create_profile(db: Session, user_id: UUID) -> None:

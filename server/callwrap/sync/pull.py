@@ -4,22 +4,15 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from pydantic_core import from_json
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
-from callwrap.account.models import User
-from callwrap.auth.access_tokens import SESSION_USER_QUERY
 from callwrap.errors import ApiError
-from callwrap.sync.models import SyncState
 from callwrap.sync.schemas import PullPage
 from callwrap.sync.tables import RECORD_TABLES
 
 MAX_PAGE_RECORDS = 1000
 # At 200 kbit/s this takes 20 seconds even without compression, and the app waits for 30.
 MAX_PAGE_BYTES = 500_000
-
-PULL_USER_QUERY = SESSION_USER_QUERY.add_columns(
-    col(User.revision), select(SyncState.epoch).scalar_subquery().label("epoch")
-)
 
 
 def build_page_query() -> sa.Select[Any]:
@@ -52,7 +45,7 @@ PAGE_QUERY = build_page_query()
 
 
 def read_page(db: Session, user: sa.Row[Any], since: int, client_epoch: UUID | None) -> PullPage:
-    """Read the next records after revision `since`. `user` is a row of PULL_USER_QUERY."""
+    """Read the next records after revision `since`. `user` has `id`, `revision` and `epoch`."""
     if client_epoch not in (None, user.epoch) or since > user.revision:
         detail = f"since={since} and syncEpoch={client_epoch} predate a database restore"
         raise ApiError(410, "sync_epoch_changed", detail)

@@ -12,7 +12,6 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlmodel import Session
 
-from callwrap.account.models import User
 from callwrap.errors import Violation
 from callwrap.notifications import Notification, NotificationType
 from callwrap.sync.file_cleanup import add_cleanup_candidates
@@ -25,6 +24,7 @@ from callwrap.sync.push_statements import (
 from callwrap.sync.records.base import Record
 from callwrap.sync.schemas import MAX_ACCOUNT_RECORDS, PushConflict, PushRequest, PushResult
 from callwrap.sync.tables import RECORD_TABLES
+from callwrap.users import User
 
 
 def remove_duplicates(records: Sequence[Record]) -> list[Record]:

@@ -6,14 +6,8 @@ from typing import Any
 import sqlalchemy as sa
 from sqlmodel import col
 
-from callwrap.account.models import User
-from callwrap.auth.access_tokens import SESSION_USER_QUERY
 from callwrap.notifications import CHANNEL
-
-# Takes the same lock as `lock_user`.
-PUSH_USER_QUERY = SESSION_USER_QUERY.add_columns(
-    col(User.revision), col(User.record_count)
-).with_for_update(key_share=True, of=User)
+from callwrap.users import User
 
 PUBLISH_REVISION_STATEMENT = (
     sa.update(User)

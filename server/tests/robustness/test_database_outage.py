@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from callwrap.account.locks import lock_user
+from callwrap.users import lock_user
 from tests.support.accounts import post_refresh, post_sign_in
 from tests.support.billing import build_invoice, post_billing_event
 from tests.support.database_proxy import DatabaseProxy

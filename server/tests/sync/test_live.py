@@ -74,7 +74,7 @@ def test_unverified_session_closes_with_4401(client, unverified_user):
 
 
 def test_connection_without_handshake_is_closed(client, monkeypatch):
-    monkeypatch.setattr("callwrap.sync.live.HANDSHAKE_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr("callwrap.routes.live.HANDSHAKE_TIMEOUT_SECONDS", 0)
 
     with client.websocket_connect("/sync/live") as websocket:
         assert receive_close_code(websocket) == 1013

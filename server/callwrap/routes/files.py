@@ -6,7 +6,6 @@ from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
-from callwrap.auth.dependencies import VerifiedPrincipal
 from callwrap.context import Context
 from callwrap.errors import ApiError
 from callwrap.files.mime_types import detect_mime_type
@@ -14,6 +13,7 @@ from callwrap.files.multipart import UploadReader
 from callwrap.files.schemas import StoredFile, UploadForm
 from callwrap.files.service import store_upload
 from callwrap.files.storage import translate_storage_errors
+from callwrap.routes.dependencies import VerifiedPrincipal
 
 DOWNLOAD_HEADERS = {"X-Content-Type-Options": "nosniff", "Cache-Control": "private, no-store"}
 UPLOAD_REQUEST_BODY = {
@@ -39,12 +39,14 @@ OwnedPath = Annotated[Path, Depends(get_owned_path)]
 async def upload_file(
     request: Request, principal: VerifiedPrincipal, context: Context
 ) -> StoredFile:
+    def run_transaction(staged_path: Path, file_id: UUID) -> StoredFile:
+        with context.database.begin() as db:
+            return store_upload(db, context.file_storage, staged_path, principal.user_id, file_id)
+
     upload = UploadReader(request)
     with context.limiters.uploads.acquire_slot(principal.user_id), translate_storage_errors():
         async with context.file_storage.stage_upload(upload.stream_file()) as staged_path:
-            return await run_in_threadpool(
-                store_upload, context, staged_path, principal.user_id, upload.get_file_id()
-            )
+            return await run_in_threadpool(run_transaction, staged_path, upload.get_file_id())
 
 
 @router.get("/{file_id}", response_class=FileResponse)

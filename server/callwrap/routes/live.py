@@ -11,12 +11,12 @@ from pydantic import ValidationError
 from starlette.status import WS_1013_TRY_AGAIN_LATER
 
 from callwrap.auth.access_tokens import TokenClaims, decode_access_token
-from callwrap.auth.dependencies import get_verified_principal
 from callwrap.clock import get_now
 from callwrap.context import AppContext, Context
 from callwrap.database import DATABASE_ERRORS
 from callwrap.errors import ApiError
 from callwrap.notifications import NotificationQueue, NotificationType
+from callwrap.routes.dependencies import get_verified_principal
 from callwrap.sync.schemas import LiveHandshake
 
 HANDSHAKE_TIMEOUT_SECONDS = 10

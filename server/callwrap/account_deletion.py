@@ -3,13 +3,12 @@ from uuid import UUID
 from fastapi import BackgroundTasks
 from sqlmodel import Session, col, delete, update
 
-from callwrap.account.locks import lock_user
-from callwrap.account.models import User
 from callwrap.auth.apple_tokens import queue_apple_revocations
 from callwrap.auth.models import RevokedToken
 from callwrap.auth.schemas import RevocationReason
 from callwrap.auth.sessions import revoke_sessions
 from callwrap.context import AppContext
+from callwrap.users import User, lock_user
 
 
 def delete_user(

@@ -6,17 +6,27 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
+from sqlmodel import col, select
 
-from callwrap.auth.access_tokens import authenticate_verified_session
-from callwrap.auth.dependencies import Claims, get_verified_principal
+from callwrap.auth.access_tokens import SESSION_USER_QUERY, authenticate_verified_session
 from callwrap.body_limits import DEFAULT_LIMIT
 from callwrap.context import Context
 from callwrap.errors import ApiError
-from callwrap.sync.pull import PULL_USER_QUERY, read_page
+from callwrap.routes.dependencies import Claims, get_verified_principal
+from callwrap.sync.models import SyncState
+from callwrap.sync.pull import read_page
 from callwrap.sync.push import apply_push
 from callwrap.sync.push_parsing import parse_push
-from callwrap.sync.push_statements import PUSH_USER_QUERY
 from callwrap.sync.schemas import SCHEMA_VERSION, PullPage, PushConflict, PushResult
+from callwrap.users import User
+
+PULL_USER_QUERY = SESSION_USER_QUERY.add_columns(
+    col(User.revision), select(SyncState.epoch).scalar_subquery().label("epoch")
+)
+# Takes the same lock as `lock_user`.
+PUSH_USER_QUERY = SESSION_USER_QUERY.add_columns(
+    col(User.revision), col(User.record_count)
+).with_for_update(key_share=True, of=User)
 
 PUSH_REQUEST_BODY = {
     "required": True,

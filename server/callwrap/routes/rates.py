@@ -1,7 +1,6 @@
 from fastapi import APIRouter, Depends
 from sqlmodel import select
 
-from callwrap.auth.dependencies import get_verified_principal
 from callwrap.context import Context
 from callwrap.rates.models import (
     AdjustmentPresetRow,
@@ -13,6 +12,7 @@ from callwrap.rates.models import (
     StudioZoneRow,
 )
 from callwrap.rates.schemas import Rates
+from callwrap.routes.dependencies import get_verified_principal
 
 router = APIRouter(tags=["rates"])
 

@@ -1,19 +1,19 @@
 from fastapi import APIRouter, BackgroundTasks
 
-from callwrap.account.deletion import delete_user
 from callwrap.account.schemas import Account
 from callwrap.account.service import build_account, lock_emails
-from callwrap.auth.dependencies import (
-    AccessTokenRoute,
-    Claims,
-    ClientRateLimiter,
-    VerifiedPrincipal,
-)
+from callwrap.account_deletion import delete_user
 from callwrap.auth.rate_limits import REFERRAL_LIMIT
 from callwrap.auth.schemas import ReferralRequest
 from callwrap.auth.sessions import get_session_user
 from callwrap.billing.referrals import record_referral
 from callwrap.context import Context
+from callwrap.routes.dependencies import (
+    AccessTokenRoute,
+    Claims,
+    ClientRateLimiter,
+    VerifiedPrincipal,
+)
 
 router = APIRouter(prefix="/account", tags=["account"], route_class=AccessTokenRoute)
 

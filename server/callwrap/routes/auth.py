@@ -12,12 +12,6 @@ from callwrap.auth.codes import (
     count_code_attempt,
     send_verification_code,
 )
-from callwrap.auth.dependencies import (
-    AccessTokenRoute,
-    AnyPrincipal,
-    ClientCodeSender,
-    ClientRateLimiter,
-)
 from callwrap.auth.identity import Identity
 from callwrap.auth.provider_accounts import resolve_identity
 from callwrap.auth.rate_limits import SIGN_IN_LIMIT, RateLimiter
@@ -44,6 +38,12 @@ from callwrap.auth.sessions import (
 )
 from callwrap.context import AppContext, Context
 from callwrap.errors import ApiError
+from callwrap.routes.dependencies import (
+    AccessTokenRoute,
+    AnyPrincipal,
+    ClientCodeSender,
+    ClientRateLimiter,
+)
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 session_router = APIRouter(prefix="/auth", tags=["auth"], route_class=AccessTokenRoute)

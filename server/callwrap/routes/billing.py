@@ -2,17 +2,17 @@ import secrets
 
 from fastapi import APIRouter, Depends, Request
 
-from callwrap.auth.dependencies import (
+from callwrap.billing.schemas import BillingEvent, PlanCatalog
+from callwrap.billing.service import PLANS, record_event
+from callwrap.context import Context, get_context
+from callwrap.errors import build_unauthorized_error
+from callwrap.routes.dependencies import (
     Credentials,
     bearer_scheme,
     create_route_class,
     get_bearer_token,
     get_verified_principal,
 )
-from callwrap.billing.schemas import BillingEvent, PlanCatalog
-from callwrap.billing.service import PLANS, record_event
-from callwrap.context import Context, get_context
-from callwrap.errors import build_unauthorized_error
 
 
 async def check_webhook_secret(request: Request, credentials: Credentials) -> None:

@@ -2,9 +2,10 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, UniqueConstraint
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Session, SQLModel, select
 
 from callwrap.clock import get_now
+from callwrap.errors import build_unauthorized_error
 
 
 class User(SQLModel, table=True):
@@ -24,3 +25,12 @@ class User(SQLModel, table=True):
     # Deleted records count too, because their rows stay.
     record_count: int = 0
     created_at: datetime = Field(default_factory=get_now)
+
+
+def lock_user(db: Session, user_id: UUID) -> User:
+    """Serialize a user's writes, so that revisions become visible in ascending order."""
+    statement = select(User).where(User.id == user_id).with_for_update(key_share=True)
+    user = db.exec(statement.execution_options(populate_existing=True)).first()
+    if user is None:
+        raise build_unauthorized_error("The account is deleted")
+    return user
