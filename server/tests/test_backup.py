@@ -97,7 +97,7 @@ def test_restore_migrates_bare_dump_of_earlier_release(
     assert start_worker(database_url=database_url).get("/health").status_code == 200
 
 
-def test_restore_refuses_database_with_tables(run_command):
+def test_restore_rejects_database_with_tables(run_command):
     run_command("create")
 
     with pytest.raises(SystemExit, match="pass --replace"):
@@ -116,7 +116,7 @@ def test_restore_of_truncated_archive_keeps_database(client, user, run_command, 
     assert pull_records(client, user, "goals") == goals
 
 
-def test_restore_refuses_archive_truncated_between_members(client, user, run_command, archive_path):
+def test_restore_rejects_archive_truncated_between_members(client, user, run_command, archive_path):
     upload_file(client, user)
     run_command("create")
     with tarfile.open(archive_path) as archive:

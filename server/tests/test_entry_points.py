@@ -54,14 +54,14 @@ def dev_client():
 
 
 @pytest.mark.parametrize("variable", ["DATABASE_URL", "TOKEN_SECRET", "BILLING_WEBHOOK_SECRET"])
-def test_production_refuses_to_start_without_variable(monkeypatch, variable):
+def test_production_fails_to_start_without_variable(monkeypatch, variable):
     monkeypatch.delenv(variable)
 
     with pytest.raises(ValidationError, match=variable.lower()):
         create_production_app()
 
 
-def test_production_refuses_short_secret(monkeypatch):
+def test_production_rejects_short_secret(monkeypatch):
     monkeypatch.setenv("BILLING_WEBHOOK_SECRET", "dev-webhook-secret")
 
     with pytest.raises(ValidationError, match="billing_webhook_secret"):

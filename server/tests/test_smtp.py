@@ -101,14 +101,14 @@ def test_wrong_password_raises(settings):
         send_smtp_mail(settings, MAIL)
 
 
-def test_untrusted_certificate_is_refused(settings, monkeypatch):
+def test_untrusted_certificate_is_rejected(settings, monkeypatch):
     monkeypatch.delenv("SSL_CERT_FILE")
 
     with pytest.raises(ssl.SSLCertVerificationError):
         send_smtp_mail(settings, MAIL)
 
 
-def test_server_without_starttls_is_refused_by_default(settings, smtp_server):
+def test_server_without_starttls_is_rejected_by_default(settings, smtp_server):
     smtp_server.security = "none"
 
     with pytest.raises(smtplib.SMTPNotSupportedError):

@@ -77,7 +77,7 @@ def start_session(
     db: Session, user: User, token_secret: SecretStr, code_sender: CodeSender
 ) -> AuthSession:
     """Create a session. For an unverified `user`, also mail the code that is bound to it."""
-    # Refusing the sign-in instead would lock out a user who reinstalls the app often.
+    # Rejecting the sign-in instead would lock out a user who reinstalls the app often.
     revoke_sessions(db, user.id, RevocationReason.TOO_MANY_SESSIONS, MAX_ACCOUNT_SESSIONS - 1)
     refresh_token = secrets.token_urlsafe()
     session = UserSession(

@@ -46,7 +46,7 @@ class PushRequest(ApiModel):
     @field_validator("records", "base_updated_at", mode="before")
     @classmethod
     def check_counts(cls, collections: object) -> object:
-        """Refuse an oversized batch before any of its records is validated."""
+        """Reject an oversized batch before any of its records is validated."""
         if not isinstance(collections, dict):
             return collections
         if len(collections) > len(RecordBatch.model_fields):

@@ -133,6 +133,6 @@ def test_server_without_key_signs_in_and_deletes_without_revoking(
     assert apple_server.revoked_tokens == []
 
 
-def test_incomplete_key_settings_are_refused(start_worker):
+def test_incomplete_key_settings_are_rejected(start_worker):
     with pytest.raises(ValidationError, match="APPLE_PRIVATE_KEY_PATH"):
         start_worker(apple_team_id=TEAM_ID)

@@ -53,7 +53,7 @@ def test_email_in_request_body_is_ignored(client, provider):
     assert user.email == PROVIDER_EMAIL
 
 
-def test_provider_without_audience_is_refused(start_worker, provider):
+def test_provider_without_audience_is_rejected(start_worker, provider):
     client = start_worker(**{f"{provider}_audiences": []})
 
     assert get_error(post_identity(client, provider)) == (400, "provider_not_configured")

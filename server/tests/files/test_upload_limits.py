@@ -40,7 +40,7 @@ def test_file_is_limited_to_25_megabytes(client, user, size_bytes, expected_resu
     assert get_error(post_file(client, user, PDF_BYTES.ljust(size_bytes))) == expected_result
 
 
-def test_oversized_content_length_is_refused_before_body_is_read(client, user):
+def test_oversized_content_length_is_rejected_before_body_is_read(client, user):
     body = OversizedBody()
 
     response = stream_upload(
@@ -50,7 +50,7 @@ def test_oversized_content_length_is_refused_before_body_is_read(client, user):
     assert (get_error(response), body.read_bytes) == ((413, "file_too_large"), 0)
 
 
-def test_oversized_chunked_upload_is_refused_without_being_held_in_memory(client, user):
+def test_oversized_chunked_upload_is_rejected_without_being_held_in_memory(client, user):
     tracemalloc.start()
     response = stream_upload(client, OversizedBody(), user.auth_headers)
     _, peak_bytes = tracemalloc.get_traced_memory()

@@ -51,19 +51,19 @@ def _short_body_timeout(monkeypatch):
 
 
 @pytest.mark.parametrize("path", AUTHENTICATED_POST_PATHS)
-def test_invalid_token_is_refused_before_body_is_read(client, path):
+def test_invalid_token_is_rejected_before_body_is_read(client, path):
     assert post_tracked_body(client, path, "invalid") == (401, False)
 
 
 @pytest.mark.parametrize("path", [SYNC_PATH, "/files"])
-def test_revoked_session_is_refused_before_large_body_is_read(client, user, path):
+def test_revoked_session_is_rejected_before_large_body_is_read(client, user, path):
     post_sign_out(client, user)
 
     assert post_tracked_body(client, path, user.access_token) == (401, False)
 
 
 @pytest.mark.parametrize("path", [SYNC_PATH, "/files"])
-def test_unverified_session_is_refused_before_large_body_is_read(client, unverified_user, path):
+def test_unverified_session_is_rejected_before_large_body_is_read(client, unverified_user, path):
     assert post_tracked_body(client, path, unverified_user.access_token) == (403, False)
 
 
