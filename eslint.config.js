@@ -16,9 +16,9 @@ const UI_DIRECTORIES = ['components', 'context', 'i18n', 'theme', 'domain'];
 
 /** The other directories of src/ that each one may import. */
 const ALLOWED_IMPORTS = {
-  app: ['features', 'shared'],
-  features: ['shared', 'hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
-  shared: ['hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
+  app: ['features', 'common'],
+  features: ['common', 'hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
+  common: ['hooks', 'sync', 'store', 'api', ...UI_DIRECTORIES],
   hooks: ['sync', 'store', 'api', 'domain', 'context'],
   sync: ['store', 'api', 'domain'],
   store: ['api', 'domain'],

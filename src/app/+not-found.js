@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../shared/navigation/NotFoundScreen';
+export { NotFoundScreen as default } from '../common/navigation/NotFoundScreen';

@@ -7,8 +7,8 @@ import { TextInput } from 'react-native';
 import { DEFAULT_NOW } from './clock';
 import { createTestClient } from './createTestClient';
 import { advanceTime } from './interactions';
+import { AppStack } from '../../src/common/navigation/AppStack';
 import { AppProviders } from '../../src/features/navigation/AppProviders';
-import { AppStack } from '../../src/shared/navigation/AppStack';
 import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
 
 async function renderRoutes(routes, initialUrl, { now = DEFAULT_NOW, ...clientOptions } = {}) {

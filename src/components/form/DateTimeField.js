@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { formatClockTime, formatLongDate } from '../../domain/dateFormat';
 import { Icon } from '../Icon';
-import { useScaledWidth } from '../layout/useScaledWidth';
 import { Field } from './Field';
 import { InputButton } from './InputButton';
 import { InputFrame } from './InputFrame';
 import { PickerButton } from './PickerButton';
+import { useScaledWidth } from '../layout/useScaledWidth';
 
 // Two times share a row. Below this scaled width, a clearable one has no room for its icon.
 const MIN_WIDTH_FOR_ICON = 375;

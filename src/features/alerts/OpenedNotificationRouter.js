@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { openPayments } from '../../common/payments/openPayments';
 import { useServices } from '../../context/ServicesContext';
 import { findReminderShootId } from '../../domain/clock/reminders';
 import { isSummaryNotificationId } from '../../domain/payments/overdueAlerts';
-import { openPayments } from '../../shared/payments/openPayments';
 
 function openNotification(notificationId) {
   const reminderShootId = findReminderShootId(notificationId);

@@ -1,3 +1,5 @@
+import { formatDateRange } from '../../common/payments/describeCheck';
+import { formatOtherTimeZone } from '../../common/times/useTimeZoneLabel';
 import { LONG_DAY_MINUTES } from '../../domain/clock/payClock';
 import { EVENING_REMINDER_TIME, MEAL_REMINDER_LEAD_MINUTES } from '../../domain/clock/reminders';
 import { sumBy } from '../../domain/collections';
@@ -7,8 +9,6 @@ import { formatMoney } from '../../domain/money';
 import { getLocalTime } from '../../domain/shoots/shootTimes';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { formatDateRange } from '../../shared/payments/describeCheck';
-import { formatOtherTimeZone } from '../../shared/times/useTimeZoneLabel';
 
 /** The values that the reminders' strings interpolate. */
 export const REMINDER_VALUES = {

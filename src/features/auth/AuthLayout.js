@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import { AppStack } from '../../common/navigation/AppStack';
 import { useSession } from '../../hooks/useSession';
-import { AppStack } from '../../shared/navigation/AppStack';
 
 /** Holds an unverified account on the code screen, and everybody else off it. */
 export function AuthLayout() {

@@ -14,11 +14,11 @@ import { AuthScreen } from './frame/AuthScreen';
 import { ProviderButtons } from './ProviderButtons';
 import { SignedOutBanner } from './SignedOutBanner';
 import { useAuthRequest } from './useAuthRequest';
+import { LegalLinks } from '../../common/account/LegalLinks';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
-import { LegalLinks } from '../../shared/account/LegalLinks';
 import { spacing } from '../../theme';
 
 export function SignInScreen() {

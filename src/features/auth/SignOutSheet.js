@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { describeUnsyncedItems } from './describeUnsyncedItems';
+import { useSignOut } from '../../common/account/useSignOut';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useStore } from '../../hooks/useStore';
-import { useSignOut } from '../../shared/account/useSignOut';
 
 /** Confirms signing out. Its warning follows the backup, which may finish while it is open. */
 export function SignOutSheet({ onClose }) {

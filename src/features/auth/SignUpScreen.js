@@ -13,10 +13,10 @@ import { AuthScreen } from './frame/AuthScreen';
 import { ProviderButtons } from './ProviderButtons';
 import { returnToSignIn } from './returnToSignIn';
 import { useAuthRequest } from './useAuthRequest';
+import { LegalLinks } from '../../common/account/LegalLinks';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useClient } from '../../hooks/useClient';
-import { LegalLinks } from '../../shared/account/LegalLinks';
 
 export function SignUpScreen({ initialEmail = '' }) {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import { CodeField } from './fields/CodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ResendCodeButton } from './ResendCodeButton';
 import { useAuthRequest } from './useAuthRequest';
+import { useAccountRefresh } from '../../common/account/useAccountRefresh';
+import { useSignOut } from '../../common/account/useSignOut';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
-import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
-import { useSignOut } from '../../shared/account/useSignOut';
 
 export function VerifyScreen() {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { selectBudgetCategories } from './budgetSelectors';
 import { MonthBudget } from './MonthBudget';
+import { ProLockedState } from '../../common/subscription/ProLockedState';
+import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { ProLockedState } from '../../shared/subscription/ProLockedState';
-import { ReadOnlyBanner } from '../../shared/subscription/ReadOnlyBanner';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function BudgetScreen() {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CategorySheet } from './CategorySheet';
 import { CopyCategoriesButton } from './CopyCategoriesButton';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +12,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { formatMonth } from '../../domain/dateFormat';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function CategorySection({ month, categories }) {
   const { t } = useTranslation();

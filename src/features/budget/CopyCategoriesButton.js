@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectBudgetCopy } from './budgetSelectors';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Button } from '../../components/Button';
 import { useSave } from '../../components/overlay/useSave';
 import { formatMonth, formatMonthAndYear } from '../../domain/dateFormat';
 import { addMonths, MONTHS_PER_YEAR } from '../../domain/dates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 /** Copies the latest earlier plan's categories that `month` lacks. Hidden when there are none. */
 export function CopyCategoriesButton({ month }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ExpectedCheckRow } from '../../common/payments/ExpectedCheckRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { sumBy } from '../../domain/collections';
@@ -8,7 +9,6 @@ import { formatMoney } from '../../domain/money';
 import { listChecksExpectedIn } from '../../domain/planning/budget';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
-import { ExpectedCheckRow } from '../../shared/payments/ExpectedCheckRow';
 import { selectBookedChecks, selectExpectedChecks } from '../../store/selectors';
 
 /** The checks for worked and booked days that should arrive in `month`. */

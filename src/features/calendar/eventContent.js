@@ -1,8 +1,8 @@
+import { formatCoordinatesInput } from '../../common/zone/coordinatesSchema';
 import { formatClockTime } from '../../domain/dateFormat';
 import { getCalendarEventTimes } from '../../domain/shoots/calendarEvent';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { formatCoordinatesInput } from '../../shared/zone/coordinatesSchema';
 
 // An event's mark is its shoot's deep link, in the notes: the one field that both platforms have and
 // every calendar service keeps.

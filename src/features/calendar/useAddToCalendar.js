@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCalendarExporter } from './useCalendarExporter';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 /** Backs the export buttons. While `isDenied`, the caller shows `CalendarDeniedSheet`. */
 export function useAddToCalendar() {

@@ -3,6 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { OccurrenceField } from '../../common/times/OccurrenceField';
+import { USUAL_CALL_TIME } from '../../common/times/ShootTimeFields';
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { formatLongDate } from '../../domain/dateFormat';
@@ -11,9 +14,6 @@ import { useActions } from '../../hooks/useActions';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { OccurrenceField } from '../../shared/times/OccurrenceField';
-import { USUAL_CALL_TIME } from '../../shared/times/ShootTimeFields';
-import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 
 const callTimeSchema = z.object({
   callTime: z.string(i18n.t('payClock.callSheet.required')),

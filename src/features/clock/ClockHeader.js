@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TodayBadge } from './TodayBadge';
+import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SpreadRow } from '../../components/layout/SpreadRow';
@@ -10,8 +12,6 @@ import { Touchable } from '../../components/Touchable';
 import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeRoleAndLocation } from '../../shared/shoots/describeShoot';
-import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { sizes, spacing } from '../../theme';
 
 /** The status badge and call time, and unless `title` is null, a link to the shoot. */

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDuration } from '../../common/pay/formatDuration';
 import { AppText } from '../../components/AppText';
 import { SegmentBar } from '../../components/SegmentBar';
 import { countIntervalMinutes, sumIntervalMinutes } from '../../domain/pay/intervals';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { i18n } from '../../i18n';
-import { formatDuration } from '../../shared/pay/formatDuration';
 import { spacing } from '../../theme';
 
 const TRACK_COLOR = 'inverseContainer';

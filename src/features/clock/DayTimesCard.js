@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayTimesSheet } from './DayTimesSheet';
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -18,7 +19,6 @@ import {
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
-import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { selectDay } from '../../store/selectors';
 
 const NO_MEAL = { name: 'meal', time: null };

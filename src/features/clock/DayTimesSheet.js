@@ -1,7 +1,7 @@
+import { TimesSheet } from '../../common/times/TimesSheet';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
 import { useActions } from '../../hooks/useActions';
 import { useClockSelector } from '../../hooks/useClockSelector';
-import { TimesSheet } from '../../shared/times/TimesSheet';
 
 /** Edits and saves a shoot's times. Once the day is over, saving also confirms planned ones. */
 export function DayTimesSheet({ shoot, asksForWrap = false, onClose }) {

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ClockReading } from './ClockReading';
 import { useUndoWrap } from './useUndoWrap';
+import { describePayTotal } from '../../common/pay/describePayTotal';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { hasActualWrap } from '../../domain/shoots/plannedTimes';
-import { describePayTotal } from '../../shared/pay/describePayTotal';
 
 /** The card's reading while the clock does not run. */
 export function DayTotal({ day }) {

@@ -4,6 +4,7 @@ import { ClockButtons } from './ClockButtons';
 import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
 import { DayTotal } from './DayTotal';
+import { formatDuration } from '../../common/pay/formatDuration';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
@@ -12,7 +13,6 @@ import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getCheckInTime } from '../../domain/shoots/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { formatDuration } from '../../shared/pay/formatDuration';
 
 /**
  * The part of the card that renders each minute.

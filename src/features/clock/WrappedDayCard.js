@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { TodayBadge } from './TodayBadge';
 import { useUndoWrap } from './useUndoWrap';
+import { describePayTotal } from '../../common/pay/describePayTotal';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
@@ -13,7 +14,6 @@ import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { useStore } from '../../hooks/useStore';
-import { describePayTotal } from '../../shared/pay/describePayTotal';
 import { selectDay } from '../../store/selectors';
 import { sizes, spacing } from '../../theme';
 

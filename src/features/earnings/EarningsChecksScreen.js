@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getGroupTitle } from './describeGroup';
 import { selectYearEarnings } from './earningsSelectors';
 import { GrossAmount } from './GrossAmount';
+import { formatWorkDates, getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
 import { DateTile } from '../../components/DateTile';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyCard } from '../../components/KeyCard';
@@ -19,7 +20,6 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { formatWorkDates, getCheckHref, getCheckTitle } from '../../shared/payments/describeCheck';
 import { listMonthSections } from '../expenses/listMonthSections';
 
 /** A correction can remove the last check of a group while its list is open. */

@@ -11,6 +11,8 @@ import {
   selectYearEarnings,
 } from './earningsSelectors';
 import { UnionProgressCard } from './union/UnionProgressCard';
+import { ProLockedState } from '../../common/subscription/ProLockedState';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,8 +21,6 @@ import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { ProLockedState } from '../../shared/subscription/ProLockedState';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { sizes } from '../../theme';
 import { useSelectedYear } from '../expenses/useSelectedYear';
 import { YearChips } from '../expenses/YearChips';

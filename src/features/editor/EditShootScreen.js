@@ -8,6 +8,8 @@ import { buildLaterDaysQuestion, buildRenameQuestion, ScopeSheet } from './Scope
 import { ShootEditor } from './ShootEditor';
 import { getFormValues, shootSchema, untimedShootSchema } from './shootForm';
 import { useAutofill } from './useAutofill';
+import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
+import { getShootChanges } from '../../common/times/getShootChanges';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { goBack } from '../../components/layout/goBack';
 import { useSave } from '../../components/overlay/useSave';
@@ -18,8 +20,6 @@ import { pickShootTimes } from '../../domain/shoots/shootTimes';
 import { normalizeText } from '../../domain/text';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
-import { getShootChanges } from '../../shared/times/getShootChanges';
 import { selectDay, selectProductionShoots } from '../../store/selectors';
 
 export function EditShootScreen({ shootId }) {

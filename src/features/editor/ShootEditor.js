@@ -11,6 +11,7 @@ import { ProductionPicker } from './production/ProductionPicker';
 import { RateCard } from './rules/RateCard';
 import { useDraftShoot } from './useDraftShoot';
 import { zRoleType } from '../../api/schemas';
+import { TIME_FIELD_NAMES } from '../../common/times/ShootTimeFields';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -23,7 +24,6 @@ import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import { isPastBooking } from '../../domain/shoots/booking';
 import { useToday } from '../../hooks/useToday';
 import { translateOptions } from '../../i18n/translateOptions';
-import { TIME_FIELD_NAMES } from '../../shared/times/ShootTimeFields';
 import { spacing } from '../../theme';
 
 const FIELD_NAMES_BY_SECTION = {

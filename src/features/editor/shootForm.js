@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
 import { zShoot } from '../../api/schemas';
+import { getProductionValues, productionSchema } from '../../common/productions/productionForm';
+import { createRateSchema, getRateValues } from '../../common/rates/rateForm';
+import { shootTimesSchema } from '../../common/times/shootTimesSchema';
+import {
+  createCoordinatesSchema,
+  formatCoordinatesInput,
+} from '../../common/zone/coordinatesSchema';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { formatShortDate } from '../../domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
@@ -10,13 +17,6 @@ import { pickRules } from '../../domain/shoots/payTerms';
 import { pickShootTimes } from '../../domain/shoots/shootTimes';
 import { validateShootTimes } from '../../domain/shoots/shootValidation';
 import { i18n } from '../../i18n';
-import { getProductionValues, productionSchema } from '../../shared/productions/productionForm';
-import { createRateSchema, getRateValues } from '../../shared/rates/rateForm';
-import { shootTimesSchema } from '../../shared/times/shootTimesSchema';
-import {
-  createCoordinatesSchema,
-  formatCoordinatesInput,
-} from '../../shared/zone/coordinatesSchema';
 
 export function getAllowedUnits(shoot) {
   return {

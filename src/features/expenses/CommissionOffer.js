@@ -8,6 +8,7 @@ import { CategoryIcon } from './CategoryIcon';
 import { expenseAmountSchema } from './expenseAmountSchema';
 import { ExpenseRow } from './ExpenseRow';
 import { selectExpenses } from './expenseSelectors';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
@@ -19,7 +20,6 @@ import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { selectLedger, selectProfile } from '../../store/selectors';
 
 const commissionSchema = z.object({ amountCents: expenseAmountSchema });

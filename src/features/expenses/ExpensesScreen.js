@@ -9,6 +9,9 @@ import { describeMileage } from './mileage/describeMileage';
 import { SpendingCard } from './SpendingCard';
 import { useSelectedYear } from './useSelectedYear';
 import { YearChips } from './YearChips';
+import { ProLockedState } from '../../common/subscription/ProLockedState';
+import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { CardList } from '../../components/layout/CardList';
@@ -22,9 +25,6 @@ import { MILEAGE_CATEGORY, sumExpenseCents } from '../../domain/earnings/expense
 import { formatMoney } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { ProLockedState } from '../../shared/subscription/ProLockedState';
-import { ReadOnlyBanner } from '../../shared/subscription/ReadOnlyBanner';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function ExpensesScreen() {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ExpenseRow } from './ExpenseRow';
 import { selectShootExpenses } from './expenseSelectors';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function ShootExpensesSection({ shootId }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportSheet } from './ExportSheet';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { IconButton } from '../../components/IconButton';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 export function ExportButton() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CSV_LABELS } from './csvLabels';
 import { selectExportSource } from './exportSelectors';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChipField';
 import { IconCircle } from '../../components/IconCircle';
@@ -21,7 +22,6 @@ import {
 } from '../../domain/export/earningsCsv';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { translateOptions } from '../../i18n/translateOptions';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 const YEAR_BASES = ['worked', 'paid'];
 

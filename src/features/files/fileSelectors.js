@@ -1,9 +1,9 @@
+import { getCheckTitle } from '../../common/payments/describeCheck';
 import { compareStrings } from '../../domain/collections';
 import { isPdf } from '../../domain/files';
 import { buildSearchText, createSearchMatcher } from '../../domain/text';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { getCheckTitle } from '../../shared/payments/describeCheck';
 import { selectShootAttachments } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
+import { openPayments } from '../../common/payments/openPayments';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
@@ -14,8 +16,6 @@ import { formatShortDate } from '../../domain/dateFormat';
 import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/dates';
 import { formatWholeDollars } from '../../domain/money';
 import { i18n } from '../../i18n';
-import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
-import { openPayments } from '../../shared/payments/openPayments';
 import { sizes, spacing } from '../../theme';
 
 const CHART_HEIGHT = 150;

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ForecastContent } from './ForecastContent';
 import { GoalCard } from './goal/GoalCard';
+import { ProLockedState } from '../../common/subscription/ProLockedState';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/layout/Columns';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useSync } from '../../hooks/useSync';
-import { ProLockedState } from '../../shared/subscription/ProLockedState';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { sizes } from '../../theme';
 
 export function ForecastScreen() {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { formatWorkDates } from '../../common/payments/describeCheck';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -15,7 +16,6 @@ import { getDayPay } from '../../domain/pay/dayPay';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
-import { formatWorkDates } from '../../shared/payments/describeCheck';
 import { selectPayrollDelay } from '../../store/selectors';
 
 /** Lists the payments of one week of `buildForecast`. */

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryRow } from './SummaryRow';
+import { getCheckHref } from '../../common/payments/describeCheck';
+import { openPayments } from '../../common/payments/openPayments';
+import { STATUS_STYLES } from '../../common/payments/paymentStatus';
 import { sumBy } from '../../domain/collections';
 import { formatShortDate, formatWeekday } from '../../domain/dateFormat';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
-import { getCheckHref } from '../../shared/payments/describeCheck';
-import { openPayments } from '../../shared/payments/openPayments';
-import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
 
 /**
  * Counts and totals ExpectedChecks or short ReceivedChecks. A single one opens directly.

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DESTINATIONS } from '../../common/navigation/destinations';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { formatMonth } from '../../domain/dateFormat';
 import { formatShortMoney, formatWholeDollars } from '../../domain/money';
-import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { spacing } from '../../theme';
 import { describeMilestone } from '../forecast/goal/describeMilestone';
 import { GoalBar } from '../forecast/goal/GoalBar';

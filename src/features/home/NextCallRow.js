@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { Chip } from '../../components/Chip';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { CallTimeSheet } from '../clock/CallTimeSheet';
 import { describeCall, describeCallDate } from '../shoots/describeCall';
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { Button } from '../../components/Button';
 import { KeyCard } from '../../components/KeyCard';
 import { KeyHeading } from '../../components/KeyHeading';
 import { EqualRow } from '../../components/layout/EqualRow';
-import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
 
 export function NoShootCard({ hasShoots }) {
   const { t } = useTranslation();

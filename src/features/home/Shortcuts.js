@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DESTINATIONS } from '../../common/navigation/destinations';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useIsStacked } from '../../components/layout/useIsStacked';
-import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { sizes, spacing } from '../../theme';
 
 const SHORTCUTS = ['earnings', 'forecast', 'budget', 'expenses', 'contacts', 'files'].map(

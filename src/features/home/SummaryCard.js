@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
 import { SummaryRow } from './SummaryRow';
+import { DESTINATIONS } from '../../common/navigation/destinations';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -11,7 +12,6 @@ import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
-import { DESTINATIONS } from '../../shared/navigation/destinations';
 import {
   selectDaysNeedingTimes,
   selectExpectedChecks,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDateRange } from '../../common/payments/describeCheck';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { useIsCompact } from '../../components/layout/useIsCompact';
@@ -10,7 +11,6 @@ import { compareShoots } from '../../domain/shoots/shootStatus';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { formatDateRange } from '../../shared/payments/describeCheck';
 
 // Older work is shown with its year.
 const MAX_RECENT_DAY_COUNT = 300;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { describeContent } from './describeImport';
 import { ImportStep } from './ImportStep';
+import { openDestination } from '../../common/navigation/openDestination';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { openDestination } from '../../shared/navigation/openDestination';
 
 export function ImportDone({ pastImport, onChooseFile, onUndo }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { getCheckTitle } from '../../common/payments/describeCheck';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { formatMediumDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
-import { getCheckTitle } from '../../shared/payments/describeCheck';
 
 const SAMPLE_COUNT = 5;
 

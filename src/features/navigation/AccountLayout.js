@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { Sidebar } from './Sidebar';
+import { AppStack } from '../../common/navigation/AppStack';
 import { Pane } from '../../components/layout/Pane';
 import { useIsWide } from '../../components/layout/useIsWide';
 import { SheetListenerContext } from '../../components/overlay/SheetContext';
 import { useStore } from '../../hooks/useStore';
-import { AppStack } from '../../shared/navigation/AppStack';
 import { selectIsReady } from '../../store/selectors';
 import { OpenedNotificationRouter } from '../alerts/OpenedNotificationRouter';
 import { useCalendarReconciliation } from '../calendar/useCalendarReconciliation';

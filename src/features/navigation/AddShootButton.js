@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { IconCircle } from '../../components/IconCircle';
 import { Touchable } from '../../components/Touchable';
-import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
 import { radius, shadows } from '../../theme';
 
 const DIAMETER = 56;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UPGRADE_REQUIRED_CODE } from '../../api/ApiError';
+import { useSignOut } from '../../common/account/useSignOut';
 import { EmptyState } from '../../components/EmptyState';
 import { CenteredScreen } from '../../components/layout/CenteredScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -9,7 +10,6 @@ import { TextButton } from '../../components/TextButton';
 import { useSession } from '../../hooks/useSession';
 import { useSync } from '../../hooks/useSync';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useSignOut } from '../../shared/account/useSignOut';
 
 const PERCENT_PER_WHOLE = 100;
 

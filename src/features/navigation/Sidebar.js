@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AddShootButton } from './AddShootButton';
 import { NavigationItem } from './NavigationItem';
+import { ADD_SHOOT_HREF, DESTINATIONS } from '../../common/navigation/destinations';
+import { openDestination } from '../../common/navigation/openDestination';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useTheme } from '../../context/ThemeContext';
-import { ADD_SHOOT_HREF, DESTINATIONS } from '../../shared/navigation/destinations';
-import { openDestination } from '../../shared/navigation/openDestination';
 import { radius, sizes, spacing } from '../../theme';
 
 // Below this window width the sidebar is a narrow rail, which leaves room for list and detail.

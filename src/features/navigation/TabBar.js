@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddShootButton } from './AddShootButton';
 import { NavigationItem } from './NavigationItem';
+import { DESTINATIONS } from '../../common/navigation/destinations';
 import { useTheme } from '../../context/ThemeContext';
-import { DESTINATIONS } from '../../shared/navigation/destinations';
 import { spacing } from '../../theme';
 
 const FIRST_INDEX_AFTER_ADD_BUTTON = 2;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeWorkDates } from '../../common/payments/describeCheck';
+import { STATUS_STYLES } from '../../common/payments/paymentStatus';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeWorkDates } from '../../shared/payments/describeCheck';
-import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
 
 /** What a short ReceivedCheck still owes. */
 export function RemainderRow({ check, today, onPress }) {

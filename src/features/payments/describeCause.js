@@ -1,7 +1,7 @@
+import { describePayLine } from '../../common/pay/describePayLine';
 import { formatWeekdayDate } from '../../domain/dateFormat';
 import { formatShortMoney } from '../../domain/money';
 import { i18n } from '../../i18n';
-import { describePayLine } from '../../shared/pay/describePayLine';
 
 function translateItem(key, values) {
   return i18n.t(`payments.shortfall.items.${key}`, values);

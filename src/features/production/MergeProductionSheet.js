@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeProduction } from '../../common/shoots/describeProduction';
 import { AppText } from '../../components/AppText';
 import { SearchInput } from '../../components/form/SearchInput';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +13,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { createSearchMatcher, normalizeText } from '../../domain/text';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { describeProduction } from '../../shared/shoots/describeProduction';
 import { selectListedProductions } from '../../store/selectors';
 
 // A sheet is not virtualized, so further productions are reached through the search.

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { PRODUCTION_LISTS } from './productionLists';
+import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { CardList } from '../../components/layout/CardList';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
 
 export function ProductionListScreen({ productionId, listName }) {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { EarnedCard } from './EarnedCard';
 import { PRODUCTION_LISTS } from './productionLists';
 import { ProductionSheet } from './ProductionSheet';
 import { TermsCard } from './TermsCard';
+import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
+import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { Button } from '../../components/Button';
 import { EditButton } from '../../components/EditButton';
 import { IconCircle } from '../../components/IconCircle';
@@ -18,8 +20,6 @@ import { TextButton } from '../../components/TextButton';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { joinDetails } from '../../i18n/joinDetails';
-import { ADD_SHOOT_HREF } from '../../shared/navigation/destinations';
-import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
 import { ProductionContactsSection } from '../contacts/ProductionContactsSection';
 
 const PREVIEW_ROW_COUNT = 5;

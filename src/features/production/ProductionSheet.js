@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MergeProductionSheet } from './MergeProductionSheet';
+import { ProductionDetailFields } from '../../common/productions/ProductionDetailFields';
+import { getProductionValues, productionSchema } from '../../common/productions/productionForm';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { pickChangedFields } from '../../domain/collections';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { ProductionDetailFields } from '../../shared/productions/ProductionDetailFields';
-import { getProductionValues, productionSchema } from '../../shared/productions/productionForm';
 import { selectMergeTarget } from '../../store/selectors';
 
 /** Edits and renames a production. A title that another one has leads to the merge instead. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeRate } from '../../common/rates/describeRate';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -7,7 +8,6 @@ import { findTermsShoot } from '../../domain/shoots/shootDefaults';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeRate } from '../../shared/rates/describeRate';
 import { selectPayrollDelay, selectProductionShoots } from '../../store/selectors';
 
 /** The production's usual rate and rules, and how long its payer takes. */

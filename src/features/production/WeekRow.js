@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { formatWorkDates } from '../../common/payments/describeCheck';
+import { STATUS_STYLES } from '../../common/payments/paymentStatus';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
@@ -12,8 +14,6 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { formatWorkDates } from '../../shared/payments/describeCheck';
-import { STATUS_STYLES } from '../../shared/payments/paymentStatus';
 import { selectDayPaymentStatus } from '../../store/selectors';
 
 // A week shows the first of these that one of its days has.

@@ -4,7 +4,7 @@ import {
   selectProductionWeeks,
 } from './productionSelectors';
 import { WeekRow } from './WeekRow';
-import { ReceivedCheckRow } from '../../shared/payments/ReceivedCheckRow';
+import { ReceivedCheckRow } from '../../common/payments/ReceivedCheckRow';
 import { FileRow } from '../files/FileRow';
 
 /** The lists that the page previews and `/production/[id]/[list]` shows whole. Items have an id. */

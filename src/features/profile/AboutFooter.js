@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DataCreditsSheet } from './DataCreditsSheet';
+import { LegalLinks } from '../../common/account/LegalLinks';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
-import { LegalLinks } from '../../shared/account/LegalLinks';
 import { spacing } from '../../theme';
 
 const LOGO_SIZE = 36;

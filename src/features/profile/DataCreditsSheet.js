@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
-import { useOpenLink } from '../../shared/navigation/useOpenLink';
 
 const SOURCE_URLS = {
   census: 'https://www.census.gov',

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackupSummary } from './backup/useBackupSummary';
 import { JsonExportRow } from './JsonExportRow';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { ExportSheet } from '../export/ExportSheet';
 
 export function DataSection() {

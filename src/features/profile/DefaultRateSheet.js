@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RateFields } from '../../common/rates/RateFields';
+import { createRateSchema, getRateValues } from '../../common/rates/rateForm';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useSave } from '../../components/overlay/useSave';
@@ -10,8 +12,6 @@ import { isContractCached } from '../../domain/shoots/payTerms';
 import { getProfileContractType } from '../../domain/shoots/shootDefaults';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { RateFields } from '../../shared/rates/RateFields';
-import { createRateSchema, getRateValues } from '../../shared/rates/rateForm';
 import { selectProfile, selectRates } from '../../store/selectors';
 
 const EMPTY_RATE = { rateCents: null, rateUnit: 'daily', guaranteedHours: null };

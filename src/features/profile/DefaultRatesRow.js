@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DefaultRateSheet } from './DefaultRateSheet';
 import { zRoleType } from '../../api/schemas';
+import { describeRate } from '../../common/rates/describeRate';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
@@ -10,7 +11,6 @@ import { SheetRow } from '../../components/SheetRow';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeRate } from '../../shared/rates/describeRate';
 import { selectProfile } from '../../store/selectors';
 
 function describeMissingRate({ unionStatus }) {

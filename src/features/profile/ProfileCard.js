@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EditProfileSheet } from './EditProfileSheet';
 import { PhotoSheet } from './PhotoSheet';
 import { ProfileAvatar } from './ProfileAvatar';
+import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
@@ -13,7 +14,6 @@ import { EqualRow } from '../../components/layout/EqualRow';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../hooks/useSession';
 import { useStore } from '../../hooks/useStore';
-import { useOpenLink } from '../../shared/navigation/useOpenLink';
 import { selectProfile } from '../../store/selectors';
 import { spacing } from '../../theme';
 

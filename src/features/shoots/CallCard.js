@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { describeCall, describeCallDate } from './describeCall';
 import { DirectionsButton } from './DirectionsButton';
+import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -19,8 +21,6 @@ import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { describeRoleAndLocation } from '../../shared/shoots/describeShoot';
-import { useTimeZoneLabel } from '../../shared/times/useTimeZoneLabel';
 import { selectProductionShoots } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { CallTimeSheet } from '../clock/CallTimeSheet';

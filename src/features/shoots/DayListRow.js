@@ -1,3 +1,5 @@
+import { PaycheckBadge } from '../../common/payments/PaycheckBadge';
+import { formatRateQuote } from '../../common/rates/describeRate';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { DateTile } from '../../components/DateTile';
@@ -11,8 +13,6 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { PaycheckBadge } from '../../shared/payments/PaycheckBadge';
-import { formatRateQuote } from '../../shared/rates/describeRate';
 
 const TILE_TONES = { shooting_today: 'solid', scheduled: 'primary' };
 const ROUTINE_PAYMENT_STATUSES = ['paid', 'expected'];

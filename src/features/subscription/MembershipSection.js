@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { useMembership } from './useMembership';
 import { usePendingPurchase } from './usePendingPurchase';
+import { useAccountRefresh } from '../../common/account/useAccountRefresh';
+import { openPlanSheet } from '../../common/subscription/openPlanSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSession } from '../../hooks/useSession';
-import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
-import { openPlanSheet } from '../../shared/subscription/openPlanSheet';
 
 const PRO_ICON = { icon: 'star', tone: 'primary' };
 const FREE_ICON = { icon: 'star-outline', tone: 'neutral' };

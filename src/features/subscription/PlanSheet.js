@@ -9,14 +9,14 @@ import { ProFeatureList } from './ProFeatureList';
 import { useCheckout } from './useCheckout';
 import { useMembership } from './useMembership';
 import { usePendingPurchase } from './usePendingPurchase';
+import { LegalLinks } from '../../common/account/LegalLinks';
+import { useAccountRefresh } from '../../common/account/useAccountRefresh';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { goBack } from '../../components/layout/goBack';
 import { Sheet } from '../../components/overlay/Sheet';
 import { TextButton } from '../../components/TextButton';
-import { LegalLinks } from '../../shared/account/LegalLinks';
-import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
 import { spacing } from '../../theme';
 
 const RENEWAL_PROBLEM_STATES = ['past_due', 'payment_failed', 'renewal_unconfirmed'];

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ReferralCodeCard } from './ReferralCodeCard';
 import { ReferralCodeSheet } from './ReferralCodeSheet';
 import { useMembership } from './useMembership';
+import { useAccountRefresh } from '../../common/account/useAccountRefresh';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { IconCircle } from '../../components/IconCircle';
@@ -14,8 +16,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SheetRow } from '../../components/SheetRow';
 import { useSession } from '../../hooks/useSession';
-import { useAccountRefresh } from '../../shared/account/useAccountRefresh';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 
 const TOTALS = [
   { field: 'joinedCount', icon: 'people-outline', tone: 'info' },

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { CoordinatesField } from './CoordinatesField';
 import { selectCustomZones } from './zoneSelectors';
 import { zCustomStudioZone, zProfile } from '../../api/schemas';
+import { createCoordinatesSchema } from '../../common/zone/coordinatesSchema';
 import { Banner } from '../../components/Banner';
 import { DeleteButton } from '../../components/DeleteButton';
 import { createDecimalSchema, createTextSchema } from '../../components/form/fieldSchemas';
@@ -19,7 +20,6 @@ import { formatCoordinates } from '../../domain/zone/coordinates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
-import { createCoordinatesSchema } from '../../shared/zone/coordinatesSchema';
 
 const DEFAULT_RADIUS_MILES = 30;
 const MAX_ZONE_COUNT = getMaxItemCount(zProfile.shape.customStudioZones);

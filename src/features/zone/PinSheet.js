@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CoordinatesField } from './CoordinatesField';
-import { FormSheet } from '../../components/form/FormSheet';
 import {
   createCoordinatesSchema,
   formatCoordinatesInput,
-} from '../../shared/zone/coordinatesSchema';
+} from '../../common/zone/coordinatesSchema';
+import { FormSheet } from '../../components/form/FormSheet';
 
 const pinSchema = z.object({ coordinates: createCoordinatesSchema() });
 

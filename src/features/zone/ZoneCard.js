@@ -7,6 +7,7 @@ import { COMPACT_MARKER_SIZE } from './mapView/PinMarker';
 import { ZoneMap } from './mapView/ZoneMap';
 import { useZoneScene } from './useZoneScene';
 import { selectShootWithDistance } from './zoneSelectors';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -15,7 +16,6 @@ import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { spacing } from '../../theme';
 
 const PROMPT_ICON_SIZE = 32;

@@ -11,6 +11,9 @@ import { useZoneScene } from './useZoneScene';
 import { ZonePanel } from './ZonePanel';
 import { selectCustomZones } from './zoneSelectors';
 import { ZoneSummary } from './ZoneSummary';
+import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
+import { ProLockedState } from '../../common/subscription/ProLockedState';
+import { useProAccess } from '../../common/subscription/useProAccess';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
@@ -19,9 +22,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
-import { NotFoundScreen } from '../../shared/navigation/NotFoundScreen';
-import { ProLockedState } from '../../shared/subscription/ProLockedState';
-import { useProAccess } from '../../shared/subscription/useProAccess';
 import { selectDay } from '../../store/selectors';
 
 export function ZoneScreen({ shootId }) {

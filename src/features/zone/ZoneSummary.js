@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describePayLine } from '../../common/pay/describePayLine';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
@@ -12,7 +13,6 @@ import { calculateMileageLine } from '../../domain/pay/allowances';
 import { isMileageInPay } from '../../domain/pay/dayPay';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
 import { formatMilesOutside, getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
-import { describePayLine } from '../../shared/pay/describePayLine';
 import { spacing } from '../../theme';
 
 const BADGE_TONES = { inside: 'success', outside: 'primary' };

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildExpectedDay, buildShortDay, buildTitledDay, renderWithDays } from './support';
-import { openPayments } from '../../../src/shared/payments/openPayments';
+import { openPayments } from '../../../src/common/payments/openPayments';
 import { buildStandInWeek } from '../../domain/payments/support';
 import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 

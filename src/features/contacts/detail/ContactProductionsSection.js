@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeProduction } from '../../../common/shoots/describeProduction';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { useStore } from '../../../hooks/useStore';
-import { describeProduction } from '../../../shared/shoots/describeProduction';
 import { selectDays } from '../../../store/selectors';
 import { selectMatchingProductions } from '../contactSelectors';
 import { LinkSection } from '../links/LinkSection';

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactEditor } from './ContactEditor';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { goBack } from '../../../components/layout/goBack';
 import { pickChangedFields } from '../../../domain/collections';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 export function EditContactScreen({ contactId }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
+import { buildPdfDocument } from '../../../common/pdf/buildPdfDocument';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { ESTIMATE_LISTS } from '../../../domain/earnings/yearEarnings';
 import { formatMoney } from '../../../domain/money';
 import { html } from '../../../domain/pdf/html';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { buildPdfDocument } from '../../../shared/pdf/buildPdfDocument';
 import { describeMileage } from '../../expenses/mileage/describeMileage';
 import { describeGroup, getGroupTitle } from '../describeGroup';
 

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HealthPlanSheet } from './HealthPlanSheet';
+import { DESTINATIONS } from '../../../common/navigation/destinations';
+import { openDestination } from '../../../common/navigation/openDestination';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
@@ -18,8 +20,6 @@ import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { DESTINATIONS } from '../../../shared/navigation/destinations';
-import { openDestination } from '../../../shared/navigation/openDestination';
 import { selectProfile } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { selectHealthPlan, selectVoucherCount } from '../earningsSelectors';

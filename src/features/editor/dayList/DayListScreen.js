@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayTimesRow } from './DayTimesRow';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
+import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { KeyCard } from '../../../components/KeyCard';
@@ -16,8 +18,6 @@ import { getDayPay } from '../../../domain/pay/dayPay';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
-import { formatWorkDates } from '../../../shared/payments/describeCheck';
 import { selectDays } from '../../../store/selectors';
 import { sizes, spacing } from '../../../theme';
 

@@ -3,6 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { USUAL_CALL_TIME } from '../../../common/times/ShootTimeFields';
+import { TimesSheet } from '../../../common/times/TimesSheet';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ListRow } from '../../../components/ListRow';
@@ -17,8 +19,6 @@ import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { USUAL_CALL_TIME } from '../../../shared/times/ShootTimeFields';
-import { TimesSheet } from '../../../shared/times/TimesSheet';
 import { spacing } from '../../../theme';
 import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CalendarSheet } from './CalendarSheet';
 import { listWeekDates, WeekStrip } from './WeekStrip';
+import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/form/FieldError';
@@ -13,7 +14,6 @@ import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { TIME_FIELD_NAMES } from '../../../shared/times/ShootTimeFields';
 import { spacing } from '../../../theme';
 import { selectActiveDaysByDate } from '../editorSelectors';
 

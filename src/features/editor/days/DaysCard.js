@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DatesField } from './DatesField';
 import { TimeZoneNotice } from './TimeZoneFields';
 import { zWorkType } from '../../../api/schemas';
+import { ShootTimeFields } from '../../../common/times/ShootTimeFields';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -12,7 +13,6 @@ import { Icon } from '../../../components/Icon';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { Touchable } from '../../../components/Touchable';
-import { ShootTimeFields } from '../../../shared/times/ShootTimeFields';
 import { sizes, spacing } from '../../../theme';
 
 export function DaysCard({ form, autofill, shoot, isNew }) {

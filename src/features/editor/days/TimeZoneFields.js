@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
+import { formatTimeZone, useTimeZoneLabel } from '../../../common/times/useTimeZoneLabel';
 import { Select } from '../../../components/form/Select';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { isKnownTimeZone } from '../../../domain/dates';
 import { findPinTimeZone } from '../../../domain/shoots/shootLocation';
-import { TIME_FIELD_NAMES } from '../../../shared/times/ShootTimeFields';
-import { formatTimeZone, useTimeZoneLabel } from '../../../shared/times/useTimeZoneLabel';
 
 // The United States, then the zones of other production centers. A pin adds any other.
 const COMMON_TIME_ZONES = [

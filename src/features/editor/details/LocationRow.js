@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldsRow } from './FieldsRow';
+import { StateField } from '../../../common/states/StateField';
 import { Banner } from '../../../components/Banner';
 import { TextField } from '../../../components/form/TextField';
 import { getStateName } from '../../../domain/usStates';
-import { StateField } from '../../../shared/states/StateField';
 import { CoordinatesField } from '../../zone/CoordinatesField';
 import { TimeZoneSelect } from '../days/TimeZoneFields';
 

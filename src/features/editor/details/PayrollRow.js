@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldsRow } from './FieldsRow';
+import { ProductionDetailFields } from '../../../common/productions/ProductionDetailFields';
 import { TextField } from '../../../components/form/TextField';
 import { useStore } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { ProductionDetailFields } from '../../../shared/productions/ProductionDetailFields';
 import { selectProductionShoots } from '../../../store/selectors';
 
 const FIELD_NAMES = ['production.payrollCompany', 'notes', 'production.studio', 'production.year'];

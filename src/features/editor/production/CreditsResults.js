@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCreditsSearch } from './useCreditsSearch';
+import { describeProduction } from '../../../common/shoots/describeProduction';
+import { useProAccess } from '../../../common/subscription/useProAccess';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
@@ -12,8 +14,6 @@ import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { useSession } from '../../../hooks/useSession';
-import { describeProduction } from '../../../shared/shoots/describeProduction';
-import { useProAccess } from '../../../shared/subscription/useProAccess';
 import { sizes, spacing } from '../../../theme';
 
 const MAX_RESULT_COUNT = 4;

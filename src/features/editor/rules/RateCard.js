@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContractChoice } from './ContractChoice';
 import { PayRulesSheet } from './PayRulesSheet';
 import { describeMissedScale, describeRateResult, summarizePayRules } from './summarizePayRules';
+import { RateFields } from '../../../common/rates/RateFields';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
@@ -13,7 +14,6 @@ import { formatMoneyInput } from '../../../domain/money';
 import { listScaleRates } from '../../../domain/pay/scale';
 import { getQuoteContractType } from '../../../domain/shoots/shootDefaults';
 import { useStore } from '../../../hooks/useStore';
-import { RateFields } from '../../../shared/rates/RateFields';
 import { selectRates } from '../../../store/selectors';
 import { getAllowedUnits } from '../shootForm';
 

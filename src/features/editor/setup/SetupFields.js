@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { zRoleType, zUnionStatus } from '../../../api/schemas';
+import { StateField } from '../../../common/states/StateField';
 import { ChipField } from '../../../components/form/ChipField';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { StateField } from '../../../shared/states/StateField';
 
 export function SetupFields({ control }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ExpenseEditor } from './ExpenseEditor';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { isTrip } from '../../../domain/earnings/expenses';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { selectReceipts } from '../expenseSelectors';
 
 export function EditExpenseScreen({ expenseId }) {

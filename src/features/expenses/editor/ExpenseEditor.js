@@ -6,6 +6,9 @@ import { z } from 'zod';
 
 import { ReceiptsField } from './ReceiptsField';
 import { ShootField } from './ShootField';
+import { createPastDateSchema } from '../../../common/payments/dateSchemas';
+import { ReadOnlyBanner } from '../../../common/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DeleteButton } from '../../../components/DeleteButton';
@@ -27,9 +30,6 @@ import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
-import { ReadOnlyBanner } from '../../../shared/subscription/ReadOnlyBanner';
-import { useProAccess } from '../../../shared/subscription/useProAccess';
 import { expenseAmountSchema } from '../expenseAmountSchema';
 import { useExpenseSave } from '../useExpenseSave';
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { describeDateAndRole } from '../../../common/shoots/describeShoot';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 import { selectDay } from '../../../store/selectors';
 import { LinkShootSheet } from '../../files/detail/LinkShootSheet';
 

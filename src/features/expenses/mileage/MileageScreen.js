@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { describeMileage, describeMiles } from './describeMileage';
 import { TripSheet } from './TripSheet';
+import { ReadOnlyBanner } from '../../../common/subscription/ReadOnlyBanner';
+import { useProAccess } from '../../../common/subscription/useProAccess';
 import { AppText } from '../../../components/AppText';
 import { DateTile } from '../../../components/DateTile';
 import { EmptyState } from '../../../components/EmptyState';
@@ -22,8 +24,6 @@ import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { ReadOnlyBanner } from '../../../shared/subscription/ReadOnlyBanner';
-import { useProAccess } from '../../../shared/subscription/useProAccess';
 import { selectYearSpending } from '../expenseSelectors';
 import { listMonthSections } from '../listMonthSections';
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { describeMiles } from './describeMileage';
 import { zExpense } from '../../../api/schemas';
+import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
@@ -15,7 +16,6 @@ import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
-import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
 import { useExpenseSave } from '../useExpenseSave';
 
 const MAX_MILES = zExpense.shape.miles.unwrap().maxValue;

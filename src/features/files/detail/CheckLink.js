@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
@@ -14,7 +15,6 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { ReceivedCheckRow } from '../../../shared/payments/ReceivedCheckRow';
 import { selectDatedPayments } from '../../../store/selectors';
 import { selectCheckCaption } from '../fileSelectors';
 

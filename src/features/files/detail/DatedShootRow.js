@@ -1,7 +1,7 @@
+import { describeDateAndRole } from '../../../common/shoots/describeShoot';
 import { DateTile } from '../../../components/DateTile';
 import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../hooks/useToday';
-import { describeDateAndRole } from '../../../shared/shoots/describeShoot';
 
 /** Identifies a shoot outside a list by month: its caption has the full date and no pay. */
 export function DatedShootRow({ day: { shoot, production }, ...listRowProps }) {

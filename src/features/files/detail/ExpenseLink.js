@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useProAccess } from '../../../common/subscription/useProAccess';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
 import { useStore } from '../../../hooks/useStore';
-import { useProAccess } from '../../../shared/subscription/useProAccess';
 
 /** Opens the expense that a receipt belongs to, or offers to create it. */
 export function ExpenseLink({ attachment }) {

@@ -1,9 +1,9 @@
 import { FileDetail } from './FileDetail';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { Screen } from '../../../components/layout/Screen';
 import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 export function FileScreen({ fileId }) {
   const { deleteRecord } = useActions();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DatedShootRow } from './DatedShootRow';
+import { createDayMatcher } from '../../../common/shoots/shootSearch';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -11,7 +12,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { countDaysBetween } from '../../../domain/dates';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { createDayMatcher } from '../../../shared/shoots/shootSearch';
 import { selectDays } from '../../../store/selectors';
 
 // A month of daily shoots fits, so a search by month and year reaches every shoot.

@@ -4,10 +4,10 @@ import { GoalProgress } from './GoalProgress';
 import { GoalPrompt } from './GoalPrompt';
 import { GoalSheet } from './GoalSheet';
 import { useGoalSummary } from './useGoalSummary';
+import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Card } from '../../../components/Card';
 import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
-import { useProAccess } from '../../../shared/subscription/useProAccess';
 
 /** The current month's goal. It stays readable without Pro. */
 export function GoalCard() {

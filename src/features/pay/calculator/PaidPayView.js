@@ -5,11 +5,11 @@ import { PaidBanner } from './PaidBanner';
 import { PayBasisBanner } from './PayBasisBanner';
 import { PaySummaryCard } from './PaySummaryCard';
 import { VoucherCard } from './VoucherCard';
+import { PayLineList } from '../../../common/pay/PayLineList';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { PayLineList } from '../../../shared/pay/PayLineList';
 
 /** A paid day's pay, read-only until the actor chooses to correct it. */
 export function PaidPayView({ header, day, onEdit }) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PaidPayView } from './PaidPayView';
 import { PayEditor } from './PayEditor';
 import { UndoWrapButton } from './UndoWrapButton';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -11,7 +12,6 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { isPaidDay } from '../../../domain/payments/paycheckStatus';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { selectDay } from '../../../store/selectors';
 
 export function PayScreen({ shootId }) {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describePayTotal } from '../../../common/pay/describePayTotal';
+import { PayBar } from '../../../common/pay/PayBar';
 import { KeyCard } from '../../../components/KeyCard';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { KeyTotal } from '../../../components/KeyTotal';
@@ -10,8 +12,6 @@ import { getDayPay } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
 import { getWithholdingPct } from '../../../domain/payments/allocation';
 import { useStore } from '../../../hooks/useStore';
-import { describePayTotal } from '../../../shared/pay/describePayTotal';
-import { PayBar } from '../../../shared/pay/PayBar';
 import { selectProfile } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 

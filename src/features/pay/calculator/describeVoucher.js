@@ -1,3 +1,4 @@
+import { formatDuration } from '../../../common/pay/formatDuration';
 import { formatClockRange, formatClockTime, formatHours } from '../../../domain/dateFormat';
 import { getTimeInputs, hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayPay } from '../../../domain/pay/dayPay';
@@ -5,7 +6,6 @@ import { canEarnMealPenalty, countMealPenalties } from '../../../domain/pay/meal
 import { hasCallAndWrap } from '../../../domain/pay/workday';
 import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
 import { i18n } from '../../../i18n';
-import { formatDuration } from '../../../shared/pay/formatDuration';
 
 function buildFigure(label, value) {
   return { label, value: value ?? i18n.t('pay.voucher.unknown'), isMuted: value === null };

@@ -3,12 +3,12 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { goBack } from '../../../components/layout/goBack';
 import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
 import { useClockSelector } from '../../../hooks/useClockSelector';
-import { createExpectedDateSchema } from '../../../shared/payments/dateSchemas';
 import { selectDayCheck } from '../../../store/selectors';
 
 /**

@@ -6,6 +6,7 @@ import { AdjustmentSheet } from './AdjustmentSheet';
 import { CustomLineSheet } from './CustomLineSheet';
 import { FittingSheet } from './FittingSheet';
 import { zPaycheck, zShoot } from '../../../api/schemas';
+import { formatDuration } from '../../../common/pay/formatDuration';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Field } from '../../../components/form/Field';
@@ -19,7 +20,6 @@ import { getMaxItemCount } from '../../../domain/limits';
 import { formatMoney } from '../../../domain/money';
 import { hasFixedPay, isNonUnionContract, requiresTimes } from '../../../domain/pay/contracts';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { formatDuration } from '../../../shared/pay/formatDuration';
 
 const DAY_TYPES = zShoot.shape.dayType.options;
 const MAX_CUSTOM_LINE_COUNT = getMaxItemCount(zPaycheck.shape.customLines);

@@ -7,11 +7,11 @@ import { DraftActionButton } from './DraftActionButton';
 import { FittingSheet } from './FittingSheet';
 import { getLineRemoval } from './getLineRemoval';
 import { calculatedLineSchema } from './itemSchemas';
+import { describePayLine } from '../../../common/pay/describePayLine';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
-import { describePayLine } from '../../../shared/pay/describePayLine';
 
 /** Overrides or resets the amount of a calculated line, whose id is its override key. */
 export function CalculatedLineSheet({ line, draft, onClose }) {

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { DraftActionButton } from './DraftActionButton';
 import { getLineRemoval } from './getLineRemoval';
 import { fittingSchema } from './itemSchemas';
+import { formatDuration } from '../../../common/pay/formatDuration';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { splitDuration } from '../../../domain/dateFormat';
-import { formatDuration } from '../../../shared/pay/formatDuration';
 
 const FIELD_NAMES = ['hours', 'minutes'];
 

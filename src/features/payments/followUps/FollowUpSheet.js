@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { zFollowUp, zFollowUpMethod, zFollowUpRecipient } from '../../../api/schemas';
+import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
@@ -14,7 +15,6 @@ import { getDateInZone } from '../../../domain/dates';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
 
 function createFollowUpSchema(today) {
   return zFollowUp.pick({ method: true, recipient: true }).extend({

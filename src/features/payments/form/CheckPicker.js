@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectOpenChecks } from './paymentDefaults';
+import { describeWorkDates, getCheckHref } from '../../../common/payments/describeCheck';
+import { ExpectedCheckRow } from '../../../common/payments/ExpectedCheckRow';
+import { createDayMatcher } from '../../../common/shoots/shootSearch';
 import { AppText } from '../../../components/AppText';
 import { SearchInput } from '../../../components/form/SearchInput';
 import { ListRow } from '../../../components/ListRow';
@@ -9,9 +12,6 @@ import { NoMatchesState } from '../../../components/NoMatchesState';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { useClockSelector } from '../../../hooks/useClockSelector';
-import { describeWorkDates, getCheckHref } from '../../../shared/payments/describeCheck';
-import { ExpectedCheckRow } from '../../../shared/payments/ExpectedCheckRow';
-import { createDayMatcher } from '../../../shared/shoots/shootSearch';
 import { RemainderRow } from '../RemainderRow';
 
 // A sheet is not virtualized, so further checks are reached through the search.

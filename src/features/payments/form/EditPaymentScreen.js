@@ -1,7 +1,7 @@
 import { PaymentEditor } from './PaymentEditor';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { goBack } from '../../../components/layout/goBack';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 export function EditPaymentScreen({ paymentId }) {
   const payment = useStore((state) => state.payments[paymentId]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { zPayment } from '../../../api/schemas';
+import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import {
   createMoneySchema,
   createNullableTextSchema,
@@ -11,7 +12,6 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { MAX_NOTE_LENGTH, MAX_PAYMENT_DAY_COUNT } from '../../../domain/limits';
 import { formatMoneyInput } from '../../../domain/money';
 import { i18n } from '../../../i18n';
-import { createPastDateSchema } from '../../../shared/payments/dateSchemas';
 
 const amountSchema = createMoneySchema();
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getCheckHref, getCheckTitle } from '../../../common/payments/describeCheck';
 import { Banner } from '../../../components/Banner';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { getCheckHref, getCheckTitle } from '../../../shared/payments/describeCheck';
 
 export function DuplicateNotice({ check, today }) {
   const { t } = useTranslation();

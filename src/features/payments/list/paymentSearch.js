@@ -1,11 +1,11 @@
-import { getPayerName } from '../../../domain/payments/payers';
-import { buildSearchText } from '../../../domain/text';
-import { i18n } from '../../../i18n';
 import {
   createDatedSearchMatcher,
   createDayMatcher,
   listDateSearchFields,
-} from '../../../shared/shoots/shootSearch';
+} from '../../../common/shoots/shootSearch';
+import { getPayerName } from '../../../domain/payments/payers';
+import { buildSearchText } from '../../../domain/text';
+import { i18n } from '../../../i18n';
 import { selectDatedPayments, selectDaysById } from '../../../store/selectors';
 import { createSelector, selectArgument } from '../../../store/selectors/createSelector';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zPaycheck } from '../../../api/schemas';
+import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createDecimalSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -14,7 +15,6 @@ import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
-import { createExpectedDateSchema } from '../../../shared/payments/dateSchemas';
 
 const dueDaysSchema = createDecimalSchema(
   zPaycheck.shape.dueDays,

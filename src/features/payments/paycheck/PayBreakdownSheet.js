@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PayLineList } from '../../../common/pay/PayLineList';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { Sheet } from '../../../components/overlay/Sheet';
@@ -9,7 +10,6 @@ import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { PayLineList } from '../../../shared/pay/PayLineList';
 
 export function PayBreakdownSheet({ day, today, onClose }) {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ExpectedCheckDetail } from './ExpectedCheckDetail';
 import { ReceivedCheckDetail } from './ReceivedCheckDetail';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useActions } from '../../../hooks/useActions';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { selectDay, selectOwedCheck } from '../../../store/selectors';
 
 /** The check that a day is waiting for, or the latest one that paid it. */

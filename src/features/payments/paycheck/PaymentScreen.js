@@ -2,13 +2,13 @@ import { use } from 'react';
 
 import { PaycheckScreen } from './PaycheckScreen';
 import { ReceivedCheckDetail } from './ReceivedCheckDetail';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { goBack } from '../../../components/layout/goBack';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailPaneContext } from '../../../components/layout/SplitView';
 import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 
 /** A received check. While its date is cleared, it is the check that its days are waiting for. */
 export function PaymentScreen({ paymentId }) {

@@ -1,3 +1,5 @@
+import { describePayLine } from '../../../common/pay/describePayLine';
+import { formatDateRange } from '../../../common/payments/describeCheck';
 import {
   formatClockRange,
   formatClockTime,
@@ -12,8 +14,6 @@ import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
 import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
 import { i18n } from '../../../i18n';
-import { describePayLine } from '../../../shared/pay/describePayLine';
-import { formatDateRange } from '../../../shared/payments/describeCheck';
 import { describeCause } from '../describeCause';
 import { describeWork, formatDayTimes, hasPricedTimes } from '../describeDay';
 import { describeLateFee } from '../describeLateFee';

@@ -1,8 +1,8 @@
 import { buildStatement, formatItem } from './buildStatement';
+import { buildPdfDocument } from '../../../common/pdf/buildPdfDocument';
 import { html } from '../../../domain/pdf/html';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { buildPdfDocument } from '../../../shared/pdf/buildPdfDocument';
 
 /** The last of `items` is set as the total. */
 function renderTable(items) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { describeRate } from '../../../common/rates/describeRate';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -10,7 +11,6 @@ import { getDayPay } from '../../../domain/pay/dayPay';
 import { formatMilesOutside, getZoneStatus } from '../../../domain/zone/zoneStatus';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { describeRate } from '../../../shared/rates/describeRate';
 import { ProductionLink } from '../ProductionLink';
 
 /** "7.8 mi outside the zone · $4.68" */

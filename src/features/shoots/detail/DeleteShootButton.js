@@ -1,6 +1,7 @@
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { goBack } from '../../../components/layout/goBack';
@@ -13,7 +14,6 @@ import { getDayPay } from '../../../domain/pay/dayPay';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
-import { selectCommissionWarning } from '../../../shared/payments/selectCommissionWarning';
 import {
   selectOwedCheck,
   selectShootAttachments,

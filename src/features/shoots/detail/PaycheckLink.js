@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { describeWorkDates } from '../../../common/payments/describeCheck';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -8,7 +9,6 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { describeWorkDates } from '../../../shared/payments/describeCheck';
 import { selectOwedCheck } from '../../../store/selectors';
 
 /** Opens the check that pays a worked Day. It renders nothing for a day that is owed nothing yet. */

@@ -1,9 +1,9 @@
 import { ShootDetail } from './ShootDetail';
+import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { Screen } from '../../../components/layout/Screen';
 import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
-import { NotFoundScreen } from '../../../shared/navigation/NotFoundScreen';
 import { selectDay } from '../../../store/selectors';
 
 export function ShootDetailScreen({ shootId }) {

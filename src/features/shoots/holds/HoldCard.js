@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useHoldButtons } from './useHoldButtons';
+import { describeWorkDates } from '../../../common/payments/describeCheck';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -9,7 +10,6 @@ import { KeyHeading } from '../../../components/KeyHeading';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { useToday } from '../../../hooks/useToday';
-import { describeWorkDates } from '../../../shared/payments/describeCheck';
 
 /** Leads the screen of a day that is on hold. */
 export function HoldCard({ hold }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useHoldButtons } from './useHoldButtons';
+import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { Chip } from '../../../components/Chip';
 import { DateTile } from '../../../components/DateTile';
 import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../hooks/useToday';
-import { formatWorkDates } from '../../../shared/payments/describeCheck';
 import { spacing } from '../../../theme';
 
 /** A `ListRow` for a Hold, with the buttons that settle all of its days. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { useSave } from '../../../components/overlay/useSave';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
-import { formatWorkDates } from '../../../shared/payments/describeCheck';
 
 /** Returns the props of the buttons that release and book every day of `hold`. */
 export function useHoldButtons({ production, days, isPassed }) {

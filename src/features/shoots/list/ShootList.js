@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProductionResults } from './ProductionResults';
 import { buildShootSections, createFilterMatcher } from './shootSections';
+import { createDayMatcher } from '../../../common/shoots/shootSearch';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { CardList } from '../../../components/layout/CardList';
@@ -14,7 +15,6 @@ import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { createDayMatcher } from '../../../shared/shoots/shootSearch';
 import { selectDays, selectDaysNeedingTimes, selectUpcomingDays } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ShootsPane } from './ShootsPane';
+import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { SplitView } from '../../../components/layout/SplitView';
@@ -12,7 +13,6 @@ import { useIsWide } from '../../../components/layout/useIsWide';
 import { TextButton } from '../../../components/TextButton';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useSync } from '../../../hooks/useSync';
-import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
 import { selectDay, selectDays, selectUpcomingDays } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { ShootDetailScreen } from '../detail/ShootDetailScreen';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { describeDateCell, describeMonthGross, filterDayGroups } from './describeMonth';
+import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { Card } from '../../../components/Card';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
@@ -18,7 +19,6 @@ import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { ADD_SHOOT_HREF } from '../../../shared/navigation/destinations';
 import { selectDays, selectUpcomingDays, selectWorkedDays } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { DayListRow } from '../DayListRow';

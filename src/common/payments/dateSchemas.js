@@ -4,15 +4,13 @@ import { getYear } from '../../domain/dates';
 import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import { i18n } from '../../i18n';
 
-const dateSchema = z
-  .string()
-  .refine(
-    (date) => date >= MIN_DATE && date <= MAX_DATE,
-    i18n.t('payments.validation.dateOutOfRange', {
-      minYear: getYear(MIN_DATE),
-      maxYear: getYear(MAX_DATE),
-    }),
-  );
+const dateSchema = z.string().refine(
+  (date) => date >= MIN_DATE && date <= MAX_DATE,
+  i18n.t('payments.validation.dateOutOfRange', {
+    minYear: getYear(MIN_DATE),
+    maxYear: getYear(MAX_DATE),
+  }),
+);
 
 /** Creates the schema of a date that is `today` or earlier. */
 export function createPastDateSchema(today) {

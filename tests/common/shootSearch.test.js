@@ -1,4 +1,4 @@
-import { createDayMatcher } from '../../src/shared/shoots/shootSearch';
+import { createDayMatcher } from '../../src/common/shoots/shootSearch';
 import { buildDay } from '../support/factories';
 
 const DAYS = ['2026-01-05', '2026-12-15', '2027-01-05', '2027-01-15', '2027-05-09'].map((date) =>

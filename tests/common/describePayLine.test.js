@@ -1,6 +1,6 @@
+import { describePayLine } from '../../src/common/pay/describePayLine';
 import { calculatePay } from '../../src/domain/pay/calculatePay';
 import { getDayPay } from '../../src/domain/pay/dayPay';
-import { describePayLine } from '../../src/shared/pay/describePayLine';
 import { buildAdjustment, buildMealBreak, buildDay, buildWrappedShoot } from '../support/factories';
 
 const UNION_BACKGROUND = { contractType: 'sag_aftra', roleType: 'background', rateCents: 22400 };

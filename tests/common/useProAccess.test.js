@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { useProAccess } from '../../src/common/subscription/useProAccess';
 import { Button } from '../../src/components/Button';
 import { MS_PER_MINUTE } from '../../src/domain/dates';
-import { useProAccess } from '../../src/shared/subscription/useProAccess';
 import { buildTrial, CREDITED, LAPSED, NOW } from '../features/subscription/support';
 import { buildSubscriber } from '../support/accounts';
 import { buildProduction, buildShoot } from '../support/factories';
