@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { sharing } from '../../src/services/sharing';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-sharing');
 
 async function shareCsv(name, content = 'Café Niño,1750.00') {
