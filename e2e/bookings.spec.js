@@ -63,7 +63,6 @@ test('a week booked without call times leads Home with its first day', async ({
 
   await pressButton(page, 'Save 5 days');
   await expectShootDates(account, ({ callTime }) => callTime === null).toEqual(NEXT_WEEKDAYS);
-  await page.goto('/');
 
   await expect(page.getByRole('group', { name: 'Next shoot' })).toContainText(
     /Day 1 of 5.*Stand-in · call time not set/,
@@ -77,7 +76,7 @@ test.describe('a hold', () => {
     await selectRadio(page, 'On hold');
     await pressButton(page, 'Save 3 days');
     await expectShootDates(account, ({ isTentative }) => isTentative).toEqual(dates);
-    await page.goto('/shoots');
+    await page.getByRole('tab', { name: 'Shoots' }).click();
 
     await pressButton(page, /^Book, Harbor Lights/);
 

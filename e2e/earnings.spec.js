@@ -140,6 +140,7 @@ test("an agent's commission on a recorded check lowers what was kept, not the gr
   await pressButton(page, /^Agent, 10%/);
   await pressButton(page, 'Save expense');
   await expect.poll(() => account.fetchRecords('expenses')).toHaveLength(1);
+  await expect(page).not.toHaveURL(/\/expense\//);
   await page.goto('/earnings');
 
   await expect(page.locator('body')).toContainText(
