@@ -27,6 +27,17 @@ describe('AdjustmentsSection', () => {
     expect(getShoot().adjustments).toMatchObject([{ amountCents: 30000 }]);
   });
 
+  test('opens the form directly for a role without presets', async () => {
+    const { getShoot } = await renderShootDetail({ shoot: { roleType: 'principal' } });
+    await pressButton('Add a bump');
+
+    await fillField('Name', 'Skates');
+    await fillField('Amount', '12');
+    await pressButton('Done');
+
+    expect(getShoot().adjustments).toMatchObject([{ label: 'Skates', amountCents: 1200 }]);
+  });
+
   test('removes an adjustment', async () => {
     const { getShoot } = await renderShootDetail({ shoot: { adjustments: [SKATES] } });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  BLANK_ADJUSTMENT,
   buildOptionAdjustment,
   isFromOption,
   isRepeatableOption,
@@ -17,7 +18,6 @@ import { useStore } from '../../../hooks/useStore';
 import { selectDays, selectRates } from '../../../store/selectors';
 
 const MAX_ADJUSTMENT_COUNT = getMaxItemCount(zShoot.shape.adjustments);
-const BLANK_ADJUSTMENT = { label: '', amountCents: null, isBaseRateAdjustment: false };
 
 /**
  * @param {object} props

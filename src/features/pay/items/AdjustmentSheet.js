@@ -51,7 +51,7 @@ export function AdjustmentSheet({ shoot, adjustment, adjustments, onClose }) {
 
   return (
     <FormSheet
-      title={label || t('pay.items.otherAdjustment')}
+      title={label || t('pay.items.addAdjustment')}
       form={form}
       saveLabel={t('common.done')}
       secondaryAction={actions}

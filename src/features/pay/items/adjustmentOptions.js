@@ -10,6 +10,8 @@ const NON_UNION_PRESET_IDS = ['wet', 'smoke', 'first_wardrobe_change', 'car'];
 const MAX_OWN_OPTION_COUNT = 6;
 const ID_SEPARATOR = ':';
 
+export const BLANK_ADJUSTMENT = { label: '', amountCents: null, isBaseRateAdjustment: false };
+
 export function isRepeatableOption(option) {
   return option.id === REPEATABLE_PRESET_ID;
 }
