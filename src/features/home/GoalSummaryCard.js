@@ -39,7 +39,6 @@ export function GoalSummaryCard({ summary }) {
   const titleKey = progress ? 'forecast.goal.title' : 'forecast.goal.earnedTitle';
   const messages = [
     progress?.milestone && describeMilestone(progress),
-    summary.isEarnedEstimated && t('forecast.goal.includesEstimates'),
     bookedCents > 0 &&
       t('home.goal.booked', { amount: formatWholeDollars(earnedCents + bookedCents) }),
   ].filter(Boolean);
@@ -58,6 +57,11 @@ export function GoalSummaryCard({ summary }) {
             </AppText>
           )}
         </AppText>
+        {summary.isEarnedEstimated && (
+          <AppText variant="caption" color="onSurfaceVariant" style={styles.subtitle}>
+            {t('forecast.goal.includesEstimates')}
+          </AppText>
+        )}
       </View>
       {progress && <GoalBar summary={summary} />}
       {messages.length > 0 && (
@@ -78,4 +82,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1 },
+  subtitle: { width: '100%' },
 });
