@@ -20,7 +20,7 @@ import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
 import { DayListRow } from '../DayListRow';
 import { HoldRow } from '../holds/HoldRow';
-import { selectHolds } from '../holds/holdSelectors';
+import { selectHolds, selectShootHold } from '../holds/holdSelectors';
 
 const STATUS_FILTERS = ['upcoming', 'wrapped', 'canceled'];
 
@@ -35,6 +35,9 @@ export function ShootList({ initialFilter = 'all', query, selectedId, onClearQue
   const today = useToday();
   const days = useStore(selectDays);
   const holds = useClockSelector(selectHolds);
+  const selectedHold = useClockSelector((state, clock) =>
+    selectShootHold(state, clock, selectedId),
+  );
   const upcomingDays = new Set(useClockSelector(selectUpcomingDays));
   const daysNeedingTimes = new Set(useClockSelector(selectDaysNeedingTimes));
   const [filter, setFilter] = useState(initialFilter);
@@ -87,7 +90,7 @@ export function ShootList({ initialFilter = 'all', query, selectedId, onClearQue
         header={query !== '' && <ProductionResults query={query} />}
         sections={sections}
         getItemKey={getItemId}
-        selectedKey={selectedId}
+        selectedKey={selectedHold?.id ?? selectedId}
         renderItem={renderItem}
         emptyState={<NoMatchesState onReset={resetFilters} />}
         onRefresh={syncNow}
