@@ -65,7 +65,7 @@ test('a week booked without call times leads Home with its first day', async ({
   await expectShootDates(account, ({ callTime }) => callTime === null).toEqual(NEXT_WEEKDAYS);
 
   await expect(page.getByRole('group', { name: 'Next shoot' })).toContainText(
-    /Day 1 of 5.*Stand-in · call time not set/,
+    /Day 1 of 5.*Stand-in · call time not\sset/,
   );
 });
 

@@ -73,13 +73,13 @@ export const auth = {
   changeEmail: {
     question: 'Wrong address?',
     title: 'Change email',
-    message: 'We’ll send a new code to this address.',
+    message: 'We’ll send a new code there.',
   },
   reset: {
     requestTitle: 'Reset your password',
     requestMessage: 'We’ll email you a 6-digit code.',
     confirmTitle: 'Set a new password',
-    confirmMessage: 'We sent a code if there’s an account for',
+    confirmMessage: 'We sent a code if there’s an\u00a0account\u00a0for',
     action: 'Save password and sign in',
     done: 'Password changed',
   },

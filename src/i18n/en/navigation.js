@@ -23,7 +23,7 @@ export const navigation = {
   },
   notFound: {
     title: 'Nothing here',
-    message: 'It may have been deleted, here or on another device.',
+    message: 'It may have been deleted, here or on another\u00a0device.',
     action: 'Go to Home',
   },
   firstSync: {

@@ -72,8 +72,8 @@ export const pay = {
   totals: {
     actual: 'Gross for {{hours}} hours',
     planned: 'Estimate for {{hours}} planned hours',
-    guarantee: 'Guarantee, until your times are in',
-    invalid: 'Guarantee, until your times are fixed',
+    guarantee: 'Guarantee until times are in',
+    invalid: 'Guarantee until times are fixed',
     untimed: 'Gross for the day',
   },
   summary: {

@@ -9,7 +9,7 @@ export const shoots = {
   dayCount_other: '{{count}} days',
   row: {
     hours: '{{hours}}\u00a0h',
-    noCall: 'call time not set',
+    noCall: 'call time not\u00a0set',
     estimated: 'estimated',
     needsTimes: 'Needs times',
     invalidTimes: 'Check this day’s times',
@@ -104,6 +104,7 @@ export const shoots = {
     mealCount_zero: 'None',
     mealCount_other: '{{count}} meals',
     paycheck: 'Paycheck',
+    paycheckWorkDates: 'For {{dates}}',
     paycheckReceived: 'Received {{date}}',
     voucher: 'Voucher and receipts',
     booking: 'Booking',
@@ -128,7 +129,7 @@ export const shoots = {
   canceled: {
     title: 'This shoot is canceled',
     messages: {
-      0: 'It’s left out of your forecast and of what you’re owed.',
+      0: 'It doesn’t count toward your forecast or what you’re owed.',
       50: 'It still pays half of the day’s rate.',
       100: 'It still pays the full day’s rate.',
     },

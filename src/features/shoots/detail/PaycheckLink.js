@@ -23,7 +23,7 @@ export function PaycheckLink({ day: { shoot, production, payments } }) {
   }
   const dates = payment
     ? t('shoots.detail.paycheckReceived', { date: formatShortDate(payment.receivedDate, today) })
-    : describeWorkDates(check.days, today);
+    : t('shoots.detail.paycheckWorkDates', { dates: describeWorkDates(check.days, today) });
 
   return (
     <RowGroup>
