@@ -28,7 +28,7 @@ export const navigation = {
   },
   firstSync: {
     title: 'Getting your account ready',
-    message: 'After this, Callwrap works without signal.',
+    message: 'After this, Callwrap works without\u00a0signal.',
     progressLabel: 'Download progress',
     errorTitle: 'Can’t reach Callwrap',
     errorMessage: 'This device needs a connection once to load your shoots and pay rules.',

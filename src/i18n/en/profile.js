@@ -100,7 +100,7 @@ export const profile = {
         message: 'They’re saved on this device. Callwrap keeps trying.',
       },
       outdated: {
-        title: 'Update Callwrap to keep backing up',
+        title: 'Update Callwrap to keep\u00a0backing\u00a0up',
         message: 'Everything is saved on this device, and backs up after the update.',
       },
       storage_full: {

@@ -74,7 +74,7 @@ export const subscription = {
   },
   catalog: {
     loading: 'Loading plans',
-    offline: 'Plans appear here as soon as you’re back online.',
+    offline: 'Plans appear once you’re back online.',
     failed: 'The plans didn’t load. Check your connection.',
   },
   plansLabel: 'Plans',
@@ -82,7 +82,7 @@ export const subscription = {
   currentPlan: 'Your current plan',
   prices: {
     perMonth: '{{amount}} a month',
-    bestValue: '{{amount}} a month · best value',
+    bestValue: '{{amount}} a month · best\u00a0value',
     flexible: 'Cancel any time',
     once: 'Pay once',
   },
@@ -94,7 +94,7 @@ export const subscription = {
   restore: 'Restore purchases',
   restoring: 'Looking for your purchase…',
   notices: {
-    failed: 'That purchase didn’t go through. Please try again.',
+    failed: 'That purchase didn’t go through. Try again.',
     unreachable: 'Can’t reach Callwrap. Check your connection.',
     unavailable: 'Purchases aren’t available right now. Please check back later.',
     not_found: 'We found no active purchase for this account.',
@@ -102,19 +102,19 @@ export const subscription = {
   pending: {
     title: 'Purchase pending',
     message:
-      'If you paid, there’s no need to pay again. Your {{planName}} plan starts as soon as the payment is confirmed.',
-    unchanged: 'No payment yet. You can close this and keep working.',
+      'If you paid, there’s no need to pay again. Your {{planName}} plan starts once payment is confirmed.',
+    unchanged: 'No payment yet. You can close this and\u00a0keep\u00a0working.',
     check: 'Check again',
     abandon: 'I didn’t pay',
   },
   cancelRenewal: {
     title: 'Cancel your {{planName}} plan',
-    message: 'Lifetime doesn’t stop its payments. Cancel it where you subscribed.',
+    message: 'It keeps charging, even with Lifetime, until you cancel it where you subscribed.',
   },
   enterCode: {
     title: 'Enter a friend’s code',
-    caption: 'Until your first payment',
-    message: 'They get a free month of Pro when you subscribe.',
+    caption: 'Add it before you subscribe',
+    message: 'Subscribe, and they get a free month.',
     label: 'Referral code',
     required: 'Enter the code from your friend.',
     action: 'Add code',
@@ -127,7 +127,7 @@ export const subscription = {
     caption_one: '{{count}} free month earned',
     caption_other: '{{count}} free months earned',
     codeLabel: 'Your referral code',
-    reward: 'Get a free month of Pro for every friend who subscribes.',
+    reward: 'Get a free month of Pro for every friend who\u00a0subscribes.',
     copy: 'Copy',
     copied: 'Code copied',
     share: 'Share',
