@@ -17,6 +17,7 @@ const MIN_TEXT_WIDTH = 96;
  * @param {React.ReactNode} [props.leading] An icon, date tile or thumbnail.
  * @param {React.ReactNode} [props.trailing] An amount or badge, part of the row's touch target.
  * @param {React.ReactNode} [props.actions] Separate buttons after the row's touch target.
+ * @param {string} [props.endIcon] Replaces the chevron. Unlike `trailing`, it never wraps.
  */
 export function ListRow({
   title,
@@ -28,6 +29,7 @@ export function ListRow({
   trailing,
   actions,
   hasChevron = false,
+  endIcon = hasChevron ? 'chevron-forward' : null,
   ...containerProps
 }) {
   const { fontScale } = useWindowDimensions();
@@ -60,7 +62,7 @@ export function ListRow({
           </View>
           {trailing}
         </View>
-        {hasChevron && <Icon name="chevron-forward" color="onSurfaceVariant" />}
+        {endIcon ? <Icon name={endIcon} color="onSurfaceVariant" /> : null}
       </Container>
       {actions}
     </View>

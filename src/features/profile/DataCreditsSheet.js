@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenLink } from '../../common/navigation/useOpenLink';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
@@ -24,7 +23,7 @@ export function DataCreditsSheet({ onClose }) {
             role="link"
             title={t(`profile.about.sources.${source}.title`)}
             subtitle={t(`profile.about.sources.${source}.caption`)}
-            trailing={<Icon name="open-outline" color="onSurfaceVariant" />}
+            endIcon="open-outline"
             onPress={() => openLink(url)}
           />
         ))}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -25,9 +24,7 @@ export function DetailsRow({ attachment }) {
         aria-expanded={isExpanded}
         leading={<IconCircle icon="information-circle-outline" />}
         title={t('files.detail.details')}
-        trailing={
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="onSurfaceVariant" />
-        }
+        endIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
