@@ -46,6 +46,7 @@ export const earnings = {
     title: 'Health plan',
     period: 'Estimated union earnings, {{start}} – {{end}}',
     defaultThreshold: 'Against the {{year}} threshold',
+    ownThreshold: 'Against the threshold you set',
     progress: '{{percent}}% of the health plan’s threshold',
     subtitle:
       'Counts residuals and checks for days under SAG-AFTRA rules. The plan’s own statement decides.',

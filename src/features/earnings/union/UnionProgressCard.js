@@ -50,17 +50,8 @@ function HealthPlanCard({ year }) {
   const date = getLastElapsedDate(year, useToday());
   const plan = useStore((state) => selectHealthPlan(state, date));
   const [editedPlan, setEditedPlan] = useState(null);
-  const { earnedCents, thresholdCents, defaultThreshold } = plan;
+  const { earnedCents, thresholdCents } = plan;
   const percent = thresholdCents ? Math.floor((earnedCents * PERCENT) / thresholdCents) : 0;
-  const captionLines = [
-    t('earnings.healthPlan.period', {
-      start: formatShortMonthAndYear(plan.startMonth),
-      end: formatShortMonthAndYear(plan.endMonth),
-    }),
-    plan.ownThresholdCents === null &&
-      defaultThreshold &&
-      t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year }),
-  ];
   return (
     <>
       <ProgressCard
@@ -69,11 +60,31 @@ function HealthPlanCard({ year }) {
         target={thresholdCents !== null && formatShortMoney(thresholdCents)}
         percent={percent}
         progressLabel={t('earnings.healthPlan.progress', { percent })}
-        caption={captionLines.filter(Boolean).join('\n')}
+        caption={t('earnings.healthPlan.period', {
+          start: formatShortMonthAndYear(plan.startMonth),
+          end: formatShortMonthAndYear(plan.endMonth),
+        })}
+        footer={<ThresholdFooter plan={plan} />}
         onPress={() => setEditedPlan(plan)}
       />
       {editedPlan && <HealthPlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}
     </>
+  );
+}
+
+function ThresholdFooter({ plan: { ownThresholdCents, defaultThreshold } }) {
+  const { t } = useTranslation();
+  const defaultCaption =
+    defaultThreshold && t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year });
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+        {ownThresholdCents === null ? defaultCaption : t('earnings.healthPlan.ownThreshold')}
+      </AppText>
+      <AppText variant="captionStrong" color="onPrimaryContainer">
+        {t('common.edit')}
+      </AppText>
+    </View>
   );
 }
 
@@ -99,7 +110,7 @@ function VoucherCard() {
   );
 }
 
-function ProgressCard({ title, value, target, percent, progressLabel, caption, onPress }) {
+function ProgressCard({ title, value, target, percent, progressLabel, caption, footer, onPress }) {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -116,15 +127,11 @@ function ProgressCard({ title, value, target, percent, progressLabel, caption, o
         </AppText>
       </SpreadRow>
       <ProgressBar label={progressLabel} percent={percent} color="chartSuccess" />
-      <View style={styles.footer}>
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+      <View>
+        <AppText variant="caption" color="onSurfaceVariant">
           {caption}
         </AppText>
-        {onPress && (
-          <AppText variant="captionStrong" color="onPrimaryContainer">
-            {t('common.edit')}
-          </AppText>
-        )}
+        {footer}
       </View>
     </Card>
   );
