@@ -85,7 +85,9 @@ export function ColumnsSection({ table, answers, onChange }) {
       </RowGroup>
       {editedField && (
         <OptionSheet
-          title={t(`importer.columns.fields.${editedField}`)}
+          title={t('importer.columns.sheetTitle', {
+            field: t(`importer.columns.fields.${editedField}`),
+          })}
           options={[...options, { value: null, label: t('importer.columns.none') }]}
           value={columns[editedField]}
           onChange={selectColumn}

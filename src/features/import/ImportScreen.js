@@ -28,6 +28,7 @@ export function ImportScreen() {
   const lastImport = imports.find(({ importId }) => importId === outcome?.importId);
   const batches = plan ? splitPlan(plan) : [];
   const canImport = batches.length > 0;
+  const isMissingColumn = Boolean(file) && !plan;
 
   function chooseFile() {
     setOutcome(null);
@@ -48,7 +49,7 @@ export function ImportScreen() {
 
   const chooseButton = (
     <Button
-      variant={canImport ? 'secondary' : 'primary'}
+      variant={canImport || isMissingColumn ? 'secondary' : 'primary'}
       icon="document-outline"
       label={t(fileName ? 'importer.chooseAnother' : 'importer.choose')}
       isDisabled={progress !== null}

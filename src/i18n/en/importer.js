@@ -29,7 +29,7 @@ export const importer = {
       },
       backup: {
         title: 'A Callwrap export',
-        caption: 'The earnings CSV or the JSON of all your data',
+        caption: 'Your earnings CSV or full JSON export',
       },
     },
   },
@@ -89,6 +89,7 @@ export const importer = {
   columns: {
     title: 'Columns',
     hint: 'Tap to change',
+    sheetTitle: 'Column for “{{field}}”',
     none: 'No column',
     choose: 'Choose',
     unnamed: 'Column {{number}}',
@@ -113,7 +114,7 @@ export const importer = {
   },
   done: {
     title: '{{content}} imported',
-    message: 'You can undo this later from Import, on this device.',
+    message: 'If you change your mind later, open Import on this device to undo it.',
     seeShoots: 'See your shoots',
     seePayments: 'See your payments',
   },
@@ -168,7 +169,7 @@ export const importer = {
     paid_before_work: 'The date paid, “{{value}}”, is before the day worked',
     too_many_cells: 'It has more cells than there are columns. Look for a stray comma',
     check_mismatch: 'It has the same check as row {{value}}, but another gross',
-    damaged_record: 'This one of the file’s “{{value}}” is damaged',
+    damaged_record: 'This “$t(profile.backup.collections.{{value}})” entry is damaged',
     invalid_call: '“{{value}}” is not a call time, so it goes in the notes',
     invalid_wrap: '“{{value}}” is not a wrap time, so it goes in the notes',
     invalid_role: '“{{value}}” is not a role Callwrap knows, so it goes in the notes',
