@@ -14,7 +14,7 @@ export const contacts = {
   },
   empty: {
     title: 'No contacts yet',
-    message: 'Keep casting, the 2nd AD and payroll one tap away.',
+    message: 'Keep casting, the 2nd AD and payroll here, to call or text in one tap.',
     action: 'Add your first contact',
   },
   methods: {
@@ -31,7 +31,7 @@ export const contacts = {
     email: {
       label: 'Email',
       title: 'Email {{name}}',
-      unavailable: 'There’s no mail app on this device. Copy the address and write your own way.',
+      unavailable: 'There’s no mail app on this device. Copy the address to use it elsewhere.',
     },
   },
   copy: { phone: 'Copy number', email: 'Copy address' },

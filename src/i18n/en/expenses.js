@@ -91,7 +91,7 @@ export const expenses = {
     add: 'Add expense',
     notSet: 'For your agent and manager',
     amountHint: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',
-    settingHint: 'Offered as an expense on principal and stunt checks',
+    settingHint: 'Each principal or stunt check offers to add these to your expenses.',
     fields: { agent: 'Agent’s percentage', manager: 'Manager’s percentage' },
     invalidPercent: 'Enter a percentage from 0 to 100.',
   },

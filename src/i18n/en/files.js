@@ -55,7 +55,7 @@ export const files = {
     failed: 'Your last photo wasn’t saved. Please take it again.',
   },
   errors: {
-    empty_file: 'It’s empty. If it’s in a cloud drive, download it there first.',
+    empty_file: 'It’s empty. If it’s in a cloud drive, download it to this device first.',
     file_missing: 'It’s no longer on this device. Delete it and add it again.',
     canceled: 'You canceled the upload. It’s only on this device.',
     file_too_large: 'It’s over the limit of 25 MB a file.',
@@ -141,6 +141,7 @@ export const files = {
   link: {
     title: 'Link to a shoot',
     hint: 'Keep it with the day it belongs to',
+    order: 'Closest to today first',
     change: 'Change',
     changeLabel: 'Change shoot',
     search: 'Search shoots',

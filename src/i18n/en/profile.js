@@ -31,7 +31,7 @@ export const profile = {
     caption: 'For take-home estimates',
     value: '{{percent}}%',
     label: 'Percent withheld',
-    hint: 'Unpaid checks are updated. Paid ones keep their estimate.',
+    hint: 'A new rate applies to unpaid checks. Paid ones keep the estimate they have.',
     invalid: 'Enter a rate from 0 to 100, like 22.5.',
   },
   rates: {

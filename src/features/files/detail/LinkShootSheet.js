@@ -23,7 +23,7 @@ export function LinkShootSheet({ linkedId, onSelect, onClose }) {
   const days = useStore(selectDays);
 
   return (
-    <Sheet title={t('files.link.title')} onClose={onClose}>
+    <Sheet title={t('files.link.title')} subtitle={t('files.link.order')} onClose={onClose}>
       {linkedId !== null && (
         <Button variant="secondary" label={t('files.link.unlink')} onPress={() => onSelect(null)} />
       )}
