@@ -4,7 +4,7 @@ import { formatMoney } from '../../domain/money';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
-import { selectDay, selectDayPaymentStatus, selectLedger } from '../../store/selectors';
+import { selectDayPaymentStatus, selectDayShortfallCents } from '../../store/selectors';
 
 /** The payment status of a Day. It is empty for a day that is owed nothing yet. */
 export function PaycheckBadge({ day: { shoot }, hiddenStatuses = [] }) {
@@ -20,10 +20,7 @@ export function PaycheckBadge({ day: { shoot }, hiddenStatuses = [] }) {
 }
 
 function ShortBadge({ shootId }) {
-  const shortfallCents = useStore((state) => {
-    const day = selectDay(state, shootId);
-    return day ? selectLedger(state).getShortfallCents(day) : 0;
-  });
+  const shortfallCents = useStore((state) => selectDayShortfallCents(state, shootId));
   const label = i18n.t('payments.shortBy', { amount: formatMoney(shortfallCents) });
 
   return <Badge tone={STATUS_STYLES.short.tone} label={label} />;

@@ -48,7 +48,7 @@ export const pay = {
   subtitle: '{{date}} · {{title}}',
   save: 'Save paycheck',
   saved: 'Paycheck saved',
-  disclaimer: 'An estimate under {{contract}} pay rules. Tap any line to change it.',
+  disclaimer: 'An estimate under {{contract}} pay rules.\nTap any line to change it.',
   voucher: {
     title: 'Compare with your voucher',
     hours: 'Hours',
@@ -106,8 +106,9 @@ export const pay = {
   noCancellationPay: 'No pay is owed for it.',
   paid: {
     title: 'Paid {{date}}',
+    shortTitle: 'Paid {{date}}, {{amount}}\u00a0short',
     reading: 'This is what the day should pay. Your check shows what arrived.',
-    editing: 'Saving changes the pay you worked out. What you received stays as it is.',
+    editing: 'Saving updates what the day should pay. What you received stays as it is.',
     edit: 'Edit pay',
     viewPaycheck: 'View paycheck',
   },
@@ -161,7 +162,7 @@ export const pay = {
   adjustment: {
     namePlaceholder: 'Special ability, props…',
     raisesRate: 'Raises my base rate',
-    raisesRateHint: 'Overtime is figured on the higher rate',
+    raisesRateHint: 'Overtime uses the higher rate',
   },
   customLine: {
     title: 'Custom amount',
@@ -186,7 +187,7 @@ export const pay = {
     tooManyCustomLines: 'A day can have up to {{maxCount}} custom amounts.',
   },
   suggestions: {
-    title: 'You may be owed {{amount}} more',
+    title: 'You may be owed {{amount}}\u00a0more',
     dismiss: 'Not this time',
     applied: '{{amount}} added to your pay',
     forced_call: {

@@ -94,6 +94,11 @@ export const selectOwedSummary = createSelector(
   summarizeOwedPay,
 );
 
+export function selectDayShortfallCents(state, shootId) {
+  const day = selectDay(state, shootId);
+  return day ? selectLedger(state).getShortfallCents(day) : 0;
+}
+
 /** Returns 'expected', 'overdue', 'short' or 'paid', or null for a day that is owed nothing yet. */
 export function selectDayPaymentStatus(state, clock, shootId) {
   const day = selectDay(state, shootId);
@@ -102,7 +107,7 @@ export function selectDayPaymentStatus(state, clock, shootId) {
   }
   const isShort =
     isRecentPayment(day.payments.at(-1), clock.today) &&
-    selectLedger(state).getShortfallCents(day) > 0;
+    selectDayShortfallCents(state, shootId) > 0;
   return isShort ? 'short' : 'paid';
 }
 

@@ -212,6 +212,12 @@ describe('PayScreen for a paid day', () => {
     expect(screen.queryByRole('button', { name: /Overtime|Save paycheck/ })).not.toBeOnTheScreen();
   });
 
+  test('states the shortfall of its check', async () => {
+    await renderCalculator({ payment: { ...PAID_RECORDS.payment, payStubGrossCents: 170000 } });
+
+    expect(screen.getByText('Paid Jan 19, $50.00 short')).toBeOnTheScreen();
+  });
+
   test('shows the pay of its current times', async () => {
     const app = await renderCalculator(PAID_RECORDS);
 

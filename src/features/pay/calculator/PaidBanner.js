@@ -2,11 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { selectDayPaymentStatus, selectDayShortfallCents } from '../../../store/selectors';
 
-export function PaidBanner({ day, message }) {
+/** The date of a day's last check, and the shortfall of the saved day if it has one. */
+export function PaidBanner({ day: { shoot, payments }, message }) {
   const { t } = useTranslation();
-  const date = formatShortDate(day.payments.at(-1).receivedDate, useToday());
+  const date = formatShortDate(payments.at(-1).receivedDate, useToday());
+  const status = useClockSelector((state, clock) => selectDayPaymentStatus(state, clock, shoot.id));
+  const shortfallCents = useStore((state) => selectDayShortfallCents(state, shoot.id));
+
+  if (status === 'short') {
+    const title = t('pay.paid.shortTitle', { date, amount: formatMoney(shortfallCents) });
+    return <Banner tone="primary" icon="remove-circle" title={title} message={message} />;
+  }
   return (
     <Banner
       tone="success"
