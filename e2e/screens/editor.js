@@ -87,7 +87,7 @@ export const editorScreens = [
     await pressButton(page, 'Save shoot');
     await expect(page.getByText('Enter the production’s title.')).toBeInViewport();
   }),
-  buildSheetScreen('rate-unit', /^For, /, 'For'),
+  buildSheetScreen('rate-unit', /^For, /, 'What the rate covers'),
   buildSheetScreen('work-type', /^Kind of day, /, 'Kind of day'),
   buildSheetScreen('payroll', /^Payroll and notes, /, 'Payroll and notes'),
   {
@@ -126,6 +126,8 @@ export const editorScreens = [
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids.today}/edit`);
       await pressButton(page, /^Location, /);
+      // Focusing a field that is still below the viewport would scroll the sheet out of position.
+      await expect(getField(page, 'Address')).toBeInViewport();
       await fillField(page, 'Address', 'Stage 14');
       await expect(getButton(page, 'Keep the pin')).toBeVisible();
     },

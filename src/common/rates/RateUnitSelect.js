@@ -44,6 +44,7 @@ export function RateUnitSelect({ rateUnit, guaranteedHours, allowedUnits, error,
     <>
       <Select
         label={t('editor.rate.unitLabel')}
+        sheetTitle={t('editor.rate.unitTitle')}
         error={error}
         options={[
           ...listedHours.map(buildHoursOption),

@@ -9,7 +9,7 @@ import { PickerButton } from './PickerButton';
 import { OptionSheet } from '../overlay/OptionSheet';
 
 /** A labeled field that shows the chosen option and opens an `OptionSheet`. */
-export function Select({ label, error, options, value, onChange }) {
+export function Select({ label, sheetTitle = label, error, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -26,7 +26,7 @@ export function Select({ label, error, options, value, onChange }) {
       </InputFrame>
       {isOpen && (
         <OptionSheet
-          title={label}
+          title={sheetTitle}
           options={options}
           value={value}
           onChange={onChange}

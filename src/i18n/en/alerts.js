@@ -14,7 +14,7 @@ export const alerts = {
     summary_other: '{{count}} reminders on',
     evening: {
       label: 'Evening before a shoot',
-      hint: 'Tomorrow’s call, at {{eveningTime}}',
+      hint: 'Your call time, sent at {{eveningTime}}',
       title: '{{title}} tomorrow',
       call: 'Call {{time}}',
       missingCall: 'Got your call time yet? Tap to add it.',

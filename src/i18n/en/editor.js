@@ -56,6 +56,7 @@ export const editor = {
     hiddenCount_other: '{{count}} days are chosen in other weeks.',
     busy: 'has another shoot',
     busyMark: '•',
+    busyLegend: 'A dot marks a day you already have.',
     booked: 'You already have {{title}} on {{date}}.',
     held: 'You’re on hold for {{title}} on {{date}}.',
     moreOverlaps_one: '1 more shoot falls on these days.',
@@ -85,7 +86,7 @@ export const editor = {
     address: 'Address',
     addressPlaceholder: 'Stage, lot or street',
     state: 'State',
-    pinRemoved: 'The old address’s pin and its mileage were removed.',
+    pinRemoved: 'The old pin and its mileage were removed.',
     keepPin: 'Keep the pin',
   },
   details: {
@@ -96,6 +97,7 @@ export const editor = {
   rate: {
     label: 'Rate',
     unitLabel: 'For',
+    unitTitle: 'What the rate covers',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
     units: { otherHours: 'Other hours', hourly: 'An hour', flat: 'Flat', weekly: 'A week' },

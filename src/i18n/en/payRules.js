@@ -92,7 +92,7 @@ export const payRules = {
   },
   changeOut: {
     title: 'Changing out',
-    text: 'Up to {{minutes}} minutes out of wardrobe and make-up are paid, but earn no meal penalty.',
+    text: 'Getting out of wardrobe and make-up is paid for up to {{minutes}} minutes, but earns no meal penalty.',
   },
   fitting: {
     title: 'Fittings',
@@ -109,7 +109,7 @@ export const payRules = {
   },
   overrides: {
     title: 'Change these rules',
-    subtitle: 'For a deal that no preset fits, such as a commercial',
+    subtitle: 'For a commercial or any other deal',
     notice: 'These are {{contract}} rules with your own changes.',
     reset: 'Undo my changes',
     save: 'Use these rules',

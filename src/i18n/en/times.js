@@ -47,7 +47,7 @@ export const times = {
   },
   errors: {
     date_out_of_range: 'Choose a date from 2000 to 2099.',
-    unknown_time_zone: 'This device doesn’t know this shoot’s time zone.',
+    unknown_time_zone: 'This shoot’s time zone isn’t recognized.',
     too_many_meals: 'A day can have up to {{maxMealCount}} meals.',
     call_required: 'Enter your call time too.',
     wrap_required: 'Enter your wrap time.',

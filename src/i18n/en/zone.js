@@ -36,7 +36,7 @@ export const zone = {
       caption_noRate: 'Pin it for directions. This day’s pay rules include no mileage.',
     },
   },
-  mileageAdded: 'Mileage added to your pay',
+  mileageAdded: 'Mileage added to your\u00a0pay',
   mileageForDistance: 'Mileage for this distance',
   noMileageRate: {
     title: 'No mileage under these rules',
@@ -71,7 +71,7 @@ export const zone = {
   },
   coordinates: {
     label: 'Coordinates',
-    placeholder: '34.17, -119.11',
+    placeholder: 'Like 34.17, -119.11',
     hint: 'Paste them, or a link, from Google Maps or Apple Maps.',
     paste: 'Paste coordinates',
     nothingToPaste: 'Nothing to paste. Copy the coordinates first.',

@@ -20,7 +20,11 @@ export function CalendarSheet({
   const today = useToday();
   const [month, setMonth] = useState(getMonth(initialDate));
   return (
-    <Sheet title={t('editor.days.calendar')} onClose={onClose}>
+    <Sheet
+      title={t('editor.days.calendar')}
+      subtitle={t('editor.days.busyLegend')}
+      onClose={onClose}
+    >
       <MonthGrid
         month={month}
         today={today}
