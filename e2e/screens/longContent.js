@@ -19,7 +19,7 @@ async function seedLongContent(account) {
   const underpaid = await account.seedShoot({
     ...fields,
     date: getRelativeDate(-2),
-    payment: { payStubGrossCents: 10_000_000 },
+    payment: { payStubGrossCents: 10_000_000, receivedCents: 7_500_000 },
   });
   const month = shoot.date.slice(0, MONTH_LENGTH);
   await account.pushRecords({

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxl,
     marginBottom: -spacing.sm,
   },
-  action: { justifyContent: 'flex-start' },
+  action: { justifyContent: 'flex-start', paddingVertical: spacing.sm },
 });

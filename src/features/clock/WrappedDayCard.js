@@ -8,6 +8,7 @@ import { describePayTotal } from '../../common/pay/describePayTotal';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
+import { useIsStacked } from '../../components/layout/useIsStacked';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { formatClockTime } from '../../domain/dateFormat';
@@ -40,9 +41,10 @@ export function WrappedDayCard({ shootId }) {
 
 function WrapHeader({ day }) {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const undoWrap = useUndoWrap(day);
   return (
-    <SpreadRow style={styles.header}>
+    <SpreadRow style={[styles.header, isStacked && styles.stackedHeader]}>
       <TodayBadge shoot={day.shoot} />
       {undoWrap ? (
         <TextButton
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     zIndex: 1,
   },
+  stackedHeader: { paddingTop: spacing.md },
 });

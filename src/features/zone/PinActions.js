@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: spacing.md },
 });

@@ -23,6 +23,7 @@ import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { selectDay } from '../../store/selectors';
+import { spacing } from '../../theme';
 
 export function ZoneScreen({ shootId }) {
   const day = useStore((state) => selectDay(state, shootId));
@@ -91,5 +92,5 @@ function DayZone({ day }) {
 
 const styles = StyleSheet.create({
   mapArea: { flex: 1, minHeight: 120 },
-  locked: { flexGrow: 1, justifyContent: 'center' },
+  locked: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -36,7 +36,9 @@ export function FieldsRow({ form, fieldNames, icon, title, summary, children }) 
       >
         <Icon name={icon} color="onSurfaceVariant" />
         <View style={isStacked ? styles.stackedText : styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
           <AppText
             variant="caption"
             color="onSurfaceVariant"
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   stackedText: { flex: 1 },
+  title: { flexShrink: 0 },
   summary: { flexShrink: 1 },
   error: { paddingBottom: spacing.md },
 });

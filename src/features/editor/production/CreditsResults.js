@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -37,7 +37,10 @@ export function ZoneMap({ scene, camera, size, isCompact = false, coveredBoxes =
       name: point.name,
       ...convertToScreen(point, camera),
     }));
-    return layOutLabels(candidates, { size, circle, obstacles: [...boxes, ...coveredBoxes] });
+    const obstacles = [...boxes, ...coveredBoxes];
+    const labels = layOutLabels(candidates, { size, circle, obstacles });
+    // A ring would run through a label that is beside its top point.
+    return region ? labels : labels.filter(({ box }) => box.textAnchor === 'middle');
   }
 
   return (
