@@ -100,9 +100,9 @@ export const payments = {
       none: 'No late fee',
     },
     deadline: 'Due in the mail {{date}}',
-    rate: 'After that, a late fee of {{rate}} a business day, up to {{max}}',
-    arithmetic_one: '{{count}} business day × {{rate}}, up to {{max}}',
-    arithmetic_other: '{{count}} business days × {{rate}}, up to {{max}}',
+    rate: 'After that, a late fee of {{rate}} a business day, up\u00a0to\u00a0{{max}}',
+    arithmetic_one: '{{count}} business day × {{rate}}, up\u00a0to\u00a0{{max}}',
+    arithmetic_other: '{{count}} business days × {{rate}}, up\u00a0to\u00a0{{max}}',
     postmarkTitle: 'When it was mailed',
     postmarkMessage:
       'The fee runs to the postmark. Without one, it’s counted to the day it arrived.',
