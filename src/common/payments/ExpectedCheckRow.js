@@ -12,7 +12,6 @@ import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
-import { joinDetails } from '../../i18n/joinDetails';
 import { selectShootFollowUps } from '../../store/selectors';
 
 export function ExpectedCheckRow({ check, onPress }) {
@@ -27,7 +26,8 @@ export function ExpectedCheckRow({ check, onPress }) {
     i18n.t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
   const statusLabel = dateLabel && !isCompact ? dateLabel : i18n.t(`payments.status.${status}`);
   const captions = [
-    joinDetails([describeWorkDates(days, today), check.isEstimate && i18n.t('payments.estimated')]),
+    describeWorkDates(days, today),
+    check.isEstimate && i18n.t('payments.estimated'),
     isCompact && dateLabel,
     followUpCount > 0 && i18n.t('payments.list.followUpCount', { count: followUpCount }),
   ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PayBreakdownSheet } from './PayBreakdownSheet';
 import { DateTile } from '../../../components/DateTile';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { ListRow } from '../../../components/ListRow';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
@@ -25,6 +26,7 @@ function describePayBasis(day) {
 /** The days of an expected or received check, each with what the check should pay for it. */
 export function DaysSection({ check, lateFees, today }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [openShootId, setOpenShootId] = useState(null);
   const openDay = check.days.find(({ shoot }) => shoot.id === openShootId);
   const balances =
@@ -43,7 +45,7 @@ export function DaysSection({ check, lateFees, today }) {
             title={describeWork(day) ?? t(`payments.days.bases.${getDayPay(day).basis}`)}
             subtitle={describeBalance({ day, dueCents }) ?? describePayBasis(day)}
             trailing={<RowAmount amountCents={dueCents} />}
-            hasChevron
+            hasChevron={!isCompact}
             onPress={() => setOpenShootId(day.shoot.id)}
           />
         ))}

@@ -7,7 +7,7 @@ import { DueDateSheet } from './DueDateSheet';
 import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
 import { PaycheckCard } from './PaycheckCard';
-import { ProductionRow } from './ProductionRow';
+import { ProductionSection } from './ProductionSection';
 import { formatDateRange } from '../../../common/payments/describeCheck';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -15,6 +15,7 @@ import { EditButton } from '../../../components/EditButton';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
 import { formatShortDate, formatWeekdayDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
@@ -91,25 +92,25 @@ export function ExpectedCheckDetail({ check }) {
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       <DaysSection check={check} lateFees={lateFees} today={today} />
       <FollowUpSection days={days} today={today} />
-      <RowGroup>
-        <LabeledValue
-          label={t('payments.paycheck.expectedDate')}
-          value={formatWeekdayDate(check.expectedDate, today)}
-          onPress={openDueDateSheet}
-        />
-        <LabeledValue
-          label={t('payments.paycheck.overdueDate')}
-          value={formatWeekdayDate(check.overdueDate, today)}
-          onPress={openDueDateSheet}
-        />
-        <LabeledValue
-          label={t('payments.paycheck.takeHome')}
-          value={formatMoney(calculateTakeHome(check.grossCents, taxRatePct).takeHomeCents)}
-        />
-      </RowGroup>
-      <RowGroup>
-        <ProductionRow production={production} />
-      </RowGroup>
+      <Section title={t('payments.paycheck.figures')}>
+        <RowGroup>
+          <LabeledValue
+            label={t('payments.paycheck.expectedDate')}
+            value={formatWeekdayDate(check.expectedDate, today)}
+            onPress={openDueDateSheet}
+          />
+          <LabeledValue
+            label={t('payments.paycheck.overdueDate')}
+            value={formatWeekdayDate(check.overdueDate, today)}
+            onPress={openDueDateSheet}
+          />
+          <LabeledValue
+            label={t('payments.paycheck.takeHome')}
+            value={formatMoney(calculateTakeHome(check.grossCents, taxRatePct).takeHomeCents)}
+          />
+        </RowGroup>
+      </Section>
+      <ProductionSection production={production} />
       {isEditing && (
         <DueDateSheet check={check} today={today} onClose={() => setIsEditing(false)} />
       )}

@@ -5,7 +5,7 @@ import { DaysSection } from './DaysSection';
 import { DismissShortfallRow } from './DismissShortfallRow';
 import { DuplicateCheckBanner } from './DuplicateCheckBanner';
 import { LateFeeCard } from './LateFeeCard';
-import { ProductionRow } from './ProductionRow';
+import { ProductionSection } from './ProductionSection';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
 import { ReceivedCheckFigures } from './ReceivedCheckFigures';
 import { formatDateRange } from '../../../common/payments/describeCheck';
@@ -109,7 +109,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       {hasDays && <DaysSection check={check} lateFees={lateFees} today={today} />}
       {otherPayments.length > 0 && (
-        <Section title={t('payments.paycheck.otherChecks')}>
+        <Section title={t('payments.paycheck.otherChecks', { count: days.length })}>
           <RowGroup>
             {otherPayments.map((otherPayment) => (
               <ReceivedCheckRow key={otherPayment.id} payment={otherPayment} />
@@ -119,11 +119,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       )}
       {hasDays && <FollowUpSection days={days} today={today} />}
       <StubPhotoSection paymentId={payment.id} />
-      {production && (
-        <RowGroup>
-          <ProductionRow production={production} />
-        </RowGroup>
-      )}
+      {production && <ProductionSection production={production} />}
       <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
     </ScrollScreen>
   );
