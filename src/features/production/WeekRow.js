@@ -24,10 +24,11 @@ function selectDayStatus(state, clock, { shoot }) {
 }
 
 function describeDayCounts(workedDays, statuses) {
-  if (workedDays.length === statuses.length) {
+  const hasOneStatus = new Set(statuses).size === 1;
+  if (hasOneStatus || workedDays.length === statuses.length) {
     const minutes = sumBy(workedDays, (day) => getDayPay(day).workedMinutes);
     return joinDetails([
-      i18n.t('payments.dayCount', { count: workedDays.length }),
+      i18n.t('payments.dayCount', { count: statuses.length }),
       minutes > 0 && i18n.t('payments.hours', { hours: formatHours(minutes) }),
     ]);
   }

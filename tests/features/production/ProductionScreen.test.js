@@ -19,6 +19,7 @@ const DAYS = [
   buildWorkedDay('2027-02-08'),
   buildWorkedDay('2027-02-11', BOOKING),
   buildWorkedDay('2027-02-12', { ...BOOKING, isTentative: true }),
+  buildWorkedDay('2027-02-16', BOOKING),
   OTHER_DAY,
 ];
 const SHORT_PAYMENT = buildPaymentFor(PAID_WEEK, { payStubGrossCents: 234625 });
@@ -37,6 +38,7 @@ describe('ProductionScreen', () => {
   });
 
   test.each([
+    { name: /Feb 16/, text: /1 dayBooked/ },
     { name: /Feb 8–12/, text: /1 worked, 1 booked, 1 on hold\$1,750\.00Expected/ },
     { name: /Jan 4–8/, text: /5 days · 59\.0 hours\$2,481\.25Short/ },
   ])('describes the week $name', async ({ name, text }) => {
