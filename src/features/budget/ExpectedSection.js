@@ -23,10 +23,11 @@ export function ExpectedSection({ month }) {
     return null;
   }
   const amount = formatMoney(sumBy(checks, (check) => check.grossCents));
+  const totalKey = checks.some(({ isEstimate }) => isEstimate) ? 'estimatedTotal' : 'total';
   return (
     <Section
       title={t('budget.expected.title', { month: formatMonth(month) })}
-      caption={t('budget.expected.total', { amount })}
+      caption={t(`budget.expected.${totalKey}`, { amount })}
     >
       <RowGroup>
         {checks.map((check) => (

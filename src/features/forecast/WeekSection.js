@@ -32,8 +32,10 @@ export function WeekSection({ week }) {
       </Section>
     );
   }
+  const amount = formatMoney(week.totalCents);
+  const isEstimate = week.items.some(({ check }) => check.isEstimate);
   return (
-    <Section title={title} caption={formatMoney(week.totalCents)}>
+    <Section title={title} caption={isEstimate ? t('payments.about', { amount }) : amount}>
       <RowGroup>
         {week.items.map((item) => (
           <ForecastRow key={item.check.days[0].shoot.id} {...item} />

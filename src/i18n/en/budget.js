@@ -5,7 +5,11 @@ export const budget = {
   notCovered: 'Not covered by that month’s checks',
   estimated: 'estimated',
   received: 'Received',
-  expected: { title: 'Expected in {{month}}', total: '{{amount}} gross' },
+  expected: {
+    title: 'Expected in {{month}}',
+    total: '{{amount}} gross',
+    estimatedTotal: 'About {{amount}} gross',
+  },
   planned: 'Planned',
   bar: '{{planned}} planned of {{received}} received',
   categories: {

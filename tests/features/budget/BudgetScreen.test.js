@@ -44,6 +44,14 @@ describe('BudgetScreen', () => {
     expect(screen.root).toHaveTextContent(/Expected in January\$1,750\.00 gross.*Harbor Lights/);
   });
 
+  test('marks the expected total as an estimate when a day has no wrap', async () => {
+    const day = buildDay({ shoot: { wrapTime: null, mealBreaks: [] }, paycheck: {} });
+
+    await renderApp('/budget', { records: buildRecords([day]) });
+
+    expect(screen.getByText('About $1,000.00 gross')).toBeOnTheScreen();
+  });
+
   test('adds a category to the month that is shown', async () => {
     const { listRecords } = await renderBudget([]);
 

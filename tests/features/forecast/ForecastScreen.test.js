@@ -39,6 +39,12 @@ describe('ForecastScreen', () => {
     expect(screen.getByRole('button', { name: /Paper Moons/ })).toHaveTextContent(/\$1,000\.00/);
   });
 
+  test('marks the total of a week with a booking as an estimate', async () => {
+    await renderForecast([BOOKED_DAY]);
+
+    expect(screen.getByText('About $1,000.00')).toBeOnTheScreen();
+  });
+
   test('labels a booking with planned times as an estimate', async () => {
     await renderForecast([
       { shoot: { date: '2027-01-28', wrapTime: '12:00', isWrapPlanned: true } },
