@@ -49,7 +49,6 @@ const FEATURE_ORDER = [
   'alerts',
   'clock',
   'pay',
-  'export',
   'expenses',
   'payments',
   'forecast',
@@ -70,6 +69,36 @@ const FEATURE_ZONES = FEATURE_ORDER.map((feature, index) => ({
   except: FEATURE_ORDER.slice(0, index + 1),
   message: 'See FEATURE_ORDER in eslint.config.js.',
 }));
+
+/** A directory of src/domain may import only the directories before it. */
+const DOMAIN_ORDER = [
+  'account',
+  'contacts',
+  'pdf',
+  'zone',
+  'times',
+  'pay',
+  'shoots',
+  'clock',
+  'payments',
+  'earnings',
+  'planning',
+  'export',
+  'upgrade',
+  'import',
+];
+
+const DOMAIN_ZONES = DOMAIN_ORDER.slice(0, -1).map((directory, index) => ({
+  target: `./src/domain/${directory}`,
+  from: DOMAIN_ORDER.slice(index + 1).map((laterDirectory) => `./src/domain/${laterDirectory}`),
+  message: 'See DOMAIN_ORDER in eslint.config.js.',
+}));
+
+const COMPONENT_TRANSLATION_SYNTAX = {
+  selector:
+    'FunctionDeclaration[id.name=/^(use)?[A-Z]/] MemberExpression[object.name=i18n][property.name=t]',
+  message: 'Components and hooks translate with useTranslation.',
+};
 
 const COLOR_LITERAL_SYNTAX = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?[(]|hsla?[(])/i]',
@@ -116,7 +145,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...LAYER_ZONES, ...FEATURE_ZONES] },
+        { basePath: __dirname, zones: [...LAYER_ZONES, ...FEATURE_ZONES, ...DOMAIN_ZONES] },
       ],
       'no-restricted-globals': [
         'error',
@@ -133,7 +162,9 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/theme/**'],
-    rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL_SYNTAX] },
+    rules: {
+      'no-restricted-syntax': ['error', COLOR_LITERAL_SYNTAX, COMPONENT_TRANSLATION_SYNTAX],
+    },
   },
   {
     files: ['src/domain/**'],

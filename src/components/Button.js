@@ -6,7 +6,7 @@ import { radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { InsideEqualRowContext } from './layout/EqualRow';
-import { useIsCompact } from './layout/useIsCompact';
+import { useBreakpoints } from './layout/useBreakpoints';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
@@ -31,7 +31,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const isInRow = use(InsideEqualRowContext);
   // Half of a compact row has room for the label only.
   const hasIcon = Boolean(icon) && !isLoading && !(isInRow && isCompact);

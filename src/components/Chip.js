@@ -4,8 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useIsStacked } from './layout/useIsStacked';
-import { useScaledWidth } from './layout/useScaledWidth';
+import { useBreakpoints } from './layout/useBreakpoints';
 import { Touchable } from './Touchable';
 
 // Below this scaled width, four chips fit on a line only with less padding.
@@ -22,8 +21,8 @@ function getHorizontalPadding(scaledWidth) {
 /** A compact button. The touch target is taller than the visible shape. */
 export function Chip({ label, icon, tone = 'neutral', ...touchableProps }) {
   const { colors } = useTheme();
-  const isStacked = useIsStacked();
-  const paddingHorizontal = getHorizontalPadding(useScaledWidth());
+  const { isStacked, scaledWidth } = useBreakpoints();
+  const paddingHorizontal = getHorizontalPadding(scaledWidth);
   const { background, foreground } = tones[tone];
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
-import { useIsCompact } from './layout/useIsCompact';
+import { useBreakpoints } from './layout/useBreakpoints';
 
 /** Lays out chips in a row that wraps. */
 export function ChipRow(viewProps) {
-  const columnGap = useIsCompact() ? spacing.xs : spacing.sm;
+  const { isCompact } = useBreakpoints();
+  const columnGap = isCompact ? spacing.xs : spacing.sm;
   return <View style={[styles.row, { columnGap }]} {...viewProps} />;
 }
 

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { useIsCompact } from './layout/useIsCompact';
-import { useScaledWidth } from './layout/useScaledWidth';
 import { clampNumber, PERCENT } from '../domain/arithmetic';
 import { spacing } from '../theme';
+import { useBreakpoints } from './layout/useBreakpoints';
 
 const MAX_COLUMN_COUNT = 4;
 const MIN_WINDOW_WIDTH_PER_COLUMN = 80;
@@ -17,13 +16,13 @@ const MIN_WINDOW_WIDTH_PER_COLUMN = 80;
  * @param {boolean} [props.isAccessible] False inside a button, which has its own label.
  */
 export function FigureGrid({ figures, isAccessible = true }) {
-  const scaledWidth = useScaledWidth();
+  const { isCompact, scaledWidth } = useBreakpoints();
   const availableColumnCount = Math.floor(scaledWidth / MIN_WINDOW_WIDTH_PER_COLUMN);
   const rowCount = Math.ceil(
     figures.length / clampNumber(availableColumnCount, 1, MAX_COLUMN_COUNT),
   );
   const width = `${Math.floor(PERCENT / Math.ceil(figures.length / rowCount))}%`;
-  const valueVariant = useIsCompact() ? 'captionStrong' : 'amount';
+  const valueVariant = isCompact ? 'captionStrong' : 'amount';
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, icon, isMuted }, index) => (

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { SpreadRow } from './layout/SpreadRow';
+import { useBreakpoints } from './layout/useBreakpoints';
 import { useTheme } from '../context/ThemeContext';
 import { radius, spacing } from '../theme';
+
+const MAX_TITLE_LINES = 2;
+const MAX_COMPACT_FIGURE_COUNT = 2;
+const MAX_VALUE_CHARACTERS_PER_LINE = 30;
 
 /** The navy card that holds a screen's key amount. Its content uses the `inverse` color tokens. */
 export function KeyCard({ style, ...viewProps }) {
@@ -11,6 +18,75 @@ export function KeyCard({ style, ...viewProps }) {
   );
 }
 
+function Caption(textProps) {
+  return <AppText variant="caption" color="onSurfaceInverseVariant" {...textProps} />;
+}
+
+/** The largest figure on a screen, under an optional `label`. It shrinks to stay on one line. */
+export function KeyAmount({ label, color = 'onSurfaceInverse', children }) {
+  const amount = (
+    <AppText variant="keyAmount" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      {children}
+    </AppText>
+  );
+  return label ? (
+    <View accessible>
+      <Caption>{label}</Caption>
+      {amount}
+    </View>
+  ) : (
+    amount
+  );
+}
+
+/** The title and caption of a card that leads with words instead of an amount. */
+export function KeyHeading({ title, caption }) {
+  return (
+    <View>
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        color="onSurfaceInverse"
+        numberOfLines={MAX_TITLE_LINES}
+      >
+        {title}
+      </AppText>
+      <Caption>{caption}</Caption>
+    </View>
+  );
+}
+
+/**
+ * Spreads secondary figures across the card. The last one is right-aligned if all fit on one line.
+ * @param {{ label: string, value: string, color?: string }[]} props.figures
+ */
+export function KeyFigures({ figures }) {
+  const { isCompact, isStacked } = useBreakpoints();
+  const characterCount = figures.map(({ value }) => value).join('').length;
+  const canWrap =
+    figures.length > MAX_COMPACT_FIGURE_COUNT &&
+    (isCompact || characterCount > MAX_VALUE_CHARACTERS_PER_LINE);
+  const isSingleLine = !isStacked && !canWrap;
+
+  return (
+    <SpreadRow>
+      {figures.map(({ label, value, color = 'onSurfaceInverse' }, index) => {
+        const align = isSingleLine && index > 0 && index === figures.length - 1 ? 'right' : 'left';
+        return (
+          <View key={label} accessible style={[styles.figure, isStacked && styles.stackedFigure]}>
+            <Caption align={align}>{label}</Caption>
+            <AppText variant="amount" color={color} align={align}>
+              {value}
+            </AppText>
+          </View>
+        );
+      })}
+    </SpreadRow>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
+  figure: { flexShrink: 1 },
+  stackedFigure: { width: '100%' },
 });

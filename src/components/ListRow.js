@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useIsCompact } from './layout/useIsCompact';
-import { useIsStacked } from './layout/useIsStacked';
+import { useBreakpoints } from './layout/useBreakpoints';
 import { Touchable } from './Touchable';
 
 const MAX_TITLE_LINES = 2;
@@ -33,8 +32,8 @@ export function ListRow({
   ...containerProps
 }) {
   const { fontScale } = useWindowDimensions();
-  const isStacked = useIsStacked();
-  const columnGap = useIsCompact() && !isStacked ? spacing.sm : spacing.md;
+  const { isCompact, isStacked } = useBreakpoints();
+  const columnGap = isCompact && !isStacked ? spacing.sm : spacing.md;
   const flexBasis = isStacked ? '100%' : MIN_TEXT_WIDTH * fontScale;
   const Container = containerProps.onPress ? Touchable : View;
   return (

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../domain/money';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
-import { useIsStacked } from './layout/useIsStacked';
+import { useBreakpoints } from './layout/useBreakpoints';
 
 /** The trailing amount of a `ListRow`, with an optional badge as its child. */
 export function RowAmount({ amountCents, color, children }) {
-  const isStacked = useIsStacked();
+  const { isStacked } = useBreakpoints();
   return (
     <View style={isStacked ? styles.stackedColumn : styles.column}>
       <AppText variant="amount" color={color} numberOfLines={1} adjustsFontSizeToFit={isStacked}>

@@ -3,10 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import * as english from './en';
 
-/**
- * Components use `useTranslation`. Code outside React uses `i18n.t`, and so do the cells of a long
- * list or a grid, because the hook copies the instance each time it mounts.
- */
+/** Components and hooks translate with `useTranslation`. All other code calls `i18n.t`. */
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({

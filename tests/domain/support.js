@@ -1,7 +1,7 @@
 import * as fastCheck from 'fast-check';
 
 import { addClockMinutes } from '../../src/domain/dates';
-import { validateShootTimes } from '../../src/domain/shoots/shootValidation';
+import { validateShootTimes } from '../../src/domain/times/timeValidation';
 import { buildAdjustment, buildMealBreak, buildShoot } from '../support/factories';
 
 export const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };

@@ -1,35 +1,36 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { describeWorkDates, getCheckHref } from './describeCheck';
 import { STATUS_STYLES } from './paymentStatus';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
-import { useIsCompact } from '../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { sumBy } from '../../domain/collections';
 import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { i18n } from '../../i18n';
 import { selectShootFollowUps } from '../../store/selectors';
 
 export function ExpectedCheckRow({ check, onPress }) {
+  const { t } = useTranslation();
   const today = useToday();
   const { production, days, status } = check;
   const followUpCount = useStore((state) =>
     sumBy(days, ({ shoot }) => selectShootFollowUps(state, shoot.id).length),
   );
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const dateLabel =
     status === 'expected' &&
-    i18n.t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
-  const statusLabel = dateLabel && !isCompact ? dateLabel : i18n.t(`payments.status.${status}`);
+    t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  const statusLabel = dateLabel && !isCompact ? dateLabel : t(`payments.status.${status}`);
   const captions = [
     describeWorkDates(days, today),
-    check.isEstimate && i18n.t('payments.estimated'),
+    check.isEstimate && t('payments.estimated'),
     isCompact && dateLabel,
-    followUpCount > 0 && i18n.t('payments.list.followUpCount', { count: followUpCount }),
+    followUpCount > 0 && t('payments.list.followUpCount', { count: followUpCount }),
   ];
 
   return (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { formatWorkDates, getCheckHref, getCheckTitle } from './describeCheck';
 import { STATUS_STYLES } from './paymentStatus';
@@ -24,12 +25,13 @@ function listDateDetails({ payment, days }, today) {
 
 /** A dated payment with the amount that arrived. `notice` is appended to its subtitle. */
 export function ReceivedCheckRow({ payment, notice, onPress }) {
+  const { t } = useTranslation();
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
   const status = check.shortfallCents > 0 && isRecentPayment(payment, today) ? 'short' : 'paid';
   const captions = [
     joinDetails(listDateDetails(check, today)),
-    joinDetails([check.isReceivedEstimated && i18n.t('payments.estimated'), notice]),
+    joinDetails([check.isReceivedEstimated && t('payments.estimated'), notice]),
   ];
 
   return (
@@ -39,7 +41,7 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
       subtitle={captions.filter(Boolean).join('\n')}
       trailing={
         <RowAmount amountCents={check.receivedCents}>
-          <Badge tone={STATUS_STYLES[status].tone} label={i18n.t(`payments.status.${status}`)} />
+          <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
         </RowAmount>
       }
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { zShoot } from '../../api/schemas';
 import { MAX_AMOUNT_CENTS } from '../../domain/limits';
 import { formatMoneyInput, formatWholeDollars, parseMoney } from '../../domain/money';
-import { parseRateQuote } from '../../domain/shoots/rateQuote';
-import { validateRate } from '../../domain/shoots/shootValidation';
+import { parseRateQuote, validateRate } from '../../domain/shoots/rateQuote';
 import { i18n } from '../../i18n';
 
 /** @typedef {{ rateUnits: string[], allowsGuarantee: boolean }} AllowedUnits */

@@ -9,7 +9,7 @@ import { Divider } from '../../components/Divider';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { EqualRow } from '../../components/layout/EqualRow';
-import { useIsStacked } from '../../components/layout/useIsStacked';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
 import { formatClockRange, formatClockTime } from '../../domain/dateFormat';
 import { addClockMinutes, countClockMinutes } from '../../domain/dates';
@@ -27,7 +27,7 @@ export function MealFields({
   onRemove,
 }) {
   const { t } = useTranslation();
-  const isStacked = useIsStacked();
+  const { isStacked } = useBreakpoints();
   const { control } = form;
   const name = `mealBreaks.${index}`;
   const mealBreak = useWatch({ control, name });

@@ -15,7 +15,7 @@ import { addClockMinutes } from '../../domain/dates';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { MEAL_DEADLINE_MINUTES } from '../../domain/pay/mealPenalties';
 import { MEAL_BREAK_DEFAULTS } from '../../domain/recordDefaults';
-import { resolveShootTimes, USUAL_MEAL_MINUTES } from '../../domain/shoots/shootTimes';
+import { resolveShootTimes, USUAL_MEAL_MINUTES } from '../../domain/times/shootTimes';
 import { spacing } from '../../theme';
 
 /** Returns the times of a usual meal that starts 6 hours after call or after the last meal. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../components/form/ChipField';
 import { formatClockTime } from '../../domain/dateFormat';
-import { isRepeatedTime } from '../../domain/shoots/shootTimes';
+import { isRepeatedTime } from '../../domain/times/shootTimes';
 
 /** Asks which occurrence `clockTime` means, only when it is in the hour that repeats. */
 export function OccurrenceField({ control, name, label, clockTime, onChange }) {

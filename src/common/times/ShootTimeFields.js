@@ -12,7 +12,7 @@ import { EqualRow } from '../../components/layout/EqualRow';
 import { addClockMinutes } from '../../domain/dates';
 import { getTimeInputs } from '../../domain/pay/contracts';
 import { BASE_DAY_MINUTES } from '../../domain/pay/dayRate';
-import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
+import { markPlannedTimes } from '../../domain/times/plannedTimes';
 import { spacing } from '../../theme';
 
 export const TIME_FIELD_NAMES = ['date', 'timeZone', 'callTime', 'wrapTime', 'mealBreaks'];

@@ -11,9 +11,9 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { pickChangedFields } from '../../domain/collections';
 import { formatLongDate } from '../../domain/dateFormat';
-import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
-import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/shoots/shootTimes';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { markPlannedTimes } from '../../domain/times/plannedTimes';
+import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/times/shootTimes';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));

@@ -1,6 +1,6 @@
 import { pickChangedFields } from '../../domain/collections';
-import { pickShootTimes } from '../../domain/shoots/shootTimes';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { pickShootTimes } from '../../domain/times/shootTimes';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 import { mergeFormFields } from '../../store/recordEdits';
 
 /**

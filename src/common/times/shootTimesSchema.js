@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { zShoot } from '../../api/schemas';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
 
 /** Returns the message for a `code` of `validateShootTimes`. */

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { formatFullDate } from '../../domain/dateFormat';
 import { getDayOfMonth } from '../../domain/dates';
-import { i18n } from '../../i18n';
 import { radius, sizes, spacing, tones } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -26,9 +26,10 @@ export function DateCell({
   description,
   ...touchableProps
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, foreground } = tone ? tones[tone] : UNTINTED;
-  const labelParts = [formatFullDate(date), isToday && i18n.t('common.today'), description];
+  const labelParts = [formatFullDate(date), isToday && t('common.today'), description];
 
   return (
     <Touchable

@@ -10,7 +10,7 @@ import { Field } from './Field';
 import { InputButton } from './InputButton';
 import { InputFrame } from './InputFrame';
 import { PickerButton } from './PickerButton';
-import { useScaledWidth } from '../layout/useScaledWidth';
+import { useBreakpoints } from '../layout/useBreakpoints';
 
 // Two times share a row. Below this scaled width, a clearable one has no room for its icon.
 const MIN_WIDTH_FOR_ICON = 375;
@@ -41,7 +41,8 @@ export function DateTimeField({
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { icon, formatValue } = MODES[mode];
-  const hasIcon = useScaledWidth() >= MIN_WIDTH_FOR_ICON;
+  const { scaledWidth } = useBreakpoints();
+  const hasIcon = scaledWidth >= MIN_WIDTH_FOR_ICON;
   const hasValue = field.value !== null;
 
   function openPicker() {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useIsWide } from './useIsWide';
+import { useBreakpoints } from './useBreakpoints';
 import { WidthProvider } from './WidthProvider';
 import { spacing } from '../../theme';
 
@@ -8,7 +8,7 @@ const SCREEN_PADDING = 2 * spacing.lg;
 
 /** Stacks `first` above `second` on a phone, and puts them side by side on a wide window. */
 export function Columns({ first, second }) {
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const columnStyle = [styles.stack, isWide && styles.wideColumn];
   return (
     <View style={isWide ? styles.wideRow : styles.stack}>

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pane } from './Pane';
-import { useIsWide } from './useIsWide';
+import { useBreakpoints } from './useBreakpoints';
 import { useTheme } from '../../context/ThemeContext';
 
 export const DetailPaneContext = createContext(false);
@@ -10,7 +10,8 @@ export const DetailPaneContext = createContext(false);
 /** Shows `list` alone on a phone, and `detail` beside it on a wide window. */
 export function SplitView({ list, detail }) {
   const { colors } = useTheme();
-  const hasDetail = useIsWide() && Boolean(detail);
+  const { isWide } = useBreakpoints();
+  const hasDetail = isWide && Boolean(detail);
   return (
     <View style={styles.row}>
       <Pane innerEdge={hasDetail ? 'right' : null} style={styles.list}>

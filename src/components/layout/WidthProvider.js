@@ -1,16 +1,14 @@
-import { createContext, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsWide } from './useIsWide';
-
-export const AvailableWidthContext = createContext(null);
+import { AvailableWidthContext, useBreakpoints } from './useBreakpoints';
 
 /**
  * A view whose children, on a wide window, are laid out for its width instead of the window's.
  * @param {{ outerPadding?: number }} props The screen padding that lies outside the view.
  */
 export function WidthProvider({ outerPadding = 0, style, children }) {
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const [width, setWidth] = useState(null);
 
   function handleLayout({ nativeEvent: { layout } }) {

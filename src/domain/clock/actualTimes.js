@@ -1,6 +1,6 @@
 // Every minute here is an elapsed minute from call.
-import { endMealBreak } from '../shoots/plannedTimes';
-import { getLocalTimeAtMinute, resolveShootTimes } from '../shoots/shootTimes';
+import { endMealBreak } from '../times/plannedTimes';
+import { getLocalTimeAtMinute, resolveShootTimes } from '../times/shootTimes';
 
 /**
  * Splits the meals of `resolveShootTimes` by what has happened at `minute`. `currentMeal` is the

@@ -4,14 +4,14 @@
 import { closeMealBreaks, partitionMeals, wrapAtMinute } from './actualTimes';
 import { deriveId } from '../derivedId';
 import { MEAL_BREAK_DEFAULTS } from '../recordDefaults';
-import { hasActualWrap, markPlannedTimes } from '../shoots/plannedTimes';
+import { hasActualWrap, markPlannedTimes } from '../times/plannedTimes';
 import {
   getElapsedMinute,
   getLocalTime,
   getWrapTimestamp,
   resolveShootTimes,
-} from '../shoots/shootTimes';
-import { validateShootTimes } from '../shoots/shootValidation';
+} from '../times/shootTimes';
+import { validateShootTimes } from '../times/timeValidation';
 
 const NO_WRAP = {
   wrapTime: null,

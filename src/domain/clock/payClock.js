@@ -2,12 +2,12 @@ import { partitionMeals, wrapAtMinute } from './actualTimes';
 import { MINUTES_PER_HOUR } from '../dates';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay, resolveDayShoot } from '../pay/dayPay';
-import { clipIntervals } from '../pay/intervals';
 import { getNextPenaltyMinute } from '../pay/mealPenalties';
 import { listTiers, listTierSegments } from '../pay/tiers';
 import { buildWorkday } from '../pay/workday';
-import { getElapsedMinute, resolveShootTimes } from '../shoots/shootTimes';
-import { validateShootTimes } from '../shoots/shootValidation';
+import { clipIntervals } from '../times/intervals';
+import { getElapsedMinute, resolveShootTimes } from '../times/shootTimes';
+import { validateShootTimes } from '../times/timeValidation';
 
 export const LONG_DAY_MINUTES = 14 * MINUTES_PER_HOUR;
 

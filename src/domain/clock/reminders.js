@@ -2,7 +2,7 @@ import { LONG_DAY_MINUTES } from './payClock';
 import { addDays, getTimestamp, MS_PER_MINUTE } from '../dates';
 import { requiresTimes } from '../pay/contracts';
 import { getNextPenaltyMinute } from '../pay/mealPenalties';
-import { getCallTimestamp, resolveShootTimes } from '../shoots/shootTimes';
+import { getCallTimestamp, resolveShootTimes } from '../times/shootTimes';
 
 export const MEAL_REMINDER_LEAD_MINUTES = 10;
 export const EVENING_REMINDER_TIME = '19:00';

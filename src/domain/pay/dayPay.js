@@ -5,7 +5,7 @@ import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
 import { hasCallAndWrap } from './workday';
 import { sumBy } from '../collections';
-import { validateShootTimes } from '../shoots/shootValidation';
+import { validateShootTimes } from '../times/timeValidation';
 
 const payByDay = new WeakMap();
 

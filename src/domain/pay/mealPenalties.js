@@ -1,10 +1,10 @@
 import { hasFixedPay } from './contracts';
 import { getAdjustedRateCents } from './dayRate';
 import { getHourlyRate, getHourlyRateCents, priceMinutes } from './hourlyRate';
-import { countIntervalMinutes, invertIntervals } from './intervals';
 import { createPayLine } from './payLines';
 import { sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
+import { countIntervalMinutes, invertIntervals } from '../times/intervals';
 
 export const MEAL_DEADLINE_MINUTES = 360;
 export const MEAL_PENALTY_STEP_MINUTES = 30;

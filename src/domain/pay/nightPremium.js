@@ -1,11 +1,11 @@
 import { getAdjustedRateCents } from './dayRate';
 import { getHourlyRate, getHourlyRateCents } from './hourlyRate';
-import { clipIntervals, countIntervalMinutes } from './intervals';
 import { createPayLine } from './payLines';
 import { listTierSegments } from './tiers';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { groupBy, sumBy } from '../collections';
-import { getClockMinute } from '../shoots/shootTimes';
+import { clipIntervals, countIntervalMinutes } from '../times/intervals';
+import { getClockMinute } from '../times/shootTimes';
 
 const NIGHT_START_TIME = '20:00';
 const LATE_NIGHT_START_TIME = '01:00';

@@ -6,10 +6,10 @@ import { findHoliday, isWeekend } from './holidays';
 import { findMissedScaleCents } from './scale';
 import { hasCallAndWrap } from './workday';
 import { addDays, DAYS_PER_WEEK, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates';
-import { hasActualWrap } from '../shoots/plannedTimes';
-import { compareShoots } from '../shoots/shootStatus';
-import { getCallTimestamp, getWrapTimestamp } from '../shoots/shootTimes';
-import { validateShootTimes } from '../shoots/shootValidation';
+import { hasActualWrap } from '../times/plannedTimes';
+import { compareShoots } from '../times/shootOrder';
+import { getCallTimestamp, getWrapTimestamp } from '../times/shootTimes';
+import { validateShootTimes } from '../times/timeValidation';
 
 export const MIN_REST_HOURS = 12;
 

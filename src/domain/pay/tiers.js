@@ -7,10 +7,10 @@ import {
   priceMinutes,
   WORK_WEEK_MINUTES,
 } from './hourlyRate';
-import { clipIntervals, sumIntervalMinutes } from './intervals';
 import { getWeeklyDoubleTimeMinute, isInWorkWeek } from './weekTotals';
 import { clampNumber } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
+import { clipIntervals, sumIntervalMinutes } from '../times/intervals';
 
 function getDailyThresholds(shoot) {
   const { payRules } = shoot;

@@ -8,11 +8,11 @@ import {
   multiplyDayRate,
 } from './dayRate';
 import { getHourlyRate, getHourlyRateCents, getOvertimeRate, priceMinutes } from './hourlyRate';
-import { countIntervalMinutes } from './intervals';
 import { createPayLine } from './payLines';
 import { countStraightTimeMinutes, listOvertimeTiers } from './tiers';
 import { PERCENT } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
+import { countIntervalMinutes } from '../times/intervals';
 
 function priceHourlyBase(shoot, minutes, factor) {
   return {

@@ -1,10 +1,10 @@
 import { requiresTimes } from './contracts';
 import { sumBaseRateAdjustments } from './dayRate';
 import { buildWorkday, hasCallAndWrap } from './workday';
-import { compareStrings, sumBy } from '../collections';
+import { sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
-import { compareShoots } from '../shoots/shootStatus';
-import { validateShootTimes } from '../shoots/shootValidation';
+import { compareShoots } from '../times/shootOrder';
+import { validateShootTimes } from '../times/timeValidation';
 
 export const WEEKLY_DOUBLE_AFTER_HOURS = 10;
 
@@ -42,17 +42,12 @@ function getWeekMinutes(shoot) {
   return weekMinutesByShoot.get(shoot);
 }
 
-/** Ascending comparator that also orders two shoots with the same date and call time. */
-export function comparePeriodShoots(first, second) {
-  return compareShoots(first, second) || compareStrings(first.id, second.id);
-}
-
 /**
  * Returns what the `otherShoots` of a weekly period contribute to the pay of `shoot`. The engine
  * reads it from `shoot.weekTotals`, and without it prices the shoot as its period's only day.
  */
 export function calculateWeekTotals(shoot, otherShoots) {
-  const earlierShoots = otherShoots.filter((other) => comparePeriodShoots(other, shoot) < 0);
+  const earlierShoots = otherShoots.filter((other) => compareShoots(other, shoot) < 0);
   return {
     earlierMinutes: sumBy(earlierShoots, getWeekMinutes),
     otherAdjustmentCents: sumBy(otherShoots, sumBaseRateAdjustments),

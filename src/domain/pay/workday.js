@@ -1,7 +1,7 @@
-import { clipIntervals, invertIntervals, sumIntervalMinutes } from './intervals';
 import { roundUpToMultiple } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
-import { resolveShootTimes } from '../shoots/shootTimes';
+import { clipIntervals, invertIntervals, sumIntervalMinutes } from '../times/intervals';
+import { resolveShootTimes } from '../times/shootTimes';
 
 export function hasCallAndWrap({ callTime, wrapTime }) {
   return callTime !== null && wrapTime !== null;

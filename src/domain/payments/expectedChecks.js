@@ -1,4 +1,4 @@
-import { countDaysLate, getOverdueDate } from './paycheckStatus';
+import { countDaysLate, getOverdueDate } from './checkStatus';
 import { getPayrollDelay } from './payrollDelay';
 import { compareStrings, groupBy, sumBy } from '../collections';
 import { addDays, getWeekStart } from '../dates';

@@ -5,7 +5,7 @@ import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
 import { compareStrings, sumBy } from '../collections';
 import { getYear } from '../dates';
 import { getDayPay, sumGrossCents } from '../pay/dayPay';
-import { compareShoots } from '../shoots/shootStatus';
+import { compareDays } from '../times/shootOrder';
 
 /**
  * @typedef {object} Allocation One day's part of a check.
@@ -46,12 +46,6 @@ function isEarlierPayment(payment, otherPayment) {
     compareStrings(payment.receivedDate, otherPayment.receivedDate) ||
     compareStrings(payment.id, otherPayment.id);
   return payment.id !== otherPayment.id && comparison < 0;
-}
-
-function compareDays(first, second) {
-  return (
-    compareShoots(first.shoot, second.shoot) || compareStrings(first.shoot.id, second.shoot.id)
-  );
 }
 
 function listEarlierPayments(day, payment) {

@@ -1,7 +1,7 @@
 import { getPayerKey } from './payers';
 import { calculateMedian } from '../arithmetic';
 import { groupBy } from '../collections';
-import { countDaysBetween } from '../dates';
+import { addDays, countDaysBetween } from '../dates';
 
 export const DEFAULT_DELAY_DAYS = 7;
 
@@ -47,4 +47,10 @@ export function getPayrollDelay(delaySamples, production, date) {
   }
   const delayDays = Math.min(Math.round(calculateMedian(delays)), MAX_DELAY_DAYS);
   return { delayDays, source: 'history' };
+}
+
+/** Returns when a check for work up to `lastDate` would have arrived, and at the latest `today`. */
+export function getDefaultPaidDate(lastDate, today) {
+  const expectedDate = addDays(lastDate, DEFAULT_DELAY_DAYS);
+  return expectedDate < today ? expectedDate : today;
 }

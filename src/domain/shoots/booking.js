@@ -1,22 +1,14 @@
 // A booking is the days that one form saves: they share every field except the date.
-import { markPlannedTimes } from './plannedTimes';
-import { compareShoots } from './shootStatus';
-import { addDays } from '../dates';
 import { getDayPay } from '../pay/dayPay';
 import { groupWeeklyPeriods } from '../pay/weeklyPeriods';
-import { DEFAULT_DELAY_DAYS } from '../payments/payrollDelay';
+import { markPlannedTimes } from '../times/plannedTimes';
+import { compareShoots } from '../times/shootOrder';
 
 export const MAX_BOOKING_DAY_COUNT = 60;
 
 /** Whether every one of the ascending `dates` was worked before `today`. */
 export function isPastBooking({ dates, isTentative }, today) {
   return !isTentative && dates.length > 0 && dates.at(-1) < today;
-}
-
-/** Returns when a check for work up to `lastDate` would have arrived, and at the latest `today`. */
-export function getDefaultPaidDate(lastDate, today) {
-  const expectedDate = addDays(lastDate, DEFAULT_DELAY_DAYS);
-  return expectedDate < today ? expectedDate : today;
 }
 
 /**

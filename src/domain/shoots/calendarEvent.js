@@ -1,6 +1,6 @@
-import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from './shootTimes';
 import { addDays, isKnownTimeZone } from '../dates';
 import { BASE_DAY_MINUTES } from '../pay/dayRate';
+import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from '../times/shootTimes';
 
 /**
  * Returns the event's `{ allDay, startDate, endDate, timeZone }`: call to wrap, or 8 hours without

@@ -1,6 +1,7 @@
 import { zShoot } from '../../api/schemas';
+import { MAX_AMOUNT_CENTS } from '../limits';
 import { parseMoney } from '../money';
-import { BASE_DAY_HOURS } from '../pay/dayRate';
+import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
 import { normalizeText } from '../text';
 
 // Captures the amount, and what it buys after an optional separator.
@@ -47,4 +48,12 @@ export function parseRateQuote(text) {
 /** True for a quote that names a number of hours: "64/8", but not "64/day". */
 export function isQuoteWithHours(text) {
   return parseRateQuote(text) !== null && HOURS_PATTERN.test(splitQuote(text).unitText);
+}
+
+/** Returns 'rate_not_positive', 'rate_too_large' (a day rate above the amount limit) or null. */
+export function validateRate({ rateCents, rateUnit }) {
+  if (rateCents <= 0) {
+    return 'rate_not_positive';
+  }
+  return getDayRateCents({ rateCents, rateUnit }) > MAX_AMOUNT_CENTS ? 'rate_too_large' : null;
 }

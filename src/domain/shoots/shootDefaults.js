@@ -5,13 +5,12 @@ import {
   pickRate,
   pickRules,
 } from './payTerms';
-import { isQuoteWithHours, parseRateQuote } from './rateQuote';
-import { compareShoots } from './shootStatus';
-import { validateRate } from './shootValidation';
+import { isQuoteWithHours, parseRateQuote, validateRate } from './rateQuote';
 import { addDays } from '../dates';
 import { isNonUnionContract, isUnionContract } from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
 import { findMissedScaleCents } from '../pay/scale';
+import { compareCalls } from '../times/shootOrder';
 
 /**
  * @typedef {object} History What the defaults of a new shoot are taken from.
@@ -29,7 +28,7 @@ const STATE_CONTRACT_TYPES = {
 };
 
 function isLaterShoot(shoot, otherShoot) {
-  const comparison = compareShoots(shoot, otherShoot);
+  const comparison = compareCalls(shoot, otherShoot);
   return comparison === 0
     ? Date.parse(shoot.updatedAt) > Date.parse(otherShoot.updatedAt)
     : comparison > 0;

@@ -1,18 +1,15 @@
 // `clock` is `{ today, now }`: the device's date and the current timestamp.
 import { lruMemoize, weakMapMemoize } from 'reselect';
 
-import { hasActualWrap, hasPlannedTimes } from './plannedTimes';
-import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from './shootTimes';
-import { compareStrings } from '../collections';
 import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
 import { requiresTimes } from '../pay/contracts';
+import { hasActualWrap, hasPlannedTimes } from '../times/plannedTimes';
+import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from '../times/shootTimes';
 
 // Between any two zones, a running shoot's date is at most this many dates from the device's.
 const MAX_ACTIVE_DAY_COUNT = 3;
 const EARLY_CHECK_IN_MS = 180 * MS_PER_MINUTE;
 const RECENT_WRAP_MS = 60 * MS_PER_MINUTE;
-// Sorts after every clock time.
-const UNKNOWN_CALL_SORT_KEY = '24:00';
 
 /** Returns the first and last date of a shoot that can be running `today`. */
 export const getActiveDateRange = lruMemoize((today) => ({
@@ -110,15 +107,4 @@ export function isWrappedToday(shoot, clock) {
 /** True for a shoot that has a pay clock card, open or wrapped. */
 export function isTodayShoot(shoot, clock) {
   return hasOpenClock(shoot, clock) || isWrappedToday(shoot, clock);
-}
-
-/** Ascending comparator by date, then call time. An unknown call time is last. */
-export function compareShoots(first, second) {
-  return (
-    compareStrings(first.date, second.date) ||
-    compareStrings(
-      first.callTime ?? UNKNOWN_CALL_SORT_KEY,
-      second.callTime ?? UNKNOWN_CALL_SORT_KEY,
-    )
-  );
 }

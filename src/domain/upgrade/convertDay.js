@@ -4,7 +4,7 @@ import { sumBy } from '../collections';
 import { MAX_AMOUNT_CENTS } from '../limits';
 import { getDayPay } from '../pay/dayPay';
 import { MEAL_BREAK_DEFAULTS, RECORD_DEFAULTS } from '../recordDefaults';
-import { getElapsedMinute, getLocalTime, resolveShootTimes } from '../shoots/shootTimes';
+import { getElapsedMinute, getLocalTime, resolveShootTimes } from '../times/shootTimes';
 
 /** The values with which the rules that format 1 lacks change no pay. */
 export const NEUTRAL_PAY_RULES = {

@@ -6,7 +6,7 @@ import { sumBy } from '../../domain/collections';
 import { formatClockTime } from '../../domain/dateFormat';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
-import { getLocalTime } from '../../domain/shoots/shootTimes';
+import { getLocalTime } from '../../domain/times/shootTimes';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 

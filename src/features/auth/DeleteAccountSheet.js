@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FailureBanner } from './FailureBanner';
-import { useAuthRequest } from './useAuthRequest';
+import { FailureBanner } from '../../common/account/FailureBanner';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { newPasswordSchema } from './authSchemas';
-import { FailureBanner } from './FailureBanner';
 import { CodeField } from './fields/CodeField';
 import { PasswordField } from './fields/PasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useAuthRequest } from './useAuthRequest';
+import { newPasswordSchema } from '../../common/account/authSchemas';
+import { FailureBanner } from '../../common/account/FailureBanner';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useClient } from '../../hooks/useClient';

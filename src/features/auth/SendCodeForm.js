@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { emailFormSchema } from './authSchemas';
-import { FailureBanner } from './FailureBanner';
 import { EmailField } from './fields/EmailField';
-import { useAuthRequest } from './useAuthRequest';
+import { emailFormSchema } from '../../common/account/authSchemas';
+import { FailureBanner } from '../../common/account/FailureBanner';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { Button } from '../../components/Button';
 
 /**

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AuthPrompt } from './AuthPrompt';
-import { codeFormSchema } from './authSchemas';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
-import { FailureBanner } from './FailureBanner';
 import { CodeField } from './fields/CodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useAuthRequest } from './useAuthRequest';
+import { codeFormSchema } from '../../common/account/authSchemas';
+import { FailureBanner } from '../../common/account/FailureBanner';
 import { useAccountRefresh } from '../../common/account/useAccountRefresh';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { useSignOut } from '../../common/account/useSignOut';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';

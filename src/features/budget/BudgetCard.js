@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { KeyCard } from '../../components/KeyCard';
-import { KeyFigureRow } from '../../components/KeyFigureRow';
-import { KeyTotal } from '../../components/KeyTotal';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -17,11 +15,13 @@ export function BudgetCard({ budget, isPastMonth }) {
   const planned = formatMoney(plannedCents);
   return (
     <KeyCard>
-      <KeyTotal
+      <KeyAmount
         label={joinDetails([isCovered ? t('budget.left') : uncoveredLabel, estimateLabel])}
-        amountCents={Math.abs(remainingCents)}
+
         color={isCovered ? 'onSurfaceInverse' : 'inverseAccent'}
-      />
+      >
+        {formatMoney(Math.abs(remainingCents))}
+      </KeyAmount>
       {incomeCents + plannedCents > 0 && (
         <SegmentBar
           label={t('budget.bar', { planned, received })}
@@ -31,7 +31,7 @@ export function BudgetCard({ budget, isPastMonth }) {
           ]}
         />
       )}
-      <KeyFigureRow
+      <KeyFigures
         figures={[
           { label: joinDetails([t('budget.received'), estimateLabel]), value: received },
           { label: t('budget.planned'), value: planned },

@@ -1,11 +1,11 @@
 import isEqual from 'lodash.isequal';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useCalendarExporter } from './useCalendarExporter';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../hooks/useSession';
-import { i18n } from '../../i18n';
 
 /**
  * Keeps exported events equal to their shoots, whichever device changed them. It needs no Pro
@@ -13,11 +13,12 @@ import { i18n } from '../../i18n';
  * React, so its caller does not render on a change.
  */
 export function useCalendarReconciliation() {
+  const { t } = useTranslation();
   const { appState } = useServices();
   const store = useSession((session) => session.userScope.store);
   const exporter = useCalendarExporter();
   const showToast = useToast();
-  const showError = useEffectEvent((message) => showToast(message, 'error'));
+  const showError = useEffectEvent((messageKey) => showToast(t(messageKey), 'error'));
 
   useEffect(() => {
     // Null until the first run, so that an event left outdated does not warn at every launch.
@@ -26,11 +27,11 @@ export function useCalendarReconciliation() {
       try {
         const events = await exporter.reconcileEvents(options);
         if (events.length > 0 && deniedEvents !== null && !isEqual(events, deniedEvents)) {
-          showError(i18n.t('calendar.updateDenied'));
+          showError('calendar.updateDenied');
         }
         deniedEvents = events;
       } catch {
-        showError(i18n.t('calendar.updateFailed'));
+        showError('calendar.updateFailed');
       }
     }
 

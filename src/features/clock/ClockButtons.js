@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useClockTransition } from './useClockTransition';
+import { useClockTransition } from '../../common/times/useClockTransition';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { KeyAmount } from '../../components/KeyAmount';
+import { KeyAmount } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { spacing } from '../../theme';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../common/pay/formatDuration';
 import { AppText } from '../../components/AppText';
 import { SegmentBar } from '../../components/SegmentBar';
-import { countIntervalMinutes, sumIntervalMinutes } from '../../domain/pay/intervals';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
+import { countIntervalMinutes, sumIntervalMinutes } from '../../domain/times/intervals';
 import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
 

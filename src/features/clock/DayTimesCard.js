@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayTimesSheet } from './DayTimesSheet';
+import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -11,11 +11,7 @@ import { Icon } from '../../components/Icon';
 import { formatClockTime } from '../../domain/dateFormat';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { needsTimes } from '../../domain/shoots/shootStatus';
-import {
-  getCallTimestamp,
-  getCheckInTime,
-  resolveShootTimes,
-} from '../../domain/shoots/shootTimes';
+import { getCallTimestamp, getCheckInTime, resolveShootTimes } from '../../domain/times/shootTimes';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClockReading } from './ClockReading';
-import { useUndoWrap } from './useUndoWrap';
 import { describePayTotal } from '../../common/pay/describePayTotal';
+import { useUndoWrap } from '../../common/times/useUndoWrap';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { hasActualWrap } from '../../domain/shoots/plannedTimes';
+import { hasActualWrap } from '../../domain/times/plannedTimes';
 
 /** The card's reading while the clock does not run. */
 export function DayTotal({ day }) {

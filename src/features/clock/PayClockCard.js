@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallTimeSheet } from './CallTimeSheet';
 import { ClockHeader } from './ClockHeader';
-import { DayTimesSheet } from './DayTimesSheet';
 import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
+import { CallTimeSheet } from '../../common/times/CallTimeSheet';
+import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { KeyCard } from '../../components/KeyCard';
-import { hasActualWrap } from '../../domain/shoots/plannedTimes';
+import { hasActualWrap } from '../../domain/times/plannedTimes';
 import { useStore } from '../../hooks/useStore';
 import { selectDay } from '../../store/selectors';
 

@@ -11,7 +11,7 @@ import { EqualRow } from '../../components/layout/EqualRow';
 import { getPayClock } from '../../domain/clock/payClock';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
-import { getCheckInTime } from '../../domain/shoots/shootTimes';
+import { getCheckInTime } from '../../domain/times/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 
 /**

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TodayBadge } from './TodayBadge';
-import { useUndoWrap } from './useUndoWrap';
 import { describePayTotal } from '../../common/pay/describePayTotal';
+import { useUndoWrap } from '../../common/times/useUndoWrap';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
-import { useIsStacked } from '../../components/layout/useIsStacked';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { formatClockTime } from '../../domain/dateFormat';
@@ -41,7 +41,7 @@ export function WrappedDayCard({ shootId }) {
 
 function WrapHeader({ day }) {
   const { t } = useTranslation();
-  const isStacked = useIsStacked();
+  const { isStacked } = useBreakpoints();
   const undoWrap = useUndoWrap(day);
   return (
     <SpreadRow style={[styles.header, isStacked && styles.stackedHeader]}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContactAvatar } from './ContactAvatar';
 import { useContactMethods } from './useContactMethods';
 import { IconCircle } from '../../components/IconCircle';
-import { useScaledWidth } from '../../components/layout/useScaledWidth';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
@@ -17,7 +17,7 @@ const METHOD_ICON_DIAMETER = 36;
 /** Opens the contact, with separate buttons to call, text and email. */
 export function ContactRow({ contact, subtitle }) {
   const { methods, fallbackSheet } = useContactMethods(contact);
-  const scaledWidth = useScaledWidth();
+  const { scaledWidth } = useBreakpoints();
   const visibleMethods = scaledWidth >= MIN_WIDTH_FOR_ALL_METHODS ? methods : methods.slice(0, 1);
   const buttons = (
     <View style={styles.buttons}>

@@ -3,11 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from './ContactRow';
-import {
-  selectHasContacts,
-  selectMatchingContacts,
-  selectProductionContacts,
-} from './contactSelectors';
+import { selectHasContacts, selectMatchingContacts } from './contactSelectors';
 import { describeCategory, describeContact } from './describeContact';
 import { DuplicateBanner } from './duplicates/DuplicateBanner';
 import { LinkSection } from './links/LinkSection';
@@ -15,6 +11,7 @@ import { LinkSheet } from './links/LinkSheet';
 import { useProductionLink } from './links/useProductionLink';
 import { Button } from '../../components/Button';
 import { useStore } from '../../hooks/useStore';
+import { selectProductionContacts } from '../../store/selectors';
 
 export function ProductionContactsSection({ productionId }) {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
-import { compareStrings } from '../../domain/collections';
 import { buildDuplicateIndex } from '../../domain/contacts/duplicates';
 import { buildSearchText, createSearchMatcher, normalizeText } from '../../domain/text';
 import { i18n } from '../../i18n';
-import { selectPastProductions } from '../../store/selectors';
+import { selectPastProductions, selectSortedContacts } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
 const CATEGORY_NAMES = i18n.t('contacts.categories', { returnObjects: true });
@@ -13,13 +12,6 @@ const NATIONAL_NUMBER_LENGTH = 10;
 function getNationalDigits(phone) {
   return phone.replace(/\D/g, '').slice(-NATIONAL_NUMBER_LENGTH);
 }
-
-const selectSortedContacts = createSelector([(state) => state.contacts], (contacts) =>
-  Object.values(contacts)
-    .map((contact) => ({ contact, sortKey: normalizeText(contact.name) }))
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-    .map(({ contact }) => contact),
-);
 
 const selectSearchEntries = createSelector(
   [selectSortedContacts, (state) => state.productions],
@@ -60,19 +52,6 @@ export function selectHasContacts(state) {
 /** Returns the matches sorted by name. An empty `query` builds no search text. */
 export function selectMatchingContacts(state, query) {
   return query === '' ? selectSortedContacts(state) : selectSearchResults(state, query);
-}
-
-/** `(state, productionId)`: the linked contacts, by name. */
-export const selectProductionContacts = createSelector(
-  [selectSortedContacts, selectArgument],
-  (contacts, productionId) =>
-    contacts.filter((contact) => contact.productionIds.includes(productionId)),
-);
-
-/** Returns the production's first payroll contact, by name, that has an email address, or null. */
-export function selectPayrollContact(state, productionId) {
-  const contacts = selectProductionContacts(state, productionId);
-  return contacts.find(({ category, email }) => category === 'payroll' && email) ?? null;
 }
 
 /** `(state, productionIds)`: the entries of `selectPastProductions` with those ids. */

@@ -5,9 +5,7 @@ import { selectPreviousPeriodCents } from './earningsSelectors';
 import { MonthlyChart } from './MonthlyChart';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { KeyAmount } from '../../components/KeyAmount';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyFigureRow } from '../../components/KeyFigureRow';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { getYear } from '../../domain/dates';
 import { calculateChangePct } from '../../domain/earnings/yearEarnings';
@@ -37,7 +35,7 @@ export function EarningsCard({ year, earnings }) {
         </SpreadRow>
       </View>
       <MonthlyChart year={year} monthGroups={earnings.groups.month} />
-      <KeyFigureRow
+      <KeyFigures
         figures={[
           {
             label: markEstimate(t('earnings.deducted'), earnings.isDeductionEstimated),

@@ -5,10 +5,10 @@ import { getGroupTitle } from './describeGroup';
 import { selectYearEarnings } from './earningsSelectors';
 import { GrossAmount } from './GrossAmount';
 import { formatWorkDates, getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
+import { listMonthSections } from '../../common/years/listMonthSections';
 import { DateTile } from '../../components/DateTile';
 import { EmptyState } from '../../components/EmptyState';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyTotal } from '../../components/KeyTotal';
+import { KeyAmount, KeyCard } from '../../components/KeyCard';
 import { CardList } from '../../components/layout/CardList';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -20,7 +20,6 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { listMonthSections } from '../expenses/listMonthSections';
 
 /** A correction can remove the last check of a group while its list is open. */
 function findCheckList(earnings, list, groupKey) {
@@ -46,10 +45,11 @@ export function EarningsChecksScreen({ year, list, groupKey }) {
   const isEstimate = parts.some(({ check }) => check.isGrossEstimated);
   const total = (
     <KeyCard>
-      <KeyTotal
+      <KeyAmount
         label={isEstimate ? t('earnings.estimatedGross', { year }) : t('earnings.gross', { year })}
-        amountCents={sumParts(parts)}
-      />
+      >
+        {formatMoney(sumParts(parts))}
+      </KeyAmount>
     </KeyCard>
   );
   const emptyState = (

@@ -13,6 +13,8 @@ import {
 import { UnionProgressCard } from './union/UnionProgressCard';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { useSelectedYear } from '../../common/years/useSelectedYear';
+import { YearChips } from '../../common/years/YearChips';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,8 +24,6 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { sizes } from '../../theme';
-import { useSelectedYear } from '../expenses/useSelectedYear';
-import { YearChips } from '../expenses/YearChips';
 
 export function EarningsScreen() {
   const { t } = useTranslation();

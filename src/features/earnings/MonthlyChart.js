@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChartBar } from '../../components/chart/ChartBar';
-import { useIsWide } from '../../components/layout/useIsWide';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { formatMonth } from '../../domain/dateFormat';
 import { listYearMonths } from '../../domain/earnings/years';
 import { formatMoney } from '../../domain/money';
@@ -15,7 +15,8 @@ const WIDE_CHART_HEIGHT = 200;
 /** Twelve bars of gross on a `KeyCard`, with the best month highlighted. */
 export function MonthlyChart({ year, monthGroups }) {
   const { t } = useTranslation();
-  const chartHeight = useIsWide() ? WIDE_CHART_HEIGHT : CHART_HEIGHT;
+  const { isWide } = useBreakpoints();
+  const chartHeight = isWide ? WIDE_CHART_HEIGHT : CHART_HEIGHT;
   const maxCents = Math.max(1, ...monthGroups.map((group) => group.grossCents));
   const months = monthGroups
     .map(({ name, grossCents }) =>

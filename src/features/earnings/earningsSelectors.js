@@ -5,14 +5,15 @@ import { summarizeYearEarnings, sumPreviousPeriodCents } from '../../domain/earn
 import { listYears } from '../../domain/earnings/years';
 import {
   selectDatedPayments,
+  selectExpenses,
   selectLedger,
   selectProfile,
   selectRates,
   selectWorkedDays,
+  selectWorkStateResolver,
+  selectYearSpending,
 } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
-import { selectExpenses, selectYearSpending } from '../expenses/expenseSelectors';
-import { selectWorkStateResolver } from '../export/exportSelectors';
 
 /** The years that have a payment, an expense or a trip, latest first. */
 export const selectEarningsYears = createSelector(

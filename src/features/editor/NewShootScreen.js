@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildDayListHref } from './dayList/buildDayListHref';
 import { selectHistory } from './editorSelectors';
 import { ShootEditor } from './ShootEditor';
 import { createBookingSchema, getFormValues } from './shootForm';
 import { useAutofill } from './useAutofill';
 import { zShoot } from '../../api/schemas';
+import { buildDayListHref } from '../../common/shoots/buildDayListHref';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { goBack } from '../../components/layout/goBack';
 import { useToast } from '../../components/overlay/ToastProvider';

@@ -20,7 +20,7 @@ import { EqualRow } from '../../components/layout/EqualRow';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { RowGroup } from '../../components/RowGroup';
-import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { isPastBooking } from '../../domain/shoots/booking';
 import { useToday } from '../../hooks/useToday';
 import { translateOptions } from '../../i18n/translateOptions';

@@ -14,8 +14,8 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { isNonUnionContract, listRateUnits } from '../../domain/pay/contracts';
 import { isPastBooking } from '../../domain/shoots/booking';
 import { pickRules } from '../../domain/shoots/payTerms';
-import { pickShootTimes } from '../../domain/shoots/shootTimes';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { pickShootTimes } from '../../domain/times/shootTimes';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
 
 export function getAllowedUnits(shoot) {

@@ -4,7 +4,7 @@ import { get } from 'react-hook-form';
 
 import { getFormValues } from './shootForm';
 import { isNonUnionContract } from '../../domain/pay/contracts';
-import { getDefaultPaidDate } from '../../domain/shoots/booking';
+import { getDefaultPaidDate } from '../../domain/payments/payrollDelay';
 import { isRateAllowed } from '../../domain/shoots/payTerms';
 import { NO_PIN } from '../../domain/shoots/shootLocation';
 import { normalizeText } from '../../domain/text';

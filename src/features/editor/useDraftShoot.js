@@ -4,7 +4,7 @@ import { choicesSchema, rateSchema } from './shootForm';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { NO_PIN, resolveZoneFields } from '../../domain/shoots/shootLocation';
-import { pickShootTimes } from '../../domain/shoots/shootTimes';
+import { pickShootTimes } from '../../domain/times/shootTimes';
 import { parseCoordinates } from '../../domain/zone/coordinates';
 import { useStore } from '../../hooks/useStore';
 import { selectProfile, selectRates } from '../../store/selectors';

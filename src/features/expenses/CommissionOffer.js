@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { CategoryIcon } from './CategoryIcon';
 import { expenseAmountSchema } from './expenseAmountSchema';
 import { ExpenseRow } from './ExpenseRow';
-import { selectExpenses } from './expenseSelectors';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -20,7 +19,7 @@ import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { selectLedger, selectProfile } from '../../store/selectors';
+import { selectExpenses, selectLedger, selectProfile } from '../../store/selectors';
 
 const commissionSchema = z.object({ amountCents: expenseAmountSchema });
 

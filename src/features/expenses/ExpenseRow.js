@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from './CategoryIcon';
-import { selectExpenseProductionTitle, selectReceipts } from './expenseSelectors';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
@@ -10,6 +9,7 @@ import { formatShortDate } from '../../domain/dateFormat';
 import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectExpenseProductionTitle, selectReceipts } from '../../store/selectors';
 
 const MAX_SUBTITLE_LINES = 2;
 

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from './CategoryIcon';
 import { ExpenseRow } from './ExpenseRow';
-import { selectExpenseYears, selectYearSpending } from './expenseSelectors';
-import { listMonthSections } from './listMonthSections';
-import { describeMileage } from './mileage/describeMileage';
 import { SpendingCard } from './SpendingCard';
-import { useSelectedYear } from './useSelectedYear';
-import { YearChips } from './YearChips';
+import { describeMileage } from '../../common/expenses/describeMileage';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { listMonthSections } from '../../common/years/listMonthSections';
+import { useSelectedYear } from '../../common/years/useSelectedYear';
+import { YearChips } from '../../common/years/YearChips';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { CardList } from '../../components/layout/CardList';
@@ -25,6 +24,7 @@ import { MILEAGE_CATEGORY, sumExpenseCents } from '../../domain/earnings/expense
 import { formatMoney } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { selectExpenseYears, selectYearSpending } from '../../store/selectors';
 
 export function ExpensesScreen() {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseRow } from './ExpenseRow';
-import { selectShootExpenses } from './expenseSelectors';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
+import { selectShootExpenses } from '../../store/selectors';
 
 export function ShootExpensesSection({ shootId }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { KeyCard } from '../../components/KeyCard';
-import { KeyFigureRow } from '../../components/KeyFigureRow';
-import { KeyTotal } from '../../components/KeyTotal';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { sumExpenseCents } from '../../domain/earnings/expenses';
 import { formatMoney } from '../../domain/money';
@@ -31,11 +29,11 @@ export function SpendingCard({ spending }) {
   const segments = listSegments(spending.categoryTotals);
   return (
     <KeyCard>
-      <KeyTotal label={t('expenses.spent')} amountCents={spending.totalCents} />
+      <KeyAmount label={t('expenses.spent')}>{formatMoney(spending.totalCents)}</KeyAmount>
       {spending.totalCents > 0 && (
         <>
           <SegmentBar label={t('expenses.bar')} segments={segments} />
-          <KeyFigureRow
+          <KeyFigures
             figures={segments.map(({ label, value, textColor }) => ({
               label,
               value: formatMoney(value),

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachSheet } from './AttachSheet';
-import { FileRow } from './FileRow';
-import { selectAttachments, selectMatchingAttachments } from './fileSelectors';
-import { useRecentKind } from './useRecentKind';
+import { AttachSheet } from '../../common/files/AttachSheet';
+import { FileRow } from '../../common/files/FileRow';
+import { selectMatchingAttachments } from '../../common/files/fileSelectors';
+import { useRecentKind } from '../../common/files/useRecentKind';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
@@ -18,6 +18,7 @@ import { ATTACHMENT_KINDS, matchesKind } from '../../domain/files';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { translateOptions } from '../../i18n/translateOptions';
+import { selectAttachments } from '../../store/selectors';
 
 const FILTERS = ['all', ...ATTACHMENT_KINDS];
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PICKER_VALUE_NAME, useFileImport } from './useFileImport';
+import { PICKER_VALUE_NAME, useFileImport } from '../../common/files/useFileImport';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../hooks/useSession';

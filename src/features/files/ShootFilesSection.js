@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachSheet } from './AttachSheet';
-import { FileRow } from './FileRow';
-import { selectSortedShootAttachments } from './fileSelectors';
-import { useRecentKind } from './useRecentKind';
+import { AttachSheet } from '../../common/files/AttachSheet';
+import { FileRow } from '../../common/files/FileRow';
+import { useRecentKind } from '../../common/files/useRecentKind';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
+import { selectSortedShootAttachments } from '../../store/selectors';
 
 export function ShootFilesSection({ shootId, title }) {
   const { t } = useTranslation();

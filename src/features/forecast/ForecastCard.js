@@ -9,8 +9,8 @@ import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
-import { KeyAmount } from '../../components/KeyAmount';
-import { useIsWide } from '../../components/layout/useIsWide';
+import { KeyAmount } from '../../components/KeyCard';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
 import { formatShortDate } from '../../domain/dateFormat';
 import { DAYS_PER_WEEK, getDayOfMonth } from '../../domain/dates';
@@ -41,7 +41,7 @@ function describeWeek(week, index) {
 /** `selectedWeek` is undefined when no week has a payment. */
 export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const overdueLink = forecast.overdueCents > 0 && (
     <TextButton
       color="onErrorContainer"

@@ -10,9 +10,9 @@ import {
   selectExpectedChecks,
   selectLedger,
   selectUpcomingDays,
+  selectWorkedOrPaidDays,
 } from '../../store/selectors';
 import { createSelector, selectToday } from '../../store/selectors/createSelector';
-import { selectWorkedOrPaidDays } from '../export/exportSelectors';
 
 /** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(

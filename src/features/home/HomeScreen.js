@@ -8,7 +8,7 @@ import { Shortcuts } from './Shortcuts';
 import { SummaryCard } from './SummaryCard';
 import { Columns } from '../../components/layout/Columns';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { useIsWide } from '../../components/layout/useIsWide';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { useTheme } from '../../context/ThemeContext';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
@@ -20,7 +20,7 @@ import { useGoalSummary } from '../forecast/goal/useGoalSummary';
 export function HomeScreen() {
   const { colors } = useTheme();
   const { syncNow } = useSync();
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const hasShoots = useStore((state) => selectDays(state).length > 0);
   const goalSummary = useGoalSummary();
   const hasGoalCard =

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeCall, describeCallDate } from '../../common/shoots/describeCall';
+import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { Chip } from '../../components/Chip';
 import { IconCircle } from '../../components/IconCircle';
@@ -9,8 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { CallTimeSheet } from '../clock/CallTimeSheet';
-import { describeCall, describeCallDate } from '../shoots/describeCall';
 
 /** The next call in one row, for use under a running pay clock. */
 export function NextCallRow({ day: { shoot, production } }) {

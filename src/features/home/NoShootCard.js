@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { Button } from '../../components/Button';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyHeading } from '../../components/KeyHeading';
+import { KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 
 export function NoShootCard({ hasShoots }) {

@@ -6,7 +6,7 @@ import { DESTINATIONS } from '../../common/navigation/destinations';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { useIsStacked } from '../../components/layout/useIsStacked';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { sizes, spacing } from '../../theme';
 
 const SHORTCUTS = ['earnings', 'forecast', 'budget', 'expenses', 'contacts', 'files'].map(
@@ -19,7 +19,8 @@ const STACKED_TILE_WIDTH = '45%';
 /** Links to the screens that have no tab. */
 export function Shortcuts() {
   const { t } = useTranslation();
-  const flexBasis = useIsStacked() ? STACKED_TILE_WIDTH : TILE_WIDTH;
+  const { isStacked } = useBreakpoints();
+  const flexBasis = isStacked ? STACKED_TILE_WIDTH : TILE_WIDTH;
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ id, href, icon }) => (

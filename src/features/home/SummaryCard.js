@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
 import { SummaryRow } from './SummaryRow';
 import { DESTINATIONS } from '../../common/navigation/destinations';
+import { buildDayListHref } from '../../common/shoots/buildDayListHref';
+import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -15,11 +17,9 @@ import { useToday } from '../../hooks/useToday';
 import {
   selectDaysNeedingTimes,
   selectExpectedChecks,
+  selectHolds,
   selectShortChecks,
 } from '../../store/selectors';
-import { DayTimesSheet } from '../clock/DayTimesSheet';
-import { buildDayListHref } from '../editor/dayList/buildDayListHref';
-import { selectHolds } from '../shoots/holds/holdSelectors';
 
 /**
  * The checks to chase and to wait for, then the days that need an answer, then `children`. The

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { formatDateRange } from '../../common/payments/describeCheck';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
-import { useIsCompact } from '../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { countDaysBetween } from '../../domain/dates';
-import { compareShoots } from '../../domain/shoots/shootStatus';
+import { compareDays } from '../../domain/times/shootOrder';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -21,7 +21,7 @@ function describeDays(days, today) {
   if (titles.length > 1) {
     return i18n.t('home.summary.otherTitles', { title: titles[0], count: titles.length - 1 });
   }
-  const sortedDays = [...days].sort((first, second) => compareShoots(first.shoot, second.shoot));
+  const sortedDays = [...days].sort(compareDays);
   const endDate = sortedDays.at(-1).shoot.date;
   const isRecent = countDaysBetween(endDate, today) <= MAX_RECENT_DAY_COUNT;
   return joinDetails([titles[0], formatDateRange(sortedDays, isRecent ? endDate : today)]);
@@ -40,7 +40,7 @@ export function SummaryRow({
 }) {
   const { t } = useTranslation();
   const today = useToday();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
 
   const amount = amountCents !== undefined && (
     <RowAmount amountCents={amountCents}>

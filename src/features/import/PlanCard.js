@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import { describeMainContent } from './describeImport';
 import { AppText } from '../../components/AppText';
-import { KeyAmount } from '../../components/KeyAmount';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyFigureRow } from '../../components/KeyFigureRow';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatShortMonthAndYear } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
@@ -46,7 +44,7 @@ export function PlanCard({ plan, isEmpty }) {
             })}
             segments={segments}
           />
-          <KeyFigureRow
+          <KeyFigures
             figures={segments.map(({ name, color, value }) => ({
               label: t(`importer.preview.${name}`),
               value: formatMoney(value),

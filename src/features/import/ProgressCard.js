@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { KeyAmount } from '../../components/KeyAmount';
-import { KeyCard } from '../../components/KeyCard';
+import { KeyAmount, KeyCard } from '../../components/KeyCard';
 import { ProgressBar } from '../../components/ProgressBar';
 import { PERCENT } from '../../domain/arithmetic';
 

@@ -5,7 +5,7 @@ import { FirstSyncScreen } from './FirstSyncScreen';
 import { Sidebar } from './Sidebar';
 import { AppStack } from '../../common/navigation/AppStack';
 import { Pane } from '../../components/layout/Pane';
-import { useIsWide } from '../../components/layout/useIsWide';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { SheetListenerContext } from '../../components/overlay/SheetContext';
 import { useStore } from '../../hooks/useStore';
 import { selectIsReady } from '../../store/selectors';
@@ -16,7 +16,7 @@ import { PhotoRecovery } from '../files/PhotoRecovery';
 /** Frames every signed-in screen. They render only once the profile and the rates are stored. */
 export function AccountLayout() {
   const isReady = useStore(selectIsReady);
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const [hasOpenSheet, setHasOpenSheet] = useState(false);
   useCalendarReconciliation();
   if (!isReady) {

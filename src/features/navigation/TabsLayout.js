@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from './TabBar';
-import { useIsWide } from '../../components/layout/useIsWide';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 
 export function TabsLayout() {
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileRow } from '../../common/files/FileRow';
+import { FileSources } from '../../common/files/FileSources';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
 import { selectPaymentAttachments } from '../../store/selectors';
-import { FileRow } from '../files/FileRow';
-import { FileSources } from '../files/FileSources';
 
 /** A photo is stored at once, so it stays in Files if its check is never saved. */
 export function StubPhotoSection({ paymentId }) {

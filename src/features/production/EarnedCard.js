@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectEarningDays, selectProductionTotals } from './productionSelectors';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyFigureRow } from '../../components/KeyFigureRow';
-import { KeyTotal } from '../../components/KeyTotal';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
 import { useClockSelector } from '../../hooks/useClockSelector';
@@ -22,10 +20,9 @@ export function EarnedCard({ productionId }) {
 
   return (
     <KeyCard>
-      <KeyTotal
-        label={isEstimate ? t('production.withEstimates', { label }) : label}
-        amountCents={paidCents + owedCents}
-      />
+      <KeyAmount label={isEstimate ? t('production.withEstimates', { label }) : label}>
+        {formatMoney(paidCents + owedCents)}
+      </KeyAmount>
       {paidCents + owedCents > 0 && (
         <>
           <SegmentBar
@@ -35,7 +32,7 @@ export function EarnedCard({ productionId }) {
               { value: owedCents, color: 'primary' },
             ]}
           />
-          <KeyFigureRow
+          <KeyFigures
             figures={[
               { label: t('payments.status.paid'), value: paid, color: 'chartSuccess' },
               {

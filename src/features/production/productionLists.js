@@ -4,8 +4,8 @@ import {
   selectProductionWeeks,
 } from './productionSelectors';
 import { WeekRow } from './WeekRow';
+import { FileRow } from '../../common/files/FileRow';
 import { ReceivedCheckRow } from '../../common/payments/ReceivedCheckRow';
-import { FileRow } from '../files/FileRow';
 
 /** The lists that the page previews and `/production/[id]/[list]` shows whole. Items have an id. */
 export const PRODUCTION_LISTS = {

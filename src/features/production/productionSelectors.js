@@ -1,8 +1,8 @@
 // Each selector takes `(state, productionId)`, and some a third `clock`.
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
-import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import {
   selectDatedPayments,
   selectDays,

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackupSummary } from './backup/useBackupSummary';
 import { JsonExportRow } from './JsonExportRow';
+import { ExportSheet } from '../../common/export/ExportSheet';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { ExportSheet } from '../export/ExportSheet';
 
 export function DataSection() {
   const { t } = useTranslation();

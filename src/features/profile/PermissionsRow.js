@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getCameraService } from '../../common/files/getCameraService';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
@@ -10,7 +11,6 @@ import { SheetRow } from '../../components/SheetRow';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
-import { getCameraService } from '../files/getCameraService';
 
 const STATUS_TONES = { granted: 'success', denied: 'error', undetermined: 'neutral' };
 

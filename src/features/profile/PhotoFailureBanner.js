@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUpload } from '../../common/files/useUpload';
 import { Banner } from '../../components/Banner';
 import { useStore } from '../../hooks/useStore';
 import { selectProfilePhotoId } from '../../store/selectors';
-import { useUpload } from '../files/useUpload';
 
 export function PhotoFailureBanner() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { FileSources } from '../../common/files/FileSources';
 import { DeleteButton } from '../../components/DeleteButton';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useActions } from '../../hooks/useActions';
-import { FileSources } from '../files/FileSources';
 
 export function PhotoSheet({ hasPhoto, onClose }) {
   const { t } = useTranslation();

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describeCall, describeCallDate } from './describeCall';
 import { DirectionsButton } from './DirectionsButton';
+import { describeCall, describeCallDate } from '../../common/shoots/describeCall';
 import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { KeyCard } from '../../components/KeyCard';
-import { KeyHeading } from '../../components/KeyHeading';
+import { KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
@@ -23,7 +23,6 @@ import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectProductionShoots } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { CallTimeSheet } from '../clock/CallTimeSheet';
 
 /** "Day 2 of 3 this week" for a production's week of several days, else "In 3 days". */
 function describeSchedule(shoot, productionShoots, today) {

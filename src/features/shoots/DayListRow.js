@@ -1,4 +1,6 @@
-import { PaycheckBadge } from '../../common/payments/PaycheckBadge';
+import { useTranslation } from 'react-i18next';
+
+import { CheckStatusBadge } from '../../common/payments/CheckStatusBadge';
 import { formatRateQuote } from '../../common/rates/describeRate';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -7,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours, formatShortDate } from '../../domain/dateFormat';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
@@ -43,13 +45,14 @@ function describeTimes(day, status) {
  * @param {{ hasDate?: boolean }} props For a row whose section does not give its month.
  */
 export function DayListRow({ day, hasDate = false, onPress }) {
+  const { t } = useTranslation();
   const today = useToday();
   const { shoot, production } = day;
   const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
   const isInvalid = getDayPay(day).basis === 'invalid';
   const details = isInvalid
-    ? [i18n.t('shoots.row.invalidTimes')]
-    : [i18n.t(`common.roles.${shoot.roleType}`), describeTimes(day, status)];
+    ? [t('shoots.row.invalidTimes')]
+    : [t(`common.roles.${shoot.roleType}`), describeTimes(day, status)];
 
   return (
     <ListRow
@@ -64,6 +67,7 @@ export function DayListRow({ day, hasDate = false, onPress }) {
 }
 
 function DaySummary({ day, status }) {
+  const { t } = useTranslation();
   const { shoot } = day;
   const { grossCents, basis } = getDayPay(day);
 
@@ -74,10 +78,8 @@ function DaySummary({ day, status }) {
     const isEstimate = basis === 'guarantee' || basis === 'planned';
     return (
       <RowAmount amountCents={grossCents}>
-        {isEstimate && !isPaidDay(day) && (
-          <Badge tone="info" label={i18n.t('shoots.row.needsTimes')} />
-        )}
-        <PaycheckBadge day={day} hiddenStatuses={ROUTINE_PAYMENT_STATUSES} />
+        {isEstimate && !isPaidDay(day) && <Badge tone="info" label={t('shoots.row.needsTimes')} />}
+        <CheckStatusBadge day={day} hiddenStatuses={ROUTINE_PAYMENT_STATUSES} />
       </RowAmount>
     );
   }
@@ -85,7 +87,7 @@ function DaySummary({ day, status }) {
   const badge = (
     <Badge
       tone={status === 'shooting_today' ? 'primary' : 'neutral'}
-      label={i18n.t(`shoots.status.${isReleased ? 'released' : status}`)}
+      label={t(`shoots.status.${isReleased ? 'released' : status}`)}
     />
   );
   return shoot.isCanceled && grossCents > 0 ? (

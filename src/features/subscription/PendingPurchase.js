@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePendingPurchase } from './usePendingPurchase';
+import { FailureBanner } from '../../common/account/FailureBanner';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useSave } from '../../components/overlay/useSave';
 import { useClient } from '../../hooks/useClient';
-import { FailureBanner } from '../auth/FailureBanner';
-import { useAuthRequest } from '../auth/useAuthRequest';
 
 /** Replaces the plans after a checkout whose payment, if there was one, the server has not seen. */
 export function PendingPurchase() {

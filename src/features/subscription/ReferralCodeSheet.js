@@ -3,16 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { referralCodeSchema } from '../../common/account/authSchemas';
+import { FailureBanner } from '../../common/account/FailureBanner';
+import { ReferralCodeField } from '../../common/account/ReferralCodeField';
+import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useClient } from '../../hooks/useClient';
 import { i18n } from '../../i18n';
-import { referralCodeSchema } from '../auth/authSchemas';
-import { FailureBanner } from '../auth/FailureBanner';
-import { ReferralCodeField } from '../auth/fields/ReferralCodeField';
-import { useAuthRequest } from '../auth/useAuthRequest';
 
 const formSchema = z.object({
   referralCode: referralCodeSchema.pipe(

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CoordinatesField } from './CoordinatesField';
 import { selectCustomZones } from './zoneSelectors';
 import { zCustomStudioZone, zProfile } from '../../api/schemas';
+import { CoordinatesField } from '../../common/zone/CoordinatesField';
 import { createCoordinatesSchema } from '../../common/zone/coordinatesSchema';
 import { Banner } from '../../components/Banner';
 import { DeleteButton } from '../../components/DeleteButton';

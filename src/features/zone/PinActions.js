@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocationFailureBanner } from './LocationFailureBanner';
 import { PinSheet } from './PinSheet';
-import { useCurrentLocation } from './useCurrentLocation';
+import { LocationFailureBanner } from '../../common/zone/LocationFailureBanner';
+import { useCurrentLocation } from '../../common/zone/useCurrentLocation';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';

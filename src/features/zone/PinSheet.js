@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { CoordinatesField } from './CoordinatesField';
+import { CoordinatesField } from '../../common/zone/CoordinatesField';
 import {
   createCoordinatesSchema,
   formatCoordinatesInput,

@@ -6,7 +6,7 @@ import { describePayLine } from '../../common/pay/describePayLine';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
-import { KeyAmount } from '../../components/KeyAmount';
+import { KeyAmount } from '../../components/KeyCard';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { calculateMileageLine } from '../../domain/pay/allowances';

@@ -44,7 +44,7 @@ export const payments = {
       action: 'Add a shoot',
     },
   },
-  paycheck: {
+  check: {
     title: 'Paycheck',
     owed_one: 'You’re owed',
     owed_other: 'You’re owed for {{count}} days',

@@ -1,7 +1,7 @@
 import { updateShoot } from './shootActions';
 import * as transitions from '../../domain/clock/clockTransitions';
-import { confirmPlannedTimes } from '../../domain/shoots/plannedTimes';
-import { getWrapTimestamp } from '../../domain/shoots/shootTimes';
+import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
+import { getWrapTimestamp } from '../../domain/times/shootTimes';
 import { selectDeviceValues } from '../selectors';
 
 // By shoot id. The record cannot tell such a meal from one that Wrap ended.

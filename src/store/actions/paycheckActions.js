@@ -1,8 +1,8 @@
 import { setCheckDueDate } from './paymentActions';
 import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
-import { confirmPlannedTimes } from '../../domain/shoots/plannedTimes';
-import { getLocalTime } from '../../domain/shoots/shootTimes';
+import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
+import { getLocalTime } from '../../domain/times/shootTimes';
 
 const IDLE_DAY_FIELDS = [
   'productionId',

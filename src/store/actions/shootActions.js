@@ -4,10 +4,10 @@ import { deletePayment } from './paymentActions';
 import { saveProduction } from './productionActions';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
-import { markPlannedTimes } from '../../domain/shoots/plannedTimes';
 import { resolveTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
-import { pickShootTimes } from '../../domain/shoots/shootTimes';
-import { validateShootTimes } from '../../domain/shoots/shootValidation';
+import { markPlannedTimes } from '../../domain/times/plannedTimes';
+import { pickShootTimes } from '../../domain/times/shootTimes';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 import { selectProfile, selectSolePayments } from '../selectors';
 
 /** Returns what follows from a new date or pin, unless `fields` sets it. */

@@ -3,7 +3,7 @@
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { isPaidDay } from '../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import {
   getActiveDateRange,
   hasOpenClock,

@@ -1,7 +1,7 @@
 import { createSelector, hasSameItems } from './createSelector';
 import { compareStrings } from '../../domain/collections';
 import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
-import { compareShoots } from '../../domain/shoots/shootStatus';
+import { compareShoots } from '../../domain/times/shootOrder';
 
 /**
  * @typedef {object} Day A shoot with every record that its pay and status depend on.
@@ -48,9 +48,7 @@ const selectFittingShootIds = createSelector([(state) => state.wardrobeItems], (
 });
 
 const selectSortedShoots = createSelector([(state) => state.shoots], (shoots) =>
-  Object.values(shoots).sort(
-    (first, second) => compareShoots(first, second) || compareStrings(first.id, second.id),
-  ),
+  Object.values(shoots).sort(compareShoots),
 );
 
 function reuseUnchangedDay(day) {

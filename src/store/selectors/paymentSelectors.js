@@ -2,9 +2,9 @@
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
-import { isPaidDay } from '../../domain/payments/paycheckStatus';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
 

@@ -9,7 +9,7 @@ import {
 import { getPayClock } from '../../../src/domain/clock/payClock';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { calculatePay } from '../../../src/domain/pay/calculatePay';
-import { getCallTimestamp } from '../../../src/domain/shoots/shootTimes';
+import { getCallTimestamp } from '../../../src/domain/times/shootTimes';
 import { bookingArbitrary, PROPERTY_OPTIONS } from '../support';
 
 const tapArbitrary = fastCheck.record({

@@ -1,10 +1,10 @@
+import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import {
   buildEarningsCsv,
   listExportRows,
   listTaxYears,
 } from '../../../src/domain/export/earningsCsv';
-import { CSV_LABELS } from '../../../src/features/export/csvLabels';
-import { selectExportSource } from '../../../src/features/export/exportSelectors';
+import { selectExportSource } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import {
   buildDay,

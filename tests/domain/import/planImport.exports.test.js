@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import * as fastCheck from 'fast-check';
 
 import { planFile } from './support';
+import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
-import { CSV_LABELS } from '../../../src/features/export/csvLabels';
-import { selectExportSource } from '../../../src/features/export/exportSelectors';
 import { buildDataExport } from '../../../src/features/profile/buildDataExport';
-import { selectOwedSummary } from '../../../src/store/selectors';
+import { selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import { buildDay, buildPayment, buildRecords, buildWardrobeItem } from '../../support/factories';
 import { historyArbitrary } from '../../support/historyArbitrary';

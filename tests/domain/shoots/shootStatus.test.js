@@ -1,5 +1,4 @@
 import {
-  compareShoots,
   getShootStatus,
   hasOpenClock,
   isRecentlyWrapped,
@@ -8,6 +7,7 @@ import {
   isWrappedToday,
   needsTimes,
 } from '../../../src/domain/shoots/shootStatus';
+import { compareShoots } from '../../../src/domain/times/shootOrder';
 import { buildShoot } from '../../support/factories';
 
 const BOOKED = buildShoot({ date: '2027-01-12', callTime: '18:00' });

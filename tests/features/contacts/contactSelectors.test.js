@@ -1,7 +1,5 @@
-import {
-  selectMatchingContacts,
-  selectPayrollContact,
-} from '../../../src/features/contacts/contactSelectors';
+import { selectMatchingContacts } from '../../../src/features/contacts/contactSelectors';
+import { selectPayrollContact } from '../../../src/store/selectors';
 import { buildContact, buildProduction } from '../../support/factories';
 
 const PRODUCTION = buildProduction({ title: 'Harbor Lights' });

@@ -1,12 +1,11 @@
 import * as fastCheck from 'fast-check';
 
+import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import { sumBy } from '../../../src/domain/collections';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
 import { selectIncome } from '../../../src/features/budget/budgetSelectors';
-import { CSV_LABELS } from '../../../src/features/export/csvLabels';
-import { selectExportSource } from '../../../src/features/export/exportSelectors';
 import { selectGoalSummary } from '../../../src/features/forecast/forecastSelectors';
-import { selectOwedSummary } from '../../../src/store/selectors';
+import { selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
 import { PROPERTY_OPTIONS } from '../../domain/support';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import { historyArbitrary } from '../../support/historyArbitrary';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addClockMinutes, getMinuteOfDay, MINUTES_PER_DAY } from '../../../src/domain/dates';
 import { deriveId } from '../../../src/domain/derivedId';
-import { validateShootTimes } from '../../../src/domain/shoots/shootValidation';
+import { validateShootTimes } from '../../../src/domain/times/timeValidation';
 import {
   buildFormat1Line,
   buildFormat1Record,

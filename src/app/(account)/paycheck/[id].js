@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PaycheckScreen } from '../../../features/payments/paycheck/PaycheckScreen';
+import { DayCheckScreen } from '../../../features/payments/detail/DayCheckScreen';
 
-export default function PaycheckRoute() {
+export default function DayCheckRoute() {
   const { id } = useLocalSearchParams();
-  return <PaycheckScreen key={id} shootId={id} />;
+  return <DayCheckScreen key={id} shootId={id} />;
 }

@@ -4,9 +4,9 @@ import { getDayRateCents } from '../../pay/dayRate';
 import { buildPayRules } from '../../pay/payRules';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { isRateAllowed } from '../../shoots/payTerms';
-import { markPlannedTimes } from '../../shoots/plannedTimes';
 import { getProfileContractType, getStateContractType } from '../../shoots/shootDefaults';
 import { normalizeText } from '../../text';
+import { markPlannedTimes } from '../../times/plannedTimes';
 
 const ID_SEQUENCE_NAME = 'importedDay';
 const DAY_RULES = [

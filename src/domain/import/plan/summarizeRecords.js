@@ -3,7 +3,8 @@ import { sumBy } from '../../collections';
 import { getDayPay } from '../../pay/dayPay';
 import { groupWeeklyPeriods } from '../../pay/weeklyPeriods';
 import { allocatePayment } from '../../payments/allocation';
-import { compareShoots, isWorkedShoot } from '../../shoots/shootStatus';
+import { isWorkedShoot } from '../../shoots/shootStatus';
+import { compareShoots } from '../../times/shootOrder';
 
 /** Totals a Plan's records. `grossCents` is that of the days, holds aside, and of income without a day. */
 export async function summarizeRecords(records, { account, clock, mapInChunks }) {

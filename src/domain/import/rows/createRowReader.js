@@ -2,7 +2,7 @@ import { isBlankCell, parseAmountCell } from './cells';
 import { isDateWithoutYear, parseDateCell } from './dateCells';
 import { MAX_AMOUNT_CENTS, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../../limits';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
-import { validateShootTimes } from '../../shoots/shootValidation';
+import { validateShootTimes } from '../../times/timeValidation';
 import { ImportError } from '../ImportError';
 
 /** Cuts `text` to the length of a note, without splitting a surrogate pair. */

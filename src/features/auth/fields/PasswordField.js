@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_PASSWORD_LENGTH } from '../../../common/account/authSchemas';
 import { InputButton } from '../../../components/form/InputButton';
 import { TextField } from '../../../components/form/TextField';
-import { MIN_PASSWORD_LENGTH } from '../authSchemas';
 
 /** @param {{ isNew?: boolean }} props `isNew` states the rule and lets the phone suggest a password. */
 export function PasswordField({ isNew = false, ...fieldProps }) {

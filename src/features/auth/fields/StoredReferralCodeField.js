@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ReferralCodeField } from './ReferralCodeField';
+import { ReferralCodeField } from '../../../common/account/ReferralCodeField';
 import { TextButton } from '../../../components/TextButton';
 import { useClient } from '../../../hooks/useClient';
 import { spacing } from '../../../theme';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandCurve } from './BrandCurve';
 import { CompactBrandHeader, FullBrandHeader } from './BrandHeader';
 import { AppText } from '../../../components/AppText';
-import { useIsWide } from '../../../components/layout/useIsWide';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { useTheme } from '../../../context/ThemeContext';
 import { radius, spacing } from '../../../theme';
 
@@ -32,7 +32,7 @@ export function AuthScreen({
 }) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const isTall = useWindowDimensions().height >= FULL_HEADER_MIN_WINDOW_HEIGHT;
   const headerSize = hasFullHeader && isTall ? 'full' : 'compact';
   // The inset is outside the scroll view, so the sheet never passes under the light status bar.

@@ -1,8 +1,8 @@
+import { CSV_LABELS } from '../../../common/export/csvLabels';
 import { groupBy } from '../../../domain/collections';
 import { listCheckShares } from '../../../domain/earnings/receivedChecks';
 import { buildCsv, escapeCsvText, formatCsvMoney } from '../../../domain/export/csv';
 import { i18n } from '../../../i18n';
-import { CSV_LABELS } from '../../export/csvLabels';
 
 const CHECK_COLUMNS = [
   'paid_date',

@@ -1,3 +1,4 @@
+import { describeMileage } from '../../../common/expenses/describeMileage';
 import { buildPdfDocument } from '../../../common/pdf/buildPdfDocument';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { ESTIMATE_LISTS } from '../../../domain/earnings/yearEarnings';
@@ -5,7 +6,6 @@ import { formatMoney } from '../../../domain/money';
 import { html } from '../../../domain/pdf/html';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { describeMileage } from '../../expenses/mileage/describeMileage';
 import { describeGroup, getGroupTitle } from '../describeGroup';
 
 function formatAmount(cents, isEstimate) {

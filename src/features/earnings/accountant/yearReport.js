@@ -1,14 +1,14 @@
 import { listReceiptFiles } from '../../../domain/export/receiptFiles';
 import { FILE_EXTENSIONS } from '../../../domain/files';
 import { i18n } from '../../../i18n';
-import { selectProfile } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
 import {
   selectExpenseProductionTitle,
+  selectProfile,
   selectReceiptsByExpenseId,
+  selectWorkStateResolver,
   selectYearSpending,
-} from '../../expenses/expenseSelectors';
-import { selectWorkStateResolver } from '../../export/exportSelectors';
+} from '../../../store/selectors';
+import { createSelector } from '../../../store/selectors/createSelector';
 import { selectYearEarnings } from '../earningsSelectors';
 
 /**

@@ -6,14 +6,14 @@ import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { KeyCard } from '../../../components/KeyCard';
-import { KeyTotal } from '../../../components/KeyTotal';
+import { KeyAmount, KeyCard } from '../../../components/KeyCard';
 import { CardList } from '../../../components/layout/CardList';
 import { goBack } from '../../../components/layout/goBack';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenFooter } from '../../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { sumBy } from '../../../domain/collections';
+import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -41,10 +41,11 @@ export function DayListScreen({ productionId, startDate, endDate }) {
   const isEstimate = pays.some(({ basis }) => basis !== 'actual');
   const summary = (
     <KeyCard style={styles.summary}>
-      <KeyTotal
+      <KeyAmount
         label={t(`editor.dayList.${isEstimate ? 'estimate' : 'total'}`, { count: days.length })}
-        amountCents={sumBy(pays, ({ grossCents }) => grossCents)}
-      />
+      >
+        {formatMoney(sumBy(pays, ({ grossCents }) => grossCents))}
+      </KeyAmount>
       <AppText variant="caption" color="onSurfaceInverseVariant">
         {t('editor.dayList.intro')}
       </AppText>

@@ -14,7 +14,7 @@ import { formatClockRange, formatHours, formatWeekdayDate } from '../../../domai
 import { addClockMinutes, isNearOffsetChange } from '../../../domain/dates';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { BASE_DAY_MINUTES } from '../../../domain/pay/dayRate';
-import { validateShootTimes } from '../../../domain/shoots/shootValidation';
+import { validateShootTimes } from '../../../domain/times/timeValidation';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';

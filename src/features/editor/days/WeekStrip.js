@@ -6,7 +6,7 @@ import { WeekdayTile } from './WeekdayTile';
 import { AppText, MaxFontScaleContext } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
-import { useIsCompact } from '../../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
@@ -46,7 +46,7 @@ export function WeekStrip({
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const today = useToday();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const weekDates = listWeekDates(visibleDate);
   const label = t('editor.days.date');

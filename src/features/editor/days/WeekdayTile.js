@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -5,7 +6,6 @@ import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatFullDate, formatShortWeekday } from '../../../domain/dateFormat';
 import { getDayOfMonth } from '../../../domain/dates';
-import { i18n } from '../../../i18n';
 import { radius, sizes, spacing, tones } from '../../../theme';
 
 /** One date of a `WeekStrip`. It takes the props of `DateCell`, and draws a `caption` as a dot. */
@@ -17,9 +17,10 @@ export function WeekdayTile({
   description,
   ...touchableProps
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
-  const labelParts = [formatFullDate(date), isToday && i18n.t('common.today'), description];
+  const labelParts = [formatFullDate(date), isToday && t('common.today'), description];
   const borderColor = isToday ? colors.onSurface : colors.transparent;
 
   return (

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/form/FieldError';
 import { Icon } from '../../../components/Icon';
-import { useIsStacked } from '../../../components/layout/useIsStacked';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../theme';
@@ -15,7 +15,7 @@ import { sizes, spacing } from '../../../theme';
 /** A row that summarizes `fieldNames` of `form` and opens its children, those fields, in a sheet. */
 export function FieldsRow({ form, fieldNames, icon, title, summary, children }) {
   const { t } = useTranslation();
-  const isStacked = useIsStacked();
+  const { isStacked } = useBreakpoints();
   const { errors } = useFormState({ control: form.control });
   const [isOpen, setIsOpen] = useState(false);
   const error = fieldNames.map((name) => get(errors, name)).find(Boolean);

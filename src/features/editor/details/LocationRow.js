@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldsRow } from './FieldsRow';
 import { StateField } from '../../../common/states/StateField';
+import { CoordinatesField } from '../../../common/zone/CoordinatesField';
 import { Banner } from '../../../components/Banner';
 import { TextField } from '../../../components/form/TextField';
 import { getStateName } from '../../../domain/usStates';
-import { CoordinatesField } from '../../zone/CoordinatesField';
 import { TimeZoneSelect } from '../days/TimeZoneFields';
 
 const FIELD_NAMES = ['locationLabel', 'coordinates'];

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { AvailableWidthContext } from '../../../components/layout/WidthProvider';
+import { AvailableWidthContext } from '../../../components/layout/useBreakpoints';
 import { useSave } from '../../../components/overlay/useSave';
 import { Touchable } from '../../../components/Touchable';
 import { useStore } from '../../../hooks/useStore';

@@ -4,7 +4,7 @@ import { ExpenseEditor } from './ExpenseEditor';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { isTrip } from '../../../domain/earnings/expenses';
 import { useStore } from '../../../hooks/useStore';
-import { selectReceipts } from '../expenseSelectors';
+import { selectReceipts } from '../../../store/selectors';
 
 export function EditExpenseScreen({ expenseId }) {
   const storedExpense = useStore((state) => state.expenses[expenseId]);

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AttachSheet } from '../../../common/files/AttachSheet';
+import { FileNameRow } from '../../../common/files/FileNameRow';
+import { FileThumbnail } from '../../../common/files/FileThumbnail';
 import { IconButton } from '../../../components/IconButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { isPdf } from '../../../domain/files';
 import { useStore } from '../../../hooks/useStore';
-import { AttachSheet } from '../../files/AttachSheet';
-import { FileNameRow } from '../../files/FileNameRow';
-import { FileThumbnail } from '../../files/FileThumbnail';
 
 /** Edits `receiptIds`. A picked file is stored in Files at once, so discarding the form keeps it. */
 export function ReceiptsField({ control, expenseId }) {

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeMileage, describeMiles } from './describeMileage';
 import { TripSheet } from './TripSheet';
+import { describeMileage, describeMiles } from '../../../common/expenses/describeMileage';
 import { ReadOnlyBanner } from '../../../common/subscription/ReadOnlyBanner';
 import { useProAccess } from '../../../common/subscription/useProAccess';
+import { listMonthSections } from '../../../common/years/listMonthSections';
 import { AppText } from '../../../components/AppText';
 import { DateTile } from '../../../components/DateTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { KeyAmount } from '../../../components/KeyAmount';
-import { KeyCard } from '../../../components/KeyCard';
+import { KeyAmount, KeyCard } from '../../../components/KeyCard';
 import { CardList } from '../../../components/layout/CardList';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -24,8 +24,7 @@ import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { selectYearSpending } from '../expenseSelectors';
-import { listMonthSections } from '../listMonthSections';
+import { selectYearSpending } from '../../../store/selectors';
 
 /** The trips of one year. After a save it shows the year of that trip. */
 export function MileageScreen({ initialYear }) {

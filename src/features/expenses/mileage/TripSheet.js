@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { describeMiles } from './describeMileage';
 import { zExpense } from '../../../api/schemas';
+import { describeMiles } from '../../../common/expenses/describeMileage';
 import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { DateTimeField } from '../../../components/form/DateTimeField';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectCheckCaption } from '../../../common/files/fileSelectors';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -16,7 +17,6 @@ import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectDatedPayments } from '../../../store/selectors';
-import { selectCheckCaption } from '../fileSelectors';
 
 const MAX_ROW_COUNT = 20;
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zAttachmentKind } from '../../../api/schemas';
+import { KindField } from '../../../common/files/KindField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
@@ -12,7 +13,6 @@ import { pickChangedFields } from '../../../domain/collections';
 import { isPdf } from '../../../domain/files';
 import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
-import { KindField } from '../KindField';
 
 const fileSchema = z.object({
   name: createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') }),

@@ -8,6 +8,8 @@ import { FileLinks } from './FileLinks';
 import { FilePreview } from './FilePreview';
 import { UploadCard } from './UploadCard';
 import { useFileExport } from './useFileExport';
+import { useLocalFile } from '../../../common/files/useLocalFile';
+import { useShortFileName } from '../../../common/files/useShortFileName';
 import { Button } from '../../../components/Button';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { EditButton } from '../../../components/EditButton';
@@ -23,8 +25,6 @@ import { getDateInZone } from '../../../domain/dates';
 import { formatFileSize, isPdf } from '../../../domain/files';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { useLocalFile } from '../useLocalFile';
-import { useShortFileName } from '../useShortFileName';
 
 export function FileDetail({ attachment, onDelete }) {
   const { t } = useTranslation();

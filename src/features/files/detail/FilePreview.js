@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MissingFileState, PREVIEW_HEIGHT } from './MissingFileState';
+import { LocalImage } from '../../../common/files/LocalImage';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { useTheme } from '../../../context/ThemeContext';
 import { isPdf } from '../../../domain/files';
-import { LocalImage } from '../LocalImage';
 
 const ICON_DIAMETER = 96;
 

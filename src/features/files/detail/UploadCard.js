@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { UploadBadge } from '../../../common/files/UploadBadge';
+import { useUpload } from '../../../common/files/useUpload';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -8,8 +10,6 @@ import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
-import { UploadBadge } from '../UploadBadge';
-import { useUpload } from '../useUpload';
 
 /** The upload of a file that this device holds. */
 export function UploadCard({ fileId }) {

@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { MissingFileState } from './MissingFileState';
 import { useFileExport } from './useFileExport';
 import { ZoomView } from './ZoomView';
+import { LocalImage } from '../../../common/files/LocalImage';
+import { useLocalFile } from '../../../common/files/useLocalFile';
+import { useShortFileName } from '../../../common/files/useShortFileName';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
@@ -13,9 +16,6 @@ import { useServices } from '../../../context/ServicesContext';
 import { ThemeProvider } from '../../../context/ThemeContext';
 import { isPdf } from '../../../domain/files';
 import { useStore } from '../../../hooks/useStore';
-import { LocalImage } from '../LocalImage';
-import { useLocalFile } from '../useLocalFile';
-import { useShortFileName } from '../useShortFileName';
 
 /** Shows a photo, or a PDF where the platform has a `PdfView`, full screen and dark in both themes. */
 export function ViewerScreen({ fileId }) {

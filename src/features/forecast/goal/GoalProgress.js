@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { ProgressRing } from '../../../components/chart/ProgressRing';
 import { EditButton } from '../../../components/EditButton';
-import { useIsCompact } from '../../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatMonth } from '../../../domain/dateFormat';
 import { formatShortMoney } from '../../../domain/money';
@@ -17,7 +17,7 @@ const MIN_DETAILS_WIDTH = 120;
 export function GoalProgress({ summary, onEdit }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const { month, earnedCents, bookedCents, targetCents, progress } = summary;
   const percent = progress.progressPct;
   const header = (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { getOverdueDate } from '../../../domain/payments/paycheckStatus';
+import { getOverdueDate } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { selectPayrollDelay } from '../../../store/selectors';
 

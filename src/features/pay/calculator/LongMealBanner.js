@@ -4,7 +4,7 @@ import { formatDuration } from '../../../common/pay/formatDuration';
 import { Banner } from '../../../components/Banner';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { findLongMealMinutes } from '../../../domain/shoots/shootValidation';
+import { findLongMealMinutes } from '../../../domain/times/timeValidation';
 
 /** A meal that the actor forgot to end runs until wrap, which hides overtime and penalties. */
 export function LongMealBanner({ day, onEdit }) {

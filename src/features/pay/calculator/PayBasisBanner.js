@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { getLocalTime } from '../../../domain/shoots/shootTimes';
+import { getLocalTime } from '../../../domain/times/shootTimes';
 import { useClockValue } from '../../../hooks/useClockValue';
 
 const PROMPT_STYLES = {

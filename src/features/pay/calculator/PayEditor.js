@@ -15,7 +15,7 @@ import { TimesSheet } from '../../../common/times/TimesSheet';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { isPaidDay } from '../../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';

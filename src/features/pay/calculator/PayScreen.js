@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { isPaidDay } from '../../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectDay } from '../../../store/selectors';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUndoWrap } from '../../../common/times/useUndoWrap';
 import { goBack } from '../../../components/layout/goBack';
 import { TextButton } from '../../../components/TextButton';
-import { useUndoWrap } from '../../clock/useUndoWrap';
 
 /** Wrap takes one tap and opens the calculator, so an accidental one is undone here. */
 export function UndoWrapButton({ day }) {

@@ -5,7 +5,7 @@ import { pickChangedFields } from '../../../domain/collections';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { resolvePayRules } from '../../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
-import { pickShootTimes } from '../../../domain/shoots/shootTimes';
+import { pickShootTimes } from '../../../domain/times/shootTimes';
 import { useStore } from '../../../hooks/useStore';
 import { buildDraftEdit, replayEdits } from '../../../store/recordEdits';
 import { selectRates } from '../../../store/selectors';

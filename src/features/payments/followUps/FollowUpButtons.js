@@ -9,8 +9,7 @@ import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { isNonUnionContract } from '../../../domain/pay/contracts';
 import { useStore } from '../../../hooks/useStore';
-import { selectProfile } from '../../../store/selectors';
-import { selectPayrollContact } from '../../contacts/contactSelectors';
+import { selectPayrollContact, selectProfile } from '../../../store/selectors';
 import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
 
 const UNION_PHONE = '855-724-2387';

@@ -31,7 +31,7 @@ export function AmountFields({ form, hasDays, today }) {
         <MoneyField
           control={form.control}
           name="payStubGrossCents"
-          label={t('payments.paycheck.stubGross')}
+          label={t('payments.check.stubGross')}
           onChangeText={(text) => handleAmountChange(text, grossText)}
         />
         <MoneyField

@@ -13,9 +13,9 @@ import { selectDatedPayments, selectProfile } from '../../../store/selectors';
 
 /**
  * Starts from the check of the day with `shootId`, or else from the oldest one that is owed.
- * `isOverPaycheck` is true when that day's `PaycheckScreen` opened it.
+ * `isOpenedFromCheck` is true when that day's `DayCheckScreen` opened it.
  */
-export function NewPaymentScreen({ shootId, productionId, isOverPaycheck }) {
+export function NewPaymentScreen({ shootId, productionId, isOpenedFromCheck }) {
   const { createId } = useServices();
   // Checks of one date apply in id order, so a remainder must sort after the check it completes.
   const [id] = useState(() => createTimeOrderedUuid({ random: parseUuid(createId()) }));
@@ -35,7 +35,7 @@ export function NewPaymentScreen({ shootId, productionId, isOverPaycheck }) {
 
   function openSavedCheck({ shootIds }) {
     // A paid day's screen shows its payment.
-    if (isOverPaycheck && shootIds.includes(shootId)) {
+    if (isOpenedFromCheck && shootIds.includes(shootId)) {
       goBack();
     } else {
       router.replace(`/payment/${id}`);

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
-import { KeyCard } from '../../../components/KeyCard';
-import { KeyFigureRow } from '../../../components/KeyFigureRow';
-import { KeyTotal } from '../../../components/KeyTotal';
+import { KeyAmount, KeyCard, KeyFigures } from '../../../components/KeyCard';
 import { SegmentBar } from '../../../components/SegmentBar';
 import { formatMoney } from '../../../domain/money';
 
@@ -12,10 +10,9 @@ export function OwedCard({ summary, children }) {
 
   return (
     <KeyCard>
-      <KeyTotal
-        label={t(summary.isEstimate ? 'payments.owedWithEstimates' : 'payments.owed')}
-        amountCents={summary.totalCents}
-      />
+      <KeyAmount label={t(summary.isEstimate ? 'payments.owedWithEstimates' : 'payments.owed')}>
+        {formatMoney(summary.totalCents)}
+      </KeyAmount>
       {summary.totalCents > 0 ? (
         <OwedBreakdown summary={summary} />
       ) : (
@@ -42,7 +39,7 @@ function OwedBreakdown({ summary: { overdueCents, shortCents, expectedCents } })
           { value: expectedCents, color: 'primary' },
         ]}
       />
-      <KeyFigureRow
+      <KeyFigures
         figures={[
           {
             label: t('payments.status.overdue'),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DuplicateNotice } from './DuplicateNotice';
+import { ExportButton } from './ExportButton';
 import { OwedCard } from './OwedCard';
 import { PaymentFilters } from './PaymentFilters';
 import { selectItemMatcher } from './paymentSearch';
@@ -26,7 +27,6 @@ import { useToday } from '../../../hooks/useToday';
 import { selectLedger } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
-import { ExportButton } from '../../export/ExportButton';
 import { selectDuplicatePayments } from '../duplicateSelectors';
 import { RemainderRow } from '../RemainderRow';
 

@@ -6,11 +6,11 @@ import { PaymentList } from './PaymentList';
 import { selectPaymentSections } from './paymentSections';
 import { getCheckHref } from '../../../common/payments/describeCheck';
 import { SplitView } from '../../../components/layout/SplitView';
-import { useIsWide } from '../../../components/layout/useIsWide';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { selectOwedSummary } from '../../../store/selectors';
-import { PaycheckScreen } from '../paycheck/PaycheckScreen';
-import { PaymentScreen } from '../paycheck/PaymentScreen';
+import { DayCheckScreen } from '../detail/DayCheckScreen';
+import { PaymentScreen } from '../detail/PaymentScreen';
 
 function listItems(sections) {
   return sections.flatMap((section) => section.items);
@@ -46,7 +46,7 @@ function filterSections(sections, filter) {
  * resets the search and the scroll position.
  */
 export function PaymentsScreen({ requestedFilter, openedAt }) {
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const summary = useClockSelector(selectOwedSummary);
   const allSections = useClockSelector(selectPaymentSections);
   const [selectedItem, setSelectedItem] = useState(null);
@@ -92,6 +92,6 @@ function ItemDetail({ item: { check, payment } }) {
   return payment ? (
     <PaymentScreen key={payment.id} paymentId={payment.id} />
   ) : (
-    <PaycheckScreen key={check.id} shootId={check.days[0].shoot.id} />
+    <DayCheckScreen key={check.id} shootId={check.days[0].shoot.id} />
   );
 }

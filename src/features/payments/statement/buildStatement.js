@@ -12,7 +12,7 @@ import { getDayPay, sumGrossCents } from '../../../domain/pay/dayPay';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
-import { resolveShootTimes } from '../../../domain/shoots/shootTimes';
+import { resolveShootTimes } from '../../../domain/times/shootTimes';
 import { i18n } from '../../../i18n';
 import { describeCause } from '../describeCause';
 import { describeWork, formatDayTimes, hasPricedTimes } from '../describeDay';

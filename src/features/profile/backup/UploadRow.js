@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FileNameRow } from '../../../common/files/FileNameRow';
+import { useUpload } from '../../../common/files/useUpload';
 import { TextButton } from '../../../components/TextButton';
 import { useStore } from '../../../hooks/useStore';
-import { FileNameRow } from '../../files/FileNameRow';
-import { useUpload } from '../../files/useUpload';
 
 /** A failed upload with its reason and Retry, or a running one with its progress and Cancel. */
 export function UploadRow({ fileId }) {

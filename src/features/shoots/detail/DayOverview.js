@@ -2,11 +2,11 @@ import { DayTotalCard } from './DayTotalCard';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { isTodayShoot, isWorkedShoot } from '../../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../../hooks/useClockSelector';
+import { selectShootHold } from '../../../store/selectors';
 import { DayTimesCard } from '../../clock/DayTimesCard';
 import { PayClockCard } from '../../clock/PayClockCard';
 import { CallCard } from '../CallCard';
 import { HoldCard } from '../holds/HoldCard';
-import { selectShootHold } from '../holds/holdSelectors';
 
 /** The cards that lead a shoot's screen: its hold, pay clock, call or total. */
 export function DayOverview({ day }) {

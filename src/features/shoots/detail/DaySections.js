@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { BookingSection } from './BookingSection';
+import { WardrobeSection } from './WardrobeSection';
+import { WeatherCard } from './WeatherCard';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { useServices } from '../../../context/ServicesContext';
 import { ProductionContactsSection } from '../../contacts/ProductionContactsSection';
@@ -8,8 +10,6 @@ import { ShootExpensesSection } from '../../expenses/ShootExpensesSection';
 import { ShootFilesSection } from '../../files/ShootFilesSection';
 import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
 import { ZoneCard } from '../../zone/ZoneCard';
-import { WardrobeSection } from '../toolkit/WardrobeSection';
-import { WeatherCard } from '../toolkit/WeatherCard';
 
 /** Before wrap, what the actor needs on set comes first. */
 export function UpcomingDaySections({ day, hasClock }) {

@@ -4,27 +4,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describePayTotal } from '../../../common/pay/describePayTotal';
 import { PayBar } from '../../../common/pay/PayBar';
-import { PaycheckBadge } from '../../../common/payments/PaycheckBadge';
+import { CheckStatusBadge } from '../../../common/payments/CheckStatusBadge';
 import { STATUS_STYLES } from '../../../common/payments/paymentStatus';
+import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
 import { useTimeZoneLabel } from '../../../common/times/useTimeZoneLabel';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { KeyAmount } from '../../../components/KeyAmount';
-import { KeyCard } from '../../../components/KeyCard';
-import { KeyFigure } from '../../../components/KeyFigure';
+import { KeyAmount, KeyCard, KeyFigures } from '../../../components/KeyCard';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
-import { useIsCompact } from '../../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { Touchable } from '../../../components/Touchable';
 import { formatClockRange, formatClockTime, formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { hasActualWrap } from '../../../domain/shoots/plannedTimes';
+import { hasActualWrap } from '../../../domain/times/plannedTimes';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { i18n } from '../../../i18n';
 import { selectOwedCheck } from '../../../store/selectors';
 import { sizes, spacing } from '../../../theme';
 import { DayTimesCard } from '../../clock/DayTimesCard';
-import { DayTimesSheet } from '../../clock/DayTimesSheet';
 
 // The badge wraps below the caption when it would leave less width than this.
 const MIN_CAPTION_WIDTH = 110;
@@ -73,7 +71,7 @@ function StatusBadge({ day }) {
   const check = useClockSelector((state, clock) => selectOwedCheck(state, clock, day.shoot.id));
 
   if (check?.status !== 'expected') {
-    return <PaycheckBadge day={day} />;
+    return <CheckStatusBadge day={day} />;
   }
   const label = t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
   return <Badge tone={STATUS_STYLES.expected.tone} label={label} />;
@@ -81,7 +79,7 @@ function StatusBadge({ day }) {
 
 function FinalTimes({ shoot }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const timeZoneLabel = useTimeZoneLabel(shoot);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const figures = [
@@ -90,7 +88,6 @@ function FinalTimes({ shoot }) {
     {
       label: t(shoot.wrapsNextDay ? 'payClock.times.wrapNextDay' : 'payClock.times.wrap'),
       value: formatClockTime(shoot.wrapTime),
-      align: 'right',
     },
   ];
   const times = figures.map(({ label, value }) =>
@@ -104,11 +101,7 @@ function FinalTimes({ shoot }) {
         onPress={() => setIsSheetOpen(true)}
         style={styles.times}
       >
-        <SpreadRow>
-          {figures.map((figure) => (
-            <KeyFigure key={figure.label} {...figure} />
-          ))}
-        </SpreadRow>
+        <KeyFigures figures={figures} />
         {timeZoneLabel !== null && (
           <AppText variant="caption" color="onSurfaceInverseVariant">
             {timeZoneLabel}

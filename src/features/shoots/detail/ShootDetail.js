@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CanceledBanner } from './CanceledBanner';
 import { CancellationSheet } from './CancellationSheet';
+import { DayCheckRow } from './DayCheckRow';
 import { DayOverview } from './DayOverview';
 import { PastDaySections, UpcomingDaySections } from './DaySections';
 import { DeleteShootButton } from './DeleteShootButton';
-import { PaycheckLink } from './PaycheckLink';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { describeDateAndRole } from '../../../common/shoots/describeShoot';
 import { Button } from '../../../components/Button';
@@ -18,7 +18,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useSave } from '../../../components/overlay/useSave';
 import { countDaysBetween } from '../../../domain/dates';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { isPaidDay } from '../../../domain/payments/paycheckStatus';
+import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { getDirectionsDestination } from '../../../domain/shoots/directions';
 import { getShootStatus, isTodayShoot } from '../../../domain/shoots/shootStatus';
 import { useActions } from '../../../hooks/useActions';
@@ -116,7 +116,7 @@ export function ShootDetail({ day, onDelete }) {
       <DayOverview day={day} />
       {isUpcoming && hasClock && directionsButton}
       <PaySuggestions day={day} />
-      <PaycheckLink day={day} />
+      <DayCheckRow day={day} />
       {isPast ? (
         <PastDaySections day={day} />
       ) : (

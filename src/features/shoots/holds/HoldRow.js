@@ -4,7 +4,7 @@ import { useHoldButtons } from './useHoldButtons';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { Chip } from '../../../components/Chip';
 import { DateTile } from '../../../components/DateTile';
-import { useIsCompact } from '../../../components/layout/useIsCompact';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 /** A `ListRow` for a Hold, with the buttons that settle all of its days. */
 export function HoldRow({ hold, onPress }) {
   const today = useToday();
-  const isCompact = useIsCompact();
+  const { isCompact } = useBreakpoints();
   const { releaseButtonProps, bookButtonProps } = useHoldButtons(hold);
   const hasButtonsBelow = isCompact || hold.isPassed;
 

@@ -15,12 +15,17 @@ import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { translateOptions } from '../../../i18n/translateOptions';
-import { selectDays, selectDaysNeedingTimes, selectUpcomingDays } from '../../../store/selectors';
+import {
+  selectDays,
+  selectDaysNeedingTimes,
+  selectHolds,
+  selectShootHold,
+  selectUpcomingDays,
+} from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
 import { DayListRow } from '../DayListRow';
 import { HoldRow } from '../holds/HoldRow';
-import { selectHolds, selectShootHold } from '../holds/holdSelectors';
 
 const STATUS_FILTERS = ['upcoming', 'wrapped', 'canceled'];
 

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { SplitView } from '../../../components/layout/SplitView';
 import { TabHeader } from '../../../components/layout/TabHeader';
-import { useIsWide } from '../../../components/layout/useIsWide';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { TextButton } from '../../../components/TextButton';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useSync } from '../../../hooks/useSync';
@@ -18,7 +18,7 @@ import { spacing } from '../../../theme';
 import { ShootDetailScreen } from '../detail/ShootDetailScreen';
 
 export function ShootsScreen() {
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   // Each link from Home has a new `needsTimesAt`, which resets the search and the filter.
   const { needsTimesAt } = useLocalSearchParams();
   const [selectedId, setSelectedId] = useState(null);

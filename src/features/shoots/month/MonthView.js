@@ -7,8 +7,8 @@ import { describeDateCell, describeMonthGross, filterDayGroups } from './describ
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { Card } from '../../../components/Card';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
-import { useIsWide } from '../../../components/layout/useIsWide';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { RowGroup } from '../../../components/RowGroup';
 import { RowSection } from '../../../components/RowSection';
@@ -19,17 +19,21 @@ import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { selectDays, selectUpcomingDays, selectWorkedDays } from '../../../store/selectors';
+import {
+  selectDays,
+  selectHolds,
+  selectUpcomingDays,
+  selectWorkedDays,
+} from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { DayListRow } from '../DayListRow';
 import { HoldRow } from '../holds/HoldRow';
-import { selectHolds } from '../holds/holdSelectors';
 
 /** A month's days with their amounts, above the selected date's shoots and the month's holds. */
 export function MonthView({ onSelect }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
-  const isWide = useIsWide();
+  const { isWide } = useBreakpoints();
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(syncNow);
   const today = useToday();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PaymentScreen } from '../../../../features/payments/paycheck/PaymentScreen';
+import { PaymentScreen } from '../../../../features/payments/detail/PaymentScreen';
 
 export default function PaymentRoute() {
   const { id } = useLocalSearchParams();

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { OccurrenceField } from './OccurrenceField';
+import { USUAL_CALL_TIME } from './ShootTimeFields';
+import { useTimeZoneLabel } from './useTimeZoneLabel';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormSheet } from '../../components/form/FormSheet';
+import { formatLongDate } from '../../domain/dateFormat';
+import { getLocalTime } from '../../domain/times/shootTimes';
+import { useActions } from '../../hooks/useActions';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { i18n } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
+
+const callTimeSchema = z.object({
+  callTime: z.string(i18n.t('payClock.callSheet.required')),
+  isCallSecondOccurrence: z.boolean(),
+});
+
+/**
+ * Asks for the call time of a shoot that has none.
+ * @param {{ checksIn?: boolean }} props Offers the current time, and checks in on saving.
+ */
+export function CallTimeSheet({ shoot, checksIn = false, onClose }) {
+  const { t } = useTranslation();
+  const { recordCheckIn, updateShoot } = useActions();
+  const zoneLabel = useTimeZoneLabel(shoot);
+  const currentTime = getLocalTime(shoot, useCurrentMinute());
+  const form = useForm({
+    resolver: zodResolver(callTimeSchema),
+    defaultValues: {
+      date: shoot.date,
+      timeZone: shoot.timeZone,
+      callTime: checksIn ? currentTime.clockTime : null,
+      isCallSecondOccurrence: checksIn && currentTime.isSecondOccurrence,
+    },
+  });
+  const { control } = form;
+  const callTime = useWatch({ control, name: 'callTime' });
+  const saveCall = checksIn ? recordCheckIn : updateShoot;
+
+  return (
+    <FormSheet
+      title={t('payClock.callSheet.title')}
+      subtitle={joinDetails([formatLongDate(shoot.date), zoneLabel])}
+      form={form}
+      saveLabel={checksIn ? t('payClock.callSheet.checkIn') : t('common.save')}
+      onSave={(callFields) => saveCall(shoot.id, callFields)}
+      onClose={onClose}
+    >
+      <DateTimeField
+        control={control}
+        name="callTime"
+        mode="time"
+        label={t('times.call')}
+        hint={t('payClock.callSheet.hint')}
+        initialPickerValue={USUAL_CALL_TIME}
+      />
+      <OccurrenceField
+        control={control}
+        name="isCallSecondOccurrence"
+        label={t('times.call')}
+        clockTime={callTime}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PayBreakdownSheet } from './PayBreakdownSheet';
+import { DateTile } from '../../../components/DateTile';
+import { useBreakpoints } from '../../../components/layout/useBreakpoints';
+import { ListRow } from '../../../components/ListRow';
+import { RowAmount } from '../../../components/RowAmount';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { countMealPenalties } from '../../../domain/pay/mealPenalties';
+import { i18n } from '../../../i18n';
+import { describeBalance, describeWork, formatDayTimes } from '../describeDay';
+import { SharePdfButton } from '../statement/SharePdfButton';
+
+function describePayBasis(day) {
+  const { basis, payLines } = getDayPay(day);
+  if (basis !== 'actual') {
+    return i18n.t(basis === 'planned' ? 'payments.days.bases.planned' : 'payments.days.guarantee');
+  }
+  const count = countMealPenalties(payLines);
+  return count > 0 ? i18n.t('payments.days.mealPenalties', { count }) : formatDayTimes(day);
+}
+
+/** The days of an expected or received check, each with what the check should pay for it. */
+export function DaysSection({ check, lateFees, today }) {
+  const { t } = useTranslation();
+  const { isCompact } = useBreakpoints();
+  const [openShootId, setOpenShootId] = useState(null);
+  const openDay = check.days.find(({ shoot }) => shoot.id === openShootId);
+  const balances =
+    check.allocations ?? check.days.map((day) => ({ day, dueCents: getDayPay(day).grossCents }));
+
+  return (
+    <Section
+      title={t('payments.days.title')}
+      action={<SharePdfButton check={check} lateFees={lateFees} />}
+    >
+      <RowGroup>
+        {balances.map(({ day, dueCents }) => (
+          <ListRow
+            key={day.shoot.id}
+            leading={<DateTile date={day.shoot.date} />}
+            title={describeWork(day) ?? t(`payments.days.bases.${getDayPay(day).basis}`)}
+            subtitle={describeBalance({ day, dueCents }) ?? describePayBasis(day)}
+            trailing={<RowAmount amountCents={dueCents} />}
+            hasChevron={!isCompact}
+            onPress={() => setOpenShootId(day.shoot.id)}
+          />
+        ))}
+      </RowGroup>
+      {openDay && (
+        <PayBreakdownSheet day={openDay} today={today} onClose={() => setOpenShootId(null)} />
+      )}
+    </Section>
+  );
+}

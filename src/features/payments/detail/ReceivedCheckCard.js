@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { CheckCard } from './CheckCard';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { isRecentPayment } from '../../../domain/payments/ledger';
+import { i18n } from '../../../i18n';
+import { describeVerdict } from '../describeVerdict';
+import { FollowUpButtons } from '../followUps/FollowUpButtons';
+
+/** Leads with a shortfall, else with the most certain amount. */
+function getKeyAmount(check) {
+  if (check.shortfallCents > 0) {
+    return {
+      caption: i18n.t('payments.shortfall.title'),
+      amountCents: check.shortfallCents,
+      amountColor: 'inverseAccent',
+    };
+  }
+  if (!check.isReceivedEstimated) {
+    return { caption: i18n.t('payments.check.received'), amountCents: check.receivedCents };
+  }
+  const captionKey = check.isGrossEstimated ? 'calculatedGross' : 'stubGross';
+  return { caption: i18n.t(`payments.check.${captionKey}`), amountCents: check.grossCents };
+}
+
+function getMessage(check, today) {
+  if (check.days.length === 0) {
+    return check.payment.shootIds.length > 0 ? i18n.t('payments.verdict.daysDeleted') : null;
+  }
+  const { title, sentences } = describeVerdict(check);
+  const isExpired = check.shortfallCents > 0 && !isRecentPayment(check.payment, today);
+  return [
+    check.verdict === 'overpaid' && `${title}.`,
+    ...sentences,
+    isExpired && i18n.t('payments.verdict.expired'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function ReceivedCheckCard({ check, lateFees, today }) {
+  const { t } = useTranslation();
+  const date = formatShortDate(check.payment.receivedDate, today);
+
+  return (
+    <CheckCard
+      {...getKeyAmount(check)}
+      badge={{ tone: 'inverse', label: t('payments.check.paidOn', { date }) }}
+      message={getMessage(check, today)}
+    >
+      {check.days.length > 0 && <FollowUpButtons check={check} lateFees={lateFees} today={today} />}
+    </CheckCard>
+  );
+}

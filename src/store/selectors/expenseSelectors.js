@@ -1,0 +1,64 @@
+import { selectRates } from './accountSelectors';
+import { createSelector, selectArgument } from './createSelector';
+import { selectAttachments } from './fileSelectors';
+import { compareStrings, groupBy } from '../../domain/collections';
+import { getYear } from '../../domain/dates';
+import { isTrip, listCategoryTotals, sumExpenseCents } from '../../domain/earnings/expenses';
+import { buildMileageLog } from '../../domain/earnings/mileage';
+import { listYears } from '../../domain/earnings/years';
+
+const NO_ITEMS = [];
+
+/** Every expense and trip, by date. */
+export const selectExpenses = createSelector([(state) => state.expenses], (expenses) =>
+  Object.values(expenses).sort(
+    (first, second) =>
+      compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
+  ),
+);
+
+/** The years that have an expense or a trip, latest first. */
+export const selectExpenseYears = createSelector([selectExpenses], (expenses) =>
+  listYears(expenses.map(({ date }) => date)),
+);
+
+/** `(state, year)`: the money spent in `year`, by date, and apart from it the mileage log. */
+export const selectYearSpending = createSelector(
+  [selectExpenses, selectRates, selectArgument],
+  (allExpenses, rates, year) => {
+    const records = allExpenses.filter(({ date }) => getYear(date) === year);
+    const expenses = records.filter((expense) => !isTrip(expense));
+    return {
+      expenses,
+      totalCents: sumExpenseCents(expenses),
+      categoryTotals: listCategoryTotals(expenses),
+      mileageLog: buildMileageLog(records.filter(isTrip), rates.mileageRates, year),
+    };
+  },
+);
+
+const selectExpensesByShootId = createSelector([selectExpenses], (expenses) =>
+  groupBy(
+    expenses.filter((expense) => !isTrip(expense)),
+    (expense) => expense.shootId,
+  ),
+);
+
+export function selectShootExpenses(state, shootId) {
+  return selectExpensesByShootId(state).get(shootId) ?? NO_ITEMS;
+}
+
+export const selectReceiptsByExpenseId = createSelector([selectAttachments], (attachments) =>
+  groupBy([...attachments].reverse(), (attachment) => attachment.expenseId),
+);
+
+/** Returns an expense's attachments, oldest first. */
+export function selectReceipts(state, expenseId) {
+  return selectReceiptsByExpenseId(state).get(expenseId) ?? NO_ITEMS;
+}
+
+/** Returns the title of the production that an expense's shoot or check belongs to, or null. */
+export function selectExpenseProductionTitle(state, { shootId, paymentId }) {
+  const parent = state.shoots[shootId] ?? state.payments[paymentId];
+  return state.productions[parent?.productionId]?.title ?? null;
+}

@@ -1,0 +1,13 @@
+import { createSelector, selectToday } from './createSelector';
+import { selectDays } from './daySelectors';
+import { groupHolds } from '../../domain/shoots/holds';
+
+/** `(state, clock)`: see `groupHolds`. */
+export const selectHolds = createSelector([selectDays, selectToday], groupHolds);
+
+/** Returns the Hold that contains a shoot, or undefined. */
+export function selectShootHold(state, clock, shootId) {
+  return selectHolds(state, clock).find(({ days }) =>
+    days.some(({ shoot }) => shoot.id === shootId),
+  );
+}
