@@ -1,10 +1,15 @@
 import { splitPlan } from '../../src/domain/import/splitPlan';
 import { getImportAccount } from '../../src/features/import/getImportAccount';
+import {
+  findOrCreateProduction,
+  renameProduction,
+} from '../../src/store/actions/productionActions';
 import { selectImports, selectProfile } from '../../src/store/selectors';
 import { planFile } from '../domain/import/support';
 import { createTestClient } from '../support/createTestClient';
 import { buildDay, buildRecords } from '../support/factories';
 import { buildJobRows, JOBS_CSV, RESIDUALS_CSV } from '../support/importFiles';
+import { runTestAction } from '../support/transactions';
 
 const SOURCE = { importId: 'import-1', fileName: 'jobs.csv' };
 const HEADER = 'Date,Show,Gross,Paid on\n';
@@ -59,7 +64,7 @@ describe('importing again', () => {
     await importFile(client, JOBS_CSV);
     const [{ id, productionId }] = client.listRecords('shoots');
     await client.actions.updateShoot(id, { date: '2026-05-01' });
-    await client.actions.renameProduction(productionId, 'Pine Ridge, Season 2');
+    await runTestAction(client, renameProduction, productionId, 'Pine Ridge, Season 2');
 
     expect(splitPlan(await importFile(client, JOBS_CSV))).toEqual([]);
   });
@@ -92,7 +97,7 @@ describe('importing again', () => {
 
 test('an imported title gets the id of the same title typed on another device', async () => {
   const [client, otherClient] = [await createTestClient(), await createTestClient()];
-  const { id } = await otherClient.actions.findOrCreateProduction('PINE RIDGE');
+  const { id } = await runTestAction(otherClient, findOrCreateProduction, 'PINE RIDGE');
 
   await importFile(client, JOBS_CSV);
 

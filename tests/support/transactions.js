@@ -1,9 +1,9 @@
 import { buildContact, createTestId } from './factories';
 import { runAction } from '../../src/store/createActions';
 
-/** Runs `action(transaction)` on the client's store, and resolves with its result. */
-export function runTestAction({ store }, action) {
-  return runAction({ store, createId: createTestId, getNow: Date.now }, action);
+/** Runs `action(transaction, ...parameters)` on the client's store, and resolves with its result. */
+export function runTestAction({ store }, action, ...parameters) {
+  return runAction({ store, createId: createTestId, getNow: Date.now }, action, ...parameters);
 }
 
 export function saveContacts(client, contactCount, overrides) {

@@ -1,16 +1,43 @@
-// Every function exported here becomes a method of `useActions()`: see createActions.
-export * from './bookingActions';
-export * from './budgetActions';
-export * from './clockActions';
-export * from './contactActions';
-export * from './expenseActions';
-export * from './fileActions';
-export * from './followUpActions';
-export * from './importActions';
-export * from './paycheckActions';
-export * from './paymentActions';
-export * from './productionActions';
-export * from './profileActions';
-export * from './recordActions';
-export * from './shootActions';
-export * from './zoneActions';
+// The methods of `useActions()`: see createActions. Other exports of these files are helpers.
+export { bookDays, editShoot } from './bookingActions';
+export { addBudgetCategory, copyBudget } from './budgetActions';
+export {
+  confirmShootTimes,
+  endMeal,
+  recordCheckIn,
+  startMeal,
+  undoWrap,
+  wrapShoot,
+} from './clockActions';
+export { markContactsDistinct, saveContactMerge, setProductionLink } from './contactActions';
+export { saveExpense } from './expenseActions';
+export {
+  completeFileTransfer,
+  queueAttachment,
+  queueProfilePhoto,
+  requeueLocalFiles,
+  updatePendingFile,
+} from './fileActions';
+export { saveFollowUp } from './followUpActions';
+export { importBatch, undoImportBatch } from './importActions';
+export { acceptPaySuggestion, dismissPaySuggestion, savePaycheck } from './paycheckActions';
+export {
+  deletePayment,
+  dismissShortfall,
+  restoreShortfall,
+  savePayment,
+  setCheckDueDate,
+} from './paymentActions';
+export { mergeProductions } from './productionActions';
+export { updateProfile } from './profileActions';
+export { deleteRecord, saveRecord, setDeviceValue, updateRecord } from './recordActions';
+export {
+  bookHold,
+  cancelShoot,
+  deleteShoot,
+  releaseHold,
+  restoreShoot,
+  saveShoot,
+  updateShoot,
+} from './shootActions';
+export { deleteCustomZone, measureShootDistance, restorePin, saveCustomZone } from './zoneActions';
