@@ -25,13 +25,23 @@ export function formatDateRange(days, today) {
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}${yearSuffix}`;
 }
 
-/** "Jan 4–8" or "Thu, Jan 28". A row is narrow, so recent dates omit even last year. */
+/** Returns the date whose year is omitted: `date` if it is recent, else `today`. */
+function getYearReferenceDate(date, today) {
+  return Math.abs(countDaysBetween(date, today)) <= RECENT_DAY_COUNT ? date : today;
+}
+
+/** Like `formatDateRange`, for a narrow row: work within 120 days of `today` has no year. */
+export function formatShortDateRange(days, today) {
+  return formatDateRange(days, getYearReferenceDate(days.at(-1).shoot.date, today));
+}
+
+/** Like `formatShortDateRange`, but a single date without a year has its weekday: "Thu, Jan 28". */
 export function formatWorkDates(days, today) {
   const { date } = days[0].shoot;
-  const referenceDate = Math.abs(countDaysBetween(date, today)) <= RECENT_DAY_COUNT ? date : today;
-  return date === days.at(-1).shoot.date && getYear(date) === getYear(referenceDate)
+  const omitsYear = getYear(date) === getYear(getYearReferenceDate(date, today));
+  return date === days.at(-1).shoot.date && omitsYear
     ? formatWeekdayDate(date)
-    : formatDateRange(days, referenceDate);
+    : formatShortDateRange(days, today);
 }
 
 /** "Jan 4–8 · 5 days" or "Thu, Jan 28" */

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDateRange } from '../../common/payments/describeCheck';
+import { formatShortDateRange } from '../../common/payments/describeCheck';
 import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
-import { countDaysBetween } from '../../domain/dates';
 import { compareDays } from '../../domain/times/shootOrder';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-
-// Older work is shown with its year.
-const MAX_RECENT_DAY_COUNT = 300;
 
 /** "Night Desk · Jan 4–8" for one production's Days, else "Night Desk +1". */
 function describeDays(days, today) {
@@ -21,10 +17,7 @@ function describeDays(days, today) {
   if (titles.length > 1) {
     return i18n.t('home.summary.otherTitles', { title: titles[0], count: titles.length - 1 });
   }
-  const sortedDays = [...days].sort(compareDays);
-  const endDate = sortedDays.at(-1).shoot.date;
-  const isRecent = countDaysBetween(endDate, today) <= MAX_RECENT_DAY_COUNT;
-  return joinDetails([titles[0], formatDateRange(sortedDays, isRecent ? endDate : today)]);
+  return joinDetails([titles[0], formatShortDateRange([...days].sort(compareDays), today)]);
 }
 
 /** A row of `SummaryCard` with an optional amount. Without `subtitle` it describes `days`. */
