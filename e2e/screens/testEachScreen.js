@@ -13,9 +13,9 @@ import { payScreens } from './pay';
 import { paymentsScreens } from './payments';
 import { profileScreens } from './profile';
 import { shootsScreens } from './shoots';
+import { shootSectionsScreens } from './shootSections';
 import { subscriptionScreens } from './subscription';
 import { syncScreens } from './sync';
-import { toolkitScreens } from './toolkit';
 import { zoneScreens } from './zone';
 import { EXPENSE_IDS } from '../../dev/demo/buildExpenses';
 import { PAYMENT_IDS } from '../../dev/demo/buildPayments';
@@ -32,7 +32,7 @@ const SCREENS = [
   ...clockScreens,
   ...shootsScreens,
   ...editorScreens,
-  ...toolkitScreens,
+  ...shootSectionsScreens,
   ...zoneScreens,
   ...payScreens,
   ...paymentsScreens,

@@ -1,3 +1,4 @@
+import { isPayableShoot } from './cancellation';
 import { isUnionContract } from './contracts';
 import { applyShootChanges, getDayPay, sumGrossCents } from './dayPay';
 import { getDayRateCents } from './dayRate';
@@ -51,9 +52,7 @@ export function listPaySuggestions(day, productionDays, rates) {
   if (!isUnionContract(day.shoot.contractType) || getDayPay(day).basis === 'invalid') {
     return [];
   }
-  const shoots = productionDays
-    .map(({ shoot }) => shoot)
-    .filter((shoot) => !shoot.isTentative && (!shoot.isCanceled || shoot.cancellationPayPct > 0));
+  const shoots = productionDays.map(({ shoot }) => shoot).filter(isPayableShoot);
   const periodDays = productionDays.filter(
     ({ shoot }) => shoot === day.shoot || day.periodShoots.includes(shoot),
   );

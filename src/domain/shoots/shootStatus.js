@@ -2,6 +2,7 @@
 import { lruMemoize, weakMapMemoize } from 'reselect';
 
 import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { isPayableShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
 import { hasActualWrap, hasPlannedTimes } from '../times/plannedTimes';
 import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from '../times/shootTimes';
@@ -65,7 +66,7 @@ export function isUpcomingShoot(shoot, clock) {
 /** True for a day that is earned and owed: wrapped, past, or canceled with pay from its date on. */
 export function isWorkedShoot(shoot, clock) {
   if (shoot.isCanceled) {
-    return shoot.cancellationPayPct > 0 && !shoot.isTentative && shoot.date <= clock.today;
+    return isPayableShoot(shoot) && shoot.date <= clock.today;
   }
   return getShootStatus(shoot, clock) === 'wrapped';
 }

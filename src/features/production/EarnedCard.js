@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectEarningDays, selectProductionTotals } from './productionSelectors';
+import { selectEarnedDayCount, selectProductionTotals } from './productionSelectors';
 import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
@@ -9,10 +9,10 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 export function EarnedCard({ productionId }) {
   const { t } = useTranslation();
   const { paidCents, owedCents, isEstimate } = useClockSelector((state, clock) =>
-    selectProductionTotals(state, productionId, clock),
+    selectProductionTotals(state, clock, productionId),
   );
-  const dayCount = useClockSelector(
-    (state, clock) => selectEarningDays(state, productionId, clock).size,
+  const dayCount = useClockSelector((state, clock) =>
+    selectEarnedDayCount(state, clock, productionId),
   );
   const label = t('production.earned', { count: dayCount });
   const paid = formatMoney(paidCents);

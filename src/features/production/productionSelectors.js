@@ -1,5 +1,6 @@
-// Each selector takes `(state, productionId)`, and some a third `clock`.
+// Unless stated otherwise, each selector takes `(state, productionId)`.
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
+import { isUnpaidCancellation } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
@@ -9,7 +10,7 @@ import {
   selectExpectedChecks,
   selectLedger,
   selectShortChecks,
-  selectWorkedDays,
+  selectWorkedOrPaidDays,
 } from '../../store/selectors';
 import {
   createListSelector,
@@ -17,8 +18,8 @@ import {
   selectArgument,
 } from '../../store/selectors/createSelector';
 
-function passClock(selector) {
-  return (state, _productionId, clock) => selector(state, clock);
+function selectProductionId(_state, _clock, productionId) {
+  return productionId;
 }
 
 function filterByProduction(items, productionId) {
@@ -27,15 +28,14 @@ function filterByProduction(items, productionId) {
 
 const selectProductionDays = createListSelector([selectDays, selectArgument], filterByProduction);
 
-/** The days that were worked or paid. */
-export const selectEarningDays = createSelector(
-  [selectProductionDays, passClock(selectWorkedDays), selectArgument],
-  (days, workedDays, productionId) =>
-    new Set([...filterByProduction(workedDays, productionId), ...days.filter(isPaidDay)]),
+/** `(state, clock, productionId)`: the number of the production's worked or paid days. */
+export const selectEarnedDayCount = createSelector(
+  [selectWorkedOrPaidDays, selectProductionId],
+  (days, productionId) => filterByProduction(days, productionId).length,
 );
 
 function isListedDay(day) {
-  return !day.shoot.isCanceled || day.shoot.cancellationPayPct > 0 || isPaidDay(day);
+  return !isUnpaidCancellation(day.shoot) || isPaidDay(day);
 }
 
 /** Returns `{ id, days }` for each Monday-to-Sunday week, the latest first. */
@@ -55,14 +55,14 @@ function sumPaidCents(payment, shootIds, ledger) {
   );
 }
 
-/** The gross of the production's days that has been paid, and that is still owed. */
+/** `(state, clock, productionId)`: the paid gross and the owed gross of the production's days. */
 export const selectProductionTotals = createSelector(
   [
-    selectProductionDays,
+    (state, _clock, productionId) => selectProductionDays(state, productionId),
     selectLedger,
-    passClock(selectExpectedChecks),
-    passClock(selectShortChecks),
-    selectArgument,
+    selectExpectedChecks,
+    selectShortChecks,
+    selectProductionId,
   ],
   (days, ledger, expectedChecks, shortChecks, productionId) => {
     const shootIds = new Set(days.map(({ shoot }) => shoot.id));

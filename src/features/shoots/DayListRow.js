@@ -8,6 +8,7 @@ import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours, formatShortDate } from '../../domain/dateFormat';
+import { isPayableShoot } from '../../domain/pay/cancellation';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
@@ -90,7 +91,7 @@ function DaySummary({ day, status }) {
       label={t(`shoots.status.${isReleased ? 'released' : status}`)}
     />
   );
-  return shoot.isCanceled && grossCents > 0 ? (
+  return shoot.isCanceled && isPayableShoot(shoot) ? (
     <RowAmount amountCents={grossCents}>{badge}</RowAmount>
   ) : (
     badge

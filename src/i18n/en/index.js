@@ -23,5 +23,4 @@ export { profile } from './profile';
 export { shoots } from './shoots';
 export { subscription } from './subscription';
 export { times } from './times';
-export { toolkit } from './toolkit';
 export { zone } from './zone';

@@ -2,6 +2,7 @@
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
+import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
@@ -10,15 +11,9 @@ import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payr
 
 const selectPaidDays = createListSelector([selectDays], (days) => days.filter(isPaidDay));
 
-function isPayableBooking({ isTentative, isCanceled, cancellationPayPct }) {
-  return !isTentative && (!isCanceled || cancellationPayPct > 0);
-}
-
 const selectBookedDays = createListSelector([selectDays, selectOwedDays], (days, owedDays) => {
   const owedDaySet = new Set(owedDays);
-  return days.filter(
-    (day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableBooking(day.shoot),
-  );
+  return days.filter((day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableShoot(day.shoot));
 });
 
 const selectDelaySamples = createSelector([selectPaidDays], collectDelaySamples);

@@ -40,11 +40,6 @@ export function createIdSequence(name, isTaken = () => false) {
   };
 }
 
-/** A released hold or an unpaid cancellation is not the day that a file says was worked. */
-export function isMatchableShoot({ isCanceled, cancellationPayPct }) {
-  return !isCanceled || cancellationPayPct > 0;
-}
-
 /** Returns the ids of the shoots that a dated payment covers, even if they are not stored yet. */
 export function collectPaidShootIds(payments) {
   return new Set(payments.flatMap(({ receivedDate, shootIds }) => (receivedDate ? shootIds : [])));

@@ -1,8 +1,9 @@
 import isEqual from 'lodash.isequal';
 
 import { createProductionIndex } from './createProductionIndex';
-import { collectPaidShootIds, isMatchableShoot, pairItems } from './matching';
+import { collectPaidShootIds, pairItems } from './matching';
 import { zRecordBatch } from '../../../api/schemas';
+import { isUnpaidCancellation } from '../../pay/cancellation';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../../recordDefaults';
 import { normalizeText } from '../../text';
 
@@ -15,7 +16,7 @@ const { photoUrl: _photoUrl, ...PROFILE_DEFAULTS } = {
 const ID_RULE = { getKey: ({ id }) => id };
 // What makes a record the same as one that was entered by hand or imported from a spreadsheet.
 const CONTENT_KEYS = {
-  shoots: (shoot) => [shoot.productionId, shoot.date, isMatchableShoot(shoot)],
+  shoots: (shoot) => [shoot.productionId, shoot.date, isUnpaidCancellation(shoot)],
   payments: (payment) => [
     payment.kind,
     payment.productionId,

@@ -1,4 +1,5 @@
-import { createIdSequence, isMatchableShoot, pairItems } from './matching';
+import { createIdSequence, pairItems } from './matching';
+import { isUnpaidCancellation } from '../../pay/cancellation';
 import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
 import { buildPayRules } from '../../pay/payRules';
@@ -75,7 +76,8 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
   const keysByRowId = new Map(drafts.map(({ rowId, key }) => [rowId, key]));
   const candidates = Object.values(shoots)
     .filter(
-      (shoot) => keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || isMatchableShoot(shoot),
+      (shoot) =>
+        keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || !isUnpaidCancellation(shoot),
     )
     .map((shoot) => ({
       shoot,

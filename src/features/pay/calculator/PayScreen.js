@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { isUnpaidCancellation } from '../../../domain/pay/cancellation';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -32,7 +33,7 @@ function PayCalculator({ day }) {
     />
   );
 
-  if (shoot.isCanceled && shoot.cancellationPayPct === 0) {
+  if (isUnpaidCancellation(shoot)) {
     return (
       <ScrollScreen header={header}>
         <EmptyState

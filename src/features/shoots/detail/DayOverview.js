@@ -1,4 +1,5 @@
 import { DayTotalCard } from './DayTotalCard';
+import { isPayableShoot } from '../../../domain/pay/cancellation';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { isTodayShoot, isWorkedShoot } from '../../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../../hooks/useClockSelector';
@@ -19,7 +20,7 @@ export function DayOverview({ day }) {
     return <HoldCard hold={hold} />;
   }
   if (shoot.isCanceled) {
-    return shoot.cancellationPayPct > 0 && <DayTotalCard day={day} />;
+    return isPayableShoot(shoot) && <DayTotalCard day={day} />;
   }
   if (shoot.workType === 'idle' || (isWorked && !hasClock)) {
     return <DayTotalCard day={day} />;

@@ -21,7 +21,7 @@ const SOURCES = zWardrobeItem.shape.source.options;
 const NEW_ITEM = { ...RECORD_DEFAULTS.wardrobeItems, name: '' };
 
 const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).extend({
-  name: createTextSchema({ requiredMessage: i18n.t('toolkit.wardrobe.nameRequired') }),
+  name: createTextSchema({ requiredMessage: i18n.t('shoots.wardrobe.nameRequired') }),
 });
 
 /** Edits `item`, or adds one to the shoot when `item` is omitted. */
@@ -44,12 +44,12 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
 
   const deleteButton = item && (
     <DeleteButton
-      label={t('toolkit.wardrobe.delete')}
-      title={t('toolkit.wardrobe.deleteTitle', { name: item.name })}
+      label={t('shoots.wardrobe.delete')}
+      title={t('shoots.wardrobe.deleteTitle', { name: item.name })}
       message={
         isOnlyFitting && !hasTypedFitting
-          ? t('toolkit.wardrobe.deleteLastFittingMessage')
-          : t('toolkit.wardrobe.deleteMessage')
+          ? t('shoots.wardrobe.deleteLastFittingMessage')
+          : t('shoots.wardrobe.deleteMessage')
       }
       onDelete={() => deleteRecord('wardrobeItems', item.id)}
       onDeleted={onClose}
@@ -58,7 +58,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
 
   return (
     <FormSheet
-      title={item ? t('toolkit.wardrobe.edit') : t('toolkit.wardrobe.add')}
+      title={item ? t('shoots.wardrobe.edit') : t('shoots.wardrobe.add')}
       form={form}
       secondaryAction={deleteButton}
       onSave={saveItem}
@@ -67,22 +67,22 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
       <TextField
         control={form.control}
         name="name"
-        label={t('toolkit.wardrobe.name')}
-        placeholder={t('toolkit.wardrobe.namePlaceholder')}
+        label={t('shoots.wardrobe.name')}
+        placeholder={t('shoots.wardrobe.namePlaceholder')}
         autoComplete="off"
       />
       <ChipField
         control={form.control}
         name="source"
-        label={t('toolkit.wardrobe.source')}
-        options={translateOptions('toolkit.wardrobe.sources', SOURCES)}
+        label={t('shoots.wardrobe.source')}
+        options={translateOptions('shoots.wardrobe.sources', SOURCES)}
       />
       <SwitchField
         control={form.control}
         name="fitting"
-        label={t('toolkit.wardrobe.fitting')}
+        label={t('shoots.wardrobe.fitting')}
         hint={t(
-          hasTypedFitting ? 'toolkit.wardrobe.typedFittingHint' : 'toolkit.wardrobe.fittingHint',
+          hasTypedFitting ? 'shoots.wardrobe.typedFittingHint' : 'shoots.wardrobe.fittingHint',
         )}
       />
     </FormSheet>

@@ -28,12 +28,12 @@ export function WardrobeSection({ shootId }) {
   return (
     <>
       <RowSection
-        title={t('toolkit.wardrobe.title')}
-        buttonProps={{ 'aria-label': t('toolkit.wardrobe.add') }}
+        title={t('shoots.wardrobe.title')}
+        buttonProps={{ 'aria-label': t('shoots.wardrobe.add') }}
         emptyRow={{
           icon: 'shirt-outline',
-          title: t('toolkit.wardrobe.emptyTitle'),
-          subtitle: t('toolkit.wardrobe.emptyMessage'),
+          title: t('shoots.wardrobe.emptyTitle'),
+          subtitle: t('shoots.wardrobe.emptyMessage'),
         }}
         onAdd={() => setIsAdding(true)}
       >
@@ -44,10 +44,8 @@ export function WardrobeSection({ shootId }) {
               <IconCircle icon="shirt-outline" tone={item.fitting ? 'primary' : 'neutral'} />
             }
             title={item.name}
-            subtitle={t(`toolkit.wardrobe.sources.${item.source}`)}
-            trailing={
-              item.fitting && <Badge tone="primary" label={t('toolkit.wardrobe.fitting')} />
-            }
+            subtitle={t(`shoots.wardrobe.sources.${item.source}`)}
+            trailing={item.fitting && <Badge tone="primary" label={t('shoots.wardrobe.fitting')} />}
             onPress={() => setEditedItemId(item.id)}
           />
         ))}

@@ -41,7 +41,7 @@ function WeatherContent({ shoot }) {
   const { t } = useTranslation();
   const isOnline = useSession((session) => session.isOnline);
   if (shoot.lat === null) {
-    return <WeatherNotice message={t('toolkit.weather.noCoordinates')} />;
+    return <WeatherNotice message={t('shoots.weather.noCoordinates')} />;
   }
   if (!isOnline) {
     return <WeatherNotice icon="cloud-offline-outline" message={t('common.unavailableOffline')} />;
@@ -57,7 +57,7 @@ function WeatherForecast({ shoot: { date, lat, lng } }) {
   const { status, response: forecast, retryRequest } = useRequest(fetchForecast, { key });
   if (status === 'loading') {
     return (
-      <SkeletonGroup label={t('toolkit.weather.loading')}>
+      <SkeletonGroup label={t('shoots.weather.loading')}>
         <Skeleton width={ICON_SIZE} height={ICON_SIZE} />
         <Skeleton width="50%" height={typography.screenTitle.fontSize} />
         <Skeleton height={typography.screenTitle.fontSize} />
@@ -66,25 +66,25 @@ function WeatherForecast({ shoot: { date, lat, lng } }) {
   }
   if (status === 'failed') {
     return (
-      <WeatherNotice icon="alert-circle-outline" message={t('toolkit.weather.error')}>
+      <WeatherNotice icon="alert-circle-outline" message={t('shoots.weather.error')}>
         <TextButton label={t('common.retry')} onPress={retryRequest} style={styles.retryButton} />
       </WeatherNotice>
     );
   }
   if (!forecast) {
-    return <WeatherNotice message={t('toolkit.weather.noResult')} />;
+    return <WeatherNotice message={t('shoots.weather.noResult')} />;
   }
   return (
     <View accessible>
       <Icon size={ICON_SIZE} {...CONDITION_ICONS[forecast.condition]} />
       <AppText variant="screenTitle" style={styles.heading}>
-        {t('toolkit.weather.temperature', { degrees: forecast.highFahrenheit })}
+        {t('shoots.weather.temperature', { degrees: forecast.highFahrenheit })}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
-        {t(`toolkit.weather.conditions.${forecast.condition}`)}
+        {t(`shoots.weather.conditions.${forecast.condition}`)}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('toolkit.weather.details', { ...forecast, context: forecast.condition })}
+        {t('shoots.weather.details', { ...forecast, context: forecast.condition })}
       </AppText>
     </View>
   );
@@ -96,7 +96,7 @@ function WeatherNotice({ icon = 'partly-sunny-outline', message, children }) {
     <View>
       <Icon name={icon} size={ICON_SIZE} color="onSurfaceVariant" />
       <AppText variant="bodyStrong" style={styles.heading}>
-        {t('toolkit.weather.title')}
+        {t('shoots.weather.title')}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         {message}

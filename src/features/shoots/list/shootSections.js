@@ -2,13 +2,14 @@ import { groupBy } from '../../../domain/collections';
 import { formatMonth } from '../../../domain/dateFormat';
 import { getMonth } from '../../../domain/dates';
 import { formatMoney } from '../../../domain/money';
+import { isPayableShoot } from '../../../domain/pay/cancellation';
 import { isOnHold } from '../../../domain/shoots/holds';
 import { i18n } from '../../../i18n';
 import { summarizeDays } from '../summarizeDays';
 
 function describeMonthTotal(days) {
   const { dateCount, grossCents } = summarizeDays(
-    days.filter(({ shoot }) => !shoot.isCanceled || shoot.cancellationPayPct > 0),
+    days.filter(({ shoot }) => isPayableShoot(shoot)),
   );
   return dateCount === 0
     ? undefined

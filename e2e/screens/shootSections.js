@@ -17,7 +17,7 @@ function buildSheetScreen({ buttonName, sheetName, ...screen }) {
   };
 }
 
-export const toolkitScreens = [
+export const shootSectionsScreens = [
   buildSheetScreen({
     name: 'wardrobe-add',
     buttonName: 'Add wardrobe item',

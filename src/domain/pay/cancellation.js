@@ -1,0 +1,9 @@
+/** Returns true for a canceled shoot that pays nothing. A released hold never pays. */
+export function isUnpaidCancellation({ isCanceled, isTentative, cancellationPayPct }) {
+  return isCanceled && (isTentative || cancellationPayPct === 0);
+}
+
+/** Returns true for a confirmed booking that earns pay, including one canceled with pay. */
+export function isPayableShoot(shoot) {
+  return !shoot.isTentative && !isUnpaidCancellation(shoot);
+}
