@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { selectPreviousPeriodCents } from './earningsSelectors';
 import { MonthlyChart } from './MonthlyChart';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -13,6 +12,7 @@ import { formatMoney } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectPreviousPeriodCents } from '../../store/selectors';
 
 export function EarningsCard({ year, earnings }) {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { getGroupTitle } from './describeGroup';
-import { selectYearEarnings } from './earningsSelectors';
 import { GrossAmount } from './GrossAmount';
 import { formatWorkDates, getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
 import { listMonthSections } from '../../common/years/listMonthSections';
@@ -20,6 +19,7 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectYearEarnings } from '../../store/selectors';
 
 /** A correction can remove the last check of a group while its list is open. */
 function findCheckList(earnings, list, groupKey) {

@@ -5,11 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { AccountantSheet } from './accountant/AccountantSheet';
 import { EarningsBreakdown, EstimateNotices } from './EarningsBreakdown';
 import { EarningsCard } from './EarningsCard';
-import {
-  selectEarningsYears,
-  selectLatestPaymentYear,
-  selectYearEarnings,
-} from './earningsSelectors';
 import { UnionProgressCard } from './union/UnionProgressCard';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
@@ -23,6 +18,11 @@ import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import {
+  selectEarningsYears,
+  selectLatestPaymentYear,
+  selectYearEarnings,
+} from '../../store/selectors';
 import { sizes } from '../../theme';
 
 export function EarningsScreen() {

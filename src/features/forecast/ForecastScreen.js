@@ -1,14 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ForecastContent } from './ForecastContent';
-import { GoalCard } from './goal/GoalCard';
+import { ForecastCard } from './ForecastCard';
+import { GoalCard } from './GoalCard';
+import { WeekSection } from './WeekSection';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/layout/Columns';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useSync } from '../../hooks/useSync';
+import { selectForecast } from '../../store/selectors';
 import { sizes } from '../../theme';
 
 export function ForecastScreen() {
@@ -28,5 +32,24 @@ export function ForecastScreen() {
     >
       {hasPro ? <ForecastContent /> : <Columns first={lockedCard} second={<GoalCard />} />}
     </ScrollScreen>
+  );
+}
+
+function ForecastContent() {
+  const forecast = useClockSelector(selectForecast);
+  const [selectedStartDate, setSelectedStartDate] = useState(null);
+  const selectedWeek =
+    forecast.weeks.find((week) => week.startDate === selectedStartDate) ??
+    forecast.weeks.find((week) => week.items.length > 0);
+
+  return (
+    <>
+      <ForecastCard
+        forecast={forecast}
+        selectedWeek={selectedWeek}
+        onSelectWeek={setSelectedStartDate}
+      />
+      <Columns first={<GoalCard />} second={selectedWeek && <WeekSection week={selectedWeek} />} />
+    </>
   );
 }

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeMilestone } from '../../common/goals/describeMilestone';
 import { DESTINATIONS } from '../../common/navigation/destinations';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { formatMonth } from '../../domain/dateFormat';
 import { formatShortMoney, formatWholeDollars } from '../../domain/money';
 import { spacing } from '../../theme';
-import { describeMilestone } from '../forecast/goal/describeMilestone';
-import { GoalBar } from '../forecast/goal/GoalBar';
 
 function openForecast() {
   router.navigate(DESTINATIONS.forecast.href);
@@ -32,7 +32,7 @@ export function GoalPromptRow({ month }) {
   );
 }
 
-/** @param {{ summary: object }} props The result of `useGoalSummary`. */
+/** @param {{ summary: object }} props The result of `selectGoalSummary`. */
 export function GoalSummaryCard({ summary }) {
   const { t } = useTranslation();
   const { month, earnedCents, bookedCents, targetCents, progress } = summary;
@@ -63,7 +63,13 @@ export function GoalSummaryCard({ summary }) {
           </AppText>
         )}
       </View>
-      {progress && <GoalBar summary={summary} />}
+      {progress && (
+        <ProgressBar
+          label={t('forecast.goal.percentLabel', { percent: progress.progressPct })}
+          percent={progress.progressPct}
+          pendingPercent={progress.bookedPct}
+        />
+      )}
       {messages.length > 0 && (
         <AppText variant="caption" color="onSurfaceVariant">
           {messages.join('\n')}

@@ -10,19 +10,19 @@ import { Columns } from '../../components/layout/Columns';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { useTheme } from '../../context/ThemeContext';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import { selectDays } from '../../store/selectors';
+import { selectDays, selectGoalSummary } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { SetupCard } from '../editor/setup/SetupCard';
-import { useGoalSummary } from '../forecast/goal/useGoalSummary';
 
 export function HomeScreen() {
   const { colors } = useTheme();
   const { syncNow } = useSync();
   const { isWide } = useBreakpoints();
   const hasShoots = useStore((state) => selectDays(state).length > 0);
-  const goalSummary = useGoalSummary();
+  const goalSummary = useClockSelector(selectGoalSummary);
   const hasGoalCard =
     goalSummary.progress !== null || goalSummary.earnedCents + goalSummary.bookedCents > 0;
   return (

@@ -4,8 +4,11 @@ import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import { sumBy } from '../../../src/domain/collections';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
 import { selectIncome } from '../../../src/features/budget/budgetSelectors';
-import { selectGoalSummary } from '../../../src/features/forecast/forecastSelectors';
-import { selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
+import {
+  selectExportSource,
+  selectGoalSummary,
+  selectOwedSummary,
+} from '../../../src/store/selectors';
 import { PROPERTY_OPTIONS } from '../../domain/support';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import { historyArbitrary } from '../../support/historyArbitrary';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { GoalCard } from '../../../src/features/forecast/goal/GoalCard';
+import { GoalCard } from '../../../src/features/forecast/GoalCard';
 import { LAPSED_ACCOUNT } from '../../support/accounts';
 import { buildGoal, buildRecords, buildDay } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';

@@ -6,10 +6,10 @@ import {
   selectProfile,
   selectReceiptsByExpenseId,
   selectWorkStateResolver,
+  selectYearEarnings,
   selectYearSpending,
 } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
-import { selectYearEarnings } from '../earningsSelectors';
 
 /**
  * @typedef {object} YearReport Everything that the accountant's files hold.

@@ -20,9 +20,8 @@ import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectProfile } from '../../../store/selectors';
+import { selectHealthPlan, selectProfile, selectVoucherCount } from '../../../store/selectors';
 import { spacing } from '../../../theme';
-import { selectHealthPlan, selectVoucherCount } from '../earningsSelectors';
 
 /** A member's progress toward the health plan, or a non-member's toward joining. */
 export function UnionProgressCard({ year }) {

@@ -1,18 +1,14 @@
+import { selectUpcomingDays } from './clockSelectors';
+import { createSelector, selectToday } from './createSelector';
+import { selectDatedPayments } from './daySelectors';
+import { selectWorkedOrPaidDays } from './earningsSelectors';
+import { selectBookedChecks, selectExpectedChecks, selectLedger } from './paymentSelectors';
 import { buildForecast } from '../../domain/planning/forecast';
 import {
   calculateGoalProgress,
   suggestTargetCents,
   summarizeGoalMonth,
 } from '../../domain/planning/goals';
-import {
-  selectBookedChecks,
-  selectDatedPayments,
-  selectExpectedChecks,
-  selectLedger,
-  selectUpcomingDays,
-  selectWorkedOrPaidDays,
-} from '../../store/selectors';
-import { createSelector, selectToday } from '../../store/selectors/createSelector';
 
 /** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(

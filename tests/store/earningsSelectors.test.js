@@ -3,15 +3,15 @@ import {
   selectPreviousPeriodCents,
   selectVoucherCount,
   selectYearEarnings,
-} from '../../../src/features/earnings/earningsSelectors';
-import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
+} from '../../src/store/selectors';
+import { buildState, DEFAULT_CLOCK } from '../support/buildState';
 import {
   buildDay,
   buildExpense,
   buildPayment,
   buildRecords,
   buildShoot,
-} from '../../support/factories';
+} from '../support/factories';
 
 function buildIncome(overrides) {
   return buildPayment({

@@ -1,9 +1,6 @@
-import {
-  selectForecast,
-  selectGoalSummary,
-} from '../../../src/features/forecast/forecastSelectors';
-import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
-import { buildDay, buildMealBreak, buildPayment, buildRecords } from '../../support/factories';
+import { selectForecast, selectGoalSummary } from '../../src/store/selectors';
+import { buildState, DEFAULT_CLOCK } from '../support/buildState';
+import { buildDay, buildMealBreak, buildPayment, buildRecords } from '../support/factories';
 
 const TODAY = DEFAULT_CLOCK.today;
 const WRAPPED_TIMES = { wrapTime: '19:30', mealBreaks: [buildMealBreak('13:00', '13:30')] };

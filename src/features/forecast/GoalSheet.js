@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createMoneySchema } from '../../../components/form/fieldSchemas';
-import { FormSheet } from '../../../components/form/FormSheet';
-import { MoneyField } from '../../../components/form/MoneyField';
-import { formatMonth } from '../../../domain/dateFormat';
-import { formatMoneyInput } from '../../../domain/money';
-import { i18n } from '../../../i18n';
+import { createMoneySchema } from '../../components/form/fieldSchemas';
+import { FormSheet } from '../../components/form/FormSheet';
+import { MoneyField } from '../../components/form/MoneyField';
+import { formatMonth } from '../../domain/dateFormat';
+import { formatMoneyInput } from '../../domain/money';
+import { i18n } from '../../i18n';
 
 const goalSchema = z.object({
   targetCents: createMoneySchema({ requiredMessage: i18n.t('forecast.goal.amountRequired') }),
