@@ -168,7 +168,7 @@ test('a stub photo added in the form belongs to the saved check', async ({ page,
   await pickFile(page, 'Take a photo');
   await pressButton(page, 'Save check');
 
-  await expect(getHeading(page, 'Paycheck')).toBeVisible();
+  await expect(getHeading(page, 'Check')).toBeVisible();
   await expect(getButton(page, /Pay stub, /)).toBeVisible();
 });
 
@@ -184,7 +184,7 @@ test('a check recorded on two devices is flagged until one copy is deleted', asy
     await fillField(devicePage, 'Gross on the stub', '2481.25');
     await goOffline(devicePage);
     await pressButton(devicePage, 'Save check');
-    await expect(getHeading(devicePage, 'Paycheck')).toBeVisible();
+    await expect(getHeading(devicePage, 'Check')).toBeVisible();
   }
 
   await Promise.all(pages.map(goOnline));

@@ -107,7 +107,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
     test('Payments shows a paycheck beside the list', async ({ page }) => {
       await page.goto('/payments');
 
-      await expectSideBySide(getButton(page, /Night Desk.*Expected/), getHeading(page, 'Paycheck'));
+      await expectSideBySide(getButton(page, /Night Desk.*Expected/), getHeading(page, 'Check'));
     });
 
     test('the shoot editor is at most 640 points wide', async ({ page }) => {

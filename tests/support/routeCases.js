@@ -54,7 +54,7 @@ export const ROUTE_CASES = [
   { file: 'shoot/[id]/pay', path: `/shoot/${shootId}/pay`, heading: 'Pay' },
   { file: 'shoot/[id]/zone', path: `/shoot/${shootId}/zone`, heading: 'Studio zone' },
   { file: 'payments', heading: 'Payments' },
-  { file: 'paycheck/[id]', path: `/paycheck/${shootId}`, heading: 'Paycheck' },
+  { file: 'paycheck/[id]', path: `/paycheck/${shootId}`, heading: 'Check' },
   { file: 'payment/new', heading: 'Record a check' },
   { file: 'payment/[id]/index', path: `/payment/${residual.id}`, heading: 'Residual' },
   { file: 'payment/[id]/edit', path: `/payment/${residual.id}/edit`, heading: 'Edit check' },

@@ -55,7 +55,11 @@ export function getCheckTitle({ production, payerName, payment }) {
   return production?.title ?? payerName ?? i18n.t(`payments.kinds.${payment.kind}`);
 }
 
+export function getPaymentHref({ id }) {
+  return `/payment/${id}`;
+}
+
 /** Returns the route of an ExpectedCheck or a ReceivedCheck. */
-export function getCheckHref({ payment, days }) {
-  return payment ? `/payment/${payment.id}` : `/paycheck/${days[0].shoot.id}`;
+export function getCheckHref({ type, payment, days }) {
+  return type === 'received' ? getPaymentHref(payment) : `/paycheck/${days[0].shoot.id}`;
 }

@@ -7,6 +7,7 @@ import { RECORD_DEFAULTS } from '../recordDefaults';
 
 /**
  * @typedef {object} ExpectedCheck The unpaid days of one production in one Monday-to-Sunday week.
+ * @property {'expected'} type
  * @property {string} id
  * @property {object} production
  * @property {object[]} days In date order.
@@ -45,6 +46,7 @@ function buildExpectedCheck(id, days, { delaySamples, today }) {
     .sort((first, second) => compareStrings(first.overdueDate, second.overdueDate));
   const daysLate = countDaysLate(dueDates, today);
   return {
+    type: 'expected',
     id,
     production,
     days,

@@ -49,8 +49,8 @@ export function getPostmarkDate({ postmarkDate, receivedDate }) {
  * Returns an ExpectedCheck's LateFee up to `today`. A ReceivedCheck has one for each week that it
  * was the first to pay and arrived late for, up to its postmark or else its arrival.
  */
-export function listLateFees({ payment, days }, { lateFeeRules, today }) {
-  if (!payment) {
+export function listLateFees({ type, payment, days }, { lateFeeRules, today }) {
+  if (type === 'expected') {
     return [calculateLateFee(days, today, lateFeeRules)].filter(Boolean);
   }
   const { id, receivedDate } = payment;

@@ -18,6 +18,7 @@ import { compareDays } from '../times/shootOrder';
  * @property {number} dismissedCents The balance, while it is dismissed.
  *
  * @typedef {object} ReceivedCheck A payment with what is derived from it.
+ * @property {'received'} type
  * @property {object} payment
  * @property {?object} production
  * @property {?string} payerName
@@ -133,6 +134,7 @@ export function createLedger(daysById, productionsById) {
     // A check follows its days when they move to another production.
     const production = days.at(-1)?.production ?? productionsById[payment.productionId] ?? null;
     return {
+      type: 'received',
       ...result,
       payment,
       production,

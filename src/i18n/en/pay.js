@@ -110,7 +110,7 @@ export const pay = {
     reading: 'This is what the day should pay. Your check shows what arrived.',
     editing: 'Saving updates what the day should pay. What you received stays as it is.',
     edit: 'Edit pay',
-    viewPaycheck: 'View paycheck',
+    viewCheck: 'View check',
   },
   expectedDate: {
     label: 'Check expected',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTitledDay, renderPaycheck, renderWithDays } from './support';
+import { buildTitledDay, renderDayCheck, renderWithDays } from './support';
 import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
 import { buildContact, buildFollowUp } from '../../support/factories';
 import { fillField, pressButton } from '../../support/interactions';
@@ -11,7 +11,7 @@ const FOLLOW_UP = buildFollowUp({ shootId: DAY.shoot.id, at: '2027-02-04T03:00:0
 
 describe('FollowUpSection', () => {
   test('shows a follow-up on its date in the device time zone', async () => {
-    await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
+    await renderDayCheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     expect(screen.getByRole('button', { name: /Called payroll/ })).toHaveTextContent(/Feb 3$/);
   });
@@ -39,7 +39,7 @@ describe('FollowUpSection', () => {
   });
 
   test('keeps the instant when only the note is edited', async () => {
-    const { listRecords } = await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
+    const { listRecords } = await renderDayCheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     await pressButton(/Called payroll/);
     await fillField('Note', 'Left a message.');
@@ -49,7 +49,7 @@ describe('FollowUpSection', () => {
   });
 
   test('deletes a follow-up after confirmation', async () => {
-    await renderPaycheck(DAY, { records: { followUps: [FOLLOW_UP] } });
+    await renderDayCheck(DAY, { records: { followUps: [FOLLOW_UP] } });
 
     await pressButton(/Called payroll/);
     await pressButton('Delete follow-up');
@@ -61,7 +61,7 @@ describe('FollowUpSection', () => {
 
 describe('FollowUpButtons', () => {
   test('opens the dialer on the union number', async () => {
-    const { device } = await renderPaycheck(DAY);
+    const { device } = await renderDayCheck(DAY);
 
     await pressButton('Call union');
 
@@ -72,7 +72,7 @@ describe('FollowUpButtons', () => {
     { buttonName: 'Call union', summary: 'Called the union' },
     { buttonName: 'Email payroll', summary: 'Emailed payroll' },
   ])('logs $summary when the offer is accepted', async ({ buttonName, summary }) => {
-    await renderPaycheck(DAY);
+    await renderDayCheck(DAY);
 
     await pressButton(buttonName);
     await pressButton('Save');
@@ -81,14 +81,14 @@ describe('FollowUpButtons', () => {
   });
 
   test('hides Call union under a non-union contract', async () => {
-    await renderPaycheck(buildTitledDay({ shoot: { contractType: 'non_union' } }));
+    await renderDayCheck(buildTitledDay({ shoot: { contractType: 'non_union' } }));
 
     expect(screen.getByRole('button', { name: 'Email payroll' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Call union' })).not.toBeOnTheScreen();
   });
 
   test('logs nothing when the offer is declined', async () => {
-    const { listRecords } = await renderPaycheck(DAY);
+    const { listRecords } = await renderDayCheck(DAY);
 
     await pressButton('Call union');
     await pressButton('Not now');
@@ -102,7 +102,7 @@ describe('FollowUpButtons', () => {
       email: 'victor@example.com',
       productionIds: [DAY.production.id],
     });
-    const { device } = await renderPaycheck(DAY, { records: { contacts: [contact] } });
+    const { device } = await renderDayCheck(DAY, { records: { contacts: [contact] } });
 
     await pressButton('Email payroll');
 
@@ -112,7 +112,7 @@ describe('FollowUpButtons', () => {
   });
 
   test('copies the number on a device without a dialer', async () => {
-    const { client } = await renderPaycheck(DAY, { deviceState: { hasDialer: false } });
+    const { client } = await renderDayCheck(DAY, { deviceState: { hasDialer: false } });
 
     await pressButton('Call union');
     await pressButton('Copy number');
@@ -121,7 +121,7 @@ describe('FollowUpButtons', () => {
   });
 
   test('copies the subject and body on a device without a mail app', async () => {
-    const { client } = await renderPaycheck(DAY, { deviceState: { hasMailApp: false } });
+    const { client } = await renderDayCheck(DAY, { deviceState: { hasMailApp: false } });
 
     await pressButton('Email payroll');
     await pressButton('Copy email');

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildShortDay, buildTitledDay, renderPaycheck, renderWithDays } from './support';
+import { buildShortDay, buildTitledDay, renderDayCheck, renderWithDays } from './support';
 import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
 import { buildExpense } from '../../support/factories';
 import { fillField, pickDateTime, pressButton } from '../../support/interactions';
@@ -13,19 +13,19 @@ function renderWeek(payments = []) {
 
 describe('an expected check', () => {
   test('does not exist for a future day with a saved paycheck', async () => {
-    await renderPaycheck(buildTitledDay({ shoot: { date: '2027-02-28', isWrapPlanned: true } }));
+    await renderDayCheck(buildTitledDay({ shoot: { date: '2027-02-28', isWrapPlanned: true } }));
 
     expect(screen.getByText('Nothing is owed for this day')).toBeOnTheScreen();
   });
 
   test('labels the pay of a past day without a wrap as an estimate', async () => {
-    await renderPaycheck(buildTitledDay({ shoot: { wrapTime: null } }));
+    await renderDayCheck(buildTitledDay({ shoot: { wrapTime: null } }));
 
     expect(screen.getByText('You’re owed an estimated')).toBeOnTheScreen();
   });
 
   test('lists the pay lines of a day in its breakdown', async () => {
-    await renderPaycheck(buildTitledDay());
+    await renderDayCheck(buildTitledDay());
 
     await pressButton(/12.0 hours/);
 
@@ -33,7 +33,7 @@ describe('an expected check', () => {
   });
 
   test('shares a PDF in which the title stays text', async () => {
-    const { device } = await renderPaycheck(buildTitledDay({ title: '<b>Law & Order' }));
+    const { device } = await renderDayCheck(buildTitledDay({ title: '<b>Law & Order' }));
 
     await pressButton('Share as PDF');
 
@@ -56,7 +56,7 @@ describe('DueDateSheet', () => {
   });
 
   test('returns an overdue check to expected when the due days increase', async () => {
-    await renderPaycheck(buildTitledDay());
+    await renderDayCheck(buildTitledDay());
 
     await pressButton('Edit');
     await fillField('Days until overdue', ' 30 ');
@@ -67,7 +67,7 @@ describe('DueDateSheet', () => {
   });
 
   test.each(['1.5', '366'])('rejects the due days "%s" with a field error', async (text) => {
-    await renderPaycheck(buildTitledDay());
+    await renderDayCheck(buildTitledDay());
 
     await pressButton('Edit');
     await fillField('Days until overdue', text);
@@ -83,7 +83,7 @@ describe('a received check', () => {
       shoot: { wrapTime: '18:30' },
       payment: { payStubGrossCents: 156250 },
     });
-    const { client } = await renderPaycheck(day);
+    const { client } = await renderDayCheck(day);
 
     await act(() => client.actions.updateShoot(day.shoot.id, { wrapTime: '19:30' }));
 
@@ -91,13 +91,13 @@ describe('a received check', () => {
   });
 
   test('is not called short from the net amount alone', async () => {
-    await renderPaycheck(buildTitledDay({ payment: { receivedCents: 100 } }));
+    await renderDayCheck(buildTitledDay({ payment: { receivedCents: 100 } }));
 
     expect(screen.getByText(/^Add the gross from your stub/)).toBeOnTheScreen();
   });
 
   test('can have its shortfall dismissed', async () => {
-    await renderPaycheck(buildShortDay());
+    await renderDayCheck(buildShortDay());
 
     await pressButton(/Dismiss shortfall/);
 
@@ -105,7 +105,7 @@ describe('a received check', () => {
   });
 
   test('can be flagged as short again', async () => {
-    await renderPaycheck(buildShortDay({ paycheck: { dismissedShortfallCents: 6000 } }));
+    await renderDayCheck(buildShortDay({ paycheck: { dismissedShortfallCents: 6000 } }));
 
     await pressButton(/Flag as short again/);
 
@@ -125,7 +125,7 @@ describe('a received check', () => {
   });
 
   test('leaves its day overdue when it is deleted', async () => {
-    await renderPaycheck(buildTitledDay({ payment: {} }));
+    await renderDayCheck(buildTitledDay({ payment: {} }));
 
     await pressButton('Delete check');
     await pressButton('Delete');
@@ -136,7 +136,7 @@ describe('a received check', () => {
   test('names its commission before it is deleted', async () => {
     const day = buildTitledDay({ payment: {} });
     const expenses = [buildExpense({ category: 'commissions', paymentId: day.payments[0].id })];
-    await renderPaycheck(day, { records: { expenses } });
+    await renderDayCheck(day, { records: { expenses } });
 
     await pressButton('Delete check');
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildShortDay, buildTitledDay, renderPaycheck, renderWithDays, TODAY } from './support';
+import { buildShortDay, buildTitledDay, renderDayCheck, renderWithDays, TODAY } from './support';
 import { buildPaymentFor, buildStandInWeek, buildWorkedDay } from '../../domain/payments/support';
 import {
   fillField,
@@ -15,7 +15,7 @@ function renderNewCheck(days = [buildTitledDay()], options) {
 }
 
 async function renderSavedCheck(day = buildTitledDay({ payment: {} })) {
-  const result = await renderPaycheck(day);
+  const result = await renderDayCheck(day);
   await pressButton('Edit');
   return result;
 }
@@ -44,7 +44,7 @@ describe('a new check', () => {
   });
 
   test('is compared with the remainder of a short check of the same date', async () => {
-    await renderPaycheck(buildTitledDay());
+    await renderDayCheck(buildTitledDay());
     await pressButton('Record this check');
     await fillField('Gross on the stub', '1000');
     await pressButton('Save check');
@@ -191,7 +191,7 @@ describe('a saved check', () => {
   });
 
   test('is dated again, not copied, when its day’s check is recorded', async () => {
-    const { listRecords } = await renderPaycheck(
+    const { listRecords } = await renderDayCheck(
       buildTitledDay({ payment: { receivedDate: null } }),
     );
 

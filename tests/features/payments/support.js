@@ -27,6 +27,6 @@ export function renderWithDays(path, days, { records, ...options } = {}) {
   return renderApp(path, { now: NOW, records: { ...buildRecords(days), ...records }, ...options });
 }
 
-export function renderPaycheck(day, options) {
+export function renderDayCheck(day, options) {
   return renderWithDays(`/paycheck/${day.shoot.id}`, [day], options);
 }

@@ -26,7 +26,7 @@ describe('ShootDetailScreen', () => {
 
   test.each([
     { name: 'View pay', expectedPathname: `/shoot/${shoot.id}/pay` },
-    { name: /^Paycheck/, expectedPathname: `/paycheck/${shoot.id}` },
+    { name: /^Check/, expectedPathname: `/paycheck/${shoot.id}` },
     { name: /^Harbor Lights/, expectedPathname: `/production/${HARBOR_LIGHTS.id}` },
   ])('opens the screen behind $name', async ({ name, expectedPathname }) => {
     const { getPathname } = await renderDetail();

@@ -8,7 +8,7 @@ export default function NewPaymentRoute() {
     <NewPaymentScreen
       shootId={shootId}
       productionId={productionId}
-      isOpenedFromCheck={from === 'paycheck'}
+      isOpenedFromCheck={from === 'check'}
     />
   );
 }

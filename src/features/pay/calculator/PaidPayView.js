@@ -19,7 +19,7 @@ export function PaidPayView({ header, day, onEdit }) {
     <EqualRow>
       <Button variant="secondary" label={t('pay.paid.edit')} onPress={onEdit} />
       <Button
-        label={t('pay.paid.viewPaycheck')}
+        label={t('pay.paid.viewCheck')}
         onPress={() => router.dismissTo(`/paycheck/${day.shoot.id}`)}
       />
     </EqualRow>

@@ -30,7 +30,9 @@ export function DaysSection({ check, lateFees, today }) {
   const [openShootId, setOpenShootId] = useState(null);
   const openDay = check.days.find(({ shoot }) => shoot.id === openShootId);
   const balances =
-    check.allocations ?? check.days.map((day) => ({ day, dueCents: getDayPay(day).grossCents }));
+    check.type === 'received'
+      ? check.allocations
+      : check.days.map((day) => ({ day, dueCents: getDayPay(day).grossCents }));
 
   return (
     <Section

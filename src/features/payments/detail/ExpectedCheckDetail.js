@@ -69,7 +69,7 @@ export function ExpectedCheckDetail({ check }) {
   const lateFees = listLateFees(check, { lateFeeRules, today });
   const formHref = undatedPayment
     ? `/payment/${undatedPayment.id}/edit`
-    : `/payment/new?shootId=${days[0].shoot.id}&from=paycheck`;
+    : `/payment/new?shootId=${days[0].shoot.id}&from=check`;
 
   return (
     <ScrollScreen

@@ -13,11 +13,11 @@ import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { i18n } from '../../../i18n';
 import { describeLateFee } from '../describeLateFee';
 
-function describeRow(lateFee, payment, today) {
+function describeRow(lateFee, check, today) {
   const date = formatShortDate(lateFee.deadlineDate, today);
   const deadline = i18n.t('payments.lateFee.deadline', { date });
   const hasFee = lateFee.feeCents > 0;
-  if (!payment) {
+  if (check.type === 'expected') {
     const title = hasFee && i18n.t('payments.lateFee.titles.pending');
     return [title, deadline, describeLateFee(lateFee)];
   }
@@ -30,14 +30,14 @@ export function LateFeeCard({ check, lateFees, today }) {
   const { t } = useTranslation();
   const { isCompact } = useBreakpoints();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const postmarkDate = check.payment && getPostmarkDate(check.payment);
+  const postmarkDate = check.type === 'received' && getPostmarkDate(check.payment);
 
   if (lateFees.length === 0) {
     return null;
   }
 
   function renderRow(lateFee) {
-    const [title, ...captions] = describeRow(lateFee, check.payment, today).filter(Boolean);
+    const [title, ...captions] = describeRow(lateFee, check, today).filter(Boolean);
     const hasFee = lateFee.feeCents > 0;
     return (
       <ListRow
@@ -58,7 +58,7 @@ export function LateFeeCard({ check, lateFees, today }) {
     <>
       <RowGroup>
         {lateFees.map(renderRow)}
-        {check.payment && (
+        {check.type === 'received' && (
           <LabeledValue
             label={t('payments.lateFee.postmark')}
             value={postmarkDate && formatShortDate(postmarkDate, today)}

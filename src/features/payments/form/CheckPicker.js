@@ -62,7 +62,7 @@ function CheckList({ checks, today, onSelect }) {
   const matches = checks.filter(({ days }) => days.some(matchesDay));
 
   function renderRow(check) {
-    const Row = check.payment ? RemainderRow : ExpectedCheckRow;
+    const Row = check.type === 'received' ? RemainderRow : ExpectedCheckRow;
     return (
       <Row key={getCheckHref(check)} check={check} today={today} onPress={() => onSelect(check)} />
     );

@@ -25,10 +25,10 @@ export function selectInitialCheck(state, clock, { shootId, productionId }) {
 }
 
 /** Returns the days of an ExpectedCheck, or the short days of a ReceivedCheck. */
-export function listOwedDays({ days, allocations }) {
-  return (
-    allocations?.filter(({ shortfallCents }) => shortfallCents > 0).map(({ day }) => day) ?? days
-  );
+export function listOwedDays({ type, days, allocations }) {
+  return type === 'expected'
+    ? days
+    : allocations.filter(({ shortfallCents }) => shortfallCents > 0).map(({ day }) => day);
 }
 
 /** Returns the payer and tax form of the production's latest check, which its wages repeat. */

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { listFilters } from './PaymentFilters';
 import { PaymentList } from './PaymentList';
-import { selectPaymentSections } from './paymentSections';
-import { getCheckHref } from '../../../common/payments/describeCheck';
+import { isReceivedItem, selectPaymentSections } from './paymentSections';
+import { getCheckHref, getPaymentHref } from '../../../common/payments/describeCheck';
 import { SplitView } from '../../../components/layout/SplitView';
 import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { useClockSelector } from '../../../hooks/useClockSelector';
@@ -16,8 +16,10 @@ function listItems(sections) {
   return sections.flatMap((section) => section.items);
 }
 
-function listShootIds({ check, payment }) {
-  return payment?.shootIds ?? check.days.map(({ shoot }) => shoot.id);
+function listShootIds(item) {
+  return isReceivedItem(item)
+    ? item.payment.shootIds
+    : item.check.days.map(({ shoot }) => shoot.id);
 }
 
 /** Finds the current version of `selectedItem`, whose check may have been paid or settled since. */
@@ -26,7 +28,7 @@ function findCurrentItem(sections, selectedItem) {
   const [shootId] = listShootIds(selectedItem);
   return (
     items.find(({ key }) => key === selectedItem.key) ??
-    items.find(({ payment }) => payment && payment.id === selectedItem.payment?.id) ??
+    items.filter(isReceivedItem).find(({ payment }) => payment.id === selectedItem.payment?.id) ??
     items.find((item) => listShootIds(item).includes(shootId))
   );
 }
@@ -65,7 +67,9 @@ export function PaymentsScreen({ requestedFilter, openedAt }) {
     if (isWide) {
       setSelectedItem(item);
     } else {
-      router.navigate(getCheckHref(item.check ?? item));
+      router.navigate(
+        isReceivedItem(item) ? getPaymentHref(item.payment) : getCheckHref(item.check),
+      );
     }
   }
 
@@ -88,8 +92,9 @@ export function PaymentsScreen({ requestedFilter, openedAt }) {
   );
 }
 
-function ItemDetail({ item: { check, payment } }) {
-  return payment ? (
+function ItemDetail({ item }) {
+  const { check, payment } = item;
+  return isReceivedItem(item) ? (
     <PaymentScreen key={payment.id} paymentId={payment.id} />
   ) : (
     <DayCheckScreen key={check.id} shootId={check.days[0].shoot.id} />

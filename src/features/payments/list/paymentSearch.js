@@ -1,3 +1,4 @@
+import { isReceivedItem } from './paymentSections';
 import {
   createDatedSearchMatcher,
   createDayMatcher,
@@ -44,9 +45,10 @@ export const selectItemMatcher = createSelector(
         buildSearchText([production.title, ...listDateSearchFields(expectedDate)]),
         expectedDate,
       );
-    return ({ type, check, payment }) =>
-      payment
-        ? matchesPayment(payment)
-        : check.days.some(matchesDay) || (type === 'expected' && matchesExpectedDate(check));
+    return (item) =>
+      isReceivedItem(item)
+        ? matchesPayment(item.payment)
+        : item.check.days.some(matchesDay) ||
+          (item.type === 'expected' && matchesExpectedDate(item.check));
   },
 );

@@ -11,12 +11,17 @@ import {
 import { createSelector, selectToday } from '../../../store/selectors/createSelector';
 
 /**
- * @typedef {object} PaymentItem One row. A short check has two: its remainder and what arrived.
+ * @typedef {object} PaymentItem One list row. A short check has a 'short' and a 'paid' row.
  * @property {string} key
  * @property {'overdue' | 'short' | 'expected' | 'paid'} type
  * @property {object} [check] Absent when paid, so that only a visible row is priced.
  * @property {object} [payment] Present when short or paid.
  */
+
+/** Returns true if the PaymentItem is a row of a received check. */
+export function isReceivedItem({ type }) {
+  return type === 'short' || type === 'paid';
+}
 
 const selectReceivedSections = createSelector(
   [selectDatedPayments, selectToday],
@@ -49,12 +54,12 @@ export const selectPaymentSections = createSelector(
   (expectedChecks, shortChecks, receivedSections) => [
     {
       key: 'overdueAndShort',
-      title: i18n.t('payments.list.toChase'),
+      title: i18n.t('payments.list.overdueAndShortTitle'),
       items: [...listExpectedItems(expectedChecks, 'overdue'), ...shortChecks.map(buildShortItem)],
     },
     {
       key: 'expected',
-      title: i18n.t('payments.list.onTheWay'),
+      title: i18n.t('payments.list.expectedTitle'),
       items: listExpectedItems(expectedChecks, 'expected'),
     },
     ...receivedSections,

@@ -113,21 +113,22 @@ function listTotalItems(check, topic) {
 }
 
 function getTopic(check) {
-  if (!check.payment) {
+  if (check.type === 'expected') {
     return check.status;
   }
   return getUnpaidCents(check) > 0 ? 'short' : 'paid';
 }
 
-function describeSituation({ payment, expectedDate, dueCents, grossCents }, topic) {
-  const values = payment
-    ? {
-        receivedDate: formatMediumDate(payment.receivedDate),
-        stubGross: formatMoney(grossCents),
-        shortfall: formatMoney(dueCents - grossCents),
-        due: formatMoney(dueCents),
-      }
-    : { expectedDate: formatMediumDate(expectedDate) };
+function describeSituation({ type, payment, expectedDate, dueCents, grossCents }, topic) {
+  const values =
+    type === 'received'
+      ? {
+          receivedDate: formatMediumDate(payment.receivedDate),
+          stubGross: formatMoney(grossCents),
+          shortfall: formatMoney(dueCents - grossCents),
+          due: formatMoney(dueCents),
+        }
+      : { expectedDate: formatMediumDate(expectedDate) };
   return translateStatement(`summaries.${topic}`, values);
 }
 
@@ -141,7 +142,7 @@ function describeOnlyCause(check) {
   return translateStatement('match', { cause });
 }
 
-function describeDeadlineAndFee(lateFee, payment) {
+function describeDeadlineAndFee(lateFee, { type, payment }) {
   const deadline = translateStatement('deadline', {
     dates: formatDateRange(lateFee.days),
     deadline: formatMediumDate(lateFee.deadlineDate),
@@ -149,9 +150,9 @@ function describeDeadlineAndFee(lateFee, payment) {
   if (lateFee.feeCents === 0) {
     return deadline;
   }
-  const postmarkDate = payment && getPostmarkDate(payment);
+  const postmarkDate = type === 'received' && getPostmarkDate(payment);
   const paidKey = postmarkDate ? 'postmark' : 'arrival';
-  const fee = translateStatement(`lateFees.${payment ? paidKey : 'pending'}`, {
+  const fee = translateStatement(`lateFees.${type === 'received' ? paidKey : 'pending'}`, {
     amount: formatMoney(lateFee.feeCents),
     arithmetic: describeLateFee(lateFee),
     postmark: postmarkDate && formatMediumDate(postmarkDate),
@@ -172,7 +173,7 @@ export function buildStatement(check, lateFees) {
     situation: describeSituation(check, topic),
     notes: [
       topic === 'short' && describeOnlyCause(check),
-      ...lateFees.map((lateFee) => describeDeadlineAndFee(lateFee, check.payment)),
+      ...lateFees.map((lateFee) => describeDeadlineAndFee(lateFee, check)),
     ].filter(Boolean),
     days: check.days.map(buildDayStatement),
     totalItems: listTotalItems(check, topic),

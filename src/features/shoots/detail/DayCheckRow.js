@@ -22,14 +22,14 @@ export function DayCheckRow({ day: { shoot, production, payments } }) {
     return null;
   }
   const dates = payment
-    ? t('shoots.detail.paycheckReceived', { date: formatShortDate(payment.receivedDate, today) })
-    : t('shoots.detail.paycheckWorkDates', { dates: describeWorkDates(check.days, today) });
+    ? t('shoots.detail.checkReceived', { date: formatShortDate(payment.receivedDate, today) })
+    : t('shoots.detail.checkWorkDates', { dates: describeWorkDates(check.days, today) });
 
   return (
     <RowGroup>
       <ListRow
         leading={<IconCircle icon="wallet-outline" tone="info" />}
-        title={t('shoots.detail.paycheck')}
+        title={t('shoots.detail.check')}
         subtitle={joinDetails([dates, payment?.payerName ?? production.payrollCompany])}
         hasChevron
         onPress={() => router.navigate(`/paycheck/${shoot.id}`)}
