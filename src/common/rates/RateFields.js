@@ -30,7 +30,8 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
     unitField.onChange(rateUnit);
   }
 
-  // Deleting "/10" passes through "/1", which must not remain as the guarantee.
+  // Restores the previous unit once the text is no longer a quote. Otherwise deleting "/10" one
+  // character at a time would leave a guarantee of 1 hour.
   function handleTextChange(text) {
     const quote = parseRateQuote(text);
     const unitBeforeQuote = unitBeforeQuoteRef.current ?? unit;
@@ -47,7 +48,7 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
     }
   }
 
-  // A guarantee that the form cannot take stays in the text, where validation reports it.
+  // Leaves a disallowed guarantee in the text, so that validation reports it.
   function handleBlur() {
     if (allowedUnits.allowsGuarantee || form.getValues('guaranteedHours') === null) {
       removeUnitFromText();

@@ -8,21 +8,21 @@ import { BASE_DAY_HOURS } from '../../domain/pay/dayRate';
 import { buildDailyUnit } from '../../domain/shoots/rateQuote';
 import { translateOptions } from '../../i18n/translateOptions';
 
-const USUAL_HOURS = [BASE_DAY_HOURS, 10, 12];
+const COMMON_HOURS = [BASE_DAY_HOURS, 10, 12];
 const ALL_HOURS = Array.from(
   { length: MAX_GUARANTEED_HOURS - MIN_GUARANTEED_HOURS + 1 },
   (_item, index) => MIN_GUARANTEED_HOURS + index,
 );
 const OTHER_HOURS = 'otherHours';
 
-/** Chooses what a rate is for. An option's value is a daily rate's hours, or another rate unit. */
+/** Selects a rate's unit. An option's value is a number of hours for a daily rate, else a `rateUnit`. */
 export function RateUnitSelect({ rateUnit, guaranteedHours, allowedUnits, error, onChange }) {
   const { t } = useTranslation();
   const [isHoursSheetOpen, setIsHoursSheetOpen] = useState(false);
   const { rateUnits, allowsGuarantee } = allowedUnits;
   const hours = (allowsGuarantee ? guaranteedHours : null) ?? BASE_DAY_HOURS;
   const value = rateUnit === 'daily' ? hours : rateUnit;
-  const listedHours = allowsGuarantee ? [...new Set([...USUAL_HOURS, hours])] : [hours];
+  const listedHours = allowsGuarantee ? [...new Set([...COMMON_HOURS, hours])] : [hours];
   const otherUnits = [...new Set([...rateUnits, rateUnit])].filter((unit) => unit !== 'daily');
   const otherValues = allowsGuarantee ? [OTHER_HOURS, ...otherUnits] : otherUnits;
 

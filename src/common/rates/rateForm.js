@@ -15,7 +15,7 @@ function translateError(code, values) {
   return i18n.t(`editor.errors.${code}`, values);
 }
 
-function describeUnreadableRate(text) {
+function describeParseError(text) {
   if (text.trim() === '') {
     return translateError('rate_not_positive');
   }
@@ -33,7 +33,7 @@ function parseRateValues({ rate: text, rateUnit, guaranteedHours }, allowedUnits
     guaranteedHours: allowedUnits.allowsGuarantee ? guaranteedHours : null,
   };
   if (rate.rateCents === null) {
-    return { field: 'rate', message: describeUnreadableRate(text) };
+    return { field: 'rate', message: describeParseError(text) };
   }
   const code = validateRate(rate);
   if (code) {

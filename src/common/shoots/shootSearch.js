@@ -13,7 +13,7 @@ const MONTH_DAY_PATTERNS = [
   /\b(\d{1,2})\/(\d{1,2})\b\/?/g,
 ];
 
-// A Day keeps its identity until one of its records changes.
+// Needs no invalidation, because a change to any of a Day's records creates a new Day object.
 const searchTextByDay = new WeakMap();
 
 /** Returns the words by which a search finds `date`, for `buildSearchText`. */
@@ -38,7 +38,7 @@ function getSearchText(day) {
   return searchTextByDay.get(day);
 }
 
-/** Returns the first `{ text, monthIndex, dayOfMonth }` that `query` spells, or undefined. */
+/** Returns the first `{ text, monthIndex, dayOfMonth }` in `query`, or undefined. */
 function findMonthDay(query) {
   return MONTH_DAY_PATTERNS.flatMap((pattern) => [...query.matchAll(pattern)])
     .map(([text, month, dayOfMonth]) => ({

@@ -1,4 +1,5 @@
 // A booking is the days that one form saves: they share every field except the date.
+import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { groupWeeklyPeriods } from '../pay/weeklyPeriods';
 import { markPlannedTimes } from '../times/plannedTimes';
@@ -6,9 +7,19 @@ import { compareShoots } from '../times/shootOrder';
 
 export const MAX_BOOKING_DAY_COUNT = 60;
 
-/** Whether every one of the ascending `dates` was worked before `today`. */
+/** Returns true if the booking is not a hold and all its ascending `dates` are before `today`. */
 export function isPastBooking({ dates, isTentative }, today) {
   return !isTentative && dates.length > 0 && dates.at(-1) < today;
+}
+
+/** Returns true if the actor should correct the times that the new, ascending `shoots` share. */
+export function needsTimesPerDay([firstShoot, ...otherShoots], today) {
+  return (
+    otherShoots.length > 0 &&
+    firstShoot.date < today &&
+    !firstShoot.isTentative &&
+    requiresTimes(firstShoot)
+  );
 }
 
 /**
@@ -24,5 +35,17 @@ export function priceBooking(shoot, dates, { savedDay, productionShoots, now }) 
   const periods = groupWeeklyPeriods([...otherShoots, ...drafts].sort(compareShoots));
   return drafts.map((draft) =>
     getDayPay({ ...savedDay, shoot: draft, periodShoots: periods.get(draft.id) ?? [] }),
+  );
+}
+
+/** Returns the production's `days` from `startDate` to `endDate`, without holds and cancellations. */
+export function filterBookedDays(days, { productionId, startDate, endDate }) {
+  return days.filter(
+    ({ shoot }) =>
+      shoot.productionId === productionId &&
+      shoot.date >= startDate &&
+      shoot.date <= endDate &&
+      !shoot.isCanceled &&
+      !shoot.isTentative,
   );
 }

@@ -51,7 +51,7 @@ export function buildDraftShoot(entries, history, { today, deviceTimeZone }) {
 
 /** Returns `savedShoot` with the pin and time zone that follow from the actor's `entries`. */
 export function buildEditedShoot(entries, savedShoot) {
-  // A first address names the pin that is already there.
+  // If the saved shoot has no address, entering one keeps its pin.
   const locationLabel =
     savedShoot.locationLabel && (entries.locationLabel ?? savedShoot.locationLabel);
   const { pin = getAddressPin(locationLabel, savedShoot) } = entries;

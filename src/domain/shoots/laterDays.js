@@ -9,7 +9,7 @@ const LOCATION_PICKERS = [
   ({ timeZone }) => ({ timeZone }),
 ];
 
-/** Each picker selects fields that change together. */
+/** Each picker returns a group of fields. If one field changes, the whole group is copied. */
 const PICKERS_BY_TERM = { rate: [pickRate], rules: [pickRules], location: LOCATION_PICKERS };
 
 function hasFields(fields) {
@@ -28,7 +28,7 @@ export function listChangedTerms(edit) {
   return Object.keys(PICKERS_BY_TERM).filter((term) => hasFields(getTermChanges(term, edit)));
 }
 
-/** Another role, or a flat day among regular ones, has its own rate. */
+/** Returns true if both shoots have the same role, and both or neither have a flat rate. */
 function sharesRate(laterShoot, savedShoot) {
   return (
     laterShoot.roleType === savedShoot.roleType &&
@@ -38,7 +38,7 @@ function sharesRate(laterShoot, savedShoot) {
 
 function getPayChanges(laterShoot, edit) {
   const ruleChanges = getTermChanges('rules', edit);
-  // A new rate can need the edited day's rules, and new rules its rate.
+  // If the changed rate or rules alone give a disallowed combination, both are copied.
   const candidates = sharesRate(laterShoot, edit.savedShoot)
     ? [
         { ...getTermChanges('rate', edit), ...ruleChanges },

@@ -1,4 +1,7 @@
 import { isNonUnionContract, isUnionContract, listRateUnits } from '../pay/contracts';
+import { listScaleRates } from '../pay/scale';
+
+const SCALE_RATE_UNITS = ['daily', 'weekly'];
 
 export function pickRate({ rateCents, rateUnit, guaranteedHours }) {
   return { rateCents, rateUnit, guaranteedHours };
@@ -16,15 +19,33 @@ export function getBaseContractType(contractType) {
   return isNonUnionContract(contractType) ? 'non_union' : 'standard';
 }
 
-/** Whether the contract and role have the unit and the guarantee of `rate`. */
-export function isRateAllowed({ rateUnit, guaranteedHours }, { contractType, roleType }) {
-  return (
-    listRateUnits({ contractType, roleType }).includes(rateUnit) &&
-    (guaranteedHours === null || isNonUnionContract(contractType))
-  );
+export function hasRuleOverrides({ ruleOverrides }) {
+  return Object.keys(ruleOverrides).length > 0;
 }
 
-/** A device that has been offline since an app update lacks the contracts that it added. */
+/** Returns the `rateUnits` of the contract and role, and whether a rate may guarantee hours. */
+export function getAllowedUnits({ contractType, roleType }) {
+  return {
+    rateUnits: listRateUnits({ contractType, roleType }),
+    allowsGuarantee: isNonUnionContract(contractType),
+  };
+}
+
+/** Returns true if the contract and role of `shoot` allow `rateUnit` and `guaranteedHours`. */
+export function isRateAllowed({ rateUnit, guaranteedHours }, shoot) {
+  const { rateUnits, allowsGuarantee } = getAllowedUnits(shoot);
+  return rateUnits.includes(rateUnit) && (guaranteedHours === null || allowsGuarantee);
+}
+
+/** Returns true if `rates` has `contractType`. Rates cached by an older app version may lack it. */
 export function isContractCached(rates, contractType) {
   return rates.rateTable.some((entry) => entry.contractType === contractType);
+}
+
+/** Returns the union scale of a daily or weekly `shoot`, or null unless exactly one applies. */
+export function findSuggestedScaleCents(rates, shoot) {
+  const scaleRates = listScaleRates(rates, shoot);
+  return scaleRates.length === 1 && SCALE_RATE_UNITS.includes(shoot.rateUnit)
+    ? scaleRates[0]
+    : null;
 }

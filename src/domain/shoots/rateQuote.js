@@ -4,7 +4,7 @@ import { parseMoney } from '../money';
 import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
 import { normalizeText } from '../text';
 
-// Captures the amount, and what it buys after an optional separator.
+// Captures the amount and the unit, with an optional separator between them.
 const QUOTE_PATTERN = /^([^a-z/]+)(?:\/|(?:for|per|an?)\b)? ?(.*)$/;
 const HOURS_PATTERN = /^(\d+) ?(?:h|hrs?|hours?)?\.?$/;
 const UNIT_PATTERNS = {
@@ -14,7 +14,7 @@ const UNIT_PATTERNS = {
   weekly: /^(?:w|wk|week|weekly)\.?$/,
 };
 
-/** Returns the `{ rateUnit, guaranteedHours }` of a daily rate that buys `hours`. */
+/** Returns the `{ rateUnit, guaranteedHours }` of a daily rate that guarantees `hours`. */
 export function buildDailyUnit(hours) {
   return { rateUnit: 'daily', guaranteedHours: hours === BASE_DAY_HOURS ? null : hours };
 }

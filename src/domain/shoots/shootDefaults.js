@@ -41,16 +41,16 @@ function findLatestShoot(shoots) {
   return shoots.reduce((latest, shoot) => (isLaterShoot(shoot, latest) ? shoot : latest));
 }
 
-function isUsualDay({ rateUnit, workType, isCanceled }) {
+function isRegularShoot({ rateUnit, workType, isCanceled }) {
   return rateUnit !== 'flat' && workType !== 'fitting' && !isCanceled;
 }
 
 /** Returns the latest shoot that is not flat, a fitting or canceled, or null. */
 export function findTermsShoot(shoots) {
-  return findLatestShoot(shoots.filter(isUsualDay));
+  return findLatestShoot(shoots.filter(isRegularShoot));
 }
 
-/** Returns the day whose role and location a production's next day takes, or null. */
+/** Returns the shoot that supplies the default role and location of a production, or null. */
 export function findTemplateShoot(productionShoots) {
   return findTermsShoot(productionShoots) ?? findLatestShoot(productionShoots);
 }
@@ -67,8 +67,8 @@ export function getProfileContractType({ profile, rates }, workState = profile.w
 }
 
 /**
- * Returns the contract of `shoot` after `rateText` is typed. A rate with its hours is non-union,
- * except that union work is also quoted for 8 hours, at scale or more.
+ * Returns the contract of `shoot` after `rateText` is typed. A quote with hours ("187/10") selects
+ * a non-union contract. A union contract is kept if the quote is for 8 hours and at least scale.
  */
 export function getQuoteContractType(rateText, shoot, rates) {
   const { contractType, workState } = shoot;
@@ -96,13 +96,13 @@ export function getDefaultRoleType({ shoots, productionShoots, profile }) {
   );
 }
 
-/** The role's last contract counts unless it contradicts the profile's union status. */
+/** Returns the role's latest contract that matches the profile's union status, else a default. */
 function getRoleContractType({ roleType, workState }, history) {
   const { shoots, profile, rates } = history;
   const hasRole = (record) => record.roleType === roleType;
-  const fitsUnionStatus = ({ contractType }) =>
+  const matchesUnionStatus = ({ contractType }) =>
     profile.unionStatus === null || getBaseContractType(contractType) === profile.unionStatus;
-  const roleShoot = findTermsShoot(shoots.filter(hasRole).filter(fitsUnionStatus));
+  const roleShoot = findTermsShoot(shoots.filter(hasRole).filter(matchesUnionStatus));
   const hasQuotedDefaultRate = Boolean(profile.defaultRates.find(hasRole)?.guaranteedHours);
   return (
     roleShoot?.contractType ??
@@ -111,13 +111,13 @@ function getRoleContractType({ roleType, workState }, history) {
   );
 }
 
-/** Returns `{ contractType, ruleOverrides }`. Overrides never leave their production. */
+/** Returns `{ contractType, ruleOverrides }`. Overrides are copied only within a production. */
 export function getDefaultRules({ roleType, workState }, history) {
   const productionShoot = findTermsShoot(history.productionShoots);
   const rules = productionShoot
     ? pickRules(productionShoot)
     : { contractType: getRoleContractType({ roleType, workState }, history), ruleOverrides: {} };
-  // A shoot can arrive from another device before the rates that have its contract.
+  // A shoot synced from another device can have a contract that the cached rates lack.
   return isContractCached(history.rates, rules.contractType)
     ? rules
     : { ...rules, contractType: getProfileContractType(history, workState) };

@@ -16,8 +16,8 @@ import { useToast } from '../../components/overlay/ToastProvider';
 import { useSave } from '../../components/overlay/useSave';
 import { useServices } from '../../context/ServicesContext';
 import { pickChangedFields } from '../../domain/collections';
-import { requiresTimes } from '../../domain/pay/contracts';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
+import { needsTimesPerDay } from '../../domain/shoots/booking';
 import { buildDraftShoot } from '../../domain/shoots/buildDraftShoot';
 import { useActions } from '../../hooks/useActions';
 import { useSession } from '../../hooks/useSession';
@@ -62,7 +62,7 @@ export function NewShootScreen({ productionId, date }) {
     const [firstShoot] = shoots;
     if (shoots.length === 1) {
       router.replace(`/shoot/${firstShoot.id}`);
-    } else if (firstShoot.date < today && !firstShoot.isTentative && requiresTimes(firstShoot)) {
+    } else if (needsTimesPerDay(shoots, today)) {
       router.replace(buildDayListHref(shoots));
     } else {
       const count = shoots.length;

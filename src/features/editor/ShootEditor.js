@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AlreadyPaidCard } from './days/AlreadyPaidCard';
 import { DaysCard } from './days/DaysCard';
 import { LocationRow } from './details/LocationRow';
 import { PayrollRow } from './details/PayrollRow';
@@ -14,7 +13,10 @@ import { zRoleType } from '../../api/schemas';
 import { TIME_FIELD_NAMES } from '../../common/times/ShootTimeFields';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { SwitchField } from '../../components/form/SwitchField';
 import { useScrollToError } from '../../components/form/useScrollToError';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -97,6 +99,31 @@ export function ShootEditor({ title, form, autofill, savedDay, isSaving, onSubmi
         <PayrollRow {...sectionProps} />
       </RowGroup>
     </ScrollScreen>
+  );
+}
+
+function AlreadyPaidCard({ control, autofill }) {
+  const { t } = useTranslation();
+  const isAlreadyPaid = useWatch({ control, name: 'isAlreadyPaid' });
+  return (
+    <Card>
+      <SwitchField
+        control={control}
+        name="isAlreadyPaid"
+        label={t('editor.alreadyPaid.label')}
+        hint={t('editor.alreadyPaid.hint')}
+        onChange={() => autofill.recordEntry('isAlreadyPaid')}
+      />
+      {isAlreadyPaid && (
+        <DateTimeField
+          control={control}
+          name="paidDate"
+          mode="date"
+          label={t('editor.alreadyPaid.date')}
+          onChange={() => autofill.recordEntry('paidDate')}
+        />
+      )}
+    </Card>
   );
 }
 

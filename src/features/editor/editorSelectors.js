@@ -21,21 +21,21 @@ export function selectHistory(state, production) {
   };
 }
 
-/** `(state, today)`: `selectPastProductions` by the days from `today` to each one's nearest shoot. */
-export const selectCurrentProductions = createSelector(
+/** `(state, today)`: `selectPastProductions`, sorted by the distance of the nearest shoot from `today`. */
+export const selectNearestProductions = createSelector(
   [selectPastProductions, selectArgument],
   (pastProductions, today) =>
     pastProductions
       .map((pastProduction) => ({
         ...pastProduction,
-        dayCount: Math.min(
+        distanceDays: Math.min(
           ...pastProduction.shoots.map(({ date }) => Math.abs(countDaysBetween(today, date))),
         ),
       }))
-      .sort((first, second) => first.dayCount - second.dayCount),
+      .sort((first, second) => first.distanceDays - second.distanceDays),
 );
 
-/** Returns a Map from each date to its bookings and holds. */
+/** Returns a Map from each date to its Days that are not canceled. */
 export const selectActiveDaysByDate = createSelector([selectDays], (days) =>
   groupBy(
     days.filter(({ shoot }) => !shoot.isCanceled),

@@ -11,23 +11,15 @@ import {
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { formatShortDate } from '../../domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
-import { isNonUnionContract, listRateUnits } from '../../domain/pay/contracts';
 import { isPastBooking } from '../../domain/shoots/booking';
-import { pickRules } from '../../domain/shoots/payTerms';
+import { getAllowedUnits, pickRules } from '../../domain/shoots/payTerms';
 import { pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
 
-export function getAllowedUnits(shoot) {
-  return {
-    rateUnits: listRateUnits(shoot),
-    allowsGuarantee: isNonUnionContract(shoot.contractType),
-  };
-}
-
 export const rateSchema = createRateSchema(getAllowedUnits);
 
-/** The values that are chosen and not typed, so they are always valid. */
+/** The fields that are selected from options. Parsing the form's values with it cannot fail. */
 export const choicesSchema = zShoot.pick({
   roleType: true,
   contractType: true,
@@ -46,7 +38,7 @@ const textSchema = z
   })
   .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
-// An intersection reports the errors of every part.
+// `and` validates every part even if another fails, so the form shows all errors at once.
 export const untimedShootSchema = choicesSchema.and(textSchema).and(rateSchema);
 export const shootSchema = untimedShootSchema.and(shootTimesSchema);
 
@@ -55,7 +47,7 @@ function findDatesError(values) {
     return i18n.t('editor.errors.dayRequired');
   }
   const hasValidTimes = (date) => validateShootTimes({ ...values, date }).length === 0;
-  // The time fields report the errors of the first date.
+  // If the times are invalid on the first date, the time fields already show the error.
   const invalidDate =
     hasValidTimes(values.date) && values.dates.find((date) => !hasValidTimes(date));
   return invalidDate
@@ -89,7 +81,7 @@ export function createBookingSchema(today) {
   return shootSchema.and(daysSchema);
 }
 
-/** `date` is always the first of `dates`, or the last date chosen while `dates` is empty. */
+/** The form keeps `date` equal to `dates[0]`. While `dates` is empty, `date` keeps its last value. */
 export function getFormValues(shoot, production) {
   const { roleType, workType, isTentative, workState, locationLabel, notes } = shoot;
   return {

@@ -14,15 +14,15 @@ import { useToday } from '../../hooks/useToday';
 import { selectProductionByTitle } from '../../store/selectors';
 
 const SET_VALUE_OPTIONS = { shouldDirty: true };
-const RATE_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
-const FILLED_NAMES = [
+const RATE_FIELD_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
+const AUTOFILL_FIELD_NAMES = [
   ...['year', 'studio', 'payrollCompany', 'externalId'].map((name) => `production.${name}`),
   ...['date', 'dates', 'paidDate', 'timeZone', 'locationLabel', 'coordinates', 'workState'],
-  ...['roleType', 'contractType', 'ruleOverrides', ...RATE_NAMES],
+  ...['roleType', 'contractType', 'ruleOverrides', ...RATE_FIELD_NAMES],
 ];
-/** Entering one of these values also accepts the ones that it belongs with. */
-const ACCEPTED_NAMES = {
-  rate: RATE_NAMES,
+/** Entering the field of a key marks all the listed fields as entered, which stops their autofill. */
+const FIELD_GROUPS = {
+  rate: RATE_FIELD_NAMES,
   dates: ['dates', 'date'],
   coordinates: ['coordinates', 'locationLabel'],
 };
@@ -40,9 +40,9 @@ function getCreditDetails(credit, title) {
 }
 
 /**
- * Keeps every value that the actor has not entered at its default, which depends on the entered ones.
- * @param {object} options.initialShoot With `initialProduction`, what the form opened with.
- * @param {?object} [options.savedProduction] Supplies the details while the title matches no other.
+ * Fills the fields that the actor has not entered with defaults, recalculated after each entry.
+ * @param {object} options.initialShoot With `initialProduction`, the form's initial records.
+ * @param {?object} [options.savedProduction] Supplies the details if the title matches no production.
  * @param {string[]} [options.initialEntryNames] The form values that count as entered from the start.
  * @param {(entries: object, state: object, production: ?object) => object} options.buildShoot
  *   Returns the defaults, as a shoot with a `rateSource`.
@@ -82,8 +82,8 @@ export function useAutofill(form, options) {
         ? getDefaultPaidDate(values.dates.at(-1) ?? today, today)
         : null,
     };
-    // Writing only the defaults that changed keeps a value that a shared field set by itself.
-    const changedNames = FILLED_NAMES.filter(
+    // Writes only changed defaults, to keep values that a field component set without `recordEntry`.
+    const changedNames = AUTOFILL_FIELD_NAMES.filter(
       (name) =>
         !enteredNames.has(name) && !isEqual(get(defaults, name), get(defaultsRef.current, name)),
     );
@@ -93,24 +93,24 @@ export function useAutofill(form, options) {
     setRateSource(enteredNames.has('rate') ? null : shoot.rateSource);
   }
 
-  // A rate that the actor emptied loads again with the next role or production.
-  function releaseEmptyRate() {
+  // Marks an empty rate as not entered, so that `fillDefaults` fills it again.
+  function resetEmptyRate() {
     const { rate, rateUnit, guaranteedHours } = form.getValues();
     if (rate === '' && guaranteedHours === null) {
-      RATE_NAMES.forEach((name) => enteredNamesRef.current.delete(name));
+      RATE_FIELD_NAMES.forEach((name) => enteredNamesRef.current.delete(name));
       defaultsRef.current = { ...defaultsRef.current, rate, rateUnit, guaranteedHours };
     }
   }
 
   /** Call it after the actor has changed the form value at `name`. */
   function recordEntry(name) {
-    (ACCEPTED_NAMES[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
+    (FIELD_GROUPS[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
     if (name === 'roleType' || name === 'production.title') {
-      releaseEmptyRate();
+      resetEmptyRate();
     }
     fillDefaults();
     // One entry can resolve the errors of other fields.
-    const invalidNames = [name, ...FILLED_NAMES].filter(
+    const invalidNames = [name, ...AUTOFILL_FIELD_NAMES].filter(
       (field) => form.getFieldState(field).invalid,
     );
     if (invalidNames.length > 0) {
@@ -123,7 +123,7 @@ export function useAutofill(form, options) {
     recordEntry(name);
   }
 
-  /** A quote says that the rules are non-union, so a production can still supply their variant. */
+  /** Sets the contract that a quote implies. Autofill may still select another non-union variant. */
   function enterQuoteContract(contractType) {
     hasQuoteRef.current = true;
     enteredNamesRef.current.delete('contractType');

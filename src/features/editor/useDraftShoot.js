@@ -11,7 +11,7 @@ import { selectProfile, selectRates } from '../../store/selectors';
 
 /**
  * Returns the shoot that the form's current values describe. Its times may be invalid, and its
- * `rateCents` is null while the rate is.
+ * `rateCents` is null while the typed rate is invalid.
  * @param {?object} savedShoot Null for a new shoot.
  */
 export function useDraftShoot(control, savedShoot) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectEarnedDayCount, selectProductionTotals } from './productionSelectors';
+import { selectProductionTotals } from './productionSelectors';
 import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { formatMoney } from '../../domain/money';
@@ -8,11 +8,8 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 
 export function EarnedCard({ productionId }) {
   const { t } = useTranslation();
-  const { paidCents, owedCents, isEstimate } = useClockSelector((state, clock) =>
+  const { dayCount, paidCents, owedCents, isEstimate } = useClockSelector((state, clock) =>
     selectProductionTotals(state, clock, productionId),
-  );
-  const dayCount = useClockSelector((state, clock) =>
-    selectEarnedDayCount(state, clock, productionId),
   );
   const label = t('production.earned', { count: dayCount });
   const paid = formatMoney(paidCents);

@@ -13,19 +13,17 @@ import { TextField } from '../../components/form/TextField';
 import { pickChangedFields } from '../../domain/collections';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { selectMergeTarget } from '../../store/selectors';
+import { selectProductionLookup } from '../../store/selectors';
 
-/** Edits and renames a production. A title that another one has leads to the merge instead. */
+/** Edits a production. Rejects the title of another production, and offers a merge instead. */
 export function ProductionSheet({ production, onClose }) {
   const { t } = useTranslation();
   const { updateRecord } = useActions();
   const [initialProduction] = useState(production);
   const [isMerging, setIsMerging] = useState(false);
-  const state = useStore((currentState) => currentState);
+  const lookup = useStore(selectProductionLookup);
   const findTitleConflict = (title) =>
-    title.trim() === initialProduction.title
-      ? null
-      : selectMergeTarget(state, production.id, title);
+    title.trim() === initialProduction.title ? null : lookup.findListed(title, production.id);
   const schema = productionSchema.refine(({ title }) => !findTitleConflict(title), {
     path: ['title'],
     message: t('production.edit.titleTaken'),

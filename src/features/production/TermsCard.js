@@ -4,13 +4,14 @@ import { describeRate } from '../../common/rates/describeRate';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { hasRuleOverrides } from '../../domain/shoots/payTerms';
 import { findTermsShoot } from '../../domain/shoots/shootDefaults';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectPayrollDelay, selectProductionShoots } from '../../store/selectors';
 
-/** The production's usual rate and rules, and how long its payer takes. */
+/** Shows the rate and rules of the production's latest regular shoot, and its payroll delay. */
 export function TermsCard({ production, onEdit }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -25,7 +26,7 @@ export function TermsCard({ production, onEdit }) {
           title={joinDetails([describeRate(shoot), t(`common.roles.${shoot.roleType}`)])}
           subtitle={joinDetails([
             t(`common.contracts.${shoot.contractType}`),
-            Object.keys(shoot.ruleOverrides).length > 0 && t('production.ownRules'),
+            hasRuleOverrides(shoot) && t('production.ownRules'),
           ])}
         />
       )}

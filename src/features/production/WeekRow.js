@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { selectWeekSummary } from './productionSelectors';
 import { formatWorkDates } from '../../common/payments/describeCheck';
 import { STATUS_STYLES } from '../../common/payments/paymentStatus';
 import { Badge } from '../../components/Badge';
@@ -14,14 +15,6 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { selectDayPaymentStatus } from '../../store/selectors';
-
-// A week shows the first of these that one of its days has.
-const STATUSES_BY_URGENCY = ['overdue', 'short', 'expected', 'paid', 'booked', 'hold'];
-
-function selectDayStatus(state, clock, { shoot }) {
-  return selectDayPaymentStatus(state, clock, shoot.id) ?? (shoot.isTentative ? 'hold' : 'booked');
-}
 
 function describeDayCounts(workedDays, statuses) {
   const hasOneStatus = new Set(statuses).size === 1;
@@ -43,22 +36,18 @@ function describeDayCounts(workedDays, statuses) {
     .join(', ');
 }
 
-/** One week with the gross of the days worked so far. It opens its check, or else its first day. */
-export function WeekRow({ week: { days } }) {
+/** Shows the gross of a week's worked days. Opens its check, or its first shoot if it has none. */
+export function WeekRow({ week }) {
   const { t } = useTranslation();
   const today = useToday();
-  // Joined, because the selector must return the same value for the same state.
-  const statuses = useClockSelector((state, clock) =>
-    days.map((day) => selectDayStatus(state, clock, day)).join(),
-  ).split(',');
-  const status = STATUSES_BY_URGENCY.find((candidate) => statuses.includes(candidate));
-  const { shoot } = days[statuses.indexOf(status)];
-  const workedDays = days.filter((day, index) => statuses[index] in STATUS_STYLES);
+  const { statuses, workedDays, status, shoot } = useClockSelector((state, clock) =>
+    selectWeekSummary(state, clock, week),
+  );
   const hasCheck = workedDays.length > 0;
 
   return (
     <ListRow
-      title={formatWorkDates(days, today)}
+      title={formatWorkDates(week.days, today)}
       subtitle={joinDetails([
         describeDayCounts(workedDays, statuses),
         workedDays.some(isEstimatedDay) && t('payments.estimated'),

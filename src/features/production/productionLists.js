@@ -7,7 +7,7 @@ import { WeekRow } from './WeekRow';
 import { FileRow } from '../../common/files/FileRow';
 import { ReceivedCheckRow } from '../../common/payments/ReceivedCheckRow';
 
-/** The lists that the page previews and `/production/[id]/[list]` shows whole. Items have an id. */
+/** The lists of `ProductionScreen` (a preview) and `ProductionListScreen`. Each item has an `id`. */
 export const PRODUCTION_LISTS = {
   weeks: {
     icon: 'calendar-outline',

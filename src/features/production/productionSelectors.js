@@ -1,4 +1,6 @@
-// Unless stated otherwise, each selector takes `(state, productionId)`.
+// Each selector takes `(state, productionId)` unless its comment says otherwise.
+import { weakMapMemoize } from 'reselect';
+
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
 import { isUnpaidCancellation } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
@@ -6,6 +8,7 @@ import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedC
 import { hasStubGross } from '../../domain/payments/ledger';
 import {
   selectDatedPayments,
+  selectDayPaymentStatus,
   selectDays,
   selectExpectedChecks,
   selectLedger,
@@ -18,6 +21,8 @@ import {
   selectArgument,
 } from '../../store/selectors/createSelector';
 
+const STATUSES_BY_URGENCY = ['overdue', 'short', 'expected', 'paid', 'booked', 'hold'];
+
 function selectProductionId(_state, _clock, productionId) {
   return productionId;
 }
@@ -27,12 +32,6 @@ function filterByProduction(items, productionId) {
 }
 
 const selectProductionDays = createListSelector([selectDays, selectArgument], filterByProduction);
-
-/** `(state, clock, productionId)`: the number of the production's worked or paid days. */
-export const selectEarnedDayCount = createSelector(
-  [selectWorkedOrPaidDays, selectProductionId],
-  (days, productionId) => filterByProduction(days, productionId).length,
-);
 
 function isListedDay(day) {
   return !isUnpaidCancellation(day.shoot) || isPaidDay(day);
@@ -45,8 +44,23 @@ export const selectProductionWeeks = createSelector([selectProductionDays], (day
     .reverse(),
 );
 
-// A stub that covers only these days needs no pricing.
+/**
+ * `(state, clock, week)`: the `statuses` of the week's days, its `workedDays`, its most urgent
+ * `status`, and the first `shoot` that has this status.
+ */
+export const selectWeekSummary = weakMapMemoize((state, clock, { days }) => {
+  const paymentStatuses = days.map(({ shoot }) => selectDayPaymentStatus(state, clock, shoot.id));
+  const statuses = days.map(
+    ({ shoot }, index) => paymentStatuses[index] ?? (shoot.isTentative ? 'hold' : 'booked'),
+  );
+  const status = STATUSES_BY_URGENCY.find((candidate) => statuses.includes(candidate));
+  const workedDays = days.filter((_day, index) => paymentStatuses[index] !== null);
+  return { statuses, workedDays, status, shoot: days[statuses.indexOf(status)].shoot };
+});
+
+/** Returns the gross of `payment` that is allocated to `shootIds`. */
 function sumPaidCents(payment, shootIds, ledger) {
+  // Avoids pricing the days when the whole stub belongs to them.
   if (hasStubGross(payment) && payment.shootIds.every((id) => shootIds.has(id))) {
     return payment.payStubGrossCents;
   }
@@ -55,16 +69,17 @@ function sumPaidCents(payment, shootIds, ledger) {
   );
 }
 
-/** `(state, clock, productionId)`: the paid gross and the owed gross of the production's days. */
+/** `(state, clock, productionId)`: the paid and owed gross, and the count of worked or paid days. */
 export const selectProductionTotals = createSelector(
   [
     (state, _clock, productionId) => selectProductionDays(state, productionId),
+    selectWorkedOrPaidDays,
     selectLedger,
     selectExpectedChecks,
     selectShortChecks,
     selectProductionId,
   ],
-  (days, ledger, expectedChecks, shortChecks, productionId) => {
+  (days, workedOrPaidDays, ledger, expectedChecks, shortChecks, productionId) => {
     const shootIds = new Set(days.map(({ shoot }) => shoot.id));
     const payments = [...new Set(days.flatMap((day) => day.payments))];
     const owedSummary = summarizeOwedPay(
@@ -72,6 +87,7 @@ export const selectProductionTotals = createSelector(
       filterByProduction(shortChecks, productionId),
     );
     return {
+      dayCount: filterByProduction(workedOrPaidDays, productionId).length,
       paidCents: sumBy(payments, (payment) => sumPaidCents(payment, shootIds, ledger)),
       owedCents: owedSummary.totalCents,
       isEstimate: owedSummary.isEstimate || !payments.every(hasStubGross),

@@ -1,23 +1,12 @@
-import { deriveId } from '../../domain/derivedId';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
-import { normalizeText } from '../../domain/text';
-import { selectMergeTarget, selectProductionByTitle } from '../selectors';
-
-/** Two devices derive the same id from a title. A renamed production may already hold it. */
-function deriveProductionId(transaction, title, counter = 0) {
-  const id = deriveId('production', normalizeText(title), counter);
-  const isTaken = transaction.getRecord('productions', id) !== null;
-  return isTaken ? deriveProductionId(transaction, title, counter + 1) : id;
-}
+import { selectProductionLookup } from '../selectors';
 
 /** Returns the production with `title`, ignoring case, accents and spacing, or a new one. */
 export function findOrCreateProduction(transaction, title) {
+  const id = selectProductionLookup(transaction.state).resolveId(title);
   return (
-    selectProductionByTitle(transaction.state, title) ??
-    transaction.createRecordIfAbsent('productions', {
-      id: deriveProductionId(transaction, title),
-      title,
-    })
+    transaction.getRecord('productions', id) ??
+    transaction.createRecordIfAbsent('productions', { id, title })
   );
 }
 
@@ -57,9 +46,9 @@ export function mergeProductions(transaction, sourceId, targetId, details = {}) 
   return transaction.updateRecord('productions', targetId, { ...mergedDetails, ...details });
 }
 
-/** Changes the title, or merges into the production that has it. Returns the one that remains. */
+/** Sets `title`, or merges into the listed production that has it. Returns the resulting record. */
 export function renameProduction(transaction, id, title, details = {}) {
-  const target = selectMergeTarget(transaction.state, id, title);
+  const target = selectProductionLookup(transaction.state).findListed(title, id);
   return target
     ? mergeProductions(transaction, id, target.id, details)
     : transaction.updateRecord('productions', id, { ...details, title });

@@ -10,7 +10,7 @@ import { pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 import { selectProfile, selectSolePayments } from '../selectors';
 
-/** Returns what follows from a new date or pin, unless `fields` sets it. */
+/** Returns `checkInAt`, which a new date clears, and `timeZone`, which a moved pin can change. */
 function getImpliedChanges(fields, savedShoot) {
   const shoot = { ...savedShoot, ...fields };
   return {
@@ -19,7 +19,7 @@ function getImpliedChanges(fields, savedShoot) {
   };
 }
 
-// Merged times can contradict each other, which must not block an edit of other fields.
+// Validates only changed times, so that a shoot whose times a sync merge made invalid stays editable.
 function resolveTimes(shoot, savedShoot, now) {
   if (savedShoot && isEqual(pickShootTimes(shoot), pickShootTimes(savedShoot))) {
     return shoot;

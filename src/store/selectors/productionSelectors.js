@@ -1,37 +1,19 @@
 import { createSelector } from './createSelector';
 import { selectDays } from './daySelectors';
 import { groupBy } from '../../domain/collections';
-import { buildSearchText, normalizeText } from '../../domain/text';
+import { createProductionLookup } from '../../domain/shoots/productionLookup';
+import { buildSearchText } from '../../domain/text';
 
 const NO_SHOOTS = [];
 
-const selectProductionsByTitle = createSelector([(state) => state.productions], (productions) =>
-  groupBy(Object.values(productions), ({ title }) => normalizeText(title)),
+export const selectProductionLookup = createSelector(
+  [(state) => state.productions, (state) => state.shoots, (state) => state.payments],
+  (productions, shoots, payments) => createProductionLookup({ productions, shoots, payments }),
 );
-
-function listProductionsWithTitle(state, title) {
-  return selectProductionsByTitle(state).get(normalizeText(title)) ?? [];
-}
-
-/** A production is never deleted: without shoots or payments it is left out of every list. */
-function isListed(state, production) {
-  return [state.shoots, state.payments].some((records) =>
-    Object.values(records).some(({ productionId }) => productionId === production.id),
-  );
-}
 
 /** Returns the production with `title`, ignoring case, accents and spacing, or null. */
 export function selectProductionByTitle(state, title) {
-  const matches = listProductionsWithTitle(state, title);
-  // A rename can take the title of an unlisted production.
-  const listedMatch = matches.length > 1 ? matches.find((match) => isListed(state, match)) : null;
-  return listedMatch ?? matches[0] ?? null;
-}
-
-/** Returns the production that the one with `id` merges into when renamed to `title`, or null. */
-export function selectMergeTarget(state, id, title) {
-  const matches = listProductionsWithTitle(state, title);
-  return matches.find((match) => match.id !== id && isListed(state, match)) ?? null;
+  return selectProductionLookup(state).findByTitle(title);
 }
 
 /**

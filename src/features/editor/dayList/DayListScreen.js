@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { sumBy } from '../../../domain/collections';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
+import { filterBookedDays } from '../../../domain/shoots/booking';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -25,14 +26,7 @@ import { sizes, spacing } from '../../../theme';
 export function DayListScreen({ productionId, startDate, endDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const days = useStore(selectDays).filter(
-    ({ shoot }) =>
-      shoot.productionId === productionId &&
-      shoot.date >= startDate &&
-      shoot.date <= endDate &&
-      !shoot.isCanceled &&
-      !shoot.isTentative,
-  );
+  const days = filterBookedDays(useStore(selectDays), { productionId, startDate, endDate });
 
   if (days.length === 0) {
     return <NotFoundScreen />;

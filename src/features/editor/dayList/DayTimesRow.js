@@ -11,10 +11,10 @@ import { ListRow } from '../../../components/ListRow';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowAmount } from '../../../components/RowAmount';
 import { formatClockRange, formatHours, formatWeekdayDate } from '../../../domain/dateFormat';
-import { addClockMinutes, isNearOffsetChange } from '../../../domain/dates';
+import { addClockMinutes } from '../../../domain/dates';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { BASE_DAY_MINUTES } from '../../../domain/pay/dayRate';
-import { validateShootTimes } from '../../../domain/times/timeValidation';
+import { planTimeEdit } from '../../../domain/shoots/shootEdit';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
@@ -22,7 +22,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { spacing } from '../../../theme';
 import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
 
-// These concern the whole booking, so they would repeat in every row.
+// Suggestions that apply to every day of a booking. Rows hide them to avoid repetition.
 const BOOKING_SUGGESTION_IDS = ['below_scale', 'short_week'];
 
 function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
@@ -41,7 +41,7 @@ function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
   ]);
 }
 
-/** Saves a new call or wrap at once. One that needs a further choice opens all the day's times. */
+/** Saves a changed call or wrap immediately, or opens `TimesSheet` if it is invalid or ambiguous. */
 export function DayTimesRow({ day }) {
   const { t } = useTranslation();
   const { confirmShootTimes, updateShoot } = useActions();
@@ -55,14 +55,8 @@ export function DayTimesRow({ day }) {
   const date = formatWeekdayDate(shoot.date, today);
 
   async function changeTime(time) {
-    const { callTime, wrapTime } = { ...savedTimes, ...time };
-    const wrapsNextDay = callTime !== null && wrapTime !== null && wrapTime < callTime;
-    const changes = { ...time, wrapsNextDay };
-    // Near a change of clocks a time can occur twice, and the sheet asks which one is meant.
-    const needsSheet =
-      validateShootTimes({ ...shoot, ...changes }).length > 0 ||
-      isNearOffsetChange(shoot.date, shoot.timeZone);
-    if (needsSheet) {
+    const { changes, needsConfirmation } = planTimeEdit(shoot, time);
+    if (needsConfirmation) {
       form.reset(savedTimes);
       setSheetChanges(changes);
     } else if (!(await saveChange(() => updateShoot(shoot.id, changes)))) {

@@ -17,8 +17,8 @@ import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { selectActiveDaysByDate } from '../editorSelectors';
 
-/** Chooses the form's `dates`, and points out other shoots on them. */
-export function DatesField({ form, autofill, shoot, allowsSeveral }) {
+/** Selects the form's `dates`, and warns of other shoots on those dates. */
+export function DatesField({ form, autofill, shoot, allowsMultiple }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dates = useWatch({ control: form.control, name: 'dates' });
@@ -55,7 +55,7 @@ export function DatesField({ form, autofill, shoot, allowsSeveral }) {
   // The first press replaces the date that the form suggested.
   function toggleDate(date) {
     setBrowsedDate(date);
-    if (!allowsSeveral || !autofill.isEntered('dates')) {
+    if (!allowsMultiple || !autofill.isEntered('dates')) {
       enterDates([date]);
     } else if (dates.includes(date)) {
       enterDates(dates.filter((chosenDate) => chosenDate !== date));
@@ -92,7 +92,7 @@ export function DatesField({ form, autofill, shoot, allowsSeveral }) {
         visibleDate={visibleDate}
         firstDate={shoot.date}
         isSingleDate={dates.length === 1}
-        title={t(allowsSeveral ? 'editor.days.title' : 'editor.days.singleTitle')}
+        title={t(allowsMultiple ? 'editor.days.title' : 'editor.days.singleTitle')}
         getCellProps={getCellProps}
         onBrowse={setBrowsedDate}
         onPressDate={toggleDate}

@@ -19,7 +19,7 @@ export function DaysCard({ form, autofill, shoot, isNew }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <DatesField form={form} autofill={autofill} shoot={shoot} allowsSeveral={isNew} />
+      <DatesField form={form} autofill={autofill} shoot={shoot} allowsMultiple={isNew} />
       <ShootTimeFields form={form} shoot={shoot} />
       <TimeZoneNotice form={form} autofill={autofill} shoot={shoot} />
       <SpreadRow style={styles.choices}>
@@ -80,7 +80,7 @@ function WorkTypeButton({ workType, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // The first and last rows are touch targets, which bring their own space.
+  // Vertical padding is reduced because the first and last rows are padded touch targets.
   card: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
   choices: { rowGap: 0 },
   workType: {

@@ -11,7 +11,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { isKnownTimeZone } from '../../../domain/dates';
 import { findPinTimeZone } from '../../../domain/shoots/shootLocation';
 
-// The United States, then the zones of other production centers. A pin adds any other.
+// US time zones, then those of other production centers. The options also include the pin's zone.
 const COMMON_TIME_ZONES = [
   'America/Los_Angeles',
   'America/Denver',

@@ -28,8 +28,7 @@ function formatWeekMonths(weekDates) {
 }
 
 /**
- * The week of `visibleDate`. Its caption opens the platform's date picker at `firstDate`, which
- * reaches a distant date in one step.
+ * Shows the week of `visibleDate`. Its caption opens the platform's date picker at `firstDate`.
  * @param {{ getCellProps: (date: string) => object }} props The same as for `MonthGrid`.
  */
 export function WeekStrip({
@@ -126,7 +125,7 @@ function StepButton({ icon, label, onPress }) {
 const styles = StyleSheet.create({
   header: { gap: 0 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  // As wide as two months, so that the buttons stay under the finger from week to week.
+  // Fits a two-month caption, so that the step buttons do not move when the week changes.
   caption: { minWidth: 96 },
   stepButton: {
     width: sizes.touchTarget,

@@ -6,7 +6,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectCurrentProductions } from '../editorSelectors';
+import { selectNearestProductions } from '../editorSelectors';
 
 const MAX_CHIP_COUNT = 8;
 const MAX_CHIP_WIDTH = 220;
@@ -15,7 +15,7 @@ export function CopyFromChips({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
-  const pastProductions = useStore((state) => selectCurrentProductions(state, today));
+  const pastProductions = useStore((state) => selectNearestProductions(state, today));
 
   function renderChip({ production }) {
     const { id, title } = production;

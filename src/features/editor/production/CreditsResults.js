@@ -1,7 +1,7 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCreditsSearch } from './useCreditsSearch';
 import { describeProduction } from '../../../common/shoots/describeProduction';
 import { useProAccess } from '../../../common/subscription/useProAccess';
 import { AppText } from '../../../components/AppText';
@@ -13,10 +13,29 @@ import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
+import { useServices } from '../../../context/ServicesContext';
+import { useRequest } from '../../../hooks/useRequest';
 import { useSession } from '../../../hooks/useSession';
 import { sizes, spacing } from '../../../theme';
 
 const MAX_RESULT_COUNT = 4;
+const DEBOUNCE_MS = 300;
+
+/** Returns the `useRequest` result for `query`, which is sent once the actor stops typing. */
+function useCreditsSearch(query, { isEnabled }) {
+  const { credits } = useServices();
+  const [debouncedQuery, setDebouncedQuery] = useState(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [query]);
+
+  return useRequest(() => credits.searchTitles(query), {
+    key: query,
+    isEnabled: isEnabled && query === debouncedQuery,
+  });
+}
 
 export function CreditsResults({ query, onSelect }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { CopyFromChips } from './CopyFromChips';
 import { ProductionSuggestions } from './ProductionSuggestions';
 import { TextField } from '../../../components/form/TextField';
 
-/** The production's title, with suggestions while the actor types and recent productions before. */
+/** The title field. Shows suggestions during a search, and otherwise recent productions to copy. */
 export function ProductionPicker({ control, autofill, isNew }) {
   const { t } = useTranslation();
   const title = useWatch({ control, name: 'production.title' });

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CreditsResults } from './CreditsResults';
-import { SuggestionGroup } from './SuggestionGroup';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -10,6 +12,7 @@ import { createSearchMatcher } from '../../../domain/text';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectPastProductions } from '../../../store/selectors';
+import { spacing } from '../../../theme';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_CREDITS_QUERY_LENGTH = 2;
@@ -50,3 +53,18 @@ export function ProductionSuggestions({ query, onSelectProduction, onSelectCredi
     </>
   );
 }
+
+function SuggestionGroup({ title, children }) {
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="badge" color="onSurfaceVariant">
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.md, paddingBottom: 0 },
+});

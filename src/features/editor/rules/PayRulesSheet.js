@@ -11,6 +11,7 @@ import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { hasRuleOverrides } from '../../../domain/shoots/payTerms';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
 
@@ -30,7 +31,7 @@ export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onCl
         onClose={onClose}
       >
         <ContractChoice shoot={shoot} onChange={onChangeContract} />
-        {Object.keys(shoot.ruleOverrides).length > 0 && (
+        {hasRuleOverrides(shoot) && (
           <Banner
             message={t('payRules.overrides.notice', { contract })}
             actions={[

@@ -11,13 +11,10 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { ListRow } from '../../../components/ListRow';
 import { formatMoneyInput } from '../../../domain/money';
-import { listScaleRates } from '../../../domain/pay/scale';
+import { findSuggestedScaleCents, getAllowedUnits } from '../../../domain/shoots/payTerms';
 import { getQuoteContractType } from '../../../domain/shoots/shootDefaults';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
-import { getAllowedUnits } from '../shootForm';
-
-const SCALE_RATE_UNITS = ['daily', 'weekly'];
 
 export function RateCard({ form, autofill, shoot }) {
   const { t } = useTranslation();
@@ -76,7 +73,7 @@ export function RateCard({ form, autofill, shoot }) {
   );
 }
 
-/** Notes a rate below scale, and offers scale where the contract has only one for the rate's unit. */
+/** Warns of a rate below union scale, and offers to replace it with scale. */
 function ScaleBanner({ shoot, onUseScale }) {
   const { t } = useTranslation();
   const rates = useStore(selectRates);
@@ -84,10 +81,9 @@ function ScaleBanner({ shoot, onUseScale }) {
   if (message === null) {
     return null;
   }
-  const scaleRates = listScaleRates(rates, shoot);
-  const offersScale = scaleRates.length === 1 && SCALE_RATE_UNITS.includes(shoot.rateUnit);
-  const action = { label: t('editor.rate.useScale'), onPress: () => onUseScale(scaleRates[0]) };
-  return <Banner tone="primary" message={message} actions={offersScale && [action]} />;
+  const scaleCents = findSuggestedScaleCents(rates, shoot);
+  const action = { label: t('editor.rate.useScale'), onPress: () => onUseScale(scaleCents) };
+  return <Banner tone="primary" message={message} actions={scaleCents !== null && [action]} />;
 }
 
 const styles = StyleSheet.create({

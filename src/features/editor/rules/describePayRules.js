@@ -142,7 +142,7 @@ function listTimedRules(rates, shoot) {
   ];
 }
 
-/** Returns `{ id, icon, title, text }` for each rule that pays on `shoot`, which needs no rate. */
+/** Returns `{ id, icon, title, text }` for each pay rule of `shoot`. Its `rateCents` may be null. */
 export function describePayRules(rates, shoot) {
   const { mileageCentsPerMile } = shoot.payRules;
   const fixedPayKind = shoot.rateUnit === 'flat' ? 'flat' : shoot.workType;

@@ -16,7 +16,7 @@ import { i18n } from '../../../i18n';
 const { overtimeAfterHours, roundingIncrementMinutes, nightPremiumPct, mealPenaltyStepsCents } =
   zPayRules.shape;
 const LIST_SEPARATOR_PATTERN = /[\s,;/$]+/;
-// The "000" of "1,000" or the "05" of "7,05": the comma was not meant to separate two amounts.
+// Rejects "1,000" and "7,05", which would otherwise be split into two amounts at the comma.
 const LEADING_ZERO_PATTERN = /^0\d/;
 
 /** Creates the schema of a typed integer. An empty field gives `emptyValue`, if there is one. */

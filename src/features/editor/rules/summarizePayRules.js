@@ -7,6 +7,7 @@ import { getDayRateCents } from '../../../domain/pay/dayRate';
 import { WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
 import { findMissedScaleCents, listScaleRates } from '../../../domain/pay/scale';
 import { getOvertimeTerms, listOvertimeTiers } from '../../../domain/pay/tiers';
+import { hasRuleOverrides } from '../../../domain/shoots/payTerms';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 
@@ -16,7 +17,7 @@ function translateSummary(key, values) {
 
 /** "$28.05 an hour after 10 hours". A draft without a rate gives its contract's name. */
 export function describeRateResult(draftShoot) {
-  // The sentence states the terms, which a cancellation does not change.
+  // A canceled shoot is described by its original pay terms.
   const shoot = { ...draftShoot, isCanceled: false };
   if (shoot.rateCents === null) {
     const contract = i18n.t(`common.contracts.${shoot.contractType}`);
@@ -52,7 +53,7 @@ export function summarizePayRules(shoot) {
   }
   const [, doubleTime] = listOvertimeTiers({ ...shoot, rateCents: shoot.rateCents ?? 0 }, Infinity);
   return joinDetails([
-    Object.keys(shoot.ruleOverrides).length > 0 && translateSummary('changed'),
+    hasRuleOverrides(shoot) && translateSummary('changed'),
     doubleTime &&
       translateSummary('doubleTime', { hours: doubleTime.startMinute / MINUTES_PER_HOUR }),
     shoot.rateUnit === 'weekly' &&

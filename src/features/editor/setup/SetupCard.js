@@ -2,8 +2,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SetupFields } from './SetupFields';
-import { useSetupForm } from './useSetupForm';
+import { SetupFields, useSetupForm } from './SetupFields';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

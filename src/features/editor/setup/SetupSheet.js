@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SetupFields } from './SetupFields';
-import { useSetupForm } from './useSetupForm';
+import { SetupFields, useSetupForm } from './SetupFields';
 import { FormSheet } from '../../../components/form/FormSheet';
 
 export function SetupSheet({ onClose }) {
