@@ -110,6 +110,14 @@ export function createTransaction({ store, createId, now }) {
     return stageEdit(collection, tombstone, buildChanges(collection, record, tombstone));
   }
 
+  /** Returns the live version of `record`, after restoring it from its tombstone if necessary. */
+  function restoreRecord(collection, record) {
+    return (
+      getRecord(collection, record.id) ??
+      saveRecord(collection, getEntry(collection, record.id)?.record ?? record)
+    );
+  }
+
   function setDeviceValue(name, id, value = null) {
     stagedDeviceValues.set(`${name}/${id}`, { name, id, value });
   }
@@ -135,6 +143,7 @@ export function createTransaction({ store, createId, now }) {
     updateRecord,
     createRecordIfAbsent,
     deleteRecord,
+    restoreRecord,
     setDeviceValue,
     getChanges,
   };

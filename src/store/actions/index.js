@@ -30,7 +30,13 @@ export {
 } from './paymentActions';
 export { mergeProductions } from './productionActions';
 export { updateProfile } from './profileActions';
-export { deleteRecord, saveRecord, setDeviceValue, updateRecord } from './recordActions';
+export {
+  deleteRecord,
+  saveFormEdit,
+  saveRecord,
+  setDeviceValue,
+  updateRecord,
+} from './recordActions';
 export {
   bookHold,
   cancelShoot,

@@ -1,40 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { contactFormSchema, getFormValues } from './contactForm';
 import { zContactCategory } from '../../../api/schemas';
-import { Button } from '../../../components/Button';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
+import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { useSave } from '../../../components/overlay/useSave';
 import { translateOptions } from '../../../i18n/translateOptions';
 
-/**
- * The form of a new or saved contact.
- * @param {(fields: object) => Promise<unknown>} props.onSave
- * @param {() => void} props.onSaved Leaves the screen.
- */
-export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved }) {
+/** Edits a stored `contact`, or creates one from its first fields. */
+export function ContactEditor({ contact, ...screenProps }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(contactFormSchema),
-    defaultValues: getFormValues(initialContact),
+  const { form, isNew, saveEdit } = useRecordForm('contacts', contact, {
+    schema: contactFormSchema,
+    getValues: getFormValues,
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { control, setFocus } = form;
   const category = useWatch({ control, name: 'category' });
-  const saveChange = useSave();
-  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
-
-  async function saveContact(fields) {
-    if (await saveChange(() => onSave(fields))) {
-      leaveScreen(onSaved);
-    }
-  }
 
   function getSingleLineProps(name, nextName) {
     return {
@@ -51,22 +35,18 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
   }
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={title} subtitle={subtitle} isModal />}
-      footer={
-        <Button
-          label={t('contacts.editor.save')}
-          isDisabled={isSubmitting || isLeaving}
-          onPress={handleSubmit(saveContact)}
-        />
-      }
+    <FormScreen
+      {...screenProps}
+      form={form}
+      saveLabel={t('contacts.editor.save')}
+      onSave={saveEdit}
     >
       <Card>
         <TextField
           {...getSingleLineProps('name', 'company')}
           placeholder={t('contacts.editor.namePlaceholder')}
           autoCapitalize="words"
-          autoFocus={!initialContact.name}
+          autoFocus={isNew}
         />
         <TextField {...getSingleLineProps('company', 'phone')} autoCapitalize="words" />
         <ChipField
@@ -93,6 +73,6 @@ export function ContactEditor({ title, subtitle, initialContact, onSave, onSaved
           multiline
         />
       </Card>
-    </ScrollScreen>
+    </FormScreen>
   );
 }

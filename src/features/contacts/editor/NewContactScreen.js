@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ContactEditor } from './ContactEditor';
 import { goBack } from '../../../components/layout/goBack';
 import { useServices } from '../../../context/ServicesContext';
-import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 
 /** With `productionId` the contact is linked to that production, and saving returns to its shoot. */
 export function NewContactScreen({ productionId }) {
   const { t } = useTranslation();
   const { createId } = useServices();
-  const { saveRecord } = useActions();
   const production = useStore((state) => state.productions[productionId]);
   // The id is fixed for the screen, so a repeated save cannot create a second contact.
   const [contactId] = useState(() => createId());
@@ -27,8 +25,7 @@ export function NewContactScreen({ productionId }) {
     <ContactEditor
       title={t('contacts.editor.newTitle')}
       subtitle={production?.title}
-      initialContact={draft}
-      onSave={(fields) => saveRecord('contacts', { ...draft, ...fields })}
+      contact={draft}
       onSaved={production ? goBack : () => router.replace(`/contact/${contactId}`)}
     />
   );

@@ -1,0 +1,39 @@
+import { buildDraftEdit, replayEdits } from './recordEdits';
+import { pickChangedFields } from '../domain/collections';
+
+/**
+ * @typedef {object} FormEdit One submission of a form, from `buildEdit` of `useRecordForm`.
+ * @property {string} collection
+ * @property {object} initialRecord The record when the form opened, or a new record's first fields.
+ * @property {object} fields The form's output, including the fields that the actor did not change.
+ */
+
+export function isNewRecord(record) {
+  return record.updatedAt === undefined;
+}
+
+/**
+ * Returns the changes that apply a FormEdit to `latestRecord`. Field groups and lists merge as they
+ * do in a sync, and the form wins a conflict.
+ */
+export function getFormChanges({ collection, initialRecord, fields }, latestRecord) {
+  const draftEdit = buildDraftEdit(collection, initialRecord, fields);
+  return pickChangedFields(replayEdits(collection, latestRecord, [draftEdit]), latestRecord);
+}
+
+/**
+ * The first step of every action that saves a FormEdit. Restores the record if it was deleted while
+ * the form was open, and returns the fields to save: `id` and the changes, or all of a new record.
+ */
+export function prepareFormEdit(transaction, edit) {
+  const { collection, initialRecord, fields } = edit;
+  if (isNewRecord(initialRecord)) {
+    return { ...initialRecord, ...fields };
+  }
+  // Deleting an attachment also deletes its file, so the record cannot be restored.
+  const latestRecord =
+    collection === 'attachments'
+      ? transaction.requireRecord(collection, initialRecord.id)
+      : transaction.restoreRecord(collection, initialRecord);
+  return { ...getFormChanges(edit, latestRecord), id: latestRecord.id };
+}
