@@ -33,7 +33,7 @@ function getAlertTimestamp(dayOffset) {
   return getTimestamp(getRelativeDate(dayOffset), '09:00', TIME_ZONE);
 }
 
-test('a paycheck expected 20 days ago is overdue and delivers one notification', async ({
+test('a check expected 20 days ago is overdue and delivers one notification', async ({
   page,
   account,
 }) => {

@@ -104,7 +104,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
       await expectSideBySide(cell, getHeading(page, 'Harbor Lights'));
     });
 
-    test('Payments shows a paycheck beside the list', async ({ page }) => {
+    test('Payments shows a check beside the list', async ({ page }) => {
       await page.goto('/payments');
 
       await expectSideBySide(getButton(page, /Night Desk.*Expected/), getHeading(page, 'Check'));

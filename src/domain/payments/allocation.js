@@ -4,11 +4,12 @@ import { sumBy } from '../collections';
 import { calculateTakeHome } from '../pay/takeHome';
 
 /**
- * @typedef {object} Balance A day as a payment finds it.
+ * @typedef {object} Balance The state of one day just before a payment.
  * @property {object} day
- * @property {number} dueCents What earlier payments have left owed.
- * @property {boolean} isVerified False when an earlier payment has no stub gross.
- * @property {number} remainderCents The most that the stubs of later payments pay of it.
+ * @property {number} dueCents The day's pay, less what earlier payments were allocated.
+ * @property {boolean} isComparable False if an earlier payment has no stub gross, so that
+ *   `dueCents` is only an estimate.
+ * @property {number} laterPaidCents The most that later payments pay of `dueCents`.
  */
 
 const UNTAXED_FORMS = ['1099', 'cash'];
@@ -18,6 +19,7 @@ export function getWithholdingPct({ taxForm, taxRatePct }) {
   return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
 }
 
+/** Estimates the gross of a payment without a stub gross, for days that are owed `dueCents`. */
 function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
   if (receivedCents === null) {
     return dueCents;
@@ -25,10 +27,11 @@ function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
   if (UNTAXED_FORMS.includes(taxForm)) {
     return receivedCents;
   }
-  if (dueCents > 0 || taxRatePct === PERCENT) {
-    return Math.max(dueCents, receivedCents);
+  // With nothing owed, as for a residual, the tax is added back: $750 at 25% was $1,000.
+  if (dueCents <= 0 && taxRatePct < PERCENT) {
+    return Math.round((receivedCents * PERCENT) / (PERCENT - taxRatePct));
   }
-  return Math.round((receivedCents * PERCENT) / (PERCENT - taxRatePct));
+  return Math.max(dueCents, receivedCents);
 }
 
 /** Returns both amounts of a payment whose days were owed `dueCents`, estimating a missing one. */
@@ -51,79 +54,99 @@ function getVerdict({ payStubGrossCents }, balances, dueCents, toleranceCents) {
     return 'correct';
   }
   if (payStubGrossCents < dueCents) {
-    return balances.some((balance) => balance.isVerified) ? 'short' : 'unchecked';
+    return balances.some((balance) => balance.isComparable) ? 'short' : 'unchecked';
   }
   // The excess may be the remainder of an earlier check whose stub is unknown.
-  return balances.every((balance) => balance.isVerified) ? 'overpaid' : 'correct';
+  return balances.every((balance) => balance.isComparable) ? 'overpaid' : 'correct';
 }
 
-function findOnlyExplainingDay(balances, shortfallCents) {
+/** Returns the day whose payroll mistake equals `shortfallCents`, or null unless exactly one does. */
+function findUnderpaidDay(balances, shortfallCents) {
   const causes = findShortfallCauses(balances, shortfallCents);
   const days = new Set(causes.flatMap(({ mistakes }) => mistakes.map(({ day }) => day)));
   return days.size === 1 ? [...days][0] : null;
 }
 
 /**
- * Takes `differenceCents`, which is negative for an excess, from `explainingDay` and then from the
- * last day backward. What later stubs pay for a day is taken first: correcting another day can
- * change which day explains the difference, and must not detach a remainder from its day.
+ * Returns each day's share of `grossCents`. Every day starts with what it is due. An excess is added
+ * to the last day. A deficit is deducted from `underpaidDay`, then from the last day backward.
  */
-function divideGross(balances, differenceCents, explainingDay) {
-  const shares = new Map(balances.map(({ day, dueCents }) => [day, dueCents]));
-  const orderedBalances = [
-    ...balances.filter(({ day }) => day === explainingDay),
-    ...balances.filter(({ day }) => day !== explainingDay).reverse(),
-  ];
-  const deductions = [
-    ...orderedBalances.map(({ day, remainderCents }) => ({ day, maxCents: remainderCents })),
-    ...orderedBalances.map(({ day }) => ({ day, maxCents: Infinity })),
-  ];
-  let remainingCents = differenceCents;
-  for (const { day, maxCents } of deductions) {
-    const deductedCents = Math.min(remainingCents, shares.get(day), maxCents);
-    shares.set(day, shares.get(day) - deductedCents);
-    remainingCents -= deductedCents;
+function divideGross(grossCents, balances, underpaidDay) {
+  const sharesByDay = new Map(balances.map(({ day, dueCents }) => [day, dueCents]));
+  let deficitCents = sumBy(balances, ({ dueCents }) => dueCents) - grossCents;
+  if (deficitCents < 0) {
+    const lastIndex = balances.length - 1;
+    return balances.map(
+      ({ dueCents }, index) => dueCents - (index === lastIndex ? deficitCents : 0),
+    );
   }
-  return [...shares.values()];
-}
 
-/** Divides `totalCents` in proportion to `weights`. Rounding the running total loses no cent. */
-function divideProportionally(totalCents, weights) {
-  const totalWeight = sumBy(weights, (weight) => weight);
-  let runningWeight = 0;
-  let dividedCents = 0;
-  return weights.map((weight, index) => {
-    runningWeight += weight;
-    const previousCents = dividedCents;
-    dividedCents =
-      index === weights.length - 1
-        ? totalCents
-        : multiplyCents(totalCents, [runningWeight], Math.max(1, totalWeight));
-    return dividedCents - previousCents;
-  });
+  function deductDeficit(day, maxCents) {
+    const deductedCents = Math.min(deficitCents, sharesByDay.get(day), maxCents);
+    sharesByDay.set(day, sharesByDay.get(day) - deductedCents);
+    deficitCents -= deductedCents;
+  }
+
+  const orderedBalances = [
+    ...balances.filter(({ day }) => day === underpaidDay),
+    ...balances.filter(({ day }) => day !== underpaidDay).reverse(),
+  ];
+  // What a later payment pays for a day is deducted from that day first. Otherwise, correcting
+  // another day could change `underpaidDay` and leave the later payment with nothing to pay.
+  for (const { day, laterPaidCents } of orderedBalances) {
+    deductDeficit(day, laterPaidCents);
+  }
+  for (const { day } of orderedBalances) {
+    deductDeficit(day, Infinity);
+  }
+  return [...sharesByDay.values()];
 }
 
 /**
- * Compares a payment with what its days are owed, and divides both of its amounts among them.
+ * Divides `totalCents` in proportion to `weights`. It rounds the cumulative amount instead of each
+ * share, so the shares add up to the total: 100 by [1, 1, 1] is [33, 34, 33].
+ */
+function divideProportionally(totalCents, weights) {
+  const totalWeight = Math.max(
+    1,
+    sumBy(weights, (weight) => weight),
+  );
+  let cumulativeWeight = 0;
+  const cumulativeAmounts = weights.map((weight, index) => {
+    cumulativeWeight += weight;
+    const isLast = index === weights.length - 1;
+    return isLast ? totalCents : multiplyCents(totalCents, [cumulativeWeight], totalWeight);
+  });
+  return cumulativeAmounts.map((cents, index) => cents - (cumulativeAmounts[index - 1] ?? 0));
+}
+
+/**
+ * Compares a payment with what its days are owed, and divides both of its amounts among them. The
+ * header of ledger.js has an example.
  * @param {Balance[]} balances In date order.
- * @param {number} [options.toleranceCents] The largest difference that is only rounding.
- * @param {number} [options.remainderCents] The most that later stubs pay of all the balances. An
- *   estimated gross leaves it out.
+ * @param {number} [options.toleranceCents] The largest difference that counts as rounding.
+ * @param {number} [options.laterPaidCents] The most that later payments pay of all `balances`.
  */
 export function allocatePayment(payment, balances, options = {}) {
-  const { toleranceCents = 0, remainderCents = 0 } = options;
+  const { toleranceCents = 0, laterPaidCents = 0 } = options;
   const dueCents = sumBy(balances, (balance) => balance.dueCents);
-  const laterCents = Math.min(
-    remainderCents,
-    sumBy(balances, (balance) => balance.remainderCents),
-  );
-  const amounts = resolveAmounts(payment, dueCents - laterCents);
+
+  // 1. Estimate a missing amount. An estimated gross leaves out what later payments pay.
+  const maxLaterPaidCents = sumBy(balances, (balance) => balance.laterPaidCents);
+  const amounts = resolveAmounts(payment, dueCents - Math.min(laterPaidCents, maxLaterPaidCents));
+
+  // 2. Compare the stub with what is due. If it is short for several days, find the underpaid one.
   const verdict = getVerdict(payment, balances, dueCents, toleranceCents);
-  const differenceCents = dueCents - amounts.grossCents;
-  const needsCause = verdict === 'short' && balances.length > 1;
-  const explainingDay = needsCause ? findOnlyExplainingDay(balances, differenceCents) : null;
-  const grossShares = divideGross(balances, differenceCents, explainingDay);
+  const underpaidDay =
+    verdict === 'short' && balances.length > 1
+      ? findUnderpaidDay(balances, dueCents - amounts.grossCents)
+      : null;
+
+  // 3. Divide the gross among the days, and the amount received in the same proportions.
+  const grossShares = divideGross(amounts.grossCents, balances, underpaidDay);
   const receivedShares = divideProportionally(amounts.receivedCents, grossShares);
+
+  // 4. Each day stays owed the rest. A correct stub leaves no balance, even if it was rounded down.
   const allocations = balances.map((balance, index) => ({
     ...balance,
     grossCents: grossShares[index],

@@ -13,14 +13,14 @@ import { RECORD_DEFAULTS } from '../recordDefaults';
  * @property {object[]} days In date order.
  * @property {number} grossCents
  * @property {boolean} isEstimate
- * @property {string} expectedDate With `dueDays`, that of the day which turns overdue first.
+ * @property {string} expectedDate Taken, like `dueDays`, from the day that is overdue first.
  * @property {number} dueDays
  * @property {string} overdueDate
  * @property {number} daysLate
  * @property {'expected' | 'overdue'} status
  */
 
-/** True when the day's pay rests on planned, missing or contradictory times. */
+/** Returns true if the day's pay is calculated from planned, missing or contradictory times. */
 export function isEstimatedDay(day) {
   return getDayPay(day).basis !== 'actual';
 }
@@ -30,10 +30,10 @@ export function getWorkWeekId({ shoot }) {
   return `${shoot.productionId}_${getWeekStart(shoot.date)}`;
 }
 
-// A date set by hand applies only until its shoot moves past it.
+// Ignores the paycheck's `expectedDate` if the shoot has since moved to a later date.
 function getDueDates({ shoot, paycheck }, defaultDate) {
-  const { expectedDate: ownDate, dueDays } = paycheck ?? RECORD_DEFAULTS.paychecks;
-  const expectedDate = ownDate !== null && ownDate >= shoot.date ? ownDate : defaultDate;
+  const { expectedDate: customDate, dueDays } = paycheck ?? RECORD_DEFAULTS.paychecks;
+  const expectedDate = customDate !== null && customDate >= shoot.date ? customDate : defaultDate;
   return { expectedDate, dueDays, overdueDate: getOverdueDate({ expectedDate, dueDays }) };
 }
 

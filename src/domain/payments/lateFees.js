@@ -40,14 +40,15 @@ function calculateLateFee(days, mailedDate, lateFeeRules) {
   return { days, rule, deadlineDate, businessDayCount, feeCents };
 }
 
-/** A postmark no longer applies once the received date is corrected to before it. */
+/** Returns `postmarkDate`, or null if `receivedDate` was corrected to an earlier date. */
 export function getPostmarkDate({ postmarkDate, receivedDate }) {
   return postmarkDate !== null && postmarkDate <= receivedDate ? postmarkDate : null;
 }
 
 /**
- * Returns an ExpectedCheck's LateFee up to `today`. A ReceivedCheck has one for each week that it
- * was the first to pay and arrived late for, up to its postmark or else its arrival.
+ * Returns the LateFees of a check. An expected check has at most one, counted to `today`. A received
+ * check has one for each week whose deadline it missed, counted to its postmark or received date.
+ * Days that an earlier payment covers earn no fee.
  */
 export function listLateFees({ type, payment, days }, { lateFeeRules, today }) {
   if (type === 'expected') {

@@ -1,3 +1,12 @@
+// The ledger decides which payment paid which day. It keeps a balance for each day, and applies the
+// day's payments to it in order of received date. For example, Monday and Tuesday pay $1,750 each:
+//
+//   Payment   Stub gross   Day       Due before   Allocated   Balance after   Verdict
+//   Jan 20    $3,100       Monday    $1,750       $1,750      $0              short
+//                          Tuesday   $1,750       $1,350      $400
+//   Feb 2     $300         Tuesday   $400         $300        $100            short
+//
+// Only a day's latest payment reports its balance as a shortfall: $0 for Jan 20, $100 for Feb 2.
 import { allocatePayment } from './allocation';
 import { isEstimatedDay } from './expectedChecks';
 import { getPayerName } from './payers';
@@ -8,9 +17,7 @@ import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { compareDays } from '../times/shootOrder';
 
 /**
- * @typedef {object} Allocation One day's part of a check.
- * @property {object} day
- * @property {number} dueCents What the day was owed before the check.
+ * @typedef {object} Allocation One day's part of a check: its Balance, and these fields.
  * @property {number} grossCents
  * @property {number} receivedCents
  * @property {number} balanceCents What the day is owed after the check.
@@ -26,8 +33,8 @@ import { compareDays } from '../times/shootOrder';
  * @property {Allocation[]} allocations One for each of `days`.
  * @property {number} grossCents The stub's gross, or an estimate if `isGrossEstimated`.
  * @property {number} receivedCents What arrived, or an estimate if `isReceivedEstimated`.
- * @property {number} dueCents
- * @property {boolean} isEstimate Whether `dueCents`, and so a shortfall, rests on an estimated day.
+ * @property {number} dueCents What `days` were owed before the check.
+ * @property {boolean} isEstimate True if the pay of any of `days` is an estimate.
  * @property {'correct' | 'short' | 'overpaid' | 'unchecked'} verdict
  * @property {number} shortfallCents
  * @property {number} dismissedCents
@@ -37,11 +44,17 @@ export function hasStubGross({ payStubGrossCents }) {
   return payStubGrossCents !== null;
 }
 
-/** True for a payment of the last 12 months, whose shortfall still counts in totals. */
+/** Returns true for a payment of the last 12 months, whose shortfall still counts in totals. */
 export function isRecentPayment({ receivedDate }, today) {
   return receivedDate >= today.replace(getYear(today), getYear(today) - 1);
 }
 
+/** Returns true if a ReceivedCheck has a shortfall that counts in totals on `today`. */
+export function isShortCheck({ payment, shortfallCents }, today) {
+  return shortfallCents > 0 && isRecentPayment(payment, today);
+}
+
+// An edited draft has the id of its saved payment, which is neither earlier nor later than it.
 function isEarlierPayment(payment, otherPayment) {
   const comparison =
     compareStrings(payment.receivedDate, otherPayment.receivedDate) ||
@@ -57,81 +70,98 @@ function listLaterPayments(day, payment) {
   return day.payments.filter((other) => isEarlierPayment(payment, other));
 }
 
-function getOpenCents({ day, isVerified, balanceCents }, payment) {
-  const isLatest = listLaterPayments(day, payment).length === 0;
-  return isVerified && hasStubGross(payment) && isLatest ? balanceCents : 0;
-}
-
-/** The shortfall is the check's: all of its days show their part, or none does. */
-function addShortfalls(allocations, payment, toleranceCents) {
-  const isShort =
-    sumBy(allocations, (allocation) => getOpenCents(allocation, payment)) > toleranceCents;
-  const isDismissed = allocations.every(
-    (allocation) =>
-      getOpenCents(allocation, payment) <= (allocation.day.paycheck?.dismissedShortfallCents ?? 0),
-  );
-  return allocations.map((allocation) => {
-    const openCents = isShort ? getOpenCents(allocation, payment) : 0;
-    return {
-      ...allocation,
-      shortfallCents: isDismissed ? 0 : openCents,
-      dismissedCents: isDismissed ? openCents : 0,
-    };
-  });
+/** Returns the day's balance if `payment` is its latest and all its stubs are known, or else 0. */
+function getUnpaidCents({ day, isComparable, balanceCents }, payment) {
+  const isLatestPayment = listLaterPayments(day, payment).length === 0;
+  return isLatestPayment && isComparable && hasStubGross(payment) ? balanceCents : 0;
 }
 
 /**
- * Creates the lazy view of which payment paid what. A day is priced only when a check that covers
- * it, or one that shares a day with that check, is asked for.
+ * Adds `shortfallCents` and `dismissedCents` to each allocation. Both tests apply to the whole
+ * check: it is short if its days together lack more than `toleranceCents`, and dismissed if none of
+ * its days lacks more than the amount that the actor dismissed on that day.
+ */
+function addShortfalls(allocations, payment, toleranceCents) {
+  const unpaidAmounts = allocations.map((allocation) => getUnpaidCents(allocation, payment));
+  const isShort = sumBy(unpaidAmounts, (cents) => cents) > toleranceCents;
+  const isDismissed = allocations.every(
+    ({ day }, index) => unpaidAmounts[index] <= (day.paycheck?.dismissedShortfallCents ?? 0),
+  );
+  return allocations.map((allocation, index) => ({
+    ...allocation,
+    shortfallCents: isShort && !isDismissed ? unpaidAmounts[index] : 0,
+    dismissedCents: isShort && isDismissed ? unpaidAmounts[index] : 0,
+  }));
+}
+
+/**
+ * Creates a lazy ledger: it prices a day only when a requested check covers that day or shares
+ * another day with a check that does.
  * @param {Map<string, object>} daysById
  * @param {Object<string, object>} productionsById
  */
 export function createLedger(daysById, productionsById) {
   const checksByPayment = new WeakMap();
 
-  /** Returns the live Days of `shootIds`, in date order. */
+  /** Returns the Days of `shootIds` in date order, without deleted ones. */
   function listDays(shootIds) {
     return [...new Set(shootIds)].flatMap((id) => daysById.get(id) ?? []).sort(compareDays);
   }
 
-  /** Sums what the later stubs of `days` hold beyond the days that they are the first to pay. */
-  function sumRemainderCents(days, payment) {
-    const laterPayments = new Set(days.flatMap((day) => listLaterPayments(day, payment)));
-    return sumBy([...laterPayments].filter(hasStubGross), (later) => {
-      const firstPaidDays = listDays(later.shootIds).filter((day) => day.payments[0] === later);
-      return Math.max(0, later.payStubGrossCents - sumGrossCents(firstPaidDays));
-    });
+  /**
+   * Returns the part of a stub's gross that can pay remainders of earlier checks. A $2,150 stub for
+   * a new $1,750 day and an already short day has $400.
+   */
+  function getRemainderCents(payment) {
+    const newDays = listDays(payment.shootIds).filter((day) => day.payments[0] === payment);
+    return Math.max(0, payment.payStubGrossCents - sumGrossCents(newDays));
   }
 
-  /** A remainder inherits the rounding of every day on the checks that it completes. */
+  /** Returns the most that payments after `payment` contribute to `days`, going by their stubs. */
+  function sumLaterPaidCents(days, payment) {
+    const laterPayments = new Set(days.flatMap((day) => listLaterPayments(day, payment)));
+    return sumBy([...laterPayments].filter(hasStubGross), getRemainderCents);
+  }
+
+  /**
+   * Returns the rounding tolerance of `payment`. It counts the days of earlier payments for `days`
+   * too, because a remainder also carries the rounding of the checks that it completes.
+   */
   function getToleranceCents(days, payment) {
     const payments = [payment, ...days.flatMap((day) => listEarlierPayments(day, payment))];
     return TOLERANCE_CENTS_PER_DAY * listDays(payments.flatMap(({ shootIds }) => shootIds)).length;
   }
 
-  /** Returns the Balance of `day` before `payment`, which need not cover it. */
+  /** Returns the Balance of `day` just before `payment`, which need not cover it. */
   function getBalance(day, payment) {
     const earlierPayments = listEarlierPayments(day, payment);
-    const dueCents =
-      earlierPayments.length === 0
-        ? getDayPay(day).grossCents
-        : getAllocation(earlierPayments.at(-1), day).balanceCents;
+    const previousPayment = earlierPayments.at(-1);
+    // This recursion ends at the day's first payment.
+    const dueCents = previousPayment
+      ? getAllocation(previousPayment, day).balanceCents
+      : getDayPay(day).grossCents;
     return {
       day,
       dueCents,
-      isVerified: earlierPayments.every(hasStubGross),
-      remainderCents: Math.min(dueCents, sumRemainderCents([day], payment)),
+      isComparable: earlierPayments.every(hasStubGross),
+      laterPaidCents: Math.min(dueCents, sumLaterPaidCents([day], payment)),
     };
   }
 
   function buildCheck(payment) {
+    // 1. Find what each day was owed before this payment.
     const days = listDays(payment.shootIds);
     const balances = days.map((day) => getBalance(day, payment));
+
+    // 2. Compare the payment with those balances, and divide it among the days.
     const toleranceCents = getToleranceCents(days, payment);
-    const remainderCents = sumRemainderCents(days, payment);
-    const result = allocatePayment(payment, balances, { toleranceCents, remainderCents });
+    const laterPaidCents = sumLaterPaidCents(days, payment);
+    const result = allocatePayment(payment, balances, { toleranceCents, laterPaidCents });
+
+    // 3. Report what is still unpaid as a shortfall, or as dismissed.
     const allocations = addShortfalls(result.allocations, payment, toleranceCents);
-    // A check follows its days when they move to another production.
+
+    // The days' production comes first, because they may have moved since the payment was saved.
     const production = days.at(-1)?.production ?? productionsById[payment.productionId] ?? null;
     return {
       type: 'received',
@@ -161,8 +191,8 @@ export function createLedger(daysById, productionsById) {
 
   /** Returns the day's shortfall that is neither paid nor dismissed, however old. */
   function getShortfallCents(day) {
-    const isComparable = day.payments.length > 0 && day.payments.every(hasStubGross);
-    return isComparable ? getAllocation(day.payments.at(-1), day).shortfallCents : 0;
+    const hasAllStubs = day.payments.length > 0 && day.payments.every(hasStubGross);
+    return hasAllStubs ? getAllocation(day.payments.at(-1), day).shortfallCents : 0;
   }
 
   return { listDays, getBalance, getCheck, getShortfallCents };

@@ -6,7 +6,7 @@ const ALERT_TIME = '09:00';
 const MAX_SEPARATE_ALERT_COUNT = 3;
 const SUMMARY_ID_PREFIX = 'summary_';
 
-/** The id of an alert that is not a summary is that of its check's first shoot. */
+/** Returns true for a summary alert's id. Any other alert has the id of its check's first shoot. */
 export function isSummaryNotificationId(notificationId) {
   return notificationId.startsWith(SUMMARY_ID_PREFIX);
 }
@@ -76,8 +76,8 @@ function buildFutureAlerts(checks, { timeZone, maxCount }) {
  * date, or at `now` if that has passed. A check that is postponed alerts again on its new date.
  * @param {object} options
  * @param {number} options.maxCount The most alerts to schedule ahead.
- * @param {boolean} [options.mutesNewChecks] Logs a check that is overdue when it is first seen as
- *   delivered, without an alert.
+ * @param {boolean} [options.mutesNewChecks] If true, an overdue check with no log entry gets no
+ *   alert and is logged as delivered.
  * @returns {{ alerts: { id: string, timestamp: number, checks: object[] }[], alertLog: object }}
  *   Every alert that is still to be delivered, and the log once they are scheduled.
  */

@@ -27,7 +27,7 @@ export function listDistinctPayers(payerNames) {
   return [...namesByKey.values()];
 }
 
-/** Returns the first few `names` that contain the typed `text`, and none once it is one of them. */
+/** Returns up to three `names` that contain `text`, or none if `text` is already one of `names`. */
 export function suggestNames(names, text) {
   const key = getPayerKey(text);
   if (key === '' || names.includes(text.trim())) {

@@ -14,9 +14,9 @@ function getDelayKey({ id, payrollCompany }) {
 }
 
 /**
- * Returns a Map, for `getPayrollDelay`, of each payer's `{ receivedDate, delayDays }` samples: one
- * per check, from the last day that it was the first to pay. A remainder is therefore no sample,
- * nor is a check dated on its work day, which is how an import dates a row that says only "paid".
+ * Returns a Map from each payer to its `{ receivedDate, delayDays }` samples, one for each payment.
+ * Only a day's first payment counts, so remainders are excluded. Delays of 0 are excluded too,
+ * because an import uses the work date for a row that says only "paid".
  * @param {object[]} paidDays In date order.
  */
 export function collectDelaySamples(paidDays) {
@@ -49,7 +49,7 @@ export function getPayrollDelay(delaySamples, production, date) {
   return { delayDays, source: 'history' };
 }
 
-/** Returns when a check for work up to `lastDate` would have arrived, and at the latest `today`. */
+/** Returns the default expected date for work that ended on `lastDate`, capped at `today`. */
 export function getDefaultPaidDate(lastDate, today) {
   const expectedDate = addDays(lastDate, DEFAULT_DELAY_DAYS);
   return expectedDate < today ? expectedDate : today;

@@ -1,3 +1,4 @@
+// Lists the ways in which payroll can underpay one day, each with the amount that it would lose.
 import { weakMapMemoize } from 'reselect';
 
 import { groupBy } from '../collections';
@@ -11,7 +12,8 @@ import { getPayLineType, sumPayLines } from '../pay/payLines';
  *   or 'early_wrap'.
  * @property {string} key Equal for the same mistake on any day.
  * @property {number} amountCents
- * @property {?string} [soleLineKey] For a kind that has one line on its day, that line's `key`.
+ * @property {?string} [soleLineKey] Set on a 'kind' mistake if the day has only one line of that
+ *   kind: the `key` of that line's mistake.
  */
 
 const TIME_AND_A_HALF_FACTOR = 1.5;
@@ -19,8 +21,8 @@ const WRAP_STEP_MINUTES = 6;
 const MAX_WRAP_DIFFERENCE_MINUTES = 120;
 
 /**
- * Returns how much less `days` pay when the first has `shootChanges`: Infinity if its times become
- * invalid. The others are of its weekly period, whose overtime depends on it.
+ * Returns how much less `days` pay once `shootChanges` is applied to `days[0]`, or Infinity if that
+ * makes its times invalid. The other days share its weekly rate, so their overtime can change too.
  */
 function calculateLossCents(days, shootChanges) {
   const changedDays = applyShootChanges(days, [days[0].shoot.id], shootChanges);
@@ -45,7 +47,10 @@ function hasPenaltySteps({ quantities, isEdited }) {
   return Boolean(quantities.stepsCents?.length) && !isEdited;
 }
 
-/** One mistake for each sum that some of the day's penalty steps add up to. */
+/**
+ * Returns one Mistake for each sum of a subset of the day's meal penalties, with the fewest
+ * penalties that reach it. Penalties of $25 and $35 give $0, $25, $35 and $60.
+ */
 function listMissingPenalties(payLines) {
   const stepsCents = payLines.filter(hasPenaltySteps).flatMap((line) => line.quantities.stepsCents);
   const countsBySum = new Map([[0, 0]]);
@@ -63,7 +68,7 @@ function listMissingPenalties(payLines) {
   }));
 }
 
-// Lines that make up the whole day are left to the 'day' mistake.
+/** Returns a Mistake for each line and each kind of line, unless it equals the 'day' mistake. */
 function listMissingLines({ payLines, grossCents }) {
   const lines = payLines.filter((line) => !hasPenaltySteps(line));
   const kindMistakes = [...groupBy(lines, (line) => line.kind)].map(([kind, kindLines]) =>
@@ -74,7 +79,10 @@ function listMissingLines({ payLines, grossCents }) {
   );
 }
 
-/** A bump that raises the rate also changes overtime, so its own line understates the loss. */
+/**
+ * Returns the mistakes of bumps that raise the base rate: omitted, or paid but left out of the
+ * overtime rate. Each is recalculated, because omitting such a bump loses more than its own line.
+ */
 function listBumpMistakes(days) {
   const { adjustments } = days[0].shoot;
   const rateBumps = adjustments.filter((bump) => bump.isBaseRateAdjustment);
@@ -104,7 +112,10 @@ function listBumpMistakes(days) {
   return mistakes;
 }
 
-// The travel rule lowers the factor of double-time minutes under every contract.
+/**
+ * Returns the Mistake of paying double time at 1.5×. It prices the whole day as travel time, since
+ * `travelOvertimeFactor` is the one rule that caps the overtime factor under every contract.
+ */
 function buildDoubleTimeMistake(day) {
   const payRules = { ...day.shoot.payRules, travelOvertimeFactor: TIME_AND_A_HALF_FACTOR };
   const amountCents = calculateLossCents([day], { payRules, travelMinutes: MINUTES_PER_DAY });
@@ -137,8 +148,8 @@ const buildEarlyWrapMistake = weakMapMemoize((stepCount, day, ...otherDays) => {
 });
 
 /**
- * Returns the Mistake of the latest wrap, in tenths of an hour, that loses at least `minLossCents`,
- * or else that of a wrap two hours early. The Day must have a wrap time.
+ * Moves the wrap of `day` earlier in 6-minute steps, up to two hours, and returns the Mistake of the
+ * first step that loses at least `minLossCents`, or else of the last. `day` must have a wrap time.
  */
 export function findEarlyWrap(day, otherDays, minLossCents) {
   // An earlier wrap never pays more, so a binary search applies.

@@ -1,16 +1,22 @@
+// Explains a shortfall by finding the payroll mistakes that lose the same amount. For example, a
+// $1,750 stub for a $1,810 day is $60 short, which equals that day's meal penalties of $25 and $35.
 import { findEarlyWrap, listItemMistakes } from './payrollMistakes';
 import { groupBy, sumBy } from '../collections';
 
-// Payroll systems round differently.
+// A stub may differ by this much for each day, because payroll systems round differently.
 export const TOLERANCE_CENTS_PER_DAY = 5;
 
 /**
  * @typedef {object} Cause A payroll mistake that equals a shortfall.
  * @property {object[]} mistakes The Mistake, with its `day`, on each day where it fits.
- * @property {boolean} isOnEveryDay Whether those mistakes fit together; otherwise each fits alone.
+ * @property {boolean} isOnEveryDay True if the sum of `mistakes` equals the shortfall, and false if
+ *   each of them does.
  */
 
-/** Groups the mistakes that each day's balance leaves room for by key, and then by day. */
+/**
+ * Returns the mistakes that lose no more than their day was due, as nested arrays: one for each
+ * mistake `key`, which holds one for each day.
+ */
 function groupMistakes(balances, listMistakes, toleranceCents) {
   const mistakes = balances.flatMap(({ day, dueCents }) =>
     listMistakes(day)
@@ -22,14 +28,15 @@ function groupMistakes(balances, listMistakes, toleranceCents) {
   ]);
 }
 
-/** True when a missing kind is the same one line in all `mistakes`, which is a Cause of its own. */
-function repeatsLineCause(mistakes) {
+/** Returns true if 'kind' `mistakes` consist of one line, whose 'line' Cause already names it. */
+function duplicatesLineCause(mistakes) {
   const [{ soleLineKey }] = mistakes;
   return Boolean(soleLineKey) && mistakes.every((mistake) => mistake.soleLineKey === soleLineKey);
 }
 
-function findOneDayCauses(mistakeGroups, isMatch) {
-  const isCause = (mistake) => isMatch(mistake.amountCents) && !repeatsLineCause([mistake]);
+function findOneDayCauses(mistakeGroups, equalsShortfall) {
+  const isCause = (mistake) =>
+    equalsShortfall(mistake.amountCents) && !duplicatesLineCause([mistake]);
   return mistakeGroups
     .map((dayGroups) => dayGroups.flatMap((group) => group.find(isCause) ?? []))
     .filter((mistakes) => mistakes.length > 0)
@@ -42,11 +49,11 @@ function findLargestMistake(mistakes) {
   );
 }
 
-function findEveryDayCauses(mistakeGroups, isMatch) {
+function findEveryDayCauses(mistakeGroups, equalsShortfall) {
   return mistakeGroups
     .map((dayGroups) => dayGroups.map(findLargestMistake))
-    .filter((mistakes) => mistakes.length > 1 && !repeatsLineCause(mistakes))
-    .filter((mistakes) => isMatch(sumBy(mistakes, ({ amountCents }) => amountCents)))
+    .filter((mistakes) => mistakes.length > 1 && !duplicatesLineCause(mistakes))
+    .filter((mistakes) => equalsShortfall(sumBy(mistakes, ({ amountCents }) => amountCents)))
     .map((mistakes) => ({ mistakes, isOnEveryDay: true }));
 }
 
@@ -58,7 +65,7 @@ function findEveryDayCauses(mistakeGroups, isMatch) {
  */
 export function findShortfallCauses(balances, shortfallCents) {
   const toleranceCents = TOLERANCE_CENTS_PER_DAY * balances.length;
-  const isMatch = (amountCents) => Math.abs(amountCents - shortfallCents) <= toleranceCents;
+  const equalsShortfall = (amountCents) => Math.abs(amountCents - shortfallCents) <= toleranceCents;
   const listOtherPeriodDays = ({ shoot, periodShoots }) =>
     balances
       .map(({ day }) => day)
@@ -67,8 +74,8 @@ export function findShortfallCauses(balances, shortfallCents) {
   const listItems = (day) => listItemMistakes(day, ...listOtherPeriodDays(day));
   const itemGroups = groupMistakes(balances, listItems, toleranceCents);
   const itemCauses = [
-    ...findOneDayCauses(itemGroups, isMatch),
-    ...findEveryDayCauses(itemGroups, isMatch),
+    ...findOneDayCauses(itemGroups, equalsShortfall),
+    ...findEveryDayCauses(itemGroups, equalsShortfall),
   ];
   if (itemCauses.length > 0) {
     return itemCauses;
@@ -76,5 +83,5 @@ export function findShortfallCauses(balances, shortfallCents) {
   const minLossCents = shortfallCents - toleranceCents;
   const listEarlyWraps = (day) =>
     day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, listOtherPeriodDays(day), minLossCents)];
-  return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), isMatch);
+  return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), equalsShortfall);
 }

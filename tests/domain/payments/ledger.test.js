@@ -217,3 +217,32 @@ describe('isRecentPayment', () => {
     expect(isRecentPayment({ receivedDate }, '2027-01-19')).toBe(isRecent);
   });
 });
+
+describe('the example in the header of ledger.js', () => {
+  const days = [buildWorkedDay('2027-01-11'), buildWorkedDay('2027-01-12')];
+  const payments = [
+    buildPaymentFor(days, { receivedDate: '2027-01-20', payStubGrossCents: 310000 }),
+    buildPaymentFor([days[1]], { receivedDate: '2027-02-02', payStubGrossCents: 30000 }),
+  ];
+  const [firstCheck, secondCheck] = payments.map(buildLedger(days, payments).getCheck);
+
+  test('leaves $400 on Tuesday after the first check, which reports no shortfall', () => {
+    expect(firstCheck).toMatchObject({
+      type: 'received',
+      verdict: 'short',
+      shortfallCents: 0,
+      allocations: [
+        { dueCents: 175000, grossCents: 175000, balanceCents: 0 },
+        { dueCents: 175000, grossCents: 135000, balanceCents: 40000 },
+      ],
+    });
+  });
+
+  test('reports the last $100 as the shortfall of the second check', () => {
+    expect(secondCheck).toMatchObject({
+      verdict: 'short',
+      shortfallCents: 10000,
+      allocations: [{ dueCents: 40000, grossCents: 30000, balanceCents: 10000 }],
+    });
+  });
+});
