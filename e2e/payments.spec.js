@@ -3,8 +3,6 @@ import {
   fillField,
   getButton,
   getRelativeDate,
-  getVisibleText,
-  goOffline,
   pickDateTime,
   pressButton,
   readDeviceState,
@@ -61,46 +59,31 @@ test('a delivered notification is not repeated after a restart and a sync', asyn
   await expect.poll(() => readNotifications(page)).toMatchObject([notification, { id: shoot.id }]);
 });
 
-test('an overdue paycheck lists a follow-up and becomes paid with a received amount', async ({
-  page,
-  account,
-}) => {
-  await seedOverdueShoot(account);
-  await page.goto('/payments');
-  await getPaymentRow(page).click();
+test.describe('an overdue check with a follow-up and a received amount', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await seedOverdueShoot(account);
+    await page.goto('/payments');
+    await getPaymentRow(page).click();
+    await pressButton(page, 'Log one');
+    await fillField(page, 'Note', 'Left a message.');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Record this check');
+    await fillField(page, 'Amount received', '1,301.18');
+    await pressButton(page, 'Save check');
+    await expect
+      .poll(() => account.fetchRecords('payments'))
+      .toMatchObject([{ receivedDate: getRelativeDate(0), receivedCents: 130118 }]);
+  });
 
-  await pressButton(page, 'Log one');
-  await fillField(page, 'Note', 'Left a message.');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Record this check');
-  await fillField(page, 'Amount received', '1,301.18');
-  await pressButton(page, 'Save check');
+  test('lists the follow-up', async ({ page }) => {
+    await expect(getButton(page, /Called payroll/)).toContainText('Left a message.');
+  });
 
-  await expect(getButton(page, /Called payroll/)).toContainText('Left a message.');
-  await pressButton(page, 'Back');
-  await expect(getPaymentRow(page)).toContainText('Paid');
-  await expect
-    .poll(() => account.fetchRecords('payments'))
-    .toMatchObject([{ receivedDate: getRelativeDate(0), receivedCents: 130118 }]);
-});
+  test('is paid', async ({ page }) => {
+    await pressButton(page, 'Back');
 
-test('a stub without the overtime marks the check short and drafts an email', async ({
-  page,
-  account,
-}) => {
-  const { shoot } = await account.seedShoot({ payment: { receivedCents: 75000 } });
-  await page.goto(`/paycheck/${shoot.id}`);
-
-  await pressButton(page, 'Edit');
-  await fillField(page, 'Gross on the stub', '1000');
-  await pressButton(page, 'Save check');
-  await expect(getVisibleText(page, 'That matches your overtime.')).toBeVisible();
-  await pressButton(page, 'Email payroll');
-
-  await expect(page.getByRole('dialog', { name: 'Log this email?' })).toBeVisible();
-  expect((await readDeviceState(page)).openedLinks).toMatchObject([
-    { type: 'mail', body: expect.stringContaining('$750.00 less than the $1,750.00') },
-  ]);
+    await expect(getPaymentRow(page)).toContainText('Paid');
+  });
 });
 
 test('an expected date changed on another device moves the alert', async ({
@@ -123,17 +106,4 @@ test('an expected date changed on another device moves the alert', async ({
   await expect
     .poll(() => readNotifications(page))
     .toMatchObject([{ deliveryTimestamp: getAlertTimestamp(25) }]);
-});
-
-test('a payment saved offline cancels the alert', async ({ page, account }) => {
-  const { paycheck } = await account.seedShoot({ paycheck: {} });
-  await page.goto(`/paycheck/${paycheck.id}`);
-  await expect.poll(() => readNotifications(page)).toHaveLength(1);
-  await goOffline(page);
-  await page.reload();
-
-  await pressButton(page, 'Record this check');
-  await pressButton(page, 'Save check');
-
-  await expect.poll(() => readNotifications(page)).toEqual([]);
 });

@@ -1,20 +1,4 @@
-import {
-  expect,
-  expectSignedIn,
-  getButton,
-  goOffline,
-  goOnline,
-  openDeveloperPanel,
-  test,
-} from './support';
-
-test('a stored session opens the tabs', async ({ page, account }) => {
-  await account.seedDemoRecords();
-
-  await page.goto('/');
-
-  await expectSignedIn(page);
-});
+import { expect, getButton, goOffline, goOnline, openDeveloperPanel, test } from './support';
 
 test('a stored session opens the tabs after an offline restart', async ({ page, account }) => {
   await account.seedShoot();

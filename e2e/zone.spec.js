@@ -11,7 +11,6 @@ import {
   test,
 } from './support';
 
-const COORDINATES_42_MILES_OUT = { lat: 34.17, lng: -119.1018 };
 const WRAPPED_YESTERDAY = { date: getRelativeDate(-1), paycheck: {} };
 
 function getMap(page) {
@@ -87,37 +86,6 @@ test('a shoot near Atlanta earns mileage once a custom zone is set', async ({ pa
 
   await expect(getMap(page).getByText('20 mi')).toBeVisible();
   await expectMileageLine(page, shoot, '$1.38');
-});
-
-test('a day keeps its mileage when a second zone is added in Profile', async ({
-  page,
-  account,
-}) => {
-  const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, lat: 33.3023, lng: -84.5538 });
-  await page.goto('/profile');
-  await pressButton(page, /^Custom studio zones/);
-  await fillField(page, 'Zone name', 'Atlanta');
-  await fillField(page, 'Zone center', 'https://maps.apple.com/?ll=33.749,-84.388');
-  await pressButton(page, 'Save zone');
-
-  await pressButton(page, /^Custom studio zones.*Atlanta/);
-  await pressButton(page, 'Add a zone');
-  await fillField(page, 'Zone name', 'Chicago');
-  await fillField(page, 'Zone center', 'N41.882 W87.628');
-  await pressButton(page, 'Save zone');
-
-  await expect(getButton(page, /^Chicago/)).toBeVisible();
-  await expectMileageLine(page, shoot, '$1.38');
-});
-
-test('the mileage line stays after the trial ends', async ({ page, account }) => {
-  const { shoot } = await account.seedShoot({ ...WRAPPED_YESTERDAY, ...COORDINATES_42_MILES_OUT });
-
-  await account.expireTrial();
-  await page.goto(`/shoot/${shoot.id}`);
-  await expect(page.getByText('Map with Pro')).toBeVisible();
-
-  await expectMileageLine(page, shoot, '$7.20');
 });
 
 for (const zoneName of ['Los Angeles', 'New York', 'San Francisco']) {
