@@ -12,7 +12,7 @@ import { i18n } from '../../i18n';
 const EXACT_DECIMAL_STEP_MINUTES = 3;
 const NO_BREAK_SPACE = '\u00a0';
 
-/** "1.5 h", but "1 h 10 min": rounded hours would not multiply to the line's amount. */
+/** Returns decimal hours if they are exact ("1.5 h"), else hours and minutes ("1 h 10 min"). */
 function formatExactHours(minutes) {
   if (minutes % EXACT_DECIMAL_STEP_MINUTES !== 0) {
     return formatDuration(minutes);
@@ -91,7 +91,7 @@ function describeNightPremium({ hourlyRateCents, termMinutes, termPcts, termFact
       termFactors[index],
     ),
   );
-  // One term a line: a sum of products is misread when it wraps inside a product.
+  // Each term gets its own text line, so that the text does not wrap inside a product.
   return terms.join(`\n+${NO_BREAK_SPACE}`);
 }
 
@@ -148,7 +148,7 @@ function getTitle(line) {
 
 /** Returns a pay line's `title`, and as `caption` the arithmetic of its calculated amount. */
 export function describePayLine(line) {
-  // An overridden line stays after its rule stops paying, and then has no quantities.
+  // An override whose line the engine no longer calculates has no `quantities`.
   if (line.isEdited && line.calculatedCents === 0) {
     return {
       title: i18n.t(`pay.lines.${line.id}`),

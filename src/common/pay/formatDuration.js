@@ -1,7 +1,7 @@
 import { splitDuration } from '../../domain/dateFormat';
 import { i18n } from '../../i18n';
 
-/** "10 h 12 min", "8 h", "45 min" */
+/** Returns text such as "10 h 12 min", "8 h" or "45 min". */
 export function formatDuration(totalMinutes) {
   const { hours, minutes } = splitDuration(totalMinutes);
   if (hours === 0) {

@@ -41,7 +41,7 @@ export function CoordinatesField({ control, name, label, hint, onChange }) {
   async function pasteCoordinates() {
     const text = await clipboard.readText().catch(() => '');
     if (text) {
-      // The field is too narrow to show what a link holds.
+      // A map link is replaced by its coordinates, because the field is too narrow to show a URL.
       const coordinates = findMapLink(text) && parseCoordinates(text).coordinates;
       replaceText(coordinates ? formatCoordinates(coordinates) : text.trim());
     } else {

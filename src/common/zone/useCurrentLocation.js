@@ -4,8 +4,8 @@ import { useServices } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/usePermission';
 
 /**
- * Backs an "I'm here now" button. `failure` is that of the last press: 'denied', 'unavailable' or
- * null.
+ * `locateDevice` requests the permission and passes the device's coordinates to `onLocate`.
+ * `failure` is the result of the last call: 'denied', 'unavailable' or null.
  * @param {(coordinates: { lat: number, lng: number }) => unknown} onLocate
  */
 export function useCurrentLocation(onLocate) {

@@ -6,7 +6,7 @@ import { multiplyCents, roundUpToMultiple } from '../arithmetic';
 
 const ROUND_TRIP_FACTOR = 2;
 
-/** A fitting day without a typed duration lasts from call to wrap; overtime pays any excess. */
+/** Without `fittingMinutes`, a fitting day uses its straight time. Overtime lines pay the rest. */
 function getPayableFittingMinutes(shoot, workedMinutes) {
   const { fittingHourly, fittingMinimumMinutes, fittingIncrementMinutes } = shoot.payRules;
   if (!shoot.fittingMinutes && shoot.workType !== 'fitting') {
@@ -30,7 +30,7 @@ export function calculateFittingLine(shoot, workedMinutes) {
   });
 }
 
-/** Needs no wrap time, so the zone map can show the amount for a booking. */
+/** Does not depend on the shoot's times, so the zone screen can call it for a future shoot. */
 export function calculateMileageLine({ inZone, milesOutside, payRules }) {
   const miles = inZone === false ? (milesOutside ?? 0) : 0;
   const centsPerMile = payRules.mileageCentsPerMile;

@@ -8,12 +8,12 @@ export function isUnionContract(contractType) {
   return UNION_CONTRACT_TYPES.includes(contractType);
 }
 
-/** Standard rules are neither union nor non-union. */
+/** Returns false for the 'standard' contract, which is neither union nor non-union. */
 export function isNonUnionContract(contractType) {
   return NON_UNION_CONTRACT_TYPES.includes(contractType);
 }
 
-/** Principals and stunt performers. The other roles follow the background rules. */
+/** Returns true for principals and stunt performers. Other roles follow the background rules. */
 export function isPerformer(roleType) {
   return PERFORMER_ROLE_TYPES.includes(roleType);
 }
@@ -26,19 +26,24 @@ export function listRateUnits(shoot) {
   return isUnionPerformer(shoot) ? [...COMMON_RATE_UNITS, 'weekly'] : COMMON_RATE_UNITS;
 }
 
-/** True when the shoot's times earn nothing: a flat, travel, paid-off or canceled day. */
+/** Non-union contracts have no day types. A type set under another contract stays editable. */
+export function allowsDayTypes({ contractType, dayType }) {
+  return !isNonUnionContract(contractType) || dayType !== 'regular';
+}
+
+/** Returns true if times do not affect the pay: a flat rate, travel, a day off or a cancellation. */
 export function hasFixedPay({ rateUnit, workType, isCanceled }) {
   return isCanceled || rateUnit === 'flat' || FIXED_PAY_WORK_TYPES.includes(workType);
 }
 
-/** True when the shoot's pay is not known without a call and a wrap time. */
+/** Returns true if the shoot's pay cannot be calculated without a call and a wrap time. */
 export function requiresTimes(shoot) {
   return !hasFixedPay(shoot) && shoot.workType !== 'fitting';
 }
 
 /**
- * Returns which optional time inputs affect the shoot's pay. It reads the contract because a stored
- * `payRules` can predate these rules, and is copied again when such a time is entered.
+ * Returns which optional time inputs affect the shoot's pay. It reads `contractType`, not
+ * `payRules`: an older shoot's `payRules` lack the travel and change-out rules until it has such a time.
  */
 export function getTimeInputs(shoot) {
   const isTimed = requiresTimes(shoot);

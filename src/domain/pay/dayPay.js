@@ -5,11 +5,12 @@ import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
 import { hasCallAndWrap } from './workday';
 import { sumBy } from '../collections';
+import { hasPlannedTimes } from '../times/plannedTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
 const payByDay = new WeakMap();
 
-/** Returns the Day's shoot with what the engine needs from its other records. */
+/** Returns the Day's shoot with the `fittingMinutes` and `weekTotals` that other records imply. */
 export function resolveDayShoot({ shoot, hasFitting, periodShoots = [] }) {
   const derivedFittingMinutes = hasFitting ? shoot.payRules.fittingMinimumMinutes : 0;
   // A fitting day derives its duration from its times instead.
@@ -29,15 +30,14 @@ function getPayBasis(shoot) {
   if (!hasCallAndWrap(shoot)) {
     return requiresTimes(shoot) ? 'guarantee' : 'actual';
   }
-  const isPlanned = shoot.isWrapPlanned || shoot.mealBreaks.some((meal) => meal.isPlanned);
-  return isPlanned && !hasFixedPay(shoot) ? 'planned' : 'actual';
+  return hasPlannedTimes(shoot) && !hasFixedPay(shoot) ? 'planned' : 'actual';
 }
 
 function editPayLines(payLines, { shoot, paycheck }) {
   if (!paycheck) {
     return payLines;
   }
-  // Edits to the work that was canceled count again only if the day is restored.
+  // A canceled day ignores custom lines and overrides of work lines. They stay in the Paycheck.
   return shoot.isCanceled
     ? overrideLines(payLines, paycheck.lineOverrides)
     : applyPayEdits(payLines, paycheck);
@@ -54,7 +54,7 @@ function calculateDayPay(day) {
 
 /**
  * Returns a Day's `calculatePay` result with the actor's edits, memoized by the Day's identity. A
- * draft needs only `shoot`. `basis` says what the amounts rest on:
+ * draft needs only `shoot`. `basis` names the input of the calculation:
  * - 'actual': times that happened, or none where none are required
  * - 'planned': at least one planned time
  * - 'guarantee': a required time is missing, so the day counts at its guarantee
@@ -71,7 +71,7 @@ export function sumGrossCents(days) {
   return sumBy(days, (day) => getDayPay(day).grossCents);
 }
 
-/** Returns drafts of `days` in which the shoots with `shootIds` have `changes`, in periods too. */
+/** Returns copies of `days` with `changes` applied to `shootIds`, in `shoot` and `periodShoots`. */
 export function applyShootChanges(days, shootIds, changes) {
   const changeShoot = (shoot) => (shootIds.includes(shoot.id) ? { ...shoot, ...changes } : shoot);
   return days.map((day) => ({
@@ -81,8 +81,8 @@ export function applyShootChanges(days, shootIds, changes) {
   }));
 }
 
-/** False when the Day pays another amount than `line`: a draft pin, an override, a cancellation. */
-export function isMileageInPay(line, day) {
+/** Returns true if the Day's pay has a line with the id and the amount of `line`. */
+export function hasPayLine(day, line) {
   return getDayPay(day).payLines.some(
     ({ id, amountCents }) => id === line.id && amountCents === line.amountCents,
   );

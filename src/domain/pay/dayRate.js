@@ -26,7 +26,7 @@ export function sumBaseRateAdjustments({ adjustments }) {
   );
 }
 
-/** Returns the day rate plus the adjustments that raise it. */
+/** Returns the day rate plus the adjustments with `isBaseRateAdjustment`. */
 export function getAdjustedRateCents(shoot) {
   return Math.max(0, getDayRateCents(shoot) + sumBaseRateAdjustments(shoot));
 }
@@ -35,12 +35,12 @@ export function getDayFactor(shoot) {
   return hasFixedPay(shoot) ? 1 : DAY_FACTORS[shoot.dayType];
 }
 
-/** True for a non-union daily rate, which is quoted with its hours: "187/10". */
+/** Returns true for a non-union daily rate, which is quoted with its hours: "187/10". */
 export function hasQuotedHours({ contractType, rateUnit }) {
   return rateUnit === 'daily' && isNonUnionContract(contractType);
 }
 
-/** Returns the hours that one day's rate buys. */
+/** Returns the number of hours that the day rate covers. */
 export function getGuaranteedHours(shoot) {
   return hasQuotedHours(shoot) ? (shoot.guaranteedHours ?? BASE_DAY_HOURS) : BASE_DAY_HOURS;
 }

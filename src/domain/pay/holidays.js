@@ -13,7 +13,7 @@ function findWeekdayFrom(date, weekdayIndex) {
   return addDays(date, (weekdayIndex - getWeekdayIndex(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
-/** The Sunday after the Paschal full moon, by Lichtenberg's form of Gauss's Easter algorithm. */
+/** Returns Easter Sunday, by Lichtenberg's form of Gauss's Easter algorithm. */
 function findEasterSunday(year) {
   const century = Math.floor(year / 100);
   const lunarShift = 15 + Math.floor((3 * century + 3) / 4) - Math.floor((8 * century + 13) / 25);

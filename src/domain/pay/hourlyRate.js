@@ -7,7 +7,10 @@ export const DOUBLE_TIME_FACTOR = 2;
 export const WORK_WEEK_HOURS = 44;
 export const WORK_WEEK_MINUTES = WORK_WEEK_HOURS * MINUTES_PER_HOUR;
 
-/** Counts each guaranteed hour at its overtime factor when the rate includes overtime. */
+/**
+ * Returns the hours by which the day rate is divided. If the rate includes overtime, each guaranteed
+ * hour is weighted by its factor: a 10-hour guarantee gives 8 + 2 × 1.5 = 11.
+ */
 function getRateDivisorHours(shoot) {
   const hours = getGuaranteedHours(shoot);
   const { guaranteeIncludesOvertime, overtimeAfterHours, overtimeFactor, doubleAfterHours } =
@@ -45,7 +48,7 @@ export function getDailyOvertimeCapCents({ overtimeCapScaleMultiple, scaleRateCe
     : multiplyCents(scaleRateCents, [overtimeCapScaleMultiple]);
 }
 
-/** Returns the hourly rate that overtime is based on: the adjusted one, up to the contract's cap. */
+/** Returns the hourly rate for overtime: that of the adjusted rate, up to the contract's cap. */
 export function getOvertimeRate(shoot) {
   if (shoot.rateUnit === 'weekly') {
     return getWeeklyOvertimeRate(shoot);

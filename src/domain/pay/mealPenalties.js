@@ -17,7 +17,10 @@ function countPenaltySteps(intervalMinutes) {
   return Math.ceil((intervalMinutes - MEAL_DEADLINE_MINUTES) / MEAL_PENALTY_STEP_MINUTES);
 }
 
-/** Returns the minutes at the end of an interval that earn no penalty. The last has no `meal`. */
+/**
+ * Returns the minutes at the end of a work interval that are exempt from penalties.
+ * @param {object} [meal] The meal that ends the interval; undefined if the wrap ends it.
+ */
 function countExemptMinutes({ changeOutMinutes, payRules }, intervalMinutes, meal) {
   if (!meal) {
     return changeOutMinutes <= payRules.changeOutExemptMinutes ? changeOutMinutes : 0;
@@ -74,14 +77,14 @@ function hasPenaltySteps({ payRules }) {
   return payRules.mealPenaltyStepsCents.some((stepCents) => stepCents > 0);
 }
 
-/** True when a late meal earns a penalty or a premium on this day. */
+/** Returns true if a late meal earns a penalty or a premium on this day. */
 export function canEarnMealPenalty(shoot) {
   return !hasFixedPay(shoot) && (hasPenaltySteps(shoot) || shoot.payRules.mealPremiumHours > 0);
 }
 
 /**
- * Returns the last elapsed minute, from `elapsedMinute` on, that work after the workday's last meal
- * can reach without a further penalty or premium. It is null when neither can be earned any more.
+ * Returns the minute after which the next meal penalty or premium is earned, or null if none can be.
+ * The result and `elapsedMinute`, the current time, are in minutes from call.
  */
 export function getNextPenaltyMinute(shoot, { meals }, elapsedMinute) {
   const isOnlyPremiumEarned =
@@ -94,7 +97,7 @@ export function getNextPenaltyMinute(shoot, { meals }, elapsedMinute) {
   return startMinute + MEAL_DEADLINE_MINUTES + stepCount * MEAL_PENALTY_STEP_MINUTES;
 }
 
-/** Counts the penalties in `payLines`, as a voucher states them. A meal premium is one. */
+/** Counts the penalty steps in `payLines`. A meal premium counts as one step. */
 export function countMealPenalties(payLines) {
   return sumBy(payLines, ({ id, quantities }) =>
     id === 'meal_premium' ? 1 : (quantities.penaltyCount ?? quantities.stepsCents?.length ?? 0),

@@ -45,7 +45,7 @@ function listPremiumTerms(shoot, workday) {
   }));
 }
 
-/** The `term…` quantities are parallel arrays: the line sums minutes × percentage × factor. */
+/** `termMinutes`, `termPcts` and `termFactors` are parallel arrays. The line sums their products. */
 export function calculateNightPremiumLine(shoot, workday) {
   const hourlyRate = getHourlyRate(shoot, getAdjustedRateCents(shoot));
   const terms = listPremiumTerms(shoot, workday);

@@ -5,7 +5,7 @@ import { sumBy } from '../collections';
 
 const MEAL_PENALTY_KEY = 'meal_penalty';
 
-// An override with one of these keys stays as a line of its kind when its rule no longer pays.
+// Maps an override key to a line kind. These overrides still apply when the engine omits the line.
 const RETAINED_OVERRIDE_KINDS = new Map([
   ['base', 'base'],
   ['overtime', 'overtime'],
@@ -19,7 +19,7 @@ const RETAINED_OVERRIDE_KINDS = new Map([
   ['forced_call', 'other'],
 ]);
 
-/** True for a line that the actor added. */
+/** Returns true for a line that the actor added. */
 export function isCustomPayLine(line) {
   return line.calculatedCents === null;
 }
@@ -33,7 +33,7 @@ export function getOverrideKey({ id, kind }) {
   return kind === 'meal_penalty' ? MEAL_PENALTY_KEY : id;
 }
 
-/** Returns `payLines` with one line for each override key, which is then the line's id. */
+/** Returns `payLines` with all meal penalties merged into one line, whose id is the override key. */
 export function mergeMealPenalties(payLines) {
   const penaltyLines = payLines.filter((line) => getOverrideKey(line) === MEAL_PENALTY_KEY);
   const mergedLine = {
@@ -85,4 +85,16 @@ export function applyPayEdits(payLines, { lineOverrides, customLines }) {
     ...overrideLines([...keyedLines, ...retainedLines], lineOverrides),
     ...customLines.map(buildCustomLine),
   ];
+}
+
+/** Returns the shoot changes that remove the calculated line `lineId`, or null if it is mandatory. */
+export function getLineRemovalChanges(lineId, { shoot, hasFitting }) {
+  if (lineId === 'forced_call') {
+    return { isForcedCall: false };
+  }
+  if (lineId === 'fitting' && shoot.workType !== 'fitting') {
+    // With null, a wardrobe item's fitting flag would add the line again.
+    return { fittingMinutes: hasFitting ? 0 : null };
+  }
+  return null;
 }

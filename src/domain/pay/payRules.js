@@ -43,8 +43,8 @@ export function buildPayRules(rates, { contractType, roleType, date, ruleOverrid
 }
 
 /**
- * Returns the `payRules` to save with `shoot`. They are copied again only when a field that selects
- * rules differs from `savedShoot` (null for a new shoot), so a rate update rewrites no past pay.
+ * Returns the `payRules` to save with `shoot`. They are rebuilt from `rates` only if a field of
+ * RULE_INPUT_FIELDS differs from `savedShoot` (null for a new shoot), so new rates change no past pay.
  */
 export function resolvePayRules(rates, shoot, savedShoot) {
   const isUnchanged =
@@ -52,7 +52,7 @@ export function resolvePayRules(rates, shoot, savedShoot) {
   if (isUnchanged) {
     return savedShoot.payRules;
   }
-  // A synced shoot can arrive before the rates that have its contract.
+  // A shoot from another device can have a contract that the cached `rates` do not include yet.
   if (shoot.contractType === savedShoot?.contractType && !findRateRow(rates, shoot)) {
     return { ...savedShoot.payRules, ...shoot.ruleOverrides };
   }

@@ -37,7 +37,7 @@ function getWeeklyThresholds(shoot) {
   };
 }
 
-/** Returns each tier's `{ tier, factor }` as an interval, possibly empty, of worked minutes. */
+/** Returns the straight-time, overtime and double-time intervals in worked minutes. Any can be empty. */
 export function listTiers(shoot) {
   const { overtimeMinute, overtimeFactor, doubleTimeMinute } =
     shoot.rateUnit === 'weekly' ? getWeeklyThresholds(shoot) : getDailyThresholds(shoot);

@@ -28,7 +28,7 @@ function priceWeeklyBase(shoot, factor) {
   };
 }
 
-/** A guarantee under 8 hours adds the straight time past it, at the hourly rate. */
+/** With a guarantee under 8 hours, straight time beyond it is added at the hourly rate. */
 function priceDailyBase(shoot, straightMinutes, factor) {
   const dayRateCents = shoot.rateCents;
   const minutes = getGuaranteedHours(shoot) * MINUTES_PER_HOUR;
@@ -74,7 +74,7 @@ export function calculateCancellationLine(shoot) {
   });
 }
 
-/** Moves up to `travelMinutes` of a double-time term into a term of their own. */
+/** Splits up to `travelMinutes` off a 'double_time' term, as a 'travel_overtime' term. */
 function splitTravelTerm(shoot, term) {
   const { travelOvertimeFactor } = shoot.payRules;
   if (term.id !== 'double_time' || !travelOvertimeFactor || !shoot.travelMinutes) {

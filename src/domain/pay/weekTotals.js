@@ -10,15 +10,15 @@ export const WEEKLY_DOUBLE_AFTER_HOURS = 10;
 
 const EXTRA_DAY_TYPES = ['sixth_day', 'seventh_day'];
 
-// Each later day of a period reads the same earlier days.
+// Memoized, because every later day of a period needs the minutes of each earlier day.
 const weekMinutesByShoot = new WeakMap();
 
-/** False for a sixth or seventh day, whose hours do not count toward weekly overtime. */
+/** Returns false for a sixth or seventh day, whose hours do not count toward weekly overtime. */
 export function isInWorkWeek({ dayType }) {
   return !EXTRA_DAY_TYPES.includes(dayType);
 }
 
-/** A weekly rate has its own threshold under every contract, unless the actor overrides it. */
+/** Returns the worked minute at which double time starts on a weekly rate, under any contract. */
 export function getWeeklyDoubleTimeMinute({ ruleOverrides = {} }) {
   const { doubleAfterHours = WEEKLY_DOUBLE_AFTER_HOURS } = ruleOverrides;
   return (doubleAfterHours ?? Infinity) * MINUTES_PER_HOUR;

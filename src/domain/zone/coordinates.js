@@ -90,7 +90,7 @@ export function parseCoordinates(text) {
   return results.find(({ error }) => error !== 'invalid_coordinates') ?? { error: linkError };
 }
 
-/** "34.17, -119.11" */
+/** Returns decimal degrees, such as "34.17, -119.11". */
 export function formatCoordinates({ lat, lng }) {
   return `${roundDegrees(lat)}, ${roundDegrees(lng)}`;
 }

@@ -15,7 +15,7 @@ function createParameterPattern(name) {
   return createPattern(`[?&]${name}=(?:[^&#]*[@:])?(?<pair>\\(?[^&#(]*)`);
 }
 
-// A route also holds its origin and the center of the view, and neither is the set.
+// A directions link also contains the origin and the map center. Only its destination is used.
 const DESTINATION_PATTERNS = [
   ...['daddr', 'destination'].map(createParameterPattern),
   createPattern('/dir/(?:[^/@]*/)+?(?<pair>[^/@?=]+)/?(?:$|[@?]|data=)'),

@@ -27,7 +27,7 @@ export function listStudioZones(rates, contractType, customStudioZones = []) {
   return [...customStudioZones, ...contractZones];
 }
 
-/** Negative inside the zone. */
+/** Returns a negative distance for `coordinates` inside `zone`. */
 function calculateMilesBeyondBoundary(zone, coordinates) {
   return calculateDistanceMiles(zone, coordinates) - zone.radiusMiles;
 }

@@ -13,7 +13,7 @@ export function hasMileageRate({ payRules }) {
   return payRules.mileageCentsPerMile > 0;
 }
 
-/** "12.0" */
+/** Returns `milesOutside` with one decimal digit, such as "12.0". */
 export function formatMilesOutside({ milesOutside }) {
   return (milesOutside ?? 0).toFixed(1);
 }

@@ -2,14 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DataCreditsSheet } from './DataCreditsSheet';
 import { LegalLinks } from '../../common/account/LegalLinks';
+import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../theme';
 
+const SOURCE_URLS = {
+  census: 'https://www.census.gov',
+  geoNames: 'https://www.geonames.org',
+  union: 'https://www.sagaftra.org',
+};
 const LOGO_SIZE = 36;
 
 export function AboutFooter() {
@@ -32,6 +40,27 @@ export function AboutFooter() {
       </LegalLinks>
       {isSheetOpen && <DataCreditsSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
+  );
+}
+
+function DataCreditsSheet({ onClose }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  return (
+    <Sheet title={t('profile.about.credits')} onClose={onClose}>
+      <RowGroup>
+        {Object.entries(SOURCE_URLS).map(([source, url]) => (
+          <ListRow
+            key={source}
+            role="link"
+            title={t(`profile.about.sources.${source}.title`)}
+            subtitle={t(`profile.about.sources.${source}.caption`)}
+            endIcon="open-outline"
+            onPress={() => openLink(url)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
   );
 }
 

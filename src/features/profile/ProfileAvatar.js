@@ -11,7 +11,7 @@ import { radius } from '../../theme';
 
 const RING_WIDTH = 2;
 
-/** The profile photo in an amber ring, or an icon until this device has one. */
+/** The profile photo in an amber ring, or an icon while the photo is missing on this device. */
 export function ProfileAvatar({ diameter }) {
   const { colors } = useTheme();
   const photoId = useStore(selectProfilePhotoId);

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EditProfileSheet } from './EditProfileSheet';
-import { PhotoSheet } from './PhotoSheet';
 import { ProfileAvatar } from './ProfileAvatar';
+import { FileSources } from '../../common/files/FileSources';
 import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { IconCircle } from '../../components/IconCircle';
 import { KeyCard } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
+import { Sheet } from '../../components/overlay/Sheet';
 import { Touchable } from '../../components/Touchable';
+import { useActions } from '../../hooks/useActions';
 import { useSession } from '../../hooks/useSession';
 import { useStore } from '../../hooks/useStore';
 import { selectProfile } from '../../store/selectors';
@@ -68,6 +71,29 @@ export function ProfileCard() {
         <PhotoSheet hasPhoto={profile.photoUrl !== null} onClose={closeSheet} />
       )}
     </KeyCard>
+  );
+}
+
+function PhotoSheet({ hasPhoto, onClose }) {
+  const { t } = useTranslation();
+  const { updateProfile } = useActions();
+  return (
+    <Sheet
+      title={t('profile.photo.title')}
+      subtitle={t('profile.photo.subtitle')}
+      onClose={onClose}
+    >
+      <FileSources target={{ isProfilePhoto: true }} onComplete={onClose} />
+      {hasPhoto && (
+        <DeleteButton
+          label={t('profile.photo.delete')}
+          title={t('profile.photo.deleteTitle')}
+          message={t('profile.photo.deleteMessage')}
+          onDelete={() => updateProfile({ photoUrl: null })}
+          onDeleted={onClose}
+        />
+      )}
+    </Sheet>
   );
 }
 

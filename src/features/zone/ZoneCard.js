@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   },
   promptText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PROMPT_TEXT_WIDTH },
   map: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },
-  // A flatter map would have to zoom out past its region's edge to fit a distant pin.
+  // With a larger aspect ratio, fitting a distant pin would show the area outside the bundled map.
   frame: { width: '100%', aspectRatio: 2.2, alignItems: 'center', justifyContent: 'center' },
   caption: {
     flexDirection: 'row',

@@ -1,29 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CustomZoneSheet } from './CustomZoneSheet';
 import { InteractiveZoneMap } from './mapView/InteractiveZoneMap';
-import { OutdatedDistanceBanner } from './OutdatedDistanceBanner';
 import { PinActions } from './PinActions';
 import { usePinEditor } from './usePinEditor';
 import { useZoneScene } from './useZoneScene';
-import { ZonePanel } from './ZonePanel';
 import { selectCustomZones } from './zoneSelectors';
 import { ZoneSummary } from './ZoneSummary';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
-import { getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
+import { useSave } from '../../components/overlay/useSave';
+import { useTheme } from '../../context/ThemeContext';
+import { calculateZoneFields } from '../../domain/zone/studioZone';
+import { formatMilesOutside, getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
+import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { selectDay } from '../../store/selectors';
-import { spacing } from '../../theme';
+import { radius, shadows, sizes, spacing } from '../../theme';
 
 export function ZoneScreen({ shootId }) {
   const day = useStore((state) => selectDay(state, shootId));
@@ -90,7 +94,61 @@ function DayZone({ day }) {
   );
 }
 
+/** The panel under the map. It scrolls when large text or a small screen leaves too little room. */
+function ZonePanel({ children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+      <ScrollView alwaysBounceVertical={false}>
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/**
+ * Offers to update the stored distance of `shoot` if `zones` give a different one. That happens when
+ * the zones change after the day is paid, or while another device sets its pin.
+ */
+function OutdatedDistanceBanner({ shoot, zones }) {
+  const { t } = useTranslation();
+  const { measureShootDistance } = useActions();
+  const saveChange = useSave();
+  const measuredShoot = { ...shoot, ...calculateZoneFields(shoot, zones) };
+  if (measuredShoot.milesOutside === shoot.milesOutside) {
+    return null;
+  }
+
+  const updateDistance = () =>
+    saveChange(() => measureShootDistance(shoot.id), t('zone.outdated.updated'));
+  return (
+    <Banner
+      message={t(`zone.outdated.${getZoneStatus(measuredShoot)}`, {
+        miles: formatMilesOutside(measuredShoot),
+      })}
+      actions={[{ label: t('zone.outdated.update'), onPress: updateDistance }]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   mapArea: { flex: 1, minHeight: 120 },
   locked: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  panel: {
+    ...shadows.floating,
+    maxHeight: '55%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  content: {
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+  },
 });

@@ -10,7 +10,7 @@ import { KeyAmount } from '../../components/KeyCard';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { calculateMileageLine } from '../../domain/pay/allowances';
-import { isMileageInPay } from '../../domain/pay/dayPay';
+import { hasPayLine } from '../../domain/pay/dayPay';
 import { MAX_CENTER_DISTANCE_MILES } from '../../domain/zone/studioZone';
 import { formatMilesOutside, getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { spacing } from '../../theme';
@@ -70,7 +70,8 @@ export function ZoneSummary({ shoot, savedDay, hasMap }) {
 function MileageRow({ shoot, savedDay }) {
   const { t } = useTranslation();
   const line = calculateMileageLine(shoot);
-  const isInPay = isMileageInPay(line, savedDay);
+  // False for an unsaved pin, an overridden amount and a canceled day.
+  const isInPay = hasPayLine(savedDay, line);
   return (
     <ListRow
       leading={<IconCircle icon="car-outline" tone={isInPay ? 'success' : 'neutral'} />}

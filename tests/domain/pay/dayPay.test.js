@@ -4,7 +4,7 @@ import { buildProductionDays, buildWeeklyShoots } from './support';
 import { zShoot } from '../../../src/api/schemas';
 import { addClockMinutes } from '../../../src/domain/dates';
 import { calculateMileageLine } from '../../../src/domain/pay/allowances';
-import { getDayPay, isMileageInPay } from '../../../src/domain/pay/dayPay';
+import { getDayPay, hasPayLine } from '../../../src/domain/pay/dayPay';
 import { buildAdjustment, buildDay, buildMealBreak } from '../../support/factories';
 import { clockMinuteArbitrary, PROPERTY_OPTIONS } from '../support';
 
@@ -166,7 +166,7 @@ describe('getDayPay with a custom line', () => {
   });
 });
 
-describe('isMileageInPay', () => {
+describe('hasPayLine', () => {
   test.each([
     { name: 'a booking', options: {}, expected: true },
     { name: 'a paid day', options: { payment: {} }, expected: true },
@@ -183,6 +183,6 @@ describe('isMileageInPay', () => {
       shoot: { inZone: false, milesOutside: 12, ...options.shoot },
     });
 
-    expect(isMileageInPay(calculateMileageLine(day.shoot), day)).toBe(expected);
+    expect(hasPayLine(day, calculateMileageLine(day.shoot))).toBe(expected);
   });
 });

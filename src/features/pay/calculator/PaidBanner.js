@@ -8,7 +8,7 @@ import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectDayPaymentStatus, selectDayShortfallCents } from '../../../store/selectors';
 
-/** The date of a day's last check, and the shortfall of the saved day if it has one. */
+/** Shows the date of the Day's last payment, and any shortfall of its saved version. */
 export function PaidBanner({ day: { shoot, payments }, message }) {
   const { t } = useTranslation();
   const date = formatShortDate(payments.at(-1).receivedDate, useToday());

@@ -3,23 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ExpectedDateCard } from './ExpectedDateCard';
-import { LongMealBanner } from './LongMealBanner';
 import { PaidBanner } from './PaidBanner';
 import { PayBasisBanner } from './PayBasisBanner';
 import { PaySummaryCard } from './PaySummaryCard';
 import { usePaycheckForm } from './usePaycheckForm';
 import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
+import { formatDuration } from '../../../common/pay/formatDuration';
 import { PayLineList } from '../../../common/pay/PayLineList';
 import { TimesSheet } from '../../../common/times/TimesSheet';
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { getAdjustmentLineId } from '../../../domain/pay/allowances';
+import { hasFixedPay } from '../../../domain/pay/contracts';
+import { getDayPay } from '../../../domain/pay/dayPay';
+import { getCustomLineId, getOverrideKey, mergeMealPenalties } from '../../../domain/pay/payEdits';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
+import { findLongMealMinutes } from '../../../domain/times/timeValidation';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
-import { EditLineSheet } from '../items/EditLineSheet';
+import { AdjustmentSheet } from '../items/AdjustmentSheet';
+import { CalculatedLineSheet } from '../items/CalculatedLineSheet';
+import { CustomLineSheet } from '../items/CustomLineSheet';
 import { PaySuggestions } from '../suggestions/PaySuggestions';
 
 /**
@@ -34,11 +42,11 @@ export function PayEditor({ header, savedDay }) {
   const { check, control, isSaving, submitForm } = usePaycheckForm(savedDay, draft);
   const { day, pay } = draft;
   const { shoot } = day;
-  const needsWrap = pay.basis === 'guarantee';
+  const isMissingTimes = pay.basis === 'guarantee';
   const [selectedLine, setSelectedLine] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
   const [isEditingTimes, setIsEditingTimes] = useState(
-    needsWrap && shoot.date <= today && !shoot.isTentative && !isPaidDay(day),
+    isMissingTimes && shoot.date <= today && !shoot.isTentative && !isPaidDay(day),
   );
   const editTimes = () => setIsEditingTimes(true);
   const submitPaycheck = () => submitForm(() => scrollRef.current?.scrollToEnd());
@@ -83,13 +91,54 @@ export function PayEditor({ header, savedDay }) {
       {isEditingTimes && (
         <TimesSheet
           shoot={shoot}
-          asksForWrap={needsWrap}
+          asksForWrap={isMissingTimes}
           onSave={draft.changeShoot}
           onClose={() => setIsEditingTimes(false)}
         />
       )}
     </ScrollScreen>
   );
+}
+
+/** Warns of an unusually long meal: one without an end lasts until wrap and reduces the pay. */
+function LongMealBanner({ day, onEdit }) {
+  const { t } = useTranslation();
+  const affectsPay = !hasFixedPay(day.shoot) && getDayPay(day).basis !== 'invalid';
+  const mealMinutes = affectsPay ? findLongMealMinutes(day.shoot) : null;
+  if (mealMinutes === null) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="primary"
+      icon="restaurant"
+      message={t('pay.longMeal.message', { duration: formatDuration(mealMinutes) })}
+      actions={[{ label: t('pay.longMeal.action'), onPress: onEdit }]}
+    />
+  );
+}
+
+/** Opens the form for `line`. An adjustment is edited, not overridden, so overtime is recalculated. */
+function EditLineSheet({ line, draft, onClose }) {
+  const { day, pay, adjustments, customLines } = draft;
+  const adjustment = adjustments.items.find(({ id }) => getAdjustmentLineId(id) === line.id);
+  if (adjustment && !line.isEdited) {
+    return (
+      <AdjustmentSheet
+        shoot={day.shoot}
+        adjustment={adjustment}
+        adjustments={adjustments}
+        onClose={onClose}
+      />
+    );
+  }
+  const customLine = customLines.items.find(({ id }) => getCustomLineId(id) === line.id);
+  if (customLine) {
+    return <CustomLineSheet line={customLine} customLines={customLines} onClose={onClose} />;
+  }
+  // Undefined if an edit from another device removed the line while this sheet was open.
+  const keyedLine = mergeMealPenalties(pay.payLines).find(({ id }) => id === getOverrideKey(line));
+  return keyedLine && <CalculatedLineSheet line={keyedLine} draft={draft} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,25 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaidPayView } from './PaidPayView';
+import { PaidBanner } from './PaidBanner';
+import { PayBasisBanner } from './PayBasisBanner';
 import { PayEditor } from './PayEditor';
-import { UndoWrapButton } from './UndoWrapButton';
+import { PaySummaryCard } from './PaySummaryCard';
+import { VoucherCard } from './VoucherCard';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
+import { PayLineList } from '../../../common/pay/PayLineList';
+import { useUndoWrap } from '../../../common/times/useUndoWrap';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { EqualRow } from '../../../components/layout/EqualRow';
+import { goBack } from '../../../components/layout/goBack';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { TextButton } from '../../../components/TextButton';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { isUnpaidCancellation } from '../../../domain/pay/cancellation';
+import { getDayPay } from '../../../domain/pay/dayPay';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -48,4 +58,42 @@ function PayCalculator({ day }) {
     return <PaidPayView header={header} day={day} onEdit={() => setIsEditing(true)} />;
   }
   return <PayEditor header={header} savedDay={day} />;
+}
+
+/** A paid day's pay, read-only until the actor chooses to correct it. */
+function PaidPayView({ header, day, onEdit }) {
+  const { t } = useTranslation();
+  const { payLines, basis } = getDayPay(day);
+  const footer = (
+    <EqualRow>
+      <Button variant="secondary" label={t('pay.paid.edit')} onPress={onEdit} />
+      <Button
+        label={t('pay.paid.viewCheck')}
+        onPress={() => router.dismissTo(`/paycheck/${day.shoot.id}`)}
+      />
+    </EqualRow>
+  );
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <PaidBanner day={day} message={t('pay.paid.reading')} />
+      {basis === 'invalid' && <PayBasisBanner day={day} />}
+      <PaySummaryCard day={day} />
+      <VoucherCard day={day} />
+      <PayLineList payLines={payLines} />
+    </ScrollScreen>
+  );
+}
+
+/** Reverts an accidental tap on Wrap, which opens this screen without a confirmation. */
+function UndoWrapButton({ day }) {
+  const { t } = useTranslation();
+  const undoWrap = useUndoWrap(day);
+
+  async function undoAndLeave() {
+    if (await undoWrap()) {
+      goBack();
+    }
+  }
+
+  return undoWrap && <TextButton label={t('payClock.actions.undoWrap')} onPress={undoAndLeave} />;
 }

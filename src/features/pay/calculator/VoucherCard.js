@@ -10,12 +10,12 @@ import { FigureGrid } from '../../../components/FigureGrid';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { spacing } from '../../../theme';
 
-/** The figures that the production's voucher also states. Overridden lines do not affect them. */
+/** Shows the times, hours and penalty count to compare with a voucher. It ignores line overrides. */
 export function VoucherCard({ day, onEdit }) {
   const { t } = useTranslation();
   const { shoot } = day;
-  const offersTimes = Boolean(onEdit) && !hasFixedPay(shoot);
-  if (shoot.isCanceled || (shoot.callTime === null && !offersTimes)) {
+  const canEnterTimes = Boolean(onEdit) && !hasFixedPay(shoot);
+  if (shoot.isCanceled || (shoot.callTime === null && !canEnterTimes)) {
     return null;
   }
   return (

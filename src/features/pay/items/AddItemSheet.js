@@ -18,13 +18,13 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { getMaxItemCount } from '../../../domain/limits';
 import { formatMoney } from '../../../domain/money';
-import { hasFixedPay, isNonUnionContract, requiresTimes } from '../../../domain/pay/contracts';
+import { allowsDayTypes, hasFixedPay, requiresTimes } from '../../../domain/pay/contracts';
 import { translateOptions } from '../../../i18n/translateOptions';
 
 const DAY_TYPES = zShoot.shape.dayType.options;
 const MAX_CUSTOM_LINE_COUNT = getMaxItemCount(zPaycheck.shape.customLines);
 
-/** Each choice changes the draft at once. An item that needs typing replaces this sheet. */
+/** Applies each selection to `draft` immediately. An item that needs text input opens its own form. */
 export function AddItemSheet({ draft, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -104,9 +104,9 @@ export function AddItemSheet({ draft, onClose }) {
 
 function PremiumFields({ draft }) {
   const { t } = useTranslation();
-  const { contractType, dayType, isForcedCall, payRules } = draft.day.shoot;
-  // A day type that was set under another contract still pays, so it stays removable.
-  const [hasDayTypes] = useState(!isNonUnionContract(contractType) || dayType !== 'regular');
+  const { dayType, isForcedCall, payRules } = draft.day.shoot;
+  // Read once, so that the chips stay visible after the actor selects 'regular'.
+  const [hasDayTypes] = useState(allowsDayTypes(draft.day.shoot));
   return (
     <>
       {hasDayTypes && (

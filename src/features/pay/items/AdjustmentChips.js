@@ -22,7 +22,7 @@ const MAX_ADJUSTMENT_COUNT = getMaxItemCount(zShoot.shape.adjustments);
 /**
  * @param {object} props
  * @param {object} props.adjustments The `createListEditor` of the shoot's adjustments.
- * @param {(adjustment: object) => void} props.onRequestAmount For one with no set amount.
+ * @param {(adjustment: object) => void} props.onRequestAmount Called if `amountCents` is null.
  */
 export function AdjustmentChips({ shoot, adjustments, onRequestAmount }) {
   const { t } = useTranslation();

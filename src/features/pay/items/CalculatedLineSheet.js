@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftActionButton } from './DraftActionButton';
 import { FittingSheet } from './FittingSheet';
-import { getLineRemoval } from './getLineRemoval';
 import { calculatedLineSchema } from './itemSchemas';
 import { describePayLine } from '../../../common/pay/describePayLine';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
+import { getLineRemovalChanges } from '../../../domain/pay/payEdits';
 
 /** Overrides or resets the amount of a calculated line, whose id is its override key. */
 export function CalculatedLineSheet({ line, draft, onClose }) {
@@ -23,7 +23,7 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
   });
   const { title, caption } = describePayLine(line);
   const amount = formatMoney(line.calculatedCents);
-  const removalChanges = getLineRemoval(line.id, draft.day);
+  const removalChanges = getLineRemovalChanges(line.id, draft.day);
 
   if (isEditingFittingTime) {
     return <FittingSheet draft={draft} onClose={onClose} />;

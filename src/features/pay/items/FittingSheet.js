@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DraftActionButton } from './DraftActionButton';
-import { getLineRemoval } from './getLineRemoval';
 import { fittingSchema } from './itemSchemas';
 import { formatDuration } from '../../../common/pay/formatDuration';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { splitDuration } from '../../../domain/dateFormat';
+import { getLineRemovalChanges } from '../../../domain/pay/payEdits';
 
 const FIELD_NAMES = ['hours', 'minutes'];
 
@@ -19,14 +19,14 @@ export function FittingSheet({ draft, onClose }) {
   const paidMinutes = draft.pay.payLines.find(({ id }) => id === 'fitting')?.quantities.minutes;
   const currentMinutes = fittingMinutes || paidMinutes;
   const { hours, minutes } = splitDuration(currentMinutes ?? payRules.fittingMinimumMinutes);
-  const removalChanges = currentMinutes && getLineRemoval('fitting', draft.day);
+  const removalChanges = currentMinutes && getLineRemovalChanges('fitting', draft.day);
   const form = useForm({
     resolver: zodResolver(fittingSchema),
     defaultValues: { hours: String(hours), minutes: String(minutes) },
   });
 
   function saveDuration(changes) {
-    // An unchanged duration is not stored, so a derived one keeps following the role and times.
+    // An unchanged duration is not stored, so that it is still derived from the role and times.
     if (changes.fittingMinutes !== currentMinutes) {
       draft.recalculateLine('fitting', changes);
     }

@@ -1,13 +1,13 @@
-// An option is an adjustment that one tap adds. A null `amountCents` must be typed first.
+// An option is a template for an adjustment. If its `amountCents` is null, the actor enters the amount.
 import { isNonUnionContract, isPerformer } from '../../../domain/pay/contracts';
 import { normalizeText } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
 const STUNT_PRESET_ID = 'stunt';
 const REPEATABLE_PRESET_ID = 'further_wardrobe_change';
-// Non-union background also gets these bumps, at amounts that no contract sets.
+// The presets that are offered to non-union background, without an amount.
 const NON_UNION_PRESET_IDS = ['wet', 'smoke', 'first_wardrobe_change', 'car'];
-const MAX_OWN_OPTION_COUNT = 6;
+const MAX_RECENT_OPTION_COUNT = 6;
 const ID_SEPARATOR = ':';
 
 export const BLANK_ADJUSTMENT = { label: '', amountCents: null, isBaseRateAdjustment: false };
@@ -16,7 +16,7 @@ export function isRepeatableOption(option) {
   return option.id === REPEATABLE_PRESET_ID;
 }
 
-/** The adjustment has its option's id, so adding it on two devices adds it once. */
+/** Reuses the option's id, so that additions on two devices merge. A repeatable option adds `uniqueId`. */
 export function buildOptionAdjustment(option, uniqueId) {
   return isRepeatableOption(option)
     ? { ...option, id: option.id + ID_SEPARATOR + uniqueId }
@@ -34,18 +34,18 @@ export function isFromOption(adjustment, option) {
   );
 }
 
-/** Every preset but the stunt adjustment is background's. */
-function fitsShoot({ id }, { roleType, contractType }) {
+/** The stunt preset applies to stunt performers, and every other preset to background roles. */
+function isPresetApplicable({ id }, { roleType, contractType }) {
   if (isPerformer(roleType) || id === STUNT_PRESET_ID) {
     return roleType === 'stunt' && id === STUNT_PRESET_ID;
   }
   return !isNonUnionContract(contractType) || NON_UNION_PRESET_IDS.includes(id);
 }
 
-/** Returns the options for those of the server's `presets` that fit the role and contract. */
+/** Returns the options for those of the server's `presets` that apply to the role and contract. */
 export function listPresetOptions(shoot, presets) {
   return presets
-    .filter((preset) => fitsShoot(preset, shoot))
+    .filter((preset) => isPresetApplicable(preset, shoot))
     .map((preset) => ({
       ...preset,
       // The server may list a preset that this version of the app has no name for.
@@ -54,24 +54,27 @@ export function listPresetOptions(shoot, presets) {
     }));
 }
 
-/** Returns the latest version of each bump that the actor named, or priced on a non-union day. */
-function listOwnOptions(shoot, presets, days) {
+/**
+ * Returns the most recently used custom adjustments in `days`. For non-union background it includes
+ * presets from other non-union background days, because the actor entered their amounts.
+ */
+function listRecentOptions(shoot, presets, days) {
   const presetIds = presets.map(({ id }) => id);
-  const hasOwnAmounts = ({ contractType, roleType }) =>
+  const isNonUnionBackground = ({ contractType, roleType }) =>
     isNonUnionContract(contractType) && !isPerformer(roleType);
   const latestFirst = days
     .flatMap((day) =>
       day.shoot.adjustments.filter(
         (adjustment) =>
           !presetIds.includes(getOptionId(adjustment)) ||
-          (hasOwnAmounts(shoot) && hasOwnAmounts(day.shoot)),
+          (isNonUnionBackground(shoot) && isNonUnionBackground(day.shoot)),
       ),
     )
     .reverse();
 
   const options = [];
   for (const adjustment of latestFirst) {
-    const hasCapacity = options.length < MAX_OWN_OPTION_COUNT;
+    const hasCapacity = options.length < MAX_RECENT_OPTION_COUNT;
     if (hasCapacity && !options.some((option) => isFromOption(adjustment, option))) {
       options.push({ ...adjustment, id: getOptionId(adjustment) });
     }
@@ -79,11 +82,11 @@ function listOwnOptions(shoot, presets, days) {
   return options;
 }
 
-/** Returns the actor's own bumps from `days`, which are in date order, then the other presets. */
+/** Returns the recent adjustments from `days`, which are in date order, then the other presets. */
 export function listAdjustmentOptions(shoot, presets, days) {
-  const ownOptions = listOwnOptions(shoot, presets, days);
+  const recentOptions = listRecentOptions(shoot, presets, days);
   const presetOptions = listPresetOptions(shoot, presets).filter(
-    (preset) => !ownOptions.some((ownOption) => isFromOption(ownOption, preset)),
+    (preset) => !recentOptions.some((recentOption) => isFromOption(recentOption, preset)),
   );
-  return [...ownOptions, ...presetOptions];
+  return [...recentOptions, ...presetOptions];
 }

@@ -8,7 +8,7 @@ const COUNTY_LINE_WIDTH = 1;
 const RIVER_WIDTH_MILES = 0.7;
 const CHANNEL_WIDTH_MILES = 0.25;
 
-/** A bundled map. Water is drawn over the tint of the zone's `circle`, which would turn it gray. */
+/** Draws a bundled map. Water is drawn after the zone's `circle`, whose tint would make it gray. */
 export function RegionLayer({ region, circle, camera }) {
   const { colors } = useTheme();
   const { extentMiles, waterPath, foreignLandPath, countyPath, riverPath, channelPath } = region;

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Rect, Text } from 'react-native-svg';
 
-import { convertToScreen } from './camera';
-import { listRingRadii } from './distanceRings';
-import { layOutLabels } from './labelLayout';
-import { MapLabel } from './MapLabel';
+import { convertToScreen, listRingRadii } from './camera';
+import { LABEL_FONT_SIZE, layOutLabels } from './labelLayout';
 import { CENTER_DOT_RADIUS, layOutOverlay } from './overlayLayout';
 import { COMPACT_MARKER_SIZE, MARKER_SIZE, PinMarker } from './PinMarker';
-import { RegionLayer } from './RegionLayer';
-import { RingLayer } from './RingLayer';
+import { RegionLayer, ZONE_TINT_OPACITY } from './RegionLayer';
 import { useTheme } from '../../../context/ThemeContext';
+import { fontFamilies } from '../../../theme';
 
+const CITY_DOT_RADIUS = 2;
 const BOUNDARY_WIDTH = 2;
 const DISTANCE_LINE_STYLE = { strokeWidth: 2, strokeDasharray: [2, 5], strokeLinecap: 'round' };
 
@@ -39,7 +38,7 @@ export function ZoneMap({ scene, camera, size, isCompact = false, coveredBoxes =
     }));
     const obstacles = [...boxes, ...coveredBoxes];
     const labels = layOutLabels(candidates, { size, circle, obstacles });
-    // A ring would run through a label that is beside its top point.
+    // Ring labels must be above or below the ring. The ring would cross a label at either side.
     return region ? labels : labels.filter(({ box }) => box.textAnchor === 'middle');
   }
 
@@ -72,6 +71,47 @@ export function ZoneMap({ scene, camera, size, isCompact = false, coveredBoxes =
       )}
       {pin && <PinMarker tip={pin} size={markerSize} />}
     </Svg>
+  );
+}
+
+/** Draws one result of `layOutLabels`. */
+function MapLabel({ label: { name, x, y, box }, hasDot }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      {hasDot && <Circle cx={x} cy={y} r={CITY_DOT_RADIUS} fill={colors.mapLabel} />}
+      <Text
+        x={box.textX}
+        y={box.y + LABEL_FONT_SIZE}
+        textAnchor={box.textAnchor}
+        fontFamily={fontFamilies.text}
+        fontSize={LABEL_FONT_SIZE}
+        fill={colors.mapLabel}
+      >
+        {name}
+      </Text>
+    </>
+  );
+}
+
+/** Replaces the map outside the bundled regions. The rings and `circle` are around the origin. */
+function RingLayer({ ringRadii, circle, camera, size }) {
+  const { colors } = useTheme();
+  const getGeometry = (miles) => ({ cx: camera.x, cy: camera.y, r: miles * camera.scale });
+  return (
+    <>
+      <Rect width={size.width} height={size.height} fill={colors.mapLand} />
+      {circle && (
+        <Circle
+          {...getGeometry(circle.radius)}
+          fill={colors.primary}
+          fillOpacity={ZONE_TINT_OPACITY}
+        />
+      )}
+      {ringRadii.map((miles) => (
+        <Circle key={miles} {...getGeometry(miles)} fill="none" stroke={colors.mapBoundary} />
+      ))}
+    </>
   );
 }
 

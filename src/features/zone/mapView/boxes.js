@@ -6,7 +6,7 @@ export function getMarkerBox(tip, markerSize) {
   return { x: tip.x - markerSize.width / 2, y: tip.y - markerSize.height, ...markerSize };
 }
 
-/** Whether two boxes are less than `gap` points apart. */
+/** Returns true if two boxes are less than `gap` points apart. */
 export function hasOverlap(first, second, gap) {
   return (
     first.x < second.x + second.width + gap &&
@@ -24,7 +24,7 @@ export function isInView(box, size) {
   );
 }
 
-/** Whether the circumference of `circle` passes through `box`. */
+/** Returns true if the circumference of `circle` passes through `box`. */
 export function isOnCircle(box, circle) {
   const offsetX = Math.abs(box.x + box.width / 2 - circle.x);
   const offsetY = Math.abs(box.y + box.height / 2 - circle.y);

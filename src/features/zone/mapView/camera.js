@@ -6,6 +6,8 @@ import { MAX_CENTER_DISTANCE_MILES } from '../../../domain/zone/studioZone';
 const MAX_SCALE = 60;
 const MAX_VISIBLE_MILES = 500;
 const RADIUS_WITHOUT_ZONE_MILES = 30;
+const RING_INTERVALS_MILES = [1, 2, 5, 10, 20, 50, 100];
+const MIN_RING_SPACING = 36;
 
 export function convertToScreen({ x, y }, camera) {
   return { x: camera.x + x * camera.scale, y: camera.y + y * camera.scale };
@@ -73,4 +75,18 @@ export function zoomCamera(camera, { factor, focus }, size) {
   const minScale = Math.min(camera.scale, Math.max(size.width, size.height) / MAX_VISIBLE_MILES);
   const scale = clampNumber(camera.scale * factor, minScale, MAX_SCALE);
   return alignCamera(convertToMiles(focus, camera), focus, scale);
+}
+
+/** Returns the radii in miles of the evenly spaced rings around the origin that can be in view. */
+export function listRingRadii(camera, size) {
+  const intervalMiles =
+    RING_INTERVALS_MILES.find((miles) => miles * camera.scale >= MIN_RING_SPACING) ??
+    RING_INTERVALS_MILES.at(-1);
+  const viewCenter = convertToMiles(getScreenCenter(size), camera);
+  const centerMiles = Math.hypot(viewCenter.x, viewCenter.y);
+  const viewRadiusMiles = Math.hypot(size.width, size.height) / 2 / camera.scale;
+  const ringCount = Math.floor((centerMiles + viewRadiusMiles) / intervalMiles);
+  return Array.from({ length: ringCount }, (_ring, index) => (index + 1) * intervalMiles).filter(
+    (miles) => miles >= centerMiles - viewRadiusMiles,
+  );
 }

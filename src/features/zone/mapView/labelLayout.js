@@ -11,11 +11,11 @@ const DEFAULT_CHARACTER_WIDTH = 0.63;
 
 const LABEL_HEIGHT = 14;
 const POINT_CLEARANCE = 3;
-// Enough to pass the zone's center dot, so that the city under it keeps its name.
+// Larger than the zone's center dot, so that a city under the dot still gets a label.
 const COVERED_POINT_CLEARANCE = 10;
 const SIDE_CLEARANCE = 5;
 const LABEL_GAP = 13;
-// One label for each square of this side keeps the map uncluttered at any size.
+// Limits the label count to one for each square with this side length, in points.
 const LABEL_CELL_SIDE = 105;
 
 function estimateTextWidth(text) {

@@ -53,7 +53,7 @@ export function useMapCamera({ scene, size, controlsBox, onTap }) {
   }
 
   function handleTap(screenPoint) {
-    // Fitting the new pin would move the map under the actor's finger.
+    // Fixes the camera, which would otherwise move to fit the new pin.
     setMovedCamera(camera);
     onTap(unprojectPoint(convertToMiles(screenPoint, camera), scene.origin));
   }

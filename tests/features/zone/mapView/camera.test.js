@@ -2,6 +2,7 @@ import {
   convertToMiles,
   convertToScreen,
   fitCamera,
+  listRingRadii,
   panCamera,
   zoomCamera,
 } from '../../../../src/features/zone/mapView/camera';
@@ -51,5 +52,19 @@ describe('zoomCamera', () => {
     const camera = zoomCamera(CAMERA, { factor: 0.001, focus: CAMERA }, SIZE);
 
     expect(SIZE.width / camera.scale).toBe(500);
+  });
+});
+
+describe('listRingRadii', () => {
+  const size = { width: 300, height: 400 };
+
+  test('lists a ring every 10 miles for a view 60 miles wide', () => {
+    expect(listRingRadii({ x: 150, y: 200, scale: 5 }, size)).toEqual([10, 20, 30, 40, 50]);
+  });
+
+  test('omits the rings that end before a distant view', () => {
+    const [firstRadius] = listRingRadii({ x: -350, y: 200, scale: 5 }, size);
+
+    expect(firstRadius).toBe(50);
   });
 });
