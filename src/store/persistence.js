@@ -1,4 +1,5 @@
 import { COLLECTIONS } from './collections';
+import { buildChanges } from './recordEdits';
 import { INITIAL_CURSOR, PENDING_FILE } from './state';
 import {
   buildDeviceValueKey,
@@ -9,10 +10,11 @@ import {
 } from './storageKeys';
 import { readValues, removeValues, writeValues } from './storageValues';
 import { parseJson } from '../api/parseJson';
+import { fillRatesDefaults, fillRecordDefaults } from '../domain/recordDefaults';
 
 const DELETED_DEVICE_VALUE = JSON.stringify(null);
 
-// Values are validated before they are written, so loading checks only their outline.
+// Values are validated before they are written, so loading checks only one field of each.
 const METADATA_CHECKS = {
   rates: (value) => Array.isArray(value?.rateTable),
   cursor: (value) => Number.isInteger(value?.revision),
@@ -29,11 +31,31 @@ export function saveUserData(storage, userId, { entries = [], deviceValues = [],
   return writeValues(storage, Object.fromEntries(textPairs));
 }
 
-/** Adds one stored value to `changes`. Returns false if it must be fetched again. */
+/**
+ * Fills the missing fields of an entry's record and of its edits' `from` and `to` values. A replay
+ * compares those with a current record, and reads every field of a changed field group.
+ */
+function fillEntryDefaults(entry) {
+  const { collection, record, edits } = entry;
+  const filledEntry = { ...entry, record: fillRecordDefaults(collection, record) };
+
+  function buildVersion(changes, side) {
+    const pairs = Object.entries(changes).map(([field, change]) => [field, change[side]]);
+    return fillRecordDefaults(collection, { ...record, ...Object.fromEntries(pairs) });
+  }
+
+  filledEntry.edits &&= edits.map(({ changes, ...edit }) => ({
+    ...edit,
+    changes: buildChanges(collection, buildVersion(changes, 'from'), buildVersion(changes, 'to')),
+  }));
+  return filledEntry;
+}
+
+/** Adds one stored value to `changes`. Returns false if `text` is corrupt. */
 function loadValue(changes, key, text) {
   const value = parseJson(text);
   if (value?.record?.id && COLLECTIONS.includes(value.collection)) {
-    changes.entries.push(value);
+    changes.entries.push(fillEntryDefaults(value));
     return true;
   }
   const { kind, name, id } = parseKey(key);
@@ -44,7 +66,7 @@ function loadValue(changes, key, text) {
     return true;
   }
   if (kind === 'metadata' && METADATA_CHECKS[name]?.(value)) {
-    changes.metadata[name] = value;
+    changes.metadata[name] = name === 'rates' ? fillRatesDefaults(value) : value;
     return true;
   }
   return false;
@@ -53,7 +75,7 @@ function loadValue(changes, key, text) {
 /** Resolves with a rewound cursor, so that the next pull restores what `corruptKeys` held. */
 async function discardCorruptValues(storage, userId, { cursor = INITIAL_CURSOR, corruptKeys }) {
   const cursorKey = buildMetadataKey(userId, 'cursor');
-  // Losing only the cursor must not lock an offline user out of intact records.
+  // A corrupt cursor counts as a completed pull, so that intact records still open offline.
   const hasCompletedPull = cursor.hasCompletedPull || corruptKeys.includes(cursorKey);
   const rewoundCursor = { ...cursor, revision: 0, hasCompletedPull };
   const otherKeys = corruptKeys.filter((key) => key !== cursorKey);
@@ -61,7 +83,7 @@ async function discardCorruptValues(storage, userId, { cursor = INITIAL_CURSOR, 
     await saveUserData(storage, userId, { metadata: { cursor: rewoundCursor } });
     await removeValues(storage, otherKeys);
   } catch {
-    // A full device must still start. The next launch finds the same keys and tries again.
+    // Ignores write errors, so that the app starts when storage is full. The next launch retries.
   }
   return rewoundCursor;
 }
@@ -84,7 +106,7 @@ export async function loadUserData(storage, userId) {
 
 export async function deleteUserData(storage, userId) {
   const keys = await listUserKeys(storage, userId);
-  // The cursor goes first: an interrupted deletion must not leave it ahead of missing records.
+  // Removes the cursor first, so that after an interruption the next pull restores every record.
   await storage.removeMany([buildMetadataKey(userId, 'cursor')]);
   await removeValues(storage, keys);
 }

@@ -1,5 +1,10 @@
 const SEPARATOR = '/';
 
+/** Identifies an entry in memory, within one user's store. */
+export function buildEntryKey(collection, id) {
+  return `${collection}${SEPARATOR}${id}`;
+}
+
 export function buildRecordKey(userId, collection, id) {
   return [userId, 'record', collection, id].join(SEPARATOR);
 }
@@ -13,8 +18,8 @@ export function buildMetadataKey(userId, name) {
 }
 
 export function parseKey(key) {
-  const [, kind, name, ...idParts] = key.split(SEPARATOR);
-  return { kind, name, id: idParts.join(SEPARATOR) };
+  const [userId, kind, name, ...idParts] = key.split(SEPARATOR);
+  return { userId, kind, name, id: idParts.join(SEPARATOR) };
 }
 
 export async function listUserKeys(storage, userId) {
@@ -26,5 +31,5 @@ export async function listUserKeys(storage, userId) {
 /** Lists the users who have any key in `storage`. */
 export async function listUserIds(storage) {
   const userKeys = (await storage.getAllKeys()).filter((key) => parseKey(key).name);
-  return [...new Set(userKeys.map((key) => key.split(SEPARATOR)[0]))];
+  return [...new Set(userKeys.map((key) => parseKey(key).userId))];
 }

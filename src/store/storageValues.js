@@ -1,4 +1,5 @@
 import { StorageWriteError } from './StorageWriteError';
+import { parseJson } from '../api/parseJson';
 
 // getMany and removeMany bind one SQL variable per key, and Android 11 allows at most 999.
 const MAX_BATCH_KEY_COUNT = 500;
@@ -13,6 +14,11 @@ function splitKeys(keys) {
 export async function readValues(storage, keys) {
   const results = await Promise.all(splitKeys(keys).map((batch) => storage.getMany(batch)));
   return results.flatMap((textsByKey) => Object.entries(textsByKey));
+}
+
+/** Resolves with the parsed value of `key`, or with null if it is missing or not JSON. */
+export async function readJsonValue(storage, key) {
+  return parseJson((await storage.getMany([key]))[key]);
 }
 
 /** Writes `textsByKey` with one setMany, or rejects with a StorageWriteError. */

@@ -95,7 +95,7 @@ describe('a device that a password reset signed out', () => {
 
     const getReason = () => tablet.getSession().signedOutAccounts[0].reason;
     await waitUntil(() => getReason() === 'account_deleted', 'the deletion check');
-    expect(await tablet.services.storage.getAllKeys()).toEqual([]);
+    expect(await tablet.services.storage.getAllKeys()).toEqual(['formatVersion']);
   });
 });
 
@@ -132,7 +132,7 @@ test("deleteAccount removes the records from the user's other device", async () 
   await tablet.sync.syncNow();
   await tablet.stop();
 
-  expect(await tablet.services.storage.getAllKeys()).toEqual([]);
+  expect(await tablet.services.storage.getAllKeys()).toEqual(['formatVersion']);
 });
 
 test('a purchase updates the account on both devices', async () => {

@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '../../dev/fakes/node/storage';
+import { SCHEMA_VERSION } from '../../src/domain/limits';
 import { getDayPay } from '../../src/domain/pay/dayPay';
 import { RECORD_SCHEMAS } from '../../src/store/collections';
 import { openStore } from '../../src/store/openStore';
@@ -64,7 +65,7 @@ function interruptWrites({ storage, legacyStorage }, writeCount) {
 }
 
 describe('an offline launch on format 1 data', () => {
-  test('opens every record in a valid format 2 shape', async () => {
+  test('opens every record in a valid current shape', async () => {
     const { store } = await launchUpgradedApp();
     const recordKeys = Object.keys(getFormat1Texts()).filter((key) => key.includes('/record/'));
 
@@ -185,6 +186,18 @@ test('an upgraded device keeps its records pending while the server has format 1
 });
 
 describe('upgradeStorage', () => {
+  test('stores formatVersion on a new installation', async () => {
+    const services = createTestServices();
+
+    await upgradeStorage(services);
+
+    expect(await readAllTexts(services.storage)).toEqual({ formatVersion: String(SCHEMA_VERSION) });
+  });
+
+  test('resolves without format 1 data when storage is full', async () => {
+    await expect(upgradeStorage(interruptWrites(createTestServices(), 0))).resolves.toBeUndefined();
+  });
+
   test('empties the legacy storage', async () => {
     const services = await createFormat1Services();
 

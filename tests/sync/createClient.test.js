@@ -32,7 +32,7 @@ describe('signOut while offline', () => {
 
     await auth.signOut();
 
-    expect(await services.storage.getAllKeys()).toEqual([]);
+    expect(await services.storage.getAllKeys()).toEqual(['formatVersion']);
     expect(services.device.getStoredFiles().size).toBe(0);
   });
 

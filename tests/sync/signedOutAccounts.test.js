@@ -123,7 +123,7 @@ describe('eraseAccount', () => {
 
     await auth.eraseAccount(TEST_USER_ID);
 
-    expect(await services.storage.getAllKeys()).toEqual([]);
+    expect(await services.storage.getAllKeys()).toEqual(['formatVersion']);
     expect(services.device.getStoredFiles().size).toBe(0);
     expect(services.device.getState().secureItems).toEqual({});
   });

@@ -1,7 +1,9 @@
 import { extractAddress } from './addresses';
 import { getCaselessKey, getEmailKey, getPhoneKey } from './contactKeys';
 import { MAX_NOTE_LENGTH } from '../limits';
+import { RECORD_DEFAULTS } from '../recordDefaults';
 
+// The fields for which the actor chooses a value when the two contacts differ.
 const SINGLE_VALUE_FIELDS = ['name', 'category', 'phone', 'email', 'company'];
 const PAYROLL_RECIPIENT_FIELDS = ['category', 'email'];
 const PHONE_FORMATTING_PATTERN = /[\d\s()+.,-]|ext|x/gi;
@@ -17,7 +19,7 @@ function getComparisonKey(field, value, regionCode) {
   if (field !== 'phone') {
     return getCaselessKey(value);
   }
-  // Words beside a number ("after 6") are a value too.
+  // Includes any text beside the number, so "555-0142 after 6" differs from "555-0142".
   return (
     getPhoneKey(value, regionCode) + getCaselessKey(value.replace(PHONE_FORMATTING_PATTERN, ''))
   );
@@ -25,6 +27,15 @@ function getComparisonKey(field, value, regionCode) {
 
 function mergeUnique(firstValues, secondValues) {
   return [...new Set([...firstValues, ...secondValues])];
+}
+
+/** Joins two lists. Any other field takes `sourceValue` only if `targetValue` is its default. */
+function mergeField(field, targetValue, sourceValue) {
+  if (Array.isArray(targetValue)) {
+    return mergeUnique(targetValue, sourceValue);
+  }
+  const isDefault = (targetValue ?? null) === (RECORD_DEFAULTS.contacts[field] ?? null);
+  return isDefault ? sourceValue : targetValue;
 }
 
 /** Returns `{ field, targetValue, sourceValue }` where both contacts have different values. */
@@ -55,17 +66,17 @@ export function getDefaultChoice(field, target, source) {
  * Merges `source` into `target`, which keeps its id. Each value that loses a conflict is appended
  * to the notes; the merge is rejected, never truncated, when they would not fit.
  * @param {Object<string, 'target' | 'source'>} options.choices By field; see `getDefaultChoice`.
- * @param {(field: string, value: string) => string} options.formatNote Words an unchosen value.
+ * @param {(field: string, value: string) => string} options.formatNote Formats an unchosen value.
  * @returns {{ contact: object } | { error: 'notes_too_long' }}
  */
 export function mergeContacts(target, source, { choices = {}, formatNote, regionCode }) {
-  const contact = {
-    ...target,
-    productionIds: mergeUnique(target.productionIds, source.productionIds),
-    distinctContactIds: mergeUnique(target.distinctContactIds, source.distinctContactIds).filter(
-      (id) => id !== target.id && id !== source.id,
-    ),
-  };
+  const contact = { ...target };
+  for (const field of Object.keys(source)) {
+    contact[field] = mergeField(field, target[field], source[field]);
+  }
+  contact.distinctContactIds = contact.distinctContactIds.filter(
+    (id) => id !== target.id && id !== source.id,
+  );
   for (const field of SINGLE_VALUE_FIELDS) {
     if (isBlank(target[field])) {
       contact[field] = source[field];

@@ -1,6 +1,6 @@
 // Alembic revision 0011 is the same conversion on the server, and both must give equal records.
-import { convertDay, NEUTRAL_PAY_RULES } from './convertDay';
-import { RECORD_DEFAULTS } from '../recordDefaults';
+import { convertDay } from './convertDay';
+import { fillCollectionDefaults } from '../recordDefaults';
 
 const CUSTOM_ZONE = { id: 'custom', name: 'Your zone' };
 
@@ -10,19 +10,17 @@ function indexById(records) {
 
 function convertProfile({ customStudioZone, ...profile }) {
   return {
-    ...RECORD_DEFAULTS.profiles,
     ...profile,
-    defaultRates: profile.defaultRates.map((rate) => ({ ...rate, guaranteedHours: null })),
     customStudioZones: customStudioZone ? [{ ...CUSTOM_ZONE, ...customStudioZone }] : [],
   };
 }
 
-/** Format 1 deleted a shoot's children with it. Format 2 hides them, so the shoot can return whole. */
+/** Undeletes a child that format 1 deleted with `shoot`. Selectors hide it while `shoot` is deleted. */
 function undoCascade(child, shoot) {
   return child.deletedAt === shoot?.deletedAt ? { ...child, deletedAt: null } : child;
 }
 
-/** A shoot that was edited after its deletion also gets back its paycheck and payment. */
+/** Undeletes a paycheck or payment if its `shoot` is live and was saved later than `record`. */
 function restoreWithShoot(record, shoot) {
   const isRestored = shoot?.deletedAt === null && shoot.updatedAt > record.updatedAt;
   return isRestored ? { ...record, deletedAt: null } : record;
@@ -31,7 +29,7 @@ function restoreWithShoot(record, shoot) {
 /**
  * Converts one account's format 1 records, tombstones included. Every id and `updatedAt` stays.
  * @param {Object<string, object[]>} records By collection; an empty one may be missing.
- * @returns {Object<string, object[]>} The format 2 records by collection.
+ * @returns {Object<string, object[]>} The current records by collection.
  */
 export function convertRecords({
   profiles = [],
@@ -40,15 +38,14 @@ export function convertRecords({
   paycheckPayments = [],
   followUps = [],
   wardrobeItems = [],
-  attachments = [],
   ...unchangedCollections
 }) {
   const shootsById = indexById(shoots);
-  const restore = (record) => restoreWithShoot(record, shootsById.get(record.id));
+  const restoreRecord = (record) => restoreWithShoot(record, shootsById.get(record.id));
   const paychecksById = indexById(
-    paychecks.map((paycheck) => undoCascade(restore(paycheck), shootsById.get(paycheck.id))),
+    paychecks.map((paycheck) => undoCascade(restoreRecord(paycheck), shootsById.get(paycheck.id))),
   );
-  const paymentsById = indexById(paycheckPayments.map(restore));
+  const paymentsById = indexById(paycheckPayments.map(restoreRecord));
   const items = wardrobeItems.map((item) => undoCascade(item, shootsById.get(item.shootId)));
   const fittingShootIds = new Set(
     items.filter((item) => item.fitting && item.deletedAt === null).map((item) => item.shootId),
@@ -63,7 +60,7 @@ export function convertRecords({
     }),
   );
 
-  return {
+  return fillCollectionDefaults({
     ...unchangedCollections,
     profiles: profiles.map(convertProfile),
     shoots: days.flatMap((day) => day.shoot ?? []),
@@ -73,18 +70,5 @@ export function convertRecords({
       undoCascade({ ...followUp, shootId: paycheckId }, shootsById.get(paycheckId)),
     ),
     wardrobeItems: items,
-    attachments: attachments.map((record) => ({ ...RECORD_DEFAULTS.attachments, ...record })),
-  };
-}
-
-/** Makes a cached format 1 `GET /rates` response usable until the device fetches a new one. */
-export function convertRates(rates) {
-  return {
-    ...rates,
-    rateTable: rates.rateTable.map((row) => ({ ...NEUTRAL_PAY_RULES, ...row })),
-    scaleRates: rates.scaleRates.map((scaleRate) => ({ ...scaleRate, weekRateCents: null })),
-    lateFeeRules: [],
-    mileageRates: [],
-    healthPlanThresholds: [],
-  };
+  });
 }

@@ -1,11 +1,11 @@
-import { BACKUP_FORMAT_VERSION } from '../../domain/import/file/readBackup';
+import { SCHEMA_VERSION } from '../../domain/limits';
 import { i18n } from '../../i18n';
 import { COLLECTIONS } from '../../store/collections';
 
 const JSON_INDENT = 2;
 const SHOOT_ID_FIELDS = { paychecks: 'id', followUps: 'shootId', wardrobeItems: 'shootId' };
 
-/** The children of a deleted shoot stay in the store, but the actor has deleted them. */
+/** Lists the live records of `collection`, except the children of deleted shoots. */
 function listVisibleRecords(state, collection) {
   const field = SHOOT_ID_FIELDS[collection];
   return Object.values(state[collection]).filter(
@@ -22,7 +22,7 @@ export function buildDataExport(state, { account, appVersion, today }) {
     name: i18n.t('profile.data.jsonFileName', { date: today }),
     mimeType: 'application/json',
     content: JSON.stringify(
-      { formatVersion: BACKUP_FORMAT_VERSION, exportDate: today, appVersion, account, ...records },
+      { formatVersion: SCHEMA_VERSION, exportDate: today, appVersion, account, ...records },
       null,
       JSON_INDENT,
     ),

@@ -1,14 +1,13 @@
 import { convertEntries } from './convertEntries';
 import { parseJson } from '../../api/parseJson';
 import { groupBy } from '../../domain/collections';
-import { convertRates } from '../../domain/upgrade/convertRecords';
+import { SCHEMA_VERSION } from '../../domain/limits';
 import { ALERT_LOG_KEY } from '../alertLog';
 import { buildMetadataKey, buildRecordKey, parseKey } from '../storageKeys';
-import { readValues, removeValues, writeValues } from '../storageValues';
+import { readJsonValue, readValues, removeValues, writeValues } from '../storageValues';
 
-// Outside every account's prefix, so that a sign-out cannot bring format 1 data back.
+// Has no user prefix, so it outlives sign-out and format 1 data is never copied twice.
 const FORMAT_VERSION_KEY = 'formatVersion';
-const FORMAT_VERSION = '2';
 
 /** The secure storage marker and the notification flag belong to no account. */
 function isDeviceKey(key) {
@@ -32,18 +31,14 @@ function buildAlertLog(pairs) {
   );
 }
 
-function convertMetadata(userId, texts) {
+/** Returns the stored cursor at revision 0, so that the device pulls every converted record. */
+function rewindCursor(userId, texts) {
   const cursorKey = buildMetadataKey(userId, 'cursor');
-  const ratesKey = buildMetadataKey(userId, 'rates');
   const cursor = parseJson(texts[cursorKey]);
-  const rates = parseJson(texts[ratesKey]);
-  return {
-    ...(cursor && { [cursorKey]: JSON.stringify({ ...cursor, revision: 0 }) }),
-    ...(rates?.rateTable && { [ratesKey]: JSON.stringify(convertRates(rates)) }),
-  };
+  return cursor && { [cursorKey]: JSON.stringify({ ...cursor, revision: 0 }) };
 }
 
-/** Device values stay as they are. So does an unreadable value, which the store then discards. */
+/** Converts the records and the cursor. Other values, corrupt ones included, are copied as is. */
 function convertUserValues(userId, texts) {
   const convertedTexts = {};
   const entries = [];
@@ -59,7 +54,7 @@ function convertUserValues(userId, texts) {
     const key = buildRecordKey(userId, entry.collection, entry.record.id);
     convertedTexts[key] = JSON.stringify(entry);
   }
-  return { ...convertedTexts, ...convertMetadata(userId, texts) };
+  return { ...convertedTexts, ...rewindCursor(userId, texts) };
 }
 
 async function listLegacyKeys(legacyStorage) {
@@ -68,7 +63,7 @@ async function listLegacyKeys(legacyStorage) {
 
 async function copyValues({ legacyStorage, storage }, keys) {
   const accountKeys = keys.filter((key) => !isAlertKey(key) && !isDeviceKey(key));
-  for (const [userId, userKeys] of groupBy(accountKeys, (key) => key.split('/')[0])) {
+  for (const [userId, userKeys] of groupBy(accountKeys, (key) => parseKey(key).userId)) {
     const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
     await writeValues(storage, convertUserValues(userId, texts));
   }
@@ -78,20 +73,24 @@ async function copyValues({ legacyStorage, storage }, keys) {
 }
 
 /**
- * Moves the format 1 data of every account, signed in or not, from `legacyStorage` to `storage`.
- * No store may open until it resolves. The old data is deleted last, so after an interruption or a
- * rejection the next call completes the move.
+ * Moves the format 1 data of every account, signed in or not, from `legacyStorage` to `storage`,
+ * and stores `formatVersion`. No store may open until it resolves. The old data is deleted last, so
+ * after an interruption or a rejection the next call completes the move.
  */
 export async function upgradeStorage({ legacyStorage, storage, deleteLegacyDatabases }) {
-  const versionTexts = await storage.getMany([FORMAT_VERSION_KEY]);
-  const wasUpgraded = versionTexts[FORMAT_VERSION_KEY] === FORMAT_VERSION;
+  const storedVersion = await readJsonValue(storage, FORMAT_VERSION_KEY);
+  const wasUpgraded = storedVersion !== null;
+  const writeVersion = () => writeValues(storage, { [FORMAT_VERSION_KEY]: String(SCHEMA_VERSION) });
   const uncopiedKeys = wasUpgraded ? [] : await listLegacyKeys(legacyStorage);
   if (uncopiedKeys.length > 0) {
     await copyValues({ legacyStorage, storage }, uncopiedKeys);
-    await writeValues(storage, { [FORMAT_VERSION_KEY]: FORMAT_VERSION });
+    await writeVersion();
+  } else if (!wasUpgraded || storedVersion < SCHEMA_VERSION) {
+    // Loading fills the newer fields, so the app also starts when storage is full.
+    await writeVersion().catch(() => {});
   }
   try {
-    // The launch that copies the values has the databases open.
+    // Only on a later launch: the one that copies the values still has the databases open.
     if (wasUpgraded) {
       deleteLegacyDatabases();
     }

@@ -112,3 +112,15 @@ describe('mergeContacts', () => {
     });
   });
 });
+
+describe('mergeContacts with a field that it has no rule for', () => {
+  test.each([
+    { targetValue: null, sourceValue: 'Northlight', expected: 'Northlight' },
+    { targetValue: 'Copperline', sourceValue: null, expected: 'Copperline' },
+    { targetValue: ['a', 'b'], sourceValue: ['b', 'c'], expected: ['a', 'b', 'c'] },
+  ])('merges $targetValue and $sourceValue', ({ targetValue, sourceValue, expected }) => {
+    const { contact } = mergeFields({ agency: targetValue }, { agency: sourceValue });
+
+    expect(contact.agency).toEqual(expected);
+  });
+});

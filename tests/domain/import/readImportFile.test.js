@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 
 import { planFile } from './support';
 import { ImportError } from '../../../src/domain/import/ImportError';
+import { SCHEMA_VERSION } from '../../../src/domain/limits';
 import { RECORD_DEFAULTS } from '../../../src/domain/recordDefaults';
 import { importer } from '../../../src/i18n/en/importer';
 import { RECORD_SCHEMAS } from '../../../src/store/collections';
@@ -106,7 +107,7 @@ describe('readImportFile', () => {
     { code: 'unmatched_quote', buildFile: () => `${HEADER}\n5/4/26,"Pine Ridge,1\n5/5/26,B,1` },
     { code: 'empty_file', buildFile: () => String(HEADER) },
     { code: 'damaged_backup', buildFile: () => '{"shoots": [' },
-    { code: 'newer_backup', buildFile: () => '{"formatVersion": 3}' },
+    { code: 'newer_backup', buildFile: () => `{"formatVersion": ${SCHEMA_VERSION + 1}}` },
     { code: 'gross_column_missing', buildFile: () => 'Date,Show\n5/4/26,Pine Ridge' },
   ])('rejects case %# with its code', async ({ code, buildFile }) => {
     await expect(planFile(buildFile())).rejects.toMatchObject({ code });

@@ -8,7 +8,13 @@ const DAY_BEFORE = '2026-10-04T19:00:00.000Z';
 const AT_10_00 = '2026-10-05T17:00:00.000Z';
 const AT_15_00 = '2026-10-05T22:00:00.000Z';
 const DELETION = { updatedAt: '2027-01-06T00:00:00.000Z', deletedAt: '2027-01-06T00:00:00.000Z' };
-const FITTING_ITEM = { id: 'item', shootId: SHOOT_IDS.paid, fitting: true, deletedAt: null };
+const FITTING_ITEM = {
+  id: 'item',
+  shootId: SHOOT_IDS.paid,
+  source: 'mine',
+  fitting: true,
+  deletedAt: null,
+};
 
 /** Converts the paid day with changed fields. A null paycheck or payment is left out. */
 function convertDay({ shoot, paycheck, payment, wardrobeItems = [] }) {

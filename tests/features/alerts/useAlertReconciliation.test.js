@@ -46,7 +46,7 @@ describe('useAlertReconciliation', () => {
     await act(() => client.auth.deleteAccount());
     await advanceTime(0);
 
-    expect(await client.services.storage.getAllKeys()).toEqual([]);
+    expect(await client.services.storage.getAllKeys()).toEqual(['formatVersion']);
   });
 
   test('links to Settings after the permission prompt is declined', async () => {

@@ -69,7 +69,7 @@ describe('SignedOutBanner', () => {
 
     await pressButton('Remove');
 
-    expect(await storage.getAllKeys()).toEqual([]);
+    expect(await storage.getAllKeys()).toEqual(['formatVersion']);
   });
 });
 

@@ -1,14 +1,14 @@
+import { SCHEMA_VERSION } from '../../limits';
+import { fillCollectionDefaults } from '../../recordDefaults';
 import { convertRecords } from '../../upgrade/convertRecords';
 import { ImportError } from '../ImportError';
 
-export const BACKUP_FORMAT_VERSION = 2;
-
-// The first format states no version.
+// A format 1 export has no `formatVersion`.
 const FIRST_FORMAT_VERSION = 1;
 
 function parseBackup(text) {
   const { formatVersion = FIRST_FORMAT_VERSION, ...fields } = JSON.parse(text);
-  if (formatVersion > BACKUP_FORMAT_VERSION) {
+  if (formatVersion > SCHEMA_VERSION) {
     throw new ImportError('newer_backup');
   }
   if (!Array.isArray(fields.shoots)) {
@@ -17,7 +17,9 @@ function parseBackup(text) {
   const records = Object.fromEntries(
     Object.entries(fields).filter(([, value]) => Array.isArray(value)),
   );
-  return formatVersion === FIRST_FORMAT_VERSION ? convertRecords(records) : records;
+  return formatVersion === FIRST_FORMAT_VERSION
+    ? convertRecords(records)
+    : fillCollectionDefaults(records);
 }
 
 /** Returns the unvalidated records of a JSON export by collection, in the current format. */
