@@ -24,6 +24,11 @@ export function multiplyCents(cents, multipliers, divisor = 1) {
   return Number(cents < 0 ? -magnitude : magnitude);
 }
 
+/** Returns `value` as a whole percentage of `total`, rounded down, so 100 means reached. */
+export function calculateProgressPct(value, total) {
+  return Math.floor((value * PERCENT) / total);
+}
+
 export function roundUpToMultiple(value, increment) {
   return Math.ceil(value / increment) * increment;
 }
@@ -32,7 +37,7 @@ export function clampNumber(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-/** The mean of the two middle values when the count is even. */
+/** Returns the middle value, or the mean of the two middle values of an even count. */
 export function calculateMedian(values) {
   const sortedValues = [...values].sort((first, second) => first - second);
   const middleIndex = (sortedValues.length - 1) / 2;

@@ -103,7 +103,7 @@ export function formatHours(minutes) {
   return (minutes / MINUTES_PER_HOUR).toFixed(2).replace(/0$/, '');
 }
 
-/** Returns the quantities of "10 h 12 min". */
+/** Returns `{ hours: 10, minutes: 12 }` for 612. */
 export function splitDuration(totalMinutes) {
   return {
     hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),

@@ -58,6 +58,11 @@ export function addMonths(month, monthCount) {
   return getMonth(getUtcDate(Date.UTC(getYear(month), getMonthIndex(month) + monthCount)));
 }
 
+/** Returns `monthCount` consecutive months, starting with `startMonth`. */
+export function listMonths(startMonth, monthCount = MONTHS_PER_YEAR) {
+  return Array.from({ length: monthCount }, (_month, index) => addMonths(startMonth, index));
+}
+
 /** 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(date) {
   return (new Date(getUtcMidnight(date)).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
@@ -93,7 +98,7 @@ function getDateTimeInZone(timestamp, timeZone) {
   return DateTime.fromMillis(timestamp, { zone: getCanonicalTimeZone(timeZone) });
 }
 
-/** Returns the calendar date in `timeZone`; with the current timestamp, today. */
+/** Returns the calendar date of `timestamp` in `timeZone`. */
 export function getDateInZone(timestamp, timeZone) {
   return getDateTimeInZone(timestamp, timeZone).toISODate();
 }
@@ -126,7 +131,10 @@ export function isKnownTimeZone(timeZone) {
 
 const getWeekOffset = weakMapMemoize((zone, weekIndex) => zone.offset(weekIndex * MS_PER_WEEK));
 
-/** No zone changes its offset twice in a week, so most days need no lookup of their own. */
+/**
+ * Returns the UTC offset of `zone` at `timestamp`. No zone changes its offset twice in a week, so
+ * equal cached offsets at both ends of the week replace the lookup.
+ */
 function getOffset(zone, timestamp) {
   const weekIndex = Math.floor(timestamp / MS_PER_WEEK);
   const offset = getWeekOffset(zone, weekIndex);
@@ -134,8 +142,8 @@ function getOffset(zone, timestamp) {
 }
 
 /**
- * False when `timeZone` has one UTC offset throughout `date` and the following day. It keeps its
- * last result, because validating and pricing a day ask several times.
+ * Returns false if `timeZone` has one UTC offset throughout `date` and the following day. The last
+ * result is cached, because validation and the pay calculation call it repeatedly for one day.
  */
 export const isNearOffsetChange = lruMemoize((date, timeZone) => {
   const zone = IANAZone.create(getCanonicalTimeZone(timeZone));

@@ -1,4 +1,4 @@
-// The server's limits that several modules share. Read any other from its generated schema.
+// Server limits that several modules use. A limit with one consumer is read from api/schemas there.
 import { zApiConstants, zContact, zGoal, zPayment, zShoot } from '../api/schemas';
 
 export const {

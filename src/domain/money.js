@@ -2,7 +2,7 @@ import { removeInvisibleCharacters } from './text';
 
 export const CENTS_PER_DOLLAR = 100;
 const CENT_DIGIT_COUNT = 2;
-const HOURLY_CENT_FRACTION_DIGIT_COUNT = 2;
+const RATE_CENT_FRACTION_DIGIT_COUNT = 2;
 const MINUS_SIGN = '−';
 const COMPACT_UNIT_RATIO = 1000;
 const COMPACT_DECIMAL_LIMIT = 10;
@@ -99,9 +99,9 @@ export function formatShortMoney(cents) {
   return cents % CENTS_PER_DOLLAR === 0 ? formatWholeDollars(cents) : formatMoney(cents);
 }
 
-/** "$125.00", "$27.125", "$12.8333": an hourly rate is not rounded, so `cents` may have a fraction. */
-export function formatHourlyRate(cents) {
-  const [wholeCents, fractionDigits] = cents.toFixed(HOURLY_CENT_FRACTION_DIGIT_COUNT).split('.');
+/** "$125.00", "$27.125", "$0.725": a rate per hour or mile, whose `cents` may have a fraction. */
+export function formatRate(cents) {
+  const [wholeCents, fractionDigits] = cents.toFixed(RATE_CENT_FRACTION_DIGIT_COUNT).split('.');
   return formatMoney(Number(wholeCents)) + fractionDigits.replace(/0+$/, '');
 }
 

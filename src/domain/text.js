@@ -25,7 +25,7 @@ export function normalizeText(text) {
   if (!text) {
     return '';
   }
-  // A first search normalizes every row, and most hold only ASCII.
+  // ASCII text skips Unicode normalization, which is slow when a search normalizes every row.
   const foldedText = PRINTABLE_ASCII_PATTERN.test(text) ? text.toLowerCase() : foldUnicode(text);
   return foldedText.replace(/ {2,}/g, ' ').trim();
 }

@@ -2,7 +2,7 @@ import * as fastCheck from 'fast-check';
 
 import {
   formatCompactMoney,
-  formatHourlyRate,
+  formatRate,
   formatMoney,
   formatMoneyInput,
   formatPlainMoney,
@@ -87,8 +87,8 @@ describe('money formats', () => {
     { format: formatWholeDollars, cents: -20, expected: '$0' },
     { format: formatShortMoney, cents: 2500, expected: '$25' },
     { format: formatShortMoney, cents: 750, expected: '$7.50' },
-    { format: formatHourlyRate, cents: 12500, expected: '$125.00' },
-    { format: formatHourlyRate, cents: 2712.5, expected: '$27.125' },
+    { format: formatRate, cents: 12500, expected: '$125.00' },
+    { format: formatRate, cents: 2712.5, expected: '$27.125' },
     { format: formatCompactMoney, cents: 78600, expected: '$786' },
     { format: formatCompactMoney, cents: 99950, expected: '$1k' },
     { format: formatCompactMoney, cents: 294640, expected: '$2.9k' },

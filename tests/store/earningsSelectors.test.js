@@ -42,7 +42,7 @@ describe('selectYearEarnings', () => {
       grossCents: 170000,
       deductionsCents: 40000,
       expensesCents: 26000,
-      keptCents: 104000,
+      netCents: 104000,
       isDeductionEstimated: false,
     });
   });

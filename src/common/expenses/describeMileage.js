@@ -1,5 +1,5 @@
 import { formatMiles } from '../../domain/earnings/mileage';
-import { formatMoney } from '../../domain/money';
+import { formatRate } from '../../domain/money';
 import { i18n } from '../../i18n';
 
 /** "1,184 mi × $0.725", or "1,184 mi" in a year without a rate. */
@@ -8,10 +8,7 @@ export function describeMileage({ miles, centsPerMile }) {
   if (centsPerMile === null) {
     return distance;
   }
-  // The rate can have a fraction of a cent, whose digits follow those of the whole cents.
-  const [wholeCents, fractionDigits = ''] = String(centsPerMile).split('.');
-  const rate = formatMoney(Number(wholeCents)) + fractionDigits;
-  return i18n.t('expenses.mileage.distanceAtRate', { distance, rate });
+  return i18n.t('expenses.mileage.distanceAtRate', { distance, rate: formatRate(centsPerMile) });
 }
 
 /** "1,184 mi" */

@@ -35,7 +35,7 @@ export function ExportSheet({ onClose }) {
   const { isSubmitting } = useFormState({ control });
   const { year, yearBasis } = useWatch({ control });
   const rows = listExportRows(source, { year, yearBasis });
-  // The total prices every exported day, so the sheet opens without waiting for it.
+  // The total calculates the pay of every exported day, so it is deferred until the sheet is open.
   const showsTotal = useDeferredValue(true, false);
 
   async function shareCsv() {

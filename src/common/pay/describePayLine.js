@@ -1,7 +1,7 @@
 import { formatDuration } from './formatDuration';
 import { groupBy } from '../../domain/collections';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
-import { formatHourlyRate, formatMoney, formatShortMoney } from '../../domain/money';
+import { formatRate, formatMoney, formatShortMoney } from '../../domain/money';
 import { WORK_WEEK_DAYS } from '../../domain/pay/dayRate';
 import { WORK_WEEK_HOURS } from '../../domain/pay/hourlyRate';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
@@ -30,7 +30,7 @@ function formatSum(terms) {
 }
 
 function describeHourlyPay({ minutes, hourlyRateCents, factor = 1 }) {
-  return formatProduct(formatExactHours(minutes), formatHourlyRate(hourlyRateCents), factor);
+  return formatProduct(formatExactHours(minutes), formatRate(hourlyRateCents), factor);
 }
 
 function describeDailyPay({ minutes, dayRateCents, factor, extraMinutes, hourlyRateCents }) {

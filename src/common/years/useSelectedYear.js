@@ -4,8 +4,8 @@ import { getYear } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 
 /**
- * Holds the actor's choice among `years`, which are latest first. Until there is one, or when its
- * year leaves the list, the result is `defaultYear`, else the current one.
+ * Returns `[year, setYear]` for a choice among `years`, which are latest first. While no year in the
+ * list is selected, `year` is `defaultYear`, or the current year if that is undefined.
  */
 export function useSelectedYear(years, defaultYear = years[0]) {
   const currentYear = getYear(useToday());

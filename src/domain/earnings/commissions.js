@@ -12,7 +12,7 @@ export const COMMISSION_FIELDS = { agent: 'agentCommissionPct', manager: 'manage
 
 const WAGE_LINE_KINDS = ['base', 'overtime', 'night_premium', 'fitting'];
 
-/** An adjustment is wages when it raises the base rate, and an allowance otherwise. */
+/** Sums the day's wage lines, including the adjustments that raise its base rate. */
 function sumWageCents(day) {
   const wageAdjustmentIds = day.shoot.adjustments
     .filter((adjustment) => adjustment.isBaseRateAdjustment)
@@ -24,7 +24,10 @@ function sumWageCents(day) {
   );
 }
 
-/** A day's checks pay its wages first, so a remainder that pays a penalty earns no commission. */
+/**
+ * Returns the wages in one allocation. A day's payments count toward its wages first, so a later
+ * payment of only a penalty contains none.
+ */
 function getPaidWageCents({ day, dueCents, grossCents }) {
   const previouslyPaidCents = getDayPay(day).grossCents - dueCents;
   return clampNumber(sumWageCents(day) - previouslyPaidCents, 0, grossCents);
@@ -46,6 +49,14 @@ export function listCommissions(check, profile) {
     wageCents,
     amountCents: multiplyCents(wageCents, [profile[field]], PERCENT),
   }));
+}
+
+/** Returns the commissions of `check` that are above 0 and are not among `savedExpenses`. */
+export function listUnsavedCommissions(check, profile, savedExpenses) {
+  return listCommissions(check, profile).filter(
+    ({ expenseId, amountCents }) =>
+      amountCents > 0 && !savedExpenses.some(({ id }) => id === expenseId),
+  );
 }
 
 /** Returns the commissions that were saved as expenses for the payment with `paymentId`. */

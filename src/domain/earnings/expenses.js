@@ -14,6 +14,16 @@ export function isTrip(expense) {
   return expense.category === MILEAGE_CATEGORY;
 }
 
+/** Returns false for a commission, because its check documents it. */
+export function requiresReceipt(expense) {
+  return expense.category !== COMMISSION_CATEGORY;
+}
+
+/** Returns the first of a new expense's `shootDate` and `receiptDate` that is not in the future. */
+export function getDefaultExpenseDate({ shootDate, receiptDate }, today) {
+  return [shootDate, receiptDate].find((date) => date && date <= today) ?? today;
+}
+
 export function sumExpenseCents(expenses) {
   return sumBy(expenses, (expense) => expense.amountCents);
 }

@@ -12,7 +12,7 @@ function convertToHundredths(miles) {
 
 /** Returns the miles in typed text ("1,184", "12,5", "42 mi"), or null when it is not a distance. */
 export function parseMiles(text) {
-  // A distance has the digits of an amount: group separators and at most two decimals.
+  // `parseMoney` accepts the same syntax: group separators and at most two decimals.
   const hundredths = text.includes('$') ? null : parseMoney(text.replace(UNIT_PATTERN, ''));
   return hundredths === null ? null : hundredths / HUNDREDTHS_PER_MILE;
 }

@@ -1,5 +1,5 @@
 /**
- * Returns the ReceivedChecks of one period, and prices no day of another.
+ * Returns the received checks dated in `period`. It calculates no pay for other periods.
  * @param {object[]} payments Dated payments.
  * @param {number | string} period A year or a 'YYYY-MM' month.
  */

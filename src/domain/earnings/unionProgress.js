@@ -1,7 +1,7 @@
 import { listCheckShares, listReceivedChecks } from './receivedChecks';
-import { listYearMonths } from './years';
+import { calculateProgressPct } from '../arithmetic';
 import { sumBy } from '../collections';
-import { addMonths, getMonth, getYear, MONTHS_PER_YEAR } from '../dates';
+import { addMonths, getMonth, getYear, listMonths } from '../dates';
 import { isPerformer, isUnionContract } from '../pay/contracts';
 
 export const REQUIRED_VOUCHER_COUNT = 3;
@@ -11,13 +11,15 @@ const MONTHS_PER_QUARTER = 3;
 
 /** Returns the 'YYYY-MM' in which `quarter` of `year` starts. */
 export function getQuarterStartMonth(year, quarter) {
-  return listYearMonths(year)[(quarter - 1) * MONTHS_PER_QUARTER];
+  return addMonths(`${year}-01`, (quarter - 1) * MONTHS_PER_QUARTER);
 }
 
 /** Returns the threshold of the latest year up to `year`, else the earliest one, else null. */
 function findDefaultThreshold(thresholds, year) {
-  const latestFirst = [...thresholds].sort((first, second) => second.year - first.year);
-  return latestFirst.find((threshold) => threshold.year <= year) ?? latestFirst.at(-1) ?? null;
+  const sortedThresholds = [...thresholds].sort((first, second) => second.year - first.year);
+  return (
+    sortedThresholds.find((threshold) => threshold.year <= year) ?? sortedThresholds.at(-1) ?? null
+  );
 }
 
 function isUnionShare({ check, day }) {
@@ -32,21 +34,23 @@ export function summarizeHealthPlan(payments, ledger, profile, rates, date) {
   const firstQuarter = profile.healthPlanFirstQuarter ?? QUARTERS[0];
   const hasStarted = getQuarterStartMonth(getYear(date), firstQuarter) <= getMonth(date);
   const startMonth = getQuarterStartMonth(getYear(date) - (hasStarted ? 0 : 1), firstQuarter);
-  const months = Array.from({ length: MONTHS_PER_YEAR }, (_month, index) =>
-    addMonths(startMonth, index),
-  );
+  const months = listMonths(startMonth);
   const shares = months
     .flatMap((month) => listReceivedChecks(payments, ledger, month))
     .flatMap(listCheckShares);
   const defaultThreshold = findDefaultThreshold(rates.healthPlanThresholds, getYear(date));
+  const earnedCents = sumBy(shares.filter(isUnionShare), (share) => share.grossCents);
+  const thresholdCents =
+    profile.healthPlanThresholdCents ?? defaultThreshold?.thresholdCents ?? null;
   return {
     firstQuarter,
     startMonth,
     endMonth: months.at(-1),
-    earnedCents: sumBy(shares.filter(isUnionShare), (share) => share.grossCents),
+    earnedCents,
     defaultThreshold,
-    ownThresholdCents: profile.healthPlanThresholdCents,
-    thresholdCents: profile.healthPlanThresholdCents ?? defaultThreshold?.thresholdCents ?? null,
+    customThresholdCents: profile.healthPlanThresholdCents,
+    thresholdCents,
+    progressPct: thresholdCents ? calculateProgressPct(earnedCents, thresholdCents) : 0,
   };
 }
 

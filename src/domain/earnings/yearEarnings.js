@@ -25,7 +25,6 @@ export const EARNINGS_GROUPINGS = ['payer', 'production', 'state', 'month'];
 /** The fields of a year's earnings that list the parts with an estimated amount. */
 export const ESTIMATE_LISTS = ['missingStubs', 'missingAmounts'];
 
-/** Takes checks, shares or parts. */
 function sumAmounts(items) {
   return {
     grossCents: sumBy(items, (item) => item.grossCents),
@@ -52,7 +51,7 @@ function summarizeShares(shares) {
   };
 }
 
-/** `identifyGroup` returns a share's `{ key, name }`. The latest share names its group. */
+/** Groups `shares` by the `key` from `identifyGroup`. A group has the `name` of its latest share. */
 function listGroups(shares, identifyGroup) {
   const sharesByKey = groupBy(shares, (share) => identifyGroup(share).key);
   return [...sharesByKey.values()].map((group) => ({
@@ -61,11 +60,14 @@ function listGroups(shares, identifyGroup) {
   }));
 }
 
-function sortLargestFirst(groups) {
+function sortByGrossDescending(groups) {
   return groups.sort((first, second) => second.grossCents - first.grossCents);
 }
 
-/** A check without a tax form takes its payer's only one. A payer with several has a group each. */
+/**
+ * Returns one group per payer and tax form. If a payer's checks name exactly one tax form, its checks
+ * without a form are counted under that form.
+ */
 function listPayerGroups(shares) {
   const sharesByPayer = groupBy(shares, ({ check }) => getPayerKey(check.payerName));
   return [...sharesByPayer].flatMap(([payerKey, payerShares]) => {
@@ -99,14 +101,14 @@ export function summarizeYearEarnings(checks, getWorkState, expensesCents) {
   return {
     ...totals,
     expensesCents,
-    keptCents: totals.receivedCents - expensesCents,
+    netCents: totals.receivedCents - expensesCents,
     dayCount: new Set(checks.flatMap((check) => check.days)).size,
     missingStubs: totals.parts.filter(({ check }) => check.isGrossEstimated),
     missingAmounts: totals.parts.filter(({ check }) => check.isReceivedEstimated),
     groups: {
-      payer: sortLargestFirst(listPayerGroups(shares)),
-      production: sortLargestFirst(listGroups(shares, identifyProduction)),
-      state: sortLargestFirst(
+      payer: sortByGrossDescending(listPayerGroups(shares)),
+      production: sortByGrossDescending(listGroups(shares, identifyProduction)),
+      state: sortByGrossDescending(
         listGroups(shares, ({ day }) => identifyValue(day && getWorkState(day))),
       ),
       month: listGroups(shares, ({ check }) => identifyValue(getMonth(check.payment.receivedDate))),
@@ -121,7 +123,7 @@ export function sumPreviousPeriodCents(payments, ledger, year, today) {
   const periodPayments = payments.filter(
     ({ receivedDate }) => getYear(receivedDate) === previousYear && receivedDate <= endDate,
   );
-  // Reading the stub first prices only the days of checks that have none.
+  // A payment with a stub gross skips the ledger, so the pay of its days is not calculated.
   return sumBy(
     periodPayments,
     (payment) => payment.payStubGrossCents ?? ledger.getCheck(payment).grossCents,
@@ -133,4 +135,19 @@ export function calculateChangePct(grossCents, previousCents) {
   return previousCents === 0
     ? null
     : Math.round(((grossCents - previousCents) * PERCENT) / previousCents);
+}
+
+/**
+ * Creates the function that returns the state in which a Day was worked, or null. A day saved
+ * without one takes the default of a new shoot: its production's last state, then the profile's.
+ * @param {object[]} days In date order.
+ */
+export function createWorkStateResolver(days, profileState) {
+  const statesByProductionId = new Map(
+    days
+      .filter(({ shoot }) => shoot.workState !== null)
+      .map(({ shoot }) => [shoot.productionId, shoot.workState]),
+  );
+  return ({ shoot }) =>
+    shoot.workState ?? statesByProductionId.get(shoot.productionId) ?? profileState;
 }

@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 
 import { formatPlainMoney } from '../money';
 
-// Excel reads a file without it in the system's legacy encoding.
+// Excel reads a file without a byte-order mark in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
-const TEXT_MARK = "'";
+const ESCAPE_PREFIX = "'";
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 // Text that a spreadsheet would rewrite as a date, a time or another number: "9-1-1", "007", or a
 // check number of 12 or more digits.
@@ -12,23 +12,23 @@ const CONVERTIBLE_PATTERN = /^(\d+([-/:]\d+)+|0\d+|\d{12,})$/;
 // Spreadsheets in some regions also split unquoted cells at these characters.
 const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
-function needsTextMark(text) {
+function requiresEscape(text) {
   return FORMULA_PATTERN.test(text) || CONVERTIBLE_PATTERN.test(text);
 }
 
 /**
- * Returns the cell for the actor's nullable `text`. Papa's `escapeFormulae` applies to every
- * column, so it would turn "-25.00" into text.
+ * Prefixes nullable `text` with an apostrophe if a spreadsheet would evaluate or convert it. Papa's
+ * `escapeFormulae` is not used, because it would also escape amounts such as "-25.00".
  */
 export function escapeCsvText(text) {
   const cell = text ?? '';
-  return needsTextMark(cell) ? TEXT_MARK + cell : cell;
+  return requiresEscape(cell) ? ESCAPE_PREFIX + cell : cell;
 }
 
 /** Reverses `escapeCsvText`. */
 export function unescapeCsvText(cell) {
-  const text = cell.slice(TEXT_MARK.length);
-  return cell.startsWith(TEXT_MARK) && needsTextMark(text) ? text : cell;
+  const text = cell.slice(ESCAPE_PREFIX.length);
+  return cell.startsWith(ESCAPE_PREFIX) && requiresEscape(text) ? text : cell;
 }
 
 /** Returns an empty cell for null. */

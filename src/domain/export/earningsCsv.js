@@ -95,7 +95,10 @@ function isLastRow({ day, payment }) {
   return payment === null || payment === day.payments.at(-1);
 }
 
-/** The rows of a day add up to its calculated gross: the last one takes what the others left. */
+/**
+ * Returns the row's part of its day's calculated gross: its payment's share, up to the unpaid amount.
+ * The day's last row has the whole unpaid amount, so that its rows add up to that gross.
+ */
 function getRowGrossCents(row, ledger) {
   const { day, payment } = row;
   const getShareCents = (rowPayment) => getShare(ledger, rowPayment, day).grossCents;
@@ -114,7 +117,10 @@ export function sumExportGrossCents(rows, { ledger }) {
   return sumBy(rows, (row) => getRowGrossCents(row, ledger));
 }
 
-/** A day's hours and lines are on its first row. Other makes each row's lines add up to its gross. */
+/**
+ * Returns the hours and pay line cells, which only a day's first row fills. The `other` cell is
+ * `grossCents` less the row's other pay lines.
+ */
 function buildPayCells({ day, payment }, grossCents) {
   const isFirstRow = day !== null && (payment === null || payment === day.payments[0]);
   const payLines = isFirstRow ? getDayPay(day).payLines.filter(({ kind }) => kind !== 'other') : [];
@@ -129,7 +135,7 @@ function buildPayCells({ day, payment }, grossCents) {
   };
 }
 
-/** An amount that would include an estimate is left empty. */
+/** Returns the cells of a paid row. An amount that would include an estimate is left empty. */
 function buildPaymentCells(shares, shortfallCents, labels) {
   const { payment, payerName } = shares.at(-1).check;
   const hasAmountsReceived = shares.every(({ check }) => !check.isReceivedEstimated);

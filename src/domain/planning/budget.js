@@ -1,5 +1,5 @@
 import { compareStrings, groupBy, sumBy } from '../collections';
-import { addMonths, getMonth } from '../dates';
+import { addMonths, getMonth, listMonths } from '../dates';
 import { deriveId } from '../derivedId';
 import { listReceivedChecks } from '../earnings/receivedChecks';
 import { normalizeText } from '../text';
@@ -31,13 +31,12 @@ export function summarizeBudget(income, budgetCategories) {
 }
 
 /**
- * Returns the income of the six months that end with `lastMonth`, oldest first, and its mean over
- * those that are not before the first of `payments`, which are in date order.
+ * Returns the income of the six months that end with `lastMonth`, oldest first, and its mean. The
+ * mean excludes the months before the first of `payments`, which must be in date order.
  */
 export function summarizeIncome(payments, ledger, lastMonth) {
-  const history = Array.from({ length: HISTORY_MONTH_COUNT }, (_month, index) =>
-    summarizeMonthIncome(payments, ledger, addMonths(lastMonth, index + 1 - HISTORY_MONTH_COUNT)),
-  );
+  const months = listMonths(addMonths(lastMonth, 1 - HISTORY_MONTH_COUNT), HISTORY_MONTH_COUNT);
+  const history = months.map((month) => summarizeMonthIncome(payments, ledger, month));
   const historyCents = sumBy(history, (entry) => entry.incomeCents);
   if (historyCents === 0) {
     return { history, averageIncomeCents: 0 };
@@ -51,16 +50,16 @@ export function summarizeIncome(payments, ledger, lastMonth) {
  * Returns the ExpectedChecks that should arrive in `month`, earliest first. One that is past its
  * date but not yet overdue counts in the month of `today`.
  */
-export function listChecksExpectedIn(checks, month, today) {
+export function listMonthExpectedChecks(checks, month, today) {
   return checks
     .filter(({ expectedDate, status }) => {
-      const isImminent = status === 'expected' && expectedDate < today;
-      return getMonth(isImminent ? today : expectedDate) === month;
+      const isPastExpectedDate = status === 'expected' && expectedDate < today;
+      return getMonth(isPastExpectedDate ? today : expectedDate) === month;
     })
     .sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
 }
 
-/** Every device gives a month's category the same id. `index` separates categories of one name. */
+/** Returns a category's id, equal on every device. `index` distinguishes duplicate names. */
 export function deriveCategoryId({ month, name }, index) {
   return deriveId('budget_category', month, normalizeText(name), index);
 }
@@ -86,7 +85,7 @@ export function planBudgetCopy(budgetCategories, month) {
       plannedCents,
     })),
   );
-  // A copy that was renamed still has its id.
+  // The id comparison finds a copy that was renamed afterward.
   const isMissing = (copy) =>
     !existingCategories.some(
       ({ id, name }) => id === copy.id || normalizeText(name) === normalizeText(copy.name),

@@ -1,4 +1,4 @@
-import { PERCENT } from '../arithmetic';
+import { calculateProgressPct, PERCENT } from '../arithmetic';
 import { compareStrings, sumBy } from '../collections';
 import { getMonth } from '../dates';
 import { listReceivedChecks } from '../earnings/receivedChecks';
@@ -8,8 +8,8 @@ import { isEstimatedDay } from '../payments/expectedChecks';
 const NEAR_GOAL_PCT = 80;
 
 /**
- * Sums the month of `today`. Earned are its worked or paid days up to today and the income without
- * a day that was received in it. Its other upcoming days are booked.
+ * Sums the month of `today`. `earnedCents` is the gross of its worked or paid days up to `today`,
+ * plus its payments that have no day. `bookedCents` is the gross of its other upcoming days.
  */
 export function summarizeGoalMonth(workedOrPaidDays, upcomingDays, payments, ledger, today) {
   const month = getMonth(today);
@@ -46,8 +46,8 @@ export function calculateGoalProgress({ earnedCents, bookedCents, targetCents })
   if (targetCents === 0) {
     return null;
   }
-  const progressPct = Math.floor((earnedCents * PERCENT) / targetCents);
-  const projectedPct = Math.floor(((earnedCents + bookedCents) * PERCENT) / targetCents);
+  const progressPct = calculateProgressPct(earnedCents, targetCents);
+  const projectedPct = calculateProgressPct(earnedCents + bookedCents, targetCents);
   return {
     progressPct,
     bookedPct: Math.max(0, Math.min(projectedPct, PERCENT) - progressPct),

@@ -9,14 +9,14 @@ export function BudgetCard({ budget, isPastMonth }) {
   const { t } = useTranslation();
   const { incomeCents, plannedCents, remainingCents } = budget;
   const isCovered = remainingCents >= 0;
-  const uncoveredLabel = isPastMonth ? t('budget.notCovered') : t('budget.stillToCome');
+  const deficitLabel = isPastMonth ? t('budget.pastDeficit') : t('budget.deficit');
   const estimateLabel = budget.isEstimate && t('budget.estimated');
   const received = formatMoney(incomeCents);
   const planned = formatMoney(plannedCents);
   return (
     <KeyCard>
       <KeyAmount
-        label={joinDetails([isCovered ? t('budget.left') : uncoveredLabel, estimateLabel])}
+        label={joinDetails([isCovered ? t('budget.surplus') : deficitLabel, estimateLabel])}
 
         color={isCovered ? 'onSurfaceInverse' : 'inverseAccent'}
       >

@@ -1,17 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectBudgetCopy } from './budgetSelectors';
 import { CategorySheet } from './CategorySheet';
-import { CopyCategoriesButton } from './CopyCategoriesButton';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { useSave } from '../../components/overlay/useSave';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
-import { formatMonth } from '../../domain/dateFormat';
+import { formatMonth, formatMonthAndYear } from '../../domain/dateFormat';
+import { addMonths, MONTHS_PER_YEAR } from '../../domain/dates';
+import { useActions } from '../../hooks/useActions';
+import { useStore } from '../../hooks/useStore';
 
 export function CategorySection({ month, categories }) {
   const { t } = useTranslation();
@@ -63,5 +68,34 @@ export function CategorySection({ month, categories }) {
         <CategorySheet category={editedCategory} onClose={() => setEditedCategory(null)} />
       )}
     </Section>
+  );
+}
+
+/** Copies the latest earlier plan's categories that `month` lacks. Hidden when there are none. */
+function CopyCategoriesButton({ month }) {
+  const { t } = useTranslation();
+  const { copyBudget } = useActions();
+  const { requirePro } = useProAccess();
+  const saveChange = useSave();
+  const { sourceMonth, copies } = useStore((state) => selectBudgetCopy(state, month));
+
+  function copyCategories() {
+    if (requirePro()) {
+      saveChange(() => copyBudget(month), t('budget.categories.copied', { count: copies.length }));
+    }
+  }
+
+  if (copies.length === 0) {
+    return null;
+  }
+  const isWithinYear = sourceMonth > addMonths(month, -MONTHS_PER_YEAR);
+  const monthName = isWithinYear ? formatMonth(sourceMonth) : formatMonthAndYear(sourceMonth);
+  return (
+    <Button
+      variant="secondary"
+      icon="copy-outline"
+      label={t('budget.categories.copy', { month: monthName })}
+      onPress={copyCategories}
+    />
   );
 }

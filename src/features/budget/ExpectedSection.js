@@ -6,7 +6,7 @@ import { Section } from '../../components/Section';
 import { sumBy } from '../../domain/collections';
 import { formatMonth } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
-import { listChecksExpectedIn } from '../../domain/planning/budget';
+import { listMonthExpectedChecks } from '../../domain/planning/budget';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { selectBookedChecks, selectExpectedChecks } from '../../store/selectors';
@@ -17,7 +17,7 @@ export function ExpectedSection({ month }) {
   const today = useToday();
   const workedChecks = useClockSelector(selectExpectedChecks);
   const bookedChecks = useClockSelector(selectBookedChecks);
-  const checks = listChecksExpectedIn([...workedChecks, ...bookedChecks], month, today);
+  const checks = listMonthExpectedChecks([...workedChecks, ...bookedChecks], month, today);
 
   if (checks.length === 0) {
     return null;

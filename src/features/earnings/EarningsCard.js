@@ -43,8 +43,8 @@ export function EarningsCard({ year, earnings }) {
           },
           { label: t('earnings.expenses'), value: formatMoney(earnings.expensesCents) },
           {
-            label: markEstimate(t('earnings.kept'), earnings.isReceivedEstimated),
-            value: formatMoney(earnings.keptCents),
+            label: markEstimate(t('earnings.net'), earnings.isReceivedEstimated),
+            value: formatMoney(earnings.netCents),
             color: 'inverseAccent',
           },
         ]}

@@ -21,7 +21,7 @@ import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectYearEarnings } from '../../store/selectors';
 
-/** A correction can remove the last check of a group while its list is open. */
+/** Returns the list's `{ title, parts }`. It is empty if an edit removed the group's last check. */
 function findCheckList(earnings, list, groupKey) {
   if (ESTIMATE_LISTS.includes(list)) {
     return { title: i18n.t(`earnings.checks.titles.${list}`), parts: earnings[list] };

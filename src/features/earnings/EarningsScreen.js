@@ -45,7 +45,7 @@ function YearEarningsScreen() {
   const years = useStore(selectEarningsYears);
   const [year, setYear] = useSelectedYear(years, useStore(selectLatestPaymentYear));
   const earnings = useStore((state) => selectYearEarnings(state, year));
-  const [isSending, setIsSending] = useState(false);
+  const [isAccountantSheetOpen, setIsAccountantSheetOpen] = useState(false);
   const hasChecks = earnings.parts.length > 0;
 
   const emptyCard = (
@@ -67,7 +67,7 @@ function YearEarningsScreen() {
           <Button
             icon="share-outline"
             label={t('accountant.title')}
-            onPress={() => setIsSending(true)}
+            onPress={() => setIsAccountantSheetOpen(true)}
           />
         )
       }
@@ -89,7 +89,9 @@ function YearEarningsScreen() {
           </>
         }
       />
-      {isSending && <AccountantSheet year={year} onClose={() => setIsSending(false)} />}
+      {isAccountantSheetOpen && (
+        <AccountantSheet year={year} onClose={() => setIsAccountantSheetOpen(false)} />
+      )}
     </ScrollScreen>
   );
 }

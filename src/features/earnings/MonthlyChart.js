@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ChartBar } from '../../components/chart/ChartBar';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { formatMonth } from '../../domain/dateFormat';
-import { listYearMonths } from '../../domain/earnings/years';
+import { listMonths } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
 import { spacing } from '../../theme';
 
@@ -25,7 +25,7 @@ export function MonthlyChart({ year, monthGroups }) {
     .join(t('earnings.listSeparator'));
   return (
     <View accessible role="img" aria-label={t('earnings.chart', { months })} style={styles.chart}>
-      {listYearMonths(year).map((month) => {
+      {listMonths(`${year}-01`).map((month) => {
         const grossCents = monthGroups.find(({ name }) => name === month)?.grossCents ?? 0;
         const height = (chartHeight * grossCents) / maxCents;
         return (

@@ -14,7 +14,7 @@ import { MoneyField } from '../../components/form/MoneyField';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
-import { listCommissions } from '../../domain/earnings/commissions';
+import { listUnsavedCommissions } from '../../domain/earnings/commissions';
 import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
@@ -31,13 +31,9 @@ export function CommissionOffer({ paymentId }) {
   const savedExpenses = useStore(selectExpenses).filter(
     (expense) => expense.paymentId === paymentId,
   );
-  const commissions = payment?.receivedDate
-    ? listCommissions(ledger.getCheck(payment), profile)
+  const offers = payment?.receivedDate
+    ? listUnsavedCommissions(ledger.getCheck(payment), profile, savedExpenses)
     : [];
-  const offers = commissions.filter(
-    ({ expenseId, amountCents }) =>
-      amountCents > 0 && !savedExpenses.some(({ id }) => id === expenseId),
-  );
 
   if (offers.length === 0 && savedExpenses.length === 0) {
     return null;

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatShortDate } from '../../domain/dateFormat';
-import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
+import { requiresReceipt } from '../../domain/earnings/expenses';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectExpenseProductionTitle, selectReceipts } from '../../store/selectors';
@@ -17,8 +17,7 @@ export function ExpenseRow({ expense, showsProduction = true }) {
   const { t } = useTranslation();
   const hasReceipt = useStore((state) => selectReceipts(state, expense.id).length > 0);
   const productionTitle = useStore((state) => selectExpenseProductionTitle(state, expense));
-  // A commission is documented by its check.
-  const needsReceipt = !hasReceipt && expense.category !== COMMISSION_CATEGORY;
+  const needsReceipt = !hasReceipt && requiresReceipt(expense);
   return (
     <ListRow
       leading={<CategoryIcon category={expense.category} />}

@@ -39,7 +39,7 @@ export function GoalCard() {
     setIsEditing(requirePro());
   }
 
-  function keepSuggestedTarget() {
+  function acceptSuggestedTarget() {
     if (requirePro()) {
       saveChange(() => saveTarget(summary.suggestedTargetCents));
     }
@@ -50,7 +50,11 @@ export function GoalCard() {
       {summary.progress ? (
         <GoalProgress summary={summary} onEdit={openEditor} />
       ) : (
-        <GoalPrompt summary={summary} onEdit={openEditor} onKeep={keepSuggestedTarget} />
+        <GoalPrompt
+          summary={summary}
+          onEdit={openEditor}
+          onAcceptSuggestion={acceptSuggestedTarget}
+        />
       )}
       {isEditing && (
         <GoalSheet summary={summary} onSave={saveTarget} onClose={() => setIsEditing(false)} />
@@ -116,7 +120,7 @@ function GoalProgress({ summary, onEdit }) {
 }
 
 /** Asks for a goal in a month that has none, and offers the previous one. */
-function GoalPrompt({ summary, onEdit, onKeep }) {
+function GoalPrompt({ summary, onEdit, onAcceptSuggestion }) {
   const { t } = useTranslation();
   const { month, earnedCents, bookedCents, suggestedTargetCents } = summary;
   return (
@@ -137,8 +141,10 @@ function GoalPrompt({ summary, onEdit, onKeep }) {
         <Button variant="secondary" label={t('forecast.goal.set')} onPress={onEdit} />
         {suggestedTargetCents !== null && (
           <Button
-            label={t('forecast.goal.keep', { target: formatShortMoney(suggestedTargetCents) })}
-            onPress={onKeep}
+            label={t('forecast.goal.acceptSuggestion', {
+              target: formatShortMoney(suggestedTargetCents),
+            })}
+            onPress={onAcceptSuggestion}
           />
         )}
       </EqualRow>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { formatWorkDates } from '../../common/payments/describeCheck';
+import { formatWorkDates, getCheckHref } from '../../common/payments/describeCheck';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -45,13 +45,13 @@ export function WeekSection({ week }) {
   );
 }
 
-/** Returns what the amount or the date rests on, or null for a day with actual times. */
-function describeBasis({ days, isEstimate }, usualDelayDays) {
+/** Returns the assumption behind a check's amount or expected date, or null if there is none. */
+function describeBasis({ days, isEstimate }, historicalDelayDays) {
   if (days.some((day) => getDayPay(day).basis === 'planned')) {
     return i18n.t('forecast.plannedTimes');
   }
-  if (usualDelayDays !== null) {
-    return i18n.t('forecast.usualDelay', { count: usualDelayDays });
+  if (historicalDelayDays !== null) {
+    return i18n.t('forecast.historicalDelay', { count: historicalDelayDays });
   }
   return isEstimate ? i18n.t('forecast.baseRate') : null;
 }
@@ -78,7 +78,7 @@ function ForecastRow({ type, check }) {
           {isEstimate && <Badge label={t('forecast.estimate')} />}
         </RowAmount>
       }
-      onPress={() => router.navigate(isBooked ? `/shoot/${shootId}` : `/paycheck/${shootId}`)}
+      onPress={() => router.navigate(isBooked ? `/shoot/${shootId}` : getCheckHref(check))}
     />
   );
 }

@@ -13,7 +13,8 @@ export const accountant = {
     title_other: '{{count}} receipts aren’t on this device',
     more: 'and {{count}} more, listed in the summary',
     download: 'Download',
-    stillMissing: 'Some receipts didn’t download. They may still be on the device that added them.',
+    downloadIncomplete:
+      'Some receipts didn’t download. They may still be on the device that added them.',
   },
   progressLabel: 'Progress',
   stages: {
@@ -68,7 +69,7 @@ export const accountant = {
     gross: 'Gross',
     deductions: 'Deductions',
     expenses: 'Expenses',
-    kept: 'Kept',
+    net: 'Kept',
     headings: {
       payer: 'Income by payer',
       state: 'Income by state',

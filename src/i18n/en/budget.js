@@ -1,8 +1,8 @@
 export const budget = {
   title: 'Budget',
-  left: 'Left after your budget',
-  stillToCome: 'Still to come in',
-  notCovered: 'Not covered by that month’s checks',
+  surplus: 'Left after your budget',
+  deficit: 'Still to come in',
+  pastDeficit: 'Not covered by that month’s checks',
   estimated: 'estimated',
   received: 'Received',
   expected: {

@@ -12,7 +12,7 @@ export const earnings = {
   chartMonth: '{{month}} {{amount}}',
   deducted: 'Deducted',
   expenses: 'Expenses',
-  kept: 'You kept',
+  net: 'You kept',
   estimatedFigure: '{{label}} (est.)',
   estimated: 'Estimated',
   missingStubs_one: '{{count}} check has no stub gross',
@@ -46,7 +46,7 @@ export const earnings = {
     title: 'Health plan',
     period: 'Estimated union earnings, {{start}} – {{end}}',
     defaultThreshold: 'Against the {{year}} threshold',
-    ownThreshold: 'Against the threshold you set',
+    customThreshold: 'Against the threshold you set',
     progress: '{{percent}}% of the health plan’s threshold',
     subtitle:
       'Counts residuals and checks for days under SAG-AFTRA rules. The plan’s own statement decides.',

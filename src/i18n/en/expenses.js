@@ -67,7 +67,7 @@ export const expenses = {
     distance: '{{miles}} mi',
     distanceAtRate: '{{distance}} × {{rate}}',
     value: 'Value at the {{year}} IRS rate',
-    apart: 'not counted as money spent',
+    excludedFromSpending: 'not counted as money spent',
     driven: 'Driven in {{year}}',
     noRate: 'Callwrap has no IRS rate for {{year}}, so this shows miles only.',
     emptyTitle: 'No trips in {{year}}',

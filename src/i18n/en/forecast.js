@@ -12,8 +12,8 @@ export const forecast = {
   plannedTimes: 'From planned times',
   baseRate: 'At base rate',
   estimate: 'Estimate',
-  usualDelay_one: 'Usually pays in {{count}}\u00a0day',
-  usualDelay_other: 'Usually pays in {{count}}\u00a0days',
+  historicalDelay_one: 'Usually pays in {{count}}\u00a0day',
+  historicalDelay_other: 'Usually pays in {{count}}\u00a0days',
   emptyWeek: 'No checks are expected this week.',
   empty: {
     title: 'Nothing to forecast yet',
@@ -38,7 +38,7 @@ export const forecast = {
     reached: 'Goal reached. Take a bow!',
     edit: 'Edit goal',
     set: 'Set a goal',
-    keep: 'Keep {{target}} goal',
+    acceptSuggestion: 'Keep {{target}} goal',
     prompt: 'Set a goal for this month',
     amount: 'Monthly goal',
     amountHint:

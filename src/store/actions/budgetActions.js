@@ -1,6 +1,6 @@
 import { deriveCategoryId, planBudgetCopy } from '../../domain/planning/budget';
 
-/** The same name added to a month on two devices is one category. */
+/** Creates a category with a derived id, so two devices that add one name create one record. */
 export function addBudgetCategory(transaction, fields) {
   let index = 0;
   while (transaction.getRecord('budgetCategories', deriveCategoryId(fields, index))) {

@@ -7,8 +7,11 @@ import { selectExpectedChecks, selectLedger } from './paymentSelectors';
 import { getYear } from '../../domain/dates';
 import { listReceivedChecks } from '../../domain/earnings/receivedChecks';
 import { countVoucherDays, summarizeHealthPlan } from '../../domain/earnings/unionProgress';
-import { createWorkStateResolver } from '../../domain/earnings/workStates';
-import { summarizeYearEarnings, sumPreviousPeriodCents } from '../../domain/earnings/yearEarnings';
+import {
+  createWorkStateResolver,
+  summarizeYearEarnings,
+  sumPreviousPeriodCents,
+} from '../../domain/earnings/yearEarnings';
 import { listYears } from '../../domain/earnings/years';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 
@@ -87,5 +90,5 @@ export const selectHealthPlan = createSelector(
   summarizeHealthPlan,
 );
 
-/** `(state, clock)` */
+/** `(state, clock)`: see `countVoucherDays`. */
 export const selectVoucherCount = createSelector([selectWorkedDays], countVoucherDays);

@@ -22,7 +22,7 @@ export const selectExpenseYears = createSelector([selectExpenses], (expenses) =>
   listYears(expenses.map(({ date }) => date)),
 );
 
-/** `(state, year)`: the money spent in `year`, by date, and apart from it the mileage log. */
+/** `(state, year)`: the expenses of `year` by date, their totals, and its mileage log. */
 export const selectYearSpending = createSelector(
   [selectExpenses, selectRates, selectArgument],
   (allExpenses, rates, year) => {

@@ -14,7 +14,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { PERCENT } from '../../../domain/arithmetic';
 import { sumBy } from '../../../domain/collections';
-import { MAX_ZIP_CONTENT_BYTES } from '../../../domain/export/writeZip';
+import { MAX_ZIP_CONTENT_BYTES } from '../../../domain/export/archive';
 import { formatFileSize } from '../../../domain/files';
 import { useSession } from '../../../hooks/useSession';
 import { useStore } from '../../../hooks/useStore';
@@ -45,7 +45,7 @@ export function AccountantSheet({ year, onClose }) {
 
   async function downloadMissingFiles() {
     const outcome = await downloadReceipts(missingFiles);
-    setFailure(outcome === 'failed' ? t('accountant.missing.stillMissing') : null);
+    setFailure(outcome === 'failed' ? t('accountant.missing.downloadIncomplete') : null);
   }
 
   const options = (

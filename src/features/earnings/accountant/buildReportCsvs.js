@@ -45,7 +45,7 @@ const EXPENSE_COLUMNS = [
 const MILEAGE_COLUMNS = ['date', 'miles', 'purpose', 'value'];
 const COLUMN_LABELS = i18n.t('accountant.columns', { returnObjects: true });
 
-/** Takes a check or one of its shares. */
+/** Returns the amount cells of a check or of one of its shares. */
 function buildAmountCells({ grossCents, receivedCents }) {
   return {
     gross: formatCsvMoney(grossCents),
@@ -54,7 +54,7 @@ function buildAmountCells({ grossCents, receivedCents }) {
   };
 }
 
-/** A check takes its payer group's name and tax form, so a pivot table matches the summary. */
+/** Uses the name and tax form of `payerGroup`, so that totals by payer match the summary PDF. */
 function buildCheckCells(check, payerGroup) {
   const { payment } = check;
   const formatFlag = (isSet) => (isSet ? CSV_LABELS.yes : null);

@@ -51,7 +51,7 @@ function renderTable({ heading, textColumns, amountColumns, rows, totals }) {
   );
 }
 
-/** Takes an EarningsGroup or the year's totals. */
+/** Returns the gross, deductions and amount received of an EarningsGroup or of a whole year. */
 function listIncomeAmounts(group) {
   return [
     formatAmount(group.grossCents, group.isGrossEstimated),
@@ -80,7 +80,7 @@ function renderKeyFigures(earnings) {
     gross: formatAmount(earnings.grossCents, earnings.isGrossEstimated),
     deductions: formatAmount(earnings.deductionsCents, earnings.isDeductionEstimated),
     expenses: formatMoney(earnings.expensesCents),
-    kept: formatAmount(earnings.keptCents, earnings.isReceivedEstimated),
+    net: formatAmount(earnings.netCents, earnings.isReceivedEstimated),
   };
   const reasons = ESTIMATE_LISTS.filter((list) => earnings[list].length > 0)
     .map((list) => i18n.t(`earnings.${list}`, { count: earnings[list].length }))

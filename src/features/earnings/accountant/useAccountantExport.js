@@ -42,7 +42,7 @@ export function useAccountantExport(year) {
     return runTask(async (signal) => {
       setProgress({ stage: 'preparing', index: 0, count: 1 });
       const report = buildYearReport(store.getState(), getClock(getTimeZone), year);
-      const onProgress = (position) => setProgress({ stage: 'adding', ...position });
+      const onProgress = ({ index, count }) => setProgress({ stage: 'adding', index, count });
       const uri = await writeArchive(report, {
         includesReceipts,
         fileSystem,

@@ -2,14 +2,14 @@ import { weakMapMemoize } from 'reselect';
 
 import { buildReportCsvs } from './buildReportCsvs';
 import { buildSummaryHtml } from './buildSummaryHtml';
-import { writeZip } from '../../../domain/export/writeZip';
+import { writeZip } from '../../../domain/export/archive';
 import { i18n } from '../../../i18n';
 import { createSerialQueue } from '../../../store/createSerialQueue';
 
-// A canceled write deletes its file, so it must end before another starts at the same path.
+// Writes are serialized: an aborted write deletes its file, and the next one uses the same path.
 const getWriteQueue = weakMapMemoize(() => createSerialQueue());
 
-async function locateReceipts(receiptFiles, getLocalUri) {
+async function resolveReceiptUris(receiptFiles, getLocalUri) {
   const urisByFile = new Map();
   for (const file of receiptFiles) {
     const uri = await getLocalUri(file.attachment.id);
@@ -32,7 +32,7 @@ export async function writeArchive(
 ) {
   const getFileName = (file) => i18n.t(`accountant.files.${file}`, { year: report.year });
   const requestedFiles = includesReceipts ? report.receiptFiles : [];
-  const urisByFile = await locateReceipts(requestedFiles, getLocalUri);
+  const urisByFile = await resolveReceiptUris(requestedFiles, getLocalUri);
   const missingFiles = requestedFiles.filter((file) => !urisByFile.has(file));
   const csvTexts = buildReportCsvs(report, [...urisByFile.keys()]);
   const entries = [

@@ -1,4 +1,4 @@
-import { listReceiptFiles } from '../../../domain/export/receiptFiles';
+import { listReceiptFiles } from '../../../domain/export/archive';
 import { FILE_EXTENSIONS } from '../../../domain/files';
 import { i18n } from '../../../i18n';
 import {
@@ -33,7 +33,7 @@ export const selectReceiptFiles = createSelector(
     }),
 );
 
-/** Returns the YearReport of one `state`, so that a sync during the export cannot mix two. */
+/** Returns the YearReport from one `state` snapshot, so a sync cannot change it mid-export. */
 export function buildYearReport(state, { today }, year) {
   return {
     year,

@@ -28,9 +28,9 @@ const healthPlanSchema = z.object({
 export function HealthPlanSheet({ plan, onClose }) {
   const { t } = useTranslation();
   const { updateProfile } = useActions();
-  const { ownThresholdCents, defaultThreshold } = plan;
+  const { customThresholdCents, defaultThreshold } = plan;
   const initialFields = {
-    healthPlanThresholdCents: ownThresholdCents,
+    healthPlanThresholdCents: customThresholdCents,
     healthPlanFirstQuarter: plan.firstQuarter,
   };
   const form = useForm({
@@ -38,7 +38,7 @@ export function HealthPlanSheet({ plan, onClose }) {
     defaultValues: {
       ...initialFields,
       healthPlanThresholdCents:
-        ownThresholdCents === null ? '' : formatMoneyInput(ownThresholdCents),
+        customThresholdCents === null ? '' : formatMoneyInput(customThresholdCents),
     },
   });
   const defaultProps = defaultThreshold && {

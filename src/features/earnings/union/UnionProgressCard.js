@@ -12,7 +12,7 @@ import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { RowGroup } from '../../../components/RowGroup';
-import { PERCENT } from '../../../domain/arithmetic';
+import { calculateProgressPct } from '../../../domain/arithmetic';
 import { formatShortMonthAndYear } from '../../../domain/dateFormat';
 import { REQUIRED_VOUCHER_COUNT } from '../../../domain/earnings/unionProgress';
 import { getLastElapsedDate } from '../../../domain/earnings/years';
@@ -49,8 +49,7 @@ function HealthPlanCard({ year }) {
   const date = getLastElapsedDate(year, useToday());
   const plan = useStore((state) => selectHealthPlan(state, date));
   const [editedPlan, setEditedPlan] = useState(null);
-  const { earnedCents, thresholdCents } = plan;
-  const percent = thresholdCents ? Math.floor((earnedCents * PERCENT) / thresholdCents) : 0;
+  const { earnedCents, thresholdCents, progressPct: percent } = plan;
   return (
     <>
       <ProgressCard
@@ -71,14 +70,14 @@ function HealthPlanCard({ year }) {
   );
 }
 
-function ThresholdFooter({ plan: { ownThresholdCents, defaultThreshold } }) {
+function ThresholdFooter({ plan: { customThresholdCents, defaultThreshold } }) {
   const { t } = useTranslation();
   const defaultCaption =
     defaultThreshold && t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year });
   return (
     <View style={styles.footer}>
       <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
-        {ownThresholdCents === null ? defaultCaption : t('earnings.healthPlan.ownThreshold')}
+        {customThresholdCents === null ? defaultCaption : t('earnings.healthPlan.customThreshold')}
       </AppText>
       <AppText variant="captionStrong" color="onPrimaryContainer">
         {t('common.edit')}
@@ -95,7 +94,7 @@ function VoucherCard() {
       title={t('earnings.vouchers.title')}
       value={dayCount}
       target={REQUIRED_VOUCHER_COUNT}
-      percent={(dayCount * PERCENT) / REQUIRED_VOUCHER_COUNT}
+      percent={calculateProgressPct(dayCount, REQUIRED_VOUCHER_COUNT)}
       progressLabel={t('earnings.vouchers.progress', {
         dayCount,
         requiredCount: REQUIRED_VOUCHER_COUNT,

@@ -120,7 +120,7 @@ function MileageCard({ mileageLog, year }) {
         </KeyAmount>
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {hasRate
-            ? joinDetails([describeMileage(mileageLog), t('expenses.mileage.apart')])
+            ? joinDetails([describeMileage(mileageLog), t('expenses.mileage.excludedFromSpending')])
             : t('expenses.mileage.noRate', { year })}
         </AppText>
       </View>
