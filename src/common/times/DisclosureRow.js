@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
 
-/** The summary of some time fields, which shows or hides them. A child follows the label. */
+/** A row that expands or collapses a group of fields. `children` render after the label. */
 export function DisclosureRow({ icon, label, isExpanded, onPress, children }) {
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>

@@ -12,7 +12,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 import { formatDuration } from '../pay/formatDuration';
 
-/** Travel and changing-out time behind one row, each only under a contract that uses it. */
+/** The collapsible travel and changing-out fields. Each renders only if the contract pays it. */
 export function ExtraTimeFields({ control, hasTravel, hasChangeOut }) {
   const { t } = useTranslation();
   const names = [hasTravel && 'travelMinutes', hasChangeOut && 'changeOutMinutes'].filter(Boolean);
@@ -60,7 +60,7 @@ export function ExtraTimeFields({ control, hasTravel, hasChangeOut }) {
   );
 }
 
-/** The form holds the number, which prices a draft, or null while the text is not one. */
+/** Keeps the text in local state and stores the parsed number in the form, or null if invalid. */
 function MinutesField({ control, name, onChange }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });

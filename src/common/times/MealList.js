@@ -11,20 +11,11 @@ import { FieldError } from '../../components/form/FieldError';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
 import { useServices } from '../../context/ServicesContext';
-import { addClockMinutes } from '../../domain/dates';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
 import { MEAL_DEADLINE_MINUTES } from '../../domain/pay/mealPenalties';
 import { MEAL_BREAK_DEFAULTS } from '../../domain/recordDefaults';
-import { resolveShootTimes, USUAL_MEAL_MINUTES } from '../../domain/times/shootTimes';
+import { getNextMealTimes } from '../../domain/times/plannedTimes';
 import { spacing } from '../../theme';
-
-/** Returns the times of a usual meal that starts 6 hours after call or after the last meal. */
-function getNextMealTimes(times) {
-  const lastMeal = resolveShootTimes(times).meals.at(-1)?.mealBreak;
-  const previousTime = lastMeal?.end ?? lastMeal?.start ?? times.callTime;
-  const start = addClockMinutes(previousTime, MEAL_DEADLINE_MINUTES);
-  return { start, end: addClockMinutes(start, USUAL_MEAL_MINUTES) };
-}
 
 export function MealList({ form, hasGrace, onChange }) {
   const { t } = useTranslation();
@@ -34,7 +25,7 @@ export function MealList({ form, hasGrace, onChange }) {
   const [expandedIndex, setExpandedIndex] = useState(null);
 
   function addMeal() {
-    const mealTimes = getNextMealTimes(form.getValues());
+    const mealTimes = getNextMealTimes(form.getValues(), MEAL_DEADLINE_MINUTES);
     append({ ...MEAL_BREAK_DEFAULTS, id: createId(), ...mealTimes }, { shouldFocus: false });
     setExpandedIndex(fields.length);
     onChange();

@@ -19,10 +19,10 @@ export const TIME_FIELD_NAMES = ['date', 'timeZone', 'callTime', 'wrapTime', 'me
 export const USUAL_CALL_TIME = '07:00';
 
 /**
- * Every time of a day, in a `form` that holds `pickShootTimes` and is validated by
+ * The call, wrap and meal fields of a `form` that holds `pickShootTimes` and is validated by
  * `shootTimesSchema`. Without a call time it is only the row of call and wrap.
  * @param {object} props
- * @param {object} props.shoot Its contract decides on travel time, changing out and grace.
+ * @param {object} props.shoot Its contract selects the travel, changing-out and grace fields.
  * @param {boolean} [props.showsOtherZone] For a form that has no field for the time zone.
  */
 export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
@@ -38,7 +38,7 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
   function validateTimes() {
     const { defaultValues } = form.formState;
     const times = { ...form.getValues(), isWrapPlanned: defaultValues.isWrapPlanned };
-    // A meal may stay open before a planned wrap only.
+    // Validation allows a meal without an end only if the wrap is planned, so update that flag first.
     const { isWrapPlanned } = markPlannedTimes(times, defaultValues, Date.now());
     form.setValue('isWrapPlanned', isWrapPlanned);
     form.trigger(TIME_FIELD_NAMES);

@@ -7,8 +7,8 @@ import { useServices } from '../../context/ServicesContext';
 import { isKnownTimeZone } from '../../domain/dates';
 
 /**
- * Offers the device's zone in place of an unknown one.
- * @param {{ showsOtherZone: boolean }} props Also for a known zone that is not the device's.
+ * Offers to replace an unknown time zone with the device's zone.
+ * @param {{ showsOtherZone: boolean }} props Also renders for a known zone that differs from it.
  */
 export function TimeZoneBanner({ form, showsOtherZone, onChange }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
-// Every minute here is an elapsed minute from call.
+// Every `minute` parameter is the elapsed minutes since call.
 import { endMealBreak } from '../times/plannedTimes';
 import { getLocalTimeAtMinute, resolveShootTimes } from '../times/shootTimes';
 
 /**
  * Splits the meals of `resolveShootTimes` by what has happened at `minute`. `currentMeal` is the
- * actual meal in progress, or null. `pendingMeals` are the planned ones, however late, and any that
- * follow the current one or have not started.
+ * actual meal in progress, or null. `pendingMeals` are the planned meals, even if their time has
+ * passed, and the actual meals after `currentMeal` or `minute`.
  */
 export function partitionMeals(shoot, minute) {
   const { meals } = resolveShootTimes(shoot);
@@ -21,7 +21,7 @@ export function partitionMeals(shoot, minute) {
   return { pastMeals, currentMeal, pendingMeals };
 }
 
-/** Returns the past meals, and the current one ended at `minute` unless it would be empty. */
+/** Returns the past meal breaks, plus the current one ended at `minute` if its length is not 0. */
 export function closeMealBreaks(shoot, minute) {
   const { pastMeals, currentMeal } = partitionMeals(shoot, minute);
   const mealBreaks = pastMeals.map((meal) => meal.mealBreak);

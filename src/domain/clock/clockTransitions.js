@@ -19,7 +19,7 @@ const NO_WRAP = {
   wrapsNextDay: false,
   isWrapPlanned: false,
 };
-// A meal that starts later than this after a planned paid breakfast is not that breakfast.
+// A meal inherits `isPaid` from the planned meal that it replaces only within this delay.
 const MAX_BREAKFAST_DELAY_MINUTES = 120;
 
 function findStateErrorCode(shoot) {
@@ -49,7 +49,7 @@ function applyTransition(shoot, now, transition) {
   return error ? { errorCode: error.code } : result;
 }
 
-/** Sets the meals that happened by `minute`, and drops the planned times that it has passed. */
+/** Returns `shoot` with `mealBreaks`, keeping only the pending meals and wrap after `minute`. */
 function setActualMeals(shoot, minute, { mealBreaks, pendingMeals }) {
   const laterMeals = pendingMeals.filter(
     ({ mealBreak, startMinute }) => startMinute > minute && mealBreak.end !== null,
@@ -69,7 +69,7 @@ export function recordCheckIn(shoot, now) {
   }));
 }
 
-/** Opens a meal in place of the first planned one. */
+/** Starts a meal, which replaces the first planned meal. */
 export function startMeal(shoot, now) {
   return applyTransition(shoot, now, (minute) => {
     if (minute < 0) {
@@ -114,23 +114,23 @@ export function wrapShoot(shoot, now) {
   );
 }
 
-function removeWrap(shoot, now, reopensMeal) {
-  // Times that were confirmed ahead are still the actor's estimate.
+function removeWrap(shoot, now, shouldReopenMeal) {
+  // A confirmed wrap that is still in the future becomes planned again instead of being removed.
   if (getWrapTimestamp(shoot) > now) {
     return markPlannedTimes(shoot, null, now);
   }
   const { meals, wrapMinute } = resolveShootTimes(shoot);
   const mealBreaks = meals.map(({ mealBreak, endMinute }) =>
-    reopensMeal && endMinute === wrapMinute
+    shouldReopenMeal && endMinute === wrapMinute
       ? { ...mealBreak, end: null, isEndSecondOccurrence: false }
       : mealBreak,
   );
   return { ...shoot, ...NO_WRAP, mealBreaks };
 }
 
-/** Makes the clock run again, and with `reopensMeal` reopens a meal that ends at the wrap. */
-export function undoWrap(shoot, now, { reopensMeal = true } = {}) {
+/** Removes the wrap. With `shouldReopenMeal`, it also removes the end of a meal that ends at wrap. */
+export function undoWrap(shoot, now, { shouldReopenMeal = true } = {}) {
   const isWrapped = hasActualWrap(shoot) && shoot.callTime !== null;
-  const runningShoot = isWrapped ? removeWrap(shoot, now, reopensMeal) : shoot;
+  const runningShoot = isWrapped ? removeWrap(shoot, now, shouldReopenMeal) : shoot;
   return applyTransition(runningShoot, now, () => ({ shoot: runningShoot }));
 }

@@ -35,13 +35,13 @@ function listDaySegments(shoot, workday) {
 function findCurrentTier(shoot, segments, minute) {
   const paidSegments = segments.filter(({ tier }) => tier !== 'meal');
   const remainingSegments = paidSegments.filter(({ endMinute }) => endMinute > minute);
-  // After 24 hours no segment remains, and a meal left open from call leaves no paid one.
+  // `remainingSegments` is empty after 24 hours; `paidSegments` is empty if a meal began at call.
   const { tier, factor } = remainingSegments[0] ?? paidSegments.at(-1) ?? listTiers(shoot)[0];
   return { tier, factor, nextSegment: remainingSegments.find((segment) => segment.tier !== tier) };
 }
 
 function findNextEvent(minute, penaltyMinute, nextSegment) {
-  // At the threshold itself the penalty starts with the following minute.
+  // A penalty starts one minute after its threshold, so the countdown is never 0.
   const penaltyMinutes = penaltyMinute === null ? Infinity : Math.max(1, penaltyMinute - minute);
   const tierMinutes = (nextSegment?.startMinute ?? Infinity) - minute;
   if (tierMinutes < penaltyMinutes) {
@@ -50,9 +50,9 @@ function findNextEvent(minute, penaltyMinute, nextSegment) {
   return penaltyMinute === null ? null : { type: 'meal_penalty', minutes: penaltyMinutes };
 }
 
-/** `shoot` is wrapped at `minute`. */
+/** Returns the `timeline` of `getPayClock` for a `shoot` whose wrap is set to `minute`. */
 function buildTimeline(shoot, minute, maxMinute) {
-  // The longest possible day with no further meal shows where each later tier would start.
+  // Extends the day to `maxMinute` with no further meal, to find the start of each later tier.
   const workday = buildWorkday(wrapAtMinute(shoot, maxMinute));
   const segments = listDaySegments(shoot, workday);
   const { tier, factor, nextSegment } = findCurrentTier(shoot, segments, minute);
@@ -102,4 +102,10 @@ export function getPayClock(day, now) {
       ? buildTimeline(resolveDayShoot(wrappedDay), minute, maxMinute)
       : null,
   };
+}
+
+/** Returns true if the actor has checked in or taken a meal, or `payClock` reports a long day. */
+export function hasArrived(shoot, payClock) {
+  const hasActualMeal = shoot.mealBreaks.some((mealBreak) => !mealBreak.isPlanned);
+  return shoot.checkInAt !== null || hasActualMeal || payClock.isLongDay === true;
 }

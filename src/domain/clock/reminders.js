@@ -7,14 +7,14 @@ import { getCallTimestamp, resolveShootTimes } from '../times/shootTimes';
 export const MEAL_REMINDER_LEAD_MINUTES = 10;
 export const EVENING_REMINDER_TIME = '19:00';
 
-/** The profile field that switches each type of reminder. */
+/** The profile field that enables each type of reminder. */
 export const REMINDER_FIELDS = {
   evening: 'isEveningReminderEnabled',
   meal: 'isMealReminderEnabled',
   wrap: 'isWrapReminderEnabled',
 };
 
-// With three reminders a day, this leaves room for overdue alerts within the device's limit.
+// Limits reminders to 30, so that overdue alerts also fit in the device's notification limit.
 const MAX_REMINDER_DAY_COUNT = 10;
 const REMINDER_ID_PATTERN = /^reminder_[a-z]+_(.+)$/;
 
@@ -25,7 +25,7 @@ export function findReminderShootId(notificationId) {
 
 function findEveningTimestamp(shoot, timeZone) {
   const timestamp = getTimestamp(addDays(shoot.date, -1), EVENING_REMINDER_TIME, timeZone);
-  // In a zone far enough east, the call comes before the device's evening.
+  // Returns null if the call precedes the device's evening, as it can in a zone far to the east.
   return shoot.callTime === null || timestamp < getCallTimestamp(shoot) ? timestamp : null;
 }
 
@@ -52,8 +52,8 @@ function getTimestampsByType(shoot, timeZone) {
 }
 
 /**
- * Plans the reminders that are switched on and still ahead, for the first of `upcomingDays`.
- * @param {{ now: number, timeZone: string }} options The evening is that of the device's zone.
+ * Returns the enabled, future reminders of the first `MAX_REMINDER_DAY_COUNT` of `upcomingDays`.
+ * @param {{ now: number, timeZone: string }} options `timeZone` is the device's zone.
  * @returns {{ id: string, timestamp: number, type: 'evening' | 'meal' | 'wrap', day: object }[]}
  */
 export function planReminders(upcomingDays, profile, { now, timeZone }) {

@@ -7,3 +7,8 @@ export function isUnpaidCancellation({ isCanceled, isTentative, cancellationPayP
 export function isPayableShoot(shoot) {
   return !shoot.isTentative && !isUnpaidCancellation(shoot);
 }
+
+/** Returns true for a shoot that is neither tentative nor canceled. */
+export function isBookedShoot({ isCanceled, isTentative }) {
+  return !isCanceled && !isTentative;
+}

@@ -1,8 +1,9 @@
 import { groupBy } from '../collections';
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { isBookedShoot } from './cancellation';
 
-function isWeeklyDay({ rateUnit, workType, isCanceled, isTentative }) {
-  return rateUnit === 'weekly' && workType !== 'fitting' && !isCanceled && !isTentative;
+function isWeeklyDay(shoot) {
+  return shoot.rateUnit === 'weekly' && shoot.workType !== 'fitting' && isBookedShoot(shoot);
 }
 
 /**

@@ -1,8 +1,22 @@
 import { addDays, countDaysBetween } from '../dates';
+import { getDayPay } from '../pay/dayPay';
+import { needsTimes } from '../shoots/shootStatus';
 
 /** A day with a dated payment is paid, whatever the amount. */
 export function isPaidDay({ payments }) {
   return payments.length > 0;
+}
+
+/** Returns true if a Day's times are invalid, or it is past and unpaid without actual times. */
+export function isDayNeedingTimes(day, clock) {
+  return getDayPay(day).basis === 'invalid' || (!isPaidDay(day) && needsTimes(day.shoot, clock));
+}
+
+/** Returns true if a Day has a paycheck or a payment, or has actual times and precedes yesterday. */
+export function hasFinalPay(day, today) {
+  const isBeforeYesterday = countDaysBetween(day.shoot.date, today) > 1;
+  const hasActualTimes = getDayPay(day).basis === 'actual';
+  return day.paycheck !== null || isPaidDay(day) || (isBeforeYesterday && hasActualTimes);
 }
 
 /** Returns the first date on which an unpaid check is overdue. */

@@ -2,7 +2,7 @@
 const STREET_ADDRESS_PATTERN = /(?:^|,\s*)\d[\d-]*[a-z]?\s+\S/i;
 
 /**
- * Returns what a maps app should look for, or null without a location. A street address is more
+ * Returns the query for a maps app, or null without a location. A street address is more
  * exact than a pin tapped on the zone map, and a pin is more exact than a name such as "Stage 14".
  */
 export function getDirectionsDestination({ locationLabel, lat, lng }) {

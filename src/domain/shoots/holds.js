@@ -5,12 +5,16 @@ import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
  * @property {string} id The id of its first shoot.
  * @property {object} production
  * @property {object[]} days
- * @property {boolean} isPassed Its days are before today. Later days form a hold of their own.
+ * @property {boolean} isPassed Whether its days are before today. A Hold never spans both periods.
  */
 
-/** A released day stays tentative, so that restoring it puts it back on hold. */
 export function isOnHold({ isTentative, isCanceled }) {
   return isTentative && !isCanceled;
+}
+
+/** Releasing a hold cancels it and keeps `isTentative`, so that restoring it puts it back on hold. */
+export function isReleasedHold({ isTentative, isCanceled }) {
+  return isTentative && isCanceled;
 }
 
 /** Returns the Holds among `sortedDays`, by ascending first date. */
@@ -30,4 +34,9 @@ export function groupHolds(sortedDays, today) {
     }
   }
   return holds;
+}
+
+/** Returns the first Hold that has passed or starts within a week, or undefined. */
+export function findDueHold(holds, today) {
+  return holds.find(({ days }) => countDaysBetween(today, days[0].shoot.date) < DAYS_PER_WEEK);
 }

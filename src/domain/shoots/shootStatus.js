@@ -1,15 +1,16 @@
 // `clock` is `{ today, now }`: the device's date and the current timestamp.
 import { lruMemoize, weakMapMemoize } from 'reselect';
 
-import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
+import { getDayPay } from '../pay/dayPay';
 import { hasActualWrap, hasPlannedTimes } from '../times/plannedTimes';
 import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from '../times/shootTimes';
 
-// Between any two zones, a running shoot's date is at most this many dates from the device's.
+// The largest difference between a running shoot's date and the device's date, in any two zones.
 const MAX_ACTIVE_DAY_COUNT = 3;
-const EARLY_CHECK_IN_MS = 180 * MS_PER_MINUTE;
+const CHECK_IN_LEAD_MS = 180 * MS_PER_MINUTE;
 const RECENT_WRAP_MS = 60 * MS_PER_MINUTE;
 
 /** Returns the first and last date of a shoot that can be running `today`. */
@@ -18,20 +19,20 @@ export const getActiveDateRange = lruMemoize((today) => ({
   lastDate: addDays(today, MAX_ACTIVE_DAY_COUNT),
 }));
 
-// Every selector and row asks again each minute.
+// Memoized because the zone lookups would otherwise repeat for every row each minute.
 const getRunningRange = weakMapMemoize((shoot) => ({
   startTimestamp: getCallTimestamp(shoot),
   endTimestamp: getShootTimestamp(shoot, MINUTES_PER_DAY),
 }));
 
-/** Only such a shoot needs a zone lookup to find its status. */
+/** Returns true if the shoot has a call in the active date range, so its status depends on `now`. */
 function hasCallNearToday({ date, callTime, workType }, { today }) {
   const { firstDate, lastDate } = getActiveDateRange(today);
   return date >= firstDate && date <= lastDate && callTime !== null && workType !== 'idle';
 }
 
-/** True until the call's clock time on the next day. In another zone, the call can be on any date. */
-function isShootingPeriod(shoot, clock) {
+/** Returns true from the call, or from the end of the shoot's date, until 24 hours after call. */
+function isInRunningRange(shoot, clock) {
   if (!hasCallNearToday(shoot, clock)) {
     return false;
   }
@@ -51,19 +52,19 @@ export function getShootStatus(shoot, clock) {
   if (shoot.isTentative) {
     return 'on_hold';
   }
-  if (shoot.date === clock.today || isShootingPeriod(shoot, clock)) {
+  if (shoot.date === clock.today || isInRunningRange(shoot, clock)) {
     return hasActualWrap(shoot) ? 'wrapped' : 'shooting_today';
   }
   return shoot.date > clock.today ? 'scheduled' : 'wrapped';
 }
 
-/** True for a booking that is scheduled or shooting today. A hold is neither. */
+/** Returns true if the status is 'scheduled' or 'shooting_today', which excludes holds. */
 export function isUpcomingShoot(shoot, clock) {
   const status = getShootStatus(shoot, clock);
   return status === 'scheduled' || status === 'shooting_today';
 }
 
-/** True for a day that is earned and owed: wrapped, past, or canceled with pay from its date on. */
+/** Returns true if the shoot's pay is earned: it is wrapped, or canceled with pay and not future. */
 export function isWorkedShoot(shoot, clock) {
   if (shoot.isCanceled) {
     return isPayableShoot(shoot) && shoot.date <= clock.today;
@@ -71,22 +72,25 @@ export function isWorkedShoot(shoot, clock) {
   return getShootStatus(shoot, clock) === 'wrapped';
 }
 
-/** True for a past day whose pay depends on times that are missing or only planned. */
+/** Returns true for a past shoot whose pay depends on times that are missing or only planned. */
 export function needsTimes(shoot, clock) {
   const isIncomplete = shoot.callTime === null || shoot.wrapTime === null || hasPlannedTimes(shoot);
   return isIncomplete && requiresTimes(shoot) && getShootStatus(shoot, clock) === 'wrapped';
 }
 
-/** True while the pay clock takes taps: on the day, and shortly before a call after midnight. */
+/**
+ * Returns true if the shoot accepts clock transitions at `clock.now`: while it is shooting, and on
+ * the previous date from 3 hours before its call.
+ */
 export function hasOpenClock(shoot, clock) {
   const status = getShootStatus(shoot, clock);
   if (status === 'scheduled' && hasCallNearToday(shoot, clock)) {
-    return clock.now >= getRunningRange(shoot).startTimestamp - EARLY_CHECK_IN_MS;
+    return clock.now >= getRunningRange(shoot).startTimestamp - CHECK_IN_LEAD_MS;
   }
   return status === 'shooting_today';
 }
 
-/** True until an hour after an actual wrap. */
+/** Returns true during the hour after an actual wrap. */
 export function isRecentlyWrapped(shoot, clock) {
   return (
     hasActualWrap(shoot) &&
@@ -96,7 +100,7 @@ export function isRecentlyWrapped(shoot, clock) {
   );
 }
 
-/** True for a wrapped day that is dated today, ended today, or ended within the last hour. */
+/** Returns true for a wrapped shoot that is dated today, ended today, or ended within the last hour. */
 export function isWrappedToday(shoot, clock) {
   if (!hasActualWrap(shoot) || getShootStatus(shoot, clock) !== 'wrapped') {
     return false;
@@ -105,7 +109,18 @@ export function isWrappedToday(shoot, clock) {
   return shoot.date === clock.today || endsToday || isRecentlyWrapped(shoot, clock);
 }
 
-/** True for a shoot that has a pay clock card, open or wrapped. */
+/** Returns true if the shoot's pay clock is open or wrapped today. */
 export function isTodayShoot(shoot, clock) {
   return hasOpenClock(shoot, clock) || isWrappedToday(shoot, clock);
+}
+
+/** Returns true if `sortedDays` are of one production and week, and each lacks a call or wrap. */
+export function isUntimedWeek(sortedDays) {
+  const { productionId, date } = sortedDays[0].shoot;
+  return sortedDays.every(
+    (day) =>
+      day.shoot.productionId === productionId &&
+      countDaysBetween(date, day.shoot.date) < DAYS_PER_WEEK &&
+      getDayPay(day).basis === 'guarantee',
+  );
 }

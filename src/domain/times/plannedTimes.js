@@ -1,6 +1,12 @@
 // A meal or wrap that is entered before it happens is planned. It stays so after its time passes,
 // until a tap on the pay clock replaces it or the actor confirms it.
-import { getElapsedMinute, getLocalTimeAtMinute, resolveShootTimes } from './shootTimes';
+import {
+  DEFAULT_MEAL_MINUTES,
+  getElapsedMinute,
+  getLocalTimeAtMinute,
+  resolveShootTimes,
+} from './shootTimes';
+import { addClockMinutes } from '../dates';
 
 const WRAP_FIELDS = ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence'];
 const MEAL_FIELDS = ['start', 'isStartSecondOccurrence', 'end', 'isEndSecondOccurrence'];
@@ -18,9 +24,10 @@ export function hasPlannedTimes(shoot) {
 }
 
 /**
- * Returns `shoot` with the planned flags of the times that were typed at the timestamp `now`: those
- * that differ from `savedShoot`, which is null for a new shoot. Typing a past wrap confirms the
- * meals, and moving a time into the future by a change of date makes it planned.
+ * Returns `shoot` with its planned flags updated at the timestamp `now`.
+ * - A time that differs from `savedShoot` (null for a new shoot) is planned if it is in the future.
+ * - A wrap that is changed to a past time also confirms the past meals.
+ * - A change of date makes each future time planned.
  */
 export function markPlannedTimes(shoot, savedShoot, now) {
   if (shoot.callTime === null) {
@@ -28,22 +35,22 @@ export function markPlannedTimes(shoot, savedShoot, now) {
   }
   const { wrapMinute, meals } = resolveShootTimes(shoot);
   const currentMinute = getElapsedMinute(shoot, now);
-  const isMoved = shoot.date !== savedShoot?.date;
-  function isPlannedTime({ minute, isTyped, wasPlanned }) {
+  const isDateChanged = shoot.date !== savedShoot?.date;
+  function isPlannedTime({ minute, isEdited, wasPlanned }) {
     const isFuture = minute > currentMinute;
-    return isTyped ? isFuture : wasPlanned || (isMoved && isFuture);
+    return isEdited ? isFuture : wasPlanned || (isDateChanged && isFuture);
   }
 
-  const isWrapTyped = wrapMinute !== null && !hasSameFields(shoot, savedShoot, WRAP_FIELDS);
+  const isWrapEdited = wrapMinute !== null && !hasSameFields(shoot, savedShoot, WRAP_FIELDS);
   const isWrapPlanned =
     wrapMinute !== null &&
-    isPlannedTime({ minute: wrapMinute, isTyped: isWrapTyped, wasPlanned: shoot.isWrapPlanned });
-  const confirmsMeals = isWrapTyped && !isWrapPlanned;
+    isPlannedTime({ minute: wrapMinute, isEdited: isWrapEdited, wasPlanned: shoot.isWrapPlanned });
+  const shouldConfirmMeals = isWrapEdited && !isWrapPlanned;
   const mealBreaks = shoot.mealBreaks.map((mealBreak, index) => {
     const savedMeal = savedShoot?.mealBreaks.find(({ id }) => id === mealBreak.id);
     const isPlanned = isPlannedTime({
       minute: meals.find((meal) => meal.index === index).startMinute,
-      isTyped: confirmsMeals || !hasSameFields(mealBreak, savedMeal, MEAL_FIELDS),
+      isEdited: shouldConfirmMeals || !hasSameFields(mealBreak, savedMeal, MEAL_FIELDS),
       wasPlanned: mealBreak.isPlanned,
     });
     return { ...mealBreak, isPlanned };
@@ -58,8 +65,8 @@ export function endMealBreak(mealBreak, shoot, elapsedMinute) {
 }
 
 /**
- * Returns `shoot` with its planned times as actual ones, and an open meal ended as in the estimate.
- * A shoot without call and wrap has no estimate to confirm, and is returned unchanged.
+ * Returns `shoot` with its planned times as actual ones, and an open meal ended at its default
+ * length. A shoot without a call or a wrap is returned unchanged.
  */
 export function confirmPlannedTimes(shoot) {
   if (shoot.callTime === null || shoot.wrapTime === null || !hasPlannedTimes(shoot)) {
@@ -70,4 +77,12 @@ export function confirmPlannedTimes(shoot) {
     isPlanned: false,
   }));
   return { ...shoot, isWrapPlanned: false, mealBreaks };
+}
+
+/** Returns the times of a new meal that starts `intervalMinutes` after call or the last meal. */
+export function getNextMealTimes(shoot, intervalMinutes) {
+  const lastMeal = resolveShootTimes(shoot).meals.at(-1)?.mealBreak;
+  const previousTime = lastMeal?.end ?? lastMeal?.start ?? shoot.callTime;
+  const start = addClockMinutes(previousTime, intervalMinutes);
+  return { start, end: addClockMinutes(start, DEFAULT_MEAL_MINUTES) };
 }

@@ -15,7 +15,7 @@ import {
   MS_PER_MINUTE,
 } from '../dates';
 
-export const USUAL_MEAL_MINUTES = 30;
+export const DEFAULT_MEAL_MINUTES = 30;
 
 const TIME_FIELDS = [
   'date',
@@ -31,8 +31,8 @@ const TIME_FIELDS = [
   'changeOutMinutes',
 ];
 
-/** A synced zone can be unknown here. The device's stands in until the actor corrects it. */
-function getUsableTimeZone({ timeZone }) {
+/** Returns the shoot's zone, or the device's zone if this device does not know the synced one. */
+function resolveTimeZone({ timeZone }) {
   return isKnownTimeZone(timeZone) ? timeZone : 'system';
 }
 
@@ -43,7 +43,7 @@ export function getShootTimestamp(shoot, clockMinute, isSecondOccurrence = false
   return getTimestamp(
     addDays(date, dayCount),
     addClockMinutes(callTime, clockMinute),
-    getUsableTimeZone(shoot),
+    resolveTimeZone(shoot),
     isSecondOccurrence,
   );
 }
@@ -72,7 +72,7 @@ export function getElapsedMinute(shoot, timestamp) {
 
 /** Returns `timestamp` as `{ date, clockTime, isSecondOccurrence }` in the shoot's zone. */
 export function getLocalTime(shoot, timestamp) {
-  const timeZone = getUsableTimeZone(shoot);
+  const timeZone = resolveTimeZone(shoot);
   const date = getDateInZone(timestamp, timeZone);
   const clockTime = getClockTimeInZone(timestamp, timeZone);
   const isSecondOccurrence = timestamp - getTimestamp(date, clockTime, timeZone) >= MS_PER_MINUTE;
@@ -84,7 +84,7 @@ export function getLocalTimeAtMinute(shoot, elapsedMinute) {
   return getLocalTime(shoot, getCallTimestamp(shoot) + elapsedMinute * MS_PER_MINUTE);
 }
 
-/** True when `clockTime` comes twice in the day from call, because daylight-saving time ends. */
+/** Returns true if `clockTime` occurs twice within 24 hours of call, as daylight saving ends. */
 export function isRepeatedTime(shoot, clockTime) {
   if (!isNearOffsetChange(shoot.date, shoot.timeZone)) {
     return false;
@@ -96,7 +96,7 @@ export function isRepeatedTime(shoot, clockTime) {
 }
 
 function createElapsedMinuteConverter(shoot) {
-  // Zone lookups dominate a pay calculation, and all but a few days a year need no more of them.
+  // Without an offset change the two measures are equal, which avoids slow zone lookups.
   if (!isNearOffsetChange(shoot.date, shoot.timeZone)) {
     return (clockMinute) => clockMinute;
   }
@@ -105,10 +105,10 @@ function createElapsedMinuteConverter(shoot) {
     (getShootTimestamp(shoot, clockMinute, isSecondOccurrence) - callTimestamp) / MS_PER_MINUTE;
 }
 
-/** A start is the next such time from call, and an end the next one after the start. */
+/** Returns the elapsed minutes of the first `start` from call, and of the first `end` after it. */
 function resolveMeal(mealBreak, callTime, toElapsedMinute) {
   function resolveTime(clockMinute, isSecondOccurrence, previousMinute) {
-    // A second occurrence follows a later clock time in the same night: 01:50, then 01:20.
+    // When clocks go back, an earlier clock time can be on the same night: 01:50, then 01:20.
     const isSameNight =
       isSecondOccurrence && toElapsedMinute(clockMinute - MINUTES_PER_DAY, true) > previousMinute;
     const resolvedMinute = isSameNight ? clockMinute - MINUTES_PER_DAY : clockMinute;
@@ -135,7 +135,7 @@ function resolveMeal(mealBreak, callTime, toElapsedMinute) {
  * - `wrapMinute`: null without a wrap
  * - `maxMinute`: the call time on the next day, which is the latest possible wrap
  * - `meals`: `{ mealBreak, index, startMinute, endMinute }` in chronological order. A meal without
- *   an end is given the usual length, up to the next meal or wrap.
+ *   an end lasts `DEFAULT_MEAL_MINUTES`, up to the next meal or wrap.
  * - `toElapsedMinute`: converts a clock minute
  */
 export function resolveShootTimes(shoot) {
@@ -153,8 +153,8 @@ export function resolveShootTimes(shoot) {
     .sort((first, second) => first.startMinute - second.startMinute);
   const meals = sortedMeals.map((meal, sortedIndex) => {
     const nextMinute = sortedMeals[sortedIndex + 1]?.startMinute ?? wrapMinute ?? Infinity;
-    const usualEndMinute = Math.min(meal.startMinute + USUAL_MEAL_MINUTES, nextMinute);
-    return { ...meal, endMinute: meal.endMinute ?? usualEndMinute };
+    const defaultEndMinute = Math.min(meal.startMinute + DEFAULT_MEAL_MINUTES, nextMinute);
+    return { ...meal, endMinute: meal.endMinute ?? defaultEndMinute };
   });
   return { wrapMinute, maxMinute: toElapsedMinute(MINUTES_PER_DAY), meals, toElapsedMinute };
 }
@@ -171,10 +171,10 @@ export function getCheckInInstant(shoot, clockTime) {
 /** Returns the shoot's check-in as `HH:mm` in its own zone, or null. */
 export function getCheckInTime(shoot) {
   const { checkInAt } = shoot;
-  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), getUsableTimeZone(shoot));
+  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), resolveTimeZone(shoot));
 }
 
-/** Returns the fields of `shoot` that the time fields of a form hold. */
+/** Returns the fields of `shoot` that a times form edits. */
 export function pickShootTimes(shoot) {
   return Object.fromEntries(TIME_FIELDS.map((field) => [field, shoot[field]]));
 }

@@ -4,7 +4,7 @@ import { isKnownTimeZone, MINUTES_PER_DAY } from '../dates';
 import { MAX_MEAL_COUNT, MAX_SHOOT_DATE, MIN_DATE } from '../limits';
 import { countIntervalMinutes } from './intervals';
 
-const MAX_USUAL_MEAL_MINUTES = 90;
+const LONG_MEAL_THRESHOLD_MINUTES = 90;
 
 function findWrapErrors(shoot, wrapMinute, maxMinute) {
   if (wrapMinute === null) {
@@ -13,7 +13,7 @@ function findWrapErrors(shoot, wrapMinute, maxMinute) {
   if (wrapMinute <= 0) {
     return [{ path: ['wrapTime'], code: 'wrap_not_after_call' }];
   }
-  // A skipped time moves forward, so it can exceed one measure of the limit and not the other.
+  // Both measures must exceed the limit, since a time that daylight saving skips moves forward.
   if (wrapMinute > maxMinute && getWrapClockMinute(shoot) > MINUTES_PER_DAY) {
     return [{ path: ['wrapTime'], code: 'wrap_over_24_hours' }];
   }
@@ -32,7 +32,7 @@ function isOverlapping(earlierMeal, meal) {
   return earlierMeal.endMinute > meal.startMinute;
 }
 
-/** An end before the start usually resolves to the next day, more than 24 hours after call. */
+/** Returns true if the meal's end precedes its start. Such an end resolves to the next day. */
 function isReversed(meal, maxMinute) {
   const mealMinutes = countIntervalMinutes(meal);
   const isOnNextDay = meal.endMinute > maxMinute || meal.mealBreak.end === meal.mealBreak.start;
@@ -60,7 +60,7 @@ function findMealErrors(meal, earlierMeals, { lastMinute, maxMinute, isWrapped }
 
 function findSequenceErrors(shoot, { wrapMinute, maxMinute, meals }) {
   const wrapErrors = findWrapErrors(shoot, wrapMinute, maxMinute);
-  // An invalid wrap would put every meal outside the shoot, which is not the cause.
+  // Ignores an invalid wrap as a bound, so that it does not cause an error on every meal.
   const hasValidWrap = wrapMinute !== null && wrapErrors.length === 0;
   const bounds = {
     lastMinute: hasValidWrap ? wrapMinute : maxMinute,
@@ -121,9 +121,9 @@ export function validateShootTimes(shoot) {
   return skippedTimeErrors.length > 0 ? skippedTimeErrors : sequenceErrors;
 }
 
-/** Returns the length of the longest meal if it is unusually long, and otherwise null. */
+/** Returns the length of the longest meal if it exceeds 90 minutes, and otherwise null. */
 export function findLongMealMinutes(shoot) {
   const meals = shoot.callTime === null ? [] : resolveShootTimes(shoot).meals;
   const longestMinutes = Math.max(0, ...meals.map(countIntervalMinutes));
-  return longestMinutes > MAX_USUAL_MEAL_MINUTES ? longestMinutes : null;
+  return longestMinutes > LONG_MEAL_THRESHOLD_MINUTES ? longestMinutes : null;
 }

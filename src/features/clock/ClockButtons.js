@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useClockTransition } from '../../common/times/useClockTransition';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
+import { hasArrived } from '../../domain/clock/payClock';
 
 /** The transitions that `phase` allows. The likeliest next one is the primary button. */
-export function ClockButtons({ shoot, payClock: { phase, isLongDay } }) {
+export function ClockButtons({ shoot, payClock }) {
+  const { phase } = payClock;
   const { t } = useTranslation();
   const runTransition = useClockTransition(shoot);
-  const hasArrived =
-    isLongDay || shoot.checkInAt !== null || shoot.mealBreaks.some((meal) => !meal.isPlanned);
+  const isPresent = hasArrived(shoot, payClock);
   const isOnMeal = phase === 'meal';
 
   async function wrapAndOpenCalculator() {
@@ -21,7 +22,7 @@ export function ClockButtons({ shoot, payClock: { phase, isLongDay } }) {
 
   return (
     <>
-      {!hasArrived && (
+      {!isPresent && (
         <Button
           icon="checkmark-circle-outline"
           label={t('payClock.actions.checkIn')}
@@ -37,7 +38,7 @@ export function ClockButtons({ shoot, payClock: { phase, isLongDay } }) {
             onPress={() => runTransition(isOnMeal ? 'endMeal' : 'startMeal')}
           />
           <Button
-            variant={hasArrived && !isOnMeal ? 'primary' : 'inverse'}
+            variant={isPresent && !isOnMeal ? 'primary' : 'inverse'}
             icon="flag-outline"
             label={t('payClock.actions.wrap')}
             onPress={wrapAndOpenCalculator}

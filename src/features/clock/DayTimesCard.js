@@ -10,7 +10,7 @@ import { FigureGrid } from '../../components/FigureGrid';
 import { Icon } from '../../components/Icon';
 import { formatClockTime } from '../../domain/dateFormat';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { needsTimes } from '../../domain/shoots/shootStatus';
+import { isDayNeedingTimes } from '../../domain/payments/checkStatus';
 import { getCallTimestamp, getCheckInTime, resolveShootTimes } from '../../domain/times/shootTimes';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -29,7 +29,7 @@ function listMealTimes(shoot) {
   return mealTimes.length > 0 ? mealTimes : [NO_MEAL];
 }
 
-/** A time is reached once it is set, unless it is planned or its `timestamp` is still to come. */
+/** Returns the day's times in order. Only the call, which is never planned, has a `timestamp`. */
 function listDayTimes(shoot) {
   const { callTime, wrapTime, wrapsNextDay, isWrapPlanned } = shoot;
   return [
@@ -40,7 +40,7 @@ function listDayTimes(shoot) {
   ];
 }
 
-/** A shoot's check-in, call, meals and wrap, below a request for any that its pay still needs. */
+/** A shoot's check-in, call, meals and wrap, with a banner if they are missing or invalid. */
 export function DayTimesCard({ shootId }) {
   const day = useStore((state) => selectDay(state, shootId));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -60,9 +60,9 @@ export function DayTimesCard({ shootId }) {
 
 function TimesRequestBanner({ day, onPress }) {
   const { t } = useTranslation();
-  const isIncomplete = useClockSelector((_state, clock) => needsTimes(day.shoot, clock));
+  const isVisible = useClockSelector((_state, clock) => isDayNeedingTimes(day, clock));
   const { basis } = getDayPay(day);
-  if (basis !== 'invalid' && !(isIncomplete && day.payments.length === 0)) {
+  if (!isVisible) {
     return null;
   }
   return (

@@ -10,7 +10,7 @@ import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { hasActualWrap } from '../../domain/times/plannedTimes';
 
-/** The card's reading while the clock does not run. */
+/** The day's gross and Undo wrap, shown when the pay clock is not running. */
 export function DayTotal({ day }) {
   const { t } = useTranslation();
   const undoWrap = useUndoWrap(day);

@@ -15,7 +15,7 @@ import { getCheckInTime } from '../../domain/times/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 
 /**
- * The part of the card that renders each minute.
+ * The part of `PayClockCard` that renders again each minute.
  * @param {{ onOpenSheet: (name: 'call' | 'check_in' | 'times' | 'wrap') => void }} props
  */
 export function RunningClock({ day, onOpenSheet }) {

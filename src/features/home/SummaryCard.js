@@ -10,34 +10,28 @@ import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
-import { getDayPay } from '../../domain/pay/dayPay';
+import { isUntimedWeek } from '../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../hooks/useClockSelector';
-import { useToday } from '../../hooks/useToday';
 import {
   selectDaysNeedingTimes,
+  selectDueHold,
   selectExpectedChecks,
-  selectHolds,
   selectShortChecks,
 } from '../../store/selectors';
 
 /**
- * The checks to chase and to wait for, then the days that need an answer, then `children`. The
+ * Lists overdue, short and expected checks, days without times, the due hold and `children`. The
  * checks come first so that the next one is visible under a running pay clock.
  */
 export function SummaryCard({ children }) {
   const { t } = useTranslation();
-  const today = useToday();
   const checks = useClockSelector(selectExpectedChecks);
   const shortChecks = useClockSelector(selectShortChecks);
   const daysNeedingTimes = useClockSelector(selectDaysNeedingTimes);
-  const holds = useClockSelector(selectHolds);
+  const hold = useClockSelector(selectDueHold);
 
   const overdueChecks = checks.filter(({ status }) => status === 'overdue');
   const [nextCheck, ...laterChecks] = checks.filter(({ status }) => status === 'expected');
-  const hold = holds.find(
-    ({ days }) => countDaysBetween(today, days[0].shoot.date) < DAYS_PER_WEEK,
-  );
 
   return (
     <RowGroup role="group" aria-label={t('home.summary.label')}>
@@ -66,24 +60,13 @@ export function SummaryCard({ children }) {
   );
 }
 
-/** Whether ascending `days` are one production's, within a week, and each lacks a call or wrap. */
-function isUntimedWeek(days) {
-  const { productionId, date } = days[0].shoot;
-  return days.every(
-    (day) =>
-      day.shoot.productionId === productionId &&
-      countDaysBetween(date, day.shoot.date) < DAYS_PER_WEEK &&
-      getDayPay(day).basis === 'guarantee',
-  );
-}
-
-/** Asks for the times of a single day or week directly, and opens any other days in Shoots. */
+/** Opens the times sheet for one day, the day list for one week, or else the filtered Shoots tab. */
 function MissingTimesRow({ days }) {
   const { t } = useTranslation();
   const [editedId, setEditedId] = useState(null);
   const editedDay = days.find(({ shoot }) => shoot.id === editedId);
 
-  function askForTimes() {
+  function openTimesEditor() {
     if (days.length === 1) {
       setEditedId(days[0].shoot.id);
     } else if (isUntimedWeek(days)) {
@@ -99,7 +82,7 @@ function MissingTimesRow({ days }) {
         icon="create-outline"
         title={t('home.summary.needsTimes', { count: days.length })}
         days={days}
-        onPress={askForTimes}
+        onPress={openTimesEditor}
       />
       {editedDay && <DayTimesSheet shoot={editedDay.shoot} onClose={() => setEditedId(null)} />}
     </>

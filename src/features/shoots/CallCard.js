@@ -16,6 +16,7 @@ import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../../domain/dates';
+import { isBookedShoot } from '../../domain/pay/cancellation';
 import { getDirectionsDestination } from '../../domain/shoots/directions';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
@@ -29,8 +30,7 @@ function describeSchedule(shoot, productionShoots, today) {
   const weekStart = getWeekStart(shoot.date);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const weekShoots = productionShoots.filter(
-    ({ date, isCanceled, isTentative }) =>
-      date >= weekStart && date < nextWeekStart && !isCanceled && !isTentative,
+    (other) => other.date >= weekStart && other.date < nextWeekStart && isBookedShoot(other),
   );
   if (weekShoots.length <= 1) {
     return i18n.t('shoots.call.inDays', { count: countDaysBetween(today, shoot.date) });

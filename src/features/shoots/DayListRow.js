@@ -10,7 +10,8 @@ import { RowAmount } from '../../components/RowAmount';
 import { formatClockTime, formatHours, formatShortDate } from '../../domain/dateFormat';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { isPaidDay } from '../../domain/payments/checkStatus';
+import { isDayNeedingTimes } from '../../domain/payments/checkStatus';
+import { isReleasedHold } from '../../domain/shoots/holds';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
@@ -42,7 +43,7 @@ function describeTimes(day, status) {
 }
 
 /**
- * A `ListRow` for a Day: its gross once it is worked, else its rate. Only an exception has a badge.
+ * A `ListRow` for a Day: its gross once it is worked, else its rate. Routine statuses have no badge.
  * @param {{ hasDate?: boolean }} props For a row whose section does not give its month.
  */
 export function DayListRow({ day, hasDate = false, onPress }) {
@@ -71,24 +72,25 @@ function DaySummary({ day, status }) {
   const { t } = useTranslation();
   const { shoot } = day;
   const { grossCents, basis } = getDayPay(day);
+  const isNeedingTimes = useClockSelector((_state, clock) => isDayNeedingTimes(day, clock));
 
   if (status === 'scheduled') {
     return <AppText variant="amount">{formatRateQuote(shoot)}</AppText>;
   }
   if (status === 'wrapped') {
-    const isEstimate = basis === 'guarantee' || basis === 'planned';
     return (
       <RowAmount amountCents={grossCents}>
-        {isEstimate && !isPaidDay(day) && <Badge tone="info" label={t('shoots.row.needsTimes')} />}
+        {isNeedingTimes && basis !== 'invalid' && (
+          <Badge tone="info" label={t('shoots.row.needsTimes')} />
+        )}
         <CheckStatusBadge day={day} hiddenStatuses={ROUTINE_PAYMENT_STATUSES} />
       </RowAmount>
     );
   }
-  const isReleased = shoot.isCanceled && shoot.isTentative;
   const badge = (
     <Badge
       tone={status === 'shooting_today' ? 'primary' : 'neutral'}
-      label={t(`shoots.status.${isReleased ? 'released' : status}`)}
+      label={t(`shoots.status.${isReleasedHold(shoot) ? 'released' : status}`)}
     />
   );
   return shoot.isCanceled && isPayableShoot(shoot) ? (

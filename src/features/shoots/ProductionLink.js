@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { isBookedShoot } from '../../domain/pay/cancellation';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectProductionShoots } from '../../store/selectors';
@@ -11,7 +12,7 @@ import { selectProductionShoots } from '../../store/selectors';
 export function ProductionLink({ production }) {
   const { t } = useTranslation();
   const shoots = useStore((state) => selectProductionShoots(state, production.id));
-  const count = shoots.filter(({ isCanceled, isTentative }) => !isCanceled && !isTentative).length;
+  const count = shoots.filter(isBookedShoot).length;
 
   return (
     <ListRow

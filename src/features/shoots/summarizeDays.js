@@ -1,10 +1,9 @@
-import { sumBy } from '../../domain/collections';
-import { getDayPay } from '../../domain/pay/dayPay';
+import { sumGrossCents } from '../../domain/pay/dayPay';
 
 /** Returns the number of distinct dates among `days`, and their gross. */
 export function summarizeDays(days) {
   return {
     dateCount: new Set(days.map(({ shoot }) => shoot.date)).size,
-    grossCents: sumBy(days, (day) => getDayPay(day).grossCents),
+    grossCents: sumGrossCents(days),
   };
 }

@@ -4,7 +4,8 @@ import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { getWrapTimestamp } from '../../domain/times/shootTimes';
 import { selectDeviceValues } from '../selectors';
 
-// By shoot id. The record cannot tell such a meal from one that Wrap ended.
+// A device value by shoot id: the meal that `endMeal` ended in the minute of the wrap. `undoWrap`
+// must not reopen it, and the shoot record does not distinguish it from a meal that the wrap ended.
 const MEALS_ENDED_IN_WRAP_MINUTE = 'mealsEndedInWrapMinute';
 
 function saveTransition(transaction, shootId, transition) {
@@ -43,7 +44,7 @@ export function wrapShoot(transaction, shootId) {
 export function undoWrap(transaction, shootId) {
   const endedMealIds = selectDeviceValues(transaction.state, MEALS_ENDED_IN_WRAP_MINUTE);
   return saveTransition(transaction, shootId, (shoot, now) =>
-    transitions.undoWrap(shoot, now, { reopensMeal: !(shootId in endedMealIds) }),
+    transitions.undoWrap(shoot, now, { shouldReopenMeal: !(shootId in endedMealIds) }),
   );
 }
 

@@ -2,15 +2,13 @@
 // identity from minute to minute while its Days keep theirs.
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
-import { getDayPay } from '../../domain/pay/dayPay';
-import { isPaidDay } from '../../domain/payments/checkStatus';
+import { isDayNeedingTimes, isPaidDay } from '../../domain/payments/checkStatus';
 import {
   getActiveDateRange,
   hasOpenClock,
   isUpcomingShoot,
   isWorkedShoot,
   isWrappedToday,
-  needsTimes,
 } from '../../domain/shoots/shootStatus';
 
 function createDayFilter(selectSourceDays, isMatch) {
@@ -19,7 +17,7 @@ function createDayFilter(selectSourceDays, isMatch) {
   );
 }
 
-/** Leaves out the years of Days that are too old to be running. */
+/** Returns the Days from the first date on which a shoot can still be running. */
 const selectRecentAndFutureDays = createSelector(
   [selectDays, (_state, { today }) => getActiveDateRange(today).firstDate],
   (days, firstDate) => days.slice(days.findLastIndex(({ shoot }) => shoot.date < firstDate) + 1),
@@ -30,7 +28,7 @@ const selectOlderDays = createListSelector(
   (days, laterDays) => days.slice(0, days.length - laterDays.length),
 );
 
-// Their status does not depend on `now`, so neither a tick nor a recent day's edit reads them.
+// An older Day's status ignores `now`, so this is not recomputed each minute or on a recent edit.
 const selectOlderWorkedDays = createSelector([selectOlderDays, selectToday], (days, today) =>
   days.filter(({ shoot }) => isWorkedShoot(shoot, { today })),
 );
@@ -56,14 +54,11 @@ export const selectUpcomingDays = createDayFilter(selectRecentAndFutureDays, ({ 
 );
 
 /** Returns the unpaid past Days whose times are missing, only planned or invalid. */
-export const selectDaysNeedingTimes = createDayFilter(
-  selectOwedDays,
-  (day, clock) => needsTimes(day.shoot, clock) || getDayPay(day).basis === 'invalid',
-);
+export const selectDaysNeedingTimes = createDayFilter(selectOwedDays, isDayNeedingTimes);
 
 /**
  * Returns the Days whose pay clock is running or counting down, by ascending call. While a shoot
- * runs past midnight its date counts as today, so the next day's opens only shortly before call.
+ * runs past midnight, its date is used as `today`, so the next clock opens only 3 hours before call.
  */
 export const selectOpenClockDays = createListSelector(
   [selectUpcomingDays, selectArgument],
@@ -79,7 +74,7 @@ export const selectDaysWrappedToday = createDayFilter(
   ({ shoot }, clock) => isWrappedToday(shoot, clock),
 );
 
-/** Returns the first booked Day whose pay clock has not opened, or null. A day off has no call. */
+/** Returns the first booked Day, other than a paid day off, whose clock is not open, or null. */
 export const selectNextCallDay = createSelector(
   [selectUpcomingDays, selectOpenClockDays],
   (days, openDays) =>

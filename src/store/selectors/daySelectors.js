@@ -68,7 +68,7 @@ function reuseUnchangedDay(day) {
 
 /**
  * Returns every Day, canceled ones and holds included, by ascending date and call time. A Day keeps
- * its identity until one of its records changes. A shoot whose production has not arrived is hidden.
+ * its identity until one of its records changes. It omits a shoot whose production is not stored.
  */
 export const selectDays = createSelector(
   [

@@ -1,9 +1,12 @@
 import { createSelector, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
-import { groupHolds } from '../../domain/shoots/holds';
+import { findDueHold, groupHolds } from '../../domain/shoots/holds';
 
 /** `(state, clock)`: see `groupHolds`. */
 export const selectHolds = createSelector([selectDays, selectToday], groupHolds);
+
+/** `(state, clock)`: see `findDueHold`. */
+export const selectDueHold = createSelector([selectHolds, selectToday], findDueHold);
 
 /** Returns the Hold that contains a shoot, or undefined. */
 export function selectShootHold(state, clock, shootId) {

@@ -18,7 +18,7 @@ const PAY_OPTIONS = [
   { name: 'full', cancellationPayPct: 100, icon: 'cash-outline', tone: 'success' },
 ];
 
-/** Cancels a Day, or changes a canceled one's pay, by asking how much is still owed. */
+/** Cancels a Day with the selected cancellation pay, or changes that pay on a canceled Day. */
 export function CancellationSheet({ day, onSaved, onClose }) {
   const { t } = useTranslation();
   const { cancelShoot } = useActions();

@@ -9,7 +9,7 @@ import { PayClockCard } from '../../clock/PayClockCard';
 import { CallCard } from '../CallCard';
 import { HoldCard } from '../holds/HoldCard';
 
-/** The cards that lead a shoot's screen: its hold, pay clock, call or total. */
+/** The first cards of a shoot's screen: its hold, pay clock, call or total. */
 export function DayOverview({ day }) {
   const { shoot } = day;
   const hold = useClockSelector((state, clock) => selectShootHold(state, clock, shoot.id));

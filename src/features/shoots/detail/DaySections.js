@@ -11,7 +11,7 @@ import { ShootFilesSection } from '../../files/ShootFilesSection';
 import { AdjustmentsSection } from '../../pay/items/AdjustmentsSection';
 import { ZoneCard } from '../../zone/ZoneCard';
 
-/** Before wrap, what the actor needs on set comes first. */
+/** The sections of a shoot before wrap, starting with the weather and the zone. */
 export function UpcomingDaySections({ day, hasClock }) {
   const { weather } = useServices();
   const { shoot, production } = day;
@@ -32,7 +32,7 @@ export function UpcomingDaySections({ day, hasClock }) {
   );
 }
 
-/** After wrap, the voucher and receipts come first. */
+/** The sections of a shoot after wrap, starting with the voucher and the expenses. */
 export function PastDaySections({ day }) {
   const { t } = useTranslation();
   const { shoot, production } = day;

@@ -35,7 +35,7 @@ function describeMeals(mealBreaks, isCompact) {
   return isCompact ? formatClockTime(start) : formatClockRange(start, end);
 }
 
-/** A Day's gross and payment status, with its times, or above the card that asks for them. */
+/** A Day's gross, payment status and times. Times that are not final get a `DayTimesCard`. */
 export function DayTotalCard({ day }) {
   const { fontScale } = useWindowDimensions();
   const { shoot } = day;

@@ -44,8 +44,8 @@ function selectDeletionMessage(state, { shoot, production }) {
 }
 
 /**
- * Asks first, naming what is deleted with the shoot. For a check's only day it also asks whether to
- * delete that check.
+ * Opens a confirmation that lists the records deleted with the shoot. If a payment covers only this
+ * shoot, it also offers to delete that payment.
  * @param {{ onDelete: (options: { deletesPayments: boolean }) => Promise<unknown> }} props
  */
 export function DeleteShootButton({ day, onDelete }) {
@@ -80,7 +80,7 @@ function DeletionSheet({ day, onDelete, onClose }) {
     (state, clock) => selectOwedCheck(state, clock, shootId) !== null,
   );
 
-  async function deleteAndLeave(options) {
+  async function confirmDeletion(options) {
     onClose();
     const isDeleted = await saveChange(() => onDelete(options), t('shoots.detail.deleted'));
     if (isDeleted && !isDetailPane) {
@@ -103,14 +103,14 @@ function DeletionSheet({ day, onDelete, onClose }) {
           <Button
             variant="danger"
             label={t('shoots.deletion.withCheck', { count: checkCount })}
-            onPress={() => deleteAndLeave({ deletesPayments: true })}
+            onPress={() => confirmDeletion({ deletesPayments: true })}
           />
         </>
       )}
       <Button
         variant="danger"
         label={checkCount > 0 ? t('shoots.deletion.withoutCheck') : t('common.delete')}
-        onPress={() => deleteAndLeave({ deletesPayments: false })}
+        onPress={() => confirmDeletion({ deletesPayments: false })}
       />
       <Button variant="secondary" label={t('shoots.cancellation.keep')} onPress={onClose} />
     </Sheet>

@@ -10,7 +10,7 @@ import { EqualRow } from '../../../components/layout/EqualRow';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { useToday } from '../../../hooks/useToday';
 
-/** Leads the screen of a day that is on hold. */
+/** The first card on the screen of a shoot that is on hold. */
 export function HoldCard({ hold }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 
-/** A `ListRow` for a Hold, with the buttons that settle all of its days. */
+/** A `ListRow` for a Hold, with the buttons that book or release all of its days. */
 export function HoldRow({ hold, onPress }) {
   const today = useToday();
   const { isCompact } = useBreakpoints();

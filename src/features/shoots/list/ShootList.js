@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProductionResults } from './ProductionResults';
 import { buildShootSections, createFilterMatcher } from './shootSections';
 import { createDayMatcher } from '../../../common/shoots/shootSearch';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { CardList } from '../../../components/layout/CardList';
 import { NoMatchesState } from '../../../components/NoMatchesState';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
 import { getMonth } from '../../../domain/dates';
+import { createSearchMatcher } from '../../../domain/text';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
@@ -19,6 +21,7 @@ import {
   selectDays,
   selectDaysNeedingTimes,
   selectHolds,
+  selectPastProductions,
   selectShootHold,
   selectUpcomingDays,
 } from '../../../store/selectors';
@@ -26,7 +29,9 @@ import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
 import { DayListRow } from '../DayListRow';
 import { HoldRow } from '../holds/HoldRow';
+import { ProductionLink } from '../ProductionLink';
 
+const MAX_RESULT_COUNT = 3;
 const STATUS_FILTERS = ['upcoming', 'wrapped', 'canceled'];
 
 function getItemId(dayOrHold) {
@@ -101,6 +106,28 @@ export function ShootList({ initialFilter = 'all', query, selectedId, onClearQue
         onRefresh={syncNow}
       />
     </>
+  );
+}
+
+/** Links to the latest productions whose titles match `query`. */
+function ProductionResults({ query }) {
+  const { t } = useTranslation();
+  const matchesQuery = createSearchMatcher(query);
+  const results = useStore(selectPastProductions)
+    .filter(({ searchText }) => matchesQuery(searchText))
+    .slice(0, MAX_RESULT_COUNT);
+
+  if (results.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('shoots.list.sections.productions')}>
+      <RowGroup>
+        {results.map(({ production }) => (
+          <ProductionLink key={production.id} production={production} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

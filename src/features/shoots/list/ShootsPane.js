@@ -15,7 +15,7 @@ function selectShootsView(state) {
   return selectDeviceValues(state, VIEW_SETTING.name)[VIEW_SETTING.id] ?? 'list';
 }
 
-/** The list or the month, as this device last chose. A search or `initialFilter` shows the list. */
+/** Renders the device's saved view, list or month. A search or `initialFilter` forces the list. */
 export function ShootsPane({ initialFilter, selectedId, onSelect }) {
   const { setDeviceValue } = useActions();
   const saveChange = useSave();

@@ -22,7 +22,7 @@ export function ShootsScreen() {
   // Each link from Home has a new `needsTimesAt`, which resets the search and the filter.
   const { needsTimesAt } = useLocalSearchParams();
   const [selectedId, setSelectedId] = useState(null);
-  const shownId = useClockSelector((state, clock) => {
+  const activeId = useClockSelector((state, clock) => {
     const day =
       selectDay(state, selectedId) ??
       selectUpcomingDays(state, clock)[0] ??
@@ -30,13 +30,13 @@ export function ShootsScreen() {
     return day?.shoot.id;
   });
 
-  const detailId = isWide ? shownId : undefined;
-  // The default selection is stored, so the pane stays on a shoot that is then wrapped or canceled.
+  const detailId = isWide ? activeId : undefined;
+  // Stores the default selection, so the detail pane does not change when that shoot is wrapped.
   if (detailId && detailId !== selectedId) {
     setSelectedId(detailId);
   }
 
-  if (shownId === undefined) {
+  if (activeId === undefined) {
     return <NoShootsScreen />;
   }
   return (

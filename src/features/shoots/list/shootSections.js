@@ -44,13 +44,13 @@ export function createFilterMatcher(filter, { upcomingDays, daysNeedingTimes }) 
 }
 
 /**
- * Returns the `CardList` sections for ascending `days`: what is ahead, soonest first, then each past
+ * Returns the `CardList` sections for ascending `days`: upcoming days, earliest first, then each past
  * month, latest first. An item is a Day or a Hold.
  * @param {{ upcomingDays: Set<object>, holds: object[], today: string }} context
  */
 export function buildShootSections(days, { upcomingDays, holds, today }) {
   const otherDays = days.filter((day) => !upcomingDays.has(day) && !isOnHold(day.shoot));
-  const isCanceledAhead = ({ shoot }) => shoot.isCanceled && shoot.date > today;
+  const isFutureCancellation = ({ shoot }) => shoot.isCanceled && shoot.date > today;
   return [
     buildSection(
       'passedHolds',
@@ -64,9 +64,9 @@ export function buildShootSections(days, { upcomingDays, holds, today }) {
       'holds',
       holds.filter((hold) => !hold.isPassed),
     ),
-    buildSection('canceled', otherDays.filter(isCanceledAhead)),
+    buildSection('canceled', otherDays.filter(isFutureCancellation)),
     ...buildMonthSections(
-      otherDays.filter((day) => !isCanceledAhead(day)),
+      otherDays.filter((day) => !isFutureCancellation(day)),
       today,
     ),
   ];
