@@ -4,7 +4,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { getDateInZone } from '../src/domain/dates';
 import { assertFileSize, readImportFile } from '../src/domain/import/file/readImportFile';
 import { ImportError } from '../src/domain/import/ImportError';
-import { getDefaultAnswers, planImport } from '../src/domain/import/planImport';
+import { getDefaultImportConfig, planImport } from '../src/domain/import/planImport';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../src/domain/recordDefaults';
 import { describeFileError, describeRowProblem } from '../src/features/import/describeImport';
 import { createEmptyState } from '../src/store/state';
@@ -30,7 +30,7 @@ async function previewImport(filePath) {
   assertFileSize(statSync(filePath).size);
   const file = await readImportFile(readFileSync(filePath));
   const now = Date.now();
-  const plan = await planImport(file, getDefaultAnswers(file.tables, ACCOUNT), {
+  const plan = await planImport(file, getDefaultImportConfig(file.tables, ACCOUNT), {
     account: ACCOUNT,
     clock: { now, today: getDateInZone(now, ACCOUNT.timeZone) },
   });

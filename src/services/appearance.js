@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native';
 
 export const appearance = {
-  /** Themes what the platform draws for the app, such as pickers and share sheets. */
+  /** Applies `theme` to native UI, such as pickers and share sheets. */
   setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

@@ -2,8 +2,8 @@ import { createEmitter } from './createEmitter';
 import { isNewPurchase } from '../domain/account/membership';
 
 /**
- * Billing through the checkout page that the server names. Only the subscription that the server
- * reports afterwards decides whether a purchase happened.
+ * Implements Billing with the server's `checkoutUrl`. A purchase counts only if the subscription
+ * that the server returns after the checkout has changed.
  * @param {object} dependencies
  * @param {(checkout: {checkoutUrl: string, planId: string, userId: string}) => Promise<void>}
  *   dependencies.openCheckout Resolves when the user has left the checkout page.
@@ -34,7 +34,7 @@ export function createCheckoutBilling({ fetchPlans, fetchAccount, openCheckout }
         return 'unavailable';
       }
       await openCheckout({ checkoutUrl, planId, userId: account.id });
-      // An abandoned checkout cannot be told from a payment whose event is late.
+      // An unchanged subscription is 'pending': the billing event may not have arrived yet.
       return refreshSubscription().then(
         (subscription) =>
           isNewPurchase(account.subscription, subscription) ? 'purchased' : 'pending',

@@ -20,7 +20,7 @@ import { getDateInZone, getTimestamp } from '../domain/dates';
 
 const EVENT_NOT_FOUND_CODE = Platform.OS === 'ios' ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND';
 
-// Read-only calendars, such as holidays, hold no shoot.
+// Excludes read-only calendars, such as holidays, which cannot contain an exported shoot.
 async function listWritableCalendars() {
   const calendars = await getCalendarsAsync(EntityTypes.EVENT);
   return calendars.filter(({ allowsModifications }) => allowsModifications);
@@ -67,7 +67,7 @@ function buildDetails(event) {
   // The text fields of an event are not nullable on iOS.
   const details = { ...event, location: event.location ?? '', notes: event.notes ?? '' };
   if (Platform.OS === 'android') {
-    // It would otherwise end in the device's zone.
+    // Without `endTimeZone`, Android uses the device's zone for the end time.
     return { ...details, endTimeZone: event.timeZone };
   }
   return event.allDay ? { ...details, ...buildIosAllDayTimes(event) } : details;

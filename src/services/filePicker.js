@@ -21,7 +21,7 @@ const MULTIPLE_PHOTO_OPTIONS = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-// A picker's own size is optional, and can be that of the photo before compression.
+// Reads the size from the file, because a picker's size can be missing or precede compression.
 function describeAsset({ uri, name, fileName, mimeType }) {
   const file = new File(uri);
   return {
@@ -52,12 +52,12 @@ export const filePicker = {
     const options = isSquare ? SQUARE_CROP_OPTIONS : MULTIPLE_PHOTO_OPTIONS;
     return describeResult(await launchImageLibraryAsync(options));
   },
-  /** Resolves, once, with the photos of a picker during which Android destroyed the activity. */
+  /** Returns, once, the photos picked while Android had destroyed the app's activity. */
   async getPendingPhotos() {
     const result = await getPendingResultAsync();
     return result ? describeResult(result) : [];
   },
-  // Android's providers label a CSV with any of several types, so no filter admits them all.
+  // Accepts every MIME type, because Android's providers report many different ones for a CSV.
   async pickImportFile() {
     return describeResult(await getDocumentAsync({ type: '*/*' }));
   },

@@ -2,12 +2,18 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 
-import {
-  ACCOUNT_CACHE_DIRECTORY_NAMES,
-  DOWNLOAD_DIRECTORY_NAME,
-  EXPORT_DIRECTORY_NAME,
-} from './cacheDirectories';
 import { detectMimeType, FILE_HEADER_BYTES } from '../domain/files';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+
+// The cache subdirectories that contain account data. The last two belong to Expo's pickers.
+const ACCOUNT_CACHE_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  DOWNLOAD_DIRECTORY_NAME,
+  'ImagePicker',
+  'DocumentPicker',
+];
 
 const HTTP_OK = 200;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -131,7 +137,7 @@ export const fileSystem = {
   readBytes: (uri) => new File(uri).bytes(),
   deleteFile: async (path) => deleteIfExists(getFile(path)),
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
-  // The rest of the cache holds fonts and other files that the running app still reads.
+  // Keeps the other cache directories, which contain fonts that the running app still reads.
   async deleteCachedCopies() {
     for (const name of ACCOUNT_CACHE_DIRECTORY_NAMES) {
       deleteIfExists(new Directory(Paths.cache, name));

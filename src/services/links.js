@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 const EXTENSION_PATTERN = /(?:ext[a-z]*|x|[#,;])\W*(\d[\d,;#*]*)\W*$/i;
 
-// The number keeps the form it was typed in: the dialer knows the country better than the app.
+// Adds no country code, because the dialer resolves a national number from the device's region.
 function splitPhone(phone) {
   const [number, extension] = phone.split(EXTENSION_PATTERN);
   return { number: parseIncompletePhoneNumber(number), extension };

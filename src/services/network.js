@@ -9,7 +9,7 @@ export function createNetwork() {
   appState.onForeground(refresh);
 
   return {
-    // `isConnected` is null while unknown; a request is then worth trying.
+    // `isConnected` is null while the state is unknown, which counts as online.
     subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
 }

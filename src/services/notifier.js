@@ -38,7 +38,7 @@ function getAlarmOptions(isExact) {
   return { alarmManager: { type } };
 }
 
-/** Only Android 12 and later can deny it. */
+/** Returns 'granted' or 'denied'. Only Android 12 and later can deny exact alarms. */
 async function getExactAlarmPermission() {
   const { android } = await notifee.getNotificationSettings();
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'denied' : 'granted';
@@ -92,7 +92,8 @@ export function createNotifier() {
     }
   }
 
-  // iOS reports the press that launched the app as an event. Android may report it both ways.
+  // iOS reports the press that launched the app as an event. Android may report it as an event
+  // and as the initial notification, so `openedIds` prevents a second emit.
   async function emitInitialNotification() {
     const initialNotification = await notifee.getInitialNotification();
     const id = initialNotification?.notification.id;

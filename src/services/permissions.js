@@ -1,6 +1,6 @@
 /**
  * Adapts the pair of permission functions of an Expo module. After one denial Android reports
- * the status "denied" although it can still prompt, so `canAskAgain` decides, not `status`.
+ * the status "denied" although it can still prompt, so this reads `canAskAgain` instead.
  */
 export function createPermission({ getResponse, requestResponse }) {
   return {

@@ -7,7 +7,7 @@ import {
 
 import { storage } from './storage';
 
-// A token refresh can finish after the phone locks, and a backup must not copy a session.
+// Writable while the phone is locked, for a token refresh in progress, and excluded from backups.
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const getMarkerKey = (key) => `device:secureItem:${key}`;

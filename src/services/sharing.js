@@ -12,7 +12,7 @@ export const sharing = {
   shareExportFile,
   /** `content` is text or a Uint8Array. */
   async shareFile({ name, mimeType, content }) {
-    // Bytes, because the conversion to a native string can drop a byte-order mark.
+    // Encodes text here, because the conversion to a native string can drop a byte-order mark.
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     const uri = await fileSystem.writeExportFile(name, (writeBytes) => writeBytes(bytes));
     await shareExportFile(uri, mimeType);

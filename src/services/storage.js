@@ -18,7 +18,7 @@ export function deleteLegacyDatabases() {
   if (Platform.OS !== 'android' || !getDatabaseFile(ORIGINAL_DATABASE_NAME).exists) {
     return;
   }
-  // The original goes last, so that an interrupted deletion runs again.
+  // Deletes the original last: while it exists, the next launch retries an interrupted deletion.
   [COPIED_DATABASE_NAME, ORIGINAL_DATABASE_NAME]
     .flatMap((name) => DATABASE_FILE_SUFFIXES.map((suffix) => getDatabaseFile(name + suffix)))
     .filter((file) => file.exists)

@@ -1,4 +1,4 @@
-import { splitPlan } from '../../src/domain/import/splitPlan';
+import { splitPlan } from '../../src/domain/import/planImport';
 import { getImportAccount } from '../../src/features/import/getImportAccount';
 import {
   findOrCreateProduction,

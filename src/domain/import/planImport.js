@@ -1,5 +1,6 @@
 import { listMissingFields } from './file/columns';
 import { ImportError } from './ImportError';
+import { deriveId } from '../derivedId';
 import { planBackup } from './plan/planBackup';
 import { planTable } from './plan/planTable';
 import { summarizeRecords } from './plan/summarizeRecords';
@@ -8,7 +9,7 @@ import { detectDateOrder } from './rows/dateCells';
 import { getDefaultRoleType } from '../shoots/shootDefaults';
 
 /**
- * @typedef {object} Answers What the actor can change in the preview of a spreadsheet.
+ * @typedef {object} ImportConfig What the actor can change in the preview of a spreadsheet.
  * @property {number} tableIndex
  * @property {Object<string, ?number>} columns
  * @property {boolean} isDayFirst
@@ -32,21 +33,24 @@ import { getDefaultRoleType } from '../shoots/shootDefaults';
  */
 
 const CHUNK_SIZE = 100;
-// The calls of `mapInChunks` for a spreadsheet. A JSON export makes fewer.
+// The number of `mapInChunks` calls for a spreadsheet, which scales the progress fraction.
 const PASS_COUNT = 6;
+const MIN_BATCH_SIZE = 100;
+// Each batch makes the open screens read every record again, so the batch count is bounded.
+const MAX_BATCH_COUNT = 20;
 
 export const DATE_FIELDS = ['date', 'datePaid', 'statusDate'];
 
-/** Returns the answers that follow from a choice of `columns`. */
-export function getColumnAnswers(table, columns) {
+/** Returns `columns` with the date order detected in its date columns. */
+export function getColumnConfig(table, columns) {
   const dateCells = DATE_FIELDS.flatMap((field) =>
     table.rows.map(({ cells }) => cells[columns[field]] ?? ''),
   );
   return { columns, ...detectDateOrder(dateCells) };
 }
 
-/** Returns the default Answers for one of `tables`: by default the first that can be imported. */
-export function getDefaultAnswers(tables, account, selectedIndex) {
+/** Returns the default ImportConfig for one of `tables`: by default the first that can be imported. */
+export function getDefaultImportConfig(tables, account, selectedIndex) {
   if (tables.length === 0) {
     return null;
   }
@@ -60,7 +64,7 @@ export function getDefaultAnswers(tables, account, selectedIndex) {
   };
   return {
     tableIndex,
-    ...getColumnAnswers(table, table.columns),
+    ...getColumnConfig(table, table.columns),
     arePaid: true,
     restoresDeleted: false,
     roleType: parseRoleCell(table.title) ?? getDefaultRoleType(history),
@@ -90,16 +94,35 @@ function createChunkedMapper(reportProgress) {
  */
 export async function planImport(
   { tables, backup },
-  answers,
+  config,
   { account, clock, reportProgress = () => {} },
 ) {
-  const [missingField] = backup ? [] : listMissingFields(answers.columns);
+  const [missingField] = backup ? [] : listMissingFields(config.columns);
   if (missingField) {
     throw new ImportError(`${missingField}_column_missing`);
   }
-  const options = { ...answers, account, clock, mapInChunks: createChunkedMapper(reportProgress) };
+  const options = { ...config, account, clock, mapInChunks: createChunkedMapper(reportProgress) };
   const plan = backup
     ? await planBackup(backup, options)
-    : await planTable(tables[answers.tableIndex], options);
+    : await planTable(tables[config.tableIndex], options);
   return { ...plan, ...(await summarizeRecords(plan.records, options)) };
+}
+
+/** Splits a Plan into the batches of the `importBatch` action, in writing order. */
+export function splitPlan({ records, profileChanges }) {
+  const items = Object.entries(records).flatMap(([collection, collectionRecords]) =>
+    collectionRecords.map((record) => ({ collection, record })),
+  );
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(items.length / MAX_BATCH_COUNT));
+  const batches = Array.from({ length: Math.ceil(items.length / batchSize) }, (_batch, index) => ({
+    items: items.slice(index * batchSize, (index + 1) * batchSize),
+  }));
+  return Object.keys(profileChanges).length > 0
+    ? [...batches, { items: [], profileChanges }]
+    : batches;
+}
+
+/** A rerun of an interrupted import gets the same id, so that one undo reverses both runs. */
+export function deriveImportId({ fileName, sizeBytes, config }) {
+  return deriveId(fileName, sizeBytes, config?.tableIndex);
 }

@@ -2,7 +2,7 @@ import { selectDeviceValues } from '../../store/selectors';
 
 const PERMISSION_NAME = 'alertPermission';
 
-/** The reconciler shows the permission prompt outside React, and publishes the answer here. */
+/** Returns true if `resolvePermission` last found the notification permission denied. */
 export function selectIsPermissionDenied(state) {
   return Boolean(selectDeviceValues(state, PERMISSION_NAME).isDenied);
 }

@@ -25,10 +25,10 @@ import { createRetryingTask } from '../../sync/createRetryingTask';
 
 // iOS keeps only 64 pending notifications.
 const MAX_NOTIFICATION_COUNT = 50;
-// Old work that arrives without a pause this long is one batch, such as an import, with one alert.
+// Overdue checks that are added less than this far apart, as by an import, share one alert.
 const BATCH_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
-// One queue for each notifier, so that a sign-out cancels what a run in progress still schedules.
+// Serializes operations per notifier, so that a sign-out's cancellation follows a run in progress.
 const getNotifierQueue = weakMapMemoize(() => createSerialQueue());
 
 const selectPlanInputs = createSelector(
@@ -59,7 +59,8 @@ async function saveAlertLog(storage, alertLog, storedLog) {
 export function startAlertReconciler({ store, actions, services, onFailure }) {
   const { notifier, storage, appState, getTimeZone } = services;
   const task = createRetryingTask(runReconciliation, () => true);
-  // What this reconciler has scheduled, by id. The system may have dropped anything older.
+  // Notifications scheduled since launch, by id. Earlier ones are scheduled again, because the
+  // system may have dropped them.
   const scheduledNotifications = new Map();
   let plannedInputs = null;
   let hasPlanned = false;
@@ -67,7 +68,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
   let isStopped = false;
   let hasFailed = false;
 
-  /** Returns null while a payment may still arrive: with the next page, or the sync at launch. */
+  /** Returns null during the launch sync or a partial pull, when payments may be missing. */
   function findPlanInputs() {
     const state = store.getState();
     const isDeferred =
@@ -113,7 +114,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     const plannedIds = [...alerts, ...reminders].map(({ id }) => id);
     await cancelObsoleteNotifications(plannedIds, { storedLog, alertLog, now });
 
-    // Stored first, so that a failed write cannot repeat an immediate alert.
+    // Saves the log before displaying an alert, so that a failed write cannot cause a duplicate.
     await saveAlertLog(storage, alertLog, storedLog);
     for (const alert of alerts.filter(({ timestamp }) => timestamp === now)) {
       await scheduleNotification(alert, describeAlert(alert)).catch(async (error) => {
@@ -128,7 +129,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
       batchEndTimestamp = now + BATCH_TIMEOUT_MS;
     }
 
-    // As part of the content, a change of this permission schedules the reminders again.
+    // `isExact` is part of the compared content, so a permission change reschedules the reminders.
     const isExact = (await notifier.getExactAlarmPermission()) === 'granted';
     for (const reminder of reminders) {
       await scheduleNotification(reminder, { ...describeReminder(reminder, timeZone), isExact });
@@ -145,7 +146,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
 
   async function reconcileNotifications() {
     const isGranted = await resolvePermission({ notifier, actions, isPermissionNeeded });
-    // Read after the prompt, which can stay open for any time.
+    // Reads the inputs after the permission prompt, because the store can change while it is open.
     const inputs = findPlanInputs();
     plannedInputs = inputs;
     hasPlanned ||= inputs !== null;

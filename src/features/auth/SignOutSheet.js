@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { describeUnsyncedItems } from './describeUnsyncedItems';
+import { describeUnsyncedItems } from '../../common/account/describeUnsyncedItems';
 import { useSignOut } from '../../common/account/useSignOut';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';

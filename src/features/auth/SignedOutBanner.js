@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeUnsyncedItems } from './describeUnsyncedItems';
+import { describeUnsyncedItems } from '../../common/account/describeUnsyncedItems';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';

@@ -1,9 +1,34 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
+import { selectCalendarLinks } from './calendarLinks';
 import { useAddToCalendar } from './useAddToCalendar';
-import { useIsInCalendar } from './useIsInCalendar';
 import { Button } from '../../components/Button';
+import { useServices } from '../../context/ServicesContext';
+import { useStore } from '../../hooks/useStore';
+
+/** Returns true if the shoot's event exists. Rechecks on foreground: another app can delete it. */
+function useIsInCalendar(shootId) {
+  const { appState, calendar } = useServices();
+  const eventId = useStore((state) => selectCalendarLinks(state)[shootId]?.calendarEventId);
+  const [missingEventId, setMissingEventId] = useState(null);
+
+  useEffect(() => {
+    if (!eventId) {
+      return undefined;
+    }
+    async function checkEvent() {
+      // `hasEvent` rejects without the permission. The next press then shows CalendarDeniedSheet.
+      const hasEvent = await calendar.hasEvent(eventId).catch(() => false);
+      setMissingEventId(hasEvent ? null : eventId);
+    }
+    checkEvent();
+    return appState.onForeground(checkEvent);
+  }, [appState, calendar, eventId]);
+
+  return Boolean(eventId) && eventId !== missingEventId;
+}
 
 export function AddToCalendarButton({ shootId }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { selectDeviceValues } from '../../store/selectors';
  */
 export const CALENDAR_LINKS = 'calendarLinks';
 
-/** The link of a canceled or deleted shoot, whose event returns if the shoot does. */
+/** The link of a canceled or deleted shoot. Restoring the shoot creates its event again. */
 export const REMOVED_EVENT_LINK = { calendarEventId: null, content: null };
 
 export function selectCalendarLinks(state) {

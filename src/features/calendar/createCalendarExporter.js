@@ -14,10 +14,10 @@ import { createSerialQueue } from '../../store/createSerialQueue';
 import { selectDay } from '../../store/selectors';
 
 const SEARCH_RADIUS_MS = 366 * MS_PER_DAY;
-// From midnight in UTC on a shoot's date, this contains its event in every zone.
+// A shoot's event lies within this radius of UTC midnight on its date, in every time zone.
 const SHOOT_SEARCH_RADIUS_MS = 3 * MS_PER_DAY;
 
-// Every save checks every link.
+// Memoized, because each store change compares every link with its day.
 const isLinkCurrent = weakMapMemoize((link, day) => isEqual(link.content, getEventContent(day)));
 
 /** Writes shoots to the device's calendar one operation at a time, so none gets two events. */
@@ -47,7 +47,7 @@ export function createCalendarExporter({ store, actions }, calendar) {
     return ids.filter((_id, index) => existenceFlags[index]);
   }
 
-  /** Finds an event that the search misses: one outside its range, or without a mark. */
+  /** Finds the shoot's event if it is outside SEARCH_RADIUS_MS or has no marker. */
   async function findEventOnDate(content) {
     const events = await listEventsAround(Date.parse(content.times.date), SHOOT_SEARCH_RADIUS_MS);
     const linkedIds = Object.values(getLinks()).map((link) => link.calendarEventId);
@@ -65,7 +65,7 @@ export function createCalendarExporter({ store, actions }, calendar) {
     await saveLink(content.shootId, { calendarEventId: eventIds[0], content });
   }
 
-  /** Resolves with whether it had to create the event. */
+  /** Creates the event if none exists. Resolves with true if it created one. */
   async function ensureEvent(content) {
     const { shootId } = content;
     const eventId = (await findEventIds(shootId))[0] ?? (await findEventOnDate(content))?.id;
@@ -79,7 +79,7 @@ export function createCalendarExporter({ store, actions }, calendar) {
     try {
       await saveLink(shootId, { calendarEventId, content });
     } catch (error) {
-      // The actor is told that adding failed.
+      // Rolls back the event, because the caller reports that the export failed.
       await calendar.deleteEvent(calendarEventId);
       throw error;
     }
@@ -95,7 +95,7 @@ export function createCalendarExporter({ store, actions }, calendar) {
       if (day && !day.shoot.isCanceled) {
         return link && isLinkCurrent(link, day) ? [] : [{ shootId, content: getEventContent(day) }];
       }
-      // Any other shoot belongs to another account, or has not arrived with its production.
+      // Keeps the event of an unknown shoot, which may be another account's or not fully pulled.
       const isRemoved = Boolean(day ?? store.getEntry('shoots', shootId)?.record.deletedAt);
       return isRemoved && link?.content !== null ? [{ shootId, content: null }] : [];
     });

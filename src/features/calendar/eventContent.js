@@ -4,14 +4,14 @@ import { getCalendarEventTimes } from '../../domain/shoots/calendarEvent';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 
-// An event's mark is its shoot's deep link, in the notes: the one field that both platforms have and
-// every calendar service keeps.
-const MARK_PREFIX = 'callwrap://shoot/';
-const MARK_PATTERN = new RegExp(`${MARK_PREFIX}([0-9a-f-]{36})`);
+// The marker that identifies an event's shoot is the shoot's deep link. It is stored in `notes`,
+// the only field that both platforms and every calendar service preserve.
+const MARKER_PREFIX = 'callwrap://shoot/';
+const MARKER_PATTERN = new RegExp(`${MARKER_PREFIX}([0-9a-f-]{36})`);
 
 /** Returns the id of the shoot that a stored event is marked with, or null. */
 export function findMarkedShootId({ notes }) {
-  return MARK_PATTERN.exec(notes)?.[1] ?? null;
+  return MARKER_PATTERN.exec(notes)?.[1] ?? null;
 }
 
 /** Returns everything that a Day's event depends on. Comparing it needs no time zone lookup. */
@@ -53,12 +53,12 @@ export function buildCalendarEvent(content) {
   return {
     title: isTentative ? i18n.t('calendar.event.holdTitle', { title }) : title,
     location,
-    notes: `${describeEvent(content)}\n${MARK_PREFIX}${shootId}`,
+    notes: `${describeEvent(content)}\n${MARKER_PREFIX}${shootId}`,
     ...getCalendarEventTimes(times),
   };
 }
 
-/** True when `storedEvent` is the event of `content` without its mark. */
+/** True when `storedEvent` is the event of `content` without the marker. */
 export function isUnmarkedCopy(storedEvent, content) {
   const { title, startDate } = buildCalendarEvent(content);
   return (

@@ -6,7 +6,7 @@ import { useProAccess } from '../../common/subscription/useProAccess';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 
-/** Backs the export buttons. While `isDenied`, the caller shows `CalendarDeniedSheet`. */
+/** Exports shoots to the calendar. While `isDenied`, the caller shows `CalendarDeniedSheet`. */
 export function useAddToCalendar() {
   const { t } = useTranslation();
   const { calendar, haptics } = useServices();

@@ -8,8 +8,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../hooks/useSession';
 
 /**
- * Keeps exported events equal to their shoots, whichever device changed them. It needs no Pro
- * access, because an outdated call time is worse than none. It subscribes to the store outside
+ * Keeps exported events equal to their shoots, whichever device changed them. It runs without
+ * Pro, so that no event shows an outdated call time. It subscribes to the store outside
  * React, so its caller does not render on a change.
  */
 export function useCalendarReconciliation() {

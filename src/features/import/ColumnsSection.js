@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shortenCell } from './describeImport';
+import { truncateCell } from './describeImport';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/overlay/OptionSheet';
@@ -9,23 +9,23 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { formatMediumDate } from '../../domain/dateFormat';
 import { listMissingFields } from '../../domain/import/file/columns';
-import { DATE_FIELDS, getColumnAnswers } from '../../domain/import/planImport';
+import { DATE_FIELDS, getColumnConfig } from '../../domain/import/planImport';
 import { parseDateCell } from '../../domain/import/rows/dateCells';
 
 const MAX_BADGE_LENGTH = 16;
 
 /** Shows which column fills each field, with a sample, and lets the actor choose another. */
-export function ColumnsSection({ table, answers, onChange }) {
+export function ColumnsSection({ table, config, onChange }) {
   const { t } = useTranslation();
   const [editedField, setEditedField] = useState(null);
   const [showsAllFields, setShowsAllFields] = useState(false);
-  const { columns, isDayFirst } = answers;
+  const { columns, isDayFirst } = config;
   const missingFields = listMissingFields(columns);
   const options = table.headers
     .map((header, index) => ({
       value: index,
-      label: shortenCell(header || t('importer.columns.unnamed', { number: index + 1 })),
-      hint: shortenCell(table.rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
+      label: truncateCell(header || t('importer.columns.unnamed', { number: index + 1 })),
+      hint: truncateCell(table.rows.find(({ cells }) => cells[index])?.cells[index] ?? ''),
     }))
     .filter(({ value, hint }) => hint || table.headers[value]);
   const allFields = Object.keys(columns);
@@ -38,22 +38,22 @@ export function ColumnsSection({ table, answers, onChange }) {
 
   function describeSample(field, text) {
     const date = DATE_FIELDS.includes(field) && parseDateCell(text, isDayFirst);
-    const spelledDate = date ? formatMediumDate(date) : text;
-    return spelledDate === text
+    const formattedDate = date ? formatMediumDate(date) : text;
+    return formattedDate === text
       ? text
-      : t('importer.columns.dateSample', { text, date: spelledDate });
+      : t('importer.columns.dateSample', { text, date: formattedDate });
   }
 
   function selectColumn(columnIndex) {
     const newColumns = { ...columns, [editedField]: columnIndex };
     const isDateField = DATE_FIELDS.includes(editedField);
-    onChange(isDateField ? getColumnAnswers(table, newColumns) : { columns: newColumns });
+    onChange(isDateField ? getColumnConfig(table, newColumns) : { columns: newColumns });
   }
 
   function renderField(field) {
     const option = options.find(({ value }) => value === columns[field]);
     const badgeProps = option
-      ? { label: shortenCell(option.label, MAX_BADGE_LENGTH) }
+      ? { label: truncateCell(option.label, MAX_BADGE_LENGTH) }
       : missingFields.includes(field) && { label: t('importer.columns.choose'), tone: 'primary' };
     return (
       <ListRow

@@ -4,7 +4,7 @@ import { ColumnsSection } from './ColumnsSection';
 import { describeFileError } from './describeImport';
 import { PlanCard } from './PlanCard';
 import { PlanNotices } from './PlanNotices';
-import { SampleChecks } from './SampleChecks';
+import { SamplePayments } from './SamplePayments';
 import { zRoleType } from '../../api/schemas';
 import { Banner } from '../../components/Banner';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -12,7 +12,7 @@ import { Select } from '../../components/form/Select';
 import { Section } from '../../components/Section';
 import { hasPaymentColumn } from '../../domain/import/file/columns';
 
-function Question({ label, ...chipGroupProps }) {
+function ChoiceSection({ label, ...chipGroupProps }) {
   return (
     <Section title={label}>
       <ChipGroup label={label} {...chipGroupProps} />
@@ -23,8 +23,8 @@ function Question({ label, ...chipGroupProps }) {
 /** @param {{ preview: object, isEmpty: boolean }} props `preview` is from `useImportPreview`. */
 export function ImportPreview({ preview, isEmpty }) {
   const { t } = useTranslation();
-  const { file, answers, plan, error, changeAnswers } = preview;
-  const table = file.tables[answers?.tableIndex];
+  const { file, config, plan, error, updateConfig } = preview;
+  const table = file.tables[config?.tableIndex];
   const isJobList = table?.format === 'jobs';
 
   return (
@@ -37,7 +37,7 @@ export function ImportPreview({ preview, isEmpty }) {
       {file.tables.length > 1 && (
         <Select
           label={t('importer.questions.sheet')}
-          value={answers.tableIndex}
+          value={config.tableIndex}
           options={file.tables.map(({ name, rows }, index) => ({
             value: index,
             label: name,
@@ -48,46 +48,46 @@ export function ImportPreview({ preview, isEmpty }) {
       )}
       {plan && <PlanNotices plan={plan} />}
       {plan?.deletedCount > 0 && (
-        <Question
+        <ChoiceSection
           label={t('importer.questions.deleted', { count: plan.deletedCount })}
           options={[
             { value: false, label: t('importer.questions.leaveOut') },
             { value: true, label: t('importer.questions.addAgain') },
           ]}
-          value={answers.restoresDeleted}
-          onChange={(restoresDeleted) => changeAnswers({ restoresDeleted })}
+          value={config.restoresDeleted}
+          onChange={(restoresDeleted) => updateConfig({ restoresDeleted })}
         />
       )}
-      {isJobList && !isEmpty && !hasPaymentColumn(answers.columns) && (
-        <Question
+      {isJobList && !isEmpty && !hasPaymentColumn(config.columns) && (
+        <ChoiceSection
           label={t('importer.questions.arePaid')}
           options={[
             { value: true, label: t('importer.questions.paid') },
             { value: false, label: t('importer.questions.unpaid') },
           ]}
-          value={answers.arePaid}
-          onChange={(arePaid) => changeAnswers({ arePaid })}
+          value={config.arePaid}
+          onChange={(arePaid) => updateConfig({ arePaid })}
         />
       )}
-      {isJobList && <ColumnsSection table={table} answers={answers} onChange={changeAnswers} />}
-      {table?.format === 'residuals' && !isEmpty && <SampleChecks records={plan.records} />}
+      {isJobList && <ColumnsSection table={table} config={config} onChange={updateConfig} />}
+      {table?.format === 'residuals' && !isEmpty && <SamplePayments records={plan.records} />}
       {plan?.defaultRoleCount > 0 && (
-        <Question
+        <ChoiceSection
           label={t('importer.questions.role')}
           options={zRoleType.options.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
-          value={answers.roleType}
-          onChange={(roleType) => changeAnswers({ roleType })}
+          value={config.roleType}
+          onChange={(roleType) => updateConfig({ roleType })}
         />
       )}
-      {answers?.hasNumericDates && (
-        <Question
+      {config?.hasNumericDates && (
+        <ChoiceSection
           label={t('importer.questions.dateOrder')}
           options={[
             { value: false, label: t('importer.questions.monthFirst') },
             { value: true, label: t('importer.questions.dayFirst') },
           ]}
-          value={answers.isDayFirst}
-          onChange={(isDayFirst) => changeAnswers({ isDayFirst })}
+          value={config.isDayFirst}
+          onChange={(isDayFirst) => updateConfig({ isDayFirst })}
         />
       )}
     </>

@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { describeFileError, describeMainContent } from './describeImport';
-import { ImportDone } from './ImportDone';
+import { describeContent, describeFileError, describeMainContent } from './describeImport';
 import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
-import { ImportStep } from './ImportStep';
-import { ProgressCard } from './ProgressCard';
 import { useImportPreview } from './useImportPreview';
 import { useImportWriter } from './useImportWriter';
+import { openDestination } from '../../common/navigation/openDestination';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { deriveId } from '../../domain/derivedId';
-import { splitPlan } from '../../domain/import/splitPlan';
+import { KeyAmount, KeyCard } from '../../components/KeyCard';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ProgressBar } from '../../components/ProgressBar';
+import { PERCENT } from '../../domain/arithmetic';
+import { deriveImportId, splitPlan } from '../../domain/import/planImport';
 import { useStore } from '../../hooks/useStore';
 import { selectImports } from '../../store/selectors';
 
@@ -23,8 +27,7 @@ export function ImportScreen() {
   const { task, runImport, undoImport } = useImportWriter();
   const imports = useStore(selectImports);
   const [outcome, setOutcome] = useState(null);
-  const { fileName, sizeBytes, file, plan, error, progress } = preview;
-  const tableIndex = preview.answers?.tableIndex;
+  const { fileName, file, plan, error, progress } = preview;
   const lastImport = imports.find(({ importId }) => importId === outcome?.importId);
   const batches = plan ? splitPlan(plan) : [];
   const canImport = batches.length > 0;
@@ -36,14 +39,13 @@ export function ImportScreen() {
   }
 
   async function confirmImport() {
-    // A second run of an interrupted import gets the same id, so that one undo removes both.
-    const importId = deriveId(fileName, sizeBytes, tableIndex);
+    const importId = deriveImportId(preview);
     const isComplete = await runImport({ importId, fileName }, batches);
     setOutcome({ importId, isComplete });
     if (isComplete) {
       preview.clearFile();
     } else {
-      preview.changeAnswers({});
+      preview.updateConfig({});
     }
   }
 
@@ -96,5 +98,57 @@ export function ImportScreen() {
         <ImportStart imports={imports} onUndo={undoImport} />
       )}
     </ImportStep>
+  );
+}
+
+function ImportDone({ pastImport, onChooseFile, onUndo }) {
+  const { t } = useTranslation();
+  const [label, href] =
+    pastImport.dayCount > 0 ? ['seeShoots', '/shoots'] : ['seePayments', '/payments'];
+
+  return (
+    <ImportStep
+      fileName={pastImport.fileName}
+      footer={<Button label={t(`importer.done.${label}`)} onPress={() => openDestination(href)} />}
+    >
+      <EmptyState
+        icon="checkmark"
+        tone="success"
+        title={t('importer.done.title', { content: describeContent(pastImport) })}
+        message={t('importer.done.message')}
+      />
+      <Button variant="secondary" label={t('importer.chooseAnother')} onPress={onChooseFile} />
+      <Button
+        variant="danger"
+        label={t('importer.undo.label')}
+        onPress={() => onUndo(pastImport)}
+      />
+    </ImportStep>
+  );
+}
+
+function ImportStep({ fileName, footer, children }) {
+  const { t } = useTranslation();
+  const header = <ScreenHeader isModal title={t('importer.title')} subtitle={fileName} />;
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      {children}
+    </ScrollScreen>
+  );
+}
+
+function ProgressCard({ label, progress }) {
+  const { t } = useTranslation();
+  const percent = Math.floor(progress * PERCENT);
+  return (
+    <KeyCard>
+      <View>
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {label}
+        </AppText>
+        <KeyAmount>{t('importer.percent', { percent })}</KeyAmount>
+      </View>
+      <ProgressBar label={label} percent={percent} trackColor="inverseContainer" />
+    </KeyCard>
   );
 }

@@ -44,7 +44,7 @@ function RowsNotice({ icon, tone, title, subtitle, hint, items, getRowProps }) {
   );
 }
 
-/** Says what an import leaves out or assumes. */
+/** Lists the row errors, warnings, duplicates and assumptions of `plan`. */
 export function PlanNotices({ plan }) {
   const { t } = useTranslation();
   const problems = [...plan.rowErrors, ...plan.rowWarnings];
@@ -57,14 +57,14 @@ export function PlanNotices({ plan }) {
   ].filter(({ count }) => count > 0);
 
   function getProblemProps(problem) {
-    const isLeftOut = plan.rowErrors.includes(problem);
+    const isExcluded = plan.rowErrors.includes(problem);
     return {
       title: t('importer.preview.row', { rowNumber: problem.rowNumber }),
       subtitle: describeRowProblem(problem),
       trailing: (
         <Badge
-          tone={isLeftOut ? 'error' : 'neutral'}
-          label={t(isLeftOut ? 'importer.preview.leftOut' : 'importer.preview.included')}
+          tone={isExcluded ? 'error' : 'neutral'}
+          label={t(isExcluded ? 'importer.preview.leftOut' : 'importer.preview.included')}
         />
       ),
     };

@@ -8,8 +8,8 @@ import { i18n } from '../../i18n';
 
 const MAX_CELL_LENGTH = 40;
 
-/** Returns a cell on one line, short enough to quote. */
-export function shortenCell(cell, maxLength = MAX_CELL_LENGTH) {
+/** Collapses whitespace in `cell` and truncates it to `maxLength` characters. */
+export function truncateCell(cell, maxLength = MAX_CELL_LENGTH) {
   const characters = [...cell.replace(/\s+/g, ' ')];
   return characters.slice(0, maxLength).join('') + (characters.length > maxLength ? '…' : '');
 }
@@ -25,7 +25,7 @@ export function describeFileError(error) {
 
 /** Returns the cause of a Plan's row error or warning. */
 export function describeRowProblem({ code, value = '' }) {
-  return i18n.t(`importer.rowProblems.${code}`, { value: shortenCell(value) });
+  return i18n.t(`importer.rowProblems.${code}`, { value: truncateCell(value) });
 }
 
 /** "137 days", or "2 checks" for an import without days. */

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getImportAccount } from './getImportAccount';
-import { waitForFrame } from './waitForFrame';
+import { yieldToEventLoop } from './yieldToEventLoop';
 import { useServices } from '../../context/ServicesContext';
 import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
 import { ImportError } from '../../domain/import/ImportError';
-import { getDefaultAnswers, planImport } from '../../domain/import/planImport';
+import { getDefaultImportConfig, planImport } from '../../domain/import/planImport';
 import { getClock } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
 
@@ -13,15 +13,15 @@ const EMPTY_PREVIEW = {
   fileName: null,
   sizeBytes: 0,
   file: null,
-  answers: null,
+  config: null,
   plan: null,
   error: null,
   progress: null,
 };
 
 /**
- * Reads a picked file and plans its import, again after each change of the answers. `progress` is a
- * fraction while it works, during which `plan` is the previous one.
+ * Reads a picked file and plans its import, again after each change of the config. `progress` is a
+ * fraction during that work and null otherwise. `plan` keeps its previous value until the work ends.
  */
 export function useImportPreview() {
   const { filePicker, fileSystem, getTimeZone } = useServices();
@@ -39,7 +39,7 @@ export function useImportPreview() {
 
   const getAccount = () => getImportAccount(store, getTimeZone());
 
-  /** Runs `task(updatePreview)`. A later task or leaving the screen ends it at its next update. */
+  /** Runs `task(updatePreview)`. `updatePreview` throws after a newer task or an unmount. */
   function startTask(task) {
     currentTaskRef.current = task;
     const mergeChanges = (changes) => setPreview((current) => ({ ...current, ...changes }));
@@ -48,7 +48,7 @@ export function useImportPreview() {
         throw new ImportError('superseded');
       }
       mergeChanges(changes);
-      return waitForFrame();
+      return yieldToEventLoop();
     }
     task(updatePreview).catch((error) => {
       if (currentTaskRef.current === task) {
@@ -57,9 +57,9 @@ export function useImportPreview() {
     });
   }
 
-  async function planFile(file, answers, updatePreview) {
-    await updatePreview({ file, answers, progress: 0 });
-    const plan = await planImport(file, answers, {
+  async function planFile(file, config, updatePreview) {
+    await updatePreview({ file, config, progress: 0 });
+    const plan = await planImport(file, config, {
       account: getAccount(),
       clock: getClock(getTimeZone),
       reportProgress: (progress) => updatePreview({ progress }),
@@ -76,22 +76,22 @@ export function useImportPreview() {
       const { name: fileName, sizeBytes, uri } = pickedFile;
       await updatePreview({ ...EMPTY_PREVIEW, fileName, sizeBytes, progress: 0 });
       assertFileSize(sizeBytes);
-      const file = await readImportFile(await fileSystem.readBytes(uri), waitForFrame);
-      await planFile(file, getDefaultAnswers(file.tables, getAccount()), updatePreview);
+      const file = await readImportFile(await fileSystem.readBytes(uri), yieldToEventLoop);
+      await planFile(file, getDefaultImportConfig(file.tables, getAccount()), updatePreview);
     });
   }
 
-  function changeAnswers(changes) {
+  function updateConfig(changes) {
     startTask((updatePreview) =>
-      planFile(preview.file, { ...preview.answers, ...changes }, updatePreview),
+      planFile(preview.file, { ...preview.config, ...changes }, updatePreview),
     );
   }
 
   return {
     ...preview,
     chooseFile,
-    changeAnswers,
-    selectTable: (index) => changeAnswers(getDefaultAnswers(tables, getAccount(), index)),
+    updateConfig,
+    selectTable: (index) => updateConfig(getDefaultImportConfig(tables, getAccount(), index)),
     clearFile: () => setPreview(EMPTY_PREVIEW),
   };
 }

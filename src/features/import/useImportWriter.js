@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeContent } from './describeImport';
-import { waitForFrame } from './waitForFrame';
+import { yieldToEventLoop } from './yieldToEventLoop';
 import { useConfirm } from '../../components/overlay/ConfirmProvider';
 import { useSave } from '../../components/overlay/useSave';
 import { useActions } from '../../hooks/useActions';
@@ -19,7 +19,7 @@ export function useImportWriter() {
     const isSaved = await saveChange(async () => {
       for (const [index, batch] of batches.entries()) {
         setTask({ label, progress: index / batches.length });
-        await waitForFrame();
+        await yieldToEventLoop();
         await writeBatch(batch);
       }
     }, successMessage);
@@ -32,7 +32,7 @@ export function useImportWriter() {
     return writeBatches({ label: t('importer.importing'), batches, writeBatch });
   }
 
-  /** Asks first. Takes a result of `selectImports`, and resolves with whether it was undone. */
+  /** Undoes a result of `selectImports` after confirmation. Resolves with true on success. */
   async function undoImport(pastImport) {
     const isConfirmed = await requestConfirmation({
       title: t('importer.undo.title'),

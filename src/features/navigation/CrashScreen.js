@@ -7,7 +7,7 @@ import { goBack } from '../../components/layout/goBack';
 import { TextButton } from '../../components/TextButton';
 import { StorageWriteError } from '../../store/StorageWriteError';
 
-/** Replaces what failed to load or render. `retry` tries it again. */
+/** Shows a load or render `error`, with a button that calls `retry`. */
 export function CrashScreen({ error, retry, children }) {
   const { t } = useTranslation();
   const messageName = error instanceof StorageWriteError ? 'storageFull' : 'message';

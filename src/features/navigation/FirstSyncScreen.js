@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UPGRADE_REQUIRED_CODE } from '../../api/ApiError';
+import { describeUnsyncedItems } from '../../common/account/describeUnsyncedItems';
 import { useSignOut } from '../../common/account/useSignOut';
 import { EmptyState } from '../../components/EmptyState';
 import { CenteredScreen } from '../../components/layout/CenteredScreen';
 import { ProgressBar } from '../../components/ProgressBar';
 import { TextButton } from '../../components/TextButton';
+import { PERCENT } from '../../domain/arithmetic';
 import { useSession } from '../../hooks/useSession';
+import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-
-const PERCENT_PER_WHOLE = 100;
 
 export function FirstSyncScreen() {
   const { t } = useTranslation();
@@ -43,10 +44,7 @@ export function FirstSyncScreen() {
         message={t('navigation.firstSync.message')}
       />
       <View style={styles.progress}>
-        <ProgressBar
-          label={t('navigation.firstSync.progressLabel')}
-          percent={progress * PERCENT_PER_WHOLE}
-        />
+        <ProgressBar label={t('navigation.firstSync.progressLabel')} percent={progress * PERCENT} />
       </View>
     </CenteredScreen>
   );
@@ -55,9 +53,9 @@ export function FirstSyncScreen() {
 /** Hidden while signing out would discard work that is not backed up. */
 function SignOutButton() {
   const { t } = useTranslation();
-  const { pendingCount, rejectedEntries, waitingFileIds, failedFileIds } = useSyncStatus();
+  const unsyncedItems = useStore(describeUnsyncedItems);
   const signOut = useSignOut();
-  if (pendingCount + rejectedEntries.length + waitingFileIds.length + failedFileIds.length > 0) {
+  if (unsyncedItems) {
     return null;
   }
   return <TextButton color="onSurfaceVariant" label={t('auth.signOut.action')} onPress={signOut} />;

@@ -1,12 +1,32 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
+import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { CrashScreen } from './CrashScreen';
-import { useAppFonts } from './useAppFonts';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
+import { fontFamilies } from '../../theme';
 import { useAlertReconciliation } from '../alerts/useAlertReconciliation';
+
+const FONT_ASSETS = {
+  ...Ionicons.font,
+  [fontFamilies.display]: Montserrat_700Bold,
+  [fontFamilies.displaySemiBold]: Montserrat_600SemiBold,
+  [fontFamilies.text]: Inter_400Regular,
+  [fontFamilies.textSemiBold]: Inter_600SemiBold,
+};
+
+/** Loads the bundled fonts. Returns true once loading has ended, successfully or not. */
+function useAppFonts() {
+  const [areLoaded, error] = useFonts(FONT_ASSETS);
+  return areLoaded || error !== null;
+}
 
 export function RootLayout() {
   const { retryLoad } = useClient();

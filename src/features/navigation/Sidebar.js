@@ -17,7 +17,7 @@ import { radius, sizes, spacing } from '../../theme';
 const EXPANDED_BREAKPOINT = 1000;
 const BORDER_WIDTH = 1;
 
-/** `isCovered` extends an open sheet's scrim over the sidebar, which could discard its input. */
+/** `isCovered` draws a scrim that blocks navigation, so that an open sheet keeps its input. */
 export function Sidebar({ isCovered }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -14,7 +14,7 @@ export function AndroidDateTimePicker({ mode, value, onConfirm, onDismiss }) {
       ...getInitialProps(),
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => dismissPicker(),
-      // Otherwise the field would count the picker as open, and could not open it again.
+      // Dismisses on an error, so that the field resets its open state and can open the picker again.
       onError: () => dismissPicker(),
     });
     return () => {

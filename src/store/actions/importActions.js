@@ -39,12 +39,12 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
   });
 }
 
-/** Deletes what a batch created. A setting that the actor has changed since stays. */
+/** Deletes a batch's records, and reverts each of its settings that is still unchanged. */
 export function undoImportBatch(transaction, batchId) {
   const { ids, settings } = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
   // A production is never deleted: without shoots or payments it is not listed.
   const { productions: _productions, ...deletedIds } = ids;
-  // A paycheck has its shoot's id, so it would change the pay of a day that is imported again.
+  // Also deletes the shoots' paychecks, which share their ids and would apply after a reimport.
   deletedIds.paychecks = [...(ids.paychecks ?? []), ...(ids.shoots ?? [])];
   const tombstones = Object.entries(deletedIds).flatMap(([collection, recordIds]) =>
     recordIds.flatMap((id) => transaction.deleteRecord(collection, id) ?? []),

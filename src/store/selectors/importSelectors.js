@@ -5,7 +5,7 @@ import { groupBy } from '../../domain/collections';
 /** The name of the device values that list what each batch of an import created. */
 export const IMPORT_BATCHES = 'importBatches';
 
-/** The name of those that list the `getDeletionKey` of each record of an undone batch. */
+/** The name of the device values that list the deletion keys of each undone batch. */
 export const UNDONE_IMPORT_BATCHES = 'undoneImportBatches';
 
 function countIds(batches, collection) {

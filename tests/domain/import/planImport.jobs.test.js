@@ -133,7 +133,7 @@ describe('a row', () => {
   test.each([true, false])(
     'follows the answer arePaid=%s when no column is about payment',
     async (arePaid) => {
-      expect((await planRow({}, { answers: { arePaid } })).paymentCount).toBe(arePaid ? 1 : 0);
+      expect((await planRow({}, { config: { arePaid } })).paymentCount).toBe(arePaid ? 1 : 0);
     },
   );
 

@@ -1,10 +1,10 @@
 import { readImportFile } from '../../../src/domain/import/file/readImportFile';
-import { getDefaultAnswers, planImport } from '../../../src/domain/import/planImport';
+import { getDefaultImportConfig, planImport } from '../../../src/domain/import/planImport';
 import { selectProfile } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 
 /** Plans the import of text or bytes into `state`, by default a new account. */
-export async function planFile(content, { state = buildState({}), answers } = {}) {
+export async function planFile(content, { state = buildState({}), config } = {}) {
   const account = {
     deletedIds: new Set(),
     ...state,
@@ -12,8 +12,8 @@ export async function planFile(content, { state = buildState({}), answers } = {}
     timeZone: 'America/Los_Angeles',
   };
   const file = await readImportFile(Uint8Array.from(Buffer.from(content)));
-  const defaultAnswers = getDefaultAnswers(file.tables, account);
-  return planImport(file, { ...defaultAnswers, ...answers }, { account, clock: DEFAULT_CLOCK });
+  const defaultConfig = getDefaultImportConfig(file.tables, account);
+  return planImport(file, { ...defaultConfig, ...config }, { account, clock: DEFAULT_CLOCK });
 }
 
 /** Plans a job list of one $200 day on 2026-05-04, with `cells` by header added or replaced. */

@@ -28,7 +28,7 @@ export const JOB_COLUMN_NAMES = {
   notes: splitNames('notes, note, comments, comment, memo, remarks, details, description'),
 };
 
-/** The formats that need no matching, each recognized by the columns of its `requiredFields`. */
+/** The formats with fixed headers. A sheet has one if it contains all its `requiredFields`. */
 export const FIXED_FORMATS = [
   {
     format: 'residuals',
@@ -43,7 +43,7 @@ export const FIXED_FORMATS = [
       checkNumber: 'check',
       payrollCompany: 'payroll house',
       company: 'company',
-      // Read only to tell the order of day and month.
+      // These two columns are read only by `detectDateOrder`.
       statusDate: 'check status date',
       datePaid: 'received date',
     },

@@ -12,7 +12,8 @@ const KNOWN_NAMES = new Set(Object.values(JOB_COLUMN_NAMES).flat());
 const isAmountCell = (cell) => parseAmountCell(cell) !== null;
 const isPaidCell = (cell) => parsePaidCell(cell) !== null;
 
-// A name that says too little: "Paid" can head dates, amounts or yes and no, and "Day" weekdays.
+// Headers that match a field only if half of the column's cells pass `isValue`. For example, a
+// "Paid" column can contain dates, amounts, or yes and no.
 const AMBIGUOUS_NAMES = {
   date: { names: ['day', 'shoot day', 'work day', 'worked'], isValue: isDateCell },
   gross: { names: ['pay'], isValue: isAmountCell },
@@ -62,7 +63,7 @@ export function findHeader(rows) {
   return { rowIndex: firstRows[rowIndex]?.some(isDateCell) ? -1 : rowIndex, nameCount: 0 };
 }
 
-function hasFittingValues({ field, name }, cells) {
+function hasExpectedValues({ field, name }, cells) {
   const { names = [], isValue } = AMBIGUOUS_NAMES[field] ?? {};
   if (!names.includes(name)) {
     return true;
@@ -77,7 +78,7 @@ function matchJobColumns(headers, rows) {
   const candidates = Object.entries(JOB_COLUMN_NAMES).flatMap(([field, names]) =>
     names.map((name) => ({ field, name })),
   );
-  // Every field has its chance at a whole header before any takes a part of one.
+  // The first pass matches whole headers. The second matches their parts for the remaining fields.
   for (const keyLists of [
     headers.map((header) => [getHeaderKey(header)]),
     headers.map(listHeaderKeys),
@@ -87,7 +88,7 @@ function matchJobColumns(headers, rows) {
         (keys, index) =>
           keys.includes(candidate.name) &&
           !Object.values(columns).includes(index) &&
-          hasFittingValues(
+          hasExpectedValues(
             candidate,
             sampleRows.map(({ cells }) => cells[index] ?? ''),
           ),
@@ -113,7 +114,7 @@ export function matchColumns(headers, rows) {
   return { format: 'jobs', columns: matchJobColumns(headers, rows) };
 }
 
-/** Returns what a job list cannot do without: any of 'date', 'production' and 'gross' (or a rate). */
+/** Returns the required fields that have no column. A `rate` column satisfies 'gross'. */
 export function listMissingFields({ date, production, gross, rate }) {
   const indexes = { date, production, gross: gross ?? rate };
   return Object.keys(indexes).filter((field) => indexes[field] === null);

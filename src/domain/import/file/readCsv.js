@@ -8,7 +8,7 @@ import { MAX_HEADER_ROW_NUMBER } from '../importLimits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** Papa's own guess needs rows of equal length, which a title above the header defeats. */
+/** Replaces Papa's delimiter detection, which fails when a title row precedes the header. */
 function findDelimiter(text) {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
@@ -25,7 +25,7 @@ function findDelimiter(text) {
 export function readCsv(fileText) {
   const text = fileText.replace(/\r+\n|\r/g, '\n');
   const delimiter = findDelimiter(text);
-  // Papa reads a quote after a space as part of the cell. A closing or doubled quote is left.
+  // Matches spaces before an opening quote, which would make Papa read the quote as cell text.
   const paddedQuotePattern = new RegExp(
     `([${delimiter}]) +"(?![${delimiter}\n]|$|"[^${delimiter}\n])`,
     'g',
@@ -34,7 +34,7 @@ export function readCsv(fileText) {
     delimiter,
     transform: unescapeCsvText,
   });
-  // After an unmatched quote, the following rows would vanish into one cell.
+  // After an unmatched quote, the following rows would be parsed as one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     throw new ImportError('unmatched_quote', { rowNumber: quoteError.row + 1 });

@@ -42,14 +42,14 @@ export function assertFileSize(sizeBytes) {
 /**
  * Reads a CSV, TSV, XLSX or JSON file by its content, or rejects with an ImportError.
  * @param {Uint8Array} bytes
- * @param {() => ?Promise} [waitForFrame] Awaited between the long steps of reading a workbook.
+ * @param {() => ?Promise} [yieldToEventLoop] Awaited between the long steps of reading a workbook.
  * @returns {Promise<{ tables: object[], backup: ?object }>} A spreadsheet has a Table for each sheet
  *   with rows. A JSON export has none, and its records in `backup`.
  */
-export async function readImportFile(bytes, waitForFrame = () => {}) {
+export async function readImportFile(bytes, yieldToEventLoop = () => {}) {
   assertFileSize(bytes.length);
   if (hasSignature(bytes, ZIP_SIGNATURE)) {
-    return { tables: buildTables(await readWorkbook(bytes, waitForFrame)), backup: null };
+    return { tables: buildTables(await readWorkbook(bytes, yieldToEventLoop)), backup: null };
   }
   if (UNSUPPORTED_SIGNATURES.some((signature) => hasSignature(bytes, signature))) {
     throw new ImportError('unsupported_file');

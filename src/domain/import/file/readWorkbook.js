@@ -5,7 +5,7 @@ import { MS_PER_MINUTE } from '../../dates';
 import { ImportError } from '../ImportError';
 import { MAX_HEADER_ROW_NUMBER, MAX_ROW_COUNT, MAX_UNPACKED_BYTES } from '../importLimits';
 
-// Enough for a time stored as a fraction of a day, and never mistaken for a thousands group.
+// Six digits keep the minute of a time stored as a day fraction, and cannot parse as thousands.
 const FRACTION_DIGIT_COUNT = 6;
 // Excel stores a time without a date on its day zero, in 1899 or 1904.
 const MAX_TIME_ONLY_YEAR = 1904;
@@ -60,16 +60,17 @@ function formatCell(value) {
 }
 
 /** Resolves with `{ name, rows }` for each sheet of an XLSX file, every cell as text. */
-export async function readWorkbook(bytes, waitForFrame) {
+export async function readWorkbook(bytes, yieldToEventLoop) {
   try {
     const files = unpackXmlFiles(bytes);
-    await waitForFrame();
+    await yieldToEventLoop();
     for (const path of Object.keys(files).filter((name) => name.includes('worksheets/'))) {
       files[path] = prepareSheet(files[path]);
     }
-    // The library inflates a large entry in a Worker, which Hermes lacks. A stored one needs none.
+    // The library inflates a large entry in a Worker, which Hermes lacks. Uncompressed entries
+    // avoid the Worker.
     const storedArchive = zipSync(files, { level: 0 });
-    await waitForFrame();
+    await yieldToEventLoop();
     const sheets = await readXlsxFile(storedArchive);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

@@ -26,8 +26,8 @@ export function pairItems(items, candidates, rules) {
   return pairs;
 }
 
-/** Returns a function that derives the next id of a key's sequence, skipping ids that are taken. */
-export function createIdSequence(name, isTaken = () => false) {
+/** Returns a function that derives the next id of a key's sequence, skipping ids in use. */
+export function createIdSequence(name, isUsed = () => false) {
   const counters = new Map();
   return function deriveNextId(key) {
     let id;
@@ -35,7 +35,7 @@ export function createIdSequence(name, isTaken = () => false) {
       const counter = counters.get(key) ?? 0;
       counters.set(key, counter + 1);
       id = deriveId(name, key, counter);
-    } while (isTaken(id));
+    } while (isUsed(id));
     return id;
   };
 }

@@ -7,14 +7,14 @@ import { isUnpaidCancellation } from '../../pay/cancellation';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../../recordDefaults';
 import { normalizeText } from '../../text';
 
-// An export holds no files, so the photo's address would lead nowhere.
+// Excludes `photoUrl`, because an export contains no files.
 const { photoUrl: _photoUrl, ...PROFILE_DEFAULTS } = {
   ...RECORD_DEFAULTS.profiles,
   taxRatePct: DEFAULT_TAX_RATE_PCT,
 };
 
 const ID_RULE = { getKey: ({ id }) => id };
-// What makes a record the same as one that was entered by hand or imported from a spreadsheet.
+// The values that match an exported record to an account's record with a different id.
 const CONTENT_KEYS = {
   shoots: (shoot) => [shoot.productionId, shoot.date, isUnpaidCancellation(shoot)],
   payments: (payment) => [
@@ -98,7 +98,8 @@ export async function planBackup(backup, { account, mapInChunks }) {
   }
 
   const shoots = listNewRecords('shoots');
-  // A day that the account has under another id keeps its own pay, wardrobe and checks.
+  // False for a shoot that the account has under another id. Its exported paycheck and wardrobe
+  // items are skipped.
   const isRestoredDay = (id) => (accountIds.shoots.get(id) ?? id) === id;
   const restoredItemIds = new Set(
     records.wardrobeItems.filter(({ shootId }) => isRestoredDay(shootId)).map(({ id }) => id),

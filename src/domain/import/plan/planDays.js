@@ -22,8 +22,11 @@ function getContractType({ guaranteedHours, workState }, account) {
   return quotedContractType || getProfileContractType(account, state);
 }
 
-/** A row has no meals, so pricing its times would invent overtime and penalties. */
-function paysGuarantee(shoot) {
+/**
+ * Returns true if `shoot` has a valid daily or hourly rate and its times add no pay. Other shoots
+ * are imported at a flat rate: a row has no meals, so its overtime and penalties would be wrong.
+ */
+function paysOnlyGuarantee(shoot) {
   return (
     shoot.rateUnit !== 'weekly' &&
     isRateAllowed(shoot, shoot) &&
@@ -46,7 +49,7 @@ function buildShoot({ id, productionId, date, fields }, { account, clock, roleTy
     ...(date < clock.today ? draft : markPlannedTimes(draft, null, clock.now)),
     payRules: buildPayRules(account.rates, draft),
   };
-  if (shoot.rateUnit === 'flat' || paysGuarantee(shoot)) {
+  if (shoot.rateUnit === 'flat' || paysOnlyGuarantee(shoot)) {
     return shoot;
   }
   return { ...shoot, rateCents: getDayRateCents(shoot), rateUnit: 'flat', guaranteedHours: null };
@@ -72,7 +75,7 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
     return { ...draft, productionId, key, rateCents, rowId: deriveRowId(getSequenceKey(draft)) };
   });
 
-  // A day from an earlier import stays its row's day after a change of date or title.
+  // Matches a previously imported shoot by its id, even if its date or title was edited since.
   const keysByRowId = new Map(drafts.map(({ rowId, key }) => [rowId, key]));
   const candidates = Object.values(shoots)
     .filter(
@@ -86,12 +89,12 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
     }));
   const pairs = pairItems(drafts, candidates, DAY_RULES);
 
-  const deriveFreeId = createIdSequence(ID_SEQUENCE_NAME, (id) => id in shoots);
+  const deriveUnusedId = createIdSequence(ID_SEQUENCE_NAME, (id) => id in shoots);
   return mapInChunks(drafts, (draft) => {
     if (pairs.has(draft)) {
       return { draft, shoot: pairs.get(draft).shoot, isNew: false };
     }
-    const id = deriveFreeId(getSequenceKey(draft));
+    const id = deriveUnusedId(getSequenceKey(draft));
     return { draft, shoot: buildShoot({ ...draft, id }, options), isNew: true };
   });
 }

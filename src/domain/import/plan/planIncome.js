@@ -6,26 +6,26 @@ import { RECORD_DEFAULTS } from '../../recordDefaults';
 // A residual passes through the union, so the actor logs it up to this long after its check date.
 const MAX_MAILING_DAYS = 60;
 
-function isSameCheck(payment, candidate) {
+function isSamePayment(payment, candidate) {
   const maxDayCount = payment.kind === 'residual' ? MAX_MAILING_DAYS : 0;
-  const isContradicted = (getValue) =>
+  const hasConflict = (getValue) =>
     getValue(payment) && getValue(candidate) && getValue(payment) !== getValue(candidate);
   const dayCount = countDaysBetween(payment.receivedDate, candidate.receivedDate);
   return (
     dayCount >= 0 &&
     dayCount <= maxDayCount &&
-    !isContradicted(({ checkNumber }) => checkNumber?.replace(/^0+/, '')) &&
-    !isContradicted(({ payStubGrossCents }) => payStubGrossCents) &&
-    // Without two check numbers, only the production tells equal amounts apart.
+    !hasConflict(({ checkNumber }) => checkNumber?.replace(/^0+/, '')) &&
+    !hasConflict(({ payStubGrossCents }) => payStubGrossCents) &&
+    // Unless both have a check number, different productions mean different payments.
     (Boolean(payment.checkNumber && candidate.checkNumber) ||
-      !isContradicted(({ productionId }) => productionId))
+      !hasConflict(({ productionId }) => productionId))
   );
 }
 
 function buildAmountRule(field) {
   const getKey = (payment) =>
     payment[field] === null ? null : `${payment.kind}/${payment[field]}`;
-  return { getKey, isMatch: isSameCheck };
+  return { getKey, isMatch: isSamePayment };
 }
 
 const INCOME_RULES = [
@@ -33,7 +33,7 @@ const INCOME_RULES = [
   {
     getKey: ({ kind, receivedDate, payStubGrossCents, receivedCents }) =>
       [kind, receivedDate, payStubGrossCents, receivedCents].join('/'),
-    isMatch: isSameCheck,
+    isMatch: isSamePayment,
   },
   buildAmountRule('payStubGrossCents'),
   buildAmountRule('receivedCents'),
@@ -63,7 +63,7 @@ export async function planIncome(incomeDrafts, productionIndex, { account, mapIn
   });
   const candidates = Object.values(account.payments).filter(({ receivedDate }) => receivedDate);
   const pairs = pairItems(payments, candidates, INCOME_RULES);
-  // A remainder's row holds one day's share, so its amount need not be that of the whole check.
+  // A remainder row holds only one day's share, so it is matched by production and date instead.
   const wagesKeys = new Set(
     candidates.filter(({ shootIds }) => shootIds.length > 0).map(getWagesKey),
   );

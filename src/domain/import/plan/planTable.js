@@ -1,8 +1,8 @@
 import { createProductionIndex } from './createProductionIndex';
 import { collectPaidShootIds } from './matching';
-import { planChecks } from './planChecks';
 import { planDays } from './planDays';
 import { planIncome } from './planIncome';
+import { planPayments } from './planPayments';
 import { readDrafts } from '../rows/readDrafts';
 
 /** Resolves with the Plan of a Table. */
@@ -18,10 +18,10 @@ export async function planTable(table, options) {
   const shoots = days.filter(({ isNew }) => isNew).map(({ shoot }) => shoot);
 
   const unpaidDays = days.filter(({ shoot }) => !paidShootIds.has(shoot.id));
-  const checks = await planChecks(unpaidDays, options);
+  const wages = await planPayments(unpaidDays, options);
   const income = await planIncome(incomeDrafts, productionIndex, options);
   const allPayments = [
-    ...checks.payments,
+    ...wages.payments,
     ...income.filter(({ isNew }) => isNew).map(({ payment }) => payment),
   ];
   const newShootIds = new Set(shoots.map(({ id }) => id));
@@ -43,14 +43,14 @@ export async function planTable(table, options) {
   return {
     records: {
       productions: productionIndex.listNewProductions([...shoots, ...payments]),
-      paychecks: checks.paychecks,
+      paychecks: wages.paychecks,
       payments,
       shoots,
     },
     profileChanges: {},
     duplicates,
     rowErrors,
-    rowWarnings: [...rowWarnings, ...checks.rowWarnings].filter(
+    rowWarnings: [...rowWarnings, ...wages.rowWarnings].filter(
       ({ rowNumber }) => !duplicateRowNumbers.has(rowNumber),
     ),
     paidOnWorkDateCount: newlyPaidDays.filter(({ draft }) => draft.isPaidOnWorkDate).length,

@@ -6,7 +6,7 @@ import { allocatePayment } from '../../payments/allocation';
 import { isWorkedShoot } from '../../shoots/shootStatus';
 import { compareShoots } from '../../times/shootOrder';
 
-/** Totals a Plan's records. `grossCents` is that of the days, holds aside, and of income without a day. */
+/** Totals a Plan's records. `grossCents` excludes holds and includes income without a day. */
 export async function summarizeRecords(records, { account, clock, mapInChunks }) {
   const { shoots, paychecks, payments, wardrobeItems = [] } = records;
   const paychecksById = new Map(paychecks.map((paycheck) => [paycheck.id, paycheck]));

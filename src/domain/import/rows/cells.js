@@ -5,7 +5,7 @@ import { normalizeText } from '../../text';
 
 const BLANK_PATTERN = /^(?:\$? *[-–—]*|n\/?a|none|null)$/i;
 const CURRENCY_NAME_PATTERN = /\busd|usd\b|\bus(?=\$)|dollars/gi;
-// Three fraction digits could be a thousands group, so only more of them are rounded.
+// Three fraction digits could be a thousands group, so only four or more are rounded to cents.
 const LONG_FRACTION_PATTERN = /^\$?(\d{1,9})[.,](\d{4,})$/;
 const PAID_PATTERN =
   /^(?:1|y|yes|x|true|paid|paid in full|pd|short|received|deposited|cleared|cash|[✓✔✅☑])\W*$/;

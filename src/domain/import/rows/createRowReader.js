@@ -12,7 +12,7 @@ export function truncateNote(text) {
 
 /**
  * Reads the cells of one row by field. A `read…` method returns null for a blank cell, and throws an
- * ImportError for one that it cannot read. `warnings` collects what does not stop the row.
+ * ImportError for one that it cannot read. `warnings` collects non-fatal problems.
  */
 export function createRowReader({ rowNumber, cells }, { headers, columns, isDayFirst }) {
   const warnings = [];

@@ -39,7 +39,7 @@ function splitDate(cell) {
   );
 }
 
-/** Returns 1 for any abbreviation of January, and 0 for what is no month. */
+/** Returns 1 for any abbreviation of January, and 0 if `part` is not a month name. */
 function findMonthNumber(part) {
   const isMatch = (name) =>
     part.length >= MIN_MONTH_NAME_LENGTH && name.toLowerCase().startsWith(part);

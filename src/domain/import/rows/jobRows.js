@@ -17,16 +17,17 @@ import { getHeaderKey, hasPaymentColumn } from '../file/columns';
  * @property {?string} payerName
  * @property {object[]} payments Payment fields. An absent `payStubGrossCents` is the days' gross.
  * @property {boolean} isPaidOnWorkDate The row says that it was paid, but not when.
- * @property {number} [shortfallCents] What Callwrap's own CSV calls short.
+ * @property {number} [shortfallCents] The Shortfall column of Callwrap's own CSV.
  */
 
-// A residuals file that lost a column is read as a job list.
+// Columns that are never copied to notes. A residuals file with a missing column is parsed as a job
+// list, and contains a member id.
 const PRIVATE_HEADER_PATTERN =
   /\b(?:sag|aftra|member|union) (?:id|number)\b|\bssn\b|social security/;
 
 const CANCELED_PATTERN = /^cancell?ed$/i;
 
-/** A row's own gross wins as a flat rate, so that history is never repriced. */
+/** Returns `grossCents` as a flat rate, so that it is never repriced, or else the rate cell. */
 function readRate(row, grossCents) {
   const field = grossCents === null ? 'rate' : 'gross';
   if (row.isBlank(field)) {
@@ -110,7 +111,7 @@ function readPayment(row, date, { clock: { today }, arePaid }) {
   const receivedText = row.getText('received');
   const isPaidWithoutAmount = /\d/.test(receivedText) ? null : parsePaidCell(receivedText);
   const receivedCents = (isPaidWithoutAmount === null && row.readAmount('received')) || null;
-  // Beside "unpaid", the date is when the check is expected.
+  // If the status is "unpaid", `datePaid` is an expected date and does not imply a payment.
   const isPaidByDate = datePaid
     ? parsePaidCell(row.getText('isPaid')) !== false
     : isPaidWithoutDate;

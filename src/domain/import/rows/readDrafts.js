@@ -38,7 +38,7 @@ function readRowResult(row, readRow, options) {
 
 /**
  * Reads every row of a Table. An error or a warning is `{ rowNumber, code, value }`.
- * @param {object} options The answers, with `clock` and `mapInChunks`.
+ * @param {object} options The config, with `clock` and `mapInChunks`.
  * @returns {Promise<{ dayDrafts, incomeDrafts, rowErrors, rowWarnings }>}
  */
 export async function readDrafts({ format, headers, rows }, options) {

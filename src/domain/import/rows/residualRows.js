@@ -46,32 +46,32 @@ export function readResidualRow(row) {
 }
 
 // Check numbers repeat across payroll houses, and over the years within one.
-function getCheckKey({ fields }, field) {
+function getPaymentKey({ fields }, field) {
   return [getPayerKey(fields.payerName), fields.receivedDate, fields[field]].join('/');
 }
 
-/** Each share may be off by one cent of rounding. */
+/** Returns true if the shares sum to the gross, within one cent of rounding per share. */
 function hasAllShares(drafts) {
   const shareCents = sumBy(drafts, (draft) => draft.shareCents);
   return Math.abs(shareCents - drafts[0].fields.payStubGrossCents) <= drafts.length;
 }
 
-/** Rows with a blank or mistyped number would count their check twice, so they join by amount. */
-function groupCheckRows(drafts) {
+/** Groups rows by check number, or by gross where a blank or mistyped number would split one. */
+function groupPaymentRows(drafts) {
   const groups = [
     ...groupBy(drafts, (draft) =>
-      draft.fields.checkNumber === null ? draft : getCheckKey(draft, 'checkNumber'),
+      draft.fields.checkNumber === null ? draft : getPaymentKey(draft, 'checkNumber'),
     ).values(),
   ];
-  const isSeparateCheck = (group) => hasAllShares(group) || listGrossErrors(group).length > 0;
-  const unmatchedDrafts = groups.filter((group) => !isSeparateCheck(group)).flat();
+  const isSeparatePayment = (group) => hasAllShares(group) || listGrossErrors(group).length > 0;
+  const unmatchedDrafts = groups.filter((group) => !isSeparatePayment(group)).flat();
   return [
-    ...groups.filter(isSeparateCheck),
-    ...groupBy(unmatchedDrafts, (draft) => getCheckKey(draft, 'payStubGrossCents')).values(),
+    ...groups.filter(isSeparatePayment),
+    ...groupBy(unmatchedDrafts, (draft) => getPaymentKey(draft, 'payStubGrossCents')).values(),
   ];
 }
 
-function combineCheck(drafts) {
+function combinePaymentRows(drafts) {
   const [first] = drafts;
   const hasOneTitle = drafts.every(
     ({ title }) => normalizeText(title) === normalizeText(first.title),
@@ -92,9 +92,9 @@ function listGrossErrors([first, ...drafts]) {
 
 /** Joins the rows of each check, all of which repeat its gross and net. */
 export function combineResidualRows(drafts) {
-  const groups = groupCheckRows(drafts);
+  const groups = groupPaymentRows(drafts);
   return {
-    incomeDrafts: groups.map(combineCheck),
+    incomeDrafts: groups.map(combinePaymentRows),
     rowErrors: groups.flatMap(listGrossErrors),
     rowWarnings: groups
       .filter((group) => !hasAllShares(group))

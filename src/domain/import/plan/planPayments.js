@@ -3,10 +3,10 @@ import { groupBy, sumBy } from '../../collections';
 import { MAX_AMOUNT_CENTS, MAX_PAYMENT_DAY_COUNT } from '../../limits';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 
-// A part is one day's share of a check: `{ draft, shoot, isNew, payment }`.
+// A part is one day's share of a payment: `{ draft, shoot, isNew, payment }`.
 
-/** Callwrap's CSV, whose payments have a stub field, also tells two checks of one date apart. */
-function getCheckKey({ shoot, payment }) {
+/** Groups parts by production and date, and for Callwrap's own CSV also by the payment's details. */
+function getPaymentKey({ shoot, payment }) {
   const { receivedDate, receivedCents, payStubGrossCents, payerName, taxForm, checkNumber } =
     payment;
   const details =
@@ -25,8 +25,8 @@ function sumRateCents(parts) {
   return sumBy(parts, ({ shoot }) => shoot.rateCents);
 }
 
-/** Halves a check until each piece is within the limits of a Payment. */
-function splitOversizedCheck(parts) {
+/** Bisects `parts` until each group is within a Payment's limits on days and amounts. */
+function splitOversizedPayment(parts) {
   const totals = [
     sumRateCents(parts),
     sumAmounts(parts, 'receivedCents'),
@@ -39,10 +39,13 @@ function splitOversizedCheck(parts) {
     return [parts];
   }
   const middleIndex = Math.ceil(parts.length / 2);
-  return [parts.slice(0, middleIndex), parts.slice(middleIndex)].flatMap(splitOversizedCheck);
+  return [parts.slice(0, middleIndex), parts.slice(middleIndex)].flatMap(splitOversizedPayment);
 }
 
-/** The rows' gross is the stub's only where it is also the days' pay, so it is never called short. */
+/**
+ * Returns the file's stub gross. A job list has none, so its gross is used if it equals the shoots'
+ * flat rates, and null otherwise: an imported payment must not get a shortfall from repricing.
+ */
 function getStubGrossCents(parts) {
   if (parts[0].payment.payStubGrossCents !== undefined) {
     return sumAmounts(parts, 'payStubGrossCents');
@@ -61,7 +64,7 @@ function getDifferenceCents(parts) {
   return sumRateCents(parts) - (sumAmounts(parts, 'payStubGrossCents') ?? Infinity);
 }
 
-/** Gives short days their own check where another day's difference would change their shortfall. */
+/** Splits short days into their own payment if the combined shortfall differs from the file's. */
 function separateShortDays(parts) {
   if (
     !parts.some(isShortPart) ||
@@ -72,7 +75,7 @@ function separateShortDays(parts) {
   return [...groupBy(parts, isShortPart).values()];
 }
 
-/** A stub below the gross that the export does not call short was dismissed or paid up later. */
+/** Returns Paychecks that dismiss a stub's difference where the file reports no shortfall. */
 function listDismissals(parts) {
   const differenceCents = getDifferenceCents(parts);
   if (differenceCents <= 0 || parts.some(isShortPart)) {
@@ -94,21 +97,21 @@ function listAmountWarnings(parts) {
     : blankParts.map(({ draft }) => ({ rowNumber: draft.rowNumber, code: 'received_missing' }));
 }
 
-/** Returns the `{ payments, paychecks, rowWarnings }` of results of `planDays` that are not paid yet. */
-export async function planChecks(days, { account, mapInChunks }) {
-  const deriveFreeId = createIdSequence('importedCheck', (id) => id in account.payments);
+/** Returns the `{ payments, paychecks, rowWarnings }` for unpaid results of `planDays`. */
+export async function planPayments(days, { account, mapInChunks }) {
+  const deriveUnusedId = createIdSequence('importedCheck', (id) => id in account.payments);
   const allParts = days.flatMap((day) =>
     day.draft.payments.map((payment) => ({ ...day, payment })),
   );
-  const checks = [...groupBy(allParts, getCheckKey).values()]
+  const partGroups = [...groupBy(allParts, getPaymentKey).values()]
     .flatMap(separateShortDays)
-    .flatMap(splitOversizedCheck);
-  const payments = await mapInChunks(checks, (parts) => ({
+    .flatMap(splitOversizedPayment);
+  const payments = await mapInChunks(partGroups, (parts) => ({
     ...RECORD_DEFAULTS.payments,
     taxRatePct: account.profile.taxRatePct,
     payerName: parts.find(({ draft }) => draft.payerName)?.draft.payerName ?? null,
     ...parts[0].payment,
-    id: deriveFreeId(getCheckKey(parts[0])),
+    id: deriveUnusedId(getPaymentKey(parts[0])),
     productionId: parts[0].shoot.productionId,
     shootIds: [...new Set(parts.map(({ shoot }) => shoot.id))],
     receivedCents: sumAmounts(parts, 'receivedCents'),
@@ -116,7 +119,7 @@ export async function planChecks(days, { account, mapInChunks }) {
   }));
   return {
     payments,
-    paychecks: checks.flatMap(listDismissals),
-    rowWarnings: checks.flatMap(listAmountWarnings),
+    paychecks: partGroups.flatMap(listDismissals),
+    rowWarnings: partGroups.flatMap(listAmountWarnings),
   };
 }

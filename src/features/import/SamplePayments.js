@@ -10,8 +10,8 @@ import { useStore } from '../../hooks/useStore';
 
 const SAMPLE_COUNT = 5;
 
-/** Shows how the first checks of a residuals file were read, since it has no columns to check. */
-export function SampleChecks({ records: { payments, productions } }) {
+/** Previews the first payments of a residuals file, which has no column mapping to review. */
+export function SamplePayments({ records: { payments, productions } }) {
   const { t } = useTranslation();
   const savedProductions = useStore((state) => state.productions);
   const titleKey = payments.length > SAMPLE_COUNT ? 'firstChecks' : 'allChecks';
