@@ -19,6 +19,11 @@ export function getWithholdingPct({ taxForm, taxRatePct }) {
   return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
 }
 
+/** Returns the withholding rate of the Day's last payment, or `defaultPct` if it has none. */
+export function getDayWithholdingPct({ payments }, defaultPct) {
+  return payments.length > 0 ? getWithholdingPct(payments.at(-1)) : defaultPct;
+}
+
 /** Estimates the gross of a payment without a stub gross, for days that are owed `dueCents`. */
 function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
   if (receivedCents === null) {

@@ -79,6 +79,11 @@ export function getLocalTime(shoot, timestamp) {
   return { date, clockTime, isSecondOccurrence };
 }
 
+/** Returns true if the shoot's date has not started in its time zone at `timestamp`. */
+export function isFutureShoot(shoot, timestamp) {
+  return shoot.date > getLocalTime(shoot, timestamp).date;
+}
+
 /** Returns the `getLocalTime` of an elapsed minute. */
 export function getLocalTimeAtMinute(shoot, elapsedMinute) {
   return getLocalTime(shoot, getCallTimestamp(shoot) + elapsedMinute * MS_PER_MINUTE);

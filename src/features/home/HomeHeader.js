@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ProfileAvatar } from '../../common/account/ProfileAvatar';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
@@ -9,7 +10,6 @@ import { getClockTimeInZone } from '../../domain/dates';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useToday } from '../../hooks/useToday';
 import { sizes } from '../../theme';
-import { ProfileAvatar } from '../profile/ProfileAvatar';
 
 const MORNING_START = '04:00';
 const AFTERNOON_START = '12:00';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CustomZonesRow } from './CustomZonesRow';
 import { DefaultRatesRow } from './DefaultRatesRow';
 import { SettingValue } from './SettingValue';
 import { TaxRateSheet } from './TaxRateSheet';
@@ -12,7 +13,6 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { selectProfile } from '../../store/selectors';
 import { SetupSheet } from '../editor/setup/SetupSheet';
 import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
-import { CustomZonesRow } from '../zone/CustomZonesRow';
 
 export function PaySection() {
   const { t } = useTranslation();

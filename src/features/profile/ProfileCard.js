@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EditProfileSheet } from './EditProfileSheet';
-import { ProfileAvatar } from './ProfileAvatar';
+import { ProfileAvatar } from '../../common/account/ProfileAvatar';
 import { FileSources } from '../../common/files/FileSources';
 import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { AppText } from '../../components/AppText';

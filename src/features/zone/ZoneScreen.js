@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CustomZoneSheet } from './CustomZoneSheet';
 import { InteractiveZoneMap } from './mapView/InteractiveZoneMap';
 import { PinActions } from './PinActions';
 import { usePinEditor } from './usePinEditor';
 import { useZoneScene } from './useZoneScene';
-import { selectCustomZones } from './zoneSelectors';
 import { ZoneSummary } from './ZoneSummary';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { CustomZoneSheet } from '../../common/zone/CustomZoneSheet';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -26,7 +25,7 @@ import { calculateZoneFields } from '../../domain/zone/studioZone';
 import { formatMilesOutside, getZoneStatus, hasMileageRate } from '../../domain/zone/zoneStatus';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
-import { selectDay } from '../../store/selectors';
+import { selectCustomZones, selectDay } from '../../store/selectors';
 import { radius, shadows, sizes, spacing } from '../../theme';
 
 export function ZoneScreen({ shootId }) {

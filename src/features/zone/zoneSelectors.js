@@ -3,12 +3,8 @@ import {
   findNearestZone,
   listStudioZones,
 } from '../../domain/zone/studioZone';
-import { selectProfile, selectRates, selectDays } from '../../store/selectors';
+import { selectCustomZones, selectDays, selectRates } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
-
-export function selectCustomZones(state) {
-  return selectProfile(state).customStudioZones;
-}
 
 /** `(state, contractType)`: the contract's zones and the actor's custom ones. */
 export const selectStudioZones = createSelector(

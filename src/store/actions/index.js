@@ -46,4 +46,10 @@ export {
   saveShoot,
   updateShoot,
 } from './shootActions';
-export { deleteCustomZone, measureShootDistance, restorePin, saveCustomZone } from './zoneActions';
+export {
+  deleteCustomZone,
+  measureShootDistance,
+  restorePin,
+  saveCustomZone,
+  savePin,
+} from './zoneActions';

@@ -2,7 +2,7 @@ import { setCheckDueDate } from './paymentActions';
 import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
-import { getLocalTime } from '../../domain/times/shootTimes';
+import { isFutureShoot } from '../../domain/times/shootTimes';
 
 const IDLE_DAY_FIELDS = [
   'productionId',
@@ -25,7 +25,7 @@ const IDLE_DAY_FIELDS = [
 export function savePaycheck(transaction, shootId, edits = {}) {
   const { shootChanges, paycheckChanges, checkChanges } = edits;
   const shoot = updateShoot(transaction, shootId, shootChanges);
-  if (shoot.date <= getLocalTime(shoot, transaction.now).date) {
+  if (!isFutureShoot(shoot, transaction.now)) {
     transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
   }
   transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });

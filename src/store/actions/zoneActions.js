@@ -1,14 +1,16 @@
 import { updateProfile } from './profileActions';
 import { pickChangedFields } from '../../domain/collections';
 import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
-import { selectProfile, selectShootPayments } from '../selectors';
+import { selectCustomZones, selectProfile, selectShootPayments } from '../selectors';
+import { saveShoot } from './shootActions';
+import { prepareFormEdit } from '../formEdits';
 
 /**
  * Adds a custom zone, or saves the `fields` that differ from `initialZone`.
  * @param {?object} initialZone The version that the form opened with; null for a new zone.
  */
 export function saveCustomZone(transaction, fields, initialZone = null) {
-  const zones = selectProfile(transaction.state).customStudioZones;
+  const zones = selectCustomZones(transaction.state);
   const savedZone = zones.find(({ id }) => id === initialZone?.id);
   const updateZone = (zone) =>
     zone === savedZone ? { ...zone, ...pickChangedFields(fields, initialZone) } : zone;
@@ -20,7 +22,7 @@ export function saveCustomZone(transaction, fields, initialZone = null) {
 }
 
 export function deleteCustomZone(transaction, id) {
-  const zones = selectProfile(transaction.state).customStudioZones;
+  const zones = selectCustomZones(transaction.state);
   updateProfile(transaction, { customStudioZones: zones.filter((zone) => zone.id !== id) });
 }
 
@@ -31,6 +33,11 @@ export function measureShootDistance(transaction, id) {
   const { customStudioZones } = selectProfile(state);
   const zones = listStudioZones(state.rates, shoot.contractType, customStudioZones);
   transaction.updateRecord('shoots', id, calculateZoneFields(shoot, zones));
+}
+
+/** Saves a FormEdit of a shoot's coordinates and returns the shoot. */
+export function savePin(transaction, edit) {
+  return saveShoot(transaction, prepareFormEdit(transaction, edit));
 }
 
 /** Reverts a moved pin to that of `previousShoot`, with the fields that the move changed. */

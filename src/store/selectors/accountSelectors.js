@@ -18,3 +18,7 @@ export function selectProfilePhotoId(state) {
   const photoUrl = selectProfile(state)?.photoUrl;
   return photoUrl ? parseFileId(photoUrl) : null;
 }
+
+export function selectCustomZones(state) {
+  return selectProfile(state).customStudioZones;
+}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { getDayPay } from '../../../domain/pay/dayPay';
-import { getLocalTime } from '../../../domain/times/shootTimes';
+import { isFutureShoot } from '../../../domain/times/shootTimes';
 import { useClockValue } from '../../../hooks/useClockValue';
 
 const PROMPT_STYLES = {
@@ -31,7 +31,7 @@ function getPromptType(day, isFuture) {
 /** Says why the day's amount is not final. It renders nothing when the amount is. */
 export function PayBasisBanner({ day, onEditTimes }) {
   const { t } = useTranslation();
-  const isFuture = useClockValue((now) => day.shoot.date > getLocalTime(day.shoot, now).date);
+  const isFuture = useClockValue((now) => isFutureShoot(day.shoot, now));
   const promptType = getPromptType(day, isFuture);
   if (promptType === 'actual') {
     return null;

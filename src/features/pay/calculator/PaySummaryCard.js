@@ -6,17 +6,15 @@ import { KeyAmount, KeyCard, KeyFigures } from '../../../components/KeyCard';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
-import { getWithholdingPct } from '../../../domain/payments/allocation';
+import { getDayWithholdingPct } from '../../../domain/payments/allocation';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
 
-/** A paid day estimates at its check's tax rate, and any other at the profile's. */
 export function PaySummaryCard({ day }) {
   const { t } = useTranslation();
   const profile = useStore(selectProfile);
   const { payLines, grossCents } = getDayPay(day);
-  const [payment] = day.payments;
-  const taxRatePct = payment ? getWithholdingPct(payment) : profile.taxRatePct;
+  const taxRatePct = getDayWithholdingPct(day, profile.taxRatePct);
   const { takeHomeCents, deductionsCents } = calculateTakeHome(grossCents, taxRatePct);
   return (
     <KeyCard>

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { ATLANTA_ZONE } from './support';
-import { CustomZonesRow } from '../../../src/features/zone/CustomZonesRow';
+import { CustomZonesRow } from '../../../src/features/profile/CustomZonesRow';
 import { selectProfile } from '../../../src/store/selectors';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
+import { ATLANTA_ZONE } from '../zone/support';
 
 const CHICAGO_FIELDS = { name: 'Chicago', lat: 41.882, lng: -87.628, radiusMiles: 30 };
 const CHICAGO_ZONE = { id: 'chicago', ...CHICAGO_FIELDS };

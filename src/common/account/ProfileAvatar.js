@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocalImage } from '../../common/files/LocalImage';
-import { useLocalFile } from '../../common/files/useLocalFile';
 import { IconCircle } from '../../components/IconCircle';
 import { useTheme } from '../../context/ThemeContext';
 import { useStore } from '../../hooks/useStore';
 import { selectProfilePhotoId } from '../../store/selectors';
 import { radius } from '../../theme';
+import { LocalImage } from '../files/LocalImage';
+import { useLocalFile } from '../files/useLocalFile';
 
 const RING_WIDTH = 2;
 

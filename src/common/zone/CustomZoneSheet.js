@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { selectCustomZones } from './zoneSelectors';
+import { CoordinatesField } from './CoordinatesField';
+import { createCoordinatesSchema } from './coordinatesSchema';
 import { zCustomStudioZone, zProfile } from '../../api/schemas';
-import { CoordinatesField } from '../../common/zone/CoordinatesField';
-import { createCoordinatesSchema } from '../../common/zone/coordinatesSchema';
 import { Banner } from '../../components/Banner';
 import { DeleteButton } from '../../components/DeleteButton';
 import { createDecimalSchema, createTextSchema } from '../../components/form/fieldSchemas';
@@ -20,6 +19,7 @@ import { formatCoordinates } from '../../domain/zone/coordinates';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
+import { selectCustomZones } from '../../store/selectors';
 
 const DEFAULT_RADIUS_MILES = 30;
 const MAX_ZONE_COUNT = getMaxItemCount(zProfile.shape.customStudioZones);

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CustomZoneSheet } from './CustomZoneSheet';
-import { selectCustomZones } from './zoneSelectors';
+import { CustomZoneSheet } from '../../common/zone/CustomZoneSheet';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -10,6 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SheetRow } from '../../components/SheetRow';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectCustomZones } from '../../store/selectors';
 
 /** Profile's row for the actor's own studio zones. */
 export function CustomZonesRow() {
