@@ -7,7 +7,8 @@ async function saveWithReceipt(receipt, receiptChanges) {
   const client = await createTestClient({
     records: { expenses: [EXPENSE], attachments: [receipt] },
   });
-  await client.actions.saveExpense({ id: EXPENSE.id }, receiptChanges);
+  const edit = { collection: 'expenses', initialRecord: EXPENSE, fields: {} };
+  await client.actions.saveExpense(edit, receiptChanges);
   return client.listRecords('attachments');
 }
 

@@ -1,18 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { DeleteButton } from '../../components/DeleteButton';
 import { createMoneySchema, createTextSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { TextField } from '../../components/form/TextField';
-import { pickChangedFields } from '../../domain/collections';
 import { formatMonthAndYear } from '../../domain/dateFormat';
 import { formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
-import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 
 const categorySchema = z.object({
@@ -23,25 +20,15 @@ const categorySchema = z.object({
 /** Edits a saved `category`, or creates one from `{ month }`. */
 export function CategorySheet({ category, onClose }) {
   const { t } = useTranslation();
-  const { addBudgetCategory, saveRecord, deleteRecord } = useActions();
+  const { addBudgetCategory, deleteRecord } = useActions();
   const { id, month, name = '', plannedCents } = category;
-  const storedCategory = useStore((state) => state.budgetCategories[id]);
-  const isSaved = id !== undefined;
-  const form = useForm({
-    resolver: zodResolver(categorySchema),
-    defaultValues: { name, plannedCents: isSaved ? formatMoneyInput(plannedCents) : '' },
+  const { form, isNew, saveEdit } = useRecordForm('budgetCategories', category, {
+    schema: categorySchema,
+    getValues: () => ({
+      name,
+      plannedCents: plannedCents === undefined ? '' : formatMoneyInput(plannedCents),
+    }),
   });
-
-  function saveValues(values) {
-    if (!isSaved) {
-      return addBudgetCategory({ month, ...values });
-    }
-    // If another device deleted the category, saving restores it.
-    return saveRecord('budgetCategories', {
-      ...(storedCategory ?? category),
-      ...pickChangedFields(values, category),
-    });
-  }
 
   const deleteButton = (
     <DeleteButton
@@ -54,11 +41,11 @@ export function CategorySheet({ category, onClose }) {
   );
   return (
     <FormSheet
-      title={isSaved ? t('budget.categories.edit') : t('budget.categories.add')}
+      title={isNew ? t('budget.categories.add') : t('budget.categories.edit')}
       subtitle={formatMonthAndYear(month)}
       form={form}
-      secondaryAction={isSaved && deleteButton}
-      onSave={saveValues}
+      secondaryAction={!isNew && deleteButton}
+      onSave={(fields) => (isNew ? addBudgetCategory({ month, ...fields }) : saveEdit(fields))}
       onClose={onClose}
     >
       <TextField

@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CategoryIcon } from './CategoryIcon';
 import { expenseAmountSchema } from './expenseAmountSchema';
 import { ExpenseRow } from './ExpenseRow';
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -17,7 +16,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { listUnsavedCommissions } from '../../domain/earnings/commissions';
 import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
-import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { selectExpenses, selectLedger, selectProfile } from '../../store/selectors';
 
@@ -86,17 +84,16 @@ function OfferRow({ commission, payment }) {
 
 function CommissionSheet({ expense, onClose }) {
   const { t } = useTranslation();
-  const { saveExpense } = useActions();
-  const form = useForm({
-    resolver: zodResolver(commissionSchema),
-    defaultValues: { amountCents: formatMoneyInput(expense.amountCents) },
+  const { form, saveEdit } = useRecordForm('expenses', expense, {
+    schema: commissionSchema,
+    getValues: ({ amountCents }) => ({ amountCents: formatMoneyInput(amountCents) }),
   });
   return (
     <FormSheet
       title={expense.note}
       form={form}
       saveLabel={t('expenses.editor.save')}
-      onSave={(values) => saveExpense({ ...expense, ...values })}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <MoneyField

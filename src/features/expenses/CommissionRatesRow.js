@@ -1,17 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zProfile } from '../../api/schemas';
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { createDecimalSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { SheetRow } from '../../components/SheetRow';
-import { pickChangedFields } from '../../domain/collections';
 import { COMMISSION_FIELDS } from '../../domain/earnings/commissions';
-import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -58,18 +54,16 @@ export function CommissionRatesRow() {
 
 function CommissionRatesSheet({ profile, onClose }) {
   const { t } = useTranslation();
-  const { updateProfile } = useActions();
-  const [initialProfile] = useState(profile);
-  const form = useForm({
-    resolver: zodResolver(ratesSchema),
-    defaultValues: mapFields((field) => String(initialProfile[field])),
+  const { form, saveEdit } = useRecordForm('profiles', profile, {
+    schema: ratesSchema,
+    getValues: () => mapFields((field) => String(profile[field])),
   });
   return (
     <FormSheet
       title={t('expenses.commissions.title')}
       subtitle={t('expenses.commissions.settingHint')}
       form={form}
-      onSave={(values) => updateProfile(pickChangedFields(values, initialProfile))}
+      onSave={saveEdit}
       onClose={onClose}
     >
       {FIELD_ENTRIES.map(([representative, field]) => (

@@ -31,17 +31,15 @@ export function GoalCard() {
   const saveChange = useSave();
   const [isEditing, setIsEditing] = useState(false);
 
-  function saveTarget(targetCents) {
-    return saveRecord('goals', { id: summary.month, targetCents });
-  }
-
   function openEditor() {
     setIsEditing(requirePro());
   }
 
   function acceptSuggestedTarget() {
     if (requirePro()) {
-      saveChange(() => saveTarget(summary.suggestedTargetCents));
+      saveChange(() =>
+        saveRecord('goals', { id: summary.month, targetCents: summary.suggestedTargetCents }),
+      );
     }
   }
 
@@ -56,9 +54,7 @@ export function GoalCard() {
           onAcceptSuggestion={acceptSuggestedTarget}
         />
       )}
-      {isEditing && (
-        <GoalSheet summary={summary} onSave={saveTarget} onClose={() => setIsEditing(false)} />
-      )}
+      {isEditing && <GoalSheet month={summary.month} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }

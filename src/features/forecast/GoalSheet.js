@@ -1,31 +1,33 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { createMoneySchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { formatMonth } from '../../domain/dateFormat';
 import { formatMoneyInput } from '../../domain/money';
+import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 
 const goalSchema = z.object({
   targetCents: createMoneySchema({ requiredMessage: i18n.t('forecast.goal.amountRequired') }),
 });
 
-export function GoalSheet({ summary, onSave, onClose }) {
+export function GoalSheet({ month, onClose }) {
   const { t } = useTranslation();
-  const { month, targetCents } = summary;
-  const form = useForm({
-    resolver: zodResolver(goalSchema),
-    defaultValues: { targetCents: targetCents > 0 ? formatMoneyInput(targetCents) : '' },
+  const goal = useStore((state) => state.goals[month]);
+  const { form, saveEdit } = useRecordForm('goals', goal ?? { id: month }, {
+    schema: goalSchema,
+    getValues: ({ targetCents }) => ({
+      targetCents: targetCents > 0 ? formatMoneyInput(targetCents) : '',
+    }),
   });
   return (
     <FormSheet
       title={t('forecast.goal.title', { month: formatMonth(month) })}
       form={form}
-      onSave={(values) => onSave(values.targetCents)}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <MoneyField

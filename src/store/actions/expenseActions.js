@@ -1,10 +1,11 @@
+import { saveFormEdit } from './recordActions';
+
 /**
- * Creates an expense, or changes the one with `fields.id`, and returns it. A removed receipt stays
- * in Files.
- * @param {{ addedIds?: string[], removedIds?: string[] }} [receiptChanges] Attachment ids.
+ * Saves the FormEdit of an expense and returns the expense. A removed receipt stays in Files.
+ * @param {{ addedIds?: string[], removedIds?: string[] }} receiptChanges Attachment ids.
  */
-export function saveExpense(transaction, fields, { addedIds = [], removedIds = [] } = {}) {
-  const expense = transaction.saveRecord('expenses', fields);
+export function saveExpense(transaction, edit, { addedIds = [], removedIds = [] }) {
+  const expense = saveFormEdit(transaction, edit);
   // Another device may have deleted or moved a receipt while the form was open.
   for (const id of addedIds) {
     if (transaction.getRecord('attachments', id)) {

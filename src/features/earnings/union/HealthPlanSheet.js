@@ -1,20 +1,19 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zProfile } from '../../../api/schemas';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { ChipField } from '../../../components/form/ChipField';
 import { createMoneySchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
-import { pickChangedFields } from '../../../domain/collections';
 import { formatMonth } from '../../../domain/dateFormat';
 import { getYear } from '../../../domain/dates';
 import { getQuarterStartMonth, QUARTERS } from '../../../domain/earnings/unionProgress';
 import { formatMoneyInput, formatShortMoney } from '../../../domain/money';
-import { useActions } from '../../../hooks/useActions';
+import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
+import { selectProfile } from '../../../store/selectors';
 
 const healthPlanSchema = z.object({
   healthPlanThresholdCents: createMoneySchema().refine(
@@ -27,19 +26,15 @@ const healthPlanSchema = z.object({
 /** Edits the threshold and the first quarter of a result of `summarizeHealthPlan`. */
 export function HealthPlanSheet({ plan, onClose }) {
   const { t } = useTranslation();
-  const { updateProfile } = useActions();
-  const { customThresholdCents, defaultThreshold } = plan;
-  const initialFields = {
-    healthPlanThresholdCents: customThresholdCents,
-    healthPlanFirstQuarter: plan.firstQuarter,
-  };
-  const form = useForm({
-    resolver: zodResolver(healthPlanSchema),
-    defaultValues: {
-      ...initialFields,
-      healthPlanThresholdCents:
-        customThresholdCents === null ? '' : formatMoneyInput(customThresholdCents),
-    },
+  const { defaultThreshold, firstQuarter } = plan;
+  // The form starts at the effective quarter, so an unset one is stored only if the actor changes it.
+  const profile = { ...useStore(selectProfile), healthPlanFirstQuarter: firstQuarter };
+  const { form, saveEdit } = useRecordForm('profiles', profile, {
+    schema: healthPlanSchema,
+    getValues: ({ healthPlanThresholdCents: cents }) => ({
+      healthPlanThresholdCents: cents === null ? '' : formatMoneyInput(cents),
+      healthPlanFirstQuarter: firstQuarter,
+    }),
   });
   const defaultProps = defaultThreshold && {
     placeholder: formatMoneyInput(defaultThreshold.thresholdCents),
@@ -53,7 +48,7 @@ export function HealthPlanSheet({ plan, onClose }) {
       title={t('earnings.healthPlan.title')}
       subtitle={t('earnings.healthPlan.subtitle')}
       form={form}
-      onSave={(values) => updateProfile(pickChangedFields(values, initialFields))}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <MoneyField

@@ -48,7 +48,7 @@ function HealthPlanCard({ year }) {
   const { t } = useTranslation();
   const date = getLastElapsedDate(year, useToday());
   const plan = useStore((state) => selectHealthPlan(state, date));
-  const [editedPlan, setEditedPlan] = useState(null);
+  const [isEditing, setIsEditing] = useState(false);
   const { earnedCents, thresholdCents, progressPct: percent } = plan;
   return (
     <>
@@ -63,9 +63,9 @@ function HealthPlanCard({ year }) {
           end: formatShortMonthAndYear(plan.endMonth),
         })}
         footer={<ThresholdFooter plan={plan} />}
-        onPress={() => setEditedPlan(plan)}
+        onPress={() => setIsEditing(true)}
       />
-      {editedPlan && <HealthPlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}
+      {isEditing && <HealthPlanSheet plan={plan} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

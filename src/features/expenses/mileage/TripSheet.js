@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zExpense } from '../../../api/schemas';
 import { describeMiles } from '../../../common/expenses/describeMileage';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -16,7 +15,6 @@ import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
-import { useExpenseSave } from '../useExpenseSave';
 
 const MAX_MILES = zExpense.shape.miles.unwrap().maxValue;
 
@@ -41,18 +39,16 @@ function createTripSchema(today) {
 export function TripSheet({ trip, onSaved, onClose }) {
   const { t } = useTranslation();
   const { deleteRecord } = useActions();
-  const saveValues = useExpenseSave(trip);
-  const isSaved = trip.id !== undefined;
-  const form = useForm({
-    resolver: zodResolver(createTripSchema(useToday())),
-    defaultValues: {
-      date: trip.date,
-      miles: isSaved ? formatMiles(trip.miles) : '',
-      note: trip.note,
-    },
+  const { form, isNew, saveEdit } = useRecordForm('expenses', trip, {
+    schema: createTripSchema(useToday()),
+    getValues: ({ date, miles, note }) => ({
+      date,
+      miles: miles === undefined ? '' : formatMiles(miles),
+      note,
+    }),
   });
 
-  const deleteButton = isSaved && (
+  const deleteButton = !isNew && (
     <DeleteButton
       label={t('expenses.mileage.delete')}
       title={t('expenses.mileage.deleteTitle')}
@@ -63,10 +59,10 @@ export function TripSheet({ trip, onSaved, onClose }) {
   );
   return (
     <FormSheet
-      title={isSaved ? t('expenses.mileage.edit') : t('expenses.mileage.add')}
+      title={isNew ? t('expenses.mileage.add') : t('expenses.mileage.edit')}
       form={form}
       secondaryAction={deleteButton}
-      onSave={(values) => saveValues(values).then(onSaved)}
+      onSave={(fields) => saveEdit(fields).then(onSaved)}
       onClose={onClose}
     >
       <TextField
