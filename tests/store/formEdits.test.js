@@ -25,7 +25,7 @@ describe('saveFormEdit', () => {
   test('takes a whole field group from the form', async () => {
     const expense = buildExpense({ category: 'other', amountCents: 1000 });
     const { changeRecord, submitForm } = await openForm('expenses', expense);
-    await changeRecord({ category: 'wardrobe' });
+    await changeRecord({ category: 'meals' });
 
     const savedExpense = await submitForm({ category: 'other', amountCents: 2500 });
 

@@ -29,6 +29,7 @@ export const common = {
   linkFailed: 'That link didn’t open.',
   legal: { privacy: 'Privacy policy', terms: 'Terms of use' },
   storageFull: 'That didn’t save. Free up some space on this device and try again.',
+  hiddenMatchCount: 'Search to find {{count}} more.',
   noMatches: {
     title: 'No matches',
     message: 'Try another search or filter.',

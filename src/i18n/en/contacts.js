@@ -57,7 +57,6 @@ export const contacts = {
     invalidEmail: 'Enter one whole address with an @ and a dot, like dana@example.com.',
   },
   links: {
-    hiddenCount: 'Search to find {{count}} more.',
     limitReached: 'A contact can be on up to {{maxCount}} productions. Remove an old one first.',
     change: 'Add or remove',
     contacts: {

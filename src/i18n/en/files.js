@@ -147,8 +147,6 @@ export const files = {
     search: 'Search shoots',
     current: 'Linked',
     unlink: 'Unlink from shoot',
-    searchHint: 'Search by production or month to find another.',
-    noMatches: 'No shoot matches that.',
     noShoots: 'Once you add a shoot, you can link this file to it.',
   },
 };

@@ -199,7 +199,6 @@ export const payments = {
     chooseCheck: 'Which check is it?',
     change: 'Change',
     searchChecks: 'Search what you’re owed',
-    hiddenCheckCount: 'Search to find {{count}} more.',
     production: 'Production (optional)',
     details: 'Stub photo and more',
     payer: 'Payer',

@@ -45,7 +45,6 @@ export const production = {
     subtitle: 'Choose the one that {{source}} should join.',
     search: 'Search productions',
     noMatches: 'No other production found',
-    hiddenCount: 'Search to find {{count}} more.',
     question: 'Merge into {{target}}?',
     message:
       'Every day, check and contact of {{source}} moves to {{target}}. This can’t be undone.',

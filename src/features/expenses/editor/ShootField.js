@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { describeDateAndRole } from '../../../common/shoots/describeShoot';
+import { ShootPickerSheet } from '../../../common/shoots/ShootPickerSheet';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectDay } from '../../../store/selectors';
-import { LinkShootSheet } from '../../files/detail/LinkShootSheet';
 
 /** Edits the nullable `shootId`. */
 export function ShootField({ control }) {
@@ -36,7 +36,7 @@ export function ShootField({ control }) {
         />
       </RowGroup>
       {isSheetOpen && (
-        <LinkShootSheet
+        <ShootPickerSheet
           linkedId={day?.shoot.id ?? null}
           onSelect={linkShoot}
           onClose={() => setIsSheetOpen(false)}

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { selectCheckCaption } from '../../../common/files/fileSelectors';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/overlay/Sheet';
+import { SearchListSheet } from '../../../components/overlay/SearchListSheet';
 import { useSave } from '../../../components/overlay/useSave';
-import { RowGroup } from '../../../components/RowGroup';
 import { TextButton } from '../../../components/TextButton';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { useActions } from '../../../hooks/useActions';
@@ -83,28 +81,30 @@ function LinkCheckSheet({ linkedId, onSelect, onClose }) {
   const latestPayments = useStore(selectDatedPayments).slice(-MAX_ROW_COUNT).reverse();
 
   return (
-    <Sheet title={t('files.check.link')} subtitle={t('files.check.latest')} onClose={onClose}>
-      {linkedId && (
-        <Button
-          variant="secondary"
-          label={t('files.check.unlink')}
-          onPress={() => onSelect(null)}
+    <SearchListSheet
+      title={t('files.check.link')}
+      subtitle={t('files.check.latest')}
+      header={
+        linkedId && (
+          <Button
+            variant="secondary"
+            label={t('files.check.unlink')}
+            onPress={() => onSelect(null)}
+          />
+        )
+      }
+      emptyMessage={t('files.check.noChecks')}
+      maxRowCount={MAX_ROW_COUNT}
+      listMatches={() => latestPayments}
+      renderRow={(payment) => (
+        <ReceivedCheckRow
+          key={payment.id}
+          payment={payment}
+          notice={payment.id === linkedId && t('files.link.current')}
+          onPress={() => onSelect(payment.id)}
         />
       )}
-      {latestPayments.length > 0 ? (
-        <RowGroup>
-          {latestPayments.map((payment) => (
-            <ReceivedCheckRow
-              key={payment.id}
-              payment={payment}
-              notice={payment.id === linkedId && t('files.link.current')}
-              onPress={() => onSelect(payment.id)}
-            />
-          ))}
-        </RowGroup>
-      ) : (
-        <AppText color="onSurfaceVariant">{t('files.check.noChecks')}</AppText>
-      )}
-    </Sheet>
+      onClose={onClose}
+    />
   );
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DatedShootRow } from './DatedShootRow';
-import { LinkShootSheet } from './LinkShootSheet';
+import { DatedShootRow } from '../../../common/shoots/DatedShootRow';
+import { ShootPickerSheet } from '../../../common/shoots/ShootPickerSheet';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useSave } from '../../../components/overlay/useSave';
@@ -50,7 +50,7 @@ export function ShootLink({ attachment }) {
         />
       )}
       {isSheetOpen && (
-        <LinkShootSheet
+        <ShootPickerSheet
           linkedId={day?.shoot.id ?? null}
           onSelect={linkShoot}
           onClose={() => setIsSheetOpen(false)}

@@ -1,9 +1,9 @@
-import { describeDateAndRole } from '../../../common/shoots/describeShoot';
-import { DateTile } from '../../../components/DateTile';
-import { ListRow } from '../../../components/ListRow';
-import { useToday } from '../../../hooks/useToday';
+import { describeDateAndRole } from './describeShoot';
+import { DateTile } from '../../components/DateTile';
+import { ListRow } from '../../components/ListRow';
+import { useToday } from '../../hooks/useToday';
 
-/** Identifies a shoot outside a list by month: its caption has the full date and no pay. */
+/** A shoot's row with its date and role, and without its pay. */
 export function DatedShootRow({ day: { shoot, production }, ...listRowProps }) {
   const today = useToday();
   return (
