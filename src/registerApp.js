@@ -21,9 +21,9 @@ export function registerApp(services, { Overlay } = {}) {
 
   function App() {
     useEffect(() => {
-      client.start();
+      client.startClient();
       return () => {
-        client.stop();
+        client.stopClient();
       };
     }, []);
 

@@ -35,7 +35,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
   }
 
   /** Resolves with false for a 404 and true for a success. */
-  async function checkFound(request) {
+  async function isResourceFound(request) {
     try {
       await request;
       return true;
@@ -62,7 +62,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
     /** Resolves with whether the server has the file. Invalid content is a network error. */
     downloadFile(fileId, path, isValidFile) {
       const url = `${apiUrl}${buildRemoteUrl(fileId)}`;
-      return checkFound(
+      return isResourceFound(
         sendTransfer((headers) => fileSystem.downloadFile({ url, headers, path, isValidFile })),
       );
     },
@@ -72,7 +72,7 @@ export function createFileApi({ api, apiUrl, fileSystem }) {
         () => false,
       ),
     deleteFile(fileId) {
-      return checkFound(api.sendRequest({ method: 'delete', url: buildRemoteUrl(fileId) }));
+      return isResourceFound(api.sendRequest({ method: 'delete', url: buildRemoteUrl(fileId) }));
     },
   };
 }

@@ -3,8 +3,13 @@ import { HttpStatusCode } from 'axios';
 import { ApiError } from './ApiError';
 import { zRefreshErrorBody, zTokenPair } from './schemas';
 
-// The code decides, because a proxy or a captive portal can answer 401 too.
-const SESSION_END_CODES = ['invalid_token', 'account_deleted'];
+export const ACCOUNT_DELETED_CODE = 'account_deleted';
+// Only these codes end a session. The 401 status does not, because a proxy can also send it.
+const SESSION_END_CODES = ['invalid_token', ACCOUNT_DELETED_CODE];
+
+export function requestTokenPair(http, refreshToken) {
+  return http.post('/auth/refresh', { refreshToken }, { responseSchema: zTokenPair });
+}
 
 /**
  * Creates the authenticated API of one session. After `close` it sends no further request.
@@ -25,11 +30,8 @@ export function createSessionApi({ http, getTokens, saveTokens, onEnded }) {
   }
 
   async function rotateTokens() {
-    const { refreshToken } = getTokens();
     try {
-      await saveTokens(
-        await http.post('/auth/refresh', { refreshToken }, { responseSchema: zTokenPair }),
-      );
+      await saveTokens(await requestTokenPair(http, getTokens().refreshToken));
     } catch (error) {
       if (SESSION_END_CODES.includes(error.code)) {
         await onEnded(zRefreshErrorBody.safeParse(error.body).data?.reason ?? error.code);

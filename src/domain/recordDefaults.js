@@ -121,19 +121,31 @@ const NESTED_DEFAULTS = {
   rates: { rateTable: PAY_RULE_DEFAULTS, scaleRates: { weekRateCents: null } },
 };
 
-/** Returns `value` with its missing fields set. An export is unvalidated, so it may be any JSON. */
+/**
+ * Returns `value`, which may be any JSON from an export, with its missing fields set. It runs for
+ * every record at launch, so it copies an object only if a field is missing.
+ */
 function fillDefaults(value, defaults, nestedDefaults) {
   if (Array.isArray(value)) {
-    return value.map((item) => fillDefaults(item, defaults, nestedDefaults));
+    const items = value.map((item) => fillDefaults(item, defaults, nestedDefaults));
+    return items.some((item, index) => item !== value[index]) ? items : value;
   }
   if (value === null || typeof value !== 'object') {
     return value;
   }
-  const filledValue = { ...defaults, ...value };
-  for (const field in nestedDefaults) {
-    filledValue[field] = fillDefaults(filledValue[field], nestedDefaults[field]);
+  let copy = null;
+  for (const field in defaults) {
+    if (value[field] === undefined) {
+      (copy ??= { ...value })[field] = defaults[field];
+    }
   }
-  return filledValue;
+  for (const field in nestedDefaults) {
+    const nestedValue = fillDefaults(value[field], nestedDefaults[field]);
+    if (nestedValue !== value[field]) {
+      (copy ??= { ...value })[field] = nestedValue;
+    }
+  }
+  return copy ?? value;
 }
 
 /** Returns a record of `collection` with the fields added since it was saved. */

@@ -29,13 +29,13 @@ function getCurrentMinute() {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
-// Time zone lookups are slow without a JIT, and every render of every caller asks.
+// Memoized, because it is read on every render and time zone lookups are slow without a JIT.
 const buildClock = lruMemoize((now, getTimeZone) => ({
   today: getDateInZone(now, getTimeZone()),
   now,
 }));
 
-/** Returns `{ today, now }`: the device's date and the start of the minute. One object a minute. */
+/** Returns `{ today, now }`: the device's date and the start of the minute. Stable for that minute. */
 export function getClock(getTimeZone) {
   return buildClock(getCurrentMinute(), getTimeZone);
 }

@@ -3,20 +3,24 @@ import isEqual from 'lodash.isequal';
 import { RECORD_SCHEMAS } from './collections';
 import { buildChanges, getNextUpdatedAt, isEnteredField, listChangedFields } from './recordEdits';
 import { getEditHistory, patchState } from './state';
+import { buildEntryKey } from './storageKeys';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
-/** Validates `draft`. A list that a merge left over its limit passes while it does not grow. */
+/**
+ * Validates `draft`. A merge can leave a list longer than its limit; such a list is accepted if it
+ * is no longer than in `liveRecord`.
+ */
 function parseRecord(collection, draft, liveRecord) {
   const schema = RECORD_SCHEMAS[collection];
   const { data, error } = schema.safeParse(draft);
   if (!error) {
     return data;
   }
-  const isMergedExcess = ({ code, path: [field, ...itemPath] }) =>
+  const isExistingOverflow = ({ code, path: [field, ...itemPath] }) =>
     code === 'too_big' &&
     itemPath.length === 0 &&
     draft[field].length <= liveRecord?.[field]?.length;
-  if (!error.issues.every(isMergedExcess)) {
+  if (!error.issues.every(isExistingOverflow)) {
     throw error;
   }
   return Object.fromEntries(Object.keys(schema.shape).map((field) => [field, draft[field]]));
@@ -31,7 +35,7 @@ export function createTransaction({ store, createId, now }) {
   const stagedDeviceValues = new Map();
 
   function getEntry(collection, id) {
-    return stagedEntries.get(`${collection}/${id}`) ?? store.getEntry(collection, id);
+    return stagedEntries.get(buildEntryKey(collection, id)) ?? store.getEntry(collection, id);
   }
 
   function stageEdit(collection, record, changes) {
@@ -43,7 +47,7 @@ export function createTransaction({ store, createId, now }) {
       baseUpdatedAt,
       edits: [...edits, { editedAt: record.updatedAt, changes }],
     };
-    stagedEntries.set(`${collection}/${record.id}`, entry);
+    stagedEntries.set(buildEntryKey(collection, record.id), entry);
     return record;
   }
 
@@ -79,7 +83,8 @@ export function createTransaction({ store, createId, now }) {
     if (changedFields.length === 0) {
       return previousRecord;
     }
-    // A recalculation takes the earliest time, so it cannot undo a deletion on another device.
+    // If only calculated fields changed, `updatedAt` advances by 1 ms instead of to `now`, so that
+    // the save loses to a deletion on another device.
     if (!changedFields.some(isEnteredField)) {
       record.updatedAt = getNextUpdatedAt(previousRecord, 0);
     }
@@ -91,7 +96,10 @@ export function createTransaction({ store, createId, now }) {
     return saveRecord(collection, { ...changes, id });
   }
 
-  /** Its edit has no changes, so it also leaves a version from another device as it is. */
+  /**
+   * Returns the live record with `fields.id`, or creates it. The staged edit has no changes, so a
+   * merge keeps the fields of a version that another device created.
+   */
   function createRecordIfAbsent(collection, fields) {
     return (
       getRecord(collection, fields.id) ??

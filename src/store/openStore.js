@@ -3,11 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from './createSerialQueue';
 import { loadUserData, saveUserData } from './persistence';
 import { createEmptyState, patchState, patchTable } from './state';
+import { buildEntryKey } from './storageKeys';
 
-/** Loads one user's data into a zustand store that persists every commit before it shows it. */
+/** Loads one user's data into a zustand store that persists each commit before applying it. */
 export async function openStore(storage, userId) {
   const store = createStore(() => createEmptyState(userId));
-  // The entries are outside the immutable state, which would be copied for each pushed batch.
+  // Entries stay outside the immutable state, so that confirming a push does not copy them all.
   const entriesByKey = new Map();
   const pendingKeys = new Set();
   const enqueue = createSerialQueue();
@@ -17,7 +18,7 @@ export async function openStore(storage, userId) {
     const state = store.getState();
     const rejectedPairs = [];
     for (const entry of changes.entries ?? []) {
-      const key = `${entry.collection}/${entry.record.id}`;
+      const key = buildEntryKey(entry.collection, entry.record.id);
       const isRejected = entry.syncStatus === 'rejected';
       entriesByKey.set(key, entry);
       if (isRejected || key in state.rejectedEntries) {
@@ -40,7 +41,7 @@ export async function openStore(storage, userId) {
 
   return {
     ...store,
-    getEntry: (collection, id) => entriesByKey.get(`${collection}/${id}`),
+    getEntry: (collection, id) => entriesByKey.get(buildEntryKey(collection, id)),
     listEntries: () => [...entriesByKey.values()],
     listPendingEntries: () => [...pendingKeys].map((key) => entriesByKey.get(key)),
 

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from './collections';
 import { buildChanges } from './recordEdits';
-import { INITIAL_CURSOR, PENDING_FILE } from './state';
+import { INITIAL_CURSOR, LOCAL_FILES, PENDING_FILE } from './state';
 import {
   buildDeviceValueKey,
   buildMetadataKey,
@@ -36,19 +36,26 @@ export function saveUserData(storage, userId, { entries = [], deviceValues = [],
  * compares those with a current record, and reads every field of a changed field group.
  */
 function fillEntryDefaults(entry) {
-  const { collection, record, edits } = entry;
-  const filledEntry = { ...entry, record: fillRecordDefaults(collection, record) };
+  const { collection, edits } = entry;
+  const record = fillRecordDefaults(collection, entry.record);
+  if (!edits) {
+    return record === entry.record ? entry : { ...entry, record };
+  }
 
   function buildVersion(changes, side) {
     const pairs = Object.entries(changes).map(([field, change]) => [field, change[side]]);
     return fillRecordDefaults(collection, { ...record, ...Object.fromEntries(pairs) });
   }
 
-  filledEntry.edits &&= edits.map(({ changes, ...edit }) => ({
-    ...edit,
-    changes: buildChanges(collection, buildVersion(changes, 'from'), buildVersion(changes, 'to')),
-  }));
-  return filledEntry;
+  // An edit without changes, such as each one of an import, has nothing to fill.
+  const filledEdits = edits.map((edit) => {
+    if (Object.keys(edit.changes).length === 0) {
+      return edit;
+    }
+    const versions = ['from', 'to'].map((side) => buildVersion(edit.changes, side));
+    return { ...edit, changes: buildChanges(collection, ...versions) };
+  });
+  return { ...entry, record, edits: filledEdits };
 }
 
 /** Adds one stored value to `changes`. Returns false if `text` is corrupt. */
@@ -61,7 +68,7 @@ function loadValue(changes, key, text) {
   const { kind, name, id } = parseKey(key);
   if (kind === 'device') {
     // Uploads are idempotent, so a file whose state is unreadable is sent again.
-    const fallback = name === 'files' && text !== DELETED_DEVICE_VALUE ? PENDING_FILE : null;
+    const fallback = name === LOCAL_FILES && text !== DELETED_DEVICE_VALUE ? PENDING_FILE : null;
     changes.deviceValues.push({ name, id, value: value ?? fallback });
     return true;
   }

@@ -7,14 +7,17 @@ import { groupBy } from '../domain/collections';
  * @property {object} record
  * @property {'pending' | 'synced' | 'rejected'} syncStatus
  * @property {?string} [baseUpdatedAt] The server version that `edits` start from; null if none.
- * @property {import('./recordEdits').Edit[]} [edits] Those that the server has not confirmed.
- * @property {{ field: ?string, type: string, message: string }[]} [reasons] Of a rejection.
+ * @property {import('./recordEdits').Edit[]} [edits] The edits that the server has not confirmed.
+ * @property {{ field: ?string, type: string, message: string }[]} [reasons] Why it was rejected.
  *
  * @typedef {object} Changes
  * @property {Entry[]} [entries]
  * @property {{ name: string, id: string, value: any }[]} [deviceValues] A null value deletes.
  * @property {object} [metadata] Any of `rates`, `cursor` and `lastSyncedAt`.
  */
+
+/** The name of the device values that hold each local file's upload state. */
+export const LOCAL_FILES = 'files';
 
 export const PENDING_FILE = { uploadState: 'pending', attemptCount: 0, errorCode: null };
 
@@ -47,14 +50,14 @@ export function createEmptyState(userId) {
   };
 }
 
-/** Returns `{ baseUpdatedAt, edits }`. An entry without edits is based on its own version. */
+/** Returns `{ baseUpdatedAt, edits }`. Without edits, the base is the record's `updatedAt`. */
 export function getEditHistory(entry) {
   return entry?.edits ? entry : { baseUpdatedAt: entry?.record.updatedAt ?? null, edits: [] };
 }
 
 /**
  * Returns `table` with the `[key, value]` pairs applied. A null value deletes its key. The table is
- * copied only if it changes, so that its readers do not render otherwise.
+ * copied only if it changes, so that an unchanged table causes no render.
  */
 export function patchTable(table, pairs) {
   if (pairs.every(([key, value]) => value === (table[key] ?? null))) {
@@ -80,7 +83,7 @@ function patchTables(tables, writes) {
   return patchTable(tables, tablePairs);
 }
 
-/** Returns `state` with the records, device values and metadata of some Changes. */
+/** Returns `state` with the records, device values and metadata of a Changes object applied. */
 export function patchState(state, { entries = [], deviceValues = [], metadata }) {
   const recordWrites = entries.map(({ collection, record }) => ({
     name: collection,

@@ -60,12 +60,12 @@ async function recordFailure({ store, actions, fileApi, getIsOnline }, fileId, e
   if (errorCode === FILE_MISSING_CODE || PERMANENT_STATUSES.includes(error.status)) {
     return actions.updatePendingFile(fileId, { uploadState: 'failed', errorCode });
   }
-  // A dead connection, a captive portal and a server outage all count as time offline.
-  const isCounted =
+  // Counts the attempt only if the server is reachable, so that an outage never fails the file.
+  const shouldCountAttempt =
     !TEMPORARY_STATUSES.includes(error.status) &&
     getIsOnline() &&
     (await fileApi.isServerHealthy());
-  if (!isCounted) {
+  if (!shouldCountAttempt) {
     return actions.updatePendingFile(fileId, { errorCode });
   }
   const attemptCount = (selectLocalFiles(store.getState())[fileId]?.attemptCount ?? 0) + 1;

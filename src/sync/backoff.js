@@ -3,7 +3,7 @@ import { MS_PER_SECOND } from '../domain/dates';
 const BASE_DELAY_MS = 1000;
 const MAX_DELAY_MS = 60_000;
 
-/** Returns an exponential delay. Its random half keeps devices from retrying in step. */
+/** Returns an exponential delay. Jitter of up to 50% keeps devices from retrying together. */
 export function getBackoffDelayMs(failureCount) {
   const delayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount);
   return (delayMs * (1 + Math.random())) / 2;

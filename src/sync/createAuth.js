@@ -86,7 +86,7 @@ export function createAuth({ http, storage, sessionManager }) {
       const session = requireSession();
       await eraseSession(session);
       const { refreshToken } = session.authSession;
-      // No copy of the token remains, so a session that cannot be revoked now only expires later.
+      // Ignores errors: the token is already deleted here, and an unrevoked session expires.
       await http.post('/auth/sign-out', { refreshToken }).catch(() => {});
     },
 

@@ -13,8 +13,8 @@ function createSessionState() {
     isOnline: true,
     // While signed out, the result of `listSignedOutAccounts`.
     signedOutAccounts: [],
-    // Sign-out leaves these two readable for the screens that are still mounted, so only `status`
-    // says whether anybody is signed in.
+    // `account` and `userScope` keep their values after sign-out, for screens that are still
+    // mounted. Read `status` to know whether a user is signed in.
     account: null,
     userScope: { store: createStore(() => createEmptyState(null)), actions: {}, sync: {} },
   };
@@ -43,7 +43,7 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
   function checkSignedOutAccounts() {
     const { isOnline, signedOutAccounts } = sessionStore.getState();
     if (isOnline && signedOutAccounts.length > 0) {
-      // After a failure the sign-in screen still offers the removal.
+      // Ignores errors, because the sign-in screen also offers to remove the data.
       sessionManager.eraseDeletedAccounts().catch(() => {});
     }
   }
@@ -62,10 +62,10 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
     auth: createAuth({ http, storage: services.storage, sessionManager }),
 
     /** Restores the stored session without the network. Unreadable storage sets `load_failed`. */
-    start() {
+    startClient() {
       subscriptions = [
         services.network.subscribe(handleNetworkChange),
-        services.appState.onForeground(() => sessionManager.getEngine()?.resume()),
+        services.appState.onForeground(() => sessionManager.getEngine()?.refreshAll()),
         services.appState.onForeground(checkSignedOutAccounts),
         billing.onChange(() => sessionManager.getEngine()?.requestAccountRefresh()),
       ];
@@ -74,8 +74,8 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
 
     retryLoad: sessionManager.restoreSession,
 
-    /** Ends all background work. The stored session and its data stay for the next `start`. */
-    stop() {
+    /** Ends all background work. The stored session and its data stay for `startClient`. */
+    stopClient() {
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       return sessionManager.closeSession();
     },

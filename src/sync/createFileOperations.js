@@ -26,7 +26,7 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
   const { userId } = store.getState();
   const downloadsByFileId = new Map();
 
-  // A picker takes the type from the file's name, so the content decides.
+  // Detects the MIME type from the content, because a picker infers it from the file name.
   async function inspectPickedFile({ uri }) {
     const content = await fileSystem.inspectFile(uri);
     assertUploadable(store.getState(), content);
@@ -46,7 +46,7 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
     }
   }
 
-  // A captive portal answers a download with a 200 and its own page.
+  // Checks type and size, because a captive portal answers a download with a 200 and its own page.
   async function isValidCopy(fileId, uri) {
     const { mimeType, sizeBytes } = await fileSystem.inspectFile(uri);
     const attachment = store.getState().attachments[fileId];
@@ -58,7 +58,7 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
     if (!localCopy) {
       return null;
     }
-    // The server has no replacement for a copy that is not uploaded yet.
+    // A copy that is not uploaded yet is the only one, so it is returned without validation.
     const isReplaceable = [null, 'done'].includes(selectUploadState(store.getState(), fileId));
     return !isReplaceable || (await isValidCopy(fileId, localCopy.uri)) ? localCopy.uri : null;
   }
@@ -80,7 +80,7 @@ export function createFileOperations({ store, actions, fileApi, fileSystem, crea
       await actions.completeFileTransfer(fileId, { mimeType, isProfilePhoto });
       return uri;
     } catch (error) {
-      // A download that ends after sign-out must leave no file.
+      // Deletes the file, because a download can finish after sign-out removed the user's directory.
       await fileSystem.deleteFile(path);
       throw error;
     }

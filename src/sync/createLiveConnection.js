@@ -16,7 +16,7 @@ export function createLiveConnection({ api, apiUrl, createWebSocket, onMessage }
     const accessToken = api.getAccessToken();
     currentSocket = socket;
 
-    // The token is a message, because URLs end up in access logs.
+    // Sends the token in a message, because URLs end up in access logs.
     socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
     socket.onmessage = (event) => {
       const message = parseJson(event.data);
@@ -29,7 +29,7 @@ export function createLiveConnection({ api, apiUrl, createWebSocket, onMessage }
     socket.onerror = () => {};
     socket.onclose = async (event) => {
       if (event.code === UNAUTHORIZED_CLOSE_CODE) {
-        // After a failed refresh the next connection is refused too, and refreshes again.
+        // Ignores errors: the next connection closes with the same code and retries the refresh.
         await api.refreshAccessToken(accessToken).catch(() => {});
       }
       if (socket === currentSocket) {

@@ -10,10 +10,10 @@ export function createRetryingTask(operation, getIsOnline) {
   let queuedRun = null;
   let retryTimer = null;
   let failureCount = 0;
-  let isStopped = false;
+  let isDisposed = false;
 
   function scheduleRetry(error) {
-    if (isStopped || !getIsOnline()) {
+    if (isDisposed || !getIsOnline()) {
       return;
     }
     retryTimer = setTimeout(requestRun, getRetryDelayMs(error, failureCount));
@@ -23,7 +23,7 @@ export function createRetryingTask(operation, getIsOnline) {
   async function runOperation() {
     queuedRun = null;
     clearTimeout(retryTimer);
-    if (isStopped) {
+    if (isDisposed) {
       return false;
     }
     try {
@@ -48,10 +48,10 @@ export function createRetryingTask(operation, getIsOnline) {
     }
   }
 
-  function stop() {
-    isStopped = true;
+  function disposeTask() {
+    isDisposed = true;
     clearTimeout(retryTimer);
   }
 
-  return { runNow, requestRun, stop };
+  return { runNow, requestRun, disposeTask };
 }

@@ -25,17 +25,17 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   const { storage, secureStorage, createId } = services;
   // Transitions never overlap, so a token refresh cannot store a session that was just closed.
   const enqueue = createSerialQueue();
-  let current = null;
+  let currentSession = null;
 
   function enqueueIfCurrent(session, transition) {
-    return enqueue(() => (session === current ? transition() : undefined));
+    return enqueue(() => (session === currentSession ? transition() : undefined));
   }
 
   function requireSession() {
-    if (!current) {
+    if (!currentSession) {
       throw new ApiError({ code: 'session_closed' });
     }
-    return current;
+    return currentSession;
   }
 
   async function saveAuthSession(session, changes) {
@@ -46,7 +46,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     }
   }
 
-  /** Shows the session's account. The store and the engine start once it is verified. */
+  /** Writes the account to `sessionStore`, and opens its store and engine if its email is verified. */
   async function publishSession(session) {
     const {
       api,
@@ -73,15 +73,15 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
       saveTokens: (tokens) => enqueueIfCurrent(session, () => saveAuthSession(session, tokens)),
       onEnded: (reason) => enqueueIfCurrent(session, () => endSession(session, reason)),
     });
-    current = session;
+    currentSession = session;
     return publishSession(session);
   }
 
   async function closeSession() {
-    const session = current;
-    current = null;
+    const session = currentSession;
+    currentSession = null;
     session?.api.close();
-    session?.engine?.stop();
+    session?.engine?.disposeEngine();
     await session?.store?.close();
   }
 
@@ -91,8 +91,8 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   }
 
   async function publishSignedOutAccounts() {
-    if (!current) {
-      // Unreadable storage must not keep the screens of a closed session open.
+    if (!currentSession) {
+      // Ignores read errors, so that `status` becomes 'signed_out' even if storage is unreadable.
       const signedOutAccounts = await listSignedOutAccounts(services).catch(() => []);
       sessionStore.setState({ status: 'signed_out', signedOutAccounts });
     }
@@ -126,7 +126,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
 
   async function loadSession() {
     await upgradeStorage(services);
-    // A value that the keystore can no longer decrypt leads to sign-in, and the records stay.
+    // If the keystore cannot decrypt the session, the user is signed out and the records are kept.
     const authSession = parseJson(await secureStorage.getItem(SESSION_KEY).catch(() => null));
     if (authSession?.account) {
       await openSession(authSession);
@@ -151,7 +151,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
 
   /** Signs out and removes the account's data from the device, even if `session` just expired. */
   async function eraseSession(session) {
-    if (!current || current === session) {
+    if (!currentSession || currentSession === session) {
       await discardSession();
       sessionStore.setState({ status: 'signed_out' });
     }
@@ -169,7 +169,7 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
     requestAccount,
     refreshAccount,
     requireSession,
-    getEngine: () => current?.engine,
+    getEngine: () => currentSession?.engine,
     restoreSession: () => enqueue(restoreSession),
     beginSession: (authSession) => enqueue(() => beginSession(authSession)),
     replaceSession: (session, authSession) =>

@@ -1,5 +1,5 @@
-import { parseJson } from '../api/parseJson';
 import { createSerialQueue } from '../store/createSerialQueue';
+import { readJsonValue } from '../store/storageValues';
 
 const REFERRAL_CODE_KEY = 'signUp:referralCode';
 
@@ -7,13 +7,12 @@ const getNameKey = (provider) => `signUp:${provider}Name`;
 
 /**
  * Stores what a sign-up needs across failed requests and restarts, until the server has it. No
- * method rejects, because a full device must still sign in.
+ * method rejects, so that sign-in works when storage is full.
  */
 export function createSignUpDraft(storage) {
   const enqueue = createSerialQueue();
   const accessStorage = (operation) => enqueue(operation).catch(() => null);
-  const readValue = (key) =>
-    accessStorage(async () => parseJson((await storage.getMany([key]))[key]));
+  const readValue = (key) => accessStorage(() => readJsonValue(storage, key));
   const writeValue = (key, value) =>
     accessStorage(() => storage.setMany({ [key]: JSON.stringify(value) }));
   const removeValue = (key) => accessStorage(() => storage.removeMany([key]));
@@ -23,7 +22,7 @@ export function createSignUpDraft(storage) {
     saveReferralCode: (text) => writeValue(REFERRAL_CODE_KEY, text),
     clearReferralCode: () => removeValue(REFERRAL_CODE_KEY),
 
-    /** Apple returns the name of the user `subject` only on the first authorization. */
+    /** Stores `displayName` or returns the stored one: Apple sends it only on first authorization. */
     async resolveName(provider, { subject, displayName }) {
       if (displayName) {
         await writeValue(getNameKey(provider), { [subject]: displayName });

@@ -4,11 +4,38 @@ import { createFileOperations } from './createFileOperations';
 import { createLiveConnection } from './createLiveConnection';
 import { createRetryingTask } from './createRetryingTask';
 import { createUploadQueue } from './createUploadQueue';
-import { removeObsoleteFiles } from './removeObsoleteFiles';
+import { deleteLocalCopy } from './filePaths';
 import { requeueEntries, syncRecords } from './syncRecords';
 import { createFileApi } from '../api/createFileApi';
 import { zRates } from '../api/schemas';
-import { selectFailedFileIds, selectLocalFiles } from '../store/selectors';
+import { selectFailedFileIds, selectLocalFiles, selectProfilePhotoId } from '../store/selectors';
+import { LOCAL_FILES } from '../store/state';
+
+// A deletion can still lose a conflict, so a file stays until the server has accepted the change.
+function isObsoleteFile(store, fileId, { isProfilePhoto }) {
+  const state = store.getState();
+  if (isProfilePhoto) {
+    const isProfileSynced = store.getEntry('profiles', state.userId)?.syncStatus === 'synced';
+    return isProfileSynced && selectProfilePhotoId(state) !== fileId;
+  }
+  return (
+    !state.attachments[fileId] && store.getEntry('attachments', fileId)?.syncStatus === 'synced'
+  );
+}
+
+/** Removes the files of deleted attachments and replaced profile photos. */
+async function removeObsoleteFiles({ store, actions, fileApi, fileSystem }) {
+  for (const [fileId, localFile] of Object.entries(selectLocalFiles(store.getState()))) {
+    if (isObsoleteFile(store, fileId, localFile)) {
+      await deleteLocalCopy({ store, fileSystem }, fileId);
+      // The server removes replaced profile photos itself.
+      if (!localFile.isProfilePhoto) {
+        await fileApi.deleteFile(fileId);
+      }
+      await actions.setDeviceValue(LOCAL_FILES, fileId, null);
+    }
+  }
+}
 
 /** Decides when one user's records, files, rates and account are exchanged with the server. */
 export function createSyncEngine({ store, actions, api, services, refreshAccount, getNow }) {
@@ -87,8 +114,8 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
     }
   }
 
-  /** Refreshes everything. The socket is reopened, because a suspended one can be dead silently. */
-  function resume() {
+  /** Runs every task and reopens the WebSocket, which can disconnect without an event in background. */
+  function refreshAll() {
     areRatesStale = true;
     if (isOnline) {
       liveConnection.connect();
@@ -99,16 +126,16 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
   function setOnline(nextIsOnline) {
     isOnline = nextIsOnline;
     if (isOnline) {
-      resume();
+      refreshAll();
     } else {
       liveConnection.disconnect();
     }
   }
 
-  function stop() {
+  function disposeEngine() {
     setOnline(false);
     unsubscribeFromStore();
-    tasks.forEach((task) => task.stop());
+    tasks.forEach((task) => task.disposeTask());
   }
 
   /**
@@ -134,8 +161,8 @@ export function createSyncEngine({ store, actions, api, services, refreshAccount
 
   return {
     setOnline,
-    resume,
-    stop,
+    refreshAll,
+    disposeEngine,
     requestAccountRefresh: accountTask.requestRun,
     operations: { syncNow, backUpNow, cancelUpload: uploadQueue.cancelUpload, ...fileOperations },
   };

@@ -8,24 +8,24 @@ const MAX_CONCURRENT_UPLOADS = 2;
 
 /** Returns a function that runs operations in order, at most `maxCount` at a time. */
 function createConcurrencyLimiter(maxCount) {
-  const waiters = [];
+  const pendingResolvers = [];
   let operationCount = 0;
 
   return async function runLimited(operation) {
     operationCount += 1;
     if (operationCount > maxCount) {
-      await new Promise((resolve) => waiters.push(resolve));
+      await new Promise((resolve) => pendingResolvers.push(resolve));
     }
     try {
       return await operation();
     } finally {
       operationCount -= 1;
-      waiters.shift()?.();
+      pendingResolvers.shift()?.();
     }
   };
 }
 
-/** Creates the task that uploads waiting files. Each is queued alone, so none waits for a batch. */
+/** Creates the task that uploads waiting files. A new file starts as soon as a slot is free. */
 export function createUploadQueue(context) {
   const { store, actions, getIsOnline } = context;
   const runLimited = createConcurrencyLimiter(MAX_CONCURRENT_UPLOADS);
@@ -33,11 +33,11 @@ export function createUploadQueue(context) {
   const abortControllersByFileId = new Map();
   let retryTimer = null;
   let retryCount = 0;
-  let isStopped = false;
+  let isDisposed = false;
   const unsubscribeFromStore = store.subscribe(abortObsoleteUploads);
 
   function isWaiting(fileId) {
-    return !isStopped && selectWaitingFileIds(store.getState()).includes(fileId);
+    return !isDisposed && selectWaitingFileIds(store.getState()).includes(fileId);
   }
 
   /** Aborts the upload of each file that was canceled, deleted or replaced. */
@@ -56,7 +56,7 @@ export function createUploadQueue(context) {
 
   function scheduleRetry(error) {
     clearTimeout(retryTimer);
-    if (!isStopped && getIsOnline()) {
+    if (!isDisposed && getIsOnline()) {
       retryTimer = setTimeout(retryUploads, getRetryDelayMs(error, retryCount));
     }
   }
@@ -105,12 +105,12 @@ export function createUploadQueue(context) {
     });
   }
 
-  function stop() {
-    isStopped = true;
+  function disposeTask() {
+    isDisposed = true;
     clearTimeout(retryTimer);
     unsubscribeFromStore();
     abortObsoleteUploads();
   }
 
-  return { runNow, requestRun, cancelUpload, stop };
+  return { runNow, requestRun, cancelUpload, disposeTask };
 }

@@ -33,7 +33,7 @@ function mergeEntry(collection, entry, serverRecord) {
   return {
     ...entry,
     record: { ...record, updatedAt },
-    // A rejected record is sent again only if the server's version is new to it.
+    // A rejected entry becomes pending only if `serverRecord` differs from its base version.
     syncStatus: serverRecord.updatedAt === baseUpdatedAt ? entry.syncStatus : 'pending',
     baseUpdatedAt: serverRecord.updatedAt,
     edits,

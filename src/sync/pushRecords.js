@@ -8,7 +8,7 @@ import { getEditHistory } from '../store/state';
 
 // At 200 kbit/s, a batch and a 409 of the same size take half of the request timeout.
 const MAX_BATCH_BYTES = 180_000;
-// Strict, so that a conflict with an invalid record cannot pass as a success.
+// Without `strict`, a 409 body with an invalid record would parse as a PushResult.
 const PUSH_RESPONSE_SCHEMA = zPushConflict.or(zPushResult.strict());
 
 function splitIntoBatches(entries) {

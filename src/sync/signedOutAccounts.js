@@ -1,12 +1,12 @@
 import { getUserDirectory } from './filePaths';
+import { ACCOUNT_DELETED_CODE, requestTokenPair } from '../api/createSessionApi';
 import { parseJson } from '../api/parseJson';
-import { zTokenPair } from '../api/schemas';
 import { deleteAlertLog } from '../store/alertLog';
 import { deleteUserData } from '../store/persistence';
 import { listUserIds } from '../store/storageKeys';
 
 /**
- * A session that the server ended. That of a deleted account has only `userId` and `reason`.
+ * A session that the server ended. For a deleted account it has only `userId` and `reason`.
  * @typedef {object} EndedSession
  * @property {string} userId
  * @property {string} reason Why the server rejected the refresh token.
@@ -16,7 +16,6 @@ import { listUserIds } from '../store/storageKeys';
 
 // The secure storage key of the EndedSession list, most recent first.
 const ENDED_SESSIONS_KEY = 'endedSessions';
-const DELETION_REASON = 'account_deleted';
 
 async function readEndedSessions({ secureStorage }) {
   return parseJson(await secureStorage.getItem(ENDED_SESSIONS_KEY).catch(() => null)) ?? [];
@@ -56,7 +55,7 @@ export async function eraseAccount(services, userId) {
   const { storage, legacyStorage, fileSystem } = services;
   await fileSystem.deleteDirectory(getUserDirectory(userId));
   await deleteUserData(legacyStorage, userId);
-  // After those two, so that an interrupted removal leaves the account listed.
+  // Deletes `storage` last, so that `listSignedOutAccounts` still finds a partly removed account.
   await deleteUserData(storage, userId);
   await removeEndedSessions(services, [userId]);
   await fileSystem.deleteCachedCopies();
@@ -69,7 +68,7 @@ export async function eraseAccount(services, userId) {
  */
 export async function recordEndedSession(services, endedSession) {
   const { userId, reason } = endedSession;
-  const isDeleted = reason === DELETION_REASON;
+  const isDeleted = reason === ACCOUNT_DELETED_CODE;
   if (isDeleted) {
     await eraseAccount(services, userId);
     await deleteAlertLog(services.storage);
@@ -81,7 +80,7 @@ export async function recordEndedSession(services, endedSession) {
   ]);
 }
 
-/** Keeps only the ended sessions that explain the data of accounts other than `signedInUserId`. */
+/** Removes the ended sessions of `signedInUserId` and of accounts with no data on the device. */
 export async function pruneEndedSessions(services, signedInUserId) {
   const accounts = await listSignedOutAccounts(services);
   const emptyUserIds = accounts.filter(({ hasData }) => !hasData).map(({ userId }) => userId);
@@ -93,10 +92,8 @@ export async function fetchAccountDeletions(services, http) {
   const deletions = [];
   const endedSessions = await readEndedSessions(services);
   for (const { userId, refreshToken } of endedSessions.filter((session) => session.refreshToken)) {
-    const reason = await http
-      .post('/auth/refresh', { refreshToken }, { responseSchema: zTokenPair })
-      .catch((error) => error.code);
-    if (reason === DELETION_REASON) {
+    const reason = await requestTokenPair(http, refreshToken).catch((error) => error.code);
+    if (reason === ACCOUNT_DELETED_CODE) {
       deletions.push({ userId, reason });
     }
   }

@@ -35,8 +35,8 @@ export function requeueEntries(store, syncStatus) {
 
 async function exchangeRecords({ store, api }) {
   const { cursor, pendingCount } = store.getState();
-  // A format 1 server would confirm a push and drop its new fields. Its pages fail validation, so
-  // after an upgrade nothing is pushed before one has been pulled.
+  // Pulls first after an upgrade. A format 1 server would accept a push and drop the newer fields,
+  // but its pull response fails validation, which ends the sync before the push.
   if (cursor.revision === 0 && pendingCount > 0) {
     await pullRecords({ store, api });
   }

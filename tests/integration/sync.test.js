@@ -1,9 +1,10 @@
 import { setUpBackend } from './support/setUpBackend';
 import { waitUntil } from '../../dev/backend/waitUntil';
+import { saveShoot } from '../../src/store/actions/shootActions';
 import { selectIsReady, selectRejectedEntries, selectDays } from '../../src/store/selectors';
 import { buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
 import { buildContact, buildGoal, buildWrappedShoot } from '../support/factories';
-import { saveContacts } from '../support/transactions';
+import { runTestAction, saveContacts } from '../support/transactions';
 
 const { createUser, createSignedInDevice, createDevicePair } = setUpBackend();
 
@@ -20,7 +21,7 @@ function listContactNames(device) {
 test('a paycheck saved offline survives a restart and reaches a second device', async () => {
   const [phone, tablet] = await createDevicePair();
   phone.setOnline(false);
-  const shoot = await phone.actions.saveShoot({
+  const shoot = await runTestAction(phone, saveShoot, {
     ...buildWrappedShoot(),
     production: { title: 'Café Niño' },
   });

@@ -253,7 +253,7 @@ describe('upgradeStorage', () => {
       .mockRejectedValueOnce(new Error('SQLITE_FULL'));
     const client = await startTestClient(services);
     await client.actions.updateShoot(SHOOT_IDS.paid, { locationLabel: 'Stage 9' });
-    await client.stop();
+    await client.stopClient();
 
     const { store } = await startTestClient(services);
 

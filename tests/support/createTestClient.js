@@ -10,7 +10,7 @@ import { mergeServerRecords } from '../../src/sync/mergeServerRecords';
 
 const startedClients = [];
 
-afterEach(() => Promise.all(startedClients.splice(0).map((client) => client.stop())));
+afterEach(() => Promise.all(startedClients.splice(0).map((client) => client.stopClient())));
 
 /** Writes what a device holds after `account` has signed in and completed its first sync. */
 export async function storeSession(services, { account, records, profile, rates }) {
@@ -37,7 +37,7 @@ export async function storeSession(services, { account, records, profile, rates 
 export async function startTestClient(services, routes = {}) {
   const client = createClient(services, { httpAdapter: createFakeApi(routes) });
   startedClients.push(client);
-  await client.start();
+  await client.startClient();
   const testClient = {
     ...client,
     ...client.sessionStore.getState().userScope,

@@ -8,7 +8,7 @@ function getStatus({ sessionStore }) {
   return sessionStore.getState().status;
 }
 
-describe('client.start', () => {
+describe('client.startClient', () => {
   test.each([
     { status: 'signed_out', account: null },
     { status: 'unverified', account: buildAccount({ emailVerified: false }) },

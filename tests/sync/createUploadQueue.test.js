@@ -32,7 +32,7 @@ describe('createUploadQueue with a stalled upload', () => {
 
   test('resumes it as pending after a restart', async () => {
     const { client, fileId } = await startStalledUpload();
-    await client.stop();
+    await client.stopClient();
     client.services.device.setOnline(false);
 
     const restartedClient = await startTestClient(client.services);

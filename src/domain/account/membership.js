@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../dates';
 
-// How long after its period a renewing plan keeps Pro without news from the server.
+// How long a renewing plan keeps Pro after `currentPeriodEnd` without a confirmed renewal.
 const RENEWAL_GRACE_MS = 14 * MS_PER_DAY;
 const PENDING_PURCHASE_TIMEOUT_MS = 3 * MS_PER_DAY;
 const PAID_STATES = ['lifetime', 'active', 'canceled', 'past_due', 'renewal_pending'];
@@ -9,7 +9,7 @@ function isBefore(now, instant) {
   return instant !== null && now < Date.parse(instant);
 }
 
-/** Returns the plan that the provider will charge again, also beside a lifetime purchase, or null. */
+/** Returns the plan that will be charged again, or null. A lifetime account can also have one. */
 export function getRenewingPlan({ renewingPlan, plan, status }) {
   // An account that version 1.0 cached has no `renewingPlan`.
   const isRenewing = plan !== 'lifetime' && (status === 'active' || status === 'past_due');
@@ -24,7 +24,7 @@ function isRenewalExpected(subscription, now) {
   );
 }
 
-/** Pro lasts until `proEndsAt`, which is null for the lifetime plan, and while a renewal is expected. */
+/** Returns true before `proEndsAt` (null for the lifetime plan) or while a renewal is expected. */
 export function hasProAccess(subscription, now) {
   const { proEndsAt } = subscription;
   return proEndsAt === null || isBefore(now, proEndsAt) || isRenewalExpected(subscription, now);
@@ -83,7 +83,7 @@ export function isNewPurchase(previousSubscription, subscription) {
 }
 
 /**
- * Whether a checkout may have taken a payment that `subscription` does not show yet.
+ * Returns true if `checkout` may have made a charge that `subscription` does not show yet.
  * @param {{ startedAt: number, previousSubscription: object }} checkout
  */
 export function isPurchasePending({ startedAt, previousSubscription }, subscription, now) {

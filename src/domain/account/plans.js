@@ -1,6 +1,6 @@
 import { multiplyCents } from '../arithmetic';
 
-/** Adds `monthlyCents` to the recurring plans, and lists them cheapest first before the others. */
+/** Adds `monthlyCents` to the recurring plans, and sorts them by it, before the lifetime plan. */
 export function rankPlans(plans) {
   const recurringPlans = plans
     .filter((plan) => plan.months)

@@ -185,7 +185,7 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
 
   return function stopReconciler() {
     isStopped = true;
-    task.stop();
+    task.disposeTask();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

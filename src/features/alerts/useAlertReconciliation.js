@@ -32,6 +32,6 @@ export function useAlertReconciliation() {
       () => true,
     );
     task.requestRun();
-    return task.stop;
+    return task.disposeTask;
   }, [isSignedOut, services]);
 }

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { AppStack } from '../../common/navigation/AppStack';
 import { useSession } from '../../hooks/useSession';
 
-/** Holds an unverified account on the code screen, and everybody else off it. */
+/** Routes to `verify` while the session is unverified, and to the sign-in screens otherwise. */
 export function AuthLayout() {
   const isUnverified = useSession((session) => session.status === 'unverified');
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { TextButton } from '../../components/TextButton';
 
-// Each new code replaces the last, so the mail gets time to arrive before another can be requested.
+// A new code invalidates the previous one, so resending is disabled while the mail is in transit.
 const COOLDOWN_MS = 30_000;
 
 /**

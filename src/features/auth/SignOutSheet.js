@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useStore } from '../../hooks/useStore';
 
-/** Confirms signing out. Its warning follows the backup, which may finish while it is open. */
+/** Confirms signing out. The count of unsynced items updates while the sheet is open. */
 export function SignOutSheet({ onClose }) {
   const { t } = useTranslation();
   const unsyncedItems = useStore(describeUnsyncedItems);

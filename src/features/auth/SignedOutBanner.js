@@ -19,7 +19,7 @@ function describeAccount({ email, reason, hasData }) {
 }
 
 /**
- * Says why an account was signed out, and offers to remove what the device still holds of it.
+ * Says why an account was signed out, and offers to remove its data from the device.
  * @param {{ account: object }} props One of the session's `signedOutAccounts`.
  */
 export function SignedOutBanner({ account, onRemoved }) {

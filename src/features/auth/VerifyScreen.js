@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AuthPrompt } from './AuthPrompt';
-import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { CodeField } from './fields/CodeField';
 import { AuthScreen } from './frame/AuthScreen';
 import { ResendCodeButton } from './ResendCodeButton';
+import { SendCodeForm } from './SendCodeForm';
 import { codeFormSchema } from '../../common/account/authSchemas';
 import { FailureBanner } from '../../common/account/FailureBanner';
 import { useAccountRefresh } from '../../common/account/useAccountRefresh';
@@ -16,6 +16,8 @@ import { useAuthRequest } from '../../common/account/useAuthRequest';
 import { useSignOut } from '../../common/account/useSignOut';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Sheet } from '../../components/overlay/Sheet';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { TextButton } from '../../components/TextButton';
 import { useClient } from '../../hooks/useClient';
 import { useSession } from '../../hooks/useSession';
@@ -70,5 +72,28 @@ export function VerifyScreen() {
         />
       )}
     </AuthScreen>
+  );
+}
+
+function ChangeEmailSheet({ currentEmail, onChanged, onClose }) {
+  const { t } = useTranslation();
+  const { auth } = useClient();
+  const showToast = useToast();
+
+  async function changeEmail({ email }) {
+    await auth.changeEmail({ email });
+    showToast(t('auth.code.resent'));
+    onChanged();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('auth.changeEmail.title')}
+      subtitle={t('auth.changeEmail.message')}
+      onClose={onClose}
+    >
+      <SendCodeForm initialEmail={currentEmail} onSubmit={changeEmail} />
+    </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Also works on a screen that a link opened, which has no history. */
+/** Navigates to sign-in, also from a deep link, where `router.back` has no history. */
 export function returnToSignIn() {
   router.dismissTo('/sign-in');
 }

@@ -2,7 +2,7 @@ import { buildRemoteUrl } from '../../api/createFileApi';
 import { MS_PER_DAY } from '../../domain/dates';
 import { buildUniqueFileName, resolveAttachmentKind } from '../../domain/files';
 import { selectLocalFiles } from '../selectors';
-import { PENDING_FILE } from '../state';
+import { LOCAL_FILES, PENDING_FILE } from '../state';
 
 // Screens use the file operations of `useSync()`, which also copy and transfer the file itself.
 
@@ -11,7 +11,7 @@ export function queueAttachment(transaction, fields) {
   const recentNames = Object.values(transaction.state.attachments)
     .filter(({ createdAt }) => transaction.now - Date.parse(createdAt) < MS_PER_DAY)
     .map(({ name }) => name);
-  transaction.setDeviceValue('files', fields.id, PENDING_FILE);
+  transaction.setDeviceValue(LOCAL_FILES, fields.id, PENDING_FILE);
   return transaction.saveRecord('attachments', {
     ...fields,
     kind: resolveAttachmentKind(fields.kind, fields),
@@ -22,7 +22,7 @@ export function queueAttachment(transaction, fields) {
 }
 
 export function queueProfilePhoto(transaction, fileId) {
-  transaction.setDeviceValue('files', fileId, { ...PENDING_FILE, isProfilePhoto: true });
+  transaction.setDeviceValue(LOCAL_FILES, fileId, { ...PENDING_FILE, isProfilePhoto: true });
   return transaction.updateRecord('profiles', transaction.state.userId, {
     photoUrl: buildRemoteUrl(fileId),
   });
@@ -30,7 +30,7 @@ export function queueProfilePhoto(transaction, fileId) {
 
 function updateLocalFile(transaction, fileId, changes) {
   const localFile = selectLocalFiles(transaction.state)[fileId];
-  transaction.setDeviceValue('files', fileId, { ...PENDING_FILE, ...localFile, ...changes });
+  transaction.setDeviceValue(LOCAL_FILES, fileId, { ...PENDING_FILE, ...localFile, ...changes });
 }
 
 /** Applies `changes` unless the upload has meanwhile finished or been canceled. */
@@ -51,6 +51,6 @@ export function completeFileTransfer(transaction, fileId, { mimeType, ...localFi
 export function requeueLocalFiles(transaction, fileIds) {
   const localFiles = selectLocalFiles(transaction.state);
   for (const fileId of fileIds) {
-    transaction.setDeviceValue('files', fileId, { ...localFiles[fileId], ...PENDING_FILE });
+    transaction.setDeviceValue(LOCAL_FILES, fileId, { ...localFiles[fileId], ...PENDING_FILE });
   }
 }

@@ -1,3 +1,5 @@
+import { LOCAL_FILES } from '../state';
+
 const NO_VALUES = {};
 
 /** Returns the values by id that `setDeviceValue(name, id, value)` stored. */
@@ -7,7 +9,7 @@ export function selectDeviceValues(state, name) {
 
 /** Returns `{ uploadState, attemptCount, errorCode }` by file id, for the files on this device. */
 export function selectLocalFiles(state) {
-  return selectDeviceValues(state, 'files');
+  return selectDeviceValues(state, LOCAL_FILES);
 }
 
 /**

@@ -1,15 +1,16 @@
 import { groupBy } from '../../domain/collections';
 import { convertRecords } from '../../domain/upgrade/convertRecords';
 import { buildChanges, getNextUpdatedAt } from '../recordEdits';
+import { buildEntryKey } from '../storageKeys';
 
 // The format 1 records of a day share its id, and each one's conversion reads the others.
 const DAY_COLLECTIONS = ['shoots', 'paychecks', 'paycheckPayments'];
 
-const getKey = ({ collection, record }) =>
-  `${collection === 'paycheckPayments' ? 'payments' : collection}/${record.id}`;
+const getConvertedKey = ({ collection, record }) =>
+  buildEntryKey(collection === 'paycheckPayments' ? 'payments' : collection, record.id);
 const isSynced = ({ syncStatus }) => syncStatus === 'synced';
 
-/** Returns `{ collection, record }` in format 2 for each of `entries`. */
+/** Returns `{ collection, record }` in the current format for each of `entries`. */
 function listConvertedRecords(entries) {
   const collections = [...groupBy(entries, (entry) => entry.collection)].map(
     ([collection, group]) => [collection, group.map((entry) => entry.record)],
@@ -25,12 +26,15 @@ function convertSyncedParts(entries) {
   const syncedEntries = [...groupBy(dayEntries, ({ record }) => record.id).values()]
     .filter((group) => !group.every(isSynced))
     .flatMap((group) => group.filter(isSynced));
-  return new Map(listConvertedRecords(syncedEntries).map((item) => [getKey(item), item.record]));
+  return new Map(
+    listConvertedRecords(syncedEntries).map((item) => [getConvertedKey(item), item.record]),
+  );
 }
 
 /**
- * Queues what a synced record took from unsynced ones as an edit. It has the earliest time, so it
- * overwrites nothing from another device.
+ * Builds the entry of a synced record. If unsynced records of its day made `record` differ from
+ * `syncedRecord`, the server's conversion, the difference becomes a pending edit. That edit is only
+ * 1 ms newer than the record, so it loses conflicts with other devices.
  */
 function buildEntry({ collection, record }, syncedRecord) {
   const changes = syncedRecord ? buildChanges(collection, syncedRecord, record) : {};
@@ -47,13 +51,13 @@ function buildEntry({ collection, record }, syncedRecord) {
   };
 }
 
-/** Converts one account's stored format 1 entries. A rejected one is sent again in format 2. */
+/** Converts one account's stored format 1 entries. A rejected entry becomes pending. */
 export function convertEntries(entries) {
-  const unsyncedKeys = new Set(entries.filter((entry) => !isSynced(entry)).map(getKey));
+  const unsyncedKeys = new Set(entries.filter((entry) => !isSynced(entry)).map(getConvertedKey));
   const syncedRecords = convertSyncedParts(entries);
   return listConvertedRecords(entries).map((item) =>
-    unsyncedKeys.has(getKey(item))
+    unsyncedKeys.has(getConvertedKey(item))
       ? { ...item, syncStatus: 'pending' }
-      : buildEntry(item, syncedRecords.get(getKey(item))),
+      : buildEntry(item, syncedRecords.get(getConvertedKey(item))),
   );
 }

@@ -88,7 +88,7 @@ describe('addShoots', () => {
 
   test('creates no second event after a restart', async () => {
     const { client, shoot, getEvents } = await createExporterWithEvent();
-    await client.stop();
+    await client.stopClient();
     const restartedClient = await startTestClient(client.services);
 
     await createCalendarExporter(restartedClient, client.services.calendar).addShoots([shoot.id]);
@@ -107,7 +107,7 @@ describe('addShoots', () => {
 
   test('gives each of two identical shoots its own event', async () => {
     const { addShoots, client, shoot, getEvents } = await createExporterWithEvent();
-    const copy = await client.actions.saveShoot({ ...shoot, id: createTestId() });
+    const copy = await client.actions.saveRecord('shoots', { ...shoot, id: createTestId() });
 
     await addShoots([copy.id]);
 

@@ -11,7 +11,7 @@ async function relaunchDuringCamera({ path, buttonName, photos = [{}] }) {
   await pressButton(buttonName);
   await pressButton('Take a photo');
   screen.unmount();
-  await client.stop();
+  await client.stopClient();
 
   jest
     .spyOn(services.filePicker, 'getPendingPhotos')

@@ -61,7 +61,10 @@ const bindBump = (id, amountCents) =>
   bindAction('updateShoot', WRAPPED_SHOOT.id, {
     adjustments: [buildAdjustment({ id, amountCents, isBaseRateAdjustment: false })],
   });
-const bindBooking = (production) => bindAction('saveShoot', { ...buildShoot(), production });
+const bindBooking = (production) => {
+  const shoot = buildShoot();
+  return bindAction('bookDays', shoot.id, { ...shoot, dates: [shoot.date], production });
+};
 
 /** Two devices each make one of `edits`. The result must not depend on which is the newer. */
 const COMMUTATIVE_CASES = [

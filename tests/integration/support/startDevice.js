@@ -41,9 +41,9 @@ export async function startDevice({ isManual = false, ...serviceOverrides }) {
     setClock(instant) {
       fixedNow = new Date(instant).getTime();
     },
-    stop: () => client.stop(),
+    stop: () => client.stopClient(),
     async restart() {
-      await client.stop();
+      await client.stopClient();
       await launchApp();
     },
     /** Syncs, and rejects with the cause of a failure. */
@@ -71,7 +71,7 @@ export async function startDevice({ isManual = false, ...serviceOverrides }) {
     Object.assign(device, { auth: client.auth, billing: client.billing });
     // Adds the signed-in user's `store`, `actions` and `sync`.
     client.sessionStore.subscribe(({ userScope }) => Object.assign(device, userScope));
-    return client.start();
+    return client.startClient();
   }
 
   await launchApp();

@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { CodeCells } from './CodeCells';
+import { AppText } from '../../../components/AppText';
 import { Field } from '../../../components/form/Field';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { CODE_LENGTH, findCode, parseCodeInput } from '../../../domain/account/emailCode';
-import { spacing } from '../../../theme';
+import { radius, spacing } from '../../../theme';
 
 // iOS sends no touches to a view that is more transparent than this.
 const MIN_TOUCHABLE_OPACITY = 0.02;
@@ -81,7 +81,46 @@ export function CodeField({ control, action, onComplete }) {
   );
 }
 
+function CodeCells({ value, isFocused, hasError }) {
+  const { colors } = useTheme();
+  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+
+  function getBorderColor(index) {
+    if (hasError) {
+      return colors.onErrorContainer;
+    }
+    return index === activeIndex ? colors.primary : colors.outlineStrong;
+  }
+
+  return (
+    <View aria-hidden style={styles.cells}>
+      {Array.from({ length: CODE_LENGTH }, (_cell, index) => (
+        <View
+          key={index}
+          style={[
+            styles.cell,
+            index === activeIndex && styles.activeCell,
+            { borderColor: getBorderColor(index) },
+          ]}
+        >
+          <AppText variant="screenTitle">{value[index]}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', gap: spacing.sm },
+  cell: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  activeCell: { borderWidth: 2 },
   // With text this small, a tap on any cell puts the caret after the last digit.
   input: { opacity: MIN_TOUCHABLE_OPACITY, fontSize: 1 },
   actions: {

@@ -5,7 +5,7 @@ import { MIN_PASSWORD_LENGTH } from '../../../common/account/authSchemas';
 import { InputButton } from '../../../components/form/InputButton';
 import { TextField } from '../../../components/form/TextField';
 
-/** @param {{ isNew?: boolean }} props `isNew` states the rule and lets the phone suggest a password. */
+/** @param {{ isNew?: boolean }} props `isNew` shows the minimum length and enables suggestions. */
 export function PasswordField({ isNew = false, ...fieldProps }) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);

@@ -9,8 +9,8 @@ import { useClient } from '../../../hooks/useClient';
 import { spacing } from '../../../theme';
 
 /**
- * The `referralCode` of `form`. The device keeps its text, so that it reaches whichever screen and
- * provider finishes the sign-up.
+ * The `referralCode` of `form`. Its text is stored on the device, so that every sign-up screen and
+ * identity provider sends it.
  * @param {{ isCollapsible?: boolean }} props Shows a link instead, until there is a code to show.
  */
 export function StoredReferralCodeField({ form, isCollapsible = false }) {

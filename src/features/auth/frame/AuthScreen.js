@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
 
-import { BrandCurve } from './BrandCurve';
 import { CompactBrandHeader, FullBrandHeader } from './BrandHeader';
 import { AppText } from '../../../components/AppText';
 import { useBreakpoints } from '../../../components/layout/useBreakpoints';
@@ -11,9 +11,11 @@ import { radius, spacing } from '../../../theme';
 
 // In a shorter window the full header would push the primary action off the screen.
 const FULL_HEADER_MIN_WINDOW_HEIGHT = 660;
-// Room under the caret for the rest of the field, a link and the primary action.
-const KEYBOARD_CLEARANCE = 140;
+// Space below the caret for the rest of the field, a link and the primary action.
+const KEYBOARD_BOTTOM_OFFSET = 140;
 const CURVE_WIDTHS = { compact: 140, full: 190, wide: 720 };
+const CURVE_VIEW_BOX = { width: 190, height: 80 };
+const CURVE_PATH = 'M0 80 C22 46 54 21 102 14 L190 0 V80 Z';
 
 /**
  * The frame of the signed-out screens: a navy header above a sheet, which is a centered card in a
@@ -49,7 +51,7 @@ export function AuthScreen({
       {isWide && <BrandCurve width={CURVE_WIDTHS.wide} bottom={0} />}
       <KeyboardAwareScrollView
         bounces={false}
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}
       >
@@ -77,7 +79,25 @@ export function AuthScreen({
   );
 }
 
+/** The amber shape in the lower right corner of its parent. */
+function BrandCurve({ width, bottom }) {
+  const { colors } = useTheme();
+  const height = (width * CURVE_VIEW_BOX.height) / CURVE_VIEW_BOX.width;
+  return (
+    <View aria-hidden style={[styles.curve, { bottom }]}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`0 0 ${CURVE_VIEW_BOX.width} ${CURVE_VIEW_BOX.height}`}
+      >
+        <Path d={CURVE_PATH} fill={colors.primary} />
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  curve: { position: 'absolute', right: 0 },
   screen: { flex: 1 },
   content: { flexGrow: 1 },
   wideContent: {

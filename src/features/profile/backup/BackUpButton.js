@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectBackupState } from './useBackupSummary';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { useSession } from '../../../hooks/useSession';
+import { selectBackupState } from '../../../store/selectors';
 
-/** Sends everything at once, then reports the state that the screen's summary also shows. */
+/** Runs `backUpNow`, then shows the resulting backup state in a toast. */
 export function BackUpButton() {
   const { t } = useTranslation();
   const showToast = useToast();
