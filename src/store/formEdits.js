@@ -1,5 +1,7 @@
 import { buildDraftEdit, replayEdits } from './recordEdits';
 import { pickChangedFields } from '../domain/collections';
+import { pickShootTimes } from '../domain/times/shootTimes';
+import { validateShootTimes } from '../domain/times/timeValidation';
 
 /**
  * @typedef {object} FormEdit One submission of a form, from `buildEdit` of `useRecordForm`.
@@ -12,13 +14,28 @@ export function isNewRecord(record) {
   return record.updatedAt === undefined;
 }
 
+/** Returns `changes`, plus all the times of `formShoot` if a changed time makes the merge invalid. */
+function resolveTimeConflict(changes, formShoot, latestShoot) {
+  const times = pickShootTimes(formShoot);
+  const hasConflict =
+    Object.keys(times).some((name) => name in changes) &&
+    validateShootTimes({ ...latestShoot, ...changes }).length > 0;
+  return hasConflict ? { ...changes, ...times } : changes;
+}
+
 /**
  * Returns the changes that apply a FormEdit to `latestRecord`. Field groups and lists merge as they
  * do in a sync, and the form wins a conflict.
  */
 export function getFormChanges({ collection, initialRecord, fields }, latestRecord) {
   const draftEdit = buildDraftEdit(collection, initialRecord, fields);
-  return pickChangedFields(replayEdits(collection, latestRecord, [draftEdit]), latestRecord);
+  const changes = pickChangedFields(
+    replayEdits(collection, latestRecord, [draftEdit]),
+    latestRecord,
+  );
+  return collection === 'shoots'
+    ? resolveTimeConflict(changes, { ...initialRecord, ...fields }, latestRecord)
+    : changes;
 }
 
 /**

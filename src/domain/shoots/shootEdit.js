@@ -1,4 +1,7 @@
+import { listChangedTerms, listLaterDayChanges } from './laterDays';
+import { pickChangedFields } from '../collections';
 import { isNearOffsetChange } from '../dates';
+import { normalizeText } from '../text';
 import { validateShootTimes } from '../times/timeValidation';
 
 /**
@@ -14,4 +17,22 @@ export function planTimeEdit(shoot, time) {
     validateShootTimes({ ...shoot, ...changes }).length > 0 ||
     isNearOffsetChange(shoot.date, shoot.timeZone);
   return { changes, needsConfirmation };
+}
+
+/**
+ * Returns how `changes` to `savedShoot` can affect its production and the production's other shoots.
+ * `needsTitleScope` is true if a new title could either rename the production or move this shoot.
+ * @param {object} context.production The form's production fields.
+ * @param {object} context.initialProduction The production when the form opened.
+ */
+export function planShootEdit(savedShoot, changes, context) {
+  const { production, initialProduction, productionShoots } = context;
+  const edit = { shoot: { ...savedShoot, ...changes }, savedShoot };
+  const hasNewTitle = normalizeText(production.title) !== normalizeText(initialProduction.title);
+  return {
+    productionChanges: hasNewTitle ? production : pickChangedFields(production, initialProduction),
+    needsTitleScope: hasNewTitle && productionShoots.length > 1,
+    changedTerms: listChangedTerms(edit),
+    laterDayChanges: listLaterDayChanges(edit, productionShoots),
+  };
 }

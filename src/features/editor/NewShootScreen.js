@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { selectHistory } from './editorSelectors';
@@ -10,10 +10,8 @@ import { createBookingSchema, getFormValues } from './shootForm';
 import { useAutofill } from './useAutofill';
 import { zShoot } from '../../api/schemas';
 import { buildDayListHref } from '../../common/shoots/buildDayListHref';
-import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { goBack } from '../../components/layout/goBack';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { useSave } from '../../components/overlay/useSave';
 import { useServices } from '../../context/ServicesContext';
 import { pickChangedFields } from '../../domain/collections';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
@@ -30,7 +28,6 @@ export function NewShootScreen({ productionId, date }) {
   const { bookDays } = useActions();
   const store = useSession((session) => session.userScope.store);
   const today = useToday();
-  const saveChange = useSave();
   const showToast = useToast();
   const hasDate = zShoot.shape.date.safeParse(date).success;
 
@@ -55,8 +52,6 @@ export function NewShootScreen({ productionId, date }) {
     initialEntryNames: hasDate ? ['date', 'dates'] : [],
     buildShoot,
   });
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
 
   function showSavedShoots(shoots) {
     const [firstShoot] = shoots;
@@ -76,11 +71,7 @@ export function NewShootScreen({ productionId, date }) {
       production,
       autofill.production ?? RECORD_DEFAULTS.productions,
     );
-    return saveChange(async () => {
-      const productionFields = { ...details, title: production.title };
-      const shoots = await bookDays(bookingId, { ...booking, production: productionFields });
-      leaveScreen(() => showSavedShoots(shoots));
-    });
+    return bookDays(bookingId, { ...booking, production: { ...details, title: production.title } });
   }
 
   return (
@@ -89,8 +80,8 @@ export function NewShootScreen({ productionId, date }) {
       form={form}
       autofill={autofill}
       savedDay={null}
-      isSaving={isSubmitting || isLeaving}
-      onSubmit={saveBooking}
+      onSave={saveBooking}
+      onSaved={showSavedShoots}
     />
   );
 }

@@ -16,11 +16,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { useScrollToError } from '../../components/form/useScrollToError';
 import { EqualRow } from '../../components/layout/EqualRow';
-import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { RowGroup } from '../../components/RowGroup';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { isPastBooking } from '../../domain/shoots/booking';
@@ -37,12 +36,12 @@ const FIELD_NAMES_BY_SECTION = {
 };
 
 /**
- * The fields of a new or saved shoot.
+ * The form of a new or saved shoot. Other props go to `FormScreen`.
  * @param {object} props
  * @param {object} props.autofill The result of `useAutofill` for `form`.
  * @param {?object} props.savedDay The Day that is being edited; null for a new shoot.
  */
-export function ShootEditor({ title, form, autofill, savedDay, isSaving, onSubmit }) {
+export function ShootEditor({ form, autofill, savedDay, ...screenProps }) {
   const { t } = useTranslation();
   const { control } = form;
   const today = useToday();
@@ -53,21 +52,22 @@ export function ShootEditor({ title, form, autofill, savedDay, isSaving, onSubmi
     useScrollToError(FIELD_NAMES_BY_SECTION);
   const sectionProps = { form, autofill, shoot };
 
-  const footer = (
+  const renderFooter = (saveButtonProps) => (
     <EqualRow>
       <LiveTotal shoot={shoot} dates={dates} savedDay={savedDay} production={autofill.production} />
-      <Button
-        label={dates.length > 1 ? t('editor.saveDays', { count: dates.length }) : t('editor.save')}
-        isDisabled={isSaving}
-        onPress={form.handleSubmit(onSubmit, scrollToError)}
-      />
+      <Button {...saveButtonProps} />
     </EqualRow>
   );
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title={title} isModal />}
-      footer={footer}
+    <FormScreen
+      {...screenProps}
+      form={form}
+      saveLabel={
+        dates.length > 1 ? t('editor.saveDays', { count: dates.length }) : t('editor.save')
+      }
+      renderFooter={renderFooter}
+      onInvalid={scrollToError}
       scrollRef={scrollRef}
     >
       {!isNew && isPaidDay(savedDay) && <Banner message={t('editor.paidNotice')} />}
@@ -98,7 +98,7 @@ export function ShootEditor({ title, form, autofill, savedDay, isSaving, onSubmi
         <LocationRow {...sectionProps} />
         <PayrollRow {...sectionProps} />
       </RowGroup>
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

@@ -1,3 +1,5 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash.isequal';
 import { z } from 'zod';
 
 import { zShoot } from '../../api/schemas';
@@ -39,8 +41,27 @@ const textSchema = z
   .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
 // `and` validates every part even if another fails, so the form shows all errors at once.
-export const untimedShootSchema = choicesSchema.and(textSchema).and(rateSchema);
-export const shootSchema = untimedShootSchema.and(shootTimesSchema);
+const untimedShootSchema = choicesSchema.and(textSchema).and(rateSchema);
+const shootSchema = untimedShootSchema.and(shootTimesSchema);
+
+/**
+ * Creates the resolver of a saved shoot's form. Its output is `{ production, fields }`. It omits the
+ * times and the pin unless the actor edited them: a sync merge can leave the saved times invalid,
+ * and the form shows the saved pin rounded.
+ */
+export function createEditResolver(initialShoot) {
+  return (values, ...parameters) => {
+    const keepsTimes = isEqual(pickShootTimes(values), pickShootTimes(initialShoot));
+    const keepsPin = values.coordinates === formatCoordinatesInput(initialShoot);
+    const schema = (keepsTimes ? untimedShootSchema : shootSchema).transform(
+      ({ production, lat, lng, ...fields }) => ({
+        production,
+        fields: keepsPin ? fields : { ...fields, lat, lng },
+      }),
+    );
+    return zodResolver(schema)(values, ...parameters);
+  };
+}
 
 function findDatesError(values) {
   if (values.dates.length === 0) {

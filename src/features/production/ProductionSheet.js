@@ -1,43 +1,35 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MergeProductionSheet } from './MergeProductionSheet';
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { ProductionDetailFields } from '../../common/productions/ProductionDetailFields';
 import { getProductionValues, productionSchema } from '../../common/productions/productionForm';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { pickChangedFields } from '../../domain/collections';
-import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { selectProductionLookup } from '../../store/selectors';
 
 /** Edits a production. Rejects the title of another production, and offers a merge instead. */
 export function ProductionSheet({ production, onClose }) {
   const { t } = useTranslation();
-  const { updateRecord } = useActions();
-  const [initialProduction] = useState(production);
+  const [initialTitle] = useState(production.title);
   const [isMerging, setIsMerging] = useState(false);
   const lookup = useStore(selectProductionLookup);
   const findTitleConflict = (title) =>
-    title.trim() === initialProduction.title ? null : lookup.findListed(title, production.id);
+    title.trim() === initialTitle ? null : lookup.findListed(title, production.id);
   const schema = productionSchema.refine(({ title }) => !findTitleConflict(title), {
     path: ['title'],
     message: t('production.edit.titleTaken'),
   });
-  const form = useForm({
-    resolver: zodResolver(z.object({ production: schema })),
-    defaultValues: { production: getProductionValues(production) },
+  const { form, saveEdit } = useRecordForm('productions', production, {
+    schema: z.object({ production: schema }),
+    getValues: (record) => ({ production: getProductionValues(record) }),
   });
   const title = useWatch({ control: form.control, name: 'production.title' });
-
-  function saveValues(values) {
-    const changes = pickChangedFields(values.production, initialProduction);
-    return updateRecord('productions', production.id, changes);
-  }
 
   return (
     <>
@@ -53,7 +45,7 @@ export function ProductionSheet({ production, onClose }) {
             onPress={() => setIsMerging(true)}
           />
         }
-        onSave={saveValues}
+        onSave={(values) => saveEdit(values.production)}
         onClose={onClose}
       >
         <TextField

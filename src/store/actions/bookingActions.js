@@ -2,6 +2,7 @@ import { savePayment } from './paymentActions';
 import { renameProduction, saveProduction } from './productionActions';
 import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
+import { prepareFormEdit } from '../formEdits';
 
 /**
  * Creates one shoot with `fields` for each of `dates`, and returns them.
@@ -25,30 +26,36 @@ export function bookDays(transaction, bookingId, { dates, production, paidDate, 
   return shoots;
 }
 
-function saveEditedProduction(transaction, productionId, { title, ...details }, isRename) {
+function saveEditedProduction(transaction, productionId, { title, ...details }, movesShoot) {
   if (title === undefined) {
     return transaction.updateRecord('productions', productionId, details);
   }
-  return isRename
-    ? renameProduction(transaction, productionId, title, details)
-    : saveProduction(transaction, { title, ...details });
+  return movesShoot
+    ? saveProduction(transaction, { title, ...details })
+    : renameProduction(transaction, productionId, title, details);
 }
 
 /**
- * Saves the form of an existing shoot, and returns the shoot.
- * @param {object} shoot Its last known version, which is restored if another device has deleted it.
- * @param {object} edit.production The production's fields to write. A `title` renames it with
- *   `renamesProduction`, and otherwise moves the shoot to the production with that title.
- * @param {{ id: string, changes: object }[]} [edit.laterDayChanges]
+ * Saves the FormEdit of an existing shoot, and returns the shoot.
+ * @param {object} options.productionChanges A `title` renames the production, or with `movesShoot`
+ *   moves only this shoot to the production with that title.
+ * @param {{ id: string, changes: object }[]} [options.laterDayChanges]
  */
-export function editShoot(transaction, shoot, edit) {
-  const { changes, production, renamesProduction = false, laterDayChanges = [] } = edit;
+export function editShoot(transaction, edit, options) {
+  const { productionChanges, movesShoot = false, laterDayChanges = [] } = options;
   const isLive = ({ id }) => transaction.getRecord('shoots', id) !== null;
   for (const laterDay of laterDayChanges.filter(isLive)) {
     updateShoot(transaction, laterDay.id, laterDay.changes);
   }
-  const { productionId } =
-    transaction.getRecord('shoots', shoot.id) ?? transaction.saveRecord('shoots', shoot);
-  const { id } = saveEditedProduction(transaction, productionId, production, renamesProduction);
-  return updateShoot(transaction, shoot.id, { ...changes, productionId: id });
+  const changes = prepareFormEdit(transaction, edit);
+  const { productionId } = transaction.getRecord('shoots', changes.id);
+  const production = saveEditedProduction(transaction, productionId, productionChanges, movesShoot);
+  // Passes the form's time zone with a moved pin, or `saveShoot` would use the pin's time zone.
+  const { timeZone } = { ...edit.initialRecord, ...edit.fields };
+  const movesPin = 'lat' in changes || 'lng' in changes;
+  return saveShoot(transaction, {
+    ...(movesPin && { timeZone }),
+    ...changes,
+    productionId: production.id,
+  });
 }

@@ -1,27 +1,23 @@
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { zRoleType, zUnionStatus } from '../../../api/schemas';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { StateField } from '../../../common/states/StateField';
 import { ChipField } from '../../../components/form/ChipField';
-import { pickChangedFields } from '../../../domain/collections';
-import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { selectProfile } from '../../../store/selectors';
 
 /** Returns the `form` of `SetupFields`, and `saveAnswers`, which also hides the card on Home. */
 export function useSetupForm() {
-  const { updateProfile } = useActions();
-  const { defaultRoleType, unionStatus, workState } = useStore(selectProfile);
-  const [initialAnswers] = useState({ defaultRoleType, unionStatus, workState });
-  const form = useForm({ defaultValues: initialAnswers });
-
-  function saveAnswers(answers) {
-    return updateProfile({ ...pickChangedFields(answers, initialAnswers), isSetupDismissed: true });
-  }
-
+  const { form, saveEdit } = useRecordForm('profiles', useStore(selectProfile), {
+    getValues: ({ defaultRoleType, unionStatus, workState }) => ({
+      defaultRoleType,
+      unionStatus,
+      workState,
+    }),
+  });
+  const saveAnswers = (answers) => saveEdit({ ...answers, isSetupDismissed: true });
   return { form, saveAnswers };
 }
 
