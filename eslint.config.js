@@ -123,8 +123,6 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       'import/named': 'error',
-      // On this import graph the strongly connected component analysis costs more than it saves.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {

@@ -8,6 +8,7 @@ export default defineConfig({
   testIgnore: 'e2e/screenshots/**',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   timeout: 180_000,

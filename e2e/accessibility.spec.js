@@ -2,13 +2,16 @@ import { source as axeSource } from 'axe-core';
 
 import { testEachScreen } from './screens/testEachScreen';
 import { expect } from './support';
-import { switchTheme, THEMES } from './support/theme';
+import { switchTheme } from './support/theme';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+// The themes have the same markup, so the second needs only the rules that read colors.
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
-async function listViolations(page) {
-  const { violations } = await page.evaluate(() =>
-    globalThis.axe.run({ resultTypes: ['violations'] }),
+async function listViolations(page, axeOptions) {
+  const { violations } = await page.evaluate(
+    (options) => globalThis.axe.run({ resultTypes: ['violations'], ...options }),
+    axeOptions,
   );
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
@@ -18,9 +21,9 @@ async function listViolations(page) {
 testEachScreen('has no serious or critical axe violation', async (page) => {
   await page.evaluate(axeSource);
 
-  for (const theme of THEMES) {
-    await switchTheme(page, theme);
+  await switchTheme(page, 'light');
+  expect.soft(await listViolations(page), 'light theme').toEqual([]);
 
-    expect.soft(await listViolations(page), `${theme} theme`).toEqual([]);
-  }
+  await switchTheme(page, 'dark');
+  expect.soft(await listViolations(page, { runOnly: COLOR_RULES }), 'dark theme').toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { authScreens } from './auth';
 import { budgetScreens } from './budget';
 import { clockScreens } from './clock';
@@ -48,15 +50,11 @@ const SCREENS = [
   ...longContentScreens,
 ];
 
-/** @param {'none' | 'new' | 'demo' | 'lapsed'} accountKind A lapsed account has the demo records. */
-async function prepareAccount(accountKind, now) {
-  if (accountKind === 'none') {
-    return {};
-  }
+/** This worker's accounts with the demo records, by kind. Seeding one is a fifth of a test's time. */
+const demoAccounts = new Map();
+
+async function seedDemoAccount(accountKind, now) {
   const account = await createAccount();
-  if (accountKind === 'new') {
-    return { account };
-  }
   await account.seedDemoRecords(now);
   if (accountKind === 'lapsed') {
     await account.expireTrial();
@@ -66,10 +64,32 @@ async function prepareAccount(accountKind, now) {
     collection,
     record?.id,
   ]);
-  return {
-    account,
-    ids: { ...SHOOT_IDS, ...PAYMENT_IDS, ...EXPENSE_IDS, ...Object.fromEntries(firstIds) },
-  };
+  const ids = { ...SHOOT_IDS, ...PAYMENT_IDS, ...EXPENSE_IDS, ...Object.fromEntries(firstIds) };
+  return { account, ids, records };
+}
+
+/** Reuses the previous test's account, in a new session, unless that test changed a record. */
+async function prepareDemoAccount(accountKind, now) {
+  const previous = demoAccounts.get(accountKind);
+  if (previous) {
+    const account = await createAccount(previous.account.email);
+    if (isDeepStrictEqual(await account.pullRecords(), previous.records)) {
+      return { account, ids: previous.ids };
+    }
+  }
+  demoAccounts.set(accountKind, await seedDemoAccount(accountKind, now));
+  return demoAccounts.get(accountKind);
+}
+
+/** @param {'none' | 'new' | 'demo' | 'lapsed'} accountKind A lapsed account has the demo records. */
+async function prepareAccount(accountKind, now) {
+  if (accountKind === 'none') {
+    return {};
+  }
+  if (accountKind === 'new') {
+    return { account: await createAccount() };
+  }
+  return prepareDemoAccount(accountKind, now);
 }
 
 /**

@@ -76,9 +76,11 @@ async function seedShoot(user, options = {}) {
   return { production, shoot, paycheck, payment };
 }
 
-/** Creates a verified account on its Pro trial. The result also has `createDevUser`'s API calls. */
-export async function createAccount() {
-  const email = createEmail();
+/**
+ * Creates a verified account on its Pro trial, or signs in to the existing one with `email`. The
+ * result also has `createDevUser`'s API calls.
+ */
+export async function createAccount(email = createEmail()) {
   const createUser = () => createDevUser(process.env.E2E_API_URL, { email, password: PASSWORD });
   const user = await createUser();
   return {

@@ -14,5 +14,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// React records a stack trace for each element. At Jest's depth of 100 that is a fifth of the time.
+Error.stackTraceLimit = 10;
+
 // No test reads the real clock, so results do not depend on the date or the machine's speed.
 beforeEach(() => jest.useFakeTimers({ now: new Date(DEFAULT_NOW) }));
