@@ -32,6 +32,6 @@ export function AppText({ variant = 'body', color = 'onSurface', align, style, .
 }
 
 const styles = StyleSheet.create({
-  // iOS scales the font but not lineHeight, so a rounding error in the height would give 4 pt text.
+  // With a fixed lineHeight, iOS can fail to fit the text and shrink the font to its 4 pt minimum.
   fitted: { lineHeight: undefined },
 });

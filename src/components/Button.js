@@ -33,7 +33,7 @@ export function Button({
   const { colors } = useTheme();
   const { isCompact } = useBreakpoints();
   const isInRow = use(InsideEqualRowContext);
-  // Half of a compact row has room for the label only.
+  // The icon is omitted in a compact `EqualRow`, where only the label fits.
   const hasIcon = Boolean(icon) && !isLoading && !(isInRow && isCompact);
   const { background, border, foreground } = VARIANT_COLORS[variant];
   return (

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** Keeps chips on one line that scrolls to the screen's edges, through its parent's padding. */
+/** A horizontally scrolling row of chips. It extends over its parent's padding to the edges. */
 export function ChipScroller({ children }) {
   return (
     <ScrollView

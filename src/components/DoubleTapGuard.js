@@ -24,8 +24,8 @@ function useIsVoiceOverEnabled() {
 }
 
 /**
- * Covers the point of each tap for a moment. Otherwise the second tap of a double tap would press
- * whatever the first one put there: another screen's button, or the same button's opposite.
+ * Blocks touches around each tap for DOUBLE_TAP_INTERVAL_MS. Otherwise the second tap of a double
+ * tap would press the control that the first tap rendered at that position.
  */
 export function DoubleTapGuard({ children }) {
   const [tapPoint, setTapPoint] = useState(null);

@@ -10,6 +10,6 @@ export function EditButton(buttonProps) {
 }
 
 const styles = StyleSheet.create({
-  // The label is narrower than its touch target, and aligns with the content below it.
+  // Right-aligns the label inside its wider touch target, in line with the content below.
   button: { justifyContent: 'flex-end' },
 });

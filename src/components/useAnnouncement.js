@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak each new `message`. On a phone the alert role does not do that. */
+/** Announces each new `message` to screen readers. On iOS and Android `role="alert"` does not. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {

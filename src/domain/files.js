@@ -1,11 +1,13 @@
+import { MS_PER_MINUTE } from './dates';
 import { MAX_TEXT_LENGTH } from './limits';
 import { formats } from '../i18n/en/formats';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const BYTES_PER_KILOBYTE = 1000;
 const KILOBYTES_PER_MEGABYTE = 1000;
+const RECENT_FILE_AGE_MS = 30 * MS_PER_MINUTE;
 
-/** System viewers choose by extension. */
+/** The extension of each MIME type. Other apps detect a file's type by its extension. */
 export const FILE_EXTENSIONS = {
   'image/jpeg': '.jpg',
   'image/png': '.png',
@@ -37,13 +39,13 @@ const DEFAULT_EXPORT_STEM = 'Callwrap';
 /** In display order. */
 export const ATTACHMENT_KINDS = ['call_sheet', 'receipt', 'pay_stub', 'photo', 'pdf', 'other'];
 
-/** Returns the type of a file that starts with the bytes of `header`, or null if none accepted. */
+/** Returns the type of a file that starts with the bytes of `header`, or null if unsupported. */
 export function detectMimeType(header) {
   const text = String.fromCharCode(...header);
   return Object.keys(SIGNATURES).find((mimeType) => SIGNATURES[mimeType].test(text)) ?? null;
 }
 
-/** Every other accepted file is an image. */
+/** Returns true for a PDF. Every other accepted MIME type is an image. */
 export function isPdf({ mimeType }) {
   return mimeType === PDF_MIME_TYPE;
 }
@@ -61,6 +63,30 @@ export function resolveAttachmentKind(selectedKind, file) {
   return isPdf(file) ? 'pdf' : 'photo';
 }
 
+/** Returns the fields through which an attachment of `kind` can be linked to another record. */
+export function listLinkFields(kind) {
+  if (kind === 'pay_stub') {
+    return ['paymentId'];
+  }
+  return kind === 'call_sheet' ? ['shootId'] : ['expenseId', 'shootId'];
+}
+
+/**
+ * Returns the kind to preselect for a new file. Within 30 minutes of `latestAttachment`, the file
+ * is probably its next page and takes its kind. Otherwise it takes `fallbackKind`.
+ */
+export function getDefaultKind(latestAttachment, fallbackKind, now) {
+  const isRecent =
+    latestAttachment && now - Date.parse(latestAttachment.createdAt) < RECENT_FILE_AGE_MS;
+  return isRecent ? latestAttachment.kind : fallbackKind;
+}
+
+/** Like `getDefaultKind`, for a shoot with `attachments`, newest first. A call sheet comes first. */
+export function getDefaultShootKind(attachments, now) {
+  const hasCallSheet = attachments.some(({ kind }) => kind === 'call_sheet');
+  return getDefaultKind(attachments[0], hasCallSheet ? 'receipt' : 'call_sheet', now);
+}
+
 /** "240 KB", "2.4 MB" */
 export function formatFileSize(sizeBytes) {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
@@ -70,7 +96,7 @@ export function formatFileSize(sizeBytes) {
   return `${(kilobytes / KILOBYTES_PER_MEGABYTE).toFixed(1)} ${formats.megabytes}`;
 }
 
-/** Removes the middle, because a series of files differs at the end. Surrogate pairs stay whole. */
+/** Truncates the middle of `name`, since related files differ at the end. Keeps surrogate pairs. */
 export function shortenFileName(name, maxLength) {
   if (name.length <= maxLength) {
     return name;

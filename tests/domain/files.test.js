@@ -3,6 +3,7 @@ import {
   buildUniqueFileName,
   detectMimeType,
   formatFileSize,
+  listLinkFields,
   resolveAttachmentKind,
   shortenFileName,
 } from '../../src/domain/files';
@@ -82,4 +83,12 @@ describe('buildExportFileName', () => {
 
     expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
   });
+});
+
+test.each([
+  { kind: 'pay_stub', expected: ['paymentId'] },
+  { kind: 'call_sheet', expected: ['shootId'] },
+  { kind: 'receipt', expected: ['expenseId', 'shootId'] },
+])('listLinkFields returns $expected for a $kind', ({ kind, expected }) => {
+  expect(listLinkFields(kind)).toEqual(expected);
 });

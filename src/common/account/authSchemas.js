@@ -9,7 +9,7 @@ import { i18n } from '../../i18n';
 export const MIN_PASSWORD_LENGTH = zEmailAuthRequest.shape.password.minLength;
 const MAX_PASSWORD_LENGTH = zEmailAuthRequest.shape.password.maxLength;
 
-// The pattern is lenient because the server decides, and its 422 error appears on the same field.
+// The pattern is lenient: the server validates the address, and its 422 error shows on this field.
 const email = z.preprocess(
   removeInvisibleCharacters,
   createTextSchema({ requiredMessage: i18n.t('auth.validation.emailRequired') }).regex(

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useClient } from '../../hooks/useClient';
 
-function refreshIfReachable(auth) {
+function tryRefreshAccount(auth) {
   // After a failure the last known account stays in use.
   return auth.refreshAccount().then(
     () => true,
@@ -21,9 +21,9 @@ export function useAccountRefresh() {
 
   useEffect(() => {
     if (isFocused) {
-      refreshIfReachable(auth);
+      tryRefreshAccount(auth);
     }
   }, [auth, isFocused]);
 
-  return () => refreshIfReachable(auth);
+  return () => tryRefreshAccount(auth);
 }

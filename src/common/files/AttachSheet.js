@@ -26,7 +26,7 @@ export function AttachSheet({ shootId = null, defaultKind, onClose, ...sourcePro
       <KindField
         control={control}
         isDocument={initialKind === 'pdf'}
-        offersStub={initialKind === 'pay_stub'}
+        includesPayStub={initialKind === 'pay_stub'}
       />
       <FileSources target={{ kind, shootId }} onComplete={handleComplete} {...sourceProps} />
     </Sheet>

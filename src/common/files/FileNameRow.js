@@ -1,7 +1,7 @@
 import { useShortFileName } from './useShortFileName';
 import { ListRow } from '../../components/ListRow';
 
-// A wide badge or larger text can wrap each half of a shortened name.
+// Beside a wide badge or with large text, a shortened name can need up to four lines.
 const MAX_NAME_LINES = 4;
 
 /** A `ListRow` whose title is a file's name. The end of the name is always visible. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { FileNameRow } from './FileNameRow';
-import { selectCheckCaption, selectExpenseCaption } from './fileSelectors';
+import { selectPaymentCaption, selectExpenseCaption } from './fileSelectors';
 import { FileThumbnail } from './FileThumbnail';
 import { UploadBadge } from './UploadBadge';
 import { useUpload } from './useUpload';
@@ -15,19 +15,19 @@ import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectDay } from '../../store/selectors';
 
-// A finished upload is confirmed on a new file only. On older ones a badge marks the exceptions.
+// A file older than this shows an upload badge only if its upload has not finished.
 const NEW_FILE_AGE_MS = MS_PER_DAY / 2;
 
 function selectOwnerCaption(state, { paymentId, expenseId, shootId }, today) {
   const day = selectDay(state, shootId);
   return (
-    selectCheckCaption(state, paymentId) ??
+    selectPaymentCaption(state, paymentId) ??
     selectExpenseCaption(state, expenseId) ??
     (day && joinDetails([day.production.title, formatShortDate(day.shoot.date, today)]))
   );
 }
 
-/** `showsOwner` adds the check, expense or shoot that the file belongs to. */
+/** `showsOwner` adds the payment, expense or shoot that the file belongs to. */
 export function FileRow({ attachment, showsOwner = false }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -5,9 +5,9 @@ import { ATTACHMENT_KINDS } from '../../domain/files';
 import { translateOptions } from '../../i18n/translateOptions';
 
 /** Offers 'pdf' for a document and 'photo' otherwise, beside the kinds that fit any file. */
-export function KindField({ control, isDocument, offersStub = true }) {
+export function KindField({ control, isDocument, includesPayStub = true }) {
   const { t } = useTranslation();
-  const hiddenKinds = [isDocument ? 'photo' : 'pdf', !offersStub && 'pay_stub'];
+  const hiddenKinds = [isDocument ? 'photo' : 'pdf', !includesPayStub && 'pay_stub'];
   const kinds = ATTACHMENT_KINDS.filter((kind) => !hiddenKinds.includes(kind));
   return (
     <ChipField

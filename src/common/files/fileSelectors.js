@@ -7,19 +7,19 @@ import { createSelector, selectArgument } from '../../store/selectors/createSele
 import { getCheckTitle } from '../payments/describeCheck';
 
 // Looked up once, because a search builds the caption of every file.
-const CHECK_LABEL = i18n.t('files.check.linked');
+const PAYMENT_LABEL = i18n.t('files.check.linked');
 const EXPENSE_LABEL = i18n.t('files.expense.linked');
 const CATEGORY_NAMES = i18n.t('expenses.categories', { returnObjects: true });
 
 /** "Check · Night Desk", or null if `paymentId` names no live payment. */
-export function selectCheckCaption({ payments, productions }, paymentId) {
+export function selectPaymentCaption({ payments, productions }, paymentId) {
   const payment = payments[paymentId];
   if (!payment) {
     return null;
   }
   const { payerName, productionId } = payment;
   const title = getCheckTitle({ payment, payerName, production: productions[productionId] });
-  return joinDetails([CHECK_LABEL, title]);
+  return joinDetails([PAYMENT_LABEL, title]);
 }
 
 /** "Expense · Parking and tolls", or null if `expenseId` names no live expense. */
@@ -48,14 +48,14 @@ const selectSearchTexts = createSelector(
         kindNames[attachment.kind],
         isPdf(attachment) ? kindNames.pdf : null,
         productions[shoots[attachment.shootId]?.productionId]?.title,
-        selectCheckCaption({ payments, productions }, attachment.paymentId),
+        selectPaymentCaption({ payments, productions }, attachment.paymentId),
         selectExpenseCaption({ expenses }, attachment.expenseId),
       ]),
     );
   },
 );
 
-/** `(state, query)`: the attachments whose name, kind, production, check or expense matches. */
+/** `(state, query)`: the attachments whose name, kind, production, payment or expense matches. */
 export const selectMatchingAttachments = createSelector(
   [
     selectAttachments,

@@ -5,7 +5,7 @@ import { resolveAttachmentKind } from '../../domain/files';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 
-/** The device value whose id 'request' holds the PickerRequest of an open picker. */
+/** The name of the device value that stores an open picker's PickerRequest under id 'request'. */
 export const PICKER_VALUE_NAME = 'picker';
 
 /**

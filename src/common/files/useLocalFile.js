@@ -34,7 +34,7 @@ export function useLocalFile(fileId, { shouldDownload = true } = {}) {
       }
     }
 
-    // A finished upload changes no synced record, so only another request can detect it.
+    // Polls, because no synced record changes when another device finishes uploading the file.
     async function pollServer(attemptCount) {
       const download = await downloadFile(fileId).then(
         (uri) => ({ status: uri ? 'ready' : 'not_uploaded', uri }),

@@ -1,7 +1,7 @@
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { shortenFileName } from '../../domain/files';
 
-// The capitals that fit two lines of a row or a header.
+// The number of uppercase characters that fit on two lines of a row or a header.
 const MAX_NAME_LENGTH = 36;
 const MAX_COMPACT_NAME_LENGTH = 26;
 

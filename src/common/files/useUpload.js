@@ -9,7 +9,7 @@ import { UPLOAD_CANCELED_CODE } from '../../sync/createUploadQueue';
 
 /**
  * Follows one file's upload. `uploadState` is that of `selectUploadState`, or 'canceled'.
- * `errorCode` is the last attempt's, and `failureReason` is set once no further attempt follows.
+ * `errorCode` is that of the last attempt. `failureReason` is set when automatic retries have ended.
  */
 export function useUpload(fileId) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../hooks/useSession';
 
 /**
- * Shown for an unknown link, and by a detail screen whose record no longer exists. A screen that lost
- * its record while another covered it is skipped on the way back.
+ * Shown for an unknown link, and by a detail screen whose record no longer exists. If it mounts
+ * while another screen is focused, it navigates back as soon as it gains focus.
  */
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openPlanSheet } from './openPlanSheet';
 import { Banner } from '../../components/Banner';
 
-/** Stands above data that an actor without Pro can read but not change. */
+/** Shown above data that an actor without Pro can read but not change. */
 export function ReadOnlyBanner({ message }) {
   const { t } = useTranslation();
   return (

@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 /**
- * A chart of amounts in which one bar is selected. It reaches its card's edges, and scrolls where
+ * A chart of amounts in which one bar is selected. It spans its card's full width, and scrolls if
  * the card is too narrow to give each bar a full touch target.
  * @param {object} props
  * @param {{ key: string, axisLabel: string, description: string, totalCents: number,

@@ -28,7 +28,7 @@ function GrowingRect({ baseline, height, color }) {
   const { colors } = useTheme();
   const animatedHeight = useAnimatedValue(height);
   const animatedProps = useAnimatedProps(() => {
-    // The first frame's timestamp can precede the animation's start, which eases to below 0.
+    // The eased height is negative if the first frame's timestamp precedes the animation's start.
     const frameHeight = Math.max(0, animatedHeight.get());
     return { y: baseline - frameHeight, height: frameHeight };
   });

@@ -3,7 +3,7 @@ import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const DURATION_MS = 600;
 
-/** Returns a shared value that moves from 0 to `targetValue`, at once under Reduce Motion. */
+/** Returns a shared value that animates from 0 to `targetValue`, unless Reduce Motion is on. */
 export function useAnimatedValue(targetValue) {
   const animatedValue = useSharedValue(0);
 

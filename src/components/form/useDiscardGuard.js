@@ -15,7 +15,7 @@ export function useDiscardGuard(hasChanges) {
   const confirmDiscard = useConfirmDiscard();
   const [exit, setExit] = useState(null);
 
-  // The question appears on this screen, so it must be the visible one.
+  // Pops the screens above this one, which would hide the confirmation sheet.
   function closeCoveringScreens() {
     const { routes, index, key } = navigation.getState();
     const coveringCount = index - routes.findIndex((route) => route.key === routeKey);
@@ -35,7 +35,7 @@ export function useDiscardGuard(hasChanges) {
     }
   });
 
-  // The navigation waits for the render that turns the guard off.
+  // Navigates in an effect, after the render that disables `usePreventRemove`.
   useEffect(() => {
     exit?.navigate();
   }, [exit]);

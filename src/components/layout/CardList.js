@@ -98,7 +98,7 @@ function listSectionCells(section) {
     : rowCells;
 }
 
-// FlashList throws if a layout event arrives for an index that the list has lost since, as during
+// FlashList throws if a layout event arrives for an index that no longer exists, as during
 // a search: https://github.com/Shopify/flash-list/issues/2291
 function CellContainer({ index, onLayout, ...viewProps }) {
   const currentIndexRef = useRef(index);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { maxFontScales, sizes, spacing } from '../../theme';
 import { AppText, MaxFontScaleContext } from '../AppText';
 
-/** The large, left-aligned title of a top-level screen. `caption` stands above the title. */
+/** The large, left-aligned title of a top-level screen. `caption` is shown above the title. */
 export function TabHeader({ title, caption, action }) {
   return (
     <MaxFontScaleContext value={maxFontScales.header}>

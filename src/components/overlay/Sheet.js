@@ -1,17 +1,17 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { use, useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InsideSheetContext, OpenSheetsContext } from './SheetContext';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { InsideSheetContext } from './SheetContext';
 import { SheetScrollView } from './SheetScrollView';
-import { useSheetLifecycle } from './useSheetLifecycle';
 import { useLayoutSize } from '../layout/useLayoutSize';
 
 const FADE_DURATION_MS = 150;
@@ -58,7 +58,7 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             topInset={insets.top}
-            // After a rotation the library ignores a move to position 0, so no sheet reaches it.
+            // Leaves a gap at the top: after a rotation the library ignores a snap to position 0.
             maxDynamicContentSize={size ? size.height - insets.top - spacing.lg : undefined}
             enablePanDownToClose={isDraggable}
             keyboardBlurBehavior="restore"
@@ -97,6 +97,35 @@ function SheetBackground({ style }) {
 function SheetHandle() {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />;
+}
+
+/** Registers an open sheet with its host, hides the keyboard, and handles Android's back button. */
+function useSheetLifecycle(onClose) {
+  const sheetId = useId();
+  const { sheetIds, setSheetIds, isFocused } = use(OpenSheetsContext);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => {
+      Keyboard.dismiss();
+      setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+    };
+  }, [sheetId, setSheetIds]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isFocused]);
+
+  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
 }
 
 const styles = StyleSheet.create({

@@ -6,5 +6,5 @@ export const InsideSheetContext = createContext(false);
 /** `{ sheetIds, setSheetIds, isFocused }`: a screen's open sheets, the topmost last, and its focus. */
 export const OpenSheetsContext = createContext(null);
 
-/** Holds `setHasOpenSheet`, through which a layout covers its own controls beside a screen's sheet. */
+/** Holds `setHasOpenSheet`, which tells a layout to block its own controls while a sheet is open. */
 export const SheetListenerContext = createContext(() => {});

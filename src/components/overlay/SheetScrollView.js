@@ -24,7 +24,7 @@ export function SheetScrollView({ contentStyle, children }) {
     scrollToFocusedInput();
   }
 
-  // Android shrinks the sheet after the keyboard counts as visible, and iOS before.
+  // On iOS the sheet's layout event precedes `keyboardDidShow`, so that event also scrolls.
   const handleKeyboardShown = useEffectEvent(scrollToFocusedInput);
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShown());

@@ -5,7 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 
 /**
  * Returns the function through which screens write to the store: it gives haptic feedback on
- * success and shows an error on failure, so the caller only decides whether to move on.
+ * success and shows an error on failure, and resolves with whether the write succeeded.
  * @returns {(writeChange: () => Promise<unknown>, successMessage?: string) => Promise<boolean>}
  */
 export function useSave() {

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
 
-// Window widths at font scale 1. Below them the name needs the width of these parts.
+// Minimum `scaledWidth` for each optional part. A narrower row hides it to make room for the name.
 const MIN_WIDTH_FOR_AVATAR = 390;
 const MIN_WIDTH_FOR_ALL_METHODS = 300;
 const METHOD_ICON_DIAMETER = 36;

@@ -8,7 +8,7 @@ const CATEGORY_NAMES = i18n.t('contacts.categories', { returnObjects: true });
 const PHONE_QUERY_PATTERN = /^[\s(+]*\d[\d\s().-]*$/;
 const NATIONAL_NUMBER_LENGTH = 10;
 
-/** Drops the punctuation and the calling code, so every spelling of a number gives one text. */
+/** Returns the digits of `phone` without the calling code, so that all its formats compare equal. */
 function getNationalDigits(phone) {
   return phone.replace(/\D/g, '').slice(-NATIONAL_NUMBER_LENGTH);
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachSheet } from '../../common/files/AttachSheet';
 import { FileRow } from '../../common/files/FileRow';
-import { useRecentKind } from '../../common/files/useRecentKind';
 import { RowSection } from '../../components/RowSection';
+import { getDefaultShootKind } from '../../domain/files';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { selectSortedShootAttachments } from '../../store/selectors';
 
@@ -13,8 +14,7 @@ export function ShootFilesSection({ shootId, title }) {
   const attachments = useStore((state) => selectSortedShootAttachments(state, shootId));
   const [isAttaching, setIsAttaching] = useState(false);
   const openSheet = () => setIsAttaching(true);
-  const hasCallSheet = attachments.some(({ kind }) => kind === 'call_sheet');
-  const defaultKind = useRecentKind(attachments[0]) ?? (hasCallSheet ? 'receipt' : 'call_sheet');
+  const defaultKind = useClockValue((now) => getDefaultShootKind(attachments, now));
 
   return (
     <>

@@ -10,32 +10,32 @@ import { Button } from '../../components/Button';
 import { useSave } from '../../components/overlay/useSave';
 import { useClient } from '../../hooks/useClient';
 
-/** Replaces the plans after a checkout whose payment, if there was one, the server has not seen. */
+/** Shown instead of the plans after a checkout, until the server reports the purchase. */
 export function PendingPurchase() {
   const { t } = useTranslation();
   const { billing } = useClient();
   const { pendingPlanId, clearCheckout } = usePendingPurchase();
   const saveChange = useSave();
   const request = useAuthRequest();
-  const [hasChecked, setHasChecked] = useState(false);
+  const [hasRefreshed, setHasRefreshed] = useState(false);
   const planName = t(`subscription.planNames.${pendingPlanId}`);
 
-  async function checkStatus() {
+  async function refreshStatus() {
     await billing.getStatus();
-    setHasChecked(true);
+    setHasRefreshed(true);
   }
 
   return (
     <>
       <AppText color="onSurfaceVariant">{t('subscription.pending.message', { planName })}</AppText>
-      {hasChecked && !request.failure && (
+      {hasRefreshed && !request.failure && (
         <Banner icon="time-outline" message={t('subscription.pending.unchanged')} />
       )}
       <FailureBanner failure={request.failure} />
       <Button
         label={t('subscription.pending.check')}
         isLoading={request.pendingName === 'check'}
-        onPress={() => request.sendRequest('check', checkStatus)}
+        onPress={() => request.sendRequest('check', refreshStatus)}
       />
       <Button
         variant="secondary"

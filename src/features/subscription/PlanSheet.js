@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { PendingPurchase } from './PendingPurchase';
 import { PlanCheckout } from './PlanCheckout';
-import { ProFeatureList } from './ProFeatureList';
 import { useCheckout } from './useCheckout';
 import { useMembership } from './useMembership';
 import { usePendingPurchase } from './usePendingPurchase';
@@ -14,25 +13,26 @@ import { useAccountRefresh } from '../../common/account/useAccountRefresh';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { goBack } from '../../components/layout/goBack';
 import { Sheet } from '../../components/overlay/Sheet';
 import { TextButton } from '../../components/TextButton';
+import { useServices } from '../../context/ServicesContext';
 import { spacing } from '../../theme';
 
-const RENEWAL_PROBLEM_STATES = ['past_due', 'payment_failed', 'renewal_unconfirmed'];
+const PRO_FEATURES = ['planning', 'zoneMap', 'spreadsheets', 'calendar'];
 
 /** The content of the `/plans` route, which is a transparent modal. */
 export function PlanSheet() {
   const { t } = useTranslation();
-  const { state, renewingPlanId, textValues } = useMembership();
+  const { state, renewingPlanId, hasRenewalProblem, textValues } = useMembership();
   const { pendingPlanId } = usePendingPurchase();
   const checkout = useCheckout();
   // A subscriber sees the plans only after "Change plan", and until the plan or its state changes.
-  const [outgoingPlan, setOutgoingPlan] = useState(null);
-  const isChangingPlan = outgoingPlan?.id === renewingPlanId && outgoingPlan.state === state;
-  const keepsPlan = renewingPlanId !== null && !isChangingPlan;
-  const hasRenewalProblem = RENEWAL_PROBLEM_STATES.includes(state);
-  const showPlans = () => setOutgoingPlan({ id: renewingPlanId, state });
+  const [replacedPlan, setReplacedPlan] = useState(null);
+  const isChangingPlan = replacedPlan?.id === renewingPlanId && replacedPlan.state === state;
+  const showsCurrentPlan = renewingPlanId !== null && !isChangingPlan;
+  const showPlans = () => setReplacedPlan({ id: renewingPlanId, state });
   const getStateText = (key) => t(`subscription.states.${state}.${key}`, textValues);
   useAccountRefresh();
 
@@ -43,7 +43,7 @@ export function PlanSheet() {
       </Sheet>
     );
   }
-  if (keepsPlan && hasRenewalProblem) {
+  if (showsCurrentPlan && hasRenewalProblem) {
     return (
       <Sheet title={getStateText('problem')} onClose={goBack}>
         <AppText color="onSurfaceVariant">{getStateText('offer')}</AppText>
@@ -51,7 +51,7 @@ export function PlanSheet() {
       </Sheet>
     );
   }
-  if (checkout.hasSucceeded || keepsPlan || state === 'lifetime') {
+  if (checkout.hasSucceeded || showsCurrentPlan || state === 'lifetime') {
     const canChangePlan = !checkout.hasSucceeded && state !== 'lifetime';
     return (
       <Sheet
@@ -102,6 +102,25 @@ function SubscriberActions({ onChangePlan }) {
   );
 }
 
+function ProFeatureList() {
+  const { t } = useTranslation();
+  const { credits } = useServices();
+  const features = credits ? [...PRO_FEATURES, 'credits'] : PRO_FEATURES;
+  return (
+    <View style={styles.featureList}>
+      {features.map((feature) => (
+        <View key={feature} style={styles.featureRow}>
+          <Icon name="checkmark-circle" color="primary" />
+          <AppText style={styles.featureLabel}>{t(`subscription.features.${feature}`)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   legalLinks: { marginVertical: -spacing.md },
+  featureList: { gap: spacing.sm, marginBottom: spacing.xs },
+  featureRow: { flexDirection: 'row', gap: spacing.sm },
+  featureLabel: { flex: 1 },
 });

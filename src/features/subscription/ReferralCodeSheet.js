@@ -20,7 +20,7 @@ const formSchema = z.object({
   ),
 });
 
-/** Names the account's referrer after sign-up. The server accepts that until the first payment. */
+/** Applies a referral code after sign-up. The server accepts one until the first purchase. */
 export function ReferralCodeSheet({ onClose }) {
   const { t } = useTranslation();
   const { auth } = useClient();

@@ -34,7 +34,7 @@ export function useCheckout() {
       error instanceof ApiError ? 'unreachable' : 'failed',
     );
     if (outcome !== 'pending') {
-      // A checkout that cannot be cleared times out.
+      // Ignores a write error, because a stored checkout also expires by itself.
       await clearCheckout().catch(() => {});
     }
     isBusyRef.current = false;

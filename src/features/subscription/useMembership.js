@@ -8,6 +8,8 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 
+const RENEWAL_PROBLEM_STATES = ['past_due', 'payment_failed', 'renewal_unconfirmed'];
+
 /**
  * Describes the subscription. `state` is that of `getMembershipState`, and `textValues` fills the
  * placeholders of the `subscription.states` strings.
@@ -26,6 +28,7 @@ export function useMembership() {
   return {
     state,
     renewingPlanId: getRenewingPlan(subscription),
+    hasRenewalProblem: RENEWAL_PROBLEM_STATES.includes(state),
     textValues: {
       planName: plan && t(`subscription.planNames.${plan}`),
       count: trialEndsAt && countDaysBetween(today, getLocalDate(trialEndsAt)),

@@ -22,7 +22,7 @@ function addDistinctId(transaction, contactId, distinctId) {
   });
 }
 
-/** Stores "Keep both" on each contact, so the choice outlives a later merge of either one. */
+/** Marks two contacts as not duplicates. Both store it, so it survives a merge of either one. */
 export function markContactsDistinct(transaction, [firstId, secondId]) {
   addDistinctId(transaction, firstId, secondId);
   addDistinctId(transaction, secondId, firstId);

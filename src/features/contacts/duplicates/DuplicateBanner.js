@@ -5,10 +5,12 @@ import { MergeSheet } from './MergeSheet';
 import { Banner } from '../../../components/Banner';
 import { useSave } from '../../../components/overlay/useSave';
 import { useServices } from '../../../context/ServicesContext';
+import { findDuplicates } from '../../../domain/contacts/duplicates';
+import { compareMergePriority } from '../../../domain/contacts/mergeContacts';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
+import { i18n } from '../../../i18n';
 import { selectDuplicateIndex } from '../contactSelectors';
-import { findFirstPair } from './findFirstPair';
 
 /**
  * Offers Merge or Keep both for the first of `contacts` that duplicates any saved contact. It is
@@ -22,13 +24,13 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
   const saveChange = useSave();
   const regionCode = getRegionCode();
   const duplicateIndex = useStore((state) => selectDuplicateIndex(state, regionCode));
-  // An open sheet keeps its pair when an incoming change gives the banner another.
+  // The sheet's ids are held in state, so that a sync that changes `pair` does not affect it.
   const [[targetId, sourceId], setMergingIds] = useState([]);
   const target = useStore((state) => state.contacts[targetId]);
   const source = useStore((state) => state.contacts[sourceId]);
   const pair = findFirstPair(contacts, duplicateIndex);
 
-  function keepContacts(contactIds) {
+  function markDistinct(contactIds) {
     saveChange(() => markContactsDistinct(contactIds), t('contacts.duplicates.keptBoth'));
   }
 
@@ -47,7 +49,7 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
             },
             {
               label: t('contacts.duplicates.keepBoth'),
-              onPress: () => keepContacts(pair.contactIds),
+              onPress: () => markDistinct(pair.contactIds),
             },
           ]}
         />
@@ -63,4 +65,25 @@ export function DuplicateBanner({ contacts, onBeforeMerge }) {
       )}
     </>
   );
+}
+
+/** Returns `{ contactIds: [targetId, sourceId], message }`, or null. */
+function findFirstPair(contacts, duplicateIndex) {
+  const contact = contacts.find(
+    (candidate) => findDuplicates(candidate, duplicateIndex).length > 0,
+  );
+  if (!contact) {
+    return null;
+  }
+  const [duplicate] = findDuplicates(contact, duplicateIndex);
+  const [target, source] = [contact, duplicate.contact].sort(compareMergePriority);
+  const messageKey = target.name === source.name ? 'sameNameMessage' : 'message';
+  return {
+    contactIds: [target.id, source.id],
+    message: i18n.t(`contacts.duplicates.${messageKey}`, {
+      firstName: target.name,
+      secondName: source.name,
+      reason: i18n.t(`contacts.duplicates.reasons.${duplicate.reasons[0]}`),
+    }),
+  };
 }

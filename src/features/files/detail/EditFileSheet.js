@@ -1,17 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zAttachmentKind } from '../../../api/schemas';
 import { KindField } from '../../../common/files/KindField';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
-import { pickChangedFields } from '../../../domain/collections';
 import { isPdf } from '../../../domain/files';
-import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
 
 const fileSchema = z.object({
@@ -20,19 +16,11 @@ const fileSchema = z.object({
 });
 
 export function EditFileSheet({ attachment, onClose }) {
-  const { id, name, kind } = attachment;
   const { t } = useTranslation();
-  const { updateRecord } = useActions();
-  const [initialValues] = useState({ name, kind });
-  const form = useForm({ resolver: zodResolver(fileSchema), defaultValues: initialValues });
+  const { form, saveEdit } = useRecordForm('attachments', attachment, { schema: fileSchema });
 
   return (
-    <FormSheet
-      title={t('files.detail.editTitle')}
-      form={form}
-      onSave={(values) => updateRecord('attachments', id, pickChangedFields(values, initialValues))}
-      onClose={onClose}
-    >
+    <FormSheet title={t('files.detail.editTitle')} form={form} onSave={saveEdit} onClose={onClose}>
       <TextField
         control={form.control}
         name="name"

@@ -11,7 +11,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 
-/** The upload of a file that this device holds. */
+/** Shows the upload state of a file that is stored on this device, with Cancel or Retry. */
 export function UploadCard({ fileId }) {
   const { t } = useTranslation();
   const isOnline = useSession((session) => session.isOnline);
