@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { OccurrenceField } from './OccurrenceField';
-import { USUAL_CALL_TIME } from './ShootTimeFields';
+import { DEFAULT_CALL_TIME } from './ShootTimeFields';
 import { useTimeZoneLabel } from './useTimeZoneLabel';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -57,7 +57,7 @@ export function CallTimeSheet({ shoot, checksIn = false, onClose }) {
         mode="time"
         label={t('times.call')}
         hint={t('payClock.callSheet.hint')}
-        initialPickerValue={USUAL_CALL_TIME}
+        initialPickerValue={DEFAULT_CALL_TIME}
       />
       <OccurrenceField
         control={control}

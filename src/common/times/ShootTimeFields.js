@@ -16,7 +16,7 @@ import { markPlannedTimes } from '../../domain/times/plannedTimes';
 import { spacing } from '../../theme';
 
 export const TIME_FIELD_NAMES = ['date', 'timeZone', 'callTime', 'wrapTime', 'mealBreaks'];
-export const USUAL_CALL_TIME = '07:00';
+export const DEFAULT_CALL_TIME = '07:00';
 
 /**
  * The call, wrap and meal fields of a `form` that holds `pickShootTimes` and is validated by
@@ -53,7 +53,7 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
           name="callTime"
           mode="time"
           label={t('times.call')}
-          initialPickerValue={USUAL_CALL_TIME}
+          initialPickerValue={DEFAULT_CALL_TIME}
           isClearable
           onChange={validateTimes}
         />
@@ -62,7 +62,7 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
           name="wrapTime"
           mode="time"
           label={t('times.wrap')}
-          initialPickerValue={addClockMinutes(callTime ?? USUAL_CALL_TIME, BASE_DAY_MINUTES)}
+          initialPickerValue={addClockMinutes(callTime ?? DEFAULT_CALL_TIME, BASE_DAY_MINUTES)}
           isClearable
           onChange={validateTimes}
         />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { getShootChanges } from './getShootChanges';
-import { ShootTimeFields, TIME_FIELD_NAMES, USUAL_CALL_TIME } from './ShootTimeFields';
+import { ShootTimeFields, TIME_FIELD_NAMES, DEFAULT_CALL_TIME } from './ShootTimeFields';
 import { shootTimesSchema } from './shootTimesSchema';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -68,7 +68,7 @@ export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
           name="checkInTime"
           mode="time"
           label={t('times.checkIn')}
-          initialPickerValue={shoot.callTime ?? USUAL_CALL_TIME}
+          initialPickerValue={shoot.callTime ?? DEFAULT_CALL_TIME}
           isClearable
         />
       )}

@@ -14,7 +14,8 @@ import {
   calculateGoldenTimeLine,
   calculateOvertimeLines,
 } from './wages';
-import { buildWorkday, hasCallAndWrap } from './workday';
+import { buildWorkday } from './workday';
+import { hasCallAndWrap } from '../times/shootTimes';
 
 function listTimeLines(shoot, workday) {
   return [

@@ -3,9 +3,9 @@ import { hasFixedPay, requiresTimes } from './contracts';
 import { applyPayEdits, overrideLines } from './payEdits';
 import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
-import { hasCallAndWrap } from './workday';
 import { sumBy } from '../collections';
 import { hasPlannedTimes } from '../times/plannedTimes';
+import { hasCallAndWrap } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
 const payByDay = new WeakMap();

@@ -4,11 +4,10 @@
 import { BASE_DAY_HOURS, WORK_WEEK_DAYS } from './dayRate';
 import { findHoliday, isWeekend } from './holidays';
 import { findMissedScaleCents } from './scale';
-import { hasCallAndWrap } from './workday';
 import { addDays, DAYS_PER_WEEK, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates';
 import { hasActualWrap } from '../times/plannedTimes';
 import { compareShoots } from '../times/shootOrder';
-import { getCallTimestamp, getWrapTimestamp } from '../times/shootTimes';
+import { getCallTimestamp, getWrapTimestamp, hasCallAndWrap } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
 export const MIN_REST_HOURS = 12;

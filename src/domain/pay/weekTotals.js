@@ -1,9 +1,10 @@
 import { requiresTimes } from './contracts';
 import { sumBaseRateAdjustments } from './dayRate';
-import { buildWorkday, hasCallAndWrap } from './workday';
+import { buildWorkday } from './workday';
 import { sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
 import { compareShoots } from '../times/shootOrder';
+import { hasCallAndWrap } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
 export const WEEKLY_DOUBLE_AFTER_HOURS = 10;

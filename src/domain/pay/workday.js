@@ -1,11 +1,7 @@
 import { roundUpToMultiple } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 import { clipIntervals, invertIntervals, sumIntervalMinutes } from '../times/intervals';
-import { resolveShootTimes } from '../times/shootTimes';
-
-export function hasCallAndWrap({ callTime, wrapTime }) {
-  return callTime !== null && wrapTime !== null;
-}
+import { hasCallAndWrap, resolveShootTimes } from '../times/shootTimes';
 
 function listMeals({ meals, wrapMinute }) {
   const intervals = meals.map(({ mealBreak: { isPaid, isGrace }, startMinute, endMinute }) => ({

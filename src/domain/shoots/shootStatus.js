@@ -6,7 +6,12 @@ import { isPayableShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { hasActualWrap, hasPlannedTimes } from '../times/plannedTimes';
-import { getCallTimestamp, getShootTimestamp, getWrapTimestamp } from '../times/shootTimes';
+import {
+  getCallTimestamp,
+  getShootTimestamp,
+  getWrapTimestamp,
+  hasCallAndWrap,
+} from '../times/shootTimes';
 
 // The largest difference between a running shoot's date and the device's date, in any two zones.
 const MAX_ACTIVE_DAY_COUNT = 3;
@@ -74,7 +79,7 @@ export function isWorkedShoot(shoot, clock) {
 
 /** Returns true for a past shoot whose pay depends on times that are missing or only planned. */
 export function needsTimes(shoot, clock) {
-  const isIncomplete = shoot.callTime === null || shoot.wrapTime === null || hasPlannedTimes(shoot);
+  const isIncomplete = !hasCallAndWrap(shoot) || hasPlannedTimes(shoot);
   return isIncomplete && requiresTimes(shoot) && getShootStatus(shoot, clock) === 'wrapped';
 }
 

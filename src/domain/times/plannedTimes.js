@@ -4,6 +4,7 @@ import {
   DEFAULT_MEAL_MINUTES,
   getElapsedMinute,
   getLocalTimeAtMinute,
+  hasCallAndWrap,
   resolveShootTimes,
 } from './shootTimes';
 import { addClockMinutes } from '../dates';
@@ -69,7 +70,7 @@ export function endMealBreak(mealBreak, shoot, elapsedMinute) {
  * length. A shoot without a call or a wrap is returned unchanged.
  */
 export function confirmPlannedTimes(shoot) {
-  if (shoot.callTime === null || shoot.wrapTime === null || !hasPlannedTimes(shoot)) {
+  if (!hasCallAndWrap(shoot) || !hasPlannedTimes(shoot)) {
     return shoot;
   }
   const mealBreaks = resolveShootTimes(shoot).meals.map(({ mealBreak, endMinute }) => ({

@@ -36,6 +36,10 @@ function resolveTimeZone({ timeZone }) {
   return isKnownTimeZone(timeZone) ? timeZone : 'system';
 }
 
+export function hasCallAndWrap({ callTime, wrapTime }) {
+  return callTime !== null && wrapTime !== null;
+}
+
 /** Returns the timestamp at which the wall clock is `clockMinute` minutes past call. */
 export function getShootTimestamp(shoot, clockMinute, isSecondOccurrence = false) {
   const { date, callTime } = shoot;

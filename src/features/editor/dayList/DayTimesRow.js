@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { USUAL_CALL_TIME } from '../../../common/times/ShootTimeFields';
+import { DEFAULT_CALL_TIME } from '../../../common/times/ShootTimeFields';
 import { TimesSheet } from '../../../common/times/TimesSheet';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EqualRow } from '../../../components/layout/EqualRow';
@@ -80,7 +80,7 @@ export function DayTimesRow({ day }) {
             name="callTime"
             mode="time"
             label={t('times.call')}
-            initialPickerValue={USUAL_CALL_TIME}
+            initialPickerValue={DEFAULT_CALL_TIME}
             onChange={(callTime) => changeTime({ callTime })}
           />
           <DateTimeField
@@ -89,7 +89,7 @@ export function DayTimesRow({ day }) {
             mode="time"
             label={t('times.wrap')}
             initialPickerValue={addClockMinutes(
-              shoot.callTime ?? USUAL_CALL_TIME,
+              shoot.callTime ?? DEFAULT_CALL_TIME,
               BASE_DAY_MINUTES,
             )}
             onChange={(wrapTime) => changeTime({ wrapTime })}

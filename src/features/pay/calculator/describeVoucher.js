@@ -3,8 +3,7 @@ import { formatClockRange, formatClockTime, formatHours } from '../../../domain/
 import { getTimeInputs, hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { canEarnMealPenalty, countMealPenalties } from '../../../domain/pay/mealPenalties';
-import { hasCallAndWrap } from '../../../domain/pay/workday';
-import { resolveShootTimes } from '../../../domain/times/shootTimes';
+import { hasCallAndWrap, resolveShootTimes } from '../../../domain/times/shootTimes';
 import { i18n } from '../../../i18n';
 
 function buildFigure(label, value) {
