@@ -8,19 +8,16 @@ import { IconCircle } from '../../components/IconCircle';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
-import { sumBy } from '../../domain/collections';
 import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { selectShootFollowUps } from '../../store/selectors';
+import { selectCheckFollowUps } from '../../store/selectors';
 
 export function ExpectedCheckRow({ check, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
   const { production, days, status } = check;
-  const followUpCount = useStore((state) =>
-    sumBy(days, ({ shoot }) => selectShootFollowUps(state, shoot.id).length),
-  );
+  const followUpCount = useStore((state) => selectCheckFollowUps(state, check).length);
   const { isCompact } = useBreakpoints();
   const dateLabel =
     status === 'expected' &&

@@ -8,7 +8,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { formatShortDate } from '../../domain/dateFormat';
-import { isRecentPayment } from '../../domain/payments/ledger';
+import { isShortCheck } from '../../domain/payments/ledger';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
@@ -28,7 +28,7 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
-  const status = check.shortfallCents > 0 && isRecentPayment(payment, today) ? 'short' : 'paid';
+  const status = isShortCheck(check, today) ? 'short' : 'paid';
   const captions = [
     joinDetails(listDateDetails(check, today)),
     joinDetails([check.isReceivedEstimated && t('payments.estimated'), notice]),

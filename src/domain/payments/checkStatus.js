@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '../dates';
+import { isNonUnionContract } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { needsTimes } from '../shoots/shootStatus';
 
@@ -27,4 +28,16 @@ export function getOverdueDate({ expectedDate, dueDays }) {
 /** Counts the days past the expected date plus due days: 1 on the overdue date, 0 before it. */
 export function countDaysLate({ expectedDate, dueDays }, today) {
   return Math.max(0, countDaysBetween(expectedDate, today) - dueDays);
+}
+
+/** Returns the days of an ExpectedCheck, or the short days of a ReceivedCheck. */
+export function listOwedDays({ type, days, allocations }) {
+  return type === 'expected'
+    ? days
+    : allocations.filter(({ shortfallCents }) => shortfallCents > 0).map(({ day }) => day);
+}
+
+/** Returns true if the union can be asked about a check: not all of its days are non-union. */
+export function canContactUnion({ days }) {
+  return days.some(({ shoot }) => !isNonUnionContract(shoot.contractType));
 }

@@ -211,11 +211,11 @@ export const payments = {
     warnings: {
       farAbovePay: {
         title: 'Is {{amount}} right?',
-        message: 'That’s far more than the {{due}} you worked out. Check the decimal point.',
+        message: 'That’s far more than the {{expected}} you worked out. Check the decimal point.',
       },
       aboveGross: {
         title: 'You received more than the gross?',
-        message: '{{received}} is more than the {{gross}} before tax. Check both amounts.',
+        message: '{{amount}} is more than the {{expected}} before tax. Check both amounts.',
       },
       duplicate: {
         title: 'Already recorded?',

@@ -1,3 +1,4 @@
+import { saveFormEdit } from './recordActions';
 import { getClockTimeInZone, getDateInZone, getTimestamp } from '../../domain/dates';
 
 // The form asks only for a date. The current time of day keeps one date's entries in order.
@@ -7,14 +8,12 @@ function getInstantOnDate(date, now, timeZone) {
   return new Date(timestamp).toISOString();
 }
 
-/** Creates a follow-up, or merges the fields into the one with `id`. A `date` sets its `at`. */
-export function saveFollowUp(transaction, { id, date, ...fields }, timeZone) {
-  const changes = date
-    ? { ...fields, at: getInstantOnDate(date, transaction.now, timeZone) }
-    : fields;
-  if (id) {
-    transaction.updateRecord('followUps', id, changes);
-  } else {
-    transaction.saveRecord('followUps', changes);
+/** Saves a follow-up's FormEdit. Its `fields.date` replaces `at` only if it is another date. */
+export function saveFollowUp(transaction, edit, timeZone) {
+  const { date, ...fields } = edit.fields;
+  const { at } = edit.initialRecord;
+  if (!at || date !== getDateInZone(Date.parse(at), timeZone)) {
+    fields.at = getInstantOnDate(date, transaction.now, timeZone);
   }
+  return saveFormEdit(transaction, { ...edit, fields });
 }

@@ -24,8 +24,10 @@ export { acceptPaySuggestion, dismissPaySuggestion, savePaycheck } from './paych
 export {
   deletePayment,
   dismissShortfall,
+  markPaymentsDistinct,
   restoreShortfall,
   savePayment,
+  savePaymentEdit,
   setCheckDueDate,
 } from './paymentActions';
 export { mergeProductions } from './productionActions';

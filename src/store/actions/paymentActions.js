@@ -1,5 +1,7 @@
 import { findOrCreateProduction } from './productionActions';
 import { listSavedCommissions } from '../../domain/earnings/commissions';
+import { addDistinctIds } from '../../domain/payments/duplicatePayments';
+import { prepareFormEdit } from '../formEdits';
 import { selectLedger, selectProfile } from '../selectors';
 
 /**
@@ -13,6 +15,22 @@ export function savePayment(transaction, { productionTitle, ...fields }) {
     productionId: findOrCreateProduction(transaction, productionTitle).id,
   };
   return transaction.saveRecord('payments', { taxRatePct, ...fields, ...productionFields });
+}
+
+/** Records that `otherPayments` are not duplicates of a payment, and returns that payment. */
+export function markPaymentsDistinct(transaction, paymentId, otherPayments) {
+  const payment = transaction.requireRecord('payments', paymentId);
+  const distinctPaymentIds = addDistinctIds(payment, otherPayments);
+  return transaction.updateRecord('payments', paymentId, { distinctPaymentIds });
+}
+
+/** Saves the check editor's FormEdit, marks `distinctPayments`, and returns the payment. */
+export function savePaymentEdit(transaction, edit, { productionTitle, distinctPayments }) {
+  const fields = prepareFormEdit(transaction, edit);
+  const payment = savePayment(transaction, { ...fields, productionTitle });
+  return distinctPayments.length > 0
+    ? markPaymentsDistinct(transaction, payment.id, distinctPayments)
+    : payment;
 }
 
 /** Deletes a payment and its commissions. Its stub photos stay in Files. */

@@ -1,9 +1,11 @@
-// `clock` is `{ today, now }`. No result depends on `now` except through the list of worked days.
+// `clock` is `{ today, now }`. Only `selectOwedDays` reads `now`.
+import { selectShootFollowUps } from './childSelectors';
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
+import { findDuplicatePayments } from '../../domain/payments/duplicatePayments';
 import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
 import { listDistinctPayers } from '../../domain/payments/payers';
@@ -67,9 +69,15 @@ export const selectLedger = createSelector(
 );
 
 /** `(state, today)`: the dated payments of the last 12 months. */
-export const selectRecentPayments = createSelector(
+const selectRecentPayments = createSelector(
   [selectDatedPayments, selectArgument],
   (payments, today) => payments.filter((payment) => isRecentPayment(payment, today)),
+);
+
+/** `(state, today)`: `findDuplicatePayments` over the last 12 months. */
+export const selectDuplicatePayments = createSelector(
+  [selectRecentPayments],
+  findDuplicatePayments,
 );
 
 /** `(state, clock)`: the last 12 months' ReceivedChecks with an open shortfall, the latest first. */
@@ -104,6 +112,29 @@ export function selectDayPaymentStatus(state, clock, shootId) {
     isRecentPayment(day.payments.at(-1), clock.today) &&
     selectDayShortfallCents(state, shootId) > 0;
   return isShort ? 'short' : 'paid';
+}
+
+/** Returns a payment without a date that covers any of `days`, if there is one. */
+export function selectUndatedPayment(state, days) {
+  return Object.values(state.payments).find(
+    ({ receivedDate, shootIds }) =>
+      receivedDate === null && days.some(({ shoot }) => shootIds.includes(shoot.id)),
+  );
+}
+
+/**
+ * Returns the follow-ups of a check, the latest first. They include those of every payment for its
+ * days, so that a remainder continues the log of the check that it completes.
+ */
+export function selectCheckFollowUps(state, { days }) {
+  const shootIds = days.flatMap(({ shoot, payments }) => [
+    shoot.id,
+    ...payments.flatMap((payment) => payment.shootIds),
+  ]);
+  return [...new Set(shootIds)]
+    .filter((shootId) => shootId in state.shoots)
+    .flatMap((shootId) => selectShootFollowUps(state, shootId))
+    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 
 /** Returns one spelling of each payer and payroll company, the latest payer first. */

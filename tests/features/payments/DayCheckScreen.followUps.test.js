@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildTitledDay, renderDayCheck, renderWithDays } from './support';
 import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
@@ -46,6 +46,21 @@ describe('FollowUpSection', () => {
     await pressButton('Save');
 
     expect(listRecords('followUps')).toMatchObject([{ at: FOLLOW_UP.at, note: 'Left a message.' }]);
+  });
+
+  test('restores a follow-up that was deleted while its sheet was open', async () => {
+    const { client, listRecords } = await renderDayCheck(DAY, {
+      records: { followUps: [FOLLOW_UP] },
+    });
+    await pressButton(/Called payroll/);
+    await fillField('Note', 'Left a message.');
+    await act(() => client.actions.deleteRecord('followUps', FOLLOW_UP.id));
+
+    await pressButton('Save');
+
+    expect(listRecords('followUps')).toMatchObject([
+      { id: FOLLOW_UP.id, at: FOLLOW_UP.at, note: 'Left a message.' },
+    ]);
   });
 
   test('deletes a follow-up after confirmation', async () => {

@@ -216,6 +216,20 @@ describe('a saved check', () => {
     expect(listRecords('payments')).toMatchObject([{ shootIds: shootIds.slice(1) }]);
   });
 
+  test('restores a check that was deleted while the form was open, with the typed input', async () => {
+    const day = buildTitledDay({ payment: {} });
+    const { id } = day.payments[0];
+    const { client, listRecords } = await renderSavedCheck(day);
+    await fillField('Gross on the stub', '1750');
+    await act(() => client.actions.deletePayment(id));
+
+    await pressButton('Save check');
+
+    expect(listRecords('payments')).toMatchObject([
+      { id, receivedCents: 131250, payStubGrossCents: 175000 },
+    ]);
+  });
+
   test('keeps a field that changed in the store while the form was open', async () => {
     const day = buildTitledDay({ payment: {} });
     const { client, listRecords } = await renderSavedCheck(day);

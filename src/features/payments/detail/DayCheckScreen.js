@@ -12,7 +12,7 @@ import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { selectDay, selectOwedCheck } from '../../../store/selectors';
 
-/** The check that a day is waiting for, or the latest one that paid it. */
+/** Shows a day's latest received check, or its expected check if it is unpaid. */
 export function DayCheckScreen({ shootId }) {
   const { t } = useTranslation();
   const { deletePayment } = useActions();

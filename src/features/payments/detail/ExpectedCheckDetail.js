@@ -25,7 +25,7 @@ import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { selectProfile, selectRates } from '../../../store/selectors';
+import { selectProfile, selectRates, selectUndatedPayment } from '../../../store/selectors';
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 
@@ -46,14 +46,6 @@ function buildCardContent(check, today) {
         ? { tone: 'error', label: i18n.t('payments.check.daysOverdue', { count: daysLate }) }
         : { tone: 'inverse', label: i18n.t('payments.status.expected') },
   };
-}
-
-/** Returns the payment whose cleared date made these unpaid days expected again, if any. */
-function selectUndatedPayment(state, days) {
-  return Object.values(state.payments).find(
-    ({ receivedDate, shootIds }) =>
-      receivedDate === null && days.some(({ shoot }) => shootIds.includes(shoot.id)),
-  );
 }
 
 export function ExpectedCheckDetail({ check }) {
@@ -91,7 +83,7 @@ export function ExpectedCheckDetail({ check }) {
       {undatedPayment && <Banner message={t('payments.check.undated')} />}
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       <DaysSection check={check} lateFees={lateFees} today={today} />
-      <FollowUpSection days={days} today={today} />
+      <FollowUpSection check={check} today={today} />
       <Section title={t('payments.check.figures')}>
         <RowGroup>
           <LabeledValue

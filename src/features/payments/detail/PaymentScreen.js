@@ -10,7 +10,7 @@ import { useActions } from '../../../hooks/useActions';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
 
-/** A received check. While its date is cleared, it is the check that its days are waiting for. */
+/** Shows a payment's received check, or the expected check of its days if it has no date. */
 export function PaymentScreen({ paymentId }) {
   const { deletePayment } = useActions();
   const isDetailPane = use(DetailPaneContext);

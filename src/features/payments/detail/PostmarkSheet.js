@@ -1,12 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { useActions } from '../../../hooks/useActions';
 import { i18n } from '../../../i18n';
 
 function createPostmarkSchema({ days, payment: { receivedDate } }, today) {
@@ -26,11 +24,9 @@ function createPostmarkSchema({ days, payment: { receivedDate } }, today) {
 
 export function PostmarkSheet({ check, today, onClose }) {
   const { t } = useTranslation();
-  const { updateRecord } = useActions();
-  const { id, postmarkDate, receivedDate } = check.payment;
-  const form = useForm({
-    resolver: zodResolver(createPostmarkSchema(check, today)),
-    defaultValues: { postmarkDate },
+  const { form, saveEdit } = useRecordForm('payments', check.payment, {
+    schema: createPostmarkSchema(check, today),
+    getValues: ({ postmarkDate }) => ({ postmarkDate }),
   });
 
   return (
@@ -38,7 +34,7 @@ export function PostmarkSheet({ check, today, onClose }) {
       title={t('payments.lateFee.postmarkTitle')}
       subtitle={t('payments.lateFee.postmarkMessage')}
       form={form}
-      onSave={(values) => updateRecord('payments', id, values)}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <DateTimeField
@@ -46,7 +42,7 @@ export function PostmarkSheet({ check, today, onClose }) {
         name="postmarkDate"
         mode="date"
         label={t('payments.lateFee.postmark')}
-        initialPickerValue={receivedDate}
+        initialPickerValue={check.payment.receivedDate}
         isClearable
       />
     </FormSheet>

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckCard } from './CheckCard';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { isRecentPayment } from '../../../domain/payments/ledger';
+import { isShortCheck } from '../../../domain/payments/ledger';
 import { i18n } from '../../../i18n';
 import { describeVerdict } from '../describeVerdict';
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
 
-/** Leads with a shortfall, else with the most certain amount. */
-function getKeyAmount(check) {
+/** Returns the card's amount: the shortfall, else the amount received if known, else the gross. */
+function getPrimaryAmount(check) {
   if (check.shortfallCents > 0) {
     return {
       caption: i18n.t('payments.shortfall.title'),
@@ -28,7 +28,7 @@ function getMessage(check, today) {
     return check.payment.shootIds.length > 0 ? i18n.t('payments.verdict.daysDeleted') : null;
   }
   const { title, sentences } = describeVerdict(check);
-  const isExpired = check.shortfallCents > 0 && !isRecentPayment(check.payment, today);
+  const isExpired = check.shortfallCents > 0 && !isShortCheck(check, today);
   return [
     check.verdict === 'overpaid' && `${title}.`,
     ...sentences,
@@ -44,7 +44,7 @@ export function ReceivedCheckCard({ check, lateFees, today }) {
 
   return (
     <CheckCard
-      {...getKeyAmount(check)}
+      {...getPrimaryAmount(check)}
       badge={{ tone: 'inverse', label: t('payments.check.paidOn', { date }) }}
       message={getMessage(check, today)}
     >

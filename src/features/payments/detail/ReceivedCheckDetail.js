@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { DaysSection } from './DaysSection';
-import { DismissShortfallRow } from './DismissShortfallRow';
-import { DuplicateCheckBanner } from './DuplicateCheckBanner';
 import { LateFeeCard } from './LateFeeCard';
 import { ProductionSection } from './ProductionSection';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
@@ -11,22 +9,27 @@ import { ReceivedCheckFigures } from './ReceivedCheckFigures';
 import { formatDateRange } from '../../../common/payments/describeCheck';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EditButton } from '../../../components/EditButton';
+import { IconCircle } from '../../../components/IconCircle';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { ListRow } from '../../../components/ListRow';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { listLateFees } from '../../../domain/payments/lateFees';
+import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { selectLedger, selectRates } from '../../../store/selectors';
+import { selectDuplicatePayments, selectLedger, selectRates } from '../../../store/selectors';
 import { CommissionOffer } from '../../expenses/CommissionOffer';
-import { selectDuplicatePayments } from '../duplicateSelectors';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 import { StubPhotoSection } from '../StubPhotoSection';
 
@@ -41,10 +44,10 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const duplicate = useStore((state) => selectDuplicatePayments(state, today).get(payment.id));
   const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
-  const { production, payerName, days, allocations } = check;
+  const { production, payerName, days } = check;
   const hasDays = days.length > 0;
   const lateFees = listLateFees(check, { lateFeeRules, today });
-  const shortDay = allocations.find(({ shortfallCents }) => shortfallCents > 0)?.day;
+  const [shortDay] = listOwedDays(check);
   const otherPayments = [...new Set(days.flatMap((day) => day.payments))].filter(
     ({ id }) => id !== payment.id,
   );
@@ -117,10 +120,50 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
           </RowGroup>
         </Section>
       )}
-      {hasDays && <FollowUpSection days={days} today={today} />}
+      {hasDays && <FollowUpSection check={check} today={today} />}
       <StubPhotoSection paymentId={payment.id} />
       {production && <ProductionSection production={production} />}
       <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
     </ScrollScreen>
+  );
+}
+
+/** Dismisses the shortfall of a ReceivedCheck, or restores a dismissed one. */
+function DismissShortfallRow({ check: { payment, shortfallCents } }) {
+  const { t } = useTranslation();
+  const { dismissShortfall, restoreShortfall } = useActions();
+  const saveChange = useSave();
+  const isDismissed = shortfallCents === 0;
+  const labelKey = isDismissed ? 'restore' : 'dismiss';
+  const toggleDismissal = isDismissed ? restoreShortfall : dismissShortfall;
+
+  return (
+    <ListRow
+      leading={<IconCircle icon={isDismissed ? 'flag-outline' : 'checkmark-done'} />}
+      title={t(`payments.shortfall.${labelKey}`)}
+      subtitle={t(`payments.shortfall.${labelKey}Hint`)}
+      onPress={() => saveChange(() => toggleDismissal(payment.id))}
+    />
+  );
+}
+
+function DuplicateCheckBanner({ payment, duplicate, today, onDelete }) {
+  const { t } = useTranslation();
+  const { markPaymentsDistinct } = useActions();
+  const saveChange = useSave();
+  const date = formatShortDate(duplicate.receivedDate, today);
+  const markDistinct = () => saveChange(() => markPaymentsDistinct(payment.id, [duplicate]));
+
+  return (
+    <Banner
+      tone="primary"
+      icon="copy-outline"
+      title={t('payments.duplicate.title')}
+      message={t('payments.duplicate.message', { date })}
+      actions={[
+        { label: t('payments.duplicate.delete'), onPress: onDelete },
+        { label: t('payments.duplicate.keep'), onPress: markDistinct },
+      ]}
+    />
   );
 }

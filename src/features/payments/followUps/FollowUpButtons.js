@@ -7,7 +7,7 @@ import { EqualRow } from '../../../components/layout/EqualRow';
 import { CopySheet } from '../../../components/overlay/CopySheet';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
-import { isNonUnionContract } from '../../../domain/pay/contracts';
+import { canContactUnion } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { selectPayrollContact, selectProfile } from '../../../store/selectors';
 import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
@@ -21,7 +21,6 @@ export function FollowUpButtons({ check, lateFees, today }) {
   const { links } = useServices();
   const senderName = useStore((state) => selectProfile(state).displayName);
   const payrollContact = useStore((state) => selectPayrollContact(state, check.production.id));
-  const hasUnion = check.days.some(({ shoot }) => !isNonUnionContract(shoot.contractType));
   const [fallback, setFallback] = useState(null);
   const [offeredMethod, setOfferedMethod] = useState(null);
   const closeOffer = () => setOfferedMethod(null);
@@ -54,7 +53,7 @@ export function FollowUpButtons({ check, lateFees, today }) {
   return (
     <>
       <EqualRow>
-        {hasUnion && (
+        {canContactUnion(check) && (
           <Button
             variant="inverse"
             icon="call-outline"

@@ -2,35 +2,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { FollowUpRow } from './FollowUpRow';
 import { FollowUpSheet } from './FollowUpSheet';
+import { AppText } from '../../../components/AppText';
 import { DeleteButton } from '../../../components/DeleteButton';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
 import { RowSection } from '../../../components/RowSection';
+import { useServices } from '../../../context/ServicesContext';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { getDateInZone } from '../../../domain/dates';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { selectShootFollowUps } from '../../../store/selectors';
+import { selectCheckFollowUps } from '../../../store/selectors';
 
-function selectLatestFollowUps(state, days) {
-  // A remainder's check covers only the short days, but continues the log of the earlier check.
-  const shootIds = days.flatMap(({ shoot, payments }) => [
-    shoot.id,
-    ...payments.flatMap((payment) => payment.shootIds),
-  ]);
-  return [...new Set(shootIds)]
-    .filter((shootId) => shootId in state.shoots)
-    .flatMap((shootId) => selectShootFollowUps(state, shootId))
-    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
-}
-
-/** One log for all the `days` of a check. A new follow-up refers to the first. */
-export function FollowUpSection({ days, today }) {
+/** The follow-up log of a check. A new follow-up is stored on the check's first day. */
+export function FollowUpSection({ check, today }) {
   const { t } = useTranslation();
   const { deleteRecord } = useActions();
-  const followUps = useStore(useShallow((state) => selectLatestFollowUps(state, days)));
+  const followUps = useStore(useShallow((state) => selectCheckFollowUps(state, check)));
   // The follow-up as it was when its sheet opened. A new one has no id.
   const [openFollowUp, setOpenFollowUp] = useState(null);
   const openNewFollowUp = () =>
-    setOpenFollowUp({ shootId: days[0].shoot.id, method: 'call', recipient: 'payroll' });
+    setOpenFollowUp({ shootId: check.days[0].shoot.id, method: 'call', recipient: 'payroll' });
   const closeSheet = () => setOpenFollowUp(null);
 
   return (
@@ -74,5 +67,31 @@ export function FollowUpSection({ days, today }) {
         />
       )}
     </>
+  );
+}
+
+const METHOD_STYLES = {
+  call: { icon: 'call-outline', tone: 'success' },
+  email: { icon: 'mail-outline', tone: 'info' },
+  text: { icon: 'chatbubble-outline', tone: 'primary' },
+};
+
+function FollowUpRow({ followUp, today, onPress }) {
+  const { t } = useTranslation();
+  const { getTimeZone } = useServices();
+  const recipient = t(`payments.followUps.summaryRecipients.${followUp.recipient}`);
+
+  return (
+    <ListRow
+      leading={<IconCircle {...METHOD_STYLES[followUp.method]} />}
+      title={t(`payments.followUps.summaries.${followUp.method}`, { recipient })}
+      subtitle={followUp.note}
+      trailing={
+        <AppText variant="caption" color="onSurfaceVariant">
+          {formatShortDate(getDateInZone(Date.parse(followUp.at), getTimeZone()), today)}
+        </AppText>
+      }
+      onPress={onPress}
+    />
   );
 }

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { zFollowUp, zFollowUpMethod, zFollowUpRecipient } from '../../../api/schemas';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { createPastDateSchema } from '../../../common/payments/dateSchemas';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -10,7 +9,6 @@ import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { useServices } from '../../../context/ServicesContext';
-import { pickChangedFields } from '../../../domain/collections';
 import { getDateInZone } from '../../../domain/dates';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useActions } from '../../../hooks/useActions';
@@ -28,17 +26,16 @@ export function FollowUpSheet({ followUp, today, ...sheetProps }) {
   const { t } = useTranslation();
   const { getTimeZone } = useServices();
   const { saveFollowUp } = useActions();
-  const { id, shootId, method, recipient, note = '' } = followUp;
-  const date = id ? getDateInZone(Date.parse(followUp.at), getTimeZone()) : today;
-  const defaultValues = { method, recipient, date, note };
-  const form = useForm({ resolver: zodResolver(createFollowUpSchema(today)), defaultValues });
-
-  function saveValues(values) {
-    const fields = id
-      ? { id, ...pickChangedFields(values, defaultValues) }
-      : { shootId, ...values };
-    return saveFollowUp(fields, getTimeZone());
-  }
+  const { form, buildEdit } = useRecordForm('followUps', followUp, {
+    schema: createFollowUpSchema(today),
+    getValues: ({ method, recipient, at, note = '' }) => ({
+      method,
+      recipient,
+      date: at ? getDateInZone(Date.parse(at), getTimeZone()) : today,
+      note,
+    }),
+  });
+  const saveValues = (values) => saveFollowUp(buildEdit(values), getTimeZone());
 
   return (
     <FormSheet form={form} onSave={saveValues} {...sheetProps}>

@@ -14,12 +14,12 @@ export function AmountFields({ form, hasDays, today }) {
   });
 
   function handleAmountChange(text, previousText) {
-    // Deleting from an amount must not undo a cleared date.
+    // Typing an amount sets an empty date to today. Deleting characters does not.
     const isDeletion = text === '' || text.length === previousText.length - 1;
     if (receivedDate === null && !isDeletion) {
       form.setValue('receivedDate', today, { shouldDirty: true, shouldValidate: true });
     }
-    // That field also shows the error of having neither amount.
+    // The error for two empty amounts belongs to the gross field, so either amount revalidates it.
     if (form.getFieldState('payStubGrossCents').invalid) {
       form.trigger('payStubGrossCents');
     }

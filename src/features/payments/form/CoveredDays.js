@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { listOwedDays, selectOpenChecks } from './paymentDefaults';
+import { selectOpenChecks } from './paymentDefaults';
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/form/FieldError';
 import { Icon } from '../../../components/Icon';
@@ -13,6 +13,7 @@ import { Section } from '../../../components/Section';
 import { TextButton } from '../../../components/TextButton';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
+import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
@@ -30,7 +31,7 @@ export function CoveredDays({ control, draftCheck, today }) {
   const { field, fieldState } = useController({ control, name: 'shootIds' });
   const ledger = useStore(selectLedger);
   const openChecks = useClockSelector(selectOpenChecks);
-  // A day that only this payment covers is not open, and stays listed once it is cleared.
+  // Unchecked days stay listed. One that the saved payment covers is not in `openChecks`.
   const [clearedIds, setClearedIds] = useState([]);
   const [otherDayLimit, setOtherDayLimit] = useState(OTHER_DAY_PAGE_SIZE);
   const { payment, production, days, dueCents } = draftCheck;

@@ -66,7 +66,7 @@ function PayerFields({ control, payrollCompany }) {
   );
 }
 
-/** What income without a day was for, and who paid it. */
+/** The production, payer and tax form of income without a day. */
 export function SourceFields({ control }) {
   const { t } = useTranslation();
 

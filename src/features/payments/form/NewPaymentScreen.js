@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { parse as parseUuid, v7 as createTimeOrderedUuid } from 'uuid';
 
-import { findUsualPayer, listOwedDays, selectInitialCheck } from './paymentDefaults';
+import { selectInitialCheck, selectNewPayment } from './paymentDefaults';
 import { PaymentEditor } from './PaymentEditor';
+import { getPaymentHref } from '../../../common/payments/describeCheck';
 import { goBack } from '../../../components/layout/goBack';
 import { useServices } from '../../../context/ServicesContext';
-import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
-import { selectDatedPayments, selectProfile } from '../../../store/selectors';
 
 /**
  * Starts from the check of the day with `shootId`, or else from the oldest one that is owed.
@@ -17,36 +16,31 @@ import { selectDatedPayments, selectProfile } from '../../../store/selectors';
  */
 export function NewPaymentScreen({ shootId, productionId, isOpenedFromCheck }) {
   const { createId } = useServices();
-  // Checks of one date apply in id order, so a remainder must sort after the check it completes.
-  const [id] = useState(() => createTimeOrderedUuid({ random: parseUuid(createId()) }));
-  const currentCheck = useClockSelector((state, clock) =>
-    selectInitialCheck(state, clock, { shootId, productionId }),
+  const state = useStore((currentState) => currentState);
+  const check = useClockSelector((currentState, clock) =>
+    selectInitialCheck(currentState, clock, { shootId, productionId }),
   );
-  const [check] = useState(currentCheck);
-  const production = useStore((state) => check?.production ?? state.productions[productionId]);
-  const taxRatePct = useStore((state) => selectProfile(state).taxRatePct);
-  const datedPayments = useStore(selectDatedPayments);
-  const source = {
-    kind: check || shootId ? 'wages' : 'residual',
-    productionId: production?.id ?? null,
-    shootIds: check ? listOwedDays(check).map(({ shoot }) => shoot.id) : [],
-  };
-  const usualPayer = findUsualPayer(datedPayments, source);
+  const [payment] = useState(() => ({
+    ...selectNewPayment(state, { check, shootId, productionId }),
+    // Checks of one date apply in id order, so a remainder must sort after the check it completes.
+    id: createTimeOrderedUuid({ random: parseUuid(createId()) }),
+  }));
 
   function openSavedCheck({ shootIds }) {
-    // A paid day's screen shows its payment.
+    // The `DayCheckScreen` behind this form now shows the saved payment.
     if (isOpenedFromCheck && shootIds.includes(shootId)) {
       goBack();
     } else {
-      router.replace(`/payment/${id}`);
+      router.replace(getPaymentHref(payment));
     }
   }
 
   return (
     <PaymentEditor
-      isNew
-      payment={{ ...RECORD_DEFAULTS.payments, ...source, ...usualPayer, id, taxRatePct }}
-      productionTitle={shootId || productionId ? production?.title : null}
+      payment={payment}
+      productionTitle={
+        shootId || productionId ? state.productions[payment.productionId]?.title : null
+      }
       hasCheckPicker={!shootId}
       onSaved={openSavedCheck}
     />

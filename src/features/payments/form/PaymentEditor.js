@@ -9,20 +9,19 @@ import { CoveredDays } from './CoveredDays';
 import { DetailFields, DetailsRow, SourceFields } from './DetailFields';
 import { buildDraftPayment } from './paymentForm';
 import { usePaymentForm } from './usePaymentForm';
-import { VerdictBanner } from './VerdictBanner';
 import { zPaymentKind } from '../../../api/schemas';
-import { Button } from '../../../components/Button';
+import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
+import { FormScreen } from '../../../components/form/FormScreen';
 import { useScrollToError } from '../../../components/form/useScrollToError';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { selectLedger } from '../../../store/selectors';
 import { spacing } from '../../../theme';
+import { describeVerdict } from '../describeVerdict';
 import { StubPhotoSection } from '../StubPhotoSection';
 
 const FIELD_NAMES_BY_SECTION = {
@@ -31,12 +30,14 @@ const FIELD_NAMES_BY_SECTION = {
   details: ['payerName', 'checkNumber', 'note'],
 };
 
-/** Takes the options of `usePaymentForm`. `hasCheckPicker` offers the other open checks. */
-export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
+/** Edits a saved or new `payment`. `hasCheckPicker` offers the other open checks. */
+export function PaymentEditor({ payment, productionTitle, hasCheckPicker = false, onSaved }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { payment, isNew } = formOptions;
-  const { form, isSaveDisabled, selectKind, selectCheck, saveValues } = usePaymentForm(formOptions);
+  const { form, isNew, selectKind, selectCheck, confirmSave, saveValues } = usePaymentForm(
+    payment,
+    productionTitle,
+  );
   const { scrollRef, recordSectionLayout, scrollToError } =
     useScrollToError(FIELD_NAMES_BY_SECTION);
   const [showsDetails, setShowsDetails] = useState(false);
@@ -56,22 +57,16 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
   }
 
   return (
-    <ScrollScreen
+    <FormScreen
+      title={t(isNew ? 'payments.form.newTitle' : 'payments.form.editTitle')}
+      subtitle={joinDetails([production?.title, production?.payrollCompany])}
+      form={form}
+      saveLabel={t('payments.form.save')}
+      confirmSave={confirmSave}
+      onSave={saveValues}
+      onSaved={onSaved}
+      onInvalid={scrollToError}
       scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          isModal
-          title={t(isNew ? 'payments.form.newTitle' : 'payments.form.editTitle')}
-          subtitle={joinDetails([production?.title, production?.payrollCompany])}
-        />
-      }
-      footer={
-        <Button
-          label={t('payments.form.save')}
-          isDisabled={isSaveDisabled}
-          onPress={form.handleSubmit(saveValues, scrollToError)}
-        />
-      }
     >
       <ChipScroller>
         <ChipGroup
@@ -109,7 +104,30 @@ export function PaymentEditor({ hasCheckPicker = false, ...formOptions }) {
           <DetailsRow input={input} onPress={() => setShowsDetails(true)} />
         )}
       </View>
-    </ScrollScreen>
+    </FormScreen>
+  );
+}
+
+const VERDICT_STYLES = {
+  correct: { tone: 'success', icon: 'checkmark-circle' },
+  short: { tone: 'primary', icon: 'remove-circle' },
+  overpaid: { tone: 'info', icon: 'add-circle' },
+};
+
+function VerdictBanner({ check }) {
+  const { t } = useTranslation();
+
+  if (check.verdict === 'unchecked') {
+    return null;
+  }
+  const { title, sentences } = describeVerdict(check);
+  const closingSentences = check.shortfallCents > 0 ? [t('payments.verdict.staysOwed')] : [];
+  return (
+    <Banner
+      {...VERDICT_STYLES[check.verdict]}
+      title={title}
+      message={[...sentences, ...closingSentences].join(' ')}
+    />
   );
 }
 

@@ -1,8 +1,13 @@
+import { listOwedDays } from '../../../domain/payments/checkStatus';
+import { getDefaultPayer } from '../../../domain/payments/paymentDrafts';
+import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import {
+  selectDatedPayments,
   selectDay,
   selectExpectedChecks,
   selectLedger,
   selectOwedCheck,
+  selectProfile,
   selectShortChecks,
 } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
@@ -13,7 +18,7 @@ export const selectOpenChecks = createSelector(
   (expectedChecks, shortChecks) => [...expectedChecks, ...shortChecks],
 );
 
-/** Returns the check of the day with `shootId`, else the production's or any oldest open check. */
+/** Returns the check of `shootId`, or else the first open check, of `productionId` if it is set. */
 export function selectInitialCheck(state, clock, { shootId, productionId }) {
   if (!shootId) {
     return selectOpenChecks(state, clock).find(
@@ -24,19 +29,14 @@ export function selectInitialCheck(state, clock, { shootId, productionId }) {
   return payment ? selectLedger(state).getCheck(payment) : selectOwedCheck(state, clock, shootId);
 }
 
-/** Returns the days of an ExpectedCheck, or the short days of a ReceivedCheck. */
-export function listOwedDays({ type, days, allocations }) {
-  return type === 'expected'
-    ? days
-    : allocations.filter(({ shortfallCents }) => shortfallCents > 0).map(({ day }) => day);
-}
-
-/** Returns the payer and tax form of the production's latest check, which its wages repeat. */
-export function findUsualPayer(datedPayments, { kind, productionId }) {
-  const latestPayment = datedPayments
-    .filter((payment) => payment.kind === 'wages' && payment.productionId === productionId)
-    .at(-1);
-  return kind === 'wages' && latestPayment
-    ? { payerName: latestPayment.payerName, taxForm: latestPayment.taxForm }
-    : { payerName: null, taxForm: null };
+/** Returns the initial fields of a payment for the owed days of `check`, which may be missing. */
+export function selectNewPayment(state, { check, shootId, productionId }) {
+  const fields = {
+    kind: check || shootId ? 'wages' : 'residual',
+    productionId: (check?.production ?? state.productions[productionId])?.id ?? null,
+    shootIds: check ? listOwedDays(check).map(({ shoot }) => shoot.id) : [],
+    taxRatePct: selectProfile(state).taxRatePct,
+  };
+  const payer = getDefaultPayer(selectDatedPayments(state), fields);
+  return { ...RECORD_DEFAULTS.payments, ...fields, ...payer };
 }

@@ -7,7 +7,6 @@ import {
   createNullableTextSchema,
   createTextSchema,
 } from '../../../components/form/fieldSchemas';
-import { pickChangedFields } from '../../../domain/collections';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { MAX_NOTE_LENGTH, MAX_PAYMENT_DAY_COUNT } from '../../../domain/limits';
 import { formatMoneyInput } from '../../../domain/money';
@@ -52,7 +51,8 @@ export function createPaymentSchema({ today, daysById }) {
       if (firstDate && receivedDate !== null && receivedDate < firstDate) {
         addError('receivedDate', 'beforeFirstDay', { date: formatShortDate(firstDate, today) });
       }
-      // Without a day nothing estimates an amount, and no screen leads to an undated payment.
+      // A payment without days needs an amount, since none can be estimated, and a date, since
+      // an undated payment is reachable only through its days.
       if (!firstDate && payStubGrossCents === null && receivedCents === null) {
         addError('payStubGrossCents', 'amountRequired');
       }
@@ -95,18 +95,12 @@ export function buildDraftPayment(payment, input, today) {
 }
 
 /**
- * Converts the schema's output to the fields of the `savePayment` action. For a `savedPayment` it
- * returns only those that changed.
+ * Splits the schema's output into record `fields` and a `productionTitle` to link by name. That is
+ * null for wages, and while the title still equals the `savedTitle` of a saved payment.
  */
-export function buildPaymentFields(values, { savedPayment, savedTitle }) {
-  const { productionId, productionTitle, ...fields } = values;
-  const hasSameTitle = Boolean(savedPayment) && (productionTitle ?? '') === savedTitle;
-  const productionFields =
-    values.kind === 'wages' || hasSameTitle
-      ? { productionId }
-      : { productionId: null, productionTitle };
-  return pickChangedFields(
-    { ...fields, ...productionFields, shootIds: listCoveredIds(values) },
-    savedPayment ?? {},
-  );
+export function buildPaymentFields({ productionTitle, ...values }, savedTitle) {
+  const fields = { ...values, shootIds: listCoveredIds(values) };
+  return values.kind === 'wages' || (productionTitle ?? '') === savedTitle
+    ? { fields, productionTitle: null }
+    : { fields: { ...fields, productionId: null }, productionTitle };
 }

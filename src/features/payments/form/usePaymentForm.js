@@ -1,18 +1,19 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
-
-import { listSaveQuestions } from './listSaveQuestions';
-import { findUsualPayer, listOwedDays } from './paymentDefaults';
 import { buildPaymentFields, buildPaymentValues, createPaymentSchema } from './paymentForm';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
-import { useSave } from '../../../components/overlay/useSave';
-import { addDistinctIds, listSimilarPayments } from '../../../domain/payments/duplicatePayments';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
+import { listOwedDays } from '../../../domain/payments/checkStatus';
+import { listSimilarPayments } from '../../../domain/payments/duplicatePayments';
+import {
+  findAmountWarning,
+  findNextDefaultPayer,
+  needsSaveWarnings,
+} from '../../../domain/payments/paymentDrafts';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { mergeFormFields } from '../../../store/recordEdits';
+import { i18n } from '../../../i18n';
 import {
   selectDatedPayments,
   selectDaysById,
@@ -20,37 +21,47 @@ import {
   selectProductionByTitle,
 } from '../../../store/selectors';
 
-// An edit of any other field does not ask again what was confirmed at the last save.
-const QUESTIONED_FIELD_NAMES = ['payStubGrossCents', 'receivedCents', 'receivedDate', 'shootIds'];
+function buildQuestion(key, values) {
+  return {
+    title: i18n.t(`payments.form.warnings.${key}.title`, values),
+    message: i18n.t(`payments.form.warnings.${key}.message`, values),
+    confirmLabel: i18n.t('payments.form.saveAnyway'),
+    confirmVariant: 'secondary',
+    cancelLabel: i18n.t('common.discard.cancel'),
+    cancelVariant: 'primary',
+  };
+}
 
-/** The form of a saved payment, or of the initial fields of one that `isNew`. */
-export function usePaymentForm({ payment, productionTitle, isNew, onSaved }) {
-  const { savePayment } = useActions();
-  const saveChange = useSave();
+/** Returns the `useConfirm` questions to ask before the draft ReceivedCheck is saved. */
+function listSaveQuestions(check, similarPayments, today) {
+  const warning = findAmountWarning(check);
+  const date = similarPayments.at(-1)?.receivedDate;
+  return [
+    warning &&
+      buildQuestion(warning.type, {
+        amount: formatMoney(warning.amountCents),
+        expected: formatMoney(warning.expectedCents),
+      }),
+    date && buildQuestion('duplicate', { date: formatShortDate(date, today) }),
+  ].filter(Boolean);
+}
+
+/** The form of a saved `payment`, or of a new one's initial fields. */
+export function usePaymentForm(payment, initialTitle) {
+  const { savePaymentEdit } = useActions();
   const requestConfirmation = useConfirm();
   const today = useToday();
   const state = useStore((currentState) => currentState);
-  const [initialPayment] = useState(payment);
-  const [defaultValues] = useState(() => buildPaymentValues(payment, { productionTitle, today }));
-  const form = useForm({
-    resolver: zodResolver(createPaymentSchema({ today, daysById: selectDaysById(state) })),
-    defaultValues,
+  const datedPayments = selectDatedPayments(state);
+  const { form, latestRecord, isNew, buildEdit, getChanges } = useRecordForm('payments', payment, {
+    schema: createPaymentSchema({ today, daysById: selectDaysById(state) }),
+    getValues: () => buildPaymentValues(payment, { productionTitle: initialTitle, today }),
   });
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { isLeaving, leaveScreen } = useDiscardGuard(isDirty);
 
-  /** Sets `changes`, and with them the usual payer and tax form, unless the actor chose others. */
-  function changeSource(changes) {
-    const values = form.getValues();
-    const previousPayer = findUsualPayer(selectDatedPayments(state), values);
-    const { payerName, taxForm } = findUsualPayer(selectDatedPayments(state), {
-      ...values,
-      ...changes,
-    });
-    const isUsualPayer =
-      (values.payerName || null) === previousPayer.payerName &&
-      values.taxForm === previousPayer.taxForm;
-    const payerValues = isNew && isUsualPayer && { payerName: payerName ?? '', taxForm };
+  /** Sets `changes` to the kind, production or days. A new payment's default payer follows them. */
+  function setValues(changes) {
+    const payer = isNew && findNextDefaultPayer(datedPayments, form.getValues(), changes);
+    const payerValues = payer && { ...payer, payerName: payer.payerName ?? '' };
     for (const [name, value] of Object.entries({ ...changes, ...payerValues })) {
       form.setValue(name, value, { shouldDirty: true });
     }
@@ -59,16 +70,25 @@ export function usePaymentForm({ payment, productionTitle, isNew, onSaved }) {
 
   function selectCheck(check) {
     const shootIds = listOwedDays(check).map(({ shoot }) => shoot.id);
-    changeSource({ productionId: check.production.id, shootIds });
+    setValues({ productionId: check.production.id, shootIds });
+  }
+
+  function getFields(values) {
+    return buildPaymentFields(values, isNew ? null : form.formState.defaultValues.productionTitle);
   }
 
   /** Returns the payments that the actor confirmed to be other checks, or null to keep editing. */
-  async function confirmFields(fields) {
-    const draft = { ...initialPayment, ...fields };
-    if (fields.productionTitle) {
-      draft.productionId = selectProductionByTitle(state, fields.productionTitle)?.id;
+  async function confirmSave(values) {
+    const { fields, productionTitle } = getFields(values);
+    const changes = isNew ? fields : getChanges(fields);
+    const draft = { ...latestRecord, ...changes };
+    if (!needsSaveWarnings(draft, changes)) {
+      return [];
     }
-    const similarPayments = listSimilarPayments(draft, selectDatedPayments(state));
+    if (productionTitle) {
+      draft.productionId = selectProductionByTitle(state, productionTitle)?.id;
+    }
+    const similarPayments = listSimilarPayments(draft, datedPayments);
     const check = selectLedger(state).getCheck(draft);
     for (const question of listSaveQuestions(check, similarPayments, today)) {
       if (!(await requestConfirmation(question))) {
@@ -78,39 +98,11 @@ export function usePaymentForm({ payment, productionTitle, isNew, onSaved }) {
     return similarPayments;
   }
 
-  async function saveValues(values) {
-    const fields = buildPaymentFields(values, {
-      savedPayment: isNew ? null : initialPayment,
-      savedTitle: defaultValues.productionTitle,
-    });
-    if (!isNew && fields.shootIds) {
-      // Another device may have added or removed a day since the form opened.
-      fields.shootIds = mergeFormFields(
-        'payments',
-        { shootIds: fields.shootIds },
-        initialPayment,
-        payment,
-      ).shootIds;
-    }
-    const needsConfirmation =
-      values.receivedDate !== null && QUESTIONED_FIELD_NAMES.some((name) => name in fields);
-    const distinctPayments = needsConfirmation ? await confirmFields(fields) : [];
-    if (distinctPayments === null) {
-      return;
-    }
-    if (distinctPayments.length > 0) {
-      fields.distinctPaymentIds = addDistinctIds(payment, distinctPayments);
-    }
-    if (await saveChange(() => savePayment({ ...fields, id: initialPayment.id }))) {
-      leaveScreen(() => onSaved(fields));
-    }
+  function saveValues(values, distinctPayments) {
+    const { fields, productionTitle } = getFields(values);
+    return savePaymentEdit(buildEdit(fields), { productionTitle, distinctPayments });
   }
 
-  return {
-    form,
-    isSaveDisabled: isSubmitting || isLeaving,
-    selectKind: (kind) => changeSource({ kind }),
-    selectCheck,
-    saveValues,
-  };
+  const selectKind = (kind) => setValues({ kind });
+  return { form, isNew, selectKind, selectCheck, confirmSave, saveValues };
 }

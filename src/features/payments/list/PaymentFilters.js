@@ -5,7 +5,7 @@ import { ChipScroller } from '../../../components/ChipScroller';
 
 const FILTERS = ['all', 'overdue', 'short', 'expected', 'paid'];
 
-/** 'short' is a filter only while a check is short. */
+/** Returns the available filters, which include 'short' only if `shortCount` is above 0. */
 export function listFilters({ shortCount }) {
   return FILTERS.filter((filter) => filter !== 'short' || shortCount > 0);
 }

@@ -3,31 +3,34 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DuplicateNotice } from './DuplicateNotice';
-import { ExportButton } from './ExportButton';
 import { OwedCard } from './OwedCard';
 import { PaymentFilters } from './PaymentFilters';
 import { selectItemMatcher } from './paymentSearch';
 import { formatSectionTotal } from './paymentSections';
+import { ExportSheet } from '../../../common/export/ExportSheet';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
+import { getCheckHref, getCheckTitle } from '../../../common/payments/describeCheck';
 import { ExpectedCheckRow } from '../../../common/payments/ExpectedCheckRow';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
+import { useProAccess } from '../../../common/subscription/useProAccess';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchInput } from '../../../components/form/SearchInput';
+import { IconButton } from '../../../components/IconButton';
 import { CardList } from '../../../components/layout/CardList';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { SearchButton } from '../../../components/SearchButton';
 import { TextButton } from '../../../components/TextButton';
+import { formatShortDate } from '../../../domain/dateFormat';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { selectLedger } from '../../../store/selectors';
+import { selectDuplicatePayments, selectLedger } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
-import { selectDuplicatePayments } from '../duplicateSelectors';
 import { RemainderRow } from '../RemainderRow';
 
 function openPaymentForm() {
@@ -150,6 +153,41 @@ export function PaymentList({
         onRefresh={syncNow}
       />
     </ListScreen>
+  );
+}
+
+function DuplicateNotice({ check, today }) {
+  const { t } = useTranslation();
+  const openCheck = () => router.navigate(getCheckHref(check));
+
+  return (
+    <Banner
+      tone="primary"
+      icon="copy-outline"
+      title={t('payments.duplicate.listTitle')}
+      message={t('payments.duplicate.listMessage', {
+        title: getCheckTitle(check),
+        date: formatShortDate(check.payment.receivedDate, today),
+      })}
+      actions={[{ label: t('payments.duplicate.review'), onPress: openCheck }]}
+    />
+  );
+}
+
+function ExportButton() {
+  const { t } = useTranslation();
+  const { requirePro } = useProAccess();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('csvExport.title')}
+        onPress={() => setIsSheetOpen(requirePro())}
+      />
+      {isSheetOpen && <ExportSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }
 

@@ -58,7 +58,7 @@ export function PaymentsScreen({ requestedFilter, openedAt }) {
     ? ((selectedItem && findCurrentItem(allSections, selectedItem)) ?? listItems(sections)[0])
     : undefined;
 
-  // The default selection is stored, so the pane stays on a check that is then paid.
+  // Stores the default selection too, so that the pane keeps showing a check after it is paid.
   if (detailItem && detailItem.key !== selectedItem?.key) {
     setSelectedItem(detailItem);
   }

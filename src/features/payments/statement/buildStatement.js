@@ -20,7 +20,7 @@ import { describeLateFee } from '../describeLateFee';
 
 /** @typedef {{ label: string, value: string, detail: string }} Item `detail` may be empty. */
 
-// The captions of these kinds are arithmetic. The others address the actor, not payroll.
+// Captions of these line kinds show a calculation. Other captions address the actor, not payroll.
 const ARITHMETIC_KINDS = ['overtime', 'night_premium', 'fitting', 'mileage'];
 
 function translateStatement(key, values) {
@@ -88,7 +88,7 @@ function buildDayStatement(day) {
   };
 }
 
-// A dismissal hides a shortfall from the actor's totals, not from the statement of that check.
+// Includes a dismissed shortfall, which only the actor's totals leave out.
 function getUnpaidCents({ shortfallCents, dismissedCents }) {
   return shortfallCents + dismissedCents;
 }
@@ -119,7 +119,7 @@ function getTopic(check) {
   return getUnpaidCents(check) > 0 ? 'short' : 'paid';
 }
 
-function describeSituation({ type, payment, expectedDate, dueCents, grossCents }, topic) {
+function describeSummary({ type, payment, expectedDate, dueCents, grossCents }, topic) {
   const values =
     type === 'received'
       ? {
@@ -170,7 +170,7 @@ export function buildStatement(check, lateFees) {
     topic,
     title: check.production.title,
     dates: formatDateRange(check.days),
-    situation: describeSituation(check, topic),
+    summary: describeSummary(check, topic),
     notes: [
       topic === 'short' && describeOnlyCause(check),
       ...lateFees.map((lateFee) => describeDeadlineAndFee(lateFee, check)),

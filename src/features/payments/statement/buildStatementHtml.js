@@ -4,7 +4,7 @@ import { html } from '../../../domain/pdf/html';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 
-/** The last of `items` is set as the total. */
+/** Renders `items` as a table whose last row has the style of a total. */
 function renderTable(items) {
   const rows = items.map(
     ({ label, detail, value }, index) =>
@@ -29,18 +29,18 @@ function renderDay({ summaryItem, timeItems, payItems, grossItem }) {
 
 /** Returns the printable form of the statement in `buildPayrollEmail`. */
 export function buildStatementHtml(check, { lateFees, senderName }) {
-  const { title, dates, situation, notes, days, totalItems } = buildStatement(check, lateFees);
+  const { title, dates, summary, notes, days, totalItems } = buildStatement(check, lateFees);
   const keyItem = totalItems.at(-1);
-  const hasSummary = days.length > 1 || totalItems.length > 1;
+  const hasTotalsTable = days.length > 1 || totalItems.length > 1;
   return buildPdfDocument({
     title: i18n.t('payments.statement.title'),
     subtitle: joinDetails([senderName, title, dates]),
     body: html`<div class="key">
         ${joinDetails([keyItem.label, keyItem.detail])}<strong>${keyItem.value}</strong>
       </div>
-      ${[situation, ...notes].map((text) => html`<p>${text}</p>`)}
+      ${[summary, ...notes].map((text) => html`<p>${text}</p>`)}
       ${
-        hasSummary &&
+        hasTotalsTable &&
         html`<h2>${i18n.t('payments.days.title')}</h2>
           ${renderTable([...days.map((day) => day.summaryItem), ...totalItems])}`
       }

@@ -30,11 +30,11 @@ function listItemParagraphs({ days, totalItems }) {
 /** Returns the `{ subject, body }` of a draft about an expected or received check. */
 export function buildPayrollEmail(check, { lateFees, senderName }) {
   const statement = buildStatement(check, lateFees);
-  const { topic, title, dates, situation, notes } = statement;
+  const { topic, title, dates, summary, notes } = statement;
   const introduction = translateEmail('introduction', { title, dates, count: check.days.length });
   const paragraphs = [
     translateEmail('greeting'),
-    [introduction, situation, translateEmail(`requests.${topic}`)].join(' '),
+    [introduction, summary, translateEmail(`requests.${topic}`)].join(' '),
     ...notes,
     ...listItemParagraphs(statement),
     joinLines([translateEmail('closing'), senderName]),
