@@ -78,3 +78,16 @@ test('an edited line keeps its amount when the shoot is edited', async ({ page, 
 
   await expect(getVisibleText(page, '$1,475.00')).toBeVisible();
 });
+
+test('a wardrobe item with a fitting adds a fitting line', async ({ page, account }) => {
+  const { shoot } = await account.seedShoot({ date: getRelativeDate(-1), paycheck: {} });
+  await page.goto(`/shoot/${shoot.id}`);
+
+  await pressButton(page, 'Add wardrobe item');
+  await fillField(page, 'Item', 'Navy peacoat');
+  await page.getByRole('switch', { name: /Fitting/ }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'View pay');
+
+  await expect(getButton(page, /^Fitting/)).toContainText('$125.00');
+});

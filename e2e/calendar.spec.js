@@ -1,12 +1,4 @@
-import {
-  expect,
-  fillField,
-  getButton,
-  getRelativeDate,
-  pressButton,
-  readDeviceState,
-  test,
-} from './support';
+import { expect, getButton, getRelativeDate, pressButton, readDeviceState, test } from './support';
 
 function expectCalendarEvents(page) {
   return expect.poll(async () => (await readDeviceState(page)).calendarEvents);
@@ -19,19 +11,6 @@ async function openExportedShoot(page, account) {
   await expect(getButton(page, 'In calendar')).toBeVisible();
   return shoot;
 }
-
-test('a wardrobe item with a fitting adds a fitting line', async ({ page, account }) => {
-  const { shoot } = await account.seedShoot({ date: getRelativeDate(-1), paycheck: {} });
-  await page.goto(`/shoot/${shoot.id}`);
-
-  await pressButton(page, 'Add wardrobe item');
-  await fillField(page, 'Item', 'Navy peacoat');
-  await page.getByRole('switch', { name: /Fitting/ }).click();
-  await pressButton(page, 'Save');
-  await pressButton(page, 'View pay');
-
-  await expect(getButton(page, /^Fitting/)).toContainText('$125.00');
-});
 
 test('canceling on another device removes the event', async ({ page, account, openDevice }) => {
   const shoot = await openExportedShoot(page, account);
