@@ -37,6 +37,17 @@ export function isRateAllowed({ rateUnit, guaranteedHours }, shoot) {
   return rateUnits.includes(rateUnit) && (guaranteedHours === null || allowsGuarantee);
 }
 
+/**
+ * Returns true if the contract of `shoot` allows `enteredRate`, which may be null. After a quote
+ * with hours (`hasQuote`), only a non-union contract is compatible.
+ */
+export function isContractCompatible(shoot, { enteredRate, hasQuote }) {
+  return (
+    (enteredRate === null || isRateAllowed(enteredRate, shoot)) &&
+    (!hasQuote || isNonUnionContract(shoot.contractType))
+  );
+}
+
 /** Returns true if `rates` has `contractType`. Rates cached by an older app version may lack it. */
 export function isContractCached(rates, contractType) {
   return rates.rateTable.some((entry) => entry.contractType === contractType);

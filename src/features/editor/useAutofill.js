@@ -3,9 +3,8 @@ import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 
 import { getFormValues } from './shootForm';
-import { isNonUnionContract } from '../../domain/pay/contracts';
 import { getDefaultPaidDate } from '../../domain/payments/payrollDelay';
-import { isRateAllowed } from '../../domain/shoots/payTerms';
+import { isContractCompatible } from '../../domain/shoots/payTerms';
 import { NO_PIN } from '../../domain/shoots/shootLocation';
 import { normalizeText } from '../../domain/text';
 import { parseCoordinates } from '../../domain/zone/coordinates';
@@ -63,10 +62,12 @@ export function useAutofill(form, options) {
   function buildDefaultShoot(values, matchingProduction) {
     const entries = getEntries(values, enteredNamesRef.current);
     const shoot = buildShoot(entries, store.getState(), matchingProduction);
-    const contradictsRate =
-      ('rate' in entries && !isRateAllowed(values, { ...shoot, roleType: values.roleType })) ||
-      (hasQuoteRef.current && !isNonUnionContract(shoot.contractType));
-    return contradictsRate ? { ...shoot, contractType: values.contractType } : shoot;
+    const enteredRate = 'rate' in entries ? values : null;
+    const isCompatible = isContractCompatible(
+      { contractType: shoot.contractType, roleType: values.roleType },
+      { enteredRate, hasQuote: hasQuoteRef.current },
+    );
+    return isCompatible ? shoot : { ...shoot, contractType: values.contractType };
   }
 
   function fillDefaults() {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { describeProduction } from '../../common/shoots/describeProduction';
+import { describeProduction } from '../../common/productions/describeProduction';
 import { ListRow } from '../../components/ListRow';
 import { useConfirm } from '../../components/overlay/ConfirmProvider';
 import { SearchListSheet } from '../../components/overlay/SearchListSheet';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeProduction } from '../../../common/shoots/describeProduction';
+import { describeProduction } from '../../../common/productions/describeProduction';
 import { useProAccess } from '../../../common/subscription/useProAccess';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
