@@ -69,7 +69,7 @@ describe('EarningsScreen', () => {
     );
   });
 
-  test("saves a member's own threshold and first quarter", async () => {
+  test("saves a member's custom threshold and first quarter", async () => {
     const { listRecords } = await renderEarnings({ profile: { unionStatus: 'sag_aftra' } });
 
     await pressButton(/Health plan/);
@@ -79,6 +79,18 @@ describe('EarningsScreen', () => {
 
     expect(listRecords('profiles')).toMatchObject([
       { healthPlanThresholdCents: 2809000, healthPlanFirstQuarter: 2 },
+    ]);
+  });
+
+  test('leaves the first quarter unset when only the threshold changes', async () => {
+    const { listRecords } = await renderEarnings({ profile: { unionStatus: 'sag_aftra' } });
+
+    await pressButton(/Health plan/);
+    await fillField('Earnings to qualify', '$28,090');
+    await pressButton('Save');
+
+    expect(listRecords('profiles')).toMatchObject([
+      { healthPlanThresholdCents: 2809000, healthPlanFirstQuarter: null },
     ]);
   });
 

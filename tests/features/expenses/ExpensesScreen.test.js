@@ -120,6 +120,17 @@ describe('ExpenseEditor', () => {
     expect(listRecords('expenses')).toMatchObject([{ note: 'Voice class', amountCents: 27500 }]);
   });
 
+  test('restores an expense that another device deleted while the form was open', async () => {
+    const { listRecords, receiveRecords } = await openExpense();
+    const deletedAt = '2027-01-19T00:00:00.000Z';
+    await fillField('Amount', '275');
+    await receiveRecords({ expenses: [{ ...EXPENSE, deletedAt, updatedAt: deletedAt }] });
+
+    await pressButton('Save expense');
+
+    expect(listRecords('expenses')).toMatchObject([{ id: EXPENSE.id, amountCents: 27500 }]);
+  });
+
   test('deletes the expense after confirmation', async () => {
     const { listRecords } = await openExpense();
 
