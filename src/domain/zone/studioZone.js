@@ -54,3 +54,11 @@ export function calculateZoneFields({ lat, lng }, zones) {
   const milesOutside = Math.round(excessMiles * TENTHS_PER_MILE) / TENTHS_PER_MILE;
   return { inZone: milesOutside === 0, milesOutside };
 }
+
+/**
+ * Returns `shoot` with a distance for display if it stores none. A paid shoot stores none when its
+ * custom zone was added after the payment.
+ */
+export function fillMissingDistance(shoot, zones) {
+  return shoot.inZone === null ? { ...shoot, ...calculateZoneFields(shoot, zones) } : shoot;
+}

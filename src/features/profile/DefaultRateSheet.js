@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { RateFields } from '../../common/rates/RateFields';
 import { createRateSchema, getRateValues } from '../../common/rates/rateForm';
 import { Button } from '../../components/Button';
@@ -10,13 +9,12 @@ import { useSave } from '../../components/overlay/useSave';
 import { listRateUnits } from '../../domain/pay/contracts';
 import { isContractCached } from '../../domain/shoots/payTerms';
 import { getProfileContractType } from '../../domain/shoots/shootDefaults';
-import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 import { selectProfile, selectRates } from '../../store/selectors';
 
 const EMPTY_RATE = { rateCents: null, rateUnit: 'daily', guaranteedHours: null };
 
-/** A flat fee is never a default. A guarantee is always allowed: it selects non-union rules. */
+/** Excludes 'flat'. Guaranteed hours are allowed for any profile, because they select non-union rules. */
 function getAllowedUnits(roleType, profile, rates) {
   const contractType = getProfileContractType({ profile, rates });
   return {
@@ -27,21 +25,20 @@ function getAllowedUnits(roleType, profile, rates) {
 
 export function DefaultRateSheet({ roleType, savedRate, onClose }) {
   const { t } = useTranslation();
-  const { updateProfile } = useActions();
   const saveChange = useSave();
   const profile = useStore(selectProfile);
   const allowedUnits = getAllowedUnits(roleType, profile, useStore(selectRates));
   const removeLabel = t(
     profile.unionStatus === 'non_union' ? 'editor.setup.removeRate' : 'profile.rates.reset',
   );
-  const otherRates = profile.defaultRates.filter((rate) => rate.roleType !== roleType);
-  const form = useForm({
-    resolver: zodResolver(createRateSchema(() => allowedUnits)),
-    defaultValues: getRateValues(savedRate ?? EMPTY_RATE),
+  const { form, initialRecord, saveEdit } = useRecordForm('profiles', profile, {
+    schema: createRateSchema(() => allowedUnits),
+    getValues: () => getRateValues(savedRate ?? EMPTY_RATE),
   });
+  const otherRates = initialRecord.defaultRates.filter((rate) => rate.roleType !== roleType);
 
   async function removeRate() {
-    if (await saveChange(() => updateProfile({ defaultRates: otherRates }))) {
+    if (await saveChange(() => saveEdit({ defaultRates: otherRates }))) {
       onClose();
     }
   }
@@ -54,7 +51,7 @@ export function DefaultRateSheet({ roleType, savedRate, onClose }) {
       secondaryAction={
         savedRate && <Button variant="secondary" label={removeLabel} onPress={removeRate} />
       }
-      onSave={(rate) => updateProfile({ defaultRates: [...otherRates, { roleType, ...rate }] })}
+      onSave={(rate) => saveEdit({ defaultRates: [...otherRates, { roleType, ...rate }] })}
       onClose={onClose}
     >
       <RateFields form={form} allowedUnits={allowedUnits} />

@@ -1,15 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { pickChangedFields } from '../../domain/collections';
 import { normalizeReelUrl } from '../../domain/reelUrl';
-import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
 
 const profileSchema = z.object({
@@ -26,20 +22,13 @@ const profileSchema = z.object({
 
 export function EditProfileSheet({ profile, onClose }) {
   const { t } = useTranslation();
-  const { updateProfile } = useActions();
-  const [initialProfile] = useState(profile);
-  const form = useForm({
-    resolver: zodResolver(profileSchema),
-    defaultValues: { displayName: profile.displayName, reelUrl: profile.reelUrl ?? '' },
+  const { form, saveEdit } = useRecordForm('profiles', profile, {
+    schema: profileSchema,
+    getValues: ({ displayName, reelUrl }) => ({ displayName, reelUrl: reelUrl ?? '' }),
   });
 
   return (
-    <FormSheet
-      title={t('profile.details.edit')}
-      form={form}
-      onSave={(values) => updateProfile(pickChangedFields(values, initialProfile))}
-      onClose={onClose}
-    >
+    <FormSheet title={t('profile.details.edit')} form={form} onSave={saveEdit} onClose={onClose}>
       <TextField
         control={form.control}
         name="displayName"

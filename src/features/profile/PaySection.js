@@ -16,7 +16,8 @@ import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
 
 export function PaySection() {
   const { t } = useTranslation();
-  const { defaultRoleType, unionStatus, workState, taxRatePct } = useStore(selectProfile);
+  const profile = useStore(selectProfile);
+  const { defaultRoleType, unionStatus, workState, taxRatePct } = profile;
   const workSummary = joinDetails([
     defaultRoleType && t(`common.roles.${defaultRoleType}`),
     unionStatus && t(`common.contracts.${unionStatus}`),
@@ -38,9 +39,7 @@ export function PaySection() {
           title={t('profile.tax.title')}
           subtitle={t('profile.tax.caption')}
           trailing={<SettingValue value={t('profile.tax.value', { percent: taxRatePct })} />}
-          renderSheet={(closeSheet) => (
-            <TaxRateSheet taxRatePct={taxRatePct} onClose={closeSheet} />
-          )}
+          renderSheet={(closeSheet) => <TaxRateSheet profile={profile} onClose={closeSheet} />}
         />
         <CommissionRatesRow />
         <CustomZonesRow />

@@ -1,25 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zProfile } from '../../api/schemas';
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { createDecimalSchema } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
-import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
 
 const taxRateSchema = z.object({
   taxRatePct: createDecimalSchema(zProfile.shape.taxRatePct, i18n.t('profile.tax.invalid')),
 });
 
-export function TaxRateSheet({ taxRatePct, onClose }) {
+export function TaxRateSheet({ profile, onClose }) {
   const { t } = useTranslation();
-  const { updateProfile } = useActions();
-  const form = useForm({
-    resolver: zodResolver(taxRateSchema),
-    defaultValues: { taxRatePct: String(taxRatePct) },
+  const { form, saveEdit } = useRecordForm('profiles', profile, {
+    schema: taxRateSchema,
+    getValues: ({ taxRatePct }) => ({ taxRatePct: String(taxRatePct) }),
   });
 
   return (
@@ -27,7 +24,7 @@ export function TaxRateSheet({ taxRatePct, onClose }) {
       title={t('profile.tax.title')}
       subtitle={t('profile.tax.caption')}
       form={form}
-      onSave={updateProfile}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <TextField

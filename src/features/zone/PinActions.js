@@ -69,7 +69,12 @@ export function PinActions({ editor, hasMap }) {
         </EqualRow>
       )}
       {isSheetOpen && (
-        <PinSheet shoot={shoot} onSave={saveCoordinates} onClose={() => setIsSheetOpen(false)} />
+        <PinSheet
+          shoot={editor.savedShoot}
+          draft={draft}
+          onSave={editor.saveEdit}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useRecordForm } from '../../common/forms/useRecordForm';
 import { CoordinatesField } from '../../common/zone/CoordinatesField';
 import {
   createCoordinatesSchema,
@@ -12,19 +11,19 @@ import { FormSheet } from '../../components/form/FormSheet';
 
 const pinSchema = z.object({ coordinates: createCoordinatesSchema() });
 
-/** Takes typed or pasted coordinates for a shoot. An empty field removes the pin. */
-export function PinSheet({ shoot, onSave, onClose }) {
+/** Edits the coordinates of `shoot`, starting from any `draft` pin. An empty field removes the pin. */
+export function PinSheet({ shoot, draft, onSave, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(pinSchema),
-    defaultValues: { coordinates: formatCoordinatesInput(shoot) },
+  const { form, buildEdit } = useRecordForm('shoots', shoot, {
+    schema: pinSchema,
+    getValues: () => ({ coordinates: formatCoordinatesInput(draft ?? shoot) }),
   });
   return (
     <FormSheet
       title={t('zone.pin.sheetTitle')}
       subtitle={shoot.locationLabel}
       form={form}
-      onSave={({ coordinates }) => onSave(coordinates)}
+      onSave={({ coordinates }) => onSave(buildEdit(coordinates))}
       onClose={onClose}
     >
       <CoordinatesField control={form.control} name="coordinates" />

@@ -8,6 +8,7 @@ import { PinActions } from './PinActions';
 import { usePinEditor } from './usePinEditor';
 import { useZoneScene } from './useZoneScene';
 import { ZoneSummary } from './ZoneSummary';
+import { useRetainedSelector } from '../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
@@ -29,7 +30,7 @@ import { selectCustomZones, selectDay } from '../../store/selectors';
 import { radius, shadows, sizes, spacing } from '../../theme';
 
 export function ZoneScreen({ shootId }) {
-  const day = useStore((state) => selectDay(state, shootId));
+  const day = useRetainedSelector((state) => selectDay(state, shootId));
   return day ? <DayZone day={day} /> : <NotFoundScreen />;
 }
 

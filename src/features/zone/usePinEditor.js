@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { selectShootWithDistance, selectStudioZones } from './zoneSelectors';
+import { selectStudioZones } from './zoneSelectors';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useServices } from '../../context/ServicesContext';
-import { calculateZoneFields } from '../../domain/zone/studioZone';
+import { calculateZoneFields, fillMissingDistance } from '../../domain/zone/studioZone';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
 
@@ -17,8 +17,7 @@ function hasSamePin(first, second) {
  */
 export function usePinEditor(savedShoot) {
   const { haptics } = useServices();
-  const { updateShoot, restorePin } = useActions();
-  const shoot = useStore((state) => selectShootWithDistance(state, savedShoot.id));
+  const { savePin, restorePin } = useActions();
   const zones = useStore((state) => selectStudioZones(state, savedShoot.contractType));
   const [isEditing, setIsEditing] = useState(false);
   const [draft, setDraft] = useState(null);
@@ -36,8 +35,8 @@ export function usePinEditor(savedShoot) {
     setIsEditing(false);
   }
 
-  async function saveCoordinates(coordinates) {
-    const updatedShoot = await updateShoot(savedShoot.id, coordinates);
+  async function saveEdit(edit) {
+    const updatedShoot = await savePin(edit);
     if (!hasSamePin(updatedShoot, savedShoot)) {
       setUndoStack((moves) => [...moves, { from: savedShoot, to: updatedShoot }]);
     }
@@ -50,13 +49,18 @@ export function usePinEditor(savedShoot) {
   }
 
   return {
-    shoot: draft ? { ...shoot, ...draft, ...calculateZoneFields(draft, zones) } : shoot,
+    shoot: draft
+      ? { ...savedShoot, ...draft, ...calculateZoneFields(draft, zones) }
+      : fillMissingDistance(savedShoot, zones),
+    savedShoot,
     draft,
     isEditing,
     startEditing: () => setIsEditing(true),
     stopEditing,
     moveDraft,
-    saveCoordinates,
+    saveEdit,
+    saveCoordinates: (fields) =>
+      saveEdit({ collection: 'shoots', initialRecord: savedShoot, fields }),
     // An undo must not discard a newer pin from another device.
     canUndo: undoStack.length > 0 && hasSamePin(undoStack.at(-1).to, savedShoot),
     undoMove,

@@ -1,5 +1,5 @@
 import {
-  calculateZoneFields,
+  fillMissingDistance,
   findNearestZone,
   listStudioZones,
 } from '../../domain/zone/studioZone';
@@ -23,15 +23,11 @@ export const selectDefaultZone = createSelector(
   },
 );
 
-/**
- * `(state, shootId)`: the shoot, or undefined. A custom zone that was set after the shoot was paid
- * leaves its stored distance null, so that distance is calculated here for display.
- */
+/** `(state, shootId)`: the shoot after `fillMissingDistance`, or undefined. */
 export const selectShootWithDistance = createSelector(
   [
     (state, shootId) => state.shoots[shootId],
     (state, shootId) => selectStudioZones(state, state.shoots[shootId]?.contractType),
   ],
-  (shoot, zones) =>
-    shoot?.inZone === null ? { ...shoot, ...calculateZoneFields(shoot, zones) } : shoot,
+  (shoot, zones) => shoot && fillMissingDistance(shoot, zones),
 );

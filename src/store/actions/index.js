@@ -31,7 +31,7 @@ export {
   setCheckDueDate,
 } from './paymentActions';
 export { mergeProductions } from './productionActions';
-export { updateProfile } from './profileActions';
+export { deleteCustomZone, saveCustomZone, updateProfile } from './profileActions';
 export {
   deleteRecord,
   saveFormEdit,
@@ -48,10 +48,4 @@ export {
   saveShoot,
   updateShoot,
 } from './shootActions';
-export {
-  deleteCustomZone,
-  measureShootDistance,
-  restorePin,
-  saveCustomZone,
-  savePin,
-} from './zoneActions';
+export { measureShootDistance, restorePin, savePin } from './zoneActions';

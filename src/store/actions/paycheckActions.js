@@ -3,6 +3,7 @@ import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { isFutureShoot } from '../../domain/times/shootTimes';
+import { prepareFormEdit } from '../formEdits';
 
 const IDLE_DAY_FIELDS = [
   'productionId',
@@ -16,15 +17,17 @@ const IDLE_DAY_FIELDS = [
 ];
 
 /**
- * Saves the calculator's input. On or after the shoot's date, that confirms its planned times.
- * @param {object} [edits.shootChanges] The changed Shoot fields.
+ * Saves the pay editor's input. On or after the shoot's date, it also confirms the planned times.
+ * @param {object} [edits.shootEdit] The FormEdit of the shoot.
  * @param {object} [edits.paycheckChanges] The changed Paycheck fields.
  * @param {{ shootIds: string[], expectedDate: string }} [edits.checkChanges] A new expected date
  *   for the days of the shoot's check.
  */
 export function savePaycheck(transaction, shootId, edits = {}) {
-  const { shootChanges, paycheckChanges, checkChanges } = edits;
-  const shoot = updateShoot(transaction, shootId, shootChanges);
+  const { shootEdit, paycheckChanges, checkChanges } = edits;
+  const shoot = shootEdit
+    ? saveShoot(transaction, prepareFormEdit(transaction, shootEdit))
+    : transaction.requireRecord('shoots', shootId);
   if (!isFutureShoot(shoot, transaction.now)) {
     transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
   }
@@ -39,7 +42,7 @@ export function savePaycheck(transaction, shootId, edits = {}) {
 function addIdleDay(transaction, shoot, date) {
   const fields = Object.fromEntries(IDLE_DAY_FIELDS.map((field) => [field, shoot[field]]));
   const derivedId = deriveId('idle_day', shoot.productionId, date);
-  // A day that was added before and then moved still holds that id.
+  // `derivedId` is in use if such a day was added earlier and then moved to another date.
   const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
   saveShoot(transaction, { ...fields, id, date, workType: 'idle' });
 }

@@ -1,21 +1,35 @@
-import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
-import { selectShootPayments } from '../selectors';
-
-function updateUnpaidZoneFields(transaction, customStudioZones) {
-  const { state } = transaction;
-  for (const shoot of Object.values(state.shoots)) {
-    if (shoot.lat !== null && selectShootPayments(state, shoot.id).length === 0) {
-      const zones = listStudioZones(state.rates, shoot.contractType, customStudioZones);
-      transaction.updateRecord('shoots', shoot.id, calculateZoneFields(shoot, zones));
-    }
-  }
-}
+import { selectCustomZones } from '../selectors';
+import { measureUnpaidShoot } from './zoneActions';
+import { pickChangedFields } from '../../domain/collections';
 
 /** Changes the profile and returns it. Paid days keep their distance when the zones change. */
 export function updateProfile(transaction, changes) {
   const profile = transaction.updateRecord('profiles', transaction.state.userId, changes);
   if (changes.customStudioZones) {
-    updateUnpaidZoneFields(transaction, profile.customStudioZones);
+    Object.values(transaction.state.shoots)
+      .filter(({ lat }) => lat !== null)
+      .forEach(({ id }) => measureUnpaidShoot(transaction, id));
   }
   return profile;
+}
+
+/**
+ * Adds a custom zone, or saves the `fields` that differ from `initialZone`.
+ * @param {?object} initialZone The version that the form opened with; null for a new zone.
+ */
+export function saveCustomZone(transaction, fields, initialZone = null) {
+  const zones = selectCustomZones(transaction.state);
+  const savedZone = zones.find(({ id }) => id === initialZone?.id);
+  const updateZone = (zone) =>
+    zone === savedZone ? { ...zone, ...pickChangedFields(fields, initialZone) } : zone;
+  updateProfile(transaction, {
+    customStudioZones: savedZone
+      ? zones.map(updateZone)
+      : [...zones, { ...fields, id: transaction.createId() }],
+  });
+}
+
+export function deleteCustomZone(transaction, id) {
+  const zones = selectCustomZones(transaction.state);
+  updateProfile(transaction, { customStudioZones: zones.filter((zone) => zone.id !== id) });
 }

@@ -1,38 +1,22 @@
-import { updateProfile } from './profileActions';
-import { pickChangedFields } from '../../domain/collections';
 import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
-import { selectCustomZones, selectProfile, selectShootPayments } from '../selectors';
+import { selectShootPayments } from '../selectors';
 import { saveShoot } from './shootActions';
 import { prepareFormEdit } from '../formEdits';
-
-/**
- * Adds a custom zone, or saves the `fields` that differ from `initialZone`.
- * @param {?object} initialZone The version that the form opened with; null for a new zone.
- */
-export function saveCustomZone(transaction, fields, initialZone = null) {
-  const zones = selectCustomZones(transaction.state);
-  const savedZone = zones.find(({ id }) => id === initialZone?.id);
-  const updateZone = (zone) =>
-    zone === savedZone ? { ...zone, ...pickChangedFields(fields, initialZone) } : zone;
-  updateProfile(transaction, {
-    customStudioZones: savedZone
-      ? zones.map(updateZone)
-      : [...zones, { ...fields, id: transaction.createId() }],
-  });
-}
-
-export function deleteCustomZone(transaction, id) {
-  const zones = selectCustomZones(transaction.state);
-  updateProfile(transaction, { customStudioZones: zones.filter((zone) => zone.id !== id) });
-}
 
 /** Measures a shoot's pin against the current zones, whether or not its day is paid. */
 export function measureShootDistance(transaction, id) {
   const { state } = transaction;
   const shoot = transaction.requireRecord('shoots', id);
-  const { customStudioZones } = selectProfile(state);
+  const { customStudioZones } = transaction.requireRecord('profiles', state.userId);
   const zones = listStudioZones(state.rates, shoot.contractType, customStudioZones);
   transaction.updateRecord('shoots', id, calculateZoneFields(shoot, zones));
+}
+
+/** Like `measureShootDistance`, except that a paid shoot keeps its stored distance. */
+export function measureUnpaidShoot(transaction, id) {
+  if (selectShootPayments(transaction.state, id).length === 0) {
+    measureShootDistance(transaction, id);
+  }
 }
 
 /** Saves a FormEdit of a shoot's coordinates and returns the shoot. */
@@ -40,12 +24,10 @@ export function savePin(transaction, edit) {
   return saveShoot(transaction, prepareFormEdit(transaction, edit));
 }
 
-/** Reverts a moved pin to that of `previousShoot`, with the fields that the move changed. */
+/** Restores the coordinates, distance and time zone of `previousShoot`. */
 export function restorePin(transaction, previousShoot) {
   const { id, lat, lng, inZone, milesOutside, timeZone } = previousShoot;
   transaction.updateRecord('shoots', id, { lat, lng, inZone, milesOutside, timeZone });
-  // The zones can have changed since the move, and only a paid day keeps its distance then.
-  if (selectShootPayments(transaction.state, id).length === 0) {
-    measureShootDistance(transaction, id);
-  }
+  // The zones can have changed since the move.
+  measureUnpaidShoot(transaction, id);
 }

@@ -37,6 +37,26 @@ describe('PayScreen', () => {
     expect(screen.getByText('$1,312.50')).toBeOnTheScreen();
   });
 
+  test('restores a shoot that is deleted during an edit, with the edit', async () => {
+    const { client, shootId, getShoot } = await renderCalculator();
+    await editWrapTime('17:30');
+    await act(() => client.actions.deleteShoot(shootId));
+
+    await pressButton('Save paycheck');
+
+    expect(getShoot()).toMatchObject({ callTime: '07:00', wrapTime: '17:30' });
+  });
+
+  test('saves an expected date that was picked before the shoot was deleted', async () => {
+    const { client, shootId, getPaycheck } = await renderCalculator();
+    await pickDateTime('Check expected', '2027-03-01');
+    await act(() => client.actions.deleteShoot(shootId));
+
+    await pressButton('Save paycheck');
+
+    expect(getPaycheck().expectedDate).toBe('2027-03-01');
+  });
+
   test('recalculates after a time is edited', async () => {
     await renderCalculator();
 

@@ -9,7 +9,11 @@ import { renderScreen } from '../../support/renderApp';
 async function renderPinSheet() {
   const onSave = jest.fn();
   const { client } = await renderScreen(
-    <PinSheet shoot={buildShoot(OXNARD)} onSave={onSave} onClose={jest.fn()} />,
+    <PinSheet
+      shoot={buildShoot(OXNARD)}
+      onSave={(edit) => onSave(edit.fields)}
+      onClose={jest.fn()}
+    />,
   );
   return { services: client.services, onSave };
 }

@@ -99,6 +99,16 @@ describe('ZoneScreen', () => {
     expect(getShoot()).toMatchObject({ inZone: false, milesOutside: 10 });
   });
 
+  test('restores a shoot that is deleted while its pin is moved, with the new pin', async () => {
+    const { client, getShoot } = await renderZoneScreen();
+    await tapMap(TEN_MILES_OUTSIDE);
+    await act(() => client.actions.deleteShoot(getShoot().id));
+
+    await pressButton('Save pin');
+
+    expect(getShoot()).toMatchObject({ inZone: false, milesOutside: 10 });
+  });
+
   test('restores the saved pin on Cancel', async () => {
     await renderZoneScreen(BURBANK);
     await tapMap(TEN_MILES_OUTSIDE);

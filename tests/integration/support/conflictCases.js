@@ -126,7 +126,11 @@ const COMMUTATIVE_CASES = [
         paycheckChanges: { customLines: [{ id: 'kit', label: 'Kit fee', amountCents: 25000 }] },
       }),
       bindAction('savePaycheck', WRAPPED_SHOOT.id, {
-        shootChanges: { wrapTime: '17:30' },
+        shootEdit: {
+          collection: 'shoots',
+          initialRecord: WRAPPED_SHOOT,
+          fields: { wrapTime: '17:30' },
+        },
         paycheckChanges: { expectedDate: '2027-03-01' },
       }),
     ],

@@ -1,12 +1,36 @@
-import { useWatch } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
+import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
 import { Card } from '../../../components/Card';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { getOverdueDate } from '../../../domain/payments/checkStatus';
+import { getOverdueDate, isPaidDay } from '../../../domain/payments/checkStatus';
+import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
-import { selectPayrollDelay } from '../../../store/selectors';
+import { selectDayCheck, selectPayrollDelay } from '../../../store/selectors';
+
+/** Returns the Day's expected `check`, null for a paid day or a hold, and the `form` of its date. */
+export function useExpectedDateForm(day) {
+  const check = useClockSelector((state, clock) => selectDayCheck(state, clock, day.shoot.id));
+  const form = useForm({
+    resolver: zodResolver(z.object({ expectedDate: createExpectedDateSchema(day) })),
+    values: { expectedDate: check?.expectedDate ?? day.shoot.date },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    mode: 'onChange',
+  });
+  const { isDirty } = useFormState({ control: form.control });
+
+  function getCheckChanges({ expectedDate }) {
+    // `check` is also null after another device deletes the shoot, which the save restores.
+    const shootIds = (check?.days ?? [day]).map(({ shoot }) => shoot.id);
+    return isDirty && !isPaidDay(day) ? { shootIds, expectedDate } : null;
+  }
+
+  return { check, form, getCheckChanges };
+}
 
 export function ExpectedDateCard({ control, check }) {
   const { t } = useTranslation();

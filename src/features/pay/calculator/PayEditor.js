@@ -2,11 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpectedDateCard } from './ExpectedDateCard';
+import { ExpectedDateCard, useExpectedDateForm } from './ExpectedDateCard';
 import { PaidBanner } from './PaidBanner';
 import { PayBasisBanner } from './PayBasisBanner';
 import { PaySummaryCard } from './PaySummaryCard';
-import { usePaycheckForm } from './usePaycheckForm';
 import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
 import { formatDuration } from '../../../common/pay/formatDuration';
@@ -15,14 +14,16 @@ import { TimesSheet } from '../../../common/times/TimesSheet';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { FormScreen } from '../../../components/form/FormScreen';
 import { getAdjustmentLineId } from '../../../domain/pay/allowances';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { getCustomLineId, getOverrideKey, mergeMealPenalties } from '../../../domain/pay/payEdits';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
+import { isFutureShoot } from '../../../domain/times/shootTimes';
 import { findLongMealMinutes } from '../../../domain/times/timeValidation';
-import { useToday } from '../../../hooks/useToday';
+import { useActions } from '../../../hooks/useActions';
+import { useClockValue } from '../../../hooks/useClockValue';
 import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
 import { AdjustmentSheet } from '../items/AdjustmentSheet';
@@ -31,27 +32,34 @@ import { CustomLineSheet } from '../items/CustomLineSheet';
 import { PaySuggestions } from '../suggestions/PaySuggestions';
 
 /**
- * Every edit, of times too, stays in the draft until Save paycheck. Suggestions describe and change
- * the saved day, so they are hidden once the draft differs from it.
+ * Keeps all edits, including times, in a draft until they are saved. Suggestions apply to
+ * `savedDay`, so they are hidden while the draft has changes.
  */
-export function PayEditor({ header, savedDay }) {
+export function PayEditor({ savedDay, ...headerProps }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const { savePaycheck } = useActions();
   const scrollRef = useRef(null);
   const draft = usePayDraft(savedDay);
-  const { check, control, isSaving, submitForm } = usePaycheckForm(savedDay, draft);
+  const { check, form, getCheckChanges } = useExpectedDateForm(savedDay);
   const { day, pay } = draft;
   const { shoot } = day;
+  const isFuture = useClockValue((now) => isFutureShoot(shoot, now));
   const isMissingTimes = pay.basis === 'guarantee';
   const [selectedLine, setSelectedLine] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
   const [isEditingTimes, setIsEditingTimes] = useState(
-    isMissingTimes && shoot.date <= today && !shoot.isTentative && !isPaidDay(day),
+    isMissingTimes && !isFuture && !shoot.isTentative && !isPaidDay(day),
   );
   const editTimes = () => setIsEditingTimes(true);
-  const submitPaycheck = () => submitForm(() => scrollRef.current?.scrollToEnd());
 
-  const footer = (
+  function confirmSave() {
+    if (draft.hasConflictingTimes) {
+      editTimes();
+    }
+    return !draft.hasConflictingTimes;
+  }
+
+  const renderFooter = (saveButtonProps) => (
     <View style={styles.buttons}>
       {!shoot.isCanceled && (
         <Button
@@ -62,17 +70,26 @@ export function PayEditor({ header, savedDay }) {
           style={styles.addButton}
         />
       )}
-      <Button
-        label={t('pay.save')}
-        isDisabled={isSaving}
-        onPress={draft.hasConflictingTimes ? editTimes : submitPaycheck}
-        style={styles.saveButton}
-      />
+      <Button {...saveButtonProps} style={styles.saveButton} />
     </View>
   );
 
   return (
-    <ScrollScreen header={header} footer={footer} scrollRef={scrollRef}>
+    <FormScreen
+      {...headerProps}
+      isModal={false}
+      form={form}
+      hasOtherChanges={draft.hasChanges}
+      saveLabel={t('pay.save')}
+      confirmSave={confirmSave}
+      onSave={(values) =>
+        savePaycheck(shoot.id, { ...draft.edits, checkChanges: getCheckChanges(values) })
+      }
+      onInvalid={() => scrollRef.current?.scrollToEnd()}
+      getSuccessMessage={() => t('pay.saved')}
+      renderFooter={renderFooter}
+      scrollRef={scrollRef}
+    >
       {isPaidDay(day) && <PaidBanner day={day} message={t('pay.paid.editing')} />}
       <PayBasisBanner day={day} onEditTimes={editTimes} />
       <PaySummaryCard day={day} />
@@ -80,7 +97,7 @@ export function PayEditor({ header, savedDay }) {
       <VoucherCard day={day} onEdit={editTimes} />
       <LongMealBanner day={day} onEdit={editTimes} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />
-      {check && <ExpectedDateCard control={control} check={check} />}
+      {check && <ExpectedDateCard control={form.control} check={check} />}
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {t('pay.disclaimer', { contract: t(`common.contracts.${shoot.contractType}`) })}
       </AppText>
@@ -96,7 +113,7 @@ export function PayEditor({ header, savedDay }) {
           onClose={() => setIsEditingTimes(false)}
         />
       )}
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

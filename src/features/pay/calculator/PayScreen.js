@@ -7,6 +7,7 @@ import { PayBasisBanner } from './PayBasisBanner';
 import { PayEditor } from './PayEditor';
 import { PaySummaryCard } from './PaySummaryCard';
 import { VoucherCard } from './VoucherCard';
+import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { PayLineList } from '../../../common/pay/PayLineList';
 import { useUndoWrap } from '../../../common/times/useUndoWrap';
@@ -21,12 +22,11 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { isUnpaidCancellation } from '../../../domain/pay/cancellation';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
-import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectDay } from '../../../store/selectors';
 
 export function PayScreen({ shootId }) {
-  const day = useStore((state) => selectDay(state, shootId));
+  const day = useRetainedSelector((state) => selectDay(state, shootId));
   return day ? <PayCalculator key={shootId} day={day} /> : <NotFoundScreen />;
 }
 
@@ -35,13 +35,12 @@ function PayCalculator({ day }) {
   const { t } = useTranslation();
   const date = formatShortDate(shoot.date, useToday());
   const [isEditing, setIsEditing] = useState(!isPaidDay(day));
-  const header = (
-    <ScreenHeader
-      title={t('pay.title')}
-      subtitle={t('pay.subtitle', { title: production.title, date })}
-      action={<UndoWrapButton day={day} />}
-    />
-  );
+  const headerProps = {
+    title: t('pay.title'),
+    subtitle: t('pay.subtitle', { title: production.title, date }),
+    action: <UndoWrapButton day={day} />,
+  };
+  const header = <ScreenHeader {...headerProps} />;
 
   if (isUnpaidCancellation(shoot)) {
     return (
@@ -57,7 +56,7 @@ function PayCalculator({ day }) {
   if (isPaidDay(day) && !isEditing) {
     return <PaidPayView header={header} day={day} onEdit={() => setIsEditing(true)} />;
   }
-  return <PayEditor header={header} savedDay={day} />;
+  return <PayEditor {...headerProps} savedDay={day} />;
 }
 
 /** A paid day's pay, read-only until the actor chooses to correct it. */

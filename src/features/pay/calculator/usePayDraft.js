@@ -23,7 +23,7 @@ function useRecordDraft(collection, savedRecord) {
   return [record, changeRecord];
 }
 
-/** Holds the calculator's unsaved `edits`. `day` is `savedDay` with them, and `pay` is its pay. */
+/** Holds the pay editor's unsaved `edits`. Returns `savedDay` with them applied as `day`, and its `pay`. */
 export function usePayDraft(savedDay) {
   const rates = useStore(selectRates);
   const savedPaycheck = savedDay.paycheck ?? { ...RECORD_DEFAULTS.paychecks, deletedAt: null };
@@ -34,7 +34,7 @@ export function usePayDraft(savedDay) {
   const pay = getDayPay(day);
   const lineOverrides = createListEditor(paycheck, 'lineOverrides', changePaycheck);
   const edits = {
-    shootChanges: pickChangedFields(shoot, savedDay.shoot),
+    shootEdit: { collection: 'shoots', initialRecord: savedDay.shoot, fields: shoot },
     paycheckChanges: pickChangedFields(paycheck, savedPaycheck),
   };
 
@@ -48,7 +48,7 @@ export function usePayDraft(savedDay) {
     day,
     pay,
     edits,
-    hasChanges: Object.values(edits).some((changes) => Object.keys(changes).length > 0),
+    hasChanges: !isEqual(shoot, savedDay.shoot) || !isEqual(paycheck, savedPaycheck),
     // Valid edits can contradict times that have since arrived from another device.
     hasConflictingTimes:
       pay.basis === 'invalid' && !isEqual(pickShootTimes(shoot), pickShootTimes(savedDay.shoot)),
