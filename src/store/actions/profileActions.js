@@ -1,14 +1,16 @@
 import { selectCustomZones } from '../selectors';
-import { measureUnpaidShoot } from './zoneActions';
+import { measureUnpaidShoots } from './zoneActions';
 import { pickChangedFields } from '../../domain/collections';
 
 /** Changes the profile and returns it. Paid days keep their distance when the zones change. */
 export function updateProfile(transaction, changes) {
   const profile = transaction.updateRecord('profiles', transaction.state.userId, changes);
   if (changes.customStudioZones) {
-    Object.values(transaction.state.shoots)
-      .filter(({ lat }) => lat !== null)
-      .forEach(({ id }) => measureUnpaidShoot(transaction, id));
+    const pinnedShoots = Object.values(transaction.state.shoots).filter(({ lat }) => lat !== null);
+    measureUnpaidShoots(
+      transaction,
+      pinnedShoots.map(({ id }) => id),
+    );
   }
   return profile;
 }

@@ -1,22 +1,27 @@
 import { calculateZoneFields, listStudioZones } from '../../domain/zone/studioZone';
-import { selectShootPayments } from '../selectors';
+import { selectCustomZones, selectShootPayments } from '../selectors';
 import { saveShoot } from './shootActions';
 import { prepareFormEdit } from '../formEdits';
 
-/** Measures a shoot's pin against the current zones, whether or not its day is paid. */
-export function measureShootDistance(transaction, id) {
+function measureShoots(transaction, shootIds) {
   const { state } = transaction;
-  const shoot = transaction.requireRecord('shoots', id);
-  const { customStudioZones } = transaction.requireRecord('profiles', state.userId);
-  const zones = listStudioZones(state.rates, shoot.contractType, customStudioZones);
-  transaction.updateRecord('shoots', id, calculateZoneFields(shoot, zones));
+  for (const id of shootIds) {
+    const shoot = transaction.requireRecord('shoots', id);
+    const zones = listStudioZones(state.rates, shoot.contractType, selectCustomZones(state));
+    transaction.updateRecord('shoots', id, calculateZoneFields(shoot, zones));
+  }
 }
 
-/** Like `measureShootDistance`, except that a paid shoot keeps its stored distance. */
-export function measureUnpaidShoot(transaction, id) {
-  if (selectShootPayments(transaction.state, id).length === 0) {
-    measureShootDistance(transaction, id);
-  }
+/** Measures a shoot's pin against the current zones, whether or not its day is paid. */
+export function measureShootDistance(transaction, id) {
+  measureShoots(transaction, [id]);
+}
+
+/** Measures those of `shootIds` that have no payment. A paid shoot keeps its stored distance. */
+export function measureUnpaidShoots(transaction, shootIds) {
+  const { state } = transaction;
+  const unpaidIds = shootIds.filter((id) => selectShootPayments(state, id).length === 0);
+  measureShoots(transaction, unpaidIds);
 }
 
 /** Saves a FormEdit of a shoot's coordinates and returns the shoot. */
@@ -29,5 +34,5 @@ export function restorePin(transaction, previousShoot) {
   const { id, lat, lng, inZone, milesOutside, timeZone } = previousShoot;
   transaction.updateRecord('shoots', id, { lat, lng, inZone, milesOutside, timeZone });
   // The zones can have changed since the move.
-  measureUnpaidShoot(transaction, id);
+  measureUnpaidShoots(transaction, [id]);
 }
