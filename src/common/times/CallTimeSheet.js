@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -14,6 +13,7 @@ import { useActions } from '../../hooks/useActions';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
+import { useRecordForm } from '../forms/useRecordForm';
 
 const callTimeSchema = z.object({
   callTime: z.string(i18n.t('payClock.callSheet.required')),
@@ -22,33 +22,33 @@ const callTimeSchema = z.object({
 
 /**
  * Asks for the call time of a shoot that has none.
- * @param {{ checksIn?: boolean }} props Offers the current time, and checks in on saving.
+ * @param {{ isCheckIn?: boolean }} props Offers the current time, and checks in on saving.
  */
-export function CallTimeSheet({ shoot, checksIn = false, onClose }) {
+export function CallTimeSheet({ shoot, isCheckIn = false, onClose }) {
   const { t } = useTranslation();
-  const { recordCheckIn, updateShoot } = useActions();
+  const { saveCallAndCheckIn, saveTimesEdit } = useActions();
   const zoneLabel = useTimeZoneLabel(shoot);
   const currentTime = getLocalTime(shoot, useCurrentMinute());
-  const form = useForm({
-    resolver: zodResolver(callTimeSchema),
-    defaultValues: {
+  const { form, buildEdit } = useRecordForm('shoots', shoot, {
+    schema: callTimeSchema,
+    getValues: () => ({
       date: shoot.date,
       timeZone: shoot.timeZone,
-      callTime: checksIn ? currentTime.clockTime : null,
-      isCallSecondOccurrence: checksIn && currentTime.isSecondOccurrence,
-    },
+      callTime: isCheckIn ? currentTime.clockTime : null,
+      isCallSecondOccurrence: isCheckIn && currentTime.isSecondOccurrence,
+    }),
   });
   const { control } = form;
   const callTime = useWatch({ control, name: 'callTime' });
-  const saveCall = checksIn ? recordCheckIn : updateShoot;
+  const saveCall = isCheckIn ? saveCallAndCheckIn : saveTimesEdit;
 
   return (
     <FormSheet
       title={t('payClock.callSheet.title')}
       subtitle={joinDetails([formatLongDate(shoot.date), zoneLabel])}
       form={form}
-      saveLabel={checksIn ? t('payClock.callSheet.checkIn') : t('common.save')}
-      onSave={(callFields) => saveCall(shoot.id, callFields)}
+      saveLabel={isCheckIn ? t('payClock.callSheet.checkIn') : t('common.save')}
+      onSave={(callFields) => saveCall(buildEdit(callFields))}
       onClose={onClose}
     >
       <DateTimeField

@@ -2,17 +2,24 @@ import { TimesSheet } from './TimesSheet';
 import { getShootStatus } from '../../domain/shoots/shootStatus';
 import { useActions } from '../../hooks/useActions';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useRetainedSelector } from '../forms/useRecordForm';
 
 /** Edits and saves a shoot's times. Once the day is over, saving also confirms planned ones. */
-export function DayTimesSheet({ shoot, asksForWrap = false, onClose }) {
-  const { confirmShootTimes, updateShoot } = useActions();
+export function DayTimesSheet({ shoot: initialShoot, isWrapRequired = false, onClose }) {
+  const { saveTimesEdit } = useActions();
+  const shoot = useRetainedSelector((state) => state.shoots[initialShoot.id]) ?? initialShoot;
   const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
-  const saveTimes = asksForWrap || status === 'wrapped' ? confirmShootTimes : updateShoot;
+
+  function saveTimes(fields) {
+    const edit = { collection: 'shoots', initialRecord: shoot, fields };
+    return saveTimesEdit(edit, { isConfirmed: isWrapRequired || status === 'wrapped' });
+  }
+
   return (
     <TimesSheet
       shoot={shoot}
-      asksForWrap={asksForWrap}
-      onSave={(changes) => saveTimes(shoot.id, changes)}
+      isWrapRequired={isWrapRequired}
+      onSave={saveTimes}
       onClose={onClose}
     />
   );

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -15,6 +13,7 @@ import { markPlannedTimes } from '../../domain/times/plannedTimes';
 import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
+import { useRecordForm } from '../forms/useRecordForm';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
 const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== null, {
@@ -25,16 +24,14 @@ const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== n
 /**
  * Edits the check-in, call, meals and wrap of `shoot`, which may be a draft. It writes nothing.
  * @param {object} props
- * @param {boolean} [props.asksForWrap] Requires a wrap time, and hides the check-in.
+ * @param {boolean} [props.isWrapRequired] Requires a wrap time, and hides the check-in.
  * @param {(changes: object) => unknown} props.onSave Receives the shoot fields that changed.
  */
-export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
+export function TimesSheet({ shoot, isWrapRequired = false, onSave, onClose }) {
   const { t } = useTranslation();
-  const [initialShoot] = useState(shoot);
-  const initialCheckInTime = getCheckInTime(initialShoot);
-  const form = useForm({
-    resolver: zodResolver(asksForWrap ? wrappedTimesSchema : dayTimesSchema),
-    defaultValues: { ...pickShootTimes(initialShoot), checkInTime: initialCheckInTime },
+  const { form, initialRecord: initialShoot } = useRecordForm('shoots', shoot, {
+    schema: isWrapRequired ? wrappedTimesSchema : dayTimesSchema,
+    getValues: () => ({ ...pickShootTimes(shoot), checkInTime: getCheckInTime(shoot) }),
   });
 
   // Times that were merged from two devices can be invalid before any edit.
@@ -47,7 +44,7 @@ export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
   function saveTimes({ checkInTime, ...times }) {
     const editedShoot = { ...shoot, ...getShootChanges(times, initialShoot, shoot) };
     const changes = pickChangedFields(markPlannedTimes(editedShoot, shoot, Date.now()), shoot);
-    if (checkInTime === initialCheckInTime) {
+    if (checkInTime === getCheckInTime(initialShoot)) {
       return onSave(changes);
     }
     const checkInAt = checkInTime && getCheckInInstant(editedShoot, checkInTime);
@@ -56,13 +53,13 @@ export function TimesSheet({ shoot, asksForWrap = false, onSave, onClose }) {
 
   return (
     <FormSheet
-      title={asksForWrap ? t('times.wrapTitle') : t('times.title')}
+      title={isWrapRequired ? t('times.wrapTitle') : t('times.title')}
       subtitle={formatLongDate(shoot.date)}
       form={form}
       onSave={saveTimes}
       onClose={onClose}
     >
-      {!asksForWrap && (
+      {!isWrapRequired && (
         <DateTimeField
           control={form.control}
           name="checkInTime"

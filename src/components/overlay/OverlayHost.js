@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmProvider } from './ConfirmProvider';
 import { OpenSheetsContext, SheetListenerContext } from './SheetContext';
+import { SheetProvider } from './SheetProvider';
 import { Toast } from './Toast';
 
 /**
@@ -44,7 +45,7 @@ export function OverlayHost({ children }) {
             importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
             style={styles.screen}
           >
-            {children}
+            <SheetProvider>{children}</SheetProvider>
           </View>
           <PortalHost name="root" />
         </ConfirmProvider>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
@@ -8,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
 import { Icon } from '../../components/Icon';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { formatClockTime } from '../../domain/dateFormat';
 import { getDayPay } from '../../domain/pay/dayPay';
 import { isDayNeedingTimes } from '../../domain/payments/checkStatus';
@@ -43,17 +43,16 @@ function listDayTimes(shoot) {
 /** A shoot's check-in, call, meals and wrap, with a banner if they are missing or invalid. */
 export function DayTimesCard({ shootId }) {
   const day = useStore((state) => selectDay(state, shootId));
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   if (!day) {
     return null;
   }
   const { shoot } = day;
-  const openSheet = () => setIsSheetOpen(true);
+  const editTimes = () => openSheet(DayTimesSheet, { shoot });
   return (
     <>
-      <TimesRequestBanner day={day} onPress={openSheet} />
-      {shoot.workType !== 'idle' && <TimeFigures shoot={shoot} onPress={openSheet} />}
-      {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
+      <TimesRequestBanner day={day} onPress={editTimes} />
+      {shoot.workType !== 'idle' && <TimeFigures shoot={shoot} onPress={editTimes} />}
     </>
   );
 }

@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClockHeader } from './ClockHeader';
 import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
-import { CallTimeSheet } from '../../common/times/CallTimeSheet';
-import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { KeyCard } from '../../components/KeyCard';
 import { hasActualWrap } from '../../domain/times/plannedTimes';
 import { useStore } from '../../hooks/useStore';
@@ -19,25 +16,17 @@ import { selectDay } from '../../store/selectors';
 export function PayClockCard({ shootId, hasTitle = false }) {
   const { t } = useTranslation();
   const day = useStore((state) => selectDay(state, shootId));
-  const [sheetName, setSheetName] = useState(null);
   if (!day) {
     return null;
   }
   const { shoot, production } = day;
-  const closeSheet = () => setSheetName(null);
   return (
     <KeyCard role="group" aria-label={t('payClock.label')}>
       <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
       {hasActualWrap(shoot) || shoot.workType === 'idle' ? (
         <DayTotal day={day} />
       ) : (
-        <RunningClock day={day} onOpenSheet={setSheetName} />
-      )}
-      {(sheetName === 'call' || sheetName === 'check_in') && (
-        <CallTimeSheet shoot={shoot} checksIn={sheetName === 'check_in'} onClose={closeSheet} />
-      )}
-      {(sheetName === 'times' || sheetName === 'wrap') && (
-        <DayTimesSheet shoot={shoot} asksForWrap={sheetName === 'wrap'} onClose={closeSheet} />
+        <RunningClock day={day} />
       )}
     </KeyCard>
   );

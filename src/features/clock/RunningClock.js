@@ -5,28 +5,32 @@ import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
 import { DayTotal } from './DayTotal';
 import { formatDuration } from '../../common/pay/formatDuration';
+import { CallTimeSheet } from '../../common/times/CallTimeSheet';
+import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { getPayClock } from '../../domain/clock/payClock';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getCheckInTime } from '../../domain/times/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 
-/**
- * The part of `PayClockCard` that renders again each minute.
- * @param {{ onOpenSheet: (name: 'call' | 'check_in' | 'times' | 'wrap') => void }} props
- */
-export function RunningClock({ day, onOpenSheet }) {
+/** The part of `PayClockCard` that renders again each minute. */
+export function RunningClock({ day }) {
   const { t } = useTranslation();
+  const openSheet = useOpenSheet();
   const { shoot } = day;
   const payClock = getPayClock(day, useCurrentMinute());
   if (payClock.phase === 'invalid_times') {
     return (
       <>
         <DayTotal day={day} />
-        <Button label={t('payClock.requests.invalid.title')} onPress={() => onOpenSheet('times')} />
+        <Button
+          label={t('payClock.requests.invalid.title')}
+          onPress={() => openSheet(DayTimesSheet, { shoot })}
+        />
       </>
     );
   }
@@ -39,12 +43,12 @@ export function RunningClock({ day, onOpenSheet }) {
             variant="inverse"
             icon="time-outline"
             label={t('payClock.actions.setCall')}
-            onPress={() => onOpenSheet('call')}
+            onPress={() => openSheet(CallTimeSheet, { shoot })}
           />
           <Button
             icon="checkmark-circle-outline"
             label={t('payClock.actions.checkIn')}
-            onPress={() => onOpenSheet('check_in')}
+            onPress={() => openSheet(CallTimeSheet, { shoot, isCheckIn: true })}
           />
         </EqualRow>
       </>
@@ -62,7 +66,7 @@ export function RunningClock({ day, onOpenSheet }) {
         <Button
           variant="inverse"
           label={t('payClock.actions.enterWrap')}
-          onPress={() => onOpenSheet('wrap')}
+          onPress={() => openSheet(DayTimesSheet, { shoot, isWrapRequired: true })}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCall, describeCallDate } from '../../common/shoots/describeCall';
@@ -8,6 +7,7 @@ import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { Chip } from '../../components/Chip';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { RowGroup } from '../../components/RowGroup';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -17,31 +17,28 @@ export function NextCallRow({ day: { shoot, production } }) {
   const { t } = useTranslation();
   const today = useToday();
   const timeZoneLabel = useTimeZoneLabel(shoot);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const hasCall = shoot.callTime !== null;
   const callDetails = hasCall ? [describeCall(shoot), timeZoneLabel] : [];
 
   return (
-    <>
-      <RowGroup role="group" aria-label={t('shoots.call.nextLabel')}>
-        <ListRow
-          leading={<IconCircle icon="calendar-outline" tone="primary" />}
-          title={production.title}
-          subtitle={joinDetails([describeCallDate(shoot, today), ...callDetails])}
-          hasChevron={hasCall}
-          actions={
-            !hasCall && (
-              <Chip
-                tone="primary"
-                label={t('shoots.call.set')}
-                onPress={() => setIsSheetOpen(true)}
-              />
-            )
-          }
-          onPress={() => router.navigate(`/shoot/${shoot.id}`)}
-        />
-      </RowGroup>
-      {isSheetOpen && <CallTimeSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <RowGroup role="group" aria-label={t('shoots.call.nextLabel')}>
+      <ListRow
+        leading={<IconCircle icon="calendar-outline" tone="primary" />}
+        title={production.title}
+        subtitle={joinDetails([describeCallDate(shoot, today), ...callDetails])}
+        hasChevron={hasCall}
+        actions={
+          !hasCall && (
+            <Chip
+              tone="primary"
+              label={t('shoots.call.set')}
+              onPress={() => openSheet(CallTimeSheet, { shoot })}
+            />
+          )
+        }
+        onPress={() => router.navigate(`/shoot/${shoot.id}`)}
+      />
+    </RowGroup>
   );
 }

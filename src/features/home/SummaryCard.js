@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
@@ -9,6 +8,7 @@ import { buildDayListHref } from '../../common/shoots/buildDayListHref';
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { RowGroup } from '../../components/RowGroup';
 import { isUntimedWeek } from '../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../hooks/useClockSelector';
@@ -63,12 +63,11 @@ export function SummaryCard({ children }) {
 /** Opens the times sheet for one day, the day list for one week, or else the filtered Shoots tab. */
 function MissingTimesRow({ days }) {
   const { t } = useTranslation();
-  const [editedId, setEditedId] = useState(null);
-  const editedDay = days.find(({ shoot }) => shoot.id === editedId);
+  const openSheet = useOpenSheet();
 
   function openTimesEditor() {
     if (days.length === 1) {
-      setEditedId(days[0].shoot.id);
+      openSheet(DayTimesSheet, { shoot: days[0].shoot });
     } else if (isUntimedWeek(days)) {
       router.navigate(buildDayListHref(days.map((day) => day.shoot)));
     } else {
@@ -77,14 +76,11 @@ function MissingTimesRow({ days }) {
   }
 
   return (
-    <>
-      <SummaryRow
-        icon="create-outline"
-        title={t('home.summary.needsTimes', { count: days.length })}
-        days={days}
-        onPress={openTimesEditor}
-      />
-      {editedDay && <DayTimesSheet shoot={editedDay.shoot} onClose={() => setEditedId(null)} />}
-    </>
+    <SummaryRow
+      icon="create-outline"
+      title={t('home.summary.needsTimes', { count: days.length })}
+      days={days}
+      onPress={openTimesEditor}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +13,7 @@ import { Button } from '../../components/Button';
 import { KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { Touchable } from '../../components/Touchable';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../../domain/dates';
 import { isBookedShoot } from '../../domain/pay/cancellation';
@@ -51,7 +51,7 @@ export function CallCard({ day: { shoot, production }, hasTitle = false }) {
   const today = useToday();
   const timeZoneLabel = useTimeZoneLabel(shoot);
   const productionShoots = useStore((state) => selectProductionShoots(state, production.id));
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const destination = getDirectionsDestination(shoot);
   const needsCall = shoot.callTime === null;
 
@@ -91,12 +91,11 @@ export function CallCard({ day: { shoot, production }, hasTitle = false }) {
             <Button
               icon="time-outline"
               label={t('shoots.call.set')}
-              onPress={() => setIsSheetOpen(true)}
+              onPress={() => openSheet(CallTimeSheet, { shoot })}
             />
           )}
         </EqualRow>
       )}
-      {isSheetOpen && <CallTimeSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
     </KeyCard>
   );
 }

@@ -169,7 +169,7 @@ export const shoots = {
     sources: { mine: 'Mine', production: 'From production' },
     fitting: 'Fitting',
     fittingHint: 'Adds fitting time to this day’s pay.',
-    typedFittingHint: 'This day keeps the fitting time you entered in its pay.',
+    enteredFittingHint: 'This day keeps the fitting time you entered in its pay.',
     delete: 'Delete item',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'It comes off this shoot’s wardrobe list.',

@@ -2,6 +2,7 @@ import { updateShoot } from './shootActions';
 import * as transitions from '../../domain/clock/clockTransitions';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { getWrapTimestamp } from '../../domain/times/shootTimes';
+import { prepareFormEdit } from '../formEdits';
 import { selectDeviceValues } from '../selectors';
 
 // A device value by shoot id: the meal that `endMeal` ended in the minute of the wrap. `undoWrap`
@@ -17,11 +18,7 @@ function saveTransition(transaction, shootId, transition) {
   return transaction.saveRecord('shoots', shoot);
 }
 
-/** @param {object} [callFields] The call time and its occurrence, for a shoot that has none. */
-export function recordCheckIn(transaction, shootId, callFields) {
-  if (callFields) {
-    updateShoot(transaction, shootId, callFields);
-  }
+export function recordCheckIn(transaction, shootId) {
   return saveTransition(transaction, shootId, transitions.recordCheckIn);
 }
 
@@ -53,4 +50,15 @@ export function confirmShootTimes(transaction, shootId, changes) {
   const shoot = updateShoot(transaction, shootId, changes);
   const hasWrapPassed = shoot.wrapTime !== null && getWrapTimestamp(shoot) <= transaction.now;
   return hasWrapPassed ? transaction.saveRecord('shoots', confirmPlannedTimes(shoot)) : shoot;
+}
+
+/** Saves the FormEdit of a times sheet. With `isConfirmed`, see `confirmShootTimes`. */
+export function saveTimesEdit(transaction, edit, { isConfirmed = false } = {}) {
+  const { id, ...changes } = prepareFormEdit(transaction, edit);
+  return (isConfirmed ? confirmShootTimes : updateShoot)(transaction, id, changes);
+}
+
+/** Saves the FormEdit that sets a shoot's call time, and records the check-in. */
+export function saveCallAndCheckIn(transaction, edit) {
+  return recordCheckIn(transaction, saveTimesEdit(transaction, edit).id);
 }

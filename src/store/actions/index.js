@@ -5,6 +5,8 @@ export {
   confirmShootTimes,
   endMeal,
   recordCheckIn,
+  saveCallAndCheckIn,
+  saveTimesEdit,
   startMeal,
   undoWrap,
   wrapShoot,

@@ -80,6 +80,16 @@ describe('DayTimesCard', () => {
     ]);
   });
 
+  test('restores a shoot that was deleted while the sheet was open', async () => {
+    const { client, shootId, getShoot } = await openTimesSheet();
+    await pickDateTime('Call', '07:30');
+    await act(() => client.actions.deleteShoot(shootId));
+
+    await pressButton('Save');
+
+    expect(getShoot()).toMatchObject({ id: shootId, callTime: '07:30' });
+  });
+
   test('keeps a meal that was stored while the sheet was open', async () => {
     const { client, shootId, getShoot } = await openTimesSheet();
     const mealBreaks = [buildMealBreak('13:00', '13:30')];

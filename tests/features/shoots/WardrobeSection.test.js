@@ -125,6 +125,18 @@ describe('WardrobeSection', () => {
     expect(getFittingMinutes()).toBe(0);
   });
 
+  test('restores an item that is deleted while the sheet is open', async () => {
+    const { client, listRecords } = await renderWardrobe({ itemFields: [PEACOAT_FITTING] });
+    const [{ id }] = listRecords('wardrobeItems');
+    await pressButton(/Navy peacoat/);
+    await fillField('Item', 'Gray peacoat');
+    await act(() => client.actions.deleteRecord('wardrobeItems', id));
+
+    await pressButton('Save');
+
+    expect(listRecords('wardrobeItems')).toMatchObject([{ id, name: 'Gray peacoat' }]);
+  });
+
   test('keeps a change to another field that arrives while the sheet is open', async () => {
     const { client, listRecords } = await renderWardrobe({
       itemFields: [{ source: 'mine' }],

@@ -108,7 +108,7 @@ export function PayEditor({ savedDay, ...headerProps }) {
       {isEditingTimes && (
         <TimesSheet
           shoot={shoot}
-          asksForWrap={isMissingTimes}
+          isWrapRequired={isMissingTimes}
           onSave={draft.changeShoot}
           onClose={() => setIsEditingTimes(false)}
         />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { Badge } from '../../../components/Badge';
 import { KeyAmount, KeyCard, KeyFigures } from '../../../components/KeyCard';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { useBreakpoints } from '../../../components/layout/useBreakpoints';
+import { useOpenSheet } from '../../../components/overlay/SheetProvider';
 import { Touchable } from '../../../components/Touchable';
 import { formatClockRange, formatClockTime, formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
@@ -81,7 +81,7 @@ function FinalTimes({ shoot }) {
   const { t } = useTranslation();
   const { isCompact } = useBreakpoints();
   const timeZoneLabel = useTimeZoneLabel(shoot);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const figures = [
     { label: t('payClock.times.call'), value: formatClockTime(shoot.callTime) },
     { label: t('payClock.times.meal'), value: describeMeals(shoot.mealBreaks, isCompact) },
@@ -95,21 +95,18 @@ function FinalTimes({ shoot }) {
   );
 
   return (
-    <>
-      <Touchable
-        aria-label={t('payClock.times.editLabel', { times: times.join(', ') })}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.times}
-      >
-        <KeyFigures figures={figures} />
-        {timeZoneLabel !== null && (
-          <AppText variant="caption" color="onSurfaceInverseVariant">
-            {timeZoneLabel}
-          </AppText>
-        )}
-      </Touchable>
-      {isSheetOpen && <DayTimesSheet shoot={shoot} onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <Touchable
+      aria-label={t('payClock.times.editLabel', { times: times.join(', ') })}
+      onPress={() => openSheet(DayTimesSheet, { shoot })}
+      style={styles.times}
+    >
+      <KeyFigures figures={figures} />
+      {timeZoneLabel !== null && (
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {timeZoneLabel}
+        </AppText>
+      )}
+    </Touchable>
   );
 }
 

@@ -1,16 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { zWardrobeItem } from '../../../api/schemas';
+import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { ChipField } from '../../../components/form/ChipField';
 import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
-import { pickChangedFields } from '../../../domain/collections';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -27,27 +24,19 @@ const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).e
 /** Edits `item`, or adds one to the shoot when `item` is omitted. */
 export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { t } = useTranslation();
-  const { saveRecord, updateRecord, deleteRecord } = useActions();
-  // A typed fitting time is paid whatever the items' flags are.
-  const hasTypedFitting = useStore((state) => state.shoots[shootId]?.fittingMinutes !== null);
-  const [initialItem] = useState(item);
-  const form = useForm({
-    resolver: zodResolver(wardrobeItemSchema),
-    defaultValues: item ?? NEW_ITEM,
+  const { deleteRecord } = useActions();
+  // An entered `fittingMinutes` overrides the fitting flags of the items.
+  const hasEnteredFitting = useStore((state) => state.shoots[shootId]?.fittingMinutes !== null);
+  const { form, saveEdit } = useRecordForm('wardrobeItems', item ?? { ...NEW_ITEM, shootId }, {
+    schema: wardrobeItemSchema,
   });
-
-  function saveItem(values) {
-    return item
-      ? updateRecord('wardrobeItems', item.id, pickChangedFields(values, initialItem))
-      : saveRecord('wardrobeItems', { shootId, ...values });
-  }
 
   const deleteButton = item && (
     <DeleteButton
       label={t('shoots.wardrobe.delete')}
       title={t('shoots.wardrobe.deleteTitle', { name: item.name })}
       message={
-        isOnlyFitting && !hasTypedFitting
+        isOnlyFitting && !hasEnteredFitting
           ? t('shoots.wardrobe.deleteLastFittingMessage')
           : t('shoots.wardrobe.deleteMessage')
       }
@@ -61,7 +50,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
       title={item ? t('shoots.wardrobe.edit') : t('shoots.wardrobe.add')}
       form={form}
       secondaryAction={deleteButton}
-      onSave={saveItem}
+      onSave={saveEdit}
       onClose={onClose}
     >
       <TextField
@@ -82,7 +71,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
         name="fitting"
         label={t('shoots.wardrobe.fitting')}
         hint={t(
-          hasTypedFitting ? 'shoots.wardrobe.typedFittingHint' : 'shoots.wardrobe.fittingHint',
+          hasEnteredFitting ? 'shoots.wardrobe.enteredFittingHint' : 'shoots.wardrobe.fittingHint',
         )}
       />
     </FormSheet>

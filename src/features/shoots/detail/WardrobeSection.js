@@ -21,8 +21,7 @@ export function WardrobeSection({ shootId }) {
   const { t } = useTranslation();
   const items = useStore((state) => selectSortedItems(state, shootId));
   const [isAdding, setIsAdding] = useState(false);
-  const [editedItemId, setEditedItemId] = useState(null);
-  const editedItem = items.find((item) => item.id === editedItemId);
+  const [editedItem, setEditedItem] = useState(null);
   const fittingCount = items.filter((item) => item.fitting).length;
 
   return (
@@ -46,7 +45,7 @@ export function WardrobeSection({ shootId }) {
             title={item.name}
             subtitle={t(`shoots.wardrobe.sources.${item.source}`)}
             trailing={item.fitting && <Badge tone="primary" label={t('shoots.wardrobe.fitting')} />}
-            onPress={() => setEditedItemId(item.id)}
+            onPress={() => setEditedItem(item)}
           />
         ))}
       </RowSection>
@@ -56,7 +55,7 @@ export function WardrobeSection({ shootId }) {
           shootId={shootId}
           item={editedItem}
           isOnlyFitting={editedItem.fitting && fittingCount === 1}
-          onClose={() => setEditedItemId(null)}
+          onClose={() => setEditedItem(null)}
         />
       )}
     </>
