@@ -1,10 +1,9 @@
 import { setUpBackend } from './support/setUpBackend';
 import { waitUntil } from '../../dev/backend/waitUntil';
-import { saveShoot } from '../../src/store/actions/shootActions';
 import { selectIsReady, selectRejectedEntries, selectDays } from '../../src/store/selectors';
 import { buildMetadataKey, buildRecordKey } from '../../src/store/storageKeys';
 import { buildContact, buildGoal, buildWrappedShoot } from '../support/factories';
-import { runTestAction, saveContacts } from '../support/transactions';
+import { saveContacts } from '../support/transactions';
 
 const { createUser, createSignedInDevice, createDevicePair } = setUpBackend();
 
@@ -21,8 +20,10 @@ function listContactNames(device) {
 test('a paycheck saved offline survives a restart and reaches a second device', async () => {
   const [phone, tablet] = await createDevicePair();
   phone.setOnline(false);
-  const shoot = await runTestAction(phone, saveShoot, {
-    ...buildWrappedShoot(),
+  const { id: bookingId, date, ...fields } = buildWrappedShoot();
+  const [shoot] = await phone.actions.bookDays(bookingId, {
+    ...fields,
+    dates: [date],
     production: { title: 'Café Niño' },
   });
   await phone.actions.savePaycheck(shoot.id, { paycheckChanges: { dueDays: 30 } });

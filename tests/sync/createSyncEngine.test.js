@@ -64,13 +64,13 @@ describe('createSyncEngine', () => {
     expect(store.getState().syncError.status).toBe(503);
   });
 
-  test('leaves no timer after stop', async () => {
-    const { sync, routes, sockets, stop } = await createOnlineClient();
+  test('leaves no timer after stopClient', async () => {
+    const { sync, routes, sockets, stopClient } = await createOnlineClient();
     routes['GET /sync'].mockRejectedValue(buildHttpError(503));
     await sync.syncNow();
     await sockets[0].onclose({ code: 1006 });
 
-    await stop();
+    await stopClient();
 
     expect(jest.getTimerCount()).toBe(0);
   });

@@ -1,7 +1,6 @@
 import isEqual from 'lodash.isequal';
 
 import { deletePayment } from './paymentActions';
-import { saveProduction } from './productionActions';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { resolveTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
@@ -32,12 +31,8 @@ function resolveTimes(shoot, savedShoot, now) {
   return markedShoot;
 }
 
-/**
- * Creates a shoot, or merges `fields` into the one with `fields.id`, and returns it.
- * @param {object} fields Shoot fields. A new shoot needs `productionId`, or `production` with the
- *   fields of `saveProduction`.
- */
-export function saveShoot(transaction, { production, ...fields }) {
+/** Creates a shoot, or merges `fields` into the one with `fields.id`, and returns it. */
+export function saveShoot(transaction, fields) {
   const { state } = transaction;
   const { rates } = state;
   const savedShoot = transaction.getRecord('shoots', fields.id);
@@ -49,7 +44,6 @@ export function saveShoot(transaction, { production, ...fields }) {
   return transaction.saveRecord('shoots', {
     ...shoot,
     ...resolveZoneFields(shoot, savedShoot, { rates, profile: selectProfile(state) }),
-    productionId: production ? saveProduction(transaction, production).id : shoot.productionId,
     payRules: resolvePayRules(rates, shoot, savedShoot),
   });
 }
