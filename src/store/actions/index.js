@@ -47,7 +47,6 @@ export {
   deleteShoot,
   releaseHold,
   restoreShoot,
-  saveShoot,
   updateShoot,
 } from './shootActions';
 export { measureShootDistance, restorePin, savePin } from './zoneActions';
