@@ -116,8 +116,3 @@ export function buildDraftEdit(collection, record, fields) {
   const changes = buildChanges(collection, record, { ...record, ...fields });
   return { editedAt: DRAFT_EDITED_AT, changes };
 }
-
-/** Returns `latestRecord` with what a form changed since it opened on `initialRecord`. */
-export function mergeFormFields(collection, fields, initialRecord, latestRecord) {
-  return replayEdits(collection, latestRecord, [buildDraftEdit(collection, initialRecord, fields)]);
-}
