@@ -11,20 +11,16 @@ import { selectDayPaymentStatus, selectDayShortfallCents } from '../../store/sel
 export function CheckStatusBadge({ day: { shoot }, hiddenStatuses = [] }) {
   const { t } = useTranslation();
   const status = useClockSelector((state, clock) => selectDayPaymentStatus(state, clock, shoot.id));
+  const shortfallCents = useStore(
+    (state) => status === 'short' && selectDayShortfallCents(state, shoot.id),
+  );
 
   if (status === null || hiddenStatuses.includes(status)) {
     return null;
   }
-  if (status === 'short') {
-    return <ShortBadge shootId={shoot.id} />;
-  }
-  return <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />;
-}
-
-function ShortBadge({ shootId }) {
-  const { t } = useTranslation();
-  const shortfallCents = useStore((state) => selectDayShortfallCents(state, shootId));
-  const label = t('payments.shortBy', { amount: formatMoney(shortfallCents) });
-
-  return <Badge tone={STATUS_STYLES.short.tone} label={label} />;
+  const label =
+    status === 'short'
+      ? t('payments.shortBy', { amount: formatMoney(shortfallCents) })
+      : t(`payments.status.${status}`);
+  return <Badge tone={STATUS_STYLES[status].tone} label={label} />;
 }

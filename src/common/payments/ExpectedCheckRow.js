@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CheckRow } from './CheckRow';
 import { describeWorkDates, getCheckHref } from './describeCheck';
-import { STATUS_STYLES } from './paymentStatus';
-import { Badge } from '../../components/Badge';
-import { IconCircle } from '../../components/IconCircle';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
-import { ListRow } from '../../components/ListRow';
-import { RowAmount } from '../../components/RowAmount';
 import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
@@ -22,7 +18,6 @@ export function ExpectedCheckRow({ check, onPress }) {
   const dateLabel =
     status === 'expected' &&
     t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
-  const statusLabel = dateLabel && !isCompact ? dateLabel : t(`payments.status.${status}`);
   const captions = [
     describeWorkDates(days, today),
     check.isEstimate && t('payments.estimated'),
@@ -31,15 +26,12 @@ export function ExpectedCheckRow({ check, onPress }) {
   ];
 
   return (
-    <ListRow
-      leading={<IconCircle {...STATUS_STYLES[status]} />}
+    <CheckRow
+      status={status}
+      badgeLabel={!isCompact && dateLabel}
       title={production.title}
-      subtitle={captions.filter(Boolean).join('\n')}
-      trailing={
-        <RowAmount amountCents={check.grossCents}>
-          <Badge tone={STATUS_STYLES[status].tone} label={statusLabel} />
-        </RowAmount>
-      }
+      captions={captions}
+      amountCents={check.grossCents}
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}
     />
   );

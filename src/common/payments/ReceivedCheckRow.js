@@ -1,12 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CheckRow } from './CheckRow';
 import { formatWorkDates, getCheckHref, getCheckTitle } from './describeCheck';
-import { STATUS_STYLES } from './paymentStatus';
-import { Badge } from '../../components/Badge';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { RowAmount } from '../../components/RowAmount';
 import { formatShortDate } from '../../domain/dateFormat';
 import { isShortCheck } from '../../domain/payments/ledger';
 import { useStore } from '../../hooks/useStore';
@@ -28,22 +24,17 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
-  const status = isShortCheck(check, today) ? 'short' : 'paid';
   const captions = [
     joinDetails(listDateDetails(check, today)),
     joinDetails([check.isReceivedEstimated && t('payments.estimated'), notice]),
   ];
 
   return (
-    <ListRow
-      leading={<IconCircle {...STATUS_STYLES[status]} />}
+    <CheckRow
+      status={isShortCheck(check, today) ? 'short' : 'paid'}
       title={getCheckTitle(check)}
-      subtitle={captions.filter(Boolean).join('\n')}
-      trailing={
-        <RowAmount amountCents={check.receivedCents}>
-          <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
-        </RowAmount>
-      }
+      captions={captions}
+      amountCents={check.receivedCents}
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}
     />
   );

@@ -1,16 +1,24 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PayBreakdownSheet } from './PayBreakdownSheet';
+import { PayLineList } from '../../../common/pay/PayLineList';
+import { Button } from '../../../components/Button';
 import { DateTile } from '../../../components/DateTile';
+import { EqualRow } from '../../../components/layout/EqualRow';
 import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlay/Sheet';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { formatWeekdayDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { countMealPenalties } from '../../../domain/pay/mealPenalties';
+import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { i18n } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { describeBalance, describeWork, formatDayTimes } from '../describeDay';
 import { SharePdfButton } from '../statement/SharePdfButton';
 
@@ -56,5 +64,45 @@ export function DaysSection({ check, lateFees, today }) {
         <PayBreakdownSheet day={openDay} today={today} onClose={() => setOpenShootId(null)} />
       )}
     </Section>
+  );
+}
+
+function PayBreakdownSheet({ day, today, onClose }) {
+  const { t } = useTranslation();
+  const { id, date, contractType } = day.shoot;
+  const { grossCents, payLines } = getDayPay(day);
+
+  function openScreen(href) {
+    onClose();
+    router.navigate(href);
+  }
+
+  return (
+    <Sheet
+      title={t('payments.days.breakdown')}
+      subtitle={joinDetails([
+        formatWeekdayDate(date, today),
+        t('payments.days.gross', { amount: formatMoney(grossCents) }),
+        isEstimatedDay(day) && t('payments.estimated'),
+        t(`common.contracts.${contractType}`),
+      ])}
+      onClose={onClose}
+    >
+      <PayLineList payLines={payLines} />
+      <EqualRow>
+        <Button
+          variant="secondary"
+          icon="film-outline"
+          label={t('payments.days.shoot')}
+          onPress={() => openScreen(`/shoot/${id}`)}
+        />
+        <Button
+          variant="secondary"
+          icon="calculator-outline"
+          label={t('payments.days.editPay')}
+          onPress={() => openScreen(`/shoot/${id}/pay`)}
+        />
+      </EqualRow>
+    </Sheet>
   );
 }

@@ -1,30 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { CheckCard } from './CheckCard';
+import { CheckLayout } from './CheckLayout';
 import { DaysSection } from './DaysSection';
-import { DueDateSheet } from './DueDateSheet';
 import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
-import { ProductionSection } from './ProductionSection';
-import { formatDateRange } from '../../../common/payments/describeCheck';
+import { zPaycheck } from '../../../api/schemas';
+import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EditButton } from '../../../components/EditButton';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { createDecimalSchema } from '../../../components/form/fieldSchemas';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { TextField } from '../../../components/form/TextField';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { pickChangedFields } from '../../../domain/collections';
 import { formatShortDate, formatWeekdayDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
+import { getOverdueDate } from '../../../domain/payments/checkStatus';
 import { listLateFees } from '../../../domain/payments/lateFees';
+import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
-import { joinDetails } from '../../../i18n/joinDetails';
 import { selectProfile, selectRates, selectUndatedPayment } from '../../../store/selectors';
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
 import { FollowUpSection } from '../followUps/FollowUpSection';
@@ -50,9 +55,8 @@ function buildCardContent(check, today) {
 
 export function ExpectedCheckDetail({ check }) {
   const { t } = useTranslation();
-  const { syncNow } = useSync();
   const today = useToday();
-  const { production, days } = check;
+  const { days } = check;
   const { lateFeeRules } = useStore(selectRates);
   const taxRatePct = useStore((state) => selectProfile(state).taxRatePct);
   const undatedPayment = useStore((state) => selectUndatedPayment(state, days));
@@ -64,18 +68,13 @@ export function ExpectedCheckDetail({ check }) {
     : `/payment/new?shootId=${days[0].shoot.id}&from=check`;
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={t('payments.check.title')}
-          subtitle={joinDetails([production.title, formatDateRange(days, today)])}
-          action={<EditButton variant="bodyStrong" onPress={openDueDateSheet} />}
-        />
-      }
+    <CheckLayout
+      check={check}
+      today={today}
+      onEdit={openDueDateSheet}
       footer={
         <Button label={t('payments.check.record')} onPress={() => router.navigate(formHref)} />
       }
-      onRefresh={syncNow}
     >
       <CheckCard {...buildCardContent(check, today)}>
         <FollowUpButtons check={check} lateFees={lateFees} today={today} />
@@ -102,10 +101,60 @@ export function ExpectedCheckDetail({ check }) {
           />
         </RowGroup>
       </Section>
-      <ProductionSection production={production} />
       {isEditing && (
         <DueDateSheet check={check} today={today} onClose={() => setIsEditing(false)} />
       )}
-    </ScrollScreen>
+    </CheckLayout>
+  );
+}
+
+const dueDaysSchema = createDecimalSchema(
+  zPaycheck.shape.dueDays,
+  i18n.t('payments.validation.dueDays', { maxDays: zPaycheck.shape.dueDays.maxValue }),
+);
+
+function DueDateSheet({ check, today, onClose }) {
+  const { t } = useTranslation();
+  const { setCheckDueDate } = useActions();
+  const [initialCheck] = useState(check);
+  const dueDateSchema = z.object({
+    expectedDate: createExpectedDateSchema(check.days.at(-1)),
+    dueDays: dueDaysSchema,
+  });
+  const form = useForm({
+    resolver: zodResolver(dueDateSchema),
+    defaultValues: { expectedDate: check.expectedDate, dueDays: String(check.dueDays) },
+  });
+  const { data: validValues } = dueDateSchema.safeParse(useWatch({ control: form.control }));
+  const overdueDate = validValues && formatWeekdayDate(getOverdueDate(validValues), today);
+
+  function saveValues(values) {
+    const changes = pickChangedFields(values, initialCheck);
+    const shootIds = check.days.map(({ shoot }) => shoot.id);
+    return setCheckDueDate(shootIds, changes);
+  }
+
+  return (
+    <FormSheet
+      title={t('payments.dueDate.title')}
+      form={form}
+      onSave={saveValues}
+      onClose={onClose}
+    >
+      <DateTimeField
+        control={form.control}
+        name="expectedDate"
+        mode="date"
+        label={t('payments.dueDate.expectedDate')}
+      />
+      <TextField
+        control={form.control}
+        name="dueDays"
+        label={t('payments.dueDate.dueDays')}
+        hint={overdueDate && t('payments.dueDate.dueDaysHint', { date: overdueDate })}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+    </FormSheet>
   );
 }

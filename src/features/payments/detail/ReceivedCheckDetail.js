@@ -1,42 +1,37 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CheckLayout } from './CheckLayout';
 import { DaysSection } from './DaysSection';
 import { LateFeeCard } from './LateFeeCard';
-import { ProductionSection } from './ProductionSection';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
-import { ReceivedCheckFigures } from './ReceivedCheckFigures';
-import { formatDateRange } from '../../../common/payments/describeCheck';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { EditButton } from '../../../components/EditButton';
 import { IconCircle } from '../../../components/IconCircle';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { ListRow } from '../../../components/ListRow';
 import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatShortDate } from '../../../domain/dateFormat';
+import { formatMoney } from '../../../domain/money';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { listLateFees } from '../../../domain/payments/lateFees';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
-import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { joinDetails } from '../../../i18n/joinDetails';
 import { selectDuplicatePayments, selectLedger, selectRates } from '../../../store/selectors';
 import { CommissionOffer } from '../../expenses/CommissionOffer';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 import { StubPhotoSection } from '../StubPhotoSection';
+import { LabeledValue } from './LabeledValue';
+import { sumGrossCents } from '../../../domain/pay/dayPay';
 
 /** `onDelete` deletes the dated `payment`, and `onDeleted` runs if that succeeded. */
 export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const { t } = useTranslation();
-  const { syncNow } = useSync();
   const saveChange = useSave();
   const requestConfirmation = useConfirm();
   const today = useToday();
@@ -44,7 +39,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const duplicate = useStore((state) => selectDuplicatePayments(state, today).get(payment.id));
   const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
-  const { production, payerName, days } = check;
+  const { days } = check;
   const hasDays = days.length > 0;
   const lateFees = listLateFees(check, { lateFeeRules, today });
   const [shortDay] = listOwedDays(check);
@@ -68,19 +63,14 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   }
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={t(
-            payment.kind === 'wages' ? 'payments.check.title' : `payments.kinds.${payment.kind}`,
-          )}
-          subtitle={joinDetails([
-            production?.title ?? payerName,
-            hasDays && formatDateRange(days, today),
-          ])}
-          action={<EditButton variant="bodyStrong" onPress={openEditor} />}
-        />
+    <CheckLayout
+      check={check}
+      today={today}
+      title={payment.kind === 'wages' ? null : t(`payments.kinds.${payment.kind}`)}
+      deleteButton={
+        <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
       }
+      onEdit={openEditor}
       footer={
         shortDay && (
           <Button
@@ -89,7 +79,6 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
           />
         )
       }
-      onRefresh={syncNow}
     >
       {duplicate && (
         <DuplicateCheckBanner
@@ -122,9 +111,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       )}
       {hasDays && <FollowUpSection check={check} today={today} />}
       <StubPhotoSection paymentId={payment.id} />
-      {production && <ProductionSection production={production} />}
-      <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
-    </ScrollScreen>
+    </CheckLayout>
   );
 }
 
@@ -165,5 +152,39 @@ function DuplicateCheckBanner({ payment, duplicate, today, onDelete }) {
         { label: t('payments.duplicate.keep'), onPress: markDistinct },
       ]}
     />
+  );
+}
+
+function ReceivedCheckFigures({ check: { payment, days, dueCents, payerName }, onEdit }) {
+  const { t } = useTranslation();
+  const dueKey = dueCents === sumGrossCents(days) ? 'calculatedGross' : 'remainingGross';
+  const details = [
+    { label: t('payments.form.payer'), value: payerName },
+    {
+      label: t('payments.form.taxForm'),
+      value: payment.taxForm && t(`payments.taxForms.${payment.taxForm}`),
+    },
+    { label: t('payments.form.checkNumber'), value: payment.checkNumber },
+  ];
+
+  function renderAmount(labelKey, cents) {
+    const value = cents === null ? null : formatMoney(cents);
+    return <LabeledValue label={t(`payments.check.${labelKey}`)} value={value} onPress={onEdit} />;
+  }
+
+  return (
+    <RowGroup>
+      {days.length > 0 && (
+        <LabeledValue label={t(`payments.check.${dueKey}`)} value={formatMoney(dueCents)} />
+      )}
+      {renderAmount('stubGross', payment.payStubGrossCents)}
+      {renderAmount('received', payment.receivedCents)}
+      {details
+        .filter(({ value }) => value)
+        .map((detail) => (
+          <LabeledValue key={detail.label} {...detail} />
+        ))}
+      {payment.note ? <ListRow title={t('payments.form.note')} subtitle={payment.note} /> : null}
+    </RowGroup>
   );
 }

@@ -25,29 +25,22 @@ export function FollowUpButtons({ check, lateFees, today }) {
   const [offeredMethod, setOfferedMethod] = useState(null);
   const closeOffer = () => setOfferedMethod(null);
 
-  function offerLogging(method) {
-    setFallback(null);
-    setOfferedMethod(method);
+  /** Offers `fallbackText` for copying if it is set, and otherwise offers to log the follow-up. */
+  function openNextSheet(method, fallbackText) {
+    setFallback(fallbackText && { method, text: fallbackText });
+    setOfferedMethod(fallbackText ? null : method);
   }
 
   async function callUnion() {
-    if (await links.openDialer(UNION_PHONE)) {
-      offerLogging('call');
-    } else {
-      setFallback({ method: 'call', textType: 'phone', text: UNION_PHONE });
-    }
+    const isOpened = await links.openDialer(UNION_PHONE);
+    openNextSheet('call', isOpened ? null : UNION_PHONE);
   }
 
   async function emailPayroll() {
-    const draft = {
-      to: payrollContact?.email ?? null,
-      ...buildPayrollEmail(check, { lateFees, senderName }),
-    };
-    if (await links.openMail(draft)) {
-      offerLogging('email');
-    } else {
-      setFallback({ method: 'email', textType: 'draft', text: formatEmailText(draft) });
-    }
+    const email = buildPayrollEmail(check, { lateFees, senderName });
+    const draft = { to: payrollContact?.email ?? null, ...email };
+    const isOpened = await links.openMail(draft);
+    openNextSheet('email', isOpened ? null : formatEmailText(draft));
   }
 
   return (
@@ -73,13 +66,13 @@ export function FollowUpButtons({ check, lateFees, today }) {
           title={t(`payments.contact.${fallback.method}.title`)}
           subtitle={t(`payments.contact.${fallback.method}.message`)}
           text={fallback.text}
-          textType={fallback.textType}
+          textType={fallback.method === 'call' ? 'phone' : 'draft'}
           copyLabel={t(`payments.contact.${fallback.method}.copy`)}
           secondaryAction={
             <Button
               variant="secondary"
               label={t('payments.followUps.add')}
-              onPress={() => offerLogging(fallback.method)}
+              onPress={() => openNextSheet(fallback.method, null)}
             />
           }
           onClose={() => setFallback(null)}
