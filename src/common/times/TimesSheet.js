@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getShootChanges } from './getShootChanges';
 import { ShootTimeFields, TIME_FIELD_NAMES, DEFAULT_CALL_TIME } from './ShootTimeFields';
 import { shootTimesSchema } from './shootTimesSchema';
 import { DateTimeField } from '../../components/form/DateTimeField';
@@ -13,6 +12,7 @@ import { markPlannedTimes } from '../../domain/times/plannedTimes';
 import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
+import { getFormChanges } from '../../store/formEdits';
 import { useRecordForm } from '../forms/useRecordForm';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
@@ -29,7 +29,11 @@ const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== n
  */
 export function TimesSheet({ shoot, isWrapRequired = false, onSave, onClose }) {
   const { t } = useTranslation();
-  const { form, initialRecord: initialShoot } = useRecordForm('shoots', shoot, {
+  const {
+    form,
+    initialRecord: initialShoot,
+    buildEdit,
+  } = useRecordForm('shoots', shoot, {
     schema: isWrapRequired ? wrappedTimesSchema : dayTimesSchema,
     getValues: () => ({ ...pickShootTimes(shoot), checkInTime: getCheckInTime(shoot) }),
   });
@@ -42,7 +46,7 @@ export function TimesSheet({ shoot, isWrapRequired = false, onSave, onClose }) {
   }, [form, initialShoot]);
 
   function saveTimes({ checkInTime, ...times }) {
-    const editedShoot = { ...shoot, ...getShootChanges(times, initialShoot, shoot) };
+    const editedShoot = { ...shoot, ...getFormChanges(buildEdit(times), shoot) };
     const changes = pickChangedFields(markPlannedTimes(editedShoot, shoot, Date.now()), shoot);
     if (checkInTime === getCheckInTime(initialShoot)) {
       return onSave(changes);

@@ -49,4 +49,15 @@ describe('DayListScreen', () => {
 
     expect(listRecords('shoots')).toMatchObject([{ wrapTime: '12:00', mealBreaks: [] }]);
   });
+
+  test('restores a shoot that another device deleted while its sheet was open', async () => {
+    const { listRecords, receiveRecords } = await renderDayList();
+    await pickDateTime('Wrap', '12:00');
+    await pressButton('Remove meal 1');
+    await receiveRecords({ shoots: [{ ...shoot, deletedAt: shoot.updatedAt }] });
+
+    await pressButton('Save');
+
+    expect(listRecords('shoots')).toMatchObject([{ id: shoot.id, wrapTime: '12:00' }]);
+  });
 });

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayTimesRow } from './DayTimesRow';
+import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
+import { TimesSheet } from '../../../common/times/TimesSheet';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { KeyAmount, KeyCard } from '../../../components/KeyCard';
@@ -16,6 +19,7 @@ import { sumBy } from '../../../domain/collections';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { filterBookedDays } from '../../../domain/shoots/booking';
+import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -24,13 +28,32 @@ import { sizes, spacing } from '../../../theme';
 
 /** A production's days from `startDate` to `endDate`, each with its call and wrap to correct. */
 export function DayListScreen({ productionId, startDate, endDate }) {
+  const days = filterBookedDays(useStore(selectDays), { productionId, startDate, endDate });
+  const [draft, setDraft] = useState(null);
+  return (
+    <>
+      {days.length === 0 ? <NotFoundScreen /> : <DayList days={days} onOpenSheet={setDraft} />}
+      {draft && <DraftTimesSheet {...draft} onClose={() => setDraft(null)} />}
+    </>
+  );
+}
+
+/** Edits the times of `initialShoot`, starting from its row's unsaved `changes`. */
+function DraftTimesSheet({ initialShoot, changes, onClose }) {
+  const { saveTimesEdit } = useActions();
+  const shoot = useRetainedSelector((state) => state.shoots[initialShoot.id]) ?? initialShoot;
+
+  function saveTimes(times) {
+    const edit = { collection: 'shoots', initialRecord: shoot, fields: { ...changes, ...times } };
+    return saveTimesEdit(edit, { isConfirmed: true });
+  }
+
+  return <TimesSheet shoot={{ ...shoot, ...changes }} onSave={saveTimes} onClose={onClose} />;
+}
+
+function DayList({ days, onOpenSheet }) {
   const { t } = useTranslation();
   const today = useToday();
-  const days = filterBookedDays(useStore(selectDays), { productionId, startDate, endDate });
-
-  if (days.length === 0) {
-    return <NotFoundScreen />;
-  }
   const pays = days.map(getDayPay);
   const isEstimate = pays.some(({ basis }) => basis !== 'actual');
   const summary = (
@@ -57,7 +80,13 @@ export function DayListScreen({ productionId, startDate, endDate }) {
           sections={[{ key: 'days', items: days }]}
           getItemKey={({ shoot }) => shoot.id}
           // The key stops the list from recycling one day's form for another.
-          renderItem={(day) => <DayTimesRow key={day.shoot.id} day={day} />}
+          renderItem={(day) => (
+            <DayTimesRow
+              key={day.shoot.id}
+              day={day}
+              onOpenSheet={(changes) => onOpenSheet({ initialShoot: day.shoot, changes })}
+            />
+          )}
           header={summary}
         />
       </View>

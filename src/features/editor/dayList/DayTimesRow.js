@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_CALL_TIME } from '../../../common/times/ShootTimeFields';
-import { TimesSheet } from '../../../common/times/TimesSheet';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ListRow } from '../../../components/ListRow';
@@ -41,24 +39,23 @@ function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
   ]);
 }
 
-/** Saves a changed call or wrap immediately, or opens `TimesSheet` if it is invalid or ambiguous. */
-export function DayTimesRow({ day }) {
+/** Saves a changed call or wrap immediately. Passes an invalid or ambiguous one to `onOpenSheet`. */
+export function DayTimesRow({ day, onOpenSheet }) {
   const { t } = useTranslation();
-  const { confirmShootTimes, updateShoot } = useActions();
+  const { updateShoot } = useActions();
   const saveChange = useSave();
   const today = useToday();
   const { shoot } = day;
   const pay = getDayPay(day);
   const savedTimes = { callTime: shoot.callTime, wrapTime: shoot.wrapTime };
   const form = useForm({ values: savedTimes });
-  const [sheetChanges, setSheetChanges] = useState(null);
   const date = formatWeekdayDate(shoot.date, today);
 
   async function changeTime(time) {
     const { changes, needsConfirmation } = planTimeEdit(shoot, time);
     if (needsConfirmation) {
       form.reset(savedTimes);
-      setSheetChanges(changes);
+      onOpenSheet(changes);
     } else if (!(await saveChange(() => updateShoot(shoot.id, changes)))) {
       form.reset(savedTimes);
     }
@@ -71,7 +68,7 @@ export function DayTimesRow({ day }) {
         subtitle={describeTimes(shoot, pay)}
         trailing={<RowAmount amountCents={pay.grossCents} />}
         hasChevron
-        onPress={() => setSheetChanges({})}
+        onPress={() => onOpenSheet({})}
       />
       <View style={styles.fields}>
         <EqualRow>
@@ -97,13 +94,6 @@ export function DayTimesRow({ day }) {
         </EqualRow>
         <PaySuggestions day={day} hiddenIds={BOOKING_SUGGESTION_IDS} />
       </View>
-      {sheetChanges && (
-        <TimesSheet
-          shoot={{ ...shoot, ...sheetChanges }}
-          onSave={(changes) => confirmShootTimes(shoot.id, { ...sheetChanges, ...changes })}
-          onClose={() => setSheetChanges(null)}
-        />
-      )}
     </View>
   );
 }
