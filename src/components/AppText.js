@@ -31,6 +31,12 @@ export function AppText({ variant = 'body', color = 'onSurface', align, style, .
   );
 }
 
+/** Secondary text. Renders nothing if `children` is null, undefined, false or ''. */
+export function Caption(textProps) {
+  const isEmpty = !textProps.children && textProps.children !== 0;
+  return isEmpty ? null : <AppText variant="caption" color="onSurfaceVariant" {...textProps} />;
+}
+
 const styles = StyleSheet.create({
   // With a fixed lineHeight, iOS can fail to fit the text and shrink the font to its 4 pt minimum.
   fitted: { lineHeight: undefined },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { clampNumber, PERCENT } from '../domain/arithmetic';
 import { spacing } from '../theme';
 import { useBreakpoints } from './layout/useBreakpoints';
@@ -27,9 +27,7 @@ export function FigureGrid({ figures, isAccessible = true }) {
     <View style={styles.grid}>
       {figures.map(({ label, value, icon, isMuted }, index) => (
         <View key={index} accessible={isAccessible} style={[styles.figure, { width }]}>
-          <AppText variant="caption" color="onSurfaceVariant" align="center">
-            {label}
-          </AppText>
+          <Caption align="center">{label}</Caption>
           <AppText
             variant={valueVariant}
             color={isMuted ? 'onSurfaceVariant' : 'onSurface'}

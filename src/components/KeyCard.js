@@ -18,7 +18,7 @@ export function KeyCard({ style, ...viewProps }) {
   );
 }
 
-function Caption(textProps) {
+function InverseCaption(textProps) {
   return <AppText variant="caption" color="onSurfaceInverseVariant" {...textProps} />;
 }
 
@@ -31,7 +31,7 @@ export function KeyAmount({ label, color = 'onSurfaceInverse', children }) {
   );
   return label ? (
     <View accessible>
-      <Caption>{label}</Caption>
+      <InverseCaption>{label}</InverseCaption>
       {amount}
     </View>
   ) : (
@@ -51,7 +51,7 @@ export function KeyHeading({ title, caption }) {
       >
         {title}
       </AppText>
-      <Caption>{caption}</Caption>
+      <InverseCaption>{caption}</InverseCaption>
     </View>
   );
 }
@@ -74,7 +74,7 @@ export function KeyFigures({ figures }) {
         const align = isSingleLine && index > 0 && index === figures.length - 1 ? 'right' : 'left';
         return (
           <View key={label} accessible style={[styles.figure, isStacked && styles.stackedFigure]}>
-            <Caption align={align}>{label}</Caption>
+            <InverseCaption align={align}>{label}</InverseCaption>
             <AppText variant="amount" color={color} align={align}>
               {value}
             </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { useBreakpoints } from './layout/useBreakpoints';
 import { Touchable } from './Touchable';
@@ -49,15 +49,7 @@ export function ListRow({
             >
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText
-                variant="caption"
-                color="onSurfaceVariant"
-                numberOfLines={isStacked ? undefined : maxSubtitleLines}
-              >
-                {subtitle}
-              </AppText>
-            ) : null}
+            <Caption numberOfLines={isStacked ? undefined : maxSubtitleLines}>{subtitle}</Caption>
           </View>
           {trailing}
         </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 
 /** A section's title, followed by a `caption` or an `action` such as a `TextButton`. */
 export function SectionHeader({ title, caption, action }) {
@@ -10,11 +10,7 @@ export function SectionHeader({ title, caption, action }) {
       <AppText role="heading" variant="sectionTitle" style={styles.title}>
         {title}
       </AppText>
-      {caption ? (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
-          {caption}
-        </AppText>
-      ) : null}
+      <Caption style={styles.caption}>{caption}</Caption>
       {action}
     </View>
   );

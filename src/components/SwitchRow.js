@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Touchable } from './Touchable';
 
 const THUMB_DIAMETER = 24;
@@ -27,11 +27,7 @@ export function SwitchRow({ label, hint, value, onChange }) {
     >
       <View style={styles.text}>
         <AppText>{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {hint}
-          </AppText>
-        ) : null}
+        <Caption>{hint}</Caption>
       </View>
       <View
         style={[styles.track, { backgroundColor: value ? colors.primary : colors.outlineStrong }]}

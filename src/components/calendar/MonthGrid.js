@@ -6,7 +6,7 @@ import { DateCell } from './DateCell';
 import { formatMonthAndYear } from '../../domain/dateFormat';
 import { addMonths } from '../../domain/dates';
 import { maxFontScales, spacing } from '../../theme';
-import { AppText, MaxFontScaleContext } from '../AppText';
+import { AppText, Caption, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 
 // The library's default creates an Intl formatter for each cell, which is slow on Hermes.
@@ -47,23 +47,13 @@ export function MonthGrid({ month, today, caption, getCellProps, onChangeMonth, 
           onPress={() => onChangeMonth(addMonths(month, 1))}
         />
       </View>
-      {caption ? (
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
-          {caption}
-        </AppText>
-      ) : null}
+      <Caption style={styles.caption}>{caption}</Caption>
       <MaxFontScaleContext value={maxFontScales.header}>
         <View aria-hidden style={styles.week}>
           {weekDaysList.map((initial, index) => (
-            <AppText
-              key={index}
-              variant="caption"
-              color="onSurfaceVariant"
-              align="center"
-              style={styles.column}
-            >
+            <Caption key={index} align="center" style={styles.column}>
               {initial}
-            </AppText>
+            </Caption>
           ))}
         </View>
         {weeksList.map((week) => (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, Caption } from '../AppText';
 import { FieldError } from './FieldError';
 
 /** A label above a control, and its error or hint below. The control carries the same label. */
@@ -13,11 +13,7 @@ export function Field({ label, hint, error, children }) {
       </AppText>
       {children}
       <FieldError message={error} />
-      {hint && !error ? (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </View>
   );
 }

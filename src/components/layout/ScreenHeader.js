@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, sizes, spacing } from '../../theme';
-import { AppText, MaxFontScaleContext } from '../AppText';
+import { AppText, Caption, MaxFontScaleContext } from '../AppText';
 import { IconButton } from '../IconButton';
 import { goBack } from './goBack';
 import { DetailPaneContext } from './SplitView';
@@ -31,11 +31,9 @@ export function ScreenHeader({ title, subtitle, action, isModal = false }) {
           <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Caption align="center" numberOfLines={2}>
+            {subtitle}
+          </Caption>
         </View>
         <View style={styles.side}>{action}</View>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, sizes, spacing } from '../../theme';
-import { AppText, MaxFontScaleContext } from '../AppText';
+import { AppText, Caption, MaxFontScaleContext } from '../AppText';
 
 /** The large, left-aligned title of a top-level screen. `caption` is shown above the title. */
 export function TabHeader({ title, caption, action }) {
@@ -9,11 +9,7 @@ export function TabHeader({ title, caption, action }) {
     <MaxFontScaleContext value={maxFontScales.header}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          {caption ? (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {caption}
-            </AppText>
-          ) : null}
+          <Caption>{caption}</Caption>
           <AppText role="heading" variant="screenTitle">
             {title}
           </AppText>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from './Sheet';
 import { sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, Caption } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
@@ -26,11 +26,7 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
       >
         <View style={styles.text}>
           <AppText variant={isSelected ? 'bodyStrong' : 'body'}>{option.label}</AppText>
-          {option.hint ? (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {option.hint}
-            </AppText>
-          ) : null}
+          <Caption>{option.hint}</Caption>
         </View>
         {isSelected && <Icon name="checkmark" color="onPrimaryContainer" />}
       </Touchable>

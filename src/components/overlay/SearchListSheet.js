@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from './Sheet';
-import { AppText } from '../AppText';
+import { AppText, Caption } from '../AppText';
 import { SearchInput } from '../form/SearchInput';
 import { NoMatchesState } from '../NoMatchesState';
 import { RowGroup } from '../RowGroup';
@@ -66,9 +66,7 @@ function SearchList({
         <NoMatchesState onReset={() => changeQuery('')} />
       )}
       {hiddenCount > 0 && (
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {t('common.hiddenMatchCount', { count: hiddenCount })}
-        </AppText>
+        <Caption align="center">{t('common.hiddenMatchCount', { count: hiddenCount })}</Caption>
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InsideSheetContext, OpenSheetsContext } from './SheetContext';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { AppText, Caption } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { useLayoutSize } from '../layout/useLayoutSize';
@@ -72,11 +72,7 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
                   <AppText role="heading" variant="sheetTitle">
                     {title}
                   </AppText>
-                  {subtitle ? (
-                    <AppText variant="caption" color="onSurfaceVariant">
-                      {subtitle}
-                    </AppText>
-                  ) : null}
+                  <Caption>{subtitle}</Caption>
                 </View>
                 <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
               </View>

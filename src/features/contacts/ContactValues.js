@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { spacing } from '../../theme';
 
@@ -19,9 +19,7 @@ export function ContactValues({ contact, header }) {
       {header}
       {fields.map((field) => (
         <View key={field} style={styles.row}>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t(`contacts.fields.${field}`)}
-          </AppText>
+          <Caption>{t(`contacts.fields.${field}`)}</Caption>
           <AppText selectable>{contact[field]}</AppText>
         </View>
       ))}

@@ -6,7 +6,7 @@ import { CancelRenewalBanner } from './CancelRenewalBanner';
 import { PlanOption } from './PlanOption';
 import { PlansPlaceholder } from './PlansPlaceholder';
 import { ReferralCodeSheet } from './ReferralCodeSheet';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
@@ -86,9 +86,9 @@ export function PlanCheckout({ checkout, currentPlanId }) {
         onPress={() => checkout.purchasePlan(selectedPlan.id)}
       />
       <View>
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
+        <Caption align="center">
           {t('subscription.renewal', { count: selectedPlan.months ?? 0 })}
-        </AppText>
+        </Caption>
         <View style={styles.links}>
           <TextButton
             label={

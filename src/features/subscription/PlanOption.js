@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RowAmount } from '../../components/RowAmount';
 import { Touchable } from '../../components/Touchable';
@@ -43,9 +43,9 @@ export function PlanOption({ plan, isBestValue, isCurrent, isSelected, isDisable
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{t(`subscription.planNames.${plan.id}`)}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <Caption>
           {isCurrent ? t('subscription.currentPlan') : describePrice(plan, isBestValue)}
-        </AppText>
+        </Caption>
       </View>
       <RowAmount amountCents={plan.priceCents} />
     </Touchable>

@@ -10,7 +10,7 @@ import { useMembership } from './useMembership';
 import { usePendingPurchase } from './usePendingPurchase';
 import { LegalLinks } from '../../common/account/LegalLinks';
 import { useAccountRefresh } from '../../common/account/useAccountRefresh';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -91,9 +91,7 @@ function SubscriberActions({ onChangePlan }) {
       <Button label={t('common.done')} onPress={goBack} />
       {onChangePlan && (
         <View>
-          <AppText variant="caption" color="onSurfaceVariant" align="center">
-            {t('subscription.cancellation')}
-          </AppText>
+          <Caption align="center">{t('subscription.cancellation')}</Caption>
           <TextButton label={t('subscription.changePlan')} onPress={onChangePlan} />
         </View>
       )}

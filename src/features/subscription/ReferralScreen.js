@@ -5,7 +5,7 @@ import { ReferralCodeSheet } from './ReferralCodeSheet';
 import { useMembership } from './useMembership';
 import { useAccountRefresh } from '../../common/account/useAccountRefresh';
 import { useProAccess } from '../../common/subscription/useProAccess';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { IconCircle } from '../../components/IconCircle';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -67,9 +67,7 @@ export function ReferralScreen() {
             message={t('subscription.referrals.proEnd', textValues)}
           />
         )}
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('subscription.referrals.terms')}
-        </AppText>
+        <Caption>{t('subscription.referrals.terms')}</Caption>
       </Section>
       {referral.canEnterCode && (
         <RowGroup>

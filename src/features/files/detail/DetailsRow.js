@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -43,9 +43,7 @@ export function DetailsRow({ attachment }) {
 function Detail({ label, value }) {
   return (
     <View>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
       <AppText selectable>{value}</AppText>
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { UploadBadge } from '../../../common/files/UploadBadge';
 import { useUpload } from '../../../common/files/useUpload';
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
@@ -39,9 +39,7 @@ export function UploadCard({ fileId }) {
       {uploadState === 'uploading' && (
         <ProgressBar label={t('files.upload.progressLabel')} percent={percent} />
       )}
-      <AppText variant="caption" color="onSurfaceVariant">
-        {failureReason ?? messages[uploadState]}
-      </AppText>
+      <Caption>{failureReason ?? messages[uploadState]}</Caption>
       {canCancel && (
         <Button variant="secondary" label={t('files.upload.cancel')} onPress={cancelUpload} />
       )}
