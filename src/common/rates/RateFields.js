@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RateUnitSelect } from './RateUnitSelect';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { MoneyField } from '../../components/form/MoneyField';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { formatMoneyInput } from '../../domain/money';
@@ -84,11 +84,7 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
           onChange={selectUnit}
         />
       </EqualRow>
-      {hint ? (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {hint}
-        </AppText>
-      ) : null}
+      <Caption>{hint}</Caption>
     </View>
   );
 }

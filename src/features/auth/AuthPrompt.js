@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../theme';
 
@@ -8,9 +8,7 @@ import { spacing } from '../../theme';
 export function AuthPrompt({ question, actionLabel, onAction }) {
   return (
     <View style={styles.prompt}>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {question}
-      </AppText>
+      <Caption>{question}</Caption>
       <TextButton label={actionLabel} onPress={onAction} />
     </View>
   );

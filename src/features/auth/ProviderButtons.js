@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { referralCodeSchema } from '../../common/account/authSchemas';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { useServices } from '../../context/ServicesContext';
@@ -47,9 +47,7 @@ export function ProviderButtons({ form, request, children }) {
     <>
       <View style={styles.separator}>
         <Divider style={styles.line} />
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('auth.providers.separator')}
-        </AppText>
+        <Caption>{t('auth.providers.separator')}</Caption>
         <Divider style={styles.line} />
       </View>
       {providers.map((provider) => {

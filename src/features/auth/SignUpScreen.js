@@ -14,7 +14,7 @@ import { signUpSchema } from '../../common/account/authSchemas';
 import { FailureBanner } from '../../common/account/FailureBanner';
 import { LegalLinks } from '../../common/account/LegalLinks';
 import { useAuthRequest } from '../../common/account/useAuthRequest';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useClient } from '../../hooks/useClient';
 
@@ -60,9 +60,7 @@ export function SignUpScreen({ initialEmail = '' }) {
         onAction={returnToSignIn}
       />
       <View>
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {t('auth.signUp.agreement')}
-        </AppText>
+        <Caption align="center">{t('auth.signUp.agreement')}</Caption>
         <LegalLinks />
       </View>
     </AuthScreen>

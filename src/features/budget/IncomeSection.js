@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectIncome } from './budgetSelectors';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
 import { IconCircle } from '../../components/IconCircle';
@@ -57,9 +57,7 @@ export function IncomeSection({ currentMonth, selectedMonth, onSelectMonth }) {
           onSelect={onSelectMonth}
         />
         {history.some(({ isEstimate }) => isEstimate) && (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t('budget.income.estimateNote')}
-          </AppText>
+          <Caption>{t('budget.income.estimateNote')}</Caption>
         )}
       </Card>
     </Section>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
@@ -92,11 +92,7 @@ function TimeFigures({ shoot, onPress }) {
   return (
     <Card aria-label={t('payClock.times.editLabel', { times })} onPress={onPress}>
       <FigureGrid figures={figures} isAccessible={false} />
-      {zoneNotice !== null && (
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {zoneNotice}
-        </AppText>
-      )}
+      {zoneNotice !== null && <Caption align="center">{zoneNotice}</Caption>}
     </Card>
   );
 }

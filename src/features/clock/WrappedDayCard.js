@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TodayBadge } from './TodayBadge';
 import { describePayTotal } from '../../common/pay/describePayTotal';
 import { useUndoWrap } from '../../common/times/useUndoWrap';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
@@ -53,9 +53,7 @@ function WrapHeader({ day }) {
           onPress={undoWrap}
         />
       ) : (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('payClock.wrapTime', { time: formatClockTime(day.shoot.wrapTime) })}
-        </AppText>
+        <Caption>{t('payClock.wrapTime', { time: formatClockTime(day.shoot.wrapTime) })}</Caption>
       )}
     </SpreadRow>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { sumBy } from '../../domain/collections';
 import { formatHours } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
@@ -67,9 +67,7 @@ function Total({ caption, amountCents = null }) {
   const { t } = useTranslation();
   return (
     <View accessible role="status" style={styles.total}>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {caption}
-      </AppText>
+      <Caption>{caption}</Caption>
       <AppText variant="sheetTitle" numberOfLines={1} adjustsFontSizeToFit>
         {amountCents === null ? t('editor.total.noAmount') : formatMoney(amountCents)}
       </AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { openPayments } from '../../common/payments/openPayments';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
 import { EmptyState } from '../../components/EmptyState';
@@ -67,9 +67,7 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
   return (
     <Card style={styles.card}>
       <View accessible>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('forecast.total', { weekCount: forecast.weeks.length })}
-        </AppText>
+        <Caption>{t('forecast.total', { weekCount: forecast.weeks.length })}</Caption>
         <KeyAmount color="onSurface">{formatWholeDollars(forecast.totalCents)}</KeyAmount>
       </View>
       <BarChart
@@ -94,9 +92,7 @@ function LegendItem({ color, label }) {
   return (
     <View style={styles.legendItem}>
       <Icon name="ellipse" size={spacing.md} color={color} />
-      <AppText variant="caption" color="onSurfaceVariant">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
     </View>
   );
 }

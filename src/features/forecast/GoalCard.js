@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GoalSheet } from './GoalSheet';
 import { describeMilestone } from '../../common/goals/describeMilestone';
 import { useProAccess } from '../../common/subscription/useProAccess';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -85,21 +85,17 @@ function GoalProgress({ summary, onEdit }) {
       <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         {!isCompact && header}
         <View style={styles.amounts}>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <Caption>
             {t('forecast.goal.progress', {
               earned: formatShortMoney(earnedCents),
               target: formatShortMoney(targetCents),
             })}
-          </AppText>
-          {summary.isEarnedEstimated && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {t('forecast.goal.includesEstimates')}
-            </AppText>
-          )}
+          </Caption>
+          {summary.isEarnedEstimated && <Caption>{t('forecast.goal.includesEstimates')}</Caption>}
           {bookedCents > 0 && (
-            <AppText variant="caption" color="onSurfaceVariant">
+            <Caption>
               {t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) })}
-            </AppText>
+            </Caption>
           )}
         </View>
         {progress.milestone !== null && (
@@ -125,13 +121,13 @@ function GoalPrompt({ summary, onEdit, onAcceptSuggestion }) {
         <AppText role="heading" variant="sectionTitle">
           {t('forecast.goal.title', { month: formatMonth(month) })}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <Caption>
           {joinDetails([
             t('forecast.goal.earned', { earned: formatShortMoney(earnedCents) }),
             summary.isEarnedEstimated && t('forecast.goal.includesEstimates'),
             bookedCents > 0 && t('forecast.goal.booked', { booked: formatShortMoney(bookedCents) }),
           ])}
-        </AppText>
+        </Caption>
       </View>
       <EqualRow>
         <Button variant="secondary" label={t('forecast.goal.set')} onPress={onEdit} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeMilestone } from '../../common/goals/describeMilestone';
 import { DESTINATIONS } from '../../common/navigation/destinations';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
@@ -51,16 +51,14 @@ export function GoalSummaryCard({ summary }) {
         <AppText variant="amount">
           {formatShortMoney(earnedCents)}
           {progress && (
-            <AppText variant="caption" color="onSurfaceVariant">
+            <Caption>
               {' '}
               {t('forecast.goal.ofTarget', { target: formatShortMoney(targetCents) })}
-            </AppText>
+            </Caption>
           )}
         </AppText>
         {summary.isEarnedEstimated && (
-          <AppText variant="caption" color="onSurfaceVariant" style={styles.subtitle}>
-            {t('forecast.goal.includesEstimates')}
-          </AppText>
+          <Caption style={styles.subtitle}>{t('forecast.goal.includesEstimates')}</Caption>
         )}
       </View>
       {progress && (
@@ -70,11 +68,7 @@ export function GoalSummaryCard({ summary }) {
           pendingPercent={progress.bookedPct}
         />
       )}
-      {messages.length > 0 && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {messages.join('\n')}
-        </AppText>
-      )}
+      {messages.length > 0 && <Caption>{messages.join('\n')}</Caption>}
       {!progress && (
         <AppText variant="captionStrong" color="onPrimaryContainer">
           {t('forecast.goal.prompt')}

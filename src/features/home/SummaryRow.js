@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatShortDateRange } from '../../common/payments/describeCheck';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
@@ -37,11 +37,7 @@ export function SummaryRow({
 
   const amount = amountCents !== undefined && (
     <RowAmount amountCents={amountCents}>
-      {isEstimate && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('shoots.row.estimated')}
-        </AppText>
-      )}
+      {isEstimate && <Caption>{t('shoots.row.estimated')}</Caption>}
     </RowAmount>
   );
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LegalLinks } from '../../common/account/LegalLinks';
 import { useOpenLink } from '../../common/navigation/useOpenLink';
 import { AppLogo } from '../../components/AppLogo';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
@@ -27,9 +27,9 @@ export function AboutFooter() {
   return (
     <View style={styles.footer}>
       <AppLogo size={LOGO_SIZE} />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.version}>
+      <Caption style={styles.version}>
         {t('profile.about.version', { version: appVersion })}
-      </AppText>
+      </Caption>
       <LegalLinks>
         <TextButton
           variant="caption"

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PinSheet } from './PinSheet';
 import { LocationFailureBanner } from '../../common/zone/LocationFailureBanner';
 import { useCurrentLocation } from '../../common/zone/useCurrentLocation';
-import { AppText } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useSave } from '../../components/overlay/useSave';
@@ -83,9 +83,7 @@ export function PinActions({ editor, hasMap }) {
 function HintRow({ hint, ...buttonProps }) {
   return (
     <View style={styles.hintRow}>
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.hint}>
-        {hint}
-      </AppText>
+      <Caption style={styles.hint}>{hint}</Caption>
       <TextButton {...buttonProps} />
     </View>
   );

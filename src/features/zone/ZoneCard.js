@@ -8,7 +8,7 @@ import { ZoneMap } from './mapView/ZoneMap';
 import { useZoneScene } from './useZoneScene';
 import { selectShootWithDistance } from './zoneSelectors';
 import { useProAccess } from '../../common/subscription/useProAccess';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -47,9 +47,7 @@ export function ZoneCard({ shootId }) {
         <Icon name="map-outline" size={PROMPT_ICON_SIZE} color="onSurfaceVariant" />
         <View style={styles.promptText}>
           <AppText variant="bodyStrong">{t('zone.title')}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {statusText}
-          </AppText>
+          <Caption>{statusText}</Caption>
         </View>
       </Card>
     );
@@ -72,9 +70,7 @@ export function ZoneCard({ shootId }) {
       </View>
       <View style={styles.caption}>
         <AppText variant="bodyStrong">{statusText}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {distanceText}
-        </AppText>
+        <Caption>{distanceText}</Caption>
       </View>
     </Card>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describePayLine } from '../../common/pay/describePayLine';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconCircle } from '../../components/IconCircle';
 import { KeyAmount } from '../../components/KeyCard';
@@ -39,12 +39,12 @@ export function ZoneSummary({ shoot, savedDay, hasMap }) {
           ) : (
             <AppText variant="sheetTitle">{title}</AppText>
           )}
-          <AppText variant="caption" color="onSurfaceVariant">
+          <Caption>
             {t(`zone.summary.${status}.caption`, {
               maxMiles: MAX_CENTER_DISTANCE_MILES,
               context: getCaptionContext(shoot, hasMap),
             })}
-          </AppText>
+          </Caption>
         </View>
         {hasDistance && (
           <Badge

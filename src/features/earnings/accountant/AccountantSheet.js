@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountantExport } from './useAccountantExport';
 import { selectReceiptFiles } from './yearReport';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
@@ -120,9 +120,7 @@ function TaskProgress({ progress: { stage, index, count }, onCancel }) {
   const { t } = useTranslation();
   return (
     <>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t(`accountant.stages.${stage}`, { number: index + 1, count })}
-      </AppText>
+      <Caption>{t(`accountant.stages.${stage}`, { number: index + 1, count })}</Caption>
       <ProgressBar label={t('accountant.progressLabel')} percent={(index * PERCENT) / count} />
       <Button variant="secondary" label={t('common.cancel')} onPress={() => onCancel()} />
     </>

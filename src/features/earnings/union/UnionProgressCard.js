@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HealthPlanSheet } from './HealthPlanSheet';
 import { DESTINATIONS } from '../../../common/navigation/destinations';
 import { openDestination } from '../../../common/navigation/openDestination';
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
@@ -76,9 +76,9 @@ function ThresholdFooter({ plan: { customThresholdCents, defaultThreshold } }) {
     defaultThreshold && t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year });
   return (
     <View style={styles.footer}>
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+      <Caption style={styles.caption}>
         {customThresholdCents === null ? defaultCaption : t('earnings.healthPlan.customThreshold')}
-      </AppText>
+      </Caption>
       <AppText variant="captionStrong" color="onPrimaryContainer">
         {t('common.edit')}
       </AppText>
@@ -116,19 +116,12 @@ function ProgressCard({ title, value, target, percent, progressLabel, caption, f
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="amount">
           {value}
-          {target && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {' '}
-              {t('earnings.ofTarget', { target })}
-            </AppText>
-          )}
+          {target && <Caption> {t('earnings.ofTarget', { target })}</Caption>}
         </AppText>
       </SpreadRow>
       <ProgressBar label={progressLabel} percent={percent} color="chartSuccess" />
       <View>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {caption}
-        </AppText>
+        <Caption>{caption}</Caption>
         {footer}
       </View>
     </Card>

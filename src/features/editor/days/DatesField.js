@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CalendarSheet } from './CalendarSheet';
 import { listWeekDates, WeekStrip } from './WeekStrip';
 import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/form/FieldError';
 import { useServices } from '../../../context/ServicesContext';
@@ -100,9 +100,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
         onOpenCalendar={() => setIsCalendarOpen(true)}
       />
       {dates.length > 1 && hiddenDateCount > 0 && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('editor.days.hiddenCount', { count: hiddenDateCount })}
-        </AppText>
+        <Caption>{t('editor.days.hiddenCount', { count: hiddenDateCount })}</Caption>
       )}
       <FieldError message={isCalendarOpen ? null : errorMessage} />
       <OverlapNotice days={dates.flatMap(listOtherDays)} />

@@ -3,7 +3,7 @@ import { get, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/form/FieldError';
 import { Icon } from '../../../components/Icon';
@@ -39,14 +39,9 @@ export function FieldsRow({ form, fieldNames, icon, title, summary, children }) 
           <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
-          <AppText
-            variant="caption"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            style={styles.summary}
-          >
+          <Caption numberOfLines={1} style={styles.summary}>
             {valueText}
-          </AppText>
+          </Caption>
         </View>
         <Icon name="chevron-forward" color="onSurfaceVariant" />
       </Touchable>

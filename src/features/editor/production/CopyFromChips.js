@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { useStore } from '../../../hooks/useStore';
@@ -37,9 +37,7 @@ export function CopyFromChips({ selectedId, onSelect }) {
   }
   return (
     <ChipScroller>
-      <AppText aria-hidden variant="caption" color="onSurfaceVariant">
-        {t('editor.production.copyFrom')}
-      </AppText>
+      <Caption aria-hidden>{t('editor.production.copyFrom')}</Caption>
       {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
     </ChipScroller>
   );

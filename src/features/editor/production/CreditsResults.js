@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeProduction } from '../../../common/productions/describeProduction';
 import { useProAccess } from '../../../common/subscription/useProAccess';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
@@ -90,9 +90,7 @@ function StatusRow({ icon, message, children }) {
   return (
     <View aria-live="polite" style={styles.row}>
       <Icon name={icon} size={sizes.iconSmall} color="onSurfaceVariant" />
-      <AppText variant="caption" color="onSurfaceVariant" style={styles.message}>
-        {message}
-      </AppText>
+      <Caption style={styles.message}>{message}</Caption>
       {children}
     </View>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ContractChoice } from './ContractChoice';
 import { describePayRules } from './describePayRules';
 import { RuleOverridesSheet } from './RuleOverridesSheet';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
@@ -55,9 +55,7 @@ export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onCl
             />
           ))}
         </View>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('payRules.disclaimer')}
-        </AppText>
+        <Caption>{t('payRules.disclaimer')}</Caption>
         <Button label={t('common.done')} onPress={onClose} />
       </Sheet>
       {isEditing && (

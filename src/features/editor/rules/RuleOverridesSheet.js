@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getContractRules, getRuleValues, rulesSchema } from './ruleOverridesForm';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
@@ -78,11 +78,7 @@ function IntegerField({ name, unit, ...fieldProps }) {
       label={t(`payRules.overrides.fields.${name}`)}
       inputMode="numeric"
       selectTextOnFocus
-      trailing={
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.unit}>
-          {t(`payRules.overrides.units.${unit}`)}
-        </AppText>
-      }
+      trailing={<Caption style={styles.unit}>{t(`payRules.overrides.units.${unit}`)}</Caption>}
       {...fieldProps}
     />
   );

@@ -11,7 +11,7 @@ import { VoucherCard } from './VoucherCard';
 import { formatDuration } from '../../../common/pay/formatDuration';
 import { PayLineList } from '../../../common/pay/PayLineList';
 import { TimesSheet } from '../../../common/times/TimesSheet';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -98,9 +98,9 @@ export function PayEditor({ savedDay, ...headerProps }) {
       <LongMealBanner day={day} onEdit={editTimes} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />
       {check && <ExpectedDateCard control={form.control} check={check} />}
-      <AppText variant="caption" color="onSurfaceVariant" align="center">
+      <Caption align="center">
         {t('pay.disclaimer', { contract: t(`common.contracts.${shoot.contractType}`) })}
-      </AppText>
+      </Caption>
       {selectedLine && (
         <EditLineSheet line={selectedLine} draft={draft} onClose={() => setSelectedLine(null)} />
       )}

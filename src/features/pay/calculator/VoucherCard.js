@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listVoucherFigures, listVoucherNotes } from './describeVoucher';
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { EditButton } from '../../../components/EditButton';
@@ -25,9 +25,7 @@ export function VoucherCard({ day, onEdit }) {
           <AppText role="heading" variant="bodyStrong">
             {t('pay.voucher.title')}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {listVoucherNotes(shoot).join('\n')}
-          </AppText>
+          <Caption>{listVoucherNotes(shoot).join('\n')}</Caption>
         </View>
         {onEdit && <EditButton aria-label={t('payClock.times.edit')} onPress={onEdit} />}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { FollowUpSheet } from './FollowUpSheet';
-import { AppText } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { DeleteButton } from '../../../components/DeleteButton';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
@@ -87,9 +87,9 @@ function FollowUpRow({ followUp, today, onPress }) {
       title={t(`payments.followUps.summaries.${followUp.method}`, { recipient })}
       subtitle={followUp.note}
       trailing={
-        <AppText variant="caption" color="onSurfaceVariant">
+        <Caption>
           {formatShortDate(getDateInZone(Date.parse(followUp.at), getTimeZone()), today)}
-        </AppText>
+        </Caption>
       }
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Skeleton } from '../../../components/Skeleton';
@@ -80,12 +80,8 @@ function WeatherForecast({ shoot: { date, lat, lng } }) {
       <AppText variant="screenTitle" style={styles.heading}>
         {t('shoots.weather.temperature', { degrees: forecast.highFahrenheit })}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t(`shoots.weather.conditions.${forecast.condition}`)}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('shoots.weather.details', { ...forecast, context: forecast.condition })}
-      </AppText>
+      <Caption>{t(`shoots.weather.conditions.${forecast.condition}`)}</Caption>
+      <Caption>{t('shoots.weather.details', { ...forecast, context: forecast.condition })}</Caption>
     </View>
   );
 }
@@ -98,9 +94,7 @@ function WeatherNotice({ icon = 'partly-sunny-outline', message, children }) {
       <AppText variant="bodyStrong" style={styles.heading}>
         {t('shoots.weather.title')}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {message}
-      </AppText>
+      <Caption>{message}</Caption>
       {children}
     </View>
   );
