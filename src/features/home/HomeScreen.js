@@ -15,7 +15,7 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { selectDays, selectGoalSummary } from '../../store/selectors';
 import { sizes } from '../../theme';
-import { SetupCard } from '../editor/setup/SetupCard';
+import { SetupCard } from '../editor/SetupForms';
 
 export function HomeScreen() {
   const { colors } = useTheme();

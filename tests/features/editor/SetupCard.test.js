@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { chooseOption } from './support';
-import { SetupCard } from '../../../src/features/editor/setup/SetupCard';
+import { SetupCard } from '../../../src/features/editor/SetupForms';
 import { pressButton, selectRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderApp';
 

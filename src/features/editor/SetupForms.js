@@ -2,17 +2,17 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SetupFields, useSetupForm } from './SetupFields';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { AvailableWidthContext } from '../../../components/layout/useBreakpoints';
-import { useSave } from '../../../components/overlay/useSave';
-import { Touchable } from '../../../components/Touchable';
-import { useStore } from '../../../hooks/useStore';
-import { selectProfile } from '../../../store/selectors';
-import { sizes, spacing } from '../../../theme';
+import { SetupFields, useSetupForm } from './setup/SetupFields';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { AvailableWidthContext } from '../../components/layout/useBreakpoints';
+import { useSave } from '../../components/overlay/useSave';
+import { Touchable } from '../../components/Touchable';
+import { useStore } from '../../hooks/useStore';
+import { selectProfile } from '../../store/selectors';
+import { sizes, spacing } from '../../theme';
 
 /** Asks for the defaults of new shoots, until the actor answers or dismisses it on any device. */
 export function SetupCard() {
