@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildLaterDaysQuestion, buildRenameQuestion, ScopeSheet } from './ScopeSheet';
 import { ShootEditor } from './ShootEditor';
 import { createEditResolver, getFormValues } from './shootForm';
 import { useAutofill } from './useAutofill';
 import { useRecordForm, useRetainedSelector } from '../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/overlay/Sheet';
 import { buildEditedShoot } from '../../domain/shoots/buildDraftShoot';
 import { planShootEdit } from '../../domain/shoots/shootEdit';
 import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
+import { i18n } from '../../i18n';
 import { selectDay, selectProductionShoots } from '../../store/selectors';
 
 export function EditShootScreen({ shootId }) {
@@ -78,5 +81,45 @@ function EditShootForm({ day }) {
       />
       {question && <ScopeSheet key={question.title} {...question} />}
     </>
+  );
+}
+
+function buildQuestion(name, values) {
+  return {
+    title: i18n.t(`editor.scope.${name}.title`),
+    message: i18n.t(`editor.scope.${name}.message`, values),
+    confirmLabel: i18n.t(`editor.scope.${name}.confirm`, values),
+  };
+}
+
+function buildRenameQuestion(savedProduction, production, shootCount) {
+  const titles = { savedTitle: savedProduction.title, newTitle: production.title };
+  return buildQuestion('rename', { ...titles, count: shootCount });
+}
+
+/** @param {string[]} changedTerms From `planShootEdit`. */
+function buildLaterDaysQuestion({ title }, changedTerms, dayCount) {
+  const names = changedTerms.map((term) => i18n.t(`editor.scope.laterDays.terms.${term}`));
+  const [first, second, third] = names;
+  const terms = i18n.t(`editor.scope.laterDays.lists.${names.length}`, { first, second, third });
+  return buildQuestion('laterDays', { title, terms, count: dayCount });
+}
+
+/**
+ * Asks whether a change applies to other days of the production or only to the edited one.
+ * @param {{ onAnswer: (scope: 'all' | 'one' | null) => void }} props Closing the sheet gives null.
+ */
+function ScopeSheet({ title, message, confirmLabel, onAnswer }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={() => onAnswer(null)}>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+      <Button label={confirmLabel} onPress={() => onAnswer('all')} />
+      <Button
+        variant="secondary"
+        label={t('editor.scope.thisShoot')}
+        onPress={() => onAnswer('one')}
+      />
+    </Sheet>
   );
 }

@@ -2,17 +2,56 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SetupFields, useSetupForm } from './setup/SetupFields';
+import { zRoleType, zUnionStatus } from '../../api/schemas';
+import { useRecordForm } from '../../common/forms/useRecordForm';
+import { StateField } from '../../common/states/StateField';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ChipField } from '../../components/form/ChipField';
+import { FormSheet } from '../../components/form/FormSheet';
 import { Icon } from '../../components/Icon';
 import { AvailableWidthContext } from '../../components/layout/useBreakpoints';
 import { useSave } from '../../components/overlay/useSave';
 import { Touchable } from '../../components/Touchable';
 import { useStore } from '../../hooks/useStore';
+import { translateOptions } from '../../i18n/translateOptions';
 import { selectProfile } from '../../store/selectors';
 import { sizes, spacing } from '../../theme';
+
+/** Returns the `form` of `SetupFields`, and `saveAnswers`, which also hides the card on Home. */
+function useSetupForm() {
+  const { form, saveEdit } = useRecordForm('profiles', useStore(selectProfile), {
+    getValues: ({ defaultRoleType, unionStatus, workState }) => ({
+      defaultRoleType,
+      unionStatus,
+      workState,
+    }),
+  });
+  const saveAnswers = (answers) => saveEdit({ ...answers, isSetupDismissed: true });
+  return { form, saveAnswers };
+}
+
+function SetupFields({ control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChipField
+        control={control}
+        name="defaultRoleType"
+        label={t('editor.role')}
+        options={translateOptions('common.roles', zRoleType.options)}
+      />
+      <ChipField
+        control={control}
+        name="unionStatus"
+        label={t('editor.setup.union')}
+        options={translateOptions('common.contracts', zUnionStatus.options)}
+      />
+      <StateField control={control} name="workState" label={t('editor.setup.state')} />
+    </>
+  );
+}
 
 /** Asks for the defaults of new shoots, until the actor answers or dismisses it on any device. */
 export function SetupCard() {
@@ -58,6 +97,22 @@ export function SetupCard() {
         style={styles.saveButton}
       />
     </Card>
+  );
+}
+
+export function SetupSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { form, saveAnswers } = useSetupForm();
+  return (
+    <FormSheet
+      title={t('editor.setup.title')}
+      subtitle={t('editor.setup.message')}
+      form={form}
+      onSave={saveAnswers}
+      onClose={onClose}
+    >
+      <SetupFields control={form.control} />
+    </FormSheet>
   );
 }
 

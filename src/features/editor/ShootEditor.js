@@ -8,7 +8,7 @@ import { PayrollRow } from './details/PayrollRow';
 import { LiveTotal } from './LiveTotal';
 import { ProductionPicker } from './production/ProductionPicker';
 import { RateCard } from './rules/RateCard';
-import { useDraftShoot } from './useDraftShoot';
+import { choicesSchema, rateSchema } from './shootForm';
 import { zRoleType } from '../../api/schemas';
 import { TIME_FIELD_NAMES } from '../../common/times/ShootTimeFields';
 import { Banner } from '../../components/Banner';
@@ -21,10 +21,17 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { useScrollToError } from '../../components/form/useScrollToError';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { RowGroup } from '../../components/RowGroup';
+import { resolvePayRules } from '../../domain/pay/payRules';
 import { isPaidDay } from '../../domain/payments/checkStatus';
+import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { isPastBooking } from '../../domain/shoots/booking';
+import { NO_PIN, resolveZoneFields } from '../../domain/shoots/shootLocation';
+import { pickShootTimes } from '../../domain/times/shootTimes';
+import { parseCoordinates } from '../../domain/zone/coordinates';
+import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { translateOptions } from '../../i18n/translateOptions';
+import { selectProfile, selectRates } from '../../store/selectors';
 import { spacing } from '../../theme';
 
 const FIELD_NAMES_BY_SECTION = {
@@ -34,6 +41,30 @@ const FIELD_NAMES_BY_SECTION = {
   payment: ['paidDate'],
   details: ['locationLabel', 'coordinates', 'production', 'notes'],
 };
+
+/**
+ * Returns the shoot that the form's current values describe. Its times may be invalid, and its
+ * `rateCents` is null while the typed rate is invalid.
+ * @param {?object} savedShoot Null for a new shoot.
+ */
+function useDraftShoot(control, savedShoot) {
+  const values = useWatch({ control });
+  const rates = useStore(selectRates);
+  const profile = useStore(selectProfile);
+  const { rateUnit, guaranteedHours } = values;
+  const shoot = {
+    ...(savedShoot ?? RECORD_DEFAULTS.shoots),
+    ...choicesSchema.parse(values),
+    ...pickShootTimes(values),
+    ...(rateSchema.safeParse(values).data ?? { rateCents: null, rateUnit, guaranteedHours }),
+    ...(parseCoordinates(values.coordinates).coordinates ?? NO_PIN),
+  };
+  return {
+    ...shoot,
+    ...resolveZoneFields(shoot, savedShoot, { rates, profile }),
+    payRules: resolvePayRules(rates, shoot, savedShoot),
+  };
+}
 
 /**
  * The form of a new or saved shoot. Other props go to `FormScreen`.

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { describeCall, describeCallDate } from '../../common/shoots/describeCall';
+import { describeCall, describeCallDate } from '../../common/shoots/describeShoot';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { Chip } from '../../components/Chip';

@@ -2,24 +2,32 @@ import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EarnedCard } from './EarnedCard';
 import { PRODUCTION_LISTS } from './productionLists';
+import { selectProductionTotals } from './productionSelectors';
 import { ProductionSheet } from './ProductionSheet';
-import { TermsCard } from './TermsCard';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
+import { describeRate } from '../../common/rates/describeRate';
 import { Button } from '../../components/Button';
 import { EditButton } from '../../components/EditButton';
 import { IconCircle } from '../../components/IconCircle';
+import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SegmentBar } from '../../components/SegmentBar';
 import { TextButton } from '../../components/TextButton';
+import { formatMoney } from '../../domain/money';
+import { hasRuleOverrides } from '../../domain/shoots/payTerms';
+import { findTermsShoot } from '../../domain/shoots/shootDefaults';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectPayrollDelay, selectProductionShoots } from '../../store/selectors';
 import { ProductionContactsSection } from '../contacts/ProductionContactsSection';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -60,6 +68,74 @@ export function ProductionScreen({ productionId }) {
       <ListPreview productionId={productionId} listName="files" />
       {isEditing && <ProductionSheet production={production} onClose={() => setIsEditing(false)} />}
     </ScrollScreen>
+  );
+}
+
+function EarnedCard({ productionId }) {
+  const { t } = useTranslation();
+  const { dayCount, paidCents, owedCents, isEstimate } = useClockSelector((state, clock) =>
+    selectProductionTotals(state, clock, productionId),
+  );
+  const label = t('production.earned', { count: dayCount });
+  const paid = formatMoney(paidCents);
+  const owed = formatMoney(owedCents);
+
+  return (
+    <KeyCard>
+      <KeyAmount label={isEstimate ? t('production.withEstimates', { label }) : label}>
+        {formatMoney(paidCents + owedCents)}
+      </KeyAmount>
+      {paidCents + owedCents > 0 && (
+        <>
+          <SegmentBar
+            label={t('production.chart', { paid, owed })}
+            segments={[
+              { value: paidCents, color: 'chartSuccess' },
+              { value: owedCents, color: 'primary' },
+            ]}
+          />
+          <KeyFigures
+            figures={[
+              { label: t('payments.status.paid'), value: paid, color: 'chartSuccess' },
+              {
+                label: t('production.owed'),
+                value: owed,
+                color: owedCents > 0 ? 'inverseAccent' : 'onSurfaceInverse',
+              },
+            ]}
+          />
+        </>
+      )}
+    </KeyCard>
+  );
+}
+
+/** Shows the rate and rules of the production's latest regular shoot, and its payroll delay. */
+function TermsCard({ production, onEdit }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const shoot = useStore((state) => findTermsShoot(selectProductionShoots(state, production.id)));
+  const { delayDays, source } = useStore((state) => selectPayrollDelay(state, production, today));
+
+  return (
+    <RowGroup>
+      {shoot && (
+        <ListRow
+          leading={<IconCircle icon="cash-outline" tone="success" />}
+          title={joinDetails([describeRate(shoot), t(`common.roles.${shoot.roleType}`)])}
+          subtitle={joinDetails([
+            t(`common.contracts.${shoot.contractType}`),
+            hasRuleOverrides(shoot) && t('production.ownRules'),
+          ])}
+        />
+      )}
+      <ListRow
+        leading={<IconCircle icon="business-outline" tone="info" />}
+        title={production.payrollCompany ?? t('production.addPayrollCompany')}
+        subtitle={t(`production.delays.${source}`, { count: delayDays })}
+        onPress={onEdit}
+      />
+    </RowGroup>
   );
 }
 

@@ -11,7 +11,7 @@ import { getStateName } from '../../domain/usStates';
 import { useStore } from '../../hooks/useStore';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectProfile } from '../../store/selectors';
-import { SetupSheet } from '../editor/setup/SetupSheet';
+import { SetupSheet } from '../editor/SetupForms';
 import { CommissionRatesRow } from '../expenses/CommissionRatesRow';
 
 export function PaySection() {

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DirectionsButton } from './DirectionsButton';
-import { describeCall, describeCallDate } from '../../common/shoots/describeCall';
-import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import {
+  describeCall,
+  describeCallDate,
+  describeRoleAndLocation,
+} from '../../common/shoots/describeShoot';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayTimesRow } from './DayTimesRow';
-import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
-import { TimesSheet } from '../../../common/times/TimesSheet';
+import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { KeyAmount, KeyCard } from '../../../components/KeyCard';
@@ -19,7 +18,6 @@ import { sumBy } from '../../../domain/collections';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { filterBookedDays } from '../../../domain/shoots/booking';
-import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -33,22 +31,9 @@ export function DayListScreen({ productionId, startDate, endDate }) {
   return (
     <>
       {days.length === 0 ? <NotFoundScreen /> : <DayList days={days} onOpenSheet={setDraft} />}
-      {draft && <DraftTimesSheet {...draft} onClose={() => setDraft(null)} />}
+      {draft && <DayTimesSheet {...draft} onClose={() => setDraft(null)} />}
     </>
   );
-}
-
-/** Edits the times of `initialShoot`, starting from its row's unsaved `changes`. */
-function DraftTimesSheet({ initialShoot, changes, onClose }) {
-  const { saveTimesEdit } = useActions();
-  const shoot = useRetainedSelector((state) => state.shoots[initialShoot.id]) ?? initialShoot;
-
-  function saveTimes(times) {
-    const edit = { collection: 'shoots', initialRecord: shoot, fields: { ...changes, ...times } };
-    return saveTimesEdit(edit, { isConfirmed: true });
-  }
-
-  return <TimesSheet shoot={{ ...shoot, ...changes }} onSave={saveTimes} onClose={onClose} />;
 }
 
 function DayList({ days, onOpenSheet }) {
@@ -81,11 +66,7 @@ function DayList({ days, onOpenSheet }) {
           getItemKey={({ shoot }) => shoot.id}
           // The key stops the list from recycling one day's form for another.
           renderItem={(day) => (
-            <DayTimesRow
-              key={day.shoot.id}
-              day={day}
-              onOpenSheet={(changes) => onOpenSheet({ initialShoot: day.shoot, changes })}
-            />
+            <DayTimesRow key={day.shoot.id} day={day} onOpenSheet={onOpenSheet} />
           )}
           header={summary}
         />

@@ -55,7 +55,7 @@ export function DayTimesRow({ day, onOpenSheet }) {
     const { changes, needsConfirmation } = planTimeEdit(shoot, time);
     if (needsConfirmation) {
       form.reset(savedTimes);
-      onOpenSheet(changes);
+      onOpenSheet({ shoot, draftTimes: changes });
     } else if (!(await saveChange(() => updateShoot(shoot.id, changes)))) {
       form.reset(savedTimes);
     }
@@ -68,7 +68,7 @@ export function DayTimesRow({ day, onOpenSheet }) {
         subtitle={describeTimes(shoot, pay)}
         trailing={<RowAmount amountCents={pay.grossCents} />}
         hasChevron
-        onPress={() => onOpenSheet({})}
+        onPress={() => onOpenSheet({ shoot, draftTimes: {} })}
       />
       <View style={styles.fields}>
         <EqualRow>

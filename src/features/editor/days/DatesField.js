@@ -3,14 +3,17 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarSheet } from './CalendarSheet';
 import { listWeekDates, WeekStrip } from './WeekStrip';
 import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
 import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { FieldError } from '../../../components/form/FieldError';
+import { Sheet } from '../../../components/overlay/Sheet';
 import { useServices } from '../../../context/ServicesContext';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
+import { getMonth } from '../../../domain/dates';
 import { MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -115,6 +118,37 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
         />
       )}
     </View>
+  );
+}
+
+function CalendarSheet({
+  initialDate,
+  dateCount,
+  errorMessage,
+  getCellProps,
+  onPressDate,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [month, setMonth] = useState(getMonth(initialDate));
+  return (
+    <Sheet
+      title={t('editor.days.calendar')}
+      subtitle={t('editor.days.busyLegend')}
+      onClose={onClose}
+    >
+      <MonthGrid
+        month={month}
+        today={today}
+        caption={t('editor.days.selectedCount', { count: dateCount })}
+        getCellProps={getCellProps}
+        onChangeMonth={setMonth}
+        onPressDate={onPressDate}
+      />
+      <FieldError message={errorMessage} />
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
   );
 }
 

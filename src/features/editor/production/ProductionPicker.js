@@ -1,11 +1,19 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
-import { CopyFromChips } from './CopyFromChips';
 import { ProductionSuggestions } from './ProductionSuggestions';
+import { Caption } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { ChipScroller } from '../../../components/ChipScroller';
 import { TextField } from '../../../components/form/TextField';
+import { useStore } from '../../../hooks/useStore';
+import { useToday } from '../../../hooks/useToday';
+import { selectNearestProductions } from '../editorSelectors';
+
+const MAX_CHIP_COUNT = 8;
+const MAX_CHIP_WIDTH = 220;
 
 /** The title field. Shows suggestions during a search, and otherwise recent productions to copy. */
 export function ProductionPicker({ control, autofill, isNew }) {
@@ -59,5 +67,37 @@ export function ProductionPicker({ control, autofill, isNew }) {
         <CopyFromChips selectedId={autofill.production?.id} onSelect={copyProduction} />
       )}
     </>
+  );
+}
+
+function CopyFromChips({ selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  const pastProductions = useStore((state) => selectNearestProductions(state, today));
+
+  function renderChip({ production }) {
+    const { id, title } = production;
+    return (
+      <View key={id} style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}>
+        <Chip
+          label={title}
+          aria-label={t('editor.production.copyFromLabel', { title })}
+          icon={id === selectedId ? 'checkmark' : 'copy-outline'}
+          tone="primary"
+          onPress={() => onSelect(production)}
+        />
+      </View>
+    );
+  }
+
+  if (pastProductions.length === 0) {
+    return null;
+  }
+  return (
+    <ChipScroller>
+      <Caption aria-hidden>{t('editor.production.copyFrom')}</Caption>
+      {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
+    </ChipScroller>
   );
 }
