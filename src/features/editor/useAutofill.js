@@ -10,7 +10,7 @@ import { normalizeText } from '../../domain/text';
 import { parseCoordinates } from '../../domain/zone/coordinates';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { selectProductionByTitle } from '../../store/selectors';
+import { selectProductionLookup } from '../../store/selectors';
 
 const SET_VALUE_OPTIONS = { shouldDirty: true };
 const RATE_FIELD_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
@@ -74,7 +74,8 @@ export function useAutofill(form, options) {
     const values = form.getValues();
     const { title } = values.production;
     const enteredNames = enteredNamesRef.current;
-    const matchingProduction = selectProductionByTitle(store.getState(), title) ?? savedProduction;
+    const matchingProduction =
+      selectProductionLookup(store.getState()).findByTitle(title) ?? savedProduction;
     const shoot = buildDefaultShoot(values, matchingProduction);
     const details = { ...matchingProduction, ...getCreditDetails(creditRef.current, title) };
     const defaults = {

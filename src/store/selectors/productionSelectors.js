@@ -11,11 +11,6 @@ export const selectProductionLookup = createSelector(
   (productions, shoots, payments) => createProductionLookup({ productions, shoots, payments }),
 );
 
-/** Returns the production with `title`, ignoring case, accents and spacing, or null. */
-export function selectProductionByTitle(state, title) {
-  return selectProductionLookup(state).findByTitle(title);
-}
-
 /**
  * Returns `{ production, days, shoots, searchText }` per production that has a shoot. The list and
  * each one's days and shoots are in descending date order.

@@ -18,7 +18,7 @@ import {
   selectDatedPayments,
   selectDaysById,
   selectLedger,
-  selectProductionByTitle,
+  selectProductionLookup,
 } from '../../../store/selectors';
 
 function buildQuestion(key, values) {
@@ -86,7 +86,7 @@ export function usePaymentForm(payment, initialTitle) {
       return [];
     }
     if (productionTitle) {
-      draft.productionId = selectProductionByTitle(state, productionTitle)?.id;
+      draft.productionId = selectProductionLookup(state).findByTitle(productionTitle)?.id;
     }
     const similarPayments = listSimilarPayments(draft, datedPayments);
     const check = selectLedger(state).getCheck(draft);

@@ -1,4 +1,4 @@
-import { listLaterDayChanges } from '../../../src/domain/shoots/laterDays';
+import { listLaterDayChanges } from '../../../src/domain/shoots/shootEdit';
 import { buildShoot } from '../../support/factories';
 
 const savedShoot = buildShoot({ date: '2027-01-12' });
