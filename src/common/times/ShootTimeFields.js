@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { ExtraTimeFields } from './ExtraTimeFields';
 import { MealList } from './MealList';
 import { OccurrenceField } from './OccurrenceField';
-import { TimeZoneBanner } from './TimeZoneBanner';
+import { formatTimeZone, useTimeZoneLabel } from './useTimeZoneLabel';
+import { Banner } from '../../components/Banner';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { EqualRow } from '../../components/layout/EqualRow';
-import { addClockMinutes } from '../../domain/dates';
+import { useServices } from '../../context/ServicesContext';
+import { addClockMinutes, isKnownTimeZone } from '../../domain/dates';
 import { getTimeInputs } from '../../domain/pay/contracts';
 import { BASE_DAY_MINUTES } from '../../domain/pay/dayRate';
 import { markPlannedTimes } from '../../domain/times/plannedTimes';
@@ -96,6 +98,36 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
         <ExtraTimeFields control={control} hasTravel={hasTravel} hasChangeOut={hasChangeOut} />
       )}
     </View>
+  );
+}
+
+/**
+ * Offers to replace an unknown time zone with the device's zone.
+ * @param {{ showsOtherZone: boolean }} props Also renders for a known zone that differs from it.
+ */
+function TimeZoneBanner({ form, showsOtherZone, onChange }) {
+  const { t } = useTranslation();
+  const { getTimeZone } = useServices();
+  const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const zone = useTimeZoneLabel({ timeZone });
+  const isKnown = isKnownTimeZone(timeZone);
+  if (zone === null || (isKnown && !showsOtherZone)) {
+    return null;
+  }
+
+  function selectDeviceZone() {
+    form.setValue('timeZone', getTimeZone(), { shouldDirty: true });
+    onChange();
+  }
+
+  const label = t('times.zone.useDevice', { zone: formatTimeZone(getTimeZone()) });
+  return (
+    <Banner
+      tone={isKnown ? 'info' : 'error'}
+      icon="globe-outline"
+      message={isKnown ? t('times.zone.notice', { zone }) : t('times.errors.unknown_time_zone')}
+      actions={[{ label, onPress: selectDeviceZone }]}
+    />
   );
 }
 

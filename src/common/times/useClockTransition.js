@@ -10,7 +10,10 @@ import {
   wrapShoot,
 } from '../../domain/clock/clockTransitions';
 import { MAX_MEAL_COUNT } from '../../domain/limits';
+import { isPaidDay } from '../../domain/payments/checkStatus';
+import { isRecentlyWrapped } from '../../domain/shoots/shootStatus';
 import { useActions } from '../../hooks/useActions';
+import { useClockSelector } from '../../hooks/useClockSelector';
 
 const TRANSITIONS_BY_ACTION_NAME = { recordCheckIn, startMeal, endMeal, wrapShoot, undoWrap };
 
@@ -33,4 +36,12 @@ export function useClockTransition(shoot) {
     }
     return saveChange(() => actions[name](shoot.id));
   };
+}
+
+/** Returns the handler of Undo wrap until an hour after an unpaid Day's wrap, and otherwise null. */
+export function useUndoWrap(day) {
+  const { shoot } = day;
+  const runTransition = useClockTransition(shoot);
+  const isRecent = useClockSelector((_state, clock) => isRecentlyWrapped(shoot, clock));
+  return isRecent && !isPaidDay(day) ? () => runTransition('undoWrap') : null;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClockReading } from './ClockReading';
 import { describePayTotal } from '../../common/pay/describePayTotal';
-import { useUndoWrap } from '../../common/times/useUndoWrap';
+import { useUndoWrap } from '../../common/times/useClockTransition';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { formatClockTime } from '../../domain/dateFormat';

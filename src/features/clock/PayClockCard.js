@@ -1,24 +1,30 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ClockHeader } from './ClockHeader';
 import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
+import { TodayBadge } from './TodayBadge';
+import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { KeyCard } from '../../components/KeyCard';
+import { SpreadRow } from '../../components/layout/SpreadRow';
+import { Touchable } from '../../components/Touchable';
+import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
 import { hasActualWrap } from '../../domain/times/plannedTimes';
-import { useStore } from '../../hooks/useStore';
-import { selectDay } from '../../store/selectors';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
+import { sizes, spacing } from '../../theme';
 
 /**
  * The live pay of one of today's shoots.
  * @param {{ hasTitle?: boolean }} props For use outside the shoot's own screen: the card then names
  *   the production and links to the shoot.
  */
-export function PayClockCard({ shootId, hasTitle = false }) {
+export function PayClockCard({ day, hasTitle = false }) {
   const { t } = useTranslation();
-  const day = useStore((state) => selectDay(state, shootId));
-  if (!day) {
-    return null;
-  }
   const { shoot, production } = day;
   return (
     <KeyCard role="group" aria-label={t('payClock.label')}>
@@ -31,3 +37,49 @@ export function PayClockCard({ shootId, hasTitle = false }) {
     </KeyCard>
   );
 }
+
+/** The status badge and call time, and unless `title` is null, a link to the shoot. */
+function ClockHeader({ shoot, title }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const zoneLabel = useTimeZoneLabel(shoot);
+  const callDetails = joinDetails([
+    shoot.date !== today && formatWeekdayDate(shoot.date),
+    shoot.callTime && t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
+    zoneLabel,
+  ]);
+  return (
+    <View style={styles.header}>
+      <SpreadRow>
+        <TodayBadge shoot={shoot} />
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {callDetails}
+        </AppText>
+      </SpreadRow>
+      {title !== null && (
+        <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText variant="sectionTitle" color="onSurfaceInverse" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="onSurfaceInverseVariant" numberOfLines={2}>
+              {describeRoleAndLocation(shoot)}
+            </AppText>
+          </View>
+          <Icon name="chevron-forward" color="onSurfaceInverseVariant" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, marginBottom: -spacing.xxs },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

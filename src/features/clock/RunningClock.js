@@ -1,17 +1,18 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ClockButtons } from './ClockButtons';
 import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
 import { DayTotal } from './DayTotal';
 import { formatDuration } from '../../common/pay/formatDuration';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
+import { useClockTransition } from '../../common/times/useClockTransition';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useOpenSheet } from '../../components/overlay/SheetProvider';
-import { getPayClock } from '../../domain/clock/payClock';
+import { getPayClock, hasArrived } from '../../domain/clock/payClock';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getCheckInTime } from '../../domain/times/shootTimes';
@@ -118,5 +119,48 @@ function TierBadge({ timeline }) {
       tone={factor === 1 ? 'inverse' : 'inverseAccent'}
       label={factor > 1 ? t('payClock.tierWithFactor', { tier, factor }) : tier}
     />
+  );
+}
+
+/** The transitions that `phase` allows. The likeliest next one is the primary button. */
+function ClockButtons({ shoot, payClock }) {
+  const { phase } = payClock;
+  const { t } = useTranslation();
+  const runTransition = useClockTransition(shoot);
+  const isPresent = hasArrived(shoot, payClock);
+  const isOnMeal = phase === 'meal';
+
+  async function wrapAndOpenCalculator() {
+    if (await runTransition('wrapShoot')) {
+      router.navigate(`/shoot/${shoot.id}/pay`);
+    }
+  }
+
+  return (
+    <>
+      {!isPresent && (
+        <Button
+          icon="checkmark-circle-outline"
+          label={t('payClock.actions.checkIn')}
+          onPress={() => runTransition('recordCheckIn')}
+        />
+      )}
+      {phase !== 'before_call' && (
+        <EqualRow>
+          <Button
+            variant={isOnMeal ? 'primary' : 'inverse'}
+            icon="restaurant-outline"
+            label={isOnMeal ? t('payClock.actions.endMeal') : t('payClock.actions.startMeal')}
+            onPress={() => runTransition(isOnMeal ? 'endMeal' : 'startMeal')}
+          />
+          <Button
+            variant={isPresent && !isOnMeal ? 'primary' : 'inverse'}
+            icon="flag-outline"
+            label={t('payClock.actions.wrap')}
+            onPress={wrapAndOpenCalculator}
+          />
+        </EqualRow>
+      )}
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { TodayBadge } from './TodayBadge';
 import { describePayTotal } from '../../common/pay/describePayTotal';
-import { useUndoWrap } from '../../common/times/useUndoWrap';
+import { useUndoWrap } from '../../common/times/useClockTransition';
 import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
@@ -14,17 +14,11 @@ import { TextButton } from '../../components/TextButton';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { useStore } from '../../hooks/useStore';
-import { selectDay } from '../../store/selectors';
 import { sizes, spacing } from '../../theme';
 
 /** Home's small card for a day that wrapped today. */
-export function WrappedDayCard({ shootId }) {
+export function WrappedDayCard({ day }) {
   const { t } = useTranslation();
-  const day = useStore((state) => selectDay(state, shootId));
-  if (!day?.shoot.wrapTime) {
-    return null;
-  }
   return (
     <Card role="group" aria-label={t('payClock.label')} style={styles.card}>
       <WrapHeader day={day} />
@@ -33,7 +27,7 @@ export function WrappedDayCard({ shootId }) {
         subtitle={describePayTotal(day)}
         trailing={<AppText variant="amount">{formatMoney(getDayPay(day).grossCents)}</AppText>}
         hasChevron
-        onPress={() => router.navigate(`/shoot/${shootId}`)}
+        onPress={() => router.navigate(`/shoot/${day.shoot.id}`)}
       />
     </Card>
   );

@@ -1,21 +1,34 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CurrentShoots } from './CurrentShoots';
 import { GoalPromptRow, GoalSummaryCard } from './GoalSummaryCard';
-import { HomeHeader } from './HomeHeader';
 import { Shortcuts } from './Shortcuts';
 import { SummaryCard } from './SummaryCard';
+import { ProfileAvatar } from '../../common/account/ProfileAvatar';
 import { Columns } from '../../components/layout/Columns';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { formatFullDate } from '../../domain/dateFormat';
+import { getClockTimeInZone } from '../../domain/dates';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { useToday } from '../../hooks/useToday';
 import { selectDays, selectGoalSummary } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { SetupCard } from '../editor/SetupForms';
+
+const MORNING_START = '04:00';
+const AFTERNOON_START = '12:00';
+const EVENING_START = '17:00';
 
 export function HomeScreen() {
   const { colors } = useTheme();
@@ -54,6 +67,31 @@ export function HomeScreen() {
         }
       />
     </ScrollScreen>
+  );
+}
+
+function getDayPeriod(clockTime) {
+  if (clockTime < MORNING_START || clockTime >= EVENING_START) {
+    return 'evening';
+  }
+  return clockTime < AFTERNOON_START ? 'morning' : 'afternoon';
+}
+
+function HomeHeader({ hasShoots }) {
+  const { t } = useTranslation();
+  const { getTimeZone } = useServices();
+  const today = useToday();
+  const dayPeriod = useClockValue((now) => getDayPeriod(getClockTimeInZone(now, getTimeZone())));
+  return (
+    <TabHeader
+      caption={formatFullDate(today)}
+      title={hasShoots ? t(`home.greetings.${dayPeriod}`) : t('home.welcome')}
+      action={
+        <Touchable aria-label={t('home.openProfile')} onPress={() => router.navigate('/profile')}>
+          <ProfileAvatar diameter={sizes.touchTarget} />
+        </Touchable>
+      }
+    />
   );
 }
 

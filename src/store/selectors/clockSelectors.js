@@ -3,6 +3,7 @@
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
 import { isDayNeedingTimes, isPaidDay } from '../../domain/payments/checkStatus';
+import { findDueHold, groupHolds } from '../../domain/shoots/holds';
 import {
   getActiveDateRange,
   hasOpenClock,
@@ -80,3 +81,16 @@ export const selectNextCallDay = createSelector(
   (days, openDays) =>
     days.find((day) => day.shoot.workType !== 'idle' && !openDays.includes(day)) ?? null,
 );
+
+/** See `groupHolds`. */
+export const selectHolds = createSelector([selectDays, selectToday], groupHolds);
+
+/** See `findDueHold`. */
+export const selectDueHold = createSelector([selectHolds, selectToday], findDueHold);
+
+/** Returns the Hold that contains a shoot, or undefined. */
+export function selectShootHold(state, clock, shootId) {
+  return selectHolds(state, clock).find(({ days }) =>
+    days.some(({ shoot }) => shoot.id === shootId),
+  );
+}

@@ -7,7 +7,6 @@ export * from './deviceSelectors';
 export * from './earningsSelectors';
 export * from './expenseSelectors';
 export * from './fileSelectors';
-export * from './holdSelectors';
 export * from './importSelectors';
 export * from './paymentSelectors';
 export * from './planningSelectors';

@@ -4,14 +4,21 @@ import { PLANNED_TIMES, renderHome, renderShootElement, WRAPPED_TIMES } from './
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { MAX_MEAL_COUNT } from '../../../src/domain/limits';
 import { PayClockCard } from '../../../src/features/clock/PayClockCard';
+import { useStore } from '../../../src/hooks/useStore';
+import { selectDay } from '../../../src/store/selectors';
 import { buildMealBreak } from '../../support/factories';
 import { advanceTime, pickDateTime, pressButton } from '../../support/interactions';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);
 
+function StoredPayClockCard({ shootId }) {
+  const day = useStore((state) => selectDay(state, shootId));
+  return <PayClockCard day={day} hasTitle />;
+}
+
 function renderClock(options) {
-  return renderShootElement((shootId) => <PayClockCard shootId={shootId} hasTitle />, options);
+  return renderShootElement((shootId) => <StoredPayClockCard shootId={shootId} />, options);
 }
 
 describe('PayClockCard before call', () => {

@@ -10,7 +10,7 @@ import { VoucherCard } from './VoucherCard';
 import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { PayLineList } from '../../../common/pay/PayLineList';
-import { useUndoWrap } from '../../../common/times/useUndoWrap';
+import { useUndoWrap } from '../../../common/times/useClockTransition';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { EqualRow } from '../../../components/layout/EqualRow';

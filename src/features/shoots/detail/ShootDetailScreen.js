@@ -2,36 +2,52 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancellationSheet } from './CancellationSheet';
+import { PastDaySections, UpcomingDaySections } from './DaySections';
+import { DayTotalCard } from './DayTotalCard';
+import { DeleteShootButton } from './DeleteShootButton';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
+import { describeWorkDates } from '../../../common/payments/describeCheck';
 import { describeDateAndRole } from '../../../common/shoots/describeShoot';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EditButton } from '../../../components/EditButton';
+import { IconCircle } from '../../../components/IconCircle';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { ListRow } from '../../../components/ListRow';
 import { useSave } from '../../../components/overlay/useSave';
+import { RowGroup } from '../../../components/RowGroup';
+import { formatShortDate } from '../../../domain/dateFormat';
+import { isPayableShoot } from '../../../domain/pay/cancellation';
+import { getDayPay } from '../../../domain/pay/dayPay';
 import { hasFinalPay } from '../../../domain/payments/checkStatus';
 import { getDirectionsDestination } from '../../../domain/shoots/directions';
 import { isReleasedHold } from '../../../domain/shoots/holds';
-import { getShootStatus, isTodayShoot, isUpcomingShoot } from '../../../domain/shoots/shootStatus';
+import {
+  getShootStatus,
+  isTodayShoot,
+  isUpcomingShoot,
+  isWorkedShoot,
+} from '../../../domain/shoots/shootStatus';
 import { useActions } from '../../../hooks/useActions';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { selectDay } from '../../../store/selectors';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { selectDay, selectOwedCheck, selectShootHold } from '../../../store/selectors';
 import { AddToCalendarButton } from '../../calendar/AddToCalendarButton';
+import { DayTimesCard } from '../../clock/DayTimesCard';
+import { PayClockCard } from '../../clock/PayClockCard';
 import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
+import { CallCard } from '../CallCard';
 import { DirectionsButton } from '../DirectionsButton';
-import { CancellationSheet } from './CancellationSheet';
-import { DayCheckRow } from './DayCheckRow';
-import { DayOverview } from './DayOverview';
-import { PastDaySections, UpcomingDaySections } from './DaySections';
-import { DeleteShootButton } from './DeleteShootButton';
+import { HoldCard } from '../holds/HoldCard';
 
 export function ShootDetailScreen({ shootId }) {
   const { deleteShoot } = useActions();
@@ -120,7 +136,7 @@ function ShootDetail({ day, onDelete }) {
       {shoot.isCanceled && (
         <CanceledBanner shoot={shoot} onChangePay={() => setIsCanceling(true)} />
       )}
-      <DayOverview day={day} />
+      <DayOverview day={day} hasClock={hasClock} />
       {isUpcoming && hasClock && directionsButton}
       <PaySuggestions day={day} />
       <DayCheckRow day={day} />
@@ -168,4 +184,55 @@ function CanceledBanner({ shoot, onChangePay }) {
       };
 
   return <Banner tone="plain" icon="close-circle" {...bannerProps} />;
+}
+
+/** The first cards of a shoot's screen: its hold, pay clock, call or total. */
+function DayOverview({ day, hasClock }) {
+  const { shoot } = day;
+  const hold = useClockSelector((state, clock) => selectShootHold(state, clock, shoot.id));
+  const isWorked = useClockSelector((_state, clock) => isWorkedShoot(shoot, clock));
+
+  if (hold) {
+    return <HoldCard hold={hold} />;
+  }
+  if (shoot.isCanceled) {
+    return isPayableShoot(shoot) && <DayTotalCard day={day} />;
+  }
+  if (shoot.workType === 'idle' || (isWorked && !hasClock)) {
+    return <DayTotalCard day={day} />;
+  }
+  const hasTimes = shoot.callTime !== null || getDayPay(day).basis === 'invalid';
+  return (
+    <>
+      {hasClock ? <PayClockCard day={day} /> : <CallCard day={day} />}
+      {(hasClock || hasTimes) && <DayTimesCard shootId={shoot.id} />}
+    </>
+  );
+}
+
+/** Opens the check that pays a worked Day. It renders nothing for a day that is owed nothing yet. */
+function DayCheckRow({ day: { shoot, production, payments } }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const check = useClockSelector((state, clock) => selectOwedCheck(state, clock, shoot.id));
+  const payment = payments.at(-1);
+
+  if (!check && !payment) {
+    return null;
+  }
+  const dates = payment
+    ? t('shoots.detail.checkReceived', { date: formatShortDate(payment.receivedDate, today) })
+    : t('shoots.detail.checkWorkDates', { dates: describeWorkDates(check.days, today) });
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconCircle icon="wallet-outline" tone="info" />}
+        title={t('shoots.detail.check')}
+        subtitle={joinDetails([dates, payment?.payerName ?? production.payrollCompany])}
+        hasChevron
+        onPress={() => router.navigate(`/paycheck/${shoot.id}`)}
+      />
+    </RowGroup>
+  );
 }

@@ -1,14 +1,21 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ShootList } from './ShootList';
-import { ShootsHeader } from './ShootsHeader';
+import { SearchInput } from '../../../components/form/SearchInput';
+import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { TabHeader } from '../../../components/layout/TabHeader';
 import { useSave } from '../../../components/overlay/useSave';
+import { SearchButton } from '../../../components/SearchButton';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { selectDeviceValues } from '../../../store/selectors';
+import { spacing } from '../../../theme';
 import { MonthView } from '../month/MonthView';
 
+const VIEW_ICONS = { list: 'list-outline', month: 'calendar-outline' };
 const VIEW_SETTING = { name: 'views', id: 'shoots' };
 
 function selectShootsView(state) {
@@ -54,3 +61,48 @@ export function ShootsPane({ initialFilter, selectedId, onSelect }) {
     </ListScreen>
   );
 }
+
+/** @param {{ view: 'list' | 'month', query: ?string }} props A null `query` closes the search. */
+function ShootsHeader({ view, query, onChangeView, onChangeQuery }) {
+  const { t } = useTranslation();
+  const isSearchOpen = query !== null;
+  const otherView = view === 'month' ? 'list' : 'month';
+
+  const buttons = (
+    <>
+      <SearchButton
+        label={t('shoots.list.search')}
+        isOpen={isSearchOpen}
+        onPress={() => onChangeQuery(isSearchOpen ? null : '')}
+      />
+      {!isSearchOpen && (
+        <IconButton
+          icon={VIEW_ICONS[otherView]}
+          label={t(`shoots.list.views.${otherView}`)}
+          onPress={() => onChangeView(otherView)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View>
+      <TabHeader title={t('shoots.list.title')} action={buttons} />
+      {isSearchOpen && (
+        <View style={styles.search}>
+          <SearchInput
+            label={t('shoots.list.search')}
+            placeholder={t('shoots.list.searchPlaceholder')}
+            autoFocus
+            value={query}
+            onChangeText={onChangeQuery}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
