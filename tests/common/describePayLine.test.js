@@ -19,7 +19,7 @@ describe('describePayLine', () => {
     {
       lineId: 'base',
       shoot: { dayType: 'sixth_day' },
-      title: 'Day rate',
+      title: 'Day rate (sixth day)',
       caption: '$1,000.00 × 1.5',
     },
     {

@@ -155,7 +155,10 @@ export function describePayLine(line) {
       caption: i18n.t('pay.captions.noLongerCalculated'),
     };
   }
-  return line.id === 'base'
-    ? describeBaseLine(line.quantities)
-    : { title: getTitle(line), caption: getCaption(line) };
+  if (line.id !== 'base') {
+    return { title: getTitle(line), caption: getCaption(line) };
+  }
+  const { dayType } = line.quantities;
+  const { title, caption } = describeBaseLine(line.quantities);
+  return { title: dayType ? i18n.t(`pay.lines.${dayType}`, { title }) : title, caption };
 }

@@ -61,7 +61,14 @@ function priceBase(shoot, workday) {
 
 /** With a null `workday` the line pays the guaranteed hours. */
 export function calculateBaseLine(shoot, workday) {
-  return createPayLine({ id: 'base', kind: 'base', ...priceBase(shoot, workday) });
+  const { amountCents, quantities } = priceBase(shoot, workday);
+  const dayTypeFields = getDayFactor(shoot) > 1 && { dayType: shoot.dayType };
+  return createPayLine({
+    id: 'base',
+    kind: 'base',
+    amountCents,
+    quantities: { ...quantities, ...dayTypeFields },
+  });
 }
 
 export function calculateCancellationLine(shoot) {

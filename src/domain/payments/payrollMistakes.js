@@ -48,16 +48,19 @@ function hasPenaltySteps({ quantities, isEdited }) {
 }
 
 /**
- * Returns one Mistake for each sum of a subset of the day's meal penalties, with the fewest
- * penalties that reach it. Penalties of $25 and $35 give $0, $25, $35 and $60.
+ * Returns one Mistake for each sum of a subset of the day's meal penalties. Penalties of $25 and $35
+ * give $0, $25, $35 and $60. `penaltyCount` is null if subsets of different sizes have that sum.
  */
 function listMissingPenalties(payLines) {
   const stepsCents = payLines.filter(hasPenaltySteps).flatMap((line) => line.quantities.stepsCents);
   const countsBySum = new Map([[0, 0]]);
   for (const stepCents of stepsCents) {
     for (const [sumCents, count] of [...countsBySum]) {
-      const knownCount = countsBySum.get(sumCents + stepCents) ?? Infinity;
-      countsBySum.set(sumCents + stepCents, Math.min(knownCount, count + 1));
+      const nextSumCents = sumCents + stepCents;
+      const nextCount = count === null ? null : count + 1;
+      const isAmbiguous =
+        countsBySum.has(nextSumCents) && countsBySum.get(nextSumCents) !== nextCount;
+      countsBySum.set(nextSumCents, isAmbiguous ? null : nextCount);
     }
   }
   return [...countsBySum].map(([amountCents, penaltyCount]) => ({
@@ -149,9 +152,10 @@ const buildEarlyWrapMistake = weakMapMemoize((stepCount, day, ...otherDays) => {
 
 /**
  * Moves the wrap of `day` earlier in 6-minute steps, up to two hours, and returns the Mistake of the
- * first step that loses at least `minLossCents`, or else of the last. `day` must have a wrap time.
+ * first step that loses at least `minLossCents`, or else of the last. Its `minutes` is null if the
+ * next step also loses at most `maxLossCents`. `day` must have a wrap time.
  */
-export function findEarlyWrap(day, otherDays, minLossCents) {
+export function findEarlyWrap(day, otherDays, { minLossCents, maxLossCents }) {
   // An earlier wrap never pays more, so a binary search applies.
   let minStepCount = 1;
   let maxStepCount = MAX_WRAP_DIFFERENCE_MINUTES / WRAP_STEP_MINUTES;
@@ -163,5 +167,7 @@ export function findEarlyWrap(day, otherDays, minLossCents) {
       minStepCount = stepCount + 1;
     }
   }
-  return buildEarlyWrapMistake(minStepCount, day, ...otherDays);
+  const mistake = buildEarlyWrapMistake(minStepCount, day, ...otherDays);
+  const nextMistake = buildEarlyWrapMistake(minStepCount + 1, day, ...otherDays);
+  return nextMistake.amountCents <= maxLossCents ? { ...mistake, minutes: null } : mistake;
 }

@@ -80,8 +80,11 @@ export function findShortfallCauses(balances, shortfallCents) {
   if (itemCauses.length > 0) {
     return itemCauses;
   }
-  const minLossCents = shortfallCents - toleranceCents;
+  const lossRange = {
+    minLossCents: shortfallCents - toleranceCents,
+    maxLossCents: shortfallCents + toleranceCents,
+  };
   const listEarlyWraps = (day) =>
-    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, listOtherPeriodDays(day), minLossCents)];
+    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, listOtherPeriodDays(day), lossRange)];
   return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), equalsShortfall);
 }

@@ -1,22 +1,36 @@
 import { describePayLine } from '../../common/pay/describePayLine';
 import { formatWeekdayDate } from '../../domain/dateFormat';
 import { formatShortMoney } from '../../domain/money';
+import { getPayLineType } from '../../domain/pay/payLines';
 import { i18n } from '../../i18n';
 
 function translateItem(key, values) {
   return i18n.t(`payments.shortfall.items.${key}`, values);
 }
 
+/** Names the lines by their common title, or by their kind if the title differs or holds a count. */
+function describeLines(lines) {
+  const [line] = lines;
+  if (line.label) {
+    return translateItem('labeledLine', { label: line.label });
+  }
+  const [title, ...otherTitles] = new Set(lines.map((other) => describePayLine(other).title));
+  return otherTitles.length > 0 || getPayLineType(line) === 'meal_penalty'
+    ? i18n.t(`payments.shortfall.kinds.${line.kind}`)
+    : title.toLowerCase();
+}
+
 function describeItem({ mistakes, isOnEveryDay }) {
   const [mistake] = mistakes;
-  const isUniform = (name) => mistakes.every((other) => other[name] === mistake[name]);
+  const hasOneFigure = (name) =>
+    mistake[name] !== null && mistakes.every((other) => other[name] === mistake[name]);
   switch (mistake.type) {
     case 'day':
       return translateItem('day');
     case 'kind':
       return i18n.t(`payments.shortfall.kinds.${mistake.kind}`);
     case 'meal_penalties':
-      return isUniform('penaltyCount') && !isOnEveryDay
+      return hasOneFigure('penaltyCount') && !isOnEveryDay
         ? translateItem('mealPenalties', {
             count: mistake.penaltyCount,
             amount: formatShortMoney(mistake.amountCents),
@@ -27,13 +41,11 @@ function describeItem({ mistakes, isOnEveryDay }) {
     case 'double_time_rate':
       return translateItem('doubleTimeRate');
     case 'early_wrap':
-      return translateItem(isUniform('minutes') ? 'earlyWrap' : 'earlierWrap', {
+      return translateItem(hasOneFigure('minutes') ? 'earlyWrap' : 'earlierWrap', {
         minutes: mistake.minutes,
       });
     default:
-      return mistake.line.label
-        ? translateItem('labeledLine', { label: mistake.line.label })
-        : describePayLine(mistake.line).title.toLowerCase();
+      return describeLines(mistakes.map(({ line }) => line));
   }
 }
 

@@ -152,6 +152,7 @@ export const payments = {
       earlierWrap: 'wrap recorded too early',
     },
     kinds: {
+      base: 'day rate',
       overtime: 'overtime',
       meal_penalty: 'meal penalties',
       adjustment: 'bumps and adjustments',

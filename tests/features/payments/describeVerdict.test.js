@@ -21,6 +21,19 @@ const DOUBLE_TIME = {
   ],
 };
 
+// 17.5 hours at $231 and a $14 bump: two started hours of golden time.
+const GOLDEN_TIME = {
+  contractType: 'sag_aftra',
+  roleType: 'background',
+  rateCents: 23100,
+  adjustments: [buildAdjustment({ amountCents: 1400 })],
+  callTime: '06:00',
+  wrapTime: '23:30',
+  mealBreaks: [buildMealBreak('12:00', '12:30'), buildMealBreak('18:00', '18:30')],
+};
+// Penalties of $25, $35 and $50 before the meal, and $25 after it.
+const FOUR_PENALTIES = { wrapTime: '21:30', mealBreaks: [buildMealBreak('14:30', '15:00')] };
+
 function describeShortfall(days, shortfallCents) {
   const payStubGrossCents = sumGrossCents(days) - shortfallCents;
   return describeVerdict(buildReceivedCheck(days, { payStubGrossCents })).sentences.join(' ');
@@ -43,6 +56,9 @@ describe('describeVerdict', () => {
       causes: 'your “Smoke” bump left out of the overtime rate',
     },
     { shoot: {}, shortfallCents: 5625, causes: 'your wrap recorded 18 minutes early' },
+    { shoot: GOLDEN_TIME, shortfallCents: 24500, causes: 'your wrap recorded too early' },
+    { shoot: FOUR_PENALTIES, shortfallCents: 5000, causes: 'your meal penalties' },
+    { shoot: { dayType: 'holiday' }, shortfallCents: 200000, causes: 'your day rate (holiday)' },
     {
       shoot: { callTime: '15:30', wrapTime: '00:00', wrapsNextDay: true, mealBreaks: [] },
       shortfallCents: 5000,
@@ -88,6 +104,15 @@ describe('describeVerdict', () => {
     expect(describeVerdict(check).sentences).toEqual([
       'That equals the “Fall” bump left out of the overtime rate on Tue, Jan 5.',
     ]);
+  });
+
+  test('names no day type for the day rates of days of different types', () => {
+    const days = [
+      buildWorkedDay('2027-01-18', { dayType: 'holiday' }),
+      buildWorkedDay('2027-01-19'),
+    ];
+
+    expect(describeShortfall(days, 300000)).toContain('the day rate on all days together');
   });
 
   test('names no cause when none fits', () => {
