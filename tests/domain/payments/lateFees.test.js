@@ -29,7 +29,7 @@ describe('listLateFees', () => {
   });
 
   test('runs to today for an unpaid week', () => {
-    expect(listFees({ days: buildStandInWeek() })).toMatchObject([
+    expect(listFees({ type: 'expected', days: buildStandInWeek() })).toMatchObject([
       { businessDayCount: 12, feeCents: 3600 },
     ]);
   });
@@ -38,13 +38,15 @@ describe('listLateFees', () => {
     { roleType: 'background', feeCents: 7500 },
     { roleType: 'stunt', feeCents: 20000 },
   ])('stops at $feeCents cents for $roleType', ({ roleType, feeCents }) => {
-    expect(listFees({ days: [buildUnionDay(roleType)] }, '2027-06-01')).toMatchObject([
-      { feeCents },
-    ]);
+    expect(
+      listFees({ type: 'expected', days: [buildUnionDay(roleType)] }, '2027-06-01'),
+    ).toMatchObject([{ feeCents }]);
   });
 
   test.each(['standard', 'non_union'])('returns none under the %s contract', (contractType) => {
-    expect(listFees({ days: [buildWorkedDay('2027-01-04', { contractType })] })).toEqual([]);
+    expect(
+      listFees({ type: 'expected', days: [buildWorkedDay('2027-01-04', { contractType })] }),
+    ).toEqual([]);
   });
 
   test('lists only the late week of a check for two weeks', () => {
