@@ -92,7 +92,14 @@ export const RECORD_DEFAULTS = {
     shootIds: [],
     distinctPaymentIds: [],
   },
-  expenses: { amountCents: null, miles: null, note: '', shootId: null, paymentId: null },
+  expenses: {
+    amountCents: null,
+    miles: null,
+    note: '',
+    shootId: null,
+    paymentId: null,
+    hasOwnDate: false,
+  },
   followUps: { note: '' },
   wardrobeItems: { source: 'mine', fitting: false },
   contacts: {

@@ -149,6 +149,7 @@ FIELDS_BY_COLLECTION = {
         "note": "Audition",
         "shootId": None,
         "paymentId": None,
+        "hasOwnDate": False,
     },
     "followUps": {
         "shootId": PARENT_ID,

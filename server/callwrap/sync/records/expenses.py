@@ -26,7 +26,10 @@ class ExpenseCategory(StrEnum):
 
 
 class Expense(Record):
-    """A mileage entry has `miles`; any other category has `amount_cents`."""
+    """A mileage entry has `miles`; any other category has `amount_cents`.
+
+    A commission takes the date of its payment unless `has_own_date` is true.
+    """
 
     id: UUID
     date: CalendarDate
@@ -36,6 +39,7 @@ class Expense(Record):
     note: Note
     shoot_id: UUID | None
     payment_id: UUID | None
+    has_own_date: bool
 
 
 class ExpenseRow(RecordRow, table=True):
@@ -49,3 +53,4 @@ class ExpenseRow(RecordRow, table=True):
     note: str
     shoot_id: UUID | None
     payment_id: UUID | None
+    has_own_date: bool
