@@ -59,6 +59,7 @@ const FEATURE_ORDER = [
   'profile',
   'production',
   'shoots',
+  'review',
   'home',
   'navigation',
 ];
@@ -83,6 +84,7 @@ const DOMAIN_ORDER = [
   'payments',
   'earnings',
   'planning',
+  'review',
   'export',
   'upgrade',
   'import',

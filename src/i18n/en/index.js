@@ -20,6 +20,7 @@ export { payments } from './payments';
 export { payRules } from './payRules';
 export { production } from './production';
 export { profile } from './profile';
+export { review } from './review';
 export { shoots } from './shoots';
 export { subscription } from './subscription';
 export { times } from './times';

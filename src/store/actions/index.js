@@ -41,6 +41,7 @@ export {
   setDeviceValue,
   updateRecord,
 } from './recordActions';
+export { answerReviewItem, undoReviewAnswer } from './reviewActions';
 export {
   bookHold,
   cancelShoot,

@@ -11,4 +11,5 @@ export * from './importSelectors';
 export * from './paymentSelectors';
 export * from './planningSelectors';
 export * from './productionSelectors';
+export * from './reviewSelectors';
 export * from './syncSelectors';

@@ -1,0 +1,2 @@
+/** By `ruleId`: see describeReviewItem.js. */
+export const DAY_TEXTS = {};

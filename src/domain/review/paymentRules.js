@@ -1,0 +1,2 @@
+/** Each rule takes `(check, context)`: see reviewItems.js. */
+export const PAYMENT_RULES = [];

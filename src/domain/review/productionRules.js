@@ -1,0 +1,2 @@
+/** Each rule takes `(production, context)`: see reviewItems.js. */
+export const PRODUCTION_RULES = [];

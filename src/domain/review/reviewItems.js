@@ -1,0 +1,59 @@
+import { isAnswered } from './answers';
+import { DAY_RULES } from './dayRules';
+import { PAYMENT_RULES } from './paymentRules';
+import { PRODUCTION_RULES } from './productionRules';
+import { SCHEDULE_RULES } from './scheduleRules';
+import { compareStrings } from '../collections';
+
+/**
+ * @typedef {object} Finding What a rule returns: null, one Finding or a list of them.
+ * @property {string} ruleId Selects the text. It is part of each stored answer, so it never changes.
+ * @property {object[]} days The Days concerned, in date order. Empty only with `payment`.
+ * @property {object} [payment] The payment concerned.
+ * @property {object} facts JSON values. If one changes, an answered question returns.
+ * @property {?number} [amountCents] What the fix adds or removes. Without a fix, the amount in doubt.
+ * @property {{ action: string, parameters: any[] }[]} [fixes] One for each choice: see FIX_ACTIONS.
+ *
+ * @typedef {Finding & { id: string }} ReviewItem Equal findings of several records are one item.
+ *
+ * @typedef {object} ReviewContext What every rule takes as its second parameter.
+ * @property {string} today
+ * @property {object} rates
+ * @property {object} ledger
+ * @property {Map<string, object[]>} daysByProductionId Every Day, in date order.
+ * @property {Set<object>} workedDays The Days whose pay is earned.
+ * @property {Set<object>} daysNeedingTimes
+ * @property {object[]} payments Every dated payment, by received date.
+ */
+
+function applyRules(rules, subjects, context) {
+  return subjects.flatMap((subject) => rules.flatMap((rule) => rule(subject, context) ?? []));
+}
+
+function buildItem(finding) {
+  const { ruleId, days, payment, facts } = finding;
+  const id = JSON.stringify([ruleId, payment?.id ?? days[0].shoot.id, facts]);
+  return { payment: null, amountCents: null, fixes: [], ...finding, id };
+}
+
+function getItemDate({ days, payment }) {
+  return payment?.receivedDate ?? days.at(-1).shoot.date;
+}
+
+/**
+ * Returns the open ReviewItems of the given records, the latest first. No other record is evaluated.
+ * @param {object[]} [subjects.days] Days, including canceled and future ones and holds.
+ * @param {object[]} [subjects.checks] ReceivedChecks.
+ * @param {object[]} [subjects.productions]
+ * @param {ReviewContext} context
+ */
+export function listReviewItems({ days = [], checks = [], productions = [] }, context) {
+  const items = [
+    ...applyRules([...SCHEDULE_RULES, ...DAY_RULES], days, context),
+    ...applyRules(PAYMENT_RULES, checks, context),
+    ...applyRules(PRODUCTION_RULES, productions, context),
+  ].map(buildItem);
+  return [...new Map(items.map((item) => [item.id, item])).values()]
+    .filter((item) => !isAnswered(item))
+    .sort((first, second) => compareStrings(getItemDate(second), getItemDate(first)));
+}

@@ -1,0 +1,61 @@
+import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { getDayPay, sumGrossCents } from '../pay/dayPay';
+import { groupHolds, isOnHold } from '../shoots/holds';
+
+function listShootIds(days) {
+  return days.map(({ shoot }) => shoot.id);
+}
+
+/** Splits `sortedDays` into groups of at most 7 consecutive dates, and returns the one with `day`. */
+function findWeek(sortedDays, day) {
+  let week = [];
+  for (const other of sortedDays) {
+    if (
+      week.length > 0 &&
+      countDaysBetween(week[0].shoot.date, other.shoot.date) >= DAYS_PER_WEEK
+    ) {
+      if (week.includes(day)) {
+        break;
+      }
+      week = [];
+    }
+    week.push(other);
+  }
+  return week;
+}
+
+/** The days of one production and week that have no times share an item. */
+function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
+  if (!daysNeedingTimes.has(day)) {
+    return null;
+  }
+  const isUntimed = (other) =>
+    daysNeedingTimes.has(other) && getDayPay(other).basis === 'guarantee';
+  const days = isUntimed(day)
+    ? findWeek(daysByProductionId.get(day.production.id).filter(isUntimed), day)
+    : [day];
+  const facts = { basis: getDayPay(day).basis, shootIds: listShootIds(days) };
+  return { ruleId: 'missing_times', days, facts };
+}
+
+function findPassedHold(day, { daysByProductionId, today }) {
+  if (!isOnHold(day.shoot) || day.shoot.date >= today) {
+    return null;
+  }
+  const holds = groupHolds(daysByProductionId.get(day.production.id), today);
+  const { days } = holds.find((hold) => hold.days.includes(day));
+  const shootIds = listShootIds(days);
+  return {
+    ruleId: 'passed_hold',
+    days,
+    facts: { shootIds },
+    amountCents: sumGrossCents(days),
+    fixes: [
+      { action: 'releaseHold', parameters: [shootIds] },
+      { action: 'bookHold', parameters: [shootIds] },
+    ],
+  };
+}
+
+/** Each rule takes `(day, context)`: see reviewItems.js. */
+export const SCHEDULE_RULES = [findMissingTimes, findPassedHold];

@@ -1,0 +1,51 @@
+// `clock` is `{ today, now }`. The results keep their identity from minute to minute.
+import { selectRates } from './accountSelectors';
+import { selectDaysNeedingTimes, selectWorkedDays } from './clockSelectors';
+import { createSelector, selectToday } from './createSelector';
+import { selectDatedPayments, selectDays } from './daySelectors';
+import { selectLedger } from './paymentSelectors';
+import { groupBy } from '../../domain/collections';
+import { isPaidDay } from '../../domain/payments/checkStatus';
+import { isRecentPayment } from '../../domain/payments/ledger';
+import { listReviewItems } from '../../domain/review/reviewItems';
+
+/** `(state, clock)`: the ReviewContext. */
+export const selectReviewContext = createSelector(
+  [
+    selectToday,
+    selectRates,
+    selectLedger,
+    selectDays,
+    selectWorkedDays,
+    selectDaysNeedingTimes,
+    selectDatedPayments,
+  ],
+  (today, rates, ledger, days, workedDays, daysNeedingTimes, payments) => ({
+    today,
+    rates,
+    ledger,
+    daysByProductionId: groupBy(days, ({ production }) => production.id),
+    workedDays: new Set(workedDays),
+    daysNeedingTimes: new Set(daysNeedingTimes),
+    payments,
+  }),
+);
+
+/** `(state, clock)`: the ReviewItems of unpaid days and of the last 12 months' payments. */
+export const selectReviewItems = createSelector(
+  [selectDays, selectReviewContext],
+  (allDays, context) => {
+    const isRecent = (payment) => isRecentPayment(payment, context.today);
+    const days = allDays.filter((day) => !isPaidDay(day) || isRecent(day.payments.at(-1)));
+    const checks = context.payments.filter(isRecent).map(context.ledger.getCheck);
+    const productions = [...new Set(days.map(({ production }) => production))];
+    return listReviewItems({ days, checks, productions }, context);
+  },
+);
+
+/** Returns a new list of the ReviewItems of the saved shoots and payment with these ids, however old. */
+export function listRecordReviewItems(context, { shootIds = [], paymentId }) {
+  const { ledger, payments } = context;
+  const checks = payments.filter(({ id }) => id === paymentId).map(ledger.getCheck);
+  return listReviewItems({ days: ledger.listDays(shootIds), checks }, context);
+}
