@@ -2,7 +2,7 @@ import * as actions from './actions';
 import { createTransaction } from './createTransaction';
 
 /**
- * Runs the synchronous `action(transaction, ...parameters)`, writes its changes with one setMany and
+ * Runs the synchronous `action(transaction, ...parameters)`, writes its changes atomically and
  * resolves with its result. Rejects on an invalid record or a failed write.
  */
 export async function runAction({ store, createId, getNow }, action, ...parameters) {

@@ -46,7 +46,7 @@ export async function openStore(storage, userId) {
     listPendingEntries: () => [...pendingKeys].map((key) => entriesByKey.get(key)),
 
     /**
-     * Writes changes with one setMany. Commits run one at a time, so `buildChanges` always reads
+     * Writes changes atomically. Commits run one at a time, so `buildChanges` always reads
      * the result of the previous one. A failed write rejects and leaves the state as it was.
      * @param {(state: object) => import('./state').Changes} buildChanges
      */

@@ -1,4 +1,5 @@
 import { COLLECTIONS } from './collections';
+import { applyJournal, isJournalKey, writeValuesAtomically } from './journal';
 import { buildChanges } from './recordEdits';
 import { INITIAL_CURSOR, LOCAL_FILES, PENDING_FILE } from './state';
 import {
@@ -8,7 +9,7 @@ import {
   listUserKeys,
   parseKey,
 } from './storageKeys';
-import { readValues, removeValues, writeValues } from './storageValues';
+import { readValues, removeValues } from './storageValues';
 import { parseJson } from '../api/parseJson';
 import { fillRatesDefaults, fillRecordDefaults } from '../domain/recordDefaults';
 
@@ -21,6 +22,7 @@ const METADATA_CHECKS = {
   lastSyncedAt: (value) => typeof value === 'string',
 };
 
+/** Saves a Changes object of any size, whole or not at all. */
 export function saveUserData(storage, userId, { entries = [], deviceValues = [], metadata = {} }) {
   const pairs = [
     ...deviceValues.map(({ name, id, value }) => [buildDeviceValueKey(userId, name, id), value]),
@@ -28,7 +30,7 @@ export function saveUserData(storage, userId, { entries = [], deviceValues = [],
     ...Object.entries(metadata).map(([name, value]) => [buildMetadataKey(userId, name), value]),
   ];
   const textPairs = pairs.map(([key, value]) => [key, JSON.stringify(value)]);
-  return writeValues(storage, Object.fromEntries(textPairs));
+  return writeValuesAtomically(storage, userId, Object.fromEntries(textPairs));
 }
 
 /**
@@ -99,7 +101,8 @@ async function discardCorruptValues(storage, userId, { cursor = INITIAL_CURSOR, 
 export async function loadUserData(storage, userId) {
   const changes = { entries: [], deviceValues: [], metadata: {} };
   const corruptKeys = [];
-  for (const [key, text] of await readValues(storage, await listUserKeys(storage, userId))) {
+  const pairs = await readValues(storage, await listUserKeys(storage, userId));
+  for (const [key, text] of applyJournal(pairs)) {
     if (!loadValue(changes, key, text)) {
       corruptKeys.push(key);
     }
@@ -114,6 +117,7 @@ export async function loadUserData(storage, userId) {
 export async function deleteUserData(storage, userId) {
   const keys = await listUserKeys(storage, userId);
   // Removes the cursor first, so that after an interruption the next pull restores every record.
-  await storage.removeMany([buildMetadataKey(userId, 'cursor')]);
+  // The journal can hold a cursor too.
+  await storage.removeMany([buildMetadataKey(userId, 'cursor'), ...keys.filter(isJournalKey)]);
   await removeValues(storage, keys);
 }

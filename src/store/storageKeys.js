@@ -17,6 +17,10 @@ export function buildMetadataKey(userId, name) {
   return [userId, 'metadata', name].join(SEPARATOR);
 }
 
+export function buildJournalKey(userId, chunkIndex) {
+  return [userId, 'journal', chunkIndex].join(SEPARATOR);
+}
+
 export function parseKey(key) {
   const [userId, kind, name, ...idParts] = key.split(SEPARATOR);
   return { userId, kind, name, id: idParts.join(SEPARATOR) };

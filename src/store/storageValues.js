@@ -1,8 +1,8 @@
 import { StorageWriteError } from './StorageWriteError';
 import { parseJson } from '../api/parseJson';
 
-// getMany and removeMany bind one SQL variable per key, and Android 11 allows at most 999.
-const MAX_BATCH_KEY_COUNT = 500;
+// getMany, setMany and removeMany bind one SQL variable per key. Android 7 to 11 allow 999.
+export const MAX_BATCH_KEY_COUNT = 900;
 
 function splitKeys(keys) {
   return Array.from({ length: Math.ceil(keys.length / MAX_BATCH_KEY_COUNT) }, (_, index) =>
@@ -21,10 +21,15 @@ export async function readJsonValue(storage, key) {
   return parseJson((await storage.getMany([key]))[key]);
 }
 
-/** Writes `textsByKey` with one setMany, or rejects with a StorageWriteError. */
+/**
+ * Writes any number of `textsByKey` in order, or rejects with a StorageWriteError. Only each batch
+ * of MAX_BATCH_KEY_COUNT keys is atomic: see `writeValuesAtomically`.
+ */
 export async function writeValues(storage, textsByKey) {
   try {
-    await storage.setMany(textsByKey);
+    for (const batch of splitKeys(Object.keys(textsByKey))) {
+      await storage.setMany(Object.fromEntries(batch.map((key) => [key, textsByKey[key]])));
+    }
   } catch (error) {
     throw new StorageWriteError(error);
   }

@@ -1,9 +1,12 @@
 import { createMemoryStorage } from '../../dev/fakes/node/storage';
+import { deriveId } from '../../src/domain/derivedId';
 import { SCHEMA_VERSION } from '../../src/domain/limits';
 import { getDayPay } from '../../src/domain/pay/dayPay';
 import { RECORD_SCHEMAS } from '../../src/store/collections';
 import { openStore } from '../../src/store/openStore';
 import { selectDay, selectLedger, selectUploadState } from '../../src/store/selectors';
+import { buildRecordKey } from '../../src/store/storageKeys';
+import { writeValues } from '../../src/store/storageValues';
 import { StorageWriteError } from '../../src/store/StorageWriteError';
 import { upgradeStorage } from '../../src/store/upgrade/upgradeStorage';
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
@@ -245,6 +248,24 @@ describe('upgradeStorage', () => {
       expect(await readAllTexts(services.legacyStorage)).toEqual({});
     }
   });
+
+  test.each([0, 1500])(
+    'converts 2,000 more records after an interruption at key %i',
+    async (writeCount) => {
+      const services = await createFormat1Services();
+      const pairs = Array.from({ length: 2000 }, (_item, index) => {
+        const record = buildFormat1Record('shoots', { id: deriveId('largeAccount', index) });
+        const entry = { collection: 'shoots', record, syncStatus: 'pending' };
+        return [buildRecordKey(FORMAT_1_USER.id, 'shoots', record.id), JSON.stringify(entry)];
+      });
+      await writeValues(services.legacyStorage, Object.fromEntries(pairs));
+      await expect(upgradeStorage(interruptWrites(services, writeCount))).rejects.toThrow();
+
+      const client = await startTestClient(services);
+
+      expect(client.listRecords('shoots')).toHaveLength(2011);
+    },
+  );
 
   test('keeps an edit made before the old data could be deleted', async () => {
     const services = await createFormat1Services();

@@ -24,9 +24,15 @@ jest.mock('@notifee/react-native', () => {
   });
   return notifeeModule;
 });
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { limitKeyCount } = require('../../dev/fakes/limitKeyCount');
+  const library = require('@react-native-async-storage/async-storage/jest');
+  return {
+    __esModule: true,
+    default: limitKeyCount(library.default),
+    createAsyncStorage: (name) => limitKeyCount(library.createAsyncStorage(name)),
+  };
+});
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},

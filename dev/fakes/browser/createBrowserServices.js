@@ -8,6 +8,7 @@ import { browserFileHost } from './fileHost';
 import { browserNetwork } from './network';
 import { runtimeServices } from '../../../src/services/runtimeServices';
 import { createFakeCapabilities } from '../createFakeCapabilities';
+import { limitKeyCount } from '../limitKeyCount';
 
 export function createBrowserServices({ apiUrl, deviceStore }) {
   const { createId } = runtimeServices;
@@ -15,6 +16,8 @@ export function createBrowserServices({ apiUrl, deviceStore }) {
     apiUrl,
     ...runtimeServices,
     ...createFakeCapabilities({ deviceStore, createId, fileHost: browserFileHost }),
+    storage: limitKeyCount(runtimeServices.storage),
+    legacyStorage: limitKeyCount(runtimeServices.legacyStorage),
     network: browserNetwork,
     DateTimePicker: BrowserDateTimePicker,
     PdfView: BrowserPdfView,
