@@ -76,6 +76,7 @@ export const RECORD_DEFAULTS = {
     expectedDate: null,
     dueDays: 14,
     dismissedShortfallCents: 0,
+    dismissedPaymentId: null,
     dismissedSuggestions: [],
   },
   payments: {
@@ -84,6 +85,7 @@ export const RECORD_DEFAULTS = {
     postmarkDate: null,
     receivedCents: null,
     payStubGrossCents: null,
+    isPartial: false,
     payerName: null,
     productionId: null,
     taxForm: null,

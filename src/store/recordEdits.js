@@ -21,6 +21,7 @@ const FIELD_GROUPS = {
     ['contractType', 'roleType', 'ruleOverrides', 'payRules'],
     ['isCanceled', 'cancellationPayPct'],
   ],
+  paychecks: [['dismissedShortfallCents', 'dismissedPaymentId']],
   expenses: [['category', 'amountCents', 'miles']],
 };
 

@@ -124,6 +124,7 @@ FIELDS_BY_COLLECTION = {
         "expectedDate": "2027-03-08",
         "dueDays": 14,
         "dismissedShortfallCents": 100,
+        "dismissedPaymentId": None,
         "dismissedSuggestions": ["forced_call"],
     },
     "payments": {
@@ -139,6 +140,7 @@ FIELDS_BY_COLLECTION = {
         "checkNumber": "004521",
         "note": "",
         "shootIds": [PARENT_ID],
+        "isPartial": False,
         "distinctPaymentIds": [],
     },
     "expenses": {

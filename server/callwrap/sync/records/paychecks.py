@@ -53,6 +53,7 @@ class Paycheck(Record):
     expected_date: CalendarDate | None
     due_days: int = Field(ge=0, le=MAX_DUE_DAYS)
     dismissed_shortfall_cents: TotalCents
+    dismissed_payment_id: UUID | None
     dismissed_suggestions: FailFastList[ItemId] = Field(max_length=MAX_DISMISSED_SUGGESTIONS)
 
 
@@ -65,6 +66,7 @@ class PaycheckRow(RecordRow, table=True):
     expected_date: date | None
     due_days: int
     dismissed_shortfall_cents: int
+    dismissed_payment_id: UUID | None
     dismissed_suggestions: list[str] = create_json_field()
 
 

@@ -39,6 +39,7 @@ class Payment(Record):
     postmark_date: CalendarDate | None
     received_cents: Cents | None
     pay_stub_gross_cents: Cents | None
+    is_partial: bool
     tax_rate_pct: Percentage
     payer_name: ShortText | None
     production_id: UUID | None
@@ -58,6 +59,7 @@ class PaymentRow(RecordRow, table=True):
     postmark_date: date | None
     received_cents: int | None
     pay_stub_gross_cents: int | None
+    is_partial: bool
     tax_rate_pct: float
     payer_name: str | None
     production_id: UUID | None
