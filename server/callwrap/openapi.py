@@ -6,7 +6,7 @@ from datetime import date
 from callwrap.files.schemas import MAX_ACCOUNT_BYTES, MAX_FILE_BYTES
 from callwrap.main import create_api
 from callwrap.schemas import ApiModel
-from callwrap.sync.records.base import MAX_DATE, MIN_DATE
+from callwrap.sync.records.base import MAX_DATE, MAX_FIELD_TIME_COUNT, MIN_DATE
 from callwrap.sync.records.shoots import MAX_SHOOT_DATE
 from callwrap.sync.schemas import MAX_PUSH_RECORDS, SCHEMA_VERSION, PushRequest
 
@@ -16,6 +16,7 @@ class ApiConstants(ApiModel):
 
     schema_version: int = SCHEMA_VERSION
     max_push_records: int = MAX_PUSH_RECORDS
+    max_field_time_count: int = MAX_FIELD_TIME_COUNT
     max_file_bytes: int = MAX_FILE_BYTES
     max_account_bytes: int = MAX_ACCOUNT_BYTES
     min_date: date = MIN_DATE

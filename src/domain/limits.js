@@ -4,6 +4,7 @@ import { zApiConstants, zContact, zGoal, zPayment, zShoot } from '../api/schemas
 export const {
   schemaVersion: SCHEMA_VERSION,
   maxPushRecords: MAX_PUSH_RECORD_COUNT,
+  maxFieldTimeCount: MAX_FIELD_TIME_COUNT,
   maxFileBytes: MAX_FILE_BYTES,
   maxAccountBytes: MAX_ACCOUNT_BYTES,
   minDate: MIN_DATE,

@@ -117,6 +117,9 @@ export const RECORD_DEFAULTS = {
   budgetCategories: {},
 };
 
+/** The value of each field that an older record of any collection lacks. */
+const COMMON_DEFAULTS = { changedAtByField: {} };
+
 /** The value of each field that an older cached `GET /rates` response lacks. */
 const RATES_DEFAULTS = { lateFeeRules: [], mileageRates: [], healthPlanThresholds: [] };
 
@@ -159,7 +162,8 @@ function fillDefaults(value, defaults, nestedDefaults) {
 
 /** Returns a record of `collection` with the fields added since it was saved. */
 export function fillRecordDefaults(collection, record) {
-  return fillDefaults(record, RECORD_DEFAULTS[collection], NESTED_DEFAULTS[collection]);
+  const filledRecord = fillDefaults(record, COMMON_DEFAULTS);
+  return fillDefaults(filledRecord, RECORD_DEFAULTS[collection], NESTED_DEFAULTS[collection]);
 }
 
 /** Applies `fillRecordDefaults` to each record of `{ [collection]: records }`. */

@@ -7,7 +7,7 @@ import isEqual from 'lodash.isequal';
  *   empty for `createRecordIfAbsent`.
  */
 
-const VERSION_FIELDS = ['id', 'updatedAt'];
+const VERSION_FIELDS = ['id', 'updatedAt', 'changedAtByField'];
 // An unsaved edit is newer than every stored version of its record.
 const DRAFT_EDITED_AT = '9999-12-31T00:00:00.000Z';
 

@@ -14,7 +14,7 @@ export function createTestId() {
 
 function buildRecord(collection, fields) {
   const commonFields = { id: createTestId(), updatedAt: CREATED_AT, deletedAt: null };
-  return { ...commonFields, ...RECORD_DEFAULTS[collection], ...fields };
+  return { ...commonFields, changedAtByField: {}, ...RECORD_DEFAULTS[collection], ...fields };
 }
 
 export function buildProfile(overrides) {

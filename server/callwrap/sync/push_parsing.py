@@ -8,7 +8,7 @@ from callwrap.errors import Violation, build_body_error
 from callwrap.sync.records.profiles import Profile
 from callwrap.sync.schemas import PushRequest
 
-# The densest valid batch has about 160,000 values. Five megabytes of `{}` would take 120 MB.
+# The densest valid batch has about 192,000 values. Five megabytes of `{}` would take 120 MB.
 MAX_JSON_VALUES = 200_000
 
 

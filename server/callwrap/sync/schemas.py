@@ -13,7 +13,7 @@ from callwrap.sync.records.profiles import Profile
 from callwrap.sync.records.shoots import Production, Shoot, WardrobeItem
 
 # Raise it with each change to the records or the protocol.
-SCHEMA_VERSION = 2
+SCHEMA_VERSION = 3
 MAX_PUSH_RECORDS = 500
 MAX_ACCOUNT_RECORDS = 200_000
 

@@ -188,7 +188,12 @@ FIELDS_BY_COLLECTION = {
 
 
 def build_record(collection, **overrides):
-    common_fields = {"id": str(uuid4()), "updatedAt": INSTANT, "deletedAt": None}
+    common_fields = {
+        "id": str(uuid4()),
+        "updatedAt": INSTANT,
+        "deletedAt": None,
+        "changedAtByField": {"someField": OLDER_INSTANT},
+    }
     return common_fields | FIELDS_BY_COLLECTION[collection] | overrides
 
 
