@@ -33,6 +33,8 @@ export function createEmptyState(userId) {
     userId,
     // Live records by id, one object per collection: `state.shoots[id]`.
     ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, {}])),
+    // The tombstones of shoots by id. They link a deleted day's follow-ups to its week.
+    deletedShoots: {},
     // The number of pending entries, and the rejected ones by collection and id.
     pendingCount: 0,
     rejectedEntries: {},
@@ -90,8 +92,15 @@ export function patchState(state, { entries = [], deviceValues = [], metadata })
     id: record.id,
     value: record.deletedAt ? null : record,
   }));
+  const tombstoneWrites = entries
+    .filter(({ collection }) => collection === 'shoots')
+    .map(({ record }) => ({
+      name: 'deletedShoots',
+      id: record.id,
+      value: record.deletedAt ? record : null,
+    }));
   return {
-    ...patchTables(state, recordWrites),
+    ...patchTables(state, [...recordWrites, ...tombstoneWrites]),
     ...metadata,
     deviceValues: patchTables(state.deviceValues, deviceValues),
   };

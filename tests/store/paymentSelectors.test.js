@@ -1,7 +1,7 @@
 import {
-  selectBookedChecks,
   selectDayPaymentStatus,
   selectOwedSummary,
+  selectProjectedChecks,
 } from '../../src/store/selectors';
 import { buildPaymentFor, buildState, buildWorkedDay } from '../domain/payments/support';
 
@@ -33,7 +33,7 @@ describe('a future booking', () => {
   const state = buildState([FUTURE_DAY, buildWorkedDay('2027-01-29', { isTentative: true })], []);
 
   test('has a booked check, without the hold beside it', () => {
-    expect(selectBookedChecks(state, CLOCK)).toMatchObject([
+    expect(selectProjectedChecks(state, CLOCK)).toMatchObject([
       { grossCents: 175000, isEstimate: true, expectedDate: '2027-02-04' },
     ]);
   });

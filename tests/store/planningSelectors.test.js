@@ -62,7 +62,7 @@ describe('selectForecast on Tuesday, January 19', () => {
       workedCents: 175000,
       bookedCents: 20000,
       totalCents: 195000,
-      items: [{ type: 'worked' }, { type: 'booked' }],
+      items: [{ owedCheck: { grossCents: 175000 } }, { owedCheck: null }],
     });
   });
 

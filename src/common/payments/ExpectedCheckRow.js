@@ -12,14 +12,16 @@ import { selectCheckFollowUps } from '../../store/selectors';
 export function ExpectedCheckRow({ check, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { production, days, status } = check;
+  const { production, days, isDelayed } = check;
+  const status = isDelayed ? 'delayed' : check.status;
   const followUpCount = useStore((state) => selectCheckFollowUps(state, check).length);
   const { isCompact } = useBreakpoints();
-  const dateLabel =
-    status === 'expected' &&
-    t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
+  const date = formatShortDate(check.expectedDate);
+  const dateLabel = status === 'expected' && t('payments.expectedOn', { date });
   const captions = [
     describeWorkDates(days, today),
+    status !== 'expected' && production.payrollCompany,
+    isDelayed && t('payments.wasExpectedOn', { date }),
     check.isEstimate && t('payments.estimated'),
     isCompact && dateLabel,
     followUpCount > 0 && t('payments.list.followUpCount', { count: followUpCount }),

@@ -5,18 +5,22 @@ import { addDays, getWeekStart } from '../dates';
 import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { RECORD_DEFAULTS } from '../recordDefaults';
 
+const DEFAULT_DUE_DAYS = RECORD_DEFAULTS.paychecks.dueDays;
+
 /**
  * @typedef {object} ExpectedCheck The unpaid days of one production in one Monday-to-Sunday week.
  * @property {'expected'} type
  * @property {string} id
  * @property {object} production
  * @property {object[]} days In date order.
- * @property {number} grossCents
+ * @property {object[]} weekDays `days` and the week's booked days. They determine the dates.
+ * @property {number} grossCents Of `days`.
  * @property {boolean} isEstimate
- * @property {string} expectedDate Taken, like `dueDays`, from the day that is overdue first.
+ * @property {string} expectedDate
  * @property {number} dueDays
  * @property {string} overdueDate
  * @property {number} daysLate
+ * @property {boolean} isDelayed True after `expectedDate` and before `overdueDate`.
  * @property {'expected' | 'overdue'} status
  */
 
@@ -30,30 +34,41 @@ export function getWorkWeekId({ shoot }) {
   return `${shoot.productionId}_${getWeekStart(shoot.date)}`;
 }
 
-// Ignores the paycheck's `expectedDate` if the shoot has since moved to a later date.
-function getDueDates({ shoot, paycheck }, defaultDate) {
-  const { expectedDate: customDate, dueDays } = paycheck ?? RECORD_DEFAULTS.paychecks;
-  const expectedDate = customDate !== null && customDate >= shoot.date ? customDate : defaultDate;
+/**
+ * Returns the dates of a check. A value set by hand on any of `days` applies to all, and the largest
+ * one wins. A date set by hand is ignored if it precedes the last day.
+ */
+function getDueDates(days, delaySamples) {
+  const { production, shoot: lastShoot } = days.at(-1);
+  const paychecks = days.flatMap(({ paycheck }) => paycheck ?? []);
+  const customDates = paychecks
+    .map(({ expectedDate }) => expectedDate)
+    .filter((date) => date !== null && date >= lastShoot.date);
+  const customDueDays = paychecks
+    .map(({ dueDays }) => dueDays)
+    .filter((dueDays) => dueDays !== DEFAULT_DUE_DAYS);
+  const { delayDays } = getPayrollDelay(delaySamples, production, lastShoot.date);
+  const expectedDate = customDates.sort().at(-1) ?? addDays(lastShoot.date, delayDays);
+  const dueDays = customDueDays.length > 0 ? Math.max(...customDueDays) : DEFAULT_DUE_DAYS;
   return { expectedDate, dueDays, overdueDate: getOverdueDate({ expectedDate, dueDays }) };
 }
 
+function priceDays(days) {
+  return { days, grossCents: sumGrossCents(days), isEstimate: days.some(isEstimatedDay) };
+}
+
 function buildExpectedCheck(id, days, { delaySamples, today }) {
-  const { production, shoot: lastShoot } = days.at(-1);
-  const { delayDays } = getPayrollDelay(delaySamples, production, lastShoot.date);
-  const defaultDate = addDays(lastShoot.date, delayDays);
-  const [dueDates] = days
-    .map((day) => getDueDates(day, defaultDate))
-    .sort((first, second) => compareStrings(first.overdueDate, second.overdueDate));
+  const dueDates = getDueDates(days, delaySamples);
   const daysLate = countDaysLate(dueDates, today);
   return {
     type: 'expected',
     id,
-    production,
-    days,
-    grossCents: sumGrossCents(days),
-    isEstimate: days.some(isEstimatedDay),
+    production: days[0].production,
+    weekDays: days,
+    ...priceDays(days),
     ...dueDates,
     daysLate,
+    isDelayed: daysLate === 0 && dueDates.expectedDate < today,
     status: daysLate > 0 ? 'overdue' : 'expected',
   };
 }
@@ -67,6 +82,14 @@ export function buildExpectedChecks(unpaidDays, { delaySamples, today }) {
     .map(([id, days]) => buildExpectedCheck(id, days, { delaySamples, today }))
     .filter(({ grossCents }) => grossCents > 0)
     .sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
+}
+
+/** Reduces each of `checks` to its `owedDays`, on the same dates. Omits those that owe nothing yet. */
+export function listOwedChecks(checks, owedDays) {
+  const owedDaySet = new Set(owedDays);
+  return checks
+    .map((check) => ({ ...check, ...priceDays(check.days.filter((day) => owedDaySet.has(day))) }))
+    .filter(({ grossCents }) => grossCents > 0);
 }
 
 /** Returns the gross that is owed, in all and by status, with the number of checks of each. */

@@ -50,9 +50,9 @@ export function getPostmarkDate({ postmarkDate, receivedDate }) {
  * check has one for each week whose deadline it missed, counted to its postmark or received date.
  * Days that an earlier payment covers earn no fee.
  */
-export function listLateFees({ type, payment, days }, { lateFeeRules, today }) {
+export function listLateFees({ type, payment, days, weekDays }, { lateFeeRules, today }) {
   if (type === 'expected') {
-    return [calculateLateFee(days, today, lateFeeRules)].filter(Boolean);
+    return [calculateLateFee(weekDays, today, lateFeeRules)].filter(Boolean);
   }
   const { id, receivedDate } = payment;
   const mailedDate = getPostmarkDate(payment) ?? receivedDate;

@@ -52,10 +52,7 @@ export function summarizeIncome(payments, ledger, lastMonth) {
  */
 export function listMonthExpectedChecks(checks, month, today) {
   return checks
-    .filter(({ expectedDate, status }) => {
-      const isPastExpectedDate = status === 'expected' && expectedDate < today;
-      return getMonth(isPastExpectedDate ? today : expectedDate) === month;
-    })
+    .filter(({ expectedDate, isDelayed }) => getMonth(isDelayed ? today : expectedDate) === month)
     .sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
 }
 

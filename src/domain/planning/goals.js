@@ -8,14 +8,14 @@ import { isEstimatedDay } from '../payments/expectedChecks';
 const NEAR_GOAL_PCT = 80;
 
 /**
- * Sums the month of `today`. `earnedCents` is the gross of its worked or paid days up to `today`,
- * plus its payments that have no day. `bookedCents` is the gross of its other upcoming days.
+ * Sums the month of `today`. `earnedCents` is the gross of its earned days plus its payments that
+ * have no day. `bookedCents` is the gross of its booked days.
  */
-export function summarizeGoalMonth(workedOrPaidDays, upcomingDays, payments, ledger, today) {
+export function summarizeGoalMonth(allEarnedDays, allBookedDays, payments, ledger, today) {
   const month = getMonth(today);
   const isInMonth = ({ shoot }) => getMonth(shoot.date) === month;
-  const earnedDays = workedOrPaidDays.filter((day) => isInMonth(day) && day.shoot.date <= today);
-  const bookedDays = upcomingDays.filter((day) => isInMonth(day) && !earnedDays.includes(day));
+  const earnedDays = allEarnedDays.filter(isInMonth);
+  const bookedDays = allBookedDays.filter(isInMonth);
   const otherIncome = listReceivedChecks(payments, ledger, month).filter(
     ({ days }) => days.length === 0,
   );

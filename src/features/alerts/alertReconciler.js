@@ -14,10 +14,10 @@ import { getClock, subscribeToMinutes } from '../../hooks/useClockValue';
 import { readAlertLog, writeAlertLog } from '../../store/alertLog';
 import { createSerialQueue } from '../../store/createSerialQueue';
 import {
-  selectExpectedChecks,
   selectIsPullIncomplete,
   selectIsReady,
   selectProfile,
+  selectStartedChecks,
   selectUpcomingDays,
 } from '../../store/selectors';
 import { createSelector } from '../../store/selectors/createSelector';
@@ -32,7 +32,7 @@ const BATCH_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 const getNotifierQueue = weakMapMemoize(() => createSerialQueue());
 
 const selectPlanInputs = createSelector(
-  [selectExpectedChecks, selectUpcomingDays, (state) => selectProfile(state)],
+  [selectStartedChecks, selectUpcomingDays, (state) => selectProfile(state)],
   (checks, upcomingDays, profile) => ({ checks, upcomingDays, profile }),
 );
 

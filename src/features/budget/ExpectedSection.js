@@ -9,15 +9,13 @@ import { formatMoney } from '../../domain/money';
 import { listMonthExpectedChecks } from '../../domain/planning/budget';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
-import { selectBookedChecks, selectExpectedChecks } from '../../store/selectors';
+import { selectProjectedChecks } from '../../store/selectors';
 
 /** The checks for worked and booked days that should arrive in `month`. */
 export function ExpectedSection({ month }) {
   const { t } = useTranslation();
   const today = useToday();
-  const workedChecks = useClockSelector(selectExpectedChecks);
-  const bookedChecks = useClockSelector(selectBookedChecks);
-  const checks = listMonthExpectedChecks([...workedChecks, ...bookedChecks], month, today);
+  const checks = listMonthExpectedChecks(useClockSelector(selectProjectedChecks), month, today);
 
   if (checks.length === 0) {
     return null;
@@ -31,7 +29,7 @@ export function ExpectedSection({ month }) {
     >
       <RowGroup>
         {checks.map((check) => (
-          <ExpectedCheckRow key={check.days[0].shoot.id} check={check} />
+          <ExpectedCheckRow key={check.id} check={check} />
         ))}
       </RowGroup>
     </Section>

@@ -64,11 +64,14 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
       </Card>
     );
   }
+  const amount = formatWholeDollars(forecast.totalCents);
   return (
     <Card style={styles.card}>
       <View accessible>
         <Caption>{t('forecast.total', { weekCount: forecast.weeks.length })}</Caption>
-        <KeyAmount color="onSurface">{formatWholeDollars(forecast.totalCents)}</KeyAmount>
+        <KeyAmount color="onSurface">
+          {forecast.isEstimate ? t('payments.about', { amount }) : amount}
+        </KeyAmount>
       </View>
       <BarChart
         label={t('forecast.chart')}

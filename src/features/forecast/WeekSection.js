@@ -33,12 +33,11 @@ export function WeekSection({ week }) {
     );
   }
   const amount = formatMoney(week.totalCents);
-  const isEstimate = week.items.some(({ check }) => check.isEstimate);
   return (
-    <Section title={title} caption={isEstimate ? t('payments.about', { amount }) : amount}>
+    <Section title={title} caption={week.isEstimate ? t('payments.about', { amount }) : amount}>
       <RowGroup>
         {week.items.map((item) => (
-          <ForecastRow key={item.check.days[0].shoot.id} {...item} />
+          <ForecastRow key={item.check.id} {...item} />
         ))}
       </RowGroup>
     </Section>
@@ -56,16 +55,29 @@ function describeBasis({ days, isEstimate }, historicalDelayDays) {
   return isEstimate ? i18n.t('forecast.baseRate') : null;
 }
 
-function ForecastRow({ type, check }) {
+function describeDays({ days }, owedCheck, today) {
+  const date = formatWorkDates(days, today);
+  const workedCount = owedCheck?.days.length ?? 0;
+  if (days.every(({ shoot }) => shoot.isCanceled)) {
+    return i18n.t('forecast.canceledOn', { date });
+  }
+  if (workedCount === 0) {
+    return i18n.t('forecast.bookedFor', { date });
+  }
+  return workedCount === days.length
+    ? i18n.t('forecast.workedOn', { date })
+    : i18n.t('forecast.partlyWorked', { date, workedCount, dayCount: days.length });
+}
+
+function ForecastRow({ check, owedCheck }) {
   const { t } = useTranslation();
   const today = useToday();
   const { days, production, isEstimate } = check;
   const delay = useStore((state) => selectPayrollDelay(state, production, today));
-  const isBooked = type === 'booked';
-  const date = formatWorkDates(days, today);
+  const isBooked = owedCheck === null;
   const shootId = days[0].shoot.id;
   const captionLines = [
-    isBooked ? t('forecast.bookedFor', { date }) : t('forecast.workedOn', { date }),
+    describeDays(check, owedCheck, today),
     describeBasis(check, isBooked && delay.source === 'history' ? delay.delayDays : null),
   ];
   return (
@@ -78,7 +90,7 @@ function ForecastRow({ type, check }) {
           {isEstimate && <Badge label={t('forecast.estimate')} />}
         </RowAmount>
       }
-      onPress={() => router.navigate(isBooked ? `/shoot/${shootId}` : getCheckHref(check))}
+      onPress={() => router.navigate(isBooked ? `/shoot/${shootId}` : getCheckHref(owedCheck))}
     />
   );
 }

@@ -8,6 +8,7 @@ import { ProductionSheet } from './ProductionSheet';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { describeRate } from '../../common/rates/describeRate';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EditButton } from '../../components/EditButton';
 import { IconCircle } from '../../components/IconCircle';
@@ -73,8 +74,8 @@ export function ProductionScreen({ productionId }) {
 
 function EarnedCard({ productionId }) {
   const { t } = useTranslation();
-  const { dayCount, paidCents, owedCents, isEstimate } = useClockSelector((state, clock) =>
-    selectProductionTotals(state, clock, productionId),
+  const { dayCount, paidCents, owedCents, bookedCents, isEstimate } = useClockSelector(
+    (state, clock) => selectProductionTotals(state, clock, productionId),
   );
   const label = t('production.earned', { count: dayCount });
   const paid = formatMoney(paidCents);
@@ -105,6 +106,11 @@ function EarnedCard({ productionId }) {
             ]}
           />
         </>
+      )}
+      {bookedCents > 0 && (
+        <AppText variant="caption" color="onSurfaceInverseVariant">
+          {t('production.booked', { amount: formatMoney(bookedCents) })}
+        </AppText>
       )}
     </KeyCard>
   );

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { sumBy } from '../../domain/collections';
 import { formatHours } from '../../domain/dateFormat';
+import { isPayableShoot } from '../../domain/pay/cancellation';
 import { getDayPay, sumGrossCents } from '../../domain/pay/dayPay';
 import { isEstimatedDay } from '../../domain/payments/expectedChecks';
 import { useClockSelector } from '../../hooks/useClockSelector';
@@ -28,6 +29,7 @@ function describeDayCounts(workedDays, statuses) {
   const dayCounts = {
     worked: workedDays.length,
     booked: statuses.filter((status) => status === 'booked').length,
+    canceled: statuses.filter((status) => status === 'canceled').length,
     hold: statuses.filter((status) => status === 'hold').length,
   };
   return Object.entries(dayCounts)
@@ -36,7 +38,7 @@ function describeDayCounts(workedDays, statuses) {
     .join(', ');
 }
 
-/** Shows the gross of a week's worked days. Opens its check, or its first shoot if it has none. */
+/** Shows the gross of a week's worked days, or else of its booked days. Opens its check, or its first shoot if it has none. */
 export function WeekRow({ week }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -44,21 +46,25 @@ export function WeekRow({ week }) {
     selectWeekSummary(state, clock, week),
   );
   const hasCheck = workedDays.length > 0;
+  const pricedDays = hasCheck ? workedDays : week.days.filter((day) => isPayableShoot(day.shoot));
+  const badge = hasCheck ? (
+    <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
+  ) : (
+    <Badge label={t(`production.statuses.${status}`)} />
+  );
 
   return (
     <ListRow
       title={formatWorkDates(week.days, today)}
       subtitle={joinDetails([
         describeDayCounts(workedDays, statuses),
-        workedDays.some(isEstimatedDay) && t('payments.estimated'),
+        pricedDays.some(isEstimatedDay) && t('payments.estimated'),
       ])}
       trailing={
-        hasCheck ? (
-          <RowAmount amountCents={sumGrossCents(workedDays)}>
-            <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
-          </RowAmount>
+        pricedDays.length > 0 ? (
+          <RowAmount amountCents={sumGrossCents(pricedDays)}>{badge}</RowAmount>
         ) : (
-          <Badge label={t(`production.statuses.${status}`)} />
+          badge
         )
       }
       onPress={() => router.navigate(`/${hasCheck ? 'paycheck' : 'shoot'}/${shoot.id}`)}

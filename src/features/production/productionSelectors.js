@@ -3,10 +3,12 @@ import { weakMapMemoize } from 'reselect';
 
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
 import { isUnpaidCancellation } from '../../domain/pay/cancellation';
+import { sumGrossCents } from '../../domain/pay/dayPay';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
 import {
+  selectBookedDays,
   selectDatedPayments,
   selectDayPaymentStatus,
   selectDays,
@@ -21,7 +23,7 @@ import {
   selectArgument,
 } from '../../store/selectors/createSelector';
 
-const STATUSES_BY_URGENCY = ['overdue', 'short', 'expected', 'paid', 'booked', 'hold'];
+const STATUSES_BY_URGENCY = ['overdue', 'short', 'expected', 'paid', 'booked', 'canceled', 'hold'];
 
 function selectProductionId(_state, _clock, productionId) {
   return productionId;
@@ -44,6 +46,13 @@ export const selectProductionWeeks = createSelector([selectProductionDays], (day
     .reverse(),
 );
 
+function getUnworkedStatus({ isTentative, isCanceled }) {
+  if (isTentative) {
+    return 'hold';
+  }
+  return isCanceled ? 'canceled' : 'booked';
+}
+
 /**
  * `(state, clock, week)`: the `statuses` of the week's days, its `workedDays`, its most urgent
  * `status`, and the first `shoot` that has this status.
@@ -51,7 +60,7 @@ export const selectProductionWeeks = createSelector([selectProductionDays], (day
 export const selectWeekSummary = weakMapMemoize((state, clock, { days }) => {
   const paymentStatuses = days.map(({ shoot }) => selectDayPaymentStatus(state, clock, shoot.id));
   const statuses = days.map(
-    ({ shoot }, index) => paymentStatuses[index] ?? (shoot.isTentative ? 'hold' : 'booked'),
+    ({ shoot }, index) => paymentStatuses[index] ?? getUnworkedStatus(shoot),
   );
   const status = STATUSES_BY_URGENCY.find((candidate) => statuses.includes(candidate));
   const workedDays = days.filter((_day, index) => paymentStatuses[index] !== null);
@@ -69,7 +78,7 @@ function sumPaidCents(payment, shootIds, ledger) {
   );
 }
 
-/** `(state, clock, productionId)`: the paid and owed gross, and the count of worked or paid days. */
+/** `(state, clock, productionId)`: the paid, owed and booked gross, and the count of worked or paid days. */
 export const selectProductionTotals = createSelector(
   [
     (state, _clock, productionId) => selectProductionDays(state, productionId),
@@ -77,9 +86,10 @@ export const selectProductionTotals = createSelector(
     selectLedger,
     selectExpectedChecks,
     selectShortChecks,
+    selectBookedDays,
     selectProductionId,
   ],
-  (days, workedOrPaidDays, ledger, expectedChecks, shortChecks, productionId) => {
+  (days, workedOrPaidDays, ledger, expectedChecks, shortChecks, bookedDays, productionId) => {
     const shootIds = new Set(days.map(({ shoot }) => shoot.id));
     const payments = [...new Set(days.flatMap((day) => day.payments))];
     const owedSummary = summarizeOwedPay(
@@ -90,6 +100,9 @@ export const selectProductionTotals = createSelector(
       dayCount: filterByProduction(workedOrPaidDays, productionId).length,
       paidCents: sumBy(payments, (payment) => sumPaidCents(payment, shootIds, ledger)),
       owedCents: owedSummary.totalCents,
+      bookedCents: sumGrossCents(
+        filterByProduction(bookedDays, productionId).filter((day) => !isPaidDay(day)),
+      ),
       isEstimate: owedSummary.isEstimate || !payments.every(hasStubGross),
     };
   },

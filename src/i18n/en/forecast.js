@@ -9,6 +9,8 @@ export const forecast = {
   week: 'Week of {{date}}',
   workedOn: 'Worked {{date}}',
   bookedFor: 'Booked for {{date}}',
+  partlyWorked: '{{date}} · {{workedCount}}\u00a0of\u00a0{{dayCount}} days\u00a0worked',
+  canceledOn: '{{date}} · canceled with\u00a0pay',
   plannedTimes: 'From planned times',
   baseRate: 'At base rate',
   estimate: 'Estimate',

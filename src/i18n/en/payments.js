@@ -1,5 +1,11 @@
 export const payments = {
-  status: { expected: 'Expected', overdue: 'Overdue', paid: 'Paid', short: 'Short' },
+  status: {
+    expected: 'Expected',
+    delayed: 'Delayed',
+    overdue: 'Overdue',
+    paid: 'Paid',
+    short: 'Short',
+  },
   kinds: { wages: 'Wages', residual: 'Residual', other: 'Other income' },
   taxForms: { w2: 'W-2', 1099: '1099', cash: 'Cash' },
   shortBy: 'Short {{amount}}',
@@ -11,6 +17,7 @@ export const payments = {
   owed: 'You’re owed',
   owedWithEstimates: 'You’re owed, including estimates',
   expectedOn: 'Expected {{date}}',
+  wasExpectedOn: 'Was expected {{date}}',
   validation: {
     dateOutOfRange: 'Choose a date from {{minYear}} to {{maxYear}}.',
     expectedBeforeShoot: 'Choose the shoot day or later.',
@@ -33,6 +40,7 @@ export const payments = {
     owedChart: '{{overdue}} overdue, {{short}} short, {{expected}} expected',
     nothingOwed: 'No checks to wait for.',
     overdueAndShortTitle: 'To chase',
+    delayedTitle: 'Should have arrived',
     expectedTitle: 'On the way',
     receivedIn: 'Received in {{month}}',
     paidOn: 'paid\u00a0{{date}}',
@@ -52,6 +60,10 @@ export const payments = {
     owedEstimate_other: 'Estimated for {{count}} days',
     daysOverdue_one: '{{count}} day overdue',
     daysOverdue_other: '{{count}} days overdue',
+    bookedDays_one:
+      'With {{count}} more day booked this week, the check should be about {{amount}}.',
+    bookedDays_other:
+      'With {{count}} more days booked this week, the check should be about {{amount}}.',
     expectedFrom: '{{payer}} · expected {{date}}',
     paidOn: 'Paid {{date}}',
     record: 'Record this check',

@@ -5,6 +5,7 @@ export const production = {
   withEstimates: '{{label}}, including estimates',
   chart: '{{paid}} paid, {{owed}} still owed',
   owed: 'Still owed',
+  booked: '{{amount}} more booked',
   ownRules: 'With your changes',
   addPayrollCompany: 'Add the payroll company',
   delays: {
@@ -12,8 +13,13 @@ export const production = {
     history_other: 'Usually pays you in {{count}} days',
     default: 'Its usual wait shows after three checks',
   },
-  dayCounts: { worked: '{{count}} worked', booked: '{{count}} booked', hold: '{{count}} on hold' },
-  statuses: { booked: 'Booked', hold: 'On hold' },
+  dayCounts: {
+    worked: '{{count}} worked',
+    booked: '{{count}} booked',
+    canceled: '{{count}} canceled with pay',
+    hold: '{{count}} on hold',
+  },
+  statuses: { booked: 'Booked', canceled: 'Canceled', hold: 'On hold' },
   seeAll: 'See all',
   lists: {
     weeks: {

@@ -19,5 +19,5 @@ function createShootChildSelector(collection) {
 
 export const selectShootAttachments = createShootChildSelector('attachments');
 export const selectShootWardrobeItems = createShootChildSelector('wardrobeItems');
-export const selectShootFollowUps = createShootChildSelector('followUps');
+export const selectShootFollowUps = createChildSelector('followUps', 'shootId');
 export const selectPaymentAttachments = createChildSelector('attachments', 'paymentId');

@@ -2,6 +2,7 @@
 // identity from minute to minute while its Days keep theirs.
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
+import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isDayNeedingTimes, isPaidDay } from '../../domain/payments/checkStatus';
 import { findDueHold, groupHolds } from '../../domain/shoots/holds';
 import {
@@ -47,6 +48,28 @@ export const selectWorkedDays = createListSelector(
 /** Returns the worked Days that have no payment. */
 export const selectOwedDays = createListSelector([selectWorkedDays], (days) =>
   days.filter((day) => !isPaidDay(day)),
+);
+
+function isPaidAndNotFuture(day, today) {
+  return isPaidDay(day) && day.shoot.date <= today;
+}
+
+/** Returns the worked Days, and the paid Days up to today. */
+export const selectEarnedDays = createListSelector(
+  [selectDays, selectWorkedDays, selectToday],
+  (days, workedDays, today) => {
+    const workedDaySet = new Set(workedDays);
+    return days.filter((day) => workedDaySet.has(day) || isPaidAndNotFuture(day, today));
+  },
+);
+
+/** Returns the Days whose pay is still to be earned, including future days canceled with pay. */
+export const selectBookedDays = createDayFilter(
+  selectRecentAndFutureDays,
+  (day, clock) =>
+    isPayableShoot(day.shoot) &&
+    !isWorkedShoot(day.shoot, clock) &&
+    !isPaidAndNotFuture(day, clock.today),
 );
 
 /** Returns the booked Days that are scheduled or shooting today, by ascending date. */

@@ -7,6 +7,7 @@ export * from './deviceSelectors';
 export * from './earningsSelectors';
 export * from './expenseSelectors';
 export * from './fileSelectors';
+export * from './followUpSelectors';
 export * from './importSelectors';
 export * from './paymentSelectors';
 export * from './planningSelectors';

@@ -1,22 +1,24 @@
 // `clock` is `{ today, now }`. Only `selectOwedDays` reads `now`.
-import { selectShootFollowUps } from './childSelectors';
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { findDuplicatePayments } from '../../domain/payments/duplicatePayments';
-import { buildExpectedChecks, summarizeOwedPay } from '../../domain/payments/expectedChecks';
+import {
+  buildExpectedChecks,
+  listOwedChecks,
+  summarizeOwedPay,
+} from '../../domain/payments/expectedChecks';
 import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
 
 const selectPaidDays = createListSelector([selectDays], (days) => days.filter(isPaidDay));
 
-const selectBookedDays = createListSelector([selectDays, selectOwedDays], (days, owedDays) => {
-  const owedDaySet = new Set(owedDays);
-  return days.filter((day) => !isPaidDay(day) && !owedDaySet.has(day) && isPayableShoot(day.shoot));
-});
+const selectUnpaidDays = createListSelector([selectDays], (days) =>
+  days.filter((day) => !isPaidDay(day) && isPayableShoot(day.shoot)),
+);
 
 const selectDelaySamples = createSelector([selectPaidDays], collectDelaySamples);
 
@@ -26,18 +28,26 @@ export const selectPayrollDelay = createSelector(
   getPayrollDelay,
 );
 
-function createChecksSelector(selectUnpaidDays) {
-  return createSelector(
-    [selectUnpaidDays, selectDelaySamples, selectToday],
-    (days, delaySamples, today) => buildExpectedChecks(days, { delaySamples, today }),
-  );
-}
+/** `(state, clock)`: the ExpectedChecks of worked and booked days, the earliest expected date first. */
+export const selectProjectedChecks = createSelector(
+  [selectUnpaidDays, selectDelaySamples, selectToday],
+  (days, delaySamples, today) => buildExpectedChecks(days, { delaySamples, today }),
+);
 
-/** `(state, clock)`: the ExpectedChecks of the days worked, the earliest expected date first. */
-export const selectExpectedChecks = createChecksSelector(selectOwedDays);
+/** `(state, clock)`: the projected checks, reduced to the days worked. These are what is owed. */
+export const selectExpectedChecks = createSelector(
+  [selectProjectedChecks, selectOwedDays],
+  listOwedChecks,
+);
 
-/** `(state, clock)`: the ExpectedChecks that the days still to be worked will become. */
-export const selectBookedChecks = createChecksSelector(selectBookedDays);
+/** `(state, clock)`: the projected checks that have a worked day, with their booked days. */
+export const selectStartedChecks = createSelector(
+  [selectProjectedChecks, selectExpectedChecks],
+  (checks, owedChecks) => {
+    const owedIds = new Set(owedChecks.map(({ id }) => id));
+    return checks.filter(({ id }) => owedIds.has(id));
+  },
+);
 
 function createCheckIndexSelector(selectChecks) {
   return createSelector(
@@ -47,20 +57,16 @@ function createCheckIndexSelector(selectChecks) {
 }
 
 const selectExpectedChecksByShootId = createCheckIndexSelector(selectExpectedChecks);
-const selectBookedChecksByShootId = createCheckIndexSelector(selectBookedChecks);
+const selectProjectedChecksByShootId = createCheckIndexSelector(selectProjectedChecks);
 
 /** Returns the ExpectedCheck of a day that is worked and unpaid, or null. */
 export function selectOwedCheck(state, clock, shootId) {
   return selectExpectedChecksByShootId(state, clock).get(shootId) ?? null;
 }
 
-/** Returns the ExpectedCheck of an unpaid day, worked or booked, or null. */
+/** Returns the projected check of an unpaid day, worked or booked, or null. */
 export function selectDayCheck(state, clock, shootId) {
-  return (
-    selectOwedCheck(state, clock, shootId) ??
-    selectBookedChecksByShootId(state, clock).get(shootId) ??
-    null
-  );
+  return selectProjectedChecksByShootId(state, clock).get(shootId) ?? null;
 }
 
 export const selectLedger = createSelector(
@@ -120,21 +126,6 @@ export function selectUndatedPayment(state, days) {
     ({ receivedDate, shootIds }) =>
       receivedDate === null && days.some(({ shoot }) => shootIds.includes(shoot.id)),
   );
-}
-
-/**
- * Returns the follow-ups of a check, the latest first. They include those of every payment for its
- * days, so that a remainder continues the log of the check that it completes.
- */
-export function selectCheckFollowUps(state, { days }) {
-  const shootIds = days.flatMap(({ shoot, payments }) => [
-    shoot.id,
-    ...payments.flatMap((payment) => payment.shootIds),
-  ]);
-  return [...new Set(shootIds)]
-    .filter((shootId) => shootId in state.shoots)
-    .flatMap((shootId) => selectShootFollowUps(state, shootId))
-    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 
 /** Returns one spelling of each payer and payroll company, the latest payer first. */

@@ -1,8 +1,7 @@
-import { selectUpcomingDays } from './clockSelectors';
+import { selectBookedDays, selectEarnedDays } from './clockSelectors';
 import { createSelector, selectToday } from './createSelector';
 import { selectDatedPayments } from './daySelectors';
-import { selectWorkedOrPaidDays } from './earningsSelectors';
-import { selectBookedChecks, selectExpectedChecks, selectLedger } from './paymentSelectors';
+import { selectExpectedChecks, selectLedger, selectProjectedChecks } from './paymentSelectors';
 import { buildForecast } from '../../domain/planning/forecast';
 import {
   calculateGoalProgress,
@@ -12,12 +11,12 @@ import {
 
 /** `(state, clock)`: see `buildForecast`. */
 export const selectForecast = createSelector(
-  [selectExpectedChecks, selectBookedChecks, selectToday],
+  [selectProjectedChecks, selectExpectedChecks, selectToday],
   buildForecast,
 );
 
 const selectMonthAmounts = createSelector(
-  [selectWorkedOrPaidDays, selectUpcomingDays, selectDatedPayments, selectLedger, selectToday],
+  [selectEarnedDays, selectBookedDays, selectDatedPayments, selectLedger, selectToday],
   summarizeGoalMonth,
 );
 

@@ -30,7 +30,7 @@ describe('buildExpectedChecks', () => {
     expect(buildChecks(buildStandInWeek(), today)).toMatchObject([expected]);
   });
 
-  test('is overdue when any of its days is', () => {
+  test('applies the due days of one day to the whole check', () => {
     const days = [
       buildWorkedDay('2027-01-04'),
       buildWorkedDay('2027-01-05', { paycheck: { dueDays: 0 } }),
@@ -50,6 +50,28 @@ describe('buildExpectedChecks', () => {
       expect(buildChecks([day])).toMatchObject([{ expectedDate }]);
     },
   );
+
+  test.each([
+    { name: 'a day without a date', paycheck: null },
+    { name: 'a day with an earlier date', paycheck: { expectedDate: '2027-01-12' } },
+  ])('keeps the dates set by hand after adding $name', ({ paycheck }) => {
+    const days = [
+      buildWorkedDay('2027-01-04', { paycheck: { expectedDate: '2027-02-10', dueDays: 20 } }),
+      buildWorkedDay('2027-01-05', { paycheck }),
+    ];
+
+    expect(buildChecks(days, '2027-02-01')).toMatchObject([
+      { status: 'expected', expectedDate: '2027-02-10', overdueDate: '2027-03-03' },
+    ]);
+  });
+
+  test.each([
+    { today: '2027-01-15', isDelayed: false },
+    { today: '2027-01-16', isDelayed: true },
+    { today: '2027-01-30', isDelayed: false },
+  ])('sets isDelayed to $isDelayed on $today', ({ today, isDelayed }) => {
+    expect(buildChecks(buildStandInWeek(), today)).toMatchObject([{ isDelayed }]);
+  });
 
   test('estimates a day without a wrap at its guarantee', () => {
     const day = buildWorkedDay('2027-01-04', { wrapTime: null });

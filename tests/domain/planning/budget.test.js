@@ -88,7 +88,7 @@ describe('listMonthExpectedChecks January, on January 5', () => {
   test.each([
     { expectedDate: '2027-01-31', status: 'expected', count: 1 },
     { expectedDate: '2027-02-01', status: 'expected', count: 0 },
-    { expectedDate: '2026-12-30', status: 'expected', count: 1 },
+    { expectedDate: '2026-12-30', status: 'expected', isDelayed: true, count: 1 },
     { expectedDate: '2026-12-01', status: 'overdue', count: 0 },
   ])('lists $count for a check of $expectedDate that is $status', ({ count, ...check }) => {
     expect(listMonthExpectedChecks([check], '2027-01', '2027-01-05')).toHaveLength(count);

@@ -16,7 +16,9 @@ import { selectDayCheck, selectPayrollDelay } from '../../../store/selectors';
 export function useExpectedDateForm(day) {
   const check = useClockSelector((state, clock) => selectDayCheck(state, clock, day.shoot.id));
   const form = useForm({
-    resolver: zodResolver(z.object({ expectedDate: createExpectedDateSchema(day) })),
+    resolver: zodResolver(
+      z.object({ expectedDate: createExpectedDateSchema(check?.days.at(-1) ?? day) }),
+    ),
     values: { expectedDate: check?.expectedDate ?? day.shoot.date },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     mode: 'onChange',

@@ -12,6 +12,7 @@ import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
 import { zPaycheck } from '../../../api/schemas';
 import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
+import { STATUS_STYLES } from '../../../common/payments/paymentStatus';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -23,6 +24,7 @@ import { Section } from '../../../components/Section';
 import { pickChangedFields } from '../../../domain/collections';
 import { formatShortDate, formatWeekdayDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
+import { sumGrossCents } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
 import { getOverdueDate } from '../../../domain/payments/checkStatus';
 import { listLateFees } from '../../../domain/payments/lateFees';
@@ -34,8 +36,23 @@ import { selectProfile, selectRates, selectUndatedPayment } from '../../../store
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 
+function getBadge({ daysLate, isDelayed }) {
+  if (daysLate > 0) {
+    return { tone: 'error', label: i18n.t('payments.check.daysOverdue', { count: daysLate }) };
+  }
+  return isDelayed
+    ? { tone: STATUS_STYLES.delayed.tone, label: i18n.t('payments.status.delayed') }
+    : { tone: 'inverse', label: i18n.t('payments.status.expected') };
+}
+
+function describeBookedDays({ days, weekDays }) {
+  const count = weekDays.length - days.length;
+  const amount = formatMoney(sumGrossCents(weekDays));
+  return count > 0 ? i18n.t('payments.check.bookedDays', { count, amount }) : null;
+}
+
 function buildCardContent(check, today) {
-  const { production, days, daysLate } = check;
+  const { production, days } = check;
   const captionKey = check.isEstimate ? 'owedEstimate' : 'owed';
   const payer = production.payrollCompany;
   const date = formatShortDate(check.expectedDate, today);
@@ -46,10 +63,8 @@ function buildCardContent(check, today) {
       payer,
       date,
     }),
-    badge:
-      daysLate > 0
-        ? { tone: 'error', label: i18n.t('payments.check.daysOverdue', { count: daysLate }) }
-        : { tone: 'inverse', label: i18n.t('payments.status.expected') },
+    message: describeBookedDays(check),
+    badge: getBadge(check),
   };
 }
 
@@ -118,7 +133,7 @@ function DueDateSheet({ check, today, onClose }) {
   const { setCheckDueDate } = useActions();
   const [initialCheck] = useState(check);
   const dueDateSchema = z.object({
-    expectedDate: createExpectedDateSchema(check.days.at(-1)),
+    expectedDate: createExpectedDateSchema(check.weekDays.at(-1)),
     dueDays: dueDaysSchema,
   });
   const form = useForm({
@@ -130,7 +145,7 @@ function DueDateSheet({ check, today, onClose }) {
 
   function saveValues(values) {
     const changes = pickChangedFields(values, initialCheck);
-    const shootIds = check.days.map(({ shoot }) => shoot.id);
+    const shootIds = check.weekDays.map(({ shoot }) => shoot.id);
     return setCheckDueDate(shootIds, changes);
   }
 

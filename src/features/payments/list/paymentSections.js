@@ -38,10 +38,8 @@ const selectReceivedSections = createSelector(
   },
 );
 
-function listExpectedItems(checks, status) {
-  return checks
-    .filter((check) => check.status === status)
-    .map((check) => ({ key: check.id, type: status, check }));
+function buildExpectedItem(check) {
+  return { key: check.id, type: check.status, check };
 }
 
 function buildShortItem(check) {
@@ -51,19 +49,30 @@ function buildShortItem(check) {
 /** `(state, clock)`: the list's `{ key, title, items }` sections, some of which may be empty. */
 export const selectPaymentSections = createSelector(
   [selectExpectedChecks, selectShortChecks, selectReceivedSections],
-  (expectedChecks, shortChecks, receivedSections) => [
-    {
-      key: 'overdueAndShort',
-      title: i18n.t('payments.list.overdueAndShortTitle'),
-      items: [...listExpectedItems(expectedChecks, 'overdue'), ...shortChecks.map(buildShortItem)],
-    },
-    {
-      key: 'expected',
-      title: i18n.t('payments.list.expectedTitle'),
-      items: listExpectedItems(expectedChecks, 'expected'),
-    },
-    ...receivedSections,
-  ],
+  (expectedChecks, shortChecks, receivedSections) => {
+    const items = expectedChecks.map(buildExpectedItem);
+    return [
+      {
+        key: 'overdueAndShort',
+        title: i18n.t('payments.list.overdueAndShortTitle'),
+        items: [
+          ...items.filter(({ type }) => type === 'overdue'),
+          ...shortChecks.map(buildShortItem),
+        ],
+      },
+      {
+        key: 'delayed',
+        title: i18n.t('payments.list.delayedTitle'),
+        items: items.filter(({ check }) => check.isDelayed),
+      },
+      {
+        key: 'expected',
+        title: i18n.t('payments.list.expectedTitle'),
+        items: items.filter(({ type, check }) => type === 'expected' && !check.isDelayed),
+      },
+      ...receivedSections,
+    ];
+  },
 );
 
 function getItemAmount({ type, check, payment }, ledger) {

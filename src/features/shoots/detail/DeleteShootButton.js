@@ -17,8 +17,8 @@ import { i18n } from '../../../i18n';
 import {
   selectOwedCheck,
   selectShootAttachments,
-  selectShootFollowUps,
   selectShootWardrobeItems,
+  selectSoleFollowUps,
   selectSolePayments,
 } from '../../../store/selectors';
 
@@ -28,7 +28,7 @@ function describeCount(key, records) {
 
 function selectDeletionMessage(state, { shoot, production }) {
   const children = [
-    describeCount('followUps', selectShootFollowUps(state, shoot.id)),
+    describeCount('followUps', selectSoleFollowUps(state, shoot.id)),
     describeCount('wardrobeItems', selectShootWardrobeItems(state, shoot.id)),
   ].filter(Boolean);
   return [

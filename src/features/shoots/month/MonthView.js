@@ -20,10 +20,10 @@ import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import {
+  selectBookedDays,
   selectDays,
+  selectEarnedDays,
   selectHolds,
-  selectUpcomingDays,
-  selectWorkedDays,
 } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { DayListRow } from '../DayListRow';
@@ -38,8 +38,8 @@ export function MonthView({ onSelect }) {
   const refreshControl = useRefreshControl(syncNow);
   const today = useToday();
   const days = useStore(selectDays);
-  const workedDays = useClockSelector(selectWorkedDays);
-  const bookedDays = useClockSelector(selectUpcomingDays);
+  const workedDays = useClockSelector(selectEarnedDays);
+  const bookedDays = useClockSelector(selectBookedDays);
   const holds = useClockSelector(selectHolds);
   const [pressedDate, setPressedDate] = useState(null);
 
