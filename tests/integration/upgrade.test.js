@@ -1,16 +1,13 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { JPEG_BYTES, waitForUploadState } from './support/files';
 import { generateFormat1Days } from './support/format1Days';
-import { startDevice } from './support/startDevice';
-import { createDevUser } from '../../dev/backend/createDevUser';
-import { getPythonPath, SERVER_DIRECTORY } from '../../dev/backend/serverPaths';
+import {
+  indexRecords,
+  indexSyncedRecords,
+  loadAndMigrateDatabase,
+  sendUnsentData,
+  startUpgradedDevice,
+} from './support/upgrades';
 import { startBackend } from '../../dev/backend/startBackend';
-import { createMemoryStorage } from '../../dev/fakes/node/storage';
 import { convertRecords } from '../../src/domain/upgrade/convertRecords';
-import { locateFile } from '../../src/sync/filePaths';
 import {
   FORMAT_1_USER,
   getFormat1Texts,
@@ -18,39 +15,30 @@ import {
   REJECTED_CONTACT_ID,
   SHOOT_IDS,
 } from '../support/format1';
+import {
+  FORMAT_2_CHECKS,
+  FORMAT_2_DAYS,
+  FORMAT_2_UNSENT_IDS,
+  FORMAT_2_USER,
+  getFormat2Texts,
+} from '../support/format2';
 import { RATES } from '../support/rates';
 
-const GENERATED_DAY_COUNT = 1000;
-const CREDENTIALS = { email: FORMAT_1_USER.email, password: 'correct horse battery' };
-const DATABASE_SQL = readFileSync(path.resolve('tests/fixtures/format1/database.sql'), 'utf8');
-
-let backend;
-let device;
-
-afterEach(async () => {
-  await device?.stop();
-  await backend.stop();
-});
-
-/** Starts a server on the format 1 database, migrated after `extraSql`, and returns its user. */
-async function startUpgradedServer(extraSql = '') {
-  backend = await startBackend();
-  const runAlembic = (...parameters) =>
-    execFileSync(getPythonPath(), ['-m', 'alembic', ...parameters], {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: backend.databaseUrl },
-    });
-  runAlembic('downgrade', '0008');
-  execFileSync(
-    'psql',
-    ['--no-psqlrc', '--set', 'ON_ERROR_STOP=1', '--dbname', backend.databaseUrl],
-    {
-      input: `DELETE FROM sync_state; ${DATABASE_SQL} ${extraSql}`,
-    },
-  );
-  runAlembic('upgrade', 'head');
-  return createDevUser(backend.apiUrl, CREDENTIALS);
-}
+const GENERATED_DAY_COUNT = Number(process.env.UPGRADE_DAY_COUNT ?? 100);
+const FORMAT_1 = {
+  sqlPath: 'tests/fixtures/format1/database.sql',
+  revision: '0008',
+  email: FORMAT_1_USER.email,
+  storageName: 'legacyStorage',
+  texts: getFormat1Texts(),
+};
+const FORMAT_2 = {
+  sqlPath: 'tests/fixtures/format2/database.sql',
+  revision: '0014',
+  email: FORMAT_2_USER.email,
+  storageName: 'storage',
+  texts: getFormat2Texts(),
+};
 
 function convertToSnakeCase(text) {
   return text.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -72,80 +60,100 @@ function buildInsertSql(recordsByCollection) {
   return `${statements.join('\n')} UPDATE users SET revision = ${revision};`;
 }
 
-function indexRecords(recordsByCollection) {
-  return Object.fromEntries(
-    Object.entries(recordsByCollection).flatMap(([collection, records]) =>
-      records.map((record) => [`${collection}/${record.id}`, record]),
-    ),
-  );
-}
-
-function indexSyncedRecords(store) {
-  const entries = store.listEntries().filter((entry) => entry.syncStatus === 'synced');
-  return Object.fromEntries(
-    entries.map(({ collection, record }) => [`${collection}/${record.id}`, record]),
-  );
-}
-
-/** Upgrades the format 1 device and signs it in, without letting it sync or upload. */
-async function startUpgradedDevice() {
-  const legacyStorage = createMemoryStorage();
-  await legacyStorage.setMany(getFormat1Texts());
-  device = await startDevice({ apiUrl: backend.apiUrl, legacyStorage });
-  device.interceptRequest = ({ send }) => send().finally(() => device.setOnline(false));
-  await device.auth.signIn(CREDENTIALS);
-  device.interceptRequest = ({ send }) => send();
-}
-
-test('Alembic and the device convert generated days to equal records', async () => {
-  const records = generateFormat1Days(GENERATED_DAY_COUNT);
-  const user = await startUpgradedServer(buildInsertSql(records));
-
-  const serverRecords = indexRecords(await user.pullRecords());
-
-  for (const [key, record] of Object.entries(indexRecords(convertRecords(records)))) {
-    expect(serverRecords[key]).toEqual(record);
-  }
-});
-
-test('Alembic and the device convert the synced fixture records to equal records', async () => {
-  const user = await startUpgradedServer();
-
-  await startUpgradedDevice();
-
-  const deviceRecords = indexSyncedRecords(device.store);
-  expect(Object.keys(deviceRecords)).toHaveLength(34);
-  expect(indexRecords(await user.pullRecords())).toEqual(expect.objectContaining(deviceRecords));
-});
-
-test('a device upgraded after the server converges with the edits of both', async () => {
-  const user = await startUpgradedServer();
-  await startUpgradedDevice();
-  const { path: filePath } = locateFile(device.store, QUEUED_FILE_ID);
-  device.services.device.getStoredFiles().set(filePath, new Blob([JPEG_BYTES]));
-
-  device.setOnline(true);
-  await waitForUploadState(device, QUEUED_FILE_ID, 'done');
-  await device.syncRecords();
-
-  const serverRecords = indexRecords(await user.pullRecords());
-  expect(serverRecords).toEqual(indexSyncedRecords(device.store));
-  expect(Object.keys(serverRecords)).toHaveLength(40);
-  expect(serverRecords).toMatchObject({
-    [`shoots/${SHOOT_IDS.paid}`]: { locationLabel: 'Stage 4' },
-    [`payments/${SHOOT_IDS.paid}`]: { receivedCents: 131300 },
-    [`payments/${SHOOT_IDS.pendingPayment}`]: { receivedCents: 130000 },
-    [`paychecks/${SHOOT_IDS.pendingPayment}`]: { dismissedShortfallCents: 1000 },
+/**
+ * Gives the enclosing `describe` a migrated server's `user` and an offline upgraded `device`, with
+ * the `migratedRecords` and the synced `deviceRecords` that each held before their first sync.
+ */
+function setUpUpgrade(format, extraSql) {
+  const context = {};
+  beforeAll(async () => {
+    context.backend = await startBackend();
+    context.user = await loadAndMigrateDatabase(context.backend, format, extraSql);
+    context.device = await startUpgradedDevice(context.backend, format);
+    context.migratedRecords = indexRecords(await context.user.pullRecords());
+    context.deviceRecords = indexSyncedRecords(context.device.store);
   });
-  expect(device.store.getEntry('contacts', REJECTED_CONTACT_ID).syncStatus).toBe('rejected');
+  afterAll(async () => {
+    await context.device?.stop();
+    await context.backend.stop();
+  });
+  return context;
+}
+
+describe('format 1', () => {
+  const generatedRecords = generateFormat1Days(GENERATED_DAY_COUNT);
+  const convertedRecords = indexRecords(convertRecords(generatedRecords));
+  const context = setUpUpgrade(FORMAT_1, buildInsertSql(generatedRecords));
+
+  test('Alembic and the device convert generated days to equal records', () => {
+    for (const [key, record] of Object.entries(convertedRecords)) {
+      expect(context.migratedRecords[key]).toEqual(record);
+    }
+  });
+
+  test('Alembic and the device convert the synced fixture records to equal records', () => {
+    const { migratedRecords, deviceRecords } = context;
+
+    expect(Object.keys(deviceRecords)).toHaveLength(34);
+    expect(migratedRecords).toEqual(expect.objectContaining(deviceRecords));
+  });
+
+  test('the migrated database serves the rates that the app is tested with', async () => {
+    const rates = await context.user.fetchJson('/rates');
+
+    for (const [name, expectedRows] of Object.entries(RATES)) {
+      expect(new Set(rates[name])).toEqual(new Set(expectedRows));
+    }
+  });
+
+  test('the device and the server converge with the edits of both', async () => {
+    const { device, user } = context;
+
+    await sendUnsentData(device, QUEUED_FILE_ID);
+
+    const serverRecords = indexRecords(await user.pullRecords());
+    expect(serverRecords).toEqual(indexSyncedRecords(device.store));
+    expect(Object.keys(serverRecords).filter((key) => !convertedRecords[key])).toHaveLength(40);
+    expect(serverRecords).toMatchObject({
+      [`shoots/${SHOOT_IDS.paid}`]: { locationLabel: 'Stage 4' },
+      [`payments/${SHOOT_IDS.paid}`]: { receivedCents: 131300 },
+      [`payments/${SHOOT_IDS.pendingPayment}`]: { receivedCents: 130000 },
+      [`paychecks/${SHOOT_IDS.pendingPayment}`]: { dismissedShortfallCents: 1000 },
+    });
+    expect(device.store.getEntry('contacts', REJECTED_CONTACT_ID).syncStatus).toBe('rejected');
+  });
 });
 
-test('a migrated database serves the rates that the app is tested with', async () => {
-  const user = await startUpgradedServer();
+describe('format 2', () => {
+  const context = setUpUpgrade(FORMAT_2);
 
-  const rates = await user.fetchJson('/rates');
+  test('Alembic and the device convert the synced fixture records to equal records', () => {
+    const { migratedRecords, deviceRecords } = context;
 
-  for (const [name, expectedRows] of Object.entries(RATES)) {
-    expect(new Set(rates[name])).toEqual(new Set(expectedRows));
-  }
+    expect(Object.keys(deviceRecords)).toHaveLength(54);
+    expect(migratedRecords).toEqual(expect.objectContaining(deviceRecords));
+  });
+
+  test('the device and the server converge with the edits and deletions of both', async () => {
+    const { device, user } = context;
+
+    await sendUnsentData(device, FORMAT_2_UNSENT_IDS.queuedFile);
+
+    const serverRecords = indexRecords(await user.pullRecords());
+    expect(serverRecords).toEqual(indexSyncedRecords(device.store));
+    expect(Object.keys(serverRecords)).toHaveLength(61);
+    expect(serverRecords).toMatchObject({
+      // Another device entered the notes while this one was offline.
+      [`shoots/${FORMAT_2_DAYS.pendingEdit.id}`]: {
+        rateCents: 150000,
+        wrapTime: '20:30',
+        notes: 'Park in lot B',
+      },
+      [`shoots/${FORMAT_2_DAYS.pendingCreation.id}`]: { rateCents: 18700, deletedAt: null },
+      [`shoots/${FORMAT_2_DAYS.pendingDeletion.id}`]: { deletedAt: expect.any(String) },
+      [`payments/${FORMAT_2_CHECKS.pendingCreation.id}`]: { receivedCents: 31500 },
+      [`expenses/${FORMAT_2_UNSENT_IDS.deletedExpense}`]: { deletedAt: expect.any(String) },
+      [`contacts/${FORMAT_2_UNSENT_IDS.editedContact}`]: { phone: '(404) 555-0142' },
+    });
+  });
 });

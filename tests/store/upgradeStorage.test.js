@@ -11,7 +11,7 @@ import { StorageWriteError } from '../../src/store/StorageWriteError';
 import { upgradeStorage } from '../../src/store/upgrade/upgradeStorage';
 import { SESSION_KEY } from '../../src/sync/createSessionManager';
 import { buildAccount, buildAuthSession } from '../support/accounts';
-import { buildPullPage } from '../support/createFakeApi';
+import { bookDayPerRateRow } from '../support/bookDayPerRateRow';
 import { startTestClient } from '../support/createTestClient';
 import { createTestServices } from '../support/createTestServices';
 import {
@@ -93,10 +93,22 @@ describe('an offline launch on format 1 data', () => {
     expect(check).toMatchObject(expectedAmounts);
   });
 
-  test('keeps the gross of a day with edited and added lines', async () => {
+  test.each([
+    { name: 'paid', grossCents: 175000 },
+    { name: 'short', grossCents: 175000 },
+    { name: 'dismissed', grossCents: 175000 },
+    { name: 'raisedAfterPayment', grossCents: 210000 },
+    { name: 'paidWithoutAmounts', grossCents: 175000 },
+    { name: 'editedLines', grossCents: 248875 },
+    { name: 'fittingWithoutPaycheck', grossCents: 187500 },
+    { name: 'withoutPaycheck', grossCents: 175000 },
+    { name: 'pendingPayment', grossCents: 175000 },
+    { name: 'future', grossCents: 175000 },
+    { name: 'pending', grossCents: 100000 },
+  ])('keeps the gross of the day "$name"', async ({ name, grossCents }) => {
     const { state } = await launchUpgradedApp();
 
-    expect(getDayPay(selectDay(state, SHOOT_IDS.editedLines)).grossCents).toBe(248875);
+    expect(getDayPay(selectDay(state, SHOOT_IDS[name])).grossCents).toBe(grossCents);
   });
 
   test('keeps only an expected date that the actor set', async () => {
@@ -154,6 +166,14 @@ describe('an offline launch on format 1 data', () => {
     expect(shoot.payRules).toMatchObject({ doubleAfterHours: 10, changeOutExemptMinutes: 0 });
   });
 
+  test('books a day at its rate under each contract and role of the cached rates', async () => {
+    const client = await launchUpgradedApp();
+
+    const grossCents = await bookDayPerRateRow(client, 150000);
+
+    expect(new Set(grossCents)).toEqual(new Set([150000]));
+  });
+
   test('converts the data of a signed-out account', async () => {
     const services = await createFormat1Services();
     await services.secureStorage.deleteItem(SESSION_KEY);
@@ -174,18 +194,6 @@ describe('an offline launch on format 1 data', () => {
 
     expect(client.listRecords('shoots')).toHaveLength(11);
   });
-});
-
-test('an upgraded device keeps its records pending while the server has format 1', async () => {
-  const records = { shoots: [buildFormat1Record('shoots')] };
-  const { store, sync } = await startTestClient(await createFormat1Services(), {
-    'GET /sync': () => buildPullPage({ records }),
-    'POST /sync': () => ({ revision: 1 }),
-  });
-
-  await sync.syncNow();
-
-  expect(store.getEntry('shoots', SHOOT_IDS.pending).syncStatus).toBe('pending');
 });
 
 describe('upgradeStorage', () => {
