@@ -1,4 +1,9 @@
-import { selectCheckFollowUps, selectDay, selectSoleFollowUps } from '../../src/store/selectors';
+import {
+  selectCheckFollowUps,
+  selectDay,
+  selectLinkedFollowUps,
+  selectSoleFollowUps,
+} from '../../src/store/selectors';
 import { patchState } from '../../src/store/state';
 import { buildPaymentFor, buildWorkedDay } from '../domain/payments/support';
 import { buildState } from '../support/buildState';
@@ -45,6 +50,14 @@ describe('selectCheckFollowUps', () => {
     const state = buildWeekState([buildPaymentFor([MONDAY])]);
 
     expect(listFollowUps(changeShoot(state, MONDAY, DELETION), TUESDAY)).toEqual([]);
+  });
+});
+
+describe('selectLinkedFollowUps', () => {
+  test('links the follow-up of a deleted day to another day of its check', () => {
+    const state = changeShoot(buildWeekState(), MONDAY, DELETION);
+
+    expect(selectLinkedFollowUps(state)).toEqual([{ ...FOLLOW_UP, shootId: TUESDAY.shoot.id }]);
   });
 });
 

@@ -53,7 +53,7 @@ export function NextCheckRow({ check }) {
 
   return (
     <SummaryRow
-      {...STATUS_STYLES.expected}
+      {...STATUS_STYLES[check.isDelayed ? 'delayed' : 'expected']}
       title={describeNextCheck(check, today)}
       subtitle={check.production.title}
       amountCents={check.grossCents}

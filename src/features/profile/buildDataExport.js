@@ -1,12 +1,16 @@
 import { SCHEMA_VERSION } from '../../domain/limits';
 import { i18n } from '../../i18n';
 import { COLLECTIONS } from '../../store/collections';
+import { selectLinkedFollowUps } from '../../store/selectors';
 
 const JSON_INDENT = 2;
-const SHOOT_ID_FIELDS = { paychecks: 'id', followUps: 'shootId', wardrobeItems: 'shootId' };
+const SHOOT_ID_FIELDS = { paychecks: 'id', wardrobeItems: 'shootId' };
 
 /** Lists the live records of `collection`, except the children of deleted shoots. */
 function listVisibleRecords(state, collection) {
+  if (collection === 'followUps') {
+    return selectLinkedFollowUps(state);
+  }
   const field = SHOOT_ID_FIELDS[collection];
   return Object.values(state[collection]).filter(
     (record) => !field || record[field] in state.shoots,

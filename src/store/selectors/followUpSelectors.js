@@ -49,6 +49,20 @@ export function selectCheckFollowUps(state, { days, weekDays = days }) {
     .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
 }
 
+/** Returns every follow-up that is shown. One of a deleted shoot has the id of a day of its check. */
+export function selectLinkedFollowUps(state) {
+  const checkDays = selectDays(state).filter((day) => isPaidDay(day) || isPayableShoot(day.shoot));
+  const shootIdsByFollowUp = new Map(
+    checkDays.flatMap((day) =>
+      selectCheckFollowUps(state, { days: [day] }).map((followUp) => [followUp, day.shoot.id]),
+    ),
+  );
+  return Object.values(state.followUps).flatMap((followUp) => {
+    const shootId = state.shoots[followUp.shootId]?.id ?? shootIdsByFollowUp.get(followUp);
+    return shootId ? [{ ...followUp, shootId }] : [];
+  });
+}
+
 /** Returns the follow-ups that no check would show if the shoot with `shootId` were deleted. */
 export function selectSoleFollowUps(state, shootId) {
   const day = selectDay(state, shootId);

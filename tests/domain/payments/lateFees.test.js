@@ -29,7 +29,7 @@ describe('listLateFees', () => {
   });
 
   test('runs to today for an unpaid week', () => {
-    expect(listFees({ type: 'expected', days: buildStandInWeek() })).toMatchObject([
+    expect(listFees({ type: 'expected', weekDays: buildStandInWeek() })).toMatchObject([
       { businessDayCount: 12, feeCents: 3600 },
     ]);
   });
@@ -39,13 +39,13 @@ describe('listLateFees', () => {
     { roleType: 'stunt', feeCents: 20000 },
   ])('stops at $feeCents cents for $roleType', ({ roleType, feeCents }) => {
     expect(
-      listFees({ type: 'expected', days: [buildUnionDay(roleType)] }, '2027-06-01'),
+      listFees({ type: 'expected', weekDays: [buildUnionDay(roleType)] }, '2027-06-01'),
     ).toMatchObject([{ feeCents }]);
   });
 
   test.each(['standard', 'non_union'])('returns none under the %s contract', (contractType) => {
     expect(
-      listFees({ type: 'expected', days: [buildWorkedDay('2027-01-04', { contractType })] }),
+      listFees({ type: 'expected', weekDays: [buildWorkedDay('2027-01-04', { contractType })] }),
     ).toEqual([]);
   });
 

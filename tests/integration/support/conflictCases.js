@@ -10,6 +10,7 @@ import {
 } from './conflictDevices';
 import { getDayPay } from '../../../src/domain/pay/dayPay';
 import {
+  selectCheckFollowUps,
   selectDay,
   selectDays,
   selectLedger,
@@ -20,6 +21,7 @@ import {
 } from '../../../src/store/selectors';
 import { buildAdjustment, buildShoot, createTestId } from '../../support/factories';
 
+const WEDNESDAY_SHOOT = buildShoot({ productionId: BOOKED_SHOOT.productionId, date: '2027-01-13' });
 const PHOTO_ID = createTestId();
 const DEFAULT_RATE = { rateCents: 27000, rateUnit: 'daily', guaranteedHours: null };
 const ATLANTA_ZONE = { id: 'atlanta', name: 'Atlanta', lat: 33.749, lng: -84.388, radiusMiles: 30 };
@@ -68,6 +70,16 @@ const bindBooking = (production) => {
 
 /** Two devices each make one of `edits`. The result must not depend on which is the newer. */
 const COMMUTATIVE_CASES = [
+  {
+    name: "the deletion of a week's first day, which has a follow-up, and a new day in that week",
+    edits: [
+      bindAction('deleteShoot', BOOKED_SHOOT.id),
+      bindAction('saveRecord', 'shoots', WEDNESDAY_SHOOT),
+    ],
+    selectResult: (state) =>
+      selectCheckFollowUps(state, { days: [selectDay(state, WEDNESDAY_SHOOT.id)] }),
+    expected: [{ id: FOLLOW_UP.id }],
+  },
   {
     name: "a day's times and its address",
     edits: [recordWorkday, bindAction('updateShoot', BOOKED_SHOOT.id, { locationLabel: 'Lot B' })],
