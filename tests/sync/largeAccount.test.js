@@ -1,5 +1,6 @@
 // The storage fake rejects a call with more than 999 keys, as Android 7 to 11 do.
 import { mergeProductions } from '../../src/store/actions/productionActions';
+import { selectImports } from '../../src/store/selectors';
 import { listUserKeys } from '../../src/store/storageKeys';
 import { TEST_USER_ID } from '../support/accounts';
 import { buildHttpError, buildPullPage, SYNC_EPOCH } from '../support/createFakeApi';
@@ -61,6 +62,23 @@ describe('an account with more than 999 records', () => {
     expect(listRecords('shoots').map(({ productionId }) => productionId)).toEqual(
       buildMany(() => productions[1].id),
     );
+  });
+
+  test('undoes an import batch during which the storage filled up', async () => {
+    const { actions, services } = await createTestClient();
+    const items = buildMany(() => ({ collection: 'contacts', record: buildContact() }));
+    const { setMany } = services.storage;
+    jest
+      .spyOn(services.storage, 'setMany')
+      .mockImplementationOnce(setMany)
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await actions.importBatch({ importId: 'import-1', fileName: 'export.json' }, { items });
+    const client = await startTestClient(services);
+    expect(client.listRecords('contacts')).toHaveLength(RECORD_COUNT);
+
+    await client.actions.undoImportBatch(selectImports(client.store.getState())[0].batchIds[0]);
+
+    expect((await startTestClient(services)).listRecords('contacts')).toEqual([]);
   });
 
   test('removes every record at sign-out', async () => {
