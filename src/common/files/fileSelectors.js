@@ -1,4 +1,5 @@
 import { isPdf } from '../../domain/files';
+import { getPaymentProductionId } from '../../domain/payments/paymentProduction';
 import { buildSearchText, createSearchMatcher } from '../../domain/text';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -12,13 +13,13 @@ const EXPENSE_LABEL = i18n.t('files.expense.linked');
 const CATEGORY_NAMES = i18n.t('expenses.categories', { returnObjects: true });
 
 /** "Check · Night Desk", or null if `paymentId` names no live payment. */
-export function selectPaymentCaption({ payments, productions }, paymentId) {
+export function selectPaymentCaption({ payments, productions, shoots }, paymentId) {
   const payment = payments[paymentId];
   if (!payment) {
     return null;
   }
-  const { payerName, productionId } = payment;
-  const title = getCheckTitle({ payment, payerName, production: productions[productionId] });
+  const production = productions[getPaymentProductionId(payment, shoots)];
+  const title = getCheckTitle({ payment, payerName: payment.payerName, production });
   return joinDetails([PAYMENT_LABEL, title]);
 }
 
@@ -48,7 +49,7 @@ const selectSearchTexts = createSelector(
         kindNames[attachment.kind],
         isPdf(attachment) ? kindNames.pdf : null,
         productions[shoots[attachment.shootId]?.productionId]?.title,
-        selectPaymentCaption({ payments, productions }, attachment.paymentId),
+        selectPaymentCaption({ payments, productions, shoots }, attachment.paymentId),
         selectExpenseCaption({ expenses }, attachment.expenseId),
       ]),
     );

@@ -12,6 +12,10 @@ export const COMMISSION_FIELDS = { agent: 'agentCommissionPct', manager: 'manage
 
 const WAGE_LINE_KINDS = ['base', 'overtime', 'night_premium', 'fitting'];
 
+function deriveCommissionId(paymentId, representative) {
+  return deriveId('commission', paymentId, representative);
+}
+
 /** Sums the day's wage lines, including the adjustments that raise its base rate. */
 function sumWageCents(day) {
   const wageAdjustmentIds = day.shoot.adjustments
@@ -44,7 +48,7 @@ export function listCommissions(check, profile) {
   const wageCents = sumBy(performerAllocations, getPaidWageCents);
   return Object.entries(COMMISSION_FIELDS).map(([representative, field]) => ({
     representative,
-    expenseId: deriveId('commission', check.payment.id, representative),
+    expenseId: deriveCommissionId(check.payment.id, representative),
     percent: profile[field],
     wageCents,
     amountCents: multiplyCents(wageCents, [profile[field]], PERCENT),
@@ -59,9 +63,37 @@ export function listUnsavedCommissions(check, profile, savedExpenses) {
   );
 }
 
+/** Returns true if `expense` is a commission that was added from a check. */
+export function isLinkedCommission({ category, paymentId }) {
+  return category === COMMISSION_CATEGORY && paymentId !== null;
+}
+
 /** Returns the commissions that were saved as expenses for the payment with `paymentId`. */
 export function listSavedCommissions(expensesById, paymentId) {
   return Object.values(expensesById).filter(
-    (expense) => expense.paymentId === paymentId && expense.category === COMMISSION_CATEGORY,
+    (expense) => expense.paymentId === paymentId && isLinkedCommission(expense),
   );
+}
+
+/**
+ * Returns `expense` as it counts in totals. A linked commission has its payment's date unless
+ * `hasOwnDate` is true, and is null while that payment is deleted or has no date.
+ */
+export function resolveExpense(expense, paymentsById) {
+  if (!isLinkedCommission(expense)) {
+    return expense;
+  }
+  const date = paymentsById[expense.paymentId]?.receivedDate;
+  if (!date) {
+    return null;
+  }
+  return expense.hasOwnDate || expense.date === date ? expense : { ...expense, date };
+}
+
+/** Returns the id that a commission has on the payment with `paymentId`. Other expenses keep theirs. */
+export function getRelinkedExpenseId(expense, paymentId) {
+  const representative = Object.keys(COMMISSION_FIELDS).find(
+    (name) => deriveCommissionId(expense.paymentId, name) === expense.id,
+  );
+  return representative ? deriveCommissionId(paymentId, representative) : expense.id;
 }

@@ -95,22 +95,9 @@ function isLastRow({ day, payment }) {
   return payment === null || payment === day.payments.at(-1);
 }
 
-/**
- * Returns the row's part of its day's calculated gross: its payment's share, up to the unpaid amount.
- * The day's last row has the whole unpaid amount, so that its rows add up to that gross.
- */
-function getRowGrossCents(row, ledger) {
-  const { day, payment } = row;
-  const getShareCents = (rowPayment) => getShare(ledger, rowPayment, day).grossCents;
-  if (!day) {
-    return getShareCents(payment);
-  }
-  const earlierPayments = payment ? day.payments.slice(0, day.payments.indexOf(payment)) : [];
-  const remainingCents = Math.max(
-    0,
-    getDayPay(day).grossCents - sumBy(earlierPayments, getShareCents),
-  );
-  return isLastRow(row) ? remainingCents : Math.min(remainingCents, getShareCents(payment));
+/** Returns the gross that the row's payment allocates to it, or a whole day's calculated gross. */
+function getRowGrossCents({ day, payment }, ledger) {
+  return (payment ? getShare(ledger, payment, day) : getDayPay(day)).grossCents;
 }
 
 export function sumExportGrossCents(rows, { ledger }) {
@@ -173,7 +160,7 @@ function buildCells(row, source, labels) {
   const grossCents = getRowGrossCents(row, ledger);
   const taxRatePct = lastCheck ? getWithholdingPct(lastCheck.payment) : source.taxRatePct;
   const shortfallCents = day && isLastRow(row) ? ledger.getShortfallCents(day) : 0;
-  const isGrossEstimated = day ? isEstimatedDay(day) : lastCheck.isGrossEstimated;
+  const isGrossEstimated = payment ? lastCheck.isGrossEstimated : isEstimatedDay(day);
   return {
     date: getRowDate(row),
     production: escapeCsvText((day ?? lastCheck).production?.title),

@@ -9,3 +9,12 @@ export function getPaymentProductionId(payment, shootsById) {
   const shoots = payment.shootIds.flatMap((id) => shootsById[id] ?? []);
   return (shoots.sort(compareShoots).at(-1) ?? payment).productionId;
 }
+
+/** Returns the production id of the live shoot or payment that a file or an expense is linked to. */
+export function getLinkedProductionId({ shootId, paymentId }, shootsById, paymentsById) {
+  const payment = paymentsById[paymentId];
+  return (
+    shootsById[shootId]?.productionId ??
+    (payment ? getPaymentProductionId(payment, shootsById) : null)
+  );
+}

@@ -4,12 +4,15 @@ import { normalizeText } from '../text';
 
 /**
  * Finds productions by title, ignoring case, accents and spacing. Productions are never deleted:
- * one is "listed" while it has a shoot or a payment, and is otherwise hidden.
+ * one is "listed" while it has a shoot or a payment without days, and is otherwise hidden.
  * @param {object} records The live `productions`, `shoots` and `payments`, each keyed by id.
  */
 export function createProductionLookup({ productions, shoots, payments }) {
+  const income = Object.values(payments).filter(
+    ({ shootIds }) => !shootIds.some((id) => id in shoots),
+  );
   const listedIds = new Set(
-    [...Object.values(shoots), ...Object.values(payments)].map(({ productionId }) => productionId),
+    [...Object.values(shoots), ...income].map(({ productionId }) => productionId),
   );
   const titleGroups = groupBy(Object.values(productions), ({ title }) => normalizeText(title));
   const listMatches = (title) => titleGroups.get(normalizeText(title)) ?? [];

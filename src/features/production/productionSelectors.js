@@ -7,6 +7,7 @@ import { sumGrossCents } from '../../domain/pay/dayPay';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
+import { getLinkedProductionId } from '../../domain/payments/paymentProduction';
 import {
   selectBookedDays,
   selectDatedPayments,
@@ -128,9 +129,6 @@ export const selectProductionFiles = createSelector(
   ],
   (attachments, shoots, payments, productionId) =>
     Object.values(attachments)
-      .filter(
-        ({ shootId, paymentId }) =>
-          (shoots[shootId] ?? payments[paymentId])?.productionId === productionId,
-      )
+      .filter((attachment) => getLinkedProductionId(attachment, shoots, payments) === productionId)
       .sort((first, second) => compareStrings(second.createdAt, first.createdAt)),
 );

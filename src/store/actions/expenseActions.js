@@ -1,11 +1,19 @@
 import { saveFormEdit } from './recordActions';
+import { isLinkedCommission } from '../../domain/earnings/commissions';
 
 /**
- * Saves the FormEdit of an expense and returns the expense. A removed receipt stays in Files.
+ * Saves the FormEdit of an expense and returns the expense. A removed receipt stays in Files. A
+ * commission whose date is changed stops following the date of its payment.
  * @param {{ addedIds?: string[], removedIds?: string[] }} receiptChanges Attachment ids.
  */
 export function saveExpense(transaction, edit, { addedIds = [], removedIds = [] }) {
-  const expense = saveFormEdit(transaction, edit);
+  const { initialRecord, fields } = edit;
+  const setsOwnDate =
+    isLinkedCommission(initialRecord) && (fields.date ?? initialRecord.date) !== initialRecord.date;
+  const expense = saveFormEdit(
+    transaction,
+    setsOwnDate ? { ...edit, fields: { ...fields, hasOwnDate: true } } : edit,
+  );
   // Another device may have deleted or moved a receipt while the form was open.
   for (const id of addedIds) {
     if (transaction.getRecord('attachments', id)) {

@@ -1,5 +1,6 @@
 import isEqual from 'lodash.isequal';
 
+import { isLinkedCommission } from '../../domain/earnings/commissions';
 import { getDeletionKey } from '../../domain/import/plan/matching';
 import {
   IMPORT_BATCHES,
@@ -39,13 +40,21 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
   });
 }
 
-/** Deletes a batch's records, and reverts each of its settings that is still unchanged. */
+/**
+ * Deletes a batch's records and the commissions on its payments, and reverts each of its settings
+ * that is still unchanged.
+ */
 export function undoImportBatch(transaction, batchId) {
   const { ids, settings } = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
   // A production is never deleted: without shoots or payments it is not listed.
   const { productions: _productions, ...deletedIds } = ids;
   // Also deletes the shoots' paychecks, which share their ids and would apply after a reimport.
   deletedIds.paychecks = [...(ids.paychecks ?? []), ...(ids.shoots ?? [])];
+  const paymentIds = new Set(ids.payments);
+  const commissionIds = Object.values(transaction.state.expenses)
+    .filter((expense) => isLinkedCommission(expense) && paymentIds.has(expense.paymentId))
+    .map(({ id }) => id);
+  deletedIds.expenses = [...(ids.expenses ?? []), ...commissionIds];
   const tombstones = Object.entries(deletedIds).flatMap(([collection, recordIds]) =>
     recordIds.flatMap((id) => transaction.deleteRecord(collection, id) ?? []),
   );

@@ -1,21 +1,37 @@
 import { selectRates } from './accountSelectors';
-import { createSelector, selectArgument } from './createSelector';
+import { createListSelector, createSelector, selectArgument } from './createSelector';
 import { selectAttachments } from './fileSelectors';
 import { compareStrings, groupBy } from '../../domain/collections';
 import { getYear } from '../../domain/dates';
+import { resolveExpense } from '../../domain/earnings/commissions';
 import { isTrip, listCategoryTotals, sumExpenseCents } from '../../domain/earnings/expenses';
 import { buildMileageLog } from '../../domain/earnings/mileage';
 import { listYears } from '../../domain/earnings/years';
+import { getLinkedProductionId } from '../../domain/payments/paymentProduction';
 
 const NO_ITEMS = [];
 
-/** Every expense and trip, by date. */
-export const selectExpenses = createSelector([(state) => state.expenses], (expenses) =>
-  Object.values(expenses).sort(
-    (first, second) =>
-      compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
-  ),
+/** Every expense and trip that counts, by date: see `resolveExpense`. */
+export const selectExpenses = createListSelector(
+  [(state) => state.expenses, (state) => state.payments],
+  (expenses, payments) =>
+    Object.values(expenses)
+      .flatMap((expense) => resolveExpense(expense, payments) ?? [])
+      .sort(
+        (first, second) =>
+          compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
+      ),
 );
+
+const selectExpensesById = createSelector(
+  [selectExpenses],
+  (expenses) => new Map(expenses.map((expense) => [expense.id, expense])),
+);
+
+/** Returns the item of `selectExpenses` with `expenseId`, or undefined. */
+export function selectExpense(state, expenseId) {
+  return selectExpensesById(state).get(expenseId);
+}
 
 /** The years that have an expense or a trip, latest first. */
 export const selectExpenseYears = createSelector([selectExpenses], (expenses) =>
@@ -58,7 +74,8 @@ export function selectReceipts(state, expenseId) {
 }
 
 /** Returns the title of the production that an expense's shoot or check belongs to, or null. */
-export function selectExpenseProductionTitle(state, { shootId, paymentId }) {
-  const parent = state.shoots[shootId] ?? state.payments[paymentId];
-  return state.productions[parent?.productionId]?.title ?? null;
+export function selectExpenseProductionTitle(state, expense) {
+  return (
+    state.productions[getLinkedProductionId(expense, state.shoots, state.payments)]?.title ?? null
+  );
 }

@@ -4,7 +4,7 @@ import {
   listExportRows,
   listTaxYears,
 } from '../../../src/domain/export/earningsCsv';
-import { selectExportSource } from '../../../src/store/selectors';
+import { selectExportSource, selectYearEarnings } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import {
   buildDay,
@@ -12,8 +12,9 @@ import {
   buildProduction,
   buildRecords,
   buildShoot,
+  buildWrappedShoot,
 } from '../../support/factories';
-import { readCsv } from '../../support/readCsv';
+import { readCsv, sumColumnCents } from '../../support/readCsv';
 
 const ALL_TIME = { year: null, yearBasis: 'worked' };
 
@@ -218,17 +219,39 @@ describe('two December days with a short December check and a January remainder'
     ]);
   });
 
-  test('have no negative gross in 2027 once the days are corrected below the first check', () => {
+  test("keep the remainder's gross in 2027 once the days are corrected below the first check", () => {
     const correctedShoots = shoots.map((shoot) => ({ ...shoot, rateCents: 80000 }));
 
     expect(
       exportRows({ ...records, shoots: correctedShoots }, { year: 2027, yearBasis: 'paid' }),
-    ).toMatchObject([{ Gross: '0.00', 'Stub gross': '100.00' }]);
+    ).toMatchObject([{ Gross: '100.00', 'Stub gross': '100.00' }]);
   });
 
   test('are in two tax years', () => {
     expect(listTaxYears(selectExportSource(buildState(records), DEFAULT_CLOCK))).toEqual([
       2027, 2026,
     ]);
+  });
+});
+
+describe('the CSV by date paid for an $8,615 stub on $8,750 of work', () => {
+  const production = buildProduction();
+  const shoots = ['07', '08', '09', '10', '11'].map((dayOfMonth) =>
+    buildWrappedShoot({ productionId: production.id, date: `2026-12-${dayOfMonth}` }),
+  );
+  const shootIds = shoots.map(({ id }) => id);
+  const stub = buildPayment({ shootIds, receivedDate: '2026-12-22', payStubGrossCents: 861500 });
+  const remainder = buildPayment({ shootIds, payStubGrossCents: 13500, receivedCents: null });
+
+  test.each([
+    { name: 'before', payments: [stub] },
+    { name: 'after', payments: [stub, remainder] },
+  ])('has the gross of Earnings $name the remainder arrives', ({ payments }) => {
+    const records = { productions: [production], shoots, payments };
+
+    const rows = exportRows(records, { year: 2026, yearBasis: 'paid' });
+
+    expect(sumColumnCents(rows, 'Gross')).toBe(861500);
+    expect(selectYearEarnings(buildState(records), 2026).grossCents).toBe(861500);
   });
 });

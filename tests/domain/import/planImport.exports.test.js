@@ -100,6 +100,18 @@ describe('the CSV by date paid', () => {
     return { state, csv: exportCsv(state, { year, yearBasis: 'paid' }) };
   }
 
+  test.each([
+    { version: '3.0.0', gross: '1600.00' },
+    { version: '2.0.0', gross: '1750.00' },
+  ])('of version $version gives a short day its whole pay', async ({ gross }) => {
+    const csv = exportCsv(buildState(buildRecords([day])), { year: 2026, yearBasis: 'paid' });
+
+    const state = await importIntoNewAccount(csv.replace('Lights,1600.00', `Lights,${gross}`));
+
+    expect(Object.values(state.shoots)).toMatchObject([{ rateCents: 175000 }]);
+    expect(selectOwedSummary(state, DEFAULT_CLOCK).shortCents).toBe(15000);
+  });
+
   test('gives one day with two checks for a remainder', async () => {
     const { csv } = exportWithRemainder('2026-12-29', 2026);
 

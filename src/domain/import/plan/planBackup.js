@@ -3,6 +3,7 @@ import isEqual from 'lodash.isequal';
 import { createProductionIndex } from './createProductionIndex';
 import { collectPaidShootIds, pairItems } from './matching';
 import { zRecordBatch } from '../../../api/schemas';
+import { getRelinkedExpenseId } from '../../earnings/commissions';
 import { isUnpaidCancellation } from '../../pay/cancellation';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../../recordDefaults';
 import { normalizeText } from '../../text';
@@ -111,6 +112,11 @@ export async function planBackup(backup, { account, mapInChunks }) {
   const payments = listNewRecords('payments').filter(
     ({ shootIds }) => !shootIds.some((id) => paidShootIds.has(id)),
   );
+  // A commission's id is derived from its payment's, and the account's payment may have another id.
+  records.expenses = records.expenses.map((expense) => {
+    const paymentId = accountIds.payments.get(expense.paymentId);
+    return paymentId ? { ...expense, id: getRelinkedExpenseId(expense, paymentId) } : expense;
+  });
   const contacts = listNewRecords('contacts');
   const titles = new Map(records.productions.map(({ id, title }) => [id, title]));
   const newPaymentIds = new Set(payments.map(({ id }) => id));

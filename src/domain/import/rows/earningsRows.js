@@ -82,9 +82,20 @@ function groupDayRows(rows) {
   return groups;
 }
 
+/**
+ * Returns what the day of `rows` was due. By date paid, Gross is only what was paid, so a short day
+ * was due its stubs plus its shortfall. By date worked and before version 3.0.0, Gross includes it.
+ */
+function getDayGrossCents(rows) {
+  const grossCents = sumBy(rows, (row) => row.grossCents);
+  const { shortfallCents } = rows.at(-1);
+  const paidCents = sumBy(rows, (row) => row.payment?.payStubGrossCents ?? row.grossCents);
+  return shortfallCents > 0 && paidCents === grossCents ? grossCents + shortfallCents : grossCents;
+}
+
 function buildDayDraft(rows) {
   const [{ rowNumber, title, date, payerName, roleType, workState }] = rows;
-  const grossCents = sumBy(rows, (row) => row.grossCents);
+  const grossCents = getDayGrossCents(rows);
   return {
     rowNumber,
     title,

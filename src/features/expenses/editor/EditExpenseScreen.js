@@ -3,10 +3,10 @@ import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { isTrip } from '../../../domain/earnings/expenses';
 import { useStore } from '../../../hooks/useStore';
-import { selectReceipts } from '../../../store/selectors';
+import { selectExpense, selectReceipts } from '../../../store/selectors';
 
 export function EditExpenseScreen({ expenseId }) {
-  const expense = useRetainedSelector((state) => state.expenses[expenseId]);
+  const expense = useRetainedSelector((state) => selectExpense(state, expenseId));
   const receipts = useStore((state) => selectReceipts(state, expenseId));
 
   if (!expense || isTrip(expense)) {

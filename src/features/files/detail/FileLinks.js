@@ -20,7 +20,7 @@ import { listLinkFields } from '../../../domain/files';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectDatedPayments, selectDay } from '../../../store/selectors';
+import { selectDatedPayments, selectDay, selectExpense } from '../../../store/selectors';
 
 const MAX_PAYMENT_COUNT = 20;
 
@@ -29,7 +29,7 @@ export function FileLinks({ attachment }) {
   const { updateRecord } = useActions();
   const saveChange = useSave();
   const payment = useStore((state) => state.payments[attachment.paymentId]);
-  const expense = useStore((state) => state.expenses[attachment.expenseId]);
+  const expense = useStore((state) => selectExpense(state, attachment.expenseId));
   const day = useStore((state) => selectDay(state, attachment.shootId));
   const [openField, setOpenField] = useState(null);
   const linkFields = listLinkFields(attachment.kind);

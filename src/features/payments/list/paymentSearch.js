@@ -5,6 +5,7 @@ import {
   listDateSearchFields,
 } from '../../../common/shoots/shootSearch';
 import { getPayerName } from '../../../domain/payments/payers';
+import { getPaymentProductionId } from '../../../domain/payments/paymentProduction';
 import { buildSearchText } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import { selectDatedPayments, selectDaysById } from '../../../store/selectors';
@@ -13,11 +14,11 @@ import { createSelector, selectArgument } from '../../../store/selectors/createS
 const KIND_NAMES = i18n.t('payments.kinds', { returnObjects: true });
 
 const selectSearchTexts = createSelector(
-  [selectDatedPayments, (state) => state.productions],
-  (payments, productions) =>
+  [selectDatedPayments, (state) => state.productions, (state) => state.shoots],
+  (payments, productions, shoots) =>
     new Map(
       payments.map((payment) => {
-        const production = productions[payment.productionId];
+        const production = productions[getPaymentProductionId(payment, shoots)];
         const fields = [
           production?.title,
           getPayerName(payment, production),
