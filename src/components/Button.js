@@ -12,6 +12,11 @@ import { Touchable } from './Touchable';
 const VARIANT_COLORS = {
   primary: { background: 'primary', border: 'transparent', foreground: 'onPrimary' },
   secondary: { background: 'surface', border: 'outline', foreground: 'onSurface' },
+  tonal: {
+    background: 'primaryContainer',
+    border: 'transparent',
+    foreground: 'onPrimaryContainer',
+  },
   danger: { background: 'errorContainer', border: 'transparent', foreground: 'onErrorContainer' },
   inverse: {
     background: 'inverseContainer',

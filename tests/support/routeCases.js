@@ -60,6 +60,7 @@ export const ROUTE_CASES = [
   { file: 'payment/[id]/edit', path: `/payment/${residual.id}/edit`, heading: 'Edit check' },
   { file: 'production/[id]/index', path: `/production/${productionId}`, heading: 'Harbor Lights' },
   { file: 'production/[id]/[list]', path: `/production/${productionId}/weeks`, heading: 'Weeks' },
+  { file: 'review', heading: 'Needs a look' },
   { file: 'forecast', heading: 'Forecast & goals' },
   { file: 'budget', heading: 'Budget' },
   { file: 'earnings/index', path: '/earnings', heading: 'Earnings' },

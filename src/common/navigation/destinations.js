@@ -3,6 +3,7 @@ export const DESTINATIONS = {
   home: { id: 'home', href: '/', icon: 'home', isTab: true },
   shoots: { id: 'shoots', href: '/shoots', icon: 'film', isTab: true },
   payments: { id: 'payments', href: '/payments', icon: 'wallet', isTab: true },
+  review: { id: 'review', href: '/review', icon: 'help-circle', isTab: false },
   forecast: { id: 'forecast', href: '/forecast', icon: 'bar-chart', isTab: false },
   budget: { id: 'budget', href: '/budget', icon: 'pie-chart', isTab: false },
   earnings: { id: 'earnings', href: '/earnings', icon: 'cash', isTab: false },

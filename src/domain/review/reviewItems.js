@@ -20,7 +20,8 @@ import { compareStrings } from '../collections';
  * @property {string} today
  * @property {object} rates
  * @property {object} ledger
- * @property {Map<string, object[]>} daysByProductionId Every Day, in date order.
+ * @property {object[]} days Every Day, in date order.
+ * @property {Map<string, object[]>} daysByProductionId
  * @property {Set<object>} workedDays The Days whose pay is earned.
  * @property {Set<object>} daysNeedingTimes
  * @property {object[]} payments Every dated payment, by received date.

@@ -36,7 +36,10 @@ export function groupHolds(sortedDays, today) {
   return holds;
 }
 
-/** Returns the first Hold that has passed or starts within a week, or undefined. */
+/** Returns the first Hold that has not passed and starts within a week, or undefined. */
 export function findDueHold(holds, today) {
-  return holds.find(({ days }) => countDaysBetween(today, days[0].shoot.date) < DAYS_PER_WEEK);
+  return holds.find(
+    ({ days, isPassed }) =>
+      !isPassed && countDaysBetween(today, days[0].shoot.date) < DAYS_PER_WEEK,
+  );
 }

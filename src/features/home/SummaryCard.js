@@ -1,34 +1,34 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
+import { ReviewRow } from './ReviewRow';
 import { SummaryRow } from './SummaryRow';
-import { DESTINATIONS } from '../../common/navigation/destinations';
-import { buildDayListHref } from '../../common/shoots/buildDayListHref';
-import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { RowGroup } from '../../components/RowGroup';
-import { isUntimedWeek } from '../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import {
-  selectDaysNeedingTimes,
+  listCurrentReviewItems,
   selectDueHold,
   selectExpectedChecks,
+  selectReviewContext,
   selectShortChecks,
 } from '../../store/selectors';
 
 /**
- * Lists overdue, short and expected checks, days without times, the due hold and `children`. The
+ * Lists overdue, short and expected checks, review items, the due hold and `children`. The
  * checks come first so that the next one is visible under a running pay clock.
  */
 export function SummaryCard({ children }) {
   const { t } = useTranslation();
   const checks = useClockSelector(selectExpectedChecks);
   const shortChecks = useClockSelector(selectShortChecks);
-  const daysNeedingTimes = useClockSelector(selectDaysNeedingTimes);
   const hold = useClockSelector(selectDueHold);
+  // Deferred, so that the rules run after Home's first render and after an edit is on screen.
+  const reviewContext = useDeferredValue(useClockSelector(selectReviewContext), null);
+  const reviewItems = reviewContext ? listCurrentReviewItems(reviewContext) : [];
 
   const overdueChecks = checks.filter(({ status }) => status === 'overdue');
   const [nextCheck, ...laterChecks] = checks.filter(({ status }) => status === 'expected');
@@ -46,41 +46,16 @@ export function SummaryCard({ children }) {
           subtitle={t('home.summary.emptyMessage')}
         />
       )}
-      {daysNeedingTimes.length > 0 && <MissingTimesRow days={daysNeedingTimes} />}
+      {reviewItems.length > 0 && <ReviewRow items={reviewItems} />}
       {hold && (
         <SummaryRow
-          icon="help"
-          title={t(hold.isPassed ? 'home.summary.passedHold' : 'home.summary.nearHold')}
+          icon="hourglass-outline"
+          title={t('home.summary.nearHold')}
           days={hold.days}
           onPress={() => router.navigate(`/shoot/${hold.id}`)}
         />
       )}
       {children}
     </RowGroup>
-  );
-}
-
-/** Opens the times sheet for one day, the day list for one week, or else the filtered Shoots tab. */
-function MissingTimesRow({ days }) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-
-  function openTimesEditor() {
-    if (days.length === 1) {
-      openSheet(DayTimesSheet, { shoot: days[0].shoot });
-    } else if (isUntimedWeek(days)) {
-      router.navigate(buildDayListHref(days.map((day) => day.shoot)));
-    } else {
-      router.navigate(`${DESTINATIONS.shoots.href}?needsTimesAt=${Date.now()}`);
-    }
-  }
-
-  return (
-    <SummaryRow
-      icon="create-outline"
-      title={t('home.summary.needsTimes', { count: days.length })}
-      days={days}
-      onPress={openTimesEditor}
-    />
   );
 }

@@ -5,6 +5,7 @@ export const navigation = {
     home: 'Home',
     shoots: 'Shoots',
     payments: 'Payments',
+    review: 'Needs a look',
     forecast: 'Forecast',
     budget: 'Budget',
     earnings: 'Earnings',

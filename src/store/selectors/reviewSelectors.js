@@ -1,4 +1,6 @@
 // `clock` is `{ today, now }`. The results keep their identity from minute to minute.
+import { lruMemoize } from 'reselect';
+
 import { selectRates } from './accountSelectors';
 import { selectDaysNeedingTimes, selectWorkedDays } from './clockSelectors';
 import { createSelector, selectToday } from './createSelector';
@@ -24,6 +26,7 @@ export const selectReviewContext = createSelector(
     today,
     rates,
     ledger,
+    days,
     daysByProductionId: groupBy(days, ({ production }) => production.id),
     workedDays: new Set(workedDays),
     daysNeedingTimes: new Set(daysNeedingTimes),
@@ -31,17 +34,18 @@ export const selectReviewContext = createSelector(
   }),
 );
 
-/** `(state, clock)`: the ReviewItems of unpaid days and of the last 12 months' payments. */
-export const selectReviewItems = createSelector(
-  [selectDays, selectReviewContext],
-  (allDays, context) => {
-    const isRecent = (payment) => isRecentPayment(payment, context.today);
-    const days = allDays.filter((day) => !isPaidDay(day) || isRecent(day.payments.at(-1)));
-    const checks = context.payments.filter(isRecent).map(context.ledger.getCheck);
-    const productions = [...new Set(days.map(({ production }) => production))];
-    return listReviewItems({ days, checks, productions }, context);
-  },
-);
+/** Returns the ReviewItems of unpaid days, and of the last 12 months' payments and their days. */
+export const listCurrentReviewItems = lruMemoize((context) => {
+  const isRecent = (payment) => isRecentPayment(payment, context.today);
+  const days = context.days.filter((day) => !isPaidDay(day) || isRecent(day.payments.at(-1)));
+  const checks = context.payments.filter(isRecent).map(context.ledger.getCheck);
+  const productions = [...new Set(days.map(({ production }) => production))];
+  return listReviewItems({ days, checks, productions }, context);
+});
+
+export function selectReviewItems(state, clock) {
+  return listCurrentReviewItems(selectReviewContext(state, clock));
+}
 
 /** Returns a new list of the ReviewItems of the saved shoots and payment with these ids, however old. */
 export function listRecordReviewItems(context, { shootIds = [], paymentId }) {

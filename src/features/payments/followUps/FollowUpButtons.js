@@ -11,6 +11,7 @@ import { canContactUnion } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
 import { selectPayrollContact, selectProfile } from '../../../store/selectors';
 import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
+import { useReviewPrompt } from '../statement/useReviewPrompt';
 
 const UNION_PHONE = '855-724-2387';
 const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
@@ -43,6 +44,8 @@ export function FollowUpButtons({ check, lateFees, today }) {
     openNextSheet('email', isOpened ? null : formatEmailText(draft));
   }
 
+  const { requestSend, reviewSheet } = useReviewPrompt(check, 'email', emailPayroll);
+
   return (
     <>
       <EqualRow>
@@ -58,9 +61,10 @@ export function FollowUpButtons({ check, lateFees, today }) {
           variant="inverse"
           icon="mail-outline"
           label={t('payments.contact.emailPayroll')}
-          onPress={emailPayroll}
+          onPress={requestSend}
         />
       </EqualRow>
+      {reviewSheet}
       {fallback && (
         <CopySheet
           title={t(`payments.contact.${fallback.method}.title`)}

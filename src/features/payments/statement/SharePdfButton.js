@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildStatementHtml } from './buildStatementHtml';
+import { useReviewPrompt } from './useReviewPrompt';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
@@ -21,14 +22,23 @@ export function SharePdfButton({ check, lateFees }) {
     await sharing.shareFile({ name, mimeType: 'application/pdf', content });
   }
 
-  function handlePress() {
+  function startSharing() {
     setIsSharing(true);
     shareStatement()
       .catch(() => showToast(t('payments.days.shareFailed'), 'error'))
       .finally(() => setIsSharing(false));
   }
 
+  const { requestSend, reviewSheet } = useReviewPrompt(check, 'pdf', startSharing);
+
   return (
-    <TextButton label={t('payments.days.sharePdf')} isDisabled={isSharing} onPress={handlePress} />
+    <>
+      <TextButton
+        label={t('payments.days.sharePdf')}
+        isDisabled={isSharing}
+        onPress={requestSend}
+      />
+      {reviewSheet}
+    </>
   );
 }

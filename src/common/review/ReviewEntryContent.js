@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeReviewItem } from './describeReviewItem';
+import { AppText, Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconCircle } from '../../components/IconCircle';
+import { EqualRow } from '../../components/layout/EqualRow';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
+import { TextButton } from '../../components/TextButton';
+import { formatMoney } from '../../domain/money';
+import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
+import { spacing } from '../../theme';
+
+/** "+$900.00" if the item's only fix adds that, "−$641.50", or "$2,481.25" for an amount in doubt. */
+function formatAmount({ amountCents, fixes }) {
+  return `${amountCents > 0 && fixes.length === 1 ? '+' : ''}${formatMoney(amountCents)}`;
+}
+
+/** The content of a ReviewEntry's card. Its handlers come from `useReviewEntries`. */
+export function ReviewEntryContent({ entry, onAnswer, onUndo, onOpenLink }) {
+  const today = useToday();
+  const text = describeReviewItem(entry.item, today);
+  return (
+    <View role="group" aria-label={`${text.title} ${text.subtitle}`} style={styles.content}>
+      {entry.changes ? (
+        <Answer text={text} label={entry.answerLabel} onUndo={() => onUndo(entry)} />
+      ) : (
+        <Question item={entry.item} text={text} onAnswer={onAnswer} onOpenLink={onOpenLink} />
+      )}
+    </View>
+  );
+}
+
+function Question({ item, text, onAnswer, onOpenLink }) {
+  const { isCompact } = useBreakpoints();
+  const { dismissLabel, fixLabels, link } = text;
+  const amount = Boolean(item.amountCents) && (
+    <AppText variant="amount">{formatAmount(item)}</AppText>
+  );
+  const buttons = [
+    dismissLabel && { label: dismissLabel, onPress: () => onAnswer(item, dismissLabel) },
+    ...fixLabels.map((label, index) => ({ label, onPress: () => onAnswer(item, label, index) })),
+    link && { label: link.label, onPress: () => onOpenLink(link) },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <IconCircle icon={text.icon} tone={text.tone} />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="bodyStrong">
+            {text.title}
+          </AppText>
+          <Caption>{text.subtitle}</Caption>
+          {isCompact && amount}
+        </View>
+        {!isCompact && amount}
+      </View>
+      <AppText>{text.reason}</AppText>
+      <EqualRow>
+        {buttons.map((button) => (
+          <Button
+            key={button.label}
+            variant={button === buttons.at(-1) ? 'tonal' : 'secondary'}
+            {...button}
+          />
+        ))}
+      </EqualRow>
+    </>
+  );
+}
+
+function Answer({ text, label, onUndo }) {
+  const { t } = useTranslation();
+  return (
+    <View role="status" style={styles.header}>
+      <IconCircle icon="checkmark" tone="success" />
+      <View style={styles.titles}>
+        <AppText variant="bodyStrong">{text.title}</AppText>
+        <Caption>{joinDetails([t('review.answered', { label }), text.subtitle])}</Caption>
+      </View>
+      <TextButton variant="bodyStrong" label={t('review.undo')} onPress={onUndo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingVertical: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,36 @@
+import { ReviewEntryContent } from './ReviewEntryContent';
+import { useReviewEntries } from './useReviewEntries';
+import { RowGroup } from '../../components/RowGroup';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { listRecordReviewItems, selectReviewContext } from '../../store/selectors';
+
+// A day's own screens have a card for each of these.
+const SCHEDULE_RULE_IDS = ['missing_times', 'passed_hold'];
+
+/** Returns the ReviewItems of an ExpectedCheck or a ReceivedCheck, and of its days. */
+export function useCheckReviewItems({ days, payment }) {
+  const context = useClockSelector(selectReviewContext);
+  const shootIds = days.map(({ shoot }) => shoot.id);
+  return listRecordReviewItems(context, { shootIds, paymentId: payment?.id });
+}
+
+/** Draws the result of `useReviewEntries`. A list that grows without bound uses `CardList`. */
+export function ReviewCards({ entries, handlers }) {
+  return entries.map((entry) => (
+    <RowGroup key={entry.item.id}>
+      <ReviewEntryContent entry={entry} {...handlers} />
+    </RowGroup>
+  ));
+}
+
+export function CheckReviewItems({ check }) {
+  return <ReviewCards {...useReviewEntries(useCheckReviewItems(check))} />;
+}
+
+export function DayReviewItems({ day, hiddenRuleIds = [] }) {
+  const context = useClockSelector(selectReviewContext);
+  const items = listRecordReviewItems(context, { shootIds: [day.shoot.id] }).filter(
+    ({ ruleId }) => !SCHEDULE_RULE_IDS.includes(ruleId) && !hiddenRuleIds.includes(ruleId),
+  );
+  return <ReviewCards {...useReviewEntries(items)} />;
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SummaryRow } from './SummaryRow';
+import { DESTINATIONS } from '../../common/navigation/destinations';
+import { describeReviewItem } from '../../common/review/describeReviewItem';
+import { formatShortMoney } from '../../domain/money';
+import { useToday } from '../../hooks/useToday';
+import { i18n } from '../../i18n';
+
+/** Names the largest amount that a fix adds, else the largest that one removes, else a question. */
+function describeItems(items, today) {
+  const amounts = items.map(({ amountCents, fixes }) => (fixes.length > 0 && amountCents) || 0);
+  const cents = Math.max(0, ...amounts) || Math.min(...amounts);
+  if (cents === 0) {
+    return describeReviewItem(items[0], today).title;
+  }
+  const values = { count: items.length, amount: formatShortMoney(Math.abs(cents)) };
+  return i18n.t(cents > 0 ? 'home.review.gain' : 'home.review.loss', values);
+}
+
+/** The row of `SummaryCard` for one or more ReviewItems. */
+export function ReviewRow({ items }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <SummaryRow
+      icon="help"
+      tone="primary"
+      title={t('home.review.title', { count: items.length })}
+      subtitle={describeItems(items, today)}
+      onPress={() => router.navigate(DESTINATIONS.review.href)}
+    />
+  );
+}
