@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { getClock, subscribeToMinutes } from './useClockValue';
-import { useSession } from './useSession';
+import { useScreenStore } from './useStore';
 import { useServices } from '../context/ServicesContext';
 
 /**
@@ -11,7 +11,7 @@ import { useServices } from '../context/ServicesContext';
  */
 export function useClockSelector(selector) {
   const { appState, getTimeZone } = useServices();
-  const store = useSession((session) => session.userScope.store);
+  const store = useScreenStore();
   const subscribe = useCallback(
     (listener) => {
       const unsubscribeFromStore = store.subscribe(listener);

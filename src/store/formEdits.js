@@ -10,6 +10,9 @@ import { validateShootTimes } from '../domain/times/timeValidation';
  * @property {object} fields The form's output, including the fields that the actor did not change.
  */
 
+// The records of these collections are hidden while the shoot with their `shootId` is deleted.
+const SHOOT_CHILD_COLLECTIONS = ['wardrobeItems', 'followUps'];
+
 export function isNewRecord(record) {
   return record.updatedAt === undefined;
 }
@@ -39,11 +42,15 @@ export function getFormChanges({ collection, initialRecord, fields }, latestReco
 }
 
 /**
- * The first step of every action that saves a FormEdit. Restores the record if it was deleted while
- * the form was open, and returns the fields to save: `id` and the changes, or all of a new record.
+ * The first step of every action that saves a FormEdit. Restores the record and its shoot if they
+ * were deleted while the form was open, and returns the fields to save: `id` and the changes, or
+ * all of a new record.
  */
 export function prepareFormEdit(transaction, edit) {
   const { collection, initialRecord, fields } = edit;
+  if (SHOOT_CHILD_COLLECTIONS.includes(collection)) {
+    transaction.restoreRecord('shoots', { id: initialRecord.shootId });
+  }
   if (isNewRecord(initialRecord)) {
     return { ...initialRecord, ...fields };
   }

@@ -1,6 +1,10 @@
 import { Stack } from 'expo-router';
+import { useMemo } from 'react';
 
 import { OverlayHost } from '../../components/overlay/OverlayHost';
+import { ScreenStoreContext } from '../../context/ScreenStoreContext';
+import { useSession } from '../../hooks/useSession';
+import { createRetainingView } from '../../store/createRetainingView';
 
 const EDITOR_ROUTE_PATTERN = /(^|\/)(new|edit|import)$/;
 const PANNABLE_ROUTE_PATTERN = /\/(photo|pdf|zone)$/;
@@ -29,5 +33,15 @@ function getScreenOptions({ route }) {
 }
 
 function renderScreenLayout({ children }) {
-  return <OverlayHost>{children}</OverlayHost>;
+  return <ScreenLayout>{children}</ScreenLayout>;
+}
+
+function ScreenLayout({ children }) {
+  const store = useSession((session) => session.userScope.store);
+  const screenStore = useMemo(() => createRetainingView(store), [store]);
+  return (
+    <ScreenStoreContext value={screenStore}>
+      <OverlayHost>{children}</OverlayHost>
+    </ScreenStoreContext>
+  );
 }

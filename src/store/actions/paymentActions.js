@@ -44,6 +44,7 @@ export function deletePayment(transaction, paymentId) {
 /** Sets `expectedDate`, `dueDays` or both on each day of an expected check. */
 export function setCheckDueDate(transaction, shootIds, changes) {
   for (const id of shootIds) {
+    transaction.restoreRecord('shoots', { id });
     transaction.saveRecord('paychecks', { id, ...changes });
   }
 }
