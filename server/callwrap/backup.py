@@ -30,6 +30,10 @@ TABLE_NAMES_SQL = "SELECT quote_ident(tablename) FROM pg_tables WHERE schemaname
 AFTER_RESTORE_SQL = (
     "RESET search_path; UPDATE sync_state SET epoch = gen_random_uuid(); DELETE FROM sessions"
 )
+DELETIONS_SQL = "SELECT user_id_hash FROM deleted_accounts"
+INSERT_DELETIONS_SQL = (
+    "INSERT INTO deleted_accounts SELECT unnest(%s::text[]) ON CONFLICT DO NOTHING"
+)
 
 
 class BackupError(Exception):
@@ -126,6 +130,9 @@ def restore_backup(settings: StorageSettings, archive_path: Path, can_replace: b
     """`archive_path` may also be a bare dump in pg_dump's custom format."""
     with psycopg.connect(build_conninfo(settings.database_url)) as connection:
         table_names = [name for (name,) in connection.execute(TABLE_NAMES_SQL)]
+        # Kept, so that no device offers to recover an account that was deleted after the backup.
+        deletions = connection.execute(DELETIONS_SQL) if "deleted_accounts" in table_names else []
+        deleted_id_hashes = [id_hash for (id_hash,) in deletions]
     if table_names and not can_replace:
         raise BackupError("the database in DATABASE_URL has tables; pass --replace to drop them")
     storage = FileStorage(settings.files_directory)
@@ -142,6 +149,8 @@ def restore_backup(settings: StorageSettings, archive_path: Path, can_replace: b
         for path in list(Path(directory).glob(STORED_FILE_GLOB)):
             storage.commit_upload(path, *parse_ids(path))
     command.upgrade(build_alembic_config(settings.database_url), "head")
+    with psycopg.connect(build_conninfo(settings.database_url)) as connection:
+        connection.execute(INSERT_DELETIONS_SQL, [deleted_id_hashes])
 
 
 def main() -> None:

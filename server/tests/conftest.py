@@ -85,6 +85,7 @@ def settings(database_url, execute_sql, tmp_path):
         "users",
         "email_codes",
         "revoked_tokens",
+        "deleted_accounts",
         "apple_revocations",
         "rate_limit_counters",
     ):

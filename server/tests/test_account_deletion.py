@@ -53,6 +53,22 @@ def test_deletion_removes_every_row(client, user, create_user, execute_sql, monk
     assert find_tables_with_user(execute_sql, user) == set()
 
 
+def test_deletion_status_is_true_only_for_deleted_account(client, user, create_user):
+    other_user = create_user()
+
+    delete_account(client, user)
+
+    statuses = [
+        client.get(f"/account/deletions/{user_id}", headers=other_user.auth_headers).json()
+        for user_id in (user.id, other_user.id, UUID(int=1))
+    ]
+    assert [status["isDeleted"] for status in statuses] == [True, False, False]
+
+
+def test_deletion_status_requires_token(client, user):
+    assert client.get(f"/account/deletions/{user.id}").status_code == 401
+
+
 def test_deletion_removes_only_own_files(client, user, create_user, settings):
     upload_file(client, user)
     other_file_id = upload_file(client, create_user())

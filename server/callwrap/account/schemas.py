@@ -21,3 +21,7 @@ class Account(ApiModel):
     created_at: Instant
     subscription: Subscription | None
     referral: ReferralSummary | None
+
+
+class DeletionStatus(ApiModel):
+    is_deleted: bool

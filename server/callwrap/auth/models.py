@@ -28,6 +28,14 @@ class RevokedToken(SQLModel, table=True):
     expires_at: datetime
 
 
+class DeletedAccount(SQLModel, table=True):
+    """Lets a device distinguish a deleted account from one that a restore lost."""
+
+    __tablename__ = "deleted_accounts"
+
+    user_id_hash: str = Field(primary_key=True)
+
+
 class ProviderIdentity(SQLModel, table=True):
     __tablename__ = "provider_identities"
 

@@ -1,8 +1,10 @@
+from uuid import UUID
+
 from fastapi import APIRouter, BackgroundTasks
 
-from callwrap.account.schemas import Account
+from callwrap.account.schemas import Account, DeletionStatus
 from callwrap.account.service import build_account, lock_emails
-from callwrap.account_deletion import delete_user
+from callwrap.account_deletion import delete_user, is_user_deleted
 from callwrap.auth.rate_limits import REFERRAL_LIMIT
 from callwrap.auth.schemas import ReferralRequest
 from callwrap.auth.sessions import get_session_user
@@ -36,6 +38,15 @@ def enter_referral_code(
     with context.database.begin() as db:
         record_referral(db, body.referral_code, principal.user_id)
         return build_account(db, get_session_user(db, principal.session_id))
+
+
+@router.get("/deletions/{user_id}")
+def get_deletion_status(
+    user_id: UUID, _principal: VerifiedPrincipal, context: Context
+) -> DeletionStatus:
+    """`isDeleted` is false both for an existing account and for an unknown one."""
+    with context.database.begin() as db:
+        return DeletionStatus(is_deleted=is_user_deleted(db, user_id))
 
 
 @router.delete("", status_code=204)
