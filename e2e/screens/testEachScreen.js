@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { authScreens } from './auth';
+import { bookedWeekScreens } from './bookedWeek';
 import { budgetScreens } from './budget';
 import { clockScreens } from './clock';
 import { contactsScreens } from './contacts';
@@ -40,6 +41,7 @@ const SCREENS = [
   ...paymentsScreens,
   ...forecastScreens,
   ...budgetScreens,
+  ...bookedWeekScreens,
   ...earningsScreens,
   ...contactsScreens,
   ...filesScreens,
