@@ -1,10 +1,9 @@
 // `clock` is `{ today, now }`: the device's date and the current timestamp.
 import { lruMemoize, weakMapMemoize } from 'reselect';
 
-import { addDays, countDaysBetween, DAYS_PER_WEEK, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
+import { addDays, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
-import { getDayPay } from '../pay/dayPay';
 import { hasActualWrap, hasPlannedTimes } from '../times/plannedTimes';
 import {
   getCallTimestamp,
@@ -117,15 +116,4 @@ export function isWrappedToday(shoot, clock) {
 /** Returns true if the shoot's pay clock is open or wrapped today. */
 export function isTodayShoot(shoot, clock) {
   return hasOpenClock(shoot, clock) || isWrappedToday(shoot, clock);
-}
-
-/** Returns true if `sortedDays` are of one production and week, and each lacks a call or wrap. */
-export function isUntimedWeek(sortedDays) {
-  const { productionId, date } = sortedDays[0].shoot;
-  return sortedDays.every(
-    (day) =>
-      day.shoot.productionId === productionId &&
-      countDaysBetween(date, day.shoot.date) < DAYS_PER_WEEK &&
-      getDayPay(day).basis === 'guarantee',
-  );
 }

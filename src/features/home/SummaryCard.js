@@ -49,7 +49,7 @@ export function SummaryCard({ children }) {
       {reviewItems.length > 0 && <ReviewRow items={reviewItems} />}
       {hold && (
         <SummaryRow
-          icon="hourglass-outline"
+          icon="bookmark-outline"
           title={t('home.summary.nearHold')}
           days={hold.days}
           onPress={() => router.navigate(`/shoot/${hold.id}`)}

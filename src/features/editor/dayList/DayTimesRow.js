@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DayReviewItems } from '../../../common/review/ReviewItems';
 import { DEFAULT_CALL_TIME } from '../../../common/times/ShootTimeFields';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { EqualRow } from '../../../components/layout/EqualRow';
@@ -18,10 +19,9 @@ import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { spacing } from '../../../theme';
-import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
 
 // Suggestions that apply to every day of a booking. Rows hide them to avoid repetition.
-const BOOKING_SUGGESTION_IDS = ['below_scale', 'short_week'];
+const BOOKING_RULE_IDS = ['below_scale', 'short_week'];
 
 function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
   if (workedMinutes === 0) {
@@ -92,7 +92,7 @@ export function DayTimesRow({ day, onOpenSheet }) {
             onChange={(wrapTime) => changeTime({ wrapTime })}
           />
         </EqualRow>
-        <PaySuggestions day={day} hiddenIds={BOOKING_SUGGESTION_IDS} />
+        <DayReviewItems day={day} hiddenRuleIds={BOOKING_RULE_IDS} />
       </View>
     </View>
   );

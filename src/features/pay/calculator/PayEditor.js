@@ -10,6 +10,7 @@ import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
 import { formatDuration } from '../../../common/pay/formatDuration';
 import { PayLineList } from '../../../common/pay/PayLineList';
+import { DayReviewItems } from '../../../common/review/ReviewItems';
 import { TimesSheet } from '../../../common/times/TimesSheet';
 import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
@@ -29,7 +30,6 @@ import { AddItemSheet } from '../items/AddItemSheet';
 import { AdjustmentSheet } from '../items/AdjustmentSheet';
 import { CalculatedLineSheet } from '../items/CalculatedLineSheet';
 import { CustomLineSheet } from '../items/CustomLineSheet';
-import { PaySuggestions } from '../suggestions/PaySuggestions';
 
 /**
  * Keeps all edits, including times, in a draft until they are saved. Suggestions apply to
@@ -93,7 +93,7 @@ export function PayEditor({ savedDay, ...headerProps }) {
       {isPaidDay(day) && <PaidBanner day={day} message={t('pay.paid.editing')} />}
       <PayBasisBanner day={day} onEditTimes={editTimes} />
       <PaySummaryCard day={day} />
-      {!draft.hasChanges && <PaySuggestions day={savedDay} />}
+      {!draft.hasChanges && <DayReviewItems day={savedDay} />}
       <VoucherCard day={day} onEdit={editTimes} />
       <LongMealBanner day={day} onEdit={editTimes} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />

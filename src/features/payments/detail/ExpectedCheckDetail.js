@@ -13,6 +13,7 @@ import { LateFeeCard } from './LateFeeCard';
 import { zPaycheck } from '../../../api/schemas';
 import { createExpectedDateSchema } from '../../../common/payments/dateSchemas';
 import { STATUS_STYLES } from '../../../common/payments/paymentStatus';
+import { CheckReviewItems } from '../../../common/review/ReviewItems';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -94,6 +95,7 @@ export function ExpectedCheckDetail({ check }) {
       <CheckCard {...buildCardContent(check, today)}>
         <FollowUpButtons check={check} lateFees={lateFees} today={today} />
       </CheckCard>
+      <CheckReviewItems check={check} />
       {undatedPayment && <Banner message={t('payments.check.undated')} />}
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       <DaysSection check={check} lateFees={lateFees} today={today} />

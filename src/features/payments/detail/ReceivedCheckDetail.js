@@ -7,7 +7,7 @@ import { LateFeeCard } from './LateFeeCard';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
-import { Banner } from '../../../components/Banner';
+import { CheckReviewItems } from '../../../common/review/ReviewItems';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
@@ -15,7 +15,6 @@ import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
-import { formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { listLateFees } from '../../../domain/payments/lateFees';
@@ -80,15 +79,8 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
         )
       }
     >
-      {duplicate && (
-        <DuplicateCheckBanner
-          payment={payment}
-          duplicate={duplicate}
-          today={today}
-          onDelete={confirmAndDelete}
-        />
-      )}
       <ReceivedCheckCard check={check} lateFees={lateFees} today={today} />
+      <CheckReviewItems check={check} />
       <CommissionOffer paymentId={payment.id} />
       <Section title={t('payments.check.figures')}>
         <ReceivedCheckFigures check={check} onEdit={openEditor} />
@@ -130,27 +122,6 @@ function DismissShortfallRow({ check: { payment, shortfallCents } }) {
       title={t(`payments.shortfall.${labelKey}`)}
       subtitle={t(`payments.shortfall.${labelKey}Hint`)}
       onPress={() => saveChange(() => toggleDismissal(payment.id))}
-    />
-  );
-}
-
-function DuplicateCheckBanner({ payment, duplicate, today, onDelete }) {
-  const { t } = useTranslation();
-  const { markPaymentsDistinct } = useActions();
-  const saveChange = useSave();
-  const date = formatShortDate(duplicate.receivedDate, today);
-  const markDistinct = () => saveChange(() => markPaymentsDistinct(payment.id, [duplicate]));
-
-  return (
-    <Banner
-      tone="primary"
-      icon="copy-outline"
-      title={t('payments.duplicate.title')}
-      message={t('payments.duplicate.message', { date })}
-      actions={[
-        { label: t('payments.duplicate.delete'), onPress: onDelete },
-        { label: t('payments.duplicate.keep'), onPress: markDistinct },
-      ]}
     />
   );
 }

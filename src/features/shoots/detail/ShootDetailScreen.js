@@ -9,6 +9,7 @@ import { DeleteShootButton } from './DeleteShootButton';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { describeWorkDates } from '../../../common/payments/describeCheck';
+import { DayReviewItems } from '../../../common/review/ReviewItems';
 import { describeDateAndRole } from '../../../common/shoots/describeShoot';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -44,7 +45,6 @@ import { selectDay, selectOwedCheck, selectShootHold } from '../../../store/sele
 import { AddToCalendarButton } from '../../calendar/AddToCalendarButton';
 import { DayTimesCard } from '../../clock/DayTimesCard';
 import { PayClockCard } from '../../clock/PayClockCard';
-import { PaySuggestions } from '../../pay/suggestions/PaySuggestions';
 import { CallCard } from '../CallCard';
 import { DirectionsButton } from '../DirectionsButton';
 import { HoldCard } from '../holds/HoldCard';
@@ -138,7 +138,7 @@ function ShootDetail({ day, onDelete }) {
       )}
       <DayOverview day={day} hasClock={hasClock} />
       {isUpcoming && hasClock && directionsButton}
-      <PaySuggestions day={day} />
+      <DayReviewItems day={day} />
       <DayCheckRow day={day} />
       {isPast ? (
         <PastDaySections day={day} />

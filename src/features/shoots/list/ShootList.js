@@ -39,7 +39,7 @@ function getItemId(dayOrHold) {
 }
 
 /** The filter chips and every Day and Hold that matches them and `query`. */
-export function ShootList({ initialFilter = 'all', query, selectedId, onClearQuery, onSelect }) {
+export function ShootList({ query, selectedId, onClearQuery, onSelect }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
   const today = useToday();
@@ -50,7 +50,7 @@ export function ShootList({ initialFilter = 'all', query, selectedId, onClearQue
   );
   const upcomingDays = new Set(useClockSelector(selectUpcomingDays));
   const daysNeedingTimes = new Set(useClockSelector(selectDaysNeedingTimes));
-  const [filter, setFilter] = useState(initialFilter);
+  const [filter, setFilter] = useState('all');
 
   const hasTimesFilter = daysNeedingTimes.size > 0 || filter === 'needsTimes';
   const filters = ['all', ...(hasTimesFilter ? ['needsTimes'] : []), ...STATUS_FILTERS];

@@ -22,17 +22,15 @@ function selectShootsView(state) {
   return selectDeviceValues(state, VIEW_SETTING.name)[VIEW_SETTING.id] ?? 'list';
 }
 
-/** Renders the device's saved view, list or month. A search or `initialFilter` forces the list. */
-export function ShootsPane({ initialFilter, selectedId, onSelect }) {
+/** Renders the device's saved view, list or month. A search forces the list. */
+export function ShootsPane({ selectedId, onSelect }) {
   const { setDeviceValue } = useActions();
   const saveChange = useSave();
   const savedView = useStore(selectShootsView);
-  const [isFilteredByLink, setIsFilteredByLink] = useState(initialFilter !== undefined);
   const [query, setQuery] = useState(null);
-  const view = query !== null || isFilteredByLink ? 'list' : savedView;
+  const view = query !== null ? 'list' : savedView;
 
   function changeView(newView) {
-    setIsFilteredByLink(false);
     return saveChange(() => setDeviceValue(VIEW_SETTING.name, VIEW_SETTING.id, newView));
   }
 
@@ -51,7 +49,6 @@ export function ShootsPane({ initialFilter, selectedId, onSelect }) {
         <MonthView onSelect={onSelect} />
       ) : (
         <ShootList
-          initialFilter={isFilteredByLink ? initialFilter : undefined}
           query={query?.trim() ?? ''}
           selectedId={selectedId}
           onClearQuery={() => setQuery(query === null ? null : '')}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,8 +19,6 @@ import { ShootDetailScreen } from '../detail/ShootDetailScreen';
 
 export function ShootsScreen() {
   const { isWide } = useBreakpoints();
-  // Each link from Home has a new `needsTimesAt`, which resets the search and the filter.
-  const { needsTimesAt } = useLocalSearchParams();
   const [selectedId, setSelectedId] = useState(null);
   const activeId = useClockSelector((state, clock) => {
     const day =
@@ -43,8 +41,6 @@ export function ShootsScreen() {
     <SplitView
       list={
         <ShootsPane
-          key={needsTimesAt}
-          initialFilter={needsTimesAt ? 'needsTimes' : undefined}
           selectedId={detailId}
           onSelect={isWide ? setSelectedId : (shootId) => router.navigate(`/shoot/${shootId}`)}
         />
