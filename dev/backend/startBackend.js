@@ -45,6 +45,7 @@ export async function startBackend({ workerCount } = {}) {
     return {
       apiUrl: api.url,
       databaseUrl,
+      filesDirectory,
       readCode: (email) => waitUntil(() => dequeueCode(mails, email), `a code mailed to ${email}`),
       stop: dispose,
     };

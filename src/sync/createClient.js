@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createAccountRecovery } from './createAccountRecovery';
 import { createAuth } from './createAuth';
 import { createSessionManager } from './createSessionManager';
 import { createHttpClient } from '../api/createHttpClient';
@@ -60,6 +61,7 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
     sessionStore,
     billing,
     auth: createAuth({ http, storage: services.storage, sessionManager }),
+    recovery: createAccountRecovery({ services, sessionManager, getNow }),
 
     /** Restores the stored session without the network. Unreadable storage sets `load_failed`. */
     startClient() {

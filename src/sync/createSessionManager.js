@@ -102,8 +102,11 @@ export function createSessionManager({ services, http, sessionStore, getNow }) {
   async function endSession(session, reason) {
     const { account, refreshToken } = session.authSession;
     const endedSession = { userId: account.id, email: account.email, reason, refreshToken };
-    await discardSession();
-    await recordEndedSession(services, endedSession).finally(publishSignedOutAccounts);
+    await closeSession();
+    // Deletes the stored session last, so that an interruption cannot leave data without its address.
+    await recordEndedSession(services, endedSession)
+      .finally(discardSession)
+      .finally(publishSignedOutAccounts);
   }
 
   /** Sends a request that returns the Account, then stores and returns it. */

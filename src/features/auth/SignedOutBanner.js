@@ -14,6 +14,7 @@ function describeAccount({ email, reason, hasData }) {
   const sentences = [
     reason && i18n.t(`auth.signedOut.reasons.${reason}`),
     hasData && i18n.t(`auth.signedOut.${email ? 'data' : 'unnamedData'}`, { email }),
+    hasData && reason === 'invalid_token' && i18n.t('auth.signedOut.recoveryHint'),
   ];
   return sentences.filter(Boolean).join(' ');
 }

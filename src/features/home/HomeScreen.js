@@ -24,6 +24,7 @@ import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 import { selectDays, selectGoalSummary } from '../../store/selectors';
 import { sizes } from '../../theme';
+import { LostAccountBanner } from '../auth/LostAccountBanner';
 import { SetupCard } from '../editor/SetupForms';
 
 const MORNING_START = '04:00';
@@ -50,6 +51,7 @@ export function HomeScreen() {
       maxWidth={sizes.contentMaxWidth}
       onRefresh={syncNow}
     >
+      <LostAccountBanner />
       <Columns
         first={
           <>

@@ -32,18 +32,47 @@ export const auth = {
     },
     data: 'The shoots, checks and files of {{email}} are still on this device.',
     unnamedData: 'The account’s shoots, checks and files are still on this device.',
+    recoveryHint: 'If you can’t sign in, create an account with that email to get them back.',
     dismiss: 'Dismiss',
   },
   removeData: {
     action: 'Remove from this device',
     title: 'Remove from this device?',
     message:
-      'This erases the account’s shoots, checks, contacts and files here, but not its backup. To be sure that the backup has everything, sign in first.',
+      'This erases the account’s shoots, checks, contacts and files here, and this may be the only copy. To be sure that they’re backed up, sign in first.',
     warningMessage: 'If you remove it now, what isn’t backed up is lost for good.',
     confirm: 'Remove',
     confirmLoss: 'Remove anyway',
     done: 'Removed from this device',
     failed: 'That didn’t finish, so some of it may still be on this device.',
+  },
+  recovery: {
+    bannerTitle: 'Your earlier records are here',
+    bannerMessage: 'They’re on this device, but not in your account or its backup yet.',
+    open: 'Bring them back',
+    title: 'Bring your records back?',
+    message:
+      'A problem on our side lost the earlier account of {{email}}, but this device kept a copy. It joins what you’ve added since. Do this on each device you used.',
+    contents: 'On this device',
+    counts: {
+      shoots_one: '{{count}} shoot',
+      shoots_other: '{{count}} shoots',
+      payments_one: '{{count}} check',
+      payments_other: '{{count}} checks',
+      expenses_one: '{{count}} expense',
+      expenses_other: '{{count}} expenses',
+      contacts_one: '{{count}} contact',
+      contacts_other: '{{count}} contacts',
+      attachments_one: '{{count}} file',
+      attachments_other: '{{count}} files',
+    },
+    settings: 'Your settings',
+    confirm: 'Add to this account',
+    done: 'Your records are back',
+    failed:
+      'That didn’t finish, and nothing is lost. Check your connection and free space, then try again.',
+    removeMessage:
+      'These records aren’t in your account. If you remove them, they may be lost for good.',
   },
   signUp: {
     title: 'Create your account',

@@ -23,7 +23,6 @@ async function renderFormat1Device() {
 describe('SignedOutBanner', () => {
   test.each([
     { reason: 'password_reset', sentence: 'Your password was reset.' },
-    { reason: 'invalid_token', sentence: 'Your sign-in is no longer valid.' },
     { reason: 'email_changed', sentence: 'Your email was changed.' },
     { reason: 'too_many_sessions', sentence: 'You signed in on too many other devices.' },
   ])('explains $reason and names the remaining data', async ({ reason, sentence }) => {
@@ -31,6 +30,22 @@ describe('SignedOutBanner', () => {
 
     const dataSentence = `The shoots, checks and files of ${EMAIL} are still on this device.`;
     expect(screen.getByText(`${sentence} ${dataSentence}`)).toBeOnTheScreen();
+  });
+
+  test('explains how to get the data back if the server does not know the token', async () => {
+    await renderEndedSession('invalid_token');
+
+    expect(screen.getByText(/^Your sign-in is no longer valid/)).toHaveTextContent(
+      /create an account with that email to get them back\.$/,
+    );
+  });
+
+  test('warns that synced data may be the only copy', async () => {
+    await renderEndedSession('invalid_token');
+
+    await pressButton('Remove from this device');
+
+    expect(screen.getByText(/this may be the only copy/)).toBeOnTheScreen();
   });
 
   test('names no remaining data for a deleted account', async () => {

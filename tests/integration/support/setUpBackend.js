@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 
 import { startDevice } from './startDevice';
+import { getPythonPath, SERVER_DIRECTORY } from '../../../dev/backend/serverPaths';
 import { startBackend } from '../../../dev/backend/startBackend';
 
 export function buildCredentials() {
@@ -21,8 +23,7 @@ export function setUpBackend() {
   afterEach(stopDevices);
   afterAll(() => backend?.stop());
 
-  async function createUser() {
-    const credentials = buildCredentials();
+  async function createUser(credentials = buildCredentials()) {
     await fetch(`${backend.apiUrl}/dev/users`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
@@ -67,7 +68,25 @@ export function setUpBackend() {
     });
   }
 
+  /** Runs the operator's backup command, and returns the function that restores that backup. */
+  function createBackup() {
+    const { databaseUrl, filesDirectory } = backend;
+    const archivePath = `${filesDirectory}.tar`;
+    const runCommand = (...options) =>
+      execFileSync(getPythonPath(), ['-m', 'callwrap.backup', ...options, archivePath], {
+        cwd: SERVER_DIRECTORY,
+        env: { ...process.env, DATABASE_URL: databaseUrl, FILES_DIRECTORY: filesDirectory },
+        stdio: 'pipe',
+      });
+    runCommand('create');
+    return function restoreBackup() {
+      runCommand('--replace', 'restore');
+      rmSync(archivePath);
+    };
+  }
+
   return {
+    createBackup,
     createUser,
     createDevice,
     createSignedInDevice,

@@ -68,7 +68,11 @@ export async function startDevice({ isManual = false, ...serviceOverrides }) {
 
   function launchApp() {
     client = createClient(services, { getNow: () => fixedNow ?? Date.now(), httpAdapter });
-    Object.assign(device, { auth: client.auth, billing: client.billing });
+    Object.assign(device, {
+      auth: client.auth,
+      billing: client.billing,
+      recovery: client.recovery,
+    });
     // Adds the signed-in user's `store`, `actions` and `sync`.
     client.sessionStore.subscribe(({ userScope }) => Object.assign(device, userScope));
     return client.startClient();
