@@ -42,6 +42,14 @@ function buildPaycheckSheet({ name, buttonName, title, device }) {
   };
 }
 
+async function openDuplicateCheck({ page, account }) {
+  const { payment } = await account.seedShoot({ date: getRelativeDate(-20), payment: { receivedDate: getRelativeDate(-5), payStubGrossCents: 175000 } });
+  const copy = { ...payment, id: createTestId(), receivedDate: getRelativeDate(-1), payStubGrossCents: null, payerName: 'Marquee' };
+  await account.pushRecords({ payments: [copy] });
+  await page.goto(`/payment/${copy.id}`);
+  await expectText(page, 'Same check twice?');
+}
+
 const PRODUCTION_PATH = `/production/${PRODUCTIONS.nightDesk.id}`;
 
 const DEMO_SCREENS = [
@@ -196,14 +204,33 @@ export const paymentsScreens = [
       await expectText(page, 'When it was mailed');
     },
   },
+  { name: 'paycheck-duplicate', accounts: ['new'], open: openDuplicateCheck },
   {
-    name: 'paycheck-duplicate',
+    name: 'compare-checks-sheet',
     accounts: ['new'],
     async open({ page, account }) {
-      const { payment } = await account.seedShoot({ payment: {} });
-      await account.pushRecords({ payments: [{ ...payment, id: createTestId() }] });
+      await openDuplicateCheck({ page, account });
+      await pressButton(page, 'Compare');
+      await expectText(page, 'Compare the checks');
+    },
+  },
+  {
+    name: 'paycheck-partial',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { payment } = await account.seedShoot({ payment: { receivedCents: 30000 } });
       await page.goto(`/payment/${payment.id}`);
-      await expectText(page, 'This check may be recorded twice');
+      await expectText(page, 'Was it only a part?');
+    },
+  },
+  {
+    name: 'check-form-above-pay',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ date: getRelativeDate(-10) });
+      await page.goto('/payment/new');
+      await fillField(page, 'Amount received', '1,900');
+      await expectText(page, 'More than your pay?');
     },
   },
   ...DEMO_SCREENS.map(buildDemoScreen),

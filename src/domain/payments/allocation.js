@@ -7,8 +7,8 @@ import { calculateTakeHome } from '../pay/takeHome';
  * @typedef {object} Balance The state of one day just before a payment.
  * @property {object} day
  * @property {number} dueCents The day's pay, less what earlier payments were allocated.
- * @property {boolean} isComparable False if an earlier payment has no stub gross, so that
- *   `dueCents` is only an estimate.
+ * @property {boolean} isComparable False if an earlier payment was assumed to pay the day in full.
+ * @property {boolean} isEstimate True if an earlier payment's gross is an estimate.
  * @property {number} laterPaidCents The most that later payments pay of `dueCents`.
  */
 
@@ -24,41 +24,67 @@ export function getDayWithholdingPct({ payments }, defaultPct) {
   return payments.length > 0 ? getWithholdingPct(payments.at(-1)) : defaultPct;
 }
 
-/** Estimates the gross of a payment without a stub gross, for days that are owed `dueCents`. */
-function estimateGrossCents({ receivedCents, taxRatePct, taxForm }, dueCents) {
-  if (receivedCents === null) {
-    return dueCents;
+/** Returns the stub's gross, else the amount received if nothing was withheld from it, else null. */
+export function getKnownGrossCents({ payStubGrossCents, receivedCents, taxForm }) {
+  return payStubGrossCents ?? (UNTAXED_FORMS.includes(taxForm) ? receivedCents : null);
+}
+
+export function hasKnownGross(payment) {
+  return getKnownGrossCents(payment) !== null;
+}
+
+/** Returns the amount received with its tax added back: $750 at 25% was $1,000. */
+export function estimatePretaxCents({ receivedCents, taxRatePct }) {
+  return taxRatePct < PERCENT
+    ? Math.round((receivedCents * PERCENT) / (PERCENT - taxRatePct))
+    : receivedCents;
+}
+
+/** Returns true if the amount received is under half of `dueCents`, which tax does not explain. */
+export function isReceivedUnderHalf({ receivedCents }, dueCents) {
+  return receivedCents !== null && receivedCents * 2 < dueCents;
+}
+
+/**
+ * Returns the gross of a payment for days that are owed `dueCents`. `isCompared` is false if the
+ * payment is assumed to pay them in full, so that it cannot be short.
+ */
+function resolveGross(payment, dueCents, isRemainder) {
+  const { receivedCents, isPartial } = payment;
+  if (hasKnownGross(payment)) {
+    return { grossCents: getKnownGrossCents(payment), isCompared: true };
   }
-  if (UNTAXED_FORMS.includes(taxForm)) {
-    return receivedCents;
+  if ((isRemainder || isPartial) && isReceivedUnderHalf(payment, dueCents)) {
+    return { grossCents: Math.min(dueCents, estimatePretaxCents(payment)), isCompared: true };
   }
-  // With nothing owed, as for a residual, the tax is added back: $750 at 25% was $1,000.
-  if (dueCents <= 0 && taxRatePct < PERCENT) {
-    return Math.round((receivedCents * PERCENT) / (PERCENT - taxRatePct));
+  // Nothing is owed for a residual, so only the amount received indicates its gross.
+  if (dueCents <= 0 && receivedCents !== null) {
+    return { grossCents: estimatePretaxCents(payment), isCompared: false };
   }
-  return Math.max(dueCents, receivedCents);
+  return { grossCents: Math.max(dueCents, receivedCents ?? 0), isCompared: false };
 }
 
 /** Returns both amounts of a payment whose days were owed `dueCents`, estimating a missing one. */
-function resolveAmounts(payment, dueCents) {
-  const grossCents = payment.payStubGrossCents ?? estimateGrossCents(payment, dueCents);
+function resolveAmounts(payment, dueCents, isRemainder) {
+  const { grossCents, isCompared } = resolveGross(payment, dueCents, isRemainder);
   const taxRatePct = getWithholdingPct(payment);
   return {
     grossCents,
-    isGrossEstimated: payment.payStubGrossCents === null,
+    isCompared,
+    isGrossEstimated: !hasKnownGross(payment),
     receivedCents: payment.receivedCents ?? calculateTakeHome(grossCents, taxRatePct).takeHomeCents,
     isReceivedEstimated: payment.receivedCents === null,
   };
 }
 
-function getVerdict({ payStubGrossCents }, balances, dueCents, toleranceCents) {
-  if (payStubGrossCents === null || balances.length === 0) {
+function getVerdict({ grossCents, isCompared }, balances, dueCents, toleranceCents) {
+  if (!isCompared || balances.length === 0) {
     return 'unchecked';
   }
-  if (Math.abs(dueCents - payStubGrossCents) <= toleranceCents) {
+  if (Math.abs(dueCents - grossCents) <= toleranceCents) {
     return 'correct';
   }
-  if (payStubGrossCents < dueCents) {
+  if (grossCents < dueCents) {
     return balances.some((balance) => balance.isComparable) ? 'short' : 'unchecked';
   }
   // The excess may be the remainder of an earlier check whose stub is unknown.
@@ -131,17 +157,19 @@ function divideProportionally(totalCents, weights) {
  * @param {Balance[]} balances In date order.
  * @param {number} [options.toleranceCents] The largest difference that counts as rounding.
  * @param {number} [options.laterPaidCents] The most that later payments pay of all `balances`.
+ * @param {boolean} [options.isRemainder] True if each of the days has an earlier payment.
  */
 export function allocatePayment(payment, balances, options = {}) {
-  const { toleranceCents = 0, laterPaidCents = 0 } = options;
+  const { toleranceCents = 0, laterPaidCents = 0, isRemainder = false } = options;
   const dueCents = sumBy(balances, (balance) => balance.dueCents);
 
   // 1. Estimate a missing amount. An estimated gross leaves out what later payments pay.
   const maxLaterPaidCents = sumBy(balances, (balance) => balance.laterPaidCents);
-  const amounts = resolveAmounts(payment, dueCents - Math.min(laterPaidCents, maxLaterPaidCents));
+  const openCents = dueCents - Math.min(laterPaidCents, maxLaterPaidCents);
+  const amounts = resolveAmounts(payment, openCents, isRemainder);
 
-  // 2. Compare the stub with what is due. If it is short for several days, find the underpaid one.
-  const verdict = getVerdict(payment, balances, dueCents, toleranceCents);
+  // 2. Compare the gross with what is due. If it is short for several days, find the underpaid one.
+  const verdict = getVerdict(amounts, balances, dueCents, toleranceCents);
   const underpaidDay =
     verdict === 'short' && balances.length > 1
       ? findUnderpaidDay(balances, dueCents - amounts.grossCents)

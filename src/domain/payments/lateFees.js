@@ -1,6 +1,8 @@
 import { getWorkWeekId } from './expectedChecks';
+import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
 import { groupBy } from '../collections';
 import { addDays, getWeekStart } from '../dates';
+import { getDayPay } from '../pay/dayPay';
 import { addBusinessDays, countBusinessDays } from '../pay/holidays';
 
 /**
@@ -10,6 +12,7 @@ import { addBusinessDays, countBusinessDays } from '../pay/holidays';
  * @property {string} deadlineDate The last date on which the check may be mailed.
  * @property {number} businessDayCount
  * @property {number} feeCents
+ * @property {boolean} isRunning True while `days` are unpaid, so that it is counted to today.
  */
 
 const MAILING_BUSINESS_DAY_COUNT = 5;
@@ -45,19 +48,50 @@ export function getPostmarkDate({ postmarkDate, receivedDate }) {
   return postmarkDate !== null && postmarkDate <= receivedDate ? postmarkDate : null;
 }
 
+function listWeekFees(days, mailedDate, lateFeeRules) {
+  return [...groupBy(days, getWorkWeekId).values()].flatMap(
+    (weekDays) => calculateLateFee(weekDays, mailedDate, lateFeeRules) ?? [],
+  );
+}
+
 /**
- * Returns the LateFees of a check. An expected check has at most one, counted to `today`. A received
- * check has one for each week whose deadline it missed, counted to its postmark or received date.
- * Days that an earlier payment covers earn no fee.
+ * Divides the days of a ReceivedCheck that no earlier check paid into `paidDays`, which it allocates
+ * more than a rounding difference, and `omittedDays`, which are still owed in full.
  */
-export function listLateFees({ type, payment, days, weekDays }, { lateFeeRules, today }) {
-  if (type === 'expected') {
-    return [calculateLateFee(weekDays, today, lateFeeRules)].filter(Boolean);
+function partitionNewDays({ allocations }) {
+  const toleranceCents = TOLERANCE_CENTS_PER_DAY * allocations.length;
+  const paidDays = [];
+  const omittedDays = [];
+  for (const { day, dueCents, grossCents, shortfallCents } of allocations) {
+    const isNewDay = getDayPay(day).grossCents - dueCents <= toleranceCents;
+    if (isNewDay && grossCents > toleranceCents) {
+      paidDays.push(day);
+    } else if (isNewDay && shortfallCents > 0) {
+      omittedDays.push(day);
+    }
   }
-  const { id, receivedDate } = payment;
-  const mailedDate = getPostmarkDate(payment) ?? receivedDate;
-  const firstPaidDays = days.filter(({ payments }) => payments[0].id === id);
-  return [...groupBy(firstPaidDays, getWorkWeekId).values()]
-    .map((weekDays) => calculateLateFee(weekDays, mailedDate, lateFeeRules))
-    .filter((lateFee) => lateFee && countBusinessDays(lateFee.deadlineDate, receivedDate) > 0);
+  return { paidDays, omittedDays };
+}
+
+/**
+ * Returns the LateFees of a check. A day's fee runs until the first payment that allocates it
+ * anything. So a received check has one for each week whose deadline it missed, counted to its
+ * postmark or received date, and a running one for the days that it left out.
+ */
+export function listLateFees(check, { lateFeeRules, today }) {
+  const listRunningFees = (days) =>
+    listWeekFees(days, today, lateFeeRules).map((lateFee) => ({ ...lateFee, isRunning: true }));
+  if (check.type === 'expected') {
+    return listRunningFees(check.weekDays);
+  }
+  const { receivedDate } = check.payment;
+  const { paidDays, omittedDays } = partitionNewDays(check);
+  const finalFees = listWeekFees(
+    paidDays,
+    getPostmarkDate(check.payment) ?? receivedDate,
+    lateFeeRules,
+  )
+    .filter(({ deadlineDate }) => countBusinessDays(deadlineDate, receivedDate) > 0)
+    .map((lateFee) => ({ ...lateFee, isRunning: false }));
+  return [...finalFees, ...listRunningFees(omittedDays)];
 }

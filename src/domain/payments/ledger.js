@@ -7,7 +7,7 @@
 //   Feb 2     $300         Tuesday   $400         $300        $100            short
 //
 // Only a day's latest payment reports its balance as a shortfall: $0 for Jan 20, $100 for Feb 2.
-import { allocatePayment } from './allocation';
+import { allocatePayment, getKnownGrossCents, hasKnownGross } from './allocation';
 import { isEstimatedDay } from './expectedChecks';
 import { getPayerName } from './payers';
 import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
@@ -34,7 +34,8 @@ import { compareDays } from '../times/shootOrder';
  * @property {number} grossCents The stub's gross, or an estimate if `isGrossEstimated`.
  * @property {number} receivedCents What arrived, or an estimate if `isReceivedEstimated`.
  * @property {number} dueCents What `days` were owed before the check.
- * @property {boolean} isEstimate True if the pay of any of `days` is an estimate.
+ * @property {boolean} isCompared False if the check is assumed to pay `dueCents` in full.
+ * @property {boolean} isEstimate True if the verdict depends on estimated pay or an estimated gross.
  * @property {'correct' | 'short' | 'overpaid' | 'unchecked'} verdict
  * @property {number} shortfallCents
  * @property {number} dismissedCents
@@ -55,14 +56,14 @@ export function isShortCheck({ payment, shortfallCents }, today) {
 }
 
 // An edited draft has the id of its saved payment, which is neither earlier nor later than it.
-function isEarlierPayment(payment, otherPayment) {
+export function isEarlierPayment(payment, otherPayment) {
   const comparison =
     compareStrings(payment.receivedDate, otherPayment.receivedDate) ||
     compareStrings(payment.id, otherPayment.id);
   return payment.id !== otherPayment.id && comparison < 0;
 }
 
-function listEarlierPayments(day, payment) {
+export function listEarlierPayments(day, payment) {
   return day.payments.filter((other) => isEarlierPayment(other, payment));
 }
 
@@ -70,10 +71,18 @@ function listLaterPayments(day, payment) {
   return day.payments.filter((other) => isEarlierPayment(payment, other));
 }
 
-/** Returns the day's balance if `payment` is its latest and all its stubs are known, or else 0. */
-function getUnpaidCents({ day, isComparable, balanceCents }, payment) {
+/** Returns the day's dismissed amount, or 0 once the payment that it was dismissed on is gone. */
+function getDismissedCents({ paycheck, payments }) {
+  // An imported or older dismissal names no payment.
+  const paymentId = paycheck?.dismissedPaymentId ?? null;
+  const isActive = paymentId === null || payments.some(({ id }) => id === paymentId);
+  return isActive ? (paycheck?.dismissedShortfallCents ?? 0) : 0;
+}
+
+/** Returns the day's balance if `payment` is its latest and all were compared, or else 0. */
+function getUnpaidCents({ day, isComparable, balanceCents }, { payment, isCompared }) {
   const isLatestPayment = listLaterPayments(day, payment).length === 0;
-  return isLatestPayment && isComparable && hasStubGross(payment) ? balanceCents : 0;
+  return isLatestPayment && isComparable && isCompared ? balanceCents : 0;
 }
 
 /**
@@ -81,11 +90,13 @@ function getUnpaidCents({ day, isComparable, balanceCents }, payment) {
  * check: it is short if its days together lack more than `toleranceCents`, and dismissed if none of
  * its days lacks more than the amount that the actor dismissed on that day.
  */
-function addShortfalls(allocations, payment, toleranceCents) {
-  const unpaidAmounts = allocations.map((allocation) => getUnpaidCents(allocation, payment));
+function addShortfalls({ allocations, isCompared }, payment, toleranceCents) {
+  const unpaidAmounts = allocations.map((allocation) =>
+    getUnpaidCents(allocation, { payment, isCompared }),
+  );
   const isShort = sumBy(unpaidAmounts, (cents) => cents) > toleranceCents;
   const isDismissed = allocations.every(
-    ({ day }, index) => unpaidAmounts[index] <= (day.paycheck?.dismissedShortfallCents ?? 0),
+    ({ day }, index) => unpaidAmounts[index] <= getDismissedCents(day),
   );
   return allocations.map((allocation, index) => ({
     ...allocation,
@@ -108,19 +119,24 @@ export function createLedger(daysById, productionsById) {
     return [...new Set(shootIds)].flatMap((id) => daysById.get(id) ?? []).sort(compareDays);
   }
 
+  /** Returns the production of a payment's days, which may have moved since it was saved. */
+  function getProduction({ shootIds, productionId }) {
+    return listDays(shootIds).at(-1)?.production ?? productionsById[productionId] ?? null;
+  }
+
   /**
    * Returns the part of a stub's gross that can pay remainders of earlier checks. A $2,150 stub for
    * a new $1,750 day and an already short day has $400.
    */
   function getRemainderCents(payment) {
     const newDays = listDays(payment.shootIds).filter((day) => day.payments[0] === payment);
-    return Math.max(0, payment.payStubGrossCents - sumGrossCents(newDays));
+    return Math.max(0, getKnownGrossCents(payment) - sumGrossCents(newDays));
   }
 
   /** Returns the most that payments after `payment` contribute to `days`, going by their stubs. */
   function sumLaterPaidCents(days, payment) {
     const laterPayments = new Set(days.flatMap((day) => listLaterPayments(day, payment)));
-    return sumBy([...laterPayments].filter(hasStubGross), getRemainderCents);
+    return sumBy([...laterPayments].filter(hasKnownGross), getRemainderCents);
   }
 
   /**
@@ -143,7 +159,8 @@ export function createLedger(daysById, productionsById) {
     return {
       day,
       dueCents,
-      isComparable: earlierPayments.every(hasStubGross),
+      isComparable: earlierPayments.every((earlier) => getCheck(earlier).isCompared),
+      isEstimate: !earlierPayments.every(hasKnownGross),
       laterPaidCents: Math.min(dueCents, sumLaterPaidCents([day], payment)),
     };
   }
@@ -156,13 +173,17 @@ export function createLedger(daysById, productionsById) {
     // 2. Compare the payment with those balances, and divide it among the days.
     const toleranceCents = getToleranceCents(days, payment);
     const laterPaidCents = sumLaterPaidCents(days, payment);
-    const result = allocatePayment(payment, balances, { toleranceCents, laterPaidCents });
+    const isRemainder = days.every((day) => listEarlierPayments(day, payment).length > 0);
+    const options = { toleranceCents, laterPaidCents, isRemainder };
+    const result = allocatePayment(payment, balances, options);
 
     // 3. Report what is still unpaid as a shortfall, or as dismissed.
-    const allocations = addShortfalls(result.allocations, payment, toleranceCents);
+    const allocations = addShortfalls(result, payment, toleranceCents);
 
-    // The days' production comes first, because they may have moved since the payment was saved.
-    const production = days.at(-1)?.production ?? productionsById[payment.productionId] ?? null;
+    const production = getProduction(payment);
+    const hasEstimatedBalance = balances.some(
+      ({ isComparable, isEstimate }) => isComparable && isEstimate,
+    );
     return {
       type: 'received',
       ...result,
@@ -171,7 +192,10 @@ export function createLedger(daysById, productionsById) {
       payerName: getPayerName(payment, production),
       days,
       allocations,
-      isEstimate: days.some(isEstimatedDay),
+      isEstimate:
+        days.some(isEstimatedDay) ||
+        hasEstimatedBalance ||
+        (result.isCompared && result.isGrossEstimated),
       shortfallCents: sumBy(allocations, (allocation) => allocation.shortfallCents),
       dismissedCents: sumBy(allocations, (allocation) => allocation.dismissedCents),
     };
@@ -189,11 +213,17 @@ export function createLedger(daysById, productionsById) {
     return getCheck(payment).allocations.find(({ day }) => day.shoot.id === shoot.id);
   }
 
-  /** Returns the day's shortfall that is neither paid nor dismissed, however old. */
-  function getShortfallCents(day) {
-    const hasAllStubs = day.payments.length > 0 && day.payments.every(hasStubGross);
-    return hasAllStubs ? getAllocation(day.payments.at(-1), day).shortfallCents : 0;
+  /** Returns false, without pricing a day, for a first payment that is assumed to pay in full. */
+  function canBeShort(payment) {
+    const isLaterPayment = (id) => daysById.get(id)?.payments[0] !== payment;
+    return hasKnownGross(payment) || payment.isPartial || payment.shootIds.some(isLaterPayment);
   }
 
-  return { listDays, getBalance, getCheck, getShortfallCents };
+  /** Returns the day's shortfall that is neither paid nor dismissed, however old. */
+  function getShortfallCents(day) {
+    const payment = day.payments.at(-1);
+    return payment && canBeShort(payment) ? getAllocation(payment, day).shortfallCents : 0;
+  }
+
+  return { listDays, getProduction, getBalance, getCheck, canBeShort, getShortfallCents };
 }

@@ -1,13 +1,46 @@
 // Defaults and warnings for a payment that is being entered.
+import { getPaymentProductionId } from './paymentProduction';
+import { calculateTakeHome } from '../pay/takeHome';
 
 // Unrecorded overtime can triple a guarantee. A misplaced decimal point multiplies it by more.
 const MAX_PLAUSIBLE_PAY_MULTIPLE = 4;
+// A typed amount fits a check if it differs from that check's by at most this fraction.
+const MAX_FIT_DIFFERENCE = 0.2;
 const WARNING_FIELD_NAMES = ['payStubGrossCents', 'receivedCents', 'receivedDate', 'shootIds'];
 
+export function hasAmount({ payStubGrossCents, receivedCents }) {
+  return payStubGrossCents !== null || receivedCents !== null;
+}
+
+/** Returns the payment without a date that covers any of `shootIds`, or undefined. */
+export function findUndatedPayment(paymentsById, shootIds) {
+  return Object.values(paymentsById).find(
+    (payment) =>
+      payment.receivedDate === null && payment.shootIds.some((id) => shootIds.includes(id)),
+  );
+}
+
+/**
+ * Returns a new `draft` as a change to the undated payment of its days, if they have one. That
+ * payment keeps its id, and each field that `draft` leaves empty.
+ */
+export function mergeUndatedPayment(paymentsById, draft) {
+  const undatedPayment = findUndatedPayment(paymentsById, draft.shootIds);
+  if (!undatedPayment) {
+    return draft;
+  }
+  const entries = Object.entries(draft).filter(([, value]) => value !== null && value !== '');
+  const { id, taxRatePct, distinctPaymentIds } = undatedPayment;
+  return { ...undatedPayment, ...Object.fromEntries(entries), id, taxRatePct, distinctPaymentIds };
+}
+
 /** Returns the `payerName` and `taxForm` of new wages: those of the production's latest wages. */
-export function getDefaultPayer(datedPayments, { kind, productionId }) {
+export function getDefaultPayer({ datedPayments, shootsById }, { kind, productionId }) {
   const latestPayment = datedPayments
-    .filter((payment) => payment.kind === 'wages' && payment.productionId === productionId)
+    .filter(
+      (payment) =>
+        payment.kind === 'wages' && getPaymentProductionId(payment, shootsById) === productionId,
+    )
     .at(-1);
   return kind === 'wages' && latestPayment
     ? { payerName: latestPayment.payerName, taxForm: latestPayment.taxForm }
@@ -18,10 +51,10 @@ export function getDefaultPayer(datedPayments, { kind, productionId }) {
  * Returns the default payer once `changes` to its kind or production apply to `draft`, or null if
  * the actor has replaced the draft's default payer or tax form.
  */
-export function findNextDefaultPayer(datedPayments, draft, changes) {
-  const { payerName, taxForm } = getDefaultPayer(datedPayments, draft);
+export function findNextDefaultPayer(history, draft, changes) {
+  const { payerName, taxForm } = getDefaultPayer(history, draft);
   const hasDefaultPayer = (draft.payerName || null) === payerName && draft.taxForm === taxForm;
-  return hasDefaultPayer ? getDefaultPayer(datedPayments, { ...draft, ...changes }) : null;
+  return hasDefaultPayer ? getDefaultPayer(history, { ...draft, ...changes }) : null;
 }
 
 /**
@@ -34,7 +67,7 @@ export function needsSaveWarnings(draft, changes) {
 
 /**
  * Returns the warning about an implausible amount of a draft's ReceivedCheck, or null.
- * @returns {?{ type: 'farAbovePay' | 'aboveGross', amountCents: number, expectedCents: number }}
+ * @returns {?{ type: 'farAbovePay' | 'abovePay' | 'aboveGross', amountCents: number, expectedCents: number }}
  */
 export function findAmountWarning({ payment: { payStubGrossCents, receivedCents }, dueCents }) {
   const largestCents = Math.max(payStubGrossCents ?? 0, receivedCents ?? 0);
@@ -44,7 +77,36 @@ export function findAmountWarning({ payment: { payStubGrossCents, receivedCents 
   const hasGross = payStubGrossCents !== null || dueCents > 0;
   const grossCents = payStubGrossCents ?? dueCents;
   if (hasGross && receivedCents !== null && receivedCents > grossCents) {
-    return { type: 'aboveGross', amountCents: receivedCents, expectedCents: grossCents };
+    const type = payStubGrossCents === null ? 'abovePay' : 'aboveGross';
+    return { type, amountCents: receivedCents, expectedCents: grossCents };
   }
   return null;
+}
+
+/** Returns the difference between a draft's amount and `owedCents`, as a fraction of the latter. */
+function getFitDifference({ payStubGrossCents, receivedCents, taxRatePct }, owedCents) {
+  if (payStubGrossCents !== null) {
+    return Math.abs(payStubGrossCents - owedCents) / owedCents;
+  }
+  // Nothing was withheld if the whole pay arrived, and more than the pay does not fit.
+  if (receivedCents >= owedCents) {
+    return receivedCents === owedCents ? 0 : Infinity;
+  }
+  const { takeHomeCents } = calculateTakeHome(owedCents, taxRatePct);
+  return Math.abs(receivedCents - takeHomeCents) / owedCents;
+}
+
+/** Returns the first of the expected or short `checks` that best fits a draft's amount, or null. */
+export function findFittingCheck(checks, draft) {
+  if (!hasAmount(draft)) {
+    return null;
+  }
+  const [bestFit] = checks
+    .map((check) => {
+      const owedCents = check.type === 'expected' ? check.grossCents : check.shortfallCents;
+      return { check, difference: getFitDifference(draft, owedCents) };
+    })
+    .filter(({ difference }) => difference <= MAX_FIT_DIFFERENCE)
+    .sort((first, second) => first.difference - second.difference);
+  return bestFit?.check ?? null;
 }

@@ -1,6 +1,6 @@
 import { describeCause } from './describeCause';
 import { formatMoney } from '../../domain/money';
-import { hasStubGross } from '../../domain/payments/ledger';
+import { isEstimatedDay } from '../../domain/payments/expectedChecks';
 import { findShortfallCauses } from '../../domain/payments/shortfallCauses';
 import { i18n } from '../../i18n';
 
@@ -16,12 +16,14 @@ function describeCauses({ allocations, shortfallCents }) {
 
 function describeOutcome(check, difference) {
   if (check.shortfallCents > 0) {
-    return describeCauses(check);
+    return check.isGrossEstimated
+      ? i18n.t('payments.verdict.partial', { amount: formatMoney(check.grossCents) })
+      : describeCauses(check);
   }
   if (check.dismissedCents > 0) {
     return i18n.t('payments.verdict.dismissed', { amount: formatMoney(check.dismissedCents) });
   }
-  if (check.verdict === 'unchecked' && hasStubGross(check.payment)) {
+  if (check.verdict === 'unchecked' && check.isCompared) {
     return i18n.t('payments.verdict.earlierUnchecked');
   }
   return check.verdict === 'short'
@@ -37,9 +39,10 @@ export function describeVerdict(check) {
   const amount = formatMoney(Math.abs(check.dueCents - check.grossCents));
   const isChecked = check.verdict !== 'unchecked';
   const sentences = [describeOutcome(check, amount)];
-  if (isChecked && check.isEstimate) {
+  if (isChecked && check.days.some(isEstimatedDay)) {
     sentences.push(i18n.t('payments.verdict.estimate'));
   }
-  const title = isChecked ? i18n.t(`payments.verdict.titles.${check.verdict}`, { amount }) : null;
+  const titleKey = check.isGrossEstimated && check.verdict === 'short' ? 'partial' : check.verdict;
+  const title = isChecked ? i18n.t(`payments.verdict.titles.${titleKey}`, { amount }) : null;
   return { title, sentences };
 }

@@ -126,11 +126,14 @@ export const payments = {
     titles: {
       correct: 'Paid in full',
       short: '{{amount}} short',
+      partial: 'About {{amount}} short',
       overpaid: '{{amount}} more than you worked out',
     },
-    correct: 'Your stub covers everything you\u00a0worked\u00a0out.',
+    correct: 'This check covers everything you\u00a0worked\u00a0out.',
     overpaid: 'It may include a bump, a late fee or another day.',
     unchecked: 'Add the gross from your stub to see if this check is short.',
+    partial:
+      'This check paid about {{amount}} before tax. Add the gross from your stub to be exact.',
     earlierUnchecked: 'Add the gross from the earlier check’s stub to see if anything is missing.',
     staysOwed: 'The rest stays owed until it arrives.',
     continued: 'This check was {{amount}} short. Another check followed.',
@@ -141,10 +144,11 @@ export const payments = {
   },
   shortfall: {
     title: 'This check looks short by',
+    estimateTitle: 'This check looks short by about',
     match_one: 'That matches {{causes}}.',
     match_other: 'That equals {{causes}}.',
     causeSeparator: ', or ',
-    noMatch: 'Compare your stub with the pay breakdown.',
+    noMatch: 'Compare your check with the pay breakdown.',
     scopes: {
       your: 'your {{item}}',
       my: 'my {{item}}',
@@ -175,16 +179,6 @@ export const payments = {
     restore: 'Flag as short again',
     restoreHint: 'Counts the difference as owed',
   },
-  duplicate: {
-    notice: 'Recorded twice?',
-    title: 'This check may be recorded twice',
-    message: 'A check like it, received {{date}}, is saved too. Both count until you decide.',
-    listTitle: 'A check may be recorded twice',
-    listMessage: '{{title}}, received {{date}}.',
-    review: 'Review',
-    delete: 'Delete this one',
-    keep: 'Keep both',
-  },
   deletion: {
     label: 'Delete check',
     title: 'Delete this check?',
@@ -204,6 +198,9 @@ export const payments = {
     kinds: { wages: 'For days worked', residual: 'Residual', other: 'Other income' },
     amount: 'Amount received',
     date: 'Date received',
+    useGross: 'My stub says {{amount}}',
+    undated:
+      'You saved this check without a date. Saving updates it, and keeps what you leave empty.',
     noDateHint: 'Without a date, this check counts as unpaid.',
     days: 'Days it covers',
     moreDays: 'Show more days',
@@ -225,6 +222,11 @@ export const payments = {
       farAbovePay: {
         title: 'Is {{amount}} right?',
         message: 'That’s far more than the {{expected}} you worked out. Check the decimal point.',
+      },
+      abovePay: {
+        title: 'More than your pay?',
+        message:
+          '{{amount}} is more than the {{expected}} you worked out before tax. It may cover more days, or be another check.',
       },
       aboveGross: {
         title: 'You received more than the gross?',
@@ -315,6 +317,10 @@ export const payments = {
       overdue: 'I was expecting my check by {{expectedDate}}, and it has not arrived.',
       short:
         'I received a check on {{receivedDate}}. The stub shows a gross of {{stubGross}}, which is {{shortfall}} less than the {{due}} I calculated.',
+      shortUntaxed:
+        'I received {{received}} on {{receivedDate}}, which is {{shortfall}} less than the {{due}} I calculated.',
+      shortEstimate:
+        'I received {{received}} after tax on {{receivedDate}}. I estimate that {{shortfall}} of the {{due}} I calculated is still owed.',
       expected: 'I am expecting my check by {{expectedDate}}.',
       paid: 'I received a check on {{receivedDate}}.',
     },

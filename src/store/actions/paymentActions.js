@@ -1,16 +1,50 @@
 import { findOrCreateProduction } from './productionActions';
 import { listSavedCommissions } from '../../domain/earnings/commissions';
 import { addDistinctIds } from '../../domain/payments/duplicatePayments';
-import { prepareFormEdit } from '../formEdits';
-import { selectLedger, selectProfile } from '../selectors';
+import { mergeUndatedPayment } from '../../domain/payments/paymentDrafts';
+import { isNewRecord, prepareFormEdit } from '../formEdits';
+import { selectLedger, selectProfile, selectShootPayments } from '../selectors';
+
+const NO_DISMISSAL = { dismissedShortfallCents: 0, dismissedPaymentId: null };
+
+/**
+ * Clears the dismissals that name no payment on the days that only `payment` covers. The ledger
+ * ignores the others once their payment is gone.
+ */
+function clearUnlinkedDismissals(transaction, payment) {
+  for (const id of payment.shootIds) {
+    const paycheck = transaction.getRecord('paychecks', id);
+    const isUnlinked =
+      paycheck?.dismissedShortfallCents > 0 && paycheck.dismissedPaymentId === null;
+    if (
+      isUnlinked &&
+      selectShootPayments(transaction.state, id).every((other) => other.id === payment.id)
+    ) {
+      transaction.updateRecord('paychecks', id, NO_DISMISSAL);
+    }
+  }
+}
+
+/** Clears the dismissals of a payment that loses its date, so that a new date does not revive them. */
+function clearDismissals(transaction, payment) {
+  clearUnlinkedDismissals(transaction, payment);
+  for (const id of payment.shootIds) {
+    if (transaction.getRecord('paychecks', id)?.dismissedPaymentId === payment.id) {
+      transaction.updateRecord('paychecks', id, NO_DISMISSAL);
+    }
+  }
+}
 
 /**
  * Creates a payment at the profile's tax rate, or changes the one with `fields.id`, and returns it.
  * `productionTitle` links it to the existing or new production with that title.
  */
 export function savePayment(transaction, { productionTitle, ...fields }) {
-  const { taxRatePct } =
-    transaction.getRecord('payments', fields.id) ?? selectProfile(transaction.state);
+  const savedPayment = transaction.getRecord('payments', fields.id);
+  if (savedPayment?.receivedDate && fields.receivedDate === null) {
+    clearDismissals(transaction, savedPayment);
+  }
+  const { taxRatePct } = savedPayment ?? selectProfile(transaction.state);
   const productionFields = productionTitle && {
     productionId: findOrCreateProduction(transaction, productionTitle).id,
   };
@@ -24,9 +58,24 @@ export function markPaymentsDistinct(transaction, paymentId, otherPayments) {
   return transaction.updateRecord('payments', paymentId, { distinctPaymentIds });
 }
 
+/** Applies `mergeUndatedPayment` to a new payment, and moves its stub photos to the resulting id. */
+function prepareNewPayment(transaction, draft) {
+  const { payments, attachments } = transaction.state;
+  const fields = mergeUndatedPayment(payments, draft);
+  if (fields.id !== draft.id) {
+    Object.values(attachments)
+      .filter(({ paymentId }) => paymentId === draft.id)
+      .forEach(({ id }) => transaction.updateRecord('attachments', id, { paymentId: fields.id }));
+  }
+  return fields;
+}
+
 /** Saves the check editor's FormEdit, marks `distinctPayments`, and returns the payment. */
 export function savePaymentEdit(transaction, edit, { productionTitle, distinctPayments }) {
-  const fields = prepareFormEdit(transaction, edit);
+  const editedFields = prepareFormEdit(transaction, edit);
+  const fields = isNewRecord(edit.initialRecord)
+    ? prepareNewPayment(transaction, editedFields)
+    : editedFields;
   const payment = savePayment(transaction, { ...fields, productionTitle });
   return distinctPayments.length > 0
     ? markPaymentsDistinct(transaction, payment.id, distinctPayments)
@@ -37,6 +86,10 @@ export function savePaymentEdit(transaction, edit, { productionTitle, distinctPa
 export function deletePayment(transaction, paymentId) {
   for (const { id } of listSavedCommissions(transaction.state.expenses, paymentId)) {
     transaction.deleteRecord('expenses', id);
+  }
+  const payment = transaction.getRecord('payments', paymentId);
+  if (payment) {
+    clearUnlinkedDismissals(transaction, payment);
   }
   transaction.deleteRecord('payments', paymentId);
 }
@@ -57,8 +110,8 @@ function listAllocations({ state }, paymentId) {
 export function dismissShortfall(transaction, paymentId) {
   for (const { day, shortfallCents } of listAllocations(transaction, paymentId)) {
     if (shortfallCents > 0) {
-      const fields = { id: day.shoot.id, dismissedShortfallCents: shortfallCents };
-      transaction.saveRecord('paychecks', fields);
+      const dismissal = { dismissedShortfallCents: shortfallCents, dismissedPaymentId: paymentId };
+      transaction.saveRecord('paychecks', { id: day.shoot.id, ...dismissal });
     }
   }
 }
@@ -66,7 +119,7 @@ export function dismissShortfall(transaction, paymentId) {
 export function restoreShortfall(transaction, paymentId) {
   for (const { day, dismissedCents } of listAllocations(transaction, paymentId)) {
     if (dismissedCents > 0) {
-      transaction.saveRecord('paychecks', { id: day.shoot.id, dismissedShortfallCents: 0 });
+      transaction.saveRecord('paychecks', { id: day.shoot.id, ...NO_DISMISSAL });
     }
   }
 }

@@ -1,6 +1,7 @@
-import { createSelector, hasSameItems } from './createSelector';
+import { createListSelector, createSelector, hasSameItems } from './createSelector';
 import { compareStrings } from '../../domain/collections';
 import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
+import { hasAmount } from '../../domain/payments/paymentDrafts';
 import { compareShoots } from '../../domain/times/shootOrder';
 
 /**
@@ -16,8 +17,7 @@ import { compareShoots } from '../../domain/times/shootOrder';
 const NO_ITEMS = [];
 const daysByShoot = new WeakMap();
 
-/** Returns the payments that have a date, by received date, then id. */
-export const selectDatedPayments = createSelector([(state) => state.payments], (payments) =>
+const selectSortedPayments = createSelector([(state) => state.payments], (payments) =>
   Object.values(payments)
     .filter(({ receivedDate }) => receivedDate !== null)
     .sort(
@@ -27,7 +27,17 @@ export const selectDatedPayments = createSelector([(state) => state.payments], (
     ),
 );
 
-const selectPaymentsByShootId = createSelector([selectDatedPayments], (payments) => {
+/**
+ * Returns the payments that have a date, by received date, then id. It omits one that has neither an
+ * amount nor a live day to estimate an amount from.
+ */
+export const selectDatedPayments = createListSelector(
+  [selectSortedPayments, (state) => state.shoots],
+  (payments, shoots) =>
+    payments.filter((payment) => hasAmount(payment) || payment.shootIds.some((id) => id in shoots)),
+);
+
+const selectPaymentsByShootId = createSelector([selectSortedPayments], (payments) => {
   const paymentsByShootId = new Map();
   for (const payment of payments) {
     for (const shootId of payment.shootIds) {

@@ -4,14 +4,14 @@ import { createListSelector, createSelector, selectArgument, selectToday } from 
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
-import { findDuplicatePayments } from '../../domain/payments/duplicatePayments';
 import {
   buildExpectedChecks,
   listOwedChecks,
   summarizeOwedPay,
 } from '../../domain/payments/expectedChecks';
-import { createLedger, hasStubGross, isRecentPayment } from '../../domain/payments/ledger';
+import { createLedger, isRecentPayment } from '../../domain/payments/ledger';
 import { listDistinctPayers } from '../../domain/payments/payers';
+import { findUndatedPayment } from '../../domain/payments/paymentDrafts';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
 
 const selectPaidDays = createListSelector([selectDays], (days) => days.filter(isPaidDay));
@@ -80,18 +80,12 @@ const selectRecentPayments = createSelector(
   (payments, today) => payments.filter((payment) => isRecentPayment(payment, today)),
 );
 
-/** `(state, today)`: `findDuplicatePayments` over the last 12 months. */
-export const selectDuplicatePayments = createSelector(
-  [selectRecentPayments],
-  findDuplicatePayments,
-);
-
 /** `(state, clock)`: the last 12 months' ReceivedChecks with an open shortfall, the latest first. */
 export const selectShortChecks = createListSelector(
   [selectLedger, (state, { today }) => selectRecentPayments(state, today)],
   (ledger, payments) =>
     payments
-      .filter(hasStubGross)
+      .filter(ledger.canBeShort)
       .map(ledger.getCheck)
       .filter((check) => check.shortfallCents > 0)
       .reverse(),
@@ -122,9 +116,9 @@ export function selectDayPaymentStatus(state, clock, shootId) {
 
 /** Returns a payment without a date that covers any of `days`, if there is one. */
 export function selectUndatedPayment(state, days) {
-  return Object.values(state.payments).find(
-    ({ receivedDate, shootIds }) =>
-      receivedDate === null && days.some(({ shoot }) => shootIds.includes(shoot.id)),
+  return findUndatedPayment(
+    state.payments,
+    days.map(({ shoot }) => shoot.id),
   );
 }
 
@@ -140,11 +134,11 @@ export const selectPayerNames = createSelector(
 
 /** Returns the productions that have a shoot, the latest first, then those with only a payment. */
 export const selectListedProductions = createSelector(
-  [selectDays, selectDatedPayments, (state) => state.productions],
-  (days, payments, productions) => [
+  [selectDays, selectDatedPayments, selectLedger],
+  (days, payments, ledger) => [
     ...new Set([
       ...days.map(({ production }) => production).reverse(),
-      ...payments.flatMap(({ productionId }) => productions[productionId] ?? []),
+      ...payments.flatMap((payment) => ledger.getProduction(payment) ?? []),
     ]),
   ],
 );

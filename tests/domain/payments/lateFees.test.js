@@ -57,6 +57,30 @@ describe('listLateFees', () => {
     ]);
   });
 
+  describe('for a day that a punctual stub leaves out', () => {
+    const days = buildStandInWeek();
+    const payment = buildPaymentFor(days, {
+      receivedDate: '2027-01-14',
+      payStubGrossCents: 204250,
+    });
+
+    test('runs to today', () => {
+      expect(listFees(buildLedger(days, [payment]).getCheck(payment))).toMatchObject([
+        { days: [{ shoot: { date: '2027-01-08' } }], feeCents: 3600, isRunning: true },
+      ]);
+    });
+
+    test('ends with the check that pays it', () => {
+      const payments = [payment, buildPaymentFor([days[4]], { receivedDate: '2027-01-22' })];
+      const checks = payments.map(buildLedger(days, payments).getCheck);
+
+      expect(checks.map((check) => listFees(check))).toMatchObject([
+        [],
+        [{ feeCents: 1500, isRunning: false }],
+      ]);
+    });
+  });
+
   test('returns none for a remainder', () => {
     const days = [buildUnionDay('background')];
     const remainder = buildPaymentFor(days, { receivedDate: '2027-02-01' });

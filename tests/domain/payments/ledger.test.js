@@ -129,13 +129,48 @@ describe('getCheck', () => {
     ]);
   });
 
-  test('does not call a stub short after cash without a stub', () => {
-    const payments = [
-      buildPaymentFor([DAY], { taxForm: 'cash', receivedCents: 50000 }),
-      buildPaymentFor([DAY], { payStubGrossCents: 100000, receivedDate: '2027-02-09' }),
-    ];
+  test.each(['cash', '1099'])('leaves a $500 day $200 short after $300 by %s', (taxForm) => {
+    const day = buildWorkedDay('2027-01-12', { rateCents: 50000, rateUnit: 'flat' });
 
-    expect(buildLedger([DAY], payments).getCheck(payments[1]).verdict).toBe('unchecked');
+    expect(buildReceivedCheck([day], { taxForm, receivedCents: 30000 })).toMatchObject({
+      verdict: 'short',
+      shortfallCents: 20000,
+      isEstimate: false,
+    });
+  });
+
+  test.each([
+    { receivedCents: 2000, grossCents: 2667, shortfallCents: 72333, isEstimate: true },
+    { receivedCents: 37500, grossCents: 75000, shortfallCents: 0, isEstimate: false },
+  ])(
+    'leaves $shortfallCents of 75000 cents owed after a remainder of only $receivedCents received',
+    ({ receivedCents, ...expected }) => {
+      const payments = [
+        buildPaymentFor([DAY], { payStubGrossCents: 100000 }),
+        buildPaymentFor([DAY], { receivedCents, receivedDate: '2027-02-09' }),
+      ];
+
+      expect(buildLedger([DAY], payments).getCheck(payments[1])).toMatchObject(expected);
+    },
+  );
+
+  test.each([
+    { isPartial: false, shortfallCents: 0 },
+    { isPartial: true, shortfallCents: 135000 },
+  ])(
+    'leaves $shortfallCents cents owed after a first $300 received with isPartial=$isPartial',
+    ({ isPartial, shortfallCents }) => {
+      const check = buildReceivedCheck([DAY], { receivedCents: 30000, isPartial });
+
+      expect(check.shortfallCents).toBe(shortfallCents);
+    },
+  );
+
+  test('ignores a dismissal whose payment another device deleted', () => {
+    const paycheck = { dismissedShortfallCents: 75000, dismissedPaymentId: 'deleted' };
+    const day = buildWorkedDay('2027-01-12', { paycheck });
+
+    expect(buildReceivedCheck([day], { payStubGrossCents: 150000 }).shortfallCents).toBe(25000);
   });
 
   test("shows a week's whole shortfall once it exceeds the dismissed one", () => {

@@ -143,11 +143,16 @@ describe('a received check', () => {
     expect(screen.getByText(/also deletes its commission/)).toBeOnTheScreen();
   });
 
-  test('is no longer flagged as a duplicate after Keep both', async () => {
-    await renderWeek([buildPaymentFor(WEEK), buildPaymentFor(WEEK)]);
+  test('stays when its duplicate is deleted from the comparison', async () => {
+    const payments = ['2027-01-15', '2027-02-01'].map((receivedDate) =>
+      buildPaymentFor(WEEK, { receivedDate, payStubGrossCents: 248125 }),
+    );
+    const { listRecords } = await renderWeek(payments);
 
-    await pressButton('Keep both');
+    await pressButton('Compare');
+    await pressButton('Delete this one, the second check');
+    await pressButton('Delete');
 
-    expect(screen.queryByText('This check may be recorded twice')).not.toBeOnTheScreen();
+    expect(listRecords('payments')).toMatchObject([{ receivedDate: '2027-01-15' }]);
   });
 });

@@ -67,6 +67,35 @@ describe('a new check', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  test('takes the gross of its days in one tap', async () => {
+    const { listRecords } = await renderNewCheck();
+
+    await pressButton('My stub says $1,750.00');
+    await pressButton('Save check');
+
+    expect(listRecords('payments')).toMatchObject([{ payStubGrossCents: 175000 }]);
+  });
+
+  test.each([
+    { label: 'Gross on the stub', amount: '1,700' },
+    { label: 'Amount received', amount: '1,290.10' },
+  ])('selects the $1,750 check when $label is $amount', async ({ label, amount }) => {
+    await renderWithDays('/payment/new', [...buildStandInWeek(), buildTitledDay()]);
+
+    await fillField(label, amount);
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Jan 12/);
+  });
+
+  test('keeps the days that the actor chose when an amount fits another check', async () => {
+    await renderWithDays('/payment/new', [...buildStandInWeek(), buildTitledDay()]);
+    await toggleCheckbox(/Fri, Jan 8/);
+
+    await fillField('Gross on the stub', '1750');
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(4);
+  });
+
   test('needs a day', async () => {
     await renderNewCheck();
 
@@ -97,7 +126,7 @@ describe('a new check', () => {
 
   test.each([
     { amount: '131250', question: 'Is $131,250.00 right?' },
-    { amount: '1800', question: 'You received more than the gross?' },
+    { amount: '1800', question: 'More than your pay?' },
   ])('asks before saving $amount as received', async ({ amount, question }) => {
     const { listRecords } = await renderNewCheck();
 

@@ -117,7 +117,7 @@ describe('describeVerdict', () => {
 
   test('names no cause when none fits', () => {
     expect(describeShortfall([buildWorkedDay('2027-01-12')], 4242)).toBe(
-      'Compare your stub with the pay breakdown.',
+      'Compare your check with the pay breakdown.',
     );
   });
 

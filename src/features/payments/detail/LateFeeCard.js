@@ -16,11 +16,11 @@ import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { i18n } from '../../../i18n';
 import { describeLateFee } from '../describeLateFee';
 
-function describeRow(lateFee, check, today) {
+function describeRow(lateFee, today) {
   const date = formatShortDate(lateFee.deadlineDate, today);
   const deadline = i18n.t('payments.lateFee.deadline', { date });
   const hasFee = lateFee.feeCents > 0;
-  if (check.type === 'expected') {
+  if (lateFee.isRunning) {
     const title = hasFee && i18n.t('payments.lateFee.titles.pending');
     return [title, deadline, describeLateFee(lateFee)];
   }
@@ -40,7 +40,7 @@ export function LateFeeCard({ check, lateFees, today }) {
   }
 
   function renderRow(lateFee) {
-    const [title, ...captions] = describeRow(lateFee, check, today).filter(Boolean);
+    const [title, ...captions] = describeRow(lateFee, today).filter(Boolean);
     const hasFee = lateFee.feeCents > 0;
     return (
       <ListRow
@@ -61,7 +61,7 @@ export function LateFeeCard({ check, lateFees, today }) {
     <>
       <RowGroup>
         {lateFees.map(renderRow)}
-        {check.type === 'received' && (
+        {lateFees.some(({ isRunning }) => !isRunning) && (
           <LabeledValue
             label={t('payments.lateFee.postmark')}
             value={postmarkDate && formatShortDate(postmarkDate, today)}

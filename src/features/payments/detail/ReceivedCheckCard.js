@@ -11,7 +11,7 @@ import { FollowUpButtons } from '../followUps/FollowUpButtons';
 function getPrimaryAmount(check) {
   if (check.shortfallCents > 0) {
     return {
-      caption: i18n.t('payments.shortfall.title'),
+      caption: i18n.t(`payments.shortfall.${check.isEstimate ? 'estimateTitle' : 'title'}`),
       amountCents: check.shortfallCents,
       amountColor: 'inverseAccent',
     };

@@ -17,11 +17,12 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatMoney } from '../../../domain/money';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
+import { findRepeatedPayment } from '../../../domain/payments/duplicatePayments';
 import { listLateFees } from '../../../domain/payments/lateFees';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
-import { selectDuplicatePayments, selectLedger, selectRates } from '../../../store/selectors';
+import { selectLedger, selectRates } from '../../../store/selectors';
 import { CommissionOffer } from '../../expenses/CommissionOffer';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 import { StubPhotoSection } from '../StubPhotoSection';
@@ -34,8 +35,8 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const saveChange = useSave();
   const requestConfirmation = useConfirm();
   const today = useToday();
-  const check = useStore((state) => selectLedger(state).getCheck(payment));
-  const duplicate = useStore((state) => selectDuplicatePayments(state, today).get(payment.id));
+  const ledger = useStore(selectLedger);
+  const check = ledger.getCheck(payment);
   const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
   const { days } = check;
@@ -48,7 +49,8 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const openEditor = () => router.navigate(`/payment/${payment.id}/edit`);
 
   async function confirmAndDelete() {
-    const message = duplicate
+    const isRepeated = [payment, ...otherPayments].some((dayPayment) => findRepeatedPayment(ledger.getCheck(dayPayment), ledger));
+    const message = isRepeated
       ? t('payments.deletion.duplicateMessage')
       : t('payments.deletion.message', { count: days.length });
     const isConfirmed = await requestConfirmation({

@@ -26,12 +26,12 @@ export function NewPaymentScreen({ shootId, productionId, isOpenedFromCheck }) {
     id: createTimeOrderedUuid({ random: parseUuid(createId()) }),
   }));
 
-  function openSavedCheck({ shootIds }) {
+  function openSavedCheck(savedPayment) {
     // The `DayCheckScreen` behind this form now shows the saved payment.
-    if (isOpenedFromCheck && shootIds.includes(shootId)) {
+    if (isOpenedFromCheck && savedPayment.shootIds.includes(shootId)) {
       goBack();
     } else {
-      router.replace(getPaymentHref(payment));
+      router.replace(getPaymentHref(savedPayment));
     }
   }
 
@@ -41,7 +41,7 @@ export function NewPaymentScreen({ shootId, productionId, isOpenedFromCheck }) {
       productionTitle={
         shootId || productionId ? state.productions[payment.productionId]?.title : null
       }
-      hasCheckPicker={!shootId}
+      checkFilter={shootId ? null : { productionId }}
       onSaved={openSavedCheck}
     />
   );

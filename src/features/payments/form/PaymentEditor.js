@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountFields } from './AmountFields';
 import { CheckPicker } from './CheckPicker';
 import { CoveredDays } from './CoveredDays';
 import { DetailFields, DetailsRow, SourceFields } from './DetailFields';
@@ -10,14 +11,12 @@ import { buildDraftPayment } from './paymentForm';
 import { usePaymentForm } from './usePaymentForm';
 import { zPaymentKind } from '../../../api/schemas';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
-import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { MoneyField } from '../../../components/form/MoneyField';
 import { useScrollToError } from '../../../components/form/useScrollToError';
-import { EqualRow } from '../../../components/layout/EqualRow';
+import { formatMoney } from '../../../domain/money';
+import { findAmountWarning } from '../../../domain/payments/paymentDrafts';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -33,20 +32,19 @@ const FIELD_NAMES_BY_SECTION = {
   details: ['payerName', 'checkNumber', 'note'],
 };
 
-/** Edits a saved or new `payment`. `hasCheckPicker` offers the other open checks. */
-export function PaymentEditor({ payment, productionTitle, hasCheckPicker = false, onSaved }) {
+/** Edits a saved or new `payment`. `checkFilter` offers the open checks: see `usePaymentForm`. */
+export function PaymentEditor({ payment, productionTitle, checkFilter = null, onSaved }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { form, isNew, selectKind, selectCheck, confirmSave, saveValues } = usePaymentForm(
-    payment,
-    productionTitle,
-  );
+  const { form, isNew, selectKind, selectCheck, fitCheck, resolveDraft, confirmSave, saveValues } =
+    usePaymentForm(payment, productionTitle, checkFilter);
   const { scrollRef, recordSectionLayout, scrollToError } =
     useScrollToError(FIELD_NAMES_BY_SECTION);
   const [showsDetails, setShowsDetails] = useState(false);
   const hasScrolledRef = useRef(false);
   const input = useWatch({ control: form.control });
-  const draftCheck = useStore(selectLedger).getCheck(buildDraftPayment(payment, input, today));
+  const draft = resolveDraft(buildDraftPayment(payment, input, today));
+  const draftCheck = useStore(selectLedger).getCheck(draft);
   const isWages = input.kind === 'wages';
   const production = isWages ? draftCheck.production : null;
 
@@ -79,12 +77,13 @@ export function PaymentEditor({ payment, productionTitle, hasCheckPicker = false
           onChange={selectKind}
         />
       </ChipScroller>
-      {isWages && hasCheckPicker && (
+      {isWages && checkFilter && (
         <CheckPicker draftCheck={draftCheck} today={today} onSelect={selectCheck} />
       )}
       <View onLayout={(event) => recordSectionLayout('amounts', event)}>
-        <AmountFields form={form} hasDays={draftCheck.days.length > 0} today={today} />
+        <AmountFields form={form} draftCheck={draftCheck} today={today} onChangeAmount={fitCheck} />
       </View>
+      {draft.id !== payment.id && <Banner message={t('payments.form.undated')} />}
       <VerdictBanner check={draftCheck} />
       <View onLayout={(event) => recordSectionLayout('source', event)}>
         {isWages ? (
@@ -121,7 +120,22 @@ function VerdictBanner({ check }) {
   const { t } = useTranslation();
 
   if (check.verdict === 'unchecked') {
-    return null;
+    const warning = findAmountWarning(check);
+    if (warning?.type !== 'abovePay') {
+      return null;
+    }
+    const amounts = {
+      amount: formatMoney(warning.amountCents),
+      expected: formatMoney(warning.expectedCents),
+    };
+    return (
+      <Banner
+        tone="primary"
+        icon="help-circle"
+        title={t('payments.form.warnings.abovePay.title')}
+        message={t('payments.form.warnings.abovePay.message', amounts)}
+      />
+    );
   }
   const { title, sentences } = describeVerdict(check);
   const closingSentences = check.shortfallCents > 0 ? [t('payments.verdict.staysOwed')] : [];
@@ -131,54 +145,6 @@ function VerdictBanner({ check }) {
       title={title}
       message={[...sentences, ...closingSentences].join(' ')}
     />
-  );
-}
-
-function AmountFields({ form, hasDays, today }) {
-  const { t } = useTranslation();
-  const [grossText, receivedText, receivedDate] = useWatch({
-    control: form.control,
-    name: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
-  });
-
-  function handleAmountChange(text, previousText) {
-    // Typing an amount sets an empty date to today. Deleting characters does not.
-    const isDeletion = text === '' || text.length === previousText.length - 1;
-    if (receivedDate === null && !isDeletion) {
-      form.setValue('receivedDate', today, { shouldDirty: true, shouldValidate: true });
-    }
-    // The error for two empty amounts belongs to the gross field, so either amount revalidates it.
-    if (form.getFieldState('payStubGrossCents').invalid) {
-      form.trigger('payStubGrossCents');
-    }
-  }
-
-  return (
-    <Card>
-      <EqualRow>
-        <MoneyField
-          control={form.control}
-          name="payStubGrossCents"
-          label={t('payments.check.stubGross')}
-          onChangeText={(text) => handleAmountChange(text, grossText)}
-        />
-        <MoneyField
-          control={form.control}
-          name="receivedCents"
-          label={t('payments.form.amount')}
-          onChangeText={(text) => handleAmountChange(text, receivedText)}
-        />
-      </EqualRow>
-      <DateTimeField
-        control={form.control}
-        name="receivedDate"
-        mode="date"
-        label={t('payments.form.date')}
-        hint={hasDays && receivedDate === null && t('payments.form.noDateHint')}
-        initialPickerValue={today}
-        isClearable={hasDays}
-      />
-    </Card>
   );
 }
 

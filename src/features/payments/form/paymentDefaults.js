@@ -18,6 +18,11 @@ export const selectOpenChecks = createSelector(
   (expectedChecks, shortChecks) => [...expectedChecks, ...shortChecks],
 );
 
+/** Returns the first parameter of `getDefaultPayer`. */
+export function selectPayerHistory(state) {
+  return { datedPayments: selectDatedPayments(state), shootsById: state.shoots };
+}
+
 /** Returns the check of `shootId`, or else the first open check, of `productionId` if it is set. */
 export function selectInitialCheck(state, clock, { shootId, productionId }) {
   if (!shootId) {
@@ -37,6 +42,6 @@ export function selectNewPayment(state, { check, shootId, productionId }) {
     shootIds: check ? listOwedDays(check).map(({ shoot }) => shoot.id) : [],
     taxRatePct: selectProfile(state).taxRatePct,
   };
-  const payer = getDefaultPayer(selectDatedPayments(state), fields);
+  const payer = getDefaultPayer(selectPayerHistory(state), fields);
   return { ...RECORD_DEFAULTS.payments, ...fields, ...payer };
 }

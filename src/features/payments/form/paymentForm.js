@@ -88,7 +88,9 @@ export function buildDraftPayment(payment, input, today) {
   return {
     ...payment,
     payStubGrossCents: amountSchema.safeParse(input.payStubGrossCents).data ?? null,
+    receivedCents: amountSchema.safeParse(input.receivedCents).data ?? null,
     receivedDate: input.receivedDate ?? today,
+    taxForm: input.taxForm,
     productionId: input.productionId,
     shootIds: listCoveredIds(input),
   };

@@ -9,11 +9,9 @@ import { selectItemMatcher } from './paymentSearch';
 import { formatSectionTotal } from './paymentSections';
 import { ExportSheet } from '../../../common/export/ExportSheet';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
-import { getCheckHref, getCheckTitle } from '../../../common/payments/describeCheck';
 import { ExpectedCheckRow } from '../../../common/payments/ExpectedCheckRow';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { useProAccess } from '../../../common/subscription/useProAccess';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchInput } from '../../../components/form/SearchInput';
@@ -24,11 +22,10 @@ import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { SearchButton } from '../../../components/SearchButton';
 import { TextButton } from '../../../components/TextButton';
-import { formatShortDate } from '../../../domain/dateFormat';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
-import { selectDuplicatePayments, selectLedger } from '../../../store/selectors';
+import { selectLedger } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
 import { RemainderRow } from '../RemainderRow';
@@ -54,9 +51,7 @@ export function PaymentList({
   const [query, setQuery] = useState(null);
   const isSearching = query !== null;
   const ledger = useStore(selectLedger);
-  const duplicatesById = useStore((state) => selectDuplicatePayments(state, today));
   const matchesQuery = useStore((state) => (query ? selectItemMatcher(state, query) : null));
-  const [firstDuplicate] = duplicatesById.values();
   const visibleSections = sections.map((section) => ({
     ...section,
     items: matchesQuery ? section.items.filter(matchesQuery) : section.items,
@@ -66,8 +61,7 @@ export function PaymentList({
   function renderItem(item) {
     const openItem = () => onOpenItem(item);
     if (item.type === 'paid') {
-      const notice = duplicatesById.has(item.payment.id) && t('payments.duplicate.notice');
-      return <ReceivedCheckRow payment={item.payment} notice={notice} onPress={openItem} />;
+      return <ReceivedCheckRow payment={item.payment} onPress={openItem} />;
     }
     if (item.type === 'short') {
       return <RemainderRow check={item.check} today={today} onPress={openItem} />;
@@ -115,9 +109,6 @@ export function PaymentList({
             <Button icon="add" label={t('payments.form.newTitle')} onPress={openPaymentForm} />
           </OwedCard>
           <AlertsDeniedBanner />
-          {firstDuplicate && (
-            <DuplicateNotice check={ledger.getCheck(firstDuplicate)} today={today} />
-          )}
         </>
       )}
       <PaymentFilters summary={summary} value={filter} onChange={onChangeFilter} />
@@ -153,24 +144,6 @@ export function PaymentList({
         onRefresh={syncNow}
       />
     </ListScreen>
-  );
-}
-
-function DuplicateNotice({ check, today }) {
-  const { t } = useTranslation();
-  const openCheck = () => router.navigate(getCheckHref(check));
-
-  return (
-    <Banner
-      tone="primary"
-      icon="copy-outline"
-      title={t('payments.duplicate.listTitle')}
-      message={t('payments.duplicate.listMessage', {
-        title: getCheckTitle(check),
-        date: formatShortDate(check.payment.receivedDate, today),
-      })}
-      actions={[{ label: t('payments.duplicate.review'), onPress: openCheck }]}
-    />
   );
 }
 

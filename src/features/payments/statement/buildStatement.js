@@ -9,6 +9,7 @@ import {
 } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay, sumGrossCents } from '../../../domain/pay/dayPay';
+import { hasKnownGross } from '../../../domain/payments/allocation';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { getPostmarkDate } from '../../../domain/payments/lateFees';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
@@ -106,7 +107,7 @@ function listTotalItems(check, topic) {
   return [
     totalItem,
     dueCents < totalCents && buildItem('paidEarlier', formatMoney(totalCents - dueCents)),
-    buildItem('stubGross', formatMoney(grossCents)),
+    buildItem('stubGross', formatMoney(grossCents), [check.isGrossEstimated && 'planned']),
     laterCents > 0 && buildItem('paidLater', formatMoney(laterCents)),
     buildItem('balance', formatMoney(getUnpaidCents(check))),
   ].filter(Boolean);
@@ -129,20 +130,26 @@ function describeSummary({ type, payment, expectedDate, dueCents, grossCents }, 
           due: formatMoney(dueCents),
         }
       : { expectedDate: formatMediumDate(expectedDate) };
+  const hasNoStub = topic === 'short' && payment.payStubGrossCents === null;
+  if (hasNoStub) {
+    const key = hasKnownGross(payment) ? 'shortUntaxed' : 'shortEstimate';
+    const received = formatMoney(payment.receivedCents);
+    return translateStatement(`summaries.${key}`, { ...values, received });
+  }
   return translateStatement(`summaries.${topic}`, values);
 }
 
 // Naming one of several possible causes could blame payroll for a mistake that it did not make.
 function describeOnlyCause(check) {
   const causes = findShortfallCauses(check.allocations, getUnpaidCents(check));
-  if (causes.length !== 1) {
+  if (causes.length !== 1 || check.isGrossEstimated) {
     return null;
   }
   const cause = describeCause(causes[0], { dayCount: check.days.length, pronoun: 'my' });
   return translateStatement('match', { cause });
 }
 
-function describeDeadlineAndFee(lateFee, { type, payment }) {
+function describeDeadlineAndFee(lateFee, { payment }) {
   const deadline = translateStatement('deadline', {
     dates: formatDateRange(lateFee.days),
     deadline: formatMediumDate(lateFee.deadlineDate),
@@ -150,9 +157,9 @@ function describeDeadlineAndFee(lateFee, { type, payment }) {
   if (lateFee.feeCents === 0) {
     return deadline;
   }
-  const postmarkDate = type === 'received' && getPostmarkDate(payment);
+  const postmarkDate = !lateFee.isRunning && getPostmarkDate(payment);
   const paidKey = postmarkDate ? 'postmark' : 'arrival';
-  const fee = translateStatement(`lateFees.${type === 'received' ? paidKey : 'pending'}`, {
+  const fee = translateStatement(`lateFees.${lateFee.isRunning ? 'pending' : paidKey}`, {
     amount: formatMoney(lateFee.feeCents),
     arithmetic: describeLateFee(lateFee),
     postmark: postmarkDate && formatMediumDate(postmarkDate),

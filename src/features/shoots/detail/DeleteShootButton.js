@@ -11,6 +11,7 @@ import { useSave } from '../../../components/overlay/useSave';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
+import { hasAmount } from '../../../domain/payments/paymentDrafts';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
@@ -73,6 +74,10 @@ function DeletionSheet({ day, onDelete, onClose }) {
   const shootId = day.shoot.id;
   const message = useStore((state) => selectDeletionMessage(state, day));
   const checkCount = useStore((state) => selectSolePayments(state, shootId).length);
+  // A check without amounts is estimated from its days, so it cannot be kept without them.
+  const hasOnlyEstimatedChecks = useStore(
+    (state) => checkCount > 0 && !selectSolePayments(state, shootId).some(hasAmount),
+  );
   const commissionWarning = useStore((state) =>
     selectCommissionWarning(state, selectSolePayments(state, shootId)),
   );
@@ -98,7 +103,9 @@ function DeletionSheet({ day, onDelete, onClose }) {
       )}
       {checkCount > 0 && (
         <>
-          <AppText>{t('shoots.deletion.checkQuestion', { count: checkCount })}</AppText>
+          {!hasOnlyEstimatedChecks && (
+            <AppText>{t('shoots.deletion.checkQuestion', { count: checkCount })}</AppText>
+          )}
           {commissionWarning && <AppText>{commissionWarning}</AppText>}
           <Button
             variant="danger"
@@ -107,11 +114,13 @@ function DeletionSheet({ day, onDelete, onClose }) {
           />
         </>
       )}
-      <Button
-        variant="danger"
-        label={checkCount > 0 ? t('shoots.deletion.withoutCheck') : t('common.delete')}
-        onPress={() => confirmDeletion({ deletesPayments: false })}
-      />
+      {!hasOnlyEstimatedChecks && (
+        <Button
+          variant="danger"
+          label={checkCount > 0 ? t('shoots.deletion.withoutCheck') : t('common.delete')}
+          onPress={() => confirmDeletion({ deletesPayments: false })}
+        />
+      )}
       <Button variant="secondary" label={t('shoots.cancellation.keep')} onPress={onClose} />
     </Sheet>
   );

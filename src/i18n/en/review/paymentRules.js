@@ -1,1 +1,29 @@
-export const paymentRules = {};
+export const paymentRules = {
+  duplicate_check: {
+    title: 'Same check twice?',
+    paidInFull_one: 'This day was already paid in full by the check of {{date}}.',
+    paidInFull_other: 'These days were already paid in full by the check of {{date}}.',
+    alike: 'It looks like the check of {{date}}. Both count until you decide.',
+    dismiss: 'Keep both',
+    compare: 'Compare',
+    sheetTitle: 'Compare the checks',
+    sheetSubtitle: 'If they’re the same one, delete either.',
+    received: 'Received {{date}}',
+    delete: 'Delete this one',
+    deleteLabels: ['Delete this one, the first check', 'Delete this one, the second check'],
+    notEntered: 'Not entered',
+    days: 'Days',
+  },
+  unlinked_remainder: {
+    title: 'Is this the missing pay?',
+    reason: 'This check is {{amount}} over, which is what the check of {{date}} left out.',
+    dismiss: 'Something else',
+    fix: 'Link it',
+  },
+  partial_payment: {
+    title: 'Was it only a part?',
+    reason: 'You received {{received}} for {{gross}} of work. Tax alone rarely takes that much.',
+    dismiss: 'It’s all of it',
+    fix: 'Only a part',
+  },
+};
