@@ -105,7 +105,7 @@ const dayScreens = [
     text: 'This shoot is canceled',
   },
   {
-    name: 'pay-suggestions',
+    name: 'pay-review-items',
     shoot: { contractType: 'sag_aftra', date: '2025-01-20' },
     subpath: '',
     text: 'Raise to scale',

@@ -5,6 +5,7 @@ import { formatRate, formatMoney, formatShortMoney } from '../../domain/money';
 import { WORK_WEEK_DAYS } from '../../domain/pay/dayRate';
 import { WORK_WEEK_HOURS } from '../../domain/pay/hourlyRate';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
+import { isRetainedLine } from '../../domain/pay/payEdits';
 import { getPayLineType } from '../../domain/pay/payLines';
 import { i18n } from '../../i18n';
 
@@ -148,8 +149,7 @@ function getTitle(line) {
 
 /** Returns a pay line's `title`, and as `caption` the arithmetic of its calculated amount. */
 export function describePayLine(line) {
-  // An override whose line the engine no longer calculates has no `quantities`.
-  if (line.isEdited && line.calculatedCents === 0) {
+  if (isRetainedLine(line)) {
     return {
       title: i18n.t(`pay.lines.${line.id}`),
       caption: i18n.t('pay.captions.noLongerCalculated'),

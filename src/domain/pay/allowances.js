@@ -5,6 +5,7 @@ import { countStraightTimeMinutes } from './tiers';
 import { multiplyCents, roundUpToMultiple } from '../arithmetic';
 
 const ROUND_TRIP_FACTOR = 2;
+const REPEATABLE_PRESET_ID = 'further_wardrobe_change';
 
 /** Without `fittingMinutes`, a fitting day uses its straight time. Overtime lines pay the rest. */
 function getPayableFittingMinutes(shoot, workedMinutes) {
@@ -40,6 +41,11 @@ export function calculateMileageLine({ inZone, milesOutside, payRules }) {
     amountCents: multiplyCents(centsPerMile, [miles, ROUND_TRIP_FACTOR]),
     quantities: { miles, factor: ROUND_TRIP_FACTOR, centsPerMile },
   });
+}
+
+/** Returns true for a preset that a day can have several times, or an adjustment made from it. */
+export function isRepeatableAdjustment({ id }) {
+  return id.startsWith(REPEATABLE_PRESET_ID);
 }
 
 export function getAdjustmentLineId(adjustmentId) {

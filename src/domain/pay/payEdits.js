@@ -24,6 +24,11 @@ export function isCustomPayLine(line) {
   return line.calculatedCents === null;
 }
 
+/** Returns true for an override whose line the engine no longer calculates. It has no `quantities`. */
+export function isRetainedLine(line) {
+  return line.isEdited && line.calculatedCents === 0;
+}
+
 export function getCustomLineId(customLineId) {
   return `custom_${customLineId}`;
 }

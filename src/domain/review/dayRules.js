@@ -1,2 +1,13 @@
+import { findDuplicateBumps, findDuplicateDays } from './duplicateRules';
+import { findMissingPay } from './missingPayRules';
+import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
+
 /** Each rule takes `(day, context)`: see reviewItems.js. */
-export const DAY_RULES = [];
+export const DAY_RULES = [
+  findDuplicateDays,
+  findDuplicateBumps,
+  findStaleForcedCall,
+  findStaleDayType,
+  findStaleOverrides,
+  findMissingPay,
+];

@@ -189,40 +189,6 @@ export const pay = {
     tooManyAdjustments: 'A day can have up to {{maxCount}} bumps.',
     tooManyCustomLines: 'A day can have up to {{maxCount}} custom amounts.',
   },
-  suggestions: {
-    title: 'You may be owed {{amount}}\u00a0more',
-    dismiss: 'Not this time',
-    applied: '{{amount}} added to your pay',
-    forced_call: {
-      reason:
-        'You had {{restHours}} hours of rest after {{weekday}}’s wrap. Under {{minRestHours}} is usually a forced call.',
-      action: 'Add forced call',
-    },
-    sixth_day: {
-      reason:
-        'You worked {{dayCount}} days in a row on this production. A sixth day usually pays time and a half.',
-      action: 'Add sixth day',
-    },
-    seventh_day: {
-      reason:
-        'You worked {{dayCount}} days in a row on this production. A seventh day usually pays double.',
-      action: 'Add seventh day',
-    },
-    holiday: {
-      reason: 'Your contract counts this date as {{holiday}}. A holiday usually pays double.',
-      action: 'Add holiday',
-    },
-    below_scale: {
-      reason: 'Your rate is below scale for this date, which is at least {{scale}} a day.',
-      reason_weekly: 'Your rate is below scale for this date, which is at least {{scale}} a week.',
-      action: 'Raise to scale',
-    },
-    short_week: {
-      reason:
-        'A weekly contract usually pays five days, and you have {{dayCount}}. If that’s the whole week, the rest are paid days off.',
-      action: 'Add days off',
-    },
-  },
   holidays: {
     new_years_day: 'New Year’s Day',
     martin_luther_king_day: 'Martin Luther King Day',

@@ -22,7 +22,7 @@ export {
 } from './fileActions';
 export { saveFollowUp } from './followUpActions';
 export { importBatch, undoImportBatch } from './importActions';
-export { acceptPaySuggestion, dismissPaySuggestion, savePaycheck } from './paycheckActions';
+export { savePaycheck } from './paycheckActions';
 export {
   deletePayment,
   dismissShortfall,

@@ -1,9 +1,13 @@
 import { setCheckDueDate } from './paymentActions';
 import { saveShoot, updateShoot } from './shootActions';
+import { pickChangedFields } from '../../domain/collections';
 import { deriveId } from '../../domain/derivedId';
+import { buildAnswer } from '../../domain/review/answers';
+import { findStaleDayType, findStaleForcedCall } from '../../domain/review/stalePayRules';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { isFutureShoot } from '../../domain/times/shootTimes';
 import { prepareFormEdit } from '../formEdits';
+import { selectDay, selectDaysByDate } from '../selectors';
 
 const IDLE_DAY_FIELDS = [
   'productionId',
@@ -15,6 +19,22 @@ const IDLE_DAY_FIELDS = [
   'timeZone',
   'workState',
 ];
+
+/** Stores "It's right" for a day type or forced call that the actor has just set by hand. */
+function confirmManualPay(transaction, { initialRecord, fields }) {
+  const changes = pickChangedFields(fields, initialRecord);
+  const rules = [
+    changes.dayType && findStaleDayType,
+    changes.isForcedCall && findStaleForcedCall,
+  ].filter(Boolean);
+  for (const rule of rules) {
+    const { state } = transaction;
+    const item = rule(selectDay(state, initialRecord.id), { daysByDate: selectDaysByDate(state) });
+    if (item) {
+      transaction.saveRecord('paychecks', buildAnswer(item).fields);
+    }
+  }
+}
 
 /**
  * Saves the pay editor's input. On or after the shoot's date, it also confirms the planned times.
@@ -32,30 +52,35 @@ export function savePaycheck(transaction, shootId, edits = {}) {
     transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
   }
   transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
+  if (shootEdit) {
+    confirmManualPay(transaction, shootEdit);
+  }
   if (checkChanges) {
     const { shootIds, expectedDate } = checkChanges;
     setCheckDueDate(transaction, shootIds, { expectedDate });
   }
 }
 
-/** The id is derived, so two devices that accept the same suggestion add the same day. */
-function addIdleDay(transaction, shoot, date) {
-  const fields = Object.fromEntries(IDLE_DAY_FIELDS.map((field) => [field, shoot[field]]));
-  const derivedId = deriveId('idle_day', shoot.productionId, date);
-  // `derivedId` is in use if such a day was added earlier and then moved to another date.
-  const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
-  saveShoot(transaction, { ...fields, id, date, workType: 'idle' });
-}
-
-/** Applies a PaySuggestion of the shoot with `shootId`. */
-export function acceptPaySuggestion(transaction, shootId, { shootIds, changes, idleDates }) {
+/** Adds a paid day off on each of `dates`, with the terms of the shoot `shootId`. */
+export function addIdleDays(transaction, shootId, dates) {
   const shoot = transaction.requireRecord('shoots', shootId);
-  shootIds.forEach((id) => updateShoot(transaction, id, changes));
-  idleDates.forEach((date) => addIdleDay(transaction, shoot, date));
+  const fields = Object.fromEntries(IDLE_DAY_FIELDS.map((field) => [field, shoot[field]]));
+  for (const date of dates) {
+    // Two devices derive the same id. It is in use if such a day was added and then moved.
+    const derivedId = deriveId('idle_day', shoot.productionId, date);
+    const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
+    saveShoot(transaction, { ...fields, id, date, workType: 'idle' });
+  }
 }
 
-export function dismissPaySuggestion(transaction, shootId, suggestionId) {
-  const dismissedIds = new Set(transaction.getRecord('paychecks', shootId)?.dismissedSuggestions);
-  const dismissedSuggestions = [...dismissedIds.add(suggestionId)];
-  transaction.saveRecord('paychecks', { id: shootId, dismissedSuggestions });
+/** @param {{ shootId: string, shootChanges?: object, paycheckChanges?: object }[]} edits */
+export function editDays(transaction, edits) {
+  for (const { shootId, shootChanges, paycheckChanges } of edits) {
+    if (shootChanges) {
+      updateShoot(transaction, shootId, shootChanges);
+    }
+    if (paycheckChanges) {
+      transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
+    }
+  }
 }

@@ -11,6 +11,10 @@ import { isPaidDay } from '../../domain/payments/checkStatus';
 import { isRecentPayment } from '../../domain/payments/ledger';
 import { listReviewItems } from '../../domain/review/reviewItems';
 
+export const selectDaysByDate = createSelector([selectDays], (days) =>
+  groupBy(days, ({ shoot }) => shoot.date),
+);
+
 /** `(state, clock)`: the ReviewContext. */
 export const selectReviewContext = createSelector(
   [
@@ -18,16 +22,18 @@ export const selectReviewContext = createSelector(
     selectRates,
     selectLedger,
     selectDays,
+    selectDaysByDate,
     selectWorkedDays,
     selectDaysNeedingTimes,
     selectDatedPayments,
   ],
-  (today, rates, ledger, days, workedDays, daysNeedingTimes, payments) => ({
+  (today, rates, ledger, days, daysByDate, workedDays, daysNeedingTimes, payments) => ({
     today,
     rates,
     ledger,
     days,
     daysByProductionId: groupBy(days, ({ production }) => production.id),
+    daysByDate,
     workedDays: new Set(workedDays),
     daysNeedingTimes: new Set(daysNeedingTimes),
     payments,

@@ -1,12 +1,7 @@
 import { addDays } from '../../../src/domain/dates';
 import { calculatePay } from '../../../src/domain/pay/calculatePay';
 import { selectDays } from '../../../src/store/selectors/daySelectors';
-import {
-  buildMealBreak,
-  buildPaycheck,
-  buildProduction,
-  buildShoot,
-} from '../../support/factories';
+import { buildMealBreak, buildProduction, buildShoot } from '../../support/factories';
 
 /** Returns one line of a $1,000 shoot from 07:00 to 12:00, or undefined. `payRules` is partial. */
 export function calculateLine(lineId, { payRules, ...overrides } = {}) {
@@ -40,18 +35,14 @@ export function buildWeeklyShoots(overrides) {
   );
 }
 
-/** Returns the Days of `shoots` on one production. `paychecks` holds fields by shoot index. */
-export function buildProductionDays(shoots, paychecks = {}) {
+/** Returns the Days of `shoots` on one production. */
+export function buildProductionDays(shoots) {
   const production = buildProduction();
   const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
   return selectDays({
     productions: indexById([production]),
     shoots: indexById(shoots.map((shoot) => ({ ...shoot, productionId: production.id }))),
-    paychecks: indexById(
-      Object.entries(paychecks).map(([index, fields]) =>
-        buildPaycheck({ id: shoots[index].id, ...fields }),
-      ),
-    ),
+    paychecks: {},
     payments: {},
     wardrobeItems: {},
   });

@@ -30,14 +30,15 @@ describe('DayListScreen', () => {
     expect(listRecords('shoots')).toMatchObject([{ wrapTime: '01:00', wrapsNextDay: true }]);
   });
 
-  test('suggests the forced call after a short rest, and not scale in every row', async () => {
+  test('asks about the forced call after a short rest, and not scale in every row', async () => {
     const terms = { productionId: NIGHT_DESK.id, contractType: 'sag_aftra' };
     await renderDayList([
       buildWrappedShoot({ ...terms, date: '2027-01-13', wrapTime: '23:30' }),
       buildWrappedShoot({ ...terms, date: '2027-01-14' }),
     ]);
 
-    expect(screen.getByText(/^You may be owed/)).toHaveTextContent('You may be owed $900 more');
+    expect(screen.getByRole('group', { name: /^Forced call\?/ })).toHaveTextContent(/\+\$900\.00/);
+    expect(screen.queryByText('Below scale?')).not.toBeOnTheScreen();
   });
 
   test('carries a wrap that contradicts the meal into the sheet of all times', async () => {

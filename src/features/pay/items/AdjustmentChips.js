@@ -4,7 +4,6 @@ import {
   BLANK_ADJUSTMENT,
   buildOptionAdjustment,
   isFromOption,
-  isRepeatableOption,
   listAdjustmentOptions,
 } from './adjustmentOptions';
 import { zShoot } from '../../../api/schemas';
@@ -14,6 +13,7 @@ import { useToast } from '../../../components/overlay/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
 import { getMaxItemCount } from '../../../domain/limits';
 import { formatShortMoney } from '../../../domain/money';
+import { isRepeatableAdjustment } from '../../../domain/pay/allowances';
 import { useStore } from '../../../hooks/useStore';
 import { selectDays, selectRates } from '../../../store/selectors';
 
@@ -75,7 +75,7 @@ function OptionChip({ option, addedItems, onAdd, onRemove }) {
       : t('pay.items.presetWithAmount', { label: name, amount: formatShortMoney(amountCents) });
   const tone = isAdded ? 'solid' : 'neutral';
 
-  if (isRepeatableOption(option)) {
+  if (isRepeatableAdjustment(option)) {
     const countedLabel = isAdded ? t('pay.items.presetWithCount', { label, addedCount }) : label;
     return <Chip icon="add" tone={tone} label={countedLabel} onPress={onAdd} />;
   }

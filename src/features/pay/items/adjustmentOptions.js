@@ -1,10 +1,10 @@
 // An option is a template for an adjustment. If its `amountCents` is null, the actor enters the amount.
+import { isRepeatableAdjustment } from '../../../domain/pay/allowances';
 import { isNonUnionContract, isPerformer } from '../../../domain/pay/contracts';
 import { normalizeText } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
 const STUNT_PRESET_ID = 'stunt';
-const REPEATABLE_PRESET_ID = 'further_wardrobe_change';
 // The presets that are offered to non-union background, without an amount.
 const NON_UNION_PRESET_IDS = ['wet', 'smoke', 'first_wardrobe_change', 'car'];
 const MAX_RECENT_OPTION_COUNT = 6;
@@ -12,13 +12,9 @@ const ID_SEPARATOR = ':';
 
 export const BLANK_ADJUSTMENT = { label: '', amountCents: null, isBaseRateAdjustment: false };
 
-export function isRepeatableOption(option) {
-  return option.id === REPEATABLE_PRESET_ID;
-}
-
 /** Reuses the option's id, so that additions on two devices merge. A repeatable option adds `uniqueId`. */
 export function buildOptionAdjustment(option, uniqueId) {
-  return isRepeatableOption(option)
+  return isRepeatableAdjustment(option)
     ? { ...option, id: option.id + ID_SEPARATOR + uniqueId }
     : option;
 }

@@ -1,0 +1,115 @@
+// Finds what a worked union day is due under its contract but does not have.
+import { isAnswered } from './answers';
+import { listPeriodDays, planShootChange } from './payChange';
+import {
+  countConsecutiveDays,
+  findRest,
+  getConsecutiveDayType,
+  isConsecutiveWork,
+  isShortRest,
+  listProductionShoots,
+} from './workSequence';
+import { addDays, DAYS_PER_WEEK } from '../dates';
+import { isPayableShoot } from '../pay/cancellation';
+import { isUnionContract } from '../pay/contracts';
+import { getDayPay } from '../pay/dayPay';
+import { BASE_DAY_HOURS, getDayRateCents, WORK_WEEK_DAYS } from '../pay/dayRate';
+import { findHoliday, isWeekend } from '../pay/holidays';
+import { findMissedScaleCents } from '../pay/scale';
+
+function requireIncrease(finding) {
+  return finding.amountCents > 0 ? finding : null;
+}
+
+function findForcedCall(day, context) {
+  const { workType, isForcedCall, payRules } = day.shoot;
+  const isEligible = workType === 'shoot' && !isForcedCall && payRules.forcedCallCapCents > 0;
+  const rest = isEligible ? findRest(day.shoot, context) : null;
+  if (!rest || !isShortRest(rest.restMinutes)) {
+    return null;
+  }
+  const change = planShootChange([day], { isForcedCall: true }, context);
+  return requireIncrease({ ruleId: 'forced_call', facts: rest, ...change });
+}
+
+function findHolidayPay(day, context) {
+  const holidayId = findHoliday(day.shoot.date);
+  if (!holidayId || day.shoot.dayType === 'holiday') {
+    return null;
+  }
+  const change = planShootChange([day], { dayType: 'holiday' }, context);
+  return requireIncrease({ ruleId: 'holiday', facts: { holidayId }, ...change });
+}
+
+/** The amount can be negative: on a weekly rate, such a day's hours stop being weekly overtime. */
+function findConsecutiveDay(day, context) {
+  if (day.shoot.dayType !== 'regular' || !isConsecutiveWork(day.shoot)) {
+    return null;
+  }
+  const dayCount = countConsecutiveDays(day.shoot, context);
+  const dayType = getConsecutiveDayType(dayCount);
+  if (dayType === 'regular') {
+    return null;
+  }
+  const change = planShootChange([day], { dayType }, context);
+  return change.amountCents === 0 ? null : { ruleId: dayType, facts: { dayCount }, ...change };
+}
+
+/** A day has one type, so a sixth or seventh day is asked about only after its holiday. */
+function findDayType(day, context) {
+  const holiday = findHolidayPay(day, context);
+  return holiday && !isAnswered(holiday) ? holiday : findConsecutiveDay(day, context);
+}
+
+/** Skips a flat day, because an imported one holds a gross instead of a rate. */
+function findRateBelowScale(day, context) {
+  const { rateUnit, rateCents } = day.shoot;
+  const scaleCents = findMissedScaleCents(context.rates, day.shoot);
+  if (scaleCents === null || rateUnit === 'flat') {
+    return null;
+  }
+  const days = listPeriodDays(day, context).filter(
+    ({ shoot }) =>
+      shoot.rateCents === rateCents && findMissedScaleCents(context.rates, shoot) === scaleCents,
+  );
+  const newRateCents = rateUnit === 'hourly' ? Math.ceil(scaleCents / BASE_DAY_HOURS) : scaleCents;
+  const change = planShootChange(days, { rateCents: newRateCents }, context);
+  const facts = { scaleCents, rateCents, rateUnit };
+  return requireIncrease({ ruleId: 'below_scale', facts, ...change });
+}
+
+/** The fix fills the period with paid days off, on its free weekdays first. */
+function findShortWeek(day, context) {
+  const [firstShoot] = day.periodShoots;
+  if (!firstShoot) {
+    return null;
+  }
+  const freeDates = Array.from({ length: DAYS_PER_WEEK }, (_item, dayOffset) =>
+    addDays(firstShoot.date, dayOffset),
+  ).filter((date) => !listProductionShoots(firstShoot, date, context).some(isPayableShoot));
+  const dayCount = DAYS_PER_WEEK - freeDates.length;
+  if (dayCount >= WORK_WEEK_DAYS) {
+    return null;
+  }
+  const idleDates = freeDates
+    .sort((first, second) => isWeekend(first) - isWeekend(second))
+    .slice(0, WORK_WEEK_DAYS - dayCount);
+  return {
+    ruleId: 'short_week',
+    days: listPeriodDays(day, context),
+    facts: { dayCount },
+    amountCents: idleDates.length * getDayRateCents(firstShoot),
+    fixes: [{ action: 'addIdleDays', parameters: [firstShoot.id, idleDates] }],
+  };
+}
+
+const RULES = [findForcedCall, findDayType, findRateBelowScale, findShortWeek];
+
+export function findMissingPay(day, context) {
+  const { contractType, isCanceled } = day.shoot;
+  if (!isUnionContract(contractType) || isCanceled || !context.workedDays.has(day)) {
+    return null;
+  }
+  const findings = RULES.flatMap((rule) => rule(day, context) ?? []);
+  return findings.filter(() => getDayPay(day).basis !== 'invalid');
+}
