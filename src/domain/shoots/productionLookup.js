@@ -38,5 +38,5 @@ export function createProductionLookup({ productions, shoots, payments }) {
     return findByTitle(title)?.id ?? deriveUnusedId(title);
   }
 
-  return { findListed, findByTitle, resolveId };
+  return { isListed: (id) => listedIds.has(id), findListed, findByTitle, resolveId };
 }
