@@ -15,6 +15,7 @@ import {
   selectDays,
   selectExpectedChecks,
   selectLedger,
+  selectProductionLookup,
   selectShortChecks,
   selectWorkedOrPaidDays,
 } from '../../store/selectors';
@@ -32,6 +33,15 @@ function selectProductionId(_state, _clock, productionId) {
 
 function filterByProduction(items, productionId) {
   return items.filter(({ production }) => production.id === productionId);
+}
+
+/** Returns the production or, if a merge has emptied it, the listed one with its title. */
+export function selectShownProduction(state, productionId) {
+  const production = state.productions[productionId];
+  const lookup = selectProductionLookup(state);
+  return production && !lookup.isListed(productionId)
+    ? (lookup.findListed(production.title) ?? production)
+    : production;
 }
 
 const selectProductionDays = createListSelector([selectDays, selectArgument], filterByProduction);
