@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEVICE_STORAGE_KEY } from '../../dev/fakes/deviceStore';
 import {
+  createAccount,
   createEmail,
   expect,
   fillField,
@@ -34,6 +38,30 @@ async function openEndedSession({ page, context }) {
   );
   await pressButton(page, 'Save');
   await expect(page.getByText('You were signed out')).toBeVisible();
+}
+
+/** Signs in to a new account on a device that holds the same address's data of an earlier epoch. */
+async function openLostAccount({ page, context, account }) {
+  const syncEpoch = randomUUID();
+  await account.seedShoot({ payment: {} });
+  await context.route(`${process.env.E2E_API_URL}/sync?*`, async (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.delete('syncEpoch');
+    const response = await route.fetch({ url: url.href });
+    await route.fulfill({ response, json: { ...(await response.json()), syncEpoch } });
+  });
+  await openEndedSession({ page, context });
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
+
+  const newAccount = await createAccount();
+  await page.evaluate(
+    ([key, oldEmail, newEmail]) =>
+      localStorage.setItem(key, localStorage.getItem(key).replaceAll(oldEmail, newEmail)),
+    [DEVICE_STORAGE_KEY, account.email, newAccount.email],
+  );
+  await page.goto('/sign-in');
+  await submitSignIn(page, newAccount);
+  await expect(getButton(page, 'Bring them back')).toBeVisible();
 }
 
 export const authScreens = [
@@ -82,6 +110,16 @@ export const authScreens = [
       await openEndedSession({ page, context });
       await pressButton(page, 'Remove from this device');
       await expect(getButton(page, 'Remove anyway')).toBeVisible();
+    },
+  },
+  { name: 'lost-account', accounts: ['new'], open: openLostAccount },
+  {
+    name: 'lost-account-sheet',
+    accounts: ['new'],
+    async open(options) {
+      await openLostAccount(options);
+      await pressButton(options.page, 'Bring them back');
+      await expectHeading(options.page, 'Bring your records back?');
     },
   },
   {
