@@ -92,7 +92,7 @@ test.describe('a hold', () => {
 
     await page.clock.fastForward('12:01:00');
 
-    await expect(getButton(page, /^What happened to this hold\?/)).toBeVisible();
+    await expect(getButton(page, /^1 thing needs a look/)).toBeVisible();
   });
 });
 

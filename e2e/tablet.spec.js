@@ -42,6 +42,7 @@ for (const [orientation, viewport] of Object.entries(ORIENTATIONS)) {
 
       for (const name of [
         'Forecast',
+        'Needs a look',
         'Shoots',
         'Budget',
         'Earnings',

@@ -15,6 +15,7 @@ import { longContentScreens } from './longContent';
 import { payScreens } from './pay';
 import { paymentsScreens } from './payments';
 import { profileScreens } from './profile';
+import { reviewScreens } from './review';
 import { shootsScreens } from './shoots';
 import { shootSectionsScreens } from './shootSections';
 import { subscriptionScreens } from './subscription';
@@ -39,6 +40,7 @@ const SCREENS = [
   ...zoneScreens,
   ...payScreens,
   ...paymentsScreens,
+  ...reviewScreens,
   ...forecastScreens,
   ...budgetScreens,
   ...bookedWeekScreens,

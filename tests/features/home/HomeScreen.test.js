@@ -124,7 +124,8 @@ describe('HomeScreen', () => {
   test("opens one list for the missing times of a production's week", async () => {
     await renderHome(buildNightDeskShoots(['2027-01-11', '2027-01-13'], { callTime: null }));
 
-    await pressButton(/^2 days need times/);
+    await pressButton(/^1 thing needs a look/);
+    await pressButton('Add times');
 
     expect(screen.getAllByRole('button', { name: 'Call, Not set' })).toHaveLength(2);
   });

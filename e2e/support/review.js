@@ -1,0 +1,8 @@
+import { getRelativeDate } from './time';
+
+/** Seeds two unpaid days with 8 hours between the first one's wrap and the second one's call. */
+export async function seedShortRest(account) {
+  const fields = { production: { title: 'The Long Take' }, paycheck: {} };
+  await account.seedShoot({ ...fields, date: getRelativeDate(-4), wrapTime: '23:00' });
+  return account.seedShoot({ ...fields, date: getRelativeDate(-3), callTime: '07:00' });
+}
