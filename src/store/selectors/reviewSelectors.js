@@ -40,13 +40,16 @@ export const selectReviewContext = createSelector(
   }),
 );
 
+function listProductions(days) {
+  return [...new Set(days.map(({ production }) => production))];
+}
+
 /** Returns the ReviewItems of unpaid days, and of the last 12 months' payments and their days. */
 export const listCurrentReviewItems = lruMemoize((context) => {
   const isRecent = (payment) => isRecentPayment(payment, context.today);
   const days = context.days.filter((day) => !isPaidDay(day) || isRecent(day.payments.at(-1)));
   const checks = context.payments.filter(isRecent).map(context.ledger.getCheck);
-  const productions = [...new Set(days.map(({ production }) => production))];
-  return listReviewItems({ days, checks, productions }, context);
+  return listReviewItems({ days, checks, productions: listProductions(days) }, context);
 });
 
 export function selectReviewItems(state, clock) {
@@ -57,5 +60,6 @@ export function selectReviewItems(state, clock) {
 export function listRecordReviewItems(context, { shootIds = [], paymentId }) {
   const { ledger, payments } = context;
   const checks = payments.filter(({ id }) => id === paymentId).map(ledger.getCheck);
-  return listReviewItems({ days: ledger.listDays(shootIds), checks }, context);
+  const days = ledger.listDays(shootIds);
+  return listReviewItems({ days, checks, productions: listProductions(days) }, context);
 }
