@@ -92,4 +92,16 @@ describe('listRecordReviewItems', () => {
 
     expect(items.map((item) => item.days[0].shoot.date)).toEqual(['2027-01-11']);
   });
+
+  test("lists the later check that may hold a short check's missing pay", () => {
+    const days = [
+      { date: '2026-12-08', receivedDate: '2026-12-15', payStubGrossCents: 165000 },
+      { date: '2026-12-16', receivedDate: '2026-12-23', payStubGrossCents: 185000 },
+    ].map(({ date, ...payment }) => buildDay({ production: PRODUCTION, shoot: { date }, payment }));
+    const context = selectReviewContext(buildState(buildRecords(days)), DEFAULT_CLOCK);
+
+    const items = listRecordReviewItems(context, { paymentId: days[0].payments[0].id });
+
+    expect(items.map(({ ruleId }) => ruleId)).toEqual(['unlinked_remainder']);
+  });
 });

@@ -10,6 +10,7 @@ import { compareStrings } from '../collections';
  * @property {string} ruleId Selects the text. It is part of each stored answer, so it never changes.
  * @property {object[]} days The Days concerned, in date order. Empty only with `payment`.
  * @property {object} [payment] The payment concerned.
+ * @property {object} [otherPayment] A second payment, whose page also shows the item.
  * @property {object} facts JSON values. If one changes, an answered question returns.
  * @property {?number} [amountCents] What the fix adds or removes. Without a fix, the amount in doubt.
  * @property {{ action: string, parameters: any[] }[]} [fixes] One for each choice: see FIX_ACTIONS.

@@ -56,10 +56,23 @@ export function selectReviewItems(state, clock) {
   return listCurrentReviewItems(selectReviewContext(state, clock));
 }
 
+/** Returns the ReceivedCheck of `payment`, and the recent ones that share its production. */
+function listRelatedChecks(payment, { ledger, payments, daysByProductionId, today }) {
+  const productionId = ledger.getCheck(payment).production?.id ?? null;
+  const dayPayments = (daysByProductionId.get(productionId) ?? []).flatMap((day) => day.payments);
+  const otherPayments = [
+    ...dayPayments,
+    ...payments.filter((other) => other.productionId === productionId),
+  ].filter((other) => isRecentPayment(other, today));
+  return [...new Set([payment, ...otherPayments])].map(ledger.getCheck);
+}
+
 /** Returns a new list of the ReviewItems of the saved shoots and payment with these ids, however old. */
 export function listRecordReviewItems(context, { shootIds = [], paymentId }) {
-  const { ledger, payments } = context;
-  const checks = payments.filter(({ id }) => id === paymentId).map(ledger.getCheck);
-  const days = ledger.listDays(shootIds);
-  return listReviewItems({ days, checks, productions: listProductions(days) }, context);
+  const payment = context.payments.find(({ id }) => id === paymentId);
+  const checks = payment ? listRelatedChecks(payment, context) : [];
+  const days = context.ledger.listDays(shootIds);
+  return listReviewItems({ days, checks, productions: listProductions(days) }, context).filter(
+    (item) => item.payment === null || item.payment === payment || item.otherPayment === payment,
+  );
 }
