@@ -118,4 +118,53 @@ const clockScreens = [
   { name: 'pay-clock-double-time', time: '21:10', text: 'Double time' },
 ].map(buildClockScreen);
 
-export const payScreens = [...calculatorScreens, ...dayScreens, ...clockScreens];
+/** Seeds a union day for each entry of `days`, and opens the questions about them. */
+function buildQuestionsScreen({ name, days, text }) {
+  return {
+    name,
+    accounts: ['new'],
+    async open({ page, account }) {
+      const terms = { contractType: 'sag_aftra', rateCents: 150000, paycheck: {} };
+      for (const [dayOffset, fields] of days) {
+        await account.seedShoot({ ...terms, date: getRelativeDate(dayOffset), ...fields });
+      }
+      await page.goto('/review');
+      await expect(page.getByText(text)).toBeVisible();
+    },
+  };
+}
+
+const SMOKE = { label: 'Smoke', amountCents: 1400, isBaseRateAdjustment: true };
+
+const questionScreens = [
+  {
+    name: 'pay-review-duplicates',
+    days: [
+      [-3, { production: { title: 'Night Desk' } }],
+      [-3, { production: { title: 'Night Desk S2' }, rateUnit: 'flat' }],
+      [-5, {}],
+      [-5, { workType: 'idle' }],
+      [-7, { adjustments: ['smoke', 'typed'].map((id) => ({ ...SMOKE, id })) }],
+    ],
+    text: 'Same bump twice?',
+  },
+  {
+    name: 'pay-review-corrections',
+    days: [
+      [-3, { isForcedCall: true, dayType: 'holiday' }],
+      [-4, { isCanceled: true }],
+      [
+        -7,
+        { workType: 'fitting', paycheck: { lineOverrides: [{ id: 'base', amountCents: 160000 }] } },
+      ],
+    ],
+    text: 'Still owed this?',
+  },
+].map(buildQuestionsScreen);
+
+export const payScreens = [
+  ...calculatorScreens,
+  ...dayScreens,
+  ...questionScreens,
+  ...clockScreens,
+];

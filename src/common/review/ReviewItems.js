@@ -1,3 +1,5 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
 import { ReviewEntryContent } from './ReviewEntryContent';
 import { useReviewEntries } from './useReviewEntries';
 import { RowGroup } from '../../components/RowGroup';
@@ -32,5 +34,20 @@ export function DayReviewItems({ day, hiddenRuleIds = [] }) {
   const items = listRecordReviewItems(context, { shootIds: [day.shoot.id] }).filter(
     ({ ruleId }) => !SCHEDULE_RULE_IDS.includes(ruleId) && !hiddenRuleIds.includes(ruleId),
   );
-  return <ReviewCards {...useReviewEntries(items)} />;
+  const { entries, handlers } = useReviewEntries(items);
+  const { id: routeShootId } = useLocalSearchParams();
+
+  // If a merge removes the day of the current route, the route switches to the day that stays.
+  function onAnswer(item, answerLabel, fixIndex) {
+    if (
+      fixIndex !== undefined &&
+      item.duplicateDay &&
+      item.duplicateDay.shoot.id === routeShootId
+    ) {
+      router.setParams({ id: item.keptDay.shoot.id });
+    }
+    return handlers.onAnswer(item, answerLabel, fixIndex);
+  }
+
+  return <ReviewCards entries={entries} handlers={{ ...handlers, onAnswer }} />;
 }
