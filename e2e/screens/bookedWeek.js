@@ -14,11 +14,11 @@ async function seedBookedWeek(account) {
   }
   const production = { title: 'Harbor Lights', payrollCompany: 'Marquee Payroll' };
   const delayed = await seedDay(-10, { production, paycheck: {} });
-  await seedDay(4, { production, isCanceled: true, cancellationPayPct: 50 });
+  await seedDay(5, { production, isCanceled: true, cancellationPayPct: 50 });
   return { monday: week[0].shoot, delayed: delayed.shoot };
 }
 
-function buildBookedWeekScreen({ name, getPath, text }) {
+function buildBookedWeekScreen({ name, getPath, buttonName, text }) {
   return {
     name: `midweek-${name}`,
     accounts: ['new'],
@@ -26,6 +26,9 @@ function buildBookedWeekScreen({ name, getPath, text }) {
       const shoots = await seedBookedWeek(account);
       await setClock(page, addDays(MONDAY_DATE, 2), '12:00');
       await page.goto(getPath(shoots));
+      if (buttonName) {
+        await page.getByLabel(buttonName).click();
+      }
       await expect(page.getByText(text).first()).toBeVisible();
     },
   };
@@ -35,7 +38,13 @@ export const bookedWeekScreens = [
   { name: 'payments', getPath: () => '/payments', text: 'Should have arrived' },
   { name: 'check', getPath: ({ monday }) => `/paycheck/${monday.id}`, text: /3 more days booked/ },
   { name: 'delayed-check', getPath: ({ delayed }) => `/paycheck/${delayed.id}`, text: 'Delayed' },
-  { name: 'forecast', getPath: () => '/forecast', text: 'About $2,900' },
+  {
+    name: 'forecast',
+    getPath: () => '/forecast',
+    buttonName: /\$800 worked/,
+    text: /2 of 5 days/,
+  },
+  { name: 'month', getPath: () => '/shoots', buttonName: 'Month view', text: /days? · \$/ },
   { name: 'budget', getPath: () => '/budget', text: 'Delayed' },
   {
     name: 'production',

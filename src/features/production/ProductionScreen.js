@@ -74,9 +74,8 @@ export function ProductionScreen({ productionId }) {
 
 function EarnedCard({ productionId }) {
   const { t } = useTranslation();
-  const { dayCount, paidCents, owedCents, bookedCents, isEstimate } = useClockSelector(
-    (state, clock) => selectProductionTotals(state, clock, productionId),
-  );
+  const { dayCount, paidCents, owedCents, bookedCents, isEstimate, isBookedEstimated } =
+    useClockSelector((state, clock) => selectProductionTotals(state, clock, productionId));
   const label = t('production.earned', { count: dayCount });
   const paid = formatMoney(paidCents);
   const owed = formatMoney(owedCents);
@@ -109,7 +108,9 @@ function EarnedCard({ productionId }) {
       )}
       {bookedCents > 0 && (
         <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('production.booked', { amount: formatMoney(bookedCents) })}
+          {t(isBookedEstimated ? 'production.bookedEstimate' : 'production.booked', {
+            amount: formatMoney(bookedCents),
+          })}
         </AppText>
       )}
     </KeyCard>

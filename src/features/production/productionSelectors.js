@@ -5,7 +5,11 @@ import { compareStrings, groupBy, sumBy } from '../../domain/collections';
 import { isUnpaidCancellation } from '../../domain/pay/cancellation';
 import { sumGrossCents } from '../../domain/pay/dayPay';
 import { isPaidDay } from '../../domain/payments/checkStatus';
-import { getWorkWeekId, summarizeOwedPay } from '../../domain/payments/expectedChecks';
+import {
+  getWorkWeekId,
+  isEstimatedDay,
+  summarizeOwedPay,
+} from '../../domain/payments/expectedChecks';
 import { hasStubGross } from '../../domain/payments/ledger';
 import { getLinkedProductionId } from '../../domain/payments/paymentProduction';
 import {
@@ -107,13 +111,15 @@ export const selectProductionTotals = createSelector(
       filterByProduction(expectedChecks, productionId),
       filterByProduction(shortChecks, productionId),
     );
+    const unpaidBookedDays = filterByProduction(bookedDays, productionId).filter(
+      (day) => !isPaidDay(day),
+    );
     return {
       dayCount: filterByProduction(workedOrPaidDays, productionId).length,
       paidCents: sumBy(payments, (payment) => sumPaidCents(payment, shootIds, ledger)),
       owedCents: owedSummary.totalCents,
-      bookedCents: sumGrossCents(
-        filterByProduction(bookedDays, productionId).filter((day) => !isPaidDay(day)),
-      ),
+      bookedCents: sumGrossCents(unpaidBookedDays),
+      isBookedEstimated: unpaidBookedDays.some(isEstimatedDay),
       isEstimate: owedSummary.isEstimate || !payments.every(hasStubGross),
     };
   },

@@ -9,7 +9,7 @@ export const forecast = {
   week: 'Week of {{date}}',
   workedOn: 'Worked {{date}}',
   bookedFor: 'Booked for {{date}}',
-  partlyWorked: '{{date}} · {{workedCount}}\u00a0of\u00a0{{dayCount}} days\u00a0worked',
+  partlyWorked: '{{date}}\n{{workedCount}} of {{dayCount}} days worked',
   canceledOn: '{{date}} · canceled with\u00a0pay',
   plannedTimes: 'From planned times',
   baseRate: 'At base rate',

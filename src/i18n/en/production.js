@@ -6,6 +6,7 @@ export const production = {
   chart: '{{paid}} paid, {{owed}} still owed',
   owed: 'Still owed',
   booked: '{{amount}} more booked',
+  bookedEstimate: 'About {{amount}} more booked',
   ownRules: 'With your changes',
   addPayrollCompany: 'Add the payroll company',
   delays: {

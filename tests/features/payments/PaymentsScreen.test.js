@@ -66,7 +66,7 @@ describe('PaymentsScreen', () => {
     await renderWithDays('/payments', buildStandInWeek());
 
     expect(screen.getByRole('button', { name: /Night Desk/ })).toHaveTextContent(
-      /Jan 4–8 · 5 days\$2,481\.25Overdue/,
+      /Jan 4–8 · 5 days\sMarquee Payroll\$2,481\.25Overdue/,
     );
   });
 
@@ -98,9 +98,11 @@ describe('PaymentsScreen', () => {
     expect(listRowTitles()).toEqual(['Title Overdue']);
   });
 
-  test('changes a row from expected to overdue at midnight after the due days', async () => {
+  test('changes a row from delayed to overdue at midnight after the due days', async () => {
     await renderWithDays('/payments', [buildExpectedDay()], { now: '2027-03-15T23:59:00-07:00' });
-    expect(screen.getByText('Expected Mar 1')).toBeOnTheScreen();
+    expect(screen.getByText(/Was expected Mar 1/)).toBeOnTheScreen();
+    expect(screen.getByText('Should have arrived')).toBeOnTheScreen();
+    expect(screen.queryByText('On the way')).toBeNull();
 
     await advanceTime(60_000);
 

@@ -38,7 +38,7 @@ describe('ProductionScreen', () => {
   });
 
   test.each([
-    { name: /Feb 16/, text: /1 dayBooked/ },
+    { name: /Feb 16/, text: /1 day · Estimated\$1,000\.00Booked/ },
     { name: /Feb 8–12/, text: /1 worked, 1 booked, 1 on hold\$1,750\.00Expected/ },
     { name: /Jan 4–8/, text: /5 days · 59\.0 hours\$2,481\.25Short/ },
   ])('describes the week $name', async ({ name, text }) => {
