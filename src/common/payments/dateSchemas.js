@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatShortDate } from '../../domain/dateFormat';
 import { getYear } from '../../domain/dates';
 import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import { i18n } from '../../i18n';
@@ -17,10 +18,10 @@ export function createPastDateSchema(today) {
   return dateSchema.refine((date) => date <= today, i18n.t('payments.validation.futureDate'));
 }
 
-/** Creates the schema of a Day's expected date. */
+/** Creates the schema of a check's expected date, from its last Day. */
 export function createExpectedDateSchema({ shoot }) {
   return dateSchema.refine(
     (date) => date >= shoot.date,
-    i18n.t('payments.validation.expectedBeforeShoot'),
+    i18n.t('payments.validation.expectedBeforeShoot', { date: formatShortDate(shoot.date) }),
   );
 }

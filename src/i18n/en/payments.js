@@ -20,7 +20,7 @@ export const payments = {
   wasExpectedOn: 'Was expected {{date}}',
   validation: {
     dateOutOfRange: 'Choose a date from {{minYear}} to {{maxYear}}.',
-    expectedBeforeShoot: 'Choose the shoot day or later.',
+    expectedBeforeShoot: 'Choose {{date}}, this check’s last day, or later.',
     futureDate: 'Choose today or an earlier day.',
     dueDays: 'Enter a whole number from 0 to {{maxDays}}.',
     beforeFirstDay: 'Choose {{date}}, the first day worked, or later.',
