@@ -52,6 +52,10 @@ export function prepareFormEdit(transaction, edit) {
     transaction.restoreRecord('shoots', { id: initialRecord.shootId });
   }
   if (isNewRecord(initialRecord)) {
+    // A new commission belongs to the payment whose screen offered it.
+    if (collection === 'expenses' && initialRecord.paymentId) {
+      transaction.restoreRecord('payments', { id: initialRecord.paymentId });
+    }
     return { ...initialRecord, ...fields };
   }
   // Deleting an attachment also deletes its file, so the record cannot be restored.

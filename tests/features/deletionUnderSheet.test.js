@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTitledDay, renderWithDays } from './payments/support';
 import { i18n } from '../../src/i18n';
 import { buildPaymentFor } from '../domain/payments/support';
+import { buildContact } from '../support/factories';
 import { fillField, pressButton } from '../support/interactions';
 
 const DAY = buildTitledDay();
@@ -70,4 +71,17 @@ test('the follow-up sheet keeps its input after another device deletes the payme
   await receiveRecords({ payments: [buildTombstone(PAYMENT)] });
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Typed text');
+});
+
+test('the link sheet restores a contact that another device deleted', async () => {
+  const contact = buildContact();
+  const { receiveRecords, listRecords } = await renderWithDays(`/contact/${contact.id}`, [DAY], {
+    records: { contacts: [contact] },
+  });
+  await pressButton(i18n.t('contacts.links.productions.change'));
+  await receiveRecords({ contacts: [buildTombstone(contact)] });
+
+  await act(async () => fireEvent.press(screen.getByRole('checkbox')));
+
+  expect(listRecords('contacts')).toMatchObject([{ productionIds: [DAY.production.id] }]);
 });

@@ -1,10 +1,9 @@
-import { use, useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
 import { useConfirmDiscard } from './useConfirmDiscard';
-import { ScreenStoreContext } from '../../context/ScreenStoreContext';
+import { useRetainedRecords } from '../../context/ScreenStoreContext';
 import { Sheet } from '../overlay/Sheet';
 import { useSave } from '../overlay/useSave';
 
@@ -30,10 +29,7 @@ export function FormSheet({
   const saveChange = useSave();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const screenStore = use(ScreenStoreContext);
-
-  // Without this, a deletion of the screen's record would unmount the sheet with its input.
-  useEffect(() => screenStore?.retainRecords(), [screenStore]);
+  useRetainedRecords();
 
   async function saveValues(values) {
     if (await saveChange(() => onSave(values))) {

@@ -28,8 +28,9 @@ export function markContactsDistinct(transaction, [firstId, secondId]) {
   addDistinctId(transaction, secondId, firstId);
 }
 
+/** Restores the contact if it was deleted while the link sheet was open. */
 export function setProductionLink(transaction, { contactId, productionId, isLinked }) {
-  const { productionIds } = transaction.requireRecord('contacts', contactId);
+  const { productionIds } = transaction.restoreRecord('contacts', { id: contactId });
   const otherIds = productionIds.filter((id) => id !== productionId);
   transaction.updateRecord('contacts', contactId, {
     productionIds: isLinked ? [...otherIds, productionId] : otherIds,

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SearchListSheet } from '../../../components/overlay/SearchListSheet';
 import { RowSection } from '../../../components/RowSection';
+import { useRetainedRecords } from '../../../context/ScreenStoreContext';
 import { useStore } from '../../../hooks/useStore';
 import { sizes } from '../../../theme';
 
@@ -57,6 +58,7 @@ function LinkSheet({
 }) {
   const { t } = useTranslation();
   const state = useStore((currentState) => currentState);
+  useRetainedRecords();
 
   function renderRow(record) {
     const isLinked = linkedIds.includes(record.id);
