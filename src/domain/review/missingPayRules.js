@@ -8,6 +8,7 @@ import {
   isConsecutiveWork,
   isShortRest,
   listProductionShoots,
+  mayHaveShortRest,
 } from './workSequence';
 import { addDays, DAYS_PER_WEEK } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
@@ -24,7 +25,8 @@ function requireIncrease(finding) {
 function findForcedCall(day, context) {
   const { workType, isForcedCall, payRules } = day.shoot;
   const isEligible = workType === 'shoot' && !isForcedCall && payRules.forcedCallCapCents > 0;
-  const rest = isEligible ? findRest(day.shoot, context) : null;
+  const rest =
+    isEligible && mayHaveShortRest(day.shoot, context) ? findRest(day.shoot, context) : null;
   if (!rest || !isShortRest(rest.restMinutes)) {
     return null;
   }

@@ -1,8 +1,20 @@
 // Relates a day to the preceding days of its production. `context` is the ReviewContext.
-import { addDays, DAYS_PER_WEEK, MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+} from '../dates';
 import { isBookedShoot } from '../pay/cancellation';
 import { hasActualWrap } from '../times/plannedTimes';
-import { getCallTimestamp, getWrapTimestamp, hasCallAndWrap } from '../times/shootTimes';
+import {
+  getCallTimestamp,
+  getClockMinute,
+  getWrapClockMinute,
+  getWrapTimestamp,
+  hasCallAndWrap,
+} from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
 export const MIN_REST_HOURS = 12;
@@ -76,4 +88,16 @@ export function findRest(shoot, context) {
 
 export function isShortRest(restMinutes) {
   return restMinutes !== null && restMinutes < MIN_REST_HOURS * MINUTES_PER_HOUR;
+}
+
+/** Tests clock times only, which is much faster than `findRest`. It allows for daylight saving. */
+export function mayHaveShortRest(shoot, context) {
+  const previousShoot = findPreviousShoot(shoot, context);
+  if (!previousShoot || !hasCallAndWrap(previousShoot) || shoot.callTime === null) {
+    return false;
+  }
+  const dayCount = countDaysBetween(previousShoot.date, shoot.date);
+  const clockMinutes =
+    getClockMinute(previousShoot, shoot.callTime, dayCount) - getWrapClockMinute(previousShoot);
+  return previousShoot.timeZone !== shoot.timeZone || isShortRest(clockMinutes - MINUTES_PER_HOUR);
 }
