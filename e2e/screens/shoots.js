@@ -32,6 +32,16 @@ function buildSheetScreen({ name, idName, buttonName, sheetName }) {
 
 export const shootsScreens = [
   {
+    name: 'production-duplicate',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ production: { title: 'Night Desk' }, paycheck: {} });
+      const { production } = await account.seedShoot({ production: { title: 'Night desk' } });
+      await page.goto(`/production/${production.id}`);
+      await expect(page.getByText('Is this one production?')).toBeVisible();
+    },
+  },
+  {
     name: 'shoots',
     accounts: ['demo', 'new'],
     async open({ page }) {

@@ -3,7 +3,8 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PRODUCTION_LISTS } from './productionLists';
-import { selectProductionTotals } from './productionSelectors';
+import { ProductionReviewItems } from './ProductionReviewItems';
+import { selectProductionTotals, selectShownProduction } from './productionSelectors';
 import { ProductionSheet } from './ProductionSheet';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
@@ -33,16 +34,17 @@ import { ProductionContactsSection } from '../contacts/ProductionContactsSection
 
 const PREVIEW_ROW_COUNT = 5;
 
-export function ProductionScreen({ productionId }) {
+export function ProductionScreen({ productionId: routeId }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
-  const production = useStore((state) => state.productions[productionId]);
+  const production = useStore((state) => selectShownProduction(state, routeId));
   const [isEditing, setIsEditing] = useState(false);
   const openSheet = () => setIsEditing(true);
 
   if (!production) {
     return <NotFoundScreen />;
   }
+  const productionId = production.id;
   return (
     <ScrollScreen
       header={
@@ -62,6 +64,7 @@ export function ProductionScreen({ productionId }) {
       onRefresh={syncNow}
     >
       <EarnedCard productionId={productionId} />
+      <ProductionReviewItems production={production} />
       <TermsCard production={production} onEdit={openSheet} />
       <ListPreview productionId={productionId} listName="weeks" />
       <ListPreview productionId={productionId} listName="income" isHiddenWhenEmpty />

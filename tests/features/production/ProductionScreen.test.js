@@ -29,6 +29,18 @@ function renderProduction(records) {
 }
 
 describe('ProductionScreen', () => {
+  test.each([0, 1])('merges two productions with one title from page %i', async (index) => {
+    const days = [
+      buildWorkedDay('2027-02-01'),
+      { ...OTHER_DAY, production: { ...OTHER_DAY.production, title: PRODUCTION.title } },
+    ];
+    await renderWithDays(`/production/${days[index].production.id}`, days);
+
+    await pressButton(/^Merge/);
+
+    expect(screen.getByText('Earned over 2 days')).toBeOnTheScreen();
+  });
+
   test('totals the stubs, the remainder and the unpaid days that were worked', async () => {
     await renderProduction();
 
