@@ -8,8 +8,8 @@ import { buildDay, buildProduction, buildRecords } from '../support/factories';
 
 const PRODUCTION = buildProduction();
 // Martin Luther King Jr. Day of each year.
-const RECENT_HOLIDAY = '2027-01-18';
-const OLD_HOLIDAY = '2025-01-20';
+const RECENT_HOLIDAY = { date: '2027-01-18', contractType: 'sag_aftra' };
+const OLD_HOLIDAY = { date: '2025-01-20', contractType: 'sag_aftra' };
 
 function buildProductionState(dayOverrides) {
   const days = dayOverrides.map((overrides) => buildDay({ production: PRODUCTION, ...overrides }));
@@ -59,14 +59,14 @@ describe('selectReviewItems', () => {
     { name: 'a day paid 12 months ago', payment: { receivedDate: '2026-01-19' }, expectedCount: 1 },
     { name: 'a day paid earlier', payment: { receivedDate: '2026-01-18' }, expectedCount: 0 },
   ])('lists $expectedCount items for $name', ({ payment, expectedCount }) => {
-    const day = { shoot: { date: OLD_HOLIDAY }, paycheck: {}, payment };
+    const day = { shoot: OLD_HOLIDAY, paycheck: {}, payment };
 
     expect(listItems('holiday', [day])).toHaveLength(expectedCount);
   });
 
   test('omits an item that format 2 stored as a dismissed suggestion', () => {
     const day = {
-      shoot: { date: RECENT_HOLIDAY },
+      shoot: RECENT_HOLIDAY,
       paycheck: { dismissedSuggestions: ['holiday'] },
     };
 
@@ -85,12 +85,14 @@ describe('selectReviewItems', () => {
 
 describe('listRecordReviewItems', () => {
   test('lists only the items of the given shoots', () => {
-    const days = ['2027-01-11', '2027-01-12'].map((date) => buildDay({ shoot: { date } }));
+    const days = ['2027-01-04', '2027-01-12'].map((date) =>
+      buildDay({ production: PRODUCTION, shoot: { date } }),
+    );
     const context = selectReviewContext(buildState(buildRecords(days)), DEFAULT_CLOCK);
 
     const items = listRecordReviewItems(context, { shootIds: [days[0].shoot.id] });
 
-    expect(items.map((item) => item.days[0].shoot.date)).toEqual(['2027-01-11']);
+    expect(items.map((item) => item.days[0].shoot.date)).toEqual(['2027-01-04']);
   });
 
   test("lists the later check that may hold a short check's missing pay", () => {

@@ -10,7 +10,6 @@ import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
 import { formatMoney } from '../../domain/money';
 import { useToday } from '../../hooks/useToday';
-import { joinDetails } from '../../i18n/joinDetails';
 import { spacing } from '../../theme';
 
 /** "+$900.00" if the item's only fix adds that, "−$641.50", or "$2,481.25" for an amount in doubt. */
@@ -79,7 +78,8 @@ function Answer({ text, label, onUndo }) {
       <IconCircle icon="checkmark" tone="success" />
       <View style={styles.titles}>
         <AppText variant="bodyStrong">{text.title}</AppText>
-        <Caption>{joinDetails([t('review.answered', { label }), text.subtitle])}</Caption>
+        <Caption>{text.subtitle}</Caption>
+        <Caption>{t('review.answered', { label })}</Caption>
       </View>
       <TextButton variant="bodyStrong" label={t('review.undo')} onPress={onUndo} />
     </View>

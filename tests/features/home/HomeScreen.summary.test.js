@@ -69,8 +69,11 @@ describe('HomeScreen summary', () => {
   test('counts the review items and names the largest amount that one may add', async () => {
     await renderHome([
       { shoot: { date: '2027-01-11' } },
-      { shoot: { date: '2027-01-12', isTentative: true, rateCents: 120000 } },
-      { shoot: { date: '2027-01-13', isTentative: true } },
+      {
+        shoot: { date: '2027-01-12', isTentative: true, rateCents: 120000 },
+        production: { title: 'Night Desk' },
+      },
+      { shoot: { date: '2027-01-13', isTentative: true }, production: { title: 'Canyon County' } },
     ]);
 
     expect(queryButton(/^3 things need a look/)).toHaveTextContent(/One may add \$1,200/);

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay, buildRecords } from '../../support/factories';
+import { buildDay, buildProduction, buildRecords } from '../../support/factories';
 import { pickDateTime, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 function renderReview(shoots) {
-  const days = shoots.map((shoot) => buildDay({ shoot }));
+  const production = buildProduction();
+  const days = shoots.map((shoot) => buildDay({ shoot, production }));
   return renderApp('/review', { records: buildRecords(days) });
 }
 

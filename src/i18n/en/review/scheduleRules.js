@@ -2,8 +2,10 @@ export const scheduleRules = {
   missing_times: {
     title_one: 'What were your times?',
     title_other: '{{count}} days need times',
-    guarantee_one: 'Without a call and a wrap, this day counts no overtime or meal penalties.',
-    guarantee_other: 'Without a call and a wrap, these days count no overtime or meal penalties.',
+    guarantee_one:
+      'Until it has both a call and a wrap, this day counts no overtime or meal penalties.',
+    guarantee_other:
+      'Until they have both a call and a wrap, these days count no overtime or meal penalties.',
     planned: 'This day still has the times you planned. A later wrap may pay more.',
     invalid: 'This day’s times contradict each other, so it counts at its guarantee.',
     dismiss: 'Leave it',
