@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { selectLedger } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { formatWorkDates } from '../payments/describeCheck';
+import { formatWorkDates, getPaymentHref } from '../payments/describeCheck';
 import { selectCommissionWarning } from '../payments/selectCommissionWarning';
 
 function translateText(key, values) {
@@ -35,18 +36,25 @@ export function CompareChecksSheet({ payments, onClose }) {
       onClose={onClose}
     >
       {payments.map((payment, index) => (
-        <ComparedCheck key={payment.id} payment={payment} index={index} onClose={onClose} />
+        <ComparedCheck
+          key={payment.id}
+          payment={payment}
+          otherPayment={payments[1 - index]}
+          index={index}
+          onClose={onClose}
+        />
       ))}
     </Sheet>
   );
 }
 
-function ComparedCheck({ payment, index, onClose }) {
+function ComparedCheck({ payment, otherPayment, index, onClose }) {
   const { t } = useTranslation();
   const { deletePayment } = useActions();
   const requestConfirmation = useConfirm();
   const saveChange = useSave();
   const today = useToday();
+  const isOnOwnScreen = usePathname() === getPaymentHref(payment);
   const { days, payerName } = useStore((state) => selectLedger(state).getCheck(payment));
   const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const rows = [
@@ -66,10 +74,14 @@ function ComparedCheck({ payment, index, onClose }) {
         .join(' '),
       confirmLabel: t('common.delete'),
     });
-    if (isConfirmed) {
-      onClose();
-      await saveChange(() => deletePayment(payment.id), t('payments.deletion.success'));
+    if (!isConfirmed) {
+      return;
     }
+    onClose();
+    if (isOnOwnScreen) {
+      router.replace(getPaymentHref(otherPayment));
+    }
+    await saveChange(() => deletePayment(payment.id), t('payments.deletion.success'));
   }
 
   return (

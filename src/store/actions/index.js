@@ -26,7 +26,6 @@ export { savePaycheck } from './paycheckActions';
 export {
   deletePayment,
   dismissShortfall,
-  markPaymentsDistinct,
   restoreShortfall,
   savePayment,
   savePaymentEdit,

@@ -52,7 +52,7 @@ export function savePayment(transaction, { productionTitle, ...fields }) {
 }
 
 /** Records that `otherPayments` are not duplicates of a payment, and returns that payment. */
-export function markPaymentsDistinct(transaction, paymentId, otherPayments) {
+function markPaymentsDistinct(transaction, paymentId, otherPayments) {
   const payment = transaction.requireRecord('payments', paymentId);
   const distinctPaymentIds = addDistinctIds(payment, otherPayments);
   return transaction.updateRecord('payments', paymentId, { distinctPaymentIds });

@@ -143,16 +143,19 @@ describe('a received check', () => {
     expect(screen.getByText(/also deletes its commission/)).toBeOnTheScreen();
   });
 
-  test('stays when its duplicate is deleted from the comparison', async () => {
+  test('opens when its duplicate is deleted from the comparison', async () => {
     const payments = ['2027-01-15', '2027-02-01'].map((receivedDate) =>
       buildPaymentFor(WEEK, { receivedDate, payStubGrossCents: 248125 }),
     );
-    const { listRecords } = await renderWeek(payments);
+    const { listRecords } = await renderWithDays(`/payment/${payments[1].id}`, WEEK, {
+      records: { payments },
+    });
 
     await pressButton('Compare');
     await pressButton('Delete this one, the second check');
     await pressButton('Delete');
 
     expect(listRecords('payments')).toMatchObject([{ receivedDate: '2027-01-15' }]);
+    expect(screen.getByText('Paid Jan 15')).toBeOnTheScreen();
   });
 });
