@@ -2,7 +2,10 @@ import { createClientWithShoot, PAYMENT, SHOOT } from './support';
 import { selectPaymentCaption } from '../../src/common/files/fileSelectors';
 import { listCommissions, listUnsavedCommissions } from '../../src/domain/earnings/commissions';
 import { splitPlan } from '../../src/domain/import/planImport';
-import { selectProductionFiles } from '../../src/features/production/productionSelectors';
+import {
+  selectProductionFiles,
+  selectProductionIncome,
+} from '../../src/features/production/productionSelectors';
 import { buildDataExport } from '../../src/features/profile/buildDataExport';
 import {
   selectExpense,
@@ -103,13 +106,23 @@ describe('moving a paid day to another production', () => {
       { collection: 'shoots', initialRecord: SHOOT, fields: {} },
       { productionChanges: { title: 'Night Ferry' }, movesShoot: true },
     );
-    return { state: store.getState(), productionId };
+    return { state: store.getState(), store, actions, productionId };
   }
 
   test('moves its commission', async () => {
     const { state } = await moveDay();
 
     expect(selectExpenseProductionTitle(state, COMMISSION)).toBe('Night Ferry');
+  });
+
+  test('keeps its check there after the day is deleted', async () => {
+    const { store, actions, productionId } = await moveDay();
+
+    await actions.deleteShoot(SHOOT.id);
+
+    expect(selectProductionIncome(store.getState(), productionId)).toMatchObject([
+      { id: PAYMENT.id },
+    ]);
   });
 
   test('moves its stub photo', async () => {

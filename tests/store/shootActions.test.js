@@ -122,7 +122,7 @@ describe('deleteShoot', () => {
     const shootId = SHOOT.id;
     const { store, actions } = await createClientWithShoot({
       paychecks: [buildPaycheck({ id: shootId })],
-      payments: [buildPayment({ shootIds: [shootId] })],
+      payments: [buildPayment({ productionId: SHOOT.productionId, shootIds: [shootId] })],
       followUps: [buildFollowUp({ shootId })],
       wardrobeItems: [buildWardrobeItem({ shootId })],
       attachments: [buildAttachment({ shootId })],

@@ -76,18 +76,20 @@ export function listSavedCommissions(expensesById, paymentId) {
 }
 
 /**
- * Returns `expense` as it counts in totals. A linked commission has its payment's date unless
- * `hasOwnDate` is true, and is null while that payment is deleted or has no date.
+ * Returns `expense` as it counts in totals. A linked commission has `paymentDate` unless
+ * `hasOwnDate` is true, and is null without it.
+ * @param {string} [paymentDate] Undefined while the linked payment is deleted or has no date.
  */
-export function resolveExpense(expense, paymentsById) {
+export function resolveExpense(expense, paymentDate) {
   if (!isLinkedCommission(expense)) {
     return expense;
   }
-  const date = paymentsById[expense.paymentId]?.receivedDate;
-  if (!date) {
+  if (!paymentDate) {
     return null;
   }
-  return expense.hasOwnDate || expense.date === date ? expense : { ...expense, date };
+  return expense.hasOwnDate || expense.date === paymentDate
+    ? expense
+    : { ...expense, date: paymentDate };
 }
 
 /** Returns the id that a commission has on the payment with `paymentId`. Other expenses keep theirs. */

@@ -122,11 +122,14 @@ function buildPayCells({ day, payment }, grossCents) {
   };
 }
 
-/** Returns the cells of a paid row. An amount that would include an estimate is left empty. */
+/** Returns the cells of a paid row. An estimated stub gross or amount received is left empty. */
 function buildPaymentCells(shares, shortfallCents, labels) {
   const { payment, payerName } = shares.at(-1).check;
   const hasAmountsReceived = shares.every(({ check }) => !check.isReceivedEstimated);
   const hasStubs = shares.every(({ check }) => !check.isGrossEstimated);
+  // A cash or 1099 form on a row without a stub gross means that the amount received is the gross.
+  const hasTaxForm =
+    hasStubs || shares.every(({ check }) => check.payment.taxForm === payment.taxForm);
   return {
     payroll_company: escapeCsvText(payerName),
     status: shortfallCents > 0 ? labels.statuses.short : labels.statuses.paid,
@@ -135,9 +138,9 @@ function buildPaymentCells(shares, shortfallCents, labels) {
       hasAmountsReceived ? sumBy(shares, (share) => share.receivedCents) : null,
     ),
     stub_gross: formatCsvMoney(hasStubs ? sumBy(shares, (share) => share.grossCents) : null),
-    shortfall: formatCsvMoney(hasStubs ? shortfallCents : null),
+    shortfall: formatCsvMoney(hasStubs || shortfallCents > 0 ? shortfallCents : null),
     income_type: labels.incomeTypes[payment.kind],
-    tax_form: labels.taxForms[payment.taxForm],
+    tax_form: hasTaxForm ? labels.taxForms[payment.taxForm] : null,
     check_number: escapeCsvText(payment.checkNumber),
   };
 }

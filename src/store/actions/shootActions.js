@@ -76,7 +76,14 @@ export function releaseHold(transaction, shootIds) {
  * @param {boolean} [options.deletesPayments] Also deletes the payments that have no other day.
  */
 export function deleteShoot(transaction, id, { deletesPayments = false } = {}) {
-  const payments = deletesPayments ? selectSolePayments(transaction.state, id) : [];
-  payments.forEach((payment) => deletePayment(transaction, payment.id));
-  transaction.deleteRecord('shoots', id);
+  const payments = selectSolePayments(transaction.state, id);
+  const tombstone = transaction.deleteRecord('shoots', id);
+  for (const payment of payments) {
+    if (deletesPayments) {
+      deletePayment(transaction, payment.id);
+    } else if (tombstone) {
+      // A payment without days uses its stored productionId, which is stale if the day was moved.
+      transaction.updateRecord('payments', payment.id, { productionId: tombstone.productionId });
+    }
+  }
 }

@@ -1,5 +1,6 @@
 import { selectRates } from './accountSelectors';
 import { createListSelector, createSelector, selectArgument } from './createSelector';
+import { selectDatedPayments } from './daySelectors';
 import { selectAttachments } from './fileSelectors';
 import { compareStrings, groupBy } from '../../domain/collections';
 import { getYear } from '../../domain/dates';
@@ -11,12 +12,17 @@ import { getLinkedProductionId } from '../../domain/payments/paymentProduction';
 
 const NO_ITEMS = [];
 
+const selectPaymentDates = createSelector(
+  [selectDatedPayments],
+  (payments) => new Map(payments.map(({ id, receivedDate }) => [id, receivedDate])),
+);
+
 /** Every expense and trip that counts, by date: see `resolveExpense`. */
 export const selectExpenses = createListSelector(
-  [(state) => state.expenses, (state) => state.payments],
-  (expenses, payments) =>
+  [(state) => state.expenses, selectPaymentDates],
+  (expenses, paymentDates) =>
     Object.values(expenses)
-      .flatMap((expense) => resolveExpense(expense, payments) ?? [])
+      .flatMap((expense) => resolveExpense(expense, paymentDates.get(expense.paymentId)) ?? [])
       .sort(
         (first, second) =>
           compareStrings(first.date, second.date) || compareStrings(first.id, second.id),

@@ -131,6 +131,21 @@ describe('the CSV by date paid', () => {
   });
 });
 
+describe('a shortfall that is estimated from the amount received', () => {
+  test.each([ALL_TIME, { year: 2027, yearBasis: 'paid' }])(
+    'is still owed after importing the CSV by date $yearBasis',
+    async (period) => {
+      const day = buildDay({ payment: { receivedCents: 30000, isPartial: true } });
+
+      const state = await importIntoNewAccount(exportCsv(buildState(buildRecords([day])), period));
+
+      // $300 received at 25% is $400 of the day's $1,750.
+      expect(Object.values(state.shoots)).toMatchObject([{ rateCents: 175000 }]);
+      expect(selectOwedSummary(state, DEFAULT_CLOCK).shortCents).toBe(135000);
+    },
+  );
+});
+
 describe('the JSON export', () => {
   test('keeps a hand-logged day of the same title and date as it is', async () => {
     const exportedDay = buildDay({ paycheck: { dueDays: 30 }, payment: { receivedCents: 100 } });

@@ -16,6 +16,7 @@ import {
   selectImports,
   selectLedger,
   selectProfile,
+  selectReviewItems,
   selectShortChecks,
 } from '../../../src/store/selectors';
 import { planFile } from '../../domain/import/support';
@@ -242,6 +243,14 @@ const CHANGE_STEPS = {
     run: createTargetedStep(
       (state) => selectShortChecks(state, DEFAULT_CLOCK),
       ({ actions }, { payment }) => actions.dismissShortfall(payment.id),
+    ),
+  },
+  applyReviewFix: {
+    parameters: { index },
+    run: createTargetedStep(
+      (state) => selectReviewItems(state, DEFAULT_CLOCK).filter(({ fixes }) => fixes.length > 0),
+      ({ actions }, item) =>
+        actions.answerReviewItem(item, { today: DEFAULT_CLOCK.today, fixIndex: 0 }),
     ),
   },
   undoImport: { parameters: { index }, run: createTargetedStep(selectImports, undoImport) },

@@ -8,6 +8,7 @@ import { normalizeText } from '../../text';
 import { findStateCode } from '../../usStates';
 
 const TAX_RATE_STEPS_PER_PERCENT = 100;
+const MAX_ROUNDING_CENTS = 2;
 const PAYMENT_KINDS = new Map([
   ['residual', 'residual'],
   ['other income', 'other'],
@@ -62,6 +63,7 @@ export function readEarningsRow(row) {
     payerName: row.readPayerName(),
     shortfallCents: row.readAmount('shortfall') ?? 0,
     grossCents,
+    takeHomeCents: parseAmountCell(row.getText('takeHome')),
     payment,
     isRemainder,
     isIncome,
@@ -83,19 +85,34 @@ function groupDayRows(rows) {
 }
 
 /**
- * Returns what the day of `rows` was due. By date paid, Gross is only what was paid, so a short day
- * was due its stubs plus its shortfall. By date worked and before version 3.0.0, Gross includes it.
+ * Returns true if a short row's Gross is what its check paid, as it is by date paid. By date worked
+ * and before version 3.0.0, Gross also includes the shortfall.
  */
-function getDayGrossCents(rows) {
-  const grossCents = sumBy(rows, (row) => row.grossCents);
-  const { shortfallCents } = rows.at(-1);
-  const paidCents = sumBy(rows, (row) => row.payment?.payStubGrossCents ?? row.grossCents);
-  return shortfallCents > 0 && paidCents === grossCents ? grossCents + shortfallCents : grossCents;
+function hasPaidGross({ grossCents, takeHomeCents, payment }) {
+  // Without a stub, the gross paid was estimated from the amount received.
+  return payment.payStubGrossCents === null
+    ? Math.abs(takeHomeCents - payment.receivedCents) <= MAX_ROUNDING_CENTS
+    : payment.payStubGrossCents === grossCents;
 }
 
-function buildDayDraft(rows) {
+/**
+ * Returns a day's last `row` with its shortfall included in `grossCents`. A short check without a
+ * stub takes its estimated gross as one, so that the day stays short by the same amount.
+ */
+function includeShortfall(row) {
+  const { shortfallCents, payment } = row;
+  if (shortfallCents <= 0 || !payment) {
+    return row;
+  }
+  const grossCents = row.grossCents + (hasPaidGross(row) ? shortfallCents : 0);
+  const payStubGrossCents = payment.payStubGrossCents ?? Math.max(0, grossCents - shortfallCents);
+  return { ...row, grossCents, payment: { ...payment, payStubGrossCents } };
+}
+
+function buildDayDraft(dayRows) {
+  const rows = [...dayRows.slice(0, -1), includeShortfall(dayRows.at(-1))];
   const [{ rowNumber, title, date, payerName, roleType, workState }] = rows;
-  const grossCents = getDayGrossCents(rows);
+  const grossCents = sumBy(rows, (row) => row.grossCents);
   return {
     rowNumber,
     title,
