@@ -23,6 +23,7 @@ const KEEP_PREFERENCES = [
   (shoot) => shoot.workType !== 'idle',
   (shoot) => shoot.rateUnit !== 'flat',
   hasActualWrap,
+  (shoot) => shoot.mealBreaks.length > 0,
 ];
 
 function hasSeparateTimes(first, second) {

@@ -5,6 +5,7 @@ import { MAX_NOTE_LENGTH } from '../limits';
 import { RECORD_DEFAULTS } from '../recordDefaults';
 import { normalizeText } from '../text';
 import { pickShootTimes } from '../times/shootTimes';
+import { validateShootTimes } from '../times/timeValidation';
 
 // The fields of a group are taken together, and only if the day that stays has set none of them.
 const SHOOT_FIELD_GROUPS = [
@@ -41,11 +42,18 @@ function mergeNotes(notes, duplicateNotes) {
   return mergedNotes.trim().slice(0, MAX_NOTE_LENGTH);
 }
 
+/** Returns the duplicate's times if `shoot` has none, or its meals if `shoot` lacks only those. */
+function pickMissingTimes(shoot, duplicate) {
+  const mealFields = shoot.mealBreaks.length === 0 ? { mealBreaks: duplicate.mealBreaks } : {};
+  const times = shoot.callTime === null ? pickShootTimes(duplicate) : mealFields;
+  const isValid = validateShootTimes({ ...shoot, ...times }).length === 0;
+  return isValid && duplicate.workType === shoot.workType ? times : {};
+}
+
 function mergeShoots(shoot, duplicate) {
-  const takesTimes = shoot.callTime === null && duplicate.workType === shoot.workType;
   return {
     ...pickMissingFields(shoot, duplicate, SHOOT_FIELD_GROUPS, RECORD_DEFAULTS.shoots),
-    ...(takesTimes && pickShootTimes(duplicate)),
+    ...pickMissingTimes(shoot, duplicate),
     adjustments: mergeItems(shoot.adjustments, duplicate.adjustments),
     notes: mergeNotes(shoot.notes, duplicate.notes),
   };

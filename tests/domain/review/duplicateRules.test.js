@@ -5,6 +5,7 @@ import {
   buildAttachment,
   buildExpense,
   buildFollowUp,
+  buildMealBreak,
   buildPayment,
   buildProduction,
   buildWardrobeItem,
@@ -111,6 +112,27 @@ describe('findDuplicateDays', () => {
 
     expect(client.getGrossCents()).toBe(128300 + 1400 + 1400 + 1500);
     expect(client.listRecords('shoots')[0].notes).toBe('Stage 4\n\nVoucher 118');
+  });
+
+  test('keeps a meal that only the removed day has', async () => {
+    const mealBreaks = [buildMealBreak('12:00', '13:00')];
+    const shoots = buildSameDateShoots({ wrapTime: '16:00' }, { wrapTime: null, mealBreaks });
+    const client = await createReviewClient(shoots);
+
+    await client.fixItem();
+
+    expect(client.listRecords('shoots')).toMatchObject([{ wrapTime: '16:00', mealBreaks }]);
+  });
+
+  test('restores the removed day with its payment on Undo', async () => {
+    const shoots = buildSameDateShoots({}, IMPORTED);
+    const shootIds = [shoots[1].id];
+    const client = await createReviewClient(shoots, { payments: [buildPayment({ shootIds })] });
+
+    await client.actions.undoReviewAnswer(await client.fixItem());
+
+    expect(client.getGrossCents()).toBe(128300 + 130000);
+    expect(client.listRecords('payments')).toMatchObject([{ shootIds }]);
   });
 
   test('counts the weekly overtime that a duplicate causes on other days', async () => {
