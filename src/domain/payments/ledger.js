@@ -41,10 +41,6 @@ import { compareDays } from '../times/shootOrder';
  * @property {number} dismissedCents
  */
 
-export function hasStubGross({ payStubGrossCents }) {
-  return payStubGrossCents !== null;
-}
-
 /** Returns true for a payment of the last 12 months, whose shortfall still counts in totals. */
 export function isRecentPayment({ receivedDate }, today) {
   return receivedDate >= today.replace(getYear(today), getYear(today) - 1);

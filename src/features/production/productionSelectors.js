@@ -4,13 +4,13 @@ import { weakMapMemoize } from 'reselect';
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
 import { isUnpaidCancellation } from '../../domain/pay/cancellation';
 import { sumGrossCents } from '../../domain/pay/dayPay';
+import { getKnownGrossCents, hasKnownGross } from '../../domain/payments/allocation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import {
   getWorkWeekId,
   isEstimatedDay,
   summarizeOwedPay,
 } from '../../domain/payments/expectedChecks';
-import { hasStubGross } from '../../domain/payments/ledger';
 import { getLinkedProductionId } from '../../domain/payments/paymentProduction';
 import {
   selectBookedDays,
@@ -85,8 +85,8 @@ export const selectWeekSummary = weakMapMemoize((state, clock, { days }) => {
 /** Returns the gross of `payment` that is allocated to `shootIds`. */
 function sumPaidCents(payment, shootIds, ledger) {
   // Avoids pricing the days when the whole stub belongs to them.
-  if (hasStubGross(payment) && payment.shootIds.every((id) => shootIds.has(id))) {
-    return payment.payStubGrossCents;
+  if (hasKnownGross(payment) && payment.shootIds.every((id) => shootIds.has(id))) {
+    return getKnownGrossCents(payment);
   }
   return sumBy(ledger.getCheck(payment).allocations, ({ day, grossCents }) =>
     shootIds.has(day.shoot.id) ? grossCents : 0,
@@ -120,7 +120,7 @@ export const selectProductionTotals = createSelector(
       owedCents: owedSummary.totalCents,
       bookedCents: sumGrossCents(unpaidBookedDays),
       isBookedEstimated: unpaidBookedDays.some(isEstimatedDay),
-      isEstimate: owedSummary.isEstimate || !payments.every(hasStubGross),
+      isEstimate: owedSummary.isEstimate || !payments.every(hasKnownGross),
     };
   },
 );
