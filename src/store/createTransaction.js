@@ -1,10 +1,41 @@
 import isEqual from 'lodash.isequal';
 
 import { RECORD_SCHEMAS } from './collections';
-import { buildChanges, getNextUpdatedAt, isEnteredField, listChangedFields } from './recordEdits';
+import { INITIAL_KEY, RESTORED_KEY, setFieldTimes } from './fieldTimes';
+import { isEnteredField } from './fieldValues';
+import {
+  buildChanges,
+  getEntryTimes,
+  getNextUpdatedAt,
+  isCreation,
+  listChangedFields,
+  listChangedKeys,
+  listEditTimes,
+} from './recordEdits';
 import { getEditHistory, patchState } from './state';
 import { buildEntryKey } from './storageKeys';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
+
+// Saving one of these counts as an edit of its shoots, which a deletion elsewhere has not seen.
+const SHOOT_IDS_BY_COLLECTION = {
+  paychecks: ({ id }) => [id],
+  wardrobeItems: ({ shootId }) => [shootId],
+  followUps: ({ shootId }) => [shootId],
+  payments: ({ shootIds }) => shootIds,
+};
+
+/** Returns the `changedAtByField` of `record`, which `edit` made from `previousEntry` if any. */
+function buildFieldTimes(collection, record, { previousEntry, edit }) {
+  const pairs = listEditTimes(collection, [edit]);
+  if (!previousEntry) {
+    return pairs.length > 0 ? setFieldTimes({ [INITIAL_KEY]: edit.editedAt }, pairs) : {};
+  }
+  const recreatedKeys = isCreation(edit)
+    ? [...listChangedKeys(collection, previousEntry.record, record), RESTORED_KEY]
+    : [];
+  const recreatedPairs = recreatedKeys.map((key) => [key, edit.editedAt]);
+  return setFieldTimes(getEntryTimes(previousEntry), [...pairs, ...recreatedPairs]);
+}
 
 /**
  * Validates `draft`. A merge can leave a list longer than its limit; such a list is accepted if it
@@ -38,17 +69,33 @@ export function createTransaction({ store, createId, now }) {
     return stagedEntries.get(buildEntryKey(collection, id)) ?? store.getEntry(collection, id);
   }
 
-  function stageEdit(collection, record, changes) {
-    const { baseUpdatedAt, edits } = getEditHistory(getEntry(collection, record.id));
+  function stageEdit(collection, editedRecord, editFields) {
+    const previousEntry = getEntry(collection, editedRecord.id);
+    const { baseUpdatedAt, edits } = getEditHistory(previousEntry);
+    const edit = { editedAt: editedRecord.updatedAt, ...editFields };
+    const changedAtByField = buildFieldTimes(collection, editedRecord, { previousEntry, edit });
+    const record = { ...editedRecord, changedAtByField };
     const entry = {
       collection,
       record,
       syncStatus: 'pending',
       baseUpdatedAt,
-      edits: [...edits, { editedAt: record.updatedAt, changes }],
+      edits: [...edits, edit],
     };
     stagedEntries.set(buildEntryKey(collection, record.id), entry);
     return record;
+  }
+
+  function stageSave(collection, record, changes) {
+    for (const shootId of SHOOT_IDS_BY_COLLECTION[collection]?.(record) ?? []) {
+      const shoot = getRecord('shoots', shootId);
+      // No other device can have deleted a shoot that this transaction creates.
+      if (shoot && store.getEntry('shoots', shootId)) {
+        const editedShoot = { ...shoot, updatedAt: getNextUpdatedAt(shoot, now) };
+        stageEdit('shoots', editedShoot, { changes: {}, childCollection: collection });
+      }
+    }
+    return stageEdit(collection, record, { changes });
   }
 
   function getRecord(collection, id) {
@@ -73,7 +120,8 @@ export function createTransaction({ store, createId, now }) {
       ...liveRecord,
       ...Object.fromEntries(definedPairs),
     };
-    return parseRecord(collection, { ...values, id, updatedAt, deletedAt: null }, liveRecord);
+    const versionFields = { id, updatedAt, deletedAt: null, changedAtByField: {} };
+    return parseRecord(collection, { ...values, ...versionFields }, liveRecord);
   }
 
   function saveRecord(collection, fields) {
@@ -83,12 +131,11 @@ export function createTransaction({ store, createId, now }) {
     if (changedFields.length === 0) {
       return previousRecord;
     }
-    // If only calculated fields changed, `updatedAt` advances by 1 ms instead of to `now`, so that
-    // the save loses to a deletion on another device.
+    // A recalculation advances `updatedAt` by only 1 ms, so the record does not count as recently used.
     if (!changedFields.some(isEnteredField)) {
       record.updatedAt = getNextUpdatedAt(previousRecord, 0);
     }
-    return stageEdit(collection, record, buildChanges(collection, previousRecord, record));
+    return stageSave(collection, record, buildChanges(collection, previousRecord, record));
   }
 
   function updateRecord(collection, id, changes) {
@@ -103,7 +150,7 @@ export function createTransaction({ store, createId, now }) {
   function createRecordIfAbsent(collection, fields) {
     return (
       getRecord(collection, fields.id) ??
-      stageEdit(collection, buildRecord(collection, fields.id, fields), {})
+      stageSave(collection, buildRecord(collection, fields.id, fields), {})
     );
   }
 
@@ -115,7 +162,9 @@ export function createTransaction({ store, createId, now }) {
     }
     const updatedAt = getNextUpdatedAt(record, now);
     const tombstone = { ...record, updatedAt, deletedAt: updatedAt };
-    return stageEdit(collection, tombstone, buildChanges(collection, record, tombstone));
+    return stageEdit(collection, tombstone, {
+      changes: buildChanges(collection, record, tombstone),
+    });
   }
 
   /** Returns the live version of `record`, after restoring it from its tombstone if necessary. */

@@ -1,40 +1,20 @@
 import isEqual from 'lodash.isequal';
 
+import { getFieldTimes, INITIAL_KEY, RESTORED_KEY, setFieldTimes } from './fieldTimes';
+import { copyValues, getEnteredValues, getFieldGroup, listKeys } from './fieldValues';
+import { getEditHistory } from './state';
+
 /**
  * @typedef {object} Edit One save of one record.
  * @property {string} editedAt
  * @property {Record<string, { from: any, to: any }>} changes By field. Groups are complete. It is
- *   empty for `createRecordIfAbsent`.
+ *   empty for `createRecordIfAbsent`, and with `childCollection`.
+ * @property {string} [childCollection] Set if the save was of a shoot's record in this collection.
  */
 
 const VERSION_FIELDS = ['id', 'updatedAt', 'changedAtByField'];
 // An unsaved edit is newer than every stored version of its record.
 const DRAFT_EDITED_AT = '9999-12-31T00:00:00.000Z';
-
-// Fields that are meaningful only together, so a merge takes all of them from one device.
-const FIELD_GROUPS = {
-  shoots: [
-    ['callTime', 'isCallSecondOccurrence'],
-    ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence', 'isWrapPlanned'],
-    ['rateCents', 'rateUnit', 'guaranteedHours'],
-    ['lat', 'lng', 'inZone', 'milesOutside'],
-    ['contractType', 'roleType', 'ruleOverrides', 'payRules'],
-    ['isCanceled', 'cancellationPayPct'],
-  ],
-  paychecks: [['dismissedShortfallCents', 'dismissedPaymentId']],
-  expenses: [['category', 'amountCents', 'miles']],
-};
-
-// The app calculates these from the rest of their group. They never decide a conflict.
-const CALCULATED_FIELDS = ['inZone', 'milesOutside', 'payRules'];
-
-export function isEnteredField(field) {
-  return !CALCULATED_FIELDS.includes(field);
-}
-
-function getFieldGroup(collection, field) {
-  return FIELD_GROUPS[collection]?.find((group) => group.includes(field)) ?? [field];
-}
 
 export function listChangedFields(previousRecord, record) {
   return Object.keys(record).filter(
@@ -57,59 +37,86 @@ export function getNextUpdatedAt(record, timestamp) {
   return new Date(Math.max(timestamp, earliestTimestamp)).toISOString();
 }
 
-// A default rate is identified by its role, and an item of an id list by its value.
-function getItemKey(item) {
-  return item.id ?? item.roleType ?? item;
+/** Returns the keys of the entered values that differ between two versions of a record. */
+export function listChangedKeys(collection, previousRecord, record) {
+  const previousValues = getEnteredValues(collection, previousRecord);
+  const values = getEnteredValues(collection, record);
+  return listKeys(previousValues, values).filter(
+    (key) => !isEqual(previousValues[key], values[key]),
+  );
 }
 
-function applyListChange(items, { from, to }, isNewer) {
-  const findItem = (list, key) => list.find((item) => getItemKey(item) === key);
-  const keys = new Set([...items, ...to].map(getItemKey));
-  return [...keys].flatMap((key) => {
-    const [item, fromItem, toItem] = [items, from, to].map((list) => findItem(list, key));
-    const isApplied = isEqual(item, fromItem) || (isNewer && !isEqual(fromItem, toItem));
-    return (isApplied ? toItem : item) ?? [];
-  });
+/** Returns the changed fields before and after an edit. */
+function splitChanges(changes) {
+  return ['from', 'to'].map((side) =>
+    Object.fromEntries(Object.entries(changes).map(([field, change]) => [field, change[side]])),
+  );
 }
 
-function resolveField(record, field, { collection, changes, isNewer }) {
-  const { to } = changes[field];
-  const enteredFields = getFieldGroup(collection, field).filter(isEnteredField);
-  if (enteredFields.every((name) => isEqual(record[name], changes[name].from))) {
-    return to;
-  }
-  if (Array.isArray(to)) {
-    return applyListChange(record[field], changes[field], isNewer);
-  }
-  const isEntered = enteredFields.some((name) => !isEqual(changes[name].from, changes[name].to));
-  return isNewer && isEntered ? to : record[field];
+/** Returns true if `edit` is that of `createRecordIfAbsent`. */
+export function isCreation({ changes, childCollection }) {
+  return !childCollection && Object.keys(changes).length === 0;
 }
 
-/** A deletion conflicts with every edit of its record, and the newer of the two wins. */
-function resolveDeletedAt({ deletedAt }, { editedAt, changes, isNewer }) {
-  if (changes.deletedAt?.to) {
-    return isNewer ? changes.deletedAt.to : deletedAt;
+/** Returns the keys that `edit` entered. A recalculation and a deletion enter none. */
+function listEnteredKeys(collection, { changes, childCollection }) {
+  if (childCollection) {
+    return [childCollection];
   }
-  return deletedAt !== null && deletedAt >= editedAt ? deletedAt : null;
+  const [from, to] = splitChanges(changes);
+  // A new record needs no times, except a paycheck: any device creates it by editing its defaults.
+  if ('deletedAt' in from && from.deletedAt === undefined && collection !== 'paychecks') {
+    return [];
+  }
+  return [...listChangedKeys(collection, from, to), ...(from.deletedAt ? [RESTORED_KEY] : [])];
+}
+
+/** Returns `[key, editedAt]` for everything that `edits` entered, oldest first. */
+export function listEditTimes(collection, edits) {
+  return edits.flatMap((edit) =>
+    listEnteredKeys(collection, edit).map((key) => [key, edit.editedAt]),
+  );
+}
+
+/** Returns the FieldTimes of an entry. Those of unsent format 2 edits are derived from the edits. */
+export function getEntryTimes(entry) {
+  const { collection, record } = entry;
+  const { baseUpdatedAt, edits } = getEditHistory(entry);
+  if (edits.length === 0 || record.changedAtByField?.[INITIAL_KEY]) {
+    return getFieldTimes(record);
+  }
+  const initialTime = edits.findLast(isCreation)?.editedAt ?? baseUpdatedAt ?? edits[0].editedAt;
+  return setFieldTimes({ [INITIAL_KEY]: initialTime }, listEditTimes(collection, edits));
+}
+
+function replayEdit(collection, record, { editedAt, changes }) {
+  const times = getFieldTimes(record);
+  const [from, to] = splitChanges(changes);
+  const [values, fromValues, toValues] = [record, from, to].map((fields) =>
+    getEnteredValues(collection, fields),
+  );
+
+  function isApplied(key) {
+    const isUnchanged = isEqual(values[key], fromValues[key]);
+    const isEntered = !isEqual(fromValues[key], toValues[key]);
+    if (isEntered && key in times) {
+      return editedAt > times[key];
+    }
+    return isUnchanged || (isEntered && editedAt > (times[INITIAL_KEY] ?? ''));
+  }
+
+  const keys = new Set(listKeys(fromValues, toValues).filter(isApplied));
+  return copyValues(collection, { target: record, source: to, keys });
 }
 
 /**
- * Applies `edits` in order to a version of the record that they were not made on. A field takes its
- * new value if it still has the old one, or if the edit is newer than `serverRecord`.
- * @param {object} [editedRecord] The edits' own result, which replaces a record that they recreate.
+ * Applies `edits` in order to a version of the record that they were not made on. An edit sets a
+ * value if it is newer than that value's time. Without such a time, and for a recalculation, it is
+ * enough that the value is still the one that the edit started from. `deletedAt` and
+ * `changedAtByField` stay as they are.
  */
-export function replayEdits(collection, serverRecord, edits, editedRecord) {
-  return edits.reduce((record, { editedAt, changes }) => {
-    const isNewer = editedAt > serverRecord.updatedAt;
-    const fieldPairs = Object.keys(changes).map((field) => [
-      field,
-      resolveField(record, field, { collection, changes, isNewer }),
-    ]);
-    const deletedAt = resolveDeletedAt(record, { editedAt, changes, isNewer });
-    const isRecreated = fieldPairs.length === 0 && deletedAt !== record.deletedAt;
-    const fields = isRecreated ? editedRecord : Object.fromEntries(fieldPairs);
-    return { ...record, ...fields, deletedAt };
-  }, serverRecord);
+export function replayEdits(collection, record, edits) {
+  return edits.reduce((result, edit) => replayEdit(collection, result, edit), record);
 }
 
 /** Returns the unsaved Edit that sets `fields` on `record`. */

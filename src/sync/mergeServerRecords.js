@@ -1,38 +1,33 @@
 import isEqual from 'lodash.isequal';
 
+import { mergeRecord } from './mergeRecord';
 import { COLLECTIONS } from '../store/collections';
-import { getNextUpdatedAt, listChangedFields, replayEdits } from '../store/recordEdits';
+import { getFieldTimes } from '../store/fieldTimes';
+import { getNextUpdatedAt, listChangedFields } from '../store/recordEdits';
 import { getEditHistory } from '../store/state';
 
-function mergeRecord(entry, serverRecord) {
-  const { collection, record } = entry;
-  const { baseUpdatedAt, edits } = getEditHistory(entry);
-  // The server has the version that the edits started from or, after a restore, an older one.
-  const isServerBehind =
-    baseUpdatedAt !== null &&
-    serverRecord.updatedAt <= baseUpdatedAt &&
-    serverRecord.updatedAt < record.updatedAt;
-  const mergedRecord = isServerBehind
-    ? record
-    : replayEdits(collection, serverRecord, edits, record);
-  // A deleted attachment's file is removed, so no edit can restore it.
-  return collection === 'attachments'
-    ? { ...mergedRecord, deletedAt: serverRecord.deletedAt ?? record.deletedAt }
-    : mergedRecord;
+function hasSameContent(record, serverRecord) {
+  return (
+    listChangedFields(serverRecord, record).length === 0 &&
+    isEqual(getFieldTimes(record), getFieldTimes(serverRecord))
+  );
 }
 
 /** Returns the entry that replaces `entry`, which is undefined for a record new to this device. */
 function mergeEntry(collection, entry, serverRecord) {
-  const isUnsynced = entry && entry.syncStatus !== 'synced';
-  const record = isUnsynced ? mergeRecord(entry, serverRecord) : serverRecord;
-  if (!isUnsynced || listChangedFields(serverRecord, record).length === 0) {
-    return { collection, record: serverRecord, syncStatus: 'synced' };
+  const syncedEntry = { collection, record: serverRecord, syncStatus: 'synced' };
+  if (!entry || entry.syncStatus === 'synced' || hasSameContent(entry.record, serverRecord)) {
+    return syncedEntry;
+  }
+  const updatedAt = getNextUpdatedAt(serverRecord, Date.parse(entry.record.updatedAt));
+  const record = mergeRecord(entry, serverRecord, updatedAt);
+  if (hasSameContent(record, serverRecord)) {
+    return syncedEntry;
   }
   const { baseUpdatedAt, edits } = getEditHistory(entry);
-  const updatedAt = getNextUpdatedAt(serverRecord, Date.parse(entry.record.updatedAt));
   return {
     ...entry,
-    record: { ...record, updatedAt },
+    record,
     // A rejected entry becomes pending only if `serverRecord` differs from its base version.
     syncStatus: serverRecord.updatedAt === baseUpdatedAt ? entry.syncStatus : 'pending',
     baseUpdatedAt: serverRecord.updatedAt,

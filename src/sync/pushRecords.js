@@ -86,7 +86,7 @@ async function pushBatch({ store, api }, entries) {
     const { serverRecords = {} } = await api.sendRequest({
       method: 'post',
       url: '/sync',
-      params: { schemaVersion: SCHEMA_VERSION },
+      params: { schemaVersion: SCHEMA_VERSION, syncEpoch: store.getState().cursor.syncEpoch },
       data: buildPushRequest(entriesByCollection),
       validateStatus: (status) => [HttpStatusCode.Ok, HttpStatusCode.Conflict].includes(status),
       responseSchema: PUSH_RESPONSE_SCHEMA,

@@ -6,7 +6,7 @@ import { SCHEMA_VERSION } from '../domain/limits';
 async function pullRecords({ store, api }) {
   let page;
   do {
-    const { revision, syncEpoch, hasCompletedPull } = store.getState().cursor;
+    const { revision, syncEpoch, hasCompletedPull, isRestoring } = store.getState().cursor;
     page = await api.sendRequest({
       url: '/sync',
       params: { schemaVersion: SCHEMA_VERSION, since: revision, syncEpoch },
@@ -17,6 +17,7 @@ async function pullRecords({ store, api }) {
       syncEpoch: page.syncEpoch,
       hasCompletedPull: hasCompletedPull || !page.hasMore,
       isPullIncomplete: page.hasMore,
+      ...(isRestoring && page.hasMore && { isRestoring }),
     };
     await mergeServerRecords(store, page.records, { cursor });
     store.setState({ pullProgress: page.hasMore ? page.cursor / page.revision : 1 });
@@ -34,10 +35,7 @@ export function requeueEntries(store, syncStatus) {
 }
 
 async function exchangeRecords({ store, api }) {
-  const { cursor, pendingCount } = store.getState();
-  // Pulls first after an upgrade. A format 1 server would accept a push and drop the newer fields,
-  // but its pull response fails validation, which ends the sync before the push.
-  if (cursor.revision === 0 && pendingCount > 0) {
+  if (store.getState().cursor.isRestoring) {
     await pullRecords({ store, api });
   }
   await pushRecords({ store, api });
@@ -53,10 +51,11 @@ export async function syncRecords({ store, api, onServerRestored }) {
       throw error;
     }
     // The database was restored from a backup and may lack records that it once confirmed.
+    // While `isRestoring`, a sync pulls first, so that only the records that differ are pushed.
     await requeueEntries(store, 'synced');
     await onServerRestored();
     await store.commit(({ cursor }) => ({
-      metadata: { cursor: { ...cursor, revision: 0, syncEpoch: null } },
+      metadata: { cursor: { ...cursor, revision: 0, syncEpoch: null, isRestoring: true } },
     }));
     await exchangeRecords({ store, api });
   }

@@ -1,5 +1,6 @@
 import { CONFLICT_CASES } from './support/conflictCases';
 import { applyEdits, createConflictDevices } from './support/conflictDevices';
+import { createSnapshot, restoreSnapshot } from './support/databaseSnapshots';
 import { attachPhoto, verifyDownload, waitForUploadState } from './support/files';
 import { setUpBackend } from './support/setUpBackend';
 import { buildNetworkError, syncInOrder } from './support/startDevice';
@@ -88,10 +89,10 @@ describe.each([
       devicesByName.set(name, await createConflictDevices(backend));
       await applyEdits(devicesByName.get(name), edits);
     }
-    const dump = dumpDatabase();
+    createSnapshot(backend);
     await syncEachCase(indexesBefore);
 
-    loadDump(dump);
+    restoreSnapshot(backend);
     await syncEachCase(indexesAfter);
 
     for (const [name, devices] of devicesByName) {

@@ -1,6 +1,7 @@
 import * as fastCheck from 'fast-check';
 
 import { createWriteLog } from './support/createWriteLog';
+import { createSnapshot, restoreSnapshot } from './support/databaseSnapshots';
 import { setUpBackend } from './support/setUpBackend';
 import { DAY_RATE_MULTIPLES, SIMULATED_FIELDS } from './support/simulatedFields';
 import { buildNetworkError, syncInOrder } from './support/startDevice';
@@ -30,23 +31,57 @@ function readRecord(device, collection, id) {
   return device.store.getEntry(collection, id)?.record ?? RECORD_DEFAULTS[collection];
 }
 
-async function editField({ device, id, writeLog }, { fieldIndex, valueIndex }) {
+/** Logs a write that the device has just made to the shoot. */
+function logShootWrite({ device, id, writeLog }, fields) {
+  writeLog.addWrite(device, { ...fields, editedAt: readRecord(device, 'shoots', id).updatedAt });
+}
+
+async function editField(context, { fieldIndex, valueIndex }) {
+  const { device, id, writeLog } = context;
   const { key, collection, values, readValue, buildChanges } = SIMULATED_FIELDS[fieldIndex];
   const record = readRecord(device, collection, id);
+  if (record.deletedAt) {
+    return;
+  }
   const otherValues = values.filter((value) => value !== readValue(record));
   const value = otherValues[valueIndex % otherValues.length];
-  if (!record.deletedAt) {
-    await device.actions.saveRecord(collection, { id, ...buildChanges(record, value) });
-    writeLog.addWrite(device, key, value);
-    writeLog.addWrite(device, `${collection}.isLive`, true);
+  const { updatedAt } = await device.actions.saveRecord(collection, {
+    id,
+    ...buildChanges(record, value),
+  });
+  writeLog.addWrite(device, {
+    key,
+    value,
+    editedAt: updatedAt,
+    isShootEdit: collection === 'shoots',
+  });
+  if (collection === 'paychecks' && id in device.getState().shoots) {
+    logShootWrite(context, { key: 'paycheckSave', isShootEdit: true });
   }
 }
 
-async function toggleShootDeletion({ device, id, writeLog }) {
+async function toggleShootDeletion(context) {
+  const { device, id } = context;
   const shoot = readRecord(device, 'shoots', id);
-  const isDeleted = shoot.deletedAt !== null;
-  await (isDeleted ? device.actions.saveRecord('shoots', shoot) : device.actions.deleteShoot(id));
-  writeLog.addWrite(device, 'shoots.isLive', isDeleted);
+  if (shoot.deletedAt) {
+    await device.actions.saveRecord('shoots', shoot);
+    logShootWrite(context, { key: 'undeletion', isShootEdit: true });
+  } else {
+    await device.actions.deleteShoot(id);
+    logShootWrite(context, { key: 'deletion' });
+  }
+}
+
+/** Takes a backup, or restores the one that the schedule has taken. */
+function toggleBackup({ writeLog, server }) {
+  if (server.hasBackup) {
+    restoreSnapshot(backend);
+    writeLog.addRestore();
+  } else {
+    createSnapshot(backend);
+    writeLog.addBackup();
+  }
+  server.hasBackup = !server.hasBackup;
 }
 
 /** Syncs, and passes the request with `requestIndex` to `handleRequest` instead of sending it. */
@@ -60,6 +95,7 @@ async function syncDevice(
     device.requests.length === targetCount ? handleRequest(send, route) : send();
   const hasSucceeded = await device.sync.syncNow();
   device.interceptRequest = ({ send }) => send();
+  writeLog.addSyncAttempt(device);
   if (hasSucceeded) {
     writeLog.addCompletedSync(device);
   }
@@ -69,7 +105,8 @@ const dropRequest = () => Promise.reject(buildNetworkError());
 
 const STEPS = {
   editField: { weight: 12, runStep: editField },
-  toggleShootDeletion: { weight: 1, runStep: toggleShootDeletion },
+  toggleShootDeletion: { weight: 2, runStep: toggleShootDeletion },
+  toggleBackup: { weight: 1, runStep: toggleBackup },
   restart: { weight: 1, runStep: ({ device }) => device.restart() },
   sync: { weight: 3, runStep: syncDevice },
   dropRequest: { weight: 1, runStep: (context, step) => syncDevice(context, step, dropRequest) },
@@ -109,13 +146,13 @@ const scheduleArbitrary = fastCheck.record({
   steps: fastCheck.array(stepArbitrary, { maxLength: 60, size: 'max' }),
 });
 
-function expectNoLostEdit({ device, id, writeLog }) {
+function expectLatestWrites({ device, id, writeLog }) {
   for (const { key, collection, values, readValue } of SIMULATED_FIELDS) {
     const allowedPairs = writeLog.listAllowedValues(key, values[0]).map((value) => [key, value]);
     expect(allowedPairs).toContainEqual([key, readValue(readRecord(device, collection, id))]);
   }
-  const isLive = id in device.getState().shoots;
-  expect(writeLog.listAllowedValues('shoots.isLive', true)).toContain(isLive);
+  const isDeleted = !(id in device.getState().shoots);
+  expect(writeLog.listAllowedDeletionStates()).toContain(isDeleted);
 }
 
 function expectCurrentPay(day) {
@@ -129,6 +166,7 @@ function expectCurrentPay(day) {
 async function checkSchedule(devices, { clockOffsetsMs, steps }) {
   const id = createTestId();
   const writeLog = createWriteLog(devices);
+  const server = { hasBackup: false };
   let now = Date.now();
   const [{ actions, setClock }] = devices;
   setClock(now);
@@ -141,7 +179,7 @@ async function checkSchedule(devices, { clockOffsetsMs, steps }) {
     const device = devices[step.deviceIndex];
     now += step.elapsedMs;
     device.setClock(now + clockOffsetsMs[step.deviceIndex]);
-    await STEPS[step.type].runStep({ device, id, writeLog }, step);
+    await STEPS[step.type].runStep({ device, id, writeLog, server }, step);
   }
   await syncInOrder([...devices, ...devices.slice(0, -1)]);
 
@@ -150,7 +188,7 @@ async function checkSchedule(devices, { clockOffsetsMs, steps }) {
     expect(listEntries(device)).toEqual(listEntries(devices[0]));
     expect(device.getState().pendingCount).toBe(0);
   }
-  expectNoLostEdit({ device: devices[0], id, writeLog });
+  expectLatestWrites({ device: devices[0], id, writeLog });
   const day = selectDay(devices[0].getState(), id);
   if (day) {
     expectCurrentPay(day);
@@ -158,14 +196,14 @@ async function checkSchedule(devices, { clockOffsetsMs, steps }) {
 }
 
 test(
-  `three devices converge without losing an edit in ${RUN_COUNT} schedules`,
+  `three devices converge on the latest write of each field in ${RUN_COUNT} schedules`,
   async () => {
     // Signing in costs more than a schedule, so all schedules share the devices.
     const devices = await backend.createManualDevices(DEVICE_COUNT);
 
     await fastCheck.assert(
       fastCheck.asyncProperty(scheduleArbitrary, (schedule) => checkSchedule(devices, schedule)),
-      { seed: SEED, numRuns: RUN_COUNT },
+      { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
     );
   },
   TIMEOUT_MS,

@@ -113,7 +113,7 @@ describe('undoImportBatch', () => {
     await undoImport(client);
 
     expect([...client.listRecords('shoots'), ...client.listRecords('payments')]).toEqual([
-      day.shoot,
+      { ...day.shoot, updatedAt: expect.any(String), changedAtByField: expect.any(Object) },
     ]);
   });
 

@@ -69,6 +69,7 @@ describe('a launch on stored data that lacks a field', () => {
       ...editedShoot,
       notes: 'Gate 3',
       updatedAt: '2099-01-01T00:00:00.001Z',
+      changedAtByField: { ...editedShoot.changedAtByField, '*': LATER_INSTANT },
     });
   });
 });

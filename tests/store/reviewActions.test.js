@@ -1,3 +1,4 @@
+import { listChangedFields } from '../../src/store/recordEdits';
 import { selectReviewItems } from '../../src/store/selectors';
 import { DEFAULT_CLOCK } from '../support/buildState';
 import { createTestClient } from '../support/createTestClient';
@@ -30,7 +31,7 @@ describe('answerReviewItem', () => {
     await client.answerReviewItem(client.item, { today });
 
     expect(client.listRuleIds()).toEqual([]);
-    expect(client.getRecord('shoots')).toBe(shoot);
+    expect(listChangedFields(shoot, client.getRecord('shoots'))).toEqual([]);
   });
 
   test('keeps an item closed after an edit that leaves its facts', async () => {

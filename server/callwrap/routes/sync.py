@@ -24,9 +24,9 @@ PULL_USER_QUERY = SESSION_USER_QUERY.add_columns(
     col(User.revision), select(SyncState.epoch).scalar_subquery().label("epoch")
 )
 # Takes the same lock as `lock_user`.
-PUSH_USER_QUERY = SESSION_USER_QUERY.add_columns(
-    col(User.revision), col(User.record_count)
-).with_for_update(key_share=True, of=User)
+PUSH_USER_QUERY = PULL_USER_QUERY.add_columns(col(User.record_count)).with_for_update(
+    key_share=True, of=User
+)
 
 PUSH_REQUEST_BODY = {
     "required": True,
@@ -34,6 +34,7 @@ PUSH_REQUEST_BODY = {
 }
 
 SchemaVersion = Annotated[str | None, Query(alias="schemaVersion")]
+SyncEpoch = Annotated[UUID | None, Query(alias="syncEpoch")]
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -62,6 +63,7 @@ async def push_records(
     response: Response,
     claims: Claims,
     context: Context,
+    sync_epoch: SyncEpoch = None,
     schema_version: SchemaVersion = None,
 ) -> PushConflict | PushResult:
     """With a 409, every record that is not in `serverRecords` has still been stored."""
@@ -70,6 +72,10 @@ async def push_records(
         with context.database.begin() as db:
             user = authenticate_verified_session(db, claims.session_id, PUSH_USER_QUERY)
             check_schema_version(schema_version)
+            # After a restore, a base's `updatedAt` can match a stored version with other content.
+            if sync_epoch not in (None, user.epoch):
+                detail = f"syncEpoch={sync_epoch} predates a database restore"
+                raise ApiError(410, "sync_epoch_changed", detail)
             # Under the user's lock, so that an account parses one body at a time.
             return apply_push(db, user, parse_push(body, user.id))
 
@@ -85,7 +91,7 @@ async def pull_records(
     claims: Claims,
     context: Context,
     since: Annotated[int, Query(ge=0)] = 0,
-    sync_epoch: Annotated[UUID | None, Query(alias="syncEpoch")] = None,
+    sync_epoch: SyncEpoch = None,
     schema_version: SchemaVersion = None,
 ) -> PullPage:
     def run_transaction() -> PullPage:

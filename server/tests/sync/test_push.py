@@ -15,7 +15,7 @@ from tests.support.records import (
     build_records,
 )
 from tests.support.requests import get_error, send_concurrently
-from tests.support.sync import pull_page, pull_records, push_edits, push_records
+from tests.support.sync import SYNC_PATH, pull_page, pull_records, push_edits, push_records
 
 
 @pytest.fixture
@@ -212,3 +212,22 @@ def test_edit_succeeds_at_record_quota(client, user, shoot):
     response = push_edits(client, user, shoots=[shoot | {"updatedAt": NEWER_INSTANT}])
 
     assert response.status_code == 200
+
+
+def test_push_returns_410_and_stores_nothing_for_other_epoch(client, user):
+    body = {"records": {"shoots": [build_record("shoots")]}}
+
+    response = client.post(f"{SYNC_PATH}&syncEpoch={uuid4()}", json=body, headers=user.auth_headers)
+
+    assert get_error(response) == (410, "sync_epoch_changed")
+    assert pull_records(client, user, "shoots") == []
+
+
+@pytest.mark.parametrize(
+    "field_times",
+    [{f"field{index}": INSTANT for index in range(65)}, {"a" * 129: INSTANT}, {"notes": "today"}],
+)
+def test_push_rejects_invalid_field_times(client, user, field_times):
+    shoot = build_record("shoots", changedAtByField=field_times)
+
+    assert push_records(client, user, shoots=[shoot]).status_code == 422

@@ -17,10 +17,18 @@ function listVisibleRecords(state, collection) {
   );
 }
 
+/** Field times serve only the sync, and an import gives each record new ones. */
+function omitFieldTimes({ changedAtByField: _changedAtByField, ...record }) {
+  return record;
+}
+
 /** Returns the file for `sharing.shareFile` with the account and every live record, synced or not. */
 export function buildDataExport(state, { account, appVersion, today }) {
   const records = Object.fromEntries(
-    COLLECTIONS.map((collection) => [collection, listVisibleRecords(state, collection)]),
+    COLLECTIONS.map((collection) => [
+      collection,
+      listVisibleRecords(state, collection).map(omitFieldTimes),
+    ]),
   );
   return {
     name: i18n.t('profile.data.jsonFileName', { date: today }),

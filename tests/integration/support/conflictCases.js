@@ -181,7 +181,7 @@ const COMMUTATIVE_CASES = [
       }),
     ],
     selectResult: (state) => Object.values(state.payments).map(selectLedger(state).getCheck),
-    expected: [{ receivedCents: 131250, days: [] }],
+    expected: [{ receivedCents: 131250, days: [{ shoot: { id: WRAPPED_SHOOT.id } }] }],
   },
   {
     name: 'one new title booked on both',
@@ -229,22 +229,12 @@ const COMMUTATIVE_CASES = [
     selectResult: (state) => Object.keys(state.shoots),
     expected: [BOOKED_SHOOT.id],
   },
-];
-
-const DELETION_AND_EDIT = [
-  bindAction('deleteShoot', BOOKED_SHOOT.id),
-  bindAction('updateShoot', BOOKED_SHOOT.id, { notes: 'Gate 4' }),
-];
-
-/** In each case the first of `edits` is the older. */
-export const CONFLICT_CASES = [
-  ...COMMUTATIVE_CASES.flatMap((conflict) => [
-    conflict,
-    { ...conflict, name: `${conflict.name}, reversed`, edits: conflict.edits.toReversed() },
-  ]),
   {
-    name: 'a shoot deleted, then edited',
-    edits: DELETION_AND_EDIT,
+    name: 'a deleted and an edited shoot',
+    edits: [
+      bindAction('deleteShoot', BOOKED_SHOOT.id),
+      bindAction('updateShoot', BOOKED_SHOOT.id, { notes: 'Gate 4' }),
+    ],
     selectResult: (state) => [
       state.shoots[BOOKED_SHOOT.id],
       ...selectShootWardrobeItems(state, BOOKED_SHOOT.id),
@@ -256,10 +246,10 @@ export const CONFLICT_CASES = [
       ...[WARDROBE_ITEM, FOLLOW_UP, ATTACHMENT].map(({ id }) => ({ id })),
     ],
   },
-  {
-    name: 'a shoot edited, then deleted',
-    edits: DELETION_AND_EDIT.toReversed(),
-    selectResult: (state) => [Object.keys(state.shoots), Object.keys(state.attachments)],
-    expected: [[WRAPPED_SHOOT.id], [ATTACHMENT.id]],
-  },
 ];
+
+/** In each case the first of `edits` is the older. */
+export const CONFLICT_CASES = COMMUTATIVE_CASES.flatMap((conflict) => [
+  conflict,
+  { ...conflict, name: `${conflict.name}, reversed`, edits: conflict.edits.toReversed() },
+]);
