@@ -141,7 +141,9 @@ test.describe('Home', () => {
     await page.goto('/');
     await expect(getButton(page, /^2 checks overdue/)).toBeVisible();
 
-    const row = await getButton(page, /^(Next check|Check expected)/).boundingBox();
+    const row = await getButton(page, /^(Next check|\d+ checks? delayed)/)
+      .first()
+      .boundingBox();
     const addButton = await getButton(page, 'Add shoot').boundingBox();
 
     expect(row.y + row.height).toBeLessThanOrEqual(addButton.y - PHONE_INSETS_HEIGHT);

@@ -35,6 +35,7 @@ function buildBookedWeekScreen({ name, getPath, buttonName, text }) {
 }
 
 export const bookedWeekScreens = [
+  { name: 'home', getPath: () => '/', text: '1 check delayed' },
   { name: 'payments', getPath: () => '/payments', text: 'Should have arrived' },
   { name: 'check', getPath: ({ monday }) => `/paycheck/${monday.id}`, text: /3 more days booked/ },
   { name: 'delayed-check', getPath: ({ delayed }) => `/paycheck/${delayed.id}`, text: 'Delayed' },

@@ -6,7 +6,7 @@ export const homeScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/');
-      await expect(getButton(page, /^(Set a goal for|Next check|Check expected)/)).toBeVisible();
+      await expect(getButton(page, /^(Set a goal for|Next check)/)).toBeVisible();
     },
   },
   {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { openPayments } from '../../common/payments/openPayments';
-import { Caption } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
 import { EmptyState } from '../../components/EmptyState';
@@ -64,13 +64,13 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
       </Card>
     );
   }
-  const amount = formatWholeDollars(forecast.totalCents);
   return (
     <Card style={styles.card}>
       <View accessible>
         <Caption>{t('forecast.total', { weekCount: forecast.weeks.length })}</Caption>
         <KeyAmount color="onSurface">
-          {forecast.isEstimate ? t('payments.about', { amount }) : amount}
+          {forecast.isEstimate && <AppText variant="sectionTitle">{t('forecast.about')} </AppText>}
+          {formatWholeDollars(forecast.totalCents)}
         </KeyAmount>
       </View>
       <BarChart

@@ -13,13 +13,14 @@ import { i18n } from '../../i18n';
 
 /**
  * Counts and totals ExpectedChecks or short ReceivedChecks. A single one opens directly.
- * @param {{ status: 'overdue' | 'short' | 'expected' }} props
+ * @param {{ status: 'overdue' | 'short' | 'delayed' | 'expected' }} props
  */
 export function CheckTotalRow({ status, checks }) {
   const { t } = useTranslation();
   const amountCents = sumBy(checks, (check) =>
     status === 'short' ? check.shortfallCents : check.grossCents,
   );
+  const filter = status === 'delayed' ? 'expected' : status;
 
   return (
     <SummaryRow
@@ -29,7 +30,7 @@ export function CheckTotalRow({ status, checks }) {
       amountCents={amountCents}
       isEstimate={checks.some((check) => check.isEstimate)}
       onPress={() =>
-        checks.length === 1 ? router.navigate(getCheckHref(checks[0])) : openPayments(status)
+        checks.length === 1 ? router.navigate(getCheckHref(checks[0])) : openPayments(filter)
       }
     />
   );
@@ -38,9 +39,6 @@ export function CheckTotalRow({ status, checks }) {
 function describeNextCheck({ expectedDate }, today) {
   const dayCount = countDaysBetween(today, expectedDate);
   const date = formatShortDate(expectedDate).replace(' ', '\u00a0');
-  if (dayCount < 0) {
-    return i18n.t('home.nextCheck.passed', { date });
-  }
   if (dayCount <= 1) {
     return i18n.t(dayCount === 0 ? 'home.nextCheck.today' : 'home.nextCheck.tomorrow');
   }
@@ -53,7 +51,7 @@ export function NextCheckRow({ check }) {
 
   return (
     <SummaryRow
-      {...STATUS_STYLES[check.isDelayed ? 'delayed' : 'expected']}
+      {...STATUS_STYLES.expected}
       title={describeNextCheck(check, today)}
       subtitle={check.production.title}
       amountCents={check.grossCents}

@@ -18,7 +18,7 @@ import {
 } from '../../store/selectors';
 
 /**
- * Lists overdue, short and expected checks, review items, the due hold and `children`. The
+ * Lists overdue, short, delayed and expected checks, review items, the due hold and `children`. The
  * checks come first so that the next one is visible under a running pay clock.
  */
 export function SummaryCard({ children }) {
@@ -31,12 +31,16 @@ export function SummaryCard({ children }) {
   const reviewItems = reviewContext ? listCurrentReviewItems(reviewContext) : [];
 
   const overdueChecks = checks.filter(({ status }) => status === 'overdue');
-  const [nextCheck, ...laterChecks] = checks.filter(({ status }) => status === 'expected');
+  const delayedChecks = checks.filter(({ isDelayed }) => isDelayed);
+  const [nextCheck, ...laterChecks] = checks.filter(
+    ({ status, isDelayed }) => status === 'expected' && !isDelayed,
+  );
 
   return (
     <RowGroup role="group" aria-label={t('home.summary.label')}>
       {overdueChecks.length > 0 && <CheckTotalRow status="overdue" checks={overdueChecks} />}
       {shortChecks.length > 0 && <CheckTotalRow status="short" checks={shortChecks} />}
+      {delayedChecks.length > 0 && <CheckTotalRow status="delayed" checks={delayedChecks} />}
       {nextCheck && <NextCheckRow check={nextCheck} />}
       {laterChecks.length > 0 && <CheckTotalRow status="expected" checks={laterChecks} />}
       {checks.length === 0 && shortChecks.length === 0 && !hold && (

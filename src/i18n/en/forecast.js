@@ -1,6 +1,7 @@
 export const forecast = {
   title: 'Forecast & goals',
   total: 'Expected in the next {{weekCount}} weeks',
+  about: 'About',
   chart: 'Expected payments by week',
   bar: 'Week of {{date}}: {{worked}} worked, {{booked}} booked',
   worked: 'Worked',

@@ -19,6 +19,8 @@ export const home = {
     overdue_other: '{{count}} checks overdue',
     short_one: '{{count}} check short',
     short_other: '{{count}} checks short',
+    delayed_one: '{{count}} check delayed',
+    delayed_other: '{{count}} checks delayed',
     expected: '{{count}} more on the way',
     otherTitles: '{{title}} +{{count}}',
     nearHold: 'Still on hold',
@@ -34,7 +36,6 @@ export const home = {
     loss_other: 'One may take off {{amount}}',
   },
   nextCheck: {
-    passed: 'Check expected {{date}}',
     today: 'Next check today',
     tomorrow: 'Next check tomorrow',
     later: 'Next check {{date}}',

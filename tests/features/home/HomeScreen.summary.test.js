@@ -43,7 +43,7 @@ describe('HomeScreen summary', () => {
   });
 
   test.each([
-    { expectedDate: '2027-01-18', expectedTitle: /^Check expected Jan 18/ },
+    { expectedDate: '2027-01-18', expectedTitle: /^1 check delayed/ },
     { expectedDate: '2027-01-19', expectedTitle: /^Next check today/ },
     { expectedDate: '2027-01-20', expectedTitle: /^Next check tomorrow/ },
     { expectedDate: '2027-01-21', expectedTitle: /^Next check Thu$/ },
@@ -58,6 +58,14 @@ describe('HomeScreen summary', () => {
     await renderHome([{ paycheck: {} }, { paycheck: {} }, { paycheck: {} }]);
 
     expect(queryButton(/^2 more on the way/)).toHaveTextContent(/\$3,500\.00/);
+  });
+
+  test('does not count delayed checks as on the way', async () => {
+    const delayedDay = { paycheck: { expectedDate: '2027-01-18' } };
+    await renderHome([delayedDay, delayedDay, { paycheck: {} }]);
+
+    expect(queryButton(/^2 checks delayed/)).toHaveTextContent(/\$3,500\.00/);
+    expect(queryButton(/on the way/)).toBeNull();
   });
 
   test('marks the check of a day without times as estimated', async () => {
