@@ -1,8 +1,10 @@
 import { ImportError } from '../../domain/import/ImportError';
 import {
+  MAX_COLUMN_COUNT,
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
   MAX_UNPACKED_MEGABYTES,
+  MAX_WORKBOOK_CELL_COUNT,
 } from '../../domain/import/importLimits';
 import { i18n } from '../../i18n';
 
@@ -20,6 +22,8 @@ export function describeFileError(error) {
     maxFileMegabytes: MAX_FILE_MEGABYTES,
     maxUnpackedMegabytes: MAX_UNPACKED_MEGABYTES,
     maxRowCount: MAX_ROW_COUNT,
+    maxColumnCount: MAX_COLUMN_COUNT,
+    maxCellCount: MAX_WORKBOOK_CELL_COUNT,
   });
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getImportAccount } from './getImportAccount';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { createThrottledYield, yieldToEventLoop } from './yieldToEventLoop';
 import { useServices } from '../../context/ServicesContext';
 import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
 import { ImportError } from '../../domain/import/ImportError';
@@ -76,7 +76,7 @@ export function useImportPreview() {
       const { name: fileName, sizeBytes, uri } = pickedFile;
       await updatePreview({ ...EMPTY_PREVIEW, fileName, sizeBytes, progress: 0 });
       assertFileSize(sizeBytes);
-      const file = await readImportFile(await fileSystem.readBytes(uri), yieldToEventLoop);
+      const file = await readImportFile(await fileSystem.readBytes(uri), createThrottledYield());
       await planFile(file, getDefaultImportConfig(file.tables, getAccount()), updatePreview);
     });
   }

@@ -134,10 +134,18 @@ export const importer = {
   fileErrors: {
     unreadable:
       'It couldn’t be opened. If it’s in a cloud drive, download it to this device first.',
-    file_too_large: 'It’s larger than {{maxFileMegabytes}} MB. Split it into smaller files.',
+    file_too_large:
+      'A spreadsheet can have up to {{maxFileMegabytes}} MB, and a Callwrap export {{maxUnpackedMegabytes}} MB. Split it into smaller files.',
     unpacked_too_large:
       'It unpacks to more than {{maxUnpackedMegabytes}} MB. Save just the sheet you need as CSV.',
-    too_many_rows: 'It has more than {{maxRowCount, number}} rows. Split it into smaller files.',
+    too_many_rows:
+      'It has more than {{maxRowCount, number}} rows or days in all. Split it into smaller files.',
+    too_many_workbook_cells:
+      'Its sheets have more than {{maxCellCount, number}} filled cells. Save just the sheet you need as CSV.',
+    too_many_columns:
+      'Row {{rowNumber}} has something past column {{maxColumnCount}}. Delete it and try again.',
+    cell_too_far:
+      'Cell {{address}} is past the first {{maxColumnCount}} columns. Delete it and try again.',
     unsupported_file:
       'Callwrap reads CSV, TSV and Excel (.xlsx) files without a password, and its own exports. Open it in your spreadsheet app and save it as one of those.',
     not_utf8:

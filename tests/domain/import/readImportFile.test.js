@@ -98,7 +98,8 @@ describe('readImportFile', () => {
     { code: 'too_many_rows', buildFile: () => `${HEADER}\n${'5/4/26,A,1\n'.repeat(20_001)}` },
     {
       code: 'too_many_rows',
-      buildFile: () => buildWorkbook({ Jobs: [HEADER, ...Array(21_000).fill([]), [1]] }),
+      buildFile: () =>
+        buildWorkbook({ 2025: Array(10_001).fill([1]), 2026: Array(10_000).fill([1]) }),
     },
     { code: 'not_utf8', buildFile: () => Buffer.from(JOBS_CSV, 'latin1') },
     { code: 'not_utf8', buildFile: () => Buffer.from(String(HEADER), 'utf16le') },

@@ -1,49 +1,52 @@
 import { findHeader, getHeaderKey, matchColumns } from './columns';
 import { removeInvisibleCharacters } from '../../text';
-import { ImportError } from '../ImportError';
-import { MAX_ROW_COUNT } from '../importLimits';
 
 /**
- * @typedef {object} Table One sheet.
+ * @typedef {object} Row
+ * @property {number} rowNumber
+ * @property {string[]} cells
+ * @property {Object<number, { index: number, count: number }>} [mergedCells] By column index: the
+ *   row's position among the rows that share a merged cell.
+ *
+ * @typedef {object} Sheet
  * @property {string} name
+ * @property {Row[]} rows Those with content.
+ * @property {boolean} [isHidden]
+ * @property {boolean} [isGrid] True in a workbook, where a comma cannot shift a row's cells.
+ *
+ * @typedef {object} Table
+ * @property {string} name
+ * @property {boolean} [isHidden]
  * @property {string} title The name, and any text above the header.
  * @property {'jobs' | 'residuals' | 'earnings'} format
  * @property {string[]} headers Empty strings where the sheet has none.
- * @property {{ rowNumber: number, cells: string[] }[]} rows Those with content, below the header.
+ * @property {Row[]} rows Those below the header.
  * @property {Object<string, ?number>} columns The column index of each field of the format.
  */
 
-function hasContent(cells) {
-  return cells.some((cell) => cell.trim() !== '');
-}
-
 function cleanCell(cell) {
-  return removeInvisibleCharacters(cell).normalize('NFC').trim();
+  return cell && removeInvisibleCharacters(cell).normalize('NFC').trim();
 }
 
 function isRepeatedHeader(cells, headerKeys) {
   return headerKeys.every((key, index) => key === getHeaderKey(cells[index] ?? ''));
 }
 
-/** Returns the Table of a sheet's `rows` of text cells. */
-export function buildTable({ name, rows: sheetRows }) {
-  const { rowIndex: headerIndex } = findHeader(sheetRows);
-  const rows = [];
-  sheetRows.forEach((cells, index) => {
-    if (index > headerIndex && hasContent(cells)) {
-      rows.push({ rowNumber: index + 1, cells });
-    }
-  });
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new ImportError('too_many_rows');
-  }
-
-  const columnCount = Math.max(0, ...rows.map(({ cells }) => cells.length));
-  const headers = sheetRows[headerIndex]?.map(cleanCell) ?? Array(columnCount).fill('');
+/** Returns the Table of a Sheet. */
+export function buildTable({ name, isHidden, isGrid, rows: sheetRows }) {
+  const cellRows = sheetRows.map(({ cells }) => cells.map(cleanCell));
+  const { rowIndex: headerIndex } = findHeader(cellRows);
+  const headerCells = cellRows[headerIndex] ?? [];
+  const columnCount =
+    isGrid || headerIndex < 0
+      ? cellRows.reduce((count, cells) => Math.max(count, cells.length), 0)
+      : headerCells.length;
+  const headers = Array.from({ length: columnCount }, (_cell, index) => headerCells[index] ?? '');
   const headerKeys = headers.map(getHeaderKey);
-  const dataRows = rows
-    .filter(({ cells }) => headerIndex < 0 || !isRepeatedHeader(cells, headerKeys))
-    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }));
-  const title = [name, ...sheetRows.slice(0, Math.max(0, headerIndex)).flat()].join(' ');
-  return { name, title, headers, rows: dataRows, ...matchColumns(headers, dataRows) };
+  const rows = sheetRows
+    .map((row, index) => ({ ...row, cells: cellRows[index] }))
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => headerIndex < 0 || !isRepeatedHeader(cells, headerKeys));
+  const title = [name, ...cellRows.slice(0, Math.max(0, headerIndex)).flat()].join(' ');
+  return { name, isHidden, title, headers, rows, ...matchColumns(headers, rows) };
 }

@@ -4,9 +4,12 @@ import { findHeader } from './columns';
 import { sumBy } from '../../collections';
 import { unescapeCsvText } from '../../export/csv';
 import { ImportError } from '../ImportError';
-import { MAX_HEADER_ROW_NUMBER } from '../importLimits';
+import { MAX_COLUMN_COUNT, MAX_HEADER_ROW_NUMBER, MAX_ROW_COUNT } from '../importLimits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const EMPTY_ROW_CHARACTERS = `${DELIMITERS.join('')} \n`;
+
+const hasContent = (cells) => cells.join('').trim() !== '';
 
 /** Replaces Papa's delimiter detection, which fails when a title row precedes the header. */
 function findDelimiter(text) {
@@ -21,23 +24,45 @@ function findDelimiter(text) {
   return candidates[0].delimiter;
 }
 
-/** Returns the rows of CSV or TSV text, empty ones included, so that an index gives a row number. */
+/** Removes the empty rows at the end, of which a spreadsheet app can save a million. */
+function trimEmptyRows(text) {
+  let index = text.length - 1;
+  while (index >= 0 && EMPTY_ROW_CHARACTERS.includes(text[index])) {
+    index -= 1;
+  }
+  const endIndex = text.indexOf('\n', index);
+  return endIndex < 0 ? text : text.slice(0, endIndex);
+}
+
+/** Returns the Sheet rows of CSV or TSV text. */
 export function readCsv(fileText) {
-  const text = fileText.replace(/\r+\n|\r/g, '\n');
+  const text = trimEmptyRows(fileText.replace(/\r+\n|\r/g, '\n'));
   const delimiter = findDelimiter(text);
   // Matches spaces before an opening quote, which would make Papa read the quote as cell text.
   const paddedQuotePattern = new RegExp(
     `([${delimiter}]) +"(?![${delimiter}\n]|$|"[^${delimiter}\n])`,
     'g',
   );
-  const { data, errors } = Papa.parse(text.replace(paddedQuotePattern, '$1"'), {
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(text.replace(paddedQuotePattern, '$1"'), {
     delimiter,
-    transform: unescapeCsvText,
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      // After an unmatched quote, the following rows would be parsed as one cell.
+      if (errors.some(({ type }) => type === 'Quotes')) {
+        throw new ImportError('unmatched_quote', { rowNumber });
+      }
+      if (hasContent(cells.slice(MAX_COLUMN_COUNT))) {
+        throw new ImportError('too_many_columns', { rowNumber });
+      }
+      if (hasContent(cells)) {
+        rows.push({ rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) });
+      }
+      if (rows.length > MAX_ROW_COUNT) {
+        throw new ImportError('too_many_rows');
+      }
+    },
   });
-  // After an unmatched quote, the following rows would be parsed as one cell.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError) {
-    throw new ImportError('unmatched_quote', { rowNumber: quoteError.row + 1 });
-  }
-  return data;
+  return rows.map((row) => ({ ...row, cells: row.cells.map(unescapeCsvText) }));
 }

@@ -24,7 +24,7 @@ function readRowResult(row, readRow, options) {
   }
   try {
     // An unquoted comma moves every later cell into the wrong column.
-    if (row.cells.slice(row.headers.length).some(Boolean)) {
+    if (row.cells.length > row.headers.length) {
       throw new ImportError('too_many_cells');
     }
     return { draft: readRow(row, options), warnings: row.warnings };
