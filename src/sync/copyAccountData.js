@@ -2,12 +2,17 @@ import isEqual from 'lodash.isequal';
 
 import { findLocalCopy, getUserDirectory } from './filePaths';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../domain/recordDefaults';
-import { buildChanges, getNextUpdatedAt } from '../store/recordEdits';
-import { selectLocalFiles, selectProfile } from '../store/selectors';
+import { INITIAL_KEY, setFieldTimes } from '../store/fieldTimes';
+import { copyValues, getEnteredValues, listKeys } from '../store/fieldValues';
+import { buildChanges, getEntryTimes, getNextUpdatedAt } from '../store/recordEdits';
+import { selectLocalFiles } from '../store/selectors';
 import { getEditHistory, LOCAL_FILES, PENDING_FILE } from '../store/state';
 
-const PROFILE_DEFAULTS = { ...RECORD_DEFAULTS.profiles, taxRatePct: DEFAULT_TAX_RATE_PCT };
-const SETTING_FIELDS = Object.keys(PROFILE_DEFAULTS).filter((name) => name !== 'changedAtByField');
+// The new account can hold its own record of these, whose untouched defaults must not win a merge.
+const DEFAULTS_BY_COLLECTION = {
+  profiles: { ...RECORD_DEFAULTS.profiles, taxRatePct: DEFAULT_TAX_RATE_PCT },
+  productions: RECORD_DEFAULTS.productions,
+};
 
 /** Copies the files that `target` lacks, and resolves with the device values that queue them. */
 async function copyFiles({ source, target, fileSystem }) {
@@ -34,65 +39,72 @@ function listMissingDeviceValues(sourceState, targetState) {
     .filter(({ name, id }) => targetState.deviceValues[name]?.[id] === undefined);
 }
 
-/**
- * Queues the records of `source` as a restore does. If the server holds another version of one, the
- * push conflicts and the sync merges the two, so a copy may replace only a synced entry.
- */
-function buildRecordEntries(source, target) {
-  return source.listEntries().flatMap((entry) => {
-    const { collection, record } = entry;
-    const targetEntry = target.getEntry(collection, record.id);
-    if (collection === 'profiles' || isEqual(record, targetEntry?.record)) {
-      return [];
-    }
-    if (targetEntry && targetEntry.syncStatus !== 'synced') {
-      throw new Error(`The record with id=${record.id} in collection=${collection} is unsynced`);
-    }
-    return { ...entry, syncStatus: 'pending' };
-  });
-}
+/** Returns `[key, instant]` for each value that was entered later in `entry` than in `targetEntry`. */
+function listLaterTimes(entry, targetEntry) {
+  const { collection } = entry;
+  const [times, targetTimes] = [entry, targetEntry].map(getEntryTimes);
+  const [values, targetValues, defaults] = [
+    entry.record,
+    targetEntry.record,
+    DEFAULTS_BY_COLLECTION[collection],
+  ].map((record) => getEnteredValues(collection, record));
 
-function joinLists(laterItems, earlierItems) {
-  const getItemKey = (item) => item.id ?? item.roleType;
-  const laterKeys = laterItems.map(getItemKey);
-  return [...laterItems, ...earlierItems.filter((item) => !laterKeys.includes(getItemKey(item)))];
-}
-
-/**
- * Returns `targetProfile` with each setting that was entered later in `sourceProfile`, and with the
- * list items of both. The sync cannot merge these two: their ids differ.
- */
-function mergeProfiles(sourceProfile, targetProfile) {
-  const profile = { ...targetProfile, changedAtByField: { ...targetProfile.changedAtByField } };
-  for (const field of SETTING_FIELDS) {
-    // A setting from before format 3 has no time of its own.
-    const isDefault = isEqual(sourceProfile[field], PROFILE_DEFAULTS[field]);
-    const fallbackTime = isDefault ? '' : sourceProfile.updatedAt;
-    const sourceTime = sourceProfile.changedAtByField[field] ?? fallbackTime;
-    const isSourceLater = sourceTime > (targetProfile.changedAtByField[field] ?? '');
-    const [laterValue, earlierValue] = isSourceLater
-      ? [sourceProfile[field], targetProfile[field]]
-      : [targetProfile[field], sourceProfile[field]];
-    profile[field] = Array.isArray(laterValue) ? joinLists(laterValue, earlierValue) : laterValue;
-    if (isSourceLater) {
-      profile.changedAtByField[field] = sourceTime;
+  function isLater(key) {
+    const isEntered = key in times || !isEqual(values[key], defaults[key]);
+    if (key in targetTimes) {
+      return isEntered && (times[key] ?? times[INITIAL_KEY]) > targetTimes[key];
     }
+    // A profile's value without a time was set by the server, not by the actor.
+    const isTargetUnset = collection === 'profiles' || isEqual(targetValues[key], defaults[key]);
+    return (
+      isEntered && (isTargetUnset || key in times || times[INITIAL_KEY] > targetTimes[INITIAL_KEY])
+    );
   }
-  return profile;
+
+  return listKeys(values, targetValues)
+    .filter((key) => !isEqual(values[key], targetValues[key]) && isLater(key))
+    .map((key) => [key, times[key] ?? times[INITIAL_KEY]]);
 }
 
-function buildProfileEntries(source, target, now) {
-  const sourceProfile = selectProfile(source.getState());
-  const entry = target.getEntry('profiles', target.getState().userId);
-  const profile = sourceProfile ? mergeProfiles(sourceProfile, entry.record) : entry.record;
-  if (isEqual(profile, entry.record)) {
-    return [];
+/** Returns `targetEntry` with an edit that sets the later values of `entry`, or null without any. */
+function mergeEnteredValues(entry, targetEntry, now) {
+  const { collection, record: targetRecord } = targetEntry;
+  const laterTimes = listLaterTimes(entry, targetEntry);
+  if (laterTimes.length === 0) {
+    return null;
   }
-  const { baseUpdatedAt, edits } = getEditHistory(entry);
-  const updatedAt = getNextUpdatedAt(entry.record, now);
-  const edit = { editedAt: updatedAt, changes: buildChanges('profiles', entry.record, profile) };
-  const record = { ...profile, updatedAt };
-  return [{ ...entry, record, syncStatus: 'pending', baseUpdatedAt, edits: [...edits, edit] }];
+  const keys = new Set(laterTimes.map(([key]) => key));
+  const record = {
+    ...copyValues(collection, { target: targetRecord, source: entry.record, keys }),
+    updatedAt: getNextUpdatedAt(targetRecord, now),
+    changedAtByField: setFieldTimes(getEntryTimes(targetEntry), laterTimes),
+  };
+  const { baseUpdatedAt, edits } = getEditHistory(targetEntry);
+  const edit = {
+    editedAt: record.updatedAt,
+    changes: buildChanges(collection, targetRecord, record),
+  };
+  return { collection, record, syncStatus: 'pending', baseUpdatedAt, edits: [...edits, edit] };
+}
+
+/**
+ * Returns the entry that queues `entry` in the store `target`, or null. If the server holds another
+ * version, the push conflicts and the sync merges the two, so only a synced entry may be replaced.
+ */
+function buildTargetEntry(entry, target, now) {
+  const { collection, record } = entry;
+  const id = collection === 'profiles' ? target.getState().userId : record.id;
+  const targetEntry = target.getEntry(collection, id);
+  if (targetEntry && collection in DEFAULTS_BY_COLLECTION) {
+    return mergeEnteredValues(entry, targetEntry, now);
+  }
+  if (isEqual(record, targetEntry?.record)) {
+    return null;
+  }
+  if (targetEntry && targetEntry.syncStatus !== 'synced') {
+    throw new Error(`The record with id=${id} in collection=${collection} is unsynced`);
+  }
+  return { ...entry, syncStatus: 'pending' };
 }
 
 /**
@@ -103,6 +115,6 @@ export async function copyAccountData({ source, target, fileSystem, now }) {
   const fileValues = await copyFiles({ source, target, fileSystem });
   await target.commit((targetState) => ({
     deviceValues: [...fileValues, ...listMissingDeviceValues(source.getState(), targetState)],
-    entries: [...buildRecordEntries(source, target), ...buildProfileEntries(source, target, now)],
+    entries: source.listEntries().flatMap((entry) => buildTargetEntry(entry, target, now) ?? []),
   }));
 }
