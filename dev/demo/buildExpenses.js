@@ -4,6 +4,7 @@ import { PROFILE_FIELDS } from './profile';
 import { SHOOT_IDS } from './schedule';
 import { multiplyCents, PERCENT } from '../../src/domain/arithmetic';
 import { addDays } from '../../src/domain/dates';
+import { deriveCommissionId } from '../../src/domain/earnings/commissions';
 
 const COMMISSIONED_LINE_KINDS = ['base', 'overtime'];
 
@@ -45,13 +46,14 @@ export const EXPENSE_IDS = Object.fromEntries(
 function buildCommission(job) {
   const { agentCommissionPct } = PROFILE_FIELDS;
   const wagesCents = sumPayLines(job.days, COMMISSIONED_LINE_KINDS);
+  const paymentId = createDemoId('payment', job.key);
   return {
-    id: createDemoId('commission', job.key),
+    id: deriveCommissionId(paymentId, 'agent'),
     date: getCheckDate(job),
     category: 'commissions',
     amountCents: multiplyCents(wagesCents, [agentCommissionPct], PERCENT),
     note: `Agent, ${agentCommissionPct}%`,
-    paymentId: createDemoId('payment', job.key),
+    paymentId,
   };
 }
 

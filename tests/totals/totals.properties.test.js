@@ -14,6 +14,7 @@ import {
 } from '../../src/store/selectors';
 import { DEFAULT_CLOCK } from '../support/buildState';
 
+const DUPLICATE_DAY_RULE_IDS = ['duplicate_day', 'worked_day_off'];
 const OPTIONS = {
   seed: Number(process.env.TOTALS_SEED ?? 1),
   numRuns: Number(process.env.TOTALS_RUN_COUNT ?? 15),
@@ -80,7 +81,9 @@ describe.each([1, 2])('after each step on %i device(s)', (deviceCount) => {
       );
       const isReviewed = (days) =>
         listReviewItems(state).some(
-          (item) => item.ruleId === 'duplicate_day' && item.days.some((day) => days.includes(day)),
+          (item) =>
+            DUPLICATE_DAY_RULE_IDS.includes(item.ruleId) &&
+            item.days.some((day) => days.includes(day)),
         );
 
       expect(

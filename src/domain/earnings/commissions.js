@@ -12,7 +12,7 @@ export const COMMISSION_FIELDS = { agent: 'agentCommissionPct', manager: 'manage
 
 const WAGE_LINE_KINDS = ['base', 'overtime', 'night_premium', 'fitting'];
 
-function deriveCommissionId(paymentId, representative) {
+export function deriveCommissionId(paymentId, representative) {
   return deriveId('commission', paymentId, representative);
 }
 
