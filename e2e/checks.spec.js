@@ -146,7 +146,7 @@ test('a stub photo added in the form belongs to the saved check', async ({ page,
   await expect(getButton(page, /Pay stub, /)).toBeVisible();
 });
 
-test('a check recorded on two devices is flagged until one copy is deleted', async ({
+test('a check recorded on two devices is questioned until one copy is deleted', async ({
   page,
   account,
   openDevice,
@@ -162,7 +162,8 @@ test('a check recorded on two devices is flagged until one copy is deleted', asy
   }
 
   await Promise.all(pages.map(goOnline));
-  await pressButton(page, 'Delete this one');
+  await pressButton(page, 'Compare');
+  await pressButton(page, 'Delete this one, the first check');
   await pressButton(page, 'Delete');
 
   await expect.poll(() => account.fetchRecords('payments')).toHaveLength(1);
