@@ -1,12 +1,32 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryRow } from './SummaryRow';
 import { DESTINATIONS } from '../../common/navigation/destinations';
 import { describeReviewItem } from '../../common/review/describeReviewItem';
 import { formatShortMoney } from '../../domain/money';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
+import { listCurrentReviewItems, selectReviewContext } from '../../store/selectors';
+
+/**
+ * Returns the ReviewItems, derived after the render that changed them. While another screen has
+ * the focus it keeps its last result, so that an edit there does not run every rule.
+ */
+export function useDeferredReviewItems() {
+  const isFocused = useIsFocused();
+  const context = useClockSelector((state, clock) =>
+    isFocused ? selectReviewContext(state, clock) : null,
+  );
+  const [focusedContext, setFocusedContext] = useState(context);
+  if (context !== null && context !== focusedContext) {
+    setFocusedContext(context);
+  }
+  const deferredContext = useDeferredValue(focusedContext, null);
+  return deferredContext ? listCurrentReviewItems(deferredContext) : [];
+}
 
 /** Names the largest amount that a fix adds, else the largest that one removes, else a question. */
 function describeItems(items, today) {

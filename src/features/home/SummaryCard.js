@@ -1,21 +1,14 @@
 import { router } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckTotalRow, NextCheckRow } from './CheckRows';
-import { ReviewRow } from './ReviewRow';
+import { ReviewRow, useDeferredReviewItems } from './ReviewRow';
 import { SummaryRow } from './SummaryRow';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useClockSelector } from '../../hooks/useClockSelector';
-import {
-  listCurrentReviewItems,
-  selectDueHold,
-  selectExpectedChecks,
-  selectReviewContext,
-  selectShortChecks,
-} from '../../store/selectors';
+import { selectDueHold, selectExpectedChecks, selectShortChecks } from '../../store/selectors';
 
 /**
  * Lists overdue, short, delayed and expected checks, review items, the due hold and `children`. The
@@ -26,9 +19,7 @@ export function SummaryCard({ children }) {
   const checks = useClockSelector(selectExpectedChecks);
   const shortChecks = useClockSelector(selectShortChecks);
   const hold = useClockSelector(selectDueHold);
-  // Deferred, so that the rules run after Home's first render and after an edit is on screen.
-  const reviewContext = useDeferredValue(useClockSelector(selectReviewContext), null);
-  const reviewItems = reviewContext ? listCurrentReviewItems(reviewContext) : [];
+  const reviewItems = useDeferredReviewItems();
 
   const overdueChecks = checks.filter(({ status }) => status === 'overdue');
   const delayedChecks = checks.filter(({ isDelayed }) => isDelayed);

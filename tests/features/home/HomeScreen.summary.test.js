@@ -93,8 +93,12 @@ describe('HomeScreen summary', () => {
     expect(queryButton(/^1 thing needs a look/)).toHaveTextContent(/What were your times\?/);
   });
 
-  test('has no review row without review items', async () => {
-    await renderHome([{ shoot: { date: '2027-01-25' } }]);
+  test('has no review row on returning from the last answer', async () => {
+    await renderHome([{ shoot: { date: '2027-01-12' } }]);
+    await pressButton(/^1 thing needs a look/);
+    await pressButton('Leave it');
+
+    await pressButton('Back');
 
     expect(queryButton(/a look/)).not.toBeOnTheScreen();
   });
