@@ -72,7 +72,7 @@ export function releaseHold(transaction, shootIds) {
 }
 
 /**
- * Marks only the shoot, so that a newer edit on another device restores it with its children.
+ * Marks only the shoot, so that an edit on another device restores it with its children.
  * @param {boolean} [options.deletesPayments] Also deletes the payments that have no other day.
  */
 export function deleteShoot(transaction, id, { deletesPayments = false } = {}) {
