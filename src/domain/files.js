@@ -37,7 +37,15 @@ const MAX_EXPORT_STEM_LENGTH = 80;
 const DEFAULT_EXPORT_STEM = 'Callwrap';
 
 /** In display order. */
-export const ATTACHMENT_KINDS = ['call_sheet', 'receipt', 'pay_stub', 'photo', 'pdf', 'other'];
+export const ATTACHMENT_KINDS = [
+  'call_sheet',
+  'voucher',
+  'receipt',
+  'pay_stub',
+  'photo',
+  'pdf',
+  'other',
+];
 
 /** Returns the type of a file that starts with the bytes of `header`, or null if unsupported. */
 export function detectMimeType(header) {
@@ -68,7 +76,7 @@ export function listLinkFields(kind) {
   if (kind === 'pay_stub') {
     return ['paymentId'];
   }
-  return kind === 'call_sheet' ? ['shootId'] : ['expenseId', 'shootId'];
+  return kind === 'call_sheet' || kind === 'voucher' ? ['shootId'] : ['expenseId', 'shootId'];
 }
 
 /**

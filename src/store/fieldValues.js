@@ -7,7 +7,14 @@ const METADATA_FIELDS = ['id', 'updatedAt', 'deletedAt', 'changedAtByField'];
 const FIELD_GROUPS = {
   shoots: [
     ['callTime', 'isCallSecondOccurrence'],
-    ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence', 'isWrapPlanned'],
+    [
+      'wrapTime',
+      'wrapsNextDay',
+      'isWrapSecondOccurrence',
+      'isWrapPlanned',
+      'isMealUnanswered',
+      'timesBeforeWrap',
+    ],
     ['rateCents', 'rateUnit', 'guaranteedHours'],
     ['lat', 'lng', 'inZone', 'milesOutside'],
     ['contractType', 'roleType', 'ruleOverrides', 'payRules'],

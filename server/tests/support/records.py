@@ -58,6 +58,9 @@ FIELDS_BY_COLLECTION = {
         "isWrapSecondOccurrence": False,
         "wrapsNextDay": False,
         "isWrapPlanned": True,
+        "isMealUnanswered": False,
+        "timesBeforeWrap": None,
+        "stillOnSetAt": None,
         "checkInAt": INSTANT,
         "mealBreaks": [
             {

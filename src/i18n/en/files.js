@@ -2,6 +2,7 @@ export const files = {
   title: 'Files',
   kinds: {
     call_sheet: 'Call sheet',
+    voucher: 'Voucher',
     receipt: 'Receipt',
     pay_stub: 'Pay stub',
     photo: 'Photo',
@@ -14,6 +15,7 @@ export const files = {
     filters: {
       all: 'All',
       call_sheet: 'Call sheets',
+      voucher: 'Vouchers',
       receipt: 'Receipts',
       pay_stub: 'Pay stubs',
       photo: 'Photos',

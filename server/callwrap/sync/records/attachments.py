@@ -12,6 +12,7 @@ from callwrap.sync.records.base import Record, RecordRow
 class AttachmentKind(StrEnum):
     RECEIPT = auto()
     CALL_SHEET = auto()
+    VOUCHER = auto()
     PAY_STUB = auto()
     PDF = auto()
     PHOTO = auto()

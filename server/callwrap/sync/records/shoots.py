@@ -112,6 +112,15 @@ class MealBreak(ApiModel):
     is_grace: bool
 
 
+class TimesBeforeWrap(ApiModel):
+    """The planned wrap, and the planned and open meals, that a tap on Wrap replaced."""
+
+    wrap_time: ClockTime | None
+    is_wrap_second_occurrence: bool
+    wraps_next_day: bool
+    meal_breaks: FailFastList[MealBreak] = Field(max_length=MAX_MEAL_BREAKS)
+
+
 @with_config(ApiModel.model_config)
 class RuleOverrides(TypedDict, total=False):
     """The actor's own values for pay rules. An absent key keeps the contract's value."""
@@ -148,6 +157,9 @@ class Shoot(Record):
     is_wrap_second_occurrence: bool
     wraps_next_day: bool
     is_wrap_planned: bool
+    is_meal_unanswered: bool
+    times_before_wrap: TimesBeforeWrap | None
+    still_on_set_at: Instant | None
     check_in_at: Instant | None
     meal_breaks: FailFastList[MealBreak] = Field(max_length=MAX_MEAL_BREAKS)
     travel_minutes: DayMinutes
@@ -189,6 +201,9 @@ class ShootRow(RecordRow, table=True):
     is_wrap_second_occurrence: bool
     wraps_next_day: bool
     is_wrap_planned: bool
+    is_meal_unanswered: bool
+    times_before_wrap: JsonObject | None = create_json_field()
+    still_on_set_at: dt.datetime | None
     check_in_at: dt.datetime | None
     meal_breaks: list[JsonObject] = create_json_field()
     travel_minutes: int
