@@ -34,6 +34,7 @@ def create_profile(db: Session, user_id: UUID) -> None:
         is_evening_reminder_enabled=True,
         agent_commission_pct=0,
         manager_commission_pct=0,
+        invoice_details="",
         health_plan_threshold_cents=None,
         health_plan_first_quarter=None,
     )

@@ -35,6 +35,7 @@ FIELDS_BY_COLLECTION = {
         "isEveningReminderEnabled": True,
         "agentCommissionPct": 10,
         "managerCommissionPct": 12.5,
+        "invoiceDetails": "12 Example Street",
         "healthPlanThresholdCents": None,
         "healthPlanFirstQuarter": 2,
     },
@@ -44,6 +45,7 @@ FIELDS_BY_COLLECTION = {
         "studio": None,
         "externalId": None,
         "payrollCompany": "Example Payroll",
+        "invoiceNetDays": 30,
     },
     "shoots": {
         "productionId": PARENT_ID,
@@ -128,6 +130,8 @@ FIELDS_BY_COLLECTION = {
         "dueDays": 14,
         "dismissedShortfallCents": 100,
         "dismissedPaymentId": None,
+        "reimbursements": [{"id": "per-diem", "label": "Per diem", "amountCents": 7500}],
+        "invoiceNumber": "261005-3FA2",
         "dismissedSuggestions": ["forced_call"],
     },
     "payments": {
@@ -143,6 +147,7 @@ FIELDS_BY_COLLECTION = {
         "checkNumber": "004521",
         "note": "",
         "shootIds": [PARENT_ID],
+        "reimbursedCents": 7500,
         "isPartial": False,
         "distinctPaymentIds": [],
     },

@@ -34,7 +34,7 @@ export function ReceivedCheckRow({ payment, notice, onPress }) {
       status={isShortCheck(check, today) ? 'short' : 'paid'}
       title={getCheckTitle(check)}
       captions={captions}
-      amountCents={check.receivedCents}
+      amountCents={check.depositCents}
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}
     />
   );

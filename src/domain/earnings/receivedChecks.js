@@ -10,15 +10,16 @@ export function listReceivedChecks(payments, ledger, period) {
 }
 
 /**
- * Divides a ReceivedCheck into `{ check, day, grossCents, receivedCents }` for each of its days.
- * Income without a day is one share whose `day` is null.
+ * Divides a ReceivedCheck into `{ check, day, grossCents, receivedCents, reimbursedCents }` for each
+ * of its days. Income without a day is one share whose `day` is null.
  */
 export function listCheckShares(check) {
   const allocations = check.allocations.length > 0 ? check.allocations : [{ ...check, day: null }];
-  return allocations.map(({ day, grossCents, receivedCents }) => ({
+  return allocations.map(({ day, grossCents, receivedCents, reimbursedCents }) => ({
     check,
     day,
     grossCents,
     receivedCents,
+    reimbursedCents,
   }));
 }

@@ -3,6 +3,7 @@ import { getLastElapsedDate } from './years';
 import { PERCENT } from '../arithmetic';
 import { groupBy, sumBy } from '../collections';
 import { getMonth, getYear } from '../dates';
+import { isReimbursement } from '../payments/incomeKinds';
 import { getPayerKey } from '../payments/payers';
 
 /**
@@ -92,14 +93,17 @@ function identifyValue(value) {
 
 /**
  * Totals one year's ReceivedChecks. The result has the amounts of an EarningsGroup, and `groups`
- * has the EarningsGroups of each grouping, which add up to them.
+ * has the EarningsGroups of each grouping, which add up to them. Per diem and reimbursements are in
+ * none of those: `reimbursedChecks` lists the checks that contain `reimbursedCents`.
  * @param {(day: object) => ?string} getWorkState
  */
 export function summarizeYearEarnings(checks, getWorkState, expensesCents) {
-  const shares = checks.flatMap(listCheckShares);
+  const shares = checks.filter(({ payment }) => !isReimbursement(payment)).flatMap(listCheckShares);
   const totals = summarizeShares(shares);
   return {
     ...totals,
+    reimbursedChecks: checks.filter(({ reimbursedCents }) => reimbursedCents > 0),
+    reimbursedCents: sumBy(checks, (check) => check.reimbursedCents),
     expensesCents,
     netCents: totals.receivedCents - expensesCents,
     dayCount: new Set(checks.flatMap((check) => check.days)).size,
@@ -123,11 +127,7 @@ export function sumPreviousPeriodCents(payments, ledger, year, today) {
   const periodPayments = payments.filter(
     ({ receivedDate }) => getYear(receivedDate) === previousYear && receivedDate <= endDate,
   );
-  // A payment with a stub gross skips the ledger, so the pay of its days is not calculated.
-  return sumBy(
-    periodPayments,
-    (payment) => payment.payStubGrossCents ?? ledger.getCheck(payment).grossCents,
-  );
+  return sumBy(periodPayments, ledger.getGrossCents);
 }
 
 /** Returns the rounded change in percent, or null when there is nothing to compare with. */

@@ -137,7 +137,7 @@ function divideGross(grossCents, balances, underpaidDay) {
  * Divides `totalCents` in proportion to `weights`. It rounds the cumulative amount instead of each
  * share, so the shares add up to the total: 100 by [1, 1, 1] is [33, 34, 33].
  */
-function divideProportionally(totalCents, weights) {
+export function divideProportionally(totalCents, weights) {
   const totalWeight = Math.max(
     1,
     sumBy(weights, (weight) => weight),

@@ -1,8 +1,11 @@
 import { countDaysLate, getOverdueDate } from './checkStatus';
+import { isPaidByInvoice } from './invoices';
 import { getPayrollDelay } from './payrollDelay';
+import { sumReimbursementCents } from './reimbursements';
 import { compareStrings, groupBy, sumBy } from '../collections';
 import { addDays, getWeekStart } from '../dates';
 import { getDayPay, sumGrossCents } from '../pay/dayPay';
+import { calculateTakeHome } from '../pay/takeHome';
 import { RECORD_DEFAULTS } from '../recordDefaults';
 
 const DEFAULT_DUE_DAYS = RECORD_DEFAULTS.paychecks.dueDays;
@@ -15,6 +18,7 @@ const DEFAULT_DUE_DAYS = RECORD_DEFAULTS.paychecks.dueDays;
  * @property {object[]} days In date order.
  * @property {object[]} weekDays `days` and the week's booked days. They determine the dates.
  * @property {number} grossCents Of `days`.
+ * @property {number} reimbursementCents The per diem and reimbursements of `days`. Not in the gross.
  * @property {boolean} isEstimate
  * @property {string} expectedDate
  * @property {number} dueDays
@@ -36,7 +40,8 @@ export function getWorkWeekId({ shoot }) {
 
 /**
  * Returns the dates of a check. A value set by hand on any of `days` applies to all, and the largest
- * one wins. A date set by hand is ignored if it precedes the last day.
+ * one wins. A date set by hand is ignored if it precedes the last day. An invoice is overdue on the
+ * day after its date.
  */
 function getDueDates(days, delaySamples) {
   const { production, shoot: lastShoot } = days.at(-1);
@@ -49,12 +54,30 @@ function getDueDates(days, delaySamples) {
     .filter((dueDays) => dueDays !== DEFAULT_DUE_DAYS);
   const { delayDays } = getPayrollDelay(delaySamples, production, lastShoot.date);
   const expectedDate = customDates.sort().at(-1) ?? addDays(lastShoot.date, delayDays);
-  const dueDays = customDueDays.length > 0 ? Math.max(...customDueDays) : DEFAULT_DUE_DAYS;
+  const payrollDueDays = customDueDays.length > 0 ? Math.max(...customDueDays) : DEFAULT_DUE_DAYS;
+  const dueDays = isPaidByInvoice(production) ? 0 : payrollDueDays;
   return { expectedDate, dueDays, overdueDate: getOverdueDate({ expectedDate, dueDays }) };
 }
 
 function priceDays(days) {
-  return { days, grossCents: sumGrossCents(days), isEstimate: days.some(isEstimatedDay) };
+  return {
+    days,
+    grossCents: sumGrossCents(days),
+    reimbursementCents: sumReimbursementCents(days),
+    isEstimate: days.some(isEstimatedDay),
+  };
+}
+
+/**
+ * Returns what an ExpectedCheck should deposit: its gross less withholding, of which an invoice has
+ * none, plus its reimbursements.
+ */
+export function getExpectedDepositCents(
+  { production, grossCents, reimbursementCents },
+  taxRatePct,
+) {
+  const withholdingPct = isPaidByInvoice(production) ? 0 : taxRatePct;
+  return calculateTakeHome(grossCents, withholdingPct).takeHomeCents + reimbursementCents;
 }
 
 function buildExpectedCheck(id, days, { delaySamples, today }) {

@@ -7,9 +7,20 @@
 //   Feb 2     $300         Tuesday   $400         $300        $100            short
 //
 // Only a day's latest payment reports its balance as a shortfall: $0 for Jan 20, $100 for Feb 2.
-import { allocatePayment, getKnownGrossCents, hasKnownGross } from './allocation';
+import {
+  allocatePayment,
+  divideProportionally,
+  getKnownGrossCents,
+  hasKnownGross,
+} from './allocation';
 import { isEstimatedDay } from './expectedChecks';
 import { getPayerName } from './payers';
+import {
+  deductFromDeposit,
+  deductReimbursements,
+  resolveReimbursedCents,
+  sumReimbursementCents,
+} from './reimbursements';
 import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
 import { compareStrings, sumBy } from '../collections';
 import { getYear } from '../dates';
@@ -20,6 +31,7 @@ import { compareDays } from '../times/shootOrder';
  * @typedef {object} Allocation One day's part of a check: its Balance, and these fields.
  * @property {number} grossCents
  * @property {number} receivedCents
+ * @property {number} reimbursedCents
  * @property {number} balanceCents What the day is owed after the check.
  * @property {number} shortfallCents The balance, until a later check or a dismissal settles it.
  * @property {number} dismissedCents The balance, while it is dismissed.
@@ -32,7 +44,10 @@ import { compareDays } from '../times/shootOrder';
  * @property {object[]} days In date order, without deleted ones.
  * @property {Allocation[]} allocations One for each of `days`.
  * @property {number} grossCents The stub's gross, or an estimate if `isGrossEstimated`.
- * @property {number} receivedCents What arrived, or an estimate if `isReceivedEstimated`.
+ * @property {number} receivedCents What arrived of the gross, or an estimate if `isReceivedEstimated`.
+ * @property {number} reimbursedCents Per diem and reimbursements, which are in neither of those.
+ * @property {number} depositCents `receivedCents` plus `reimbursedCents`.
+ * @property {number} dueReimbursementCents The items of the days that no earlier check paid.
  * @property {number} dueCents What `days` were owed before the check.
  * @property {boolean} isCompared False if the check is assumed to pay `dueCents` in full.
  * @property {boolean} isEstimate True if the verdict depends on estimated pay or an estimated gross.
@@ -65,6 +80,13 @@ export function listEarlierPayments(day, payment) {
 
 function listLaterPayments(day, payment) {
   return day.payments.filter((other) => isEarlierPayment(payment, other));
+}
+
+/** Returns the reimbursements of each of `days`, or 0 for a day that an earlier payment covers. */
+function listDueReimbursements(days, payment) {
+  return days.map((day) =>
+    listEarlierPayments(day, payment).length === 0 ? sumReimbursementCents([day]) : 0,
+  );
 }
 
 /** Returns the day's dismissed amount, or 0 once the payment that it was dismissed on is gone. */
@@ -126,7 +148,9 @@ export function createLedger(daysById, productionsById) {
    */
   function getRemainderCents(payment) {
     const newDays = listDays(payment.shootIds).filter((day) => day.payments[0] === payment);
-    return Math.max(0, getKnownGrossCents(payment) - sumGrossCents(newDays));
+    const reimbursedCents = resolveReimbursedCents(payment, sumReimbursementCents(newDays));
+    const grossCents = getKnownGrossCents(deductFromDeposit(payment, reimbursedCents));
+    return Math.max(0, grossCents - sumGrossCents(newDays));
   }
 
   /** Returns the most that payments after `payment` contribute to `days`, going by their stubs. */
@@ -166,15 +190,28 @@ export function createLedger(daysById, productionsById) {
     const days = listDays(payment.shootIds);
     const balances = days.map((day) => getBalance(day, payment));
 
-    // 2. Compare the payment with those balances, and divide it among the days.
+    // 2. Deduct per diem and reimbursements, which are not wages.
     const toleranceCents = getToleranceCents(days, payment);
+    const dueReimbursements = listDueReimbursements(days, payment);
+    const dueReimbursementCents = sumBy(dueReimbursements, (cents) => cents);
+    const reimbursedCents = resolveReimbursedCents(payment, dueReimbursementCents);
+    const reimbursedShares = divideProportionally(reimbursedCents, dueReimbursements);
+    const taxablePayment = deductReimbursements(payment, reimbursedCents, {
+      dueCents: sumBy(balances, (balance) => balance.dueCents),
+      toleranceCents,
+    });
+
+    // 3. Compare the rest with the balances, and divide it among the days.
     const laterPaidCents = sumLaterPaidCents(days, payment);
     const isRemainder = days.every((day) => listEarlierPayments(day, payment).length > 0);
     const options = { toleranceCents, laterPaidCents, isRemainder };
-    const result = allocatePayment(payment, balances, options);
+    const result = allocatePayment(taxablePayment, balances, options);
 
-    // 3. Report what is still unpaid as a shortfall, or as dismissed.
-    const allocations = addShortfalls(result, payment, toleranceCents);
+    // 4. Report what is still unpaid as a shortfall, or as dismissed.
+    const allocations = addShortfalls(result, payment, toleranceCents).map((allocation, index) => ({
+      ...allocation,
+      reimbursedCents: reimbursedShares[index],
+    }));
 
     const production = getProduction(payment);
     const hasEstimatedBalance = balances.some(
@@ -188,6 +225,9 @@ export function createLedger(daysById, productionsById) {
       payerName: getPayerName(payment, production),
       days,
       allocations,
+      reimbursedCents,
+      dueReimbursementCents,
+      depositCents: result.receivedCents + reimbursedCents,
       isEstimate:
         days.some(isEstimatedDay) ||
         hasEstimatedBalance ||
@@ -203,6 +243,14 @@ export function createLedger(daysById, productionsById) {
       checksByPayment.set(payment, buildCheck(payment));
     }
     return checksByPayment.get(payment);
+  }
+
+  /** Returns a payment's gross. It prices no day if the gross is known and has no reimbursements. */
+  function getGrossCents(payment) {
+    const dueCents = sumReimbursementCents(listDays(payment.shootIds));
+    return hasKnownGross(payment) && resolveReimbursedCents(payment, dueCents) === 0
+      ? getKnownGrossCents(payment)
+      : getCheck(payment).grossCents;
   }
 
   function getAllocation(payment, { shoot }) {
@@ -221,5 +269,13 @@ export function createLedger(daysById, productionsById) {
     return payment && canBeShort(payment) ? getAllocation(payment, day).shortfallCents : 0;
   }
 
-  return { listDays, getProduction, getBalance, getCheck, canBeShort, getShortfallCents };
+  return {
+    listDays,
+    getProduction,
+    getBalance,
+    getCheck,
+    getGrossCents,
+    canBeShort,
+    getShortfallCents,
+  };
 }

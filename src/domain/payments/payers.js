@@ -1,3 +1,4 @@
+import { isWages } from './incomeKinds';
 import { normalizeText } from '../text';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -11,7 +12,7 @@ export function getPayerKey(payerName) {
 
 /** Returns the payment's own payer, else for wages the production's payroll company, else null. */
 export function getPayerName(payment, production) {
-  const payrollCompany = payment.kind === 'wages' ? production?.payrollCompany : null;
+  const payrollCompany = isWages(payment) ? production?.payrollCompany : null;
   return payment.payerName ?? payrollCompany ?? null;
 }
 

@@ -1,3 +1,4 @@
+import { isPaidByInvoice } from './invoices';
 import { getPayerKey } from './payers';
 import { calculateMedian } from '../arithmetic';
 import { groupBy } from '../collections';
@@ -16,7 +17,7 @@ function getDelayKey({ id, payrollCompany }) {
 /**
  * Returns a Map from each payer to its `{ receivedDate, delayDays }` samples, one for each payment.
  * Only a day's first payment counts, so remainders are excluded. Delays of 0 are excluded too,
- * because an import uses the work date for a row that says only "paid".
+ * because an import uses the work date for a row that says only "paid". So are paid invoices.
  * @param {object[]} paidDays In date order.
  */
 export function collectDelaySamples(paidDays) {
@@ -27,7 +28,7 @@ export function collectDelaySamples(paidDays) {
       receivedDate,
       delayDays: countDaysBetween(shoot.date, receivedDate),
     }))
-    .filter(({ delayDays }) => delayDays > 0);
+    .filter(({ production, delayDays }) => delayDays > 0 && !isPaidByInvoice(production));
   const productions = [...new Set(samples.map(({ production }) => production))];
   const keys = new Map(productions.map((production) => [production, getDelayKey(production)]));
   return groupBy(samples, ({ production }) => keys.get(production));
@@ -35,10 +36,13 @@ export function collectDelaySamples(paidDays) {
 
 /**
  * Returns the median delay of the checks that the production's payer had paid by `date`, once there
- * are three.
- * @returns {{ delayDays: number, source: 'history' | 'default' }}
+ * are three. A production that pays by invoice has the days of its terms.
+ * @returns {{ delayDays: number, source: 'invoice' | 'history' | 'default' }}
  */
 export function getPayrollDelay(delaySamples, production, date) {
+  if (isPaidByInvoice(production)) {
+    return { delayDays: production.invoiceNetDays, source: 'invoice' };
+  }
   const delays = (delaySamples.get(getDelayKey(production)) ?? [])
     .filter(({ receivedDate }) => receivedDate <= date)
     .map(({ delayDays }) => delayDays);

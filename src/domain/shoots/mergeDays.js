@@ -19,6 +19,7 @@ const SHOOT_FIELD_GROUPS = [
 const PAYCHECK_FIELD_GROUPS = [
   ['expectedDate'],
   ['dueDays'],
+  ['invoiceNumber'],
   ['dismissedShortfallCents', 'dismissedPaymentId'],
 ];
 
@@ -70,6 +71,7 @@ function mergePaychecks(day, duplicateDay) {
   return {
     ...pickMissingFields(paycheck, duplicate, PAYCHECK_FIELD_GROUPS, RECORD_DEFAULTS.paychecks),
     customLines: mergeItems(paycheck.customLines, duplicate.customLines),
+    reimbursements: mergeItems(paycheck.reimbursements, duplicate.reimbursements),
     lineOverrides: mergeItems(paycheck.lineOverrides, duplicateOverrides),
   };
 }

@@ -4,7 +4,7 @@ import { weakMapMemoize } from 'reselect';
 import { compareStrings, groupBy, sumBy } from '../../domain/collections';
 import { isUnpaidCancellation } from '../../domain/pay/cancellation';
 import { sumGrossCents } from '../../domain/pay/dayPay';
-import { getKnownGrossCents, hasKnownGross } from '../../domain/payments/allocation';
+import { hasKnownGross } from '../../domain/payments/allocation';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import {
   getWorkWeekId,
@@ -85,8 +85,8 @@ export const selectWeekSummary = weakMapMemoize((state, clock, { days }) => {
 /** Returns the gross of `payment` that is allocated to `shootIds`. */
 function sumPaidCents(payment, shootIds, ledger) {
   // Avoids pricing the days when the whole stub belongs to them.
-  if (hasKnownGross(payment) && payment.shootIds.every((id) => shootIds.has(id))) {
-    return getKnownGrossCents(payment);
+  if (payment.shootIds.every((id) => shootIds.has(id))) {
+    return ledger.getGrossCents(payment);
   }
   return sumBy(ledger.getCheck(payment).allocations, ({ day, grossCents }) =>
     shootIds.has(day.shoot.id) ? grossCents : 0,

@@ -45,6 +45,13 @@ export const csvExport = {
     gross_estimated: 'Gross is estimated',
   },
   statuses: { expected: 'Expected', overdue: 'Overdue', paid: 'Paid', short: 'Short' },
-  incomeTypes: { wages: 'Wages', residual: 'Residual', other: 'Other income' },
+  incomeTypes: {
+    wages: 'Wages',
+    residual: 'Residual',
+    holding_fee: 'Holding fee',
+    use_fee: 'Use fee',
+    reimbursement: 'Per diem or reimbursement',
+    other: 'Other income',
+  },
   taxForms: { w2: 'W-2', 1099: '1099', cash: 'Cash' },
 };

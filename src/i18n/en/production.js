@@ -12,6 +12,9 @@ export const production = {
   delays: {
     history_one: 'Usually pays you in {{count}} day',
     history_other: 'Usually pays you in {{count}} days',
+    invoice_zero: 'Due on receipt',
+    invoice_one: 'Due {{count}} day after the last day worked',
+    invoice_other: 'Due {{count}} days after the last day worked',
     default: 'Its usual wait shows after three checks',
   },
   dayCounts: {

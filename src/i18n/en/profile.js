@@ -136,6 +136,7 @@ export const profile = {
       mealBreaks: 'meals',
       adjustments: 'bumps',
       customLines: 'pay items',
+      reimbursements: 'reimbursements',
       customStudioZones: 'zones',
       productionIds: 'productions',
       shootIds: 'days',

@@ -4,7 +4,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from callwrap.schemas import ApiModel, FailFastList, Instant, LineCents, ShortText, TotalCents
+from callwrap.schemas import (
+    ApiModel,
+    FailFastList,
+    Instant,
+    LineCents,
+    RateCents,
+    ShortText,
+    TotalCents,
+)
 from callwrap.sync.records.base import (
     CalendarDate,
     ItemId,
@@ -17,6 +25,7 @@ from callwrap.sync.records.base import (
 
 MAX_LINE_OVERRIDES = 80
 MAX_CUSTOM_LINES = 30
+MAX_REIMBURSEMENTS = 30
 MAX_DISMISSED_SUGGESTIONS = 20
 MAX_DUE_DAYS = 365
 
@@ -44,12 +53,22 @@ class CustomLine(ApiModel):
     amount_cents: LineCents
 
 
+class Reimbursement(ApiModel):
+    """Per diem or a repaid cost. It is not part of the gross."""
+
+    id: ItemId
+    label: ShortText
+    amount_cents: RateCents
+
+
 class Paycheck(Record):
     """The actor's input on the pay of the shoot with the same id. The app derives the amounts."""
 
     id: UUID
     line_overrides: FailFastList[LineOverride] = Field(max_length=MAX_LINE_OVERRIDES)
     custom_lines: FailFastList[CustomLine] = Field(max_length=MAX_CUSTOM_LINES)
+    reimbursements: FailFastList[Reimbursement] = Field(max_length=MAX_REIMBURSEMENTS)
+    invoice_number: ShortText | None
     expected_date: CalendarDate | None
     due_days: int = Field(ge=0, le=MAX_DUE_DAYS)
     dismissed_shortfall_cents: TotalCents
@@ -63,6 +82,8 @@ class PaycheckRow(RecordRow, table=True):
     id: UUID
     line_overrides: list[JsonObject] = create_json_field()
     custom_lines: list[JsonObject] = create_json_field()
+    reimbursements: list[JsonObject] = create_json_field()
+    invoice_number: str | None
     expected_date: date | None
     due_days: int
     dismissed_shortfall_cents: int

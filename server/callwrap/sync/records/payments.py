@@ -21,6 +21,9 @@ MAX_DISTINCT_PAYMENTS = 100
 class PaymentKind(StrEnum):
     WAGES = auto()
     RESIDUAL = auto()
+    HOLDING_FEE = auto()
+    USE_FEE = auto()
+    REIMBURSEMENT = auto()
     OTHER = auto()
 
 
@@ -31,7 +34,11 @@ class TaxForm(StrEnum):
 
 
 class Payment(Record):
-    """One check or deposit. `tax_rate_pct` estimates whichever of its amounts is null."""
+    """One check or deposit. `tax_rate_pct` estimates whichever of its amounts is null.
+
+    `reimbursed_cents` is the part of wages received that is per diem or reimbursements. Null means
+    the reimbursements of its days.
+    """
 
     id: UUID
     kind: PaymentKind
@@ -39,6 +46,7 @@ class Payment(Record):
     postmark_date: CalendarDate | None
     received_cents: Cents | None
     pay_stub_gross_cents: Cents | None
+    reimbursed_cents: Cents | None
     is_partial: bool
     tax_rate_pct: Percentage
     payer_name: ShortText | None
@@ -59,6 +67,7 @@ class PaymentRow(RecordRow, table=True):
     postmark_date: date | None
     received_cents: int | None
     pay_stub_gross_cents: int | None
+    reimbursed_cents: int | None
     is_partial: bool
     tax_rate_pct: float
     payer_name: str | None

@@ -18,6 +18,7 @@ from callwrap.schemas import (
 from callwrap.sync.records.base import (
     ItemId,
     JsonObject,
+    Note,
     Percentage,
     Record,
     RecordRow,
@@ -79,6 +80,7 @@ class Profile(Record):
     is_evening_reminder_enabled: bool
     agent_commission_pct: Percentage
     manager_commission_pct: Percentage
+    invoice_details: Note
     health_plan_threshold_cents: Cents | None
     health_plan_first_quarter: int | None = Field(ge=1, le=4)
 
@@ -103,5 +105,6 @@ class ProfileRow(RecordRow, table=True):
     is_evening_reminder_enabled: bool
     agent_commission_pct: float
     manager_commission_pct: float
+    invoice_details: str
     health_plan_threshold_cents: int | None
     health_plan_first_quarter: int | None

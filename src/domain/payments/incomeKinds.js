@@ -1,0 +1,22 @@
+// Each payment's `kind` satisfies exactly one of `isWages`, `isOtherIncome` and `isReimbursement`.
+
+const COMMERCIAL_FEE_KINDS = ['holding_fee', 'use_fee'];
+
+/** Returns true for pay for days worked. Only such a payment has days. */
+export function isWages({ kind }) {
+  return kind === 'wages';
+}
+
+/** Returns true for per diem or a reimbursement that arrived alone. It has no gross. */
+export function isReimbursement({ kind }) {
+  return kind === 'reimbursement';
+}
+
+/** Returns true for taxable income without days: a residual, a commercial's fee or anything else. */
+export function isOtherIncome(payment) {
+  return !isWages(payment) && !isReimbursement(payment);
+}
+
+export function isCommercialFee({ kind }) {
+  return COMMERCIAL_FEE_KINDS.includes(kind);
+}
