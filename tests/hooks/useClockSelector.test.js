@@ -39,7 +39,7 @@ describe('useClockSelector', () => {
   test('follows the store', async () => {
     const { result, client } = await renderWorkedDays();
 
-    await act(() => client.actions.wrapShoot(DAY.shoot.id));
+    await act(() => client.actions.applyClockTap(DAY.shoot.id, 'wrapShoot'));
 
     expect(result.current).toHaveLength(1);
   });

@@ -32,7 +32,7 @@ describe.each([
 test('a wrap whose response is lost stays undone after Undo wrap', async () => {
   const [phone, tablet] = await createConflictDevices(backend);
   phone.setClock('2027-01-12T12:00:00-08:00');
-  await phone.actions.wrapShoot(BOOKED_SHOOT.id);
+  await phone.actions.applyClockTap(BOOKED_SHOOT.id, 'wrapShoot');
   jest
     .spyOn(phone, 'interceptRequest')
     .mockImplementationOnce(({ send }) => send().then(() => Promise.reject(buildNetworkError())));
@@ -42,7 +42,7 @@ test('a wrap whose response is lost stays undone after Undo wrap', async () => {
   tablet.setClock('2027-01-12T13:00:00-08:00');
   await tablet.actions.updateShoot(BOOKED_SHOOT.id, { notes: 'Gate 4' });
 
-  await phone.actions.undoWrap(BOOKED_SHOOT.id);
+  await phone.actions.applyClockTap(BOOKED_SHOOT.id, 'undoWrap');
   await syncInOrder([tablet, phone, tablet]);
 
   expect(tablet.getState().shoots[BOOKED_SHOOT.id]).toMatchObject({

@@ -6,7 +6,7 @@ async function runTaps(taps) {
   const { actions, listRecords } = await createClientWithShoot({ shoots });
   for (const [actionName, clockTime] of taps) {
     jest.setSystemTime(Date.parse(`${SHOOT.date}T${clockTime}-08:00`));
-    await actions[actionName](SHOOT.id);
+    await actions.applyClockTap(SHOOT.id, actionName);
   }
   return listRecords('shoots')[0];
 }

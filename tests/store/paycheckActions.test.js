@@ -56,7 +56,7 @@ describe('savePaycheck', () => {
 
   test.each([
     { name: 'yesterday', date: '2027-01-18', isPlanned: false },
-    { name: 'later today', date: '2027-01-19', isPlanned: false },
+    { name: 'later today', date: '2027-01-19', isPlanned: true },
     { name: 'tomorrow', date: '2027-01-20', isPlanned: true },
   ])('leaves isPlanned $isPlanned for times planned for $name', async ({ date, isPlanned }) => {
     const mealBreaks = [buildMealBreak('13:00', '13:30', { isPlanned: true })];

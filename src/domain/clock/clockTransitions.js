@@ -2,7 +2,9 @@
 // times, or `{ errorCode }`: shoot_canceled, shoot_on_hold, already_wrapped, before_call,
 // over_24_hours, meal_in_progress, no_meal_in_progress, or a code of `validateShootTimes`.
 import { closeMealBreaks, partitionMeals, wrapAtMinute } from './actualTimes';
+import { MS_PER_MINUTE } from '../dates';
 import { deriveId } from '../derivedId';
+import { markMealQuestion } from '../pay/mealQuestion';
 import { MEAL_BREAK_DEFAULTS } from '../recordDefaults';
 import { hasActualWrap, markPlannedTimes } from '../times/plannedTimes';
 import {
@@ -18,6 +20,8 @@ const NO_WRAP = {
   isWrapSecondOccurrence: false,
   wrapsNextDay: false,
   isWrapPlanned: false,
+  isMealUnanswered: false,
+  timesBeforeWrap: null,
 };
 // A meal inherits `isPaid` from the planned meal that it replaces only within this delay.
 const MAX_BREAKFAST_DELAY_MINUTES = 120;
@@ -107,30 +111,65 @@ export function endMeal(shoot, now) {
   });
 }
 
-/** Sets the wrap, ends the current meal and drops the planned ones. */
+/** Answers "Still on set?" with yes, at the start of the current minute. */
+export function confirmStillOnSet(shoot, now) {
+  const stillOnSetAt = new Date(now - (now % MS_PER_MINUTE)).toISOString();
+  return applyTransition(shoot, now, () => ({ shoot: { ...shoot, stillOnSetAt } }));
+}
+
+/** Returns the wrap and meals that wrapping at `minute` replaces, or null if there are none. */
+function pickTimesBeforeWrap(shoot, minute) {
+  const { currentMeal, pendingMeals } = partitionMeals(shoot, minute);
+  const mealBreaks = [currentMeal, ...pendingMeals].filter(Boolean).map((meal) => meal.mealBreak);
+  const { wrapTime, isWrapSecondOccurrence, wrapsNextDay } = shoot;
+  return wrapTime === null && mealBreaks.length === 0
+    ? null
+    : { wrapTime, isWrapSecondOccurrence, wrapsNextDay, mealBreaks };
+}
+
+/** Sets the wrap, ends the current meal, replaces the planned times and opens the meal question. */
 export function wrapShoot(shoot, now) {
-  return applyTransition(shoot, now, (minute) =>
-    minute > 0 ? { shoot: wrapAtMinute(shoot, minute) } : { errorCode: 'before_call' },
-  );
+  return applyTransition(shoot, now, (minute) => {
+    if (minute <= 0) {
+      return { errorCode: 'before_call' };
+    }
+    const timesBeforeWrap = pickTimesBeforeWrap(shoot, minute);
+    return { shoot: markMealQuestion({ ...wrapAtMinute(shoot, minute), timesBeforeWrap }) };
+  });
 }
 
-function removeWrap(shoot, now, shouldReopenMeal) {
-  // A confirmed wrap that is still in the future becomes planned again instead of being removed.
-  if (getWrapTimestamp(shoot) > now) {
-    return markPlannedTimes(shoot, null, now);
+function applyIfValid(shoot, changes) {
+  const changedShoot = { ...shoot, ...changes };
+  return validateShootTimes(changedShoot).length === 0 ? changedShoot : shoot;
+}
+
+/** Removes the wrap and restores each of `timesBeforeWrap` that fits the times entered since. */
+function restoreTimesBeforeWrap(shoot) {
+  const { mealBreaks: replacedMeals = [], ...wrap } = shoot.timesBeforeWrap ?? {};
+  let runningShoot = { ...shoot, ...NO_WRAP };
+  for (const replacedMeal of replacedMeals) {
+    const savedMeal = shoot.mealBreaks.find(({ id }) => id === replacedMeal.id);
+    const isEndedByWrap = !replacedMeal.isPlanned && savedMeal?.end === shoot.wrapTime;
+    if (!savedMeal || isEndedByWrap) {
+      const otherMeals = runningShoot.mealBreaks.filter((mealBreak) => mealBreak !== savedMeal);
+      runningShoot = applyIfValid(runningShoot, { mealBreaks: [...otherMeals, replacedMeal] });
+    }
   }
-  const { meals, wrapMinute } = resolveShootTimes(shoot);
-  const mealBreaks = meals.map(({ mealBreak, endMinute }) =>
-    shouldReopenMeal && endMinute === wrapMinute
-      ? { ...mealBreak, end: null, isEndSecondOccurrence: false }
-      : mealBreak,
-  );
-  return { ...shoot, ...NO_WRAP, mealBreaks };
+  return wrap.wrapTime
+    ? applyIfValid(runningShoot, { ...wrap, isWrapPlanned: true })
+    : runningShoot;
 }
 
-/** Removes the wrap. With `shouldReopenMeal`, it also removes the end of a meal that ends at wrap. */
-export function undoWrap(shoot, now, { shouldReopenMeal = true } = {}) {
+function removeWrap(shoot, now) {
+  // Version 2 could confirm a wrap that is still in the future. It becomes planned again.
+  return getWrapTimestamp(shoot) > now
+    ? markPlannedTimes(shoot, null, now)
+    : restoreTimesBeforeWrap(shoot);
+}
+
+/** Removes the wrap, and restores the planned times and the open meal that a Wrap tap replaced. */
+export function undoWrap(shoot, now) {
   const isWrapped = hasActualWrap(shoot) && shoot.callTime !== null;
-  const runningShoot = isWrapped ? removeWrap(shoot, now, shouldReopenMeal) : shoot;
+  const runningShoot = isWrapped ? removeWrap(shoot, now) : shoot;
   return applyTransition(runningShoot, now, () => ({ shoot: runningShoot }));
 }

@@ -1,5 +1,6 @@
 import { calculateGuarantee, calculatePay } from './calculatePay';
 import { hasFixedPay, requiresTimes } from './contracts';
+import { hasOpenMealQuestion } from './mealQuestion';
 import { applyPayEdits, overrideLines } from './payEdits';
 import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
@@ -30,7 +31,15 @@ function getPayBasis(shoot) {
   if (!hasCallAndWrap(shoot)) {
     return requiresTimes(shoot) ? 'guarantee' : 'actual';
   }
+  if (hasOpenMealQuestion(shoot)) {
+    return 'meal_unanswered';
+  }
   return hasPlannedTimes(shoot) && !hasFixedPay(shoot) ? 'planned' : 'actual';
+}
+
+/** Returns true if a day with this `basis` of `getDayPay` is priced without its times. */
+export function isGuaranteeBasis(basis) {
+  return basis === 'guarantee' || basis === 'invalid';
 }
 
 function editPayLines(payLines, { shoot, paycheck }) {
@@ -46,9 +55,12 @@ function editPayLines(payLines, { shoot, paycheck }) {
 function calculateDayPay(day) {
   const shoot = resolveDayShoot(day);
   const basis = getPayBasis(shoot);
-  const isGuarantee = basis === 'guarantee' || basis === 'invalid';
-  const pay = isGuarantee ? calculateGuarantee(shoot) : calculatePay(shoot);
-  const payLines = editPayLines(pay.payLines, day);
+  const pay = isGuaranteeBasis(basis) ? calculateGuarantee(shoot) : calculatePay(shoot);
+  const isWithheld = ({ kind }) => basis === 'meal_unanswered' && kind === 'meal_penalty';
+  const payLines = editPayLines(
+    pay.payLines.filter((line) => !isWithheld(line)),
+    day,
+  );
   return { ...pay, payLines, grossCents: calculateGrossCents(payLines), basis };
 }
 
@@ -57,6 +69,7 @@ function calculateDayPay(day) {
  * draft needs only `shoot`. `basis` names the input of the calculation:
  * - 'actual': times that happened, or none where none are required
  * - 'planned': at least one planned time
+ * - 'meal_unanswered': a Wrap tap left the meal question open, so meal penalties are withheld
  * - 'guarantee': a required time is missing, so the day counts at its guarantee
  * - 'invalid': the times contradict each other, with the same effect
  */

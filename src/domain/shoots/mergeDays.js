@@ -46,7 +46,10 @@ function mergeNotes(notes, duplicateNotes) {
 /** Returns the duplicate's times if `shoot` has none, or its meals if `shoot` lacks only those. */
 function pickMissingTimes(shoot, duplicate) {
   const mealFields = shoot.mealBreaks.length === 0 ? { mealBreaks: duplicate.mealBreaks } : {};
-  const times = shoot.callTime === null ? pickShootTimes(duplicate) : mealFields;
+  const times =
+    shoot.callTime === null
+      ? { ...pickShootTimes(duplicate), isMealUnanswered: duplicate.isMealUnanswered }
+      : mealFields;
   const isValid = validateShootTimes({ ...shoot, ...times }).length === 0;
   return isValid && duplicate.workType === shoot.workType ? times : {};
 }

@@ -4,6 +4,7 @@ import {
   DEFAULT_MEAL_MINUTES,
   getElapsedMinute,
   getLocalTimeAtMinute,
+  getWrapTimestamp,
   hasCallAndWrap,
   resolveShootTimes,
 } from './shootTimes';
@@ -24,22 +25,38 @@ export function hasPlannedTimes(shoot) {
   return shoot.isWrapPlanned || shoot.mealBreaks.some((mealBreak) => mealBreak.isPlanned);
 }
 
+function hasSameMealTimes({ mealBreaks }, savedShoot) {
+  return (
+    mealBreaks.length === savedShoot.mealBreaks.length &&
+    mealBreaks.every((meal, index) =>
+      hasSameFields(meal, savedShoot.mealBreaks[index], MEAL_FIELDS),
+    )
+  );
+}
+
+/** Typed meals answer a Wrap tap's meal question. Without an actual wrap, the tap no longer applies. */
+function updateWrapTapFields(shoot, savedShoot) {
+  if (!hasActualWrap(shoot) && (shoot.isMealUnanswered || shoot.timesBeforeWrap)) {
+    return { ...shoot, isMealUnanswered: false, timesBeforeWrap: null };
+  }
+  const isAnswered = savedShoot?.isMealUnanswered && !hasSameMealTimes(shoot, savedShoot);
+  return isAnswered ? { ...shoot, isMealUnanswered: false } : shoot;
+}
+
 /**
  * Returns `shoot` with its planned flags updated at the timestamp `now`.
- * - A time that differs from `savedShoot` (null for a new shoot) is planned if it is in the future.
+ * - A wrap or a meal's start that is in the future is planned.
+ * - A past time that differs from `savedShoot` (null for a new shoot) is actual.
  * - A wrap that is changed to a past time also confirms the past meals.
- * - A change of date makes each future time planned.
  */
 export function markPlannedTimes(shoot, savedShoot, now) {
   if (shoot.callTime === null) {
-    return { ...shoot, isWrapPlanned: false };
+    return updateWrapTapFields({ ...shoot, isWrapPlanned: false }, savedShoot);
   }
   const { wrapMinute, meals } = resolveShootTimes(shoot);
   const currentMinute = getElapsedMinute(shoot, now);
-  const isDateChanged = shoot.date !== savedShoot?.date;
   function isPlannedTime({ minute, isEdited, wasPlanned }) {
-    const isFuture = minute > currentMinute;
-    return isEdited ? isFuture : wasPlanned || (isDateChanged && isFuture);
+    return minute > currentMinute || (wasPlanned && !isEdited);
   }
 
   const isWrapEdited = wrapMinute !== null && !hasSameFields(shoot, savedShoot, WRAP_FIELDS);
@@ -56,7 +73,7 @@ export function markPlannedTimes(shoot, savedShoot, now) {
     });
     return { ...mealBreak, isPlanned };
   });
-  return { ...shoot, isWrapPlanned, mealBreaks };
+  return updateWrapTapFields({ ...shoot, isWrapPlanned, mealBreaks }, savedShoot);
 }
 
 /** Returns `mealBreak` ended at an elapsed minute of `shoot`. */
@@ -65,18 +82,22 @@ export function endMealBreak(mealBreak, shoot, elapsedMinute) {
   return { ...mealBreak, end: clockTime, isEndSecondOccurrence: isSecondOccurrence };
 }
 
-/**
- * Returns `shoot` with its planned times as actual ones, and an open meal ended at its default
- * length. A shoot without a call or a wrap is returned unchanged.
- */
-export function confirmPlannedTimes(shoot) {
-  if (!hasCallAndWrap(shoot) || !hasPlannedTimes(shoot)) {
+/** Returns true if the shoot has a wrap, planned or actual, that is not after the timestamp `now`. */
+export function hasWrapPassed(shoot, now) {
+  return hasCallAndWrap(shoot) && getWrapTimestamp(shoot) <= now;
+}
+
+/** Returns true if the wrap has passed and every meal has an end. */
+export function canConfirmTimes(shoot, now) {
+  return hasWrapPassed(shoot, now) && shoot.mealBreaks.every(({ end }) => end !== null);
+}
+
+/** Returns `shoot` with its planned times as actual ones, or unchanged unless `canConfirmTimes`. */
+export function confirmPlannedTimes(shoot, now) {
+  if (!hasPlannedTimes(shoot) || !canConfirmTimes(shoot, now)) {
     return shoot;
   }
-  const mealBreaks = resolveShootTimes(shoot).meals.map(({ mealBreak, endMinute }) => ({
-    ...(mealBreak.end === null ? endMealBreak(mealBreak, shoot, endMinute) : mealBreak),
-    isPlanned: false,
-  }));
+  const mealBreaks = shoot.mealBreaks.map((mealBreak) => ({ ...mealBreak, isPlanned: false }));
   return { ...shoot, isWrapPlanned: false, mealBreaks };
 }
 

@@ -26,7 +26,7 @@ function describeDayPay(shoot, { basis, workedMinutes }) {
     return i18n.t('editor.total.fixed');
   }
   const hours = formatHours(workedMinutes);
-  return i18n.t(`editor.total.${basis === 'planned' ? 'estimatedHours' : 'hours'}`, { hours });
+  return i18n.t(`editor.total.${basis === 'actual' ? 'hours' : 'estimatedHours'}`, { hours });
 }
 
 function describeBookingPay(bases) {

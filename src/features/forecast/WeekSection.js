@@ -49,6 +49,9 @@ function describeBasis({ days, isEstimate }, historicalDelayDays) {
   if (days.some((day) => getDayPay(day).basis === 'planned')) {
     return i18n.t('forecast.plannedTimes');
   }
+  if (days.some((day) => getDayPay(day).basis === 'meal_unanswered')) {
+    return i18n.t('payments.days.bases.meal_unanswered');
+  }
   if (historicalDelayDays !== null) {
     return i18n.t('forecast.historicalDelay', { count: historicalDelayDays });
   }

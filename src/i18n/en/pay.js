@@ -75,6 +75,7 @@ export const pay = {
   totals: {
     actual: 'Gross for {{hours}} hours',
     planned: 'Estimate for {{hours}} planned hours',
+    meal_unanswered: 'Estimate for {{hours}} hours',
     guarantee: 'Guarantee until times are in',
     invalid: 'Guarantee until times are fixed',
     untimed: 'Gross for the day',
@@ -98,6 +99,14 @@ export const pay = {
     planned: {
       title: 'These times were planned',
       message: 'Saving the paycheck confirms them. If the day ran differently, change them first.',
+    },
+    unfinished: {
+      title: 'These times are still planned',
+      message: 'The day stays an estimate until you wrap or enter how it ended.',
+    },
+    meal_unanswered: {
+      title: 'This is an estimate',
+      message: 'Meal penalties don’t count until you say whether you broke for a meal.',
     },
     hold: { title: 'This day is on hold', message: 'It doesn’t count as pay until you book it.' },
     future: {

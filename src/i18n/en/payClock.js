@@ -68,6 +68,8 @@ export const payClock = {
     already_wrapped: 'You’ve already wrapped. Clear the wrap time to keep going.',
     before_call: 'The clock starts after call. If you started early, change your call time.',
     over_24_hours: 'It’s been 24 hours since call. Open the shoot’s times to enter them.',
+    shoot_deleted: 'This shoot was deleted.',
+    still_on_set_unanswered: 'First say whether you’re still on set.',
     meal_in_progress: 'You’re already on a meal.',
     no_meal_in_progress: 'That meal has already ended.',
   },

@@ -105,6 +105,7 @@ export const payments = {
     untimed: 'Flat fee',
     bases: {
       planned: 'Estimated from planned times',
+      meal_unanswered: 'Estimated until you answer about meals',
       guarantee: 'Times missing',
       invalid: 'Check this day’s times',
     },
@@ -358,7 +359,12 @@ export const payments = {
     nextDay: 'next day',
     hours: 'Hours worked',
     gross: 'Gross',
-    bases: { planned: 'estimated', guarantee: 'guarantee only', invalid: 'guarantee only' },
+    bases: {
+      planned: 'estimated',
+      meal_unanswered: 'estimated',
+      guarantee: 'guarantee only',
+      invalid: 'guarantee only',
+    },
     total: 'Total gross',
     paidEarlier: 'Paid on earlier checks',
     stubGross: 'Paid on this check',

@@ -1,55 +1,49 @@
 import { updateShoot } from './shootActions';
-import * as transitions from '../../domain/clock/clockTransitions';
+import {
+  confirmStillOnSet,
+  endMeal,
+  recordCheckIn,
+  startMeal,
+  undoWrap,
+  wrapShoot,
+} from '../../domain/clock/clockTransitions';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
-import { getWrapTimestamp } from '../../domain/times/shootTimes';
 import { prepareFormEdit } from '../formEdits';
-import { selectDeviceValues } from '../selectors';
+import { selectStillOnSetTimestamp } from '../selectors';
 
-// A device value by shoot id: the meal that `endMeal` ended in the minute of the wrap. `undoWrap`
-// must not reopen it, and the shoot record does not distinguish it from a meal that the wrap ended.
-const MEALS_ENDED_IN_WRAP_MINUTE = 'mealsEndedInWrapMinute';
+const TRANSITIONS = { confirmStillOnSet, endMeal, recordCheckIn, startMeal, undoWrap, wrapShoot };
+// These record the current time, so they are refused while "Still on set?" has no answer.
+const TIMED_TRANSITION_NAMES = ['startMeal', 'endMeal', 'wrapShoot'];
 
-function saveTransition(transaction, shootId, transition) {
-  const savedShoot = transaction.requireRecord('shoots', shootId);
-  const { shoot, errorCode } = transition(savedShoot, transaction.now);
-  if (errorCode) {
-    throw new RangeError(`Clock transition failed for shootId=${shootId}: ${errorCode}`);
+/**
+ * Saves the clock transition `name` of a shoot, or changes nothing if it does not apply, as with a
+ * stale or repeated press on a notification.
+ * @param {'recordCheckIn' | 'startMeal' | 'endMeal' | 'wrapShoot' | 'undoWrap' | 'confirmStillOnSet'} name
+ * @returns {{ shoot: object } | { errorCode: string }} The codes are those of clockTransitions.js,
+ *   shoot_deleted and still_on_set_unanswered.
+ */
+export function applyClockTap(transaction, shootId, name) {
+  const { now } = transaction;
+  const savedShoot = transaction.getRecord('shoots', shootId);
+  if (!savedShoot) {
+    return { errorCode: 'shoot_deleted' };
   }
-  return transaction.saveRecord('shoots', shoot);
+  const { shoot, errorCode } = TRANSITIONS[name](savedShoot, now);
+  if (errorCode) {
+    return { errorCode };
+  }
+  const isUnanswered =
+    TIMED_TRANSITION_NAMES.includes(name) &&
+    now >= selectStillOnSetTimestamp(transaction.state, shootId);
+  return isUnanswered
+    ? { errorCode: 'still_on_set_unanswered' }
+    : { shoot: transaction.saveRecord('shoots', shoot) };
 }
 
-export function recordCheckIn(transaction, shootId) {
-  return saveTransition(transaction, shootId, transitions.recordCheckIn);
-}
-
-export function startMeal(transaction, shootId) {
-  return saveTransition(transaction, shootId, transitions.startMeal);
-}
-
-export function endMeal(transaction, shootId) {
-  return saveTransition(transaction, shootId, transitions.endMeal);
-}
-
-export function wrapShoot(transaction, shootId) {
-  const { mealBreaks } = transaction.requireRecord('shoots', shootId);
-  const shoot = saveTransition(transaction, shootId, transitions.wrapShoot);
-  const endedMeal = mealBreaks.find(({ end, isPlanned }) => end === shoot.wrapTime && !isPlanned);
-  transaction.setDeviceValue(MEALS_ENDED_IN_WRAP_MINUTE, shootId, endedMeal?.id);
-  return shoot;
-}
-
-export function undoWrap(transaction, shootId) {
-  const endedMealIds = selectDeviceValues(transaction.state, MEALS_ENDED_IN_WRAP_MINUTE);
-  return saveTransition(transaction, shootId, (shoot, now) =>
-    transitions.undoWrap(shoot, now, { shouldReopenMeal: !(shootId in endedMealIds) }),
-  );
-}
-
-/** Saves `changes`, and makes the planned times actual if the wrap has passed. */
+/** Saves `changes`, and makes the planned times actual if `canConfirmTimes`. */
 export function confirmShootTimes(transaction, shootId, changes) {
   const shoot = updateShoot(transaction, shootId, changes);
-  const hasWrapPassed = shoot.wrapTime !== null && getWrapTimestamp(shoot) <= transaction.now;
-  return hasWrapPassed ? transaction.saveRecord('shoots', confirmPlannedTimes(shoot)) : shoot;
+  return transaction.saveRecord('shoots', confirmPlannedTimes(shoot, transaction.now));
 }
 
 /** Saves the FormEdit of a times sheet. With `isConfirmed`, see `confirmShootTimes`. */
@@ -60,5 +54,5 @@ export function saveTimesEdit(transaction, edit, { isConfirmed = false } = {}) {
 
 /** Saves the FormEdit that sets a shoot's call time, and records the check-in. */
 export function saveCallAndCheckIn(transaction, edit) {
-  return recordCheckIn(transaction, saveTimesEdit(transaction, edit).id);
+  return applyClockTap(transaction, saveTimesEdit(transaction, edit).id, 'recordCheckIn');
 }

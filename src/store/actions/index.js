@@ -2,14 +2,10 @@
 export { bookDays, editShoot } from './bookingActions';
 export { addBudgetCategory, copyBudget } from './budgetActions';
 export {
+  applyClockTap,
   confirmShootTimes,
-  endMeal,
-  recordCheckIn,
   saveCallAndCheckIn,
   saveTimesEdit,
-  startMeal,
-  undoWrap,
-  wrapShoot,
 } from './clockActions';
 export { markContactsDistinct, saveContactMerge, setProductionLink } from './contactActions';
 export { saveExpense } from './expenseActions';
@@ -49,4 +45,5 @@ export {
   restoreShoot,
   updateShoot,
 } from './shootActions';
+export { saveNextCall, saveWrapTimes } from './wrapActions';
 export { measureShootDistance, restorePin, savePin } from './zoneActions';

@@ -5,7 +5,6 @@ import { deriveId } from '../../domain/derivedId';
 import { buildAnswer } from '../../domain/review/answers';
 import { findStaleDayType, findStaleForcedCall } from '../../domain/review/stalePayRules';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
-import { isFutureShoot } from '../../domain/times/shootTimes';
 import { prepareFormEdit } from '../formEdits';
 import { selectDay, selectDaysByDate } from '../selectors';
 
@@ -37,7 +36,7 @@ function confirmManualPay(transaction, { initialRecord, fields }) {
 }
 
 /**
- * Saves the pay editor's input. On or after the shoot's date, it also confirms the planned times.
+ * Saves the pay editor's input. Once the wrap has passed, it also confirms the planned times.
  * @param {object} [edits.shootEdit] The FormEdit of the shoot.
  * @param {object} [edits.paycheckChanges] The changed Paycheck fields.
  * @param {{ shootIds: string[], expectedDate: string }} [edits.checkChanges] A new expected date
@@ -48,9 +47,7 @@ export function savePaycheck(transaction, shootId, edits = {}) {
   const shoot = shootEdit
     ? saveShoot(transaction, prepareFormEdit(transaction, shootEdit))
     : transaction.requireRecord('shoots', shootId);
-  if (!isFutureShoot(shoot, transaction.now)) {
-    transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot));
-  }
+  transaction.updateRecord('shoots', shootId, confirmPlannedTimes(shoot, transaction.now));
   transaction.saveRecord('paychecks', { ...paycheckChanges, id: shootId });
   if (shootEdit) {
     confirmManualPay(transaction, shootEdit);

@@ -2,6 +2,7 @@
 // identity from minute to minute while its Days keep theirs.
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDays } from './daySelectors';
+import { findLaterCallTimestamp, getStillOnSetTimestamp } from '../../domain/clock/stillOnSet';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isDayNeedingTimes, isPaidDay } from '../../domain/payments/checkStatus';
 import { findDueHold, groupHolds } from '../../domain/shoots/holds';
@@ -80,16 +81,46 @@ export const selectUpcomingDays = createDayFilter(selectRecentAndFutureDays, ({ 
 /** Returns the unpaid past Days whose times are missing, only planned or invalid. */
 export const selectDaysNeedingTimes = createDayFilter(selectOwedDays, isDayNeedingTimes);
 
+/** Returns the shoots dated near `date`, which include every call within 24 hours of one on it. */
+function listNearbyShoots(state, date) {
+  const { firstDate, lastDate } = getActiveDateRange(date);
+  return Object.values(state.shoots).filter(
+    (shoot) => shoot.date >= firstDate && shoot.date <= lastDate,
+  );
+}
+
+/** `(state, shootId)`: see `getStillOnSetTimestamp`. Infinity if the shoot is deleted. */
+export function selectStillOnSetTimestamp(state, shootId) {
+  const shoot = state.shoots[shootId];
+  return shoot ? getStillOnSetTimestamp(shoot, listNearbyShoots(state, shoot.date)) : Infinity;
+}
+
+/** Returns true if the shoot's clock asks "Still on set?", or a later shoot's call has passed. */
+function isClockSuperseded(shoot, shoots, now) {
+  return (
+    shoot.callTime !== null &&
+    now >= Math.min(getStillOnSetTimestamp(shoot, shoots), findLaterCallTimestamp(shoot, shoots))
+  );
+}
+
 /**
- * Returns the Days whose pay clock is running or counting down, by ascending call. While a shoot
- * runs past midnight, its date is used as `today`, so the next clock opens only 3 hours before call.
+ * Returns the Days whose pay clock is running or counting down, by ascending call, with superseded
+ * clocks last. While another shoot runs past midnight, its date is used as `today`, so the next
+ * clock opens only 3 hours before call.
  */
 export const selectOpenClockDays = createListSelector(
-  [selectUpcomingDays, selectArgument],
-  (days, clock) => {
-    const overnightDay = days.findLast(({ shoot }) => shoot.date < clock.today);
+  [selectUpcomingDays, selectRecentAndFutureDays, selectArgument],
+  (days, recentDays, clock) => {
+    const { lastDate } = getActiveDateRange(clock.today);
+    const shoots = recentDays.map(({ shoot }) => shoot).filter(({ date }) => date <= lastDate);
+    const supersededDays = days.filter(
+      ({ shoot }) => hasOpenClock(shoot, clock) && isClockSuperseded(shoot, shoots, clock.now),
+    );
+    const otherDays = days.filter((day) => !supersededDays.includes(day));
+    const overnightDay = otherDays.findLast(({ shoot }) => shoot.date < clock.today);
     const today = overnightDay?.shoot.date ?? clock.today;
-    return days.filter(({ shoot }) => hasOpenClock(shoot, { ...clock, today }));
+    const currentDays = otherDays.filter(({ shoot }) => hasOpenClock(shoot, { ...clock, today }));
+    return [...currentDays, ...supersededDays];
   },
 );
 

@@ -30,10 +30,13 @@ describe('markPlannedTimes for a 13:00 meal and a 19:30 wrap', () => {
     expect(markPlannedTimes(shoot, PLANNED, getTimestampAt('21:00'))).toEqual(shoot);
   });
 
-  test('keeps confirmed times actual before they pass', () => {
+  test('makes an actual time planned if it is in the future', () => {
     const shoot = { ...ACTUAL, callTime: '07:30' };
 
-    expect(markPlannedTimes(shoot, ACTUAL, getTimestampAt('09:00'))).toEqual(shoot);
+    expect(markPlannedTimes(shoot, ACTUAL, getTimestampAt('09:00'))).toEqual({
+      ...PLANNED,
+      callTime: '07:30',
+    });
   });
 
   test('confirms the meal when a past wrap is typed', () => {
@@ -57,18 +60,24 @@ describe('markPlannedTimes for a 13:00 meal and a 19:30 wrap', () => {
 
 describe('confirmPlannedTimes', () => {
   test('makes the meal and the wrap actual', () => {
-    expect(confirmPlannedTimes(PLANNED)).toEqual(ACTUAL);
+    expect(confirmPlannedTimes(PLANNED, getTimestampAt('19:30'))).toEqual(ACTUAL);
   });
 
-  test('ends an open meal after 30 minutes', () => {
+  test('confirms nothing before the wrap', () => {
+    expect(confirmPlannedTimes(PLANNED, getTimestampAt('19:29'))).toEqual(PLANNED);
+  });
+
+  test('confirms nothing while a meal has no end', () => {
     const shoot = { ...PLANNED, mealBreaks: [buildMealBreak('13:00', null)] };
 
-    expect(confirmPlannedTimes(shoot)).toEqual(ACTUAL);
+    expect(confirmPlannedTimes(shoot, getTimestampAt('20:00'))).toEqual(shoot);
   });
 
   test('leaves a meal planned while there is no wrap', () => {
     const shoot = buildShoot({ mealBreaks: PLANNED.mealBreaks });
 
-    expect(confirmPlannedTimes(shoot).mealBreaks).toMatchObject([{ isPlanned: true }]);
+    expect(confirmPlannedTimes(shoot, getTimestampAt('20:00')).mealBreaks).toMatchObject([
+      { isPlanned: true },
+    ]);
   });
 });

@@ -268,7 +268,7 @@ describe('startAlertReconciler with a booking', () => {
     const { client, device } = await createClientWithDays([day]);
     await startReconciler(client);
 
-    await client.actions.wrapShoot(day.shoot.id);
+    await client.actions.applyClockTap(day.shoot.id, 'wrapShoot');
     await flushPromises();
 
     expect(device.getScheduledNotifications()).toMatchObject([

@@ -45,7 +45,7 @@ async function recordWorkday({ actions, setClock }) {
   };
   for (const [name, time] of Object.entries(timesByAction)) {
     setClock(`2027-01-12T${time}:00-08:00`);
-    await actions[name](BOOKED_SHOOT.id);
+    await actions.applyClockTap(BOOKED_SHOOT.id, name);
   }
 }
 

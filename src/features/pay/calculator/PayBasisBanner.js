@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { getDayPay } from '../../../domain/pay/dayPay';
+import { canConfirmTimes } from '../../../domain/times/plannedTimes';
 import { isFutureShoot } from '../../../domain/times/shootTimes';
 import { useClockValue } from '../../../hooks/useClockValue';
 
@@ -10,11 +11,13 @@ const PROMPT_STYLES = {
   invalid: { tone: 'error', icon: 'alert-circle', hasAction: true },
   guarantee: { tone: 'primary', icon: 'flag', hasAction: true },
   planned: { tone: 'info', icon: 'time' },
+  unfinished: { tone: 'info', icon: 'time' },
+  meal_unanswered: { tone: 'info', icon: 'restaurant' },
   hold: { tone: 'info', icon: 'calendar' },
   future: { tone: 'info', icon: 'calendar' },
 };
 
-function getPromptType(day, isFuture) {
+function getPromptType(day, now) {
   if (day.shoot.isCanceled) {
     return 'canceled';
   }
@@ -25,14 +28,16 @@ function getPromptType(day, isFuture) {
   if (day.shoot.isTentative) {
     return 'hold';
   }
-  return isFuture ? 'future' : basis;
+  if (isFutureShoot(day.shoot, now)) {
+    return 'future';
+  }
+  return basis === 'planned' && !canConfirmTimes(day.shoot, now) ? 'unfinished' : basis;
 }
 
 /** Says why the day's amount is not final. It renders nothing when the amount is. */
 export function PayBasisBanner({ day, onEditTimes }) {
   const { t } = useTranslation();
-  const isFuture = useClockValue((now) => isFutureShoot(day.shoot, now));
-  const promptType = getPromptType(day, isFuture);
+  const promptType = useClockValue((now) => getPromptType(day, now));
   if (promptType === 'actual') {
     return null;
   }

@@ -24,7 +24,10 @@ export function listVoucherFigures(day) {
     buildFigure(wrapLabel, wrapTime && formatClockTime(wrapTime)),
     buildFigure(i18n.t('pay.voucher.hours'), isPriced ? formatHours(workedMinutes) : null),
     canEarnMealPenalty(shoot) &&
-      buildFigure(i18n.t('pay.voucher.penalties', { count }), isPriced ? String(count) : null),
+      buildFigure(
+        i18n.t('pay.voucher.penalties', { count }),
+        isPriced && basis !== 'meal_unanswered' ? String(count) : null,
+      ),
   ].filter(Boolean);
 }
 

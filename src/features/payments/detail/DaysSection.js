@@ -14,7 +14,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
-import { getDayPay } from '../../../domain/pay/dayPay';
+import { getDayPay, isGuaranteeBasis } from '../../../domain/pay/dayPay';
 import { countMealPenalties } from '../../../domain/pay/mealPenalties';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { i18n } from '../../../i18n';
@@ -25,7 +25,7 @@ import { SharePdfButton } from '../statement/SharePdfButton';
 function describePayBasis(day) {
   const { basis, payLines } = getDayPay(day);
   if (basis !== 'actual') {
-    return i18n.t(basis === 'planned' ? 'payments.days.bases.planned' : 'payments.days.guarantee');
+    return i18n.t(`payments.days.${isGuaranteeBasis(basis) ? 'guarantee' : `bases.${basis}`}`);
   }
   const count = countMealPenalties(payLines);
   return count > 0 ? i18n.t('payments.days.mealPenalties', { count }) : formatDayTimes(day);

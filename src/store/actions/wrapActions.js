@@ -1,0 +1,29 @@
+import { saveShoot, updateShoot } from './shootActions';
+import { findShootOnDate, pickNextDayFields } from '../../domain/clock/nextCall';
+import { deriveId } from '../../domain/derivedId';
+import { markMealQuestion } from '../../domain/pay/mealQuestion';
+import { selectProductionShoots } from '../selectors';
+
+/**
+ * Saves `changes` to a wrapped shoot's times. Unlike `updateShoot`, it keeps the meal question open
+ * for each mealless interval whose `startMinute` is not in `answeredMinutes`.
+ */
+export function saveWrapTimes(transaction, shootId, changes, answeredMinutes) {
+  const shoot = updateShoot(transaction, shootId, changes);
+  return transaction.saveRecord('shoots', markMealQuestion(shoot, answeredMinutes));
+}
+
+/** Sets the call of the day on `date` of a shoot's production, booking it if needed. Returns it. */
+export function saveNextCall(transaction, shootId, { date, callTime }) {
+  const shoot = transaction.requireRecord('shoots', shootId);
+  const productionShoots = selectProductionShoots(transaction.state, shoot.productionId);
+  const nextShoot = findShootOnDate(productionShoots, date);
+  if (nextShoot) {
+    return updateShoot(transaction, nextShoot.id, { callTime, isTentative: false });
+  }
+  // Two devices derive the same id. It is in use if such a day was booked, then moved or canceled.
+  const derivedId = deriveId('next_day', shoot.productionId, date);
+  const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
+  const fields = pickNextDayFields(shoot, productionShoots);
+  return saveShoot(transaction, { ...fields, id, date, callTime });
+}
