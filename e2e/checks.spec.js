@@ -11,6 +11,7 @@ import {
   pressButton,
   readDeviceState,
   selectRadio,
+  startTapCounter,
   test,
 } from './support';
 import { getWeekStart } from '../src/domain/dates';
@@ -26,15 +27,6 @@ function seedWeek(account, paymentFields) {
     ? [buildPaymentFor(WEEK, { receivedDate: getRelativeDate(-7), ...paymentFields })]
     : [];
   return account.pushRecords({ ...buildRecords(WEEK), paychecks: [], payments });
-}
-
-/** Returns a function that reads how many taps the page has had since. Typing is no tap. */
-async function startTapCounter(page) {
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-  });
-  return () => page.evaluate(() => window.tapCount);
 }
 
 test('five days are recorded from Payments in 4 taps and 2 fields, even past an older check', async ({

@@ -11,6 +11,7 @@ import {
   pickFile,
   pressButton,
   selectRadio,
+  startTapCounter,
   test,
 } from './support';
 import { getPythonPath } from '../dev/backend/serverPaths';
@@ -45,13 +46,9 @@ async function downloadArchive(page) {
 /** Opens `path`, and returns the number of taps that the page receives during `runSteps`. */
 async function countTaps(page, path, runSteps) {
   await page.goto(path);
-  const taps = await page.evaluateHandle(() => {
-    const events = [];
-    document.addEventListener('pointerdown', (event) => events.push(event), true);
-    return events;
-  });
+  const readTapCount = await startTapCounter(page);
   await runSteps();
-  return taps.evaluate((events) => events.length);
+  return readTapCount();
 }
 
 /** Types into the field that has the focus, so that a missing autofocus fails the test. */

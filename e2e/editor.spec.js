@@ -8,6 +8,7 @@ import {
   pickDateTime,
   pressButton,
   selectRadio,
+  startTapCounter,
   test,
 } from './support';
 import { selectWeekdays } from './support/editor';
@@ -27,16 +28,6 @@ const STAND_IN_TERMS = {
 function listWorkDates(weekOffset) {
   const monday = addDays(getWeekStart(getRelativeDate(1)), weekOffset * 7);
   return WORKDAY_NAMES.map((_name, index) => addDays(monday, index));
-}
-
-/** Returns a function that resolves with the number of taps since this call. */
-async function startTapCounter(page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
 }
 
 async function fetchShootsByDate(account) {

@@ -16,4 +16,5 @@ export {
   selectRadio,
 } from './interactions';
 export { readCode } from './mail';
+export { startTapCounter } from './tapCounter';
 export { getRelativeDate, setClock, TIME_ZONE } from './time';
