@@ -1,9 +1,8 @@
 import {
   findTemplateShoot,
-  findUnbookedDate,
-  getDefaultRate,
+  getDefaultDate,
   getDefaultRoleType,
-  getDefaultRules,
+  getDefaultTerms,
   getDefaultWorkState,
 } from './shootDefaults';
 import { findPinTimeZone, getAddressPin, resolveTimeZone } from './shootLocation';
@@ -25,7 +24,7 @@ function buildDraftLocation(entries, history, deviceTimeZone) {
 }
 
 /**
- * Returns the fields of a new shoot, with the `rateSource` of `getDefaultRate`.
+ * Returns the fields of a new shoot, with the `rateSource` of `getDefaultTerms`.
  * @param {object} entries Those of `date`, `roleType`, `contractType`, `locationLabel`, `pin` and
  *   `workState` that the actor entered. The defaults of the other fields depend on them.
  * @param {object} history See shootDefaults.js.
@@ -33,19 +32,17 @@ function buildDraftLocation(entries, history, deviceTimeZone) {
 export function buildDraftShoot(entries, history, { today, deviceTimeZone }) {
   const location = buildDraftLocation(entries, history, deviceTimeZone);
   const {
-    date = findUnbookedDate(history.productionShoots, today),
+    date = getDefaultDate(history, today),
     roleType = getDefaultRoleType(history),
+    contractType,
   } = entries;
-  const rules = getDefaultRules({ roleType, workState: location.workState }, history);
-  const { contractType = rules.contractType } = entries;
+  const draft = { roleType, contractType, date, workState: location.workState };
   return {
     ...RECORD_DEFAULTS.shoots,
     ...location,
-    ...getDefaultRate({ roleType, contractType, date }, history),
+    ...getDefaultTerms(draft, history),
     date,
     roleType,
-    contractType,
-    ruleOverrides: rules.ruleOverrides,
   };
 }
 

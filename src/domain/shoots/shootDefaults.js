@@ -10,6 +10,7 @@ import { addDays } from '../dates';
 import { isNonUnionContract, isUnionContract } from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
 import { findMissedScaleCents } from '../pay/scale';
+import { hasActualWrap } from '../times/plannedTimes';
 import { compareCalls } from '../times/shootOrder';
 
 /**
@@ -50,7 +51,7 @@ export function findTermsShoot(shoots) {
   return findLatestShoot(shoots.filter(isRegularShoot));
 }
 
-/** Returns the shoot that supplies the default role and location of a production, or null. */
+/** Returns the shoot that supplies the default role, terms and location of a production, or null. */
 export function findTemplateShoot(productionShoots) {
   return findTermsShoot(productionShoots) ?? findLatestShoot(productionShoots);
 }
@@ -96,54 +97,84 @@ export function getDefaultRoleType({ shoots, productionShoots, profile }) {
   );
 }
 
-/** Returns the role's latest contract that matches the profile's union status, else a default. */
-function getRoleContractType({ roleType, workState }, history) {
-  const { shoots, profile, rates } = history;
-  const hasRole = (record) => record.roleType === roleType;
-  const matchesUnionStatus = ({ contractType }) =>
-    profile.unionStatus === null || getBaseContractType(contractType) === profile.unionStatus;
-  const roleShoot = findTermsShoot(shoots.filter(hasRole).filter(matchesUnionStatus));
-  const hasQuotedDefaultRate = Boolean(profile.defaultRates.find(hasRole)?.guaranteedHours);
+/** Non-union variants share their rates. Each other contract has rates of its own. */
+function sharesRates(contractType, otherContractType) {
   return (
-    roleShoot?.contractType ??
-    (hasQuotedDefaultRate ? getStateContractType(rates, 'non_union', workState) : null) ??
-    getProfileContractType(history, workState)
+    contractType === otherContractType ||
+    (isNonUnionContract(contractType) && isNonUnionContract(otherContractType))
   );
 }
 
-/** Returns `{ contractType, ruleOverrides }`. Overrides are copied only within a production. */
-export function getDefaultRules({ roleType, workState }, history) {
-  const productionShoot = findTermsShoot(history.productionShoots);
-  const rules = productionShoot
-    ? pickRules(productionShoot)
-    : { contractType: getRoleContractType({ roleType, workState }, history), ruleOverrides: {} };
-  // A shoot synced from another device can have a contract that the cached rates lack.
-  return isContractCached(history.rates, rules.contractType)
-    ? rules
-    : { ...rules, contractType: getProfileContractType(history, workState) };
+/** Returns the profile's rate for `roleType` with the contract that it implies, or null. */
+function findProfileTerms({ roleType, workState, contractType }, history) {
+  const { profile, rates } = history;
+  const rate = profile.defaultRates.find((defaultRate) => defaultRate.roleType === roleType);
+  if (!rate) {
+    return null;
+  }
+  if (rate.guaranteedHours !== null) {
+    return { ...rate, contractType: getStateContractType(rates, 'non_union', workState) };
+  }
+  const matchesProfile =
+    contractType && [null, getBaseContractType(contractType)].includes(profile.unionStatus);
+  return {
+    ...rate,
+    contractType: matchesProfile ? contractType : getProfileContractType(history, workState),
+  };
+}
+
+/** Non-union work has no scale: its `rateCents` is null and its `rateSource` is 'none'. */
+function buildScaleTerms({ roleType, contractType, date }, rates) {
+  const terms = { contractType, rateUnit: 'daily', guaranteedHours: null };
+  return isNonUnionContract(contractType)
+    ? { ...terms, rateCents: null, rateSource: 'none' }
+    : { ...terms, rateCents: getScaleRateCents(rates, roleType, date), rateSource: 'scale' };
 }
 
 /**
- * Returns the first rate of the role that the contract allows, as `pickRate` fields with a
- * `rateSource` of 'production', 'latest_shoot', 'profile' or 'scale'. Non-union work has no scale:
- * its `rateCents` is then null, and its source 'none'.
+ * Returns the `pickRate` and `pickRules` fields of a new shoot, with a `rateSource` of 'production',
+ * 'latest_shoot', 'profile', 'scale' or 'none'. A rate is never combined with another source's
+ * contract: if the actor or the production sets the contract, only rates under it are considered.
+ * @param {{ roleType: string, workState: ?string, date: string, contractType?: string }} draft
+ *   `contractType` is present only if the actor entered it.
+ * @param {History} history
  */
-export function getDefaultRate({ roleType, contractType, date }, history) {
-  const isUsable = (rate) =>
-    rate.roleType === roleType && isRateAllowed(rate, { contractType, roleType });
-  const candidates = {
-    production: findTermsShoot(history.productionShoots.filter(isUsable)),
-    latest_shoot: findTermsShoot(history.shoots.filter(isUsable)),
-    profile: history.profile.defaultRates.find(isUsable),
+export function getDefaultTerms(draft, history) {
+  const { shoots, productionShoots, profile, rates } = history;
+  const { roleType, workState } = draft;
+  // A shoot synced from another device can have a contract that the cached rates lack.
+  const isCached = ({ contractType }) => isContractCached(rates, contractType);
+  const hasRole = (shoot) => shoot.roleType === roleType;
+  const cachedShoots = productionShoots.filter(isCached);
+  const roleShoots = cachedShoots.filter(hasRole);
+  const productionShoot = findTemplateShoot(roleShoots) ?? findTemplateShoot(cachedShoots);
+  const requiredType = draft.contractType ?? productionShoot?.contractType;
+
+  const isUsable = (terms) =>
+    (requiredType ? sharesRates(terms.contractType, requiredType) : isCached(terms)) &&
+    isRateAllowed(terms, terms);
+  // Members work only under union contracts, so days from before they joined supply no default.
+  const fitsMembership = ({ contractType }) =>
+    Boolean(requiredType) || profile.unionStatus !== 'sag_aftra' || isUnionContract(contractType);
+  const sources = {
+    production: findTemplateShoot(roleShoots.filter(isUsable)),
+    latest_shoot: findTermsShoot(shoots.filter(hasRole).filter(fitsMembership).filter(isUsable)),
+    profile: findProfileTerms({ roleType, workState, contractType: requiredType }, history),
   };
-  const rateSource = Object.keys(candidates).find((source) => candidates[source]);
-  if (rateSource) {
-    return { ...pickRate(candidates[rateSource]), rateSource };
-  }
-  const unit = { rateUnit: 'daily', guaranteedHours: null };
-  return isNonUnionContract(contractType)
-    ? { ...unit, rateCents: null, rateSource: 'none' }
-    : { ...unit, rateCents: getScaleRateCents(history.rates, roleType, date), rateSource: 'scale' };
+  const rateSource = Object.keys(sources).find((name) => sources[name] && isUsable(sources[name]));
+  const source = sources[rateSource];
+  const contractType =
+    requiredType ?? source?.contractType ?? getProfileContractType(history, workState);
+
+  // Overrides describe one production's deal, so they are copied only within it.
+  const hasProductionRules =
+    productionShoot !== null && sharesRates(productionShoot.contractType, contractType);
+  return {
+    ...(hasProductionRules ? pickRules(productionShoot) : { ruleOverrides: {} }),
+    ...(source
+      ? { ...pickRate(source), contractType, rateSource }
+      : buildScaleTerms({ ...draft, contractType }, rates)),
+  };
 }
 
 /** Returns the production's last state, else the profile's, which may be null. */
@@ -152,10 +183,18 @@ export function getDefaultWorkState({ productionShoots, profile }) {
   return findTemplateShoot(shootsWithState)?.workState ?? profile.workState;
 }
 
-/** Returns the first date from `startDate` on which none of `shoots` is booked. */
-export function findUnbookedDate(shoots, startDate) {
-  const bookedDates = new Set(shoots.filter((shoot) => !shoot.isCanceled).map(({ date }) => date));
-  let date = startDate;
+/**
+ * Returns the first date on which the production has no shoot, from `today`, or from tomorrow once
+ * a shoot of `today` has wrapped.
+ */
+export function getDefaultDate({ shoots, productionShoots }, today) {
+  const bookedDates = new Set(
+    productionShoots.filter((shoot) => !shoot.isCanceled).map(({ date }) => date),
+  );
+  const hasWrapped = shoots.some(
+    (shoot) => shoot.date === today && !shoot.isCanceled && hasActualWrap(shoot),
+  );
+  let date = hasWrapped ? addDays(today, 1) : today;
   while (bookedDates.has(date)) {
     date = addDays(date, 1);
   }
