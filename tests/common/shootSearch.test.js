@@ -14,6 +14,13 @@ describe('createDayMatcher', () => {
     { query: 'Jan 15–18', expectedDates: ['2027-01-15'] },
     { query: '1/5/2026', expectedDates: ['2026-01-05'] },
     { query: 'harbor stage 5 jan 15', expectedDates: ['2027-01-15'] },
+    { query: '15 dec', expectedDates: ['2026-12-15'] },
+    { query: '5 dec', expectedDates: [] },
+    { query: 'stage 5 dec 15', expectedDates: ['2026-12-15'] },
+    { query: '2026-12-15', expectedDates: ['2026-12-15'] },
+    { query: '2027-01', expectedDates: ['2027-01-05', '2027-01-15'] },
+    { query: '12/2026', expectedDates: ['2026-12-15'] },
+    { query: '1/5/27', expectedDates: ['2027-01-05'] },
     { query: 'friday', expectedDates: ['2027-01-15'] },
     { query: 'may 20', expectedDates: [] },
     { query: 'western jan 5', expectedDates: [] },
@@ -21,6 +28,12 @@ describe('createDayMatcher', () => {
     const dates = DAYS.filter(createDayMatcher(query)).map(({ shoot }) => shoot.date);
 
     expect(dates).toEqual(expectedDates);
+  });
+
+  test('finds a day by its kind', () => {
+    const fitting = buildDay({ shoot: { workType: 'fitting' } });
+
+    expect([...DAYS, fitting].filter(createDayMatcher('fitting'))).toEqual([fitting]);
   });
 
   test('finds a title that reads like a date', () => {
