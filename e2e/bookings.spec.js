@@ -11,6 +11,7 @@ import {
   setClock,
   test,
 } from './support';
+import { chooseTerms } from './support/editor';
 import { formatFullDate } from '../src/domain/dateFormat';
 import { addDays, getWeekStart } from '../src/domain/dates';
 
@@ -58,7 +59,7 @@ test.describe('a hold', () => {
   test('entered in the editor is booked with one tap', async ({ page, account }) => {
     const dates = NEXT_WEEKDAYS.slice(0, 3);
     await chooseNextWeekDates(page, account, dates);
-    await selectRadio(page, 'On hold');
+    await chooseTerms(page, 'On hold');
     await pressButton(page, 'Save 3 days');
     await expectShootDates(account, ({ isTentative }) => isTentative).toEqual(dates);
     await page.getByRole('tab', { name: 'Shoots' }).click();

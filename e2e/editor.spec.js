@@ -122,7 +122,7 @@ test('logging last week, with other times on every day, takes 31 taps', async ({
 test('the calendar rejects a 61st day', async ({ page, account }) => {
   await page.goto('/shoot/new?date=2030-03-31');
   await fillField(page, 'Production', 'Paper Moons');
-  await pressButton(page, 'Calendar');
+  await pressButton(page, 'More dates');
   const calendar = page.getByRole('dialog', { name: 'Calendar' });
 
   for (const monthName of ['April', 'May']) {

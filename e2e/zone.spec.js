@@ -46,6 +46,7 @@ test('a shoot 42 miles from the center is 12.0 miles outside and earns mileage',
   await page.goto(`/shoot/${shoot.id}`);
   await pressButton(page, 'Edit shoot');
   await pressButton(page, /^Location/);
+  await pressButton(page, /Map link or coordinates/);
   await fillField(page, 'Coordinates', '34.17° N, 119.1018° W');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save shoot');
@@ -72,6 +73,7 @@ test('a pin tapped on a city while offline is saved at that city', async ({ page
   await expect(page.getByText('Pin saved')).toBeVisible();
   await page.goto(`/shoot/${shoot.id}/edit`);
   await pressButton(page, /^Location/);
+  await pressButton(page, /Map link or coordinates/);
   await expect(getField(page, 'Coordinates')).toHaveValue(/^34\.1[78]\d*, -118\.3[01]\d*$/);
 });
 

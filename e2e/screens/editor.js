@@ -9,9 +9,8 @@ import {
   goOffline,
   pickDateTime,
   pressButton,
-  selectRadio,
 } from '../support';
-import { selectWeekdays } from '../support/editor';
+import { chooseTerms, selectWeekdays } from '../support/editor';
 
 /** @param {(page: object) => Promise<void>} fillForm Ends by expecting the state. */
 function buildNewShootScreen(name, fillForm, options) {
@@ -45,7 +44,7 @@ function buildSheetScreen(name, buttonName, title) {
 async function fillThreeDays(page, weekButtonName) {
   await fillField(page, 'Production', 'Canyon County');
   await getField(page, 'Production').press('Enter');
-  await selectRadio(page, 'Background');
+  await chooseTerms(page, 'Background');
   await fillField(page, 'Rate', '187/10');
   await pressButton(page, weekButtonName);
   await selectWeekdays(page, ['Monday', 'Tuesday', 'Wednesday']);
@@ -66,7 +65,7 @@ export const editorScreens = [
   }),
   buildNewShootScreen('already-paid', async (page) => {
     await pickDateTime(page, 'Date', getRelativeDate(-30));
-    await selectRadio(page, 'SAG-AFTRA');
+    await chooseTerms(page, 'SAG-AFTRA');
     await fillField(page, 'Rate', '1000');
     await page.getByRole('switch', { name: /^Already paid/ }).click();
     await expect(getButton(page, /^Paid on, /)).toBeVisible();
@@ -88,7 +87,7 @@ export const editorScreens = [
     await expect(page.getByText('Enter the production’s title.')).toBeInViewport();
   }),
   buildSheetScreen('rate-unit', /^For, /, 'What the rate covers'),
-  buildSheetScreen('work-type', /^Kind of day, /, 'Kind of day'),
+  buildSheetScreen('terms', /^Role and rules, /, 'Role and rules'),
   buildSheetScreen('payroll', /^Payroll and notes, /, 'Payroll and notes'),
   {
     name: 'shoot-editor-discard',
@@ -102,11 +101,13 @@ export const editorScreens = [
     },
   },
   buildNewShootScreen('pay-rules', async (page) => {
-    await selectRadio(page, 'SAG-AFTRA');
+    await chooseTerms(page, 'SAG-AFTRA');
+    await pressButton(page, /^Role and rules, /);
     await pressButton(page, /^Pay rules:/);
     await expect(page.getByText('Forced call')).toBeVisible();
   }),
   buildNewShootScreen('change-rules', async (page) => {
+    await pressButton(page, /^Role and rules, /);
     await pressButton(page, /^Pay rules:/);
     await pressButton(page, 'Change these rules');
     await expect(getField(page, 'Overtime after')).toBeVisible();
@@ -116,7 +117,7 @@ export const editorScreens = [
     accounts: ['demo'],
     async open({ page }) {
       await page.goto(`/shoot/new?productionId=${PRODUCTIONS.nightDesk.id}`);
-      await pressButton(page, 'Calendar');
+      await pressButton(page, 'More dates');
       await expect(page.getByText('1 day chosen')).toBeVisible();
     },
   },
@@ -165,7 +166,6 @@ export const editorScreens = [
     query: 'the',
     expectedText: 'The Last Ferry Home',
   }),
-  buildSearchScreen('credits-empty', { query: 'Untitled Pilot', expectedText: 'No titles found' }),
   buildSearchScreen('credits-error', {
     device: { isCreditsFailing: true },
     query: 'Orbit',

@@ -15,13 +15,16 @@ const UNTINTED = { background: 'transparent', foreground: 'onSurface' };
  * @param {object} props The others, such as `role` and `aria-checked`, go to `Touchable`.
  * @param {keyof typeof tones} [props.tone]
  * @param {string} [props.caption] A few characters under the number.
- * @param {string} [props.description] What the tone and caption mean, for screen readers.
+ * @param {boolean} [props.isCentered] For a grid without captions, which need the space below.
+ * @param {string} [props.description] What the tone, dot and caption mean, for screen readers.
  */
 export function DateCell({
   date,
   isToday,
   tone,
   isDashed = false,
+  isCentered = false,
+  hasDot = false,
   caption,
   description,
   ...touchableProps
@@ -41,6 +44,7 @@ export function DateCell({
         style={[
           styles.cell,
           { backgroundColor: colors[background], borderColor: colors.transparent },
+          isCentered && styles.centeredCell,
           isDashed && { borderStyle: 'dashed', borderColor: colors.onSurfaceVariant },
           isToday && { borderColor: colors.onSurface },
         ]}
@@ -53,6 +57,7 @@ export function DateCell({
             {caption}
           </AppText>
         ) : null}
+        {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
       </View>
     </Touchable>
   );
@@ -67,5 +72,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs + 1,
     borderRadius: radius.control,
     borderWidth: 1,
+  },
+  centeredCell: { justifyContent: 'center' },
+  dot: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    width: spacing.xs,
+    height: spacing.xs,
+    borderRadius: radius.full,
   },
 });

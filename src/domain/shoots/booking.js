@@ -1,11 +1,22 @@
 // A booking is the days that one form saves: they share every field except the date.
+import { addDays, countDaysBetween, getWeekStart } from '../dates';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
+import { WORK_WEEK_DAYS } from '../pay/dayRate';
 import { groupWeeklyPeriods } from '../pay/weeklyPeriods';
 import { markPlannedTimes } from '../times/plannedTimes';
 import { compareShoots } from '../times/shootOrder';
 
 export const MAX_BOOKING_DAY_COUNT = 60;
+
+/** Returns the dates from Monday to Friday between two dates in either order, both included. */
+export function listWeekdaysBetween(firstDate, secondDate) {
+  const [startDate, endDate] = [firstDate, secondDate].sort();
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_item, index) => addDays(startDate, index)).filter(
+    (date) => countDaysBetween(getWeekStart(date), date) < WORK_WEEK_DAYS,
+  );
+}
 
 /** Returns true if the booking is not a hold and all its ascending `dates` are before `today`. */
 export function isPastBooking({ dates, isTentative }, today) {

@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { DaysCard } from './days/DaysCard';
 import { LocationRow } from './details/LocationRow';
 import { PayrollRow } from './details/PayrollRow';
+import { TermsRow } from './details/TermsRow';
 import { LiveTotal } from './LiveTotal';
 import { ProductionPicker } from './production/ProductionPicker';
 import { RateCard } from './rules/RateCard';
 import { choicesSchema, rateSchema } from './shootForm';
-import { zRoleType } from '../../api/schemas';
 import { TIME_FIELD_NAMES } from '../../common/times/ShootTimeFields';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -30,7 +29,6 @@ import { pickShootTimes } from '../../domain/times/shootTimes';
 import { parseCoordinates } from '../../domain/zone/coordinates';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
-import { translateOptions } from '../../i18n/translateOptions';
 import { selectProfile, selectRates } from '../../store/selectors';
 import { spacing } from '../../theme';
 
@@ -107,12 +105,6 @@ export function ShootEditor({ form, autofill, savedDay, ...screenProps }) {
         onLayout={(event) => recordSectionLayout('production', event)}
       >
         <ProductionPicker control={control} autofill={autofill} isNew={isNew} />
-        <ChipGroup
-          label={t('editor.role')}
-          options={translateOptions('common.roles', zRoleType.options)}
-          value={shoot.roleType}
-          onChange={(roleType) => autofill.enterValue('roleType', roleType)}
-        />
       </View>
       <View onLayout={(event) => recordSectionLayout('days', event)}>
         <DaysCard {...sectionProps} isNew={isNew} />
@@ -126,6 +118,7 @@ export function ShootEditor({ form, autofill, savedDay, ...screenProps }) {
         </View>
       )}
       <RowGroup onLayout={(event) => recordSectionLayout('details', event)}>
+        <TermsRow {...sectionProps} />
         <LocationRow {...sectionProps} />
         <PayrollRow {...sectionProps} />
       </RowGroup>
@@ -159,6 +152,5 @@ function AlreadyPaidCard({ control, autofill }) {
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target already adds space above and below it.
-  production: { gap: spacing.xs, marginBottom: -spacing.xs },
+  production: { gap: spacing.xs },
 });

@@ -1,13 +1,14 @@
 import { groupBy } from '../../domain/collections';
 import { countDaysBetween } from '../../domain/dates';
 import {
-  selectPastProductions,
   selectProductionShoots,
   selectProfile,
   selectRates,
   selectDays,
 } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
+
+const NEAREST_PRODUCTION_COUNT = 5;
 
 const selectShoots = createSelector([selectDays], (days) => days.map((day) => day.shoot));
 
@@ -21,18 +22,23 @@ export function selectHistory(state, production) {
   };
 }
 
-/** `(state, today)`: `selectPastProductions`, sorted by the distance of the nearest shoot from `today`. */
+/** `(state, today)`: the few productions whose shoots are nearest to `today`, nearest first. */
 export const selectNearestProductions = createSelector(
-  [selectPastProductions, selectArgument],
-  (pastProductions, today) =>
-    pastProductions
-      .map((pastProduction) => ({
-        ...pastProduction,
-        distanceDays: Math.min(
-          ...pastProduction.shoots.map(({ date }) => Math.abs(countDaysBetween(today, date))),
-        ),
-      }))
-      .sort((first, second) => first.distanceDays - second.distanceDays),
+  [selectDays, selectArgument],
+  (days, today) => {
+    const lastPastIndex = days.findLastIndex(({ shoot }) => shoot.date < today);
+    const getDistance = (day) =>
+      day ? Math.abs(countDaysBetween(today, day.shoot.date)) : Infinity;
+    const productions = new Set();
+    let pastIndex = lastPastIndex;
+    let futureIndex = lastPastIndex + 1;
+    // `days` is sorted by date, so this visits only the days around `today`.
+    while (productions.size < NEAREST_PRODUCTION_COUNT && (days[pastIndex] || days[futureIndex])) {
+      const isPastNearer = getDistance(days[pastIndex]) < getDistance(days[futureIndex]);
+      productions.add(days[isPastNearer ? pastIndex-- : futureIndex++].production);
+    }
+    return [...productions];
+  },
 );
 
 /** Returns a Map from each date to its Days that are not canceled. */

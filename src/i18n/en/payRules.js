@@ -6,16 +6,28 @@ const scaleSentences = {
 export const payRules = {
   title: 'Pay rules',
   rowLabel: 'Pay rules: {{contract}}. {{result}}. {{summary}}',
-  subtitle: 'How a {{role}} day is paid',
+  subtitle: '{{contract}}: how a {{role}} day is paid',
   disclaimer:
     'These are estimates, and Callwrap isn’t affiliated with any union. If your deal differs, change these rules or edit any line in the calculator.',
   variant: 'Variant',
   variants: {
     non_union: 'Most states',
     non_union_california: 'California',
-    sag_aftra: 'Basic',
+    sag_aftra: 'Film and TV',
     sag_aftra_new_york: 'New York',
     sag_aftra_low_budget: 'Low budget',
+  },
+  contractHints: {
+    non_union: 'A quote like 187/10, then overtime',
+    sag_aftra: 'Union scale, overtime and meal penalties',
+    standard: 'Not sure? 1.5× after 8 hours, 2× after 12',
+  },
+  variantHints: {
+    non_union: 'No double time or pay for a late meal',
+    non_union_california: 'Double time, and an hour for a late meal',
+    sag_aftra: 'Most studio and streaming work',
+    sag_aftra_new_york: 'Film and TV that shoots in New York',
+    sag_aftra_low_budget: 'Independent films, at a share of scale',
   },
   summary: {
     contract: '{{contract}} pay rules',

@@ -27,6 +27,9 @@ export const selectPastProductions = createSelector([selectDays], (allDays) => {
 
 /** Returns a production's shoots, latest first. */
 export function selectProductionShoots(state, productionId) {
+  if (productionId === undefined) {
+    return NO_SHOOTS;
+  }
   const match = selectPastProductions(state).find(
     ({ production }) => production.id === productionId,
   );

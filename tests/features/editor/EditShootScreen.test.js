@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   chooseOption,
+  chooseTerms,
   fillRowField,
   HARBOR_LIGHTS,
   NIGHT_DESK,
@@ -65,7 +66,7 @@ describe('EditShootScreen', () => {
   test('keeps the saved rate when the role changes', async () => {
     await renderEditor();
 
-    await selectRadio('Background');
+    await chooseTerms('Background');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('1,000.00');
   });
@@ -104,6 +105,7 @@ describe('EditShootScreen', () => {
   test('keeps the saved time zone when the actor chooses it over that of a new pin', async () => {
     const { listRecords } = await renderEditor();
     await pressButton(/^Location, /);
+    await pressButton(/Map link or coordinates/);
     await fillField('Coordinates', '40.768, -73.982');
 
     await chooseOption('Time zone', 'Los Angeles time');

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  chooseTerms,
   fillRowField,
   getJanuaryDate,
+  getTermsRow,
   HARBOR_LIGHTS,
   NIGHT_DESK,
   pressJanuaryDates,
   renderShootRoute,
 } from './support';
 import { buildShoot, buildWrappedShoot } from '../../support/factories';
-import { fillField, pressButton, selectRadio } from '../../support/interactions';
+import { fillField, pressButton } from '../../support/interactions';
 
 const STAND_IN_BOOKING = {
   productionId: NIGHT_DESK.id,
@@ -43,18 +45,18 @@ describe('ShootEditor default rate', () => {
   test('loads the rate, unit and pay rules of the latest shoot of the chosen role', async () => {
     await renderEditorWithHistory();
 
-    await selectRadio('Stand-in');
+    await chooseTerms('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('35.00');
     expect(screen.getByRole('button', { name: 'For, An hour' })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'SAG-AFTRA' })).toBeChecked();
+    expect(getTermsRow()).toHaveAccessibleName(/· SAG-AFTRA ·/);
   });
 
   test('loads a rate into the emptied field when the role changes', async () => {
     await renderEditorWithHistory();
     await fillField('Rate', '');
 
-    await selectRadio('Stand-in');
+    await chooseTerms('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('35.00');
   });
@@ -63,7 +65,7 @@ describe('ShootEditor default rate', () => {
     await renderEditorWithHistory();
     await fillField('Rate', '450');
 
-    await selectRadio('Stand-in');
+    await chooseTerms('Stand-in');
 
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('450');
   });
@@ -163,6 +165,18 @@ describe('ShootEditor copying a past production', () => {
   });
 });
 
+describe('ShootEditor payroll company', () => {
+  test('suggests a company of another production', async () => {
+    await renderEditorWithHistory();
+    await pressButton(/^Payroll and notes, /);
+    await fillField('Payroll company', 'mer');
+
+    await pressButton('Meridian Payroll');
+
+    expect(screen.getByLabelText('Payroll company')).toHaveDisplayValue('Meridian Payroll');
+  });
+});
+
 describe('ShootEditor keeping the terms of a production', () => {
   const otherStandInShoot = buildShoot({ productionId: HARBOR_LIGHTS.id, roleType: 'stand_in' });
 
@@ -170,7 +184,7 @@ describe('ShootEditor keeping the terms of a production', () => {
     const { getNewShoot } = await renderEditorWithHistory([otherStandInShoot]);
     await pressButton('Copy from Night Desk');
 
-    await selectRadio('Stand-in');
+    await chooseTerms('Stand-in');
     await pressButton('Save shoot');
 
     expect(getNewShoot()).toMatchObject(STAND_IN_BOOKING);
@@ -180,9 +194,9 @@ describe('ShootEditor keeping the terms of a production', () => {
     await renderEditorWithHistory();
     await pressButton('Copy from Night Desk');
 
-    await selectRadio('Principal');
+    await chooseTerms('Principal');
 
-    expect(screen.getByRole('radio', { name: 'SAG-AFTRA' })).toBeChecked();
+    expect(getTermsRow()).toHaveAccessibleName(/· SAG-AFTRA ·/);
   });
 
   test('loads them when its title is typed in full', async () => {
@@ -212,7 +226,7 @@ describe('ShootEditor keeping the terms of a production', () => {
 
     await pressButton('Copy from Night Desk');
 
-    expect(screen.getByRole('radio', { name: 'California' })).toBeChecked();
+    expect(getTermsRow()).toHaveAccessibleName(/· Non-union California ·/);
   });
 
   test('keeps a date that was already chosen', async () => {

@@ -2,19 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import {
   chooseOption,
-  fillRowField,
+  chooseTerms,
+  fillCoordinates,
   NIGHT_DESK,
+  openTerms,
   pressJanuaryDates,
   renderShootRoute,
 } from './support';
 import { buildShoot } from '../../support/factories';
-import {
-  fillField,
-  pickDateTime,
-  pressButton,
-  selectRadio,
-  toggleSwitch,
-} from '../../support/interactions';
+import { fillField, pickDateTime, pressButton, toggleSwitch } from '../../support/interactions';
 
 async function renderQuotedEditor(options) {
   const app = await renderShootRoute('/shoot/new', options);
@@ -54,6 +50,24 @@ describe('ShootEditor days', () => {
     expect(screen.getByText('1 day is chosen in another week.')).toBeOnTheScreen();
   });
 
+  test('adds the weekdays until a date in the calendar', async () => {
+    const { listRecords } = await renderQuotedEditor();
+    await pressJanuaryDates([21]);
+    await pressButton('More dates');
+
+    await pressButton('Weekdays until…');
+    await pressJanuaryDates([26]);
+    await pressButton('Done');
+    await pressButton('Save 4 days');
+
+    expect(listRecords('shoots').map(({ date }) => date)).toEqual([
+      '2027-01-21',
+      '2027-01-22',
+      '2027-01-25',
+      '2027-01-26',
+    ]);
+  });
+
   test('asks for a day when none is chosen', async () => {
     await renderQuotedEditor();
     await pressJanuaryDates([20, 20]);
@@ -68,14 +82,16 @@ describe('ShootEditor days', () => {
 
     await renderShootRoute(`/shoot/${shoot.id}/edit`, { records: { shoots: [shoot] } });
 
-    expect(screen.getByRole('button', { name: 'Kind of day, Shoot' })).toBeOnTheScreen();
+    await openTerms();
+
+    expect(screen.getByRole('radio', { name: 'Shoot' })).toBeChecked();
     expect(screen.queryByRole('radio', { name: 'Booked' })).not.toBeOnTheScreen();
   });
 
   test('saves a hold', async () => {
     const { listRecords } = await renderQuotedEditor();
 
-    await selectRadio('On hold');
+    await chooseTerms('On hold');
     await pressButton('Save shoot');
 
     expect(listRecords('shoots')[0].isTentative).toBe(true);
@@ -143,7 +159,7 @@ describe('ShootEditor time zone and state', () => {
   test('shows the time zone of a pin in another zone', async () => {
     await renderShootRoute('/shoot/new');
 
-    await fillRowField('Location', 'Coordinates', '40.768, -73.982');
+    await fillCoordinates('40.768, -73.982');
 
     expect(screen.getByRole('button', { name: 'Times are in New York time' })).toBeOnTheScreen();
   });
@@ -156,6 +172,7 @@ describe('ShootEditor time zone and state', () => {
     await pressButton(/^Location, /);
     await chooseOption(label, option);
 
+    await pressButton(/Map link or coordinates/);
     await fillField('Coordinates', '40.768, -73.982');
     await pressButton('Done');
     await pressButton('Save shoot');

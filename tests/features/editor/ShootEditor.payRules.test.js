@@ -1,6 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { chooseOption, renderFilledEditor, renderShootRoute } from './support';
+import {
+  chooseOption,
+  chooseTerms,
+  getTermsRow,
+  openTerms,
+  renderFilledEditor,
+  renderShootRoute,
+} from './support';
 import { fillField, pressButton, selectRadio } from '../../support/interactions';
 import { RATES } from '../../support/rates';
 
@@ -36,6 +43,7 @@ describe('ShootEditor quoted rate', () => {
     await renderShootRoute('/shoot/new');
     await fillField('Rate', '187/10');
 
+    await openTerms();
     await selectRadio('Background');
     await selectRadio(variant);
 
@@ -54,7 +62,7 @@ describe('ShootEditor quoted rate', () => {
 
   test('saves other hours', async () => {
     const { listRecords } = await renderFilledEditor();
-    await selectRadio('Non-union');
+    await chooseTerms('Non-union');
 
     await chooseOption('For', 'Other hours');
     await selectRadio('6 hours');
@@ -67,7 +75,7 @@ describe('ShootEditor quoted rate', () => {
     const { listRecords } = await renderFilledEditor();
     await fillField('Rate', '187/10');
 
-    await selectRadio('Standard');
+    await chooseTerms('Standard');
     await pressButton('Save shoot');
 
     expect(listRecords('shoots')).toMatchObject([
@@ -81,6 +89,7 @@ describe('ShootEditor pay rules', () => {
     const rateTable = RATES.rateTable.filter(({ contractType }) => !/non_union/.test(contractType));
 
     await renderShootRoute('/shoot/new', { rates: { ...RATES, rateTable } });
+    await openTerms();
 
     expect(getRadio('Standard')).toBeChecked();
     expect(screen.queryByRole('radio', { name: 'Non-union' })).not.toBeOnTheScreen();
@@ -88,20 +97,19 @@ describe('ShootEditor pay rules', () => {
 
   test('keeps a chosen contract when the role changes', async () => {
     await renderShootRoute('/shoot/new');
-    await selectRadio('SAG-AFTRA');
-    await selectRadio('New York');
+    await chooseTerms('SAG-AFTRA', 'New York');
 
-    await selectRadio('Background');
+    await chooseTerms('Background');
 
-    expect(getRadio('New York')).toBeChecked();
+    expect(getTermsRow()).toHaveAccessibleName(/· SAG-AFTRA New York ·/);
   });
 
   test('rejects a weekly rate after a change to a role that has none', async () => {
     const { listRecords } = await renderFilledEditor();
-    await selectRadio('SAG-AFTRA');
+    await chooseTerms('SAG-AFTRA');
     await chooseOption('For', 'A week');
 
-    await selectRadio('Background');
+    await chooseTerms('Background');
     await pressButton('Save shoot');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/A weekly rate is for SAG-AFTRA/);
@@ -111,14 +119,14 @@ describe('ShootEditor pay rules', () => {
   test('notes a union rate below scale', async () => {
     await renderFilledEditor();
 
-    await selectRadio('SAG-AFTRA');
+    await chooseTerms('SAG-AFTRA');
 
     expect(screen.getByText(/below union scale, which is \$1,283 a day/)).toBeOnTheScreen();
   });
 
   test('replaces daily scale with weekly scale on request', async () => {
     await renderShootRoute('/shoot/new');
-    await selectRadio('SAG-AFTRA');
+    await chooseTerms('SAG-AFTRA');
     await chooseOption('For', 'A week');
 
     await pressButton('Use scale');
@@ -128,11 +136,13 @@ describe('ShootEditor pay rules', () => {
 
   test('saves only the changed rules as overrides', async () => {
     const { listRecords } = await renderFilledEditor();
+    await openTerms();
     await pressButton(/^Pay rules:/);
     await pressButton('Change these rules');
 
     await fillField('Double time after', '10');
     await pressButton('Use these rules');
+    await pressButton('Done');
     await pressButton('Done');
     await pressButton('Save shoot');
 
@@ -142,7 +152,7 @@ describe('ShootEditor pay rules', () => {
   test('saves the kind of day', async () => {
     const { listRecords } = await renderFilledEditor();
 
-    await chooseOption('Kind of day', /^Travel day/);
+    await chooseTerms('Travel day');
     await pressButton('Save shoot');
 
     expect(listRecords('shoots')[0].workType).toBe('travel');

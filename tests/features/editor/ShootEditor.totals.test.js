@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillRowField, renderFilledEditor } from './support';
+import { fillCoordinates, renderFilledEditor } from './support';
 import { pickDateTime, pressButton, toggleSwitch } from '../../support/interactions';
 
 describe('ShootEditor total', () => {
@@ -23,7 +23,7 @@ describe('ShootEditor total', () => {
     await renderFilledEditor();
 
     await pickDateTime('Wrap', '12:00');
-    await fillRowField('Location', 'Coordinates', '34.6837, -118.3766');
+    await fillCoordinates('34.6837, -118.3766');
 
     expect(screen.getByRole('status')).toHaveTextContent(/\$1,007\.20/);
   });

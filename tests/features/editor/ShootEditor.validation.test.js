@@ -25,13 +25,20 @@ describe('ShootEditor validation', () => {
   );
 
   test.each([
-    { row: /^Payroll/, label: 'Year', text: '27', message: 'Enter a year from 1880 to 2100.' },
-    { row: /^Location/, label: 'Coordinates', text: '91, -119.11', message: /latitude/i },
+    { rows: [/^Payroll/], label: 'Year', text: '27', message: 'Enter a year from 1880 to 2100.' },
+    {
+      rows: [/^Location/, /Map link/],
+      label: 'Coordinates',
+      text: '91, -119.11',
+      message: /latitude/i,
+    },
   ])(
     'shows the error of $label "$text" under its closed row',
-    async ({ row, label, text, message }) => {
+    async ({ rows, label, text, message }) => {
       const { listRecords } = await renderFilledEditor();
-      await pressButton(row);
+      for (const row of rows) {
+        await pressButton(row);
+      }
       await fillField(label, text);
       await pressButton('Close');
 

@@ -36,6 +36,13 @@ export async function fillRowField(rowTitle, label, text) {
   await pressButton('Done');
 }
 
+export async function fillCoordinates(text) {
+  await pressButton(/^Location, /);
+  await pressButton(/Map link or coordinates/);
+  await fillField('Coordinates', text);
+  await pressButton('Done');
+}
+
 export async function chooseOption(label, optionName) {
   await pressButton(new RegExp(`^${label}, `));
   await selectRadio(optionName);
@@ -49,4 +56,21 @@ export async function pressJanuaryDates(daysOfMonth) {
   for (const dayOfMonth of daysOfMonth) {
     await userEvent.press(getJanuaryDate(dayOfMonth));
   }
+}
+
+export function openTerms() {
+  return pressButton(/^Role and rules, /);
+}
+
+/** Selects each of `optionNames` in the sheet of role and rules, and closes it. */
+export async function chooseTerms(...optionNames) {
+  await openTerms();
+  for (const name of optionNames) {
+    await selectRadio(name);
+  }
+  await pressButton('Done');
+}
+
+export function getTermsRow() {
+  return screen.getByRole('button', { name: /^Role and rules, / });
 }

@@ -3,18 +3,15 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CalendarSheet } from './CalendarSheet';
 import { listWeekDates, WeekStrip } from './WeekStrip';
 import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
 import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { MonthGrid } from '../../../components/calendar/MonthGrid';
 import { FieldError } from '../../../components/form/FieldError';
-import { Sheet } from '../../../components/overlay/Sheet';
 import { useServices } from '../../../context/ServicesContext';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
-import { getMonth } from '../../../domain/dates';
-import { MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
+import { listWeekdaysBetween, MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
@@ -45,8 +42,8 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
     form.trigger(TIME_FIELD_NAMES);
   }
 
-  function addDate(date) {
-    const newDates = [...new Set([...dates, date])].sort();
+  function enterLimitedDates(unsortedDates) {
+    const newDates = [...new Set(unsortedDates)].sort();
     if (newDates.length > MAX_BOOKING_DAY_COUNT) {
       const message = t('editor.errors.tooManyDays', { count: MAX_BOOKING_DAY_COUNT });
       form.setError('dates', { message });
@@ -63,14 +60,22 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
     } else if (dates.includes(date)) {
       enterDates(dates.filter((chosenDate) => chosenDate !== date));
     } else {
-      addDate(date);
+      enterLimitedDates([...dates, date]);
     }
+  }
+
+  function addWeekdaysUntil(endDate) {
+    const chosenDates = autofill.isEntered('dates') ? dates : [];
+    enterLimitedDates([
+      ...chosenDates,
+      ...listWeekdaysBetween(dates.at(-1) ?? shoot.date, endDate),
+    ]);
   }
 
   function pickDate(date) {
     setBrowsedDate(date);
     if (dates.length > 1) {
-      addDate(date);
+      enterLimitedDates([...dates, date]);
     } else {
       enterDates([date]);
     }
@@ -84,7 +89,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
       role: 'checkbox',
       'aria-checked': isChosen,
       tone: isChosen ? 'solid' : busyTone,
-      caption: isBusy ? t('editor.days.busyMark') : undefined,
+      hasDot: isBusy,
       description: isBusy ? t('editor.days.busy') : undefined,
     };
   }
@@ -94,7 +99,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
       <WeekStrip
         visibleDate={visibleDate}
         firstDate={shoot.date}
-        isSingleDate={dates.length === 1}
+        dates={dates}
         title={t(allowsMultiple ? 'editor.days.title' : 'editor.days.singleTitle')}
         getCellProps={getCellProps}
         onBrowse={setBrowsedDate}
@@ -114,41 +119,11 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
           errorMessage={errorMessage}
           getCellProps={getCellProps}
           onPressDate={toggleDate}
+          onAddWeekdaysUntil={allowsMultiple ? addWeekdaysUntil : null}
           onClose={() => setIsCalendarOpen(false)}
         />
       )}
     </View>
-  );
-}
-
-function CalendarSheet({
-  initialDate,
-  dateCount,
-  errorMessage,
-  getCellProps,
-  onPressDate,
-  onClose,
-}) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const [month, setMonth] = useState(getMonth(initialDate));
-  return (
-    <Sheet
-      title={t('editor.days.calendar')}
-      subtitle={t('editor.days.busyLegend')}
-      onClose={onClose}
-    >
-      <MonthGrid
-        month={month}
-        today={today}
-        caption={t('editor.days.selectedCount', { count: dateCount })}
-        getCellProps={getCellProps}
-        onChangeMonth={setMonth}
-        onPressDate={onPressDate}
-      />
-      <FieldError message={errorMessage} />
-      <Button label={t('common.done')} onPress={onClose} />
-    </Sheet>
   );
 }
 

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { WeekdayTile } from './WeekdayTile';
-import { AppText, MaxFontScaleContext } from '../../../components/AppText';
+import { formatDateRange } from '../../../common/payments/describeCheck';
+import { MaxFontScaleContext } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { SpreadRow } from '../../../components/layout/SpreadRow';
-import { useBreakpoints } from '../../../components/layout/useBreakpoints';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../context/ServicesContext';
-import { formatLongDate, formatMediumDate, formatShortMonth } from '../../../domain/dateFormat';
+import { formatLongDate, formatShortMonth } from '../../../domain/dateFormat';
 import { addDays, DAYS_PER_WEEK, getWeekStart, getYear } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useToday';
 import { maxFontScales, sizes, spacing } from '../../../theme';
@@ -34,7 +33,7 @@ function formatWeekMonths(weekDates) {
 export function WeekStrip({
   visibleDate,
   firstDate,
-  isSingleDate,
+  dates,
   title,
   getCellProps,
   onBrowse,
@@ -45,13 +44,17 @@ export function WeekStrip({
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const today = useToday();
-  const { isCompact } = useBreakpoints();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const weekDates = listWeekDates(visibleDate);
   const label = t('editor.days.date');
-  const showsDate = isSingleDate && weekDates.includes(firstDate);
-  const caption = showsDate ? formatMediumDate(firstDate) : formatWeekMonths(weekDates);
-  const spokenCaption = showsDate ? formatLongDate(firstDate) : caption;
+  const showsDates = dates.length > 0 && dates.every((date) => weekDates.includes(date));
+  const caption = showsDates
+    ? formatDateRange(
+        dates.map((date) => ({ shoot: { date } })),
+        today,
+      )
+    : formatWeekMonths(weekDates);
+  const spokenCaption = showsDates && dates.length === 1 ? formatLongDate(firstDate) : caption;
 
   function openPicker() {
     Keyboard.dismiss();
@@ -66,29 +69,27 @@ export function WeekStrip({
   return (
     <MaxFontScaleContext value={maxFontScales.header}>
       <View>
-        <SpreadRow style={styles.header}>
-          {!isCompact && <AppText variant="captionStrong">{title}</AppText>}
-          <View style={styles.stepper}>
-            <StepButton
-              icon="chevron-back"
-              label={t('editor.days.previousWeek')}
-              onPress={() => onBrowse(addDays(visibleDate, -DAYS_PER_WEEK))}
-            />
-            <TextButton
-              label={caption}
-              aria-label={t('common.labeledValue', { label, value: spokenCaption })}
-              color="onSurface"
-              onPress={openPicker}
-              style={styles.caption}
-            />
-            <StepButton
-              icon="chevron-forward"
-              label={t('editor.days.nextWeek')}
-              onPress={() => onBrowse(addDays(visibleDate, DAYS_PER_WEEK))}
-            />
-          </View>
-          <TextButton label={t('editor.days.calendar')} onPress={onOpenCalendar} />
-        </SpreadRow>
+        <View style={styles.header}>
+          <TextButton
+            label={caption}
+            aria-label={t('common.labeledValue', { label, value: spokenCaption })}
+            variant="bodyStrong"
+            color="onSurface"
+            onPress={openPicker}
+            style={styles.caption}
+          />
+          <StepButton
+            icon="chevron-back"
+            label={t('editor.days.previousWeek')}
+            onPress={() => onBrowse(addDays(visibleDate, -DAYS_PER_WEEK))}
+          />
+          <StepButton
+            icon="chevron-forward"
+            label={t('editor.days.nextWeek')}
+            onPress={() => onBrowse(addDays(visibleDate, DAYS_PER_WEEK))}
+          />
+          <TextButton label={t('editor.days.moreDates')} onPress={onOpenCalendar} />
+        </View>
         <View role="group" aria-label={title} style={styles.week}>
           {weekDates.map((date) => (
             <WeekdayTile
@@ -123,10 +124,8 @@ function StepButton({ icon, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 0 },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  // Fits a two-month caption, so that the step buttons do not move when the week changes.
-  caption: { minWidth: 96 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  caption: { flex: 1, justifyContent: 'flex-start' },
   stepButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -8,12 +8,12 @@ import { formatFullDate, formatShortWeekday } from '../../../domain/dateFormat';
 import { getDayOfMonth } from '../../../domain/dates';
 import { radius, sizes, spacing, tones } from '../../../theme';
 
-/** One date of a `WeekStrip`. It takes the props of `DateCell`, and draws a `caption` as a dot. */
+/** One date of a `WeekStrip`. It takes the props of `DateCell`. */
 export function WeekdayTile({
   date,
   isToday,
   tone = 'neutral',
-  caption,
+  hasDot,
   description,
   ...touchableProps
 }) {
@@ -36,7 +36,7 @@ export function WeekdayTile({
         <AppText variant="sectionTitle" color={tone === 'neutral' ? 'onSurface' : foreground}>
           {getDayOfMonth(date)}
         </AppText>
-        {caption ? <View style={[styles.dot, { backgroundColor: colors[foreground] }]} /> : null}
+        {hasDot ? <View style={[styles.dot, { backgroundColor: colors[foreground] }]} /> : null}
       </View>
     </Touchable>
   );

@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldsRow } from './FieldsRow';
 import { StateField } from '../../../common/states/StateField';
+import { DisclosureRow } from '../../../common/times/DisclosureRow';
 import { CoordinatesField } from '../../../common/zone/CoordinatesField';
+import { Caption } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { TextField } from '../../../components/form/TextField';
 import { getStateName } from '../../../domain/usStates';
@@ -50,7 +52,7 @@ export function LocationRow({ form, autofill, shoot }) {
       fieldNames={FIELD_NAMES}
       icon="location-outline"
       title={t('editor.location.title')}
-      summary={summarizeLocation(locationLabel.trim() || coordinates.trim(), shoot.workState)}
+      headline={summarizeLocation(locationLabel.trim() || coordinates.trim(), shoot.workState)}
     >
       <TextField
         control={control}
@@ -66,7 +68,7 @@ export function LocationRow({ form, autofill, shoot }) {
           actions={[{ label: t('editor.location.keepPin'), onPress: restorePin }]}
         />
       )}
-      <CoordinatesField control={control} name="coordinates" onChange={handleCoordinatesChange} />
+      <PinField control={control} onChange={handleCoordinatesChange} />
       <StateField
         control={control}
         name="workState"
@@ -75,5 +77,27 @@ export function LocationRow({ form, autofill, shoot }) {
       />
       <TimeZoneSelect form={form} autofill={autofill} shoot={shoot} />
     </FieldsRow>
+  );
+}
+
+/** The coordinates, behind a row that stays expanded while they are invalid. */
+function PinField({ control, onChange }) {
+  const { t } = useTranslation();
+  const coordinates = useWatch({ control, name: 'coordinates' });
+  const { errors } = useFormState({ control, name: 'coordinates' });
+  const [isOpen, setIsOpen] = useState(Boolean(errors.coordinates));
+  const isExpanded = isOpen || Boolean(errors.coordinates);
+  return (
+    <>
+      <DisclosureRow
+        icon="navigate-outline"
+        label={t('editor.location.pin')}
+        isExpanded={isExpanded}
+        onPress={() => setIsOpen(!isOpen)}
+      >
+        {!isExpanded && coordinates !== '' && <Caption>{t('editor.location.hasPin')}</Caption>}
+      </DisclosureRow>
+      {isExpanded && <CoordinatesField control={control} name="coordinates" onChange={onChange} />}
+    </>
   );
 }

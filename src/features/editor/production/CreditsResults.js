@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SuggestionGroup } from './SuggestionGroup';
 import { describeProduction } from '../../../common/productions/describeProduction';
 import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Caption } from '../../../components/AppText';
@@ -37,12 +38,26 @@ function useCreditsSearch(query, { isEnabled }) {
   });
 }
 
+/** Renders nothing once a search has found no titles. */
 export function CreditsResults({ query, onSelect }) {
   const { t } = useTranslation();
   const { hasPro, requirePro } = useProAccess();
   const isOnline = useSession((session) => session.isOnline);
   const isEnabled = hasPro && isOnline;
-  const { status, response: titles, retryRequest } = useCreditsSearch(query, { isEnabled });
+  const search = useCreditsSearch(query, { isEnabled });
+  if (isEnabled && search.response?.length === 0) {
+    return null;
+  }
+  return (
+    <SuggestionGroup title={t('editor.credits.title')}>
+      <CreditRows {...{ search, hasPro, isOnline, requirePro, onSelect }} />
+    </SuggestionGroup>
+  );
+}
+
+function CreditRows({ search, hasPro, isOnline, requirePro, onSelect }) {
+  const { t } = useTranslation();
+  const { status, response: titles, retryRequest } = search;
 
   if (!hasPro) {
     return (
@@ -69,9 +84,6 @@ export function CreditsResults({ query, onSelect }) {
         <TextButton label={t('common.retry')} onPress={retryRequest} />
       </StatusRow>
     );
-  }
-  if (titles.length === 0) {
-    return <StatusRow icon="search-outline" message={t('editor.credits.noResults')} />;
   }
   return titles
     .slice(0, MAX_RESULT_COUNT)

@@ -12,7 +12,6 @@ import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectNearestProductions } from '../editorSelectors';
 
-const MAX_CHIP_COUNT = 8;
 const MAX_CHIP_WIDTH = 220;
 
 /** The title field. Shows suggestions during a search, and otherwise recent productions to copy. */
@@ -74,9 +73,9 @@ function CopyFromChips({ selectedId, onSelect }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
-  const pastProductions = useStore((state) => selectNearestProductions(state, today));
+  const productions = useStore((state) => selectNearestProductions(state, today));
 
-  function renderChip({ production }) {
+  function renderChip(production) {
     const { id, title } = production;
     return (
       <View key={id} style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}>
@@ -91,13 +90,13 @@ function CopyFromChips({ selectedId, onSelect }) {
     );
   }
 
-  if (pastProductions.length === 0) {
+  if (productions.length === 0) {
     return null;
   }
   return (
     <ChipScroller>
       <Caption aria-hidden>{t('editor.production.copyFrom')}</Caption>
-      {pastProductions.slice(0, MAX_CHIP_COUNT).map(renderChip)}
+      {productions.map(renderChip)}
     </ChipScroller>
   );
 }

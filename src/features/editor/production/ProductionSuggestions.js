@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CreditsResults } from './CreditsResults';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
+import { SuggestionGroup } from './SuggestionGroup';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -12,7 +10,6 @@ import { createSearchMatcher } from '../../../domain/text';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 import { selectPastProductions } from '../../../store/selectors';
-import { spacing } from '../../../theme';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_CREDITS_QUERY_LENGTH = 2;
@@ -46,25 +43,8 @@ export function ProductionSuggestions({ query, onSelectProduction, onSelectCredi
         </SuggestionGroup>
       )}
       {credits !== null && query.length >= MIN_CREDITS_QUERY_LENGTH && (
-        <SuggestionGroup title={t('editor.credits.title')}>
-          <CreditsResults query={query} onSelect={onSelectCredit} />
-        </SuggestionGroup>
+        <CreditsResults query={query} onSelect={onSelectCredit} />
       )}
     </>
   );
 }
-
-function SuggestionGroup({ title, children }) {
-  return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="badge" color="onSurfaceVariant">
-        {title}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.md, paddingBottom: 0 },
-});

@@ -1,16 +1,17 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { zContractType } from '../../../api/schemas';
-import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { ChipRow } from '../../../components/ChipRow';
+import { AppText, Caption } from '../../../components/AppText';
+import { Field } from '../../../components/form/Field';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
 import { getBaseContractType, isContractCached } from '../../../domain/shoots/payTerms';
 import { getStateContractType } from '../../../domain/shoots/shootDefaults';
 import { useStore } from '../../../hooks/useStore';
-import { translateOptions } from '../../../i18n/translateOptions';
 import { selectRates } from '../../../store/selectors';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 
 const BASE_CONTRACT_TYPES = ['non_union', 'sag_aftra', 'standard'];
 
@@ -29,33 +30,69 @@ export function ContractChoice({ shoot, onChange }) {
     onChange(type === baseType ? contractType : getStateContractType(rates, type, workState));
   }
 
-  return (
-    <View style={styles.choice}>
-      <ChipGroup
-        label={t('payRules.title')}
-        options={translateOptions('common.contracts', BASE_CONTRACT_TYPES.filter(isCached))}
-        value={baseType}
-        onChange={selectBaseType}
-      />
-      {variants.length > 1 && (
-        <ChipRow role="radiogroup" aria-label={t('payRules.variant')}>
-          {variants.map((variant) => (
-            <Chip
-              key={variant}
-              role="radio"
-              aria-checked={variant === contractType}
-              label={t(`payRules.variants.${variant}`)}
-              icon={variant === contractType ? 'checkmark' : undefined}
-              tone={variant === contractType ? 'primary' : 'neutral'}
-              onPress={() => onChange(variant)}
-            />
-          ))}
-        </ChipRow>
-      )}
+  const variantGroup = variants.length > 1 && (
+    <View role="radiogroup" aria-label={t('payRules.variant')} style={styles.variants}>
+      {variants.map((variant) => (
+        <ContractOption
+          key={variant}
+          label={t(`payRules.variants.${variant}`)}
+          hint={t(`payRules.variantHints.${variant}`)}
+          isSelected={variant === contractType}
+          onPress={() => onChange(variant)}
+        />
+      ))}
     </View>
+  );
+
+  return (
+    <Field label={t('payRules.title')}>
+      <View role="radiogroup" aria-label={t('payRules.title')}>
+        {BASE_CONTRACT_TYPES.filter(isCached).map((type) => (
+          <Fragment key={type}>
+            <ContractOption
+              label={t(`common.contracts.${type}`)}
+              hint={t(`payRules.contractHints.${type}`)}
+              isSelected={type === baseType}
+              onPress={() => selectBaseType(type)}
+            />
+            {type === baseType && variantGroup}
+          </Fragment>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+function ContractOption({ label, hint, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <Icon
+        name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+        color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+      />
+      <View style={styles.text}>
+        <AppText variant={isSelected ? 'bodyStrong' : 'body'}>{label}</AppText>
+        <Caption>{hint}</Caption>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { marginVertical: -spacing.xs },
+  option: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+  variants: { paddingLeft: spacing.xxl + spacing.sm },
 });

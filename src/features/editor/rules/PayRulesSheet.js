@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ContractChoice } from './ContractChoice';
 import { describePayRules } from './describePayRules';
 import { RuleOverridesSheet } from './RuleOverridesSheet';
 import { Caption } from '../../../components/AppText';
@@ -15,8 +14,8 @@ import { hasRuleOverrides } from '../../../domain/shoots/payTerms';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
 
-/** Explains how `shoot` is paid, and changes its contract or its own rules. */
-export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onClose }) {
+/** Explains how `shoot` is paid, and changes its own rules. */
+export function PayRulesSheet({ shoot, onChangeOverrides, onClose }) {
   const { t } = useTranslation();
   const rates = useStore(selectRates);
   const [isEditing, setIsEditing] = useState(false);
@@ -27,10 +26,9 @@ export function PayRulesSheet({ shoot, onChangeContract, onChangeOverrides, onCl
     <>
       <Sheet
         title={t('payRules.title')}
-        subtitle={t('payRules.subtitle', { role })}
+        subtitle={t('payRules.subtitle', { role, contract })}
         onClose={onClose}
       >
-        <ContractChoice shoot={shoot} onChange={onChangeContract} />
         {hasRuleOverrides(shoot) && (
           <Banner
             message={t('payRules.overrides.notice', { contract })}
