@@ -1,4 +1,7 @@
+import { useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { CommonActions, useRoute } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +14,28 @@ import { spacing } from '../../theme';
 
 const FIRST_INDEX_AFTER_ADD_BUTTON = 2;
 
+/**
+ * A link to a tab pushes a second copy of the tabs over a stacked screen, and `openDestination`
+ * cannot leave that copy. This hook replaces it with the first copy, opened on the same tab.
+ */
+function useSingleTabsRoute() {
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  useEffect(() => {
+    const state = navigation.getState();
+    const firstRoute = state.routes.find((route) => route.name === name);
+    if (firstRoute.key !== key) {
+      const { params } = state.routes.find((route) => route.key === key);
+      // The navigator ignores a params object that it has already handled, so this one is a copy.
+      const routes = [{ ...firstRoute, params: { ...params } }];
+      navigation.dispatch(CommonActions.reset({ ...state, routes, index: 0 }));
+    }
+  }, [navigation, key, name]);
+}
+
 export function TabsLayout() {
   const { isWide } = useBreakpoints();
+  useSingleTabsRoute();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
