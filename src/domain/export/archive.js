@@ -1,4 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 
 import { groupBy } from '../collections';
 import { formatPlainMoney } from '../money';
@@ -21,7 +21,8 @@ export async function writeZip(entries, writeBytes, onEntry) {
   });
   for (const [entryIndex, { path, readBytes }] of entries.entries()) {
     onEntry(entryIndex);
-    const file = new ZipPassThrough(path);
+    // fflate writes sizes after the data, which Java's ZipInputStream accepts only for deflate.
+    const file = new ZipDeflate(path, { level: 0 });
     zip.add(file);
     file.push(await readBytes(), true);
   }
