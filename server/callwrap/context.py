@@ -10,7 +10,7 @@ from sqlmodel import Session
 from callwrap.account.schemas import AuthProvider
 from callwrap.auth.apple_tokens import AppleTokenService
 from callwrap.auth.identity import IdentityVerifier
-from callwrap.concurrency import AccountLimiters
+from callwrap.concurrency import WorkerLimiters
 from callwrap.config import Settings
 from callwrap.files.storage import FileStorage
 from callwrap.mail import Mailer
@@ -30,7 +30,7 @@ class AppContext:
     notification_listener: NotificationListener
     identity_verifiers: Mapping[AuthProvider, IdentityVerifier]
     apple_tokens: AppleTokenService
-    limiters: AccountLimiters
+    limiters: WorkerLimiters
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

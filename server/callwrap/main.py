@@ -13,7 +13,7 @@ from callwrap.account.schemas import AuthProvider
 from callwrap.auth.apple_tokens import AppleTokenService
 from callwrap.auth.identity import IdentityVerifier, create_identity_verifiers
 from callwrap.body_limits import BodyLimitMiddleware
-from callwrap.concurrency import AccountLimiters
+from callwrap.concurrency import WorkerLimiters
 from callwrap.config import Settings
 from callwrap.context import AppContext
 from callwrap.database import create_worker_engine
@@ -95,7 +95,7 @@ def create_app(
         notification_listener=NotificationListener(settings.database_url),
         identity_verifiers=identity_verifiers,
         apple_tokens=AppleTokenService(settings, database),
-        limiters=AccountLimiters(),
+        limiters=WorkerLimiters(),
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(

@@ -1,15 +1,17 @@
 """Each route is one transaction in one thread call, and authenticates in its first query."""
 
-from contextlib import AbstractContextManager, nullcontext
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from sqlmodel import col, select
 
 from callwrap.auth.access_tokens import SESSION_USER_QUERY, authenticate_verified_session
-from callwrap.body_limits import DEFAULT_LIMIT
+from callwrap.body_limits import DEFAULT_LIMIT, get_body_limit
 from callwrap.context import Context
 from callwrap.errors import ApiError
 from callwrap.routes.dependencies import Claims, get_verified_principal
@@ -44,15 +46,29 @@ def check_schema_version(schema_version: str | None) -> None:
         raise ApiError(426, "upgrade_required", f"schemaVersion must be {SCHEMA_VERSION}")
 
 
+def get_max_body_bytes(request: Request) -> int:
+    """A chunked body declares no length, so it counts as the largest that is accepted."""
+    if "Transfer-Encoding" in request.headers:
+        return get_body_limit(request.scope).max_bytes
+    return int(request.headers.get("Content-Length", 0))
+
+
+@asynccontextmanager
 async def admit_push(
     request: Request, claims: Claims, context: Context
-) -> AbstractContextManager[None]:
-    """Before a large body is read, require a verified session and one of its account's slots."""
-    is_chunked = "Transfer-Encoding" in request.headers
-    if is_chunked or int(request.headers.get("Content-Length", 0)) > DEFAULT_LIMIT.max_bytes:
-        principal = await run_in_threadpool(get_verified_principal, claims, context)
-        return context.limiters.large_pushes.acquire_slot(principal.user_id)
-    return nullcontext()
+) -> AsyncIterator[CapacityLimiter | None]:
+    """Admit a large body before it is read, and yield the limiter of the threads that parse it."""
+    byte_count = get_max_body_bytes(request)
+    if byte_count <= DEFAULT_LIMIT.max_bytes:
+        yield None
+        return
+    principal = await run_in_threadpool(get_verified_principal, claims, context)
+    limiters = context.limiters
+    with (
+        limiters.large_pushes.acquire_slot(principal.user_id),
+        limiters.large_push_bytes.reserve_bytes(byte_count),
+    ):
+        yield limiters.large_push_threads
 
 
 @router.post(
@@ -79,8 +95,8 @@ async def push_records(
             # Under the user's lock, so that an account parses one body at a time.
             return apply_push(db, user, parse_push(body, user.id))
 
-    with await admit_push(request, claims, context):
-        result = await run_in_threadpool(run_transaction, await request.body())
+    async with admit_push(request, claims, context) as limiter:
+        result = await to_thread.run_sync(run_transaction, await request.body(), limiter=limiter)
     if isinstance(result, PushConflict):
         response.status_code = 409
     return result

@@ -45,6 +45,15 @@ def stall_posts(client, user, path, request_count):
         yield
 
 
+@contextmanager
+def fill_worker_with_pushes(client, create_user):
+    """Stall ten chunked pushes, each of which counts as 5 MB."""
+    with ExitStack() as exit_stack:
+        for request_count in (4, 4, 2):
+            exit_stack.enter_context(stall_posts(client, create_user(), SYNC_PATH, request_count))
+        yield
+
+
 @pytest.fixture
 def _short_body_timeout(monkeypatch):
     monkeypatch.setattr("callwrap.body_limits.BODY_IDLE_TIMEOUT_SECONDS", 0.5)
@@ -81,6 +90,20 @@ def test_request_returns_429_only_while_account_is_at_limit(
         assert get_error(send_request(client, user)) == (429, error_code)
 
     assert send_request(client, user).status_code == 200
+
+
+def test_large_push_returns_503_only_while_worker_is_at_limit(client, user, create_user):
+    with fill_worker_with_pushes(client, create_user):
+        response = push_large_batch(client, user)
+
+    assert get_error(response) == (503, "server_busy")
+    assert response.headers["Retry-After"] == "5"
+    assert push_large_batch(client, user).status_code == 200
+
+
+def test_small_push_succeeds_while_worker_is_at_limit(client, user, create_user):
+    with fill_worker_with_pushes(client, create_user):
+        assert push_records(client, user, shoots=build_records("shoots", 1)).status_code == 200
 
 
 def test_stalled_uploads_do_not_limit_other_account(client, user, create_user):
