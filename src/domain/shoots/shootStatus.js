@@ -11,6 +11,7 @@ import {
   getWrapTimestamp,
   hasCallAndWrap,
 } from '../times/shootTimes';
+import { validateShootTimes } from '../times/timeValidation';
 
 // The largest difference between a running shoot's date and the device's date, in any two zones.
 const MAX_ACTIVE_DAY_COUNT = 3;
@@ -92,6 +93,14 @@ export function hasOpenClock(shoot, clock) {
     return clock.now >= getRunningRange(shoot).startTimestamp - CHECK_IN_LEAD_MS;
   }
   return status === 'shooting_today';
+}
+
+/** Returns true for a working day with valid times whose call is not set or after `clock.now`. */
+export function isBeforeCall(shoot, clock) {
+  if (shoot.workType === 'idle' || hasActualWrap(shoot) || validateShootTimes(shoot).length > 0) {
+    return false;
+  }
+  return shoot.callTime === null || clock.now < getRunningRange(shoot).startTimestamp;
 }
 
 /** Returns true during the hour after an actual wrap. */

@@ -9,8 +9,11 @@ import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
+import { RowGroup } from '../../components/RowGroup';
 import { formatMonth } from '../../domain/dateFormat';
 import { formatShortMoney, formatWholeDollars } from '../../domain/money';
+import { useClockSelector } from '../../hooks/useClockSelector';
+import { selectGoalSummary } from '../../store/selectors';
 import { spacing } from '../../theme';
 
 function openForecast() {
@@ -18,35 +21,41 @@ function openForecast() {
 }
 
 /** Replaces the card in a month without a goal, earnings or bookings. */
-export function GoalPromptRow({ month }) {
+function GoalPrompt({ month }) {
   const { t } = useTranslation();
 
   return (
-    <ListRow
-      leading={<IconCircle icon="flag-outline" tone="primary" />}
-      title={t('home.goal.promptTitle', { month: formatMonth(month) })}
-      subtitle={t('home.goal.promptMessage')}
-      hasChevron
-      onPress={openForecast}
-    />
+    <RowGroup>
+      <ListRow
+        leading={<IconCircle icon="flag-outline" tone="primary" />}
+        title={t('home.goal.promptTitle', { month: formatMonth(month) })}
+        subtitle={t('home.goal.promptMessage')}
+        hasChevron
+        onPress={openForecast}
+      />
+    </RowGroup>
   );
 }
 
-/** @param {{ summary: object }} props The result of `selectGoalSummary`. */
-export function GoalSummaryCard({ summary }) {
+export function GoalSummaryCard() {
   const { t } = useTranslation();
+  const summary = useClockSelector(selectGoalSummary);
   const { month, earnedCents, bookedCents, targetCents, progress } = summary;
-  const titleKey = progress ? 'forecast.goal.title' : 'forecast.goal.earnedTitle';
   const messages = [
-    progress?.milestone && describeMilestone(progress),
+    t(summary.isEarnedEstimated ? 'home.goal.estimatedBasis' : 'home.goal.basis'),
     bookedCents > 0 &&
       t('home.goal.booked', { amount: formatWholeDollars(earnedCents + bookedCents) }),
+    progress?.milestone && describeMilestone(progress),
   ].filter(Boolean);
+
+  if (!progress && earnedCents + bookedCents === 0) {
+    return <GoalPrompt month={month} />;
+  }
   return (
     <Card onPress={openForecast} style={styles.card}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" style={styles.title}>
-          {t(titleKey, { month: formatMonth(month) })}
+          {t('home.goal.title', { month: formatMonth(month) })}
         </AppText>
         <AppText variant="amount">
           {formatShortMoney(earnedCents)}
@@ -57,9 +66,6 @@ export function GoalSummaryCard({ summary }) {
             </Caption>
           )}
         </AppText>
-        {summary.isEarnedEstimated && (
-          <Caption style={styles.subtitle}>{t('forecast.goal.includesEstimates')}</Caption>
-        )}
       </View>
       {progress && (
         <ProgressBar
@@ -68,7 +74,7 @@ export function GoalSummaryCard({ summary }) {
           pendingPercent={progress.bookedPct}
         />
       )}
-      {messages.length > 0 && <Caption>{messages.join('\n')}</Caption>}
+      <Caption>{messages.join(' ')}</Caption>
       {!progress && (
         <AppText variant="captionStrong" color="onPrimaryContainer">
           {t('forecast.goal.prompt')}
@@ -82,5 +88,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1 },
-  subtitle: { width: '100%' },
 });

@@ -1,12 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CurrentShoots } from './CurrentShoots';
-import { GoalPromptRow, GoalSummaryCard } from './GoalSummaryCard';
+import { GoalSummaryCard } from './GoalSummaryCard';
 import { Shortcuts } from './Shortcuts';
 import { SummaryCard } from './SummaryCard';
+import { UpcomingRows } from './UpcomingRows';
 import { ProfileAvatar } from '../../common/account/ProfileAvatar';
 import { Columns } from '../../components/layout/Columns';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -17,12 +19,11 @@ import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { formatFullDate } from '../../domain/dateFormat';
 import { getClockTimeInZone } from '../../domain/dates';
-import { useClockSelector } from '../../hooks/useClockSelector';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
-import { selectDays, selectGoalSummary } from '../../store/selectors';
+import { selectDays } from '../../store/selectors';
 import { sizes } from '../../theme';
 import { LostAccountBanner } from '../auth/LostAccountBanner';
 import { SetupCard } from '../editor/SetupForms';
@@ -36,9 +37,8 @@ export function HomeScreen() {
   const { syncNow } = useSync();
   const { isWide } = useBreakpoints();
   const hasShoots = useStore((state) => selectDays(state).length > 0);
-  const goalSummary = useClockSelector(selectGoalSummary);
-  const hasGoalCard =
-    goalSummary.progress !== null || goalSummary.earnedCents + goalSummary.bookedCents > 0;
+  // The first render prices no checks. The rest mounts below it in one commit, so nothing moves.
+  const hasDetails = useDeferredValue(true, false);
   return (
     <ScrollScreen
       header={<HomeHeader hasShoots={hasShoots} />}
@@ -57,15 +57,19 @@ export function HomeScreen() {
           <>
             <CurrentShoots hasShoots={hasShoots} />
             {!hasShoots && <SetupCard />}
-            {isWide && <Shortcuts />}
+            {hasDetails && isWide && <UpcomingRows />}
+            {hasDetails && isWide && <Shortcuts />}
           </>
         }
         second={
-          <>
-            <SummaryCard>{!hasGoalCard && <GoalPromptRow month={goalSummary.month} />}</SummaryCard>
-            {hasGoalCard && <GoalSummaryCard summary={goalSummary} />}
-            {!isWide && <Shortcuts />}
-          </>
+          hasDetails && (
+            <>
+              <SummaryCard />
+              <GoalSummaryCard />
+              {!isWide && <UpcomingRows />}
+              {!isWide && <Shortcuts />}
+            </>
+          )
         }
       />
     </ScrollScreen>

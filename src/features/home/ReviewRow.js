@@ -24,7 +24,7 @@ export function useDeferredReviewItems() {
   if (context !== null && context !== focusedContext) {
     setFocusedContext(context);
   }
-  const deferredContext = useDeferredValue(focusedContext, null);
+  const deferredContext = useDeferredValue(focusedContext);
   return deferredContext ? listCurrentReviewItems(deferredContext) : [];
 }
 

@@ -1,40 +1,32 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { CheckTotalRow, NextCheckRow } from './CheckRows';
+import { LateChecksRow, NextChecksRow } from './CheckRows';
 import { ReviewRow, useDeferredReviewItems } from './ReviewRow';
-import { SummaryRow } from './SummaryRow';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useClockSelector } from '../../hooks/useClockSelector';
-import { selectDueHold, selectExpectedChecks, selectShortChecks } from '../../store/selectors';
+import { selectExpectedChecks, selectShortChecks } from '../../store/selectors';
 
-/**
- * Lists overdue, short, delayed and expected checks, review items, the due hold and `children`. The
- * checks come first so that the next one is visible under a running pay clock.
- */
-export function SummaryCard({ children }) {
+/** At most three rows: the checks to chase, the next checks, and the review items. */
+export function SummaryCard() {
   const { t } = useTranslation();
   const checks = useClockSelector(selectExpectedChecks);
   const shortChecks = useClockSelector(selectShortChecks);
-  const hold = useClockSelector(selectDueHold);
   const reviewItems = useDeferredReviewItems();
 
-  const overdueChecks = checks.filter(({ status }) => status === 'overdue');
-  const delayedChecks = checks.filter(({ isDelayed }) => isDelayed);
-  const [nextCheck, ...laterChecks] = checks.filter(
-    ({ status, isDelayed }) => status === 'expected' && !isDelayed,
-  );
+  const lateGroups = [
+    { status: 'overdue', checks: checks.filter(({ status }) => status === 'overdue') },
+    { status: 'short', checks: shortChecks },
+    { status: 'delayed', checks: checks.filter(({ isDelayed }) => isDelayed) },
+  ].filter((group) => group.checks.length > 0);
+  const nextChecks = checks.filter(({ status, isDelayed }) => status === 'expected' && !isDelayed);
 
   return (
     <RowGroup role="group" aria-label={t('home.summary.label')}>
-      {overdueChecks.length > 0 && <CheckTotalRow status="overdue" checks={overdueChecks} />}
-      {shortChecks.length > 0 && <CheckTotalRow status="short" checks={shortChecks} />}
-      {delayedChecks.length > 0 && <CheckTotalRow status="delayed" checks={delayedChecks} />}
-      {nextCheck && <NextCheckRow check={nextCheck} />}
-      {laterChecks.length > 0 && <CheckTotalRow status="expected" checks={laterChecks} />}
-      {checks.length === 0 && shortChecks.length === 0 && !hold && (
+      {lateGroups.length > 0 && <LateChecksRow groups={lateGroups} />}
+      {nextChecks.length > 0 && <NextChecksRow checks={nextChecks} />}
+      {checks.length === 0 && shortChecks.length === 0 && (
         <ListRow
           leading={<IconCircle icon="wallet-outline" tone="plain" />}
           title={t('home.summary.emptyTitle')}
@@ -42,15 +34,6 @@ export function SummaryCard({ children }) {
         />
       )}
       {reviewItems.length > 0 && <ReviewRow items={reviewItems} />}
-      {hold && (
-        <SummaryRow
-          icon="bookmark-outline"
-          title={t('home.summary.nearHold')}
-          days={hold.days}
-          onPress={() => router.navigate(`/shoot/${hold.id}`)}
-        />
-      )}
-      {children}
     </RowGroup>
   );
 }

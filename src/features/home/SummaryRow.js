@@ -7,32 +7,25 @@ import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { compareDays } from '../../domain/times/shootOrder';
-import { useToday } from '../../hooks/useToday';
-import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 
-/** "Night Desk · Jan 4–8" for one production's Days, else "Night Desk +1". */
-function describeDays(days, today) {
-  const titles = [...new Set(days.map(({ production }) => production.title))];
-  if (titles.length > 1) {
-    return i18n.t('home.summary.otherTitles', { title: titles[0], count: titles.length - 1 });
-  }
-  return joinDetails([titles[0], formatShortDateRange([...days].sort(compareDays), today)]);
+/** "Night Desk · Jan 4–8" for the Days of one check or hold. */
+export function describeDays(days, today) {
+  const dates = formatShortDateRange([...days].sort(compareDays), today);
+  return joinDetails([days[0].production.title, dates]);
 }
 
-/** A row of `SummaryCard` with an optional amount. Without `subtitle` it describes `days`. */
+/** One of Home's rows, with an optional amount. */
 export function SummaryRow({
   icon,
   tone = 'plain',
   title,
-  days,
   subtitle,
   amountCents,
   isEstimate = false,
   onPress,
 }) {
   const { t } = useTranslation();
-  const today = useToday();
   const { isCompact } = useBreakpoints();
 
   const amount = amountCents !== undefined && (
@@ -45,7 +38,7 @@ export function SummaryRow({
     <ListRow
       leading={<IconCircle icon={icon} tone={tone} />}
       title={title}
-      subtitle={subtitle ?? describeDays(days, today)}
+      subtitle={subtitle}
       maxSubtitleLines={isCompact ? 2 : 1}
       trailing={amount}
       hasChevron={!isCompact}

@@ -1,108 +1,208 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CallTimePicker } from './CallTimePicker';
 import { DirectionsButton } from './DirectionsButton';
+import { formatDuration } from '../../common/pay/formatDuration';
 import {
   describeCall,
   describeCallDate,
   describeRoleAndLocation,
 } from '../../common/shoots/describeShoot';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
+import { DayTimesSheet } from '../../common/times/DayTimesSheet';
+import { useClockTransition } from '../../common/times/useClockTransition';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { formatClockTime } from '../../domain/dateFormat';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../../domain/dates';
 import { isBookedShoot } from '../../domain/pay/cancellation';
 import { getDirectionsDestination } from '../../domain/shoots/directions';
+import { getCheckInTime, getElapsedMinute } from '../../domain/times/shootTimes';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectProductionShoots } from '../../store/selectors';
-import { spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
+import { TodayBadge } from '../clock/TodayBadge';
 
-/** "Day 2 of 3 this week" for a production's week of several days, else "In 3 days". */
-function describeSchedule(shoot, productionShoots, today) {
+const MAX_NOTES_LINES = 2;
+
+/**
+ * A booked day before its call: the call time, Directions, and Check in or Change call.
+ * @param {object} props
+ * @param {boolean} [props.hasClock] The day's pay clock is open, so the actor can check in.
+ * @param {boolean} [props.hasTitle] For use outside the shoot's own screen: the card then gives the
+ *   production, date, role and notes, and links to the shoot.
+ */
+export function CallCard({ day, hasClock = false, hasTitle = false }) {
+  const { t } = useTranslation();
+  const { shoot } = day;
+  const timeZoneLabel = useTimeZoneLabel(shoot);
+  const openSheet = useOpenSheet();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const destination = getDirectionsDestination(shoot);
+  const hasCall = shoot.callTime !== null;
+  const labelKey = hasTitle ? 'shoots.call.nextLabel' : 'shoots.call.label';
+  const editCall = () => (hasCall ? setIsPickerOpen(true) : openSheet(CallTimeSheet, { shoot }));
+
+  const callButton = (
+    <Button
+      variant={hasCall || hasClock ? 'inverse' : 'primary'}
+      icon="time-outline"
+      label={t(hasCall ? 'shoots.call.change' : 'shoots.call.set')}
+      onPress={editCall}
+    />
+  );
+
+  return (
+    <KeyCard role="group" aria-label={t(hasClock ? 'payClock.label' : labelKey)}>
+      <ScheduleRow shoot={shoot} hasClock={hasClock} hasDate={hasTitle} />
+      <View>
+        <Touchable onPress={editCall} style={[styles.call, hasTitle && styles.callAboveTitle]}>
+          <KeyHeading
+            title={describeCall(shoot)}
+            caption={joinDetails([timeZoneLabel, !hasTitle && shoot.locationLabel])}
+          />
+        </Touchable>
+        {hasTitle && <ShootLink day={day} />}
+      </View>
+      {hasClock && !hasCall && callButton}
+      <EqualRow>
+        {destination !== null && <DirectionsButton variant="inverse" destination={destination} />}
+        {hasClock ? <CheckInButton shoot={shoot} /> : callButton}
+      </EqualRow>
+      {isPickerOpen && <CallTimePicker shoot={shoot} onClose={() => setIsPickerOpen(false)} />}
+    </KeyCard>
+  );
+}
+
+/** "Day 2 of 3" within the production's week, or null if that week has one booked day. */
+function describeDayNumber(shoot, productionShoots) {
   const weekStart = getWeekStart(shoot.date);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const weekShoots = productionShoots.filter(
     (other) => other.date >= weekStart && other.date < nextWeekStart && isBookedShoot(other),
   );
   if (weekShoots.length <= 1) {
-    return i18n.t('shoots.call.inDays', { count: countDaysBetween(today, shoot.date) });
+    return null;
   }
-  return i18n.t(weekStart <= today ? 'shoots.call.dayOfThisWeek' : 'shoots.call.dayOfLaterWeek', {
-    dayNumber: weekShoots.filter(({ date }) => date <= shoot.date).length,
-    dayCount: weekShoots.length,
-  });
+  const dayNumber = weekShoots.filter(({ date }) => date <= shoot.date).length;
+  return i18n.t('shoots.call.dayNumber', { dayNumber, dayCount: weekShoots.length });
 }
 
-/**
- * A booked day's date and call, with directions. It asks for a missing call time.
- * @param {{ hasTitle?: boolean }} props For use outside the shoot's own screen: the card then names
- *   the production and links to the shoot.
- */
-export function CallCard({ day: { shoot, production }, hasTitle = false }) {
+function ScheduleRow({ shoot, hasClock, hasDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const timeZoneLabel = useTimeZoneLabel(shoot);
-  const productionShoots = useStore((state) => selectProductionShoots(state, production.id));
-  const openSheet = useOpenSheet();
-  const destination = getDirectionsDestination(shoot);
-  const needsCall = shoot.callTime === null;
+  const productionShoots = useStore((state) => selectProductionShoots(state, shoot.productionId));
+  const minutesUntilCall = useClockValue((now) =>
+    hasClock && shoot.callTime !== null ? -getElapsedMinute(shoot, now) : null,
+  );
+  const dayCount = countDaysBetween(today, shoot.date);
+  const distance = dayCount > 1 ? t('shoots.call.inDays', { count: dayCount }) : null;
+  const caption =
+    minutesUntilCall === null
+      ? (describeDayNumber(shoot, productionShoots) ?? (hasDate && distance))
+      : t('shoots.call.countdown', { duration: formatDuration(minutesUntilCall) });
 
   return (
-    <KeyCard role="group" aria-label={t(hasTitle ? 'shoots.call.nextLabel' : 'shoots.call.label')}>
-      <SpreadRow>
-        <Badge tone="solid" label={describeCallDate(shoot, today)} />
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {describeSchedule(shoot, productionShoots, today)}
-        </AppText>
-      </SpreadRow>
-      {hasTitle ? (
-        <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.link}>
-          <KeyHeading
-            title={production.title}
-            caption={joinDetails([
-              describeRoleAndLocation(shoot),
-              needsCall && t('shoots.row.noCall'),
-            ])}
-          />
-          {!needsCall && (
-            <AppText variant="sectionTitle" color="inverseAccent">
-              {joinDetails([describeCall(shoot), timeZoneLabel])}
-            </AppText>
-          )}
-        </Touchable>
+    <SpreadRow>
+      {hasClock ? (
+        <TodayBadge shoot={shoot} />
       ) : (
-        <KeyHeading
-          title={describeCall(shoot)}
-          caption={joinDetails([timeZoneLabel, describeRoleAndLocation(shoot)])}
-        />
+        <Badge tone="solid" label={(!hasDate && distance) || describeCallDate(shoot, today)} />
       )}
-      {(destination !== null || needsCall) && (
-        <EqualRow>
-          {destination !== null && <DirectionsButton variant="inverse" destination={destination} />}
-          {needsCall && (
-            <Button
-              icon="time-outline"
-              label={t('shoots.call.set')}
-              onPress={() => openSheet(CallTimeSheet, { shoot })}
-            />
-          )}
-        </EqualRow>
+      <AppText variant="caption" color="onSurfaceInverseVariant">
+        {caption}
+      </AppText>
+    </SpreadRow>
+  );
+}
+
+function ShootLink({ day: { shoot, production } }) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.link}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong" color="onSurfaceInverse" numberOfLines={2}>
+            {production.title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceInverseVariant" numberOfLines={2}>
+            {describeRoleAndLocation(shoot)}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" color="onSurfaceInverseVariant" />
+      </View>
+      {shoot.notes !== '' && (
+        <View style={[styles.notes, { backgroundColor: colors.inverseContainer }]}>
+          <AppText variant="caption" color="onSurfaceInverse" numberOfLines={MAX_NOTES_LINES}>
+            {shoot.notes.replace(/\s+/g, ' ')}
+          </AppText>
+        </View>
       )}
-    </KeyCard>
+    </Touchable>
+  );
+}
+
+/** Records the check-in. Once it is recorded, the button shows its time and opens the day's times. */
+function CheckInButton({ shoot }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const runTransition = useClockTransition(shoot);
+  const checkInTime = getCheckInTime(shoot);
+
+  if (checkInTime !== null) {
+    return (
+      <Button
+        variant="inverse"
+        label={t('payClock.checkedIn', { time: formatClockTime(checkInTime) })}
+        onPress={() => openSheet(DayTimesSheet, { shoot })}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="checkmark-circle-outline"
+      label={t('payClock.actions.checkIn')}
+      onPress={() =>
+        shoot.callTime === null
+          ? openSheet(CallTimeSheet, { shoot, isCheckIn: true })
+          : runTransition('recordCheckIn')
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  call: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // The touch target extends into the gap above, so that the title stays close to the time.
+  callAboveTitle: { justifyContent: 'flex-end', marginTop: -spacing.md },
   link: { gap: spacing.sm },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  titles: { flex: 1 },
+  notes: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
 });

@@ -29,7 +29,6 @@ export const forecast = {
   },
   goal: {
     title: '{{month}} goal',
-    earnedTitle: 'Earned in {{month}}',
     earned: '{{earned}} earned so far',
     includesEstimates: 'Includes estimates',
     booked: '{{booked}} more\u00a0booked',

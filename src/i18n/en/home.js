@@ -21,12 +21,16 @@ export const home = {
     short_other: '{{count}} checks short',
     delayed_one: '{{count}} check delayed',
     delayed_other: '{{count}} checks delayed',
-    expected: '{{count}} more on the way',
+    counts: {
+      overdue: '{{count}} overdue',
+      short: '{{count}} short',
+      delayed: '{{count}} delayed',
+    },
     otherTitles: '{{title}} +{{count}}',
-    nearHold: 'Still on hold',
     emptyTitle: 'No checks to wait for',
     emptyMessage: 'Wrapped days show up here.',
   },
+  nearHold: 'Still on hold',
   review: {
     title_one: '{{count}} thing needs a look',
     title_other: '{{count}} things need a look',
@@ -43,6 +47,9 @@ export const home = {
   goal: {
     promptTitle: 'Set a goal for {{month}}',
     promptMessage: 'See how close each day gets you.',
-    booked: 'With your bookings you’ll reach {{amount}}.',
+    title: 'Earned in {{month}}',
+    basis: 'For days worked.',
+    estimatedBasis: 'For days worked, some estimated.',
+    booked: 'Bookings take you to {{amount}}.',
   },
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildWrappedShoot } from '../../support/factories';
 import { pickDateTime, pressButton } from '../../support/interactions';
@@ -52,6 +52,50 @@ describe('HomeScreen during a shoot that runs past midnight', () => {
   });
 });
 
+describe('HomeScreen before call', () => {
+  const shoots = buildNightDeskShoots([TODAY], {
+    callTime: '06:42',
+    notes: 'Check-in number 42.\nPark in the Gower structure.',
+  });
+  const options = { now: '2027-01-19T05:54:00-08:00' };
+
+  test('shows the call, the time until it and the notes', async () => {
+    await renderHome(shoots, options);
+
+    expect(screen.getByLabelText('Pay clock')).toHaveTextContent(
+      /in 48\smin.*Call 6:42\sAM.*Night Desk.*number 42\. Park in/,
+    );
+  });
+
+  test('saves the call that is picked after a press on the time', async () => {
+    const { listRecords } = await renderHome(shoots, options);
+
+    await pressButton(/^Call 6:42/);
+    await fireEvent.changeText(screen.getByTestId('dateTimePicker'), '07:30');
+
+    expect(await screen.findByText(/^Call 7:30/)).toBeOnTheScreen();
+    expect(listRecords('shoots')).toMatchObject([{ callTime: '07:30' }]);
+  });
+
+  test('asks before it saves a picked call that has passed', async () => {
+    const { listRecords } = await renderHome(shoots, options);
+
+    await pressButton(/^Call 6:42/);
+    await fireEvent.changeText(screen.getByTestId('dateTimePicker'), '05:30');
+
+    expect(await screen.findByRole('button', { name: /^Call, 5:30/ })).toBeOnTheScreen();
+    expect(listRecords('shoots')).toMatchObject([{ callTime: '06:42' }]);
+  });
+
+  test('shows the time of the check-in', async () => {
+    await renderHome(shoots, options);
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('button', { name: /^Checked in 5:54/ })).toBeOnTheScreen();
+  });
+});
+
 describe('HomeScreen', () => {
   test('greets by the time of day', async () => {
     await renderHome(buildNightDeskShoots([TOMORROW]));
@@ -101,7 +145,7 @@ describe('HomeScreen', () => {
   test("numbers the next call within its production's week", async () => {
     await renderHome(buildNightDeskShoots(['2027-01-18', TOMORROW, '2027-01-21', '2027-01-25']));
 
-    expect(getNextShoot()).toHaveTextContent(/Day 2 of 3 this week/);
+    expect(getNextShoot()).toHaveTextContent(/Day 2 of 3/);
   });
 
   test('does not show a hold as Shooting Today', async () => {
