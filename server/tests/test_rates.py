@@ -22,6 +22,9 @@ STANDARD_RULES = {
     "changeOutExemptMinutes": 0,
     "travelOvertimeFactor": None,
     "weeklyOvertimeCapCents": None,
+    "threeDayOvertimeCapCents": None,
+    "periodForcedCallCapCents": None,
+    "weekendFactor": 1,
 }
 BACKGROUND_OVERRIDES = {"mealPenaltyStepsCents": [750, 1000, 1250]}
 UNION_OVERRIDES = {
@@ -40,6 +43,8 @@ UNION_PERFORMER_OVERRIDES = {
     "changeOutExemptMinutes": 15,
     "travelOvertimeFactor": 1.5,
     "weeklyOvertimeCapCents": 550_000,
+    "threeDayOvertimeCapCents": 300_000,
+    "periodForcedCallCapCents": 95_000,
 }
 UNION_BACKGROUND_OVERRIDES = {
     **UNION_OVERRIDES,
@@ -90,7 +95,11 @@ def test_rate_table_holds_rules_of_contract_and_role(rates, contract_type, role_
     ],
 )
 def test_scale_rates_are_listed_by_effective_date(rates, role_type, expected_cents):
-    scale_rates = [rate for rate in rates["scaleRates"] if rate["roleType"] == role_type]
+    scale_rates = [
+        rate
+        for rate in rates["scaleRates"]
+        if (rate["contractType"], rate["roleType"]) == ("sag_aftra", role_type)
+    ]
 
     assert [rate["dayRateCents"] for rate in scale_rates] == expected_cents
     assert [rate["effectiveDate"] for rate in scale_rates] == [
@@ -124,4 +133,5 @@ def test_new_york_zone_is_8_miles_under_union_contracts(rates):
         "sag_aftra": 8,
         "sag_aftra_new_york": 8,
         "sag_aftra_low_budget": 8,
+        "sag_aftra_commercial": 8,
     }

@@ -43,3 +43,8 @@ export function calculateMedian(values) {
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
+
+/** Returns share `index` of `totalCents` in `count` shares, which differ by at most 1 and sum to it. */
+export function getShareCents(totalCents, count, index) {
+  return Math.floor(totalCents / count) + (index < totalCents % count ? 1 : 0);
+}

@@ -17,7 +17,7 @@ const FIELD_GROUPS = {
     ],
     ['rateCents', 'rateUnit', 'guaranteedHours'],
     ['lat', 'lng', 'inZone', 'milesOutside'],
-    ['contractType', 'roleType', 'ruleOverrides', 'payRules'],
+    ['contractType', 'roleType', 'budgetTierPct', 'ruleOverrides', 'payRules'],
     ['isCanceled', 'cancellationPayPct'],
   ],
   paychecks: [['dismissedShortfallCents', 'dismissedPaymentId']],

@@ -30,15 +30,20 @@ class RateTableRow(SQLModel, table=True):
     change_out_exempt_minutes: int
     travel_overtime_factor: float | None
     weekly_overtime_cap_cents: int | None
+    three_day_overtime_cap_cents: int | None
+    period_forced_call_cap_cents: int | None
+    weekend_factor: float
 
 
 class ScaleRateRow(SQLModel, table=True):
     __tablename__ = "scale_rates"
 
+    contract_type: str = Field(primary_key=True)
     role_type: str = Field(primary_key=True)
     effective_date: date = Field(primary_key=True)
     day_rate_cents: int
     week_rate_cents: int | None
+    three_day_rate_cents: int | None
 
 
 class AdjustmentPresetRow(SQLModel, table=True):

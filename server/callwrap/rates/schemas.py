@@ -31,10 +31,12 @@ class ContractType(StrEnum):
     SAG_AFTRA = auto()
     SAG_AFTRA_NEW_YORK = auto()
     SAG_AFTRA_LOW_BUDGET = auto()
+    SAG_AFTRA_COMMERCIAL = auto()
 
 
 class MailingDeadline(StrEnum):
     FIFTH_BUSINESS_DAY = auto()
+    FIFTEENTH_BUSINESS_DAY = auto()
     THURSDAY_AFTER_WEEK = auto()
 
 
@@ -60,12 +62,15 @@ class ContractRules(ApiModel):
     change_out_exempt_minutes: DayMinutes
     travel_overtime_factor: Factor | None
     weekly_overtime_cap_cents: Cents | None
+    three_day_overtime_cap_cents: Cents | None
+    period_forced_call_cap_cents: Cents | None
+    weekend_factor: Factor
 
 
 class PayRules(ContractRules):
     """A shoot's own copy of its rules, so that a rate update never rewrites past pay."""
 
-    scale_rate_cents: RateCents
+    scale_rate_cents: RateCents | None
 
 
 class RateTableEntry(ContractRules):
@@ -74,10 +79,14 @@ class RateTableEntry(ContractRules):
 
 
 class ScaleRate(ApiModel):
+    """The rows of `sag_aftra` apply to every contract except commercials."""
+
+    contract_type: ContractType
     role_type: RoleType
     effective_date: date
     day_rate_cents: RateCents
     week_rate_cents: RateCents | None
+    three_day_rate_cents: RateCents | None
 
 
 class AdjustmentPreset(ApiModel):

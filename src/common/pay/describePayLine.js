@@ -2,11 +2,10 @@ import { formatDuration } from './formatDuration';
 import { groupBy } from '../../domain/collections';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { formatRate, formatMoney, formatShortMoney } from '../../domain/money';
-import { WORK_WEEK_DAYS } from '../../domain/pay/dayRate';
-import { WORK_WEEK_HOURS } from '../../domain/pay/hourlyRate';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { isRetainedLine } from '../../domain/pay/payEdits';
 import { getPayLineType } from '../../domain/pay/payLines';
+import { getPeriodUnit } from '../../domain/pay/periodUnits';
 import { i18n } from '../../i18n';
 
 // Three minutes are 0.05 hours. No smaller step has a finite decimal form.
@@ -45,8 +44,9 @@ function describeDailyPay({ minutes, dayRateCents, factor, extraMinutes, hourlyR
     : dayRate;
 }
 
-function describeWeeklyPay({ weekRateCents, factor }) {
-  return formatProduct(`${formatMoney(weekRateCents)} ÷${NO_BREAK_SPACE}${WORK_WEEK_DAYS}`, factor);
+function describePeriodPay({ periodRateCents, rateUnit, factor }) {
+  const { dayCount } = getPeriodUnit({ rateUnit });
+  return formatProduct(`${formatMoney(periodRateCents)} ÷${NO_BREAK_SPACE}${dayCount}`, factor);
 }
 
 function describeBaseLine(quantities) {
@@ -55,8 +55,9 @@ function describeBaseLine(quantities) {
     const caption = i18n.t(`pay.captions.${fixedPayType === 'flat' ? 'flat' : 'oneDay'}`);
     return { title: i18n.t(`pay.lines.${fixedPayType}`), caption };
   }
-  if ('weekRateCents' in quantities) {
-    return { title: i18n.t('pay.lines.weeklyPay'), caption: describeWeeklyPay(quantities) };
+  if ('periodRateCents' in quantities) {
+    const title = i18n.t(`pay.lines.periodPay.${quantities.rateUnit}`);
+    return { title, caption: describePeriodPay(quantities) };
   }
   return 'dayRateCents' in quantities
     ? { title: i18n.t('pay.lines.base'), caption: describeDailyPay(quantities) }
@@ -141,8 +142,8 @@ function getTitle(line) {
   if (getPayLineType(line) === 'meal_penalty') {
     return i18n.t('pay.lines.countedMealPenalty', { count: countMealPenalties([line]) });
   }
-  if (line.id === 'overtime' && line.quantities.isWeekly) {
-    return i18n.t('pay.lines.weeklyOvertime', { hours: WORK_WEEK_HOURS });
+  if (line.id === 'overtime' && line.quantities.periodHours) {
+    return i18n.t('pay.lines.periodOvertime', { hours: line.quantities.periodHours });
   }
   return line.label ?? i18n.t(`pay.lines.${line.id}`);
 }

@@ -21,13 +21,14 @@ function joinReason({ replacedOverride }, ...sentences) {
   return [...sentences, note].filter(Boolean).join(' ');
 }
 
-function formatRestValues({ restMinutes, previousDate }) {
+function formatRestValues({ restMinutes, previousDate, weeklyRestHours }) {
   // Rounded down, so that a rest just under the minimum does not read as the minimum.
   const minutes = restMinutes - (restMinutes % TENTH_OF_HOUR_MINUTES);
   return {
     count: minutes / MINUTES_PER_HOUR,
     weekday: formatWeekday(previousDate),
-    minRestHours: MIN_REST_HOURS,
+    minRestHours: weeklyRestHours ?? MIN_REST_HOURS,
+    context: weeklyRestHours ? 'weekly' : undefined,
   };
 }
 
@@ -36,7 +37,7 @@ function describeMissingPay(item, { icon, values, fixKey = 'dayLabels.add' }) {
   return {
     icon,
     tone: isIncrease ? 'success' : 'primary',
-    title: translate(`${item.ruleId}.title`),
+    title: translate(`${item.ruleId}.title`, values),
     reason: joinReason(item, translate(`${item.ruleId}.reason`, values)),
     ...(isIncrease && { dismissLabel: translate('dayLabels.notOwed') }),
     fixLabels: [translate(isIncrease ? fixKey : 'dayLabels.change')],
@@ -71,8 +72,38 @@ function describeBelowScale(item) {
 }
 
 function describeShortWeek(item) {
-  const options = { icon: 'calendar-outline', values: item.facts, fixKey: 'short_week.fix' };
-  return describeMissingPay(item, options);
+  const values = { ...item.facts, context: item.days[0].shoot.rateUnit };
+  return describeMissingPay(item, { icon: 'calendar-outline', values, fixKey: 'short_week.fix' });
+}
+
+function describeConsecutiveEmployment({ dates }, today) {
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)].map((date) =>
+    formatShortDate(date, today),
+  );
+  const values = { count: dates.length, firstDate, lastDate };
+  return {
+    icon: 'calendar-outline',
+    tone: 'primary',
+    title: translate('consecutive_employment.title'),
+    reason: translate('consecutive_employment.reason', values),
+    dismissLabel: translate('consecutive_employment.dismiss'),
+    fixLabels: [translate('consecutive_employment.fix', values)],
+  };
+}
+
+function describeJobFee({ days, facts }) {
+  const values = {
+    count: days.length,
+    fee: formatShortMoney(facts.jobFeeCents),
+    total: formatShortMoney(facts.totalCents),
+  };
+  return {
+    icon: 'pie-chart-outline',
+    tone: 'primary',
+    title: translate('job_fee.title', values),
+    reason: translate('job_fee.reason', values),
+    fixLabels: [translate('job_fee.fix', values)],
+  };
 }
 
 function describeGap({ ruleId, facts }, values) {
@@ -94,7 +125,10 @@ function describeStaleForcedCall(item) {
 }
 
 function describeDayTypeCause(item, today) {
-  const { dayType, date, gapDate, dayCount, weekDayCount } = item.facts;
+  const { dayType, date, gapDate, dayCount, weekDayCount, isUnsupported } = item.facts;
+  if (isUnsupported) {
+    return translate('stale_day_type.unsupported');
+  }
   if (dayType === 'holiday') {
     return translate('stale_day_type.holiday', { date: formatShortDate(date, today) });
   }
@@ -166,6 +200,8 @@ export const DAY_TEXTS = {
   seventh_day: describeConsecutiveDay,
   below_scale: describeBelowScale,
   short_week: describeShortWeek,
+  consecutive_employment: describeConsecutiveEmployment,
+  job_fee: describeJobFee,
   stale_forced_call: describeStaleForcedCall,
   stale_day_type: describeStaleDayType,
   stale_override: describeStaleOverride,

@@ -1,6 +1,7 @@
 import { getAdjustedRateCents, getDayFactor, getDayRateCents } from './dayRate';
 import { getHourlyRate, getHourlyRateCents, priceMinutes } from './hourlyRate';
 import { createPayLine } from './payLines';
+import { hasPeriodRate } from './periodUnits';
 import { countStraightTimeMinutes } from './tiers';
 import { multiplyCents, roundUpToMultiple } from '../arithmetic';
 
@@ -65,8 +66,14 @@ export function calculateAdjustmentLines(shoot) {
   });
 }
 
+/** Returns the most that a forced call pays, or null if the contract has no forced call. */
+export function getForcedCallCapCents(shoot) {
+  const { forcedCallCapCents, periodForcedCallCapCents } = shoot.payRules;
+  return (hasPeriodRate(shoot) ? periodForcedCallCapCents : null) ?? forcedCallCapCents;
+}
+
 export function calculateForcedCallLine(shoot) {
-  const capCents = shoot.payRules.forcedCallCapCents ?? 0;
+  const capCents = getForcedCallCapCents(shoot) ?? 0;
   const dayRateCents = getAdjustedRateCents(shoot);
   return createPayLine({
     id: 'forced_call',

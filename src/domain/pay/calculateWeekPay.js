@@ -3,7 +3,7 @@ import { listWeeklyPeriods } from './weeklyPeriods';
 import { compareShoots } from '../times/shootOrder';
 
 /**
- * Prices one production's weekly `shoots`, each within its period, as Days without edits.
+ * Prices one production's weekly or three-day `shoots`, each within its period, as Days without edits.
  * @returns {object[]} One `calculatePay` result for each shoot, in date order.
  */
 export function calculateWeekPay(shoots) {

@@ -1,3 +1,4 @@
+import { getContractTerms } from './contracts';
 import { addDays, DAYS_PER_WEEK, getWeekdayIndex, getYear } from '../dates';
 
 const MONDAY = 0;
@@ -45,39 +46,40 @@ function listHolidays(year) {
   ]);
 }
 
-/** Returns the id of the contract holiday that is observed on `date`, or null. */
-export function findHoliday(date) {
+/** Returns the id of the holiday of `contractType` that is observed on `date`, or null. */
+export function findHoliday(date, contractType = 'sag_aftra') {
   const year = getYear(date);
   if (!holidaysByYear.has(year)) {
     holidaysByYear.set(year, new Map([...listHolidays(year), ...listHolidays(year + 1)]));
   }
-  return holidaysByYear.get(year).get(date) ?? null;
+  const id = holidaysByYear.get(year).get(date) ?? null;
+  return getContractTerms(contractType).excludedHolidayIds.includes(id) ? null : id;
 }
 
 export function isWeekend(date) {
   return getWeekdayIndex(date) >= SATURDAY;
 }
 
-function isBusinessDay(date) {
-  return !isWeekend(date) && findHoliday(date) === null;
+function isBusinessDay(date, contractType) {
+  return !isWeekend(date) && findHoliday(date, contractType) === null;
 }
 
 /** Returns the `dayCount`th business day after `date`. */
-export function addBusinessDays(date, dayCount) {
+export function addBusinessDays(date, dayCount, contractType) {
   let currentDate = date;
   let remainingCount = dayCount;
   while (remainingCount > 0) {
     currentDate = addDays(currentDate, 1);
-    remainingCount -= isBusinessDay(currentDate) ? 1 : 0;
+    remainingCount -= isBusinessDay(currentDate, contractType) ? 1 : 0;
   }
   return currentDate;
 }
 
 /** Counts the business days after `afterDate`, up to and including `throughDate`. */
-export function countBusinessDays(afterDate, throughDate) {
+export function countBusinessDays(afterDate, throughDate, contractType) {
   let dayCount = 0;
   for (let date = addDays(afterDate, 1); date <= throughDate; date = addDays(date, 1)) {
-    dayCount += isBusinessDay(date) ? 1 : 0;
+    dayCount += isBusinessDay(date, contractType) ? 1 : 0;
   }
   return dayCount;
 }

@@ -1,11 +1,15 @@
 // An hourly rate is the fraction `{ cents, minutes }`, so that a line is rounded only once.
-import { getAdjustedRateCents, getGuaranteedHours, sumBaseRateAdjustments } from './dayRate';
+import {
+  getAdjustedRateCents,
+  getGuaranteedHours,
+  includesGuaranteeOvertime,
+  sumBaseRateAdjustments,
+} from './dayRate';
+import { getPeriodUnit, hasPeriodRate } from './periodUnits';
 import { multiplyCents } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 
 export const DOUBLE_TIME_FACTOR = 2;
-export const WORK_WEEK_HOURS = 44;
-export const WORK_WEEK_MINUTES = WORK_WEEK_HOURS * MINUTES_PER_HOUR;
 
 /**
  * Returns the hours by which the day rate is divided. If the rate includes overtime, each guaranteed
@@ -13,9 +17,8 @@ export const WORK_WEEK_MINUTES = WORK_WEEK_HOURS * MINUTES_PER_HOUR;
  */
 function getRateDivisorHours(shoot) {
   const hours = getGuaranteedHours(shoot);
-  const { guaranteeIncludesOvertime, overtimeAfterHours, overtimeFactor, doubleAfterHours } =
-    shoot.payRules;
-  if (!guaranteeIncludesOvertime || shoot.rateUnit !== 'daily') {
+  const { overtimeAfterHours, overtimeFactor, doubleAfterHours } = shoot.payRules;
+  if (!includesGuaranteeOvertime(shoot) || shoot.rateUnit !== 'daily') {
     return hours;
   }
   const straightHours = Math.min(hours, overtimeAfterHours);
@@ -32,13 +35,14 @@ export function getHourlyRate(shoot, dayRateCents) {
   };
 }
 
-function getWeeklyOvertimeRate(shoot) {
+function getPeriodOvertimeRate(shoot) {
+  const { capRule, hours } = getPeriodUnit(shoot);
   const { rateCents, payRules, weekTotals } = shoot;
   const adjustmentCents = sumBaseRateAdjustments(shoot) + (weekTotals?.otherAdjustmentCents ?? 0);
   const adjustedCents = Math.max(0, rateCents + adjustmentCents);
   return {
-    cents: Math.min(adjustedCents, payRules.weeklyOvertimeCapCents ?? Infinity),
-    minutes: WORK_WEEK_MINUTES,
+    cents: Math.min(adjustedCents, payRules[capRule] ?? Infinity),
+    minutes: hours * MINUTES_PER_HOUR,
   };
 }
 
@@ -50,8 +54,8 @@ export function getDailyOvertimeCapCents({ overtimeCapScaleMultiple, scaleRateCe
 
 /** Returns the hourly rate for overtime: that of the adjusted rate, up to the contract's cap. */
 export function getOvertimeRate(shoot) {
-  if (shoot.rateUnit === 'weekly') {
-    return getWeeklyOvertimeRate(shoot);
+  if (hasPeriodRate(shoot)) {
+    return getPeriodOvertimeRate(shoot);
   }
   const capCents = getDailyOvertimeCapCents(shoot.payRules);
   return getHourlyRate(shoot, Math.min(getAdjustedRateCents(shoot), capCents));

@@ -1,34 +1,37 @@
-import { isPerformer, isUnionContract } from './contracts';
+import { BUDGET_TIER_PCTS, getBudgetTierPct, hasBudgetTiers } from './budgetTiers';
+import { isUnionContract } from './contracts';
 import { getDayRateCents } from './dayRate';
 import { findScaleRate } from './payRules';
+import { getPeriodUnit, hasPeriodRate } from './periodUnits';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { CENTS_PER_DOLLAR } from '../money';
 
-const LOW_BUDGET_SCALE_PCTS = [65, 35, 20];
-
-function getLowBudgetScaleCents(scaleCents, pct) {
+function getTierScaleCents(scaleCents, pct) {
   return multiplyCents(scaleCents, [pct], PERCENT * CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR;
 }
 
 /**
- * Returns the contract's minimum rates on the shoot's date in cents, highest first: per week on a
- * weekly rate, otherwise per day. A low-budget performer has one for each budget tier.
+ * Returns the contract's minimum rates on the shoot's date in cents, highest first: per period on a
+ * weekly or three-day rate, otherwise per day. A low-budget performer without a tier has one for
+ * each tier. The list is empty if there is no scale or it is unknown.
  */
-export function listScaleRates(rates, { contractType, roleType, date, rateUnit }) {
-  const { dayRateCents, weekRateCents } = findScaleRate(rates, roleType, date);
-  const scaleCents = rateUnit === 'weekly' ? weekRateCents : dayRateCents;
-  if (!isUnionContract(contractType) || !scaleCents) {
+export function listScaleRates(rates, shoot) {
+  const scaleField = getPeriodUnit(shoot)?.scaleField ?? 'dayRateCents';
+  const scaleCents =
+    isUnionContract(shoot.contractType) && findScaleRate(rates, shoot)?.[scaleField];
+  if (!scaleCents) {
     return [];
   }
-  return contractType === 'sag_aftra_low_budget' && isPerformer(roleType)
-    ? LOW_BUDGET_SCALE_PCTS.map((pct) => getLowBudgetScaleCents(scaleCents, pct))
-    : [scaleCents];
+  if (!hasBudgetTiers(shoot)) {
+    return [scaleCents];
+  }
+  const tierPct = getBudgetTierPct(shoot);
+  return (tierPct ? [tierPct] : BUDGET_TIER_PCTS).map((pct) => getTierScaleCents(scaleCents, pct));
 }
 
 /** Returns the contract's lowest scale if the rate is below it, else null. */
 export function findMissedScaleCents(rates, shoot) {
-  const { rateUnit, rateCents } = shoot;
   const lowestScaleCents = listScaleRates(rates, shoot).at(-1) ?? 0;
-  const comparedCents = rateUnit === 'weekly' ? rateCents : getDayRateCents(shoot);
+  const comparedCents = hasPeriodRate(shoot) ? shoot.rateCents : getDayRateCents(shoot);
   return comparedCents < lowestScaleCents ? lowestScaleCents : null;
 }

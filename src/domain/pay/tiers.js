@@ -1,13 +1,20 @@
 import { hasFixedPay } from './contracts';
-import { getAdjustedRateCents, getDayFactor, getGuaranteedHours, hasQuotedHours } from './dayRate';
+import {
+  BASE_DAY_HOURS,
+  getAdjustedRateCents,
+  getDayFactor,
+  getGuaranteedHours,
+  hasQuotedHours,
+  isFurtherDay,
+} from './dayRate';
 import {
   DOUBLE_TIME_FACTOR,
   getDailyOvertimeCapCents,
   getOvertimeRate,
   priceMinutes,
-  WORK_WEEK_MINUTES,
 } from './hourlyRate';
-import { getWeeklyDoubleTimeMinute, isInWorkWeek } from './weekTotals';
+import { getPeriodUnit, hasPeriodRate } from './periodUnits';
+import { getWeeklyDoubleTimeMinute, isInWorkWeek, WEEKLY_DOUBLE_AFTER_HOURS } from './weekTotals';
 import { clampNumber } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 import { clipIntervals, sumIntervalMinutes } from '../times/intervals';
@@ -25,11 +32,23 @@ function getDailyThresholds(shoot) {
   };
 }
 
-function getWeeklyThresholds(shoot) {
+/** On a day outside the period's hours, the day's share of the rate covers a fixed number of hours. */
+function getExtraDayThresholds(shoot, doubleTimeMinute) {
+  const hours = isFurtherDay(shoot) ? BASE_DAY_HOURS : WEEKLY_DOUBLE_AFTER_HOURS;
+  return {
+    overtimeMinute: Math.min(hours * MINUTES_PER_HOUR, doubleTimeMinute),
+    overtimeFactor: Math.max(shoot.payRules.overtimeFactor, getDayFactor(shoot)),
+    doubleTimeMinute,
+  };
+}
+
+function getPeriodThresholds(shoot) {
   const doubleTimeMinute = getWeeklyDoubleTimeMinute(shoot);
-  const remainingMinutes = isInWorkWeek(shoot)
-    ? WORK_WEEK_MINUTES - (shoot.weekTotals?.earlierMinutes ?? 0)
-    : Infinity;
+  if (!isInWorkWeek(shoot)) {
+    return getExtraDayThresholds(shoot, doubleTimeMinute);
+  }
+  const remainingMinutes =
+    getPeriodUnit(shoot).hours * MINUTES_PER_HOUR - (shoot.weekTotals?.earlierMinutes ?? 0);
   return {
     overtimeMinute: clampNumber(remainingMinutes, 0, doubleTimeMinute),
     overtimeFactor: shoot.payRules.overtimeFactor,
@@ -39,8 +58,9 @@ function getWeeklyThresholds(shoot) {
 
 /** Returns the straight-time, overtime and double-time intervals in worked minutes. Any can be empty. */
 export function listTiers(shoot) {
-  const { overtimeMinute, overtimeFactor, doubleTimeMinute } =
-    shoot.rateUnit === 'weekly' ? getWeeklyThresholds(shoot) : getDailyThresholds(shoot);
+  const { overtimeMinute, overtimeFactor, doubleTimeMinute } = hasPeriodRate(shoot)
+    ? getPeriodThresholds(shoot)
+    : getDailyThresholds(shoot);
   return [
     {
       tier: 'straight_time',

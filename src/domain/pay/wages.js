@@ -5,11 +5,14 @@ import {
   getDayFactor,
   getDayRateCents,
   getGuaranteedHours,
+  hasWeekendPay,
   multiplyDayRate,
 } from './dayRate';
 import { getHourlyRate, getHourlyRateCents, getOvertimeRate, priceMinutes } from './hourlyRate';
 import { createPayLine } from './payLines';
+import { getPeriodUnit, hasPeriodRate } from './periodUnits';
 import { countStraightTimeMinutes, listOvertimeTiers } from './tiers';
+import { isInWorkWeek } from './weekTotals';
 import { PERCENT } from '../arithmetic';
 import { MINUTES_PER_HOUR } from '../dates';
 import { countIntervalMinutes } from '../times/intervals';
@@ -21,18 +24,18 @@ function priceHourlyBase(shoot, minutes, factor) {
   };
 }
 
-function priceWeeklyBase(shoot, factor) {
+function pricePeriodBase(shoot, factor) {
   return {
     amountCents: multiplyDayRate(shoot, [factor]),
-    quantities: { weekRateCents: shoot.rateCents, factor },
+    quantities: { periodRateCents: shoot.rateCents, rateUnit: shoot.rateUnit, factor },
   };
 }
 
-/** With a guarantee under 8 hours, straight time beyond it is added at the hourly rate. */
+/** Straight time between the guarantee and overtime is added at the hourly rate. */
 function priceDailyBase(shoot, straightMinutes, factor) {
   const dayRateCents = shoot.rateCents;
   const minutes = getGuaranteedHours(shoot) * MINUTES_PER_HOUR;
-  const extraMinutes = minutes < BASE_DAY_MINUTES ? Math.max(0, straightMinutes - minutes) : 0;
+  const extraMinutes = Math.max(0, straightMinutes - minutes);
   const hourlyRate = getHourlyRate(shoot, dayRateCents);
   const extraTime = { extraMinutes, hourlyRateCents: getHourlyRateCents(hourlyRate) };
   return {
@@ -48,8 +51,8 @@ function priceBase(shoot, workday) {
     return { amountCents: getDayRateCents(shoot), quantities: { fixedPayType } };
   }
   const factor = getDayFactor(shoot);
-  if (rateUnit === 'weekly') {
-    return priceWeeklyBase(shoot, factor);
+  if (hasPeriodRate(shoot)) {
+    return pricePeriodBase(shoot, factor);
   }
   const straightMinutes = workday
     ? countStraightTimeMinutes(shoot, workday.payableMinutes)
@@ -62,7 +65,8 @@ function priceBase(shoot, workday) {
 /** With a null `workday` the line pays the guaranteed hours. */
 export function calculateBaseLine(shoot, workday) {
   const { amountCents, quantities } = priceBase(shoot, workday);
-  const dayTypeFields = getDayFactor(shoot) > 1 && { dayType: shoot.dayType };
+  const dayType = hasWeekendPay(shoot) ? 'weekend' : shoot.dayType;
+  const dayTypeFields = getDayFactor(shoot) > 1 && { dayType };
   return createPayLine({
     id: 'base',
     kind: 'base',
@@ -99,7 +103,7 @@ export function calculateOvertimeLines(shoot, { payableMinutes }) {
   const hourlyRate = getOvertimeRate(shoot);
   const rateQuantities = {
     hourlyRateCents: getHourlyRateCents(hourlyRate),
-    ...(shoot.rateUnit === 'weekly' && { isWeekly: true }),
+    ...(hasPeriodRate(shoot) && isInWorkWeek(shoot) && { periodHours: getPeriodUnit(shoot).hours }),
   };
   return listOvertimeTiers(shoot, payableMinutes)
     .map((tier) => ({ id: tier.tier, minutes: countIntervalMinutes(tier), factor: tier.factor }))

@@ -1,5 +1,5 @@
 import { requiresTimes } from './contracts';
-import { sumBaseRateAdjustments } from './dayRate';
+import { isFurtherDay, sumBaseRateAdjustments } from './dayRate';
 import { buildWorkday } from './workday';
 import { sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
@@ -14,12 +14,12 @@ const EXTRA_DAY_TYPES = ['sixth_day', 'seventh_day'];
 // Memoized, because every later day of a period needs the minutes of each earlier day.
 const weekMinutesByShoot = new WeakMap();
 
-/** Returns false for a sixth or seventh day, whose hours do not count toward weekly overtime. */
-export function isInWorkWeek({ dayType }) {
-  return !EXTRA_DAY_TYPES.includes(dayType);
+/** Returns false for a sixth, seventh or further day, whose hours the period does not count. */
+export function isInWorkWeek(shoot) {
+  return !EXTRA_DAY_TYPES.includes(shoot.dayType) && !isFurtherDay(shoot);
 }
 
-/** Returns the worked minute at which double time starts on a weekly rate, under any contract. */
+/** Returns the worked minute at which double time starts on a period rate, under any contract. */
 export function getWeeklyDoubleTimeMinute({ ruleOverrides = {} }) {
   const { doubleAfterHours = WEEKLY_DOUBLE_AFTER_HOURS } = ruleOverrides;
   return (doubleAfterHours ?? Infinity) * MINUTES_PER_HOUR;
@@ -44,12 +44,13 @@ function getWeekMinutes(shoot) {
 }
 
 /**
- * Returns what the `otherShoots` of a weekly period contribute to the pay of `shoot`. The engine
+ * Returns what the `otherShoots` of a period contribute to the pay of `shoot`. The engine
  * reads it from `shoot.weekTotals`, and without it prices the shoot as its period's only day.
  */
 export function calculateWeekTotals(shoot, otherShoots) {
   const earlierShoots = otherShoots.filter((other) => compareShoots(other, shoot) < 0);
   return {
+    earlierDayCount: earlierShoots.length,
     earlierMinutes: sumBy(earlierShoots, getWeekMinutes),
     otherAdjustmentCents: sumBy(otherShoots, sumBaseRateAdjustments),
   };

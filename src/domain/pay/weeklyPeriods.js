@@ -1,19 +1,20 @@
 import { groupBy } from '../collections';
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
 import { isBookedShoot } from './cancellation';
+import { hasPeriodRate } from './periodUnits';
 
-function isWeeklyDay(shoot) {
-  return shoot.rateUnit === 'weekly' && shoot.workType !== 'fitting' && isBookedShoot(shoot);
+function isPeriodDay(shoot) {
+  return hasPeriodRate(shoot) && shoot.workType !== 'fitting' && isBookedShoot(shoot);
 }
 
 /**
- * Returns the periods of one production's `sortedShoots`: each holds the weekly days within 7
- * calendar days of its first.
+ * Returns the periods of one production's `sortedShoots`: each holds the days with the same
+ * weekly or three-day unit within 7 calendar days of its first.
  */
 export function listWeeklyPeriods(sortedShoots) {
   const periods = [];
-  for (const shoot of sortedShoots.filter(isWeeklyDay)) {
-    const period = periods.at(-1);
+  for (const shoot of sortedShoots.filter(isPeriodDay)) {
+    const period = periods.findLast(([{ rateUnit }]) => rateUnit === shoot.rateUnit);
     if (period && countDaysBetween(period[0].date, shoot.date) < DAYS_PER_WEEK) {
       period.push(shoot);
     } else {
@@ -23,9 +24,9 @@ export function listWeeklyPeriods(sortedShoots) {
   return periods;
 }
 
-/** Returns a Map from each weekly day's id to its period. `sortedShoots` must be in date order. */
+/** Returns a Map from each period day's id to its period. `sortedShoots` must be in date order. */
 export function groupWeeklyPeriods(sortedShoots) {
-  const groups = groupBy(sortedShoots.filter(isWeeklyDay), (shoot) => shoot.productionId);
+  const groups = groupBy(sortedShoots.filter(isPeriodDay), (shoot) => shoot.productionId);
   const periods = [...groups.values()].flatMap(listWeeklyPeriods);
   return new Map(periods.flatMap((period) => period.map((shoot) => [shoot.id, period])));
 }

@@ -15,12 +15,13 @@ import { addBusinessDays, countBusinessDays } from '../pay/holidays';
  * @property {boolean} isRunning True while `days` are unpaid, so that it is counted to today.
  */
 
-const MAILING_BUSINESS_DAY_COUNT = 5;
+const BUSINESS_DAY_COUNTS_BY_DEADLINE = { fifth_business_day: 5, fifteenth_business_day: 15 };
 const DAYS_FROM_MONDAY_TO_NEXT_THURSDAY = 10;
 
-function getDeadlineDate({ mailingDeadline }, lastDate) {
-  return mailingDeadline === 'fifth_business_day'
-    ? addBusinessDays(lastDate, MAILING_BUSINESS_DAY_COUNT)
+function getDeadlineDate({ mailingDeadline, contractType }, lastDate) {
+  const businessDayCount = BUSINESS_DAY_COUNTS_BY_DEADLINE[mailingDeadline];
+  return businessDayCount
+    ? addBusinessDays(lastDate, businessDayCount, contractType)
     : addDays(getWeekStart(lastDate), DAYS_FROM_MONDAY_TO_NEXT_THURSDAY);
 }
 
@@ -38,7 +39,7 @@ function calculateLateFee(days, mailedDate, lateFeeRules) {
     return null;
   }
   const deadlineDate = getDeadlineDate(rule, days.at(-1).shoot.date);
-  const businessDayCount = countBusinessDays(deadlineDate, mailedDate);
+  const businessDayCount = countBusinessDays(deadlineDate, mailedDate, rule.contractType);
   const feeCents = Math.min(businessDayCount * rule.centsPerBusinessDay, rule.maxCents);
   return { days, rule, deadlineDate, businessDayCount, feeCents };
 }
@@ -91,7 +92,10 @@ export function listLateFees(check, { lateFeeRules, today }) {
     getPostmarkDate(check.payment) ?? receivedDate,
     lateFeeRules,
   )
-    .filter(({ deadlineDate }) => countBusinessDays(deadlineDate, receivedDate) > 0)
+    .filter(
+      ({ deadlineDate, rule }) =>
+        countBusinessDays(deadlineDate, receivedDate, rule.contractType) > 0,
+    )
     .map((lateFee) => ({ ...lateFee, isRunning: false }));
   return [...finalFees, ...listRunningFees(omittedDays)];
 }

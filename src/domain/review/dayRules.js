@@ -1,4 +1,6 @@
+import { findConsecutiveEmployment } from './consecutiveEmployment';
 import { findDuplicateBumps, findDuplicateDays } from './duplicateRules';
+import { findUndividedJobFee } from './jobFeeRules';
 import { findMissingPay } from './missingPayRules';
 import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
 
@@ -10,4 +12,6 @@ export const DAY_RULES = [
   findStaleDayType,
   findStaleOverrides,
   findMissingPay,
+  findConsecutiveEmployment,
+  findUndividedJobFee,
 ];

@@ -10,12 +10,14 @@ import {
   listProductionShoots,
   mayHaveShortRest,
 } from './workSequence';
+import { sumBy } from '../collections';
 import { addDays, DAYS_PER_WEEK } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
 import { isUnionContract } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
-import { BASE_DAY_HOURS, getDayRateCents, WORK_WEEK_DAYS } from '../pay/dayRate';
+import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
 import { findHoliday, isWeekend } from '../pay/holidays';
+import { getPeriodUnit } from '../pay/periodUnits';
 import { findMissedScaleCents } from '../pay/scale';
 
 function requireIncrease(finding) {
@@ -27,7 +29,7 @@ function findForcedCall(day, context) {
   const isEligible = workType === 'shoot' && !isForcedCall && payRules.forcedCallCapCents > 0;
   const rest =
     isEligible && mayHaveShortRest(day.shoot, context) ? findRest(day.shoot, context) : null;
-  if (!rest || !isShortRest(rest.restMinutes)) {
+  if (!rest || !isShortRest(rest)) {
     return null;
   }
   const change = planShootChange([day], { isForcedCall: true }, context);
@@ -35,7 +37,7 @@ function findForcedCall(day, context) {
 }
 
 function findHolidayPay(day, context) {
-  const holidayId = findHoliday(day.shoot.date);
+  const holidayId = findHoliday(day.shoot.date, day.shoot.contractType);
   if (!holidayId || day.shoot.dayType === 'holiday') {
     return null;
   }
@@ -49,7 +51,7 @@ function findConsecutiveDay(day, context) {
     return null;
   }
   const dayCount = countConsecutiveDays(day.shoot, context);
-  const dayType = getConsecutiveDayType(dayCount);
+  const dayType = getConsecutiveDayType(dayCount, day.shoot.contractType);
   if (dayType === 'regular') {
     return null;
   }
@@ -80,6 +82,15 @@ function findRateBelowScale(day, context) {
   return requireIncrease({ ruleId: 'below_scale', facts, ...change });
 }
 
+/** Returns what the period's rate pays for days that are added on `idleDates`. */
+function sumIdleDayCents(periodShoots, idleDates) {
+  const idleShoots = idleDates.map((_date, index) => ({
+    ...periodShoots[0],
+    weekTotals: { earlierDayCount: periodShoots.length + index },
+  }));
+  return sumBy(idleShoots, getDayRateCents);
+}
+
 /** The fix fills the period with paid days off, on its free weekdays first. */
 function findShortWeek(day, context) {
   const [firstShoot] = day.periodShoots;
@@ -90,18 +101,24 @@ function findShortWeek(day, context) {
     addDays(firstShoot.date, dayOffset),
   ).filter((date) => !listProductionShoots(firstShoot, date, context).some(isPayableShoot));
   const dayCount = DAYS_PER_WEEK - freeDates.length;
-  if (dayCount >= WORK_WEEK_DAYS) {
+  const paidDayCount = getPeriodUnit(firstShoot).dayCount;
+  if (dayCount >= paidDayCount) {
     return null;
   }
   const idleDates = freeDates
     .sort((first, second) => isWeekend(first) - isWeekend(second))
-    .slice(0, WORK_WEEK_DAYS - dayCount);
+    .slice(0, paidDayCount - dayCount);
   return {
     ruleId: 'short_week',
     days: listPeriodDays(day, context),
     facts: { dayCount },
-    amountCents: idleDates.length * getDayRateCents(firstShoot),
-    fixes: [{ action: 'addIdleDays', parameters: [firstShoot.id, idleDates] }],
+    amountCents: sumIdleDayCents(day.periodShoots, idleDates),
+    fixes: [
+      {
+        action: 'addIdleDays',
+        parameters: [firstShoot.id, idleDates],
+      },
+    ],
   };
 }
 

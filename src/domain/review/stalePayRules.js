@@ -6,6 +6,7 @@ import {
   getConsecutiveDayType,
   hasEarlierWork,
   isShortRest,
+  lacksUnionDayType,
   listProductionShoots,
 } from './workSequence';
 import { addDays, DAYS_PER_WEEK } from '../dates';
@@ -36,7 +37,7 @@ export function findStaleForcedCall(day, context) {
     return null;
   }
   const rest = findRest(shoot, context);
-  if (rest && (rest.restMinutes === null || isShortRest(rest.restMinutes))) {
+  if (rest && (rest.restMinutes === null || isShortRest(rest))) {
     return null;
   }
   return requireDifference({
@@ -59,24 +60,32 @@ function buildSequenceFacts(shoot, dayCount, context) {
   return { dayCount, weekDayCount, ...buildGapFacts(shoot, dayCount, context) };
 }
 
+function buildReasonFacts(shoot, dayCount, context) {
+  if (shoot.dayType === 'holiday') {
+    return {};
+  }
+  return lacksUnionDayType(shoot.contractType, shoot.dayType)
+    ? { isUnsupported: true }
+    : buildSequenceFacts(shoot, dayCount, context);
+}
+
 /** The fix sets the type that the day now has, so a sixth day can become a seventh. */
 export function findStaleDayType(day, context) {
   const { shoot } = day;
-  const { dayType, date } = shoot;
+  const { dayType, date, contractType } = shoot;
   if (dayType === 'regular' || !isBookedShoot(shoot)) {
     return null;
   }
   const dayCount = countConsecutiveDays(shoot, context);
-  const consecutiveDayType = getConsecutiveDayType(dayCount);
-  const isHoliday = findHoliday(date) !== null;
+  const consecutiveDayType = getConsecutiveDayType(dayCount, contractType);
+  const isHoliday = findHoliday(date, contractType) !== null;
   if (dayType === consecutiveDayType || (dayType === 'holiday' && isHoliday)) {
     return null;
   }
   const newDayType = isHoliday ? 'holiday' : consecutiveDayType;
-  const reasonFacts = dayType === 'holiday' ? {} : buildSequenceFacts(shoot, dayCount, context);
   return requireDifference({
     ruleId: 'stale_day_type',
-    facts: { dayType, newDayType, date, ...reasonFacts },
+    facts: { dayType, newDayType, date, ...buildReasonFacts(shoot, dayCount, context) },
     ...planShootChange([day], { dayType: newDayType }, context),
   });
 }

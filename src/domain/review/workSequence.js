@@ -7,6 +7,8 @@ import {
   MS_PER_MINUTE,
 } from '../dates';
 import { isBookedShoot } from '../pay/cancellation';
+import { getContractTerms, isUnionContract } from '../pay/contracts';
+import { WORK_WEEK_DAYS } from '../pay/dayRate';
 import { hasActualWrap } from '../times/plannedTimes';
 import {
   getCallTimestamp,
@@ -18,6 +20,12 @@ import {
 import { validateShootTimes } from '../times/timeValidation';
 
 export const MIN_REST_HOURS = 12;
+
+const WEEKLY_REST_HOURS = 56;
+const DAYTIME_CALL_WEEKLY_REST_HOURS = 54;
+const DAYTIME_CALL_TIME = '06:00';
+// How many days before a call a week's last day can be and still leave less than the weekly rest.
+const WEEKLY_REST_DAY_OFFSETS = [2, 3, 4];
 
 const CONSECUTIVE_WORK_TYPES = ['shoot', 'travel'];
 // By the count of consecutive days modulo 7, because the eighth day starts a new week.
@@ -51,8 +59,16 @@ export function countConsecutiveDays(shoot, context) {
   return dayCount;
 }
 
-export function getConsecutiveDayType(dayCount) {
-  return CONSECUTIVE_DAY_TYPES[dayCount % DAYS_PER_WEEK] ?? 'regular';
+/** Returns true if a union contract has no such `dayType`. A non-union deal may agree on any. */
+export function lacksUnionDayType(contractType, dayType) {
+  return (
+    isUnionContract(contractType) && !getContractTerms(contractType).dayTypes.includes(dayType)
+  );
+}
+
+export function getConsecutiveDayType(dayCount, contractType) {
+  const dayType = CONSECUTIVE_DAY_TYPES[dayCount % DAYS_PER_WEEK] ?? 'regular';
+  return lacksUnionDayType(contractType, dayType) ? 'regular' : dayType;
 }
 
 /** Returns the production's last shoot that ended on the day before `shoot` or later, or null. */
@@ -64,40 +80,73 @@ function findPreviousShoot(shoot, context) {
   return listShoots(1).at(-1) ?? listShoots(2).findLast((other) => other.wrapsNextDay) ?? null;
 }
 
+/** Returns the last day of five or more consecutive work days, if days off separate it from `shoot`. */
+function findWeekEndShoot(shoot, context) {
+  if (hasEarlierWork(shoot, 1, context)) {
+    return null;
+  }
+  const dayOffset = WEEKLY_REST_DAY_OFFSETS.find((offset) =>
+    hasEarlierWork(shoot, offset, context),
+  );
+  const lastShoot =
+    dayOffset &&
+    listProductionShoots(shoot, addDays(shoot.date, -dayOffset), context).findLast(
+      isConsecutiveWork,
+    );
+  return lastShoot && countConsecutiveDays(lastShoot, context) >= WORK_WEEK_DAYS ? lastShoot : null;
+}
+
+/** Returns the shoot after which the rest before `shoot` starts, with `weeklyRestHours` after a week. */
+function findRestStart(shoot, context) {
+  const weekEndShoot = findWeekEndShoot(shoot, context);
+  if (!weekEndShoot) {
+    return { previousShoot: findPreviousShoot(shoot, context) };
+  }
+  const isDaytimeCall = shoot.callTime >= DAYTIME_CALL_TIME;
+  const weeklyRestHours = isDaytimeCall ? DAYTIME_CALL_WEEKLY_REST_HOURS : WEEKLY_REST_HOURS;
+  return { previousShoot: weekEndShoot, weeklyRestHours };
+}
+
 function hasKnownWrap(shoot) {
   return hasCallAndWrap(shoot) && hasActualWrap(shoot) && validateShootTimes(shoot).length === 0;
 }
 
 /**
- * Returns the rest before the call of `shoot`, or null if no shoot directly precedes it.
- * `restMinutes` is null if a time is missing, planned or contradictory.
- * @returns {?{ previousDate: string, restMinutes: ?number }}
+ * Returns the rest before the call of `shoot`, or null if neither a shoot nor a work week precedes it.
+ * `restMinutes` is null if a time is missing, planned or contradictory. After a week,
+ * `weeklyRestHours` replaces MIN_REST_HOURS.
+ * @returns {?{ previousDate: string, restMinutes: ?number, weeklyRestHours?: number }}
  */
 export function findRest(shoot, context) {
-  const previousShoot = findPreviousShoot(shoot, context);
+  const { previousShoot, ...minimum } = findRestStart(shoot, context);
   if (!previousShoot) {
     return null;
   }
   const previousDate = previousShoot.date;
   if (shoot.callTime === null || !hasKnownWrap(previousShoot)) {
-    return { previousDate, restMinutes: null };
+    return { previousDate, restMinutes: null, ...minimum };
   }
   const restMinutes = (getCallTimestamp(shoot) - getWrapTimestamp(previousShoot)) / MS_PER_MINUTE;
-  return { previousDate, restMinutes: restMinutes < 0 ? null : restMinutes };
+  return { previousDate, restMinutes: restMinutes < 0 ? null : restMinutes, ...minimum };
 }
 
-export function isShortRest(restMinutes) {
-  return restMinutes !== null && restMinutes < MIN_REST_HOURS * MINUTES_PER_HOUR;
+export function isShortRest({ restMinutes, weeklyRestHours }) {
+  return (
+    restMinutes !== null && restMinutes < (weeklyRestHours ?? MIN_REST_HOURS) * MINUTES_PER_HOUR
+  );
 }
 
 /** Tests clock times only, which is much faster than `findRest`. It allows for daylight saving. */
 export function mayHaveShortRest(shoot, context) {
-  const previousShoot = findPreviousShoot(shoot, context);
+  const { previousShoot, weeklyRestHours } = findRestStart(shoot, context);
   if (!previousShoot || !hasCallAndWrap(previousShoot) || shoot.callTime === null) {
     return false;
   }
   const dayCount = countDaysBetween(previousShoot.date, shoot.date);
   const clockMinutes =
     getClockMinute(previousShoot, shoot.callTime, dayCount) - getWrapClockMinute(previousShoot);
-  return previousShoot.timeZone !== shoot.timeZone || isShortRest(clockMinutes - MINUTES_PER_HOUR);
+  return (
+    previousShoot.timeZone !== shoot.timeZone ||
+    isShortRest({ restMinutes: clockMinutes - MINUTES_PER_HOUR, weeklyRestHours })
+  );
 }

@@ -1,22 +1,19 @@
-import { isNonUnionContract, isUnionContract, listRateUnits } from '../pay/contracts';
+import { getContractTerms, isNonUnionContract, listRateUnits } from '../pay/contracts';
 import { listScaleRates } from '../pay/scale';
 
-const SCALE_RATE_UNITS = ['daily', 'weekly'];
+const SCALE_RATE_UNITS = ['daily', 'three_day', 'weekly'];
 
 export function pickRate({ rateCents, rateUnit, guaranteedHours }) {
   return { rateCents, rateUnit, guaranteedHours };
 }
 
-export function pickRules({ contractType, ruleOverrides }) {
-  return { contractType, ruleOverrides };
+export function pickRules({ contractType, budgetTierPct, ruleOverrides }) {
+  return { contractType, budgetTierPct, ruleOverrides };
 }
 
 /** Returns 'non_union', 'sag_aftra' or 'standard': the contract that `contractType` is a variant of. */
 export function getBaseContractType(contractType) {
-  if (isUnionContract(contractType)) {
-    return 'sag_aftra';
-  }
-  return isNonUnionContract(contractType) ? 'non_union' : 'standard';
+  return getContractTerms(contractType).unionStatus ?? 'standard';
 }
 
 export function hasRuleOverrides({ ruleOverrides }) {
@@ -53,7 +50,7 @@ export function isContractCached(rates, contractType) {
   return rates.rateTable.some((entry) => entry.contractType === contractType);
 }
 
-/** Returns the union scale of a daily or weekly `shoot`, or null unless exactly one applies. */
+/** Returns the union scale of a daily, three-day or weekly `shoot`, or null unless exactly one applies. */
 export function findSuggestedScaleCents(rates, shoot) {
   const scaleRates = listScaleRates(rates, shoot);
   return scaleRates.length === 1 && SCALE_RATE_UNITS.includes(shoot.rateUnit)

@@ -1,4 +1,5 @@
 import { zShoot } from '../../api/schemas';
+import { multiplyCents, PERCENT } from '../arithmetic';
 import { MAX_AMOUNT_CENTS } from '../limits';
 import { parseMoney } from '../money';
 import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
@@ -11,8 +12,13 @@ const UNIT_PATTERNS = {
   daily: /^(?:d|day|daily)\.?$/,
   hourly: /^(?:h|hr|hour|hourly)\.?$/,
   flat: /^flat(?: fee| rate)?\.?$/,
+  three_day: /^(?:3|three)[ -]?d(?:ays?)?\.?$/,
   weekly: /^(?:w|wk|week|weekly)\.?$/,
 };
+// "4500/3" can mean three days or three hours.
+const AMBIGUOUS_UNIT_TEXT = '3';
+const SCALE_PATTERN = /^scale( ?(?:\+|plus) ?(?:10|ten) ?(?:%|percent)?)?\.?$/;
+const SCALE_PLUS_TEN_PCT = 110;
 
 /** Returns the `{ rateUnit, guaranteedHours }` of a daily rate that guarantees `hours`. */
 export function buildDailyUnit(hours) {
@@ -25,6 +31,9 @@ function splitQuote(text) {
 }
 
 function parseUnit(text) {
+  if (text === AMBIGUOUS_UNIT_TEXT) {
+    return null;
+  }
   const hours = Number(HOURS_PATTERN.exec(text)?.[1]);
   if (zShoot.shape.guaranteedHours.safeParse(hours).success) {
     return buildDailyUnit(hours);
@@ -34,15 +43,39 @@ function parseUnit(text) {
 }
 
 /**
- * Reads an amount with its unit, such as "187/10", "$154 for 12 hrs", "25/hr" or "100 flat".
+ * Reads an amount with its unit, such as "187/10", "$154 for 12 hrs", "25/hr", "3252/3 days" or "100 flat".
  * @returns {?{ rateCents: number, rateUnit: string, guaranteedHours: ?number }} Null for any other
- *   text, including an amount without a unit.
+ *   text, including an amount without a unit and an `isAmbiguousQuote`.
  */
 export function parseRateQuote(text) {
   const { amountText, unitText } = splitQuote(text);
   const rateCents = parseMoney(amountText);
   const unit = parseUnit(unitText);
   return rateCents === null || unit === null ? null : { rateCents, ...unit };
+}
+
+/** Returns true for "4500/3", which "days" or "hours" must follow before it can be read. */
+export function isAmbiguousQuote(text) {
+  const { amountText, unitText } = splitQuote(text);
+  return unitText === AMBIGUOUS_UNIT_TEXT && parseMoney(amountText) !== null;
+}
+
+export function getScalePlusTenCents(scaleCents) {
+  return multiplyCents(scaleCents, [SCALE_PLUS_TEN_PCT], PERCENT);
+}
+
+/** Returns true for "scale" and "scale+10". */
+export function isScaleQuote(text) {
+  return SCALE_PATTERN.test(normalizeText(text));
+}
+
+/** Returns the cents of "scale" or "scale+10", or null for any other text or a null `scaleCents`. */
+export function parseScaleQuote(text, scaleCents) {
+  const match = SCALE_PATTERN.exec(normalizeText(text));
+  if (!match || scaleCents === null) {
+    return null;
+  }
+  return match[1] ? getScalePlusTenCents(scaleCents) : scaleCents;
 }
 
 /** True for a quote that names a number of hours: "64/8", but not "64/day". */

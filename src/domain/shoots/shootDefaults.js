@@ -1,4 +1,6 @@
+import { hasJobFee } from './jobFee';
 import {
+  findSuggestedScaleCents,
   getBaseContractType,
   isContractCached,
   isRateAllowed,
@@ -7,7 +9,7 @@ import {
 } from './payTerms';
 import { isQuoteWithHours, parseRateQuote, validateRate } from './rateQuote';
 import { addDays } from '../dates';
-import { isNonUnionContract, isUnionContract } from '../pay/contracts';
+import { getContractTerms, isNonUnionContract, isUnionContract } from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
 import { findMissedScaleCents } from '../pay/scale';
 import { hasActualWrap } from '../times/plannedTimes';
@@ -115,20 +117,28 @@ function findProfileTerms({ roleType, workState, contractType }, history) {
   if (rate.guaranteedHours !== null) {
     return { ...rate, contractType: getStateContractType(rates, 'non_union', workState) };
   }
+  // A default rate is for film and television, so it does not apply under another scale.
   const matchesProfile =
-    contractType && [null, getBaseContractType(contractType)].includes(profile.unionStatus);
+    contractType &&
+    getContractTerms(contractType).scaleContractType === 'sag_aftra' &&
+    [null, getBaseContractType(contractType)].includes(profile.unionStatus);
   return {
     ...rate,
     contractType: matchesProfile ? contractType : getProfileContractType(history, workState),
   };
 }
 
-/** Non-union work has no scale: its `rateCents` is null and its `rateSource` is 'none'. */
-function buildScaleTerms({ roleType, contractType, date }, rates) {
+/** Without a scale, or with one that depends on the budget, `rateCents` is null. */
+function buildScaleTerms({ roleType, contractType, budgetTierPct, date }, rates) {
   const terms = { contractType, rateUnit: 'daily', guaranteedHours: null };
-  return isNonUnionContract(contractType)
-    ? { ...terms, rateCents: null, rateSource: 'none' }
-    : { ...terms, rateCents: getScaleRateCents(rates, roleType, date), rateSource: 'scale' };
+  if (isNonUnionContract(contractType)) {
+    return { ...terms, rateCents: null, rateSource: 'none' };
+  }
+  const draft = { ...terms, roleType, date, budgetTierPct };
+  const rateCents = isUnionContract(contractType)
+    ? findSuggestedScaleCents(rates, draft)
+    : getScaleRateCents(rates, roleType, date);
+  return { ...terms, rateCents, rateSource: rateCents === null ? null : 'scale' };
 }
 
 /**
@@ -136,7 +146,7 @@ function buildScaleTerms({ roleType, contractType, date }, rates) {
  * 'latest_shoot', 'profile', 'scale' or 'none'. A rate is never combined with another source's
  * contract: if the actor or the production sets the contract, only rates under it are considered.
  * @param {{ roleType: string, workState: ?string, date: string, contractType?: string }} draft
- *   `contractType` is present only if the actor entered it.
+ *   `contractType` and `budgetTierPct` are present only if the actor entered them.
  * @param {History} history
  */
 export function getDefaultTerms(draft, history) {
@@ -157,7 +167,10 @@ export function getDefaultTerms(draft, history) {
   const fitsMembership = ({ contractType }) =>
     Boolean(requiredType) || profile.unionStatus !== 'sag_aftra' || isUnionContract(contractType);
   const sources = {
-    production: findTemplateShoot(roleShoots.filter(isUsable)),
+    // A day's share of a fee for the whole job is not a rate.
+    production: findTemplateShoot(
+      roleShoots.filter((shoot) => isUsable(shoot) && !hasJobFee(shoot)),
+    ),
     latest_shoot: findTermsShoot(shoots.filter(hasRole).filter(fitsMembership).filter(isUsable)),
     profile: findProfileTerms({ roleType, workState, contractType: requiredType }, history),
   };
@@ -169,11 +182,16 @@ export function getDefaultTerms(draft, history) {
   // Overrides describe one production's deal, so they are copied only within it.
   const hasProductionRules =
     productionShoot !== null && sharesRates(productionShoot.contractType, contractType);
+  const rules = hasProductionRules
+    ? pickRules(productionShoot)
+    : { budgetTierPct: null, ruleOverrides: {} };
+  const { budgetTierPct = rules.budgetTierPct } = draft;
   return {
-    ...(hasProductionRules ? pickRules(productionShoot) : { ruleOverrides: {} }),
+    ...rules,
+    budgetTierPct,
     ...(source
       ? { ...pickRate(source), contractType, rateSource }
-      : buildScaleTerms({ ...draft, contractType }, rates)),
+      : buildScaleTerms({ ...draft, contractType, budgetTierPct }, rates)),
   };
 }
 

@@ -25,6 +25,7 @@ export const rateSchema = createRateSchema(getAllowedUnits);
 export const choicesSchema = zShoot.pick({
   roleType: true,
   contractType: true,
+  budgetTierPct: true,
   ruleOverrides: true,
   workType: true,
   isTentative: true,

@@ -57,6 +57,7 @@ export const common = {
     sag_aftra: 'SAG-AFTRA',
     sag_aftra_new_york: 'SAG-AFTRA New York',
     sag_aftra_low_budget: 'SAG-AFTRA low budget',
+    sag_aftra_commercial: 'SAG-AFTRA commercial',
   },
   workTypes: { shoot: 'Shoot', fitting: 'Fitting', travel: 'Travel day', idle: 'Paid day off' },
 };

@@ -117,13 +117,20 @@ export const editor = {
     unitTitle: 'What the rate covers',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
-    units: { otherHours: 'Other hours', hourly: 'An hour', flat: 'Flat', weekly: 'A week' },
+    units: {
+      otherHours: 'Other hours',
+      hourly: 'An hour',
+      flat: 'Flat',
+      three_day: '3 days',
+      weekly: 'A week',
+    },
     amount: {
       daily: '{{amount}} a day',
       guaranteed_one: '{{amount}} for {{count}} hour',
       guaranteed_other: '{{amount}} for {{count}} hours',
       hourly: '{{amount}} an hour',
       flat: '{{amount}} flat',
+      three_day: '{{amount}} for 3 days',
       weekly: '{{amount}} a week',
     },
     quote: {
@@ -131,6 +138,7 @@ export const editor = {
       guaranteed: '{{amount}}/{{count}}',
       hourly: '{{amount}}/hr',
       flat: '{{amount}} flat',
+      three_day: '{{amount}}/3 days',
       weekly: '{{amount}}/wk',
     },
     sources: {
@@ -205,6 +213,7 @@ export const editor = {
     rate_too_large: 'Enter a rate of {{maxAmount}} a day or less.',
     guaranteeNotAllowed: 'A rate for {{count}} hours needs Non-union rules.',
     unitNotAllowed: {
+      three_day: 'A three-day rate is for SAG-AFTRA principal and stunt work in television.',
       weekly: 'A weekly rate is for SAG-AFTRA principal and stunt work.',
       flat: 'A flat fee can’t be a default rate.',
     },

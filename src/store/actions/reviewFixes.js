@@ -5,9 +5,15 @@ import { mergeProductions } from './productionActions';
 import { updateRecord } from './recordActions';
 import { bookHold, deleteShoot, releaseHold, updateShoot } from './shootActions';
 
+/** @param {{ shootId: string, dates: string[] }[]} gaps The parameters of `addIdleDays` for each. */
+function addIdleGaps(transaction, gaps) {
+  gaps.forEach(({ shootId, dates }) => addIdleDays(transaction, shootId, dates));
+}
+
 /** The actions that a ReviewItem's `fixes` can name. */
 export const FIX_ACTIONS = {
   addIdleDays,
+  addIdleGaps,
   bookHold,
   deletePayment,
   deleteShoot,

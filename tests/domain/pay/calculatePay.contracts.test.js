@@ -28,6 +28,31 @@ const NON_UNION_EXAMPLES = [
   {
     name: 'a 13-hour night at 187/10',
     shoot: { ...NON_UNION, ...TEN_HOUR_QUOTE, ...buildTimes('16:00', '05:30', ['23:30', '00:00']) },
+    expected: { base: 18700, overtime: 7650, gross: 26350 },
+  },
+  {
+    name: '13 hours at 154/12 on a fourteenth of the rate',
+    shoot: { ...NON_UNION, rateCents: 15400, guaranteedHours: 12, ...buildTimes('07:00', '20:00') },
+    expected: { base: 15400, overtime: 1650, gross: 17050 },
+  },
+  {
+    name: '13 hours at 187/10 when the rate does not include overtime',
+    shoot: {
+      ...NON_UNION,
+      ...TEN_HOUR_QUOTE,
+      ...buildTimes('07:00', '20:00'),
+      ruleOverrides: { guaranteeIncludesOvertime: false },
+    },
+    expected: { base: 18700, overtime: 8415, gross: 27115 },
+  },
+  {
+    name: "a principal's 13 hours at 187/10 on a tenth of the rate",
+    shoot: {
+      ...NON_UNION,
+      ...TEN_HOUR_QUOTE,
+      ...buildTimes('07:00', '20:00'),
+      roleType: 'principal',
+    },
     expected: { base: 18700, overtime: 8415, gross: 27115 },
   },
   {
@@ -48,7 +73,7 @@ const NON_UNION_EXAMPLES = [
   {
     name: 'overtime on the adjusted rate and a fitting on the plain one, without mileage',
     shoot: { ...NON_UNION, ...TEN_HOUR_QUOTE, ...TWELVE_HOURS, ...ALLOWANCES, fittingMinutes: 60 },
-    expected: { base: 18700, overtime: 6030, fitting: 1870, adjustment: 1400, gross: 28000 },
+    expected: { base: 18700, overtime: 5482, fitting: 1700, adjustment: 1400, gross: 27282 },
   },
   {
     name: '12 hours at 187/10 in California',
@@ -186,7 +211,7 @@ const OVERRIDE_EXAMPLES = [
   {
     name: 'no double time before the overtime threshold',
     shoot: { ruleOverrides: { overtimeAfterHours: 11, doubleAfterHours: 10 }, ...TWELVE_HOURS },
-    expected: { base: 100000, overtime: 25000, gross: 125000 },
+    expected: { base: 137500, overtime: 25000, gross: 162500 },
   },
 ];
 

@@ -5,7 +5,9 @@ describe('findHoliday', () => {
   test('finds the holidays of 2027, each moved off a weekend', () => {
     const dates = Array.from({ length: 365 }, (_item, index) => addDays('2027-01-01', index));
 
-    const holidays = dates.filter(findHoliday).map((date) => [date.slice(5), findHoliday(date)]);
+    const holidays = dates
+      .filter((date) => findHoliday(date))
+      .map((date) => [date.slice(5), findHoliday(date)]);
 
     expect(Object.fromEntries(holidays)).toEqual({
       '01-01': 'new_years_day',

@@ -28,6 +28,16 @@ describe('listLateFees', () => {
     ]);
   });
 
+  test.each([
+    { today: '2027-01-26', expected: { deadlineDate: '2027-01-26', feeCents: 0 } },
+    { today: '2027-01-29', expected: { businessDayCount: 3, feeCents: 1155 } },
+    { today: '2027-06-01', expected: { feeCents: 9630 } },
+  ])('is $expected.feeCents on $today for a commercial of January 4', ({ today, expected }) => {
+    const day = buildWorkedDay('2027-01-04', { contractType: 'sag_aftra_commercial' });
+
+    expect(listFees({ type: 'expected', weekDays: [day] }, today)).toMatchObject([expected]);
+  });
+
   test('runs to today for an unpaid week', () => {
     expect(listFees({ type: 'expected', weekDays: buildStandInWeek() })).toMatchObject([
       { businessDayCount: 12, feeCents: 3600 },

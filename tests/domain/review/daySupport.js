@@ -42,13 +42,14 @@ export async function createReviewClient(shoots, records = {}) {
     selectReviewItems(client.store.getState(), DEFAULT_CLOCK).filter(
       ({ payment, amountCents, fixes }) => !payment && amountCents !== null && fixes.length === 1,
     );
+  const findItem = (ruleId) => listItems().find((item) => !ruleId || item.ruleId === ruleId);
   return {
     ...client,
     listItems,
     listAmounts: () => listItems().map(({ ruleId, amountCents }) => [ruleId, amountCents]),
     getReason: () => describeReviewItem(listItems()[0], today).reason,
     getGrossCents: () => sumGrossCents(selectDays(client.store.getState())),
-    fixItem: () => client.actions.answerReviewItem(listItems()[0], { today, fixIndex: 0 }),
+    fixItem: (ruleId) => client.actions.answerReviewItem(findItem(ruleId), { today, fixIndex: 0 }),
     dismissItem: () => client.actions.answerReviewItem(listItems()[0], { today }),
   };
 }

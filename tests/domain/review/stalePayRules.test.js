@@ -25,7 +25,8 @@ describe('a forced call or day type after a correction', () => {
       reason: 'You have no shoot on Monday, so you had your rest before this call.',
     },
     {
-      days: SIX_DAYS,
+      // Low budget has no consecutive employment, which would also ask about Wednesday.
+      days: SIX_DAYS.map((fields) => ({ ...fields, contractType: 'sag_aftra_low_budget' })),
       correct: (actions, shoots) => actions.cancelShoot(shoots[2].id),
       expected: ['stale_day_type', -64150],
       reason: 'Wednesday was canceled, so this is now your fifth day that week.',
@@ -73,8 +74,8 @@ describe('a forced call or day type after a correction', () => {
     const client = await createReviewClient(buildUnionShoots(days));
     expect(client.getGrossCents()).toBe(795650);
 
-    await client.fixItem();
-    await client.fixItem();
+    await client.fixItem('stale_day_type');
+    await client.fixItem('stale_forced_call');
 
     expect(client.getGrossCents()).toBe(641500);
   });

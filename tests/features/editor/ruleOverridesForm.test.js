@@ -1,11 +1,17 @@
-import { getRuleValues, rulesSchema } from '../../../src/features/editor/rules/ruleOverridesForm';
+import {
+  getRuleValues,
+  createRulesSchema,
+} from '../../../src/features/editor/rules/ruleOverridesForm';
 import { buildShoot } from '../../support/factories';
 
 function parseField(name, text) {
-  return rulesSchema.safeParse({ ...getRuleValues(buildShoot().payRules), [name]: text });
+  return createRulesSchema(buildShoot()).safeParse({
+    ...getRuleValues(buildShoot().payRules),
+    [name]: text,
+  });
 }
 
-describe('rulesSchema', () => {
+describe('createRulesSchema', () => {
   test.each([
     { name: 'mealPenaltyStepsCents', text: '$7.50, $10 / 12.5', expected: [750, 1000, 1250] },
     { name: 'mealPenaltyStepsCents', text: '25,35,50', expected: [2500, 3500, 5000] },
@@ -20,7 +26,9 @@ describe('rulesSchema', () => {
   test.each([
     { name: 'overtimeAfterHours', text: '' },
     { name: 'overtimeAfterHours', text: '8.5' },
+    { name: 'overtimeAfterHours', text: '7' },
     { name: 'doubleAfterHours', text: 'ten' },
+    { name: 'doubleAfterHours', text: '7' },
     { name: 'mealPenaltyStepsCents', text: '1,000' },
     { name: 'mealPenaltyStepsCents', text: '-25' },
   ])('rejects $name "$text"', ({ name, text }) => {

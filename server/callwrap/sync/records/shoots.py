@@ -1,6 +1,6 @@
 import datetime as dt
 from enum import StrEnum, auto
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, with_config
@@ -60,6 +60,7 @@ class RateUnit(StrEnum):
     DAILY = auto()
     HOURLY = auto()
     FLAT = auto()
+    THREE_DAY = auto()
     WEEKLY = auto()
 
 
@@ -137,6 +138,7 @@ class RuleOverrides(TypedDict, total=False):
     night_premium_pct: PremiumPct
     late_night_premium_pct: PremiumPct
     mileage_cents_per_mile: Cents
+    guarantee_includes_overtime: bool
 
 
 class Adjustment(ApiModel):
@@ -153,6 +155,7 @@ class Shoot(Record):
     production_id: UUID
     role_type: RoleType
     contract_type: ContractType
+    budget_tier_pct: Literal[65, 35, 20] | None
     work_type: WorkType
     date: dt.date = Field(ge=MIN_DATE, le=MAX_SHOOT_DATE)
     time_zone: str = Field(pattern=TIME_ZONE_PATTERN)
@@ -178,6 +181,8 @@ class Shoot(Record):
     rate_cents: RateCents
     rate_unit: RateUnit
     guaranteed_hours: GuaranteedHours | None
+    job_fee_id: UUID | None
+    job_fee_cents: RateCents | None
     is_tentative: bool
     is_canceled: bool
     cancellation_pay_pct: int = Field(ge=0, le=100, multiple_of=50)
@@ -197,6 +202,7 @@ class ShootRow(RecordRow, table=True):
     production_id: UUID
     role_type: str
     contract_type: str
+    budget_tier_pct: int | None
     work_type: str
     date: dt.date
     time_zone: str
@@ -222,6 +228,8 @@ class ShootRow(RecordRow, table=True):
     rate_cents: int
     rate_unit: str
     guaranteed_hours: int | None
+    job_fee_id: UUID | None
+    job_fee_cents: int | None
     is_tentative: bool
     is_canceled: bool
     cancellation_pay_pct: int

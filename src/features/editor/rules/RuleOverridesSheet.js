@@ -3,13 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getContractRules, getRuleValues, rulesSchema } from './ruleOverridesForm';
+import { createRulesSchema, getContractRules, getRuleValues } from './ruleOverridesForm';
 import { Caption } from '../../../components/AppText';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
+import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { pickChangedFields } from '../../../domain/collections';
+import { BASE_DAY_HOURS, getGuaranteedHours } from '../../../domain/pay/dayRate';
+import { hasPeriodRate } from '../../../domain/pay/periodUnits';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
 import { spacing } from '../../../theme';
@@ -19,10 +22,11 @@ export function RuleOverridesSheet({ shoot, onSave, onClose }) {
   const { t } = useTranslation();
   const contractRules = getContractRules(useStore(selectRates), shoot);
   const form = useForm({
-    resolver: zodResolver(rulesSchema),
+    resolver: zodResolver(createRulesSchema(shoot)),
     defaultValues: getRuleValues({ ...contractRules, ...shoot.ruleOverrides }),
   });
   const { control } = form;
+  const hours = getGuaranteedHours(shoot);
   const placeholder = t('payRules.overrides.none');
 
   return (
@@ -35,7 +39,7 @@ export function RuleOverridesSheet({ shoot, onSave, onClose }) {
       onClose={onClose}
     >
       <EqualRow>
-        {shoot.rateUnit !== 'weekly' && (
+        {!hasPeriodRate(shoot) && (
           <IntegerField control={control} name="overtimeAfterHours" unit="hours" />
         )}
         <IntegerField
@@ -45,6 +49,14 @@ export function RuleOverridesSheet({ shoot, onSave, onClose }) {
           placeholder={placeholder}
         />
       </EqualRow>
+      {hours > BASE_DAY_HOURS && (
+        <SwitchField
+          control={control}
+          name="guaranteeIncludesOvertime"
+          label={t('payRules.overrides.fields.guaranteeIncludesOvertime')}
+          hint={t('payRules.overrides.includesOvertimeHint', { hours })}
+        />
+      )}
       <TextField
         control={control}
         name="mealPenaltyStepsCents"

@@ -1,13 +1,19 @@
 import { MINUTES_PER_HOUR } from '../../../domain/dates';
 import { formatMoney, formatShortMoney } from '../../../domain/money';
+import { getForcedCallCapCents } from '../../../domain/pay/allowances';
 import { hasFixedPay, isUnionContract } from '../../../domain/pay/contracts';
-import { BASE_DAY_HOURS, getGuaranteedHours, hasQuotedHours } from '../../../domain/pay/dayRate';
-import { getDailyOvertimeCapCents, WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
+import {
+  getGuaranteedHours,
+  hasQuotedHours,
+  includesGuaranteeOvertime,
+} from '../../../domain/pay/dayRate';
+import { getDailyOvertimeCapCents } from '../../../domain/pay/hourlyRate';
 import {
   MEAL_DEADLINE_MINUTES,
   MEAL_GRACE_MINUTES,
   MEAL_PENALTY_STEP_MINUTES,
 } from '../../../domain/pay/mealPenalties';
+import { getPeriodUnit, hasPeriodRate } from '../../../domain/pay/periodUnits';
 import { listScaleRates } from '../../../domain/pay/scale';
 import { getWeeklyDoubleTimeMinute } from '../../../domain/pay/weekTotals';
 import { i18n } from '../../../i18n';
@@ -32,8 +38,8 @@ export function hasMealPenalties({ mealPenaltyStepsCents }) {
 }
 
 /** "$1,283 a day", "$4,785 a week" */
-export function formatScale(scaleCents, { rateUnit }) {
-  const unit = rateUnit === 'weekly' ? 'weekly' : 'daily';
+export function formatScale(scaleCents, shoot) {
+  const unit = hasPeriodRate(shoot) ? shoot.rateUnit : 'daily';
   return i18n.t(`editor.rate.amount.${unit}`, { amount: formatShortMoney(scaleCents) });
 }
 
@@ -56,8 +62,8 @@ function listDailyRules(rates, shoot) {
   return [
     buildRule('dayRate', 'sunny-outline', {
       text: { count: hours },
-      shortGuarantee: hours < BASE_DAY_HOURS && {},
-      includesOvertime: payRules.guaranteeIncludesOvertime &&
+      straightTime: hours < overtimeHours && {},
+      includesOvertime: includesGuaranteeOvertime(shoot) &&
         hours > payRules.overtimeAfterHours && { hours: payRules.overtimeAfterHours },
       ...getScaleSentences(rates, shoot),
     }),
@@ -74,22 +80,29 @@ function listDailyRules(rates, shoot) {
   ];
 }
 
-function listWeeklyRules(rates, shoot) {
-  const { overtimeFactor: factor, weeklyOvertimeCapCents: capCents } = shoot.payRules;
+function listPeriodRules(rates, shoot) {
+  const { rateUnit } = shoot;
+  const { hours, capRule } = getPeriodUnit(shoot);
+  const { overtimeFactor: factor, [capRule]: capCents } = shoot.payRules;
   const doubleHours = getWeeklyDoubleTimeMinute(shoot) / MINUTES_PER_HOUR;
   return [
-    buildRule('weeklyRate', 'calendar-outline', { text: {}, ...getScaleSentences(rates, shoot) }),
+    buildRule(`periodRate.${rateUnit}`, 'calendar-outline', {
+      text: {},
+      ...getScaleSentences(rates, shoot),
+    }),
     buildRule('overtime', 'time-outline', {
-      weekly: { factor, hours: WORK_WEEK_HOURS },
+      [rateUnit]: { factor, hours },
       double: doubleHours !== Infinity && { hours: doubleHours },
       ...getRoundingSentence(shoot.payRules),
-      weeklyCap: capCents !== null && { amount: formatShortMoney(capCents) },
+      periodCap: capCents !== null && { rate: formatScale(capCents, shoot) },
     }),
   ];
 }
 
 function getRoundingSentence({ roundingIncrementMinutes: minutes }) {
-  return { rounding: minutes > 1 && { minutes } };
+  return minutes === MINUTES_PER_HOUR
+    ? { wholeHours: {} }
+    : { rounding: minutes > 1 && { minutes } };
 }
 
 function describeMeals({ payRules, contractType }) {
@@ -119,9 +132,12 @@ function describeNightPremium(payRules) {
 
 function listTimedRules(rates, shoot) {
   const { payRules } = shoot;
-  const { goldenTimeAfterHours, forcedCallCapCents, travelOvertimeFactor } = payRules;
+  const { goldenTimeAfterHours, travelOvertimeFactor, weekendFactor } = payRules;
+  const forcedCallCapCents = getForcedCallCapCents(shoot);
   return [
-    ...(shoot.rateUnit === 'weekly' ? listWeeklyRules(rates, shoot) : listDailyRules(rates, shoot)),
+    ...(hasPeriodRate(shoot) ? listPeriodRules(rates, shoot) : listDailyRules(rates, shoot)),
+    weekendFactor > 1 &&
+      buildRule('weekend', 'calendar-outline', { text: { factor: weekendFactor } }),
     goldenTimeAfterHours !== null &&
       buildRule('goldenTime', 'star-outline', { text: { hours: goldenTimeAfterHours } }),
     describeMeals(shoot),

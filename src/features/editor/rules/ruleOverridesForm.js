@@ -9,7 +9,9 @@ import {
   parseDecimal,
   parseMoney,
 } from '../../../domain/money';
-import { buildPayRules } from '../../../domain/pay/payRules';
+import { getMinOvertimeHours } from '../../../domain/pay/dayRate';
+import { resolvePayRules } from '../../../domain/pay/payRules';
+import { hasPeriodRate } from '../../../domain/pay/periodUnits';
 import { WEEKLY_DOUBLE_AFTER_HOURS } from '../../../domain/pay/weekTotals';
 import { i18n } from '../../../i18n';
 
@@ -48,8 +50,7 @@ const penaltyStepsSchema = z
     i18n.t('payRules.overrides.invalidSteps', { count: getMaxItemCount(mealPenaltyStepsCents) }),
   );
 
-/** Its output has every field of `ruleOverrides`. */
-export const rulesSchema = z.object({
+const fieldsSchema = z.object({
   overtimeAfterHours: createIntegerSchema(overtimeAfterHours),
   doubleAfterHours: createIntegerSchema(zPayRules.shape.doubleAfterHours.unwrap(), null),
   roundingIncrementMinutes: createIntegerSchema(roundingIncrementMinutes, 1),
@@ -57,14 +58,30 @@ export const rulesSchema = z.object({
   nightPremiumPct: createIntegerSchema(nightPremiumPct, 0),
   lateNightPremiumPct: createIntegerSchema(zPayRules.shape.lateNightPremiumPct, 0),
   mileageCentsPerMile: createMoneySchema().transform((cents) => cents ?? 0),
+  guaranteeIncludesOvertime: z.boolean(),
 });
+
+/** Creates the schema of the rules of `shoot`. Its output has every field of `ruleOverrides`. */
+export function createRulesSchema(shoot) {
+  const minHours = getMinOvertimeHours(shoot);
+  // A period rate has no daily overtime threshold, and its form has no such field.
+  const hasOrderedTiers = (rules) =>
+    hasPeriodRate(shoot) || (rules.doubleAfterHours ?? Infinity) >= rules.overtimeAfterHours;
+  return fieldsSchema
+    .refine((rules) => rules.overtimeAfterHours >= minHours, {
+      path: ['overtimeAfterHours'],
+      message: i18n.t('payRules.overrides.overtimeTooEarly', { hours: minHours }),
+    })
+    .refine(hasOrderedTiers, {
+      path: ['doubleAfterHours'],
+      message: i18n.t('payRules.overrides.doubleTimeTooEarly'),
+    });
+}
 
 /** Returns the rules that `shoot` has without its overrides. */
 export function getContractRules(rates, shoot) {
-  const rules = buildPayRules(rates, { ...shoot, ruleOverrides: {} });
-  return shoot.rateUnit === 'weekly'
-    ? { ...rules, doubleAfterHours: WEEKLY_DOUBLE_AFTER_HOURS }
-    : rules;
+  const rules = resolvePayRules(rates, { ...shoot, ruleOverrides: {} }, shoot);
+  return hasPeriodRate(shoot) ? { ...rules, doubleAfterHours: WEEKLY_DOUBLE_AFTER_HOURS } : rules;
 }
 
 export function getRuleValues(rules) {
@@ -76,5 +93,6 @@ export function getRuleValues(rules) {
     nightPremiumPct: String(rules.nightPremiumPct),
     lateNightPremiumPct: String(rules.lateNightPremiumPct),
     mileageCentsPerMile: formatMoneyInput(rules.mileageCentsPerMile),
+    guaranteeIncludesOvertime: rules.guaranteeIncludesOvertime,
   };
 }

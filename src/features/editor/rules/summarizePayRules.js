@@ -4,7 +4,7 @@ import { formatMoney } from '../../../domain/money';
 import { calculateFittingLine } from '../../../domain/pay/allowances';
 import { hasFixedPay } from '../../../domain/pay/contracts';
 import { getDayRateCents } from '../../../domain/pay/dayRate';
-import { WORK_WEEK_HOURS } from '../../../domain/pay/hourlyRate';
+import { getPeriodUnit, hasPeriodRate } from '../../../domain/pay/periodUnits';
 import { findMissedScaleCents, listScaleRates } from '../../../domain/pay/scale';
 import { getOvertimeTerms, listOvertimeTiers } from '../../../domain/pay/tiers';
 import { hasRuleOverrides } from '../../../domain/shoots/payTerms';
@@ -32,7 +32,7 @@ export function describeRateResult(draftShoot) {
   }
   const terms = getOvertimeTerms(shoot);
   if (terms === null) {
-    return translateSummary('weeklyOvertime');
+    return translateSummary('periodOvertime');
   }
   const amount = formatMoney(terms.hourlyRateCents);
   return translateSummary('overtime', { amount, count: terms.afterHours });
@@ -56,11 +56,13 @@ export function summarizePayRules(shoot) {
     hasRuleOverrides(shoot) && translateSummary('changed'),
     doubleTime &&
       translateSummary('doubleTime', { hours: doubleTime.startMinute / MINUTES_PER_HOUR }),
-    shoot.rateUnit === 'weekly' &&
-      translateSummary('weeklyTier', {
+    hasPeriodRate(shoot) &&
+      translateSummary(`periodTier.${shoot.rateUnit}`, {
         factor: shoot.payRules.overtimeFactor,
-        hours: WORK_WEEK_HOURS,
+        hours: getPeriodUnit(shoot).hours,
       }),
+    shoot.payRules.weekendFactor > 1 &&
+      translateSummary('weekend', { factor: shoot.payRules.weekendFactor }),
     summarizeExtras(shoot.payRules),
   ]);
 }

@@ -5,7 +5,7 @@ import { AdjustmentChips } from './AdjustmentChips';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { CustomLineSheet } from './CustomLineSheet';
 import { FittingSheet } from './FittingSheet';
-import { zPaycheck, zShoot } from '../../../api/schemas';
+import { zPaycheck } from '../../../api/schemas';
 import { formatDuration } from '../../../common/pay/formatDuration';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -18,10 +18,9 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { getMaxItemCount } from '../../../domain/limits';
 import { formatMoney } from '../../../domain/money';
-import { allowsDayTypes, hasFixedPay, requiresTimes } from '../../../domain/pay/contracts';
+import { hasFixedPay, listDayTypes, requiresTimes } from '../../../domain/pay/contracts';
 import { translateOptions } from '../../../i18n/translateOptions';
 
-const DAY_TYPES = zShoot.shape.dayType.options;
 const MAX_CUSTOM_LINE_COUNT = getMaxItemCount(zPaycheck.shape.customLines);
 
 /** Applies each selection to `draft` immediately. An item that needs text input opens its own form. */
@@ -106,14 +105,14 @@ function PremiumFields({ draft }) {
   const { t } = useTranslation();
   const { dayType, isForcedCall, payRules } = draft.day.shoot;
   // Read once, so that the chips stay visible after the actor selects 'regular'.
-  const [hasDayTypes] = useState(allowsDayTypes(draft.day.shoot));
+  const [dayTypes] = useState(listDayTypes(draft.day.shoot));
   return (
     <>
-      {hasDayTypes && (
+      {dayTypes.length > 1 && (
         <Field label={t('pay.items.dayType')}>
           <ChipGroup
             label={t('pay.items.dayType')}
-            options={translateOptions('pay.dayTypes', DAY_TYPES)}
+            options={translateOptions('pay.dayTypes', dayTypes)}
             value={dayType}
             onChange={(value) => draft.changeShoot({ dayType: value })}
           />

@@ -46,13 +46,15 @@ export function CalculatedLineSheet({ line, draft, onClose }) {
           onClose={onClose}
         />
       )}
-      {line.id === 'base' && line.quantities.factor > 1 && (
-        <DraftActionButton
-          label={t('pay.lineEditor.removeDayType')}
-          onAction={() => draft.changeShoot({ dayType: 'regular' })}
-          onClose={onClose}
-        />
-      )}
+      {line.id === 'base' &&
+        line.quantities.factor > 1 &&
+        draft.day.shoot.dayType !== 'regular' && (
+          <DraftActionButton
+            label={t('pay.lineEditor.removeDayType')}
+            onAction={() => draft.changeShoot({ dayType: 'regular' })}
+            onClose={onClose}
+          />
+        )}
       {line.id === 'fitting' && (
         <Button
           variant="secondary"

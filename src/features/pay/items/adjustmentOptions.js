@@ -1,6 +1,6 @@
 // An option is a template for an adjustment. If its `amountCents` is null, the actor enters the amount.
 import { isRepeatableAdjustment } from '../../../domain/pay/allowances';
-import { isNonUnionContract, isPerformer } from '../../../domain/pay/contracts';
+import { getContractTerms, isNonUnionContract, isPerformer } from '../../../domain/pay/contracts';
 import { normalizeText } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 
@@ -46,7 +46,7 @@ export function listPresetOptions(shoot, presets) {
       ...preset,
       // The server may list a preset that this version of the app has no name for.
       label: i18n.t([`pay.presets.${preset.id}`, 'pay.captions.adjustment']),
-      amountCents: isNonUnionContract(shoot.contractType) ? null : preset.amountCents,
+      amountCents: getContractTerms(shoot.contractType).hasBumpAmounts ? preset.amountCents : null,
     }));
 }
 

@@ -13,6 +13,8 @@ export const dayRules = {
       'You had {{count}} hour’s rest after {{weekday}}’s wrap. The contract asks for {{minRestHours}}.',
     reason_other:
       'You had {{count}} hours’ rest after {{weekday}}’s wrap. The contract asks for {{minRestHours}}.',
+    reason_weekly:
+      'You had {{count}} hours’ rest after your week ended on {{weekday}}. The contract asks for {{minRestHours}} between weeks.',
   },
   holiday: {
     title: 'Holiday pay?',
@@ -36,13 +38,36 @@ export const dayRules = {
     reason_hourly:
       'Your rate is {{rate}} an hour. Scale for this date is at least {{scale}} a day.',
     reason_weekly: 'Your rate is {{rate}} a week. Scale for this date is at least {{scale}}.',
+    reason_three_day:
+      'Your rate is {{rate}} for three days. Scale for this date is at least {{scale}}.',
     fix: 'Raise to scale',
   },
   short_week: {
     title: 'A short week?',
     reason:
       'A weekly contract usually pays five days, and you have {{dayCount}}. If that’s the whole week, the rest are paid days off.',
+    title_three_day: 'Fewer than three days?',
+    reason_three_day:
+      'A three-day contract usually pays three days, and you have {{dayCount}}. If that’s the whole job, the rest are paid days off.',
     fix: 'Add days off',
+  },
+  consecutive_employment: {
+    title: 'Paid between your days?',
+    reason_one:
+      'You had {{firstDate}} free between work days. Some day players are paid for such a weekday, and some contracts say otherwise. Check yours.',
+    reason_other:
+      'You had {{count}} weekdays free between work days, {{firstDate}} to {{lastDate}}. Some day players are paid for them, and some contracts say otherwise. Check yours.',
+    dismiss: 'Not paid',
+    fix_one: 'Add paid day',
+    fix_other: 'Add paid days',
+  },
+  job_fee: {
+    title: 'Is the fee still {{fee}}?',
+    reason_one: 'You booked this job for {{fee}} in all, but its one remaining day pays {{total}}.',
+    reason_other:
+      'You booked this job for {{fee}} in all, but its {{count}} days now add up to {{total}}.',
+    fix_one: 'Use the whole fee',
+    fix_other: 'Divide it again',
   },
   stale_forced_call: {
     title: 'Still a forced call?',
@@ -57,6 +82,7 @@ export const dayRules = {
     canceled: '{{weekday}} was canceled, so this is now your {{ordinal}} day that week.',
     missing: 'You have no work on {{weekday}}, so this is now your {{ordinal}} day that week.',
     consecutive: 'You now have {{dayCount}} days in a row on this production.',
+    unsupported: 'This contract pays no extra for a sixth or seventh day.',
     holiday: '{{date}} is not a holiday in the union contract.',
     newType_sixth_day: 'It counts as a sixth day.',
     newType_seventh_day: 'It counts as a seventh day.',

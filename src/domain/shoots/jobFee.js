@@ -1,0 +1,16 @@
+// A fee for a whole job is stored as each day's flat share. The days also share a `jobFeeId`, and
+// each keeps the whole fee as `jobFeeCents`.
+import { getShareCents } from '../arithmetic';
+
+/** Returns the shoot fields of each of `dayCount` days, whose rates sum to `jobFeeCents`. */
+export function divideJobFee(jobFeeCents, dayCount) {
+  return Array.from({ length: dayCount }, (_item, index) => ({
+    rateCents: getShareCents(jobFeeCents, dayCount, index),
+    jobFeeCents,
+  }));
+}
+
+/** Returns true if the shoot's rate is a share of a fee. A change to another unit ends that. */
+export function hasJobFee({ rateUnit, jobFeeCents }) {
+  return rateUnit === 'flat' && Boolean(jobFeeCents);
+}
