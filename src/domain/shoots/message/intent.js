@@ -1,0 +1,74 @@
+// Rules that tell a booking from the other messages that an actor receives.
+import { hasCallCue } from './callTime';
+import { buildPattern, compilePhrases } from './patterns';
+
+const RELEASE =
+  compilePhrases(`(?<!(?:be|being|until|get|when) )released(?! (?:at|by|around|after|in|on <date> in)\\b),
+  releasing, release (?:you|u|your|the hold), release(?=:| notice), cancell?ed, cancell?ing, cancellation(?=:| notice),
+  called off, scrapped, (?:been|was|got|is) cut, no longer (?:need|needed|needs|required|working|shooting|on hold),
+  not (?:be )?needed <date>, (?:won'?t|will not|don'?t|do not) (?:be )?need(?:ing)? (?:you|u)(?! to| until),
+  (?:won'?t|will not) be needed, (?:you'?re|you are) not needed, do not (?:come in|report)(?! late| early| before| with| to set with),
+  (?:been|is|are|now) filled, (?:fully|all) booked(?: up)?(?! for), (?:go|going|went|gone) (?:in )?(?:a different|another) (?:direction|way),
+  went with (?:someone|another), not (?:been )?(?:selected|chosen), (?:didn'?t|did not) (?:get|book), off (?:hold|avail), unpinned,
+  postponed, (?:pin|hold|avail) (?:is|has been|was) (?:off|lifted|dropped|removed)`);
+const REMAINING_WORK = buildPattern`${compilePhrases(`still, instead, rescheduled, moved, postponed (?:to|until),
+  new date(?: is|:), now (?:work|shoot)\\w*, but, booked (?:for|on)`)}[^.]{0,40}<date>
+  |<date>[^.]{0,12}(?:still|instead|stands|unchanged)`;
+const AUDITION =
+  compilePhrases(`(?<!no |without an? |without )auditions?, auditioning, self[ -]?tapes?, call-?backs?,
+  open (?:casting )?call, go[ -]see, eco ?cast, casting session, (?:producer|director|chemistry) (?:session|read),
+  workshop, (?:acting|master) ?class, webinar, seminar, headshot (?:session|special|day)s?, registration, screening, wrap party`);
+const PAYROLL =
+  compilePhrases(`direct deposit, deposited, pay ?stubs?, w-?2s?, 1099, residuals?, remittance, invoice,
+  (?:pay)?(?:check|payment) (?:for [^.]{1,50} )?(?:of <amount> )?(?:was|has|is|went|will|should|came),
+  (?:your|ur|the) (?:pay)?check(?!.?in), gross, net pay, time ?card, dues, missing voucher`);
+const WRAP_UP =
+  compilePhrases(`that'?s a wrap, thanks? (?:you )?for (?:working|your work|coming|a great),
+  great (?:work|job|day) <date>, lost and found`);
+const OFFER =
+  compilePhrases(`offer, (?:your|ur) call, call ?time, report (?:to|at), (?:work|shoot|filming) dates?:,
+  want (?:you|u) back, recall, recalled`);
+const INDUSTRY =
+  compilePhrases(`casting, shoot, shoots, shooting, filming, films, taping, on set, to set,
+  call ?times?, (?:your|ur) call, booking, holding, base ?camp, crew parking, wardrobe, production, recall,
+  recalled, (?:need|want|use|have)s? (?:you|u), (?:you'?re|you are|ur) working, work dates?, avail,
+  availability, on hold, pinned, pencil(?:l?ed)?, first refusal, hold <date>, can (?:you|u) work,
+  (?:you'?re|you are|ur|you|u|been) (?:officially |now )?(?:booked|confirmed)`);
+const PERSONAL_ERRAND =
+  compilePhrases(`appointment, appt, reservation, table for, your (?:order|package|flight|ride),
+  dentist, delivery, verification code`);
+const CONDITIONAL_CLAUSE =
+  /\b(?:if|unless|in case|in the event|should you|anyone who|may be|could be)\b[^.!?\n]*/gi;
+
+/** Returns true if the message withdraws work or is about an audition, a payment or an errand. */
+export function isOtherNotice({ text }, { dates, roleType, isTentative }) {
+  const statements = text.replace(CONDITIONAL_CLAUSE, '');
+  if (RELEASE.test(statements) && !(dates.length > 0 && REMAINING_WORK.test(statements))) {
+    return true;
+  }
+  const isOffer = isTentative !== null || OFFER.test(statements);
+  const hasAuditionDate = AUDITION.test(statements) && dates.length === 0;
+  if (isOffer) {
+    return hasAuditionDate && /<date>/.test(text);
+  }
+  const isErrand = PERSONAL_ERRAND.test(statements) && roleType === null;
+  const isPast =
+    (PAYROLL.test(statements) || WRAP_UP.test(statements)) && !(dates.length > 0 && roleType);
+  return AUDITION.test(statements) || isErrand || isPast;
+}
+
+/** Returns true if the values describe a job, as opposed to chatter that has a date or a name. */
+export function hasBookingEvidence(message, booking) {
+  const { title, dates, callTime, rateCents, roleType, isUnion, isTentative } = booking;
+  const isScheduled = dates.length > 0 || callTime !== null;
+  const termCount = [title, rateCents, roleType, isUnion, isTentative].filter(
+    (value) => value !== null,
+  ).length;
+  if (!isScheduled) {
+    // A message whose only dates are a fitting's or a deadline's needs a rate to be a booking.
+    const hasOtherDate = message.text.includes('<date>');
+    return termCount >= 2 && (rateCents !== null || (!hasOtherDate && isTentative !== null));
+  }
+  const hasJobTerm = [title, rateCents, roleType].some((value) => value !== null);
+  return hasJobTerm || INDUSTRY.test(message.text) || (callTime !== null && hasCallCue(message));
+}

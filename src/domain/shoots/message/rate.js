@@ -1,0 +1,147 @@
+import { buildPattern, compilePhrases, narrowCandidates } from './patterns';
+import { isForOtherRole, isForOtherUnionStatus } from './terms';
+import { getTopic, isWithdrawn } from './topics';
+import { parseMoney } from '../../money';
+import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
+import { isQuoteWithHours, parseRateQuote, validateRate } from '../rateQuote';
+
+const HOUR_WORDS = { four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10, twelve: 12 };
+const HOUR_COUNT = buildPattern`(?:1[0-6]|[1-9])(?![\d:]|[./]\d)|${compilePhrases(Object.keys(HOUR_WORDS).join(', '))}`;
+const HOURS = buildPattern`${HOUR_COUNT}[ -]?(?:hours?|hrs?|h)\b`;
+const NUMBER = /(?:\d{1,3}(?:,\d{3})+|\d{1,6})(?:\.\d\d?)?(?!\d)/;
+const PER = / ?\/ ?| (?:per|an?|each|for the) /;
+const FOR = / (?:for|per) (?:up to |the first |an? |a guaranteed )?/;
+const HOURS_UNIT = buildPattern`(?: ?/ ?|${FOR})(?:${HOURS}|${HOUR_COUNT}(?![a-z]| (?:days?|weeks?|[ap]m)))`;
+const NAMED_UNIT = buildPattern`${PER}(?:hour|hr|h|day|week|wk)\b| (?:hourly|daily|weekly|flat)\b| ?(?:hr|ph)\b`;
+const UNIT = buildPattern`${HOURS_UNIT}|${NAMED_UNIT}`;
+const DOLLARS = buildPattern`\$ ?${NUMBER}k?|${NUMBER} ?(?:\$|dollars|bucks|usd)`;
+// Without a dollar sign "187/10" is a rate and "12/10" a date. No day rate is below 40.
+const BARE_QUOTE = buildPattern`(?=[4-9]\d|\d{3}|\d,\d{3})${NUMBER}${HOURS_UNIT}|${NUMBER}${NAMED_UNIT}`;
+const LABELED_NUMBER = buildPattern`(?<=\b(?:rate|pay|pays|paying|fee)(?: is|:)? )(?=\d{3}|\d,\d{3})${NUMBER}`;
+export const AMOUNT = buildPattern`(?<![\d/.#]|\d:)(?:${DOLLARS}${UNIT}?|${BARE_QUOTE}|${LABELED_NUMBER})`;
+const AMOUNT_PARTS = buildPattern`^\$? ?(${NUMBER})(k)?(?: ?(?:\$|dollars|bucks|usd))?`;
+
+const EXTRA_PAY =
+  compilePhrases(`bumps?, stipends?, allowances?, bonus, adjustments?, adj, per diem,
+  mileage, gas, reimbursements?, reimbursed, penalty, penalties, premium, overtime, ot, buyout,
+  usage, kit, parking, fitting, covid, test, testing, haircut, wet, smoke, car, cars, vehicle, travel,
+  rehearsal, gift card, commission, cancell?ation, kill fee, budget, gross, net, deposit, fine`);
+const EXTRA_PAY_AFTER = buildPattern`
+  ^ (?:for |in |as )?(?:an? |the |your )?(?:[a-z-]+ ){0,2}${EXTRA_PAY}(?! ?(?::|<|after|is |pays?|rate))
+  |^ (?:extra|more|additional|if you)\b`;
+const NEW_ITEM = /^ (?:plus|and|with|w|no|including|incl|then|but|free)\b/i;
+const ADDITION = /(?:\+|plus|additional|extra|another|added)(?: an?)? ?$/i;
+const BASE_PAY = compilePhrases('base, day rate, daily rate, your rate, work, shoot, filming');
+const ESTIMATE_BEFORE = /(?:up to|as much as|between|usually pays?|<amount> ?(?:-|to|or)) ?$/i;
+const ESTIMATE_AFTER = /^ ?- ?(?:<amount>|\d)|^ (?:to|or) <amount>/i;
+const NEW_RATE = /(?:now|new rate(?: is|:)?|from <amount> to) $/i;
+const TOTAL =
+  /^[a-z ]{0,10}\b(?:total|for (?:both|all|the (?:project|job|run|shoot|\w+ days))|for \w+ days)/i;
+const UNIT_CUES = {
+  hourly: compilePhrases('hourly'),
+  weekly: compilePhrases('weekly'),
+  flat: compilePhrases('flat'),
+  daily: compilePhrases('daily, day rate'),
+};
+const GUARANTEE = buildPattern`
+  (${HOURS}),? (?:is |are )?(?:guarantee|min)
+  |(?:guarantee[ds]?|minimum|min)(?: of| hours| an?)?:? (${HOURS}|${HOUR_COUNT}$)`;
+const HOURS_AFTER = buildPattern`^[ ,(]{1,3}(?:for |based on |up to )?(?:an? )?(${HOURS})`;
+const MIN_DAY_RATE_CENTS = 4000;
+
+function parseHourCount(text) {
+  const [count] = HOUR_COUNT.exec(text);
+  return HOUR_WORDS[count.toLowerCase()] ?? Number(count);
+}
+
+/** Returns the words between the previous amount or list separator and the mention. */
+function getLabel({ before }) {
+  return before.split(/<amount>|[,|(]/).at(-1);
+}
+
+function isExtraPay(mention) {
+  const label = getLabel(mention);
+  const isLabeledExtra = EXTRA_PAY.test(label) && !BASE_PAY.test(label.split(EXTRA_PAY).at(-1));
+  // An amount with its hours is a day's pay, whatever follows it: "187/10 parking provided".
+  const hasExtraAfter =
+    EXTRA_PAY_AFTER.test(mention.after) &&
+    !NEW_ITEM.test(mention.after) &&
+    !HOURS_UNIT.test(mention.text);
+  const isUnderSideEvent = getTopic({ ...mention, before: '', after: '' }) === 'other';
+  return ADDITION.test(label) || isLabeledExtra || hasExtraAfter || isUnderSideEvent;
+}
+
+function isExact({ before, after }) {
+  return NEW_RATE.test(before) || !(ESTIMATE_BEFORE.test(before) || ESTIMATE_AFTER.test(after));
+}
+
+/** Returns the unit in the words of `parseRateQuote`: a number of hours or a unit's name. */
+function getUnitText(mention, unitText) {
+  if (HOUR_COUNT.test(unitText)) {
+    return parseHourCount(unitText);
+  }
+  const statedUnit = /[a-z]+$/i.exec(unitText)?.[0].replace(/^ph$/i, 'hr');
+  const label = `${getLabel(mention)} ${mention.after.slice(0, ' (flat)'.length)}`;
+  return statedUnit ?? Object.keys(UNIT_CUES).find((unit) => UNIT_CUES[unit].test(label));
+}
+
+function parseRate(mention) {
+  const [prefix, amountText, thousands] = AMOUNT_PARTS.exec(mention.text);
+  const unitText = getUnitText(mention, mention.text.slice(prefix.length));
+  const isDayRate = parseMoney(amountText) >= MIN_DAY_RATE_CENTS;
+  const quote = `${amountText}/${unitText ?? 'day'}`;
+  const rate = thousands || (!unitText && !isDayRate) ? null : parseRateQuote(quote);
+  if (!rate || validateRate(rate)) {
+    return null;
+  }
+  const hoursAfter = HOURS_AFTER.exec(mention.after)?.[1];
+  const quotedHours = isQuoteWithHours(quote) ? (rate.guaranteedHours ?? BASE_DAY_HOURS) : null;
+  const guaranteedHours = quotedHours ?? (hoursAfter ? parseHourCount(hoursAfter) : null);
+  return { ...rate, guaranteedHours, hasUnit: Boolean(unitText) };
+}
+
+/** Returns true if both quote the same pay, such as "$15/hr" and "$120/8". */
+function isSameRate(first, second) {
+  if (first.rateUnit === second.rateUnit) {
+    return first.rateCents === second.rateCents;
+  }
+  return getDayRateCents(first) === getDayRateCents(second);
+}
+
+function findGuaranteedHours(sentences) {
+  const match = sentences.map((sentence) => GUARANTEE.exec(sentence)).find(Boolean);
+  return match ? parseHourCount(match[1] ?? match[2]) : null;
+}
+
+/**
+ * Returns the actor's `{ rateCents, rateUnit, guaranteedHours }`, or null if the message has no
+ * rate or several that could apply. Unlike a stored shoot, it states a guarantee of 8 hours.
+ */
+export function findRate({ mentions, sentences }, { dates, roleType, isUnion }) {
+  const candidates = mentions
+    .filter(
+      (mention) =>
+        mention.type === 'amount' &&
+        isExact(mention) &&
+        !isExtraPay(mention) &&
+        !isWithdrawn(mention) &&
+        !isForOtherRole(mention, roleType) &&
+        !isForOtherUnionStatus(mention, isUnion) &&
+        !(dates.length !== 1 && TOTAL.test(mention.after) && !HOURS_UNIT.test(mention.text)),
+    )
+    .map((mention) => ({ ...mention, rate: parseRate(mention) }))
+    .filter(({ rate }) => rate !== null);
+  const rates = narrowCandidates(candidates, [
+    ({ before }) => NEW_RATE.test(before),
+    ({ before }) => /\b(?:your rate|yours)\b[^<]*$/i.test(before),
+    ({ rate }) => rate.hasUnit,
+  ]).map(({ rate }) => rate);
+  if (rates.length === 0 || !rates.every((rate) => isSameRate(rate, rates[0]))) {
+    return null;
+  }
+  const { rateCents, rateUnit } = rates[0];
+  const quotedHours = rates.find((rate) => rate.guaranteedHours)?.guaranteedHours;
+  const canHaveGuarantee = rateUnit === 'daily' || rateUnit === 'hourly';
+  const guaranteedHours = canHaveGuarantee ? (quotedHours ?? findGuaranteedHours(sentences)) : null;
+  return { rateCents, rateUnit, guaranteedHours };
+}

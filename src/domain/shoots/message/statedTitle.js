@@ -1,0 +1,80 @@
+// Rules for a title that the message marks as one, or that the actor has used before.
+import { buildPattern, compilePhrases, listMatches } from './patterns';
+import { isGenericPhrase, isStopWord } from './titleWords';
+import { normalizeText } from '../../text';
+
+const MAX_TITLE_WORD_COUNT = 9;
+const TITLE_LABEL =
+  compilePhrases(`(?:project|show|production|film|job|working|series)(?: name| title)?, title,
+  movie, feature(?: film)?, commercial, spot, campaign, program, prod, proj, code ?name, tv (?:show|series)`);
+const LABELED_TITLE = buildPattern`(?<=^|\n|[|.,;!] |/ )${TITLE_LABEL}(?::| -) ([^\n|;]{1,120})`;
+const VALUE_END =
+  / ?[([]| - | \/ |, |(?<!\b(?:dr|st|[a-z]))\. |\.$| [a-z]+: (?=[\d$])| (?:role|dates?|rate|call):/i;
+const SEASON = /[ ,:-]{1,3}(?:(?:season|episode|ep|s|e) ?#?\d|#\d|pilot$).*/i;
+const QUOTED_TEXT = /"([^"\n]{2,80})"|(?<![a-z\d])'((?:[^'\n]|'(?=[a-z])){2,80})'(?![a-z\d])/i;
+const OTHER_NAME_BEFORE = buildPattern`${compilePhrases(`role, role of, part of, character, as, as an?, as the,
+  play, playing, reply, respond, reply with, text, type, subject, subject line, with, says?, marked, labell?ed, signs?,
+  signs? (?:for|to|that say), look for, follow, follow the, code, password, (?:episode|ep)(?: #?\\d+)?, scene, like, think`)}[:,]? \(?$`;
+const OTHER_NAME_AFTER = /^ (?:signs?|in the subject|to confirm|look|vibe|types?)\b/i;
+const EARLIER_JOB_BEFORE =
+  /\b(?:like|worked|than|as on|same as|not|from|after)(?: (?:on|with us on|for))? $/;
+const CONTEXT_LENGTH = 30;
+
+/** Removes the season, the episode and surrounding punctuation. */
+export function trimTitle(text) {
+  return text.replace(SEASON, '').replace(/^["' ]+|["',. ]+$/g, '');
+}
+
+function isPlausibleTitle(title) {
+  const words = title.split(' ');
+  return title !== '' && words.length <= MAX_TITLE_WORD_COUNT && !words.every(isStopWord);
+}
+
+function findLabeledTitle(text) {
+  return listMatches(text, LABELED_TITLE)
+    .map(([, value]) => {
+      const quote = QUOTED_TEXT.exec(value);
+      const isQuoted = quote && !/episode|ep\b/i.test(value.slice(0, quote.index));
+      return trimTitle(isQuoted ? (quote[1] ?? quote[2]) : value.split(VALUE_END)[0]);
+    })
+    .find(isPlausibleTitle);
+}
+
+function findQuotedTitle(text) {
+  return listMatches(text, QUOTED_TEXT)
+    .filter(({ 0: quote, index }) => {
+      const before = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+      const isInches = /\d$/.test(before);
+      const after = text.slice(index + quote.length, index + quote.length + CONTEXT_LENGTH);
+      return !isInches && !OTHER_NAME_BEFORE.test(before) && !OTHER_NAME_AFTER.test(after);
+    })
+    .map((match) => trimTitle(match[1] ?? match[2]))
+    .find(isPlausibleTitle);
+}
+
+/** Returns the title after a label such as "Project:" or in quotation marks, or null. */
+export function findStatedTitle(text) {
+  return findLabeledTitle(text) ?? findQuotedTitle(text) ?? null;
+}
+
+/** Returns the words of `text` in lower case, with a space before and after each. */
+export function buildWordKey(text) {
+  const words = normalizeText(text)
+    .replace(/&/g, ' and ')
+    .replace(/'/g, '')
+    .split(/[ -/:-@[-`{-~\n]+/);
+  return ` ${words.filter(Boolean).join(' ')} `;
+}
+
+/** Returns the longest of `knownTitles` in `text`, unless it is named as an earlier job. */
+export function findKnownTitle(text, knownTitles) {
+  const textKey = buildWordKey(text);
+  const matches = knownTitles.filter((title) => {
+    const index = textKey.indexOf(buildWordKey(title));
+    if (index < 0 || (isGenericPhrase(title) && !text.includes(title))) {
+      return false;
+    }
+    return !EARLIER_JOB_BEFORE.test(textKey.slice(Math.max(0, index - CONTEXT_LENGTH), index + 1));
+  });
+  return matches.sort((first, second) => second.length - first.length)[0] ?? null;
+}

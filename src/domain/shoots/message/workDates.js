@@ -1,0 +1,70 @@
+import { hasCalendarDate, isWeekendDate, resolveDateExpression, TODAY } from './dateSyntax';
+import { buildPattern, compilePhrases, narrowCandidates } from './patterns';
+import { CHANGE, getTopic, isBookingMention, isWithdrawn } from './topics';
+import { MAX_BOOKING_DAY_COUNT } from '../booking';
+
+const WINDOW = buildPattern`${compilePhrases(`between, week of, weeks of, sometime, outside dates,
+  window, on or about, o/a, (?:one|1|a|two|2) days? (?:in|during|within|from), night before,
+  evening of, possibly, possible, maybe, might, may (?:add|also|need), potential, potentially,
+  (?:last|past), sizes?, shoes?, dress, ages?, episodes?, eps?, scenes?, pages?`)}
+  (?: (?:on|add|also|need|you|be|a|recall|day|dates?)){0,4}:? $`;
+const ALTERNATIVE = / or /i;
+const HOMONYM = /^(?:sat|sun|wed)$/i;
+const HOMONYM_BEFORE = /\b(?:the|in|of|i|we|you|be|newly) $/i;
+const MOVE_BEFORE = buildPattern`${CHANGE}(?:[^.]{0,40} from)? $`;
+const WEEKDAYS_ONLY = compilePhrases(`weekdays, no weekends?, (?:excluding|except) weekends?,
+  weekends? off, m-f, mon(?:day)?(?: ?- ?| through | thru | to )fri(?:day)?`);
+const DATE_LABEL =
+  /^(?:(?:work|shoot|film|booking|call)\w* )?(?:dates?|days?|when)(?:\(s\))?(?: \d)?: $/i;
+
+function isDefinite({ text, before }) {
+  const isHomonym = HOMONYM.test(text) && HOMONYM_BEFORE.test(before);
+  return !isHomonym && !WINDOW.test(before) && !ALTERNATIVE.test(text);
+}
+
+/** Splits "moved from 4/20 to 4/22", which has the syntax of a range, into its old and new side. */
+function splitMove(mention) {
+  const [oldText, newText] = mention.text.split(/ to /i);
+  if (!newText || !MOVE_BEFORE.test(mention.before)) {
+    return [mention];
+  }
+  return [
+    { ...mention, text: oldText, before: 'not ', after: '' },
+    { ...mention, text: newText, before: mention.before.replace(/from $/i, 'to ') },
+  ];
+}
+
+function isLabeled({ before }) {
+  return DATE_LABEL.test(before);
+}
+
+/**
+ * Returns the sorted work dates of a scanned message. Calendar dates take precedence over weekdays
+ * and "tomorrow", and those over "today", which usually refers to the message itself.
+ */
+export function findWorkDates({ mentions }, today) {
+  const dateMentions = mentions
+    .filter(({ type }) => type === 'date')
+    .flatMap(splitMove)
+    .map((mention) => ({ ...mention, dates: resolveDateExpression(mention.text, today) }));
+  const candidates = dateMentions.filter(
+    (mention) => isBookingMention(mention) && isDefinite(mention),
+  );
+  const hasLabel = candidates.some(isLabeled);
+  const selected = narrowCandidates(candidates, [
+    ({ dates }) => dates.length === 0 || dates.at(-1) >= today,
+    (mention) =>
+      !hasLabel || isLabeled(mention) || mention.before === '' || getTopic(mention) === 'work',
+    ({ text }) => hasCalendarDate(text),
+    ({ text }) => text.replace(TODAY, '') !== '',
+  ]);
+
+  const withdrawnDates = new Set(dateMentions.filter(isWithdrawn).flatMap(({ dates }) => dates));
+  const skipsWeekends = dateMentions.some(({ text, before, after }) =>
+    WEEKDAYS_ONLY.test(before + text + after),
+  );
+  const workDates = [...new Set(selected.flatMap(({ dates }) => dates))].filter(
+    (date) => !withdrawnDates.has(date) && !(skipsWeekends && isWeekendDate(date)),
+  );
+  return workDates.length > MAX_BOOKING_DAY_COUNT ? [] : workDates.sort();
+}
