@@ -10,7 +10,7 @@ import {
   pickDateTime,
   pressButton,
 } from '../support';
-import { chooseTerms, selectWeekdays } from '../support/editor';
+import { buildBookingMessage, chooseTerms, pasteMessage, selectWeekdays } from '../support/editor';
 
 /** @param {(page: object) => Promise<void>} fillForm Ends by expecting the state. */
 function buildNewShootScreen(name, fillForm, options) {
@@ -59,6 +59,27 @@ export const editorScreens = [
       await expect(getButton(page, 'Save shoot')).toBeVisible();
     },
   },
+  buildNewShootScreen('pasted', async (page) => {
+    await pasteMessage(page, buildBookingMessage([getRelativeDate(2), getRelativeDate(3)]));
+    await expect(page.getByText('Filled in from your message')).toBeVisible();
+  }),
+  buildNewShootScreen('pasted-over-input', async (page) => {
+    await fillField(page, 'Rate', '200');
+    await pasteMessage(page, buildBookingMessage([getRelativeDate(2)]));
+    await expect(getButton(page, 'Use the message instead')).toBeVisible();
+  }),
+  buildNewShootScreen('pasted-update', async (page) => {
+    const date = getRelativeDate(2);
+    await pasteMessage(page, buildBookingMessage([date]));
+    await pressButton(page, 'Save shoot');
+    await expect(getButton(page, 'Edit shoot')).toBeVisible();
+    await page.goto('/shoot/new');
+    await pasteMessage(
+      page,
+      buildBookingMessage([date, getRelativeDate(3)]).replace('6:42', '6:30'),
+    );
+    await expect(page.getByText('Call moves to 6:30 AM')).toBeVisible();
+  }),
   buildNewShootScreen('three-days', async (page) => {
     await fillThreeDays(page, 'Next week');
     await expect(getButton(page, 'Save 3 days')).toBeVisible();

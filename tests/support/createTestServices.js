@@ -38,6 +38,7 @@ function createFakeClipboard() {
       copiedText = text;
     },
     readText: async () => copiedText,
+    SystemPasteButton: null,
   };
 }
 

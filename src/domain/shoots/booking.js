@@ -18,6 +18,22 @@ export function listWeekdaysBetween(firstDate, secondDate) {
   );
 }
 
+/** Returns `notes` followed by `messageText`, unless they already contain it. */
+export function appendMessageToNotes(notes, messageText) {
+  return notes.includes(messageText)
+    ? notes
+    : [notes.trim(), messageText].filter(Boolean).join('\n\n');
+}
+
+/**
+ * Returns true if the booking's call applies only to its first day: a pasted `message` states only
+ * that day's call. A wrap or a meal makes the times the actor's own, which all days share.
+ */
+export function hasFirstCallOnly({ dates, callTime, wrapTime, mealBreaks }, message) {
+  const hasOnlyCall = callTime !== null && wrapTime === null && mealBreaks.length === 0;
+  return Boolean(message?.callTime) && dates.length > 1 && hasOnlyCall;
+}
+
 /** Returns true if the booking is not a hold and all its ascending `dates` are before `today`. */
 export function isPastBooking({ dates, isTentative }, today) {
   return !isTentative && dates.length > 0 && dates.at(-1) < today;

@@ -1,3 +1,4 @@
+import { getMessageTerms } from './messageTerms';
 import {
   findTemplateShoot,
   getDefaultDate,
@@ -15,7 +16,7 @@ function buildDraftLocation(entries, history, deviceTimeZone) {
     timeZone: deviceTimeZone,
   };
   const {
-    locationLabel = template.locationLabel,
+    locationLabel = entries.message?.address ?? template.locationLabel,
     pin = getAddressPin(locationLabel, template),
     workState = getDefaultWorkState(history),
   } = entries;
@@ -23,24 +24,34 @@ function buildDraftLocation(entries, history, deviceTimeZone) {
   return { locationLabel, ...pin, workState, timeZone: findPinTimeZone(pin) ?? templateTimeZone };
 }
 
+/** A message with several dates states the call of the first, so another first date has none. */
+function getMessageCallTime({ dates, callTime }, date) {
+  return dates.length > 1 && date !== dates[0] ? null : callTime;
+}
+
 /**
  * Returns the fields of a new shoot, with the `rateSource` of `getDefaultTerms`.
  * @param {object} entries Those of `date`, `roleType`, `contractType`, `locationLabel`, `pin` and
  *   `workState` that the actor entered. The defaults of the other fields depend on them.
+ *   Its `message`, a result of `parseBookingMessage`, ranks between them and the defaults.
  * @param {object} history See shootDefaults.js.
+ * @param {string} [context.initialDate] Replaces the default date.
  */
-export function buildDraftShoot(entries, history, { today, deviceTimeZone }) {
+export function buildDraftShoot(entries, history, { today, deviceTimeZone, initialDate }) {
+  const { message } = entries;
   const location = buildDraftLocation(entries, history, deviceTimeZone);
   const {
-    date = getDefaultDate(history, today),
-    roleType = getDefaultRoleType(history),
+    date = message?.dates[0] ?? initialDate ?? getDefaultDate(history, today),
+    roleType = message?.roleType ?? getDefaultRoleType(history),
     contractType,
   } = entries;
   const draft = { roleType, contractType, date, workState: location.workState };
   return {
     ...RECORD_DEFAULTS.shoots,
     ...location,
-    ...getDefaultTerms(draft, history),
+    ...(message ? getMessageTerms(message, draft, history) : getDefaultTerms(draft, history)),
+    callTime: message ? getMessageCallTime(message, date) : null,
+    isTentative: message?.isTentative === true,
     date,
     roleType,
   };

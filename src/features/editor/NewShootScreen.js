@@ -5,6 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { selectHistory } from './editorSelectors';
+import { UpdateBookingSheet } from './paste/UpdateBookingSheet';
+import { useMessagePaste } from './paste/useMessagePaste';
 import { ShootEditor } from './ShootEditor';
 import { createBookingSchema, getFormValues } from './shootForm';
 import { useAutofill } from './useAutofill';
@@ -15,7 +17,7 @@ import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { pickChangedFields } from '../../domain/collections';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
-import { needsTimesPerDay } from '../../domain/shoots/booking';
+import { hasFirstCallOnly, needsTimesPerDay } from '../../domain/shoots/booking';
 import { buildDraftShoot } from '../../domain/shoots/buildDraftShoot';
 import { useActions } from '../../hooks/useActions';
 import { useSession } from '../../hooks/useSession';
@@ -32,15 +34,13 @@ export function NewShootScreen({ productionId, date }) {
   const hasDate = zShoot.shape.date.safeParse(date).success;
 
   function buildShoot(entries, state, production) {
-    const device = { today, deviceTimeZone: getTimeZone() };
-    return buildDraftShoot(entries, selectHistory(state, production), device);
+    const context = { today, deviceTimeZone: getTimeZone(), initialDate: hasDate ? date : null };
+    return buildDraftShoot(entries, selectHistory(state, production), context);
   }
 
   const [bookingId] = useState(() => createId());
   const [initialProduction] = useState(() => store.getState().productions[productionId] ?? null);
-  const [initialShoot] = useState(() =>
-    buildShoot(hasDate ? { date } : {}, store.getState(), initialProduction),
-  );
+  const [initialShoot] = useState(() => buildShoot({}, store.getState(), initialProduction));
   const form = useForm({
     resolver: zodResolver(createBookingSchema(today)),
     defaultValues: getFormValues(initialShoot, initialProduction),
@@ -49,9 +49,10 @@ export function NewShootScreen({ productionId, date }) {
   const autofill = useAutofill(form, {
     initialShoot,
     initialProduction,
-    initialEntryNames: hasDate ? ['date', 'dates'] : [],
+    hasInitialDate: hasDate,
     buildShoot,
   });
+  const paste = useMessagePaste(form, autofill);
 
   function showSavedShoots(shoots) {
     const [firstShoot] = shoots;
@@ -71,17 +72,32 @@ export function NewShootScreen({ productionId, date }) {
       production,
       autofill.production ?? RECORD_DEFAULTS.productions,
     );
-    return bookDays(bookingId, { ...booking, production: { ...details, title: production.title } });
+    return bookDays(bookingId, {
+      ...booking,
+      isFirstCallOnly: hasFirstCallOnly(booking, paste.message),
+      production: { ...details, title: production.title },
+    });
   }
 
   return (
-    <ShootEditor
-      title={t('editor.newTitle')}
-      form={form}
-      autofill={autofill}
-      savedDay={null}
-      onSave={saveBooking}
-      onSaved={showSavedShoots}
-    />
+    <>
+      <ShootEditor
+        title={t('editor.newTitle')}
+        form={form}
+        autofill={autofill}
+        paste={paste}
+        savedDay={null}
+        onSave={saveBooking}
+        onSaved={showSavedShoots}
+      />
+      {paste.updateMessage && (
+        <UpdateBookingSheet
+          message={paste.updateMessage}
+          bookingId={bookingId}
+          onDecline={paste.declineUpdate}
+          onClose={paste.closeUpdate}
+        />
+      )}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { LocationRow } from './details/LocationRow';
 import { PayrollRow } from './details/PayrollRow';
 import { TermsRow } from './details/TermsRow';
 import { LiveTotal } from './LiveTotal';
+import { PasteBanner } from './paste/PasteBanner';
 import { ProductionPicker } from './production/ProductionPicker';
 import { RateCard } from './rules/RateCard';
 import { choicesSchema, rateSchema } from './shootForm';
@@ -68,9 +69,10 @@ function useDraftShoot(control, savedShoot) {
  * The form of a new or saved shoot. Other props go to `FormScreen`.
  * @param {object} props
  * @param {object} props.autofill The result of `useAutofill` for `form`.
+ * @param {object} [props.paste] The result of `useMessagePaste`, for a new shoot.
  * @param {?object} props.savedDay The Day that is being edited; null for a new shoot.
  */
-export function ShootEditor({ form, autofill, savedDay, ...screenProps }) {
+export function ShootEditor({ form, autofill, paste, savedDay, ...screenProps }) {
   const { t } = useTranslation();
   const { control } = form;
   const today = useToday();
@@ -100,14 +102,15 @@ export function ShootEditor({ form, autofill, savedDay, ...screenProps }) {
       scrollRef={scrollRef}
     >
       {!isNew && isPaidDay(savedDay) && <Banner message={t('editor.paidNotice')} />}
+      {paste && <PasteBanner paste={paste} />}
       <View
         style={styles.production}
         onLayout={(event) => recordSectionLayout('production', event)}
       >
-        <ProductionPicker control={control} autofill={autofill} isNew={isNew} />
+        <ProductionPicker form={form} autofill={autofill} paste={paste} />
       </View>
       <View onLayout={(event) => recordSectionLayout('days', event)}>
-        <DaysCard {...sectionProps} isNew={isNew} />
+        <DaysCard {...sectionProps} isNew={isNew} message={paste?.message} />
       </View>
       <View onLayout={(event) => recordSectionLayout('rate', event)}>
         <RateCard {...sectionProps} />

@@ -1,6 +1,6 @@
 import isEqual from 'lodash.isequal';
 import { useRef, useState } from 'react';
-import { get } from 'react-hook-form';
+import { get, set } from 'react-hook-form';
 
 import { getFormValues } from './shootForm';
 import { getDefaultPaidDate } from '../../domain/payments/payrollDelay';
@@ -17,6 +17,7 @@ const RATE_FIELD_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
 const AUTOFILL_FIELD_NAMES = [
   ...['year', 'studio', 'payrollCompany', 'externalId'].map((name) => `production.${name}`),
   ...['date', 'dates', 'paidDate', 'timeZone', 'locationLabel', 'coordinates', 'workState'],
+  ...['callTime', 'isTentative'],
   ...['roleType', 'contractType', 'ruleOverrides', ...RATE_FIELD_NAMES],
 ];
 /** Entering the field of a key marks all the listed fields as entered, which stops their autofill. */
@@ -42,7 +43,7 @@ function getCreditDetails(credit, title) {
  * Fills the fields that the actor has not entered with defaults, recalculated after each entry.
  * @param {object} options.initialShoot With `initialProduction`, the form's initial records.
  * @param {?object} [options.savedProduction] Supplies the details if the title matches no production.
- * @param {string[]} [options.initialEntryNames] The form values that count as entered from the start.
+ * @param {boolean} [options.hasInitialDate] True if the actor chose the date before the form opened.
  * @param {(entries: object, state: object, production: ?object) => object} options.buildShoot
  *   Returns the defaults, as a shoot with a `rateSource`.
  * @returns Beside the handlers, the `production` whose details were loaded, and the `rateSource`,
@@ -54,13 +55,14 @@ export function useAutofill(form, options) {
   const today = useToday();
   const [production, setProduction] = useState(initialProduction);
   const [rateSource, setRateSource] = useState(initialShoot.rateSource ?? null);
-  const enteredNamesRef = useRef(new Set(options.initialEntryNames));
+  const enteredNamesRef = useRef(new Set());
   const defaultsRef = useRef(getFormValues(initialShoot, initialProduction));
   const creditRef = useRef(null);
   const hasQuoteRef = useRef(false);
+  const messageRef = useRef(null);
 
   function buildDefaultShoot(values, matchingProduction) {
-    const entries = getEntries(values, enteredNamesRef.current);
+    const entries = { ...getEntries(values, enteredNamesRef.current), message: messageRef.current };
     const shoot = buildShoot(entries, store.getState(), matchingProduction);
     const enteredRate = 'rate' in entries ? values : null;
     const isCompatible = isContractCompatible(
@@ -70,7 +72,19 @@ export function useAutofill(form, options) {
     return isCompatible ? shoot : { ...shoot, contractType: values.contractType };
   }
 
+  function hasMessageDates() {
+    return messageRef.current?.dates.length > 0;
+  }
+
+  // The time fields are shared with other forms and do not call `recordEntry`.
+  function recordCallEntry() {
+    if (form.getValues('callTime') !== defaultsRef.current.callTime) {
+      enteredNamesRef.current.add('callTime');
+    }
+  }
+
   function fillDefaults() {
+    recordCallEntry();
     const values = form.getValues();
     const { title } = values.production;
     const enteredNames = enteredNamesRef.current;
@@ -80,6 +94,7 @@ export function useAutofill(form, options) {
     const details = { ...matchingProduction, ...getCreditDetails(creditRef.current, title) };
     const defaults = {
       ...getFormValues(shoot, details),
+      ...(hasMessageDates() && { dates: messageRef.current.dates }),
       paidDate: values.isAlreadyPaid
         ? getDefaultPaidDate(values.dates.at(-1) ?? today, today)
         : null,
@@ -111,7 +126,11 @@ export function useAutofill(form, options) {
       resetEmptyRate();
     }
     fillDefaults();
-    // One entry can resolve the errors of other fields.
+    validateInvalidFields(name);
+  }
+
+  // One entry can resolve the errors of other fields.
+  function validateInvalidFields(name) {
     const invalidNames = [name, ...AUTOFILL_FIELD_NAMES].filter(
       (field) => form.getFieldState(field).invalid,
     );
@@ -133,6 +152,33 @@ export function useAutofill(form, options) {
     recordEntry('rate');
   }
 
+  function isEntered(name) {
+    recordCallEntry();
+    return enteredNamesRef.current.has(name);
+  }
+
+  /**
+   * Fills the form from a result of `parseBookingMessage`, in place of any earlier one.
+   * @param {string[]} replacedNames The entered fields that are filled again too.
+   */
+  function fillFromMessage(message, replacedNames) {
+    const enteredNames = enteredNamesRef.current;
+    const defaults = { ...defaultsRef.current, production: { ...defaultsRef.current.production } };
+    for (const name of replacedNames.flatMap((field) => FIELD_GROUPS[field] ?? [field])) {
+      enteredNames.delete(name);
+      set(defaults, name, form.getValues(name));
+    }
+    defaultsRef.current = defaults;
+    messageRef.current = message;
+    hasQuoteRef.current &&= enteredNames.has('rate');
+    if (!enteredNames.has('production.title')) {
+      const title = message.title ?? initialProduction?.title ?? '';
+      form.setValue('production.title', title, SET_VALUE_OPTIONS);
+    }
+    fillDefaults();
+    validateInvalidFields('production.title');
+  }
+
   function selectCredit(credit) {
     creditRef.current = credit;
     enterValue('production.title', credit.title);
@@ -141,7 +187,9 @@ export function useAutofill(form, options) {
   return {
     production,
     rateSource,
-    isEntered: (name) => enteredNamesRef.current.has(name),
+    isEntered,
+    hasSuggestedDate: () => !isEntered('dates') && !options.hasInitialDate && !hasMessageDates(),
+    fillFromMessage,
     recordEntry,
     enterValue,
     enterQuoteContract,

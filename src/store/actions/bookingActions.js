@@ -9,11 +9,19 @@ import { prepareFormEdit } from '../formEdits';
  * @param {string} bookingId The source of the records' ids, so that a repeated call adds nothing.
  * @param {object} booking.production The fields of `saveProduction`.
  * @param {?string} booking.paidDate Records one check, received on this date, for all the days.
+ * @param {boolean} [booking.isFirstCallOnly] Leaves the call time of the later days unknown.
  */
-export function bookDays(transaction, bookingId, { dates, production, paidDate, ...fields }) {
+export function bookDays(transaction, bookingId, booking) {
+  const { dates, production, paidDate, isFirstCallOnly = false, ...fields } = booking;
   const productionId = saveProduction(transaction, production).id;
-  const shoots = dates.map((date) =>
-    saveShoot(transaction, { ...fields, id: deriveId(bookingId, date), productionId, date }),
+  const shoots = dates.map((date, index) =>
+    saveShoot(transaction, {
+      ...fields,
+      ...(isFirstCallOnly && index > 0 && { callTime: null }),
+      id: deriveId(bookingId, date),
+      productionId,
+      date,
+    }),
   );
   if (paidDate) {
     savePayment(transaction, {
@@ -24,6 +32,16 @@ export function bookDays(transaction, bookingId, { dates, production, paidDate, 
     });
   }
   return shoots;
+}
+
+/** Saves a result of `planBookingUpdate`. `bookingId` is the source of the added shoots' ids. */
+export function updateBooking(transaction, bookingId, { updates, addedShoots }) {
+  for (const { shoot, changes } of updates) {
+    updateShoot(transaction, shoot.id, changes);
+  }
+  for (const shoot of addedShoots) {
+    saveShoot(transaction, { ...shoot, id: deriveId(bookingId, shoot.date) });
+  }
 }
 
 function saveEditedProduction(transaction, productionId, { title, ...details }, movesShoot) {

@@ -1,5 +1,5 @@
 // The methods of `useActions()`: see createActions. Other exports of these files are helpers.
-export { bookDays, editShoot } from './bookingActions';
+export { bookDays, editShoot, updateBooking } from './bookingActions';
 export { addBudgetCategory, copyBudget } from './budgetActions';
 export {
   applyClockTap,

@@ -55,7 +55,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
   // The first press replaces the date that the form suggested.
   function toggleDate(date) {
     setBrowsedDate(date);
-    if (!allowsMultiple || !autofill.isEntered('dates')) {
+    if (!allowsMultiple || autofill.hasSuggestedDate()) {
       enterDates([date]);
     } else if (dates.includes(date)) {
       enterDates(dates.filter((chosenDate) => chosenDate !== date));
@@ -65,7 +65,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
   }
 
   function addWeekdaysUntil(endDate) {
-    const chosenDates = autofill.isEntered('dates') ? dates : [];
+    const chosenDates = autofill.hasSuggestedDate() ? [] : dates;
     enterLimitedDates([
       ...chosenDates,
       ...listWeekdaysBetween(dates.at(-1) ?? shoot.date, endDate),

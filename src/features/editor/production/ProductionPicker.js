@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProductionSuggestions } from './ProductionSuggestions';
 import { Caption } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { ChipScroller } from '../../../components/ChipScroller';
+import { InputButton } from '../../../components/form/InputButton';
 import { TextField } from '../../../components/form/TextField';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -14,16 +15,37 @@ import { selectNearestProductions } from '../editorSelectors';
 
 const MAX_CHIP_WIDTH = 220;
 
-/** The title field. Shows suggestions during a search, and otherwise recent productions to copy. */
-export function ProductionPicker({ control, autofill, isNew }) {
+/** Returns the text that turned `previousText` into `text`, added at one end or in its place. */
+function getInsertedText(previousText, text) {
+  if (text.startsWith(previousText)) {
+    return text.slice(previousText.length);
+  }
+  return text.endsWith(previousText) ? text.slice(0, -previousText.length) : text;
+}
+
+/**
+ * The title field. Shows suggestions during a search, and otherwise recent productions to copy.
+ * @param {{ paste?: object }} props The result of `useMessagePaste`, for a new shoot.
+ */
+export function ProductionPicker({ form, autofill, paste }) {
   const { t } = useTranslation();
+  const { control } = form;
   const title = useWatch({ control, name: 'production.title' });
   const [isSearching, setIsSearching] = useState(false);
   const hasQuery = isSearching && title.trim() !== '';
+  const canCopy = paste && !hasQuery && (paste.message === null || title === '');
 
-  function handleChangeText() {
-    setIsSearching(true);
-    autofill.recordEntry('production.title');
+  function handleChangeText(text) {
+    const insertedText = getInsertedText(title, text).trim();
+    const isBulkInsert = text.length > title.length + 1;
+    if (isBulkInsert && paste?.isMessage(insertedText)) {
+      form.setValue('production.title', title, { shouldDirty: true });
+      setIsSearching(false);
+      paste.pasteMessage(insertedText);
+    } else {
+      setIsSearching(true);
+      autofill.enterValue('production.title', text.replaceAll('\n', ''));
+    }
   }
 
   function endSearch() {
@@ -52,6 +74,22 @@ export function ProductionPicker({ control, autofill, isNew }) {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+        // A single-line input would remove the line breaks of a pasted message.
+        multiline
+        rows={1}
+        submitBehavior="blurAndSubmit"
+        // React Native for Web reads this older name of `submitBehavior`.
+        blurOnSubmit
+        style={styles.title}
+        trailing={
+          paste?.message && (
+            <InputButton
+              icon="clipboard-outline"
+              label={t('editor.paste.again')}
+              onPress={paste.pasteClipboard}
+            />
+          )
+        }
         onChangeText={handleChangeText}
         onSubmitEditing={endSearch}
       />
@@ -62,9 +100,7 @@ export function ProductionPicker({ control, autofill, isNew }) {
           onSelectCredit={selectCredit}
         />
       )}
-      {isNew && !hasQuery && (
-        <CopyFromChips selectedId={autofill.production?.id} onSelect={copyProduction} />
-      )}
+      {canCopy && <CopyFromChips selectedId={autofill.production?.id} onSelect={copyProduction} />}
     </>
   );
 }
@@ -100,3 +136,7 @@ function CopyFromChips({ selectedId, onSelect }) {
     </ChipScroller>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: 0, alignSelf: 'center', textAlignVertical: 'center' },
+});
