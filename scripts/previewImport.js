@@ -4,8 +4,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { getDateInZone } from '../src/domain/dates';
 import { assertFileSize, readImportFile } from '../src/domain/import/file/readImportFile';
 import { ImportError } from '../src/domain/import/ImportError';
-import { getDefaultImportConfig, planImport } from '../src/domain/import/planImport';
+import { getDefaultImportConfig } from '../src/domain/import/planImport';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../src/domain/recordDefaults';
+import { buildPreview } from '../src/features/import/buildPreview';
 import { describeFileError, describeRowProblem } from '../src/features/import/describeImport';
 import { createEmptyState } from '../src/store/state';
 import { RATES } from '../tests/support/rates';
@@ -20,7 +21,12 @@ const ACCOUNT = {
 };
 
 function formatRowProblem(problem) {
-  return { row: problem.rowNumber, code: problem.code, message: describeRowProblem(problem) };
+  return {
+    sheet: problem.sheetName,
+    row: problem.rowNumber,
+    code: problem.code,
+    message: describeRowProblem(problem),
+  };
 }
 
 async function previewImport(filePath) {
@@ -30,7 +36,7 @@ async function previewImport(filePath) {
   assertFileSize(statSync(filePath).size);
   const file = await readImportFile(readFileSync(filePath));
   const now = Date.now();
-  const plan = await planImport(file, getDefaultImportConfig(file.tables, ACCOUNT), {
+  const plan = await buildPreview(file, getDefaultImportConfig(file.tables, ACCOUNT), {
     account: ACCOUNT,
     clock: { now, today: getDateInZone(now, ACCOUNT.timeZone) },
   });
@@ -40,8 +46,11 @@ async function previewImport(filePath) {
     paymentCount,
     grossCents,
     paidCents,
+    receivedCents: plan.receivedCents,
+    owedCents: plan.owedCents,
     startDate,
     endDate,
+    answers: Object.fromEntries(plan.questions.map(({ id, value }) => [id, value])),
     rowErrors: plan.rowErrors.map(formatRowProblem),
     rowWarnings: plan.rowWarnings.map(formatRowProblem),
   };

@@ -7,6 +7,12 @@ import {
 import { expect, getButton, getHeading, pressButton } from '../support';
 import { pickFile } from '../support/files';
 
+const AMBIGUOUS_CSV = `Date,Show,Rate,Hours,Days,Bumps,Amount paid,Date paid
+5/4/26,Pine Ridge,187/10,,,$14,330,5/18/26
+5/5/26,Pine Ridge,187/10,,,,330,5/18/26
+6/1/26,Late Bus,22,11,,,,
+6/15/26,Glass Harbor,400,,3,,500,7/1/26`;
+
 async function openFile(page, name, content) {
   await page.goto('/import');
   await pickFile(page, 'Choose a file', {
@@ -42,8 +48,16 @@ const SCREENS = {
   'import-problems-sheet': ({ page }) => openPreviewSheet(page, /^1 row needs a look/),
   'import-column-sheet': ({ page }) => openPreviewSheet(page, /^Gross/),
   async 'import-workbook'({ page }) {
-    const rows = buildJobRows(137).map((cells) => cells.slice(0, -1));
-    await openFile(page, 'Background jobs.xlsx', buildWorkbook({ 2026: rows, 2027: rows }));
+    const [header, ...rows] = buildJobRows(137).map((cells) => cells.slice(0, -1));
+    const sheets = {
+      2025: [header, ...rows.slice(0, 60)],
+      2026: [header, ...rows.slice(60)],
+      Mileage: [
+        ['Date', 'From', 'Miles'],
+        ['5/4/26', 'Home', 31],
+      ],
+    };
+    await openFile(page, 'Background jobs.xlsx', buildWorkbook(sheets));
     await expect(getButton(page, 'Import 137 days')).toBeVisible();
   },
   async 'import-unmatched'({ page }) {
@@ -57,6 +71,19 @@ const SCREENS = {
   async 'import-error'({ page }) {
     await openFile(page, 'Jobs.csv', Buffer.from(JOBS_CSV, 'latin1'));
     await expect(getHeading(page, 'This file can’t be imported')).toBeVisible();
+  },
+  async 'import-questions'({ page }) {
+    await openFile(page, 'My jobs.csv', AMBIGUOUS_CSV);
+    await expect(getHeading(page, 'A few questions')).toBeVisible();
+  },
+  async 'import-differences'({ page }) {
+    await importJobs({ page });
+    const content = JOBS_CSV.replace('$212.50,$180.00', '$262.50,$220.00')
+      .replace('175/12', '190/12')
+      .replace('Señora Díaz', 'Señora Díaz S2');
+    await openFile(page, 'Background jobs.csv', content);
+    await pressButton(page, 'Update all');
+    await expect(getButton(page, 'Import 2 corrections')).toBeVisible();
   },
   'import-done': importJobs,
   async 'import-history'({ page }) {

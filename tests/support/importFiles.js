@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { addDays } from '../../src/domain/dates';
 
@@ -47,6 +47,9 @@ const RELATIONSHIP_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function buildCellXml(value, address) {
+  if (value === null) {
+    return '';
+  }
   if (typeof value === 'string') {
     return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
   }
@@ -62,7 +65,7 @@ function buildSheetXml(rows) {
   return `<worksheet xmlns="${SPREADSHEET_NAMESPACE}"><sheetData>${rowsXml.join('')}</sheetData></worksheet>`;
 }
 
-/** Returns the bytes of an XLSX file. A cell is text, a number, or `{ dateSerial }` in a date format. */
+/** Returns the bytes of an XLSX file. A cell is null, text, a number, or `{ dateSerial }` in a date format. */
 export function buildWorkbook(rowsBySheetName) {
   const names = Object.keys(rowsBySheetName);
   const sheets = names.map(
@@ -88,4 +91,13 @@ export function buildWorkbook(rowsBySheetName) {
     ]),
   ];
   return zipSync(Object.fromEntries(files.map(([path, xml]) => [path, strToU8(xml)])));
+}
+
+/** Returns `workbook` after one `[pattern, replacement]` in the XML of each part, named by its path. */
+export function editWorkbook(workbook, replacementsByPath) {
+  const files = unzipSync(workbook);
+  for (const [path, replacement] of Object.entries(replacementsByPath)) {
+    files[path] = strToU8(strFromU8(files[path] ?? new Uint8Array()).replace(...replacement));
+  }
+  return zipSync(files);
 }

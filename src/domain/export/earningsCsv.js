@@ -44,6 +44,7 @@ const CSV_COLUMNS = [
   'tax_form',
   'check_number',
   'gross_estimated',
+  'checks',
 ];
 
 /** Returns the years in which a day was worked or a payment received, latest first. */
@@ -122,6 +123,22 @@ function buildPayCells({ day, payment }, grossCents) {
   };
 }
 
+/** Describes one of several checks on a row, whose other cells hold their sums and the last date. */
+function describeShare({ check, grossCents, receivedCents }, labels) {
+  const { receivedDate, isPartial, taxForm, checkNumber } = check.payment;
+  return [
+    receivedDate,
+    !check.isGrossEstimated && `gross ${formatCsvMoney(grossCents)}`,
+    !check.isReceivedEstimated && `received ${formatCsvMoney(receivedCents)}`,
+    isPartial && 'part',
+    labels.taxForms[taxForm],
+    checkNumber && `#${checkNumber.replace(/[,;]/g, '')}`,
+    check.payerName && `from ${check.payerName.replace(/;/g, ',')}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 /** Returns the cells of a paid row. An estimated stub gross or amount received is left empty. */
 function buildPaymentCells(shares, shortfallCents, labels) {
   const { payment, payerName } = shares.at(-1).check;
@@ -142,6 +159,8 @@ function buildPaymentCells(shares, shortfallCents, labels) {
     income_type: labels.incomeTypes[payment.kind],
     tax_form: hasTaxForm ? labels.taxForms[payment.taxForm] : null,
     check_number: escapeCsvText(payment.checkNumber),
+    checks:
+      shares.length > 1 ? shares.map((share) => describeShare(share, labels)).join('; ') : null,
   };
 }
 

@@ -3,23 +3,40 @@ import { useTranslation } from 'react-i18next';
 
 import { truncateCell } from './describeImport';
 import { Badge } from '../../components/Badge';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/overlay/OptionSheet';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { groupBy } from '../../domain/collections';
 import { formatMediumDate } from '../../domain/dateFormat';
 import { listMissingFields } from '../../domain/import/file/columns';
-import { DATE_FIELDS, getColumnConfig } from '../../domain/import/planImport';
+import { DATE_FIELDS, getSheetConfig } from '../../domain/import/planImport';
 import { parseDateCell } from '../../domain/import/rows/dateCells';
 
 const MAX_BADGE_LENGTH = 16;
 
-/** Shows which column fills each field, with a sample, and lets the actor choose another. */
-export function ColumnsSection({ table, config, onChange }) {
+const getLayoutKey = ({ headers }) => JSON.stringify(headers);
+
+/**
+ * Shows which column fills each field, with a sample, and lets the actor choose another. Sheets with
+ * the same headers share their columns.
+ */
+export function ColumnsSection({ tables, config, onChange }) {
   const { t } = useTranslation();
   const [editedField, setEditedField] = useState(null);
   const [showsAllFields, setShowsAllFields] = useState(false);
-  const { columns, isDayFirst } = config;
+  const [selectedKey, setSelectedKey] = useState(null);
+  const { sheets, isDayFirst } = config;
+  const jobTables = tables
+    .map((item, index) => ({ ...item, ...sheets[index] }))
+    .filter(({ isIncluded, format }) => isIncluded && format === 'jobs');
+  const layouts = groupBy(jobTables, getLayoutKey);
+  const table =
+    layouts.get(selectedKey)?.[0] ??
+    jobTables.find((item) => listMissingFields(item.columns).length > 0) ??
+    jobTables[0];
+  const { columns } = table;
   const missingFields = listMissingFields(columns);
   const options = table.headers
     .map((header, index) => ({
@@ -45,9 +62,14 @@ export function ColumnsSection({ table, config, onChange }) {
   }
 
   function selectColumn(columnIndex) {
-    const newColumns = { ...columns, [editedField]: columnIndex };
+    const newSheets = sheets.map((sheet, index) =>
+      getLayoutKey(tables[index]) === getLayoutKey(table)
+        ? { ...sheet, columns: { ...sheet.columns, [editedField]: columnIndex } }
+        : sheet,
+    );
     const isDateField = DATE_FIELDS.includes(editedField);
-    onChange(isDateField ? getColumnConfig(table, newColumns) : { columns: newColumns });
+    setSelectedKey(getLayoutKey(table));
+    onChange(isDateField ? getSheetConfig(tables, newSheets) : { sheets: newSheets });
   }
 
   function renderField(field) {
@@ -69,6 +91,17 @@ export function ColumnsSection({ table, config, onChange }) {
 
   return (
     <Section title={t('importer.columns.title')} caption={t('importer.columns.hint')}>
+      {layouts.size > 1 && (
+        <ChipGroup
+          label={t('importer.sheets.title')}
+          options={[...layouts].map(([value, group]) => ({
+            value,
+            label: truncateCell(group.map(({ name }) => name).join(', ')),
+          }))}
+          value={getLayoutKey(table)}
+          onChange={setSelectedKey}
+        />
+      )}
       <RowGroup>
         {fields.map(renderField)}
         {fields.length < allFields.length && (

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ColumnsSection } from './ColumnsSection';
 import { describeFileError } from './describeImport';
 import { PlanCard } from './PlanCard';
+import { PlanDifferences } from './PlanDifferences';
 import { PlanNotices } from './PlanNotices';
+import { PlanQuestions } from './PlanQuestions';
 import { SamplePayments } from './SamplePayments';
+import { SheetsSection } from './SheetsSection';
 import { zRoleType } from '../../api/schemas';
 import { Banner } from '../../components/Banner';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Select } from '../../components/form/Select';
 import { Section } from '../../components/Section';
-import { hasPaymentColumn } from '../../domain/import/file/columns';
 
 function ChoiceSection({ label, ...chipGroupProps }) {
   return (
@@ -24,8 +25,15 @@ function ChoiceSection({ label, ...chipGroupProps }) {
 export function ImportPreview({ preview, isEmpty }) {
   const { t } = useTranslation();
   const { file, config, plan, error, updateConfig } = preview;
-  const table = file.tables[config?.tableIndex];
-  const isJobList = table?.format === 'jobs';
+  const { tables } = file;
+  const formats = tables.flatMap(({ format }, index) =>
+    config.sheets[index].isIncluded ? format : [],
+  );
+  // Whether the days were paid is not asked of a file that adds nothing.
+  const questions =
+    plan?.questions.filter(
+      ({ id, name }) => !isEmpty || name !== 'arePaid' || id in config.answers,
+    ) ?? [];
 
   return (
     <>
@@ -34,16 +42,14 @@ export function ImportPreview({ preview, isEmpty }) {
       ) : (
         <Banner tone="primary" message={describeFileError(error)} />
       )}
-      {file.tables.length > 1 && (
-        <Select
-          label={t('importer.questions.sheet')}
-          value={config.tableIndex}
-          options={file.tables.map(({ name, rows }, index) => ({
-            value: index,
-            label: name,
-            hint: t('importer.questions.sheetRows', { count: rows.length }),
-          }))}
-          onChange={preview.selectTable}
+      {questions.length > 0 && (
+        <PlanQuestions questions={questions} answers={config.answers} onChange={updateConfig} />
+      )}
+      {plan?.differences.length > 0 && (
+        <PlanDifferences
+          differences={plan.differences}
+          updatedIds={config.updatedIds}
+          onChange={updateConfig}
         />
       )}
       {plan && <PlanNotices plan={plan} />}
@@ -58,19 +64,15 @@ export function ImportPreview({ preview, isEmpty }) {
           onChange={(restoresDeleted) => updateConfig({ restoresDeleted })}
         />
       )}
-      {isJobList && !isEmpty && !hasPaymentColumn(config.columns) && (
-        <ChoiceSection
-          label={t('importer.questions.arePaid')}
-          options={[
-            { value: true, label: t('importer.questions.paid') },
-            { value: false, label: t('importer.questions.unpaid') },
-          ]}
-          value={config.arePaid}
-          onChange={(arePaid) => updateConfig({ arePaid })}
-        />
+      {tables.length > 1 && (
+        <SheetsSection tables={tables} sheets={config.sheets} onChange={updateConfig} />
       )}
-      {isJobList && <ColumnsSection table={table} config={config} onChange={updateConfig} />}
-      {table?.format === 'residuals' && !isEmpty && <SamplePayments records={plan.records} />}
+      {formats.includes('jobs') && (
+        <ColumnsSection tables={tables} config={config} onChange={updateConfig} />
+      )}
+      {formats[0] === 'residuals' && plan?.paymentCount > 0 && (
+        <SamplePayments records={plan.records} />
+      )}
       {plan?.defaultRoleCount > 0 && (
         <ChoiceSection
           label={t('importer.questions.role')}

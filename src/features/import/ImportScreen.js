@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeContent, describeFileError, describeMainContent } from './describeImport';
+import { describeContent, describeFileError } from './describeImport';
 import { ImportPreview } from './ImportPreview';
 import { ImportStart } from './ImportStart';
 import { useImportPreview } from './useImportPreview';
@@ -72,7 +72,12 @@ export function ImportScreen() {
   if (file) {
     const confirmButton = canImport && (
       <Button
-        label={t('importer.preview.confirm', { content: describeMainContent(plan).toLowerCase() })}
+        label={t('importer.preview.confirm', {
+          content: describeContent({
+            ...plan,
+            paymentCount: plan.dayCount > 0 ? 0 : plan.paymentCount,
+          }).toLowerCase(),
+        })}
         isLoading={progress !== null}
         onPress={confirmImport}
       />
@@ -104,7 +109,9 @@ export function ImportScreen() {
 function ImportDone({ pastImport, onChooseFile, onUndo }) {
   const { t } = useTranslation();
   const [label, href] =
-    pastImport.dayCount > 0 ? ['seeShoots', '/shoots'] : ['seePayments', '/payments'];
+    pastImport.dayCount === 0 && pastImport.paymentCount > 0
+      ? ['seePayments', '/payments']
+      : ['seeShoots', '/shoots'];
 
   return (
     <ImportStep

@@ -5,6 +5,7 @@ import { describeMainContent } from './describeImport';
 import { AppText } from '../../components/AppText';
 import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
+import { sumBy } from '../../domain/collections';
 import { formatShortMonthAndYear } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -25,22 +26,27 @@ export function PlanCard({ plan, isEmpty }) {
     .map(([name, color]) => ({ name, color, value: plan[`${name}Cents`] }))
     .filter(({ name, value }) => value > 0 || (name !== 'booked' && plan.dayCount > 0));
 
+  const totalCents = sumBy(segments, ({ value }) => value);
+  const differenceCount = new Set(plan.differences.map(({ id }) => id)).size;
+  const emptyTitle =
+    differenceCount > 0
+      ? t('importer.differences.count', { count: differenceCount })
+      : t('importer.preview.nothingNew');
+
   return (
     <KeyCard>
       <View accessible aria-live="polite">
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {isEmpty ? t('importer.preview.nothingNewCaption') : caption}
         </AppText>
-        <KeyAmount>
-          {isEmpty ? t('importer.preview.nothingNew') : describeMainContent(plan)}
-        </KeyAmount>
+        <KeyAmount>{isEmpty ? emptyTitle : describeMainContent(plan)}</KeyAmount>
       </View>
-      {plan.grossCents > 0 && (
+      {totalCents > 0 && (
         <>
           <SegmentBar
             label={t('importer.preview.barLabel', {
               paid: formatMoney(plan.paidCents),
-              total: formatMoney(plan.grossCents),
+              total: formatMoney(totalCents),
             })}
             segments={segments}
           />
@@ -51,6 +57,11 @@ export function PlanCard({ plan, isEmpty }) {
               color,
             }))}
           />
+          {plan.paidCents > 0 && !plan.isReceivedEstimated && (
+            <AppText variant="caption" color="onSurfaceInverseVariant">
+              {t('importer.preview.received', { amount: formatMoney(plan.receivedCents) })}
+            </AppText>
+          )}
         </>
       )}
     </KeyCard>

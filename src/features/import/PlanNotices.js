@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeRowProblem } from './describeImport';
+import { describeRow, describeRowProblem } from './describeImport';
+import { PagedRows } from './PagedRows';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import { formatMediumDate } from '../../domain/dateFormat';
+import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../i18n/joinDetails';
 
 const PAGE_SIZE = 30;
 
 /** A notice that opens a sheet of the rows that it counts. */
 function RowsNotice({ icon, tone, title, subtitle, hint, items, getRowProps }) {
-  const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(0);
-  const showMore = () => setShownCount(shownCount + PAGE_SIZE);
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
@@ -26,18 +25,15 @@ function RowsNotice({ icon, tone, title, subtitle, hint, items, getRowProps }) {
         title={title}
         subtitle={subtitle}
         hasChevron
-        onPress={showMore}
+        onPress={() => setIsOpen(true)}
       />
-      {shownCount > 0 && (
-        <Sheet title={title} subtitle={hint ?? subtitle} onClose={() => setShownCount(0)}>
-          <RowGroup>
-            {items.slice(0, shownCount).map((item, index) => (
-              <ListRow key={index} {...getRowProps(item)} />
-            ))}
-          </RowGroup>
-          {shownCount < items.length && (
-            <Button variant="secondary" label={t('importer.preview.showMore')} onPress={showMore} />
-          )}
+      {isOpen && (
+        <Sheet title={title} subtitle={hint ?? subtitle} onClose={() => setIsOpen(false)}>
+          <PagedRows
+            items={items}
+            pageSize={PAGE_SIZE}
+            renderItem={(item, index) => <ListRow key={index} {...getRowProps(item)} />}
+          />
         </Sheet>
       )}
     </>
@@ -52,6 +48,8 @@ export function PlanNotices({ plan }) {
   const assumptions = [
     { name: 'paidOnWorkDate', icon: 'calendar-outline', count: plan.paidOnWorkDateCount },
     { name: 'newlyPaid', icon: 'wallet-outline', count: plan.newlyPaidCount },
+    { name: 'paidHolds', icon: 'checkmark', count: plan.paidHoldCount },
+    { name: 'lapsed', icon: 'time-outline', count: Math.sign(plan.lapsedCents) },
     { name: 'settings', icon: 'options-outline', count: Object.keys(plan.profileChanges).length },
     { name: 'skippedFiles', icon: 'images-outline', count: plan.skippedFileCount },
   ].filter(({ count }) => count > 0);
@@ -59,7 +57,7 @@ export function PlanNotices({ plan }) {
   function getProblemProps(problem) {
     const isExcluded = plan.rowErrors.includes(problem);
     return {
-      title: t('importer.preview.row', { rowNumber: problem.rowNumber }),
+      title: describeRow(problem),
       subtitle: describeRowProblem(problem),
       trailing: (
         <Badge
@@ -70,11 +68,10 @@ export function PlanNotices({ plan }) {
     };
   }
 
-  function getDuplicateProps({ rowNumber, title, date }) {
-    const parts = [formatMediumDate(date), rowNumber && t('importer.preview.row', { rowNumber })];
+  function getDuplicateProps({ title, date, ...row }) {
     return {
       title: title ?? t('importer.preview.untitled'),
-      subtitle: joinDetails(parts),
+      subtitle: joinDetails([formatMediumDate(date), describeRow(row)]),
     };
   }
 
@@ -88,10 +85,11 @@ export function PlanNotices({ plan }) {
           icon="alert"
           tone="primary"
           title={t('importer.preview.problems', {
-            count: new Set(problems.map(({ rowNumber }) => rowNumber)).size,
+            count: new Set(problems.map(({ sheetName, rowNumber }) => `${sheetName}/${rowNumber}`))
+              .size,
           })}
           subtitle={t('importer.preview.rowProblem', {
-            rowNumber: problems[0].rowNumber,
+            row: describeRow(problems[0]),
             cause: describeRowProblem(problems[0]),
           })}
           hint={t('importer.preview.problemsHint')}
@@ -112,7 +110,7 @@ export function PlanNotices({ plan }) {
         <ListRow
           key={name}
           leading={<IconCircle icon={icon} />}
-          title={t(`importer.preview.${name}`, { count })}
+          title={t(`importer.preview.${name}`, { count, amount: formatMoney(plan.lapsedCents) })}
           subtitle={t(`importer.preview.${name}Hint`)}
         />
       ))}

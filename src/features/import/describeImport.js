@@ -32,24 +32,27 @@ export function describeRowProblem({ code, value = '' }) {
   return i18n.t(`importer.rowProblems.${code}`, { value: truncateCell(value) });
 }
 
+/** "Row 8", or "2026, row 8" among several sheets. Null for an entry of a JSON export without one. */
+export function describeRow({ sheetName, rowNumber }) {
+  const key = sheetName ? 'sheetRow' : 'row';
+  return rowNumber ? i18n.t(`importer.preview.${key}`, { sheetName, rowNumber }) : null;
+}
+
+function listContentParts({ dayCount, paymentCount, updateCount }) {
+  const parts = Object.entries({ days: dayCount, checks: paymentCount, updates: updateCount })
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => i18n.t(`importer.${name}`, { count }));
+  return parts.length > 0 ? parts : [i18n.t('importer.details')];
+}
+
 /** "137 days", or "2 checks" for an import without days. */
-export function describeMainContent({ dayCount, paymentCount }) {
-  if (dayCount > 0) {
-    return i18n.t('importer.days', { count: dayCount });
-  }
-  return paymentCount > 0
-    ? i18n.t('importer.checks', { count: paymentCount })
-    : i18n.t('importer.details');
+export function describeMainContent(counts) {
+  return listContentParts(counts)[0];
 }
 
 /** "137 days and 52 checks" */
-export function describeContent({ dayCount, paymentCount }) {
-  const mainContent = describeMainContent({ dayCount, paymentCount });
-  if (dayCount === 0 || paymentCount === 0) {
-    return mainContent;
-  }
-  return i18n.t('importer.daysAndChecks', {
-    days: mainContent,
-    checks: i18n.t('importer.checks', { count: paymentCount }),
-  });
+export function describeContent(counts) {
+  const parts = listContentParts(counts);
+  const last = parts.pop();
+  return parts.length === 0 ? last : i18n.t('importer.list', { first: parts.join(', '), last });
 }

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { buildPreview } from './buildPreview';
 import { getImportAccount } from './getImportAccount';
 import { createThrottledYield, yieldToEventLoop } from './yieldToEventLoop';
 import { useServices } from '../../context/ServicesContext';
 import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
 import { ImportError } from '../../domain/import/ImportError';
-import { getDefaultImportConfig, planImport } from '../../domain/import/planImport';
+import { getDefaultImportConfig } from '../../domain/import/planImport';
 import { getClock } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
 
@@ -28,7 +29,6 @@ export function useImportPreview() {
   const store = useSession((session) => session.userScope.store);
   const [preview, setPreview] = useState(EMPTY_PREVIEW);
   const currentTaskRef = useRef(null);
-  const tables = preview.file?.tables;
 
   useEffect(
     () => () => {
@@ -59,7 +59,7 @@ export function useImportPreview() {
 
   async function planFile(file, config, updatePreview) {
     await updatePreview({ file, config, progress: 0 });
-    const plan = await planImport(file, config, {
+    const plan = await buildPreview(file, config, {
       account: getAccount(),
       clock: getClock(getTimeZone),
       reportProgress: (progress) => updatePreview({ progress }),
@@ -91,7 +91,6 @@ export function useImportPreview() {
     ...preview,
     chooseFile,
     updateConfig,
-    selectTable: (index) => updateConfig(getDefaultImportConfig(tables, getAccount(), index)),
     clearFile: () => setPreview(EMPTY_PREVIEW),
   };
 }

@@ -34,13 +34,16 @@ export function useImportWriter() {
 
   /** Undoes a result of `selectImports` after confirmation. Resolves with true on success. */
   async function undoImport(pastImport) {
+    const messageKey = pastImport.updateCount > 0 ? 'updateMessage' : 'message';
     const isConfirmed = await requestConfirmation({
       title: t('importer.undo.title'),
-      message: t('importer.undo.message', {
+      message: t(`importer.undo.${messageKey}`, {
         fileName: pastImport.fileName,
         content: describeContent(pastImport).toLowerCase(),
       }),
-      confirmLabel: t('importer.undo.confirm'),
+      confirmLabel: t(
+        pastImport.updateCount > 0 ? 'importer.undo.updateConfirm' : 'importer.undo.confirm',
+      ),
     });
     return (
       isConfirmed &&

@@ -43,6 +43,7 @@ export const csvExport = {
     tax_form: 'Tax form',
     check_number: 'Check number',
     gross_estimated: 'Gross is estimated',
+    checks: 'Checks',
   },
   statuses: { expected: 'Expected', overdue: 'Overdue', paid: 'Paid', short: 'Short' },
   incomeTypes: {

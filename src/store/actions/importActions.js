@@ -9,14 +9,34 @@ import {
   UNDONE_IMPORT_BATCHES,
 } from '../selectors';
 
+/** Changes a live record, and returns the update with the values that it replaced. */
+function applyUpdate(transaction, update) {
+  const { collection, id, changes } = update;
+  const record = transaction.getRecord(collection, id);
+  if (!record) {
+    return [];
+  }
+  transaction.updateRecord(collection, id, changes);
+  const previous = Object.fromEntries(Object.keys(changes).map((field) => [field, record[field]]));
+  return { ...update, previous };
+}
+
+function revertUpdate(transaction, { collection, id, changes, previous }) {
+  const record = transaction.getRecord(collection, id);
+  if (record && Object.keys(changes).every((field) => record[field] === changes[field])) {
+    transaction.updateRecord(collection, id, previous);
+  }
+}
+
 /**
  * Writes one batch of an import, and what `undoImportBatch` needs to reverse it.
  * @param {{ importId: string, fileName: string }} source
- * @param {{ collection: string, record: object }[]} batch.items
+ * @param {object[]} batch.items Each is a new `{ collection, record }` or `{ collection, id, changes }`.
  */
 export function importBatch(transaction, source, { items, profileChanges = {} }) {
   const ids = {};
-  for (const { collection, record } of items) {
+  const updates = items.flatMap((item) => (item.changes ? applyUpdate(transaction, item) : []));
+  for (const { collection, record } of items.filter((item) => item.record)) {
     // Another device may have imported it since the preview.
     if (!transaction.getRecord(collection, record.id)) {
       transaction.createRecordIfAbsent(collection, record);
@@ -32,6 +52,7 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
     ...source,
     importedAt: transaction.now,
     ids,
+    updates,
     settings: Object.entries(profileChanges).map(([field, to]) => ({
       field,
       from: profile[field],
@@ -41,11 +62,14 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
 }
 
 /**
- * Deletes a batch's records and the commissions on its payments, and reverts each of its settings
- * that is still unchanged.
+ * Deletes a batch's records and the commissions on its payments, and reverts each of its updates
+ * and settings that is still unchanged.
  */
 export function undoImportBatch(transaction, batchId) {
-  const { ids, settings } = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
+  const batch = selectDeviceValues(transaction.state, IMPORT_BATCHES)[batchId];
+  // A batch of version 2.0.0 has no `updates`.
+  const { ids, settings, updates = [] } = batch;
+  updates.forEach((update) => revertUpdate(transaction, update));
   // A production is never deleted: without shoots or payments it is not listed.
   const { productions: _productions, ...deletedIds } = ids;
   // Also deletes the shoots' paychecks, which share their ids and would apply after a reimport.

@@ -1,6 +1,7 @@
 import { createSelector } from './createSelector';
 import { selectDeviceValues } from './deviceSelectors';
 import { groupBy } from '../../domain/collections';
+import { countUpdates } from '../../domain/import/plan/planUpdates';
 
 /** The name of the device values that list what each batch of an import created. */
 export const IMPORT_BATCHES = 'importBatches';
@@ -26,6 +27,7 @@ export const selectImports = createSelector(
       batchIds: batches.map(({ id }) => id),
       dayCount: countIds(batches, 'shoots'),
       paymentCount: countIds(batches, 'payments'),
+      updateCount: countUpdates(batches.flatMap(({ updates = [] }) => updates)),
     }));
   },
 );

@@ -4,12 +4,14 @@ import * as fastCheck from 'fast-check';
 
 import { planFile } from './support';
 import { CSV_LABELS } from '../../../src/common/export/csvLabels';
+import { groupBy, sumBy } from '../../../src/domain/collections';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
 import { buildDataExport } from '../../../src/features/profile/buildDataExport';
 import { selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 import { buildDay, buildPayment, buildRecords, buildWardrobeItem } from '../../support/factories';
 import { historyArbitrary } from '../../support/historyArbitrary';
+import { buildJobRows } from '../../support/importFiles';
 import { readCsv, sumColumnCents } from '../../support/readCsv';
 import { PROPERTY_OPTIONS } from '../support';
 
@@ -21,17 +23,45 @@ function exportCsv(state, period = ALL_TIME) {
   return buildEarningsCsv(listExportRows(source, period), source, CSV_LABELS);
 }
 
+function exportCsvByDatePaid(state) {
+  return exportCsv(state, { year: 2026, yearBasis: 'paid' });
+}
+
 function exportJson(state) {
   return buildDataExport(state, { today: DEFAULT_CLOCK.today }).content;
 }
 
 async function importIntoNewAccount(content) {
   const { records, profileChanges } = await planFile(content);
-  return buildState(records, profileChanges);
+  const addVersion = (record) => ({
+    updatedAt: '2027-01-19T20:00:00.000Z',
+    deletedAt: null,
+    ...record,
+  });
+  const pairs = Object.entries(records).map(([name, items]) => [name, items.map(addVersion)]);
+  return buildState(Object.fromEntries(pairs), profileChanges);
 }
 
+/** Sums the amounts in a Checks cell, for each date whose checks all state `word`. */
+function sumListedCents(cell, word) {
+  const pattern = new RegExp(`${word} ([\\d.]+)`);
+  const groups = groupBy(cell.split('; '), (text) => text.split(',')[0]);
+  return sumBy([...groups.values()], (texts) => {
+    const cents = sumBy(texts, (text) => Math.round(pattern.exec(text)?.[1] * 100));
+    return Number.isNaN(cents) ? 0 : cents;
+  });
+}
+
+/** Sums each column. Where a row's total is blank, its known amounts are taken from Checks. */
 function sumColumns(csv, columns) {
-  return columns.map((column) => sumColumnCents(readCsv(csv), column));
+  const rows = readCsv(csv);
+  return columns.map((column) => {
+    const word = { 'Received amount': 'received', 'Stub gross': 'gross' }[column];
+    const blankRows = rows.filter((row) => word && row[column] === '');
+    return (
+      sumColumnCents(rows, column) + sumBy(blankRows, (row) => sumListedCents(row.Checks, word))
+    );
+  });
 }
 
 function checkHistories(assertState) {
@@ -71,15 +101,18 @@ describe('for any history', () => {
       expect(describeState(importedState)).toEqual(describeState(state));
     }));
 
-  test.each([exportCsv, exportJson])("the account's own %p adds nothing", (exportState) =>
-    checkHistories(async (state) => {
-      fastCheck.pre(readCsv(exportCsv(state)).length > 0);
+  test.each([exportCsv, exportCsvByDatePaid, exportJson])(
+    "the account's own %p adds nothing",
+    (exportState) =>
+      checkHistories(async (state) => {
+        fastCheck.pre(readCsv(exportCsvByDatePaid(state)).length > 0);
 
-      expect(await planFile(exportState(state), { state })).toMatchObject({
-        dayCount: 0,
-        paymentCount: 0,
-      });
-    }),
+        expect(await planFile(exportState(state), { state })).toMatchObject({
+          dayCount: 0,
+          paymentCount: 0,
+          differences: [],
+        });
+      }),
   );
 });
 
@@ -118,6 +151,17 @@ describe('the CSV by date paid', () => {
     expect(await planFile(csv)).toMatchObject({ dayCount: 1, paymentCount: 2, grossCents: 175000 });
   });
 
+  test("keeps each check's year when the same days are exported for all time", async () => {
+    const { state } = exportWithRemainder('2027-01-05', 2027);
+
+    const { records } = await planFile(exportCsv(state));
+
+    expect(records.payments).toMatchObject([
+      { receivedDate: '2026-12-15', payStubGrossCents: 160000 },
+      { receivedDate: '2027-01-05', payStubGrossCents: 15000 },
+    ]);
+  });
+
   test("gives only the income for a remainder whose day is in another year's file", async () => {
     const { csv } = exportWithRemainder('2027-01-05', 2027);
 
@@ -144,6 +188,43 @@ describe('a shortfall that is estimated from the amount received', () => {
       expect(selectOwedSummary(state, DEFAULT_CLOCK).shortCents).toBe(135000);
     },
   );
+});
+
+test('the CSV of a paid shoot and an unpaid fitting on one date adds no check', async () => {
+  const day = buildDay({ payment: {} });
+  const fitting = {
+    ...day.shoot,
+    id: buildDay().shoot.id,
+    workType: 'fitting',
+    callTime: '05:00',
+    wrapTime: '06:00',
+    mealBreaks: [],
+  };
+  const state = buildState({ ...buildRecords([day]), shoots: [day.shoot, fitting] });
+
+  expect(await planFile(exportCsv(state), { state })).toMatchObject({
+    dayCount: 0,
+    paymentCount: 0,
+    differences: [],
+  });
+});
+
+describe('an account of 6,000 days', () => {
+  let state;
+  beforeAll(async () => {
+    state = await importIntoNewAccount(buildJobRows(6000).join('\n'));
+  });
+
+  test.each([
+    { exportState: exportJson, dayCount: 6000 },
+    { exportState: exportCsv, dayCount: 6000 },
+    // The checks of 2026 pay the days from December 21, 2025 to November 29, 2026.
+    { exportState: exportCsvByDatePaid, dayCount: 344 },
+  ])('imports its own $exportState', async ({ exportState, dayCount }) => {
+    const plan = await planFile(exportState(state));
+
+    expect([plan.dayCount, plan.paidCents]).toEqual([dayCount, dayCount * 21505]);
+  });
 });
 
 describe('the JSON export', () => {

@@ -54,6 +54,6 @@ describe('the residuals download', () => {
 
     const plan = await planFile(RESIDUALS_CSV, { state: buildState({ payments: [payment] }) });
 
-    expect(plan).toMatchObject({ paymentCount: 2, duplicates: [{ rowNumber: 3 }] });
+    expect(plan).toMatchObject({ paymentCount: 2, differences: [{ rowNumber: 3 }], updates: [] });
   });
 });

@@ -1,5 +1,6 @@
 import { readImportFile } from '../../../src/domain/import/file/readImportFile';
-import { getDefaultImportConfig, planImport } from '../../../src/domain/import/planImport';
+import { getDefaultImportConfig } from '../../../src/domain/import/planImport';
+import { buildPreview } from '../../../src/features/import/buildPreview';
 import { selectProfile } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
 
@@ -13,7 +14,7 @@ export async function planFile(content, { state = buildState({}), config } = {})
   };
   const file = await readImportFile(Uint8Array.from(Buffer.from(content)));
   const defaultConfig = getDefaultImportConfig(file.tables, account);
-  return planImport(file, { ...defaultConfig, ...config }, { account, clock: DEFAULT_CLOCK });
+  return buildPreview(file, { ...defaultConfig, ...config }, { account, clock: DEFAULT_CLOCK });
 }
 
 /** Plans a job list of one $200 day on 2026-05-04, with `cells` by header added or replaced. */

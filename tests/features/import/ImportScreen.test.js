@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ImportScreen } from '../../../src/features/import/ImportScreen';
 import { buildJobRows, buildWorkbook, JOBS_CSV, RESIDUALS_CSV } from '../../support/importFiles';
@@ -26,6 +26,11 @@ async function pressAndWait(name) {
 
 async function selectAnswer(name) {
   await selectRadio(name);
+  await advanceTime(WORK_DURATION_MS);
+}
+
+async function toggleSwitch(name) {
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name })));
   await advanceTime(WORK_DURATION_MS);
 }
 
@@ -95,13 +100,39 @@ describe('ImportScreen', () => {
     expect(screen.getByText('Ready to import · Apr 2026')).toBeOnTheScreen();
   });
 
-  test('previews the sheet that the actor chooses', async () => {
-    await renderPreview(buildWorkbook({ Spring: buildJobRows(2), Fall: buildJobRows(5) }));
+  test('leaves out a sheet that the actor switches off', async () => {
+    const [header, ...rows] = buildJobRows(7);
+    await renderPreview(
+      buildWorkbook({ Spring: [header, ...rows.slice(0, 2)], Fall: [header, ...rows.slice(2)] }),
+    );
 
-    await pressButton(/^Sheet/);
-    await selectAnswer(/^Fall/);
+    await toggleSwitch(/^Spring/);
 
     expect(screen.getByRole('button', { name: 'Import 5 days' })).toBeEnabled();
+  });
+
+  test('changes the totals with the answer to a question about money', async () => {
+    await renderPreview('Date,Show,Gross,Amount paid\n5/4/26,Pine Ridge,400,100');
+    expect(screen.root).toHaveTextContent(/Gross paid\$100\.00Still owed\$300\.00/);
+
+    await selectAnswer('Taxes and fees');
+
+    expect(screen.root).toHaveTextContent(/Gross paid\$400\.00Still owed\$0\.00/);
+  });
+
+  test('corrects an amount that differs in the file once its switch is on', async () => {
+    const app = await renderPreview('Date,Show,Gross,Paid on\n5/4/26,Pine Ridge,100,');
+    await pressAndWait('Import 1 day');
+    const content = 'Date,Show,Gross,Paid on\n5/4/26,Pine Ridge,130,';
+    app.device.setPickerResult([{ name: 'jobs.csv', mimeType: 'text/csv', content }]);
+    await pressButton('Choose another file');
+    await screen.findByText('Gross: $100.00 here, $130.00 in the file');
+
+    await toggleSwitch(/^Pine Ridge/);
+    await pressAndWait('Import 1 correction');
+
+    expect(app.listRecords('shoots')).toMatchObject([{ rateCents: 13000 }]);
+    expect(screen.getByRole('heading', { name: '1 correction imported' })).toBeOnTheScreen();
   });
 
   test('says how to save a file that is not UTF-8', async () => {

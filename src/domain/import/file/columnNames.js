@@ -4,7 +4,14 @@ const splitNames = (text) => text.split(/,\s+/);
 
 export const JOB_COLUMN_NAMES = {
   date: splitNames(`date worked, work date, dates worked, shoot date, job date, date of work,
-    day worked, date, dates, shoot day, work day, start date, booking date, worked, day, when`),
+    day worked, date, dates, shoot day, work day, start date, booking date, worked, day, when,
+    first day, start, from`),
+  endDate: splitNames(
+    'end date, last day, through, thru, until, date to, finish date, wrap date, end, to',
+  ),
+  dayCount:
+    splitNames(`days, days worked, number of days, no of days, of days, total days, work days,
+    shoot days, day count, num days`),
   production: splitNames(`production, production title, production name, show, show name,
     show title, project, project name, project title, title, job, job name, gig, film, movie,
     series, booking, job title, name, client`),
@@ -12,13 +19,19 @@ export const JOB_COLUMN_NAMES = {
     total gross, total pay, total earned, total earnings, total amount, total, earnings, earned,
     amount earned, amount, pay, wages, income, fee`),
   rate: splitNames(`rate, day rate, daily rate, base rate, pay rate, quote, hourly rate, base pay,
-    pay`),
+    rate hr, rate per hour, per hour, hourly, pay`),
+  hours: splitNames(`hours, hours worked, hrs, hrs worked, total hours, total hrs, paid hours,
+    number of hours, no of hours, of hours, time worked, duration`),
   datePaid: splitNames(`date paid, paid on, paid date, pay date, payment date, date received,
     received date, received on, check date, deposit date, date deposited, check received,
     payment received, payday, paid, received`),
   received: splitNames(`amount received, received amount, net, net pay, net amount, net received,
     take home, take home pay, check amount, amount paid, paid amount, after tax, after taxes,
-    deposit, deposited, payment received, received, payment, paid`),
+    paid so far, paid to date, total paid, total received, part payment, partial payment, check total,
+ deposit, deposited, payment received, received, payment, paid`),
+  balance:
+    splitNames(`balance, balance due, balance owed, still owed, amount outstanding, outstanding,
+    remaining, left to pay, unpaid, amount owed, amount due, owed, owing, due`),
   isPaid: splitNames('paid, paid y n, paid yet, payment status, pay status, payment, status'),
   role: splitNames('role, role type, category, position, type'),
   call: splitNames('call, call time, in, time in, in time, start, start time, clock in'),
@@ -68,6 +81,7 @@ export const FIXED_FORMATS = [
       state: 'state',
       taxForm: 'tax form',
       checkNumber: 'check number',
+      checks: 'checks',
     },
   },
 ];

@@ -1,28 +1,50 @@
 import { FIXED_FORMATS, JOB_COLUMN_NAMES } from './columnNames';
 import { normalizeText } from '../../text';
 import { MAX_HEADER_ROW_NUMBER } from '../importLimits';
-import { isBlankCell, parseAmountCell, parsePaidCell, parseRoleCell } from '../rows/cells';
+import {
+  findPaymentPhrase,
+  isBlankCell,
+  parseAmountCell,
+  parsePaidCell,
+  parseRoleCell,
+  parseStatusCell,
+} from '../rows/cells';
 import { isDateCell } from '../rows/dateCells';
 
 const MIN_HEADER_NAME_COUNT = 2;
 const MIN_TABLE_COLUMN_COUNT = 3;
 const SAMPLE_ROW_COUNT = 200;
+const PAYMENT_HEADER_PATTERN =
+  /\b(?:paid|pd|payment|received|recd|rcvd|deposited|cleared|che(?:ck|que)(?! in| out))\b/;
+const EXPECTED_HEADER_PATTERN = /\b(?:due|expect\w*|sent|by)\b/;
 const KNOWN_NAMES = new Set(Object.values(JOB_COLUMN_NAMES).flat());
 
 const isAmountCell = (cell) => parseAmountCell(cell) !== null;
-const isPaidCell = (cell) => parsePaidCell(cell) !== null;
+const isStatusCell = (cell) => parseStatusCell(cell) !== null;
+const isDateOnlyCell = (cell) => isDateCell(cell) && !/:/.test(cell);
+const isPaymentDateCell = (cell) =>
+  (isStatusCell(cell) && !isAmountCell(cell)) || /^[01]$|^\d{8}$/.test(cell);
 
 // Headers that match a field only if half of the column's cells pass `isValue`. For example, a
 // "Paid" column can contain dates, amounts, or yes and no.
 const AMBIGUOUS_NAMES = {
-  date: { names: ['day', 'shoot day', 'work day', 'worked'], isValue: isDateCell },
+  date: { names: ['day', 'shoot day', 'work day', 'worked', 'start', 'from'], isValue: isDateCell },
+  endDate: { names: ['end', 'to'], isValue: isDateOnlyCell },
+  dayCount: {
+    names: ['days', 'work days', 'shoot days', 'days worked'],
+    isValue: (cell) => /^\d/.test(cell) && !isDateCell(cell),
+  },
   gross: { names: ['pay'], isValue: isAmountCell },
   datePaid: {
     names: ['paid', 'received', 'check received', 'payment received'],
-    isValue: (cell) => isDateCell(cell) || isPaidCell(cell),
+    isValue: isPaymentDateCell,
   },
   received: { names: ['paid', 'received', 'payment', 'deposited'], isValue: isAmountCell },
-  isPaid: { names: ['status'], isValue: isPaidCell },
+  balance: {
+    names: ['due', 'owed', 'unpaid', 'outstanding', 'remaining'],
+    isValue: (cell) => isAmountCell(cell) || parsePaidCell(cell) !== null,
+  },
+  isPaid: { names: ['status'], isValue: (cell) => parsePaidCell(cell) !== null },
   role: {
     names: ['role', 'category', 'position', 'type'],
     isValue: (cell) => parseRoleCell(cell) !== null,
@@ -72,9 +94,22 @@ function hasExpectedValues({ field, name }, cells) {
   return values.filter(isValue).length >= values.length / 2;
 }
 
+/** True for a column such as "Got paid?" with yes and no, or "Stage" with "Paid" and "Unpaid". */
+function isPaymentStatusColumn(header, cells) {
+  const key = getHeaderKey(header);
+  const values = cells.filter((cell) => !isBlankCell(cell));
+  const hasStatuses = values.filter(isPaymentDateCell).length >= values.length / 2;
+  if (PAYMENT_HEADER_PATTERN.test(key) && !EXPECTED_HEADER_PATTERN.test(key)) {
+    return hasStatuses && (values.length > 0 || key.includes('paid'));
+  }
+  return (hasStatuses || key.includes('status')) && values.some(findPaymentPhrase);
+}
+
 function matchJobColumns(headers, rows) {
   const columns = Object.fromEntries(Object.keys(JOB_COLUMN_NAMES).map((field) => [field, null]));
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const getCells = (index) => sampleRows.map(({ cells }) => cells[index] ?? '');
+  const isUnused = (index) => !Object.values(columns).includes(index);
   const candidates = Object.entries(JOB_COLUMN_NAMES).flatMap(([field, names]) =>
     names.map((name) => ({ field, name })),
   );
@@ -87,14 +122,19 @@ function matchJobColumns(headers, rows) {
       const columnIndex = keyLists.findIndex(
         (keys, index) =>
           keys.includes(candidate.name) &&
-          !Object.values(columns).includes(index) &&
-          hasExpectedValues(
-            candidate,
-            sampleRows.map(({ cells }) => cells[index] ?? ''),
-          ),
+          isUnused(index) &&
+          hasExpectedValues(candidate, getCells(index)),
       );
       columns[candidate.field] ??= columnIndex < 0 ? null : columnIndex;
     }
+  }
+  const statusIndex = headers.findIndex(
+    (header, index) => isUnused(index) && isPaymentStatusColumn(header, getCells(index)),
+  );
+  columns.isPaid ??= statusIndex < 0 ? null : statusIndex;
+  // "Amount owed" is the gross in a sheet that has no other amount.
+  if ((columns.gross ?? columns.rate) === null) {
+    Object.assign(columns, { gross: columns.balance, balance: null });
   }
   return columns;
 }

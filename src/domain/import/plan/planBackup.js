@@ -93,7 +93,14 @@ export async function planBackup(backup, { account, mapInChunks }) {
     const contentRule = {
       getKey: (record) => CONTENT_KEYS[collection]?.(record).join('/') ?? null,
     };
-    const pairs = pairItems(items, Object.values(account[collection]), [ID_RULE, contentRule]);
+    // One date can have a shoot, a fitting and a hold.
+    const kindRule = {
+      ...contentRule,
+      isMatch: (item, match) =>
+        item.workType === match.workType && item.isTentative === match.isTentative,
+    };
+    const rules = [ID_RULE, kindRule, contentRule];
+    const pairs = pairItems(items, Object.values(account[collection]), rules);
     accountIds[collection] = new Map([...pairs].map(([item, match]) => [item.id, match.id]));
     return items.filter((item) => !pairs.has(item));
   }
@@ -146,10 +153,6 @@ export async function planBackup(backup, { account, mapInChunks }) {
     })),
     rowErrors,
     rowWarnings: [],
-    paidOnWorkDateCount: 0,
-    newlyPaidCount: 0,
-    deletedCount: 0,
-    defaultRoleCount: 0,
     skippedFileCount: records.attachments.length,
   };
 }

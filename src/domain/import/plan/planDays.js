@@ -1,4 +1,4 @@
-import { createIdSequence, pairItems } from './matching';
+import { areSimilarTitles, createIdSequence, pairItems } from './matching';
 import { isUnpaidCancellation } from '../../pay/cancellation';
 import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
@@ -10,10 +10,33 @@ import { normalizeText } from '../../text';
 import { markPlannedTimes } from '../../times/plannedTimes';
 
 const ID_SEQUENCE_NAME = 'importedDay';
+const hasSameStatus = (row, stored) => row.isPaid === stored.isPaid;
+const isConfirmed = (_row, stored) => !stored.shoot.isTentative;
+const getGrossKey = ({ key, grossCents }) => `${key}/${grossCents}`;
+// One production can have a shoot, a fitting and a hold on one date. A hold is matched last.
 const DAY_RULES = [
-  { getKey: ({ key, rateCents }) => `${key}/${rateCents}` },
+  { getKey: getGrossKey, isMatch: (...pair) => isConfirmed(...pair) && hasSameStatus(...pair) },
+  { getKey: getGrossKey, isMatch: isConfirmed },
+  { getKey: ({ key, rateCents }) => `${key}/${rateCents}`, isMatch: isConfirmed },
+  { getKey: ({ key }) => key, isMatch: (row, stored) => row.isPaid && stored.isPaid },
+  { getKey: ({ key }) => key, isMatch: isConfirmed },
   { getKey: ({ key }) => key },
 ];
+
+/** Pairs a row with a stored day of its date and gross under a similar title, if the actor agrees. */
+function buildSimilarTitleRule({ getAnswer }) {
+  return {
+    getKey: ({ date, grossCents }) => `${date}/${grossCents}`,
+    isMatch({ title, date, grossCents }, { day }) {
+      const storedTitle = day?.production.title;
+      const key = `${normalizeText(title)}/${day?.production.id}`;
+      return (
+        areSimilarTitles(title, storedTitle) &&
+        getAnswer('isSameDay', true, { title, storedTitle, date, grossCents, key })
+      );
+    },
+  };
+}
 
 function getContractType({ guaranteedHours, workState }, account) {
   const state = workState ?? account.profile.workState;
@@ -60,7 +83,8 @@ const getDayKey = ({ productionId, date }) => `${productionId}/${date}`;
 
 /**
  * Resolves each DayDraft to the account's shoot for it, or to a new one.
- * @returns {Promise<{ draft: object, shoot: object, isNew: boolean }[]>}
+ * @returns {Promise<{ draft: object, shoot: object, isNew: boolean, day?: object }[]>} `day` is
+ *   the stored Day.
  */
 export async function planDays(dayDrafts, { productionIndex, paidShootIds }, options) {
   const { account, mapInChunks } = options;
@@ -70,29 +94,48 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
     const productionId = productionIndex.resolveId(draft.title, {
       payrollCompany: draft.payerName,
     });
-    const key = getDayKey({ productionId, date: draft.date });
-    const { rateCents } = draft.fields;
-    return { ...draft, productionId, key, rateCents, rowId: deriveRowId(getSequenceKey(draft)) };
+    return {
+      ...draft,
+      productionId,
+      key: getDayKey({ productionId, date: draft.date }),
+      rateCents: draft.fields.rateCents,
+      grossCents: getDayRateCents(draft.fields),
+      isPaid: draft.payments.length > 0,
+      rowId: deriveRowId(getSequenceKey(draft)),
+    };
   });
 
   // Matches a previously imported shoot by its id, even if its date or title was edited since.
   const keysByRowId = new Map(drafts.map(({ rowId, key }) => [rowId, key]));
-  const candidates = Object.values(shoots)
-    .filter(
-      (shoot) =>
-        keysByRowId.has(shoot.id) || paidShootIds.has(shoot.id) || !isUnpaidCancellation(shoot),
-    )
-    .map((shoot) => ({
-      shoot,
-      key: keysByRowId.get(shoot.id) ?? getDayKey(shoot),
-      rateCents: shoot.rateCents,
-    }));
-  const pairs = pairItems(drafts, candidates, DAY_RULES);
+  const dates = new Set(drafts.map(({ date }) => date));
+  const isCandidate = (shoot) =>
+    keysByRowId.has(shoot.id) ||
+    (dates.has(shoot.date) && (paidShootIds.has(shoot.id) || !isUnpaidCancellation(shoot)));
+  const isFitting = (shoot) => Number(shoot.workType === 'fitting');
+  const candidates = await mapInChunks(
+    Object.values(shoots)
+      .filter(isCandidate)
+      .sort((first, second) => isFitting(first) - isFitting(second)),
+    (shoot) => {
+      const day = account.daysById.get(shoot.id);
+      return {
+        shoot,
+        day,
+        date: shoot.date,
+        key: keysByRowId.get(shoot.id) ?? getDayKey(shoot),
+        rateCents: shoot.rateCents,
+        grossCents: getDayPay(day ?? { shoot }).grossCents,
+        isPaid: paidShootIds.has(shoot.id),
+      };
+    },
+  );
+  const pairs = pairItems(drafts, candidates, [...DAY_RULES, buildSimilarTitleRule(options)]);
 
   const deriveUnusedId = createIdSequence(ID_SEQUENCE_NAME, (id) => id in shoots);
   return mapInChunks(drafts, (draft) => {
     if (pairs.has(draft)) {
-      return { draft, shoot: pairs.get(draft).shoot, isNew: false };
+      const { shoot, day } = pairs.get(draft);
+      return { draft, shoot, day, isNew: false };
     }
     const id = deriveUnusedId(getSequenceKey(draft));
     return { draft, shoot: buildShoot({ ...draft, id }, options), isNew: true };

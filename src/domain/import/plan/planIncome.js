@@ -37,11 +37,17 @@ const INCOME_RULES = [
   },
   buildAmountRule('payStubGrossCents'),
   buildAmountRule('receivedCents'),
+  // The same check with a corrected amount.
+  {
+    getKey: ({ kind, receivedDate, payerName, checkNumber }) =>
+      checkNumber && [kind, receivedDate, getPayerKey(payerName), checkNumber].join('/'),
+    isMatch: (_payment, candidate) => candidate.shootIds.length === 0,
+  },
 ];
 
 const getWagesKey = ({ productionId, receivedDate }) => `${productionId}/${receivedDate}`;
 
-/** Returns `{ draft, payment, isNew }` for each IncomeDraft. */
+/** Returns `{ draft, payment, isNew, match }` for each IncomeDraft. `match` is its stored payment. */
 export async function planIncome(incomeDrafts, productionIndex, { account, mapInChunks }) {
   const deriveRowId = createIdSequence('importedIncome');
   const payments = await mapInChunks(incomeDrafts, ({ title, fields }) => {
@@ -74,6 +80,7 @@ export async function planIncome(incomeDrafts, productionIndex, { account, mapIn
     return {
       draft,
       payment,
+      match: draft.isDayShare ? null : pairs.get(payment),
       isNew: !pairs.has(payment) && !isLoggedRemainder && !(payment.id in account.payments),
     };
   });

@@ -61,7 +61,10 @@ function getStubGrossCents(parts) {
 const isShortPart = ({ draft }) => draft.shortfallCents > 0;
 
 function getDifferenceCents(parts) {
-  return sumRateCents(parts) - (sumAmounts(parts, 'payStubGrossCents') ?? Infinity);
+  // A first check without a stub pays its days in full. A later one can be short by any amount.
+  const isRemainder = parts.some(({ draft, payment }) => payment !== draft.payments[0]);
+  const stubCents = sumAmounts(parts, 'payStubGrossCents') ?? (isRemainder ? 0 : Infinity);
+  return sumRateCents(parts) - stubCents;
 }
 
 /** Splits short days into their own payment if the combined shortfall differs from the file's. */
@@ -91,10 +94,20 @@ function listDismissals(parts) {
 }
 
 function listAmountWarnings(parts) {
+  const buildWarning = ({ draft: { sheetName, rowNumber } }, code) => ({
+    sheetName,
+    rowNumber,
+    code,
+  });
   const blankParts = parts.filter(({ payment }) => payment.receivedCents === null);
+  const grossCents = sumBy(parts, ({ draft }) => draft.grossCents);
+  const isJobList = parts[0].payment.payStubGrossCents === undefined;
+  if (isJobList && sumAmounts(parts, 'receivedCents') > grossCents) {
+    return buildWarning(parts[0], 'received_above_gross');
+  }
   return blankParts.length === parts.length
     ? []
-    : blankParts.map(({ draft }) => ({ rowNumber: draft.rowNumber, code: 'received_missing' }));
+    : blankParts.map((part) => buildWarning(part, 'received_missing'));
 }
 
 /** Returns the `{ payments, paychecks, rowWarnings }` for unpaid results of `planDays`. */

@@ -1,6 +1,8 @@
 import { isBlankCell, parseAmountCell } from './cells';
 import { isDateWithoutYear, parseDateCell } from './dateCells';
+import { getYear } from '../../dates';
 import { MAX_AMOUNT_CENTS, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../../limits';
+import { divideProportionally } from '../../payments/allocation';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { validateShootTimes } from '../../times/timeValidation';
 import { ImportError } from '../ImportError';
@@ -10,23 +12,43 @@ export function truncateNote(text) {
   return text.slice(0, MAX_NOTE_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }
 
+/** Divides `cents` into `count` amounts that add up to it. */
+export function divideEvenly(cents, count) {
+  return count === 1 ? [cents] : divideProportionally(cents, Array(count).fill(1));
+}
+
 /**
  * Reads the cells of one row by field. A `read…` method returns null for a blank cell, and throws an
  * ImportError for one that it cannot read. `warnings` collects non-fatal problems.
  */
-export function createRowReader({ rowNumber, cells }, { headers, columns, isDayFirst }) {
+export function createRowReader(
+  { rowNumber, cells, mergedCells },
+  table,
+  { isDayFirst, sheetName },
+) {
+  const { headers, columns } = table;
   const warnings = [];
   const getText = (field) => cells[columns[field]] ?? '';
   const isBlank = (field) => isBlankCell(getText(field));
   const buildError = (code, field) => new ImportError(code, { value: getText(field) });
 
-  function readDate(field) {
-    if (isBlank(field)) {
+  /** Returns the date of `text` in the year of a sheet named "2026", or from `earliestDate` on. */
+  function inferYear(text, earliestDate) {
+    const year = earliestDate ? getYear(earliestDate) : Number(/^20\d\d$/.exec(table.name)?.[0]);
+    const dates = [year, year + 1].map((value) => parseDateCell(`${text} ${value}`, isDayFirst));
+    return dates.find((date) => date >= (earliestDate ?? '') && date !== null) ?? null;
+  }
+
+  /** `text` is the part of the cell that holds the date. */
+  function readDate(field, { text = getText(field), earliestDate } = {}) {
+    if (isBlankCell(text)) {
       return null;
     }
-    const date = parseDateCell(getText(field).replace(/^(?:paid|yes)\W*(?:on )?/i, ''), isDayFirst);
+    const date =
+      parseDateCell(text, isDayFirst) ??
+      (isDateWithoutYear(text) ? inferYear(text, earliestDate) : null);
     if (date === null) {
-      throw buildError(isDateWithoutYear(getText(field)) ? 'year_missing' : 'invalid_date', field);
+      throw buildError(isDateWithoutYear(text) ? 'year_missing' : 'invalid_date', field);
     }
     if (validateShootTimes({ ...RECORD_DEFAULTS.shoots, date, timeZone: 'UTC' }).length > 0) {
       throw buildError('date_out_of_range', field);
@@ -49,7 +71,9 @@ export function createRowReader({ rowNumber, cells }, { headers, columns, isDayF
       throw buildError('invalid_amount', field);
     }
     assertAmountInRange(cents, field);
-    return cents;
+    // An amount in a merged cell is that of its rows together.
+    const { index = 0, count = 1 } = mergedCells?.[columns[field]] ?? {};
+    return divideEvenly(cents, count)[index];
   }
 
   function readName(field) {
@@ -66,7 +90,10 @@ export function createRowReader({ rowNumber, cells }, { headers, columns, isDayF
     headers,
     columns,
     warnings,
+    example: { sheetName, rowNumber },
+    tableName: table.name,
     getText,
+    getHeader: (field) => headers[columns[field]] ?? '',
     isBlank,
     buildError,
     assertAmountInRange,

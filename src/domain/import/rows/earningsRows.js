@@ -1,14 +1,17 @@
 // Reads the CSV that src/domain/export/earningsCsv.js writes. Version 1.0.0 lacked its last columns.
 import { parseAmountCell, parseRoleCell } from './cells';
 import { requireValue } from './createRowReader';
+import { parseDateCell } from './dateCells';
 import { clampNumber, PERCENT } from '../../arithmetic';
-import { sumBy } from '../../collections';
+import { groupBy, sumBy } from '../../collections';
 import { MAX_AMOUNT_CENTS } from '../../limits';
 import { normalizeText } from '../../text';
 import { findStateCode } from '../../usStates';
 
 const TAX_RATE_STEPS_PER_PERCENT = 100;
 const MAX_ROUNDING_CENTS = 2;
+const CHECK_PATTERN =
+  /^(20[\d-]+)(?:, gross (\d{1,6}\.\d\d))?(?:, received (\d{1,6}\.\d\d))?(, part)?(?:, (W-2|1099|cash))?(?:, #([^,]+))?(?:, from (.+))?$/i;
 const PAYMENT_KINDS = new Map([
   ['residual', 'residual'],
   ['other income', 'other'],
@@ -47,6 +50,41 @@ function readPayment(row) {
   );
 }
 
+/** Reads the Checks cell of a day with several, such as "2026-12-15, gross 1600.00; 2027-01-05". */
+function readCheckList(row, payment) {
+  const checkTexts = payment && !row.isBlank('checks') ? row.getText('checks').split(';') : [];
+  const payments = checkTexts.map((text) => {
+    const [, date = '', gross, received, part, taxForm, checkNumber = null, payerName = null] =
+      CHECK_PATTERN.exec(text.trim()) ?? [];
+    const receivedDate = parseDateCell(date);
+    if (receivedDate === null) {
+      throw row.buildError('invalid_checks', 'checks');
+    }
+    return {
+      ...payment,
+      receivedDate,
+      payStubGrossCents: gross ? parseAmountCell(gross) : null,
+      receivedCents: received ? parseAmountCell(received) : null,
+      isPartial: part !== undefined,
+      taxForm: TAX_FORMS.get(normalizeText(taxForm)) ?? null,
+      checkNumber,
+      payerName,
+    };
+  });
+  return [...groupBy(payments, ({ receivedDate }) => receivedDate).values()].map(joinPayments);
+}
+
+/** Joins a day's checks of one date, whose order in the ledger an import could not keep. */
+function joinPayments(payments) {
+  const sumAmounts = (field) =>
+    payments.some((item) => item[field] === null) ? null : sumBy(payments, (item) => item[field]);
+  const [payStubGrossCents, receivedCents] = ['payStubGrossCents', 'receivedCents'].map(sumAmounts);
+  const taxForm = payments.every((item) => item.taxForm === payments[0].taxForm)
+    ? payments[0].taxForm
+    : null;
+  return { ...payments.at(-1), payStubGrossCents, receivedCents, taxForm };
+}
+
 /** Reads a day, a day's later payment (no hours) or income without a day (no role either). */
 export function readEarningsRow(row) {
   const grossCents = requireValue(row.readAmount('gross'), 'gross_missing');
@@ -65,6 +103,7 @@ export function readEarningsRow(row) {
     grossCents,
     takeHomeCents: parseAmountCell(row.getText('takeHome')),
     payment,
+    listedPayments: readCheckList(row, payment),
     isRemainder,
     isIncome,
   };
@@ -111,7 +150,7 @@ function includeShortfall(row) {
 
 function buildDayDraft(dayRows) {
   const rows = [...dayRows.slice(0, -1), includeShortfall(dayRows.at(-1))];
-  const [{ rowNumber, title, date, payerName, roleType, workState }] = rows;
+  const [{ rowNumber, title, date, payerName, roleType, workState, listedPayments }] = rows;
   const grossCents = sumBy(rows, (row) => row.grossCents);
   return {
     rowNumber,
@@ -126,7 +165,14 @@ function buildDayDraft(dayRows) {
       roleType,
       workState,
     },
-    payments: rows.flatMap(({ payment }) => payment ?? []),
+    hasOwnGross: true,
+    isStubEstimated: dayRows.at(-1).payment?.payStubGrossCents === null,
+    // By date paid, Gross is what the checks paid.
+    isGrossPaid: dayRows.some(
+      ({ payment, grossCents: cents }) => payment && (payment.payStubGrossCents ?? cents) === cents,
+    ),
+    payments:
+      listedPayments.length > 0 ? listedPayments : rows.flatMap(({ payment }) => payment ?? []),
     shortfallCents: rows.at(-1).shortfallCents,
   };
 }

@@ -1,11 +1,12 @@
-import { parsePaidCell, parseRateCell, parseRoleCell } from './cells';
-import { requireValue, truncateNote } from './createRowReader';
+import { parseRoleCell } from './cells';
+import { divideEvenly, requireValue, truncateNote } from './createRowReader';
 import { parseTimeCell } from './dateCells';
+import { readJobPay, readWorkDates } from './jobPay';
+import { readJobPayment, resolveReceivedAmounts } from './jobPayments';
 import { countClockMinutes, MINUTES_PER_DAY } from '../../dates';
 import { MAX_NOTE_LENGTH } from '../../limits';
-import { getDayRateCents } from '../../pay/dayRate';
 import { findStateCode } from '../../usStates';
-import { getHeaderKey, hasPaymentColumn } from '../file/columns';
+import { getHeaderKey } from '../file/columns';
 
 /**
  * @typedef {object} DayDraft
@@ -17,7 +18,9 @@ import { getHeaderKey, hasPaymentColumn } from '../file/columns';
  * @property {?string} payerName
  * @property {object[]} payments Payment fields. An absent `payStubGrossCents` is the days' gross.
  * @property {boolean} isPaidOnWorkDate The row says that it was paid, but not when.
- * @property {number} [shortfallCents] The Shortfall column of Callwrap's own CSV.
+ * @property {number} [shortfallCents] What the day is owed after its payments.
+ * @property {boolean} [isStubEstimated] Its payment's stub gross is not one that the file states.
+ * @property {boolean} [isGrossPaid] Its gross may be what was paid instead of what was due.
  */
 
 // Columns that are never copied to notes. A residuals file with a missing column is parsed as a job
@@ -26,28 +29,6 @@ const PRIVATE_HEADER_PATTERN =
   /\b(?:sag|aftra|member|union) (?:id|number)\b|\bssn\b|social security/;
 
 const CANCELED_PATTERN = /^cancell?ed$/i;
-
-/** Returns `grossCents` as a flat rate, so that it is never repriced, or else the rate cell. */
-function readRate(row, grossCents) {
-  const field = grossCents === null ? 'rate' : 'gross';
-  if (row.isBlank(field)) {
-    throw row.buildError('pay_missing', field);
-  }
-  const defaultUnit = /hourly/i.test(row.headers[row.columns.rate]) ? 'hourly' : 'daily';
-  const rate =
-    grossCents === null
-      ? parseRateCell(row.getText('rate'), defaultUnit)
-      : { rateCents: grossCents, rateUnit: 'flat', guaranteedHours: null };
-  if (rate === null) {
-    throw row.buildError('invalid_rate', field);
-  }
-  row.assertAmountInRange(rate.rateCents, field);
-  row.assertAmountInRange(getDayRateCents(rate), field);
-  if (getDayRateCents(rate) === 0) {
-    throw row.buildError('amount_not_positive', field);
-  }
-  return rate;
-}
 
 /** Reads a cell that cannot change the pay. An unreadable one gives a warning and null. */
 function readDetail(row, field, parseCell) {
@@ -97,57 +78,26 @@ function buildNotes(row, usedFields) {
   return truncateNote(notes);
 }
 
-function readIsPaid(row) {
-  const isPaid = parsePaidCell(row.getText('isPaid'));
-  if (isPaid === null && !row.isBlank('isPaid')) {
-    throw row.buildError('invalid_status', 'isPaid');
-  }
-  return isPaid;
-}
-
-function readPayment(row, date, { clock: { today }, arePaid }) {
-  const isPaidWithoutDate = parsePaidCell(row.getText('datePaid'));
-  const datePaid = isPaidWithoutDate === null ? row.readDate('datePaid') : null;
-  const receivedText = row.getText('received');
-  const isPaidWithoutAmount = /\d/.test(receivedText) ? null : parsePaidCell(receivedText);
-  const receivedCents = (isPaidWithoutAmount === null && row.readAmount('received')) || null;
-  // If the status is "unpaid", `datePaid` is an expected date and does not imply a payment.
-  const isPaidByDate = datePaid
-    ? parsePaidCell(row.getText('isPaid')) !== false
-    : isPaidWithoutDate;
-  const isPaid = hasPaymentColumn(row.columns)
-    ? (isPaidByDate ?? readIsPaid(row) ?? isPaidWithoutAmount ?? receivedCents !== null)
-    : arePaid && date <= today;
-  if (!isPaid) {
-    return { payments: [], isPaidOnWorkDate: false };
-  }
-  const receivedDate = datePaid ?? date;
-  if (receivedDate < date) {
-    throw row.buildError('paid_before_work', 'datePaid');
-  }
-  if (receivedDate > today) {
-    row.addWarning('paid_in_future', datePaid ? 'datePaid' : 'date');
-  }
-  return { payments: [{ receivedDate, receivedCents }], isPaidOnWorkDate: datePaid === null };
-}
-
-/** Returns the DayDraft of a job list's row. */
+/** Returns the job of a job list's row: one or more days, and their JobPayment. */
 export function readJobRow(row, options) {
   const date = requireValue(row.readDate('date'), 'date_missing');
   const title = requireValue(row.readName('production'), 'production_missing');
-  const grossCents = row.readAmount('gross');
-  if (grossCents === null && row.cells.some((cell) => CANCELED_PATTERN.test(cell))) {
+  const hasGross = !row.isBlank('gross');
+  if (!hasGross && row.cells.some((cell) => CANCELED_PATTERN.test(cell))) {
     throw row.buildError('canceled_without_gross', 'gross');
   }
-  const rate = readRate(row, grossCents);
-  const payment = readPayment(row, date, options);
+  const times = readTimes(row);
+  const dates = readWorkDates(row, { date, ...times }, options);
+  const { grossCents, rate } = readJobPay(row, dates.length, options);
+  const payment = readJobPayment(row, { dates, grossCents }, options);
   const roleType = readDetail(row, 'role', parseRoleCell);
   const workState = readDetail(row, 'state', findStateCode);
-  const times = readTimes(row);
+  // A cell whose value is not stored stays readable in the notes.
   const values = {
-    rate: grossCents === null || /^flat$/i.test(row.getText('rate')),
-    received: payment.payments.length > 0,
-    datePaid: payment.payments.length > 0 || parsePaidCell(row.getText('datePaid')) === false,
+    rate: rate || /^flat$/i.test(row.getText('rate')),
+    hours: null,
+    received: payment,
+    datePaid: payment || !/\d/.test(row.getText('datePaid')),
     role: roleType,
     state: workState,
     call: times.callTime,
@@ -157,12 +107,57 @@ export function readJobRow(row, options) {
     (field) => !(field in values) || values[field] || row.isBlank(field),
   );
   return {
-    rowNumber: row.rowNumber,
+    example: row.example,
     title,
-    date,
-    fields: { ...rate, ...times, roleType, workState, notes: buildNotes(row, usedFields) },
-    hasOwnGross: grossCents !== null,
+    dates,
+    grossCents,
+    rate,
+    payment,
     payerName: row.readPayerName(),
-    ...payment,
+    details: {
+      ...times,
+      roleType: roleType ?? options.sheetRoleType,
+      workState,
+      notes: buildNotes(row, usedFields),
+    },
+  };
+}
+
+function listJobDrafts({ example, title, dates, grossCents, payerName, details, ...job }, payment) {
+  const divide = (cents) => (cents === null ? [] : divideEvenly(cents, dates.length));
+  const { receivedDate, receivedCents = null, partCents = null } = payment ?? {};
+  const [grossShares, receivedShares, partShares] = [grossCents, receivedCents, partCents].map(
+    divide,
+  );
+  // A part is compared with an exact gross, which a quote does not give.
+  const rate = partCents === null ? job.rate : null;
+  return dates.map((date, index) => {
+    const dayPayment = {
+      receivedDate: receivedDate ?? dates.at(-1),
+      receivedCents: receivedShares[index] ?? null,
+      ...(partCents !== null && { payStubGrossCents: partShares[index] }),
+    };
+    const flatRate = { rateCents: grossShares[index], rateUnit: 'flat', guaranteedHours: null };
+    return {
+      rowNumber: example.rowNumber,
+      title,
+      date,
+      payerName,
+      fields: { ...(rate ?? flatRate), ...details },
+      hasOwnGross: rate === null,
+      payments: payment ? [dayPayment] : [],
+      isPaidOnWorkDate: receivedDate === null,
+      shortfallCents: partCents === null ? 0 : grossShares[index] - partShares[index],
+    };
+  });
+}
+
+/** Returns a DayDraft for each day of `jobs`. */
+export function combineJobRows(jobs, options) {
+  const changesByJob = resolveReceivedAmounts(jobs, options);
+  return {
+    dayDrafts: jobs.flatMap((job) =>
+      listJobDrafts(job, job.payment && { ...job.payment, ...changesByJob.get(job) }),
+    ),
   };
 }

@@ -1,0 +1,185 @@
+// Reads whether, when and how much of a job list's row was paid.
+import { findPaymentPhrase, parsePaidCell, parseStatusCell } from './cells';
+import { groupBy, sumBy } from '../../collections';
+import { getWeekStart } from '../../dates';
+import { divideProportionally } from '../../payments/allocation';
+import { normalizeText } from '../../text';
+import { hasPaymentColumn } from '../file/columns';
+
+/**
+ * @typedef {object} JobPayment
+ * @property {?string} receivedDate
+ * @property {?number} receivedCents
+ * @property {?number} partCents The gross that was paid, if the rest is owed.
+ * @property {boolean} mayBePart An amount received below the gross is either net pay or a part.
+ * @property {boolean} isCheckAmount Its header names a check, which is normally below the gross.
+ */
+
+const NET_HEADER_PATTERN = /\bnet\b|take.?home|after.?tax/i;
+// Tax and commissions seldom take more than the rest of a gross.
+const MIN_NET_FRACTION = 0.6;
+const UNPAID_SHEET_PATTERN = /\b(?:unpaid|owed|outstanding|pending|upcoming)\b/i;
+
+/** Reads a cell that holds yes or no, a date, or both: "Paid 3/23/26". */
+function readStatus(row, field, workDate) {
+  if (row.isBlank(field)) {
+    return {};
+  }
+  const status = parseStatusCell(row.getText(field));
+  if (status === null && field === 'isPaid') {
+    throw row.buildError('invalid_status', field);
+  }
+  if (status !== null && !status.dateText) {
+    return status;
+  }
+  const date = row.readDate(field, { text: status?.dateText, earliestDate: workDate });
+  return { ...status, date, field };
+}
+
+/** Reads a cell that holds an amount, or yes or no in place of one. */
+function readAmountOrAnswer(row, field) {
+  const text = row.getText(field);
+  const answer = /\d/.test(text) ? null : parsePaidCell(text);
+  return answer === null ? { cents: row.readAmount(field), answer } : { cents: null, answer };
+}
+
+function readBalanceCents(row, grossCents) {
+  const { cents, answer } = readAmountOrAnswer(row, 'balance');
+  if (cents > grossCents) {
+    throw row.buildError('balance_above_gross', 'balance');
+  }
+  // Under a header such as "Owed", "yes" and "unpaid" both mean the whole gross.
+  const isOwed = /^(?:y|yes|x|true|n|no|false)$/i.test(row.getText('balance')) ? answer : !answer;
+  return answer === null ? cents : Number(isOwed) * grossCents;
+}
+
+/** Returns the JobPayment of a row in a sheet that has no column about payment, or null. */
+function inferPayment(row, dates, { clock, getAnswer }) {
+  const status = row.cells
+    .map((cell, index) => (index === row.columns.production ? null : findPaymentPhrase(cell)))
+    .find(Boolean);
+  const isPaid =
+    status?.isPaid ??
+    (dates.at(-1) <= clock.today &&
+      !UNPAID_SHEET_PATTERN.test(row.tableName) &&
+      getAnswer('arePaid', !/owed|due|balance|outstanding/i.test(row.getHeader('gross'))));
+  if (status?.isPartial) {
+    throw row.buildError('part_missing', 'notes');
+  }
+  const receivedDate = status?.dateText
+    ? row.readDate('notes', { text: status.dateText, earliestDate: dates[0] })
+    : null;
+  return isPaid ? { receivedDate, receivedCents: null, partCents: null } : null;
+}
+
+/** Returns the JobPayment of a row whose `dates` pay `grossCents`, or null if it is unpaid. */
+export function readJobPayment(row, { dates, grossCents }, options) {
+  const balanceCents = readBalanceCents(row, grossCents);
+  if (balanceCents === null && !hasPaymentColumn(row.columns)) {
+    return inferPayment(row, dates, options);
+  }
+  const statuses = ['isPaid', 'datePaid'].map((field) => readStatus(row, field, dates[0]));
+  const received = readAmountOrAnswer(row, 'received');
+  const { date = null, field } = statuses.findLast((status) => status.date) ?? {};
+  const answers = [...statuses.map(({ isPaid }) => isPaid), received.answer];
+  const mayBePart = received.cents > 0 && !NET_HEADER_PATTERN.test(row.getHeader('received'));
+  const isPartial =
+    statuses.some((status) => status.isPartial) ||
+    (answers.includes(false) && mayBePart && received.cents < grossCents);
+
+  let partCents = null;
+  if (balanceCents > 0 && balanceCents < grossCents) {
+    partCents = grossCents - balanceCents;
+  } else if (isPartial && balanceCents === null) {
+    if (!received.cents) {
+      throw row.buildError('part_missing', 'isPaid');
+    }
+    partCents = received.cents < grossCents ? received.cents : null;
+  }
+  const showsNothingPaid = balanceCents === grossCents || received.cents === 0;
+  if (showsNothingPaid && (answers.includes(true) || partCents !== null)) {
+    throw row.buildError('payment_conflict', 'isPaid');
+  }
+  // The date of an unpaid row is the date on which its check is expected.
+  const isDenied = showsNothingPaid || (answers.includes(false) && partCents === null);
+  const hasEvidence = answers.includes(true) || date || received.cents || balanceCents !== null;
+  if (isDenied || !hasEvidence) {
+    return null;
+  }
+  if (date && date < dates[0]) {
+    throw row.buildError('paid_before_work', field);
+  }
+  if (date > options.clock.today) {
+    row.addWarning('due_in_future', field);
+    return null;
+  }
+  if (!date && dates.at(-1) > options.clock.today) {
+    row.addWarning('paid_in_future', 'date');
+  }
+  return {
+    receivedDate: date,
+    receivedCents: received.cents,
+    partCents,
+    isCheckAmount: /check|cheque|deposit/i.test(row.getHeader('received')),
+    mayBePart: mayBePart && balanceCents === null && partCents === null,
+  };
+}
+
+const sumGrossCents = (jobs) => sumBy(jobs, (job) => job.payment.partCents ?? job.grossCents);
+
+/** Groups the jobs that show the same amount received, as the rows of one check would. */
+function groupByCheck(jobs) {
+  const getWeekKey = ({ title, dates }) => `${normalizeText(title)}/${getWeekStart(dates[0])}`;
+  const groups = groupBy(
+    jobs.filter(({ payment }) => payment?.receivedCents),
+    (job) => `${job.payment.receivedCents}/${job.payment.receivedDate ?? getWeekKey(job)}`,
+  );
+  // An amount under half of the gross of its rows is that of several equal checks.
+  return [...groups.values()].flatMap((group) =>
+    group[0].payment.receivedCents * 2 < sumGrossCents(group)
+      ? [...groupBy(group, getWeekKey).values()]
+      : [group],
+  );
+}
+
+/**
+ * Returns a Map from each job to the fields of its payment that depend on other rows or on an
+ * answer: its share of a repeated check amount, and whether a smaller amount leaves the rest owed.
+ */
+export function resolveReceivedAmounts(jobs, { getAnswer }) {
+  const changesByJob = new Map();
+  for (const group of groupByCheck(jobs)) {
+    const [{ example, payment }] = group;
+    const { receivedCents } = payment;
+    const details = { ...example, receivedCents, rowCount: group.length };
+    const isRepeated =
+      group.length > 1 &&
+      receivedCents * group.length > sumGrossCents(group) &&
+      getAnswer('isCheckRepeated', true, details);
+    for (const checkJobs of isRepeated ? [group] : group.map((job) => [job])) {
+      const grossCents = sumGrossCents(checkJobs);
+      const isSmall = receivedCents < grossCents * MIN_NET_FRACTION;
+      const isPart =
+        checkJobs.every((job) => job.payment.mayBePart) &&
+        receivedCents < grossCents &&
+        (isSmall || !checkJobs[0].payment.isCheckAmount) &&
+        getAnswer('isRestOwed', isSmall, {
+          ...checkJobs[0].example,
+          receivedCents,
+          grossCents,
+          key: isSmall,
+        });
+      const shares = divideProportionally(
+        receivedCents,
+        checkJobs.map((job) => job.grossCents),
+      );
+      checkJobs.forEach((job, index) =>
+        changesByJob.set(job, {
+          receivedCents: shares[index],
+          ...(isPart && { partCents: shares[index] }),
+        }),
+      );
+    }
+  }
+  return changesByJob;
+}
