@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ChipRow } from '../../components/ChipRow';
+import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { groupBy } from '../../domain/collections';
 import { normalizeText } from '../../domain/text';
@@ -13,20 +15,55 @@ import { spacing } from '../../theme';
 
 const MAX_SUGGESTION_COUNT = 4;
 
+const DEFAULT_NET_DAYS = '30';
+
 /**
- * The payroll company, studio and year of a form that has `productionSchema` at `production`.
+ * The way of paying, payer, studio and year of a form that has `productionSchema` at `production`.
  * @param {{ onChange?: (fieldName: string) => void }} props
  */
 export function ProductionDetailFields({ control, payrollHint, onChange }) {
   const { t } = useTranslation();
+  const { field: netDaysField } = useController({ control, name: 'production.invoiceNetDays' });
+  const isInvoice = netDaysField.value !== null;
+
+  function selectMethod(selectsInvoice) {
+    netDaysField.onChange(selectsInvoice ? (netDaysField.value ?? DEFAULT_NET_DAYS) : null);
+    onChange?.(netDaysField.name);
+  }
+
   return (
     <>
+      <Field label={t('production.paidBy.label')}>
+        <ChipGroup
+          label={t('production.paidBy.label')}
+          options={[
+            { value: false, label: t('production.paidBy.payroll') },
+            { value: true, label: t('production.paidBy.invoice') },
+          ]}
+          value={isInvoice}
+          onChange={selectMethod}
+        />
+      </Field>
+      {isInvoice && (
+        <TextField
+          control={control}
+          name={netDaysField.name}
+          label={t('production.paidBy.netDays')}
+          hint={t('production.paidBy.netDaysHint')}
+          onChangeText={() => onChange?.(netDaysField.name)}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
       <TextField
         control={control}
         name="production.payrollCompany"
-        label={t('editor.production.payrollCompany')}
+        label={t(isInvoice ? 'production.paidBy.billTo' : 'editor.production.payrollCompany')}
         onChangeText={() => onChange?.('production.payrollCompany')}
-        hint={payrollHint ?? t('editor.production.payrollCompanyHint')}
+        hint={
+          payrollHint ??
+          t(isInvoice ? 'production.paidBy.billToHint' : 'editor.production.payrollCompanyHint')
+        }
         autoCapitalize="words"
       />
       <PayrollSuggestions control={control} onChange={onChange} />

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { zProduction } from '../../api/schemas';
-import { createNullableTextSchema, createTextSchema } from '../../components/form/fieldSchemas';
+import {
+  createDecimalSchema,
+  createNullableTextSchema,
+  createTextSchema,
+} from '../../components/form/fieldSchemas';
 import { i18n } from '../../i18n';
 
 const { minValue: MIN_YEAR, maxValue: MAX_YEAR } = zProduction.shape.year.unwrap();
@@ -15,11 +19,23 @@ const yearSchema = z
     i18n.t('editor.errors.invalidYear', { minYear: MIN_YEAR, maxYear: MAX_YEAR }),
   );
 
+const netDaysSchema = zProduction.shape.invoiceNetDays.unwrap();
+
+// Null means that the production pays by payroll.
+const invoiceNetDaysSchema = z.preprocess(
+  (text) => text?.replace(/^\s*net|days?\s*$/gi, '') ?? null,
+  createDecimalSchema(
+    netDaysSchema,
+    i18n.t('payments.validation.dueDays', { maxDays: netDaysSchema.maxValue }),
+  ).nullable(),
+);
+
 export const productionSchema = z.object({
   title: createTextSchema({ requiredMessage: i18n.t('editor.errors.titleRequired') }),
   year: yearSchema,
   studio: createNullableTextSchema(),
   payrollCompany: createNullableTextSchema(),
+  invoiceNetDays: invoiceNetDaysSchema,
   externalId: z.string().nullable(),
 });
 
@@ -30,6 +46,7 @@ export function getProductionValues(production) {
     year: String(production?.year ?? ''),
     studio: production?.studio ?? '',
     payrollCompany: production?.payrollCompany ?? '',
+    invoiceNetDays: production?.invoiceNetDays?.toString() ?? null,
     externalId: production?.externalId ?? null,
   };
 }

@@ -52,9 +52,37 @@ function describePartialPayment(item) {
   };
 }
 
+function describeRepeatedReimbursement(item, today) {
+  return {
+    icon: 'copy-outline',
+    tone: 'primary',
+    title: translateRule(item, 'title'),
+    reason: translateRule(item, 'reason', {
+      amount: formatMoney(item.facts.reimbursedCents),
+      date: formatShortDate(item.otherPayment.receivedDate, today),
+    }),
+    dismissLabel: translateRule(item, 'dismiss'),
+    fixLabels: [translateRule(item, 'fix')],
+  };
+}
+
+function describeReimbursementLine(item) {
+  const { label, amountCents } = item.facts;
+  return {
+    icon: 'receipt-outline',
+    tone: 'info',
+    title: translateRule(item, 'title'),
+    reason: translateRule(item, 'reason', { label, amount: formatMoney(amountCents) }),
+    dismissLabel: translateRule(item, 'dismiss'),
+    fixLabels: [translateRule(item, 'fix')],
+  };
+}
+
 /** By `ruleId`: see describeReviewItem.js. */
 export const PAYMENT_TEXTS = {
   duplicate_check: describeDuplicateCheck,
   unlinked_remainder: describeUnlinkedRemainder,
   partial_payment: describePartialPayment,
+  repeated_reimbursement: describeRepeatedReimbursement,
+  reimbursement_as_wages: describeReimbursementLine,
 };

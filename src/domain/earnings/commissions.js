@@ -6,6 +6,7 @@ import { getAdjustmentLineId } from '../pay/allowances';
 import { isPerformer } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { sumPayLines } from '../pay/payLines';
+import { isOtherIncome } from '../payments/incomeKinds';
 
 /** The profile's field with each representative's percentage. */
 export const COMMISSION_FIELDS = { agent: 'agentCommissionPct', manager: 'managerCommissionPct' };
@@ -37,21 +38,24 @@ function getPaidWageCents({ day, dueCents, grossCents }) {
   return clampNumber(sumWageCents(day) - previouslyPaidCents, 0, grossCents);
 }
 
+/** Returns the performer's wages in a ReceivedCheck, or the whole gross of other taxable income. */
+function getBasisCents({ payment, allocations, grossCents }) {
+  const performerAllocations = allocations.filter(({ day }) => isPerformer(day.shoot.roleType));
+  return isOtherIncome(payment) ? grossCents : sumBy(performerAllocations, getPaidWageCents);
+}
+
 /**
- * Returns the agent's and the manager's commission on the performer's wages of a ReceivedCheck.
+ * Returns the agent's and the manager's commission on the `basisCents` of a ReceivedCheck.
  * `amountCents` is 0 where none is due. Every device derives the same `expenseId`.
  */
 export function listCommissions(check, profile) {
-  const performerAllocations = check.allocations.filter(({ day }) =>
-    isPerformer(day.shoot.roleType),
-  );
-  const wageCents = sumBy(performerAllocations, getPaidWageCents);
+  const basisCents = getBasisCents(check);
   return Object.entries(COMMISSION_FIELDS).map(([representative, field]) => ({
     representative,
     expenseId: deriveCommissionId(check.payment.id, representative),
     percent: profile[field],
-    wageCents,
-    amountCents: multiplyCents(wageCents, [profile[field]], PERCENT),
+    basisCents,
+    amountCents: multiplyCents(basisCents, [profile[field]], PERCENT),
   }));
 }
 
@@ -61,6 +65,12 @@ export function listUnsavedCommissions(check, profile, savedExpenses) {
     ({ expenseId, amountCents }) =>
       amountCents > 0 && !savedExpenses.some(({ id }) => id === expenseId),
   );
+}
+
+/** Returns the fields of the expense that saves a result of `listCommissions` for `payment`. */
+export function buildCommissionExpense({ expenseId, amountCents }, payment, note) {
+  const { id: paymentId, receivedDate: date } = payment;
+  return { id: expenseId, date, category: COMMISSION_CATEGORY, amountCents, note, paymentId };
 }
 
 /** Returns true if `expense` is a commission that was added from a check. */

@@ -1,3 +1,4 @@
+import { isPaidByInvoice } from './invoices';
 import { findShortfallCauses } from './shortfallCauses';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { sumBy } from '../collections';
@@ -19,9 +20,16 @@ export function getWithholdingPct({ taxForm, taxRatePct }) {
   return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
 }
 
-/** Returns the withholding rate of the Day's last payment, or `defaultPct` if it has none. */
-export function getDayWithholdingPct({ payments }, defaultPct) {
-  return payments.length > 0 ? getWithholdingPct(payments.at(-1)) : defaultPct;
+/**
+ * Returns the tax rate of a Day's take-home: the withholding of its last payment, or `defaultPct`
+ * if it has none. An invoice is paid in full, but its take-home still deducts the tax.
+ */
+export function getDayWithholdingPct({ payments, production }, defaultPct) {
+  const payment = payments.at(-1);
+  if (!payment) {
+    return defaultPct;
+  }
+  return isPaidByInvoice(production) ? payment.taxRatePct : getWithholdingPct(payment);
 }
 
 /** Returns the stub's gross, else the amount received if nothing was withheld from it, else null. */

@@ -1,5 +1,7 @@
 // Each payment's `kind` satisfies exactly one of `isWages`, `isOtherIncome` and `isReimbursement`.
 
+import { isPerformer } from '../pay/contracts';
+
 const COMMERCIAL_FEE_KINDS = ['holding_fee', 'use_fee'];
 
 /** Returns true for pay for days worked. Only such a payment has days. */
@@ -19,4 +21,9 @@ export function isOtherIncome(payment) {
 
 export function isCommercialFee({ kind }) {
   return COMMERCIAL_FEE_KINDS.includes(kind);
+}
+
+/** Returns true if `shoot` can earn holding and use fees: a performer's day on a union commercial. */
+export function earnsCommercialFees({ contractType, roleType }) {
+  return contractType === 'sag_aftra_commercial' && isPerformer(roleType);
 }

@@ -8,6 +8,11 @@ export function isPaidByInvoice(production) {
   return (production?.invoiceNetDays ?? null) !== null;
 }
 
+/** Returns the tax form that the wages of `production` have by default, or null. */
+export function getDefaultTaxForm(production) {
+  return isPaidByInvoice(production) ? '1099' : null;
+}
+
 /** Returns a number such as '261005-3FA2': the Monday of the Day's week, and a production code. */
 function deriveInvoiceNumber({ shoot }) {
   const weekCode = getWeekStart(shoot.date).replaceAll('-', '').slice(2);

@@ -1,12 +1,21 @@
 // Defaults and warnings for a payment that is being entered.
+import { getExpectedDepositCents } from './expectedChecks';
+import { isWages } from './incomeKinds';
+import { getDefaultTaxForm } from './invoices';
 import { getPaymentProductionId } from './paymentProduction';
-import { calculateTakeHome } from '../pay/takeHome';
+import { deductFromDeposit } from './reimbursements';
 
 // Unrecorded overtime can triple a guarantee. A misplaced decimal point multiplies it by more.
 const MAX_PLAUSIBLE_PAY_MULTIPLE = 4;
 // A typed amount fits a check if it differs from that check's by at most this fraction.
 const MAX_FIT_DIFFERENCE = 0.2;
-const WARNING_FIELD_NAMES = ['payStubGrossCents', 'receivedCents', 'receivedDate', 'shootIds'];
+const WARNING_FIELD_NAMES = [
+  'payStubGrossCents',
+  'receivedCents',
+  'reimbursedCents',
+  'receivedDate',
+  'shootIds',
+];
 
 export function hasAmount({ payStubGrossCents, receivedCents }) {
   return payStubGrossCents !== null || receivedCents !== null;
@@ -34,17 +43,24 @@ export function mergeUndatedPayment(paymentsById, draft) {
   return { ...undatedPayment, ...Object.fromEntries(entries), id, taxRatePct, distinctPaymentIds };
 }
 
-/** Returns the `payerName` and `taxForm` of new wages: those of the production's latest wages. */
-export function getDefaultPayer({ datedPayments, shootsById }, { kind, productionId }) {
+/**
+ * Returns the `payerName` and `taxForm` of a new `draft`. Wages take those of the production's
+ * latest wages, but an invoice is a 1099.
+ */
+export function getDefaultPayer({ datedPayments, shootsById, productionsById }, draft) {
+  const { productionId } = draft;
+  if (!isWages(draft)) {
+    return { payerName: null, taxForm: null };
+  }
   const latestPayment = datedPayments
     .filter(
-      (payment) =>
-        payment.kind === 'wages' && getPaymentProductionId(payment, shootsById) === productionId,
+      (payment) => isWages(payment) && getPaymentProductionId(payment, shootsById) === productionId,
     )
     .at(-1);
-  return kind === 'wages' && latestPayment
-    ? { payerName: latestPayment.payerName, taxForm: latestPayment.taxForm }
-    : { payerName: null, taxForm: null };
+  return {
+    payerName: latestPayment?.payerName ?? null,
+    taxForm: getDefaultTaxForm(productionsById[productionId]) ?? latestPayment?.taxForm ?? null,
+  };
 }
 
 /**
@@ -69,7 +85,8 @@ export function needsSaveWarnings(draft, changes) {
  * Returns the warning about an implausible amount of a draft's ReceivedCheck, or null.
  * @returns {?{ type: 'farAbovePay' | 'abovePay' | 'aboveGross', amountCents: number, expectedCents: number }}
  */
-export function findAmountWarning({ payment: { payStubGrossCents, receivedCents }, dueCents }) {
+export function findAmountWarning({ payment, dueCents, reimbursedCents }) {
+  const { payStubGrossCents, receivedCents } = deductFromDeposit(payment, reimbursedCents);
   const largestCents = Math.max(payStubGrossCents ?? 0, receivedCents ?? 0);
   if (dueCents > 0 && largestCents > dueCents * MAX_PLAUSIBLE_PAY_MULTIPLE) {
     return { type: 'farAbovePay', amountCents: largestCents, expectedCents: dueCents };
@@ -83,17 +100,25 @@ export function findAmountWarning({ payment: { payStubGrossCents, receivedCents 
   return null;
 }
 
-/** Returns the difference between a draft's amount and `owedCents`, as a fraction of the latter. */
-function getFitDifference({ payStubGrossCents, receivedCents, taxRatePct }, owedCents) {
+/** Returns the `production`, `grossCents` and `reimbursementCents` that an open check still owes. */
+function getOwedAmounts(check) {
+  return check.type === 'expected'
+    ? check
+    : { production: check.production, grossCents: check.shortfallCents, reimbursementCents: 0 };
+}
+
+/** Returns the difference between a draft's amount and `owed`, as a fraction of the gross owed. */
+function getFitDifference({ payStubGrossCents, receivedCents, taxRatePct }, owed) {
+  const { grossCents, reimbursementCents } = owed;
   if (payStubGrossCents !== null) {
-    return Math.abs(payStubGrossCents - owedCents) / owedCents;
+    return Math.abs(payStubGrossCents - grossCents) / grossCents;
   }
   // Nothing was withheld if the whole pay arrived, and more than the pay does not fit.
-  if (receivedCents >= owedCents) {
-    return receivedCents === owedCents ? 0 : Infinity;
+  const totalCents = grossCents + reimbursementCents;
+  if (receivedCents >= totalCents) {
+    return receivedCents === totalCents ? 0 : Infinity;
   }
-  const { takeHomeCents } = calculateTakeHome(owedCents, taxRatePct);
-  return Math.abs(receivedCents - takeHomeCents) / owedCents;
+  return Math.abs(receivedCents - getExpectedDepositCents(owed, taxRatePct)) / grossCents;
 }
 
 /** Returns the first of the expected or short `checks` that best fits a draft's amount, or null. */
@@ -102,10 +127,7 @@ export function findFittingCheck(checks, draft) {
     return null;
   }
   const [bestFit] = checks
-    .map((check) => {
-      const owedCents = check.type === 'expected' ? check.grossCents : check.shortfallCents;
-      return { check, difference: getFitDifference(draft, owedCents) };
-    })
+    .map((check) => ({ check, difference: getFitDifference(draft, getOwedAmounts(check)) }))
     .filter(({ difference }) => difference <= MAX_FIT_DIFFERENCE)
     .sort((first, second) => first.difference - second.difference);
   return bestFit?.check ?? null;

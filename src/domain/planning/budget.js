@@ -11,7 +11,7 @@ export function summarizeMonthIncome(payments, ledger, month) {
   const checks = listReceivedChecks(payments, ledger, month);
   return {
     month,
-    incomeCents: sumBy(checks, (check) => check.receivedCents),
+    incomeCents: sumBy(checks, (check) => check.depositCents),
     isEstimate: checks.some((check) => check.isReceivedEstimated),
   };
 }

@@ -1,6 +1,8 @@
+import { findRepeatedReimbursement } from './reimbursementRules';
 import { estimatePretaxCents, isReceivedUnderHalf } from '../payments/allocation';
 import { findDaylessDuplicate, findRepeatedPayment } from '../payments/duplicatePayments';
 import { isEarlierPayment, isRecentPayment } from '../payments/ledger';
+import { deductFromDeposit } from '../payments/reimbursements';
 import { TOLERANCE_CENTS_PER_DAY } from '../payments/shortfallCauses';
 
 function pickAmounts({ payStubGrossCents, receivedCents }) {
@@ -73,11 +75,12 @@ function findUnlinkedRemainder(check, context) {
 }
 
 /** A check that is assumed to pay its days in full, although under half of that arrived. */
-function findPartialPayment({ payment, days, isCompared, grossCents }) {
-  if (isCompared || days.length === 0 || !isReceivedUnderHalf(payment, grossCents)) {
+function findPartialPayment({ payment, days, isCompared, grossCents, reimbursedCents }) {
+  const wages = deductFromDeposit(payment, reimbursedCents);
+  if (isCompared || days.length === 0 || !isReceivedUnderHalf(wages, grossCents)) {
     return null;
   }
-  const restCents = grossCents - estimatePretaxCents(payment);
+  const restCents = grossCents - estimatePretaxCents(wages);
   if (restCents <= 0) {
     return null;
   }
@@ -92,4 +95,9 @@ function findPartialPayment({ payment, days, isCompared, grossCents }) {
 }
 
 /** Each rule takes `(check, context)`: see reviewItems.js. */
-export const PAYMENT_RULES = [findDuplicateCheck, findUnlinkedRemainder, findPartialPayment];
+export const PAYMENT_RULES = [
+  findDuplicateCheck,
+  findUnlinkedRemainder,
+  findPartialPayment,
+  findRepeatedReimbursement,
+];

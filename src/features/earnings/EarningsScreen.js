@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountantSheet } from './accountant/AccountantSheet';
 import { EarningsBreakdown, EstimateNotices } from './EarningsBreakdown';
 import { EarningsCard } from './EarningsCard';
+import { ReimbursementSection } from './ReimbursementSection';
 import { UnionProgressCard } from './union/UnionProgressCard';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
@@ -85,6 +86,7 @@ function YearEarningsScreen() {
         second={
           <>
             {hasChecks && <EarningsBreakdown year={year} earnings={earnings} />}
+            <ReimbursementSection earnings={earnings} />
             <UnionProgressCard year={year} />
           </>
         }

@@ -15,7 +15,9 @@ import { selectProductionLookup } from '../../store/selectors';
 const SET_VALUE_OPTIONS = { shouldDirty: true };
 const RATE_FIELD_NAMES = ['rate', 'rateUnit', 'guaranteedHours'];
 const AUTOFILL_FIELD_NAMES = [
-  ...['year', 'studio', 'payrollCompany', 'externalId'].map((name) => `production.${name}`),
+  ...['year', 'studio', 'payrollCompany', 'invoiceNetDays', 'externalId'].map(
+    (name) => `production.${name}`,
+  ),
   ...['date', 'dates', 'paidDate', 'timeZone', 'locationLabel', 'coordinates', 'workState'],
   ...['callTime', 'isTentative'],
   ...['roleType', 'contractType', 'ruleOverrides', ...RATE_FIELD_NAMES],

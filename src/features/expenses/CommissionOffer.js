@@ -11,15 +11,27 @@ import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { ListRow } from '../../components/ListRow';
+import { useSave } from '../../components/overlay/useSave';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
-import { listUnsavedCommissions } from '../../domain/earnings/commissions';
+import { TextButton } from '../../components/TextButton';
+import { sumBy } from '../../domain/collections';
+import { buildCommissionExpense, listUnsavedCommissions } from '../../domain/earnings/commissions';
 import { COMMISSION_CATEGORY } from '../../domain/earnings/expenses';
 import { formatMoney, formatMoneyInput } from '../../domain/money';
+import { isWages } from '../../domain/payments/incomeKinds';
+import { useActions } from '../../hooks/useActions';
 import { useStore } from '../../hooks/useStore';
+import { i18n } from '../../i18n';
 import { selectExpenses, selectLedger, selectProfile } from '../../store/selectors';
 
 const commissionSchema = z.object({ amountCents: expenseAmountSchema });
+
+function buildExpense(commission, payment) {
+  const { representative, percent } = commission;
+  const note = i18n.t(`expenses.commissions.notes.${representative}`, { percent });
+  return buildCommissionExpense(commission, payment, note);
+}
 
 /** Lists a check's commissions: the saved expenses, and an offer for each one that is still due. */
 export function CommissionOffer({ paymentId }) {
@@ -44,7 +56,27 @@ export function CommissionOffer({ paymentId }) {
       {offers.map((commission) => (
         <OfferRow key={commission.expenseId} commission={commission} payment={payment} />
       ))}
+      {offers.length > 1 && (
+        <AddBothButton expenses={offers.map((commission) => buildExpense(commission, payment))} />
+      )}
     </RowGroup>
+  );
+}
+
+function AddBothButton({ expenses }) {
+  const { t } = useTranslation();
+  const { requirePro } = useProAccess();
+  const { addCommissions } = useActions();
+  const saveChange = useSave();
+  const amount = formatMoney(sumBy(expenses, (expense) => expense.amountCents));
+  return (
+    <TextButton
+      label={t('expenses.commissions.addBoth', { amount })}
+      onPress={() =>
+        requirePro() &&
+        saveChange(() => addCommissions(expenses), t('expenses.commissions.addedBoth'))
+      }
+    />
   );
 }
 
@@ -52,22 +84,15 @@ function OfferRow({ commission, payment }) {
   const { t } = useTranslation();
   const { requirePro } = useProAccess();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { expenseId, representative, percent, wageCents, amountCents } = commission;
-  const note = t(`expenses.commissions.notes.${representative}`, { percent });
-  const expense = {
-    id: expenseId,
-    date: payment.receivedDate,
-    category: COMMISSION_CATEGORY,
-    amountCents,
-    note,
-    paymentId: payment.id,
-  };
+  const { basisCents, amountCents } = commission;
+  const expense = buildExpense(commission, payment);
+  const basisKey = isWages(payment) ? 'wages' : 'gross';
   return (
     <>
       <ListRow
         leading={<CategoryIcon category={COMMISSION_CATEGORY} />}
-        title={note}
-        subtitle={t('expenses.commissions.basis', { wages: formatMoney(wageCents) })}
+        title={expense.note}
+        subtitle={t(`expenses.commissions.bases.${basisKey}`, { amount: formatMoney(basisCents) })}
         trailing={
           <RowAmount amountCents={amountCents} color="onSurfaceVariant">
             <AppText variant="badge" color="onPrimaryContainer">
@@ -77,12 +102,18 @@ function OfferRow({ commission, payment }) {
         }
         onPress={() => setIsSheetOpen(requirePro())}
       />
-      {isSheetOpen && <CommissionSheet expense={expense} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <CommissionSheet
+          expense={expense}
+          hint={t(`expenses.commissions.amountHints.${basisKey}`)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
 
-function CommissionSheet({ expense, onClose }) {
+function CommissionSheet({ expense, hint, onClose }) {
   const { t } = useTranslation();
   const { form, saveEdit } = useRecordForm('expenses', expense, {
     schema: commissionSchema,
@@ -100,7 +131,7 @@ function CommissionSheet({ expense, onClose }) {
         control={form.control}
         name="amountCents"
         label={t('expenses.editor.amount')}
-        hint={t('expenses.commissions.amountHint')}
+        hint={hint}
       />
     </FormSheet>
   );

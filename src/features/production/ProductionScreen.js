@@ -8,6 +8,7 @@ import { selectProductionTotals, selectShownProduction } from './productionSelec
 import { ProductionSheet } from './ProductionSheet';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
+import { describeInvoiceTerms } from '../../common/productions/describeProduction';
 import { describeRate } from '../../common/rates/describeRate';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -141,7 +142,12 @@ function TermsCard({ production, onEdit }) {
       )}
       <ListRow
         leading={<IconCircle icon="business-outline" tone="info" />}
-        title={production.payrollCompany ?? t('production.addPayrollCompany')}
+        title={
+          joinDetails([
+            describeInvoiceTerms(production.invoiceNetDays),
+            production.payrollCompany,
+          ]) || t('production.addPayrollCompany')
+        }
         subtitle={t(`production.delays.${source}`, { count: delayDays })}
         onPress={onEdit}
       />

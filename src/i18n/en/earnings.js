@@ -68,6 +68,13 @@ export const earnings = {
     title: 'Health plan or vouchers',
     message: 'Set your union status in Profile to see your progress.',
   },
+  reimbursements: {
+    title: 'Per diem and reimbursements',
+    total: '{{amount}}, not in your gross',
+    withWages: 'With your wages',
+    alone: 'Paid separately',
+    more: 'Show more',
+  },
   empty: {
     title: 'No checks in {{year}}',
     message: 'Record a check and your year adds up here, by payer, production and state.',

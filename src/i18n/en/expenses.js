@@ -87,11 +87,17 @@ export const expenses = {
   commissions: {
     title: 'Commissions',
     notes: { agent: 'Agent, {{percent}}%', manager: 'Manager, {{percent}}%' },
-    basis: 'On {{wages}} of wages',
+    bases: { wages: 'On {{amount}} of wages', gross: 'On {{amount}} gross' },
+    addBoth: 'Add both, {{amount}}',
+    addedBoth: 'Commissions added to Expenses',
     add: 'Add expense',
     notSet: 'For your agent and manager',
-    amountHint: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',
-    settingHint: 'Each principal or stunt check offers to add these to your expenses.',
+    amountHints: {
+      wages: 'On wages only: no penalties, mileage or allowances. Your gross stays the same.',
+      gross: 'Your gross stays the same.',
+    },
+    settingHint:
+      'Each principal or stunt check, residual and fee offers to add these to your expenses.',
     fields: { agent: 'Agent’s percentage', manager: 'Manager’s percentage' },
     invalidPercent: 'Enter a percentage from 0 to 100.',
   },

@@ -2,6 +2,7 @@ import { savePayment } from './paymentActions';
 import { renameProduction, saveProduction } from './productionActions';
 import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
+import { getDefaultTaxForm } from '../../domain/payments/invoices';
 import { prepareFormEdit } from '../formEdits';
 
 /**
@@ -13,7 +14,8 @@ import { prepareFormEdit } from '../formEdits';
  */
 export function bookDays(transaction, bookingId, booking) {
   const { dates, production, paidDate, isFirstCallOnly = false, ...fields } = booking;
-  const productionId = saveProduction(transaction, production).id;
+  const savedProduction = saveProduction(transaction, production);
+  const productionId = savedProduction.id;
   const shoots = dates.map((date, index) =>
     saveShoot(transaction, {
       ...fields,
@@ -29,6 +31,7 @@ export function bookDays(transaction, bookingId, booking) {
       productionId,
       shootIds: shoots.map((shoot) => shoot.id),
       receivedDate: paidDate,
+      taxForm: getDefaultTaxForm(savedProduction),
     });
   }
   return shoots;

@@ -27,3 +27,11 @@ export function saveExpense(transaction, edit, { addedIds = [], removedIds = [] 
   }
   return expense;
 }
+
+/** Creates those results of `buildCommissionExpense` that are not saved yet, on any device. */
+export function addCommissions(transaction, expenses) {
+  for (const expense of expenses) {
+    transaction.requireRecord('payments', expense.paymentId);
+    transaction.createRecordIfAbsent('expenses', expense);
+  }
+}

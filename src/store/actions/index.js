@@ -8,7 +8,7 @@ export {
   saveTimesEdit,
 } from './clockActions';
 export { markContactsDistinct, saveContactMerge, setProductionLink } from './contactActions';
-export { saveExpense } from './expenseActions';
+export { addCommissions, saveExpense } from './expenseActions';
 export {
   completeFileTransfer,
   queueAttachment,
@@ -20,6 +20,7 @@ export { saveFollowUp } from './followUpActions';
 export { importBatch, undoImportBatch } from './importActions';
 export { savePaycheck } from './paycheckActions';
 export {
+  assignInvoiceNumber,
   deletePayment,
   dismissShortfall,
   restoreShortfall,

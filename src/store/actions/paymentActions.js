@@ -1,9 +1,10 @@
 import { findOrCreateProduction } from './productionActions';
 import { listSavedCommissions } from '../../domain/earnings/commissions';
 import { addDistinctIds } from '../../domain/payments/duplicatePayments';
+import { getInvoiceNumber } from '../../domain/payments/invoices';
 import { mergeUndatedPayment } from '../../domain/payments/paymentDrafts';
 import { isNewRecord, prepareFormEdit } from '../formEdits';
-import { selectLedger, selectProfile, selectShootPayments } from '../selectors';
+import { selectDays, selectLedger, selectProfile, selectShootPayments } from '../selectors';
 
 const NO_DISMISSAL = { dismissedShortfallCents: 0, dismissedPaymentId: null };
 
@@ -100,6 +101,17 @@ export function setCheckDueDate(transaction, shootIds, changes) {
     transaction.restoreRecord('shoots', { id });
     transaction.saveRecord('paychecks', { id, ...changes });
   }
+}
+
+/** Stores the number of the invoice for `shootIds` on those days, and returns it. */
+export function assignInvoiceNumber(transaction, shootIds) {
+  const { state } = transaction;
+  const days = selectLedger(state).listDays(shootIds);
+  const invoiceNumber = getInvoiceNumber(days, selectDays(state));
+  for (const { shoot } of days) {
+    transaction.saveRecord('paychecks', { id: shoot.id, invoiceNumber });
+  }
+  return invoiceNumber;
 }
 
 function listAllocations({ state }, paymentId) {

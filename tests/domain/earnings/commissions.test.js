@@ -50,13 +50,13 @@ describe('listCommissions', () => {
       },
     },
   ])('excludes $name', ({ shoot }) => {
-    expect(listLastCommissions(shoot)[0].wageCents).toBe(175000);
+    expect(listLastCommissions(shoot)[0].basisCents).toBe(175000);
   });
 
   test('includes an adjustment that raises the base rate', () => {
     const shoot = { wrapTime: '15:30', adjustments: [buildAdjustment({ amountCents: 20000 })] };
 
-    expect(listLastCommissions(shoot)[0].wageCents).toBe(120000);
+    expect(listLastCommissions(shoot)[0].basisCents).toBe(120000);
   });
 
   test('is 0 on background work', () => {
@@ -64,11 +64,11 @@ describe('listCommissions', () => {
   });
 
   test.each([
-    { name: 'a check that lacks the penalties', stubs: [175000], wageCents: 175000 },
-    { name: 'the remainder that pays them', stubs: [175000, 6000], wageCents: 0 },
-    { name: 'a check that also lacks the overtime', stubs: [100000], wageCents: 100000 },
-    { name: 'the remainder that pays both', stubs: [100000, 81000], wageCents: 75000 },
-  ])('finds $wageCents of wages in $name', ({ stubs, wageCents }) => {
-    expect(listLastCommissions(LATE_MEAL, stubs)[0].wageCents).toBe(wageCents);
+    { name: 'a check that lacks the penalties', stubs: [175000], basisCents: 175000 },
+    { name: 'the remainder that pays them', stubs: [175000, 6000], basisCents: 0 },
+    { name: 'a check that also lacks the overtime', stubs: [100000], basisCents: 100000 },
+    { name: 'the remainder that pays both', stubs: [100000, 81000], basisCents: 75000 },
+  ])('finds $basisCents of wages in $name', ({ stubs, basisCents }) => {
+    expect(listLastCommissions(LATE_MEAL, stubs)[0].basisCents).toBe(basisCents);
   });
 });

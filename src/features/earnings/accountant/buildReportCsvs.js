@@ -1,5 +1,5 @@
 import { CSV_LABELS } from '../../../common/export/csvLabels';
-import { groupBy } from '../../../domain/collections';
+import { compareStrings, groupBy } from '../../../domain/collections';
 import { listCheckShares } from '../../../domain/earnings/receivedChecks';
 import { buildCsv, escapeCsvText, formatCsvMoney } from '../../../domain/export/csv';
 import { i18n } from '../../../i18n';
@@ -17,6 +17,7 @@ const CHECK_COLUMNS = [
   'gross_estimated',
   'received_estimated',
   'note',
+  'reimbursed',
 ];
 const DAY_COLUMNS = [
   'work_date',
@@ -32,6 +33,7 @@ const DAY_COLUMNS = [
   'received',
   'gross_estimated',
   'received_estimated',
+  'reimbursed',
 ];
 const EXPENSE_COLUMNS = [
   'date',
@@ -46,11 +48,12 @@ const MILEAGE_COLUMNS = ['date', 'miles', 'purpose', 'value'];
 const COLUMN_LABELS = i18n.t('accountant.columns', { returnObjects: true });
 
 /** Returns the amount cells of a check or of one of its shares. */
-function buildAmountCells({ grossCents, receivedCents }) {
+function buildAmountCells({ grossCents, receivedCents, reimbursedCents }) {
   return {
     gross: formatCsvMoney(grossCents),
     deductions: formatCsvMoney(grossCents - receivedCents),
     received: formatCsvMoney(receivedCents),
+    reimbursed: formatCsvMoney(reimbursedCents),
   };
 }
 
@@ -81,13 +84,24 @@ function buildDayCells(day, getWorkState) {
   };
 }
 
+function compareReceivedDates(first, second) {
+  return compareStrings(first.payment.receivedDate, second.payment.receivedDate);
+}
+
 /** Returns the cells of each check, and of each of its shares. Both add up to the year's totals. */
 function listIncomeRecords({ earnings, getWorkState }) {
   const payerGroupsByCheck = new Map(
     earnings.groups.payer.flatMap((group) => group.parts.map(({ check }) => [check, group])),
   );
-  return earnings.parts.map(({ check }) => {
-    const checkCells = buildCheckCells(check, payerGroupsByCheck.get(check));
+  const checks = [
+    ...new Set([...earnings.parts.map(({ check }) => check), ...earnings.reimbursedChecks]),
+  ];
+  return checks.sort(compareReceivedDates).map((check) => {
+    // A reimbursement that arrived alone is in no group.
+    const checkCells = buildCheckCells(
+      check,
+      payerGroupsByCheck.get(check) ?? { name: check.payerName },
+    );
     const shareCells = listCheckShares(check).map((share) => ({
       ...checkCells,
       ...buildAmountCells(share),

@@ -91,6 +91,21 @@ function renderKeyFigures(earnings) {
     ${reasons !== '' && html`<p class="muted">${i18n.t('accountant.pdf.estimateNote', { reasons })}</p>`}`;
 }
 
+function renderReimbursementTable({ reimbursedChecks, reimbursedCents }) {
+  return renderTable({
+    heading: i18n.t('accountant.pdf.reimbursementsHeading'),
+    textColumns: ['paid_date', 'production', 'payer'],
+    amountColumns: ['amount'],
+    rows: reimbursedChecks.map((check) => [
+      formatMediumDate(check.payment.receivedDate),
+      check.production?.title,
+      check.payerName,
+      formatMoney(check.reimbursedCents),
+    ]),
+    totals: [formatMoney(reimbursedCents)],
+  });
+}
+
 function renderExpenseTable({ categoryTotals, expenses, totalCents }) {
   return renderTable({
     heading: i18n.t('accountant.pdf.expensesHeading'),
@@ -170,6 +185,7 @@ export function buildSummaryHtml({ year, today, actorName, earnings, spending },
       renderKeyFigures(earnings),
       renderIncomeTable(earnings, 'payer'),
       renderIncomeTable(earnings, 'state'),
+      renderReimbursementTable(earnings),
       renderExpenseTable(spending),
       renderMileage(spending.mileageLog, year),
       renderIncomeTable(earnings, 'month'),

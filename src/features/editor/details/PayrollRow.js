@@ -2,12 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldsRow } from './FieldsRow';
+import { describeInvoiceTerms } from '../../../common/productions/describeProduction';
 import { ProductionDetailFields } from '../../../common/productions/ProductionDetailFields';
 import { TextField } from '../../../components/form/TextField';
 import { useStore } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { selectProductionShoots } from '../../../store/selectors';
 
+const NET_DAYS_FIELD_NAME = 'production.invoiceNetDays';
 const FIELD_NAMES = ['production.payrollCompany', 'notes', 'production.studio', 'production.year'];
 
 export function PayrollRow({ form, autofill, shoot }) {
@@ -17,6 +19,7 @@ export function PayrollRow({ form, autofill, shoot }) {
   const [payrollCompany, notes, studio, year] = useWatch({ control, name: FIELD_NAMES }).map(
     (text) => text.trim(),
   );
+  const invoiceNetDays = useWatch({ control, name: NET_DAYS_FIELD_NAME });
   const hasOtherDays = useStore((state) =>
     selectProductionShoots(state, production?.id).some(({ id }) => id !== shoot.id),
   );
@@ -27,10 +30,13 @@ export function PayrollRow({ form, autofill, shoot }) {
   return (
     <FieldsRow
       form={form}
-      fieldNames={FIELD_NAMES}
+      fieldNames={[...FIELD_NAMES, NET_DAYS_FIELD_NAME]}
       icon="business-outline"
       title={t('editor.details.title')}
-      summary={joinDetails([payrollCompany, notes]) || joinDetails([studio, year])}
+      summary={
+        joinDetails([describeInvoiceTerms(invoiceNetDays), payrollCompany, notes]) ||
+        joinDetails([studio, year])
+      }
     >
       <ProductionDetailFields
         control={control}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PayLineList } from '../../../common/pay/PayLineList';
+import { ReimbursementList } from '../../../common/payments/ReimbursementList';
 import { Button } from '../../../components/Button';
 import { DateTile } from '../../../components/DateTile';
 import { EqualRow } from '../../../components/layout/EqualRow';
@@ -89,6 +90,7 @@ function PayBreakdownSheet({ day, today, onClose }) {
       onClose={onClose}
     >
       <PayLineList payLines={payLines} />
+      <ReimbursementList day={day} />
       <EqualRow>
         <Button
           variant="secondary"

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { CheckCard } from './CheckCard';
 import { CheckLayout } from './CheckLayout';
 import { DaysSection } from './DaysSection';
+import { InvoiceCard } from './InvoiceCard';
 import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
 import { zPaycheck } from '../../../api/schemas';
@@ -28,6 +29,8 @@ import { formatMoney } from '../../../domain/money';
 import { sumGrossCents } from '../../../domain/pay/dayPay';
 import { calculateTakeHome } from '../../../domain/pay/takeHome';
 import { getOverdueDate } from '../../../domain/payments/checkStatus';
+import { getExpectedDepositCents } from '../../../domain/payments/expectedChecks';
+import { isPaidByInvoice } from '../../../domain/payments/invoices';
 import { listLateFees } from '../../../domain/payments/lateFees';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -52,6 +55,11 @@ function describeBookedDays({ days, weekDays }) {
   return count > 0 ? i18n.t('payments.check.bookedDays', { count, amount }) : null;
 }
 
+function describeReimbursements({ reimbursementCents }) {
+  const amount = formatMoney(reimbursementCents);
+  return reimbursementCents > 0 ? i18n.t('payments.check.plusReimbursements', { amount }) : null;
+}
+
 function buildCardContent(check, today) {
   const { production, days } = check;
   const captionKey = check.isEstimate ? 'owedEstimate' : 'owed';
@@ -64,7 +72,7 @@ function buildCardContent(check, today) {
       payer,
       date,
     }),
-    message: describeBookedDays(check),
+    message: [describeReimbursements(check), describeBookedDays(check)].filter(Boolean).join(' '),
     badge: getBadge(check),
   };
 }
@@ -73,6 +81,7 @@ export function ExpectedCheckDetail({ check }) {
   const { t } = useTranslation();
   const today = useToday();
   const { days } = check;
+  const isInvoice = isPaidByInvoice(check.production);
   const { lateFeeRules } = useStore(selectRates);
   const taxRatePct = useStore((state) => selectProfile(state).taxRatePct);
   const undatedPayment = useStore((state) => selectUndatedPayment(state, days));
@@ -97,6 +106,7 @@ export function ExpectedCheckDetail({ check }) {
       </CheckCard>
       <CheckReviewItems check={check} />
       {undatedPayment && <Banner message={t('payments.check.undated')} />}
+      {isInvoice && <InvoiceCard check={check} />}
       <LateFeeCard check={check} lateFees={lateFees} today={today} />
       <DaysSection check={check} lateFees={lateFees} today={today} />
       <FollowUpSection check={check} today={today} />
@@ -116,6 +126,22 @@ export function ExpectedCheckDetail({ check }) {
             label={t('payments.check.takeHome')}
             value={formatMoney(calculateTakeHome(check.grossCents, taxRatePct).takeHomeCents)}
           />
+          {check.reimbursementCents > 0 && (
+            <LabeledValue
+              label={t('payments.reimbursements')}
+              value={formatMoney(check.reimbursementCents)}
+            />
+          )}
+          {(isInvoice || check.reimbursementCents > 0) && (
+            <LabeledValue
+              label={t(
+                isInvoice && !check.isEstimate
+                  ? 'payments.check.deposit'
+                  : 'payments.check.estimatedDeposit',
+              )}
+              value={formatMoney(getExpectedDepositCents(check, taxRatePct))}
+            />
+          )}
         </RowGroup>
       </Section>
       {isEditing && (
@@ -164,14 +190,16 @@ function DueDateSheet({ check, today, onClose }) {
         mode="date"
         label={t('payments.dueDate.expectedDate')}
       />
-      <TextField
-        control={form.control}
-        name="dueDays"
-        label={t('payments.dueDate.dueDays')}
-        hint={overdueDate && t('payments.dueDate.dueDaysHint', { date: overdueDate })}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
+      {!isPaidByInvoice(check.production) && (
+        <TextField
+          control={form.control}
+          name="dueDays"
+          label={t('payments.dueDate.dueDays')}
+          hint={overdueDate && t('payments.dueDate.dueDaysHint', { date: overdueDate })}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
     </FormSheet>
   );
 }

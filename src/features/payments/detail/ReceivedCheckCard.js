@@ -17,7 +17,7 @@ function getPrimaryAmount(check) {
     };
   }
   if (!check.isReceivedEstimated) {
-    return { caption: i18n.t('payments.check.received'), amountCents: check.receivedCents };
+    return { caption: i18n.t('payments.check.received'), amountCents: check.depositCents };
   }
   const captionKey = check.isGrossEstimated ? 'calculatedGross' : 'stubGross';
   return { caption: i18n.t(`payments.check.${captionKey}`), amountCents: check.grossCents };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckLayout } from './CheckLayout';
 import { DaysSection } from './DaysSection';
+import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
@@ -16,8 +17,12 @@ import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatMoney } from '../../../domain/money';
+import { sumGrossCents } from '../../../domain/pay/dayPay';
+import { hasKnownGross } from '../../../domain/payments/allocation';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { findRepeatedPayment } from '../../../domain/payments/duplicatePayments';
+import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
+import { isPaidByInvoice } from '../../../domain/payments/invoices';
 import { listLateFees } from '../../../domain/payments/lateFees';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -26,8 +31,6 @@ import { selectLedger, selectRates } from '../../../store/selectors';
 import { CommissionOffer } from '../../expenses/CommissionOffer';
 import { FollowUpSection } from '../followUps/FollowUpSection';
 import { StubPhotoSection } from '../StubPhotoSection';
-import { LabeledValue } from './LabeledValue';
-import { sumGrossCents } from '../../../domain/pay/dayPay';
 
 /** `onDelete` deletes the dated `payment`, and `onDeleted` runs if that succeeded. */
 export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
@@ -49,7 +52,9 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const openEditor = () => router.navigate(`/payment/${payment.id}/edit`);
 
   async function confirmAndDelete() {
-    const isRepeated = [payment, ...otherPayments].some((dayPayment) => findRepeatedPayment(ledger.getCheck(dayPayment), ledger));
+    const isRepeated = [payment, ...otherPayments].some((dayPayment) =>
+      findRepeatedPayment(ledger.getCheck(dayPayment), ledger),
+    );
     const message = isRepeated
       ? t('payments.deletion.duplicateMessage')
       : t('payments.deletion.message', { count: days.length });
@@ -67,7 +72,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
     <CheckLayout
       check={check}
       today={today}
-      title={payment.kind === 'wages' ? null : t(`payments.kinds.${payment.kind}`)}
+      title={isWages(payment) ? null : t(`payments.kinds.${payment.kind}`)}
       deleteButton={
         <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
       }
@@ -128,8 +133,13 @@ function DismissShortfallRow({ check: { payment, shortfallCents } }) {
   );
 }
 
-function ReceivedCheckFigures({ check: { payment, days, dueCents, payerName }, onEdit }) {
+function ReceivedCheckFigures({ check, onEdit }) {
   const { t } = useTranslation();
+  const { payment, production, days, dueCents, payerName, reimbursedCents, dueReimbursementCents } =
+    check;
+  const hasStub =
+    payment.payStubGrossCents !== null ||
+    !(isReimbursement(payment) || (isPaidByInvoice(production) && hasKnownGross(payment)));
   const dueKey = dueCents === sumGrossCents(days) ? 'calculatedGross' : 'remainingGross';
   const details = [
     { label: t('payments.form.payer'), value: payerName },
@@ -150,8 +160,13 @@ function ReceivedCheckFigures({ check: { payment, days, dueCents, payerName }, o
       {days.length > 0 && (
         <LabeledValue label={t(`payments.check.${dueKey}`)} value={formatMoney(dueCents)} />
       )}
-      {renderAmount('stubGross', payment.payStubGrossCents)}
+      {hasStub && renderAmount('stubGross', payment.payStubGrossCents)}
       {renderAmount('received', payment.receivedCents)}
+      {isWages(payment) &&
+        reimbursedCents + dueReimbursementCents > 0 &&
+        renderAmount('reimbursed', reimbursedCents)}
+      {dueReimbursementCents > reimbursedCents &&
+        renderAmount('notReimbursed', dueReimbursementCents - reimbursedCents)}
       {details
         .filter(({ value }) => value)
         .map((detail) => (

@@ -5,25 +5,28 @@ import { FollowUpSheet } from './FollowUpSheet';
 import { Button } from '../../../components/Button';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { CopySheet } from '../../../components/overlay/CopySheet';
+import { useToast } from '../../../components/overlay/ToastProvider';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
 import { canContactUnion } from '../../../domain/payments/checkStatus';
 import { useStore } from '../../../hooks/useStore';
-import { selectPayrollContact, selectProfile } from '../../../store/selectors';
-import { buildPayrollEmail, formatEmailText } from '../statement/payrollEmail';
+import { selectPayrollContact } from '../../../store/selectors';
+import { formatEmailText } from '../statement/payrollEmail';
+import { useCheckDocument } from '../statement/useCheckDocument';
 import { useReviewPrompt } from '../statement/useReviewPrompt';
 
 const UNION_PHONE = '855-724-2387';
-const RECIPIENTS_BY_METHOD = { call: 'union', email: 'payroll' };
 
 /** Opens the dialer or a mail draft, then offers to log the follow-up. */
 export function FollowUpButtons({ check, lateFees, today }) {
   const { t } = useTranslation();
   const { links } = useServices();
-  const senderName = useStore((state) => selectProfile(state).displayName);
+  const showToast = useToast();
+  const { isInvoice, prepareEmail } = useCheckDocument(check, lateFees);
   const payrollContact = useStore((state) => selectPayrollContact(state, check.production.id));
   const [fallback, setFallback] = useState(null);
   const [offeredMethod, setOfferedMethod] = useState(null);
+  const recipientsByMethod = { call: 'union', email: isInvoice ? 'production' : 'payroll' };
   const closeOffer = () => setOfferedMethod(null);
 
   /** Offers `fallbackText` for copying if it is set, and otherwise offers to log the follow-up. */
@@ -38,13 +41,15 @@ export function FollowUpButtons({ check, lateFees, today }) {
   }
 
   async function emailPayroll() {
-    const email = buildPayrollEmail(check, { lateFees, senderName });
+    const email = await prepareEmail();
     const draft = { to: payrollContact?.email ?? null, ...email };
     const isOpened = await links.openMail(draft);
     openNextSheet('email', isOpened ? null : formatEmailText(draft));
   }
 
-  const { requestSend, reviewSheet } = useReviewPrompt(check, 'email', emailPayroll);
+  const { requestSend, reviewSheet } = useReviewPrompt(check, 'email', () =>
+    emailPayroll().catch(() => showToast(t('payments.contact.email.failed'), 'error')),
+  );
 
   return (
     <>
@@ -60,7 +65,7 @@ export function FollowUpButtons({ check, lateFees, today }) {
         <Button
           variant="inverse"
           icon="mail-outline"
-          label={t('payments.contact.emailPayroll')}
+          label={t(isInvoice ? 'payments.invoice.email' : 'payments.contact.emailPayroll')}
           onPress={requestSend}
         />
       </EqualRow>
@@ -88,7 +93,7 @@ export function FollowUpButtons({ check, lateFees, today }) {
           followUp={{
             shootId: check.days[0].shoot.id,
             method: offeredMethod,
-            recipient: RECIPIENTS_BY_METHOD[offeredMethod],
+            recipient: recipientsByMethod[offeredMethod],
           }}
           today={today}
           secondaryAction={

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,9 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
+import { getWithholdingPct } from '../../../domain/payments/allocation';
+import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
+import { isPaidByInvoice } from '../../../domain/payments/invoices';
 
 // An empty field keeps the amount of an undated check, which its placeholder shows.
 function getPlaceholderProps(cents) {
@@ -22,13 +26,30 @@ export function AmountFields({ form, draftCheck, today, onChangeAmount }) {
     name: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
   });
 
-  const { payment, days, dueCents, isCompared } = draftCheck;
+  const { payment, production, days, dueCents, dueReimbursementCents, isCompared } = draftCheck;
+  const [isReimbursedOpen, setIsReimbursedOpen] = useState(payment.reimbursedCents !== null);
+  const showsReimbursed = isWages(payment) && (isReimbursedOpen || dueReimbursementCents > 0);
+  const [hasTypedGross, setHasTypedGross] = useState(grossText !== '');
+  const isInvoice = isWages(payment) && isPaidByInvoice(production);
+  // An invoice has no stub. The field stays once it has text, or if tax was withheld after all.
+  const isUntaxed = getWithholdingPct(payment) === 0;
+  const hasStub =
+    !isReimbursement(payment) && (!isInvoice || !isUntaxed || hasTypedGross || grossText !== '');
   const hasDays = days.length > 0;
-  const offersGross = grossText === '' && dueCents > 0 && !isCompared;
+  const offer = hasStub
+    ? { name: 'payStubGrossCents', text: grossText, cents: dueCents, labelKey: 'useGross' }
+    : {
+        name: 'receivedCents',
+        text: receivedText,
+        cents: dueCents + (payment.reimbursedCents ?? dueReimbursementCents),
+        labelKey: 'useInvoiceTotal',
+      };
+  const offersAmount = offer.text === '' && dueCents > 0 && !isCompared;
+  const offersReimbursed = hasDays && !showsReimbursed;
 
-  function fillGross() {
-    const text = formatMoneyInput(dueCents);
-    form.setValue('payStubGrossCents', text, { shouldDirty: true, shouldValidate: true });
+  function fillAmount() {
+    const text = formatMoneyInput(offer.cents);
+    form.setValue(offer.name, text, { shouldDirty: true, shouldValidate: true });
   }
 
   function handleAmountChange(name, text, previousText) {
@@ -47,13 +68,18 @@ export function AmountFields({ form, draftCheck, today, onChangeAmount }) {
   return (
     <Card>
       <EqualRow>
-        <MoneyField
-          control={form.control}
-          name="payStubGrossCents"
-          label={t('payments.check.stubGross')}
-          onChangeText={(text) => handleAmountChange('payStubGrossCents', text, grossText)}
-          {...getPlaceholderProps(payment.payStubGrossCents)}
-        />
+        {hasStub && (
+          <MoneyField
+            control={form.control}
+            name="payStubGrossCents"
+            label={t('payments.check.stubGross')}
+            onChangeText={(text) => {
+              setHasTypedGross(true);
+              handleAmountChange('payStubGrossCents', text, grossText);
+            }}
+            {...getPlaceholderProps(payment.payStubGrossCents)}
+          />
+        )}
         <MoneyField
           control={form.control}
           name="receivedCents"
@@ -62,15 +88,38 @@ export function AmountFields({ form, draftCheck, today, onChangeAmount }) {
           {...getPlaceholderProps(payment.receivedCents)}
         />
       </EqualRow>
-      {offersGross && (
+      {(offersAmount || offersReimbursed) && (
         <ChipRow>
-          <Chip
-            icon="checkmark"
-            tone="primary"
-            label={t('payments.form.useGross', { amount: formatMoney(dueCents) })}
-            onPress={fillGross}
-          />
+          {offersAmount && (
+            <Chip
+              icon="checkmark"
+              tone="primary"
+              label={t(`payments.form.${offer.labelKey}`, { amount: formatMoney(offer.cents) })}
+              onPress={fillAmount}
+            />
+          )}
+          {offersReimbursed && (
+            <Chip
+              icon="add"
+              label={t('payments.form.addReimbursed')}
+              onPress={() => setIsReimbursedOpen(true)}
+            />
+          )}
         </ChipRow>
+      )}
+      {showsReimbursed && (
+        <MoneyField
+          control={form.control}
+          name="reimbursedCents"
+          label={t('payments.form.reimbursed')}
+          hint={
+            dueReimbursementCents > 0
+              ? t('payments.form.dueReimbursedHint', { amount: formatMoney(dueReimbursementCents) })
+              : t('payments.form.reimbursedHint')
+          }
+          placeholder={formatMoneyInput(dueReimbursementCents)}
+          onChangeText={() => setIsReimbursedOpen(true)}
+        />
       )}
       <DateTimeField
         control={form.control}

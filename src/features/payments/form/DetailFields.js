@@ -10,6 +10,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { isWages } from '../../../domain/payments/incomeKinds';
 import { suggestNames } from '../../../domain/payments/payers';
 import { useStore } from '../../../hooks/useStore';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -40,7 +41,7 @@ function SuggestionField({ control, name, selectNames, ...fieldProps }) {
   );
 }
 
-function PayerFields({ control, payrollCompany }) {
+function PayerFields({ control, payrollCompany, hasTaxForm = true }) {
   const { t } = useTranslation();
 
   return (
@@ -52,22 +53,24 @@ function PayerFields({ control, payrollCompany }) {
         placeholder={payrollCompany ?? undefined}
         selectNames={selectPayerNames}
       />
-      <ChipField
-        control={control}
-        name="taxForm"
-        label={t('payments.form.taxForm')}
-        hint={t('payments.form.taxFormHint')}
-        options={[
-          ...translateOptions('payments.taxForms', TAX_FORMS),
-          { value: null, label: t('payments.form.unknownTaxForm') },
-        ]}
-      />
+      {hasTaxForm && (
+        <ChipField
+          control={control}
+          name="taxForm"
+          label={t('payments.form.taxForm')}
+          hint={t('payments.form.taxFormHint')}
+          options={[
+            ...translateOptions('payments.taxForms', TAX_FORMS),
+            { value: null, label: t('payments.form.unknownTaxForm') },
+          ]}
+        />
+      )}
     </>
   );
 }
 
 /** The production, payer and tax form of income without a day. */
-export function SourceFields({ control }) {
+export function SourceFields({ control, hasTaxForm }) {
   const { t } = useTranslation();
 
   return (
@@ -78,14 +81,15 @@ export function SourceFields({ control }) {
         label={t('payments.form.production')}
         selectNames={selectProductionTitles}
       />
-      <PayerFields control={control} />
+      <PayerFields control={control} hasTaxForm={hasTaxForm} />
     </Card>
   );
 }
 
 /** Summarizes the `DetailFields` while they are hidden. */
-export function DetailsRow({ input: { kind, payerName, taxForm, checkNumber }, onPress }) {
+export function DetailsRow({ input, onPress }) {
   const { t } = useTranslation();
+  const { payerName, taxForm, checkNumber } = input;
 
   return (
     <RowGroup>
@@ -93,8 +97,8 @@ export function DetailsRow({ input: { kind, payerName, taxForm, checkNumber }, o
         leading={<Icon name="camera-outline" color="onSurfaceVariant" />}
         title={t('payments.form.details')}
         subtitle={joinDetails([
-          kind === 'wages' && payerName,
-          kind === 'wages' && taxForm && t(`payments.taxForms.${taxForm}`),
+          isWages(input) && payerName,
+          isWages(input) && taxForm && t(`payments.taxForms.${taxForm}`),
           checkNumber,
         ])}
         hasChevron

@@ -7,15 +7,16 @@ import { AmountFields } from './AmountFields';
 import { CheckPicker } from './CheckPicker';
 import { CoveredDays } from './CoveredDays';
 import { DetailFields, DetailsRow, SourceFields } from './DetailFields';
+import { selectOfferedKinds } from './paymentDefaults';
 import { buildDraftPayment } from './paymentForm';
 import { usePaymentForm } from './usePaymentForm';
-import { zPaymentKind } from '../../../api/schemas';
 import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useScrollToError } from '../../../components/form/useScrollToError';
 import { formatMoney } from '../../../domain/money';
+import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
 import { findAmountWarning } from '../../../domain/payments/paymentDrafts';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
@@ -27,7 +28,7 @@ import { describeVerdict } from '../describeVerdict';
 import { StubPhotoSection } from '../StubPhotoSection';
 
 const FIELD_NAMES_BY_SECTION = {
-  amounts: ['payStubGrossCents', 'receivedCents', 'receivedDate'],
+  amounts: ['payStubGrossCents', 'receivedCents', 'reimbursedCents', 'receivedDate'],
   source: ['shootIds', 'productionTitle'],
   details: ['payerName', 'checkNumber', 'note'],
 };
@@ -45,8 +46,11 @@ export function PaymentEditor({ payment, productionTitle, checkFilter = null, on
   const input = useWatch({ control: form.control });
   const draft = resolveDraft(buildDraftPayment(payment, input, today));
   const draftCheck = useStore(selectLedger).getCheck(draft);
-  const isWages = input.kind === 'wages';
-  const production = isWages ? draftCheck.production : null;
+  const kinds = useStore((state) =>
+    selectOfferedKinds(state, checkFilter ? checkFilter.productionId : payment.productionId),
+  );
+  const hasDays = isWages(input);
+  const production = hasDays ? draftCheck.production : null;
 
   function handleDetailsLayout(event) {
     recordSectionLayout('details', event);
@@ -72,12 +76,12 @@ export function PaymentEditor({ payment, productionTitle, checkFilter = null, on
       <ChipScroller>
         <ChipGroup
           label={t('payments.form.kind')}
-          options={translateOptions('payments.form.kinds', zPaymentKind.options)}
+          options={translateOptions('payments.form.kinds', kinds)}
           value={input.kind}
           onChange={selectKind}
         />
       </ChipScroller>
-      {isWages && checkFilter && (
+      {hasDays && checkFilter && (
         <CheckPicker draftCheck={draftCheck} today={today} onSelect={selectCheck} />
       )}
       <View onLayout={(event) => recordSectionLayout('amounts', event)}>
@@ -86,10 +90,10 @@ export function PaymentEditor({ payment, productionTitle, checkFilter = null, on
       {draft.id !== payment.id && <Banner message={t('payments.form.undated')} />}
       <VerdictBanner check={draftCheck} />
       <View onLayout={(event) => recordSectionLayout('source', event)}>
-        {isWages ? (
+        {hasDays ? (
           <CoveredDays control={form.control} draftCheck={draftCheck} today={today} />
         ) : (
-          <SourceFields control={form.control} />
+          <SourceFields control={form.control} hasTaxForm={!isReimbursement(input)} />
         )}
       </View>
       <View style={styles.details} onLayout={handleDetailsLayout}>
@@ -98,7 +102,7 @@ export function PaymentEditor({ payment, productionTitle, checkFilter = null, on
             <StubPhotoSection paymentId={payment.id} />
             <DetailFields
               control={form.control}
-              hasPayerFields={isWages}
+              hasPayerFields={hasDays}
               payrollCompany={production?.payrollCompany}
             />
           </>

@@ -1,4 +1,6 @@
+import { zPaymentKind } from '../../../api/schemas';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
+import { earnsCommercialFees, isCommercialFee } from '../../../domain/payments/incomeKinds';
 import { getDefaultPayer } from '../../../domain/payments/paymentDrafts';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import {
@@ -10,7 +12,7 @@ import {
   selectProfile,
   selectShortChecks,
 } from '../../../store/selectors';
-import { createSelector } from '../../../store/selectors/createSelector';
+import { createSelector, selectArgument } from '../../../store/selectors/createSelector';
 
 /** `(state, clock)`: every expected check, the oldest first, and then every short one. */
 export const selectOpenChecks = createSelector(
@@ -18,9 +20,30 @@ export const selectOpenChecks = createSelector(
   (expectedChecks, shortChecks) => [...expectedChecks, ...shortChecks],
 );
 
+/**
+ * `(state, productionId)`: the kinds of income to offer. Holding and use fees need a commercial or
+ * an earlier fee, of the production if `productionId` is set.
+ */
+export const selectOfferedKinds = createSelector(
+  [(state) => state.shoots, (state) => state.payments, selectArgument],
+  (shoots, payments, productionId) => {
+    const listRecords = (records) =>
+      Object.values(records).filter(
+        (record) => !productionId || record.productionId === productionId,
+      );
+    const offersFees =
+      listRecords(shoots).some(earnsCommercialFees) || listRecords(payments).some(isCommercialFee);
+    return zPaymentKind.options.filter((kind) => offersFees || !isCommercialFee({ kind }));
+  },
+);
+
 /** Returns the first parameter of `getDefaultPayer`. */
 export function selectPayerHistory(state) {
-  return { datedPayments: selectDatedPayments(state), shootsById: state.shoots };
+  return {
+    datedPayments: selectDatedPayments(state),
+    shootsById: state.shoots,
+    productionsById: state.productions,
+  };
 }
 
 /** Returns the check of `shootId`, or else the first open check, of `productionId` if it is set. */

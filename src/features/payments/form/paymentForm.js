@@ -10,6 +10,7 @@ import {
 import { formatShortDate } from '../../../domain/dateFormat';
 import { MAX_NOTE_LENGTH, MAX_PAYMENT_DAY_COUNT } from '../../../domain/limits';
 import { formatMoneyInput } from '../../../domain/money';
+import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
 import { i18n } from '../../../i18n';
 
 const amountSchema = createMoneySchema();
@@ -17,6 +18,7 @@ const amountSchema = createMoneySchema();
 const fieldsSchema = zPayment.pick({ kind: true, productionId: true, taxForm: true }).extend({
   payStubGrossCents: amountSchema,
   receivedCents: amountSchema,
+  reimbursedCents: amountSchema,
   productionTitle: createNullableTextSchema(),
   shootIds: z.array(z.string()),
   payerName: createNullableTextSchema(),
@@ -24,9 +26,16 @@ const fieldsSchema = zPayment.pick({ kind: true, productionId: true, taxForm: tr
   note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
 });
 
-// The form keeps its days while another kind is selected, so that switching back loses nothing.
-function listCoveredIds({ kind, shootIds }) {
-  return kind === 'wages' ? shootIds : [];
+/**
+ * Empties the `fields` that their kind of income lacks. The form keeps those while another kind is
+ * selected, so that switching back loses nothing.
+ */
+function clearUnusedFields(fields) {
+  return {
+    ...fields,
+    ...(!isWages(fields) && { shootIds: [], reimbursedCents: null }),
+    ...(isReimbursement(fields) && { payStubGrossCents: null, taxForm: null }),
+  };
 }
 
 export function createPaymentSchema({ today, daysById }) {
@@ -37,11 +46,11 @@ export function createPaymentSchema({ today, daysById }) {
         const message = i18n.t(`payments.validation.${key}`, options);
         context.addIssue({ code: 'custom', path: [name], message });
       }
-      const { kind, receivedDate, payStubGrossCents, receivedCents } = values;
-      const shootIds = listCoveredIds(values);
+      const { shootIds, receivedDate, payStubGrossCents, receivedCents, reimbursedCents } =
+        clearUnusedFields(values);
       const [firstDate] = shootIds.flatMap((id) => daysById.get(id)?.shoot.date ?? []).sort();
 
-      if (kind === 'wages' && shootIds.length === 0) {
+      if (isWages(values) && shootIds.length === 0) {
         addError('shootIds', 'daysRequired');
         return;
       }
@@ -51,9 +60,14 @@ export function createPaymentSchema({ today, daysById }) {
       if (firstDate && receivedDate !== null && receivedDate < firstDate) {
         addError('receivedDate', 'beforeFirstDay', { date: formatShortDate(firstDate, today) });
       }
+      if (receivedCents !== null && reimbursedCents > receivedCents) {
+        addError('reimbursedCents', 'aboveReceived');
+      }
       // A payment without days needs an amount, since none can be estimated, and a date, since
       // an undated payment is reachable only through its days.
-      if (!firstDate && payStubGrossCents === null && receivedCents === null) {
+      if (isReimbursement(values) && !receivedCents) {
+        addError('receivedCents', 'reimbursementRequired');
+      } else if (!firstDate && payStubGrossCents === null && receivedCents === null) {
         addError('payStubGrossCents', 'amountRequired');
       }
       if (!firstDate && receivedDate === null) {
@@ -72,6 +86,7 @@ export function buildPaymentValues(payment, { productionTitle, today }) {
     kind: payment.kind,
     payStubGrossCents: formatAmountInput(payment.payStubGrossCents),
     receivedCents: formatAmountInput(payment.receivedCents),
+    reimbursedCents: formatAmountInput(payment.reimbursedCents),
     receivedDate: payment.receivedDate ?? today,
     productionId: payment.productionId,
     productionTitle: productionTitle ?? '',
@@ -85,15 +100,17 @@ export function buildPaymentValues(payment, { productionTitle, today }) {
 
 /** Returns `payment` with the form's unvalidated input, for the ledger. A bad amount is null. */
 export function buildDraftPayment(payment, input, today) {
-  return {
+  return clearUnusedFields({
     ...payment,
+    kind: input.kind,
+    reimbursedCents: amountSchema.safeParse(input.reimbursedCents).data ?? null,
     payStubGrossCents: amountSchema.safeParse(input.payStubGrossCents).data ?? null,
     receivedCents: amountSchema.safeParse(input.receivedCents).data ?? null,
     receivedDate: input.receivedDate ?? today,
     taxForm: input.taxForm,
     productionId: input.productionId,
-    shootIds: listCoveredIds(input),
-  };
+    shootIds: input.shootIds,
+  });
 }
 
 /**
@@ -101,8 +118,8 @@ export function buildDraftPayment(payment, input, today) {
  * null for wages, and while the title still equals the `savedTitle` of a saved payment.
  */
 export function buildPaymentFields({ productionTitle, ...values }, savedTitle) {
-  const fields = { ...values, shootIds: listCoveredIds(values) };
-  return values.kind === 'wages' || (productionTitle ?? '') === savedTitle
+  const fields = clearUnusedFields(values);
+  return isWages(values) || (productionTitle ?? '') === savedTitle
     ? { fields, productionTitle: null }
     : { fields: { ...fields, productionId: null }, productionTitle };
 }

@@ -14,6 +14,7 @@ import { formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { listSimilarPayments } from '../../../domain/payments/duplicatePayments';
+import { isWages } from '../../../domain/payments/incomeKinds';
 import {
   findAmountWarning,
   findFittingCheck,
@@ -101,11 +102,7 @@ export function usePaymentForm(payment, initialTitle, checkFilter) {
   /** Selects the open check that fits the typed amounts, unless the actor has chosen the days. */
   function fitCheck(amountTexts) {
     const input = { ...form.getValues(), ...amountTexts };
-    if (
-      !checkFilter ||
-      input.kind !== 'wages' ||
-      !isEqual(input.shootIds, suggestedIdsRef.current)
-    ) {
+    if (!checkFilter || !isWages(input) || !isEqual(input.shootIds, suggestedIdsRef.current)) {
       return;
     }
     const { productionId } = checkFilter;

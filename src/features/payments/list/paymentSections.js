@@ -77,8 +77,8 @@ export const selectPaymentSections = createSelector(
 
 function getItemAmount({ type, check, payment }, ledger) {
   if (type === 'paid') {
-    const { receivedCents, isReceivedEstimated } = ledger.getCheck(payment);
-    return { amountCents: receivedCents, isEstimate: isReceivedEstimated };
+    const { depositCents, isReceivedEstimated } = ledger.getCheck(payment);
+    return { amountCents: depositCents, isEstimate: isReceivedEstimated };
   }
   const amountCents = type === 'short' ? check.shortfallCents : check.grossCents;
   return { amountCents, isEstimate: check.isEstimate };

@@ -1,24 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildStatementHtml } from './buildStatementHtml';
+import { useCheckDocument } from './useCheckDocument';
 import { useReviewPrompt } from './useReviewPrompt';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../context/ServicesContext';
-import { useStore } from '../../../hooks/useStore';
-import { selectProfile } from '../../../store/selectors';
 
 export function SharePdfButton({ check, lateFees }) {
   const { t } = useTranslation();
   const { printer, sharing } = useServices();
   const showToast = useToast();
-  const senderName = useStore((state) => selectProfile(state).displayName);
+  const { isInvoice, preparePdf } = useCheckDocument(check, lateFees);
   const [isSharing, setIsSharing] = useState(false);
 
   async function shareStatement() {
-    const content = await printer.createPdf(buildStatementHtml(check, { lateFees, senderName }));
-    const name = t('payments.statement.fileName', { date: check.days[0].shoot.date });
+    const { name, markup } = await preparePdf();
+    const content = await printer.createPdf(markup);
     await sharing.shareFile({ name, mimeType: 'application/pdf', content });
   }
 
@@ -34,7 +32,7 @@ export function SharePdfButton({ check, lateFees }) {
   return (
     <>
       <TextButton
-        label={t('payments.days.sharePdf')}
+        label={t(isInvoice ? 'payments.invoice.sharePdf' : 'payments.days.sharePdf')}
         isDisabled={isSharing}
         onPress={requestSend}
       />

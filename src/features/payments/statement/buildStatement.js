@@ -12,6 +12,7 @@ import { getDayPay, sumGrossCents } from '../../../domain/pay/dayPay';
 import { hasKnownGross } from '../../../domain/payments/allocation';
 import { isEstimatedDay } from '../../../domain/payments/expectedChecks';
 import { getPostmarkDate } from '../../../domain/payments/lateFees';
+import { listReimbursements, sumReimbursementCents } from '../../../domain/payments/reimbursements';
 import { findShortfallCauses } from '../../../domain/payments/shortfallCauses';
 import { resolveShootTimes } from '../../../domain/times/shootTimes';
 import { i18n } from '../../../i18n';
@@ -72,7 +73,7 @@ function buildPayLineItem(line) {
   return { label: title, value: formatMoney(line.amountCents), detail };
 }
 
-function buildDayStatement(day) {
+export function buildDayStatement(day) {
   const { payLines, grossCents, basis } = getDayPay(day);
   const grossItem = buildItem('gross', formatMoney(grossCents), [
     isEstimatedDay(day) && `bases.${basis}`,
@@ -86,11 +87,16 @@ function buildDayStatement(day) {
     timeItems: listTimeItems(day),
     payItems: payLines.map(buildPayLineItem),
     grossItem,
+    reimbursementItems: listReimbursements(day).map(({ label, amountCents }) => ({
+      label,
+      value: formatMoney(amountCents),
+      detail: translateStatement('notWages'),
+    })),
   };
 }
 
 // Includes a dismissed shortfall, which only the actor's totals leave out.
-function getUnpaidCents({ shortfallCents, dismissedCents }) {
+export function getUnpaidCents({ shortfallCents, dismissedCents }) {
   return shortfallCents + dismissedCents;
 }
 
@@ -113,7 +119,7 @@ function listTotalItems(check, topic) {
   ].filter(Boolean);
 }
 
-function getTopic(check) {
+export function getTopic(check) {
   if (check.type === 'expected') {
     return check.status;
   }
@@ -149,6 +155,11 @@ function describeOnlyCause(check) {
   return translateStatement('match', { cause });
 }
 
+function describeReimbursements({ days }) {
+  const cents = sumReimbursementCents(days);
+  return cents > 0 && translateStatement('reimbursements', { amount: formatMoney(cents) });
+}
+
 function describeDeadlineAndFee(lateFee, { payment }) {
   const deadline = translateStatement('deadline', {
     dates: formatDateRange(lateFee.days),
@@ -180,6 +191,7 @@ export function buildStatement(check, lateFees) {
     summary: describeSummary(check, topic),
     notes: [
       topic === 'short' && describeOnlyCause(check),
+      describeReimbursements(check),
       ...lateFees.map((lateFee) => describeDeadlineAndFee(lateFee, check)),
     ].filter(Boolean),
     days: check.days.map(buildDayStatement),

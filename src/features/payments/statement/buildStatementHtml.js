@@ -4,14 +4,14 @@ import { html } from '../../../domain/pdf/html';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 
-/** Renders `items` as a table whose last row has the style of a total. */
-function renderTable(items) {
+/** Renders `items` as a table, in which the row of `totalItem` has the style of a total. */
+export function renderItemTable(items, totalItem) {
   const rows = items.map(
-    ({ label, detail, value }, index) =>
-      html`<tr class="${index === items.length - 1 && 'total'}">
-        <td width="30%">${label}</td>
-        <td class="muted">${detail}</td>
-        <td class="amount">${value}</td>
+    (item) =>
+      html`<tr class="${item === totalItem && 'total'}">
+        <td width="30%">${item.label}</td>
+        <td class="muted">${item.detail}</td>
+        <td class="amount">${item.value}</td>
       </tr>`,
   );
   return html`<table>
@@ -19,11 +19,11 @@ function renderTable(items) {
   </table>`;
 }
 
-function renderDay({ summaryItem, timeItems, payItems, grossItem }) {
+function renderDay({ summaryItem, timeItems, payItems, grossItem, reimbursementItems }) {
   return html`<section>
     <h2>${summaryItem.label}</h2>
     <p class="muted">${joinDetails(timeItems.map(formatItem))}</p>
-    ${renderTable([...payItems, grossItem])}
+    ${renderItemTable([...payItems, grossItem, ...reimbursementItems], grossItem)}
   </section>`;
 }
 
@@ -42,7 +42,7 @@ export function buildStatementHtml(check, { lateFees, senderName }) {
       ${
         hasTotalsTable &&
         html`<h2>${i18n.t('payments.days.title')}</h2>
-          ${renderTable([...days.map((day) => day.summaryItem), ...totalItems])}`
+          ${renderItemTable([...days.map((day) => day.summaryItem), ...totalItems], keyItem)}`
       }
       ${days.map(renderDay)}`,
   });

@@ -20,6 +20,20 @@ export const paymentRules = {
     dismiss: 'Something else',
     fix: 'Link it',
   },
+  repeated_reimbursement: {
+    title: 'Per diem counted twice?',
+    reason:
+      'This check is counted with {{amount}} of per diem, and that amount also arrived on {{date}}.',
+    dismiss: 'I got both',
+    fix: 'Not in this check',
+  },
+  reimbursement_as_wages: {
+    title: 'Not wages?',
+    reason:
+      '“{{label}}”, {{amount}}, counts in your gross and is taxed. As a reimbursement it’s listed apart, and still expected.',
+    dismiss: 'It’s wages',
+    fix: 'List it apart',
+  },
   partial_payment: {
     title: 'Was it only a part?',
     reason: 'You received {{received}} for {{gross}} of work. Tax alone rarely takes that much.',
