@@ -1,5 +1,6 @@
 // A booking is the days that one form saves: they share every field except the date.
 import { addDays, countDaysBetween, getWeekStart } from '../dates';
+import { MAX_NOTE_LENGTH } from '../limits';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { WORK_WEEK_DAYS } from '../pay/dayRate';
@@ -8,6 +9,9 @@ import { markPlannedTimes } from '../times/plannedTimes';
 import { compareShoots } from '../times/shootOrder';
 
 export const MAX_BOOKING_DAY_COUNT = 60;
+
+// The first half of an emoji at the end of a cut text, which the server would reject.
+const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 /** Returns the dates from Monday to Friday between two dates in either order, both included. */
 export function listWeekdaysBetween(firstDate, secondDate) {
@@ -18,11 +22,19 @@ export function listWeekdaysBetween(firstDate, secondDate) {
   );
 }
 
-/** Returns `notes` followed by `messageText`, unless they already contain it. */
+/**
+ * Appends as much of `messageText` as the limit of notes allows, unless they already contain it.
+ * @returns {{ notes: string, addedText: string }}
+ */
 export function appendMessageToNotes(notes, messageText) {
-  return notes.includes(messageText)
-    ? notes
-    : [notes.trim(), messageText].filter(Boolean).join('\n\n');
+  const prefix = notes.trim() === '' ? '' : `${notes.trim()}\n\n`;
+  const addedText = messageText
+    .slice(0, Math.max(0, MAX_NOTE_LENGTH - prefix.length))
+    .replace(SPLIT_SURROGATE_PATTERN, '')
+    .trimEnd();
+  return notes.includes(addedText)
+    ? { notes, addedText: '' }
+    : { notes: prefix + addedText, addedText };
 }
 
 /**

@@ -6,7 +6,6 @@ import { planTimeEdit } from './shootEdit';
 import { NO_PIN } from './shootLocation';
 import { pickChangedFields } from '../collections';
 import { addDays } from '../dates';
-import { MAX_NOTE_LENGTH } from '../limits';
 import { normalizeText } from '../text';
 import { hasActualWrap } from '../times/plannedTimes';
 import { validateShootTimes } from '../times/timeValidation';
@@ -50,7 +49,6 @@ function getAddressChanges({ address }, { locationLabel }) {
 }
 
 function getDayChanges(message, shoot, rates) {
-  const notes = appendMessageToNotes(shoot.notes, message.text);
   const hasNewCall =
     message.callTime !== null &&
     message.callTime !== shoot.callTime &&
@@ -60,7 +58,7 @@ function getDayChanges(message, shoot, rates) {
     ...getTermChanges(message, shoot, rates),
     ...getAddressChanges(message, shoot),
     ...(message.isTentative !== true && { isTentative: false }),
-    ...(notes.length <= MAX_NOTE_LENGTH && { notes }),
+    notes: appendMessageToNotes(shoot.notes, message.text).notes,
   };
   return pickChangedFields(fields, shoot);
 }
@@ -73,7 +71,7 @@ function buildAddedShoot(message, template, date) {
     ...pickRules(template),
     callTime: date === message.dates[0] ? message.callTime : null,
     isTentative: message.isTentative === true,
-    notes: message.text,
+    notes: appendMessageToNotes('', message.text).notes,
   };
 }
 

@@ -42,7 +42,9 @@ export const editor = {
     action: 'Paste',
     again: 'Paste another message',
     filled: 'Filled in from your message',
-    filledHint: 'Check it, then save. It’s also in Notes.',
+    check: 'Check it, then save.',
+    inNotes: 'It’s also in Notes.',
+    cutNotes: 'Only its beginning fits in Notes.',
     kept: 'It differs from what you entered, which was kept: {{fields}}.',
     replace: 'Use the message instead',
     fields: {

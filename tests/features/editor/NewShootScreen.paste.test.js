@@ -94,6 +94,19 @@ describe('NewShootScreen pasted message', () => {
     ]);
   });
 
+  test('cuts a long message to the limit of the notes and says so', async () => {
+    const { pasteMessage, listRecords } = await renderEditor();
+    const text = `${BOOKING}\n${'🎬'.repeat(1500)}`;
+    await pasteMessage(text);
+
+    expect(screen.getByText(/Only its beginning fits in Notes/)).toBeOnTheScreen();
+    await pressButton('Save 2 days');
+
+    const [{ notes }] = listRecords('shoots');
+    expect(notes.length).toBeGreaterThanOrEqual(1999);
+    expect(notes.replaceAll('🎬', '')).toBe(`${BOOKING}\n`);
+  });
+
   test('keeps the entered values until the actor chooses the message', async () => {
     const { pasteMessage } = await renderEditor();
     await fillField('Rate', '200');

@@ -16,21 +16,21 @@ export function PasteBanner({ paste }) {
 
 function FilledBanner({ paste }) {
   const { t } = useTranslation();
-  const { keptNames, replaceKeptValues } = paste;
+  const { keptNames, isCut, replaceKeptValues } = paste;
   const title = t('editor.paste.filled');
   const fields = keptNames.map((name) => t(`editor.paste.fields.${name.split('.').at(-1)}`));
   const hasKeptValues = fields.length > 0;
+  const sentences = [
+    hasKeptValues ? t('editor.paste.kept', { fields: fields.join(', ') }) : t('editor.paste.check'),
+    t(isCut ? 'editor.paste.cutNotes' : 'editor.paste.inNotes'),
+  ];
   useAnnouncement(title);
   return (
     <Banner
       tone="success"
       icon="clipboard"
       title={title}
-      message={
-        hasKeptValues
-          ? t('editor.paste.kept', { fields: fields.join(', ') })
-          : t('editor.paste.filledHint')
-      }
+      message={sentences.join(' ')}
       actions={hasKeptValues && [{ label: t('editor.paste.replace'), onPress: replaceKeptValues }]}
     />
   );

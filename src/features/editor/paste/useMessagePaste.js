@@ -64,8 +64,9 @@ function listBlankNames(values, message) {
 
 /**
  * Fills a new shoot's form from a pasted message. Values that the actor entered are kept.
- * @returns Beside the handlers: the `message` that fills the form, the `keptNames` of the entered
- *   fields that differ from it, and the `updateMessage` that is about days already booked.
+ * @returns Beside the handlers: the `message` that fills the form, whether it `isCut` to fit the
+ *   notes, the `keptNames` of the entered fields that differ from it, and the
+ *   `updateMessage` that is about days already booked.
  */
 export function useMessagePaste(form, autofill) {
   const { t } = useTranslation();
@@ -73,7 +74,8 @@ export function useMessagePaste(form, autofill) {
   const store = useSession((session) => session.userScope.store);
   const today = useToday();
   const showToast = useToast();
-  const [{ message, keptNames }, setFilled] = useState({ message: null, keptNames: [] });
+  const [filled, setFilled] = useState({ message: null, keptNames: [], addedText: '' });
+  const { message, keptNames } = filled;
   const [updateMessage, setUpdateMessage] = useState(null);
 
   function parseMessage(text) {
@@ -86,11 +88,14 @@ export function useMessagePaste(form, autofill) {
   function fillForm(newMessage, replacedNames = []) {
     const blankNames = listBlankNames(form.getValues(), newMessage);
     autofill.fillFromMessage(newMessage, [...blankNames, ...replacedNames]);
-    const ownNotes = form.getValues('notes').replace(message?.text ?? '', '');
-    form.setValue('notes', appendMessageToNotes(ownNotes, newMessage.text), { shouldDirty: true });
+    const ownNotes = form.getValues('notes').replace(filled.addedText, '');
+    const { notes, addedText } = appendMessageToNotes(ownNotes, newMessage.text);
+    form.setValue('notes', notes, { shouldDirty: true });
     const differences = compareWithMessage(form.getValues(), newMessage);
     setFilled({
       message: newMessage,
+      addedText,
+      isCut: !notes.includes(newMessage.text),
       keptNames: Object.keys(differences).filter(
         (name) => differences[name] && autofill.isEntered(name),
       ),
@@ -139,6 +144,7 @@ export function useMessagePaste(form, autofill) {
   return {
     message,
     keptNames,
+    isCut: filled.isCut,
     updateMessage,
     isMessage,
     pasteMessage,
