@@ -89,8 +89,14 @@ export function getDefaultKind(latestAttachment, fallbackKind, now) {
   return isRecent ? latestAttachment.kind : fallbackKind;
 }
 
-/** Like `getDefaultKind`, for a shoot with `attachments`, newest first. A call sheet comes first. */
-export function getDefaultShootKind(attachments, now) {
+/**
+ * Like `getDefaultKind`, for a shoot with `attachments`, newest first. A wrapped day defaults to a
+ * voucher. Before that, a call sheet comes first.
+ */
+export function getDefaultShootKind(attachments, { now, isWrapped }) {
+  if (isWrapped) {
+    return getDefaultKind(attachments[0], 'voucher', now);
+  }
   const hasCallSheet = attachments.some(({ kind }) => kind === 'call_sheet');
   return getDefaultKind(attachments[0], hasCallSheet ? 'receipt' : 'call_sheet', now);
 }

@@ -1,6 +1,8 @@
+import { formatClockRange } from '../../domain/dateFormat';
 import { i18n } from '../../i18n';
 import { buildDayListHref } from '../shoots/buildDayListHref';
 import { DayTimesSheet } from '../times/DayTimesSheet';
+import { WrapSheet } from '../wrap/WrapSheet';
 
 function describeMissingTimes({ days, facts }) {
   const translate = (key) => i18n.t(`review.rules.missing_times.${key}`, { count: days.length });
@@ -20,6 +22,24 @@ function describeMissingTimes({ days, facts }) {
   };
 }
 
+function describeUnansweredMeal({ days, facts: { offer }, fixes, amountCents }) {
+  const translate = (key) => i18n.t(`review.rules.unanswered_meal.${key}`);
+  const fixLabels = [i18n.t('wrap.meal.none'), offer && formatClockRange(offer.start, offer.end)];
+  return {
+    icon: 'restaurant-outline',
+    tone: 'primary',
+    title: i18n.t('wrap.meal.question'),
+    reason: translate(amountCents > 0 ? 'withPenalties' : 'withoutPenalties'),
+    dismissLabel: null,
+    fixLabels: fixLabels.slice(0, fixes.length),
+    link: {
+      label: fixes.length > 0 ? i18n.t('wrap.meal.other') : translate('answer'),
+      Sheet: WrapSheet,
+      sheetProps: { shootId: days[0].shoot.id },
+    },
+  };
+}
+
 function describePassedHold() {
   return {
     icon: 'help',
@@ -34,5 +54,6 @@ function describePassedHold() {
 /** By `ruleId`: see describeReviewItem.js. */
 export const SCHEDULE_TEXTS = {
   missing_times: describeMissingTimes,
+  unanswered_meal: describeUnansweredMeal,
   passed_hold: describePassedHold,
 };

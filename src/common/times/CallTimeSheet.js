@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { addCallDate, CallDateField } from './CallDateField';
 import { OccurrenceField } from './OccurrenceField';
 import { DEFAULT_CALL_TIME } from './ShootTimeFields';
 import { useTimeZoneLabel } from './useTimeZoneLabel';
@@ -21,20 +22,22 @@ const callTimeSchema = z.object({
 });
 
 /**
- * Asks for the call time of a shoot that has none.
- * @param {{ isCheckIn?: boolean }} props Offers the current time, and checks in on saving.
+ * Asks for a shoot's call time.
+ * @param {?string} [props.draftCallTime] The unsaved time to start from.
+ * @param {boolean} [props.isCheckIn] Offers the current time, and checks in on saving.
  */
-export function CallTimeSheet({ shoot, isCheckIn = false, onClose }) {
+export function CallTimeSheet({ shoot, draftCallTime = null, isCheckIn = false, onClose }) {
   const { t } = useTranslation();
   const { saveCallAndCheckIn, saveTimesEdit } = useActions();
   const zoneLabel = useTimeZoneLabel(shoot);
   const currentTime = getLocalTime(shoot, useCurrentMinute());
   const { form, buildEdit } = useRecordForm('shoots', shoot, {
-    schema: callTimeSchema,
+    schema: addCallDate(callTimeSchema, shoot),
     getValues: () => ({
       date: shoot.date,
       timeZone: shoot.timeZone,
-      callTime: isCheckIn ? currentTime.clockTime : null,
+      callDate: null,
+      callTime: isCheckIn ? currentTime.clockTime : draftCallTime,
       isCallSecondOccurrence: isCheckIn && currentTime.isSecondOccurrence,
     }),
   });
@@ -59,6 +62,7 @@ export function CallTimeSheet({ shoot, isCheckIn = false, onClose }) {
         hint={t('payClock.callSheet.hint')}
         initialPickerValue={DEFAULT_CALL_TIME}
       />
+      <CallDateField control={control} shoot={shoot} />
       <OccurrenceField
         control={control}
         name="isCallSecondOccurrence"

@@ -17,6 +17,7 @@ export function DayTimesSheet({
   const { saveTimesEdit } = useActions();
   const shoot = useRetainedSelector((state) => state.shoots[initialShoot.id]) ?? initialShoot;
   const status = useClockSelector((_state, clock) => getShootStatus(shoot, clock));
+  const isConfirmed = isWrapRequired || draftTimes !== undefined || status === 'wrapped';
 
   function saveTimes(changes) {
     const edit = {
@@ -24,7 +25,6 @@ export function DayTimesSheet({
       initialRecord: shoot,
       fields: { ...draftTimes, ...changes },
     };
-    const isConfirmed = isWrapRequired || draftTimes !== undefined || status === 'wrapped';
     return saveTimesEdit(edit, { isConfirmed });
   }
 
@@ -32,6 +32,7 @@ export function DayTimesSheet({
     <TimesSheet
       shoot={{ ...shoot, ...draftTimes }}
       isWrapRequired={isWrapRequired}
+      isConfirming={isConfirmed}
       onSave={saveTimes}
       onClose={onClose}
     />

@@ -33,7 +33,7 @@ export function MealFields({
   const mealBreak = useWatch({ control, name });
   const { errors } = useFormState({ control });
   const areFieldsVisible = isExpanded || Boolean(errors.mealBreaks?.[index]);
-  const { start, end, isPaid } = mealBreak;
+  const { start, end, isPaid, isPlanned } = mealBreak;
   const labelValues = { mealNumber: index + 1 };
 
   function handleChange() {
@@ -69,6 +69,7 @@ export function MealFields({
           isExpanded={areFieldsVisible}
           onPress={() => onChangeExpanded(!isExpanded)}
         >
+          {isPlanned && <Badge tone="info" label={t('times.meals.planned')} />}
           {isPaid && <Badge tone="success" label={t('times.meals.paid')} />}
         </DisclosureRow>
         <TextButton

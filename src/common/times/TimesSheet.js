@@ -2,40 +2,73 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { addCallDate, CallDateField } from './CallDateField';
 import { ShootTimeFields, TIME_FIELD_NAMES, DEFAULT_CALL_TIME } from './ShootTimeFields';
-import { shootTimesSchema } from './shootTimesSchema';
+import { describeTimeError, shootTimesSchema } from './shootTimesSchema';
+import { Caption } from '../../components/AppText';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormSheet } from '../../components/form/FormSheet';
 import { pickChangedFields } from '../../domain/collections';
 import { formatLongDate } from '../../domain/dateFormat';
-import { markPlannedTimes } from '../../domain/times/plannedTimes';
+import { hasPlannedTimes, hasWrapPassed, markPlannedTimes } from '../../domain/times/plannedTimes';
 import { getCheckInInstant, getCheckInTime, pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
-import { i18n } from '../../i18n';
 import { getFormChanges } from '../../store/formEdits';
 import { useRecordForm } from '../forms/useRecordForm';
 
 const dayTimesSchema = shootTimesSchema.and(z.object({ checkInTime: z.string().nullable() }));
-const wrappedTimesSchema = dayTimesSchema.refine((times) => times.wrapTime !== null, {
-  path: ['wrapTime'],
-  error: i18n.t('times.errors.wrap_required'),
-});
+
+/** Returns the errors that depend on the sheet's options, in the form of `validateShootTimes`. */
+function listSheetErrors(times, { shoot, isWrapRequired, isConfirming }) {
+  const now = Date.now();
+  const { checkInTime, mealBreaks, wrapTime } = times;
+  const openMealIndex = mealBreaks.findIndex(({ end }) => end === null);
+  const isCheckInFuture =
+    checkInTime !== null &&
+    checkInTime !== getCheckInTime(shoot) &&
+    Date.parse(getCheckInInstant(times, checkInTime)) > now;
+  const isMealEndRequired = isConfirming && openMealIndex >= 0 && hasWrapPassed(times, now);
+  return [
+    isWrapRequired && wrapTime === null && { path: ['wrapTime'], code: 'wrap_required' },
+    isCheckInFuture && { path: ['checkInTime'], code: 'check_in_future' },
+    isMealEndRequired && { path: ['mealBreaks', openMealIndex, 'end'], code: 'meal_end_required' },
+  ].filter(Boolean);
+}
+
+function createSheetSchema(options) {
+  return addCallDate(dayTimesSchema, options.shoot).superRefine((times, context) => {
+    for (const { path, code } of listSheetErrors(times, options)) {
+      context.addIssue({ code: 'custom', path, message: describeTimeError(code) });
+    }
+  });
+}
 
 /**
  * Edits the check-in, call, meals and wrap of `shoot`, which may be a draft. It writes nothing.
  * @param {object} props
  * @param {boolean} [props.isWrapRequired] Requires a wrap time, and hides the check-in.
+ * @param {boolean} [props.isConfirming] Says that the caller's save confirms the planned times.
  * @param {(changes: object) => unknown} props.onSave Receives the shoot fields that changed.
  */
-export function TimesSheet({ shoot, isWrapRequired = false, onSave, onClose }) {
+export function TimesSheet({
+  shoot,
+  isWrapRequired = false,
+  isConfirming = false,
+  onSave,
+  onClose,
+}) {
   const { t } = useTranslation();
   const {
     form,
     initialRecord: initialShoot,
     buildEdit,
   } = useRecordForm('shoots', shoot, {
-    schema: isWrapRequired ? wrappedTimesSchema : dayTimesSchema,
-    getValues: () => ({ ...pickShootTimes(shoot), checkInTime: getCheckInTime(shoot) }),
+    schema: createSheetSchema({ shoot, isWrapRequired, isConfirming }),
+    getValues: () => ({
+      ...pickShootTimes(shoot),
+      checkInTime: getCheckInTime(shoot),
+      callDate: null,
+    }),
   });
 
   // Times that were merged from two devices can be invalid before any edit.
@@ -74,6 +107,8 @@ export function TimesSheet({ shoot, isWrapRequired = false, onSave, onClose }) {
         />
       )}
       <ShootTimeFields form={form} shoot={shoot} showsOtherZone />
+      <CallDateField control={form.control} shoot={shoot} />
+      {isConfirming && hasPlannedTimes(initialShoot) && <Caption>{t('times.confirmHint')}</Caption>}
     </FormSheet>
   );
 }

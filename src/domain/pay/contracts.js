@@ -87,6 +87,11 @@ export function requiresTimes(shoot) {
   return !hasFixedPay(shoot) && shoot.workType !== 'fitting';
 }
 
+/** Returns true if a wardrobe item's fitting flag adds pay. A fitting day is paid by its times. */
+export function canEarnFittingPay(shoot) {
+  return requiresTimes(shoot) && shoot.payRules.fittingMinimumMinutes > 0;
+}
+
 /**
  * Returns which optional time inputs affect the shoot's pay. It reads `contractType`, not
  * `payRules`: an older shoot's `payRules` lack the travel and change-out rules until it has such a time.

@@ -1,5 +1,7 @@
+import { findMealOffer } from '../clock/mealOffer';
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
-import { getDayPay, sumGrossCents } from '../pay/dayPay';
+import { applyShootChanges, getDayPay, sumGrossCents } from '../pay/dayPay';
+import { listMeallessIntervals } from '../pay/mealQuestion';
 import { groupHolds, isOnHold } from '../shoots/holds';
 
 function listShootIds(days) {
@@ -38,6 +40,32 @@ function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
   return { ruleId: 'missing_times', days, facts };
 }
 
+/** One mealless interval has a fix for each answer. Several are answered in the wrap sheet. */
+function findUnansweredMeal(day, { daysByProductionId }) {
+  const { shoot } = day;
+  if (!shoot.isMealUnanswered || getDayPay(day).basis !== 'meal_unanswered') {
+    return null;
+  }
+  const intervals = listMeallessIntervals(shoot);
+  const [interval] = intervals;
+  const productionShoots = daysByProductionId.get(day.production.id).map((other) => other.shoot);
+  const offer =
+    intervals.length === 1 ? findMealOffer(shoot, interval, productionShoots.reverse()) : null;
+  const buildFix = (changes) => ({
+    action: 'saveWrapTimes',
+    parameters: [shoot.id, changes, [interval.startMinute]],
+  });
+  const fixes = [buildFix({}), offer && buildFix({ mealBreaks: [...shoot.mealBreaks, offer] })];
+  const [penalizedDay] = applyShootChanges([day], [shoot.id], { isMealUnanswered: false });
+  return {
+    ruleId: 'unanswered_meal',
+    days: [day],
+    facts: { intervals, offer: offer && { start: offer.start, end: offer.end } },
+    amountCents: getDayPay(penalizedDay).grossCents - getDayPay(day).grossCents,
+    fixes: intervals.length === 1 ? fixes.filter(Boolean) : [],
+  };
+}
+
 function findPassedHold(day, { daysByProductionId, today }) {
   if (!isOnHold(day.shoot) || day.shoot.date >= today) {
     return null;
@@ -58,4 +86,4 @@ function findPassedHold(day, { daysByProductionId, today }) {
 }
 
 /** Each rule takes `(day, context)`: see reviewItems.js. */
-export const SCHEDULE_RULES = [findMissingTimes, findPassedHold];
+export const SCHEDULE_RULES = [findMissingTimes, findUnansweredMeal, findPassedHold];

@@ -3,12 +3,13 @@
 import {
   DEFAULT_MEAL_MINUTES,
   getElapsedMinute,
+  getLocalTime,
   getLocalTimeAtMinute,
   getWrapTimestamp,
   hasCallAndWrap,
   resolveShootTimes,
 } from './shootTimes';
-import { addClockMinutes } from '../dates';
+import { addClockMinutes, MINUTES_PER_DAY } from '../dates';
 
 const WRAP_FIELDS = ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence'];
 const MEAL_FIELDS = ['start', 'isStartSecondOccurrence', 'end', 'isEndSecondOccurrence'];
@@ -99,6 +100,21 @@ export function confirmPlannedTimes(shoot, now) {
   }
   const mealBreaks = shoot.mealBreaks.map((mealBreak) => ({ ...mealBreak, isPlanned: false }));
   return { ...shoot, isWrapPlanned: false, mealBreaks };
+}
+
+/**
+ * Returns true if today's unwrapped shoot has a call over 12 hours before `now`. The next occurrence
+ * is nearer, so a call that is entered at `now` may be meant for the next date.
+ */
+export function isCallDateAmbiguous(shoot, now) {
+  if (
+    shoot.callTime === null ||
+    hasActualWrap(shoot) ||
+    getLocalTime(shoot, now).date !== shoot.date
+  ) {
+    return false;
+  }
+  return getElapsedMinute(shoot, now) > MINUTES_PER_DAY / 2;
 }
 
 /** Returns the times of a new meal that starts `intervalMinutes` after call or the last meal. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
+import { StillOnSet } from './StillOnSet';
 import { TodayBadge } from './TodayBadge';
 import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
@@ -14,8 +15,10 @@ import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
 import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
 import { hasActualWrap } from '../../domain/times/plannedTimes';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectIsWrapInDoubt } from '../../store/selectors';
 import { sizes, spacing } from '../../theme';
 
 /**
@@ -29,23 +32,32 @@ export function PayClockCard({ day, hasTitle = false }) {
   return (
     <KeyCard role="group" aria-label={t('payClock.label')}>
       <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
-      {hasActualWrap(shoot) || shoot.workType === 'idle' ? (
-        <DayTotal day={day} />
-      ) : (
-        <RunningClock day={day} />
-      )}
+      <ClockBody day={day} />
     </KeyCard>
   );
 }
 
-/** The status badge and call time, and unless `title` is null, a link to the shoot. */
+function ClockBody({ day }) {
+  const { shoot } = day;
+  const isWrapInDoubt = useClockSelector((state, clock) =>
+    selectIsWrapInDoubt(state, clock, shoot.id),
+  );
+  if (hasActualWrap(shoot) || shoot.workType === 'idle') {
+    return <DayTotal day={day} />;
+  }
+  return isWrapInDoubt ? <StillOnSet day={day} /> : <RunningClock day={day} />;
+}
+
+/** The status badge, and unless `title` is null, the call time and a link to the shoot. */
 function ClockHeader({ shoot, title }) {
   const { t } = useTranslation();
   const today = useToday();
   const zoneLabel = useTimeZoneLabel(shoot);
   const callDetails = joinDetails([
     shoot.date !== today && formatWeekdayDate(shoot.date),
-    shoot.callTime && t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
+    title !== null &&
+      shoot.callTime &&
+      t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
     zoneLabel,
   ]);
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ClockReading } from './ClockReading';
@@ -8,6 +7,7 @@ import { formatDuration } from '../../common/pay/formatDuration';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useClockTransition } from '../../common/times/useClockTransition';
+import { WrapSheet } from '../../common/wrap/WrapSheet';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
@@ -127,12 +127,13 @@ function ClockButtons({ shoot, payClock }) {
   const { phase } = payClock;
   const { t } = useTranslation();
   const runTransition = useClockTransition(shoot);
+  const openSheet = useOpenSheet();
   const isPresent = hasArrived(shoot, payClock);
   const isOnMeal = phase === 'meal';
 
-  async function wrapAndOpenCalculator() {
+  async function wrapAndOpenSheet() {
     if (await runTransition('wrapShoot')) {
-      router.navigate(`/shoot/${shoot.id}/pay`);
+      openSheet(WrapSheet, { shootId: shoot.id });
     }
   }
 
@@ -157,7 +158,7 @@ function ClockButtons({ shoot, payClock }) {
             variant={isPresent && !isOnMeal ? 'primary' : 'inverse'}
             icon="flag-outline"
             label={t('payClock.actions.wrap')}
-            onPress={wrapAndOpenCalculator}
+            onPress={wrapAndOpenSheet}
           />
         </EqualRow>
       )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FinishDayButton } from './FinishDayButton';
 import { TodayBadge } from './TodayBadge';
 import { describePayTotal } from '../../common/pay/describePayTotal';
 import { useUndoWrap } from '../../common/times/useClockTransition';
@@ -29,6 +30,7 @@ export function WrappedDayCard({ day }) {
         hasChevron
         onPress={() => router.navigate(`/shoot/${day.shoot.id}`)}
       />
+      <FinishDayButton day={day} style={styles.finishButton} />
     </Card>
   );
 }
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     zIndex: 1,
   },
+  finishButton: { marginBottom: spacing.md },
   stackedHeader: { paddingTop: spacing.md },
 });

@@ -5,7 +5,8 @@ import { AttachSheet } from '../../common/files/AttachSheet';
 import { FileRow } from '../../common/files/FileRow';
 import { RowSection } from '../../components/RowSection';
 import { getDefaultShootKind } from '../../domain/files';
-import { useClockValue } from '../../hooks/useClockValue';
+import { getShootStatus } from '../../domain/shoots/shootStatus';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { selectSortedShootAttachments } from '../../store/selectors';
 
@@ -14,7 +15,10 @@ export function ShootFilesSection({ shootId, title }) {
   const attachments = useStore((state) => selectSortedShootAttachments(state, shootId));
   const [isAttaching, setIsAttaching] = useState(false);
   const openSheet = () => setIsAttaching(true);
-  const defaultKind = useClockValue((now) => getDefaultShootKind(attachments, now));
+  const defaultKind = useClockSelector(({ shoots }, clock) => {
+    const isWrapped = shootId in shoots && getShootStatus(shoots[shootId], clock) === 'wrapped';
+    return getDefaultShootKind(attachments, { now: clock.now, isWrapped });
+  });
 
   return (
     <>

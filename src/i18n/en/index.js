@@ -24,4 +24,5 @@ export { review } from './review';
 export { shoots } from './shoots';
 export { subscription } from './subscription';
 export { times } from './times';
+export { wrap } from './wrap';
 export { zone } from './zone';

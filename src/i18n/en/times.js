@@ -5,6 +5,14 @@ export const times = {
   call: 'Call',
   wrap: 'Wrap',
   wrapsNextDay: 'Wraps after midnight (+1\u00a0day)',
+  confirmHint:
+    'Saving confirms the planned times that have passed. Change any that went differently.',
+  callDate: {
+    label: 'Which day is the {{time}} call?',
+    past: 'Earlier today, {{date}}',
+    next: 'Coming up, {{date}}',
+    required: 'Choose which day.',
+  },
   occurrence: {
     label: '{{label}}: which {{time}}?',
     hint: 'The clocks go back that night, so it comes twice.',
@@ -24,6 +32,7 @@ export const times = {
     end: 'Meal {{mealNumber}} end',
     remove: 'Remove',
     removeLabel: 'Remove meal {{mealNumber}}',
+    planned: 'Planned',
     paid: 'Paid',
     paidBreakfast: 'Paid breakfast',
     paidBreakfastHint: 'Counts as time worked (NDB)',
@@ -50,6 +59,7 @@ export const times = {
     unknown_time_zone: 'This shoot’s time zone isn’t recognized.',
     too_many_meals: 'A day can have up to {{maxMealCount}} meals.',
     call_required: 'Enter your call time too.',
+    check_in_future: 'That time hasn’t come yet. Check in when you arrive.',
     wrap_required: 'Enter your wrap time.',
     wrap_not_after_call: 'Wrap must be after call. Past midnight? Turn on +1 day.',
     wrap_over_24_hours: 'That’s over 24 hours after call. Turn off +1 day.',

@@ -4,6 +4,7 @@ import { deletePayment, savePayment } from './paymentActions';
 import { mergeProductions } from './productionActions';
 import { updateRecord } from './recordActions';
 import { bookHold, deleteShoot, releaseHold, updateShoot } from './shootActions';
+import { saveWrapTimes } from './wrapActions';
 
 /** @param {{ shootId: string, dates: string[] }[]} gaps The parameters of `addIdleDays` for each. */
 function addIdleGaps(transaction, gaps) {
@@ -22,6 +23,7 @@ export const FIX_ACTIONS = {
   mergeProductions,
   releaseHold,
   savePayment,
+  saveWrapTimes,
   updateRecord,
   updateShoot,
 };

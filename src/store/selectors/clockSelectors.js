@@ -13,6 +13,7 @@ import {
   isWorkedShoot,
   isWrappedToday,
 } from '../../domain/shoots/shootStatus';
+import { validateShootTimes } from '../../domain/times/timeValidation';
 
 function createDayFilter(selectSourceDays, isMatch) {
   return createListSelector([selectSourceDays, selectArgument], (days, clock) =>
@@ -93,6 +94,14 @@ function listNearbyShoots(state, date) {
 export function selectStillOnSetTimestamp(state, shootId) {
   const shoot = state.shoots[shootId];
   return shoot ? getStillOnSetTimestamp(shoot, listNearbyShoots(state, shoot.date)) : Infinity;
+}
+
+/** Returns true while the shoot's clock asks "Still on set?". Invalid times are asked about first. */
+export function selectIsWrapInDoubt(state, { now }, shootId) {
+  return (
+    now >= selectStillOnSetTimestamp(state, shootId) &&
+    validateShootTimes(state.shoots[shootId]).length === 0
+  );
 }
 
 /** Returns true if the shoot's clock asks "Still on set?", or a later shoot's call has passed. */

@@ -1,4 +1,4 @@
-import { listAdjustmentOptions } from '../../../src/features/pay/items/adjustmentOptions';
+import { listAdjustmentOptions } from '../../../src/common/payItems/adjustmentOptions';
 import { buildAdjustment, buildDay, buildShoot } from '../../support/factories';
 import { RATES } from '../../support/rates';
 

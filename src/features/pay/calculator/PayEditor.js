@@ -8,26 +8,22 @@ import { PayBasisBanner } from './PayBasisBanner';
 import { PaySummaryCard } from './PaySummaryCard';
 import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
-import { formatDuration } from '../../../common/pay/formatDuration';
 import { PayLineList } from '../../../common/pay/PayLineList';
+import { AdjustmentSheet } from '../../../common/payItems/AdjustmentSheet';
 import { DayReviewItems } from '../../../common/review/ReviewItems';
+import { LongMealBanner } from '../../../common/times/LongMealBanner';
 import { TimesSheet } from '../../../common/times/TimesSheet';
 import { Caption } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { getAdjustmentLineId } from '../../../domain/pay/allowances';
-import { hasFixedPay } from '../../../domain/pay/contracts';
-import { getDayPay } from '../../../domain/pay/dayPay';
 import { getCustomLineId, getOverrideKey, mergeMealPenalties } from '../../../domain/pay/payEdits';
 import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { isFutureShoot } from '../../../domain/times/shootTimes';
-import { findLongMealMinutes } from '../../../domain/times/timeValidation';
 import { useActions } from '../../../hooks/useActions';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
-import { AdjustmentSheet } from '../items/AdjustmentSheet';
 import { CalculatedLineSheet } from '../items/CalculatedLineSheet';
 import { CustomLineSheet } from '../items/CustomLineSheet';
 
@@ -114,24 +110,6 @@ export function PayEditor({ savedDay, ...headerProps }) {
         />
       )}
     </FormScreen>
-  );
-}
-
-/** Warns of an unusually long meal: one without an end lasts until wrap and reduces the pay. */
-function LongMealBanner({ day, onEdit }) {
-  const { t } = useTranslation();
-  const affectsPay = !hasFixedPay(day.shoot) && getDayPay(day).basis !== 'invalid';
-  const mealMinutes = affectsPay ? findLongMealMinutes(day.shoot) : null;
-  if (mealMinutes === null) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="primary"
-      icon="restaurant"
-      message={t('pay.longMeal.message', { duration: formatDuration(mealMinutes) })}
-      actions={[{ label: t('pay.longMeal.action'), onPress: onEdit }]}
-    />
   );
 }
 

@@ -83,7 +83,7 @@ function PaidPayView({ header, day, onEdit }) {
   );
 }
 
-/** Reverts an accidental tap on Wrap, which opens this screen without a confirmation. */
+/** Reverts an accidental tap on Wrap, and leaves the calculator. */
 function UndoWrapButton({ day }) {
   const { t } = useTranslation();
   const undoWrap = useUndoWrap(day);

@@ -1,6 +1,7 @@
 import isEqual from 'lodash.isequal';
 import { useState } from 'react';
 
+import { createListEditor } from '../../../common/payItems/createListEditor';
 import { pickChangedFields } from '../../../domain/collections';
 import { getDayPay } from '../../../domain/pay/dayPay';
 import { resolvePayRules } from '../../../domain/pay/payRules';
@@ -9,7 +10,6 @@ import { pickShootTimes } from '../../../domain/times/shootTimes';
 import { useStore } from '../../../hooks/useStore';
 import { buildDraftEdit, replayEdits } from '../../../store/recordEdits';
 import { selectRates } from '../../../store/selectors';
-import { createListEditor } from '../items/createListEditor';
 
 /** Merges the edits into the latest `savedRecord`, which another device can change meanwhile. */
 function useRecordDraft(collection, savedRecord) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AdjustmentChips } from './AdjustmentChips';
-import { AdjustmentSheet } from './AdjustmentSheet';
 import { CustomLineSheet } from './CustomLineSheet';
 import { FittingSheet } from './FittingSheet';
 import { zPaycheck } from '../../../api/schemas';
 import { formatDuration } from '../../../common/pay/formatDuration';
+import { AdjustmentChips } from '../../../common/payItems/AdjustmentChips';
+import { AdjustmentSheet } from '../../../common/payItems/AdjustmentSheet';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Field } from '../../../components/form/Field';

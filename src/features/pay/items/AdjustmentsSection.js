@@ -1,47 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AdjustmentChips } from './AdjustmentChips';
-import { BLANK_ADJUSTMENT, listAdjustmentOptions } from './adjustmentOptions';
-import { AdjustmentSheet } from './AdjustmentSheet';
-import { createListEditor } from './createListEditor';
-import { Button } from '../../../components/Button';
+import { AddAdjustmentSheet } from '../../../common/payItems/AddAdjustmentSheet';
+import { AdjustmentSheet } from '../../../common/payItems/AdjustmentSheet';
+import { createListEditor } from '../../../common/payItems/createListEditor';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/overlay/Sheet';
-import { useSave } from '../../../components/overlay/useSave';
 import { RowAmount } from '../../../components/RowAmount';
 import { RowSection } from '../../../components/RowSection';
-import { useServices } from '../../../context/ServicesContext';
 import { useActions } from '../../../hooks/useActions';
-import { useStore } from '../../../hooks/useStore';
-import { selectDays, selectRates } from '../../../store/selectors';
 
 /** Edits a running shoot's adjustments, and saves each change at once. */
 export function AdjustmentsSection({ shoot }) {
   const { t } = useTranslation();
   const { updateShoot } = useActions();
-  const { createId } = useServices();
-  const saveChange = useSave();
-  const { adjustmentPresets } = useStore(selectRates);
-  const days = useStore(selectDays);
   const [isAdding, setIsAdding] = useState(false);
   const [editedAdjustment, setEditedAdjustment] = useState(null);
   const writeChanges = (changes) => updateShoot(shoot.id, changes);
-  const saveChanges = (changes) => saveChange(() => writeChanges(changes));
-
-  function startAdding() {
-    if (listAdjustmentOptions(shoot, adjustmentPresets, days).length > 0) {
-      setIsAdding(true);
-    } else {
-      setEditedAdjustment({ ...BLANK_ADJUSTMENT, id: createId() });
-    }
-  }
-
-  function requestAmount(adjustment) {
-    setIsAdding(false);
-    setEditedAdjustment(adjustment);
-  }
 
   return (
     <>
@@ -53,7 +28,7 @@ export function AdjustmentsSection({ shoot }) {
           title: t('pay.items.noAdjustmentsTitle'),
           subtitle: t('pay.items.noAdjustmentsMessage'),
         }}
-        onAdd={startAdding}
+        onAdd={() => setIsAdding(true)}
       >
         {shoot.adjustments.map((adjustment) => (
           <ListRow
@@ -65,16 +40,7 @@ export function AdjustmentsSection({ shoot }) {
           />
         ))}
       </RowSection>
-      {isAdding && (
-        <Sheet title={t('pay.items.addAdjustment')} onClose={() => setIsAdding(false)}>
-          <AdjustmentChips
-            shoot={shoot}
-            adjustments={createListEditor(shoot, 'adjustments', saveChanges)}
-            onRequestAmount={requestAmount}
-          />
-          <Button label={t('common.done')} onPress={() => setIsAdding(false)} />
-        </Sheet>
-      )}
+      {isAdding && <AddAdjustmentSheet shootId={shoot.id} onClose={() => setIsAdding(false)} />}
       {editedAdjustment && (
         <AdjustmentSheet
           adjustment={editedAdjustment}

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DraftActionButton } from './DraftActionButton';
 import { FittingSheet } from './FittingSheet';
-import { calculatedLineSchema } from './itemSchemas';
 import { describePayLine } from '../../../common/pay/describePayLine';
+import { DraftActionButton } from '../../../common/payItems/DraftActionButton';
+import { calculatedLineSchema } from '../../../common/payItems/itemSchemas';
 import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';

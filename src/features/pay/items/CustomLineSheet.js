@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DraftActionButton } from './DraftActionButton';
-import { customLineSchema } from './itemSchemas';
-import { NameAndAmountFields } from './NameAndAmountFields';
+import { DraftActionButton } from '../../../common/payItems/DraftActionButton';
+import { customLineSchema } from '../../../common/payItems/itemSchemas';
+import { NameAndAmountFields } from '../../../common/payItems/NameAndAmountFields';
 import { ChipField } from '../../../components/form/ChipField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useServices } from '../../../context/ServicesContext';

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DraftActionButton } from './DraftActionButton';
-import { fittingSchema } from './itemSchemas';
 import { formatDuration } from '../../../common/pay/formatDuration';
+import { DraftActionButton } from '../../../common/payItems/DraftActionButton';
+import { fittingSchema } from '../../../common/payItems/itemSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
 import { EqualRow } from '../../../components/layout/EqualRow';

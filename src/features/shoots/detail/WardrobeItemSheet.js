@@ -8,6 +8,7 @@ import { createTextSchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
+import { canEarnFittingPay } from '../../../domain/pay/contracts';
 import { RECORD_DEFAULTS } from '../../../domain/recordDefaults';
 import { useActions } from '../../../hooks/useActions';
 import { useStore } from '../../../hooks/useStore';
@@ -21,12 +22,20 @@ const wardrobeItemSchema = zWardrobeItem.pick({ source: true, fitting: true }).e
   name: createTextSchema({ requiredMessage: i18n.t('shoots.wardrobe.nameRequired') }),
 });
 
+/** Returns 'fittingHint' only if the Fitting switch changes the pay of `shoot`, which may be deleted. */
+function getFittingHintName(shoot) {
+  if (shoot && !canEarnFittingPay(shoot)) {
+    return 'unpaidFittingHint';
+  }
+  // An entered `fittingMinutes` overrides the fitting flags of the items.
+  return shoot?.fittingMinutes === null ? 'fittingHint' : 'enteredFittingHint';
+}
+
 /** Edits `item`, or adds one to the shoot when `item` is omitted. */
 export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
   const { t } = useTranslation();
   const { deleteRecord } = useActions();
-  // An entered `fittingMinutes` overrides the fitting flags of the items.
-  const hasEnteredFitting = useStore((state) => state.shoots[shootId]?.fittingMinutes !== null);
+  const hintName = useStore((state) => getFittingHintName(state.shoots[shootId]));
   const { form, saveEdit } = useRecordForm('wardrobeItems', item ?? { ...NEW_ITEM, shootId }, {
     schema: wardrobeItemSchema,
   });
@@ -36,7 +45,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
       label={t('shoots.wardrobe.delete')}
       title={t('shoots.wardrobe.deleteTitle', { name: item.name })}
       message={
-        isOnlyFitting && !hasEnteredFitting
+        isOnlyFitting && hintName === 'fittingHint'
           ? t('shoots.wardrobe.deleteLastFittingMessage')
           : t('shoots.wardrobe.deleteMessage')
       }
@@ -70,9 +79,7 @@ export function WardrobeItemSheet({ shootId, item, isOnlyFitting, onClose }) {
         control={form.control}
         name="fitting"
         label={t('shoots.wardrobe.fitting')}
-        hint={t(
-          hasEnteredFitting ? 'shoots.wardrobe.enteredFittingHint' : 'shoots.wardrobe.fittingHint',
-        )}
+        hint={t(`shoots.wardrobe.${hintName}`)}
       />
     </FormSheet>
   );

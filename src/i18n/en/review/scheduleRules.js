@@ -12,6 +12,12 @@ export const scheduleRules = {
     add: 'Add times',
     check: 'Check times',
   },
+  unanswered_meal: {
+    withPenalties:
+      'Over 6 hours have no meal. The penalties count only once you say there was none.',
+    withoutPenalties: 'Over 6 hours have no meal. The day is an estimate until you answer.',
+    answer: 'Answer',
+  },
   passed_hold: {
     title: 'Did you work this hold?',
     reason: 'It has passed. It doesn’t count as income until you say you worked it.',

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { createMoneySchema, createTextSchema } from '../../../components/form/fieldSchemas';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../domain/dates';
-import { parseDecimal } from '../../../domain/money';
-import { i18n } from '../../../i18n';
+import { createMoneySchema, createTextSchema } from '../../components/form/fieldSchemas';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates';
+import { parseDecimal } from '../../domain/money';
+import { i18n } from '../../i18n';
 
 const requiredMessage = i18n.t('common.validation.amountRequired');
 const notPositiveMessage = i18n.t('pay.errors.amountNotPositive');

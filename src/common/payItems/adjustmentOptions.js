@@ -1,8 +1,8 @@
 // An option is a template for an adjustment. If its `amountCents` is null, the actor enters the amount.
-import { isRepeatableAdjustment } from '../../../domain/pay/allowances';
-import { getContractTerms, isNonUnionContract, isPerformer } from '../../../domain/pay/contracts';
-import { normalizeText } from '../../../domain/text';
-import { i18n } from '../../../i18n';
+import { isRepeatableAdjustment } from '../../domain/pay/allowances';
+import { getContractTerms, isNonUnionContract, isPerformer } from '../../domain/pay/contracts';
+import { normalizeText } from '../../domain/text';
+import { i18n } from '../../i18n';
 
 const STUNT_PRESET_ID = 'stunt';
 // The presets that are offered to non-union background, without an amount.

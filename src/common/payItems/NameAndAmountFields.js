@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MoneyField } from '../../../components/form/MoneyField';
-import { TextField } from '../../../components/form/TextField';
+import { MoneyField } from '../../components/form/MoneyField';
+import { TextField } from '../../components/form/TextField';
 
 export function NameAndAmountFields({ control, namePlaceholder }) {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { isFromOption, listPresetOptions } from './adjustmentOptions';
 import { DraftActionButton } from './DraftActionButton';
 import { adjustmentSchema } from './itemSchemas';
 import { NameAndAmountFields } from './NameAndAmountFields';
-import { FormSheet } from '../../../components/form/FormSheet';
-import { SwitchField } from '../../../components/form/SwitchField';
-import { formatMoney, formatMoneyInput } from '../../../domain/money';
-import { useStore } from '../../../hooks/useStore';
-import { selectRates } from '../../../store/selectors';
+import { FormSheet } from '../../components/form/FormSheet';
+import { SwitchField } from '../../components/form/SwitchField';
+import { formatMoney, formatMoneyInput } from '../../domain/money';
+import { useStore } from '../../hooks/useStore';
+import { selectRates } from '../../store/selectors';
 
 /** Edits `adjustment` in the list editor `adjustments`. A null `amountCents` marks a new one. */
 export function AdjustmentSheet({ shoot, adjustment, adjustments, onClose }) {

@@ -1,5 +1,5 @@
-import { Button } from '../../../components/Button';
-import { useSave } from '../../../components/overlay/useSave';
+import { Button } from '../../components/Button';
+import { useSave } from '../../components/overlay/useSave';
 
 /** A sheet's secondary button: it changes the draft and closes the sheet. */
 export function DraftActionButton({ variant = 'secondary', label, onAction, onClose }) {

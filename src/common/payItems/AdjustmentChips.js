@@ -6,16 +6,16 @@ import {
   isFromOption,
   listAdjustmentOptions,
 } from './adjustmentOptions';
-import { zShoot } from '../../../api/schemas';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { useToast } from '../../../components/overlay/ToastProvider';
-import { useServices } from '../../../context/ServicesContext';
-import { getMaxItemCount } from '../../../domain/limits';
-import { formatShortMoney } from '../../../domain/money';
-import { isRepeatableAdjustment } from '../../../domain/pay/allowances';
-import { useStore } from '../../../hooks/useStore';
-import { selectDays, selectRates } from '../../../store/selectors';
+import { zShoot } from '../../api/schemas';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useServices } from '../../context/ServicesContext';
+import { getMaxItemCount } from '../../domain/limits';
+import { formatShortMoney } from '../../domain/money';
+import { isRepeatableAdjustment } from '../../domain/pay/allowances';
+import { useStore } from '../../hooks/useStore';
+import { selectDays, selectRates } from '../../store/selectors';
 
 const MAX_ADJUSTMENT_COUNT = getMaxItemCount(zShoot.shape.adjustments);
 
