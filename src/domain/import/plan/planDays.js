@@ -3,6 +3,7 @@ import { isUnpaidCancellation } from '../../pay/cancellation';
 import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
 import { buildPayRules } from '../../pay/payRules';
+import { hasPeriodRate } from '../../pay/periodUnits';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { isRateAllowed } from '../../shoots/payTerms';
 import { getProfileContractType, getStateContractType } from '../../shoots/shootDefaults';
@@ -51,7 +52,7 @@ function getContractType({ guaranteedHours, workState }, account) {
  */
 function paysOnlyGuarantee(shoot) {
   return (
-    shoot.rateUnit !== 'weekly' &&
+    !hasPeriodRate(shoot) &&
     isRateAllowed(shoot, shoot) &&
     getDayPay({ shoot }).grossCents <= getDayRateCents(shoot)
   );

@@ -3,7 +3,7 @@ import { isBlankCell, parseAmountCell, parseHoursCell, parseRateCell } from './c
 import { multiplyCents } from '../../arithmetic';
 import { sumBy } from '../../collections';
 import { addDays, countDaysBetween, getWeekdayIndex } from '../../dates';
-import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
+import { BASE_DAY_HOURS, getDayRateCents, multiplyDayRate } from '../../pay/dayRate';
 import { getHeaderKey } from '../file/columns';
 import { ImportError } from '../ImportError';
 
@@ -116,7 +116,7 @@ function calculateRatePay(row, rate, { dayCount, countRepeats }) {
   } else if (hours > (rate.guaranteedHours ?? BASE_DAY_HOURS) * dayCount) {
     row.addWarning('overtime_ignored', 'hours');
   }
-  return getDayRateCents(rate) * dayCount;
+  return multiplyDayRate(rate, [dayCount]);
 }
 
 function sumExtras(row, hasGross, { extraColumns, getAnswer }) {
