@@ -5,6 +5,7 @@ import { bookedWeekScreens } from './bookedWeek';
 import { budgetScreens } from './budget';
 import { clockScreens } from './clock';
 import { contactsScreens } from './contacts';
+import { dealScreens } from './deals';
 import { earningsScreens } from './earnings';
 import { editorScreens } from './editor';
 import { filesScreens } from './files';
@@ -36,6 +37,7 @@ const SCREENS = [
   ...clockScreens,
   ...shootsScreens,
   ...editorScreens,
+  ...dealScreens,
   ...shootSectionsScreens,
   ...zoneScreens,
   ...payScreens,

@@ -72,6 +72,18 @@ describe('describePayLine', () => {
       caption: 'A day’s pay, up to $900',
     },
     { lineId: 'base', shoot: NON_UNION, title: 'Day rate', caption: '10 hours' },
+    {
+      lineId: 'base',
+      shoot: { contractType: 'sag_aftra', rateUnit: 'three_day', rateCents: 325200 },
+      title: 'Three-day rate',
+      caption: '$3,252.00 ÷ 3',
+    },
+    {
+      lineId: 'base',
+      shoot: { contractType: 'sag_aftra_commercial', date: '2027-01-09' },
+      title: 'Day rate (weekend)',
+      caption: '$1,000.00 × 2',
+    },
     { lineId: 'overtime', shoot: NON_UNION, title: 'Overtime', caption: '2 h × $18.70 × 1.5' },
     {
       lineId: 'overtime',

@@ -22,6 +22,25 @@ describe('bookDays', () => {
     expect(shoots.map((shoot) => shoot.isWrapPlanned)).toEqual([false, true]);
   });
 
+  test.each([
+    { feeScope: 'job', expected: [50001, 50000] },
+    { feeScope: 'day', expected: [100001, 100001] },
+  ])(
+    'pays $expected for a flat fee of $1,000.01 for the $feeScope',
+    async ({ feeScope, expected }) => {
+      const { actions } = await createTestClient();
+
+      const shoots = await actions.bookDays('booking', {
+        ...BOOKING,
+        rateCents: 100001,
+        rateUnit: 'flat',
+        feeScope,
+      });
+
+      expect(shoots.map((shoot) => shoot.rateCents)).toEqual(expected);
+    },
+  );
+
   test('adds nothing when it is repeated', async () => {
     const { actions, listRecords } = await createTestClient();
     await actions.bookDays('booking', BOOKING);

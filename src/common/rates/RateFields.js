@@ -1,14 +1,21 @@
-import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RateUnitSelect } from './RateUnitSelect';
 import { Caption } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { MoneyField } from '../../components/form/MoneyField';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { formatMoneyInput } from '../../domain/money';
-import { parseRateQuote } from '../../domain/shoots/rateQuote';
+import {
+  getScaleUnit,
+  isAmbiguousQuote,
+  isScaleQuote,
+  parseRateQuote,
+  parseScaleQuote,
+} from '../../domain/shoots/rateQuote';
 import { spacing } from '../../theme';
 
 /**
@@ -16,14 +23,27 @@ import { spacing } from '../../theme';
  * "187/10" fills both.
  * @param {object} props
  * @param {import('./rateForm').AllowedUnits} props.allowedUnits
+ * @param {?number} [props.scaleCents] What "scale" stands for when it is typed.
  */
-export function RateFields({ form, allowedUnits, hint, onChange }) {
+export function RateFields({ form, allowedUnits, scaleCents = null, hint, onChange }) {
   const { t } = useTranslation();
   const { control } = form;
   const { field: unitField, fieldState } = useController({ control, name: 'rateUnit' });
   const { field: hoursField } = useController({ control, name: 'guaranteedHours' });
   const unitBeforeQuoteRef = useRef(null);
   const unit = { rateUnit: unitField.value, guaranteedHours: hoursField.value };
+  const rateText = useWatch({ control, name: 'rate' });
+  const quotedScaleCents = isScaleQuote(rateText) ? scaleCents : null;
+
+  // The schema reads only form values, and the scale changes with the role, contract and date.
+  useEffect(() => {
+    if (form.getValues('scaleCents') !== quotedScaleCents) {
+      form.setValue('scaleCents', quotedScaleCents);
+      if (form.getFieldState('rate').invalid) {
+        form.trigger('rate');
+      }
+    }
+  }, [form, quotedScaleCents]);
 
   function setUnit({ rateUnit, guaranteedHours }) {
     hoursField.onChange(guaranteedHours);
@@ -33,19 +53,28 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
   // Restores the previous unit once the text is no longer a quote. Otherwise deleting "/10" one
   // character at a time would leave a guarantee of 1 hour.
   function handleTextChange(text) {
-    const quote = parseRateQuote(text);
     const unitBeforeQuote = unitBeforeQuoteRef.current ?? unit;
+    const quote = isScaleQuote(text) ? getScaleUnit(unitBeforeQuote) : parseRateQuote(text);
     unitBeforeQuoteRef.current = quote && unitBeforeQuote;
     setUnit(quote ?? unitBeforeQuote);
     onChange?.();
   }
 
   function removeUnitFromText() {
-    const quote = parseRateQuote(form.getValues('rate'));
+    const text = form.getValues('rate');
+    const rateCents = parseRateQuote(text)?.rateCents ?? parseScaleQuote(text, scaleCents);
     unitBeforeQuoteRef.current = null;
-    if (quote) {
-      form.setValue('rate', formatMoneyInput(quote.rateCents), { shouldValidate: true });
+    if (rateCents !== null) {
+      form.setValue('rate', formatMoneyInput(rateCents), { shouldValidate: true });
     }
+  }
+
+  /** @param {'days' | 'hours'} unitWord The word that makes "4500/3" a quote. */
+  function completeQuote(unitWord) {
+    const text = `${rateText.trim()} ${unitWord}`;
+    form.setValue('rate', text, { shouldDirty: true });
+    handleTextChange(text);
+    removeUnitFromText();
   }
 
   // Leaves a disallowed guarantee in the text, so that validation reports it.
@@ -56,6 +85,10 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
   }
 
   function selectUnit(selectedUnit) {
+    // The selection answers the question about "4500/3". Any unit word makes its amount readable.
+    if (isAmbiguousQuote(rateText)) {
+      form.setValue('rate', `${rateText} days`);
+    }
     setUnit(selectedUnit);
     removeUnitFromText();
     onChange?.();
@@ -84,8 +117,28 @@ export function RateFields({ form, allowedUnits, hint, onChange }) {
           onChange={selectUnit}
         />
       </EqualRow>
-      <Caption>{hint}</Caption>
+      {isAmbiguousQuote(rateText) ? (
+        <DaysOrHoursBanner onChoose={completeQuote} />
+      ) : (
+        <Caption>{hint}</Caption>
+      )}
     </View>
+  );
+}
+
+function DaysOrHoursBanner({ onChoose }) {
+  const { t } = useTranslation();
+  const actions = ['days', 'hours'].map((unitWord) => ({
+    label: t(`payRules.rate.daysOrHours.${unitWord}`),
+    onPress: () => onChoose(unitWord),
+  }));
+  return (
+    <Banner
+      tone="primary"
+      icon="help-circle"
+      message={t('payRules.rate.daysOrHours.question')}
+      actions={actions}
+    />
   );
 }
 

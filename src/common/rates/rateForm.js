@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { zShoot } from '../../api/schemas';
 import { MAX_AMOUNT_CENTS } from '../../domain/limits';
 import { formatMoneyInput, formatWholeDollars, parseMoney } from '../../domain/money';
-import { parseRateQuote, validateRate } from '../../domain/shoots/rateQuote';
+import {
+  isAmbiguousQuote,
+  isScaleQuote,
+  parseRateQuote,
+  parseScaleQuote,
+  validateRate,
+} from '../../domain/shoots/rateQuote';
 import { i18n } from '../../i18n';
 
 /** @typedef {{ rateUnits: string[], allowsGuarantee: boolean }} AllowedUnits */
@@ -19,6 +25,12 @@ function describeParseError(text) {
   if (text.trim() === '') {
     return translateError('rate_not_positive');
   }
+  if (isAmbiguousQuote(text)) {
+    return i18n.t('payRules.rate.daysOrHours.error');
+  }
+  if (isScaleQuote(text)) {
+    return i18n.t('payRules.rate.scaleUnknown');
+  }
   const hourRange = { minHours: MIN_GUARANTEED_HOURS, maxHours: MAX_GUARANTEED_HOURS };
   return text.includes('/')
     ? translateError('invalidQuote', hourRange)
@@ -26,9 +38,9 @@ function describeParseError(text) {
 }
 
 /** Returns `{ rate }`, or the `{ message, field }` of the first error. */
-function parseRateValues({ rate: text, rateUnit, guaranteedHours }, allowedUnits) {
+function parseRateValues({ rate: text, rateUnit, guaranteedHours, scaleCents }, allowedUnits) {
   const rate = parseRateQuote(text) ?? {
-    rateCents: parseMoney(text),
+    rateCents: parseScaleQuote(text, scaleCents) ?? parseMoney(text),
     rateUnit,
     guaranteedHours: allowedUnits.allowsGuarantee ? guaranteedHours : null,
   };
@@ -65,7 +77,15 @@ export function createRateSchema(getAllowedUnits) {
   });
 }
 
-/** Returns the form values of a rate, whose `rateCents` may be null. */
+/**
+ * Returns the form values of a rate, whose `rateCents` may be null. `scaleCents` is set only while
+ * the text is "scale" or "scale+10".
+ */
 export function getRateValues({ rateCents, rateUnit, guaranteedHours }) {
-  return { rate: rateCents === null ? '' : formatMoneyInput(rateCents), rateUnit, guaranteedHours };
+  return {
+    rate: rateCents === null ? '' : formatMoneyInput(rateCents),
+    rateUnit,
+    guaranteedHours,
+    scaleCents: null,
+  };
 }

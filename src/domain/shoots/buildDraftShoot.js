@@ -31,8 +31,8 @@ function getMessageCallTime({ dates, callTime }, date) {
 
 /**
  * Returns the fields of a new shoot, with the `rateSource` of `getDefaultTerms`.
- * @param {object} entries Those of `date`, `roleType`, `contractType`, `locationLabel`, `pin` and
- *   `workState` that the actor entered. The defaults of the other fields depend on them.
+ * @param {object} entries Those of `date`, `roleType`, `contractType`, `budgetTierPct`,
+ *   `locationLabel`, `pin` and `workState` that the actor entered. The other defaults depend on them.
  *   Its `message`, a result of `parseBookingMessage`, ranks between them and the defaults.
  * @param {object} history See shootDefaults.js.
  * @param {string} [context.initialDate] Replaces the default date.
@@ -44,8 +44,9 @@ export function buildDraftShoot(entries, history, { today, deviceTimeZone, initi
     date = message?.dates[0] ?? initialDate ?? getDefaultDate(history, today),
     roleType = message?.roleType ?? getDefaultRoleType(history),
     contractType,
+    budgetTierPct,
   } = entries;
-  const draft = { roleType, contractType, date, workState: location.workState };
+  const draft = { roleType, contractType, budgetTierPct, date, workState: location.workState };
   return {
     ...RECORD_DEFAULTS.shoots,
     ...location,

@@ -14,3 +14,8 @@ export function divideJobFee(jobFeeCents, dayCount) {
 export function hasJobFee({ rateUnit, jobFeeCents }) {
   return rateUnit === 'flat' && Boolean(jobFeeCents);
 }
+
+/** Returns true if a booking needs a `feeScope`: 'day' for each day, or 'job' for all its days. */
+export function needsFeeScope({ rateUnit, dates }) {
+  return rateUnit === 'flat' && dates.length > 1;
+}

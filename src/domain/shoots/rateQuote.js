@@ -3,6 +3,7 @@ import { multiplyCents, PERCENT } from '../arithmetic';
 import { MAX_AMOUNT_CENTS } from '../limits';
 import { parseMoney } from '../money';
 import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
+import { hasPeriodRate } from '../pay/periodUnits';
 import { normalizeText } from '../text';
 
 // Captures the amount and the unit, with an optional separator between them.
@@ -58,6 +59,11 @@ export function parseRateQuote(text) {
 export function isAmbiguousQuote(text) {
   const { amountText, unitText } = splitQuote(text);
   return unitText === AMBIGUOUS_UNIT_TEXT && parseMoney(amountText) !== null;
+}
+
+/** Returns the unit in which scale applies to `rate`: its period, or else an 8-hour day. */
+export function getScaleUnit(rate) {
+  return { rateUnit: hasPeriodRate(rate) ? rate.rateUnit : 'daily', guaranteedHours: null };
 }
 
 export function getScalePlusTenCents(scaleCents) {

@@ -7,9 +7,14 @@ import {
   pickRate,
   pickRules,
 } from './payTerms';
-import { isQuoteWithHours, parseRateQuote, validateRate } from './rateQuote';
+import { isQuoteWithHours, isScaleQuote, parseRateQuote, validateRate } from './rateQuote';
 import { addDays } from '../dates';
-import { getContractTerms, isNonUnionContract, isUnionContract } from '../pay/contracts';
+import {
+  getContractTerms,
+  isNonUnionContract,
+  isPerformer,
+  isUnionContract,
+} from '../pay/contracts';
 import { getScaleRateCents } from '../pay/payRules';
 import { findMissedScaleCents } from '../pay/scale';
 import { hasActualWrap } from '../times/plannedTimes';
@@ -72,10 +77,18 @@ export function getProfileContractType({ profile, rates }, workState = profile.w
 /**
  * Returns the contract of `shoot` after `rateText` is typed. A quote with hours ("187/10") selects
  * a non-union contract. A union contract is kept if the quote is for 8 hours and at least scale.
+ * "scale" selects a union contract, as does a performer's "3252/3 days" under the standard one.
  */
 export function getQuoteContractType(rateText, shoot, rates) {
   const { contractType, workState } = shoot;
   const quote = parseRateQuote(rateText);
+  const isThreeDayQuote =
+    quote?.rateUnit === 'three_day' &&
+    contractType === DEFAULT_CONTRACT_TYPE &&
+    isPerformer(shoot.roleType);
+  if (isThreeDayQuote || (isScaleQuote(rateText) && !isUnionContract(contractType))) {
+    return getStateContractType(rates, 'sag_aftra', workState);
+  }
   if (!isQuoteWithHours(rateText) || validateRate(quote) !== null) {
     return contractType;
   }

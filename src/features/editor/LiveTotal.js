@@ -8,6 +8,7 @@ import { formatMoney } from '../../domain/money';
 import { hasFixedPay } from '../../domain/pay/contracts';
 import { getGuaranteedHours } from '../../domain/pay/dayRate';
 import { priceBooking } from '../../domain/shoots/booking';
+import { divideJobFee } from '../../domain/shoots/jobFee';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
@@ -18,6 +19,9 @@ function describeDayPay(shoot, { basis, workedMinutes }) {
     return i18n.t('editor.total.canceled');
   }
   if (basis === 'guarantee') {
+    if (shoot.rateUnit === 'three_day') {
+      return i18n.t('payRules.rate.threeDayGuarantee');
+    }
     return shoot.rateUnit === 'weekly'
       ? i18n.t('editor.total.weeklyGuarantee')
       : i18n.t('editor.total.guarantee', { hours: getGuaranteedHours(shoot) });
@@ -37,6 +41,15 @@ function describeBookingPay(bases) {
   return i18n.t(`editor.total.${bases.includes('planned') ? 'estimatedDays' : 'days'}`, { count });
 }
 
+function priceDraft(shoot, dates, context) {
+  if (shoot.feeScope !== 'job' || shoot.rateCents < dates.length) {
+    return priceBooking(shoot, dates, context);
+  }
+  return divideJobFee(shoot.rateCents, dates.length).flatMap((share, index) =>
+    priceBooking({ ...shoot, ...share }, [dates[index]], context),
+  );
+}
+
 /** The gross of the draft `shoot` on all its `dates`, with the pay edits of `savedDay`. */
 export function LiveTotal({ shoot, dates, savedDay, production }) {
   const { t } = useTranslation();
@@ -50,7 +63,10 @@ export function LiveTotal({ shoot, dates, savedDay, production }) {
   if (shoot.rateCents === null) {
     return <Total caption={t('editor.total.invalidRate')} />;
   }
-  const pays = priceBooking({ ...shoot, productionId }, dates, { savedDay, productionShoots, now });
+  if (shoot.feeScope === null) {
+    return <Total caption={t('payRules.rate.jobFee.total')} />;
+  }
+  const pays = priceDraft({ ...shoot, productionId }, dates, { savedDay, productionShoots, now });
   const bases = pays.map((pay) => pay.basis);
   if (bases.includes('invalid')) {
     return <Total caption={t('editor.total.invalidTimes')} />;

@@ -36,7 +36,7 @@ import { spacing } from '../../theme';
 const FIELD_NAMES_BY_SECTION = {
   production: ['production.title'],
   days: ['dates', ...TIME_FIELD_NAMES],
-  rate: ['rate', 'rateUnit'],
+  rate: ['rate', 'rateUnit', 'feeScope'],
   payment: ['paidDate'],
   details: ['locationLabel', 'coordinates', 'production', 'notes'],
 };

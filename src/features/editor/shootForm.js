@@ -14,12 +14,18 @@ import { createTextSchema } from '../../components/form/fieldSchemas';
 import { formatShortDate } from '../../domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { isPastBooking } from '../../domain/shoots/booking';
+import { needsFeeScope } from '../../domain/shoots/jobFee';
 import { getAllowedUnits, pickRules } from '../../domain/shoots/payTerms';
 import { pickShootTimes } from '../../domain/times/shootTimes';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 import { i18n } from '../../i18n';
 
-export const rateSchema = createRateSchema(getAllowedUnits);
+const feeScopeSchema = z
+  .looseObject({})
+  .transform((values) => (needsFeeScope(values) ? { feeScope: values.feeScope } : {}));
+
+/** Its output has a `feeScope`, null until the actor chooses one, only if the booking needs one. */
+export const rateSchema = createRateSchema(getAllowedUnits).and(feeScopeSchema);
 
 /** The fields that are selected from options. Parsing the form's values with it cannot fail. */
 export const choicesSchema = zShoot.pick({
@@ -77,6 +83,17 @@ function findDatesError(values) {
     : null;
 }
 
+function findFeeScopeError(values) {
+  const { feeScope, rateCents } = rateSchema.safeParse(values).data ?? {};
+  const count = values.dates.length;
+  if (feeScope === null) {
+    return i18n.t('payRules.rate.jobFee.required');
+  }
+  return feeScope === 'job' && rateCents < count
+    ? i18n.t('payRules.rate.jobFee.tooSmall', { count })
+    : null;
+}
+
 function findPaidDateError(paidDate, dates, today) {
   if (paidDate < dates[0]) {
     return i18n.t('editor.errors.paidTooEarly');
@@ -91,6 +108,7 @@ export function createBookingSchema(today) {
     const paidDate = isAlreadyPaid && isPastBooking(values, today) ? values.paidDate : null;
     const messages = {
       dates: findDatesError(values),
+      feeScope: findFeeScopeError(values),
       paidDate: paidDate && findPaidDateError(paidDate, dates, today),
     };
     for (const [name, message] of Object.entries(messages)) {
@@ -113,6 +131,7 @@ export function getFormValues(shoot, production) {
     production: getProductionValues(production),
     dates: [shoot.date],
     coordinates: formatCoordinatesInput(shoot),
+    feeScope: null,
     isAlreadyPaid: false,
     paidDate: null,
     roleType,

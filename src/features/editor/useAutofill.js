@@ -20,7 +20,7 @@ const AUTOFILL_FIELD_NAMES = [
   ),
   ...['date', 'dates', 'paidDate', 'timeZone', 'locationLabel', 'coordinates', 'workState'],
   ...['callTime', 'isTentative'],
-  ...['roleType', 'contractType', 'ruleOverrides', ...RATE_FIELD_NAMES],
+  ...['roleType', 'contractType', 'budgetTierPct', 'ruleOverrides', ...RATE_FIELD_NAMES],
 ];
 /** Entering the field of a key marks all the listed fields as entered, which stops their autofill. */
 const FIELD_GROUPS = {

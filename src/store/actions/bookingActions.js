@@ -3,6 +3,7 @@ import { renameProduction, saveProduction } from './productionActions';
 import { saveShoot, updateShoot } from './shootActions';
 import { deriveId } from '../../domain/derivedId';
 import { getDefaultTaxForm } from '../../domain/payments/invoices';
+import { divideJobFee } from '../../domain/shoots/jobFee';
 import { prepareFormEdit } from '../formEdits';
 
 /**
@@ -10,15 +11,18 @@ import { prepareFormEdit } from '../formEdits';
  * @param {string} bookingId The source of the records' ids, so that a repeated call adds nothing.
  * @param {object} booking.production The fields of `saveProduction`.
  * @param {?string} booking.paidDate Records one check, received on this date, for all the days.
+ * @param {'day' | 'job'} [booking.feeScope] With 'job', the flat `rateCents` is divided among the days.
  * @param {boolean} [booking.isFirstCallOnly] Leaves the call time of the later days unknown.
  */
 export function bookDays(transaction, bookingId, booking) {
-  const { dates, production, paidDate, isFirstCallOnly = false, ...fields } = booking;
+  const { dates, production, paidDate, feeScope, isFirstCallOnly = false, ...fields } = booking;
   const savedProduction = saveProduction(transaction, production);
   const productionId = savedProduction.id;
+  const shares = feeScope === 'job' ? divideJobFee(fields.rateCents, dates.length) : null;
   const shoots = dates.map((date, index) =>
     saveShoot(transaction, {
       ...fields,
+      ...(shares && { ...shares[index], jobFeeId: deriveId(bookingId, 'jobFee') }),
       ...(isFirstCallOnly && index > 0 && { callTime: null }),
       id: deriveId(bookingId, date),
       productionId,

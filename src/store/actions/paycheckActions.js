@@ -12,6 +12,7 @@ const IDLE_DAY_FIELDS = [
   'productionId',
   'roleType',
   'contractType',
+  'budgetTierPct',
   'ruleOverrides',
   'rateCents',
   'rateUnit',

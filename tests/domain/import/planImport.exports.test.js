@@ -6,10 +6,20 @@ import { planFile } from './support';
 import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import { groupBy, sumBy } from '../../../src/domain/collections';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
+import { getDayPay } from '../../../src/domain/pay/dayPay';
+import { pickRate, pickRules } from '../../../src/domain/shoots/payTerms';
 import { buildDataExport } from '../../../src/features/profile/buildDataExport';
-import { selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
+import { selectDays, selectExportSource, selectOwedSummary } from '../../../src/store/selectors';
 import { buildState, DEFAULT_CLOCK } from '../../support/buildState';
-import { buildDay, buildPayment, buildRecords, buildWardrobeItem } from '../../support/factories';
+import {
+  buildDay,
+  buildPayment,
+  buildProduction,
+  buildRecords,
+  buildShoot,
+  buildWardrobeItem,
+  createTestId,
+} from '../../support/factories';
 import { historyArbitrary } from '../../support/historyArbitrary';
 import { buildJobRows } from '../../support/importFiles';
 import { readCsv, sumColumnCents } from '../../support/readCsv';
@@ -284,5 +294,56 @@ describe('an export of version 1.0.0', () => {
     const state = await importIntoNewAccount(FORMAT_1_JSON);
 
     expect(selectOwedSummary(state, DEFAULT_CLOCK).shortCents).toBe(15000);
+  });
+});
+
+describe('commercials, three-day rates, budget tiers and fees for a whole job', () => {
+  const production = buildProduction();
+  const THREE_DAY = { contractType: 'sag_aftra', rateUnit: 'three_day', rateCents: 315700 };
+  const shoots = [
+    {
+      date: '2026-10-03',
+      contractType: 'sag_aftra_commercial',
+      roleType: 'background',
+      rateCents: 34200,
+    },
+    ...['2026-10-05', '2026-10-06', '2026-10-07'].map((date) => ({ ...THREE_DAY, date })),
+    {
+      date: '2026-11-02',
+      contractType: 'sag_aftra_low_budget',
+      budgetTierPct: 20,
+      rateCents: 25700,
+    },
+    {
+      date: '2026-12-01',
+      rateUnit: 'flat',
+      rateCents: 150000,
+      jobFeeId: createTestId(),
+      jobFeeCents: 450000,
+    },
+  ].map((fields) => buildShoot({ productionId: production.id, wrapTime: '12:00', ...fields }));
+  const state = buildState({ productions: [production], shoots });
+
+  test.each([
+    { format: 'CSV', exportState: exportCsv },
+    { format: 'JSON', exportState: exportJson },
+  ])('keep their gross through $format', async ({ exportState }) => {
+    const days = selectDays(await importIntoNewAccount(exportState(state)));
+
+    expect(days.map((day) => getDayPay(day).grossCents)).toEqual([
+      68400, 105234, 105233, 105233, 25700, 150000,
+    ]);
+  });
+
+  test('keep their terms through JSON', async () => {
+    const days = selectDays(await importIntoNewAccount(exportJson(state)));
+
+    expect(days.map(({ shoot }) => shoot)).toMatchObject(
+      shoots.map((shoot) => ({
+        ...pickRate(shoot),
+        ...pickRules(shoot),
+        jobFeeCents: shoot.jobFeeCents,
+      })),
+    );
   });
 });

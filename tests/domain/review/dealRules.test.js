@@ -1,4 +1,5 @@
 import { buildUnionShoots, createReviewClient } from './daySupport';
+import { createTestId } from '../../support/factories';
 
 const COMMERCIAL = { contractType: 'sag_aftra_commercial', rateCents: 85520 };
 
@@ -136,5 +137,36 @@ describe('a three-day period of one day', () => {
     await client.fixItem();
 
     expect(client.getGrossCents()).toBe(350000);
+  });
+});
+
+describe('a fee for the whole job', () => {
+  const SHARE = {
+    contractType: 'non_union',
+    rateUnit: 'flat',
+    rateCents: 150000,
+    jobFeeId: createTestId(),
+    jobFeeCents: 450000,
+  };
+
+  test.each([
+    { name: 'deleted', edit: (actions, id) => actions.deleteShoot(id), expected: 150000 },
+    { name: 'canceled', edit: (actions, id) => actions.cancelShoot(id), expected: 150000 },
+    {
+      name: 'repriced',
+      edit: (actions, id) => actions.updateShoot(id, { rateCents: 160000 }),
+      expected: -10000,
+    },
+  ])('is divided again on request after a day is $name', async ({ edit, expected }) => {
+    const shoots = buildUnionShoots([SHARE, SHARE, SHARE]);
+    const client = await createReviewClient(shoots);
+    expect(client.listAmounts()).toEqual([]);
+
+    await edit(client.actions, shoots[0].id);
+    expect(client.listAmounts()).toEqual([['job_fee', expected]]);
+    await client.fixItem();
+
+    expect(client.getGrossCents()).toBe(450000);
+    expect(client.listAmounts()).toEqual([]);
   });
 });

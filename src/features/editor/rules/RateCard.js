@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeMissedScale } from './summarizePayRules';
+import { JobFeeChoice } from './JobFeeChoice';
+import { ScaleChoice } from './ScaleChoice';
 import { RateFields } from '../../../common/rates/RateFields';
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { formatMoneyInput } from '../../../domain/money';
+import { isUnionContract } from '../../../domain/pay/contracts';
 import { findSuggestedScaleCents, getAllowedUnits } from '../../../domain/shoots/payTerms';
+import { getScaleUnit } from '../../../domain/shoots/rateQuote';
 import { getQuoteContractType } from '../../../domain/shoots/shootDefaults';
 import { useStore } from '../../../hooks/useStore';
 import { selectRates } from '../../../store/selectors';
@@ -19,7 +21,12 @@ export function RateCard({ form, autofill, shoot }) {
   function handleRateChange() {
     autofill.recordEntry('rate');
     const contractType = getQuoteContractType(form.getValues('rate'), shoot, rates);
-    if (contractType !== shoot.contractType) {
+    if (contractType === shoot.contractType) {
+      return;
+    }
+    if (isUnionContract(contractType)) {
+      autofill.enterValue('contractType', contractType);
+    } else {
       autofill.enterQuoteContract(contractType);
     }
   }
@@ -29,26 +36,16 @@ export function RateCard({ form, autofill, shoot }) {
       <RateFields
         form={form}
         allowedUnits={getAllowedUnits(shoot)}
+        scaleCents={findSuggestedScaleCents(rates, { ...shoot, ...getScaleUnit(shoot) })}
         hint={rateSource && t(`editor.rate.sources.${rateSource}`, { role })}
         onChange={handleRateChange}
       />
-      <ScaleBanner
+      <JobFeeChoice form={form} shoot={shoot} />
+      <ScaleChoice
         shoot={shoot}
-        onUseScale={(cents) => autofill.enterValue('rate', formatMoneyInput(cents))}
+        onChangeTier={(tierPct) => autofill.enterValue('budgetTierPct', tierPct)}
+        onChangeRate={(cents) => autofill.enterValue('rate', formatMoneyInput(cents))}
       />
     </Card>
   );
-}
-
-/** Warns of a rate below union scale, and offers to replace it with scale. */
-function ScaleBanner({ shoot, onUseScale }) {
-  const { t } = useTranslation();
-  const rates = useStore(selectRates);
-  const message = describeMissedScale(rates, shoot);
-  if (message === null) {
-    return null;
-  }
-  const scaleCents = findSuggestedScaleCents(rates, shoot);
-  const action = { label: t('editor.rate.useScale'), onPress: () => onUseScale(scaleCents) };
-  return <Banner tone="primary" message={message} actions={scaleCents !== null && [action]} />;
 }

@@ -24,7 +24,9 @@ export function describeRateResult(draftShoot) {
     return translateSummary('contract', { contract });
   }
   if (hasFixedPay(shoot)) {
-    return translateSummary('fixed', { amount: formatMoney(getDayRateCents(shoot)) });
+    return translateSummary(shoot.feeScope === 'job' ? 'jobFee' : 'fixed', {
+      amount: formatMoney(getDayRateCents(shoot)),
+    });
   }
   if (shoot.workType === 'fitting') {
     const { amountCents } = calculateFittingLine(shoot, 0);
