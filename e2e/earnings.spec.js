@@ -1,5 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
 import {
   expect,
   fillField,
@@ -14,7 +12,7 @@ import {
   startTapCounter,
   test,
 } from './support';
-import { getPythonPath } from '../dev/backend/serverPaths';
+import { downloadArchive } from './support/archive';
 import { getYear } from '../src/domain/dates';
 import { buildAttachment, buildExpense } from '../tests/support/factories';
 import { readCsv } from '../tests/support/readCsv';
@@ -23,25 +21,6 @@ const MAX_TAP_COUNT = 4;
 const TODAY = getRelativeDate(0);
 const YEAR = getYear(TODAY);
 const RECEIPT_NAME = `${TODAY} Classes 260.00.png`;
-
-// Python's zipfile shares no code with the app's ZIP writer, and verifies each checksum.
-const ZIP_TO_JSON_SCRIPT = `
-import json, sys, zipfile
-with zipfile.ZipFile(sys.argv[1]) as archive:
-    json.dump({name: archive.read(name).hex() for name in archive.namelist()}, sys.stdout)
-`;
-
-/** Shares the archive from the open sheet, and returns a Buffer for each of its paths. */
-async function downloadArchive(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Create and share'),
-  ]);
-  const output = execFileSync(getPythonPath(), ['-c', ZIP_TO_JSON_SCRIPT, await download.path()]);
-  return Object.fromEntries(
-    Object.entries(JSON.parse(output)).map(([path, hex]) => [path, Buffer.from(hex, 'hex')]),
-  );
-}
 
 /** Opens `path`, and returns the number of taps that the page receives during `runSteps`. */
 async function countTaps(page, path, runSteps) {

@@ -2,6 +2,7 @@ import * as fastCheck from 'fast-check';
 
 import {
   buildExpense,
+  buildPaycheck,
   buildPayment,
   buildProduction,
   buildShoot,
@@ -12,6 +13,8 @@ import { addDays } from '../../src/domain/dates';
 const FIRST_DATE = '2026-11-20';
 const PAST_DAY_COUNT = 59;
 const FUTURE_DAY_COUNT = 10;
+
+const PER_DIEM = { id: 'per-diem', label: 'Per diem', amountCents: 7500 };
 
 const PRODUCTIONS = [
   buildProduction({ title: 'Night Desk', payrollCompany: 'Marquee Payroll' }),
@@ -47,9 +50,19 @@ function createPaymentArbitrary(shoots) {
     payStubGrossCents: option(cents),
     payerName: constantFrom(null, 'Lantern Shorts', 'lantern-shorts'),
     taxForm: constantFrom(null, 'w2', '1099', 'cash'),
-  }).map((fields) =>
-    buildPayment({ ...fields, kind: fields.shootIds.length > 0 ? 'wages' : 'residual' }),
-  );
+    kind: constantFrom('residual', 'holding_fee', 'use_fee', 'reimbursement'),
+    reimbursedCents: constantFrom(null, null, 0, 2500),
+  }).map((fields) => {
+    if (fields.shootIds.length > 0) {
+      return buildPayment({ ...fields, kind: 'wages' });
+    }
+    const deposit = { receivedCents: 7500, payStubGrossCents: null, taxForm: null };
+    return buildPayment({
+      ...fields,
+      reimbursedCents: null,
+      ...(fields.kind === 'reimbursement' && deposit),
+    });
+  });
 }
 
 const expenseArbitrary = fastCheck
@@ -68,10 +81,11 @@ const expenseArbitrary = fastCheck
 
 /**
  * The records of an account around New Year 2027: days that are worked, booked, held or canceled,
- * payments that cover any of them or none, and expenses.
+ * their per diem, payments that cover any of them or none, and expenses.
  */
 export const historyArbitrary = array(shootArbitrary, { maxLength: 6 }).chain((shoots) =>
   record({
+    paychecks: subarray(shoots.map(({ id }) => buildPaycheck({ id, reimbursements: [PER_DIEM] }))),
     payments: array(createPaymentArbitrary(shoots), { maxLength: 4 }),
     expenses: array(expenseArbitrary, { maxLength: 6 }),
   }).map((collections) => ({ ...collections, shoots, productions: PRODUCTIONS })),

@@ -20,7 +20,7 @@ export function ReimbursementList({ day, onPressItem }) {
         {items.map((item) => (
           <ListRow
             key={item.id}
-            title={item.label}
+            title={item.label || t('payments.kinds.reimbursement')}
             trailing={<RowAmount amountCents={item.amountCents} />}
             hasChevron={Boolean(onPressItem)}
             onPress={onPressItem && (() => onPressItem(item))}

@@ -7,8 +7,9 @@ import { listYears } from '../earnings/years';
 import { getDayPay } from '../pay/dayPay';
 import { PAY_LINE_KINDS, sumPayLines } from '../pay/payLines';
 import { calculateTakeHome } from '../pay/takeHome';
-import { getWithholdingPct } from '../payments/allocation';
+import { getTakeHomeTaxPct } from '../payments/allocation';
 import { isEstimatedDay } from '../payments/expectedChecks';
+import { sumReimbursementCents } from '../payments/reimbursements';
 
 /**
  * @typedef {object} ExportSource
@@ -45,6 +46,7 @@ const CSV_COLUMNS = [
   'check_number',
   'gross_estimated',
   'checks',
+  'reimbursed',
 ];
 
 /** Returns the years in which a day was worked or a payment received, latest first. */
@@ -124,12 +126,13 @@ function buildPayCells({ day, payment }, grossCents) {
 }
 
 /** Describes one of several checks on a row, whose other cells hold their sums and the last date. */
-function describeShare({ check, grossCents, receivedCents }, labels) {
+function describeShare({ check, grossCents, receivedCents, reimbursedCents }, labels) {
   const { receivedDate, isPartial, taxForm, checkNumber } = check.payment;
   return [
     receivedDate,
     !check.isGrossEstimated && `gross ${formatCsvMoney(grossCents)}`,
     !check.isReceivedEstimated && `received ${formatCsvMoney(receivedCents)}`,
+    reimbursedCents > 0 && `reimbursed ${formatCsvMoney(reimbursedCents)}`,
     isPartial && 'part',
     labels.taxForms[taxForm],
     checkNumber && `#${checkNumber.replace(/[,;]/g, '')}`,
@@ -159,6 +162,7 @@ function buildPaymentCells(shares, shortfallCents, labels) {
     income_type: labels.incomeTypes[payment.kind],
     tax_form: hasTaxForm ? labels.taxForms[payment.taxForm] : null,
     check_number: escapeCsvText(payment.checkNumber),
+    reimbursed: formatCsvMoney(sumBy(shares, (share) => share.reimbursedCents)),
     checks:
       shares.length > 1 ? shares.map((share) => describeShare(share, labels)).join('; ') : null,
   };
@@ -169,6 +173,7 @@ function buildUnpaidCells(day, { overdueDays }, labels) {
     payroll_company: escapeCsvText(day.production.payrollCompany),
     status: overdueDays.has(day) ? labels.statuses.overdue : labels.statuses.expected,
     income_type: labels.incomeTypes.wages,
+    reimbursed: formatCsvMoney(sumReimbursementCents([day])),
   };
 }
 
@@ -180,7 +185,7 @@ function buildCells(row, source, labels) {
   );
   const lastCheck = shares.at(-1)?.check;
   const grossCents = getRowGrossCents(row, ledger);
-  const taxRatePct = lastCheck ? getWithholdingPct(lastCheck.payment) : source.taxRatePct;
+  const taxRatePct = lastCheck ? getTakeHomeTaxPct(lastCheck) : source.taxRatePct;
   const shortfallCents = day && isLastRow(row) ? ledger.getShortfallCents(day) : 0;
   const isGrossEstimated = payment ? lastCheck.isGrossEstimated : isEstimatedDay(day);
   return {

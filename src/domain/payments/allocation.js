@@ -20,16 +20,16 @@ export function getWithholdingPct({ taxForm, taxRatePct }) {
   return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
 }
 
-/**
- * Returns the tax rate of a Day's take-home: the withholding of its last payment, or `defaultPct`
- * if it has none. An invoice is paid in full, but its take-home still deducts the tax.
- */
-export function getDayWithholdingPct({ payments, production }, defaultPct) {
-  const payment = payments.at(-1);
-  if (!payment) {
-    return defaultPct;
-  }
+/** Returns the tax rate of a ReceivedCheck's take-home. An invoice is paid in full, but is taxed later. */
+export function getTakeHomeTaxPct({ payment, production }) {
   return isPaidByInvoice(production) ? payment.taxRatePct : getWithholdingPct(payment);
+}
+
+/** Returns `getTakeHomeTaxPct` of the Day's last payment, or `defaultPct` if it has none. */
+export function getDayWithholdingPct({ payments, production }, defaultPct) {
+  return payments.length > 0
+    ? getTakeHomeTaxPct({ payment: payments.at(-1), production })
+    : defaultPct;
 }
 
 /** Returns the stub's gross, else the amount received if nothing was withheld from it, else null. */

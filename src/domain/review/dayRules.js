@@ -2,6 +2,7 @@ import { findConsecutiveEmployment } from './consecutiveEmployment';
 import { findDuplicateBumps, findDuplicateDays } from './duplicateRules';
 import { findUndividedJobFee } from './jobFeeRules';
 import { findMissingPay } from './missingPayRules';
+import { findReimbursementLines } from './reimbursementRules';
 import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
 
 /** Each rule takes `(day, context)`: see reviewItems.js. */
@@ -14,4 +15,5 @@ export const DAY_RULES = [
   findMissingPay,
   findConsecutiveEmployment,
   findUndividedJobFee,
+  findReimbursementLines,
 ];

@@ -42,6 +42,7 @@ export const csvExport = {
     state: 'State',
     tax_form: 'Tax form',
     check_number: 'Check number',
+    reimbursed: 'Per diem and reimbursements',
     gross_estimated: 'Gross is estimated',
     checks: 'Checks',
   },

@@ -33,6 +33,18 @@ describe('listCommissions', () => {
   });
 
   test.each([
+    { kind: 'residual', amountCents: 5000 },
+    { kind: 'holding_fee', amountCents: 5000 },
+    { kind: 'other', amountCents: 5000 },
+    { kind: 'reimbursement', amountCents: 0 },
+  ])('gives the agent $amountCents cents of a $500 $kind', ({ kind, amountCents }) => {
+    const payment = buildPayment({ kind, receivedCents: 50000, taxForm: '1099' });
+    const check = selectLedger(buildState({ payments: [payment] })).getCheck(payment);
+
+    expect(listCommissions(check, PROFILE)[0].amountCents).toBe(amountCents);
+  });
+
+  test.each([
     { name: 'meal penalties', shoot: LATE_MEAL },
     { name: 'mileage', shoot: { inZone: false, milesOutside: 12 } },
     {

@@ -26,6 +26,7 @@ import { readCsv, sumColumnCents } from '../../support/readCsv';
 import { PROPERTY_OPTIONS } from '../support';
 
 const ALL_TIME = { year: null, yearBasis: 'worked' };
+const REIMBURSED = 'Per diem and reimbursements';
 const FORMAT_1_JSON = readFileSync('tests/fixtures/format1/export.json');
 
 function exportCsv(state, period = ALL_TIME) {
@@ -83,8 +84,14 @@ function checkHistories(assertState) {
 
 describe('for any history', () => {
   test.each([
-    { period: ALL_TIME, columns: ['Gross', 'Received amount', 'Stub gross', 'Shortfall'] },
-    { period: { year: 2026, yearBasis: 'paid' }, columns: ['Received amount', 'Stub gross'] },
+    {
+      period: ALL_TIME,
+      columns: ['Gross', 'Received amount', 'Stub gross', 'Shortfall', REIMBURSED],
+    },
+    {
+      period: { year: 2026, yearBasis: 'paid' },
+      columns: ['Received amount', 'Stub gross', REIMBURSED],
+    },
   ])('importing the CSV of $period keeps the totals $columns', ({ period, columns }) =>
     checkHistories(async (state) => {
       const csv = exportCsv(state, period);

@@ -40,6 +40,14 @@ describe('CommissionOffer', () => {
     ]);
   });
 
+  test('adds the agent’s and the manager’s commission with one press', async () => {
+    const { listRecords } = await renderOffer({ agentCommissionPct: 10, managerCommissionPct: 15 });
+
+    await pressButton('Add both, $437.50');
+
+    expect(listRecords('expenses')).toMatchObject([{ amountCents: 17500 }, { amountCents: 26250 }]);
+  });
+
   test('stops offering a saved commission', async () => {
     await acceptOffer('175');
 

@@ -63,6 +63,7 @@ const paymentParameters = {
   hasStub: boolean(),
   hasAmountReceived: boolean(),
   taxForm: constantFrom(null, 'w2', 'cash'),
+  reimbursedCents: constantFrom(null, null, 0, 2500),
 };
 
 const listShoots = (state) => selectDays(state).map(({ shoot }) => shoot);
@@ -94,6 +95,7 @@ async function recordPayment(device, check, dueCents, step) {
     shootIds: check.days.map(({ shoot }) => shoot.id),
     receivedDate: step.receivedDate,
     taxForm: step.taxForm,
+    reimbursedCents: step.reimbursedCents,
     payStubGrossCents: step.hasStub ? grossCents : null,
     receivedCents: step.hasAmountReceived ? netCents : null,
   });
@@ -143,14 +145,18 @@ const CREATION_STEPS = {
       (device, check, step) => recordPayment(device, check, check.grossCents, step),
     ),
   },
-  recordResidual: {
-    parameters: { title, receivedDate },
+  recordIncome: {
+    parameters: {
+      title,
+      receivedDate,
+      kind: constantFrom('residual', 'holding_fee', 'use_fee', 'reimbursement', 'other'),
+    },
     async run({ actions }, step) {
       const { id } = await actions.savePayment({
-        kind: 'residual',
+        kind: step.kind,
         productionTitle: step.title,
         receivedDate: step.receivedDate,
-        payStubGrossCents: 4317,
+        [step.kind === 'reimbursement' ? 'receivedCents' : 'payStubGrossCents']: 4317,
       });
       return () => actions.deletePayment(id);
     },
@@ -198,6 +204,20 @@ const CHANGE_STEPS = {
     parameters: { index, rate, wrapTime },
     run: createTargetedStep(listShoots, (device, shoot, step) =>
       editShoot(device, shoot, { ...step.rate, callTime: '07:00', wrapTime: step.wrapTime }),
+    ),
+  },
+  addPerDiem: {
+    parameters: { index, field: constantFrom('reimbursements', 'customLines') },
+    run: createTargetedStep(listShoots, ({ actions }, { id }, { field }) =>
+      actions.savePaycheck(id, {
+        paycheckChanges: { [field]: [{ id: 'per-diem', label: 'Per diem', amountCents: 7500 }] },
+      }),
+    ),
+  },
+  setInvoiceTerms: {
+    parameters: { index, invoiceNetDays: constantFrom(null, 0, 30) },
+    run: createTargetedStep(listShoots, ({ actions }, { productionId }, { invoiceNetDays }) =>
+      actions.updateRecord('productions', productionId, { invoiceNetDays }),
     ),
   },
   moveToDate: {
@@ -272,6 +292,7 @@ export const creationStepArbitrary = createStepArbitrary(Object.keys(CREATION_ST
 export const stepArbitrary = createStepArbitrary([
   ...Object.keys(STEPS),
   'bookDays',
+  'addPerDiem',
   'payOpenCheck',
   'payOpenCheck',
 ]);

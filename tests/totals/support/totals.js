@@ -23,6 +23,7 @@ import * as selectors from '../../../src/store/selectors';
 import { DEFAULT_CLOCK as CLOCK } from '../../support/buildState';
 import { readCsv, sumColumnCents } from '../../support/readCsv';
 
+const REIMBURSED_COLUMN = 'Per diem and reimbursements';
 const YEARS = [2026, 2027];
 const CURRENT_MONTH = '2027-01';
 const PLANNED_MONTHS = listMonths('2026-12', 5);
@@ -141,13 +142,22 @@ function readYearTotals(state, year) {
       accountantDays: sumRowGross(readCsv(csvs.days)),
     },
     [`received in ${year}`]: {
-      earnings: earnings.receivedCents,
+      earnings: earnings.receivedCents + earnings.reimbursedCents,
       budget: sumBy(listMonths(`${year}-01`), (month) => selectBudget(state, month).incomeCents),
       paymentsList: sumPaymentRows(
         state,
         ({ type, payment }) => type === 'paid' && payment.receivedDate.startsWith(year),
       ),
-      accountantChecks: sumRowGross(checkRows) - sumColumnCents(checkRows, 'Deductions'),
+      accountantChecks:
+        sumRowGross(checkRows) -
+        sumColumnCents(checkRows, 'Deductions') +
+        sumColumnCents(checkRows, REIMBURSED_COLUMN),
+    },
+    [`reimbursed in ${year}`]: {
+      earnings: earnings.reimbursedCents,
+      csv: sumColumnCents(exportRows(state, year, 'paid'), REIMBURSED_COLUMN),
+      accountantChecks: sumColumnCents(checkRows, REIMBURSED_COLUMN),
+      accountantDays: sumColumnCents(readCsv(csvs.days), REIMBURSED_COLUMN),
     },
     [`expenses in ${year}`]: {
       expenses: selectors.selectYearSpending(state, year).totalCents,

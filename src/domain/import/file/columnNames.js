@@ -82,6 +82,7 @@ export const FIXED_FORMATS = [
       taxForm: 'tax form',
       checkNumber: 'check number',
       checks: 'checks',
+      reimbursed: 'per diem and reimbursements',
     },
   },
 ];

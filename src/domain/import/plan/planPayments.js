@@ -3,6 +3,8 @@ import { groupBy, sumBy } from '../../collections';
 import { MAX_AMOUNT_CENTS, MAX_PAYMENT_DAY_COUNT } from '../../limits';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 
+const IMPORTED_ITEM_ID = 'imported';
+
 // A part is one day's share of a payment: `{ draft, shoot, isNew, payment }`.
 
 /** Groups parts by production and date, and for Callwrap's own CSV also by the payment's details. */
@@ -58,6 +60,12 @@ function getStubGrossCents(parts) {
   return isDaysPay && sumAmounts(parts, 'receivedCents') <= grossCents ? grossCents : null;
 }
 
+/** Returns null, which means the days' own reimbursements, only if the file lists none for them. */
+function getReimbursedCents(parts) {
+  const hasReimbursements = parts.some(({ draft }) => draft.reimbursedCents > 0);
+  return hasReimbursements ? (sumAmounts(parts, 'reimbursedCents') ?? 0) : null;
+}
+
 const isShortPart = ({ draft }) => draft.shortfallCents > 0;
 
 function getDifferenceCents(parts) {
@@ -91,6 +99,25 @@ function listDismissals(parts) {
       id: shoot.id,
       dismissedShortfallCents: differenceCents,
     }));
+}
+
+/** Returns `paychecks` with one reimbursement on each new day whose row lists any. */
+function addReimbursements(paychecks, days) {
+  const paychecksById = new Map(paychecks.map((paycheck) => [paycheck.id, paycheck]));
+  for (const {
+    draft,
+    shoot: { id },
+  } of days.filter(({ draft, isNew }) => isNew && draft.reimbursedCents > 0)) {
+    const amountCents = Math.min(draft.reimbursedCents, MAX_AMOUNT_CENTS);
+    const reimbursements = [{ id: IMPORTED_ITEM_ID, label: '', amountCents }];
+    paychecksById.set(id, {
+      ...RECORD_DEFAULTS.paychecks,
+      ...paychecksById.get(id),
+      id,
+      reimbursements,
+    });
+  }
+  return [...paychecksById.values()];
 }
 
 function listAmountWarnings(parts) {
@@ -129,10 +156,11 @@ export async function planPayments(days, { account, mapInChunks }) {
     shootIds: [...new Set(parts.map(({ shoot }) => shoot.id))],
     receivedCents: sumAmounts(parts, 'receivedCents'),
     payStubGrossCents: getStubGrossCents(parts),
+    reimbursedCents: getReimbursedCents(parts),
   }));
   return {
     payments,
-    paychecks: partGroups.flatMap(listDismissals),
+    paychecks: addReimbursements(partGroups.flatMap(listDismissals), days),
     rowWarnings: partGroups.flatMap(listAmountWarnings),
   };
 }

@@ -5,15 +5,19 @@ import { parseDateCell } from './dateCells';
 import { clampNumber, PERCENT } from '../../arithmetic';
 import { groupBy, sumBy } from '../../collections';
 import { MAX_AMOUNT_CENTS } from '../../limits';
+import { isReimbursement } from '../../payments/incomeKinds';
 import { normalizeText } from '../../text';
 import { findStateCode } from '../../usStates';
 
 const TAX_RATE_STEPS_PER_PERCENT = 100;
 const MAX_ROUNDING_CENTS = 2;
 const CHECK_PATTERN =
-  /^(20[\d-]+)(?:, gross (\d{1,6}\.\d\d))?(?:, received (\d{1,6}\.\d\d))?(, part)?(?:, (W-2|1099|cash))?(?:, #([^,]+))?(?:, from (.+))?$/i;
+  /^(20[\d-]+)(?:, gross (\d{1,6}\.\d\d))?(?:, received (\d{1,6}\.\d\d))?(?:, reimbursed (\d{1,6}\.\d\d))?(, part)?(?:, (W-2|1099|cash))?(?:, #([^,]+))?(?:, from (.+))?$/i;
 const PAYMENT_KINDS = new Map([
   ['residual', 'residual'],
+  ['holding fee', 'holding_fee'],
+  ['use fee', 'use_fee'],
+  ['per diem or reimbursement', 'reimbursement'],
   ['other income', 'other'],
 ]);
 const TAX_FORMS = new Map([
@@ -34,19 +38,36 @@ function readTaxRate(row) {
   };
 }
 
-function readPayment(row) {
+/** Returns `payment` with `reimbursedCents` added to its amount received, which the file lists apart. */
+function addReimbursed(payment, reimbursedCents) {
+  const { receivedCents } = payment;
+  if (isReimbursement(payment)) {
+    return { ...payment, payStubGrossCents: null, receivedCents: reimbursedCents };
+  }
+  return {
+    ...payment,
+    receivedCents: receivedCents === null ? null : receivedCents + reimbursedCents,
+    reimbursedCents: reimbursedCents || null,
+  };
+}
+
+function readPayment(row, reimbursedCents) {
   const receivedDate = row.readDate('datePaid');
   return (
-    receivedDate && {
-      kind: PAYMENT_KINDS.get(normalizeText(row.getText('incomeType'))) ?? 'wages',
-      receivedDate,
-      receivedCents: row.readAmount('received'),
-      payStubGrossCents: row.readAmount('stubGross'),
-      payerName: row.readPayerName(),
-      taxForm: TAX_FORMS.get(normalizeText(row.getText('taxForm'))) ?? null,
-      checkNumber: row.readName('checkNumber'),
-      ...readTaxRate(row),
-    }
+    receivedDate &&
+    addReimbursed(
+      {
+        kind: PAYMENT_KINDS.get(normalizeText(row.getText('incomeType'))) ?? 'wages',
+        receivedDate,
+        receivedCents: row.readAmount('received'),
+        payStubGrossCents: row.readAmount('stubGross'),
+        payerName: row.readPayerName(),
+        taxForm: TAX_FORMS.get(normalizeText(row.getText('taxForm'))) ?? null,
+        checkNumber: row.readName('checkNumber'),
+        ...readTaxRate(row),
+      },
+      reimbursedCents,
+    )
   );
 }
 
@@ -54,22 +75,34 @@ function readPayment(row) {
 function readCheckList(row, payment) {
   const checkTexts = payment && !row.isBlank('checks') ? row.getText('checks').split(';') : [];
   const payments = checkTexts.map((text) => {
-    const [, date = '', gross, received, part, taxForm, checkNumber = null, payerName = null] =
-      CHECK_PATTERN.exec(text.trim()) ?? [];
+    const [
+      ,
+      date = '',
+      gross,
+      received,
+      reimbursed,
+      part,
+      taxForm,
+      checkNumber = null,
+      payerName = null,
+    ] = CHECK_PATTERN.exec(text.trim()) ?? [];
     const receivedDate = parseDateCell(date);
     if (receivedDate === null) {
       throw row.buildError('invalid_checks', 'checks');
     }
-    return {
-      ...payment,
-      receivedDate,
-      payStubGrossCents: gross ? parseAmountCell(gross) : null,
-      receivedCents: received ? parseAmountCell(received) : null,
-      isPartial: part !== undefined,
-      taxForm: TAX_FORMS.get(normalizeText(taxForm)) ?? null,
-      checkNumber,
-      payerName,
-    };
+    return addReimbursed(
+      {
+        ...payment,
+        receivedDate,
+        payStubGrossCents: gross ? parseAmountCell(gross) : null,
+        receivedCents: received ? parseAmountCell(received) : null,
+        isPartial: part !== undefined,
+        taxForm: TAX_FORMS.get(normalizeText(taxForm)) ?? null,
+        checkNumber,
+        payerName,
+      },
+      reimbursed ? parseAmountCell(reimbursed) : 0,
+    );
   });
   return [...groupBy(payments, ({ receivedDate }) => receivedDate).values()].map(joinPayments);
 }
@@ -82,13 +115,15 @@ function joinPayments(payments) {
   const taxForm = payments.every((item) => item.taxForm === payments[0].taxForm)
     ? payments[0].taxForm
     : null;
-  return { ...payments.at(-1), payStubGrossCents, receivedCents, taxForm };
+  const reimbursedCents = sumBy(payments, (item) => item.reimbursedCents ?? 0) || null;
+  return { ...payments.at(-1), payStubGrossCents, receivedCents, reimbursedCents, taxForm };
 }
 
 /** Reads a day, a day's later payment (no hours) or income without a day (no role either). */
 export function readEarningsRow(row) {
   const grossCents = requireValue(row.readAmount('gross'), 'gross_missing');
-  const payment = readPayment(row);
+  const reimbursedCents = row.readAmount('reimbursed') ?? 0;
+  const payment = readPayment(row, reimbursedCents);
   const isRemainder = payment !== null && row.isBlank('hours');
   const isIncome = isRemainder && row.isBlank('role');
   const title = row.readName('production');
@@ -101,6 +136,7 @@ export function readEarningsRow(row) {
     payerName: row.readPayerName(),
     shortfallCents: row.readAmount('shortfall') ?? 0,
     grossCents,
+    reimbursedCents,
     takeHomeCents: parseAmountCell(row.getText('takeHome')),
     payment,
     listedPayments: readCheckList(row, payment),
@@ -127,10 +163,10 @@ function groupDayRows(rows) {
  * Returns true if a short row's Gross is what its check paid, as it is by date paid. By date worked
  * and before version 3.0.0, Gross also includes the shortfall.
  */
-function hasPaidGross({ grossCents, takeHomeCents, payment }) {
+function hasPaidGross({ grossCents, takeHomeCents, reimbursedCents, payment }) {
   // Without a stub, the gross paid was estimated from the amount received.
   return payment.payStubGrossCents === null
-    ? Math.abs(takeHomeCents - payment.receivedCents) <= MAX_ROUNDING_CENTS
+    ? Math.abs(takeHomeCents + reimbursedCents - payment.receivedCents) <= MAX_ROUNDING_CENTS
     : payment.payStubGrossCents === grossCents;
 }
 
@@ -174,6 +210,7 @@ function buildDayDraft(dayRows) {
     payments:
       listedPayments.length > 0 ? listedPayments : rows.flatMap(({ payment }) => payment ?? []),
     shortfallCents: rows.at(-1).shortfallCents,
+    reimbursedCents: sumBy(rows, (row) => row.reimbursedCents),
   };
 }
 

@@ -88,7 +88,7 @@ export function buildDayStatement(day) {
     payItems: payLines.map(buildPayLineItem),
     grossItem,
     reimbursementItems: listReimbursements(day).map(({ label, amountCents }) => ({
-      label,
+      label: label || i18n.t('payments.kinds.reimbursement'),
       value: formatMoney(amountCents),
       detail: translateStatement('notWages'),
     })),
