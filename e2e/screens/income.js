@@ -38,7 +38,10 @@ async function seedHoldingFee({ production }, account) {
     payStubGrossCents: 85520,
     receivedCents: 64140,
   });
-  await account.pushRecords({ profiles: [{ ...profile, ...percentages }], payments: [payment] });
+  await account.pushRecords({
+    profiles: [{ ...profile, ...percentages, updatedAt: new Date().toISOString() }],
+    payments: [payment],
+  });
   return `/payment/${payment.id}`;
 }
 

@@ -17,6 +17,11 @@ export const payments = {
   taxForms: { w2: 'W-2', 1099: '1099', cash: 'Cash' },
   reimbursements: 'Per diem and reimbursements',
   outsideGross: 'Not in your gross',
+  reimbursementEditor: {
+    summary: 'Paid with your check, but not wages',
+    defaultName: 'Per diem',
+    namePlaceholder: 'Parking, taxi, hotel…',
+  },
   shortBy: 'Short {{amount}}',
   dayCount_one: '{{count}}\u00a0day',
   dayCount_other: '{{count}}\u00a0days',

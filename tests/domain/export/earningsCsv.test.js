@@ -37,7 +37,7 @@ describe('buildEarningsCsv', () => {
       '\ufeffDate,Production,Gross,Take-home (estimated),Role,Payroll company,Hours,Status,' +
         'Received date,Received amount,Base,Overtime,Meal penalties,Night premium,Fitting,Mileage,' +
         'Adjustments,Other,Stub gross,Shortfall,Income type,State,Tax form,Check number,' +
-        'Gross is estimated,Checks',
+        'Gross is estimated,Checks,Per diem and reimbursements',
     );
   });
 
@@ -54,7 +54,7 @@ describe('buildEarningsCsv', () => {
         .slice(1),
     ).toEqual([
       '2027-01-12,Harbor Lights,1750.00,1312.50,Principal,Marquee,12.0,Paid,2027-01-19,1312.50,' +
-        '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00,1750.00,0.00,Wages,CA,W-2,4417,,',
+        '1000.00,750.00,0.00,0.00,0.00,0.00,0.00,0.00,1750.00,0.00,Wages,CA,W-2,4417,,,0.00',
     ]);
   });
 

@@ -116,7 +116,9 @@ describe("a year's report of any history", () => {
   test("has a days CSV that adds up to the screen's gross of each state", () => {
     checkReports((report) => {
       const rowsByState = groupBy(
-        readCsv(buildReportCsvs(report, []).days),
+        readCsv(buildReportCsvs(report, []).days).filter(
+          (row) => row['Income type'] !== 'Per diem or reimbursement',
+        ),
         (row) => row.State || null,
       );
       const csvTotals = [...rowsByState].map(([state, rows]) => [

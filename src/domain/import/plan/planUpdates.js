@@ -52,8 +52,17 @@ function compareDay({ draft, day }) {
 /** Returns the Difference between a stored payment and the file's non-null `amountsByField`. */
 export function comparePayment(draft, payment, amountsByField) {
   const storedAmounts = { ...payment, payStubGrossCents: getKnownGrossCents(payment) };
+  // The file's gross excludes the reimbursements that a stored stub or 1099 amount may include.
+  const includedCents = {
+    payStubGrossCents: amountsByField.reimbursedCents ?? 0,
+    receivedCents: 0,
+  };
+  const isSameAmount = (field) =>
+    [amountsByField[field], amountsByField[field] + includedCents[field]].includes(
+      storedAmounts[field],
+    );
   const fields = Object.keys(PAYMENT_AMOUNT_NAMES).filter(
-    (field) => amountsByField[field] !== null && amountsByField[field] !== storedAmounts[field],
+    (field) => amountsByField[field] !== null && !isSameAmount(field),
   );
   const changes = Object.fromEntries(fields.map((field) => [field, amountsByField[field]]));
   const amounts = fields.map((field) => ({
@@ -86,6 +95,7 @@ function compareWages(payment, matches, account) {
   return comparePayment(drafts[0], payment, {
     payStubGrossCents: hasEstimatedStub ? null : sumKnown(stubAmounts),
     receivedCents: sumKnown(drafts.map(({ payments }) => payments[0].receivedCents ?? 0)),
+    reimbursedCents: sumBy(drafts, (draft) => draft.reimbursedCents ?? 0),
   });
 }
 

@@ -10,6 +10,7 @@ import { usePayDraft } from './usePayDraft';
 import { VoucherCard } from './VoucherCard';
 import { PayLineList } from '../../../common/pay/PayLineList';
 import { AdjustmentSheet } from '../../../common/payItems/AdjustmentSheet';
+import { ReimbursementList } from '../../../common/payments/ReimbursementList';
 import { DayReviewItems } from '../../../common/review/ReviewItems';
 import { LongMealBanner } from '../../../common/times/LongMealBanner';
 import { TimesSheet } from '../../../common/times/TimesSheet';
@@ -26,6 +27,7 @@ import { spacing } from '../../../theme';
 import { AddItemSheet } from '../items/AddItemSheet';
 import { CalculatedLineSheet } from '../items/CalculatedLineSheet';
 import { CustomLineSheet } from '../items/CustomLineSheet';
+import { ReimbursementSheet } from '../items/ReimbursementSheet';
 
 /**
  * Keeps all edits, including times, in a draft until they are saved. Suggestions apply to
@@ -42,6 +44,7 @@ export function PayEditor({ savedDay, ...headerProps }) {
   const isFuture = useClockValue((now) => isFutureShoot(shoot, now));
   const isMissingTimes = pay.basis === 'guarantee';
   const [selectedLine, setSelectedLine] = useState(null);
+  const [selectedReimbursement, setSelectedReimbursement] = useState(null);
   const [isAddingItem, setIsAddingItem] = useState(false);
   const [isEditingTimes, setIsEditingTimes] = useState(
     isMissingTimes && !isFuture && !shoot.isTentative && !isPaidDay(day),
@@ -93,12 +96,20 @@ export function PayEditor({ savedDay, ...headerProps }) {
       <VoucherCard day={day} onEdit={editTimes} />
       <LongMealBanner day={day} onEdit={editTimes} />
       <PayLineList payLines={pay.payLines} onPressLine={setSelectedLine} />
+      <ReimbursementList day={day} onPressItem={setSelectedReimbursement} />
       {check && <ExpectedDateCard control={form.control} check={check} />}
       <Caption align="center">
         {t('pay.disclaimer', { contract: t(`common.contracts.${shoot.contractType}`) })}
       </Caption>
       {selectedLine && (
         <EditLineSheet line={selectedLine} draft={draft} onClose={() => setSelectedLine(null)} />
+      )}
+      {selectedReimbursement && (
+        <ReimbursementSheet
+          item={selectedReimbursement}
+          reimbursements={draft.reimbursements}
+          onClose={() => setSelectedReimbursement(null)}
+        />
       )}
       {isAddingItem && <AddItemSheet draft={draft} onClose={() => setIsAddingItem(false)} />}
       {isEditingTimes && (

@@ -10,6 +10,7 @@ import { VoucherCard } from './VoucherCard';
 import { useRetainedSelector } from '../../../common/forms/useRecordForm';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { PayLineList } from '../../../common/pay/PayLineList';
+import { ReimbursementList } from '../../../common/payments/ReimbursementList';
 import { useUndoWrap } from '../../../common/times/useClockTransition';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -79,6 +80,7 @@ function PaidPayView({ header, day, onEdit }) {
       <PaySummaryCard day={day} />
       <VoucherCard day={day} />
       <PayLineList payLines={payLines} />
+      <ReimbursementList day={day} />
     </ScrollScreen>
   );
 }

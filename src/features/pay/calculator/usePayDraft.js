@@ -54,6 +54,7 @@ export function usePayDraft(savedDay) {
       pay.basis === 'invalid' && !isEqual(pickShootTimes(shoot), pickShootTimes(savedDay.shoot)),
     adjustments: createListEditor(shoot, 'adjustments', changeShoot),
     customLines: createListEditor(paycheck, 'customLines', changePaycheck),
+    reimbursements: createListEditor(paycheck, 'reimbursements', changePaycheck),
     lineOverrides,
     changeShoot,
     recalculateLine,

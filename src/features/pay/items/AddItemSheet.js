@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomLineSheet } from './CustomLineSheet';
 import { FittingSheet } from './FittingSheet';
+import { ReimbursementSheet } from './ReimbursementSheet';
 import { zPaycheck } from '../../../api/schemas';
 import { formatDuration } from '../../../common/pay/formatDuration';
 import { AdjustmentChips } from '../../../common/payItems/AdjustmentChips';
@@ -21,15 +22,13 @@ import { formatMoney } from '../../../domain/money';
 import { hasFixedPay, listDayTypes, requiresTimes } from '../../../domain/pay/contracts';
 import { translateOptions } from '../../../i18n/translateOptions';
 
-const MAX_CUSTOM_LINE_COUNT = getMaxItemCount(zPaycheck.shape.customLines);
-
 /** Applies each selection to `draft` immediately. An item that needs text input opens its own form. */
 export function AddItemSheet({ draft, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [formName, setFormName] = useState(null);
   const [newAdjustment, setNewAdjustment] = useState(null);
-  const { day, pay, adjustments, customLines } = draft;
+  const { day, pay, adjustments, customLines, reimbursements } = draft;
   const { shoot } = day;
 
   if (newAdjustment) {
@@ -45,15 +44,20 @@ export function AddItemSheet({ draft, onClose }) {
   if (formName === 'fitting') {
     return <FittingSheet draft={draft} onClose={onClose} />;
   }
-  if (formName === 'customLine') {
+  if (formName === 'customLines') {
     return <CustomLineSheet customLines={customLines} onClose={onClose} />;
   }
 
-  function openCustomLineForm() {
-    if (customLines.items.length >= MAX_CUSTOM_LINE_COUNT) {
-      showToast(t('pay.errors.tooManyCustomLines', { maxCount: MAX_CUSTOM_LINE_COUNT }), 'error');
+  if (formName === 'reimbursements') {
+    return <ReimbursementSheet reimbursements={reimbursements} onClose={onClose} />;
+  }
+
+  function openListForm(listName) {
+    const maxCount = getMaxItemCount(zPaycheck.shape[listName]);
+    if (draft[listName].items.length >= maxCount) {
+      showToast(t('pay.errors.tooManyCustomLines', { maxCount }), 'error');
     } else {
-      setFormName('customLine');
+      setFormName(listName);
     }
   }
 
@@ -89,11 +93,18 @@ export function AddItemSheet({ draft, onClose }) {
           />
         )}
         <ListRow
+          title={t('payments.kinds.reimbursement')}
+          subtitle={t('payments.reimbursementEditor.summary')}
+          leading={<IconCircle icon="receipt-outline" tone="info" />}
+          hasChevron
+          onPress={() => openListForm('reimbursements')}
+        />
+        <ListRow
           title={t('pay.customLine.title')}
           subtitle={t('pay.customLine.summary')}
           leading={<IconCircle icon="cash-outline" tone="success" />}
           hasChevron
-          onPress={openCustomLineForm}
+          onPress={() => openListForm('customLines')}
         />
       </RowGroup>
       <Button label={t('common.done')} onPress={onClose} />
