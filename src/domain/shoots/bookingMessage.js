@@ -42,7 +42,9 @@ export function isEmptyBooking({ dates, ...fields }) {
 /** Returns the known spelling of `title`, or title case for one in all capitals or none. */
 function formatTitle(title, knownTitles) {
   const key = buildWordKey(title);
-  const knownTitle = knownTitles.find((candidate) => buildWordKey(candidate) === key);
+  const knownTitle = knownTitles.find((candidate) =>
+    [key, ` the${key}`].includes(buildWordKey(candidate)),
+  );
   const isMixedCase = /[a-z]/.test(title) && /[A-Z]/.test(title);
   if (knownTitle || isMixedCase) {
     return knownTitle ?? title;
@@ -68,12 +70,12 @@ function findTitle(text, knownTitles) {
   }
   const knownTitle = findKnownTitle(text, knownTitles);
   const inferredTitle = inferTitle(scanMessage(text));
+  if (!knownTitle || !/^[A-Z]/.test(inferredTitle ?? '')) {
+    return knownTitle ?? inferredTitle;
+  }
   // "Harbor Lights" is a new production even if "Harbor" is known.
-  const isLongerName =
-    knownTitle &&
-    /^[A-Z]/.test(inferredTitle ?? '') &&
-    buildWordKey(inferredTitle).includes(buildWordKey(knownTitle));
-  return isLongerName ? inferredTitle : (knownTitle ?? inferredTitle);
+  const isLongerName = buildWordKey(inferredTitle).includes(buildWordKey(knownTitle));
+  return isLongerName ? inferredTitle : knownTitle;
 }
 
 function readMessage({ text: rawText, sentDate: today }, knownTitles) {
@@ -94,10 +96,15 @@ function readMessage({ text: rawText, sentDate: today }, knownTitles) {
     isUnion,
     isTentative: findTentativeStatus(message),
   };
+  const isTitleDistinctive =
+    title !== null &&
+    (/[A-Z].*[A-Z]/.test(title) ||
+      knownTitles.includes(booking.title) ||
+      title === findStatedTitle(text));
   return {
     booking,
-    isNotice: isOtherNotice(message, booking),
-    hasEvidence: hasBookingEvidence(message, booking),
+    isNotice: isOtherNotice(message, booking, today),
+    hasEvidence: hasBookingEvidence(message, booking, isTitleDistinctive),
   };
 }
 

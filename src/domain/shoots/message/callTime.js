@@ -38,7 +38,9 @@ export const BARE_TIME = buildPattern`${NUMBER_START}(?<![a-z-])(?:
   )(?!\d|[.,]\d)`;
 
 const CALL = compilePhrases(`call, calls, call ?time, ct, report, reporting, arrive, arrival,
-  check.?in, be there, start, starts, yours, you'?re in, due, time:, need (?:you|u)`);
+  check.?in, be there, come, start, starts, yours, you'?re in, due, time:, need (?:you|u)`);
+const CALL_NOUN = compilePhrases(`(?<!(?:'ll|will|can|phone|a) )call(?! (?:me|you|u|us)\\b), report,
+  check.?in, come (?:in )?at <time>, be late, instead of <time>, not <time>`);
 const OTHER_TIME = compilePhrases(`wrap, wraps, wrapped, wrapping, end, ends, done, finish, out by,
   out at, lunch, breakfast, dinner, meal, catering, crew call, general call, shooting call, crew:,
   crew is, sunrise, sunset, doors, opens?, (?:shuttle|van|bus)(?:e?s)?, hair, makeup, hmu, go(?:es)? (?:to|until|past)`);
@@ -152,12 +154,7 @@ export function findCallTime({ text, mentions }, { dates, roleType, today }) {
   return getUniqueValue(selected.map((mention) => parseTime(mention, text)));
 }
 
-/** Returns true if the message introduces a time as a call or as a changed time. */
-export function hasCallCue({ mentions }) {
-  return mentions.some(
-    (mention) =>
-      mention.type === 'time' &&
-      (/call(?! (?:me|you|u|us)\b)|report/i.test(mention.before + mention.after) ||
-        CHANGE.test(mention.before)),
-  );
+/** Returns true if the message has a time and speaks of a call or of a change. */
+export function hasCallCue({ text }) {
+  return text.includes('<time>') && (CALL_NOUN.test(text) || CHANGE.test(text));
 }

@@ -21,9 +21,14 @@ const LINK = /(?:https?:\/\/|www\.)\S+/i;
 const EMAIL_ADDRESS = /[\w.+-]{1,64}@[a-z][\w-]*\.[\w.]*\w/i;
 const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}[-. ])\d{3}[-.]\d{4}\b|\b555-\d{4}\b/;
 const ABBREVIATION = compilePhrases(`jan, feb, mar, apr, jun, jul, aug, sept?, oct, nov, dec,
-  approx, appx, est, eps?, mr, mrs, ms, vs`);
+  approx, appx, est, eps?, vs`);
 const WEEKDAY_ABBREVIATION = compilePhrases('mon, tues?, weds?, thu, thurs?, fri, sat, sun');
 const CONTINUATION = buildPattern`${MONTH}|${WEEKDAY}|call`;
+const DAY = /\d\d?(?:st|nd|rd|th)?/;
+const DAYS_BEFORE_MONTH = buildPattern`
+  (?<![\d/$:]|${MONTH} )(${DAY}(?:(?: ?[-&] ?|, |,? and | to )${DAY}){1,9}) (?:of )?(${MONTH})(?! ${DAY}\b)`;
+const LABEL = compilePhrases(`(?:production|project|show)(?: name| title)?, title, role, rate, pay,
+  (?:shoot|work|fitting) dates?, dates?, call time, when, where, location, address`);
 
 // Afterwards a period before a space ends a sentence, and angle brackets are free for placeholders.
 const PHRASE_REPLACEMENTS = [
@@ -36,9 +41,11 @@ const PHRASE_REPLACEMENTS = [
   [/(?<![a-z])(am|pm|hrs?)\.(?=,| [a-z(&<-])/, '$1'],
   [buildPattern`(${ABBREVIATION})\.`, '$1'],
   [buildPattern`(${WEEKDAY_ABBREVIATION})\.(?=,| ?(?:[\d&-]|and|thr|the \d|${MONTH}))`, '$1'],
+  [DAYS_BEFORE_MONTH, '$2 $1'],
   [/ {2,}/, ' '],
   [/^(?:- | )| $/m, ''],
   [/ :/, ':'],
+  [buildPattern`(^|\n)(${LABEL})(?=\n)`, '$1$2:'],
   [/:\n{1,2}(?![a-z ]{1,20}:)/i, ': '],
 ];
 
@@ -57,8 +64,8 @@ export function normalizeCharacters(text) {
 }
 
 /**
- * Removes links, email addresses, phone numbers and the periods of abbreviations, and joins a
- * label with a value on the next line.
+ * Removes links, email addresses, phone numbers and the periods of abbreviations, joins a label
+ * with a value on the next line, and turns "14-16 May" into "May 14-16".
  */
 export function normalizePhrases(text) {
   return applyReplacements(text, PHRASE_REPLACEMENTS).trim();

@@ -12,6 +12,7 @@ import {
   getWeekStart,
   getYear,
 } from '../../dates';
+import { MAX_SHOOT_DATE, MIN_DATE } from '../../limits';
 import { MAX_BOOKING_DAY_COUNT } from '../booking';
 
 export const MONTH =
@@ -20,7 +21,9 @@ export const MONTH =
 export const WEEKDAY = compilePhrases(`mon, monday, tues?, tuesday, weds?, wednesday, thu, thurs?,
   thursday, fri, friday, sat, saturday, sun, sunday`);
 export const TODAY = compilePhrases('today, tonight, tonite, this (?:morning|afternoon|evening)');
-const TOMORROW = compilePhrases('tomm?orr?ow, tmrw?, tmw, tmrrw, tomo, tmoro, 2morrow, 2moro');
+const TOMORROW = compilePhrases(
+  'tomm?orr?ows?, tmrws?, tmr, tmw, tmrrw, tomo, tmoro, 2morrow, 2moro',
+);
 const RELATIVE_DAY = buildPattern`(?:day after )?${TOMORROW}|${TODAY}`;
 
 const UNIT = compilePhrases(`h, hrs?, hours?, min, mins, minutes?, days?, weeks?, years?, yrs?,
@@ -31,11 +34,12 @@ const ORDINAL = /(?:st|nd|rd|th)\b/;
 const YEAR = /20[2-9]\d\b/;
 const FRACTION = buildPattern`[13]/[24] (?:an? )?${UNIT}(?<!call)`;
 
-const ISO_DATE = buildPattern`${YEAR}-\d\d-\d\d`;
+const ISO_DATE = buildPattern`${YEAR}-${MONTH_NUMBER}-${DAY}`;
 const NUMERIC_DATE = buildPattern`
   (?!${FRACTION})${MONTH_NUMBER}/${DAY}(?:/(?:${YEAR}|\d\d(?![\d/])))?
   |${MONTH_NUMBER}[.-]${DAY}[.-](?:${YEAR}|[2-9]\d\b)
-  |(?<=${WEEKDAY},? )${MONTH_NUMBER}\.${DAY}`;
+  |(?<=${WEEKDAY},? )${MONTH_NUMBER}(?:\.|-(?=1[3-9]|[23]\d))${DAY}
+  |(?<=dates?: )${MONTH_NUMBER}[.-]${DAY}`;
 const MONTH_FIRST_DATE = buildPattern`${MONTH} ?(?:the )?${DAY}${ORDINAL}?(?:,? ${YEAR})?`;
 const DAY_FIRST_DATE = buildPattern`${DAY}${ORDINAL}?[ -](?:of )?${MONTH}(?! ${DAY})(?:,? ${YEAR})?`;
 const ORDINAL_DATE = buildPattern`(?<=(?:the|${WEEKDAY},?) )${DAY}${ORDINAL}(?! ${UNIT})`;
@@ -61,7 +65,7 @@ const TERM = buildPattern`${CALENDAR_POINT}${DAY_TAIL}*|${RELATIVE_POINT}`;
 export const DATE_EXPRESSION = buildPattern`
   (?:next week,? (?:on )?)?${TERM}(?:${JOINER}${TERM})*(?: (?:of )?next week)?`;
 
-const POINT = buildPattern`${CALENDAR_POINT}|${RELATIVE_POINT}|(?<!\d)${DAY}`;
+const POINT = buildPattern`${CALENDAR_POINT}|${RELATIVE_POINT}|(?<!\d)${DAY}${ORDINAL}?`;
 const RANGE_START = buildPattern`^${RANGE}`;
 const LEADING_WEEKDAYS = buildPattern`^${NAMED_DAY}(?:${JOINER}${WEEKDAY})+${GAP}`;
 const NEXT_WEEK = /^next |next week$/i;
@@ -104,7 +108,8 @@ function resolveCalendarDate(text, today, previousDate) {
       .find((date) => date >= startDate);
   }
   if (year !== undefined) {
-    return buildInYear(CENTURY + (year % 100));
+    const date = buildInYear(CENTURY + (year % 100));
+    return date >= MIN_DATE && date <= MAX_SHOOT_DATE ? date : null;
   }
   const minDate = addDays(today, -MAX_PAST_DAY_COUNT);
   return [-1, 0, 1]
@@ -151,6 +156,15 @@ function removeLeadingWeekdays(text) {
   return listMatches(rest, POINT).length > 1 && hasCalendarDate(rest) ? rest : text;
 }
 
+/** Returns true for the 9 of "1/14, 9-5": a bare day continues into the next month only nearby. */
+function isStrayNumber(text, date, previousDate) {
+  if (!previousDate || !/^\d+$/.test(text)) {
+    return false;
+  }
+  const isOtherMonth = !date || getMonth(date) !== getMonth(previousDate);
+  return isOtherMonth && (!date || countDaysBetween(previousDate, date) > DAYS_PER_WEEK);
+}
+
 export function hasCalendarDate(text) {
   return CALENDAR_DATE.test(text);
 }
@@ -168,6 +182,9 @@ export function resolveDateExpression(expression, today) {
   for (const match of listMatches(text, POINT)) {
     const previousDate = dates.at(-1);
     const date = resolvePoint(match[0], { today, previousDate, isNextWeek });
+    if (isStrayNumber(match[0], date, previousDate)) {
+      break;
+    }
     const isRangeEnd = previousDate && RANGE_START.test(text.slice(endIndex, match.index));
     const newDates = date && (isRangeEnd ? listRangeDates(previousDate, date) : [date]);
     if (!newDates) {

@@ -1,15 +1,20 @@
 // Rules that tell a booking from the other messages that an actor receives.
 import { hasCallCue } from './callTime';
 import { buildPattern, compilePhrases } from './patterns';
+import { getTopic } from './topics';
 
 const RELEASE =
   compilePhrases(`(?<!(?:be|being|until|get|when) )released(?! (?:at|by|around|after|in|on <date> in)\\b),
   releasing, release (?:you|u|your|the hold), release(?=:| notice), cancell?ed, cancell?ing, cancellation(?=:| notice),
-  called off, scrapped, (?:been|was|got|is) cut, no longer (?:need|needed|needs|required|working|shooting|on hold),
+  called off, scrapped, (?:been|was|got|is) cut, 
+  no longer (?:\\w+ ){0,2}(?:need\\w*|required|working|shooting|filming|using|hold|happening|booked),
   not (?:be )?needed <date>, (?:won'?t|will not|don'?t|do not) (?:be )?need(?:ing)? (?:you|u)(?! to| until),
   (?:won'?t|will not) be needed, (?:you'?re|you are) not needed, do not (?:come in|report)(?! late| early| before| with| to set with),
   (?:been|is|are|now) filled, (?:fully|all) booked(?: up)?(?! for), (?:go|going|went|gone) (?:in )?(?:a different|another) (?:direction|way),
-  went with (?:someone|another), not (?:been )?(?:selected|chosen), (?:didn'?t|did not) (?:get|book), off (?:hold|avail), unpinned,
+  (?:went|going|go) with (?:someone|somebody|another), fell through, no need to come(?! early| in early), not (?:been )?(?:selected|chosen|picked|cast|moving forward|happening),
+  (?:won'?t|will not|can'?t|not) (?:be )?(?:able to |going to )?(?:use|using) (?:you|u), shut(?:ting)? down,
+  (?:<date>|shoot|<title>) is off, (?:written|taken) (?:you )?(?:out|off), (?:you'?re|you are|ur) off the hook,
+  (?:didn'?t|did not) (?:get|book), off (?:hold|avail), unpinned,
   postponed, (?:pin|hold|avail) (?:is|has been|was) (?:off|lifted|dropped|removed)`);
 const REMAINING_WORK = buildPattern`${compilePhrases(`still, instead, rescheduled, moved, postponed (?:to|until),
   new date(?: is|:), now (?:work|shoot)\\w*, but, booked (?:for|on)`)}[^.]{0,40}<date>
@@ -21,7 +26,7 @@ const AUDITION =
 const PAYROLL =
   compilePhrases(`direct deposit, deposited, pay ?stubs?, w-?2s?, 1099, residuals?, remittance, invoice,
   (?:pay)?(?:check|payment) (?:for [^.]{1,50} )?(?:of <amount> )?(?:was|has|is|went|will|should|came),
-  (?:your|ur|the) (?:pay)?check(?!.?in), gross, net pay, time ?card, dues, missing voucher`);
+  (?:your|ur|the|my|<date>'s) (?:pay)?check(?!.?in), gross, net pay, time ?card, dues, missing voucher`);
 const WRAP_UP =
   compilePhrases(`that'?s a wrap, thanks? (?:you )?for (?:working|your work|coming|a great),
   great (?:work|job|day) <date>, lost and found`);
@@ -33,17 +38,23 @@ const INDUSTRY =
   call ?times?, (?:your|ur) call, booking, holding, base ?camp, crew parking, wardrobe, production, recall,
   recalled, (?:need|want|use|have)s? (?:you|u), (?:you'?re|you are|ur) working, work dates?, avail,
   availability, on hold, pinned, pencil(?:l?ed)?, first refusal, hold <date>, can (?:you|u) work,
-  (?:you'?re|you are|ur|you|u|been) (?:officially |now )?(?:booked|confirmed)`);
+  (?:you'?re|you are|ur|you|u|been) (?:officially |now )?(?:booked|confirmed)(?! something)`);
 const PERSONAL_ERRAND =
   compilePhrases(`appointment, appt, reservation, table for, your (?:order|package|flight|ride),
   dentist, delivery, verification code`);
+const APOLOGY = compilePhrases('unfortunately, regret, bad news');
+const ADDRESSEE = compilePhrases(
+  'you, u, ur, your, needs?, needed, seeking, wanted, looking, casting',
+);
 const CONDITIONAL_CLAUSE =
   /\b(?:if|unless|in case|in the event|should you|anyone who|may be|could be)\b[^.!?\n]*/gi;
 
 /** Returns true if the message withdraws work or is about an audition, a payment or an errand. */
-export function isOtherNotice({ text }, { dates, roleType, isTentative }) {
+export function isOtherNotice({ text }, { dates, callTime, roleType, isTentative }, today) {
   const statements = text.replace(CONDITIONAL_CLAUSE, '');
-  if (RELEASE.test(statements) && !(dates.length > 0 && REMAINING_WORK.test(statements))) {
+  const isRefusal = APOLOGY.test(statements) && callTime === null && isTentative !== false;
+  const hasRemainingWork = dates.length > 0 && REMAINING_WORK.test(statements);
+  if ((RELEASE.test(statements) || isRefusal) && !hasRemainingWork) {
     return true;
   }
   const isOffer = isTentative !== null || OFFER.test(statements);
@@ -52,23 +63,37 @@ export function isOtherNotice({ text }, { dates, roleType, isTentative }) {
     return hasAuditionDate && /<date>/.test(text);
   }
   const isErrand = PERSONAL_ERRAND.test(statements) && roleType === null;
-  const isPast =
-    (PAYROLL.test(statements) || WRAP_UP.test(statements)) && !(dates.length > 0 && roleType);
-  return AUDITION.test(statements) || isErrand || isPast;
+  const isAboutPay = PAYROLL.test(statements) || WRAP_UP.test(statements);
+  const isPast = dates.at(-1) < today && callTime === null;
+  return (
+    AUDITION.test(statements) ||
+    isErrand ||
+    isPast ||
+    (isAboutPay && !(dates.length > 0 && roleType))
+  );
 }
 
-/** Returns true if the values describe a job, as opposed to chatter that has a date or a name. */
-export function hasBookingEvidence(message, booking) {
+/**
+ * Returns true if the values describe a job, as opposed to chatter that has a date or a name.
+ * @param {boolean} isTitleDistinctive False for no title, or one that could be any word: "Pizza Friday?".
+ */
+export function hasBookingEvidence(message, booking, isTitleDistinctive) {
   const { title, dates, callTime, rateCents, roleType, isUnion, isTentative } = booking;
   const isScheduled = dates.length > 0 || callTime !== null;
   const termCount = [title, rateCents, roleType, isUnion, isTentative].filter(
     (value) => value !== null,
   ).length;
   if (!isScheduled) {
-    // A message whose only dates are a fitting's or a deadline's needs a rate to be a booking.
-    const hasOtherDate = message.text.includes('<date>');
-    return termCount >= 2 && (rateCents !== null || (!hasOtherDate && isTentative !== null));
+    // A message whose only dates are a fitting's needs a rate to be a booking.
+    const hasOtherDate = message.mentions.some(
+      (mention) => mention.type === 'date' && getTopic(mention) === 'other',
+    );
+    const isOffered =
+      isTentative !== null ||
+      (title !== null && roleType !== null && message.text.includes('<date>'));
+    return termCount >= 2 && (rateCents !== null || (isOffered && !hasOtherDate));
   }
-  const hasJobTerm = [title, rateCents, roleType].some((value) => value !== null);
+  const isRoleOffered = roleType !== null && (callTime !== null || ADDRESSEE.test(message.text));
+  const hasJobTerm = isTitleDistinctive || rateCents !== null || isRoleOffered;
   return hasJobTerm || INDUSTRY.test(message.text) || (callTime !== null && hasCallCue(message));
 }

@@ -15,7 +15,7 @@ const SYNTAXES = [
   { name: 'hour', pattern: BARE_TIME },
 ];
 const PLACEHOLDER = /<(address|amount|time|date)>/;
-const SENTENCE_BREAK = /(?<=[.!?;])(?<!\b(?:Dr|St|[A-Z])\.) +/;
+const SENTENCE_BREAK = /(?<=[.!?;])(?<!\b(?:Dr|St|Mrs?|Ms|[A-Z])\.) +/;
 const GENERIC_LABEL = /^(?:dates?|time|when|where|location|address|pay|rate):|^</i;
 const CONTEXT_LENGTH = 120;
 

@@ -13,7 +13,8 @@ const PER = / ?\/ ?| (?:per|an?|each|for the) /;
 const FOR = / (?:for|per) (?:up to |the first |an? |a guaranteed )?/;
 const HOURS_UNIT = buildPattern`(?: ?/ ?|${FOR})(?:${HOURS}|${HOUR_COUNT}(?![a-z]| (?:days?|weeks?|[ap]m)))`;
 const NAMED_UNIT = buildPattern`${PER}(?:hour|hr|h|day|week|wk)\b| (?:hourly|daily|weekly|flat)\b| ?(?:hr|ph)\b`;
-const UNIT = buildPattern`${HOURS_UNIT}|${NAMED_UNIT}`;
+const THREE_DAY_UNIT = / ?\/ ?3[ -]?d(?:ays?)?\b/;
+const UNIT = buildPattern`${THREE_DAY_UNIT}|${HOURS_UNIT}|${NAMED_UNIT}`;
 const DOLLARS = buildPattern`\$ ?${NUMBER}k?|${NUMBER} ?(?:\$|dollars|bucks|usd)`;
 // Without a dollar sign "187/10" is a rate and "12/10" a date. No day rate is below 40.
 const BARE_QUOTE = buildPattern`(?=[4-9]\d|\d{3}|\d,\d{3})${NUMBER}${HOURS_UNIT}|${NUMBER}${NAMED_UNIT}`;
@@ -26,6 +27,7 @@ const EXTRA_PAY =
   mileage, gas, reimbursements?, reimbursed, penalty, penalties, premium, overtime, ot, buyout,
   usage, kit, parking, fitting, covid, test, testing, haircut, wet, smoke, car, cars, vehicle, travel,
   rehearsal, gift card, commission, cancell?ation, kill fee, budget, gross, net, deposit, fine`);
+const EXTRA_PAY_BEFORE = buildPattern`${EXTRA_PAY}(?! lot| scene| station)(?:[ :=-]{1,3}[\w<>']+){0,4}[ :=-]{1,3}$`;
 const EXTRA_PAY_AFTER = buildPattern`
   ^ (?:for |in |as )?(?:an? |the |your )?(?:[a-z-]+ ){0,2}${EXTRA_PAY}(?! ?(?::|<|after|is |pays?|rate))
   |^ (?:extra|more|additional|if you)\b`;
@@ -40,9 +42,12 @@ const TOTAL =
 const UNIT_CUES = {
   hourly: compilePhrases('hourly'),
   weekly: compilePhrases('weekly'),
+  '3 days': compilePhrases('(?:3|three)[ -]day (?:rate|deal|contract|player|performer)'),
   flat: compilePhrases('flat'),
   daily: compilePhrases('daily, day rate'),
 };
+const TRAILING_UNIT = /^[ ,(]{1,2}(?:on |for )?(?:an? |the )?[\w-]+(?: (?:rate|deal|contract))?/;
+const OTHER_UNIT_AFTER = /^(?: ?\/ ?| per )(?:mi|month|ep|spot|person|year|line|page|\d)/i;
 const GUARANTEE = buildPattern`
   (${HOURS}),? (?:is |are )?(?:guarantee|min)
   |(?:guarantee[ds]?|minimum|min)(?: of| hours| an?)?:? (${HOURS}|${HOUR_COUNT}$)`;
@@ -61,7 +66,8 @@ function getLabel({ before }) {
 
 function isExtraPay(mention) {
   const label = getLabel(mention);
-  const isLabeledExtra = EXTRA_PAY.test(label) && !BASE_PAY.test(label.split(EXTRA_PAY).at(-1));
+  const isLabeledExtra =
+    EXTRA_PAY_BEFORE.test(label) && !BASE_PAY.test(label.split(EXTRA_PAY).at(-1));
   // An amount with its hours is a day's pay, whatever follows it: "187/10 parking provided".
   const hasExtraAfter =
     EXTRA_PAY_AFTER.test(mention.after) &&
@@ -77,11 +83,14 @@ function isExact({ before, after }) {
 
 /** Returns the unit in the words of `parseRateQuote`: a number of hours or a unit's name. */
 function getUnitText(mention, unitText) {
+  if (THREE_DAY_UNIT.test(unitText)) {
+    return '3 days';
+  }
   if (HOUR_COUNT.test(unitText)) {
-    return parseHourCount(unitText);
+    return `${parseHourCount(unitText)}${/h(?!t)/i.test(unitText) ? 'h' : ''}`;
   }
   const statedUnit = /[a-z]+$/i.exec(unitText)?.[0].replace(/^ph$/i, 'hr');
-  const label = `${getLabel(mention)} ${mention.after.slice(0, ' (flat)'.length)}`;
+  const label = `${getLabel(mention)} ${TRAILING_UNIT.exec(mention.after)?.[0] ?? ''}`;
   return statedUnit ?? Object.keys(UNIT_CUES).find((unit) => UNIT_CUES[unit].test(label));
 }
 
@@ -124,6 +133,7 @@ export function findRate({ mentions, sentences }, { dates, roleType, isUnion }) 
         mention.type === 'amount' &&
         isExact(mention) &&
         !isExtraPay(mention) &&
+        !OTHER_UNIT_AFTER.test(mention.after) &&
         !isWithdrawn(mention) &&
         !isForOtherRole(mention, roleType) &&
         !isForOtherUnionStatus(mention, isUnion) &&

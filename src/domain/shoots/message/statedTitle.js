@@ -9,20 +9,25 @@ const TITLE_LABEL =
   movie, feature(?: film)?, commercial, spot, campaign, program, prod, proj, code ?name, tv (?:show|series)`);
 const LABELED_TITLE = buildPattern`(?<=^|\n|[|.,;!] |/ )${TITLE_LABEL}(?::| -) ([^\n|;]{1,120})`;
 const VALUE_END =
-  / ?[([]| - | \/ |, |(?<!\b(?:dr|st|[a-z]))\. |\.$| [a-z]+: (?=[\d$])| (?:role|dates?|rate|call):/i;
+  / ?[([]| - | \/ |, |(?<!\b(?:dr|st|mrs?|ms|[a-z]))\. |\.$| [a-z]+: (?=[\d$])| (?:role|dates?|rate|call):/i;
 const SEASON = /[ ,:-]{1,3}(?:(?:season|episode|ep|s|e) ?#?\d|#\d|pilot$).*/i;
 const QUOTED_TEXT = /"([^"\n]{2,80})"|(?<![a-z\d])'((?:[^'\n]|'(?=[a-z])){2,80})'(?![a-z\d])/i;
 const OTHER_NAME_BEFORE = buildPattern`${compilePhrases(`role, role of, part of, character, as, as an?, as the,
   play, playing, reply, respond, reply with, text, type, subject, subject line, with, says?, marked, labell?ed, signs?,
   signs? (?:for|to|that say), look for, follow, follow the, code, password, (?:episode|ep)(?: #?\\d+)?, scene, like, think`)}[:,]? \(?$`;
 const OTHER_NAME_AFTER = /^ (?:signs?|in the subject|to confirm|look|vibe|types?)\b/i;
+const NAMED_TITLE =
+  /\b(?:[Tt]itle is|titled|called) ([A-Z][\w']*(?: [A-Z][\w']*){0,5})(?=[.,!]|$)/m;
+// In 'Casting "Nurses" for the series Lowland', the quotation names the role.
+const ROLE_QUOTE_BEFORE = /(?:casting|seeking|looking for|need):? $/i;
+const ROLE_QUOTE_AFTER = /^ (?:for|on) (?:the |a )?(?:\w+ ){0,2}["A-Z]/;
 const EARLIER_JOB_BEFORE =
   /\b(?:like|worked|than|as on|same as|not|from|after)(?: (?:on|with us on|for))? $/;
 const CONTEXT_LENGTH = 30;
 
 /** Removes the season, the episode and surrounding punctuation. */
 export function trimTitle(text) {
-  return text.replace(SEASON, '').replace(/^["' ]+|["',. ]+$/g, '');
+  return text.replace(SEASON, '').replace(/^["' ]+|["', ]+$|(?<!\.[a-z])\.$/gi, '');
 }
 
 function isPlausibleTitle(title) {
@@ -46,7 +51,10 @@ function findQuotedTitle(text) {
       const before = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
       const isInches = /\d$/.test(before);
       const after = text.slice(index + quote.length, index + quote.length + CONTEXT_LENGTH);
-      return !isInches && !OTHER_NAME_BEFORE.test(before) && !OTHER_NAME_AFTER.test(after);
+      const isRole = ROLE_QUOTE_BEFORE.test(before) && ROLE_QUOTE_AFTER.test(after);
+      return (
+        !isInches && !isRole && !OTHER_NAME_BEFORE.test(before) && !OTHER_NAME_AFTER.test(after)
+      );
     })
     .map((match) => trimTitle(match[1] ?? match[2]))
     .find(isPlausibleTitle);
@@ -54,7 +62,7 @@ function findQuotedTitle(text) {
 
 /** Returns the title after a label such as "Project:" or in quotation marks, or null. */
 export function findStatedTitle(text) {
-  return findLabeledTitle(text) ?? findQuotedTitle(text) ?? null;
+  return findLabeledTitle(text) ?? findQuotedTitle(text) ?? NAMED_TITLE.exec(text)?.[1] ?? null;
 }
 
 /** Returns the words of `text` in lower case, with a space before and after each. */
@@ -66,15 +74,23 @@ export function buildWordKey(text) {
   return ` ${words.filter(Boolean).join(' ')} `;
 }
 
+/** A title such as "Power" is also a word, so it needs its capital or a title's position. */
+function isUsedAsName(title, text, wordsBefore) {
+  const isPlainWord = !title.includes(' ') || isGenericPhrase(title);
+  const hasCapital = text.includes(title) || text.includes(title.toUpperCase());
+  return !isPlainWord || hasCapital || /(?:^| on| for) $/.test(wordsBefore);
+}
+
 /** Returns the longest of `knownTitles` in `text`, unless it is named as an earlier job. */
 export function findKnownTitle(text, knownTitles) {
   const textKey = buildWordKey(text);
   const matches = knownTitles.filter((title) => {
     const index = textKey.indexOf(buildWordKey(title));
-    if (index < 0 || (isGenericPhrase(title) && !text.includes(title))) {
+    if (index < 0 || title.split(' ').every(isStopWord)) {
       return false;
     }
-    return !EARLIER_JOB_BEFORE.test(textKey.slice(Math.max(0, index - CONTEXT_LENGTH), index + 1));
+    const wordsBefore = textKey.slice(Math.max(0, index - CONTEXT_LENGTH), index + 1);
+    return isUsedAsName(title, text, wordsBefore) && !EARLIER_JOB_BEFORE.test(wordsBefore);
   });
   return matches.sort((first, second) => second.length - first.length)[0] ?? null;
 }

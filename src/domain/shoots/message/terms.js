@@ -37,23 +37,25 @@ const UNION = compilePhrases(
 );
 const UNION_PATTERNS = { union: UNION, nonUnion: NON_UNION };
 
-const PERSONAL_BEFORE = buildPattern`${compilePhrases(`as, you'?re, you are, ur, booked, confirmed,
+const PERSONAL_BEFORE = buildPattern`${compilePhrases(`as, you'?re, you'll be, you are, ur, booked, confirmed,
   upgraded to, switched to, (?:role|type|category|position|status|union|contract):`)}[^.,]{0,24}$`;
 const FIELD_NAME_AFTER = /^(?: status)?:(?! ?<| yes)/i;
 const CONTEXT_LENGTH = 50;
 
 const OTHER_GROUP =
   compilePhrases(`(?:people|those|anyone|folks|if you(?:'re| are)?) (?:bringing|with|driving|who),
-  drivers, cars, minors, kids, children, everyone else, others`);
+  drivers, cars(?=:| at | are ), minors, kids, children, everyone else, others, (?:his|her|their|\\w+'s) (?:call|rate),
+  your (?:friend|son|daughter|child|partner|wife|husband)`);
 
 const HOLD =
-  compilePhrases(`avail, avails, availability, (?:you|u|still) (?:be )?(?:available|free|around|open),
-  available\\?, on hold, (?:a|soft|first|1st|second|2nd) hold, hold (?:for|request|<date>|the date|these|those|you),
+  compilePhrases(`avail, avails, availability, (?:you|u|still|you'?re|you'd) (?:would |might |are )?(?:be )?(?:available|free|around|open),
+  available\\?, any conflicts, asking about you, on hold, (?:a|soft|first|1st|second|2nd) hold, hold (?:for|request|<date>|the date|these|those|you),
   holding (?:you|u|<date>), hold:, pinned, pin (?:you|u), a pin, pencil(?:l?ed)?, tentative, tentatively,
   first refusal, keep <date> (?:open|free|clear), can (?:you|u) (?:work|do), (?:would|are|r) (?:you|u) (?:be )?(?:able|interested)`);
 const NOT_BOOKED = buildPattern`\b(?:not|isn't)(?: yet)? (?:an? )?(?:official |confirmed |job )?(?:booking|booked|offer|confirmed|confirmation)`;
+const DISCLAIMER = /\bnot (?:mean|guarantee|constitute)\b[^.]{0,24}\b(?:booked|booking|job|work)/i;
 const BOOKED =
-  compilePhrases(`booked, confirmed, booking (?:confirmation|email|details), this confirms,
+  compilePhrases(`booked, confirmed, booking (?:confirmation|email|details), this confirms, to confirm your, for confirming,
   confirming you, all set, locked in, (?:you|u) got (?:it|the (?:part|role|job)), deal memo, booking:`);
 const CONDITION =
   /\b(?:if|once|when|unless|until|before|to be|to get|will be|already|previously)\b[^,.]*$/i;
@@ -112,7 +114,7 @@ export function findUnionStatus({ text, sentences }) {
 
 /** Returns the key of the term that labels a mention: "SAG: $231" or "$231 for SAG". */
 function findOwner({ type, before, after }, patternsByKey) {
-  const trailingLabel = /^ (?:for |\()[^,<)]{1,20}/.exec(after)?.[0] ?? '';
+  const trailingLabel = /^ (?:for |\()[^,<)]{1,20}(?=[,).]|$| and | or )/.exec(after)?.[0] ?? '';
   const leadingLabel = before.split(`<${type}>`).at(-1);
   return findLastKey(trailingLabel, patternsByKey) ?? findLastKey(leadingLabel, patternsByKey);
 }
@@ -121,7 +123,11 @@ function findOwner({ type, before, after }, patternsByKey) {
 export function isForOtherRole(mention, roleType) {
   const { principal, ...crowdRoles } = ROLE_PATTERNS;
   const roles = roleType === 'stand_in' ? crowdRoles : { ...crowdRoles, principal };
-  const owner = findOwner(mention, { ...roles, group: OTHER_GROUP, actor: /\byour?s?\b/i });
+  const owner = findOwner(mention, {
+    ...roles,
+    group: OTHER_GROUP,
+    actor: /\byour?s?\b(?! (?:friend|son|daughter|child|partner|wife|husband))/i,
+  });
   return owner === 'group' || (roleType !== null && ![null, 'actor', roleType].includes(owner));
 }
 
@@ -132,7 +138,7 @@ export function isForOtherUnionStatus(mention, isUnion) {
 
 /** Returns true for a hold or an availability check, false for a confirmation, and else null. */
 export function findTentativeStatus({ text, sentences }) {
-  if (NOT_BOOKED.test(text)) {
+  if (NOT_BOOKED.test(text) || DISCLAIMER.test(text)) {
     return true;
   }
   const isBooked = listTerms(sentences, { booked: BOOKED }).some(

@@ -7,7 +7,8 @@ const FUNCTION_WORD =
   their, he, she, him, her, this, that, these, those, there, here, again, also, just, still, now, then, too, all, both,
   any, some, same, next, got, get, gets, want, wants, need, needs, needed, wanted, seeking, looking, please, pls, plz,
   thanks, thank, thx, hi, hey, hello, dear, yo, ok, okay, sorry, congrats, congratulations, lmk, asap, fyi, re, fw, fwd,
-  what, when, where, who, which, sure, yeah, lol, see, let, reply, text, bring, must, about`);
+  what, when, where, who, which, sure, yeah, lol, see, let, reply, text, bring, must, about, after, before, because, since, up, out, down, more, other, another,
+  didn'?t, don'?t, won'?t, that'?s, what'?s, they'?re, they'd, y'?all, unfortunately`);
 
 const TRADE_WORD =
   compilePhrases(`avail, avails, available, availability, book, booked, booking, confirm, confirmed,
@@ -15,8 +16,8 @@ const TRADE_WORD =
   sag, aftra, sag-aftra, non-?union, non, nu, union, rate, pay, pays, paying, paid, call, calltime, details, info,
   update, updated, revised, reminder, urgent, rush, alert, important, attention, subject, inquiry, request, notice,
   shoots?, shooting, filming, films, works, working, dates?, tbd, tba, fitting, wardrobe, holding, parking, location,
-  role, pinned, recall, recalled, offer, memo, featured, moved, pushed, changed, covid, ot, nda, status, season,
-  episode, ep, s\\d+(?:e\\d+)?, netflix, hbo, hulu, amazon, disney, abc, nbc, cbs, fx, amc, tv, nyc, atl, txt`);
+  role, pinned, recall, recalled, offer, memo, featured, moved, pushed, changed, covid, ot, nda, status,
+  netflix, hbo, hulu, amazon, disney, abc, nbc, cbs, fx, amc, tv, nyc, atl, txt`);
 
 // These occur in titles ("Second Shift", "Open Water"), but a title is never made of them alone.
 const COMMON_WORD =
@@ -26,7 +27,9 @@ const COMMON_WORD =
   stand, photo, double, lead, guest, star, player, deal, email, message, stop, first, second, one, two, three, hours?,
   hrs, report, early, late, later, back, crew, everyone, team, folks, guys, man, men, woman, women, male, female,
   people, talent, actors?, final, schedule, note, free, only, overnight, exterior, interior, stage, lot, camera,
-  lunch, dinner, breakfast, real, big, long, full, last, minute, open, flat, scale, daily, weekly, major, upcoming, apple`);
+  lunch, dinner, breakfast, real, big, long, full, last, minute, open, flat, scale, daily, weekly, major, upcoming, apple, season,
+  episode, posted, job, something, anything, everything, happy, welcome, best, cheers, regards, general, regular,
+  read, carefully, entire, thanksgiving, christmas, easter, holidays?, memorial, labor, year'?s?, eve, same, place`);
 
 const STOP_WORD = buildPattern`^(?:${FUNCTION_WORD}|${TRADE_WORD})$`;
 const TRADE_ONLY = buildPattern`^${TRADE_WORD}$`;

@@ -22,8 +22,8 @@ const NEGATED_SIDE_EVENT = buildPattern`\b(?:no|without an?) (?:\w+ )?${SIDE_EVE
 const TRAILING_SIDE_EVENT = buildPattern`
   ^(?: at <time>| <time>)?[ (:=-]{1,3}(?:is |for )?(?:an? |the |your |our )?(?:costume |wardrobe |covid )?
   ${SIDE_EVENT}(?! ?(?::|<|on |is |will |tb[ad]|req|dates?:? <|day:? <))`;
-const TRAILING_WORK =
-  /^[ (:=-]{1,3}(?:is )?(?:the )?(?:work|shoot|film|on set)\w*(?! ?[:<])(?:\)|,|$)/i;
+const TRAILING_WORK = buildPattern`^[ (:=-]{1,3}(?:is )?(?:the |your )?(?:work|shoot|film|on set)\w*
+  (?:[),.]|$| (?:date|day)\b(?! ?(?::|<date>|is |tb[ad])))`;
 
 const CONNECTIVE = /(?: (?:on|at|the|of|@))?[ ,(]{0,2}/;
 const OTHER_MENTIONS = buildPattern`(?: ?(?:<time>|<date>|eod|end of day|[ecmp][sd]?t)${CONNECTIVE}){0,3}`;
@@ -40,8 +40,8 @@ export const CHANGE =
   increased, went up`);
 const OLD_VALUE_BEFORE = buildPattern`(?:
   ${compilePhrases(`not, no longer, instead of, rather than, was, were, disregard, ignore, scratch,
-    except, excluding, (?:i|we) said, no (?:work|filming|shoot), off, dark`)}
-  |${compilePhrases('originally, original, previous, previously, old, formerly')}[a-z :]{0,24}
+    except, excluding, (?:i|we) said, (?:don'?t|do not) come(?: in)?, off, dark`)}
+  |${compilePhrases('originally, original, previous, previously, old, formerly, no (?:work|filming|shoot)')}[a-z :]{0,24}
   |${CHANGE}[^.]{0,40} from
   |${compilePhrases('released?, releasing, cancell?ed, cancell?ing')}(?: (?:you|u))?(?: from| for)?
   ):?(?: (?:on|at|the))?[ (]{0,2}$`;

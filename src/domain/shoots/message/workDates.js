@@ -8,6 +8,7 @@ const WINDOW = buildPattern`${compilePhrases(`between, week of, weeks of, someti
   evening of, possibly, possible, maybe, might, may (?:add|also|need), potential, potentially,
   (?:last|past), sizes?, shoes?, dress, ages?, episodes?, eps?, scenes?, pages?`)}
   (?: (?:on|add|also|need|you|be|a|recall|day|dates?)){0,4}:? $`;
+const WRAP_BEFORE = /\b(?:wrap\w*|into|ends?)\b[^,.]{0,24}$/i;
 const ALTERNATIVE = / or /i;
 const HOMONYM = /^(?:sat|sun|wed)$/i;
 const HOMONYM_BEFORE = /\b(?:the|in|of|i|we|you|be|newly) $/i;
@@ -19,7 +20,7 @@ const DATE_LABEL =
 
 function isDefinite({ text, before }) {
   const isHomonym = HOMONYM.test(text) && HOMONYM_BEFORE.test(before);
-  return !isHomonym && !WINDOW.test(before) && !ALTERNATIVE.test(text);
+  return !isHomonym && !WINDOW.test(before) && !WRAP_BEFORE.test(before) && !ALTERNATIVE.test(text);
 }
 
 /** Splits "moved from 4/20 to 4/22", which has the syntax of a range, into its old and new side. */
