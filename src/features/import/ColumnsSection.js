@@ -22,7 +22,7 @@ const getLayoutKey = ({ headers }) => JSON.stringify(headers);
  * Shows which column fills each field, with a sample, and lets the actor choose another. Sheets with
  * the same headers share their columns.
  */
-export function ColumnsSection({ tables, config, onChange }) {
+export function ColumnsSection({ tables, config, questions, onChange }) {
   const { t } = useTranslation();
   const [editedField, setEditedField] = useState(null);
   const [showsAllFields, setShowsAllFields] = useState(false);
@@ -49,8 +49,12 @@ export function ColumnsSection({ tables, config, onChange }) {
   const fields = allFields.filter(
     (field) => showsAllFields || columns[field] !== null || missingFields.includes(field),
   );
+  const addedHeaders = questions.flatMap(({ name, value, details }) =>
+    name === 'isExtraPay' && value ? details.header : [],
+  );
   const unusedNames = options
     .filter(({ value, hint }) => hint && !Object.values(columns).includes(value))
+    .filter(({ value }) => !addedHeaders.includes(table.headers[value]))
     .map(({ label }) => label);
 
   function describeSample(field, text) {

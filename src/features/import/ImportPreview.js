@@ -68,7 +68,12 @@ export function ImportPreview({ preview, isEmpty }) {
         <SheetsSection tables={tables} sheets={config.sheets} onChange={updateConfig} />
       )}
       {formats.includes('jobs') && (
-        <ColumnsSection tables={tables} config={config} onChange={updateConfig} />
+        <ColumnsSection
+          tables={tables}
+          config={config}
+          questions={questions}
+          onChange={updateConfig}
+        />
       )}
       {formats[0] === 'residuals' && plan?.paymentCount > 0 && (
         <SamplePayments records={plan.records} />

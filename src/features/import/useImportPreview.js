@@ -2,13 +2,16 @@ import { useEffect, useRef, useState } from 'react';
 
 import { buildPreview } from './buildPreview';
 import { getImportAccount } from './getImportAccount';
-import { createThrottledYield, yieldToEventLoop } from './yieldToEventLoop';
+import { throttleYield, yieldToEventLoop } from './yieldToEventLoop';
 import { useServices } from '../../context/ServicesContext';
 import { assertFileSize, readImportFile } from '../../domain/import/file/readImportFile';
 import { ImportError } from '../../domain/import/ImportError';
 import { getDefaultImportConfig } from '../../domain/import/planImport';
 import { getClock } from '../../hooks/useClockValue';
 import { useSession } from '../../hooks/useSession';
+
+// The part of the progress bar that reading a file fills. Planning fills the rest.
+const READING_FRACTION = 0.3;
 
 const EMPTY_PREVIEW = {
   fileName: null,
@@ -58,11 +61,12 @@ export function useImportPreview() {
   }
 
   async function planFile(file, config, updatePreview) {
-    await updatePreview({ file, config, progress: 0 });
+    await updatePreview({ file, config, progress: READING_FRACTION });
     const plan = await buildPreview(file, config, {
       account: getAccount(),
       clock: getClock(getTimeZone),
-      reportProgress: (progress) => updatePreview({ progress }),
+      reportProgress: (fraction) =>
+        updatePreview({ progress: READING_FRACTION + fraction * (1 - READING_FRACTION) }),
     });
     updatePreview({ plan, error: null, progress: null });
   }
@@ -76,7 +80,10 @@ export function useImportPreview() {
       const { name: fileName, sizeBytes, uri } = pickedFile;
       await updatePreview({ ...EMPTY_PREVIEW, fileName, sizeBytes, progress: 0 });
       assertFileSize(sizeBytes);
-      const file = await readImportFile(await fileSystem.readBytes(uri), createThrottledYield());
+      const reportReading = throttleYield((fraction = 1) =>
+        updatePreview({ progress: fraction * READING_FRACTION }),
+      );
+      const file = await readImportFile(await fileSystem.readBytes(uri), reportReading);
       await planFile(file, getDefaultImportConfig(file.tables, getAccount()), updatePreview);
     });
   }

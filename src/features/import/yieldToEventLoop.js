@@ -5,12 +5,12 @@ export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Returns a `yieldToEventLoop` for many small steps, which yields only after `MAX_BLOCKING_MS`. */
-export function createThrottledYield() {
+/** Returns a function that awaits `yieldNow` only if `MAX_BLOCKING_MS` have passed since it last did. */
+export function throttleYield(yieldNow) {
   let lastYieldTime = performance.now();
-  return async function yieldWhenDue() {
+  return async function yieldWhenDue(value) {
     if (performance.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      await yieldToEventLoop();
+      await yieldNow(value);
       lastYieldTime = performance.now();
     }
   };

@@ -52,6 +52,7 @@ describe('a $200 row', () => {
     { cells: { 'Amount paid': '50', Balance: '150' }, paidCents: 5000 },
     { cells: { Net: '120', 'Still owed': '50' }, paidCents: 15000 },
     { cells: { 'Amount paid': '0', 'Pay date': '5/18/26' }, paidCents: 0 },
+    { cells: { 'Payment 1': '50', 'Payment 2': '25' }, paidCents: 7500 },
     { cells: { Balance: '0' }, paidCents: 20000 },
     { cells: { Balance: '$200.00' }, paidCents: 0 },
     { cells: { 'Owed?': 'yes' }, paidCents: 0 },

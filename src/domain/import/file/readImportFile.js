@@ -21,7 +21,7 @@ async function decodeText(bytes, yieldToEventLoop) {
   try {
     for (let offset = 0; offset < bytes.length; offset += TEXT_CHUNK_BYTES) {
       text += decoder.decode(bytes.subarray(offset, offset + TEXT_CHUNK_BYTES), { stream: true });
-      await yieldToEventLoop();
+      await yieldToEventLoop(offset / bytes.length);
     }
     text += decoder.decode();
   } catch {
@@ -56,7 +56,7 @@ export function assertFileSize(sizeBytes, maxMegabytes = MAX_UNPACKED_MEGABYTES)
 /**
  * Reads a CSV, TSV, XLSX or JSON file by its content, or rejects with an ImportError.
  * @param {Uint8Array} bytes
- * @param {() => ?Promise} [yieldToEventLoop] Awaited between small steps of the work.
+ * @param {(readFraction?: number) => ?Promise} [yieldToEventLoop] Awaited between small steps.
  * @returns {Promise<{ tables: object[], backup: ?object }>} A spreadsheet has a Table for each sheet
  *   with rows. A JSON export has none, and its records in `backup`.
  */

@@ -41,7 +41,7 @@ async function parseXml(chunks, handlers, yieldToEventLoop) {
   parser.onclosetag = () => {
     const handleEnd = handlers[`/${path.pop()}`];
     if (handleEnd) {
-      handleEnd(text.replace(/_x(\w{4})_/g, (_match, hex) => String.fromCharCode(`0x${hex}`)));
+      handleEnd(text.replace(/_x([\dA-F]{4})_/g, (_match, hex) => String.fromCharCode(`0x${hex}`)));
       text = '';
     }
   };

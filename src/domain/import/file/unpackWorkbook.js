@@ -90,7 +90,7 @@ export async function unpackWorkbook(bytes, yieldToEventLoop) {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     const endOffset = offset + CHUNK_BYTES;
     archive.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
-    await yieldToEventLoop();
+    await yieldToEventLoop(offset / bytes.length);
   }
   return parts;
 }

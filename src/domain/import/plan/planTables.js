@@ -91,8 +91,8 @@ export async function planTables(tables, options) {
       })),
     ],
     differences: differences.map(({ draft, update, ...difference }) => ({
-      ...difference,
       ...describeDraft(draft),
+      ...difference,
       canUpdate: update !== null,
     })),
     duplicates,

@@ -9,6 +9,7 @@ import { validateRate } from '../../shoots/rateQuote';
  * @typedef {object} Difference
  * @property {string} id Shared by a check and its days, which are updated together.
  * @property {object} draft The first row concerned.
+ * @property {string} [title] The stored spelling of the row's title.
  * @property {{ name: string, fromCents: ?number, toCents: number }[]} amounts
  * @property {{ collection: string, id: string, changes: object }} update
  */
@@ -38,6 +39,7 @@ function compareDay({ draft, day }) {
   return {
     id: day.payments[0]?.id ?? shoot.id,
     draft,
+    title: day.production.title,
     amounts: [
       {
         name: 'gross',

@@ -18,8 +18,8 @@ export function divideEvenly(cents, count) {
 }
 
 /**
- * Reads the cells of one row by field. A `read…` method returns null for a blank cell, and throws an
- * ImportError for one that it cannot read. `warnings` collects non-fatal problems.
+ * Reads the cells of one row by field or column index. A `read…` method returns null for a blank
+ * cell, and throws an ImportError for one that it cannot read. `warnings` collects other problems.
  */
 export function createRowReader(
   { rowNumber, cells, mergedCells },
@@ -28,7 +28,7 @@ export function createRowReader(
 ) {
   const { headers, columns } = table;
   const warnings = [];
-  const getText = (field) => cells[columns[field]] ?? '';
+  const getText = (field) => cells[columns[field] ?? field] ?? '';
   const isBlank = (field) => isBlankCell(getText(field));
   const buildError = (code, field) => new ImportError(code, { value: getText(field) });
 

@@ -5,7 +5,6 @@ import { sumBy } from '../../collections';
 import { addDays, countDaysBetween, getWeekdayIndex } from '../../dates';
 import { BASE_DAY_HOURS, getDayRateCents, multiplyDayRate } from '../../pay/dayRate';
 import { getHeaderKey } from '../file/columns';
-import { ImportError } from '../ImportError';
 
 const MAX_JOB_DAY_COUNT = 366;
 const WEEKEND_INDEXES = [5, 6];
@@ -18,7 +17,7 @@ const TOTAL_HEADER_PATTERN = /gross|total|earn/i;
 const EXTRA_HEADER_PATTERN =
   /\b(?:bumps?|overtime|ot|penalt\w+|mpvs?|adjustments?|bonus|extras?|additional|premiums?|tips?)\b/;
 const NON_PAY_HEADER_PATTERN =
-  /^$|\b(?:id|no|number|check|invoice|voucher|ep|episode|season|year|month|week|day|zip|phone|miles|tax\w*|commission|agent|dues|expenses?|net|total)\b/;
+  /^$|\b(?:id|no|number|check|invoice|voucher|ep|episode|season|year|month|week|day|zip|phone|miles|tax\w*|commission|agent|dues|expenses?|net|total|payment|installment|deposit)\b/;
 
 const isWeekday = (date) => !WEEKEND_INDEXES.includes(getWeekdayIndex(date));
 const listDates = (date, length) => Array.from({ length }, (_date, index) => addDays(date, index));
@@ -133,11 +132,7 @@ function sumExtras(row, hasGross, { extraColumns, getAnswer }) {
     if (!getAnswer('isExtraPay', isLikelyPay && !hasGross, details)) {
       return 0;
     }
-    const cents = parseAmountCell(value);
-    if (cents === null) {
-      throw new ImportError('invalid_amount', { value });
-    }
-    return cents;
+    return row.readAmount(index);
   });
 }
 

@@ -16,6 +16,8 @@ import { hasPaymentColumn } from '../file/columns';
  */
 
 const NET_HEADER_PATTERN = /\bnet\b|take.?home|after.?tax/i;
+const INSTALLMENT_HEADER_PATTERN =
+  /^(?:(?:payment|installment)\W*\d|(?:first|second|third|final|\d\w\w) (?:payment|installment)|deposit|advance)$/i;
 // Tax and commissions seldom take more than the rest of a gross.
 const MIN_NET_FRACTION = 0.6;
 const UNPAID_SHEET_PATTERN = /\b(?:unpaid|owed|outstanding|pending|upcoming)\b/i;
@@ -41,6 +43,21 @@ function readAmountOrAnswer(row, field) {
   const text = row.getText(field);
   const answer = /\d/.test(text) ? null : parsePaidCell(text);
   return answer === null ? { cents: row.readAmount(field), answer } : { cents: null, answer };
+}
+
+/** Reads the amount received, which is a sum in a sheet with "Payment 1" and "Payment 2". */
+function readReceived(row) {
+  const received = readAmountOrAnswer(row, 'received');
+  const isInstallment = (header) => INSTALLMENT_HEADER_PATTERN.test(header);
+  if (!isInstallment(row.getHeader('received')) || received.answer !== null) {
+    return received;
+  }
+  const amounts = row.headers.flatMap((header, index) =>
+    isInstallment(header) ? (row.readAmount(index) ?? []) : [],
+  );
+  const cents = amounts.length > 0 ? sumBy(amounts, (amount) => amount) : null;
+  row.assertAmountInRange(cents, 'received');
+  return { cents, answer: null };
 }
 
 function readBalanceCents(row, grossCents) {
@@ -79,7 +96,7 @@ export function readJobPayment(row, { dates, grossCents }, options) {
     return inferPayment(row, dates, options);
   }
   const statuses = ['isPaid', 'datePaid'].map((field) => readStatus(row, field, dates[0]));
-  const received = readAmountOrAnswer(row, 'received');
+  const received = readReceived(row);
   const { date = null, field } = statuses.findLast((status) => status.date) ?? {};
   const answers = [...statuses.map(({ isPaid }) => isPaid), received.answer];
   const mayBePart = received.cents > 0 && !NET_HEADER_PATTERN.test(row.getHeader('received'));
