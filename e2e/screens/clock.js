@@ -1,5 +1,12 @@
 import { buildMealBreak } from '../../tests/support/factories';
-import { expect, getRelativeDate, pressButton } from '../support';
+import {
+  expect,
+  getRelativeDate,
+  pressButton,
+  pickDateTime,
+  selectRadio,
+  setClock,
+} from '../support';
 
 const LUNCH = buildMealBreak('13:00', '13:30');
 const PLANNED_TIMES = {
@@ -8,23 +15,92 @@ const PLANNED_TIMES = {
   mealBreaks: [{ ...LUNCH, isPlanned: true }],
 };
 
-/** Builds the entry of one seeded shoot on Home or its own screen, after pressing `buttonNames`. */
-function buildClockScreen({ name, shoot: fields, isDetail = false, buttonNames = [], text }) {
+const STAND_IN = {
+  production: { title: 'Night Desk' },
+  roleType: 'stand_in',
+  contractType: 'sag_aftra',
+  rateCents: 27000,
+  callTime: '06:48',
+};
+
+/** Builds the entry of one seeded shoot on Home or its own screen, after `buttonNames` and `enter`. */
+function buildClockScreen({
+  name,
+  shoot: fields,
+  time,
+  isDetail = false,
+  buttonNames = [],
+  enter,
+  text,
+}) {
   return {
     name,
     accounts: ['new'],
     async open({ page, account }) {
       const { shoot } = await account.seedShoot(fields);
+      if (time) {
+        await setClock(page, getRelativeDate(0), time);
+      }
       await page.goto(isDetail ? `/shoot/${shoot.id}` : '/');
       for (const buttonName of buttonNames) {
         await pressButton(page, buttonName);
       }
+      await enter?.(page);
       await expect(page.getByText(text).last()).toBeVisible();
     },
   };
 }
 
 const shootScreens = [
+  {
+    name: 'wrap-sheet',
+    shoot: STAND_IN,
+    time: '19:48',
+    buttonNames: ['Wrap'],
+    enter: (page) => selectRadio(page, /^12:48/),
+    text: '$506.25',
+  },
+  {
+    name: 'wrap-two-questions',
+    shoot: { ...STAND_IN, mealBreaks: [buildMealBreak('14:00', '14:30')] },
+    time: '22:00',
+    buttonNames: ['Wrap'],
+    enter: (page) => page.getByRole('radio', { name: 'Other times' }).last().click(),
+    text: 'Meal start',
+  },
+  {
+    name: 'wrap-unanswered',
+    shoot: { ...STAND_IN, wrapTime: '19:48', isMealUnanswered: true },
+    time: '20:00',
+    text: 'Did you break for a meal?',
+  },
+  {
+    name: 'wrap-review-item',
+    shoot: { ...STAND_IN, wrapTime: '19:48', isMealUnanswered: true },
+    time: '22:00',
+    isDetail: true,
+    text: 'Other times',
+  },
+  {
+    name: 'wrap-still-on-set',
+    shoot: { date: getRelativeDate(-1), callTime: '18:00' },
+    text: 'Still on set?',
+  },
+  {
+    name: 'wrap-call-date',
+    shoot: { callTime: null },
+    time: '23:30',
+    buttonNames: ['Check in'],
+    enter: (page) => pickDateTime(page, 'Call', '00:30'),
+    text: /^Coming up/,
+  },
+  {
+    name: 'wrap-confirm-planned',
+    shoot: { ...PLANNED_TIMES, date: getRelativeDate(-3) },
+    isDetail: true,
+    buttonNames: ['Confirm times'],
+    text: /^Saving confirms/,
+  },
   { name: 'clock-no-call', shoot: { callTime: null }, text: 'Set call time' },
   {
     name: 'clock-check-in',

@@ -14,6 +14,7 @@ import { useServices } from '../../context/ServicesContext';
 import { addClockMinutes, isKnownTimeZone } from '../../domain/dates';
 import { getTimeInputs } from '../../domain/pay/contracts';
 import { BASE_DAY_MINUTES } from '../../domain/pay/dayRate';
+import { planTimeEdit } from '../../domain/shoots/shootEdit';
 import { markPlannedTimes } from '../../domain/times/plannedTimes';
 import { spacing } from '../../theme';
 
@@ -26,8 +27,9 @@ export const DEFAULT_CALL_TIME = '07:00';
  * @param {object} props
  * @param {object} props.shoot Its contract selects the travel, changing-out and grace fields.
  * @param {boolean} [props.showsOtherZone] For a form that has no field for the time zone.
+ * @param {boolean} [props.infersWrapDay] Puts a picked wrap that precedes the call on the next day.
  */
-export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
+export function ShootTimeFields({ form, shoot, showsOtherZone = false, infersWrapDay = false }) {
   const { t } = useTranslation();
   const { control } = form;
   const [callTime, wrapTime, mealBreaks] = useWatch({
@@ -44,6 +46,17 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
     const { isWrapPlanned } = markPlannedTimes(times, defaultValues, Date.now());
     form.setValue('isWrapPlanned', isWrapPlanned);
     form.trigger(TIME_FIELD_NAMES);
+  }
+
+  function handleWrapChange(newWrapTime) {
+    if (infersWrapDay) {
+      const { changes } = planTimeEdit(
+        { ...shoot, ...form.getValues() },
+        { wrapTime: newWrapTime },
+      );
+      form.setValue('wrapsNextDay', changes.wrapsNextDay, { shouldDirty: true });
+    }
+    validateTimes();
   }
 
   return (
@@ -66,7 +79,7 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false }) {
           label={t('times.wrap')}
           initialPickerValue={addClockMinutes(callTime ?? DEFAULT_CALL_TIME, BASE_DAY_MINUTES)}
           isClearable
-          onChange={validateTimes}
+          onChange={handleWrapChange}
         />
       </EqualRow>
       <OccurrenceField

@@ -27,9 +27,12 @@ function listSheetErrors(times, { shoot, isWrapRequired, isConfirming }) {
     checkInTime !== null &&
     checkInTime !== getCheckInTime(shoot) &&
     Date.parse(getCheckInInstant(times, checkInTime)) > now;
+  const isWrapFuture =
+    isWrapRequired && isConfirming && wrapTime !== null && !hasWrapPassed(times, now);
   const isMealEndRequired = isConfirming && openMealIndex >= 0 && hasWrapPassed(times, now);
   return [
     isWrapRequired && wrapTime === null && { path: ['wrapTime'], code: 'wrap_required' },
+    isWrapFuture && { path: ['wrapTime'], code: 'wrap_future' },
     isCheckInFuture && { path: ['checkInTime'], code: 'check_in_future' },
     isMealEndRequired && { path: ['mealBreaks', openMealIndex, 'end'], code: 'meal_end_required' },
   ].filter(Boolean);
@@ -106,7 +109,7 @@ export function TimesSheet({
           isClearable
         />
       )}
-      <ShootTimeFields form={form} shoot={shoot} showsOtherZone />
+      <ShootTimeFields form={form} shoot={shoot} showsOtherZone infersWrapDay={isWrapRequired} />
       <CallDateField control={form.control} shoot={shoot} />
       {isConfirming && hasPlannedTimes(initialShoot) && <Caption>{t('times.confirmHint')}</Caption>}
     </FormSheet>

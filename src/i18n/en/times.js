@@ -12,6 +12,8 @@ export const times = {
     past: 'Earlier today, {{date}}',
     next: 'Coming up, {{date}}',
     required: 'Choose which day.',
+    passed: '{{time}} today has long passed. If the call is still ahead, it’s on {{date}}.',
+    move: 'Move to {{date}}',
   },
   occurrence: {
     label: '{{label}}: which {{time}}?',
@@ -60,6 +62,7 @@ export const times = {
     too_many_meals: 'A day can have up to {{maxMealCount}} meals.',
     call_required: 'Enter your call time too.',
     check_in_future: 'That time hasn’t come yet. Check in when you arrive.',
+    wrap_future: 'That time hasn’t come yet. Enter when you wrapped.',
     wrap_required: 'Enter your wrap time.',
     wrap_not_after_call: 'Wrap must be after call. Past midnight? Turn on +1 day.',
     wrap_over_24_hours: 'That’s over 24 hours after call. Turn off +1 day.',

@@ -23,7 +23,40 @@ async function openTimesSheet(shoot) {
   return app;
 }
 
+describe('the times sheet of a past day with planned times', () => {
+  async function openConfirmation(shoot) {
+    const app = await renderCard({ ...PLANNED_TIMES, ...shoot }, { date: '2027-01-15' });
+    await pressButton('Confirm times');
+    return app;
+  }
+
+  test('marks a planned meal', async () => {
+    await openConfirmation();
+
+    expect(screen.getByText('Planned')).toBeOnTheScreen();
+  });
+
+  test('asks when an open meal ended', async () => {
+    const { getShoot } = await openConfirmation({ mealBreaks: [buildMealBreak('13:00', null)] });
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter when this meal ended.')).toBeOnTheScreen();
+    expect(getShoot().isWrapPlanned).toBe(true);
+  });
+});
+
 describe('DayTimesCard', () => {
+  test('rejects a check-in in the future', async () => {
+    await renderCard({}, { time: '06:00' });
+    await pressButton(/^Edit times/);
+
+    await pickDateTime('Check-in', '06:45');
+    await pressButton('Save');
+
+    expect(screen.getByText(/That time hasn’t come yet/)).toBeOnTheScreen();
+  });
+
   test('names each time in order', async () => {
     await renderCard({ checkInAt: CHECK_IN_AT_0648, mealBreaks: [buildMealBreak('13:00', null)] });
 

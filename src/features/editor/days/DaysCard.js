@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DatesField } from './DatesField';
+import { PassedCallBanner } from './PassedCallBanner';
 import { TimeZoneNotice } from './TimeZoneFields';
 import { ShootTimeFields } from '../../../common/times/ShootTimeFields';
 import { Caption } from '../../../components/AppText';
@@ -24,6 +25,7 @@ export function DaysCard({ form, autofill, shoot, isNew, message }) {
         allowsMultiple={isNew}
       />
       <ShootTimeFields form={form} shoot={shoot} />
+      <PassedCallBanner form={form} autofill={autofill} />
       {hasFirstCallOnly({ ...shoot, dates }, message) && (
         <Caption>{t('editor.paste.firstCallOnly')}</Caption>
       )}
