@@ -12,6 +12,7 @@ import { filesScreens } from './files';
 import { forecastScreens } from './forecast';
 import { homeScreens } from './home';
 import { importScreens } from './import';
+import { incomeScreens } from './income';
 import { longContentScreens } from './longContent';
 import { payScreens } from './pay';
 import { paymentsScreens } from './payments';
@@ -50,6 +51,7 @@ const SCREENS = [
   ...contactsScreens,
   ...filesScreens,
   ...importScreens,
+  ...incomeScreens,
   ...profileScreens,
   ...subscriptionScreens,
   ...syncScreens,
