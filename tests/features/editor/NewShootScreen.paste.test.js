@@ -24,7 +24,7 @@ const CALL_CHANGE = 'tomorrow got pulled a half hour so 6:30am not 7. same lot.'
 async function renderEditor(options, path = '/shoot/new') {
   const app = await renderShootRoute(path, options);
   async function pasteMessage(text) {
-    await app.services.clipboard.copyText(text);
+    await app.client.services.clipboard.copyText(text);
     await pressButton(/^Paste/);
   }
   return { ...app, pasteMessage };

@@ -82,7 +82,7 @@ export function useMessagePaste(form, autofill) {
     const knownTitles = selectPastProductions(store.getState()).map(
       ({ production }) => production.title,
     );
-    return { ...parseBookingMessage(text, { today, knownTitles }), text };
+    return parseBookingMessage(text, { today, knownTitles });
   }
 
   function fillForm(newMessage, replacedNames = []) {
@@ -115,10 +115,11 @@ export function useMessagePaste(form, autofill) {
       showError(text === '' ? 'empty' : 'tooLong');
       return;
     }
-    const newMessage = parseMessage(text);
+    const booking = parseMessage(text);
+    const newMessage = { ...booking, text };
     const state = store.getState();
     const context = { days: selectDays(state), rates: selectRates(state), today };
-    if (isEmptyBooking(newMessage)) {
+    if (isEmptyBooking(booking)) {
       showError('noBooking');
     } else if (planBookingUpdate(newMessage, context)) {
       setUpdateMessage(newMessage);
@@ -132,13 +133,8 @@ export function useMessagePaste(form, autofill) {
     if (text.length < MIN_MESSAGE_LENGTH) {
       return false;
     }
-    if (text.length > MAX_PASTED_TITLE_LENGTH || text.includes('\n')) {
-      return true;
-    }
-    // A date alone can be part of a title, as in "Friday Night Lights".
-    const { title, dates, callTime, rateCents, roleType } = parseMessage(text);
-    const statedCount = [dates[0], roleType, title].filter(Boolean).length;
-    return callTime !== null || rateCents !== null || (dates.length > 0 && statedCount > 1);
+    const isTitleShaped = text.length <= MAX_PASTED_TITLE_LENGTH && !text.includes('\n');
+    return !isTitleShaped || !isEmptyBooking(parseMessage(text));
   }
 
   return {
