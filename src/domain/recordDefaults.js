@@ -150,7 +150,8 @@ const NESTED_DEFAULTS = {
   profiles: { defaultRates: { guaranteedHours: null } },
   shoots: { payRules: PAY_RULE_DEFAULTS, mealBreaks: MEAL_BREAK_DEFAULTS },
   rates: {
-    rateTable: PAY_RULE_DEFAULTS,
+    // Rates cached before three-day rates existed need the cap, or such a day would be stored without.
+    rateTable: { ...PAY_RULE_DEFAULTS, threeDayOvertimeCapCents: 300000 },
     scaleRates: { contractType: 'sag_aftra', weekRateCents: null, threeDayRateCents: null },
   },
 };

@@ -32,6 +32,17 @@ describe('getPayClock for a 07:00 call', () => {
     expect(pay).toMatchObject({ workedMinutes: 612, grossCents: 156970 });
   });
 
+  test('counts down to double time on the first day of a three-day rate', () => {
+    const terms = { contractType: 'sag_aftra', rateUnit: 'three_day', rateCents: 325200 };
+
+    expect(
+      getClockAt('17:00', { ...terms, mealBreaks: [buildMealBreak('12:30', '13:00')] }),
+    ).toMatchObject({
+      pay: { grossCents: 108400 },
+      timeline: { nextEvent: { type: 'double_time', minutes: 30 } },
+    });
+  });
+
   test('omits a future meal', () => {
     expect(getClockAt('13:15', LUNCH).pay).toMatchObject({
       workedMinutes: 375,

@@ -1,5 +1,6 @@
 import { calculatePay } from '../../../src/domain/pay/calculatePay';
 import { getScaleRateCents, resolvePayRules } from '../../../src/domain/pay/payRules';
+import { fillRatesDefaults } from '../../../src/domain/recordDefaults';
 import { buildShoot } from '../../support/factories';
 import { RATES } from '../../support/rates';
 
@@ -162,5 +163,21 @@ describe('a day that an older version stored', () => {
 
     expect(shoot.payRules.mealPenaltyStepsCents).toEqual([2500]);
     expect(editShoot(shoot, { budgetTierPct: 35 }).payRules).toEqual(savedShoot.payRules);
+  });
+});
+
+describe('rates that an older version cached', () => {
+  const cachedRates = fillRatesDefaults({
+    rateTable: RATES.rateTable.map(({ threeDayOvertimeCapCents: _capCents, ...row }) => row),
+    scaleRates: [{ roleType: 'principal', effectiveDate: '2026-07-01', dayRateCents: 128300 }],
+  });
+
+  test('give a new three-day shoot its scale and overtime cap', () => {
+    const shoot = buildShoot({ contractType: 'sag_aftra', rateUnit: 'three_day' });
+
+    expect(resolvePayRules(cachedRates, shoot, null)).toMatchObject({
+      scaleRateCents: 128300,
+      threeDayOvertimeCapCents: 300000,
+    });
   });
 });
