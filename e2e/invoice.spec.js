@@ -121,6 +121,7 @@ test('a long invoice breaks its pages between days and ends with the amount due'
 
   expect(pages).toHaveLength(2);
   expect(pages[0]).toMatch(/Past due since .+ \$12,775\.00/);
+  expect(pages[0].replaceAll(' ', '')).toContain(account.email.slice(0, 12));
   expectWholeDays(pages, 7);
   expect(pages[1]).toMatch(/Fees \$12,250\.00 Reimbursements \$525\.00 Amount due \$12,775\.00$/);
 });

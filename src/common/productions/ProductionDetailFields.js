@@ -8,6 +8,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { groupBy } from '../../domain/collections';
+import { isPaidByInvoice } from '../../domain/payments/invoices';
 import { normalizeText } from '../../domain/text';
 import { useStore } from '../../hooks/useStore';
 import { selectPastProductions } from '../../store/selectors';
@@ -66,7 +67,7 @@ export function ProductionDetailFields({ control, payrollHint, onChange }) {
         }
         autoCapitalize="words"
       />
-      <PayrollSuggestions control={control} onChange={onChange} />
+      <PayrollSuggestions control={control} isInvoice={isInvoice} onChange={onChange} />
       <View style={styles.row}>
         <View style={styles.studio}>
           <TextField
@@ -91,11 +92,12 @@ export function ProductionDetailFields({ control, payrollHint, onChange }) {
   );
 }
 
-/** The payroll companies of the latest productions that contain the typed text. */
-function PayrollSuggestions({ control, onChange }) {
+/** The payers that contain the typed text, of the latest productions that pay in the same way. */
+function PayrollSuggestions({ control, isInvoice, onChange }) {
   const { field } = useController({ control, name: 'production.payrollCompany' });
   const query = normalizeText(field.value);
   const usedNames = useStore(selectPastProductions)
+    .filter(({ production }) => isPaidByInvoice(production) === isInvoice)
     .map(({ production }) => production.payrollCompany)
     .filter(Boolean);
   const names = [...groupBy(usedNames, normalizeText)]

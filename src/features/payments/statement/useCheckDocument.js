@@ -5,6 +5,7 @@ import { buildStatementHtml } from './buildStatementHtml';
 import { buildInvoiceEmail, buildPayrollEmail } from './payrollEmail';
 import { isPaidByInvoice } from '../../../domain/payments/invoices';
 import { useActions } from '../../../hooks/useActions';
+import { useSession } from '../../../hooks/useSession';
 import { useStore } from '../../../hooks/useStore';
 import { selectProfile } from '../../../store/selectors';
 
@@ -17,7 +18,10 @@ export function useCheckDocument(check, lateFees) {
   const { assignInvoiceNumber } = useActions();
   const { displayName, invoiceDetails } = useStore(selectProfile);
   const isInvoice = isPaidByInvoice(check.production);
-  const options = { lateFees, senderName: displayName, senderDetails: invoiceDetails };
+  const email = useSession((session) => session.account.email);
+  // An invoice must identify its sender, also when the profile has no name.
+  const senderName = isInvoice ? displayName || email : displayName;
+  const options = { lateFees, senderName, senderDetails: invoiceDetails };
   const assignNumber = () => assignInvoiceNumber(check.days.map(({ shoot }) => shoot.id));
 
   /** Resolves with the PDF's file `name` and its `markup`. */
