@@ -17,6 +17,7 @@ test('canceling on another device removes the event', async ({ page, account, op
   const otherPage = await openDevice({ account });
   await otherPage.goto(`/shoot/${shoot.id}`);
 
+  await pressButton(otherPage, 'More actions');
   await pressButton(otherPage, 'Cancel shoot');
   await pressButton(otherPage, 'No pay');
 

@@ -26,7 +26,7 @@ test('a call sheet photographed offline is pending, then done with its remote UR
 }) => {
   const { shoot } = await account.seedShoot();
   await page.goto(`/shoot/${shoot.id}`);
-  await pressButton(page, 'Add a file');
+  await pressButton(page, 'Add a photo or file');
   await goOffline(page);
   await pickFile(page, 'Take a photo');
   const fileRow = getButton(page, /^Call sheet, /);

@@ -9,6 +9,7 @@ async function openShootFromList(page, account, shootFields) {
 test('canceling a shoot scrolls to its notice', async ({ page, account }) => {
   await openShootFromList(page, account);
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Cancel shoot');
   await pressButton(page, 'No pay');
 
@@ -18,6 +19,7 @@ test('canceling a shoot scrolls to its notice', async ({ page, account }) => {
 test('a day canceled with half pay is owed half its rate', async ({ page, account }) => {
   await openShootFromList(page, account, { date: getRelativeDate(-1) });
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Cancel shoot');
   await pressButton(page, /^Half pay/);
   await pressButton(page, 'Back');

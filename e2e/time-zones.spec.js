@@ -10,7 +10,7 @@ test.describe('a New York job on a device in Los Angeles', () => {
 
     await restartApp(page, buildLocalTime('05:15'));
 
-    await expect(getPayClock(page)).toContainText(/New York time.*[^h]45\sminuntil call/);
+    await expect(getPayClock(page)).toContainText(/in 45\smin.*New York time/);
   });
 
   test('lands in the calendar in New York time', async ({ page, account }) => {

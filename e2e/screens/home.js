@@ -1,6 +1,26 @@
 import { expect, getButton, getRelativeDate } from '../support';
 
+export const CANYON_COUNTY = {
+  production: { title: 'Canyon County', payrollCompany: 'Marquee Payroll' },
+  roleType: 'background',
+  rateCents: 18700,
+  callTime: '06:42',
+  locationLabel: '2100 Alder Way, Burbank',
+  notes: 'Check-in number 42. Park in the Gower structure. Bring three business casual options.',
+};
+
 export const homeScreens = [
+  {
+    name: 'home-before-call',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ ...CANYON_COUNTY, callTime: '23:42' });
+      await account.seedShoot({ date: getRelativeDate(-40), wrapTime: '12:00' });
+      await account.seedShoot({ production: { title: 'Night Desk' }, date: getRelativeDate(-3) });
+      await page.goto('/');
+      await expect(getButton(page, /needs? a look/)).toBeVisible();
+    },
+  },
   {
     name: 'home',
     accounts: ['demo', 'new'],

@@ -113,7 +113,7 @@ const dayScreens = [
 ].map(buildDayScreen);
 
 const clockScreens = [
-  { name: 'pay-clock-countdown', time: '06:50', text: 'until call' },
+  { name: 'pay-clock-countdown', time: '06:50', text: 'Call 7:00 AM' },
   { name: 'pay-clock-meal', time: '13:12', text: 'On a meal' },
   { name: 'pay-clock-double-time', time: '21:10', text: 'Double time' },
 ].map(buildClockScreen);

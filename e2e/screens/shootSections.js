@@ -49,7 +49,7 @@ export const shootSectionsScreens = [
     async open({ page, account }) {
       const { shoot } = await account.seedShoot({ date: getRelativeDate(1) });
       await page.goto(`/shoot/${shoot.id}`);
-      await revealText(page, 'Place the pin to see the forecast.');
+      await revealText(page, 'Studio zone and weather');
     },
   },
   {

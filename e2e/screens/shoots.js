@@ -1,3 +1,4 @@
+import { CANYON_COUNTY } from './home';
 import {
   expect,
   getButton,
@@ -18,14 +19,32 @@ function buildDetailScreen(name, idName) {
   };
 }
 
-function buildSheetScreen({ name, idName, buttonName, sheetName }) {
+function buildSheetScreen({ name, idName, buttonNames, sheetName }) {
   return {
     name,
     accounts: ['demo'],
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids[idName]}`);
-      await pressButton(page, buttonName);
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+      }
       await expect(page.getByRole('dialog', { name: sheetName })).toBeVisible();
+    },
+  };
+}
+
+function buildCatchUpScreen(name, shootFields, heading) {
+  return {
+    name,
+    accounts: ['new'],
+    async open({ page, account }) {
+      const date = getRelativeDate(-4);
+      const { production } = await account.seedShoot({ ...CANYON_COUNTY, ...shootFields, date });
+      await account.seedShoot({ date: getRelativeDate(-3) });
+      await page.goto(
+        `/shoot/days?productionId=${production.id}&startDate=${date}&endDate=${date}`,
+      );
+      await expect(getHeading(page, heading)).toBeVisible();
     },
   };
 }
@@ -118,25 +137,46 @@ export const shootsScreens = [
   buildSheetScreen({
     name: 'shoot-add-adjustment',
     idName: 'today',
-    buttonName: 'Add a bump',
+    buttonNames: ['Add a bump'],
     sheetName: 'Add a bump',
   }),
   buildSheetScreen({
+    name: 'shoot-menu',
+    idName: 'nextBooking',
+    buttonNames: ['More actions'],
+    sheetName: /./,
+  }),
+  buildCatchUpScreen('catch-up-start', { callTime: null }, 'When was your call?'),
+  buildCatchUpScreen(
+    'catch-up-meal',
+    { wrapTime: '19:00', isWrapPlanned: true },
+    'Did you break for a meal?',
+  ),
+  {
+    name: 'shoot-detail-no-pin',
+    accounts: ['new'],
+    async open({ page, account }) {
+      const { shoot } = await account.seedShoot({ ...CANYON_COUNTY, date: getRelativeDate(1) });
+      await page.goto(`/shoot/${shoot.id}`);
+      await expect(getButton(page, 'Change call')).toBeVisible();
+    },
+  },
+  buildSheetScreen({
     name: 'shoot-cancel-sheet',
     idName: 'nextBooking',
-    buttonName: 'Cancel shoot',
+    buttonNames: ['More actions', 'Cancel shoot'],
     sheetName: 'Cancel this shoot?',
   }),
   buildSheetScreen({
     name: 'shoot-delete-sheet',
     idName: 'longOverdue',
-    buttonName: 'Delete shoot',
+    buttonNames: ['More actions', 'Delete shoot'],
     sheetName: 'Delete this shoot?',
   }),
   buildSheetScreen({
     name: 'shoot-delete-check-sheet',
     idName: 'underpaid',
-    buttonName: 'Delete shoot',
+    buttonNames: ['More actions', 'Delete shoot'],
     sheetName: 'Delete this shoot?',
   }),
 ];

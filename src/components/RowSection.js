@@ -8,14 +8,19 @@ import { Section } from './Section';
 import { TextButton } from './TextButton';
 
 /**
- * A section of a few rows with an Add button. Without children it shows `emptyRow`, which also adds.
+ * A section of a few rows with an Add button. Without children it shows `emptyRow`, which also adds,
+ * or nothing.
  * @param {object} props
  * @param {object} props.buttonProps Overrides for the Add button, such as its `aria-label`.
- * @param {{ icon: string, title: string, subtitle: string }} props.emptyRow
+ * @param {{ icon: string, title: string, subtitle: string }} [props.emptyRow]
  */
 export function RowSection({ title, buttonProps, banner, emptyRow, onAdd, children }) {
   const { t } = useTranslation();
+  const isEmpty = Children.count(children) === 0;
 
+  if (isEmpty && !emptyRow) {
+    return null;
+  }
   return (
     <Section
       title={title}
@@ -23,7 +28,7 @@ export function RowSection({ title, buttonProps, banner, emptyRow, onAdd, childr
     >
       {banner}
       <RowGroup>
-        {Children.count(children) === 0 && (
+        {isEmpty && (
           <ListRow
             leading={<IconCircle icon={emptyRow.icon} />}
             title={emptyRow.title}

@@ -8,9 +8,9 @@ function describeMissingTimes({ days, facts }) {
   const translate = (key) => i18n.t(`review.rules.missing_times.${key}`, { count: days.length });
   const shoots = days.map(({ shoot }) => shoot);
   const target =
-    shoots.length > 1
-      ? { href: buildDayListHref(shoots) }
-      : { Sheet: DayTimesSheet, sheetProps: { shoot: shoots[0] } };
+    facts.basis === 'invalid'
+      ? { Sheet: DayTimesSheet, sheetProps: { shoot: shoots[0] } }
+      : { href: buildDayListHref(shoots) };
   const isUntimed = facts.basis === 'guarantee';
   return {
     icon: 'time-outline',

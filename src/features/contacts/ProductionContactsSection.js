@@ -1,24 +1,46 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from './ContactRow';
 import { selectHasContacts, selectMatchingContacts } from './contactSelectors';
 import { describeCategory, describeContact } from './describeContact';
 import { DuplicateBanner } from './duplicates/DuplicateBanner';
-import { LinkSection } from './links/LinkSection';
+import { LinkSection, LinkSheet } from './links/LinkSection';
 import { useProductionLink } from './links/useProductionLink';
+import { AddChip } from '../../components/AddChip';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { useStore } from '../../hooks/useStore';
 import { selectProductionContacts } from '../../store/selectors';
 
-export function ProductionContactsSection({ productionId }) {
+function openNewContact(productionId) {
+  router.navigate({ pathname: '/contact/new', params: { productionId } });
+}
+
+/** Returns the production's `contacts`, and the props of the `LinkSheet` that changes them. */
+function useContactLinks(productionId) {
   const saveLink = useProductionLink();
-  const productionTitle = useStore((state) => state.productions[productionId]?.title);
+  const ownerName = useStore((state) => state.productions[productionId]?.title);
   const contacts = useStore((state) => selectProductionContacts(state, productionId));
+  const sheetProps = {
+    collection: 'contacts',
+    ownerName,
+    selectMatches: selectMatchingContacts,
+    describeRecord: (contact) => ({ title: contact.name, subtitle: describeContact(contact) }),
+    linkedIds: contacts.map((contact) => contact.id),
+    onCreate: () => openNewContact(productionId),
+    onChange: (contact, isLinked) => saveLink(contact, productionId, isLinked),
+  };
+  return { contacts, sheetProps };
+}
+
+export function ProductionContactsSection({ productionId, hasEmptyRow = true }) {
+  const { contacts, sheetProps } = useContactLinks(productionId);
   const hasSavedContacts = useStore(selectHasContacts);
 
   return (
     <LinkSection
-      collection="contacts"
-      emptyIcon="person-outline"
+      {...sheetProps}
+      emptyIcon={hasEmptyRow ? 'person-outline' : undefined}
       banner={<DuplicateBanner contacts={contacts} />}
       rows={contacts.map((contact) => (
         <ContactRow
@@ -27,16 +49,36 @@ export function ProductionContactsSection({ productionId }) {
           subtitle={describeCategory(contact.category)}
         />
       ))}
-      ownerName={productionTitle}
-      selectMatches={selectMatchingContacts}
-      describeRecord={(contact) => ({
-        title: contact.name,
-        subtitle: describeContact(contact),
-      })}
-      linkedIds={contacts.map((contact) => contact.id)}
       hasRecords={hasSavedContacts}
-      onCreate={() => router.navigate({ pathname: '/contact/new', params: { productionId } })}
-      onChange={(contact, isLinked) => saveLink(contact, productionId, isLinked)}
+    />
+  );
+}
+
+function ProductionContactsSheet({ productionId, onClose }) {
+  const { sheetProps } = useContactLinks(productionId);
+  return <LinkSheet {...sheetProps} onClose={onClose} />;
+}
+
+/** Links or creates a production's first contact. */
+export function AddContactChip({ productionId }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const hasSavedContacts = useStore(selectHasContacts);
+  const hasLinks = useStore((state) => selectProductionContacts(state, productionId).length > 0);
+
+  if (hasLinks) {
+    return null;
+  }
+  return (
+    <AddChip
+      icon="person-add-outline"
+      label={t('contacts.links.contacts.chip')}
+      aria-label={t('contacts.links.contacts.change')}
+      onPress={() =>
+        hasSavedContacts
+          ? openSheet(ProductionContactsSheet, { productionId })
+          : openNewContact(productionId)
+      }
     />
   );
 }

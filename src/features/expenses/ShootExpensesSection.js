@@ -3,34 +3,44 @@ import { useTranslation } from 'react-i18next';
 
 import { ExpenseRow } from './ExpenseRow';
 import { useProAccess } from '../../common/subscription/useProAccess';
+import { AddChip } from '../../components/AddChip';
 import { RowSection } from '../../components/RowSection';
 import { useStore } from '../../hooks/useStore';
 import { selectShootExpenses } from '../../store/selectors';
 
-export function ShootExpensesSection({ shootId }) {
+function openNewExpense(shootId) {
+  router.navigate(`/expense/new?shootId=${shootId}`);
+}
+
+/** Adds a shoot's first expense. It renders nothing without Pro. */
+export function AddExpenseChip({ shootId }) {
   const { t } = useTranslation();
-  const { hasPro, requirePro } = useProAccess();
-  const expenses = useStore((state) => selectShootExpenses(state, shootId));
+  const { hasPro } = useProAccess();
+  const hasExpenses = useStore((state) => selectShootExpenses(state, shootId).length > 0);
 
-  function addExpense() {
-    if (requirePro()) {
-      router.navigate(`/expense/new?shootId=${shootId}`);
-    }
-  }
-
-  if (!hasPro && expenses.length === 0) {
+  if (!hasPro || hasExpenses) {
     return null;
   }
+  return (
+    <AddChip
+      icon="receipt-outline"
+      label={t('expenses.chip')}
+      aria-label={t('expenses.add')}
+      onPress={() => openNewExpense(shootId)}
+    />
+  );
+}
+
+export function ShootExpensesSection({ shootId }) {
+  const { t } = useTranslation();
+  const { requirePro } = useProAccess();
+  const expenses = useStore((state) => selectShootExpenses(state, shootId));
+
   return (
     <RowSection
       title={t('expenses.title')}
       buttonProps={{ 'aria-label': t('expenses.add') }}
-      emptyRow={{
-        icon: 'receipt-outline',
-        title: t('expenses.shoot.emptyTitle'),
-        subtitle: t('expenses.shoot.emptyMessage'),
-      }}
-      onAdd={addExpense}
+      onAdd={() => requirePro() && openNewExpense(shootId)}
     >
       {expenses.map((expense) => (
         <ExpenseRow key={expense.id} expense={expense} showsProduction={false} />

@@ -35,7 +35,7 @@ import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { selectProductionShoots } from '../../store/selectors';
+import { selectDays } from '../../store/selectors';
 import { radius, sizes, spacing } from '../../theme';
 import { TodayBadge } from '../clock/TodayBadge';
 
@@ -91,12 +91,13 @@ export function CallCard({ day, hasClock = false, hasTitle = false }) {
 }
 
 /** "Day 2 of 3" within the production's week, or null if that week has one booked day. */
-function describeDayNumber(shoot, productionShoots) {
+function describeDayNumber(shoot, days) {
   const weekStart = getWeekStart(shoot.date);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
-  const weekShoots = productionShoots.filter(
-    (other) => other.date >= weekStart && other.date < nextWeekStart && isBookedShoot(other),
-  );
+  const weekShoots = days
+    .map((day) => day.shoot)
+    .filter((other) => other.productionId === shoot.productionId && isBookedShoot(other))
+    .filter(({ date }) => date >= weekStart && date < nextWeekStart);
   if (weekShoots.length <= 1) {
     return null;
   }
@@ -107,7 +108,7 @@ function describeDayNumber(shoot, productionShoots) {
 function ScheduleRow({ shoot, hasClock, hasDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const productionShoots = useStore((state) => selectProductionShoots(state, shoot.productionId));
+  const days = useStore(selectDays);
   const minutesUntilCall = useClockValue((now) =>
     hasClock && shoot.callTime !== null ? -getElapsedMinute(shoot, now) : null,
   );
@@ -115,7 +116,7 @@ function ScheduleRow({ shoot, hasClock, hasDate }) {
   const distance = dayCount > 1 ? t('shoots.call.inDays', { count: dayCount }) : null;
   const caption =
     minutesUntilCall === null
-      ? (describeDayNumber(shoot, productionShoots) ?? (hasDate && distance))
+      ? (describeDayNumber(shoot, days) ?? (hasDate && distance))
       : t('shoots.call.countdown', { duration: formatDuration(minutesUntilCall) });
 
   return (

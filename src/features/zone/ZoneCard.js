@@ -11,18 +11,15 @@ import { useProAccess } from '../../common/subscription/useProAccess';
 import { AppText, Caption } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
 import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 
-const PROMPT_ICON_SIZE = 32;
-const MIN_PROMPT_TEXT_WIDTH = 120;
 const FIT_OPTIONS = { padding: spacing.sm, markerSize: COMPACT_MARKER_SIZE };
 
-/** A shoot's zone status, under a small map if it has a pin. Without Pro the map is locked. */
+/** The zone status of a shoot with a pin, under a small map. Without Pro the map is locked. */
 export function ZoneCard({ shootId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -37,21 +34,6 @@ export function ZoneCard({ shootId }) {
   const statusText = t(`zone.status.${status}`);
   const openZone = () => router.navigate(`/shoot/${shootId}/zone`);
 
-  if (status === 'no_coordinates') {
-    return (
-      <Card
-        aria-label={t('common.labeledValue', { label: t('zone.title'), value: statusText })}
-        onPress={openZone}
-        style={styles.prompt}
-      >
-        <Icon name="map-outline" size={PROMPT_ICON_SIZE} color="onSurfaceVariant" />
-        <View style={styles.promptText}>
-          <AppText variant="bodyStrong">{t('zone.title')}</AppText>
-          <Caption>{statusText}</Caption>
-        </View>
-      </Card>
-    );
-  }
   const distanceText =
     shoot.inZone === null ? '' : t(`zone.distance.${status}`, { miles: formatMilesOutside(shoot) });
   const label = hasPro ? t('zone.title') : t('zone.locked.label');
@@ -85,15 +67,6 @@ function MapThumbnail({ shoot, size }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  prompt: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'flex-start',
-    rowGap: spacing.xxs,
-  },
-  promptText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PROMPT_TEXT_WIDTH },
   map: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },
   // With a larger aspect ratio, fitting a distant pin would show the area outside the bundled map.
   frame: { width: '100%', aspectRatio: 2.2, alignItems: 'center', justifyContent: 'center' },

@@ -61,6 +61,7 @@ export const contacts = {
     change: 'Add or remove',
     contacts: {
       title: 'Contacts',
+      chip: 'Contact',
       change: 'Add or remove contacts',
       search: 'Search contacts',
       hint: 'Checked contacts show on every {{name}} shoot.',

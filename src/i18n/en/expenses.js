@@ -37,10 +37,7 @@ export const expenses = {
     message: 'Keep what you spend on your career, with receipts and a mileage log.',
     readOnly: 'You can still see your expenses. Changing them takes Pro.',
   },
-  shoot: {
-    emptyTitle: 'Nothing spent on this day',
-    emptyMessage: 'Parking, wardrobe or a meal you paid for.',
-  },
+  chip: 'Expense',
   editor: {
     newTitle: 'New expense',
     editTitle: 'Edit expense',

@@ -26,10 +26,9 @@ export const files = {
     emptyMessage: 'Keep call sheets, vouchers and receipts here, even without signal.',
   },
   shoot: {
-    title: 'Call sheet and receipts',
-    add: 'Add a file',
-    emptyTitle: 'Nothing attached yet',
-    emptyMessage: 'A photo of your voucher proves the day.',
+    title: 'Photos and files',
+    add: 'Add a photo or file',
+    chip: 'Photo or file',
   },
   attach: {
     title: 'Attach a file',

@@ -140,8 +140,6 @@ export const pay = {
     presetWithAmount: '{{label}} {{amount}}',
     presetWithCount: '{{label}} × {{addedCount}}',
     addAdjustment: 'Add a bump',
-    noAdjustmentsTitle: 'Smoke, wet, a wardrobe change?',
-    noAdjustmentsMessage: 'Add it now and the pay clock counts it.',
     otherAdjustment: 'Other bump',
     dayType: 'Type of day',
     forcedCallHint: 'Called back without your full rest',

@@ -1,5 +1,6 @@
 import { selectShootAttachments } from './childSelectors';
-import { createSelector } from './createSelector';
+import { selectOwedDays } from './clockSelectors';
+import { createListSelector, createSelector } from './createSelector';
 import { compareStrings } from '../../domain/collections';
 
 function sortNewestFirst(attachments) {
@@ -15,4 +16,16 @@ export const selectAttachments = createSelector([(state) => state.attachments], 
 export const selectSortedShootAttachments = createSelector(
   [selectShootAttachments],
   sortNewestFirst,
+);
+
+/** `(state, clock)`: the unpaid Days that were spent at work and have no voucher attached. */
+export const selectDaysWithoutVoucher = createListSelector(
+  [selectOwedDays, (state) => state.attachments],
+  (days, attachments) => {
+    const vouchers = Object.values(attachments).filter(({ kind }) => kind === 'voucher');
+    const shootIds = new Set(vouchers.map(({ shootId }) => shootId));
+    return days.filter(
+      ({ shoot }) => !shoot.isCanceled && shoot.workType !== 'idle' && !shootIds.has(shoot.id),
+    );
+  },
 );

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { AddToCalendarButton } from '../../../src/features/calendar/AddToCalendarButton';
+import { AddToCalendarChip } from '../../../src/features/calendar/AddToCalendarChip';
 import { AddUpcomingButton } from '../../../src/features/calendar/AddUpcomingButton';
 import { buildProduction, buildShoot } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
@@ -14,7 +14,7 @@ const [todayShoot, ...otherShoots] = [
   { date: '2027-01-15', isCanceled: true },
 ].map((fields) => buildShoot({ productionId: production.id, ...fields }));
 
-async function renderButton(button = <AddToCalendarButton shootId={todayShoot.id} />) {
+async function renderButton(button = <AddToCalendarChip shootId={todayShoot.id} />) {
   const { client, device } = await renderScreen(button, {
     now: '2027-01-12T14:00:00.000Z',
     records: { productions: [production], shoots: [todayShoot, ...otherShoots] },
@@ -22,7 +22,7 @@ async function renderButton(button = <AddToCalendarButton shootId={todayShoot.id
   return { calendar: client.services.calendar, device };
 }
 
-describe('AddToCalendarButton', () => {
+describe('AddToCalendarChip', () => {
   test('shows that the shoot is in the calendar after adding it', async () => {
     await renderButton();
 

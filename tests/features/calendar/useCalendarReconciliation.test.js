@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { AddToCalendarButton } from '../../../src/features/calendar/AddToCalendarButton';
+import { AddToCalendarChip } from '../../../src/features/calendar/AddToCalendarChip';
 import { useCalendarReconciliation } from '../../../src/features/calendar/useCalendarReconciliation';
 import { buildProduction, buildShoot } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
@@ -22,7 +22,7 @@ async function renderWithEvent() {
       <Profiler id="reconciler" onRender={onRender}>
         <Reconciler />
       </Profiler>
-      <AddToCalendarButton shootId={shoot.id} />
+      <AddToCalendarChip shootId={shoot.id} />
     </>,
     { records: { productions: [production], shoots: [shoot] } },
   );

@@ -7,7 +7,7 @@ import { advanceTime, fillField, pressButton, selectRadio } from '../../support/
 const CALL_SHEET = buildAttachment({ name: 'Day 12.pdf', shootId: DAY.shoot.id });
 const RECEIPT = buildAttachment({ name: 'Parking.png', kind: 'receipt', mimeType: 'image/png' });
 const STUB = buildAttachment({ name: 'IMG_7.png', kind: 'pay_stub', paymentId: PAYMENT.id });
-const SHOOT_CAMERA = { buttonName: 'Add a file', sourceName: 'Take a photo' };
+const SHOOT_CAMERA = { buttonName: 'Add a photo or file', sourceName: 'Take a photo' };
 const HOUR_MS = 3_600_000;
 
 function listFileNames() {
@@ -95,7 +95,7 @@ describe('AttachSheet', () => {
     await attachFiles([{}], SHOOT_CAMERA);
     await advanceTime(HOUR_MS);
 
-    await pressButton('Add a file');
+    await pressButton('Add a photo or file');
 
     expect(screen.getByRole('radio', { name: 'Receipt' })).toBeChecked();
   });
@@ -122,7 +122,7 @@ describe('AttachSheet', () => {
     );
     const { attachFiles } = await renderFiles(`/shoot/${DAY.shoot.id}`, attachments);
 
-    await attachFiles([{}], { buttonName: 'Add a file' });
+    await attachFiles([{}], { buttonName: 'Add a photo or file' });
 
     expect(screen.getByText(/its 5 GB limit/)).toBeOnTheScreen();
   });

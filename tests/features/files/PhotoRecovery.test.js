@@ -23,7 +23,7 @@ describe('PhotoRecovery', () => {
   test.each([
     {
       path: `/shoot/${DAY.shoot.id}`,
-      buttonName: 'Add a file',
+      buttonName: 'Add a photo or file',
       expected: { shootId: DAY.shoot.id, name: 'Call sheet, Jan 19' },
     },
     {

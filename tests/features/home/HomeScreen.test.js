@@ -165,13 +165,13 @@ describe('HomeScreen', () => {
     expect(screen.getByLabelText(cardLabel)).toHaveTextContent(/Night Desk/);
   });
 
-  test("opens one list for the missing times of a production's week", async () => {
+  test('starts catching up from the review row', async () => {
     await renderHome(buildNightDeskShoots(['2027-01-11', '2027-01-13'], { callTime: null }));
 
     await pressButton(/^1 thing needs a look/);
     await pressButton('Add times');
 
-    expect(screen.getAllByRole('button', { name: 'Call, Not set' })).toHaveLength(2);
+    expect(screen.getByText('Day 1 of 2')).toBeOnTheScreen();
   });
 
   test('asks for a missing call time', async () => {

@@ -16,7 +16,8 @@ describe('ReviewScreen', () => {
 
     await pressButton('Add times');
     await pickDateTime('Wrap', '12:00');
-    await pressButton('Save');
+    await pressButton('Save day');
+    await pressButton('Done');
 
     expect(screen.getByText('Nothing needs a look')).toBeOnTheScreen();
   });

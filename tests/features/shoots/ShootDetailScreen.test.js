@@ -16,6 +16,52 @@ function renderDetail(records) {
   return renderWithRecords(`/shoot/${shoot.id}`, { shoots: [shoot], ...records });
 }
 
+async function pressMenuItem(name) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+describe('ShootDetailScreen of a booking', () => {
+  const booking = { ...shoot, date: '2027-01-22', wrapTime: null, mealBreaks: [] };
+
+  test.each([/Call 7:00/, /Stage 14/, /Principal/, /Harbor Lights/, /Jan 22/, /\$1,000/])(
+    'shows %s once',
+    async (text) => {
+      await renderDetail({ shoots: [{ ...booking, locationLabel: 'Stage 14' }] });
+
+      expect(screen.getAllByText(text)).toHaveLength(1);
+    },
+  );
+
+  test('has a section for what exists, and a chip for what does not', async () => {
+    await renderDetail({
+      shoots: [booking],
+      wardrobeItems: [buildWardrobeItem({ shootId: shoot.id })],
+    });
+
+    expect(screen.getByRole('heading', { name: 'Wardrobe' })).toBeOnTheScreen();
+    expect(screen.getAllByText('Wardrobe')).toHaveLength(1);
+    expect(screen.queryByRole('heading', { name: 'Photos and files' })).not.toBeOnTheScreen();
+    expect(screen.getByText('Photo or file')).toBeOnTheScreen();
+  });
+
+  test('asks for the pin that the zone and the weather need', async () => {
+    const { getPathname } = await renderDetail({ shoots: [booking] });
+
+    await pressButton(/^Studio zone/);
+
+    expect(getPathname()).toBe(`/shoot/${shoot.id}/zone`);
+  });
+
+  test('releases one day of a hold from the menu', async () => {
+    await renderDetail({ shoots: [{ ...booking, isTentative: true }] });
+
+    await pressMenuItem('Release this day');
+
+    expect(screen.getByText('This hold was released')).toBeOnTheScreen();
+  });
+});
+
 describe('ShootDetailScreen', () => {
   test("shows a wrapped day's gross without a saved paycheck", async () => {
     await renderDetail();
@@ -27,7 +73,7 @@ describe('ShootDetailScreen', () => {
   test.each([
     { name: 'View pay', expectedPathname: `/shoot/${shoot.id}/pay` },
     { name: /^Check/, expectedPathname: `/paycheck/${shoot.id}` },
-    { name: /^Harbor Lights/, expectedPathname: `/production/${HARBOR_LIGHTS.id}` },
+    { name: /^All days of this production/, expectedPathname: `/production/${HARBOR_LIGHTS.id}` },
   ])('opens the screen behind $name', async ({ name, expectedPathname }) => {
     const { getPathname } = await renderDetail();
 
@@ -39,7 +85,7 @@ describe('ShootDetailScreen', () => {
   test('starts a booking of the same production', async () => {
     await renderDetail();
 
-    await pressButton('Book again');
+    await pressMenuItem('Book again');
 
     expect(screen.getByDisplayValue('Harbor Lights')).toBeOnTheScreen();
   });
@@ -79,7 +125,7 @@ describe('ShootDetailScreen cancellation', () => {
   ])('cancels with $cancellationPayPct% of the rate', async ({ name, cancellationPayPct }) => {
     const { listRecords } = await renderDetail();
 
-    await pressButton('Cancel shoot');
+    await pressMenuItem('Cancel shoot');
     await pressButton(name);
 
     expect(listRecords('shoots')).toMatchObject([{ isCanceled: true, cancellationPayPct }]);
@@ -88,7 +134,7 @@ describe('ShootDetailScreen cancellation', () => {
   test('offers a share of the rate, without overtime', async () => {
     await renderDetail();
 
-    await pressButton('Cancel shoot');
+    await pressMenuItem('Cancel shoot');
 
     expect(screen.getByRole('button', { name: 'Half pay' })).toHaveTextContent(/\$500\.00/);
   });
@@ -96,7 +142,7 @@ describe('ShootDetailScreen cancellation', () => {
   test('keeps the shoot when the question is declined', async () => {
     const { listRecords } = await renderDetail();
 
-    await pressButton('Cancel shoot');
+    await pressMenuItem('Cancel shoot');
     await pressButton('Keep shoot');
 
     expect(listRecords('shoots')[0].isCanceled).toBe(false);
@@ -129,7 +175,7 @@ describe('ShootDetailScreen deletion', () => {
       attachments: [buildAttachment({ shootId: shoot.id })],
     });
 
-    await pressButton('Delete shoot');
+    await pressMenuItem('Delete shoot');
 
     expect(
       screen.getByText(/1 follow-up, 1 wardrobe item\. Its file stays in Files\./),
@@ -140,7 +186,7 @@ describe('ShootDetailScreen deletion', () => {
   test('deletes the shoot and leaves after confirmation', async () => {
     const { getPathname, listRecords } = await renderDetail();
 
-    await pressButton('Delete shoot');
+    await pressMenuItem('Delete shoot');
     await pressButton('Delete');
 
     expect(listRecords('shoots')).toEqual([]);
@@ -157,7 +203,7 @@ describe('ShootDetailScreen deletion', () => {
         payments: [buildPayment({ shootIds: [shoot.id] })],
       });
 
-      await pressButton('Delete shoot');
+      await pressMenuItem('Delete shoot');
       await pressButton(answer);
 
       expect(listRecords('shoots')).toEqual([]);
@@ -172,7 +218,7 @@ describe('ShootDetailScreen deletion', () => {
       payments: [buildPayment({ shootIds: [shoot.id, otherShoot.id] })],
     });
 
-    await pressButton('Delete shoot');
+    await pressMenuItem('Delete shoot');
     await pressButton('Delete');
 
     expect(listRecords('payments')).toHaveLength(1);

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildNightDeskShoots, HARBOR_LIGHTS, NIGHT_DESK, renderWithRecords } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
-import { buildShoot, buildWrappedShoot } from '../../support/factories';
+import {
+  buildAttachment,
+  buildPayment,
+  buildShoot,
+  buildWrappedShoot,
+} from '../../support/factories';
 import { advanceTime, fillField, pressButton, selectRadio } from '../../support/interactions';
 
 const upcomingShoot = buildShoot({
@@ -50,6 +55,25 @@ describe('ShootsScreen', () => {
 
     expect(listRowRoles()).toEqual(['Stunt', 'Principal', 'Background', 'Stand-in']);
   });
+
+  test.each([
+    { kind: 'voucher', isPaid: false, expectedRoles: ['Stand-in'] },
+    { kind: 'receipt', isPaid: false, expectedRoles: ['Principal', 'Stand-in'] },
+    { kind: 'receipt', isPaid: true, expectedRoles: ['Stand-in'] },
+  ])(
+    'lists $expectedRoles as unpaid without a voucher (file: $kind, isPaid: $isPaid)',
+    async ({ kind, isPaid, expectedRoles }) => {
+      await renderWithRecords('/shoots', {
+        ...records,
+        attachments: [buildAttachment({ shootId: januaryShoot.id, kind })],
+        payments: isPaid ? [buildPayment({ shootIds: [januaryShoot.id] })] : [],
+      });
+
+      await selectRadio('Unpaid, no voucher');
+
+      expect(listRowRoles()).toEqual(expectedRoles);
+    },
+  );
 
   test('totals a month without its canceled shoots', async () => {
     await renderWithRecords('/shoots', records);

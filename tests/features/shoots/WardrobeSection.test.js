@@ -1,11 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { resolveDayShoot } from '../../../src/domain/pay/dayPay';
-import { WardrobeSection } from '../../../src/features/shoots/detail/WardrobeSection';
 import { selectDay } from '../../../src/store/selectors';
 import { buildProduction, buildShoot, buildWardrobeItem } from '../../support/factories';
 import { fillField, pressButton, selectRadio, toggleSwitch } from '../../support/interactions';
-import { renderScreen } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 const PEACOAT_FITTING = { name: 'Navy peacoat', fitting: true };
 
@@ -15,7 +14,7 @@ async function renderWardrobe({ itemFields = [], ...shootFields } = {}) {
   const wardrobeItems = itemFields.map((fields) =>
     buildWardrobeItem({ shootId: shoot.id, ...fields }),
   );
-  const app = await renderScreen(<WardrobeSection shootId={shoot.id} />, {
+  const app = await renderApp(`/shoot/${shoot.id}`, {
     records: { productions: [production], shoots: [shoot], wardrobeItems },
   });
   const getFittingMinutes = () =>

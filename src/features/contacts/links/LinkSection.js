@@ -14,6 +14,7 @@ import { sizes } from '../../../theme';
  * Lists a production's contacts or a contact's productions, and opens the sheet that changes them.
  * @param {object} props
  * @param {'contacts' | 'productions'} props.collection The collection of the listed records.
+ * @param {string} [props.emptyIcon] Without it, a section without `rows` is hidden.
  * @param {string} props.ownerName The name of the record that they are linked to.
  * @param {boolean} [props.hasRecords] False calls `onCreate` instead of opening an empty sheet.
  * @param {(state: object, query: string) => object[]} props.selectMatches
@@ -31,11 +32,13 @@ export function LinkSection({ emptyIcon, banner, rows, hasRecords = true, ...she
         title={t(`contacts.links.${collection}.title`)}
         buttonProps={{ 'aria-label': t(`contacts.links.${collection}.change`), ...changeProps }}
         banner={banner}
-        emptyRow={{
-          icon: emptyIcon,
-          title: t(`contacts.links.${collection}.emptyTitle`),
-          subtitle: t(`contacts.links.${collection}.emptyMessage`),
-        }}
+        emptyRow={
+          emptyIcon && {
+            icon: emptyIcon,
+            title: t(`contacts.links.${collection}.emptyTitle`),
+            subtitle: t(`contacts.links.${collection}.emptyMessage`),
+          }
+        }
         onAdd={hasRecords ? () => setIsSheetOpen(true) : onCreate}
       >
         {rows}
@@ -46,7 +49,7 @@ export function LinkSection({ emptyIcon, banner, rows, hasRecords = true, ...she
 }
 
 /** A checklist that links and unlinks records. Each change is saved at once. */
-function LinkSheet({
+export function LinkSheet({
   collection,
   ownerName,
   selectMatches,

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CatchUpStep } from './CatchUpStep';
 import { DayTimesRow } from './DayTimesRow';
+import { useCatchUpQueue } from './useCatchUpQueue';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
@@ -24,10 +26,20 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { selectDays } from '../../../store/selectors';
 import { sizes, spacing } from '../../../theme';
 
-/** A production's days from `startDate` to `endDate`, each with its call and wrap to correct. */
+/**
+ * A production's days from `startDate` to `endDate`. It asks for the times of each day that needs
+ * them, here and in other productions, and then lists the days with their call and wrap to correct.
+ */
 export function DayListScreen({ productionId, startDate, endDate }) {
-  const days = filterBookedDays(useStore(selectDays), { productionId, startDate, endDate });
+  const allDays = useStore(selectDays);
+  const rangeDays = filterBookedDays(allDays, { productionId, startDate, endDate });
+  const { step, finishedIds } = useCatchUpQueue(rangeDays);
   const [draft, setDraft] = useState(null);
+
+  if (step) {
+    return <CatchUpStep key={step.day.shoot.id} {...step} />;
+  }
+  const days = allDays.filter((day) => finishedIds.has(day.shoot.id) || rangeDays.includes(day));
   return (
     <>
       {days.length === 0 ? <NotFoundScreen /> : <DayList days={days} onOpenSheet={setDraft} />}
@@ -41,6 +53,7 @@ function DayList({ days, onOpenSheet }) {
   const today = useToday();
   const pays = days.map(getDayPay);
   const isEstimate = pays.some(({ basis }) => basis !== 'actual');
+  const hasOneProduction = days.every(({ production }) => production === days[0].production);
   const summary = (
     <KeyCard style={styles.summary}>
       <KeyAmount
@@ -59,14 +72,22 @@ function DayList({ days, onOpenSheet }) {
       <View style={styles.column}>
         <ScreenHeader
           title={t('editor.dayList.title')}
-          subtitle={joinDetails([formatWorkDates(days, today), days[0].production.title])}
+          subtitle={joinDetails([
+            formatWorkDates(days, today),
+            hasOneProduction && days[0].production.title,
+          ])}
         />
         <CardList
           sections={[{ key: 'days', items: days }]}
           getItemKey={({ shoot }) => shoot.id}
           // The key stops the list from recycling one day's form for another.
           renderItem={(day) => (
-            <DayTimesRow key={day.shoot.id} day={day} onOpenSheet={onOpenSheet} />
+            <DayTimesRow
+              key={day.shoot.id}
+              day={day}
+              hasTitle={!hasOneProduction}
+              onOpenSheet={onOpenSheet}
+            />
           )}
           header={summary}
         />

@@ -40,7 +40,7 @@ function describeTimes({ mealBreaks, wrapsNextDay }, { workedMinutes }) {
 }
 
 /** Saves a changed call or wrap immediately. Passes an invalid or ambiguous one to `onOpenSheet`. */
-export function DayTimesRow({ day, onOpenSheet }) {
+export function DayTimesRow({ day, hasTitle, onOpenSheet }) {
   const { t } = useTranslation();
   const { updateShoot } = useActions();
   const saveChange = useSave();
@@ -64,7 +64,7 @@ export function DayTimesRow({ day, onOpenSheet }) {
   return (
     <View role="group" aria-label={date} style={styles.row}>
       <ListRow
-        title={date}
+        title={joinDetails([date, hasTitle && day.production.title])}
         subtitle={describeTimes(shoot, pay)}
         trailing={<RowAmount amountCents={pay.grossCents} />}
         hasChevron

@@ -23,11 +23,6 @@ export function AdjustmentsSection({ shoot }) {
       <RowSection
         title={t('pay.items.adjustments')}
         buttonProps={{ 'aria-label': t('pay.items.addAdjustment') }}
-        emptyRow={{
-          icon: 'cash-outline',
-          title: t('pay.items.noAdjustmentsTitle'),
-          subtitle: t('pay.items.noAdjustmentsMessage'),
-        }}
         onAdd={() => setIsAdding(true)}
       >
         {shoot.adjustments.map((adjustment) => (

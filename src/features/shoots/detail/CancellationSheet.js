@@ -34,7 +34,8 @@ export function CancellationSheet({ day, onSaved, onClose }) {
   async function saveCancellation(cancellationPayPct) {
     const successMessage = t('shoots.cancellation.saved', { context });
     if (await saveChange(() => cancelShoot(shoot.id, cancellationPayPct), successMessage)) {
-      onSaved();
+      onClose();
+      onSaved?.();
     }
   }
 

@@ -6,9 +6,11 @@ import { PayBar } from '../../../common/pay/PayBar';
 import { CheckStatusBadge } from '../../../common/payments/CheckStatusBadge';
 import { STATUS_STYLES } from '../../../common/payments/paymentStatus';
 import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
+import { useUndoWrap } from '../../../common/times/useClockTransition';
 import { useTimeZoneLabel } from '../../../common/times/useTimeZoneLabel';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { KeyAmount, KeyCard, KeyFigures } from '../../../components/KeyCard';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { useBreakpoints } from '../../../components/layout/useBreakpoints';
@@ -17,6 +19,7 @@ import { Touchable } from '../../../components/Touchable';
 import { formatClockRange, formatClockTime, formatShortDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
+import { isPaidDay } from '../../../domain/payments/checkStatus';
 import { hasActualWrap } from '../../../domain/times/plannedTimes';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { i18n } from '../../../i18n';
@@ -37,6 +40,8 @@ function describeMeals(mealBreaks, isCompact) {
 
 /** A Day's gross, payment status and times. Times that are not final get a `DayTimesCard`. */
 export function DayTotalCard({ day }) {
+  const { t } = useTranslation();
+  const undoWrap = useUndoWrap(day);
   const { fontScale } = useWindowDimensions();
   const { shoot } = day;
   const { grossCents, payLines, basis } = getDayPay(day);
@@ -60,6 +65,14 @@ export function DayTotalCard({ day }) {
         </View>
         {payLines.length > 1 && <PayBar payLines={payLines} />}
         {!shoot.isCanceled && hasFinalTimes && <FinalTimes shoot={shoot} />}
+        {undoWrap && (
+          <Button
+            variant="inverse"
+            icon="arrow-undo-outline"
+            label={t('payClock.actions.undoWrap')}
+            onPress={undoWrap}
+          />
+        )}
       </KeyCard>
       {!shoot.isCanceled && !hasFinalTimes && <DayTimesCard shootId={shoot.id} />}
     </>
@@ -68,7 +81,9 @@ export function DayTotalCard({ day }) {
 
 function StatusBadge({ day }) {
   const { t } = useTranslation();
-  const check = useClockSelector((state, clock) => selectOwedCheck(state, clock, day.shoot.id));
+  const check = useClockSelector((state, clock) =>
+    isPaidDay(day) ? null : selectOwedCheck(state, clock, day.shoot.id),
+  );
 
   if (check?.status !== 'expected') {
     return <CheckStatusBadge day={day} />;

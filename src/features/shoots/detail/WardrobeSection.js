@@ -6,7 +6,6 @@ import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowSection } from '../../../components/RowSection';
-import { canEarnFittingPay } from '../../../domain/pay/contracts';
 import { useStore } from '../../../hooks/useStore';
 import { selectShootWardrobeItems } from '../../../store/selectors';
 import { createSelector } from '../../../store/selectors/createSelector';
@@ -21,9 +20,6 @@ const selectSortedItems = createSelector([selectShootWardrobeItems], (items) =>
 export function WardrobeSection({ shootId }) {
   const { t } = useTranslation();
   const items = useStore((state) => selectSortedItems(state, shootId));
-  const hasFittingPay = useStore(
-    ({ shoots }) => shootId in shoots && canEarnFittingPay(shoots[shootId]),
-  );
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState(null);
   const fittingCount = items.filter((item) => item.fitting).length;
@@ -33,11 +29,6 @@ export function WardrobeSection({ shootId }) {
       <RowSection
         title={t('shoots.wardrobe.title')}
         buttonProps={{ 'aria-label': t('shoots.wardrobe.add') }}
-        emptyRow={{
-          icon: 'shirt-outline',
-          title: t('shoots.wardrobe.emptyTitle'),
-          subtitle: t(`shoots.wardrobe.${hasFittingPay ? 'emptyMessage' : 'unpaidEmptyMessage'}`),
-        }}
         onAdd={() => setIsAdding(true)}
       >
         {items.map((item) => (

@@ -23,7 +23,7 @@ const CONDITION_ICONS = {
   snow: { name: 'snow-outline', color: 'onInfoContainer' },
 };
 
-/** The forecast for a shoot. It renders nothing when the app has no weather service. */
+/** The forecast for a shoot with a pin. It renders nothing when the app has no weather service. */
 export function WeatherCard({ shootId }) {
   const { weather } = useServices();
   const shoot = useStore((state) => state.shoots[shootId]);
@@ -40,9 +40,6 @@ export function WeatherCard({ shootId }) {
 function WeatherContent({ shoot }) {
   const { t } = useTranslation();
   const isOnline = useSession((session) => session.isOnline);
-  if (shoot.lat === null) {
-    return <WeatherNotice message={t('shoots.weather.noCoordinates')} />;
-  }
   if (!isOnline) {
     return <WeatherNotice icon="cloud-offline-outline" message={t('common.unavailableOffline')} />;
   }

@@ -20,6 +20,7 @@ import { translateOptions } from '../../../i18n/translateOptions';
 import {
   selectDays,
   selectDaysNeedingTimes,
+  selectDaysWithoutVoucher,
   selectHolds,
   selectPastProductions,
   selectShootHold,
@@ -50,11 +51,22 @@ export function ShootList({ query, selectedId, onClearQuery, onSelect }) {
   );
   const upcomingDays = new Set(useClockSelector(selectUpcomingDays));
   const daysNeedingTimes = new Set(useClockSelector(selectDaysNeedingTimes));
+  const daysWithoutVoucher = new Set(useClockSelector(selectDaysWithoutVoucher));
   const [filter, setFilter] = useState('all');
 
   const hasTimesFilter = daysNeedingTimes.size > 0 || filter === 'needsTimes';
-  const filters = ['all', ...(hasTimesFilter ? ['needsTimes'] : []), ...STATUS_FILTERS];
-  const matchesFilter = createFilterMatcher(filter, { upcomingDays, daysNeedingTimes });
+  const hasVoucherFilter = daysWithoutVoucher.size > 0 || filter === 'noVoucher';
+  const filters = [
+    'all',
+    ...(hasTimesFilter ? ['needsTimes'] : []),
+    ...STATUS_FILTERS,
+    ...(hasVoucherFilter ? ['noVoucher'] : []),
+  ];
+  const matchesFilter = createFilterMatcher(filter, {
+    upcomingDays,
+    daysNeedingTimes,
+    daysWithoutVoucher,
+  });
   const matchesQuery = createDayMatcher(query);
   const isVisible = (day) => matchesFilter(day) && matchesQuery(day);
   const sections = buildShootSections(days.filter(isVisible), {

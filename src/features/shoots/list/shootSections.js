@@ -31,7 +31,10 @@ function buildSection(key, items) {
 }
 
 /** Returns a predicate on Days for one of the list's filter chips. */
-export function createFilterMatcher(filter, { upcomingDays, daysNeedingTimes }) {
+export function createFilterMatcher(
+  filter,
+  { upcomingDays, daysNeedingTimes, daysWithoutVoucher },
+) {
   const isUpcoming = (day) => upcomingDays.has(day) || isOnHold(day.shoot);
   const matchers = {
     all: () => true,
@@ -39,6 +42,7 @@ export function createFilterMatcher(filter, { upcomingDays, daysNeedingTimes }) 
     wrapped: (day) => !day.shoot.isCanceled && !isUpcoming(day),
     canceled: (day) => day.shoot.isCanceled,
     needsTimes: (day) => daysNeedingTimes.has(day),
+    noVoucher: (day) => daysWithoutVoucher.has(day),
   };
   return matchers[filter];
 }

@@ -1,13 +1,9 @@
-import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { goBack } from '../../../components/layout/goBack';
-import { DetailPaneContext } from '../../../components/layout/SplitView';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { useSave } from '../../../components/overlay/useSave';
 import { formatMediumDate } from '../../../domain/dateFormat';
 import { formatMoney } from '../../../domain/money';
 import { getDayPay } from '../../../domain/pay/dayPay';
@@ -45,32 +41,12 @@ function selectDeletionMessage(state, { shoot, production }) {
 }
 
 /**
- * Opens a confirmation that lists the records deleted with the shoot. If a payment covers only this
+ * A confirmation that lists the records deleted with the shoot. If a payment covers only this
  * shoot, it also offers to delete that payment.
  * @param {{ onDelete: (options: { deletesPayments: boolean }) => Promise<unknown> }} props
  */
-export function DeleteShootButton({ day, onDelete }) {
+export function DeletionSheet({ day, onDelete, onClose }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  return (
-    <>
-      <Button
-        variant="danger"
-        label={t('shoots.detail.delete')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <DeletionSheet day={day} onDelete={onDelete} onClose={() => setIsSheetOpen(false)} />
-      )}
-    </>
-  );
-}
-
-function DeletionSheet({ day, onDelete, onClose }) {
-  const { t } = useTranslation();
-  const saveChange = useSave();
-  const isDetailPane = use(DetailPaneContext);
   const shootId = day.shoot.id;
   const message = useStore((state) => selectDeletionMessage(state, day));
   const checkCount = useStore((state) => selectSolePayments(state, shootId).length);
@@ -85,12 +61,9 @@ function DeletionSheet({ day, onDelete, onClose }) {
     (state, clock) => selectOwedCheck(state, clock, shootId) !== null,
   );
 
-  async function confirmDeletion(options) {
+  function confirmDeletion(options) {
     onClose();
-    const isDeleted = await saveChange(() => onDelete(options), t('shoots.detail.deleted'));
-    if (isDeleted && !isDetailPane) {
-      goBack();
-    }
+    return onDelete(options);
   }
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { selectCalendarLinks } from './calendarLinks';
 import { useAddToCalendar } from './useAddToCalendar';
-import { Button } from '../../components/Button';
+import { AddChip } from '../../components/AddChip';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 
@@ -30,15 +30,14 @@ function useIsInCalendar(shootId) {
   return Boolean(eventId) && eventId !== missingEventId;
 }
 
-export function AddToCalendarButton({ shootId }) {
+export function AddToCalendarChip({ shootId }) {
   const { t } = useTranslation();
   const isInCalendar = useIsInCalendar(shootId);
   const { addShoots, isAdding, isDenied, dismissDenial } = useAddToCalendar();
   const icon = isInCalendar ? 'checkmark-circle-outline' : 'calendar-outline';
   return (
     <>
-      <Button
-        variant="secondary"
+      <AddChip
         icon={icon}
         label={isInCalendar ? t('calendar.inCalendar') : t('calendar.add')}
         isDisabled={isAdding}
