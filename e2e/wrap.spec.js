@@ -64,6 +64,7 @@ test('a bump, the voucher and the next call are entered offline after midnight',
 }) => {
   await account.seedShoot({ ...STAND_IN, callTime: '20:00' });
   await restartApp(page, buildLocalTime('01:00', NEXT_DATE));
+  await expect(getPayClock(page)).toBeVisible();
   await goOffline(page);
   await pressButton(page, 'Wrap');
 

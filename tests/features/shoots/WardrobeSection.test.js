@@ -40,6 +40,14 @@ describe('WardrobeSection', () => {
     expect(screen.getByRole('button', { name: /Lab coat/ })).toHaveTextContent(/From production/);
   });
 
+  test('promises no fitting pay on a flat day', async () => {
+    await renderWardrobe({ rateUnit: 'flat', itemFields: [PEACOAT_FITTING] });
+
+    await pressButton(/Navy peacoat/);
+
+    expect(screen.getByText(/It doesn’t change this day’s pay/)).toBeOnTheScreen();
+  });
+
   test('requires a name', async () => {
     await renderWardrobe();
     await pressButton('Add wardrobe item');
