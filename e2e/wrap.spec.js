@@ -125,7 +125,7 @@ test.describe('a night without a wrap, at 2 PM the next day', () => {
   });
 
   test('resumes its clock on Yes', async ({ page }) => {
-    await pressButton(page, 'Yes, still here');
+    await pressButton(page, 'Yes');
 
     await expect(getPayClock(page)).toContainText('$4,453.75earned so far');
   });

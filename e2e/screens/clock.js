@@ -45,7 +45,13 @@ function buildClockScreen({
       for (const buttonName of buttonNames) {
         await pressButton(page, buttonName);
       }
-      await enter?.(page);
+      if (enter) {
+        // A click during the sheet's opening animation would scroll its container.
+        await expect(
+          page.getByRole('button', { name: /^(Save day|Save and check in)$/ }),
+        ).toBeInViewport();
+        await enter(page);
+      }
       await expect(page.getByText(text).last()).toBeVisible();
     },
   };

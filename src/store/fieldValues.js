@@ -7,14 +7,7 @@ const METADATA_FIELDS = ['id', 'updatedAt', 'deletedAt', 'changedAtByField'];
 const FIELD_GROUPS = {
   shoots: [
     ['callTime', 'isCallSecondOccurrence'],
-    [
-      'wrapTime',
-      'wrapsNextDay',
-      'isWrapSecondOccurrence',
-      'isWrapPlanned',
-      'isMealUnanswered',
-      'timesBeforeWrap',
-    ],
+    ['wrapTime', 'wrapsNextDay', 'isWrapSecondOccurrence', 'isWrapPlanned', 'timesBeforeWrap'],
     ['rateCents', 'rateUnit', 'guaranteedHours'],
     ['lat', 'lng', 'inZone', 'milesOutside'],
     ['contractType', 'roleType', 'budgetTierPct', 'ruleOverrides', 'payRules'],

@@ -3,6 +3,7 @@ import {
   buildUniqueFileName,
   detectMimeType,
   formatFileSize,
+  getDefaultShootKind,
   listLinkFields,
   resolveAttachmentKind,
   shortenFileName,
@@ -91,4 +92,22 @@ test.each([
   { kind: 'receipt', expected: ['expenseId', 'shootId'] },
 ])('listLinkFields returns $expected for a $kind', ({ kind, expected }) => {
   expect(listLinkFields(kind)).toEqual(expected);
+});
+
+describe('getDefaultShootKind', () => {
+  const now = Date.parse('2027-01-12T20:00:00Z');
+  const callSheet = { kind: 'call_sheet', createdAt: '2027-01-12T19:00:00Z' };
+
+  test.each([
+    { day: 'a day without files', attachments: [], isWrapped: false, expected: 'call_sheet' },
+    {
+      day: 'a day with a call sheet',
+      attachments: [callSheet],
+      isWrapped: false,
+      expected: 'receipt',
+    },
+    { day: 'a wrapped day', attachments: [callSheet], isWrapped: true, expected: 'voucher' },
+  ])('returns $expected for $day', ({ attachments, isWrapped, expected }) => {
+    expect(getDefaultShootKind(attachments, { now, isWrapped })).toBe(expected);
+  });
 });

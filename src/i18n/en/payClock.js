@@ -12,7 +12,7 @@ export const payClock = {
   stillOnSet: {
     title: 'Still on set?',
     message: 'The clock is paused until you answer.',
-    yes: 'Yes, still here',
+    yes: 'Yes',
     no: 'No, I wrapped',
   },
   callTime: 'Call {{time}}',

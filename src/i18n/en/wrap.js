@@ -23,7 +23,7 @@ export const wrap = {
       mileage: 'mileage {{amount}}',
       other: 'bumps and extras {{amount}}',
     },
-    noPenalties: 'no penalties',
+    noPenalties: 'no\u00a0penalties',
     withheldPenalties: 'no penalties until you answer',
   },
   voucher: {
