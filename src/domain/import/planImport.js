@@ -42,7 +42,9 @@ const PASS_FRACTION = 0.25;
 const MIN_BATCH_SIZE = 100;
 // Each batch makes the open screens read every record again, so the batch count is bounded.
 const MAX_BATCH_COUNT = 20;
-const OTHER_SHEET_PATTERN = /expens|mileage|budget|deduct|receipt|audition|contact|template/i;
+// These sheets can have a date, a title and an amount too, but their rows are not days of work.
+const OTHER_SHEET_PATTERN =
+  /expens|mileage|budget|deduct|receipt|audition|contact|template|summary|checks|payments|deposits|residual/i;
 
 export const DATE_FIELDS = ['date', 'endDate', 'datePaid', 'statusDate'];
 
@@ -69,7 +71,8 @@ export function getDefaultImportConfig(tables, account) {
   }
   const completeTables = tables.filter(({ columns }) => listMissingFields(columns).length === 0);
   const workTables = completeTables.filter(
-    ({ name, isHidden }) => !isHidden && !OTHER_SHEET_PATTERN.test(name),
+    ({ name, isHidden, format }) =>
+      !isHidden && (format !== 'jobs' || !OTHER_SHEET_PATTERN.test(name)),
   );
   const includedTables = workTables.length > 0 ? workTables : [completeTables[0] ?? tables[0]];
   const sheets = tables.map((table) => ({

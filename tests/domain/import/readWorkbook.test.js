@@ -145,8 +145,9 @@ describe('a workbook of several tabs', () => {
     expect(plan.dayCount).toBe(1);
   });
 
-  test('imports each year by its own columns, and no summary or expenses', async () => {
+  test('imports each year by its own columns, and no summary, payments or expenses', async () => {
     const workbook = buildWorkbook({
+      Payments: [HEADER, ['5/18/26', 'Pine Ridge', 170]],
       Summary: [['Year'], [2026]],
       2025: [
         ['Pay', 'Project', 'Date'],
