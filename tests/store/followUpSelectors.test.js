@@ -47,7 +47,7 @@ describe('selectCheckFollowUps', () => {
   });
 
   test('omits the follow-up of a deleted day that another check paid', () => {
-    const state = buildWeekState([buildPaymentFor([MONDAY])]);
+    const state = buildWeekState([buildPaymentFor([MONDAY], { receivedCents: 30000 })]);
 
     expect(listFollowUps(changeShoot(state, MONDAY, DELETION), TUESDAY)).toEqual([]);
   });

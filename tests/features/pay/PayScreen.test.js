@@ -126,7 +126,7 @@ describe('PayScreen saving', () => {
     await pickDateTime('Check expected', '2027-01-11');
     await pressButton('Save paycheck');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/shoot/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Choose Jan 12, .* or later/);
     expect(getPaycheck()).toBeUndefined();
   });
 
