@@ -84,5 +84,6 @@ export const PAYMENT_TEXTS = {
   unlinked_remainder: describeUnlinkedRemainder,
   partial_payment: describePartialPayment,
   repeated_reimbursement: describeRepeatedReimbursement,
+  duplicate_reimbursement: describeReimbursementLine,
   reimbursement_as_wages: describeReimbursementLine,
 };

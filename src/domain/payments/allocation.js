@@ -15,9 +15,14 @@ import { calculateTakeHome } from '../pay/takeHome';
 
 const UNTAXED_FORMS = ['1099', 'cash'];
 
-/** Returns the tax rate that estimates what was withheld: none from a 1099 or cash payment. */
-export function getWithholdingPct({ taxForm, taxRatePct }) {
-  return UNTAXED_FORMS.includes(taxForm) ? 0 : taxRatePct;
+/** Returns true for a 1099 or cash payment, from which nothing is withheld. */
+export function isUntaxed({ taxForm }) {
+  return UNTAXED_FORMS.includes(taxForm);
+}
+
+/** Returns the tax rate that estimates what was withheld from `payment`. */
+export function getWithholdingPct(payment) {
+  return isUntaxed(payment) ? 0 : payment.taxRatePct;
 }
 
 /** Returns the tax rate of a ReceivedCheck's take-home. An invoice is paid in full, but is taxed later. */
@@ -34,7 +39,7 @@ export function getDayWithholdingPct({ payments, production }, defaultPct) {
 
 /** Returns the stub's gross, else the amount received if nothing was withheld from it, else null. */
 export function getKnownGrossCents({ payStubGrossCents, receivedCents, taxForm }) {
-  return payStubGrossCents ?? (UNTAXED_FORMS.includes(taxForm) ? receivedCents : null);
+  return payStubGrossCents ?? (isUntaxed({ taxForm }) ? receivedCents : null);
 }
 
 export function hasKnownGross(payment) {

@@ -2,7 +2,7 @@ import { findConsecutiveEmployment } from './consecutiveEmployment';
 import { findDuplicateBumps, findDuplicateDays } from './duplicateRules';
 import { findUndividedJobFee } from './jobFeeRules';
 import { findMissingPay } from './missingPayRules';
-import { findReimbursementLines } from './reimbursementRules';
+import { findDuplicateReimbursements, findReimbursementLines } from './reimbursementRules';
 import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
 
 /** Each rule takes `(day, context)`: see reviewItems.js. */
@@ -16,4 +16,5 @@ export const DAY_RULES = [
   findConsecutiveEmployment,
   findUndividedJobFee,
   findReimbursementLines,
+  findDuplicateReimbursements,
 ];

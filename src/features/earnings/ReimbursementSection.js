@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
-import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { formatShortDate } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { isWages } from '../../domain/payments/incomeKinds';
+import { joinDetails } from '../../i18n/joinDetails';
 
 const PAGE_SIZE = 5;
 
@@ -34,13 +35,15 @@ export function ReimbursementSection({ earnings: { reimbursedChecks, reimbursedC
           .map((check) => (
             <ListRow
               key={check.payment.id}
-              leading={<DateTile date={check.payment.receivedDate} />}
               title={getCheckTitle(check)}
-              subtitle={t(
-                isWages(check.payment)
-                  ? 'earnings.reimbursements.withWages'
-                  : 'earnings.reimbursements.alone',
-              )}
+              subtitle={joinDetails([
+                formatShortDate(check.payment.receivedDate),
+                t(
+                  isWages(check.payment)
+                    ? 'earnings.reimbursements.withWages'
+                    : 'earnings.reimbursements.alone',
+                ),
+              ])}
               trailing={<RowAmount amountCents={check.reimbursedCents} />}
               onPress={() => router.navigate(getCheckHref(check))}
             />

@@ -1,5 +1,6 @@
 import { describeCause } from './describeCause';
 import { formatMoney } from '../../domain/money';
+import { isUntaxed } from '../../domain/payments/allocation';
 import { isEstimatedDay } from '../../domain/payments/expectedChecks';
 import { findShortfallCauses } from '../../domain/payments/shortfallCauses';
 import { i18n } from '../../i18n';
@@ -25,6 +26,9 @@ function describeOutcome(check, difference) {
   }
   if (check.verdict === 'unchecked' && check.isCompared) {
     return i18n.t('payments.verdict.earlierUnchecked');
+  }
+  if (check.verdict === 'unchecked' && isUntaxed(check.payment)) {
+    return i18n.t('payments.verdict.uncheckedUntaxed');
   }
   return check.verdict === 'short'
     ? i18n.t('payments.verdict.continued', { amount: difference })

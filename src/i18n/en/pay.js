@@ -178,7 +178,7 @@ export const pay = {
   customLine: {
     title: 'Custom amount',
     summary: 'Anything else, added or taken off',
-    namePlaceholder: 'Per diem, advance…',
+    namePlaceholder: 'Bonus, advance…',
     sign: 'Effect on gross',
     add: 'Add',
     subtract: 'Subtract',
@@ -195,7 +195,7 @@ export const pay = {
     invalidNumber: 'Enter a number, 0 or more.',
     fittingOutOfRange: 'Enter from 1 minute to 24 hours.',
     tooManyAdjustments: 'A day can have up to {{maxCount}} bumps.',
-    tooManyCustomLines: 'A day can have up to {{maxCount}} custom amounts.',
+    tooManyCustomLines: 'A day can have up to {{maxCount}} items of this kind.',
   },
   holidays: {
     new_years_day: 'New Year’s Day',

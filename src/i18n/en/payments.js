@@ -154,6 +154,7 @@ export const payments = {
     correct: 'This check covers everything you\u00a0worked\u00a0out.',
     overpaid: 'It may include a bump, a late fee or another day.',
     unchecked: 'Add the gross from your stub to see if this check is short.',
+    uncheckedUntaxed: 'Add the amount you received to see if this check is short.',
     partial:
       'This check paid about {{amount}} before tax. Add the gross from your stub to be exact.',
     earlierUnchecked: 'Add the gross from the earlier check’s stub to see if anything is missing.',

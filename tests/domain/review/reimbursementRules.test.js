@@ -58,3 +58,11 @@ test('per diem on a paid day that also arrived alone counts once after the fix',
     receivedCents: 100000,
   });
 });
+
+test('per diem that is on a day twice has an item', async () => {
+  const reimbursements = [PER_DIEM, { ...PER_DIEM, id: 'copy' }];
+
+  const client = await createReviewClient(SHOOTS, { paychecks: [{ reimbursements }] });
+
+  expect(client.listAmounts()).toEqual([['duplicate_reimbursement', -7500]]);
+});

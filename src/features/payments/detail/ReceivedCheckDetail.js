@@ -18,7 +18,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { formatMoney } from '../../../domain/money';
 import { sumGrossCents } from '../../../domain/pay/dayPay';
-import { hasKnownGross } from '../../../domain/payments/allocation';
+import { isUntaxed } from '../../../domain/payments/allocation';
 import { listOwedDays } from '../../../domain/payments/checkStatus';
 import { findRepeatedPayment } from '../../../domain/payments/duplicatePayments';
 import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
@@ -139,7 +139,7 @@ function ReceivedCheckFigures({ check, onEdit }) {
     check;
   const hasStub =
     payment.payStubGrossCents !== null ||
-    !(isReimbursement(payment) || (isPaidByInvoice(production) && hasKnownGross(payment)));
+    !(isReimbursement(payment) || (isPaidByInvoice(production) && isUntaxed(payment)));
   const dueKey = dueCents === sumGrossCents(days) ? 'calculatedGross' : 'remainingGross';
   const details = [
     { label: t('payments.form.payer'), value: payerName },

@@ -9,7 +9,7 @@ import { DateTimeField } from '../../../components/form/DateTimeField';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
-import { getWithholdingPct } from '../../../domain/payments/allocation';
+import { isUntaxed } from '../../../domain/payments/allocation';
 import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
 import { isPaidByInvoice } from '../../../domain/payments/invoices';
 
@@ -32,9 +32,9 @@ export function AmountFields({ form, draftCheck, today, onChangeAmount }) {
   const [hasTypedGross, setHasTypedGross] = useState(grossText !== '');
   const isInvoice = isWages(payment) && isPaidByInvoice(production);
   // An invoice has no stub. The field stays once it has text, or if tax was withheld after all.
-  const isUntaxed = getWithholdingPct(payment) === 0;
   const hasStub =
-    !isReimbursement(payment) && (!isInvoice || !isUntaxed || hasTypedGross || grossText !== '');
+    !isReimbursement(payment) &&
+    (!isInvoice || !isUntaxed(payment) || hasTypedGross || grossText !== '');
   const hasDays = days.length > 0;
   const offer = hasStub
     ? { name: 'payStubGrossCents', text: grossText, cents: dueCents, labelKey: 'useGross' }

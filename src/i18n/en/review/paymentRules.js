@@ -27,6 +27,12 @@ export const paymentRules = {
     dismiss: 'I got both',
     fix: 'Not in this check',
   },
+  duplicate_reimbursement: {
+    title: 'Entered twice?',
+    reason: '“{{label}}” is on this day more than once, for {{amount}} each time.',
+    dismiss: 'Keep both',
+    fix: 'Remove one',
+  },
   reimbursement_as_wages: {
     title: 'Not wages?',
     reason:
