@@ -2,18 +2,14 @@ import { findAddress } from './message/address';
 import { findCallTime } from './message/callTime';
 import { normalizeCharacters, normalizePhrases } from './message/cleanText';
 import { splitThread } from './message/emailThread';
-import { inferTitle } from './message/inferredTitle';
 import { hasBookingEvidence, isOtherNotice } from './message/intent';
 import { scanMessage } from './message/mentions';
 import { findRate } from './message/rate';
-import { buildWordKey, findKnownTitle, findStatedTitle } from './message/statedTitle';
 import { findRoleType, findTentativeStatus, findUnionStatus } from './message/terms';
+import { findTitle, maskTitle } from './message/title';
 import { findWorkDates } from './message/workDates';
 
 export const MAX_BOOKING_MESSAGE_LENGTH = 10_000;
-
-const MINOR_WORD = /^(?:a|an|and|at|for|in|of|on|or|the|to)$/;
-const ACRONYM = /^(?:[^aeiouy]{2,4}|fbi|cia|csi|ncis|svu|usa|ii|iii|iv)$/;
 
 function buildEmptyBooking() {
   return {
@@ -39,56 +35,17 @@ export function isEmptyBooking({ dates, ...fields }) {
   return dates.length === 0 && Object.values(fields).every((value) => value === null);
 }
 
-/** Returns the known spelling of `title`, or title case for one in all capitals or none. */
-function formatTitle(title, knownTitles) {
-  const key = buildWordKey(title);
-  const knownTitle = knownTitles.find((candidate) =>
-    [key, ` the${key}`].includes(buildWordKey(candidate)),
-  );
-  const isMixedCase = /[a-z]/.test(title) && /[A-Z]/.test(title);
-  if (knownTitle || isMixedCase) {
-    return knownTitle ?? title;
-  }
-  return title.toLowerCase().replace(/[^ .:/-]+/g, (word, index) => {
-    if (ACRONYM.test(word) && !/^(?:dr|st|mr|mrs|ms)$|\d/.test(word)) {
-      return word.toUpperCase();
-    }
-    return index > 0 && MINOR_WORD.test(word) ? word : word[0].toUpperCase() + word.slice(1);
-  });
-}
-
-/** Hides `title` from the other rules, which would read "Friday Night Extras" as a date and role. */
-function maskTitle(text, title) {
-  const source = title.replace(/[^a-z\d ]/gi, '\\$&');
-  return text.replace(new RegExp(`(?<![a-z\\d])${source}(?![a-z\\d])`, 'gi'), '<title>');
-}
-
-function findTitle(text, knownTitles) {
-  const statedTitle = findStatedTitle(text);
-  if (statedTitle) {
-    return statedTitle;
-  }
-  const knownTitle = findKnownTitle(text, knownTitles);
-  const inferredTitle = inferTitle(scanMessage(text));
-  if (!knownTitle || !/^[A-Z]/.test(inferredTitle ?? '')) {
-    return knownTitle ?? inferredTitle;
-  }
-  // "Harbor Lights" is a new production even if "Harbor" is known.
-  const isLongerName = buildWordKey(inferredTitle).includes(buildWordKey(knownTitle));
-  return isLongerName ? inferredTitle : knownTitle;
-}
-
 function readMessage({ text: rawText, sentDate: today }, knownTitles) {
   const text = normalizePhrases(rawText);
   const title = findTitle(text, knownTitles);
-  const message = scanMessage(title ? maskTitle(text, title) : text);
+  const message = scanMessage(title ? maskTitle(text, title.text) : text);
   const dates = findWorkDates(message, today);
   const roleType = findRoleType(message);
   const isUnion = findUnionStatus(message);
   const booking = {
     ...buildEmptyBooking(),
     ...findRate(message, { dates, roleType, isUnion }),
-    title: title && formatTitle(title, knownTitles),
+    title: title?.name ?? null,
     dates,
     callTime: findCallTime(message, { dates, roleType, today }),
     roleType,
@@ -96,15 +53,10 @@ function readMessage({ text: rawText, sentDate: today }, knownTitles) {
     isUnion,
     isTentative: findTentativeStatus(message),
   };
-  const isTitleDistinctive =
-    title !== null &&
-    (/[A-Z].*[A-Z]/.test(title) ||
-      knownTitles.includes(booking.title) ||
-      title === findStatedTitle(text));
   return {
     booking,
     isNotice: isOtherNotice(message, booking, today),
-    hasEvidence: hasBookingEvidence(message, booking, isTitleDistinctive),
+    hasEvidence: hasBookingEvidence(message, booking, title?.isDistinctive ?? false),
   };
 }
 

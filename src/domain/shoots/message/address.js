@@ -13,7 +13,8 @@ const NON_NAME = buildPattern`${WEEKDAY}|${compilePhrases(`am, pm, a, at, on, in
 const HOUSE_NUMBER = buildPattern`(?<![\d/$:.#-]|${MONTH} |(?:season|episode|ep) |[a-z])\d{1,5}(?:-\d{1,3})?`;
 const NAME_WORD = buildPattern`(?!${NON_NAME})(?:[nsew]\.|st\.|[a-zà-ÿ][a-zà-ÿ'-]{0,20}|\d{1,3}(?:st|nd|rd|th))`;
 const STREET = buildPattern`
-  (?:${NAME_WORD} ){1,4}${STREET_TYPE}(?: (?:[ns][ew]|[nsew])\b(?!/))?
+  (?:county|state|farm) (?:road|rd|route|highway) \d{1,4}
+  |(?:${NAME_WORD} ){1,4}${STREET_TYPE}(?: (?:[ns][ew]|[nsew])\b(?!/))?
   |(?:[nsew]\.? )?(?:broadway|(?:highway|hwy|route) \d{1,3}|avenue of the [a-z]+)`;
 const UNIT = /\.?,? (?:(?:suite|ste|unit|stage|building|bldg|floor) |#)[a-z]?\d{0,4}\b/;
 const STATE = compilePhrases(Object.entries(US_STATES).flat().join(', '));
@@ -27,7 +28,10 @@ export const ADDRESS = buildPattern`${HOUSE_NUMBER} ${STREET}${UNIT}?${LOCALITY}
 const CITY_AFTER =
   /^\.?(?:,| in) ([A-Z][a-z]+(?: [A-Z][a-z]+){0,2}(?: \d{5})?)(?= ?(?:[,.;!|)]|$)| (?:at|on|by|for|-) )/;
 const SECONDARY_PLACE = compilePhrases('parking, park, lot, shuttle');
-const OFFICE = compilePhrases('office, mail, casting, inc, llc, unsubscribe');
+const OFFICE = compilePhrases(
+  'office, mail, casting(?! here), talent, agency, management, inc, llc, unsubscribe',
+);
+const SIGNATURE_LENGTH = 20;
 const LOCATION = compilePhrases(
   'report, holding, location, address, where, check.?in, base ?camp, set',
 );
@@ -39,7 +43,8 @@ export function findAddress({ mentions }) {
       mention.type === 'address' &&
       getTopic(mention) !== 'other' &&
       !isWithdrawn(mention) &&
-      (LOCATION.test(mention.before) || !OFFICE.test(mention.before.slice(-20) || mention.heading)),
+      (LOCATION.test(mention.before) ||
+        !OFFICE.test(mention.before.slice(-SIGNATURE_LENGTH) || mention.heading)),
   );
   const [mention] = narrowCandidates(candidates, [
     ({ before }) => !SECONDARY_PLACE.test(before.split('<address>').at(-1)),

@@ -7,7 +7,7 @@ import {
   narrowCandidates,
 } from './patterns';
 import { isForOtherRole } from './terms';
-import { CHANGE, isBookingMention } from './topics';
+import { CHANGE, isBookingMention, isConditional } from './topics';
 import { addClockMinutes, MINUTES_PER_HOUR } from '../../dates';
 
 const HOUR = /1[0-2]|0?[1-9]/;
@@ -22,19 +22,25 @@ export const CLOCK_TIME = buildPattern`${NUMBER_START}${STAGE}(?:
   |(?:2[0-3]|[01]?\d):${MINUTE}(?: ?[ap]m\b)?
   |(?:12 ?)?\b(?:noon|midnight)\b(?! [a-z]+ (?:on|is|for)\b))`;
 
-const BARE_NUMBER = buildPattern`(?:[01]\d|2[0-3])${MINUTE}|${TWELVE_HOUR}`;
-const BARE_TIME_BEFORE = buildPattern`(?:${compilePhrases(`call, call ?time, ct, report, at, by,
-  is now, (?:call|time|yours) is, (?:call|time) now, not, instead of, was`)}|@|${CHANGE}(?: up| back)? (?:to|from))
-  :? ?`;
-const BARE_TIME_AFTER = / ?(?:o'?clock|call\b|sharp|in the (?:morning|afternoon|evening))/;
-const BARE_TIME_END = buildPattern`
-  (?= ?(?:[,.!?;|()<\n]|$)| (?:at|in|on|for|to|not|now|instead|so|and|but|with|pls|please|-) | ?(?:hrs|h)\b(?<=\d{4}.{1,4}))`;
+// Without a colon, 100 to 399 is more often a rate or a room than a time.
+const BARE_NUMBER = buildPattern`(?![1-3]\d\d\b(?! call)(?<!call.{1,12}))(?:(?:[01]\d|2[0-3])${MINUTE}|${TWELVE_HOUR})`;
+const BARE_TIME_CUE = compilePhrases(`call, call ?time, ct, report, at, by, now, not, instead of,
+  (?:call|time|yours) is, was`);
+const SHIFT = buildPattern`${CHANGE}(?: your call)?(?: up| back)?(?: [\w ]{1,8} (?:hour|hr|min)s?)?`;
+const BARE_TIME_BEFORE = buildPattern`(?:${BARE_TIME_CUE}|@|${SHIFT} (?:to|from)):? ?`;
+const BARE_TIME_AFTER = buildPattern` ?${compilePhrases(`o'?clock, call, sharp, (?:now )?instead of,
+  in the (?:morning|afternoon|evening)`)}`;
+const NEXT_WORD = compilePhrases(
+  'at, in, on, for, to, not, now, instead, so, and, but, with, pls, please',
+);
+const MILITARY_SUFFIX = /(?<=\d{4}) ?(?:hrs|h)\b/;
+const BARE_TIME_END = buildPattern`(?= ?(?:[,.!?;|()<\n]|$)| ${NEXT_WORD}| - |${MILITARY_SUFFIX})`;
 /** A number that only its neighbors mark as a time: "call is 7", "630 call", "0630". */
 export const BARE_TIME = buildPattern`${NUMBER_START}(?<![a-z-])(?:
   (?<=${BARE_TIME_BEFORE}|from \d{1,4} to |<time> to )${BARE_NUMBER}${BARE_TIME_END}
   |${STAGE}${BARE_NUMBER}(?=${BARE_TIME_AFTER})
   |${STAGE}0[3-9]${MINUTE}
-  |(?<=<date>,? )${HOUR}${MINUTE}${BARE_TIME_END}
+  |(?<=<date>,? )[4-9]${MINUTE}${BARE_TIME_END}
   )(?!\d|[.,]\d)`;
 
 const CALL = compilePhrases(`call, calls, call ?time, ct, report, reporting, arrive, arrival,
@@ -43,7 +49,7 @@ const CALL_NOUN = compilePhrases(`(?<!(?:'ll|will|can|phone|a) )call(?! (?:me|yo
   check.?in, come (?:in )?at <time>, be late, instead of <time>, not <time>`);
 const OTHER_TIME = compilePhrases(`wrap, wraps, wrapped, wrapping, end, ends, done, finish, out by,
   out at, lunch, breakfast, dinner, meal, catering, crew call, general call, shooting call, crew:,
-  crew is, sunrise, sunset, doors, opens?, (?:shuttle|van|bus)(?:e?s)?, hair, makeup, hmu, go(?:es)? (?:to|until|past)`);
+  crew is, first shot, rolling, office, hotline, sunrise, sunset, doors, opens?, (?:shuttle|van|bus)(?:e?s)?, hair, makeup, hmu, go(?:es)? (?:to|until|past)`);
 const OTHER_TIME_AFTER = buildPattern`^ \(?(?:wrap|lunch|breakfast|crew|shuttle)\b(?![: ]{1,2}(?:<|at |is |call))`;
 const ESTIMATE = compilePhrases(`as early as, as late as, around, about, approx, approximately,
   roughly, likely, probably, usually, typically, often, sometimes, some of, between, could be,
@@ -146,6 +152,7 @@ export function findCallTime({ text, mentions }, { dates, roleType, today }) {
   });
   const selected = narrowCandidates(candidates, [
     ({ isLaterDay }) => !isLaterDay,
+    (mention) => !isConditional(mention),
     ({ before }) => NEW_TIME.test(before),
     (mention) => getTimeKind(mention) === 'call',
     ({ before }) => PERSONAL.test(before.split('<time>').at(-1)),

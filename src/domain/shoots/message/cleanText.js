@@ -1,5 +1,5 @@
 import { MONTH, WEEKDAY } from './dateSyntax';
-import { buildPattern, compilePhrases } from './patterns';
+import { buildPattern, compilePhrases, replaceMatches } from './patterns';
 import { removeInvisibleCharacters } from '../../text';
 
 const EMOJI = /[\u2190-\u2bff\ud800-\udfff\ufe0f\u200d•·]+/;
@@ -27,6 +27,7 @@ const CONTINUATION = buildPattern`${MONTH}|${WEEKDAY}|call`;
 const DAY = /\d\d?(?:st|nd|rd|th)?/;
 const DAYS_BEFORE_MONTH = buildPattern`
   (?<![\d/$:]|${MONTH} )(${DAY}(?:(?: ?[-&] ?|, |,? and | to )${DAY}){1,9}) (?:of )?(${MONTH})(?! ${DAY}\b)`;
+const START_AND_END = /\bstart date: ([^\n]{3,30}?)[,.]?\s(?:end|finish) date: /i;
 const LABEL = compilePhrases(`(?:production|project|show)(?: name| title)?, title, role, rate, pay,
   (?:shoot|work|fitting) dates?, dates?, call time, when, where, location, address`);
 
@@ -41,6 +42,7 @@ const PHRASE_REPLACEMENTS = [
   [/(?<![a-z])(am|pm|hrs?)\.(?=,| [a-z(&<-])/, '$1'],
   [buildPattern`(${ABBREVIATION})\.`, '$1'],
   [buildPattern`(${WEEKDAY_ABBREVIATION})\.(?=,| ?(?:[\d&-]|and|thr|the \d|${MONTH}))`, '$1'],
+  [START_AND_END, 'Dates: $1 - '],
   [DAYS_BEFORE_MONTH, '$2 $1'],
   [/ {2,}/, ' '],
   [/^(?:- | )| $/m, ''],
@@ -51,8 +53,7 @@ const PHRASE_REPLACEMENTS = [
 
 function applyReplacements(text, replacements) {
   return replacements.reduce(
-    (result, [pattern, replacement]) =>
-      result.replace(new RegExp(pattern.source, `${pattern.flags}g`), replacement),
+    (result, [pattern, replacement]) => replaceMatches(result, pattern, replacement),
     text,
   );
 }

@@ -166,7 +166,7 @@ function isStrayNumber(text, date, previousDate) {
 }
 
 export function hasCalendarDate(text) {
-  return CALENDAR_DATE.test(text);
+  return CALENDAR_DATE.test(text) || /^\d+(?:st|nd|rd|th)/i.test(text);
 }
 
 export function isWeekendDate(date) {

@@ -24,7 +24,7 @@ const JOB = compilePhrases(`book, booked, booking, confirmed, confirms, confirmi
   avail, available, availability, check, inquiry, request, hold, pinned, pin, pencil(?:l?ed)?,
   refusal, work, working, set, needs?, needed, wanted, want, seeking, casting, call, time, details,
   offer, recall, recalled, back, bg, background, extras?, stand.?ins?, standing in, double, stunts?,
-  star, player, role, spot, free, day, submitted, selected, <date>`);
+  star, player, role, spot, free, day, submitted, selected, shortlisted, holding, <date>`);
 const ROLE = compilePhrases(
   'bg, background, extras?, stand.?ins?, photo double, stunts?, nu, sag, non.?union',
 );
@@ -33,8 +33,9 @@ const JOB_NOUN = compilePhrases(`call, booking, avail, availability, details, up
 const PRODUCTION_VERB =
   compilePhrases(`shoots, shooting, films, filming, works, needs, wants, picked,
   selected, chose, requested, added, would (?:like|love), (?:has |have |just )?(?:booked|pinned) (?:you|u),
-  has (?:you|u), is back, is running, is an? (?:\\w+ )?(?:series|show|film|feature|western|drama|comedy),
-  (?:is |are )?(?:now |still )?(?:looking|seeking|casting(?= [a-z])|filming|shooting|checking|asking),
+  has (?:you|u), is back, is on for, is a go,
+  is an? (?:\\w+ )?(?:series|show|film|feature|western|drama|comedy),
+  (?:is |are )?(?:now |still )?(?:looking|seeking|casting(?= [a-z])|filming|shooting|checking|asking|running|moving|swapping|adding),
   (?:has |is |got )?(?:been )?(?:moved|pushed|confirmed)`);
 
 const FORMAT_BEFORE = buildPattern`(?:${FORMAT}|${NAMING}|${NETWORK}'s)[,:]? $`;
@@ -48,7 +49,8 @@ const VERB_AFTER = buildPattern`^(?: \([^)]{1,20}\))? ${PRODUCTION_VERB}`;
 const FIELD_END = /^(?: [|/(-]|:|$)/;
 const SEASON = /\b(?:(?:season|episode|ep) ?#?\d+|s\d+(?: ?e\d+)?)\b/gi;
 
-const OTHER_NAME_CUE = compilePhrases(`hi, hey, hello, dear, thanks, it'?s, this is, i'?m, in, at,
+const OTHER_NAME_CUE = compilePhrases(`hi, hey, hello, dear, i, we, they, will, please,
+  thanks, it'?s, this is, i'?m, in, at,
   near, with, by, to, as, as an?, as the, play, playing, portray, (?:role|part) of, ask for, look for,
   (?<!offer )from, tell, contact, morning, (?:enter|entrance|park|parking|located) on,
   (?:stand(?:ing)? in|doubl(?:e|ing)|cover(?:ing)?) for(?= ),
@@ -56,7 +58,7 @@ const OTHER_NAME_CUE = compilePhrases(`hi, hey, hello, dear, thanks, it'?s, this
 const OTHER_NAME_BEFORE = buildPattern`${OTHER_NAME_CUE},? $|"$`;
 const OTHER_NAME_NOUN =
   compilePhrases(`casting(?! call| for), talent, agency, studios?, productions,
-  pictures, payroll, from, scenes?, types?, with, said, says, asked, told, needed, wanted`);
+  pictures, payroll, (?:from|with) (?!<)\\w+, scenes?, types?, said, says, asked, told, needed, wanted`);
 const OTHER_NAME_AFTER = buildPattern`^ ${OTHER_NAME_NOUN}|^, (?:you|your|u)\b|^'s (?:call|rate)`;
 const STATE_AFTER = /^, (?!BG|NU|SI)[A-Z]{2}\b/;
 const PLACE_OR_COMPANY = compilePhrases(`casting, studios?, stages?(?: \\d+)?, blvd, ave, zoom,
@@ -65,7 +67,7 @@ const PLACE_OR_COMPANY = compilePhrases(`casting, studios?, stages?(?: \\d+)?, b
 const CUES = [
   { weight: 4, test: ({ before }) => FORMAT_BEFORE.test(before) },
   { weight: 2, test: ({ before }) => JOB_BEFORE.test(before) },
-  { weight: 1, test: ({ before }) => /\b(?:on|for) $/i.test(before) },
+  { weight: 1, test: ({ before }) => /\b(?:on|for|of) $/i.test(before) },
   { weight: 2, test: ({ before, isCased }) => isCased && /\bon $/i.test(before) },
   { weight: 2, test: ({ before, isCased }) => isCased && OBJECT_BEFORE.test(before) },
   { weight: 1, test: ({ before }) => FIELD_START.test(before) },
@@ -141,7 +143,7 @@ function listCandidates(sentence, isCased, sentenceIndex) {
   const isNameWord = (word) =>
     isCased
       ? isCapitalized(word) && !isTradeWord(word) && !/^(?:for|on|I|I'\w+)$/i.test(word)
-      : !isStopWord(word);
+      : !isStopWord(word) && !/^\d/.test(word);
   const maxWordCount = isCased ? MAX_WORD_COUNT : MAX_UNCASED_WORD_COUNT;
   return listWordRuns(sentence, isNameWord)
     .map((words) => trimRun(words, isCased))
@@ -182,13 +184,14 @@ function scoreCandidate(candidate) {
 export function inferTitle({ text, sentences }) {
   // A phone capitalizes the first word of a sentence by itself, so only later words count.
   const hasCasedNames = /[a-z,:>] [A-Z][a-z]|[a-z] [A-Z]{4}/.test(text);
+  const isPunctuated = /^[A-Z][^.!?]*[.!?] [A-Z].*[.!?]$/.test(text);
   const candidates = sentences
     .filter(Boolean)
     .flatMap((sentence, index) => {
       const hasCasedStart = /^[A-Z]\S*(?: [A-Z|(-]|:|$)|^[A-Z]{4}/.test(sentence);
       const isShouted =
         isUpperCase(sentence) && sentence.split(' ').length > MAX_UNCASED_WORD_COUNT;
-      const isCased = !isShouted && (hasCasedNames || hasCasedStart);
+      const isCased = !isShouted && (hasCasedNames || isPunctuated || hasCasedStart);
       return listCandidates(sentence.replace(SEASON, '<season>'), isCased, index);
     })
     .filter((candidate) => !isGenericPhrase(candidate.text) && !isOtherName(candidate))

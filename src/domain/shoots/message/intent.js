@@ -9,11 +9,12 @@ const RELEASE =
   called off, scrapped, (?:been|was|got|is) cut, 
   no longer (?:\\w+ ){0,2}(?:need\\w*|required|working|shooting|filming|using|hold|happening|booked),
   not (?:be )?needed <date>, (?:won'?t|will not|don'?t|do not) (?:be )?need(?:ing)? (?:you|u)(?! to| until),
-  (?:won'?t|will not) be needed, (?:you'?re|you are) not needed, do not (?:come in|report)(?! late| early| before| with| to set with),
+  (?:won'?t|will not) be needed, (?:you'?re|you are) not needed, do not (?:come in|report)(?! late| early| before| with| directly| straight| until| to (?!work)),
   (?:been|is|are|now) filled, (?:fully|all) booked(?: up)?(?! for), (?:go|going|went|gone) (?:in )?(?:a different|another) (?:direction|way),
-  (?:went|going|go) with (?:someone|somebody|another), fell through, no need to come(?! early| in early), not (?:been )?(?:selected|chosen|picked|cast|moving forward|happening),
+  (?:went|going|go) with (?:someone|somebody|another), fell through,
+  (?:isn'?t|won'?t|not) (?:going to |gonna |be )?happen(?:ing)?, take (?:you|u) off, overbooked, no need to come(?! early| in early), not (?:been )?(?:selected|chosen|picked|cast|moving forward|happening),
   (?:won'?t|will not|can'?t|not) (?:be )?(?:able to |going to )?(?:use|using) (?:you|u), shut(?:ting)? down,
-  (?:<date>|shoot|<title>) is off, (?:written|taken) (?:you )?(?:out|off), (?:you'?re|you are|ur) off the hook,
+  (?:<date>|shoot|<title>|recall|work|job|day) is off, (?:written|taken) (?:you )?(?:out|off), (?:you'?re|you are|ur) off the hook,
   (?:didn'?t|did not) (?:get|book), off (?:hold|avail), unpinned,
   postponed, (?:pin|hold|avail) (?:is|has been|was) (?:off|lifted|dropped|removed)`);
 const REMAINING_WORK = buildPattern`${compilePhrases(`still, instead, rescheduled, moved, postponed (?:to|until),
@@ -22,7 +23,7 @@ const REMAINING_WORK = buildPattern`${compilePhrases(`still, instead, reschedule
 const AUDITION =
   compilePhrases(`(?<!no |without an? |without )auditions?, auditioning, self[ -]?tapes?, call-?backs?,
   open (?:casting )?call, go[ -]see, eco ?cast, casting session, (?:producer|director|chemistry) (?:session|read),
-  workshop, (?:acting|master) ?class, webinar, seminar, headshot (?:session|special|day)s?, registration, screening, wrap party`);
+  workshop, (?:acting|master) ?class, webinar, seminar, headshots? (?:session|special|day)s?, registration, screening, wrap party`);
 const PAYROLL =
   compilePhrases(`direct deposit, deposited, pay ?stubs?, w-?2s?, 1099, residuals?, remittance, invoice,
   (?:pay)?(?:check|payment) (?:for [^.]{1,50} )?(?:of <amount> )?(?:was|has|is|went|will|should|came),
@@ -33,12 +34,14 @@ const WRAP_UP =
 const OFFER =
   compilePhrases(`offer, (?:your|ur) call, call ?time, report (?:to|at), (?:work|shoot|filming) dates?:,
   want (?:you|u) back, recall, recalled`);
-const INDUSTRY =
-  compilePhrases(`casting, shoot, shoots, shooting, filming, films, taping, on set, to set,
-  call ?times?, (?:your|ur) call, booking, holding, base ?camp, crew parking, wardrobe, production, recall,
-  recalled, (?:need|want|use|have)s? (?:you|u), (?:you'?re|you are|ur) working, work dates?, avail,
-  availability, on hold, pinned, pencil(?:l?ed)?, first refusal, hold <date>, can (?:you|u) work,
+const JOB_PHRASE = compilePhrases(`shoot, shoots, shooting, filming, films, taping, call ?times?,
+  (?:your|ur) call, booking, recall, recalled, (?:need|want|use|have)s? (?:you|u), work dates?,
+  (?:you'?re|you are|ur|you|u) (?:now )?work(?:ing)?, avail, availability, on hold, pinned,
+  pencil(?:l?ed)?, first refusal, hold <date>, hold(?:ing)? (?:you|u), see (?:you|u) on set,
   (?:you'?re|you are|ur|you|u|been) (?:officially |now )?(?:booked|confirmed)(?! something)`);
+// Chatter has these too, so they count only beside a time.
+const SET_WORD = compilePhrases(`casting, on set, to set, holding, base ?camp, crew parking,
+  wardrobe, production`);
 const PERSONAL_ERRAND =
   compilePhrases(`appointment, appt, reservation, table for, your (?:order|package|flight|ride),
   dentist, delivery, verification code`);
@@ -46,6 +49,7 @@ const APOLOGY = compilePhrases('unfortunately, regret, bad news');
 const ADDRESSEE = compilePhrases(
   'you, u, ur, your, needs?, needed, seeking, wanted, looking, casting',
 );
+const OPENING_LENGTH = 300;
 const CONDITIONAL_CLAUSE =
   /\b(?:if|unless|in case|in the event|should you|anyone who|may be|could be)\b[^.!?\n]*/gi;
 
@@ -54,7 +58,9 @@ export function isOtherNotice({ text }, { dates, callTime, roleType, isTentative
   const statements = text.replace(CONDITIONAL_CLAUSE, '');
   const isRefusal = APOLOGY.test(statements) && callTime === null && isTentative !== false;
   const hasRemainingWork = dates.length > 0 && REMAINING_WORK.test(statements);
-  if ((RELEASE.test(statements) || isRefusal) && !hasRemainingWork) {
+  // The policies at the end of a long confirmation also speak of cancellations and releases.
+  const news = isTentative === false ? statements.slice(0, OPENING_LENGTH) : statements;
+  if ((RELEASE.test(news) || isRefusal) && !hasRemainingWork) {
     return true;
   }
   const isOffer = isTentative !== null || OFFER.test(statements);
@@ -95,5 +101,6 @@ export function hasBookingEvidence(message, booking, isTitleDistinctive) {
   }
   const isRoleOffered = roleType !== null && (callTime !== null || ADDRESSEE.test(message.text));
   const hasJobTerm = isTitleDistinctive || rateCents !== null || isRoleOffered;
-  return hasJobTerm || INDUSTRY.test(message.text) || (callTime !== null && hasCallCue(message));
+  const isCall = callTime !== null && (hasCallCue(message) || SET_WORD.test(message.text));
+  return hasJobTerm || isCall || JOB_PHRASE.test(message.text);
 }

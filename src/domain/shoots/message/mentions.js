@@ -3,7 +3,7 @@
 import { ADDRESS } from './address';
 import { BARE_TIME, CLOCK_TIME } from './callTime';
 import { DATE_EXPRESSION } from './dateSyntax';
-import { listMatches } from './patterns';
+import { listMatches, replaceMatches } from './patterns';
 import { AMOUNT } from './rate';
 
 // In scan order: an earlier pattern takes digits that a later one would misread.
@@ -41,7 +41,7 @@ export function scanMessage(text) {
   let maskedText = text;
   for (const { name, pattern } of SYNTAXES) {
     matchesByName[name] = [];
-    maskedText = maskedText.replace(new RegExp(pattern.source, `${pattern.flags}g`), (match) => {
+    maskedText = replaceMatches(maskedText, pattern, (match) => {
       matchesByName[name].push(match);
       return `<${name}>`;
     });

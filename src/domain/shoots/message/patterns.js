@@ -16,8 +16,16 @@ export function buildPattern(strings, ...patterns) {
   return new RegExp(String.raw(strings, ...sources).replace(/\n */g, ''), 'i');
 }
 
+function buildGlobalPattern({ source, flags }) {
+  return new RegExp(source, `${flags}g`);
+}
+
 export function listMatches(text, pattern) {
-  return [...text.matchAll(new RegExp(pattern.source, `${pattern.flags}g`))];
+  return pattern.test(text) ? [...text.matchAll(buildGlobalPattern(pattern))] : [];
+}
+
+export function replaceMatches(text, pattern, replacement) {
+  return pattern.test(text) ? text.replace(buildGlobalPattern(pattern), replacement) : text;
 }
 
 /** Returns the key of the pattern in `patternsByKey` whose match ends last in `text`, or null. */

@@ -11,13 +11,16 @@ const HOURS = buildPattern`${HOUR_COUNT}[ -]?(?:hours?|hrs?|h)\b`;
 const NUMBER = /(?:\d{1,3}(?:,\d{3})+|\d{1,6})(?:\.\d\d?)?(?!\d)/;
 const PER = / ?\/ ?| (?:per|an?|each|for the) /;
 const FOR = / (?:for|per) (?:up to |the first |an? |a guaranteed )?/;
-const HOURS_UNIT = buildPattern`(?: ?/ ?|${FOR})(?:${HOURS}|${HOUR_COUNT}(?![a-z]| (?:days?|weeks?|[ap]m)))`;
-const NAMED_UNIT = buildPattern`${PER}(?:hour|hr|h|day|week|wk)\b| (?:hourly|daily|weekly|flat)\b| ?(?:hr|ph)\b`;
+const SLASH = / ?\/ ?/;
+const PHRASE_END = / ?(?:[^a-z ]|$)| (?:and|plus|with|on|at|in|guaranteed)\b/;
+const HOURS_UNIT = buildPattern`${SLASH}(?:${HOURS}|${HOUR_COUNT}(?![a-z]| (?:days?|weeks?|[ap]m)))
+  |${FOR}(?:${HOURS}|${HOUR_COUNT}(?=${PHRASE_END}))`;
+const NAMED_UNIT = buildPattern`${PER}(?:hour|hr|h|day|week|wk)\b| (?:hourly|daily|weekly|flat)\b`;
 const THREE_DAY_UNIT = / ?\/ ?3[ -]?d(?:ays?)?\b/;
-const UNIT = buildPattern`${THREE_DAY_UNIT}|${HOURS_UNIT}|${NAMED_UNIT}`;
+const UNIT = buildPattern`${THREE_DAY_UNIT}|${HOURS_UNIT}|${NAMED_UNIT}| ?(?:hr|ph)\b`;
 const DOLLARS = buildPattern`\$ ?${NUMBER}k?|${NUMBER} ?(?:\$|dollars|bucks|usd)`;
 // Without a dollar sign "187/10" is a rate and "12/10" a date. No day rate is below 40.
-const BARE_QUOTE = buildPattern`(?=[4-9]\d|\d{3}|\d,\d{3})${NUMBER}${HOURS_UNIT}|${NUMBER}${NAMED_UNIT}`;
+const BARE_QUOTE = buildPattern`(?=[4-9]\d|\d{3}|\d,\d{3})${NUMBER}${HOURS_UNIT}|(?=\d[\d,])${NUMBER}${NAMED_UNIT}`;
 const LABELED_NUMBER = buildPattern`(?<=\b(?:rate|pay|pays|paying|fee)(?: is|:)? )(?=\d{3}|\d,\d{3})${NUMBER}`;
 export const AMOUNT = buildPattern`(?<![\d/.#]|\d:)(?:${DOLLARS}${UNIT}?|${BARE_QUOTE}|${LABELED_NUMBER})`;
 const AMOUNT_PARTS = buildPattern`^\$? ?(${NUMBER})(k)?(?: ?(?:\$|dollars|bucks|usd))?`;
@@ -47,7 +50,8 @@ const UNIT_CUES = {
   daily: compilePhrases('daily, day rate'),
 };
 const TRAILING_UNIT = /^[ ,(]{1,2}(?:on |for )?(?:an? |the )?[\w-]+(?: (?:rate|deal|contract))?/;
-const OTHER_UNIT_AFTER = /^(?: ?\/ ?| per )(?:mi|month|ep|spot|person|year|line|page|\d)/i;
+const OTHER_UNIT_AFTER =
+  /^(?: ?\/ ?| per )(?:mi|month|ep|spot|person|year|line|page|\d)|^ for \d+ (?!days?)[a-z]/i;
 const GUARANTEE = buildPattern`
   (${HOURS}),? (?:is |are )?(?:guarantee|min)
   |(?:guarantee[ds]?|minimum|min)(?: of| hours| an?)?:? (${HOURS}|${HOUR_COUNT}$)`;
@@ -61,7 +65,10 @@ function parseHourCount(text) {
 
 /** Returns the words between the previous amount or list separator and the mention. */
 function getLabel({ before }) {
-  return before.split(/<amount>|[,|(]/).at(-1);
+  return before
+    .replace(/\($/, '')
+    .split(/<amount>|[,|(]/)
+    .at(-1);
 }
 
 function isExtraPay(mention) {
@@ -72,7 +79,7 @@ function isExtraPay(mention) {
   const hasExtraAfter =
     EXTRA_PAY_AFTER.test(mention.after) &&
     !NEW_ITEM.test(mention.after) &&
-    !HOURS_UNIT.test(mention.text);
+    (!HOURS_UNIT.test(mention.text) || /^ (?:for|fit)/i.test(mention.after));
   const isUnderSideEvent = getTopic({ ...mention, before: '', after: '' }) === 'other';
   return ADDITION.test(label) || isLabeledExtra || hasExtraAfter || isUnderSideEvent;
 }

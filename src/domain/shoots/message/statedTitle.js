@@ -5,15 +5,18 @@ import { normalizeText } from '../../text';
 
 const MAX_TITLE_WORD_COUNT = 9;
 const TITLE_LABEL =
-  compilePhrases(`(?:project|show|production|film|job|working|series)(?: name| title)?, title,
+  compilePhrases(`(?:project|show|production|film|working|series)(?: name| title)?, title,
+  job(?: name)?,
   movie, feature(?: film)?, commercial, spot, campaign, program, prod, proj, code ?name, tv (?:show|series)`);
 const LABELED_TITLE = buildPattern`(?<=^|\n|[|.,;!] |/ )${TITLE_LABEL}(?::| -) ([^\n|;]{1,120})`;
 const VALUE_END =
   / ?[([]| - | \/ |, |(?<!\b(?:dr|st|mrs?|ms|[a-z]))\. |\.$| [a-z]+: (?=[\d$])| (?:role|dates?|rate|call):/i;
+const ROLE_NAME = /^(?:background|extras?|stand.in|photo double)(?: actors?| work)?$/i;
 const SEASON = /[ ,:-]{1,3}(?:(?:season|episode|ep|s|e) ?#?\d|#\d|pilot$).*/i;
 const QUOTED_TEXT = /"([^"\n]{2,80})"|(?<![a-z\d])'((?:[^'\n]|'(?=[a-z])){2,80})'(?![a-z\d])/i;
 const OTHER_NAME_BEFORE = buildPattern`${compilePhrases(`role, role of, part of, character, as, as an?, as the,
-  play, playing, reply, respond, reply with, text, type, subject, subject line, with, says?, marked, labell?ed, signs?,
+  play, playing, star, player, lead, supporting,
+  reply, respond, reply with, text, type, subject, subject line, with, says?, marked, labell?ed, signs?,
   signs? (?:for|to|that say), look for, follow, follow the, code, password, (?:episode|ep)(?: #?\\d+)?, scene, like, think`)}[:,]? \(?$`;
 const OTHER_NAME_AFTER = /^ (?:signs?|in the subject|to confirm|look|vibe|types?)\b/i;
 const NAMED_TITLE =
@@ -42,7 +45,7 @@ function findLabeledTitle(text) {
       const isQuoted = quote && !/episode|ep\b/i.test(value.slice(0, quote.index));
       return trimTitle(isQuoted ? (quote[1] ?? quote[2]) : value.split(VALUE_END)[0]);
     })
-    .find(isPlausibleTitle);
+    .find((title) => isPlausibleTitle(title) && !ROLE_NAME.test(title));
 }
 
 function findQuotedTitle(text) {

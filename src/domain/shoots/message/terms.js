@@ -13,28 +13,30 @@ const ROLE_PATTERNS = {
     2nd team, (?:photo|body|hand)[ -]?doubles?`),
   stunt: compilePhrases('(?<!no )stunts?(?! scene| coordinator| team), stuntman, stuntwoman'),
   background: compilePhrases(`background(?! check), bg, b/g, bgs, extras, atmosphere, atmos,
-    (?:an|as|featured|union|paid|nu|sag) extra(?! <| hour| day| set| pair| change| outfit| \\d),
-    extra(?= ?(?:[,.)|/\\n]|$)| (?:on|for|in|work|role|gig|job)\\b)(?<!(?:<amount>|bring|pays?) extra)`),
+    (?:featured|union|paid|nu|sag) extra(?! <),
+    extra(?= ?(?:[,.!?()|/\\n-]|<date>|$)| (?:on|for|in|at|this|next|work|role|gig|job|rate|needed)\\b)(?<!(?:<amount>|bring|pays?) extra)`),
   principal:
     compilePhrases(`principals?, principle, day[ -]?players?, day performer, co-?star, co star,
     guest[ -]?star, series regular, recurring role, supporting, speaking (?:role|part)(?<!non.speaking \\w{4}),
-    lead(?= role| in |\\)|,|\\n), (?:role:|as the|as a) lead, under[ -]?(?:5|five), u/?5, weekly player`),
+    lead(?= role|!| in |\\)|,|\\n), (?:role:|as the|as a) lead, under[ -]?(?:5|five), u/?5, weekly player`),
 };
-// "Stand-in for the lead", "Peach Extras Casting" and "Extras holding" name no role of the actor's.
-const OTHER_PERSON_BEFORE =
-  /\b(?:for|with|behind|near|to|of|match|matching|approach|doubling) (?:the|our|a|any) (?:\w+ )?$|\b(?:not|no) (?:as )?(?:an? )?$/i;
+// The lead in "stand-in for the lead" and the extras in "Peach Extras Casting" are not the actor.
+const PREPOSITION = compilePhrases(
+  '(?<!you )for, with, behind, near, to, of, match(?:ing)?, doubling',
+);
+const OTHER_PERSON_BEFORE = buildPattern`${PREPOSITION} (?:the|our|a|any) (?:\w+ )?$`;
+const NEGATION_BEFORE = /\b(?:not|no) (?:as )?(?:an? )?$/i;
 const COMPANY_AFTER = /^ (?:casting(?! call)|talent agency|inc|llc)\b/i;
 
 const NON_UNION = compilePhrases(
   'non[ -]?(?:union|sag)(?:[ -]aftra)?, nu, n/u, not (?:a )?(?:union|sag)',
 );
-const UNION = compilePhrases(
-  `(?<!non[ -]?|not |not a |sag[ /-])(?:
-  sag(?:[ /-]?aftra)?|aftra|union|scale)(?![ -](?:status|eligible|e\\b|dues|square|station|city|county|st\\b))`.replace(
-    /\n */,
-    '',
-  ),
+const UNION_NAME = compilePhrases('sag(?:[ /-]?aftra)?, aftra, union, scale');
+const NEGATION = /non[ -]?|not (?:a )?|sag[ /-]/;
+const OTHER_UNION_NOUN = compilePhrases(
+  'status, eligible, e, dues, square, station, city, county, st',
 );
+const UNION = buildPattern`(?<!${NEGATION})${UNION_NAME}(?![ -]${OTHER_UNION_NOUN})`;
 const UNION_PATTERNS = { union: UNION, nonUnion: NON_UNION };
 
 const PERSONAL_BEFORE = buildPattern`${compilePhrases(`as, you'?re, you'll be, you are, ur, booked, confirmed,
@@ -50,7 +52,7 @@ const OTHER_GROUP =
 const HOLD =
   compilePhrases(`avail, avails, availability, (?:you|u|still|you'?re|you'd) (?:would |might |are )?(?:be )?(?:available|free|around|open),
   available\\?, any conflicts, asking about you, on hold, (?:a|soft|first|1st|second|2nd) hold, hold (?:for|request|<date>|the date|these|those|you),
-  holding (?:you|u|<date>), hold:, pinned, pin (?:you|u), a pin, pencil(?:l?ed)?, tentative, tentatively,
+  holding (?:you|u|<date>), hold:, pinned, pin (?:you|u), a pin, pencil(?:l?ed)?, tentative(?! fit| call| wrap| loc), tentatively,
   first refusal, keep <date> (?:open|free|clear), can (?:you|u) (?:work|do), (?:would|are|r) (?:you|u) (?:be )?(?:able|interested)`);
 const NOT_BOOKED = buildPattern`\b(?:not|isn't)(?: yet)? (?:an? )?(?:official |confirmed |job )?(?:booking|booked|offer|confirmed|confirmation)`;
 const DISCLAIMER = /\bnot (?:mean|guarantee|constitute)\b[^.]{0,24}\b(?:booked|booking|job|work)/i;
@@ -90,7 +92,8 @@ export function findRoleType({ sentences }) {
   const terms = listTerms(sentences, ROLE_PATTERNS).filter(
     ({ key, before, after }) =>
       !COMPANY_AFTER.test(after) &&
-      !(OTHER_PERSON_BEFORE.test(before) && (key === 'principal' || /no/i.test(before.slice(-10)))),
+      !NEGATION_BEFORE.test(before) &&
+      !(key === 'principal' && OTHER_PERSON_BEFORE.test(before)),
   );
   // A role that only labels a rate or a time is one row of a table for everyone.
   const isTableRow = ({ after }) => /^[a-z :-]{0,16}<(?:amount|time)>/i.test(after);

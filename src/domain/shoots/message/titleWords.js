@@ -16,7 +16,7 @@ const TRADE_WORD =
   sag, aftra, sag-aftra, non-?union, non, nu, union, rate, pay, pays, paying, paid, call, calltime, details, info,
   update, updated, revised, reminder, urgent, rush, alert, important, attention, subject, inquiry, request, notice,
   shoots?, shooting, filming, films, works, working, dates?, tbd, tba, fitting, wardrobe, holding, parking, location,
-  role, pinned, recall, recalled, offer, memo, featured, moved, pushed, changed, covid, ot, nda, status,
+  role, pinned, recall, recalled, offer, memo, featured, moved, pushed, changed, covid, callback, auditions?, self-tape, workshop, ot, nda, status,
   netflix, hbo, hulu, amazon, disney, abc, nbc, cbs, fx, amc, tv, nyc, atl, txt`);
 
 // These occur in titles ("Second Shift", "Open Water"), but a title is never made of them alone.
@@ -29,7 +29,7 @@ const COMMON_WORD =
   people, talent, actors?, final, schedule, note, free, only, overnight, exterior, interior, stage, lot, camera,
   lunch, dinner, breakfast, real, big, long, full, last, minute, open, flat, scale, daily, weekly, major, upcoming, apple, season,
   episode, posted, job, something, anything, everything, happy, welcome, best, cheers, regards, general, regular,
-  read, carefully, entire, thanksgiving, christmas, easter, holidays?, memorial, labor, year'?s?, eve, same, place`);
+  read, carefully, entire, thanksgiving, christmas, easter, holidays?, memorial, labor, year'?s?, eve, same, place, weather, zoom, voicemail, terms, player`);
 
 const STOP_WORD = buildPattern`^(?:${FUNCTION_WORD}|${TRADE_WORD})$`;
 const TRADE_ONLY = buildPattern`^${TRADE_WORD}$`;
@@ -45,5 +45,5 @@ export function isTradeWord(word) {
 
 /** Returns true if `text` has only words that any booking message could contain. */
 export function isGenericPhrase(text) {
-  return text.split(/[ ,.!?:/]+/).every((word) => GENERIC_WORD.test(word));
+  return text.split(/[ ,.!?:/]+|(?<=day|three|two)-/i).every((word) => GENERIC_WORD.test(word));
 }

@@ -15,7 +15,7 @@ const ADMINISTRATION = compilePhrases(`sign-?ups?, submissions?, applications?, 
   details (?:to|will) (?:come|follow), let (?:me|us|you) know, lmk, hear back, hotline,
   paychecks?, checks, payday, payments?, paperwork, office hours, airs, premieres?, worked, born,
   dob, out of (?:the )?office, birthday, coffee, drinks, dentist, doctor's`);
-const NOTICE = buildPattern`${compilePhrases(`details, info, schedule, call ?sheet, call ?times`)} 
+const NOTICE = buildPattern`${compilePhrases(`details, info, schedule, call ?sheet, call ?times`)}[ ]
   (?:will be |are |is )?(?:coming|to come|to follow|out|come|comes|later|arrive)`;
 
 const NEGATED_SIDE_EVENT = buildPattern`\b(?:no|without an?) (?:\w+ )?${SIDE_EVENT}`;
@@ -47,8 +47,11 @@ const OLD_VALUE_BEFORE = buildPattern`(?:
   ):?(?: (?:on|at|the))?[ (]{0,2}$`;
 const OLD_VALUE_AFTER = buildPattern`^(?:'s)?(?: (?:call time|call|shoot|date|work|rate))?[ (:-]{1,3}
   (?:(?:has|have|is|was|are|got|been|being|now) ){0,3}(?:cancell?ed|off(?![ a-z])|dark|released|scrapped)`;
-const MOVED_AFTER = buildPattern`^(?:'s)?(?: (?:call time|call|shoot|date|work|rate))? 
-  (?:(?:has|have|is|was|are|got|been|being) ){0,3}(?:${CHANGE}|now)(?: up| back)?(?: to)? `;
+const MOVED_AFTER = buildPattern`^(?:'s)?(?: (?:call time|call|shoot|date|work|rate))?[ ]
+  (?:(?:has|have|is|was|are|got|been|being) ){0,3}(?:${CHANGE}|now)(?: up| back)?(?: to)?(?:[ .!,]|$)`;
+
+const CONDITION_BEFORE = buildPattern`${compilePhrases(`if, in case, may, might, maybe, possibly,
+  possible, potential, potentially, chance of`)}[^,]{0,40}$`;
 
 /** Returns 'work' or 'other' by the nearest cue in the mention's sentence, or null without one. */
 export function getTopic({ type, before, after, heading }) {
@@ -85,6 +88,11 @@ export function isWithdrawn({ type, before, after }) {
   // "Tuesday moved to 7am" keeps its date. A time that moved is old even without a new one.
   const isMoved = rest !== null && (type !== 'date' || rest.startsWith('<date>'));
   return isMoved || OLD_VALUE_BEFORE.test(before) || OLD_VALUE_AFTER.test(after);
+}
+
+/** Returns true for a value that depends on a condition or is only a possibility. */
+export function isConditional({ before }) {
+  return CONDITION_BEFORE.test(before);
 }
 
 export function isBookingMention(mention) {

@@ -1,14 +1,16 @@
 import { hasCalendarDate, isWeekendDate, resolveDateExpression, TODAY } from './dateSyntax';
 import { buildPattern, compilePhrases, narrowCandidates } from './patterns';
-import { CHANGE, getTopic, isBookingMention, isWithdrawn } from './topics';
+import { CHANGE, getTopic, isBookingMention, isConditional, isWithdrawn } from './topics';
+import { addDays } from '../../dates';
 import { MAX_BOOKING_DAY_COUNT } from '../booking';
 
 const WINDOW = buildPattern`${compilePhrases(`between, week of, weeks of, sometime, outside dates,
   window, on or about, o/a, (?:one|1|a|two|2) days? (?:in|during|within|from), night before,
-  evening of, possibly, possible, maybe, might, may (?:add|also|need), potential, potentially,
+  evening of,
   (?:last|past), sizes?, shoes?, dress, ages?, episodes?, eps?, scenes?, pages?`)}
-  (?: (?:on|add|also|need|you|be|a|recall|day|dates?)){0,4}:? $`;
-const WRAP_BEFORE = /\b(?:wrap\w*|into|ends?)\b[^,.]{0,24}$/i;
+  (?: on| dates?)?:? $`;
+const WRAP_BEFORE = /\b(?:wrap\w*|into)\b[^,.]{0,24}$/i;
+const DURATION_BEFORE = /\b(\d\d?) days,? (?:starting|beginning)(?: on)? $/i;
 const ALTERNATIVE = / or /i;
 const HOMONYM = /^(?:sat|sun|wed)$/i;
 const HOMONYM_BEFORE = /\b(?:the|in|of|i|we|you|be|newly) $/i;
@@ -35,6 +37,23 @@ function splitMove(mention) {
   ];
 }
 
+/** Extends the start in "3 days starting Monday", unless the days would reach a weekend. */
+function resolveDates({ text, before }, today) {
+  const dates = resolveDateExpression(text, today);
+  const dayCount = Number(DURATION_BEFORE.exec(before)?.[1]);
+  if (!dayCount || dates.length !== 1) {
+    return dates;
+  }
+  const allDates = Array.from({ length: dayCount }, (_date, index) => addDays(dates[0], index));
+  return allDates.some(isWeekendDate) ? [] : allDates;
+}
+
+/** Returns true for a date after a label that is about something else: "Subway: 2/5". */
+function hasOtherLabel(mention) {
+  const hasLabel = /^(?!also|added|recall|plus)[a-z ]{3,20}: /i.test(mention.before);
+  return hasLabel && !/dates?|days?|when/i.test(mention.before) && getTopic(mention) !== 'work';
+}
+
 function isLabeled({ before }) {
   return DATE_LABEL.test(before);
 }
@@ -47,15 +66,17 @@ export function findWorkDates({ mentions }, today) {
   const dateMentions = mentions
     .filter(({ type }) => type === 'date')
     .flatMap(splitMove)
-    .map((mention) => ({ ...mention, dates: resolveDateExpression(mention.text, today) }));
+    .map((mention) => ({ ...mention, dates: resolveDates(mention, today) }));
   const candidates = dateMentions.filter(
     (mention) => isBookingMention(mention) && isDefinite(mention),
   );
   const hasLabel = candidates.some(isLabeled);
   const selected = narrowCandidates(candidates, [
+    (mention) => !isConditional(mention),
     ({ dates }) => dates.length === 0 || dates.at(-1) >= today,
     (mention) =>
       !hasLabel || isLabeled(mention) || mention.before === '' || getTopic(mention) === 'work',
+    (mention) => !hasOtherLabel(mention) || /^subject:/i.test(mention.before),
     ({ text }) => hasCalendarDate(text),
     ({ text }) => text.replace(TODAY, '') !== '',
   ]);
