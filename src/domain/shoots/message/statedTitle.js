@@ -29,7 +29,7 @@ const EARLIER_JOB_BEFORE =
 const CONTEXT_LENGTH = 30;
 
 /** Removes the season, the episode and surrounding punctuation. */
-export function trimTitle(text) {
+function trimTitle(text) {
   return text.replace(SEASON, '').replace(/^["' ]+|["', ]+$|(?<!\.[a-z])\.$/gi, '');
 }
 

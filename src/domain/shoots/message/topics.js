@@ -76,7 +76,7 @@ export function getTopic({ type, before, after, heading }) {
 }
 
 /** Returns true for "reply by 9", but not for "be there by 9". */
-export function isDeadline({ before }) {
+function isDeadline({ before }) {
   return (
     DEADLINE.test(before) && findLastKey(before, { reply: REPLY, arrival: ARRIVAL }) !== 'arrival'
   );
