@@ -6,7 +6,7 @@ import { sumBy } from '../../domain/collections';
 import { formatHours } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { hasFixedPay } from '../../domain/pay/contracts';
-import { getGuaranteedHours } from '../../domain/pay/dayRate';
+import { getGuaranteedHours, hasWeekendPay } from '../../domain/pay/dayRate';
 import { priceBooking } from '../../domain/shoots/booking';
 import { divideJobFee } from '../../domain/shoots/jobFee';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
@@ -19,6 +19,9 @@ function describeDayPay(shoot, { basis, workedMinutes }) {
     return i18n.t('editor.total.canceled');
   }
   if (basis === 'guarantee') {
+    if (hasWeekendPay(shoot)) {
+      return i18n.t('payRules.rate.weekendGuarantee', { factor: shoot.payRules.weekendFactor });
+    }
     if (shoot.rateUnit === 'three_day') {
       return i18n.t('payRules.rate.threeDayGuarantee');
     }

@@ -266,7 +266,7 @@ export const editor = {
     guaranteeNotAllowed: 'A rate for {{count}} hours needs Non-union rules.',
     unitNotAllowed: {
       three_day: 'A three-day rate is for SAG-AFTRA principal and stunt work in television.',
-      weekly: 'A weekly rate is for SAG-AFTRA principal and stunt work.',
+      weekly: 'A weekly rate is for SAG-AFTRA principal and stunt work in film or television.',
       flat: 'A flat fee can’t be a default rate.',
     },
   },

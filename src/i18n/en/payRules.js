@@ -34,6 +34,7 @@ export const payRules = {
   rate: {
     scalePlusTen: 'Scale + 10%',
     scaleUnknown: 'Callwrap doesn’t know the scale for this job. Enter the amount.',
+    weekendGuarantee: 'Weekend day, {{factor}}×',
     threeDayGuarantee: 'A third of the rate',
     daysOrHours: {
       question: 'Is that for 3 days or 3 hours?',
@@ -55,7 +56,8 @@ export const payRules = {
       label: 'This fee is for',
       day: 'Each day',
       job: 'All {{count}} days',
-      hint: 'Divided among the days, about {{amount}} each.',
+      hint: 'Divided among the days: {{amount}} each.',
+      hint_uneven: 'Divided among the days: about {{amount}} each.',
       total: 'Each day or all?',
       required: 'Choose each day or all days.',
       tooSmall: 'This fee is too small to divide among {{count}} days.',

@@ -44,7 +44,13 @@ export function JobFeeChoice({ form, shoot }) {
       control={control}
       name="feeScope"
       label={t('payRules.rate.jobFee.label')}
-      hint={shares && t('payRules.rate.jobFee.hint', { amount: formatMoney(shares[0].rateCents) })}
+      hint={
+        shares &&
+        t('payRules.rate.jobFee.hint', {
+          amount: formatMoney(shares[0].rateCents),
+          context: rateCents % count === 0 ? undefined : 'uneven',
+        })
+      }
       options={['day', 'job'].map((value) => ({
         value,
         label: t(`payRules.rate.jobFee.${value}`, { count }),

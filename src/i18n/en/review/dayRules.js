@@ -66,7 +66,7 @@ export const dayRules = {
     reason_one: 'You booked this job for {{fee}} in all, but its one remaining day pays {{total}}.',
     reason_other:
       'You booked this job for {{fee}} in all, but its {{count}} days now add up to {{total}}.',
-    fix_one: 'Use the whole fee',
+    fix_one: 'Keep the fee',
     fix_other: 'Divide it again',
   },
   stale_forced_call: {
