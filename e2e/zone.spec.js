@@ -51,7 +51,7 @@ test('a shoot 42 miles from the center is 12.0 miles outside and earns mileage',
   await pressButton(page, 'Done');
   await pressButton(page, 'Save shoot');
 
-  await pressButton(page, 'Studio zone, Outside 12.0 mi');
+  await pressButton(page, /Outside 12\.0 mi/);
 
   await expect(getMap(page)).toBeVisible();
   for (const text of ['Outside', '12.0 mi', 'Mileage added to your pay']) {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeZone } from './describeZone';
 import { fitCamera } from './mapView/camera';
 import { COMPACT_MARKER_SIZE } from './mapView/PinMarker';
 import { ZoneMap } from './mapView/ZoneMap';
@@ -13,7 +14,6 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { useLayoutSize } from '../../components/layout/useLayoutSize';
 import { useTheme } from '../../context/ThemeContext';
-import { formatMilesOutside, getZoneStatus } from '../../domain/zone/zoneStatus';
 import { useStore } from '../../hooks/useStore';
 import { spacing } from '../../theme';
 
@@ -30,17 +30,13 @@ export function ZoneCard({ shootId }) {
     return null;
   }
 
-  const status = getZoneStatus(shoot);
-  const statusText = t(`zone.status.${status}`);
+  const { statusText, distanceText, summary } = describeZone(shoot);
   const openZone = () => router.navigate(`/shoot/${shootId}/zone`);
 
-  const distanceText =
-    shoot.inZone === null ? '' : t(`zone.distance.${status}`, { miles: formatMilesOutside(shoot) });
   const label = hasPro ? t('zone.title') : t('zone.locked.label');
-  const value = `${statusText} ${distanceText}`.trim();
   return (
     <Card
-      aria-label={t('common.labeledValue', { label, value })}
+      aria-label={t('common.labeledValue', { label, value: summary })}
       onPress={openZone}
       style={styles.card}
     >

@@ -68,7 +68,8 @@ export function CatchUpStep({ day, dayNumber, dayCount, opensPicker, onSkip }) {
   const canSave = isComplete && !needsConfirmation;
   const findQuestion = (otherDraft) => findMealQuestion(otherDraft, productionShoots, now);
   const question = canSave ? findQuestion(draft) : null;
-  const promptName = pickerName ?? findMissingTimeName(draftShoot) ?? 'confirm';
+  const missingTimeName = findMissingTimeName(draftShoot);
+  const promptName = pickerName ?? missingTimeName ?? 'confirm';
 
   function pickTime(clockTime) {
     setTimes({ ...times, [pickerName]: clockTime });
@@ -86,6 +87,12 @@ export function CatchUpStep({ day, dayNumber, dayCount, opensPicker, onSkip }) {
   const footer = (
     <EqualRow>
       <Button variant="secondary" label={t('shoots.catchUp.skip')} onPress={onSkip} />
+      {missingTimeName && (
+        <Button
+          label={t(`shoots.catchUp.pick.${missingTimeName}`)}
+          onPress={() => setPickerName(missingTimeName)}
+        />
+      )}
       {canSave && !question && (
         <Button label={t('shoots.catchUp.save')} onPress={() => applyAnswer(draft)} />
       )}

@@ -33,15 +33,14 @@ export function DaySections({ shoot, isPast, hasClock }) {
   return (
     <>
       {hasClock && <AdjustmentsSection shoot={shoot} />}
-      {isPast && <ShootFilesSection shootId={shoot.id} />}
-      {shoot.lat !== null && (
+      {!isPast && shoot.lat !== null && (
         <EqualRow>
-          {weather !== null && !isPast && <WeatherCard shootId={shoot.id} />}
+          {weather !== null && <WeatherCard shootId={shoot.id} />}
           <ZoneCard shootId={shoot.id} />
         </EqualRow>
       )}
+      <ShootFilesSection shootId={shoot.id} />
       <WardrobeSection shootId={shoot.id} />
-      {!isPast && <ShootFilesSection shootId={shoot.id} />}
       <ProductionContactsSection productionId={shoot.productionId} hasEmptyRow={false} />
       <ShootExpensesSection shootId={shoot.id} />
       <AddChips shoot={shoot} isPast={isPast} hasClock={hasClock} />

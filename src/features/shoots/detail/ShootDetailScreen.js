@@ -118,7 +118,7 @@ function ShootDetail({ day, onDelete }) {
       {overviewType === 'clock' && <DayTimesCard shootId={shoot.id} />}
       {overviewType === 'total' && <DayTotalCard day={day} />}
       <DayReviewItems day={day} />
-      <ShootRows day={day} hasCallCard={overviewType === 'call'} isPast={isPast} />
+      <ShootRows day={day} overviewType={overviewType} isPast={isPast} />
       <DaySections shoot={shoot} isPast={isPast} hasClock={hasClock} />
     </ScrollScreen>
   );

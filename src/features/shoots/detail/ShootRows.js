@@ -18,36 +18,48 @@ import { isWorkedShoot } from '../../../domain/shoots/shootStatus';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { selectDays, selectOwedCheck } from '../../../store/selectors';
+import { describeZone } from '../../zone/describeZone';
 import { useDirections } from '../DirectionsButton';
 
 /**
  * The facts of a shoot that its first card does not give.
- * @param {{ hasCallCard: boolean, isPast: boolean }} props A `CallCard` gives the location, and no
- *   time other than the call.
+ * @param {{ overviewType: string, isPast: boolean }} props The type of that card. A past shoot has
+ *   no zone map, so its location row gives the zone.
  */
-export function ShootRows({ day, hasCallCard, isPast }) {
+export function ShootRows({ day, overviewType, isPast }) {
   const { t } = useTranslation();
   const { weather } = useServices();
+  const openSheet = useOpenSheet();
   const { shoot, production } = day;
   const isWorked = useClockSelector((_state, clock) => isWorkedShoot(shoot, clock));
   const bookedCount = useStore(selectDays).filter(
     (other) => other.shoot.productionId === production.id && isBookedShoot(other.shoot),
   ).length;
-  const hasLocationRow = !hasCallCard && shoot.locationLabel !== '';
-  const hasLaterTimes = shoot.mealBreaks.length > 0 || shoot.wrapTime !== null;
+  const hasLocation = shoot.locationLabel !== '' || (isPast && shoot.lat !== null);
+  const hasLocationRow = overviewType !== 'call' && hasLocation;
+  const plannedTimes = describePlannedTimes(shoot, overviewType);
   const openEditor = () => router.navigate(`/shoot/${shoot.id}/edit`);
 
   return (
     <RowGroup>
       {(isWorked || isPaidDay(day)) && <CheckRow day={day} />}
-      {hasCallCard && hasLaterTimes && <PlannedTimesRow shoot={shoot} />}
+      {plannedTimes.length > 0 && (
+        <ListRow
+          leading={<IconCircle icon="time-outline" tone="primary" />}
+          title={t('shoots.detail.plannedTimes')}
+          subtitle={joinDetails(plannedTimes)}
+          hasChevron
+          onPress={() => openSheet(DayTimesSheet, { shoot })}
+        />
+      )}
       <ListRow
         leading={<IconCircle icon="cash-outline" tone="success" />}
         title={describeRate(shoot)}
         subtitle={joinDetails([
-          t(`common.contracts.${shoot.contractType}`),
+          t('shoots.detail.contract', { contract: t(`common.contracts.${shoot.contractType}`) }),
           shoot.workType !== 'shoot' && t(`common.workTypes.${shoot.workType}`),
           production.payrollCompany,
         ])}
@@ -63,7 +75,7 @@ export function ShootRows({ day, hasCallCard, isPast }) {
           onPress={openEditor}
         />
       )}
-      {hasLocationRow && <LocationRow shoot={shoot} />}
+      {hasLocationRow && <LocationRow shoot={shoot} hasZone={isPast || shoot.lat === null} />}
       {!hasLocationRow && !isPast && shoot.lat === null && (
         <ListRow
           leading={<IconCircle icon="map-outline" tone="info" />}
@@ -117,40 +129,37 @@ function CheckRow({ day: { shoot, production, payments } }) {
   );
 }
 
-function PlannedTimesRow({ shoot }) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-  const describeTime = (name, time) =>
-    t('payClock.times.labeledTime', {
-      label: t(`payClock.times.${name}`),
-      time: formatClockTime(time),
-    });
-
-  return (
-    <ListRow
-      leading={<IconCircle icon="time-outline" tone="primary" />}
-      title={t('shoots.detail.plannedTimes')}
-      subtitle={joinDetails([
-        ...shoot.mealBreaks.map(({ isPaid, start }) =>
-          describeTime(isPaid ? 'breakfast' : 'meal', start),
-        ),
-        shoot.wrapTime && describeTime(shoot.wrapsNextDay ? 'wrapNextDay' : 'wrap', shoot.wrapTime),
-      ])}
-      hasChevron
-      onPress={() => openSheet(DayTimesSheet, { shoot })}
-    />
-  );
+/** Returns "Meal 1:00 PM" for each time of a booking or hold that its first card does not give. */
+function describePlannedTimes(shoot, overviewType) {
+  if (overviewType !== 'call' && overviewType !== 'hold') {
+    return [];
+  }
+  return [
+    { name: 'call', time: overviewType === 'hold' ? shoot.callTime : null },
+    ...shoot.mealBreaks.map(({ isPaid, start }) => ({
+      name: isPaid ? 'breakfast' : 'meal',
+      time: start,
+    })),
+    { name: shoot.wrapsNextDay ? 'wrapNextDay' : 'wrap', time: shoot.wrapTime },
+  ]
+    .filter(({ time }) => time !== null)
+    .map(({ name, time }) =>
+      i18n.t('payClock.times.labeledTime', {
+        label: i18n.t(`payClock.times.${name}`),
+        time: formatClockTime(time),
+      }),
+    );
 }
 
-function LocationRow({ shoot }) {
+function LocationRow({ shoot, hasZone }) {
   const { t } = useTranslation();
   const openDirections = useDirections(getDirectionsDestination(shoot));
 
   return (
     <ListRow
       leading={<IconCircle icon="location-outline" tone="info" />}
-      title={shoot.locationLabel}
-      subtitle={shoot.lat === null && t('zone.status.no_coordinates')}
+      title={shoot.locationLabel || t('zone.title')}
+      subtitle={hasZone && describeZone(shoot).summary}
       actions={
         <IconButton
           icon="navigate-outline"
