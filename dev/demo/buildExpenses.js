@@ -54,6 +54,7 @@ function buildCommission(job) {
     amountCents: multiplyCents(wagesCents, [agentCommissionPct], PERCENT),
     note: `Agent, ${agentCommissionPct}%`,
     paymentId,
+    hasOwnDate: false,
   };
 }
 

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { SpreadRow } from './layout/SpreadRow';
 import { useBreakpoints } from './layout/useBreakpoints';
+import { Touchable } from './Touchable';
 import { useTheme } from '../context/ThemeContext';
-import { radius, spacing } from '../theme';
+import { radius, sizes, spacing } from '../theme';
 
 const MAX_TITLE_LINES = 2;
 const MAX_COMPACT_FIGURE_COUNT = 2;
@@ -18,7 +19,7 @@ export function KeyCard({ style, ...viewProps }) {
   );
 }
 
-function InverseCaption(textProps) {
+export function InverseCaption(textProps) {
   return <AppText variant="caption" color="onSurfaceInverseVariant" {...textProps} />;
 }
 
@@ -58,7 +59,8 @@ export function KeyHeading({ title, caption }) {
 
 /**
  * Spreads secondary figures across the card. The last one is right-aligned if all fit on one line.
- * @param {{ label: string, value: string, color?: string }[]} props.figures
+ * @param {{ label: string, value: string, color?: string }[]} props.figures Any other field, such as
+ *   `onPress`, goes to the figure's container.
  */
 export function KeyFigures({ figures }) {
   const { isCompact, isStacked } = useBreakpoints();
@@ -69,16 +71,26 @@ export function KeyFigures({ figures }) {
   const isSingleLine = !isStacked && !canWrap;
 
   return (
-    <SpreadRow>
-      {figures.map(({ label, value, color = 'onSurfaceInverse' }, index) => {
+    <SpreadRow style={styles.figures}>
+      {figures.map(({ label, value, color = 'onSurfaceInverse', ...containerProps }, index) => {
+        const Container = containerProps.onPress ? Touchable : View;
         const align = isSingleLine && index > 0 && index === figures.length - 1 ? 'right' : 'left';
         return (
-          <View key={label} accessible style={[styles.figure, isStacked && styles.stackedFigure]}>
+          <Container
+            key={label}
+            accessible
+            style={[
+              styles.figure,
+              containerProps.onPress && styles.target,
+              isStacked && styles.stackedFigure,
+            ]}
+            {...containerProps}
+          >
             <InverseCaption align={align}>{label}</InverseCaption>
             <AppText variant="amount" color={color} align={align}>
               {value}
             </AppText>
-          </View>
+          </Container>
         );
       })}
     </SpreadRow>
@@ -87,6 +99,8 @@ export function KeyFigures({ figures }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
+  figures: { alignItems: 'flex-end' },
   figure: { flexShrink: 1 },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   stackedFigure: { width: '100%' },
 });

@@ -42,7 +42,10 @@ export const RECORD_DEFAULTS = {
     managerCommissionPct: 0,
     invoiceDetails: '',
     healthPlanThresholdCents: null,
+    healthPlanThresholdYear: null,
     healthPlanFirstQuarter: null,
+    healthPlanPriorEarnings: [],
+    claimWeekStart: null,
   },
   productions: {
     year: null,
@@ -119,7 +122,7 @@ export const RECORD_DEFAULTS = {
     note: '',
     shootId: null,
     paymentId: null,
-    hasOwnDate: false,
+    hasOwnDate: true,
   },
   followUps: { note: '' },
   wardrobeItems: { source: 'mine', fitting: false },
@@ -152,6 +155,7 @@ const NESTED_DEFAULTS = {
   rates: {
     // Rates cached before three-day rates existed need the cap, or such a day would be stored without.
     rateTable: { ...PAY_RULE_DEFAULTS, threeDayOvertimeCapCents: 300000 },
+    mileageRates: { startMonth: 1 },
     scaleRates: { contractType: 'sag_aftra', weekRateCents: null, threeDayRateCents: null },
   },
 };

@@ -14,6 +14,7 @@ const FIELD_GROUPS = {
     ['isCanceled', 'cancellationPayPct'],
   ],
   paychecks: [['dismissedShortfallCents', 'dismissedPaymentId']],
+  profiles: [['healthPlanThresholdCents', 'healthPlanThresholdYear']],
   expenses: [['category', 'amountCents', 'miles']],
 };
 

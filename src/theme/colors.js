@@ -8,6 +8,7 @@ const fixedColors = {
   inverseAccent: '#FBBF24',
   inverseError: '#FCA5A5',
   chartNeutral: '#94A3B8',
+  chartComparison: '#64748B',
   chartError: '#F87171',
   chartSuccess: '#34D399',
   mapCenter: '#D97706',

@@ -1,6 +1,6 @@
 import {
   selectHealthPlan,
-  selectPreviousPeriodCents,
+  selectPreviousPaidYear,
   selectVoucherCount,
   selectYearEarnings,
 } from '../../src/store/selectors';
@@ -133,7 +133,7 @@ describe('selectYearEarnings', () => {
   });
 });
 
-describe('selectPreviousPeriodCents on January 19, 2027', () => {
+describe('selectPreviousPaidYear on January 19, 2027', () => {
   const dates = ['2025-01-19', '2025-12-31', '2026-01-19', '2026-01-20'];
   const state = buildState({
     payments: dates.map((receivedDate) => buildIncome({ receivedDate })),
@@ -143,7 +143,7 @@ describe('selectPreviousPeriodCents on January 19, 2027', () => {
     { year: 2027, period: 'up to January 19', expected: 10000 },
     { year: 2026, period: 'in full', expected: 20000 },
   ])('sums the year before $year $period', ({ year, expected }) => {
-    expect(selectPreviousPeriodCents(state, year, DEFAULT_CLOCK.today)).toBe(expected);
+    expect(selectPreviousPaidYear(state, DEFAULT_CLOCK, year).periodCents).toBe(expected);
   });
 });
 

@@ -2,6 +2,7 @@ import { createClientWithShoot, PAYMENT, SHOOT } from './support';
 import { selectPaymentCaption } from '../../src/common/files/fileSelectors';
 import { listCommissions, listUnsavedCommissions } from '../../src/domain/earnings/commissions';
 import { splitPlan } from '../../src/domain/import/planImport';
+import { fillRecordDefaults } from '../../src/domain/recordDefaults';
 import {
   selectProductionFiles,
   selectProductionIncome,
@@ -47,6 +48,24 @@ describe('a commission', () => {
   test('moves to last year with the date of its check', async () => {
     const client = await createClient();
 
+    await client.actions.savePayment({ id: PAYMENT.id, receivedDate: '2026-12-30' });
+
+    expect(getTotalsByYear(client)).toEqual({ 2026: 17500, 2027: 0 });
+  });
+
+  test('from format 2 keeps a date that differs from that of its check', async () => {
+    const expense = { ...COMMISSION, date: '2026-12-30', hasOwnDate: undefined };
+    const client = await createClient({ expenses: [fillRecordDefaults('expenses', expense)] });
+
+    await client.actions.savePayment({ id: PAYMENT.id, receivedDate: '2027-01-05' });
+
+    expect(getTotalsByYear(client)).toEqual({ 2026: 17500, 2027: 0 });
+  });
+
+  test('follows its check through a cleared date', async () => {
+    const client = await createClient();
+
+    await client.actions.savePayment({ id: PAYMENT.id, receivedDate: null });
     await client.actions.savePayment({ id: PAYMENT.id, receivedDate: '2026-12-30' });
 
     expect(getTotalsByYear(client)).toEqual({ 2026: 17500, 2027: 0 });

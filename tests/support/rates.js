@@ -208,9 +208,10 @@ export const RATES = {
     })),
   ],
   mileageRates: [
-    { year: 2024, centsPerMile: 67 },
-    { year: 2025, centsPerMile: 70 },
-    { year: 2026, centsPerMile: 72.5 },
+    { year: 2024, startMonth: 1, centsPerMile: 67 },
+    { year: 2025, startMonth: 1, centsPerMile: 70 },
+    { year: 2026, startMonth: 1, centsPerMile: 72.5 },
+    { year: 2026, startMonth: 7, centsPerMile: 76 },
   ],
   healthPlanThresholds: [{ year: 2025, thresholdCents: 2754000 }],
 };

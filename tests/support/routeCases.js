@@ -65,6 +65,7 @@ export const ROUTE_CASES = [
   { file: 'budget', heading: 'Budget' },
   { file: 'earnings/index', path: '/earnings', heading: 'Earnings' },
   { file: 'earnings/checks', heading: 'Checks' },
+  { file: 'earnings/weeks', heading: 'Week by week' },
   { file: 'expenses', heading: 'Expenses' },
   { file: 'expense/new', heading: 'New expense' },
   { file: 'expense/[id]/edit', path: `/expense/${expense.id}/edit`, heading: 'Edit expense' },

@@ -79,6 +79,7 @@ class MileageRateRow(SQLModel, table=True):
     __tablename__ = "mileage_rates"
 
     year: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    start_month: int = Field(primary_key=True)
     cents_per_mile: float
 
 

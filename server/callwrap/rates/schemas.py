@@ -112,9 +112,10 @@ class LateFeeRule(ApiModel):
 
 
 class MileageRate(ApiModel):
-    """The IRS standard mileage rate of one tax year."""
+    """The IRS standard mileage rate from `start_month` until the next rate or the end of `year`."""
 
     year: int
+    start_month: int
     cents_per_mile: float
 
 

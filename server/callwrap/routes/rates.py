@@ -28,6 +28,6 @@ def get_rates(context: Context) -> Rates:
             late_fee_rules=db.exec(
                 select(LateFeeRuleRow).order_by("contract_type", "role_type")
             ).all(),
-            mileage_rates=db.exec(select(MileageRateRow).order_by("year")).all(),
+            mileage_rates=db.exec(select(MileageRateRow).order_by("year", "start_month")).all(),
             health_plan_thresholds=db.exec(select(HealthPlanThresholdRow).order_by("year")).all(),
         )

@@ -36,7 +36,10 @@ def create_profile(db: Session, user_id: UUID) -> None:
         manager_commission_pct=0,
         invoice_details="",
         health_plan_threshold_cents=None,
+        health_plan_threshold_year=None,
         health_plan_first_quarter=None,
+        health_plan_prior_earnings=[],
+        claim_week_start=None,
     )
     apply_push(db, lock_user(db, user_id), PushRequest(records=RecordBatch(profiles=[profile])))
 

@@ -1,4 +1,4 @@
-"""Add the flag of a commission whose date differs from its payment's by the actor's choice."""
+"""Add the flag of an expense that does not follow its payment's date. Stored ones keep theirs."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -10,7 +10,7 @@ down_revision = "0014"
 def upgrade() -> None:
     op.add_column(
         "expenses",
-        sa.Column("has_own_date", sa.Boolean(), nullable=False, server_default=sa.false()),
+        sa.Column("has_own_date", sa.Boolean(), nullable=False, server_default=sa.true()),
     )
     op.alter_column("expenses", "has_own_date", server_default=None)
 

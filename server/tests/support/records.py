@@ -37,7 +37,10 @@ FIELDS_BY_COLLECTION = {
         "managerCommissionPct": 12.5,
         "invoiceDetails": "12 Example Street",
         "healthPlanThresholdCents": None,
+        "healthPlanThresholdYear": 2027,
         "healthPlanFirstQuarter": 2,
+        "healthPlanPriorEarnings": [{"id": "2026-04", "amountCents": 820000}],
+        "claimWeekStart": "monday",
     },
     "productions": {
         "title": 'Café Niño 🎬 \'); DROP TABLE users; -- %s \\ "x"',

@@ -1,1 +1,8 @@
-export { ExpensesScreen as default } from '../../features/expenses/ExpensesScreen';
+import { useLocalSearchParams } from 'expo-router';
+
+import { ExpensesScreen } from '../../features/expenses/ExpensesScreen';
+
+export default function ExpensesRoute() {
+  const { year } = useLocalSearchParams();
+  return <ExpensesScreen selectedYear={Number(year)} />;
+}

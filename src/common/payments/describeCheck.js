@@ -5,13 +5,8 @@ import { joinDetails } from '../../i18n/joinDetails';
 
 const RECENT_DAY_COUNT = 120;
 
-/**
- * "Jan 4–8" or "Jan 28 – Feb 2", for at least one Day in date order. It has the year unless the
- * optional `today` is in that year.
- */
-export function formatDateRange(days, today) {
-  const startDate = days[0].shoot.date;
-  const endDate = days.at(-1).shoot.date;
+/** "Jan 4–8" or "Jan 28 – Feb 2". It has the year unless the optional `today` is in that year. */
+export function formatDateSpan(startDate, endDate, today) {
   const year = getYear(endDate);
   if (getYear(startDate) !== year) {
     return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
@@ -23,6 +18,11 @@ export function formatDateRange(days, today) {
   return getMonth(startDate) === getMonth(endDate)
     ? `${formatShortDate(startDate)}–${getDayOfMonth(endDate)}${yearSuffix}`
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}${yearSuffix}`;
+}
+
+/** Applies `formatDateSpan` to at least one Day in date order. */
+export function formatDateRange(days, today) {
+  return formatDateSpan(days[0].shoot.date, days.at(-1).shoot.date, today);
 }
 
 /** Returns the date whose year is omitted: `date` if it is recent, else `today`. */

@@ -9,15 +9,21 @@ const CORNER_RADIUS = 6;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
-/** A bar that grows from its baseline: solid up to `solidHeight`, and lighter above it. */
-export function ChartBar({ totalHeight, solidHeight, emptyColor = 'outline' }) {
+/** A bar that grows from its baseline: amber up to `solidHeight`, and `color` above it. */
+export function ChartBar({
+  totalHeight,
+  solidHeight = 0,
+  width = '76%',
+  color = 'chartPrimaryMuted',
+  emptyColor = 'outline',
+}) {
   const baseline = Math.max(totalHeight, EMPTY_BAR_HEIGHT);
   return (
-    <Svg width="76%" height={baseline}>
+    <Svg width={width} height={baseline}>
       <GrowingRect
         baseline={baseline}
         height={baseline}
-        color={totalHeight === 0 ? emptyColor : 'chartPrimaryMuted'}
+        color={totalHeight === 0 ? emptyColor : color}
       />
       {solidHeight > 0 && <GrowingRect baseline={baseline} height={solidHeight} color="primary" />}
     </Svg>

@@ -1,11 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
-import { useServices } from '../../context/ServicesContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Sheet } from './Sheet';
-import { useToast } from './ToastProvider';
+import { useCopyText } from './useCopyText';
 import { EqualRow } from '../layout/EqualRow';
 
 const TEXT_PROPS = {
@@ -19,17 +16,7 @@ const TEXT_PROPS = {
  * @param {{ textType: keyof typeof TEXT_PROPS }} props
  */
 export function CopySheet({ text, textType, copyLabel, secondaryAction, ...sheetProps }) {
-  const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const showToast = useToast();
-
-  function copyText() {
-    clipboard.copyText(text).then(
-      () => showToast(t('common.copied')),
-      () => showToast(t('common.copyFailed'), 'error'),
-    );
-  }
-
+  const copyText = useCopyText();
   return (
     <Sheet {...sheetProps}>
       <Card>
@@ -39,7 +26,7 @@ export function CopySheet({ text, textType, copyLabel, secondaryAction, ...sheet
       </Card>
       <EqualRow>
         {secondaryAction}
-        <Button label={copyLabel} onPress={copyText} />
+        <Button label={copyLabel} onPress={() => copyText(text)} />
       </EqualRow>
     </Sheet>
   );

@@ -70,7 +70,15 @@ export function listUnsavedCommissions(check, profile, savedExpenses) {
 /** Returns the fields of the expense that saves a result of `listCommissions` for `payment`. */
 export function buildCommissionExpense({ expenseId, amountCents }, payment, note) {
   const { id: paymentId, receivedDate: date } = payment;
-  return { id: expenseId, date, category: COMMISSION_CATEGORY, amountCents, note, paymentId };
+  return {
+    id: expenseId,
+    date,
+    category: COMMISSION_CATEGORY,
+    amountCents,
+    note,
+    paymentId,
+    hasOwnDate: false,
+  };
 }
 
 /** Returns true if `expense` is a commission that was added from a check. */

@@ -1,4 +1,6 @@
 import { multiplyCents } from '../arithmetic';
+import { groupBy, sumBy } from '../collections';
+import { getMonthIndex, getYear } from '../dates';
 import { formatMoneyInput, parseMoney } from '../money';
 
 // Distances are added as integer hundredths of a mile, so that their sum is exact.
@@ -22,32 +24,48 @@ export function formatMiles(miles) {
   return formatMoneyInput(convertToHundredths(miles)).replace(TRAILING_ZEROS_PATTERN, '');
 }
 
-/**
- * Values the `trips` of one `year` at its IRS rate. The total is rounded once, and each entry takes
- * the increase of the running total, so the entries add up to it. Without a rate for `year`,
- * `centsPerMile` and every `valueCents` are null.
- * @returns {{ entries: { trip: object, valueCents: ?number }[], miles: number,
- *   centsPerMile: ?number, valueCents: ?number }}
- */
-export function buildMileageLog(trips, mileageRates, year) {
-  const centsPerMile = mileageRates.find((rate) => rate.year === year)?.centsPerMile ?? null;
-  const hasRate = centsPerMile !== null;
+/** Returns the IRS rate on `date`, or null. A rate never carries over into the next year. */
+function findCentsPerMile(mileageRates, date) {
+  const rate = mileageRates.findLast(
+    ({ year, startMonth }) => year === getYear(date) && startMonth <= getMonthIndex(date) + 1,
+  );
+  return rate?.centsPerMile ?? null;
+}
+
+function sumMiles(trips) {
+  return sumBy(trips, (trip) => convertToHundredths(trip.miles)) / HUNDREDTHS_PER_MILE;
+}
+
+/** Rounds the running total instead of each trip, so that the entries add up to miles × rate. */
+function listEntries(trips, centsPerMile) {
   const calculateValue = (hundredths) =>
     multiplyCents(hundredths, [centsPerMile], HUNDREDTHS_PER_MILE);
-  const entries = [];
   let totalHundredths = 0;
-  for (const trip of trips) {
+  return trips.map((trip) => {
     const previousHundredths = totalHundredths;
     totalHundredths += convertToHundredths(trip.miles);
-    const valueCents = hasRate
-      ? calculateValue(totalHundredths) - calculateValue(previousHundredths)
-      : null;
-    entries.push({ trip, valueCents });
-  }
+    const valueCents =
+      centsPerMile === null
+        ? null
+        : calculateValue(totalHundredths) - calculateValue(previousHundredths);
+    return { trip, centsPerMile, valueCents };
+  });
+}
+
+/**
+ * Values one year's `trips` at the IRS rate of each trip's date. Both lists are in date order.
+ * `periods` has the miles at each rate. Without a rate, `centsPerMile` and `valueCents` are null.
+ * @returns {{ entries: { trip: object, centsPerMile: ?number, valueCents: ?number }[], miles: number,
+ *   periods: { miles: number, centsPerMile: ?number }[], valueCents: ?number }}
+ */
+export function buildMileageLog(trips, mileageRates) {
+  const groups = [...groupBy(trips, ({ date }) => findCentsPerMile(mileageRates, date))];
+  const entries = groups.flatMap(([centsPerMile, group]) => listEntries(group, centsPerMile));
+  const hasRates = entries.every(({ valueCents }) => valueCents !== null);
   return {
     entries,
-    miles: totalHundredths / HUNDREDTHS_PER_MILE,
-    centsPerMile,
-    valueCents: hasRate ? calculateValue(totalHundredths) : null,
+    miles: sumMiles(trips),
+    periods: groups.map(([centsPerMile, group]) => ({ centsPerMile, miles: sumMiles(group) })),
+    valueCents: hasRates ? sumBy(entries, (entry) => entry.valueCents) : null,
   };
 }

@@ -15,6 +15,12 @@ export function getQuarterStartMonth(year, quarter) {
   return addMonths(`${year}-01`, (quarter - 1) * MONTHS_PER_QUARTER);
 }
 
+/** Returns the first month of the four quarters from `firstQuarter` that contain `date`. */
+export function getPlanStartMonth(date, firstQuarter) {
+  const hasStarted = getQuarterStartMonth(getYear(date), firstQuarter) <= getMonth(date);
+  return getQuarterStartMonth(getYear(date) - (hasStarted ? 0 : 1), firstQuarter);
+}
+
 /** Returns the threshold of the latest year up to `year`, else the earliest one, else null. */
 function findDefaultThreshold(thresholds, year) {
   const sortedThresholds = [...thresholds].sort((first, second) => second.year - first.year);
@@ -31,28 +37,36 @@ function isUnionShare({ check, day }) {
 
 /**
  * Estimates the union earnings paid in the actor's four quarters that contain `date`.
- * `thresholdCents` is null when neither the profile nor the cached `rates` have one.
+ * They include the `priorCents` that the actor entered for those quarters. `thresholdCents` is null
+ * when neither the profile nor the cached `rates` have one, and `thresholdYear` when it is unknown.
  */
 export function summarizeHealthPlan(payments, ledger, profile, rates, date) {
   const firstQuarter = profile.healthPlanFirstQuarter ?? QUARTERS[0];
-  const hasStarted = getQuarterStartMonth(getYear(date), firstQuarter) <= getMonth(date);
-  const startMonth = getQuarterStartMonth(getYear(date) - (hasStarted ? 0 : 1), firstQuarter);
+  const startMonth = getPlanStartMonth(date, firstQuarter);
   const months = listMonths(startMonth);
   const shares = months
     .flatMap((month) => listReceivedChecks(payments, ledger, month))
     .flatMap(listCheckShares);
   const defaultThreshold = findDefaultThreshold(rates.healthPlanThresholds, getYear(date));
-  const earnedCents = sumBy(shares.filter(isUnionShare), (share) => share.grossCents);
-  const thresholdCents =
-    profile.healthPlanThresholdCents ?? defaultThreshold?.thresholdCents ?? null;
+  const priorCents =
+    profile.healthPlanPriorEarnings.find(({ id }) => id === startMonth)?.amountCents ?? 0;
+  const earnedCents = priorCents + sumBy(shares.filter(isUnionShare), (share) => share.grossCents);
+  const isCustomThreshold = profile.healthPlanThresholdCents !== null;
+  const { thresholdCents = null, year: thresholdYear = null } = isCustomThreshold
+    ? { thresholdCents: profile.healthPlanThresholdCents, year: profile.healthPlanThresholdYear }
+    : (defaultThreshold ?? {});
   return {
+    date,
     firstQuarter,
     startMonth,
     endMonth: months.at(-1),
+    priorCents,
     earnedCents,
     defaultThreshold,
-    customThresholdCents: profile.healthPlanThresholdCents,
+    isCustomThreshold,
     thresholdCents,
+    thresholdYear,
+    isThresholdOutdated: thresholdYear === null || thresholdYear < getYear(date),
     progressPct: thresholdCents ? calculateProgressPct(earnedCents, thresholdCents) : 0,
   };
 }

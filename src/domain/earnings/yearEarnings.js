@@ -1,8 +1,9 @@
+import { identifyProduction, identifyValue, listGroups, sortByGrossDescending } from './groups';
 import { listCheckShares } from './receivedChecks';
-import { getLastElapsedDate } from './years';
-import { PERCENT } from '../arithmetic';
 import { groupBy, sumBy } from '../collections';
-import { getMonth, getYear } from '../dates';
+import { getMonth } from '../dates';
+import { calculateTakeHome } from '../pay/takeHome';
+import { getWithholdingPct } from '../payments/allocation';
 import { isReimbursement } from '../payments/incomeKinds';
 import { getPayerKey } from '../payments/payers';
 
@@ -20,8 +21,6 @@ import { getPayerKey } from '../payments/payers';
  * @property {boolean} isReceivedEstimated
  * @property {boolean} isDeductionEstimated
  */
-
-export const EARNINGS_GROUPINGS = ['payer', 'production', 'state', 'month'];
 
 /** The fields of a year's earnings that list the parts with an estimated amount. */
 export const ESTIMATE_LISTS = ['missingStubs', 'missingAmounts'];
@@ -52,19 +51,6 @@ function summarizeShares(shares) {
   };
 }
 
-/** Groups `shares` by the `key` from `identifyGroup`. A group has the `name` of its latest share. */
-function listGroups(shares, identifyGroup) {
-  const sharesByKey = groupBy(shares, (share) => identifyGroup(share).key);
-  return [...sharesByKey.values()].map((group) => ({
-    ...identifyGroup(group.at(-1)),
-    ...summarizeShares(group),
-  }));
-}
-
-function sortByGrossDescending(groups) {
-  return groups.sort((first, second) => second.grossCents - first.grossCents);
-}
-
 /**
  * Returns one group per payer and tax form. If a payer's checks name exactly one tax form, its checks
  * without a form are counted under that form.
@@ -75,20 +61,12 @@ function listPayerGroups(shares) {
     const name = payerShares.at(-1).check.payerName;
     const taxForms = [...new Set(payerShares.flatMap(({ check }) => check.payment.taxForm ?? []))];
     const defaultTaxForm = name !== null && taxForms.length === 1 ? taxForms[0] : null;
-    return listGroups(payerShares, ({ check }) => {
+    function identifyTaxForm({ check }) {
       const taxForm = check.payment.taxForm ?? defaultTaxForm;
       return { key: `${payerKey}_${taxForm}`, name, taxForm };
-    });
+    }
+    return listGroups(payerShares, identifyTaxForm, summarizeShares);
   });
-}
-
-function identifyProduction({ check, day }) {
-  const { production } = day ?? check;
-  return { key: String(production?.id ?? null), name: production?.title ?? null };
-}
-
-function identifyValue(value) {
-  return { key: String(value), name: value };
 }
 
 /**
@@ -100,6 +78,7 @@ function identifyValue(value) {
 export function summarizeYearEarnings(checks, getWorkState, expensesCents) {
   const shares = checks.filter(({ payment }) => !isReimbursement(payment)).flatMap(listCheckShares);
   const totals = summarizeShares(shares);
+  const groupShares = (identifyGroup) => listGroups(shares, identifyGroup, summarizeShares);
   return {
     ...totals,
     reimbursedChecks: checks.filter(({ reimbursedCents }) => reimbursedCents > 0),
@@ -111,30 +90,21 @@ export function summarizeYearEarnings(checks, getWorkState, expensesCents) {
     missingAmounts: totals.parts.filter(({ check }) => check.isReceivedEstimated),
     groups: {
       payer: sortByGrossDescending(listPayerGroups(shares)),
-      production: sortByGrossDescending(listGroups(shares, identifyProduction)),
+      production: sortByGrossDescending(groupShares(identifyProduction)),
       state: sortByGrossDescending(
-        listGroups(shares, ({ day }) => identifyValue(day && getWorkState(day))),
+        groupShares(({ day }) => identifyValue(day && getWorkState(day))),
       ),
-      month: listGroups(shares, ({ check }) => identifyValue(getMonth(check.payment.receivedDate))),
+      month: groupShares(({ check }) => identifyValue(getMonth(check.payment.receivedDate))),
     },
   };
 }
 
-/** Sums the gross of the year before `year`, up to the same date while `year` is in progress. */
-export function sumPreviousPeriodCents(payments, ledger, year, today) {
-  const previousYear = year - 1;
-  const endDate = getLastElapsedDate(year, today).replace(year, previousYear);
-  const periodPayments = payments.filter(
-    ({ receivedDate }) => getYear(receivedDate) === previousYear && receivedDate <= endDate,
+/** Estimates the tax on the 1099 and cash checks among `parts`, from which none was withheld. */
+export function estimateSetAsideCents(parts, taxRatePct) {
+  const untaxedParts = parts.filter(
+    ({ check }) => getWithholdingPct({ ...check.payment, taxRatePct }) === 0,
   );
-  return sumBy(periodPayments, ledger.getGrossCents);
-}
-
-/** Returns the rounded change in percent, or null when there is nothing to compare with. */
-export function calculateChangePct(grossCents, previousCents) {
-  return previousCents === 0
-    ? null
-    : Math.round(((grossCents - previousCents) * PERCENT) / previousCents);
+  return calculateTakeHome(sumAmounts(untaxedParts).grossCents, taxRatePct).deductionsCents;
 }
 
 /**

@@ -1,4 +1,9 @@
-import { getYear } from '../dates';
+import { PERCENT } from '../arithmetic';
+import { sumBy } from '../collections';
+import { getMonth, getYear, listMonths } from '../dates';
+
+/** The dates by which a year's income is counted. */
+export const YEAR_BASES = ['paid', 'worked'];
 
 /** Returns the distinct years of `dates`, latest first. */
 export function listYears(dates) {
@@ -8,4 +13,28 @@ export function listYears(dates) {
 /** Returns December 31 of `year`, or `today` while that year is in progress. */
 export function getLastElapsedDate(year, today) {
   return getYear(today) === year ? today : `${year}-12-31`;
+}
+
+/**
+ * Sums the year before `year` by month. `periodCents` is its total, up to the same date while `year`
+ * is in progress.
+ * @param {{ date: string, grossCents: number }[]} amounts The previous year's income.
+ */
+export function summarizePreviousYear(amounts, year, today) {
+  const endDate = getLastElapsedDate(year, today).replace(year, year - 1);
+  const sumAmounts = (isIncluded) =>
+    sumBy(amounts, ({ date, grossCents }) => (isIncluded(date) ? grossCents : 0));
+  return {
+    periodCents: sumAmounts((date) => date <= endDate),
+    monthlyCents: listMonths(`${year - 1}-01`).map((month) =>
+      sumAmounts((date) => getMonth(date) === month),
+    ),
+  };
+}
+
+/** Returns the rounded change in percent, or null when there is nothing to compare with. */
+export function calculateChangePct(grossCents, previousCents) {
+  return previousCents === 0
+    ? null
+    : Math.round(((grossCents - previousCents) * PERCENT) / previousCents);
 }

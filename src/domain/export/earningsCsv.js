@@ -14,6 +14,7 @@ import { sumReimbursementCents } from '../payments/reimbursements';
 /**
  * @typedef {object} ExportSource
  * @property {object[]} days The Days that are worked or paid, in date order.
+ * @property {object[]} earnedDays `days` without the future ones that were paid in advance.
  * @property {object[]} payments The dated payments, in date order.
  * @property {object} ledger
  * @property {Set<object>} overdueDays
@@ -67,10 +68,10 @@ function listRowsByDatePaid({ payments, ledger }, year) {
     .map(({ day, check }) => ({ day, payment: check.payment }));
 }
 
-function listRowsByDateWorked({ days, payments }, year) {
+function listRowsByDateWorked({ days, earnedDays, payments }, year) {
   const dayPayments = new Set(days.flatMap((day) => day.payments));
   return [
-    ...days.map((day) => ({ day, payment: null })),
+    ...(year === null ? days : earnedDays).map((day) => ({ day, payment: null })),
     ...payments
       .filter((payment) => !dayPayments.has(payment))
       .map((payment) => ({ day: null, payment })),

@@ -1,30 +1,21 @@
 import { calculateProgressPct, PERCENT } from '../arithmetic';
-import { compareStrings, sumBy } from '../collections';
+import { compareStrings } from '../collections';
 import { getMonth } from '../dates';
-import { listReceivedChecks } from '../earnings/receivedChecks';
+import { listWorkedShares, summarizeWorkedShares } from '../earnings/workedEarnings';
 import { sumGrossCents } from '../pay/dayPay';
-import { isEstimatedDay } from '../payments/expectedChecks';
 
 const NEAR_GOAL_PCT = 80;
 
-/**
- * Sums the month of `today`. `earnedCents` is the gross of its earned days plus its payments that
- * have no day. `bookedCents` is the gross of its booked days.
- */
-export function summarizeGoalMonth(allEarnedDays, allBookedDays, payments, ledger, today) {
+/** Sums the month of `today`: `earnedCents` by date worked, and `bookedCents` of its booked days. */
+export function summarizeGoalMonth(earnedDays, bookedDays, payments, ledger, today) {
   const month = getMonth(today);
-  const isInMonth = ({ shoot }) => getMonth(shoot.date) === month;
-  const earnedDays = allEarnedDays.filter(isInMonth);
-  const bookedDays = allBookedDays.filter(isInMonth);
-  const otherIncome = listReceivedChecks(payments, ledger, month).filter(
-    ({ days }) => days.length === 0,
-  );
+  const isInMonth = (date) => getMonth(date) === month;
+  const earned = summarizeWorkedShares(listWorkedShares(earnedDays, payments, ledger, isInMonth));
   return {
     month,
-    earnedCents: sumGrossCents(earnedDays) + sumBy(otherIncome, (check) => check.grossCents),
-    isEarnedEstimated:
-      earnedDays.some(isEstimatedDay) || otherIncome.some((check) => check.isGrossEstimated),
-    bookedCents: sumGrossCents(bookedDays),
+    earnedCents: earned.grossCents,
+    isEarnedEstimated: earned.isGrossEstimated,
+    bookedCents: sumGrossCents(bookedDays.filter(({ shoot }) => isInMonth(shoot.date))),
   };
 }
 

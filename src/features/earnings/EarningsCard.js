@@ -1,40 +1,69 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeYearGross, markEstimate } from './describeGroup';
 import { MonthlyChart } from './MonthlyChart';
-import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { getYear } from '../../domain/dates';
-import { calculateChangePct } from '../../domain/earnings/yearEarnings';
-import { formatMoney } from '../../domain/money';
+import { estimateSetAsideCents } from '../../domain/earnings/yearEarnings';
+import { calculateChangePct } from '../../domain/earnings/years';
+import { formatMoney, formatWholeDollars } from '../../domain/money';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { selectPreviousPeriodCents } from '../../store/selectors';
+import {
+  selectPreviousPaidYear,
+  selectPreviousWorkedYear,
+  selectProfile,
+} from '../../store/selectors';
 
-export function EarningsCard({ year, earnings }) {
+/** @param {{ basis: 'paid' | 'worked' }} props The date by which `earnings` were counted. */
+export function EarningsCard({ year, basis, earnings }) {
   const { t } = useTranslation();
-  const { dayCount, isGrossEstimated } = earnings;
-  const markEstimate = (label, isEstimate) =>
-    isEstimate ? t('earnings.estimatedFigure', { label }) : label;
-  const caption = joinDetails([
-    isGrossEstimated ? t('earnings.estimatedGross', { year }) : t('earnings.gross', { year }),
-    dayCount > 0 && t('earnings.dayCount', { count: dayCount }),
-  ]);
+  const { grossCents, dayCount, isGrossEstimated } = earnings;
+  const selectPreviousYear = basis === 'paid' ? selectPreviousPaidYear : selectPreviousWorkedYear;
+  const previousYear = useClockSelector((state, clock) => selectPreviousYear(state, clock, year));
   return (
     <KeyCard>
       <View accessible>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {caption}
-        </AppText>
+        <InverseCaption>
+          {joinDetails([
+            describeYearGross(year, basis, isGrossEstimated),
+            dayCount > 0 && t('earnings.dayCount', { count: dayCount }),
+          ])}
+        </InverseCaption>
         <SpreadRow>
-          <KeyAmount>{formatMoney(earnings.grossCents)}</KeyAmount>
-          <ChangeBadge year={year} grossCents={earnings.grossCents} />
+          <KeyAmount>{formatMoney(grossCents)}</KeyAmount>
+          <ChangeBadge
+            year={year}
+            changePct={calculateChangePct(grossCents, previousYear.periodCents)}
+          />
         </SpreadRow>
       </View>
-      <MonthlyChart year={year} monthGroups={earnings.groups.month} />
+      <MonthlyChart
+        key={year}
+        year={year}
+        monthGroups={earnings.groups.month}
+        previousCents={previousYear.monthlyCents}
+      />
+      {basis === 'paid' ? (
+        <PaidFigures earnings={earnings} />
+      ) : (
+        <WorkedFigures earnings={earnings} />
+      )}
+    </KeyCard>
+  );
+}
+
+function PaidFigures({ earnings }) {
+  const { t } = useTranslation();
+  const { taxRatePct } = useStore(selectProfile);
+  const setAsideCents = estimateSetAsideCents(earnings.parts, taxRatePct);
+  return (
+    <>
       <KeyFigures
         figures={[
           {
@@ -49,15 +78,30 @@ export function EarningsCard({ year, earnings }) {
           },
         ]}
       />
-    </KeyCard>
+      {setAsideCents > 0 && (
+        <InverseCaption>
+          {t('earnings.setAside', { amount: formatWholeDollars(setAsideCents), taxRatePct })}
+        </InverseCaption>
+      )}
+    </>
   );
 }
 
-function ChangeBadge({ year, grossCents }) {
+function WorkedFigures({ earnings: { grossCents, daysGrossCents } }) {
+  const { t } = useTranslation();
+  return (
+    <KeyFigures
+      figures={[
+        { label: t('earnings.daysGross'), value: formatMoney(daysGrossCents) },
+        { label: t('earnings.otherGross'), value: formatMoney(grossCents - daysGrossCents) },
+      ]}
+    />
+  );
+}
+
+function ChangeBadge({ year, changePct }) {
   const { t } = useTranslation();
   const today = useToday();
-  const previousCents = useStore((state) => selectPreviousPeriodCents(state, year, today));
-  const changePct = calculateChangePct(grossCents, previousCents);
 
   if (changePct === null) {
     return null;

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getGroupTitle } from './describeGroup';
+import { describeYearGross, getGroupTitle } from './describeGroup';
 import { GrossAmount } from './GrossAmount';
+import { selectEarnings } from './selectEarnings';
+import { getShareKey, WorkedShareRow } from './WorkedShareRow';
 import { formatWorkDates, getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
 import { listMonthSections } from '../../common/years/listMonthSections';
 import { DateTile } from '../../components/DateTile';
@@ -13,41 +15,57 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ListRow } from '../../components/ListRow';
 import { sumBy } from '../../domain/collections';
+import { EARNINGS_GROUPINGS } from '../../domain/earnings/groups';
 import { ESTIMATE_LISTS } from '../../domain/earnings/yearEarnings';
 import { formatMoney } from '../../domain/money';
-import { useStore } from '../../hooks/useStore';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useSync } from '../../hooks/useSync';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
-import { selectYearEarnings } from '../../store/selectors';
 
-/** Returns the list's `{ title, parts }`. It is empty if an edit removed the group's last check. */
-function findCheckList(earnings, list, groupKey) {
-  if (ESTIMATE_LISTS.includes(list)) {
+const LIST_TYPES = {
+  paid: {
+    estimateLists: ESTIMATE_LISTS,
+    getItems: (group) => group.parts,
+    getDate: ({ check }) => check.payment.receivedDate,
+    isEstimate: ({ check }) => check.isGrossEstimated,
+    renderItem: (part) => <CheckPartRow {...part} />,
+  },
+  worked: {
+    estimateLists: ['estimatedShares'],
+    getItems: (group) => group.shares,
+    getDate: (share) => share.date,
+    isEstimate: (share) => share.isEstimate,
+    renderItem: (share) => <WorkedShareRow share={share} />,
+  },
+};
+
+/** Returns the list's `{ title, parts }`. It is empty if an edit removed the group's last item. */
+function findList(earnings, listType, list, groupKey) {
+  if (listType.estimateLists.includes(list)) {
     return { title: i18n.t(`earnings.checks.titles.${list}`), parts: earnings[list] };
   }
-  const group = earnings.groups[list]?.find(({ key }) => key === groupKey);
+  const group =
+    EARNINGS_GROUPINGS.includes(list) && earnings.groups[list].find(({ key }) => key === groupKey);
   return group
-    ? { title: getGroupTitle(list, group), parts: group.parts }
+    ? { title: getGroupTitle(list, group), parts: listType.getItems(group) }
     : { title: i18n.t('earnings.checks.titles.none'), parts: [] };
 }
 
 /**
- * The checks behind one row of Earnings.
- * @param {{ list: string }} props One of `ESTIMATE_LISTS`, or the grouping that has `groupKey`.
+ * The checks, or by date worked the days, behind one row of Earnings.
+ * @param {{ list: string }} props A list of estimates, or the grouping that has `groupKey`.
  */
-export function EarningsChecksScreen({ year, list, groupKey }) {
+export function EarningsChecksScreen({ year, basis, list, groupKey }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
-  const earnings = useStore((state) => selectYearEarnings(state, year));
-  const { title, parts } = findCheckList(earnings, list, groupKey);
+  const earnings = useClockSelector((state, clock) => selectEarnings(state, clock, year, basis));
+  const listType = LIST_TYPES[basis];
+  const { title, parts } = findList(earnings, listType, list, groupKey);
   const sumParts = (items) => sumBy(items, (part) => part.grossCents);
-  const isEstimate = parts.some(({ check }) => check.isGrossEstimated);
   const total = (
     <KeyCard>
-      <KeyAmount
-        label={isEstimate ? t('earnings.estimatedGross', { year }) : t('earnings.gross', { year })}
-      >
+      <KeyAmount label={describeYearGross(year, basis, parts.some(listType.isEstimate))}>
         {formatMoney(sumParts(parts))}
       </KeyAmount>
     </KeyCard>
@@ -63,16 +81,14 @@ export function EarningsChecksScreen({ year, list, groupKey }) {
     />
   );
   return (
-    <ListScreen header={<ScreenHeader title={title} subtitle={t('earnings.subtitle')} />}>
+    <ListScreen header={<ScreenHeader title={title} subtitle={t(`earnings.bases.${basis}`)} />}>
       <CardList
         header={parts.length > 0 && total}
-        sections={listMonthSections(
-          parts,
-          ({ check }) => check.payment.receivedDate,
-          (items) => formatMoney(sumParts(items)),
+        sections={listMonthSections(parts, listType.getDate, (items) =>
+          formatMoney(sumParts(items)),
         )}
-        getItemKey={({ check }) => check.payment.id}
-        renderItem={(part) => <CheckPartRow {...part} />}
+        getItemKey={getShareKey}
+        renderItem={listType.renderItem}
         emptyState={emptyState}
         onRefresh={syncNow}
       />

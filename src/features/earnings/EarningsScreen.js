@@ -3,28 +3,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountantSheet } from './accountant/AccountantSheet';
-import { EarningsBreakdown, EstimateNotices } from './EarningsBreakdown';
+import { EarningsBreakdown, EarningsLinks } from './EarningsBreakdown';
 import { EarningsCard } from './EarningsCard';
 import { ReimbursementSection } from './ReimbursementSection';
+import { selectEarnings } from './selectEarnings';
 import { UnionProgressCard } from './union/UnionProgressCard';
+import { YearButton } from './YearButton';
+import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { useProAccess } from '../../common/subscription/useProAccess';
-import { useSelectedYear } from '../../common/years/useSelectedYear';
-import { YearChips } from '../../common/years/YearChips';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Columns } from '../../components/layout/Columns';
 import { DestinationHeader } from '../../components/layout/DestinationHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getYear } from '../../domain/dates';
+import { YEAR_BASES } from '../../domain/earnings/years';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
-import {
-  selectEarningsYears,
-  selectLatestPaymentYear,
-  selectYearEarnings,
-} from '../../store/selectors';
+import { useToday } from '../../hooks/useToday';
+import { translateOptions } from '../../i18n/translateOptions';
+import { selectEarningsYears, selectLatestPaymentYear } from '../../store/selectors';
 import { sizes } from '../../theme';
+
+const EMPTY_ACTION_HREFS = { paid: '/payment/new', worked: ADD_SHOOT_HREF };
 
 export function EarningsScreen() {
   const { t } = useTranslation();
@@ -43,26 +48,36 @@ export function EarningsScreen() {
 function YearEarningsScreen() {
   const { t } = useTranslation();
   const { syncNow } = useSync();
-  const years = useStore(selectEarningsYears);
-  const [year, setYear] = useSelectedYear(years, useStore(selectLatestPaymentYear));
-  const earnings = useStore((state) => selectYearEarnings(state, year));
+  const years = useClockSelector(selectEarningsYears);
+  const currentYear = getYear(useToday());
+  const defaultYear = useStore(selectLatestPaymentYear) ?? years[0] ?? currentYear;
+  const [selectedYear, setYear] = useState(null);
+  const year = years.includes(selectedYear) ? selectedYear : defaultYear;
+  const [basis, setBasis] = useState('paid');
+  const earnings = useClockSelector((state, clock) => selectEarnings(state, clock, year, basis));
   const [isAccountantSheetOpen, setIsAccountantSheetOpen] = useState(false);
-  const hasChecks = earnings.parts.length > 0;
+  const hasIncome = earnings.groups.month.length > 0;
+  const yearProps = { year, basis, earnings };
 
   const emptyCard = (
     <Card>
       <EmptyState
         icon="cash-outline"
-        title={t('earnings.empty.title', { year })}
-        message={t('earnings.empty.message')}
-        actionLabel={t('earnings.empty.action')}
-        onAction={() => router.navigate('/payment/new')}
+        title={t(`earnings.empty.${basis}.title`, { year })}
+        message={t(`earnings.empty.${basis}.message`)}
+        actionLabel={t(`earnings.empty.${basis}.action`)}
+        onAction={() => router.navigate(EMPTY_ACTION_HREFS[basis])}
       />
     </Card>
   );
   return (
     <ScrollScreen
-      header={<DestinationHeader title={t('earnings.title')} subtitle={t('earnings.subtitle')} />}
+      header={
+        <DestinationHeader
+          title={t('earnings.title')}
+          action={<YearButton years={years} value={year} onChange={setYear} />}
+        />
+      }
       footer={
         years.length > 0 && (
           <Button
@@ -75,18 +90,23 @@ function YearEarningsScreen() {
       maxWidth={sizes.contentMaxWidth}
       onRefresh={syncNow}
     >
-      <YearChips years={years} value={year} onChange={setYear} />
+      <SegmentedControl
+        label={t('earnings.basis')}
+        options={translateOptions('earnings.bases', YEAR_BASES)}
+        value={basis}
+        onChange={setBasis}
+      />
       <Columns
         first={
           <>
-            {hasChecks ? <EarningsCard year={year} earnings={earnings} /> : emptyCard}
-            <EstimateNotices year={year} earnings={earnings} />
+            {hasIncome ? <EarningsCard {...yearProps} /> : emptyCard}
+            <EarningsLinks {...yearProps} />
           </>
         }
         second={
           <>
-            {hasChecks && <EarningsBreakdown year={year} earnings={earnings} />}
-            <ReimbursementSection earnings={earnings} />
+            {hasIncome && <EarningsBreakdown {...yearProps} />}
+            {basis === 'paid' && <ReimbursementSection earnings={earnings} />}
             <UnionProgressCard year={year} />
           </>
         }

@@ -1,51 +1,164 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChartBar } from '../../components/chart/ChartBar';
+import { LegendItem } from '../../components/chart/LegendItem';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
-import { formatMonth } from '../../domain/dateFormat';
-import { listMonths } from '../../domain/dates';
-import { formatMoney } from '../../domain/money';
-import { spacing } from '../../theme';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { formatMonth, formatMonthAndYear, formatShortMonthAndYear } from '../../domain/dateFormat';
+import { addMonths, listMonths, MONTHS_PER_YEAR } from '../../domain/dates';
+import { formatCompactMoney, formatMoney } from '../../domain/money';
+import { i18n } from '../../i18n';
+import { radius, spacing } from '../../theme';
 
-const CHART_HEIGHT = 78;
+const CHART_HEIGHT = 96;
 const WIDE_CHART_HEIGHT = 200;
+const SCALE_WIDTH = 36;
+const MIN_SCALE_CENTS = 10000;
+const SCALE_BASE = 10;
+const SCALE_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
 
-/** Twelve bars of gross on a `KeyCard`, with the best month highlighted. */
-export function MonthlyChart({ year, monthGroups }) {
+/** Returns the top of the scale: the smallest round amount that is at least `maxCents`. */
+function getScaleCents(maxCents) {
+  const cents = Math.max(maxCents, MIN_SCALE_CENTS);
+  const magnitude = SCALE_BASE ** Math.floor(Math.log10(cents));
+  return magnitude * SCALE_STEPS.find((step) => step * magnitude >= cents);
+}
+
+function describeAmount({ month, grossCents, isGrossEstimated }, formatName) {
+  return i18n.t(isGrossEstimated ? 'earnings.chartEstimate' : 'earnings.chartMonth', {
+    month: formatName(month),
+    amount: formatMoney(grossCents),
+  });
+}
+
+/**
+ * A year's gross by month on a `KeyCard`, beside the previous year's if that has any. The legend
+ * shows the amounts of the selected month.
+ * @param {{ previousCents: number[] }} props The gross of each month of the previous year.
+ */
+export function MonthlyChart({ year, monthGroups, previousCents }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { isWide } = useBreakpoints();
-  const chartHeight = isWide ? WIDE_CHART_HEIGHT : CHART_HEIGHT;
-  const maxCents = Math.max(1, ...monthGroups.map((group) => group.grossCents));
-  const months = monthGroups
-    .map(({ name, grossCents }) =>
-      t('earnings.chartMonth', { month: formatMonth(name), amount: formatMoney(grossCents) }),
-    )
-    .join(t('earnings.listSeparator'));
+  const [selectedMonth, setSelectedMonth] = useState(
+    monthGroups.length === 1 ? monthGroups[0].name : null,
+  );
+  const hasPrevious = previousCents.some((cents) => cents > 0);
+  const columns = listMonths(`${year}-01`).map((month, index) => ({
+    current: { month, grossCents: 0, ...monthGroups.find(({ name }) => name === month) },
+    previous: { month: addMonths(month, -MONTHS_PER_YEAR), grossCents: previousCents[index] },
+  }));
+  const selectedColumn = columns.find(({ current }) => current.month === selectedMonth);
+  const height = isWide ? WIDE_CHART_HEIGHT : CHART_HEIGHT;
+  const scaleCents = getScaleCents(
+    Math.max(...previousCents, ...monthGroups.map((group) => group.grossCents)),
+  );
+  const getBarHeight = ({ grossCents }) => (height * grossCents) / scaleCents;
+
+  function renderColumn({ current, previous }) {
+    const isSelected = current.month === selectedMonth;
+    const description = (hasPrevious ? [current, previous] : [current])
+      .map((amount) => describeAmount(amount, formatMonthAndYear))
+      .join(t('earnings.listSeparator'));
+    return (
+      <Touchable
+        key={current.month}
+        role="radio"
+        aria-label={description}
+        aria-checked={isSelected}
+        isRepeatable
+        onPress={() => setSelectedMonth(isSelected ? null : current.month)}
+        style={[styles.column, isSelected && { backgroundColor: colors.inverseContainer }]}
+      >
+        <View style={[styles.bars, { height }]}>
+          {previous.grossCents > 0 && (
+            <ChartBar width="24%" color="chartComparison" totalHeight={getBarHeight(previous)} />
+          )}
+          <ChartBar
+            width={hasPrevious ? '50%' : '64%'}
+            color="primary"
+            emptyColor="inverseContainer"
+            totalHeight={getBarHeight(current)}
+          />
+        </View>
+        <ChartLabel color={isSelected ? 'onSurfaceInverse' : 'onSurfaceInverseVariant'}>
+          {formatMonth(current.month)[0]}
+        </ChartLabel>
+      </Touchable>
+    );
+  }
+
+  function renderLegendItem(series, seriesYear, color) {
+    return selectedColumn ? (
+      <LegendItem
+        color={color}
+        textColor="onSurfaceInverse"
+        label={describeAmount(selectedColumn[series], formatShortMonthAndYear)}
+      />
+    ) : (
+      <LegendItem color={color} textColor="onSurfaceInverseVariant" label={seriesYear} />
+    );
+  }
+
   return (
-    <View accessible role="img" aria-label={t('earnings.chart', { months })} style={styles.chart}>
-      {listMonths(`${year}-01`).map((month) => {
-        const grossCents = monthGroups.find(({ name }) => name === month)?.grossCents ?? 0;
-        const height = (chartHeight * grossCents) / maxCents;
-        return (
-          <View key={month} style={styles.column}>
-            <ChartBar
-              totalHeight={height}
-              solidHeight={grossCents === maxCents ? height : 0}
-              emptyColor="inverseContainer"
-            />
-            <AppText variant="overline" color="onSurfaceInverseVariant" maxFontSizeMultiplier={1}>
-              {formatMonth(month)[0]}
-            </AppText>
-          </View>
-        );
-      })}
+    <View style={styles.chart}>
+      <View>
+        <ScaleLine cents={scaleCents} top={0} />
+        <ScaleLine cents={scaleCents / 2} top={height / 2} />
+        <View role="radiogroup" aria-label={t('earnings.chart')} style={styles.columns}>
+          {columns.map(renderColumn)}
+        </View>
+      </View>
+      <View style={styles.legend}>
+        {renderLegendItem('current', year, 'primary')}
+        {hasPrevious && renderLegendItem('previous', year - 1, 'chartComparison')}
+      </View>
     </View>
   );
 }
 
+function ScaleLine({ cents, top }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.scaleLine, { top, borderColor: colors.inverseContainer }]}>
+      <ChartLabel color="onSurfaceInverseVariant">{formatCompactMoney(cents)}</ChartLabel>
+    </View>
+  );
+}
+
+// The chart has no room for larger text. The legend, which shows the amounts, does grow.
+function ChartLabel(textProps) {
+  return <AppText variant="overline" maxFontSizeMultiplier={1} {...textProps} />;
+}
+
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  chart: { gap: spacing.xs },
+  scaleLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    paddingTop: spacing.xxs,
+    borderTopWidth: 1,
+  },
+  columns: { flexDirection: 'row', marginRight: SCALE_WIDTH },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.xs,
+    borderRadius: radius.badge,
+  },
+  bars: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 1,
+  },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -13,7 +13,7 @@ import { selectExpenseProductionTitle, selectReceipts } from '../../store/select
 
 const MAX_SUBTITLE_LINES = 2;
 
-export function ExpenseRow({ expense, showsProduction = true }) {
+export function ExpenseRow({ expense, showsProduction = true, editorParams }) {
   const { t } = useTranslation();
   const hasReceipt = useStore((state) => selectReceipts(state, expense.id).length > 0);
   const productionTitle = useStore((state) => selectExpenseProductionTitle(state, expense));
@@ -37,7 +37,9 @@ export function ExpenseRow({ expense, showsProduction = true }) {
           )}
         </RowAmount>
       }
-      onPress={() => router.navigate(`/expense/${expense.id}/edit`)}
+      onPress={() =>
+        router.navigate({ pathname: `/expense/${expense.id}/edit`, params: editorParams })
+      }
     />
   );
 }

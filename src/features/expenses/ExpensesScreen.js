@@ -9,7 +9,6 @@ import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { listMonthSections } from '../../common/years/listMonthSections';
-import { useSelectedYear } from '../../common/years/useSelectedYear';
 import { YearChips } from '../../common/years/YearChips';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -20,24 +19,28 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListRow } from '../../components/ListRow';
 import { RowAmount } from '../../components/RowAmount';
 import { RowGroup } from '../../components/RowGroup';
+import { getYear } from '../../domain/dates';
 import { MILEAGE_CATEGORY, sumExpenseCents } from '../../domain/earnings/expenses';
 import { formatMoney } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
+import { useToday } from '../../hooks/useToday';
 import { selectExpenseYears, selectYearSpending } from '../../store/selectors';
 
-export function ExpensesScreen() {
+/** The expenses of `selectedYear` while that year has any, else of the latest year that has. */
+export function ExpensesScreen({ selectedYear }) {
   const { t } = useTranslation();
   const { syncNow } = useSync();
   const years = useStore(selectExpenseYears);
-  const [year, setYear] = useSelectedYear(years);
+  const currentYear = getYear(useToday());
+  const year = years.includes(selectedYear) ? selectedYear : (years[0] ?? currentYear);
   const spending = useStore((state) => selectYearSpending(state, year));
   const { hasPro, requirePro } = useProAccess({ promptsOnOpen: years.length === 0 });
   const hasExpenses = spending.expenses.length > 0;
 
   function addExpense() {
     if (requirePro()) {
-      router.navigate('/expense/new');
+      router.navigate('/expense/new?from=expenses');
     }
   }
 
@@ -55,7 +58,11 @@ export function ExpensesScreen() {
   const summary = (
     <>
       {!hasPro && <ReadOnlyBanner message={t('expenses.locked.readOnly')} />}
-      <YearChips years={years} value={year} onChange={setYear} />
+      <YearChips
+        years={years}
+        value={year}
+        onChange={(value) => router.setParams({ year: value })}
+      />
       {hasExpenses && <SpendingCard spending={spending} />}
       <MileageLogCard mileageLog={spending.mileageLog} year={year} />
     </>
@@ -87,7 +94,9 @@ export function ExpensesScreen() {
           (expenses) => formatMoney(sumExpenseCents(expenses)),
         )}
         getItemKey={(expense) => expense.id}
-        renderItem={(expense) => <ExpenseRow expense={expense} />}
+        renderItem={(expense) => (
+          <ExpenseRow expense={expense} editorParams={{ from: 'expenses' }} />
+        )}
         emptyState={emptyState}
         onRefresh={syncNow}
       />

@@ -7,8 +7,8 @@ import { openPayments } from '../../common/payments/openPayments';
 import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
+import { LegendItem } from '../../components/chart/LegendItem';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { KeyAmount } from '../../components/KeyCard';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
@@ -91,15 +91,6 @@ export function ForecastCard({ forecast, selectedWeek, onSelectWeek }) {
   );
 }
 
-function LegendItem({ color, label }) {
-  return (
-    <View style={styles.legendItem}>
-      <Icon name="ellipse" size={spacing.md} color={color} />
-      <Caption>{label}</Caption>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
   footer: {
@@ -109,5 +100,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   legend: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

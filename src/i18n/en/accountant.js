@@ -59,6 +59,7 @@ export const accountant = {
     miles: 'Miles',
     purpose: 'Purpose',
     value: 'Value at the IRS rate',
+    cents_per_mile: 'IRS rate in cents per mile',
     state: 'State',
     month: 'Month',
     form_and_checks: 'Tax form and checks',
@@ -83,7 +84,7 @@ export const accountant = {
     tripCount_one: '{{count}} trip',
     tripCount_other: '{{count}} trips',
     mileageValue:
-      '{{mileage}} = {{amount}} at the {{year}} IRS rate. Not included in the expenses above.',
+      '{{mileage}} = {{amount}} at the IRS rates of {{year}}. Not included in the expenses above.',
     milesOnly:
       '{{mileage}}. No IRS rate for {{year}} was available, so the miles have no value here.',
     missingHeading: 'Receipts not included',

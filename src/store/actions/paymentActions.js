@@ -36,6 +36,15 @@ function clearDismissals(transaction, payment) {
   }
 }
 
+/** Makes the commissions that have the date of `payment` follow it, before that date changes. */
+function linkCommissionDates(transaction, payment) {
+  for (const expense of listSavedCommissions(transaction.state.expenses, payment.id)) {
+    if (expense.hasOwnDate && expense.date === payment.receivedDate) {
+      transaction.updateRecord('expenses', expense.id, { hasOwnDate: false });
+    }
+  }
+}
+
 /**
  * Creates a payment at the profile's tax rate, or changes the one with `fields.id`, and returns it.
  * `productionTitle` links it to the existing or new production with that title.
@@ -44,6 +53,9 @@ export function savePayment(transaction, { productionTitle, ...fields }) {
   const savedPayment = transaction.getRecord('payments', fields.id);
   if (savedPayment?.receivedDate && fields.receivedDate === null) {
     clearDismissals(transaction, savedPayment);
+  }
+  if (savedPayment && ![undefined, savedPayment.receivedDate].includes(fields.receivedDate)) {
+    linkCommissionDates(transaction, savedPayment);
   }
   const { taxRatePct } = savedPayment ?? selectProfile(transaction.state);
   const productionFields = productionTitle && {

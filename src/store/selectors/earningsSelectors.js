@@ -1,18 +1,16 @@
 import { selectProfile, selectRates } from './accountSelectors';
-import { selectWorkedDays } from './clockSelectors';
-import { createSelector, selectArgument } from './createSelector';
+import { selectEarnedDays, selectWorkedDays } from './clockSelectors';
+import { createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDays } from './daySelectors';
 import { selectExpenses, selectYearSpending } from './expenseSelectors';
 import { selectExpectedChecks, selectLedger } from './paymentSelectors';
 import { getYear } from '../../domain/dates';
+import { listClaimWeeks, resolveClaimWeekStart } from '../../domain/earnings/claimWeeks';
 import { listReceivedChecks } from '../../domain/earnings/receivedChecks';
 import { countVoucherDays, summarizeHealthPlan } from '../../domain/earnings/unionProgress';
-import {
-  createWorkStateResolver,
-  summarizeYearEarnings,
-  sumPreviousPeriodCents,
-} from '../../domain/earnings/yearEarnings';
-import { listYears } from '../../domain/earnings/years';
+import { listWorkedShares, summarizeWorkedYear } from '../../domain/earnings/workedEarnings';
+import { createWorkStateResolver, summarizeYearEarnings } from '../../domain/earnings/yearEarnings';
+import { listYears, summarizePreviousYear } from '../../domain/earnings/years';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 
 /** See `createWorkStateResolver`. */
@@ -34,24 +32,26 @@ export const selectWorkedOrPaidDays = createSelector(
 export const selectExportSource = createSelector(
   [
     selectWorkedOrPaidDays,
+    selectEarnedDays,
     selectDatedPayments,
     selectLedger,
     selectExpectedChecks,
     selectProfile,
     selectWorkStateResolver,
   ],
-  (days, payments, ledger, expectedChecks, { taxRatePct }, getWorkState) => {
+  (days, earnedDays, payments, ledger, expectedChecks, { taxRatePct }, getWorkState) => {
     const overdueChecks = expectedChecks.filter(({ status }) => status === 'overdue');
     const overdueDays = new Set(overdueChecks.flatMap((check) => check.days));
-    return { days, payments, ledger, overdueDays, taxRatePct, getWorkState };
+    return { days, earnedDays, payments, ledger, overdueDays, taxRatePct, getWorkState };
   },
 );
 
-/** The years that have a payment, an expense or a trip, latest first. */
+/** `(state, clock)`: the years that have an earned day, a payment, an expense or a trip, latest first. */
 export const selectEarningsYears = createSelector(
-  [selectDatedPayments, selectExpenses],
-  (payments, expenses) =>
+  [selectEarnedDays, selectDatedPayments, selectExpenses],
+  (days, payments, expenses) =>
     listYears([
+      ...days.map(({ shoot }) => shoot.date),
       ...payments.map(({ receivedDate }) => receivedDate),
       ...expenses.map(({ date }) => date),
     ]),
@@ -78,11 +78,70 @@ export const selectYearEarnings = createSelector(
   summarizeYearEarnings,
 );
 
-/** `(state, year, today)`: see `sumPreviousPeriodCents`. */
-export const selectPreviousPeriodCents = createSelector(
-  [selectDatedPayments, selectLedger, selectArgument, (_state, _year, today) => today],
-  sumPreviousPeriodCents,
+const selectSecondArgument = (_state, _clock, argument) => argument;
+
+function listYearShares(earnedDays, payments, ledger, year) {
+  return listWorkedShares(earnedDays, payments, ledger, (date) => getYear(date) === year);
+}
+
+/** `(state, clock, year)`: see `summarizeWorkedYear`. */
+export const selectWorkedYear = createSelector(
+  [
+    selectEarnedDays,
+    selectDatedPayments,
+    selectLedger,
+    selectWorkStateResolver,
+    selectSecondArgument,
+  ],
+  (earnedDays, payments, ledger, getWorkState, year) =>
+    summarizeWorkedYear(listYearShares(earnedDays, payments, ledger, year), getWorkState),
 );
+
+/** `(state, clock, year)`: `summarizePreviousYear` by date worked. */
+export const selectPreviousWorkedYear = createSelector(
+  [selectEarnedDays, selectDatedPayments, selectLedger, selectSecondArgument, selectToday],
+  (earnedDays, payments, ledger, year, today) =>
+    summarizePreviousYear(listYearShares(earnedDays, payments, ledger, year - 1), year, today),
+);
+
+/** `(state, clock, year)`: `summarizePreviousYear` by date paid. */
+export const selectPreviousPaidYear = createSelector(
+  [selectDatedPayments, selectLedger, selectSecondArgument, selectToday],
+  (payments, ledger, year, today) => {
+    const amounts = payments
+      .filter(({ receivedDate }) => getYear(receivedDate) === year - 1)
+      .map((payment) => ({
+        date: payment.receivedDate,
+        grossCents: ledger.getGrossCents(payment),
+      }));
+    return summarizePreviousYear(amounts, year, today);
+  },
+);
+
+/** `(state, clock)`: see `resolveClaimWeekStart`. */
+export const selectClaimWeekStart = createSelector(
+  [selectProfile, selectEarnedDays],
+  resolveClaimWeekStart,
+);
+
+/** `(state, clock, latestStartDate, weekCount)`: see `listClaimWeeks`. */
+export const selectClaimWeeks = createSelector(
+  [
+    selectDays,
+    selectEarnedDays,
+    selectDatedPayments,
+    selectLedger,
+    selectSecondArgument,
+    (_state, _clock, _latestStartDate, weekCount) => weekCount,
+  ],
+  (days, earnedDays, payments, ledger, latestStartDate, weekCount) =>
+    listClaimWeeks({ days, earnedDays, payments, ledger }, latestStartDate, weekCount),
+);
+
+/** Returns the date of the first shoot or payment, or undefined. */
+export function selectFirstActivityDate(state) {
+  return [selectDays(state)[0]?.shoot.date, selectDatedPayments(state)[0]?.receivedDate].sort()[0];
+}
 
 /** `(state, date)`: see `summarizeHealthPlan`. */
 export const selectHealthPlan = createSelector(

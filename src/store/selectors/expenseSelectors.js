@@ -54,7 +54,7 @@ export const selectYearSpending = createSelector(
       expenses,
       totalCents: sumExpenseCents(expenses),
       categoryTotals: listCategoryTotals(expenses),
-      mileageLog: buildMileageLog(records.filter(isTrip), rates.mileageRates, year),
+      mileageLog: buildMileageLog(records.filter(isTrip), rates.mileageRates),
     };
   },
 );

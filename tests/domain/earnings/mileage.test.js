@@ -1,12 +1,13 @@
 import { buildMileageLog, formatMiles, parseMiles } from '../../../src/domain/earnings/mileage';
+import { fillRatesDefaults } from '../../../src/domain/recordDefaults';
 import { buildExpense } from '../../support/factories';
 import { RATES } from '../../support/rates';
 
-function buildLog(distances, year) {
-  const trips = distances.map((miles) =>
-    buildExpense({ category: 'mileage', amountCents: null, miles }),
+function buildLog(distances, dates) {
+  const trips = distances.map((miles, index) =>
+    buildExpense({ category: 'mileage', amountCents: null, miles, date: dates[index] ?? dates[0] }),
   );
-  return buildMileageLog(trips, RATES.mileageRates, year);
+  return buildMileageLog(trips, RATES.mileageRates);
 }
 
 describe('parseMiles', () => {
@@ -36,15 +37,24 @@ describe('formatMiles', () => {
 
 describe('buildMileageLog', () => {
   test.each([
-    { year: 2025, valueCents: 82880 },
-    { year: 2026, valueCents: 85840 },
-    { year: 2027, valueCents: null },
-  ])('values 1,184 miles of $year at $valueCents', ({ year, valueCents }) => {
-    expect(buildLog([1000, 184], year)).toMatchObject({ miles: 1184, valueCents });
+    { dates: ['2025-12-31'], valueCents: 82880 },
+    { dates: ['2026-06-30'], valueCents: 85840 },
+    { dates: ['2026-06-30', '2026-07-01'], valueCents: 86484 },
+    { dates: ['2026-12-31'], valueCents: 89984 },
+    { dates: ['2027-01-01'], valueCents: null },
+  ])('values 1,000 and 184 miles on $dates at $valueCents', ({ dates, valueCents }) => {
+    expect(buildLog([1000, 184], dates)).toMatchObject({ miles: 1184, valueCents });
+  });
+
+  test('applies a cached rate of format 2 to its whole year', () => {
+    const rates = fillRatesDefaults({ mileageRates: [{ year: 2026, centsPerMile: 72.5 }] });
+    const trip = buildExpense({ category: 'mileage', miles: 100, date: '2026-08-01' });
+
+    expect(buildMileageLog([trip], rates.mileageRates).valueCents).toBe(7250);
   });
 
   test('rounds the entries so that they add up to the total', () => {
-    expect(buildLog([1, 1, 1], 2026)).toMatchObject({
+    expect(buildLog([1, 1, 1], ['2026-03-02'])).toMatchObject({
       entries: [{ valueCents: 73 }, { valueCents: 72 }, { valueCents: 73 }],
       valueCents: 218,
     });

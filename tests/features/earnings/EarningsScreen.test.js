@@ -25,7 +25,7 @@ describe('EarningsScreen', () => {
   test('marks a gross that includes an estimate', async () => {
     await renderEarnings();
 
-    expect(screen.root).toHaveTextContent(/Estimated gross in 2027 · 2 days worked\$3,500\.00/);
+    expect(screen.root).toHaveTextContent(/Estimated gross paid in 2027 · 2 days\$3,500\.00/);
   });
 
   test('compares the year in progress with the same period of the previous one', async () => {
@@ -39,15 +39,16 @@ describe('EarningsScreen', () => {
 
     await renderEarnings({ records: { ...buildRecords([DAYS[2]]), expenses } });
 
-    expect(screen.getByRole('radio', { name: '2026' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Year, 2026' })).toBeOnTheScreen();
   });
 
   test('describes the chart of the selected year in text', async () => {
     await renderEarnings();
 
+    await pressButton('Year, 2027');
     await selectRadio('2026');
 
-    expect(screen.getByLabelText('Gross by month: January $2,500.00')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'January 2026: $2,500.00' })).toBeOnTheScreen();
   });
 
   test.each([

@@ -3,6 +3,7 @@ import { TITLES } from './steps';
 import { CSV_LABELS } from '../../../src/common/export/csvLabels';
 import { sumBy } from '../../../src/domain/collections';
 import { listMonths } from '../../../src/domain/dates';
+import { getClaimWeekStartDate } from '../../../src/domain/earnings/claimWeeks';
 import { buildEarningsCsv, listExportRows } from '../../../src/domain/export/earningsCsv';
 import { listMonthExpectedChecks } from '../../../src/domain/planning/budget';
 import { selectBudget } from '../../../src/features/budget/budgetSelectors';
@@ -25,6 +26,7 @@ import { readCsv, sumColumnCents } from '../../support/readCsv';
 
 const REIMBURSED_COLUMN = 'Per diem and reimbursements';
 const YEARS = [2026, 2027];
+const CLAIM_WEEK_COUNT = 56;
 const CURRENT_MONTH = '2027-01';
 const PLANNED_MONTHS = listMonths('2026-12', 5);
 
@@ -118,7 +120,12 @@ function readMonthTotals(state) {
     'earned this month': {
       home: goal.earnedCents,
       monthView: summarizeDays(workedDays).grossCents + incomeCents,
-      csv: sumRowGross(rows, (row) => row.Date <= CLOCK.today),
+      earnings: sumGross(
+        selectors
+          .selectWorkedYear(state, CLOCK, 2027)
+          .groups.month.filter(({ name }) => name === CURRENT_MONTH),
+      ),
+      csv: sumRowGross(rows),
     },
     'booked this month': {
       home: goal.bookedCents,
@@ -136,6 +143,10 @@ function readYearTotals(state, year) {
   return {
     [`gross paid in ${year}`]: {
       earnings: earnings.grossCents,
+      nextYearChart: sumBy(
+        selectors.selectPreviousPaidYear(state, CLOCK, year + 1).monthlyCents,
+        (cents) => cents,
+      ),
       csv: sumRowGross(exportRows(state, year, 'paid')),
       accountantPdf: pdfGrossCents,
       accountantChecks: sumRowGross(checkRows),
@@ -168,6 +179,39 @@ function readYearTotals(state, year) {
   };
 }
 
+/** Sums the days and the income received in each claim week of `YEARS`, up to the current one. */
+function sumClaimWeeks(state, weekStart) {
+  const startDate = getClaimWeekStartDate(CLOCK.today, weekStart);
+  return sumBy(
+    selectors.selectClaimWeeks(state, CLOCK, startDate, CLAIM_WEEK_COUNT),
+    (week) => sumGross(week.employers) + sumGross(week.receivedShares),
+  );
+}
+
+function readWorkedTotals(state) {
+  const years = YEARS.map((year) => selectors.selectWorkedYear(state, CLOCK, year));
+  const readYear = (year, index) => [
+    `gross worked in ${year}`,
+    {
+      earnings: years[index].grossCents,
+      earningsByPayer: sumGross(years[index].groups.payer),
+      nextYearChart: sumBy(
+        selectors.selectPreviousWorkedYear(state, CLOCK, year + 1).monthlyCents,
+        (cents) => cents,
+      ),
+      csv: sumRowGross(exportRows(state, year, 'worked')),
+    },
+  ];
+  return {
+    ...Object.fromEntries(YEARS.map(readYear)),
+    'gross worked': {
+      earnings: sumGross(years),
+      sundayWeeks: sumClaimWeeks(state, 'sunday'),
+      mondayWeeks: sumClaimWeeks(state, 'monday'),
+    },
+  };
+}
+
 function readProductionTotals(state) {
   const ledger = selectors.selectLedger(state);
   const groups = YEARS.flatMap(
@@ -193,6 +237,7 @@ export function readTotals(state) {
     ...readOwedTotals(state),
     ...readMonthTotals(state),
     ...Object.assign({}, ...YEARS.map((year) => readYearTotals(state, year))),
+    ...readWorkedTotals(state),
     ...readProductionTotals(state),
   };
 }

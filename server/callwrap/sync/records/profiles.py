@@ -16,6 +16,8 @@ from callwrap.schemas import (
     ShortText,
 )
 from callwrap.sync.records.base import (
+    MAX_DATE,
+    MIN_DATE,
     ItemId,
     JsonObject,
     Note,
@@ -31,6 +33,7 @@ MAX_URL_LENGTH = 500
 WEB_URL_PATTERN = r"^https?://[^\s\x00]+$"
 MAX_ZONE_RADIUS_MILES = 200
 MAX_CUSTOM_ZONES = 20
+MAX_PRIOR_EARNINGS = 40
 DEFAULT_TAX_RATE_PCT = 25
 
 
@@ -43,6 +46,18 @@ class Theme(StrEnum):
 class UnionStatus(StrEnum):
     NON_UNION = auto()
     SAG_AFTRA = auto()
+
+
+class ClaimWeekStart(StrEnum):
+    SUNDAY = auto()
+    MONDAY = auto()
+
+
+class PriorEarnings(ApiModel):
+    """Union earnings without a payment record. `id` is the first month of their four quarters."""
+
+    id: ItemId
+    amount_cents: Cents
 
 
 class DefaultRate(ApiModel):
@@ -82,7 +97,10 @@ class Profile(Record):
     manager_commission_pct: Percentage
     invoice_details: Note
     health_plan_threshold_cents: Cents | None
+    health_plan_threshold_year: int | None = Field(ge=MIN_DATE.year, le=MAX_DATE.year)
     health_plan_first_quarter: int | None = Field(ge=1, le=4)
+    health_plan_prior_earnings: FailFastList[PriorEarnings] = Field(max_length=MAX_PRIOR_EARNINGS)
+    claim_week_start: ClaimWeekStart | None
 
 
 class ProfileRow(RecordRow, table=True):
@@ -107,4 +125,7 @@ class ProfileRow(RecordRow, table=True):
     manager_commission_pct: float
     invoice_details: str
     health_plan_threshold_cents: int | None
+    health_plan_threshold_year: int | None
     health_plan_first_quarter: int | None
+    health_plan_prior_earnings: list[JsonObject] = create_json_field()
+    claim_week_start: str | None

@@ -3,6 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { EarningsChecksScreen } from '../../../features/earnings/EarningsChecksScreen';
 
 export default function EarningsChecksRoute() {
-  const { year, list, groupKey } = useLocalSearchParams();
-  return <EarningsChecksScreen year={Number(year) || null} list={list} groupKey={groupKey} />;
+  const { year, basis, list, groupKey } = useLocalSearchParams();
+  return (
+    <EarningsChecksScreen
+      year={Number(year) || null}
+      basis={basis === 'worked' ? basis : 'paid'}
+      list={list}
+      groupKey={groupKey}
+    />
+  );
 }

@@ -3,6 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { NewExpenseScreen } from '../../../features/expenses/editor/NewExpenseScreen';
 
 export default function NewExpenseRoute() {
-  const { shootId, attachmentId } = useLocalSearchParams();
-  return <NewExpenseScreen shootId={shootId} attachmentId={attachmentId} />;
+  const { shootId, attachmentId, from } = useLocalSearchParams();
+  return (
+    <NewExpenseScreen
+      shootId={shootId}
+      attachmentId={attachmentId}
+      returnsToList={from === 'expenses'}
+    />
+  );
 }

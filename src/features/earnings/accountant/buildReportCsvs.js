@@ -44,7 +44,7 @@ const EXPENSE_COLUMNS = [
   'receipts',
   'missing_receipts',
 ];
-const MILEAGE_COLUMNS = ['date', 'miles', 'purpose', 'value'];
+const MILEAGE_COLUMNS = ['date', 'miles', 'purpose', 'value', 'cents_per_mile'];
 const COLUMN_LABELS = i18n.t('accountant.columns', { returnObjects: true });
 
 /** Returns the amount cells of a check or of one of its shares. */
@@ -128,12 +128,13 @@ function listExpenseRecords({ spending, receiptFiles, getProductionTitle }, incl
   });
 }
 
-function buildTripCells({ trip, valueCents }) {
+function buildTripCells({ trip, centsPerMile, valueCents }) {
   return {
     date: trip.date,
     miles: trip.miles,
     purpose: escapeCsvText(trip.note),
     value: formatCsvMoney(valueCents),
+    cents_per_mile: centsPerMile,
   };
 }
 

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,9 +8,13 @@ import { ChipField } from '../../../components/form/ChipField';
 import { createMoneySchema } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
-import { formatMonth } from '../../../domain/dateFormat';
+import { formatMonth, formatMonthAndYear } from '../../../domain/dateFormat';
 import { getYear } from '../../../domain/dates';
-import { getQuarterStartMonth, QUARTERS } from '../../../domain/earnings/unionProgress';
+import {
+  getPlanStartMonth,
+  getQuarterStartMonth,
+  QUARTERS,
+} from '../../../domain/earnings/unionProgress';
 import { formatMoneyInput, formatShortMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 import { i18n } from '../../../i18n';
@@ -21,21 +26,45 @@ const healthPlanSchema = z.object({
     i18n.t('expenses.editor.amountNotPositive'),
   ),
   healthPlanFirstQuarter: zProfile.shape.healthPlanFirstQuarter,
+  priorCents: createMoneySchema(),
 });
 
-/** Edits the threshold and the first quarter of a result of `summarizeHealthPlan`. */
-export function HealthPlanSheet({ plan, onClose }) {
+/**
+ * Edits the inputs of a result of `summarizeHealthPlan`. A threshold is saved as that of the plan's
+ * year if it changed, or with `confirmsThreshold` even if it did not.
+ */
+export function HealthPlanSheet({ plan, confirmsThreshold = false, onClose }) {
   const { t } = useTranslation();
   const { defaultThreshold, firstQuarter } = plan;
   // The form starts at the effective quarter, so an unset one is stored only if the actor changes it.
   const profile = { ...useStore(selectProfile), healthPlanFirstQuarter: firstQuarter };
-  const { form, saveEdit } = useRecordForm('profiles', profile, {
+  const { form, initialRecord, saveEdit } = useRecordForm('profiles', profile, {
     schema: healthPlanSchema,
     getValues: ({ healthPlanThresholdCents: cents }) => ({
       healthPlanThresholdCents: cents === null ? '' : formatMoneyInput(cents),
       healthPlanFirstQuarter: firstQuarter,
+      priorCents: plan.priorCents === 0 ? '' : formatMoneyInput(plan.priorCents),
     }),
   });
+  const quarter = useWatch({ control: form.control, name: 'healthPlanFirstQuarter' });
+  const startMonth = getPlanStartMonth(plan.date, quarter);
+
+  function savePlan({ priorCents, ...fields }) {
+    const otherEarnings = initialRecord.healthPlanPriorEarnings.filter(
+      ({ id }) => id !== plan.startMonth && id !== startMonth,
+    );
+    const setsThreshold =
+      confirmsThreshold ||
+      fields.healthPlanThresholdCents !== initialRecord.healthPlanThresholdCents;
+    return saveEdit({
+      ...fields,
+      ...(setsThreshold && { healthPlanThresholdYear: getYear(plan.date) }),
+      healthPlanPriorEarnings: priorCents
+        ? [...otherEarnings, { id: startMonth, amountCents: priorCents }]
+        : otherEarnings,
+    });
+  }
+
   const defaultProps = defaultThreshold && {
     placeholder: formatMoneyInput(defaultThreshold.thresholdCents),
     hint: t('earnings.healthPlan.thresholdHint', {
@@ -48,13 +77,14 @@ export function HealthPlanSheet({ plan, onClose }) {
       title={t('earnings.healthPlan.title')}
       subtitle={t('earnings.healthPlan.subtitle')}
       form={form}
-      onSave={saveEdit}
+      onSave={savePlan}
       onClose={onClose}
     >
       <MoneyField
         control={form.control}
         name="healthPlanThresholdCents"
         label={t('earnings.healthPlan.threshold')}
+        autoFocus={confirmsThreshold}
         {...defaultProps}
       />
       <ChipField
@@ -65,6 +95,12 @@ export function HealthPlanSheet({ plan, onClose }) {
           value: quarter,
           label: formatMonth(getQuarterStartMonth(getYear(plan.startMonth), quarter)),
         }))}
+      />
+      <MoneyField
+        control={form.control}
+        name="priorCents"
+        label={t('earnings.healthPlan.prior')}
+        hint={t('earnings.healthPlan.priorHint', { month: formatMonthAndYear(startMonth) })}
       />
     </FormSheet>
   );

@@ -6,6 +6,7 @@ import { HealthPlanSheet } from './HealthPlanSheet';
 import { DESTINATIONS } from '../../../common/navigation/destinations';
 import { openDestination } from '../../../common/navigation/openDestination';
 import { AppText, Caption } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
@@ -20,6 +21,7 @@ import { formatShortMoney, formatWholeDollars } from '../../../domain/money';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { selectHealthPlan, selectProfile, selectVoucherCount } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 
@@ -48,7 +50,7 @@ function HealthPlanCard({ year }) {
   const { t } = useTranslation();
   const date = getLastElapsedDate(year, useToday());
   const plan = useStore((state) => selectHealthPlan(state, date));
-  const [isEditing, setIsEditing] = useState(false);
+  const [sheetProps, setSheetProps] = useState(null);
   const { earnedCents, thresholdCents, progressPct: percent } = plan;
   return (
     <>
@@ -63,21 +65,42 @@ function HealthPlanCard({ year }) {
           end: formatShortMonthAndYear(plan.endMonth),
         })}
         footer={<ThresholdFooter plan={plan} />}
-        onPress={() => setIsEditing(true)}
+        onPress={() => setSheetProps({})}
       />
-      {isEditing && <HealthPlanSheet plan={plan} onClose={() => setIsEditing(false)} />}
+      {plan.isThresholdOutdated && (
+        <Banner
+          message={
+            plan.thresholdYear === null
+              ? t('earnings.healthPlan.undatedThreshold')
+              : t('earnings.healthPlan.outdatedThreshold', { year: plan.thresholdYear })
+          }
+          actions={[
+            {
+              label: t('earnings.healthPlan.enterThreshold', { year }),
+              onPress: () => setSheetProps({ confirmsThreshold: true }),
+            },
+          ]}
+        />
+      )}
+      {sheetProps && (
+        <HealthPlanSheet plan={plan} onClose={() => setSheetProps(null)} {...sheetProps} />
+      )}
     </>
   );
 }
 
-function ThresholdFooter({ plan: { customThresholdCents, defaultThreshold } }) {
+function ThresholdFooter({ plan: { isCustomThreshold, defaultThreshold, priorCents } }) {
   const { t } = useTranslation();
   const defaultCaption =
     defaultThreshold && t('earnings.healthPlan.defaultThreshold', { year: defaultThreshold.year });
   return (
     <View style={styles.footer}>
       <Caption style={styles.caption}>
-        {customThresholdCents === null ? defaultCaption : t('earnings.healthPlan.customThreshold')}
+        {joinDetails([
+          isCustomThreshold ? t('earnings.healthPlan.customThreshold') : defaultCaption,
+          priorCents > 0 &&
+            t('earnings.healthPlan.includesPrior', { amount: formatShortMoney(priorCents) }),
+        ])}
       </Caption>
       <AppText variant="captionStrong" color="onPrimaryContainer">
         {t('common.edit')}

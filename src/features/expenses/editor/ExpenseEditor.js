@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -36,8 +37,11 @@ function createExpenseSchema(today) {
   });
 }
 
-/** Edits a saved `expense`, or creates one from its initial fields. */
-export function ExpenseEditor({ expense, receipts }) {
+/**
+ * Edits a saved `expense`, or creates one from its initial fields. With `returnsToList`, a save leads
+ * to the Expenses list of the saved date's year.
+ */
+export function ExpenseEditor({ expense, receipts, returnsToList }) {
   const { t } = useTranslation();
   const { deleteRecord, saveExpense } = useActions();
   const { hasPro, requirePro } = useProAccess();
@@ -59,6 +63,11 @@ export function ExpenseEditor({ expense, receipts }) {
     });
   }
 
+  // The form's date, because a commission that follows its check may store an older one.
+  function showSavedYear() {
+    router.dismissTo(`/expenses?year=${getYear(form.getValues('date'))}`);
+  }
+
   const deleteButtonProps = {
     label: t('expenses.editor.delete'),
     title: t('expenses.editor.deleteTitle'),
@@ -72,6 +81,7 @@ export function ExpenseEditor({ expense, receipts }) {
       saveLabel={t('expenses.editor.save')}
       confirmSave={() => requirePro()}
       onSave={saveValues}
+      onSaved={returnsToList ? showSavedYear : undefined}
       getSuccessMessage={({ date }) => t('expenses.editor.saved', { year: getYear(date) })}
       deleteButtonProps={!isNew && deleteButtonProps}
     >

@@ -6,7 +6,7 @@ import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
 
 /** Creates an expense. The optional `shootId` and `attachmentId` prefill its shoot and receipt. */
-export function NewExpenseScreen({ shootId, attachmentId }) {
+export function NewExpenseScreen({ shootId, attachmentId, returnsToList }) {
   const { getTimeZone } = useServices();
   const today = useToday();
   const receipt = useStore((state) => state.attachments[attachmentId]);
@@ -17,6 +17,7 @@ export function NewExpenseScreen({ shootId, attachmentId }) {
     <ExpenseEditor
       expense={{ date, category: null, note: '', shootId: shoot?.id ?? null }}
       receipts={receipt ? [receipt] : []}
+      returnsToList={returnsToList}
     />
   );
 }

@@ -19,6 +19,7 @@ import { ListRow } from '../../../components/ListRow';
 import { sumBy } from '../../../domain/collections';
 import { getYear } from '../../../domain/dates';
 import { MILEAGE_CATEGORY } from '../../../domain/earnings/expenses';
+import { getLastElapsedDate } from '../../../domain/earnings/years';
 import { formatMoney } from '../../../domain/money';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
@@ -54,7 +55,8 @@ export function MileageScreen({ initialYear }) {
     );
   }
 
-  const addTrip = () => openEditor({ category: MILEAGE_CATEGORY, date: today, note: '' });
+  const addTrip = () =>
+    openEditor({ category: MILEAGE_CATEGORY, date: getLastElapsedDate(year, today), note: '' });
   const addButton = (
     <IconButton icon="add" tone="solid" label={t('expenses.mileage.add')} onPress={addTrip} />
   );
