@@ -38,6 +38,8 @@ export const RECORD_DEFAULTS = {
     isMealReminderEnabled: true,
     isWrapReminderEnabled: true,
     isEveningReminderEnabled: true,
+    isOnSetNotificationEnabled: true,
+    isOverdueAlertEnabled: true,
     agentCommissionPct: 0,
     managerCommissionPct: 0,
     invoiceDetails: '',

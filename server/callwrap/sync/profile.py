@@ -32,6 +32,8 @@ def create_profile(db: Session, user_id: UUID) -> None:
         is_meal_reminder_enabled=True,
         is_wrap_reminder_enabled=True,
         is_evening_reminder_enabled=True,
+        is_on_set_notification_enabled=True,
+        is_overdue_alert_enabled=True,
         agent_commission_pct=0,
         manager_commission_pct=0,
         invoice_details="",

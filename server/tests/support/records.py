@@ -33,6 +33,8 @@ FIELDS_BY_COLLECTION = {
         "isMealReminderEnabled": True,
         "isWrapReminderEnabled": False,
         "isEveningReminderEnabled": True,
+        "isOnSetNotificationEnabled": True,
+        "isOverdueAlertEnabled": True,
         "agentCommissionPct": 10,
         "managerCommissionPct": 12.5,
         "invoiceDetails": "12 Example Street",

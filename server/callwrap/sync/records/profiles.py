@@ -93,6 +93,8 @@ class Profile(Record):
     is_meal_reminder_enabled: bool
     is_wrap_reminder_enabled: bool
     is_evening_reminder_enabled: bool
+    is_on_set_notification_enabled: bool
+    is_overdue_alert_enabled: bool
     agent_commission_pct: Percentage
     manager_commission_pct: Percentage
     invoice_details: Note
@@ -121,6 +123,8 @@ class ProfileRow(RecordRow, table=True):
     is_meal_reminder_enabled: bool
     is_wrap_reminder_enabled: bool
     is_evening_reminder_enabled: bool
+    is_on_set_notification_enabled: bool
+    is_overdue_alert_enabled: bool
     agent_commission_pct: float
     manager_commission_pct: float
     invoice_details: str
