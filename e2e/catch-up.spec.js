@@ -27,7 +27,7 @@ test('a week without times, different on every day, takes at most 20 taps from H
 
   await pressButton(page, /needs? a look/);
   await getButton(page, 'Add times').last().click();
-  await pressButton(page, 'Call, Not set');
+  await pressButton(page, 'Set call');
   for (const { callTime, wrapTime } of WEEK) {
     await confirmOpenPicker(page, 'Call', callTime);
     await confirmOpenPicker(page, 'Wrap', wrapTime);

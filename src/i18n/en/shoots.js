@@ -134,6 +134,7 @@ export const shoots = {
     zoneAndWeather: 'Studio zone and weather',
     production: 'All days of this production',
     bump: 'Bump',
+    pin: 'Pinned location',
     notes: 'Notes',
     cancel: 'Cancel shoot',
     restore: 'Restore shoot',

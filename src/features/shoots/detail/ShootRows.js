@@ -22,6 +22,7 @@ import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { selectDays, selectOwedCheck } from '../../../store/selectors';
 import { describeZone } from '../../zone/describeZone';
+import { selectShootWithDistance } from '../../zone/zoneSelectors';
 import { useDirections } from '../DirectionsButton';
 
 /**
@@ -38,7 +39,7 @@ export function ShootRows({ day, overviewType, isPast }) {
   const bookedCount = useStore(selectDays).filter(
     (other) => other.shoot.productionId === production.id && isBookedShoot(other.shoot),
   ).length;
-  const hasLocation = shoot.locationLabel !== '' || (isPast && shoot.lat !== null);
+  const hasLocation = shoot.locationLabel !== '' || shoot.lat !== null;
   const hasLocationRow = overviewType !== 'call' && hasLocation;
   const plannedTimes = describePlannedTimes(shoot, overviewType);
   const openEditor = () => router.navigate(`/shoot/${shoot.id}/edit`);
@@ -153,13 +154,17 @@ function describePlannedTimes(shoot, overviewType) {
 
 function LocationRow({ shoot, hasZone }) {
   const { t } = useTranslation();
+  const zoneSummary = useStore((state) => {
+    const measuredShoot = hasZone && selectShootWithDistance(state, shoot.id);
+    return measuredShoot && describeZone(measuredShoot).summary;
+  });
   const openDirections = useDirections(getDirectionsDestination(shoot));
 
   return (
     <ListRow
       leading={<IconCircle icon="location-outline" tone="info" />}
-      title={shoot.locationLabel || t('zone.title')}
-      subtitle={hasZone && describeZone(shoot).summary}
+      title={shoot.locationLabel || t('shoots.detail.pin')}
+      subtitle={zoneSummary}
       actions={
         <IconButton
           icon="navigate-outline"
