@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { CalendarDeniedSheet } from './CalendarDeniedSheet';
 import { selectCalendarLinks } from './calendarLinks';
 import { useAddToCalendar } from './useAddToCalendar';
+import { useCalendarExporter } from './useCalendarExporter';
 import { AddChip } from '../../components/AddChip';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 
 /** Returns true if the shoot's event exists. Rechecks on foreground: another app can delete it. */
 function useIsInCalendar(shootId) {
-  const { appState, calendar } = useServices();
+  const { appState } = useServices();
+  const exporter = useCalendarExporter();
   const eventId = useStore((state) => selectCalendarLinks(state)[shootId]?.calendarEventId);
   const [missingEventId, setMissingEventId] = useState(null);
 
@@ -20,12 +22,12 @@ function useIsInCalendar(shootId) {
     }
     async function checkEvent() {
       // `hasEvent` rejects without the permission. The next press then shows CalendarDeniedSheet.
-      const hasEvent = await calendar.hasEvent(eventId).catch(() => false);
+      const hasEvent = await exporter.hasEvent(eventId).catch(() => false);
       setMissingEventId(hasEvent ? null : eventId);
     }
     checkEvent();
     return appState.onForeground(checkEvent);
-  }, [appState, calendar, eventId]);
+  }, [appState, exporter, eventId]);
 
   return Boolean(eventId) && eventId !== missingEventId;
 }

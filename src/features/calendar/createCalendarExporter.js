@@ -14,28 +14,41 @@ import { createSerialQueue } from '../../store/createSerialQueue';
 import { selectDay } from '../../store/selectors';
 
 const SEARCH_RADIUS_MS = 366 * MS_PER_DAY;
+// On Android a search leaks a database cursor for each event that it returns.
+const SEARCH_INTERVAL_MS = MS_PER_DAY;
 // A shoot's event lies within this radius of UTC midnight on its date, in every time zone.
 const SHOOT_SEARCH_RADIUS_MS = 3 * MS_PER_DAY;
 
 // Memoized, because each store change compares every link with its day.
 const isLinkCurrent = weakMapMemoize((link, day) => isEqual(link.content, getEventContent(day)));
 
-/** Writes shoots to the device's calendar one operation at a time, so none gets two events. */
+/**
+ * Writes shoots to the device's calendar. It makes one native call at a time, so that no shoot gets
+ * two events, and because parallel calls on Android share a date parser and can swap their times.
+ */
 export function createCalendarExporter({ store, actions }, calendar) {
   const enqueue = createSerialQueue();
   // The last search's events by shoot id. They include those added before a sign-out, or by another
   // device that shares the calendar.
   let markedEvents = new Map();
+  let searchedAt = -Infinity;
 
   const getLinks = () => selectCalendarLinks(store.getState());
   const saveLink = (shootId, link) => actions.setDeviceValue(CALENDAR_LINKS, shootId, link);
 
+  /**
+   * On Android one unrelated event with a malformed recurrence rule fails the whole search. The
+   * result is then empty, and the exporter relies on the stored event ids.
+   */
   function listEventsAround(timestamp, radiusMs) {
-    return calendar.listEvents(new Date(timestamp - radiusMs), new Date(timestamp + radiusMs));
+    return calendar
+      .listEvents(new Date(timestamp - radiusMs), new Date(timestamp + radiusMs))
+      .catch(() => []);
   }
 
   async function searchMarkedEvents() {
-    const events = await listEventsAround(Date.now(), SEARCH_RADIUS_MS);
+    searchedAt = Date.now();
+    const events = await listEventsAround(searchedAt, SEARCH_RADIUS_MS);
     markedEvents = groupBy(events.filter(findMarkedShootId), findMarkedShootId);
   }
 
@@ -43,8 +56,13 @@ export function createCalendarExporter({ store, actions }, calendar) {
   async function findEventIds(shootId) {
     const markedIds = (markedEvents.get(shootId) ?? []).map(({ id }) => id);
     const ids = [...new Set([getLinks()[shootId]?.calendarEventId, ...markedIds])].filter(Boolean);
-    const existenceFlags = await Promise.all(ids.map((id) => calendar.hasEvent(id)));
-    return ids.filter((_id, index) => existenceFlags[index]);
+    const existingIds = [];
+    for (const id of ids) {
+      if (await calendar.hasEvent(id)) {
+        existingIds.push(id);
+      }
+    }
+    return existingIds;
   }
 
   /** Finds the shoot's event if it is outside SEARCH_RADIUS_MS or has no marker. */
@@ -112,26 +130,31 @@ export function createCalendarExporter({ store, actions }, calendar) {
       await updateEvents(eventIds, content);
       return;
     }
-    await Promise.all(eventIds.map((id) => calendar.deleteEvent(id)));
+    for (const id of eventIds) {
+      await calendar.deleteEvent(id);
+    }
     // An event that the actor deleted is not created again by an edit or a restore.
     await saveLink(shootId, eventIds.length > 0 ? REMOVED_EVENT_LINK : null);
     markedEvents.delete(shootId);
   }
 
-  async function reconcileEvents(searchesCalendar) {
-    if (!searchesCalendar && listOutdatedEvents().length === 0) {
+  async function reconcileEvents(allowsSearch) {
+    const isSearchDue = allowsSearch && Date.now() - searchedAt >= SEARCH_INTERVAL_MS;
+    if (!isSearchDue && listOutdatedEvents().length === 0) {
       return [];
     }
     if ((await calendar.getPermission()) !== 'granted') {
       return listOutdatedEvents();
     }
-    if (searchesCalendar) {
+    if (isSearchDue) {
       await searchMarkedEvents();
     }
-    const results = await Promise.allSettled(listOutdatedEvents().map(reconcileEvent));
-    const failure = results.find(({ status }) => status === 'rejected');
-    if (failure) {
-      throw failure.reason;
+    const errors = [];
+    for (const outdatedEvent of listOutdatedEvents()) {
+      await reconcileEvent(outdatedEvent).catch((error) => errors.push(error));
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
     return [];
   }
@@ -154,9 +177,12 @@ export function createCalendarExporter({ store, actions }, calendar) {
 
     /**
      * Updates, removes and restores events. One that fails stays outdated for the next call. It
-     * resolves with the events that stay outdated for lack of the permission.
+     * resolves with the events that stay outdated for lack of the permission. With `allowsSearch`,
+     * it first searches for marked events, at most once in SEARCH_INTERVAL_MS.
      */
-    reconcileEvents: ({ searchesCalendar = false } = {}) =>
-      enqueue(() => reconcileEvents(searchesCalendar)),
+    reconcileEvents: ({ allowsSearch = false } = {}) =>
+      enqueue(() => reconcileEvents(allowsSearch)),
+
+    hasEvent: (eventId) => enqueue(() => calendar.hasEvent(eventId)),
   };
 }

@@ -36,7 +36,7 @@ export function useCalendarReconciliation() {
     }
 
     // The permission and the calendar can change in the background.
-    const searchAndReconcile = () => reconcileEvents({ searchesCalendar: true });
+    const searchAndReconcile = () => reconcileEvents({ allowsSearch: true });
     searchAndReconcile();
     const unsubscribeFromForeground = appState.onForeground(searchAndReconcile);
     const unsubscribeFromStore = store.subscribe(({ shoots, productions }, previousState) => {

@@ -225,7 +225,7 @@ describe('an exporter without links, as after signing in or on a second device',
 
   test('moves the event of a shoot that is edited after its search', async () => {
     const { reconcileEvents, client, shoot, getEvents } = await createSecondExporter();
-    await reconcileEvents({ searchesCalendar: true });
+    await reconcileEvents({ allowsSearch: true });
     await client.actions.updateShoot(shoot.id, { date: '2027-03-02' });
 
     await reconcileEvents();
@@ -246,7 +246,7 @@ describe('an exporter without links, as after signing in or on a second device',
     const { reconcileEvents, client, shoot, getEvents } = await createSecondExporter();
     await client.actions.deleteShoot(shoot.id);
 
-    await reconcileEvents({ searchesCalendar: true });
+    await reconcileEvents({ allowsSearch: true });
 
     expect(getEvents()).toEqual([]);
   });
@@ -255,7 +255,7 @@ describe('an exporter without links, as after signing in or on a second device',
     const { client, getEvents } = await createExporterWithEvent();
     const exporter = createCalendarExporter(await createTestClient(), client.services.calendar);
 
-    await exporter.reconcileEvents({ searchesCalendar: true });
+    await exporter.reconcileEvents({ allowsSearch: true });
 
     expect(getEvents()).toHaveLength(1);
   });
