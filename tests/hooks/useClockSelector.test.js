@@ -39,7 +39,7 @@ describe('useClockSelector', () => {
   test('follows the store', async () => {
     const { result, client } = await renderWorkedDays();
 
-    await act(() => client.actions.applyClockTap(DAY.shoot.id, 'wrapShoot'));
+    await act(() => client.actions.updateShoot(DAY.shoot.id, { wrapTime: '19:00' }));
 
     expect(result.current).toHaveLength(1);
   });

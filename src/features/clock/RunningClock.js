@@ -4,7 +4,6 @@ import { ClockReading } from './ClockReading';
 import { ClockTimeline } from './ClockTimeline';
 import { DayTotal } from './DayTotal';
 import { formatDuration } from '../../common/pay/formatDuration';
-import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useClockTransition } from '../../common/times/useClockTransition';
 import { WrapSheet } from '../../common/wrap/WrapSheet';
@@ -13,9 +12,7 @@ import { Button } from '../../components/Button';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { getPayClock, hasArrived } from '../../domain/clock/payClock';
-import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
-import { getCheckInTime } from '../../domain/times/shootTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 
 /** The part of `PayClockCard` that renders again each minute. */
@@ -35,33 +32,13 @@ export function RunningClock({ day }) {
       </>
     );
   }
-  if (payClock.phase === 'no_call') {
-    return (
-      <>
-        <DayTotal day={day} />
-        <EqualRow>
-          <Button
-            variant="inverse"
-            icon="time-outline"
-            label={t('payClock.actions.setCall')}
-            onPress={() => openSheet(CallTimeSheet, { shoot })}
-          />
-          <Button
-            icon="checkmark-circle-outline"
-            label={t('payClock.actions.checkIn')}
-            onPress={() => openSheet(CallTimeSheet, { shoot, isCheckIn: true })}
-          />
-        </EqualRow>
-      </>
-    );
+  // `CallCard` replaces this card before call, but its timer can fire after this one.
+  if (payClock.phase === 'no_call' || payClock.phase === 'before_call') {
+    return null;
   }
   return (
     <>
-      {payClock.phase === 'before_call' ? (
-        <Countdown minutes={payClock.minutesUntilCall} checkInTime={getCheckInTime(shoot)} />
-      ) : (
-        <Earnings payClock={payClock} />
-      )}
+      <Earnings payClock={payClock} />
       <ClockButtons shoot={shoot} payClock={payClock} />
       {payClock.isLongDay && (
         <Button
@@ -71,21 +48,6 @@ export function RunningClock({ day }) {
         />
       )}
     </>
-  );
-}
-
-function Countdown({ minutes, checkInTime }) {
-  const { t } = useTranslation();
-  return (
-    <ClockReading value={formatDuration(minutes)} caption={t('payClock.untilCall')}>
-      {checkInTime !== null && (
-        <Badge
-          tone="inverse"
-          icon="checkmark-circle"
-          label={t('payClock.checkedIn', { time: formatClockTime(checkInTime) })}
-        />
-      )}
-    </ClockReading>
   );
 }
 
@@ -146,22 +108,20 @@ function ClockButtons({ shoot, payClock }) {
           onPress={() => runTransition('recordCheckIn')}
         />
       )}
-      {phase !== 'before_call' && (
-        <EqualRow>
-          <Button
-            variant={isOnMeal ? 'primary' : 'inverse'}
-            icon="restaurant-outline"
-            label={isOnMeal ? t('payClock.actions.endMeal') : t('payClock.actions.startMeal')}
-            onPress={() => runTransition(isOnMeal ? 'endMeal' : 'startMeal')}
-          />
-          <Button
-            variant={isPresent && !isOnMeal ? 'primary' : 'inverse'}
-            icon="flag-outline"
-            label={t('payClock.actions.wrap')}
-            onPress={wrapAndOpenSheet}
-          />
-        </EqualRow>
-      )}
+      <EqualRow>
+        <Button
+          variant={isOnMeal ? 'primary' : 'inverse'}
+          icon="restaurant-outline"
+          label={isOnMeal ? t('payClock.actions.endMeal') : t('payClock.actions.startMeal')}
+          onPress={() => runTransition(isOnMeal ? 'endMeal' : 'startMeal')}
+        />
+        <Button
+          variant={isPresent && !isOnMeal ? 'primary' : 'inverse'}
+          icon="flag-outline"
+          label={t('payClock.actions.wrap')}
+          onPress={wrapAndOpenSheet}
+        />
+      </EqualRow>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PLANNED_TIMES, renderShootElement, WRAPPED_TIMES } from './support';
 import { MS_PER_MINUTE } from '../../../src/domain/dates';
 import { MAX_MEAL_COUNT } from '../../../src/domain/limits';
-import { PayClockCard } from '../../../src/features/clock/PayClockCard';
+import { OpenDayCard } from '../../../src/features/shoots/OpenDayCard';
 import { useStore } from '../../../src/hooks/useStore';
 import { selectDay } from '../../../src/store/selectors';
 import { buildMealBreak } from '../../support/factories';
@@ -12,20 +12,20 @@ import { advanceTime, pickDateTime, pressButton } from '../../support/interactio
 const LUNCH = buildMealBreak('13:00', '13:30');
 const OPEN_LUNCH = buildMealBreak('13:00', null);
 
-function StoredPayClockCard({ shootId }) {
+function StoredDayCard({ shootId }) {
   const day = useStore((state) => selectDay(state, shootId));
-  return <PayClockCard day={day} hasTitle />;
+  return <OpenDayCard day={day} hasTitle />;
 }
 
 function renderClock(options) {
-  return renderShootElement((shootId) => <StoredPayClockCard shootId={shootId} />, options);
+  return renderShootElement((shootId) => <StoredDayCard shootId={shootId} />, options);
 }
 
-describe('PayClockCard before call', () => {
+describe('OpenDayCard before call', () => {
   test('counts down to call', async () => {
     await renderClock({ time: '05:45' });
 
-    expect(screen.getByText('1 h 15 min')).toBeOnTheScreen();
+    expect(screen.getByText('in 1 h 15 min')).toBeOnTheScreen();
   });
 
   test('offers no Wrap button', async () => {
@@ -156,7 +156,7 @@ describe('PayClockCard with a wrap time', () => {
   });
 });
 
-describe('PayClockCard without a call time', () => {
+describe('OpenDayCard without a call time', () => {
   test('offers the current time as the call on Check in', async () => {
     const { getShoot } = await renderClock({ time: '06:48', shoot: { callTime: null } });
 

@@ -24,7 +24,7 @@ describe('PhotoRecovery', () => {
     {
       path: `/shoot/${DAY.shoot.id}`,
       buttonName: 'Add a photo or file',
-      expected: { shootId: DAY.shoot.id, name: 'Call sheet, Jan 19' },
+      expected: { shootId: DAY.shoot.id, name: 'Voucher, Jan 19' },
     },
     {
       path: `/payment/${PAYMENT.id}`,
