@@ -8,6 +8,10 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { useSave } from '../overlay/useSave';
 
+// React Compiler skips a component whose default parameters are inline functions.
+const confirmAlways = () => true;
+const renderSaveButton = (saveButtonProps) => <Button {...saveButtonProps} />;
+
 /**
  * A full-screen editor. It leaves after a successful save, stays open with its input after a failed
  * one, and asks before any navigation discards changes. Other props go to `ScreenHeader`.
@@ -26,12 +30,12 @@ export function FormScreen({
   form,
   hasOtherChanges = false,
   saveLabel,
-  confirmSave = () => true,
+  confirmSave = confirmAlways,
   onSave,
   onSaved = goBack,
   onInvalid,
   getSuccessMessage,
-  renderFooter = (saveButtonProps) => <Button {...saveButtonProps} />,
+  renderFooter = renderSaveButton,
   deleteButtonProps,
   scrollRef,
   children,

@@ -23,3 +23,27 @@ export function compareShoots(first, second) {
 export function compareDays(first, second) {
   return compareShoots(first.shoot, second.shoot);
 }
+
+/** Returns the number of `sortedDays` before `date`, by binary search. */
+export function countDaysBefore(sortedDays, date) {
+  let startIndex = 0;
+  let endIndex = sortedDays.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (sortedDays[middleIndex].shoot.date < date) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  return startIndex;
+}
+
+export function listDaysOnDate(sortedDays, date) {
+  const startIndex = countDaysBefore(sortedDays, date);
+  let endIndex = startIndex;
+  while (sortedDays[endIndex]?.shoot.date === date) {
+    endIndex += 1;
+  }
+  return sortedDays.slice(startIndex, endIndex);
+}

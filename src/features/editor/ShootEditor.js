@@ -56,7 +56,7 @@ function useDraftShoot(control, savedShoot) {
     ...choicesSchema.parse(values),
     ...pickShootTimes(values),
     ...(rateSchema.safeParse(values).data ?? { rateCents: null, rateUnit, guaranteedHours }),
-    ...(parseCoordinates(values.coordinates).coordinates ?? NO_PIN),
+    ...((values.coordinates && parseCoordinates(values.coordinates).coordinates) || NO_PIN),
   };
   return {
     ...shoot,

@@ -1,5 +1,5 @@
-import { groupBy } from '../../domain/collections';
 import { countDaysBetween } from '../../domain/dates';
+import { countDaysBefore } from '../../domain/times/shootOrder';
 import {
   selectProductionShoots,
   selectProfile,
@@ -26,7 +26,7 @@ export function selectHistory(state, production) {
 export const selectNearestProductions = createSelector(
   [selectDays, selectArgument],
   (days, today) => {
-    const lastPastIndex = days.findLastIndex(({ shoot }) => shoot.date < today);
+    const lastPastIndex = countDaysBefore(days, today) - 1;
     const getDistance = (day) =>
       day ? Math.abs(countDaysBetween(today, day.shoot.date)) : Infinity;
     const productions = new Set();
@@ -39,12 +39,4 @@ export const selectNearestProductions = createSelector(
     }
     return [...productions];
   },
-);
-
-/** Returns a Map from each date to its Days that are not canceled. */
-export const selectActiveDaysByDate = createSelector([selectDays], (days) =>
-  groupBy(
-    days.filter(({ shoot }) => !shoot.isCanceled),
-    ({ shoot }) => shoot.date,
-  ),
 );

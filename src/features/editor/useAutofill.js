@@ -121,16 +121,6 @@ export function useAutofill(form, options) {
     }
   }
 
-  /** Call it after the actor has changed the form value at `name`. */
-  function recordEntry(name) {
-    (FIELD_GROUPS[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
-    if (name === 'roleType' || name === 'production.title') {
-      resetEmptyRate();
-    }
-    fillDefaults();
-    validateInvalidFields(name);
-  }
-
   // One entry can resolve the errors of other fields.
   function validateInvalidFields(name) {
     const invalidNames = [name, ...AUTOFILL_FIELD_NAMES].filter(
@@ -139,6 +129,16 @@ export function useAutofill(form, options) {
     if (invalidNames.length > 0) {
       form.trigger(invalidNames);
     }
+  }
+
+  /** Call it after the actor has changed the form value at `name`. */
+  function recordEntry(name) {
+    (FIELD_GROUPS[name] ?? [name]).forEach((entered) => enteredNamesRef.current.add(entered));
+    if (name === 'roleType' || name === 'production.title') {
+      resetEmptyRate();
+    }
+    fillDefaults();
+    validateInvalidFields(name);
   }
 
   function enterValue(name, value) {
@@ -172,7 +172,7 @@ export function useAutofill(form, options) {
     }
     defaultsRef.current = defaults;
     messageRef.current = message;
-    hasQuoteRef.current &&= enteredNames.has('rate');
+    hasQuoteRef.current = hasQuoteRef.current && enteredNames.has('rate');
     if (!enteredNames.has('production.title')) {
       const title = message.title ?? initialProduction?.title ?? '';
       form.setValue('production.title', title, SET_VALUE_OPTIONS);

@@ -45,7 +45,7 @@ export const editor = {
     check: 'Check it, then save.',
     inNotes: 'It’s also in Notes.',
     cutNotes: 'Only its beginning fits in Notes.',
-    kept: 'It differs from what you entered, which was kept: {{fields}}.',
+    kept: 'You entered something else, which was kept: {{fields}}.',
     replace: 'Use the message instead',
     fields: {
       title: 'production',
@@ -57,7 +57,7 @@ export const editor = {
       isTentative: 'hold',
       contractType: 'pay rules',
     },
-    firstCallOnly: 'This call is for the first day only.',
+    firstCallOnly: 'The call is for the first day only.',
     errors: {
       empty: 'Nothing to paste. Copy the message from casting first.',
       noBooking: 'That doesn’t look like a booking, so nothing was filled in.',

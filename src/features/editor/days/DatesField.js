@@ -3,7 +3,6 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarSheet } from './CalendarSheet';
 import { listWeekDates, WeekStrip } from './WeekStrip';
 import { TIME_FIELD_NAMES } from '../../../common/times/ShootTimeFields';
 import { Caption } from '../../../components/AppText';
@@ -12,10 +11,11 @@ import { FieldError } from '../../../components/form/FieldError';
 import { useServices } from '../../../context/ServicesContext';
 import { formatWeekdayDate } from '../../../domain/dateFormat';
 import { listWeekdaysBetween, MAX_BOOKING_DAY_COUNT } from '../../../domain/shoots/booking';
+import { listDaysOnDate } from '../../../domain/times/shootOrder';
 import { useStore } from '../../../hooks/useStore';
 import { useToday } from '../../../hooks/useToday';
+import { selectDays } from '../../../store/selectors';
 import { spacing } from '../../../theme';
-import { selectActiveDaysByDate } from '../editorSelectors';
 
 /** Selects the form's `dates`, and warns of other shoots on those dates. */
 export function DatesField({ form, autofill, shoot, allowsMultiple }) {
@@ -23,7 +23,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
   const { haptics } = useServices();
   const dates = useWatch({ control: form.control, name: 'dates' });
   const { errors } = useFormState({ control: form.control });
-  const daysByDate = useStore(selectActiveDaysByDate);
+  const days = useStore(selectDays);
   const [browsedDate, setBrowsedDate] = useState(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const visibleDate = browsedDate ?? shoot.date;
@@ -32,7 +32,9 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
   const errorMessage = (errors.dates ?? errors.date)?.message;
 
   function listOtherDays(date) {
-    return (daysByDate.get(date) ?? []).filter((day) => day.shoot.id !== shoot.id);
+    return listDaysOnDate(days, date).filter(
+      (day) => day.shoot.id !== shoot.id && !day.shoot.isCanceled,
+    );
   }
 
   function enterDates(newDates) {
@@ -113,7 +115,7 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
       <FieldError message={isCalendarOpen ? null : errorMessage} />
       <OverlapNotice days={dates.flatMap(listOtherDays)} />
       {isCalendarOpen && (
-        <CalendarSheet
+        <LazyCalendarSheet
           initialDate={visibleDate}
           dateCount={dates.length}
           errorMessage={errorMessage}
@@ -125,6 +127,12 @@ export function DatesField({ form, autofill, shoot, allowsMultiple }) {
       )}
     </View>
   );
+}
+
+/** Loads the calendar library when the sheet opens, because loading it would delay the editor. */
+function LazyCalendarSheet(sheetProps) {
+  const { CalendarSheet } = require('./CalendarSheet');
+  return <CalendarSheet {...sheetProps} />;
 }
 
 function OverlapNotice({ days }) {

@@ -24,11 +24,11 @@ export function DaysCard({ form, autofill, shoot, isNew, message }) {
         shoot={shoot}
         allowsMultiple={isNew}
       />
-      <ShootTimeFields form={form} shoot={shoot} />
-      <PassedCallBanner form={form} autofill={autofill} />
       {hasFirstCallOnly({ ...shoot, dates }, message) && (
         <Caption>{t('editor.paste.firstCallOnly')}</Caption>
       )}
+      <ShootTimeFields form={form} shoot={shoot} />
+      <PassedCallBanner form={form} autofill={autofill} />
       <TimeZoneNotice form={form} autofill={autofill} shoot={shoot} />
     </Card>
   );

@@ -7,12 +7,6 @@ import { useToast } from '../../../components/overlay/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
 import { isUnionContract } from '../../../domain/pay/contracts';
 import { appendMessageToNotes } from '../../../domain/shoots/booking';
-import {
-  isBookingMessageTooLong,
-  isEmptyBooking,
-  MAX_BOOKING_MESSAGE_LENGTH,
-  parseBookingMessage,
-} from '../../../domain/shoots/bookingMessage';
 import { planBookingUpdate } from '../../../domain/shoots/bookingUpdate';
 import { getMessageRate } from '../../../domain/shoots/messageTerms';
 import { isRateAllowed } from '../../../domain/shoots/payTerms';
@@ -26,6 +20,11 @@ import { rateSchema } from '../shootForm';
 // and a message if it is longer than the second. In between, its content decides.
 const MIN_MESSAGE_LENGTH = 12;
 const MAX_PASTED_TITLE_LENGTH = 100;
+
+/** Loads the parser on the first paste, because building its patterns would delay the editor. */
+function loadParser() {
+  return require('../../../domain/shoots/bookingMessage');
+}
 
 /** Returns, for each form field, whether the message states another value than `values` has. */
 function compareWithMessage(values, message) {
@@ -82,12 +81,16 @@ export function useMessagePaste(form, autofill) {
     const knownTitles = selectPastProductions(store.getState()).map(
       ({ production }) => production.title,
     );
-    return parseBookingMessage(text, { today, knownTitles });
+    return loadParser().parseBookingMessage(text, { today, knownTitles });
   }
 
   function fillForm(newMessage, replacedNames = []) {
     const blankNames = listBlankNames(form.getValues(), newMessage);
-    autofill.fillFromMessage(newMessage, [...blankNames, ...replacedNames]);
+    // A pin belongs to its address, so both are replaced together.
+    const names = [...blankNames, ...replacedNames].map((name) =>
+      name === 'locationLabel' ? 'coordinates' : name,
+    );
+    autofill.fillFromMessage(newMessage, names);
     const ownNotes = form.getValues('notes').replace(filled.addedText, '');
     const { notes, addedText } = appendMessageToNotes(ownNotes, newMessage.text);
     form.setValue('notes', notes, { shouldDirty: true });
@@ -104,14 +107,17 @@ export function useMessagePaste(form, autofill) {
   }
 
   function showError(name) {
-    showToast(t(`editor.paste.errors.${name}`, { count: MAX_BOOKING_MESSAGE_LENGTH }), 'error');
+    showToast(
+      t(`editor.paste.errors.${name}`, { count: loadParser().MAX_BOOKING_MESSAGE_LENGTH }),
+      'error',
+    );
   }
 
   function pasteMessage(pastedText) {
     // The server rejects NUL characters in notes.
     const text = pastedText.replaceAll('\0', '').trim();
     Keyboard.dismiss();
-    if (text === '' || isBookingMessageTooLong(text)) {
+    if (text === '' || loadParser().isBookingMessageTooLong(text)) {
       showError(text === '' ? 'empty' : 'tooLong');
       return;
     }
@@ -119,7 +125,7 @@ export function useMessagePaste(form, autofill) {
     const newMessage = { ...booking, text };
     const state = store.getState();
     const context = { days: selectDays(state), rates: selectRates(state), today };
-    if (isEmptyBooking(booking)) {
+    if (loadParser().isEmptyBooking(booking)) {
       showError('noBooking');
     } else if (planBookingUpdate(newMessage, context)) {
       setUpdateMessage(newMessage);
@@ -134,7 +140,7 @@ export function useMessagePaste(form, autofill) {
       return false;
     }
     const isTitleShaped = text.length <= MAX_PASTED_TITLE_LENGTH && !text.includes('\n');
-    return !isTitleShaped || !isEmptyBooking(parseMessage(text));
+    return !isTitleShaped || !loadParser().isEmptyBooking(parseMessage(text));
   }
 
   return {
