@@ -1,5 +1,6 @@
 // `message` is a result of `parseBookingMessage`, with the message itself as `text`.
 import { appendMessageToNotes } from './booking';
+import { hasJobFee } from './jobFee';
 import { getMessageContractType, getMessageRate } from './messageTerms';
 import { isRateAllowed, pickRate, pickRules } from './payTerms';
 import { planTimeEdit } from './shootEdit';
@@ -33,6 +34,10 @@ function findBookedDays(message, days, today) {
 
 function getTermChanges(message, shoot, rates) {
   const rate = getMessageRate(message);
+  // A flat fee for several days can be for each or for all, which only the editor asks.
+  if (rate?.rateUnit === 'flat' && (message.dates.length > 1 || hasJobFee(shoot))) {
+    return {};
+  }
   // A role changes only with its rate, or the day would keep the rate of the old role.
   const fields = rate ? { ...rate, roleType: message.roleType ?? shoot.roleType } : {};
   if (message.isUnion === null && Object.keys(pickChangedFields(fields, shoot)).length === 0) {

@@ -72,6 +72,14 @@ describe('planBookingUpdate', () => {
     });
   });
 
+  test('keeps a day’s share of the job fee that the message repeats', () => {
+    const day = buildBookedDay({ rateUnit: 'flat', rateCents: 30000, jobFeeCents: 90000 });
+
+    const plan = planUpdate({ dates: [TOMORROW], rateCents: 90000, rateUnit: 'flat' }, [day]);
+
+    expect(plan.updates[0].changes).toEqual({});
+  });
+
   test('removes the pin of a replaced address', () => {
     const day = buildBookedDay({ locationLabel: 'Oxnard', lat: 34.17, lng: -119.11 });
 
