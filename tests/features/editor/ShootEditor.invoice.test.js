@@ -1,11 +1,10 @@
 import { NIGHT_DESK, renderFilledEditor, renderShootRoute } from './support';
-import { i18n } from '../../../src/i18n';
 import { fillField, pressButton, selectRadio } from '../../support/interactions';
 
 describe('ShootEditor invoice terms', () => {
   test.each(['45', 'Net 45', '45 days'])('saves %s as 45 days to pay', async (text) => {
     const { listRecords } = await renderFilledEditor();
-    await pressButton(new RegExp(`^${i18n.t('editor.details.title')}, `));
+    await pressButton(/^Payroll and notes, /);
     await selectRadio('Invoice');
     await fillField('Days to pay', text);
     await pressButton('Done');
