@@ -64,6 +64,29 @@ test('an expense takes at most 4 taps and one field from Home', async ({ page, a
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
 
+test('an expense saved in the current year leaves an earlier year’s list', async ({
+  page,
+  account,
+}) => {
+  await account.pushRecords({
+    expenses: [buildExpense({ date: `${YEAR - 1}-06-01`, amountCents: 900 })],
+  });
+  await page.goto('/');
+  await pressButton(page, 'Expenses');
+  await pressButton(page, 'Add an expense');
+  await enterExpense(page);
+  await pressButton(page, 'Save expense');
+  await selectRadio(page, String(YEAR - 1));
+
+  await pressButton(page, 'Add an expense');
+  await enterExpense(page);
+  await pressButton(page, 'Save expense');
+
+  await expect(getVisibleText(page, '$520.00').first()).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page).toHaveURL('/');
+});
+
 test("an expense added from a shoot takes that shoot's date in at most 4 taps", async ({
   page,
   account,

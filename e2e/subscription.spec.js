@@ -84,7 +84,7 @@ test('a purchase unlocks the screen under the plan sheet', async ({ page, accoun
 
   await purchasePlan(page, 'Annual');
 
-  await expect(page.getByText('Expected in the next 8 weeks')).toBeVisible();
+  await expect(page.getByText('Gross expected in the next 8 weeks')).toBeVisible();
 });
 
 test('a purchased plan is still shown after an offline restart', async ({ page, account }) => {

@@ -1,10 +1,12 @@
-import { getYear } from '../../src/domain/dates';
+import { addDays, getWeekStart, getYear } from '../../src/domain/dates';
+import { buildPayment } from '../../tests/support/factories';
 import {
   expect,
   getButton,
   getField,
   getHeading,
   getRelativeDate,
+  getVisibleText,
   pressButton,
   selectRadio,
 } from '../support';
@@ -14,7 +16,27 @@ const PREVIOUS_YEAR = String(getYear(getRelativeDate(0)) - 1);
 
 async function openPreviousYear(page, path) {
   await page.goto(path);
+  if (path === '/earnings') {
+    await pressButton(page, /^Year, /);
+  }
   await selectRadio(page, PREVIOUS_YEAR);
+}
+
+/** Seeds the last full week from Sunday with a residual and with days that need each kind of care. */
+async function seedClaimWeek(account) {
+  const sunday = addDays(getWeekStart(getRelativeDate(1)), -8);
+  const production = { title: 'Canyon County', payrollCompany: 'Marquee Payroll' };
+  const payment = { payStubGrossCents: 160000 };
+  await account.seedShoot({ date: addDays(sunday, 1), production, payment });
+  await account.seedShoot({
+    date: addDays(sunday, 3),
+    production: { title: 'Night Desk', payrollCompany: null },
+  });
+  await account.seedShoot({ date: addDays(sunday, 4), production, isTentative: true });
+  const residual = { kind: 'residual', payStubGrossCents: 4317, receivedCents: 3500 };
+  await account.pushRecords({
+    payments: [buildPayment({ ...residual, receivedDate: addDays(sunday, 2) })],
+  });
 }
 
 export const earningsScreens = [
@@ -24,6 +46,69 @@ export const earningsScreens = [
     async open({ page }) {
       await openPreviousYear(page, '/earnings');
       await expect(getButton(page, /^Health plan/)).toBeVisible();
+    },
+  },
+  {
+    name: 'earnings-worked',
+    accounts: ['demo'],
+    async open({ page }) {
+      await openPreviousYear(page, '/earnings');
+      await selectRadio(page, 'When worked');
+      await selectRadio(page, /^March/);
+      await expect(getVisibleText(page, /^Mar\s/).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'earnings-days',
+    accounts: ['demo'],
+    async open({ page }) {
+      await page.goto(`/earnings/checks?year=${PREVIOUS_YEAR}&basis=worked&list=state&groupKey=CA`);
+      await expect(getButton(page, /hours/).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'earnings-one-month',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await account.seedShoot({ payment: { taxForm: '1099', receivedCents: 175000 } });
+      await page.goto('/earnings');
+      await expect(getButton(page, /set aside about/)).toBeVisible();
+    },
+  },
+  {
+    name: 'weeks',
+    accounts: ['demo', 'new'],
+    async open({ page }) {
+      await page.goto('/earnings/weeks');
+      await expect(getButton(page, /^(Copy Gross|Add a shoot)/)).toBeVisible();
+    },
+  },
+  {
+    name: 'weeks-notices',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await seedClaimWeek(account);
+      await page.goto('/earnings/weeks');
+      await expect(getButton(page, /Still on hold/)).toBeVisible();
+    },
+  },
+  {
+    name: 'weeks-employer-sheet',
+    accounts: ['new'],
+    async open({ page, account }) {
+      await seedClaimWeek(account);
+      await page.goto('/earnings/weeks');
+      await pressButton(page, /^Employer not named/);
+      await expect(getButton(page, 'Open the production')).toBeVisible();
+    },
+  },
+  {
+    name: 'weeks-locked',
+    accounts: ['lapsed'],
+    async open({ page }) {
+      await page.goto('/earnings/weeks');
+      await pressButton(page, 'Close');
+      await expect(getButton(page, 'See Pro plans')).toBeVisible();
     },
   },
   {

@@ -180,6 +180,12 @@ describe('selectHealthPlan on January 19, 2027', () => {
     },
   );
 
+  test('ignores the earlier earnings of other quarters', () => {
+    const healthPlanPriorEarnings = [{ id: '2026-01', amountCents: 820000 }];
+
+    expect(getPlan({}, { healthPlanPriorEarnings }).earnedCents).toBe(0);
+  });
+
   test('counts residuals but not other income', () => {
     const payments = [buildIncome({ kind: 'residual', payStubGrossCents: 9000 }), buildIncome()];
 

@@ -2,6 +2,7 @@ import { compareStrings, groupBy, sumBy } from '../collections';
 import { addMonths, getMonth, listMonths } from '../dates';
 import { deriveId } from '../derivedId';
 import { listReceivedChecks } from '../earnings/receivedChecks';
+import { getExpectedDepositCents } from '../payments/expectedChecks';
 import { normalizeText } from '../text';
 
 const HISTORY_MONTH_COUNT = 6;
@@ -54,6 +55,13 @@ export function listMonthExpectedChecks(checks, month, today) {
   return checks
     .filter(({ expectedDate, isDelayed }) => getMonth(isDelayed ? today : expectedDate) === month)
     .sort((first, second) => compareStrings(first.expectedDate, second.expectedDate));
+}
+
+/** Estimates what the ExpectedChecks of `month` will deposit. A budget compares with no gross. */
+export function sumMonthDepositCents(checks, month, today, taxRatePct) {
+  return sumBy(listMonthExpectedChecks(checks, month, today), (check) =>
+    getExpectedDepositCents(check, taxRatePct),
+  );
 }
 
 /** Returns a category's id, equal on every device. `index` distinguishes duplicate names. */

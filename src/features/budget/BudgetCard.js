@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
-import { formatMoney } from '../../domain/money';
+import { formatMonth } from '../../domain/dateFormat';
+import { formatMoney, formatWholeDollars } from '../../domain/money';
+import { sumMonthDepositCents } from '../../domain/planning/budget';
+import { useClockSelector } from '../../hooks/useClockSelector';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectProfile, selectProjectedChecks } from '../../store/selectors';
 
 export function BudgetCard({ budget, isPastMonth }) {
   const { t } = useTranslation();
@@ -17,11 +22,13 @@ export function BudgetCard({ budget, isPastMonth }) {
     <KeyCard>
       <KeyAmount
         label={joinDetails([isCovered ? t('budget.surplus') : deficitLabel, estimateLabel])}
-
         color={isCovered ? 'onSurfaceInverse' : 'inverseAccent'}
       >
         {formatMoney(Math.abs(remainingCents))}
       </KeyAmount>
+      {!isCovered && !isPastMonth && (
+        <Coverage month={budget.month} deficitCents={-remainingCents} />
+      )}
       {incomeCents + plannedCents > 0 && (
         <SegmentBar
           label={t('budget.bar', { planned, received })}
@@ -33,10 +40,39 @@ export function BudgetCard({ budget, isPastMonth }) {
       )}
       <KeyFigures
         figures={[
-          { label: joinDetails([t('budget.received'), estimateLabel]), value: received },
+          {
+            label: joinDetails([
+              t('budget.received', { month: formatMonth(budget.month) }),
+              estimateLabel,
+            ]),
+            value: received,
+          },
           { label: t('budget.planned'), value: planned },
         ]}
       />
     </KeyCard>
+  );
+}
+
+/** Says whether the checks that are expected in `month` should cover `deficitCents`. */
+function Coverage({ month, deficitCents }) {
+  const { t } = useTranslation();
+  const depositCents = useClockSelector((state, clock) =>
+    sumMonthDepositCents(
+      selectProjectedChecks(state, clock),
+      month,
+      clock.today,
+      selectProfile(state).taxRatePct,
+    ),
+  );
+  const coverage = depositCents >= deficitCents ? 'full' : 'partial';
+  return (
+    <AppText color="onSurfaceInverse">
+      {t(`budget.coverage.${depositCents === 0 ? 'none' : coverage}`, {
+        month: formatMonth(month),
+        deposit: formatWholeDollars(depositCents),
+        rest: formatWholeDollars(deficitCents - depositCents),
+      })}
+    </AppText>
   );
 }

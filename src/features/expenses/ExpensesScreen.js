@@ -25,6 +25,7 @@ import { formatMoney } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
+import { joinDetails } from '../../i18n/joinDetails';
 import { selectExpenseYears, selectYearSpending } from '../../store/selectors';
 
 /** The expenses of `selectedYear` while that year has any, else of the latest year that has. */
@@ -107,12 +108,18 @@ export function ExpensesScreen({ selectedYear }) {
 function MileageLogCard({ mileageLog, year }) {
   const { t } = useTranslation();
   const hasTrips = mileageLog.entries.length > 0;
+  const noRateCaption =
+    mileageLog.valueCents === null && t('expenses.mileage.noRateCaption', { year });
   return (
     <RowGroup>
       <ListRow
         leading={<CategoryIcon category={MILEAGE_CATEGORY} />}
         title={t('expenses.mileage.title')}
-        subtitle={hasTrips ? describeMileage(mileageLog) : t('expenses.mileage.hint')}
+        subtitle={
+          hasTrips
+            ? joinDetails([describeMileage(mileageLog), noRateCaption])
+            : t('expenses.mileage.hint')
+        }
         trailing={
           hasTrips &&
           mileageLog.valueCents !== null && <RowAmount amountCents={mileageLog.valueCents} />

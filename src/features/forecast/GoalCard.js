@@ -91,6 +91,7 @@ function GoalProgress({ summary, onEdit }) {
               target: formatShortMoney(targetCents),
             })}
           </Caption>
+          <Caption>{t('forecast.goal.basis')}</Caption>
           {summary.isEarnedEstimated && <Caption>{t('forecast.goal.includesEstimates')}</Caption>}
           {bookedCents > 0 && (
             <Caption>

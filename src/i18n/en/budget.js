@@ -1,10 +1,16 @@
 export const budget = {
   title: 'Budget',
-  surplus: 'Left after your budget',
-  deficit: 'Still to come in',
+  surplus: 'Received, less what you planned',
+  deficit: 'Planned, but not received yet',
+  coverage: {
+    full: 'Your expected checks should cover it: about {{deposit}} after tax.',
+    partial:
+      'Your expected checks bring about {{deposit}} after tax, which leaves {{rest}} uncovered.',
+    none: 'No checks are expected in {{month}} to cover it.',
+  },
   pastDeficit: 'Not covered by that month’s checks',
   estimated: 'estimated',
-  received: 'Received',
+  received: 'Received in {{month}}',
   expected: {
     title: 'Expected in {{month}}',
     total: '{{amount}} gross',

@@ -1,6 +1,6 @@
 export const forecast = {
   title: 'Forecast & goals',
-  total: 'Expected in the next {{weekCount}} weeks',
+  total: 'Gross expected in the next {{weekCount}} weeks',
   about: 'About',
   chart: 'Expected payments by week',
   bar: 'Week of {{date}}: {{worked}} worked, {{booked}} booked',
@@ -29,7 +29,8 @@ export const forecast = {
   },
   goal: {
     title: '{{month}} goal',
-    earned: '{{earned}} earned so far',
+    earned: '{{earned}} gross so far, by date worked',
+    basis: 'Gross, by date worked',
     includesEstimates: 'Includes estimates',
     booked: '{{booked}} more\u00a0booked',
     progress: '{{earned}} of {{target}}',

@@ -21,21 +21,39 @@ describe('BudgetScreen', () => {
   test('shows what is left of the money received', async () => {
     await renderBudget([{ plannedCents: 100000 }]);
 
-    expect(screen.root).toHaveTextContent(/Left after your budget\$200\.00/);
+    expect(screen.root).toHaveTextContent(/Received, less what you planned\$200\.00/);
   });
 
-  test('shows how much of the plan is still to come in', async () => {
+  test('shows how much of the plan has not been received', async () => {
     await renderBudget([{ plannedCents: 180000 }]);
 
-    expect(screen.root).toHaveTextContent(/Still to come in\$600\.00/);
+    expect(screen.root).toHaveTextContent(
+      /Planned, but not received yet\$600\.00No checks are expected/,
+    );
   });
+
+  test.each([
+    { plannedCents: 130000, expected: /should cover it: about \$1,313 after tax/ },
+    { plannedCents: 150000, expected: /leaves \$188 uncovered/ },
+  ])(
+    'compares a plan of $plannedCents with the take-home of an expected check',
+    async ({ plannedCents, expected }) => {
+      const budgetCategories = [buildBudgetCategory({ plannedCents })];
+
+      await renderApp('/budget', {
+        records: { ...buildRecords([buildDay({ paycheck: {} })]), budgetCategories },
+      });
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
 
   test('marks the income of a check without an amount received as estimated', async () => {
     const records = buildRecords([buildDay({ payment: { receivedCents: null } })]);
 
     await renderApp('/budget', { records });
 
-    expect(screen.root).toHaveTextContent(/Received · estimated\$1,312\.50/);
+    expect(screen.root).toHaveTextContent(/Received in January · estimated\$1,312\.50/);
   });
 
   test('lists a check that is expected this month', async () => {

@@ -95,6 +95,54 @@ describe('EarningsScreen', () => {
     ]);
   });
 
+  test('counts earlier earnings toward the health plan', async () => {
+    await renderEarnings({ profile: { unionStatus: 'sag_aftra' } });
+
+    await pressButton(/Health plan/);
+    await fillField('Earned before you used Callwrap', '8,200');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /Health plan/ })).toHaveTextContent(/\$8,200 of/);
+  });
+
+  test.each([
+    { name: 'default', healthPlanThresholdCents: null, healthPlanThresholdYear: null },
+    { name: 'custom', healthPlanThresholdCents: 2809000, healthPlanThresholdYear: 2026 },
+  ])(
+    'questions an earlier $name threshold until one is entered',
+    async ({ name: _name, ...fields }) => {
+      await renderEarnings({ profile: { unionStatus: 'sag_aftra', ...fields } });
+
+      await pressButton('Enter the 2027 threshold');
+      await fillField('Earnings to qualify', '28,090');
+      await pressButton('Save');
+
+      expect(screen.queryByText(/may be out of date/)).not.toBeOnTheScreen();
+    },
+  );
+
+  test('estimates the tax on a 1099 check, and on no W-2 check', async () => {
+    const day = buildDay({
+      production: { title: 'Spot', payrollCompany: 'Brightwater' },
+      payment: { taxForm: '1099', receivedCents: 240000 },
+    });
+
+    await renderEarnings({ records: buildRecords([DAYS[0], day]) });
+
+    expect(
+      screen.getByRole('button', { name: /Brightwater.*set aside about \$600/ }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Set aside about \$600/)).toBeOnTheScreen();
+  });
+
+  test('shows the amounts of a tapped month in both years', async () => {
+    await renderEarnings();
+
+    await selectRadio(/^February 2027/);
+
+    expect(screen.root).toHaveTextContent(/Feb\s2027: \$0\.00.*Feb\s2026: \$0\.00/);
+  });
+
   test('shows a non-member the vouchers', async () => {
     const day = buildDay({ shoot: { roleType: 'background', contractType: 'sag_aftra' } });
 

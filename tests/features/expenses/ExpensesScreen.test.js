@@ -149,3 +149,16 @@ describe('ExpenseEditor', () => {
     expect(listRecords('expenses')).toEqual([EXPENSE]);
   });
 });
+
+describe('MileageScreen of an earlier year', () => {
+  test('starts a trip on the last day of that year', async () => {
+    const { listRecords } = await renderApp('/mileage?year=2026');
+
+    await pressButton('Log a trip');
+    await fillField('Miles', '10');
+    await fillField('Purpose', 'Audition');
+    await pressButton('Save');
+
+    expect(listRecords('expenses')).toMatchObject([{ date: '2026-12-31' }]);
+  });
+});
