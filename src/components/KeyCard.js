@@ -5,11 +5,13 @@ import { SpreadRow } from './layout/SpreadRow';
 import { useBreakpoints } from './layout/useBreakpoints';
 import { Touchable } from './Touchable';
 import { useTheme } from '../context/ThemeContext';
+import { sumBy } from '../domain/collections';
 import { radius, sizes, spacing } from '../theme';
 
 const MAX_TITLE_LINES = 2;
 const MAX_COMPACT_FIGURE_COUNT = 2;
 const MAX_VALUE_CHARACTERS_PER_LINE = 30;
+const LABEL_TO_VALUE_WIDTH_RATIO = 0.7;
 
 /** The navy card that holds a screen's key amount. Its content uses the `inverse` color tokens. */
 export function KeyCard({ style, ...viewProps }) {
@@ -64,7 +66,9 @@ export function KeyHeading({ title, caption }) {
  */
 export function KeyFigures({ figures }) {
   const { isCompact, isStacked } = useBreakpoints();
-  const characterCount = figures.map(({ value }) => value).join('').length;
+  const characterCount = sumBy(figures, ({ label, value }) =>
+    Math.max(label.length * LABEL_TO_VALUE_WIDTH_RATIO, value.length),
+  );
   const canWrap =
     figures.length > MAX_COMPACT_FIGURE_COUNT &&
     (isCompact || characterCount > MAX_VALUE_CHARACTERS_PER_LINE);
@@ -100,7 +104,7 @@ export function KeyFigures({ figures }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
   figures: { alignItems: 'flex-end' },
-  figure: { flexShrink: 1 },
+  figure: { flexShrink: 1, justifyContent: 'flex-end' },
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   stackedFigure: { width: '100%' },
 });

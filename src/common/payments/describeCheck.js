@@ -6,7 +6,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 const RECENT_DAY_COUNT = 120;
 
 /** "Jan 4–8" or "Jan 28 – Feb 2". It has the year unless the optional `today` is in that year. */
-export function formatDateSpan(startDate, endDate, today) {
+function formatDateSpan(startDate, endDate, today) {
   const year = getYear(endDate);
   if (getYear(startDate) !== year) {
     return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
@@ -33,6 +33,14 @@ function getYearReferenceDate(date, today) {
 /** Like `formatDateRange`, for a narrow row: work within 120 days of `today` has no year. */
 export function formatShortDateRange(days, today) {
   return formatDateRange(days, getYearReferenceDate(days.at(-1).shoot.date, today));
+}
+
+/** Like `formatDateSpan`, but without any year within 120 days of `today`: "Dec 27 – Jan 2". */
+export function formatShortDateSpan(startDate, endDate, today) {
+  const referenceDate = getYearReferenceDate(endDate, today);
+  return referenceDate === endDate && getYear(startDate) !== getYear(endDate)
+    ? `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`
+    : formatDateSpan(startDate, endDate, referenceDate);
 }
 
 /** Like `formatShortDateRange`, but a single date without a year has its weekday: "Thu, Jan 28". */

@@ -5,7 +5,7 @@ import { useAnimatedValue } from './useAnimatedValue';
 import { useTheme } from '../../context/ThemeContext';
 
 const EMPTY_BAR_HEIGHT = 3;
-const CORNER_RADIUS = 6;
+const CORNER_RADIUS = 4;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 

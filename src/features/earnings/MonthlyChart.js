@@ -19,7 +19,7 @@ const WIDE_CHART_HEIGHT = 200;
 const SCALE_WIDTH = 36;
 const MIN_SCALE_CENTS = 10000;
 const SCALE_BASE = 10;
-const SCALE_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const SCALE_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
 
 /** Returns the top of the scale: the smallest round amount that is at least `maxCents`. */
 function getScaleCents(maxCents) {

@@ -44,7 +44,10 @@ export function WorkedShareRow({ share, onOpen, ...listRowProps }) {
       subtitle={joinDetails(
         day
           ? [formatShortWeekday(date), describeDay(day)]
-          : [t(`payments.kinds.${check.payment.kind}`), check.production && payerName],
+          : [
+              (check.production ?? payerName) && t(`payments.kinds.${check.payment.kind}`),
+              check.production && payerName,
+            ],
       )}
       trailing={<GrossAmount grossCents={share.grossCents} isEstimate={share.isEstimate} />}
       onPress={openShare}

@@ -41,7 +41,7 @@ describe('ExpensesScreen', () => {
     ]);
 
     expect(screen.root).toHaveTextContent(
-      /Spent on your career\$260\.00.*Mileage log1,184 mi × \$0\.725\$858\.40/,
+      /Spent on your career\$260\.00.*Mileage log1,184 mi × \$0\.76\$899\.84/,
     );
   });
 

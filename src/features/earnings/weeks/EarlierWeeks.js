@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { describeWork } from './describeWeek';
-import { formatDateSpan } from '../../../common/payments/describeCheck';
+import { formatShortDateSpan } from '../../../common/payments/describeCheck';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -37,7 +37,7 @@ export function EarlierWeeks({ weeks, onShowMore }) {
         {weeks.map((week) => (
           <ListRow
             key={week.startDate}
-            title={formatDateSpan(week.startDate, week.endDate, today)}
+            title={formatShortDateSpan(week.startDate, week.endDate, today)}
             subtitle={describeWeek(week)}
             trailing={
               <GrossAmount grossCents={week.grossCents} isEstimate={week.isGrossEstimated} />

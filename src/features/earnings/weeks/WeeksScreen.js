@@ -10,7 +10,7 @@ import { WeekCard } from './WeekCard';
 import { WeekNotices } from './WeekNotices';
 import { zClaimWeekStart, zExpense } from '../../../api/schemas';
 import { ADD_SHOOT_HREF } from '../../../common/navigation/destinations';
-import { formatDateSpan, getCheckTitle } from '../../../common/payments/describeCheck';
+import { formatShortDateSpan, getCheckTitle } from '../../../common/payments/describeCheck';
 import { ProLockedState } from '../../../common/subscription/ProLockedState';
 import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Caption } from '../../../components/AppText';
@@ -144,7 +144,7 @@ function RecentWeeks({ firstDate }) {
 
 function WeekDetail({ week, name }) {
   const { t } = useTranslation();
-  const dates = formatDateSpan(week.startDate, week.endDate, useToday());
+  const dates = formatShortDateSpan(week.startDate, week.endDate, useToday());
 
   function renderReceivedRow(share) {
     const figure = buildMoneyFigure(getCheckTitle(share.check), summarizeWorkedShares([share]));
