@@ -1,41 +1,20 @@
 import isEqual from 'lodash.isequal';
 
 import { RECORD_SCHEMAS } from './collections';
-import { INITIAL_KEY, RESTORED_KEY, setFieldTimes } from './fieldTimes';
 import { isEnteredField } from './fieldValues';
-import {
-  buildChanges,
-  getEntryTimes,
-  getNextUpdatedAt,
-  isCreation,
-  listChangedFields,
-  listChangedKeys,
-  listEditTimes,
-} from './recordEdits';
+import { buildChanges, buildEditedTimes, getNextUpdatedAt, listChangedFields } from './recordEdits';
 import { getEditHistory, patchState } from './state';
 import { buildEntryKey } from './storageKeys';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
-// Saving one of these counts as an edit of its shoots, which a deletion elsewhere has not seen.
+// Saving a record of these collections also marks its shoots as edited, so that a merge restores a
+// shoot that another device deleted in the meantime.
 const SHOOT_IDS_BY_COLLECTION = {
   paychecks: ({ id }) => [id],
   wardrobeItems: ({ shootId }) => [shootId],
   followUps: ({ shootId }) => [shootId],
   payments: ({ shootIds }) => shootIds,
 };
-
-/** Returns the `changedAtByField` of `record`, which `edit` made from `previousEntry` if any. */
-function buildFieldTimes(collection, record, { previousEntry, edit }) {
-  const pairs = listEditTimes(collection, [edit]);
-  if (!previousEntry) {
-    return pairs.length > 0 ? setFieldTimes({ [INITIAL_KEY]: edit.editedAt }, pairs) : {};
-  }
-  const recreatedKeys = isCreation(edit)
-    ? [...listChangedKeys(collection, previousEntry.record, record), RESTORED_KEY]
-    : [];
-  const recreatedPairs = recreatedKeys.map((key) => [key, edit.editedAt]);
-  return setFieldTimes(getEntryTimes(previousEntry), [...pairs, ...recreatedPairs]);
-}
 
 /**
  * Validates `draft`. A merge can leave a list longer than its limit; such a list is accepted if it
@@ -69,11 +48,16 @@ export function createTransaction({ store, createId, now }) {
     return stagedEntries.get(buildEntryKey(collection, id)) ?? store.getEntry(collection, id);
   }
 
+  /** Stages `editedRecord` as pending, with its field times and an Edit that has `editFields`. */
   function stageEdit(collection, editedRecord, editFields) {
     const previousEntry = getEntry(collection, editedRecord.id);
     const { baseUpdatedAt, edits } = getEditHistory(previousEntry);
     const edit = { editedAt: editedRecord.updatedAt, ...editFields };
-    const changedAtByField = buildFieldTimes(collection, editedRecord, { previousEntry, edit });
+    const changedAtByField = buildEditedTimes(collection, {
+      previousEntry,
+      record: editedRecord,
+      edit,
+    });
     const record = { ...editedRecord, changedAtByField };
     const entry = {
       collection,
@@ -86,6 +70,7 @@ export function createTransaction({ store, createId, now }) {
     return record;
   }
 
+  /** Like `stageEdit`, and also marks the shoots that `record` belongs to as edited. */
   function stageSave(collection, record, changes) {
     for (const shootId of SHOOT_IDS_BY_COLLECTION[collection]?.(record) ?? []) {
       const shoot = getRecord('shoots', shootId);
@@ -98,6 +83,7 @@ export function createTransaction({ store, createId, now }) {
     return stageEdit(collection, record, { changes });
   }
 
+  /** Returns the live record, or null if it is missing or deleted. */
   function getRecord(collection, id) {
     const record = getEntry(collection, id)?.record;
     return record?.deletedAt === null ? record : null;
@@ -111,6 +97,7 @@ export function createTransaction({ store, createId, now }) {
     return record;
   }
 
+  /** Returns the validated next version: `fields` over the live record over the defaults. */
   function buildRecord(collection, id, fields) {
     const liveRecord = getRecord(collection, id);
     const updatedAt = getNextUpdatedAt(getEntry(collection, id)?.record, now);
@@ -124,6 +111,7 @@ export function createTransaction({ store, createId, now }) {
     return parseRecord(collection, { ...values, ...versionFields }, liveRecord);
   }
 
+  /** Creates or updates the record with `fields.id`. It stages nothing if no field changes. */
   function saveRecord(collection, fields) {
     const record = buildRecord(collection, fields.id ?? createId(), fields);
     const previousRecord = getEntry(collection, record.id)?.record ?? RECORD_DEFAULTS[collection];

@@ -1,5 +1,12 @@
-// A merge decides one value at a time: a field, a field group or a list item. Each has a key, such
-// as `notes`, `rateCents` for the rate's group, or `mealBreaks.lunch`.
+// Splits a record into values, the units that a merge takes from one version or the other.
+import isEqual from 'lodash.isequal';
+
+/**
+ * @typedef {string} ValueKey Identifies one value of a record:
+ *   - a field by its name: 'notes'
+ *   - a field group by its first field: 'rateCents'
+ *   - a list item by its field and id: 'mealBreaks.lunch'
+ */
 
 const METADATA_FIELDS = ['id', 'updatedAt', 'deletedAt', 'changedAtByField'];
 
@@ -33,12 +40,15 @@ function listDataFields(record) {
   return Object.keys(record).filter((field) => !METADATA_FIELDS.includes(field));
 }
 
-// A default rate is identified by its role, and an item of an id list by its value.
+/** Returns a Map of `items` by ValueKey. A default rate's id is its role, and a string is its own. */
 function indexItems(field, items) {
   return new Map(items.map((item) => [`${field}.${item.id ?? item.roleType ?? item}`, item]));
 }
 
-/** Returns what the actor entered in `record`, or in some of its fields, by key. */
+/**
+ * Returns the values of `record` by ValueKey, without calculated fields, for comparison with those
+ * of another version. `record` may be partial if its field groups are complete.
+ */
 export function getEnteredValues(collection, record) {
   return Object.fromEntries(
     listDataFields(record).flatMap((field) => {
@@ -51,32 +61,42 @@ export function getEnteredValues(collection, record) {
   );
 }
 
-export function listKeys(...objects) {
+export function listUniqueKeys(...objects) {
   return [...new Set(objects.flatMap(Object.keys))];
 }
 
-function copyItems(targetItems, sourceItems, keys) {
-  const isWholeList = [...targetItems.keys()].every((key) => keys.has(key));
-  const orderedKeys = new Set([...(isWholeList ? [] : targetItems.keys()), ...sourceItems.keys()]);
+/** Returns the ValueKeys of the entered values that differ between two versions of a record. */
+export function listChangedKeys(collection, previousRecord, record) {
+  const previousValues = getEnteredValues(collection, previousRecord);
+  const values = getEnteredValues(collection, record);
+  return listUniqueKeys(previousValues, values).filter(
+    (key) => !isEqual(previousValues[key], values[key]),
+  );
+}
+
+/** Returns the list `field` of `copyValues`, in the source's order if every item is from `source`. */
+function copyItems(field, { target, source, keys }) {
+  const targetItems = indexItems(field, target[field]);
+  const sourceItems = indexItems(field, source[field]);
+  const isReplaced = [...targetItems.keys()].every((key) => keys.has(key));
+  const orderedKeys = new Set([...(isReplaced ? [] : targetItems.keys()), ...sourceItems.keys()]);
   return [...orderedKeys].flatMap(
     (key) => (keys.has(key) ? sourceItems : targetItems).get(key) ?? [],
   );
 }
 
 /**
- * Returns `target` with the values of `source` for `keys`, calculated fields included. A list item
- * that `source` lacks is removed.
- * @param {Set<string>} options.keys
+ * Returns `target` with the values of `source` for `keys`, including their groups' calculated
+ * fields. A list item in `keys` that `source` lacks is removed.
+ * @param {Set<ValueKey>} options.keys
  */
 export function copyValues(collection, { target, source, keys }) {
   const pairs = listDataFields(source).map((field) => {
     if (Array.isArray(source[field])) {
-      const [targetItems, sourceItems] = [target, source].map((record) =>
-        indexItems(field, record[field]),
-      );
-      return [field, copyItems(targetItems, sourceItems, keys)];
+      return [field, copyItems(field, { target, source, keys })];
     }
-    return [field, keys.has(getFieldGroup(collection, field)[0]) ? source[field] : target[field]];
+    const [key] = getFieldGroup(collection, field);
+    return [field, keys.has(key) ? source[field] : target[field]];
   });
   return { ...target, ...Object.fromEntries(pairs) };
 }

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from './collections';
 import { applyJournal, isJournalKey, writeValuesAtomically } from './journal';
-import { buildChanges } from './recordEdits';
+import { buildChanges, splitChanges } from './recordEdits';
 import { INITIAL_CURSOR, LOCAL_FILES, PENDING_FILE } from './state';
 import {
   buildDeviceValueKey,
@@ -44,18 +44,14 @@ function fillEntryDefaults(entry) {
     return record === entry.record ? entry : { ...entry, record };
   }
 
-  function buildVersion(changes, side) {
-    const pairs = Object.entries(changes).map(([field, change]) => [field, change[side]]);
-    return fillRecordDefaults(collection, { ...record, ...Object.fromEntries(pairs) });
-  }
-
+  const fillVersion = (fields) => fillRecordDefaults(collection, { ...record, ...fields });
   // An edit without changes, such as each one of an import, has nothing to fill.
   const filledEdits = edits.map((edit) => {
     if (Object.keys(edit.changes).length === 0) {
       return edit;
     }
-    const versions = ['from', 'to'].map((side) => buildVersion(edit.changes, side));
-    return { ...edit, changes: buildChanges(collection, ...versions) };
+    const { from, to } = splitChanges(edit);
+    return { ...edit, changes: buildChanges(collection, fillVersion(from), fillVersion(to)) };
   });
   return { ...entry, record, edits: filledEdits };
 }

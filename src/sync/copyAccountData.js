@@ -2,8 +2,8 @@ import isEqual from 'lodash.isequal';
 
 import { findLocalCopy, getUserDirectory } from './filePaths';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../domain/recordDefaults';
-import { INITIAL_KEY, setFieldTimes } from '../store/fieldTimes';
-import { copyValues, getEnteredValues, listKeys } from '../store/fieldValues';
+import { INITIAL_TIME_KEY, setFieldTimes } from '../store/fieldTimes';
+import { copyValues, getEnteredValues, listUniqueKeys } from '../store/fieldValues';
 import { buildChanges, getEntryTimes, getNextUpdatedAt } from '../store/recordEdits';
 import { selectLocalFiles } from '../store/selectors';
 import { getEditHistory, LOCAL_FILES, PENDING_FILE } from '../store/state';
@@ -52,18 +52,19 @@ function listLaterTimes(entry, targetEntry) {
   function isLater(key) {
     const isEntered = key in times || !isEqual(values[key], defaults[key]);
     if (key in targetTimes) {
-      return isEntered && (times[key] ?? times[INITIAL_KEY]) > targetTimes[key];
+      return isEntered && (times[key] ?? times[INITIAL_TIME_KEY]) > targetTimes[key];
     }
     // A profile's value without a time was set by the server, not by the actor.
     const isTargetUnset = collection === 'profiles' || isEqual(targetValues[key], defaults[key]);
     return (
-      isEntered && (isTargetUnset || key in times || times[INITIAL_KEY] > targetTimes[INITIAL_KEY])
+      isEntered &&
+      (isTargetUnset || key in times || times[INITIAL_TIME_KEY] > targetTimes[INITIAL_TIME_KEY])
     );
   }
 
-  return listKeys(values, targetValues)
+  return listUniqueKeys(values, targetValues)
     .filter((key) => !isEqual(values[key], targetValues[key]) && isLater(key))
-    .map((key) => [key, times[key] ?? times[INITIAL_KEY]]);
+    .map((key) => [key, times[key] ?? times[INITIAL_TIME_KEY]]);
 }
 
 /** Returns `targetEntry` with an edit that sets the later values of `entry`, or null without any. */

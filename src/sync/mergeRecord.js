@@ -4,148 +4,176 @@
 //   phone, unsent    10:10 rate $1,300                  { rateCents: 10:10 }
 //   result           $1,300 and the meal                { rateCents: 10:10, mealBreaks.1: 10:20 }
 //
-// If the tablet had also deleted the shoot, it would return: the deletion had not seen 10:10.
+// If the tablet had also deleted the shoot, the merge would restore it, because the tablet had not
+// received the change of 10:10.
 import isEqual from 'lodash.isequal';
 
 import {
   getFieldTimes,
-  INITIAL_KEY,
-  isEnteredLater,
-  RESTORED_KEY,
+  INITIAL_TIME_KEY,
+  isChangedLater,
+  RESTORE_TIME_KEY,
   setFieldTimes,
 } from '../store/fieldTimes';
-import { copyValues, getEnteredValues, listKeys } from '../store/fieldValues';
+import {
+  copyValues,
+  getEnteredValues,
+  listChangedKeys,
+  listUniqueKeys,
+} from '../store/fieldValues';
 import {
   getEntryTimes,
-  isCreation,
-  listChangedKeys,
+  isCreateIfAbsentEdit,
   listEditTimes,
+  listRecreationTimes,
   replayEdits,
 } from '../store/recordEdits';
 import { getEditHistory } from '../store/state';
 
-function describeVersion(collection, record, times) {
+/**
+ * @typedef {object} Version One side of a conflict.
+ * @property {object} record Live or deleted.
+ * @property {import('../store/fieldTimes').FieldTimes} times
+ * @property {object} values The result of `getEnteredValues`.
+ *
+ * @typedef {object} Conflict
+ * @property {string} collection
+ * @property {Version} device
+ * @property {Version} server
+ * @property {?string} baseUpdatedAt The server version that the device last had. Null if the device
+ *   created the record and has never synced it.
+ * @property {import('../store/recordEdits').Edit[]} edits The device's unsent edits.
+ * @property {import('../store/fieldTimes').KeyTime[]} unsentTimes The times that `edits` set.
+ */
+
+function buildVersion(collection, record, times) {
   return { record, times, values: getEnteredValues(collection, record) };
 }
 
-function listAllKeys({ device, server }) {
-  return listKeys(device.values, device.times, server.values, server.times).filter(
-    (key) => key !== INITIAL_KEY,
+/** Returns every key that has a value or a time of its own in either version. */
+function listConflictKeys({ device, server }) {
+  return listUniqueKeys(device.values, device.times, server.values, server.times).filter(
+    (key) => key !== INITIAL_TIME_KEY,
   );
 }
 
-/** Returns true if one of the device's unsent edits entered `key` at `instant`. */
-function isUnsentEntry({ unsentTimes }, key, instant) {
-  return unsentTimes.some((pair) => pair[0] === key && pair[1] === instant);
+/** Returns true if the last change of `key` in `version` is one of the device's unsent edits. */
+function isUnsentChange({ unsentTimes }, version, key) {
+  return unsentTimes.some(
+    ([editedKey, editedAt]) => editedKey === key && editedAt === version.times[key],
+  );
 }
 
-/** Returns true if the device's value of `key` is the later one, as it can be after a restore. */
+/** Returns true if the field times select the device's value of `key` over the server's. */
 function isLaterOnDevice({ device, server, baseUpdatedAt }, key) {
+  // The values of a record's first save are decided by replaying that edit.
   if (baseUpdatedAt === null && !(key in device.times)) {
     return false;
   }
-  // Equal times can hide a recalculation, which the newer record holds.
-  return baseUpdatedAt !== null && baseUpdatedAt > server.record.updatedAt
-    ? !isEnteredLater(key, server.times, device.times)
-    : isEnteredLater(key, device.times, server.times);
+  // A recalculation sets no time, so a tie goes to the newer version. That is the device's only if
+  // the server was restored from a backup older than `baseUpdatedAt`.
+  const isServerRolledBack = baseUpdatedAt !== null && baseUpdatedAt > server.record.updatedAt;
+  return isServerRolledBack
+    ? !isChangedLater(key, server.times, device.times)
+    : isChangedLater(key, device.times, server.times);
 }
 
-/** Replays the unsent edits, and adds each later value that the server lost in a restore. */
+/** Returns the FieldTimes of the merged `record`, whose `deviceKeys` have the device's values. */
+function mergeTimes({ collection, device, server, baseUpdatedAt }, record, deviceKeys) {
+  const deviceInitialTime = device.times[INITIAL_TIME_KEY];
+  const deviceKeyTimes = deviceKeys
+    .filter((key) => key in device.times)
+    .map((key) => [key, device.times[key]]);
+  if (baseUpdatedAt === null) {
+    // Two devices created the record. This one's creation counts as an edit of the other's.
+    const createdKeys = listChangedKeys(collection, server.record, record);
+    const createdKeyTimes = createdKeys.map((key) => [key, deviceInitialTime]);
+    return setFieldTimes(server.times, [...createdKeyTimes, ...deviceKeyTimes]);
+  }
+  const latestInitialTime = [deviceInitialTime, server.times[INITIAL_TIME_KEY]].sort().at(-1);
+  return setFieldTimes({ ...server.times, [INITIAL_TIME_KEY]: latestInitialTime }, deviceKeyTimes);
+}
+
+/**
+ * Replays the unsent edits on the server's record, then copies each value that is later on the
+ * device. The second step recovers synced changes that the server lost in a restore from backup.
+ */
 function mergeValues(conflict) {
-  const { collection, device, server, baseUpdatedAt, edits } = conflict;
+  const { collection, device, server, edits } = conflict;
   const replayedRecord = replayEdits(collection, server.record, edits);
   const replayedValues = getEnteredValues(collection, replayedRecord);
-  const hasLostReplay = (key) =>
-    isUnsentEntry(conflict, key, device.times[key]) &&
-    !isEqual(replayedValues[key], device.values[key]);
-  const keys = listAllKeys(conflict).filter(
-    (key) => isLaterOnDevice(conflict, key) && !hasLostReplay(key),
+  const isRejectedByReplay = (key) =>
+    isUnsentChange(conflict, device, key) && !isEqual(replayedValues[key], device.values[key]);
+  const deviceKeys = listConflictKeys(conflict).filter(
+    (key) => isLaterOnDevice(conflict, key) && !isRejectedByReplay(key),
   );
   const record = copyValues(collection, {
     target: replayedRecord,
     source: device.record,
-    keys: new Set(keys),
+    keys: new Set(deviceKeys),
   });
-
-  const deviceInitialTime = device.times[INITIAL_KEY];
-  const keyTimes = keys.filter((key) => key in device.times).map((key) => [key, device.times[key]]);
-  if (baseUpdatedAt === null) {
-    // Both devices created the record, so what this one's creation changed counts as an edit.
-    const createdKeys = listChangedKeys(collection, server.record, record);
-    const createdTimes = createdKeys.map((key) => [key, deviceInitialTime]);
-    return {
-      ...record,
-      changedAtByField: setFieldTimes(server.times, [...createdTimes, ...keyTimes]),
-    };
-  }
-  const initialTime = [deviceInitialTime, server.times[INITIAL_KEY]].sort().at(-1);
-  const times = { ...server.times, [INITIAL_KEY]: initialTime };
-  return { ...record, changedAtByField: setFieldTimes(times, keyTimes) };
+  return { ...record, changedAtByField: mergeTimes(conflict, record, deviceKeys) };
 }
 
 /**
- * Returns true if the `live` version holds something entered that the `deleted` one had not seen.
- * @param {(key: string) => boolean} isConcurrent True if the live value is known to be unseen, even
- *   though the deleted version has a later one.
+ * Returns true if the live version's last change of `key` cannot have reached the deleting device:
+ * it is still unsent, or another device made it after this device's base version.
  */
-function hasUnseenEntry(conflict, { live, deleted, isConcurrent }) {
-  const isUnseen = (key) =>
-    (live.times[key] !== deleted.times[key] || !isEqual(live.values[key], deleted.values[key])) &&
-    (!isEnteredLater(key, deleted.times, live.times) || isConcurrent(key));
-  return live.times[INITIAL_KEY] > deleted.record.deletedAt || listAllKeys(conflict).some(isUnseen);
+function isConcurrentChange(conflict, liveVersion, key) {
+  const isUnsent = isUnsentChange(conflict, liveVersion, key);
+  if (liveVersion === conflict.device) {
+    return isUnsent;
+  }
+  return !isUnsent && liveVersion.times[key] > (conflict.baseUpdatedAt ?? '');
 }
 
-function isDeviceDeletionDropped(conflict) {
-  const { device, server, baseUpdatedAt } = conflict;
-  const isConcurrent = (key) =>
-    server.times[key] > (baseUpdatedAt ?? '') && !isUnsentEntry(conflict, key, server.times[key]);
-  return hasUnseenEntry(conflict, { live: server, deleted: device, isConcurrent });
+/** Returns true if the Version `live` has a change that `deleted` did not include when deleted. */
+function hasMissedChange(conflict, { live, deleted }) {
+  function isMissed(key) {
+    const isIdentical =
+      live.times[key] === deleted.times[key] && isEqual(live.values[key], deleted.values[key]);
+    if (isIdentical) {
+      return false;
+    }
+    const isOverwritten = isChangedLater(key, deleted.times, live.times);
+    return !isOverwritten || isConcurrentChange(conflict, live, key);
+  }
+
+  const isSavedAfterDeletion = live.times[INITIAL_TIME_KEY] > deleted.record.deletedAt;
+  return isSavedAfterDeletion || listConflictKeys(conflict).some(isMissed);
 }
 
-function isServerDeletionDropped(conflict) {
-  const { device, server } = conflict;
-  const isConcurrent = (key) => isUnsentEntry(conflict, key, device.times[key]);
-  return hasUnseenEntry(conflict, { live: device, deleted: server, isConcurrent });
-}
-
-/** A deletion removes only what its device had seen, whichever came first. */
+/** Returns the merged `deletedAt`: null if the deletion missed a change, even an earlier one. */
 function resolveDeletedAt(conflict) {
-  const [deviceDeletedAt, serverDeletedAt] = [conflict.device, conflict.server].map(
-    ({ record }) => record.deletedAt,
-  );
+  const { collection, device, server } = conflict;
+  const [deleted, live] = server.record.deletedAt ? [server, device] : [device, server];
+  const isContested = deleted.record.deletedAt !== null && live.record.deletedAt === null;
   // A deleted attachment's file is removed, so no edit can restore it.
-  if (
-    conflict.collection === 'attachments' ||
-    Boolean(deviceDeletedAt) === Boolean(serverDeletedAt)
-  ) {
-    return serverDeletedAt ?? deviceDeletedAt;
-  }
-  if (serverDeletedAt) {
-    return isServerDeletionDropped(conflict) ? null : serverDeletedAt;
-  }
-  return isDeviceDeletionDropped(conflict) ? null : deviceDeletedAt;
+  const isRestored =
+    isContested && collection !== 'attachments' && hasMissedChange(conflict, { live, deleted });
+  return isRestored ? null : deleted.record.deletedAt;
 }
 
-/** Returns true if the device created the record, and the server holds another one's tombstone. */
+/** Returns true if the device created a record with the id of an older one that the server deleted. */
 function isRecreation({ collection, device, server, baseUpdatedAt, edits }) {
-  const createdAt = device.times[RESTORED_KEY] ?? device.times[INITIAL_KEY];
+  const isCreatedOnDevice = baseUpdatedAt === null || edits.some(isCreateIfAbsentEdit);
+  // The tombstone can be of this very creation, if the response to its push was lost.
+  const createdAt = device.times[RESTORE_TIME_KEY] ?? device.times[INITIAL_TIME_KEY];
+  const serverCreationTimes = [server.times[INITIAL_TIME_KEY], server.times[RESTORE_TIME_KEY]];
   return (
     collection !== 'attachments' &&
     server.record.deletedAt !== null &&
     device.record.deletedAt === null &&
-    (baseUpdatedAt === null || edits.some(isCreation)) &&
-    ![server.times[INITIAL_KEY], server.times[RESTORED_KEY]].includes(createdAt)
+    isCreatedOnDevice &&
+    !serverCreationTimes.includes(createdAt)
   );
 }
 
 /** Replaces the tombstone whole, so that a corrected import keeps nothing of an undone one. */
-function recreateRecord({ collection, device, server }, updatedAt) {
-  const keys = [...listChangedKeys(collection, server.record, device.record), RESTORED_KEY];
-  const changedAtByField = setFieldTimes(
-    server.times,
-    keys.map((key) => [key, updatedAt]),
-  );
-  return { ...device.record, changedAtByField };
+function recreateRecord({ collection, device, server }, createdAt) {
+  const recreation = { tombstone: server.record, record: device.record, createdAt };
+  const keyTimes = listRecreationTimes(collection, recreation);
+  return { ...device.record, changedAtByField: setFieldTimes(server.times, keyTimes) };
 }
 
 /** Returns the merge of `entry` and `serverRecord` as a new version with `updatedAt`. */
@@ -157,8 +185,8 @@ export function mergeRecord(entry, serverRecord, updatedAt) {
     baseUpdatedAt,
     edits,
     unsentTimes: listEditTimes(collection, edits),
-    device: describeVersion(collection, entry.record, getEntryTimes(entry)),
-    server: describeVersion(collection, serverRecord, getFieldTimes(serverRecord)),
+    device: buildVersion(collection, entry.record, getEntryTimes(entry)),
+    server: buildVersion(collection, serverRecord, getFieldTimes(serverRecord)),
   };
   return isRecreation(conflict)
     ? { ...recreateRecord(conflict, updatedAt), updatedAt }
