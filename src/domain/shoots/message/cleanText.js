@@ -27,7 +27,6 @@ const CONTINUATION = buildPattern`${MONTH}|${WEEKDAY}|call`;
 const DAY = /\d\d?(?:st|nd|rd|th)?/;
 const DAYS_BEFORE_MONTH = buildPattern`
   (?<![\d/$:]|${MONTH} )(${DAY}(?:(?: ?[-&] ?|, |,? and | to )${DAY}){1,9}) (?:of )?(${MONTH})(?! ${DAY}\b)`;
-const START_AND_END = /\bstart date: ([^\n]{3,30}?)[,.]?\s(?:end|finish) date: /i;
 const LABEL = compilePhrases(`(?:production|project|show)(?: name| title)?, title, role, rate, pay,
   (?:shoot|work|fitting) dates?, dates?, call time, when, where, location, address`);
 
@@ -42,7 +41,6 @@ const PHRASE_REPLACEMENTS = [
   [/(?<![a-z])(am|pm|hrs?)\.(?=,| [a-z(&<-])/, '$1'],
   [buildPattern`(${ABBREVIATION})\.`, '$1'],
   [buildPattern`(${WEEKDAY_ABBREVIATION})\.(?=,| ?(?:[\d&-]|and|thr|the \d|${MONTH}))`, '$1'],
-  [START_AND_END, 'Dates: $1 - '],
   [DAYS_BEFORE_MONTH, '$2 $1'],
   [/ {2,}/, ' '],
   [/^(?:- | )| $/m, ''],

@@ -5,7 +5,19 @@ import { parseMoney } from '../../money';
 import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
 import { isQuoteWithHours, parseRateQuote, validateRate } from '../rateQuote';
 
-const HOUR_WORDS = { four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9, ten: 10, twelve: 12 };
+const HOUR_WORDS = {
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  eight: 8,
+  nine: 9,
+  ten: 10,
+  eleven: 11,
+  twelve: 12,
+};
 const HOUR_COUNT = buildPattern`(?:1[0-6]|[1-9])(?![\d:]|[./]\d)|${compilePhrases(Object.keys(HOUR_WORDS).join(', '))}`;
 const HOURS = buildPattern`${HOUR_COUNT}[ -]?(?:hours?|hrs?|h)\b`;
 const NUMBER = /(?:\d{1,3}(?:,\d{3})+|\d{1,6})(?:\.\d\d?)?(?!\d)/;
@@ -17,7 +29,8 @@ const HOURS_UNIT = buildPattern`${SLASH}(?:${HOURS}|${HOUR_COUNT}(?![a-z]| (?:da
   |${FOR}(?:${HOURS}|${HOUR_COUNT}(?=${PHRASE_END}))`;
 const NAMED_UNIT = buildPattern`${PER}(?:hour|hr|h|day|week|wk)\b| (?:hourly|daily|weekly|flat)\b`;
 const THREE_DAY_UNIT = / ?\/ ?3[ -]?d(?:ays?)?\b/;
-const UNIT = buildPattern`${THREE_DAY_UNIT}|${HOURS_UNIT}|${NAMED_UNIT}| ?(?:hr|ph)\b`;
+const CASH = / (?:in )?cash/;
+const UNIT = buildPattern`${CASH}?(?:${THREE_DAY_UNIT}|${HOURS_UNIT}|${NAMED_UNIT})| ?(?:hr|ph)\b`;
 const DOLLARS = buildPattern`\$ ?${NUMBER}k?|${NUMBER} ?(?:\$|dollars|bucks|usd)`;
 // Without a dollar sign "187/10" is a rate and "12/10" a date. No day rate is below 40.
 const BARE_QUOTE = buildPattern`(?=[4-9]\d|\d{3}|\d,\d{3})${NUMBER}${HOURS_UNIT}|(?=\d[\d,])${NUMBER}${NAMED_UNIT}`;
@@ -51,7 +64,7 @@ const UNIT_CUES = {
 };
 const TRAILING_UNIT = /^[ ,(]{1,2}(?:on |for )?(?:an? |the )?[\w-]+(?: (?:rate|deal|contract))?/;
 const OTHER_UNIT_AFTER =
-  /^(?: ?\/ ?| per )(?:mi|month|ep|spot|person|year|line|page|\d)|^ for \d+ (?!days?)[a-z]/i;
+  /^(?: ?\/ ?| per )(?:mi|month|ep|spot|person|year|line|page|\d)|^ for \d+ (?!days?|hours?|hrs?)[a-z]/i;
 const GUARANTEE = buildPattern`
   (${HOURS}),? (?:is |are )?(?:guarantee|min)
   |(?:guarantee[ds]?|minimum|min)(?: of| hours| an?)?:? (${HOURS}|${HOUR_COUNT}$)`;
@@ -94,7 +107,7 @@ function getUnitText(mention, unitText) {
     return '3 days';
   }
   if (HOUR_COUNT.test(unitText)) {
-    return `${parseHourCount(unitText)}${/h(?!t)/i.test(unitText) ? 'h' : ''}`;
+    return `${parseHourCount(unitText)}${HOURS.test(unitText) ? 'h' : ''}`;
   }
   const statedUnit = /[a-z]+$/i.exec(unitText)?.[0].replace(/^ph$/i, 'hr');
   const label = `${getLabel(mention)} ${TRAILING_UNIT.exec(mention.after)?.[0] ?? ''}`;

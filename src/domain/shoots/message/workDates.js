@@ -11,6 +11,8 @@ const WINDOW = buildPattern`${compilePhrases(`between, week of, weeks of, someti
   (?: on| dates?)?:? $`;
 const WRAP_BEFORE = /\b(?:wrap\w*|into)\b[^,.]{0,24}$/i;
 const DURATION_BEFORE = /\b(\d\d?) days,? (?:starting|beginning)(?: on)? $/i;
+const TIME_AFTER = /^,? (?:at )?<time>/i;
+const EARLY_HOUR = /^(?:12|0?[1-7])(?::\d\d)? ?a/i;
 const ALTERNATIVE = / or /i;
 const HOMONYM = /^(?:sat|sun|wed)$/i;
 const HOMONYM_BEFORE = /\b(?:the|in|of|i|we|you|be|newly) $/i;
@@ -19,10 +21,35 @@ const WEEKDAYS_ONLY = compilePhrases(`weekdays, no weekends?, (?:excluding|excep
   weekends? off, m-f, mon(?:day)?(?: ?- ?| through | thru | to )fri(?:day)?`);
 const DATE_LABEL =
   /^(?:(?:work|shoot|film|booking|call)\w* )?(?:dates?|days?|when)(?:\(s\))?(?: \d)?: $/i;
+const START_LABEL = /\b(?:(?:start|begin)(?:s|ing|ning)?|first day)(?: date| on| is)?:? $/i;
+const END_LABEL =
+  /(?<!week )\b(?:(?:end|finish)(?:e?s|ing)?|last day|wrap(?= date|:))(?: date| on| is)?:? $/i;
 
 function isDefinite({ text, before }) {
   const isHomonym = HOMONYM.test(text) && HOMONYM_BEFORE.test(before);
   return !isHomonym && !WINDOW.test(before) && !WRAP_BEFORE.test(before) && !ALTERNATIVE.test(text);
+}
+
+/** Replaces the date mentions of "Start: 2/8" and a later "End: 2/12" with one of their range. */
+function joinStartAndEnd(mentions) {
+  const hasLabel = (label, mention) =>
+    mention.type === 'date' && label.test(mention.before) && getTopic(mention) !== 'other';
+  const startIndex = mentions.findIndex((mention) => hasLabel(START_LABEL, mention));
+  const endIndex = mentions.findIndex((mention) => hasLabel(END_LABEL, mention));
+  if (startIndex < 0 || endIndex < startIndex) {
+    return mentions;
+  }
+  const [start, end] = [mentions[startIndex], mentions[endIndex]];
+  const range = {
+    ...start,
+    text: `${start.text} - ${end.text}`,
+    before: start.before.replace(START_LABEL, 'Dates: '),
+    // In "End: 2/9 at 4am", the last date only ends the previous date's night shoot.
+    endsOvernight: TIME_AFTER.test(end.after) && EARLY_HOUR.test(mentions[endIndex + 1].text),
+  };
+  return mentions
+    .filter((mention) => mention !== end)
+    .map((mention) => (mention === start ? range : mention));
 }
 
 /** Splits "moved from 4/20 to 4/22", which has the syntax of a range, into its old and new side. */
@@ -38,8 +65,11 @@ function splitMove(mention) {
 }
 
 /** Extends the start in "3 days starting Monday", unless the days would reach a weekend. */
-function resolveDates({ text, before }, today) {
+function resolveDates({ text, before, endsOvernight }, today) {
   const dates = resolveDateExpression(text, today);
+  if (endsOvernight && dates.length > 1) {
+    return dates.slice(0, -1);
+  }
   const dayCount = Number(DURATION_BEFORE.exec(before)?.[1]);
   if (!dayCount || dates.length !== 1) {
     return dates;
@@ -63,7 +93,7 @@ function isLabeled({ before }) {
  * and "tomorrow", and those over "today", which usually refers to the message itself.
  */
 export function findWorkDates({ mentions }, today) {
-  const dateMentions = mentions
+  const dateMentions = joinStartAndEnd(mentions)
     .filter(({ type }) => type === 'date')
     .flatMap(splitMove)
     .map((mention) => ({ ...mention, dates: resolveDates(mention, today) }));
