@@ -42,7 +42,7 @@ export function NewShootScreen({ productionId, date }) {
   const [initialProduction] = useState(() => store.getState().productions[productionId] ?? null);
   const [initialShoot] = useState(() => buildShoot({}, store.getState(), initialProduction));
   const form = useForm({
-    resolver: zodResolver(createBookingSchema(today)),
+    resolver: (...parameters) => zodResolver(createBookingSchema(today))(...parameters),
     defaultValues: getFormValues(initialShoot, initialProduction),
     shouldFocusError: false,
   });

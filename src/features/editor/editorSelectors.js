@@ -8,7 +8,7 @@ import {
 } from '../../store/selectors';
 import { createSelector, selectArgument } from '../../store/selectors/createSelector';
 
-const NEAREST_PRODUCTION_COUNT = 5;
+const NEAREST_PRODUCTION_COUNT = 4;
 
 const selectShoots = createSelector([selectDays], (days) => days.map((day) => day.shoot));
 

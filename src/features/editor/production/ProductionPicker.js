@@ -118,7 +118,7 @@ function CopyFromChips({ selectedId, onSelect }) {
         <Chip
           label={title}
           aria-label={t('editor.production.copyFromLabel', { title })}
-          icon={id === selectedId ? 'checkmark' : 'copy-outline'}
+          icon={id === selectedId ? 'checkmark' : undefined}
           tone="primary"
           onPress={() => onSelect(production)}
         />
