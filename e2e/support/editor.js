@@ -10,7 +10,9 @@ export async function selectWeekdays(page, weekdayNames) {
 
 /** Puts `text` on the browser's clipboard and presses the editor's Paste button. */
 export async function pasteMessage(page, text) {
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page
+    .context()
+    .grantPermissions(['clipboard-read', 'clipboard-write'], { origin: process.env.E2E_APP_URL });
   await page.evaluate((message) => navigator.clipboard.writeText(message), text);
   await pressButton(page, 'Paste');
 }
