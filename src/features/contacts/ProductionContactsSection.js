@@ -73,7 +73,7 @@ export function AddContactChip({ productionId }) {
     <AddChip
       icon="person-add-outline"
       label={t('contacts.links.contacts.chip')}
-      aria-label={t('contacts.links.contacts.change')}
+      aria-label={t('contacts.links.contacts.add')}
       onPress={() =>
         hasSavedContacts
           ? openSheet(ProductionContactsSheet, { productionId })

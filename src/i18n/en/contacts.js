@@ -62,6 +62,7 @@ export const contacts = {
     contacts: {
       title: 'Contacts',
       chip: 'Contact',
+      add: 'Add a contact',
       change: 'Add or remove contacts',
       search: 'Search contacts',
       hint: 'Checked contacts show on every {{name}} shoot.',
