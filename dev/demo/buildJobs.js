@@ -2,6 +2,8 @@ import { buildSchedule, SHOOT_IDS } from './schedule';
 import { WARDROBE_ITEMS } from './wardrobeItems';
 import { defineMeal } from './workdays';
 import { getClockTimeInZone, getTimestamp, MS_PER_MINUTE } from '../../src/domain/dates';
+import { isUnionContract } from '../../src/domain/pay/contracts';
+import { findHoliday } from '../../src/domain/pay/holidays';
 import { buildPayRules } from '../../src/domain/pay/payRules';
 import { groupWeeklyPeriods } from '../../src/domain/pay/weeklyPeriods';
 import { RECORD_DEFAULTS } from '../../src/domain/recordDefaults';
@@ -29,6 +31,11 @@ function buildInProgressFields({ now, today, timeZone }) {
   };
 }
 
+/** Returns true if holiday pay applies. Unmarked, each such day would be a review item. */
+function isUnionHoliday({ date, contractType }) {
+  return isUnionContract(contractType) && Boolean(findHoliday(date, contractType));
+}
+
 function buildShoot(fields, { production, rates, clock }) {
   const shoot = {
     ...RECORD_DEFAULTS.shoots,
@@ -38,10 +45,15 @@ function buildShoot(fields, { production, rates, clock }) {
     ...production.location,
     ...calculateZoneFields(production.location, listStudioZones(rates, fields.contractType)),
     ...fields,
+    ...(isUnionHoliday(fields) && { dayType: 'holiday' }),
     ...(fields.id === SHOOT_IDS.today && buildInProgressFields(clock)),
   };
   const payRules = buildPayRules(rates, shoot);
   return { rateCents: payRules.scaleRateCents, ...shoot, payRules };
+}
+
+function buildPaycheck({ id, paycheck }) {
+  return paycheck ? { ...RECORD_DEFAULTS.paychecks, id, ...paycheck } : null;
 }
 
 /**
@@ -51,11 +63,13 @@ function buildShoot(fields, { production, rates, clock }) {
 export function buildJobs(rates, clock) {
   return buildSchedule(clock.today).map(({ shootFields, ...job }) => {
     const { production } = job;
-    const shoots = shootFields.map((fields) => buildShoot(fields, { production, rates, clock }));
+    const shoots = shootFields.map(({ paycheck: _paycheck, ...fields }) =>
+      buildShoot(fields, { production, rates, clock }),
+    );
     const periodsByShootId = groupWeeklyPeriods(shoots);
-    const days = shoots.map((shoot) => ({
+    const days = shoots.map((shoot, dayIndex) => ({
       shoot,
-      paycheck: null,
+      paycheck: buildPaycheck(shootFields[dayIndex]),
       hasFitting: WARDROBE_ITEMS.some((item) => item.shootId === shoot.id && item.fitting),
       periodShoots: periodsByShootId.get(shoot.id) ?? [],
     }));

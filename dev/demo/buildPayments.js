@@ -1,14 +1,16 @@
 import { createDemoId } from './createDemoId';
-import { PRODUCTIONS } from './productions';
+import { DEAL_PRODUCTIONS, PRODUCTIONS } from './productions';
 import { PROFILE_FIELDS } from './profile';
 import { sumBy } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { getDayPay } from '../../src/domain/pay/dayPay';
 import { calculateTakeHome } from '../../src/domain/pay/takeHome';
+import { sumReimbursementCents } from '../../src/domain/payments/reimbursements';
 
 const FIRST_CHECK_NUMBER = 204117;
 const WITHHOLDING_PCT = 23.2;
 const REMAINDER_DELAY_DAYS = 12;
+const HOLDING_CYCLE_DAYS = 91;
 
 const RESIDUALS = [
   { daysAgo: 8, production: PRODUCTIONS.nightDesk, grossCents: 4216 },
@@ -26,7 +28,7 @@ export const PAYMENT_IDS = {
   residual: createDemoId('residual', 0),
 };
 
-function buildPayment(production, { grossCents, ...fields }) {
+function buildPayment(production, { grossCents, perDiemCents = 0, ...fields }) {
   const { name, taxForm } = production.payroll;
   const withholdingPct = taxForm === 'w2' ? WITHHOLDING_PCT : 0;
   return {
@@ -35,7 +37,7 @@ function buildPayment(production, { grossCents, ...fields }) {
     taxForm,
     taxRatePct: PROFILE_FIELDS.taxRatePct,
     payStubGrossCents: grossCents,
-    receivedCents: calculateTakeHome(grossCents, withholdingPct).takeHomeCents,
+    receivedCents: calculateTakeHome(grossCents, withholdingPct).takeHomeCents + perDiemCents,
     ...fields,
   };
 }
@@ -59,6 +61,7 @@ function buildChecks(job) {
     shootIds: days.map(({ shoot }) => shoot.id),
     receivedDate: getCheckDate(job),
     grossCents: sumBy(days, (day) => getDayPay(day).grossCents) - omittedCents,
+    perDiemCents: sumReimbursementCents(days),
   });
   if (checkState !== 'settled') {
     return [check];
@@ -74,6 +77,18 @@ function buildChecks(job) {
   return [check, remainder];
 }
 
+/** The fee equals the session fee, and is due 13 weeks after the session. */
+function buildHoldingFee(jobs) {
+  const { production, days } = jobs.find((job) => job.production === DEAL_PRODUCTIONS.commercial);
+  const [{ shoot }] = days;
+  return buildPayment(production, {
+    id: createDemoId('holdingFee'),
+    kind: 'holding_fee',
+    receivedDate: addDays(shoot.date, HOLDING_CYCLE_DAYS),
+    grossCents: shoot.rateCents,
+  });
+}
+
 export function buildPayments(jobs, today) {
   const checks = jobs.filter((job) => job.checkState).flatMap(buildChecks);
   const residuals = RESIDUALS.map(({ daysAgo, production, grossCents }, index) =>
@@ -84,7 +99,7 @@ export function buildPayments(jobs, today) {
       grossCents,
     }),
   );
-  return [...checks, ...residuals].map((payment, index) => ({
+  return [...checks, ...residuals, buildHoldingFee(jobs)].map((payment, index) => ({
     ...payment,
     checkNumber: String(FIRST_CHECK_NUMBER + index),
   }));

@@ -5,6 +5,7 @@ export const MARQUEE_PAYROLL = { name: 'Marquee Payroll', delayDays: 7, taxForm:
 export const BACKLOT_PAY = { name: 'Backlot Pay Services', delayDays: 9, taxForm: 'w2' };
 export const SLATE_LEDGER = { name: 'Slate & Ledger', delayDays: 16, taxForm: 'w2' };
 const LANTERN_SHORTS = { name: 'Lantern Shorts', delayDays: 5, taxForm: '1099' };
+const BRIGHTLINE = { name: 'Brightline Video', delayDays: 30, taxForm: '1099', invoiceNetDays: 30 };
 
 function defineProduction(title, studio, payroll, [locationLabel, lat, lng, workState = 'CA']) {
   const id = createDemoId('production', title);
@@ -66,12 +67,34 @@ export const PRODUCTIONS = {
   ]),
 };
 
+// Apart from PRODUCTIONS, from which the benchmark draws jobs of any role and contract.
+export const DEAL_PRODUCTIONS = {
+  commercial: defineProduction('Juniper Soda', 'Fizz & Co.', BACKLOT_PAY, [
+    'Venice',
+    33.985,
+    -118.4695,
+  ]),
+  threeDay: defineProduction('Dry Creek', 'Copperline Television', MARQUEE_PAYROLL, [
+    'Agoura Hills',
+    34.1533,
+    -118.7617,
+  ]),
+  invoiced: defineProduction('Safety First', 'Brightline Video', BRIGHTLINE, [
+    'Glendale',
+    34.1425,
+    -118.2551,
+  ]),
+};
+
 export function buildProductions(today) {
-  return Object.values(PRODUCTIONS).map(({ id, title, studio, payroll }) => ({
-    id,
-    title,
-    studio,
-    year: getYear(today),
-    payrollCompany: payroll.name,
-  }));
+  return Object.values({ ...PRODUCTIONS, ...DEAL_PRODUCTIONS }).map(
+    ({ id, title, studio, payroll }) => ({
+      id,
+      title,
+      studio,
+      year: getYear(today),
+      payrollCompany: payroll.name,
+      invoiceNetDays: payroll.invoiceNetDays ?? null,
+    }),
+  );
 }

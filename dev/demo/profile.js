@@ -9,4 +9,5 @@ export const PROFILE_FIELDS = {
   workState: 'CA',
   isSetupDismissed: true,
   agentCommissionPct: 10,
+  invoiceDetails: '418 Larkspur Lane, Los Angeles, CA 90026\nChecks payable to Riley Park',
 };

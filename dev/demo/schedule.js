@@ -1,5 +1,5 @@
 import { createDemoId } from './createDemoId';
-import { PRODUCTIONS } from './productions';
+import { DEAL_PRODUCTIONS, PRODUCTIONS } from './productions';
 import { HOURS, PAY_ITEMS, ROLES } from './workdays';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../../src/domain/dates';
 
@@ -25,6 +25,9 @@ const NO_TIMES = {};
 const ON_HOLD = { isTentative: true };
 const SMOKY_NIGHT = { ...longOvernight, ...PAY_ITEMS.smoke };
 const WEEKLY_STUNT = { ...stunt, rateUnit: 'weekly', rateCents: 500000 };
+const COMMERCIAL_PRINCIPAL = { ...unionPrincipal, contractType: 'sag_aftra_commercial' };
+const THREE_DAY_PRINCIPAL = { ...unionPrincipal, rateUnit: 'three_day', rateCents: 360000 };
+const PER_DIEM = { reimbursements: [{ id: 'per_diem', label: 'Per diem', amountCents: 7500 }] };
 
 // A job is [start, production, role, the shoot fields of each consecutive day, state of its check].
 // It starts `days` from today, or on the Monday `weeks` from this one. The offsets keep each check's
@@ -35,6 +38,20 @@ const NAMED_JOBS = {
     theLongTake,
     WEEKLY_STUNT,
     [long, regular, long, early, long],
+    'paid',
+  ],
+  commercial: [
+    { weeks: -16 },
+    DEAL_PRODUCTIONS.commercial,
+    COMMERCIAL_PRINCIPAL,
+    [regular],
+    'paid',
+  ],
+  threeDay: [
+    { weeks: -11 },
+    DEAL_PRODUCTIONS.threeDay,
+    THREE_DAY_PRINCIPAL,
+    [long, regular, short].map((hours) => ({ ...hours, paycheck: PER_DIEM })),
     'paid',
   ],
   flatFee: [{ weeks: -9 }, lastBusHome, ROLES.flatPrincipal, [NO_TIMES, NO_TIMES], 'paid'],
@@ -52,6 +69,7 @@ const NAMED_JOBS = {
   nonUnion: [{ days: -19 }, canyonCounty, nonUnionBackground, [long], 'paid'],
   underpaid: [{ days: -14 }, nightDesk, standIn, [lateMeal], 'short'],
   paidPrincipal: [{ days: -12 }, paperMoons, principal, [overnight], 'paid'],
+  invoiced: [{ days: -10 }, DEAL_PRODUCTIONS.invoiced, ROLES.flatPrincipal, [short]],
   expectedNight: [{ days: -7 }, secondShift, background, [SMOKY_NIGHT]],
   expectedStunt: [{ days: -5 }, theLongTake, stunt, [evening]],
   forcedCall: [{ days: -4 }, theLongTake, stunt, [early]],
@@ -136,7 +154,7 @@ function getStartDate({ days, weeks }, today) {
 
 /**
  * Returns `{ key, production, checkState, shootFields }` for each job, from two years ago to eight
- * weeks ahead. `shootFields` has one item per day.
+ * weeks ahead. `shootFields` has one item per day, whose optional `paycheck` has that record's fields.
  */
 export function buildSchedule(today) {
   return JOBS.map(([key, [start, production, role, days, checkState]]) => ({

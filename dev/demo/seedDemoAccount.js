@@ -56,7 +56,10 @@ export async function seedDemoRecords(user, { now, timeZone }) {
     profiles: [{ id: user.session.account.id, ...PROFILE_FIELDS }],
     productions: buildProductions(clock.today),
     shoots: days.map(({ shoot }) => shoot),
-    paychecks: appendTombstones([], savedPaychecks),
+    paychecks: appendTombstones(
+      days.flatMap(({ paycheck }) => paycheck ?? []),
+      savedPaychecks,
+    ),
     payments: appendTombstones(buildPayments(jobs, clock.today), savedPayments),
     expenses: buildExpenses(jobs, clock.today),
     followUps: buildFollowUps(clock),

@@ -2,6 +2,7 @@ import { buildJobs } from '../../dev/demo/buildJobs';
 import { buildPayments } from '../../dev/demo/buildPayments';
 import { buildProductions } from '../../dev/demo/productions';
 import { SHOOT_IDS } from '../../dev/demo/schedule';
+import { WARDROBE_ITEMS } from '../../dev/demo/wardrobeItems';
 import { addDays, DAYS_PER_WEEK, getTimestamp } from '../../src/domain/dates';
 import { getDayPay } from '../../src/domain/pay/dayPay';
 import { RECORD_DEFAULTS } from '../../src/domain/recordDefaults';
@@ -9,6 +10,7 @@ import {
   selectDatedPayments,
   selectDays,
   selectExpectedChecks,
+  selectReviewItems,
   selectShortChecks,
 } from '../../src/store/selectors';
 import { createEmptyState } from '../../src/store/state';
@@ -26,10 +28,14 @@ function indexById(records) {
 function buildDemoState(clock) {
   const jobs = buildJobs(RATES, clock);
   const payments = buildPayments(jobs, clock.today);
+  const days = jobs.flatMap((job) => job.days);
   return {
     ...createEmptyState('demo'),
+    rates: RATES,
+    wardrobeItems: indexById(WARDROBE_ITEMS),
+    paychecks: indexById(days.flatMap((day) => day.paycheck ?? [])),
     productions: indexById(buildProductions(clock.today)),
-    shoots: indexById(jobs.flatMap((job) => job.days).map((day) => day.shoot)),
+    shoots: indexById(days.map((day) => day.shoot)),
     payments: indexById(payments.map((payment) => ({ ...RECORD_DEFAULTS.payments, ...payment }))),
   };
 }
@@ -52,6 +58,12 @@ describe.each(WEEK_DATES)('the demo records seeded on %s', (today) => {
 
   test('have one short check', () => {
     expect(listFirstShootIds(selectShortChecks(state, clock))).toEqual([SHOOT_IDS.underpaid]);
+  });
+
+  test('have review items only for two forced calls and one day without times', () => {
+    const ruleIds = selectReviewItems(state, clock).map(({ ruleId }) => ruleId);
+
+    expect(ruleIds.sort()).toEqual(['forced_call', 'forced_call', 'missing_times']);
   });
 
   test('have no check dated after today', () => {

@@ -40,7 +40,7 @@ const FILES = [
   },
   {
     name: 'Signed voucher.pdf',
-    kind: 'pdf',
+    kind: 'voucher',
     shootId: SHOOT_IDS.underpaid,
     daysAgo: 14,
     bytes: encodePdf('Night Desk: stand-in voucher', [
@@ -52,7 +52,7 @@ const FILES = [
   },
   {
     name: 'Signed Exhibit G.pdf',
-    kind: 'pdf',
+    kind: 'voucher',
     shootId: SHOOT_IDS.forcedCall,
     daysAgo: 4,
     bytes: encodePdf('The Long Take: Exhibit G', [
