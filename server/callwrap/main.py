@@ -63,7 +63,7 @@ def create_api() -> FastAPI:
     """Create the routes and error handlers, which need no settings."""
     app = FastAPI(
         title="Callwrap",
-        version="2.0.0",
+        version="3.0.0",
         lifespan=run_background_services,
         openapi_url=None,
         separate_input_output_schemas=False,
