@@ -130,6 +130,7 @@ module.exports = {
       },
     ],
     ['./plugins/withAccentColor', ACCENT_COLORS],
+    './plugins/withBackgroundLaunch',
     ['./plugins/withNotificationIcon', { icon: './assets/notification-icon.png' }],
     './plugins/withReleaseSigning',
     './plugins/withRequiredReleaseSettings',

@@ -1,9 +1,10 @@
-// Only the adapters, sheets and back navigation branch on the platform. The production entry test
-// opens every route on the real adapters.
+// Only the adapters, notifications, sheets and back navigation branch on the platform. The production
+// entry test opens every route on the real adapters.
 const ANDROID_TEST_PATTERNS = [
   'services/**/*',
   'components/Sheet',
   'features/**/*.back',
+  'features/alerts/{createPressHandler,onSetNotifications}',
   'productionEntry',
 ];
 

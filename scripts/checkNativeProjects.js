@@ -15,6 +15,7 @@ const EXPECTED_PATTERNS_BY_FILE = {
     /<key>NSMotionUsageDescription<\/key>/,
     new RegExp(`<key>CFBundleVersion</key>\\s*<string>${BUILD_NUMBER}</string>`),
   ],
+  'ios/Callwrap/AppDelegate.swift': [/connectedScenes\.isEmpty[^]*initializeReactHost/],
   'ios/Callwrap/Callwrap.entitlements': [/com\.apple\.developer\.applesignin/],
   'android/app/src/main/AndroidManifest.xml': [/"android\.permission\.SCHEDULE_EXACT_ALARM"\/>/],
   'android/app/build.gradle': [

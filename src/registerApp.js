@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { AppRouter } from './AppRouter';
+import { createPressHandler } from './features/alerts/createPressHandler';
 import { AppProviders } from './features/navigation/AppProviders';
 import { createClient } from './sync/createClient';
 
@@ -18,6 +19,8 @@ import { createClient } from './sync/createClient';
 export function registerApp(services, { Overlay } = {}) {
   SplashScreen.preventAutoHideAsync();
   const client = createClient(services);
+  // Outside React, because a press can start the process without mounting any screen.
+  services.notifier.setPressHandler(createPressHandler(client, services));
 
   function App() {
     useEffect(() => {

@@ -6,12 +6,17 @@ export function isDelivered(notification) {
   return notification.deliveryTimestamp <= Date.now();
 }
 
+export function isDisplayed(notification) {
+  return isDelivered(notification) && !notification.isCanceled;
+}
+
 /**
  * Records notifications. A delivered one stays in the list after `cancel`, with `isCanceled`
  * set, so that the list counts every time the user was alerted.
  */
 export function createFakeNotifier(deviceStore) {
   const openEmitter = createBufferedEmitter();
+  let handlePress = null;
 
   function cancelMatching(isMatch) {
     deviceStore.setState(({ notifications }) => ({
@@ -23,13 +28,26 @@ export function createFakeNotifier(deviceStore) {
     }));
   }
 
+  const cancel = async (id) => cancelMatching((notification) => notification.id === id);
+
+  /** Presses a button of `notification`, or its body if `buttonId` is null. Either removes it. */
+  async function simulatePress({ id, pressData }, buttonId) {
+    await cancel(id);
+    if (buttonId === null) {
+      openEmitter.emit(id);
+    }
+    if (pressData) {
+      await handlePress({ ...pressData, notificationId: id, buttonId });
+    }
+  }
+
   return {
     ...createFakePermission(deviceStore, 'notifications'),
     getExactAlarmPermission: createFakePermission(deviceStore, 'exactAlarms').getPermission,
     async openExactAlarmSettings() {
       appendItem(deviceStore, 'openedLinks', { type: 'alarmSettings' });
     },
-    async schedule(id, date, { title, body, isExact }) {
+    async schedule(id, date, { title, body, isExact, category, pressData }) {
       cancelMatching((notification) => notification.id === id);
       const deliveryTimestamp = Math.max(date.getTime(), Date.now());
       appendItem(deviceStore, 'notifications', {
@@ -37,6 +55,8 @@ export function createFakeNotifier(deviceStore) {
         title,
         body,
         isExact,
+        category,
+        pressData,
         deliveryTimestamp,
         isCanceled: false,
       });
@@ -45,9 +65,17 @@ export function createFakeNotifier(deviceStore) {
       const { notifications } = deviceStore.getState();
       return notifications.filter((notification) => !isDelivered(notification)).map(({ id }) => id);
     },
-    cancel: async (id) => cancelMatching((notification) => notification.id === id),
+    async listDisplayedIds() {
+      const { notifications } = deviceStore.getState();
+      return notifications.filter(isDisplayed).map(({ id }) => id);
+    },
+    setPressHandler(handler) {
+      handlePress = handler;
+    },
+    cancel,
     cancelAll: async () => cancelMatching(() => true),
     onOpen: openEmitter.subscribe,
+    simulatePress,
     simulateOpen: openEmitter.emit,
   };
 }

@@ -7,6 +7,8 @@ import { createHttpClient } from '../api/createHttpClient';
 import { zPlanCatalog } from '../api/schemas';
 import { createEmptyState } from '../store/state';
 
+const SCREENS_OWNER = Symbol('screens');
+
 function createSessionState() {
   return {
     /** @type {'loading' | 'load_failed' | 'signed_out' | 'unverified' | 'signed_in'} */
@@ -40,6 +42,43 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
     fetchAccount: sessionManager.refreshAccount,
   });
   let subscriptions = [];
+  // The screens and each notification press share one session, so an account never has two stores.
+  const sessionOwners = new Set();
+  let sessionRestoration;
+
+  function acquireSession(owner) {
+    if (sessionOwners.size === 0) {
+      sessionRestoration = sessionManager.restoreSession();
+    }
+    sessionOwners.add(owner);
+    return sessionRestoration;
+  }
+
+  async function releaseSession(owner) {
+    sessionOwners.delete(owner);
+    if (sessionOwners.size === 0) {
+      await sessionManager.closeSession();
+    }
+  }
+
+  /**
+   * Resolves with `task(userScope)`, where `userScope` is null unless a user is signed in. If the
+   * client is not started, the stored session is open for the duration of the task.
+   */
+  async function runWithSession(task) {
+    const owner = Symbol('task');
+    try {
+      await acquireSession(owner);
+      const { status, userScope } = sessionStore.getState();
+      return await task(status === 'signed_in' ? userScope : null);
+    } finally {
+      if (sessionOwners.size === 1) {
+        // Screens that mount later must wait for a new store instead of using the closed one.
+        sessionStore.setState({ status: 'loading' });
+      }
+      await releaseSession(owner);
+    }
+  }
 
   function checkSignedOutAccounts() {
     const { isOnline, signedOutAccounts } = sessionStore.getState();
@@ -71,15 +110,16 @@ export function createClient(services, { getNow = () => Date.now(), httpAdapter 
         services.appState.onForeground(checkSignedOutAccounts),
         billing.onChange(() => sessionManager.getEngine()?.requestAccountRefresh()),
       ];
-      return sessionManager.restoreSession().then(checkSignedOutAccounts);
+      return acquireSession(SCREENS_OWNER).then(checkSignedOutAccounts);
     },
 
+    runWithSession,
     retryLoad: sessionManager.restoreSession,
 
     /** Ends all background work. The stored session and its data stay for `startClient`. */
     stopClient() {
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-      return sessionManager.closeSession();
+      return releaseSession(SCREENS_OWNER);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { UNSAVED_ID_PREFIX } from './createPressHandler';
 import { openPayments } from '../../common/payments/openPayments';
 import { useServices } from '../../context/ServicesContext';
 import { findReminderShootId } from '../../domain/clock/reminders';
@@ -10,6 +11,9 @@ function openNotification(notificationId) {
   const reminderShootId = findReminderShootId(notificationId);
   if (reminderShootId) {
     router.navigate(`/shoot/${reminderShootId}`);
+  } else if (notificationId.startsWith(UNSAVED_ID_PREFIX)) {
+    const shootId = notificationId.slice(UNSAVED_ID_PREFIX.length);
+    router.navigate(shootId ? `/shoot/${shootId}` : '/');
   } else if (isSummaryNotificationId(notificationId)) {
     openPayments('overdue');
   } else {

@@ -15,13 +15,21 @@ import { usePermission } from '../../hooks/usePermission';
 import { useStore } from '../../hooks/useStore';
 import { selectProfile } from '../../store/selectors';
 
-/** Profile's row for the reminder switches. */
+const SWITCHES = [
+  ...Object.entries(REMINDER_FIELDS).map(([type, field]) => ({
+    field,
+    textKey: `alerts.reminders.${type}`,
+  })),
+  { field: 'isOverdueAlertEnabled', textKey: 'alerts.overdue' },
+];
+
+/** Profile's row for the switches of the reminders and overdue alerts. */
 export function RemindersRow() {
   const { t } = useTranslation();
   const { notifier } = useServices();
   const exactAlarms = usePermission({ getPermission: notifier.getExactAlarmPermission });
   const profile = useStore(selectProfile);
-  const enabledCount = Object.values(REMINDER_FIELDS).filter((field) => profile[field]).length;
+  const enabledCount = SWITCHES.filter(({ field }) => profile[field]).length;
   const isBlocked = useStore(selectIsPermissionDenied) && enabledCount > 0;
   const isInexact = !isBlocked && profile.isMealReminderEnabled && exactAlarms.status === 'denied';
   const summaryKey = isInexact ? 'inexactTitle' : 'summary';
@@ -68,11 +76,11 @@ function RemindersSheet({ profile, isBlocked, isInexact, onClose }) {
           actions={[{ label: t('common.openSettings'), onPress: notifier.openExactAlarmSettings }]}
         />
       )}
-      {Object.entries(REMINDER_FIELDS).map(([type, field]) => (
+      {SWITCHES.map(({ field, textKey }) => (
         <SwitchRow
-          key={type}
-          label={t(`alerts.reminders.${type}.label`)}
-          hint={t(`alerts.reminders.${type}.hint`, REMINDER_VALUES)}
+          key={field}
+          label={t(`${textKey}.label`)}
+          hint={t(`${textKey}.hint`, REMINDER_VALUES)}
           value={profile[field]}
           onChange={(isEnabled) => saveChange(() => updateProfile({ [field]: isEnabled }))}
         />

@@ -1,40 +1,18 @@
-import isEqual from 'lodash.isequal';
 import { weakMapMemoize } from 'reselect';
 
 import { resolvePermission } from './alertPermission';
-import { describeAlert, describeReminder } from './describeNotification';
-import { planReminders } from '../../domain/clock/reminders';
-import { MS_PER_MINUTE } from '../../domain/dates';
-import {
-  clearAlertLog,
-  listShownAlertIds,
-  planOverdueAlerts,
-} from '../../domain/payments/overdueAlerts';
+import { applyNotificationPlan, saveAlertLog, selectPlanInputs } from './applyNotificationPlan';
+import { clearOnSetEntry } from './onSetNotifications';
+import { buildReminderId, planReminders } from '../../domain/clock/reminders';
+import { clearAlertLog } from '../../domain/payments/overdueAlerts';
 import { getClock, subscribeToMinutes } from '../../hooks/useClockValue';
-import { readAlertLog, writeAlertLog } from '../../store/alertLog';
+import { readAlertLog } from '../../store/alertLog';
 import { createSerialQueue } from '../../store/createSerialQueue';
-import {
-  selectIsPullIncomplete,
-  selectIsReady,
-  selectProfile,
-  selectStartedChecks,
-  selectUpcomingDays,
-} from '../../store/selectors';
-import { createSelector } from '../../store/selectors/createSelector';
+import { selectIsPullIncomplete, selectIsReady } from '../../store/selectors';
 import { createRetryingTask } from '../../sync/createRetryingTask';
-
-// iOS keeps only 64 pending notifications.
-const MAX_NOTIFICATION_COUNT = 50;
-// Overdue checks that are added less than this far apart, as by an import, share one alert.
-const BATCH_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
 // Serializes operations per notifier, so that a sign-out's cancellation follows a run in progress.
 const getNotifierQueue = weakMapMemoize(() => createSerialQueue());
-
-const selectPlanInputs = createSelector(
-  [selectStartedChecks, selectUpcomingDays, (state) => selectProfile(state)],
-  (checks, upcomingDays, profile) => ({ checks, upcomingDays, profile }),
-);
 
 /** Removes every alert and reminder. An alert that was not delivered is planned again at sign-in. */
 export function cancelNotifications({ notifier, storage }) {
@@ -45,10 +23,15 @@ export function cancelNotifications({ notifier, storage }) {
   });
 }
 
-async function saveAlertLog(storage, alertLog, storedLog) {
-  if (!isEqual(alertLog, storedLog)) {
-    await writeAlertLog(storage, alertLog);
-  }
+/** Updates the notifications once, and restores the on-set notification that a press removed. */
+export function reconcileAfterPress({ store, actions, services }, shootId) {
+  return getNotifierQueue(services.notifier)(async () => {
+    if (selectIsReady(store.getState())) {
+      await clearOnSetEntry(actions, buildReminderId('onSet', shootId));
+      const inputs = selectPlanInputs(store.getState(), getClock(services.getTimeZone));
+      await applyNotificationPlan(inputs, { store, actions, services });
+    }
+  });
 }
 
 /**
@@ -57,14 +40,11 @@ async function saveAlertLog(storage, alertLog, storedLog) {
  * @returns {() => void} Stops the reconciler.
  */
 export function startAlertReconciler({ store, actions, services, onFailure }) {
-  const { notifier, storage, appState, getTimeZone } = services;
+  const { notifier, appState, getTimeZone } = services;
   const task = createRetryingTask(runReconciliation, () => true);
-  // Notifications scheduled since launch, by id. Earlier ones are scheduled again, because the
-  // system may have dropped them.
-  const scheduledNotifications = new Map();
   let plannedInputs = null;
   let hasPlanned = false;
-  let batchEndTimestamp = 0;
+  let plannedTimeZone = getTimeZone();
   let isStopped = false;
   let hasFailed = false;
 
@@ -76,67 +56,8 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     return isDeferred || isStopped ? null : selectPlanInputs(state, getClock(getTimeZone));
   }
 
-  async function cancelObsoleteNotifications(plannedIds, { storedLog, alertLog, now }) {
-    const scheduledIds = [...(await notifier.listScheduledIds()), ...scheduledNotifications.keys()];
-    const obsoleteIds = new Set([
-      ...scheduledIds.filter((id) => !plannedIds.includes(id)),
-      ...listShownAlertIds(storedLog, now),
-    ]);
-    listShownAlertIds(alertLog, now).forEach((id) => obsoleteIds.delete(id));
-    for (const id of obsoleteIds) {
-      await notifier.cancel(id);
-      scheduledNotifications.delete(id);
-    }
-  }
-
-  async function scheduleNotification({ id, timestamp }, content) {
-    if (!isEqual(scheduledNotifications.get(id), { timestamp, content })) {
-      await notifier.schedule(id, new Date(timestamp), content);
-      scheduledNotifications.set(id, { timestamp, content });
-    }
-  }
-
   function listReminders({ upcomingDays, profile }) {
     return planReminders(upcomingDays, profile, { now: Date.now(), timeZone: getTimeZone() });
-  }
-
-  async function applyPlan(inputs) {
-    const storedLog = await readAlertLog(storage);
-    const now = Date.now();
-    const timeZone = getTimeZone();
-    const reminders = listReminders(inputs);
-    const { alerts, alertLog } = planOverdueAlerts(inputs.checks, storedLog, {
-      now,
-      timeZone,
-      maxCount: MAX_NOTIFICATION_COUNT - reminders.length,
-      mutesNewChecks: now < batchEndTimestamp,
-    });
-    const plannedIds = [...alerts, ...reminders].map(({ id }) => id);
-    await cancelObsoleteNotifications(plannedIds, { storedLog, alertLog, now });
-
-    // Saves the log before displaying an alert, so that a failed write cannot cause a duplicate.
-    await saveAlertLog(storage, alertLog, storedLog);
-    for (const alert of alerts.filter(({ timestamp }) => timestamp === now)) {
-      await scheduleNotification(alert, describeAlert(alert)).catch(async (error) => {
-        await writeAlertLog(storage, storedLog);
-        throw error;
-      });
-    }
-    const hasNewOverdueCheck = Object.entries(alertLog).some(
-      ([shootId, { scheduledAt }]) => scheduledAt === null && !(shootId in storedLog),
-    );
-    if (hasNewOverdueCheck) {
-      batchEndTimestamp = now + BATCH_TIMEOUT_MS;
-    }
-
-    // `isExact` is part of the compared content, so a permission change reschedules the reminders.
-    const isExact = (await notifier.getExactAlarmPermission()) === 'granted';
-    for (const reminder of reminders) {
-      await scheduleNotification(reminder, { ...describeReminder(reminder, timeZone), isExact });
-    }
-    for (const alert of alerts.filter(({ timestamp }) => timestamp > now)) {
-      await scheduleNotification(alert, describeAlert(alert));
-    }
   }
 
   function isPermissionNeeded() {
@@ -149,9 +70,10 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     // Reads the inputs after the permission prompt, because the store can change while it is open.
     const inputs = findPlanInputs();
     plannedInputs = inputs;
+    plannedTimeZone = getTimeZone();
     hasPlanned ||= inputs !== null;
     if (inputs && isGranted) {
-      await applyPlan(inputs);
+      await applyNotificationPlan(inputs, { store, actions, services });
     }
   }
 
@@ -175,10 +97,18 @@ export function startAlertReconciler({ store, actions, services, onFailure }) {
     }
   }
 
+  function handleMinute() {
+    if (getTimeZone() === plannedTimeZone) {
+      runIfInputsChanged();
+    } else {
+      task.requestRun();
+    }
+  }
+
   const unsubscribeFunctions = [
     store.subscribe(runIfInputsChanged),
-    subscribeToMinutes(appState, runIfInputsChanged),
-    // The permissions and the time zone can change in the background.
+    subscribeToMinutes(appState, handleMinute),
+    // The permissions can change in the background.
     appState.onForeground(task.requestRun),
   ];
   task.requestRun();

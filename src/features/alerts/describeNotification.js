@@ -1,12 +1,16 @@
 import { formatDateRange } from '../../common/payments/describeCheck';
 import { formatOtherTimeZone } from '../../common/times/useTimeZoneLabel';
 import { LONG_DAY_MINUTES } from '../../domain/clock/payClock';
-import { EVENING_REMINDER_TIME, MEAL_REMINDER_LEAD_MINUTES } from '../../domain/clock/reminders';
+import {
+  countActualMeals,
+  EVENING_REMINDER_TIME,
+  MEAL_REMINDER_LEAD_MINUTES,
+} from '../../domain/clock/reminders';
 import { sumBy } from '../../domain/collections';
 import { formatClockTime } from '../../domain/dateFormat';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
-import { getLocalTime } from '../../domain/times/shootTimes';
+import { getLocalTime, resolveShootTimes } from '../../domain/times/shootTimes';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
 
@@ -47,7 +51,30 @@ function describeCall({ callTime, timeZone, locationLabel }, deviceTimeZone) {
   ]);
 }
 
-function describeReminderBody({ type, timestamp, day }, values, deviceTimeZone) {
+/** Names only recorded clock times, so that the text stays true for as long as it is shown. */
+function describeOnSet({ day: { shoot }, currentMealBreak }, deviceTimeZone) {
+  const zoneName = formatOtherTimeZone(shoot.timeZone, deviceTimeZone);
+  const describeTime = (key, clockTime) =>
+    i18n.t(`alerts.reminders.onSet.${key}`, {
+      time: [formatClockTime(clockTime), zoneName].filter(Boolean).join(' '),
+    });
+  const callText = describeTime('callBody', shoot.callTime);
+  if (currentMealBreak) {
+    return `${callText} ${describeTime('mealBody', currentMealBreak.start)}`;
+  }
+  const lastMeal = resolveShootTimes(shoot).meals.findLast(
+    ({ mealBreak }) => !mealBreak.isPlanned && mealBreak.end !== null,
+  );
+  return lastMeal
+    ? `${callText} ${describeTime('afterMealBody', lastMeal.mealBreak.end)}`
+    : callText;
+}
+
+function describeReminderBody(reminder, values, deviceTimeZone) {
+  const { type, timestamp, day } = reminder;
+  if (type === 'onSet') {
+    return describeOnSet(reminder, deviceTimeZone);
+  }
   if (type === 'evening') {
     return describeCall(day.shoot, deviceTimeZone);
   }
@@ -60,11 +87,41 @@ function describeReminderBody({ type, timestamp, day }, values, deviceTimeZone) 
 }
 
 /** Returns the notifier's content for a reminder of `planReminders`. */
-export function describeReminder(reminder, deviceTimeZone) {
-  const values = { ...REMINDER_VALUES, title: reminder.day.production.title };
+export function describeReminder(reminder, { timeZone, userId }) {
+  const {
+    type,
+    day: { shoot, production },
+    currentMealBreak,
+  } = reminder;
+  const values = { ...REMINDER_VALUES, title: production.title };
+  return {
+    channel: type === 'onSet' ? 'onSet' : 'reminder',
+    title: i18n.t(`alerts.reminders.${type}.title`, values),
+    body: describeReminderBody(reminder, values, timeZone),
+    ...(type !== 'evening' && {
+      category: currentMealBreak ? 'meal' : 'working',
+      pressData: {
+        userId,
+        shootId: shoot.id,
+        date: shoot.date,
+        mealCount: countActualMeals(shoot),
+      },
+    }),
+  };
+}
+
+const UNSAVED_BODY_KEYS = {
+  still_on_set_unanswered: 'lateBody',
+  over_24_hours: 'lateBody',
+  signed_out: 'signedOutBody',
+  write_failed: 'failedBody',
+};
+
+/** Returns the notifier's content for a press on `buttonId` that was refused with `errorCode`. */
+export function describeUnsavedPress(buttonId, errorCode) {
   return {
     channel: 'reminder',
-    title: i18n.t(`alerts.reminders.${reminder.type}.title`, values),
-    body: describeReminderBody(reminder, values, deviceTimeZone),
+    title: i18n.t('alerts.unsaved.title', { button: i18n.t(`alerts.buttons.${buttonId}`) }),
+    body: i18n.t(`alerts.unsaved.${UNSAVED_BODY_KEYS[errorCode] ?? 'staleBody'}`),
   };
 }

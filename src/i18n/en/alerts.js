@@ -1,6 +1,16 @@
 export const alerts = {
-  channels: { overdue: 'Overdue checks', reminder: 'Shoot reminders' },
+  channels: { overdue: 'Overdue checks', reminder: 'Shoot reminders', onSet: 'On set' },
+  buttons: { startMeal: 'Start meal', endMeal: 'End meal', wrapShoot: 'Wrap' },
+  unsaved: {
+    title: '“{{button}}” wasn’t saved',
+    lateBody: 'This day may have ended earlier. Tap to enter your times.',
+    staleBody: 'This day has changed since that notification. Tap to check it.',
+    signedOutBody: 'Open Callwrap and sign in to enter the time.',
+    failedBody: 'Open Callwrap to enter the time.',
+  },
   overdue: {
+    label: 'Overdue checks',
+    hint: 'On the morning a check turns overdue',
     title: 'Your {{title}} check is overdue',
     body: '{{amount}} for {{dates}}. Tap to follow up.',
     summaryTitle: '{{checkCount}} checks are overdue',
@@ -19,6 +29,14 @@ export const alerts = {
       call: 'Call {{time}}',
       missingCall: 'Got your call time yet? Tap to add it.',
     },
+    onSet: {
+      label: 'Lock screen buttons',
+      hint: 'Start meal and Wrap, from call until you wrap',
+      title: 'On set: {{title}}',
+      callBody: 'Call was {{time}}.',
+      mealBody: 'Meal started at {{time}}.',
+      afterMealBody: 'Back from meal at {{time}}.',
+    },
     meal: {
       label: 'Meal penalty',
       hint: '{{leadMinutes}} minutes before it starts',
@@ -29,7 +47,7 @@ export const alerts = {
       label: 'Still on set?',
       hint: '{{hours}} hours after call, if you haven’t wrapped',
       title: 'Still on set?',
-      body: 'It’s been {{hours}} hours since your {{title}} call. If you’re done, add your wrap time.',
+      body: 'It’s been {{hours}} hours since your {{title}} call. Done now? Tap Wrap. If you finished earlier, tap here to add the time.',
     },
     deniedTitle: 'Notifications are off',
     deniedMessage: 'Allow them to get these reminders.',

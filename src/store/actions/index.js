@@ -18,6 +18,7 @@ export {
 } from './fileActions';
 export { saveFollowUp } from './followUpActions';
 export { importBatch, undoImportBatch } from './importActions';
+export { applyNotificationPress } from './notificationActions';
 export { savePaycheck } from './paycheckActions';
 export {
   assignInvoiceNumber,

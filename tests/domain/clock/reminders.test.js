@@ -15,9 +15,10 @@ function getTimestampsByType({ shoot, profile, time = '10T12:00' } = {}) {
 }
 
 describe('planReminders for a 07:00 call on January 12', () => {
-  test('plans the evening before, the meal deadline and the long day', () => {
+  test('plans the evening before, the call, the meal deadline and the long day', () => {
     expect(getTimestampsByType()).toEqual({
       evening: parseTime('11T19:00'),
+      onSet: parseTime('12T07:00'),
       meal: parseTime('12T12:50'),
       wrap: parseTime('12T21:00'),
     });
@@ -26,6 +27,7 @@ describe('planReminders for a 07:00 call on January 12', () => {
   test('follows the zone of the shoot, except for the evening', () => {
     expect(getTimestampsByType({ shoot: { timeZone: 'America/New_York' } })).toEqual({
       evening: parseTime('11T19:00'),
+      onSet: parseTime('12T04:00'),
       meal: parseTime('12T09:50'),
       wrap: parseTime('12T18:00'),
     });
@@ -46,11 +48,15 @@ describe('planReminders for a 07:00 call on January 12', () => {
   });
 
   test.each([
-    { name: 'times that have passed', time: '12T12:50', expected: ['wrap'] },
+    { name: 'times that have passed', time: '12T12:50', expected: ['onSet', 'wrap'] },
     { name: 'no call time', shoot: { callTime: null }, expected: ['evening'] },
-    { name: 'a flat fee', shoot: { rateUnit: 'flat' }, expected: ['evening'] },
+    { name: 'a flat fee', shoot: { rateUnit: 'flat' }, expected: ['evening', 'onSet'] },
     { name: 'a paid day off', shoot: { workType: 'idle' }, expected: [] },
-    { name: 'no penalties', shoot: { contractType: 'non_union' }, expected: ['evening', 'wrap'] },
+    {
+      name: 'no penalties',
+      shoot: { contractType: 'non_union' },
+      expected: ['evening', 'onSet', 'wrap'],
+    },
     {
       name: 'a meal premium that is already earned',
       shoot: {
@@ -58,12 +64,12 @@ describe('planReminders for a 07:00 call on January 12', () => {
         mealBreaks: [buildMealBreak('14:00', '14:30')],
       },
       time: '12T15:00',
-      expected: ['wrap'],
+      expected: ['onSet', 'wrap'],
     },
     {
       name: 'two switches off',
       profile: { isMealReminderEnabled: false, isEveningReminderEnabled: false },
-      expected: ['wrap'],
+      expected: ['onSet', 'wrap'],
     },
   ])('plans only $expected with $name', ({ expected, ...options }) => {
     expect(Object.keys(getTimestampsByType(options))).toEqual(expected);

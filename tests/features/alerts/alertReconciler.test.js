@@ -29,6 +29,10 @@ function buildPage(records, { hasMore = false } = {}) {
   return buildPullPage({ records, hasMore, cursor: hasMore ? 2 : 3, revision: 3 });
 }
 
+function findEveningReminder(device) {
+  return device.getScheduledNotifications().find(({ id }) => id.startsWith('reminder_evening'));
+}
+
 async function startReconciler({ store, actions, services }) {
   const stopReconciler = startAlertReconciler({ store, actions, services, onFailure: jest.fn() });
   await flushPromises();
@@ -36,18 +40,18 @@ async function startReconciler({ store, actions, services }) {
 }
 
 describe('startAlertReconciler', () => {
-  test('makes the three reminders of a day exact once exact alarms are allowed', async () => {
+  test('makes the four reminders of a day exact once exact alarms are allowed', async () => {
     const { client, device } = await createClientWithDays([buildTomorrowDay()]);
     const listExactFlags = () => device.getScheduledNotifications().map(({ isExact }) => isExact);
     device.setPermission('exactAlarms', 'denied');
     await startReconciler(client);
-    expect(listExactFlags()).toEqual([false, false, false]);
+    expect(listExactFlags()).toEqual([false, false, false, false]);
 
     device.setPermission('exactAlarms', 'granted');
     device.emitForeground();
     await flushPromises();
 
-    expect(listExactFlags()).toEqual([true, true, true]);
+    expect(listExactFlags()).toEqual([true, true, true, true]);
   });
 
   test('names no time zone in a reminder for an alias of the device’s', async () => {
@@ -56,7 +60,7 @@ describe('startAlertReconciler', () => {
 
     await startReconciler(client);
 
-    expect(device.getScheduledNotifications()[0].body).toMatch(/^Call 7:00\sAM$/);
+    expect(findEveningReminder(device).body).toMatch(/^Call 7:00\sAM$/);
   });
 
   test('schedules an alert at 09:00 local time on the overdue date', async () => {
@@ -71,6 +75,16 @@ describe('startAlertReconciler', () => {
         deliveryTimestamp: Date.parse('2027-03-16T09:00:00-07:00'),
       },
     ]);
+  });
+
+  test('removes a pending alert when overdue alerts are switched off', async () => {
+    const { client, device } = await createClientWithDays([buildExpectedDay()]);
+    await startReconciler(client);
+
+    await client.actions.updateProfile({ isOverdueAlertEnabled: false });
+    await flushPromises();
+
+    expect(device.getScheduledNotifications()).toEqual([]);
   });
 
   test('does not repeat an immediate alert after a restart', async () => {
@@ -243,7 +257,7 @@ describe('startAlertReconciler with a booking', () => {
 
     await startReconciler(client);
 
-    expect(device.getScheduledNotifications()[0]).toMatchObject({
+    expect(findEveningReminder(device)).toMatchObject({
       title: 'Harbor Lights tomorrow',
       body,
     });

@@ -20,6 +20,7 @@ describe('useAlertReconciliation', () => {
     await advanceTime(0);
 
     expect(device.getScheduledNotifications().map(({ title }) => title)).toEqual([
+      'On set: Harbor Lights',
       'Harbor Lights tomorrow',
       'Still on set?',
     ]);
@@ -31,7 +32,7 @@ describe('useAlertReconciliation', () => {
       const routes = {};
       const days = [buildExpectedDay(), buildTomorrowDay()];
       const { client, device } = await renderWithDays('/', days, { routes });
-      expect(device.getScheduledNotifications()).toHaveLength(4);
+      expect(device.getScheduledNotifications()).toHaveLength(5);
 
       await revokeSession({ client, routes }, code);
 
