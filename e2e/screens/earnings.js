@@ -80,7 +80,7 @@ export const earningsScreens = [
     accounts: ['demo', 'new'],
     async open({ page }) {
       await page.goto('/earnings/weeks');
-      await expect(getButton(page, /^(Copy Gross|Add a shoot)/)).toBeVisible();
+      await expect(getButton(page, /paid or not$|^Add a shoot/)).toBeVisible();
     },
   },
   {

@@ -21,6 +21,7 @@ export const weeks = {
   openProduction: 'Open the production',
   received: 'Received that week',
   copy: 'Copy {{label}}, {{value}}',
+  copyHint: 'Copies this figure',
   copied: 'Copied {{text}}',
   earlier: 'Earlier weeks',
   showMore: 'Show more weeks',

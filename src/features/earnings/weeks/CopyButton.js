@@ -10,18 +10,23 @@ import { sizes, spacing } from '../../../theme';
 export function useCopyProps() {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  return ({ label, value, text }) =>
+  return ({ text }) =>
     text !== null && {
-      'aria-label': t('earnings.weeks.copy', { label, value }),
+      accessibilityHint: t('earnings.weeks.copyHint'),
       onPress: () => copyText(text, t('earnings.weeks.copied', { text })),
     };
 }
 
 /** The button after a row that copies its ClaimFigure. */
 export function CopyButton({ figure }) {
+  const { t } = useTranslation();
   const getCopyProps = useCopyProps();
   return (
-    <Touchable style={styles.button} {...getCopyProps(figure)}>
+    <Touchable
+      aria-label={t('earnings.weeks.copy', { label: figure.label, value: figure.value })}
+      style={styles.button}
+      {...getCopyProps(figure)}
+    >
       <Icon name="copy-outline" color="onSurfaceVariant" />
     </Touchable>
   );
