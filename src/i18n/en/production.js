@@ -1,7 +1,7 @@
 export const production = {
   earned_zero: 'No days worked yet',
-  earned_one: 'Earned in {{count}} day',
-  earned_other: 'Earned over {{count}} days',
+  earned_one: 'Gross for {{count}} day worked',
+  earned_other: 'Gross for {{count}} days worked',
   withEstimates: '{{label}}, including estimates',
   chart: '{{paid}} paid, {{owed}} still owed',
   owed: 'Still owed',

@@ -38,13 +38,13 @@ describe('ProductionScreen', () => {
 
     await pressButton(/^Merge/);
 
-    expect(screen.getByText('Earned over 2 days')).toBeOnTheScreen();
+    expect(screen.getByText('Gross for 2 days worked')).toBeOnTheScreen();
   });
 
   test('totals the stubs, the remainder and the unpaid days that were worked', async () => {
     await renderProduction();
 
-    expect(screen.getByText('Earned over 6 days')).toBeOnTheScreen();
+    expect(screen.getByText('Gross for 6 days worked')).toBeOnTheScreen();
     expect(screen.getByText('$4,231.25')).toBeOnTheScreen();
     expect(screen.getByLabelText('$2,346.25 paid, $1,885.00 still owed')).toBeOnTheScreen();
   });
@@ -123,6 +123,6 @@ describe('ProductionSheet', () => {
     await pressButton('Merge');
 
     expect(screen.getByRole('heading', { name: 'Harbor Lights' })).toBeOnTheScreen();
-    expect(screen.getByText('Earned over 7 days')).toBeOnTheScreen();
+    expect(screen.getByText('Gross for 7 days worked')).toBeOnTheScreen();
   });
 });
