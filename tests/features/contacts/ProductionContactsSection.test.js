@@ -7,7 +7,7 @@ import { fillField, pressButton, toggleCheckbox } from '../../support/interactio
 describe('ProductionContactsSection', () => {
   test('links a new contact to the production', async () => {
     await renderContactRoute(`/shoot/${SHOOT.id}`);
-    await pressButton('Add or remove contacts');
+    await pressButton('Add a contact');
     await fillField('Name', 'Priya Raman');
 
     await pressButton('Save contact');
@@ -17,7 +17,7 @@ describe('ProductionContactsSection', () => {
 
   test('links a saved contact', async () => {
     await renderContactRoute(`/shoot/${SHOOT.id}`, [CONTACT]);
-    await pressButton('Add or remove contacts');
+    await pressButton('Add a contact');
 
     await toggleCheckbox(/Dana Whitfield/);
     await pressButton('Done');
@@ -45,7 +45,7 @@ describe('ProductionContactsSection', () => {
   test('keeps a contact that was linked through the search in the list', async () => {
     const contacts = Array.from({ length: 10 }, () => buildContact({ name: 'Ann' }));
     await renderContactRoute(`/shoot/${SHOOT.id}`, [...contacts, CONTACT]);
-    await pressButton('Add or remove contacts');
+    await pressButton('Add a contact');
     await fillField('Search contacts', 'dana');
     await toggleCheckbox(/Dana Whitfield/);
 
@@ -58,7 +58,7 @@ describe('ProductionContactsSection', () => {
     const contacts = Array.from({ length: 30 }, () => buildContact());
     await renderContactRoute(`/shoot/${SHOOT.id}`, contacts);
 
-    await pressButton('Add or remove contacts');
+    await pressButton('Add a contact');
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(6);
     expect(screen.getByText('Search to find 24 more.')).toBeOnTheScreen();

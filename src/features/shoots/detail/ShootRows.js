@@ -60,7 +60,10 @@ export function ShootRows({ day, overviewType, isPast }) {
         leading={<IconCircle icon="cash-outline" tone="success" />}
         title={describeRate(shoot)}
         subtitle={joinDetails([
-          t('shoots.detail.contract', { contract: t(`common.contracts.${shoot.contractType}`) }),
+          t('shoots.detail.contract', {
+            context: shoot.contractType,
+            contract: t(`common.contracts.${shoot.contractType}`),
+          }),
           shoot.workType !== 'shoot' && t(`common.workTypes.${shoot.workType}`),
           production.payrollCompany,
         ])}
