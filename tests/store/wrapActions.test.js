@@ -191,6 +191,33 @@ describe('saveNextCall', () => {
     ]);
   });
 
+  test('keeps the budget tier of the wrapped day', async () => {
+    const terms = {
+      roleType: 'principal',
+      contractType: 'sag_aftra_low_budget',
+      budgetTierPct: 20,
+    };
+    const client = await createClientOnSet({ ...terms, wrapTime: '12:00' });
+
+    await client.actions.saveNextCall(client.id, { date: NEXT_DATE, callTime: '08:00' });
+
+    expect(listNextShoots(client)).toMatchObject([
+      { ...terms, payRules: { mealPenaltyStepsCents: [2500] } },
+    ]);
+  });
+
+  test('asks about a fee for the whole job that the added day exceeds', async () => {
+    const fee = { rateUnit: 'flat', rateCents: 90000, jobFeeCents: 90000, jobFeeId: PRODUCTION.id };
+    const client = await createClientOnSet({ ...fee, wrapTime: '12:00' });
+    const clock = client.setTime('13:00');
+
+    await client.actions.saveNextCall(client.id, { date: NEXT_DATE, callTime: '08:00' });
+
+    expect(selectReviewItems(client.store.getState(), clock)).toMatchObject([
+      { ruleId: 'job_fee', facts: { jobFeeCents: 90000, totalCents: 180000 } },
+    ]);
+  });
+
   test('books a hold on that date instead of adding a day', async () => {
     const client = await createClientOnSet(STAND_IN, {
       date: NEXT_DATE,

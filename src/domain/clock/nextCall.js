@@ -1,29 +1,13 @@
 import { addDays } from '../dates';
+import { involvesWork } from '../pay/cancellation';
+import { pickJobTerms } from '../shoots/payTerms';
 import { findTermsShoot } from '../shoots/shootDefaults';
+import { pickLocation } from '../shoots/shootLocation';
 import { getCallTimestamp, getWrapTimestamp } from '../times/shootTimes';
-
-const COPIED_FIELDS = [
-  'productionId',
-  'roleType',
-  'contractType',
-  'ruleOverrides',
-  'rateCents',
-  'rateUnit',
-  'guaranteedHours',
-  'timeZone',
-  'workState',
-  'locationLabel',
-  'lat',
-  'lng',
-];
-
-function isWorkday({ isCanceled, workType }) {
-  return !isCanceled && workType !== 'idle';
-}
 
 /** Returns the production's booked or held shoot on `date`, or null. */
 export function findShootOnDate(productionShoots, date) {
-  return productionShoots.find((shoot) => shoot.date === date && isWorkday(shoot)) ?? null;
+  return productionShoots.find((shoot) => shoot.date === date && involvesWork(shoot)) ?? null;
 }
 
 /**
@@ -34,7 +18,7 @@ export function findShootOnDate(productionShoots, date) {
 export function listNextCallDates(shoot, productionShoots, today) {
   const followingDate = addDays(shoot.date, 1);
   const nextShoot = productionShoots.findLast(
-    (other) => other.date > shoot.date && isWorkday(other),
+    (other) => other.date > shoot.date && involvesWork(other),
   );
   const dates = new Set([followingDate, nextShoot?.date ?? followingDate]);
   return followingDate < today ? [] : [...dates];
@@ -49,5 +33,5 @@ export function resolveNextCallDate(shoot, date, callTime) {
 /** Returns the terms and location of a day that follows `shoot`. A fitting's terms are a last resort. */
 export function pickNextDayFields(shoot, productionShoots) {
   const template = shoot.workType === 'shoot' ? shoot : (findTermsShoot(productionShoots) ?? shoot);
-  return Object.fromEntries(COPIED_FIELDS.map((field) => [field, template[field]]));
+  return { ...pickJobTerms(template), ...pickLocation(template) };
 }

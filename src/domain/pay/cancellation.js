@@ -12,3 +12,8 @@ export function isPayableShoot(shoot) {
 export function isBookedShoot({ isCanceled, isTentative }) {
   return !isCanceled && !isTentative;
 }
+
+/** Returns false for a canceled day or a paid day off, which can pay without any work. */
+export function involvesWork({ isCanceled, workType }) {
+  return !isCanceled && workType !== 'idle';
+}

@@ -2,9 +2,9 @@
 import { appendMessageToNotes } from './booking';
 import { hasJobFee } from './jobFee';
 import { getMessageContractType, getMessageRate } from './messageTerms';
-import { isRateAllowed, pickRate, pickRules } from './payTerms';
+import { isRateAllowed, pickJobTerms } from './payTerms';
 import { planTimeEdit } from './shootEdit';
-import { NO_PIN } from './shootLocation';
+import { NO_PIN, pickLocation } from './shootLocation';
 import { pickChangedFields } from '../collections';
 import { addDays } from '../dates';
 import { normalizeText } from '../text';
@@ -69,11 +69,10 @@ function getDayChanges(message, shoot, rates) {
 }
 
 function buildAddedShoot(message, template, date) {
-  const { productionId, roleType, locationLabel, lat, lng, workState, timeZone } = template;
   return {
-    ...{ productionId, roleType, locationLabel, lat, lng, workState, timeZone, date },
-    ...pickRate(template),
-    ...pickRules(template),
+    ...pickJobTerms(template),
+    ...pickLocation(template),
+    date,
     callTime: date === message.dates[0] ? message.callTime : null,
     isTentative: message.isTentative === true,
     notes: appendMessageToNotes('', message.text).notes,

@@ -11,6 +11,13 @@ export function pickRules({ contractType, budgetTierPct, ruleOverrides }) {
   return { contractType, budgetTierPct, ruleOverrides };
 }
 
+/** Returns the fields that another day of the same job takes from `shoot`, without its location. */
+export function pickJobTerms(shoot) {
+  const { productionId, roleType, jobFeeId, jobFeeCents, timeZone, workState } = shoot;
+  const terms = { ...pickRate(shoot), ...pickRules(shoot), jobFeeId, jobFeeCents };
+  return { productionId, roleType, ...terms, timeZone, workState };
+}
+
 /** Returns 'non_union', 'sag_aftra' or 'standard': the contract that `contractType` is a variant of. */
 export function getBaseContractType(contractType) {
   return getContractTerms(contractType).unionStatus ?? 'standard';

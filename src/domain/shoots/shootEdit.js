@@ -4,10 +4,11 @@ import { pickChangedFields } from '../collections';
 import { isNearOffsetChange } from '../dates';
 import { normalizeText } from '../text';
 import { isRateAllowed, pickRate, pickRules } from './payTerms';
+import { pickLocation } from './shootLocation';
 import { validateShootTimes } from '../times/timeValidation';
 
 const LOCATION_PICKERS = [
-  ({ locationLabel, lat, lng }) => ({ locationLabel, lat, lng }),
+  pickLocation,
   ({ workState }) => ({ workState }),
   ({ timeZone }) => ({ timeZone }),
 ];

@@ -8,6 +8,10 @@ export const NO_PIN = { lat: null, lng: null };
 
 const ZONE_INPUT_FIELDS = ['lat', 'lng', 'contractType'];
 
+export function pickLocation({ locationLabel, lat, lng }) {
+  return { locationLabel, lat, lng };
+}
+
 /** Returns the IANA time zone at the pin, or null without a pin or a usable zone there. */
 export function findPinTimeZone({ lat, lng }) {
   if (lat === null || lng === null) {

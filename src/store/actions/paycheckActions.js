@@ -1,24 +1,12 @@
 import { setCheckDueDate } from './paymentActions';
-import { saveShoot, updateShoot } from './shootActions';
+import { addDerivedShoot, saveShoot, updateShoot } from './shootActions';
 import { pickChangedFields } from '../../domain/collections';
-import { deriveId } from '../../domain/derivedId';
 import { buildAnswer } from '../../domain/review/answers';
 import { findStaleDayType, findStaleForcedCall } from '../../domain/review/stalePayRules';
+import { pickJobTerms } from '../../domain/shoots/payTerms';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { prepareFormEdit } from '../formEdits';
 import { selectDay, selectDaysByDate } from '../selectors';
-
-const IDLE_DAY_FIELDS = [
-  'productionId',
-  'roleType',
-  'contractType',
-  'budgetTierPct',
-  'ruleOverrides',
-  'rateCents',
-  'rateUnit',
-  'timeZone',
-  'workState',
-];
 
 /** Stores "It's right" for a day type or forced call that the actor has just set by hand. */
 function confirmManualPay(transaction, { initialRecord, fields }) {
@@ -61,13 +49,9 @@ export function savePaycheck(transaction, shootId, edits = {}) {
 
 /** Adds a paid day off on each of `dates`, with the terms of the shoot `shootId`. */
 export function addIdleDays(transaction, shootId, dates) {
-  const shoot = transaction.requireRecord('shoots', shootId);
-  const fields = Object.fromEntries(IDLE_DAY_FIELDS.map((field) => [field, shoot[field]]));
+  const terms = pickJobTerms(transaction.requireRecord('shoots', shootId));
   for (const date of dates) {
-    // Two devices derive the same id. It is in use if such a day was added and then moved.
-    const derivedId = deriveId('idle_day', shoot.productionId, date);
-    const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
-    saveShoot(transaction, { ...fields, id, date, workType: 'idle' });
+    addDerivedShoot(transaction, 'idle_day', { ...terms, date, workType: 'idle' });
   }
 }
 

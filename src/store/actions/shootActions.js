@@ -1,6 +1,7 @@
 import isEqual from 'lodash.isequal';
 
 import { deletePayment } from './paymentActions';
+import { deriveId } from '../../domain/derivedId';
 import { resolvePayRules } from '../../domain/pay/payRules';
 import { RECORD_DEFAULTS } from '../../domain/recordDefaults';
 import { resolveTimeZone, resolveZoneFields } from '../../domain/shoots/shootLocation';
@@ -46,6 +47,16 @@ export function saveShoot(transaction, fields) {
     ...resolveZoneFields(shoot, savedShoot, { rates, profile: selectProfile(state) }),
     payRules: resolvePayRules(rates, shoot, savedShoot),
   });
+}
+
+/**
+ * Creates a shoot whose id derives from `idPrefix`, its production and its date, so that two devices
+ * add one record. The id is random if a shoot that was since moved or canceled has the derived one.
+ */
+export function addDerivedShoot(transaction, idPrefix, fields) {
+  const derivedId = deriveId(idPrefix, fields.productionId, fields.date);
+  const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
+  return saveShoot(transaction, { ...fields, id });
 }
 
 /** Changes fields of a live shoot, by the rules of `saveShoot`. */

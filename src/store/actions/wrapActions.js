@@ -1,6 +1,5 @@
-import { saveShoot, updateShoot } from './shootActions';
+import { addDerivedShoot, updateShoot } from './shootActions';
 import { findShootOnDate, pickNextDayFields } from '../../domain/clock/nextCall';
-import { deriveId } from '../../domain/derivedId';
 import { markMealQuestion } from '../../domain/pay/mealQuestion';
 import { selectProductionShoots } from '../selectors';
 
@@ -21,9 +20,6 @@ export function saveNextCall(transaction, shootId, { date, callTime }) {
   if (nextShoot) {
     return updateShoot(transaction, nextShoot.id, { callTime, isTentative: false });
   }
-  // Two devices derive the same id. It is in use if such a day was booked, then moved or canceled.
-  const derivedId = deriveId('next_day', shoot.productionId, date);
-  const id = transaction.getRecord('shoots', derivedId) ? transaction.createId() : derivedId;
   const fields = pickNextDayFields(shoot, productionShoots);
-  return saveShoot(transaction, { ...fields, id, date, callTime });
+  return addDerivedShoot(transaction, 'next_day', { ...fields, date, callTime });
 }
