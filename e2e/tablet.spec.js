@@ -127,7 +127,7 @@ test.describe('a tablet in landscape', () => {
   test('the shoot editor is at most 640 points wide', async ({ page, account: _account }) => {
     await page.goto('/shoot/new');
 
-    const { width } = await page.getByRole('radiogroup', { name: 'Role' }).boundingBox();
+    const { width } = await page.getByRole('group', { name: 'Days' }).boundingBox();
 
     expect(width).toBeLessThanOrEqual(FORM_MAX_WIDTH);
   });
