@@ -50,7 +50,7 @@ export function ColumnsSection({ tables, config, questions, onChange }) {
     (field) => showsAllFields || columns[field] !== null || missingFields.includes(field),
   );
   const addedHeaders = questions.flatMap(({ name, value, details }) =>
-    name === 'isExtraPay' && value ? details.header : [],
+    ['isExtraPay', 'isOvertimeAdded'].includes(name) && value ? details.header : [],
   );
   const unusedNames = options
     .filter(({ value, hint }) => hint && !Object.values(columns).includes(value))

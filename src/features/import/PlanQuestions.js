@@ -16,7 +16,7 @@ function Question({ question: { name, value, details }, onChange }) {
   const { t } = useTranslation();
   const values = {
     row: describeRow(details),
-    count: details.rowCount,
+    count: details.count,
     value: truncateCell(details.value ?? ''),
     header: truncateCell(details.header ?? ''),
     title: truncateCell(details.title ?? ''),

@@ -78,7 +78,7 @@ describe('a row', () => {
     { cells: { Show: 'x'.repeat(201) }, code: 'name_too_long' },
     { cells: { Gross: '' }, code: 'pay_missing' },
     { cells: { Gross: '', Rate: 'flat' }, code: 'invalid_rate' },
-    { cells: { Gross: '', Rate: '231', Status: 'Cancelled' }, code: 'canceled_without_gross' },
+    { cells: { Gross: '', Rate: '231', Status: 'Cancelled' }, code: 'not_earned' },
     { cells: { Gross: '(200.00)' }, code: 'amount_not_positive' },
     { cells: { Gross: '2000000' }, code: 'amount_too_large' },
     { cells: { 'Paid on': '5/1/26' }, code: 'paid_before_work' },

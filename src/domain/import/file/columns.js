@@ -14,9 +14,12 @@ import { isDateCell } from '../rows/dateCells';
 const MIN_HEADER_NAME_COUNT = 2;
 const MIN_TABLE_COLUMN_COUNT = 3;
 const SAMPLE_ROW_COUNT = 200;
+const MIN_CARRIED_ROW_COUNT = 2;
 const PAYMENT_HEADER_PATTERN =
   /\b(?:paid|pd|payment|received|recd|rcvd|deposited|cleared|che(?:ck|que)(?! in| out))\b/;
 const EXPECTED_HEADER_PATTERN = /\b(?:due|expect\w*|sent|by)\b/;
+const ESTIMATE_HEADER_PATTERN = /\b(?:est|estimated?|expected|approx)\b/i;
+export const CHECK_NUMBER_HEADER_PATTERN = /^(?:che(?:ck|que)|chk) ?(?:#|no\b|num)/i;
 const KNOWN_NAMES = new Set(Object.values(JOB_COLUMN_NAMES).flat());
 
 const isAmountCell = (cell) => parseAmountCell(cell) !== null;
@@ -35,6 +38,7 @@ const AMBIGUOUS_NAMES = {
     isValue: (cell) => /^\d/.test(cell) && !isDateCell(cell),
   },
   gross: { names: ['pay'], isValue: isAmountCell },
+  reimbursed: { names: JOB_COLUMN_NAMES.reimbursed, isValue: isAmountCell },
   datePaid: {
     names: ['paid', 'received', 'check received', 'payment received'],
     isValue: isPaymentDateCell,
@@ -105,11 +109,41 @@ function isPaymentStatusColumn(header, cells) {
   return (hasStatuses || key.includes('status')) && values.some(findPaymentPhrase);
 }
 
+/** Counts the rows on which a total of `totals` is the one of a neighboring row plus the row's step. */
+function countCarriedRows(totals, steps) {
+  const countRows = (offset) =>
+    totals.filter(
+      (cents, index) =>
+        totals[index + offset] > 0 &&
+        steps[index] !== null &&
+        cents === totals[index + offset] + steps[index],
+    ).length;
+  // The rows may be sorted with the latest first.
+  return Math.max(countRows(-1), countRows(1));
+}
+
+/** Returns the index of a gross or balance column that accumulates from row to row, or -1. */
+function findRunningColumn({ gross, rate, received, balance }, headers, rows) {
+  const getAmounts = (index) => rows.map(({ cells }) => parseAmountCell(cells[index] ?? ''));
+  const [grossAmounts, receivedAmounts] = [gross ?? rate, received].map(getAmounts);
+  const owedAmounts = grossAmounts.map((cents, index) => cents && cents - receivedAmounts[index]);
+  if (balance !== null && countCarriedRows(getAmounts(balance), owedAmounts) > 0) {
+    return balance;
+  }
+  const isAccumulated = (_header, index) =>
+    countCarriedRows(
+      grossAmounts,
+      getAmounts(index).map((cents) => cents || null),
+    ) >= Math.max(MIN_CARRIED_ROW_COUNT, rows.length / 2);
+  return gross !== null && headers.some(isAccumulated) ? gross : -1;
+}
+
 function matchJobColumns(headers, rows) {
   const columns = Object.fromEntries(Object.keys(JOB_COLUMN_NAMES).map((field) => [field, null]));
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const getCells = (index) => sampleRows.map(({ cells }) => cells[index] ?? '');
-  const isUnused = (index) => !Object.values(columns).includes(index);
+  const isUnused = (index) =>
+    !Object.values(columns).includes(index) && !CHECK_NUMBER_HEADER_PATTERN.test(headers[index]);
   const candidates = Object.entries(JOB_COLUMN_NAMES).flatMap(([field, names]) =>
     names.map((name) => ({ field, name })),
   );
@@ -123,6 +157,10 @@ function matchJobColumns(headers, rows) {
         (keys, index) =>
           keys.includes(candidate.name) &&
           isUnused(index) &&
+          !(
+            ['received', 'datePaid'].includes(candidate.field) &&
+            ESTIMATE_HEADER_PATTERN.test(headers[index])
+          ) &&
           hasExpectedValues(candidate, getCells(index)),
       );
       columns[candidate.field] ??= columnIndex < 0 ? null : columnIndex;
@@ -136,7 +174,9 @@ function matchJobColumns(headers, rows) {
   if ((columns.gross ?? columns.rate) === null) {
     Object.assign(columns, { gross: columns.balance, balance: null });
   }
-  return columns;
+  const runningIndex = findRunningColumn(columns, headers, sampleRows);
+  const otherHeaders = headers.map((header, index) => (index === runningIndex ? '' : header));
+  return runningIndex < 0 ? columns : matchJobColumns(otherHeaders, rows);
 }
 
 /** Returns the `{ format, columns }` of a Table. */
@@ -158,8 +198,4 @@ export function matchColumns(headers, rows) {
 export function listMissingFields({ date, production, gross, rate }) {
   const indexes = { date, production, gross: gross ?? rate };
   return Object.keys(indexes).filter((field) => indexes[field] === null);
-}
-
-export function hasPaymentColumn({ datePaid, received, isPaid }) {
-  return (datePaid ?? received ?? isPaid) !== null;
 }

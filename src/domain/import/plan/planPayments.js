@@ -23,6 +23,10 @@ function sumAmounts(parts, field) {
   return amounts.length === 0 ? null : sumBy(amounts, (cents) => cents);
 }
 
+function sumNetCents(parts) {
+  return sumAmounts(parts, 'receivedCents') - sumAmounts(parts, 'reimbursedCents');
+}
+
 function sumRateCents(parts) {
   return sumBy(parts, ({ shoot }) => shoot.rateCents);
 }
@@ -57,7 +61,7 @@ function getStubGrossCents(parts) {
       draft.hasOwnGross && shoot.rateUnit === 'flat' && shoot.rateCents === draft.fields.rateCents,
   );
   const grossCents = sumRateCents(parts);
-  return isDaysPay && sumAmounts(parts, 'receivedCents') <= grossCents ? grossCents : null;
+  return isDaysPay && sumNetCents(parts) <= grossCents ? grossCents : null;
 }
 
 /** Returns null, which means the days' own reimbursements, only if the file lists none for them. */
@@ -86,38 +90,24 @@ function separateShortDays(parts) {
   return [...groupBy(parts, isShortPart).values()];
 }
 
-/** Returns Paychecks that dismiss a stub's difference where the file reports no shortfall. */
+/** Returns `[shootId, cents]` for each day whose stub differs where the file reports no shortfall. */
 function listDismissals(parts) {
   const differenceCents = getDifferenceCents(parts);
   if (differenceCents <= 0 || parts.some(isShortPart)) {
     return [];
   }
   return parts
-    .filter(({ draft, payment, isNew }) => isNew && payment === draft.payments.at(-1))
-    .map(({ shoot }) => ({
-      ...RECORD_DEFAULTS.paychecks,
-      id: shoot.id,
-      dismissedShortfallCents: differenceCents,
-    }));
+    .filter(({ draft, payment }) => payment === draft.payments.at(-1))
+    .map(({ shoot }) => [shoot.id, differenceCents]);
 }
 
-/** Returns `paychecks` with one reimbursement on each new day whose row lists any. */
-function addReimbursements(paychecks, days) {
-  const paychecksById = new Map(paychecks.map((paycheck) => [paycheck.id, paycheck]));
-  for (const {
-    draft,
-    shoot: { id },
-  } of days.filter(({ draft, isNew }) => isNew && draft.reimbursedCents > 0)) {
-    const amountCents = Math.min(draft.reimbursedCents, MAX_AMOUNT_CENTS);
-    const reimbursements = [{ id: IMPORTED_ITEM_ID, label: '', amountCents }];
-    paychecksById.set(id, {
-      ...RECORD_DEFAULTS.paychecks,
-      ...paychecksById.get(id),
-      id,
-      reimbursements,
-    });
-  }
-  return [...paychecksById.values()];
+/** Returns the Paycheck of a new day that has a reimbursement or a dismissed difference. */
+function buildPaycheck({ draft, shoot: { id } }, dismissedShortfallCents = 0) {
+  const amountCents = Math.min(draft.reimbursedCents, MAX_AMOUNT_CENTS);
+  const reimbursements = amountCents > 0 ? [{ id: IMPORTED_ITEM_ID, label: '', amountCents }] : [];
+  return amountCents > 0 || dismissedShortfallCents > 0
+    ? { ...RECORD_DEFAULTS.paychecks, id, reimbursements, dismissedShortfallCents }
+    : [];
 }
 
 function listAmountWarnings(parts) {
@@ -129,7 +119,7 @@ function listAmountWarnings(parts) {
   const blankParts = parts.filter(({ payment }) => payment.receivedCents === null);
   const grossCents = sumBy(parts, ({ draft }) => draft.grossCents);
   const isJobList = parts[0].payment.payStubGrossCents === undefined;
-  if (isJobList && sumAmounts(parts, 'receivedCents') > grossCents) {
+  if (isJobList && sumNetCents(parts) > grossCents) {
     return buildWarning(parts[0], 'received_above_gross');
   }
   return blankParts.length === parts.length
@@ -158,9 +148,12 @@ export async function planPayments(days, { account, mapInChunks }) {
     payStubGrossCents: getStubGrossCents(parts),
     reimbursedCents: getReimbursedCents(parts),
   }));
+  const dismissals = new Map(partGroups.flatMap(listDismissals));
   return {
     payments,
-    paychecks: addReimbursements(partGroups.flatMap(listDismissals), days),
+    paychecks: days
+      .filter(({ isNew }) => isNew)
+      .flatMap((day) => buildPaycheck(day, dismissals.get(day.shoot.id))),
     rowWarnings: partGroups.flatMap(listAmountWarnings),
   };
 }

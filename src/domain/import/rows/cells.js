@@ -23,6 +23,15 @@ const PAID_PREFIX_PATTERN =
 const UNPAID_PHRASE_PATTERN =
   /(?:\bnot|\bnever|n['’]t) (?:yet |been )*paid|\b(?:unpaid|no (?:check|pay(?:ment)?) yet|owed|owes? me|(?:awaiting|waiting (?:on|for)) (?:\w+ )?(?:check|pay))/i;
 const PAYMENT_WORD_PATTERN = /\b(?:paid|received|payment)\b|^(?:partial|pending|overdue)$/i;
+const TOTAL_PATTERN =
+  /^(?:\S+ )?(?:(?:sub-?)?totals?|sum|ytd)(?: (?:for .+|gross|net|pay|paid|earned|earnings|income|ytd|q?\d+))*:?$/i;
+const INCOME_KINDS = new Map([
+  ['residual', 'residual'],
+  ['holding fee', 'holding_fee'],
+  ['use fee', 'use_fee'],
+  ['other income', 'other'],
+  ['per diem or reimbursement', 'reimbursement'],
+]);
 const ROLE_PATTERNS = {
   stand_in: /\b(?:stand.?in|si|photo.?double)\b/,
   stunt: /\bstunts?\b/,
@@ -34,6 +43,11 @@ const ROLE_PATTERNS = {
 /** True for an empty cell and for what people type in place of one, such as "-" and "n/a". */
 export function isBlankCell(cell) {
   return BLANK_PATTERN.test(cell);
+}
+
+/** True for "Total", "March total" and "Total for 2026", but not for the film "Total Recall". */
+export function isTotalCell(cell) {
+  return TOTAL_PATTERN.test(cell);
 }
 
 /** Returns the signed cents in a cell, or null. */
@@ -95,6 +109,11 @@ export function findPaymentPhrase(cell) {
 export function parseHoursCell(cell) {
   const [isMatch, whole, fraction = '', minutes = 0] = HOURS_PATTERN.exec(cell) ?? [];
   return isMatch ? Number(whole + fraction.replace(',', '.')) + minutes / MINUTES_PER_HOUR : null;
+}
+
+/** Returns the payment kind of a cell that names income without a day, such as "Residual", or null. */
+export function parseIncomeKind(cell) {
+  return INCOME_KINDS.get(cell.toLowerCase().replace(/s$| (?:check|payment)$/, '')) ?? null;
 }
 
 export function parseRoleCell(cell) {

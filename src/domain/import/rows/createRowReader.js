@@ -1,8 +1,8 @@
 import { isBlankCell, parseAmountCell } from './cells';
 import { isDateWithoutYear, parseDateCell } from './dateCells';
+import { getShareCents } from '../../arithmetic';
 import { getYear } from '../../dates';
 import { MAX_AMOUNT_CENTS, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../../limits';
-import { divideProportionally } from '../../payments/allocation';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { validateShootTimes } from '../../times/timeValidation';
 import { ImportError } from '../ImportError';
@@ -10,11 +10,6 @@ import { ImportError } from '../ImportError';
 /** Cuts `text` to the length of a note, without splitting a surrogate pair. */
 export function truncateNote(text) {
   return text.slice(0, MAX_NOTE_LENGTH).replace(/[\ud800-\udbff]$/, '');
-}
-
-/** Divides `cents` into `count` amounts that add up to it. */
-export function divideEvenly(cents, count) {
-  return count === 1 ? [cents] : divideProportionally(cents, Array(count).fill(1));
 }
 
 /**
@@ -29,6 +24,7 @@ export function createRowReader(
   const { headers, columns } = table;
   const warnings = [];
   const getText = (field) => cells[columns[field] ?? field] ?? '';
+  const getHeader = (field) => headers[columns[field] ?? field] ?? '';
   const isBlank = (field) => isBlankCell(getText(field));
   const buildError = (code, field) => new ImportError(code, { value: getText(field) });
 
@@ -73,7 +69,7 @@ export function createRowReader(
     assertAmountInRange(cents, field);
     // An amount in a merged cell is that of its rows together.
     const { index = 0, count = 1 } = mergedCells?.[columns[field]] ?? {};
-    return divideEvenly(cents, count)[index];
+    return getShareCents(cents, count, index);
   }
 
   function readName(field) {
@@ -84,16 +80,22 @@ export function createRowReader(
     return name || null;
   }
 
+  /** Returns the details of a question about a cell. The answer applies to its whole column. */
+  function describeCell(field) {
+    const header = getHeader(field);
+    return { sheetName, rowNumber, header, value: getText(field), key: header };
+  }
+
   return {
+    describeCell,
     rowNumber,
     cells,
     headers,
     columns,
     warnings,
     example: { sheetName, rowNumber },
-    tableName: table.name,
     getText,
-    getHeader: (field) => headers[columns[field]] ?? '',
+    getHeader,
     isBlank,
     buildError,
     assertAmountInRange,

@@ -15,10 +15,12 @@ const HOURS_PER_MERIDIEM = 12;
 const FIRST_SHORT_YEAR_OF_1900S = 69;
 
 const WEEKDAY_PATTERN = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const TIME_SUFFIX_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d{2}.*$/;
+const TIME_SUFFIX_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d{2}(?!.*\d(?:\/|-\d+-)\d).*$/;
 // "Mar 9-11" and "3/9-11" are ranges of days, not dates in 2011.
 const DAY_RANGE_PATTERN = /^(?:[a-z]+\.? |\d+\/)\d+[a-z]* ?[-–&] ?\d\d?[a-z]*$/i;
 const DAY_PAIR_PATTERN = /^(?:[a-z]+\.? (\d+) ?[,/]|\d+\/(\d+) ?,) ?(\d\d)$/i;
+const RANGE_PATTERN = / ?[-–—] ?| (?:to|thru|through) /i;
+const SPACED_RANGE_PATTERN = / ?[–—] ?| (?:-|to|thru|through) /i;
 const DATE_PREFIX_PATTERN = /^\d+[-/.]\d+[-/.]\d+(?:t|,? )/;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?(\d{2}))?(?::\d{2}(?:\.\d+)?z?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
@@ -103,6 +105,20 @@ function hasDate(cell) {
 
 export function isDateCell(cell) {
   return hasDate(cell) || isDateWithoutYear(cell);
+}
+
+/** Returns the two dates of "3/9/26 - 3/11/26" or "Mar 9-11, 2026", and `[cell]` for other text. */
+export function splitDateRange(cell) {
+  // A hyphen without spaces is also the separator within "2026-03-09".
+  const parts = cell.split(/^[a-z]|\//i.test(cell) ? RANGE_PATTERN : SPACED_RANGE_PATTERN);
+  if (parts.length !== 2) {
+    return [cell];
+  }
+  const [first, last] = parts;
+  const month = /^\d\d?(?:,? \d{4})?$/.test(last) ? /^[a-z]+\.? /i.exec(first) : null;
+  const year = isDateWithoutYear(first) ? /\d{4}$|\/\d+\/(\d\d)$/.exec(last) : null;
+  const texts = [year ? `${first} ${year[1] ?? year[0]}` : first, (month?.[0] ?? '') + last];
+  return texts.every(isDateCell) ? texts : [cell];
 }
 
 /**

@@ -1,5 +1,5 @@
 // Reads the CSV that src/domain/export/earningsCsv.js writes. Version 1.0.0 lacked its last columns.
-import { parseAmountCell, parseRoleCell } from './cells';
+import { parseAmountCell, parseIncomeKind, parseRoleCell } from './cells';
 import { requireValue } from './createRowReader';
 import { parseDateCell } from './dateCells';
 import { clampNumber, PERCENT } from '../../arithmetic';
@@ -13,13 +13,6 @@ const TAX_RATE_STEPS_PER_PERCENT = 100;
 const MAX_ROUNDING_CENTS = 2;
 const CHECK_PATTERN =
   /^(20[\d-]+)(?:, gross (\d{1,6}\.\d\d))?(?:, received (\d{1,6}\.\d\d))?(?:, reimbursed (\d{1,6}\.\d\d))?(, part)?(?:, (W-2|1099|cash))?(?:, #([^,]+))?(?:, from (.+))?$/i;
-const PAYMENT_KINDS = new Map([
-  ['residual', 'residual'],
-  ['holding fee', 'holding_fee'],
-  ['use fee', 'use_fee'],
-  ['per diem or reimbursement', 'reimbursement'],
-  ['other income', 'other'],
-]);
 const TAX_FORMS = new Map([
   ['w-2', 'w2'],
   ['1099', '1099'],
@@ -57,7 +50,7 @@ function readPayment(row, reimbursedCents) {
     receivedDate &&
     addReimbursed(
       {
-        kind: PAYMENT_KINDS.get(normalizeText(row.getText('incomeType'))) ?? 'wages',
+        kind: parseIncomeKind(row.getText('incomeType')) ?? 'wages',
         receivedDate,
         receivedCents: row.readAmount('received'),
         payStubGrossCents: row.readAmount('stubGross'),
@@ -75,17 +68,8 @@ function readPayment(row, reimbursedCents) {
 function readCheckList(row, payment) {
   const checkTexts = payment && !row.isBlank('checks') ? row.getText('checks').split(';') : [];
   const payments = checkTexts.map((text) => {
-    const [
-      ,
-      date = '',
-      gross,
-      received,
-      reimbursed,
-      part,
-      taxForm,
-      checkNumber = null,
-      payerName = null,
-    ] = CHECK_PATTERN.exec(text.trim()) ?? [];
+    const [, date = '', gross, received, reimbursed, part, taxForm, number, payer] =
+      CHECK_PATTERN.exec(text.trim()) ?? [];
     const receivedDate = parseDateCell(date);
     if (receivedDate === null) {
       throw row.buildError('invalid_checks', 'checks');
@@ -98,8 +82,8 @@ function readCheckList(row, payment) {
         receivedCents: received ? parseAmountCell(received) : null,
         isPartial: part !== undefined,
         taxForm: TAX_FORMS.get(normalizeText(taxForm)) ?? null,
-        checkNumber,
-        payerName,
+        checkNumber: number ?? null,
+        payerName: payer ?? null,
       },
       reimbursed ? parseAmountCell(reimbursed) : 0,
     );

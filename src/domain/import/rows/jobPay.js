@@ -1,96 +1,78 @@
-// Reads which days a job list's row covers, and what they pay together.
+// Reads what the days of a job list's row pay together.
 import { isBlankCell, parseAmountCell, parseHoursCell, parseRateCell } from './cells';
 import { multiplyCents } from '../../arithmetic';
 import { sumBy } from '../../collections';
-import { addDays, countDaysBetween, getWeekdayIndex } from '../../dates';
-import { BASE_DAY_HOURS, getDayRateCents, multiplyDayRate } from '../../pay/dayRate';
+import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
+import { getPeriodUnit, hasPeriodRate } from '../../pay/periodUnits';
 import { getHeaderKey } from '../file/columns';
 
-const MAX_JOB_DAY_COUNT = 366;
-const WEEKEND_INDEXES = [5, 6];
 // No day pays less, so a smaller rate without a unit is probably hourly.
 const MIN_DAY_RATE_CENTS = 6000;
-// A smaller number without "$" in a column such as "OT" is probably a count.
-const MIN_EXTRA_CENTS = 1000;
-const DAY_COUNT_PATTERN = /^(\d+)(?:[.,]0+)? ?(?:d|days?)?$/i;
+// A smaller whole number without "$" in a column such as "OT" is probably a count.
+const MIN_EXTRA_CENTS = 1300;
+const OVERTIME_FACTOR = 1.5;
+const DOUBLE_TIME_FACTOR = 2;
 const TOTAL_HEADER_PATTERN = /gross|total|earn/i;
+const OVERTIME_HEADER_PATTERN = /\b(?:over ?time|ot|double ?time|dt)\b/;
 const EXTRA_HEADER_PATTERN =
-  /\b(?:bumps?|overtime|ot|penalt\w+|mpvs?|adjustments?|bonus|extras?|additional|premiums?|tips?)\b/;
+  /\b(?:bumps?|penalt\w+|mpvs?|adjustments?|bonus|extras?|additional|premiums?|tips?)\b/;
 const NON_PAY_HEADER_PATTERN =
-  /^$|\b(?:id|no|number|check|invoice|voucher|ep|episode|season|year|month|week|day|zip|phone|miles|tax\w*|commission|agent|dues|expenses?|net|total|payment|installment|deposit)\b/;
+  /^$|\b(?:id|no|number|check|invoice|voucher|ep|episode|season|year|ytd|month|week|day|zip|phone|miles|tax\w*|commission|agent|dues|expenses?|net|rate|total|balance|payment|installment|deposit)\b/;
 
-const isWeekday = (date) => !WEEKEND_INDEXES.includes(getWeekdayIndex(date));
-const listDates = (date, length) => Array.from({ length }, (_date, index) => addDays(date, index));
+const isDollarCell = (cell) => /\$|\.\d\d/.test(cell) || parseAmountCell(cell) >= MIN_EXTRA_CENTS;
 
-/** Returns the unmatched columns of numbers that may be pay, such as "Bumps". */
+/**
+ * Returns the unmatched columns of numbers that may add pay, such as "Bumps". One of overtime hours
+ * has the `hourFactor` that multiplies the hourly rate.
+ */
 export function listExtraColumns({ headers, rows, columns }) {
-  return headers.flatMap((header, index) => {
+  const extraColumns = headers.flatMap((header, index) => {
     const key = getHeaderKey(header);
     if (Object.values(columns).includes(index) || NON_PAY_HEADER_PATTERN.test(key)) {
       return [];
     }
     const cells = rows.map((row) => row.cells[index] ?? '').filter((cell) => !isBlankCell(cell));
-    const amountCells = cells.filter((cell) => parseAmountCell(cell) !== null);
-    const isLikelyPay =
-      EXTRA_HEADER_PATTERN.test(key) &&
-      !/hours|hrs/.test(key) &&
-      amountCells.some((cell) => cell.includes('$') || parseAmountCell(cell) >= MIN_EXTRA_CENTS);
-    return amountCells.length * 2 >= Math.max(1, cells.length)
-      ? { header, index, isLikelyPay }
-      : [];
+    const numberCells = cells.filter(
+      (cell) => (parseAmountCell(cell) ?? parseHoursCell(cell)) !== null,
+    );
+    const isOvertime = OVERTIME_HEADER_PATTERN.test(key);
+    const isHours = /\b(?:hours|hrs)\b/.test(key);
+    if (numberCells.length * 2 < Math.max(1, cells.length) || (isHours && !isOvertime)) {
+      return [];
+    }
+    const isDollars = !isHours && numberCells.some(isDollarCell);
+    const factor = /double|dt|\b2 ?x/.test(key) ? DOUBLE_TIME_FACTOR : OVERTIME_FACTOR;
+    return {
+      index,
+      isOvertime,
+      isLikelyPay: isDollars && (isOvertime || EXTRA_HEADER_PATTERN.test(key)),
+      hourFactor: isOvertime && !isDollars ? factor : null,
+    };
   });
+  const hasOvertimePay = extraColumns.some((column) => column.isOvertime && column.isLikelyPay);
+  return extraColumns.filter(({ hourFactor }) => !hasOvertimePay || hourFactor === null);
 }
 
-function readDayCount(row) {
-  if (row.isBlank('dayCount')) {
-    return null;
-  }
-  const dayCount = Number(DAY_COUNT_PATTERN.exec(row.getText('dayCount'))?.[1]);
-  if (!(dayCount >= 1 && dayCount <= MAX_JOB_DAY_COUNT)) {
-    throw row.buildError('invalid_day_count', 'dayCount');
-  }
-  return dayCount;
+/** Returns the row's rate, or null. A plain amount has the unit that its header names, if any. */
+export function parseRowRate(row, defaultUnit = 'daily') {
+  const header = row.getHeader('rate');
+  const unit = /week|\bwk\b/i.test(header) ? 'weekly' : defaultUnit;
+  return parseRateCell(row.getText('rate'), /hour|\bhr\b/i.test(header) ? 'hourly' : unit);
 }
 
-/** Returns the work dates of a row that starts on `date`. */
-export function readWorkDates(row, { date, wrapsNextDay }, { getAnswer }) {
-  const dayCount = readDayCount(row);
-  const endDate = row.readDate('endDate', { earliestDate: date });
-  if (endDate === null) {
-    return listDates(date, dayCount ?? 1);
-  }
-  const rangeLength = countDaysBetween(date, endDate) + 1;
-  if (rangeLength < (dayCount ?? 1) || rangeLength > MAX_JOB_DAY_COUNT) {
-    throw row.buildError('invalid_end_date', 'endDate');
-  }
-  // The last night of a night shoot ends on the day after its work date.
-  const endsOvernight = wrapsNextDay && dayCount === null && rangeLength > 1;
-  const dates = listDates(date, rangeLength - Number(Boolean(endsOvernight)));
-  const weekdays = dates.filter((day) => isWeekday(day) || day === date || day === endDate);
-  if (dayCount === null) {
-    const hasWeekend = weekdays.length < dates.length;
-    return hasWeekend && getAnswer('includesWeekends', false, row.example) ? dates : weekdays;
-  }
-  if (dayCount !== dates.length && dayCount !== weekdays.length) {
-    row.addWarning('dates_assumed', 'dayCount');
-  }
-  return (dayCount > weekdays.length ? dates : weekdays).slice(0, dayCount);
-}
-
-function readRate(row, { getAnswer }) {
+function readRate(row, getAnswer) {
   if (row.isBlank('rate')) {
     throw row.buildError('pay_missing', 'rate');
   }
-  const value = row.getText('rate');
-  const header = row.getHeader('rate');
-  const cents = parseAmountCell(value);
+  const cents = parseAmountCell(row.getText('rate'));
   const isSmall = cents < MIN_DAY_RATE_CENTS;
-  const isAmbiguous =
-    cents > 0 && !/da(?:y|ily)/i.test(header) && (isSmall || !row.isBlank('hours'));
+  const hasUnit = /da(?:y|ily)|hour|\bhr\b|week/i.test(row.getHeader('rate'));
   const isHourly =
-    /hour|\bhr\b/i.test(header) ||
-    (isAmbiguous && getAnswer('isHourly', isSmall, { ...row.example, value, key: isSmall }));
-  const rate = parseRateCell(value, isHourly ? 'hourly' : 'daily');
+    cents > 0 &&
+    !hasUnit &&
+    (isSmall || !row.isBlank('hours')) &&
+    getAnswer('isHourly', isSmall, { ...row.describeCell('rate'), key: isSmall });
+  const rate = parseRowRate(row, isHourly ? 'hourly' : 'daily');
   if (rate === null) {
     throw row.buildError('invalid_rate', 'rate');
   }
@@ -99,7 +81,7 @@ function readRate(row, { getAnswer }) {
 }
 
 /** Returns what `rate` pays for `dayCount` days, without overtime. */
-function calculateRatePay(row, rate, { dayCount, countRepeats }) {
+function calculateRatePay(row, rate, { dayCount, countRepeats, extraColumns }) {
   const hours = parseHoursCell(row.getText('hours'));
   if (rate.rateUnit === 'flat') {
     return rate.rateCents * countRepeats('rate');
@@ -110,52 +92,76 @@ function calculateRatePay(row, rate, { dayCount, countRepeats }) {
     }
     return multiplyCents(rate.rateCents, [hours, countRepeats('hours')]);
   }
+  const listsOvertime = extraColumns.some(
+    ({ isOvertime, index }) => isOvertime && !row.isBlank(index),
+  );
   if (rate.rateUnit === 'hourly') {
     row.addWarning('hours_assumed', 'rate');
-  } else if (hours > (rate.guaranteedHours ?? BASE_DAY_HOURS) * dayCount) {
+  } else if (hours > (rate.guaranteedHours ?? BASE_DAY_HOURS) * dayCount && !listsOvertime) {
     row.addWarning('overtime_ignored', 'hours');
   }
-  return multiplyDayRate(rate, [dayCount]);
+  return hasPeriodRate(rate)
+    ? multiplyCents(rate.rateCents, [dayCount], getPeriodUnit(rate).dayCount)
+    : getDayRateCents(rate) * dayCount;
 }
 
-function sumExtras(row, hasGross, { extraColumns, getAnswer }) {
-  if (hasGross && TOTAL_HEADER_PATTERN.test(row.getHeader('gross'))) {
+/** Returns what a cell of an extra column adds. `rate` is null for a row with its own gross. */
+function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, getAnswer) {
+  const details = row.describeCell(index);
+  if (!/[1-9]/.test(details.value) || (rate === null && !isLikelyPay)) {
     return 0;
   }
-  return sumBy(extraColumns, ({ header, index, isLikelyPay }) => {
-    const value = row.cells[index] ?? '';
-    const details = { ...row.example, header, value, key: header };
-    if (!/[1-9]/.test(value) || (hasGross && !isLikelyPay)) {
-      return 0;
-    }
+  if (hourFactor === null) {
     // "Amount" beside "Bump" may already include the bump.
-    if (!getAnswer('isExtraPay', isLikelyPay && !hasGross, details)) {
-      return 0;
-    }
-    return row.readAmount(index);
-  });
+    return getAnswer('isExtraPay', isLikelyPay && rate !== null, details)
+      ? row.readAmount(index)
+      : 0;
+  }
+  const hours = parseHoursCell(details.value);
+  if (hours === null) {
+    throw row.buildError('invalid_hours', index);
+  }
+  // An hourly rate has already paid these hours once if the row's hours include them.
+  const isInHours =
+    rate.rateUnit === 'hourly' &&
+    !/reg|straight/i.test(row.getHeader('hours')) &&
+    parseHoursCell(row.getText('hours')) - hours >= BASE_DAY_HOURS;
+  const factor = isInHours ? hourFactor - 1 : hourFactor;
+  const dayHours = rate.guaranteedHours ?? BASE_DAY_HOURS;
+  const grossCents = multiplyCents(getDayRateCents(rate), [hours, factor], dayHours);
+  return getAnswer('isOvertimeAdded', true, { ...details, grossCents }) ? grossCents : 0;
 }
 
 /**
- * Returns the `grossCents` of all the row's days. `rate` is the row's quote if that alone gives the
- * gross, and otherwise null.
+ * Returns the `grossCents` and `reimbursedCents` of all the row's days. `rate` is the row's quote if
+ * that alone gives the gross, and otherwise null.
  */
-export function readJobPay(row, dayCount, options) {
+export function readJobPay(row, dayCount, { getAnswer, extraColumns }) {
   function countRepeats(field) {
-    const header = row.getHeader(field);
-    const details = { ...row.example, header, value: row.getText(field), key: header };
-    const isAmbiguous = dayCount > 1 && !/total/i.test(header);
-    return isAmbiguous && options.getAnswer('isPerDay', false, details) ? dayCount : 1;
+    const details = row.describeCell(field);
+    const isAmbiguous = dayCount > 1 && !/total/i.test(details.header);
+    const isLikely = /diem/i.test(details.header);
+    return isAmbiguous && getAnswer('isPerDay', isLikely, details) ? dayCount : 1;
+  }
+  function readTotalCents(field) {
+    const cents = row.readAmount(field);
+    return cents && cents * countRepeats(field);
   }
 
-  const ownCents = row.readAmount('gross');
-  const hasGross = ownCents !== null;
-  const rate = hasGross ? null : readRate(row, options);
-  const baseCents = hasGross
-    ? ownCents * countRepeats('gross')
-    : calculateRatePay(row, rate, { dayCount, countRepeats });
-  const grossCents = baseCents + sumExtras(row, hasGross, options);
-  const field = hasGross ? 'gross' : 'rate';
+  const ownCents = readTotalCents('gross');
+  const reimbursedCents = readTotalCents('reimbursed') ?? 0;
+  const rate = ownCents === null ? readRate(row, getAnswer) : null;
+  const header = row.getHeader('gross');
+  let grossCents =
+    ownCents ?? calculateRatePay(row, rate, { dayCount, countRepeats, extraColumns });
+  if (rate || !TOTAL_HEADER_PATTERN.test(header)) {
+    grossCents += sumBy(extraColumns, (column) => readExtraCents(row, rate, column, getAnswer));
+  }
+  if (!rate && reimbursedCents > 0) {
+    const details = { ...row.describeCell('reimbursed'), title: header };
+    grossCents -= getAnswer('isInGross', /total/i.test(header), details) ? reimbursedCents : 0;
+  }
+  const field = rate ? 'rate' : 'gross';
   row.assertAmountInRange(grossCents, field);
   if (grossCents < dayCount) {
     throw row.buildError('amount_not_positive', field);
@@ -164,5 +170,5 @@ export function readJobPay(row, dayCount, options) {
     rate !== null &&
     grossCents === getDayRateCents(rate) * dayCount &&
     (rate.rateUnit !== 'hourly' || row.isBlank('hours'));
-  return { grossCents, rate: isQuote ? rate : null };
+  return { grossCents, reimbursedCents, rate: isQuote ? rate : null };
 }

@@ -1,16 +1,14 @@
 // Reads whether, when and how much of a job list's row was paid.
-import { findPaymentPhrase, parsePaidCell, parseStatusCell } from './cells';
-import { groupBy, sumBy } from '../../collections';
-import { getWeekStart } from '../../dates';
-import { divideProportionally } from '../../payments/allocation';
-import { normalizeText } from '../../text';
-import { hasPaymentColumn } from '../file/columns';
+import { findPaymentPhrase, isBlankCell, parsePaidCell, parseStatusCell } from './cells';
+import { sumBy } from '../../collections';
+import { CHECK_NUMBER_HEADER_PATTERN } from '../file/columns';
 
 /**
  * @typedef {object} JobPayment
  * @property {?string} receivedDate
  * @property {?number} receivedCents
  * @property {?number} partCents The gross that was paid, if the rest is owed.
+ * @property {string} [checkNumber]
  * @property {boolean} mayBePart An amount received below the gross is either net pay or a part.
  * @property {boolean} isCheckAmount Its header names a check, which is normally below the gross.
  */
@@ -18,16 +16,27 @@ import { hasPaymentColumn } from '../file/columns';
 const NET_HEADER_PATTERN = /\bnet\b|take.?home|after.?tax/i;
 const INSTALLMENT_HEADER_PATTERN =
   /^(?:(?:payment|installment)\W*\d|(?:first|second|third|final|\d\w\w) (?:payment|installment)|deposit|advance)$/i;
-// Tax and commissions seldom take more than the rest of a gross.
-const MIN_NET_FRACTION = 0.6;
 const UNPAID_SHEET_PATTERN = /\b(?:unpaid|owed|outstanding|pending|upcoming)\b/i;
 
+/** Returns the options of `readJobPayment` that depend on the whole table. */
+export function describePaymentColumns({ name, headers, rows, columns }) {
+  const getCells = (field) => rows.map(({ cells }) => cells[columns[field]] ?? '');
+  return {
+    isUnpaidSheet: UNPAID_SHEET_PATTERN.test(name),
+    checkNumberIndex: headers.findIndex((header) => CHECK_NUMBER_HEADER_PATTERN.test(header)),
+    hasCheckMarks: ['isPaid', 'datePaid'].flatMap(getCells).some((cell) => /^[✓✔✅☑]/.test(cell)),
+    hasBlankReceived: getCells('received').some(isBlankCell),
+  };
+}
+
 /** Reads a cell that holds yes or no, a date, or both: "Paid 3/23/26". */
-function readStatus(row, field, workDate) {
+function readStatus(row, field, workDate, { hasCheckMarks }) {
   if (row.isBlank(field)) {
     return {};
   }
-  const status = parseStatusCell(row.getText(field));
+  // An x is a mark for "paid", unless the sheet has check marks for that.
+  const text = row.getText(field);
+  const status = hasCheckMarks && /^x$/i.test(text) ? { isPaid: false } : parseStatusCell(text);
   if (status === null && field === 'isPaid') {
     throw row.buildError('invalid_status', field);
   }
@@ -71,14 +80,14 @@ function readBalanceCents(row, grossCents) {
 }
 
 /** Returns the JobPayment of a row in a sheet that has no column about payment, or null. */
-function inferPayment(row, dates, { clock, getAnswer }) {
+function inferPayment(row, dates, { clock, getAnswer, isUnpaidSheet }) {
   const status = row.cells
     .map((cell, index) => (index === row.columns.production ? null : findPaymentPhrase(cell)))
     .find(Boolean);
   const isPaid =
     status?.isPaid ??
     (dates.at(-1) <= clock.today &&
-      !UNPAID_SHEET_PATTERN.test(row.tableName) &&
+      !isUnpaidSheet &&
       getAnswer('arePaid', !/owed|due|balance|outstanding/i.test(row.getHeader('gross'))));
   if (status?.isPartial) {
     throw row.buildError('part_missing', 'notes');
@@ -89,13 +98,26 @@ function inferPayment(row, dates, { clock, getAnswer }) {
   return isPaid ? { receivedDate, receivedCents: null, partCents: null } : null;
 }
 
+/** Returns false for a net amount that may be a formula: the row's status and date paid are blank. */
+function isReceivedPaid(row, { getAnswer, hasBlankReceived }) {
+  const { isPaid, datePaid } = row.columns;
+  return (
+    (isPaid ?? datePaid) === null ||
+    !NET_HEADER_PATTERN.test(row.getHeader('received')) ||
+    getAnswer('isNetPaid', isPaid === null && hasBlankReceived, row.describeCell('received'))
+  );
+}
+
 /** Returns the JobPayment of a row whose `dates` pay `grossCents`, or null if it is unpaid. */
 export function readJobPayment(row, { dates, grossCents }, options) {
   const balanceCents = readBalanceCents(row, grossCents);
-  if (balanceCents === null && !hasPaymentColumn(row.columns)) {
+  const checkNumber = /^#?\d+$/.exec(row.getText(options.checkNumberIndex))?.[0];
+  const hasPaymentColumn =
+    (row.columns.datePaid ?? row.columns.received ?? row.columns.isPaid) !== null;
+  if (balanceCents === null && !hasPaymentColumn && !checkNumber) {
     return inferPayment(row, dates, options);
   }
-  const statuses = ['isPaid', 'datePaid'].map((field) => readStatus(row, field, dates[0]));
+  const statuses = ['isPaid', 'datePaid'].map((field) => readStatus(row, field, dates[0], options));
   const received = readReceived(row);
   const { date = null, field } = statuses.findLast((status) => status.date) ?? {};
   const answers = [...statuses.map(({ isPaid }) => isPaid), received.answer];
@@ -119,8 +141,9 @@ export function readJobPayment(row, { dates, grossCents }, options) {
   }
   // The date of an unpaid row is the date on which its check is expected.
   const isDenied = showsNothingPaid || (answers.includes(false) && partCents === null);
-  const hasEvidence = answers.includes(true) || date || received.cents || balanceCents !== null;
-  if (isDenied || !hasEvidence) {
+  const isStated =
+    answers.includes(true) || date || checkNumber || isPartial || balanceCents !== null;
+  if (isDenied || !(isStated || (received.cents && isReceivedPaid(row, options)))) {
     return null;
   }
   if (date && date < dates[0]) {
@@ -137,66 +160,8 @@ export function readJobPayment(row, { dates, grossCents }, options) {
     receivedDate: date,
     receivedCents: received.cents,
     partCents,
+    checkNumber,
     isCheckAmount: /check|cheque|deposit/i.test(row.getHeader('received')),
     mayBePart: mayBePart && balanceCents === null && partCents === null,
   };
-}
-
-const sumGrossCents = (jobs) => sumBy(jobs, (job) => job.payment.partCents ?? job.grossCents);
-
-/** Groups the jobs that show the same amount received, as the rows of one check would. */
-function groupByCheck(jobs) {
-  const getWeekKey = ({ title, dates }) => `${normalizeText(title)}/${getWeekStart(dates[0])}`;
-  const groups = groupBy(
-    jobs.filter(({ payment }) => payment?.receivedCents),
-    (job) => `${job.payment.receivedCents}/${job.payment.receivedDate ?? getWeekKey(job)}`,
-  );
-  // An amount under half of the gross of its rows is that of several equal checks.
-  return [...groups.values()].flatMap((group) =>
-    group[0].payment.receivedCents * 2 < sumGrossCents(group)
-      ? [...groupBy(group, getWeekKey).values()]
-      : [group],
-  );
-}
-
-/**
- * Returns a Map from each job to the fields of its payment that depend on other rows or on an
- * answer: its share of a repeated check amount, and whether a smaller amount leaves the rest owed.
- */
-export function resolveReceivedAmounts(jobs, { getAnswer }) {
-  const changesByJob = new Map();
-  for (const group of groupByCheck(jobs)) {
-    const [{ example, payment }] = group;
-    const { receivedCents } = payment;
-    const details = { ...example, receivedCents, rowCount: group.length };
-    const isRepeated =
-      group.length > 1 &&
-      receivedCents * group.length > sumGrossCents(group) &&
-      getAnswer('isCheckRepeated', true, details);
-    for (const checkJobs of isRepeated ? [group] : group.map((job) => [job])) {
-      const grossCents = sumGrossCents(checkJobs);
-      const isSmall = receivedCents < grossCents * MIN_NET_FRACTION;
-      const isPart =
-        checkJobs.every((job) => job.payment.mayBePart) &&
-        receivedCents < grossCents &&
-        (isSmall || !checkJobs[0].payment.isCheckAmount) &&
-        getAnswer('isRestOwed', isSmall, {
-          ...checkJobs[0].example,
-          receivedCents,
-          grossCents,
-          key: isSmall,
-        });
-      const shares = divideProportionally(
-        receivedCents,
-        checkJobs.map((job) => job.grossCents),
-      );
-      checkJobs.forEach((job, index) =>
-        changesByJob.set(job, {
-          receivedCents: shares[index],
-          ...(isPart && { partCents: shares[index] }),
-        }),
-      );
-    }
-  }
-  return changesByJob;
 }

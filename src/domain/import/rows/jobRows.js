@@ -1,8 +1,11 @@
-import { parseRoleCell } from './cells';
-import { divideEvenly, requireValue, truncateNote } from './createRowReader';
+import { isTotalCell, parseIncomeKind, parseRoleCell } from './cells';
+import { requireValue, truncateNote } from './createRowReader';
 import { parseTimeCell } from './dateCells';
-import { readJobPay, readWorkDates } from './jobPay';
-import { readJobPayment, resolveReceivedAmounts } from './jobPayments';
+import { divideChecks } from './jobChecks';
+import { readWorkDates } from './jobDates';
+import { listExtraColumns, readJobPay } from './jobPay';
+import { describePaymentColumns, readJobPayment } from './jobPayments';
+import { getShareCents } from '../../arithmetic';
 import { countClockMinutes, MINUTES_PER_DAY } from '../../dates';
 import { MAX_NOTE_LENGTH } from '../../limits';
 import { findStateCode } from '../../usStates';
@@ -18,6 +21,7 @@ import { getHeaderKey } from '../file/columns';
  * @property {?string} payerName
  * @property {object[]} payments Payment fields. An absent `payStubGrossCents` is the days' gross.
  * @property {boolean} isPaidOnWorkDate The row says that it was paid, but not when.
+ * @property {number} reimbursedCents Per diem and repaid costs, which are not part of its gross.
  * @property {number} [shortfallCents] What the day is owed after its payments.
  * @property {boolean} [isStubEstimated] Its payment's stub gross is not one that the file states.
  * @property {boolean} [isGrossPaid] Its gross may be what was paid instead of what was due.
@@ -28,7 +32,47 @@ import { getHeaderKey } from '../file/columns';
 const PRIVATE_HEADER_PATTERN =
   /\b(?:sag|aftra|member|union) (?:id|number)\b|\bssn\b|social security/;
 
-const CANCELED_PATTERN = /^cancell?ed$/i;
+const NOT_EARNED_PATTERN =
+  /^(?:(cancell?ed)|expense|audition|callback|released|declined|not booked)$/i;
+const INCOME_TITLE_PATTERN = /^(.*?)[-–—:,( ]*\b(residuals?|holding fee|use fee)(?: check)?\)?$/i;
+const FOREIGN_CURRENCY_PATTERN = /^(?:CAD|GBP|EUR|AUD)$/;
+
+/** Returns the options of `readJobRow` that depend on the whole table. */
+export function describeJobTable(table, { sheetName }) {
+  return {
+    ...describePaymentColumns(table),
+    extraColumns: listExtraColumns(table),
+    sheetRoleType: sheetName ? parseRoleCell(table.title) : null,
+  };
+}
+
+/** Throws for a row whose amount is not pay in dollars: a total, an expense, a lost booking. */
+function assertEarned(row, { getAnswer }) {
+  const index = row.cells.findIndex((cell, cellIndex) =>
+    cellIndex === row.columns.production ? isTotalCell(cell) : NOT_EARNED_PATTERN.test(cell),
+  );
+  if (index >= 0) {
+    const value = row.getText(index);
+    // A canceled day with a gross of its own was probably paid a cancellation fee.
+    const isLikely = Boolean(NOT_EARNED_PATTERN.exec(value)?.[1]) && !row.isBlank('gross');
+    const key = `${value.toLowerCase()}/${isLikely}`;
+    if (!getAnswer('isEarned', isLikely, { ...row.example, value, key })) {
+      throw row.buildError('not_earned', index);
+    }
+  }
+  const currencyIndex = row.cells.findIndex((cell) => FOREIGN_CURRENCY_PATTERN.test(cell));
+  if (currencyIndex >= 0 && /curr/i.test(row.getHeader(currencyIndex))) {
+    throw row.buildError('invalid_amount', currencyIndex);
+  }
+}
+
+/** Returns the row's `title`, and its `incomeKind` if it is a residual or a fee instead of a day. */
+function readTitle(row) {
+  const name = requireValue(row.readName('production'), 'production_missing');
+  const [, title = name, kindText = ''] = INCOME_TITLE_PATTERN.exec(name) ?? [];
+  const incomeKind = [kindText, ...row.cells].map(parseIncomeKind).find(Boolean);
+  return { title: title || null, incomeKind };
+}
 
 /** Reads a cell that cannot change the pay. An unreadable one gives a warning and null. */
 function readDetail(row, field, parseCell) {
@@ -80,17 +124,24 @@ function buildNotes(row, usedFields) {
 
 /** Returns the job of a job list's row: one or more days, and their JobPayment. */
 export function readJobRow(row, options) {
-  const date = requireValue(row.readDate('date'), 'date_missing');
-  const title = requireValue(row.readName('production'), 'production_missing');
-  const hasGross = !row.isBlank('gross');
-  if (!hasGross && row.cells.some((cell) => CANCELED_PATTERN.test(cell))) {
-    throw row.buildError('canceled_without_gross', 'gross');
-  }
   const times = readTimes(row);
-  const dates = readWorkDates(row, { date, ...times }, options);
-  const { grossCents, rate } = readJobPay(row, dates.length, options);
+  const dates = readWorkDates(row, times, options);
+  const { title, incomeKind } = readTitle(row);
+  const { grossCents, reimbursedCents, rate } = readJobPay(row, dates.length, options);
+  assertEarned(row, options);
   const payment = readJobPayment(row, { dates, grossCents }, options);
-  const roleType = readDetail(row, 'role', parseRoleCell);
+  if (incomeKind && !payment) {
+    throw row.buildError('income_unpaid', 'production');
+  }
+  const isReimbursedApart =
+    reimbursedCents > 0 &&
+    payment?.receivedCents > 0 &&
+    payment.receivedCents <= grossCents &&
+    !options.getAnswer('isInCheck', true, {
+      ...row.describeCell('reimbursed'),
+      title: row.getHeader('received'),
+    });
+  const roleType = incomeKind ? null : readDetail(row, 'role', parseRoleCell);
   const workState = readDetail(row, 'state', findStateCode);
   // A cell whose value is not stored stays readable in the notes.
   const values = {
@@ -110,7 +161,10 @@ export function readJobRow(row, options) {
     example: row.example,
     title,
     dates,
+    incomeKind,
     grossCents,
+    reimbursedCents,
+    isReimbursedApart,
     rate,
     payment,
     payerName: row.readPayerName(),
@@ -123,41 +177,53 @@ export function readJobRow(row, options) {
   };
 }
 
-function listJobDrafts({ example, title, dates, grossCents, payerName, details, ...job }, payment) {
-  const divide = (cents) => (cents === null ? [] : divideEvenly(cents, dates.length));
+function listDayDrafts({ example, title, dates, payerName, details, payment, ...job }) {
   const { receivedDate, receivedCents = null, partCents = null } = payment ?? {};
-  const [grossShares, receivedShares, partShares] = [grossCents, receivedCents, partCents].map(
-    divide,
-  );
+  const isPart = partCents !== null;
   // A part is compared with an exact gross, which a quote does not give.
-  const rate = partCents === null ? job.rate : null;
+  const rate = isPart ? null : job.rate;
   return dates.map((date, index) => {
+    const getShare = (cents) => cents && getShareCents(cents, dates.length, index);
+    const [rateCents, reimbursedCents] = [job.grossCents, job.reimbursedCents].map(getShare);
+    const addedCents = job.isReimbursedApart && !isPart ? reimbursedCents : 0;
     const dayPayment = {
       receivedDate: receivedDate ?? dates.at(-1),
-      receivedCents: receivedShares[index] ?? null,
-      ...(partCents !== null && { payStubGrossCents: partShares[index] }),
+      receivedCents: receivedCents && getShare(receivedCents) + addedCents,
+      ...(isPart ? { payStubGrossCents: getShare(partCents) } : { reimbursedCents }),
     };
-    const flatRate = { rateCents: grossShares[index], rateUnit: 'flat', guaranteedHours: null };
     return {
       rowNumber: example.rowNumber,
       title,
       date,
       payerName,
-      fields: { ...(rate ?? flatRate), ...details },
+      fields: { ...(rate ?? { rateCents, rateUnit: 'flat', guaranteedHours: null }), ...details },
       hasOwnGross: rate === null,
       payments: payment ? [dayPayment] : [],
       isPaidOnWorkDate: receivedDate === null,
-      shortfallCents: partCents === null ? 0 : grossShares[index] - partShares[index],
+      reimbursedCents,
+      shortfallCents: isPart ? rateCents - getShare(partCents) : 0,
     };
   });
 }
 
-/** Returns a DayDraft for each day of `jobs`. */
-export function combineJobRows(jobs, options) {
-  const changesByJob = resolveReceivedAmounts(jobs, options);
+function buildIncomeDraft({ example, title, dates, payerName, details, payment, ...job }) {
+  const date = payment.receivedDate ?? dates[0];
+  const fields = {
+    kind: job.incomeKind,
+    receivedDate: date,
+    payStubGrossCents: payment.partCents ?? job.grossCents,
+    receivedCents: payment.receivedCents,
+    payerName,
+    note: details.notes,
+  };
+  return { rowNumber: example.rowNumber, title, date, fields };
+}
+
+/** Returns a DayDraft for each day of `rowJobs`, and an IncomeDraft for each residual or fee. */
+export function combineJobRows(rowJobs, options) {
+  const jobs = divideChecks(rowJobs, options);
   return {
-    dayDrafts: jobs.flatMap((job) =>
-      listJobDrafts(job, job.payment && { ...job.payment, ...changesByJob.get(job) }),
-    ),
+    dayDrafts: jobs.filter(({ incomeKind }) => !incomeKind).flatMap(listDayDrafts),
+    incomeDrafts: jobs.filter(({ incomeKind }) => incomeKind).map(buildIncomeDraft),
   };
 }

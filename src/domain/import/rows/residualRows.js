@@ -91,13 +91,11 @@ function listGrossErrors([first, ...drafts]) {
 }
 
 /** Joins the rows of each check, all of which repeat its gross and net. */
-export function combineResidualRows(drafts) {
+export function combineResidualRows(drafts, { addError, addWarning }) {
   const groups = groupPaymentRows(drafts);
-  return {
-    incomeDrafts: groups.map(combinePaymentRows),
-    rowErrors: groups.flatMap(listGrossErrors),
-    rowWarnings: groups
-      .filter((group) => !hasAllShares(group))
-      .map(([{ rowNumber }]) => ({ rowNumber, code: 'shares_mismatch' })),
-  };
+  groups.flatMap(listGrossErrors).forEach(addError);
+  for (const [{ rowNumber }] of groups.filter((group) => !hasAllShares(group))) {
+    addWarning({ rowNumber, code: 'shares_mismatch' });
+  }
+  return { incomeDrafts: groups.map(combinePaymentRows) };
 }

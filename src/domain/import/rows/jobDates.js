@@ -1,0 +1,67 @@
+// Reads which days a job list's row covers.
+import { requireValue } from './createRowReader';
+import { splitDateRange } from './dateCells';
+import { parseRowRate } from './jobPay';
+import { addDays, countDaysBetween } from '../../dates';
+import { isWeekend } from '../../pay/holidays';
+import { getPeriodUnit } from '../../pay/periodUnits';
+
+const MAX_JOB_DAY_COUNT = 366;
+const DAY_COUNT_PATTERN = /^(\d+)(?:[.,]0+)? ?(?:d|days?)?$/i;
+const DAYS_REMARK_PATTERN = /(?:^|\()([1-9]\d?) days(?:$|\))/i;
+
+const listDates = (date, length) => Array.from({ length }, (_date, index) => addDays(date, index));
+
+function readDayCount(row) {
+  if (row.isBlank('dayCount')) {
+    return null;
+  }
+  const dayCount = Number(DAY_COUNT_PATTERN.exec(row.getText('dayCount'))?.[1]);
+  if (!(dayCount >= 1 && dayCount <= MAX_JOB_DAY_COUNT)) {
+    throw row.buildError('invalid_day_count', 'dayCount');
+  }
+  return dayCount;
+}
+
+/** Returns the day count of a row with one date. A remark, "(3 days)", or a weekly rate implies more. */
+function inferDayCount(row, getAnswer) {
+  for (const field of ['production', 'notes', 'rate']) {
+    const dayCount =
+      field === 'rate'
+        ? row.isBlank('gross') && getPeriodUnit(parseRowRate(row) ?? {})?.dayCount
+        : Number(DAYS_REMARK_PATTERN.exec(row.getText(field))?.[1]);
+    if (dayCount > 1) {
+      const details = { ...row.describeCell(field), count: dayCount };
+      return getAnswer('isSeveralDays', field !== 'rate', details) ? dayCount : 1;
+    }
+  }
+  return 1;
+}
+
+/** Returns the work dates of a row, in order. */
+export function readWorkDates(row, { wrapsNextDay }, { getAnswer }) {
+  const [text, endText] = splitDateRange(row.getText('date'));
+  const date = requireValue(row.readDate('date', { text }), 'date_missing');
+  const endField = endText ? 'date' : 'endDate';
+  const endDate = row.readDate(endField, { text: endText, earliestDate: date });
+  const dayCount = readDayCount(row);
+  if (endDate === null) {
+    return listDates(date, dayCount ?? inferDayCount(row, getAnswer));
+  }
+  const rangeLength = countDaysBetween(date, endDate) + 1;
+  if (rangeLength < (dayCount ?? 1) || rangeLength > MAX_JOB_DAY_COUNT) {
+    throw row.buildError('invalid_end_date', endField);
+  }
+  // The last night of a night shoot ends on the day after its work date.
+  const endsOvernight = wrapsNextDay && dayCount === null && rangeLength > 1;
+  const dates = listDates(date, rangeLength - Number(Boolean(endsOvernight)));
+  const weekdays = dates.filter((day) => !isWeekend(day) || day === date || day === endDate);
+  if (dayCount === null) {
+    const hasWeekend = weekdays.length < dates.length;
+    return hasWeekend && getAnswer('includesWeekends', false, row.example) ? dates : weekdays;
+  }
+  if (dayCount !== dates.length && dayCount !== weekdays.length) {
+    row.addWarning('dates_assumed', 'dayCount');
+  }
+  return (dayCount > weekdays.length ? dates : weekdays).slice(0, dayCount);
+}
