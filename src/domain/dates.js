@@ -14,6 +14,7 @@ export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
+const SATURDAY_INDEX = 5;
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');
@@ -49,6 +50,16 @@ export function addDays(date, dayCount) {
   return getUtcDate(getUtcMidnight(date) + dayCount * MS_PER_DAY);
 }
 
+/** Returns `dayCount` consecutive dates, starting with `startDate`. */
+export function listDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_date, index) => addDays(startDate, index));
+}
+
+/** Returns the same month and day one year earlier, for comparisons only: it can be a February 29. */
+export function getYearEarlierBound(date) {
+  return `${getYear(date) - 1}${date.slice(4)}`;
+}
+
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
   return (getUtcMidnight(endDate) - getUtcMidnight(startDate)) / MS_PER_DAY;
@@ -66,6 +77,16 @@ export function listMonths(startMonth, monthCount = MONTHS_PER_YEAR) {
 /** 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(date) {
   return (new Date(getUtcMidnight(date)).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
+export function isWeekend(date) {
+  return getWeekdayIndex(date) >= SATURDAY_INDEX;
+}
+
+/** Returns the first date on or after `startDate` that has `weekdayIndex`. */
+export function getNextWeekday(startDate, weekdayIndex) {
+  const dayCount = (weekdayIndex - getWeekdayIndex(startDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(startDate, dayCount);
 }
 
 /** Returns the Monday on or before `date`. */

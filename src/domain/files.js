@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from './dates';
 import { MAX_TEXT_LENGTH } from './limits';
+import { truncateText } from './text';
 import { formats } from '../i18n/en/formats';
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -116,7 +117,7 @@ export function shortenFileName(name, maxLength) {
     return name;
   }
   const suffixLength = Math.floor(maxLength / 2);
-  const prefix = name.slice(0, maxLength - suffixLength - 1).replace(/[\ud800-\udbff]$/, '');
+  const prefix = truncateText(name, maxLength - suffixLength - 1);
   const suffix = name.slice(-suffixLength).replace(/^[\udc00-\udfff]/, '');
   return `${prefix}…${suffix}`;
 }

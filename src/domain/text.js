@@ -1,10 +1,16 @@
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 /** Removes the zero-width and direction marks that pasted text can contain. */
 export function removeInvisibleCharacters(text) {
   return text.replace(INVISIBLE_PATTERN, '');
+}
+
+/** Returns at most `maxLength` code units of `text`. The server rejects a split surrogate pair. */
+export function truncateText(text, maxLength) {
+  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
 }
 
 function foldUnicode(text) {

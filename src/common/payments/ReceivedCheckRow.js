@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckRow } from './CheckRow';
 import { formatWorkDates, getCheckHref, getCheckTitle } from './describeCheck';
 import { formatShortDate } from '../../domain/dateFormat';
-import { isShortCheck } from '../../domain/payments/ledger';
+import { isShortCheck } from '../../domain/payments/checkStatus';
 import { useStore } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';

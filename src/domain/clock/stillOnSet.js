@@ -1,4 +1,5 @@
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates';
+import { isBookedShoot } from '../pay/cancellation';
 import { hasActualWrap } from '../times/plannedTimes';
 import { getCallTimestamp, getWrapTimestamp } from '../times/shootTimes';
 
@@ -11,7 +12,7 @@ const DELAY_AFTER_ANSWER_MS = 4 * MS_PER_HOUR;
 export function findLaterCallTimestamp(shoot, shoots, timestamp = getCallTimestamp(shoot)) {
   const callTimestamps = shoots
     .filter((other) => other.callTime !== null && other.workType !== 'idle')
-    .filter((other) => !other.isCanceled && !other.isTentative)
+    .filter(isBookedShoot)
     .map(getCallTimestamp);
   return Math.min(...callTimestamps.filter((callTimestamp) => callTimestamp > timestamp));
 }

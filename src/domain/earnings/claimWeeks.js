@@ -4,10 +4,11 @@ import { listGroups, sortByGrossDescending } from './groups';
 import { identifyPayer, listWorkedShares, summarizeWorkedShares } from './workedEarnings';
 import { groupBy, sumBy } from '../collections';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates';
+import { involvesWork } from '../pay/cancellation';
 import { getDayPay } from '../pay/dayPay';
 import { hasKnownGross } from '../payments/allocation';
 import { isEstimatedDay } from '../payments/expectedChecks';
-import { isCommercialFee } from '../payments/incomeKinds';
+import { isReusePay } from '../payments/incomeKinds';
 import { isOnHold } from '../shoots/holds';
 
 /**
@@ -56,24 +57,19 @@ export function getLastFullWeekStartDate(today, weekStart) {
   return addDays(getClaimWeekStartDate(today, weekStart), -DAYS_PER_WEEK);
 }
 
-/** Returns false for a day that is paid without work: a canceled day or a paid day off. */
-export function isWorkDay({ shoot }) {
-  return !shoot.isCanceled && shoot.workType !== 'idle';
-}
-
 /** Returns the minutes of work on a Day, which is 0 while its times are unknown. */
 export function getWorkedMinutes(day) {
   const { workType, fittingMinutes } = day.shoot;
   const enteredMinutes = workType === 'fitting' ? (fittingMinutes ?? 0) : 0;
-  return isWorkDay(day) ? getDayPay(day).workedMinutes || enteredMinutes : 0;
+  return involvesWork(day.shoot) ? getDayPay(day).workedMinutes || enteredMinutes : 0;
 }
 
 function hasUnknownHours(day) {
-  return isWorkDay(day) && getWorkedMinutes(day) === 0;
+  return involvesWork(day.shoot) && getWorkedMinutes(day) === 0;
 }
 
 function summarizeWork(shares) {
-  const workDays = shares.map(({ day }) => day).filter(isWorkDay);
+  const workDays = shares.map(({ day }) => day).filter(({ shoot }) => involvesWork(shoot));
   return {
     ...summarizeWorkedShares(shares),
     workDayCount: new Set(workDays.map(({ shoot }) => shoot.date)).size,
@@ -114,7 +110,7 @@ function listPayNotices(day, ledger) {
 function listOvernightNotices(earnedDays, date, type) {
   return earnedDays
     .filter(({ shoot }) => shoot.date === date && shoot.wrapsNextDay && shoot.wrapTime !== MIDNIGHT)
-    .filter(isWorkDay)
+    .filter(({ shoot }) => involvesWork(shoot))
     .map((day) => ({ type, day }));
 }
 
@@ -122,15 +118,15 @@ function buildClaimWeek(startDate, shares, { earnedDays, uncountedDays, ledger }
   const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const dayShares = shares.filter(({ day }) => day !== null);
   const receivedShares = shares.filter(({ day }) => day === null);
-  const isResidual = ({ check }) =>
-    check.payment.kind === 'residual' || isCommercialFee(check.payment);
   return {
     startDate,
     endDate,
     ...summarizeWork(dayShares),
     employers: sortByGrossDescending(listGroups(dayShares, identifyEmployer, summarizeWork)),
     receivedShares,
-    residuals: summarizeWorkedShares(receivedShares.filter(isResidual)),
+    residuals: summarizeWorkedShares(
+      receivedShares.filter(({ check }) => isReusePay(check.payment)),
+    ),
     notices: [
       ...uncountedDays
         .filter(({ shoot }) => shoot.date >= startDate && shoot.date <= endDate)

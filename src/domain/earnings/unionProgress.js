@@ -3,7 +3,7 @@ import { calculateProgressPct } from '../arithmetic';
 import { sumBy } from '../collections';
 import { addMonths, getMonth, getYear, listMonths } from '../dates';
 import { isPerformer, isUnionContract } from '../pay/contracts';
-import { isCommercialFee } from '../payments/incomeKinds';
+import { isReusePay } from '../payments/incomeKinds';
 
 export const REQUIRED_VOUCHER_COUNT = 3;
 export const QUARTERS = [1, 2, 3, 4];
@@ -30,9 +30,7 @@ function findDefaultThreshold(thresholds, year) {
 }
 
 function isUnionShare({ check, day }) {
-  return day
-    ? isUnionContract(day.shoot.contractType)
-    : check.payment.kind === 'residual' || isCommercialFee(check.payment);
+  return day ? isUnionContract(day.shoot.contractType) : isReusePay(check.payment);
 }
 
 /**

@@ -3,7 +3,7 @@ import { listCheckShares } from './receivedChecks';
 import { groupBy, sumBy } from '../collections';
 import { getMonth } from '../dates';
 import { calculateTakeHome } from '../pay/takeHome';
-import { getWithholdingPct } from '../payments/allocation';
+import { isUntaxed } from '../payments/allocation';
 import { isReimbursement } from '../payments/incomeKinds';
 import { getPayerKey } from '../payments/payers';
 
@@ -101,9 +101,7 @@ export function summarizeYearEarnings(checks, getWorkState, expensesCents) {
 
 /** Estimates the tax on the 1099 and cash checks among `parts`, from which none was withheld. */
 export function estimateSetAsideCents(parts, taxRatePct) {
-  const untaxedParts = parts.filter(
-    ({ check }) => getWithholdingPct({ ...check.payment, taxRatePct }) === 0,
-  );
+  const untaxedParts = parts.filter(({ check }) => isUntaxed(check.payment));
   return calculateTakeHome(sumAmounts(untaxedParts).grossCents, taxRatePct).deductionsCents;
 }
 

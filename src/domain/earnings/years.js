@@ -1,6 +1,6 @@
 import { PERCENT } from '../arithmetic';
 import { sumBy } from '../collections';
-import { getMonth, getYear, listMonths } from '../dates';
+import { getMonth, getYear, getYearEarlierBound, listMonths } from '../dates';
 
 /** The dates by which a year's income is counted. */
 export const YEAR_BASES = ['paid', 'worked'];
@@ -21,7 +21,7 @@ export function getLastElapsedDate(year, today) {
  * @param {{ date: string, grossCents: number }[]} amounts The previous year's income.
  */
 export function summarizePreviousYear(amounts, year, today) {
-  const endDate = getLastElapsedDate(year, today).replace(year, year - 1);
+  const endDate = getYearEarlierBound(getLastElapsedDate(year, today));
   const sumAmounts = (isIncluded) =>
     sumBy(amounts, ({ date, grossCents }) => (isIncluded(date) ? grossCents : 0));
   return {

@@ -1,9 +1,8 @@
 import { hasFixedPay, isNonUnionContract } from './contracts';
-import { isWeekend } from './holidays';
 import { getPeriodUnit } from './periodUnits';
 import { getShareCents, multiplyCents } from '../arithmetic';
 import { sumBy } from '../collections';
-import { MINUTES_PER_HOUR } from '../dates';
+import { isWeekend, MINUTES_PER_HOUR } from '../dates';
 
 export const BASE_DAY_HOURS = 8;
 export const BASE_DAY_MINUTES = BASE_DAY_HOURS * MINUTES_PER_HOUR;

@@ -1,5 +1,5 @@
 import { getContractTerms } from './contracts';
-import { addDays, DAYS_PER_WEEK, getWeekdayIndex, getYear } from '../dates';
+import { addDays, getNextWeekday, getWeekdayIndex, getYear, isWeekend } from '../dates';
 
 const MONDAY = 0;
 const THURSDAY = 3;
@@ -10,10 +10,6 @@ const GOOD_FRIDAY_OFFSET_DAYS = -2;
 
 const holidaysByYear = new Map();
 
-function findWeekdayFrom(date, weekdayIndex) {
-  return addDays(date, (weekdayIndex - getWeekdayIndex(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
-}
-
 /** Returns Easter Sunday, by Lichtenberg's form of Gauss's Easter algorithm. */
 function findEasterSunday(year) {
   const century = Math.floor(year / 100);
@@ -21,21 +17,21 @@ function findEasterSunday(year) {
   const cycleYear = year % 19;
   const moonOffset = (19 * cycleYear + lunarShift) % 30;
   const correction = Math.floor((moonOffset + Math.floor(cycleYear / 11)) / 29);
-  return findWeekdayFrom(addDays(`${year}-03-22`, moonOffset - correction), SUNDAY);
+  return getNextWeekday(addDays(`${year}-03-22`, moonOffset - correction), SUNDAY);
 }
 
 /** Returns `[observedDate, id]` pairs. New Year's Day can be observed in the year before. */
 function listHolidays(year) {
-  const thanksgiving = findWeekdayFrom(`${year}-11-22`, THURSDAY);
+  const thanksgiving = getNextWeekday(`${year}-11-22`, THURSDAY);
   const datesById = {
     new_years_day: `${year}-01-01`,
-    martin_luther_king_day: findWeekdayFrom(`${year}-01-15`, MONDAY),
-    presidents_day: findWeekdayFrom(`${year}-02-15`, MONDAY),
+    martin_luther_king_day: getNextWeekday(`${year}-01-15`, MONDAY),
+    presidents_day: getNextWeekday(`${year}-02-15`, MONDAY),
     good_friday: addDays(findEasterSunday(year), GOOD_FRIDAY_OFFSET_DAYS),
-    memorial_day: findWeekdayFrom(`${year}-05-25`, MONDAY),
+    memorial_day: getNextWeekday(`${year}-05-25`, MONDAY),
     juneteenth: `${year}-06-19`,
     independence_day: `${year}-07-04`,
-    labor_day: findWeekdayFrom(`${year}-09-01`, MONDAY),
+    labor_day: getNextWeekday(`${year}-09-01`, MONDAY),
     thanksgiving,
     day_after_thanksgiving: addDays(thanksgiving, 1),
     christmas: `${year}-12-25`,
@@ -54,10 +50,6 @@ export function findHoliday(date, contractType = 'sag_aftra') {
   }
   const id = holidaysByYear.get(year).get(date) ?? null;
   return getContractTerms(contractType).excludedHolidayIds.includes(id) ? null : id;
-}
-
-export function isWeekend(date) {
-  return getWeekdayIndex(date) >= SATURDAY;
 }
 
 function isBusinessDay(date, contractType) {

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '../dates';
+import { addDays, countDaysBetween, getYearEarlierBound } from '../dates';
 import { isNonUnionContract } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { needsTimes } from '../shoots/shootStatus';
@@ -28,6 +28,16 @@ export function getOverdueDate({ expectedDate, dueDays }) {
 /** Counts the days past the expected date plus due days: 1 on the overdue date, 0 before it. */
 export function countDaysLate({ expectedDate, dueDays }, today) {
   return Math.max(0, countDaysBetween(expectedDate, today) - dueDays);
+}
+
+/** Returns true for a payment of the last 12 months, whose shortfall still counts in totals. */
+export function isRecentPayment({ receivedDate }, today) {
+  return receivedDate >= getYearEarlierBound(today);
+}
+
+/** Returns true if a ReceivedCheck has a shortfall that counts in totals on `today`. */
+export function isShortCheck({ payment, shortfallCents }, today) {
+  return shortfallCents > 0 && isRecentPayment(payment, today);
 }
 
 /** Returns the days of an ExpectedCheck, or the short days of a ReceivedCheck. */

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from 'reselect';
 
-import { isEarlierPayment, listEarlierPayments } from './ledger';
 import { getPayerKey } from './payers';
 import { zPayment } from '../../api/schemas';
 import { addDays, countDaysBetween } from '../dates';
 import { getMaxItemCount } from '../limits';
+import { isEarlierPayment, listEarlierPayments } from './paymentOrder';
 import { sumGrossCents } from '../pay/dayPay';
 
 // Less than a week, since a weekly check often repeats its amount.

@@ -23,6 +23,11 @@ export function isCommercialFee({ kind }) {
   return COMMERCIAL_FEE_KINDS.includes(kind);
 }
 
+/** Returns true for pay for the reuse of earlier work: a residual, a holding fee or a use fee. */
+export function isReusePay(payment) {
+  return payment.kind === 'residual' || isCommercialFee(payment);
+}
+
 /** Returns true if `shoot` can earn holding and use fees: a performer's day on a union commercial. */
 export function earnsCommercialFees({ contractType, roleType }) {
   return contractType === 'sag_aftra_commercial' && isPerformer(roleType);

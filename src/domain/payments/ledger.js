@@ -15,15 +15,16 @@ import {
 } from './allocation';
 import { isEstimatedDay } from './expectedChecks';
 import { getPayerName } from './payers';
+import { listEarlierPayments, listLaterPayments } from './paymentOrder';
 import {
   deductFromDeposit,
   deductReimbursements,
+  listDueReimbursements,
   resolveReimbursedCents,
   sumReimbursementCents,
 } from './reimbursements';
 import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
-import { compareStrings, sumBy } from '../collections';
-import { getYear } from '../dates';
+import { sumBy } from '../collections';
 import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { compareDays } from '../times/shootOrder';
 
@@ -55,39 +56,6 @@ import { compareDays } from '../times/shootOrder';
  * @property {number} shortfallCents
  * @property {number} dismissedCents
  */
-
-/** Returns true for a payment of the last 12 months, whose shortfall still counts in totals. */
-export function isRecentPayment({ receivedDate }, today) {
-  return receivedDate >= today.replace(getYear(today), getYear(today) - 1);
-}
-
-/** Returns true if a ReceivedCheck has a shortfall that counts in totals on `today`. */
-export function isShortCheck({ payment, shortfallCents }, today) {
-  return shortfallCents > 0 && isRecentPayment(payment, today);
-}
-
-// An edited draft has the id of its saved payment, which is neither earlier nor later than it.
-export function isEarlierPayment(payment, otherPayment) {
-  const comparison =
-    compareStrings(payment.receivedDate, otherPayment.receivedDate) ||
-    compareStrings(payment.id, otherPayment.id);
-  return payment.id !== otherPayment.id && comparison < 0;
-}
-
-export function listEarlierPayments(day, payment) {
-  return day.payments.filter((other) => isEarlierPayment(other, payment));
-}
-
-function listLaterPayments(day, payment) {
-  return day.payments.filter((other) => isEarlierPayment(payment, other));
-}
-
-/** Returns the reimbursements of each of `days`, or 0 for a day that an earlier payment covers. */
-function listDueReimbursements(days, payment) {
-  return days.map((day) =>
-    listEarlierPayments(day, payment).length === 0 ? sumReimbursementCents([day]) : 0,
-  );
-}
 
 /** Returns the day's dismissed amount, or 0 once the payment that it was dismissed on is gone. */
 function getDismissedCents({ paycheck, payments }) {

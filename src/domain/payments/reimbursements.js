@@ -2,6 +2,7 @@
 // payment before it compares that payment with the pay of its days.
 import { isReimbursement, isWages } from './incomeKinds';
 import { sumBy } from '../collections';
+import { listEarlierPayments } from './paymentOrder';
 
 /** Returns a Day's `{ id, label, amountCents }` items. A canceled day has none that count. */
 export function listReimbursements({ shoot, paycheck }) {
@@ -10,6 +11,13 @@ export function listReimbursements({ shoot, paycheck }) {
 
 export function sumReimbursementCents(days) {
   return sumBy(days.flatMap(listReimbursements), (item) => item.amountCents);
+}
+
+/** Returns the reimbursements of each of `days`, or 0 for a day that an earlier payment covers. */
+export function listDueReimbursements(days, payment) {
+  return days.map((day) =>
+    listEarlierPayments(day, payment).length === 0 ? sumReimbursementCents([day]) : 0,
+  );
 }
 
 /**

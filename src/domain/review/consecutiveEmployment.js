@@ -4,10 +4,9 @@ import { weakMapMemoize } from 'reselect';
 import { isAnswered } from './answers';
 import { isConsecutiveWork } from './workSequence';
 import { sumBy } from '../collections';
-import { addDays, countDaysBetween } from '../dates';
+import { addDays, countDaysBetween, isWeekend, listDates } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
 import { getContractTerms, isPerformer } from '../pay/contracts';
-import { isWeekend } from '../pay/holidays';
 
 const MAX_DAYS_APART = 14;
 // Older gaps are left out, because a day added to one would be an overdue check from years ago.
@@ -25,9 +24,9 @@ function listFreeWeekdays([{ shoot: earlierShoot }, { shoot: laterShoot }], paid
   const daysApart = countDaysBetween(earlierShoot.date, laterShoot.date);
   const isGap =
     daysApart <= MAX_DAYS_APART && [earlierShoot, laterShoot].every(isDayPerformerShoot);
-  return Array.from({ length: isGap ? daysApart : 0 }, (_item, dayOffset) =>
-    addDays(earlierShoot.date, dayOffset),
-  ).filter((date) => !paidDates.has(date) && !isWeekend(date));
+  return listDates(earlierShoot.date, isGap ? daysApart : 0).filter(
+    (date) => !paidDates.has(date) && !isWeekend(date),
+  );
 }
 
 /** Returns `{ days, dates }` for each pair of successive work days with free weekdays between. */

@@ -1,4 +1,4 @@
-// Finds a day or a bump that is counted twice.
+// Finds a day, a bump or a reimbursement that is counted twice.
 import {
   applyPaycheckChanges,
   listPeriodDays,
@@ -9,6 +9,7 @@ import { compareStrings } from '../collections';
 import { isRepeatableAdjustment } from '../pay/allowances';
 import { isPayableShoot } from '../pay/cancellation';
 import { applyShootChanges, getDayPay, sumGrossCents } from '../pay/dayPay';
+import { listReimbursements } from '../payments/reimbursements';
 import { planDayMerge } from '../shoots/mergeDays';
 import { hasSimilarTitle } from '../shoots/similarTitles';
 import { normalizeText } from '../text';
@@ -111,6 +112,12 @@ export function findDuplicateDays(day, context) {
     });
 }
 
+/** Returns each of `items` that has the label and amount of an earlier one. */
+function listRepeatedItems(items) {
+  const keys = items.map(({ label, amountCents }) => `${normalizeText(label)}/${amountCents}`);
+  return items.filter((_item, index) => keys.indexOf(keys[index]) < index);
+}
+
 /** Finds each bump or custom line that repeats the name and amount of an earlier one. */
 export function findDuplicateBumps(day, context) {
   const { adjustments } = day.shoot;
@@ -119,17 +126,25 @@ export function findDuplicateBumps(day, context) {
   if (items.length < 2 || day.shoot.isCanceled) {
     return null;
   }
-  const keys = items.map(({ label, amountCents }) => `${normalizeText(label)}/${amountCents}`);
-  return items
-    .filter((_item, index) => keys.indexOf(keys[index]) < index)
-    .map((item) => {
-      const omitItem = (list) => list.filter((other) => other !== item);
-      return {
-        ruleId: 'duplicate_bump',
-        facts: { id: item.id, label: item.label, amountCents: item.amountCents },
-        ...(adjustments.includes(item)
-          ? planShootChange([day], { adjustments: omitItem(adjustments) }, context)
-          : planPaycheckChange(day, { customLines: omitItem(customLines) })),
-      };
-    });
+  return listRepeatedItems(items).map((item) => {
+    const omitItem = (list) => list.filter((other) => other !== item);
+    return {
+      ruleId: 'duplicate_bump',
+      facts: { id: item.id, label: item.label, amountCents: item.amountCents },
+      ...(adjustments.includes(item)
+        ? planShootChange([day], { adjustments: omitItem(adjustments) }, context)
+        : planPaycheckChange(day, { customLines: omitItem(customLines) })),
+    };
+  });
+}
+
+/** Finds each of a day's reimbursements that repeats the name and amount of an earlier one. */
+export function findDuplicateReimbursements(day) {
+  const items = listReimbursements(day);
+  return listRepeatedItems(items).map((item) => ({
+    ruleId: 'duplicate_reimbursement',
+    facts: item,
+    ...planPaycheckChange(day, { reimbursements: items.filter((other) => other !== item) }),
+    amountCents: -item.amountCents,
+  }));
 }

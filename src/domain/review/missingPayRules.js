@@ -11,12 +11,12 @@ import {
   mayHaveShortRest,
 } from './workSequence';
 import { sumBy } from '../collections';
-import { addDays, DAYS_PER_WEEK } from '../dates';
+import { DAYS_PER_WEEK, isWeekend, listDates } from '../dates';
 import { isPayableShoot } from '../pay/cancellation';
 import { isUnionContract } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
 import { BASE_DAY_HOURS, getDayRateCents } from '../pay/dayRate';
-import { findHoliday, isWeekend } from '../pay/holidays';
+import { findHoliday } from '../pay/holidays';
 import { getPeriodUnit } from '../pay/periodUnits';
 import { findMissedScaleCents } from '../pay/scale';
 
@@ -97,9 +97,9 @@ function findShortWeek(day, context) {
   if (!firstShoot) {
     return null;
   }
-  const freeDates = Array.from({ length: DAYS_PER_WEEK }, (_item, dayOffset) =>
-    addDays(firstShoot.date, dayOffset),
-  ).filter((date) => !listProductionShoots(firstShoot, date, context).some(isPayableShoot));
+  const freeDates = listDates(firstShoot.date, DAYS_PER_WEEK).filter(
+    (date) => !listProductionShoots(firstShoot, date, context).some(isPayableShoot),
+  );
   const dayCount = DAYS_PER_WEEK - freeDates.length;
   const paidDayCount = getPeriodUnit(firstShoot).dayCount;
   if (dayCount >= paidDayCount) {
@@ -113,12 +113,7 @@ function findShortWeek(day, context) {
     days: listPeriodDays(day, context),
     facts: { dayCount },
     amountCents: sumIdleDayCents(day.periodShoots, idleDates),
-    fixes: [
-      {
-        action: 'addIdleDays',
-        parameters: [firstShoot.id, idleDates],
-      },
-    ],
+    fixes: [{ action: 'addIdleDays', parameters: [firstShoot.id, idleDates] }],
   };
 }
 
@@ -130,5 +125,6 @@ export function findMissingPay(day, context) {
     return null;
   }
   const findings = RULES.flatMap((rule) => rule(day, context) ?? []);
-  return findings.filter(() => getDayPay(day).basis !== 'invalid');
+  // The basis is read last, so that a day without findings is not priced.
+  return findings.length > 0 && getDayPay(day).basis !== 'invalid' ? findings : null;
 }

@@ -1,7 +1,8 @@
 import { findRepeatedReimbursement } from './reimbursementRules';
 import { estimatePretaxCents, isReceivedUnderHalf } from '../payments/allocation';
+import { isRecentPayment } from '../payments/checkStatus';
 import { findDaylessDuplicate, findRepeatedPayment } from '../payments/duplicatePayments';
-import { isEarlierPayment, isRecentPayment } from '../payments/ledger';
+import { isEarlierPayment } from '../payments/paymentOrder';
 import { deductFromDeposit } from '../payments/reimbursements';
 import { TOLERANCE_CENTS_PER_DAY } from '../payments/shortfallCauses';
 

@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect';
 
 import { compareStrings, groupBy } from '../collections';
 import { normalizeText } from '../text';
-import { compareShoots } from '../times/shootOrder';
+import { compareDays } from '../times/shootOrder';
 
 const groupProductionsByTitle = weakMapMemoize((daysByProductionId) =>
   groupBy(
@@ -15,7 +15,7 @@ const groupProductionsByTitle = weakMapMemoize((daysByProductionId) =>
  * One device can rename a production while another books the new title. The fix keeps the lowest
  * id, so that two devices never merge in opposite directions.
  */
-function findDuplicateTitle({ title }, { daysByProductionId }) {
+export function findDuplicateTitle({ title }, { daysByProductionId }) {
   const productions = groupProductionsByTitle(daysByProductionId).get(normalizeText(title)) ?? [];
   if (productions.length < 2) {
     return null;
@@ -23,13 +23,8 @@ function findDuplicateTitle({ title }, { daysByProductionId }) {
   const [targetId, ...sourceIds] = productions.map(({ id }) => id).sort(compareStrings);
   return sourceIds.map((sourceId) => ({
     ruleId: 'duplicate_production',
-    days: [targetId, sourceId]
-      .map((id) => daysByProductionId.get(id)[0])
-      .sort((first, second) => compareShoots(first.shoot, second.shoot)),
+    days: [targetId, sourceId].map((id) => daysByProductionId.get(id)[0]).sort(compareDays),
     facts: { targetId, sourceId },
     fixes: [{ action: 'mergeProductions', parameters: [sourceId, targetId] }],
   }));
 }
-
-/** Each rule takes `(production, context)`: see reviewItems.js. */
-export const PRODUCTION_RULES = [findDuplicateTitle];

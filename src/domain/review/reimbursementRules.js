@@ -5,7 +5,6 @@ import { zPaycheck } from '../../api/schemas';
 import { addDays } from '../dates';
 import { getMaxItemCount, MAX_AMOUNT_CENTS } from '../limits';
 import { isReimbursement } from '../payments/incomeKinds';
-import { listReimbursements } from '../payments/reimbursements';
 import { normalizeText } from '../text';
 
 const LABEL_PATTERN = /\bper[ -]?di[ea]m|\breimb/;
@@ -34,20 +33,6 @@ export function findReimbursementLines(day) {
         customLines: customLines.filter((other) => other !== line),
         reimbursements: [...reimbursements.filter(({ id }) => id !== line.id), line],
       }),
-    }));
-}
-
-/** Finds each of a day's reimbursements that repeats the name and amount of an earlier one. */
-export function findDuplicateReimbursements(day) {
-  const items = listReimbursements(day);
-  const keys = items.map(({ label, amountCents }) => `${normalizeText(label)}/${amountCents}`);
-  return items
-    .filter((_item, index) => keys.indexOf(keys[index]) < index)
-    .map((item) => ({
-      ruleId: 'duplicate_reimbursement',
-      facts: item,
-      ...planPaycheckChange(day, { reimbursements: items.filter((other) => other !== item) }),
-      amountCents: -item.amountCents,
     }));
 }
 

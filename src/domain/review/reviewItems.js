@@ -1,8 +1,17 @@
 import { isAnswered } from './answers';
-import { DAY_RULES } from './dayRules';
+import { findConsecutiveEmployment } from './consecutiveEmployment';
+import {
+  findDuplicateBumps,
+  findDuplicateDays,
+  findDuplicateReimbursements,
+} from './duplicateRules';
+import { findUndividedJobFee } from './jobFeeRules';
+import { findMissingPay } from './missingPayRules';
 import { PAYMENT_RULES } from './paymentRules';
-import { PRODUCTION_RULES } from './productionRules';
-import { SCHEDULE_RULES } from './scheduleRules';
+import { findDuplicateTitle } from './productionRules';
+import { findReimbursementLines } from './reimbursementRules';
+import { findMissingTimes, findPassedHold, findUnansweredMeal } from './scheduleRules';
+import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
 import { compareStrings } from '../collections';
 
 /**
@@ -29,6 +38,23 @@ import { compareStrings } from '../collections';
  * @property {object[]} payments Every dated payment, by received date.
  */
 
+/** Each rule takes `(day, context)`. */
+const DAY_RULES = [
+  findMissingTimes,
+  findUnansweredMeal,
+  findPassedHold,
+  findDuplicateDays,
+  findDuplicateBumps,
+  findStaleForcedCall,
+  findStaleDayType,
+  findStaleOverrides,
+  findMissingPay,
+  findConsecutiveEmployment,
+  findUndividedJobFee,
+  findReimbursementLines,
+  findDuplicateReimbursements,
+];
+
 function applyRules(rules, subjects, context) {
   return subjects.flatMap((subject) => rules.flatMap((rule) => rule(subject, context) ?? []));
 }
@@ -52,9 +78,9 @@ function getItemDate({ days, payment }) {
  */
 export function listReviewItems({ days = [], checks = [], productions = [] }, context) {
   const items = [
-    ...applyRules([...SCHEDULE_RULES, ...DAY_RULES], days, context),
+    ...applyRules(DAY_RULES, days, context),
     ...applyRules(PAYMENT_RULES, checks, context),
-    ...applyRules(PRODUCTION_RULES, productions, context),
+    ...applyRules([findDuplicateTitle], productions, context),
   ].map(buildItem);
   return [...new Map(items.map((item) => [item.id, item])).values()]
     .filter((item) => !isAnswered(item))

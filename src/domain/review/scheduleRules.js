@@ -27,7 +27,7 @@ function findWeek(sortedDays, day) {
 }
 
 /** The days of one production and week that have no times share an item. */
-function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
+export function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
   if (!daysNeedingTimes.has(day)) {
     return null;
   }
@@ -41,7 +41,7 @@ function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
 }
 
 /** One mealless interval has a fix for each answer. Several are answered in the wrap sheet. */
-function findUnansweredMeal(day, { daysByProductionId }) {
+export function findUnansweredMeal(day, { daysByProductionId }) {
   const { shoot } = day;
   if (!shoot.isMealUnanswered || getDayPay(day).basis !== 'meal_unanswered') {
     return null;
@@ -66,7 +66,7 @@ function findUnansweredMeal(day, { daysByProductionId }) {
   };
 }
 
-function findPassedHold(day, { daysByProductionId, today }) {
+export function findPassedHold(day, { daysByProductionId, today }) {
   if (!isOnHold(day.shoot) || day.shoot.date >= today) {
     return null;
   }
@@ -84,6 +84,3 @@ function findPassedHold(day, { daysByProductionId, today }) {
     ],
   };
 }
-
-/** Each rule takes `(day, context)`: see reviewItems.js. */
-export const SCHEDULE_RULES = [findMissingTimes, findUnansweredMeal, findPassedHold];

@@ -1,25 +1,21 @@
 // A booking is the days that one form saves: they share every field except the date.
-import { addDays, countDaysBetween, getWeekStart } from '../dates';
+import { countDaysBetween, isWeekend, listDates } from '../dates';
 import { MAX_NOTE_LENGTH } from '../limits';
+import { isBookedShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
-import { WORK_WEEK_DAYS } from '../pay/dayRate';
 import { groupWeeklyPeriods } from '../pay/weeklyPeriods';
+import { truncateText } from '../text';
 import { markPlannedTimes } from '../times/plannedTimes';
 import { compareShoots } from '../times/shootOrder';
 
 export const MAX_BOOKING_DAY_COUNT = 60;
 
-// The first half of an emoji at the end of a cut text, which the server would reject.
-const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
-
 /** Returns the dates from Monday to Friday between two dates in either order, both included. */
 export function listWeekdaysBetween(firstDate, secondDate) {
   const [startDate, endDate] = [firstDate, secondDate].sort();
-  const length = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length }, (_item, index) => addDays(startDate, index)).filter(
-    (date) => countDaysBetween(getWeekStart(date), date) < WORK_WEEK_DAYS,
-  );
+  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1);
+  return dates.filter((date) => !isWeekend(date));
 }
 
 /**
@@ -28,10 +24,8 @@ export function listWeekdaysBetween(firstDate, secondDate) {
  */
 export function appendMessageToNotes(notes, messageText) {
   const prefix = notes.trim() === '' ? '' : `${notes.trim()}\n\n`;
-  const addedText = messageText
-    .slice(0, Math.max(0, MAX_NOTE_LENGTH - prefix.length))
-    .replace(SPLIT_SURROGATE_PATTERN, '')
-    .trimEnd();
+  const maxLength = Math.max(0, MAX_NOTE_LENGTH - prefix.length);
+  const addedText = truncateText(messageText, maxLength).trimEnd();
   return notes.includes(addedText)
     ? { notes, addedText: '' }
     : { notes: prefix + addedText, addedText };
@@ -84,7 +78,6 @@ export function filterBookedDays(days, { productionId, startDate, endDate }) {
       shoot.productionId === productionId &&
       shoot.date >= startDate &&
       shoot.date <= endDate &&
-      !shoot.isCanceled &&
-      !shoot.isTentative,
+      isBookedShoot(shoot),
   );
 }

@@ -3,7 +3,7 @@ import isEqual from 'lodash.isequal';
 
 import { MAX_NOTE_LENGTH } from '../limits';
 import { RECORD_DEFAULTS } from '../recordDefaults';
-import { normalizeText } from '../text';
+import { normalizeText, truncateText } from '../text';
 import { pickShootTimes } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
@@ -40,7 +40,7 @@ function mergeItems(items, duplicateItems) {
 
 function mergeNotes(notes, duplicateNotes) {
   const mergedNotes = notes.includes(duplicateNotes) ? notes : `${notes}\n\n${duplicateNotes}`;
-  return mergedNotes.trim().slice(0, MAX_NOTE_LENGTH);
+  return truncateText(mergedNotes.trim(), MAX_NOTE_LENGTH);
 }
 
 /** Returns the duplicate's times if `shoot` has none, or its meals if `shoot` lacks only those. */

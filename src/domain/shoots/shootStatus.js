@@ -121,8 +121,3 @@ export function isWrappedToday(shoot, clock) {
   const endsToday = shoot.wrapsNextDay && addDays(shoot.date, 1) === clock.today;
   return shoot.date === clock.today || endsToday || isRecentlyWrapped(shoot, clock);
 }
-
-/** Returns true if the shoot's pay clock is open or wrapped today. */
-export function isTodayShoot(shoot, clock) {
-  return hasOpenClock(shoot, clock) || isWrappedToday(shoot, clock);
-}

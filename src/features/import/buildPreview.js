@@ -2,8 +2,7 @@ import { sumBy } from '../../domain/collections';
 import { countUpdates } from '../../domain/import/plan/planUpdates';
 import { createChunkedMapper, planImport } from '../../domain/import/planImport';
 import { getDayPay } from '../../domain/pay/dayPay';
-import { isPaidDay } from '../../domain/payments/checkStatus';
-import { isShortCheck } from '../../domain/payments/ledger';
+import { isPaidDay, isShortCheck } from '../../domain/payments/checkStatus';
 import { isWorkedShoot } from '../../domain/shoots/shootStatus';
 import { selectDaysById, selectLedger } from '../../store/selectors';
 

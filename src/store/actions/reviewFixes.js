@@ -1,9 +1,8 @@
 import { mergeDuplicateDay } from './duplicateDayActions';
 import { addIdleDays, editDays } from './paycheckActions';
-import { deletePayment, savePayment } from './paymentActions';
+import { savePayment } from './paymentActions';
 import { mergeProductions } from './productionActions';
-import { updateRecord } from './recordActions';
-import { bookHold, deleteShoot, releaseHold, updateShoot } from './shootActions';
+import { bookHold, releaseHold } from './shootActions';
 import { saveWrapTimes } from './wrapActions';
 
 /** @param {{ shootId: string, dates: string[] }[]} gaps The parameters of `addIdleDays` for each. */
@@ -16,14 +15,10 @@ export const FIX_ACTIONS = {
   addIdleDays,
   addIdleGaps,
   bookHold,
-  deletePayment,
-  deleteShoot,
   editDays,
   mergeDuplicateDay,
   mergeProductions,
   releaseHold,
   savePayment,
   saveWrapTimes,
-  updateRecord,
-  updateShoot,
 };

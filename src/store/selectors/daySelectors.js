@@ -1,7 +1,7 @@
 import { createListSelector, createSelector, hasSameItems } from './createSelector';
-import { compareStrings } from '../../domain/collections';
 import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
 import { hasAmount } from '../../domain/payments/paymentDrafts';
+import { comparePayments } from '../../domain/payments/paymentOrder';
 import { compareShoots } from '../../domain/times/shootOrder';
 
 /**
@@ -20,11 +20,7 @@ const daysByShoot = new WeakMap();
 const selectSortedPayments = createSelector([(state) => state.payments], (payments) =>
   Object.values(payments)
     .filter(({ receivedDate }) => receivedDate !== null)
-    .sort(
-      (first, second) =>
-        compareStrings(first.receivedDate, second.receivedDate) ||
-        compareStrings(first.id, second.id),
-    ),
+    .sort(comparePayments),
 );
 
 /**

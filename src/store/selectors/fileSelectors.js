@@ -2,6 +2,7 @@ import { selectShootAttachments } from './childSelectors';
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector } from './createSelector';
 import { compareStrings } from '../../domain/collections';
+import { involvesWork } from '../../domain/pay/cancellation';
 
 function sortNewestFirst(attachments) {
   return [...attachments].sort((first, second) =>
@@ -24,8 +25,6 @@ export const selectDaysWithoutVoucher = createListSelector(
   (days, attachments) => {
     const vouchers = Object.values(attachments).filter(({ kind }) => kind === 'voucher');
     const shootIds = new Set(vouchers.map(({ shootId }) => shootId));
-    return days.filter(
-      ({ shoot }) => !shoot.isCanceled && shoot.workType !== 'idle' && !shootIds.has(shoot.id),
-    );
+    return days.filter(({ shoot }) => involvesWork(shoot) && !shootIds.has(shoot.id));
   },
 );

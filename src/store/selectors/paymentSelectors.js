@@ -3,13 +3,13 @@ import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
 import { isPayableShoot } from '../../domain/pay/cancellation';
-import { isPaidDay } from '../../domain/payments/checkStatus';
+import { isPaidDay, isRecentPayment } from '../../domain/payments/checkStatus';
 import {
   buildExpectedChecks,
   listOwedChecks,
   summarizeOwedPay,
 } from '../../domain/payments/expectedChecks';
-import { createLedger, isRecentPayment } from '../../domain/payments/ledger';
+import { createLedger } from '../../domain/payments/ledger';
 import { listDistinctPayers } from '../../domain/payments/payers';
 import { findUndatedPayment } from '../../domain/payments/paymentDrafts';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';

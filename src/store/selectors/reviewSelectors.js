@@ -7,8 +7,7 @@ import { createSelector, selectToday } from './createSelector';
 import { selectDatedPayments, selectDays } from './daySelectors';
 import { selectLedger } from './paymentSelectors';
 import { groupBy } from '../../domain/collections';
-import { isPaidDay } from '../../domain/payments/checkStatus';
-import { isRecentPayment } from '../../domain/payments/ledger';
+import { isPaidDay, isRecentPayment } from '../../domain/payments/checkStatus';
 import { listReviewItems } from '../../domain/review/reviewItems';
 
 export const selectDaysByDate = createSelector([selectDays], (days) =>

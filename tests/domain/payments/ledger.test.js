@@ -5,7 +5,7 @@ import {
   buildStandInWeek,
   buildWorkedDay,
 } from './support';
-import { isRecentPayment } from '../../../src/domain/payments/ledger';
+import { isRecentPayment } from '../../../src/domain/payments/checkStatus';
 
 const WEEK = buildStandInWeek();
 const DAY = buildWorkedDay('2027-01-12');

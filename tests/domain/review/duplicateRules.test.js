@@ -1,4 +1,5 @@
 import { buildUnionShoots, createReviewClient } from './daySupport';
+import { MAX_NOTE_LENGTH } from '../../../src/domain/limits';
 import { hasSimilarTitle } from '../../../src/domain/shoots/similarTitles';
 import {
   buildAdjustment,
@@ -37,6 +38,17 @@ describe('findDuplicateDays', () => {
 
     expect(client.getGrossCents()).toBe(128300);
     expect(client.listRecords('shoots')).toMatchObject([{ workType: 'shoot', wrapTime: '12:00' }]);
+  });
+
+  test('cuts merged notes at their limit without splitting an emoji', async () => {
+    const notes = 'a'.repeat(MAX_NOTE_LENGTH - 3);
+    const client = await createReviewClient(
+      buildSameDateShoots({ ...IMPORTED, notes: '🎬' }, { notes }),
+    );
+
+    await client.fixItem();
+
+    expect(client.listRecords('shoots')[0].notes).toBe(`${notes}\n\n`);
   });
 
   test.each([

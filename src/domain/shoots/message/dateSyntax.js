@@ -8,9 +8,11 @@ import {
   countDaysBetween,
   DAYS_PER_WEEK,
   getMonth,
+  getNextWeekday,
   getWeekdayIndex,
   getWeekStart,
   getYear,
+  listDates,
 } from '../../dates';
 import { MAX_SHOOT_DATE, MIN_DATE } from '../../limits';
 import { MAX_BOOKING_DAY_COUNT } from '../booking';
@@ -69,7 +71,6 @@ const POINT = buildPattern`${CALENDAR_POINT}|${RELATIVE_POINT}|(?<!\d)${DAY}${OR
 const RANGE_START = buildPattern`^${RANGE}`;
 const LEADING_WEEKDAYS = buildPattern`^${NAMED_DAY}(?:${JOINER}${WEEKDAY})+${GAP}`;
 const NEXT_WEEK = /^next |next week$/i;
-const SATURDAY_INDEX = 5;
 const CENTURY = 2000;
 // A date without a year may be this far in the past before it means next year.
 const MAX_PAST_DAY_COUNT = 60;
@@ -117,11 +118,6 @@ function resolveCalendarDate(text, today, previousDate) {
     .find((date) => date >= minDate);
 }
 
-function getNextWeekday(startDate, weekdayIndex) {
-  const dayCount = (weekdayIndex - getWeekdayIndex(startDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return addDays(startDate, dayCount);
-}
-
 /** Returns the date of one point, or null if it does not exist or contradicts its weekday. */
 function resolvePoint(text, { today, previousDate, isNextWeek }) {
   const weekdayIndex = findNameIndex(formats.weekdayNames, text, WEEKDAY);
@@ -147,7 +143,7 @@ function listRangeDates(startDate, endDate) {
   if (dayCount < 0 || dayCount >= MAX_BOOKING_DAY_COUNT) {
     return null;
   }
-  return Array.from({ length: dayCount }, (_date, index) => addDays(startDate, index + 1));
+  return listDates(addDays(startDate, 1), dayCount);
 }
 
 /** Removes weekdays that only repeat the dates after them: "Mon-Wed, March 1-3". */
@@ -167,10 +163,6 @@ function isStrayNumber(text, date, previousDate) {
 
 export function hasCalendarDate(text) {
   return CALENDAR_DATE.test(text) || /^\d+(?:st|nd|rd|th)/i.test(text);
-}
-
-export function isWeekendDate(date) {
-  return getWeekdayIndex(date) >= SATURDAY_INDEX;
 }
 
 /** Returns the dates of a `DATE_EXPRESSION` match, or none if any part of it is invalid. */

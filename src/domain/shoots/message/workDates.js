@@ -1,7 +1,7 @@
-import { hasCalendarDate, isWeekendDate, resolveDateExpression, TODAY } from './dateSyntax';
+import { hasCalendarDate, resolveDateExpression, TODAY } from './dateSyntax';
 import { buildPattern, compilePhrases, narrowCandidates } from './patterns';
 import { CHANGE, getTopic, isBookingMention, isConditional, isWithdrawn } from './topics';
-import { addDays } from '../../dates';
+import { isWeekend, listDates } from '../../dates';
 import { MAX_BOOKING_DAY_COUNT } from '../booking';
 
 const WINDOW = buildPattern`${compilePhrases(`between, week of, weeks of, sometime, outside dates,
@@ -74,8 +74,8 @@ function resolveDates({ text, before, endsOvernight }, today) {
   if (!dayCount || dates.length !== 1) {
     return dates;
   }
-  const allDates = Array.from({ length: dayCount }, (_date, index) => addDays(dates[0], index));
-  return allDates.some(isWeekendDate) ? [] : allDates;
+  const allDates = listDates(dates[0], dayCount);
+  return allDates.some(isWeekend) ? [] : allDates;
 }
 
 /** Returns true for a date after a label that is about something else: "Subway: 2/5". */
@@ -116,7 +116,7 @@ export function findWorkDates({ mentions }, today) {
     WEEKDAYS_ONLY.test(before + text + after),
   );
   const workDates = [...new Set(selected.flatMap(({ dates }) => dates))].filter(
-    (date) => !withdrawnDates.has(date) && !(skipsWeekends && isWeekendDate(date)),
+    (date) => !withdrawnDates.has(date) && !(skipsWeekends && isWeekend(date)),
   );
   return workDates.length > MAX_BOOKING_DAY_COUNT ? [] : workDates.sort();
 }

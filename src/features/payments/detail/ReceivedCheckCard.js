@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckCard } from './CheckCard';
 import { formatShortDate } from '../../../domain/dateFormat';
-import { isShortCheck } from '../../../domain/payments/ledger';
+import { isShortCheck } from '../../../domain/payments/checkStatus';
 import { i18n } from '../../../i18n';
 import { describeVerdict } from '../describeVerdict';
 import { FollowUpButtons } from '../followUps/FollowUpButtons';
