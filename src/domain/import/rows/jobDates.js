@@ -2,15 +2,12 @@
 import { requireValue } from './createRowReader';
 import { splitDateRange } from './dateCells';
 import { parseRowRate } from './jobPay';
-import { addDays, countDaysBetween } from '../../dates';
-import { isWeekend } from '../../pay/holidays';
+import { countDaysBetween, isWeekend, listDates } from '../../dates';
 import { getPeriodUnit } from '../../pay/periodUnits';
 
 const MAX_JOB_DAY_COUNT = 366;
 const DAY_COUNT_PATTERN = /^(\d+)(?:[.,]0+)? ?(?:d|days?)?$/i;
 const DAYS_REMARK_PATTERN = /(?:^|\()([1-9]\d?) days(?:$|\))/i;
-
-const listDates = (date, length) => Array.from({ length }, (_date, index) => addDays(date, index));
 
 function readDayCount(row) {
   if (row.isBlank('dayCount')) {
