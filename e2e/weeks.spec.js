@@ -30,7 +30,9 @@ test('an actor copies last week’s figures offline', async ({ page, account }) 
   await page.goto('/earnings');
   await pressButton(page, /^Week by week/);
   await goOffline(page);
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page
+    .context()
+    .grantPermissions(['clipboard-read', 'clipboard-write'], { origin: process.env.E2E_APP_URL });
 
   await pressButton(page, /^\$3,500\.00 Gross/);
   await expect.poll(() => readClipboard(page)).toBe('3500.00');
