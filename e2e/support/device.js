@@ -8,21 +8,22 @@ const DEVELOPER_PANEL_SHORTCUT = 'Control+Shift+Period';
  * @param {object} [options.account] Signs this account in.
  * @param {object} [options.deviceState] Fields of dev/fakes/deviceStore.js.
  */
-export async function initializeDevice(context, { account, deviceState }) {
+export async function initializeDevice(
+  context,
+  { account, deviceState, appUrl = process.env.E2E_APP_URL, apiUrl = process.env.E2E_API_URL },
+) {
   const secureItems = account
     ? { [SESSION_KEY]: JSON.stringify(await account.createSession()) }
     : {};
   // With the defaults stored too, `readDeviceState` has every list before the app first writes.
   const state = { ...createDeviceStore().getState(), ...deviceState, secureItems };
   const value = JSON.stringify({ state, version: 0 });
-  await context.addInitScript((apiUrl) => {
-    globalThis.CALLWRAP_API_URL = apiUrl;
-  }, process.env.E2E_API_URL);
+  await context.addInitScript((url) => {
+    globalThis.CALLWRAP_API_URL = url;
+  }, apiUrl);
   await context.setStorageState({
     cookies: [],
-    origins: [
-      { origin: process.env.E2E_APP_URL, localStorage: [{ name: DEVICE_STORAGE_KEY, value }] },
-    ],
+    origins: [{ origin: appUrl, localStorage: [{ name: DEVICE_STORAGE_KEY, value }] }],
   });
 }
 

@@ -9,13 +9,20 @@ import { createCleanupStack } from '../../dev/backend/createCleanupStack';
 import { EPHEMERAL_PORT, LOOPBACK_HOST } from '../../dev/backend/ports';
 import { startBackend } from '../../dev/backend/startBackend';
 
-const WEB_BUILD_DIRECTORY = path.join(__dirname, '../../dev/dist');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const WEB_BUILD_PATH = 'dev/dist';
 
 async function startHttpServer(requestHandler, defer) {
   const server = createServer(requestHandler).listen(EPHEMERAL_PORT, LOOPBACK_HOST);
   await once(server, 'listening');
   defer(() => server.close().closeAllConnections());
   return `http://${LOOPBACK_HOST}:${server.address().port}`;
+}
+
+/** Serves the web build that was last exported in `projectDirectory`, and resolves with its URL. */
+export function serveWebBuild(projectDirectory, defer) {
+  const directory = path.join(projectDirectory, WEB_BUILD_PATH);
+  return startHttpServer(sirv(directory, { single: true, etag: true }), defer);
 }
 
 /** Serves `readCode` as `GET /<email>`, because the tests run in other processes. */
@@ -29,15 +36,14 @@ function createMailboxHandler(backend) {
 
 /** Starts the backend and the web build's server, and returns the teardown function. */
 export default async function startServers() {
-  await exportWebBuild(WEB_BUILD_DIRECTORY);
+  await exportWebBuild(path.join(PROJECT_DIRECTORY, WEB_BUILD_PATH));
 
   const { defer, dispose } = createCleanupStack();
   const backend = await startBackend();
   defer(backend.stop);
-  const webBuildHandler = sirv(WEB_BUILD_DIRECTORY, { single: true, etag: true });
 
   process.env.E2E_API_URL = backend.apiUrl;
-  process.env.E2E_APP_URL = await startHttpServer(webBuildHandler, defer);
+  process.env.E2E_APP_URL = await serveWebBuild(PROJECT_DIRECTORY, defer);
   process.env.E2E_MAILBOX_URL = await startHttpServer(createMailboxHandler(backend), defer);
   return dispose;
 }
