@@ -1,6 +1,7 @@
 // Combines two records of one day. The day that stays takes what only its duplicate has.
 import isEqual from 'lodash.isequal';
 
+import { sumBy } from '../collections';
 import { MAX_NOTE_LENGTH } from '../limits';
 import { RECORD_DEFAULTS } from '../recordDefaults';
 import { normalizeText, truncateText } from '../text';
@@ -36,6 +37,12 @@ function mergeItems(items, duplicateItems) {
   const isKnown = (item) =>
     items.some((other) => other.id === item.id || getKey(other) === getKey(item));
   return [...items, ...duplicateItems.filter((item) => !isKnown(item))];
+}
+
+/** Lists with equal totals are the same money: an import stores a day's total as one unnamed item. */
+function mergeReimbursements(items, duplicateItems) {
+  const sumCents = (list) => sumBy(list, (item) => item.amountCents);
+  return sumCents(items) === sumCents(duplicateItems) ? items : mergeItems(items, duplicateItems);
 }
 
 function mergeNotes(notes, duplicateNotes) {
@@ -74,7 +81,7 @@ function mergePaychecks(day, duplicateDay) {
   return {
     ...pickMissingFields(paycheck, duplicate, PAYCHECK_FIELD_GROUPS, RECORD_DEFAULTS.paychecks),
     customLines: mergeItems(paycheck.customLines, duplicate.customLines),
-    reimbursements: mergeItems(paycheck.reimbursements, duplicate.reimbursements),
+    reimbursements: mergeReimbursements(paycheck.reimbursements, duplicate.reimbursements),
     lineOverrides: mergeItems(paycheck.lineOverrides, duplicateOverrides),
   };
 }

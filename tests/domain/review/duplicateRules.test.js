@@ -1,6 +1,7 @@
 import { buildUnionShoots, createReviewClient } from './daySupport';
 import { MAX_NOTE_LENGTH } from '../../../src/domain/limits';
 import { hasSimilarTitle } from '../../../src/domain/shoots/similarTitles';
+import { selectDays } from '../../../src/store/selectors';
 import {
   buildAdjustment,
   buildAttachment,
@@ -103,6 +104,19 @@ describe('findDuplicateDays', () => {
     const records = Object.keys(children).flatMap(client.listRecords);
     expect(records.map((record) => record.shootId)).toEqual(Array(4).fill(keptId));
     expect(client.listRecords('payments')).toMatchObject([{ shootIds: [keptId] }]);
+  });
+
+  test('counts per diem once if the imported day holds it as an unnamed total', async () => {
+    const reimbursements = [PARKING, { id: 'per_diem', label: 'Per diem', amountCents: 7500 }];
+    const importedItem = { id: 'imported', label: '', amountCents: 9000 };
+    const client = await createReviewClient(buildSameDateShoots({}, IMPORTED), {
+      paychecks: { 0: { reimbursements }, 1: { reimbursements: [importedItem] } },
+    });
+
+    await client.fixItem('duplicate_day');
+
+    const [day] = selectDays(client.store.getState());
+    expect(day.paycheck.reimbursements).toEqual(reimbursements);
   });
 
   test('keeps the notes, bumps and custom lines of both days, each once', async () => {
