@@ -17,6 +17,17 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** Returns `calculate` with one cached result for each immutable object that it is called with. */
+export function memoizeByIdentity(calculate) {
+  const results = new WeakMap();
+  return (object) => {
+    if (!results.has(object)) {
+      results.set(object, calculate(object));
+    }
+    return results.get(object);
+  };
+}
+
 /** Ascending comparator for dates, months and clock times; `localeCompare` is slow on Hermes. */
 export function compareStrings(first, second) {
   if (first === second) {

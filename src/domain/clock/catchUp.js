@@ -21,22 +21,22 @@ export function suggestTimes(shoot, productionShoots, defaultCallTime) {
   return { callTime, wrapTime: shoot.wrapTime ?? addClockMinutes(callTime, dayMinutes) };
 }
 
-function withMeals(draft, mealBreaks) {
+function replaceMeals(draft, mealBreaks) {
   return { ...draft, shoot: { ...draft.shoot, mealBreaks } };
 }
 
-function askAboutPlannedMeals(draft, now) {
+function buildPlannedMealQuestion(draft, now) {
   const { mealBreaks } = draft.shoot;
   const plannedIds = mealBreaks.filter(({ isPlanned }) => isPlanned).map(({ id }) => id);
   const confirmedMeals = confirmPlannedTimes(draft.shoot, now).mealBreaks;
-  const declinedDraft = withMeals(
+  const declinedDraft = replaceMeals(
     draft,
     mealBreaks.filter(({ isPlanned }) => !isPlanned),
   );
   const intervals = listMeallessIntervals(declinedDraft.shoot);
   return {
     offeredMeals: confirmedMeals.filter(({ id }) => plannedIds.includes(id)),
-    acceptedDraft: withMeals(draft, confirmedMeals),
+    acceptedDraft: replaceMeals(draft, confirmedMeals),
     declinedDraft: { ...declinedDraft, answeredMinutes: intervals.map((item) => item.startMinute) },
   };
 }
@@ -49,7 +49,7 @@ function askAboutPlannedMeals(draft, now) {
 export function findMealQuestion(draft, productionShoots, now) {
   const { shoot, answeredMinutes } = draft;
   if (shoot.mealBreaks.some(({ isPlanned }) => isPlanned)) {
-    return askAboutPlannedMeals(draft, now);
+    return buildPlannedMealQuestion(draft, now);
   }
   const interval = listMeallessIntervals(shoot).find(
     ({ startMinute }) => !answeredMinutes.includes(startMinute),
@@ -60,7 +60,7 @@ export function findMealQuestion(draft, productionShoots, now) {
   const meal = findMealOffer(shoot, interval, productionShoots);
   return {
     offeredMeals: meal ? [meal] : [],
-    acceptedDraft: meal && withMeals(draft, [...shoot.mealBreaks, meal]),
+    acceptedDraft: meal && replaceMeals(draft, [...shoot.mealBreaks, meal]),
     declinedDraft: { shoot, answeredMinutes: [...answeredMinutes, interval.startMinute] },
   };
 }

@@ -17,7 +17,8 @@ function isInside(meal, interval) {
   return meal.startMinute >= interval.startMinute && meal.endMinute <= interval.endMinute;
 }
 
-function getMedian(values) {
+/** Unlike `calculateMedian`, returns one of `values`, so that minutes stay whole. */
+function getLowerMedian(values) {
   return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)];
 }
 
@@ -61,8 +62,10 @@ function getUsualMeal(shoot, interval, productionShoots) {
     return { startMinute, endMinute: startMinute + mealMinutes };
   }
   const delays = samples.map((meals) => meals[mealIndex].startMinute - getPreviousMinute(meals));
-  const startMinute = getPreviousMinute(earlierMeals) + getMedian(delays);
-  const mealMinutes = getMedian(samples.map((meals) => countIntervalMinutes(meals[mealIndex])));
+  const startMinute = getPreviousMinute(earlierMeals) + getLowerMedian(delays);
+  const mealMinutes = getLowerMedian(
+    samples.map((meals) => countIntervalMinutes(meals[mealIndex])),
+  );
   return { startMinute, endMinute: startMinute + mealMinutes };
 }
 

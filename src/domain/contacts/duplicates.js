@@ -1,8 +1,5 @@
 import { getEmailKey, getNameKey, getPhoneSuffixKey, isSamePhone } from './contactKeys';
-import { groupBy } from '../collections';
-
-// Records are immutable, so each contact's keys are built once.
-const entryCache = new WeakMap();
+import { groupBy, memoizeByIdentity } from '../collections';
 
 function buildEntries(contact) {
   const nameKey = getNameKey(contact.name);
@@ -18,12 +15,7 @@ function buildEntries(contact) {
     .map((reason) => ({ key: `${reason}:${valuesByReason[reason]}`, reason, contact }));
 }
 
-function getCachedEntries(contact) {
-  if (!entryCache.has(contact)) {
-    entryCache.set(contact, buildEntries(contact));
-  }
-  return entryCache.get(contact);
-}
+const getCachedEntries = memoizeByIdentity(buildEntries);
 
 /** Indexes `contacts` for `findDuplicates`. `regionCode` is the device's country, or null. */
 export function buildDuplicateIndex(contacts, regionCode) {

@@ -4,12 +4,10 @@ import { hasOpenMealQuestion } from './mealQuestion';
 import { applyPayEdits, overrideLines } from './payEdits';
 import { calculateGrossCents } from './payLines';
 import { calculateWeekTotals } from './weekTotals';
-import { sumBy } from '../collections';
+import { memoizeByIdentity, sumBy } from '../collections';
 import { hasPlannedTimes } from '../times/plannedTimes';
 import { hasCallAndWrap } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
-
-const payByDay = new WeakMap();
 
 /** Returns the Day's shoot with the `fittingMinutes` and `weekTotals` that other records imply. */
 export function resolveDayShoot({ shoot, hasFitting, periodShoots = [] }) {
@@ -73,12 +71,7 @@ function calculateDayPay(day) {
  * - 'guarantee': a required time is missing, so the day counts at its guarantee
  * - 'invalid': the times contradict each other, with the same effect
  */
-export function getDayPay(day) {
-  if (!payByDay.has(day)) {
-    payByDay.set(day, calculateDayPay(day));
-  }
-  return payByDay.get(day);
-}
+export const getDayPay = memoizeByIdentity(calculateDayPay);
 
 export function sumGrossCents(days) {
   return sumBy(days, (day) => getDayPay(day).grossCents);

@@ -8,6 +8,7 @@ const SUNDAY = 6;
 const WEEKEND_SHIFT_DAYS = { [SATURDAY]: -1, [SUNDAY]: 1 };
 const GOOD_FRIDAY_OFFSET_DAYS = -2;
 
+// By year: a Map from each observed date to its holiday's id.
 const holidaysByYear = new Map();
 
 /** Returns Easter Sunday, by Lichtenberg's form of Gauss's Easter algorithm. */

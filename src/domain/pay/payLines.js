@@ -25,9 +25,7 @@ export function createPayLine({ id, kind, label = null, amountCents, quantities 
   };
 }
 
-/**
- * Returns the line's id without its suffix: 'meal_penalty' for 'meal_penalty_1'.
- */
+/** Returns the line's id without its suffix: 'meal_penalty' for 'meal_penalty_1'. */
 export function getPayLineType({ id }) {
   return SUFFIXED_ID_PATTERN.exec(id)?.[1] ?? id;
 }

@@ -74,17 +74,16 @@ export function buildPayRules(rates, shoot) {
 /** Returns the names of the rules that the changes from `savedShoot` take from the contract again. */
 function listRefreshedRules(shoot, savedShoot) {
   const hasNewTier = getBudgetTierPct(shoot) !== getBudgetTierPct(savedShoot);
-  const tierRules = hasNewTier && {
-    ...getBudgetTierRules(savedShoot),
-    ...getBudgetTierRules(shoot),
-  };
+  const tierRules = hasNewTier
+    ? [savedShoot, shoot].flatMap((version) => Object.keys(getBudgetTierRules(version)))
+    : [];
   const missingRules = Object.entries(RULES_BY_INPUT_FIELD)
     .filter(([field]) => shoot[field] !== savedShoot[field])
     .flatMap(([, names]) => names.filter((name) => !savedShoot.payRules[name]));
   const removedRules = Object.keys(pickCopiedOverrides(savedShoot)).filter(
     (name) => !(name in shoot.ruleOverrides),
   );
-  return [...Object.keys({ ...tierRules }), ...missingRules, ...removedRules];
+  return [...tierRules, ...missingRules, ...removedRules];
 }
 
 /**

@@ -6,6 +6,7 @@ import { getPeriodUnit, hasPeriodRate } from './periodUnits';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { CENTS_PER_DOLLAR } from '../money';
 
+/** Returns `pct` percent of `scaleCents`, rounded to a whole dollar. */
 function getTierScaleCents(scaleCents, pct) {
   return multiplyCents(scaleCents, [pct], PERCENT * CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR;
 }

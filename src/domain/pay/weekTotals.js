@@ -1,7 +1,7 @@
 import { requiresTimes } from './contracts';
 import { isFurtherDay, sumBaseRateAdjustments } from './dayRate';
 import { buildWorkday } from './workday';
-import { sumBy } from '../collections';
+import { memoizeByIdentity, sumBy } from '../collections';
 import { MINUTES_PER_HOUR } from '../dates';
 import { compareShoots } from '../times/shootOrder';
 import { hasCallAndWrap } from '../times/shootTimes';
@@ -10,9 +10,6 @@ import { validateShootTimes } from '../times/timeValidation';
 export const WEEKLY_DOUBLE_AFTER_HOURS = 10;
 
 const EXTRA_DAY_TYPES = ['sixth_day', 'seventh_day'];
-
-// Memoized, because every later day of a period needs the minutes of each earlier day.
-const weekMinutesByShoot = new WeakMap();
 
 /** Returns false for a sixth, seventh or further day, whose hours the period does not count. */
 export function isInWorkWeek(shoot) {
@@ -36,12 +33,8 @@ function countWeekMinutes(shoot) {
     : 0;
 }
 
-function getWeekMinutes(shoot) {
-  if (!weekMinutesByShoot.has(shoot)) {
-    weekMinutesByShoot.set(shoot, countWeekMinutes(shoot));
-  }
-  return weekMinutesByShoot.get(shoot);
-}
+// Memoized, because every later day of a period needs the minutes of each earlier day.
+const getWeekMinutes = memoizeByIdentity(countWeekMinutes);
 
 /**
  * Returns what the `otherShoots` of a period contribute to the pay of `shoot`. The engine

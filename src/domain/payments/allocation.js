@@ -21,7 +21,7 @@ export function isUntaxed({ taxForm }) {
 }
 
 /** Returns the tax rate that estimates what was withheld from `payment`. */
-export function getWithholdingPct(payment) {
+function getWithholdingPct(payment) {
   return isUntaxed(payment) ? 0 : payment.taxRatePct;
 }
 

@@ -24,7 +24,7 @@ import {
   sumReimbursementCents,
 } from './reimbursements';
 import { TOLERANCE_CENTS_PER_DAY } from './shortfallCauses';
-import { sumBy } from '../collections';
+import { memoizeByIdentity, sumBy } from '../collections';
 import { getDayPay, sumGrossCents } from '../pay/dayPay';
 import { compareDays } from '../times/shootOrder';
 
@@ -98,7 +98,8 @@ function addShortfalls({ allocations, isCompared }, payment, toleranceCents) {
  * @param {Object<string, object>} productionsById
  */
 export function createLedger(daysById, productionsById) {
-  const checksByPayment = new WeakMap();
+  /** Returns the ReceivedCheck of a dated payment, which may be an unsaved draft. */
+  const getCheck = memoizeByIdentity(buildCheck);
 
   /** Returns the Days of `shootIds` in date order, without deleted ones. */
   function listDays(shootIds) {
@@ -203,14 +204,6 @@ export function createLedger(daysById, productionsById) {
       shortfallCents: sumBy(allocations, (allocation) => allocation.shortfallCents),
       dismissedCents: sumBy(allocations, (allocation) => allocation.dismissedCents),
     };
-  }
-
-  /** Returns the ReceivedCheck of a dated payment, which may be an unsaved draft. */
-  function getCheck(payment) {
-    if (!checksByPayment.has(payment)) {
-      checksByPayment.set(payment, buildCheck(payment));
-    }
-    return checksByPayment.get(payment);
   }
 
   /** Returns a payment's gross. It prices no day if the gross is known and has no reimbursements. */

@@ -45,7 +45,10 @@ function findHolidayPay(day, context) {
   return requireIncrease({ ruleId: 'holiday', facts: { holidayId }, ...change });
 }
 
-/** The amount can be negative: on a weekly rate, such a day's hours stop being weekly overtime. */
+/**
+ * Finds a sixth or seventh day that is saved as regular. `amountCents` can be negative, because on a
+ * weekly rate such a day's hours stop counting toward weekly overtime.
+ */
 function findConsecutiveDay(day, context) {
   if (day.shoot.dayType !== 'regular' || !isConsecutiveWork(day.shoot)) {
     return null;
@@ -59,13 +62,13 @@ function findConsecutiveDay(day, context) {
   return change.amountCents === 0 ? null : { ruleId: dayType, facts: { dayCount }, ...change };
 }
 
-/** A day has one type, so a sixth or seventh day is asked about only after its holiday. */
+/** A day has one `dayType`, so a sixth or seventh day is found only if no holiday finding is open. */
 function findDayType(day, context) {
   const holiday = findHolidayPay(day, context);
   return holiday && !isAnswered(holiday) ? holiday : findConsecutiveDay(day, context);
 }
 
-/** Skips a flat day, because an imported one holds a gross instead of a rate. */
+/** Finds a rate below scale. Skips a flat day, because an imported one holds a gross, not a rate. */
 function findRateBelowScale(day, context) {
   const { rateUnit, rateCents } = day.shoot;
   const scaleCents = findMissedScaleCents(context.rates, day.shoot);
@@ -91,7 +94,7 @@ function sumIdleDayCents(periodShoots, idleDates) {
   return sumBy(idleShoots, getDayRateCents);
 }
 
-/** The fix fills the period with paid days off, on its free weekdays first. */
+/** Finds a period with fewer days than its rate pays. The fix adds paid days off, weekdays first. */
 function findShortWeek(day, context) {
   const [firstShoot] = day.periodShoots;
   if (!firstShoot) {

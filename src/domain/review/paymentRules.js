@@ -10,7 +10,7 @@ function pickAmounts({ payStubGrossCents, receivedCents }) {
   return [payStubGrossCents, receivedCents];
 }
 
-/** A second check for days that are paid, or two checks that are alike. */
+/** Finds a second check for days that are paid, or two checks that are alike. */
 function findDuplicateCheck(check, { ledger, payments }) {
   const { payment, days, grossCents, dueCents, allocations } = check;
   const otherPayment =
@@ -45,7 +45,7 @@ function listMatchingShortfalls(shortCheck, excessCents, dayCount) {
   return isMatch(shortCheck) ? allocations : allocations.filter(isMatch).slice(0, 1);
 }
 
-/** A stub that is over by an earlier check's open shortfall. The fix adds the short days to it. */
+/** Finds a stub whose excess equals an earlier check's shortfall. The fix adds the short days to it. */
 function findUnlinkedRemainder(check, context) {
   const { payment, days, production, verdict, grossCents, dueCents } = check;
   if (verdict !== 'overpaid') {
@@ -75,7 +75,7 @@ function findUnlinkedRemainder(check, context) {
   };
 }
 
-/** A check that is assumed to pay its days in full, although under half of that arrived. */
+/** Finds a check that is assumed to pay its days in full, although under half of that arrived. */
 function findPartialPayment({ payment, days, isCompared, grossCents, reimbursedCents }) {
   const wages = deductFromDeposit(payment, reimbursedCents);
   if (isCompared || days.length === 0 || !isReceivedUnderHalf(wages, grossCents)) {

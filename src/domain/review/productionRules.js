@@ -12,8 +12,8 @@ const groupProductionsByTitle = weakMapMemoize((daysByProductionId) =>
 );
 
 /**
- * One device can rename a production while another books the new title. The fix keeps the lowest
- * id, so that two devices never merge in opposite directions.
+ * Finds productions with one title, as when one device renames a production while another books the
+ * new title. The fix keeps the lowest id, so that two devices never merge in opposite directions.
  */
 export function findDuplicateTitle({ title }, { daysByProductionId }) {
   const productions = groupProductionsByTitle(daysByProductionId).get(normalizeText(title)) ?? [];

@@ -26,7 +26,7 @@ function findWeek(sortedDays, day) {
   return week;
 }
 
-/** The days of one production and week that have no times share an item. */
+/** Finds a day that needs times. Those of one production and week without any share one Finding. */
 export function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) {
   if (!daysNeedingTimes.has(day)) {
     return null;
@@ -40,7 +40,7 @@ export function findMissingTimes(day, { daysByProductionId, daysNeedingTimes }) 
   return { ruleId: 'missing_times', days, facts };
 }
 
-/** One mealless interval has a fix for each answer. Several are answered in the wrap sheet. */
+/** Finds an open meal question. With several mealless intervals it has no fixes: the wrap sheet asks. */
 export function findUnansweredMeal(day, { daysByProductionId }) {
   const { shoot } = day;
   if (!shoot.isMealUnanswered || getDayPay(day).basis !== 'meal_unanswered') {

@@ -30,7 +30,7 @@ function buildGapFacts(shoot, dayOffset, context) {
   return { gapDate, isGapCanceled: gapShoots.some(({ isCanceled }) => isCanceled) };
 }
 
-/** Returns null while the rest is unknown, because the missing times have their own item. */
+/** Finds a forced call that follows enough rest. Returns null while a time of that rest is unknown. */
 export function findStaleForcedCall(day, context) {
   const { shoot } = day;
   if (!shoot.isForcedCall || !isBookedShoot(shoot)) {
@@ -47,7 +47,10 @@ export function findStaleForcedCall(day, context) {
   });
 }
 
-/** Returns the gap that leaves a sixth or seventh day short of days, and how many it still has. */
+/**
+ * Returns the facts of a sixth or seventh day that is day `dayCount` of its run. If the run is too
+ * short, they include the date that breaks it and `weekDayCount`, the days worked despite that gap.
+ */
 function buildSequenceFacts(shoot, dayCount, context) {
   const requiredCount = REQUIRED_DAY_COUNTS[shoot.dayType];
   if (dayCount > requiredCount) {
@@ -69,7 +72,7 @@ function buildReasonFacts(shoot, dayCount, context) {
     : buildSequenceFacts(shoot, dayCount, context);
 }
 
-/** The fix sets the type that the day now has, so a sixth day can become a seventh. */
+/** Finds a `dayType` that the date and the preceding days do not give. The fix sets the one they do. */
 export function findStaleDayType(day, context) {
   const { shoot } = day;
   const { dayType, date, contractType } = shoot;
@@ -90,7 +93,7 @@ export function findStaleDayType(day, context) {
   });
 }
 
-/** Skips the lines that depend on times while those are missing or invalid. */
+/** Finds each override whose line is no longer calculated. Without valid times, skips timed lines. */
 export function findStaleOverrides(day) {
   const { shoot, paycheck } = day;
   if (!paycheck?.lineOverrides.length || !isBookedShoot(shoot)) {

@@ -136,7 +136,10 @@ export function isShortRest({ restMinutes, weeklyRestHours }) {
   );
 }
 
-/** Tests clock times only, which is much faster than `findRest`. It allows for daylight saving. */
+/**
+ * Returns false if the rest before `shoot` is certainly long enough. It compares clock times, with
+ * an hour of margin for daylight saving, to avoid the slow time zone lookups of `findRest`.
+ */
 export function mayHaveShortRest(shoot, context) {
   const { previousShoot, weeklyRestHours } = findRestStart(shoot, context);
   if (!previousShoot || !hasCallAndWrap(previousShoot) || shoot.callTime === null) {

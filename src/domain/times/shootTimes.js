@@ -32,7 +32,7 @@ const TIME_FIELDS = [
 ];
 
 /** Returns the shoot's zone, or the device's zone if this device does not know the synced one. */
-function resolveTimeZone({ timeZone }) {
+function getKnownTimeZone({ timeZone }) {
   return isKnownTimeZone(timeZone) ? timeZone : 'system';
 }
 
@@ -47,7 +47,7 @@ export function getShootTimestamp(shoot, clockMinute, isSecondOccurrence = false
   return getTimestamp(
     addDays(date, dayCount),
     addClockMinutes(callTime, clockMinute),
-    resolveTimeZone(shoot),
+    getKnownTimeZone(shoot),
     isSecondOccurrence,
   );
 }
@@ -76,7 +76,7 @@ export function getElapsedMinute(shoot, timestamp) {
 
 /** Returns `timestamp` as `{ date, clockTime, isSecondOccurrence }` in the shoot's zone. */
 export function getLocalTime(shoot, timestamp) {
-  const timeZone = resolveTimeZone(shoot);
+  const timeZone = getKnownTimeZone(shoot);
   const date = getDateInZone(timestamp, timeZone);
   const clockTime = getClockTimeInZone(timestamp, timeZone);
   const isSecondOccurrence = timestamp - getTimestamp(date, clockTime, timeZone) >= MS_PER_MINUTE;
@@ -180,7 +180,7 @@ export function getCheckInInstant(shoot, clockTime) {
 /** Returns the shoot's check-in as `HH:mm` in its own zone, or null. */
 export function getCheckInTime(shoot) {
   const { checkInAt } = shoot;
-  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), resolveTimeZone(shoot));
+  return checkInAt && getClockTimeInZone(Date.parse(checkInAt), getKnownTimeZone(shoot));
 }
 
 /** Returns the fields of `shoot` that a times form edits. */

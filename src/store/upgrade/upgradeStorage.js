@@ -61,7 +61,7 @@ async function listLegacyKeys(legacyStorage) {
   return (await legacyStorage.getAllKeys()).filter((key) => isDeviceKey(key) || parseKey(key).name);
 }
 
-async function copyValues({ legacyStorage, storage }, keys) {
+async function copyLegacyValues({ legacyStorage, storage }, keys) {
   const accountKeys = keys.filter((key) => !isAlertKey(key) && !isDeviceKey(key));
   for (const [userId, userKeys] of groupBy(accountKeys, (key) => parseKey(key).userId)) {
     const texts = Object.fromEntries(await readValues(legacyStorage, userKeys));
@@ -83,7 +83,7 @@ export async function upgradeStorage({ legacyStorage, storage, deleteLegacyDatab
   const writeVersion = () => writeValues(storage, { [FORMAT_VERSION_KEY]: String(SCHEMA_VERSION) });
   const uncopiedKeys = wasUpgraded ? [] : await listLegacyKeys(legacyStorage);
   if (uncopiedKeys.length > 0) {
-    await copyValues({ legacyStorage, storage }, uncopiedKeys);
+    await copyLegacyValues({ legacyStorage, storage }, uncopiedKeys);
     await writeVersion();
   } else if (!wasUpgraded || storedVersion < SCHEMA_VERSION) {
     // Loading fills the newer fields, so the app also starts when storage is full.

@@ -27,7 +27,7 @@ export const ADDRESS = buildPattern`${HOUSE_NUMBER} ${STREET}${UNIT}?${LOCALITY}
 // Without a state, only capital letters tell a city from the rest of the sentence.
 const CITY_AFTER =
   /^\.?(?:,| in) ([A-Z][a-z]+(?: [A-Z][a-z]+){0,2}(?: \d{5})?)(?= ?(?:[,.;!|)]|$)| (?:at|on|by|for|-) )/;
-const SECONDARY_PLACE = compilePhrases('parking, park, lot, shuttle');
+const PARKING = compilePhrases('parking, park, lot, shuttle');
 const OFFICE = compilePhrases(
   'office, mail, casting(?! here), talent, agency, management, inc, llc, unsubscribe',
 );
@@ -47,7 +47,7 @@ export function findAddress({ mentions }) {
         !OFFICE.test(mention.before.slice(-SIGNATURE_LENGTH) || mention.heading)),
   );
   const [mention] = narrowCandidates(candidates, [
-    ({ before }) => !SECONDARY_PLACE.test(before.split('<address>').at(-1)),
+    ({ before }) => !PARKING.test(before.split('<address>').at(-1)),
     ({ before }) => LOCATION.test(before),
   ]);
   if (!mention) {

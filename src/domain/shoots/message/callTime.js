@@ -16,8 +16,8 @@ const NUMBER_START = /(?<![\d/$#.]|\d:)/;
 const TWELVE_HOUR = buildPattern`${HOUR}(?:[:.;]?${MINUTE})?`;
 const MERIDIEM = / ?[ap]m\b|[ap]\b|(?<=:\d\d) [ap]\b(?! [a-z])/;
 const RANGE_START = buildPattern`(?<!${MONTH} )${TWELVE_HOUR} ?- ?`;
-const STAGE = /(?<!(?:stage|gate|lot|room|studio|suite|apt|scene|group) )/;
-export const CLOCK_TIME = buildPattern`${NUMBER_START}${STAGE}(?:
+const NOT_AFTER_ROOM_WORD = /(?<!(?:stage|gate|lot|room|studio|suite|apt|scene|group) )/;
+export const CLOCK_TIME = buildPattern`${NUMBER_START}${NOT_AFTER_ROOM_WORD}(?:
   ${RANGE_START}?${TWELVE_HOUR}${MERIDIEM}
   |(?:2[0-3]|[01]?\d):${MINUTE}(?: ?[ap]m\b)?
   |(?:12 ?)?\b(?:noon|midnight)\b(?! [a-z]+ (?:on|is|for)\b))`;
@@ -38,8 +38,8 @@ const BARE_TIME_END = buildPattern`(?= ?(?:[,.!?;|()<\n]|$)| ${NEXT_WORD}| - |${
 /** A number that only its neighbors mark as a time: "call is 7", "630 call", "0630". */
 export const BARE_TIME = buildPattern`${NUMBER_START}(?<![a-z-])(?:
   (?<=${BARE_TIME_BEFORE}|from \d{1,4} to |<time> to )${BARE_NUMBER}${BARE_TIME_END}
-  |${STAGE}${BARE_NUMBER}(?=${BARE_TIME_AFTER})
-  |${STAGE}0[3-9]${MINUTE}
+  |${NOT_AFTER_ROOM_WORD}${BARE_NUMBER}(?=${BARE_TIME_AFTER})
+  |${NOT_AFTER_ROOM_WORD}0[3-9]${MINUTE}
   |(?<=<date>,? )[4-9]${MINUTE}${BARE_TIME_END}
   )(?!\d|[.,]\d)`;
 

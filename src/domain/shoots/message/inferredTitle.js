@@ -8,7 +8,7 @@ const SUBTITLE_ACRONYM = /: (?:svu|oc|la|ny|ci)\b/;
 const WORD = buildPattern`<\w+>|${INITIALS}|\d+[/:]\d+|[a-zà-ÿ\d][a-zà-ÿ\d'-]*${SUBTITLE_ACRONYM}?|&`;
 const INNER_WORD = /^(?:of|the|and|&|in|a|to)$/i;
 // Ends the title in "Salt Marsh in Boston", but not in "Ghosts in the Attic" or "Study In Blue".
-const PLACE_PHRASE = /^(?:to|TO|IN|in(?! the (?!Bronx|Valley|Hamptons|City)[A-Z])) /;
+const LOCATION_PHRASE = /^(?:to|TO|IN|in(?! the (?!Bronx|Valley|Hamptons|City)[A-Z])) /;
 const ARTICLE = /^the$/i;
 const MAX_WORD_COUNT = 6;
 const MAX_UNCASED_WORD_COUNT = 4;
@@ -61,7 +61,7 @@ const OTHER_NAME_NOUN =
   pictures, payroll, (?:from|with) (?!<)\\w+, scenes?, types?, said, says, asked, told, needed, wanted`);
 const OTHER_NAME_AFTER = buildPattern`^ ${OTHER_NAME_NOUN}|^, (?:you|your|u)\b|^'s (?:call|rate)`;
 const STATE_AFTER = /^, (?!BG|NU|SI)[A-Z]{2}\b/;
-const PLACE_OR_COMPANY = compilePhrases(`casting, studios?, stages?(?: \\d+)?, blvd, ave, zoom,
+const LOCATION_OR_COMPANY = compilePhrases(`casting, studios?, stages?(?: \\d+)?, blvd, ave, zoom,
   instagram, facebook`);
 
 const CUES = [
@@ -114,7 +114,7 @@ function listWordRuns(sentence, isNameWord) {
     const isAccepted =
       !match[0].startsWith('<') && (isNameWord(match[0]) || INNER_WORD.test(match[0]));
     const isAdjacent = sentence.slice(endIndex, match.index) === ' ';
-    const isPreposition = PLACE_PHRASE.test(
+    const isPreposition = LOCATION_PHRASE.test(
       sentence.slice(match.index, match.index + CONTEXT_LENGTH),
     );
     if (!isAccepted || !isAdjacent || isPreposition) {
@@ -166,7 +166,7 @@ function isOtherName({ text, before, after }) {
     OTHER_NAME_BEFORE.test(before) ||
     OTHER_NAME_AFTER.test(after) ||
     STATE_AFTER.test(after) ||
-    PLACE_OR_COMPANY.test(text.split(' ').at(-1))
+    LOCATION_OR_COMPANY.test(text.split(' ').at(-1))
   );
 }
 
@@ -189,9 +189,9 @@ export function inferTitle({ text, sentences }) {
     .filter(Boolean)
     .flatMap((sentence, index) => {
       const hasCasedStart = /^[A-Z]\S*(?: [A-Z|(-]|:|$)|^[A-Z]{4}/.test(sentence);
-      const isShouted =
+      const isAllCaps =
         isUpperCase(sentence) && sentence.split(' ').length > MAX_UNCASED_WORD_COUNT;
-      const isCased = !isShouted && (hasCasedNames || isPunctuated || hasCasedStart);
+      const isCased = !isAllCaps && (hasCasedNames || isPunctuated || hasCasedStart);
       return listCandidates(sentence.replace(SEASON, '<season>'), isCased, index);
     })
     .filter((candidate) => !isGenericPhrase(candidate.text) && !isOtherName(candidate))

@@ -59,8 +59,8 @@ export function isOtherNotice({ text }, { dates, callTime, roleType, isTentative
   const isRefusal = APOLOGY.test(statements) && callTime === null && isTentative !== false;
   const hasRemainingWork = dates.length > 0 && REMAINING_WORK.test(statements);
   // The policies at the end of a long confirmation also speak of cancellations and releases.
-  const news = isTentative === false ? statements.slice(0, OPENING_LENGTH) : statements;
-  if ((RELEASE.test(news) || isRefusal) && !hasRemainingWork) {
+  const releaseText = isTentative === false ? statements.slice(0, OPENING_LENGTH) : statements;
+  if ((RELEASE.test(releaseText) || isRefusal) && !hasRemainingWork) {
     return true;
   }
   const isOffer = isTentative !== null || OFFER.test(statements);

@@ -101,7 +101,7 @@ function isExact({ before, after }) {
   return NEW_RATE.test(before) || !(ESTIMATE_BEFORE.test(before) || ESTIMATE_AFTER.test(after));
 }
 
-/** Returns the unit in the words of `parseRateQuote`: a number of hours or a unit's name. */
+/** Returns the unit as text for `parseRateQuote`, such as '10h' or 'weekly', or undefined. */
 function getUnitText(mention, unitText) {
   if (THREE_DAY_UNIT.test(unitText)) {
     return '3 days';
