@@ -21,5 +21,25 @@ export function getMaxItemCount(arraySchema) {
   return arraySchema.toJSONSchema().maxItems;
 }
 
+/**
+ * Returns `draft` as `schema` parses it, or throws. A merge can leave a list longer than its limit;
+ * such a list is accepted if it is no longer than in `mergedRecord`.
+ */
+export function parseRecord(schema, draft, mergedRecord) {
+  const { data, error } = schema.safeParse(draft);
+  if (!error) {
+    return data;
+  }
+  const isExistingOverflow = ({ code, origin, path: [field, ...itemPath] }) =>
+    code === 'too_big' &&
+    origin === 'array' &&
+    itemPath.length === 0 &&
+    draft[field].length <= mergedRecord?.[field]?.length;
+  if (!error.issues.every(isExistingOverflow)) {
+    throw error;
+  }
+  return Object.fromEntries(Object.keys(schema.shape).map((field) => [field, draft[field]]));
+}
+
 export const MAX_MEAL_COUNT = getMaxItemCount(zShoot.shape.mealBreaks);
 export const MAX_PAYMENT_DAY_COUNT = getMaxItemCount(zPayment.shape.shootIds);

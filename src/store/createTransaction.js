@@ -5,6 +5,7 @@ import { isEnteredField } from './fieldValues';
 import { buildChanges, buildEditedTimes, getNextUpdatedAt, listChangedFields } from './recordEdits';
 import { getEditHistory, patchState } from './state';
 import { buildEntryKey } from './storageKeys';
+import { parseRecord } from '../domain/limits';
 import { RECORD_DEFAULTS } from '../domain/recordDefaults';
 
 // Saving a record of these collections also marks its shoots as edited, so that a merge restores a
@@ -15,26 +16,6 @@ const SHOOT_IDS_BY_COLLECTION = {
   followUps: ({ shootId }) => [shootId],
   payments: ({ shootIds }) => shootIds,
 };
-
-/**
- * Validates `draft`. A merge can leave a list longer than its limit; such a list is accepted if it
- * is no longer than in `liveRecord`.
- */
-function parseRecord(collection, draft, liveRecord) {
-  const schema = RECORD_SCHEMAS[collection];
-  const { data, error } = schema.safeParse(draft);
-  if (!error) {
-    return data;
-  }
-  const isExistingOverflow = ({ code, path: [field, ...itemPath] }) =>
-    code === 'too_big' &&
-    itemPath.length === 0 &&
-    draft[field].length <= liveRecord?.[field]?.length;
-  if (!error.issues.every(isExistingOverflow)) {
-    throw error;
-  }
-  return Object.fromEntries(Object.keys(schema.shape).map((field) => [field, draft[field]]));
-}
 
 /**
  * Collects the changes of one action. Every read sees the writes that are staged before it.
@@ -98,7 +79,8 @@ export function createTransaction({ store, createId, now }) {
   }
 
   /** Returns the validated next version: `fields` over the live record over the defaults. */
-  function buildRecord(collection, id, fields) {
+  /** With `isImported`, a list may exceed its limit, as it did in the account that exported it. */
+  function buildRecord(collection, id, fields, { isImported = false } = {}) {
     const liveRecord = getRecord(collection, id);
     const updatedAt = getNextUpdatedAt(getEntry(collection, id)?.record, now);
     const definedPairs = Object.entries(fields).filter(([, value]) => value !== undefined);
@@ -108,12 +90,13 @@ export function createTransaction({ store, createId, now }) {
       ...Object.fromEntries(definedPairs),
     };
     const versionFields = { id, updatedAt, deletedAt: null, changedAtByField: {} };
-    return parseRecord(collection, { ...values, ...versionFields }, liveRecord);
+    const draft = { ...values, ...versionFields };
+    return parseRecord(RECORD_SCHEMAS[collection], draft, isImported ? draft : liveRecord);
   }
 
   /** Creates or updates the record with `fields.id`. It stages nothing if no field changes. */
-  function saveRecord(collection, fields) {
-    const record = buildRecord(collection, fields.id ?? createId(), fields);
+  function saveRecord(collection, fields, options) {
+    const record = buildRecord(collection, fields.id ?? createId(), fields, options);
     const previousRecord = getEntry(collection, record.id)?.record ?? RECORD_DEFAULTS[collection];
     const changedFields = listChangedFields(previousRecord, record);
     if (changedFields.length === 0) {
@@ -135,10 +118,10 @@ export function createTransaction({ store, createId, now }) {
    * Returns the live record with `fields.id`, or creates it. The staged edit has no changes, so a
    * merge keeps the fields of a version that another device created.
    */
-  function createRecordIfAbsent(collection, fields) {
+  function createRecordIfAbsent(collection, fields, options) {
     return (
       getRecord(collection, fields.id) ??
-      stageSave(collection, buildRecord(collection, fields.id, fields), {})
+      stageSave(collection, buildRecord(collection, fields.id, fields, options), {})
     );
   }
 

@@ -8,15 +8,13 @@ import { ChipRow } from '../../components/ChipRow';
 import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { groupBy } from '../../domain/collections';
-import { isPaidByInvoice } from '../../domain/payments/invoices';
+import { DEFAULT_NET_DAYS, isPaidByInvoice } from '../../domain/payments/invoices';
 import { normalizeText } from '../../domain/text';
 import { useStore } from '../../hooks/useStore';
 import { selectPastProductions } from '../../store/selectors';
 import { spacing } from '../../theme';
 
 const MAX_SUGGESTION_COUNT = 4;
-
-const DEFAULT_NET_DAYS = '30';
 
 /**
  * The way of paying, payer, studio and year of a form that has `productionSchema` at `production`.
@@ -28,7 +26,7 @@ export function ProductionDetailFields({ control, payrollHint, onChange }) {
   const isInvoice = netDaysField.value !== null;
 
   function selectMethod(selectsInvoice) {
-    netDaysField.onChange(selectsInvoice ? (netDaysField.value ?? DEFAULT_NET_DAYS) : null);
+    netDaysField.onChange(selectsInvoice ? (netDaysField.value ?? String(DEFAULT_NET_DAYS)) : null);
     onChange?.(netDaysField.name);
   }
 

@@ -1,6 +1,7 @@
 import { getWeekStart } from '../dates';
 import { deriveId } from '../derivedId';
 
+export const DEFAULT_NET_DAYS = 30;
 const PRODUCTION_CODE_LENGTH = 4;
 
 /** Returns true if `production`, which may be null, pays by invoice instead of by payroll. */

@@ -39,7 +39,7 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
   for (const { collection, record } of items.filter((item) => item.record)) {
     // Another device may have imported it since the preview.
     if (!transaction.getRecord(collection, record.id)) {
-      transaction.createRecordIfAbsent(collection, record);
+      transaction.createRecordIfAbsent(collection, record, { isImported: true });
       (ids[collection] ??= []).push(record.id);
     } else if (collection === 'productions') {
       // An unused production, such as that of an undone import, takes the file's details.
@@ -47,7 +47,7 @@ export function importBatch(transaction, source, { items, profileChanges = {} })
     }
   }
   const profile = selectProfile(transaction.state);
-  transaction.updateRecord('profiles', profile.id, profileChanges);
+  transaction.saveRecord('profiles', { ...profileChanges, id: profile.id }, { isImported: true });
   transaction.setDeviceValue(IMPORT_BATCHES, transaction.createId(), {
     ...source,
     importedAt: transaction.now,

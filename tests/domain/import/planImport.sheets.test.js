@@ -46,6 +46,7 @@ describe('a column that accumulates', () => {
 describe('the second of two rows', () => {
   test.each([
     { header: 'Paid?', first: 'x', second: '' },
+    { header: 'Check #', first: 'A1001', second: '' },
     { header: 'Paid?', first: '✓', second: 'X' },
     { header: 'Net,Date paid', first: '240,5/18/26', second: '400,' },
     { header: 'Take home (est),Paid?', first: '240,x', second: '400,' },

@@ -4,6 +4,7 @@ import { createProductionIndex } from './createProductionIndex';
 import { collectPaidShootIds, pairItems } from './matching';
 import { zRecordBatch } from '../../../api/schemas';
 import { getRelinkedExpenseId } from '../../earnings/commissions';
+import { parseRecord } from '../../limits';
 import { isUnpaidCancellation } from '../../pay/cancellation';
 import { DEFAULT_TAX_RATE_PCT, RECORD_DEFAULTS } from '../../recordDefaults';
 import { normalizeText } from '../../text';
@@ -29,6 +30,15 @@ const CONTENT_KEYS = {
   budgetCategories: (category) => [category.month, normalizeText(category.name)],
 };
 
+/** Returns null for an invalid record. A list that a merge left over its limit is valid. */
+function parseExportedRecord(collection, value) {
+  try {
+    return parseRecord(zRecordBatch.shape[collection].unwrap().element, value, value);
+  } catch {
+    return null;
+  }
+}
+
 /** Validates each record. Its position within its collection serves as its row number. */
 async function parseRecords(backup, mapInChunks) {
   const collections = Object.keys(zRecordBatch.shape);
@@ -38,7 +48,7 @@ async function parseRecords(backup, mapInChunks) {
     (backup[collection] ?? []).map((value, index) => ({ collection, value, rowNumber: index + 1 })),
   );
   const errors = await mapInChunks(items, ({ collection, value, rowNumber }) => {
-    const record = zRecordBatch.shape[collection].safeParse([value]).data?.[0];
+    const record = parseExportedRecord(collection, value);
     if (!record || (collection === 'shoots' && !productionIds.has(record.productionId))) {
       return { rowNumber, code: 'damaged_record', value: collection };
     }

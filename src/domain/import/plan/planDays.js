@@ -4,6 +4,7 @@ import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
 import { buildPayRules } from '../../pay/payRules';
 import { hasPeriodRate } from '../../pay/periodUnits';
+import { DEFAULT_NET_DAYS } from '../../payments/invoices';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { isRateAllowed } from '../../shoots/payTerms';
 import { getProfileContractType, getStateContractType } from '../../shoots/shootDefaults';
@@ -94,6 +95,7 @@ export async function planDays(dayDrafts, { productionIndex, paidShootIds }, opt
   const drafts = await mapInChunks(dayDrafts, (draft) => {
     const productionId = productionIndex.resolveId(draft.title, {
       payrollCompany: draft.payerName,
+      invoiceNetDays: draft.isInvoiced ? DEFAULT_NET_DAYS : null,
     });
     return {
       ...draft,

@@ -5,6 +5,7 @@ import { parseDateCell } from './dateCells';
 import { clampNumber, PERCENT } from '../../arithmetic';
 import { groupBy, sumBy } from '../../collections';
 import { MAX_AMOUNT_CENTS } from '../../limits';
+import { isUntaxed } from '../../payments/allocation';
 import { isReimbursement } from '../../payments/incomeKinds';
 import { normalizeText } from '../../text';
 import { findStateCode } from '../../usStates';
@@ -186,6 +187,8 @@ function buildDayDraft(dayRows) {
       workState,
     },
     hasOwnGross: true,
+    // The export deducts tax from the take-home of an untaxed payment only for an invoice.
+    isInvoiced: rows.some(({ payment }) => payment && isUntaxed(payment) && payment.taxRatePct > 0),
     isStubEstimated: dayRows.at(-1).payment?.payStubGrossCents === null,
     // By date paid, Gross is what the checks paid.
     isGrossPaid: dayRows.some(

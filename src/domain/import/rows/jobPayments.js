@@ -8,7 +8,7 @@ import { CHECK_NUMBER_HEADER_PATTERN } from '../file/columns';
  * @property {?string} receivedDate
  * @property {?number} receivedCents
  * @property {?number} partCents The gross that was paid, if the rest is owed.
- * @property {string} [checkNumber]
+ * @property {?string} [checkNumber]
  * @property {boolean} mayBePart An amount received below the gross is either net pay or a part.
  * @property {boolean} isCheckAmount Its header names a check, which is normally below the gross.
  */
@@ -20,10 +20,13 @@ const UNPAID_SHEET_PATTERN = /\b(?:unpaid|owed|outstanding|pending|upcoming)\b/i
 
 /** Returns the options of `readJobPayment` that depend on the whole table. */
 export function describePaymentColumns({ name, headers, rows, columns }) {
-  const getCells = (field) => rows.map(({ cells }) => cells[columns[field]] ?? '');
+  const getCells = (field) => rows.map(({ cells }) => cells[columns[field] ?? field] ?? '');
   return {
     isUnpaidSheet: UNPAID_SHEET_PATTERN.test(name),
-    checkNumberIndex: headers.findIndex((header) => CHECK_NUMBER_HEADER_PATTERN.test(header)),
+    checkNumberIndex: headers.findIndex(
+      (header, index) =>
+        CHECK_NUMBER_HEADER_PATTERN.test(header) && !getCells(index).every(isBlankCell),
+    ),
     hasCheckMarks: ['isPaid', 'datePaid'].flatMap(getCells).some((cell) => /^[✓✔✅☑]/.test(cell)),
     hasBlankReceived: getCells('received').some(isBlankCell),
   };
@@ -111,10 +114,12 @@ function isReceivedPaid(row, { getAnswer, hasBlankReceived }) {
 /** Returns the JobPayment of a row whose `dates` pay `grossCents`, or null if it is unpaid. */
 export function readJobPayment(row, { dates, grossCents }, options) {
   const balanceCents = readBalanceCents(row, grossCents);
-  const checkNumber = /^#?\d+$/.exec(row.getText(options.checkNumberIndex))?.[0];
+  const checkText = row.getText(options.checkNumberIndex);
+  const hasCheck = !isBlankCell(checkText) && parsePaidCell(checkText) !== false;
+  const checkNumber = /\d/.test(checkText) && hasCheck ? checkText : null;
   const hasPaymentColumn =
     (row.columns.datePaid ?? row.columns.received ?? row.columns.isPaid) !== null;
-  if (balanceCents === null && !hasPaymentColumn && !checkNumber) {
+  if (balanceCents === null && !hasPaymentColumn && options.checkNumberIndex < 0) {
     return inferPayment(row, dates, options);
   }
   const statuses = ['isPaid', 'datePaid'].map((field) => readStatus(row, field, dates[0], options));
@@ -141,8 +146,7 @@ export function readJobPayment(row, { dates, grossCents }, options) {
   }
   // The date of an unpaid row is the date on which its check is expected.
   const isDenied = showsNothingPaid || (answers.includes(false) && partCents === null);
-  const isStated =
-    answers.includes(true) || date || checkNumber || isPartial || balanceCents !== null;
+  const isStated = answers.includes(true) || date || hasCheck || isPartial || balanceCents !== null;
   if (isDenied || !(isStated || (received.cents && isReceivedPaid(row, options)))) {
     return null;
   }

@@ -24,6 +24,7 @@ import { getHeaderKey } from '../file/columns';
  * @property {number} reimbursedCents Per diem and repaid costs, which are not part of its gross.
  * @property {number} [shortfallCents] What the day is owed after its payments.
  * @property {boolean} [isStubEstimated] Its payment's stub gross is not one that the file states.
+ * @property {boolean} [isInvoiced] Its production pays by invoice.
  * @property {boolean} [isGrossPaid] Its gross may be what was paid instead of what was due.
  */
 
