@@ -16,12 +16,14 @@ import { validateRate } from '../../shoots/rateQuote';
 
 const PAYMENT_AMOUNT_NAMES = { payStubGrossCents: 'stubGross', receivedCents: 'received' };
 
-/** Returns the changes after which `day` pays `grossCents`. Its bumps and added lines stay. */
+/** Returns the flat rate at which `day` pays `grossCents` with its bumps and added lines, or null. */
 function getFlatRateChanges(day, grossCents) {
-  const changes = { rateCents: grossCents, rateUnit: 'flat', guaranteedHours: null };
-  const getGrossCents = () => getDayPay({ ...day, shoot: { ...day.shoot, ...changes } }).grossCents;
-  changes.rateCents -= getGrossCents() - grossCents;
-  return validateRate(changes) === null && getGrossCents() === grossCents ? changes : null;
+  const buildChanges = (rateCents) => ({ rateCents, rateUnit: 'flat', guaranteedHours: null });
+  const priceDay = (changes) =>
+    getDayPay({ ...day, shoot: { ...day.shoot, ...changes } }).grossCents;
+  const otherLinesCents = priceDay(buildChanges(grossCents)) - grossCents;
+  const changes = buildChanges(grossCents - otherLinesCents);
+  return validateRate(changes) === null && priceDay(changes) === grossCents ? changes : null;
 }
 
 function compareDay({ draft, day }) {

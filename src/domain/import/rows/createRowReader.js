@@ -2,9 +2,13 @@ import { isBlankCell, parseAmountCell } from './cells';
 import { isDateWithoutYear, parseDateCell } from './dateCells';
 import { getShareCents } from '../../arithmetic';
 import { getYear } from '../../dates';
-import { MAX_AMOUNT_CENTS, MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../../limits';
-import { RECORD_DEFAULTS } from '../../recordDefaults';
-import { validateShootTimes } from '../../times/timeValidation';
+import {
+  MAX_AMOUNT_CENTS,
+  MAX_NOTE_LENGTH,
+  MAX_SHOOT_DATE,
+  MAX_TEXT_LENGTH,
+  MIN_DATE,
+} from '../../limits';
 import { ImportError } from '../ImportError';
 
 /** Cuts `text` to the length of a note, without splitting a surrogate pair. */
@@ -46,7 +50,7 @@ export function createRowReader(
     if (date === null) {
       throw buildError(isDateWithoutYear(text) ? 'year_missing' : 'invalid_date', field);
     }
-    if (validateShootTimes({ ...RECORD_DEFAULTS.shoots, date, timeZone: 'UTC' }).length > 0) {
+    if (date < MIN_DATE || date > MAX_SHOOT_DATE) {
       throw buildError('date_out_of_range', field);
     }
     return date;

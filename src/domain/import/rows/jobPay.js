@@ -3,6 +3,7 @@ import { isBlankCell, parseAmountCell, parseHoursCell, parseRateCell } from './c
 import { multiplyCents } from '../../arithmetic';
 import { sumBy } from '../../collections';
 import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
+import { DOUBLE_TIME_FACTOR } from '../../pay/hourlyRate';
 import { getPeriodUnit, hasPeriodRate } from '../../pay/periodUnits';
 import { getHeaderKey } from '../file/columns';
 
@@ -11,7 +12,6 @@ const MIN_DAY_RATE_CENTS = 6000;
 // A smaller whole number without "$" in a column such as "OT" is probably a count.
 const MIN_EXTRA_CENTS = 1300;
 const OVERTIME_FACTOR = 1.5;
-const DOUBLE_TIME_FACTOR = 2;
 const TOTAL_HEADER_PATTERN = /gross|total|earn/i;
 const OVERTIME_HEADER_PATTERN = /\b(?:over ?time|ot|double ?time|dt)\b/;
 const EXTRA_HEADER_PATTERN =
