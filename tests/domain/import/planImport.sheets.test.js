@@ -127,6 +127,7 @@ test('a weekly rate with one date pays the week if the actor says so', async () 
 test.each([
   { cells: { Type: 'Residual' }, kind: 'residual' },
   { cells: { Show: 'Pine Ridge (residuals)' }, kind: 'residual' },
+  { cells: { Type: 'Use fee', Gross: '', 'Hourly rate': '200', Received: '90' }, kind: 'use_fee' },
   { cells: { Notes: 'Holding fee' }, kind: 'holding_fee' },
 ])('a row with $cells is a $kind without a day', async ({ cells, kind }) => {
   expect((await planRow(cells)).records).toMatchObject({

@@ -48,11 +48,12 @@ function groupByAmount(jobs, getAnswer) {
 }
 
 function isPartPayment(jobs, getAnswer) {
-  const [{ example, payment }] = jobs;
+  const [{ example, payment, incomeKind }] = jobs;
   const { receivedCents } = payment;
   const grossCents = sumBy(jobs, (job) => job.grossCents);
   const isSmall = receivedCents < grossCents * MIN_NET_FRACTION;
   return (
+    !incomeKind &&
     payment.mayBePart &&
     jobs.every((job) => job.payment.mayBePart || !getReceivedCents(job)) &&
     receivedCents < grossCents &&

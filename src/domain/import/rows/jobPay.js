@@ -136,7 +136,7 @@ function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, getAnswer
  * Returns the `grossCents` and `reimbursedCents` of all the row's days. `rate` is the row's quote if
  * that alone gives the gross, and otherwise null.
  */
-export function readJobPay(row, dayCount, { getAnswer, extraColumns }) {
+export function readJobPay(row, { dayCount, isIncome }, { getAnswer, extraColumns }) {
   function countRepeats(field) {
     const details = row.describeCell(field);
     const isAmbiguous = dayCount > 1 && !/total/i.test(details.header);
@@ -148,7 +148,8 @@ export function readJobPay(row, dayCount, { getAnswer, extraColumns }) {
     return cents && cents * countRepeats(field);
   }
 
-  const ownCents = readTotalCents('gross');
+  // A residual's amount is its gross, even in a column of rates.
+  const ownCents = readTotalCents('gross') ?? (isIncome ? row.readAmount('rate') : null);
   const reimbursedCents = readTotalCents('reimbursed') ?? 0;
   const rate = ownCents === null ? readRate(row, getAnswer) : null;
   const header = row.getHeader('gross');

@@ -128,7 +128,11 @@ export function readJobRow(row, options) {
   const times = readTimes(row);
   const dates = readWorkDates(row, times, options);
   const { title, incomeKind } = readTitle(row);
-  const { grossCents, reimbursedCents, rate } = readJobPay(row, dates.length, options);
+  const { grossCents, reimbursedCents, rate } = readJobPay(
+    row,
+    { dayCount: dates.length, isIncome: Boolean(incomeKind) },
+    options,
+  );
   assertEarned(row, options);
   const payment = readJobPayment(row, { dates, grossCents }, options);
   if (incomeKind && !payment) {
