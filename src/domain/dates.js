@@ -1,7 +1,7 @@
 // A date is 'YYYY-MM-DD', a month 'YYYY-MM', a clock time 'HH:mm' and a timestamp epoch
 // milliseconds. Dates and months compare as strings. Only the functions that take `timeZone` do a
 // zone lookup, which is slow without a JIT: do not call them for each row of a list.
-import { DateTime, IANAZone } from 'luxon';
+import { IANAZone, Info, SystemZone } from 'luxon';
 import { lruMemoize, weakMapMemoize } from 'reselect';
 
 import { getCanonicalTimeZone } from './timeZoneAliases';
@@ -115,18 +115,39 @@ export function countClockMinutes(startTime, endTime) {
   return normalizeMinuteOfDay(getMinuteOfDay(endTime) - getMinuteOfDay(startTime));
 }
 
-function getDateTimeInZone(timestamp, timeZone) {
-  return DateTime.fromMillis(timestamp, { zone: getCanonicalTimeZone(timeZone) });
+/** False for a name that is missing from this device's time zone database. */
+export function isKnownTimeZone(timeZone) {
+  return IANAZone.create(getCanonicalTimeZone(timeZone)).isValid;
+}
+
+/** @param {string} timeZone An IANA name, or 'system' for the device's current zone. */
+function getZone(timeZone) {
+  const name = timeZone === 'system' ? SystemZone.instance.name : timeZone;
+  return Info.normalizeZone(getCanonicalTimeZone(name));
+}
+
+const getWeekOffset = weakMapMemoize((zone, weekIndex) => zone.offset(weekIndex * MS_PER_WEEK));
+
+/**
+ * Returns the UTC offset of `zone` at `timestamp` in milliseconds, or NaN for an unknown zone. No
+ * zone changes its offset twice in a week, so equal cached offsets at both ends of the week replace
+ * the lookup.
+ */
+function getOffset(zone, timestamp) {
+  const weekIndex = Math.floor(timestamp / MS_PER_WEEK);
+  const weekOffset = getWeekOffset(zone, weekIndex);
+  const isConstant = weekOffset === getWeekOffset(zone, weekIndex + 1);
+  return (isConstant ? weekOffset : zone.offset(timestamp)) * MS_PER_MINUTE;
 }
 
 /** Returns the calendar date of `timestamp` in `timeZone`. */
 export function getDateInZone(timestamp, timeZone) {
-  return getDateTimeInZone(timestamp, timeZone).toISODate();
+  return getUtcDate(timestamp + getOffset(getZone(timeZone), timestamp));
 }
 
 export function getClockTimeInZone(timestamp, timeZone) {
-  const { hour, minute } = getDateTimeInZone(timestamp, timeZone);
-  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
+  const localTimestamp = timestamp + getOffset(getZone(timeZone), timestamp);
+  return addClockMinutes('00:00', Math.floor(localTimestamp / MS_PER_MINUTE));
 }
 
 /**
@@ -134,32 +155,17 @@ export function getClockTimeInZone(timestamp, timeZone) {
  * its first occurrence unless `isSecondOccurrence`, and a skipped one moves forward.
  */
 export function getTimestamp(date, clockTime, timeZone, isSecondOccurrence = false) {
-  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, {
-    zone: getCanonicalTimeZone(timeZone),
-  });
-  if (!dateTime.isValid) {
+  const zone = getZone(timeZone);
+  const localTimestamp = Date.parse(`${date}T${clockTime}:00Z`);
+  if (!zone.isValid || Number.isNaN(localTimestamp)) {
     throw new RangeError(`Invalid date ${date}, clockTime ${clockTime} or timeZone ${timeZone}`);
   }
-  // Luxon resolves a repeated time by the current offset, which changes with the season.
-  const timestamps = dateTime.getPossibleOffsets().map((candidate) => candidate.toMillis());
-  return isSecondOccurrence ? Math.max(...timestamps) : Math.min(...timestamps);
-}
-
-/** False for a name that is missing from this device's time zone database. */
-export function isKnownTimeZone(timeZone) {
-  return IANAZone.create(getCanonicalTimeZone(timeZone)).isValid;
-}
-
-const getWeekOffset = weakMapMemoize((zone, weekIndex) => zone.offset(weekIndex * MS_PER_WEEK));
-
-/**
- * Returns the UTC offset of `zone` at `timestamp`. No zone changes its offset twice in a week, so
- * equal cached offsets at both ends of the week replace the lookup.
- */
-function getOffset(zone, timestamp) {
-  const weekIndex = Math.floor(timestamp / MS_PER_WEEK);
-  const offset = getWeekOffset(zone, weekIndex);
-  return offset === getWeekOffset(zone, weekIndex + 1) ? offset : zone.offset(timestamp);
+  // The offsets a day before and a day after differ only around a transition.
+  const offsets = [-MS_PER_DAY, MS_PER_DAY].map((shift) => getOffset(zone, localTimestamp + shift));
+  const validOffsets = offsets.filter(
+    (offset) => offsets[0] === offsets[1] || getOffset(zone, localTimestamp - offset) === offset,
+  );
+  return localTimestamp - (validOffsets.at(isSecondOccurrence ? -1 : 0) ?? offsets[0]);
 }
 
 /**
@@ -167,7 +173,7 @@ function getOffset(zone, timestamp) {
  * result is cached, because validation and the pay calculation call it repeatedly for one day.
  */
 export const isNearOffsetChange = lruMemoize((date, timeZone) => {
-  const zone = IANAZone.create(getCanonicalTimeZone(timeZone));
+  const zone = getZone(timeZone);
   // One day of margin on each side covers every UTC offset.
   const startOffset = getOffset(zone, getUtcMidnight(date) - MS_PER_DAY);
   return startOffset !== getOffset(zone, getUtcMidnight(date) + 3 * MS_PER_DAY);

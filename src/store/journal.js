@@ -1,7 +1,7 @@
 // One setMany is atomic, but takes a limited number of keys. A larger write is first packed into a
 // few journal keys with one setMany, and counts as saved from then on. Its values are then copied
 // to their own keys. A user has at most one journal, because each write completes the previous one.
-import { buildJournalKey, parseKey } from './storageKeys';
+import { buildJournalKey } from './storageKeys';
 import { MAX_BATCH_KEY_COUNT, writeValues } from './storageValues';
 import { StorageWriteError } from './StorageWriteError';
 import { parseJson } from '../api/parseJson';
@@ -9,8 +9,9 @@ import { parseJson } from '../api/parseJson';
 // Android cannot read a row above 2 MB, and a character takes up to 3 bytes.
 const MAX_CHUNK_CHARACTER_COUNT = 250_000;
 
-export function isJournalKey(key) {
-  return parseKey(key).kind === 'journal';
+export function listJournalKeys(keys, userId) {
+  const prefix = buildJournalKey(userId, '');
+  return keys.filter((key) => key.startsWith(prefix));
 }
 
 /** Returns the journal's texts by key. Each is the JSON of one chunk of `textsByKey`. */
@@ -62,14 +63,13 @@ export async function writeValuesAtomically(storage, userId, textsByKey) {
  * Returns one user's stored `[key, text]` pairs as they will be once the journal is flushed. A
  * corrupt chunk stays under its own key.
  */
-export function applyJournal(pairs) {
-  const journalPairs = pairs.filter(([key]) => isJournalKey(key));
-  if (journalPairs.length === 0) {
+export function applyJournal(pairs, journalKeys) {
+  if (journalKeys.length === 0) {
     return pairs;
   }
   const textsByKey = new Map(pairs);
-  for (const [journalKey, journalText] of journalPairs) {
-    const chunk = parseJson(journalText);
+  for (const journalKey of journalKeys) {
+    const chunk = parseJson(textsByKey.get(journalKey));
     if (chunk) {
       textsByKey.delete(journalKey);
       Object.entries(chunk).forEach(([key, text]) => textsByKey.set(key, text));

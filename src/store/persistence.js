@@ -1,5 +1,5 @@
 import { COLLECTIONS } from './collections';
-import { applyJournal, isJournalKey, writeValuesAtomically } from './journal';
+import { applyJournal, listJournalKeys, writeValuesAtomically } from './journal';
 import { buildChanges, splitChanges } from './recordEdits';
 import { INITIAL_CURSOR, LOCAL_FILES, PENDING_FILE } from './state';
 import {
@@ -97,8 +97,9 @@ async function discardCorruptValues(storage, userId, { cursor = INITIAL_CURSOR, 
 export async function loadUserData(storage, userId) {
   const changes = { entries: [], deviceValues: [], metadata: {} };
   const corruptKeys = [];
-  const pairs = await readValues(storage, await listUserKeys(storage, userId));
-  for (const [key, text] of applyJournal(pairs)) {
+  const keys = await listUserKeys(storage, userId);
+  const pairs = await readValues(storage, keys);
+  for (const [key, text] of applyJournal(pairs, listJournalKeys(keys, userId))) {
     if (!loadValue(changes, key, text)) {
       corruptKeys.push(key);
     }
@@ -112,8 +113,9 @@ export async function loadUserData(storage, userId) {
 
 export async function deleteUserData(storage, userId) {
   const keys = await listUserKeys(storage, userId);
+  const journalKeys = listJournalKeys(keys, userId);
   // Removes the cursor first, so that after an interruption the next pull restores every record.
   // The journal can hold a cursor too.
-  await storage.removeMany([buildMetadataKey(userId, 'cursor'), ...keys.filter(isJournalKey)]);
+  await storage.removeMany([buildMetadataKey(userId, 'cursor'), ...journalKeys]);
   await removeValues(storage, keys);
 }

@@ -4,15 +4,17 @@ import { parseJson } from '../api/parseJson';
 // getMany, setMany and removeMany bind one SQL variable per key. Android 7 to 11 allow 999.
 export const MAX_BATCH_KEY_COUNT = 900;
 
-function splitKeys(keys) {
-  return Array.from({ length: Math.ceil(keys.length / MAX_BATCH_KEY_COUNT) }, (_, index) =>
-    keys.slice(index * MAX_BATCH_KEY_COUNT, (index + 1) * MAX_BATCH_KEY_COUNT),
+export function splitIntoStorageBatches(items) {
+  return Array.from({ length: Math.ceil(items.length / MAX_BATCH_KEY_COUNT) }, (_, index) =>
+    items.slice(index * MAX_BATCH_KEY_COUNT, (index + 1) * MAX_BATCH_KEY_COUNT),
   );
 }
 
 /** Resolves with a `[key, text]` pair for each of any number of `keys`. */
 export async function readValues(storage, keys) {
-  const results = await Promise.all(splitKeys(keys).map((batch) => storage.getMany(batch)));
+  const results = await Promise.all(
+    splitIntoStorageBatches(keys).map((batch) => storage.getMany(batch)),
+  );
   return results.flatMap((textsByKey) => Object.entries(textsByKey));
 }
 
@@ -27,7 +29,7 @@ export async function readJsonValue(storage, key) {
  */
 export async function writeValues(storage, textsByKey) {
   try {
-    for (const batch of splitKeys(Object.keys(textsByKey))) {
+    for (const batch of splitIntoStorageBatches(Object.keys(textsByKey))) {
       await storage.setMany(Object.fromEntries(batch.map((key) => [key, textsByKey[key]])));
     }
   } catch (error) {
@@ -37,7 +39,7 @@ export async function writeValues(storage, textsByKey) {
 
 /** Removes any number of `keys`, in order. */
 export async function removeValues(storage, keys) {
-  for (const batch of splitKeys(keys)) {
+  for (const batch of splitIntoStorageBatches(keys)) {
     await storage.removeMany(batch);
   }
 }

@@ -2,6 +2,7 @@ import { mergeServerRecords } from './mergeServerRecords';
 import { pushRecords } from './pushRecords';
 import { zPullPage } from '../api/schemas';
 import { SCHEMA_VERSION } from '../domain/limits';
+import { splitIntoStorageBatches } from '../store/storageValues';
 
 async function pullRecords({ store, api }) {
   let page;
@@ -24,14 +25,20 @@ async function pullRecords({ store, api }) {
   } while (page.hasMore);
 }
 
-/** Marks every entry that has `syncStatus` as pending. */
-export function requeueEntries(store, syncStatus) {
-  return store.commit(() => ({
-    entries: store
-      .listEntries()
-      .filter((entry) => entry.syncStatus === syncStatus)
-      .map((entry) => ({ ...entry, syncStatus: 'pending' })),
-  }));
+/**
+ * Marks every entry that has `syncStatus` as pending. An interrupted call can be repeated, so it
+ * commits in batches that need no journal.
+ */
+export async function requeueEntries(store, syncStatus) {
+  const hasStatus = (entry) => entry.syncStatus === syncStatus;
+  for (const batch of splitIntoStorageBatches(store.listEntries().filter(hasStatus))) {
+    await store.commit(() => ({
+      entries: batch
+        .map(({ collection, record }) => store.getEntry(collection, record.id))
+        .filter(hasStatus)
+        .map((entry) => ({ ...entry, syncStatus: 'pending' })),
+    }));
+  }
 }
 
 async function exchangeRecords({ store, api }) {

@@ -11,9 +11,6 @@ const REPEATABLE_PRESET_ID = 'further_wardrobe_change';
 /** Without `fittingMinutes`, a fitting day uses its straight time. Overtime lines pay the rest. */
 function getPayableFittingMinutes(shoot, workedMinutes) {
   const { fittingHourly, fittingMinimumMinutes, fittingIncrementMinutes } = shoot.payRules;
-  if (!shoot.fittingMinutes && shoot.workType !== 'fitting') {
-    return 0;
-  }
   if (!fittingHourly) {
     return fittingMinimumMinutes;
   }
@@ -22,6 +19,9 @@ function getPayableFittingMinutes(shoot, workedMinutes) {
 }
 
 export function calculateFittingLine(shoot, workedMinutes) {
+  if (!shoot.fittingMinutes && shoot.workType !== 'fitting') {
+    return null;
+  }
   const minutes = getPayableFittingMinutes(shoot, workedMinutes);
   const hourlyRate = getHourlyRate(shoot, getDayRateCents(shoot));
   return createPayLine({
@@ -73,12 +73,15 @@ export function getForcedCallCapCents(shoot) {
 }
 
 export function calculateForcedCallLine(shoot) {
+  if (!shoot.isForcedCall) {
+    return null;
+  }
   const capCents = getForcedCallCapCents(shoot) ?? 0;
   const dayRateCents = getAdjustedRateCents(shoot);
   return createPayLine({
     id: 'forced_call',
     kind: 'other',
-    amountCents: shoot.isForcedCall ? Math.min(dayRateCents, capCents) : 0,
+    amountCents: Math.min(dayRateCents, capCents),
     quantities: { dayRateCents, capCents },
   });
 }

@@ -27,6 +27,7 @@ function listTimeLines(shoot, workday) {
   ];
 }
 
+/** An item is null where a rule does not apply. */
 function listPayLines(shoot, workday) {
   if (shoot.isCanceled) {
     return [calculateCancellationLine(shoot)];
@@ -48,7 +49,7 @@ function priceWorkday(shoot, workday) {
   if (!Number.isSafeInteger(shoot.rateCents) || shoot.rateCents <= 0) {
     throw new RangeError(`rateCents must be a positive integer, received ${shoot.rateCents}`);
   }
-  const payLines = listPayLines(shoot, workday).filter((line) => line.amountCents !== 0);
+  const payLines = listPayLines(shoot, workday).filter((line) => line && line.amountCents !== 0);
   return {
     workedMinutes: workday?.workedMinutes ?? 0,
     payLines,

@@ -42,11 +42,14 @@ function hasLateMeal(shoot, workday) {
   return listWorkIntervals(shoot, workday).some(({ stepCount }) => stepCount > 0);
 }
 
-/** One line for each interval without a meal; `intervalIndex` 0 is the interval from call. */
+/** A line or null for each interval without a meal; `intervalIndex` 0 is the interval from call. */
 export function calculateMealPenaltyLines(shoot, workday) {
   const { mealPenaltyStepsCents } = shoot.payRules;
   const lastStepCents = mealPenaltyStepsCents.at(-1) ?? 0;
   return listWorkIntervals(shoot, workday).map(({ intervalMinutes, stepCount }, intervalIndex) => {
+    if (stepCount === 0) {
+      return null;
+    }
     const stepsCents = Array.from(
       { length: stepCount },
       (_step, stepIndex) => mealPenaltyStepsCents[stepIndex] ?? lastStepCents,
@@ -62,8 +65,10 @@ export function calculateMealPenaltyLines(shoot, workday) {
 
 export function calculateMealPremiumLine(shoot, workday) {
   const { mealPremiumHours } = shoot.payRules;
-  const isEarned = mealPremiumHours > 0 && hasLateMeal(shoot, workday);
-  const minutes = isEarned ? mealPremiumHours * MINUTES_PER_HOUR : 0;
+  if (mealPremiumHours === 0 || !hasLateMeal(shoot, workday)) {
+    return null;
+  }
+  const minutes = mealPremiumHours * MINUTES_PER_HOUR;
   const hourlyRate = getHourlyRate(shoot, getAdjustedRateCents(shoot));
   return createPayLine({
     id: 'meal_premium',

@@ -4,34 +4,42 @@ import { createPayLine } from './payLines';
 import { listTierSegments } from './tiers';
 import { multiplyCents, PERCENT } from '../arithmetic';
 import { groupBy, sumBy } from '../collections';
+import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates';
 import { clipIntervals, countIntervalMinutes } from '../times/intervals';
-import { getClockMinute } from '../times/shootTimes';
 
-const NIGHT_START_TIME = '20:00';
-const LATE_NIGHT_START_TIME = '01:00';
-const NIGHT_END_TIME = '06:00';
+// Each window's start and end, in hours from the midnight that starts the night's date.
+const NIGHT_WINDOWS = [
+  { rule: 'nightPremiumPct', startHour: 20, endHour: 25 },
+  { rule: 'lateNightPremiumPct', startHour: 25, endHour: 30 },
+];
 // A shoot can overlap the nights that start the day before, on, and the day after its date.
-const NIGHT_DAY_OFFSETS = [-1, 0, 1];
+const SHOOT_WINDOWS = [-1, 0, 1].flatMap((dayOffset) =>
+  NIGHT_WINDOWS.map(({ rule, startHour, endHour }) => ({
+    rule,
+    startMinute: dayOffset * MINUTES_PER_DAY + startHour * MINUTES_PER_HOUR,
+    endMinute: dayOffset * MINUTES_PER_DAY + endHour * MINUTES_PER_HOUR,
+  })),
+);
 
-function listNightWindows(shoot, { toElapsedMinute }) {
-  const { nightPremiumPct, lateNightPremiumPct } = shoot.payRules;
-  const getMinute = (clockTime, dayCount) =>
-    toElapsedMinute(getClockMinute(shoot, clockTime, dayCount));
-  return NIGHT_DAY_OFFSETS.flatMap((dayOffset) => {
-    const startMinute = getMinute(NIGHT_START_TIME, dayOffset);
-    const lateMinute = getMinute(LATE_NIGHT_START_TIME, dayOffset + 1);
-    const endMinute = getMinute(NIGHT_END_TIME, dayOffset + 1);
-    return [
-      { pct: nightPremiumPct, startMinute, endMinute: lateMinute },
-      { pct: lateNightPremiumPct, startMinute: lateMinute, endMinute },
-    ];
-  }).filter(({ pct }) => pct > 0);
+/** Returns the windows with a premium that the shoot reaches, in elapsed minutes from call. */
+function listNightWindows({ callTime, payRules }, { toElapsedMinute, wrapMinute }) {
+  const callMinute = getMinuteOfDay(callTime);
+  // The extra hour allows for a daylight-saving change.
+  const lastMinute = callMinute + wrapMinute + MINUTES_PER_HOUR;
+  return SHOOT_WINDOWS.filter(
+    ({ rule, startMinute, endMinute }) =>
+      payRules[rule] > 0 && endMinute > callMinute && startMinute < lastMinute,
+  ).map(({ rule, startMinute, endMinute }) => ({
+    pct: payRules[rule],
+    startMinute: toElapsedMinute(startMinute - callMinute),
+    endMinute: toElapsedMinute(endMinute - callMinute),
+  }));
 }
 
 /** Returns the worked night minutes for each distinct pair of percentage and factor. */
-function listPremiumTerms(shoot, workday) {
+function listPremiumTerms(shoot, workday, windows) {
   const tierSegments = listTierSegments(shoot, workday);
-  const terms = listNightWindows(shoot, workday).flatMap(({ pct, startMinute, endMinute }) =>
+  const terms = windows.flatMap(({ pct, startMinute, endMinute }) =>
     clipIntervals(tierSegments, startMinute, endMinute).map((segment) => ({
       minutes: countIntervalMinutes(segment),
       pct,
@@ -47,8 +55,12 @@ function listPremiumTerms(shoot, workday) {
 
 /** `termMinutes`, `termPcts` and `termFactors` are parallel arrays. The line sums their products. */
 export function calculateNightPremiumLine(shoot, workday) {
+  const windows = listNightWindows(shoot, workday);
+  if (windows.length === 0) {
+    return null;
+  }
   const hourlyRate = getHourlyRate(shoot, getAdjustedRateCents(shoot));
-  const terms = listPremiumTerms(shoot, workday);
+  const terms = listPremiumTerms(shoot, workday, windows);
   const weightedMinutes = sumBy(terms, ({ minutes, pct, factor }) => minutes * pct * factor);
   return createPayLine({
     id: 'night_premium',

@@ -119,7 +119,10 @@ export function calculateOvertimeLines(shoot, { payableMinutes }) {
 }
 
 export function calculateGoldenTimeLine(shoot, { wrapMinute, goldenStartMinute }) {
-  const hourCount = Math.ceil(Math.max(0, wrapMinute - goldenStartMinute) / MINUTES_PER_HOUR);
+  if (wrapMinute <= goldenStartMinute) {
+    return null;
+  }
+  const hourCount = Math.ceil((wrapMinute - goldenStartMinute) / MINUTES_PER_HOUR);
   const dayRateCents = getAdjustedRateCents(shoot);
   return createPayLine({
     id: 'golden_time',
