@@ -57,7 +57,7 @@ export const longContentScreens = [
   { name: 'shoot-editor', getPath: () => '/shoot/new' },
   { name: 'pay', getPath: (ids) => `/shoot/${ids.underpaid}/pay` },
   { name: 'payments', getPath: () => '/payments' },
-  { name: 'paycheck', getPath: (ids) => `/paycheck/${ids.underpaid}` },
+  { name: 'check', getPath: (ids) => `/paycheck/${ids.underpaid}` },
   { name: 'forecast', getPath: () => '/forecast' },
   { name: 'budget', getPath: () => '/budget' },
 ].map(buildLongContentScreen);

@@ -28,7 +28,7 @@ function buildDemoScreen({ name, getPath, buttonNames = [], text }) {
   };
 }
 
-/** Builds the entry of the sheet that `buttonName` opens on an overdue paycheck. */
+/** Builds the entry of the sheet that `buttonName` opens on an overdue check. */
 function buildPaycheckSheet({ name, buttonName, title, device }) {
   return {
     name,
@@ -43,8 +43,17 @@ function buildPaycheckSheet({ name, buttonName, title, device }) {
 }
 
 async function openDuplicateCheck({ page, account }) {
-  const { payment } = await account.seedShoot({ date: getRelativeDate(-20), payment: { receivedDate: getRelativeDate(-5), payStubGrossCents: 175000 } });
-  const copy = { ...payment, id: createTestId(), receivedDate: getRelativeDate(-1), payStubGrossCents: null, payerName: 'Marquee' };
+  const { payment } = await account.seedShoot({
+    date: getRelativeDate(-20),
+    payment: { receivedDate: getRelativeDate(-5), payStubGrossCents: 175000 },
+  });
+  const copy = {
+    ...payment,
+    id: createTestId(),
+    receivedDate: getRelativeDate(-1),
+    payStubGrossCents: null,
+    payerName: 'Marquee',
+  };
   await account.pushRecords({ payments: [copy] });
   await page.goto(`/payment/${copy.id}`);
   await expectText(page, 'Same check twice?');
@@ -54,37 +63,37 @@ const PRODUCTION_PATH = `/production/${PRODUCTIONS.nightDesk.id}`;
 
 const DEMO_SCREENS = [
   {
-    name: 'paycheck-expected',
+    name: 'check-expected',
     getPath: (ids) => `/paycheck/${ids.expectedStunt}`,
     text: 'Record this check',
   },
   {
-    name: 'paycheck-estimated',
+    name: 'check-estimated',
     getPath: (ids) => `/paycheck/${ids.needsTimes}`,
     text: 'Record this check',
   },
   {
-    name: 'paycheck-overdue',
+    name: 'check-overdue',
     getPath: (ids) => `/paycheck/${ids.overdueWeek}`,
     text: 'Record this check',
   },
   {
-    name: 'paycheck-not-owed',
+    name: 'check-not-owed',
     getPath: (ids) => `/paycheck/${ids.nextBooking}`,
     text: 'Nothing is owed',
   },
-  { name: 'paycheck-paid', getPath: (ids) => `/paycheck/${ids.paidStunt}`, text: 'You received' },
+  { name: 'check-paid', getPath: (ids) => `/paycheck/${ids.paidStunt}`, text: 'You received' },
   {
-    name: 'paycheck-short',
+    name: 'check-short',
     getPath: (ids) => `/payment/${ids.shortCheck}`,
     text: 'This check looks short by',
   },
   {
-    name: 'paycheck-remainder',
+    name: 'check-remainder',
     getPath: (ids) => `/payment/${ids.remainderCheck}`,
     text: 'You received',
   },
-  { name: 'paycheck-residual', getPath: (ids) => `/payment/${ids.residual}`, text: 'You received' },
+  { name: 'check-residual', getPath: (ids) => `/payment/${ids.residual}`, text: 'You received' },
   {
     name: 'check-form-picker',
     getPath: () => '/payment/new',
@@ -204,7 +213,7 @@ export const paymentsScreens = [
       await expectText(page, 'When it was mailed');
     },
   },
-  { name: 'paycheck-duplicate', accounts: ['new'], open: openDuplicateCheck },
+  { name: 'check-duplicate', accounts: ['new'], open: openDuplicateCheck },
   {
     name: 'compare-checks-sheet',
     accounts: ['new'],
@@ -215,7 +224,7 @@ export const paymentsScreens = [
     },
   },
   {
-    name: 'paycheck-partial',
+    name: 'check-partial',
     accounts: ['new'],
     async open({ page, account }) {
       const { payment } = await account.seedShoot({ payment: { receivedCents: 30000 } });

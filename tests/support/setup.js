@@ -9,9 +9,17 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// The library's mock renders no footer.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  default: ({ footerComponent: Footer, children }) => (
+    <>
+      {children}
+      {Footer && <Footer />}
+    </>
+  ),
+  BottomSheetFooter: ({ children }) => children,
 }));
 
 // React records a stack trace for each element. At Jest's depth of 100 that is a fifth of the time.

@@ -17,12 +17,25 @@ function formatAmount({ amountCents, fixes }) {
   return `${amountCents > 0 && fixes.length === 1 ? '+' : ''}${formatMoney(amountCents)}`;
 }
 
-/** The content of a ReviewEntry's card. Its handlers come from `useReviewEntries`. */
-export function ReviewEntryContent({ entry, onAnswer, onUndo, onOpenLink }) {
-  const today = useToday();
-  const text = describeReviewItem(entry.item, today);
+function haveSameShoots(days, otherDays) {
   return (
-    <View role="group" aria-label={`${text.title} ${text.subtitle}`} style={styles.content}>
+    days.length === otherDays.length &&
+    days.every(({ shoot }) => otherDays.some((other) => other.shoot.id === shoot.id))
+  );
+}
+
+/**
+ * The content of a ReviewEntry's card. Its handlers come from `useReviewEntries`.
+ * @param {{ screenDays?: object[] }} props The Days that the screen already names. An item about
+ *   exactly these Days shows no subtitle.
+ */
+export function ReviewEntryContent({ entry, screenDays, onAnswer, onUndo, onOpenLink }) {
+  const today = useToday();
+  const fullText = describeReviewItem(entry.item, today);
+  const isNamedByScreen = screenDays && haveSameShoots(entry.item.days, screenDays);
+  const text = isNamedByScreen ? { ...fullText, subtitle: null } : fullText;
+  return (
+    <View role="group" aria-label={`${text.title} ${fullText.subtitle}`} style={styles.content}>
       {entry.changes ? (
         <Answer text={text} label={entry.answerLabel} onUndo={() => onUndo(entry)} />
       ) : (
@@ -43,6 +56,7 @@ function Question({ item, text, onAnswer, onOpenLink }) {
     ...fixLabels.map((label, index) => ({ label, onPress: () => onAnswer(item, label, index) })),
     link && { label: link.label, onPress: () => onOpenLink(link) },
   ].filter(Boolean);
+  const suggestedLabel = fixLabels.at(-1) ?? buttons.at(-1).label;
 
   return (
     <>
@@ -62,7 +76,7 @@ function Question({ item, text, onAnswer, onOpenLink }) {
         {buttons.map((button) => (
           <Button
             key={button.label}
-            variant={button === buttons.at(-1) ? 'tonal' : 'secondary'}
+            variant={button.label === suggestedLabel ? 'tonal' : 'secondary'}
             {...button}
           />
         ))}

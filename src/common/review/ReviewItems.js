@@ -17,16 +17,16 @@ export function useCheckReviewItems({ days, payment }) {
 }
 
 /** Draws the result of `useReviewEntries`. A list that grows without bound uses `CardList`. */
-export function ReviewCards({ entries, handlers }) {
+export function ReviewCards({ entries, handlers, screenDays }) {
   return entries.map((entry) => (
     <RowGroup key={entry.item.id}>
-      <ReviewEntryContent entry={entry} {...handlers} />
+      <ReviewEntryContent entry={entry} screenDays={screenDays} {...handlers} />
     </RowGroup>
   ));
 }
 
 export function CheckReviewItems({ check }) {
-  return <ReviewCards {...useReviewEntries(useCheckReviewItems(check))} />;
+  return <ReviewCards {...useReviewEntries(useCheckReviewItems(check))} screenDays={check.days} />;
 }
 
 export function DayReviewItems({ day, hiddenRuleIds = [] }) {
@@ -49,5 +49,5 @@ export function DayReviewItems({ day, hiddenRuleIds = [] }) {
     return handlers.onAnswer(item, answerLabel, fixIndex);
   }
 
-  return <ReviewCards entries={entries} handlers={{ ...handlers, onAnswer }} />;
+  return <ReviewCards entries={entries} handlers={{ ...handlers, onAnswer }} screenDays={[day]} />;
 }

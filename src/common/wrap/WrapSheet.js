@@ -88,7 +88,12 @@ function WrappedDaySheet({ day, onClose }) {
   }
 
   return (
-    <Sheet title={t('wrap.title')} subtitle={subtitle} onClose={onClose}>
+    <Sheet
+      title={t('wrap.title')}
+      subtitle={subtitle}
+      footer={<Button label={t('wrap.save')} onPress={saveDay} />}
+      onClose={onClose}
+    >
       <WrapTimeField shoot={shoot} onSave={wrapTimes.saveTimes} onEditTimes={editTimes} />
       <LongMealBanner day={day} onEdit={() => editTimes({})} />
       {wrapTimes.questions.map((question) => (
@@ -113,7 +118,6 @@ function WrappedDaySheet({ day, onClose }) {
           />
         ))}
       </RowGroup>
-      <Button label={t('wrap.save')} onPress={saveDay} />
       {undoWrap && (
         <TextButton
           color="onSurfaceVariant"

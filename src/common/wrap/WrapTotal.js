@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { KeyAmount, KeyCard } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
+import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
 import { groupBy } from '../../domain/collections';
 import { formatMoney } from '../../domain/money';
@@ -38,23 +39,29 @@ function describeGross(day) {
 /** A wrapped day's gross, and what it consists of. */
 export function WrapTotal({ day, onAddBump }) {
   const { t } = useTranslation();
+  const { isStacked } = useBreakpoints();
+  const bumpButton = (
+    <TextButton color="inverseAccent" label={t('wrap.total.addBump')} onPress={onAddBump} />
+  );
   return (
-    <KeyCard style={styles.card}>
-      <SpreadRow style={styles.header}>
+    <KeyCard style={[styles.card, !isStacked && styles.cardWithHeaderButton]}>
+      <SpreadRow style={!isStacked && styles.header}>
         <AppText variant="caption" color="onSurfaceInverseVariant">
           {describePayTotal(day)}
         </AppText>
-        <TextButton color="inverseAccent" label={t('wrap.total.addBump')} onPress={onAddBump} />
+        {!isStacked && bumpButton}
       </SpreadRow>
       <KeyAmount>{formatMoney(getDayPay(day).grossCents)}</KeyAmount>
       <AppText aria-live="polite" variant="caption" color="onSurfaceInverseVariant">
         {describeGross(day)}
       </AppText>
+      {isStacked && <SpreadRow>{bumpButton}</SpreadRow>}
     </KeyCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: spacing.lg, paddingTop: spacing.xxs },
+  card: { gap: 0, padding: spacing.lg },
+  cardWithHeaderButton: { paddingTop: spacing.xxs },
   header: { marginBottom: -spacing.md, zIndex: 1 },
 });

@@ -1,6 +1,6 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetFooter } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useEffectEvent, useId } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -16,18 +16,32 @@ import { useLayoutSize } from '../layout/useLayoutSize';
 
 const FADE_DURATION_MS = 150;
 
+// `footerComponent` takes no props of ours, and an inline component would remount on each render.
+const FooterContext = createContext(null);
+
 /**
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={...} />}`.
  * Its children render in the screen's `OverlayHost` one commit later, so a text input's state
  * must live inside the sheet, as it does in the form fields.
- * @param {{ isDraggable?: boolean }} props Pass false when `onClose` may leave the sheet open.
+ * @param {object} props
+ * @param {boolean} [props.isDraggable] Pass false when `onClose` may leave the sheet open.
+ * @param {React.ReactNode} [props.footer] The primary action of a sheet that can be taller than the
+ *   screen. It stays in view while the content scrolls.
  */
-export function Sheet({ title, subtitle, isDraggable = true, onClose, children }) {
+export function Sheet({ title, subtitle, isDraggable = true, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { size, handleLayout } = useLayoutSize();
+  const { size: footerSize, handleLayout: handleFooterLayout } = useLayoutSize();
   const { isCovered } = useSheetLifecycle(onClose);
+  const bottomPadding = insets.bottom + spacing.lg;
+  const footerStyle = { paddingBottom: bottomPadding, backgroundColor: colors.surface };
+  const footerBar = footer && (
+    <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
+      {footer}
+    </View>
+  );
 
   return (
     <Portal>
@@ -50,35 +64,41 @@ export function Sheet({ title, subtitle, isDraggable = true, onClose, children }
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <View onLayout={handleLayout} style={styles.frame}>
-          <BottomSheet
-            // An accessible container would hide the sheet's content from screen readers.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-            topInset={insets.top}
-            // Leaves a gap at the top: after a rotation the library ignores a snap to position 0.
-            maxDynamicContentSize={size ? size.height - insets.top - spacing.lg : undefined}
-            enablePanDownToClose={isDraggable}
-            keyboardBlurBehavior="restore"
-            onClose={onClose}
-          >
-            <SheetScrollView
-              contentStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          <FooterContext value={footerBar}>
+            <BottomSheet
+              // An accessible container would hide the sheet's content from screen readers.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              footerComponent={footer ? SheetFooter : undefined}
+              topInset={insets.top}
+              // Leaves a gap at the top: after a rotation the library ignores a snap to position 0.
+              maxDynamicContentSize={size ? size.height - insets.top - spacing.lg : undefined}
+              enablePanDownToClose={isDraggable}
+              keyboardBlurBehavior="restore"
+              onClose={onClose}
             >
-              <View style={styles.header}>
-                <View style={styles.titles}>
-                  <AppText role="heading" variant="sheetTitle">
-                    {title}
-                  </AppText>
-                  <Caption>{subtitle}</Caption>
+              <SheetScrollView
+                contentStyle={[
+                  styles.content,
+                  { paddingBottom: footerSize?.height ?? bottomPadding },
+                ]}
+              >
+                <View style={styles.header}>
+                  <View style={styles.titles}>
+                    <AppText role="heading" variant="sheetTitle">
+                      {title}
+                    </AppText>
+                    <Caption>{subtitle}</Caption>
+                  </View>
+                  <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
                 </View>
-                <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
-              </View>
-              <InsideSheetContext value>{children}</InsideSheetContext>
-            </SheetScrollView>
-          </BottomSheet>
+                <InsideSheetContext value>{children}</InsideSheetContext>
+              </SheetScrollView>
+            </BottomSheet>
+          </FooterContext>
         </View>
       </Animated.View>
     </Portal>
@@ -93,6 +113,10 @@ function SheetBackground({ style }) {
 function SheetHandle() {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />;
+}
+
+function SheetFooter(footerProps) {
+  return <BottomSheetFooter {...footerProps}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 /** Registers an open sheet with its host, hides the keyboard, and handles Android's back button. */
@@ -141,6 +165,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', gap: spacing.md },
   titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
 });

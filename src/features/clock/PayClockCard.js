@@ -6,10 +6,9 @@ import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
 import { StillOnSet } from './StillOnSet';
 import { TodayBadge } from './TodayBadge';
-import { describeRoleAndLocation } from '../../common/shoots/describeShoot';
+import { ShootTitleRow } from '../../common/shoots/ShootTitleRow';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { KeyCard } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
@@ -19,7 +18,7 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import { selectIsWrapInDoubt } from '../../store/selectors';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /**
  * The live pay of one of today's shoots.
@@ -28,10 +27,9 @@ import { sizes, spacing } from '../../theme';
  */
 export function PayClockCard({ day, hasTitle = false }) {
   const { t } = useTranslation();
-  const { shoot, production } = day;
   return (
     <KeyCard role="group" aria-label={t('payClock.label')}>
-      <ClockHeader shoot={shoot} title={hasTitle ? production.title : null} />
+      <ClockHeader day={day} hasTitle={hasTitle} />
       <ClockBody day={day} />
     </KeyCard>
   );
@@ -48,16 +46,15 @@ function ClockBody({ day }) {
   return isWrapInDoubt ? <StillOnSet day={day} /> : <RunningClock day={day} />;
 }
 
-/** The status badge, and unless `title` is null, the call time and a link to the shoot. */
-function ClockHeader({ shoot, title }) {
+/** The status badge, and with `hasTitle` the call time and a link to the shoot. */
+function ClockHeader({ day, hasTitle }) {
+  const { shoot } = day;
   const { t } = useTranslation();
   const today = useToday();
   const zoneLabel = useTimeZoneLabel(shoot);
   const callDetails = joinDetails([
     shoot.date !== today && formatWeekdayDate(shoot.date),
-    title !== null &&
-      shoot.callTime &&
-      t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
+    hasTitle && shoot.callTime && t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
     zoneLabel,
   ]);
   return (
@@ -68,17 +65,9 @@ function ClockHeader({ shoot, title }) {
           {callDetails}
         </AppText>
       </SpreadRow>
-      {title !== null && (
-        <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.titleRow}>
-          <View style={styles.titles}>
-            <AppText variant="sectionTitle" color="onSurfaceInverse" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="onSurfaceInverseVariant" numberOfLines={2}>
-              {describeRoleAndLocation(shoot)}
-            </AppText>
-          </View>
-          <Icon name="chevron-forward" color="onSurfaceInverseVariant" />
+      {hasTitle && (
+        <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)}>
+          <ShootTitleRow day={day} titleVariant="sectionTitle" />
         </Touchable>
       )}
     </View>
@@ -87,11 +76,4 @@ function ClockHeader({ shoot, title }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: -spacing.xxs },
-  titleRow: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  titles: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { getCheckHref } from '../../common/payments/describeCheck';
 import { openPayments } from '../../common/payments/openPayments';
 import { STATUS_STYLES } from '../../common/payments/paymentStatus';
 import { sumBy } from '../../domain/collections';
-import { formatShortDate, formatShortWeekday } from '../../domain/dateFormat';
+import { formatShortDate, formatWeekday } from '../../domain/dateFormat';
 import { countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
@@ -71,7 +71,7 @@ function describeNextCheck({ expectedDate }, today) {
   if (dayCount <= 1) {
     return i18n.t(dayCount === 0 ? 'home.nextCheck.today' : 'home.nextCheck.tomorrow');
   }
-  const weekday = formatShortWeekday(expectedDate);
+  const weekday = formatWeekday(expectedDate);
   return i18n.t('home.nextCheck.later', { date: dayCount < DAYS_PER_WEEK ? weekday : date });
 }
 

@@ -15,7 +15,7 @@ export function describeDays(days, today) {
   return joinDetails([days[0].production.title, dates]);
 }
 
-/** One of Home's rows, with an optional amount. */
+/** One of Home's rows. An amount replaces the chevron, and a compact row has no icon. */
 export function SummaryRow({
   icon,
   tone = 'plain',
@@ -36,12 +36,12 @@ export function SummaryRow({
 
   return (
     <ListRow
-      leading={<IconCircle icon={icon} tone={tone} />}
+      leading={!isCompact && <IconCircle icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
       maxSubtitleLines={isCompact ? 2 : 1}
       trailing={amount}
-      hasChevron={!isCompact}
+      hasChevron={!amount}
       onPress={onPress}
     />
   );

@@ -6,11 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { CallTimePicker } from './CallTimePicker';
 import { DirectionsButton } from './DirectionsButton';
 import { formatDuration } from '../../common/pay/formatDuration';
-import {
-  describeCall,
-  describeCallDate,
-  describeRoleAndLocation,
-} from '../../common/shoots/describeShoot';
+import { describeCall, describeCallDate } from '../../common/shoots/describeShoot';
+import { ShootTitleRow } from '../../common/shoots/ShootTitleRow';
 import { CallTimeSheet } from '../../common/times/CallTimeSheet';
 import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useClockTransition } from '../../common/times/useClockTransition';
@@ -18,7 +15,6 @@ import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
@@ -133,22 +129,13 @@ function ScheduleRow({ shoot, hasClock, hasDate }) {
   );
 }
 
-function ShootLink({ day: { shoot, production } }) {
+function ShootLink({ day }) {
+  const { shoot } = day;
   const { colors } = useTheme();
 
   return (
     <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)} style={styles.link}>
-      <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <AppText variant="bodyStrong" color="onSurfaceInverse" numberOfLines={2}>
-            {production.title}
-          </AppText>
-          <AppText variant="caption" color="onSurfaceInverseVariant" numberOfLines={2}>
-            {describeRoleAndLocation(shoot)}
-          </AppText>
-        </View>
-        <Icon name="chevron-forward" color="onSurfaceInverseVariant" />
-      </View>
+      <ShootTitleRow day={day} titleVariant="bodyStrong" />
       {shoot.notes !== '' && (
         <View style={[styles.notes, { backgroundColor: colors.inverseContainer }]}>
           <AppText variant="caption" color="onSurfaceInverse" numberOfLines={MAX_NOTES_LINES}>
@@ -194,13 +181,6 @@ const styles = StyleSheet.create({
   // The touch target extends into the gap above, so that the title stays close to the time.
   callAboveTitle: { justifyContent: 'flex-end', marginTop: -spacing.md },
   link: { gap: spacing.sm },
-  titleRow: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  titles: { flex: 1 },
   notes: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

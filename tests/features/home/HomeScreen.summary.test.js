@@ -46,7 +46,7 @@ describe('HomeScreen summary', () => {
     { expectedDate: '2027-01-18', expectedTitle: /^1 check delayed/ },
     { expectedDate: '2027-01-19', expectedTitle: /^Next check today/ },
     { expectedDate: '2027-01-20', expectedTitle: /^Next check tomorrow/ },
-    { expectedDate: '2027-01-21', expectedTitle: /^Next check Thu$/ },
+    { expectedDate: '2027-01-21', expectedTitle: /^Next check Thursday$/ },
     { expectedDate: '2027-01-26', expectedTitle: /^Next check Jan 26/ },
   ])('names a check expected on $expectedDate', async ({ expectedDate, expectedTitle }) => {
     await renderHome([{ paycheck: { expectedDate } }]);

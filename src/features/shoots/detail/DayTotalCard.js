@@ -28,7 +28,7 @@ import { sizes, spacing } from '../../../theme';
 import { DayTimesCard } from '../../clock/DayTimesCard';
 
 // The badge wraps below the caption when it would leave less width than this.
-const MIN_CAPTION_WIDTH = 110;
+const MIN_CAPTION_WIDTH = 140;
 
 function describeMeals(mealBreaks, isCompact) {
   if (mealBreaks.length !== 1) {

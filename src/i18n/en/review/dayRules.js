@@ -106,7 +106,7 @@ export const dayRules = {
   worked_day_off: {
     title: 'Worked on a day off?',
     reason: 'This date counts as both work and a paid day off. Usually only the work is paid.',
-    fix: 'Remove day off',
+    fix: 'Drop day off',
   },
   duplicate_bump: {
     title: 'Same bump twice?',
