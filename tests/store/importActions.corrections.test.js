@@ -151,6 +151,7 @@ describe('a row for a day that was logged by hand', () => {
     { title: 'PR', gross: 1750, dayCount: 0 },
     { title: 'Pine Ridge S2', gross: 900, dayCount: 1 },
     { title: 'Late Bus', gross: 1750, dayCount: 1 },
+    { title: 'Wine Bridge', gross: 1750, dayCount: 1 },
   ])('titled $title at $gross adds $dayCount days', async ({ title, gross, dayCount }) => {
     const plan = await planContent(
       await createFlatClient(),

@@ -1,8 +1,5 @@
 import { groupBy } from '../../collections';
 import { deriveId } from '../../derivedId';
-import { normalizeText } from '../../text';
-
-const MIN_SHARED_BIGRAM_FRACTION = 0.5;
 
 /**
  * Pairs each of `items` with at most one of `candidates`, so that two equal rows need two records.
@@ -51,25 +48,4 @@ export function collectPaidShootIds(payments) {
 /** Identifies one deletion of a record, which can be imported and deleted again. */
 export function getDeletionKey({ id, deletedAt }) {
   return `${id}/${deletedAt}`;
-}
-
-function describeTitle(title) {
-  const words = normalizeText(title)
-    .split(/[^a-z0-9\u00c0-\uffff]+/)
-    .filter((word) => word !== '' && word !== 'the');
-  const text = words.join('');
-  const bigrams = new Set(Array.from(text.slice(1), (letter, index) => text[index] + letter));
-  return { text, bigrams, initials: words.map((word) => word[0]).join('') };
-}
-
-/** True for a title and its misspelling, its initials or a longer form: "Pine Ridge S2". */
-export function areSimilarTitles(...titles) {
-  const [shorter, longer] = titles
-    .map(describeTitle)
-    .sort((first, second) => first.text.length - second.text.length);
-  const sharedCount = [...shorter.bigrams].filter((bigram) => longer.bigrams.has(bigram)).length;
-  return (
-    shorter.text === longer.initials ||
-    (sharedCount > 0 && sharedCount >= shorter.bigrams.size * MIN_SHARED_BIGRAM_FRACTION)
-  );
 }

@@ -1,4 +1,4 @@
-import { areSimilarTitles, createIdSequence, pairItems } from './matching';
+import { createIdSequence, pairItems } from './matching';
 import { isUnpaidCancellation } from '../../pay/cancellation';
 import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
@@ -8,6 +8,7 @@ import { DEFAULT_NET_DAYS } from '../../payments/invoices';
 import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { isRateAllowed } from '../../shoots/payTerms';
 import { getProfileContractType, getStateContractType } from '../../shoots/shootDefaults';
+import { hasSimilarTitle } from '../../shoots/similarTitles';
 import { normalizeText } from '../../text';
 import { markPlannedTimes } from '../../times/plannedTimes';
 
@@ -25,16 +26,29 @@ const DAY_RULES = [
   { getKey: ({ key }) => key },
 ];
 
+/** True if `title` is a part of `fullTitle` or its initials. */
+function isShortForm(title, fullTitle) {
+  const [text, fullText] = [title, fullTitle].map(normalizeText);
+  return fullText.includes(text) || fullText.replace(/^the |\B\w|\W/g, '') === text;
+}
+
 /** Pairs a row with a stored day of its date and gross under a similar title, if the actor agrees. */
 function buildSimilarTitleRule({ getAnswer }) {
   return {
     getKey: ({ date, grossCents }) => `${date}/${grossCents}`,
     isMatch({ title, date, grossCents }, { day }) {
-      const storedTitle = day?.production.title;
-      const key = `${normalizeText(title)}/${day?.production.id}`;
+      // A shoot whose production has not synced yet has no Day.
+      if (!day) {
+        return false;
+      }
+      const { id, title: storedTitle } = day.production;
+      const key = `${normalizeText(title)}/${id}`;
+      const isSimilar =
+        hasSimilarTitle({ title }, { title: storedTitle }) ||
+        isShortForm(title, storedTitle) ||
+        isShortForm(storedTitle, title);
       return (
-        areSimilarTitles(title, storedTitle) &&
-        getAnswer('isSameDay', true, { title, storedTitle, date, grossCents, key })
+        isSimilar && getAnswer('isSameDay', true, { title, storedTitle, date, grossCents, key })
       );
     },
   };
