@@ -39,7 +39,7 @@ export function clampNumber(value, minimum, maximum) {
 
 /** Returns the middle value, or the mean of the two middle values of an even count. */
 export function calculateMedian(values) {
-  const sortedValues = [...values].sort((first, second) => first - second);
+  const sortedValues = new Float64Array(values).sort();
   const middleIndex = (sortedValues.length - 1) / 2;
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }

@@ -47,7 +47,7 @@ export function listWorkedShares(earnedDays, payments, ledger, isInPeriod) {
   const dayShares = earnedDays.filter(({ shoot }) => isInPeriod(shoot.date)).map(buildDayShare);
   const checkShares = payments
     .filter((payment) => isInPeriod(payment.receivedDate) && !isReimbursement(payment))
-    .filter(({ shootIds }) => ledger.listDays(shootIds).length === 0)
+    .filter((payment) => !ledger.hasDays(payment))
     .map((payment) => buildCheckShare(ledger.getCheck(payment)));
   return [...dayShares, ...checkShares].sort((first, second) =>
     compareStrings(first.date, second.date),

@@ -107,7 +107,7 @@ function listIndexKeys(payment, dates) {
 /** Indexes the dated `payments` that have no live day, for `findDaylessDuplicate`. */
 const indexDaylessPayments = weakMapMemoize((payments, ledger) => {
   const paymentsByKey = new Map();
-  for (const payment of payments.filter(({ shootIds }) => ledger.listDays(shootIds).length === 0)) {
+  for (const payment of payments.filter((other) => !ledger.hasDays(other))) {
     for (const key of listIndexKeys(payment, [payment.receivedDate])) {
       paymentsByKey.set(key, paymentsByKey.get(key) ?? []);
       paymentsByKey.get(key).push(payment);

@@ -106,26 +106,32 @@ export function createLedger(daysById, productionsById) {
     return [...new Set(shootIds)].flatMap((id) => daysById.get(id) ?? []).sort(compareDays);
   }
 
+  /** Returns true if any of the shoots of `payment` is stored. */
+  function hasDays({ shootIds }) {
+    return shootIds.some((id) => daysById.has(id));
+  }
+
   /** Returns the production of a payment's days, which may have moved since it was saved. */
   function getProduction({ shootIds, productionId }) {
     return listDays(shootIds).at(-1)?.production ?? productionsById[productionId] ?? null;
   }
 
   /**
-   * Returns the part of a stub's gross that can pay remainders of earlier checks. A $2,150 stub for
-   * a new $1,750 day and an already short day has $400.
+   * Returns a known gross less the pay of the days that `payment` is the first to cover. A $2,150
+   * stub for a new $1,750 day and an already short day has $400 for the remainder.
    */
-  function getRemainderCents(payment) {
+  function getExcessCents(payment) {
     const newDays = listDays(payment.shootIds).filter((day) => day.payments[0] === payment);
     const reimbursedCents = resolveReimbursedCents(payment, sumReimbursementCents(newDays));
-    const grossCents = getKnownGrossCents(deductFromDeposit(payment, reimbursedCents));
-    return Math.max(0, grossCents - sumGrossCents(newDays));
+    return getKnownGrossCents(deductFromDeposit(payment, reimbursedCents)) - sumGrossCents(newDays);
   }
 
   /** Returns the most that payments after `payment` contribute to `days`, going by their stubs. */
   function sumLaterPaidCents(days, payment) {
     const laterPayments = new Set(days.flatMap((day) => listLaterPayments(day, payment)));
-    return sumBy([...laterPayments].filter(hasKnownGross), getRemainderCents);
+    return sumBy([...laterPayments].filter(hasKnownGross), (later) =>
+      Math.max(0, getExcessCents(later)),
+    );
   }
 
   /**
@@ -218,10 +224,15 @@ export function createLedger(daysById, productionsById) {
     return getCheck(payment).allocations.find(({ day }) => day.shoot.id === shoot.id);
   }
 
-  /** Returns false, without pricing a day, for a first payment that is assumed to pay in full. */
+  /**
+   * Returns false, without building its check, for a first payment whose gross covers its days or is
+   * assumed to.
+   */
   function canBeShort(payment) {
-    const isLaterPayment = (id) => daysById.get(id)?.payments[0] !== payment;
-    return hasKnownGross(payment) || payment.isPartial || payment.shootIds.some(isLaterPayment);
+    if (payment.shootIds.some((id) => daysById.get(id)?.payments[0] !== payment)) {
+      return true;
+    }
+    return hasKnownGross(payment) ? getExcessCents(payment) < 0 : payment.isPartial;
   }
 
   /** Returns the day's shortfall that is neither paid nor dismissed, however old. */
@@ -232,6 +243,7 @@ export function createLedger(daysById, productionsById) {
 
   return {
     listDays,
+    hasDays,
     getProduction,
     getBalance,
     getCheck,

@@ -30,13 +30,13 @@ function listFreeWeekdays([{ shoot: earlierShoot }, { shoot: laterShoot }], paid
 }
 
 /** Returns `{ days, dates }` for each pair of successive work days with free weekdays between. */
-function listGaps(productionDays, { workedDays, today }) {
+function listGaps(productionDays, { isWorked, today }) {
   const startDate = addDays(today, -MAX_GAP_AGE_DAYS);
   const recentDays = productionDays.filter(
     ({ shoot }) => shoot.date >= startDate && isPayableShoot(shoot),
   );
   const paidDates = new Set(recentDays.map(({ shoot }) => shoot.date));
-  const workDays = recentDays.filter((day) => isConsecutiveWork(day.shoot) && workedDays.has(day));
+  const workDays = recentDays.filter((day) => isConsecutiveWork(day.shoot) && isWorked(day));
   return workDays
     .slice(1)
     .map((day, index) => [workDays[index], day])

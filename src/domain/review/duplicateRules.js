@@ -14,7 +14,7 @@ import { planDayMerge } from '../shoots/mergeDays';
 import { hasSimilarTitle } from '../shoots/similarTitles';
 import { normalizeText } from '../text';
 import { hasActualWrap } from '../times/plannedTimes';
-import { compareDays } from '../times/shootOrder';
+import { compareDays, listDaysOnDate } from '../times/shootOrder';
 import { getCallTimestamp, getWrapTimestamp, hasCallAndWrap } from '../times/shootTimes';
 import { validateShootTimes } from '../times/timeValidation';
 
@@ -88,7 +88,7 @@ function calculateMergeCents(keptDay, duplicateDay, context) {
 
 /** Returns an item for each pair that `day` is in, so that both days show it. */
 export function findDuplicateDays(day, context) {
-  const sameDateDays = context.daysByDate.get(day.shoot.date);
+  const sameDateDays = listDaysOnDate(context.days, day.shoot.date);
   if (sameDateDays.length === 1 || !isPayableShoot(day.shoot)) {
     return null;
   }

@@ -124,7 +124,7 @@ const RULES = [findForcedCall, findDayType, findRateBelowScale, findShortWeek];
 
 export function findMissingPay(day, context) {
   const { contractType, isCanceled } = day.shoot;
-  if (!isUnionContract(contractType) || isCanceled || !context.workedDays.has(day)) {
+  if (!isUnionContract(contractType) || isCanceled || !context.isWorked(day)) {
     return null;
   }
   const findings = RULES.flatMap((rule) => rule(day, context) ?? []);

@@ -6,12 +6,12 @@ import { RECORD_DEFAULTS } from '../recordDefaults';
 const OVERRIDE_KEYS = { dayType: 'base', rateCents: 'base', isForcedCall: 'forced_call' };
 
 /** Returns the Days of the weekly period of `day`, or only `day` on another rate. */
-export function listPeriodDays(day, { daysByDate }) {
+export function listPeriodDays(day, { daysByProductionId }) {
   return day.periodShoots.length === 0
     ? [day]
-    : day.periodShoots.map(({ id, date }) =>
-        daysByDate.get(date).find(({ shoot }) => shoot.id === id),
-      );
+    : daysByProductionId
+        .get(day.production.id)
+        .filter(({ shoot }) => day.periodShoots.includes(shoot));
 }
 
 export function applyPaycheckChanges(day, changes) {

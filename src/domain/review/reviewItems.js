@@ -32,8 +32,7 @@ import { compareStrings } from '../collections';
  * @property {object} ledger
  * @property {object[]} days Every Day, in date order.
  * @property {Map<string, object[]>} daysByProductionId
- * @property {Map<string, object[]>} daysByDate Every Day, in call order.
- * @property {Set<object>} workedDays The Days whose pay is earned.
+ * @property {(day: object) => boolean} isWorked True for a Day whose pay is earned.
  * @property {Set<object>} daysNeedingTimes
  * @property {object[]} payments Every dated payment, by received date.
  */

@@ -10,6 +10,7 @@ import { isBookedShoot } from '../pay/cancellation';
 import { getContractTerms, isUnionContract } from '../pay/contracts';
 import { WORK_WEEK_DAYS } from '../pay/dayRate';
 import { hasActualWrap } from '../times/plannedTimes';
+import { listDaysOnDate } from '../times/shootOrder';
 import {
   getCallTimestamp,
   getClockMinute,
@@ -34,10 +35,8 @@ const CONSECUTIVE_DAY_TYPES = { 6: 'sixth_day', 0: 'seventh_day' };
 const MAX_CONSECUTIVE_DAY_COUNT = 8 * DAYS_PER_WEEK + 1;
 
 /** Returns the shoots on `date` of the production of `shoot`, canceled ones and holds included. */
-export function listProductionShoots({ productionId }, date, { daysByDate }) {
-  return (daysByDate.get(date) ?? [])
-    .map(({ shoot }) => shoot)
-    .filter((shoot) => shoot.productionId === productionId);
+export function listProductionShoots({ productionId }, date, { daysByProductionId }) {
+  return listDaysOnDate(daysByProductionId.get(productionId), date).map(({ shoot }) => shoot);
 }
 
 export function isConsecutiveWork(shoot) {

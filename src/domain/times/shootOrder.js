@@ -16,6 +16,9 @@ export function compareCalls(first, second) {
 
 /** Ascending comparator by call, then id, so that every device sorts shoots in the same order. */
 export function compareShoots(first, second) {
+  if (first.date !== second.date) {
+    return first.date < second.date ? -1 : 1;
+  }
   return compareCalls(first, second) || compareStrings(first.id, second.id);
 }
 
@@ -39,11 +42,16 @@ export function countDaysBefore(sortedDays, date) {
   return startIndex;
 }
 
-export function listDaysOnDate(sortedDays, date) {
-  const startIndex = countDaysBefore(sortedDays, date);
+/** Returns the `sortedDays` from `firstDate` through `lastDate`. */
+export function listDaysBetween(sortedDays, firstDate, lastDate) {
+  const startIndex = countDaysBefore(sortedDays, firstDate);
   let endIndex = startIndex;
-  while (sortedDays[endIndex]?.shoot.date === date) {
+  while (endIndex < sortedDays.length && sortedDays[endIndex].shoot.date <= lastDate) {
     endIndex += 1;
   }
   return sortedDays.slice(startIndex, endIndex);
+}
+
+export function listDaysOnDate(sortedDays, date) {
+  return listDaysBetween(sortedDays, date, date);
 }

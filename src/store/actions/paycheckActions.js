@@ -6,7 +6,7 @@ import { findStaleDayType, findStaleForcedCall } from '../../domain/review/stale
 import { pickJobTerms } from '../../domain/shoots/payTerms';
 import { confirmPlannedTimes } from '../../domain/times/plannedTimes';
 import { prepareFormEdit } from '../formEdits';
-import { selectDay, selectDaysByDate } from '../selectors';
+import { selectDay, selectDaysByProductionId } from '../selectors';
 
 /** Stores "It's right" for a day type or forced call that the actor has just set by hand. */
 function confirmManualPay(transaction, { initialRecord, fields }) {
@@ -17,7 +17,9 @@ function confirmManualPay(transaction, { initialRecord, fields }) {
   ].filter(Boolean);
   for (const rule of rules) {
     const { state } = transaction;
-    const item = rule(selectDay(state, initialRecord.id), { daysByDate: selectDaysByDate(state) });
+    const item = rule(selectDay(state, initialRecord.id), {
+      daysByProductionId: selectDaysByProductionId(state),
+    });
     if (item) {
       transaction.saveRecord('paychecks', buildAnswer(item).fields);
     }

@@ -1,8 +1,9 @@
 // Each selector takes `(state, clock)`, as `useClockSelector` passes them. A list keeps its
 // identity from minute to minute while its Days keep theirs.
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
-import { selectDays } from './daySelectors';
+import { selectDays, selectUnpaidDays } from './daySelectors';
 import { findLaterCallTimestamp, getStillOnSetTimestamp } from '../../domain/clock/stillOnSet';
+import { getMonth } from '../../domain/dates';
 import { isPayableShoot } from '../../domain/pay/cancellation';
 import { isDayNeedingTimes, isPaidDay } from '../../domain/payments/checkStatus';
 import { findDueHold, groupHolds } from '../../domain/shoots/holds';
@@ -13,6 +14,7 @@ import {
   isWorkedShoot,
   isWrappedToday,
 } from '../../domain/shoots/shootStatus';
+import { countDaysBefore, listDaysBetween } from '../../domain/times/shootOrder';
 import { validateShootTimes } from '../../domain/times/timeValidation';
 
 function createDayFilter(selectSourceDays, isMatch) {
@@ -22,48 +24,61 @@ function createDayFilter(selectSourceDays, isMatch) {
 }
 
 /** Returns the Days from the first date on which a shoot can still be running. */
-const selectRecentAndFutureDays = createSelector(
+const selectRecentAndFutureDays = createListSelector(
   [selectDays, (_state, { today }) => getActiveDateRange(today).firstDate],
-  (days, firstDate) => days.slice(days.findLastIndex(({ shoot }) => shoot.date < firstDate) + 1),
-);
-
-const selectOlderDays = createListSelector(
-  [selectDays, selectRecentAndFutureDays],
-  (days, laterDays) => days.slice(0, days.length - laterDays.length),
-);
-
-// An older Day's status ignores `now`, so this is not recomputed each minute or on a recent edit.
-const selectOlderWorkedDays = createSelector([selectOlderDays, selectToday], (days, today) =>
-  days.filter(({ shoot }) => isWorkedShoot(shoot, { today })),
+  (days, firstDate) => days.slice(countDaysBefore(days, firstDate)),
 );
 
 const selectRecentWorkedDays = createDayFilter(selectRecentAndFutureDays, ({ shoot }, clock) =>
   isWorkedShoot(shoot, clock),
 );
 
+/**
+ * Returns the function that tests whether a Day is earned, paid or not. It keeps its identity from
+ * minute to minute, because an older Day's status ignores `now`.
+ */
+export const selectWorkedTest = createSelector(
+  [selectRecentWorkedDays, selectToday],
+  (recentDays, today) => {
+    const { firstDate } = getActiveDateRange(today);
+    return (day) =>
+      day.shoot.date < firstDate ? isPayableShoot(day.shoot) : recentDays.includes(day);
+  },
+);
+
 /** Returns the Days that are earned, paid or not, by ascending date. */
 export const selectWorkedDays = createListSelector(
-  [selectOlderWorkedDays, selectRecentWorkedDays],
-  (olderDays, recentDays) => olderDays.concat(recentDays),
+  [selectDays, selectWorkedTest],
+  (days, isWorked) => days.filter(isWorked),
 );
 
 /** Returns the worked Days that have no payment. */
-export const selectOwedDays = createListSelector([selectWorkedDays], (days) =>
-  days.filter((day) => !isPaidDay(day)),
+export const selectOwedDays = createListSelector(
+  [selectUnpaidDays, selectWorkedTest],
+  (days, isWorked) => days.filter(isWorked),
 );
 
 function isPaidAndNotFuture(day, today) {
   return isPaidDay(day) && day.shoot.date <= today;
 }
 
+function createEarnedDaySelector(selectSourceDays) {
+  return createListSelector(
+    [selectSourceDays, selectWorkedTest, selectToday],
+    (days, isWorked, today) =>
+      days.filter((day) => isWorked(day) || isPaidAndNotFuture(day, today)),
+  );
+}
+
 /** Returns the worked Days, and the paid Days up to today. */
-export const selectEarnedDays = createListSelector(
-  [selectDays, selectWorkedDays, selectToday],
-  (days, workedDays, today) => {
-    const workedDaySet = new Set(workedDays);
-    return days.filter((day) => workedDaySet.has(day) || isPaidAndNotFuture(day, today));
-  },
+export const selectEarnedDays = createEarnedDaySelector(selectDays);
+
+const selectDaysFromMonthStart = createSelector([selectDays, selectToday], (days, today) =>
+  days.slice(countDaysBefore(days, getMonth(today))),
 );
+
+/** Returns the Days of `selectEarnedDays` from the first of the current month. */
+export const selectMonthEarnedDays = createEarnedDaySelector(selectDaysFromMonthStart);
 
 /** Returns the Days whose pay is still to be earned, including future days canceled with pay. */
 export const selectBookedDays = createDayFilter(
@@ -85,9 +100,7 @@ export const selectDaysNeedingTimes = createDayFilter(selectOwedDays, isDayNeedi
 /** Returns the shoots dated near `date`, which include every call within 24 hours of one on it. */
 function listNearbyShoots(state, date) {
   const { firstDate, lastDate } = getActiveDateRange(date);
-  return Object.values(state.shoots).filter(
-    (shoot) => shoot.date >= firstDate && shoot.date <= lastDate,
-  );
+  return listDaysBetween(selectDays(state), firstDate, lastDate).map(({ shoot }) => shoot);
 }
 
 /** `(state, shootId)`: see `getStillOnSetTimestamp`. Infinity if the shoot is deleted. */

@@ -1,5 +1,8 @@
 import { createListSelector, createSelector, hasSameItems } from './createSelector';
+import { groupBy } from '../../domain/collections';
+import { isPayableShoot } from '../../domain/pay/cancellation';
 import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { hasAmount } from '../../domain/payments/paymentDrafts';
 import { comparePayments } from '../../domain/payments/paymentOrder';
 import { compareShoots } from '../../domain/times/shootOrder';
@@ -57,18 +60,27 @@ const selectSortedShoots = createSelector([(state) => state.shoots], (shoots) =>
   Object.values(shoots).sort(compareShoots),
 );
 
-function reuseUnchangedDay(day) {
-  const previousDay = daysByShoot.get(day.shoot);
+/** Returns the previous Day of `shoot` if none of its records has changed, or else a new one. */
+function joinShoot(shoot, sources) {
+  const { id } = shoot;
+  const production = sources.productions[shoot.productionId];
+  const paycheck = sources.paychecks[id] ?? null;
+  const payments = sources.paymentsByShootId.get(id) ?? NO_ITEMS;
+  const hasFitting = sources.fittingShootIds.has(id);
+  const periodShoots = sources.periodsByShootId.get(id) ?? NO_ITEMS;
+  const previousDay = daysByShoot.get(shoot);
   const isUnchanged =
-    previousDay?.production === day.production &&
-    previousDay.paycheck === day.paycheck &&
-    previousDay.hasFitting === day.hasFitting &&
-    hasSameItems(previousDay.payments, day.payments) &&
-    hasSameItems(previousDay.periodShoots, day.periodShoots);
+    previousDay !== undefined &&
+    previousDay.production === production &&
+    previousDay.paycheck === paycheck &&
+    previousDay.hasFitting === hasFitting &&
+    hasSameItems(previousDay.payments, payments) &&
+    hasSameItems(previousDay.periodShoots, periodShoots);
   if (isUnchanged) {
     return previousDay;
   }
-  daysByShoot.set(day.shoot, day);
+  const day = { shoot, production, paycheck, payments, hasFitting, periodShoots };
+  daysByShoot.set(shoot, day);
   return day;
 }
 
@@ -86,24 +98,31 @@ export const selectDays = createSelector(
   ],
   (shoots, productions, paychecks, paymentsByShootId, fittingShootIds) => {
     const periodsByShootId = groupWeeklyPeriods(shoots);
-    return shoots
-      .filter((shoot) => shoot.productionId in productions)
-      .map((shoot) =>
-        reuseUnchangedDay({
-          shoot,
-          production: productions[shoot.productionId],
-          paycheck: paychecks[shoot.id] ?? null,
-          payments: paymentsByShootId.get(shoot.id) ?? NO_ITEMS,
-          hasFitting: fittingShootIds.has(shoot.id),
-          periodShoots: periodsByShootId.get(shoot.id) ?? NO_ITEMS,
-        }),
-      );
+    const sources = {
+      productions,
+      paychecks,
+      paymentsByShootId,
+      fittingShootIds,
+      periodsByShootId,
+    };
+    return shoots.map((shoot) => joinShoot(shoot, sources)).filter((day) => day.production);
   },
 );
 
-export const selectDaysById = createSelector(
-  [selectDays],
-  (days) => new Map(days.map((day) => [day.shoot.id, day])),
+/** Returns the Days, worked or booked, that earn pay and have no payment. */
+export const selectUnpaidDays = createListSelector([selectDays], (days) =>
+  days.filter((day) => !isPaidDay(day) && isPayableShoot(day.shoot)),
+);
+
+export const selectDaysById = createSelector([selectDays], (days) => {
+  const daysById = new Map();
+  days.forEach((day) => daysById.set(day.shoot.id, day));
+  return daysById;
+});
+
+/** Returns a Map from each production's id to its Days, in the order of `selectDays`. */
+export const selectDaysByProductionId = createSelector([selectDays], (days) =>
+  groupBy(days, ({ production }) => production.id),
 );
 
 /** Returns the Day of a shoot id, or null when the shoot is missing or deleted. */

@@ -1,5 +1,5 @@
 import { selectProfile, selectRates } from './accountSelectors';
-import { selectEarnedDays, selectWorkedDays } from './clockSelectors';
+import { selectEarnedDays, selectWorkedDays, selectWorkedTest } from './clockSelectors';
 import { createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDays } from './daySelectors';
 import { selectExpenses, selectYearSpending } from './expenseSelectors';
@@ -21,11 +21,8 @@ export const selectWorkStateResolver = createSelector(
 
 /** `(state, clock)`. A paid day stays, even if it has since been canceled, held or moved. */
 export const selectWorkedOrPaidDays = createSelector(
-  [selectDays, selectWorkedDays],
-  (days, workedDays) => {
-    const workedDaySet = new Set(workedDays);
-    return days.filter((day) => workedDaySet.has(day) || isPaidDay(day));
-  },
+  [selectDays, selectWorkedTest],
+  (days, isWorked) => days.filter((day) => isWorked(day) || isPaidDay(day)),
 );
 
 /** `(state, clock)`: the ExportSource of src/domain/export/earningsCsv.js. */

@@ -1,8 +1,13 @@
 // `clock` is `{ today, now }`. Only `selectOwedDays` reads `now`.
 import { selectOwedDays } from './clockSelectors';
 import { createListSelector, createSelector, selectArgument, selectToday } from './createSelector';
-import { selectDatedPayments, selectDay, selectDays, selectDaysById } from './daySelectors';
-import { isPayableShoot } from '../../domain/pay/cancellation';
+import {
+  selectDatedPayments,
+  selectDay,
+  selectDays,
+  selectDaysById,
+  selectUnpaidDays,
+} from './daySelectors';
 import { isPaidDay, isRecentPayment } from '../../domain/payments/checkStatus';
 import {
   buildExpectedChecks,
@@ -15,10 +20,6 @@ import { findUndatedPayment } from '../../domain/payments/paymentDrafts';
 import { collectDelaySamples, getPayrollDelay } from '../../domain/payments/payrollDelay';
 
 const selectPaidDays = createListSelector([selectDays], (days) => days.filter(isPaidDay));
-
-const selectUnpaidDays = createListSelector([selectDays], (days) =>
-  days.filter((day) => !isPaidDay(day) && isPayableShoot(day.shoot)),
-);
 
 const selectDelaySamples = createSelector([selectPaidDays], collectDelaySamples);
 

@@ -1,4 +1,4 @@
-import { selectBookedDays, selectEarnedDays } from './clockSelectors';
+import { selectBookedDays, selectMonthEarnedDays } from './clockSelectors';
 import { createSelector, selectToday } from './createSelector';
 import { selectDatedPayments } from './daySelectors';
 import { selectExpectedChecks, selectLedger, selectProjectedChecks } from './paymentSelectors';
@@ -16,7 +16,7 @@ export const selectForecast = createSelector(
 );
 
 const selectMonthAmounts = createSelector(
-  [selectEarnedDays, selectBookedDays, selectDatedPayments, selectLedger, selectToday],
+  [selectMonthEarnedDays, selectBookedDays, selectDatedPayments, selectLedger, selectToday],
   summarizeGoalMonth,
 );
 

@@ -1,5 +1,5 @@
 import { createSelector } from './createSelector';
-import { selectDays } from './daySelectors';
+import { selectDays, selectDaysByProductionId } from './daySelectors';
 import { groupBy } from '../../domain/collections';
 import { createProductionLookup } from '../../domain/shoots/productionLookup';
 import { buildSearchText } from '../../domain/text';
@@ -25,15 +25,14 @@ export const selectPastProductions = createSelector([selectDays], (allDays) => {
   }));
 });
 
+const selectReversedShoots = createSelector(
+  [(state, productionId) => selectDaysByProductionId(state).get(productionId)],
+  (days) => days?.map(({ shoot }) => shoot).reverse() ?? NO_SHOOTS,
+);
+
 /** Returns a production's shoots, latest first. */
 export function selectProductionShoots(state, productionId) {
-  if (productionId === undefined) {
-    return NO_SHOOTS;
-  }
-  const match = selectPastProductions(state).find(
-    ({ production }) => production.id === productionId,
-  );
-  return match?.shoots ?? NO_SHOOTS;
+  return productionId === undefined ? NO_SHOOTS : selectReversedShoots(state, productionId);
 }
 
 /** Returns a new array of the payments whose only live day is `shootId`. */

@@ -2,17 +2,12 @@
 import { lruMemoize } from 'reselect';
 
 import { selectRates } from './accountSelectors';
-import { selectDaysNeedingTimes, selectWorkedDays } from './clockSelectors';
+import { selectDaysNeedingTimes, selectWorkedTest } from './clockSelectors';
 import { createSelector, selectToday } from './createSelector';
-import { selectDatedPayments, selectDays } from './daySelectors';
+import { selectDatedPayments, selectDays, selectDaysByProductionId } from './daySelectors';
 import { selectLedger } from './paymentSelectors';
-import { groupBy } from '../../domain/collections';
 import { isPaidDay, isRecentPayment } from '../../domain/payments/checkStatus';
 import { listReviewItems } from '../../domain/review/reviewItems';
-
-export const selectDaysByDate = createSelector([selectDays], (days) =>
-  groupBy(days, ({ shoot }) => shoot.date),
-);
 
 /** `(state, clock)`: the ReviewContext. */
 export const selectReviewContext = createSelector(
@@ -21,19 +16,18 @@ export const selectReviewContext = createSelector(
     selectRates,
     selectLedger,
     selectDays,
-    selectDaysByDate,
-    selectWorkedDays,
+    selectDaysByProductionId,
+    selectWorkedTest,
     selectDaysNeedingTimes,
     selectDatedPayments,
   ],
-  (today, rates, ledger, days, daysByDate, workedDays, daysNeedingTimes, payments) => ({
+  (today, rates, ledger, days, daysByProductionId, isWorked, daysNeedingTimes, payments) => ({
     today,
     rates,
     ledger,
     days,
-    daysByProductionId: groupBy(days, ({ production }) => production.id),
-    daysByDate,
-    workedDays: new Set(workedDays),
+    daysByProductionId,
+    isWorked,
     daysNeedingTimes: new Set(daysNeedingTimes),
     payments,
   }),
