@@ -57,6 +57,14 @@ describe('NewShootScreen pasted message', () => {
     expect(screen.getByLabelText('Production')).toHaveDisplayValue('Friday Night Lights');
   });
 
+  test('replaces a line break in a short pasted title with a space', async () => {
+    await renderEditor();
+
+    await fillField('Production', 'Night\nDesk');
+
+    expect(screen.getByLabelText('Production')).toHaveDisplayValue('Night Desk');
+  });
+
   test.each([
     { name: 'an empty clipboard', text: ' ', expected: /^Nothing to paste/ },
     { name: 'no booking', text: 'Happy birthday!', expected: /doesn’t look like a booking/ },

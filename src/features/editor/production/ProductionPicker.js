@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProductionSuggestions } from './ProductionSuggestions';
 import { Caption } from '../../../components/AppText';
@@ -44,7 +44,7 @@ export function ProductionPicker({ form, autofill, paste }) {
       paste.pasteMessage(insertedText);
     } else {
       setIsSearching(true);
-      autofill.enterValue('production.title', text.replaceAll('\n', ''));
+      autofill.enterValue('production.title', text.replaceAll('\n', ' '));
     }
   }
 
@@ -76,7 +76,8 @@ export function ProductionPicker({ form, autofill, paste }) {
         enterKeyHint="done"
         // A single-line input would remove the line breaks of a pasted message.
         multiline
-        rows={1}
+        // A phone's input grows with its text, and `rows` would hide the rest of a long title.
+        rows={Platform.select({ web: 1 })}
         submitBehavior="blurAndSubmit"
         // React Native for Web reads this older name of `submitBehavior`.
         blurOnSubmit
