@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { OwedCard } from './OwedCard';
 import { PaymentFilters } from './PaymentFilters';
@@ -14,19 +13,17 @@ import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
 import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { SearchInput } from '../../../components/form/SearchInput';
 import { IconButton } from '../../../components/IconButton';
 import { CardList } from '../../../components/layout/CardList';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { SearchHeader } from '../../../components/layout/SearchHeader';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { NoMatchesState } from '../../../components/NoMatchesState';
-import { SearchButton } from '../../../components/SearchButton';
 import { TextButton } from '../../../components/TextButton';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
 import { selectLedger } from '../../../store/selectors';
-import { spacing } from '../../../theme';
 import { AlertsDeniedBanner } from '../../alerts/AlertsDeniedBanner';
 import { RemainderRow } from '../RemainderRow';
 
@@ -74,31 +71,18 @@ export function PaymentList({
     onChangeFilter('all');
   }
 
-  const headerActions = (
-    <>
-      <SearchButton
-        label={t('payments.list.search')}
-        isOpen={isSearching}
-        onPress={() => setQuery(isSearching ? null : '')}
-      />
-      <ExportButton />
-    </>
-  );
-  const screenHeader = (
-    <>
-      <TabHeader title={t('payments.list.title')} action={hasChecks && headerActions} />
-      {hasChecks && isSearching && (
-        <View style={styles.search}>
-          <SearchInput
-            label={t('payments.list.search')}
-            placeholder={t('payments.list.searchPlaceholder')}
-            autoFocus
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-      )}
-    </>
+  const title = t('payments.list.title');
+  const screenHeader = hasChecks ? (
+    <SearchHeader
+      title={title}
+      action={<ExportButton />}
+      label={t('payments.list.search')}
+      placeholder={t('payments.list.searchPlaceholder')}
+      query={query}
+      onChangeQuery={setQuery}
+    />
+  ) : (
+    <TabHeader title={title} />
   );
   // While searching, the results need the space above the keyboard.
   const listHeader = (
@@ -163,7 +147,3 @@ function ExportButton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});
