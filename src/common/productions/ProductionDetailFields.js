@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
 import { ChipRow } from '../../components/ChipRow';
-import { Field } from '../../components/form/Field';
+import { LabeledChips } from '../../components/form/ChipField';
 import { TextField } from '../../components/form/TextField';
 import { groupBy } from '../../domain/collections';
 import { DEFAULT_NET_DAYS, isPaidByInvoice } from '../../domain/payments/invoices';
@@ -32,17 +31,15 @@ export function ProductionDetailFields({ control, payrollHint, onChange }) {
 
   return (
     <>
-      <Field label={t('production.paidBy.label')}>
-        <ChipGroup
-          label={t('production.paidBy.label')}
-          options={[
-            { value: false, label: t('production.paidBy.payroll') },
-            { value: true, label: t('production.paidBy.invoice') },
-          ]}
-          value={isInvoice}
-          onChange={selectMethod}
-        />
-      </Field>
+      <LabeledChips
+        label={t('production.paidBy.label')}
+        options={[
+          { value: false, label: t('production.paidBy.payroll') },
+          { value: true, label: t('production.paidBy.invoice') },
+        ]}
+        value={isInvoice}
+        onChange={selectMethod}
+      />
       {isInvoice && (
         <TextField
           control={control}

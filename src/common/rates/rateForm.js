@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { zShoot } from '../../api/schemas';
+import { formatMoneyField } from '../../components/form/fieldSchemas';
 import { MAX_AMOUNT_CENTS } from '../../domain/limits';
-import { formatMoneyInput, formatWholeDollars, parseMoney } from '../../domain/money';
+import { formatWholeDollars, parseMoney } from '../../domain/money';
 import {
   isAmbiguousQuote,
   isScaleQuote,
@@ -83,7 +84,7 @@ export function createRateSchema(getAllowedUnits) {
  */
 export function getRateValues({ rateCents, rateUnit, guaranteedHours }) {
   return {
-    rate: rateCents === null ? '' : formatMoneyInput(rateCents),
+    rate: formatMoneyField(rateCents),
     rateUnit,
     guaranteedHours,
     scaleCents: null,

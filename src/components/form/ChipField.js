@@ -3,8 +3,16 @@ import { useController } from 'react-hook-form';
 import { ChipGroup } from '../ChipGroup';
 import { Field } from './Field';
 
-/** A labeled `ChipGroup` bound to `name` in a react-hook-form `control`. */
-export function ChipField({ control, name, label, hint, options, onChange }) {
+export function LabeledChips({ label, hint, error, ...groupProps }) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <ChipGroup label={label} {...groupProps} />
+    </Field>
+  );
+}
+
+/** `LabeledChips` bound to `name` in a react-hook-form `control`. */
+export function ChipField({ control, name, onChange, ...chipProps }) {
   const { field, fieldState } = useController({ control, name });
 
   function handleChange(value) {
@@ -13,8 +21,11 @@ export function ChipField({ control, name, label, hint, options, onChange }) {
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={handleChange} />
-    </Field>
+    <LabeledChips
+      {...chipProps}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChange={handleChange}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_AMOUNT_CENTS, MAX_TEXT_LENGTH } from '../../domain/limits';
-import { formatWholeDollars, parseDecimal, parseMoney } from '../../domain/money';
+import { formatMoneyInput, formatWholeDollars, parseDecimal, parseMoney } from '../../domain/money';
 import { i18n } from '../../i18n';
 
 // NUL and unpaired surrogates, which text copied from a PDF can contain and the server rejects.
@@ -44,6 +44,11 @@ export function createMoneySchema({ requiredMessage, allowsNegative = false } = 
       }
       return cents;
     });
+}
+
+/** Returns the text of a `MoneyField`, which is empty if `cents` is null or undefined. */
+export function formatMoneyField(cents = null) {
+  return cents === null ? '' : formatMoneyInput(cents);
 }
 
 /** Creates the schema of a `TextField` for a number that `numberSchema` accepts. */

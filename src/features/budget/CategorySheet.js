@@ -3,12 +3,15 @@ import { z } from 'zod';
 
 import { useRecordForm } from '../../common/forms/useRecordForm';
 import { DeleteButton } from '../../components/DeleteButton';
-import { createMoneySchema, createTextSchema } from '../../components/form/fieldSchemas';
+import {
+  createMoneySchema,
+  createTextSchema,
+  formatMoneyField,
+} from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { TextField } from '../../components/form/TextField';
 import { formatMonthAndYear } from '../../domain/dateFormat';
-import { formatMoneyInput } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
 import { i18n } from '../../i18n';
 
@@ -24,10 +27,7 @@ export function CategorySheet({ category, onClose }) {
   const { id, month, name = '', plannedCents } = category;
   const { form, isNew, saveEdit } = useRecordForm('budgetCategories', category, {
     schema: categorySchema,
-    getValues: () => ({
-      name,
-      plannedCents: plannedCents === undefined ? '' : formatMoneyInput(plannedCents),
-    }),
+    getValues: () => ({ name, plannedCents: formatMoneyField(plannedCents) }),
   });
 
   const deleteButton = (

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useRecordForm } from '../../common/forms/useRecordForm';
-import { createMoneySchema } from '../../components/form/fieldSchemas';
+import { createMoneySchema, formatMoneyField } from '../../components/form/fieldSchemas';
 import { FormSheet } from '../../components/form/FormSheet';
 import { MoneyField } from '../../components/form/MoneyField';
 import { formatMonth } from '../../domain/dateFormat';
-import { formatMoneyInput } from '../../domain/money';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 
@@ -19,9 +18,7 @@ export function GoalSheet({ month, onClose }) {
   const goal = useStore((state) => state.goals[month]);
   const { form, saveEdit } = useRecordForm('goals', goal ?? { id: month }, {
     schema: goalSchema,
-    getValues: ({ targetCents }) => ({
-      targetCents: targetCents > 0 ? formatMoneyInput(targetCents) : '',
-    }),
+    getValues: ({ targetCents }) => ({ targetCents: formatMoneyField(targetCents || null) }),
   });
   return (
     <FormSheet

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { zProfile } from '../../../api/schemas';
 import { useRecordForm } from '../../../common/forms/useRecordForm';
 import { ChipField } from '../../../components/form/ChipField';
-import { createMoneySchema } from '../../../components/form/fieldSchemas';
+import { createMoneySchema, formatMoneyField } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMonth, formatMonthAndYear } from '../../../domain/dateFormat';
@@ -41,9 +41,9 @@ export function HealthPlanSheet({ plan, confirmsThreshold = false, onClose }) {
   const { form, initialRecord, saveEdit } = useRecordForm('profiles', profile, {
     schema: healthPlanSchema,
     getValues: ({ healthPlanThresholdCents: cents }) => ({
-      healthPlanThresholdCents: cents === null ? '' : formatMoneyInput(cents),
+      healthPlanThresholdCents: formatMoneyField(cents),
       healthPlanFirstQuarter: firstQuarter,
-      priorCents: plan.priorCents === 0 ? '' : formatMoneyInput(plan.priorCents),
+      priorCents: formatMoneyField(plan.priorCents || null),
     }),
   });
   const quarter = useWatch({ control: form.control, name: 'healthPlanFirstQuarter' });

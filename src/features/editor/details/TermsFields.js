@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { zRoleType, zWorkType } from '../../../api/schemas';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/form/Field';
+import { LabeledChips } from '../../../components/form/ChipField';
 import { SheetRow } from '../../../components/SheetRow';
 import { translateOptions } from '../../../i18n/translateOptions';
 import { ContractChoice } from '../rules/ContractChoice';
 import { PayRulesSheet } from '../rules/PayRulesSheet';
 import { describeRateResult, summarizePayRules } from '../rules/summarizePayRules';
-
-function LabeledChips({ label, hint, ...groupProps }) {
-  return (
-    <Field label={label} hint={hint}>
-      <ChipGroup label={label} {...groupProps} />
-    </Field>
-  );
-}
 
 /** @param {{ onChange: (fieldName: string, value: unknown) => void }} props */
 export function TermsFields({ shoot, onChange }) {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { describeMissedScale } from './summarizePayRules';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipRow } from '../../../components/ChipRow';
-import { Field } from '../../../components/form/Field';
+import { LabeledChips } from '../../../components/form/ChipField';
 import { BUDGET_TIER_PCTS, hasBudgetTiers } from '../../../domain/pay/budgetTiers';
 import { findSuggestedScaleCents } from '../../../domain/shoots/payTerms';
 import { getScalePlusTenCents } from '../../../domain/shoots/rateQuote';
@@ -50,7 +49,6 @@ export function ScaleChoice({ shoot, onChangeTier, onChangeRate }) {
 
 function BudgetTierField({ tierPct, onChange }) {
   const { t } = useTranslation();
-  const label = t('payRules.rate.budgetTier.label');
   const hint = tierPct
     ? t(`payRules.rate.budgetTier.hints.${tierPct}`)
     : t('payRules.rate.budgetTier.question');
@@ -59,8 +57,12 @@ function BudgetTierField({ tierPct, onChange }) {
     label: t('payRules.rate.budgetTier.option', { percent }),
   }));
   return (
-    <Field label={label} hint={hint}>
-      <ChipGroup label={label} options={options} value={tierPct} onChange={onChange} />
-    </Field>
+    <LabeledChips
+      label={t('payRules.rate.budgetTier.label')}
+      hint={hint}
+      options={options}
+      value={tierPct}
+      onChange={onChange}
+    />
   );
 }

@@ -12,14 +12,13 @@ import { useProAccess } from '../../../common/subscription/useProAccess';
 import { Card } from '../../../components/Card';
 import { ChipField } from '../../../components/form/ChipField';
 import { DateTimeField } from '../../../components/form/DateTimeField';
-import { createTextSchema } from '../../../components/form/fieldSchemas';
+import { createTextSchema, formatMoneyField } from '../../../components/form/fieldSchemas';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
 import { getYear } from '../../../domain/dates';
 import { EXPENSE_CATEGORIES } from '../../../domain/earnings/expenses';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
-import { formatMoneyInput } from '../../../domain/money';
 import { useActions } from '../../../hooks/useActions';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
@@ -50,7 +49,7 @@ export function ExpenseEditor({ expense, receipts, returnsToList }) {
     schema: createExpenseSchema(useToday()),
     getValues: ({ amountCents }) => ({
       ...expense,
-      amountCents: amountCents === undefined ? '' : formatMoneyInput(amountCents),
+      amountCents: formatMoneyField(amountCents),
       receiptIds: initialReceiptIds,
     }),
   });

@@ -9,7 +9,7 @@ import { formatDuration } from '../../../common/pay/formatDuration';
 import { AdjustmentChips } from '../../../common/payItems/AdjustmentChips';
 import { AdjustmentSheet } from '../../../common/payItems/AdjustmentSheet';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { LabeledChips } from '../../../components/form/ChipField';
 import { Field } from '../../../components/form/Field';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
@@ -120,14 +120,12 @@ function PremiumFields({ draft }) {
   return (
     <>
       {dayTypes.length > 1 && (
-        <Field label={t('pay.items.dayType')}>
-          <ChipGroup
-            label={t('pay.items.dayType')}
-            options={translateOptions('pay.dayTypes', dayTypes)}
-            value={dayType}
-            onChange={(value) => draft.changeShoot({ dayType: value })}
-          />
-        </Field>
+        <LabeledChips
+          label={t('pay.items.dayType')}
+          options={translateOptions('pay.dayTypes', dayTypes)}
+          value={dayType}
+          onChange={(value) => draft.changeShoot({ dayType: value })}
+        />
       )}
       {payRules.forcedCallCapCents !== null && (
         <SwitchRow

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DraftActionButton } from '../../../common/payItems/DraftActionButton';
 import { adjustmentSchema } from '../../../common/payItems/itemSchemas';
 import { NameAndAmountFields } from '../../../common/payItems/NameAndAmountFields';
+import { formatMoneyField } from '../../../components/form/fieldSchemas';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useServices } from '../../../context/ServicesContext';
-import { formatMoneyInput } from '../../../domain/money';
 
 const reimbursementSchema = adjustmentSchema.pick({ label: true, amountCents: true });
 
@@ -19,7 +19,7 @@ export function ReimbursementSheet({ item, reimbursements, onClose }) {
     resolver: zodResolver(reimbursementSchema),
     defaultValues: {
       label: item?.label || t('payments.reimbursementEditor.defaultName'),
-      amountCents: item ? formatMoneyInput(item.amountCents) : '',
+      amountCents: formatMoneyField(item?.amountCents),
     },
   });
 

@@ -6,10 +6,10 @@ import {
   createMoneySchema,
   createNullableTextSchema,
   createTextSchema,
+  formatMoneyField,
 } from '../../../components/form/fieldSchemas';
 import { formatShortDate } from '../../../domain/dateFormat';
 import { MAX_NOTE_LENGTH, MAX_PAYMENT_DAY_COUNT } from '../../../domain/limits';
-import { formatMoneyInput } from '../../../domain/money';
 import { isReimbursement, isWages } from '../../../domain/payments/incomeKinds';
 import { i18n } from '../../../i18n';
 
@@ -76,17 +76,13 @@ export function createPaymentSchema({ today, daysById }) {
     });
 }
 
-function formatAmountInput(cents) {
-  return cents === null ? '' : formatMoneyInput(cents);
-}
-
 /** Returns the form's input for a saved or new `payment`. One without a date starts at `today`. */
 export function buildPaymentValues(payment, { productionTitle, today }) {
   return {
     kind: payment.kind,
-    payStubGrossCents: formatAmountInput(payment.payStubGrossCents),
-    receivedCents: formatAmountInput(payment.receivedCents),
-    reimbursedCents: formatAmountInput(payment.reimbursedCents),
+    payStubGrossCents: formatMoneyField(payment.payStubGrossCents),
+    receivedCents: formatMoneyField(payment.receivedCents),
+    reimbursedCents: formatMoneyField(payment.reimbursedCents),
     receivedDate: payment.receivedDate ?? today,
     productionId: payment.productionId,
     productionTitle: productionTitle ?? '',
