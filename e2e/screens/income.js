@@ -86,5 +86,17 @@ export const incomeScreens = [
     getPath: getCheckPath,
     text: 'Not wages?',
   },
+  {
+    name: 'reimbursement-missing',
+    dayFields: { payment: { receivedCents: 175000, reimbursedCents: 0, taxForm: '1099' } },
+    getPath: getCheckPath,
+    text: 'Per diem still to come?',
+  },
+  {
+    name: 'reimbursement-worked',
+    getPath: () => '/earnings',
+    prepare: (page) => selectRadio(page, 'When worked'),
+    text: /Not paid yet/,
+  },
   { name: 'income-commissions', getPath: seedHoldingFee, text: 'Add both, $213.80' },
 ].map(buildScreen);

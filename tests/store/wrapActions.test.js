@@ -114,6 +114,46 @@ describe('a stand-in who taps Wrap 13 hours after call, without a meal', () => {
   });
 });
 
+describe('"No meal" for the first of two mealless intervals', () => {
+  async function answerFirstInterval() {
+    const client = await createClientOnSet({
+      ...STAND_IN,
+      mealBreaks: [buildMealBreak('13:48', '14:18')],
+    });
+    await client.tap('wrapShoot', '21:18');
+    await client.actions.saveWrapTimes(client.id, {}, [0]);
+    const listItems = () =>
+      selectReviewItems(client.store.getState(), client.setTime('21:20')).filter(
+        ({ ruleId }) => ruleId === 'unanswered_meal',
+      );
+    return { ...client, listItems };
+  }
+
+  test('leaves only the second interval to answer', async () => {
+    const { listItems } = await answerFirstInterval();
+
+    expect(listItems()).toMatchObject([
+      { facts: { intervals: [{ startMinute: 450, endMinute: 870 }] } },
+    ]);
+  });
+
+  test('makes the pay actual once the second is answered', async () => {
+    const { actions, listItems, getPay } = await answerFirstInterval();
+
+    await actions.answerReviewItem(listItems()[0], { today: DATE, fixIndex: 0 });
+
+    expect(getPay().basis).toBe('actual');
+  });
+
+  test('can be taken back', async () => {
+    const { actions, id, listItems } = await answerFirstInterval();
+
+    await actions.saveWrapTimes(id, {}, []);
+
+    expect(listItems()[0].facts.intervals).toHaveLength(2);
+  });
+});
+
 test('a typed wrap without a meal keeps its penalties', async () => {
   const { actions, id, setTime, getPay } = await createClientOnSet(STAND_IN);
   setTime('20:00');

@@ -66,6 +66,21 @@ function describeRepeatedReimbursement(item, today) {
   };
 }
 
+function describeMissingReimbursement(item) {
+  const productionId = item.days.at(-1).production.id;
+  return {
+    icon: 'receipt-outline',
+    tone: 'primary',
+    title: translateRule(item, 'title'),
+    reason: translateRule(item, 'reason', { amount: formatMoney(item.amountCents) }),
+    dismissLabel: translateRule(item, 'dismiss'),
+    link: {
+      label: translateRule(item, 'record'),
+      href: `/payment/new?productionId=${productionId}&kind=reimbursement`,
+    },
+  };
+}
+
 function describeReimbursementLine(item) {
   const { label, amountCents } = item.facts;
   return {
@@ -84,6 +99,7 @@ export const PAYMENT_TEXTS = {
   unlinked_remainder: describeUnlinkedRemainder,
   partial_payment: describePartialPayment,
   repeated_reimbursement: describeRepeatedReimbursement,
+  missing_reimbursement: describeMissingReimbursement,
   duplicate_reimbursement: describeReimbursementLine,
   reimbursement_as_wages: describeReimbursementLine,
 };

@@ -1,4 +1,5 @@
-import { formatClockRange } from '../../domain/dateFormat';
+import { formatClockRange, formatClockTime } from '../../domain/dateFormat';
+import { getLocalTimeAtMinute } from '../../domain/times/shootTimes';
 import { i18n } from '../../i18n';
 import { buildDayListHref } from '../shoots/buildDayListHref';
 import { DayTimesSheet } from '../times/DayTimesSheet';
@@ -22,8 +23,11 @@ function describeMissingTimes({ days, facts }) {
   };
 }
 
-function describeUnansweredMeal({ days, facts: { offer }, fixes, amountCents }) {
-  const translate = (key) => i18n.t(`review.rules.unanswered_meal.${key}`);
+function describeUnansweredMeal({ days, facts: { intervals, offer }, fixes, amountCents }) {
+  const [start, end] = [intervals[0].startMinute, intervals[0].endMinute].map((minute) =>
+    formatClockTime(getLocalTimeAtMinute(days[0].shoot, minute).clockTime),
+  );
+  const translate = (key) => i18n.t(`review.rules.unanswered_meal.${key}`, { start, end });
   const fixLabels = [i18n.t('wrap.meal.none'), offer && formatClockRange(offer.start, offer.end)];
   return {
     icon: 'restaurant-outline',

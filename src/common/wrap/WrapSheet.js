@@ -62,7 +62,7 @@ function WrappedDaySheet({ day, onClose }) {
   const today = useToday();
   const { shoot, production } = day;
   const productionShoots = useStore((state) => selectProductionShoots(state, production.id));
-  const wrapTimes = useWrapTimes(shoot, productionShoots);
+  const wrapTimes = useWrapTimes(day, productionShoots);
   const undoWrap = useUndoWrap(day);
   const zoneLabel = useTimeZoneLabel(shoot);
   const [initialShootIds] = useState(() => productionShoots.map(({ id }) => id));

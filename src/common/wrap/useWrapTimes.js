@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { findMealOffer } from '../../domain/clock/mealOffer';
 import { listMeallessIntervals } from '../../domain/pay/mealQuestion';
+import { listAnsweredMealMinutes } from '../../domain/review/answers';
 import { useActions } from '../../hooks/useActions';
 
 /**
@@ -26,7 +27,9 @@ function isAnswered({ choice, mealId }) {
 }
 
 /** Returns the `answers` whose meal still exists, and a question for each other mealless interval. */
-function listQuestions(shoot, answers, productionShoots) {
+function listQuestions(day, answers, productionShoots) {
+  const { shoot } = day;
+  const answeredMinutes = listAnsweredMealMinutes(day);
   const mealAnswers = answers.filter(({ mealId }) =>
     shoot.mealBreaks.some(({ id }) => id === mealId),
   );
@@ -36,7 +39,8 @@ function listQuestions(shoot, answers, productionShoots) {
       const answer = answers.find(
         (other) => other.mealId === null && getStartMinute(other) === interval.startMinute,
       );
-      const choice = answer?.choice ?? (shoot.isMealUnanswered ? null : 'none');
+      const choice =
+        answer?.choice ?? (answeredMinutes.includes(interval.startMinute) ? 'none' : null);
       const offer = findMealOffer(shoot, interval, productionShoots);
       return { interval, offer, choice, mealId: null };
     });
@@ -46,13 +50,14 @@ function listQuestions(shoot, answers, productionShoots) {
 }
 
 /**
- * Returns a wrapped shoot's MealQuestions in order, and the functions that save its times at once.
+ * Returns a wrapped Day's MealQuestions in order, and the functions that save its times at once.
  * An answered question stays listed while the caller is mounted, so that its answer can be changed.
  */
-export function useWrapTimes(shoot, productionShoots) {
+export function useWrapTimes(day, productionShoots) {
+  const { shoot } = day;
   const { saveWrapTimes } = useActions();
   const [answers, setAnswers] = useState([]);
-  const questions = listQuestions(shoot, answers, productionShoots);
+  const questions = listQuestions(day, answers, productionShoots);
 
   function saveTimes(changes, currentQuestions) {
     const answeredMinutes = currentQuestions.filter(isAnswered).map(getStartMinute);

@@ -5,6 +5,7 @@ import { getDayPay } from '../pay/dayPay';
 import { isEstimatedDay } from '../payments/expectedChecks';
 import { isReimbursement } from '../payments/incomeKinds';
 import { getPayerKey } from '../payments/payers';
+import { sumReimbursementCents } from '../payments/reimbursements';
 
 /**
  * @typedef {object} WorkedShare A day's calculated pay, or a check that has no day.
@@ -52,6 +53,51 @@ export function listWorkedShares(earnedDays, payments, ledger, isInPeriod) {
   return [...dayShares, ...checkShares].sort((first, second) =>
     compareStrings(first.date, second.date),
   );
+}
+
+/** Returns what the day's checks reimbursed for it, or its own items while it is unpaid. */
+function getDayReimbursedCents(day, ledger) {
+  if (day.payments.length === 0) {
+    return sumReimbursementCents([day]);
+  }
+  const allocations = day.payments.flatMap((payment) => ledger.getCheck(payment).allocations);
+  return sumBy(allocations, (allocation) =>
+    allocation.day === day ? allocation.reimbursedCents : 0,
+  );
+}
+
+/**
+ * Returns `{ day, check, date, reimbursedCents }` for each day with per diem or reimbursements, and
+ * for each check that has those but no day, in date order. One of `day` and `check` is null.
+ */
+export function listWorkedReimbursements(earnedDays, payments, ledger, isInPeriod) {
+  const dayEntries = earnedDays
+    .filter(({ shoot }) => isInPeriod(shoot.date))
+    .map((day) => ({
+      day,
+      check: null,
+      date: day.shoot.date,
+      reimbursedCents: getDayReimbursedCents(day, ledger),
+    }));
+  const checkEntries = payments
+    .filter(
+      ({ receivedDate, shootIds }) =>
+        isInPeriod(receivedDate) && ledger.listDays(shootIds).length === 0,
+    )
+    .map((payment) => buildReimbursementEntry(ledger.getCheck(payment)));
+  return [...dayEntries, ...checkEntries]
+    .filter(({ reimbursedCents }) => reimbursedCents > 0)
+    .sort((first, second) => compareStrings(first.date, second.date));
+}
+
+/** Returns a ReceivedCheck as an entry of `listWorkedReimbursements`. */
+export function buildReimbursementEntry(check) {
+  return {
+    day: null,
+    check,
+    date: check.payment.receivedDate,
+    reimbursedCents: check.reimbursedCents,
+  };
 }
 
 export function summarizeWorkedShares(shares) {

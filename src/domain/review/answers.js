@@ -3,6 +3,7 @@
 import { zPaycheck, zPayment } from '../../api/schemas';
 import { deriveId } from '../derivedId';
 import { getMaxItemCount } from '../limits';
+import { listMeallessIntervals } from '../pay/mealQuestion';
 
 const MAX_DAY_ANSWER_COUNT = getMaxItemCount(zPaycheck.shape.dismissedSuggestions);
 const MAX_PAYMENT_ANSWER_COUNT = getMaxItemCount(zPayment.shape.distinctPaymentIds);
@@ -33,4 +34,30 @@ export function buildAnswer(item) {
   }
   const dismissedSuggestions = appendKey(listDayAnswers(days[0]), MAX_DAY_ANSWER_COUNT);
   return { collection: 'paychecks', fields: { id: days[0].shoot.id, dismissedSuggestions } };
+}
+
+function getMealAnswerKey(startMinute) {
+  return getAnswerKey({ ruleId: 'unanswered_meal', facts: { startMinute } });
+}
+
+/** Returns the `startMinute` of each mealless interval of a Day that the actor has answered. */
+export function listAnsweredMealMinutes(day) {
+  const answers = listDayAnswers(day);
+  return listMeallessIntervals(day.shoot)
+    .map(({ startMinute }) => startMinute)
+    .filter((minute) => !day.shoot.isMealUnanswered || answers.includes(getMealAnswerKey(minute)));
+}
+
+/**
+ * Returns a Day's `dismissedSuggestions` with `answeredMinutes` as its meal answers. They are stored
+ * only while another interval keeps `isMealUnanswered` true.
+ */
+export function replaceMealAnswers(day, answeredMinutes) {
+  const minutes = listMeallessIntervals(day.shoot).map(({ startMinute }) => startMinute);
+  const mealKeys = minutes.map(getMealAnswerKey);
+  const answeredKeys = mealKeys.filter(
+    (_key, index) => day.shoot.isMealUnanswered && answeredMinutes.includes(minutes[index]),
+  );
+  const otherKeys = listDayAnswers(day).filter((key) => !mealKeys.includes(key));
+  return [...otherKeys, ...answeredKeys].slice(-MAX_DAY_ANSWER_COUNT);
 }

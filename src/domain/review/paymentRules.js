@@ -1,4 +1,4 @@
-import { findRepeatedReimbursement } from './reimbursementRules';
+import { findMissingReimbursement, findRepeatedReimbursement } from './reimbursementRules';
 import { estimatePretaxCents, isReceivedUnderHalf } from '../payments/allocation';
 import { isRecentPayment } from '../payments/checkStatus';
 import { findDaylessDuplicate, findRepeatedPayment } from '../payments/duplicatePayments';
@@ -101,4 +101,5 @@ export const PAYMENT_RULES = [
   findUnlinkedRemainder,
   findPartialPayment,
   findRepeatedReimbursement,
+  findMissingReimbursement,
 ];

@@ -2,9 +2,11 @@ import { weakMapMemoize } from 'reselect';
 
 import { planPaycheckChange } from './payChange';
 import { zPaycheck } from '../../api/schemas';
+import { sumBy } from '../collections';
 import { addDays } from '../dates';
 import { getMaxItemCount, MAX_AMOUNT_CENTS } from '../limits';
 import { isReimbursement } from '../payments/incomeKinds';
+import { isEarlierPayment } from '../payments/paymentOrder';
 import { normalizeText } from '../text';
 
 const LABEL_PATTERN = /\bper[ -]?di[ea]m|\breimb/;
@@ -38,19 +40,66 @@ export function findReimbursementLines(day) {
 
 const listReimbursementPayments = weakMapMemoize((payments) => payments.filter(isReimbursement));
 
+function getFirstDate({ days }) {
+  return addDays(days[0].shoot.date, -MAX_DATE_DIFFERENCE_DAYS);
+}
+
+/** Returns the reimbursement payments that may belong to a check, by their production and date. */
+function listSeparatePayments(check, { payments }) {
+  const { production } = check;
+  const firstDate = getFirstDate(check);
+  return listReimbursementPayments(payments).filter(
+    ({ receivedDate, productionId }) =>
+      (productionId ?? production.id) === production.id && receivedDate >= firstDate,
+  );
+}
+
+/** Returns the per diem of a check's days that it lacks. Negative if it contains more. */
+function getOmittedCents({ dueReimbursementCents, reimbursedCents }) {
+  return dueReimbursementCents - reimbursedCents;
+}
+
+/**
+ * Finds per diem that a check left out and that has not arrived, alone or in another check. What
+ * arrives settles the production's earliest check first.
+ */
+export function findMissingReimbursement(check, context) {
+  const { payment, days, production } = check;
+  const omittedCents = getOmittedCents(check);
+  if (omittedCents <= 0) {
+    return null;
+  }
+  const firstDate = getFirstDate(check);
+  const productionDays = context.daysByProductionId.get(production.id);
+  const otherChecks = [...new Set(productionDays.flatMap((day) => day.payments))]
+    .filter((other) => other.id !== payment.id && other.receivedDate >= firstDate)
+    .map(context.ledger.getCheck)
+    .filter((other) => isEarlierPayment(other.payment, payment) || getOmittedCents(other) < 0);
+  const arrivedCents =
+    sumBy(listSeparatePayments(check, context), ({ receivedCents }) => receivedCents ?? 0) -
+    sumBy(otherChecks, getOmittedCents);
+  const missingCents = omittedCents - Math.max(0, arrivedCents);
+  return missingCents > 0
+    ? {
+        ruleId: 'missing_reimbursement',
+        days,
+        payment,
+        facts: { missingCents },
+        amountCents: missingCents,
+      }
+    : null;
+}
+
 /** Finds wages that are assumed to contain their days' per diem, although that amount arrived alone. */
-export function findRepeatedReimbursement({ payment, days, production, reimbursedCents }, context) {
+export function findRepeatedReimbursement(check, context) {
+  const { payment, days, reimbursedCents } = check;
   if (days.length === 0 || reimbursedCents === 0 || payment.reimbursedCents !== null) {
     return null;
   }
-  const firstDate = addDays(days[0].shoot.date, -MAX_DATE_DIFFERENCE_DAYS);
   const lastDate = addDays(payment.receivedDate, MAX_DATE_DIFFERENCE_DAYS);
-  const otherPayment = listReimbursementPayments(context.payments).find(
-    ({ receivedCents, receivedDate, productionId }) =>
-      receivedCents === reimbursedCents &&
-      (productionId ?? production.id) === production.id &&
-      receivedDate >= firstDate &&
-      receivedDate <= lastDate,
+  const otherPayment = listSeparatePayments(check, context).find(
+    ({ receivedCents, receivedDate }) =>
+      receivedCents === reimbursedCents && receivedDate <= lastDate,
   );
   return (
     otherPayment && {

@@ -1,3 +1,4 @@
+import { listAnsweredMealMinutes } from './answers';
 import { findMealOffer } from '../clock/mealOffer';
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
 import { applyShootChanges, getDayPay, sumGrossCents } from '../pay/dayPay';
@@ -46,14 +47,20 @@ export function findUnansweredMeal(day, { daysByProductionId }) {
   if (!shoot.isMealUnanswered || getDayPay(day).basis !== 'meal_unanswered') {
     return null;
   }
-  const intervals = listMeallessIntervals(shoot);
+  const answeredMinutes = listAnsweredMealMinutes(day);
+  const meallessIntervals = listMeallessIntervals(shoot);
+  const openIntervals = meallessIntervals.filter(
+    ({ startMinute }) => !answeredMinutes.includes(startMinute),
+  );
+  // Two devices can each answer one interval. The question then stays open for all of them.
+  const intervals = openIntervals.length > 0 ? openIntervals : meallessIntervals;
   const [interval] = intervals;
   const productionShoots = daysByProductionId.get(day.production.id).map((other) => other.shoot);
   const offer =
     intervals.length === 1 ? findMealOffer(shoot, interval, productionShoots.reverse()) : null;
   const buildFix = (changes) => ({
     action: 'saveWrapTimes',
-    parameters: [shoot.id, changes, [interval.startMinute]],
+    parameters: [shoot.id, changes, [...answeredMinutes, interval.startMinute]],
   });
   const fixes = [buildFix({}), offer && buildFix({ mealBreaks: [...shoot.mealBreaks, offer] })];
   const [penalizedDay] = applyShootChanges([day], [shoot.id], { isMealUnanswered: false });

@@ -106,7 +106,7 @@ function YearEarningsScreen() {
         second={
           <>
             {hasIncome && <EarningsBreakdown {...yearProps} />}
-            {basis === 'paid' && <ReimbursementSection earnings={earnings} />}
+            <ReimbursementSection {...yearProps} />
             <UnionProgressCard year={year} />
           </>
         }

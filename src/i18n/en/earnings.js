@@ -109,6 +109,7 @@ export const earnings = {
     total: '{{amount}}, not in your gross',
     withWages: 'With your wages',
     alone: 'Paid separately',
+    unpaid: 'Not paid yet',
     more: 'Show more',
   },
   empty: {

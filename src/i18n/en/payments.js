@@ -197,6 +197,8 @@ export const payments = {
       adjustment: 'bumps and adjustments',
       other: 'other items',
     },
+    whole: 'It was the whole check',
+    wholeHint: 'Takes back “Only a part”',
     dismiss: 'Dismiss shortfall',
     dismissHint: 'Counts this check as settled',
     restore: 'Flag as short again',

@@ -1,6 +1,7 @@
 import { addDerivedShoot, updateShoot } from './shootActions';
 import { findShootOnDate, pickNextDayFields } from '../../domain/clock/nextCall';
 import { markMealQuestion } from '../../domain/pay/mealQuestion';
+import { replaceMealAnswers } from '../../domain/review/answers';
 import { selectProductionShoots } from '../selectors';
 
 /**
@@ -9,7 +10,13 @@ import { selectProductionShoots } from '../selectors';
  */
 export function saveWrapTimes(transaction, shootId, changes, answeredMinutes) {
   const shoot = updateShoot(transaction, shootId, changes);
-  return transaction.saveRecord('shoots', markMealQuestion(shoot, answeredMinutes));
+  const savedShoot = transaction.saveRecord('shoots', markMealQuestion(shoot, answeredMinutes));
+  const paycheck = transaction.getRecord('paychecks', shootId);
+  const answers = replaceMealAnswers({ shoot: savedShoot, paycheck }, answeredMinutes);
+  if (paycheck || answers.length > 0) {
+    transaction.saveRecord('paychecks', { id: shootId, dismissedSuggestions: answers });
+  }
+  return savedShoot;
 }
 
 /** Sets the call of the day on `date` of a shoot's production, booking it if needed. Returns it. */

@@ -8,7 +8,11 @@ import { getYear } from '../../domain/dates';
 import { listClaimWeeks, resolveClaimWeekStart } from '../../domain/earnings/claimWeeks';
 import { listReceivedChecks } from '../../domain/earnings/receivedChecks';
 import { countVoucherDays, summarizeHealthPlan } from '../../domain/earnings/unionProgress';
-import { listWorkedShares, summarizeWorkedYear } from '../../domain/earnings/workedEarnings';
+import {
+  listWorkedReimbursements,
+  listWorkedShares,
+  summarizeWorkedYear,
+} from '../../domain/earnings/workedEarnings';
 import { createWorkStateResolver, summarizeYearEarnings } from '../../domain/earnings/yearEarnings';
 import { listYears, summarizePreviousYear } from '../../domain/earnings/years';
 import { isPaidDay } from '../../domain/payments/checkStatus';
@@ -92,6 +96,13 @@ export const selectWorkedYear = createSelector(
   ],
   (earnedDays, payments, ledger, getWorkState, year) =>
     summarizeWorkedYear(listYearShares(earnedDays, payments, ledger, year), getWorkState),
+);
+
+/** `(state, clock, year)`: see `listWorkedReimbursements`. */
+export const selectWorkedReimbursements = createSelector(
+  [selectEarnedDays, selectDatedPayments, selectLedger, selectSecondArgument],
+  (earnedDays, payments, ledger, year) =>
+    listWorkedReimbursements(earnedDays, payments, ledger, (date) => getYear(date) === year),
 );
 
 /** `(state, clock, year)`: `summarizePreviousYear` by date worked. */

@@ -104,6 +104,15 @@ describe('a received check', () => {
     expect(screen.getByText('You dismissed a $60.00 shortfall.')).toBeOnTheScreen();
   });
 
+  test('is no longer short once "Only a part" is taken back', async () => {
+    await renderDayCheck(buildTitledDay({ payment: { receivedCents: 30000, isPartial: true } }));
+
+    await pressButton(/It was the whole check/);
+
+    expect(screen.queryByText(/This check looks short/)).not.toBeOnTheScreen();
+    expect(screen.getByText('Was it only a part?')).toBeOnTheScreen();
+  });
+
   test('can be flagged as short again', async () => {
     await renderDayCheck(buildShortDay({ paycheck: { dismissedShortfallCents: 6000 } }));
 

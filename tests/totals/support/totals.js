@@ -170,6 +170,13 @@ function readYearTotals(state, year) {
       accountantChecks: sumColumnCents(checkRows, REIMBURSED_COLUMN),
       accountantDays: sumColumnCents(readCsv(csvs.days), REIMBURSED_COLUMN),
     },
+    [`reimbursed for work in ${year}`]: {
+      earnings: sumBy(
+        selectors.selectWorkedReimbursements(state, CLOCK, year),
+        (entry) => entry.reimbursedCents,
+      ),
+      csv: sumColumnCents(exportRows(state, year, 'worked'), REIMBURSED_COLUMN),
+    },
     [`expenses in ${year}`]: {
       expenses: selectors.selectYearSpending(state, year).totalCents,
       earnings: earnings.expensesCents,

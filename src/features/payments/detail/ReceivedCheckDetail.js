@@ -43,6 +43,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
   const { days } = check;
+  const isMarkedPartial = payment.isPartial && check.isGrossEstimated;
   const hasDays = days.length > 0;
   const lateFees = listLateFees(check, { lateFeeRules, today });
   const [shortDay] = listOwedDays(check);
@@ -93,6 +94,7 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
         <ReceivedCheckFigures check={check} onEdit={openEditor} />
         {check.shortfallCents + check.dismissedCents > 0 && (
           <RowGroup>
+            {isMarkedPartial && <WholeCheckRow paymentId={payment.id} />}
             <DismissShortfallRow check={check} />
           </RowGroup>
         )}
@@ -111,6 +113,22 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       {hasDays && <FollowUpSection check={check} today={today} />}
       <StubPhotoSection paymentId={payment.id} />
     </CheckLayout>
+  );
+}
+
+/** Reverses the answer "Only a part". */
+function WholeCheckRow({ paymentId }) {
+  const { t } = useTranslation();
+  const { savePayment } = useActions();
+  const saveChange = useSave();
+
+  return (
+    <ListRow
+      leading={<IconCircle icon="pie-chart-outline" />}
+      title={t('payments.shortfall.whole')}
+      subtitle={t('payments.shortfall.wholeHint')}
+      onPress={() => saveChange(() => savePayment({ id: paymentId, isPartial: false }))}
+    />
   );
 }
 

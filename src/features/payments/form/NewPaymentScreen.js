@@ -12,16 +12,17 @@ import { useStore } from '../../../hooks/useStore';
 
 /**
  * Starts from the check of the day with `shootId`, or else from the oldest one that is owed.
- * `isOpenedFromCheck` is true when that day's `DayCheckScreen` opened it.
+ * `isOpenedFromCheck` is true when that day's `DayCheckScreen` opened it. With
+ * `isReimbursement` it starts as per diem, without days.
  */
-export function NewPaymentScreen({ shootId, productionId, isOpenedFromCheck }) {
+export function NewPaymentScreen({ shootId, productionId, isReimbursement, isOpenedFromCheck }) {
   const { createId } = useServices();
   const state = useStore((currentState) => currentState);
   const check = useClockSelector((currentState, clock) =>
-    selectInitialCheck(currentState, clock, { shootId, productionId }),
+    isReimbursement ? null : selectInitialCheck(currentState, clock, { shootId, productionId }),
   );
   const [payment] = useState(() => ({
-    ...selectNewPayment(state, { check, shootId, productionId }),
+    ...selectNewPayment(state, { check, shootId, productionId, isReimbursement }),
     // Checks of one date apply in id order, so a remainder must sort after the check it completes.
     id: createTimeOrderedUuid({ random: parseUuid(createId()) }),
   }));

@@ -58,9 +58,10 @@ export function selectInitialCheck(state, clock, { shootId, productionId }) {
 }
 
 /** Returns the initial fields of a payment for the owed days of `check`, which may be missing. */
-export function selectNewPayment(state, { check, shootId, productionId }) {
+export function selectNewPayment(state, { check, shootId, productionId, isReimbursement }) {
+  const daylessKind = isReimbursement ? 'reimbursement' : 'residual';
   const fields = {
-    kind: check || shootId ? 'wages' : 'residual',
+    kind: check || shootId ? 'wages' : daylessKind,
     productionId: (check?.production ?? state.productions[productionId])?.id ?? null,
     shootIds: check ? listOwedDays(check).map(({ shoot }) => shoot.id) : [],
     taxRatePct: selectProfile(state).taxRatePct,

@@ -27,6 +27,13 @@ export const paymentRules = {
     dismiss: 'I got both',
     fix: 'Not in this check',
   },
+  missing_reimbursement: {
+    title: 'Per diem still to come?',
+    reason:
+      'The check left out {{amount}} of per diem and reimbursements, and it hasn’t arrived since.',
+    dismiss: 'Not owed',
+    record: 'It arrived',
+  },
   duplicate_reimbursement: {
     title: 'Entered twice?',
     reason: '“{{label}}” is on this day more than once, for {{amount}} each time.',

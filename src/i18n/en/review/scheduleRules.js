@@ -14,8 +14,9 @@ export const scheduleRules = {
   },
   unanswered_meal: {
     withPenalties:
-      'Over 6 hours have no meal. The penalties count only once you say there was none.',
-    withoutPenalties: 'Over 6 hours have no meal. The day is an estimate until you answer.',
+      'There’s no meal from {{start}} to {{end}}. The penalties count only once you say there was none.',
+    withoutPenalties:
+      'There’s no meal from {{start}} to {{end}}. The day is an estimate until you answer.',
     answer: 'Answer',
   },
   passed_hold: {

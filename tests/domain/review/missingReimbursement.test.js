@@ -1,0 +1,61 @@
+import { selectReviewItems } from '../../../src/store/selectors';
+import { createTestClient } from '../../support/createTestClient';
+import { buildPayment, buildRecords } from '../../support/factories';
+import { buildPaymentFor, buildWorkedDay, PRODUCTION } from '../payments/support';
+
+const CLOCK = { today: '2027-02-10', now: Date.parse('2027-02-10T20:00:00Z') };
+const PER_DIEM = { id: 'per-diem', label: 'Per diem', amountCents: 7500 };
+const DAYS = ['2027-01-04', '2027-01-12'].map((date) =>
+  buildWorkedDay(date, { paycheck: { reimbursements: [PER_DIEM] } }),
+);
+
+function buildCheck(dayIndex, reimbursedCents) {
+  const receivedDate = `2027-01-2${dayIndex}`;
+  return buildPaymentFor([DAYS[dayIndex]], {
+    receivedDate,
+    payStubGrossCents: 175000,
+    reimbursedCents,
+  });
+}
+
+function buildSeparatePayment(receivedCents) {
+  return buildPayment({
+    kind: 'reimbursement',
+    productionId: PRODUCTION.id,
+    receivedDate: '2027-02-01',
+    receivedCents,
+  });
+}
+
+test.each([
+  { name: 'a check with its per diem', payments: [buildCheck(0, null)], expected: [] },
+  { name: 'a check without it', payments: [buildCheck(0, 0)], expected: [7500] },
+  {
+    name: 'per diem paid separately',
+    payments: [buildCheck(0, 0), buildSeparatePayment(7500)],
+    expected: [],
+  },
+  {
+    name: 'a part paid separately',
+    payments: [buildCheck(0, 0), buildSeparatePayment(5000)],
+    expected: [2500],
+  },
+  {
+    name: 'per diem in the next check',
+    payments: [buildCheck(0, 0), buildCheck(1, 15000)],
+    expected: [],
+  },
+  {
+    name: 'one separate payment for two checks',
+    payments: [buildCheck(0, 0), buildCheck(1, 0), buildSeparatePayment(7500)],
+    expected: [7500],
+  },
+])('findMissingReimbursement finds $expected cents for $name', async ({ payments, expected }) => {
+  const { store } = await createTestClient({ records: { ...buildRecords(DAYS), payments } });
+
+  const items = selectReviewItems(store.getState(), CLOCK).filter(
+    ({ ruleId }) => ruleId === 'missing_reimbursement',
+  );
+
+  expect(items.map(({ amountCents }) => amountCents)).toEqual(expected);
+});
