@@ -1,10 +1,16 @@
-// `message` is a result of `parseBookingMessage`.
-import { getBaseContractType, isRateAllowed } from './payTerms';
+// `message` is a result of `parseBookingMessage`, with the message itself as `text`.
+import { getBaseContractType, isContractCached, isRateAllowed } from './payTerms';
 import { buildDailyUnit } from './rateQuote';
 import { getDefaultTerms, getStateContractType } from './shootDefaults';
 import { isUnionContract } from '../pay/contracts';
 import { BASE_DAY_HOURS } from '../pay/dayRate';
 import { findMissedScaleCents, listScaleRates } from '../pay/scale';
+
+const COMMERCIAL_TYPE = 'sag_aftra_commercial';
+// Excludes addresses, such as "Commercial St", and signatures, such as "Commercial Casting".
+const COMMERCIAL_PATTERN =
+  /(?<!non[ -])\bcommercial\b(?! (?:st|street|ave|avenue|blvd|dr|drive|rd|road|way|building|kitchen|casting|agent|agency|talent|dept|department|division)\b)/i;
+const OTHER_FORMAT_PATTERN = /\b(?:episode|episodic|series|season|pilot|feature|movie)\b/i;
 
 /** Returns the `pickRate` fields of the message's rate, or null. */
 export function getMessageRate({ rateCents, rateUnit, guaranteedHours }) {
@@ -54,6 +60,23 @@ export function getMessageContractType(message, shoot, rates) {
     : (getStateContractType(rates, baseType, shoot.workState) ?? shoot.contractType);
 }
 
+/** Returns true if the message books a commercial, and that is union work for `shoot`. */
+function isUnionCommercial(message, shoot, rates) {
+  const rate = getMessageRate(message);
+  const commercialShoot = { ...shoot, ...rate, contractType: COMMERCIAL_TYPE };
+  if (
+    !COMMERCIAL_PATTERN.test(message.text) ||
+    OTHER_FORMAT_PATTERN.test(message.text) ||
+    !isContractCached(rates, COMMERCIAL_TYPE) ||
+    (rate && !isRateAllowed(rate, commercialShoot))
+  ) {
+    return false;
+  }
+  const isScale = listScaleRates(rates, commercialShoot).includes(message.rateCents);
+  const isBelowScale = rate !== null && findMissedScaleCents(rates, commercialShoot) !== null;
+  return message.isUnion ?? (isScale || (isUnionContract(shoot.contractType) && !isBelowScale));
+}
+
 /**
  * Returns `getDefaultTerms` with the message's contract and rate, whose `rateSource` is 'message'.
  * If the actor entered a contract that does not allow that rate, the contract's default is used.
@@ -70,9 +93,11 @@ export function getMessageTerms(message, draft, history) {
   const defaultType = hasForeignVariant
     ? getStateContractType(rates, 'sag_aftra', draft.workState)
     : shoot.contractType;
-  const contractType =
-    draft.contractType ??
-    getMessageContractType(message, { ...shoot, contractType: defaultType }, rates);
+  const messageType =
+    productionShoots.length === 0 && isUnionCommercial(message, shoot, rates)
+      ? COMMERCIAL_TYPE
+      : getMessageContractType(message, { ...shoot, contractType: defaultType }, rates);
+  const contractType = draft.contractType ?? messageType;
   const terms = getDefaultTerms({ ...draft, contractType }, history);
   return rate && isRateAllowed(rate, { ...draft, contractType })
     ? { ...terms, ...rate, rateSource: 'message' }

@@ -211,6 +211,8 @@ describe('rate', () => {
     ['$18.50/hr, 8 hour minimum', [1850, 'hourly', 8]],
     ['Flat rate of $150', [15000, 'flat', null]],
     ['$3,252/3 days', [325200, 'three_day', null]],
+    ['SAG guest star, $3,252 for 3 days', [325200, 'three_day', null]],
+    ['SAG guest star, $1,283/day for 3 days', [128300, 'daily', null]],
     ['$4,456 per week', [445600, 'weekly', null]],
     ['$50 car bump, rate $200', [20000, 'daily', null]],
     ['You are a stand-in. BG get 144/8, stand-ins get 195/8.', [19500, 'daily', 8]],

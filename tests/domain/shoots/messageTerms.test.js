@@ -67,3 +67,40 @@ describe('getMessageTerms', () => {
     });
   });
 });
+
+describe('getMessageTerms for a principal of a new production', () => {
+  test.each([
+    {
+      text: 'Fizz Cola commercial',
+      fields: { isUnion: true },
+      expected: ['sag_aftra_commercial', 85520],
+    },
+    {
+      text: 'Fizz Cola commercial',
+      fields: buildDayRate(85520),
+      expected: ['sag_aftra_commercial', 85520],
+    },
+    {
+      text: 'Fizz Cola commercial',
+      fields: { ...buildDayRate(90000), isUnion: false },
+      expected: ['non_union', 90000],
+    },
+    {
+      text: 'Night Desk, 40 Commercial St',
+      fields: { isUnion: true },
+      expected: ['sag_aftra', 128300],
+    },
+    {
+      text: 'Episode 4, a commercial audition scene',
+      fields: { isUnion: true },
+      expected: ['sag_aftra', 128300],
+    },
+  ])('returns $expected for "$text"', ({ text, fields, expected }) => {
+    const draft = { roleType: 'principal', workState: null, date: '2027-01-19' };
+    const history = { shoots: [], productionShoots: [], profile: buildProfile(), rates: RATES };
+
+    const terms = getMessageTerms(buildMessage({ ...fields, text }), draft, history);
+
+    expect([terms.contractType, terms.rateCents]).toEqual(expected);
+  });
+});

@@ -55,6 +55,7 @@ const ESTIMATE_AFTER = /^ ?- ?(?:<amount>|\d)|^ (?:to|or) <amount>/i;
 const NEW_RATE = /(?:now|new rate(?: is|:)?|from <amount> to) $/i;
 const TOTAL =
   /^[a-z ]{0,10}\b(?:total|for (?:both|all|the (?:project|job|run|shoot|\w+ days))|for \w+ days)/i;
+const THREE_DAY_TOTAL = /^ for (?:the |all )?(?:3|three) days/i;
 const UNIT_CUES = {
   hourly: compilePhrases('hourly'),
   weekly: compilePhrases('weekly'),
@@ -129,6 +130,22 @@ function parseRate(mention) {
   return { ...rate, guaranteedHours, hasUnit: Boolean(unitText) };
 }
 
+/** Restates a union performer's "$3,252 for 3 days" as the three-day rate that it is. */
+function markThreeDayRate(mention, { roleType, isUnion }) {
+  const isThreeDayRate =
+    isUnion === true &&
+    ['principal', 'stunt'].includes(roleType) &&
+    THREE_DAY_TOTAL.test(mention.after) &&
+    !UNIT.test(mention.text);
+  return isThreeDayRate
+    ? {
+        ...mention,
+        text: `${mention.text}/3 days`,
+        after: mention.after.replace(THREE_DAY_TOTAL, ''),
+      }
+    : mention;
+}
+
 /** Returns true if both quote the same pay, such as "$15/hr" and "$120/8". */
 function isSameRate(first, second) {
   if (first.rateUnit === second.rateUnit) {
@@ -148,9 +165,10 @@ function findGuaranteedHours(sentences) {
  */
 export function findRate({ mentions, sentences }, { dates, roleType, isUnion }) {
   const candidates = mentions
+    .filter(({ type }) => type === 'amount')
+    .map((mention) => markThreeDayRate(mention, { roleType, isUnion }))
     .filter(
       (mention) =>
-        mention.type === 'amount' &&
         isExact(mention) &&
         !isExtraPay(mention) &&
         !OTHER_UNIT_AFTER.test(mention.after) &&
