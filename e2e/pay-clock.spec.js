@@ -11,6 +11,6 @@ test.describe('Home', () => {
 
     await restartApp(page, buildLocalTime('00:30', NEXT_DATE));
 
-    await expect(getPayClock(page)).toContainText(/Thu, Jan 9.*earned so far · 6\sh\s30\smin/);
+    await expect(getPayClock(page)).toContainText(/Thu,\sJan\s9.*earned so far\s· 6\sh\s30\smin/);
   });
 });

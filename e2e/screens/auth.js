@@ -119,7 +119,7 @@ export const authScreens = [
     async open(options) {
       await openLostAccount(options);
       await pressButton(options.page, 'Bring them back');
-      await expectHeading(options.page, 'Bring your records back?');
+      await expectHeading(options.page, 'Bring them back?');
     },
   },
   {

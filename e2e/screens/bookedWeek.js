@@ -43,9 +43,9 @@ export const bookedWeekScreens = [
     name: 'forecast',
     getPath: () => '/forecast',
     buttonName: /\$800 worked/,
-    text: /2 of 5 days/,
+    text: '2 of 5 days',
   },
-  { name: 'month', getPath: () => '/shoots', buttonName: 'Month view', text: /days? · \$/ },
+  { name: 'month', getPath: () => '/shoots', buttonName: 'Month view', text: /days?\s· \$/ },
   { name: 'budget', getPath: () => '/budget', text: 'Delayed' },
   {
     name: 'production',

@@ -20,7 +20,7 @@ function buildRateScreen(name, fillForm) {
     async open({ page }) {
       await page.goto('/shoot/new');
       const locator = await fillForm(page);
-      await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await locator.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
     },
   };
 }
@@ -60,6 +60,8 @@ export const dealScreens = [
     await selectRadio(page, 'Background');
     await pressButton(page, /^Pay rules: /);
     await pressButton(page, 'Change these rules');
+    // Scrolling during the sheet's opening animation would move its container.
+    await expect(getButton(page, 'Use these rules')).toBeInViewport();
     return page.getByText('Rate includes overtime');
   }),
   {

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
+import { protectShortDetails } from '../i18n/joinDetails';
 import { maxFontScales, typography } from '../theme';
 
 export const MaxFontScaleContext = createContext(maxFontScales.content);
@@ -11,12 +12,20 @@ export const MaxFontScaleContext = createContext(maxFontScales.content);
  * @param {keyof typeof typography} [props.variant]
  * @param {string} [props.color] A color token name.
  */
-export function AppText({ variant = 'body', color = 'onSurface', align, style, ...textProps }) {
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  align,
+  style,
+  children,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const maxFontScale = Math.min(
     use(MaxFontScaleContext),
     maxFontScales.variants[variant] ?? Infinity,
   );
+  const isCaptionText = variant === 'caption' && typeof children === 'string';
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
@@ -27,7 +36,9 @@ export function AppText({ variant = 'body', color = 'onSurface', align, style, .
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isCaptionText ? protectShortDetails(children) : children}
+    </Text>
   );
 }
 

@@ -36,10 +36,10 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { isCompact } = useBreakpoints();
+  const { isCompact, isStacked } = useBreakpoints();
   const isInRow = use(InsideEqualRowContext);
-  // The icon is omitted in a compact `EqualRow`, where only the label fits.
-  const hasIcon = Boolean(icon) && !isLoading && !(isInRow && isCompact);
+  // The icon is omitted with large text and in a compact `EqualRow`, where only the label fits.
+  const hasIcon = Boolean(icon) && !isLoading && !isStacked && !(isInRow && isCompact);
   const { background, border, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable

@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   title: { flexShrink: 1, paddingVertical: spacing.sm },
-  caption: { flexShrink: 1, paddingVertical: spacing.xs },
+  caption: { flexShrink: 1, paddingVertical: spacing.sm },
 });

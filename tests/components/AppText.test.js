@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../src/components/AppText';
+import { AppText, Caption } from '../../src/components/AppText';
 
 describe('AppText', () => {
   test('has no lineHeight when it adjusts its font size to fit', () => {
@@ -9,5 +9,14 @@ describe('AppText', () => {
 
     const { style } = screen.getByText('$1,750.00').props;
     expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
+  });
+});
+
+describe('Caption', () => {
+  test('wraps only inside long details and after separators', () => {
+    render(<Caption>The Long Take · Sep 10, 2026</Caption>);
+
+    const { children } = screen.getByText('The Long Take · Sep 10, 2026').props;
+    expect(children.split(' ')).toEqual(['The', 'Long', 'Take\u00a0·', 'Sep\u00a010,\u00a02026']);
   });
 });

@@ -19,20 +19,28 @@ function listDateDetails({ payment, days }, today) {
   return [formatWorkDates(days, today), i18n.t('payments.list.paidOn', { date })];
 }
 
-/** A dated payment with the amount that arrived. `notice` is appended to its subtitle. */
-export function ReceivedCheckRow({ payment, notice, onPress }) {
+/**
+ * A dated payment with the amount that arrived. `notice` is appended to its subtitle.
+ * @param {{ hasTitle?: boolean }} props Pass false on its production's screens: the first detail, such
+ *   as "Residual", then replaces the title.
+ */
+export function ReceivedCheckRow({ payment, notice, hasTitle = true, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
   const check = useStore((state) => selectLedger(state).getCheck(payment));
+  const [title, ...details] = [
+    ...(hasTitle ? [getCheckTitle(check)] : []),
+    ...listDateDetails(check, today),
+  ];
   const captions = [
-    joinDetails(listDateDetails(check, today)),
+    joinDetails(details),
     joinDetails([check.isReceivedEstimated && t('payments.estimated'), notice]),
   ];
 
   return (
     <CheckRow
       status={isShortCheck(check, today) ? 'short' : 'paid'}
-      title={getCheckTitle(check)}
+      title={title}
       captions={captions}
       amountCents={check.depositCents}
       onPress={onPress ?? (() => router.navigate(getCheckHref(check)))}

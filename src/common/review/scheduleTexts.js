@@ -1,4 +1,5 @@
 import { formatClockRange, formatClockTime } from '../../domain/dateFormat';
+import { formatMoney } from '../../domain/money';
 import { getLocalTimeAtMinute } from '../../domain/times/shootTimes';
 import { i18n } from '../../i18n';
 import { buildDayListHref } from '../shoots/buildDayListHref';
@@ -27,7 +28,12 @@ function describeUnansweredMeal({ days, facts: { intervals, offer }, fixes, amou
   const [start, end] = [intervals[0].startMinute, intervals[0].endMinute].map((minute) =>
     formatClockTime(getLocalTimeAtMinute(days[0].shoot, minute).clockTime),
   );
-  const translate = (key) => i18n.t(`review.rules.unanswered_meal.${key}`, { start, end });
+  const translate = (key) =>
+    i18n.t(`review.rules.unanswered_meal.${key}`, {
+      start,
+      end,
+      amount: formatMoney(amountCents ?? 0),
+    });
   const fixLabels = [i18n.t('wrap.meal.none'), offer && formatClockRange(offer.start, offer.end)];
   return {
     icon: 'restaurant-outline',

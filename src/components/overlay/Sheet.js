@@ -26,7 +26,8 @@ const FooterContext = createContext(null);
  * @param {object} props
  * @param {boolean} [props.isDraggable] Pass false when `onClose` may leave the sheet open.
  * @param {React.ReactNode} [props.footer] The primary action of a sheet that can be taller than the
- *   screen. It stays in view while the content scrolls.
+ *   screen. It stays in view while the content scrolls. Not for a sheet with a text input,
+ *   which it could cover above the keyboard.
  */
 export function Sheet({ title, subtitle, isDraggable = true, footer, onClose, children }) {
   const { t } = useTranslation();

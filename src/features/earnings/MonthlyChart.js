@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChartBar } from '../../components/chart/ChartBar';
 import { LegendItem } from '../../components/chart/LegendItem';
+import { Icon } from '../../components/Icon';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
@@ -12,7 +13,7 @@ import { formatMonth, formatMonthAndYear, formatShortMonthAndYear } from '../../
 import { addMonths, listMonths, MONTHS_PER_YEAR } from '../../domain/dates';
 import { formatCompactMoney, formatMoney } from '../../domain/money';
 import { i18n } from '../../i18n';
-import { radius, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 
 const CHART_HEIGHT = 96;
 const WIDE_CHART_HEIGHT = 200;
@@ -20,6 +21,11 @@ const SCALE_WIDTH = 36;
 const MIN_SCALE_CENTS = 10000;
 const SCALE_BASE = 10;
 const SCALE_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
+// A month's column is narrower than a touch target, so these buttons correct a missed tap.
+const MONTH_STEPS = [
+  { offset: -1, icon: 'chevron-back', labelKey: 'common.previousMonth' },
+  { offset: 1, icon: 'chevron-forward', labelKey: 'common.nextMonth' },
+];
 
 /** Returns the top of the scale: the smallest round amount that is at least `maxCents`. */
 function getScaleCents(maxCents) {
@@ -92,6 +98,22 @@ export function MonthlyChart({ year, monthGroups, previousCents }) {
     );
   }
 
+  function renderStepButton({ offset, icon, labelKey }) {
+    const column = columns[columns.indexOf(selectedColumn) + offset];
+    return (
+      <Touchable
+        key={offset}
+        aria-label={t(labelKey)}
+        isDisabled={!column}
+        isRepeatable
+        onPress={() => setSelectedMonth(column.current.month)}
+        style={styles.stepButton}
+      >
+        <Icon name={icon} color="onSurfaceInverse" />
+      </Touchable>
+    );
+  }
+
   function renderLegendItem(series, seriesYear, color) {
     return selectedColumn ? (
       <LegendItem
@@ -113,9 +135,12 @@ export function MonthlyChart({ year, monthGroups, previousCents }) {
           {columns.map(renderColumn)}
         </View>
       </View>
-      <View style={styles.legend}>
-        {renderLegendItem('current', year, 'primary')}
-        {hasPrevious && renderLegendItem('previous', year - 1, 'chartComparison')}
+      <View style={styles.footer}>
+        <View style={styles.legend}>
+          {renderLegendItem('current', year, 'primary')}
+          {hasPrevious && renderLegendItem('previous', year - 1, 'chartComparison')}
+        </View>
+        {selectedColumn && MONTH_STEPS.map(renderStepButton)}
       </View>
     </View>
   );
@@ -160,5 +185,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 1,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  stepButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

@@ -135,7 +135,10 @@ function TermsCard({ production, onEdit }) {
           leading={<IconCircle icon="cash-outline" tone="success" />}
           title={joinDetails([describeRate(shoot), t(`common.roles.${shoot.roleType}`)])}
           subtitle={joinDetails([
-            t(`common.contracts.${shoot.contractType}`),
+            t('shoots.detail.contract', {
+              context: shoot.contractType,
+              contract: t(`common.contracts.${shoot.contractType}`),
+            }),
             hasRuleOverrides(shoot) && t('production.ownRules'),
           ])}
         />

@@ -17,7 +17,7 @@ export const PRODUCTION_LISTS = {
   income: {
     icon: 'cash-outline',
     selectItems: selectProductionIncome,
-    renderItem: (payment) => <ReceivedCheckRow payment={payment} />,
+    renderItem: (payment) => <ReceivedCheckRow payment={payment} hasTitle={false} />,
   },
   files: {
     icon: 'document-attach-outline',

@@ -47,10 +47,10 @@ export const auth = {
     failed: 'That didn’t finish, so some of it may still be on this device.',
   },
   recovery: {
-    bannerTitle: 'Your earlier records are here',
+    bannerTitle: 'Your earlier shoots are here',
     bannerMessage: 'They’re on this device, but not in your account or its backup yet.',
     open: 'Bring them back',
-    title: 'Bring your records back?',
+    title: 'Bring them back?',
     message:
       'A problem on our side lost the earlier account of {{email}}, but this device kept a copy. It joins what you’ve added since. Do this on each device you used.',
     contents: 'On this device',
@@ -68,11 +68,11 @@ export const auth = {
     },
     settings: 'Your settings',
     confirm: 'Add to this account',
-    done: 'Your records are back',
+    done: 'Your shoots are back',
     failed:
       'That didn’t finish, and nothing is lost. Check your connection and free space, then try again.',
     removeMessage:
-      'These records aren’t in your account. If you remove them, they may be lost for good.',
+      'These shoots and checks aren’t in your account. If you remove them, they may be lost for good.',
   },
   signUp: {
     title: 'Create your account',

@@ -38,7 +38,7 @@ export const earnings = {
   expenses: 'Expenses',
   net: 'You kept',
   estimatedFigure: '{{label}} (est.)',
-  estimated: 'Estimated',
+  estimated: 'Estimate',
   missingStubs_one: '{{count}} check has no stub gross',
   missingStubs_other: '{{count}} checks have no stub gross',
   missingStubsHint: 'Estimated until you add it',

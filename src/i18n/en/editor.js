@@ -38,14 +38,14 @@ export const editor = {
   },
   paste: {
     prompt: 'Booked by message?',
-    promptHint: 'Copy the text or email first.',
+    promptHint: 'Copy the text or email.',
     action: 'Paste',
     again: 'Paste another message',
     filled: 'Filled in from your message',
     check: 'Check it, then save.',
     inNotes: 'It’s also in Notes.',
     cutNotes: 'Only its beginning fits in Notes.',
-    kept: 'You entered something else, which was kept: {{fields}}.',
+    kept: 'Kept as you entered: {{fields}}.',
     replace: 'Use the message instead',
     fields: {
       title: 'production',

@@ -191,7 +191,7 @@ export const payRules = {
     },
     units: { hours: 'hours', minutes: 'min', percent: '% extra' },
     stepsHint: 'One amount for each half hour late. The last one repeats.',
-    includesOvertimeHint: 'Off, an hour is your rate ÷ {{hours}}.',
+    includesOvertimeHint: 'If off, an hour is your rate ÷ {{hours}}.',
     overtimeTooEarly: 'Your day rate covers {{hours}} hours. Enter {{hours}} or more.',
     doubleTimeTooEarly: 'Double time can’t start before overtime.',
     invalidInteger: 'Enter a whole number from {{minValue}} to {{maxValue}}.',

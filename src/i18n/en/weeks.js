@@ -5,7 +5,7 @@ export const weeks = {
   weekStarts: { sunday: 'Sunday to Saturday', monday: 'Monday to Sunday' },
   lastWeek: 'Last week',
   caption: 'Gross for the days you worked, paid or not',
-  estimatedCaption: 'Estimated gross for your days, paid or not',
+  estimatedCaption: 'Estimated gross, paid or not',
   gross: 'Gross',
   hours: 'Hours',
   minimumHours: '{{hours}}+',

@@ -27,7 +27,7 @@ describe('LostAccountBanner', () => {
   test('disappears after a recovery', async () => {
     await pressRecover(async () => {});
 
-    expect(screen.queryByText('Your earlier records are here')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Your earlier shoots are here')).not.toBeOnTheScreen();
   });
 
   test('reports a failed recovery in its sheet', async () => {

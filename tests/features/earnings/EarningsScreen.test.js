@@ -51,6 +51,14 @@ describe('EarningsScreen', () => {
     expect(screen.getByRole('radio', { name: 'January 2026: $2,500.00' })).toBeOnTheScreen();
   });
 
+  test('selects the next month of the chart with Next month', async () => {
+    await renderEarnings();
+
+    await pressButton('Next month');
+
+    expect(screen.getByRole('radio', { name: /^February 2027/ })).toBeChecked();
+  });
+
   test.each([
     { row: /Marquee/, listedTitle: /Night Desk/ },
     { row: /1 check has no stub gross/, listedTitle: /Paper Moons/ },

@@ -121,7 +121,7 @@ describe('NewShootScreen pasted message', () => {
     await pickDateTime('Call', '08:00');
 
     await pasteMessage(BOOKING);
-    expect(screen.getByText(/which was kept: rate, call\./)).toBeOnTheScreen();
+    expect(screen.getByText(/Kept as you entered: rate, call\./)).toBeOnTheScreen();
     expect(screen.getByLabelText('Rate')).toHaveDisplayValue('200');
     await pressButton('Use the message instead');
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCopyProps } from './CopyButton';
 import { buildHoursFigure, buildLastDayFigure, buildMoneyFigure } from './describeWeek';
@@ -27,7 +27,7 @@ export function WeekCard({ week, title }) {
   return (
     <KeyCard>
       <View>
-        <SpreadRow>
+        <SpreadRow style={styles.heading}>
           <InverseCaption>{title}</InverseCaption>
           {workDayCount > 0 && (
             <Badge tone="solid" label={t('earnings.dayCount', { count: workDayCount })} />
@@ -52,3 +52,8 @@ export function WeekCard({ week, title }) {
     </KeyCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The badge wraps above the title, which stays next to its amount.
+  heading: { flexWrap: 'wrap-reverse' },
+});

@@ -17,8 +17,18 @@ import { spacing } from '../../../theme';
  * @param {string} props.title The title of the sheet, and of the row while it has no `headline`.
  * @param {string} [props.headline] The row's first line.
  * @param {string} [props.summary] The row's second line.
+ * @param {boolean} [props.isDonePinned] Puts Done in the sheet's `footer`.
  */
-export function FieldsRow({ form, fieldNames, icon, title, headline, summary, children }) {
+export function FieldsRow({
+  form,
+  fieldNames,
+  icon,
+  title,
+  headline,
+  summary,
+  isDonePinned = false,
+  children,
+}) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
   const [isOpen, setIsOpen] = useState(false);
@@ -30,6 +40,8 @@ export function FieldsRow({ form, fieldNames, icon, title, headline, summary, ch
       setIsOpen(false);
     }
   }
+
+  const doneButton = <Button label={t('common.done')} onPress={closeIfValid} />;
 
   return (
     <View>
@@ -48,9 +60,9 @@ export function FieldsRow({ form, fieldNames, icon, title, headline, summary, ch
         </View>
       ) : null}
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <Sheet title={title} footer={isDonePinned && doneButton} onClose={() => setIsOpen(false)}>
           {children}
-          <Button label={t('common.done')} onPress={closeIfValid} />
+          {!isDonePinned && doneButton}
         </Sheet>
       )}
     </View>

@@ -23,6 +23,7 @@ export function TermsRow({ form, autofill, shoot }) {
       fieldNames={FIELD_NAMES}
       icon="person-outline"
       title={t('editor.terms.title')}
+      isDonePinned
       headline={joinDetails([
         t(`common.roles.${shoot.roleType}`),
         t(`common.contracts.${shoot.contractType}`),

@@ -25,6 +25,7 @@ export function PayRulesSheet({ shoot, onChangeOverrides, onClose }) {
   return (
     <>
       <Sheet
+        footer={<Button label={t('common.done')} onPress={onClose} />}
         title={t('payRules.title')}
         subtitle={t('payRules.subtitle', { role, contract })}
         onClose={onClose}
@@ -54,7 +55,6 @@ export function PayRulesSheet({ shoot, onChangeOverrides, onClose }) {
           ))}
         </View>
         <Caption>{t('payRules.disclaimer')}</Caption>
-        <Button label={t('common.done')} onPress={onClose} />
       </Sheet>
       {isEditing && (
         <RuleOverridesSheet

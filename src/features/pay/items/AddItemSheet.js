@@ -70,6 +70,7 @@ export function AddItemSheet({ draft, onClose }) {
 
   return (
     <Sheet
+      footer={<Button label={t('common.done')} onPress={onClose} />}
       title={t('pay.items.add')}
       subtitle={t(totalKey, { amount: formatMoney(pay.grossCents) })}
       onClose={onClose}
@@ -107,7 +108,6 @@ export function AddItemSheet({ draft, onClose }) {
           onPress={() => openListForm('customLines')}
         />
       </RowGroup>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

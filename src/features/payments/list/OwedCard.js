@@ -35,8 +35,8 @@ function OwedBreakdown({ summary: { overdueCents, shortCents, expectedCents } })
         label={t('payments.list.owedChart', { overdue, short, expected })}
         segments={[
           { value: overdueCents, color: 'chartError' },
-          { value: shortCents, color: 'chartPrimaryMuted' },
-          { value: expectedCents, color: 'primary' },
+          { value: shortCents, color: 'primary' },
+          { value: expectedCents, color: 'chartNeutral' },
         ]}
       />
       <KeyFigures

@@ -27,7 +27,7 @@ import { selectOwedCheck } from '../../../store/selectors';
 import { sizes, spacing } from '../../../theme';
 import { DayTimesCard } from '../../clock/DayTimesCard';
 
-// The badge wraps below the caption when it would leave less width than this.
+// The badge wraps above the caption when it would leave less width than this.
 const MIN_CAPTION_WIDTH = 140;
 
 function describeMeals(mealBreaks, isCompact) {
@@ -51,7 +51,7 @@ export function DayTotalCard({ day }) {
     <>
       <KeyCard>
         <View>
-          <SpreadRow>
+          <SpreadRow style={styles.heading}>
             <AppText
               variant="caption"
               color="onSurfaceInverseVariant"
@@ -126,6 +126,7 @@ function FinalTimes({ shoot }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexWrap: 'wrap-reverse' },
   caption: { flexGrow: 1, flexShrink: 1 },
   times: { minHeight: sizes.touchTarget, marginBottom: -spacing.xs },
 });

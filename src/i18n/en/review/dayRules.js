@@ -52,7 +52,7 @@ export const dayRules = {
     fix: 'Add days off',
   },
   consecutive_employment: {
-    title: 'Paid between your days?',
+    title: 'Paid in between?',
     reason_one:
       'You had {{firstDate}} free between work days. Some day players are paid for such a weekday, and some contracts say otherwise. Check yours.',
     reason_other:

@@ -5,7 +5,7 @@ import { scheduleRules } from './scheduleRules';
 
 export const review = {
   title: 'Needs a look',
-  subtitle: 'Nothing changes until you say so',
+  subtitle: 'Nothing changes until you\u00a0say\u00a0so',
   dismiss: 'It’s right',
   answered: 'You chose “{{label}}”',
   undo: 'Undo',

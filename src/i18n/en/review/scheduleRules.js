@@ -14,7 +14,7 @@ export const scheduleRules = {
   },
   unanswered_meal: {
     withPenalties:
-      'There’s no meal from {{start}} to {{end}}. The penalties count only once you say there was none.',
+      'There’s no meal from {{start}} to {{end}}. {{amount}} in penalties counts only once you say there was none.',
     withoutPenalties:
       'There’s no meal from {{start}} to {{end}}. The day is an estimate until you answer.',
     answer: 'Answer',
