@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from './CheckRow';
-import { describeWorkDates, getCheckHref } from './describeCheck';
+import { describeWorkDates, getCheckHref, getDisplayStatus } from './describeCheck';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { formatShortDate } from '../../domain/dateFormat';
 import { useStore } from '../../hooks/useStore';
@@ -13,7 +13,7 @@ export function ExpectedCheckRow({ check, onPress }) {
   const { t } = useTranslation();
   const today = useToday();
   const { production, days, isDelayed } = check;
-  const status = isDelayed ? 'delayed' : check.status;
+  const status = getDisplayStatus(check);
   const followUpCount = useStore((state) => selectCheckFollowUps(state, check).length);
   const { isCompact } = useBreakpoints();
   const date = formatShortDate(check.expectedDate);

@@ -6,7 +6,7 @@ import { joinDetails } from '../../i18n/joinDetails';
 const RECENT_DAY_COUNT = 120;
 
 /** "Jan 4–8" or "Jan 28 – Feb 2". It has the year unless the optional `today` is in that year. */
-function formatDateSpan(startDate, endDate, today) {
+export function formatDateSpan(startDate, endDate, today) {
   const year = getYear(endDate);
   if (getYear(startDate) !== year) {
     return `${formatMediumDate(startDate)} – ${formatMediumDate(endDate)}`;
@@ -56,6 +56,11 @@ export function formatWorkDates(days, today) {
 export function describeWorkDates(days, today) {
   const dayCount = days.length > 1 && i18n.t('payments.dayCount', { count: days.length });
   return joinDetails([formatWorkDates(days, today), dayCount]);
+}
+
+/** Returns the status that an ExpectedCheck shows: 'expected', 'delayed' or 'overdue'. */
+export function getDisplayStatus({ status, isDelayed }) {
+  return isDelayed ? 'delayed' : status;
 }
 
 /** Names a ReceivedCheck by its production, else its payer, else its kind. */

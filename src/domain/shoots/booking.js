@@ -1,6 +1,7 @@
 // A booking is the days that one form saves: they share every field except the date.
 import { countDaysBetween, isWeekend, listDates } from '../dates';
 import { MAX_NOTE_LENGTH } from '../limits';
+import { divideJobFee } from './jobFee';
 import { isBookedShoot } from '../pay/cancellation';
 import { requiresTimes } from '../pay/contracts';
 import { getDayPay } from '../pay/dayPay';
@@ -57,12 +58,19 @@ export function needsTimesPerDay([firstShoot, ...otherShoots], today) {
 
 /**
  * Returns the `getDayPay` result that `shoot` would have on each of `dates` once it is saved.
+ * With the `feeScope` 'job', its `rateCents` is divided among them.
  * @param {?object} context.savedDay The Day that is being edited; null for new days.
  */
 export function priceBooking(shoot, dates, { savedDay, productionShoots, now }) {
   const savedShoot = savedDay?.shoot ?? null;
-  const drafts = dates.map((date) =>
-    markPlannedTimes({ ...shoot, id: savedShoot?.id ?? date, date }, savedShoot, now),
+  const isDivided = shoot.feeScope === 'job' && shoot.rateCents >= dates.length;
+  const shares = isDivided ? divideJobFee(shoot.rateCents, dates.length) : [];
+  const drafts = dates.map((date, index) =>
+    markPlannedTimes(
+      { ...shoot, ...shares[index], id: savedShoot?.id ?? date, date },
+      savedShoot,
+      now,
+    ),
   );
   const otherShoots = productionShoots.filter(({ id }) => id !== savedShoot?.id);
   const periods = groupWeeklyPeriods([...otherShoots, ...drafts].sort(compareShoots));

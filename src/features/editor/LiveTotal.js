@@ -8,7 +8,6 @@ import { formatMoney } from '../../domain/money';
 import { hasFixedPay } from '../../domain/pay/contracts';
 import { getGuaranteedHours, hasWeekendPay } from '../../domain/pay/dayRate';
 import { priceBooking } from '../../domain/shoots/booking';
-import { divideJobFee } from '../../domain/shoots/jobFee';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
@@ -44,15 +43,6 @@ function describeBookingPay(bases) {
   return i18n.t(`editor.total.${bases.includes('planned') ? 'estimatedDays' : 'days'}`, { count });
 }
 
-function priceDraft(shoot, dates, context) {
-  if (shoot.feeScope !== 'job' || shoot.rateCents < dates.length) {
-    return priceBooking(shoot, dates, context);
-  }
-  return divideJobFee(shoot.rateCents, dates.length).flatMap((share, index) =>
-    priceBooking({ ...shoot, ...share }, [dates[index]], context),
-  );
-}
-
 /** The gross of the draft `shoot` on all its `dates`, with the pay edits of `savedDay`. */
 export function LiveTotal({ shoot, dates, savedDay, production }) {
   const { t } = useTranslation();
@@ -69,7 +59,7 @@ export function LiveTotal({ shoot, dates, savedDay, production }) {
   if (shoot.feeScope === null) {
     return <Total caption={t('payRules.rate.jobFee.total')} />;
   }
-  const pays = priceDraft({ ...shoot, productionId }, dates, { savedDay, productionShoots, now });
+  const pays = priceBooking({ ...shoot, productionId }, dates, { savedDay, productionShoots, now });
   const bases = pays.map((pay) => pay.basis);
   if (bases.includes('invalid')) {
     return <Total caption={t('editor.total.invalidTimes')} />;

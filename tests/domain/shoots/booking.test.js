@@ -20,3 +20,12 @@ test('priceBooking prices the days of a weekly rate as one period', () => {
 
   expect(pays.map((pay) => pay.grossCents)).toEqual([117450, 117450, 117450, 117450, 215325]);
 });
+
+test('priceBooking divides a job fee among the days to the cent', () => {
+  const shoot = { ...buildShoot({ rateCents: 100001, rateUnit: 'flat' }), feeScope: 'job' };
+  const context = { savedDay: null, productionShoots: [], now: Date.now() };
+
+  const pays = priceBooking(shoot, ['2027-01-11', '2027-01-12'], context);
+
+  expect(pays.map((pay) => pay.grossCents).sort()).toEqual([50000, 50001]);
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { WeekdayTile } from './WeekdayTile';
-import { formatDateRange } from '../../../common/payments/describeCheck';
+import { formatDateSpan } from '../../../common/payments/describeCheck';
 import { MaxFontScaleContext } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { TextButton } from '../../../components/TextButton';
@@ -49,10 +49,7 @@ export function WeekStrip({
   const label = t('editor.days.date');
   const showsDates = dates.length > 0 && dates.every((date) => weekDates.includes(date));
   const caption = showsDates
-    ? formatDateRange(
-        dates.map((date) => ({ shoot: { date } })),
-        today,
-      )
+    ? formatDateSpan(dates[0], dates.at(-1), today)
     : formatWeekMonths(weekDates);
   const spokenCaption = showsDates && dates.length === 1 ? formatLongDate(firstDate) : caption;
 

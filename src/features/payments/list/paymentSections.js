@@ -1,3 +1,4 @@
+import { getDisplayStatus } from '../../../common/payments/describeCheck';
 import { groupBy, sumBy } from '../../../domain/collections';
 import { formatMonth } from '../../../domain/dateFormat';
 import { getMonth } from '../../../domain/dates';
@@ -50,25 +51,23 @@ function buildShortItem(check) {
 export const selectPaymentSections = createSelector(
   [selectExpectedChecks, selectShortChecks, selectReceivedSections],
   (expectedChecks, shortChecks, receivedSections) => {
-    const items = expectedChecks.map(buildExpectedItem);
+    const listItems = (status) =>
+      expectedChecks.filter((check) => getDisplayStatus(check) === status).map(buildExpectedItem);
     return [
       {
         key: 'overdueAndShort',
         title: i18n.t('payments.list.overdueAndShortTitle'),
-        items: [
-          ...items.filter(({ type }) => type === 'overdue'),
-          ...shortChecks.map(buildShortItem),
-        ],
+        items: [...listItems('overdue'), ...shortChecks.map(buildShortItem)],
       },
       {
         key: 'delayed',
         title: i18n.t('payments.list.delayedTitle'),
-        items: items.filter(({ check }) => check.isDelayed),
+        items: listItems('delayed'),
       },
       {
         key: 'expected',
         title: i18n.t('payments.list.expectedTitle'),
-        items: items.filter(({ type, check }) => type === 'expected' && !check.isDelayed),
+        items: listItems('expected'),
       },
       ...receivedSections,
     ];
