@@ -2,19 +2,23 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FinishDayButton } from './FinishDayButton';
 import { TodayBadge } from './TodayBadge';
 import { describePayTotal } from '../../common/pay/describePayTotal';
 import { useUndoWrap } from '../../common/times/useClockTransition';
+import { WrapSheet } from '../../common/wrap/WrapSheet';
 import { AppText, Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { ListRow } from '../../components/ListRow';
+import { useOpenSheet } from '../../components/overlay/SheetProvider';
 import { TextButton } from '../../components/TextButton';
 import { formatClockTime } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { getDayPay } from '../../domain/pay/dayPay';
+import { hasOpenMealQuestion } from '../../domain/pay/mealQuestion';
+import { isPaidDay } from '../../domain/payments/checkStatus';
 import { sizes, spacing } from '../../theme';
 
 /** Home's small card for a day that wrapped today. */
@@ -30,7 +34,7 @@ export function WrappedDayCard({ day }) {
         hasChevron
         onPress={() => router.navigate(`/shoot/${day.shoot.id}`)}
       />
-      <FinishDayButton day={day} style={styles.finishButton} />
+      <FinishDayButton day={day} />
     </Card>
   );
 }
@@ -52,6 +56,24 @@ function WrapHeader({ day }) {
         <Caption>{t('payClock.wrapTime', { time: formatClockTime(day.shoot.wrapTime) })}</Caption>
       )}
     </SpreadRow>
+  );
+}
+
+/** Reopens the wrap sheet of a wrapped Day that is not saved yet or has an open meal question. */
+function FinishDayButton({ day }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const hasQuestion = hasOpenMealQuestion(day.shoot);
+  if (!hasQuestion && (day.paycheck !== null || isPaidDay(day))) {
+    return null;
+  }
+  return (
+    <Button
+      variant="tonal"
+      label={hasQuestion ? t('wrap.meal.question') : t('wrap.finish')}
+      onPress={() => openSheet(WrapSheet, { shootId: day.shoot.id })}
+      style={styles.finishButton}
+    />
   );
 }
 

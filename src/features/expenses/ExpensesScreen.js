@@ -9,7 +9,8 @@ import { ProLockedState } from '../../common/subscription/ProLockedState';
 import { ReadOnlyBanner } from '../../common/subscription/ReadOnlyBanner';
 import { useProAccess } from '../../common/subscription/useProAccess';
 import { listMonthSections } from '../../common/years/listMonthSections';
-import { YearChips } from '../../common/years/YearChips';
+import { ChipGroup } from '../../components/ChipGroup';
+import { ChipScroller } from '../../components/ChipScroller';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { CardList } from '../../components/layout/CardList';
@@ -128,5 +129,23 @@ function MileageLogCard({ mileageLog, year }) {
         onPress={() => router.navigate(`/mileage?year=${year}`)}
       />
     </RowGroup>
+  );
+}
+
+/** Chooses among `years`. Hidden when there is only one. */
+function YearChips({ years, value, onChange }) {
+  const { t } = useTranslation();
+  if (years.length <= 1) {
+    return null;
+  }
+  return (
+    <ChipScroller>
+      <ChipGroup
+        label={t('expenses.year')}
+        options={years.map((year) => ({ value: year, label: String(year) }))}
+        value={value}
+        onChange={onChange}
+      />
+    </ChipScroller>
   );
 }

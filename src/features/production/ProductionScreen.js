@@ -3,13 +3,14 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PRODUCTION_LISTS } from './productionLists';
-import { ProductionReviewItems } from './ProductionReviewItems';
 import { selectProductionTotals, selectShownProduction } from './productionSelectors';
 import { ProductionSheet } from './ProductionSheet';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
 import { describeInvoiceTerms } from '../../common/productions/describeProduction';
 import { describeRate } from '../../common/rates/describeRate';
+import { ReviewCards } from '../../common/review/ReviewItems';
+import { useReviewEntries } from '../../common/review/useReviewEntries';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EditButton } from '../../components/EditButton';
@@ -23,6 +24,7 @@ import { Section } from '../../components/Section';
 import { SegmentBar } from '../../components/SegmentBar';
 import { TextButton } from '../../components/TextButton';
 import { formatMoney } from '../../domain/money';
+import { listReviewItems } from '../../domain/review/reviewItems';
 import { hasRuleOverrides } from '../../domain/shoots/payTerms';
 import { findTermsShoot } from '../../domain/shoots/shootDefaults';
 import { useClockSelector } from '../../hooks/useClockSelector';
@@ -30,7 +32,11 @@ import { useStore } from '../../hooks/useStore';
 import { useSync } from '../../hooks/useSync';
 import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
-import { selectPayrollDelay, selectProductionShoots } from '../../store/selectors';
+import {
+  selectPayrollDelay,
+  selectProductionShoots,
+  selectReviewContext,
+} from '../../store/selectors';
 import { ProductionContactsSection } from '../contacts/ProductionContactsSection';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -194,4 +200,10 @@ function ListPreview({ productionId, listName, isHiddenWhenEmpty = false }) {
       </RowGroup>
     </Section>
   );
+}
+
+function ProductionReviewItems({ production }) {
+  const context = useClockSelector(selectReviewContext);
+  const items = listReviewItems({ productions: [production] }, context);
+  return <ReviewCards {...useReviewEntries(items)} />;
 }

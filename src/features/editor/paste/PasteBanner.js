@@ -16,13 +16,13 @@ export function PasteBanner({ paste }) {
 
 function FilledBanner({ paste }) {
   const { t } = useTranslation();
-  const { keptNames, isCut, replaceKeptValues } = paste;
+  const { conflictingNames, isTruncated, replaceConflicts } = paste;
   const title = t('editor.paste.filled');
-  const fields = keptNames.map((name) => t(`editor.paste.fields.${name.split('.').at(-1)}`));
-  const hasKeptValues = fields.length > 0;
+  const fields = conflictingNames.map((name) => t(`editor.paste.fields.${name.split('.').at(-1)}`));
+  const hasConflicts = fields.length > 0;
   const sentences = [
-    hasKeptValues ? t('editor.paste.kept', { fields: fields.join(', ') }) : t('editor.paste.check'),
-    t(isCut ? 'editor.paste.cutNotes' : 'editor.paste.inNotes'),
+    hasConflicts ? t('editor.paste.kept', { fields: fields.join(', ') }) : t('editor.paste.check'),
+    t(isTruncated ? 'editor.paste.cutNotes' : 'editor.paste.inNotes'),
   ];
   useAnnouncement(title);
   return (
@@ -31,7 +31,7 @@ function FilledBanner({ paste }) {
       icon="clipboard"
       title={title}
       message={sentences.join(' ')}
-      actions={hasKeptValues && [{ label: t('editor.paste.replace'), onPress: replaceKeptValues }]}
+      actions={hasConflicts && [{ label: t('editor.paste.replace'), onPress: replaceConflicts }]}
     />
   );
 }

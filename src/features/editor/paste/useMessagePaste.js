@@ -63,9 +63,9 @@ function listBlankNames(values, message) {
 
 /**
  * Fills a new shoot's form from a pasted message. Values that the actor entered are kept.
- * @returns Beside the handlers: the `message` that fills the form, whether it `isCut` to fit the
- *   notes, the `keptNames` of the entered fields that differ from it, and the
- *   `updateMessage` that is about days already booked.
+ * @returns The handlers, the `message` that filled the form, whether it `isTruncated` in the notes,
+ *   the `conflictingNames` of the entered fields that differ from it, and an `updateMessage` about
+ *   days that are already booked.
  */
 export function useMessagePaste(form, autofill) {
   const { t } = useTranslation();
@@ -73,8 +73,8 @@ export function useMessagePaste(form, autofill) {
   const store = useSession((session) => session.userScope.store);
   const today = useToday();
   const showToast = useToast();
-  const [filled, setFilled] = useState({ message: null, keptNames: [], addedText: '' });
-  const { message, keptNames } = filled;
+  const [filled, setFilled] = useState({ message: null, conflictingNames: [], addedText: '' });
+  const { message, conflictingNames } = filled;
   const [updateMessage, setUpdateMessage] = useState(null);
 
   function parseMessage(text) {
@@ -91,15 +91,15 @@ export function useMessagePaste(form, autofill) {
       name === 'locationLabel' ? 'coordinates' : name,
     );
     autofill.fillFromMessage(newMessage, names);
-    const ownNotes = form.getValues('notes').replace(filled.addedText, '');
-    const { notes, addedText } = appendMessageToNotes(ownNotes, newMessage.text);
+    const enteredNotes = form.getValues('notes').replace(filled.addedText, '');
+    const { notes, addedText } = appendMessageToNotes(enteredNotes, newMessage.text);
     form.setValue('notes', notes, { shouldDirty: true });
     const differences = compareWithMessage(form.getValues(), newMessage);
     setFilled({
       message: newMessage,
       addedText,
-      isCut: !notes.includes(newMessage.text),
-      keptNames: Object.keys(differences).filter(
+      isTruncated: !notes.includes(newMessage.text),
+      conflictingNames: Object.keys(differences).filter(
         (name) => differences[name] && autofill.isEntered(name),
       ),
     });
@@ -145,13 +145,13 @@ export function useMessagePaste(form, autofill) {
 
   return {
     message,
-    keptNames,
-    isCut: filled.isCut,
+    conflictingNames,
+    isTruncated: filled.isTruncated,
     updateMessage,
     isMessage,
     pasteMessage,
     pasteClipboard: () => clipboard.readText().then(pasteMessage, () => showError('empty')),
-    replaceKeptValues: () => fillForm(message, keptNames),
+    replaceConflicts: () => fillForm(message, conflictingNames),
     declineUpdate: () => fillForm(updateMessage),
     closeUpdate: () => setUpdateMessage(null),
   };

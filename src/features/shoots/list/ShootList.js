@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,16 +7,20 @@ import { buildShootSections, createFilterMatcher } from './shootSections';
 import { createDayMatcher } from '../../../common/shoots/shootSearch';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ChipScroller } from '../../../components/ChipScroller';
+import { IconCircle } from '../../../components/IconCircle';
 import { CardList } from '../../../components/layout/CardList';
+import { ListRow } from '../../../components/ListRow';
 import { NoMatchesState } from '../../../components/NoMatchesState';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { getMonth } from '../../../domain/dates';
+import { isBookedShoot } from '../../../domain/pay/cancellation';
 import { createSearchMatcher } from '../../../domain/text';
 import { useClockSelector } from '../../../hooks/useClockSelector';
 import { useStore } from '../../../hooks/useStore';
 import { useSync } from '../../../hooks/useSync';
 import { useToday } from '../../../hooks/useToday';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { translateOptions } from '../../../i18n/translateOptions';
 import {
   selectDays,
@@ -23,6 +28,7 @@ import {
   selectDaysWithoutVoucher,
   selectHolds,
   selectPastProductions,
+  selectProductionShoots,
   selectShootHold,
   selectUpcomingDays,
 } from '../../../store/selectors';
@@ -30,7 +36,6 @@ import { spacing } from '../../../theme';
 import { AddUpcomingButton } from '../../calendar/AddUpcomingButton';
 import { DayListRow } from '../DayListRow';
 import { HoldRow } from '../holds/HoldRow';
-import { ProductionLink } from '../ProductionLink';
 
 const MAX_RESULT_COUNT = 3;
 const STATUS_FILTERS = ['upcoming', 'wrapped', 'canceled'];
@@ -140,6 +145,26 @@ function ProductionResults({ query }) {
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+/** A `ListRow` that opens a production's page. */
+function ProductionLink({ production }) {
+  const { t } = useTranslation();
+  const shoots = useStore((state) => selectProductionShoots(state, production.id));
+  const count = shoots.filter(isBookedShoot).length;
+
+  return (
+    <ListRow
+      leading={<IconCircle icon="film-outline" tone="plain" />}
+      title={production.title}
+      subtitle={joinDetails([
+        count > 0 && t('shoots.dayCount', { count }),
+        production.payrollCompany ?? production.studio,
+      ])}
+      hasChevron
+      onPress={() => router.navigate(`/production/${production.id}`)}
+    />
   );
 }
 
