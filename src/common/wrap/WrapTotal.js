@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { KeyAmount, KeyCard } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { useBreakpoints } from '../../components/layout/useBreakpoints';
 import { TextButton } from '../../components/TextButton';
@@ -46,15 +45,11 @@ export function WrapTotal({ day, onAddBump }) {
   return (
     <KeyCard style={[styles.card, !isStacked && styles.cardWithHeaderButton]}>
       <SpreadRow style={!isStacked && styles.header}>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {describePayTotal(day)}
-        </AppText>
+        <InverseCaption>{describePayTotal(day)}</InverseCaption>
         {!isStacked && bumpButton}
       </SpreadRow>
       <KeyAmount>{formatMoney(getDayPay(day).grossCents)}</KeyAmount>
-      <AppText aria-live="polite" variant="caption" color="onSurfaceInverseVariant">
-        {describeGross(day)}
-      </AppText>
+      <InverseCaption aria-live="polite">{describeGross(day)}</InverseCaption>
       {isStacked && <SpreadRow>{bumpButton}</SpreadRow>}
     </KeyCard>
   );

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { KeyAmount } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { spacing } from '../../theme';
 
@@ -11,9 +10,7 @@ export function ClockReading({ value, caption, children }) {
     <View>
       <KeyAmount>{value}</KeyAmount>
       <SpreadRow style={styles.captionRow}>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {caption}
-        </AppText>
+        <InverseCaption>{caption}</InverseCaption>
         {children}
       </SpreadRow>
     </View>

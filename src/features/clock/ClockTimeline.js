@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '../../common/pay/formatDuration';
-import { AppText } from '../../components/AppText';
+import { InverseCaption } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { countMealPenalties } from '../../domain/pay/mealPenalties';
 import { countIntervalMinutes, sumIntervalMinutes } from '../../domain/times/intervals';
@@ -60,9 +60,7 @@ export function ClockTimeline({ payClock }) {
         label={t('payClock.timeline', { segments: segments.map(describeSegment).join(', ') })}
         segments={barSegments}
       />
-      <AppText variant="caption" color="onSurfaceInverseVariant">
-        {describeNextEvent(payClock)}
-      </AppText>
+      <InverseCaption>{describeNextEvent(payClock)}</InverseCaption>
     </View>
   );
 }

@@ -8,8 +8,7 @@ import { StillOnSet } from './StillOnSet';
 import { TodayBadge } from './TodayBadge';
 import { ShootTitleRow } from '../../common/shoots/ShootTitleRow';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
-import { AppText } from '../../components/AppText';
-import { KeyCard } from '../../components/KeyCard';
+import { InverseCaption, KeyCard } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
 import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
@@ -61,9 +60,7 @@ function ClockHeader({ day, hasTitle }) {
     <View style={styles.header}>
       <SpreadRow>
         <TodayBadge shoot={shoot} />
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {callDetails}
-        </AppText>
+        <InverseCaption>{callDetails}</InverseCaption>
       </SpreadRow>
       {hasTitle && (
         <Touchable onPress={() => router.navigate(`/shoot/${shoot.id}`)}>

@@ -6,6 +6,7 @@ import { DayTimesSheet } from '../../common/times/DayTimesSheet';
 import { useClockTransition } from '../../common/times/useClockTransition';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { InverseCaption } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useOpenSheet } from '../../components/overlay/SheetProvider';
 
@@ -22,9 +23,7 @@ export function StillOnSet({ day }) {
         <AppText role="heading" variant="sectionTitle" color="onSurfaceInverse">
           {t('payClock.stillOnSet.title')}
         </AppText>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('payClock.stillOnSet.message')}
-        </AppText>
+        <InverseCaption>{t('payClock.stillOnSet.message')}</InverseCaption>
       </View>
       <EqualRow>
         <Button

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { zRoleType, zUnionStatus } from '../../api/schemas';
 import { useRecordForm } from '../../common/forms/useRecordForm';
 import { StateField } from '../../common/states/StateField';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipField } from '../../components/form/ChipField';
@@ -83,9 +83,7 @@ export function SetupCard() {
           <Icon name="close" color="onSurfaceVariant" />
         </Touchable>
       </View>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('editor.setup.message')}
-      </AppText>
+      <Caption>{t('editor.setup.message')}</Caption>
       {/* A smaller width reduces the padding of the chips, so four roles fit in the card. */}
       <AvailableWidthContext value={availableWidth - spacing.lg}>
         <SetupFields control={form.control} />

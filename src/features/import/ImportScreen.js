@@ -8,11 +8,10 @@ import { ImportStart } from './ImportStart';
 import { useImportPreview } from './useImportPreview';
 import { useImportWriter } from './useImportWriter';
 import { openDestination } from '../../common/navigation/openDestination';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { KeyAmount, KeyCard } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard } from '../../components/KeyCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -150,9 +149,7 @@ function ProgressCard({ label, progress }) {
   return (
     <KeyCard>
       <View>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {label}
-        </AppText>
+        <InverseCaption>{label}</InverseCaption>
         <KeyAmount>{t('importer.percent', { percent })}</KeyAmount>
       </View>
       <ProgressBar label={label} percent={percent} trackColor="inverseContainer" />

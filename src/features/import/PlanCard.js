@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { describeMainContent } from './describeImport';
-import { AppText } from '../../components/AppText';
-import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { SegmentBar } from '../../components/SegmentBar';
 import { sumBy } from '../../domain/collections';
 import { formatShortMonthAndYear } from '../../domain/dateFormat';
@@ -36,9 +35,9 @@ export function PlanCard({ plan, isEmpty }) {
   return (
     <KeyCard>
       <View accessible aria-live="polite">
-        <AppText variant="caption" color="onSurfaceInverseVariant">
+        <InverseCaption>
           {isEmpty ? t('importer.preview.nothingNewCaption') : caption}
-        </AppText>
+        </InverseCaption>
         <KeyAmount>{isEmpty ? emptyTitle : describeMainContent(plan)}</KeyAmount>
       </View>
       {totalCents > 0 && (
@@ -58,9 +57,9 @@ export function PlanCard({ plan, isEmpty }) {
             }))}
           />
           {plan.paidCents > 0 && !plan.isReceivedEstimated && (
-            <AppText variant="caption" color="onSurfaceInverseVariant">
+            <InverseCaption>
               {t('importer.preview.received', { amount: formatMoney(plan.receivedCents) })}
-            </AppText>
+            </InverseCaption>
           )}
         </>
       )}

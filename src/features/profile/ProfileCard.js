@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
 import { IconCircle } from '../../components/IconCircle';
-import { KeyCard } from '../../components/KeyCard';
+import { InverseCaption, KeyCard } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Touchable } from '../../components/Touchable';
@@ -52,14 +52,9 @@ export function ProfileCard() {
           <AppText variant="sheetTitle" color="onSurfaceInverse" numberOfLines={2}>
             {profile.displayName || t('profile.details.unnamed')}
           </AppText>
-          <AppText
-            variant="caption"
-            color="onSurfaceInverseVariant"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <InverseCaption numberOfLines={1} ellipsizeMode="middle">
             {email}
-          </AppText>
+          </InverseCaption>
         </View>
       </View>
       <EqualRow>

@@ -15,7 +15,7 @@ import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { KeyCard, KeyHeading } from '../../components/KeyCard';
+import { InverseCaption, KeyCard, KeyHeading } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { useOpenSheet } from '../../components/overlay/SheetProvider';
@@ -122,9 +122,7 @@ function ScheduleRow({ shoot, hasClock, hasDate }) {
       ) : (
         <Badge tone="solid" label={(!hasDate && distance) || describeCallDate(shoot, today)} />
       )}
-      <AppText variant="caption" color="onSurfaceInverseVariant">
-        {caption}
-      </AppText>
+      <InverseCaption>{caption}</InverseCaption>
     </SpreadRow>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { KeyCard } from '../../components/KeyCard';
+import { InverseCaption, KeyCard } from '../../components/KeyCard';
 import { EqualRow } from '../../components/layout/EqualRow';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
@@ -26,9 +26,7 @@ export function ReferralCodeCard({ code }) {
   return (
     <KeyCard>
       <View style={styles.text}>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {t('subscription.referrals.codeLabel')}
-        </AppText>
+        <InverseCaption>{t('subscription.referrals.codeLabel')}</InverseCaption>
         <AppText
           selectable
           numberOfLines={1}

@@ -5,7 +5,7 @@ import { MealAnswers } from './MealAnswers';
 import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
 import { DEFAULT_CALL_TIME } from '../../../common/times/ShootTimeFields';
 import { useTimeZoneLabel } from '../../../common/times/useTimeZoneLabel';
-import { AppText, Caption } from '../../../components/AppText';
+import { Caption } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -13,7 +13,7 @@ import { Field } from '../../../components/form/Field';
 import { InputFrame } from '../../../components/form/InputFrame';
 import { PickerButton } from '../../../components/form/PickerButton';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
-import { KeyCard, KeyHeading } from '../../../components/KeyCard';
+import { InverseCaption, KeyCard, KeyHeading } from '../../../components/KeyCard';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -107,9 +107,9 @@ export function CatchUpStep({ day, dayNumber, dayCount, opensPicker, onSkip }) {
       <KeyCard>
         <SpreadRow>
           <Badge tone="solid" label={formatWeekdayDate(shoot.date, today)} />
-          <AppText variant="caption" color="onSurfaceInverseVariant">
+          <InverseCaption>
             {dayCount > 1 && t('shoots.call.dayNumber', { dayNumber, dayCount })}
-          </AppText>
+          </InverseCaption>
         </SpreadRow>
         <KeyHeading
           title={t(`shoots.catchUp.prompts.${promptName}`)}

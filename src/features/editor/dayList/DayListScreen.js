@@ -8,9 +8,8 @@ import { useCatchUpQueue } from './useCatchUpQueue';
 import { NotFoundScreen } from '../../../common/navigation/NotFoundScreen';
 import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { DayTimesSheet } from '../../../common/times/DayTimesSheet';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { KeyAmount, KeyCard } from '../../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard } from '../../../components/KeyCard';
 import { CardList } from '../../../components/layout/CardList';
 import { goBack } from '../../../components/layout/goBack';
 import { Screen } from '../../../components/layout/Screen';
@@ -61,9 +60,7 @@ function DayList({ days, onOpenSheet }) {
       >
         {formatMoney(sumBy(pays, ({ grossCents }) => grossCents))}
       </KeyAmount>
-      <AppText variant="caption" color="onSurfaceInverseVariant">
-        {t('editor.dayList.intro')}
-      </AppText>
+      <InverseCaption>{t('editor.dayList.intro')}</InverseCaption>
     </KeyCard>
   );
 

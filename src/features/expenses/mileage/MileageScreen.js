@@ -11,7 +11,7 @@ import { AppText } from '../../../components/AppText';
 import { DateTile } from '../../../components/DateTile';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { KeyAmount, KeyCard } from '../../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard } from '../../../components/KeyCard';
 import { CardList } from '../../../components/layout/CardList';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -114,17 +114,17 @@ function MileageCard({ mileageLog, year }) {
   return (
     <KeyCard>
       <View accessible>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
+        <InverseCaption>
           {hasRate ? t('expenses.mileage.value', { year }) : t('expenses.mileage.driven', { year })}
-        </AppText>
+        </InverseCaption>
         <KeyAmount>
           {hasRate ? formatMoney(mileageLog.valueCents) : describeMiles(mileageLog.miles)}
         </KeyAmount>
-        <AppText variant="caption" color="onSurfaceInverseVariant">
+        <InverseCaption>
           {hasRate
             ? joinDetails([describeMileage(mileageLog), t('expenses.mileage.excludedFromSpending')])
             : t('expenses.mileage.noRate', { year })}
-        </AppText>
+        </InverseCaption>
       </View>
     </KeyCard>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { KeyAmount, KeyCard } from '../../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard } from '../../../components/KeyCard';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { formatMoney } from '../../../domain/money';
 import { spacing } from '../../../theme';
@@ -20,18 +20,12 @@ export function CheckCard({
     <KeyCard>
       <View accessible style={styles.summary}>
         <SpreadRow style={styles.heading}>
-          <AppText variant="caption" color="onSurfaceInverseVariant">
-            {caption}
-          </AppText>
+          <InverseCaption>{caption}</InverseCaption>
           <Badge {...badge} />
         </SpreadRow>
         <KeyAmount color={amountColor}>{formatMoney(amountCents)}</KeyAmount>
         {message ? <AppText color="onSurfaceInverse">{message}</AppText> : null}
-        {details ? (
-          <AppText variant="caption" color="onSurfaceInverseVariant">
-            {details}
-          </AppText>
-        ) : null}
+        {details ? <InverseCaption>{details}</InverseCaption> : null}
       </View>
       {children}
     </KeyCard>

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useHoldButtons } from './useHoldButtons';
 import { describeWorkDates } from '../../../common/payments/describeCheck';
-import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { KeyCard, KeyHeading } from '../../../components/KeyCard';
+import { InverseCaption, KeyCard, KeyHeading } from '../../../components/KeyCard';
 import { EqualRow } from '../../../components/layout/EqualRow';
 import { SpreadRow } from '../../../components/layout/SpreadRow';
 import { useToday } from '../../../hooks/useToday';
@@ -21,9 +20,7 @@ export function HoldCard({ hold }) {
     <KeyCard>
       <SpreadRow>
         <Badge tone="inverseAccent" label={t('shoots.status.on_hold')} />
-        <AppText variant="caption" color="onSurfaceInverseVariant">
-          {describeWorkDates(hold.days, today)}
-        </AppText>
+        <InverseCaption>{describeWorkDates(hold.days, today)}</InverseCaption>
       </SpreadRow>
       <KeyHeading
         title={t(`shoots.hold.${state}.title`)}
