@@ -7,11 +7,12 @@ import {
 import { expect, getButton, getHeading, pressButton } from '../support';
 import { pickFile } from '../support/files';
 
-const AMBIGUOUS_CSV = `Date,Show,Rate,Hours,Days,Bumps,Amount paid,Date paid
-5/4/26,Pine Ridge,187/10,,,$14,330,5/18/26
-5/5/26,Pine Ridge,187/10,,,,330,5/18/26
-6/1/26,Late Bus,22,11,,,,
-6/15/26,Glass Harbor,400,,3,,500,7/1/26`;
+const AMBIGUOUS_CSV = `Date,Show,Rate,Hours,Days,OT,Per diem,Amount paid,Status,Balance
+5/4/26,Pine Ridge,187/10,13,,,,,Paid,150
+5/5/26,Pine Ridge,187/10,,,2,,,Unpaid,
+5/12/26,The Residuals,231,,,,,,Unpaid,
+6/1/26,Late Bus,22,11,,,,,Unpaid,
+6/15/26,Glass Harbor,400,,3,,60,500,Paid,`;
 
 async function openFile(page, name, content) {
   await page.goto('/import');
@@ -74,7 +75,7 @@ const SCREENS = {
   },
   async 'import-questions'({ page }) {
     await openFile(page, 'My jobs.csv', AMBIGUOUS_CSV);
-    await expect(getHeading(page, 'A few questions')).toBeVisible();
+    await expect(getHeading(page, /^\d+ questions$/)).toBeVisible();
   },
   async 'import-differences'({ page }) {
     await importJobs({ page });

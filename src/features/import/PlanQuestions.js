@@ -10,13 +10,18 @@ import { formatMediumDate } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { spacing } from '../../theme';
 
-const PAGE_SIZE = 6;
+// Above the number of question kinds, so that only questions about single titles can be hidden.
+const PAGE_SIZE = 25;
 
 function Question({ question: { name, value, details }, onChange }) {
   const { t } = useTranslation();
   const values = {
-    row: describeRow(details),
+    row: t('importer.money.row', {
+      row: describeRow(details),
+      production: truncateCell(details.production ?? ''),
+    }),
     count: details.count,
+    hours: Number(details.hours?.toFixed(2)),
     value: truncateCell(details.value ?? ''),
     header: truncateCell(details.header ?? ''),
     title: truncateCell(details.title ?? ''),
@@ -51,6 +56,7 @@ export function PlanQuestions({ questions, answers, onChange }) {
   const { t } = useTranslation();
   return (
     <Section title={t('importer.money.title', { count: questions.length })}>
+      <Caption>{t('importer.money.hint')}</Caption>
       <PagedRows
         items={questions}
         pageSize={PAGE_SIZE}

@@ -60,8 +60,10 @@ describe('a row', () => {
 
   test.each([
     { cells: { Rate: '187/10', ...LONG_DAY }, expectedCents: 20000 },
-    { cells: { Gross: '', Rate: '187/10', ...LONG_DAY }, expectedCents: 18700 },
-    { cells: { Gross: '', Rate: '231', ...LONG_DAY }, expectedCents: 23100 },
+    // 7 hours at 1.5 times $18.70, without meal penalties.
+    { cells: { Gross: '', Rate: '187/10', ...LONG_DAY }, expectedCents: 38335 },
+    // 4 hours at 1.5 times $28.875 and 5 at double.
+    { cells: { Gross: '', Rate: '231', ...LONG_DAY }, expectedCents: 69300 },
     { cells: { Gross: '-', Rate: '25/hr' }, expectedCents: 20000 },
     { cells: { Gross: '', 'Hourly rate': '30' }, expectedCents: 24000 },
     { cells: { Gross: '', Rate: '4785/wk' }, expectedCents: 95700 },

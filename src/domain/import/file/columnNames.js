@@ -12,6 +12,8 @@ export const JOB_COLUMN_NAMES = {
   dayCount:
     splitNames(`days, days worked, number of days, no of days, of days, total days, work days,
     shoot days, days on set, day count, num days`),
+  weekCount: splitNames(`weeks, wks, weeks worked, number of weeks, no of weeks, of weeks,
+    total weeks, week count, num weeks, duration, length`),
   production: splitNames(`production, production title, production name, show, show name,
     show title, project, project name, project title, title, job, job name, gig, film, movie,
     series, booking, job title, name, client`),
@@ -19,7 +21,7 @@ export const JOB_COLUMN_NAMES = {
     total gross, total pay, total earned, total earnings, total amount, total, earnings, earned,
     amount earned, amount, pay, wages, income, fee`),
   rate: splitNames(`rate, day rate, daily rate, base rate, pay rate, quote, hourly rate, base pay,
-    rate hr, rate per hour, per hour, hourly, weekly rate, pay`),
+    rate hr, rate per hour, per hour, hourly, weekly rate, weekly pay, per week, pay`),
   hours: splitNames(`hours, hours worked, hrs, hrs worked, total hours, total hrs, paid hours,
     number of hours, no of hours, of hours, hours on set, billable hours, time worked, duration,
     regular hours, reg hours, reg hrs, straight time`),

@@ -37,6 +37,7 @@ const AMBIGUOUS_NAMES = {
     names: ['days', 'work days', 'shoot days', 'days worked'],
     isValue: (cell) => /^\d/.test(cell) && !isDateCell(cell),
   },
+  weekCount: { names: ['duration', 'length'], isValue: (cell) => /\d ?[dw]/i.test(cell) },
   gross: { names: ['pay'], isValue: isAmountCell },
   reimbursed: { names: JOB_COLUMN_NAMES.reimbursed, isValue: isAmountCell },
   datePaid: {

@@ -2,15 +2,13 @@ import { createIdSequence, pairItems } from './matching';
 import { isUnpaidCancellation } from '../../pay/cancellation';
 import { getDayPay } from '../../pay/dayPay';
 import { getDayRateCents } from '../../pay/dayRate';
-import { buildPayRules } from '../../pay/payRules';
 import { hasPeriodRate } from '../../pay/periodUnits';
 import { DEFAULT_NET_DAYS } from '../../payments/invoices';
-import { RECORD_DEFAULTS } from '../../recordDefaults';
 import { isRateAllowed } from '../../shoots/payTerms';
-import { getProfileContractType, getStateContractType } from '../../shoots/shootDefaults';
 import { hasSimilarTitle } from '../../shoots/similarTitles';
 import { normalizeText } from '../../text';
 import { markPlannedTimes } from '../../times/plannedTimes';
+import { buildDraftShoot } from '../rows/jobHours';
 
 const ID_SEQUENCE_NAME = 'importedDay';
 const hasSameStatus = (row, stored) => row.isPaid === stored.isPaid;
@@ -54,13 +52,6 @@ function buildSimilarTitleRule({ getAnswer }) {
   };
 }
 
-function getContractType({ guaranteedHours, workState }, account) {
-  const state = workState ?? account.profile.workState;
-  const quotedContractType =
-    guaranteedHours && getStateContractType(account.rates, 'non_union', state);
-  return quotedContractType || getProfileContractType(account, state);
-}
-
 /**
  * Returns true if `shoot` has a valid daily or hourly rate and its times add no pay. Other shoots
  * are imported at a flat rate: a row has no meals, so its overtime and penalties would be wrong.
@@ -73,21 +64,10 @@ function paysOnlyGuarantee(shoot) {
   );
 }
 
-function buildShoot({ id, productionId, date, fields }, { account, clock, roleType }) {
-  const draft = {
-    ...RECORD_DEFAULTS.shoots,
-    ...fields,
-    id,
-    productionId,
-    date,
-    timeZone: account.timeZone,
-    roleType: fields.roleType ?? roleType,
-    contractType: getContractType(fields, account),
-  };
-  const shoot = {
-    ...(date < clock.today ? draft : markPlannedTimes(draft, null, clock.now)),
-    payRules: buildPayRules(account.rates, draft),
-  };
+function buildShoot({ id, productionId, date, fields }, options) {
+  const { today, now } = options.clock;
+  const draft = buildDraftShoot({ ...fields, id, productionId, date }, options);
+  const shoot = date < today ? draft : markPlannedTimes(draft, null, now);
   if (shoot.rateUnit === 'flat' || paysOnlyGuarantee(shoot)) {
     return shoot;
   }

@@ -30,6 +30,7 @@ export function createRowReader(
   const getText = (field) => cells[columns[field] ?? field] ?? '';
   const getHeader = (field) => headers[columns[field] ?? field] ?? '';
   const isBlank = (field) => isBlankCell(getText(field));
+  const example = { sheetName, rowNumber, production: getText('production') };
   const buildError = (code, field) => new ImportError(code, { value: getText(field) });
 
   /** Returns the date of `text` in the year of a sheet named "2026", or from `earliestDate` on. */
@@ -87,7 +88,7 @@ export function createRowReader(
   /** Returns the details of a question about a cell. The answer applies to its whole column. */
   function describeCell(field) {
     const header = getHeader(field);
-    return { sheetName, rowNumber, header, value: getText(field), key: header };
+    return { ...example, header, value: getText(field), key: header };
   }
 
   return {
@@ -97,7 +98,7 @@ export function createRowReader(
     headers,
     columns,
     warnings,
-    example: { sheetName, rowNumber },
+    example,
     getText,
     getHeader,
     isBlank,

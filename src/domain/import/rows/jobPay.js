@@ -1,10 +1,12 @@
 // Reads what the days of a job list's row pay together.
 import { isBlankCell, parseAmountCell, parseHoursCell, parseRateCell } from './cells';
+import { buildDraftShoot, calculateOvertimeCents, readClockHours } from './jobHours';
 import { multiplyCents } from '../../arithmetic';
 import { sumBy } from '../../collections';
+import { MINUTES_PER_HOUR } from '../../dates';
 import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
-import { DOUBLE_TIME_FACTOR } from '../../pay/hourlyRate';
-import { getPeriodUnit, hasPeriodRate } from '../../pay/periodUnits';
+import { DOUBLE_TIME_FACTOR, getOvertimeRate, priceMinutes } from '../../pay/hourlyRate';
+import { getPeriodUnit } from '../../pay/periodUnits';
 import { getHeaderKey } from '../file/columns';
 
 // No day pays less, so a smaller rate without a unit is probably hourly.
@@ -72,7 +74,13 @@ function readRate(row, getAnswer) {
     !hasUnit &&
     (isSmall || !row.isBlank('hours')) &&
     getAnswer('isHourly', isSmall, { ...row.describeCell('rate'), key: isSmall });
-  const rate = parseRowRate(row, isHourly ? 'hourly' : 'daily');
+  const isWeekly =
+    cents > 0 &&
+    !hasUnit &&
+    !isHourly &&
+    !row.isBlank('weekCount') &&
+    getAnswer('isWeekly', true, row.describeCell('rate'));
+  const rate = parseRowRate(row, (isHourly && 'hourly') || (isWeekly ? 'weekly' : 'daily'));
   if (rate === null) {
     throw row.buildError('invalid_rate', 'rate');
   }
@@ -80,33 +88,61 @@ function readRate(row, getAnswer) {
   return rate;
 }
 
-/** Returns what `rate` pays for `dayCount` days, without overtime. */
-function calculateRatePay(row, rate, { dayCount, countRepeats, extraColumns }) {
+/** Returns the hours of all the row's days, from its hours cell or else its times, or null. */
+function readHours(row, rate, { dates, details, countRepeats }, getAnswer) {
   const hours = parseHoursCell(row.getText('hours'));
+  const isHourly = rate.rateUnit === 'hourly';
+  if (hours !== null) {
+    return isHourly || hours > BASE_DAY_HOURS ? hours * countRepeats('hours') : hours;
+  }
+  if (isHourly && !row.isBlank('hours')) {
+    throw row.buildError('invalid_hours', 'hours');
+  }
+  const dayHours = readClockHours(row, details, getAnswer);
+  return dayHours === null ? null : dayHours * dates.length;
+}
+
+/** Returns the overtime in a row's `hours`, unless a column lists it or the actor declines it. */
+function readOvertimeCents(row, rate, { dates }, options) {
+  const dayHours = rate.hours / dates.length;
+  if (
+    dayHours <= (rate.guaranteedHours ?? BASE_DAY_HOURS) ||
+    options.extraColumns.some(({ isOvertime, index }) => isOvertime && !row.isBlank(index))
+  ) {
+    return 0;
+  }
+  const dayCents = calculateOvertimeCents(rate, dayHours, options);
+  if (dayCents === null) {
+    row.addWarning('overtime_ignored', 'rate');
+    return 0;
+  }
+  const grossCents = dayCents * dates.length;
+  const example = { ...row.example, value: row.getText('rate'), hours: dayHours, grossCents };
+  // A balance was probably calculated from the rate alone.
+  const isLikely = row.columns.balance === null;
+  return grossCents > 0 && options.getAnswer('hasOvertime', isLikely, example) ? grossCents : 0;
+}
+
+/** Returns what `rate` pays for the row's days and `hours`, without its extra columns. */
+function calculateRatePay(row, rate, job, options) {
+  const dayCount = job.dates.length;
   if (rate.rateUnit === 'flat') {
-    return rate.rateCents * countRepeats('rate');
+    return rate.rateCents * job.countRepeats('rate');
   }
-  if (rate.rateUnit === 'hourly' && !row.isBlank('hours')) {
-    if (hours === null) {
-      throw row.buildError('invalid_hours', 'hours');
-    }
-    return multiplyCents(rate.rateCents, [hours, countRepeats('hours')]);
+  if (rate.rateUnit !== 'hourly') {
+    const baseCents = multiplyCents(rate.rateCents, [dayCount], getPeriodUnit(rate)?.dayCount ?? 1);
+    return baseCents + readOvertimeCents(row, rate, job, options);
   }
-  const listsOvertime = extraColumns.some(
-    ({ isOvertime, index }) => isOvertime && !row.isBlank(index),
-  );
-  if (rate.rateUnit === 'hourly') {
-    row.addWarning('hours_assumed', 'rate');
-  } else if (hours > (rate.guaranteedHours ?? BASE_DAY_HOURS) * dayCount && !listsOvertime) {
-    row.addWarning('overtime_ignored', 'hours');
+  const example = { ...row.example, value: row.getText('rate') };
+  if (rate.hours === null && !options.getAnswer('isBaseDay', true, example)) {
+    throw row.buildError('hours_missing', 'rate');
   }
-  return hasPeriodRate(rate)
-    ? multiplyCents(rate.rateCents, [dayCount], getPeriodUnit(rate).dayCount)
-    : getDayRateCents(rate) * dayCount;
+  return multiplyCents(rate.rateCents, [Math.max(0, rate.hours ?? BASE_DAY_HOURS * dayCount)]);
 }
 
 /** Returns what a cell of an extra column adds. `rate` is null for a row with its own gross. */
-function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, getAnswer) {
+function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, options) {
+  const { getAnswer } = options;
   const details = row.describeCell(index);
   if (!/[1-9]/.test(details.value) || (rate === null && !isLikelyPay)) {
     return 0;
@@ -125,10 +161,10 @@ function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, getAnswer
   const isInHours =
     rate.rateUnit === 'hourly' &&
     !/reg|straight/i.test(row.getHeader('hours')) &&
-    parseHoursCell(row.getText('hours')) - hours >= BASE_DAY_HOURS;
+    rate.hours - hours >= BASE_DAY_HOURS;
   const factor = isInHours ? hourFactor - 1 : hourFactor;
-  const dayHours = rate.guaranteedHours ?? BASE_DAY_HOURS;
-  const grossCents = multiplyCents(getDayRateCents(rate), [hours, factor], dayHours);
+  const hourlyRate = getOvertimeRate(buildDraftShoot(rate, options));
+  const grossCents = priceMinutes(hourlyRate, hours * MINUTES_PER_HOUR, factor);
   return getAnswer('isOvertimeAdded', true, { ...details, grossCents }) ? grossCents : 0;
 }
 
@@ -136,7 +172,9 @@ function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, getAnswer
  * Returns the `grossCents` and `reimbursedCents` of all the row's days. `rate` is the row's quote if
  * that alone gives the gross, and otherwise null.
  */
-export function readJobPay(row, { dayCount, isIncome }, { getAnswer, extraColumns }) {
+export function readJobPay(row, { dates, details: dayDetails, isIncome }, options) {
+  const { getAnswer, extraColumns } = options;
+  const dayCount = dates.length;
   function countRepeats(field) {
     const details = row.describeCell(field);
     const isAmbiguous = dayCount > 1 && !/total/i.test(details.header);
@@ -151,12 +189,14 @@ export function readJobPay(row, { dayCount, isIncome }, { getAnswer, extraColumn
   // A residual's amount is its gross, even in a column of rates.
   const ownCents = readTotalCents('gross') ?? (isIncome ? row.readAmount('rate') : null);
   const reimbursedCents = readTotalCents('reimbursed') ?? 0;
-  const rate = ownCents === null ? readRate(row, getAnswer) : null;
+  const job = { dates, details: dayDetails, countRepeats };
+  const quote = ownCents === null ? readRate(row, getAnswer) : null;
+  const hours = quote && quote.rateUnit !== 'flat' ? readHours(row, quote, job, getAnswer) : null;
+  const rate = quote && { ...dayDetails, ...quote, date: dates[0], hours };
   const header = row.getHeader('gross');
-  let grossCents =
-    ownCents ?? calculateRatePay(row, rate, { dayCount, countRepeats, extraColumns });
+  let grossCents = ownCents ?? calculateRatePay(row, rate, job, options);
   if (rate || !TOTAL_HEADER_PATTERN.test(header)) {
-    grossCents += sumBy(extraColumns, (column) => readExtraCents(row, rate, column, getAnswer));
+    grossCents += sumBy(extraColumns, (column) => readExtraCents(row, rate, column, options));
   }
   if (!rate && reimbursedCents > 0) {
     const details = { ...row.describeCell('reimbursed'), title: header };
@@ -170,6 +210,6 @@ export function readJobPay(row, { dayCount, isIncome }, { getAnswer, extraColumn
   const isQuote =
     rate !== null &&
     grossCents === getDayRateCents(rate) * dayCount &&
-    (rate.rateUnit !== 'hourly' || row.isBlank('hours'));
-  return { grossCents, reimbursedCents, rate: isQuote ? rate : null };
+    (rate.rateUnit !== 'hourly' || hours === null);
+  return { grossCents, reimbursedCents, rate: isQuote ? quote : null };
 }

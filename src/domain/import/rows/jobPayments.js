@@ -74,9 +74,6 @@ function readReceived(row) {
 
 function readBalanceCents(row, grossCents) {
   const { cents, answer } = readAmountOrAnswer(row, 'balance');
-  if (cents > grossCents) {
-    throw row.buildError('balance_above_gross', 'balance');
-  }
   // Under a header such as "Owed", "yes" and "unpaid" both mean the whole gross.
   const isOwed = /^(?:y|yes|x|true|n|no|false)$/i.test(row.getText('balance')) ? answer : !answer;
   return answer === null ? cents : Number(isOwed) * grossCents;
@@ -113,7 +110,7 @@ function isReceivedPaid(row, { getAnswer, hasBlankReceived }) {
 
 /** Returns the JobPayment of a row whose `dates` pay `grossCents`, or null if it is unpaid. */
 export function readJobPayment(row, { dates, grossCents }, options) {
-  const balanceCents = readBalanceCents(row, grossCents);
+  let balanceCents = readBalanceCents(row, grossCents);
   const checkText = row.getText(options.checkNumberIndex);
   const hasCheck = !isBlankCell(checkText) && parsePaidCell(checkText) !== false;
   const checkNumber = /\d/.test(checkText) && hasCheck ? checkText : null;
@@ -130,6 +127,24 @@ export function readJobPayment(row, { dates, grossCents }, options) {
   const isPartial =
     statuses.some((status) => status.isPartial) ||
     (answers.includes(false) && mayBePart && received.cents < grossCents);
+
+  // The balance on a row that is marked paid may be a running one, which other rows are owed.
+  const isMarkedPaid = answers.includes(true);
+  const isDatedPaid =
+    date && balanceCents < grossCents && received.cents + balanceCents !== grossCents;
+  if (balanceCents > 0 && !isPartial && (isMarkedPaid || isDatedPaid)) {
+    const isLikely =
+      !isMarkedPaid || (received.cents !== null && received.cents + balanceCents <= grossCents);
+    const details = { ...row.describeCell('balance'), key: isLikely };
+    if (!options.getAnswer('isBalanceOwed', isLikely, details)) {
+      balanceCents = 0;
+    } else if (balanceCents === grossCents) {
+      return null;
+    }
+  }
+  if (balanceCents > grossCents) {
+    throw row.buildError('balance_above_gross', 'balance');
+  }
 
   let partCents = null;
   if (balanceCents > 0 && balanceCents < grossCents) {

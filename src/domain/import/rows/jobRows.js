@@ -35,7 +35,8 @@ const PRIVATE_HEADER_PATTERN =
 
 const NOT_EARNED_PATTERN =
   /^(?:(cancell?ed)|expense|audition|callback|released|declined|not booked)$/i;
-const INCOME_TITLE_PATTERN = /^(.*?)[-–—:,( ]*\b(residuals?|holding fee|use fee)(?: check)?\)?$/i;
+const INCOME_TITLE_PATTERN =
+  /^(.*?)([-–—:,( ]*)\b((?:residuals?|holding fee|use fee)(?: check)?)\)?$/i;
 const FOREIGN_CURRENCY_PATTERN = /^(?:CAD|GBP|EUR|AUD)$/;
 
 /** Returns the options of `readJobRow` that depend on the whole table. */
@@ -68,11 +69,22 @@ function assertEarned(row, { getAnswer }) {
 }
 
 /** Returns the row's `title`, and its `incomeKind` if it is a residual or a fee instead of a day. */
-function readTitle(row) {
+function readTitle(row, { getAnswer }) {
   const name = requireValue(row.readName('production'), 'production_missing');
-  const [, title = name, kindText = ''] = INCOME_TITLE_PATTERN.exec(name) ?? [];
-  const incomeKind = [kindText, ...row.cells].map(parseIncomeKind).find(Boolean);
-  return { title: title || null, incomeKind };
+  const [, title = name, separator, kindText] = INCOME_TITLE_PATTERN.exec(name) ?? [];
+  const incomeKind = row.cells
+    .map((cell, index) => (index === row.columns.production ? null : parseIncomeKind(cell)))
+    .find(Boolean);
+  if (incomeKind || !kindText) {
+    return { title: title || null, incomeKind };
+  }
+  // A plural without punctuation can be part of a title, so each such title has its own question.
+  const key = separator.trim() === '' && /s$/i.test(kindText) ? name.toLowerCase() : null;
+  const isLikely =
+    !/^the$/i.test(title) && ['rate', 'hours', 'call'].every((field) => row.isBlank(field));
+  return getAnswer('isIncome', isLikely, { ...row.example, value: name, key: key ?? isLikely })
+    ? { title: title || null, incomeKind: parseIncomeKind(kindText.replace(/ check$/i, '')) }
+    : { title: name };
 }
 
 /** Reads a cell that cannot change the pay. An unreadable one gives a warning and null. */
@@ -127,10 +139,13 @@ function buildNotes(row, usedFields) {
 export function readJobRow(row, options) {
   const times = readTimes(row);
   const dates = readWorkDates(row, times, options);
-  const { title, incomeKind } = readTitle(row);
+  const { title, incomeKind } = readTitle(row, options);
+  const roleType = incomeKind ? null : readDetail(row, 'role', parseRoleCell);
+  const workState = readDetail(row, 'state', findStateCode);
+  const details = { ...times, roleType: roleType ?? options.sheetRoleType, workState };
   const { grossCents, reimbursedCents, rate } = readJobPay(
     row,
-    { dayCount: dates.length, isIncome: Boolean(incomeKind) },
+    { dates, details, isIncome: Boolean(incomeKind) },
     options,
   );
   assertEarned(row, options);
@@ -146,8 +161,6 @@ export function readJobRow(row, options) {
       ...row.describeCell('reimbursed'),
       title: row.getHeader('received'),
     });
-  const roleType = incomeKind ? null : readDetail(row, 'role', parseRoleCell);
-  const workState = readDetail(row, 'state', findStateCode);
   // A cell whose value is not stored stays readable in the notes.
   const values = {
     rate: rate || /^flat$/i.test(row.getText('rate')),
@@ -173,12 +186,7 @@ export function readJobRow(row, options) {
     rate,
     payment,
     payerName: row.readPayerName(),
-    details: {
-      ...times,
-      roleType: roleType ?? options.sheetRoleType,
-      workState,
-      notes: buildNotes(row, usedFields),
-    },
+    details: { ...details, notes: buildNotes(row, usedFields) },
   };
 }
 
