@@ -8,7 +8,14 @@ import { useSave } from './overlay/useSave';
  * Asks for confirmation, runs `onDelete`, and calls `onDeleted` if that succeeded. The remaining
  * props are the question of `useConfirm`.
  */
-export function DeleteButton({ label, onDelete, onDeleted, ...question }) {
+export function DeleteButton({
+  label,
+  'aria-label': ariaLabel = label,
+  successMessage,
+  onDelete,
+  onDeleted,
+  ...question
+}) {
   const { t } = useTranslation();
   const saveChange = useSave();
   const requestConfirmation = useConfirm();
@@ -18,10 +25,12 @@ export function DeleteButton({ label, onDelete, onDeleted, ...question }) {
       confirmLabel: t('common.delete'),
       ...question,
     });
-    if (isConfirmed && (await saveChange(onDelete))) {
-      onDeleted();
+    if (isConfirmed && (await saveChange(onDelete, successMessage))) {
+      onDeleted?.();
     }
   }
 
-  return <Button variant="danger" label={label} onPress={confirmAndDelete} />;
+  return (
+    <Button variant="danger" label={label} aria-label={ariaLabel} onPress={confirmAndDelete} />
+  );
 }

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/overlay/ConfirmProvider';
 import { Sheet } from '../../components/overlay/Sheet';
-import { useSave } from '../../components/overlay/useSave';
 import { formatShortDate } from '../../domain/dateFormat';
 import { formatMoney } from '../../domain/money';
 import { useActions } from '../../hooks/useActions';
@@ -16,8 +13,8 @@ import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { selectLedger } from '../../store/selectors';
 import { spacing } from '../../theme';
+import { DeletePaymentButton } from '../payments/DeletePaymentButton';
 import { formatWorkDates, getPaymentHref } from '../payments/describeCheck';
-import { selectCommissionWarning } from '../payments/selectCommissionWarning';
 
 function translateText(key, values) {
   return i18n.t(`review.rules.duplicate_check.${key}`, values);
@@ -51,12 +48,9 @@ export function CompareChecksSheet({ payments, onClose }) {
 function ComparedCheck({ payment, otherPayment, index, onClose }) {
   const { t } = useTranslation();
   const { deletePayment } = useActions();
-  const requestConfirmation = useConfirm();
-  const saveChange = useSave();
   const today = useToday();
   const isOnOwnScreen = usePathname() === getPaymentHref(payment);
   const { days, payerName } = useStore((state) => selectLedger(state).getCheck(payment));
-  const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const rows = [
     [t('payments.check.stubGross'), formatAmount(payment.payStubGrossCents)],
     [t('payments.check.received'), formatAmount(payment.receivedCents)],
@@ -66,22 +60,12 @@ function ComparedCheck({ payment, otherPayment, index, onClose }) {
     [t('payments.form.note'), payment.note],
   ].filter(([, value]) => value);
 
-  async function confirmAndDelete() {
-    const isConfirmed = await requestConfirmation({
-      title: t('payments.deletion.title'),
-      message: [t('payments.deletion.duplicateMessage'), commissionWarning]
-        .filter(Boolean)
-        .join(' '),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) {
-      return;
-    }
+  function closeAndDelete() {
     onClose();
     if (isOnOwnScreen) {
       router.replace(getPaymentHref(otherPayment));
     }
-    await saveChange(() => deletePayment(payment.id), t('payments.deletion.success'));
+    return deletePayment(payment.id);
   }
 
   return (
@@ -99,11 +83,12 @@ function ComparedCheck({ payment, otherPayment, index, onClose }) {
           </View>
         ))}
       </View>
-      <Button
-        variant="danger"
+      <DeletePaymentButton
+        payment={payment}
+        message={t('payments.deletion.duplicateMessage')}
         label={translateText('delete')}
         aria-label={translateText(`deleteLabels.${index}`)}
-        onPress={confirmAndDelete}
+        onDelete={closeAndDelete}
       />
     </Card>
   );

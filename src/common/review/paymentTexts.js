@@ -24,46 +24,32 @@ function describeDuplicateCheck(item, today) {
   };
 }
 
-function describeUnlinkedRemainder(item, today) {
+/** Returns the texts of an item that has one fix. `values` complete its reason. */
+function describeQuestion(item, values) {
   return {
-    icon: 'link-outline',
-    tone: 'info',
     title: translateRule(item, 'title'),
-    reason: translateRule(item, 'reason', {
-      amount: formatMoney(item.facts.excessCents),
-      date: formatShortDate(item.otherPayment.receivedDate, today),
-    }),
+    reason: translateRule(item, 'reason', values),
     dismissLabel: translateRule(item, 'dismiss'),
     fixLabels: [translateRule(item, 'fix')],
   };
+}
+
+function describeUnlinkedRemainder(item, today) {
+  const amount = formatMoney(item.facts.excessCents);
+  const date = formatShortDate(item.otherPayment.receivedDate, today);
+  return { icon: 'link-outline', tone: 'info', ...describeQuestion(item, { amount, date }) };
 }
 
 function describePartialPayment(item) {
-  return {
-    icon: 'pie-chart-outline',
-    tone: 'primary',
-    title: translateRule(item, 'title'),
-    reason: translateRule(item, 'reason', {
-      received: formatMoney(item.facts.receivedCents),
-      gross: formatMoney(item.facts.grossCents),
-    }),
-    dismissLabel: translateRule(item, 'dismiss'),
-    fixLabels: [translateRule(item, 'fix')],
-  };
+  const { receivedCents, grossCents } = item.facts;
+  const values = { received: formatMoney(receivedCents), gross: formatMoney(grossCents) };
+  return { icon: 'pie-chart-outline', tone: 'primary', ...describeQuestion(item, values) };
 }
 
 function describeRepeatedReimbursement(item, today) {
-  return {
-    icon: 'copy-outline',
-    tone: 'primary',
-    title: translateRule(item, 'title'),
-    reason: translateRule(item, 'reason', {
-      amount: formatMoney(item.facts.reimbursedCents),
-      date: formatShortDate(item.otherPayment.receivedDate, today),
-    }),
-    dismissLabel: translateRule(item, 'dismiss'),
-    fixLabels: [translateRule(item, 'fix')],
-  };
+  const amount = formatMoney(item.facts.reimbursedCents);
+  const date = formatShortDate(item.otherPayment.receivedDate, today);
+  return { icon: 'copy-outline', tone: 'primary', ...describeQuestion(item, { amount, date }) };
 }
 
 function describeMissingReimbursement(item) {
@@ -82,15 +68,8 @@ function describeMissingReimbursement(item) {
 }
 
 function describeReimbursementLine(item) {
-  const { label, amountCents } = item.facts;
-  return {
-    icon: 'receipt-outline',
-    tone: 'info',
-    title: translateRule(item, 'title'),
-    reason: translateRule(item, 'reason', { label, amount: formatMoney(amountCents) }),
-    dismissLabel: translateRule(item, 'dismiss'),
-    fixLabels: [translateRule(item, 'fix')],
-  };
+  const values = { label: item.facts.label, amount: formatMoney(item.facts.amountCents) };
+  return { icon: 'receipt-outline', tone: 'info', ...describeQuestion(item, values) };
 }
 
 /** By `ruleId`: see describeReviewItem.js. */

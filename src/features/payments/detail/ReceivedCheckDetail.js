@@ -6,13 +6,12 @@ import { DaysSection } from './DaysSection';
 import { LabeledValue } from './LabeledValue';
 import { LateFeeCard } from './LateFeeCard';
 import { ReceivedCheckCard } from './ReceivedCheckCard';
+import { DeletePaymentButton } from '../../../common/payments/DeletePaymentButton';
 import { ReceivedCheckRow } from '../../../common/payments/ReceivedCheckRow';
-import { selectCommissionWarning } from '../../../common/payments/selectCommissionWarning';
 import { CheckReviewItems } from '../../../common/review/ReviewItems';
 import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
-import { useConfirm } from '../../../components/overlay/ConfirmProvider';
 import { useSave } from '../../../components/overlay/useSave';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
@@ -35,12 +34,9 @@ import { StubPhotoSection } from '../StubPhotoSection';
 /** `onDelete` deletes the dated `payment`, and `onDeleted` runs if that succeeded. */
 export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
   const { t } = useTranslation();
-  const saveChange = useSave();
-  const requestConfirmation = useConfirm();
   const today = useToday();
   const ledger = useStore(selectLedger);
   const check = ledger.getCheck(payment);
-  const commissionWarning = useStore((state) => selectCommissionWarning(state, [payment]));
   const { lateFeeRules } = useStore(selectRates);
   const { days } = check;
   const isMarkedPartial = payment.isPartial && check.isGrossEstimated;
@@ -51,23 +47,12 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
     ({ id }) => id !== payment.id,
   );
   const openEditor = () => router.navigate(`/payment/${payment.id}/edit`);
-
-  async function confirmAndDelete() {
-    const isRepeated = [payment, ...otherPayments].some((dayPayment) =>
-      findRepeatedPayment(ledger.getCheck(dayPayment), ledger),
-    );
-    const message = isRepeated
-      ? t('payments.deletion.duplicateMessage')
-      : t('payments.deletion.message', { count: days.length });
-    const isConfirmed = await requestConfirmation({
-      title: t('payments.deletion.title'),
-      message: [message, commissionWarning].filter(Boolean).join(' '),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed && (await saveChange(onDelete, t('payments.deletion.success')))) {
-      onDeleted?.();
-    }
-  }
+  const isRepeated = [payment, ...otherPayments].some((dayPayment) =>
+    findRepeatedPayment(ledger.getCheck(dayPayment), ledger),
+  );
+  const deletionMessage = isRepeated
+    ? t('payments.deletion.duplicateMessage')
+    : t('payments.deletion.message', { count: days.length });
 
   return (
     <CheckLayout
@@ -75,7 +60,13 @@ export function ReceivedCheckDetail({ payment, onDelete, onDeleted }) {
       today={today}
       title={isWages(payment) ? null : t(`payments.kinds.${payment.kind}`)}
       deleteButton={
-        <Button variant="danger" label={t('payments.deletion.label')} onPress={confirmAndDelete} />
+        <DeletePaymentButton
+          payment={payment}
+          label={t('payments.deletion.label')}
+          message={deletionMessage}
+          onDelete={onDelete}
+          onDeleted={onDeleted}
+        />
       }
       onEdit={openEditor}
       footer={
