@@ -9,8 +9,9 @@ from callwrap.sync.records.contacts import Contact
 from callwrap.sync.records.expenses import Expense
 from callwrap.sync.records.paychecks import FollowUp, Paycheck
 from callwrap.sync.records.payments import Payment
+from callwrap.sync.records.productions import Production
 from callwrap.sync.records.profiles import Profile
-from callwrap.sync.records.shoots import Production, Shoot, WardrobeItem
+from callwrap.sync.records.shoots import Shoot, WardrobeItem
 
 # Raise it with each change to the records or the protocol.
 SCHEMA_VERSION = 3

@@ -40,9 +40,6 @@ from callwrap.sync.records.base import (
     create_json_field,
 )
 
-MIN_PRODUCTION_YEAR = 1880
-MAX_PRODUCTION_YEAR = 2100
-MAX_INVOICE_NET_DAYS = 365
 MAX_SHOOT_DATE = dt.date(2099, 12, 31)
 MAX_MEAL_BREAKS = 8
 MAX_ADJUSTMENTS = 30
@@ -81,30 +78,6 @@ class DayType(StrEnum):
 class WardrobeSource(StrEnum):
     MINE = auto()
     PRODUCTION = auto()
-
-
-class Production(Record):
-    """`invoice_net_days` is null for a production that pays by payroll."""
-
-    id: UUID
-    title: RequiredText
-    year: int | None = Field(ge=MIN_PRODUCTION_YEAR, le=MAX_PRODUCTION_YEAR)
-    studio: ShortText | None
-    external_id: ShortText | None
-    payroll_company: ShortText | None
-    invoice_net_days: int | None = Field(ge=0, le=MAX_INVOICE_NET_DAYS)
-
-
-class ProductionRow(RecordRow, table=True):
-    __tablename__ = "productions"
-
-    id: UUID
-    title: str
-    year: int | None
-    studio: str | None
-    external_id: str | None
-    payroll_company: str | None
-    invoice_net_days: int | None
 
 
 class MealBreak(ApiModel):
