@@ -21,6 +21,29 @@ export function getPlanStartMonth(date, firstQuarter) {
   return getQuarterStartMonth(getYear(date) - (hasStarted ? 0 : 1), firstQuarter);
 }
 
+/**
+ * Returns the fields of `profile` for an edit of `plan`. `priorCents` moves with the plan's first
+ * quarter. The threshold becomes that of the plan's year if it changed, or with `confirmsThreshold`.
+ */
+export function buildHealthPlanFields(
+  { priorCents, ...fields },
+  { profile, plan, confirmsThreshold },
+) {
+  const startMonth = getPlanStartMonth(plan.date, fields.healthPlanFirstQuarter);
+  const otherEarnings = profile.healthPlanPriorEarnings.filter(
+    ({ id }) => id !== plan.startMonth && id !== startMonth,
+  );
+  const setsThreshold =
+    confirmsThreshold || fields.healthPlanThresholdCents !== profile.healthPlanThresholdCents;
+  return {
+    ...fields,
+    ...(setsThreshold && { healthPlanThresholdYear: getYear(plan.date) }),
+    healthPlanPriorEarnings: priorCents
+      ? [...otherEarnings, { id: startMonth, amountCents: priorCents }]
+      : otherEarnings,
+  };
+}
+
 /** Returns the threshold of the latest year up to `year`, else the earliest one, else null. */
 function findDefaultThreshold(thresholds, year) {
   const sortedThresholds = [...thresholds].sort((first, second) => second.year - first.year);

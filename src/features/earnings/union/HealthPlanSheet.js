@@ -11,6 +11,7 @@ import { MoneyField } from '../../../components/form/MoneyField';
 import { formatMonth, formatMonthAndYear } from '../../../domain/dateFormat';
 import { getYear } from '../../../domain/dates';
 import {
+  buildHealthPlanFields,
   getPlanStartMonth,
   getQuarterStartMonth,
   QUARTERS,
@@ -29,10 +30,7 @@ const healthPlanSchema = z.object({
   priorCents: createMoneySchema(),
 });
 
-/**
- * Edits the inputs of a result of `summarizeHealthPlan`. A threshold is saved as that of the plan's
- * year if it changed, or with `confirmsThreshold` even if it did not.
- */
+/** Edits the inputs of `plan`, a result of `summarizeHealthPlan`: see `buildHealthPlanFields`. */
 export function HealthPlanSheet({ plan, confirmsThreshold = false, onClose }) {
   const { t } = useTranslation();
   const { defaultThreshold, firstQuarter } = plan;
@@ -49,22 +47,6 @@ export function HealthPlanSheet({ plan, confirmsThreshold = false, onClose }) {
   const quarter = useWatch({ control: form.control, name: 'healthPlanFirstQuarter' });
   const startMonth = getPlanStartMonth(plan.date, quarter);
 
-  function savePlan({ priorCents, ...fields }) {
-    const otherEarnings = initialRecord.healthPlanPriorEarnings.filter(
-      ({ id }) => id !== plan.startMonth && id !== startMonth,
-    );
-    const setsThreshold =
-      confirmsThreshold ||
-      fields.healthPlanThresholdCents !== initialRecord.healthPlanThresholdCents;
-    return saveEdit({
-      ...fields,
-      ...(setsThreshold && { healthPlanThresholdYear: getYear(plan.date) }),
-      healthPlanPriorEarnings: priorCents
-        ? [...otherEarnings, { id: startMonth, amountCents: priorCents }]
-        : otherEarnings,
-    });
-  }
-
   const defaultProps = defaultThreshold && {
     placeholder: formatMoneyInput(defaultThreshold.thresholdCents),
     hint: t('earnings.healthPlan.thresholdHint', {
@@ -77,7 +59,9 @@ export function HealthPlanSheet({ plan, confirmsThreshold = false, onClose }) {
       title={t('earnings.healthPlan.title')}
       subtitle={t('earnings.healthPlan.subtitle')}
       form={form}
-      onSave={savePlan}
+      onSave={(values) =>
+        saveEdit(buildHealthPlanFields(values, { profile: initialRecord, plan, confirmsThreshold }))
+      }
       onClose={onClose}
     >
       <MoneyField
