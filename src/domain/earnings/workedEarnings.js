@@ -80,10 +80,7 @@ export function listWorkedReimbursements(earnedDays, payments, ledger, isInPerio
       reimbursedCents: getDayReimbursedCents(day, ledger),
     }));
   const checkEntries = payments
-    .filter(
-      ({ receivedDate, shootIds }) =>
-        isInPeriod(receivedDate) && ledger.listDays(shootIds).length === 0,
-    )
+    .filter((payment) => isInPeriod(payment.receivedDate) && !ledger.hasDays(payment))
     .map((payment) => buildReimbursementEntry(ledger.getCheck(payment)));
   return [...dayEntries, ...checkEntries]
     .filter(({ reimbursedCents }) => reimbursedCents > 0)

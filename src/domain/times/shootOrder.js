@@ -16,6 +16,7 @@ export function compareCalls(first, second) {
 
 /** Ascending comparator by call, then id, so that every device sorts shoots in the same order. */
 export function compareShoots(first, second) {
+  // The same result as `compareCalls`, inlined because every edit sorts all shoots.
   if (first.date !== second.date) {
     return first.date < second.date ? -1 : 1;
   }

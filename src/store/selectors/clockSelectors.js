@@ -37,7 +37,7 @@ const selectRecentWorkedDays = createDayFilter(selectRecentAndFutureDays, ({ sho
  * Returns the function that tests whether a Day is earned, paid or not. It keeps its identity from
  * minute to minute, because an older Day's status ignores `now`.
  */
-export const selectWorkedTest = createSelector(
+export const selectWorkedPredicate = createSelector(
   [selectRecentWorkedDays, selectToday],
   (recentDays, today) => {
     const { firstDate } = getActiveDateRange(today);
@@ -48,13 +48,13 @@ export const selectWorkedTest = createSelector(
 
 /** Returns the Days that are earned, paid or not, by ascending date. */
 export const selectWorkedDays = createListSelector(
-  [selectDays, selectWorkedTest],
+  [selectDays, selectWorkedPredicate],
   (days, isWorked) => days.filter(isWorked),
 );
 
 /** Returns the worked Days that have no payment. */
 export const selectOwedDays = createListSelector(
-  [selectUnpaidDays, selectWorkedTest],
+  [selectUnpaidDays, selectWorkedPredicate],
   (days, isWorked) => days.filter(isWorked),
 );
 
@@ -64,7 +64,7 @@ function isPaidAndNotFuture(day, today) {
 
 function createEarnedDaySelector(selectSourceDays) {
   return createListSelector(
-    [selectSourceDays, selectWorkedTest, selectToday],
+    [selectSourceDays, selectWorkedPredicate, selectToday],
     (days, isWorked, today) =>
       days.filter((day) => isWorked(day) || isPaidAndNotFuture(day, today)),
   );
@@ -74,6 +74,7 @@ function createEarnedDaySelector(selectSourceDays) {
 export const selectEarnedDays = createEarnedDaySelector(selectDays);
 
 const selectDaysFromMonthStart = createSelector([selectDays, selectToday], (days, today) =>
+  // 'YYYY-MM' sorts before every date of its month.
   days.slice(countDaysBefore(days, getMonth(today))),
 );
 

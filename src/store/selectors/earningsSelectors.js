@@ -1,5 +1,5 @@
 import { selectProfile, selectRates } from './accountSelectors';
-import { selectEarnedDays, selectWorkedDays, selectWorkedTest } from './clockSelectors';
+import { selectEarnedDays, selectWorkedDays, selectWorkedPredicate } from './clockSelectors';
 import { createSelector, selectArgument, selectToday } from './createSelector';
 import { selectDatedPayments, selectDays } from './daySelectors';
 import { selectExpenses, selectYearSpending } from './expenseSelectors';
@@ -25,7 +25,7 @@ export const selectWorkStateResolver = createSelector(
 
 /** `(state, clock)`. A paid day stays, even if it has since been canceled, held or moved. */
 export const selectWorkedOrPaidDays = createSelector(
-  [selectDays, selectWorkedTest],
+  [selectDays, selectWorkedPredicate],
   (days, isWorked) => days.filter((day) => isWorked(day) || isPaidDay(day)),
 );
 

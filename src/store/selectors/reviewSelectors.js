@@ -2,7 +2,7 @@
 import { lruMemoize } from 'reselect';
 
 import { selectRates } from './accountSelectors';
-import { selectDaysNeedingTimes, selectWorkedTest } from './clockSelectors';
+import { selectDaysNeedingTimes, selectWorkedPredicate } from './clockSelectors';
 import { createSelector, selectToday } from './createSelector';
 import { selectDatedPayments, selectDays, selectDaysByProductionId } from './daySelectors';
 import { selectLedger } from './paymentSelectors';
@@ -17,7 +17,7 @@ export const selectReviewContext = createSelector(
     selectLedger,
     selectDays,
     selectDaysByProductionId,
-    selectWorkedTest,
+    selectWorkedPredicate,
     selectDaysNeedingTimes,
     selectDatedPayments,
   ],

@@ -2,19 +2,8 @@ import { isBlankCell, parseAmountCell } from './cells';
 import { isDateWithoutYear, parseDateCell } from './dateCells';
 import { getShareCents } from '../../arithmetic';
 import { getYear } from '../../dates';
-import {
-  MAX_AMOUNT_CENTS,
-  MAX_NOTE_LENGTH,
-  MAX_SHOOT_DATE,
-  MAX_TEXT_LENGTH,
-  MIN_DATE,
-} from '../../limits';
+import { MAX_AMOUNT_CENTS, MAX_SHOOT_DATE, MAX_TEXT_LENGTH, MIN_DATE } from '../../limits';
 import { ImportError } from '../ImportError';
-
-/** Cuts `text` to the length of a note, without splitting a surrogate pair. */
-export function truncateNote(text) {
-  return text.slice(0, MAX_NOTE_LENGTH).replace(/[\ud800-\udbff]$/, '');
-}
 
 /**
  * Reads the cells of one row by field or column index. A `read…` method returns null for a blank

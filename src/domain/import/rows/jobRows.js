@@ -1,5 +1,5 @@
 import { isTotalCell, parseIncomeKind, parseRoleCell } from './cells';
-import { requireValue, truncateNote } from './createRowReader';
+import { requireValue } from './createRowReader';
 import { parseTimeCell } from './dateCells';
 import { divideChecks } from './jobChecks';
 import { readWorkDates } from './jobDates';
@@ -8,6 +8,7 @@ import { describePaymentColumns, readJobPayment } from './jobPayments';
 import { getShareCents } from '../../arithmetic';
 import { countClockMinutes, MINUTES_PER_DAY } from '../../dates';
 import { MAX_NOTE_LENGTH } from '../../limits';
+import { truncateText } from '../../text';
 import { findStateCode } from '../../usStates';
 import { getHeaderKey } from '../file/columns';
 
@@ -132,7 +133,7 @@ function buildNotes(row, usedFields) {
   if (notes.length > MAX_NOTE_LENGTH) {
     row.addWarning('notes_shortened', 'notes');
   }
-  return truncateNote(notes);
+  return truncateText(notes, MAX_NOTE_LENGTH);
 }
 
 /** Returns the job of a job list's row: one or more days, and their JobPayment. */

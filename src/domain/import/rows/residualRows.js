@@ -1,8 +1,9 @@
-import { requireValue, truncateNote } from './createRowReader';
+import { requireValue } from './createRowReader';
 import { groupBy, sumBy } from '../../collections';
+import { MAX_NOTE_LENGTH } from '../../limits';
 import { formatMoney } from '../../money';
 import { getPayerKey } from '../../payments/payers';
-import { normalizeText } from '../../text';
+import { normalizeText, truncateText } from '../../text';
 
 /**
  * @typedef {object} IncomeDraft A payment without a day.
@@ -76,7 +77,7 @@ function combinePaymentRows(drafts) {
   const hasOneTitle = drafts.every(
     ({ title }) => normalizeText(title) === normalizeText(first.title),
   );
-  const note = truncateNote(drafts.map(({ fields }) => fields.note).join('\n'));
+  const note = truncateText(drafts.map(({ fields }) => fields.note).join('\n'), MAX_NOTE_LENGTH);
   return { ...first, title: hasOneTitle ? first.title : null, fields: { ...first.fields, note } };
 }
 

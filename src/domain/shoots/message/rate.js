@@ -2,6 +2,7 @@ import { buildPattern, compilePhrases, narrowCandidates } from './patterns';
 import { isForOtherRole, isForOtherUnionStatus } from './terms';
 import { getTopic, isWithdrawn } from './topics';
 import { parseMoney } from '../../money';
+import { isPerformer } from '../../pay/contracts';
 import { BASE_DAY_HOURS, getDayRateCents } from '../../pay/dayRate';
 import { isQuoteWithHours, parseRateQuote, validateRate } from '../rateQuote';
 
@@ -134,7 +135,7 @@ function parseRate(mention) {
 function markThreeDayRate(mention, { roleType, isUnion }) {
   const isThreeDayRate =
     isUnion === true &&
-    ['principal', 'stunt'].includes(roleType) &&
+    isPerformer(roleType) &&
     THREE_DAY_TOTAL.test(mention.after) &&
     !UNIT.test(mention.text);
   return isThreeDayRate
