@@ -8,7 +8,7 @@ import { isRateAllowed } from '../../shoots/payTerms';
 import { hasSimilarTitle } from '../../shoots/similarTitles';
 import { normalizeText } from '../../text';
 import { markPlannedTimes } from '../../times/plannedTimes';
-import { buildDraftShoot } from '../rows/jobHours';
+import { buildImportedShoot } from '../rows/jobHours';
 
 const ID_SEQUENCE_NAME = 'importedDay';
 const hasSameStatus = (row, stored) => row.isPaid === stored.isPaid;
@@ -66,7 +66,7 @@ function paysOnlyGuarantee(shoot) {
 
 function buildShoot({ id, productionId, date, fields }, options) {
   const { today, now } = options.clock;
-  const draft = buildDraftShoot({ ...fields, id, productionId, date }, options);
+  const draft = buildImportedShoot({ ...fields, id, productionId, date }, options);
   const shoot = date < today ? draft : markPlannedTimes(draft, null, now);
   if (shoot.rateUnit === 'flat' || paysOnlyGuarantee(shoot)) {
     return shoot;

@@ -12,7 +12,7 @@ const MEAL_HEADER_PATTERN = /^(?:meal|lunch|break)s?(?: break)?\W*(?:min\w*|h(?:
 const MAX_MEAL_HOURS = 3;
 
 /** Returns a shoot with `fields`, and the account's contract and pay rules for them. */
-export function buildDraftShoot(fields, { account, roleType }) {
+export function buildImportedShoot(fields, { account, roleType }) {
   const state = fields.workState ?? account.profile.workState;
   const quotedContractType =
     fields.guaranteedHours && getStateContractType(account.rates, 'non_union', state);
@@ -50,7 +50,7 @@ export function calculateOvertimeCents(fields, hours, options) {
     return null;
   }
   const shoot = {
-    ...buildDraftShoot(fields, options),
+    ...buildImportedShoot(fields, options),
     timeZone: 'UTC',
     callTime: '00:00',
     wrapTime: addClockMinutes('00:00', minutes),

@@ -1,6 +1,6 @@
 // Reads what the days of a job list's row pay together.
 import { isBlankCell, parseAmountCell, parseHoursCell, parseRateCell } from './cells';
-import { buildDraftShoot, calculateOvertimeCents, readClockHours } from './jobHours';
+import { buildImportedShoot, calculateOvertimeCents, readClockHours } from './jobHours';
 import { multiplyCents } from '../../arithmetic';
 import { sumBy } from '../../collections';
 import { MINUTES_PER_HOUR } from '../../dates';
@@ -163,7 +163,7 @@ function readExtraCents(row, rate, { index, isLikelyPay, hourFactor }, options) 
     !/reg|straight/i.test(row.getHeader('hours')) &&
     rate.hours - hours >= BASE_DAY_HOURS;
   const factor = isInHours ? hourFactor - 1 : hourFactor;
-  const hourlyRate = getOvertimeRate(buildDraftShoot(rate, options));
+  const hourlyRate = getOvertimeRate(buildImportedShoot(rate, options));
   const grossCents = priceMinutes(hourlyRate, hours * MINUTES_PER_HOUR, factor);
   return getAnswer('isOvertimeAdded', true, { ...details, grossCents }) ? grossCents : 0;
 }
