@@ -15,6 +15,7 @@ export function summarizeGoalMonth(earnedDays, bookedDays, payments, ledger, tod
     month,
     earnedCents: earned.grossCents,
     isEarnedEstimated: earned.isGrossEstimated,
+    hasDaylessIncome: earned.shares.some(({ day }) => day === null),
     bookedCents: sumGrossCents(bookedDays.filter(({ shoot }) => isInMonth(shoot.date))),
   };
 }

@@ -43,6 +43,7 @@ export function GoalSummaryCard() {
   const { month, earnedCents, bookedCents, targetCents, progress } = summary;
   const messages = [
     t(summary.isEarnedEstimated ? 'home.goal.estimatedBasis' : 'home.goal.basis'),
+    summary.hasDaylessIncome && t('home.goal.daylessIncome'),
     bookedCents > 0 &&
       t('home.goal.booked', { amount: formatWholeDollars(earnedCents + bookedCents) }),
     progress?.milestone && describeMilestone(progress),

@@ -94,11 +94,12 @@ function describeDayNumber(shoot, days) {
     .map((day) => day.shoot)
     .filter((other) => other.productionId === shoot.productionId && isBookedShoot(other))
     .filter(({ date }) => date >= weekStart && date < nextWeekStart);
-  if (weekShoots.length <= 1) {
+  const dates = [...new Set(weekShoots.map(({ date }) => date))];
+  if (dates.length <= 1) {
     return null;
   }
-  const dayNumber = weekShoots.filter(({ date }) => date <= shoot.date).length;
-  return i18n.t('shoots.call.dayNumber', { dayNumber, dayCount: weekShoots.length });
+  const dayNumber = dates.filter((date) => date <= shoot.date).length;
+  return i18n.t('shoots.call.dayNumber', { dayNumber, dayCount: dates.length });
 }
 
 function ScheduleRow({ shoot, hasClock, hasDate }) {

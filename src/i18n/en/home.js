@@ -50,6 +50,7 @@ export const home = {
     title: 'Earned in {{month}}',
     basis: 'For days worked.',
     estimatedBasis: 'For days worked, some estimated.',
+    daylessIncome: 'Includes residuals and other income.',
     booked: 'Bookings take you to {{amount}}.',
   },
 };

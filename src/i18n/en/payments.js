@@ -135,6 +135,7 @@ export const payments = {
       final: 'Late fee (estimate)',
       none: 'No late fee',
     },
+    days: 'For {{dates}}',
     deadline: 'Due in the mail {{date}}',
     rate: 'After that, a late fee of {{rate}} a business day, up\u00a0to\u00a0{{max}}',
     arithmetic_one: '{{count}} business day × {{rate}}, up\u00a0to\u00a0{{max}}',

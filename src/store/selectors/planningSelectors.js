@@ -23,12 +23,13 @@ const selectMonthAmounts = createSelector(
 /** `(state, clock)`: the current month against its goal. `progress` is null without a goal. */
 export const selectGoalSummary = createSelector(
   [(state) => state.goals, selectMonthAmounts],
-  (goals, { month, earnedCents, isEarnedEstimated, bookedCents }) => {
+  (goals, { month, earnedCents, isEarnedEstimated, hasDaylessIncome, bookedCents }) => {
     const amounts = { earnedCents, bookedCents, targetCents: goals[month]?.targetCents ?? 0 };
     return {
       month,
       ...amounts,
       isEarnedEstimated,
+      hasDaylessIncome,
       progress: calculateGoalProgress(amounts),
       suggestedTargetCents: suggestTargetCents(Object.values(goals), month),
     };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDay, buildGoal, buildRecords } from '../../support/factories';
+import { buildDay, buildGoal, buildPayment, buildRecords } from '../../support/factories';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -111,6 +111,14 @@ describe('HomeScreen goal', () => {
     await renderHome([{ paycheck: {} }], { goals });
 
     expect(queryButton(/Earned in January/)).toHaveTextContent(/\$1,750 of \$6,000/);
+  });
+
+  test('says that the amount includes a residual', async () => {
+    const residual = { kind: 'residual', receivedDate: '2027-01-05', payStubGrossCents: 5000 };
+
+    await renderHome([{ paycheck: {} }], { payments: [buildPayment(residual)] });
+
+    expect(queryButton(/Earned in January/)).toHaveTextContent(/\$1,800.*Includes residuals/);
   });
 
   test('adds bookings, but not holds, to what the month will reach', async () => {

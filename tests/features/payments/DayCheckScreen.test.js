@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildShortDay, buildTitledDay, renderDayCheck, renderWithDays } from './support';
+import { sumGrossCents } from '../../../src/domain/pay/dayPay';
 import { buildPaymentFor, buildStandInWeek } from '../../domain/payments/support';
 import { buildExpense } from '../../support/factories';
 import { fillField, pickDateTime, pressButton } from '../../support/interactions';
@@ -119,6 +120,14 @@ describe('a received check', () => {
     await pressButton(/Flag as short again/);
 
     expect(screen.getByText('This check looks short by')).toBeOnTheScreen();
+  });
+
+  test('names the day of the late fee that still runs', async () => {
+    const payStubGrossCents = sumGrossCents(WEEK.slice(0, -1));
+
+    await renderWeek([buildPaymentFor(WEEK, { receivedDate: '2027-02-02', payStubGrossCents })]);
+
+    expect(screen.root).toHaveTextContent(/Late fee so far \(estimate\)For \w{3}, Jan \d+/);
   });
 
   test('counts its late fee to an entered postmark', async () => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { LabeledValue } from './LabeledValue';
 import { useRecordForm } from '../../../common/forms/useRecordForm';
+import { formatWorkDates } from '../../../common/payments/describeCheck';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { IconCircle } from '../../../components/IconCircle';
@@ -41,6 +42,10 @@ export function LateFeeCard({ check, lateFees, today }) {
 
   function renderRow(lateFee) {
     const [title, ...captions] = describeRow(lateFee, today).filter(Boolean);
+    const workDates =
+      lateFees.length > 1
+        ? [t('payments.lateFee.days', { dates: formatWorkDates(lateFee.days, today) })]
+        : [];
     const hasFee = lateFee.feeCents > 0;
     return (
       <ListRow
@@ -51,7 +56,7 @@ export function LateFeeCard({ check, lateFees, today }) {
           )
         }
         title={title}
-        subtitle={captions.join('\n')}
+        subtitle={[...workDates, ...captions].join('\n')}
         trailing={hasFee && <RowAmount amountCents={lateFee.feeCents} />}
       />
     );
