@@ -49,6 +49,7 @@ describe('weeks', () => {
 
 test.each([
   { title: 'The Residuals', dayCounts: [1, 0] },
+  { title: 'Pine Ridge - residual', dayCounts: [0, 1] },
   { title: 'Pine Ridge Residuals', dayCounts: [0, 1] },
 ])('the title $title is a day or a residual, as answered', async ({ title, dayCounts }) => {
   const plan = await planRow({ Show: title });

@@ -80,10 +80,11 @@ function readTitle(row, { getAnswer }) {
     return { title: title || null, incomeKind };
   }
   // A plural without punctuation can be part of a title, so each such title has its own question.
-  const key = separator.trim() === '' && /s$/i.test(kindText) ? name.toLowerCase() : null;
-  const isLikely =
-    !/^the$/i.test(title) && ['rate', 'hours', 'call'].every((field) => row.isBlank(field));
-  return getAnswer('isIncome', isLikely, { ...row.example, value: name, key: key ?? isLikely })
+  const mayBeTitle = title !== '' && separator.trim() === '' && /s$/i.test(kindText);
+  const hasDayCells = !['rate', 'hours', 'call'].every((field) => row.isBlank(field));
+  const isLikely = !mayBeTitle || !(hasDayCells || /^the$/i.test(title));
+  const key = mayBeTitle ? name.toLowerCase() : undefined;
+  return getAnswer('isIncome', isLikely, { ...row.example, value: name, key })
     ? { title: title || null, incomeKind: parseIncomeKind(kindText.replace(/ check$/i, '')) }
     : { title: name };
 }
