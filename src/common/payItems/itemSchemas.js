@@ -6,7 +6,7 @@ import { parseDecimal } from '../../domain/money';
 import { i18n } from '../../i18n';
 
 const requiredMessage = i18n.t('common.validation.amountRequired');
-const notPositiveMessage = i18n.t('pay.errors.amountNotPositive');
+const notPositiveMessage = i18n.t('common.validation.amountNotPositive');
 const labelSchema = createTextSchema({ requiredMessage: i18n.t('common.validation.nameRequired') });
 
 export const calculatedLineSchema = z.object({

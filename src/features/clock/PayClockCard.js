@@ -6,12 +6,13 @@ import { DayTotal } from './DayTotal';
 import { RunningClock } from './RunningClock';
 import { StillOnSet } from './StillOnSet';
 import { TodayBadge } from './TodayBadge';
+import { describeCall } from '../../common/shoots/describeShoot';
 import { ShootTitleRow } from '../../common/shoots/ShootTitleRow';
 import { useTimeZoneLabel } from '../../common/times/useTimeZoneLabel';
 import { InverseCaption, KeyCard } from '../../components/KeyCard';
 import { SpreadRow } from '../../components/layout/SpreadRow';
 import { Touchable } from '../../components/Touchable';
-import { formatClockTime, formatWeekdayDate } from '../../domain/dateFormat';
+import { formatWeekdayDate } from '../../domain/dateFormat';
 import { hasActualWrap } from '../../domain/times/plannedTimes';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
@@ -48,12 +49,11 @@ function ClockBody({ day }) {
 /** The status badge, and with `hasTitle` the call time and a link to the shoot. */
 function ClockHeader({ day, hasTitle }) {
   const { shoot } = day;
-  const { t } = useTranslation();
   const today = useToday();
   const zoneLabel = useTimeZoneLabel(shoot);
   const callDetails = joinDetails([
     shoot.date !== today && formatWeekdayDate(shoot.date),
-    hasTitle && shoot.callTime && t('payClock.callTime', { time: formatClockTime(shoot.callTime) }),
+    hasTitle && shoot.callTime && describeCall(shoot),
     zoneLabel,
   ]);
   return (

@@ -32,7 +32,7 @@ export function EarningsCard({ year, basis, earnings }) {
         <InverseCaption>
           {joinDetails([
             describeYearGross(year, basis, isGrossEstimated),
-            dayCount > 0 && t('earnings.dayCount', { count: dayCount }),
+            dayCount > 0 && t('common.dayCount', { count: dayCount }),
           ])}
         </InverseCaption>
         <SpreadRow>

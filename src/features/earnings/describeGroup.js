@@ -43,6 +43,6 @@ export function describeGroup({ taxForm, parts }) {
 export function describeWorkedGroup({ shares }) {
   const checkShares = shares.filter(({ day }) => day === null);
   const dayCount = shares.length - checkShares.length;
-  const dayCounts = dayCount > 0 ? [i18n.t('earnings.dayCount', { count: dayCount })] : [];
+  const dayCounts = dayCount > 0 ? [i18n.t('common.dayCount', { count: dayCount })] : [];
   return [...dayCounts, ...listKindCounts(checkShares)].join(i18n.t('earnings.listSeparator'));
 }

@@ -61,10 +61,7 @@ export function GoalSummaryCard() {
         <AppText variant="amount">
           {formatShortMoney(earnedCents)}
           {progress && (
-            <Caption>
-              {' '}
-              {t('forecast.goal.ofTarget', { target: formatShortMoney(targetCents) })}
-            </Caption>
+            <Caption> {t('common.ofTarget', { target: formatShortMoney(targetCents) })}</Caption>
           )}
         </AppText>
       </View>

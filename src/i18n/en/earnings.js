@@ -12,8 +12,6 @@ export const earnings = {
     paid: 'Estimated gross paid in {{year}}',
     worked: 'Estimated gross for work in {{year}}',
   },
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
   daysGross: 'Days, paid or not',
   otherGross: 'Residuals and other',
   setAside:
@@ -74,7 +72,6 @@ export const earnings = {
     emptyMessage: 'Your totals already include what you changed.',
     emptyAction: 'Back to Earnings',
   },
-  ofTarget: 'of {{target}}',
   healthPlan: {
     title: 'Health plan',
     period: 'Estimated union gross paid {{start}} – {{end}}',

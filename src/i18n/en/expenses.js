@@ -42,7 +42,6 @@ export const expenses = {
     newTitle: 'New expense',
     editTitle: 'Edit expense',
     amount: 'Amount',
-    amountNotPositive: 'Enter an amount above $0.',
     category: 'Category',
     categoryRequired: 'Choose a category.',
     date: 'Date',

@@ -34,7 +34,6 @@ export const forecast = {
     includesEstimates: 'Includes estimates',
     booked: '{{booked}} more\u00a0booked',
     progress: '{{earned}} of {{target}}',
-    ofTarget: 'of {{target}}',
     percent: '{{percent}}%',
     percentLabel: '{{percent}}% of your goal',
     near: 'Almost there. {{remaining}} to go.',

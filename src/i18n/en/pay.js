@@ -191,7 +191,6 @@ export const pay = {
     minutes: 'Minutes',
   },
   errors: {
-    amountNotPositive: 'Enter an amount above $0.',
     invalidNumber: 'Enter a number, 0 or more.',
     fittingOutOfRange: 'Enter from 1 minute to 24 hours.',
     tooManyAdjustments: 'A day can have up to {{maxCount}} bumps.',

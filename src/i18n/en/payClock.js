@@ -15,7 +15,6 @@ export const payClock = {
     yes: 'Yes',
     no: 'No, I wrapped',
   },
-  callTime: 'Call {{time}}',
   checkedIn: 'Checked in {{time}}',
   earned: 'earned so far · {{duration}}',
   earnedForDay: 'for the day · {{duration}} so far',

@@ -5,8 +5,6 @@ export const shoots = {
     canceled: 'Canceled',
     released: 'Released',
   },
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
   row: {
     hours: '{{hours}}\u00a0h',
     noCall: 'call time not\u00a0set',

@@ -24,7 +24,7 @@ import { selectProfile } from '../../../store/selectors';
 const healthPlanSchema = z.object({
   healthPlanThresholdCents: createMoneySchema().refine(
     (cents) => cents !== 0,
-    i18n.t('expenses.editor.amountNotPositive'),
+    i18n.t('common.validation.amountNotPositive'),
   ),
   healthPlanFirstQuarter: zProfile.shape.healthPlanFirstQuarter,
   priorCents: createMoneySchema(),

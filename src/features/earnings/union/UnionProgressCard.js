@@ -139,7 +139,7 @@ function ProgressCard({ title, value, target, percent, progressLabel, caption, f
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="amount">
           {value}
-          {target && <Caption> {t('earnings.ofTarget', { target })}</Caption>}
+          {target && <Caption> {t('common.ofTarget', { target })}</Caption>}
         </AppText>
       </SpreadRow>
       <ProgressBar label={progressLabel} percent={percent} color="chartSuccess" />

@@ -30,7 +30,7 @@ export function WeekCard({ week, title }) {
         <SpreadRow style={styles.heading}>
           <InverseCaption>{title}</InverseCaption>
           {workDayCount > 0 && (
-            <Badge tone="solid" label={t('earnings.dayCount', { count: workDayCount })} />
+            <Badge tone="solid" label={t('common.dayCount', { count: workDayCount })} />
           )}
         </SpreadRow>
         <Touchable {...getCopyProps(gross)}>

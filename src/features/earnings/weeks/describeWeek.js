@@ -53,7 +53,7 @@ export function describeWork({ shares, workDayCount, workedMinutes, hasUnknownHo
     return i18n.t(shares.length > 0 ? 'earnings.weeks.paidWithoutWork' : 'earnings.weeks.noWork');
   }
   return joinDetails([
-    i18n.t('earnings.dayCount', { count: workDayCount }),
+    i18n.t('common.dayCount', { count: workDayCount }),
     hasUnknownHours
       ? i18n.t('earnings.days.noTimes')
       : i18n.t('earnings.days.hours', { hours: formatHours(workedMinutes) }),

@@ -93,7 +93,7 @@ export function ShootRows({ day, overviewType, isPast }) {
         leading={<IconCircle icon="film-outline" tone="plain" />}
         title={t('shoots.detail.production')}
         subtitle={joinDetails([
-          bookedCount > 0 && t('shoots.dayCount', { count: bookedCount }),
+          bookedCount > 0 && t('common.dayCount', { count: bookedCount }),
           production.studio,
         ])}
         hasChevron

@@ -159,7 +159,7 @@ function ProductionLink({ production }) {
       leading={<IconCircle icon="film-outline" tone="plain" />}
       title={production.title}
       subtitle={joinDetails([
-        count > 0 && t('shoots.dayCount', { count }),
+        count > 0 && t('common.dayCount', { count }),
         production.payrollCompany ?? production.studio,
       ])}
       hasChevron

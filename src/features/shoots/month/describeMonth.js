@@ -30,7 +30,7 @@ export function describeMonthGross(groups) {
     return i18n.t('shoots.month.nothingBooked');
   }
   return joinDetails([
-    i18n.t('shoots.dayCount', { count: dateCount }),
+    i18n.t('common.dayCount', { count: dateCount }),
     i18n.t(`shoots.month.amounts.${getAmountKind(groups)}`, {
       amount: formatWholeDollars(grossCents),
     }),
