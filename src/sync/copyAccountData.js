@@ -8,7 +8,7 @@ import { buildChanges, getEntryTimes, getNextUpdatedAt } from '../store/recordEd
 import { selectLocalFiles } from '../store/selectors';
 import { getEditHistory, LOCAL_FILES, PENDING_FILE } from '../store/state';
 
-// The new account can hold its own record of these, whose untouched defaults must not win a merge.
+// Both accounts can hold the same profile or production. A default value counts as not entered.
 const DEFAULTS_BY_COLLECTION = {
   profiles: { ...RECORD_DEFAULTS.profiles, taxRatePct: DEFAULT_TAX_RATE_PCT },
   productions: RECORD_DEFAULTS.productions,

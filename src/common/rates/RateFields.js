@@ -85,7 +85,7 @@ export function RateFields({ form, allowedUnits, scaleCents = null, hint, onChan
   }
 
   function selectUnit(selectedUnit) {
-    // The selection answers the question about "4500/3". Any unit word makes its amount readable.
+    // Appends a unit word to "4500/3", so that `removeUnitFromText` can parse its amount.
     if (isAmbiguousQuote(rateText)) {
       form.setValue('rate', `${rateText} days`);
     }

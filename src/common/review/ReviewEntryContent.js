@@ -12,7 +12,7 @@ import { formatMoney } from '../../domain/money';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 
-/** "+$900.00" if the item's only fix adds that, "−$641.50", or "$2,481.25" for an amount in doubt. */
+/** Formats a ReviewItem's amount, with a plus sign if its only fix adds that amount. */
 function formatAmount({ amountCents, fixes }) {
   return `${amountCents > 0 && fixes.length === 1 ? '+' : ''}${formatMoney(amountCents)}`;
 }

@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { listRecordReviewItems, selectReviewContext } from '../../store/selectors';
 
-// A day's own screens have a card for each of these.
+// Hidden on a day's screens, where the times banner and the hold card ask the same questions.
 const SCHEDULE_RULE_IDS = ['missing_times', 'passed_hold'];
 
 /** Returns the ReviewItems of an ExpectedCheck or a ReceivedCheck, and of its days. */
@@ -16,7 +16,7 @@ export function useCheckReviewItems({ days, payment }) {
   return listRecordReviewItems(context, { shootIds, paymentId: payment?.id });
 }
 
-/** Draws the result of `useReviewEntries`. A list that grows without bound uses `CardList`. */
+/** Renders the result of `useReviewEntries`. A list that grows without bound uses `CardList`. */
 export function ReviewCards({ entries, handlers, screenDays }) {
   return entries.map((entry) => (
     <RowGroup key={entry.item.id}>

@@ -9,7 +9,7 @@ import { isCallDateAmbiguous } from '../../domain/times/plannedTimes';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { i18n } from '../../i18n';
 
-/** A change to a call that is itself long past is a correction, and keeps its date. */
+/** Returns true if the new call time is long past at `now`, unless the saved one already was. */
 function needsCallDate(values, shoot, now) {
   return (
     values.callTime !== shoot.callTime &&

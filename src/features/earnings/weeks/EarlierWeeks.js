@@ -14,7 +14,7 @@ import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { GrossAmount } from '../GrossAmount';
 
-// The row's own text and badge already show the other types.
+// The ClaimNotice types that add a warning to a week's row. Its hours and amount show the others.
 const FLAGGED_NOTICE_TYPES = ['hold', 'unwrapped', 'check_differs', 'started_previous_week'];
 
 function describeWeek(week) {

@@ -12,7 +12,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { spacing } from '../../../theme';
 
 /**
- * A row that states `fieldNames` of `form` and opens its children, those fields, in a sheet.
+ * A row that summarizes `fieldNames` of `form`. It opens a sheet with `children`, their inputs.
  * @param {object} props
  * @param {string} props.title The title of the sheet, and of the row while it has no `headline`.
  * @param {string} [props.headline] The row's first line.

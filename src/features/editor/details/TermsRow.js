@@ -14,7 +14,7 @@ function describeStatus({ isCanceled, isTentative }) {
   return i18n.t(isTentative ? 'editor.terms.onHold' : 'editor.terms.booked');
 }
 
-/** States the role, rules, kind of day and hold, and opens a sheet that changes them. */
+/** Summarizes the role, rules, kind of day and hold, and opens a sheet that changes them. */
 export function TermsRow({ form, autofill, shoot }) {
   const { t } = useTranslation();
   return (

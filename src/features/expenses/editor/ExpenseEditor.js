@@ -62,7 +62,7 @@ export function ExpenseEditor({ expense, receipts, returnsToList }) {
     });
   }
 
-  // The form's date, because a commission that follows its check may store an older one.
+  // Reads the form's date: a commission's date derives from its check, so the stored one can differ.
   function showSavedYear() {
     router.dismissTo(`/expenses?year=${getYear(form.getValues('date'))}`);
   }

@@ -37,7 +37,7 @@ export const selectOfferedKinds = createSelector(
   },
 );
 
-/** Returns the first parameter of `getDefaultPayer`. */
+/** Returns the records from which `getDefaultPayer` derives a new payment's payer. */
 export function selectPayerHistory(state) {
   return {
     datedPayments: selectDatedPayments(state),

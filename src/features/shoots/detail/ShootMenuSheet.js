@@ -14,7 +14,7 @@ import { isBookedShoot } from '../../../domain/pay/cancellation';
 import { isOnHold } from '../../../domain/shoots/holds';
 import { useActions } from '../../../hooks/useActions';
 
-/** A shoot's rare actions. `onCanceled` follows a cancellation or a release. */
+/** Books again, cancels or deletes a Day. Calls `onCanceled` after a cancellation or a release. */
 export function ShootMenuSheet({ day, onCanceled, onDelete, onClose }) {
   const { t } = useTranslation();
   const { releaseHold } = useActions();

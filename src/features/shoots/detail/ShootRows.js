@@ -26,7 +26,7 @@ import { selectShootWithDistance } from '../../zone/zoneSelectors';
 import { useDirections } from '../DirectionsButton';
 
 /**
- * The facts of a shoot that its first card does not give.
+ * Lists the details of a shoot that its overview card omits.
  * @param {{ overviewType: string, isPast: boolean }} props The type of that card. A past shoot has
  *   no zone map, so its location row gives the zone.
  */
@@ -133,7 +133,7 @@ function CheckRow({ day: { shoot, production, payments } }) {
   );
 }
 
-/** Returns "Meal 1:00 PM" for each time of a booking or hold that its first card does not give. */
+/** Returns "Meal 1:00 PM" for each time of a booking or hold that its overview card omits. */
 function describePlannedTimes(shoot, overviewType) {
   if (overviewType !== 'call' && overviewType !== 'hold') {
     return [];
