@@ -11,11 +11,10 @@ import { describeInvoiceTerms } from '../../common/productions/describeProductio
 import { describeRate } from '../../common/rates/describeRate';
 import { ReviewCards } from '../../common/review/ReviewItems';
 import { useReviewEntries } from '../../common/review/useReviewEntries';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EditButton } from '../../components/EditButton';
 import { IconCircle } from '../../components/IconCircle';
-import { KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
+import { InverseCaption, KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListRow } from '../../components/ListRow';
@@ -117,11 +116,11 @@ function EarnedCard({ productionId }) {
         </>
       )}
       {bookedCents > 0 && (
-        <AppText variant="caption" color="onSurfaceInverseVariant">
+        <InverseCaption>
           {t(isBookedEstimated ? 'production.bookedEstimate' : 'production.booked', {
             amount: formatMoney(bookedCents),
           })}
-        </AppText>
+        </InverseCaption>
       )}
     </KeyCard>
   );
