@@ -12,6 +12,9 @@ export function joinDetails(parts) {
 
 /** Adds no-break spaces to a joined caption, so that it wraps between its short parts, such as dates. */
 export function protectShortDetails(caption) {
+  if (caption.includes('\n')) {
+    return caption.split('\n').map(protectShortDetails).join('\n');
+  }
   if (!caption.includes(SEPARATOR)) {
     return caption;
   }

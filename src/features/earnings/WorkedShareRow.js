@@ -5,7 +5,7 @@ import { GrossAmount } from './GrossAmount';
 import { getCheckHref, getCheckTitle } from '../../common/payments/describeCheck';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
-import { formatHours, formatShortWeekday } from '../../domain/dateFormat';
+import { formatHours } from '../../domain/dateFormat';
 import { getWorkedMinutes } from '../../domain/earnings/claimWeeks';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -43,7 +43,7 @@ export function WorkedShareRow({ share, onOpen, ...listRowProps }) {
       title={day ? day.production.title : getCheckTitle(check)}
       subtitle={joinDetails(
         day
-          ? [formatShortWeekday(date), describeDay(day)]
+          ? [describeDay(day)]
           : [
               (check.production ?? payerName) && t(`payments.kinds.${check.payment.kind}`),
               check.production && payerName,

@@ -16,6 +16,7 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n';
 import { joinDetails } from '../../i18n/joinDetails';
+import { selectOwedCheck } from '../../store/selectors';
 
 function describeDayCounts(workedDays, statuses) {
   const hasOneStatus = new Set(statuses).size === 1;
@@ -45,10 +46,14 @@ export function WeekRow({ week }) {
   const { statuses, workedDays, status, shoot } = useClockSelector((state, clock) =>
     selectWeekSummary(state, clock, week),
   );
+  const isDelayed = useClockSelector(
+    (state, clock) => selectOwedCheck(state, clock, shoot.id)?.isDelayed,
+  );
+  const checkStatus = isDelayed ? 'delayed' : status;
   const hasCheck = workedDays.length > 0;
   const pricedDays = hasCheck ? workedDays : week.days.filter((day) => isPayableShoot(day.shoot));
   const badge = hasCheck ? (
-    <Badge tone={STATUS_STYLES[status].tone} label={t(`payments.status.${status}`)} />
+    <Badge tone={STATUS_STYLES[checkStatus].tone} label={t(`payments.status.${checkStatus}`)} />
   ) : (
     <Badge label={t(`production.statuses.${status}`)} />
   );

@@ -91,6 +91,7 @@ export const payments = {
     stubGross: 'Gross on the stub',
     received: 'You received',
     takeHome: 'Estimated take-home',
+    afterOwnTax: 'Estimated after your tax',
     deposit: 'Expected deposit',
     estimatedDeposit: 'Estimated deposit',
     plusReimbursements: 'Plus {{amount}} of per diem and reimbursements.',

@@ -21,4 +21,16 @@ describe('DayReviewItems', () => {
       expect(screen.getAllByText('$1,750.00')[0]).toBeOnTheScreen();
     },
   );
+
+  test('does not repeat the production and date of the shoot page', async () => {
+    const production = buildProduction({ title: 'Night Desk' });
+    const shoot = buildWrappedShoot({ productionId: production.id, dayType: 'sixth_day' });
+    const records = { productions: [production], shoots: [shoot] };
+
+    await renderApp(`/shoot/${shoot.id}`, { records });
+
+    expect(screen.getByLabelText(/^Still a sixth day\? Night Desk/)).not.toHaveTextContent(
+      /Night Desk/,
+    );
+  });
 });

@@ -123,7 +123,7 @@ export function ExpectedCheckDetail({ check }) {
             onPress={openDueDateSheet}
           />
           <LabeledValue
-            label={t('payments.check.takeHome')}
+            label={t(isInvoice ? 'payments.check.afterOwnTax' : 'payments.check.takeHome')}
             value={formatMoney(calculateTakeHome(check.grossCents, taxRatePct).takeHomeCents)}
           />
           {check.reimbursementCents > 0 && (

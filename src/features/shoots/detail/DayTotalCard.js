@@ -88,6 +88,9 @@ function StatusBadge({ day }) {
   if (check?.status !== 'expected') {
     return <CheckStatusBadge day={day} />;
   }
+  if (check.isDelayed) {
+    return <Badge tone={STATUS_STYLES.delayed.tone} label={t('payments.status.delayed')} />;
+  }
   const label = t('payments.expectedOn', { date: formatShortDate(check.expectedDate) });
   return <Badge tone={STATUS_STYLES.expected.tone} label={label} />;
 }
