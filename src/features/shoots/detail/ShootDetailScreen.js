@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { use, useRef } from 'react';
+import { use, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CancellationSheet } from './CancellationSheet';
@@ -88,6 +88,8 @@ function ShootDetail({ day, onDelete }) {
   const isPast = useClockSelector(
     (_state, clock) => shoot.isCanceled || getShootStatus(shoot, clock) === 'wrapped',
   );
+  // The sections are most of the screen's views. They mount below the rest, after the first render.
+  const hasSections = useDeferredValue(true, false);
 
   function openMenu() {
     const onCanceled = () => scrollRef.current?.scrollTo({ y: 0 });
@@ -119,7 +121,7 @@ function ShootDetail({ day, onDelete }) {
       {overviewType === 'total' && <DayTotalCard day={day} />}
       <DayReviewItems day={day} />
       <ShootRows day={day} overviewType={overviewType} isPast={isPast} />
-      <DaySections shoot={shoot} isPast={isPast} hasClock={hasClock} />
+      {hasSections && <DaySections shoot={shoot} isPast={isPast} hasClock={hasClock} />}
     </ScrollScreen>
   );
 }
