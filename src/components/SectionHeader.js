@@ -6,11 +6,11 @@ import { AppText, Caption } from './AppText';
 /** A section's title, followed by a `caption` or an `action` such as a `TextButton`. */
 export function SectionHeader({ title, caption, action }) {
   return (
-    <View style={styles.header}>
-      <AppText role="heading" variant="sectionTitle" style={styles.title}>
+    <View style={[styles.header, !action && styles.padded]}>
+      <AppText role="heading" variant="sectionTitle" style={[styles.text, action && styles.padded]}>
         {title}
       </AppText>
-      <Caption style={styles.caption}>{caption}</Caption>
+      <Caption style={styles.text}>{caption}</Caption>
       {action}
     </View>
   );
@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1, paddingVertical: spacing.sm },
-  caption: { flexShrink: 1, paddingVertical: spacing.sm },
+  text: { flexShrink: 1 },
+  // An action already fills the header's height, so with one only the title is padded.
+  padded: { paddingVertical: spacing.sm },
 });

@@ -37,7 +37,11 @@ export function Sheet({ title, subtitle, isDraggable = true, footer, onClose, ch
   const { size: footerSize, handleLayout: handleFooterLayout } = useLayoutSize();
   const { isCovered } = useSheetLifecycle(onClose);
   const bottomPadding = insets.bottom + spacing.lg;
-  const footerStyle = { paddingBottom: bottomPadding, backgroundColor: colors.surface };
+  const footerStyle = {
+    paddingBottom: bottomPadding,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+  };
   const footerBar = footer && (
     <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
       {footer}
@@ -84,7 +88,7 @@ export function Sheet({ title, subtitle, isDraggable = true, footer, onClose, ch
               <SheetScrollView
                 contentStyle={[
                   styles.content,
-                  { paddingBottom: footerSize?.height ?? bottomPadding },
+                  { paddingBottom: footerSize ? footerSize.height + spacing.md : bottomPadding },
                 ]}
               >
                 <View style={styles.header}>
@@ -166,7 +170,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { borderTopWidth: 1, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', gap: spacing.md },
   titles: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
 });

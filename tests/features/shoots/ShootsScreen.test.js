@@ -37,7 +37,7 @@ const records = {
 function listRowRoles() {
   return screen
     .queryAllByText(/^(Principal|Background|Stand-in|Stunt)\b/)
-    .map((subtitle) => subtitle.props.children.split(' · ')[0]);
+    .map((subtitle) => subtitle.props.children.replace(/\s/g, ' ').split(' · ')[0]);
 }
 
 describe('ShootsScreen', () => {
