@@ -37,8 +37,14 @@ describe('updateShoot', () => {
     expect(shoot.payRules.mileageCentsPerMile).toBe(20);
   });
 
-  test('copies payRules again for a new date', async () => {
+  test('keeps payRules for a new date', async () => {
     const shoot = await updateSavedShoot({ payRules }, { date: '2027-01-13' });
+
+    expect(shoot.payRules).toEqual(payRules);
+  });
+
+  test('copies payRules again for a new role', async () => {
+    const shoot = await updateSavedShoot({ payRules }, { roleType: 'stunt' });
 
     expect(shoot.payRules.mileageCentsPerMile).toBe(30);
   });
