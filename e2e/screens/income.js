@@ -96,7 +96,7 @@ export const incomeScreens = [
     name: 'reimbursement-worked',
     getPath: () => '/earnings',
     prepare: (page) => selectRadio(page, 'When worked'),
-    text: /Not paid yet/,
+    text: 'Not paid yet',
   },
   { name: 'income-commissions', getPath: seedHoldingFee, text: 'Add both, $213.80' },
 ].map(buildScreen);

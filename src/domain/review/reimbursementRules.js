@@ -59,25 +59,37 @@ function getOmittedCents({ dueReimbursementCents, reimbursedCents }) {
   return dueReimbursementCents - reimbursedCents;
 }
 
+/** Returns the other checks of a check's production, from `getFirstDate` on. */
+function listOtherChecks(check, { daysByProductionId, ledger }) {
+  const firstDate = getFirstDate(check);
+  const payments = daysByProductionId.get(check.production.id).flatMap((day) => day.payments);
+  return [...new Set(payments)]
+    .filter(({ id, receivedDate }) => id !== check.payment.id && receivedDate >= firstDate)
+    .map(ledger.getCheck);
+}
+
+/** Returns the per diem that arrived outside `check`, less what `otherChecks` left out. */
+function sumSpareCents(check, otherChecks, context) {
+  return (
+    sumBy(listSeparatePayments(check, context), ({ receivedCents }) => receivedCents ?? 0) -
+    sumBy(otherChecks, getOmittedCents)
+  );
+}
+
 /**
  * Finds per diem that a check left out and that has not arrived, alone or in another check. What
  * arrives settles the production's earliest check first.
  */
 export function findMissingReimbursement(check, context) {
-  const { payment, days, production } = check;
+  const { payment, days } = check;
   const omittedCents = getOmittedCents(check);
   if (omittedCents <= 0) {
     return null;
   }
-  const firstDate = getFirstDate(check);
-  const productionDays = context.daysByProductionId.get(production.id);
-  const otherChecks = [...new Set(productionDays.flatMap((day) => day.payments))]
-    .filter((other) => other.id !== payment.id && other.receivedDate >= firstDate)
-    .map(context.ledger.getCheck)
-    .filter((other) => isEarlierPayment(other.payment, payment) || getOmittedCents(other) < 0);
-  const arrivedCents =
-    sumBy(listSeparatePayments(check, context), ({ receivedCents }) => receivedCents ?? 0) -
-    sumBy(otherChecks, getOmittedCents);
+  const otherChecks = listOtherChecks(check, context).filter(
+    (other) => isEarlierPayment(other.payment, payment) || getOmittedCents(other) < 0,
+  );
+  const arrivedCents = sumSpareCents(check, otherChecks, context);
   const missingCents = omittedCents - Math.max(0, arrivedCents);
   return missingCents > 0
     ? {
@@ -101,15 +113,20 @@ export function findRepeatedReimbursement(check, context) {
     ({ receivedCents, receivedDate }) =>
       receivedCents === reimbursedCents && receivedDate <= lastDate,
   );
-  return (
-    otherPayment && {
-      ruleId: 'repeated_reimbursement',
-      days,
-      payment,
-      otherPayment,
-      facts: { otherPaymentId: otherPayment.id, reimbursedCents },
-      amountCents: -reimbursedCents,
-      fixes: [{ action: 'savePayment', parameters: [{ id: payment.id, reimbursedCents: 0 }] }],
-    }
-  );
+  // A separate payment may be the per diem that another check left out.
+  const isSpare =
+    otherPayment &&
+    sumSpareCents(check, listOtherChecks(check, context), context) >= reimbursedCents;
+  if (!isSpare) {
+    return null;
+  }
+  return {
+    ruleId: 'repeated_reimbursement',
+    days,
+    payment,
+    otherPayment,
+    facts: { otherPaymentId: otherPayment.id, reimbursedCents },
+    amountCents: -reimbursedCents,
+    fixes: [{ action: 'savePayment', parameters: [{ id: payment.id, reimbursedCents: 0 }] }],
+  };
 }

@@ -30,6 +30,9 @@ function describeOutcome(check, difference) {
   if (check.verdict === 'unchecked' && isUntaxed(check.payment)) {
     return i18n.t('payments.verdict.uncheckedUntaxed');
   }
+  if (check.verdict === 'correct' && check.reimbursedCents < check.dueReimbursementCents) {
+    return i18n.t('payments.verdict.correctWages');
+  }
   return check.verdict === 'short'
     ? i18n.t('payments.verdict.continued', { amount: difference })
     : i18n.t(`payments.verdict.${check.verdict}`);

@@ -142,6 +142,12 @@ describe('HomeScreen', () => {
     expect(getNextShoot()).toHaveTextContent(/Fri, Jan 22In 3 days/);
   });
 
+  test('counts a date that is entered twice as one day', async () => {
+    await renderHome(buildNightDeskShoots([TOMORROW, TOMORROW, '2027-01-21']));
+
+    expect(getNextShoot()).toHaveTextContent(/Day 1 of 2/);
+  });
+
   test("numbers the next call within its production's week", async () => {
     await renderHome(buildNightDeskShoots(['2027-01-18', TOMORROW, '2027-01-21', '2027-01-25']));
 

@@ -108,10 +108,19 @@ describe('a received check', () => {
   test('is no longer short once "Only a part" is taken back', async () => {
     await renderDayCheck(buildTitledDay({ payment: { receivedCents: 30000, isPartial: true } }));
 
-    await pressButton(/It was the whole check/);
+    await pressButton(/^Take back/);
 
     expect(screen.queryByText(/This check looks short/)).not.toBeOnTheScreen();
     expect(screen.getByText('Was it only a part?')).toBeOnTheScreen();
+  });
+
+  test('does not claim to cover per diem that it left out', async () => {
+    const paycheck = { reimbursements: [{ id: 'per-diem', label: '', amountCents: 7500 }] };
+    const payment = { payStubGrossCents: 175000, reimbursedCents: 0 };
+
+    await renderDayCheck(buildTitledDay({ paycheck, payment }));
+
+    expect(screen.getByText(/covers your wages, but not/)).toBeOnTheScreen();
   });
 
   test('can be flagged as short again', async () => {

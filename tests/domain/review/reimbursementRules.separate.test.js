@@ -59,3 +59,19 @@ test.each([
 
   expect(items.map(({ amountCents }) => amountCents)).toEqual(expected);
 });
+
+test.each([
+  { name: 'the only check', checks: [buildCheck(1, null)], expected: ['repeated_reimbursement'] },
+  {
+    name: 'a check after one without per diem',
+    checks: [buildCheck(0, 0), buildCheck(1, null)],
+    expected: [],
+  },
+])('separate per diem raises $expected for $name', async ({ checks, expected }) => {
+  const payments = [...checks, buildSeparatePayment(7500)];
+  const { store } = await createTestClient({ records: { ...buildRecords(DAYS), payments } });
+
+  const items = selectReviewItems(store.getState(), CLOCK).filter(({ payment }) => payment);
+
+  expect(items.map(({ ruleId }) => ruleId)).toEqual(expected);
+});
