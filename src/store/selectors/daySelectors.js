@@ -1,11 +1,10 @@
-import { createListSelector, createSelector, hasSameItems } from './createSelector';
+import { createDayJoiner } from './createDayJoiner';
+import { createListSelector, createSelector } from './createSelector';
 import { groupBy } from '../../domain/collections';
 import { isPayableShoot } from '../../domain/pay/cancellation';
-import { groupWeeklyPeriods } from '../../domain/pay/weeklyPeriods';
 import { isPaidDay } from '../../domain/payments/checkStatus';
 import { hasAmount } from '../../domain/payments/paymentDrafts';
 import { comparePayments } from '../../domain/payments/paymentOrder';
-import { compareShoots } from '../../domain/times/shootOrder';
 
 /**
  * @typedef {object} Day A shoot with every record that its pay and status depend on.
@@ -18,7 +17,6 @@ import { compareShoots } from '../../domain/times/shootOrder';
  */
 
 const NO_ITEMS = [];
-const daysByShoot = new WeakMap();
 
 const selectSortedPayments = createSelector([(state) => state.payments], (payments) =>
   Object.values(payments)
@@ -56,57 +54,23 @@ const selectFittingShootIds = createSelector([(state) => state.wardrobeItems], (
   return new Set(fittingItems.map((item) => item.shootId));
 });
 
-const selectSortedShoots = createSelector([(state) => state.shoots], (shoots) =>
-  Object.values(shoots).sort(compareShoots),
+const selectDayJoiner = createSelector(
+  [
+    (state) => state.productions,
+    (state) => state.paychecks,
+    selectPaymentsByShootId,
+    selectFittingShootIds,
+  ],
+  createDayJoiner,
 );
-
-/** Returns the previous Day of `shoot` if none of its records has changed, or else a new one. */
-function joinShoot(shoot, sources) {
-  const { id } = shoot;
-  const production = sources.productions[shoot.productionId];
-  const paycheck = sources.paychecks[id] ?? null;
-  const payments = sources.paymentsByShootId.get(id) ?? NO_ITEMS;
-  const hasFitting = sources.fittingShootIds.has(id);
-  const periodShoots = sources.periodsByShootId.get(id) ?? NO_ITEMS;
-  const previousDay = daysByShoot.get(shoot);
-  const isUnchanged =
-    previousDay !== undefined &&
-    previousDay.production === production &&
-    previousDay.paycheck === paycheck &&
-    previousDay.hasFitting === hasFitting &&
-    hasSameItems(previousDay.payments, payments) &&
-    hasSameItems(previousDay.periodShoots, periodShoots);
-  if (isUnchanged) {
-    return previousDay;
-  }
-  const day = { shoot, production, paycheck, payments, hasFitting, periodShoots };
-  daysByShoot.set(shoot, day);
-  return day;
-}
 
 /**
  * Returns every Day, canceled ones and holds included, by ascending date and call time. A Day keeps
  * its identity until one of its records changes. It omits a shoot whose production is not stored.
  */
 export const selectDays = createSelector(
-  [
-    selectSortedShoots,
-    (state) => state.productions,
-    (state) => state.paychecks,
-    selectPaymentsByShootId,
-    selectFittingShootIds,
-  ],
-  (shoots, productions, paychecks, paymentsByShootId, fittingShootIds) => {
-    const periodsByShootId = groupWeeklyPeriods(shoots);
-    const sources = {
-      productions,
-      paychecks,
-      paymentsByShootId,
-      fittingShootIds,
-      periodsByShootId,
-    };
-    return shoots.map((shoot) => joinShoot(shoot, sources)).filter((day) => day.production);
-  },
+  [selectDayJoiner, (state) => state.shoots],
+  (joinDays, shoots) => joinDays(shoots),
 );
 
 /** Returns the Days, worked or booked, that earn pay and have no payment. */
