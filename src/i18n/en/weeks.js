@@ -5,7 +5,7 @@ export const weeks = {
   weekStarts: { sunday: 'Sunday to Saturday', monday: 'Monday to Sunday' },
   lastWeek: 'Last week',
   caption: 'Gross for the days you worked, paid or not',
-  estimatedCaption: 'Estimated gross, paid or not',
+  estimatedCaption: 'Estimated gross, paid\u00a0or\u00a0not',
   gross: 'Gross',
   hours: 'Hours',
   minimumHours: '{{hours}}+',
@@ -27,8 +27,8 @@ export const weeks = {
   showMore: 'Show more weeks',
   noWork: 'No work',
   paidWithoutWork: 'Pay without work',
-  otherIncome: 'plus {{amount}} received',
-  hasNotice: 'a day to check',
+  otherIncome: 'Plus {{amount}} received',
+  hasNotice: 'A day to check',
   footnote:
     'Tap a figure to copy it. Per diem is left out. Callwrap files nothing and doesn’t judge whether you’re eligible.',
   notices: {

@@ -11,7 +11,6 @@ import { summarizeWorkedShares } from '../../../domain/earnings/workedEarnings';
 import { formatMoney } from '../../../domain/money';
 import { useToday } from '../../../hooks/useToday';
 import { i18n } from '../../../i18n';
-import { joinDetails } from '../../../i18n/joinDetails';
 import { GrossAmount } from '../GrossAmount';
 
 // The ClaimNotice types that add a warning to a week's row. Its hours and amount show the others.
@@ -19,12 +18,14 @@ const FLAGGED_NOTICE_TYPES = ['hold', 'unwrapped', 'check_differs', 'started_pre
 
 function describeWeek(week) {
   const { grossCents } = summarizeWorkedShares(week.receivedShares);
-  return joinDetails([
+  return [
     describeWork(week),
     grossCents > 0 && i18n.t('earnings.weeks.otherIncome', { amount: formatMoney(grossCents) }),
     week.notices.some(({ type }) => FLAGGED_NOTICE_TYPES.includes(type)) &&
       i18n.t('earnings.weeks.hasNotice'),
-  ]);
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** One row for each ClaimWeek of `weeks`. `onShowMore` is false when no earlier week has data. */
