@@ -1,5 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
+import { isReceivedUnderHalf } from './allocation';
 import { getPayerKey } from './payers';
 import { zPayment } from '../../api/schemas';
 import { addDays, countDaysBetween } from '../dates';
@@ -39,6 +40,11 @@ function hasNearbyDates(first, second) {
   return dayCount <= MAX_DATE_DIFFERENCE_DAYS;
 }
 
+/** Returns false if tax cannot explain the amount received of `payment` from the stub of `other`. */
+function canBeDepositOf(payment, { payStubGrossCents }) {
+  return payStubGrossCents === null || !isReceivedUnderHalf(payment, payStubGrossCents);
+}
+
 /** Returns true if the amounts, days, dates and check numbers suggest one check. */
 function hasMatchingDetails(first, second) {
   const knownFields = AMOUNT_FIELDS.filter((name) => first[name] !== null && second[name] !== null);
@@ -50,7 +56,11 @@ function hasMatchingDetails(first, second) {
   // Without an equal amount, either one was mistyped or there is none to compare.
   return (
     hasSharedDay(first, second) &&
-    (hasCheckNumbers || (knownFields.length === 0 && hasNearbyDates(first, second)))
+    (hasCheckNumbers ||
+      (knownFields.length === 0 &&
+        hasNearbyDates(first, second) &&
+        canBeDepositOf(first, second) &&
+        canBeDepositOf(second, first)))
   );
 }
 

@@ -2,6 +2,7 @@
 // $1,750 stub for a $1,810 day is $60 short, which equals that day's meal penalties of $25 and $35.
 import { findEarlyWrap, listItemMistakes } from './payrollMistakes';
 import { groupBy, sumBy } from '../collections';
+import { getDayPay } from '../pay/dayPay';
 
 // A stub may differ by this much for each day, because payroll systems round differently.
 export const TOLERANCE_CENTS_PER_DAY = 5;
@@ -57,9 +58,15 @@ function findEveryDayCauses(mistakeGroups, equalsShortfall) {
     .map((mistakes) => ({ mistakes, isOnEveryDay: true }));
 }
 
+function hasSeveralGoldenHours(day) {
+  const line = getDayPay(day).payLines.find(({ id }) => id === 'golden_time');
+  return line !== undefined && line.quantities.hourCount > 1;
+}
+
 /**
  * Returns every Cause that fits: a mistake on one day, or the same mistake on every day. When there
- * is none, an earlier wrap on one day can fit.
+ * is none, an earlier wrap on one day can fit. So can one that loses a part of the golden time,
+ * because an hour of that equals the day rate.
  * @param {{ day: object, dueCents: number }[]} balances What each day of the check was owed.
  * @returns {Cause[]}
  */
@@ -77,14 +84,14 @@ export function findShortfallCauses(balances, shortfallCents) {
     ...findOneDayCauses(itemGroups, equalsShortfall),
     ...findEveryDayCauses(itemGroups, equalsShortfall),
   ];
-  if (itemCauses.length > 0) {
-    return itemCauses;
-  }
   const lossRange = {
     minLossCents: shortfallCents - toleranceCents,
     maxLossCents: shortfallCents + toleranceCents,
   };
+  const canHaveEarlyWrap = (day) =>
+    day.shoot.wrapTime !== null && (itemCauses.length === 0 || hasSeveralGoldenHours(day));
   const listEarlyWraps = (day) =>
-    day.shoot.wrapTime === null ? [] : [findEarlyWrap(day, listOtherPeriodDays(day), lossRange)];
-  return findOneDayCauses(groupMistakes(balances, listEarlyWraps, toleranceCents), equalsShortfall);
+    canHaveEarlyWrap(day) ? [findEarlyWrap(day, listOtherPeriodDays(day), lossRange)] : [];
+  const wrapGroups = groupMistakes(balances, listEarlyWraps, toleranceCents);
+  return [...itemCauses, ...findOneDayCauses(wrapGroups, equalsShortfall)];
 }

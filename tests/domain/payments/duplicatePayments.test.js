@@ -27,6 +27,16 @@ describe('listSimilarPayments', () => {
     expect(listSimilar(draft)).toEqual([]);
   });
 
+  test.each([
+    { name: 'finds the deposit of a stub', receivedCents: 120000, expectedCount: 1 },
+    { name: 'accepts a remainder on the date of a stub', receivedCents: 11000, expectedCount: 0 },
+  ])('$name', ({ receivedCents, expectedCount }) => {
+    const stub = buildPaymentFor([DAYS[0]], { payStubGrossCents: 160000, receivedCents: null });
+    const draft = buildPaymentFor([DAYS[0]], { receivedCents });
+
+    expect(listSimilar(draft, stub)).toHaveLength(expectedCount);
+  });
+
   test('does not compare an edited payment with its saved version', () => {
     expect(listSimilar({ ...PAYMENT, note: 'Edited' })).toEqual([]);
   });

@@ -57,6 +57,11 @@ describe('describeVerdict', () => {
     },
     { shoot: {}, shortfallCents: 5625, causes: 'your wrap recorded 18 minutes early' },
     { shoot: GOLDEN_TIME, shortfallCents: 24500, causes: 'your wrap recorded too early' },
+    {
+      shoot: { ...GOLDEN_TIME, adjustments: [] },
+      shortfallCents: 23100,
+      causes: 'your day rate, or your wrap recorded too early',
+    },
     { shoot: FOUR_PENALTIES, shortfallCents: 5000, causes: 'your meal penalties' },
     { shoot: { dayType: 'holiday' }, shortfallCents: 200000, causes: 'your day rate (holiday)' },
     {
