@@ -143,7 +143,7 @@ test("an agent's commission on a recorded check lowers what was kept, not the gr
   await page.goto('/earnings');
 
   await expect(page.locator('body')).toContainText(
-    /1 day\$1,750\.00.*Deducted\$350\.00Expenses\$175\.00You kept\$1,225\.00/,
+    /1\sday\$1,750\.00.*Deducted\$350\.00Expenses\$175\.00You kept\$1,225\.00/,
   );
 });
 
