@@ -66,7 +66,7 @@ export const shootSectionsScreens = [
     accounts: ['demo'],
     async open({ page, ids }) {
       await page.goto(`/shoot/${ids.nextBooking}`);
-      await revealText(page, /^Low \d+°/);
+      await revealText(page, /^Low\s\d+°/);
       await goOffline(page);
       await revealText(page, 'Unavailable offline');
     },
