@@ -78,6 +78,7 @@ export const PAYMENT_TEXTS = {
   unlinked_remainder: describeUnlinkedRemainder,
   partial_payment: describePartialPayment,
   repeated_reimbursement: describeRepeatedReimbursement,
+  prepaid_reimbursement: describeRepeatedReimbursement,
   missing_reimbursement: describeMissingReimbursement,
   duplicate_reimbursement: describeReimbursementLine,
   reimbursement_as_wages: describeReimbursementLine,

@@ -5,8 +5,11 @@ import { zPaycheck } from '../../api/schemas';
 import { sumBy } from '../collections';
 import { addDays } from '../dates';
 import { getMaxItemCount, MAX_AMOUNT_CENTS } from '../limits';
+import { isPaidDay } from '../payments/checkStatus';
+import { getWorkWeekId } from '../payments/expectedChecks';
 import { isReimbursement } from '../payments/incomeKinds';
 import { isEarlierPayment } from '../payments/paymentOrder';
+import { sumReimbursementCents } from '../payments/reimbursements';
 import { normalizeText } from '../text';
 
 const LABEL_PATTERN = /\bper[ -]?di[ea]m|\breimb/;
@@ -64,7 +67,7 @@ function listOtherChecks(check, { daysByProductionId, ledger }) {
   const firstDate = getFirstDate(check);
   const payments = daysByProductionId.get(check.production.id).flatMap((day) => day.payments);
   return [...new Set(payments)]
-    .filter(({ id, receivedDate }) => id !== check.payment.id && receivedDate >= firstDate)
+    .filter(({ id, receivedDate }) => id !== check.payment?.id && receivedDate >= firstDate)
     .map(ledger.getCheck);
 }
 
@@ -102,6 +105,19 @@ export function findMissingReimbursement(check, context) {
     : null;
 }
 
+/**
+ * Returns a separate payment of `amountCents` that arrived by `lastDate`, or null if there is none
+ * or it is the per diem that another check left out.
+ */
+function findSparePayment(check, amountCents, lastDate, context) {
+  const payment = listSeparatePayments(check, context).find(
+    ({ receivedCents, receivedDate }) => receivedCents === amountCents && receivedDate <= lastDate,
+  );
+  const isSpare =
+    payment && sumSpareCents(check, listOtherChecks(check, context), context) >= amountCents;
+  return isSpare ? payment : null;
+}
+
 /** Finds wages that are assumed to contain their days' per diem, although that amount arrived alone. */
 export function findRepeatedReimbursement(check, context) {
   const { payment, days, reimbursedCents } = check;
@@ -109,15 +125,8 @@ export function findRepeatedReimbursement(check, context) {
     return null;
   }
   const lastDate = addDays(payment.receivedDate, MAX_DATE_DIFFERENCE_DAYS);
-  const otherPayment = listSeparatePayments(check, context).find(
-    ({ receivedCents, receivedDate }) =>
-      receivedCents === reimbursedCents && receivedDate <= lastDate,
-  );
-  // A separate payment may be the per diem that another check left out.
-  const isSpare =
-    otherPayment &&
-    sumSpareCents(check, listOtherChecks(check, context), context) >= reimbursedCents;
-  if (!isSpare) {
+  const otherPayment = findSparePayment(check, reimbursedCents, lastDate, context);
+  if (!otherPayment) {
     return null;
   }
   return {
@@ -128,5 +137,36 @@ export function findRepeatedReimbursement(check, context) {
     facts: { otherPaymentId: otherPayment.id, reimbursedCents },
     amountCents: -reimbursedCents,
     fixes: [{ action: 'savePayment', parameters: [{ id: payment.id, reimbursedCents: 0 }] }],
+  };
+}
+
+/** Finds an unpaid week whose days still list per diem that has already arrived alone. */
+export function findPrepaidReimbursement(day, context) {
+  const isUnpaid = (other) => !isPaidDay(other) && sumReimbursementCents([other]) > 0;
+  if (!isUnpaid(day)) {
+    return null;
+  }
+  const { production } = day;
+  const weekId = getWorkWeekId(day);
+  const days = context.daysByProductionId
+    .get(production.id)
+    .filter((other) => isUnpaid(other) && getWorkWeekId(other) === weekId);
+  const check = { production, days };
+  const reimbursedCents = sumReimbursementCents(days);
+  const otherPayment = findSparePayment(check, reimbursedCents, context.today, context);
+  if (!otherPayment) {
+    return null;
+  }
+  const edits = days.map(({ shoot }) => ({
+    shootId: shoot.id,
+    paycheckChanges: { reimbursements: [] },
+  }));
+  return {
+    ruleId: 'prepaid_reimbursement',
+    days,
+    otherPayment,
+    facts: { otherPaymentId: otherPayment.id, reimbursedCents },
+    amountCents: -reimbursedCents,
+    fixes: [{ action: 'editDays', parameters: [edits] }],
   };
 }

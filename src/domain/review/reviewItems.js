@@ -9,7 +9,7 @@ import { findUndividedJobFee } from './jobFeeRules';
 import { findMissingPay } from './missingPayRules';
 import { PAYMENT_RULES } from './paymentRules';
 import { findDuplicateTitle } from './productionRules';
-import { findReimbursementLines } from './reimbursementRules';
+import { findPrepaidReimbursement, findReimbursementLines } from './reimbursementRules';
 import { findMissingTimes, findPassedHold, findUnansweredMeal } from './scheduleRules';
 import { findStaleDayType, findStaleForcedCall, findStaleOverrides } from './stalePayRules';
 import { compareStrings } from '../collections';
@@ -51,6 +51,7 @@ const DAY_RULES = [
   findConsecutiveEmployment,
   findUndividedJobFee,
   findReimbursementLines,
+  findPrepaidReimbursement,
   findDuplicateReimbursements,
 ];
 

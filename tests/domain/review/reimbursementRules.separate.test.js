@@ -75,3 +75,31 @@ test.each([
 
   expect(items.map(({ ruleId }) => ruleId)).toEqual(expected);
 });
+
+describe('per diem that arrives before the check of its days', () => {
+  async function listPrepaidItems(receivedCents) {
+    const records = { ...buildRecords([DAYS[0]]), payments: [buildSeparatePayment(receivedCents)] };
+    const client = await createTestClient({ records });
+    const items = selectReviewItems(client.store.getState(), CLOCK).filter(
+      ({ ruleId }) => ruleId === 'prepaid_reimbursement',
+    );
+    return { ...client, items };
+  }
+
+  test.each([
+    { receivedCents: 7500, expected: [-7500] },
+    { receivedCents: 4000, expected: [] },
+  ])('raises $expected for a payment of $receivedCents', async ({ receivedCents, expected }) => {
+    const { items } = await listPrepaidItems(receivedCents);
+
+    expect(items.map(({ amountCents }) => amountCents)).toEqual(expected);
+  });
+
+  test('leaves only the payment once the actor answers that it is paid', async () => {
+    const { items, actions, listRecords } = await listPrepaidItems(7500);
+
+    await actions.answerReviewItem(items[0], { today: CLOCK.today, fixIndex: 0 });
+
+    expect(listRecords('paychecks')).toMatchObject([{ reimbursements: [] }]);
+  });
+});

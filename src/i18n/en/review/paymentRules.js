@@ -27,6 +27,13 @@ export const paymentRules = {
     dismiss: 'I got both',
     fix: 'Not in this check',
   },
+  prepaid_reimbursement: {
+    title: 'Per diem already paid?',
+    reason:
+      'You still expect {{amount}} of per diem for this work, and that amount arrived on {{date}}.',
+    dismiss: 'I’m owed both',
+    fix: 'It’s paid',
+  },
   missing_reimbursement: {
     title: 'Per diem still to come?',
     reason:
