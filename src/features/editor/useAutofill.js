@@ -85,13 +85,19 @@ export function useAutofill(form, options) {
     }
   }
 
+  // The edited shoot's own production takes precedence over another one with the same title.
+  function findProduction(title) {
+    return savedProduction && normalizeText(savedProduction.title) === normalizeText(title)
+      ? savedProduction
+      : (selectProductionLookup(store.getState()).findByTitle(title) ?? savedProduction);
+  }
+
   function fillDefaults() {
     recordCallEntry();
     const values = form.getValues();
     const { title } = values.production;
     const enteredNames = enteredNamesRef.current;
-    const matchingProduction =
-      selectProductionLookup(store.getState()).findByTitle(title) ?? savedProduction;
+    const matchingProduction = findProduction(title);
     const shoot = buildDefaultShoot(values, matchingProduction);
     const details = { ...matchingProduction, ...getCreditDetails(creditRef.current, title) };
     const defaults = {

@@ -9,7 +9,12 @@ import {
   pressJanuaryDates,
   renderShootRoute,
 } from './support';
-import { buildPayment, buildShoot, buildWrappedShoot } from '../../support/factories';
+import {
+  buildPayment,
+  buildProduction,
+  buildShoot,
+  buildWrappedShoot,
+} from '../../support/factories';
 import { fillField, pickDateTime, pressButton, selectRadio } from '../../support/interactions';
 
 const shoot = buildWrappedShoot({ productionId: NIGHT_DESK.id });
@@ -40,6 +45,22 @@ describe('EditShootScreen', () => {
     await pressButton('Save shoot');
 
     expect(listRecords('shoots')).toMatchObject([{ rateCents: 120000, wrapTime: '06:00' }]);
+  });
+
+  test('takes no details from another production with the same title', async () => {
+    const otherProduction = buildProduction({
+      title: NIGHT_DESK.title,
+      payrollCompany: 'Other Pay',
+    });
+    const { client } = await renderEditor({
+      productions: [otherProduction, NIGHT_DESK],
+      shoots: [shoot, buildShoot({ productionId: otherProduction.id, date: '2026-03-02' })],
+    });
+
+    await fillField('Rate', '1200');
+    await pressButton('Save shoot');
+
+    expect(client.store.listPendingEntries()).toMatchObject([{ record: { id: shoot.id } }]);
   });
 
   test('repairs an unknown time zone', async () => {
