@@ -1,5 +1,5 @@
 import { PERCENT } from '../arithmetic';
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { getMonth, getYear, getYearEarlierBound, listMonths } from '../dates';
 
 /** The dates by which a year's income is counted. */
@@ -22,12 +22,12 @@ export function getLastElapsedDate(year, today) {
  */
 export function summarizePreviousYear(amounts, year, today) {
   const endDate = getYearEarlierBound(getLastElapsedDate(year, today));
-  const sumAmounts = (isIncluded) =>
-    sumBy(amounts, ({ date, grossCents }) => (isIncluded(date) ? grossCents : 0));
+  const amountsByMonth = groupBy(amounts, ({ date }) => getMonth(date));
+  const sumAmounts = (items) => sumBy(items, ({ grossCents }) => grossCents);
   return {
-    periodCents: sumAmounts((date) => date <= endDate),
+    periodCents: sumAmounts(amounts.filter(({ date }) => date <= endDate)),
     monthlyCents: listMonths(`${year - 1}-01`).map((month) =>
-      sumAmounts((date) => getMonth(date) === month),
+      sumAmounts(amountsByMonth.get(month) ?? []),
     ),
   };
 }

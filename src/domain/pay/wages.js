@@ -100,12 +100,16 @@ function splitTravelTerm(shoot, term) {
 }
 
 export function calculateOvertimeLines(shoot, { payableMinutes }) {
+  const tiers = listOvertimeTiers(shoot, payableMinutes);
+  if (tiers.length === 0) {
+    return [];
+  }
   const hourlyRate = getOvertimeRate(shoot);
   const rateQuantities = {
     hourlyRateCents: getHourlyRateCents(hourlyRate),
     ...(hasPeriodRate(shoot) && isInWorkWeek(shoot) && { periodHours: getPeriodUnit(shoot).hours }),
   };
-  return listOvertimeTiers(shoot, payableMinutes)
+  return tiers
     .map((tier) => ({ id: tier.tier, minutes: countIntervalMinutes(tier), factor: tier.factor }))
     .flatMap((term) => splitTravelTerm(shoot, term))
     .map(({ id, minutes, factor }) =>

@@ -16,6 +16,7 @@ import {
 import { createWorkStateResolver, summarizeYearEarnings } from '../../domain/earnings/yearEarnings';
 import { listYears, summarizePreviousYear } from '../../domain/earnings/years';
 import { isPaidDay } from '../../domain/payments/checkStatus';
+import { listDaysBetween } from '../../domain/times/shootOrder';
 
 /** See `createWorkStateResolver`. */
 export const selectWorkStateResolver = createSelector(
@@ -82,7 +83,8 @@ export const selectYearEarnings = createSelector(
 const selectSecondArgument = (_state, _clock, argument) => argument;
 
 function listYearShares(earnedDays, payments, ledger, year) {
-  return listWorkedShares(earnedDays, payments, ledger, (date) => getYear(date) === year);
+  const days = listDaysBetween(earnedDays, `${year}-01-01`, `${year}-12-31`);
+  return listWorkedShares(days, payments, ledger, (date) => getYear(date) === year);
 }
 
 /** `(state, clock, year)`: see `summarizeWorkedYear`. */
