@@ -7,12 +7,12 @@ import { useTheme } from '../context/ThemeContext';
 import { radius, sizes, spacing } from '../theme';
 
 /** An outlined chip that replaces an empty section, and adds its first item. */
-export function AddChip({ icon, label, ...touchableProps }) {
+export function AddChip({ icon, label, style, ...touchableProps }) {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      style={[styles.chip, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+      style={[styles.chip, { backgroundColor: colors.surface, borderColor: colors.outline }, style]}
       {...touchableProps}
     >
       <Icon name={icon} size={sizes.iconSmall} color="onPrimaryContainer" />

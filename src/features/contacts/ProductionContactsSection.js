@@ -33,14 +33,12 @@ function useContactLinks(productionId) {
   return { contacts, sheetProps };
 }
 
-export function ProductionContactsSection({ productionId, hasEmptyRow = true }) {
+export function ProductionContactsSection({ productionId }) {
   const { contacts, sheetProps } = useContactLinks(productionId);
-  const hasSavedContacts = useStore(selectHasContacts);
 
   return (
     <LinkSection
       {...sheetProps}
-      emptyIcon={hasEmptyRow ? 'person-outline' : undefined}
       banner={<DuplicateBanner contacts={contacts} />}
       rows={contacts.map((contact) => (
         <ContactRow
@@ -49,7 +47,6 @@ export function ProductionContactsSection({ productionId, hasEmptyRow = true }) 
           subtitle={describeCategory(contact.category)}
         />
       ))}
-      hasRecords={hasSavedContacts}
     />
   );
 }

@@ -20,10 +20,10 @@ export function StubPhotoSection({ paymentId }) {
       <RowSection
         title={t('payments.photos.title')}
         buttonProps={{ 'aria-label': t('payments.photos.add') }}
-        emptyRow={{
+        emptyChip={{
           icon: 'camera-outline',
-          title: t('payments.photos.emptyTitle'),
-          subtitle: t('payments.photos.emptyMessage'),
+          label: t('common.add'),
+          'aria-label': t('payments.photos.add'),
         }}
         onAdd={() => setIsAttaching(true)}
       >

@@ -3,7 +3,11 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PRODUCTION_LISTS } from './productionLists';
-import { selectProductionTotals, selectShownProduction } from './productionSelectors';
+import {
+  selectProductionFiles,
+  selectProductionTotals,
+  selectShownProduction,
+} from './productionSelectors';
 import { ProductionSheet } from './ProductionSheet';
 import { ADD_SHOOT_HREF } from '../../common/navigation/destinations';
 import { NotFoundScreen } from '../../common/navigation/NotFoundScreen';
@@ -12,6 +16,7 @@ import { describeRate } from '../../common/rates/describeRate';
 import { ReviewCards } from '../../common/review/ReviewItems';
 import { useReviewEntries } from '../../common/review/useReviewEntries';
 import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
 import { EditButton } from '../../components/EditButton';
 import { IconCircle } from '../../components/IconCircle';
 import { InverseCaption, KeyAmount, KeyCard, KeyFigures } from '../../components/KeyCard';
@@ -33,10 +38,12 @@ import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/joinDetails';
 import {
   selectPayrollDelay,
+  selectProductionContacts,
   selectProductionShoots,
   selectReviewContext,
 } from '../../store/selectors';
-import { ProductionContactsSection } from '../contacts/ProductionContactsSection';
+import { AddContactChip, ProductionContactsSection } from '../contacts/ProductionContactsSection';
+import { AddFileChip } from '../files/ShootFilesSection';
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -75,7 +82,8 @@ export function ProductionScreen({ productionId: routeId }) {
       <ListPreview productionId={productionId} listName="weeks" />
       <ListPreview productionId={productionId} listName="income" isHiddenWhenEmpty />
       <ProductionContactsSection productionId={productionId} />
-      <ListPreview productionId={productionId} listName="files" />
+      <ListPreview productionId={productionId} listName="files" isHiddenWhenEmpty />
+      <AddChips productionId={productionId} />
       {isEditing && <ProductionSheet production={production} onClose={() => setIsEditing(false)} />}
     </ScrollScreen>
   );
@@ -197,6 +205,29 @@ function ListPreview({ productionId, listName, isHiddenWhenEmpty = false }) {
           <Fragment key={item.id}>{renderItem(item)}</Fragment>
         ))}
       </RowGroup>
+    </Section>
+  );
+}
+
+/** A chip for each empty section. A file attaches to the latest shoot up to today, or else the first. */
+function AddChips({ productionId }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const hasContacts = useStore((state) => selectProductionContacts(state, productionId).length > 0);
+  const hasFiles = useStore((state) => selectProductionFiles(state, productionId).length > 0);
+  const shoots = useStore((state) => selectProductionShoots(state, productionId));
+  const shoot = shoots.find(({ date }) => date <= today) ?? shoots.at(-1);
+  const hasFileChip = !hasFiles && shoot !== undefined;
+
+  if (hasContacts && !hasFileChip) {
+    return null;
+  }
+  return (
+    <Section title={t('common.add')}>
+      <ChipRow>
+        <AddContactChip productionId={productionId} />
+        {hasFileChip && <AddFileChip shootId={shoot.id} />}
+      </ChipRow>
     </Section>
   );
 }

@@ -66,8 +66,6 @@ export const contacts = {
       change: 'Add or remove contacts',
       search: 'Search contacts',
       hint: 'Checked contacts show on every {{name}} shoot.',
-      emptyTitle: 'Who do you call?',
-      emptyMessage: 'Add casting, the 2nd AD or payroll.',
     },
     productions: {
       title: 'Productions',

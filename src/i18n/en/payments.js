@@ -281,8 +281,6 @@ export const payments = {
   photos: {
     title: 'Stub photo',
     add: 'Add a stub photo',
-    emptyTitle: 'No photo yet',
-    emptyMessage: 'Keep the stub with its check.',
   },
   dueDate: {
     title: 'When it’s due',
@@ -297,8 +295,6 @@ export const payments = {
     edit: 'Edit follow-up',
     offers: { call: 'Log this call?', email: 'Log this email?' },
     declineOffer: 'Not now',
-    emptyTitle: 'No follow-ups yet',
-    emptyMessage: 'Keep track of who you asked, and when.',
     date: 'Date',
     method: 'How',
     recipient: 'Who',

@@ -59,6 +59,36 @@ describe('ProductionScreen', () => {
     expect(screen.getByRole('button', { name })).toHaveTextContent(text);
   });
 
+  test('shows Delayed on a week the day after its check was expected', async () => {
+    const day = buildWorkedDay('2027-02-01', { paycheck: { expectedDate: '2027-02-09' } });
+
+    await renderWithDays(PATH, [day]);
+
+    expect(screen.getByRole('button', { name: /Feb 1/ })).toHaveTextContent(/\$1,750\.00Delayed/);
+  });
+
+  test('has chips in place of the empty Contacts and Files sections', async () => {
+    await renderProduction();
+
+    expect(screen.queryByRole('heading', { name: /^(Contacts|Files)$/ })).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add a contact' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add a photo or file' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    { dates: ['2027-02-01', '2027-02-08', '2027-02-16'], expectedIndex: 1 },
+    { dates: ['2027-02-16', '2027-02-17'], expectedIndex: 0 },
+  ])('attaches a first file to day $expectedIndex of $dates', async ({ dates, expectedIndex }) => {
+    const days = dates.map((date) => buildWorkedDay(date, BOOKING));
+    const { device, listRecords } = await renderWithDays(PATH, days);
+    device.setPickerResult([{ name: 'Call sheet.pdf', mimeType: 'application/pdf' }]);
+
+    await pressButton('Add a photo or file');
+    await pressButton('Browse files');
+
+    expect(listRecords('attachments')).toMatchObject([{ shootId: days[expectedIndex].shoot.id }]);
+  });
+
   test('states the payer’s delay after three checks', async () => {
     const payments = PAID_WEEK.slice(0, 3).map((day) =>
       buildPaymentFor([day], { receivedDate: '2027-01-15' }),

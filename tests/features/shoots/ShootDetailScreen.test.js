@@ -4,6 +4,7 @@ import { HARBOR_LIGHTS, renderWithRecords } from './support';
 import {
   buildAttachment,
   buildFollowUp,
+  buildPaycheck,
   buildPayment,
   buildWardrobeItem,
   buildWrappedShoot,
@@ -68,6 +69,14 @@ describe('ShootDetailScreen', () => {
 
     expect(screen.getByText('Gross for 12.0 hours')).toBeOnTheScreen();
     expect(screen.getByText('$1,750.00')).toBeOnTheScreen();
+  });
+
+  test('shows Delayed the day after the check was expected', async () => {
+    await renderDetail({
+      paychecks: [buildPaycheck({ id: shoot.id, expectedDate: '2027-01-18' })],
+    });
+
+    expect(screen.getByText('Delayed')).toBeOnTheScreen();
   });
 
   test.each([

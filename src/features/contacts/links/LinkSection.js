@@ -16,13 +16,12 @@ import { sizes } from '../../../theme';
  * @param {'contacts' | 'productions'} props.collection The collection of the listed records.
  * @param {string} [props.emptyIcon] Without it, a section without `rows` is hidden.
  * @param {string} props.ownerName The name of the record that they are linked to.
- * @param {boolean} [props.hasRecords] False calls `onCreate` instead of opening an empty sheet.
  * @param {(state: object, query: string) => object[]} props.selectMatches
  * @param {(record: object) => { title: string, subtitle: string }} props.describeRecord
  * @param {(record: object, isLinked: boolean) => void} props.onChange
  */
-export function LinkSection({ emptyIcon, banner, rows, hasRecords = true, ...sheetProps }) {
-  const { collection, onCreate } = sheetProps;
+export function LinkSection({ emptyIcon, banner, rows, ...sheetProps }) {
+  const { collection } = sheetProps;
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const changeProps = rows.length > 0 && { icon: undefined, label: t('contacts.links.change') };
@@ -39,7 +38,7 @@ export function LinkSection({ emptyIcon, banner, rows, hasRecords = true, ...she
             subtitle: t(`contacts.links.${collection}.emptyMessage`),
           }
         }
-        onAdd={hasRecords ? () => setIsSheetOpen(true) : onCreate}
+        onAdd={() => setIsSheetOpen(true)}
       >
         {rows}
       </RowSection>

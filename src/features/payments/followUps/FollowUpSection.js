@@ -31,11 +31,7 @@ export function FollowUpSection({ check, today }) {
       <RowSection
         title={t('payments.followUps.title')}
         buttonProps={{ label: t('payments.followUps.addShort') }}
-        emptyRow={{
-          icon: 'chatbubbles-outline',
-          title: t('payments.followUps.emptyTitle'),
-          subtitle: t('payments.followUps.emptyMessage'),
-        }}
+        emptyChip={{ icon: 'chatbubbles-outline', label: t('payments.followUps.addShort') }}
         onAdd={openNewFollowUp}
       >
         {followUps.map((followUp) => (

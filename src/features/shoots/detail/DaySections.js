@@ -41,7 +41,7 @@ export function DaySections({ shoot, isPast, hasClock }) {
       )}
       <ShootFilesSection shootId={shoot.id} />
       <WardrobeSection shootId={shoot.id} />
-      <ProductionContactsSection productionId={shoot.productionId} hasEmptyRow={false} />
+      <ProductionContactsSection productionId={shoot.productionId} />
       <ShootExpensesSection shootId={shoot.id} />
       <AddChips shoot={shoot} isPast={isPast} hasClock={hasClock} />
     </>
