@@ -209,14 +209,18 @@ function ListPreview({ productionId, listName, isHiddenWhenEmpty = false }) {
   );
 }
 
-/** A chip for each empty section. A file attaches to the latest shoot up to today, or else the first. */
+/**
+ * A chip for each empty section. A file attaches to the latest shoot up to today, or else the next
+ * one, and to a canceled shoot only if there is no other.
+ */
 function AddChips({ productionId }) {
   const { t } = useTranslation();
   const today = useToday();
   const hasContacts = useStore((state) => selectProductionContacts(state, productionId).length > 0);
   const hasFiles = useStore((state) => selectProductionFiles(state, productionId).length > 0);
   const shoots = useStore((state) => selectProductionShoots(state, productionId));
-  const shoot = shoots.find(({ date }) => date <= today) ?? shoots.at(-1);
+  const activeShoots = shoots.filter(({ isCanceled }) => !isCanceled);
+  const shoot = activeShoots.find(({ date }) => date <= today) ?? activeShoots.at(-1) ?? shoots[0];
   const hasFileChip = !hasFiles && shoot !== undefined;
 
   if (hasContacts && !hasFileChip) {

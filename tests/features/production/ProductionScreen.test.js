@@ -80,7 +80,8 @@ describe('ProductionScreen', () => {
     { dates: ['2027-02-16', '2027-02-17'], expectedIndex: 0 },
   ])('attaches a first file to day $expectedIndex of $dates', async ({ dates, expectedIndex }) => {
     const days = dates.map((date) => buildWorkedDay(date, BOOKING));
-    const { device, listRecords } = await renderWithDays(PATH, days);
+    const canceledDay = buildWorkedDay('2027-02-09', { ...BOOKING, isCanceled: true });
+    const { device, listRecords } = await renderWithDays(PATH, [...days, canceledDay]);
     device.setPickerResult([{ name: 'Call sheet.pdf', mimeType: 'application/pdf' }]);
 
     await pressButton('Add a photo or file');
