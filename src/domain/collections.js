@@ -9,10 +9,12 @@ export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
     const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
     }
-    groups.get(key).push(item);
   }
   return groups;
 }
