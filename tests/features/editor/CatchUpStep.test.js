@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMealBreak, buildPaycheck, buildShoot, buildWrappedShoot } from '../../support/factories';
+import {
+  buildMealBreak,
+  buildPaycheck,
+  buildShoot,
+  buildWrappedShoot,
+} from '../../support/factories';
 import { pickDateTime, pressButton } from '../../support/interactions';
 import {
   buildNightDeskShoots,
