@@ -131,8 +131,9 @@ def restore_backup(settings: StorageSettings, archive_path: Path, can_replace: b
     with psycopg.connect(build_conninfo(settings.database_url)) as connection:
         table_names = [name for (name,) in connection.execute(TABLE_NAMES_SQL)]
         # Kept, so that no device offers to recover an account that was deleted after the backup.
-        deletions = connection.execute(DELETIONS_SQL) if "deleted_accounts" in table_names else []
-        deleted_id_hashes = [id_hash for (id_hash,) in deletions]
+        deleted_id_hashes = []
+        if "deleted_accounts" in table_names:
+            deleted_id_hashes = [id_hash for (id_hash,) in connection.execute(DELETIONS_SQL)]
     if table_names and not can_replace:
         raise BackupError("the database in DATABASE_URL has tables; pass --replace to drop them")
     storage = FileStorage(settings.files_directory)
