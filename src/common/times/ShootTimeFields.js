@@ -82,28 +82,32 @@ export function ShootTimeFields({ form, shoot, showsOtherZone = false, infersWra
           onChange={handleWrapChange}
         />
       </EqualRow>
-      <OccurrenceField
-        control={control}
-        name="isCallSecondOccurrence"
-        label={t('times.call')}
-        clockTime={callTime}
-        onChange={validateTimes}
-      />
-      {wrapTime !== null && (
-        <SwitchField
+      {callTime !== null && (
+        <OccurrenceField
           control={control}
-          name="wrapsNextDay"
-          label={t('times.wrapsNextDay')}
+          name="isCallSecondOccurrence"
+          label={t('times.call')}
+          clockTime={callTime}
           onChange={validateTimes}
         />
       )}
-      <OccurrenceField
-        control={control}
-        name="isWrapSecondOccurrence"
-        label={t('times.wrap')}
-        clockTime={wrapTime}
-        onChange={validateTimes}
-      />
+      {wrapTime !== null && (
+        <>
+          <SwitchField
+            control={control}
+            name="wrapsNextDay"
+            label={t('times.wrapsNextDay')}
+            onChange={validateTimes}
+          />
+          <OccurrenceField
+            control={control}
+            name="isWrapSecondOccurrence"
+            label={t('times.wrap')}
+            clockTime={wrapTime}
+            onChange={validateTimes}
+          />
+        </>
+      )}
       {(callTime !== null || mealBreaks.length > 0) && (
         <MealList form={form} hasGrace={hasGrace} onChange={validateTimes} />
       )}

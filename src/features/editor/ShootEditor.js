@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -82,6 +83,8 @@ export function ShootEditor({ form, autofill, paste, savedDay, ...screenProps })
   const { scrollRef, recordSectionLayout, scrollToError } =
     useScrollToError(FIELD_NAMES_BY_SECTION);
   const sectionProps = { form, autofill, shoot };
+  // The last rows mount after the first render. Nothing is below them, so nothing moves.
+  const hasDetails = useDeferredValue(true, false);
 
   const renderFooter = (saveButtonProps) => (
     <EqualRow>
@@ -120,11 +123,13 @@ export function ShootEditor({ form, autofill, paste, savedDay, ...screenProps })
           <AlreadyPaidCard control={control} autofill={autofill} />
         </View>
       )}
-      <RowGroup onLayout={(event) => recordSectionLayout('details', event)}>
-        <TermsRow {...sectionProps} />
-        <LocationRow {...sectionProps} />
-        <PayrollRow {...sectionProps} />
-      </RowGroup>
+      {hasDetails && (
+        <RowGroup onLayout={(event) => recordSectionLayout('details', event)}>
+          <TermsRow {...sectionProps} />
+          <LocationRow {...sectionProps} />
+          <PayrollRow {...sectionProps} />
+        </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -28,7 +28,7 @@ export function DaysCard({ form, autofill, shoot, isNew, message }) {
         <Caption>{t('editor.paste.firstCallOnly')}</Caption>
       )}
       <ShootTimeFields form={form} shoot={shoot} />
-      <PassedCallBanner form={form} autofill={autofill} />
+      {shoot.callTime !== null && <PassedCallBanner form={form} autofill={autofill} />}
       <TimeZoneNotice form={form} autofill={autofill} shoot={shoot} />
     </Card>
   );

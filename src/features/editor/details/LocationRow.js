@@ -24,8 +24,24 @@ function summarizeLocation(address, workState) {
 
 export function LocationRow({ form, autofill, shoot }) {
   const { t } = useTranslation();
+  const [locationLabel, coordinates] = useWatch({ control: form.control, name: FIELD_NAMES });
+  return (
+    <FieldsRow
+      form={form}
+      fieldNames={FIELD_NAMES}
+      icon="location-outline"
+      title={t('editor.location.title')}
+      headline={summarizeLocation(locationLabel.trim() || coordinates.trim(), shoot.workState)}
+    >
+      <LocationFields form={form} autofill={autofill} shoot={shoot} />
+    </FieldsRow>
+  );
+}
+
+function LocationFields({ form, autofill, shoot }) {
+  const { t } = useTranslation();
   const { control } = form;
-  const [locationLabel, coordinates] = useWatch({ control, name: FIELD_NAMES });
+  const coordinates = useWatch({ control, name: 'coordinates' });
   const [removedCoordinates, setRemovedCoordinates] = useState('');
 
   function handleAddressChange() {
@@ -47,13 +63,7 @@ export function LocationRow({ form, autofill, shoot }) {
   }
 
   return (
-    <FieldsRow
-      form={form}
-      fieldNames={FIELD_NAMES}
-      icon="location-outline"
-      title={t('editor.location.title')}
-      headline={summarizeLocation(locationLabel.trim() || coordinates.trim(), shoot.workState)}
-    >
+    <>
       <TextField
         control={control}
         name="locationLabel"
@@ -76,7 +86,7 @@ export function LocationRow({ form, autofill, shoot }) {
         onChange={() => autofill.recordEntry('workState')}
       />
       <TimeZoneSelect form={form} autofill={autofill} shoot={shoot} />
-    </FieldsRow>
+    </>
   );
 }
 

@@ -15,17 +15,10 @@ const FIELD_NAMES = ['production.payrollCompany', 'notes', 'production.studio', 
 export function PayrollRow({ form, autofill, shoot }) {
   const { t } = useTranslation();
   const { control } = form;
-  const { production } = autofill;
   const [payrollCompany, notes, studio, year] = useWatch({ control, name: FIELD_NAMES }).map(
     (text) => text.trim(),
   );
   const invoiceNetDays = useWatch({ control, name: NET_DAYS_FIELD_NAME });
-  const hasOtherDays = useStore((state) =>
-    selectProductionShoots(state, production?.id).some(({ id }) => id !== shoot.id),
-  );
-  const payrollHint = hasOtherDays
-    ? t('editor.production.sharedPayrollHint', { title: production.title })
-    : null;
 
   return (
     <FieldsRow
@@ -38,6 +31,23 @@ export function PayrollRow({ form, autofill, shoot }) {
         joinDetails([studio, year])
       }
     >
+      <PayrollFields control={control} autofill={autofill} shoot={shoot} />
+    </FieldsRow>
+  );
+}
+
+function PayrollFields({ control, autofill, shoot }) {
+  const { t } = useTranslation();
+  const { production } = autofill;
+  const hasOtherDays = useStore((state) =>
+    selectProductionShoots(state, production?.id).some(({ id }) => id !== shoot.id),
+  );
+  const payrollHint = hasOtherDays
+    ? t('editor.production.sharedPayrollHint', { title: production.title })
+    : null;
+
+  return (
+    <>
       <ProductionDetailFields
         control={control}
         payrollHint={payrollHint}
@@ -50,6 +60,6 @@ export function PayrollRow({ form, autofill, shoot }) {
         placeholder={t('editor.details.notesPlaceholder')}
         multiline
       />
-    </FieldsRow>
+    </>
   );
 }
