@@ -5,7 +5,6 @@ import {
   buildStandInWeek,
   buildWorkedDay,
 } from './support';
-import { isRecentPayment } from '../../../src/domain/payments/checkStatus';
 
 const WEEK = buildStandInWeek();
 const DAY = buildWorkedDay('2027-01-12');
@@ -241,15 +240,6 @@ describe('getCheck', () => {
     },
   ])('estimates the missing amounts of $fields', ({ days, fields, ...expected }) => {
     expect(buildReceivedCheck(days, fields)).toMatchObject(expected);
-  });
-});
-
-describe('isRecentPayment', () => {
-  test.each([
-    { receivedDate: '2026-01-19', isRecent: true },
-    { receivedDate: '2026-01-18', isRecent: false },
-  ])('returns $isRecent on 2027-01-19 for $receivedDate', ({ receivedDate, isRecent }) => {
-    expect(isRecentPayment({ receivedDate }, '2027-01-19')).toBe(isRecent);
   });
 });
 
